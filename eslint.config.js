@@ -1,0 +1,164 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+// A layer imports only itself and the layers after it.
+const LAYERS = [
+  ['app'],
+  ['context/AppRoot.tsx'],
+  ['components'],
+  ['hooks'],
+  ['lib/store'],
+  ['lib/features'],
+  ['lib/database'],
+  ['lib/services'],
+];
+const APP_DIRECTORIES = ['app', 'components', 'context', 'hooks', 'lib', 'modules'];
+const APP_FILES = ['index.ts', ...APP_DIRECTORIES.map((directory) => `${directory}/**/*.{ts,tsx}`)];
+
+const DEVICE_LIBRARIES = [
+  '@react-native-async-storage/*',
+  '@react-native-ml-kit/*',
+  'expo-brightness',
+  'expo-camera',
+  'expo-clipboard',
+  'expo-crypto',
+  'expo-document-picker',
+  'expo-file-system',
+  'expo-haptics',
+  'expo-image-manipulator',
+  'expo-image-picker',
+  'expo-local-authentication',
+  'expo-screen-capture',
+  'expo-share-intent',
+  'expo-sharing',
+  'expo-sqlite',
+  'expo-web-browser',
+  'react-native-document-scanner-plugin',
+  'react-native-watch-connectivity',
+];
+
+const importZones = [
+  ...LAYERS.slice(1).map((layer, index) => ({
+    target: layer,
+    from: LAYERS.slice(0, index + 1).flat(),
+  })),
+  {
+    target: ['lib/features', 'lib/database', 'lib/services', 'lib/store'],
+    from: ['context', 'lib/theme'],
+  },
+  { target: ['index.ts', ...APP_DIRECTORIES], from: ['dev', 'test', 'bench'] },
+  {
+    target: ['app', 'components', 'context', 'hooks', 'dev', 'lib/!(device)/**'],
+    from: ['lib/device', 'modules'],
+  },
+  { target: ['lib/device'], from: ['app', 'components', 'context', 'hooks', 'lib/store'] },
+];
+
+const navigationPattern = { group: ['@react-navigation/*'], message: 'Import from expo-router.' };
+const devicePattern = { group: DEVICE_LIBRARIES, message: 'Only lib/device imports this library.' };
+const nodePattern = { group: ['node:*'], message: 'The phone has no Node modules.' };
+const reactPattern = {
+  regex: '^(react|react-.*|expo|expo-.*|@expo/.*)$',
+  message: 'This layer is plain TypeScript, without React or native modules.',
+};
+
+function restrictImports(...patterns) {
+  return {
+    'no-restricted-imports': ['error', { patterns: [navigationPattern, nodePattern, ...patterns] }],
+  };
+}
+
+const HERMES_MESSAGE = 'Hermes does not provide this API.';
+
+module.exports = defineConfig([
+  {
+    ignores: [
+      'ios',
+      'android',
+      'dist',
+      '**/.expo',
+      '.build',
+      'dev/dist',
+      'dev/public/engines',
+      'test-results',
+    ],
+  },
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones: importZones }],
+      // The type checker covers these, and they parse every imported package to do so.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['test/**'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: APP_FILES,
+    rules: {
+      ...restrictImports(devicePattern),
+      'no-restricted-globals': [
+        'error',
+        'Buffer',
+        'WebAssembly',
+        'crypto',
+        'document',
+        'localStorage',
+        'window',
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'toReversed', 'toSpliced', 'groupBy'].map((property) => ({
+          property,
+          message: HERMES_MESSAGE,
+        })),
+        ...['PluralRules', 'RelativeTimeFormat', 'Segmenter', 'ListFormat', 'DisplayNames'].map(
+          (property) => ({
+            object: 'Intl',
+            property,
+            message: HERMES_MESSAGE,
+          }),
+        ),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "BinaryExpression[left.property.name='OS'][right.value='web'], Property[key.name='web']",
+          message: 'App code has no browser branch. The preview passes its own services in.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['lib/{features,database,services}/**'],
+    rules: restrictImports(devicePattern, reactPattern),
+  },
+  { files: ['lib/device/**', 'modules/**/*.ts'], rules: restrictImports() },
+  {
+    files: ['test/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "CallExpression[callee.object.name='jest'][callee.property.name='mock'] > Literal[value=/^(@\\u002F|\\.)/]",
+          message: "Pass a fake in. The app's own modules are never mocked.",
+        },
+      ],
+    },
+  },
+]);
