@@ -1,0 +1,14 @@
+import type { CodeDetection } from '@/lib/services/codeDetector';
+import type { Rectangle } from '@/lib/services/geometry';
+
+export interface DetectedCode extends Omit<CodeDetection, 'bounds' | 'payloadBytes'> {
+  id: string;
+  documentId: string;
+  pageId: string;
+  /** The exact payload, or null if the detector did not know it. */
+  payloadBase64: string | null;
+  /** True if `value` is an http or https URL. */
+  isUrl: boolean;
+  /** In fractions, from 0 to 1, of the edited page's width and height. */
+  bounds: Rectangle;
+}

@@ -1,0 +1,78 @@
+import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import { DERIVED_DIRECTORY } from '@/lib/features/storage/directories';
+import type { Size } from '@/lib/services/geometry';
+import type { ImageTransform } from '@/lib/services/imageProcessor';
+
+import type { PageImage } from './page';
+import { getEditedSize, getEditKey, limitLongSide, limitPixelCount } from './pageGeometry';
+
+export type PageVariant = 'thumbnail' | 'preview' | 'watch-standard' | 'watch-compact';
+
+interface VariantFormat {
+  limitSize: (size: Size) => Size;
+  quality: number;
+  isGrayscale: boolean;
+}
+
+const VARIANT_FORMATS: Record<PageVariant, VariantFormat> = {
+  thumbnail: { limitSize: (size) => limitLongSide(size, 400), quality: 0.75, isGrayscale: false },
+  preview: { limitSize: (size) => limitPixelCount(size, 3e6), quality: 0.8, isGrayscale: false },
+  'watch-standard': {
+    limitSize: (size) => limitLongSide(size, 768),
+    quality: 0.6,
+    isGrayscale: true,
+  },
+  'watch-compact': {
+    limitSize: (size) => limitLongSide(size, 512),
+    quality: 0.6,
+    isGrayscale: true,
+  },
+};
+
+export function getDerivedDirectory(pageId: string): string {
+  return `${DERIVED_DIRECTORY}/${pageId}`;
+}
+
+/** The path contains the edit key, so an edit never overwrites a file or hits a stale image cache. */
+export function getVariantPath(page: PageImage, variant: PageVariant): string {
+  return `${getDerivedDirectory(page.id)}/${getEditKey(page)}.${variant}.jpg`;
+}
+
+export function getVariantSize(page: PageImage, variant: PageVariant): Size {
+  return VARIANT_FORMATS[variant].limitSize(getEditedSize(page));
+}
+
+/** Writes the page, with its rotation and crop applied, to `outputPath`. */
+export async function renderPage(
+  { fileStore, imageProcessor }: Dependencies<'fileStore' | 'imageProcessor'>,
+  page: PageImage,
+  output: Omit<ImageTransform, 'rotation' | 'crop'>,
+  outputPath: string,
+): Promise<void> {
+  const uri = await imageProcessor.transformImage(fileStore.getUri(page.sourcePath), {
+    rotation: page.rotation,
+    crop: page.crop,
+    ...output,
+  });
+  await fileStore.moveIn(uri, outputPath);
+}
+
+/** Returns the variant's path, and renders the variant first if its file does not exist. */
+export async function ensureVariant(
+  dependencies: Dependencies<'fileStore' | 'imageProcessor'>,
+  page: PageImage,
+  variant: PageVariant,
+): Promise<string> {
+  const path = getVariantPath(page, variant);
+  if (await dependencies.fileStore.exists(path)) return path;
+
+  const { quality, isGrayscale } = VARIANT_FORMATS[variant];
+  const outputSize = getVariantSize(page, variant);
+  await renderPage(
+    dependencies,
+    page,
+    { outputSize, isGrayscale, encoding: { format: 'jpeg', quality } },
+    path,
+  );
+  return path;
+}

@@ -1,0 +1,16 @@
+import type { Emitter } from 'mitt';
+
+/** Each event is emitted after its transaction commits. */
+export type LibraryEventMap = {
+  /** Documents were created or deleted, or their information or pages changed. */
+  documentsChanged: { documentIds: readonly string[] };
+  documentOpened: { documentId: string };
+  /** A page's recognition status, text or codes changed. */
+  recognitionChanged: { documentId: string; pageId: string };
+  categoriesChanged: undefined;
+  watchItemsChanged: { documentIds: readonly string[] };
+  settingsChanged: undefined;
+  allDataDeleted: undefined;
+};
+
+export type LibraryEvents = Emitter<LibraryEventMap>;

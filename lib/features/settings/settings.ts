@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import type { Dependencies } from '@/lib/features/runtime/dependencies';
+
+const SETTINGS_KEY = 'settings';
+
+const settingsSchema = z.object({
+  syncQuality: z.enum(['standard', 'compact']).catch('standard'),
+  diagnosticsEnabled: z.boolean().catch(false),
+  appearance: z.enum(['system', 'light', 'dark']).catch('system'),
+  librarySort: z.enum(['newest', 'title', 'recentlyOpened']).catch('newest'),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+export type SyncQuality = Settings['syncQuality'];
+
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+
+export async function getSettings({
+  settingsStore,
+}: Dependencies<'settingsStore'>): Promise<Settings> {
+  const json = await settingsStore.getItem(SETTINGS_KEY);
+  return settingsSchema.parse(JSON.parse(json ?? '{}'));
+}
+
+export async function updateSettings(
+  dependencies: Dependencies<'settingsStore' | 'events'>,
+  changes: Partial<Settings>,
+): Promise<void> {
+  const settings = { ...(await getSettings(dependencies)), ...changes };
+  await dependencies.settingsStore.setItem(SETTINGS_KEY, JSON.stringify(settings));
+  dependencies.events.emit('settingsChanged');
+}

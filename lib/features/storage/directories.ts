@@ -1,0 +1,11 @@
+/** Imported files and page source images, each named `<uuid>.<extension>` and never modified. */
+export const SOURCES_DIRECTORY = 'sources';
+
+/** One directory per page id, holding the images that are derived from the page's source. */
+export const DERIVED_DIRECTORY = 'derived';
+
+/** Files that do not outlive the app's process: recognition input, exported PDFs and archives. */
+export const TEMPORARY_DIRECTORY = 'temporary';
+
+/** Watch payloads, each kept until its transfer ends. */
+export const WATCH_TRANSFERS_DIRECTORY = 'watch-transfers';

@@ -1,0 +1,12 @@
+/** `unavailable` means that the device has neither a passcode nor enrolled biometrics. */
+export type AuthenticationResult = 'success' | 'cancelled' | 'failed' | 'unavailable';
+
+export interface Authenticator {
+  /** Asks for biometrics, with the device passcode as the fallback. */
+  authenticate(promptMessage: string): Promise<AuthenticationResult>;
+}
+
+export interface AppSwitcherCover {
+  /** While enabled, the system hides the app's content in the app switcher. */
+  setEnabled(isEnabled: boolean): Promise<void>;
+}

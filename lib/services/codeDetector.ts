@@ -1,0 +1,33 @@
+import type { Rectangle } from './geometry';
+
+export const CODE_FORMATS = [
+  'qr',
+  'ean13',
+  'ean8',
+  'upc_a',
+  'upc_e',
+  'code128',
+  'code39',
+  'pdf417',
+  'aztec',
+  'datamatrix',
+] as const;
+
+export type CodeFormat = (typeof CODE_FORMATS)[number];
+
+export interface CodeDetection {
+  format: CodeFormat;
+  /** The payload as text. UPC-A has 12 digits and UPC-E has 8. */
+  value: string;
+  /** The exact payload, or null if the engine does not know it. */
+  payloadBytes: Uint8Array | null;
+  /** The ISO/IEC 15424 identifier, such as `]Q1`, or null if the engine gives none. */
+  symbologyIdentifier: string | null;
+  /** In pixels of the image. */
+  bounds: Rectangle;
+}
+
+export interface CodeDetector {
+  /** `uri` is an opaque image without EXIF orientation. */
+  detectCodes(uri: string): Promise<CodeDetection[]>;
+}

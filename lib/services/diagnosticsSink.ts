@@ -1,0 +1,3 @@
+export interface DiagnosticsSink {
+  send(event: Readonly<Record<string, string | number | boolean>>): Promise<void>;
+}

@@ -1,0 +1,50 @@
+/** A file outside the store: a temporary copy made by a picker, the scanner or the share action. */
+export interface IncomingFile {
+  uri: string;
+  name: string;
+}
+
+export interface DirectoryEntry {
+  name: string;
+  isDirectory: boolean;
+}
+
+export interface FileReader {
+  readonly byteCount: number;
+  /** Returns fewer than `length` bytes only at the end of the file. */
+  read(offset: number, length: number): Promise<Uint8Array>;
+  close(): Promise<void>;
+}
+
+export interface FileWriter {
+  write(bytes: Uint8Array): Promise<void>;
+  close(): Promise<void>;
+}
+
+/**
+ * The app's private files. Every `path` is relative to the app's directory, which iOS moves on an
+ * update or restore. A method that creates a file also creates its parent directories and replaces
+ * an existing file. Writes are not atomic: write to a temporary path, then `move`.
+ */
+export interface FileStore {
+  /** Returns a URI that is valid until the app exits. It must not be persisted. */
+  getUri(path: string): string;
+  exists(path: string): Promise<boolean>;
+  /** Returns the size of a file, the total size of a directory, or 0 if `path` does not exist. */
+  getByteCount(path: string): Promise<number>;
+  getAvailableByteCount(): Promise<number>;
+  /** Returns no entries if `directoryPath` does not exist. The root is `''`. */
+  list(directoryPath: string): Promise<DirectoryEntry[]>;
+  readBytes(path: string): Promise<Uint8Array>;
+  writeBytes(path: string, bytes: Uint8Array): Promise<void>;
+  openReader(path: string): Promise<FileReader>;
+  openWriter(path: string): Promise<FileWriter>;
+  copy(sourcePath: string, destinationPath: string): Promise<void>;
+  move(sourcePath: string, destinationPath: string): Promise<void>;
+  /** Moves the temporary file at `uri`, from another service, into the store. */
+  moveIn(uri: string, destinationPath: string): Promise<void>;
+  /** Deletes a file, or a directory with its contents. A missing `path` is not an error. */
+  delete(path: string): Promise<void>;
+  /** Deletes the copies kept outside the store: picker, scanner and image caches, the app group. */
+  clearExternalCopies(): Promise<void>;
+}

@@ -1,0 +1,13 @@
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** The origin is the top left corner. */
+export interface Rectangle extends Size {
+  x: number;
+  y: number;
+}
+
+/** Clockwise, in degrees. */
+export type Rotation = 0 | 90 | 180 | 270;

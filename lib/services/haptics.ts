@@ -1,0 +1,5 @@
+export type HapticFeedback = 'selection' | 'drag' | 'success' | 'warning';
+
+export interface Haptics {
+  play(feedback: HapticFeedback): void;
+}

@@ -1,0 +1,14 @@
+export type SqlValue = string | number | Uint8Array | null;
+
+export interface SqlRunResult {
+  changeCount: number;
+  lastInsertRowId: number;
+}
+
+/** One SQLite connection with FTS5. It opens on first use, so any method can reject on open. */
+export interface SqlDriver {
+  /** Executes one or more statements that take no parameters. */
+  execute(sql: string): Promise<void>;
+  run(sql: string, parameters?: readonly SqlValue[]): Promise<SqlRunResult>;
+  query<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row[]>;
+}

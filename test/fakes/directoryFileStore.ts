@@ -1,0 +1,66 @@
+import fs from 'node:fs';
+import nodePath from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+import type { FileStore } from '@/lib/services/fileStore';
+
+function measurePath(absolutePath: string): number {
+  const stats = fs.statSync(absolutePath, { throwIfNoEntry: false });
+  if (!stats?.isDirectory()) return stats?.size ?? 0;
+  return fs
+    .readdirSync(absolutePath)
+    .reduce((total, name) => total + measurePath(nodePath.join(absolutePath, name)), 0);
+}
+
+/** A `FileStore` in `rootDirectory`. Other services put their temporary files in `cacheDirectory`. */
+export function createDirectoryFileStore(rootDirectory: string, cacheDirectory: string): FileStore {
+  const resolvePath = (path: string) => nodePath.join(rootDirectory, path);
+  const prepareOutputPath = (path: string) => {
+    fs.mkdirSync(nodePath.dirname(resolvePath(path)), { recursive: true });
+    return resolvePath(path);
+  };
+
+  return {
+    getUri: (path) => pathToFileURL(resolvePath(path)).href,
+    exists: async (path) => fs.existsSync(resolvePath(path)),
+    getByteCount: async (path) => measurePath(resolvePath(path)),
+    async getAvailableByteCount() {
+      const { bavail, bsize } = fs.statfsSync(nodePath.dirname(rootDirectory));
+      return bavail * bsize;
+    },
+    async list(directoryPath) {
+      if (!fs.existsSync(resolvePath(directoryPath))) return [];
+      return fs
+        .readdirSync(resolvePath(directoryPath), { withFileTypes: true })
+        .map((entry) => ({ name: entry.name, isDirectory: entry.isDirectory() }));
+    },
+    readBytes: async (path) => new Uint8Array(fs.readFileSync(resolvePath(path))),
+    writeBytes: async (path, bytes) => fs.writeFileSync(prepareOutputPath(path), bytes),
+    async openReader(path) {
+      const descriptor = fs.openSync(resolvePath(path), 'r');
+      return {
+        byteCount: fs.fstatSync(descriptor).size,
+        async read(offset, length) {
+          const bytes = new Uint8Array(length);
+          return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, offset));
+        },
+        close: async () => fs.closeSync(descriptor),
+      };
+    },
+    async openWriter(path) {
+      const descriptor = fs.openSync(prepareOutputPath(path), 'w');
+      return {
+        write: async (bytes) => fs.writeFileSync(descriptor, bytes),
+        close: async () => fs.closeSync(descriptor),
+      };
+    },
+    copy: async (sourcePath, destinationPath) =>
+      fs.copyFileSync(resolvePath(sourcePath), prepareOutputPath(destinationPath)),
+    move: async (sourcePath, destinationPath) =>
+      fs.renameSync(resolvePath(sourcePath), prepareOutputPath(destinationPath)),
+    moveIn: async (uri, destinationPath) =>
+      fs.renameSync(fileURLToPath(uri), prepareOutputPath(destinationPath)),
+    delete: async (path) => fs.rmSync(resolvePath(path), { recursive: true, force: true }),
+    clearExternalCopies: async () => fs.rmSync(cacheDirectory, { recursive: true, force: true }),
+  };
+}

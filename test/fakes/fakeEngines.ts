@@ -1,0 +1,77 @@
+import fs from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+import type { Services } from '@/lib/services/services';
+
+import { decodeFakeFile, encodeFakeImage } from './fakeFiles';
+
+type Engines = Pick<Services, 'imageProcessor' | 'pdfRenderer' | 'textRecognizer' | 'codeDetector'>;
+
+function readContent(uri: string) {
+  return decodeFakeFile(fs.readFileSync(fileURLToPath(uri)));
+}
+
+/** Engines for the files of `fakeFiles.ts`. `writeCacheFile` returns the new file's URI. */
+export function createFakeEngines(writeCacheFile: (bytes: Uint8Array) => string): Engines {
+  return {
+    imageProcessor: {
+      async getImageSize(uri) {
+        const { width, height } = readContent(uri);
+        return { width, height };
+      },
+      transformImage: async (uri, { outputSize }) =>
+        writeCacheFile(encodeFakeImage({ ...readContent(uri), ...outputSize })),
+    },
+
+    pdfRenderer: {
+      async openPdf(uri) {
+        let content;
+        try {
+          content = readContent(uri);
+        } catch {
+          return { status: 'unreadable' };
+        }
+        if (content.isLocked) return { status: 'locked' };
+        const { pages } = content;
+        return {
+          status: 'open',
+          pdf: {
+            pageCount: pages.length,
+            getPageSize: async (pageIndex) => ({
+              width: pages[pageIndex].width ?? 595,
+              height: pages[pageIndex].height ?? 842,
+            }),
+            renderPage: async (pageIndex, pixelSize) =>
+              writeCacheFile(encodeFakeImage({ ...pages[pageIndex], ...pixelSize })),
+            getPageText: async (pageIndex) => pages[pageIndex].embeddedText ?? '',
+            close: async () => {},
+          },
+        };
+      },
+    },
+
+    textRecognizer: {
+      async recognizeLines(uri) {
+        const lines: string[] = readContent(uri).text?.split('\n') ?? [];
+        return lines.map((text, index) => ({
+          text,
+          bounds: { x: 40, y: 40 + index * 30, width: text.length * 12, height: 24 },
+          confidence: 0.95,
+          language: 'en',
+        }));
+      },
+    },
+
+    codeDetector: {
+      async detectCodes(uri) {
+        return (readContent(uri).codes ?? []).map(({ format, value }, index) => ({
+          format,
+          value,
+          payloadBytes: new Uint8Array(Buffer.from(value)),
+          symbologyIdentifier: null,
+          bounds: { x: 40, y: 40 + index * 220, width: 200, height: 200 },
+        }));
+      },
+    },
+  };
+}

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import { registerCleanup } from '@/test/support/cleanups';
+
+import { createDirectoryFileStore } from './directoryFileStore';
+import { createFakeClock } from './fakeClock';
+import { createFakeEngines } from './fakeEngines';
+import { createFakeWatchLink } from './fakeWatchLink';
+import { createMemorySqlDriver } from './memorySqlDriver';
+
+function createMemorySettingsStore() {
+  const values = new Map<string, string>();
+  return {
+    getItem: async (key: string) => values.get(key) ?? null,
+    setItem: async (key: string, value: string) => void values.set(key, value),
+    clear: async () => values.clear(),
+  };
+}
+
+/** A service with `subscribe`, whose listeners a test calls through `emit`. */
+function createEventSource<Value>() {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    subscribe(listener: (value: Value) => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit: (value: Value) => listeners.forEach((listener) => listener(value)),
+  };
+}
+
+/**
+ * Creates every service over real SQLite and a temporary directory. To simulate a restart, create
+ * a second runtime from the same services.
+ */
+export async function createFakeServices() {
+  const baseDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'wristfolio-'));
+  const cacheDirectory = path.join(baseDirectory, 'cache');
+  const sqlDriver = await createMemorySqlDriver();
+  registerCleanup(() => {
+    sqlDriver.close();
+    fs.rmSync(baseDirectory, { recursive: true });
+  });
+
+  function writeCacheFile(bytes: Uint8Array) {
+    const filePath = path.join(cacheDirectory, randomUUID());
+    fs.mkdirSync(cacheDirectory, { recursive: true });
+    fs.writeFileSync(filePath, bytes);
+    return pathToFileURL(filePath).href;
+  }
+
+  return {
+    ...createFakeEngines(writeCacheFile),
+    appLifecycle: createEventSource(),
+    appSwitcherCover: { setEnabled: jest.fn(async () => {}) },
+    authenticator: { authenticate: jest.fn(async () => 'success') },
+    cameraPermission: {
+      getStatus: jest.fn(async () => 'granted'),
+      request: jest.fn(async () => 'granted'),
+      openSettings: jest.fn(async () => {}),
+    },
+    clipboard: { copyText: jest.fn(async () => {}) },
+    clock: createFakeClock(),
+    diagnosticsSink: { send: jest.fn(async () => {}) },
+    documentScanner: { scanPages: jest.fn(async () => []) },
+    filePicker: { pickDocuments: jest.fn(async () => []), pickArchive: jest.fn(async () => []) },
+    fileStore: createDirectoryFileStore(path.join(baseDirectory, 'files'), cacheDirectory),
+    haptics: { play: jest.fn() },
+    idGenerator: { createId: () => randomUUID() },
+    linkOpener: { openUrl: jest.fn(async () => {}) },
+    photoPicker: { pickPhotos: jest.fn(async () => []), takePhoto: jest.fn(async () => []) },
+    screenBrightness: { maximize: jest.fn(async () => {}), restore: jest.fn(async () => {}) },
+    settingsStore: createMemorySettingsStore(),
+    shareReceiver: createEventSource(),
+    shareSheet: { shareFile: jest.fn(async () => {}) },
+    sqlDriver,
+    watchLink: createFakeWatchLink(),
+
+    /** Holds the file store and the cache directory. */
+    baseDirectory,
+    /** Returns what a picker would: a temporary copy of `bytes`. */
+    createIncomingFile: (name: string, bytes: Uint8Array) => ({ name, uri: writeCacheFile(bytes) }),
+  };
+}

@@ -1,0 +1,21 @@
+import { createWasmSqlDriver } from '@/dev/sqlite/wasmSqlDriver';
+
+// Jest's module loader cannot load sqlite-wasm's ES module. Node's own can.
+const requireNatively = process
+  .getBuiltinModule('module')
+  .createRequire(`${process.cwd()}/package.json`);
+
+let sqlitePromise;
+
+/** A real SQLite database in memory. */
+export async function createMemorySqlDriver() {
+  sqlitePromise ??= requireNatively('@sqlite.org/sqlite-wasm').default();
+  const sqlite = await sqlitePromise;
+  const connection = new sqlite.oo1.DB(':memory:');
+  return {
+    ...createWasmSqlDriver(sqlite, connection),
+    /** Returns every page of the database, free pages included. */
+    exportBytes: (): Uint8Array => sqlite.capi.sqlite3_js_db_export(connection),
+    close: () => connection.close(),
+  };
+}
