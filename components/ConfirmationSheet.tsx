@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { commonStrings } from '@/lib/i18n/common';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Sheet } from './Sheet';
+
+interface ConfirmationSheetProps {
+  title: string;
+  message: string;
+  icon?: IconName;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isPending?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** Asks before an action that cannot be undone. */
+export function ConfirmationSheet({
+  title,
+  message,
+  icon = 'trash-can-outline',
+  confirmLabel,
+  cancelLabel = commonStrings.cancel,
+  isPending = false,
+  onConfirm,
+  onCancel,
+}: ConfirmationSheetProps): ReactNode {
+  return (
+    <Sheet title={title} isTitleHidden onClose={onCancel}>
+      <View style={styles.summary}>
+        <IconTile icon={icon} color="danger" size={56} />
+        <AppText role="heading" variant="header" style={styles.text}>
+          {title}
+        </AppText>
+        <AppText color="textSecondary" style={styles.text}>
+          {message}
+        </AppText>
+      </View>
+      <Button label={confirmLabel} variant="danger" isPending={isPending} onPress={onConfirm} />
+      <Button label={cancelLabel} variant="outlined" isDisabled={isPending} onPress={onCancel} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', gap: 8, paddingVertical: 6 },
+  text: { textAlign: 'center', maxWidth: '100%' },
+});

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { usePalette } from '@/hooks/usePalette';
+import { commonStrings } from '@/lib/i18n/common';
+
+// Most reads finish sooner than this, and then no spinner flashes.
+const SPINNER_DELAY_MS = 200;
+
+export function LoadingState(): ReactNode {
+  const palette = usePalette();
+  return (
+    <Animated.View entering={FadeIn.delay(SPINNER_DELAY_MS)} style={styles.container}>
+      <ActivityIndicator
+        aria-label={commonStrings.loading}
+        size="large"
+        color={palette.primaryText}
+      />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: 32 },
+});

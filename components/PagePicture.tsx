@@ -1,0 +1,94 @@
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { usePalette } from '@/hooks/usePalette';
+import { useRuntime } from '@/hooks/useRuntime';
+import { ensureVariant, getVariantPath, type PageVariant } from '@/lib/features/pages/pageFiles';
+import type { PageImage } from '@/lib/features/pages/page';
+import { commonStrings } from '@/lib/i18n/common';
+import { RADIUS } from '@/lib/theme/metrics';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+interface PagePictureProps {
+  page: PageImage;
+  variant: PageVariant;
+  contentFit?: 'contain' | 'cover';
+  /** Must give the picture its size. */
+  style?: StyleProp<ViewStyle>;
+}
+
+interface Recovery {
+  path: string;
+  status: 'rendering' | 'rendered' | 'failed';
+}
+
+/** Shows a page on white. A variant without a file is rendered from the source, once. */
+export function PagePicture({
+  page,
+  variant,
+  contentFit = 'contain',
+  style,
+}: PagePictureProps): ReactNode {
+  const palette = usePalette();
+  const runtime = useRuntime();
+  const path = getVariantPath(page, variant);
+  const [recovery, setRecovery] = useState<Recovery>();
+  // A recycled list row keeps its state, so the state names the path that it is about.
+  const status = recovery?.path === path ? recovery.status : undefined;
+
+  function recoverFile(): void {
+    if (status === 'rendered') return setRecovery({ path, status: 'failed' });
+    setRecovery({ path, status: 'rendering' });
+    ensureVariant(runtime, page, variant).then(
+      () => setRecovery({ path, status: 'rendered' }),
+      () => setRecovery({ path, status: 'failed' }),
+    );
+  }
+
+  const backgroundColor = status === 'failed' ? palette.surfaceMuted : palette.paper;
+  return (
+    <View style={[styles.frame, { backgroundColor, borderColor: palette.border }, style]}>
+      {status === 'failed' && (
+        <>
+          <Icon name="file-hidden" color="textSecondary" />
+          {variant === 'preview' && (
+            <AppText variant="secondary" color="textSecondary">
+              {commonStrings.pageMissing}
+            </AppText>
+          )}
+        </>
+      )}
+      {(status === undefined || status === 'rendered') && (
+        <Image
+          source={{ uri: runtime.fileStore.getUri(path) }}
+          recyclingKey={path}
+          // A disk cache would keep a copy of the page after the document is deleted.
+          cachePolicy="memory"
+          contentFit={contentFit}
+          contentPosition={contentFit === 'cover' ? 'top' : 'center'}
+          // A preview keeps its full resolution for pinch zoom.
+          allowDownscaling={variant !== 'preview'}
+          accessible={false}
+          accessibilityLabel=""
+          onError={recoverFile}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+    borderWidth: 1,
+    borderRadius: RADIUS.page,
+  },
+});

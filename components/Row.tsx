@@ -1,0 +1,128 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '@/lib/theme/palette';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { SwitchIndicator } from './SwitchIndicator';
+import { Touchable } from './Touchable';
+
+interface RowProps {
+  label: string;
+  description?: string;
+  icon: IconName;
+  color: ColorName;
+  isDestructive?: boolean;
+  trailing?: ReactNode;
+}
+
+/** A tinted icon tile, a label and a description. The other rows of this file make it a control. */
+export function Row({
+  label,
+  description,
+  icon,
+  color,
+  isDestructive,
+  trailing,
+}: RowProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      <IconTile icon={icon} color={color} />
+      <View style={styles.text}>
+        <AppText variant="rowTitle" color={isDestructive ? 'danger' : 'text'}>
+          {label}
+        </AppText>
+        {description !== undefined && (
+          <AppText variant="secondary" color="textSecondary">
+            {description}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+interface ActionRowProps extends RowProps {
+  onPress: () => void;
+  /** The current value of the setting that the row opens. */
+  value?: string;
+  hasChevron?: boolean;
+}
+
+export function ActionRow({
+  onPress,
+  value,
+  hasChevron = false,
+  trailing,
+  ...rowProps
+}: ActionRowProps): ReactNode {
+  const label = value === undefined ? rowProps.label : `${rowProps.label}, ${value}`;
+  return (
+    <Touchable label={label} accessibilityHint={rowProps.description} onPress={onPress}>
+      <Row
+        {...rowProps}
+        trailing={
+          <>
+            {value !== undefined && (
+              <AppText variant="secondary" color="textSecondary">
+                {value}
+              </AppText>
+            )}
+            {trailing}
+            {hasChevron && <Icon name="chevron-right" size={20} color="textSecondary" />}
+          </>
+        }
+      />
+    </Touchable>
+  );
+}
+
+interface ToggleRowProps extends Omit<RowProps, 'trailing'> {
+  role: 'switch' | 'checkbox' | 'radio';
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+}
+
+const TOGGLE_ICONS = {
+  checkbox: { checked: 'checkbox-marked', unchecked: 'checkbox-blank-outline' },
+  radio: { checked: 'radiobox-marked', unchecked: 'radiobox-blank' },
+} as const;
+
+export function ToggleRow({ role, isChecked, onChange, ...rowProps }: ToggleRowProps): ReactNode {
+  const indicator =
+    role === 'switch' ? (
+      <SwitchIndicator isOn={isChecked} />
+    ) : (
+      <Icon
+        name={TOGGLE_ICONS[role][isChecked ? 'checked' : 'unchecked']}
+        size={24}
+        color={isChecked ? 'primaryText' : 'textSecondary'}
+      />
+    );
+
+  return (
+    <Touchable
+      label={rowProps.label}
+      accessibilityHint={rowProps.description}
+      role={role}
+      aria-checked={isChecked}
+      onPress={() => onChange(!isChecked)}
+    >
+      <Row {...rowProps} trailing={indicator} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+  },
+  text: { flex: 1, gap: 1 },
+});

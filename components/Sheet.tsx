@@ -1,0 +1,145 @@
+import { Portal } from '@gorhom/portal';
+import { useEffect, type ReactNode } from 'react';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  FadeIn,
+  FadeOut,
+  SlideInDown,
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { SheetContext } from '@/context/SheetContext';
+import { usePalette } from '@/hooks/usePalette';
+import { useRequiredContext } from '@/hooks/useRequiredContext';
+import { GUTTER, RADIUS } from '@/lib/theme/metrics';
+
+import { AppText } from './AppText';
+
+const ANIMATION_DURATION_MS = 220;
+const DISMISS_DRAG_DISTANCE = 60;
+
+interface SheetProps {
+  title: string;
+  /** Keeps `title` for screen readers only, where the content has its own heading. */
+  isTitleHidden?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet that is open while it is mounted. It is drawn in `SheetHost`, not in a `Modal`:
+ * iOS cannot present a picker while a modal closes, and the app lock could not cover one.
+ * The portal delays props by one render, so a text field's state belongs inside `children`.
+ */
+export function Sheet(props: SheetProps): ReactNode {
+  const registerSheet = useRequiredContext(SheetContext, 'SheetContext');
+  const { onClose } = props;
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    return registerSheet();
+  }, [registerSheet]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <Portal>
+      <SheetPanel {...props} />
+    </Portal>
+  );
+}
+
+function SheetPanel({ title, isTitleHidden = false, onClose, children }: SheetProps): ReactNode {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const dragGesture = Gesture.Pan()
+    .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      if (translationY > DISMISS_DRAG_DISTANCE) scheduleOnRN(onClose);
+      dragOffset.set(withTiming(0));
+    });
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.overlay}
+    >
+      <Animated.View
+        entering={FadeIn.duration(ANIMATION_DURATION_MS)}
+        exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
+        style={[StyleSheet.absoluteFill, { backgroundColor: palette.backdrop }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      </Animated.View>
+      <Animated.View
+        entering={SlideInDown.duration(ANIMATION_DURATION_MS)}
+        exiting={SlideOutDown.duration(ANIMATION_DURATION_MS)}
+        style={[styles.shrink, { marginTop: insets.top + GUTTER }]}
+      >
+        <Animated.View
+          role="dialog"
+          aria-label={title}
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            { backgroundColor: palette.background, paddingBottom: insets.bottom },
+            dragStyle,
+          ]}
+        >
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} style={styles.header}>
+              <View style={[styles.handle, { backgroundColor: palette.border }]} />
+              {!isTitleHidden && (
+                <AppText role="heading" variant="header" numberOfLines={2}>
+                  {title}
+                </AppText>
+              )}
+            </View>
+          </GestureDetector>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, justifyContent: 'flex-end', overflow: 'hidden' },
+  shrink: { flexShrink: 1 },
+  panel: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  header: { gap: 14, paddingHorizontal: GUTTER, paddingTop: 10, paddingBottom: 12 },
+  handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: RADIUS.pill },
+  content: { gap: 12, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+});

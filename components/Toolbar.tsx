@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GUTTER } from '@/lib/theme/metrics';
+import type { ColorName } from '@/lib/theme/palette';
+import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+export interface ToolbarAction {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  color?: ColorName;
+  isDisabled?: boolean;
+}
+
+/** A row of labelled icon buttons, for the footer of a `ScreenScaffold`. */
+export function Toolbar({ actions }: { actions: readonly ToolbarAction[] }): ReactNode {
+  return (
+    <View style={styles.toolbar}>
+      {actions.map(({ label, icon, onPress, color, isDisabled }) => (
+        <Touchable
+          key={label}
+          label={label}
+          onPress={onPress}
+          disabled={isDisabled}
+          style={[styles.action, isDisabled && styles.disabled]}
+        >
+          <Icon name={icon} size={24} color={color} />
+          <AppText
+            variant="caption"
+            color={color}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.label}
+          >
+            {label}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', marginHorizontal: 4 - GUTTER, marginVertical: -4 },
+  action: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingVertical: 4,
+  },
+  disabled: { opacity: 0.35 },
+  label: { textAlign: 'center' },
+});

@@ -1,0 +1,26 @@
+import { router, type ErrorBoundaryProps } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { shellStrings } from '@/lib/i18n/shell';
+import { routes } from '@/lib/navigation/routes';
+
+import { FullScreenMessage } from './FullScreenMessage';
+
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  function returnToLibrary(): void {
+    router.replace(routes.library);
+    void retry();
+  }
+
+  return (
+    <FullScreenMessage
+      icon="alert-circle-outline"
+      color="danger"
+      title={shellStrings.crashTitle}
+      message={shellStrings.crashMessage}
+    >
+      <Button label={shellStrings.backToLibrary} onPress={returnToLibrary} />
+    </FullScreenMessage>
+  );
+}

@@ -1,0 +1,134 @@
+import { useDrawerStatus, type DrawerContentComponentProps } from 'expo-router/drawer';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppLogo } from '@/components/AppLogo';
+import { AppText } from '@/components/AppText';
+import { Divider } from '@/components/Divider';
+import { Icon, type IconName } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import { usePalette } from '@/hooks/usePalette';
+import { commonStrings } from '@/lib/i18n/common';
+import { formatNumber } from '@/lib/i18n/format';
+import { shellStrings } from '@/lib/i18n/shell';
+import { GUTTER } from '@/lib/theme/metrics';
+
+export function NavigationDrawer({ state, navigation }: DrawerContentComponentProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isOpen = useDrawerStatus() === 'open';
+
+  function linkToRoute(routeName: string): Pick<DrawerLinkProps, 'isActive' | 'onPress'> {
+    return {
+      isActive: state.routes[state.index]?.name === routeName,
+      onPress() {
+        navigation.navigate(routeName);
+        navigation.closeDrawer();
+      },
+    };
+  }
+
+  return (
+    <ScrollView
+      aria-hidden={!isOpen}
+      contentContainerStyle={[
+        styles.content,
+        { paddingTop: insets.top + 12, paddingBottom: insets.bottom + 12 },
+      ]}
+    >
+      <View style={styles.brand}>
+        <AppLogo size={42} />
+        <View style={styles.fill}>
+          <AppText variant="header">{commonStrings.appName}</AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {shellStrings.tagline}
+          </AppText>
+        </View>
+      </View>
+      <Divider />
+      <View>
+        <DrawerLink
+          label={shellStrings.library}
+          icon="file-document-multiple-outline"
+          {...linkToRoute('index')}
+        />
+        <DrawerLink label={shellStrings.watchItems} icon="watch" {...linkToRoute('watch-items')} />
+        <DrawerLink
+          label={shellStrings.categories}
+          icon="shape-outline"
+          {...linkToRoute('categories')}
+        />
+      </View>
+      <Divider />
+      <DrawerLink label={shellStrings.settings} icon="cog-outline" {...linkToRoute('settings')} />
+      <View style={styles.footer}>
+        <Icon name="shield-check-outline" size={16} color="textSecondary" />
+        <AppText variant="secondary" color="textSecondary" style={styles.shrink}>
+          {shellStrings.promise}
+        </AppText>
+      </View>
+    </ScrollView>
+  );
+}
+
+interface DrawerLinkProps {
+  label: string;
+  icon: IconName;
+  count?: number;
+  isActive: boolean;
+  onPress: () => void;
+}
+
+function DrawerLink({ label, icon, count, isActive, onPress }: DrawerLinkProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <Touchable
+      label={label}
+      accessibilityState={{ selected: isActive }}
+      onPress={onPress}
+      style={[
+        styles.link,
+        isActive && { backgroundColor: palette.primaryTint, borderLeftColor: palette.primaryText },
+      ]}
+    >
+      <Icon name={icon} color={isActive ? 'primaryText' : 'textSecondary'} />
+      <AppText
+        variant={isActive ? 'rowTitle' : 'body'}
+        color={isActive ? 'primaryText' : 'text'}
+        style={styles.fill}
+      >
+        {label}
+      </AppText>
+      {count !== undefined && (
+        <AppText variant="secondary" color="textSecondary">
+          {formatNumber(count)}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: 10, paddingHorizontal: GUTTER },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 4 },
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 50,
+    paddingLeft: 9,
+    paddingRight: 12,
+    borderRadius: 10,
+    borderLeftWidth: 3,
+    borderLeftColor: 'transparent',
+  },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    marginTop: 'auto',
+  },
+});

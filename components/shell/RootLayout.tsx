@@ -1,0 +1,33 @@
+import { Stack } from 'expo-router';
+import { useContext, type ReactNode } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ImportListener } from '@/components/import/ImportListener';
+import { EntryInsetsContext } from '@/context/EntryInsetsContext';
+import { usePalette } from '@/hooks/usePalette';
+
+import { SheetHost } from './SheetHost';
+import { ToastHost } from './ToastHost';
+
+export function RootLayout(): ReactNode {
+  const palette = usePalette();
+  const deviceInsets = useSafeAreaInsets();
+  // The router mounts its own SafeAreaProvider, so the entry's insets have to be applied below it.
+  const insets = useContext(EntryInsetsContext) ?? deviceInsets;
+
+  return (
+    <SafeAreaInsetsContext value={insets}>
+      <ToastHost>
+        <SheetHost>
+          <Stack
+            screenOptions={{
+              headerShown: false,
+              contentStyle: { backgroundColor: palette.background },
+            }}
+          />
+          <ImportListener />
+        </SheetHost>
+      </ToastHost>
+    </SafeAreaInsetsContext>
+  );
+}

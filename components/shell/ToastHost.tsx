@@ -1,0 +1,106 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import { ToastContext, type Toast } from '@/context/ToastContext';
+import { usePalette } from '@/hooks/usePalette';
+import { GUTTER, RADIUS, SHADOWS } from '@/lib/theme/metrics';
+
+const CONFIRMATION_DURATION_MS = 2500;
+const ERROR_OR_ACTION_DURATION_MS = 6000;
+const FOOTER_CLEARANCE = 84;
+
+export function ToastHost({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const isConfirmation = toast.tone !== 'error' && !toast.action;
+    const timer = setTimeout(
+      () => setToast(null),
+      isConfirmation ? CONFIRMATION_DURATION_MS : ERROR_OR_ACTION_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      <View style={[styles.anchor, { bottom: insets.bottom + FOOTER_CLEARANCE }]}>
+        <KeyboardStickyView style={styles.passThrough}>
+          {toast && <ToastBar toast={toast} onDismiss={() => setToast(null)} />}
+        </KeyboardStickyView>
+      </View>
+    </ToastContext>
+  );
+}
+
+function ToastBar({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactNode {
+  const palette = usePalette();
+  const { message, tone, action } = toast;
+  const isError = tone === 'error';
+
+  return (
+    <Animated.View
+      entering={FadeInDown.duration(180)}
+      exiting={FadeOut.duration(140)}
+      style={styles.passThrough}
+    >
+      <View
+        role={isError ? 'alert' : 'status'}
+        style={[
+          styles.bar,
+          !action && styles.inert,
+          { backgroundColor: isError ? palette.dangerFill : palette.overlay },
+        ]}
+      >
+        <Icon
+          name={isError ? 'alert-circle-outline' : 'check-circle-outline'}
+          size={20}
+          color="onFill"
+        />
+        <AppText variant="control" color="onFill" style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            label={action.label}
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <AppText variant="controlStrong" color="onFill" style={styles.actionLabel}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: { position: 'absolute', left: GUTTER, right: GUTTER, pointerEvents: 'box-none' },
+  passThrough: { pointerEvents: 'box-none' },
+  inert: { pointerEvents: 'none' },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.card,
+    boxShadow: SHADOWS.raised,
+  },
+  message: { flex: 1, paddingVertical: 14 },
+  action: { alignItems: 'center', justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,76 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import type { EdgeInsets } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { LaunchFailureScreen } from '@/components/shell/LaunchFailureScreen';
+import { ThemeProvider } from '@/components/shell/ThemeProvider';
+import { useLaunch } from '@/hooks/useLaunch';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSettings } from '@/hooks/useSettings';
+import type { Services } from '@/lib/services/services';
+import { FONT_ASSETS } from '@/lib/theme/typography';
+
+import { EntryInsetsContext } from './EntryInsetsContext';
+import { RuntimeContext } from './RuntimeContext';
+
+interface AppRootProps {
+  services: Services;
+  safeAreaInsets?: EdgeInsets;
+  /** The router: `<AppRouter />`, or an `ExpoRoot` over the same directory where Metro is absent. */
+  children: ReactNode;
+}
+
+/** The whole app. Each entry point renders it with its own `services`. */
+export function AppRoot({ services, safeAreaInsets, children }: AppRootProps): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...MaterialCommunityIcons.font });
+  const launch = useLaunch(services);
+  const isLoading = launch.status === 'pending' || !(areFontsLoaded || fontError);
+
+  useEffect(() => {
+    if (!isLoading) hideSplashScreen();
+  }, [isLoading]);
+
+  if (isLoading) return null;
+  if (launch.status === 'failed') {
+    return (
+      <ThemeProvider appearance="system">
+        <LaunchFailureScreen error={launch.error} onRetry={launch.retry} />
+      </ThemeProvider>
+    );
+  }
+  return (
+    <RuntimeContext value={launch.app.runtime}>
+      <StoreProvider store={launch.app.store}>
+        <EntryInsetsContext value={safeAreaInsets}>
+          <RunningApp>{children}</RunningApp>
+        </EntryInsetsContext>
+      </StoreProvider>
+    </RuntimeContext>
+  );
+}
+
+function RunningApp({ children }: { children: ReactNode }): ReactNode {
+  const runtime = useRuntime();
+  const { appearance } = useSettings();
+
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => void runtime.startBackgroundWork());
+    return () => {
+      cancelAnimationFrame(frameId);
+      void runtime.stopBackgroundWork();
+    };
+  }, [runtime]);
+
+  return (
+    <ThemeProvider appearance={appearance}>
+      <GestureHandlerRootView>
+        <KeyboardProvider>{children}</KeyboardProvider>
+      </GestureHandlerRootView>
+    </ThemeProvider>
+  );
+}

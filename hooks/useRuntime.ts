@@ -1,0 +1,8 @@
+import { RuntimeContext } from '@/context/RuntimeContext';
+import type { Runtime } from '@/lib/features/runtime/runtime';
+
+import { useRequiredContext } from './useRequiredContext';
+
+export function useRuntime(): Runtime {
+  return useRequiredContext(RuntimeContext, 'RuntimeContext');
+}

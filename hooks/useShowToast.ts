@@ -1,0 +1,7 @@
+import { ToastContext, type Toast } from '@/context/ToastContext';
+
+import { useRequiredContext } from './useRequiredContext';
+
+export function useShowToast(): (toast: Toast) => void {
+  return useRequiredContext(ToastContext, 'ToastContext');
+}

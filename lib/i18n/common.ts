@@ -1,0 +1,27 @@
+import { formatCount } from './format';
+
+export const commonStrings = {
+  appName: 'Wristfolio',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  import: 'Import',
+  loading: 'Loading',
+  openMenu: 'Open menu',
+  retry: 'Retry',
+  save: 'Save',
+  scan: 'Scan',
+  uncategorized: 'Uncategorized',
+  documentCount: (count: number) => formatCount(count, 'document', 'documents'),
+  pageCount: (count: number) => formatCount(count, 'page', 'pages'),
+  pageNumber: (pageNumber: number) => `Page ${pageNumber}`,
+  pageMissing: 'Page unavailable',
+  storageFull: 'Not enough storage',
+  storageFullAdvice: 'Free up some space on your phone, then try again. Nothing was lost.',
+  actionFailed: 'That didn’t work. Please try again.',
+  loadFailedTitle: 'This couldn’t be loaded',
+  loadFailedMessage: 'Your documents are safe. Try again in a moment.',
+} as const;

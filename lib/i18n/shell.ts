@@ -1,0 +1,19 @@
+export const shellStrings = {
+  tagline: 'Your papers, at a glance',
+  promise: 'No account. Works offline.',
+  closeMenu: 'Close menu',
+  library: 'Library',
+  watchItems: 'Watch Items',
+  categories: 'Categories',
+  settings: 'Settings',
+  backToLibrary: 'Back to Library',
+  crashTitle: 'Something went wrong',
+  crashMessage: 'Your documents are safe. Go back to the Library and try again.',
+  notFoundTitle: 'Nothing to show here',
+  notFoundMessage: 'That link doesn’t lead anywhere in Wristfolio.',
+  newerDatabaseTitle: 'Update Wristfolio',
+  newerDatabaseMessage:
+    'Your library was saved by a newer version of the app. Update to open it. Nothing was deleted.',
+  openFailedTitle: 'Your library can’t be opened',
+  openFailedMessage: 'Nothing was deleted. Try again, or restart your phone if this continues.',
+} as const;

@@ -1,0 +1,6 @@
+import type { AppThunk } from './store';
+
+/** Runs once at launch, before the first frame: loads the slice and subscribes it to the runtime. */
+export function connectDraft(): AppThunk<Promise<void>> {
+  return async () => {};
+}

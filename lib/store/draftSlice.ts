@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const draftSlice = createSlice({ name: 'draft', initialState: {}, reducers: {} });

@@ -1,0 +1,40 @@
+import type { Dispatch } from '@reduxjs/toolkit';
+
+import type { LibraryEvents } from '@/lib/features/runtime/libraryEvents';
+
+import { libraryApi } from './libraryApi';
+
+type Tags = Parameters<typeof libraryApi.util.invalidateTags>[0];
+
+/** Refetches the cached reads that each event outdates. */
+export function invalidateOnEvents(events: LibraryEvents, dispatch: Dispatch): void {
+  const invalidateTags = (tags: Tags): void => void dispatch(libraryApi.util.invalidateTags(tags));
+
+  events.on('documentsChanged', ({ documentIds }) =>
+    invalidateTags([
+      'DocumentList',
+      ...documentIds.flatMap((id) => [
+        { type: 'Document' as const, id },
+        { type: 'Recognition' as const, id },
+      ]),
+    ]),
+  );
+  events.on('documentOpened', () => invalidateTags(['OpenedOrder']));
+  events.on('recognitionChanged', ({ documentId, pageId }) =>
+    invalidateTags([
+      'SearchIndex',
+      { type: 'Recognition', id: documentId },
+      { type: 'PageRecognition', id: pageId },
+    ]),
+  );
+  events.on('categoriesChanged', () => invalidateTags(['Categories', 'DocumentList', 'Document']));
+  events.on('watchItemsChanged', ({ documentIds }) =>
+    invalidateTags([
+      'WatchItemList',
+      ...documentIds.map((id) => ({ type: 'WatchItem' as const, id })),
+    ]),
+  );
+  events.on('settingsChanged', () => invalidateTags(['Settings']));
+  // Resetting, unlike invalidating, also drops the cached content of deleted documents at once.
+  events.on('allDataDeleted', () => dispatch(libraryApi.util.resetApiState()));
+}

@@ -1,0 +1,24 @@
+import { createRuntime, type Runtime } from '@/lib/features/runtime/runtime';
+import type { Services } from '@/lib/services/services';
+
+import { connectDraft } from './connectDraft';
+import { connectWatch } from './connectWatch';
+import { settingsApi } from './settingsApi';
+import { createStore, type AppStore } from './store';
+
+export interface LaunchedApp {
+  runtime: Runtime;
+  store: AppStore;
+}
+
+/** Opens the library and loads only what the first frame needs. */
+export async function launchApp(services: Services): Promise<LaunchedApp> {
+  const runtime = await createRuntime(services);
+  const store = createStore(runtime);
+  await Promise.all([
+    store.dispatch(settingsApi.endpoints.getSettings.initiate()),
+    store.dispatch(connectDraft()),
+    store.dispatch(connectWatch()),
+  ]);
+  return { runtime, store };
+}

@@ -1,0 +1,8 @@
+import { createDependencies } from '@/lib/features/runtime/dependencies';
+import { createFakeServices } from '@/test/fakes/fakeServices';
+
+/** Returns the fake services together with a migrated database. No worker is running. */
+export async function createTestDependencies() {
+  const services = await createFakeServices();
+  return { ...services, ...(await createDependencies(services)) };
+}
