@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react';
+import { Controller, type Control } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { ToggleRow } from '@/components/Row';
+import { SectionHeader } from '@/components/SectionHeader';
+import { TextField } from '@/components/TextField';
+import type { DocumentInfo } from '@/lib/features/documents/document';
+import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '@/lib/features/documents/documentInfoSchema';
+import { countCharacters } from '@/lib/features/text/typedText';
+import { documentFormStrings as strings } from '@/lib/i18n/documentForm';
+
+import { CategoryPicker } from './CategoryPicker';
+
+interface DocumentInfoFieldsProps {
+  control: Control<DocumentInfo>;
+  /** Offered as a chip under the title. */
+  titleSuggestion?: string | null;
+  /** False where the form describes several documents, each with a title of its own. */
+  hasTitleField?: boolean;
+}
+
+/** The text fields have no `maxLength`: it counts UTF-16 units, and cuts pasted text silently. */
+export function DocumentInfoFields({
+  control,
+  titleSuggestion,
+  hasTitleField = true,
+}: DocumentInfoFieldsProps): ReactNode {
+  return (
+    <View style={styles.fields}>
+      {hasTitleField && (
+        <Controller
+          control={control}
+          name="title"
+          render={({ field, fieldState }) => (
+            <View>
+              <TextField
+                ref={field.ref}
+                testID="title-input"
+                label={strings.title}
+                counter={strings.counter(countCharacters(field.value), MAX_TITLE_LENGTH)}
+                errorMessage={fieldState.error?.message}
+                value={field.value}
+                onChangeText={field.onChange}
+                onBlur={field.onBlur}
+                returnKeyType="done"
+                // One keystroke replaces a title that was not typed here.
+                selectTextOnFocus={!fieldState.isDirty}
+              />
+              {titleSuggestion && titleSuggestion !== field.value ? (
+                <View style={styles.suggestion}>
+                  <Chip
+                    label={strings.useTitle(titleSuggestion)}
+                    icon="auto-fix"
+                    onPress={() => field.onChange(titleSuggestion)}
+                  />
+                </View>
+              ) : null}
+            </View>
+          )}
+        />
+      )}
+      <View>
+        <SectionHeader label={strings.category} />
+        <Controller
+          control={control}
+          name="categoryId"
+          render={({ field }) => <CategoryPicker value={field.value} onChange={field.onChange} />}
+        />
+      </View>
+      <Controller
+        control={control}
+        name="notes"
+        render={({ field, fieldState }) => (
+          <TextField
+            ref={field.ref}
+            label={strings.notes}
+            placeholder={strings.notesPlaceholder}
+            counter={strings.counter(countCharacters(field.value), MAX_NOTES_LENGTH)}
+            errorMessage={fieldState.error?.message}
+            value={field.value}
+            onChangeText={field.onChange}
+            onBlur={field.onBlur}
+            multiline
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="isFavorite"
+        render={({ field }) => (
+          <Card style={styles.favorite}>
+            <ToggleRow
+              role="switch"
+              label={strings.favorite}
+              icon="star"
+              color="favorite"
+              isChecked={field.value}
+              onChange={field.onChange}
+            />
+          </Card>
+        )}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: 4 },
+  suggestion: { flexDirection: 'row', marginTop: 4 },
+  favorite: { marginTop: 10 },
+});

@@ -1,0 +1,92 @@
+import type { SqlReader } from '@/lib/database/database';
+import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import { indexDocumentInfo } from '@/lib/features/search/searchIndex';
+import { commonStrings } from '@/lib/i18n/common';
+
+import {
+  categoryNameSchema,
+  DuplicateCategoryError,
+  getCategoryNameKey,
+  type Category,
+} from './category';
+import { findCategoryByName, insertCategory } from './categoryRows';
+
+async function assertNameIsAvailable(
+  reader: SqlReader,
+  { id, name }: Omit<Category, 'createdAt'>,
+): Promise<void> {
+  if (getCategoryNameKey(name) === getCategoryNameKey(commonStrings.uncategorized)) {
+    throw new DuplicateCategoryError(commonStrings.uncategorized);
+  }
+  const existingCategory = await findCategoryByName(reader, name);
+  if (existingCategory && existingCategory.id !== id) {
+    throw new DuplicateCategoryError(existingCategory.name);
+  }
+}
+
+async function listDocumentIds(reader: SqlReader, categoryId: string): Promise<string[]> {
+  const rows = await reader.query<{ id: string }>(
+    'SELECT id FROM documents WHERE category_id = ?',
+    [categoryId],
+  );
+  return rows.map((row) => row.id);
+}
+
+/** Rejects with `DuplicateCategoryError` if `name` is taken. */
+export async function createCategory(
+  {
+    database,
+    events,
+    clock,
+    idGenerator,
+  }: Dependencies<'database' | 'events' | 'clock' | 'idGenerator'>,
+  name: string,
+): Promise<Category> {
+  const category = {
+    id: idGenerator.createId(),
+    name: categoryNameSchema.parse(name),
+    createdAt: clock.getTime(),
+  };
+  await database.runTransaction(async (transaction) => {
+    await assertNameIsAvailable(transaction, category);
+    await insertCategory(transaction, category);
+  });
+  events.emit('categoriesChanged');
+  return category;
+}
+
+/** Rejects with `DuplicateCategoryError` if another category has `newName`. */
+export async function renameCategory(
+  { database, events }: Dependencies<'database' | 'events'>,
+  categoryId: string,
+  newName: string,
+): Promise<void> {
+  const name = categoryNameSchema.parse(newName);
+  await database.runTransaction(async (transaction) => {
+    await assertNameIsAvailable(transaction, { id: categoryId, name });
+    await transaction.run('UPDATE categories SET name = ?, name_key = ? WHERE id = ?', [
+      name,
+      getCategoryNameKey(name),
+      categoryId,
+    ]);
+    for (const documentId of await listDocumentIds(transaction, categoryId)) {
+      await indexDocumentInfo(transaction, documentId);
+    }
+  });
+  events.emit('categoriesChanged');
+}
+
+/** The category's documents become uncategorized. */
+export async function deleteCategory(
+  { database, events }: Dependencies<'database' | 'events'>,
+  categoryId: string,
+): Promise<void> {
+  await database.runTransaction(async (transaction) => {
+    const documentIds = await listDocumentIds(transaction, categoryId);
+    await transaction.run('DELETE FROM categories WHERE id = ?', [categoryId]);
+    for (const documentId of documentIds) await indexDocumentInfo(transaction, documentId);
+  });
+  events.emit('categoriesChanged');
+  // The deletion is committed, so a failure to empty the log must not be reported as its failure.
+  await database.truncateLog().catch(() => undefined);
+}

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+import { countCharacters, createLineSchema } from '@/lib/features/text/typedText';
+import { documentFormStrings } from '@/lib/i18n/documentForm';
+
+import type { DocumentInfo } from './document';
+
+export const MAX_TITLE_LENGTH = 80;
+export const MAX_NOTES_LENGTH = 2000;
+
+export const documentInfoSchema = z.object({
+  title: createLineSchema(MAX_TITLE_LENGTH, {
+    required: documentFormStrings.titleRequired,
+    tooLong: documentFormStrings.tooLong(MAX_TITLE_LENGTH),
+  }),
+  categoryId: z.string().nullable(),
+  notes: z
+    .string()
+    // SQLite drivers truncate text at NUL.
+    .overwrite((notes) => notes.replaceAll('\0', ''))
+    .refine(
+      (notes) => countCharacters(notes) <= MAX_NOTES_LENGTH,
+      documentFormStrings.tooLong(MAX_NOTES_LENGTH),
+    ),
+  isFavorite: z.boolean(),
+}) satisfies z.ZodType<DocumentInfo>;
