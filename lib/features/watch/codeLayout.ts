@@ -1,0 +1,126 @@
+import { isLinearFormat, QUIET_ZONE_MODULE_COUNTS } from '@/lib/features/codes/moduleMatrix';
+import type { Rectangle, Size } from '@/lib/services/geometry';
+
+import type { WatchCode } from './messages';
+
+// The Swift twin of this file is targets/watch/Core/CodeLayout.swift. Both are held to
+// test/watch/fixtures/codeLayouts.json. Every length is in pixels, at 2 px per point.
+
+type DrawableCode = Pick<WatchCode, 'format' | 'moduleMatrix'>;
+
+export const SMALLEST_WATCH_SCREEN: Size = { width: 324, height: 394 };
+export const LARGEST_WATCH_SCREEN: Size = { width: 422, height: 514 };
+export const WATCH_SCREENS: Size[] = [
+  SMALLEST_WATCH_SCREEN,
+  { width: 352, height: 430 },
+  { width: 368, height: 448 },
+  { width: 374, height: 446 },
+  { width: 396, height: 484 },
+  { width: 410, height: 502 },
+  { width: 416, height: 496 },
+  LARGEST_WATCH_SCREEN,
+];
+
+// In percent of the screen's width or height.
+const CLOCK_BAND_PERCENT = 20;
+const LABEL_BAND_PERCENT = 12;
+const SIDE_INSET_PERCENT = 3;
+const STRIP_INSET_PERCENT = 36;
+const BAR_HEIGHT_PERCENT = 40;
+
+const MIN_WHOLE_MODULE_SIZE = 2;
+const MIN_SCANNABLE_MODULE_SIZE = 1.7;
+
+export interface CodeLayout {
+  /** A whole number from 2 up. Below 2 it is fractional, and edges are antialiased. */
+  moduleSize: number;
+  /** True if the symbol is turned 90 degrees clockwise. */
+  isRotated: boolean;
+  /** The symbol on the screen, without its quiet zone. */
+  frame: Rectangle;
+  /** `beside` if the symbol runs through the band at the bottom of the screen. */
+  labelPosition: 'below' | 'beside';
+}
+
+function getPercentage(length: number, percent: number): number {
+  return Math.ceil((length * percent) / 100);
+}
+
+/** The area under the clock and the back button, above the label and the rounded corners. */
+function getMainArea({ width, height }: Size): Rectangle {
+  const x = getPercentage(width, SIDE_INSET_PERCENT);
+  const y = getPercentage(height, CLOCK_BAND_PERCENT);
+  const labelHeight = getPercentage(height, LABEL_BAND_PERCENT);
+  return { x, y, width: width - 2 * x, height: height - y - labelHeight };
+}
+
+/** The full-height area between the back button and the clock. */
+function getStripArea({ width, height }: Size): Rectangle {
+  const x = getPercentage(width, STRIP_INSET_PERCENT);
+  return { x, y: 0, width: width - 2 * x, height };
+}
+
+function fitSymbol(
+  { format, moduleMatrix }: DrawableCode,
+  area: Rectangle,
+  isRotated: boolean,
+  barHeight: number,
+): Omit<CodeLayout, 'labelPosition'> {
+  const { columnCount, rows } = moduleMatrix;
+  const isLinear = isLinearFormat(format);
+  const marginCount = 2 * QUIET_ZONE_MODULE_COUNTS[format];
+  const maxLength = isRotated ? area.height : area.width;
+  const maxThickness = isRotated ? area.width : area.height;
+
+  const exactSize = Math.min(
+    maxLength / (columnCount + marginCount),
+    isLinear ? Infinity : maxThickness / (rows.length + marginCount),
+  );
+  const moduleSize = exactSize >= MIN_WHOLE_MODULE_SIZE ? Math.floor(exactSize) : exactSize;
+
+  const length = columnCount * moduleSize;
+  const thickness = isLinear ? Math.min(barHeight, maxThickness) : rows.length * moduleSize;
+  const width = isRotated ? thickness : length;
+  const height = isRotated ? length : thickness;
+  const x = area.x + Math.round((area.width - width) / 2);
+  const y = area.y + Math.round((area.height - height) / 2);
+  return { moduleSize, isRotated, frame: { x, y, width, height } };
+}
+
+/** Places the symbol upright, or rotated if that makes its modules larger. */
+export function computeCodeLayout(code: DrawableCode, screen: Size): CodeLayout {
+  const isLinear = isLinearFormat(code.format);
+  const barHeight = getPercentage(screen.height, BAR_HEIGHT_PERCENT);
+  const mainArea = getMainArea(screen);
+  const upright = fitSymbol(code, mainArea, false, barHeight);
+  const rotated = fitSymbol(code, isLinear ? getStripArea(screen) : mainArea, true, barHeight);
+
+  return rotated.moduleSize > upright.moduleSize
+    ? { ...rotated, labelPosition: isLinear ? 'beside' : 'below' }
+    : { ...upright, labelPosition: 'below' };
+}
+
+/** Returns one rectangle on the screen for each run of dark modules in a row. */
+export function listDarkRectangles(code: DrawableCode, layout: CodeLayout): Rectangle[] {
+  const { rows } = code.moduleMatrix;
+  const { frame, moduleSize, isRotated } = layout;
+  const rowSize = (isRotated ? frame.width : frame.height) / rows.length;
+
+  return rows.flatMap((row, rowIndex) =>
+    [...row.matchAll(/1+/g)].map((run) => {
+      const offset = run.index * moduleSize;
+      const length = run[0].length * moduleSize;
+      if (!isRotated) {
+        const y = frame.y + rowIndex * rowSize;
+        return { x: frame.x + offset, y, width: length, height: rowSize };
+      }
+      const x = frame.x + (rows.length - 1 - rowIndex) * rowSize;
+      return { x, y: frame.y + offset, width: rowSize, height: length };
+    }),
+  );
+}
+
+/** The phone does not know the watch's size, so this judges by the smallest screen. */
+export function isTooDenseForWatch(code: DrawableCode): boolean {
+  return computeCodeLayout(code, SMALLEST_WATCH_SCREEN).moduleSize < MIN_SCANNABLE_MODULE_SIZE;
+}
