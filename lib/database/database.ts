@@ -15,6 +15,8 @@ export interface Database extends SqlReader {
   runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   /** Empties the write-ahead log, which keeps the previous content of deleted rows. */
   truncateLog(): Promise<void>;
+  /** Returns the space of deleted rows to the file system. */
+  vacuum(): Promise<void>;
 }
 
 export function createDatabase(driver: SqlDriver): Database {
@@ -36,6 +38,8 @@ export function createDatabase(driver: SqlDriver): Database {
           throw error;
         }
       }),
+
+    vacuum: () => connectionMutex.runExclusive(() => driver.execute('VACUUM')),
 
     truncateLog: () =>
       connectionMutex.runExclusive(() => driver.execute('PRAGMA wal_checkpoint(TRUNCATE)')),

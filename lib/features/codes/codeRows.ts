@@ -1,4 +1,5 @@
 import type { SqlReader, Transaction } from '@/lib/database/database';
+import { insertRow, updateRow, type ColumnValues } from '@/lib/database/rowWrites';
 import type { Rectangle } from '@/lib/services/geometry';
 
 import type { DetectedCode } from './detectedCode';
@@ -41,22 +42,25 @@ export async function listPageCodes(reader: SqlReader, pageId: string): Promise<
   return rows.map(parseCodeRow);
 }
 
-export async function insertCode(transaction: Transaction, code: DetectedCode): Promise<void> {
-  await transaction.run(
-    `INSERT INTO codes (
-       id, document_id, page_id, format, value_json, payload_base64, symbology_identifier, is_url,
-       bounds_json
-     ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [
-      code.id,
-      code.documentId,
-      code.pageId,
-      code.format,
-      JSON.stringify(code.value),
-      code.payloadBase64,
-      code.symbologyIdentifier,
-      Number(code.isUrl),
-      JSON.stringify(code.bounds),
-    ],
-  );
+function serializeCode(code: DetectedCode): ColumnValues {
+  return {
+    id: code.id,
+    document_id: code.documentId,
+    page_id: code.pageId,
+    format: code.format,
+    value_json: JSON.stringify(code.value),
+    payload_base64: code.payloadBase64,
+    symbology_identifier: code.symbologyIdentifier,
+    is_url: Number(code.isUrl),
+    bounds_json: JSON.stringify(code.bounds),
+  };
+}
+
+export function insertCode(transaction: Transaction, code: DetectedCode): Promise<void> {
+  return insertRow(transaction, 'codes', serializeCode(code));
+}
+
+/** Overwrites the stored row in place, so that the rows that refer to it survive. */
+export function replaceCode(transaction: Transaction, code: DetectedCode): Promise<void> {
+  return updateRow(transaction, 'codes', serializeCode(code));
 }

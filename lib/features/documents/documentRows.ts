@@ -1,4 +1,5 @@
 import type { SqlReader, Transaction } from '@/lib/database/database';
+import { insertRow, updateRow, type ColumnValues } from '@/lib/database/rowWrites';
 import { foldText } from '@/lib/features/search/foldText';
 
 import type { LibraryDocument } from './document';
@@ -31,30 +32,33 @@ export async function getDocument(
   };
 }
 
-export async function insertDocument(
+function serializeDocument(document: LibraryDocument): ColumnValues {
+  return {
+    id: document.id,
+    title: document.title,
+    title_sort_key: getTitleSortKey(document.title),
+    has_default_title: Number(document.hasDefaultTitle),
+    category_id: document.categoryId,
+    notes: document.notes,
+    is_favorite: Number(document.isFavorite),
+    page_count: document.pageCount,
+    source_type: document.sourceType,
+    original_path: document.originalPath,
+    is_edited: Number(document.isEdited),
+    created_at: document.createdAt,
+    updated_at: document.updatedAt,
+    last_opened_at: document.lastOpenedAt,
+  };
+}
+
+export function insertDocument(transaction: Transaction, document: LibraryDocument): Promise<void> {
+  return insertRow(transaction, 'documents', serializeDocument(document));
+}
+
+/** Overwrites the stored row in place, so that the rows that refer to it survive. */
+export function replaceDocument(
   transaction: Transaction,
   document: LibraryDocument,
 ): Promise<void> {
-  await transaction.run(
-    `INSERT INTO documents (
-       id, title, title_sort_key, has_default_title, category_id, notes, is_favorite, page_count,
-       source_type, original_path, is_edited, created_at, updated_at, last_opened_at
-     ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [
-      document.id,
-      document.title,
-      getTitleSortKey(document.title),
-      Number(document.hasDefaultTitle),
-      document.categoryId,
-      document.notes,
-      Number(document.isFavorite),
-      document.pageCount,
-      document.sourceType,
-      document.originalPath,
-      Number(document.isEdited),
-      document.createdAt,
-      document.updatedAt,
-      document.lastOpenedAt,
-    ],
-  );
+  return updateRow(transaction, 'documents', serializeDocument(document));
 }

@@ -1,4 +1,5 @@
 import type { SqlReader, Transaction } from '@/lib/database/database';
+import { insertRow, updateRow, type ColumnValues } from '@/lib/database/rowWrites';
 import type { Rectangle } from '@/lib/services/geometry';
 
 import type { Page, PageImage } from './page';
@@ -53,26 +54,29 @@ export async function listPageImages(reader: SqlReader, documentId: string): Pro
   return rows.map(parsePageRow);
 }
 
-export async function insertPage(transaction: Transaction, page: Page): Promise<void> {
-  await transaction.run(
-    `INSERT INTO pages (
-       id, document_id, order_index, source_path, source_width, source_height, rotation, crop_json,
-       code_scan_status, ocr_status, ocr_language, ocr_text, embedded_text
-     ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [
-      page.id,
-      page.documentId,
-      page.orderIndex,
-      page.sourcePath,
-      page.sourceWidth,
-      page.sourceHeight,
-      page.rotation,
-      serializeCrop(page.crop),
-      page.codeScanStatus,
-      page.ocrStatus,
-      page.ocrLanguage,
-      page.ocrText,
-      page.embeddedText,
-    ],
-  );
+function serializePage(page: Page): ColumnValues {
+  return {
+    id: page.id,
+    document_id: page.documentId,
+    order_index: page.orderIndex,
+    source_path: page.sourcePath,
+    source_width: page.sourceWidth,
+    source_height: page.sourceHeight,
+    rotation: page.rotation,
+    crop_json: serializeCrop(page.crop),
+    code_scan_status: page.codeScanStatus,
+    ocr_status: page.ocrStatus,
+    ocr_language: page.ocrLanguage,
+    ocr_text: page.ocrText,
+    embedded_text: page.embeddedText,
+  };
+}
+
+export function insertPage(transaction: Transaction, page: Page): Promise<void> {
+  return insertRow(transaction, 'pages', serializePage(page));
+}
+
+/** Overwrites the stored row in place, so that the rows that refer to it survive. */
+export function replacePage(transaction: Transaction, page: Page): Promise<void> {
+  return updateRow(transaction, 'pages', serializePage(page));
 }

@@ -7,5 +7,15 @@ export const DERIVED_DIRECTORY = 'derived';
 /** Files that do not outlive the app's process: recognition input, exported PDFs and archives. */
 export const TEMPORARY_DIRECTORY = 'temporary';
 
+/** Files for the share sheet. A recipient can still read one after the sheet has closed. */
+export const EXPORTS_DIRECTORY = `${TEMPORARY_DIRECTORY}/exports`;
+
 /** Watch payloads, each kept until its transfer ends. */
 export const WATCH_TRANSFERS_DIRECTORY = 'watch-transfers';
+
+export const ALL_DIRECTORIES = [
+  SOURCES_DIRECTORY,
+  DERIVED_DIRECTORY,
+  TEMPORARY_DIRECTORY,
+  WATCH_TRANSFERS_DIRECTORY,
+];
