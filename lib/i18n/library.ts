@@ -1,5 +1,70 @@
+import { commonStrings } from './common';
+import { formatCount, formatNumber } from './format';
+
 export const libraryStrings = {
   emptyTitle: 'Scan or import your first document',
   emptyMessage:
     'Keep receipts, tickets and manuals on your phone, and take the part you need on your wrist.',
+  useDarkTheme: 'Switch to dark theme',
+  useLightTheme: 'Switch to light theme',
+
+  searchLabel: 'Search',
+  searchPlaceholder: 'Search titles, text and codes',
+  clearSearch: 'Clear search',
+  recentSearches: 'Recent searches',
+  clearRecentSearches: 'Clear recent searches',
+  resultCount: (count: number) => formatCount(count, 'result', 'results'),
+  notes: 'Notes',
+  noResultsTitle: 'No results',
+  noResultsMessage: 'Check the spelling, or try fewer or shorter words.',
+  noFilteredResultsMessage: 'Nothing under this filter matches your search.',
+  searchAllDocuments: 'Search all documents',
+
+  filters: 'Filters',
+  all: 'All',
+  favorites: 'Favorites',
+  showAllDocuments: 'Show all documents',
+  emptyFilters: {
+    favorites: {
+      title: 'No favorites yet',
+      message: 'Tap the star on a document to keep it here.',
+    },
+    category: {
+      title: 'Nothing in this category',
+      message: 'Touch and hold a document, choose Select, then move it here.',
+    },
+    uncategorized: {
+      title: 'Everything is filed',
+      message: 'Documents without a category show up here.',
+    },
+  },
+
+  sortBy: 'Sort by',
+  sortButton: (sortName: string) => `Sort by ${sortName}`,
+  sorts: { newest: 'Newest', title: 'Title A–Z', recentlyOpened: 'Recently opened' },
+
+  recognizing: 'Recognizing…',
+  favorite: 'Favorite',
+  unfavorite: 'Unfavorite',
+  favoriteDocument: (title: string) => `Favorite ${title}`,
+  unfavoriteDocument: (title: string) => `Unfavorite ${title}`,
+  moreActions: 'More actions',
+  syncToWatch: 'Sync to Watch',
+  select: 'Select',
+
+  selectedCount: (count: number) => `${formatNumber(count)} selected`,
+  selectAll: 'Select all',
+  selectNone: 'Select none',
+  move: 'Move',
+  moveTitle: (count: number) => `Move ${commonStrings.documentCount(count)}`,
+  moved: (count: number) => `${commonStrings.documentCount(count)} moved`,
+  favorited: (count: number) => `${commonStrings.documentCount(count)} added to Favorites`,
+  unfavorited: (count: number) => `${commonStrings.documentCount(count)} removed from Favorites`,
+
+  deleteNamedTitle: (title: string) => `Delete “${title}”?`,
+  deleteTitle: (count: number) => `Delete ${commonStrings.documentCount(count)}?`,
+  deleteMessage: (count: number) =>
+    `${count === 1 ? 'Its' : 'Their'} pages, text and codes will be removed from this phone and from your watch. This can’t be undone.`,
+  deleted: (count: number) =>
+    count === 1 ? 'Document deleted' : `${commonStrings.documentCount(count)} deleted`,
 } as const;

@@ -1,15 +1,11 @@
 import type { SqlReader, Transaction } from '@/lib/database/database';
 import { insertRow, updateRow, type ColumnValues } from '@/lib/database/rowWrites';
-import { foldText } from '@/lib/features/search/foldText';
 
 import type { LibraryDocument } from './document';
+import { getTitleSortKey } from './titleSortKey';
 
 type BooleanField = 'hasDefaultTitle' | 'isFavorite' | 'isEdited';
 type DocumentRow = Omit<LibraryDocument, BooleanField> & Record<BooleanField, number>;
-
-export function getTitleSortKey(title: string): string {
-  return foldText(title);
-}
 
 export async function getDocument(
   reader: SqlReader,

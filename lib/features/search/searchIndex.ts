@@ -1,10 +1,109 @@
 import type { Transaction } from '@/lib/database/database';
+import { listPageCodes } from '@/lib/features/codes/codeRows';
+
+import { listTokenValues } from './tokens';
+
+const SEARCH_TABLE_NAMES = ['search_text', 'search_titles'] as const;
+
+// A private-use character. No query token can equal it, so no phrase matches across two fields.
+const FIELD_SEPARATOR = '\ue000';
+
+interface IndexRow {
+  documentRowId: number;
+  tokens: string;
+}
+
+function serializeTokens(fields: readonly string[]): string {
+  return fields
+    .map((field) => listTokenValues(field).join(' '))
+    .filter((tokens) => tokens !== '')
+    .join(` ${FIELD_SEPARATOR} `);
+}
+
+/** `rowIdSql` computes the rowid from `documentRowId`. A row that is already current is skipped. */
+async function writeIndexRows(
+  transaction: Transaction,
+  tableName: (typeof SEARCH_TABLE_NAMES)[number],
+  rowIdSql: string,
+  rows: readonly IndexRow[],
+): Promise<void> {
+  await transaction.run(
+    `WITH input AS (
+       SELECT value ->> 'documentRowId' AS documentRowId, value ->> 'tokens' AS newTokens
+       FROM json_each(?))
+     INSERT OR REPLACE INTO ${tableName} (rowid, tokens)
+     SELECT ${rowIdSql}, newTokens FROM input
+     WHERE newTokens <> coalesce((SELECT tokens FROM ${tableName} WHERE rowid = ${rowIdSql}), '')`,
+    [JSON.stringify(rows)],
+  );
+}
+
+/** `indexDocumentInfo` for any number of documents, in three statements. */
+export async function indexDocumentsInfo(
+  transaction: Transaction,
+  documentIds: readonly string[],
+): Promise<void> {
+  const documents = await transaction.query<{
+    documentRowId: number;
+    title: string;
+    notes: string;
+    categoryName: string;
+  }>(
+    `SELECT row_id AS documentRowId, title, notes, coalesce(categories.name, '') AS categoryName
+     FROM documents LEFT JOIN categories ON categories.id = category_id
+     WHERE documents.id IN (SELECT value FROM json_each(?)) ORDER BY row_id`,
+    [JSON.stringify(documentIds)],
+  );
+  const titleRows = documents.map(({ documentRowId, title }) => ({
+    documentRowId,
+    tokens: serializeTokens([title]),
+  }));
+  const infoRows = documents.map(({ documentRowId, title, notes, categoryName }) => ({
+    documentRowId,
+    tokens: serializeTokens([title, notes, categoryName]),
+  }));
+  await writeIndexRows(transaction, 'search_titles', 'documentRowId', titleRows);
+  await writeIndexRows(transaction, 'search_text', 'documentRowId << 32', infoRows);
+}
 
 /** Call it after inserting a document or changing its title, notes, category or category name. */
-export async function indexDocumentInfo(
-  _transaction: Transaction,
-  _documentId: string,
-): Promise<void> {}
+export function indexDocumentInfo(transaction: Transaction, documentId: string): Promise<void> {
+  return indexDocumentsInfo(transaction, [documentId]);
+}
 
 /** Call it after changing a page's text or codes. Deleted pages and documents need no call. */
-export async function indexPage(_transaction: Transaction, _pageId: string): Promise<void> {}
+export async function indexPage(transaction: Transaction, pageId: string): Promise<void> {
+  const [page] = await transaction.query<{ documentRowId: number; rowId: number; text: string }>(
+    `SELECT documents.row_id AS documentRowId, pages.row_id AS rowId, ocr_text AS text
+     FROM pages JOIN documents ON documents.id = document_id WHERE pages.id = ?`,
+    [pageId],
+  );
+  if (!page) return;
+  const codes = await listPageCodes(transaction, pageId);
+  const tokens = serializeTokens([page.text, ...codes.map((code) => code.value)]);
+  await writeIndexRows(transaction, 'search_text', `(documentRowId << 32) + ${page.rowId}`, [
+    { documentRowId: page.documentRowId, tokens },
+  ]);
+}
+
+/**
+ * Runs `deleteRows`, then erases the deleted tokens by rewriting the index once. With many rows that
+ * is far faster than `secure-delete`, which rewrites an index page for each token of each row.
+ */
+export async function runBulkDelete(
+  transaction: Transaction,
+  deleteRows: () => Promise<unknown>,
+): Promise<void> {
+  async function runCommand(command: string, argument: number | null): Promise<void> {
+    for (const tableName of SEARCH_TABLE_NAMES) {
+      await transaction.execute(
+        `INSERT INTO ${tableName} (${tableName}, rank) VALUES ('${command}', ${argument})`,
+      );
+    }
+  }
+
+  await runCommand('secure-delete', 0);
+  await deleteRows();
+  await runCommand('optimize', null);
+  await runCommand('secure-delete', 1);
+}

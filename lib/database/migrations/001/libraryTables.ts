@@ -1,3 +1,12 @@
+/** The statement that adds (`+`) or subtracts (`-`) a trigger's row in each filter that lists it. */
+function buildCountUpdate(row: 'new' | 'old', sign: '+' | '-'): string {
+  return `
+    INSERT INTO document_counts (filter_key, document_count)
+    VALUES ('all', ${sign}1), ('favorites', ${sign}${row}.is_favorite),
+      (coalesce(${row}.category_id, 'uncategorized'), ${sign}1)
+    ON CONFLICT DO UPDATE SET document_count = document_count + excluded.document_count;`;
+}
+
 export const LIBRARY_TABLES = `
   CREATE TABLE categories (
     id TEXT PRIMARY KEY,
@@ -25,6 +34,38 @@ export const LIBRARY_TABLES = `
     updated_at INTEGER NOT NULL,
     last_opened_at INTEGER
   ) STRICT;
+
+  -- One index for each sort of each Library filter, so that no list needs a sorting pass.
+  CREATE INDEX documents_by_created ON documents (created_at);
+  CREATE INDEX documents_by_title ON documents (title_sort_key);
+  CREATE INDEX documents_by_opened ON documents (last_opened_at, created_at);
+  CREATE INDEX favorites_by_created ON documents (created_at) WHERE is_favorite = 1;
+  CREATE INDEX favorites_by_title ON documents (title_sort_key) WHERE is_favorite = 1;
+  CREATE INDEX favorites_by_opened ON documents (last_opened_at, created_at) WHERE is_favorite = 1;
+  CREATE INDEX category_by_created ON documents (category_id, created_at);
+  CREATE INDEX category_by_title ON documents (category_id, title_sort_key);
+  CREATE INDEX category_by_opened ON documents (category_id, last_opened_at, created_at);
+
+  -- count(*) reads a whole index, so triggers keep the counts. A missing row stands for 0.
+  CREATE TABLE document_counts (
+    -- 'all', 'favorites', 'uncategorized' or a category id.
+    filter_key TEXT PRIMARY KEY,
+    document_count INTEGER NOT NULL
+  ) STRICT, WITHOUT ROWID;
+
+  CREATE TRIGGER count_inserted_document AFTER INSERT ON documents BEGIN
+    ${buildCountUpdate('new', '+')}
+  END;
+  CREATE TRIGGER count_deleted_document AFTER DELETE ON documents BEGIN
+    ${buildCountUpdate('old', '-')}
+  END;
+  CREATE TRIGGER count_updated_document AFTER UPDATE OF category_id, is_favorite ON documents BEGIN
+    ${buildCountUpdate('old', '-')}
+    ${buildCountUpdate('new', '+')}
+  END;
+  CREATE TRIGGER delete_category_count AFTER DELETE ON categories BEGIN
+    DELETE FROM document_counts WHERE filter_key = old.id;
+  END;
 
   CREATE TABLE pages (
     row_id INTEGER PRIMARY KEY,

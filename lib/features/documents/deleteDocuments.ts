@@ -1,0 +1,57 @@
+import type { Transaction } from '@/lib/database/database';
+import { getDerivedDirectory } from '@/lib/features/pages/pageFiles';
+import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import { runBulkDelete } from '@/lib/features/search/searchIndex';
+import { EXPORTS_DIRECTORY } from '@/lib/features/sharing/exportPaths';
+import { deleteUnreferencedFiles } from '@/lib/features/storage/unreferencedFiles';
+
+// Erasing one page from the search index costs about as much as rewriting this many.
+const BULK_DELETE_PAGE_RATIO = 300;
+
+/** Returns the paths that the deleted rows referred to. */
+async function deleteDocumentRows(
+  transaction: Transaction,
+  documentIds: readonly string[],
+): Promise<string[]> {
+  const parameters = [JSON.stringify(documentIds)];
+  const pages = await transaction.query<{
+    id: string;
+    sourcePath: string;
+    originalPath: string | null;
+  }>(
+    `SELECT pages.id, source_path AS sourcePath, original_path AS originalPath
+     FROM documents JOIN pages ON pages.document_id = documents.id
+     WHERE documents.id IN (SELECT value FROM json_each(?))`,
+    parameters,
+  );
+  const [library] = await transaction.query<{ pageCount: number }>(
+    'SELECT count(*) AS pageCount FROM pages',
+  );
+
+  const deleteRows = (): Promise<unknown> =>
+    transaction.run(
+      'DELETE FROM documents WHERE id IN (SELECT value FROM json_each(?))',
+      parameters,
+    );
+  const isBulkDelete = pages.length * BULK_DELETE_PAGE_RATIO >= (library?.pageCount ?? 0);
+  await (isBulkDelete ? runBulkDelete(transaction, deleteRows) : deleteRows());
+
+  return pages
+    .flatMap((page) => [page.sourcePath, page.originalPath, getDerivedDirectory(page.id)])
+    .filter((path) => path !== null);
+}
+
+/** Deletes the documents with their pages, codes, index rows and files. Unknown ids are ignored. */
+export async function deleteDocuments(
+  dependencies: Dependencies<'database' | 'events' | 'fileStore' | 'storageMutex'>,
+  documentIds: readonly string[],
+): Promise<void> {
+  const { database, events, fileStore } = dependencies;
+  const paths = await database.runTransaction((transaction) =>
+    deleteDocumentRows(transaction, documentIds),
+  );
+  events.emit('documentsChanged', { documentIds });
+  // The deletion is committed, so a failed clean-up must not report it as failed.
+  await Promise.allSettled([database.truncateLog(), fileStore.delete(EXPORTS_DIRECTORY)]);
+  await deleteUnreferencedFiles(dependencies, paths);
+}
