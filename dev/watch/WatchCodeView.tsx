@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import { computeCodeLayout, listDarkRectangles } from '@/lib/features/watch/codeLayout';
+import type { WatchCode } from '@/lib/features/watch/messages';
+
+import styles from './watch.module.css';
+
+/** A 45 mm watch, in pixels. */
+const SCREEN = { width: 396, height: 484 };
+
+export function WatchCodeView({ code }: { code: WatchCode }): ReactNode {
+  const layout = computeCodeLayout(code, SCREEN);
+  const path = listDarkRectangles(code, layout)
+    .map(({ x, y, width, height }) => `M${x} ${y}h${width}v${height}h${-width}z`)
+    .join('');
+
+  return (
+    <>
+      <svg
+        className={styles.code}
+        viewBox={`0 0 ${SCREEN.width} ${SCREEN.height}`}
+        role="img"
+        aria-label={code.label}
+        data-testid="watch-code"
+      >
+        <path d={path} />
+      </svg>
+      <span className={layout.labelPosition === 'below' ? styles.codeLabel : styles.sideCodeLabel}>
+        {code.label}
+      </span>
+    </>
+  );
+}
