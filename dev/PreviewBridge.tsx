@@ -1,0 +1,35 @@
+import { useEffect } from 'react';
+
+import { useRuntime } from '@/hooks/useRuntime';
+import type { Runtime } from '@/lib/features/runtime/runtime';
+
+import { setLifecycleState } from './services/appLifecycle';
+import { deviceLog } from './services/deviceLog';
+import { updateDeviceState } from './services/deviceState';
+import { shareFiles } from './services/sharing';
+
+interface PreviewControls {
+  deviceLog: typeof deviceLog;
+  runtime: Runtime;
+  setLifecycleState: typeof setLifecycleState;
+  shareFiles: typeof shareFiles;
+  updateDeviceState: typeof updateDeviceState;
+}
+
+declare global {
+  interface Window {
+    /** Set in the app's window once the app has launched. */
+    preview?: PreviewControls;
+  }
+}
+
+/** Gives the frame and the end-to-end tests access to the stand-ins, as `window.preview`. */
+export function PreviewBridge(): null {
+  const runtime = useRuntime();
+
+  useEffect(() => {
+    window.preview = { deviceLog, runtime, setLifecycleState, shareFiles, updateDeviceState };
+  }, [runtime]);
+
+  return null;
+}

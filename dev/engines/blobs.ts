@@ -1,0 +1,30 @@
+import type { IncomingFile } from '@/lib/services/fileStore';
+
+const temporaryUris = new Set<string>();
+
+/** Reads a stored or a temporary file. */
+export async function readBlob(uri: string): Promise<Blob> {
+  const response = await fetch(uri);
+  if (!response.ok) throw new Error(`ENOENT: no file at ${uri}`);
+  return response.blob();
+}
+
+/** The preview's temporary files are object URLs. */
+export function createTemporaryUri(blob: Blob): string {
+  const uri = URL.createObjectURL(blob);
+  temporaryUris.add(uri);
+  return uri;
+}
+
+export function createIncomingFile(file: File): IncomingFile {
+  return { name: file.name, uri: createTemporaryUri(file) };
+}
+
+export function deleteTemporaryUri(uri: string): void {
+  temporaryUris.delete(uri);
+  URL.revokeObjectURL(uri);
+}
+
+export function deleteAllTemporaryUris(): void {
+  temporaryUris.forEach(deleteTemporaryUri);
+}

@@ -1,0 +1,27 @@
+import { spawn } from 'node:child_process';
+
+import { PREVIEW_DIRECTORY } from './paths';
+import { prepareEngines } from './prepareEngines';
+
+const OFFLINE_ENVIRONMENT = {
+  // The --offline flag conflicts with --localhost.
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // Without it, the CLI downloads React Native DevTools.
+  EXPO_UNSTABLE_HEADLESS: '1',
+  // Dependencies are declared in the app's package.json, not in the preview's.
+  EXPO_NO_WEB_SETUP: '1',
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
+};
+
+/** Generates the preview's static files, then runs the Expo CLI and exits with its status. */
+export async function runExpo(cliArguments: string[]): Promise<void> {
+  await prepareEngines();
+  const expoProcess = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {
+    cwd: PREVIEW_DIRECTORY,
+    env: { ...process.env, ...OFFLINE_ENVIRONMENT },
+    stdio: 'inherit',
+  });
+  process.on('SIGTERM', () => expoProcess.kill());
+  expoProcess.on('exit', (exitCode) => process.exit(exitCode ?? 1));
+}

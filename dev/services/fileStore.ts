@@ -1,0 +1,108 @@
+import { deleteAllTemporaryUris, deleteTemporaryUri, readBlob } from '@/dev/engines/blobs';
+import { TEMPORARY_DIRECTORY } from '@/lib/features/storage/directories';
+import type { FileStore } from '@/lib/services/fileStore';
+
+import {
+  findEntry,
+  ignoreNotFound,
+  listEntries,
+  measureEntry,
+  openFile,
+  openParent,
+  splitPath,
+} from './opfs';
+
+declare global {
+  // Browsers implement it for the origin private file system. TypeScript's DOM types lack it.
+  interface FileSystemFileHandle {
+    move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
+  }
+}
+
+async function readFile(path: string): Promise<File> {
+  return (await openFile(path)).getFile();
+}
+
+async function openStream(path: string): Promise<FileSystemWritableFileStream> {
+  return (await openFile(path, { create: true })).createWritable();
+}
+
+async function writeFile(path: string, content: Blob | Uint8Array): Promise<void> {
+  const stream = await openStream(path);
+  await stream.write(content as FileSystemWriteChunkType);
+  await stream.close();
+}
+
+async function moveFile(sourcePath: string, destinationPath: string): Promise<void> {
+  const { directory, name } = await openParent(destinationPath, { create: true });
+  await (await openFile(sourcePath)).move(directory, name);
+}
+
+async function deleteEntry(path: string): Promise<void> {
+  const { directory, name } = await openParent(path);
+  await directory.removeEntry(name, { recursive: true });
+}
+
+/** Resolves once the URIs from `fileStore.getUri` can be fetched. */
+export async function startFileServer(): Promise<void> {
+  const { serviceWorker } = navigator;
+  if (serviceWorker.controller) return;
+  await serviceWorker.register('/fileServiceWorker.js');
+  const { active } = await serviceWorker.ready;
+  await new Promise((resolve) => {
+    serviceWorker.addEventListener('controllerchange', resolve, { once: true });
+    active?.postMessage('claim');
+  });
+}
+
+export const fileStore: FileStore = {
+  getUri: (path) => [location.origin, ...splitPath(path).map(encodeURIComponent)].join('/'),
+  exists: async (path) => (await findEntry(path)) !== null,
+  getByteCount: async (path) => measureEntry(await findEntry(path)),
+
+  async getAvailableByteCount() {
+    const { quota = 0, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
+
+  async list(directoryPath) {
+    const entries = await listEntries(await findEntry(directoryPath));
+    return entries.map(({ name, kind }) => ({ name, isDirectory: kind === 'directory' }));
+  },
+
+  readBytes: async (path) => new Uint8Array(await (await readFile(path)).arrayBuffer()),
+  writeBytes: writeFile,
+
+  async openReader(path) {
+    const file = await readFile(path);
+    return {
+      byteCount: file.size,
+      read: async (offset, length) =>
+        new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+      close: async () => undefined,
+    };
+  },
+
+  async openWriter(path) {
+    const stream = await openStream(path);
+    return {
+      write: (bytes) => stream.write(bytes as FileSystemWriteChunkType),
+      close: () => stream.close(),
+    };
+  },
+
+  copy: async (sourcePath, destinationPath) =>
+    writeFile(destinationPath, await readFile(sourcePath)),
+  move: moveFile,
+
+  async moveIn(uri, destinationPath) {
+    // The destination appears complete or not at all, as it does after a rename on the phone.
+    const stagingPath = `${TEMPORARY_DIRECTORY}/${crypto.randomUUID()}`;
+    await writeFile(stagingPath, await readBlob(uri));
+    await moveFile(stagingPath, destinationPath);
+    deleteTemporaryUri(uri);
+  },
+
+  delete: async (path) => void (await deleteEntry(path).catch(ignoreNotFound)),
+  clearExternalCopies: async () => deleteAllTemporaryUris(),
+};

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { createRoot } from 'react-dom/client';
+
+import './system.css';
+
+interface DialogOptions<Result> {
+  label: string;
+  className: 'system-alert' | 'system-browser' | 'system-scanner';
+  /** The result when the dialog is closed with Escape. */
+  cancelResult: Result;
+  render: (close: (result: Result) => void) => ReactNode;
+}
+
+/** Covers the app with a view that belongs to the operating system on a phone. */
+export function presentDialog<Result>(options: DialogOptions<Result>): Promise<Result> {
+  const dialog = document.body.appendChild(document.createElement('dialog'));
+  dialog.ariaLabel = options.label;
+  dialog.className = options.className;
+  const root = createRoot(dialog);
+
+  return new Promise((resolve) => {
+    function close(result: Result): void {
+      root.unmount();
+      dialog.remove();
+      resolve(result);
+    }
+    dialog.onclose = () => close(options.cancelResult);
+    root.render(options.render(close));
+    dialog.showModal();
+  });
+}
