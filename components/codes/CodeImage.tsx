@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { PagePicture } from '@/components/PagePicture';
+import { useModuleMatrix } from '@/hooks/useModuleMatrix';
+import { usePalette } from '@/hooks/usePalette';
+import type { DetectedCode } from '@/lib/features/codes/detectedCode';
+import { codeStrings, getFormatName } from '@/lib/i18n/codes';
+import { useGetCodeAreaQuery } from '@/lib/store/codesApi';
+
+import { CodeSymbol } from './CodeSymbol';
+
+interface CodeImageProps {
+  code: DetectedCode;
+  /** Must give the image its size. */
+  style?: StyleProp<ViewStyle>;
+}
+
+function CodeArea({ code }: Pick<CodeImageProps, 'code'>): ReactNode {
+  const { currentData: area } = useGetCodeAreaQuery(code);
+  return area && <PagePicture page={area} variant="preview" style={styles.area} />;
+}
+
+/** Shows the redrawn code on white, or its area of the page if it cannot be redrawn exactly. */
+export function CodeImage({ code, style }: CodeImageProps): ReactNode {
+  const palette = usePalette();
+  const matrix = useModuleMatrix(code);
+  const getLabel = matrix === null ? codeStrings.codeArea : codeStrings.codeImage;
+
+  return (
+    <View
+      testID="code-image"
+      accessible
+      role="img"
+      aria-label={getLabel(getFormatName(code.format))}
+      aria-busy={matrix === undefined}
+      // Smart Invert would otherwise turn the code white on black, which many scanners refuse.
+      accessibilityIgnoresInvertColors
+      style={[{ backgroundColor: palette.paper }, style]}
+    >
+      {matrix && <CodeSymbol format={code.format} matrix={matrix} />}
+      {matrix === null && <CodeArea code={code} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1, borderWidth: 0 },
+});

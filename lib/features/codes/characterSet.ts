@@ -1,0 +1,75 @@
+import { isBinaryValue, toByteString } from './payload';
+
+/** The Extended Channel Interpretation (ECI) numbers that declare a character set in a symbol. */
+const ECI = { latin1: 3, shiftJis: 20, utf16BigEndian: 25, utf8: 26 } as const;
+
+type Eci = (typeof ECI)[keyof typeof ECI];
+
+// These patterns match byte strings.
+const DOUBLE_BYTE = String.raw`[\x81-\x9f\xe0-\xef][\x40-\x7e\x80-\xfc]`;
+const KATAKANA_BYTE = String.raw`[\xa1-\xdf]`;
+const DOUBLE_BYTE_PATTERN = new RegExp(DOUBLE_BYTE, 'g');
+const KATAKANA_PATTERN = new RegExp(KATAKANA_BYTE, 'g');
+const C1_CONTROL_PATTERN = /[\x80-\x9f]/;
+const LATIN1_SYMBOL_PATTERN = /[\xa0-\xbf\xd7\xf7]/g;
+
+/** Returns `D` per double-byte character, `K` per half-width katakana and `a` per ASCII byte. */
+function classifyShiftJisCharacters(byteString: string): string | null {
+  const classes = byteString
+    .replace(DOUBLE_BYTE_PATTERN, '\u0100')
+    .replace(/[\x00-\x7f]/g, 'a')
+    .replace(KATAKANA_PATTERN, 'K')
+    .replaceAll('\u0100', 'D');
+  return /^[aKD]*$/.test(classes) ? classes : null;
+}
+
+function decodeUtf8(bytes: Uint8Array): string | null {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    return null;
+  }
+}
+
+function encodeUtf16BigEndian(text: string): string {
+  return text.replace(/[^]/g, (unit) =>
+    String.fromCharCode(unit.charCodeAt(0) >> 8, unit.charCodeAt(0) & 0xff),
+  );
+}
+
+/** Returns the character set in which `bytes` spell `value`, or null if it is none of `ECI`. */
+function findActualEci(bytes: Uint8Array, value: string): Eci | null {
+  const byteString = toByteString(bytes);
+  if (decodeUtf8(bytes) === value) return ECI.utf8;
+  if (byteString === value) return ECI.latin1;
+  if (byteString === encodeUtf16BigEndian(value)) return ECI.utf16BigEndian;
+  // Hermes cannot decode Shift JIS, so the bytes are compared with the kinds of their characters.
+  const valueClasses = value.replace(/[^]/g, (character) => {
+    if (character < '\x80') return 'a';
+    return /[\uff61-\uff9f]/.test(character) ? 'K' : 'D';
+  });
+  return classifyShiftJisCharacters(byteString) === valueClasses ? ECI.shiftJis : null;
+}
+
+/** Returns the character set that a ZXing-based scanner assumes for `bytes` without an ECI. */
+function predictAssumedEci(bytes: Uint8Array): Eci {
+  if (decodeUtf8(bytes) !== null) return ECI.utf8;
+  const byteString = toByteString(bytes);
+  const classes = classifyShiftJisCharacters(byteString);
+  if (classes === null) return ECI.latin1;
+
+  const hasJapaneseWord = /DDD|KKK|^[aD]*KK[aD]*$/.test(classes);
+  const symbolCount = byteString.match(LATIN1_SYMBOL_PATTERN)?.length ?? 0;
+  const isUnlikelyLatin1 = C1_CONTROL_PATTERN.test(byteString) || symbolCount >= bytes.length / 10;
+  return hasJapaneseWord || isUnlikelyLatin1 ? ECI.shiftJis : ECI.latin1;
+}
+
+/**
+ * Returns the ECI without which `bytes` would not decode to `value`, or null. A needless ECI is
+ * harmful: it changes the data that a gate's scanner transmits.
+ */
+export function getRequiredEci(bytes: Uint8Array, value: string): number | null {
+  if (isBinaryValue(value)) return null;
+  const actualEci = findActualEci(bytes, value);
+  return actualEci === predictAssumedEci(bytes) ? null : actualEci;
+}

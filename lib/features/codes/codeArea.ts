@@ -1,0 +1,24 @@
+import type { PageImage } from '@/lib/features/pages/page';
+import { getEditedSize } from '@/lib/features/pages/pageGeometry';
+
+import type { DetectedCode } from './detectedCode';
+
+const MARGIN_RATIO = 0.15;
+
+/** Returns `page` cropped to the code and a margin around it. */
+export function getCodeArea(page: PageImage, { bounds }: Pick<DetectedCode, 'bounds'>): PageImage {
+  const pageSize = getEditedSize(page);
+  const margin =
+    MARGIN_RATIO * Math.max(bounds.width * pageSize.width, bounds.height * pageSize.height, 1);
+  const left = Math.max(0, Math.floor(bounds.x * pageSize.width - margin));
+  const top = Math.max(0, Math.floor(bounds.y * pageSize.height - margin));
+  const right = Math.min(pageSize.width, (bounds.x + bounds.width) * pageSize.width + margin);
+  const bottom = Math.min(pageSize.height, (bounds.y + bounds.height) * pageSize.height + margin);
+  const crop = {
+    x: (page.crop?.x ?? 0) + left,
+    y: (page.crop?.y ?? 0) + top,
+    width: Math.ceil(right) - left,
+    height: Math.ceil(bottom) - top,
+  };
+  return { ...page, crop };
+}

@@ -1,0 +1,53 @@
+import type BwipJs from 'bwip-js/generic';
+
+import type { CodeFormat } from '@/lib/services/codeDetector';
+
+import { getEncoderInput } from './encoderInput';
+import type { ModuleMatrix } from './moduleMatrix';
+import type { CodeContent } from './payload';
+
+type RawSymbol = ReturnType<typeof BwipJs.raw>[number];
+
+/** Encoder options in order of preference. A later entry holds a payload that an earlier cannot. */
+const SYMBOL_OPTIONS: Partial<Record<CodeFormat, object[]>> = {
+  qr: [{ eclevel: 'M' }, { eclevel: 'L' }],
+  aztec: [{ eclevel: 23 }, { eclevel: 5 }],
+  // The default is about three times as wide as high, which leaves tiny modules on a watch.
+  pdf417: [3, 4, 6, 8, 12, 16].map((columns) => ({ columns })),
+};
+
+function toModuleMatrix(symbol: RawSymbol): ModuleMatrix {
+  if ('sbs' in symbol) {
+    const row = symbol.sbs
+      .map((width, index) => (index % 2 === 0 ? '1' : '0').repeat(width))
+      .join('')
+      .replace(/0+$/, '');
+    return { columnCount: row.length, rows: [row] };
+  }
+  // `pixs` has each PDF417 row once, while `pixy` counts the 3 modules of its height.
+  const { pixs: modules, pixx: columnCount, pixy: rowCount } = symbol;
+  const rowHeight = (rowCount * columnCount) / modules.length;
+  const rows = Array.from({ length: rowCount }, (_, rowIndex) => {
+    const offset = Math.floor(rowIndex / rowHeight) * columnCount;
+    return modules.slice(offset, offset + columnCount).join('');
+  });
+  return { columnCount, rows };
+}
+
+/** Encodes the code's exact payload. Returns null where that is unknown or cannot be encoded. */
+export async function encodeCode(code: CodeContent): Promise<ModuleMatrix | null> {
+  const input = getEncoderInput(code);
+  if (!input) return null;
+  // The encoder is about 2 MB of code, which must not be evaluated at launch.
+  const { default: bwipJs } = await import('bwip-js/generic');
+
+  for (const options of SYMBOL_OPTIONS[code.format] ?? [{}]) {
+    try {
+      const [matrix] = bwipJs.raw({ ...input, ...options }).map(toModuleMatrix);
+      if (matrix && matrix.rows.length <= matrix.columnCount) return matrix;
+    } catch {
+      // The encoder throws if the payload is invalid for the format or too long for `options`.
+    }
+  }
+  return null;
+}

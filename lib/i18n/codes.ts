@@ -1,0 +1,87 @@
+import type { BoardingPass } from '@/lib/features/codes/boardingPass';
+import { describeCode } from '@/lib/features/codes/describeCode';
+import type { CodeContent } from '@/lib/features/codes/payload';
+import type { CodeFormat } from '@/lib/services/codeDetector';
+
+import { formatCount } from './format';
+
+const MAX_LABEL_CHARACTER_COUNT = 60;
+
+const FORMAT_NAMES: Record<CodeFormat, string> = {
+  qr: 'QR',
+  ean13: 'EAN-13',
+  ean8: 'EAN-8',
+  upc_a: 'UPC-A',
+  upc_e: 'UPC-E',
+  code128: 'Code 128',
+  code39: 'Code 39',
+  pdf417: 'PDF417',
+  aztec: 'Aztec',
+  datamatrix: 'Data Matrix',
+};
+
+export const codeStrings = {
+  binaryData: (byteCount: number | null) =>
+    byteCount === null ? 'Binary data' : `Binary data · ${formatCount(byteCount, 'byte', 'bytes')}`,
+  wifiNetwork: (networkName: string) => `Wi-Fi · ${networkName}`,
+  codeImage: (formatName: string) => `${formatName} code`,
+  codeArea: (formatName: string) => `${formatName} code, as it appears on the page`,
+} as const;
+
+// A flight's date is a calendar date, which must not shift with the phone's time zone.
+const flightDateFormat = new Intl.DateTimeFormat(undefined, {
+  day: 'numeric',
+  month: 'short',
+  timeZone: 'UTC',
+});
+
+export function getFormatName(format: CodeFormat): string {
+  return FORMAT_NAMES[format];
+}
+
+export function formatFlightDate(date: number): string {
+  return flightDateFormat.format(date);
+}
+
+function joinParts(parts: readonly (string | null)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+function getFlightParts({ legs }: BoardingPass): (string | null)[] {
+  const [{ origin, flight, date }] = legs;
+  const route = [origin, ...legs.map((leg) => leg.destination)].join(' → ');
+  return [route, flight, date === null ? null : formatFlightDate(date)];
+}
+
+export function getBoardingPassTitle(pass: BoardingPass): string {
+  return joinParts(getFlightParts(pass));
+}
+
+function abbreviateText(text: string): string {
+  const characters = Array.from(text.replace(/[\s\p{Cc}]+/gu, ' ').trim());
+  if (characters.length <= MAX_LABEL_CHARACTER_COUNT) return characters.join('');
+  return `${characters.slice(0, MAX_LABEL_CHARACTER_COUNT - 1).join('')}…`;
+}
+
+/** Returns one short line that says what the code is, for lists and the watch. */
+export function getCodeLabel(code: CodeContent, referenceTime?: number): string {
+  const description = describeCode(code, referenceTime);
+  switch (description.kind) {
+    case 'boardingPass':
+      // The passenger and seat come first, so that a truncated label still identifies the pass.
+      return joinParts([
+        description.passenger,
+        description.legs[0].seat,
+        ...getFlightParts(description),
+      ]);
+    case 'wifi':
+      return abbreviateText(codeStrings.wifiNetwork(description.networkName));
+    case 'link':
+      return description.host;
+    case 'binary':
+      return codeStrings.binaryData(description.byteCount);
+    case 'unsupportedLink':
+    case 'text':
+      return abbreviateText(code.value) || getFormatName(code.format);
+  }
+}

@@ -1,0 +1,28 @@
+import { getCodeArea } from '@/lib/features/codes/codeArea';
+import type { DetectedCode } from '@/lib/features/codes/detectedCode';
+import { encodeCode } from '@/lib/features/codes/encodeCode';
+import type { ModuleMatrix } from '@/lib/features/codes/moduleMatrix';
+import type { CodeContent } from '@/lib/features/codes/payload';
+import type { PageImage } from '@/lib/features/pages/page';
+import { getPage } from '@/lib/features/pages/pageRows';
+
+import { libraryApi } from './libraryApi';
+
+const codesApi = libraryApi.injectEndpoints({
+  endpoints: (build) => ({
+    getModuleMatrix: build.query<ModuleMatrix | null, CodeContent>({
+      query: (code) => () => encodeCode(code),
+    }),
+    getCodeArea: build.query<PageImage | null, DetectedCode>({
+      query:
+        (code) =>
+        async ({ database }) => {
+          const page = await getPage(database, code.pageId);
+          return page && getCodeArea(page, code);
+        },
+      providesTags: (_area, _error, code) => [{ type: 'PageRecognition', id: code.pageId }],
+    }),
+  }),
+});
+
+export const { useGetModuleMatrixQuery, useGetCodeAreaQuery } = codesApi;
