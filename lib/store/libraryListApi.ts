@@ -1,8 +1,11 @@
+import { areAllFavorites } from '@/lib/features/library/areAllFavorites';
 import { getDocumentCount } from '@/lib/features/library/libraryFilter';
+import { listLibraryItems, type LibraryItemPage } from '@/lib/features/library/libraryItems';
+import { isSearchView, type LibraryView } from '@/lib/features/library/libraryView';
 
 import { libraryApi } from './libraryApi';
 
-const libraryListApi = libraryApi.injectEndpoints({
+export const libraryListApi = libraryApi.injectEndpoints({
   endpoints: (build) => ({
     getDocumentCount: build.query<number, void>({
       query:
@@ -11,7 +14,32 @@ const libraryListApi = libraryApi.injectEndpoints({
           getDocumentCount(database),
       providesTags: ['DocumentList'],
     }),
+    listLibraryItems: build.infiniteQuery<LibraryItemPage, LibraryView, number>({
+      infiniteQueryOptions: { initialPageParam: 0, getNextPageParam: (page) => page.nextOffset },
+      query:
+        ({ queryArg: view, pageParam: offset }) =>
+        ({ database }) =>
+          listLibraryItems(database, view, offset),
+      providesTags(_result, _error, view) {
+        if (isSearchView(view)) return ['DocumentList', 'SearchIndex'];
+        return view.sort === 'recentlyOpened' ? ['DocumentList', 'OpenedOrder'] : ['DocumentList'];
+      },
+      // Each keystroke is a cache entry that holds the query and document text.
+      keepUnusedDataFor: 0,
+    }),
+    areAllFavorites: build.query<boolean, readonly string[]>({
+      query:
+        (documentIds) =>
+        ({ database }) =>
+          areAllFavorites(database, documentIds),
+      providesTags: ['DocumentList'],
+      keepUnusedDataFor: 0,
+    }),
   }),
 });
 
-export const { useGetDocumentCountQuery } = libraryListApi;
+export const {
+  useAreAllFavoritesQuery,
+  useGetDocumentCountQuery,
+  useListLibraryItemsInfiniteQuery,
+} = libraryListApi;

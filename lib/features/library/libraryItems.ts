@@ -1,0 +1,92 @@
+import type { SqlReader } from '@/lib/database/database';
+import type { LibraryDocument } from '@/lib/features/documents/document';
+import type { PageImage } from '@/lib/features/pages/page';
+import { parsePageRow, type PageImageRow } from '@/lib/features/pages/pageRows';
+import { findMatches } from '@/lib/features/search/findMatches';
+import { getSnippets, type Snippet } from '@/lib/features/search/snippets';
+import type { TextRange } from '@/lib/features/search/tokens';
+
+import { isSearchView, listDocumentIds, type LibraryView } from './libraryView';
+
+const PAGE_SIZE = 30;
+
+type CardField = 'id' | 'title' | 'categoryId' | 'isFavorite' | 'pageCount' | 'createdAt';
+
+/** What one card of the Library shows. */
+export interface LibraryItem extends Pick<LibraryDocument, CardField> {
+  categoryName: string | null;
+  firstPage: PageImage;
+  titleMatches: TextRange[];
+  snippet: Snippet | null;
+}
+
+export interface LibraryItemPage {
+  items: LibraryItem[];
+  totalCount: number;
+  isSearch: boolean;
+  /** Null on the last page. */
+  nextOffset: number | null;
+}
+
+interface ItemRow extends PageImageRow {
+  documentId: string;
+  title: string;
+  categoryId: string | null;
+  categoryName: string | null;
+  isFavorite: number;
+  pageCount: number;
+  createdAt: number;
+}
+
+function listItemRows(reader: SqlReader, documentIds: readonly string[]): Promise<ItemRow[]> {
+  return reader.query<ItemRow>(
+    `SELECT documents.id AS documentId, title, category_id AS categoryId, name AS categoryName,
+       is_favorite AS isFavorite, page_count AS pageCount, documents.created_at AS createdAt,
+       pages.id, source_path AS sourcePath, source_width AS sourceWidth,
+       source_height AS sourceHeight, rotation, crop_json AS cropJson
+     FROM json_each(?) AS ids
+     CROSS JOIN documents ON documents.id = ids.value
+     CROSS JOIN pages ON pages.document_id = documents.id AND order_index = 0
+     LEFT JOIN categories ON categories.id = category_id
+     ORDER BY ids.key`,
+    [JSON.stringify(documentIds)],
+  );
+}
+
+/** Reads one page of the Library's list. Snippets are computed for the page's items only. */
+export async function listLibraryItems(
+  reader: SqlReader,
+  view: LibraryView,
+  offset = 0,
+): Promise<LibraryItemPage> {
+  const range = { offset, limit: PAGE_SIZE };
+  const { documentIds, totalCount } = await listDocumentIds(reader, view, range);
+  const rows = await listItemRows(reader, documentIds);
+  const snippets = await getSnippets(reader, documentIds, view.query);
+
+  const items = rows.map(
+    ({
+      documentId,
+      title,
+      categoryId,
+      categoryName,
+      isFavorite,
+      pageCount,
+      createdAt,
+      ...page
+    }) => ({
+      id: documentId,
+      title,
+      categoryId,
+      categoryName,
+      isFavorite: isFavorite === 1,
+      pageCount,
+      createdAt,
+      firstPage: parsePageRow(page),
+      titleMatches: findMatches(title, view.query),
+      snippet: snippets.get(documentId) ?? null,
+    }),
+  );
+  const nextOffset = offset + PAGE_SIZE < totalCount ? offset + PAGE_SIZE : null;
+  return { items, totalCount, isSearch: isSearchView(view), nextOffset };
+}

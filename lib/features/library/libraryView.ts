@@ -1,0 +1,52 @@
+import type { SqlReader } from '@/lib/database/database';
+import { parseQuery } from '@/lib/features/search/parseQuery';
+import {
+  searchDocuments,
+  type DocumentIdPage,
+  type RowRange,
+} from '@/lib/features/search/searchDocuments';
+import type { Settings } from '@/lib/features/settings/settings';
+
+import { buildFilterCondition, getDocumentCount, type LibraryFilter } from './libraryFilter';
+
+export type LibrarySort = Settings['librarySort'];
+
+/** Determines which documents the Library lists, and their order. */
+export interface LibraryView {
+  filter: LibraryFilter;
+  /** Ignored during a search, which has its own order. */
+  sort: LibrarySort;
+  query: string;
+}
+
+// Each clause equals an index of each filter, in one direction. NULL is last in descending order.
+const ORDER_CLAUSES: Record<LibrarySort, string> = {
+  newest: 'created_at DESC, row_id DESC',
+  title: 'title_sort_key, row_id',
+  recentlyOpened: 'last_opened_at DESC, created_at DESC, row_id DESC',
+};
+
+const ALL_ROWS: RowRange = { offset: 0, limit: Number.MAX_SAFE_INTEGER };
+
+export function isSearchView(view: LibraryView): boolean {
+  return parseQuery(view.query).length > 0;
+}
+
+export async function listDocumentIds(
+  reader: SqlReader,
+  view: LibraryView,
+  range: RowRange = ALL_ROWS,
+): Promise<DocumentIdPage> {
+  if (isSearchView(view)) return searchDocuments(reader, view, range);
+
+  const condition = buildFilterCondition(view.filter);
+  const rows = await reader.query<{ id: string }>(
+    `SELECT id FROM documents WHERE ${condition.sql}
+     ORDER BY ${ORDER_CLAUSES[view.sort]} LIMIT ? OFFSET ?`,
+    [...condition.parameters, range.limit, range.offset],
+  );
+  return {
+    documentIds: rows.map((row) => row.id),
+    totalCount: await getDocumentCount(reader, view.filter),
+  };
+}
