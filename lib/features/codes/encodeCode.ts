@@ -1,12 +1,11 @@
-import type BwipJs from 'bwip-js/generic';
-
 import type { CodeFormat } from '@/lib/services/codeDetector';
 
 import { getEncoderInput } from './encoderInput';
 import type { ModuleMatrix } from './moduleMatrix';
 import type { CodeContent } from './payload';
 
-type RawSymbol = ReturnType<typeof BwipJs.raw>[number];
+/** `sbs` has the widths of a linear symbol's bars and spaces. `pixs` has modules, row by row. */
+type RawSymbol = { sbs: number[] } | { pixs: number[]; pixx: number; pixy: number };
 
 /** Encoder options in order of preference. A later entry holds a payload that an earlier cannot. */
 const SYMBOL_OPTIONS: Partial<Record<CodeFormat, object[]>> = {

@@ -24,3 +24,11 @@ export function isBinaryValue(value: string): boolean {
 export function toByteString(bytes: Uint8Array): string {
   return Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
 }
+
+export function hasSamePayload(first: CodeContent, second: CodeContent): boolean {
+  return (
+    first.format === second.format &&
+    first.value === second.value &&
+    first.payloadBase64 === second.payloadBase64
+  );
+}

@@ -13,6 +13,8 @@ export const STATUS_COLUMNS: Record<RecognitionStep, string> = {
 // Codes come first: sending a ticket to the watch waits for them.
 const STEP_ORDER: readonly RecognitionStep[] = ['codeScan', 'ocr'];
 
+export type PageText = Pick<Page, 'ocrText' | 'ocrLanguage'>;
+
 export interface PageStep {
   page: Page;
   step: RecognitionStep;
@@ -41,7 +43,7 @@ export async function listOutstandingDocumentIds(reader: SqlReader): Promise<str
 /** Lists the pages whose text may be available without OCR. */
 export async function listOutstandingPdfPageIds(reader: SqlReader): Promise<string[]> {
   const rows = await reader.query<{ id: string }>(
-    `SELECT id FROM pages WHERE ${getOutstandingCondition('ocr')} AND embedded_text IS NOT NULL
+    `SELECT id FROM pages WHERE ${getOutstandingCondition('ocr')} AND embedded_text <> ''
      ORDER BY document_id, order_index`,
   );
   return rows.map((row) => row.id);
@@ -83,4 +85,16 @@ export async function isStepCurrent(reader: SqlReader, { page, step }: PageStep)
   return (
     currentPage?.[`${step}Status`] === 'running' && getEditKey(currentPage) === getEditKey(page)
   );
+}
+
+export async function storePageText(
+  transaction: Transaction,
+  pageId: string,
+  { ocrText, ocrLanguage }: PageText,
+): Promise<void> {
+  await transaction.run('UPDATE pages SET ocr_text = ?, ocr_language = ? WHERE id = ?', [
+    ocrText,
+    ocrLanguage,
+    pageId,
+  ]);
 }

@@ -1,0 +1,78 @@
+import { fromByteArray } from 'base64-js';
+
+import { parseWebUrl } from '@/lib/features/links/parseWebUrl';
+import type { Page } from '@/lib/features/pages/page';
+import { getEditedSize, limitPixelCount, scaleSize } from '@/lib/features/pages/pageGeometry';
+import {
+  MAX_ENGINE_PIXEL_COUNT,
+  withEngineImage,
+  type EngineImageDependencies,
+} from '@/lib/features/recognition/engineImage';
+import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import type { CodeDetection } from '@/lib/services/codeDetector';
+import type { Rectangle, Size } from '@/lib/services/geometry';
+
+import type { DetectedCode } from './detectedCode';
+import { isLinearFormat } from './moduleMatrix';
+import { hasSamePayload } from './payload';
+
+export type FoundCode = Omit<DetectedCode, 'id' | 'documentId' | 'pageId'>;
+
+const MAX_ENLARGED_PIXEL_COUNT = 1e6;
+
+/** Enlarging separates modules of about one pixel. Reducing averages out noise and blur. */
+function listScanSizes(page: Page): Size[] {
+  const size = limitPixelCount(getEditedSize(page), MAX_ENGINE_PIXEL_COUNT);
+  const isSmall = size.width * size.height <= MAX_ENLARGED_PIXEL_COUNT;
+  return [size, scaleSize(size, isSmall ? 2 : 0.5)];
+}
+
+function containsCenter(outer: Rectangle, inner: Rectangle): boolean {
+  const x = inner.x + inner.width / 2 - outer.x;
+  const y = inner.y + inner.height / 2 - outer.y;
+  return x > 0 && x < outer.width && y > 0 && y < outer.height;
+}
+
+/** A row of a dense two-dimensional code can happen to be a valid linear code. */
+function isFalsePositive(code: FoundCode, codes: readonly FoundCode[]): boolean {
+  return (
+    isLinearFormat(code.format) &&
+    codes.some(({ format, bounds }) => !isLinearFormat(format) && containsCenter(bounds, code.bounds))
+  );
+}
+
+function clampFraction(fraction: number): number {
+  return Math.min(1, Math.max(0, fraction));
+}
+
+function toFoundCode({ payloadBytes, bounds, ...fields }: CodeDetection, size: Size): FoundCode {
+  const x = clampFraction(bounds.x / size.width);
+  const y = clampFraction(bounds.y / size.height);
+  const width = clampFraction((bounds.x + bounds.width) / size.width) - x;
+  const height = clampFraction((bounds.y + bounds.height) / size.height) - y;
+  return {
+    ...fields,
+    payloadBase64: payloadBytes && fromByteArray(payloadBytes),
+    isUrl: parseWebUrl(fields.value) !== null,
+    bounds: { x, y, width, height },
+  };
+}
+
+/** Returns each distinct code of the page once, from top to bottom. */
+export async function detectPageCodes(
+  dependencies: EngineImageDependencies & Dependencies<'codeDetector'>,
+  page: Page,
+): Promise<FoundCode[]> {
+  for (const size of listScanSizes(page)) {
+    const detections = await withEngineImage(dependencies, page, size, (uri) =>
+      dependencies.codeDetector.detectCodes(uri),
+    );
+    if (detections.length === 0) continue;
+    return detections
+      .map((detection) => toFoundCode(detection, size))
+      .filter((code, _index, codes) => !isFalsePositive(code, codes))
+      .sort((first, second) => first.bounds.y - second.bounds.y || first.bounds.x - second.bounds.x)
+      .filter((code, index, codes) => codes.findIndex((other) => hasSamePayload(other, code)) === index);
+  }
+  return [];
+}

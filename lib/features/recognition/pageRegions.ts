@@ -1,0 +1,59 @@
+import type { PageImage } from '@/lib/features/pages/page';
+import { getEditedSize, getRotatedSize } from '@/lib/features/pages/pageGeometry';
+import type { Rotation } from '@/lib/services/geometry';
+
+// Engines scale their input down to a fixed size, at which a long receipt's print is too small.
+const MAX_ASPECT_RATIO = 4;
+const STRIP_ASPECT_RATIO = 2;
+const MAX_STRIP_COUNT = 16;
+// Of the page's width. A line of text that one strip cuts is whole in the next.
+const STRIP_OVERLAP_RATIO = 0.15;
+
+/** A horizontal part of a page. Its coordinates are in pixels of the edited page. */
+export interface Strip<Image extends PageImage> {
+  image: Image;
+  imageTop: number;
+  /** The strip's share of the page, which excludes the overlap with its neighbors. */
+  top: number;
+  bottom: number;
+}
+
+/** Returns the same part of the page, rotated clockwise by `rotation`. */
+export function rotatePageBy<Image extends PageImage>(page: Image, rotation: Rotation): Image {
+  if (rotation === 0) return page;
+  const { crop } = page;
+  const rotatedPage = {
+    ...page,
+    rotation: ((page.rotation + 90) % 360) as Rotation,
+    crop: crop && {
+      x: getRotatedSize(page).height - crop.y - crop.height,
+      y: crop.x,
+      width: crop.height,
+      height: crop.width,
+    },
+  };
+  return rotatePageBy(rotatedPage, (rotation - 90) as Rotation);
+}
+
+/** Splits a page that is much higher than wide into overlapping strips. */
+export function splitIntoStrips<Image extends PageImage>(page: Image): Strip<Image>[] {
+  const { width, height } = getEditedSize(page);
+  if (height <= MAX_ASPECT_RATIO * width) {
+    return [{ image: page, imageTop: 0, top: -Infinity, bottom: Infinity }];
+  }
+
+  const stripCount = Math.min(MAX_STRIP_COUNT, Math.ceil(height / width / STRIP_ASPECT_RATIO));
+  const overlap = STRIP_OVERLAP_RATIO * width;
+  return Array.from({ length: stripCount }, (_, index) => {
+    const top = (index * height) / stripCount;
+    const bottom = ((index + 1) * height) / stripCount;
+    const imageTop = Math.max(0, Math.floor(top - overlap));
+    const crop = {
+      x: page.crop?.x ?? 0,
+      y: (page.crop?.y ?? 0) + imageTop,
+      width,
+      height: Math.min(height, Math.ceil(bottom + overlap)) - imageTop,
+    };
+    return { image: { ...page, crop }, imageTop, top, bottom };
+  });
+}

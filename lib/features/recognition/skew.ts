@@ -1,0 +1,76 @@
+import {
+  getCenterX,
+  getCenterY,
+  getMedianHeight,
+  getQuantile,
+  getRight,
+  type TextLine,
+} from './lineGeometry';
+
+// About 6 degrees, in steps of about 0.15 degrees.
+const MAX_SLOPE = 0.1;
+const SLOPE_STEP = 0.0025;
+// In line heights: how far apart two centers can be and still count as one row.
+const ALIGNMENT_TOLERANCE = 0.4;
+// Rows are evenly spaced, so a steeper slope can align each line with the next row's. It must
+// therefore align clearly more.
+const MIN_SCORE_GAIN = 1.15;
+
+interface CenterOffset {
+  x: number;
+  y: number;
+}
+
+/** The bounds of a sloped line grow in height with its width, which limits the possible slope. */
+function getSlopeLimit(lines: readonly TextLine[]): number {
+  const ratios = lines.map(({ bounds }) => bounds.height / bounds.width);
+  return Math.min(MAX_SLOPE, getQuantile(ratios, 0));
+}
+
+/** Lists the offsets between side-by-side lines that some slope could put in one row. */
+function listCenterOffsets(lines: readonly TextLine[], slopeLimit: number): CenterOffset[] {
+  const offsets: CenterOffset[] = [];
+  for (const { bounds: left } of lines) {
+    for (const { bounds: right } of lines) {
+      if (right.x < getRight(left)) continue;
+      const x = getCenterX(right) - getCenterX(left);
+      const y = getCenterY(right) - getCenterY(left);
+      if (Math.abs(y) <= slopeLimit * x + left.height) offsets.push({ x, y });
+    }
+  }
+  return offsets;
+}
+
+/** Returns the slope under which the most side-by-side lines share a row. */
+function estimateSlope(lines: readonly TextLine[]): number {
+  const angles = lines.flatMap(({ angle }) => angle ?? []);
+  const reportedSlope = Math.tan((getQuantile(angles, 0.5) * Math.PI) / 180);
+  // An engine can report 0 for a slightly sloped line, so only a steep angle is taken as it is.
+  if (Math.abs(reportedSlope) > MAX_SLOPE) return reportedSlope;
+
+  const slopeLimit = getSlopeLimit(lines);
+  const offsets = listCenterOffsets(lines, slopeLimit);
+  const tolerance = ALIGNMENT_TOLERANCE * getMedianHeight(lines);
+  const getScore = (slope: number): number =>
+    offsets.reduce((sum, { x, y }) => sum + Math.max(0, 1 - Math.abs(y - slope * x) / tolerance), 0);
+
+  let best = { slope: 0, score: MIN_SCORE_GAIN * getScore(0) };
+  for (let magnitude = SLOPE_STEP; magnitude <= slopeLimit; magnitude += SLOPE_STEP) {
+    for (const slope of [magnitude, -magnitude]) {
+      const score = getScore(slope);
+      if (score > best.score) best = { slope, score };
+    }
+  }
+  return best.slope;
+}
+
+/** Returns the lines as they would lie on a straight page. */
+export function removeSkew(lines: readonly TextLine[]): TextLine[] {
+  const slope = estimateSlope(lines);
+  return lines.map(({ text, bounds }) => {
+    const height = Math.max(bounds.height - Math.abs(slope) * bounds.width, bounds.height / 4);
+    const x = bounds.x + slope * getCenterY(bounds);
+    const y = getCenterY(bounds) - slope * getCenterX(bounds) - height / 2;
+    return { text, bounds: { x, y, width: bounds.width, height } };
+  });
+}
