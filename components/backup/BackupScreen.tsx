@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { GradientTile } from '@/components/GradientTile';
+import { Icon } from '@/components/Icon';
+import { InlineAlert } from '@/components/InlineAlert';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { ScreenScaffold } from '@/components/ScreenScaffold';
+import { ScrollingContent } from '@/components/ScrollingContent';
+import { SectionHeader } from '@/components/SectionHeader';
+import { backupStrings } from '@/lib/i18n/backup';
+import { commonStrings } from '@/lib/i18n/common';
+import { useGetDocumentCountQuery } from '@/lib/store/libraryListApi';
+
+import { BackupProgressCard } from './BackupProgressCard';
+import { useBackupTask } from './useBackupTask';
+
+export function BackupScreen(): ReactNode {
+  const { data: documentCount } = useGetDocumentCountQuery();
+  const { progress, outcome, startExport, startRestore, cancel } = useBackupTask();
+
+  const footer = progress ? (
+    <>
+      <BackupProgressCard progress={progress} />
+      <Button label={commonStrings.cancel} variant="outlined" onPress={cancel} />
+    </>
+  ) : (
+    <>
+      {outcome && <InlineAlert {...outcome} />}
+      <Button
+        label={backupStrings.export}
+        icon="export-variant"
+        isDisabled={documentCount === 0}
+        onPress={startExport}
+      />
+      <Button
+        label={backupStrings.restore}
+        icon="backup-restore"
+        variant="tinted"
+        onPress={startRestore}
+      />
+    </>
+  );
+
+  return (
+    <ScreenScaffold
+      title={backupStrings.title}
+      subtitle={
+        documentCount === undefined ? undefined : commonStrings.documentCount(documentCount)
+      }
+      leading="back"
+      footer={footer}
+    >
+      <ScrollingContent>
+        <GradientTile gradient="blue" style={styles.summary}>
+          <Icon name="folder-zip-outline" size={34} color="onFill" />
+          <View style={styles.summaryText}>
+            <AppText variant="header" color="onFill">
+              {backupStrings.summaryTitle}
+            </AppText>
+            <AppText variant="secondary" color="onFill">
+              {backupStrings.summaryMessage}
+            </AppText>
+          </View>
+        </GradientTile>
+        <View>
+          <SectionHeader label={backupStrings.contentsSection} />
+          <RowGroup>
+            <Row
+              label={backupStrings.pages}
+              description={backupStrings.pagesDescription}
+              icon="file-document-multiple-outline"
+              color="primaryText"
+            />
+            <Row
+              label={backupStrings.text}
+              description={backupStrings.textDescription}
+              icon="qrcode"
+              color="violet"
+            />
+            <Row
+              label={backupStrings.noPassword}
+              description={backupStrings.noPasswordDescription}
+              icon="lock-open-variant-outline"
+              color="warning"
+            />
+          </RowGroup>
+        </View>
+        <AppText variant="secondary" color="textSecondary">
+          {backupStrings.mergeNote}
+        </AppText>
+      </ScrollingContent>
+    </ScreenScaffold>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 16 },
+  summaryText: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,36 @@
+import { throwIfCancelled } from '@/lib/features/errors/cancellation';
+import { yieldToEventLoop } from '@/lib/features/runtime/yieldToEventLoop';
+import type { Clock } from '@/lib/services/clock';
+
+const MAX_BLOCKING_MS = 40;
+
+export type BackupStep = 'packing' | 'checking' | 'copying' | 'merging';
+
+export interface BackupProgress {
+  step: BackupStep;
+  /** From 0 to 1, within `step`. */
+  fraction: number;
+}
+
+export interface BackupOptions {
+  signal: AbortSignal;
+  onProgress: (progress: BackupProgress) => void;
+}
+
+/** Called between units of work. It rejects with `CancellationError` after a cancel. */
+export type Checkpoint = (step: BackupStep, fraction: number) => Promise<void>;
+
+export function createCheckpoint(clock: Clock, { signal, onProgress }: BackupOptions): Checkpoint {
+  let lastStep: BackupStep | null = null;
+  let lastYieldTime = 0;
+
+  return async (step, fraction) => {
+    if (step !== lastStep || clock.getTime() - lastYieldTime >= MAX_BLOCKING_MS) {
+      onProgress({ step, fraction });
+      await yieldToEventLoop(clock);
+      lastStep = step;
+      lastYieldTime = clock.getTime();
+    }
+    throwIfCancelled(signal);
+  };
+}

@@ -1,0 +1,159 @@
+import { strFromU8 } from 'fflate';
+
+import type { FileReader } from '@/lib/services/fileStore';
+
+import { BackupRefusedError } from '../backupError';
+import { MAX_DIRECTORY_BYTE_COUNT, MAX_ENTRY_BYTE_COUNT } from './zipLimits';
+
+// fflate's streaming reader ends an entry at the first bytes that look like a ZIP signature, which
+// large images contain by chance, and its other reader needs the whole archive in memory. So the
+// central directory is read here. The offsets are those of PKWARE's APPNOTE.TXT, section 4.3.
+
+export interface ZipEntry {
+  name: string;
+  compressionMethod: number;
+  crc32: number;
+  byteCount: number;
+  compressedByteCount: number;
+  headerOffset: number;
+}
+
+const LOCAL_HEADER = { signature: 0x04034b50, byteCount: 30 };
+const DIRECTORY_HEADER = { signature: 0x02014b50, byteCount: 46 };
+const END_RECORD = { signature: 0x06054b50, byteCount: 22 };
+const ZIP64_LOCATOR = { signature: 0x07064b50, byteCount: 20 };
+const ZIP64_END_RECORD_BYTE_COUNT = 56;
+const ZIP64_EXTRA_FIELD_ID = 1;
+const ZIP64_PLACEHOLDER = 0xffffffff;
+const MAX_COMMENT_BYTE_COUNT = 0xffff;
+const UNSAFE_NAME_PATTERN = /^[\\/]|^[a-z]:|(^|[\\/])\.\.([\\/]|$)/i;
+
+async function readView(reader: FileReader, offset: number, length: number): Promise<DataView> {
+  if (offset + length > reader.byteCount) {
+    throw new BackupRefusedError('damaged', `${length} bytes at offset ${offset} are past the end`);
+  }
+  const bytes = await reader.read(offset, length);
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+}
+
+function getUint64(view: DataView, offset: number): number {
+  return view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
+}
+
+async function locateDirectory(reader: FileReader): Promise<{ offset: number; byteCount: number }> {
+  const maxTailLength = ZIP64_LOCATOR.byteCount + END_RECORD.byteCount + MAX_COMMENT_BYTE_COUNT;
+  const tailLength = Math.min(reader.byteCount, maxTailLength);
+  const tail = await readView(reader, reader.byteCount - tailLength, tailLength);
+
+  let endOffset = tailLength - END_RECORD.byteCount;
+  while (endOffset >= 0 && tail.getUint32(endOffset, true) !== END_RECORD.signature) endOffset--;
+  if (endOffset < 0) {
+    const startsAsZip =
+      reader.byteCount >= 4 &&
+      (await readView(reader, 0, 4)).getUint32(0, true) === LOCAL_HEADER.signature;
+    throw new BackupRefusedError(
+      startsAsZip ? 'truncated' : 'foreign',
+      'The ZIP end record is missing',
+    );
+  }
+
+  const locatorOffset = endOffset - ZIP64_LOCATOR.byteCount;
+  if (locatorOffset >= 0 && tail.getUint32(locatorOffset, true) === ZIP64_LOCATOR.signature) {
+    const record = await readView(
+      reader,
+      getUint64(tail, locatorOffset + 8),
+      ZIP64_END_RECORD_BYTE_COUNT,
+    );
+    return { byteCount: getUint64(record, 40), offset: getUint64(record, 48) };
+  }
+  return {
+    byteCount: tail.getUint32(endOffset + 12, true),
+    offset: tail.getUint32(endOffset + 16, true),
+  };
+}
+
+/** Replaces each 32-bit placeholder in `entry` with its value from the ZIP64 extra field. */
+function applyZip64Field(
+  entry: ZipEntry,
+  view: DataView,
+  startOffset: number,
+  endOffset: number,
+): void {
+  for (
+    let offset = startOffset;
+    offset < endOffset;
+    offset += 4 + view.getUint16(offset + 2, true)
+  ) {
+    if (view.getUint16(offset, true) !== ZIP64_EXTRA_FIELD_ID) continue;
+    (['byteCount', 'compressedByteCount', 'headerOffset'] as const)
+      .filter((field) => entry[field] === ZIP64_PLACEHOLDER)
+      .forEach((field, index) => (entry[field] = getUint64(view, offset + 4 + index * 8)));
+  }
+}
+
+function* parseEntries(view: DataView): Generator<ZipEntry> {
+  let offset = 0;
+  while (offset < view.byteLength) {
+    if (view.getUint32(offset, true) !== DIRECTORY_HEADER.signature) {
+      throw new BackupRefusedError('damaged', `No directory header at directory offset ${offset}`);
+    }
+    const nameOffset = offset + DIRECTORY_HEADER.byteCount;
+    const nameLength = view.getUint16(offset + 28, true);
+    const extraEndOffset = nameOffset + nameLength + view.getUint16(offset + 30, true);
+    const entry: ZipEntry = {
+      name: strFromU8(new Uint8Array(view.buffer, view.byteOffset + nameOffset, nameLength)),
+      compressionMethod: view.getUint16(offset + 10, true),
+      crc32: view.getUint32(offset + 16, true),
+      compressedByteCount: view.getUint32(offset + 20, true),
+      byteCount: view.getUint32(offset + 24, true),
+      headerOffset: view.getUint32(offset + 42, true),
+    };
+    applyZip64Field(entry, view, nameOffset + nameLength, extraEndOffset);
+    yield entry;
+    offset = extraEndOffset + view.getUint16(offset + 32, true);
+  }
+}
+
+/** Returns the archive's entries by name, after checking their paths and declared sizes. */
+export async function readZipDirectory(reader: FileReader): Promise<Map<string, ZipEntry>> {
+  const { offset, byteCount } = await locateDirectory(reader);
+  if (byteCount > MAX_DIRECTORY_BYTE_COUNT) {
+    throw new BackupRefusedError('tooLarge', `The central directory has ${byteCount} bytes`);
+  }
+
+  const entries = new Map<string, ZipEntry>();
+  try {
+    for (const entry of parseEntries(await readView(reader, offset, byteCount))) {
+      if (UNSAFE_NAME_PATTERN.test(entry.name)) {
+        throw new BackupRefusedError(
+          'unsafePath',
+          `Entry ${entries.size} has a path outside the archive`,
+        );
+      }
+      if (entry.byteCount > MAX_ENTRY_BYTE_COUNT) {
+        throw new BackupRefusedError(
+          'tooLarge',
+          `Entry ${entries.size} has ${entry.byteCount} bytes`,
+        );
+      }
+      entries.set(entry.name, entry);
+    }
+  } catch (error) {
+    if (!(error instanceof RangeError)) throw error;
+    throw new BackupRefusedError(
+      'damaged',
+      `Entry ${entries.size} runs past the central directory`,
+    );
+  }
+  return entries;
+}
+
+export async function getDataOffset(
+  reader: FileReader,
+  { headerOffset }: ZipEntry,
+): Promise<number> {
+  const header = await readView(reader, headerOffset, LOCAL_HEADER.byteCount);
+  return (
+    headerOffset + LOCAL_HEADER.byteCount + header.getUint16(26, true) + header.getUint16(28, true)
+  );
+}
