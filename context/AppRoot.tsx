@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { LockGate } from '@/components/lock/LockGate';
 import { LaunchFailureScreen } from '@/components/shell/LaunchFailureScreen';
 import { ThemeProvider } from '@/components/shell/ThemeProvider';
 import { useLaunch } from '@/hooks/useLaunch';
@@ -69,7 +70,9 @@ function RunningApp({ children }: { children: ReactNode }): ReactNode {
   return (
     <ThemeProvider appearance={appearance}>
       <GestureHandlerRootView>
-        <KeyboardProvider>{children}</KeyboardProvider>
+        <KeyboardProvider>
+          <LockGate>{children}</LockGate>
+        </KeyboardProvider>
       </GestureHandlerRootView>
     </ThemeProvider>
   );

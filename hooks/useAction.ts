@@ -1,8 +1,10 @@
 import { useCallback, useRef, useState } from 'react';
 
+import { recordDiagnostics } from '@/lib/features/diagnostics/diagnostics';
 import { isStorageFullError } from '@/lib/features/errors/storageFull';
 import { commonStrings } from '@/lib/i18n/common';
 
+import { useRuntime } from './useRuntime';
 import { useShowToast } from './useShowToast';
 
 interface ActionRunner {
@@ -12,6 +14,7 @@ interface ActionRunner {
 }
 
 export function useAction(): ActionRunner {
+  const runtime = useRuntime();
   const showToast = useShowToast();
   const [isPending, setIsPending] = useState(false);
   // A second tap can arrive before `isPending` has rendered.
@@ -25,16 +28,21 @@ export function useAction(): ActionRunner {
       try {
         await action();
       } catch (error) {
-        const message = isStorageFullError(error)
-          ? commonStrings.storageFull
-          : commonStrings.actionFailed;
-        showToast({ message, tone: 'error' });
+        const isStorageFull = isStorageFullError(error);
+        showToast({
+          message: isStorageFull ? commonStrings.storageFull : commonStrings.actionFailed,
+          tone: 'error',
+        });
+        void recordDiagnostics(runtime, {
+          name: 'actionFailed',
+          cause: isStorageFull ? 'storageFull' : 'other',
+        });
       } finally {
         isPendingRef.current = false;
         setIsPending(false);
       }
     },
-    [showToast],
+    [runtime, showToast],
   );
 
   return { runAction, isPending };

@@ -1,13 +1,18 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
+import { useRuntime } from '@/hooks/useRuntime';
+import { recordDiagnostics } from '@/lib/features/diagnostics/diagnostics';
 import { shellStrings } from '@/lib/i18n/shell';
 import { routes } from '@/lib/navigation/routes';
 
 import { FullScreenMessage } from './FullScreenMessage';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  const runtime = useRuntime();
+  useEffect(() => void recordDiagnostics(runtime, { name: 'screenCrashed' }), [runtime]);
+
   function returnToLibrary(): void {
     router.replace(routes.library);
     void retry();

@@ -12,11 +12,17 @@ import { usePalette } from '@/hooks/usePalette';
 import { commonStrings } from '@/lib/i18n/common';
 import { formatNumber } from '@/lib/i18n/format';
 import { shellStrings } from '@/lib/i18n/shell';
+import { useListCategoriesQuery } from '@/lib/store/categoriesApi';
+import { useGetDocumentCountQuery } from '@/lib/store/libraryListApi';
+import { useGetWatchItemCountQuery } from '@/lib/store/watchApi';
 import { GUTTER } from '@/lib/theme/metrics';
 
 export function NavigationDrawer({ state, navigation }: DrawerContentComponentProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
+  const { data: documentCount } = useGetDocumentCountQuery();
+  const { data: watchItemCount } = useGetWatchItemCountQuery();
+  const { data: categories } = useListCategoriesQuery();
 
   function linkToRoute(routeName: string): Pick<DrawerLinkProps, 'isActive' | 'onPress'> {
     return {
@@ -50,12 +56,19 @@ export function NavigationDrawer({ state, navigation }: DrawerContentComponentPr
         <DrawerLink
           label={shellStrings.library}
           icon="file-document-multiple-outline"
+          count={documentCount}
           {...linkToRoute('index')}
         />
-        <DrawerLink label={shellStrings.watchItems} icon="watch" {...linkToRoute('watch-items')} />
+        <DrawerLink
+          label={shellStrings.watchItems}
+          icon="watch"
+          count={watchItemCount}
+          {...linkToRoute('watch-items')}
+        />
         <DrawerLink
           label={shellStrings.categories}
           icon="shape-outline"
+          count={categories?.length}
           {...linkToRoute('categories')}
         />
       </View>

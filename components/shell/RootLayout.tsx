@@ -4,6 +4,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { ImportListener } from '@/components/import/ImportListener';
 import { EntryInsetsContext } from '@/context/EntryInsetsContext';
+import { useLockState } from '@/hooks/useLockState';
 import { usePalette } from '@/hooks/usePalette';
 
 import { SheetHost } from './SheetHost';
@@ -11,6 +12,7 @@ import { ToastHost } from './ToastHost';
 
 export function RootLayout(): ReactNode {
   const palette = usePalette();
+  const isLocked = useLockState().status === 'locked';
   const deviceInsets = useSafeAreaInsets();
   // The router mounts its own SafeAreaProvider, so the entry's insets have to be applied below it.
   const insets = useContext(EntryInsetsContext) ?? deviceInsets;
@@ -25,7 +27,7 @@ export function RootLayout(): ReactNode {
               contentStyle: { backgroundColor: palette.background },
             }}
           />
-          <ImportListener />
+          {!isLocked && <ImportListener />}
         </SheetHost>
       </ToastHost>
     </SafeAreaInsetsContext>

@@ -1,4 +1,5 @@
 import { getSettings, type Settings } from '@/lib/features/settings/settings';
+import { getUsedByteCount } from '@/lib/features/storage/storageUsage';
 
 import { libraryApi } from './libraryApi';
 
@@ -7,6 +8,11 @@ export const settingsApi = libraryApi.injectEndpoints({
     getSettings: build.query<Settings, void>({
       query: () => getSettings,
       providesTags: ['Settings'],
+    }),
+    getUsedByteCount: build.query<number, void>({
+      query: () => getUsedByteCount,
+      // Measuring visits every file, so it runs when Settings opens and not after each change.
+      keepUnusedDataFor: 0,
     }),
   }),
 });

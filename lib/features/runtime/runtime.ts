@@ -1,37 +1,62 @@
+import { recordLibraryUsage } from '@/lib/features/diagnostics/diagnostics';
+import { createAppLock, type AppLock } from '@/lib/features/lock/appLock';
 import {
   createRecognitionQueue,
   type RecognitionQueue,
 } from '@/lib/features/recognition/recognitionQueue';
+import { deleteAllData, resumeDeleteAllData } from '@/lib/features/settings/deleteAllData';
+import { sweepStorage } from '@/lib/features/storage/sweepStorage';
 import { createWatchSync, type WatchSync } from '@/lib/features/watch/watchSync';
 import type { Services } from '@/lib/services/services';
 
 import { createDependencies, type AllDependencies } from './dependencies';
 
-/** The dependencies, plus the long-lived workers that are built on them. */
+/** The dependencies, plus the long-lived objects that are built on them. */
 export interface Runtime extends AllDependencies {
+  appLock: AppLock;
   recognitionQueue: RecognitionQueue;
   watchSync: WatchSync;
-  /** Starts the workers. The app calls it after its first frame. */
+  /** Sweeps the storage and starts the workers. The app calls it after its first frame. */
   startBackgroundWork(): Promise<void>;
   /** Resolves when the workers have finished their current step. */
   stopBackgroundWork(): Promise<void>;
+  deleteAllData(): Promise<void>;
 }
 
 export async function createRuntime(services: Services): Promise<Runtime> {
   const dependencies = await createDependencies(services);
+  await resumeDeleteAllData(dependencies);
+  recordLibraryUsage(dependencies);
+
   const recognitionQueue = createRecognitionQueue(dependencies);
   const watchSync = createWatchSync(dependencies);
   const workers = [recognitionQueue, watchSync];
+  let startPromise: Promise<unknown> = Promise.resolve();
+
+  async function startBackgroundWork(): Promise<void> {
+    startPromise = sweepStorage(dependencies)
+      // The next launch sweeps again.
+      .catch(() => undefined)
+      .then(() => Promise.all(workers.map((worker) => worker.start())));
+    await startPromise;
+  }
+
+  async function stopBackgroundWork(): Promise<void> {
+    await startPromise;
+    await Promise.all(workers.map((worker) => worker.stop()));
+  }
 
   return {
     ...dependencies,
+    appLock: await createAppLock(dependencies),
     recognitionQueue,
     watchSync,
-    async startBackgroundWork() {
-      await Promise.all(workers.map((worker) => worker.start()));
-    },
-    async stopBackgroundWork() {
-      await Promise.all(workers.map((worker) => worker.stop()));
+    startBackgroundWork,
+    stopBackgroundWork,
+    async deleteAllData() {
+      await stopBackgroundWork();
+      // Starting again sends the watch an empty manifest.
+      await deleteAllData(dependencies).finally(startBackgroundWork);
     },
   };
 }

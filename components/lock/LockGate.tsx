@@ -1,0 +1,56 @@
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { InlineAlert } from '@/components/InlineAlert';
+import { FullScreenMessage } from '@/components/shell/FullScreenMessage';
+import { useLockState } from '@/hooks/useLockState';
+import { useRuntime } from '@/hooks/useRuntime';
+import { lockStrings } from '@/lib/i18n/lock';
+
+/** Hides `children` while the app is locked. They stay mounted, so that typed text survives. */
+export function LockGate({ children }: { children: ReactNode }): ReactNode {
+  const { appLock } = useRuntime();
+  const { status, hasUnlockFailed } = useLockState();
+  const isHidden = status !== 'unlocked';
+
+  useEffect(() => void appLock.unlock(), [appLock]);
+
+  useEffect(() => {
+    // The keyboard's suggestions would show the text being typed.
+    if (status === 'locked') Keyboard.dismiss();
+  }, [status]);
+
+  return (
+    <>
+      <View
+        aria-hidden={isHidden}
+        collapsable={false}
+        style={[styles.content, isHidden && styles.hidden]}
+      >
+        {children}
+      </View>
+      {isHidden && (
+        <View style={StyleSheet.absoluteFill}>
+          <FullScreenMessage
+            icon="lock-outline"
+            title={lockStrings.lockedTitle}
+            message={lockStrings.lockedMessage}
+          >
+            {hasUnlockFailed && <InlineAlert tone="error" title={lockStrings.failed} />}
+            <Button
+              label={lockStrings.unlock}
+              icon="lock-open-variant-outline"
+              onPress={appLock.unlock}
+            />
+          </FullScreenMessage>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,66 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { GradientTile } from '@/components/GradientTile';
+import { Icon, type IconName } from '@/components/Icon';
+import { formatByteCount, formatNumber } from '@/lib/i18n/format';
+import { settingsStrings } from '@/lib/i18n/settings';
+import { useGetDocumentCountQuery } from '@/lib/store/libraryListApi';
+import { settingsApi } from '@/lib/store/settingsApi';
+import type { GradientName } from '@/lib/theme/palette';
+import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
+
+const UNKNOWN_VALUE = '–';
+
+export function SummaryTiles(): ReactNode {
+  const isFocused = useIsFocused();
+  const { data: documentCount } = useGetDocumentCountQuery();
+  const { data: byteCount } = settingsApi.useGetUsedByteCountQuery(undefined, { skip: !isFocused });
+
+  return (
+    <View style={styles.tiles}>
+      <SummaryTile
+        gradient="blue"
+        icon="file-document-multiple-outline"
+        label={settingsStrings.documents}
+        value={documentCount === undefined ? UNKNOWN_VALUE : formatNumber(documentCount)}
+      />
+      <SummaryTile
+        gradient="green"
+        icon="database-outline"
+        label={settingsStrings.storageUsed}
+        value={byteCount === undefined ? UNKNOWN_VALUE : formatByteCount(byteCount)}
+      />
+    </View>
+  );
+}
+
+interface SummaryTileProps {
+  gradient: GradientName;
+  icon: IconName;
+  label: string;
+  value: string;
+}
+
+function SummaryTile({ gradient, icon, label, value }: SummaryTileProps): ReactNode {
+  return (
+    <GradientTile gradient={gradient} style={styles.tile}>
+      <Icon name={icon} size={24} color="onFill" />
+      <View accessible>
+        <AppText variant="figure" color="onFill" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {value}
+        </AppText>
+        <AppText variant="caption" color="onFill">
+          {label}
+        </AppText>
+      </View>
+    </GradientTile>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', gap: 8 },
+  tile: { flex: 1, gap: 4, padding: 14 },
+});

@@ -1,0 +1,104 @@
+import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import { lockStrings } from '@/lib/i18n/lock';
+import type { LifecycleState } from '@/lib/services/appLifecycle';
+import type { AuthenticationResult } from '@/lib/services/appLock';
+
+import { isLockEnabled, storeLockEnabled } from './lockSetting';
+
+export interface LockState {
+  isEnabled: boolean;
+  /** `covered` hides the content while the app is inactive, and ends without authentication. */
+  status: 'unlocked' | 'covered' | 'locked';
+  hasUnlockFailed: boolean;
+}
+
+export interface AppLock {
+  getState(): LockState;
+  subscribe(listener: () => void): () => void;
+  /** Asks for authentication if the app is locked. */
+  unlock(): Promise<void>;
+  /** Changes the setting only if authentication succeeds. */
+  setEnabled(isEnabled: boolean): Promise<AuthenticationResult>;
+}
+
+export async function createAppLock(
+  dependencies: Dependencies<
+    'database' | 'events' | 'authenticator' | 'appLifecycle' | 'appSwitcherCover'
+  >,
+): Promise<AppLock> {
+  const { database, events, authenticator, appLifecycle, appSwitcherCover } = dependencies;
+  const listeners = new Set<() => void>();
+  let state: LockState = { isEnabled: false, status: 'unlocked', hasUnlockFailed: false };
+  let isAuthenticating = false;
+  let isPromptDue = false;
+
+  function updateState(changes: Partial<LockState>): void {
+    state = { ...state, ...changes };
+    listeners.forEach((listener) => listener());
+  }
+
+  function applyEnabled(isEnabled: boolean): void {
+    updateState({ isEnabled });
+    // If the system's cover fails, the `covered` status still hides the content.
+    appSwitcherCover.setEnabled(isEnabled).catch(() => undefined);
+  }
+
+  async function authenticate(promptMessage: string): Promise<AuthenticationResult> {
+    isAuthenticating = true;
+    const result = await authenticator.authenticate(promptMessage).catch(() => 'failed' as const);
+    isAuthenticating = false;
+    return result;
+  }
+
+  async function unlock(): Promise<void> {
+    if (state.status !== 'locked' || isAuthenticating) return;
+    const result = await authenticate(lockStrings.unlockPrompt);
+    // Removing the phone's passcode takes that passcode. Staying locked would lose the library.
+    const isUnlocked = result === 'success' || result === 'unavailable';
+    updateState({
+      status: isUnlocked ? 'unlocked' : 'locked',
+      hasUnlockFailed: result === 'failed',
+    });
+  }
+
+  function handleLifecycleChange(lifecycleState: LifecycleState): void {
+    // The system's prompt makes the app inactive on iOS, and sends it to the background on Android.
+    if (!state.isEnabled || isAuthenticating) return;
+    if (lifecycleState === 'background') {
+      isPromptDue = true;
+      updateState({ status: 'locked', hasUnlockFailed: false });
+    } else if (state.status !== 'locked') {
+      updateState({ status: lifecycleState === 'active' ? 'unlocked' : 'covered' });
+    } else if (lifecycleState === 'active' && isPromptDue) {
+      isPromptDue = false;
+      void unlock();
+    }
+  }
+
+  if (await isLockEnabled(database)) {
+    applyEnabled(true);
+    updateState({ status: 'locked' });
+  }
+  appLifecycle.subscribe(handleLifecycleChange);
+  events.on('allDataDeleted', () => applyEnabled(false));
+
+  return {
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    unlock,
+    async setEnabled(isEnabled) {
+      const result = await authenticate(
+        isEnabled ? lockStrings.enablePrompt : lockStrings.disablePrompt,
+      );
+      if (result === 'success' || (result === 'unavailable' && !isEnabled)) {
+        await storeLockEnabled(dependencies, isEnabled);
+        applyEnabled(isEnabled);
+        return 'success';
+      }
+      return result;
+    },
+  };
+}

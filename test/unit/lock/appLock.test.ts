@@ -1,0 +1,91 @@
+import { createAppLock } from '@/lib/features/lock/appLock';
+import { storeLockEnabled } from '@/lib/features/lock/lockSetting';
+import { createTestDependencies } from '@/test/support/testDependencies';
+import { waitUntil } from '@/test/support/waitUntil';
+
+async function launchWithLock() {
+  const dependencies = await createTestDependencies();
+  await storeLockEnabled(dependencies, true);
+  return { ...dependencies, appLock: await createAppLock(dependencies) };
+}
+
+it('is off by default', async () => {
+  const dependencies = await createTestDependencies();
+  const appLock = await createAppLock(dependencies);
+
+  dependencies.appLifecycle.emit('background');
+
+  expect(appLock.getState()).toMatchObject({ isEnabled: false, status: 'unlocked' });
+});
+
+it('locks a restored phone whose settings were not restored', async () => {
+  const dependencies = await createTestDependencies();
+  await (await createAppLock(dependencies)).setEnabled(true);
+  await dependencies.settingsStore.clear();
+
+  const appLock = await createAppLock(dependencies);
+
+  expect(appLock.getState().status).toBe('locked');
+});
+
+it.each([
+  ['success', 'unlocked'],
+  ['unavailable', 'unlocked'],
+  ['cancelled', 'locked'],
+  ['failed', 'locked'],
+])('after the authentication result %s is %s', async (result, expectedStatus) => {
+  const { appLock, authenticator } = await launchWithLock();
+  authenticator.authenticate.mockResolvedValue(result);
+
+  await appLock.unlock();
+
+  expect(appLock.getState().status).toBe(expectedStatus);
+});
+
+it('asks again on return from the background', async () => {
+  const { appLock, appLifecycle, authenticator } = await launchWithLock();
+  await appLock.unlock();
+
+  appLifecycle.emit('background');
+  appLifecycle.emit('active');
+
+  await waitUntil(() => appLock.getState().status === 'unlocked');
+  expect(authenticator.authenticate).toHaveBeenCalledTimes(2);
+});
+
+it('covers the content while the app is inactive', async () => {
+  const { appLock, appLifecycle } = await launchWithLock();
+  await appLock.unlock();
+
+  appLifecycle.emit('inactive');
+
+  expect(appLock.getState().status).toBe('covered');
+});
+
+it('does not ask again when a cancelled prompt returns the focus', async () => {
+  const { appLock, appLifecycle, authenticator } = await launchWithLock();
+  authenticator.authenticate.mockImplementation(async () => {
+    appLifecycle.emit('background');
+    return 'cancelled';
+  });
+  await appLock.unlock();
+
+  appLifecycle.emit('active');
+
+  expect(authenticator.authenticate).toHaveBeenCalledTimes(1);
+});
+
+it('turns on the system cover for the app switcher', async () => {
+  const { appSwitcherCover } = await launchWithLock();
+
+  expect(appSwitcherCover.setEnabled).toHaveBeenLastCalledWith(true);
+});
+
+it('stays on when authentication to turn it off fails', async () => {
+  const { appLock, authenticator } = await launchWithLock();
+  authenticator.authenticate.mockResolvedValue('failed');
+
+  await appLock.setEnabled(false);
+
+  expect(appLock.getState().isEnabled).toBe(true);
+});

@@ -1,0 +1,32 @@
+import { ensureVariant } from '@/lib/features/pages/pageFiles';
+import { sweepStorage } from '@/lib/features/storage/sweepStorage';
+import { seedDocument } from '@/test/support/seedDocument';
+import { createTestDependencies } from '@/test/support/testDependencies';
+
+it.each(['sources/stray.jpg', 'derived/stray/r0.thumbnail.jpg', 'temporary/exports/Lease.pdf'])(
+  'deletes the unreferenced file %s',
+  async (path) => {
+    const dependencies = await createTestDependencies();
+    await dependencies.fileStore.writeBytes(path, new Uint8Array(1));
+
+    await sweepStorage(dependencies);
+
+    expect(await dependencies.fileStore.exists(path)).toBe(false);
+  },
+);
+
+it('keeps the original, the source and the thumbnail of a saved page', async () => {
+  const dependencies = await createTestDependencies();
+  const originalPath = 'sources/original.pdf';
+  await dependencies.fileStore.writeBytes(originalPath, new Uint8Array(1));
+  const { pages } = await seedDocument(dependencies, { originalPath });
+  const paths = [
+    originalPath,
+    pages[0].sourcePath,
+    await ensureVariant(dependencies, pages[0], 'thumbnail'),
+  ];
+
+  await sweepStorage(dependencies);
+
+  expect(await Promise.all(paths.map(dependencies.fileStore.exists))).toEqual([true, true, true]);
+});
