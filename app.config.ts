@@ -1,0 +1,145 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APP_ID = 'app.wristfolio';
+const SHARED_MIME_TYPES = ['application/pdf', 'image/*'];
+
+const diagnosticsUrl = process.env.EXPO_PUBLIC_DIAGNOSTICS_URL;
+if (diagnosticsUrl && !diagnosticsUrl.startsWith('https://')) {
+  throw new Error(`EXPO_PUBLIC_DIAGNOSTICS_URL must start with https://, got ${diagnosticsUrl}`);
+}
+
+const PERMISSION_TEXTS = {
+  camera: 'Wristfolio uses the camera to scan your papers.',
+  photos: 'Wristfolio imports only the photos that you choose.',
+  savePhoto: 'Wristfolio saves an image to Photos when you choose Save Image while sharing.',
+  faceId: 'Wristfolio uses Face ID to unlock your library.',
+};
+
+// The dictionary form of an activation rule cannot single out PDFs from other files.
+const SHARE_ACTIVATION_RULE = `SUBQUERY(extensionItems, $item,
+  SUBQUERY($item.attachments, $attachment,
+    ANY $attachment.registeredTypeIdentifiers UTI-CONFORMS-TO "com.adobe.pdf" ||
+    ANY $attachment.registeredTypeIdentifiers UTI-CONFORMS-TO "public.image"
+  ).@count > 0
+).@count > 0`;
+
+// The reasons are Apple's codes for the uses that the app and its statically linked pods make.
+const ACCESSED_API_REASONS = {
+  UserDefaults: ['CA92.1', '1C8F.1'], // The app's own settings; the app group's share list.
+  FileTimestamp: ['C617.1', '3B52.1'], // Files in the app's containers; files that the user picked.
+  DiskSpace: ['E174.1'], // Checking for space before a write.
+  SystemBootTime: ['35F9.1'], // Timers.
+};
+
+const collectedDataTypes = diagnosticsUrl
+  ? ['DeviceID', 'ProductInteraction', 'OtherDiagnosticData']
+  : [];
+
+const config: ExpoConfig = {
+  name: 'Wristfolio',
+  slug: 'wristfolio',
+  scheme: 'wristfolio',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    supportsTablet: false,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSPhotoLibraryAddUsageDescription: PERMISSION_TEXTS.savePhoto },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(([name, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${name}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+      NSPrivacyCollectedDataTypes: collectedDataTypes.map((name) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${name}`,
+        NSPrivacyCollectedDataTypeLinked: false,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAnalytics'],
+      })),
+    },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon-foreground.png',
+      backgroundImage: './assets/adaptive-icon-background.png',
+      monochromeImage: './assets/adaptive-icon-foreground.png',
+    },
+    // DETECT_SCREEN_CAPTURE must stay: expo-screen-capture registers for it at launch on Android 14.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_SETTINGS',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: '#FFFFFF',
+        dark: { image: './assets/splash-icon.png', backgroundColor: '#0F172A' },
+      },
+    ],
+    [
+      'expo-build-properties',
+      {
+        // ImageDecoder, which reads HEIC and applies EXIF orientation, needs Android 9.
+        android: { minSdkVersion: 28 },
+        ios: {
+          extraPods: [
+            {
+              name: 'zxing-cpp',
+              git: 'https://github.com/zxing-cpp/zxing-cpp.git',
+              tag: 'v3.2.3',
+              modular_headers: true,
+            },
+          ],
+        },
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: PERMISSION_TEXTS.camera,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: PERMISSION_TEXTS.camera,
+        photosPermission: PERMISSION_TEXTS.photos,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-local-authentication', { faceIDPermission: PERMISSION_TEXTS.faceId }],
+    [
+      'expo-share-intent',
+      {
+        iosShareExtensionName: 'Add to Wristfolio',
+        iosActivationRules: SHARE_ACTIVATION_RULE,
+        androidIntentFilters: SHARED_MIME_TYPES,
+        androidMultiIntentFilters: SHARED_MIME_TYPES,
+      },
+    ],
+    '@bacons/apple-targets',
+    './plugins/withLegacyPhotoPermission',
+    ...(diagnosticsUrl ? [] : ['./plugins/withOfflineRelease']),
+  ],
+};
+
+export default config;

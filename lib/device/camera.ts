@@ -1,0 +1,24 @@
+import { Camera } from 'expo-camera';
+import { Paths } from 'expo-file-system';
+import { Linking } from 'react-native';
+import scannerPlugin from 'react-native-document-scanner-plugin';
+
+import type { CameraPermission, DocumentScanner } from '@/lib/services/camera';
+
+// In percent. The plugin's default of 100 makes much larger files.
+const SCAN_JPEG_QUALITY = 90;
+
+export const cameraPermission: CameraPermission = {
+  getStatus: async () => (await Camera.getCameraPermissionsAsync()).status,
+  request: async () => (await Camera.requestCameraPermissionsAsync()).status,
+  openSettings: () => Linking.openSettings(),
+};
+
+export const documentScanner: DocumentScanner = {
+  async scanPages() {
+    const { scannedImages = [] } = await scannerPlugin.scanDocument({
+      croppedImageQuality: SCAN_JPEG_QUALITY,
+    });
+    return scannedImages.map((uri) => ({ uri, name: Paths.basename(uri) }));
+  },
+};

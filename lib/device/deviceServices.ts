@@ -1,0 +1,57 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setStringAsync } from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+import { shareAsync } from 'expo-sharing';
+import { openBrowserAsync } from 'expo-web-browser';
+
+import { systemClock } from '@/lib/services/clock';
+import type { Services } from '@/lib/services/services';
+import { imageFilterModule } from '@/modules/image-filter';
+import { pdfRendererModule } from '@/modules/pdf-renderer';
+
+import { appLifecycle } from './appLifecycle';
+import { authenticator } from './authenticator';
+import { cameraPermission, documentScanner } from './camera';
+import { createDiagnosticsSink } from './diagnosticsSink';
+import { createFileStore } from './fileStore';
+import { haptics } from './haptics';
+import { createImageProcessor } from './imageProcessor';
+import { createPdfRenderer } from './pdfRenderer';
+import { filePicker, photoPicker } from './pickers';
+import { createPlatformServices } from './platformServices';
+import { createShareReceiver } from './shareReceiver';
+import { createSqlDriver } from './sqlDriver';
+
+/** Call it once, at start-up: the watch link and the share receiver begin to listen here. */
+export function createDeviceServices(): Services {
+  return {
+    ...createPlatformServices(),
+    appLifecycle,
+    authenticator,
+    cameraPermission,
+    clipboard: {
+      async copyText(text) {
+        await setStringAsync(text);
+      },
+    },
+    clock: systemClock,
+    diagnosticsSink: createDiagnosticsSink(process.env.EXPO_PUBLIC_DIAGNOSTICS_URL),
+    documentScanner,
+    filePicker,
+    fileStore: createFileStore(),
+    haptics,
+    idGenerator: { createId: () => randomUUID().toLowerCase() },
+    imageProcessor: createImageProcessor(imageFilterModule),
+    linkOpener: {
+      async openUrl(url) {
+        await openBrowserAsync(url);
+      },
+    },
+    pdfRenderer: createPdfRenderer(pdfRendererModule),
+    photoPicker,
+    settingsStore: AsyncStorage,
+    shareReceiver: createShareReceiver(appLifecycle),
+    shareSheet: { shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }) },
+    sqlDriver: createSqlDriver(),
+  };
+}

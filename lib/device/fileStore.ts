@@ -1,0 +1,82 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import type { FileReader, FileStore, FileWriter } from '@/lib/services/fileStore';
+
+import { clearExternalCopies } from './externalCopies';
+import { runWrite } from './storageSpace';
+
+// A subdirectory, because SQLite and the iOS scanner also write to the document directory.
+const ROOT_DIRECTORY_NAME = 'library';
+
+function openReader(file: File): FileReader {
+  const handle = file.open(FileMode.ReadOnly);
+  return {
+    byteCount: file.size,
+    async read(offset, length) {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    },
+    close: async () => handle.close(),
+  };
+}
+
+function openWriter(file: File): FileWriter {
+  file.create({ intermediates: true, overwrite: true });
+  const handle = file.open(FileMode.WriteOnly);
+  return {
+    write: (bytes) => runWrite(() => handle.writeBytes(bytes)),
+    close: async () => handle.close(),
+  };
+}
+
+function relocateFile(operation: 'copy' | 'move', source: File, destination: File): Promise<void> {
+  return runWrite(() => {
+    destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    return source[operation](destination, { overwrite: true });
+  });
+}
+
+export function createFileStore(): FileStore {
+  const rootUri = Paths.join(Paths.document, ROOT_DIRECTORY_NAME);
+
+  // `Paths.join` leaves characters such as `[` and `|` unescaped, and Android rejects such a URI.
+  const getUri = (path: string): string =>
+    [rootUri, ...path.split('/').map(encodeURIComponent)].join('/');
+  const getFile = (path: string): File => new File(getUri(path));
+
+  function findEntry(path: string): Directory | File | null {
+    const { exists, isDirectory } = Paths.info(getUri(path));
+    if (!exists) return null;
+    return isDirectory ? new Directory(getUri(path)) : getFile(path);
+  }
+
+  return {
+    getUri,
+    exists: async (path) => Paths.info(getUri(path)).exists,
+    getByteCount: async (path) => findEntry(path)?.size ?? 0,
+    getAvailableByteCount: async () => Paths.availableDiskSpace,
+    async list(directoryPath) {
+      const directory = findEntry(directoryPath);
+      if (!(directory instanceof Directory)) return [];
+      return directory
+        .list()
+        .map((entry) => ({ name: entry.name, isDirectory: entry instanceof Directory }));
+    },
+    readBytes: async (path) => getFile(path).bytes(),
+    // On Android, `File.write` does not notice that a full disk took only a part of the bytes.
+    async writeBytes(path, bytes) {
+      const writer = await runWrite(() => openWriter(getFile(path)));
+      await writer.write(bytes).finally(writer.close);
+    },
+    openReader: async (path) => openReader(getFile(path)),
+    openWriter: (path) => runWrite(() => openWriter(getFile(path))),
+    copy: (sourcePath, destinationPath) =>
+      relocateFile('copy', getFile(sourcePath), getFile(destinationPath)),
+    move: (sourcePath, destinationPath) =>
+      relocateFile('move', getFile(sourcePath), getFile(destinationPath)),
+    moveIn: async (uri, destinationPath) =>
+      relocateFile('move', new File(uri), getFile(destinationPath)),
+    delete: async (path) => findEntry(path)?.delete(),
+    clearExternalCopies,
+  };
+}

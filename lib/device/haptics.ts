@@ -1,0 +1,21 @@
+import {
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+  selectionAsync,
+} from 'expo-haptics';
+
+import type { HapticFeedback, Haptics } from '@/lib/services/haptics';
+
+const PLAYERS: Record<HapticFeedback, () => Promise<void>> = {
+  selection: () => selectionAsync(),
+  drag: () => impactAsync(ImpactFeedbackStyle.Medium),
+  success: () => notificationAsync(NotificationFeedbackType.Success),
+  warning: () => notificationAsync(NotificationFeedbackType.Warning),
+};
+
+export const haptics: Haptics = {
+  // A device without a vibrator must not fail the action that the feedback accompanies.
+  play: (feedback) => void PLAYERS[feedback]().catch(() => undefined),
+};

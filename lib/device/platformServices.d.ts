@@ -1,0 +1,12 @@
+import type { Services } from '@/lib/services/services';
+
+export type PlatformServices = Pick<
+  Services,
+  'appSwitcherCover' | 'codeDetector' | 'screenBrightness' | 'textRecognizer' | 'watchLink'
+>;
+
+/**
+ * Implemented in `platformServices.ios.ts` and `platformServices.android.ts`, so that each bundle
+ * holds only the libraries that are linked on its platform. The others throw on import.
+ */
+export function createPlatformServices(): PlatformServices;

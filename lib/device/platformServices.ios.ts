@@ -1,0 +1,20 @@
+import { codeDetectorModule } from '@/modules/code-detector';
+import { textRecognizerModule } from '@/modules/text-recognizer';
+
+import { appLifecycle } from './appLifecycle';
+import { appSwitcherCover } from './ios/appSwitcherCover';
+import { createCodeDetector } from './ios/codeDetector';
+import { createScreenBrightness } from './ios/screenBrightness';
+import { createTextRecognizer } from './ios/textRecognizer';
+import { createWatchLink } from './ios/watchLink';
+import type { PlatformServices } from './platformServices';
+
+export function createPlatformServices(): PlatformServices {
+  return {
+    appSwitcherCover,
+    codeDetector: createCodeDetector(codeDetectorModule),
+    screenBrightness: createScreenBrightness(),
+    textRecognizer: createTextRecognizer(textRecognizerModule),
+    watchLink: createWatchLink(appLifecycle),
+  };
+}

@@ -1,0 +1,25 @@
+import { Paths } from 'expo-file-system';
+
+import { StorageFullError } from '@/lib/features/errors/storageFull';
+
+const MIN_AVAILABLE_BYTE_COUNT = 1_000_000;
+
+export function assertStorageAvailable(): void {
+  const availableByteCount = Paths.availableDiskSpace;
+  if (availableByteCount < MIN_AVAILABLE_BYTE_COUNT) {
+    throw new StorageFullError(MIN_AVAILABLE_BYTE_COUNT, availableByteCount);
+  }
+}
+
+/**
+ * Runs `write`, and rejects with `StorageFullError` if it fails on a full disk. The native error
+ * can name another cause: on iOS, a file that could not be created is reported as missing.
+ */
+export async function runWrite<Result>(write: () => Result | Promise<Result>): Promise<Result> {
+  try {
+    return await write();
+  } catch (error) {
+    assertStorageAvailable();
+    throw error;
+  }
+}

@@ -1,0 +1,7 @@
+// expo-share-intent's native module crashes on a URL of this host that has no fragment.
+const SHARE_URL_PATTERN = /^wristfolio:\/\/dataUrl=wristfolioShareKey\?nonce=[\w-]+#file$/;
+
+/** True for the URL with which the iOS share extension opens the app. It names no screen. */
+export function isShareUrl(url: string): boolean {
+  return SHARE_URL_PATTERN.test(url);
+}
