@@ -4,6 +4,8 @@ export interface RecognizedLine {
   text: string;
   /** In pixels of the image. */
   bounds: Rectangle;
+  /** The baseline's clockwise angle in degrees, from -180 to 180, if the engine gives one. */
+  angle?: number;
   /** From 0 to 1, or null if the engine gives none. */
   confidence: number | null;
   /** A BCP 47 tag, or null if the engine gives none. */
