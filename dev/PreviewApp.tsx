@@ -3,20 +3,19 @@ import { use, type ReactNode } from 'react';
 import { AppRoot } from '@/context/AppRoot';
 import { AppRouter } from '@/context/AppRouter';
 
+import { loadOnce } from './engines/loadOnce';
+import { FRAME_INSETS, SystemBars } from './frame/SystemBars';
 import { PreviewBridge } from './PreviewBridge';
-import { startFileServer } from './services/fileStore';
 import { createPreviewServices } from './services/previewServices';
-import { acceptDroppedFiles, shareFiles } from './services/sharing';
 
-const fileServerPromise = startFileServer();
-const services = createPreviewServices();
-acceptDroppedFiles(shareFiles);
+const getServices = loadOnce(createPreviewServices);
 
-export function PreviewApp(): ReactNode {
-  use(fileServerPromise);
+export function PreviewApp({ isFramed }: { isFramed: boolean }): ReactNode {
+  const services = use(getServices());
   return (
-    <AppRoot services={services}>
+    <AppRoot services={services} safeAreaInsets={isFramed ? FRAME_INSETS : undefined}>
       <AppRouter />
+      {isFramed && <SystemBars />}
       <PreviewBridge />
     </AppRoot>
   );

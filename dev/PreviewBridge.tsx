@@ -8,7 +8,7 @@ import { deviceLog } from './services/deviceLog';
 import { updateDeviceState } from './services/deviceState';
 import { shareFiles } from './services/sharing';
 
-interface PreviewControls {
+export interface PreviewControls {
   deviceLog: typeof deviceLog;
   runtime: Runtime;
   setLifecycleState: typeof setLifecycleState;

@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 
 import { PREVIEW_DIRECTORY } from './paths';
 import { prepareEngines } from './prepareEngines';
+import { prepareSamples } from './prepareSamples';
 
 const OFFLINE_ENVIRONMENT = {
   // The --offline flag conflicts with --localhost.
@@ -16,7 +17,7 @@ const OFFLINE_ENVIRONMENT = {
 
 /** Generates the preview's static files, then runs the Expo CLI and exits with its status. */
 export async function runExpo(cliArguments: string[]): Promise<void> {
-  await prepareEngines();
+  await Promise.all([prepareEngines(), prepareSamples()]);
   const expoProcess = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {
     cwd: PREVIEW_DIRECTORY,
     env: { ...process.env, ...OFFLINE_ENVIRONMENT },

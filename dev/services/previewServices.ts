@@ -1,15 +1,18 @@
 import { linkOpener } from '@/dev/system/BrowserSheet';
 import { cameraPermission } from '@/dev/system/cameraPermission';
 import { documentScanner } from '@/dev/system/Scanner';
+import { createSimulatedWatchLink } from '@/dev/watch/createSimulatedWatchLink';
 import type { Services } from '@/lib/services/services';
 
 import { appLifecycle } from './appLifecycle';
 import { loggedServices } from './deviceLog';
 import { engineServices } from './engineServices';
+import { startFileServer } from './fileStore';
 import { filePicker, photoPicker } from './pickers';
 import { shareReceiver, shareSheet } from './sharing';
 
-export function createPreviewServices(): Services {
+export async function createPreviewServices(): Promise<Services> {
+  const [watchLink] = await Promise.all([createSimulatedWatchLink(), startFileServer()]);
   return {
     ...engineServices,
     ...loggedServices,
@@ -23,12 +26,6 @@ export function createPreviewServices(): Services {
     photoPicker,
     shareReceiver,
     shareSheet,
-    watchLink: {
-      getState: async () => ({ isPaired: false, isAppInstalled: false, isReachable: false }),
-      subscribe: () => () => undefined,
-      transferFile: async () => undefined,
-      transferUserInfo: async () => undefined,
-      updateApplicationContext: async () => undefined,
-    },
+    watchLink,
   };
 }

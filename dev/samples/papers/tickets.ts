@@ -1,0 +1,112 @@
+import { encode } from 'bcbp';
+
+import {
+  drawCentered,
+  drawCode,
+  drawFields,
+  drawRule,
+  FONTS,
+  GRAY,
+  setFont,
+  type Pdf,
+} from './drawing';
+
+const TICKET_PAGE = { size: [340, 480], margins: { top: 28, left: 28, right: 28, bottom: 8 } };
+const AIRLINE_COLOR = '#0B3A8F';
+const AIRPLANE_PATH = 'M0 15h6l3 4h12L15 4h5l12 15h9a3 3 0 0 1 0 6h-9L20 40h-5l6-15H9l-3 4H0l3-7z';
+const CHECK_IN_URL = 'https://example.com/checkin';
+const DAY_MS = 86_400_000;
+
+function addAirlinePage(pdf: Pdf, heading: string): void {
+  pdf.addPage(TICKET_PAGE).rect(0, 0, 340, 68).fill(AIRLINE_COLOR);
+  setFont(pdf, FONTS.bold, 20, 'white').text('Northwind Air', 28, 22);
+  setFont(pdf, FONTS.regular, 13, 'white').text(heading, 28, 29, { align: 'right' });
+}
+
+export async function drawBoardingPass(pdf: Pdf): Promise<void> {
+  const payload = encode({
+    data: {
+      passengerName: 'RIVERA/ALEX',
+      legs: [
+        {
+          operatingCarrierPNR: 'X7K2QP',
+          departureAirport: 'LIS',
+          arrivalAirport: 'AMS',
+          operatingCarrierDesignator: 'NW',
+          flightNumber: '0482',
+          flightDate: new Date(Date.now() + 5 * DAY_MS),
+          compartmentCode: 'Y',
+          seatNumber: '014A',
+          checkInSequenceNumber: '0027',
+          passengerStatus: '1',
+        },
+      ],
+    },
+  });
+
+  addAirlinePage(pdf, 'Boarding pass');
+  setFont(pdf, FONTS.bold, 46).text('LIS', 28, 82).text('AMS', 28, 82, { align: 'right' });
+  pdf.save().translate(132, 89).path(AIRPLANE_PATH).fill(AIRLINE_COLOR).restore();
+  setFont(pdf, FONTS.regular, 12, GRAY).text('Lisbon', 28, 136);
+  pdf.text('Amsterdam', 28, 136, { align: 'right' });
+  drawFields(
+    pdf,
+    [
+      [28, 'FLIGHT', 'NW 482'],
+      [128, 'GATE', 'B12'],
+      [194, 'SEAT', '14A'],
+      [258, 'BOARDS', '09:25'],
+    ],
+    168,
+  );
+  drawRule(pdf, 218);
+  await drawCode(pdf, { bcid: 'azteccode', text: payload }, { y: 238, width: 186 });
+  drawCentered(setFont(pdf, FONTS.bold, 13), 'Alex Rivera · Booking X7K2QP', 440);
+
+  addAirlinePage(pdf, 'Before you fly');
+  setFont(pdf, FONTS.regular, 13).text(
+    `Check in online at\n${CHECK_IN_URL}\nup to one hour before departure.\n\n` +
+      'The gate closes 20 minutes before departure. One cabin bag of up to 8 kg is included.',
+    28,
+    96,
+    { lineGap: 4 },
+  );
+  await drawCode(pdf, { bcid: 'qrcode', text: `${CHECK_IN_URL}/X7K2QP` }, { y: 262, width: 150 });
+  drawCentered(setFont(pdf, FONTS.regular, 12, GRAY), 'Scan to manage your booking', 432);
+}
+
+export async function drawEventTicket(pdf: Pdf): Promise<void> {
+  pdf.addPage(TICKET_PAGE).rect(0, 0, 340, 176).fill('#3B0764');
+  pdf.circle(296, 36, 84).fill('#6D28D9').circle(310, 24, 40).fill('#FBBF24');
+  setFont(pdf, FONTS.regular, 12, '#E9D5FF').text('Riverside Hall presents', 28, 58);
+  setFont(pdf, FONTS.bold, 32, 'white').text('Midnight\nJazz Quartet', 28, 76);
+  drawFields(
+    pdf,
+    [
+      [28, 'DAY', 'Saturday'],
+      [134, 'DOORS', '19:30'],
+      [212, 'ROW', 'F'],
+      [274, 'SEAT', '12'],
+    ],
+    196,
+  );
+  drawRule(pdf, 248);
+  await drawCode(pdf, { bcid: 'qrcode', text: 'RH-4821-7730-F12-ADULT' }, { y: 272, width: 140 });
+  drawCentered(
+    setFont(pdf, FONTS.regular, 11, GRAY),
+    'Admits one adult. Show this code at the north entrance, 40 Quay Street.',
+    432,
+  );
+}
+
+export async function drawWifiCard(pdf: Pdf): Promise<void> {
+  const [networkName, password] = ['Cedar Cabin', 'pinecone-river-58'];
+  pdf.addPage(TICKET_PAGE).rect(0, 0, 340, 104).fill('#065F46');
+  drawCentered(setFont(pdf, FONTS.bold, 30, 'white'), 'Guest Wi-Fi', 24);
+  drawCentered(setFont(pdf, FONTS.regular, 13, '#D1FAE5'), 'Point your camera here to join', 66);
+  const text = `WIFI:T:WPA;S:${networkName};P:${password};;`;
+  await drawCode(pdf, { bcid: 'qrcode', text }, { y: 134, width: 190 });
+  drawRule(pdf, 354);
+  drawFields(pdf, [[28, 'NETWORK', networkName]], 370);
+  drawFields(pdf, [[28, 'PASSWORD', password]], 418);
+}
