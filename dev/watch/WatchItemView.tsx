@@ -75,7 +75,8 @@ export function WatchItemView({ item, onBack }: WatchItemViewProps): ReactNode {
       <div
         key={screenIndex}
         className={styles.screen}
-        data-testid={`watch-${screen.kind}-screen`}
+        role="group"
+        aria-label={getScreenName(screen)}
         onPointerDown={({ clientX }) => (swipeStartX.current = clientX)}
         onPointerUp={endSwipe}
       >

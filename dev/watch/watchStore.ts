@@ -17,7 +17,7 @@ import {
 import type { TransferMetadata } from '@/lib/services/watchLink';
 
 // The Swift twin of this file is targets/watch/Core/ItemStore.swift. Both are held to
-// test/watch/fixtures/storeScenarios.json.
+// test/watch/support/storeScenarios.ts.
 
 /** Everything that the watch keeps across a restart. It survives `JSON.stringify`. */
 export interface WatchSnapshot {
