@@ -4,33 +4,100 @@ import type { LibraryDocument } from '@/lib/features/documents/document';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import type { PageImage } from '@/lib/features/pages/page';
 import { listPageImages } from '@/lib/features/pages/pageRows';
+import { getPageText, listPageTexts, type PageText } from '@/lib/features/reading/pageText';
+import {
+  getRecognitionSummary,
+  type RecognitionSummary,
+} from '@/lib/features/recognition/recognitionStatus';
+import type { LibraryEventMap } from '@/lib/features/runtime/libraryEvents';
+import type { Runtime } from '@/lib/features/runtime/runtime';
+import { suggestTitle } from '@/lib/features/titles/suggestTitle';
 
 import { libraryApi } from './libraryApi';
 
 /** Each endpoint takes a document id. */
-export const { useGetDocumentQuery, useListPageImagesQuery, useListCodesQuery } =
-  libraryApi.injectEndpoints({
-    endpoints: (build) => ({
-      getDocument: build.query<LibraryDocument | null, string>({
-        query:
-          (id) =>
-          ({ database }) =>
-            getDocument(database, id),
-        providesTags: (_result, _error, id) => [{ type: 'Document', id }],
-      }),
-      listPageImages: build.query<PageImage[], string>({
-        query:
-          (id) =>
-          ({ database }) =>
-            listPageImages(database, id),
-        providesTags: (_result, _error, id) => [{ type: 'Document', id }],
-      }),
-      listCodes: build.query<DetectedCode[], string>({
-        query:
-          (id) =>
-          ({ database }) =>
-            listCodes(database, id),
-        providesTags: (_result, _error, id) => [{ type: 'Recognition', id }],
-      }),
+export const {
+  useGetDocumentQuery,
+  useListPageImagesQuery,
+  useListPageTextsQuery,
+  useListCodesQuery,
+  useGetRecognitionSummaryQuery,
+  useSuggestTitleQuery,
+} = libraryApi.injectEndpoints({
+  endpoints: (build) => ({
+    getDocument: build.query<LibraryDocument | null, string>({
+      query:
+        (id) =>
+        ({ database }) =>
+          getDocument(database, id),
+      providesTags: (_result, _error, id) => [{ type: 'Document', id }],
     }),
-  });
+
+    listPageImages: build.query<PageImage[], string>({
+      query:
+        (id) =>
+        ({ database }) =>
+          listPageImages(database, id),
+      providesTags: (_result, _error, id) => [{ type: 'Document', id }],
+    }),
+
+    listPageTexts: build.query<PageText[], string>({
+      query:
+        (id) =>
+        ({ database }) =>
+          listPageTexts(database, id),
+      providesTags: (_result, _error, id) => [{ type: 'Document', id }],
+      // Invalidation would read every page again each time that one is recognized.
+      async onCacheEntryAdded(
+        id,
+        { extra, dispatch, updateCachedData, cacheDataLoaded, cacheEntryRemoved },
+      ) {
+        const { database, events } = extra as Runtime;
+
+        async function refreshPage(pageId: string): Promise<void> {
+          await cacheDataLoaded;
+          const pageText = await getPageText(database, pageId);
+          updateCachedData((pages) => {
+            const cachedPage = pages.find((page) => page.pageId === pageId);
+            if (cachedPage) Object.assign(cachedPage, pageText);
+          });
+        }
+
+        function handleChange({ documentId, pageId }: LibraryEventMap['recognitionChanged']): void {
+          if (documentId !== id) return;
+          refreshPage(pageId).catch(() =>
+            dispatch(libraryApi.util.invalidateTags([{ type: 'Document', id }])),
+          );
+        }
+
+        events.on('recognitionChanged', handleChange);
+        await cacheEntryRemoved;
+        events.off('recognitionChanged', handleChange);
+      },
+    }),
+
+    listCodes: build.query<DetectedCode[], string>({
+      query:
+        (id) =>
+        ({ database }) =>
+          listCodes(database, id),
+      providesTags: (_result, _error, id) => [{ type: 'Recognition', id }],
+    }),
+
+    getRecognitionSummary: build.query<RecognitionSummary, string>({
+      query:
+        (id) =>
+        ({ database }) =>
+          getRecognitionSummary(database, id),
+      providesTags: (_result, _error, id) => [{ type: 'Recognition', id }],
+    }),
+
+    suggestTitle: build.query<string | null, string>({
+      query:
+        (id) =>
+        ({ database }) =>
+          suggestTitle(database, id),
+      providesTags: (_result, _error, id) => [{ type: 'Recognition', id }],
+    }),
+  }),
+});

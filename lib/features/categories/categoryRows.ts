@@ -7,9 +7,8 @@ const nameCollator = new Intl.Collator(undefined, { numeric: true });
 /** Lists the categories in the alphabetical order of the device's locale. */
 export async function listCategories(reader: SqlReader): Promise<CountedCategory[]> {
   const categories = await reader.query<CountedCategory>(
-    `SELECT id, name, created_at AS createdAt,
-       (SELECT count(*) FROM documents WHERE category_id = categories.id) AS documentCount
-     FROM categories`,
+    `SELECT id, name, created_at AS createdAt, coalesce(document_count, 0) AS documentCount
+     FROM categories LEFT JOIN document_counts ON filter_key = categories.id`,
   );
   return categories.sort((first, second) => nameCollator.compare(first.name, second.name));
 }

@@ -1,6 +1,6 @@
 import type { SqlReader } from '@/lib/database/database';
 import type { Dependencies } from '@/lib/features/runtime/dependencies';
-import { indexDocumentInfo } from '@/lib/features/search/searchIndex';
+import { indexDocumentsInfo } from '@/lib/features/search/searchIndex';
 import { commonStrings } from '@/lib/i18n/common';
 
 import {
@@ -69,9 +69,7 @@ export async function renameCategory(
       getCategoryNameKey(name),
       categoryId,
     ]);
-    for (const documentId of await listDocumentIds(transaction, categoryId)) {
-      await indexDocumentInfo(transaction, documentId);
-    }
+    await indexDocumentsInfo(transaction, await listDocumentIds(transaction, categoryId));
   });
   events.emit('categoriesChanged');
 }
@@ -84,7 +82,7 @@ export async function deleteCategory(
   await database.runTransaction(async (transaction) => {
     const documentIds = await listDocumentIds(transaction, categoryId);
     await transaction.run('DELETE FROM categories WHERE id = ?', [categoryId]);
-    for (const documentId of documentIds) await indexDocumentInfo(transaction, documentId);
+    await indexDocumentsInfo(transaction, documentIds);
   });
   events.emit('categoriesChanged');
   // The deletion is committed, so a failure to empty the log must not be reported as its failure.

@@ -1,10 +1,12 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
 const CONTROL_OR_SPACE_PATTERN = /[\u0000-\u001f\u007f-\u009f\u2028\u2029 ]+/g;
 const VISIBLE_CHARACTER_PATTERN = /[^\s\u200b-\u200f\u202a-\u202e\u2060-\u2069]/;
 
+/** Counts as a reader would: a flag, a family emoji or a letter with its accent is one character. */
 export function countCharacters(text: string): number {
-  return [...text].length;
+  return countGraphemes(text);
 }
 
 /** Trims `text`, and replaces each run of spaces, line breaks and control characters by one space. */

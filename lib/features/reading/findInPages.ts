@@ -1,0 +1,54 @@
+import { throwIfCancelled } from '@/lib/features/errors/cancellation';
+import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import { yieldToEventLoop } from '@/lib/features/runtime/yieldToEventLoop';
+import { findMatches } from '@/lib/features/search/findMatches';
+import type { TextRange } from '@/lib/features/search/tokens';
+
+import type { PageText } from './pageText';
+
+const CHARACTER_COUNT_PER_YIELD = 20_000;
+
+export interface PageMatch extends TextRange {
+  pageIndex: number;
+}
+
+export interface FindResult {
+  /** In reading order. */
+  matches: PageMatch[];
+  /** By page index. A page's entry keeps its identity while the page and the query are unchanged. */
+  pageRanges: TextRange[][];
+}
+
+// While a long document is being recognized, only the page that changed is searched again.
+const lastSearches = new WeakMap<PageText, { query: string; ranges: TextRange[] }>();
+
+/** Matches as the Library's search does. Rejects with `CancellationError` if `signal` aborts. */
+export async function findInPages(
+  { clock }: Dependencies<'clock'>,
+  pages: readonly PageText[],
+  query: string,
+  signal: AbortSignal,
+): Promise<FindResult> {
+  const pageRanges: TextRange[][] = [];
+  let characterCountSinceYield = 0;
+
+  for (const page of pages) {
+    if (characterCountSinceYield >= CHARACTER_COUNT_PER_YIELD) {
+      await yieldToEventLoop(clock);
+      throwIfCancelled(signal);
+      characterCountSinceYield = 0;
+    }
+    let search = lastSearches.get(page);
+    if (search?.query !== query) {
+      search = { query, ranges: findMatches(page.text, query) };
+      lastSearches.set(page, search);
+      characterCountSinceYield += page.text.length;
+    }
+    pageRanges.push(search.ranges);
+  }
+
+  const matches = pageRanges.flatMap((ranges, pageIndex) =>
+    ranges.map((range) => ({ ...range, pageIndex })),
+  );
+  return { matches, pageRanges };
+}
