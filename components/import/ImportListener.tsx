@@ -1,6 +1,36 @@
-import type { ReactNode } from 'react';
+import { usePathname, useRouter } from 'expo-router';
+import { useEffect, useRef, type ReactNode } from 'react';
 
-/** Mounted beside the navigator, and only while the app is unlocked. */
+import { useShowToast } from '@/hooks/useShowToast';
+import { useAppSelector } from '@/hooks/useStore';
+import { importStrings } from '@/lib/i18n/import';
+import { draftRoutes, isDraftPathname } from '@/lib/navigation/draftRoutes';
+import { hasContent, selectSession } from '@/lib/store/draftSelectors';
+
+/**
+ * Opens Page Review for a share, once the owner has left any other draft.
+ * Mounted beside the navigator, and only while the app is unlocked.
+ */
 export function ImportListener(): ReactNode {
+  const draftId = useAppSelector((state) => {
+    const session = selectSession(state, state.draft.sharedDraftId);
+    return session && hasContent(session) ? session.draft.id : null;
+  });
+  return draftId && <SharedDraftOpener key={draftId} draftId={draftId} />;
+}
+
+function SharedDraftOpener({ draftId }: { draftId: string }): ReactNode {
+  const router = useRouter();
+  const showToast = useShowToast();
+  const isOnDraftScreen = isDraftPathname(usePathname());
+  const hasOpened = useRef(false);
+
+  useEffect(() => {
+    if (hasOpened.current) return;
+    if (isOnDraftScreen) return showToast({ message: importStrings.shareWaiting });
+    hasOpened.current = true;
+    router.push(draftRoutes.review(draftId));
+  }, [draftId, isOnDraftScreen, router, showToast]);
+
   return null;
 }

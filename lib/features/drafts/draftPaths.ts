@@ -1,6 +1,15 @@
 import type { SqlReader } from '@/lib/database/database';
+import { getDerivedDirectory } from '@/lib/features/pages/pageFiles';
 
-/** Lists the source files and derived directories that a draft or a waiting share refers to. */
-export async function listDraftPaths(_reader: SqlReader): Promise<string[]> {
-  return [];
+/** Lists the source files and derived directories that any stored draft refers to. */
+export async function listDraftPaths(reader: SqlReader): Promise<string[]> {
+  const files = await reader.query<{ path: string }>('SELECT path FROM draft_files');
+  const pages = await reader.query<{ id: string; sourcePath: string }>(
+    `SELECT id, page_json ->> '$.sourcePath' AS sourcePath FROM draft_pages`,
+  );
+  return [...files.map((file) => file.path), ...pages.flatMap(listPagePaths)];
+}
+
+export function listPagePaths(page: { id: string; sourcePath: string }): string[] {
+  return [page.sourcePath, getDerivedDirectory(page.id)];
 }

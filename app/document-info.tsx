@@ -1,0 +1,1 @@
+export { DocumentInfoScreen as default } from '@/components/document-info/DocumentInfoScreen';

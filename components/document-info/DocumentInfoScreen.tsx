@@ -1,0 +1,91 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { DocumentInfoFields } from '@/components/document-form/DocumentInfoFields';
+import { MissingDraftScreen } from '@/components/review/MissingDraftScreen';
+import { SaveFailureAlert } from '@/components/review/SaveFailureAlert';
+import { ScreenScaffold } from '@/components/ScreenScaffold';
+import { useDraftSession } from '@/hooks/useDraftSession';
+import { useSaveDraft } from '@/hooks/useSaveDraft';
+import { useShowToast } from '@/hooks/useShowToast';
+import type { DocumentInfo } from '@/lib/features/documents/document';
+import { getFileTitle } from '@/lib/features/drafts/draftTitles';
+import { saveDraft, saveSeparateDocuments } from '@/lib/features/drafts/saveDraft';
+import { planSeparateDocuments } from '@/lib/features/drafts/separateDocuments';
+import { captureStrings } from '@/lib/i18n/capture';
+import { commonStrings } from '@/lib/i18n/common';
+import { routes } from '@/lib/navigation/routes';
+import { canSave } from '@/lib/store/draftSelectors';
+import type { DraftSession } from '@/lib/store/draftSlice';
+import { GUTTER } from '@/lib/theme/metrics';
+
+import { PageStack } from './PageStack';
+import { SaveModeOptions, type SaveMode } from './SaveModeOptions';
+import { useDraftInfoForm } from './useDraftInfoForm';
+
+export function DocumentInfoScreen(): ReactNode {
+  const session = useDraftSession();
+  const isNewDocument = session?.draft.documentId === null;
+  return isNewDocument ? <DocumentInfoForm session={session} /> : <MissingDraftScreen />;
+}
+
+function DocumentInfoForm({ session }: { session: DraftSession }): ReactNode {
+  const { draft } = session;
+  const router = useRouter();
+  const showToast = useShowToast();
+  const [mode, setMode] = useState<SaveMode>({ isSeparate: false, usesFileNames: false });
+  const plans = planSeparateDocuments(draft, mode.usesFileNames);
+  const { control, handleSubmit } = useDraftInfoForm(draft, !mode.isSeparate);
+
+  const { save, failure } = useSaveDraft<string[]>(draft.id, (documentIds) => {
+    const [documentId] = documentIds;
+    router.dismissTo(routes.library);
+    if (documentId && documentIds.length === 1) router.push(routes.document(documentId));
+    else showToast({ message: captureStrings.documentsSaved(documentIds.length) });
+  });
+
+  function saveWithInfo(info: DocumentInfo): Promise<void> {
+    return save(async (runtime, currentDraft) =>
+      mode.isSeparate
+        ? saveSeparateDocuments(runtime, currentDraft, info, mode.usesFileNames)
+        : [await saveDraft(runtime, currentDraft, info)],
+    );
+  }
+
+  return (
+    <ScreenScaffold
+      title={captureStrings.infoTitle}
+      leading="back"
+      footer={
+        <>
+          {failure && <SaveFailureAlert error={failure.error} />}
+          <Button
+            label={commonStrings.save}
+            icon="check"
+            isDisabled={!canSave(session)}
+            isPending={session.status !== 'open'}
+            onPress={() => void handleSubmit(saveWithInfo)()}
+          />
+        </>
+      }
+    >
+      <ScrollView
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+      >
+        <PageStack pages={draft.pages} />
+        {plans.length > 1 && <SaveModeOptions plans={plans} mode={mode} onChange={setMode} />}
+        <DocumentInfoFields
+          control={control}
+          titleSuggestion={getFileTitle(draft, draft.pages)}
+          hasTitleField={!mode.isSeparate}
+        />
+      </ScrollView>
+    </ScreenScaffold>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: 8, padding: GUTTER } });

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Sortable from 'react-native-sortables';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { PAGE_TILE_ASPECT_RATIO } from '@/components/SelectablePage';
+import { Touchable } from '@/components/Touchable';
+import { usePalette } from '@/hooks/usePalette';
+import { captureStrings } from '@/lib/i18n/capture';
+import { RADIUS } from '@/lib/theme/metrics';
+
+/** The grid's last cell. It cannot be dragged, and no page can be dropped after it. */
+export function AddPagesTile({ onPress }: { onPress: () => void }): ReactNode {
+  const palette = usePalette();
+  return (
+    <Sortable.Handle mode="fixed-order">
+      <Touchable
+        label={captureStrings.addPages}
+        onPress={onPress}
+        style={[
+          styles.tile,
+          { backgroundColor: palette.primaryTint, borderColor: palette.primaryText },
+        ]}
+      >
+        <Icon name="plus" size={26} color="primaryText" />
+        <AppText variant="secondaryStrong" color="primaryText" style={styles.label}>
+          {captureStrings.addPages}
+        </AppText>
+      </Touchable>
+    </Sortable.Handle>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: '100%',
+    aspectRatio: PAGE_TILE_ASPECT_RATIO,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: RADIUS.page,
+  },
+  label: { textAlign: 'center' },
+});

@@ -1,0 +1,80 @@
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type Animated from 'react-native-reanimated';
+import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
+
+import { useRuntime } from '@/hooks/useRuntime';
+import type { DraftPage } from '@/lib/features/drafts/draft';
+
+import { AddPagesTile } from './AddPagesTile';
+import { PageTile } from './PageTile';
+
+const ADD_PAGES_KEY = 'add-pages';
+const MIN_COLUMN_COUNT = 3;
+const MIN_WIDE_COLUMN_WIDTH = 140;
+const GAP = 12;
+
+type GridItem = DraftPage | typeof ADD_PAGES_KEY;
+
+interface PageGridProps {
+  pages: readonly DraftPage[];
+  selectedIds: readonly string[];
+  scrollRef: AnimatedRef<Animated.ScrollView>;
+  onToggle: (pageId: string) => void;
+  onMove: (pageId: string, toIndex: number) => void;
+  onAddPages: () => void;
+}
+
+function getItemKey(item: GridItem): string {
+  return item === ADD_PAGES_KEY ? item : item.id;
+}
+
+export function PageGrid({
+  pages,
+  selectedIds,
+  scrollRef,
+  onToggle,
+  onMove,
+  onAddPages,
+}: PageGridProps): ReactNode {
+  const { haptics } = useRuntime();
+  const { width } = useWindowDimensions();
+  const items = useMemo<GridItem[]>(() => [...pages, ADD_PAGES_KEY], [pages]);
+
+  const renderItem = useCallback<SortableGridRenderItem<GridItem>>(
+    ({ item, index }) =>
+      item === ADD_PAGES_KEY ? (
+        <AddPagesTile onPress={onAddPages} />
+      ) : (
+        <PageTile
+          page={item}
+          pageIndex={index}
+          isLast={index === pages.length - 1}
+          isSelected={selectedIds.includes(item.id)}
+          onToggle={onToggle}
+          onMove={onMove}
+        />
+      ),
+    [pages.length, selectedIds, onToggle, onMove, onAddPages],
+  );
+
+  return (
+    <Sortable.Grid
+      data={items}
+      keyExtractor={getItemKey}
+      renderItem={renderItem}
+      columns={Math.max(MIN_COLUMN_COUNT, Math.floor(width / MIN_WIDE_COLUMN_WIDTH))}
+      columnGap={GAP}
+      rowGap={GAP}
+      customHandle
+      scrollableRef={scrollRef}
+      inactiveItemOpacity={1}
+      onDragStart={() => haptics.play('drag')}
+      onOrderChange={() => haptics.play('selection')}
+      onDragEnd={({ key, fromIndex, toIndex }) => {
+        if (toIndex !== fromIndex) onMove(key, toIndex);
+      }}
+    />
+  );
+}

@@ -1,0 +1,149 @@
+import { useRouter } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ImportProgress } from '@/components/import/ImportProgress';
+import { ImportSheet } from '@/components/import/ImportSheet';
+import { RefusalAlerts } from '@/components/import/RefusalAlerts';
+import { InlineAlert } from '@/components/InlineAlert';
+import { LoadingState } from '@/components/LoadingState';
+import { ScreenScaffold } from '@/components/ScreenScaffold';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useDraftSession } from '@/hooks/useDraftSession';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useSaveDraft } from '@/hooks/useSaveDraft';
+import { useShowToast } from '@/hooks/useShowToast';
+import { useAppDispatch } from '@/hooks/useStore';
+import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
+import { captureStrings as strings } from '@/lib/i18n/capture';
+import { commonStrings } from '@/lib/i18n/common';
+import { importStrings } from '@/lib/i18n/import';
+import { draftRoutes } from '@/lib/navigation/draftRoutes';
+import { canSave, hasPendingImport, hasUnsavedWork } from '@/lib/store/draftSelectors';
+import type { DraftSession } from '@/lib/store/draftSlice';
+import { closeDraft } from '@/lib/store/draftThunks';
+import { GUTTER } from '@/lib/theme/metrics';
+
+import { DiscardGuard } from './DiscardGuard';
+import { MissingDraftScreen } from './MissingDraftScreen';
+import { PageGrid } from './PageGrid';
+import { ReviewToolbar } from './ReviewToolbar';
+import { SaveFailureAlert } from './SaveFailureAlert';
+import { usePageActions } from './usePageActions';
+import { useReviewLifecycle } from './useReviewLifecycle';
+
+export function ReviewScreen(): ReactNode {
+  const session = useDraftSession();
+  return session ? <PageReview key={session.draft.id} session={session} /> : <MissingDraftScreen />;
+}
+
+function PageReview({ session }: { session: DraftSession }): ReactNode {
+  const { draft } = session;
+  const dispatch = useAppDispatch();
+  const router = useRouter();
+  const goBack = useGoBack();
+  const showToast = useShowToast();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const actions = usePageActions(draft);
+  const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
+  const openAddSheet = useCallback(() => setIsAddSheetOpen(true), []);
+  const { save, failure } = useSaveDraft<void>(draft.id, () => {
+    showToast({ message: strings.changesSaved });
+    goBack();
+  });
+  const isNewDocument = draft.documentId === null;
+  const isImporting = hasPendingImport(session);
+  const hasPages = draft.pages.length > 0;
+  useReviewLifecycle(draft.id);
+  useAnnouncement(!isImporting && draft.files.length > 0 ? importStrings.importFinished : null);
+
+  return (
+    <ScreenScaffold
+      title={isNewDocument ? strings.reviewTitle : strings.editTitle}
+      subtitle={strings.reviewSubtitle(draft.pages.length, actions.selectedIds.length)}
+      leading="close"
+      actions={
+        <Button
+          label={commonStrings.save}
+          isCompact
+          isDisabled={!canSave(session)}
+          isPending={session.status === 'saving'}
+          onPress={() =>
+            isNewDocument
+              ? router.navigate(draftRoutes.documentInfo(draft.id))
+              : save(savePageEdits)
+          }
+          style={styles.saveButton}
+        />
+      }
+      footer={
+        <>
+          {failure && <SaveFailureAlert error={failure.error} />}
+          {isImporting && <ImportProgress session={session} />}
+          <ReviewToolbar draft={draft} actions={actions} />
+        </>
+      }
+    >
+      <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+        <RefusalAlerts session={session} />
+        {session.hasUnstoredEdit && !failure && (
+          <InlineAlert
+            tone="warning"
+            title={strings.draftNotStoredTitle}
+            message={strings.draftNotStoredMessage}
+          />
+        )}
+        {hasPages && (
+          <>
+            <AppText variant="secondary" color="textSecondary">
+              {strings.reviewHint}
+            </AppText>
+            <PageGrid
+              pages={draft.pages}
+              selectedIds={actions.selectedIds}
+              scrollRef={scrollRef}
+              onToggle={actions.togglePage}
+              onMove={actions.movePage}
+              onAddPages={openAddSheet}
+            />
+          </>
+        )}
+        {!hasPages && isImporting && session.importStatus !== 'paused' && <LoadingState />}
+        {!hasPages && !isImporting && (
+          <EmptyState
+            icon="file-plus-outline"
+            title={strings.noPagesTitle}
+            message={strings.noPagesMessage}
+          >
+            <Button label={strings.addPages} icon="plus" onPress={openAddSheet} />
+          </EmptyState>
+        )}
+      </Animated.ScrollView>
+      {isAddSheetOpen && (
+        <ImportSheet
+          draftId={draft.id}
+          onScan={() => {
+            setIsAddSheetOpen(false);
+            router.navigate(draftRoutes.scan(draft.id));
+          }}
+          onClose={() => setIsAddSheetOpen(false)}
+        />
+      )}
+      <DiscardGuard
+        isEnabled={hasUnsavedWork(session)}
+        title={isNewDocument ? strings.discardDraftTitle : strings.discardEditsTitle}
+        message={isNewDocument ? strings.discardDraftMessage : strings.discardEditsMessage}
+        onDiscard={() => void dispatch(closeDraft(draft.id))}
+      />
+    </ScreenScaffold>
+  );
+}
+
+const styles = StyleSheet.create({
+  saveButton: { minWidth: 72, marginRight: 8 },
+  content: { flexGrow: 1, gap: 12, padding: GUTTER },
+});

@@ -1,0 +1,117 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { Toolbar } from '@/components/Toolbar';
+import type { Draft } from '@/lib/features/drafts/draft';
+import { captureStrings as strings } from '@/lib/i18n/capture';
+import { commonStrings } from '@/lib/i18n/common';
+import { draftRoutes } from '@/lib/navigation/draftRoutes';
+
+import type { PageActions } from './usePageActions';
+
+interface ReviewToolbarProps {
+  draft: Draft;
+  actions: PageActions;
+}
+
+export function ReviewToolbar({ draft, actions }: ReviewToolbarProps): ReactNode {
+  const router = useRouter();
+  const { selectedIds } = actions;
+  const pageIds = draft.pages.map((page) => page.id);
+  const isAllSelected = pageIds.length > 0 && selectedIds.length === pageIds.length;
+  // A draft's only page can be rotated and cropped without selecting it first.
+  const targetIds = pageIds.length === 1 ? pageIds : selectedIds;
+  const cropPageId = targetIds.length === 1 ? targetIds[0] : undefined;
+
+  return (
+    <>
+      {selectedIds.length === 0 && <UndoBar draft={draft} actions={actions} />}
+      {selectedIds.length > 0 && !isAllSelected && <MoveBar draft={draft} actions={actions} />}
+      <Toolbar
+        actions={[
+          {
+            label: strings.rotate,
+            icon: 'rotate-right',
+            isDisabled: targetIds.length === 0,
+            onPress: () => actions.rotatePages(targetIds),
+          },
+          {
+            label: strings.crop,
+            icon: 'crop',
+            isDisabled: cropPageId === undefined,
+            onPress: () => cropPageId && router.navigate(draftRoutes.crop(draft.id, cropPageId)),
+          },
+          {
+            label: isAllSelected ? strings.selectNone : strings.selectAll,
+            icon: isAllSelected ? 'checkbox-multiple-blank-outline' : 'checkbox-multiple-outline',
+            isDisabled: pageIds.length === 0,
+            onPress: actions.toggleAllPages,
+          },
+          {
+            label: commonStrings.delete,
+            icon: 'trash-can-outline',
+            color: 'danger',
+            isDisabled: selectedIds.length === 0,
+            onPress: actions.deleteSelection,
+          },
+        ]}
+      />
+    </>
+  );
+}
+
+function UndoBar({ draft, actions }: ReviewToolbarProps): ReactNode {
+  const deletion = draft.deletions.at(-1);
+  if (!deletion) return null;
+  return (
+    <View style={styles.bar}>
+      <Icon name="delete-restore" size={20} color="textSecondary" />
+      <AppText variant="control" style={styles.fill}>
+        {strings.pagesDeleted(deletion.length)}
+      </AppText>
+      <Button
+        label={strings.undo}
+        icon="undo"
+        variant="tinted"
+        isCompact
+        onPress={actions.undoDelete}
+      />
+    </View>
+  );
+}
+
+function MoveBar({ draft, actions }: ReviewToolbarProps): ReactNode {
+  const { selectedIds, shiftSelection } = actions;
+  const isSelected = (page: { id: string }): boolean => selectedIds.includes(page.id);
+  return (
+    <View style={styles.bar}>
+      <Button
+        label={strings.moveEarlier}
+        icon="arrow-left"
+        variant="tinted"
+        isCompact
+        isDisabled={draft.pages.slice(0, selectedIds.length).every(isSelected)}
+        onPress={() => shiftSelection('earlier')}
+        style={styles.fill}
+      />
+      <Button
+        label={strings.moveLater}
+        icon="arrow-right"
+        variant="tinted"
+        isCompact
+        isDisabled={draft.pages.slice(-selectedIds.length).every(isSelected)}
+        onPress={() => shiftSelection('later')}
+        style={styles.fill}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,24 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect } from 'react';
+
+import { useAppDispatch } from '@/hooks/useStore';
+import { draftActions } from '@/lib/store/draftSlice';
+import { releaseDraft } from '@/lib/store/draftThunks';
+import { resumeImport } from '@/lib/store/importThunks';
+
+/** Resumes an interrupted import, receives shares while focused, and releases the draft on exit. */
+export function useReviewLifecycle(draftId: string): void {
+  const dispatch = useAppDispatch();
+
+  useEffect(() => {
+    void dispatch(resumeImport(draftId));
+    return () => dispatch(releaseDraft(draftId));
+  }, [dispatch, draftId]);
+
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(draftActions.reviewFocused(draftId));
+      return () => dispatch(draftActions.reviewBlurred(draftId));
+    }, [dispatch, draftId]),
+  );
+}

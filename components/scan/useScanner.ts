@@ -1,0 +1,53 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useRuntime } from '@/hooks/useRuntime';
+import type { CameraPermission } from '@/lib/services/camera';
+import type { IncomingFile } from '@/lib/services/fileStore';
+
+type ScannerStatus = 'opening' | 'denied' | 'unavailable';
+
+async function requestCameraAccess(cameraPermission: CameraPermission): Promise<boolean> {
+  const status = await cameraPermission.getStatus();
+  return (status === 'undetermined' ? await cameraPermission.request() : status) === 'granted';
+}
+
+/**
+ * Asks for the camera and presents the system scanner. After a denial it does so as soon as the app
+ * returns to the foreground with access. `onFinish` receives no files if the scan was cancelled.
+ */
+export function useScanner(onFinish: (files: IncomingFile[]) => void): ScannerStatus {
+  const { appLifecycle, cameraPermission, documentScanner } = useRuntime();
+  const [status, setStatus] = useState<ScannerStatus>('opening');
+  const finishScan = useEffectEvent(onFinish);
+
+  useEffect(() => {
+    if (status !== 'opening') return;
+    let isMounted = true;
+
+    async function scanPages(): Promise<void> {
+      if (!(await requestCameraAccess(cameraPermission))) return setStatus('denied');
+      if (!isMounted) return;
+      const files = await documentScanner.scanPages();
+      if (isMounted) finishScan(files);
+    }
+
+    scanPages().catch(() => setStatus('unavailable'));
+    return () => {
+      isMounted = false;
+    };
+  }, [status, cameraPermission, documentScanner]);
+
+  useEffect(() => {
+    if (status !== 'denied') return;
+    return appLifecycle.subscribe((state) => {
+      if (state !== 'active') return;
+      // `getStatus` only: a request would show Android's prompt again each time it is dismissed.
+      cameraPermission.getStatus().then(
+        (permission) => setStatus(permission === 'granted' ? 'opening' : 'denied'),
+        () => setStatus('unavailable'),
+      );
+    });
+  }, [status, appLifecycle, cameraPermission]);
+
+  return status;
+}

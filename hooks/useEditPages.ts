@@ -1,0 +1,20 @@
+import { useRouter } from 'expo-router';
+
+import { draftRoutes } from '@/lib/navigation/draftRoutes';
+import { openEditDraft } from '@/lib/store/draftThunks';
+
+import { useAction } from './useAction';
+import { useAppDispatch } from './useStore';
+
+/** Returns a function that opens Page Review on a saved document. */
+export function useEditPages(): (documentId: string) => void {
+  const dispatch = useAppDispatch();
+  const router = useRouter();
+  const { runAction } = useAction();
+
+  return (documentId) =>
+    void runAction(async () => {
+      const draftId = await dispatch(openEditDraft(documentId));
+      router.navigate(draftRoutes.review(draftId));
+    });
+}

@@ -1,0 +1,46 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { Draft } from '@/lib/features/drafts/draft';
+import type { Runtime } from '@/lib/features/runtime/runtime';
+import { commitDraft } from '@/lib/store/draftThunks';
+
+import { useRuntime } from './useRuntime';
+import { useAppDispatch } from './useStore';
+
+type SaveOutcome<Result> =
+  { status: 'saved'; result: Result } | { status: 'failed'; error: unknown };
+
+interface DraftSaver<Result> {
+  /** Runs `operation` on the draft. A call is ignored while another is pending. */
+  save: (operation: (runtime: Runtime, draft: Draft) => Promise<Result>) => Promise<void>;
+  failure: { error: unknown } | null;
+}
+
+/** `onSaved` runs after the closed draft has rendered, so that leaving no longer asks to discard. */
+export function useSaveDraft<Result>(
+  draftId: string,
+  onSaved: (result: Result) => void,
+): DraftSaver<Result> {
+  const dispatch = useAppDispatch();
+  const { haptics } = useRuntime();
+  const [outcome, setOutcome] = useState<SaveOutcome<Result> | null>(null);
+  const finishSave = useEffectEvent(onSaved);
+
+  useEffect(() => {
+    if (outcome === null) return;
+    haptics.play(outcome.status === 'saved' ? 'success' : 'warning');
+    if (outcome.status === 'saved') finishSave(outcome.result);
+  }, [outcome, haptics]);
+
+  return {
+    async save(operation) {
+      try {
+        const result = await dispatch(commitDraft(draftId, operation));
+        if (result !== null) setOutcome({ status: 'saved', result });
+      } catch (error) {
+        setOutcome({ status: 'failed', error });
+      }
+    },
+    failure: outcome?.status === 'failed' ? outcome : null,
+  };
+}

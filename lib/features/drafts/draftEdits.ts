@@ -1,0 +1,130 @@
+import type { DocumentInfo } from '@/lib/features/documents/document';
+import { getRotatedSize } from '@/lib/features/pages/pageGeometry';
+import type { Rectangle, Rotation } from '@/lib/services/geometry';
+
+import { normalizeCrop } from './cropGeometry';
+import type { Draft, DraftFile, DraftPage } from './draft';
+
+export type DraftEdit =
+  | { type: 'move'; pageId: string; toIndex: number }
+  | { type: 'shift'; pageIds: readonly string[]; direction: 'earlier' | 'later' }
+  | { type: 'rotate'; pageIds: readonly string[] }
+  | { type: 'crop'; pageId: string; crop: Rectangle | null }
+  | { type: 'delete'; pageIds: readonly string[] }
+  | { type: 'undoDelete' }
+  | { type: 'setInfo'; info: DocumentInfo };
+
+const NEXT_ROTATION: Record<Rotation, Rotation> = { 0: 90, 90: 180, 180: 270, 270: 0 };
+
+/** Rotates by 90 degrees clockwise. The crop rotates too, so it keeps the same content. */
+function rotatePage(page: DraftPage): DraftPage {
+  const { crop } = page;
+  return {
+    ...page,
+    rotation: NEXT_ROTATION[page.rotation],
+    crop: crop && {
+      x: getRotatedSize(page).height - crop.y - crop.height,
+      y: crop.x,
+      width: crop.height,
+      height: crop.width,
+    },
+  };
+}
+
+function movePage(pages: readonly DraftPage[], pageId: string, toIndex: number): DraftPage[] {
+  const otherPages = pages.filter((page) => page.id !== pageId);
+  otherPages.splice(toIndex, 0, ...pages.filter((page) => page.id === pageId));
+  return otherPages;
+}
+
+/** Moves each of `pageIds` in front of the nearest preceding page that is not one of them. */
+function shiftPagesEarlier(pages: readonly DraftPage[], pageIds: readonly string[]): DraftPage[] {
+  const shiftedPages: DraftPage[] = [];
+  for (const page of pages) {
+    const previousPage = shiftedPages.at(-1);
+    const canShift =
+      pageIds.includes(page.id) && previousPage && !pageIds.includes(previousPage.id);
+    if (canShift) shiftedPages.splice(-1, 0, page);
+    else shiftedPages.push(page);
+  }
+  return shiftedPages;
+}
+
+function deletePages(draft: Draft, pageIds: readonly string[]): Draft {
+  const deletion = draft.pages
+    .map((page, orderIndex) => ({ page, orderIndex }))
+    .filter(({ page }) => pageIds.includes(page.id));
+  if (deletion.length === 0) return draft;
+  return {
+    ...draft,
+    pages: draft.pages.filter((page) => !pageIds.includes(page.id)),
+    deletions: [...draft.deletions, deletion],
+  };
+}
+
+function undoDelete(draft: Draft): Draft {
+  const pages = [...draft.pages];
+  for (const { page, orderIndex } of draft.deletions.at(-1) ?? [])
+    pages.splice(orderIndex, 0, page);
+  return { ...draft, pages, deletions: draft.deletions.slice(0, -1) };
+}
+
+function updatePages(
+  draft: Draft,
+  pageIds: readonly string[],
+  updatePage: (page: DraftPage) => DraftPage,
+): Draft {
+  const pages = draft.pages.map((page) => (pageIds.includes(page.id) ? updatePage(page) : page));
+  return { ...draft, pages };
+}
+
+/** Pages that `edit` does not change keep their identity, so that their tiles do not render again. */
+export function applyEdit(draft: Draft, edit: DraftEdit): Draft {
+  switch (edit.type) {
+    case 'move':
+      return { ...draft, pages: movePage(draft.pages, edit.pageId, edit.toIndex) };
+    case 'shift': {
+      const pages =
+        edit.direction === 'earlier'
+          ? shiftPagesEarlier(draft.pages, edit.pageIds)
+          : shiftPagesEarlier([...draft.pages].reverse(), edit.pageIds).reverse();
+      return { ...draft, pages };
+    }
+    case 'rotate':
+      return updatePages(draft, edit.pageIds, rotatePage);
+    case 'crop':
+      return updatePages(draft, [edit.pageId], (page) => ({
+        ...page,
+        crop: edit.crop && normalizeCrop(edit.crop, getRotatedSize(page)),
+      }));
+    case 'delete':
+      return deletePages(draft, edit.pageIds);
+    case 'undoDelete':
+      return undoDelete(draft);
+    case 'setInfo':
+      return { ...draft, info: edit.info };
+  }
+}
+
+/** `file` replaces the draft's entry of the same id: it has the new page counts. */
+export function appendImportedPage(draft: Draft, file: DraftFile, page: DraftPage): Draft {
+  return {
+    ...draft,
+    files: draft.files.map((draftFile) => (draftFile.id === file.id ? file : draftFile)),
+    pages: [...draft.pages, page],
+  };
+}
+
+/** Removes the files and every page that was imported from them. This cannot be undone. */
+export function removeFiles(draft: Draft, fileIds: readonly string[]): Draft {
+  const isRetained = ({ origin }: DraftPage): boolean =>
+    !origin || !fileIds.includes(origin.fileId);
+  return {
+    ...draft,
+    files: draft.files.filter((file) => !fileIds.includes(file.id)),
+    pages: draft.pages.filter(isRetained),
+    deletions: draft.deletions
+      .map((deletion) => deletion.filter(({ page }) => isRetained(page)))
+      .filter((deletion) => deletion.length > 0),
+  };
+}

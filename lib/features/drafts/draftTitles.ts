@@ -1,0 +1,25 @@
+import type { DocumentInfo } from '@/lib/features/documents/document';
+import { MAX_TITLE_LENGTH } from '@/lib/features/documents/documentInfoSchema';
+import { captureStrings } from '@/lib/i18n/capture';
+
+import { listUsedFiles, type Draft, type DraftFile, type DraftPage } from './draft';
+
+export function getDefaultInfo(draft: Draft): DocumentInfo {
+  const title = captureStrings.defaultTitle(draft.createdAt);
+  return { title, categoryId: null, notes: '', isFavorite: false };
+}
+
+/** Returns the one imported file that all of `pages` come from. A scan has no such file. */
+export function getOriginalFile(draft: Draft, pages: readonly DraftPage[]): DraftFile | null {
+  const [file, ...otherFiles] = listUsedFiles(draft, pages);
+  return file && file.sourceType !== 'scan' && otherFiles.length === 0 ? file : null;
+}
+
+/** Returns the original file's name without its extension, as a valid title. */
+export function getFileTitle(draft: Draft, pages: readonly DraftPage[]): string | null {
+  const baseName = (getOriginalFile(draft, pages)?.name ?? '')
+    .normalize()
+    .replace(/\.(pdf|jpe?g|png|gif|webp|avif|hei[cf])$/i, '')
+    .replace(/\s+/g, ' ');
+  return [...baseName.trim()].slice(0, MAX_TITLE_LENGTH).join('').trim() || null;
+}

@@ -1,0 +1,118 @@
+import type { SqlReader, Transaction } from '@/lib/database/database';
+import type { DocumentInfo } from '@/lib/features/documents/document';
+import { documentInfoSchema } from '@/lib/features/documents/documentInfoSchema';
+import { getDocument, insertDocument } from '@/lib/features/documents/documentRows';
+import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import { indexDocumentInfo } from '@/lib/features/search/searchIndex';
+
+import {
+  combineSourceTypes,
+  listUsedFiles,
+  type Draft,
+  type DraftFile,
+  type DraftPage,
+} from './draft';
+import { commitAndCleanUp, deleteStaleVariants, type CleanupDependencies } from './draftCleanup';
+import { deleteDraftRows, isDraftStored } from './draftRows';
+import { getDefaultInfo, getOriginalFile } from './draftTitles';
+import { assertSavable, insertDraftPage } from './savedPages';
+import { planSeparateDocuments, type DocumentPlan } from './separateDocuments';
+
+export type SaveDependencies = CleanupDependencies & Dependencies<'clock' | 'events'>;
+
+type SharedInfo = Omit<DocumentInfo, 'title'>;
+
+const sharedInfoSchema = documentInfoSchema.omit({ title: true });
+
+function matchesFile(pages: readonly DraftPage[], file: DraftFile): boolean {
+  return (
+    pages.length === file.pageCount &&
+    pages.every(
+      (page, index) => page.origin?.pageIndex === index && page.rotation === 0 && !page.crop,
+    )
+  );
+}
+
+/** The category can be deleted while a draft that names it is stored. */
+async function resolveCategoryId(reader: SqlReader, id: string | null): Promise<string | null> {
+  const [row] = await reader.query<{ id: string }>('SELECT id FROM categories WHERE id = ?', [id]);
+  return row?.id ?? null;
+}
+
+async function insertPlannedDocument(
+  transaction: Transaction,
+  draft: Draft,
+  { pages, ...plan }: DocumentPlan,
+  info: SharedInfo,
+  time: number,
+): Promise<void> {
+  const originalFile = getOriginalFile(draft, pages);
+  await insertDocument(transaction, {
+    ...info,
+    ...plan,
+    categoryId: await resolveCategoryId(transaction, info.categoryId),
+    pageCount: pages.length,
+    sourceType: combineSourceTypes(listUsedFiles(draft, pages).map((file) => file.sourceType)),
+    originalPath: originalFile?.path ?? null,
+    isEdited: originalFile !== null && !matchesFile(pages, originalFile),
+    createdAt: time,
+    updatedAt: time,
+    lastOpenedAt: null,
+  });
+  await indexDocumentInfo(transaction, plan.id);
+  for (const [orderIndex, page] of pages.entries()) {
+    await insertDraftPage(transaction, page, plan.id, orderIndex);
+  }
+}
+
+async function saveDocuments(
+  dependencies: SaveDependencies,
+  draft: Draft,
+  plans: readonly DocumentPlan[],
+  info: SharedInfo,
+): Promise<void> {
+  assertSavable(draft);
+  const time = dependencies.clock.getTime();
+  await commitAndCleanUp(dependencies, async (transaction) => {
+    const isStored = await isDraftStored(transaction, draft.id);
+    for (const plan of plans) {
+      if (await getDocument(transaction, plan.id)) continue;
+      if (!isStored) throw new Error(`Draft ${draft.id} was discarded`);
+      await insertPlannedDocument(transaction, draft, plan, info, time);
+    }
+    await deleteDraftRows(transaction, draft.id);
+  });
+
+  const documentIds = plans.map((plan) => plan.id);
+  for (const documentId of documentIds) await deleteStaleVariants(dependencies, documentId);
+  dependencies.events.emit('documentsChanged', { documentIds });
+}
+
+/**
+ * Saves the draft as one new document and returns its id. Fields missing from `info` take their
+ * defaults. A repeated call returns the same id. If it rejects, the draft is unchanged.
+ */
+export async function saveDraft(
+  dependencies: SaveDependencies,
+  draft: Draft,
+  info: Partial<DocumentInfo> = {},
+): Promise<string> {
+  const defaultInfo = getDefaultInfo(draft);
+  const { title, ...sharedInfo } = documentInfoSchema.parse({ ...defaultInfo, ...info });
+  const hasDefaultTitle = title === documentInfoSchema.parse(defaultInfo).title;
+  const plan = { id: draft.id, title, hasDefaultTitle, pages: draft.pages };
+  await saveDocuments(dependencies, draft, [plan], sharedInfo);
+  return plan.id;
+}
+
+/** Saves the documents of `planSeparateDocuments` in one transaction and returns their ids. */
+export async function saveSeparateDocuments(
+  dependencies: SaveDependencies,
+  draft: Draft,
+  info: SharedInfo,
+  usesFileNames: boolean,
+): Promise<string[]> {
+  const plans = planSeparateDocuments(draft, usesFileNames);
+  await saveDocuments(dependencies, draft, plans, sharedInfoSchema.parse(info));
+  return plans.map((plan) => plan.id);
+}

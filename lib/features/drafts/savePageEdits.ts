@@ -1,0 +1,109 @@
+import type { Transaction } from '@/lib/database/database';
+import type { LibraryDocument } from '@/lib/features/documents/document';
+import { getDocument } from '@/lib/features/documents/documentRows';
+import type { PageImage } from '@/lib/features/pages/page';
+import { getEditKey } from '@/lib/features/pages/pageGeometry';
+import { listPageImages, serializeCrop } from '@/lib/features/pages/pageRows';
+import { indexPage } from '@/lib/features/search/searchIndex';
+import { deleteUnreferencedFiles } from '@/lib/features/storage/unreferencedFiles';
+
+import { combineSourceTypes, getPagesKey, listUsedFiles, type Draft } from './draft';
+import { commitAndCleanUp, deleteStaleVariants } from './draftCleanup';
+import { listPagePaths } from './draftPaths';
+import { deleteDraftRows } from './draftRows';
+import { assertSavable, insertDraftPage } from './savedPages';
+import type { SaveDependencies } from './saveDraft';
+
+export class DocumentDeletedError extends Error {
+  constructor(documentId: string | null) {
+    super(`Document ${documentId} does not exist`);
+    this.name = 'DocumentDeletedError';
+  }
+}
+
+/** The page's codes stay, so that recognition keeps the id of each code that it finds again. */
+async function updatePageImage(transaction: Transaction, page: PageImage): Promise<void> {
+  await transaction.run(
+    `UPDATE pages SET rotation = ?, crop_json = ?, code_scan_status = 'pending',
+       ocr_status = 'pending', ocr_language = NULL, ocr_text = ''
+     WHERE id = ?`,
+    [page.rotation, serializeCrop(page.crop), page.id],
+  );
+  await indexPage(transaction, page.id);
+}
+
+/** Updates only what the draft changed, which keeps the results that recognition stored since. */
+async function writePages(
+  transaction: Transaction,
+  documentId: string,
+  draft: Draft,
+  savedPages: readonly PageImage[],
+): Promise<void> {
+  await transaction.run(
+    'DELETE FROM pages WHERE document_id = ? AND id NOT IN (SELECT value FROM json_each(?))',
+    [documentId, JSON.stringify(draft.pages.map((page) => page.id))],
+  );
+  const savedPagesById = new Map(savedPages.map((page) => [page.id, page]));
+  for (const [orderIndex, page] of draft.pages.entries()) {
+    const savedPage = savedPagesById.get(page.id);
+    if (!savedPage) {
+      await insertDraftPage(transaction, page, documentId, orderIndex);
+      continue;
+    }
+    if (getEditKey(page) !== getEditKey(savedPage)) await updatePageImage(transaction, page);
+    if (savedPage !== savedPages[orderIndex]) {
+      await transaction.run('UPDATE pages SET order_index = ? WHERE id = ?', [orderIndex, page.id]);
+    }
+  }
+}
+
+async function writeDocument(
+  transaction: Transaction,
+  document: LibraryDocument,
+  draft: Draft,
+  time: number,
+): Promise<void> {
+  const keepsSavedPage = draft.pages.some((page) => page.origin === null);
+  const addedTypes = listUsedFiles(draft, draft.pages).map((file) => file.sourceType);
+  const originalPath = keepsSavedPage ? document.originalPath : null;
+  await transaction.run(
+    `UPDATE documents SET page_count = ?, source_type = ?, original_path = ?, is_edited = ?,
+       updated_at = ?
+     WHERE id = ?`,
+    [
+      draft.pages.length,
+      combineSourceTypes(keepsSavedPage ? [document.sourceType, ...addedTypes] : addedTypes),
+      originalPath,
+      Number(originalPath !== null),
+      time,
+      document.id,
+    ],
+  );
+}
+
+/**
+ * Applies an Edit Pages draft to its document. If it rejects, both are unchanged.
+ * Rejects with `DocumentDeletedError` if the document was deleted while the draft was open.
+ */
+export async function savePageEdits(dependencies: SaveDependencies, draft: Draft): Promise<void> {
+  assertSavable(draft);
+  const { document, savedPages } = await commitAndCleanUp(dependencies, async (transaction) => {
+    const document = draft.documentId && (await getDocument(transaction, draft.documentId));
+    if (!document) throw new DocumentDeletedError(draft.documentId);
+    const savedPages = await listPageImages(transaction, document.id);
+    if (getPagesKey(savedPages) !== getPagesKey(draft.pages)) {
+      await writePages(transaction, document.id, draft, savedPages);
+      await writeDocument(transaction, document, draft, dependencies.clock.getTime());
+    }
+    await deleteDraftRows(transaction, draft.id);
+    return { document, savedPages };
+  });
+
+  dependencies.events.emit('documentsChanged', { documentIds: [document.id] });
+  const originalPaths = document.originalPath === null ? [] : [document.originalPath];
+  await deleteUnreferencedFiles(dependencies, [
+    ...savedPages.flatMap(listPagePaths),
+    ...originalPaths,
+  ]);
+  await deleteStaleVariants(dependencies, document.id);
+}

@@ -1,0 +1,66 @@
+import { imageDimensionsFromData } from 'image-dimensions';
+
+import type { FileReader, FileStore } from '@/lib/services/fileStore';
+
+import { FileRefusedError, MAX_FILE_BYTE_COUNT, MAX_IMAGE_PIXEL_COUNT } from './refusal';
+
+type ImageHeader = NonNullable<ReturnType<typeof imageDimensionsFromData>>;
+
+/** Also the extension of the stored file. */
+export type FileFormat = 'pdf' | 'jpg' | Exclude<ImageHeader['type'], 'jpeg'>;
+
+const HEADER_BYTE_COUNT = 64 * 1024;
+// Color profiles, thumbnails and depth maps can precede the size of a JPEG or HEIF image.
+const EXTENDED_HEADER_BYTE_COUNTS = [1024 * 1024, 16 * 1024 * 1024];
+
+function hasSignature(bytes: Uint8Array, signature: string, offset: number): boolean {
+  return [...signature].every(
+    (character, index) => bytes[offset + index] === character.charCodeAt(0),
+  );
+}
+
+/** PDF viewers accept bytes before the header, such as a byte order mark or mail headers. */
+function hasPdfHeader(bytes: Uint8Array): boolean {
+  const percentSign = '%'.charCodeAt(0);
+  return bytes.some((byte, offset) => byte === percentSign && hasSignature(bytes, '%PDF-', offset));
+}
+
+async function readImageHeader(reader: FileReader, bytes: Uint8Array): Promise<ImageHeader | null> {
+  let header = imageDimensionsFromData(bytes);
+  const isJpeg = hasSignature(bytes, '\xff\xd8\xff', 0);
+  if (!isJpeg && !hasSignature(bytes, 'ftyp', 4)) return header ?? null;
+
+  for (const byteCount of EXTENDED_HEADER_BYTE_COUNTS) {
+    header ??= imageDimensionsFromData(await reader.read(0, Math.min(byteCount, reader.byteCount)));
+  }
+  if (!header) throw new FileRefusedError(isJpeg ? 'damaged' : 'unsupported');
+  return header;
+}
+
+async function readFormat(reader: FileReader): Promise<FileFormat> {
+  if (reader.byteCount === 0) throw new FileRefusedError('empty');
+  if (reader.byteCount > MAX_FILE_BYTE_COUNT) throw new FileRefusedError('tooManyBytes');
+
+  const bytes = await reader.read(0, Math.min(HEADER_BYTE_COUNT, reader.byteCount));
+  const image = await readImageHeader(reader, bytes);
+  if (image) {
+    if (image.width * image.height > MAX_IMAGE_PIXEL_COUNT)
+      throw new FileRefusedError('tooManyPixels');
+    return image.type === 'jpeg' ? 'jpg' : image.type;
+  }
+  if (hasPdfHeader(bytes)) return 'pdf';
+  throw new FileRefusedError('unsupported');
+}
+
+/**
+ * Identifies the file by its content, without decoding it. Rejects with `FileRefusedError` if it is
+ * neither a PDF nor an image, or if its size or its header exceeds a limit.
+ */
+export async function detectFileFormat(fileStore: FileStore, path: string): Promise<FileFormat> {
+  const reader = await fileStore.openReader(path);
+  try {
+    return await readFormat(reader);
+  } finally {
+    await reader.close();
+  }
+}

@@ -1,0 +1,84 @@
+import type { DraftFile } from '@/lib/features/drafts/draft';
+import { limitLongSide, limitPixelCount, scaleSize } from '@/lib/features/pages/pageGeometry';
+import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import type { Size } from '@/lib/services/geometry';
+
+import { FileRefusedError } from './refusal';
+
+export interface SourcePage {
+  size: Size;
+  /** The temporary image of a PDF page. Null if the imported file itself is the page's image. */
+  renderedUri: string | null;
+  /** Empty for a PDF page without a text layer. Null for an image. */
+  embeddedText: string | null;
+}
+
+/** An open PDF or image. */
+export interface PageSource {
+  pageCount: number;
+  readPage(pageIndex: number): Promise<SourcePage>;
+  close(): Promise<void>;
+}
+
+export type PageSourceDependencies = Dependencies<'fileStore' | 'imageProcessor' | 'pdfRenderer'>;
+
+const POINTS_PER_INCH = 72;
+const MAX_SHORT_PDF_PAGE_COUNT = 10;
+const SHORT_PDF_DPI = 300;
+const LONG_PDF_DPI = 200;
+const MAX_RENDERED_PIXEL_COUNT = 9e6;
+// Below the 16,384 px at which bitmaps and GPU textures fail, for a page like a long till roll.
+const MAX_RENDERED_LONG_SIDE = 16_000;
+const RENDERED_JPEG_QUALITY = 0.9;
+
+function getRenderedSize(pointSize: Size, pageCount: number): Size {
+  const dpi = pageCount <= MAX_SHORT_PDF_PAGE_COUNT ? SHORT_PDF_DPI : LONG_PDF_DPI;
+  const size = scaleSize(pointSize, dpi / POINTS_PER_INCH);
+  return limitLongSide(limitPixelCount(size, MAX_RENDERED_PIXEL_COUNT), MAX_RENDERED_LONG_SIDE);
+}
+
+async function openPdf({ pdfRenderer }: PageSourceDependencies, uri: string): Promise<PageSource> {
+  const result = await pdfRenderer.openPdf(uri);
+  if (result.status === 'locked') throw new FileRefusedError('password');
+  if (result.status === 'unreadable') throw new FileRefusedError('damaged');
+
+  const { pdf } = result;
+  return {
+    pageCount: pdf.pageCount,
+    async readPage(pageIndex) {
+      const size = getRenderedSize(await pdf.getPageSize(pageIndex), pdf.pageCount);
+      // A page whose text layer cannot be read still imports, and goes through OCR.
+      const text = await pdf.getPageText(pageIndex).catch(() => '');
+      const renderedUri = await pdf.renderPage(pageIndex, size, RENDERED_JPEG_QUALITY);
+      // SQLite drivers truncate text at NUL. U+FFFD also counts as garbage when the text is judged.
+      const embeddedText = text.replaceAll('\0', '\uFFFD');
+      return { size, renderedUri, embeddedText };
+    },
+    close: () => pdf.close(),
+  };
+}
+
+async function openImage(
+  { imageProcessor }: PageSourceDependencies,
+  uri: string,
+  path: string,
+): Promise<PageSource> {
+  const size = await imageProcessor.getImageSize(uri).catch(() => {
+    throw new FileRefusedError(/\.(heic|avif)$/.test(path) ? 'undecodable' : 'damaged');
+  });
+  return {
+    pageCount: 1,
+    readPage: async () => ({ size, renderedUri: null, embeddedText: null }),
+    close: async () => {},
+  };
+}
+
+export function openPageSource(
+  dependencies: PageSourceDependencies,
+  file: DraftFile,
+): Promise<PageSource> {
+  const uri = dependencies.fileStore.getUri(file.path);
+  return file.sourceType === 'pdf'
+    ? openPdf(dependencies, uri)
+    : openImage(dependencies, uri, file.path);
+}

@@ -1,0 +1,77 @@
+import { commonStrings } from './common';
+import { formatCount, formatDateTime } from './format';
+
+const { pageCount, documentCount } = commonStrings;
+
+export const captureStrings = {
+  defaultTitle: (time: number) => `Scan ${formatDateTime(time)}`,
+  numberedTitle: (title: string, documentNumber: number) => `${title} (${documentNumber})`,
+
+  scannerOpeningTitle: 'Opening the scanner',
+  scannerOpeningMessage: 'Lay the page flat in good light. You can scan several pages in a row.',
+  cameraDeniedTitle: 'Camera access is off',
+  cameraDeniedMessage:
+    'Wristfolio needs the camera to scan paper. You can still import PDFs and photos.',
+  openSettings: 'Open Settings',
+  scannerUnavailableTitle: 'The scanner isn’t available',
+  scannerUnavailableMessage:
+    'This phone couldn’t start the document scanner. Take a photo and crop it, or import a file.',
+  takePhoto: 'Take a photo',
+
+  reviewTitle: 'Review pages',
+  editTitle: 'Edit pages',
+  reviewSubtitle: (count: number, selectedCount: number) =>
+    selectedCount > 0 ? `${pageCount(count)} · ${selectedCount} selected` : pageCount(count),
+  reviewHint: 'Tap to select. Hold and drag to reorder.',
+  addPages: 'Add pages',
+  scanDescription: 'Use the camera',
+  rotate: 'Rotate',
+  crop: 'Crop',
+  selectAll: 'Select all',
+  selectNone: 'Select none',
+  moveEarlier: 'Move earlier',
+  moveLater: 'Move later',
+  movedTo: (pageNumber: number) => `Moved to page ${pageNumber}`,
+  moved: { earlier: 'Moved earlier', later: 'Moved later' },
+  deleteUndone: 'Delete undone',
+  pagesRotated: (count: number) => `${pageCount(count)} rotated`,
+  pagesDeleted: (count: number) => `${pageCount(count)} deleted`,
+  undo: 'Undo',
+  noPagesTitle: 'No pages',
+  noPagesMessage: 'Scan or import at least one page to save.',
+  draftGoneTitle: 'Nothing to review',
+  draftGoneMessage: 'These pages were already saved or discarded.',
+  draftNotStoredMessage: 'Your latest changes will be lost if you close the app before saving.',
+  draftNotStoredTitle: 'Changes not kept yet',
+  documentDeleted: 'This document was deleted',
+  changesSaved: 'Changes saved',
+
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  discardDraftTitle: 'Discard these pages?',
+  discardDraftMessage: 'They haven’t been saved to your library.',
+  discardEditsTitle: 'Discard your changes?',
+  discardEditsMessage: 'The document stays as it was.',
+
+  unsavedDraft: 'Unsaved document',
+  unsavedEdits: 'Unsaved page changes',
+  importUnfinished: 'Import not finished',
+  continueDraft: 'Continue',
+
+  cropTitle: (pageNumber: number) => `Crop page ${pageNumber}`,
+  reset: 'Reset',
+  cropEdge: 'Edge to move',
+  cropEdges: { top: 'Top', bottom: 'Bottom', left: 'Left', right: 'Right' },
+  cropLess: 'Crop less',
+  cropMore: 'Crop more',
+  cropInset: (edgeName: string, percent: number) => `${edgeName}: ${percent}% cropped`,
+
+  infoTitle: 'Document info',
+  saveSeparately: 'Save as separate documents',
+  saveSeparatelyDescription: (count: number) => `${documentCount(count)}, one for each file`,
+  useFileNames: 'Use file names as titles',
+  moreDocuments: (count: number) => `and ${formatCount(count, 'more document', 'more documents')}`,
+  documentsSaved: (count: number) => `${documentCount(count)} saved`,
+  saveFailedTitle: 'This couldn’t be saved',
+  saveFailedMessage: 'Your pages are still here. Please try again.',
+} as const;

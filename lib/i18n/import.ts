@@ -1,0 +1,50 @@
+import {
+  MAX_FILE_BYTE_COUNT,
+  MAX_IMAGE_PIXEL_COUNT,
+  MAX_PAGE_COUNT,
+  type RefusalCause,
+} from '@/lib/features/import/refusal';
+
+import { commonStrings } from './common';
+import { formatByteCount, formatCount } from './format';
+
+const CANNOT_OPEN = "This file can't be opened";
+const TOO_LARGE = 'File too large';
+
+/** Each `reason` completes a sentence that starts with the file's name. */
+const REFUSALS: Record<RefusalCause, { title: string; reason: string }> = {
+  empty: { title: CANNOT_OPEN, reason: 'is empty' },
+  unsupported: { title: CANNOT_OPEN, reason: 'is not a PDF or a supported image' },
+  password: { title: CANNOT_OPEN, reason: 'is protected by a password' },
+  damaged: { title: CANNOT_OPEN, reason: 'is damaged or incomplete' },
+  undecodable: {
+    title: CANNOT_OPEN,
+    reason: 'is a HEIC or AVIF image that this device can’t read',
+  },
+  unavailable: { title: CANNOT_OPEN, reason: 'couldn’t be read. Try choosing it again' },
+  tooManyBytes: { title: TOO_LARGE, reason: `is over ${formatByteCount(MAX_FILE_BYTE_COUNT)}` },
+  tooManyPages: { title: TOO_LARGE, reason: `has more than ${MAX_PAGE_COUNT} pages` },
+  tooManyPixels: { title: TOO_LARGE, reason: `is over ${MAX_IMAGE_PIXEL_COUNT / 1e6} megapixels` },
+  storageFull: {
+    title: commonStrings.storageFull,
+    reason: 'wasn’t added. Free up some space, then try again',
+  },
+};
+
+export const importStrings = {
+  files: 'Files',
+  filesDescription: `PDF or image, up to ${MAX_PAGE_COUNT} pages`,
+  photos: 'Photos',
+  photosDescription: 'Choose one or more images',
+  importing: 'Importing…',
+  importingPage: (pageNumber: number, count: number) => `Importing page ${pageNumber} of ${count}`,
+  importingFile: (fileNumber: number, count: number) => `Importing file ${fileNumber} of ${count}`,
+  importPaused: 'Import paused',
+  importFinished: 'Import finished',
+  shareWaiting: 'File received. It opens when you finish here.',
+  refusalTitle: (cause: RefusalCause) => REFUSALS[cause].title,
+  refusalMessage: (fileName: string, cause: RefusalCause) =>
+    `${fileName} ${REFUSALS[cause].reason}.`,
+  moreRefusals: (count: number) =>
+    `Show ${formatCount(count, 'more skipped file', 'more skipped files')}`,
+} as const;
