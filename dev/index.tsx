@@ -2,16 +2,26 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 
+import { HostPage } from './frame/HostPage';
 import { Workbench } from './frame/Workbench';
 import { PreviewApp } from './PreviewApp';
 import { acceptDroppedFiles, shareFiles } from './services/sharing';
+import { WatchPanel } from './watch/WatchPanel';
 
 const MIN_WORKBENCH_WIDTH = 760;
 
-// A wide window shows the workbench, which loads this same page in a phone-size iframe.
-if (window.innerWidth >= MIN_WORKBENCH_WIDTH && window.frameElement === null) {
+const isFramed = window.frameElement !== null;
+
+if (new URLSearchParams(location.search).has('watch')) {
+  registerRootComponent(() => (
+    <HostPage>
+      <WatchPanel />
+    </HostPage>
+  ));
+} else if (!isFramed && window.innerWidth >= MIN_WORKBENCH_WIDTH) {
+  // The workbench loads this same page again, in a phone-size iframe.
   registerRootComponent(Workbench);
 } else {
   acceptDroppedFiles(shareFiles);
-  registerRootComponent(() => <PreviewApp isFramed={window.frameElement !== null} />);
+  registerRootComponent(() => <PreviewApp isFramed={isFramed} />);
 }

@@ -1,4 +1,4 @@
-.workbench {
+.hostPage {
   display: flex;
   flex: 1;
   flex-wrap: wrap;

@@ -1,5 +1,4 @@
+import { getPort } from './port';
 import { runExpo } from './runExpo';
 
-const port = process.env.PORT ?? '8081';
-
-void runExpo(['start', '--web', '--localhost', '--port', port, ...process.argv.slice(2)]);
+void runExpo(['start', '--web', '--localhost', '--port', `${getPort()}`, ...process.argv.slice(2)]);

@@ -1,0 +1,3 @@
+export function getPort(): number {
+  return Number(process.env.PORT ?? 8081);
+}

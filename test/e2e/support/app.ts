@@ -1,0 +1,67 @@
+import { expect, type Page } from '@playwright/test';
+
+import { Device } from './device';
+import type { InputFile } from './inputFiles';
+
+type Role = Parameters<Page['getByRole']>[0];
+
+/** Drives the app as its user does. Locators skip the screens that the top one covers. */
+export class App {
+  constructor(readonly page: Page) {}
+
+  /** Starts the app, or restarts it with its stored data, on the screen at `path`. */
+  async launch(path = '/') {
+    await this.page.goto(path);
+    await this.page.waitForFunction(() => window.preview);
+  }
+
+  getByRole(role: Role, name: string | RegExp) {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  getByText(text: string | RegExp) {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  getByTestId(testId: string) {
+    return this.page.getByTestId(testId).filter({ visible: true });
+  }
+
+  getDocumentCard(title: string) {
+    return this.getByTestId('document-card').filter({ hasText: title });
+  }
+
+  tap(name: string | RegExp, role: Role = 'button') {
+    return this.getByRole(role, name).click();
+  }
+
+  /** From the Library or Scan: imports `files`, and leaves the app on Page Review. */
+  async importFiles(files: InputFile[]) {
+    await this.tap('Import');
+    await new Device(this.page).pickFiles(files, () => this.tap('Files'));
+  }
+
+  /** From Page Review: saves the draft as a new document, and leaves the app on its Detail. */
+  async saveDraft(title: string) {
+    await this.tap('Save');
+    await this.getByTestId('title-input').fill(title);
+    await this.tap('Save');
+    await expect(this.getByRole('button', 'Edit Pages')).toBeVisible();
+  }
+
+  /** From the Library: imports and saves `files`, and leaves the app on the document's Detail. */
+  async createDocument(title: string, files: InputFile[]) {
+    await this.importFiles(files);
+    await this.saveDraft(title);
+  }
+
+  /** From a screen that has the menu button. */
+  async openFromDrawer(screenName: 'Library' | 'Watch Items' | 'Categories' | 'Settings') {
+    await this.tap('Open menu');
+    await this.tap(screenName);
+  }
+
+  waitForRecognition() {
+    return this.page.evaluate(() => window.preview.runtime.recognitionQueue.waitUntilIdle());
+  }
+}

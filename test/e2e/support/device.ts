@@ -1,0 +1,71 @@
+import type { Page } from '@playwright/test';
+import fs from 'node:fs/promises';
+
+import type { DeviceState } from '@/dev/services/deviceState';
+import type { LifecycleState } from '@/lib/services/appLifecycle';
+
+import type { InputFile } from './inputFiles';
+
+/** Controls the preview's stand-ins for the phone. */
+export class Device {
+  constructor(private readonly page: Page) {}
+
+  get scanner() {
+    return this.page.getByRole('dialog', { name: 'Scanner' });
+  }
+
+  get browserSheet() {
+    return this.page.getByRole('dialog', { name: 'Browser' });
+  }
+
+  /** The state survives a reload. */
+  setState(changes: Partial<DeviceState>) {
+    return this.page.evaluate((state) => window.preview.updateDeviceState(state), changes);
+  }
+
+  setLifecycleState(state: LifecycleState) {
+    return this.page.evaluate((newState) => window.preview.setLifecycleState(newState), state);
+  }
+
+  /** Brightness, the app switcher cover, authentications and diagnostics events since launch. */
+  getLog() {
+    return this.page.evaluate(() => window.preview.deviceLog);
+  }
+
+  readClipboard() {
+    return this.page.evaluate(() => navigator.clipboard.readText());
+  }
+
+  /** Sends `files` to the app through the system's share action. */
+  shareFiles(files: InputFile[]) {
+    return this.page.evaluate(
+      (entries) =>
+        window.preview.shareFiles(entries.map(({ name, bytes }) => new File([bytes], name))),
+      files.map(({ name, buffer }) => ({ name, bytes: new Uint8Array(buffer) })),
+    );
+  }
+
+  /** Answers the picker that `openPicker` opens. */
+  async pickFiles(files: InputFile[], openPicker: () => Promise<void>) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), openPicker()]);
+    await chooser.setFiles(files);
+  }
+
+  /** Returns the file that `startShare` hands to the share sheet. */
+  async receiveSharedFile(startShare: () => Promise<void>): Promise<InputFile> {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), startShare()]);
+    return {
+      name: download.suggestedFilename(),
+      mimeType: 'application/octet-stream',
+      buffer: await fs.readFile(await download.path()),
+    };
+  }
+
+  /** Captures pages in the open scanner, starting with the three pages of the sample lease. */
+  async capturePages(pageCount: number) {
+    for (let index = 0; index < pageCount; index++) {
+      await this.scanner.getByRole('button', { name: 'Capture' }).click();
+    }
+    await this.scanner.getByRole('button', { name: 'Done' }).click();
+  }
+}

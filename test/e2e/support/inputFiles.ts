@@ -1,0 +1,60 @@
+import type { Browser } from '@playwright/test';
+import { toBuffer } from 'bwip-js/node';
+
+import { createPdf } from '@/dev/samples/papers/drawing';
+
+export interface InputFile {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
+
+// With this, a page has enough words for its embedded text to be used in place of OCR.
+const FILLER_TEXT =
+  'This page was generated for a test. It holds enough ordinary words for the app to read ' +
+  'its text straight from the file, without running the slower recognition engine.';
+
+/** Generates the files that a test imports. */
+export class InputFiles {
+  constructor(private readonly browser: Browser) {}
+
+  /** A PNG of printed text, which has to be recognized. */
+  async createTextImage(text: string, name = 'text.png'): Promise<InputFile> {
+    const page = await this.browser.newPage({ viewport: { width: 900, height: 1200 } });
+    await page.setContent('<body style="margin: 80px; font: 44px/1.6 sans-serif">');
+    await page.evaluate((bodyText) => (document.body.innerText = bodyText), text);
+    const buffer = await page.screenshot();
+    await page.close();
+    return { name, mimeType: 'image/png', buffer };
+  }
+
+  /** A PNG of one code. `bcid` is a bwip-js symbology name. */
+  async createCodeImage(
+    text: string,
+    { bcid = 'qrcode', name = 'code.png' } = {},
+  ): Promise<InputFile> {
+    const buffer = await toBuffer({ bcid, text, scale: 6, padding: 20, backgroundcolor: 'FFFFFF' });
+    return { name, mimeType: 'image/png', buffer };
+  }
+
+  /** A PDF with one small page per heading. A number gives the headings "Sheet 1", "Sheet 2"… */
+  async createPdf(
+    pages: number | string[],
+    { name = 'document.pdf', userPassword }: { name?: string; userPassword?: string } = {},
+  ): Promise<InputFile> {
+    const headings = Array.isArray(pages)
+      ? pages
+      : Array.from({ length: pages }, (_, index) => `Sheet ${index + 1}`);
+    const buffer = await createPdf(
+      (pdf) => {
+        for (const heading of headings) {
+          pdf.addPage({ size: 'A7', margin: 20 });
+          pdf.font('Helvetica-Bold').fontSize(22).text(heading).moveDown(0.5);
+          pdf.font('Helvetica').fontSize(11).text(FILLER_TEXT);
+        }
+      },
+      { userPassword, pdfVersion: '1.7' },
+    );
+    return { name, mimeType: 'application/pdf', buffer };
+  }
+}
