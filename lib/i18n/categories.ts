@@ -19,6 +19,7 @@ export const categoryStrings = {
     const verb = documentCount === 1 ? 'moves' : 'move';
     return `Its ${commonStrings.documentCount(documentCount)} ${verb} to Uncategorized.`;
   },
+  added: 'Category added',
   deleted: 'Category deleted',
   emptyTitle: 'No categories yet',
   emptyMessage: 'Group your documents, say as Receipts or Travel, then filter the Library by them.',
