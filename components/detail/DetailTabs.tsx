@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { detailStrings as strings } from '@/lib/i18n/detail';
+import { useListCodesQuery } from '@/lib/store/documentsApi';
+import { GUTTER } from '@/lib/theme/metrics';
+
+export type DetailTab = 'text' | 'codes' | 'info';
+
+interface DetailTabsProps {
+  documentId: string;
+  tab: DetailTab;
+  onChange: (tab: DetailTab) => void;
+  isCarouselShown: boolean;
+  onToggleCarousel: () => void;
+}
+
+export function DetailTabs({
+  documentId,
+  tab,
+  onChange,
+  isCarouselShown,
+  onToggleCarousel,
+}: DetailTabsProps): ReactNode {
+  const { codeCount } = useListCodesQuery(documentId, {
+    selectFromResult: ({ currentData }) => ({ codeCount: currentData?.length ?? 0 }),
+  });
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.tabs}>
+        <SegmentedControl
+          label={strings.tabs}
+          role="tab"
+          options={[
+            { value: 'text', label: strings.textTab },
+            { value: 'codes', label: strings.codesTab(codeCount) },
+            { value: 'info', label: strings.infoTab },
+          ]}
+          value={tab}
+          onChange={onChange}
+        />
+      </View>
+      <IconButton
+        label={isCarouselShown ? strings.hidePages : strings.showPages}
+        icon={isCarouselShown ? 'chevron-double-up' : 'chevron-double-down'}
+        color="textSecondary"
+        onPress={onToggleCarousel}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingLeft: GUTTER,
+    paddingRight: 8,
+    paddingTop: 10,
+    paddingBottom: 2,
+  },
+  tabs: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Toolbar } from '@/components/Toolbar';
+import { useEditPages } from '@/hooks/useEditPages';
+import type { LibraryDocument } from '@/lib/features/documents/document';
+import { commonStrings } from '@/lib/i18n/common';
+import { detailStrings as strings } from '@/lib/i18n/detail';
+import { sharingStrings } from '@/lib/i18n/sharing';
+import { routes } from '@/lib/navigation/routes';
+
+import { useShareOriginal } from './useShareOriginal';
+
+interface DetailToolbarProps {
+  document: LibraryDocument;
+  onDelete: () => void;
+}
+
+export function DetailToolbar({ document, onDelete }: DetailToolbarProps): ReactNode {
+  const router = useRouter();
+  const editPages = useEditPages();
+  const { shareOriginal, shareSheet } = useShareOriginal(document);
+
+  return (
+    <>
+      <Toolbar
+        actions={[
+          {
+            label: strings.editPages,
+            icon: 'file-edit-outline',
+            onPress: () => editPages(document.id),
+          },
+          {
+            label: strings.syncToWatch,
+            icon: 'watch',
+            color: 'primaryText',
+            onPress: () => router.navigate(routes.syncToWatch(document.id)),
+          },
+          { label: sharingStrings.shareOriginal, icon: 'export-variant', onPress: shareOriginal },
+          {
+            label: commonStrings.delete,
+            icon: 'trash-can-outline',
+            color: 'danger',
+            onPress: onDelete,
+          },
+        ]}
+      />
+      {shareSheet}
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { DeleteDocumentsSheet } from '@/components/library/DeleteDocumentsSheet';
+import { LoadFailedState } from '@/components/LoadFailedState';
+import { LoadingState } from '@/components/LoadingState';
+import { ScreenScaffold } from '@/components/ScreenScaffold';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useRuntime } from '@/hooks/useRuntime';
+import type { LibraryDocument } from '@/lib/features/documents/document';
+import { markDocumentOpened } from '@/lib/features/documents/updateDocuments';
+import type { PageImage } from '@/lib/features/pages/page';
+import { detailStrings as strings } from '@/lib/i18n/detail';
+import { routes } from '@/lib/navigation/routes';
+import { useGetDocumentQuery, useListPageImagesQuery } from '@/lib/store/documentsApi';
+
+import { DocumentDetail } from './DocumentDetail';
+
+type RouteParameters = { documentId: string; pageId?: string; query?: string };
+
+export function DocumentDetailScreen(): ReactNode {
+  const runtime = useRuntime();
+  const router = useRouter();
+  const goBack = useGoBack();
+  const { documentId, pageId, query } = useLocalSearchParams<RouteParameters>();
+  const documentQuery = useGetDocumentQuery(documentId);
+  const pagesQuery = useListPageImagesQuery(documentId);
+  // The content as it was when Delete was tapped. It stays on screen until the screen has closed.
+  const [deletion, setDeletion] = useState<{ document: LibraryDocument; pages: PageImage[] }>();
+  const document = deletion?.document ?? documentQuery.currentData;
+  const pages = deletion?.pages ?? pagesQuery.currentData;
+
+  useEffect(() => {
+    // A full disk must not keep the document from being read.
+    markDocumentOpened(runtime, documentId).catch(() => undefined);
+  }, [runtime, documentId]);
+
+  if (document && pages) {
+    return (
+      <>
+        <DocumentDetail
+          key={`${documentId}:${pageId}:${query}`}
+          document={document}
+          pages={pages}
+          initialPageIndex={Math.max(
+            0,
+            pages.findIndex((page) => page.id === pageId),
+          )}
+          searchQuery={query}
+          onDelete={() => setDeletion({ document, pages })}
+        />
+        {deletion && (
+          <DeleteDocumentsSheet
+            documentIds={[documentId]}
+            title={document.title}
+            onClose={() => setDeletion(undefined)}
+            onDeleted={goBack}
+          />
+        )}
+      </>
+    );
+  }
+
+  function refetchDocument(): void {
+    void documentQuery.refetch();
+    void pagesQuery.refetch();
+  }
+
+  if (documentQuery.isError || pagesQuery.isError) {
+    return (
+      <ScreenScaffold title={strings.title} leading="back">
+        <LoadFailedState onRetry={refetchDocument} />
+      </ScreenScaffold>
+    );
+  }
+
+  return (
+    <ScreenScaffold title={strings.title} leading="back">
+      {document === null ? (
+        <EmptyState
+          icon="file-question-outline"
+          title={strings.notFoundTitle}
+          message={strings.notFoundMessage}
+        >
+          <Button label={strings.backToLibrary} onPress={() => router.dismissTo(routes.library)} />
+        </EmptyState>
+      ) : (
+        <LoadingState />
+      )}
+    </ScreenScaffold>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import type { IconName } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+
+interface TabMessageProps {
+  icon: IconName;
+  title: string;
+  message: string;
+}
+
+/** An empty state that is small enough for the area under the carousel. */
+export function TabMessage({ icon, title, message }: TabMessageProps): ReactNode {
+  return (
+    <View style={styles.message}>
+      <IconTile icon={icon} color="primaryText" size={48} />
+      <AppText role="heading" variant="header" style={styles.text}>
+        {title}
+      </AppText>
+      <AppText variant="secondary" color="textSecondary" style={styles.text}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { alignItems: 'center', gap: 8, paddingVertical: 20 },
+  text: { textAlign: 'center', maxWidth: 300 },
+});

@@ -1,0 +1,52 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { RecognitionBanner } from '@/components/detail/RecognitionBanner';
+import { TabMessage } from '@/components/detail/TabMessage';
+import { LoadFailedState } from '@/components/LoadFailedState';
+import { LoadingState } from '@/components/LoadingState';
+import type { LibraryDocument } from '@/lib/features/documents/document';
+import type { PageImage } from '@/lib/features/pages/page';
+import { codeCardStrings as strings } from '@/lib/i18n/codeCards';
+import { useGetRecognitionSummaryQuery, useListCodesQuery } from '@/lib/store/documentsApi';
+import { GUTTER } from '@/lib/theme/metrics';
+
+import { CodeCard } from './CodeCard';
+
+interface CodesTabProps {
+  document: LibraryDocument;
+  pages: readonly PageImage[];
+}
+
+export function CodesTab({ document, pages }: CodesTabProps): ReactNode {
+  const { currentData: codes, isError, refetch } = useListCodesQuery(document.id);
+  if (isError) return <LoadFailedState onRetry={refetch} />;
+  if (!codes) return <LoadingState />;
+
+  return (
+    <FlashList
+      data={codes}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <CodeCard
+          code={item}
+          pageNumber={pages.findIndex((page) => page.id === item.pageId) + 1}
+          referenceTime={document.createdAt}
+        />
+      )}
+      ListHeaderComponent={<RecognitionBanner documentId={document.id} step="codeScan" />}
+      ListEmptyComponent={<NoCodesMessage documentId={document.id} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+function NoCodesMessage({ documentId }: { documentId: string }): ReactNode {
+  const { currentData: summary } = useGetRecognitionSummaryQuery(documentId);
+  if (summary?.codeScanStatus !== 'done') return null;
+  return <TabMessage icon="qrcode" title={strings.noCodesTitle} message={strings.noCodesMessage} />;
+}
+
+const styles = StyleSheet.create({ list: { paddingHorizontal: GUTTER, paddingBottom: GUTTER } });

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { commonStrings } from '@/lib/i18n/common';
+import { detailStrings } from '@/lib/i18n/detail';
+
+import type { InfoForm } from './useInfoForm';
+
+interface InfoFormActionsProps {
+  form: InfoForm;
+  onCancel: () => void;
+}
+
+export function InfoFormActions({ form, onCancel }: InfoFormActionsProps): ReactNode {
+  return (
+    <View style={styles.actions}>
+      <Button
+        label={commonStrings.cancel}
+        variant="outlined"
+        isDisabled={form.isSaving}
+        onPress={onCancel}
+      />
+      <Button
+        label={detailStrings.saveChanges}
+        icon="check"
+        isPending={form.isSaving}
+        onPress={form.saveChanges}
+        style={styles.save}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: 10 },
+  save: { flex: 1 },
+});

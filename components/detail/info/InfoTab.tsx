@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import type { Control } from 'react-hook-form';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { DocumentInfoFields } from '@/components/document-form/DocumentInfoFields';
+import { RowGroup } from '@/components/RowGroup';
+import { SectionHeader } from '@/components/SectionHeader';
+import { WatchBadge } from '@/components/watch/WatchBadge';
+import type { DocumentInfo, LibraryDocument } from '@/lib/features/documents/document';
+import { detailStrings } from '@/lib/i18n/detail';
+import { formatDateTime, formatNumber } from '@/lib/i18n/format';
+import { useGetWatchItemStatusQuery } from '@/lib/store/watchApi';
+import { GUTTER } from '@/lib/theme/metrics';
+
+const { facts: strings } = detailStrings;
+
+interface InfoTabProps {
+  document: LibraryDocument;
+  control: Control<DocumentInfo>;
+  titleSuggestion: string | null;
+}
+
+export function InfoTab({ document, control, titleSuggestion }: InfoTabProps): ReactNode {
+  const { currentData: watchStatus } = useGetWatchItemStatusQuery(document.id);
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <DocumentInfoFields control={control} titleSuggestion={titleSuggestion} />
+      <View>
+        <SectionHeader label={strings.title} />
+        <RowGroup>
+          <Fact label={strings.source} value={strings.sourceTypes[document.sourceType]} />
+          <Fact label={detailStrings.pages} value={formatNumber(document.pageCount)} />
+          <Fact label={strings.created} value={formatDateTime(document.createdAt)} />
+          <Fact label={strings.updated} value={formatDateTime(document.updatedAt)} />
+          <Fact
+            label={strings.watch}
+            value={watchStatus ? <WatchBadge documentId={document.id} /> : strings.notSynced}
+          />
+        </RowGroup>
+      </View>
+    </ScrollView>
+  );
+}
+
+function Fact({ label, value }: { label: string; value: ReactNode }): ReactNode {
+  return (
+    <View accessible style={styles.fact}>
+      <AppText variant="control" color="textSecondary">
+        {label}
+      </AppText>
+      {typeof value === 'string' ? <AppText variant="control">{value}</AppText> : value}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: GUTTER },
+  fact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    padding: 12,
+  },
+});

@@ -1,0 +1,103 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+
+import { Button } from '@/components/Button';
+import { SelectablePage } from '@/components/SelectablePage';
+import { Sheet } from '@/components/Sheet';
+import { TextField } from '@/components/TextField';
+import { Touchable } from '@/components/Touchable';
+import type { PageImage } from '@/lib/features/pages/page';
+import { commonStrings } from '@/lib/i18n/common';
+import { detailStrings as strings } from '@/lib/i18n/detail';
+import { GUTTER } from '@/lib/theme/metrics';
+
+interface GoToPageSheetProps {
+  pages: readonly PageImage[];
+  pageIndex: number;
+  onSelect: (pageIndex: number) => void;
+  onClose: () => void;
+}
+
+export function GoToPageSheet({
+  pages,
+  pageIndex,
+  onSelect,
+  onClose,
+}: GoToPageSheetProps): ReactNode {
+  return (
+    <Sheet title={strings.goToPage} onClose={onClose}>
+      <View role="radiogroup" aria-label={strings.pages} style={styles.strip}>
+        <FlashList
+          horizontal
+          data={pages}
+          initialScrollIndex={Math.max(0, pageIndex - 1)}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => (
+            <Touchable
+              label={commonStrings.pageNumber(index + 1)}
+              role="radio"
+              aria-checked={index === pageIndex}
+              onPress={() => onSelect(index)}
+              style={styles.thumbnail}
+            >
+              <SelectablePage page={item} pageNumber={index + 1} isSelected={index === pageIndex} />
+            </Touchable>
+          )}
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.stripContent}
+        />
+      </View>
+      <PageNumberForm pageCount={pages.length} onSelect={onSelect} />
+    </Sheet>
+  );
+}
+
+interface PageNumberFormProps extends Pick<GoToPageSheetProps, 'onSelect'> {
+  pageCount: number;
+}
+
+function PageNumberForm({ pageCount, onSelect }: PageNumberFormProps): ReactNode {
+  const error = strings.pageNumberInvalid(pageCount);
+  const pageNumberSchema = z.coerce
+    .number<string>({ error })
+    .int(error)
+    .min(1, error)
+    .max(pageCount, error);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(z.object({ pageNumber: pageNumberSchema })),
+    defaultValues: { pageNumber: '' },
+  });
+  const submitPageNumber = handleSubmit(({ pageNumber }) => onSelect(pageNumber - 1));
+
+  return (
+    <>
+      <Controller
+        control={control}
+        name="pageNumber"
+        render={({ field, fieldState }) => (
+          <TextField
+            label={strings.pageNumber}
+            placeholder={strings.pageRange(pageCount)}
+            errorMessage={fieldState.error?.message}
+            value={field.value}
+            onChangeText={field.onChange}
+            onSubmitEditing={() => submitPageNumber()}
+            inputMode="numeric"
+          />
+        )}
+      />
+      <Button label={strings.go} onPress={() => submitPageNumber()} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -GUTTER },
+  stripContent: { paddingHorizontal: GUTTER - 5 },
+  thumbnail: { width: 90, paddingHorizontal: 5 },
+});

@@ -1,0 +1,112 @@
+import { memo, useMemo, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { GalleryTransitionCallback } from 'react-native-zoom-toolkit';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import { usePalette } from '@/hooks/usePalette';
+import type { PageImage } from '@/lib/features/pages/page';
+import { detailStrings as strings } from '@/lib/i18n/detail';
+import { RADIUS } from '@/lib/theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
+
+import { fitPage, PageGallery } from './PageGallery';
+
+const MIN_HEIGHT = 132;
+const MAX_HEIGHT = 320;
+// The bars and tabs take about this much of the window. The carousel gets half of the rest.
+const RESERVED_HEIGHT = 290;
+const PAGE_MARGIN = { horizontal: 40, vertical: 14 };
+const NEIGHBOR_VISIBLE_WIDTH = 26;
+
+interface PageCarouselProps {
+  pages: PageImage[];
+  pageIndex: number;
+  onPageChange: (pageIndex: number) => void;
+  onGoToPage: () => void;
+  onOpenViewer: () => void;
+}
+
+/** Shows the dimmed edge of each neighboring page, whatever that page's width. */
+function createTransition(pageWidths: number[], galleryWidth: number): GalleryTransitionCallback {
+  return ({ index, activeIndex, scroll, gallerySize }) => {
+    'worklet';
+    const position = gallerySize.width > 0 ? scroll / gallerySize.width : activeIndex;
+    const distance = index - position;
+    const neighborOffset = (galleryWidth + (pageWidths[index] ?? 0)) / 2 - NEIGHBOR_VISIBLE_WIDTH;
+    return {
+      transform: [{ translateX: distance * neighborOffset }],
+      opacity: 1 - Math.min(1, Math.abs(distance)) * 0.45,
+      // A zoomed page covers its neighbors.
+      zIndex: index === activeIndex ? 1 : 0,
+    };
+  };
+}
+
+export const PageCarousel = memo(function PageCarousel({
+  pages,
+  pageIndex,
+  onPageChange,
+  onGoToPage,
+  onOpenViewer,
+}: PageCarouselProps): ReactNode {
+  const palette = usePalette();
+  const { width, height: windowHeight } = useWindowDimensions();
+  const height = Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, (windowHeight - RESERVED_HEIGHT) / 2));
+  const maxPageSize = useMemo(
+    () => ({
+      width: width - 2 * PAGE_MARGIN.horizontal,
+      height: height - 2 * PAGE_MARGIN.vertical,
+    }),
+    [width, height],
+  );
+  const transition = useMemo(() => {
+    const pageWidths = pages.map((page) => fitPage(page, maxPageSize).width);
+    return createTransition(pageWidths, width);
+  }, [pages, maxPageSize, width]);
+  const pillStyle = [styles.pill, { backgroundColor: palette.overlay }];
+  const counter = strings.pageCounter(pageIndex + 1, pages.length);
+
+  return (
+    <View style={{ height, backgroundColor: palette.surfaceMuted }}>
+      <PageGallery
+        pages={pages}
+        pageIndex={pageIndex}
+        maxPageSize={maxPageSize}
+        transition={transition}
+        onPageChange={onPageChange}
+        onTap={onOpenViewer}
+      />
+      {pages.length > 1 && (
+        <Touchable
+          label={strings.goToPageFrom(counter)}
+          onPress={onGoToPage}
+          style={[styles.control, styles.counter]}
+        >
+          <View style={pillStyle}>
+            <AppText variant="badge" color="onFill" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+              {counter}
+            </AppText>
+          </View>
+        </Touchable>
+      )}
+      <Touchable
+        label={strings.openViewer}
+        onPress={onOpenViewer}
+        style={[styles.control, styles.expand]}
+      >
+        <View style={pillStyle}>
+          <Icon name="arrow-expand" size={16} color="onFill" />
+        </View>
+      </Touchable>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  control: { position: 'absolute', bottom: 4, alignItems: 'center', justifyContent: 'center' },
+  counter: { left: 16 },
+  expand: { right: 12 },
+  pill: { paddingHorizontal: 10, paddingVertical: 5, borderRadius: RADIUS.pill },
+});

@@ -1,0 +1,108 @@
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import {
+  fitContainer,
+  Gallery,
+  type GalleryRefType,
+  type GalleryTransitionCallback,
+} from 'react-native-zoom-toolkit';
+
+import { PagePicture } from '@/components/PagePicture';
+import type { PageImage } from '@/lib/features/pages/page';
+import { getVariantPath } from '@/lib/features/pages/pageFiles';
+import { getEditedSize } from '@/lib/features/pages/pageGeometry';
+import { detailStrings } from '@/lib/i18n/detail';
+import type { Size } from '@/lib/services/geometry';
+
+// The current page and its neighbors. A decoded preview takes about 12 MB.
+const WINDOW_PAGE_COUNT = 3;
+
+interface PageGalleryProps {
+  pages: PageImage[];
+  pageIndex: number;
+  /** The largest size of a page before zooming. */
+  maxPageSize: Size;
+  transition?: GalleryTransitionCallback;
+  /** Must keep its identity: the gallery calls the function that it was mounted with. */
+  onPageChange: (pageIndex: number) => void;
+  onTap?: () => void;
+}
+
+export function fitPage(page: PageImage, maxPageSize: Size): Size {
+  const { width, height } = getEditedSize(page);
+  return fitContainer(width / height, maxPageSize);
+}
+
+/** Pages to swipe and pinch. For a screen reader it is one adjustable control. */
+export function PageGallery({
+  pages,
+  pageIndex,
+  maxPageSize,
+  transition,
+  onPageChange,
+  onTap,
+}: PageGalleryProps): ReactNode {
+  const galleryRef = useRef<GalleryRefType>(null);
+  const galleryIndexRef = useRef(pageIndex);
+
+  useEffect(() => {
+    // `setIndex` stops a gesture, so it is not called for a change that came from one.
+    if (galleryIndexRef.current === pageIndex) return;
+    galleryIndexRef.current = pageIndex;
+    galleryRef.current?.setIndex(pageIndex);
+  }, [pageIndex]);
+
+  const handleIndexChange = useCallback(
+    (index: number) => {
+      if (galleryIndexRef.current === index) return;
+      galleryIndexRef.current = index;
+      onPageChange(index);
+    },
+    [onPageChange],
+  );
+
+  const renderPage = useCallback(
+    (page: PageImage) => (
+      <PagePicture page={page} variant="preview" style={fitPage(page, maxPageSize)} />
+    ),
+    [maxPageSize],
+  );
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    const { actionName } = nativeEvent;
+    if (actionName === 'activate') onTap?.();
+    if (actionName === 'increment' && pageIndex < pages.length - 1) onPageChange(pageIndex + 1);
+    if (actionName === 'decrement' && pageIndex > 0) onPageChange(pageIndex - 1);
+  }
+
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={detailStrings.pages}
+      aria-valuemin={1}
+      aria-valuemax={pages.length}
+      aria-valuenow={pageIndex + 1}
+      aria-valuetext={detailStrings.pagePosition(pageIndex + 1, pages.length)}
+      accessibilityActions={[{ name: 'activate' }, { name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={handleAccessibilityAction}
+      style={styles.frame}
+    >
+      <Gallery
+        ref={galleryRef}
+        data={pages}
+        initialIndex={pageIndex}
+        keyExtractor={(page) => getVariantPath(page, 'preview')}
+        renderItem={renderPage}
+        windowSize={WINDOW_PAGE_COUNT}
+        maxScale={8}
+        customTransition={transition}
+        onIndexChange={handleIndexChange}
+        onTap={onTap}
+      />
+    </View>
+  );
+}
+
+// The gallery's gesture layer has the highest z-index. `isolation` keeps it below the siblings.
+const styles = StyleSheet.create({ frame: { flex: 1, isolation: 'isolate' } });

@@ -1,0 +1,79 @@
+import { memo, useMemo, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { SectionHeader } from '@/components/SectionHeader';
+import { useContentActions } from '@/hooks/useContentActions';
+import { usePalette } from '@/hooks/usePalette';
+import { findLinks } from '@/lib/features/links/findLinks';
+import { hasText, type PageText } from '@/lib/features/reading/pageText';
+import { splitIntoSegments } from '@/lib/features/reading/textSegments';
+import type { TextRange } from '@/lib/features/search/tokens';
+import { commonStrings } from '@/lib/i18n/common';
+import { detailStrings } from '@/lib/i18n/detail';
+
+/** The distance from the card's outer edge to its text. */
+export const TEXT_INSET = 15;
+
+interface PageTextRowProps {
+  page: PageText;
+  pageNumber: number;
+  matches?: readonly TextRange[];
+  /** The start of the one of `matches` that Find is on. */
+  activeMatchStart?: number;
+  headerAction?: ReactNode;
+}
+
+export const PageTextRow = memo(function PageTextRow({
+  page,
+  pageNumber,
+  matches = [],
+  activeMatchStart,
+  headerAction,
+}: PageTextRowProps): ReactNode {
+  const palette = usePalette();
+  const { openLink } = useContentActions();
+  const links = useMemo(() => findLinks(page.text), [page.text]);
+  const matchStyle = { color: palette.text, backgroundColor: palette.searchHighlight };
+  const activeMatchStyle = { color: palette.onFill, backgroundColor: palette.primaryFill };
+
+  return (
+    <View style={styles.row}>
+      <SectionHeader label={commonStrings.pageNumber(pageNumber)} trailing={headerAction} />
+      <Card style={styles.card}>
+        {hasText(page) ? (
+          <AppText testID="page-text" selectable>
+            {splitIntoSegments(page.text, links, matches).map(({ start, text, link, match }) => {
+              if (!link && !match) return text;
+              const isActiveMatch = match !== undefined && match.start === activeMatchStart;
+              return (
+                <Text
+                  key={start}
+                  testID={isActiveMatch ? 'active-match' : undefined}
+                  role={link && 'link'}
+                  onPress={link && (() => openLink(link.value))}
+                  style={[
+                    link && [styles.link, { color: palette.primaryText }],
+                    match && (isActiveMatch ? activeMatchStyle : matchStyle),
+                  ]}
+                >
+                  {text}
+                </Text>
+              );
+            })}
+          </AppText>
+        ) : (
+          <AppText color="textSecondary">{detailStrings.pageWithoutText[page.status]}</AppText>
+        )}
+      </Card>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingTop: 2 },
+  // The card's border is the remaining point.
+  card: { paddingHorizontal: TEXT_INSET - 1, paddingVertical: 12 },
+  link: { textDecorationLine: 'underline' },
+});

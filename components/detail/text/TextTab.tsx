@@ -1,0 +1,146 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { RecognitionBanner } from '@/components/detail/RecognitionBanner';
+import { TabMessage } from '@/components/detail/TabMessage';
+import { LoadFailedState } from '@/components/LoadFailedState';
+import { LoadingState } from '@/components/LoadingState';
+import { useContentActions } from '@/hooks/useContentActions';
+import type { PageMatch } from '@/lib/features/reading/findInPages';
+import { hasText, joinPageTexts, type PageText } from '@/lib/features/reading/pageText';
+import { detailStrings as strings } from '@/lib/i18n/detail';
+import { useListPageTextsQuery } from '@/lib/store/documentsApi';
+import { GUTTER } from '@/lib/theme/metrics';
+
+import { FindBar } from './FindBar';
+import { PageTextRow } from './PageTextRow';
+import { TextHeightProbe } from './TextHeightProbe';
+import { useFindInPages } from './useFindInPages';
+
+// A match is scrolled to about two lines under the top edge, so that the keyboard cannot cover it.
+const MATCH_SCROLL_MARGIN = 30;
+
+export interface FindRequest {
+  query: string;
+  /** The first match is the one on or after this page. */
+  startPageIndex: number;
+  /** True for the Library's query, which can match the title or the notes and no text. */
+  isFromSearch: boolean;
+}
+
+interface TextTabProps {
+  documentId: string;
+  pageIndex: number;
+  onPageChange: (pageIndex: number) => void;
+  findRequest: FindRequest | null;
+  onFindRequestChange: (findRequest: FindRequest | null) => void;
+}
+
+export function TextTab(props: TextTabProps): ReactNode {
+  const { currentData: pages, isError, refetch } = useListPageTextsQuery(props.documentId);
+  if (isError) return <LoadFailedState onRetry={refetch} />;
+  return pages ? <PageTextList {...props} pages={pages} /> : <LoadingState />;
+}
+
+function PageTextList({
+  documentId,
+  pages,
+  pageIndex,
+  onPageChange,
+  findRequest,
+  onFindRequestChange,
+}: TextTabProps & { pages: PageText[] }): ReactNode {
+  const listRef = useRef<FlashListRef<PageText>>(null);
+  const [initialPageIndex] = useState(pageIndex);
+  const [isListLoaded, setIsListLoaded] = useState(false);
+  const scrolledPageIndexRef = useRef(pageIndex);
+  const find = useFindInPages(pages, findRequest?.query ?? '', findRequest?.startPageIndex ?? 0);
+  const activeMatch = find?.activeMatch;
+  const hasAnyText = pages.some(hasText);
+  const copyAllButton = useMemo(() => <CopyAllButton documentId={documentId} />, [documentId]);
+
+  useEffect(() => {
+    if (scrolledPageIndexRef.current === pageIndex) return;
+    scrolledPageIndexRef.current = pageIndex;
+    void listRef.current?.scrollToIndex({ index: pageIndex });
+  }, [pageIndex]);
+
+  function scrollToMatch(match: PageMatch, precedingTextHeight: number): void {
+    scrolledPageIndexRef.current = match.pageIndex;
+    onPageChange(match.pageIndex);
+    const viewOffset = Math.max(0, precedingTextHeight - MATCH_SCROLL_MARGIN);
+    void listRef.current?.scrollToIndex({ index: match.pageIndex, viewOffset });
+  }
+
+  return (
+    <View style={styles.tab}>
+      {findRequest && (!findRequest.isFromSearch || activeMatch) && (
+        <FindBar
+          query={findRequest.query}
+          find={find}
+          onChangeQuery={(query) =>
+            onFindRequestChange({ ...findRequest, query, isFromSearch: false })
+          }
+          onClose={() => onFindRequestChange(null)}
+        />
+      )}
+      <FlashList
+        ref={listRef}
+        data={hasAnyText ? pages : []}
+        initialScrollIndex={hasAnyText && initialPageIndex > 0 ? initialPageIndex : undefined}
+        onLoad={() => setIsListLoaded(true)}
+        keyExtractor={({ pageId }) => pageId}
+        renderItem={({ item, index }) => (
+          <PageTextRow
+            page={item}
+            pageNumber={index + 1}
+            matches={find?.pageRanges[index]?.length ? find.pageRanges[index] : undefined}
+            activeMatchStart={activeMatch?.pageIndex === index ? activeMatch.start : undefined}
+            headerAction={index === 0 ? copyAllButton : undefined}
+          />
+        )}
+        ListHeaderComponent={<RecognitionBanner documentId={documentId} step="ocr" />}
+        ListEmptyComponent={
+          pages.every((page) => page.status === 'done') ? (
+            <TabMessage
+              icon="text-recognition"
+              title={strings.noTextTitle}
+              message={strings.noTextMessage}
+            />
+          ) : null
+        }
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      />
+      {isListLoaded && activeMatch && (
+        <TextHeightProbe
+          key={`${activeMatch.pageIndex}:${activeMatch.start}`}
+          text={pages[activeMatch.pageIndex]?.text.slice(0, activeMatch.end) ?? ''}
+          onMeasure={(height) => scrollToMatch(activeMatch, height)}
+        />
+      )}
+    </View>
+  );
+}
+
+function CopyAllButton({ documentId }: { documentId: string }): ReactNode {
+  const { currentData: pages = [] } = useListPageTextsQuery(documentId);
+  const { copyText } = useContentActions();
+  return (
+    <Button
+      label={strings.copyAll}
+      icon="content-copy"
+      variant="plain"
+      isCompact
+      onPress={() => copyText(joinPageTexts(pages))}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { flex: 1, overflow: 'hidden' },
+  list: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+});

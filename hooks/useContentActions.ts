@@ -1,0 +1,38 @@
+import { parseWebUrl } from '@/lib/features/links/parseWebUrl';
+import { detailStrings } from '@/lib/i18n/detail';
+
+import { useAction } from './useAction';
+import { useRuntime } from './useRuntime';
+import { useShowToast } from './useShowToast';
+
+interface ContentActions {
+  copyText: (text: string) => void;
+  /** Opens an http(s) URL. Any other `value` is refused, with an offer to copy it. */
+  openLink: (value: string) => void;
+}
+
+export function useContentActions(): ContentActions {
+  const { clipboard, haptics, linkOpener } = useRuntime();
+  const showToast = useShowToast();
+  const { runAction } = useAction();
+
+  function copyText(text: string): void {
+    void runAction(async () => {
+      await clipboard.copyText(text);
+      haptics.play('selection');
+      showToast({ message: detailStrings.copied });
+    });
+  }
+
+  function openLink(value: string): void {
+    const url = parseWebUrl(value);
+    if (url) return void runAction(() => linkOpener.openUrl(url));
+    showToast({
+      message: detailStrings.unsupportedLink,
+      tone: 'error',
+      action: { label: detailStrings.copy, onPress: () => copyText(value) },
+    });
+  }
+
+  return { copyText, openLink };
+}

@@ -1,0 +1,30 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+
+import { useLockState } from './useLockState';
+import { useRuntime } from './useRuntime';
+
+/** Keeps the display at maximum brightness while the screen has the focus and is in view. */
+export function useMaximumBrightness(): void {
+  const { appLifecycle, screenBrightness } = useRuntime();
+  const isUnlocked = useLockState().status === 'unlocked';
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isUnlocked) return;
+
+      function setMaximized(isMaximized: boolean): void {
+        const change = isMaximized ? screenBrightness.maximize() : screenBrightness.restore();
+        // The code can still be scanned at the current brightness.
+        change.catch(() => undefined);
+      }
+
+      setMaximized(true);
+      const unsubscribe = appLifecycle.subscribe((state) => setMaximized(state === 'active'));
+      return () => {
+        unsubscribe();
+        setMaximized(false);
+      };
+    }, [appLifecycle, screenBrightness, isUnlocked]),
+  );
+}

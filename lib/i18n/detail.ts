@@ -1,0 +1,94 @@
+import { commonStrings } from './common';
+import { formatNumber } from './format';
+
+export const detailStrings = {
+  title: 'Document',
+  notFoundTitle: 'Document not found',
+  notFoundMessage: 'It may have been deleted. Your other documents are in the Library.',
+  backToLibrary: 'Back to Library',
+  subtitle: (categoryName: string, pageCount: number) =>
+    `${categoryName} · ${commonStrings.pageCount(pageCount)}`,
+  addFavorite: 'Add to favorites',
+  removeFavorite: 'Remove from favorites',
+  editPages: 'Edit Pages',
+  syncToWatch: 'Sync to Watch',
+  copy: 'Copy',
+  copied: 'Copied',
+  unsupportedLink: 'Unsupported link',
+
+  suggestedTitle: 'Suggested title',
+  useSuggestedTitle: 'Use',
+  dismissSuggestedTitle: 'Dismiss suggested title',
+  renamed: 'Title changed',
+
+  pages: 'Pages',
+  pageCounter: (pageNumber: number, pageCount: number) => `${pageNumber} / ${pageCount}`,
+  showPages: 'Show pages',
+  hidePages: 'Hide pages',
+  openViewer: 'View full screen',
+  zoomHint: 'Pinch or double-tap to zoom',
+  previousPage: 'Previous page',
+  nextPage: 'Next page',
+  pagePosition: (pageNumber: number, pageCount: number) => `Page ${pageNumber} of ${pageCount}`,
+  goToPage: 'Go to page',
+  goToPageFrom: (counter: string) => `${counter}, Go to page`,
+  pageNumber: 'Page number',
+  pageRange: (pageCount: number) => `1 to ${pageCount}`,
+  pageNumberInvalid: (pageCount: number) => `Enter a page number from 1 to ${pageCount}.`,
+  go: 'Go',
+
+  tabs: 'Document content',
+  textTab: 'Text',
+  codesTab: (codeCount: number) => (codeCount > 0 ? `Codes · ${codeCount}` : 'Codes'),
+  infoTab: 'Info',
+
+  progress: (finishedPageCount: number, pageCount: number) =>
+    `${finishedPageCount} of ${commonStrings.pageCount(pageCount)}`,
+  failedPages: (failedPageCount: number) =>
+    `${commonStrings.pageCount(failedPageCount)} couldn’t be read.`,
+  ocr: {
+    running: 'Recognizing…',
+    done: 'Text recognition finished',
+    failed: 'Text recognition failed',
+  },
+  codeScan: {
+    running: 'Finding codes…',
+    done: 'Code detection finished',
+    failed: 'Code detection failed',
+  },
+
+  copyAll: 'Copy All',
+  noTextTitle: 'No readable text found',
+  noTextMessage:
+    'If the page has words, crop to them in Edit Pages or scan it again in good light.',
+  pageWithoutText: {
+    pending: 'Not read yet',
+    done: 'No text on this page',
+    failed: 'The text of this page is missing',
+  },
+
+  find: 'Find in document',
+  findPlaceholder: 'Find',
+  closeFind: 'Close find',
+  previousMatch: 'Previous match',
+  nextMatch: 'Next match',
+  noMatches: 'No matches',
+  matchPosition: (matchNumber: number, matchCount: number) =>
+    `${formatNumber(matchNumber)} of ${formatNumber(matchCount)}`,
+
+  saveChanges: 'Save changes',
+  saved: 'Changes saved',
+  discard: 'Discard',
+  discardTitle: 'Discard your changes?',
+  discardMessage: 'What you changed on the Info tab hasn’t been saved.',
+  keepEditing: 'Keep editing',
+  facts: {
+    title: 'About this document',
+    source: 'Source',
+    created: 'Added',
+    updated: 'Last changed',
+    watch: 'Watch',
+    notSynced: 'Not synced',
+    sourceTypes: { scan: 'Scan', pdf: 'PDF', image: 'Image', mixed: 'Several sources' },
+  },
+} as const;
