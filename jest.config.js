@@ -35,6 +35,8 @@ function createScreenProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // RTK Query's cache timers outlive a screen test by a minute.
+  forceExit: true,
   projects: [
     {
       ...sharedOptions,
