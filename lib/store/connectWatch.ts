@@ -1,6 +1,9 @@
 import type { AppThunk } from './store';
+import { watchSlice } from './watchSlice';
 
-/** Runs once at launch, before the first frame: loads the slice and subscribes it to the runtime. */
+/** Mirrors the link's state into the slice. The first state arrives when the sync engine starts. */
 export function connectWatch(): AppThunk<Promise<void>> {
-  return async () => {};
+  return async (dispatch, _getState, { watchSync }) => {
+    watchSync.addLinkStateListener((state) => dispatch(watchSlice.actions.linkStateChanged(state)));
+  };
 }

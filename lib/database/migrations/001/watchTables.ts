@@ -10,6 +10,7 @@ export const WATCH_TABLES = `
     revision INTEGER NOT NULL,
     -- A hash of the content of that revision.
     fingerprint TEXT NOT NULL,
+    is_queued INTEGER NOT NULL,
     payload_bytes INTEGER NOT NULL,
     last_synced_at INTEGER
   ) STRICT;

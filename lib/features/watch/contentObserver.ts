@@ -1,0 +1,90 @@
+import type { SqlReader } from '@/lib/database/database';
+import { getRecognitionSummary } from '@/lib/features/recognition/recognitionStatus';
+import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import type { LibraryEventMap } from '@/lib/features/runtime/libraryEvents';
+
+import type { BackgroundTasks } from './backgroundTasks';
+import type { SyncStore } from './syncStore';
+import { getFingerprint, readWatchContent } from './watchContent';
+
+/** While a document is being recognized, its item is sent again at most once in this interval. */
+export const RECOGNITION_RESYNC_INTERVAL_MS = 60_000;
+
+async function listSyncedDocumentIds(reader: SqlReader): Promise<string[]> {
+  const rows = await reader.query<{ id: string }>('SELECT document_id AS id FROM watch_items');
+  return rows.map((row) => row.id);
+}
+
+async function isRecognizing(reader: SqlReader, documentId: string): Promise<boolean> {
+  const summary = await getRecognitionSummary(reader, documentId);
+  const { pageCount, ocrFinishedPageCount, codeScanFinishedPageCount } = summary;
+  return Math.min(ocrFinishedPageCount, codeScanFinishedPageCount) < pageCount;
+}
+
+/**
+ * Reports each item's fingerprint to `store`: now, after a change to its document, and when the app
+ * returns to the foreground, in case a full disk lost a report. Returns the unsubscribe function.
+ */
+export function observeContent(
+  {
+    database,
+    events,
+    clock,
+    appLifecycle,
+  }: Dependencies<'database' | 'events' | 'clock' | 'appLifecycle'>,
+  store: SyncStore,
+  tasks: BackgroundTasks,
+): () => void {
+  const timerCancelsByDocumentId = new Map<string, () => void>();
+  let isObserving = true;
+
+  async function checkDocument(documentId: string): Promise<void> {
+    timerCancelsByDocumentId.get(documentId)?.();
+    timerCancelsByDocumentId.delete(documentId);
+    await store.commit(async (transaction) => {
+      const content = await readWatchContent(transaction, documentId);
+      if (!content) return [];
+      return [
+        { type: 'contentRead', itemId: content.itemId, fingerprint: getFingerprint(content) },
+      ];
+    });
+  }
+
+  async function checkDocuments(documentIds?: readonly string[]): Promise<void> {
+    for (const documentId of await listSyncedDocumentIds(database)) {
+      const isAffected = documentIds?.includes(documentId) ?? true;
+      if (isAffected && isObserving) await checkDocument(documentId);
+    }
+  }
+
+  async function checkRecognizedDocument(documentId: string): Promise<void> {
+    if (!(await listSyncedDocumentIds(database)).includes(documentId)) return;
+    if (!(await isRecognizing(database, documentId))) return checkDocument(documentId);
+    if (!isObserving || timerCancelsByDocumentId.has(documentId)) return;
+    const cancelTimer = clock.schedule(
+      () => tasks.add(checkDocument(documentId)),
+      RECOGNITION_RESYNC_INTERVAL_MS,
+    );
+    timerCancelsByDocumentId.set(documentId, cancelTimer);
+  }
+
+  const handleDocumentsChanged = ({ documentIds }: LibraryEventMap['documentsChanged']): void =>
+    tasks.add(checkDocuments(documentIds));
+  const handleRecognitionChanged = ({ documentId }: LibraryEventMap['recognitionChanged']): void =>
+    tasks.add(checkRecognizedDocument(documentId));
+
+  events.on('documentsChanged', handleDocumentsChanged);
+  events.on('recognitionChanged', handleRecognitionChanged);
+  const unsubscribeFromLifecycle = appLifecycle.subscribe((state) => {
+    if (state === 'active') tasks.add(checkDocuments());
+  });
+  tasks.add(checkDocuments());
+
+  return () => {
+    isObserving = false;
+    events.off('documentsChanged', handleDocumentsChanged);
+    events.off('recognitionChanged', handleRecognitionChanged);
+    unsubscribeFromLifecycle();
+    timerCancelsByDocumentId.forEach((cancelTimer) => cancelTimer());
+  };
+}

@@ -1,0 +1,23 @@
+import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import { WATCH_TRANSFERS_DIRECTORY } from '@/lib/features/storage/directories';
+import type { TransferMetadata } from '@/lib/services/watchLink';
+
+import { listTransfers } from './syncStateRows';
+
+export function getPayloadPath({ itemId, revision }: TransferMetadata): string {
+  return `${WATCH_TRANSFERS_DIRECTORY}/${itemId}.${revision}.json`;
+}
+
+/** Deletes the payloads of ended transfers and of removed items. */
+export async function deleteObsoletePayloads({
+  database,
+  fileStore,
+}: Dependencies<'database' | 'fileStore'>): Promise<void> {
+  const entries = await fileStore.list(WATCH_TRANSFERS_DIRECTORY);
+  if (entries.length === 0) return;
+  const outstandingPaths = new Set((await listTransfers(database)).map(getPayloadPath));
+  for (const { name } of entries) {
+    const path = `${WATCH_TRANSFERS_DIRECTORY}/${name}`;
+    if (!outstandingPaths.has(path)) await fileStore.delete(path);
+  }
+}

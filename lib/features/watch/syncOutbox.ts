@@ -1,0 +1,119 @@
+import { isStorageFullError } from '@/lib/features/errors/storageFull';
+import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import type { TransferMetadata } from '@/lib/services/watchLink';
+
+import type { ManifestMessage, RemoveMessage } from './messages';
+import { deleteObsoletePayloads, getPayloadPath } from './payloadFiles';
+import { findCurrentItem, getTransferMetadata, type SyncItem } from './syncState';
+import { deleteRemovals, listRemovedItemIds, readSyncState } from './syncStateRows';
+import type { SyncStore } from './syncStore';
+import { findBudgetError } from './watchBudget';
+import { getFingerprint, readWatchContent, type WatchContent } from './watchContent';
+import type { WatchCopyDependencies } from './watchCopies';
+import type { SyncError } from './watchItem';
+import { getOtherItemsByteCount } from './watchItemRows';
+import { buildPayload } from './watchPayload';
+
+export type OutboxDependencies = WatchCopyDependencies & Dependencies<'database' | 'watchLink'>;
+
+export interface SyncOutbox {
+  /** Hands the system whatever the stored state says is due. Calls must not overlap. */
+  flush(): Promise<void>;
+}
+
+export function createSyncOutbox(
+  dependencies: OutboxDependencies,
+  store: SyncStore,
+  isStopped: () => boolean,
+): SyncOutbox {
+  const { database, fileStore, watchLink } = dependencies;
+  let sentManifestRevision = 0;
+
+  async function sendRemoves(isLinkAvailable: boolean): Promise<void> {
+    const itemIds = await listRemovedItemIds(database);
+    if (itemIds.length === 0) return;
+    const { lastRevision: revision } = await store.dispatch({ type: 'itemsRemoved' });
+    // A watch that gets no remove still deletes the item, when the manifest omits it.
+    for (const itemId of isLinkAvailable ? itemIds : []) {
+      const message: RemoveMessage = { op: 'remove', itemId, revision };
+      await watchLink.transferUserInfo(JSON.stringify(message)).catch(() => undefined);
+    }
+    await database.runTransaction((transaction) => deleteRemovals(transaction, itemIds));
+  }
+
+  async function sendManifest(revision: number, items: readonly SyncItem[]): Promise<void> {
+    if (revision === sentManifestRevision) return;
+    const itemIds = items.map((item) => item.id);
+    const message: ManifestMessage = { op: 'manifest', revision, itemIds };
+    await watchLink.updateApplicationContext(JSON.stringify(message)).then(
+      () => (sentManifestRevision = revision),
+      // The next flush tries again. The items do not depend on the manifest.
+      () => undefined,
+    );
+  }
+
+  async function reportFailure(metadata: TransferMetadata, error: SyncError): Promise<void> {
+    await store.dispatch({ type: 'sendFailed', metadata, error });
+  }
+
+  /** Returns the size of the file that it wrote, or null if there is nothing to transfer. */
+  async function writePayload(item: SyncItem, content: WatchContent): Promise<number | null> {
+    const metadata = getTransferMetadata(item);
+    try {
+      const bytes = await buildPayload(dependencies, content, item.revision, isStopped);
+      if (!bytes) return null;
+      const otherItemsByteCount = await getOtherItemsByteCount(database, item.documentId);
+      const budgetError = findBudgetError(bytes.length, otherItemsByteCount);
+      if (budgetError) {
+        await reportFailure(metadata, budgetError);
+        return null;
+      }
+      await fileStore.writeBytes(getPayloadPath(metadata), bytes);
+      return bytes.length;
+    } catch (error) {
+      await reportFailure(
+        metadata,
+        isStorageFullError(error) ? 'phoneStorageFull' : 'payloadFailed',
+      );
+      return null;
+    }
+  }
+
+  async function sendUpsert(item: SyncItem): Promise<void> {
+    const content = await database.runTransaction((transaction) =>
+      readWatchContent(transaction, item.documentId),
+    );
+    if (content?.itemId !== item.id) return;
+    const fingerprint = getFingerprint(content);
+    if (fingerprint !== item.fingerprint) {
+      // A revision stands for one content. The next flush sends this content under a new one.
+      await store.dispatch({ type: 'contentRead', itemId: item.id, fingerprint });
+      return;
+    }
+
+    const payloadBytes = await writePayload(item, content);
+    if (payloadBytes === null) return;
+    const metadata = getTransferMetadata(item);
+    const state = await store.dispatch({ type: 'transferQueued', metadata, payloadBytes });
+    if (!findCurrentItem(state, metadata)) return;
+    await watchLink
+      .transferFile(fileStore.getUri(getPayloadPath(metadata)), metadata)
+      .catch(() => reportFailure(metadata, 'transferFailed'));
+  }
+
+  return {
+    async flush() {
+      await deleteObsoletePayloads(dependencies);
+      const { isPaired, isAppInstalled } = await watchLink.getState();
+      const isLinkAvailable = isPaired && isAppInstalled;
+      await sendRemoves(isLinkAvailable);
+      if (!isLinkAvailable) return;
+
+      const { lastRevision, items } = await database.runTransaction(readSyncState);
+      await sendManifest(lastRevision, items);
+      for (const item of items) {
+        if (item.status === 'pending' && !item.isQueued && !isStopped()) await sendUpsert(item);
+      }
+    },
+  };
+}

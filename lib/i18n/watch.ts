@@ -1,0 +1,141 @@
+import type { SyncError, WatchSelection } from '@/lib/features/watch/watchItem';
+
+import { commonStrings } from './common';
+import { formatByteCount, formatCount, formatNumber } from './format';
+
+const OVER_BUDGET = 'Remove pages or choose Compact';
+
+const SYNC_ERRORS: Record<SyncError, string> = {
+  timeout: 'The watch didn’t answer. Open Wristfolio on your watch.',
+  transferFailed: 'The transfer was interrupted.',
+  storageFull: 'The watch is out of storage. Remove an item or free up space on it.',
+  writeFailed: 'The watch couldn’t save it.',
+  malformed: 'It arrived damaged.',
+  unsupportedVersion: 'Update Wristfolio on your watch.',
+  tooLarge: OVER_BUDGET,
+  itemOverBudget: OVER_BUDGET,
+  totalOverBudget: OVER_BUDGET,
+  phoneStorageFull: 'Not enough storage on your phone to prepare it.',
+  payloadFailed: 'A page couldn’t be prepared. Try again, or leave the page out.',
+};
+
+function describeSelection(selection: WatchSelection): string {
+  const { pageIds, codeIds, includeText, includeNotes } = selection;
+  const description = [
+    pageIds.length > 0 && commonStrings.pageCount(pageIds.length),
+    includeText && 'text',
+    includeNotes && 'notes',
+    codeIds.length > 0 && formatCount(codeIds.length, 'code', 'codes'),
+  ]
+    .filter(Boolean)
+    .join(', ');
+  return description === ''
+    ? 'Title only'
+    : description.replace(/^./, (first) => first.toUpperCase());
+}
+
+export const watchStrings = {
+  status: { pending: 'Pending', sent: 'Sent', failed: 'Failed' },
+  badge: { pending: 'Pending', sent: 'On watch', failed: 'Failed' },
+  syncErrors: SYNC_ERRORS,
+  describeSelection,
+  usage: (byteCount: number, maxByteCount: number) =>
+    `${formatByteCount(byteCount)} of ${formatByteCount(maxByteCount)}`,
+
+  noPairedWatch: 'No paired watch',
+  pairAdvice: 'Send saves your selection for later. It goes to your Apple Watch once you pair one.',
+  appleWatchOnly: 'The watch app is for Apple Watch with an iPhone.',
+  appNotInstalled: 'Watch app not installed',
+  installAdvice:
+    'Install Wristfolio from the Watch app on your iPhone. What you send waits until then.',
+
+  syncTitle: 'Sync to Watch',
+  documentMissingTitle: 'This document is gone',
+  documentMissingMessage: 'It was deleted from your library.',
+  previewTitle: 'How it will look',
+  previewMessages: {
+    code: 'Opens on the code. Works without your phone.',
+    page: 'Turn the Digital Crown to zoom in. Works without your phone.',
+    text: 'Opens on the text. Works without your phone.',
+    empty: 'Tick the pages, text or codes that you want on your wrist.',
+  },
+  pagesHeader: (selectedCount: number, pageCount: number) =>
+    `Pages · ${formatNumber(selectedCount)} of ${formatNumber(pageCount)}`,
+  selectAll: 'Select all',
+  selectNone: 'Select none',
+  selectAllCodes: 'All codes',
+  selectNoCodes: 'No codes',
+  range: 'Range',
+  rangeTitle: 'Page range',
+  rangeFirst: 'From page',
+  rangeLast: 'To page',
+  rangeSelect: 'Select these pages',
+  rangeAdd: 'Add to selection',
+  rangeReversed: 'Can’t be before the first page',
+  pageOutOfRange: (pageCount: number) => `Enter a page from 1 to ${formatNumber(pageCount)}`,
+  imageQuality: 'Image quality',
+  qualities: { standard: 'Standard', compact: 'Compact' },
+  textAndCodes: 'Text and codes',
+  extractedText: 'Extracted text',
+  textRecognizing: 'Recognizing… The watch gets it when it’s ready.',
+  textFailed: 'The text couldn’t be recognized',
+  textEmpty: 'No readable text found',
+  textLength: (count: number) => formatCount(count, 'character', 'characters'),
+  textCut: (maxCount: number, count: number) =>
+    `Cut to ${formatNumber(maxCount)} of ${formatNumber(count)} characters. Selected pages go first.`,
+  notes: 'Notes',
+  codeName: (formatName: string, pageNumber: number) => `${formatName} · Page ${pageNumber}`,
+  codeTooDense: 'Too dense for the watch',
+  codeTooDenseAdvice: 'It may not scan from your wrist. Keep your phone at hand.',
+  sendPageInstead: (pageNumber: number) => `Send page ${pageNumber} instead`,
+  codeNotRedrawable: (formatName: string) =>
+    `Its ${formatName} code can’t be redrawn on the watch.`,
+  findingCodes: 'Finding codes…',
+  findingProgress: (finishedCount: number, pageCount: number) =>
+    `${formatNumber(finishedCount)} of ${commonStrings.pageCount(pageCount)} checked`,
+  codeScanFailed: 'Some pages couldn’t be checked for codes',
+  sizeMeter: 'Size on the watch',
+  freeForWatch: (byteCount: number) => `${formatByteCount(byteCount)} free for the watch`,
+  overBudget: OVER_BUDGET,
+  otherItemsUsage: (byteCount: number, maxByteCount: number) =>
+    `Your other watch items use ${formatByteCount(byteCount)} of ${formatByteCount(maxByteCount)}.`,
+  send: 'Send',
+  waitingForCodes: 'Sends when the codes are found',
+  sendWithoutWaiting: 'Send without waiting',
+  sending: 'Sending to your watch',
+  savedForLater: 'Selection saved for later',
+  removeFromWatch: 'Remove from Watch',
+  removed: 'Removed from your watch',
+  undo: 'Undo',
+
+  itemsTitle: 'Watch Items',
+  linkTitles: {
+    unknown: 'Apple Watch',
+    notPaired: 'No paired watch',
+    appNotInstalled: 'Watch app not installed',
+    paired: 'Watch paired',
+    reachable: 'Watch connected',
+  },
+  linkAdvice: {
+    notPaired: 'Your items go to your Apple Watch once you pair one.',
+    appNotInstalled: 'Install Wristfolio from the Watch app on your iPhone.',
+  },
+  pendingAdvice: 'Open Wristfolio on your watch to speed up pending items.',
+  used: (usage: string) => `${usage} used`,
+  itemCount: (count: number) => formatCount(count, 'item', 'items'),
+  statusCounts: (sentCount: number, pendingCount: number, failedCount: number) =>
+    `${sentCount} sent, ${pendingCount} pending, ${failedCount} failed`,
+  emptyTitle: 'Nothing on your watch yet',
+  emptyMessage:
+    'Open a document and choose Sync to Watch to put its pages, text or codes on your wrist.',
+  emptyMessageOnAndroid:
+    'To use a watch, back up your library in Settings and restore it on an iPhone.',
+  openLibrary: 'Go to Library',
+  remove: 'Remove',
+  change: 'Change',
+  changeSelection: 'Change what’s synced',
+  openDocument: 'Open document',
+  lastSent: (dateTime: string) => `Last sent ${dateTime}`,
+  moreActions: (title: string) => `More actions for ${title}`,
+  itemAction: (action: string, title: string) => `${action} ${title}`,
+} as const;
