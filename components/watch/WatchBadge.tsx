@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 
 import { Badge } from '@/components/Badge';
+import { watchStrings } from '@/lib/i18n/watch';
 import { useGetWatchItemStatusQuery } from '@/lib/store/watchApi';
 
-const BADGES = {
-  pending: { label: 'Pending', color: 'warning' },
-  sent: { label: 'On watch', color: 'success' },
-  failed: { label: 'Failed', color: 'danger' },
-} as const;
+import { STATUS_STYLES } from './statusStyles';
 
 export function WatchBadge({ documentId }: { documentId: string }): ReactNode {
   // `data` would keep the previous document's status in a recycled list row.
   const { currentData: status } = useGetWatchItemStatusQuery(documentId);
-  return status ? <Badge icon="watch" {...BADGES[status]} /> : null;
+  if (!status) return null;
+  return (
+    <Badge icon="watch" label={watchStrings.badge[status]} color={STATUS_STYLES[status].color} />
+  );
 }

@@ -1,0 +1,1 @@
+export { WatchItemsScreen as default } from '@/components/watch/items/WatchItemsScreen';

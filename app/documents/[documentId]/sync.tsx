@@ -1,0 +1,1 @@
+export { SyncToWatchScreen as default } from '@/components/watch/sync/SyncToWatchScreen';

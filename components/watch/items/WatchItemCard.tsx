@@ -1,0 +1,137 @@
+import { useRouter } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { PagePicture } from '@/components/PagePicture';
+import { Touchable } from '@/components/Touchable';
+import { STATUS_STYLES } from '@/components/watch/statusStyles';
+import { useAction } from '@/hooks/useAction';
+import { useRemoveFromWatch } from '@/hooks/useRemoveFromWatch';
+import { useRuntime } from '@/hooks/useRuntime';
+import type { SyncError } from '@/lib/features/watch/watchItem';
+import type { WatchItemSummary } from '@/lib/features/watch/watchItemSummaries';
+import { commonStrings } from '@/lib/i18n/common';
+import { formatByteCount } from '@/lib/i18n/format';
+import { watchStrings } from '@/lib/i18n/watch';
+import { routes } from '@/lib/navigation/routes';
+
+interface WatchItemCardProps {
+  item: WatchItemSummary;
+  onOpenMenu: (itemId: string) => void;
+}
+
+export const WatchItemCard = memo(function WatchItemCard({
+  item,
+  onOpenMenu,
+}: WatchItemCardProps): ReactNode {
+  const router = useRouter();
+  const status = watchStrings.status[item.status];
+  const contents = `${watchStrings.describeSelection(item)} · ${formatByteCount(item.payloadBytes)}`;
+
+  return (
+    <Card testID="watch-item" style={styles.card}>
+      <View style={styles.row}>
+        <Touchable
+          label={`${item.title}, ${contents}, ${status}`}
+          accessibilityHint={watchStrings.changeSelection}
+          onPress={() => router.push(routes.syncToWatch(item.documentId))}
+          style={styles.summary}
+        >
+          <PagePicture
+            page={item.firstPage}
+            variant="thumbnail"
+            contentFit="cover"
+            style={styles.thumbnail}
+          />
+          <View style={styles.text}>
+            <AppText variant="rowTitle" numberOfLines={2}>
+              {item.title}
+            </AppText>
+            <AppText variant="secondary" color="textSecondary">
+              {contents}
+            </AppText>
+            <View style={styles.status}>
+              <Badge label={status} {...STATUS_STYLES[item.status]} />
+            </View>
+          </View>
+        </Touchable>
+        <IconButton
+          label={watchStrings.moreActions(item.title)}
+          icon="dots-vertical"
+          color="textSecondary"
+          onPress={() => onOpenMenu(item.id)}
+        />
+      </View>
+      {item.error && <FailureActions item={item} error={item.error} />}
+    </Card>
+  );
+});
+
+function FailureActions({ item, error }: { item: WatchItemSummary; error: SyncError }): ReactNode {
+  const router = useRouter();
+  const { watchSync } = useRuntime();
+  const { runAction } = useAction();
+  const removeFromWatch = useRemoveFromWatch();
+  // The same selection would be too large again.
+  const fix =
+    error === 'itemOverBudget' || error === 'tooLarge'
+      ? {
+          label: watchStrings.change,
+          icon: 'tune' as const,
+          onPress: () => router.push(routes.syncToWatch(item.documentId)),
+        }
+      : {
+          label: commonStrings.retry,
+          icon: 'refresh' as const,
+          onPress: () => runAction(() => watchSync.retryItem(item.documentId)),
+        };
+
+  return (
+    <View style={styles.failure}>
+      <AppText variant="secondary" color="danger">
+        {watchStrings.syncErrors[error]}
+      </AppText>
+      <View style={styles.buttons}>
+        <Button
+          {...fix}
+          accessibilityLabel={watchStrings.itemAction(fix.label, item.title)}
+          variant="tinted"
+          isCompact
+          style={styles.button}
+        />
+        <Button
+          label={watchStrings.remove}
+          accessibilityLabel={watchStrings.itemAction(watchStrings.remove, item.title)}
+          variant="outlined"
+          isCompact
+          onPress={() => removeFromWatch(item)}
+          style={styles.button}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: 10 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 12,
+    paddingRight: 0,
+  },
+  thumbnail: { width: 50, height: 68 },
+  text: { flex: 1, gap: 1 },
+  status: { flexDirection: 'row', marginTop: 4 },
+  failure: { gap: 10, paddingHorizontal: 12, paddingBottom: 12 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,58 @@
+import { useRouter, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { ActionRow } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { Sheet } from '@/components/Sheet';
+import { useRemoveFromWatch } from '@/hooks/useRemoveFromWatch';
+import type { WatchItemSummary } from '@/lib/features/watch/watchItemSummaries';
+import { formatDateTime } from '@/lib/i18n/format';
+import { watchStrings } from '@/lib/i18n/watch';
+import { routes } from '@/lib/navigation/routes';
+
+interface WatchItemSheetProps {
+  item: WatchItemSummary;
+  onClose: () => void;
+}
+
+export function WatchItemSheet({ item, onClose }: WatchItemSheetProps): ReactNode {
+  const router = useRouter();
+  const removeFromWatch = useRemoveFromWatch();
+
+  function openScreen(route: Href): void {
+    onClose();
+    router.push(route);
+  }
+
+  return (
+    <Sheet title={item.title} onClose={onClose}>
+      {item.lastSyncedAt !== null && (
+        <AppText variant="secondary" color="textSecondary">
+          {watchStrings.lastSent(formatDateTime(item.lastSyncedAt))}
+        </AppText>
+      )}
+      <RowGroup>
+        <ActionRow
+          label={watchStrings.changeSelection}
+          icon="tune"
+          color="primaryText"
+          onPress={() => openScreen(routes.syncToWatch(item.documentId))}
+        />
+        <ActionRow
+          label={watchStrings.openDocument}
+          icon="file-document-outline"
+          color="violet"
+          onPress={() => openScreen(routes.document(item.documentId))}
+        />
+        <ActionRow
+          label={watchStrings.removeFromWatch}
+          icon="watch-export"
+          color="danger"
+          isDestructive
+          onPress={() => removeFromWatch(item, onClose)}
+        />
+      </RowGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,97 @@
+import { FlashList } from '@shopify/flash-list';
+import { useIsFocused, useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { LoadFailedState } from '@/components/LoadFailedState';
+import { LoadingState } from '@/components/LoadingState';
+import { ScreenScaffold } from '@/components/ScreenScaffold';
+import { SectionHeader } from '@/components/SectionHeader';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { WatchItemStatus } from '@/lib/features/watch/watchItem';
+import type { WatchItemSummary } from '@/lib/features/watch/watchItemSummaries';
+import { watchStrings } from '@/lib/i18n/watch';
+import { routes } from '@/lib/navigation/routes';
+import { useListWatchItemsQuery } from '@/lib/store/watchApi';
+import { GUTTER } from '@/lib/theme/metrics';
+
+import { WatchItemCard } from './WatchItemCard';
+import { WatchItemSheet } from './WatchItemSheet';
+import { WatchSummaryTile } from './WatchSummaryTile';
+
+export function WatchItemsScreen(): ReactNode {
+  const { data: items, isError, refetch } = useListWatchItemsQuery();
+  return (
+    <ScreenScaffold title={watchStrings.itemsTitle} leading="menu">
+      {!items && (isError ? <LoadFailedState onRetry={refetch} /> : <LoadingState />)}
+      {items && (items.length === 0 ? <NoWatchItems /> : <WatchItemList items={items} />)}
+    </ScreenScaffold>
+  );
+}
+
+function NoWatchItems(): ReactNode {
+  const router = useRouter();
+  return (
+    <>
+      <View style={styles.content}>
+        <WatchSummaryTile byteCount={0} hasPendingItems={false} />
+      </View>
+      <EmptyState
+        icon="watch"
+        title={watchStrings.emptyTitle}
+        message={
+          Platform.OS === 'android' ? watchStrings.emptyMessageOnAndroid : watchStrings.emptyMessage
+        }
+      >
+        <Button
+          label={watchStrings.openLibrary}
+          variant="tinted"
+          onPress={() => router.navigate(routes.library)}
+        />
+      </EmptyState>
+    </>
+  );
+}
+
+function WatchItemList({ items }: { items: readonly WatchItemSummary[] }): ReactNode {
+  const isFocused = useIsFocused();
+  const [menuItemId, setMenuItemId] = useState<string | null>(null);
+  const menuItem = items.find((item) => item.id === menuItemId);
+  const byteCount = items.reduce((sum, item) => sum + item.payloadBytes, 0);
+  const countItems = (status: WatchItemStatus): number =>
+    items.filter((item) => item.status === status).length;
+  const statusCounts = watchStrings.statusCounts(
+    countItems('sent'),
+    countItems('pending'),
+    countItems('failed'),
+  );
+  // The drawer keeps this screen mounted behind the others.
+  useAnnouncement(isFocused ? statusCounts : null);
+
+  return (
+    <>
+      <FlashList
+        data={items}
+        keyExtractor={(item) => item.id}
+        getItemType={(item) => (item.error ? 'failed' : 'other')}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <WatchSummaryTile byteCount={byteCount} hasPendingItems={countItems('pending') > 0} />
+            <SectionHeader label={watchStrings.itemCount(items.length)} />
+          </View>
+        }
+        renderItem={({ item }) => <WatchItemCard item={item} onOpenMenu={setMenuItemId} />}
+      />
+      {menuItem && <WatchItemSheet item={menuItem} onClose={() => setMenuItemId(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 6 },
+  header: { gap: 4 },
+});

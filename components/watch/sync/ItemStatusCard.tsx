@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { STATUS_STYLES } from '@/components/watch/statusStyles';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useRemoveFromWatch } from '@/hooks/useRemoveFromWatch';
+import type { WatchItem } from '@/lib/features/watch/watchItem';
+import { watchStrings } from '@/lib/i18n/watch';
+
+export function ItemStatusCard({ item }: { item: WatchItem }): ReactNode {
+  const removeFromWatch = useRemoveFromWatch();
+  const goBack = useGoBack();
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <Badge label={watchStrings.status[item.status]} {...STATUS_STYLES[item.status]} />
+        <Button
+          label={watchStrings.removeFromWatch}
+          variant="plain"
+          isCompact
+          onPress={() => removeFromWatch(item, goBack)}
+        />
+      </View>
+      {item.error && (
+        <AppText variant="secondary" color="danger" style={styles.error}>
+          {watchStrings.syncErrors[item.error]}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 12, paddingVertical: 2 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  error: { marginBottom: 10 },
+});

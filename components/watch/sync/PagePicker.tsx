@@ -1,0 +1,109 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { SectionHeader } from '@/components/SectionHeader';
+import { SelectablePage } from '@/components/SelectablePage';
+import { Touchable } from '@/components/Touchable';
+import type { PageImage } from '@/lib/features/pages/page';
+import type { PageRange } from '@/lib/features/watch/pageRange';
+import { commonStrings } from '@/lib/i18n/common';
+import { watchStrings } from '@/lib/i18n/watch';
+import { GUTTER } from '@/lib/theme/metrics';
+
+import { PageRangeSheet } from './PageRangeSheet';
+
+const TILE_WIDTH = 92;
+const TILE_GAP = 10;
+const MIN_PAGE_COUNT_FOR_RANGE = 4;
+
+interface PagePickerProps {
+  pages: readonly PageImage[];
+  selectedPageIds: readonly string[];
+  onChange: (pageIds: readonly string[]) => void;
+}
+
+/** One horizontal strip, so that a long document does not push the other choices off the screen. */
+export function PagePicker({ pages, selectedPageIds, onChange }: PagePickerProps): ReactNode {
+  const listRef = useRef<FlashListRef<PageImage>>(null);
+  const [isRangeSheetOpen, setIsRangeSheetOpen] = useState(false);
+  const pageIds = pages.map((page) => page.id);
+  const areAllSelected = selectedPageIds.length === pages.length;
+
+  function selectRange({ firstPageNumber, lastPageNumber }: PageRange, isAdded: boolean): void {
+    const rangeIds = pageIds.slice(firstPageNumber - 1, lastPageNumber);
+    onChange(isAdded ? [...selectedPageIds, ...rangeIds] : rangeIds);
+    setIsRangeSheetOpen(false);
+    const offset = (firstPageNumber - 1) * (TILE_WIDTH + TILE_GAP);
+    listRef.current?.scrollToOffset({ offset, animated: false });
+  }
+
+  function renderPage({ item: page, index }: { item: PageImage; index: number }): ReactElement {
+    const isSelected = selectedPageIds.includes(page.id);
+    const otherIds = selectedPageIds.filter((id) => id !== page.id);
+    return (
+      <Touchable
+        label={commonStrings.pageNumber(index + 1)}
+        role="checkbox"
+        aria-checked={isSelected}
+        onPress={() => onChange(isSelected ? otherIds : [...otherIds, page.id])}
+        style={styles.tile}
+      >
+        <SelectablePage page={page} pageNumber={index + 1} isSelected={isSelected} />
+      </Touchable>
+    );
+  }
+
+  return (
+    <>
+      <SectionHeader
+        label={watchStrings.pagesHeader(selectedPageIds.length, pages.length)}
+        trailing={
+          <>
+            {pages.length >= MIN_PAGE_COUNT_FOR_RANGE && (
+              <Button
+                label={watchStrings.range}
+                accessibilityLabel={watchStrings.rangeTitle}
+                variant="plain"
+                isCompact
+                onPress={() => setIsRangeSheetOpen(true)}
+              />
+            )}
+            <Button
+              label={areAllSelected ? watchStrings.selectNone : watchStrings.selectAll}
+              variant="plain"
+              isCompact
+              onPress={() => onChange(areAllSelected ? [] : pageIds)}
+            />
+          </>
+        }
+      />
+      <View style={styles.strip}>
+        <FlashList
+          ref={listRef}
+          horizontal
+          data={pages}
+          keyExtractor={(page) => page.id}
+          renderItem={renderPage}
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.stripContent}
+        />
+      </View>
+      {isRangeSheetOpen && (
+        <PageRangeSheet
+          pageCount={pages.length}
+          canAdd={selectedPageIds.length > 0 && !areAllSelected}
+          onSelect={selectRange}
+          onClose={() => setIsRangeSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -GUTTER },
+  stripContent: { paddingLeft: GUTTER, paddingRight: GUTTER - TILE_GAP },
+  tile: { width: TILE_WIDTH, marginRight: TILE_GAP },
+});

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { ProgressBar } from '@/components/ProgressBar';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { MAX_ITEM_BYTES, MAX_TOTAL_BYTES } from '@/lib/features/watch/messages';
+import { findBudgetError } from '@/lib/features/watch/watchBudget';
+import { watchStrings } from '@/lib/i18n/watch';
+import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
+
+interface SizeMeterProps {
+  byteCount: number;
+  otherItemsByteCount: number;
+}
+
+export function SizeMeter({ byteCount, otherItemsByteCount }: SizeMeterProps): ReactNode {
+  const budgetError = findBudgetError(byteCount, otherItemsByteCount);
+  const freeByteCount = Math.max(0, MAX_TOTAL_BYTES - otherItemsByteCount);
+  const maxByteCount = Math.min(MAX_ITEM_BYTES, freeByteCount);
+  useAnnouncement(budgetError && watchStrings.overBudget);
+
+  return (
+    <View style={styles.meter}>
+      <View style={styles.labels}>
+        <AppText
+          variant="secondaryStrong"
+          color={budgetError ? 'danger' : 'text'}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {watchStrings.usage(byteCount, maxByteCount)}
+        </AppText>
+        <AppText
+          variant={budgetError ? 'secondaryStrong' : 'secondary'}
+          color={budgetError ? 'danger' : 'textSecondary'}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {budgetError
+            ? watchStrings.overBudget
+            : watchStrings.freeForWatch(freeByteCount - byteCount)}
+        </AppText>
+      </View>
+      <ProgressBar
+        label={watchStrings.sizeMeter}
+        fraction={byteCount / Math.max(1, maxByteCount)}
+        color={budgetError ? 'danger' : 'primaryText'}
+      />
+      {maxByteCount < MAX_ITEM_BYTES && (
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {watchStrings.otherItemsUsage(otherItemsByteCount, MAX_TOTAL_BYTES)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: { gap: 8 },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+});

@@ -1,0 +1,140 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { PagePicture } from '@/components/PagePicture';
+import { useModuleMatrix } from '@/hooks/useModuleMatrix';
+import { usePalette } from '@/hooks/usePalette';
+import type { DetectedCode } from '@/lib/features/codes/detectedCode';
+import {
+  computeCodeLayout,
+  LARGEST_WATCH_SCREEN,
+  listDarkRectangles,
+} from '@/lib/features/watch/codeLayout';
+import type { SyncOptions } from '@/lib/features/watch/syncOptions';
+import { getWatchVariant } from '@/lib/features/watch/watchCopies';
+import type { WatchSelection } from '@/lib/features/watch/watchItem';
+import { watchStrings } from '@/lib/i18n/watch';
+
+const { width: SCREEN_WIDTH, height: SCREEN_HEIGHT } = LARGEST_WATCH_SCREEN;
+
+interface WatchPreviewProps {
+  options: SyncOptions;
+  selection: WatchSelection;
+  /** Has an entry for each page whose watch copy is ready. */
+  measuredByteCounts: ReadonlyMap<string, number>;
+}
+
+/** Shows what the item opens on: its first code, or else its first page, or else its text. */
+export function WatchPreview(props: WatchPreviewProps): ReactNode {
+  const code = props.options.codes.find(({ id }) => id === props.selection.codeIds[0]);
+  const pagePreview = <PageOrTextPreview {...props} />;
+  return code ? <CodePreview code={code} fallback={pagePreview} /> : pagePreview;
+}
+
+function CodePreview({ code, fallback }: { code: DetectedCode; fallback: ReactNode }): ReactNode {
+  const palette = usePalette();
+  const moduleMatrix = useModuleMatrix(code);
+  if (moduleMatrix === null) return fallback;
+
+  const symbol = moduleMatrix && { format: code.format, moduleMatrix };
+  const rectangles = symbol
+    ? listDarkRectangles(symbol, computeCodeLayout(symbol, LARGEST_WATCH_SCREEN))
+    : [];
+  const path = rectangles
+    .map(({ x, y, width, height }) => `M${x} ${y}h${width}v${height}h${-width}z`)
+    .join('');
+  return (
+    <PreviewCard message={watchStrings.previewMessages.code}>
+      <View style={[styles.fill, { backgroundColor: palette.paper }]}>
+        <Svg width="100%" height="100%" viewBox={`0 0 ${SCREEN_WIDTH} ${SCREEN_HEIGHT}`}>
+          <Path d={path} fill={palette.ink} />
+        </Svg>
+      </View>
+    </PreviewCard>
+  );
+}
+
+function PageOrTextPreview({
+  options,
+  selection,
+  measuredByteCounts,
+}: WatchPreviewProps): ReactNode {
+  const page = options.pages.find(({ id }) => id === selection.pageIds[0]);
+  if (page) {
+    const hasWatchCopy = measuredByteCounts.has(page.id);
+    return (
+      <PreviewCard message={watchStrings.previewMessages.page}>
+        <PagePicture
+          page={page}
+          variant={hasWatchCopy ? getWatchVariant(selection.quality) : 'thumbnail'}
+          contentFit="cover"
+          style={styles.fill}
+        />
+      </PreviewCard>
+    );
+  }
+
+  const text =
+    (selection.includeText && options.text.excerpt) ||
+    (selection.includeNotes && options.libraryDocument.notes);
+  return (
+    <PreviewCard message={watchStrings.previewMessages[text ? 'text' : 'empty']}>
+      {text ? (
+        <AppText color="onFill" allowFontScaling={false} numberOfLines={7} style={styles.text}>
+          {text}
+        </AppText>
+      ) : (
+        <Icon name="line-scan" size={28} color="control" />
+      )}
+    </PreviewCard>
+  );
+}
+
+function PreviewCard({ message, children }: { message: string; children: ReactNode }): ReactNode {
+  const palette = usePalette();
+  return (
+    <Card style={styles.card}>
+      <View
+        aria-hidden
+        accessibilityIgnoresInvertColors
+        style={[styles.watchCase, { backgroundColor: palette.ink, borderColor: palette.control }]}
+      >
+        <View style={styles.screen}>{children}</View>
+        <View style={[styles.crown, { backgroundColor: palette.control }]} />
+      </View>
+      <View style={styles.caption}>
+        <AppText variant="rowTitle">{watchStrings.previewTitle}</AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {message}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 18,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  watchCase: { padding: 5, borderWidth: 2, borderRadius: 25 },
+  screen: {
+    width: 74,
+    aspectRatio: SCREEN_WIDTH / SCREEN_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: 18,
+  },
+  crown: { position: 'absolute', top: 24, right: -6, width: 5, height: 16, borderRadius: 2 },
+  fill: { width: '100%', height: '100%', borderWidth: 0 },
+  text: { alignSelf: 'stretch', paddingHorizontal: 5, fontSize: 7, lineHeight: 10 },
+  caption: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,33 @@
+import { useCallback } from 'react';
+
+import type { WatchItem } from '@/lib/features/watch/watchItem';
+import { watchStrings } from '@/lib/i18n/watch';
+
+import { useAction } from './useAction';
+import { useRuntime } from './useRuntime';
+import { useShowToast } from './useShowToast';
+
+/** Returns a function that removes `item` and offers Undo. It calls `onRemoved` only on success. */
+export function useRemoveFromWatch(): (item: WatchItem, onRemoved?: () => void) => void {
+  const { watchSync, haptics } = useRuntime();
+  const { runAction } = useAction();
+  const showToast = useShowToast();
+
+  return useCallback(
+    (item, onRemoved) => {
+      const restoreItem = (): void =>
+        void runAction(() => watchSync.sendItem(item.documentId, item, item.payloadBytes));
+
+      void runAction(async () => {
+        await watchSync.removeItem(item.documentId);
+        haptics.play('warning');
+        showToast({
+          message: watchStrings.removed,
+          action: { label: watchStrings.undo, onPress: restoreItem },
+        });
+        onRemoved?.();
+      });
+    },
+    [watchSync, haptics, runAction, showToast],
+  );
+}
