@@ -1,25 +1,71 @@
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { AppLogo } from '@/components/AppLogo';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { ScreenScaffold } from '@/components/ScreenScaffold';
+import { LoadFailedState } from '@/components/LoadFailedState';
+import { LoadingState } from '@/components/LoadingState';
 import { commonStrings } from '@/lib/i18n/common';
 import { libraryStrings } from '@/lib/i18n/library';
 import { routes } from '@/lib/navigation/routes';
+import { useGetDocumentCountQuery } from '@/lib/store/libraryListApi';
+import { GUTTER } from '@/lib/theme/metrics';
+
+import { LibraryBrowser } from './LibraryBrowser';
+import { LibraryScaffold } from './LibraryScaffold';
 
 export function LibraryScreen(): ReactNode {
   const router = useRouter();
+  const { data: documentCount, isError, refetch } = useGetDocumentCountQuery();
+  const [isImportOpen, setIsImportOpen] = useState(false);
+
+  const scanProps = {
+    label: commonStrings.scan,
+    icon: 'line-scan',
+    onPress: () => router.push(routes.scan),
+  } as const;
+  const importProps = {
+    label: commonStrings.import,
+    icon: 'tray-arrow-down',
+    variant: 'tinted',
+    onPress: () => setIsImportOpen(true),
+  } as const;
+
   return (
-    <ScreenScaffold title={commonStrings.appName} titleIcon={<AppLogo size={28} />} leading="menu">
-      <EmptyState title={libraryStrings.emptyTitle} message={libraryStrings.emptyMessage}>
-        <Button
-          label={commonStrings.scan}
-          icon="line-scan"
-          onPress={() => router.push(routes.scan)}
+    <>
+      {documentCount === undefined && (
+        <LibraryScaffold>
+          {isError ? <LoadFailedState onRetry={refetch} /> : <LoadingState />}
+        </LibraryScaffold>
+      )}
+      {documentCount === 0 && (
+        <LibraryScaffold>
+          <View style={styles.banner}></View>
+          <EmptyState title={libraryStrings.emptyTitle} message={libraryStrings.emptyMessage}>
+            <Button {...scanProps} />
+            <Button {...importProps} />
+          </EmptyState>
+        </LibraryScaffold>
+      )}
+      {/* Unmounting it with the last document also discards the query and the recent searches. */}
+      {documentCount !== undefined && documentCount > 0 && (
+        <LibraryBrowser
+          captureButtons={
+            <View style={styles.buttons}>
+              <Button {...scanProps} style={styles.scanButton} />
+              <Button {...importProps} style={styles.importButton} />
+            </View>
+          }
         />
-      </EmptyState>
-    </ScreenScaffold>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: GUTTER, paddingTop: 12 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  scanButton: { flexGrow: 3 },
+  importButton: { flexGrow: 1 },
+});

@@ -44,6 +44,7 @@ export const libraryStrings = {
   sorts: { newest: 'Newest', title: 'Title A–Z', recentlyOpened: 'Recently opened' },
 
   recognizing: 'Recognizing…',
+  watchStatuses: { pending: 'Watch sync pending', sent: 'On watch', failed: 'Watch sync failed' },
   favorite: 'Favorite',
   unfavorite: 'Unfavorite',
   favoriteDocument: (title: string) => `Favorite ${title}`,
@@ -53,6 +54,7 @@ export const libraryStrings = {
   select: 'Select',
 
   selectedCount: (count: number) => `${formatNumber(count)} selected`,
+  selectDocuments: 'Select documents',
   selectAll: 'Select all',
   selectNone: 'Select none',
   move: 'Move',

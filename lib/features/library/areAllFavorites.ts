@@ -1,5 +1,6 @@
 import type { SqlReader } from '@/lib/database/database';
 
+/** Returns false if `documentIds` is empty. */
 export async function areAllFavorites(
   reader: SqlReader,
   documentIds: readonly string[],
@@ -9,5 +10,5 @@ export async function areAllFavorites(
      WHERE id IN (SELECT value FROM json_each(?)) AND is_favorite = 0 LIMIT 1`,
     [JSON.stringify(documentIds)],
   );
-  return rows.length === 0;
+  return documentIds.length > 0 && rows.length === 0;
 }

@@ -7,7 +7,12 @@ import {
 } from '@/lib/features/search/searchDocuments';
 import type { Settings } from '@/lib/features/settings/settings';
 
-import { buildFilterCondition, getDocumentCount, type LibraryFilter } from './libraryFilter';
+import {
+  buildFilterCondition,
+  getDocumentCount,
+  getFilterKey,
+  type LibraryFilter,
+} from './libraryFilter';
 
 export type LibrarySort = Settings['librarySort'];
 
@@ -30,6 +35,11 @@ const ALL_ROWS: RowRange = { offset: 0, limit: Number.MAX_SAFE_INTEGER };
 
 export function isSearchView(view: LibraryView): boolean {
   return parseQuery(view.query).length > 0;
+}
+
+/** Returns a string that is equal for equal views. */
+export function getViewKey({ filter, sort, query }: LibraryView): string {
+  return `${getFilterKey(filter)} ${sort} ${query}`;
 }
 
 export async function listDocumentIds(

@@ -32,14 +32,16 @@ export async function searchDocuments(
   if (expressions.length === 0) return { documentIds: [], totalCount: 0 };
 
   const condition = buildFilterCondition(filter);
-  const textMatches = expressions.map(() => 'SELECT DISTINCT rowid >> 32 FROM search_text(?)');
-  const titleMatches = expressions.map(() => '(row_id IN (SELECT rowid FROM search_titles(?)))');
+  // The high bits of a `search_text` rowid are the document's row_id. The unary plus makes each word
+  // after the first a membership test, so that the first word alone drives the lookups.
+  const textTests = expressions.map(() => 'row_id IN (SELECT rowid >> 32 FROM search_text(?))');
+  const titleTests = expressions.map(() => '(row_id IN (SELECT rowid FROM search_titles(?)))');
   const rows = await reader.query<{ id: string; totalCount: number }>(
     `WITH matches AS MATERIALIZED (
-       SELECT id, row_id, created_at FROM documents
-       WHERE row_id IN (${textMatches.join(' INTERSECT ')}) AND ${condition.sql})
+       SELECT id, row_id, created_at FROM documents NOT INDEXED
+       WHERE ${textTests.join(' AND +')} AND ${condition.sql})
      SELECT id, (SELECT count(*) FROM matches) AS totalCount FROM matches
-     ORDER BY ${titleMatches.join(' + ')} DESC, created_at DESC, row_id DESC
+     ORDER BY ${titleTests.join(' + ')} DESC, created_at DESC, row_id DESC
      LIMIT ? OFFSET ?`,
     [...expressions, ...condition.parameters, ...expressions, limit, offset],
   );

@@ -1,0 +1,79 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { ActionRow } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { Sheet } from '@/components/Sheet';
+import type { LibraryItem } from '@/lib/features/library/libraryItems';
+import { commonStrings } from '@/lib/i18n/common';
+import { libraryStrings } from '@/lib/i18n/library';
+import { routes } from '@/lib/navigation/routes';
+
+import { DeleteDocumentsSheet } from './DeleteDocumentsSheet';
+
+interface DocumentActionsSheetProps {
+  item: LibraryItem;
+  onToggleFavorite: () => void;
+  onSelect: () => void;
+  onClose: () => void;
+}
+
+/** The menu that a long press on a card opens. */
+export function DocumentActionsSheet({
+  item: { id, title, isFavorite },
+  onToggleFavorite,
+  onSelect,
+  onClose,
+}: DocumentActionsSheetProps): ReactNode {
+  const router = useRouter();
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+
+  function closeAndRun(action: () => void): void {
+    onClose();
+    action();
+  }
+
+  if (isConfirmingDelete) {
+    return (
+      <DeleteDocumentsSheet
+        documentIds={[id]}
+        title={title}
+        onClose={onClose}
+        onDeleted={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <RowGroup>
+        <ActionRow
+          label={isFavorite ? libraryStrings.unfavorite : libraryStrings.favorite}
+          icon={isFavorite ? 'star-off-outline' : 'star-outline'}
+          color="favorite"
+          onPress={() => closeAndRun(onToggleFavorite)}
+        />
+        <ActionRow
+          label={libraryStrings.syncToWatch}
+          icon="watch"
+          color="success"
+          onPress={() => closeAndRun(() => router.push(routes.syncToWatch(id)))}
+        />
+        <ActionRow
+          label={libraryStrings.select}
+          icon="checkbox-multiple-marked-outline"
+          color="primaryText"
+          onPress={() => closeAndRun(onSelect)}
+        />
+        <ActionRow
+          label={commonStrings.delete}
+          icon="trash-can-outline"
+          color="danger"
+          isDestructive
+          onPress={() => setIsConfirmingDelete(true)}
+        />
+      </RowGroup>
+      <Button label={commonStrings.cancel} variant="outlined" onPress={onClose} />
+    </Sheet>
+  );
+}

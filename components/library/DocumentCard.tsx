@@ -1,0 +1,189 @@
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { PagePicture } from '@/components/PagePicture';
+import { Touchable } from '@/components/Touchable';
+import { WatchBadge } from '@/components/watch/WatchBadge';
+import { usePalette } from '@/hooks/usePalette';
+import { useRuntime } from '@/hooks/useRuntime';
+import type { LibraryItem } from '@/lib/features/library/libraryItems';
+import type { Snippet } from '@/lib/features/search/snippets';
+import { commonStrings } from '@/lib/i18n/common';
+import { formatDay } from '@/lib/i18n/format';
+import { libraryStrings } from '@/lib/i18n/library';
+import { useGetRecognitionSummaryQuery } from '@/lib/store/documentsApi';
+import { useGetWatchItemStatusQuery } from '@/lib/store/watchApi';
+import { getCategoryColor } from '@/lib/theme/categoryColor';
+import { MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
+
+import { HighlightedText } from './HighlightedText';
+
+export type CardAction = 'open' | 'showActions' | 'toggleFavorite';
+
+interface DocumentCardProps {
+  item: LibraryItem;
+  /** Undefined outside multi-select. */
+  isSelected: boolean | undefined;
+  onAction: (action: CardAction, item: LibraryItem) => void;
+}
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: libraryStrings.moreActions }];
+
+/** Each read creates new item objects, so they are compared by content. */
+function arePropsEqual(previous: DocumentCardProps, next: DocumentCardProps): boolean {
+  return copyWithStructuralSharing(previous, next) === previous;
+}
+
+function getSnippetSource({ page }: Snippet): string {
+  return page ? commonStrings.pageNumber(page.number) : libraryStrings.notes;
+}
+
+function useIsRecognizing(documentId: string): boolean {
+  return useGetRecognitionSummaryQuery(documentId, {
+    selectFromResult: ({ currentData }) => ({
+      isRecognizing: [currentData?.ocrStatus, currentData?.codeScanStatus].some(
+        (status) => status === 'pending' || status === 'running',
+      ),
+    }),
+  }).isRecognizing;
+}
+
+export const DocumentCard = memo(function DocumentCard({
+  item,
+  isSelected,
+  onAction,
+}: DocumentCardProps): ReactNode {
+  const palette = usePalette();
+  const { clock } = useRuntime();
+  const { id, title, categoryId, isFavorite, snippet } = item;
+  const isRecognizing = useIsRecognizing(id);
+  const { watchStatus } = useGetWatchItemStatusQuery(id, {
+    selectFromResult: ({ currentData }) => ({ watchStatus: currentData ?? null }),
+  });
+
+  const isSelecting = isSelected !== undefined;
+  const categoryName = item.categoryName ?? commonStrings.uncategorized;
+  const details = [
+    commonStrings.pageCount(item.pageCount),
+    formatDay(item.createdAt, clock.getTime()),
+  ];
+  const labelParts = [
+    title,
+    ...details,
+    snippet && `${getSnippetSource(snippet)} ${snippet.text}`,
+    categoryName,
+    isFavorite && libraryStrings.favorite,
+    watchStatus && libraryStrings.watchStatuses[watchStatus],
+    isRecognizing && libraryStrings.recognizing,
+  ];
+
+  return (
+    <Card
+      style={[
+        styles.card,
+        isSelected && { borderColor: palette.primaryText, backgroundColor: palette.primaryTint },
+      ]}
+    >
+      <Touchable
+        testID="document-card"
+        label={labelParts.filter(Boolean).join(', ')}
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelected}
+        accessibilityActions={isSelecting ? undefined : ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={() => onAction('showActions', item)}
+        onPress={() => onAction('open', item)}
+        onLongPress={() => onAction('showActions', item)}
+        style={[styles.target, snippet && styles.resultTarget]}
+      >
+        <PagePicture
+          page={item.firstPage}
+          variant="thumbnail"
+          contentFit="cover"
+          style={styles.thumbnail}
+        />
+        <View style={styles.text}>
+          <AppText variant="rowTitle" numberOfLines={2}>
+            <HighlightedText text={title} matches={item.titleMatches} />
+          </AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {details.join(' · ')}
+          </AppText>
+          {snippet && (
+            <AppText variant="secondary" numberOfLines={2}>
+              <AppText variant="secondaryStrong">{getSnippetSource(snippet)}</AppText>{' '}
+              <HighlightedText text={snippet.text} matches={snippet.matches} />
+            </AppText>
+          )}
+          <View style={styles.badges}>
+            <Badge
+              label={categoryName}
+              color={categoryId === null ? 'textSecondary' : getCategoryColor(categoryId)}
+            />
+            <WatchBadge documentId={id} />
+            {isRecognizing && (
+              <Badge
+                label={libraryStrings.recognizing}
+                color="textSecondary"
+                icon="text-recognition"
+              />
+            )}
+          </View>
+        </View>
+      </Touchable>
+      {/* A sibling of the card's button: screen readers cannot reach a control inside another. */}
+      <View style={[styles.accessory, snippet && styles.resultAccessory]}>
+        {isSelecting ? (
+          <View style={styles.checkMark}>
+            <Icon
+              name={isSelected ? 'check-circle' : 'circle-outline'}
+              size={24}
+              color={isSelected ? 'primaryText' : 'textSecondary'}
+            />
+          </View>
+        ) : (
+          <IconButton
+            label={
+              isFavorite
+                ? libraryStrings.unfavoriteDocument(title)
+                : libraryStrings.favoriteDocument(title)
+            }
+            icon={isFavorite ? 'star' : 'star-outline'}
+            color={isFavorite ? 'favorite' : 'textSecondary'}
+            onPress={() => onAction('toggleFavorite', item)}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}, arePropsEqual);
+
+const styles = StyleSheet.create({
+  card: { marginBottom: 10 },
+  target: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 10,
+    paddingRight: MIN_TOUCH_SIZE + 6,
+  },
+  resultTarget: { alignItems: 'flex-start' },
+  thumbnail: { width: 58, height: 80 },
+  text: { flex: 1, gap: 2 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 4 },
+  accessory: {
+    position: 'absolute',
+    top: 0,
+    right: 8,
+    bottom: 0,
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  resultAccessory: { justifyContent: 'flex-start' },
+  checkMark: { padding: 10, pointerEvents: 'none' },
+});

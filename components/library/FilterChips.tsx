@@ -1,0 +1,72 @@
+import { memo, type ComponentProps, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import {
+  ALL_DOCUMENTS,
+  getFilterKey,
+  type LibraryFilter,
+} from '@/lib/features/library/libraryFilter';
+import { commonStrings } from '@/lib/i18n/common';
+import { libraryStrings } from '@/lib/i18n/library';
+import { useListCategoriesQuery } from '@/lib/store/categoriesApi';
+import { GUTTER } from '@/lib/theme/metrics';
+
+interface FilterOption extends Pick<ComponentProps<typeof Chip>, 'label' | 'icon' | 'iconColor'> {
+  filter: LibraryFilter;
+}
+
+interface FilterChipsProps {
+  value: LibraryFilter;
+  onChange: (filter: LibraryFilter) => void;
+}
+
+export const FilterChips = memo(function FilterChips({
+  value,
+  onChange,
+}: FilterChipsProps): ReactNode {
+  const { data: categories = [] } = useListCategoriesQuery();
+  const options: FilterOption[] = [
+    { filter: ALL_DOCUMENTS, label: libraryStrings.all },
+    {
+      filter: { kind: 'favorites' },
+      label: libraryStrings.favorites,
+      icon: 'star',
+      iconColor: 'favorite',
+    },
+    ...categories.map(({ id, name }) => ({
+      filter: { kind: 'category' as const, categoryId: id },
+      label: name,
+    })),
+    { filter: { kind: 'uncategorized' }, label: commonStrings.uncategorized },
+  ];
+
+  // FlatList, unlike FlashList, takes its height from the chips, which grow with the text size.
+  return (
+    <FlatList
+      horizontal
+      role="radiogroup"
+      aria-label={libraryStrings.filters}
+      data={options}
+      keyExtractor={({ filter }) => getFilterKey(filter)}
+      renderItem={({ item: { filter, ...chipProps } }) => (
+        <View style={styles.chip}>
+          <Chip
+            {...chipProps}
+            isSelected={getFilterKey(filter) === getFilterKey(value)}
+            onPress={() => onChange(filter)}
+          />
+        </View>
+      )}
+      windowSize={5}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER - 4 },
+  chip: { maxWidth: 260, paddingHorizontal: 4 },
+});

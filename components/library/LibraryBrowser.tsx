@@ -1,0 +1,121 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { Button } from '@/components/Button';
+import { useAction } from '@/hooks/useAction';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSettings } from '@/hooks/useSettings';
+import { updateDocuments } from '@/lib/features/documents/updateDocuments';
+import { ALL_DOCUMENTS } from '@/lib/features/library/libraryFilter';
+import type { LibraryItem } from '@/lib/features/library/libraryItems';
+import { isSearchView, listDocumentIds } from '@/lib/features/library/libraryView';
+import { libraryStrings } from '@/lib/i18n/library';
+import { routes } from '@/lib/navigation/routes';
+import { useListLibraryItemsInfiniteQuery } from '@/lib/store/libraryListApi';
+
+import { DocumentActionsSheet } from './DocumentActionsSheet';
+import type { CardAction } from './DocumentCard';
+import { DocumentList } from './DocumentList';
+import { FilterChips } from './FilterChips';
+import { LibraryScaffold } from './LibraryScaffold';
+import { SearchBar } from './SearchBar';
+import { SelectionToolbar } from './SelectionToolbar';
+import { useDocumentSelection } from './useDocumentSelection';
+import { useLibraryFilter } from './useLibraryFilter';
+import { useRecentSearches } from './useRecentSearches';
+import { useStableCallback } from './useStableCallback';
+
+/** The Library once it holds a document: search, filters, the list and multi-select. */
+export function LibraryBrowser({ captureButtons }: { captureButtons: ReactNode }): ReactNode {
+  const router = useRouter();
+  const runtime = useRuntime();
+  const { runAction } = useAction();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useLibraryFilter();
+  const view = { filter, sort: useSettings().librarySort, query: searchText.trim() };
+  const recentSearches = useRecentSearches();
+  const selection = useDocumentSelection(view);
+  const { listedCount } = useListLibraryItemsInfiniteQuery(view, {
+    selectFromResult: ({ data }) => ({ listedCount: data?.pages[0]?.totalCount ?? 0 }),
+  });
+  const [menuItem, setMenuItem] = useState<LibraryItem | null>(null);
+
+  function openItem({ id, snippet }: LibraryItem): void {
+    Keyboard.dismiss();
+    if (!isSearchView(view)) return router.navigate(routes.document(id));
+    recentSearches.addQuery(view.query);
+    const pageParameter = snippet?.page && { pageId: snippet.page.id };
+    router.navigate(routes.document(id, { ...pageParameter, query: view.query }));
+  }
+
+  function toggleFavorite({ id, isFavorite }: LibraryItem): void {
+    runtime.haptics.play('selection');
+    void runAction(() => updateDocuments(runtime, [id], { isFavorite: !isFavorite }));
+  }
+
+  const handleCardAction = useStableCallback((action: CardAction, item: LibraryItem) => {
+    if (selection.selectedIds) return selection.toggleId(item.id);
+    if (action === 'open') return openItem(item);
+    if (action === 'toggleFavorite') return toggleFavorite(item);
+    runtime.haptics.play('selection');
+    setMenuItem(item);
+  });
+
+  async function selectAll(): Promise<void> {
+    selection.selectIds((await listDocumentIds(runtime.database, view)).documentIds);
+  }
+
+  const { selectedIds } = selection;
+  const isAllSelected = listedCount > 0 && selectedIds?.size === listedCount;
+  const selectionHeader = selectedIds && {
+    title: libraryStrings.selectedCount(selectedIds.size),
+    onClose: selection.endSelection,
+    actions: (
+      <Button
+        label={isAllSelected ? libraryStrings.selectNone : libraryStrings.selectAll}
+        variant="plain"
+        isCompact
+        onPress={() => (isAllSelected ? selection.selectIds([]) : void runAction(selectAll))}
+        style={styles.headerButton}
+      />
+    ),
+  };
+  const footer = selectedIds ? (
+    <SelectionToolbar documentIds={[...selectedIds]} onDone={selection.endSelection} />
+  ) : (
+    !isKeyboardVisible && captureButtons
+  );
+
+  return (
+    <LibraryScaffold selectionHeader={selectionHeader} footer={footer}>
+      <View style={styles.controls}>
+        <SearchBar value={searchText} onChange={setSearchText} recentSearches={recentSearches} />
+        <FilterChips value={filter} onChange={setFilter} />
+      </View>
+      <DocumentList
+        view={view}
+        selectedIds={selectedIds}
+        onCardAction={handleCardAction}
+        onSelect={() => selection.selectIds([])}
+        onClearFilter={() => setFilter(ALL_DOCUMENTS)}
+        onClearSearch={() => setSearchText('')}
+      />
+      {menuItem && (
+        <DocumentActionsSheet
+          item={menuItem}
+          onToggleFavorite={() => toggleFavorite(menuItem)}
+          onSelect={() => selection.selectIds([menuItem.id])}
+          onClose={() => setMenuItem(null)}
+        />
+      )}
+    </LibraryScaffold>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: 6, paddingTop: 12 },
+  headerButton: { marginRight: 8 },
+});

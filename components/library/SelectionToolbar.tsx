@@ -1,0 +1,90 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { CategoryPicker } from '@/components/document-form/CategoryPicker';
+import { Sheet } from '@/components/Sheet';
+import { Toolbar } from '@/components/Toolbar';
+import { useAction } from '@/hooks/useAction';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useShowToast } from '@/hooks/useShowToast';
+import type { DocumentInfo } from '@/lib/features/documents/document';
+import { updateDocuments } from '@/lib/features/documents/updateDocuments';
+import { commonStrings } from '@/lib/i18n/common';
+import { libraryStrings } from '@/lib/i18n/library';
+import { useAreAllFavoritesQuery } from '@/lib/store/libraryListApi';
+
+import { DeleteDocumentsSheet } from './DeleteDocumentsSheet';
+
+interface SelectionToolbarProps {
+  documentIds: readonly string[];
+  /** Called after an action has succeeded. */
+  onDone: () => void;
+}
+
+export function SelectionToolbar({ documentIds, onDone }: SelectionToolbarProps): ReactNode {
+  const runtime = useRuntime();
+  const showToast = useShowToast();
+  const { runAction, isPending } = useAction();
+  const { data: areAllFavorites = false } = useAreAllFavoritesQuery(documentIds);
+  const [openSheet, setOpenSheet] = useState<'move' | 'delete' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const count = documentIds.length;
+  const isDisabled = count === 0 || isPending;
+
+  function applyChanges(changes: Partial<DocumentInfo>, message: string): void {
+    closeSheet();
+    void runAction(async () => {
+      await updateDocuments(runtime, documentIds, changes);
+      runtime.haptics.play('success');
+      showToast({ message });
+      onDone();
+    });
+  }
+
+  const favoriteAction = areAllFavorites
+    ? {
+        label: libraryStrings.unfavorite,
+        icon: 'star-off-outline' as const,
+        onPress: () => applyChanges({ isFavorite: false }, libraryStrings.unfavorited(count)),
+      }
+    : {
+        label: libraryStrings.favorite,
+        icon: 'star-outline' as const,
+        onPress: () => applyChanges({ isFavorite: true }, libraryStrings.favorited(count)),
+      };
+
+  return (
+    <>
+      <Toolbar
+        actions={[
+          { ...favoriteAction, isDisabled },
+          {
+            label: libraryStrings.move,
+            icon: 'folder-move-outline',
+            isDisabled,
+            onPress: () => setOpenSheet('move'),
+          },
+          {
+            label: commonStrings.delete,
+            icon: 'trash-can-outline',
+            color: 'danger',
+            isDisabled,
+            onPress: () => setOpenSheet('delete'),
+          },
+        ]}
+      />
+      {openSheet === 'move' && (
+        <Sheet title={libraryStrings.moveTitle(count)} onClose={closeSheet}>
+          <CategoryPicker
+            value={undefined}
+            onChange={(categoryId) => applyChanges({ categoryId }, libraryStrings.moved(count))}
+          />
+          <Button label={commonStrings.cancel} variant="outlined" onPress={closeSheet} />
+        </Sheet>
+      )}
+      {openSheet === 'delete' && (
+        <DeleteDocumentsSheet documentIds={documentIds} onClose={closeSheet} onDeleted={onDone} />
+      )}
+    </>
+  );
+}

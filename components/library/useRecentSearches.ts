@@ -1,0 +1,46 @@
+import { useEffect, useState } from 'react';
+
+import { useRuntime } from '@/hooks/useRuntime';
+import { ALL_DOCUMENTS } from '@/lib/features/library/libraryFilter';
+import { foldText } from '@/lib/features/search/foldText';
+import { searchDocuments } from '@/lib/features/search/searchDocuments';
+
+const MAX_QUERY_COUNT = 6;
+
+export interface RecentSearches {
+  queries: readonly string[];
+  addQuery: (query: string) => void;
+  clearQueries: () => void;
+}
+
+/**
+ * Keeps the latest queries, in memory only. When documents change, a query without results is
+ * dropped, so the list holds no word of a deleted document.
+ */
+export function useRecentSearches(): RecentSearches {
+  const { database, events } = useRuntime();
+  const [queries, setQueries] = useState<readonly string[]>([]);
+
+  useEffect(() => {
+    async function dropQueryWithoutResults(query: string): Promise<void> {
+      const search = { query, filter: ALL_DOCUMENTS };
+      const result = await searchDocuments(database, search, { offset: 0, limit: 1 }).catch(
+        () => null,
+      );
+      if (!result?.totalCount) setQueries((list) => list.filter((entry) => entry !== query));
+    }
+    const checkQueries = (): void => queries.forEach(dropQueryWithoutResults);
+
+    events.on('documentsChanged', checkQueries);
+    return () => events.off('documentsChanged', checkQueries);
+  }, [database, events, queries]);
+
+  return {
+    queries,
+    addQuery(query) {
+      const otherQueries = queries.filter((entry) => foldText(entry) !== foldText(query));
+      setQueries([query, ...otherQueries].slice(0, MAX_QUERY_COUNT));
+    },
+    clearQueries: () => setQueries([]),
+  };
+}
