@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { LoadFailedState } from '@/components/LoadFailedState';
 import { LoadingState } from '@/components/LoadingState';
+import { DraftBanner } from '@/components/review/DraftBanner';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { LibraryItem } from '@/lib/features/library/libraryItems';
@@ -65,7 +66,11 @@ export function DocumentList({
   const formatCount = isSearch ? libraryStrings.resultCount : commonStrings.documentCount;
   const header = (
     <>
-      {!isSearch && <View style={styles.banner}></View>}
+      {!isSearch && (
+        <View style={styles.banner}>
+          <DraftBanner />
+        </View>
+      )}
       <SectionHeader
         label={formatCount(totalCount)}
         trailing={

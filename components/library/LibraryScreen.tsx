@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { ImportSheet } from '@/components/import/ImportSheet';
 import { LoadFailedState } from '@/components/LoadFailedState';
 import { LoadingState } from '@/components/LoadingState';
+import { DraftBanner } from '@/components/review/DraftBanner';
 import { commonStrings } from '@/lib/i18n/common';
 import { libraryStrings } from '@/lib/i18n/library';
 import { routes } from '@/lib/navigation/routes';
@@ -41,7 +43,9 @@ export function LibraryScreen(): ReactNode {
       )}
       {documentCount === 0 && (
         <LibraryScaffold>
-          <View style={styles.banner}></View>
+          <View style={styles.banner}>
+            <DraftBanner />
+          </View>
           <EmptyState title={libraryStrings.emptyTitle} message={libraryStrings.emptyMessage}>
             <Button {...scanProps} />
             <Button {...importProps} />
@@ -59,6 +63,7 @@ export function LibraryScreen(): ReactNode {
           }
         />
       )}
+      {isImportOpen && <ImportSheet onClose={() => setIsImportOpen(false)} />}
     </>
   );
 }

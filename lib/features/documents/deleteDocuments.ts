@@ -2,7 +2,7 @@ import type { Transaction } from '@/lib/database/database';
 import { getDerivedDirectory } from '@/lib/features/pages/pageFiles';
 import type { Dependencies } from '@/lib/features/runtime/dependencies';
 import { runBulkDelete } from '@/lib/features/search/searchIndex';
-import { EXPORTS_DIRECTORY } from '@/lib/features/sharing/exportPaths';
+import { EXPORTS_DIRECTORY } from '@/lib/features/storage/directories';
 import { deleteUnreferencedFiles } from '@/lib/features/storage/unreferencedFiles';
 
 // Erasing one page from the search index costs about as much as rewriting this many.
