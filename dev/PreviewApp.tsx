@@ -6,9 +6,17 @@ import { AppRouter } from '@/context/AppRouter';
 import { loadOnce } from './engines/loadOnce';
 import { FRAME_INSETS, SystemBars } from './frame/SystemBars';
 import { PreviewBridge } from './PreviewBridge';
-import { createPreviewServices } from './services/previewServices';
+import { createHeadlessServices } from './services/headlessServices';
+import { linkOpener } from './system/BrowserSheet';
+import { cameraPermission } from './system/cameraPermission';
+import { documentScanner } from './system/Scanner';
 
-const getServices = loadOnce(createPreviewServices);
+const getServices = loadOnce(async () => ({
+  ...(await createHeadlessServices()),
+  cameraPermission,
+  documentScanner,
+  linkOpener,
+}));
 
 export function PreviewApp({ isFramed }: { isFramed: boolean }): ReactNode {
   const services = use(getServices());

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { Runtime } from '@/lib/features/runtime/runtime';
 
+import { loadSamples } from './samples/loadSamples';
 import { setLifecycleState } from './services/appLifecycle';
 import { deviceLog } from './services/deviceLog';
 import { updateDeviceState } from './services/deviceState';
@@ -10,6 +11,7 @@ import { shareFiles } from './services/sharing';
 
 export interface PreviewControls {
   deviceLog: typeof deviceLog;
+  loadSamples: () => Promise<void>;
   runtime: Runtime;
   setLifecycleState: typeof setLifecycleState;
   shareFiles: typeof shareFiles;
@@ -28,7 +30,14 @@ export function PreviewBridge(): null {
   const runtime = useRuntime();
 
   useEffect(() => {
-    window.preview = { deviceLog, runtime, setLifecycleState, shareFiles, updateDeviceState };
+    window.preview = {
+      deviceLog,
+      loadSamples: () => loadSamples(runtime),
+      runtime,
+      setLifecycleState,
+      shareFiles,
+      updateDeviceState,
+    };
   }, [runtime]);
 
   return null;

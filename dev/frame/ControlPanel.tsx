@@ -7,6 +7,7 @@ import { chooseFiles, DOCUMENT_TYPES } from '@/dev/services/pickers';
 import { getAppControls } from './appControls';
 import { DeviceStateControls } from './DeviceStateControls';
 import styles from './frame.module.css';
+import { LoadSamplesButton } from './LoadSamplesButton';
 
 async function shareChosenFiles(): Promise<void> {
   getAppControls().shareFiles(await chooseFiles({ accept: DOCUMENT_TYPES, multiple: true }));
@@ -26,6 +27,7 @@ export function ControlPanel(): ReactNode {
         <h1>Wristfolio preview</h1>
       </header>
       <p>The phone app, running in this browser. Your files stay on this computer.</p>
+      <LoadSamplesButton />
       <Button
         label="Share a file"
         icon="export-variant"

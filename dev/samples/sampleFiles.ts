@@ -7,8 +7,12 @@ export type SampleName =
 
 const PHOTO_LONG_SIDE = 1800;
 
-export function getSampleUri(name: SampleName): string {
+function getSampleUri(name: SampleName): string {
   return `/samples/${name}.pdf`;
+}
+
+export async function readSample(name: SampleName): Promise<File[]> {
+  return [new File([await readBlob(getSampleUri(name))], `${name}.pdf`)];
 }
 
 /** Returns one JPEG per page, as a camera would: the text has to be recognized. */

@@ -1,0 +1,74 @@
+import { createIncomingFile } from '@/dev/engines/blobs';
+import { findCategoryByName } from '@/lib/features/categories/categoryRows';
+import { createCategory } from '@/lib/features/categories/editCategories';
+import type { DocumentInfo } from '@/lib/features/documents/document';
+import { saveDraft } from '@/lib/features/drafts/saveDraft';
+import { importFiles } from '@/lib/features/import/importFiles';
+import type { ImportSource } from '@/lib/features/import/stageFiles';
+import type { Runtime } from '@/lib/features/runtime/runtime';
+
+import { photographSample, readSample, type SampleName } from './sampleFiles';
+
+interface SampleDocument {
+  name: SampleName;
+  source: ImportSource;
+  categoryName: string;
+  info: Pick<DocumentInfo, 'title'> & Partial<DocumentInfo>;
+}
+
+/** Oldest first, so the last one tops the Library. */
+const SAMPLE_DOCUMENTS: SampleDocument[] = [
+  { name: 'wifi-card', source: 'camera', categoryName: 'Travel', info: { title: 'Cabin Wi-Fi' } },
+  {
+    name: 'event-ticket',
+    source: 'files',
+    categoryName: 'Events',
+    info: { title: 'Midnight Jazz Quartet' },
+  },
+  {
+    name: 'manual',
+    source: 'files',
+    categoryName: 'Home',
+    info: { title: 'Espresso machine manual', notes: 'Descale every two months, see page 12.' },
+  },
+  {
+    name: 'lease',
+    source: 'camera',
+    categoryName: 'Home',
+    info: { title: 'Lease', notes: 'Renew before the end of August.', isFavorite: true },
+  },
+  {
+    name: 'receipt',
+    source: 'camera',
+    categoryName: 'Receipts',
+    info: { title: 'Harbor Hardware' },
+  },
+  {
+    name: 'boarding-pass',
+    source: 'files',
+    categoryName: 'Travel',
+    info: { title: 'Lisbon to Amsterdam', isFavorite: true },
+  },
+];
+
+async function loadSample(runtime: Runtime, sample: SampleDocument): Promise<void> {
+  const { name, source, categoryName, info } = sample;
+  const files = await (source === 'camera' ? photographSample(name) : readSample(name));
+  const { draft, refusals } = await importFiles(runtime, files.map(createIncomingFile), { source });
+  if (refusals[0]) throw new Error(`The sample ${name} was refused: ${refusals[0].cause}`);
+
+  const category =
+    (await findCategoryByName(runtime.database, categoryName)) ??
+    (await createCategory(runtime, categoryName));
+  await saveDraft(runtime, draft, { ...info, categoryId: category.id });
+}
+
+/** Imports and saves, as the screens do, each sample whose title is not in the library yet. */
+export async function loadSamples(runtime: Runtime): Promise<void> {
+  for (const sample of SAMPLE_DOCUMENTS) {
+    const rows = await runtime.database.query('SELECT 1 FROM documents WHERE title = ?', [
+      sample.info.title,
+    ]);
+    if (rows.length === 0) await loadSample(runtime, sample);
+  }
+}

@@ -1,0 +1,43 @@
+import { codeDetector } from '@/dev/engines/codeDetector';
+import { imageProcessor } from '@/dev/engines/imageProcessor';
+import { pdfRenderer } from '@/dev/engines/pdfRenderer';
+import { textRecognizer } from '@/dev/engines/textRecognizer';
+import { workerSqlDriver } from '@/dev/sqlite/workerSqlDriver';
+import { createSimulatedWatchLink } from '@/dev/watch/createSimulatedWatchLink';
+import { systemClock } from '@/lib/services/clock';
+import type { Services } from '@/lib/services/services';
+
+import { appLifecycle } from './appLifecycle';
+import { loggedServices } from './deviceLog';
+import { fileStore, startFileServer } from './fileStore';
+import { filePicker, photoPicker } from './pickers';
+import { settingsStore } from './settingsStore';
+import { shareReceiver, shareSheet } from './sharing';
+import { limitFileStore, limitSqlDriver } from './storageFull';
+
+/** Creates the services that draw no dialog, and so need no React. */
+export async function createHeadlessServices(): Promise<
+  Omit<Services, 'cameraPermission' | 'documentScanner' | 'linkOpener'>
+> {
+  const [watchLink] = await Promise.all([createSimulatedWatchLink(), startFileServer()]);
+  return {
+    ...loggedServices,
+    appLifecycle,
+    clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
+    clock: systemClock,
+    codeDetector,
+    filePicker,
+    fileStore: limitFileStore(fileStore),
+    haptics: { play: () => undefined },
+    idGenerator: { createId: () => crypto.randomUUID() },
+    imageProcessor,
+    pdfRenderer,
+    photoPicker,
+    settingsStore,
+    shareReceiver,
+    shareSheet,
+    sqlDriver: limitSqlDriver(workerSqlDriver),
+    textRecognizer,
+    watchLink,
+  };
+}
