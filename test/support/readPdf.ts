@@ -1,0 +1,25 @@
+// pdf.js is an ES module that Jest's loader cannot evaluate, so Node's own `require` loads it.
+const requireWithNode = process.getBuiltinModule('module').createRequire(`${process.cwd()}/`);
+const { getDocument, OPS, VerbosityLevel } = requireWithNode('pdfjs-dist/legacy/build/pdf.mjs');
+
+async function readPage(page) {
+  const { fnArray, argsArray } = await page.getOperatorList();
+  const [imageId] = argsArray[fnArray.indexOf(OPS.paintImageXObject)];
+  const [, , width, height] = page.view;
+  // Null if the image does not decode.
+  const image = await new Promise((resolve) => page.objs.get(imageId, resolve));
+  return { width, height, image };
+}
+
+/** Opens a PDF of one image per page with pdf.js. Page sizes are in points. */
+export async function readPdf(bytes: Uint8Array) {
+  const data = Uint8Array.from(bytes);
+  const pdf = await getDocument({ data, verbosity: VerbosityLevel.ERRORS }).promise;
+  const { info } = await pdf.getMetadata();
+  const pages = [];
+  for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
+    pages.push(await readPage(await pdf.getPage(pageNumber)));
+  }
+  await pdf.destroy();
+  return { title: info.Title, pages };
+}

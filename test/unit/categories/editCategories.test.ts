@@ -1,0 +1,127 @@
+import { DuplicateCategoryError } from '@/lib/features/categories/category';
+import { listCategories } from '@/lib/features/categories/categoryRows';
+import { createCategory, deleteCategory, renameCategory } from '@/lib/features/categories/editCategories';
+import { getDocument } from '@/lib/features/documents/documentRows';
+import { ALL_DOCUMENTS } from '@/lib/features/library/libraryFilter';
+import { searchDocuments } from '@/lib/features/search/searchDocuments';
+import { seedDocument } from '@/test/support/seedDocument';
+import { createTestDependencies } from '@/test/support/testDependencies';
+
+let dependencies;
+
+beforeEach(async () => {
+  dependencies = await createTestDependencies();
+});
+
+async function listNames() {
+  return (await listCategories(dependencies.database)).map(({ name }) => name);
+}
+
+async function countSearchResults(query) {
+  const search = { query, filter: ALL_DOCUMENTS };
+  return (await searchDocuments(dependencies.database, search, { offset: 0, limit: 10 })).items.length;
+}
+
+async function seedCategoryWithDocument(name) {
+  const category = await createCategory(dependencies, name);
+  const { document } = await seedDocument(dependencies, { categoryId: category.id });
+  return { category, document };
+}
+
+describe('createCategory', () => {
+  it('stores the trimmed name', async () => {
+    await createCategory(dependencies, '  Travel ');
+
+    expect(await listNames()).toEqual(['Travel']);
+  });
+
+  it.each([
+    ['École', ' école '],
+    ['École', 'E\u0301COLE'],
+    ['Straße', 'STRASSE'],
+    ['Tax returns', 'tax   returns'],
+  ])('refuses a duplicate of %j named %j', async (existingName, name) => {
+    await createCategory(dependencies, existingName);
+
+    await expect(createCategory(dependencies, name)).rejects.toMatchObject({ existingName });
+  });
+
+  it('accepts a name that differs by an accent', async () => {
+    await createCategory(dependencies, 'Résumé');
+
+    await createCategory(dependencies, 'Resume');
+
+    expect(await listNames()).toEqual(['Resume', 'Résumé']);
+  });
+
+  it('refuses Uncategorized as already there', async () => {
+    await expect(createCategory(dependencies, ' uncategorized')).rejects.toThrow(DuplicateCategoryError);
+  });
+
+  it.each([
+    ['  ', 'Enter a name'],
+    ['a'.repeat(41), 'Use 40 characters or fewer'],
+  ])('refuses the name %j', async (name, expectedMessage) => {
+    await expect(createCategory(dependencies, name)).rejects.toThrow(expectedMessage);
+  });
+});
+
+describe('listCategories', () => {
+  it('sorts by letter and number, whatever the case or accent', async () => {
+    for (const name of ['Zoo', 'Box 10', 'école', 'Box 2']) await createCategory(dependencies, name);
+
+    expect(await listNames()).toEqual(['Box 2', 'Box 10', 'école', 'Zoo']);
+  });
+
+  it('counts the documents of each category', async () => {
+    await seedCategoryWithDocument('Home');
+    await createCategory(dependencies, 'Travel');
+
+    const categories = await listCategories(dependencies.database);
+
+    expect(categories.map(({ documentCount }) => documentCount)).toEqual([1, 0]);
+  });
+});
+
+describe('renameCategory', () => {
+  it('accepts a change of case in its own name', async () => {
+    const { id } = await createCategory(dependencies, 'travel');
+
+    await renameCategory(dependencies, id, 'Travel');
+
+    expect(await listNames()).toEqual(['Travel']);
+  });
+
+  it('refuses the name of another category', async () => {
+    await createCategory(dependencies, 'Home');
+    const { id } = await createCategory(dependencies, 'Travel');
+
+    await expect(renameCategory(dependencies, id, 'HOME')).rejects.toThrow(DuplicateCategoryError);
+  });
+
+  it('makes its documents searchable by the new name only', async () => {
+    const { category } = await seedCategoryWithDocument('Travel');
+
+    await renameCategory(dependencies, category.id, 'Holidays');
+
+    expect([await countSearchResults('holidays'), await countSearchResults('travel')]).toEqual([1, 0]);
+  });
+});
+
+describe('deleteCategory', () => {
+  it('moves its documents to Uncategorized', async () => {
+    const { category, document } = await seedCategoryWithDocument('Travel');
+
+    await deleteCategory(dependencies, category.id);
+
+    expect(await getDocument(dependencies.database, document.id)).toMatchObject({ categoryId: null });
+  });
+
+  it('removes its name from the search index', async () => {
+    const { category } = await seedCategoryWithDocument('Travel');
+
+    await deleteCategory(dependencies, category.id);
+
+    expect(await countSearchResults('travel')).toBe(0);
+  });
+});

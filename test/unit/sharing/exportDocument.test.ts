@@ -1,0 +1,109 @@
+import { CancellationError } from '@/lib/features/errors/cancellation';
+import { isStorageFullError } from '@/lib/features/errors/storageFull';
+import { exportImportedFile, exportPagesAsPdf } from '@/lib/features/sharing/exportDocument';
+import { TEMPORARY_DIRECTORY } from '@/lib/features/storage/directories';
+import { readPdf } from '@/test/support/readPdf';
+import { seedDocument } from '@/test/support/seedDocument';
+import { createTestDependencies } from '@/test/support/testDependencies';
+
+let dependencies;
+
+beforeEach(async () => {
+  dependencies = await createTestDependencies();
+});
+
+function exportPdf(document, options = {}) {
+  const defaultOptions = { signal: new AbortController().signal, onProgress: () => {} };
+  return exportPagesAsPdf(dependencies, document, { ...defaultOptions, ...options });
+}
+
+describe('exportImportedFile', () => {
+  it('copies the original under a safe form of the title', async () => {
+    const bytes = Uint8Array.of(1, 2, 3);
+    await dependencies.fileStore.writeBytes('sources/original.pdf', bytes);
+    const fields = { title: '../Rent: May/June', originalPath: 'sources/original.pdf' };
+    const { document } = await seedDocument(dependencies, fields);
+
+    const { path } = await exportImportedFile(dependencies, document);
+
+    expect(path).toBe(`temporary/exports/${document.id}/Rent May June.pdf`);
+    expect([...(await dependencies.fileStore.readBytes(path))]).toEqual([...bytes]);
+  });
+
+  it.each([
+    ['pdf', 'application/pdf'],
+    ['jpg', 'image/jpeg'],
+    ['heic', 'image/heic'],
+  ])('gives a .%s file the type %s', async (extension, expectedMimeType) => {
+    const originalPath = `sources/original.${extension}`;
+    await dependencies.fileStore.writeBytes(originalPath, Uint8Array.of(1));
+    const { document } = await seedDocument(dependencies, { originalPath });
+
+    const { mimeType } = await exportImportedFile(dependencies, document);
+
+    expect(mimeType).toBe(expectedMimeType);
+  });
+});
+
+describe('exportPagesAsPdf', () => {
+  it('writes the pages in their order and orientation', async () => {
+    const { document } = await seedDocument(dependencies, { pages: [{ rotation: 90 }, {}] });
+
+    const { path } = await exportPdf(document);
+
+    expect((await readPdf(await dependencies.fileStore.readBytes(path))).pages).toMatchObject([
+      { width: 842, height: 595 },
+      { width: 595, height: 842 },
+    ]);
+  });
+
+  it('embeds only the cropped area of a page, at full resolution', async () => {
+    const crop = { x: 100, y: 200, width: 900, height: 300 };
+    const { document } = await seedDocument(dependencies, { pages: [{ crop }] });
+    const transformImage = jest.spyOn(dependencies.imageProcessor, 'transformImage');
+
+    const { path } = await exportPdf(document);
+
+    const content = Buffer.from(await dependencies.fileStore.readBytes(path)).toString('latin1');
+    expect(transformImage.mock.calls).toMatchObject([[expect.any(String), { crop }]]);
+    expect(content.match(/\/Width \d+ \/Height \d+/g)).toEqual(['/Width 900 /Height 300']);
+  });
+
+  it('writes each page before it renders the next', async () => {
+    const { document } = await seedDocument(dependencies, { pages: [{}, {}, {}] });
+    const transformImage = jest.spyOn(dependencies.imageProcessor, 'transformImage');
+    const progress = [];
+
+    await exportPdf(document, {
+      onProgress: (exportedPageCount) => progress.push([exportedPageCount, transformImage.mock.calls.length]),
+    });
+
+    expect(progress).toEqual([[1, 1], [2, 2], [3, 3]]);
+  });
+
+  it('leaves no file when it is cancelled', async () => {
+    const { document } = await seedDocument(dependencies, { pages: [{}, {}] });
+    const controller = new AbortController();
+
+    const result = exportPdf(document, { signal: controller.signal, onProgress: () => controller.abort() });
+
+    await expect(result).rejects.toThrow(CancellationError);
+    expect(await dependencies.fileStore.getByteCount(TEMPORARY_DIRECTORY)).toBe(0);
+  });
+
+  it('names the page whose file is missing', async () => {
+    const { document, pages } = await seedDocument(dependencies, { pages: [{}, {}] });
+    await dependencies.fileStore.delete(pages[1].sourcePath);
+
+    await expect(exportPdf(document)).rejects.toMatchObject({ pageNumber: 2 });
+  });
+
+  it('reports a full disk as such, not as an unreadable page', async () => {
+    const { document } = await seedDocument(dependencies);
+    jest.spyOn(dependencies.fileStore, 'moveIn').mockRejectedValue(new Error('ENOSPC'));
+
+    const error = await exportPdf(document).catch((reason) => reason);
+
+    expect(isStorageFullError(error)).toBe(true);
+  });
+});
