@@ -13,6 +13,8 @@ const OFFLINE_ENVIRONMENT = {
   // Dependencies are declared in the app's package.json, not in the preview's.
   EXPO_NO_WEB_SETUP: '1',
   EXPO_NO_TYPESCRIPT_SETUP: '1',
+  // The dev server has no URL for a lazy bundle whose entry is outside dev/.
+  EXPO_NO_METRO_LAZY: '1',
 };
 
 /** Generates the preview's static files, then runs the Expo CLI and exits with its status. */
