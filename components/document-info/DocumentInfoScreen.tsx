@@ -1,12 +1,12 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { DocumentInfoFields } from '@/components/document-form/DocumentInfoFields';
 import { MissingDraftScreen } from '@/components/review/MissingDraftScreen';
 import { SaveFailureAlert } from '@/components/review/SaveFailureAlert';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
+import { ScrollingContent } from '@/components/ScrollingContent';
 import { useDraftSession } from '@/hooks/useDraftSession';
 import { useSaveDraft } from '@/hooks/useSaveDraft';
 import { useShowToast } from '@/hooks/useShowToast';
@@ -19,7 +19,6 @@ import { commonStrings } from '@/lib/i18n/common';
 import { routes } from '@/lib/navigation/routes';
 import { canSave } from '@/lib/store/draftSelectors';
 import type { DraftSession } from '@/lib/store/draftSlice';
-import { GUTTER } from '@/lib/theme/metrics';
 
 import { PageStack } from './PageStack';
 import { SaveModeOptions, type SaveMode } from './SaveModeOptions';
@@ -71,11 +70,7 @@ function DocumentInfoForm({ session }: { session: DraftSession }): ReactNode {
         </>
       }
     >
-      <ScrollView
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-      >
+      <ScrollingContent>
         <PageStack pages={draft.pages} />
         {plans.length > 1 && <SaveModeOptions plans={plans} mode={mode} onChange={setMode} />}
         <DocumentInfoFields
@@ -83,9 +78,7 @@ function DocumentInfoForm({ session }: { session: DraftSession }): ReactNode {
           titleSuggestion={getFileTitle(draft, draft.pages)}
           hasTitleField={!mode.isSeparate}
         />
-      </ScrollView>
+      </ScrollingContent>
     </ScreenScaffold>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: 8, padding: GUTTER } });

@@ -42,31 +42,29 @@ async function deleteStalePageVariants(
   }
 }
 
-/** Deletes the derived images of rotations and crops that the document's pages no longer have. */
+/**
+ * Deletes the derived images of every rotation and crop other than the one in `pages`. Call it
+ * before the commit, so that a kill leaves none behind: a missing image is rendered again on demand.
+ */
 export async function deleteStaleVariants(
   dependencies: CleanupDependencies,
-  documentId: string,
+  pages: readonly PageImage[],
 ): Promise<void> {
-  await dependencies.storageMutex
-    .runExclusive(async () => {
-      for (const page of await listPageImages(dependencies.database, documentId)) {
-        await deleteStalePageVariants(dependencies, page);
-      }
-    })
-    .catch(() => undefined);
+  await dependencies.storageMutex.runExclusive(async () => {
+    for (const page of pages) await deleteStalePageVariants(dependencies, page);
+  });
 }
 
 export async function discardDraft(dependencies: CleanupDependencies, draft: Draft): Promise<void> {
-  await commitAndCleanUp(dependencies, (transaction) => deleteDraftRows(transaction, draft.id));
-  if (draft.documentId === null) return;
-
+  if (draft.documentId !== null) {
+    const savedPages = await listPageImages(dependencies.database, draft.documentId);
+    await deleteStaleVariants(dependencies, savedPages);
+  }
   // Deleting a document deletes its draft's rows, after which only `draft` names the added files.
   const pages = [...draft.pages, ...draft.deletions.flat().map(({ page }) => page)];
-  await deleteUnreferencedFiles(dependencies, [
-    ...draft.files.map((file) => file.path),
-    ...pages.flatMap(listPagePaths),
-  ]);
-  await deleteStaleVariants(dependencies, draft.documentId);
+  const paths = [...draft.files.map((file) => file.path), ...pages.flatMap(listPagePaths)];
+  await commitAndCleanUp(dependencies, (transaction) => deleteDraftRows(transaction, draft.id));
+  await deleteUnreferencedFiles(dependencies, paths);
 }
 
 /** Deletes the files, and the pages that were already imported from them. */

@@ -1,6 +1,7 @@
 import type { DocumentInfo } from '@/lib/features/documents/document';
 import { getRotatedSize } from '@/lib/features/pages/pageGeometry';
-import type { Rectangle, Rotation } from '@/lib/services/geometry';
+import { rotatePageBy } from '@/lib/features/recognition/pageRegions';
+import type { Rectangle } from '@/lib/services/geometry';
 
 import { normalizeCrop } from './cropGeometry';
 import type { Draft, DraftFile, DraftPage } from './draft';
@@ -13,23 +14,6 @@ export type DraftEdit =
   | { type: 'delete'; pageIds: readonly string[] }
   | { type: 'undoDelete' }
   | { type: 'setInfo'; info: DocumentInfo };
-
-const NEXT_ROTATION: Record<Rotation, Rotation> = { 0: 90, 90: 180, 180: 270, 270: 0 };
-
-/** Rotates by 90 degrees clockwise. The crop rotates too, so it keeps the same content. */
-function rotatePage(page: DraftPage): DraftPage {
-  const { crop } = page;
-  return {
-    ...page,
-    rotation: NEXT_ROTATION[page.rotation],
-    crop: crop && {
-      x: getRotatedSize(page).height - crop.y - crop.height,
-      y: crop.x,
-      width: crop.height,
-      height: crop.width,
-    },
-  };
-}
 
 function movePage(pages: readonly DraftPage[], pageId: string, toIndex: number): DraftPage[] {
   const otherPages = pages.filter((page) => page.id !== pageId);
@@ -91,7 +75,7 @@ export function applyEdit(draft: Draft, edit: DraftEdit): Draft {
       return { ...draft, pages };
     }
     case 'rotate':
-      return updatePages(draft, edit.pageIds, rotatePage);
+      return updatePages(draft, edit.pageIds, (page) => rotatePageBy(page, 90));
     case 'crop':
       return updatePages(draft, [edit.pageId], (page) => ({
         ...page,

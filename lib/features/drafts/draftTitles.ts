@@ -1,5 +1,5 @@
 import type { DocumentInfo } from '@/lib/features/documents/document';
-import { MAX_TITLE_LENGTH } from '@/lib/features/documents/documentInfoSchema';
+import { documentInfoSchema, MAX_TITLE_LENGTH } from '@/lib/features/documents/documentInfoSchema';
 import { captureStrings } from '@/lib/i18n/capture';
 
 import { listUsedFiles, type Draft, type DraftFile, type DraftPage } from './draft';
@@ -17,9 +17,8 @@ export function getOriginalFile(draft: Draft, pages: readonly DraftPage[]): Draf
 
 /** Returns the original file's name without its extension, as a valid title. */
 export function getFileTitle(draft: Draft, pages: readonly DraftPage[]): string | null {
-  const baseName = (getOriginalFile(draft, pages)?.name ?? '')
-    .normalize()
-    .replace(/\.(pdf|jpe?g|png|gif|webp|avif|hei[cf])$/i, '')
-    .replace(/\s+/g, ' ');
-  return [...baseName.trim()].slice(0, MAX_TITLE_LENGTH).join('').trim() || null;
+  const fileName = getOriginalFile(draft, pages)?.name ?? '';
+  const baseName = fileName.normalize().replace(/\.(pdf|jpe?g|png|gif|webp|avif|hei[cf])$/i, '');
+  const title = [...baseName].slice(0, MAX_TITLE_LENGTH).join('');
+  return documentInfoSchema.shape.title.safeParse(title).data ?? null;
 }

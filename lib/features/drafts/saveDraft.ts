@@ -72,6 +72,7 @@ async function saveDocuments(
   info: SharedInfo,
 ): Promise<void> {
   assertSavable(draft);
+  await deleteStaleVariants(dependencies, draft.pages);
   const time = dependencies.clock.getTime();
   await commitAndCleanUp(dependencies, async (transaction) => {
     const isStored = await isDraftStored(transaction, draft.id);
@@ -82,10 +83,7 @@ async function saveDocuments(
     }
     await deleteDraftRows(transaction, draft.id);
   });
-
-  const documentIds = plans.map((plan) => plan.id);
-  for (const documentId of documentIds) await deleteStaleVariants(dependencies, documentId);
-  dependencies.events.emit('documentsChanged', { documentIds });
+  dependencies.events.emit('documentsChanged', { documentIds: plans.map((plan) => plan.id) });
 }
 
 /**

@@ -87,6 +87,7 @@ async function writeDocument(
  */
 export async function savePageEdits(dependencies: SaveDependencies, draft: Draft): Promise<void> {
   assertSavable(draft);
+  await deleteStaleVariants(dependencies, draft.pages);
   const { document, savedPages } = await commitAndCleanUp(dependencies, async (transaction) => {
     const document = draft.documentId && (await getDocument(transaction, draft.documentId));
     if (!document) throw new DocumentDeletedError(draft.documentId);
@@ -105,5 +106,4 @@ export async function savePageEdits(dependencies: SaveDependencies, draft: Draft
     ...savedPages.flatMap(listPagePaths),
     ...originalPaths,
   ]);
-  await deleteStaleVariants(dependencies, document.id);
 }

@@ -1,0 +1,34 @@
+import { applyEdit } from '@/lib/features/drafts/draftEdits';
+import { writeDraftEdits } from '@/lib/features/drafts/draftRows';
+import { importFiles } from '@/lib/features/import/importFiles';
+import { encodeFakeImage, encodeFakePdf } from '@/test/fakes/fakeFiles';
+
+/** `pages` is a page count, or the pages of a fake PDF. */
+export function createPdfFile(services, pages = 1, name = 'manual.pdf') {
+  const pdf = { pages: Array.isArray(pages) ? pages : Array(pages).fill({}) };
+  return services.createIncomingFile(name, encodeFakePdf(pdf));
+}
+
+export function createImageFile(services, image = {}, name = 'photo.jpg') {
+  return services.createIncomingFile(name, encodeFakeImage(image));
+}
+
+export function createLockedPdfFile(services, name = 'statement.pdf') {
+  return services.createIncomingFile(name, encodeFakePdf({ pages: [{}], isLocked: true }));
+}
+
+/** Returns a stored draft that holds one imported PDF. */
+export async function seedPdfDraft(dependencies, pages = 3, name = undefined) {
+  const { draft } = await importFiles(dependencies, [createPdfFile(dependencies, pages, name)]);
+  return draft;
+}
+
+export async function storeEdits({ database }, draft, edits) {
+  const editedDraft = edits.reduce(applyEdit, draft);
+  await database.runTransaction((transaction) => writeDraftEdits(transaction, editedDraft));
+  return editedDraft;
+}
+
+export function listIds(entities) {
+  return entities.map((entity) => entity.id);
+}

@@ -1,0 +1,61 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { listDrafts } from '@/lib/features/drafts/draftRows';
+import { getVariantPath } from '@/lib/features/pages/pageFiles';
+import { listPageImages } from '@/lib/features/pages/pageRows';
+import { indexDocumentInfo, indexPage } from '@/lib/features/search/searchIndex';
+
+/** Lists every file in the file store, by relative path. */
+export function listStoredFiles({ baseDirectory }) {
+  const root = path.join(baseDirectory, 'files');
+  if (!fs.existsSync(root)) return [];
+  return fs
+    .readdirSync(root, { recursive: true })
+    .filter((name) => fs.statSync(path.join(root, name)).isFile())
+    .sort();
+}
+
+/** Expects that each file belongs to a document or a draft, and that each source file exists. */
+export async function expectNoStrayOrMissingFile(dependencies) {
+  const { database } = dependencies;
+  const documents = await database.query('SELECT id, original_path AS originalPath FROM documents');
+  const drafts = await listDrafts(database);
+  const draftPageRows = await database.query('SELECT page_json AS pageJson FROM draft_pages');
+  const pages = draftPageRows.map((row) => JSON.parse(row.pageJson));
+  for (const { id } of documents) pages.push(...(await listPageImages(database, id)));
+
+  const sourcePaths = new Set([
+    ...pages.map((page) => page.sourcePath),
+    ...documents.map((document) => document.originalPath).filter(Boolean),
+    ...drafts.flatMap((draft) => draft.files.map((file) => file.path)),
+  ]);
+  const variantPaths = pages.flatMap((page) =>
+    ['thumbnail', 'preview', 'watch-standard', 'watch-compact'].map((variant) =>
+      getVariantPath(page, variant),
+    ),
+  );
+  const storedPaths = listStoredFiles(dependencies).filter((name) => !variantPaths.includes(name));
+  expect(storedPaths).toEqual([...sourcePaths].sort());
+}
+
+async function readIndex(reader) {
+  const readTable = (tableName) =>
+    reader.query(`SELECT CAST(rowid AS TEXT) AS id, tokens FROM ${tableName} WHERE tokens <> ''`);
+  return { text: await readTable('search_text'), titles: await readTable('search_titles') };
+}
+
+/** Expects that rebuilding the search index from the library changes nothing. */
+export async function expectCurrentSearchIndex({ database }) {
+  const storedIndex = await readIndex(database);
+  await database.runTransaction(async (transaction) => {
+    await transaction.execute('DELETE FROM search_text; DELETE FROM search_titles');
+    for (const { id } of await transaction.query('SELECT id FROM documents')) {
+      await indexDocumentInfo(transaction, id);
+    }
+    for (const { id } of await transaction.query('SELECT id FROM pages')) {
+      await indexPage(transaction, id);
+    }
+  });
+  expect(storedIndex).toEqual(await readIndex(database));
+}

@@ -1,0 +1,64 @@
+import { insetCropEdge, moveCropEdges, translateCrop } from '@/lib/features/drafts/cropGeometry';
+import { applyEdit } from '@/lib/features/drafts/draftEdits';
+import { listIds } from '@/test/support/drafts';
+
+const IMAGE_SIZE = { width: 1000, height: 2000 };
+const CROP = { x: 100, y: 200, width: 300, height: 400 };
+
+/** Each letter is the id of a page. */
+function editPages(letters, ...edits) {
+  const pages = [...letters].map((id) => ({ id, sourceWidth: 1000, sourceHeight: 2000, rotation: 0, crop: null }));
+  return edits.reduce(applyEdit, { pages, deletions: [] }).pages;
+}
+
+it.each([
+  ['earlier', 'bd', 'badce'],
+  ['earlier', 'abd', 'abdce'],
+  ['later', 'ab', 'cabde'],
+  ['later', 'e', 'abcde'],
+])('shifts %s the pages %s', (direction, letters, expectedOrder) => {
+  const pages = editPages('abcde', { type: 'shift', direction, pageIds: [...letters] });
+
+  expect(listIds(pages).join('')).toBe(expectedOrder);
+});
+
+it('restores deleted pages at their indexes, latest deletion first', () => {
+  const pages = editPages(
+    'abcde',
+    { type: 'delete', pageIds: ['a'] },
+    { type: 'delete', pageIds: ['b', 'd'] },
+    { type: 'undoDelete' },
+  );
+
+  expect(listIds(pages).join('')).toBe('bcde');
+});
+
+it('rotates the crop with the page', () => {
+  const [page] = editPages('a', { type: 'crop', pageId: 'a', crop: CROP }, { type: 'rotate', pageIds: ['a'] });
+
+  expect(page.crop).toEqual({ x: 1400, y: 100, width: 400, height: 300 });
+});
+
+it('stores a crop of the whole page as none', () => {
+  const [page] = editPages('a', { type: 'crop', pageId: 'a', crop: { x: 0.2, y: 0, ...IMAGE_SIZE } });
+
+  expect(page.crop).toBeNull();
+});
+
+it('stops a crop corner at the edge of the image', () => {
+  const crop = moveCropEdges(CROP, IMAGE_SIZE, ['top', 'left'], -500, -500);
+
+  expect(crop).toEqual({ x: 0, y: 0, width: 400, height: 600 });
+});
+
+it('stops a crop edge short of the opposite edge', () => {
+  expect(moveCropEdges(CROP, IMAGE_SIZE, ['right'], -900, 0).width).toBe(100);
+});
+
+it('moves the bottom edge up when it is inset', () => {
+  expect(insetCropEdge(CROP, IMAGE_SIZE, 'bottom', 0.05)).toEqual({ ...CROP, height: 300 });
+});
+
+it('keeps a dragged crop inside the image', () => {
+  expect(translateCrop(CROP, IMAGE_SIZE, 5000, -5000)).toEqual({ ...CROP, x: 700, y: 0 });
+});

@@ -1,0 +1,120 @@
+import fc from 'fast-check';
+
+import { listCodes } from '@/lib/features/codes/codeRows';
+import { getDocument } from '@/lib/features/documents/documentRows';
+import { createEditDraft } from '@/lib/features/drafts/draft';
+import { listDrafts } from '@/lib/features/drafts/draftRows';
+import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
+import { importFiles } from '@/lib/features/import/importFiles';
+import { getEditKey, getRotatedSize } from '@/lib/features/pages/pageGeometry';
+import { listPages } from '@/lib/features/pages/pageRows';
+import { getWatchItem } from '@/lib/features/watch/watchItemRows';
+import { createWatchSync } from '@/lib/features/watch/watchSync';
+import { runCleanups } from '@/test/support/cleanups';
+import { createImageFile, listIds, storeEdits } from '@/test/support/drafts';
+import { seedDocument } from '@/test/support/seedDocument';
+import { expectCurrentSearchIndex, expectNoStrayOrMissingFile } from '@/test/support/storeConsistency';
+import { createTestDependencies } from '@/test/support/testDependencies';
+
+const coordinate = fc.integer({ min: -200, max: 2000 });
+const stepArbitrary = fc.record({
+  type: fc.constantFrom('move', 'shift', 'rotate', 'crop', 'delete', 'undoDelete', 'add', 'restart'),
+  pageIndex: fc.nat(9),
+  toIndex: fc.nat(9),
+  direction: fc.constantFrom('earlier', 'later'),
+  crop: fc.record({ x: coordinate, y: coordinate, width: coordinate, height: coordinate }),
+});
+
+/** Applies a step to the reference model, which tracks only the page ids and the undo stack. */
+function updateModel({ ids, deletions }, { type, pageId, toIndex, direction }) {
+  const index = ids.indexOf(pageId);
+  const moveTo = (newIndex) => ids.splice(Math.max(0, newIndex), 0, ...ids.splice(index, 1));
+  if (type === 'move') moveTo(toIndex);
+  if (type === 'shift') moveTo(direction === 'earlier' ? index - 1 : index + 1);
+  if (type === 'delete') deletions.push([index, 0, ...ids.splice(index, 1)]);
+  if (type === 'undoDelete' && deletions.length > 0) ids.splice(...deletions.pop());
+}
+
+async function runSteps(dependencies, documentId, steps) {
+  let draft = await storeEdits(dependencies, await createEditDraft(dependencies, documentId), []);
+  const model = { ids: listIds(draft.pages), deletions: [] };
+
+  for (const step of steps) {
+    if (step.type === 'add') {
+      ({ draft } = await importFiles(dependencies, [createImageFile(dependencies)], { draft }));
+      model.ids.push(draft.pages.at(-1).id);
+    } else if (step.type === 'restart') {
+      [draft] = await listDrafts(dependencies.database);
+      model.deletions = [];
+    } else if (step.type !== 'delete' || model.ids.length > 1) {
+      const pageId = model.ids[step.pageIndex % model.ids.length];
+      const edit = { ...step, pageId, pageIds: [pageId] };
+      draft = await storeEdits(dependencies, draft, [edit]);
+      updateModel(model, edit);
+    }
+  }
+  return { draft, expectedIds: model.ids };
+}
+
+async function seedSyncedDocument(dependencies) {
+  const seeded = await seedDocument(dependencies, {
+    pages: ['alpha', 'bravo', 'charlie', 'delta'].map((text) => ({
+      text,
+      codes: [{ format: 'qr', value: `code-${text}` }],
+    })),
+  });
+  const selection = {
+    pageIds: listIds(seeded.pages.slice(0, 3)),
+    codeIds: listIds(seeded.codes.slice(1)),
+  };
+  const watchSync = createWatchSync(dependencies);
+  await watchSync.sendItem(seeded.document.id, {
+    ...selection,
+    includeText: true,
+    includeNotes: false,
+    quality: 'standard',
+  });
+  await watchSync.stop();
+  return { ...seeded, selection };
+}
+
+function expectConsistentPage(page, seededPage) {
+  const isUnchanged = seededPage !== undefined && getEditKey(page) === getEditKey(seededPage);
+  expect(page).toMatchObject(
+    isUnchanged ? { ocrStatus: 'done', ocrText: seededPage.ocrText } : { ocrStatus: 'pending', ocrText: '' },
+  );
+  if (!page.crop) return;
+  const { x, y, width, height } = page.crop;
+  const size = getRotatedSize(page);
+  const margins = [x, y, size.width - x - width, size.height - y - height];
+  expect(Math.min(...margins, width - 1, height - 1)).toBeGreaterThanOrEqual(0);
+}
+
+it('keeps order, counts, codes and the watch selection consistent through any edits', async () => {
+  const property = fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 20, size: 'max' }), async (steps) => {
+    const dependencies = await createTestDependencies();
+    const { database } = dependencies;
+    const { document, pages, codes, selection } = await seedSyncedDocument(dependencies);
+    const { draft, expectedIds } = await runSteps(dependencies, document.id, steps);
+
+    await savePageEdits(dependencies, draft);
+
+    const savedPages = await listPages(database, document.id);
+    expect(savedPages).toMatchObject(expectedIds.map((id, orderIndex) => ({ id, orderIndex })));
+    expect((await getDocument(database, document.id)).pageCount).toBe(expectedIds.length);
+    for (const page of savedPages) expectConsistentPage(page, pages.find(({ id }) => id === page.id));
+
+    const expectedCodes = expectedIds.flatMap((id) => codes.filter((code) => code.pageId === id));
+    expect(await listCodes(database, document.id)).toEqual(expectedCodes);
+
+    const item = await getWatchItem(database, document.id);
+    const keepIds = (ids, keptIds) => new Set(ids.filter((id) => keptIds.includes(id)));
+    expect(new Set(item.pageIds)).toEqual(keepIds(selection.pageIds, expectedIds));
+    expect(new Set(item.codeIds)).toEqual(keepIds(selection.codeIds, listIds(expectedCodes)));
+
+    await expectCurrentSearchIndex(dependencies);
+    await expectNoStrayOrMissingFile(dependencies);
+  });
+
+  await fc.assert(property.afterEach(runCleanups), { seed: 20270110, numRuns: 60 });
+});
