@@ -8,7 +8,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import type { DraftPage } from '@/lib/features/drafts/draft';
 
 import { AddPagesTile } from './AddPagesTile';
-import { PageTile } from './PageTile';
+import { DRAG_DELAY_MS, PageTile } from './PageTile';
 
 const ADD_PAGES_KEY = 'add-pages';
 const MIN_COLUMN_COUNT = 3;
@@ -68,6 +68,7 @@ export function PageGrid({
       columnGap={GAP}
       rowGap={GAP}
       customHandle
+      dragActivationDelay={DRAG_DELAY_MS}
       scrollableRef={scrollRef}
       inactiveItemOpacity={1}
       onDragStart={() => haptics.play('drag')}

@@ -8,6 +8,8 @@ import type { DraftPage } from '@/lib/features/drafts/draft';
 import { captureStrings } from '@/lib/i18n/capture';
 import { commonStrings } from '@/lib/i18n/common';
 
+export const DRAG_DELAY_MS = 200;
+
 const MOVE_EARLIER = { name: 'moveEarlier', label: captureStrings.moveEarlier };
 const MOVE_LATER = { name: 'moveLater', label: captureStrings.moveLater };
 
@@ -45,6 +47,9 @@ export const PageTile = memo(function PageTile({
         ]}
         onAccessibilityAction={runMoveAction}
         onPress={() => onToggle(page.id)}
+        // With a long-press handler, releasing a dragged page does not count as a press.
+        delayLongPress={DRAG_DELAY_MS}
+        onLongPress={() => undefined}
       >
         <SelectablePage page={page} pageNumber={pageIndex + 1} isSelected={isSelected} />
       </Touchable>

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
@@ -58,8 +58,14 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
   const isNewDocument = draft.documentId === null;
   const isImporting = hasPendingImport(session);
   const hasPages = draft.pages.length > 0;
+  const refusalCount = session.refusals.length;
   useReviewLifecycle(draft.id);
   useAnnouncement(!isImporting && draft.files.length > 0 ? importStrings.importFinished : null);
+
+  // "Add pages" is at the end of the grid, from where a new alert would be out of view.
+  useEffect(() => {
+    if (refusalCount > 0) scrollRef.current?.scrollTo({ y: 0 });
+  }, [refusalCount, scrollRef]);
 
   return (
     <ScreenScaffold

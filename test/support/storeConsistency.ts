@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import { listDrafts } from '@/lib/features/drafts/draftRows';
-import { getVariantPath } from '@/lib/features/pages/pageFiles';
+import { getDerivedDirectory, getVariantPath } from '@/lib/features/pages/pageFiles';
 import { listPageImages } from '@/lib/features/pages/pageRows';
 import { indexDocumentInfo, indexPage } from '@/lib/features/search/searchIndex';
 
@@ -22,7 +22,8 @@ export async function expectNoStrayOrMissingFile(dependencies) {
   const documents = await database.query('SELECT id, original_path AS originalPath FROM documents');
   const drafts = await listDrafts(database);
   const draftPageRows = await database.query('SELECT page_json AS pageJson FROM draft_pages');
-  const pages = draftPageRows.map((row) => JSON.parse(row.pageJson));
+  const draftPages = draftPageRows.map((row) => JSON.parse(row.pageJson));
+  const pages = [...draftPages];
   for (const { id } of documents) pages.push(...(await listPageImages(database, id)));
 
   const sourcePaths = new Set([
@@ -35,7 +36,11 @@ export async function expectNoStrayOrMissingFile(dependencies) {
       getVariantPath(page, variant),
     ),
   );
-  const storedPaths = listStoredFiles(dependencies).filter((name) => !variantPaths.includes(name));
+  // A draft keeps the images of its earlier edits until it is saved or discarded.
+  const draftDirectories = draftPages.map((page) => getDerivedDirectory(page.id));
+  const storedPaths = listStoredFiles(dependencies).filter(
+    (name) => !variantPaths.includes(name) && !draftDirectories.includes(path.dirname(name)),
+  );
   expect(storedPaths).toEqual([...sourcePaths].sort());
 }
 

@@ -7,7 +7,13 @@ const CROP = { x: 100, y: 200, width: 300, height: 400 };
 
 /** Each letter is the id of a page. */
 function editPages(letters, ...edits) {
-  const pages = [...letters].map((id) => ({ id, sourceWidth: 1000, sourceHeight: 2000, rotation: 0, crop: null }));
+  const pages = [...letters].map((id) => ({
+    id,
+    sourceWidth: 1000,
+    sourceHeight: 2000,
+    rotation: 0,
+    crop: null,
+  }));
   return edits.reduce(applyEdit, { pages, deletions: [] }).pages;
 }
 
@@ -34,13 +40,21 @@ it('restores deleted pages at their indexes, latest deletion first', () => {
 });
 
 it('rotates the crop with the page', () => {
-  const [page] = editPages('a', { type: 'crop', pageId: 'a', crop: CROP }, { type: 'rotate', pageIds: ['a'] });
+  const [page] = editPages(
+    'a',
+    { type: 'crop', pageId: 'a', crop: CROP },
+    { type: 'rotate', pageIds: ['a'] },
+  );
 
   expect(page.crop).toEqual({ x: 1400, y: 100, width: 400, height: 300 });
 });
 
 it('stores a crop of the whole page as none', () => {
-  const [page] = editPages('a', { type: 'crop', pageId: 'a', crop: { x: 0.2, y: 0, ...IMAGE_SIZE } });
+  const [page] = editPages('a', {
+    type: 'crop',
+    pageId: 'a',
+    crop: { x: 0.2, y: 0, ...IMAGE_SIZE },
+  });
 
   expect(page.crop).toBeNull();
 });

@@ -8,11 +8,20 @@ import { isStorageFullError } from '@/lib/features/errors/storageFull';
 import { importFiles } from '@/lib/features/import/importFiles';
 import { ensureVariant } from '@/lib/features/pages/pageFiles';
 import { sweepStorage } from '@/lib/features/storage/sweepStorage';
-import { createImageFile, createPdfFile, listIds, seedPdfDraft, storeEdits } from '@/test/support/drafts';
+import {
+  createImageFile,
+  createPdfFile,
+  listIds,
+  seedPdfDraft,
+  storeEdits,
+} from '@/test/support/drafts';
 import { FAULT_KINDS, runWithEachFault } from '@/test/support/faultInjection';
 import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
 import { seedDocument } from '@/test/support/seedDocument';
-import { expectCurrentSearchIndex, expectNoStrayOrMissingFile } from '@/test/support/storeConsistency';
+import {
+  expectCurrentSearchIndex,
+  expectNoStrayOrMissingFile,
+} from '@/test/support/storeConsistency';
 
 async function readState(dependencies) {
   const { documents } = await readLibrarySnapshot(dependencies);
@@ -61,7 +70,10 @@ async function seedNewDraft(dependencies) {
 
 async function seedEditDraft(dependencies) {
   const { document, pages } = await seedDocument(dependencies, {
-    pages: ['alpha', 'bravo', 'charlie'].map((text) => ({ text, codes: [{ format: 'qr', value: text }] })),
+    pages: ['alpha', 'bravo', 'charlie'].map((text) => ({
+      text,
+      codes: [{ format: 'qr', value: text }],
+    })),
   });
   for (const page of pages) await ensureVariant(dependencies, page, 'thumbnail');
   const { draft } = await importFiles(dependencies, [createImageFile(dependencies)], {
@@ -81,19 +93,32 @@ function expectPagesOfDraft(documents, draft) {
 
 describe.each(FAULT_KINDS)('with %s at each write', (kind) => {
   it('saves a new document whole or keeps the draft', () =>
-    expectAtomic(kind, { arrange: seedNewDraft, act: saveDraft, expectNewState: expectPagesOfDraft }));
+    expectAtomic(kind, {
+      arrange: seedNewDraft,
+      act: saveDraft,
+      expectNewState: expectPagesOfDraft,
+    }));
 
   it('saves all separate documents or keeps the draft', () =>
     expectAtomic(kind, {
       arrange: seedNewDraft,
       act: (dependencies, draft) =>
-        saveSeparateDocuments(dependencies, draft, { categoryId: null, notes: '', isFavorite: false }, true),
+        saveSeparateDocuments(
+          dependencies,
+          draft,
+          { categoryId: null, notes: '', isFavorite: false },
+          true,
+        ),
       expectNewState: (documents) =>
         expect(documents.map((document) => document.pages.length).sort()).toEqual([1, 2]),
     }));
 
   it('saves all page edits or keeps the draft', () =>
-    expectAtomic(kind, { arrange: seedEditDraft, act: savePageEdits, expectNewState: expectPagesOfDraft }));
+    expectAtomic(kind, {
+      arrange: seedEditDraft,
+      act: savePageEdits,
+      expectNewState: expectPagesOfDraft,
+    }));
 
   it('discards page edits or keeps the draft', () =>
     expectAtomic(kind, {
@@ -114,7 +139,9 @@ describe.each(FAULT_KINDS)('with %s at each write', (kind) => {
     const faultCount = await runWithEachFault(kind, {
       arrange: (dependencies) => seedPdfDraft(dependencies, 1),
       act: (dependencies, draft) =>
-        importFiles(dependencies, [createPdfFile(dependencies, 3), createImageFile(dependencies)], { draft }),
+        importFiles(dependencies, [createPdfFile(dependencies, 3), createImageFile(dependencies)], {
+          draft,
+        }),
       async assert(dependencies, oldDraft) {
         await sweepAndExpectConsistency(dependencies);
         const [storedDraft] = await listDrafts(dependencies.database);

@@ -13,12 +13,24 @@ import { createWatchSync } from '@/lib/features/watch/watchSync';
 import { runCleanups } from '@/test/support/cleanups';
 import { createImageFile, listIds, storeEdits } from '@/test/support/drafts';
 import { seedDocument } from '@/test/support/seedDocument';
-import { expectCurrentSearchIndex, expectNoStrayOrMissingFile } from '@/test/support/storeConsistency';
+import {
+  expectCurrentSearchIndex,
+  expectNoStrayOrMissingFile,
+} from '@/test/support/storeConsistency';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
 const coordinate = fc.integer({ min: -200, max: 2000 });
 const stepArbitrary = fc.record({
-  type: fc.constantFrom('move', 'shift', 'rotate', 'crop', 'delete', 'undoDelete', 'add', 'restart'),
+  type: fc.constantFrom(
+    'move',
+    'shift',
+    'rotate',
+    'crop',
+    'delete',
+    'undoDelete',
+    'add',
+    'restart',
+  ),
   pageIndex: fc.nat(9),
   toIndex: fc.nat(9),
   direction: fc.constantFrom('earlier', 'later'),
@@ -81,7 +93,9 @@ async function seedSyncedDocument(dependencies) {
 function expectConsistentPage(page, seededPage) {
   const isUnchanged = seededPage !== undefined && getEditKey(page) === getEditKey(seededPage);
   expect(page).toMatchObject(
-    isUnchanged ? { ocrStatus: 'done', ocrText: seededPage.ocrText } : { ocrStatus: 'pending', ocrText: '' },
+    isUnchanged
+      ? { ocrStatus: 'done', ocrText: seededPage.ocrText }
+      : { ocrStatus: 'pending', ocrText: '' },
   );
   if (!page.crop) return;
   const { x, y, width, height } = page.crop;
@@ -91,30 +105,37 @@ function expectConsistentPage(page, seededPage) {
 }
 
 it('keeps order, counts, codes and the watch selection consistent through any edits', async () => {
-  const property = fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 20, size: 'max' }), async (steps) => {
-    const dependencies = await createTestDependencies();
-    const { database } = dependencies;
-    const { document, pages, codes, selection } = await seedSyncedDocument(dependencies);
-    const { draft, expectedIds } = await runSteps(dependencies, document.id, steps);
+  const property = fc.asyncProperty(
+    fc.array(stepArbitrary, { maxLength: 20, size: 'max' }),
+    async (steps) => {
+      const dependencies = await createTestDependencies();
+      const { database } = dependencies;
+      const { document, pages, codes, selection } = await seedSyncedDocument(dependencies);
+      const { draft, expectedIds } = await runSteps(dependencies, document.id, steps);
 
-    await savePageEdits(dependencies, draft);
+      await savePageEdits(dependencies, draft);
 
-    const savedPages = await listPages(database, document.id);
-    expect(savedPages).toMatchObject(expectedIds.map((id, orderIndex) => ({ id, orderIndex })));
-    expect((await getDocument(database, document.id)).pageCount).toBe(expectedIds.length);
-    for (const page of savedPages) expectConsistentPage(page, pages.find(({ id }) => id === page.id));
+      const savedPages = await listPages(database, document.id);
+      expect(savedPages).toMatchObject(expectedIds.map((id, orderIndex) => ({ id, orderIndex })));
+      expect((await getDocument(database, document.id)).pageCount).toBe(expectedIds.length);
+      for (const page of savedPages)
+        expectConsistentPage(
+          page,
+          pages.find(({ id }) => id === page.id),
+        );
 
-    const expectedCodes = expectedIds.flatMap((id) => codes.filter((code) => code.pageId === id));
-    expect(await listCodes(database, document.id)).toEqual(expectedCodes);
+      const expectedCodes = expectedIds.flatMap((id) => codes.filter((code) => code.pageId === id));
+      expect(await listCodes(database, document.id)).toEqual(expectedCodes);
 
-    const item = await getWatchItem(database, document.id);
-    const keepIds = (ids, keptIds) => new Set(ids.filter((id) => keptIds.includes(id)));
-    expect(new Set(item.pageIds)).toEqual(keepIds(selection.pageIds, expectedIds));
-    expect(new Set(item.codeIds)).toEqual(keepIds(selection.codeIds, listIds(expectedCodes)));
+      const item = await getWatchItem(database, document.id);
+      const keepIds = (ids, keptIds) => new Set(ids.filter((id) => keptIds.includes(id)));
+      expect(new Set(item.pageIds)).toEqual(keepIds(selection.pageIds, expectedIds));
+      expect(new Set(item.codeIds)).toEqual(keepIds(selection.codeIds, listIds(expectedCodes)));
 
-    await expectCurrentSearchIndex(dependencies);
-    await expectNoStrayOrMissingFile(dependencies);
-  });
+      await expectCurrentSearchIndex(dependencies);
+      await expectNoStrayOrMissingFile(dependencies);
+    },
+  );
 
   await fc.assert(property.afterEach(runCleanups), { seed: 20270110, numRuns: 60 });
 });

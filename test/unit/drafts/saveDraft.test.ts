@@ -58,7 +58,9 @@ describe('saveDraft', () => {
   ])('marks an import as edited after a %s', async (type, createFields) => {
     const draft = await seedPdfDraft(dependencies);
 
-    const document = await saveAndRead(applyEdit(draft, { type, ...createFields(draft.pages[2].id) }));
+    const document = await saveAndRead(
+      applyEdit(draft, { type, ...createFields(draft.pages[2].id) }),
+    );
 
     expect(document.isEdited).toBe(true);
   });
@@ -79,7 +81,10 @@ describe('saveDraft', () => {
   it('uses "Scan" and the time as the default title', async () => {
     const document = await saveAndRead(await seedPdfDraft(dependencies));
 
-    expect(document).toMatchObject({ title: expect.stringMatching(/^Scan .*2027/), hasDefaultTitle: true });
+    expect(document).toMatchObject({
+      title: expect.stringMatching(/^Scan .*2027/),
+      hasDefaultTitle: true,
+    });
   });
 
   it('does not mark a typed title as the default', async () => {

@@ -66,7 +66,9 @@ it('sends only the rotated page back to recognition', async () => {
 
 it('keeps text that recognition stored while the draft was open', async () => {
   const draft = await createEditedDraft({ type: 'move', pageId: pages[2].id, toIndex: 0 });
-  await dependencies.sqlDriver.run(`UPDATE pages SET ocr_text = 'late' WHERE id = ?`, [pages[2].id]);
+  await dependencies.sqlDriver.run(`UPDATE pages SET ocr_text = 'late' WHERE id = ?`, [
+    pages[2].id,
+  ]);
 
   await savePageEdits(dependencies, draft);
 
@@ -87,7 +89,9 @@ it('updates the page count, source type and time after a page is added', async (
 });
 
 it('leaves the document untouched if the edits cancel out', async () => {
-  const draft = await createEditedDraft(...Array(4).fill({ type: 'rotate', pageIds: [pages[0].id] }));
+  const draft = await createEditedDraft(
+    ...Array(4).fill({ type: 'rotate', pageIds: [pages[0].id] }),
+  );
   dependencies.clock.advance(5000);
 
   await savePageEdits(dependencies, draft);

@@ -78,7 +78,10 @@ describe('file type', () => {
   });
 
   it.each(Object.keys(IMAGE_HEADERS))('stores a %s image under its own extension', async (type) => {
-    const { draft } = await importBytes('a.jpg', Buffer.concat([IMAGE_HEADERS[type], encodeFakeImage()]));
+    const { draft } = await importBytes(
+      'a.jpg',
+      Buffer.concat([IMAGE_HEADERS[type], encodeFakeImage()]),
+    );
 
     expect(draft.pages[0].sourcePath).toMatch(new RegExp(`\\.${type}$`));
   });
@@ -177,7 +180,9 @@ describe('refusals', () => {
 describe('pages', () => {
   it('keeps the chosen order of files with equal or unusual names', async () => {
     const names = ['a.jpg', 'a.jpg', '100% #1 é.jpg', '🎫 ../ticket.jpg'];
-    const files = names.map((name, index) => createImageFile(dependencies, { width: 100 + index }, name));
+    const files = names.map((name, index) =>
+      createImageFile(dependencies, { width: 100 + index }, name),
+    );
 
     const { draft } = await importFiles(dependencies, files);
 
