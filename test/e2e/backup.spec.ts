@@ -18,7 +18,7 @@ async function readLibrary() {
 test('A backup restored into an empty app equals the original', async ({ app, device, inputFiles, page }) => {
   await app.createDocument('Lease', [await inputFiles.createPdf(2)]);
   await app.tap('Back');
-  await app.createDocument('Ticket', [await inputFiles.createCodeImage('qrcode', 'SEAT-14A')]);
+  await app.createDocument('Ticket', [await inputFiles.createCodeImage('SEAT-14A')]);
   await app.tap('Info', 'tab');
   await app.tap('New category…');
   await app.getByRole('textbox', 'Name').fill('Travel');
