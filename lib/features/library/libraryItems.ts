@@ -46,7 +46,8 @@ function listItemRows(reader: SqlReader, documentIds: readonly string[]): Promis
        source_height AS sourceHeight, rotation, crop_json AS cropJson
      FROM json_each(?) AS ids
      CROSS JOIN documents ON documents.id = ids.value
-     CROSS JOIN pages ON pages.document_id = documents.id AND order_index = 0
+     CROSS JOIN pages ON pages.row_id =
+       (SELECT row_id FROM pages WHERE document_id = documents.id ORDER BY order_index LIMIT 1)
      LEFT JOIN categories ON categories.id = category_id
      ORDER BY ids.key`,
     [JSON.stringify(documentIds)],

@@ -1,0 +1,23 @@
+import { findMatches } from '@/lib/features/search/findMatches';
+
+it.each([
+  ['marks only the typed prefix', 'Warranty', 'warr', ['Warr']],
+  [
+    'marks every word and occurrence',
+    'seat 4, gate 9, seat 5',
+    'gate seat',
+    ['seat', 'gate', 'seat'],
+  ],
+  ['skips the inside of a word', 'reward', 'war', []],
+  ['keeps offsets after a letter that folds to two', 'Große Straße 5', 'strasse', ['Straße']],
+  ['includes a trailing combining mark', 'cafe\u0301teria', 'cafe', ['cafe\u0301']],
+  ['keeps offsets after a surrogate pair', '🎟 Ticket', 'tick', ['Tick']],
+  ['marks a phrase with its punctuation', 'Total 12.99 EUR', '12.9', ['12.9']],
+  ['marks a substring of Japanese text', '渋谷の夜を', '谷の', ['谷の']],
+  ['merges overlapping matches', 'warranty', 'war warran', ['warran']],
+  ['marks nothing for a blank query', 'warranty', '  ', []],
+])('%s', (_, text, query, expectedTexts) => {
+  const matches = findMatches(text, query);
+
+  expect(matches.map(({ start, end }) => text.slice(start, end))).toEqual(expectedTexts);
+});

@@ -1,0 +1,74 @@
+import { getSnippets } from '@/lib/features/search/snippets';
+import { seedDocument } from '@/test/support/seedDocument';
+import { createTestDependencies } from '@/test/support/testDependencies';
+
+async function getSnippet(query, documentOptions) {
+  const dependencies = await createTestDependencies();
+  const { document } = await seedDocument(dependencies, documentOptions);
+  return (await getSnippets(dependencies.database, [document.id], query)).get(document.id);
+}
+
+it('shows the first matching page on one line, with the match marked', async () => {
+  const pages = [{ text: 'reward' }, { text: 'Two-year\nwarranty' }, { text: 'warranty' }];
+
+  const snippet = await getSnippet('war', { pages });
+
+  expect(snippet).toMatchObject({
+    text: 'Two-year warranty',
+    matches: [{ start: 9, end: 12 }],
+    page: { number: 2 },
+  });
+});
+
+it('follows the page order, not the order of insertion', async () => {
+  const pages = [
+    { text: 'gate last', orderIndex: 1 },
+    { text: 'gate first', orderIndex: 0 },
+  ];
+
+  expect(await getSnippet('gate', { pages })).toMatchObject({ text: 'gate first' });
+});
+
+it('prefers a page that holds all the words', async () => {
+  const pages = [{ text: 'boarding' }, { text: 'boarding pass' }];
+
+  expect(await getSnippet('boarding pass', { pages })).toMatchObject({ page: { number: 2 } });
+});
+
+it('falls back to a page that holds one of the words', async () => {
+  const pages = [{}, { text: 'deposit' }];
+
+  expect(await getSnippet('lease deposit', { pages })).toMatchObject({ page: { number: 2 } });
+});
+
+it('cuts long text between words', async () => {
+  const filler = 'filler '.repeat(100);
+
+  const snippet = await getSnippet('deposit', { pages: [{ text: `${filler}deposit ${filler}` }] });
+
+  expect(snippet.text).toMatch(/^…(filler ){1,3}deposit( filler){5,20}…$/);
+});
+
+it('never cuts a surrogate pair', async () => {
+  const filler = '𠮷'.repeat(100);
+
+  const snippet = await getSnippet('東', { pages: [{ text: `${filler}の東の${filler}` }] });
+
+  expect(snippet.text.isWellFormed()).toBe(true);
+});
+
+it("shows a code's value without its control characters", async () => {
+  const pages = [{ text: 'Ticket', codes: [{ format: 'aztec', value: 'UT01\0Zurich' }] }];
+
+  expect(await getSnippet('zur', { pages })).toMatchObject({ text: 'UT01 Zurich' });
+});
+
+it('shows the notes when no page matches', async () => {
+  const snippet = await getSnippet('key', { notes: 'Spare key next door' });
+
+  expect(snippet).toMatchObject({ text: 'Spare key next door', page: null });
+});
+
+it('has no snippet when only the title matches', async () => {
+  expect(await getSnippet('lease', { pages: [{ text: 'Rent is due' }] })).toBeNull();
+});
