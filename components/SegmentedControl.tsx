@@ -66,7 +66,13 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderWidth: 1, borderRadius: RADIUS.card },
-  target: { flex: 1, padding: 3 },
-  segment: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 9 },
+  target: { flexGrow: 1, flexShrink: 1, padding: 3 },
+  segment: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 8,
+    borderRadius: 9,
+  },
   selected: { boxShadow: SHADOWS.card },
 });

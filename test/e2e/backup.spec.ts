@@ -9,13 +9,21 @@ async function readLibrary() {
     library[table] = rows.map((row) => ({ ...row, row_id: null }));
   }
   for (const { name } of await fileStore.list('sources')) {
-    const hash = await crypto.subtle.digest('SHA-256', await fileStore.readBytes(`sources/${name}`));
+    const hash = await crypto.subtle.digest(
+      'SHA-256',
+      await fileStore.readBytes(`sources/${name}`),
+    );
     library[name] = new Uint8Array(hash).join();
   }
   return library;
 }
 
-test('A backup restored into an empty app equals the original', async ({ app, device, inputFiles, page }) => {
+test('A backup restored into an empty app equals the original', async ({
+  app,
+  device,
+  inputFiles,
+  page,
+}) => {
   await app.createDocument('Lease', [await inputFiles.createPdf(2)]);
   await app.tap('Back');
   await app.createDocument('Ticket', [await inputFiles.createCodeImage('SEAT-14A')]);
@@ -23,7 +31,7 @@ test('A backup restored into an empty app equals the original', async ({ app, de
   await app.tap('New category…');
   await app.getByRole('textbox', 'Name').fill('Travel');
   await app.getByRole('textbox', 'Name').press('Enter');
-  await app.tap('Save');
+  await app.tap('Save changes');
   await app.waitForRecognition();
   await app.launch('/settings');
   const expectedLibrary = await page.evaluate(readLibrary);
@@ -38,6 +46,9 @@ test('A backup restored into an empty app equals the original', async ({ app, de
   await device.pickFiles([archive], () => app.tap('Restore from backup'));
 
   await expect(app.getByText('2 documents added.')).toBeVisible();
-  expect(expectedLibrary).toMatchObject({ categories: [{ name: 'Travel' }], codes: [{ format: 'qr' }] });
+  expect(expectedLibrary).toMatchObject({
+    categories: [{ name: 'Travel' }],
+    codes: [{ format: 'qr' }],
+  });
   expect(await page.evaluate(readLibrary)).toEqual(expectedLibrary);
 });

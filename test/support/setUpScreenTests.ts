@@ -15,6 +15,17 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// There is no layout pass in Jest, and FlashList renders nothing into a size of zero.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const windowLayout = { x: 0, y: 0, width: 390, height: 844 };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => windowLayout,
+    measureFirstChildLayout: () => windowLayout,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
+  };
+});
+
 // Each test launches the whole app, which takes longer than the default of one second.
 configure({ asyncUtilTimeout: 20_000 });
 
