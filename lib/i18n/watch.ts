@@ -74,7 +74,6 @@ export const watchStrings = {
   rangeReversed: 'Can’t be before the first page',
   pageOutOfRange: (pageCount: number) => `Enter a page from 1 to ${formatNumber(pageCount)}`,
   imageQuality: 'Image quality',
-  qualities: { standard: 'Standard', compact: 'Compact' },
   textAndCodes: 'Text and codes',
   extractedText: 'Extracted text',
   textRecognizing: 'Recognizing… The watch gets it when it’s ready.',

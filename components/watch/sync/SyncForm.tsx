@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { QualityControl } from '@/components/QualityControl';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { SectionHeader } from '@/components/SectionHeader';
-import { SegmentedControl } from '@/components/SegmentedControl';
 import { useSettings } from '@/hooks/useSettings';
 import { useSizeEstimate } from '@/hooks/useSizeEstimate';
 import { resolveSelection, type SelectionChanges } from '@/lib/features/watch/selection';
@@ -19,11 +19,6 @@ import { LinkAlert } from './LinkAlert';
 import { PagePicker } from './PagePicker';
 import { SendFooter } from './SendFooter';
 import { WatchPreview } from './WatchPreview';
-
-const QUALITY_OPTIONS = [
-  { value: 'standard', label: watchStrings.qualities.standard },
-  { value: 'compact', label: watchStrings.qualities.compact },
-] as const;
 
 const MIN_CODE_COUNT_FOR_SELECT_ALL = 3;
 
@@ -66,10 +61,7 @@ export function SyncForm({ options }: { options: SyncOptions }): ReactNode {
         onChange={(pageIds) => changeSelection({ pageIds })}
       />
       <SectionHeader label={watchStrings.imageQuality} />
-      <SegmentedControl
-        label={watchStrings.imageQuality}
-        role="radio"
-        options={QUALITY_OPTIONS}
+      <QualityControl
         value={selection.quality}
         onChange={(quality) => changeSelection({ quality })}
       />

@@ -1,0 +1,66 @@
+import fs from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+import { getWatchItem } from '@/lib/features/watch/watchItemRows';
+import { createWatchSync } from '@/lib/features/watch/watchSync';
+
+import { registerCleanup } from './cleanups';
+import { seedDocument } from './seedDocument';
+import { createTestDependencies } from './testDependencies';
+
+export async function startWatchSync(dependencies) {
+  const watchSync = createWatchSync(dependencies);
+  registerCleanup(watchSync.stop);
+  await watchSync.start();
+  await watchSync.waitUntilIdle();
+  return watchSync;
+}
+
+/** Selects every page and code of a seeded document, and its text. */
+export function selectAll({ pages, codes }, changes = {}) {
+  return {
+    pageIds: pages.map((page) => page.id),
+    codeIds: codes.map((code) => code.id),
+    includeText: true,
+    includeNotes: false,
+    quality: 'standard',
+    ...changes,
+  };
+}
+
+/** Answers the last transfer as the watch does. `fields` overrides those of a success. */
+export function emitAck(watchLink, fields = {}) {
+  const [, { itemId, revision }] = watchLink.transferFile.mock.lastCall;
+  const ack = { ack: itemId, ok: true, requestRevision: revision, storedRevision: revision };
+  watchLink.emit({ type: 'messageReceived', json: JSON.stringify({ ...ack, ...fields }) });
+}
+
+export function readLastPayload(watchLink) {
+  const [uri] = watchLink.transferFile.mock.lastCall;
+  return JSON.parse(fs.readFileSync(fileURLToPath(uri), 'utf8'));
+}
+
+export function readLastManifest(watchLink) {
+  return JSON.parse(watchLink.updateApplicationContext.mock.lastCall[0]);
+}
+
+/** Starts the engine on a library of one document, which `seedDocument` makes from `options`. */
+export async function setUpWatchSync(options = {}) {
+  const dependencies = await createTestDependencies();
+  const seeded = await seedDocument(dependencies, options);
+  const watchSync = await startWatchSync(dependencies);
+  const documentId = seeded.document.id;
+
+  return {
+    ...dependencies,
+    ...seeded,
+    dependencies,
+    documentId,
+    watchSync,
+    getItem: () => getWatchItem(dependencies.database, documentId),
+    async sendDocument(changes = {}) {
+      await watchSync.sendItem(documentId, selectAll(seeded, changes));
+      await watchSync.waitUntilIdle();
+    },
+  };
+}

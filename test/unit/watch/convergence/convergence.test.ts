@@ -1,0 +1,180 @@
+import fc from 'fast-check';
+
+import { getDocument } from '@/lib/features/documents/documentRows';
+import { listPages } from '@/lib/features/pages/pageRows';
+import { ACK_TIMEOUT_MS } from '@/lib/features/watch/syncReducer';
+import { getWatchItem } from '@/lib/features/watch/watchItemRows';
+import { createTestDependencies } from '@/test/support/testDependencies';
+
+import { createFaultyChannel } from './faultyChannel';
+import { createMemoryFiles, describeImage } from './memoryFiles';
+import {
+  createSimulatedPhone,
+  DOCUMENT_IDS,
+  EDIT_NAMES,
+  insertDocuments,
+  PAGE_COUNT,
+  readTables,
+  replaceTables,
+} from './simulatedPhone';
+
+const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 150);
+const SEED = Number(process.env.SYNC_SEED ?? 1);
+const STEP_DURATION_MS = 20_000;
+const MAX_FINAL_DELIVERY_COUNT = 1000;
+
+const documentId = fc.constantFrom(...DOCUMENT_IDS);
+const editName = fc.constantFrom(...EDIT_NAMES);
+const index = fc.nat(50);
+
+function defineStep(weight: number, type: string, fields = {}) {
+  // A step that does not wait for the engine overlaps the next one.
+  const isOverlapping = fc.constantFrom(false, false, false, true);
+  return { weight, arbitrary: fc.record({ type: fc.constant(type), isOverlapping, ...fields }) };
+}
+
+const step = fc.oneof(
+  defineStep(24, 'deliver', {
+    index,
+    fault: fc.constantFrom('none', 'none', 'none', 'duplicate', 'loss'),
+  }),
+  defineStep(4, 'deliverAll', { index }),
+  defineStep(10, 'send', {
+    documentId,
+    pageIndexes: fc.uniqueArray(fc.nat(PAGE_COUNT - 1)),
+    includeText: fc.boolean(),
+  }),
+  defineStep(7, 'edit', { documentId, editName }),
+  defineStep(2, 'remove', { documentId }),
+  defineStep(1, 'retry', { documentId }),
+  defineStep(1, 'deleteAllData'),
+  defineStep(2, 'restartPhone', { documentId, editName: fc.option(editName, { freq: 2 }) }),
+  defineStep(3, 'backUp'),
+  defineStep(3, 'restore', { isClockBehind: fc.boolean() }),
+  defineStep(2, 'timeout'),
+  defineStep(3, 'openWatchApp'),
+  defineStep(1, 'closeWatchApp'),
+  defineStep(1, 'restartWatch'),
+  defineStep(2, 'reinstallWatch'),
+  defineStep(2, 'setStorageFull', { isFull: fc.boolean() }),
+);
+
+async function deliverAll({ phone, channel }, index: number) {
+  await phone.engine.waitUntilIdle();
+  for (let count = 0; channel.getQueueLength() > 0; count++) {
+    if (count > MAX_FINAL_DELIVERY_COUNT) throw new Error('The two sides never stop sending');
+    channel.deliverMessage(index * (count + 1), 'none');
+    await phone.engine.waitUntilIdle();
+  }
+}
+
+const STEP_RUNNERS = {
+  deliver: ({ channel }, { index, fault }) => channel.deliverMessage(index, fault),
+  deliverAll: (simulation, { index }) => deliverAll(simulation, index),
+  async send({ database, phone }, { documentId, pageIndexes, includeText }) {
+    if (!(await getDocument(database, documentId))) return;
+    const pageIds = pageIndexes.map((pageIndex) => `${documentId}-${pageIndex}`);
+    const selection = { pageIds, codeIds: [], includeText, includeNotes: false };
+    await phone.engine.sendItem(documentId, { ...selection, quality: 'standard' });
+  },
+  edit: ({ phone }, { documentId, editName }) => phone.editDocument(documentId, editName),
+  remove: ({ phone }, { documentId }) => phone.engine.removeItem(documentId),
+  retry: ({ phone }, { documentId }) => phone.engine.retryItem(documentId),
+  deleteAllData: ({ phone }) => phone.deleteAllData(),
+  restartPhone: ({ phone }, { documentId, editName }) =>
+    phone.restart(async () => editName && phone.editDocument(documentId, editName)),
+  backUp: ({ phone }) => phone.backUp(),
+  restore: ({ phone }, { isClockBehind }) => phone.restore(isClockBehind),
+  timeout: ({ phone }) => phone.clock.advance(ACK_TIMEOUT_MS),
+  openWatchApp: ({ channel }) => channel.openWatchApp(),
+  closeWatchApp: ({ channel }) => channel.closeWatchApp(),
+  restartWatch: ({ channel }) => channel.restartWatch(),
+  reinstallWatch: ({ channel }) => channel.reinstallWatch(),
+  setStorageFull: ({ channel }, { isFull }) => channel.setStorageFull(isFull),
+};
+
+function describeUpsert({ itemId, title, pages, text = '' }) {
+  const images = pages.map((page) => `${page.idx}: ${Buffer.from(page.jpegBase64, 'base64')}`);
+  return { itemId, title, images, text };
+}
+
+/** Derives what the watch should show from the library, without the engine's own code for that. */
+async function describePhoneItem(database, item) {
+  const { title } = await getDocument(database, item.documentId);
+  const pages = await listPages(database, item.documentId);
+  const images = pages
+    .map((page, pageIndex) => `${pageIndex}: ${describeImage(page.sourcePath, page.rotation)}`)
+    .filter((_, pageIndex) => item.pageIds.includes(pages[pageIndex].id));
+  const text = item.includeText ? pages.map((page) => page.ocrText).join('\n\n') : '';
+  return { itemId: item.id, title, images, text };
+}
+
+async function listPhoneItems(database, status?: string) {
+  const rows = await database.query(
+    'SELECT document_id AS id FROM watch_items WHERE status = coalesce(?, status)',
+    [status ?? null],
+  );
+  return Promise.all(rows.map(({ id }) => getWatchItem(database, id)));
+}
+
+async function expectSentItemsWereStored({ database, channel }) {
+  for (const item of await listPhoneItems(database, 'sent')) {
+    const upsert = channel.findStoredUpsert(item);
+    expect(upsert && describeUpsert(upsert)).toEqual(await describePhoneItem(database, item));
+  }
+}
+
+async function expectWatchToEqualPhone({ database, channel }) {
+  const sortById = (items) => items.sort((a, b) => a.itemId.localeCompare(b.itemId));
+  const phoneItems = await listPhoneItems(database);
+  const expectedItems = await Promise.all(phoneItems.map((item) => describePhoneItem(database, item)));
+
+  expect(sortById(channel.listWatchItems().map(describeUpsert))).toEqual(sortById(expectedItems));
+  expect(phoneItems.filter((item) => item.status !== 'sent')).toEqual([]);
+}
+
+async function runSchedule(database, steps, finalIndex: number) {
+  const storage = createMemoryFiles();
+  const channel = createFaultyChannel(storage.files);
+  const phone = createSimulatedPhone(database, storage, channel);
+  const simulation = { database, channel, phone };
+  await phone.engine.start();
+
+  try {
+    for (const currentStep of steps) {
+      phone.clock.advance(STEP_DURATION_MS);
+      await STEP_RUNNERS[currentStep.type](simulation, currentStep);
+      if (currentStep.isOverlapping) continue;
+      await phone.engine.waitUntilIdle();
+      await expectSentItemsWereStored(simulation);
+    }
+
+    channel.setStorageFull(false);
+    channel.openWatchApp();
+    await deliverAll(simulation, finalIndex);
+
+    await expectWatchToEqualPhone(simulation);
+    expect(await storage.fileStore.list('watch-transfers')).toEqual([]);
+  } finally {
+    await phone.engine.stop();
+  }
+}
+
+it(
+  'converges once the watch app is opened, and shows Sent only for what the watch stored',
+  async () => {
+    const { database } = await createTestDependencies();
+    await database.runTransaction(insertDocuments);
+    const initialTables = await readTables(database);
+    const steps = fc.array(step, { maxLength: 40, size: 'max' });
+
+    await fc.assert(
+      fc.asyncProperty(steps, index, async (schedule, finalIndex) => {
+        await database.runTransaction((transaction) => replaceTables(transaction, initialTables));
+        await runSchedule(database, schedule, finalIndex);
+      }),
+      { seed: SEED, numRuns: RUN_COUNT },
+    );
+  },
+  60_000 + RUN_COUNT * 1000,
+);

@@ -1,0 +1,96 @@
+import { createPageRangeSchema } from '@/lib/features/watch/pageRange';
+import { resolveSelection } from '@/lib/features/watch/selection';
+import { estimatePayloadBytes } from '@/lib/features/watch/sizeEstimate';
+import { getSyncOptions } from '@/lib/features/watch/syncOptions';
+import { findBudgetError } from '@/lib/features/watch/watchBudget';
+import { seedDocument } from '@/test/support/seedDocument';
+import { createTestDependencies } from '@/test/support/testDependencies';
+import { selectAll, setUpWatchSync } from '@/test/support/watchSync';
+
+const QR_CODE = { format: 'qr', value: 'https://example.com/ticket' };
+
+async function createOptions(documentOptions) {
+  const dependencies = await createTestDependencies();
+  const { document } = await seedDocument(dependencies, documentOptions);
+  return getSyncOptions(dependencies.database, document.id);
+}
+
+describe('resolveSelection', () => {
+  it('preselects all of a short document except its notes', async () => {
+    const options = await createOptions({ notes: 'PIN 1234', pages: [{ codes: [QR_CODE] }, {}] });
+
+    expect(resolveSelection(options, 'standard', {})).toEqual(selectAll(options));
+  });
+
+  it('preselects only the codes of a long document', async () => {
+    const options = await createOptions({ pages: [{ codes: [QR_CODE] }, ...Array(5).fill({})] });
+
+    expect(resolveSelection(options, 'compact', {})).toEqual(
+      selectAll(options, { pageIds: [], includeText: false, quality: 'compact' }),
+    );
+  });
+
+  it('preselects a code that is found after another was unticked', async () => {
+    const options = await createOptions({ pages: [{ codes: [QR_CODE] }, { codes: [QR_CODE] }] });
+    const [firstCode, laterCode] = options.codes;
+
+    const selection = resolveSelection(options, 'standard', { codeChoices: { [firstCode.id]: false } });
+
+    expect(selection.codeIds).toEqual([laterCode.id]);
+  });
+});
+
+describe('estimatePayloadBytes', () => {
+  it.each([
+    ['standard', 'itemOverBudget'],
+    ['compact', null],
+  ])('gives 60 unmeasured %s pages the budget error %s', async (quality, expectedError) => {
+    const options = await createOptions({ pages: Array(60).fill({}) });
+
+    const byteCount = estimatePayloadBytes(options, selectAll(options, { quality }));
+
+    expect(findBudgetError(byteCount, 0)).toBe(expectedError);
+  });
+
+  it.each([
+    [18_000, 70_500],
+    [126_000, 126_500],
+  ])('counts a page measured at %i bytes, with the envelope, as %i', async (measured, expected) => {
+    const options = await createOptions({});
+    const measuredByteCounts = new Map([[options.pages[0].id, measured]]);
+
+    expect(estimatePayloadBytes(options, selectAll(options), measuredByteCounts)).toBe(expected);
+  });
+
+  it('is within 5% of the true size of capped multi-byte text', async () => {
+    const { sendDocument, getItem, database, documentId } = await setUpWatchSync({
+      pages: [{ text: '説明書'.repeat(10_000) }],
+    });
+    await sendDocument({ pageIds: [] });
+    const item = await getItem();
+
+    const byteCount = estimatePayloadBytes(await getSyncOptions(database, documentId), item);
+
+    expect(Math.abs(byteCount / item.payloadBytes - 1)).toBeLessThan(0.05);
+  });
+});
+
+it.each([
+  [4_000_000, 21_000_000, null],
+  [4_000_001, 0, 'itemOverBudget'],
+  [1, 25_000_000, 'totalOverBudget'],
+])('gives %i bytes beside %i the budget error %s', (byteCount, otherByteCount, expectedError) => {
+  expect(findBudgetError(byteCount, otherByteCount)).toBe(expectedError);
+});
+
+it.each([
+  ['', '3', 'Enter a page from 1 to 20'],
+  ['0', '3', 'Enter a page from 1 to 20'],
+  ['1.5', '3', 'Enter a page from 1 to 20'],
+  ['1', '21', 'Enter a page from 1 to 20'],
+  ['5', '3', 'Can’t be before the first page'],
+])('refuses the page range "%s" to "%s"', (firstPageNumber, lastPageNumber, message) => {
+  const result = createPageRangeSchema(20).safeParse({ firstPageNumber, lastPageNumber });
+
+  expect(result.error.issues.map((issue) => issue.message)).toEqual([message]);
+});
