@@ -34,7 +34,9 @@ describe('resolveSelection', () => {
     const options = await createOptions({ pages: [{ codes: [QR_CODE] }, { codes: [QR_CODE] }] });
     const [firstCode, laterCode] = options.codes;
 
-    const selection = resolveSelection(options, 'standard', { codeChoices: { [firstCode.id]: false } });
+    const selection = resolveSelection(options, 'standard', {
+      codeChoices: { [firstCode.id]: false },
+    });
 
     expect(selection.codeIds).toEqual([laterCode.id]);
   });

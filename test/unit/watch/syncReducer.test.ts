@@ -52,7 +52,11 @@ describe('revisions', () => {
   it('makes a changed item pending under the current time as its revision', () => {
     const state = reduceSyncState(createState({ status: 'sent' }), changedContent, TIME + 50);
 
-    expect(state.items[0]).toMatchObject({ status: 'pending', revision: TIME + 50, isQueued: false });
+    expect(state.items[0]).toMatchObject({
+      status: 'pending',
+      revision: TIME + 50,
+      isQueued: false,
+    });
   });
 
   it('keeps counting up when the clock is set back', () => {
@@ -80,7 +84,11 @@ describe('acks', () => {
   });
 
   it('fails the item with the reason of a refusal', () => {
-    const state = receiveAck(createState(), { ok: false, reason: 'storageFull', storedRevision: 0 });
+    const state = receiveAck(createState(), {
+      ok: false,
+      reason: 'storageFull',
+      storedRevision: 0,
+    });
 
     expect(state.items[0]).toMatchObject({ status: 'failed', error: 'storageFull' });
   });

@@ -61,7 +61,10 @@ it.each([
   await sendDocument({ quality });
 
   const [page] = readLastPayload(watchLink).pages;
-  expect([page.h, decodeFakeFile(Buffer.from(page.jpegBase64, 'base64')).height]).toEqual([height, height]);
+  expect([page.h, decodeFakeFile(Buffer.from(page.jpegBase64, 'base64')).height]).toEqual([
+    height,
+    height,
+  ]);
 });
 
 it('encodes a page as a grayscale JPEG at quality 0.6', async () => {

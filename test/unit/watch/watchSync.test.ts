@@ -21,7 +21,9 @@ describe('delivery', () => {
 
     const { id, revision, status } = await getItem();
     expect(status).toBe('pending');
-    expect(watchLink.transferFile.mock.calls).toEqual([[expect.any(String), { itemId: id, revision }]]);
+    expect(watchLink.transferFile.mock.calls).toEqual([
+      [expect.any(String), { itemId: id, revision }],
+    ]);
   });
 
   it('deletes the payload file once the watch acks', async () => {

@@ -127,7 +127,9 @@ async function expectSentItemsWereStored({ database, channel }) {
 async function expectWatchToEqualPhone({ database, channel }) {
   const sortById = (items) => items.sort((a, b) => a.itemId.localeCompare(b.itemId));
   const phoneItems = await listPhoneItems(database);
-  const expectedItems = await Promise.all(phoneItems.map((item) => describePhoneItem(database, item)));
+  const expectedItems = await Promise.all(
+    phoneItems.map((item) => describePhoneItem(database, item)),
+  );
 
   expect(sortById(channel.listWatchItems().map(describeUpsert))).toEqual(sortById(expectedItems));
   expect(phoneItems.filter((item) => item.status !== 'sent')).toEqual([]);

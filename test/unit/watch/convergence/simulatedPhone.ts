@@ -111,7 +111,9 @@ export function createSimulatedPhone(database, { files, fileStore, imageProcesso
     engine: createEngine(),
 
     async editDocument(documentId: string, editName: string) {
-      await database.runTransaction((transaction) => transaction.run(EDITS[editName], [documentId]));
+      await database.runTransaction((transaction) =>
+        transaction.run(EDITS[editName], [documentId]),
+      );
       if (editName === 'recognize') events.emit('recognitionChanged', { documentId });
       else events.emit('documentsChanged', { documentIds: [documentId] });
     },
