@@ -35,12 +35,14 @@ const RETAIL_DIGIT_COUNTS: Partial<Record<CodeFormat, number>> = {
 
 // ISO/IEC 15424 identifiers.
 const GS1_IDENTIFIERS = [']C1', ']Q3', ']Q4', ']d2', ']d5', ']z1', ']z4'];
-// FNC1 in the second position marks an AIM application, which the encoder cannot reproduce.
-const AIM_IDENTIFIERS = [']C2', ']Q5', ']Q6', ']d3', ']d6', ']z2', ']z5'];
+// Other identifiers mark what the payload alone does not reproduce, such as a part of a sequence.
+const PLAIN_IDENTIFIER_PATTERN = /^\](A[0145]|C0|Q[12]|d[14]|z[03]|L[012])$/;
 
 const GROUP_SEPARATOR = '\x1d';
 
-function getCode39Input(text: string, identifier: string): EncoderInput {
+function getCode39Input(text: string, identifier: string): EncoderInput | null {
+  // The detector took pairs such as "/P" for alternative spellings of plain characters.
+  if (identifier === ']A4' && /^[0-9A-Z .-]*$/.test(text)) return null;
   // Full ASCII, with a check character that is computed over the shifted pairs.
   if (identifier === ']A5') {
     return { bcid: 'code39ext', text: text.slice(0, -1), includecheck: true };
@@ -58,13 +60,15 @@ export function getEncoderInput(code: CodeContent): EncoderInput | null {
 
   const bytes = getPayloadBytes(code);
   const identifier = code.symbologyIdentifier ?? '';
-  if (!bytes?.length || AIM_IDENTIFIERS.includes(identifier)) return null;
+  const isGs1 = GS1_IDENTIFIERS.includes(identifier);
+  const isPlain = identifier === '' || PLAIN_IDENTIFIER_PATTERN.test(identifier);
+  if (!bytes?.length || !(isGs1 || isPlain)) return null;
   if (code.format === 'code39') return getCode39Input(toByteString(bytes), identifier);
 
   // With `parsefnc`, a caret starts a function character and two carets are one literal caret.
   const data = toByteString(bytes).replaceAll('^', '^^');
   const options = { bcid, binarytext: true, parsefnc: true };
-  if (GS1_IDENTIFIERS.includes(identifier)) {
+  if (isGs1) {
     return { ...options, text: `^FNC1${data.replaceAll(GROUP_SEPARATOR, '^FNC1')}` };
   }
   const eci = isLinearFormat(code.format) ? null : getRequiredEci(bytes, code.value);
