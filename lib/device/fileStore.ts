@@ -45,14 +45,15 @@ export function createFileStore(): FileStore {
   const getFile = (path: string): File => new File(getUri(path));
 
   function findEntry(path: string): Directory | File | null {
-    const { exists, isDirectory } = Paths.info(getUri(path));
-    if (!exists) return null;
-    return isDirectory ? new Directory(getUri(path)) : getFile(path);
+    const directory = new Directory(getUri(path));
+    if (directory.exists) return directory;
+    const file = getFile(path);
+    return file.exists ? file : null;
   }
 
   return {
     getUri,
-    exists: async (path) => Paths.info(getUri(path)).exists,
+    exists: async (path) => findEntry(path) !== null,
     getByteCount: async (path) => findEntry(path)?.size ?? 0,
     getAvailableByteCount: async () => Paths.availableDiskSpace,
     async list(directoryPath) {

@@ -10,6 +10,8 @@ import {
 import type { IncomingFile } from '@/lib/services/fileStore';
 import type { FilePicker, PhotoPicker } from '@/lib/services/pickers';
 
+import { runWrite } from './storageSpace';
+
 // Providers label a file with a missing or unknown extension like this. Import reads the content.
 const UNKNOWN_TYPE = 'application/octet-stream';
 const DOCUMENT_TYPES = ['application/pdf', 'image/*', UNKNOWN_TYPE];
@@ -19,11 +21,14 @@ const ARCHIVE_TYPES = ['application/zip', 'application/x-zip-compressed', UNKNOW
 const PHOTO_OPTIONS: ImagePickerOptions = { mediaTypes: 'images', quality: 1 };
 
 async function pickFiles(options: DocumentPickerOptions): Promise<IncomingFile[]> {
-  const { assets } = await getDocumentAsync({ ...options, copyToCacheDirectory: true });
+  const { assets } = await runWrite(() =>
+    getDocumentAsync({ ...options, copyToCacheDirectory: true }),
+  );
   return (assets ?? []).map(({ uri, name }) => ({ uri, name }));
 }
 
-function listPhotoFiles({ assets }: ImagePickerResult): IncomingFile[] {
+async function pickImages(launchPicker: () => Promise<ImagePickerResult>): Promise<IncomingFile[]> {
+  const { assets } = await runWrite(launchPicker);
   return (assets ?? []).map(({ uri, fileName }) => ({
     uri,
     name: fileName ?? Paths.basename(uri),
@@ -36,14 +41,13 @@ export const filePicker: FilePicker = {
 };
 
 export const photoPicker: PhotoPicker = {
-  async pickPhotos() {
-    return listPhotoFiles(
-      await launchImageLibraryAsync({
+  pickPhotos: () =>
+    pickImages(() =>
+      launchImageLibraryAsync({
         ...PHOTO_OPTIONS,
         allowsMultipleSelection: true,
         orderedSelection: true,
       }),
-    );
-  },
-  takePhoto: async () => listPhotoFiles(await launchCameraAsync(PHOTO_OPTIONS)),
+    ),
+  takePhoto: () => pickImages(() => launchCameraAsync(PHOTO_OPTIONS)),
 };

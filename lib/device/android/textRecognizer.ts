@@ -4,6 +4,7 @@ import { getLocales } from 'expo-localization';
 import type { RecognizedLine, TextRecognizer } from '@/lib/services/textRecognizer';
 
 import { parseLanguageTag } from '../languageTag';
+import { getLineAngle } from '../lineAngle';
 
 // Each of these models also reads Latin text.
 const SCRIPTS_BY_LANGUAGE: Record<string, TextRecognitionScript> = {
@@ -23,11 +24,13 @@ function getDeviceScript(): TextRecognitionScript {
 }
 
 /** ML Kit omits a line's frame in rare cases. Such a line keeps its text, at the origin. */
-function mapLine({ text, frame, recognizedLanguages }: TextLine): RecognizedLine {
+function mapLine({ text, frame, cornerPoints, recognizedLanguages }: TextLine): RecognizedLine {
   const { left = 0, top = 0, width = 0, height = 0 } = frame ?? {};
   return {
     text,
     bounds: { x: left, y: top, width, height },
+    // The corners run clockwise from the top left of the text, however the text is turned.
+    angle: cornerPoints && getLineAngle(cornerPoints[3], cornerPoints[2]),
     confidence: null,
     language: parseLanguageTag(recognizedLanguages[0]?.languageCode),
   };

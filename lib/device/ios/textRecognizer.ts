@@ -1,16 +1,26 @@
-import type { Rectangle, Size } from '@/lib/services/geometry';
-import type { TextRecognizer } from '@/lib/services/textRecognizer';
-import type { TextRecognizerModule } from '@/modules/text-recognizer';
+import type { Size } from '@/lib/services/geometry';
+import type { RecognizedLine, TextRecognizer } from '@/lib/services/textRecognizer';
+import type { TextRecognizerModule, VisionLine } from '@/modules/text-recognizer';
 
 import { parseLanguageTag } from '../languageTag';
+import { getLineAngle, type Point } from '../lineAngle';
 
-/** Vision's boxes are normalized, with the origin at the bottom left corner. */
-function convertToPixels(boundingBox: Rectangle, imageSize: Size): Rectangle {
+function mapLine(line: VisionLine, imageSize: Size, language: string): RecognizedLine {
+  const convertToPixels = ({ x, y }: Point): Point => ({
+    x: x * imageSize.width,
+    y: (1 - y) * imageSize.height,
+  });
+  const { x, y, width, height } = line.boundingBox;
   return {
-    x: boundingBox.x * imageSize.width,
-    y: (1 - boundingBox.y - boundingBox.height) * imageSize.height,
-    width: boundingBox.width * imageSize.width,
-    height: boundingBox.height * imageSize.height,
+    text: line.text,
+    bounds: {
+      ...convertToPixels({ x, y: y + height }),
+      width: width * imageSize.width,
+      height: height * imageSize.height,
+    },
+    angle: getLineAngle(convertToPixels(line.bottomLeft), convertToPixels(line.bottomRight)),
+    confidence: line.confidence,
+    language: parseLanguageTag(language),
   };
 }
 
@@ -18,12 +28,7 @@ export function createTextRecognizer(nativeModule: TextRecognizerModule): TextRe
   return {
     async recognizeLines(uri, imageSize) {
       const { lines, language } = await nativeModule.recognizeText(uri);
-      return lines.map(({ text, confidence, boundingBox }) => ({
-        text,
-        confidence,
-        bounds: convertToPixels(boundingBox, imageSize),
-        language: parseLanguageTag(language),
-      }));
+      return lines.map((line) => mapLine(line, imageSize, language));
     },
   };
 }

@@ -1,0 +1,110 @@
+// Checks the output of `expo prebuild` in the working directory. Run it through check-prebuild.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import fs from 'node:fs';
+import { it } from 'node:test';
+
+const LOCAL_MODULES = fs.readdirSync('modules');
+const ML_KIT = '@react-native-ml-kit/text-recognition';
+const WATCH_CONNECTIVITY = 'react-native-watch-connectivity';
+const PLATFORM_DEPENDENT_MODULES = [...LOCAL_MODULES, ML_KIT, WATCH_CONNECTIVITY];
+
+const readText = (filePath) => fs.readFileSync(filePath, 'utf8');
+
+function runAutolinking(command, platform) {
+  const commandArguments = ['expo-modules-autolinking', command, '--platform', platform, '--json'];
+  return JSON.parse(execFileSync('npx', commandArguments));
+}
+
+/** Returns the name of each autolinked module and, on Android, its source directory. */
+function listLinkedModules(platform) {
+  const { modules } = runAutolinking('resolve', platform === 'ios' ? 'apple' : platform);
+  const { dependencies } = runAutolinking('react-native-config', platform);
+  return [
+    ...modules.map(({ packageName, projects }) => ({
+      name: packageName,
+      sourceDirectory: projects?.[0]?.sourceDir,
+    })),
+    ...Object.values(dependencies).map(({ name, platforms }) => ({
+      name,
+      sourceDirectory: platforms.android?.sourceDir,
+    })),
+  ];
+}
+
+function listPlatformDependentModules(platform) {
+  const linkedNames = listLinkedModules(platform).map(({ name }) => name);
+  return PLATFORM_DEPENDENT_MODULES.filter((name) => linkedNames.includes(name)).sort();
+}
+
+/** Merges the manifests of the app and its npm packages. Those inside Maven archives are not seen. */
+function listReleasePermissions() {
+  const manifestPaths = [
+    'android/app/src/main/AndroidManifest.xml',
+    'android/app/src/release/AndroidManifest.xml',
+    ...listLinkedModules('android').map(
+      ({ sourceDirectory }) => `${sourceDirectory}/src/main/AndroidManifest.xml`,
+    ),
+  ];
+  const elements = manifestPaths
+    .filter((manifestPath) => fs.existsSync(manifestPath))
+    .flatMap((manifestPath) => readText(manifestPath).match(/<uses-permission[^>]+>/g) ?? []);
+  const getName = (element) => element.match(/android:name="(?:android\.permission\.)?(.+?)"/)[1];
+  const removedNames = elements.filter((element) => element.includes('"remove"')).map(getName);
+  return [...new Set(elements.map(getName))].filter((name) => !removedNames.includes(name)).sort();
+}
+
+it('requests only the expected Android permissions in a release', () => {
+  assert.deepEqual(listReleasePermissions(), [
+    'ACCESS_NETWORK_STATE',
+    'CAMERA',
+    'DETECT_SCREEN_CAPTURE',
+    'USE_BIOMETRIC',
+    'USE_FINGERPRINT',
+    'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
+});
+
+it('turns off Android backup', () => {
+  assert.match(readText('android/app/src/main/AndroidManifest.xml'), /android:allowBackup="false"/);
+});
+
+it('declares only the expected iOS usage descriptions', () => {
+  const keys = readText('ios/Wristfolio/Info.plist').match(/NS\w+UsageDescription/g);
+
+  assert.deepEqual(keys.sort(), [
+    'NSCameraUsageDescription',
+    'NSFaceIDUsageDescription',
+    // From expo-dev-client, whose build phase removes it from a release.
+    'NSLocalNetworkUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
+});
+
+it('links every local module and the watch library on iOS, without ML Kit', () => {
+  assert.deepEqual(
+    listPlatformDependentModules('ios'),
+    [...LOCAL_MODULES, WATCH_CONNECTIVITY].sort(),
+  );
+});
+
+it('links the Kotlin modules and ML Kit on Android, without the watch library', () => {
+  assert.deepEqual(listPlatformDependentModules('android'), [
+    ML_KIT,
+    'image-filter',
+    'pdf-renderer',
+  ]);
+});
+
+it('embeds the watch app in the iOS app', () => {
+  assert.match(
+    readText('ios/Wristfolio.xcodeproj/project.pbxproj'),
+    /\.app in Embed Watch Content/,
+  );
+});
+
+it('generates the share extension from the patched template', () => {
+  assert.match(readText('ios/AddtoWristfolio/ShareViewController.swift'), /func shareFiles\(/);
+});

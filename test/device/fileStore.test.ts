@@ -1,0 +1,109 @@
+import { createFileStore } from '@/lib/device/fileStore';
+import { StorageFullError } from '@/lib/features/errors/storageFull';
+
+import { hasContainerFile, setUpContainer, writeContainerFile } from './support/deviceContainer';
+import { device } from './support/fakeExpoFileSystem';
+
+jest.mock('expo-file-system', () => jest.requireActual('./support/fakeExpoFileSystem'));
+jest.mock('expo-image', () => ({ Image: { clearMemoryCache: async () => true } }));
+
+setUpContainer();
+
+it.each(['Ticket [2] | 50% #1?.pdf', 'Café 🎫.pdf'])('stores a file named %s', async (name) => {
+  const fileStore = createFileStore();
+
+  await fileStore.writeBytes(`exports/${name}`, Uint8Array.of(1));
+
+  expect(await fileStore.list('exports')).toEqual([{ name, isDirectory: false }]);
+});
+
+it('replaces a longer file completely', async () => {
+  const fileStore = createFileStore();
+  await fileStore.writeBytes('file', Uint8Array.of(1, 2, 3));
+
+  await fileStore.writeBytes('file', Uint8Array.of(4));
+
+  expect([...(await fileStore.readBytes('file'))]).toEqual([4]);
+});
+
+it('reads from an offset up to the end of the file', async () => {
+  const fileStore = createFileStore();
+  await fileStore.writeBytes('file', Uint8Array.of(1, 2, 3));
+  const reader = await fileStore.openReader('file');
+
+  const bytes = await reader.read(1, 10).finally(reader.close);
+
+  expect([...bytes]).toEqual([2, 3]);
+});
+
+it('moves an incoming file into a directory that does not exist yet', async () => {
+  const uri = writeContainerFile('Caches/picked.pdf');
+
+  await createFileStore().moveIn(uri, 'sources/a.pdf');
+
+  expect(hasContainerFile('Documents/library/sources/a.pdf')).toBe(true);
+  expect(hasContainerFile('Caches/picked.pdf')).toBe(false);
+});
+
+it('copies over an existing file', async () => {
+  writeContainerFile('Documents/library/source', 'new content');
+  writeContainerFile('Documents/library/destination', 'old');
+  const fileStore = createFileStore();
+
+  await fileStore.copy('source', 'destination');
+
+  expect(await fileStore.getByteCount('destination')).toBe('new content'.length);
+});
+
+it('measures the root without the database beside it', async () => {
+  writeContainerFile('Documents/library/sources/a', '12345');
+  writeContainerFile('Documents/SQLite/library.db');
+
+  expect(await createFileStore().getByteCount('')).toBe(5);
+});
+
+it('lists no entries for a missing directory', async () => {
+  expect(await createFileStore().list('missing')).toEqual([]);
+});
+
+it('deletes a missing path without an error', async () => {
+  await expect(createFileStore().delete('missing')).resolves.toBeUndefined();
+});
+
+it('reports a write that fails on a full disk as storage full', async () => {
+  device.availableByteCount = 0;
+
+  await expect(createFileStore().writeBytes('file', Uint8Array.of(1))).rejects.toThrow(
+    StorageFullError,
+  );
+});
+
+it('keeps the original error when the disk has space', async () => {
+  await expect(createFileStore().move('missing', 'file')).rejects.toThrow('ENOENT');
+});
+
+it.each([
+  'Caches/DocumentPicker/a.pdf',
+  'tmp/app.wristfolio-Inbox/a.pdf',
+  'Documents/DOCUMENT_SCAN_0_20270110_120000.jpg',
+  'AppGroup/shared-file',
+])('clears the external copy %s', async (path) => {
+  writeContainerFile(path);
+
+  await createFileStore().clearExternalCopies();
+
+  expect(hasContainerFile(path)).toBe(false);
+});
+
+it.each([
+  'Documents/SQLite/library.db',
+  'Documents/library/sources/a.pdf',
+  'AppGroup/.metadata.plist',
+  'AppGroup/Library/Preferences/group.plist',
+])('keeps %s when it clears external copies', async (path) => {
+  writeContainerFile(path);
+
+  await createFileStore().clearExternalCopies();
+
+  expect(hasContainerFile(path)).toBe(true);
+});

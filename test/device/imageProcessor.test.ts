@@ -1,0 +1,100 @@
+import { ImageManipulator } from 'expo-image-manipulator';
+
+import { createImageProcessor } from '@/lib/device/imageProcessor';
+import { StorageFullError } from '@/lib/features/errors/storageFull';
+
+import { hasContainerFile, setUpContainer, writeContainerFile } from './support/deviceContainer';
+import { device } from './support/fakeExpoFileSystem';
+
+jest.mock('expo-file-system', () => jest.requireActual('./support/fakeExpoFileSystem'));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+}));
+
+const TRANSFORM = {
+  rotation: 90,
+  crop: { x: 0, y: 0, width: 1500, height: 2000 },
+  outputSize: { width: 375, height: 500 },
+  isGrayscale: true,
+  encoding: { format: 'jpeg', quality: 0.6 },
+};
+
+setUpContainer();
+
+function createSubject({ saveError } = {}) {
+  const steps = [];
+  const allocations = { count: 0, peakCount: 0 };
+  const allocate = (members) => {
+    allocations.count += 1;
+    allocations.peakCount = Math.max(allocations.peakCount, allocations.count);
+    return { ...members, release: () => (allocations.count -= 1) };
+  };
+  const recordStep = (name) => (argument) => steps.push([name, argument]);
+  const saveAsync = async (options) => {
+    if (saveError) throw saveError;
+    steps.push(['save', options]);
+    return { uri: writeContainerFile('Caches/output.jpg') };
+  };
+  ImageManipulator.manipulate.mockImplementation(() =>
+    allocate({
+      crop: recordStep('crop'),
+      resize: recordStep('resize'),
+      rotate: recordStep('rotate'),
+      renderAsync: async () => allocate({ saveAsync }),
+    }),
+  );
+  const imageProcessor = createImageProcessor({
+    getImageSize: async () => ({ width: 4000, height: 3000 }),
+    async decodeImage(_uri, sampleSize, isGrayscale) {
+      steps.push(['decode', { sampleSize, isGrayscale }]);
+      return allocate({ width: 4000 / sampleSize, height: 3000 / sampleSize });
+    },
+  });
+  return { imageProcessor, steps, allocations };
+}
+
+it('crops and scales the subsampled bitmap, and rotates it last', async () => {
+  const { imageProcessor, steps } = createSubject();
+
+  await imageProcessor.transformImage('file:///photo.heic', TRANSFORM);
+
+  expect(steps).toEqual([
+    ['decode', { sampleSize: 4, isGrayscale: true }],
+    ['crop', { originX: 0, originY: 375, width: 500, height: 375 }],
+    ['resize', { width: 500, height: 375 }],
+    ['rotate', 90],
+    ['save', { format: 'jpeg', compress: 0.6 }],
+  ]);
+});
+
+it('releases every bitmap when saving fails', async () => {
+  const { imageProcessor, allocations } = createSubject({ saveError: new Error('Encoder failed') });
+
+  await expect(imageProcessor.transformImage('file:///a', TRANSFORM)).rejects.toThrow(
+    'Encoder failed',
+  );
+
+  expect(allocations.count).toBe(0);
+});
+
+it('holds the three native objects of one image at a time', async () => {
+  const { imageProcessor, allocations } = createSubject();
+
+  await Promise.all(
+    ['a', 'b', 'c'].map((name) => imageProcessor.transformImage(`file:///${name}`, TRANSFORM)),
+  );
+
+  expect(allocations.peakCount).toBe(3);
+});
+
+it('discards an output that a full disk may have truncated', async () => {
+  const { imageProcessor } = createSubject();
+  device.availableByteCount = 0;
+
+  await expect(imageProcessor.transformImage('file:///a', TRANSFORM)).rejects.toThrow(
+    StorageFullError,
+  );
+
+  expect(hasContainerFile('Caches/output.jpg')).toBe(false);
+});

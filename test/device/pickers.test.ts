@@ -1,0 +1,52 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import scannerPlugin from 'react-native-document-scanner-plugin';
+
+import { documentScanner } from '@/lib/device/camera';
+import { filePicker, photoPicker } from '@/lib/device/pickers';
+
+jest.mock('expo-camera', () => ({}));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({ Paths: { basename: (uri) => uri.split('/').pop() } }));
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('react-native-document-scanner-plugin', () => ({ scanDocument: jest.fn() }));
+
+it('returns no files when the document picker is cancelled', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await filePicker.pickDocuments()).toEqual([]);
+});
+
+it('names a picked document as the user knows it', async () => {
+  getDocumentAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///cache/1.pdf', name: 'Lease.pdf', size: 0 }],
+  });
+
+  expect(await filePicker.pickDocuments()).toEqual([
+    { uri: 'file:///cache/1.pdf', name: 'Lease.pdf' },
+  ]);
+});
+
+it('asks for photos in the order of selection, without re-encoding', async () => {
+  launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  await photoPicker.pickPhotos();
+
+  expect(launchImageLibraryAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ orderedSelection: true, quality: 1 }),
+  );
+});
+
+it('names a photo after its URI when the library gives no name', async () => {
+  launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///cache/1.heic', fileName: null }],
+  });
+
+  expect(await photoPicker.pickPhotos()).toMatchObject([{ name: '1.heic' }]);
+});
+
+it('returns no pages when the scanner is cancelled', async () => {
+  scannerPlugin.scanDocument.mockResolvedValue({ status: 'cancel' });
+
+  expect(await documentScanner.scanPages()).toEqual([]);
+});

@@ -1,0 +1,129 @@
+import { addEventListener, getLinkingURL } from 'expo-linking';
+import { ShareIntentModule } from 'expo-share-intent';
+import { Platform } from 'react-native';
+
+import { createShareReceiver } from '@/lib/device/shareReceiver';
+import { redirectSystemPath } from '@/lib/navigation/redirectSystemPath';
+
+import { createFakeAppLifecycle } from './support/fakeAppLifecycle';
+
+jest.mock('expo-linking', () => ({ addEventListener: jest.fn(), getLinkingURL: jest.fn() }));
+jest.mock('expo-share-intent', () => ({
+  parseShareIntent: jest.requireActual('expo-share-intent').parseShareIntent,
+  getShareExtensionKey: () => 'wristfolioShareKey',
+  ShareIntentModule: {
+    addListener: jest.fn(),
+    getShareIntent: jest.fn(),
+    clearShareIntent: jest.fn(),
+  },
+}));
+
+const SHARE_URL = 'wristfolio://dataUrl=wristfolioShareKey?nonce=1B9D6BCD-BBFD#file';
+const IOS_SHARE = JSON.stringify({
+  files: [{ path: 'file:///group/1', fileName: 'Ticket #1.pdf', mimeType: 'application/pdf' }],
+});
+
+function createSubject({ platform = 'ios', launchUrl = null } = {}) {
+  jest.clearAllMocks();
+  jest.replaceProperty(Platform, 'OS', platform);
+  getLinkingURL.mockReturnValue(launchUrl);
+  const appLifecycle = createFakeAppLifecycle();
+  const shareReceiver = createShareReceiver(appLifecycle);
+  const [[, onChange]] = ShareIntentModule.addListener.mock.calls;
+  return { shareReceiver, appLifecycle, receiveShare: (value) => onChange({ value }) };
+}
+
+function collectShares(shareReceiver) {
+  const shares = [];
+  shareReceiver.subscribe((files) => shares.push(files));
+  return shares;
+}
+
+it('keeps a share that arrives after the last listener has left', () => {
+  const { shareReceiver, receiveShare } = createSubject();
+  const unsubscribe = shareReceiver.subscribe(() => undefined);
+  unsubscribe();
+
+  receiveShare(IOS_SHARE);
+
+  expect(collectShares(shareReceiver)).toEqual([
+    [{ uri: 'file:///group/1', name: 'Ticket #1.pdf' }],
+  ]);
+});
+
+it('delivers a kept share once', () => {
+  const { shareReceiver, receiveShare } = createSubject();
+  receiveShare(IOS_SHARE);
+
+  collectShares(shareReceiver);
+
+  expect(collectShares(shareReceiver)).toEqual([]);
+});
+
+it("clears the share extension's list of files", () => {
+  createSubject().receiveShare(IOS_SHARE);
+
+  expect(ShareIntentModule.clearShareIntent).toHaveBeenCalledWith('wristfolioShareKey');
+});
+
+it('delivers the cached copies of an Android share in order', () => {
+  const { shareReceiver, receiveShare } = createSubject({ platform: 'android' });
+  const file = {
+    contentUri: 'content://provider/1',
+    fileName: 'a.pdf',
+    mimeType: 'application/pdf',
+  };
+
+  receiveShare({
+    files: [
+      { ...file, filePath: '/cache/2' },
+      { ...file, filePath: '/cache/1' },
+    ],
+  });
+
+  expect(collectShares(shareReceiver)[0].map(({ uri }) => uri)).toEqual([
+    'file:///cache/2',
+    'file:///cache/1',
+  ]);
+});
+
+it('ignores a share without files', () => {
+  const { shareReceiver, receiveShare } = createSubject({ platform: 'android' });
+
+  receiveShare({ text: 'hello' });
+
+  expect(collectShares(shareReceiver)).toEqual([]);
+});
+
+it('requests the share that launched the iOS app', () => {
+  createSubject({ launchUrl: SHARE_URL });
+
+  expect(ShareIntentModule.getShareIntent.mock.calls).toEqual([[SHARE_URL]]);
+});
+
+it('passes only a well-formed share URL to the iOS module', () => {
+  createSubject();
+  const [[, onUrl]] = addEventListener.mock.calls;
+
+  for (const url of ['wristfolio://settings', SHARE_URL.replace('#file', ''), SHARE_URL])
+    onUrl({ url });
+
+  expect(ShareIntentModule.getShareIntent.mock.calls).toEqual([[SHARE_URL]]);
+});
+
+it('requests a waiting Android share at launch and on each return', () => {
+  const { appLifecycle } = createSubject({ platform: 'android' });
+
+  appLifecycle.setState('background');
+  appLifecycle.setState('active');
+
+  expect(ShareIntentModule.getShareIntent).toHaveBeenCalledTimes(2);
+});
+
+it.each([
+  [{ path: SHARE_URL, initial: true }, '/'],
+  [{ path: SHARE_URL, initial: false }, null],
+  [{ path: 'wristfolio://settings', initial: false }, 'wristfolio://settings'],
+])('redirects %o to %s', (link, expectedPath) => {
+  expect(redirectSystemPath(link)).toBe(expectedPath);
+});

@@ -1,0 +1,135 @@
+import * as watchConnectivity from 'react-native-watch-connectivity';
+
+import { unpairedWatchLink } from '@/lib/device/android/watchLink';
+import { createWatchLink } from '@/lib/device/ios/watchLink';
+
+import { waitUntil } from '../support/waitUntil';
+import { createFakeAppLifecycle } from './support/fakeAppLifecycle';
+
+jest.mock('react-native-watch-connectivity', () => ({
+  getIsPaired: jest.fn(),
+  getIsWatchAppInstalled: jest.fn(),
+  getReachability: jest.fn(),
+  startFileTransfer: jest.fn(),
+  transferUserInfo: jest.fn(),
+  updateApplicationContext: jest.fn(),
+  watchEvents: { addListener: jest.fn() },
+}));
+
+const METADATA = { itemId: 'item-1', revision: 1_800_000_000_000 };
+
+function createSubject({ isPaired = true, isAppInstalled = true } = {}) {
+  jest.clearAllMocks();
+  const nativeListeners = {};
+  watchConnectivity.watchEvents.addListener.mockImplementation((name, listener) => {
+    nativeListeners[name] = listener;
+  });
+  watchConnectivity.getIsPaired.mockResolvedValue(isPaired);
+  watchConnectivity.getIsWatchAppInstalled.mockResolvedValue(isAppInstalled);
+  watchConnectivity.getReachability.mockResolvedValue(false);
+  const appLifecycle = createFakeAppLifecycle();
+  return { watchLink: createWatchLink(appLifecycle), nativeListeners, appLifecycle };
+}
+
+function collectEvents(watchLink) {
+  const events = [];
+  watchLink.subscribe((event) => events.push(event));
+  return events;
+}
+
+it('delivers each user info that arrived before the subscription', () => {
+  const { watchLink, nativeListeners } = createSubject();
+  nativeListeners['user-info']([{ json: 'first' }, { json: 'second' }]);
+
+  const events = collectEvents(watchLink);
+
+  expect(events).toEqual([
+    { type: 'messageReceived', json: 'first' },
+    { type: 'messageReceived', json: 'second' },
+  ]);
+});
+
+it('ignores a dictionary without a JSON string', () => {
+  const { watchLink, nativeListeners } = createSubject();
+  const events = collectEvents(watchLink);
+
+  nativeListeners.message({ json: 7 }, null);
+
+  expect(events).toEqual([]);
+});
+
+it('answers a message that expects a reply', () => {
+  const { nativeListeners } = createSubject();
+  const reply = jest.fn();
+
+  nativeListeners.message({ json: '{}', id: 'message-1' }, reply);
+
+  expect(reply).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  ['progress', 'transferProgressed'],
+  ['finished', 'transferFinished'],
+  ['error', 'transferFailed'],
+])("reports the file event %s as %s, with the transfer's metadata", async (type, expectedType) => {
+  const { watchLink, nativeListeners } = createSubject();
+  const events = collectEvents(watchLink);
+  await watchLink.transferFile('file:///item.json', METADATA);
+  const [[, metadata]] = watchConnectivity.startFileTransfer.mock.calls;
+
+  nativeListeners.file({ type, metadata });
+
+  expect(events).toEqual([{ type: expectedType, metadata: METADATA }]);
+});
+
+it.each(['paired', 'installed', 'reachability', 'session-became-inactive'])(
+  'reads the whole state again on the event %s',
+  async (eventName) => {
+    const { watchLink, nativeListeners } = createSubject();
+    const events = collectEvents(watchLink);
+
+    nativeListeners[eventName]();
+    await waitUntil(() => events.length > 0);
+
+    const state = { isPaired: true, isAppInstalled: true, isReachable: false };
+    expect(events).toEqual([{ type: 'stateChanged', state }]);
+  },
+);
+
+it('reads the state again when the app returns to the foreground', async () => {
+  const { watchLink, appLifecycle } = createSubject();
+  const events = collectEvents(watchLink);
+
+  appLifecycle.setState('active');
+  await waitUntil(() => events.length > 0);
+
+  expect(events).toMatchObject([{ type: 'stateChanged' }]);
+});
+
+it.each(['transferUserInfo', 'updateApplicationContext'])(
+  '%s sends the single key json',
+  async (method) => {
+    const { watchLink } = createSubject();
+
+    await watchLink[method]('{}');
+
+    expect(watchConnectivity[method]).toHaveBeenCalledWith({ json: '{}' });
+  },
+);
+
+it.each([{ isPaired: false }, { isAppInstalled: false }])(
+  'starts no transfer when %o',
+  async (state) => {
+    const { watchLink } = createSubject(state);
+
+    await expect(watchLink.transferFile('file:///item.json', METADATA)).rejects.toThrow(
+      'Cannot transfer',
+    );
+
+    expect(watchConnectivity.startFileTransfer).not.toHaveBeenCalled();
+  },
+);
+
+it('is never paired on Android', async () => {
+  expect(await unpairedWatchLink.getState()).toMatchObject({ isPaired: false });
+});
