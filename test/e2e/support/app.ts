@@ -42,9 +42,10 @@ export class App {
   }
 
   /** From Page Review: saves the draft as a new document, and leaves the app on its Detail. */
-  async saveDraft(title: string) {
+  async saveDraft(title: string, categoryName?: string) {
     await this.tap('Save');
     await this.getByTestId('title-input').fill(title);
+    if (categoryName) await this.tap(categoryName, 'radio');
     await this.tap('Save');
     await expect(this.getByRole('button', 'Edit Pages')).toBeVisible();
   }

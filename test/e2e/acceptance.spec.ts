@@ -1,0 +1,110 @@
+import { dragTile, scanCodes, swipeLeft } from './support/gestures';
+import { expect, test } from './support/test';
+
+const RECOGNITION_TIMEOUT_MS = 60_000;
+
+test('Empty start', async ({ app }) => {
+  await expect(app.getByText('Scan or import your first document')).toBeVisible();
+  await expect(app.getByRole('button', 'Scan')).toBeVisible();
+  await expect(app.getByRole('button', 'Import')).toBeVisible();
+});
+
+test('Scan and save', async ({ app, device }) => {
+  await device.setState({ cameraPermission: 'granted' });
+
+  await app.tap('Scan');
+  await device.capturePages(3);
+  await expect(app.getByTestId('page-tile')).toHaveCount(3);
+  await app.tap('Page 2', 'checkbox');
+  await app.tap('Delete');
+  await app.saveDraft('Lease');
+  await app.tap('Back');
+
+  await expect(app.getDocumentCard('Lease')).toContainText('2 pages');
+});
+
+test('Reorder pages', async ({ app, inputFiles }) => {
+  // Each page is a QR code, so the test can read which one the carousel shows.
+  const pageValues = ['first', 'second', 'third'];
+  const pages = await Promise.all(pageValues.map((value) => inputFiles.createCodeImage(value)));
+  await app.createDocument('Three pages', pages);
+
+  await app.tap('Edit Pages');
+  await dragTile(app.getByRole('checkbox', 'Page 3'), app.getByRole('checkbox', 'Page 1'));
+  await app.tap('Save');
+
+  const carousel = app.getByRole('slider', 'Pages');
+  await expect.poll(() => scanCodes(carousel)).toEqual(['third']);
+  await swipeLeft(carousel);
+  await expect.poll(() => scanCodes(carousel)).toEqual(['first']);
+  await swipeLeft(carousel);
+  await expect.poll(() => scanCodes(carousel)).toEqual(['second']);
+});
+
+test('Recognize text', async ({ app, inputFiles }) => {
+  const text = 'The ferry leaves the harbor at noon';
+
+  await app.createDocument('Timetable', [await inputFiles.createTextImage(text)]);
+
+  await expect(app.getByTestId('page-text')).toContainText(text, {
+    timeout: RECOGNITION_TIMEOUT_MS,
+  });
+  await app.tap('Back');
+  await app.getByTestId('search-input').fill('ferry');
+  await expect(app.getByText('1 result')).toBeVisible();
+  await expect(app.getDocumentCard('Timetable')).toContainText('ferry');
+});
+
+test('Open a link from a code', async ({ app, device, inputFiles }) => {
+  const url = 'https://example.com/menu?table=4';
+  await app.createDocument('Menu', [await inputFiles.createCodeImage(url)]);
+
+  await app.tap(/^Codes/, 'tab');
+  await expect(app.getByTestId('code-format')).toHaveText('QR');
+  await app.tap('Open');
+
+  await expect(device.browserSheet).toContainText(url);
+});
+
+test('Denied camera', async ({ app, device, inputFiles }) => {
+  await device.setState({ cameraPermission: 'denied' });
+
+  await app.tap('Scan');
+
+  await expect(app.getByText('Wristfolio needs the camera to scan paper.')).toBeVisible();
+  await expect(app.getByRole('button', 'Open Settings')).toBeVisible();
+  await app.importFiles([await inputFiles.createPdf(1)]);
+  await expect(app.getByTestId('page-tile')).toHaveCount(1);
+});
+
+test('Delete a category', async ({ app, inputFiles }) => {
+  await app.openFromDrawer('Categories');
+  await app.tap('New category');
+  await app.getByRole('textbox', 'Name').fill('Travel');
+  await app.tap('Add category');
+  await app.openFromDrawer('Library');
+  for (const title of ['Visa', 'Hotel']) {
+    await app.importFiles([await inputFiles.createPdf(1)]);
+    await app.saveDraft(title, 'Travel');
+    await app.tap('Back');
+  }
+  await expect(app.getByTestId('document-card')).toContainText(['Travel', 'Travel']);
+
+  await app.openFromDrawer('Categories');
+  await app.tap('Delete Travel');
+  await app.tap('Delete');
+  await app.openFromDrawer('Library');
+
+  await expect(app.getByTestId('document-card')).toContainText(['Uncategorized', 'Uncategorized']);
+});
+
+test('Unreadable PDF', async ({ app, inputFiles }) => {
+  const pdf = await inputFiles.createPdf(1, { name: 'statement.pdf', userPassword: 'secret' });
+
+  await app.importFiles([pdf]);
+
+  await expect(app.getByText("This file can't be opened")).toBeVisible();
+  await expect(app.getByText('statement.pdf is protected by a password.')).toBeVisible();
+  await app.tap('Close');
+  await expect(app.getByText('Scan or import your first document')).toBeVisible();
+});

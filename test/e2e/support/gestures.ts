@@ -1,0 +1,42 @@
+import { expect, type Locator } from '@playwright/test';
+
+const POINTER_STEP_COUNT = 12;
+
+async function getCenter(locator: Locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Holds `tile` until it lifts, drags it onto `targetTile`, and drops it once that has made room. */
+export async function dragTile(tile: Locator, targetTile: Locator) {
+  const { mouse } = tile.page();
+  await tile.hover();
+  const [{ width }, target] = [await tile.boundingBox(), await getCenter(targetTile)];
+  const targetElement = await targetTile.elementHandle();
+  const targetBox = await targetElement.boundingBox();
+
+  await mouse.down();
+  await expect.poll(async () => (await tile.boundingBox()).width).toBeGreaterThan(width);
+  await mouse.move(target.x, target.y, { steps: POINTER_STEP_COUNT });
+  await expect.poll(() => targetElement.boundingBox()).not.toEqual(targetBox);
+  await mouse.up();
+}
+
+export async function swipeLeft(locator: Locator) {
+  const { mouse } = locator.page();
+  const { x, y, width, height } = await locator.boundingBox();
+  await mouse.move(x + width * 0.9, y + height / 2);
+  await mouse.down();
+  await mouse.move(x + width * 0.05, y + height / 2, { steps: POINTER_STEP_COUNT });
+  await mouse.up();
+}
+
+/** Decodes the codes that are on screen inside `locator`, as a scanner held to the phone would. */
+export async function scanCodes(locator: Locator): Promise<string[]> {
+  const screenshot = new Uint8Array(await locator.screenshot());
+  return locator.page().evaluate(async (png) => {
+    const uri = URL.createObjectURL(new Blob([png]));
+    const detections = await window.preview.runtime.codeDetector.detectCodes(uri);
+    return detections.map((detection) => detection.value);
+  }, screenshot);
+}
