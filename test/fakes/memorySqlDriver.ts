@@ -11,6 +11,8 @@ let sqlitePromise;
 export async function createMemorySqlDriver() {
   sqlitePromise ??= requireNatively('@sqlite.org/sqlite-wasm').default();
   const sqlite = await sqlitePromise;
+  // sqlite-wasm logs each error that it also throws, and the fault tests cause many.
+  sqlite.config.warn = () => {};
   const connection = new sqlite.oo1.DB(':memory:');
   return {
     ...createWasmSqlDriver(sqlite, connection),

@@ -1,0 +1,49 @@
+import { expect, test } from './support/test';
+
+const UNIQUE_WORD = 'zanzibarqux';
+
+/** Lists the preview's stored files that hold `word`, the database and its log among them. */
+async function findStoredWord(word) {
+  const matchingNames = JSON.stringify(localStorage).includes(word) ? ['localStorage'] : [];
+  const directories = [await navigator.storage.getDirectory()];
+  for (const directory of directories) {
+    for await (const entry of directory.values()) {
+      if (entry.kind === 'directory') directories.push(entry);
+      const text = entry.kind === 'file' ? await (await entry.getFile()).text() : '';
+      if (`${entry.name} ${text}`.toLowerCase().includes(word)) matchingNames.push(entry.name);
+    }
+  }
+  return matchingNames;
+}
+
+test.beforeEach(async ({ app, device, inputFiles, page }) => {
+  await app.createDocument(`Trip to ${UNIQUE_WORD}`, [
+    await inputFiles.createPdf([UNIQUE_WORD], { name: `${UNIQUE_WORD}.pdf` }),
+    await inputFiles.createCodeImage(UNIQUE_WORD),
+  ]);
+  await app.waitForRecognition();
+  await device.receiveSharedFile(() => app.tap('Share original'));
+  await app.tap('Sync to Watch');
+  await app.tap('Send');
+  await expect(app.getByRole('button', 'Edit Pages')).toBeVisible();
+  expect(await page.evaluate(findStoredWord, UNIQUE_WORD)).not.toEqual([]);
+});
+
+test('Delete leaves no byte of the document in storage', async ({ app, page }) => {
+  await app.tap('Delete');
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+
+  await expect(app.getByText('Scan or import your first document')).toBeVisible();
+  await expect.poll(() => page.evaluate(findStoredWord, UNIQUE_WORD)).toEqual([]);
+});
+
+test('Delete All Data leaves no byte of the document in storage', async ({ app, page }) => {
+  await app.tap('Back');
+  await app.openFromDrawer('Settings');
+
+  await app.tap('Delete All Data');
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete All Data' }).click();
+
+  await expect(app.getByText('All data deleted')).toBeVisible();
+  expect(await page.evaluate(findStoredWord, UNIQUE_WORD)).toEqual([]);
+});

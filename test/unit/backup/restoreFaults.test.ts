@@ -1,0 +1,36 @@
+import { createCategory } from '@/lib/features/categories/editCategories';
+import { sweepStorage } from '@/lib/features/storage/sweepStorage';
+import { exportBytes, restoreBytes } from '@/test/support/backups';
+import { FAULT_KINDS, runWithEachFault } from '@/test/support/faultInjection';
+import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
+import { seedDocument } from '@/test/support/seedDocument';
+import {
+  expectCurrentSearchIndex,
+  expectNoStrayOrMissingFile,
+} from '@/test/support/storeConsistency';
+import { createTestDependencies } from '@/test/support/testDependencies';
+
+it.each(FAULT_KINDS)('restores everything or nothing after %s at any write', async (kind) => {
+  const oldPhone = await createTestDependencies();
+  const category = await createCategory(oldPhone, 'Travel');
+  await seedDocument(oldPhone, { categoryId: category.id, pages: [{ text: 'Ferry' }] });
+  await seedDocument(oldPhone, { pages: [{ codes: [{ format: 'qr', value: 'SEAT-14A' }] }] });
+  const archiveBytes = await exportBytes(oldPhone);
+  const restoredSnapshot = await readLibrarySnapshot(oldPhone);
+
+  const faultCount = await runWithEachFault(kind, {
+    arrange: readLibrarySnapshot,
+    act: (dependencies) => restoreBytes(dependencies, archiveBytes),
+    async assert(dependencies, emptySnapshot, { error }) {
+      await sweepStorage(dependencies);
+
+      expect(await readLibrarySnapshot(dependencies)).toEqual(
+        error ? emptySnapshot : restoredSnapshot,
+      );
+      await expectNoStrayOrMissingFile(dependencies);
+      await expectCurrentSearchIndex(dependencies);
+    },
+  });
+
+  expect(faultCount).toBeGreaterThan(10);
+});

@@ -1,0 +1,114 @@
+import { createCategory } from '@/lib/features/categories/editCategories';
+import { listDrafts } from '@/lib/features/drafts/draftRows';
+import { storeLockEnabled } from '@/lib/features/lock/lockSetting';
+import { createRuntime } from '@/lib/features/runtime/runtime';
+import { deleteAllData, resumeDeleteAllData } from '@/lib/features/settings/deleteAllData';
+import { DEFAULT_SETTINGS, getSettings, updateSettings } from '@/lib/features/settings/settings';
+import { sweepStorage } from '@/lib/features/storage/sweepStorage';
+import { registerCleanup } from '@/test/support/cleanups';
+import { seedPdfDraft } from '@/test/support/drafts';
+import { FAULT_KINDS, runWithEachFault } from '@/test/support/faultInjection';
+import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
+import { seedDocument } from '@/test/support/seedDocument';
+import {
+  expectCurrentSearchIndex,
+  expectNoStrayOrMissingFile,
+  listStoredFiles,
+} from '@/test/support/storeConsistency';
+import { createTestDependencies } from '@/test/support/testDependencies';
+
+const EMPTY_STATE = { documents: [], categories: [], fileHashes: {}, drafts: [] };
+
+async function readState(dependencies) {
+  return {
+    ...(await readLibrarySnapshot(dependencies)),
+    drafts: await listDrafts(dependencies.database),
+  };
+}
+
+async function fillLibrary(dependencies) {
+  const category = await createCategory(dependencies, 'Zanzibar');
+  await seedDocument(dependencies, {
+    categoryId: category.id,
+    pages: [{ text: 'Zanzibar ferry' }],
+  });
+  await seedPdfDraft(dependencies, [{ embeddedText: 'Zanzibar' }], 'Zanzibar.pdf');
+  await updateSettings(dependencies, { diagnosticsEnabled: true });
+  return readState(dependencies);
+}
+
+it('leaves no word of the content in the database', async () => {
+  const dependencies = await createTestDependencies();
+  await fillLibrary(dependencies);
+
+  await deleteAllData(dependencies);
+
+  expect(Buffer.from(dependencies.sqlDriver.exportBytes()).toString('latin1')).not.toMatch(
+    /anzibar/,
+  );
+});
+
+it('leaves no file', async () => {
+  const dependencies = await createTestDependencies();
+  await fillLibrary(dependencies);
+
+  await deleteAllData(dependencies);
+
+  expect(listStoredFiles(dependencies)).toEqual([]);
+});
+
+it('resets the settings', async () => {
+  const dependencies = await createTestDependencies();
+  await fillLibrary(dependencies);
+
+  await deleteAllData(dependencies);
+
+  expect(await getSettings(dependencies)).toEqual(DEFAULT_SETTINGS);
+});
+
+it('turns the app lock off', async () => {
+  const dependencies = await createTestDependencies();
+  await storeLockEnabled(dependencies, true);
+  const runtime = await createRuntime(dependencies);
+  registerCleanup(runtime.stopBackgroundWork);
+
+  await runtime.deleteAllData();
+
+  expect(runtime.appLock.getState().isEnabled).toBe(false);
+});
+
+it('finishes at the next launch after a kill', async () => {
+  const dependencies = await createTestDependencies();
+  await fillLibrary(dependencies);
+  const failAsKilled = () => Promise.reject(new Error('The process was killed'));
+  const { fileStore } = dependencies;
+  const deleteUntilKilled = async (path) =>
+    (await fileStore.exists('delete-all-data.marker')) ? failAsKilled() : fileStore.delete(path);
+  await deleteAllData({
+    ...dependencies,
+    database: { runTransaction: failAsKilled },
+    fileStore: { ...fileStore, delete: deleteUntilKilled },
+  }).catch(() => undefined);
+
+  const runtime = await createRuntime(dependencies);
+
+  expect(await readState(runtime)).toEqual(EMPTY_STATE);
+});
+
+it.each(FAULT_KINDS)('leaves the whole library or nothing after %s at any write', async (kind) => {
+  const faultCount = await runWithEachFault(kind, {
+    arrange: fillLibrary,
+    act: deleteAllData,
+    async assert(dependencies, previousState, { error }) {
+      await resumeDeleteAllData(dependencies);
+      await sweepStorage(dependencies);
+
+      const allowedStates = error ? [previousState, EMPTY_STATE] : [EMPTY_STATE];
+      expect(allowedStates).toContainEqual(await readState(dependencies));
+      await expectNoStrayOrMissingFile(dependencies);
+      await expectCurrentSearchIndex(dependencies);
+    },
+  });
+
+  expect(faultCount).toBeGreaterThan(10);
+});
