@@ -6,12 +6,9 @@ const ECI = { latin1: 3, shiftJis: 20, utf16BigEndian: 25, utf8: 26 } as const;
 type Eci = (typeof ECI)[keyof typeof ECI];
 
 // These patterns match byte strings.
-const DOUBLE_BYTE = String.raw`[\x81-\x9f\xe0-\xef][\x40-\x7e\x80-\xfc]`;
-const KATAKANA_BYTE = String.raw`[\xa1-\xdf]`;
-const DOUBLE_BYTE_PATTERN = new RegExp(DOUBLE_BYTE, 'g');
-const KATAKANA_PATTERN = new RegExp(KATAKANA_BYTE, 'g');
+const DOUBLE_BYTE_PATTERN = /[\x81-\x9f\xe0-\xef][\x40-\x7e\x80-\xfc]/g;
+const KATAKANA_PATTERN = /[\xa1-\xdf]/g;
 const C1_CONTROL_PATTERN = /[\x80-\x9f]/;
-const LATIN1_SYMBOL_PATTERN = /[\xa0-\xbf\xd7\xf7]/g;
 
 /** Returns `D` per double-byte character, `K` per half-width katakana and `a` per ASCII byte. */
 function classifyShiftJisCharacters(byteString: string): string | null {
@@ -51,17 +48,15 @@ function findActualEci(bytes: Uint8Array, value: string): Eci | null {
   return classifyShiftJisCharacters(byteString) === valueClasses ? ECI.shiftJis : null;
 }
 
-/** Returns the character set that a ZXing-based scanner assumes for `bytes` without an ECI. */
+/** Returns the character set that zxing-cpp assumes for `bytes` without an ECI. */
 function predictAssumedEci(bytes: Uint8Array): Eci {
   if (decodeUtf8(bytes) !== null) return ECI.utf8;
   const byteString = toByteString(bytes);
   const classes = classifyShiftJisCharacters(byteString);
-  if (classes === null) return ECI.latin1;
-
-  const hasJapaneseWord = /DDD|KKK|^[aD]*KK[aD]*$/.test(classes);
-  const symbolCount = byteString.match(LATIN1_SYMBOL_PATTERN)?.length ?? 0;
-  const isUnlikelyLatin1 = C1_CONTROL_PATTERN.test(byteString) || symbolCount >= bytes.length / 10;
-  return hasJapaneseWord || isUnlikelyLatin1 ? ECI.shiftJis : ECI.latin1;
+  // Latin-1 text has no C1 controls, and rarely a run of three Shift JIS characters.
+  const isShiftJis =
+    classes !== null && (C1_CONTROL_PATTERN.test(byteString) || /DDD|KKK/.test(classes));
+  return isShiftJis ? ECI.shiftJis : ECI.latin1;
 }
 
 /**

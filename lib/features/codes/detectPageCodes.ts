@@ -19,12 +19,19 @@ import { hasSamePayload } from './payload';
 export type FoundCode = Omit<DetectedCode, 'id' | 'documentId' | 'pageId'>;
 
 const MAX_ENLARGED_PIXEL_COUNT = 1e6;
+// Of the code's length.
+const MIN_RETRY_THICKNESS_RATIO = 0.1;
 
 /** Enlarging separates modules of about one pixel. Reducing averages out noise and blur. */
-function listScanSizes(page: Page): Size[] {
-  const size = limitPixelCount(getEditedSize(page), MAX_ENGINE_PIXEL_COUNT);
+function listRetrySizes(size: Size): Size[] {
   const isSmall = size.width * size.height <= MAX_ENLARGED_PIXEL_COUNT;
-  return [size, scaleSize(size, isSmall ? 2 : 0.5)];
+  return (isSmall ? [2, 0.5] : [0.5]).map((scale) => scaleSize(size, scale));
+}
+
+/** In a hard image, a linear code that only a few scan lines agree on is often misread. */
+function isReliableRetry({ format, bounds: { width, height } }: CodeDetection): boolean {
+  const thicknessRatio = Math.min(width, height) / Math.max(width, height);
+  return !isLinearFormat(format) || thicknessRatio >= MIN_RETRY_THICKNESS_RATIO;
 }
 
 function containsCenter(outer: Rectangle, inner: Rectangle): boolean {
@@ -37,7 +44,9 @@ function containsCenter(outer: Rectangle, inner: Rectangle): boolean {
 function isFalsePositive(code: FoundCode, codes: readonly FoundCode[]): boolean {
   return (
     isLinearFormat(code.format) &&
-    codes.some(({ format, bounds }) => !isLinearFormat(format) && containsCenter(bounds, code.bounds))
+    codes.some(
+      ({ format, bounds }) => !isLinearFormat(format) && containsCenter(bounds, code.bounds),
+    )
   );
 }
 
@@ -58,21 +67,31 @@ function toFoundCode({ payloadBytes, bounds, ...fields }: CodeDetection, size: S
   };
 }
 
+function listDistinctCodes(detections: readonly CodeDetection[], size: Size): FoundCode[] {
+  return detections
+    .map((detection) => toFoundCode(detection, size))
+    .filter((code, _index, codes) => !isFalsePositive(code, codes))
+    .sort((first, second) => first.bounds.y - second.bounds.y || first.bounds.x - second.bounds.x)
+    .filter(
+      (code, index, codes) => !codes.slice(0, index).some((other) => hasSamePayload(other, code)),
+    );
+}
+
 /** Returns each distinct code of the page once, from top to bottom. */
 export async function detectPageCodes(
   dependencies: EngineImageDependencies & Dependencies<'codeDetector'>,
   page: Page,
 ): Promise<FoundCode[]> {
-  for (const size of listScanSizes(page)) {
-    const detections = await withEngineImage(dependencies, page, size, (uri) =>
-      dependencies.codeDetector.detectCodes(uri),
-    );
-    if (detections.length === 0) continue;
-    return detections
-      .map((detection) => toFoundCode(detection, size))
-      .filter((code, _index, codes) => !isFalsePositive(code, codes))
-      .sort((first, second) => first.bounds.y - second.bounds.y || first.bounds.x - second.bounds.x)
-      .filter((code, index, codes) => codes.findIndex((other) => hasSamePayload(other, code)) === index);
+  const detectAtSize = (size: Size): Promise<CodeDetection[]> =>
+    withEngineImage(dependencies, page, size, (uri) => dependencies.codeDetector.detectCodes(uri));
+
+  const fullSize = limitPixelCount(getEditedSize(page), MAX_ENGINE_PIXEL_COUNT);
+  const detections = await detectAtSize(fullSize);
+  if (detections.length > 0) return listDistinctCodes(detections, fullSize);
+
+  for (const size of listRetrySizes(fullSize)) {
+    const retryDetections = (await detectAtSize(size)).filter(isReliableRetry);
+    if (retryDetections.length > 0) return listDistinctCodes(retryDetections, size);
   }
   return [];
 }

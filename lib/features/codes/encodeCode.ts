@@ -1,5 +1,3 @@
-import type { CodeFormat } from '@/lib/services/codeDetector';
-
 import { getEncoderInput } from './encoderInput';
 import type { ModuleMatrix } from './moduleMatrix';
 import type { CodeContent } from './payload';
@@ -7,10 +5,12 @@ import type { CodeContent } from './payload';
 /** `sbs` has the widths of a linear symbol's bars and spaces. `pixs` has modules, row by row. */
 type RawSymbol = { sbs: number[] } | { pixs: number[]; pixx: number; pixy: number };
 
-/** Encoder options in order of preference. A later entry holds a payload that an earlier cannot. */
-const SYMBOL_OPTIONS: Partial<Record<CodeFormat, object[]>> = {
-  qr: [{ eclevel: 'M' }, { eclevel: 'L' }],
-  aztec: [{ eclevel: 23 }, { eclevel: 5 }],
+/** Each encoder's options in order of preference. A later entry holds a longer payload. */
+const SYMBOL_OPTIONS: Record<string, object[]> = {
+  qrcode: [{ eclevel: 'M' }, { eclevel: 'L' }],
+  azteccode: [{ eclevel: 23 }, { eclevel: 5 }],
+  // By default, a short payload would get a size of ordinary Data Matrix.
+  datamatrixrectangularextension: [{ version: '20x36' }, { version: '26x64' }],
   // The default is about three times as wide as high, which leaves tiny modules on a watch.
   pdf417: [3, 4, 6, 8, 12, 16].map((columns) => ({ columns })),
 };
@@ -40,7 +40,7 @@ export async function encodeCode(code: CodeContent): Promise<ModuleMatrix | null
   // The encoder is about 2 MB of code, which must not be evaluated at launch.
   const { default: bwipJs } = await import('bwip-js/generic');
 
-  for (const options of SYMBOL_OPTIONS[code.format] ?? [{}]) {
+  for (const options of SYMBOL_OPTIONS[input.bcid] ?? [{}]) {
     try {
       const [matrix] = bwipJs.raw({ ...input, ...options }).map(toModuleMatrix);
       if (matrix && matrix.rows.length <= matrix.columnCount) return matrix;

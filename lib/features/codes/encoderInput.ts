@@ -34,9 +34,12 @@ const RETAIL_DIGIT_COUNTS: Partial<Record<CodeFormat, number>> = {
 };
 
 // ISO/IEC 15424 identifiers.
-const GS1_IDENTIFIERS = [']C1', ']Q3', ']Q4', ']d2', ']d5', ']z1', ']z4'];
+const GS1_IDENTIFIERS = [']C1', ']Q3', ']Q4', ']d2', ']d5', ']d8', ']z1', ']z4'];
 // Other identifiers mark what the payload alone does not reproduce, such as a part of a sequence.
-const PLAIN_IDENTIFIER_PATTERN = /^\](A[0145]|C0|Q[12]|d[14]|z[03]|L[012])$/;
+const PLAIN_IDENTIFIER_PATTERN = /^\](A[0145]|C0|Q[12]|d[147]|z[03]|L[012])$/;
+
+// Data Matrix Rectangular Extension, which scanners report apart from Data Matrix.
+const DMRE_IDENTIFIERS = [']d7', ']d8'];
 
 const GROUP_SEPARATOR = '\x1d';
 
@@ -53,13 +56,14 @@ function getCode39Input(text: string, identifier: string): EncoderInput | null {
 
 /** Returns null if the payload is not known exactly or its kind cannot be reproduced. */
 export function getEncoderInput(code: CodeContent): EncoderInput | null {
-  const bcid = ENCODER_NAMES[code.format];
+  const identifier = code.symbologyIdentifier ?? '';
+  const isDmre = DMRE_IDENTIFIERS.includes(identifier);
+  const bcid = isDmre ? 'datamatrixrectangularextension' : ENCODER_NAMES[code.format];
   const digitCount = RETAIL_DIGIT_COUNTS[code.format];
   // The encoder would take a shorter value and append a check digit.
   if (digitCount) return code.value.length === digitCount ? { bcid, text: code.value } : null;
 
   const bytes = getPayloadBytes(code);
-  const identifier = code.symbologyIdentifier ?? '';
   const isGs1 = GS1_IDENTIFIERS.includes(identifier);
   const isPlain = identifier === '' || PLAIN_IDENTIFIER_PATTERN.test(identifier);
   if (!bytes?.length || !(isGs1 || isPlain)) return null;

@@ -9,12 +9,18 @@ import {
 import { countWords } from './words';
 
 const MIN_PROSE_WORD_COUNT = 3;
-const MIN_COLUMN_LINE_COUNT = 3;
+const MIN_PROSE_LINE_COUNT = 3;
 const MIN_PROSE_LINE_RATIO = 0.5;
 // Wrapped lines are nearly as wide as their column. The cells of a table are not.
 const MIN_FILL_RATIO = 0.75;
-// In line heights: how far a column's heading or last line can be from its prose.
-const COLUMN_MARGIN = 2.5;
+
+const MIN_LIST_LINE_COUNT = 5;
+const MIN_LIST_WORDED_RATIO = 0.75;
+const MIN_TABLE_ALIGNED_RATIO = 0.8;
+
+// Both in line heights.
+const MAX_CELL_OFFSET = 0.25;
+const MAX_COLUMN_GAP = 2.5;
 
 export interface ColumnSplit {
   above: TextLine[];
@@ -23,49 +29,74 @@ export interface ColumnSplit {
   below: TextLine[];
 }
 
-function isProseColumn(lines: readonly TextLine[], proseLines: ReadonlySet<TextLine>): boolean {
-  const widths = lines.filter((line) => proseLines.has(line)).map((line) => line.bounds.width);
+interface MeasuredLine extends TextLine {
+  wordCount: number;
+}
+
+function isProse(lines: readonly MeasuredLine[]): boolean {
+  const proseLines = lines.filter((line) => line.wordCount >= MIN_PROSE_WORD_COUNT);
+  const widths = proseLines.map((line) => line.bounds.width);
   const minWidth = MIN_FILL_RATIO * getQuantile(widths, 0.75);
   const fullLineCount = widths.filter((width) => width >= minWidth).length;
-  return fullLineCount >= Math.max(MIN_COLUMN_LINE_COUNT, MIN_PROSE_LINE_RATIO * lines.length);
+  return fullLineCount >= Math.max(MIN_PROSE_LINE_COUNT, MIN_PROSE_LINE_RATIO * lines.length);
 }
 
-/** Splits lines, sorted from the top, into the runs between those that cross `gutterX`. */
-function listUncrossedRuns(lines: readonly TextLine[], gutterX: number): TextLine[][] {
-  const runs: TextLine[][] = [[]];
+function isList(lines: readonly MeasuredLine[]): boolean {
+  const wordedCount = lines.filter((line) => line.wordCount > 0).length;
+  return wordedCount >= Math.max(MIN_LIST_LINE_COUNT, MIN_LIST_WORDED_RATIO * lines.length);
+}
+
+function countAlignedLines(lines: readonly TextLine[], others: readonly TextLine[]): number {
+  const centerYs = others.map((line) => getCenterY(line.bounds));
+  return lines.filter(({ bounds }) =>
+    centerYs.some((y) => Math.abs(y - getCenterY(bounds)) <= MAX_CELL_OFFSET * bounds.height),
+  ).length;
+}
+
+/** Two lists whose lines align are a table, such as a form's labels and values. */
+function areSeparateColumns(left: MeasuredLine[], right: MeasuredLine[]): boolean {
+  if (isProse(left) && isProse(right)) return true;
+  if (!isList(left) || !isList(right)) return false;
+  const rowCount = Math.min(left.length, right.length);
+  return countAlignedLines(left, right) < MIN_TABLE_ALIGNED_RATIO * rowCount;
+}
+
+/** Splits lines, sorted from the top, at each line that crosses `gutterX` and at each wide gap. */
+function listRegions(lines: MeasuredLine[], gutterX: number, maxGap: number): MeasuredLine[][] {
+  const regions: MeasuredLine[][] = [];
+  let regionBottom = -Infinity;
   for (const line of lines) {
-    if (line.bounds.x < gutterX && getRight(line.bounds) > gutterX) runs.push([]);
-    else runs.at(-1)?.push(line);
+    const { bounds } = line;
+    if (bounds.x < gutterX && getRight(bounds) > gutterX) {
+      regionBottom = -Infinity;
+      continue;
+    }
+    if (bounds.y - regionBottom > maxGap) regions.push([]);
+    regions.at(-1)?.push(line);
+    regionBottom = Math.max(regionBottom, bounds.y + bounds.height);
   }
-  return runs;
+  return regions;
 }
 
-/** Finds the largest region with prose on both sides of a vertical gutter. */
+/** Finds the largest region with a column of text on each side of a vertical gutter. */
 export function findColumnSplit(unsortedLines: readonly TextLine[]): ColumnSplit | null {
-  const lines = sortFromTop(unsortedLines);
-  const lineHeight = Math.max(1, getMedianHeight(lines));
-  const margin = COLUMN_MARGIN * lineHeight;
-  const proseLines = new Set(lines.filter(({ text }) => countWords(text) >= MIN_PROSE_WORD_COUNT));
-  const gutterXs = new Set([...proseLines].map(({ bounds }) => Math.floor(bounds.x) - 1));
+  const lines = sortFromTop(unsortedLines).map((line) => ({
+    ...line,
+    wordCount: countWords(line.text),
+  }));
+  const maxGap = MAX_COLUMN_GAP * getMedianHeight(lines);
+  const gutterXs = new Set(lines.map(({ bounds }) => Math.floor(bounds.x)));
 
   let bestSplit: ColumnSplit | null = null;
   let bestLineCount = 0;
   for (const gutterX of gutterXs) {
-    for (const run of listUncrossedRuns(lines, gutterX)) {
-      if (run.length <= bestLineCount) continue;
-      const proseYs = run.flatMap((line) => (proseLines.has(line) ? getCenterY(line.bounds) : []));
-      const top = Math.min(...proseYs) - margin;
-      const bottom = Math.max(...proseYs) + margin;
-      const region = run.filter(({ bounds }) => {
-        return getCenterY(bounds) >= top && getCenterY(bounds) <= bottom;
-      });
+    for (const region of listRegions(lines, gutterX, maxGap)) {
+      if (region.length <= bestLineCount) continue;
       const left = region.filter(({ bounds }) => bounds.x < gutterX);
       const right = region.filter(({ bounds }) => bounds.x >= gutterX);
-      const [firstLine] = region;
-      if (!firstLine || region.length <= bestLineCount) continue;
-      if (!isProseColumn(left, proseLines) || !isProseColumn(right, proseLines)) continue;
+      if (!areSeparateColumns(left, right)) continue;
 
-      const startIndex = lines.indexOf(firstLine);
+      const startIndex = lines.findIndex((line) => line === region[0]);
       const below = lines.slice(startIndex + region.length);
       bestSplit = { above: lines.slice(0, startIndex), left, right, below };
       bestLineCount = region.length;

@@ -1,0 +1,320 @@
+import { listCodes } from '@/lib/features/codes/codeRows';
+import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
+import { ALL_DOCUMENTS } from '@/lib/features/library/libraryFilter';
+import { listPages, replacePage } from '@/lib/features/pages/pageRows';
+import { RETRY_DELAY_MS } from '@/lib/features/recognition/backgroundLoop';
+import { createRecognitionQueue } from '@/lib/features/recognition/recognitionQueue';
+import {
+  getRecognitionSummary,
+  retryRecognition,
+} from '@/lib/features/recognition/recognitionStatus';
+import { searchDocuments } from '@/lib/features/search/searchDocuments';
+import { TEMPORARY_DIRECTORY } from '@/lib/features/storage/directories';
+import { registerCleanup } from '@/test/support/cleanups';
+import { seedDocument } from '@/test/support/seedDocument';
+import { createTestDependencies } from '@/test/support/testDependencies';
+import { waitUntil } from '@/test/support/waitUntil';
+
+const TICKET = { text: 'Gate B12', codes: [{ format: 'qr', value: 'admit-one' }] };
+const EMBEDDED_TEXT = 'The tenant shall pay the rent on the first day. '.repeat(3).trim();
+
+let dependencies;
+let queue;
+let recognizeLines;
+
+beforeEach(async () => {
+  dependencies = await createTestDependencies();
+  recognizeLines = jest.spyOn(dependencies.textRecognizer, 'recognizeLines');
+  queue = createRecognitionQueue(dependencies);
+  registerCleanup(queue.stop);
+});
+
+async function saveDocument(pages) {
+  const { document } = await seedDocument(dependencies, { pages, isRecognized: false });
+  dependencies.events.emit('documentsChanged', { documentIds: [document.id] });
+  return document.id;
+}
+
+async function editFirstPage(documentId, changes) {
+  const [page] = await listPages(dependencies.database, documentId);
+  const editedPage = { ...page, ...changes, ocrStatus: 'pending', codeScanStatus: 'pending' };
+  await dependencies.database.runTransaction((transaction) => replacePage(transaction, editedPage));
+  dependencies.events.emit('documentsChanged', { documentIds: [documentId] });
+}
+
+async function runQueue() {
+  await queue.start();
+  await queue.waitUntilIdle();
+}
+
+async function listTexts(documentId) {
+  return (await listPages(dependencies.database, documentId)).map((page) => page.ocrText);
+}
+
+function getSummary(documentId) {
+  return getRecognitionSummary(dependencies.database, documentId);
+}
+
+/** Runs `interruption` inside the next OCR call, which then returns one line: "stale". */
+function interruptNextOcr(interruption) {
+  recognizeLines.mockImplementationOnce(async () => {
+    await interruption();
+    const bounds = { x: 0, y: 0, width: 100, height: 20 };
+    return [{ text: 'stale', bounds, confidence: 1, language: null }];
+  });
+}
+
+function recordChangedDocumentIds() {
+  const documentIds = [];
+  dependencies.events.on('recognitionChanged', ({ documentId }) => documentIds.push(documentId));
+  return documentIds;
+}
+
+describe('results', () => {
+  it.each(['gate', 'admit'])('make a newly saved page searchable by "%s"', async (query) => {
+    await runQueue();
+
+    const documentId = await saveDocument([TICKET]);
+    await queue.waitUntilIdle();
+
+    const search = { query, filter: ALL_DOCUMENTS };
+    const result = await searchDocuments(dependencies.database, search, { offset: 0, limit: 9 });
+    expect(result.documentIds).toEqual([documentId]);
+  });
+
+  it('list a code once for each page that has it', async () => {
+    const documentId = await saveDocument([TICKET, {}, TICKET]);
+
+    await runQueue();
+
+    const pages = await listPages(dependencies.database, documentId);
+    const codes = await listCodes(dependencies.database, documentId);
+    expect(codes.map((code) => code.pageId)).toEqual([pages[0].id, pages[2].id]);
+  });
+
+  it('keep the id of a code that is found again', async () => {
+    const documentId = await saveDocument([TICKET]);
+    await runQueue();
+    const [code] = await listCodes(dependencies.database, documentId);
+
+    await editFirstPage(documentId, { rotation: 90 });
+    await queue.waitUntilIdle();
+
+    expect(await listCodes(dependencies.database, documentId)).toMatchObject([{ id: code.id }]);
+  });
+
+  it('lose a code that an edit cut off', async () => {
+    const documentId = await saveDocument([TICKET]);
+    await runQueue();
+    dependencies.codeDetector.detectCodes = async () => [];
+
+    await editFirstPage(documentId, { crop: { x: 0, y: 0, width: 500, height: 500 } });
+    await queue.waitUntilIdle();
+
+    expect(await listCodes(dependencies.database, documentId)).toEqual([]);
+  });
+
+  it('leave no temporary image, even after a failure', async () => {
+    await saveDocument([TICKET, TICKET]);
+    recognizeLines.mockRejectedValueOnce(new Error('Engine failure'));
+
+    await runQueue();
+
+    expect(await dependencies.fileStore.list(TEMPORARY_DIRECTORY)).toEqual([]);
+  });
+});
+
+describe('order', () => {
+  it("finds all of a document's codes before any text", async () => {
+    const documentId = await saveDocument([TICKET, TICKET]);
+    let summary;
+    interruptNextOcr(async () => (summary = await getSummary(documentId)));
+
+    await runQueue();
+
+    expect(summary).toMatchObject({ codeScanStatus: 'done', ocrStatus: 'running' });
+  });
+
+  it('recognizes a ticket before the rest of a manual that was saved first', async () => {
+    const manualId = await saveDocument(Array(5).fill(TICKET));
+    let ticketId;
+    let changedIds;
+    interruptNextOcr(async () => {
+      ticketId = await saveDocument([TICKET]);
+      changedIds = recordChangedDocumentIds();
+    });
+
+    await runQueue();
+
+    expect(changedIds.slice(0, 4)).toEqual([manualId, ticketId, ticketId, manualId]);
+  });
+
+  it('stores embedded text while an image step is still running', async () => {
+    await saveDocument([TICKET]);
+    let texts;
+    interruptNextOcr(async () => {
+      const pdfId = await saveDocument([{ embeddedText: EMBEDDED_TEXT }]);
+      await waitUntil(async () => (await getSummary(pdfId)).ocrStatus === 'done');
+      texts = await listTexts(pdfId);
+    });
+
+    await runQueue();
+
+    expect(texts).toEqual([EMBEDDED_TEXT]);
+  });
+
+  it('runs OCR only on the PDF page that has just a stamp', async () => {
+    const documentId = await saveDocument([
+      { embeddedText: EMBEDDED_TEXT, text: 'From OCR' },
+      { embeddedText: 'Received 10 Jan', text: 'From OCR' },
+    ]);
+
+    await runQueue();
+
+    expect(await listTexts(documentId)).toEqual([EMBEDDED_TEXT, 'From OCR']);
+  });
+
+  it('lets a timer run between two steps', async () => {
+    await saveDocument([TICKET]);
+    const log = [];
+    dependencies.events.on('recognitionChanged', () => {
+      log.push('step');
+      setTimeout(() => log.push('timer'), 0);
+    });
+
+    await runQueue();
+
+    expect(log.slice(0, 3)).toEqual(['step', 'timer', 'step']);
+  });
+});
+
+describe('a change during recognition', () => {
+  it('drops the text of a page that was edited', async () => {
+    const documentId = await saveDocument([TICKET]);
+    interruptNextOcr(() => editFirstPage(documentId, { rotation: 90 }));
+
+    await runQueue();
+
+    expect(await listTexts(documentId)).toEqual([TICKET.text]);
+  });
+
+  it('drops the text of a document that was deleted', async () => {
+    const documentId = await saveDocument([TICKET]);
+    let changedIds;
+    interruptNextOcr(async () => {
+      await deleteDocuments(dependencies, [documentId]);
+      changedIds = recordChangedDocumentIds();
+    });
+
+    await runQueue();
+
+    expect(changedIds).toEqual([]);
+  });
+});
+
+describe('a failure', () => {
+  it('of one page leaves the text of the others', async () => {
+    const documentId = await saveDocument([{ text: 'One' }, { text: 'Two' }]);
+    recognizeLines.mockRejectedValueOnce(new Error('Engine failure'));
+
+    await runQueue();
+
+    expect(await listTexts(documentId)).toEqual(['', 'Two']);
+    expect(await getSummary(documentId)).toMatchObject({
+      ocrStatus: 'failed',
+      ocrFailedPageCount: 1,
+      codeScanStatus: 'done',
+    });
+  });
+
+  it('is redone alone by Retry', async () => {
+    const documentId = await saveDocument([{ text: 'One' }, { text: 'Two' }]);
+    recognizeLines.mockRejectedValueOnce(new Error('Engine failure'));
+    await runQueue();
+    recognizeLines.mockClear();
+
+    await retryRecognition(dependencies, documentId);
+    await queue.waitUntilIdle();
+
+    expect(await listTexts(documentId)).toEqual(['One', 'Two']);
+    expect(recognizeLines).toHaveBeenCalledTimes(1);
+  });
+
+  it('to write an image to full storage offers Retry', async () => {
+    const documentId = await saveDocument([TICKET]);
+    jest.spyOn(dependencies.fileStore, 'moveIn').mockRejectedValue(new Error('ENOSPC'));
+
+    await runQueue();
+
+    expect(await getSummary(documentId)).toMatchObject({
+      ocrStatus: 'failed',
+      codeScanStatus: 'failed',
+    });
+  });
+
+  it('to write to a full database pauses the queue, which resumes later', async () => {
+    const documentId = await saveDocument([TICKET]);
+    const runTransaction = jest.spyOn(dependencies.database, 'runTransaction');
+    runTransaction.mockRejectedValue(new Error('SQLITE_FULL'));
+    await runQueue();
+    expect(runTransaction).toHaveBeenCalledTimes(1);
+    runTransaction.mockRestore();
+
+    dependencies.clock.advance(RETRY_DELAY_MS);
+    await queue.waitUntilIdle();
+
+    expect(await listTexts(documentId)).toEqual([TICKET.text]);
+  });
+});
+
+describe('an interruption', () => {
+  it('by a restart redoes only the unfinished pages', async () => {
+    const finishedPage = { text: 'Redone', ocrText: 'Kept', ocrStatus: 'done' };
+    const documentId = await saveDocument([finishedPage, { text: 'Two', ocrStatus: 'running' }]);
+
+    await runQueue();
+
+    expect(await listTexts(documentId)).toEqual(['Kept', 'Two']);
+  });
+
+  it('by a suspension is not a failure', async () => {
+    const documentId = await saveDocument([TICKET]);
+    interruptNextOcr(() => {
+      dependencies.appLifecycle.emit('background');
+      throw new Error('The request was cancelled');
+    });
+    await runQueue();
+
+    dependencies.appLifecycle.emit('active');
+    await queue.waitUntilIdle();
+
+    expect(await listTexts(documentId)).toEqual([TICKET.text]);
+  });
+
+  it('by stop ends after the current step', async () => {
+    const documentId = await saveDocument([TICKET, TICKET]);
+    interruptNextOcr(() => void queue.stop());
+
+    await runQueue();
+
+    expect(await getSummary(documentId)).toMatchObject({ ocrFinishedPageCount: 1 });
+  });
+});
+
+it('scans no table in full, so its cost does not grow with the library', async () => {
+  await saveDocument([TICKET, { embeddedText: EMBEDDED_TEXT }]);
+  const query = jest.spyOn(dependencies.sqlDriver, 'query');
+  await runQueue();
+  const statements = [...query.mock.calls];
+
+  const plans = await Promise.all(
+    statements.map(([sql, parameters]) =>
+      dependencies.sqlDriver.query(`EXPLAIN QUERY PLAN ${sql}`, parameters),
+    ),
+  );
+
+  const scans = plans.flat().filter(({ detail }) => detail.startsWith('SCAN'));
+  expect(new Set(scans.map(({ detail }) => detail.split(' ').at(-1)))).toEqual(
+    new Set(['pages_awaiting_code_scan', 'pages_awaiting_ocr']),
+  );
+});

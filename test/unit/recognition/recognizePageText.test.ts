@@ -1,0 +1,115 @@
+import { recognizePageText } from '@/lib/features/recognition/recognizePageText';
+import { seedDocument } from '@/test/support/seedDocument';
+import { createTestDependencies } from '@/test/support/testDependencies';
+
+function createLine(text, fields = {}) {
+  const bounds = { x: 0, y: 100, width: 300, height: 20 };
+  return { text, bounds, confidence: 0.9, language: null, ...fields };
+}
+
+/** `getLines` stands for the engine. It gets the transform that produced the engine's image. */
+async function recognizePage(pageFields, getLines) {
+  const dependencies = await createTestDependencies();
+  const { pages } = await seedDocument(dependencies, { pages: [pageFields] });
+  const transformImage = jest.spyOn(dependencies.imageProcessor, 'transformImage');
+  dependencies.textRecognizer.recognizeLines = async () =>
+    getLines(transformImage.mock.lastCall[1]);
+
+  const pageText = await recognizePageText(dependencies, pages[0]);
+  return { ...pageText, transforms: transformImage.mock.calls.map(([, transform]) => transform) };
+}
+
+it('reads an upright page once', async () => {
+  const { transforms } = await recognizePage({}, () => [createLine('Lease')]);
+
+  expect(transforms).toHaveLength(1);
+});
+
+it.each([
+  [90, 'nothing', []],
+  [180, 'doubtful text', [createLine('aSe37 lequapisay', { confidence: 0.3 })]],
+  [180, 'inverted lines', [createLine('Lease, inverted', { angle: 179 })]],
+  [
+    270,
+    'vertical lines',
+    [createLine('Lease, turned', { bounds: { x: 0, y: 0, width: 20, height: 300 } })],
+  ],
+])(
+  'finds text at %i degrees where other rotations give %s',
+  async (uprightRotation, _description, otherLines) => {
+    const { ocrText } = await recognizePage({}, ({ rotation }) =>
+      rotation === uprightRotation ? [createLine('Residential Lease')] : otherLines,
+    );
+
+    expect(ocrText).toBe('Residential Lease');
+  },
+);
+
+it('keeps the text of a faint upright page', async () => {
+  const { ocrText } = await recognizePage({}, ({ rotation }) => [
+    createLine(rotation === 0 ? 'Faint' : 'noise', { confidence: rotation === 0 ? 0.4 : 0.42 }),
+  ]);
+
+  expect(ocrText).toBe('Faint');
+});
+
+it('rotates the crop with the page', async () => {
+  const crop = { x: 10, y: 20, width: 300, height: 400 };
+
+  const { transforms } = await recognizePage(
+    { sourceWidth: 1000, sourceHeight: 2000, crop },
+    () => [],
+  );
+
+  expect(transforms.map((transform) => [transform.rotation, transform.crop])).toEqual([
+    [0, crop],
+    [90, { x: 1580, y: 10, width: 400, height: 300 }],
+    [270, { x: 20, y: 690, width: 400, height: 300 }],
+    [180, { x: 690, y: 1580, width: 300, height: 400 }],
+  ]);
+});
+
+it('scales a 48-megapixel photo down', async () => {
+  const photo = { sourceWidth: 6000, sourceHeight: 8000 };
+
+  const { transforms } = await recognizePage(photo, () => [createLine('Lease')]);
+
+  expect(transforms[0].outputSize).toEqual({ width: 3062, height: 4082 });
+});
+
+describe('a receipt ten times as long as wide', () => {
+  const receipt = { sourceWidth: 1500, sourceHeight: 15_000 };
+  const lineTops = Array.from({ length: 300 }, (_, index) => index * 50 - 10).slice(1);
+
+  function getVisibleLines({ crop }) {
+    return lineTops
+      .filter((top) => top >= crop.y && top + 40 <= crop.y + crop.height)
+      .map((top) =>
+        createLine(`Item ${top}`, { bounds: { x: 0, y: top - crop.y, width: 300, height: 40 } }),
+      );
+  }
+
+  it('is read at its full width', async () => {
+    const { transforms } = await recognizePage(receipt, getVisibleLines);
+
+    expect(transforms.map(({ outputSize }) => outputSize.width)).toEqual(Array(5).fill(1500));
+  });
+
+  it('has each line once and in order', async () => {
+    const { ocrText } = await recognizePage(receipt, getVisibleLines);
+
+    expect(ocrText.split('\n')).toEqual(lineTops.map((top) => `Item ${top}`));
+  });
+});
+
+it.each([
+  [['en', 'de', 'de'], 'de'],
+  [['und', 'und', 'fr'], 'fr'],
+  [[null], null],
+])('gives lines in %j the language %s', async (languages, expectedLanguage) => {
+  const { ocrLanguage } = await recognizePage({}, () =>
+    languages.map((language) => createLine('Text', { language })),
+  );
+
+  expect(ocrLanguage).toBe(expectedLanguage);
+});
