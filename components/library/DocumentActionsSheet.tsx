@@ -61,7 +61,7 @@ export function DocumentActionsSheet({
         />
         <ActionRow
           label={libraryStrings.select}
-          icon="checkbox-multiple-marked-outline"
+          icon="check-circle-outline"
           color="primaryText"
           onPress={() => closeAndRun(onSelect)}
         />

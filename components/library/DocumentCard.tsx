@@ -1,6 +1,6 @@
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
@@ -60,6 +60,8 @@ export const DocumentCard = memo(function DocumentCard({
   onAction,
 }: DocumentCardProps): ReactNode {
   const palette = usePalette();
+  // Large text fits fewer words on a line, and the highlighted match must stay visible.
+  const lineCount = Math.max(2, Math.round(2 * useWindowDimensions().fontScale));
   const { clock } = useRuntime();
   const { id, title, categoryId, isFavorite, snippet } = item;
   const isRecognizing = useIsRecognizing(id);
@@ -108,14 +110,14 @@ export const DocumentCard = memo(function DocumentCard({
           style={styles.thumbnail}
         />
         <View style={styles.text}>
-          <AppText variant="rowTitle" numberOfLines={2}>
+          <AppText variant="rowTitle" numberOfLines={lineCount}>
             <HighlightedText text={title} matches={item.titleMatches} />
           </AppText>
           <AppText variant="secondary" color="textSecondary">
             {details.join(' · ')}
           </AppText>
           {snippet && (
-            <AppText variant="secondary" numberOfLines={2}>
+            <AppText variant="secondary" numberOfLines={lineCount}>
               <AppText variant="secondaryStrong">{getSnippetSource(snippet)}</AppText>{' '}
               <HighlightedText text={snippet.text} matches={snippet.matches} />
             </AppText>

@@ -66,11 +66,7 @@ export function DocumentList({
   const formatCount = isSearch ? libraryStrings.resultCount : commonStrings.documentCount;
   const header = (
     <>
-      {!isSearch && (
-        <View style={styles.banner}>
-          <DraftBanner />
-        </View>
-      )}
+      {!isSearch && <DraftBanner />}
       <SectionHeader
         label={formatCount(totalCount)}
         trailing={
@@ -78,7 +74,7 @@ export function DocumentList({
             {!isSearch && <SortButton />}
             <IconButton
               label={libraryStrings.selectDocuments}
-              icon="checkbox-multiple-marked-outline"
+              icon="check-circle-outline"
               color="primaryText"
               isDisabled={selectedIds !== undefined}
               onPress={onSelect}
@@ -110,7 +106,6 @@ export function DocumentList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER, paddingBottom: 6 },
-  banner: { paddingTop: 2 },
+  content: { paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: 6 },
   headerActions: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 4 },
 });
