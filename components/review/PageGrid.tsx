@@ -1,4 +1,5 @@
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
@@ -41,6 +42,17 @@ export function PageGrid({
   const { haptics } = useRuntime();
   const { width } = useWindowDimensions();
   const items = useMemo<GridItem[]>(() => [...pages, ADD_PAGES_KEY], [pages]);
+  const [mountCount, setMountCount] = useState(0);
+  const hasDragged = useRef(false);
+
+  // On iOS, an item that was dragged gets stuck in its next drag once the screen has been covered:
+  // https://github.com/MatiPl01/react-native-sortables/issues/349
+  useFocusEffect(
+    useCallback(() => {
+      if (hasDragged.current) setMountCount((count) => count + 1);
+      hasDragged.current = false;
+    }, []),
+  );
 
   const renderItem = useCallback<SortableGridRenderItem<GridItem>>(
     ({ item, index }) =>
@@ -61,6 +73,7 @@ export function PageGrid({
 
   return (
     <Sortable.Grid
+      key={mountCount}
       data={items}
       keyExtractor={getItemKey}
       renderItem={renderItem}
@@ -71,7 +84,10 @@ export function PageGrid({
       dragActivationDelay={DRAG_DELAY_MS}
       scrollableRef={scrollRef}
       inactiveItemOpacity={1}
-      onDragStart={() => haptics.play('drag')}
+      onDragStart={() => {
+ hasDragged.current = true;
+ haptics.play('drag');
+}}
       onOrderChange={() => haptics.play('selection')}
       onDragEnd={({ key, fromIndex, toIndex }) => {
         if (toIndex !== fromIndex) onMove(key, toIndex);

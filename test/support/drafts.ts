@@ -32,3 +32,30 @@ export async function storeEdits({ database }, draft, edits) {
 export function listIds(entities) {
   return entities.map((entity) => entity.id);
 }
+
+/** Holds the rendering of `pausedIndex` in each PDF until `resume`. `paused` resolves on arrival. */
+export function pausePdfRendering({ pdfRenderer }, pausedIndex) {
+  let resume;
+  let reportPause;
+  const resumed = new Promise((resolve) => (resume = resolve));
+  const paused = new Promise((resolve) => (reportPause = resolve));
+  overridePdf({ pdfRenderer }, (pdf) => ({
+    async renderPage(pageIndex, size) {
+      if (pageIndex === pausedIndex) {
+        reportPause();
+        await resumed;
+      }
+      return pdf.renderPage(pageIndex, size);
+    },
+  }));
+  return { paused, resume };
+}
+
+/** Replaces methods of each PDF that opens. `createOverrides` receives the original. */
+export function overridePdf({ pdfRenderer }, createOverrides) {
+  const { openPdf } = pdfRenderer;
+  pdfRenderer.openPdf = async (uri) => {
+    const { pdf } = await openPdf(uri);
+    return { status: 'open', pdf: { ...pdf, ...createOverrides(pdf) } };
+  };
+}

@@ -5,7 +5,7 @@ import { getEmbeddedText, listDrafts } from '@/lib/features/drafts/draftRows';
 import { importFiles } from '@/lib/features/import/importFiles';
 import { getVariantPath } from '@/lib/features/pages/pageFiles';
 import { encodeFakeImage, encodeFakePdf } from '@/test/fakes/fakeFiles';
-import { createImageFile, createLockedPdfFile, createPdfFile } from '@/test/support/drafts';
+import { createImageFile, createLockedPdfFile, createPdfFile, overridePdf } from '@/test/support/drafts';
 import { listStoredFiles } from '@/test/support/storeConsistency';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
@@ -45,15 +45,6 @@ beforeEach(async () => {
 
 function importBytes(name, bytes) {
   return importFiles(dependencies, [dependencies.createIncomingFile(name, bytes)]);
-}
-
-/** Replaces methods of each PDF that opens. `createOverrides` receives the original. */
-function overridePdf(createOverrides) {
-  const { openPdf } = dependencies.pdfRenderer;
-  dependencies.pdfRenderer.openPdf = async (uri) => {
-    const { pdf } = await openPdf(uri);
-    return { status: 'open', pdf: { ...pdf, ...createOverrides(pdf) } };
-  };
 }
 
 describe('file type', () => {
@@ -136,7 +127,7 @@ describe('refusals', () => {
 
   it('renders no page of a PDF over the page limit', async () => {
     const renderPage = jest.fn();
-    overridePdf(() => ({ renderPage }));
+    overridePdf(dependencies, () => ({ renderPage }));
 
     await importFiles(dependencies, [createPdfFile(dependencies, 201)]);
 
@@ -165,7 +156,7 @@ describe('refusals', () => {
   });
 
   it('removes the earlier pages of a PDF that fails midway', async () => {
-    overridePdf((pdf) => ({
+    overridePdf(dependencies, (pdf) => ({
       renderPage: (pageIndex, size) =>
         pageIndex === 2 ? Promise.reject(new Error('Bad stream')) : pdf.renderPage(pageIndex, size),
     }));
@@ -230,7 +221,7 @@ describe('pages', () => {
   });
 
   it('imports a page whose text layer cannot be read', async () => {
-    overridePdf(() => ({ getPageText: () => Promise.reject(new Error('Bad font')) }));
+    overridePdf(dependencies, () => ({ getPageText: () => Promise.reject(new Error('Bad font')) }));
 
     const { draft } = await importFiles(dependencies, [createPdfFile(dependencies)]);
 
@@ -239,7 +230,7 @@ describe('pages', () => {
 
   it('reports each of 200 pages before it renders the next', async () => {
     const renderPage = jest.fn();
-    overridePdf((pdf) => ({ renderPage: renderPage.mockImplementation(pdf.renderPage) }));
+    overridePdf(dependencies, (pdf) => ({ renderPage: renderPage.mockImplementation(pdf.renderPage) }));
     const renderCounts = [];
 
     await importFiles(dependencies, [createPdfFile(dependencies, 200)], {

@@ -1,0 +1,104 @@
+import { expect, test } from './support/test';
+
+async function listSavedHeadings(page) {
+  const rows = await page.evaluate(() =>
+    window.preview.runtime.database.query(
+      'SELECT embedded_text AS text FROM pages ORDER BY order_index',
+    ),
+  );
+  return rows.map(({ text }) => text.match(/Sheet \d+/)[0]);
+}
+
+async function dragBy(page, source, x, y) {
+  await source.hover();
+  const box = await source.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(box.x + box.width / 2 + x, box.y + box.height / 2 + y, { steps: 8 });
+  await page.mouse.up();
+}
+
+test('saves several files as separate documents', async ({ app, inputFiles }) => {
+  await app.importFiles([
+    await inputFiles.createPdf(2, { name: 'Lease.pdf' }),
+    await inputFiles.createPdf(1, { name: 'Ticket.pdf' }),
+  ]);
+  await app.tap('Save');
+
+  await app.tap('Save as separate documents', 'switch');
+  await app.tap('Use file names as titles', 'switch');
+  await app.tap('Save');
+
+  await expect(app.getDocumentCard('Lease')).toContainText('2 pages');
+  await expect(app.getDocumentCard('Ticket')).toContainText('1 page');
+});
+
+test('restores a deleted page at its index on Undo', async ({ app, inputFiles, page }) => {
+  await app.importFiles([await inputFiles.createPdf(3)]);
+  await app.tap('Page 2', 'checkbox');
+  await app.tap('Delete');
+  await expect(app.getByText('1 page deleted')).toBeVisible();
+  await expect(app.getByRole('button', 'Save')).toBeEnabled();
+
+  await app.tap('Undo');
+
+  await app.saveDraft('Manual');
+  expect(await listSavedHeadings(page)).toEqual(['Sheet 1', 'Sheet 2', 'Sheet 3']);
+});
+
+test('leaves cropped text out of recognition', async ({ app, inputFiles, page }) => {
+  const text = `Confidential header${'\n'.repeat(10)}Public footer`;
+  await app.importFiles([await inputFiles.createTextImage(text)]);
+  await app.tap('Crop');
+
+  await dragBy(page, app.getByTestId('crop-handle-top'), 0, 120);
+  await app.tap('Done');
+
+  await app.saveDraft('Notice');
+  await expect(app.getByTestId('page-text')).toContainText('Public footer', { timeout: 60_000 });
+  await expect(app.getByTestId('page-text')).not.toContainText('Confidential');
+});
+
+test('offers the draft with its typed title after a restart', async ({ app, inputFiles, page }) => {
+  await app.importFiles([await inputFiles.createPdf(2)]);
+  await app.tap('Save');
+  await app.getByTestId('title-input').fill('Half typed');
+  // The query waits for the write that stores the title.
+  await page.evaluate(() => window.preview.runtime.database.query('SELECT 1'));
+
+  await app.launch();
+  await app.tap('Continue');
+
+  await expect(app.getByTestId('page-tile')).toHaveCount(2);
+  await app.tap('Save');
+  await expect(app.getByTestId('title-input')).toHaveValue('Half typed');
+});
+
+test('saves the kept draft once storage has room', async ({ app, device, inputFiles }) => {
+  await app.importFiles([await inputFiles.createPdf(1)]);
+  await app.tap('Save');
+  await device.setState({ isStorageFull: true });
+  await app.tap('Save');
+  await expect(app.getByText('Not enough storage')).toBeVisible();
+
+  await device.setState({ isStorageFull: false });
+  await app.tap('Save');
+
+  await expect(app.getByRole('button', 'Edit Pages')).toBeVisible();
+});
+
+test('opens a share that arrived during Edit Pages afterwards', async ({ app, device, inputFiles }) => {
+  await app.createDocument('Manual', [await inputFiles.createPdf(3)]);
+  await app.tap('Edit Pages');
+  await app.tap('Page 1', 'checkbox');
+  await app.tap('Delete');
+  await device.shareFiles([await inputFiles.createPdf(1)]);
+  await expect(app.getByText('File received')).toBeVisible();
+
+  await app.tap('Save');
+
+  await expect(app.getByRole('heading', 'Review pages')).toBeVisible();
+  await app.saveDraft('Ticket');
+  await app.tap('Back');
+  await expect(app.getDocumentCard('Manual')).toContainText('2 pages');
+  await expect(app.getDocumentCard('Ticket')).toContainText('1 page');
+});

@@ -1,0 +1,266 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { listDrafts } from '@/lib/features/drafts/draftRows';
+import { draftRoutes } from '@/lib/navigation/draftRoutes';
+import {
+  createImageFile,
+  createLockedPdfFile,
+  createPdfFile,
+  pausePdfRendering,
+  seedPdfDraft,
+} from '@/test/support/drafts';
+import { renderApp } from '@/test/support/renderApp';
+import { createTestDependencies } from '@/test/support/testDependencies';
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestDependencies();
+});
+
+async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+async function renderDraft(getPath, pageCount = 3) {
+  const draft = await seedPdfDraft(services, pageCount, 'Lease 2027.pdf');
+  renderApp(services, getPath(draft.id, draft.pages[0].id));
+  return draft;
+}
+
+async function importFromLibrary(files) {
+  services.filePicker.pickDocuments.mockResolvedValue(files);
+  renderApp(services);
+  await press('Import');
+  await press('Files');
+}
+
+async function readStoredPages() {
+  const [draft] = await listDrafts(services.database);
+  return draft.pages;
+}
+
+const listDocuments = () => services.database.query('SELECT title FROM documents');
+
+describe('Scan', () => {
+  it('asks for the camera on first use, then reviews the scanned pages', async () => {
+    services.cameraPermission.getStatus.mockResolvedValue('undetermined');
+    services.documentScanner.scanPages.mockResolvedValue([createImageFile(services)]);
+
+    renderApp(services, '/scan');
+
+    expect(await screen.findByTestId('page-tile')).toBeOnTheScreen();
+    expect(services.cameraPermission.request).toHaveBeenCalledTimes(1);
+  });
+
+  it('opens Settings when the camera is denied', async () => {
+    services.cameraPermission.getStatus.mockResolvedValue('denied');
+    renderApp(services, '/scan');
+
+    await press('Open Settings');
+
+    expect(services.cameraPermission.openSettings).toHaveBeenCalled();
+  });
+
+  it('scans once the app returns with camera access', async () => {
+    services.cameraPermission.getStatus.mockResolvedValueOnce('denied');
+    services.documentScanner.scanPages.mockResolvedValue([createImageFile(services)]);
+    renderApp(services, '/scan');
+    await screen.findByText('Camera access is off');
+
+    await act(async () => services.appLifecycle.emit('active'));
+
+    expect(await screen.findByTestId('page-tile')).toBeOnTheScreen();
+  });
+
+  it('takes a plain photo when the scanner is unavailable', async () => {
+    services.documentScanner.scanPages.mockRejectedValue(new Error('No Play services'));
+    services.photoPicker.takePhoto.mockResolvedValue([createImageFile(services)]);
+    renderApp(services, '/scan');
+
+    await press('Take a photo');
+
+    expect(await screen.findByTestId('page-tile')).toBeOnTheScreen();
+  });
+
+  it('returns to the Library when the scan is cancelled', async () => {
+    renderApp(services, '/scan');
+
+    expect(await screen.findByText('Scan or import your first document')).toBeOnTheScreen();
+  });
+});
+
+describe('Import', () => {
+  it('names a refused file and its cause, and creates nothing', async () => {
+    await importFromLibrary([createLockedPdfFile(services)]);
+
+    expect(await screen.findByText("This file can't be opened")).toBeOnTheScreen();
+    expect(screen.getByText('statement.pdf is protected by a password.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+    await waitFor(async () => expect(await listDrafts(services.database)).toEqual([]));
+  });
+
+  it('shows the imported pages and the progress while the rest render', async () => {
+    pausePdfRendering(services, 1);
+
+    await importFromLibrary([createPdfFile(services, 200)]);
+
+    expect(await screen.findByText('Importing page 2 of 200')).toBeOnTheScreen();
+    expect(screen.getAllByTestId('page-tile')).toHaveLength(1);
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  it('removes the unfinished file on Cancel', async () => {
+    pausePdfRendering(services, 1);
+    await importFromLibrary([createPdfFile(services, 200)]);
+    await screen.findByText('Importing page 2 of 200');
+
+    await press('Cancel');
+
+    expect(await screen.findByText('No pages')).toBeOnTheScreen();
+  });
+
+  it('opens Page Review for a share that arrived before the launch', async () => {
+    services.shareReceiver.subscribe = (listener) => listener([createPdfFile(services)]);
+
+    renderApp(services);
+
+    expect(await screen.findByTestId('page-tile')).toBeOnTheScreen();
+  });
+});
+
+describe('Page Review', () => {
+  it('moves the selected page without dragging', async () => {
+    await renderDraft(draftRoutes.review);
+    await press('Page 3', 'checkbox');
+
+    await press('Move earlier');
+
+    expect((await readStoredPages()).map((page) => page.origin.pageIndex)).toEqual([0, 2, 1]);
+  });
+
+  it('moves a page by its accessibility action', async () => {
+    await renderDraft(draftRoutes.review);
+    const tile = await screen.findByRole('checkbox', { name: 'Page 1' });
+
+    await act(async () => fireEvent(tile, 'accessibilityAction', { nativeEvent: { actionName: 'moveLater' } }));
+
+    expect((await readStoredPages()).map((page) => page.origin.pageIndex)).toEqual([1, 0, 2]);
+  });
+
+  it('disables Save when no page is left', async () => {
+    await renderDraft(draftRoutes.review);
+    await press('Select all');
+
+    await press('Delete');
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  it('adds scanned pages to the draft', async () => {
+    services.documentScanner.scanPages.mockResolvedValue([createImageFile(services)]);
+    await renderDraft(draftRoutes.review);
+    await press('Add pages');
+
+    await press('Scan');
+
+    expect(await screen.findByText('4 pages')).toBeOnTheScreen();
+  });
+
+  it('asks before going back discards the draft', async () => {
+    await renderDraft(draftRoutes.review);
+    await screen.findByText('3 pages');
+
+    await act(async () => router.back());
+
+    expect(await screen.findByText('Discard these pages?')).toBeOnTheScreen();
+    expect(await readStoredPages()).toHaveLength(3);
+  });
+
+  it('deletes the draft on Discard', async () => {
+    await renderDraft(draftRoutes.review);
+    await press('Close');
+
+    await press('Discard');
+
+    expect(await screen.findByText('Scan or import your first document')).toBeOnTheScreen();
+    expect(await listDrafts(services.database)).toEqual([]);
+  });
+
+  it('explains a link to a draft that is gone', async () => {
+    renderApp(services, draftRoutes.review('unknown'));
+
+    expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
+  });
+});
+
+describe('Crop', () => {
+  it('crops without dragging', async () => {
+    const { pages } = await renderDraft(draftRoutes.crop);
+    await press('Left', 'radio');
+    await press('Crop more');
+
+    await press('Done');
+
+    expect((await readStoredPages())[0].crop.x).toBe(Math.round(pages[0].sourceWidth * 0.05));
+  });
+
+  it('keeps the whole page after Reset', async () => {
+    await renderDraft(draftRoutes.crop);
+    await press('Crop more');
+
+    await press('Reset');
+    await press('Done');
+
+    expect((await readStoredPages())[0].crop).toBeNull();
+  });
+});
+
+describe('Document Info', () => {
+  it("saves the file's name as the title after a tap on its chip", async () => {
+    await renderDraft(draftRoutes.documentInfo);
+    await press(/Lease 2027/);
+
+    await press('Save');
+
+    await screen.findByRole('button', { name: 'Edit Pages' });
+    expect(await listDocuments()).toEqual([{ title: 'Lease 2027' }]);
+  });
+
+  it('creates one document when Save is tapped twice', async () => {
+    await renderDraft(draftRoutes.documentInfo);
+    const saveButton = await screen.findByRole('button', { name: 'Save' });
+
+    await act(async () => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
+
+    await screen.findByRole('button', { name: 'Edit Pages' });
+    expect(await listDocuments()).toHaveLength(1);
+  });
+
+  it('refuses a title of spaces', async () => {
+    await renderDraft(draftRoutes.documentInfo);
+    const titleInput = await screen.findByTestId('title-input');
+    await act(async () => fireEvent.changeText(titleInput, '   '));
+
+    await press('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/title/i);
+    expect(await listDocuments()).toEqual([]);
+  });
+
+  it('keeps the draft when storage is full', async () => {
+    await renderDraft(draftRoutes.documentInfo);
+    await screen.findByTestId('title-input');
+    jest.spyOn(services.sqlDriver, 'run').mockRejectedValue(new Error('database or disk is full'));
+
+    await press('Save');
+
+    expect(await screen.findByText('Not enough storage')).toBeOnTheScreen();
+    expect(await readStoredPages()).toHaveLength(3);
+  });
+});
