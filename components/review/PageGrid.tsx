@@ -85,9 +85,9 @@ export function PageGrid({
       scrollableRef={scrollRef}
       inactiveItemOpacity={1}
       onDragStart={() => {
- hasDragged.current = true;
- haptics.play('drag');
-}}
+        hasDragged.current = true;
+        haptics.play('drag');
+      }}
       onOrderChange={() => haptics.play('selection')}
       onDragEnd={({ key, fromIndex, toIndex }) => {
         if (toIndex !== fromIndex) onMove(key, toIndex);

@@ -86,7 +86,11 @@ test('saves the kept draft once storage has room', async ({ app, device, inputFi
   await expect(app.getByRole('button', 'Edit Pages')).toBeVisible();
 });
 
-test('opens a share that arrived during Edit Pages afterwards', async ({ app, device, inputFiles }) => {
+test('opens a share that arrived during Edit Pages afterwards', async ({
+  app,
+  device,
+  inputFiles,
+}) => {
   await app.createDocument('Manual', [await inputFiles.createPdf(3)]);
   await app.tap('Edit Pages');
   await app.tap('Page 1', 'checkbox');

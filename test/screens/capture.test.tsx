@@ -145,7 +145,9 @@ describe('Page Review', () => {
     await renderDraft(draftRoutes.review);
     const tile = await screen.findByRole('checkbox', { name: 'Page 1' });
 
-    await act(async () => fireEvent(tile, 'accessibilityAction', { nativeEvent: { actionName: 'moveLater' } }));
+    await act(async () =>
+      fireEvent(tile, 'accessibilityAction', { nativeEvent: { actionName: 'moveLater' } }),
+    );
 
     expect((await readStoredPages()).map((page) => page.origin.pageIndex)).toEqual([1, 0, 2]);
   });

@@ -78,8 +78,8 @@ export async function runWithEachFault(kind: FaultKind, { arrange, act, assert }
       (reason) => reason,
     );
 
-    // SQLite drops the open transaction of a process that dies.
-    if (kind === 'kill') await dependencies.sqlDriver.execute('ROLLBACK').catch(() => undefined);
+    // SQLite drops the transaction of a dead process. SAVEPOINT opens one if none was left open.
+    if (kind === 'kill') await dependencies.sqlDriver.execute('SAVEPOINT reopen; ROLLBACK');
     const reopened = { ...dependencies, ...(await createDependencies(dependencies)) };
     try {
       await assert(reopened, context, { error, hasFired: hasFired() });

@@ -5,7 +5,12 @@ import { getEmbeddedText, listDrafts } from '@/lib/features/drafts/draftRows';
 import { importFiles } from '@/lib/features/import/importFiles';
 import { getVariantPath } from '@/lib/features/pages/pageFiles';
 import { encodeFakeImage, encodeFakePdf } from '@/test/fakes/fakeFiles';
-import { createImageFile, createLockedPdfFile, createPdfFile, overridePdf } from '@/test/support/drafts';
+import {
+  createImageFile,
+  createLockedPdfFile,
+  createPdfFile,
+  overridePdf,
+} from '@/test/support/drafts';
 import { listStoredFiles } from '@/test/support/storeConsistency';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
@@ -230,7 +235,9 @@ describe('pages', () => {
 
   it('reports each of 200 pages before it renders the next', async () => {
     const renderPage = jest.fn();
-    overridePdf(dependencies, (pdf) => ({ renderPage: renderPage.mockImplementation(pdf.renderPage) }));
+    overridePdf(dependencies, (pdf) => ({
+      renderPage: renderPage.mockImplementation(pdf.renderPage),
+    }));
     const renderCounts = [];
 
     await importFiles(dependencies, [createPdfFile(dependencies, 200)], {
