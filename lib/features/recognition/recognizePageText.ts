@@ -4,6 +4,7 @@ import type { Dependencies } from '@/lib/features/runtime/dependencies';
 import type { Rotation } from '@/lib/services/geometry';
 import type { RecognizedLine } from '@/lib/services/textRecognizer';
 
+import { appendMissedLines } from './embeddedText';
 import {
   MAX_ENGINE_PIXEL_COUNT,
   withEngineImage,
@@ -17,7 +18,6 @@ import { countAlphanumerics } from './words';
 
 type TextDependencies = EngineImageDependencies & Dependencies<'textRecognizer'>;
 
-const OTHER_ROTATIONS: readonly Rotation[] = [90, 270, 180];
 const MIN_UPRIGHT_CONFIDENCE = 0.5;
 // Another rotation must read clearly better than the page as the owner saved it.
 const MIN_SCORE_GAIN = 1.25;
@@ -72,6 +72,12 @@ function getScore(lines: readonly RecognizedLine[]): number {
   return sumOverCharacters(lines, (line) => getUprightConfidence(line) ** 2);
 }
 
+/** Doubtful text in horizontal lines is more likely upside down than sideways. */
+function listOtherRotations(lines: readonly RecognizedLine[]): Rotation[] {
+  const horizontalLines = lines.filter(({ bounds }) => bounds.width > bounds.height);
+  return horizontalLines.length > lines.length / 2 ? [180, 90, 270] : [90, 270, 180];
+}
+
 function getMajorityLanguage(lines: readonly RecognizedLine[]): string | null {
   const characterCounts = new Map<string, number>();
   for (const { language, text } of lines) {
@@ -88,10 +94,13 @@ export async function recognizePageText(
   page: Page,
 ): Promise<PageText> {
   let bestLines = await recognizeLines(dependencies, page);
-  for (const rotation of OTHER_ROTATIONS) {
+  for (const rotation of listOtherRotations(bestLines)) {
     if (readsAsUpright(bestLines)) break;
     const lines = await recognizeLines(dependencies, rotatePageBy(page, rotation));
     if (getScore(lines) > MIN_SCORE_GAIN * getScore(bestLines)) bestLines = lines;
   }
-  return { ocrText: arrangeText(bestLines), ocrLanguage: getMajorityLanguage(bestLines) };
+  return {
+    ocrText: appendMissedLines(arrangeText(bestLines), page),
+    ocrLanguage: getMajorityLanguage(bestLines),
+  };
 }
