@@ -1,0 +1,62 @@
+import type { App } from './support/app';
+import type { InputFiles } from './support/inputFiles';
+import { expect, test } from './support/test';
+
+async function createDocuments(app: App, inputFiles: InputFiles, titles: string[]) {
+  for (const title of titles) {
+    await app.createDocument(title, [await inputFiles.createPdf(1)]);
+    await app.tap('Back');
+  }
+}
+
+test('a search result opens the page that matches', async ({ app, inputFiles }) => {
+  const manual = await inputFiles.createPdf(['Setup', 'Cleaning', 'Warranty']);
+  await app.createDocument('Manual', [manual]);
+  await app.tap('Back');
+  await app.getByTestId('search-input').fill('warr');
+  await expect(app.getDocumentCard('Manual')).toContainText('Page 3 Warranty');
+
+  await app.getDocumentCard('Manual').click();
+
+  await expect(app.getByText('3 / 3')).toBeVisible();
+});
+
+test('multi-select moves documents to a new category', async ({ app, inputFiles }) => {
+  await createDocuments(app, inputFiles, ['Lease', 'Ticket', 'Visa']);
+  await app.getDocumentCard('Ticket').click({ delay: 800 });
+  await app.tap('Select');
+  await app.getDocumentCard('Visa').click();
+
+  await app.tap('Move');
+  await app.tap('New category…');
+  await app.page.getByRole('dialog').getByRole('textbox').fill('Travel');
+  await app.page.keyboard.press('Enter');
+
+  await expect(app.getByTestId('document-card')).toHaveText([
+    /Visa.*Travel/,
+    /Ticket.*Travel/,
+    /Lease.*Uncategorized/,
+  ]);
+});
+
+test('multi-select deletes every document', async ({ app, inputFiles }) => {
+  await createDocuments(app, inputFiles, ['Lease', 'Ticket']);
+  await app.tap('Select documents');
+  await app.tap('Select all');
+
+  await app.tap('Delete');
+  await app.page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+
+  await expect(app.getByText('Scan or import your first document')).toBeVisible();
+});
+
+test('Recently opened follows the documents that are opened', async ({ app, inputFiles }) => {
+  await createDocuments(app, inputFiles, ['Lease', 'Ticket']);
+  await app.tap('Sort by Newest');
+  await app.tap('Recently opened', 'radio');
+
+  await app.getDocumentCard('Lease').click();
+  await app.tap('Back');
+
+  await expect(app.getByTestId('document-card')).toHaveText([/Lease/, /Ticket/]);
+});

@@ -1,0 +1,162 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createCategory } from '@/lib/features/categories/editCategories';
+import { getSettings } from '@/lib/features/settings/settings';
+import {
+  getCard,
+  pressControl,
+  renderLibrary,
+  typeQuery,
+  waitForCards,
+} from '@/test/support/libraryScreen';
+import { seedDocument } from '@/test/support/seedDocument';
+import { createTestDependencies } from '@/test/support/testDependencies';
+
+let services;
+beforeEach(async () => {
+  services = await createTestDependencies();
+  const { id: categoryId } = await createCategory(services, 'Travel');
+  await seedDocument(services, { title: 'Lease', pages: [{}, { text: 'The deposit is due' }] });
+  await seedDocument(services, { title: 'Ticket', categoryId });
+});
+
+function submitQuery(query) {
+  typeQuery(query);
+  fireEvent(screen.getByTestId('search-input'), 'submitEditing');
+  typeQuery('');
+}
+
+async function deleteThroughMenu(title) {
+  fireEvent(getCard(title), 'longPress');
+  await pressControl('Delete');
+  await screen.findByText(`Delete “${title}”?`);
+  await pressControl('Delete');
+}
+
+describe('cards', () => {
+  it('names the title, page count, date and category', async () => {
+    await renderLibrary(services);
+
+    expect(getCard('Lease')).toHaveAccessibleName('Lease, 2 pages, Today, Uncategorized');
+  });
+
+  it('favorites a document by its star', async () => {
+    await renderLibrary(services);
+
+    await pressControl('Favorite Lease');
+
+    expect(await screen.findByRole('button', { name: 'Unfavorite Lease' })).toBeOnTheScreen();
+  });
+
+  it('reports a favorite that cannot be saved', async () => {
+    await renderLibrary(services);
+    jest.spyOn(services.sqlDriver, 'run').mockRejectedValue(new Error('database or disk is full'));
+
+    await pressControl('Favorite Lease');
+
+    expect(await screen.findByText('Not enough storage')).toBeOnTheScreen();
+  });
+
+  it('opens the long-press menu by a screen reader action', async () => {
+    await renderLibrary(services);
+
+    fireEvent(getCard('Lease'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'longpress' },
+    });
+
+    expect(await screen.findByRole('button', { name: 'Sync to Watch' })).toBeOnTheScreen();
+  });
+
+  it('deletes a document from its menu after a confirmation', async () => {
+    await renderLibrary(services);
+
+    await deleteThroughMenu('Lease');
+
+    await waitForCards(['Ticket']);
+  });
+});
+
+describe('filters and sorts', () => {
+  it("lists a category's documents", async () => {
+    await renderLibrary(services);
+
+    await pressControl('Travel', 'radio');
+
+    await waitForCards(['Ticket']);
+  });
+
+  it('leads from an empty filter back to all documents', async () => {
+    await renderLibrary(services);
+    await pressControl('Favorites', 'radio');
+    await screen.findByText('No favorites yet');
+
+    await pressControl('Show all documents');
+
+    await waitForCards(['Lease', 'Ticket']);
+  });
+
+  it('stores the chosen sort', async () => {
+    await renderLibrary(services);
+    await pressControl('Sort by Newest');
+
+    await pressControl('Title A–Z', 'radio');
+
+    await screen.findByRole('button', { name: 'Sort by Title A–Z' });
+    expect(await getSettings(services)).toMatchObject({ librarySort: 'title' });
+  });
+
+  it('lists the documents after Retry follows a failed read', async () => {
+    await renderLibrary(services);
+    const querySpy = jest.spyOn(services.sqlDriver, 'query').mockRejectedValue(new Error('I/O'));
+    await pressControl('Travel', 'radio');
+    await screen.findByText('This couldn’t be loaded');
+    querySpy.mockRestore();
+
+    await pressControl('Retry');
+
+    await waitForCards(['Ticket']);
+  });
+});
+
+describe('search', () => {
+  it('shows the matching page with the match highlighted', async () => {
+    await renderLibrary(services);
+
+    typeQuery('DEPOS');
+
+    expect(await screen.findByTestId('search-highlight')).toHaveTextContent('depos');
+    expect(getCard('Lease')).toHaveTextContent(/Page 2 The deposit is due/);
+  });
+
+  it('offers to search all documents when the filter has no result', async () => {
+    await renderLibrary(services);
+    await pressControl('Travel', 'radio');
+    typeQuery('deposit');
+
+    await pressControl('Search all documents');
+
+    await waitForCards(['Lease']);
+  });
+
+  it('repeats a recent search', async () => {
+    await renderLibrary(services);
+    submitQuery('deposit');
+
+    await pressControl('deposit');
+
+    await waitForCards(['Lease']);
+  });
+
+  it("drops the recent searches for a deleted document's words", async () => {
+    await renderLibrary(services);
+    submitQuery('deposit');
+    submitQuery('ticket');
+    await waitForCards(['Lease', 'Ticket']);
+
+    await deleteThroughMenu('Lease');
+
+    await waitForCards(['Ticket']);
+    expect(screen.getByRole('button', { name: 'ticket' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'deposit' })).toBeNull();
+  });
+});

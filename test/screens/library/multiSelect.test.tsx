@@ -1,0 +1,101 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+
+import { createCategory } from '@/lib/features/categories/editCategories';
+import { getDocumentCount } from '@/lib/features/library/libraryFilter';
+import { getCard, pressControl, renderLibrary, waitForCards } from '@/test/support/libraryScreen';
+import { seedDocument } from '@/test/support/seedDocument';
+import { createTestDependencies } from '@/test/support/testDependencies';
+
+let services;
+beforeEach(async () => {
+  services = await createTestDependencies();
+  await createCategory(services, 'Travel');
+  await seedDocument(services, { title: 'Lease' });
+  await seedDocument(services, { title: 'Ticket', isFavorite: true });
+  await seedDocument(services, { title: 'Visa' });
+});
+
+async function renderSelection(titles) {
+  await renderLibrary(services);
+  await pressControl('Select documents');
+  for (const title of titles) fireEvent.press(getCard(title));
+}
+
+it('starts with the document whose menu chose Select', async () => {
+  await renderLibrary(services);
+  fireEvent(getCard('Visa'), 'longPress');
+
+  await pressControl('Select');
+
+  expect(await screen.findByRole('checkbox', { checked: true })).toHaveAccessibleName(/^Visa/);
+});
+
+it('favorites a selection that is only partly favorite', async () => {
+  await renderSelection(['Ticket', 'Visa']);
+
+  await pressControl('Favorite');
+
+  await screen.findByText('2 documents added to Favorites');
+  expect(await getDocumentCount(services.database, { kind: 'favorites' })).toBe(2);
+});
+
+it('unfavorites a selection of favorites', async () => {
+  await renderSelection(['Ticket']);
+
+  await pressControl('Unfavorite');
+
+  await screen.findByText('1 document removed from Favorites');
+  expect(await getDocumentCount(services.database, { kind: 'favorites' })).toBe(0);
+});
+
+it('moves the selection to a category', async () => {
+  await renderSelection(['Ticket', 'Visa']);
+  await pressControl('Move');
+
+  await pressControl('Travel', 'radio');
+
+  await screen.findByText('2 documents moved');
+  expect(await getDocumentCount(services.database, { kind: 'uncategorized' })).toBe(1);
+});
+
+it('deletes the selection after a confirmation', async () => {
+  await renderSelection(['Ticket', 'Visa']);
+  await pressControl('Delete');
+  await screen.findByText('Delete 2 documents?');
+
+  await pressControl('Delete');
+
+  await waitForCards(['Lease']);
+});
+
+it('selects all documents, beyond the loaded page', async () => {
+  for (let index = 0; index < 40; index++) await seedDocument(services, { title: 'Receipt' });
+  await renderSelection([]);
+
+  await pressControl('Select all');
+
+  expect(await screen.findByText('43 selected')).toBeOnTheScreen();
+});
+
+it('empties the selection when the filter changes', async () => {
+  await renderSelection(['Visa']);
+
+  await pressControl('Favorites', 'radio');
+
+  await waitForCards(['Ticket']);
+  expect(screen.getByText('0 selected')).toBeOnTheScreen();
+});
+
+if (Platform.OS === 'android') {
+  it('ends on the back button', async () => {
+    const listenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+    await renderSelection(['Visa']);
+    const [, handleBackPress] = listenerSpy.mock.lastCall;
+
+    await act(async () => handleBackPress());
+
+    expect(screen.queryByText('1 selected')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Scan' })).toBeOnTheScreen();
+  });
+}

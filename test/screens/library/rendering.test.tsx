@@ -1,0 +1,69 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createCategory } from '@/lib/features/categories/editCategories';
+import { getDerivedDirectory } from '@/lib/features/pages/pageFiles';
+import { renderLibrary, typeQuery, waitForCards } from '@/test/support/libraryScreen';
+import { seedDocument } from '@/test/support/seedDocument';
+import { createTestDependencies } from '@/test/support/testDependencies';
+
+const mockEvaluatedPackages = [];
+jest.mock('fflate', () => mockEvaluatedPackages.push('fflate'));
+jest.mock('bwip-js/generic', () => mockEvaluatedPackages.push('bwip-js'));
+
+let services;
+beforeEach(async () => {
+  services = await createTestDependencies();
+});
+
+/** Each render of a card resolves its thumbnail's URI. Returns a function that lists those cards. */
+function recordCardRenders(seededDocuments) {
+  const uriSpy = jest.spyOn(services.fileStore, 'getUri');
+  const hasRendered = ({ pages }) =>
+    uriSpy.mock.calls.some(([path]) => path.startsWith(getDerivedDirectory(pages[0].id)));
+  return () => seededDocuments.filter(hasRendered).map(({ document }) => document.title);
+}
+
+it('renders only the card whose highlight a keystroke changes', async () => {
+  const { id: categoryId } = await createCategory(services, 'Travel');
+  const seededDocuments = [
+    await seedDocument(services, { title: 'Ticket', categoryId }),
+    await seedDocument(services, { title: 'Travel policy' }),
+    await seedDocument(services, { title: 'Tray' }),
+    await seedDocument(services, { title: 'Lease' }),
+  ];
+  await renderLibrary(services);
+  typeQuery('tra');
+  await waitForCards(['Ticket', 'Travel policy', 'Tray']);
+  const listRenderedTitles = recordCardRenders(seededDocuments);
+
+  typeQuery('trav');
+
+  await waitForCards(['Ticket', 'Travel policy']);
+  expect(listRenderedTitles()).toEqual(['Travel policy']);
+});
+
+it('renders only the card whose recognition finishes', async () => {
+  let resolveLines;
+  const linesPromise = new Promise((resolve) => (resolveLines = resolve));
+  jest.spyOn(services.textRecognizer, 'recognizeLines').mockReturnValue(linesPromise);
+  const seededDocuments = [
+    await seedDocument(services, { title: 'Lease' }),
+    await seedDocument(services, { title: 'Receipt', isRecognized: false }),
+  ];
+  await renderLibrary(services);
+  await screen.findByText('Recognizing…');
+  const listRenderedTitles = recordCardRenders(seededDocuments);
+
+  resolveLines([]);
+
+  await waitFor(() => expect(screen.queryByText('Recognizing…')).toBeNull());
+  expect(listRenderedTitles()).toEqual(['Receipt']);
+});
+
+it('launches without evaluating the barcode encoder or the ZIP library', async () => {
+  await seedDocument(services, { pages: [{ codes: [{ format: 'qr', value: 'A1' }] }] });
+
+  await renderLibrary(services);
+
+  expect(mockEvaluatedPackages).toEqual([]);
+});

@@ -1,0 +1,31 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { renderApp } from './renderApp';
+
+/** Launches the app on a library that holds documents, and waits for its cards. */
+export async function renderLibrary(services) {
+  renderApp(services);
+  await screen.findAllByTestId('document-card');
+}
+
+/** A card's accessible name starts with its title. */
+export function getCard(title: string) {
+  return screen.getByLabelText(new RegExp(`^${title}, `));
+}
+
+/** FlashList recycles views, so the order of `expectedTitles` is not compared. */
+export function waitForCards(expectedTitles: string[]) {
+  return waitFor(() => {
+    const cards = screen.queryAllByTestId('document-card');
+    const titles = cards.map((card) => card.props.accessibilityLabel.split(', ')[0]);
+    expect(titles.sort()).toEqual([...expectedTitles].sort());
+  });
+}
+
+export async function pressControl(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export function typeQuery(query: string) {
+  fireEvent.changeText(screen.getByTestId('search-input'), query);
+}
