@@ -6,6 +6,7 @@ import { HostPage } from './frame/HostPage';
 import { Workbench } from './frame/Workbench';
 import { PreviewApp } from './PreviewApp';
 import { acceptDroppedFiles, shareFiles } from './services/sharing';
+import { SingleTabGate } from './SingleTabGate';
 import { WatchPanel } from './watch/WatchPanel';
 
 const MIN_WORKBENCH_WIDTH = 760;
@@ -23,5 +24,9 @@ if (new URLSearchParams(location.search).has('watch')) {
   registerRootComponent(Workbench);
 } else {
   acceptDroppedFiles(shareFiles);
-  registerRootComponent(() => <PreviewApp isFramed={isFramed} />);
+  registerRootComponent(() => (
+    <SingleTabGate>
+      <PreviewApp isFramed={isFramed} />
+    </SingleTabGate>
+  ));
 }

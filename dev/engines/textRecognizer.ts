@@ -5,7 +5,11 @@ import type { RecognizedLine, TextRecognizer } from '@/lib/services/textRecogniz
 import { readBlob } from './blobs';
 import { importEngine, loadOnce } from './loadOnce';
 
-const getWorker = loadOnce(async () => {
+// An image narrower than legal paper, such as a till receipt, is read as one block. Tesseract's
+// layout analysis would drop some of its amounts as noise.
+const MAX_PAGE_ASPECT_RATIO = 1.66;
+
+const getEngine = loadOnce(async () => {
   const { default: tesseract } = await importEngine<{ default: typeof Tesseract }>(
     'tesseract/tesseract.esm.min.js',
   );
@@ -18,11 +22,9 @@ const getWorker = loadOnce(async () => {
     // Without a handler, a failed job is also thrown as an uncaught error.
     errorHandler: () => undefined,
   });
-  await worker.setParameters({
-    tessedit_pageseg_mode: tesseract.PSM.AUTO,
-    debug_file: '/dev/null',
-  });
-  return worker;
+  // Like the phone's engines, it then depends on the pixels alone and not on a file's metadata.
+  await worker.setParameters({ user_defined_dpi: '300', debug_file: '/dev/null' });
+  return { worker, PSM: tesseract.PSM };
 });
 
 function mapLine({ text, bbox, confidence }: Tesseract.Line): RecognizedLine {
@@ -35,9 +37,15 @@ function mapLine({ text, bbox, confidence }: Tesseract.Line): RecognizedLine {
 }
 
 export const textRecognizer: TextRecognizer = {
-  async recognizeLines(uri) {
-    const worker = await getWorker();
-    const { data } = await worker.recognize(await readBlob(uri), {}, { text: false, blocks: true });
+  async recognizeLines(uri, { width, height }) {
+    const { worker, PSM } = await getEngine();
+    const options: Partial<Tesseract.RecognizeOptions & Tesseract.WorkerParams> = {
+      tessedit_pageseg_mode: height / width > MAX_PAGE_ASPECT_RATIO ? PSM.SINGLE_BLOCK : PSM.AUTO,
+    };
+    const { data } = await worker.recognize(await readBlob(uri), options, {
+      text: false,
+      blocks: true,
+    });
     return (data.blocks ?? [])
       .flatMap((block) => block.paragraphs)
       .flatMap((paragraph) => paragraph.lines)

@@ -89,3 +89,22 @@
   border-radius: 3px;
   background: currentColor;
 }
+
+.otherTabNotice {
+  flex: 1;
+  align-content: end;
+  padding: 0 40px 30vh;
+  font: 15px/1.5 system-ui;
+  text-align: center;
+}
+
+/* The delay keeps the text from flashing when the lock is free. */
+.otherTabNotice p {
+  animation: appear 0s 2s backwards;
+}
+
+@keyframes appear {
+  from {
+    visibility: hidden;
+  }
+}

@@ -32,7 +32,8 @@
         display: flex;
       }
       /* The splash screen. */
-      #root:empty {
+      #root:empty,
+      .splash {
         background: url('/favicon.svg') center / 88px no-repeat;
       }
     </style>

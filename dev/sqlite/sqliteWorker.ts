@@ -1,22 +1,14 @@
 import initializeSqlite from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
 
+import { acquireLock } from '@/dev/services/acquireLock';
 import type { SqlDriver } from '@/lib/services/sqlDriver';
 
 import { createWasmSqlDriver } from './wasmSqlDriver';
 
-/** Resolves once no other tab has the database open. The lock is held until the worker ends. */
-function acquireDatabaseLock(): Promise<void> {
-  return new Promise((resolve) => {
-    void navigator.locks.request('database', () => {
-      resolve();
-      return new Promise(() => undefined);
-    });
-  });
-}
-
 async function openDriver(): Promise<SqlDriver> {
-  const [sqlite] = await Promise.all([initializeSqlite(), acquireDatabaseLock()]);
+  // After a reload, the previous page's worker can still have the database's files open.
+  const [sqlite] = await Promise.all([initializeSqlite(), acquireLock('database')]);
   const pool = await sqlite.installOpfsSAHPoolVfs({ directory: 'database' });
   const connection = new pool.OpfsSAHPoolDb('/library.db');
   // This VFS has no shared memory, so it supports WAL in exclusive mode only.

@@ -15,7 +15,7 @@ function BrowserSheet({ url, onClose }: { url: string; onClose: () => void }): R
       <main>
         <Icon name="web" size={56} color="control" />
         <strong>{url}</strong>
-        <p>On a phone, this page loads here in the in-app browser.</p>
+        <p>On a phone, the page loads here.</p>
       </main>
     </>
   );

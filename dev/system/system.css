@@ -81,6 +81,7 @@ dialog header {
   flex: 1;
   gap: 12px;
   place-content: center;
+  justify-items: center;
   padding: 32px;
   border-top: 1px solid light-dark(#e2e8f0, #334155);
   overflow-wrap: anywhere;

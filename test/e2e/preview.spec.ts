@@ -12,3 +12,20 @@ test('a wide window shows the phone in a frame, beside its controls and the watc
   await expect(page.getByRole('region', { name: 'Phone controls' })).toBeVisible();
   await expect(page.getByText('Send items from your phone')).toBeVisible();
 });
+
+test('a second tab waits until the first one is closed', async ({ app, context }) => {
+  const secondTab = await context.newPage();
+  await secondTab.goto('/');
+  await expect(secondTab.getByText('Wristfolio is open in another tab.')).toBeVisible();
+
+  await app.page.close();
+
+  await expect(secondTab.getByText('Scan or import your first document')).toBeVisible();
+});
+
+test('the sample documents are imported into the library', async ({ app, page }) => {
+  await page.evaluate(() => window.preview.loadSamples());
+
+  await expect(app.getByText('6 documents')).toBeVisible();
+  await expect(app.getDocumentCard('Lisbon to Amsterdam')).toContainText('Travel');
+});
