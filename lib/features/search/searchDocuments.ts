@@ -1,5 +1,6 @@
 import type { SqlReader } from '@/lib/database/database';
 import { buildFilterCondition, type LibraryFilter } from '@/lib/features/library/libraryFilter';
+import type { SqlValue } from '@/lib/services/sqlDriver';
 
 import { parseQuery, type Phrase } from './parseQuery';
 
@@ -19,6 +20,56 @@ function buildMatchExpression(phrase: Phrase): string {
   return `"${phrase.join(' ').replaceAll('"', '""')}"*`;
 }
 
+/** Reads the `row_id` column of `sql` as one JSON array: thousands of row objects cost far more. */
+async function queryRowIds(
+  reader: SqlReader,
+  sql: string,
+  parameters: readonly SqlValue[],
+): Promise<number[]> {
+  const [row] = await reader.query<{ json: string }>(
+    `SELECT json_group_array(row_id) AS json FROM (${sql})`,
+    parameters,
+  );
+  return JSON.parse(row?.json ?? '[]') as number[];
+}
+
+/** Lists the filter's documents that match all `expressions`, the most recent first. */
+function listMatchingRowIds(
+  reader: SqlReader,
+  expressions: readonly string[],
+  filter: LibraryFilter,
+): Promise<number[]> {
+  const condition = buildFilterCondition(filter);
+  // The high bits of a `search_text` rowid are the document's row_id. The unary plus makes SQLite
+  // walk the filter's index in order, which is faster than looking up and sorting the matches.
+  const tests = expressions.map(() => '+row_id IN (SELECT rowid >> 32 FROM search_text(?))');
+  return queryRowIds(
+    reader,
+    `SELECT row_id FROM documents WHERE ${[condition.sql, ...tests].join(' AND ')}
+     ORDER BY created_at DESC, row_id DESC`,
+    [...condition.parameters, ...expressions],
+  );
+}
+
+/** Moves the documents whose title matches the most `expressions` to the front, in a stable order. */
+async function rankByTitle(
+  reader: SqlReader,
+  rowIds: readonly number[],
+  expressions: readonly string[],
+): Promise<number[]> {
+  const titleQueries = expressions.map(() => 'SELECT rowid AS row_id FROM search_titles(?)');
+  const matchCounts = new Map<number, number>();
+  const getMatchCount = (rowId: number): number => matchCounts.get(rowId) ?? 0;
+  for (const rowId of await queryRowIds(reader, titleQueries.join(' UNION ALL '), expressions)) {
+    matchCounts.set(rowId, getMatchCount(rowId) + 1);
+  }
+
+  const titleRowIds = rowIds
+    .filter((rowId) => matchCounts.has(rowId))
+    .sort((first, second) => getMatchCount(second) - getMatchCount(first));
+  return titleRowIds.concat(rowIds.filter((rowId) => !matchCounts.has(rowId)));
+}
+
 /**
  * Finds the documents that hold every word of `query`, each in any field or page. Documents with
  * more of the words in their title come first, then the most recent ones.
@@ -31,19 +82,12 @@ export async function searchDocuments(
   const expressions = parseQuery(query).map(buildMatchExpression);
   if (expressions.length === 0) return { documentIds: [], totalCount: 0 };
 
-  const condition = buildFilterCondition(filter);
-  // The high bits of a `search_text` rowid are the document's row_id. The unary plus makes each word
-  // after the first a membership test, so that the first word alone drives the lookups.
-  const textTests = expressions.map(() => 'row_id IN (SELECT rowid >> 32 FROM search_text(?))');
-  const titleTests = expressions.map(() => '(row_id IN (SELECT rowid FROM search_titles(?)))');
-  const rows = await reader.query<{ id: string; totalCount: number }>(
-    `WITH matches AS MATERIALIZED (
-       SELECT id, row_id, created_at FROM documents NOT INDEXED
-       WHERE ${textTests.join(' AND +')} AND ${condition.sql})
-     SELECT id, (SELECT count(*) FROM matches) AS totalCount FROM matches
-     ORDER BY ${titleTests.join(' + ')} DESC, created_at DESC, row_id DESC
-     LIMIT ? OFFSET ?`,
-    [...expressions, ...condition.parameters, ...expressions, limit, offset],
+  const matchingRowIds = await listMatchingRowIds(reader, expressions, filter);
+  const rankedRowIds = await rankByTitle(reader, matchingRowIds, expressions);
+  const rows = await reader.query<{ id: string }>(
+    `SELECT documents.id FROM json_each(?) AS row_ids
+     CROSS JOIN documents ON row_id = row_ids.value ORDER BY row_ids.key`,
+    [JSON.stringify(rankedRowIds.slice(offset, offset + limit))],
   );
-  return { documentIds: rows.map((row) => row.id), totalCount: rows[0]?.totalCount ?? 0 };
+  return { documentIds: rows.map((row) => row.id), totalCount: rankedRowIds.length };
 }
