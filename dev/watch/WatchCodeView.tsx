@@ -7,6 +7,7 @@ import styles from './watch.module.css';
 
 /** A 45 mm watch, in pixels. */
 const SCREEN = { width: 396, height: 484 };
+const MAX_FULL_SIZE_LABEL_LENGTH = 22;
 
 export function WatchCodeView({ code }: { code: WatchCode }): ReactNode {
   const layout = computeCodeLayout(code, SCREEN);
@@ -25,7 +26,10 @@ export function WatchCodeView({ code }: { code: WatchCode }): ReactNode {
       >
         <path d={path} />
       </svg>
-      <span className={layout.labelPosition === 'below' ? styles.codeLabel : styles.sideCodeLabel}>
+      <span
+        className={layout.labelPosition === 'below' ? styles.codeLabel : styles.sideCodeLabel}
+        style={{ fontSize: code.label.length > MAX_FULL_SIZE_LABEL_LENGTH ? 12 : 15 }}
+      >
         {code.label}
       </span>
     </>

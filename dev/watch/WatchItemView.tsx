@@ -10,6 +10,7 @@ import { WatchMessageScreen } from './WatchMessageScreen';
 import { WatchPageView } from './WatchPageView';
 import { WatchRow } from './WatchRow';
 import { WatchStatusBar } from './WatchStatusBar';
+import { WatchTextView } from './WatchTextView';
 
 const MIN_SWIPE_DISTANCE = 40;
 
@@ -99,9 +100,10 @@ export function WatchItemView({ item, onBack }: WatchItemViewProps): ReactNode {
           </>
         )}
         {!isOverPaper && (
-          <p className={styles.text} dir="auto" tabIndex={0} data-testid="watch-text">
-            {screen.text}
-          </p>
+          <WatchTextView
+            text={screen.text}
+            offsetKey={`${item.itemId}/${item.revision}/${screen.kind}`}
+          />
         )}
       </div>
       <div className={styles.swipeButtons}>

@@ -56,6 +56,7 @@
   flex-direction: column;
   height: 100%;
   overflow: hidden;
+  overscroll-behavior: contain;
 }
 
 .statusBar,
@@ -127,7 +128,6 @@
 .text {
   flex: 1;
   overflow-y: auto;
-  outline: none;
   scrollbar-width: none;
 }
 
@@ -209,9 +209,8 @@
 .sideCodeLabel {
   position: absolute;
   left: 50%;
-  max-width: 180px;
+  max-width: 190px;
   color: black;
-  font-size: 15px;
   translate: -50%;
 }
 

@@ -1,10 +1,11 @@
 import { isLinearFormat, QUIET_ZONE_MODULE_COUNTS } from '@/lib/features/codes/moduleMatrix';
+import type { CodeFormat } from '@/lib/services/codeDetector';
 import type { Rectangle, Size } from '@/lib/services/geometry';
 
 import type { WatchCode } from './messages';
 
 // The Swift twin of this file is targets/watch/Core/CodeLayout.swift. Both are held to
-// test/watch/fixtures/codeLayouts.json. Every length is in pixels, at 2 px per point.
+// test/fixtures/watch/codeLayouts.json. Every length is in pixels, at 2 px per point.
 
 type DrawableCode = Pick<WatchCode, 'format' | 'moduleMatrix'>;
 
@@ -29,7 +30,14 @@ const STRIP_INSET_PERCENT = 36;
 const BAR_HEIGHT_PERCENT = 40;
 
 const MIN_WHOLE_MODULE_SIZE = 2;
-const MIN_SCANNABLE_MODULE_SIZE = 1.7;
+
+// Measured with zxing-cpp after a 0.8 px blur. PDF417 and Code 39 tolerate antialiased edges, a
+// large Aztec symbol fails at times even at 2 px, and the other formats need whole modules.
+const MIN_SCANNABLE_MODULE_SIZES: Partial<Record<CodeFormat, number>> = {
+  pdf417: 1.7,
+  code39: 1.6,
+  aztec: 3,
+};
 
 export interface CodeLayout {
   /** A whole number from 2 up. Below 2 it is fractional, and edges are antialiased. */
@@ -122,5 +130,6 @@ export function listDarkRectangles(code: DrawableCode, layout: CodeLayout): Rect
 
 /** The phone does not know the watch's size, so this judges by the smallest screen. */
 export function isTooDenseForWatch(code: DrawableCode): boolean {
-  return computeCodeLayout(code, SMALLEST_WATCH_SCREEN).moduleSize < MIN_SCANNABLE_MODULE_SIZE;
+  const { moduleSize } = computeCodeLayout(code, SMALLEST_WATCH_SCREEN);
+  return moduleSize < (MIN_SCANNABLE_MODULE_SIZES[code.format] ?? MIN_WHOLE_MODULE_SIZE);
 }

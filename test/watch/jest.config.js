@@ -1,0 +1,10 @@
+const { projects, testTimeout } = require('../../jest.config');
+
+// These tests need the Swift build, so they are apart from those of `npm test`.
+module.exports = {
+  ...projects.find(({ displayName }) => displayName === 'unit'),
+  displayName: 'watch',
+  rootDir: '../..',
+  testMatch: ['<rootDir>/test/watch/*.test.ts'],
+  testTimeout,
+};
