@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     paddingLeft: GUTTER,
     paddingRight: 8,
     paddingTop: 10,
-    paddingBottom: 2,
+    paddingBottom: 4,
   },
   tabs: { flex: 1 },
 });

@@ -24,7 +24,8 @@ import { useInfoForm } from './info/useInfoForm';
 import { GoToPageSheet } from './pages/GoToPageSheet';
 import { PageCarousel } from './pages/PageCarousel';
 import { PageViewer } from './pages/PageViewer';
-import { TextTab, type FindRequest } from './text/TextTab';
+import { TextTab } from './text/TextTab';
+import type { FindRequest } from './text/useFindInPages';
 import { TitleSuggestion } from './TitleSuggestion';
 
 interface DocumentDetailProps {
@@ -64,9 +65,7 @@ export function DocumentDetail({
   const [tab, setTab] = useState<DetailTab>('text');
   const [chosenPageIndex, setPageIndex] = useState(initialPageIndex);
   const [findRequest, setFindRequest] = useState<FindRequest | null>(
-    searchQuery
-      ? { query: searchQuery, startPageIndex: initialPageIndex, isFromSearch: true }
-      : null,
+    searchQuery ? { text: searchQuery, mode: 'words', startPageIndex: initialPageIndex } : null,
   );
   const [isCarouselShown, setIsCarouselShown] = useState(true);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
@@ -89,7 +88,7 @@ export function DocumentDetail({
 
   function openFind(): void {
     setTab('text');
-    setFindRequest({ query: '', startPageIndex: pageIndex, isFromSearch: false });
+    setFindRequest({ text: '', mode: 'phrase', startPageIndex: pageIndex });
   }
 
   function discardChanges(): void {
@@ -99,7 +98,7 @@ export function DocumentDetail({
   }
 
   const isSuggestionShown =
-    !isSuggestionDismissed && tab !== 'info' && findRequest?.isFromSearch !== false;
+    !isSuggestionDismissed && tab !== 'info' && findRequest?.mode !== 'phrase';
 
   return (
     <>

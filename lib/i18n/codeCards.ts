@@ -1,6 +1,7 @@
 export const codeCardStrings = {
   open: 'Open',
   show: 'Show',
+  enlarge: 'Enlarge code',
   copyPassword: 'Copy password',
   rawValue: (value: string) => `Raw value: ${value}`,
   route: (origin: string, destination: string) => `${origin} → ${destination}`,

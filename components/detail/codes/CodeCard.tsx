@@ -43,11 +43,14 @@ export const CodeCard = memo(function CodeCard({
   const isRedrawn = useModuleMatrix(code) !== null;
   const description = describeCode(code, referenceTime);
   const password = description.kind === 'wifi' ? description.password : null;
+  const showCode = (): void => router.navigate(routes.code(code.documentId, code.id));
 
   return (
     <Card testID="code-card" style={styles.card}>
       <View style={styles.content}>
-        <CodeImage code={code} style={[styles.image, { borderColor: palette.border }]} />
+        <Touchable label={strings.enlarge} onPress={showCode}>
+          <CodeImage code={code} style={[styles.image, { borderColor: palette.border }]} />
+        </Touchable>
         <View style={styles.text}>
           <View style={styles.heading}>
             <AppText testID="code-format" variant="controlStrong">
@@ -74,12 +77,7 @@ export const CodeCard = memo(function CodeCard({
             onPress={() => openLink(code.value)}
           />
         )}
-        <CodeButton
-          label={strings.show}
-          icon="fullscreen"
-          variant="tinted"
-          onPress={() => router.navigate(routes.code(code.documentId, code.id))}
-        />
+        <CodeButton label={strings.show} icon="fullscreen" variant="tinted" onPress={showCode} />
         {description.kind !== 'binary' && (
           <CodeButton
             label={detailStrings.copy}

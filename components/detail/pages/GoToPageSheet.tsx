@@ -13,7 +13,6 @@ import { Touchable } from '@/components/Touchable';
 import type { PageImage } from '@/lib/features/pages/page';
 import { commonStrings } from '@/lib/i18n/common';
 import { detailStrings as strings } from '@/lib/i18n/detail';
-import { GUTTER } from '@/lib/theme/metrics';
 
 interface GoToPageSheetProps {
   pages: readonly PageImage[];
@@ -49,7 +48,6 @@ export function GoToPageSheet({
           )}
           keyboardShouldPersistTaps="handled"
           showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.stripContent}
         />
       </View>
       <PageNumberForm pageCount={pages.length} onSelect={onSelect} />
@@ -97,7 +95,6 @@ function PageNumberForm({ pageCount, onSelect }: PageNumberFormProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  strip: { marginHorizontal: -GUTTER },
-  stripContent: { paddingHorizontal: GUTTER - 5 },
+  strip: { marginHorizontal: -5 },
   thumbnail: { width: 90, paddingHorizontal: 5 },
 });

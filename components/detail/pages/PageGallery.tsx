@@ -33,6 +33,11 @@ export function fitPage(page: PageImage, maxPageSize: Size): Size {
   return fitContainer(width / height, maxPageSize);
 }
 
+/** A double tap zooms to this scale. A narrow page, such as a till receipt, gets a larger one. */
+function getMaxScale(page: PageImage, maxPageSize: Size): number {
+  return Math.max(4, (1.5 * maxPageSize.width) / fitPage(page, maxPageSize).width);
+}
+
 /** Pages to swipe and pinch. For a screen reader it is one adjustable control. */
 export function PageGallery({
   pages,
@@ -44,6 +49,7 @@ export function PageGallery({
 }: PageGalleryProps): ReactNode {
   const galleryRef = useRef<GalleryRefType>(null);
   const galleryIndexRef = useRef(pageIndex);
+  const currentPage = pages[pageIndex];
 
   useEffect(() => {
     // `setIndex` stops a gesture, so it is not called for a change that came from one.
@@ -95,7 +101,7 @@ export function PageGallery({
         keyExtractor={(page) => getVariantPath(page, 'preview')}
         renderItem={renderPage}
         windowSize={WINDOW_PAGE_COUNT}
-        maxScale={8}
+        maxScale={currentPage && getMaxScale(currentPage, maxPageSize)}
         customTransition={transition}
         onIndexChange={handleIndexChange}
         onTap={onTap}

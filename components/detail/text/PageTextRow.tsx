@@ -39,7 +39,7 @@ export const PageTextRow = memo(function PageTextRow({
   const activeMatchStyle = { color: palette.onFill, backgroundColor: palette.primaryFill };
 
   return (
-    <View style={styles.row}>
+    <View>
       <SectionHeader label={commonStrings.pageNumber(pageNumber)} trailing={headerAction} />
       <Card style={styles.card}>
         {hasText(page) ? (
@@ -72,7 +72,6 @@ export const PageTextRow = memo(function PageTextRow({
 });
 
 const styles = StyleSheet.create({
-  row: { paddingTop: 2 },
   // The card's border is the remaining point.
   card: { paddingHorizontal: TEXT_INSET - 1, paddingVertical: 12 },
   link: { textDecorationLine: 'underline' },

@@ -17,18 +17,10 @@ import { GUTTER } from '@/lib/theme/metrics';
 import { FindBar } from './FindBar';
 import { PageTextRow } from './PageTextRow';
 import { TextHeightProbe } from './TextHeightProbe';
-import { useFindInPages } from './useFindInPages';
+import { useFindInPages, type FindRequest } from './useFindInPages';
 
 // A match is scrolled to about two lines under the top edge, so that the keyboard cannot cover it.
 const MATCH_SCROLL_MARGIN = 30;
-
-export interface FindRequest {
-  query: string;
-  /** The first match is the one on or after this page. */
-  startPageIndex: number;
-  /** True for the Library's query, which can match the title or the notes and no text. */
-  isFromSearch: boolean;
-}
 
 interface TextTabProps {
   documentId: string;
@@ -56,7 +48,7 @@ function PageTextList({
   const [initialPageIndex] = useState(pageIndex);
   const [isListLoaded, setIsListLoaded] = useState(false);
   const scrolledPageIndexRef = useRef(pageIndex);
-  const find = useFindInPages(pages, findRequest?.query ?? '', findRequest?.startPageIndex ?? 0);
+  const find = useFindInPages(pages, findRequest);
   const activeMatch = find?.activeMatch;
   const hasAnyText = pages.some(hasText);
   const copyAllButton = useMemo(() => <CopyAllButton documentId={documentId} />, [documentId]);
@@ -64,25 +56,25 @@ function PageTextList({
   useEffect(() => {
     if (scrolledPageIndexRef.current === pageIndex) return;
     scrolledPageIndexRef.current = pageIndex;
-    void listRef.current?.scrollToIndex({ index: pageIndex });
+    // An animated scroll would measure the rows that it passes, which moves its target.
+    void listRef.current?.scrollToIndex({ index: pageIndex, animated: false });
   }, [pageIndex]);
 
   function scrollToMatch(match: PageMatch, precedingTextHeight: number): void {
     scrolledPageIndexRef.current = match.pageIndex;
     onPageChange(match.pageIndex);
     const viewOffset = Math.max(0, precedingTextHeight - MATCH_SCROLL_MARGIN);
-    void listRef.current?.scrollToIndex({ index: match.pageIndex, viewOffset });
+    void listRef.current?.scrollToIndex({ index: match.pageIndex, viewOffset, animated: false });
   }
 
   return (
     <View style={styles.tab}>
-      {findRequest && (!findRequest.isFromSearch || activeMatch) && (
+      {/* The Library's words can match the title or the notes, and no text. */}
+      {findRequest && (findRequest.mode === 'phrase' || activeMatch) && (
         <FindBar
-          query={findRequest.query}
+          query={findRequest.text}
           find={find}
-          onChangeQuery={(query) =>
-            onFindRequestChange({ ...findRequest, query, isFromSearch: false })
-          }
+          onChangeQuery={(text) => onFindRequestChange({ ...findRequest, text, mode: 'phrase' })}
           onClose={() => onFindRequestChange(null)}
         />
       )}

@@ -1,12 +1,18 @@
 import { throwIfCancelled } from '@/lib/features/errors/cancellation';
 import type { Dependencies } from '@/lib/features/runtime/dependencies';
 import { yieldToEventLoop } from '@/lib/features/runtime/yieldToEventLoop';
-import { findMatches } from '@/lib/features/search/findMatches';
-import type { TextRange } from '@/lib/features/search/tokens';
+import { findMatches, iterateMatches } from '@/lib/features/search/findMatches';
+import { listTokenValues, type TextRange } from '@/lib/features/search/tokens';
 
 import type { PageText } from './pageText';
 
 const CHARACTER_COUNT_PER_YIELD = 20_000;
+
+export interface FindQuery {
+  text: string;
+  /** `phrase` matches the words next to each other. `words` matches each, as the Library does. */
+  mode: 'phrase' | 'words';
+}
 
 export interface PageMatch extends TextRange {
   pageIndex: number;
@@ -20,13 +26,18 @@ export interface FindResult {
 }
 
 // While a long document is being recognized, only the page that changed is searched again.
-const lastSearches = new WeakMap<PageText, { query: string; ranges: TextRange[] }>();
+const lastSearches = new WeakMap<PageText, { query: FindQuery; ranges: TextRange[] }>();
 
-/** Matches as the Library's search does. Rejects with `CancellationError` if `signal` aborts. */
+function findRanges(pageText: string, { text, mode }: FindQuery): TextRange[] {
+  if (mode === 'words') return findMatches(pageText, text);
+  return [...iterateMatches(pageText, [listTokenValues(text)])];
+}
+
+/** Ignores case and accents. Rejects with `CancellationError` if `signal` aborts. */
 export async function findInPages(
   { clock }: Dependencies<'clock'>,
   pages: readonly PageText[],
-  query: string,
+  query: FindQuery,
   signal: AbortSignal,
 ): Promise<FindResult> {
   const pageRanges: TextRange[][] = [];
@@ -40,7 +51,7 @@ export async function findInPages(
     }
     let search = lastSearches.get(page);
     if (search?.query !== query) {
-      search = { query, ranges: findMatches(page.text, query) };
+      search = { query, ranges: findRanges(page.text, query) };
       lastSearches.set(page, search);
       characterCountSinceYield += page.text.length;
     }

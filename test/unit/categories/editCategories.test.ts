@@ -1,6 +1,10 @@
 import { DuplicateCategoryError } from '@/lib/features/categories/category';
 import { listCategories } from '@/lib/features/categories/categoryRows';
-import { createCategory, deleteCategory, renameCategory } from '@/lib/features/categories/editCategories';
+import {
+  createCategory,
+  deleteCategory,
+  renameCategory,
+} from '@/lib/features/categories/editCategories';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import { ALL_DOCUMENTS } from '@/lib/features/library/libraryFilter';
 import { searchDocuments } from '@/lib/features/search/searchDocuments';
@@ -19,7 +23,8 @@ async function listNames() {
 
 async function countSearchResults(query) {
   const search = { query, filter: ALL_DOCUMENTS };
-  return (await searchDocuments(dependencies.database, search, { offset: 0, limit: 10 })).items.length;
+  return (await searchDocuments(dependencies.database, search, { offset: 0, limit: 10 }))
+    .totalCount;
 }
 
 async function seedCategoryWithDocument(name) {
@@ -55,7 +60,9 @@ describe('createCategory', () => {
   });
 
   it('refuses Uncategorized as already there', async () => {
-    await expect(createCategory(dependencies, ' uncategorized')).rejects.toThrow(DuplicateCategoryError);
+    await expect(createCategory(dependencies, ' uncategorized')).rejects.toThrow(
+      DuplicateCategoryError,
+    );
   });
 
   it.each([
@@ -68,7 +75,8 @@ describe('createCategory', () => {
 
 describe('listCategories', () => {
   it('sorts by letter and number, whatever the case or accent', async () => {
-    for (const name of ['Zoo', 'Box 10', 'école', 'Box 2']) await createCategory(dependencies, name);
+    for (const name of ['Zoo', 'Box 10', 'école', 'Box 2'])
+      await createCategory(dependencies, name);
 
     expect(await listNames()).toEqual(['Box 2', 'Box 10', 'école', 'Zoo']);
   });
@@ -104,7 +112,9 @@ describe('renameCategory', () => {
 
     await renameCategory(dependencies, category.id, 'Holidays');
 
-    expect([await countSearchResults('holidays'), await countSearchResults('travel')]).toEqual([1, 0]);
+    expect([await countSearchResults('holidays'), await countSearchResults('travel')]).toEqual([
+      1, 0,
+    ]);
   });
 });
 
@@ -114,7 +124,9 @@ describe('deleteCategory', () => {
 
     await deleteCategory(dependencies, category.id);
 
-    expect(await getDocument(dependencies.database, document.id)).toMatchObject({ categoryId: null });
+    expect(await getDocument(dependencies.database, document.id)).toMatchObject({
+      categoryId: null,
+    });
   });
 
   it('removes its name from the search index', async () => {
