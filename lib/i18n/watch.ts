@@ -55,6 +55,7 @@ export const watchStrings = {
   previewTitle: 'How it will look',
   previewMessages: {
     code: 'Opens on the code. Works without your phone.',
+    denseCode: 'This code is too dense to scan reliably from a watch.',
     page: 'Turn the Digital Crown to zoom in. Works without your phone.',
     text: 'Opens on the text. Works without your phone.',
     empty: 'Tick the pages, text or codes that you want on your wrist.',
@@ -90,6 +91,7 @@ export const watchStrings = {
   codeNotRedrawable: (formatName: string) =>
     `Its ${formatName} code can’t be redrawn on the watch.`,
   findingCodes: 'Finding codes…',
+  codes: 'Codes',
   findingProgress: (finishedCount: number, pageCount: number) =>
     `${formatNumber(finishedCount)} of ${commonStrings.pageCount(pageCount)} checked`,
   codeScanFailed: 'Some pages couldn’t be checked for codes',

@@ -7,12 +7,17 @@ const requireNatively = process
 
 let sqlitePromise;
 
-/** A real SQLite database in memory. */
-export async function createMemorySqlDriver() {
+export async function loadSqlite() {
   sqlitePromise ??= requireNatively('@sqlite.org/sqlite-wasm').default();
   const sqlite = await sqlitePromise;
   // sqlite-wasm logs each error that it also throws, and the fault tests cause many.
   sqlite.config.warn = () => {};
+  return sqlite;
+}
+
+/** A real SQLite database in memory. */
+export async function createMemorySqlDriver() {
+  const sqlite = await loadSqlite();
   const connection = new sqlite.oo1.DB(':memory:');
   return {
     ...createWasmSqlDriver(sqlite, connection),

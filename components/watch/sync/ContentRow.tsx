@@ -100,7 +100,7 @@ function RowControl({ row, options, selection, onChange }: RowControlProps): Rea
     case 'findingCodes':
       return (
         <Row
-          label={watchStrings.findingCodes}
+          label={watchStrings.codes}
           description={watchStrings.findingProgress(
             recognition.codeScanFinishedPageCount,
             recognition.pageCount,

@@ -14,7 +14,7 @@ import { GUTTER } from '@/lib/theme/metrics';
 
 import { PageRangeSheet } from './PageRangeSheet';
 
-const TILE_WIDTH = 92;
+const TILE_WIDTH = 88;
 const TILE_GAP = 10;
 const MIN_PAGE_COUNT_FOR_RANGE = 4;
 

@@ -61,6 +61,7 @@ export function SendFooter({ options, selection, byteCount }: SendFooterProps): 
       <SizeMeter
         byteCount={isSelectionEmpty(selection) ? 0 : byteCount}
         otherItemsByteCount={otherItemsByteCount}
+        isFindingCodes={isFindingCodes(options)}
       />
       <Button
         label={isWaitingForCodes ? watchStrings.waitingForCodes : watchStrings.send}

@@ -12,12 +12,20 @@ import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
 interface SizeMeterProps {
   byteCount: number;
   otherItemsByteCount: number;
+  isFindingCodes: boolean;
 }
 
-export function SizeMeter({ byteCount, otherItemsByteCount }: SizeMeterProps): ReactNode {
+export function SizeMeter({
+  byteCount,
+  otherItemsByteCount,
+  isFindingCodes,
+}: SizeMeterProps): ReactNode {
   const budgetError = findBudgetError(byteCount, otherItemsByteCount);
   const freeByteCount = Math.max(0, MAX_TOTAL_BYTES - otherItemsByteCount);
   const maxByteCount = Math.min(MAX_ITEM_BYTES, freeByteCount);
+  const status = isFindingCodes
+    ? watchStrings.findingCodes
+    : watchStrings.freeForWatch(freeByteCount - byteCount);
   useAnnouncement(budgetError && watchStrings.overBudget);
 
   return (
@@ -35,9 +43,7 @@ export function SizeMeter({ byteCount, otherItemsByteCount }: SizeMeterProps): R
           color={budgetError ? 'danger' : 'textSecondary'}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
-          {budgetError
-            ? watchStrings.overBudget
-            : watchStrings.freeForWatch(freeByteCount - byteCount)}
+          {budgetError ? watchStrings.overBudget : status}
         </AppText>
       </View>
       <ProgressBar

@@ -11,6 +11,7 @@ import { usePalette } from '@/hooks/usePalette';
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
 import {
   computeCodeLayout,
+  isTooDenseForWatch,
   LARGEST_WATCH_SCREEN,
   listDarkRectangles,
 } from '@/lib/features/watch/codeLayout';
@@ -47,8 +48,9 @@ function CodePreview({ code, fallback }: { code: DetectedCode; fallback: ReactNo
   const path = rectangles
     .map(({ x, y, width, height }) => `M${x} ${y}h${width}v${height}h${-width}z`)
     .join('');
+  const isTooDense = symbol !== undefined && isTooDenseForWatch(symbol);
   return (
-    <PreviewCard message={watchStrings.previewMessages.code}>
+    <PreviewCard kind={isTooDense ? 'denseCode' : 'code'}>
       <View style={[styles.fill, { backgroundColor: palette.paper }]}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${SCREEN_WIDTH} ${SCREEN_HEIGHT}`}>
           <Path d={path} fill={palette.ink} />
@@ -67,7 +69,7 @@ function PageOrTextPreview({
   if (page) {
     const hasWatchCopy = measuredByteCounts.has(page.id);
     return (
-      <PreviewCard message={watchStrings.previewMessages.page}>
+      <PreviewCard kind="page">
         <PagePicture
           page={page}
           variant={hasWatchCopy ? getWatchVariant(selection.quality) : 'thumbnail'}
@@ -82,7 +84,7 @@ function PageOrTextPreview({
     (selection.includeText && options.text.excerpt) ||
     (selection.includeNotes && options.libraryDocument.notes);
   return (
-    <PreviewCard message={watchStrings.previewMessages[text ? 'text' : 'empty']}>
+    <PreviewCard kind={text ? 'text' : 'empty'}>
       {text ? (
         <AppText color="onFill" allowFontScaling={false} numberOfLines={7} style={styles.text}>
           {text}
@@ -94,7 +96,12 @@ function PageOrTextPreview({
   );
 }
 
-function PreviewCard({ message, children }: { message: string; children: ReactNode }): ReactNode {
+interface PreviewCardProps {
+  kind: keyof typeof watchStrings.previewMessages;
+  children: ReactNode;
+}
+
+function PreviewCard({ kind, children }: PreviewCardProps): ReactNode {
   const palette = usePalette();
   return (
     <Card style={styles.card}>
@@ -108,8 +115,8 @@ function PreviewCard({ message, children }: { message: string; children: ReactNo
       </View>
       <View style={styles.caption}>
         <AppText variant="rowTitle">{watchStrings.previewTitle}</AppText>
-        <AppText variant="secondary" color="textSecondary">
-          {message}
+        <AppText variant="secondary" color={kind === 'denseCode' ? 'warning' : 'textSecondary'}>
+          {watchStrings.previewMessages[kind]}
         </AppText>
       </View>
     </Card>

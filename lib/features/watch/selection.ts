@@ -1,6 +1,9 @@
 import type { SqlReader } from '@/lib/database/database';
 import { listCodes } from '@/lib/features/codes/codeRows';
+import type { DetectedCode } from '@/lib/features/codes/detectedCode';
 import { encodeCode } from '@/lib/features/codes/encodeCode';
+import { getEncoderInput } from '@/lib/features/codes/encoderInput';
+import { isLinearFormat } from '@/lib/features/codes/moduleMatrix';
 import type { SyncQuality } from '@/lib/features/settings/settings';
 
 import type { SyncOptions } from './syncOptions';
@@ -15,12 +18,23 @@ export interface SelectionChanges extends Partial<Omit<WatchSelection, 'codeIds'
   codeChoices?: Readonly<Record<string, boolean>>;
 }
 
-/** A short document goes whole, except its notes. Of a long one, only a few codes are ticked. */
+/** An item opens on its code, which suits a booking's pass but not a manual's barcode or link. */
+function isLikelyTicket(code: DetectedCode): boolean {
+  return !isLinearFormat(code.format) && !code.isUrl;
+}
+
+/** A short document goes whole, except its notes. Of a long one, only its tickets are ticked. */
 function getDefaultSelection({ pages, codes }: SyncOptions, quality: SyncQuality): WatchSelection {
   const isShort = pages.length <= MAX_PRESELECTED_PAGE_COUNT;
+  const firstCodes = (isShort ? codes : codes.filter(isLikelyTicket)).slice(
+    0,
+    MAX_PRESELECTED_CODE_COUNT,
+  );
+  // A code whose exact payload is unknown cannot be redrawn, so its page stands in for it.
+  const inexactCodes = firstCodes.filter((code) => !getEncoderInput(code));
   return {
-    pageIds: isShort ? pages.map((page) => page.id) : [],
-    codeIds: codes.slice(0, MAX_PRESELECTED_CODE_COUNT).map((code) => code.id),
+    pageIds: isShort ? pages.map((page) => page.id) : inexactCodes.map((code) => code.pageId),
+    codeIds: firstCodes.filter((code) => !inexactCodes.includes(code)).map((code) => code.id),
     includeText: isShort,
     includeNotes: false,
     quality,

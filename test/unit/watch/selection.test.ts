@@ -7,7 +7,7 @@ import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 import { selectAll, setUpWatchSync } from '@/test/support/watchSync';
 
-const QR_CODE = { format: 'qr', value: 'https://example.com/ticket' };
+const QR_CODE = { format: 'qr', value: 'ADMIT ONE' };
 
 async function createOptions(documentOptions) {
   const dependencies = await createTestDependencies();
@@ -22,12 +22,22 @@ describe('resolveSelection', () => {
     expect(resolveSelection(options, 'standard', {})).toEqual(selectAll(options));
   });
 
-  it('preselects only the codes of a long document', async () => {
+  it('preselects only the ticket of a long document', async () => {
     const options = await createOptions({ pages: [{ codes: [QR_CODE] }, ...Array(5).fill({})] });
 
     expect(resolveSelection(options, 'compact', {})).toEqual(
       selectAll(options, { pageIds: [], includeText: false, quality: 'compact' }),
     );
+  });
+
+  it('preselects neither the barcode nor the link of a manual', async () => {
+    const codes = [
+      { format: 'ean13', value: '2001234567893' },
+      { format: 'qr', value: 'https://example.com/support' },
+    ];
+    const options = await createOptions({ pages: [{ codes }, ...Array(5).fill({})] });
+
+    expect(resolveSelection(options, 'standard', {}).codeIds).toEqual([]);
   });
 
   it('preselects a code that is found after another was unticked', async () => {

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 
+import { openDatabase } from '@/lib/database/openDatabase';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import { listPages } from '@/lib/features/pages/pageRows';
 import { ACK_TIMEOUT_MS } from '@/lib/features/watch/syncReducer';
 import { getWatchItem } from '@/lib/features/watch/watchItemRows';
-import { createTestDependencies } from '@/test/support/testDependencies';
 
+import { createCachingSqlDriver } from './cachingSqlDriver';
 import { createFaultyChannel } from './faultyChannel';
 import { createMemoryFiles, describeImage } from './memoryFiles';
 import {
@@ -165,7 +166,7 @@ async function runSchedule(database, steps, finalIndex: number) {
 it(
   'converges once the watch app is opened, and shows Sent only for what the watch stored',
   async () => {
-    const { database } = await createTestDependencies();
+    const database = await openDatabase(await createCachingSqlDriver());
     await database.runTransaction(insertDocuments);
     const initialTables = await readTables(database);
     const steps = fc.array(step, { maxLength: 40, size: 'max' });

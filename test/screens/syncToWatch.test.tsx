@@ -1,0 +1,175 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { getWatchItem } from '@/lib/features/watch/watchItemRows';
+import { renderApp } from '@/test/support/renderApp';
+import { seedDocument } from '@/test/support/seedDocument';
+import { createTestDependencies } from '@/test/support/testDependencies';
+import { readLastPayload, setUpWatchSync } from '@/test/support/watchSync';
+
+const QR_CODE = { format: 'qr', value: 'ADMIT ONE' };
+
+async function openSyncScreen(documentOptions = {}, prepareServices = (_services) => {}) {
+  const services = await createTestDependencies();
+  const seeded = await seedDocument(services, documentOptions);
+  prepareServices(services);
+  renderApp(services, `/documents/${seeded.document.id}/sync`);
+  await screen.findByText('How it will look');
+  return {
+    ...services,
+    ...seeded,
+    getItem: () => getWatchItem(services.database, seeded.document.id),
+  };
+}
+
+async function press(name: string, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+it('sends what is ticked and confirms it', async () => {
+  const { getItem, pages } = await openSyncScreen({ notes: 'Gate B12', pages: [{}, {}] });
+
+  await press('Page 1', 'checkbox');
+  await press('Extracted text', 'checkbox');
+  await press('Notes', 'checkbox');
+  await press('Compact', 'radio');
+  await press('Send');
+
+  await screen.findByText('Sending to your watch');
+  expect(await getItem()).toMatchObject({
+    pageIds: [pages[1].id],
+    includeText: false,
+    includeNotes: true,
+    quality: 'compact',
+  });
+});
+
+it('holds Send until the codes are found, then sends them', async () => {
+  let finishDetection;
+  const { watchLink, getItem } = await openSyncScreen(
+    { isRecognized: false, pages: [{ codes: [QR_CODE] }] },
+    ({ codeDetector }) => {
+      const { detectCodes } = codeDetector;
+      const gate = new Promise((resolve) => (finishDetection = resolve));
+      codeDetector.detectCodes = (uri) => gate.then(() => detectCodes(uri));
+    },
+  );
+  await screen.findByText('Finding codes…');
+  await press('Send');
+  await screen.findByText('Sends when the codes are found');
+  expect(await getItem()).toBeNull();
+
+  await act(async () => finishDetection());
+
+  await waitFor(() => expect(readLastPayload(watchLink).codes).toHaveLength(1));
+});
+
+it('disables Send while nothing is ticked', async () => {
+  await openSyncScreen({ pages: Array(6).fill({}) });
+
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+it('enables Send again when Compact brings 60 pages under the budget', async () => {
+  await openSyncScreen({ pages: Array(60).fill({}) });
+  await press('Select all');
+  expect(screen.getByText('Remove pages or choose Compact')).toBeOnTheScreen();
+
+  await press('Compact', 'radio');
+
+  expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
+});
+
+it('raises the estimate to the measured size of a large page', async () => {
+  // A fake image grows with its text.
+  await openSyncScreen({ pages: [{ text: 'a'.repeat(150_000), ocrText: '' }] });
+
+  expect(await screen.findByText('201 KB of 4 MB')).toBeOnTheScreen();
+});
+
+it('says that long text is cut', async () => {
+  await openSyncScreen({ pages: [{ text: 'a'.repeat(25_000) }] });
+
+  expect(await screen.findByText(/Cut to 20,000 of 25,000 characters/)).toBeOnTheScreen();
+});
+
+it('warns of a code that is too dense for the watch', async () => {
+  await openSyncScreen({ pages: [{ codes: [{ format: 'qr', value: 'x'.repeat(2200) }] }] });
+
+  expect(await screen.findByText('Too dense for the watch')).toBeOnTheScreen();
+});
+
+it('preselects the page of a code that cannot be redrawn', async () => {
+  const code = { format: 'aztec', value: '\uFFFD\uFFFD', payloadBase64: null };
+  await openSyncScreen({ pages: [...Array(5).fill({}), { codes: [code] }] });
+
+  expect(await screen.findByRole('checkbox', { name: 'Send page 6 instead' })).toBeChecked();
+  expect(screen.getByText('Pages · 1 of 6')).toBeOnTheScreen();
+});
+
+it('adds a page range to the selection', async () => {
+  await openSyncScreen({ pages: Array(20).fill({}) });
+  await press('Page 1', 'checkbox');
+  await press('Page range');
+
+  fireEvent.changeText(await screen.findByLabelText('From page'), '18');
+  await press('Add to selection');
+
+  expect(await screen.findByText('Pages · 4 of 20')).toBeOnTheScreen();
+});
+
+it('saves the selection when no watch is paired', async () => {
+  const { getItem } = await openSyncScreen({}, ({ watchLink }) =>
+    watchLink.setState({ isPaired: false }),
+  );
+  await screen.findByText('No paired watch');
+
+  await press('Send');
+
+  await screen.findByText('Selection saved for later');
+  expect((await getItem()).status).toBe('pending');
+});
+
+it('explains a missing watch in the terms of the platform', async () => {
+  await openSyncScreen({}, ({ watchLink }) => watchLink.setState({ isPaired: false }));
+
+  const advice = Platform.select({
+    ios: /once you pair one/,
+    android: /Apple Watch with an iPhone/,
+  });
+  expect(await screen.findByText(advice)).toBeOnTheScreen();
+});
+
+it('says that the watch app is not installed', async () => {
+  await openSyncScreen({}, ({ watchLink }) => watchLink.setState({ isAppInstalled: false }));
+
+  expect(await screen.findByText('Watch app not installed')).toBeOnTheScreen();
+});
+
+it('stays open, ready for another try, when storage is full', async () => {
+  const { sqlDriver } = await openSyncScreen();
+  jest.spyOn(sqlDriver, 'run').mockRejectedValue(new Error('database or disk is full'));
+
+  await press('Send');
+
+  expect(await screen.findByText('Not enough storage')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled());
+});
+
+it('removes a synced document from the watch', async () => {
+  const { sendDocument, getItem, dependencies, documentId, watchSync } = await setUpWatchSync();
+  await sendDocument();
+  await watchSync.stop();
+  renderApp(dependencies, `/documents/${documentId}/sync`);
+
+  await press('Remove from Watch');
+
+  await screen.findByText('Removed from your watch');
+  expect(await getItem()).toBeNull();
+});
+
+it('explains a link to a deleted document', async () => {
+  renderApp(await createTestDependencies(), '/documents/deleted/sync');
+
+  expect(await screen.findByText('This document is gone')).toBeOnTheScreen();
+});
