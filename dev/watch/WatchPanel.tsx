@@ -7,7 +7,9 @@ import { WatchMessageScreen } from './WatchMessageScreen';
 import styles from './watch.module.css';
 import type { WatchStatus } from './watchChannel';
 
-function WatchDisplay({ status: { controls, items } }: { status: WatchStatus }): ReactNode {
+function WatchDisplay({ status }: { status: WatchStatus | null }): ReactNode {
+  if (!status) return <WatchMessageScreen icon="cellphone" message="Waiting for the phone app" />;
+  const { controls, items } = status;
   if (!controls.isPaired) return <WatchMessageScreen icon="link-off" message="Not paired" />;
   if (!controls.isAppInstalled) {
     return <WatchMessageScreen icon="download-outline" message="Wristfolio is not installed" />;
@@ -23,7 +25,7 @@ export function WatchPanel(): ReactNode {
     <section className={styles.panel} aria-label="Simulated watch">
       <div className={styles.case}>
         <div className={styles.display} data-testid="watch-screen">
-          {status && <WatchDisplay status={status} />}
+          <WatchDisplay status={status} />
         </div>
       </div>
       {status && <WatchControlList status={status} onCommand={sendCommand} />}

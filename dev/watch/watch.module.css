@@ -2,7 +2,8 @@
   display: flex;
   flex-direction: column;
   gap: 10px;
-  width: 300px;
+  width: 288px;
+  padding-block: 12px;
 }
 
 .case {
