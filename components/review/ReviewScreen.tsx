@@ -33,6 +33,7 @@ import { MissingDraftScreen } from './MissingDraftScreen';
 import { PageGrid } from './PageGrid';
 import { ReviewToolbar } from './ReviewToolbar';
 import { SaveFailureAlert } from './SaveFailureAlert';
+import { useMountedPages } from './useMountedPages';
 import { usePageActions } from './usePageActions';
 import { useReviewLifecycle } from './useReviewLifecycle';
 
@@ -58,6 +59,7 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
   const isNewDocument = draft.documentId === null;
   const isImporting = hasPendingImport(session);
   const hasPages = draft.pages.length > 0;
+  const mountedPages = useMountedPages(draft.pages, isImporting);
   const refusalCount = session.refusals.length;
   useReviewLifecycle(draft.id);
   useAnnouncement(!isImporting && draft.files.length > 0 ? importStrings.importFinished : null);
@@ -109,7 +111,7 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
               {strings.reviewHint}
             </AppText>
             <PageGrid
-              pages={draft.pages}
+              pages={mountedPages}
               selectedIds={actions.selectedIds}
               scrollRef={scrollRef}
               onToggle={actions.togglePage}

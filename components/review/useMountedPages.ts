@@ -1,0 +1,23 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import type { DraftPage } from '@/lib/features/drafts/draft';
+
+// More tiles than fit on a phone's screen.
+const BATCH_SIZE = 24;
+
+/**
+ * Returns the leading pages that the grid mounts, one more batch on each frame. The grid is not
+ * virtualized and updates every tile when one is added, so during an import it takes whole batches.
+ */
+export function useMountedPages(pages: readonly DraftPage[], isImporting: boolean): DraftPage[] {
+  const [limit, setLimit] = useState(BATCH_SIZE);
+  const hasNextBatch = pages.length >= limit + (isImporting ? BATCH_SIZE : 1);
+
+  useEffect(() => {
+    if (!hasNextBatch) return;
+    const frameId = requestAnimationFrame(() => setLimit(limit + BATCH_SIZE));
+    return () => cancelAnimationFrame(frameId);
+  }, [hasNextBatch, limit]);
+
+  return useMemo(() => pages.slice(0, limit), [pages, limit]);
+}
