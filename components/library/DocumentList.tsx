@@ -1,12 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { LoadFailedState } from '@/components/LoadFailedState';
 import { LoadingState } from '@/components/LoadingState';
 import { DraftBanner } from '@/components/review/DraftBanner';
-import { SectionHeader } from '@/components/SectionHeader';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { LibraryItem } from '@/lib/features/library/libraryItems';
 import { getViewKey, type LibraryView } from '@/lib/features/library/libraryView';
@@ -40,7 +39,7 @@ export function DocumentList({
   // `data` keeps the previous view's items until the new ones arrive, so the list never flashes.
   const { data, isError, hasNextPage, fetchNextPage, refetch } =
     useListLibraryItemsInfiniteQuery(view);
-  const listRef = useRef<FlashListRef<LibraryItem>>(null);
+  const listRef = useRef<FlatList<LibraryItem>>(null);
   const viewKey = getViewKey(view);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -67,26 +66,28 @@ export function DocumentList({
   const header = (
     <>
       {!isSearch && <DraftBanner />}
-      <SectionHeader
-        label={formatCount(totalCount)}
-        trailing={
-          <View style={styles.headerActions}>
-            {!isSearch && <SortButton />}
-            <IconButton
-              label={libraryStrings.selectDocuments}
-              icon="check-circle-outline"
-              color="primaryText"
-              isDisabled={selectedIds !== undefined}
-              onPress={onSelect}
-            />
-          </View>
-        }
-      />
+      {/* Not a SectionHeader: with large text, the actions need a line of their own. */}
+      <View style={styles.header}>
+        <AppText role="heading" variant="label" color="textSecondary">
+          {formatCount(totalCount)}
+        </AppText>
+        <View style={styles.headerActions}>
+          {!isSearch && <SortButton />}
+          <IconButton
+            label={libraryStrings.selectDocuments}
+            icon="check-circle-outline"
+            color="primaryText"
+            isDisabled={selectedIds !== undefined}
+            onPress={onSelect}
+          />
+        </View>
+      </View>
     </>
   );
 
+  // FlashList recycles rows out of order, and screen readers and the Tab key follow the view order.
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={data.pages.flatMap((page) => page.items)}
       keyExtractor={(item) => item.id}
@@ -96,8 +97,7 @@ export function DocumentList({
       ListHeaderComponent={header}
       onEndReached={() => hasNextPage && void fetchNextPage()}
       onEndReachedThreshold={1.5}
-      // A new document or a better match must appear at the top, not above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={7}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
@@ -107,5 +107,12 @@ export function DocumentList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: 6 },
-  headerActions: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 4 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
+  headerActions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    marginLeft: 'auto',
+    marginRight: -8,
+  },
 });

@@ -41,7 +41,6 @@ export const FilterChips = memo(function FilterChips({
     { filter: { kind: 'uncategorized' }, label: commonStrings.uncategorized },
   ];
 
-  // FlatList, unlike FlashList, takes its height from the chips, which grow with the text size.
   return (
     <FlatList
       horizontal

@@ -77,7 +77,7 @@ export function SearchBar({ value, onChange, recentSearches }: SearchBarProps): 
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: GUTTER },
-  recentRow: { flexDirection: 'row', alignItems: 'center', marginBottom: -6, paddingRight: GUTTER },
+  recentRow: { flexDirection: 'row', alignItems: 'center', marginBottom: -6, paddingRight: 8 },
   recentChips: { gap: 8, paddingLeft: GUTTER },
   recentChip: { maxWidth: 200 },
 });

@@ -6,7 +6,7 @@ import { EXPORTS_DIRECTORY } from '@/lib/features/storage/directories';
 import { deleteUnreferencedFiles } from '@/lib/features/storage/unreferencedFiles';
 
 // Erasing one page from the search index costs about as much as rewriting this many.
-const BULK_DELETE_PAGE_RATIO = 300;
+const BULK_DELETE_PAGE_RATIO = 400;
 
 /** Returns the paths that the deleted rows referred to. */
 async function deleteDocumentRows(

@@ -8,6 +8,9 @@ const SEARCH_TABLE_NAMES = ['search_text', 'search_titles'] as const;
 // A private-use character. No query token can equal it, so no phrase matches across two fields.
 const FIELD_SEPARATOR = '\ue000';
 
+// Replacing a row erases its previous tokens. From this many rows, rewriting the index is faster.
+const MIN_BULK_DOCUMENT_COUNT = 1000;
+
 interface IndexRow {
   documentRowId: number;
   tokens: string;
@@ -38,7 +41,7 @@ async function writeIndexRows(
   );
 }
 
-/** `indexDocumentInfo` for any number of documents, in three statements. */
+/** `indexDocumentInfo` for any number of documents. */
 export async function indexDocumentsInfo(
   transaction: Transaction,
   documentIds: readonly string[],
@@ -63,7 +66,10 @@ export async function indexDocumentsInfo(
     tokens: serializeTokens([title, notes, categoryName]),
   }));
   await writeIndexRows(transaction, 'search_titles', 'documentRowId', titleRows);
-  await writeIndexRows(transaction, 'search_text', 'documentRowId << 32', infoRows);
+  const writeInfoRows = (): Promise<void> =>
+    writeIndexRows(transaction, 'search_text', 'documentRowId << 32', infoRows);
+  const isBulkWrite = documents.length >= MIN_BULK_DOCUMENT_COUNT;
+  await (isBulkWrite ? runBulkDelete(transaction, writeInfoRows) : writeInfoRows());
 }
 
 /** Call it after inserting a document or changing its title, notes, category or category name. */

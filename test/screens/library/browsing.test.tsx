@@ -92,7 +92,7 @@ describe('filters and sorts', () => {
 
     await pressControl('Show all documents');
 
-    await waitForCards(['Lease', 'Ticket']);
+    await waitForCards(['Ticket', 'Lease']);
   });
 
   it('stores the chosen sort', async () => {
@@ -151,7 +151,7 @@ describe('search', () => {
     await renderLibrary(services);
     submitQuery('deposit');
     submitQuery('ticket');
-    await waitForCards(['Lease', 'Ticket']);
+    await waitForCards(['Ticket', 'Lease']);
 
     await deleteThroughMenu('Lease');
 

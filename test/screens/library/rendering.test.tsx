@@ -33,12 +33,12 @@ it('renders only the card whose highlight a keystroke changes', async () => {
   ];
   await renderLibrary(services);
   typeQuery('tra');
-  await waitForCards(['Ticket', 'Travel policy', 'Tray']);
+  await waitForCards(['Tray', 'Travel policy', 'Ticket']);
   const listRenderedTitles = recordCardRenders(seededDocuments);
 
   typeQuery('trav');
 
-  await waitForCards(['Ticket', 'Travel policy']);
+  await waitForCards(['Travel policy', 'Ticket']);
   expect(listRenderedTitles()).toEqual(['Travel policy']);
 });
 
