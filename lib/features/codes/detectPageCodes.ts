@@ -2,9 +2,8 @@ import { fromByteArray } from 'base64-js';
 
 import { parseWebUrl } from '@/lib/features/links/parseWebUrl';
 import type { Page } from '@/lib/features/pages/page';
-import { getEditedSize, limitPixelCount, scaleSize } from '@/lib/features/pages/pageGeometry';
+import { getEditedSize } from '@/lib/features/pages/pageGeometry';
 import {
-  MAX_ENGINE_PIXEL_COUNT,
   withEngineImage,
   type EngineImageDependencies,
 } from '@/lib/features/recognition/engineImage';
@@ -23,9 +22,9 @@ const MAX_ENLARGED_PIXEL_COUNT = 1e6;
 const MIN_RETRY_THICKNESS_RATIO = 0.1;
 
 /** Enlarging separates modules of about one pixel. Reducing averages out noise and blur. */
-function listRetrySizes(size: Size): Size[] {
-  const isSmall = size.width * size.height <= MAX_ENLARGED_PIXEL_COUNT;
-  return (isSmall ? [2, 0.5] : [0.5]).map((scale) => scaleSize(size, scale));
+function listScales(page: Page): number[] {
+  const { width, height } = getEditedSize(page);
+  return width * height <= MAX_ENLARGED_PIXEL_COUNT ? [1, 2, 0.5] : [1, 0.5];
 }
 
 /** In a hard image, a linear code that only a few scan lines agree on is often misread. */
@@ -82,16 +81,12 @@ export async function detectPageCodes(
   dependencies: EngineImageDependencies & Dependencies<'codeDetector'>,
   page: Page,
 ): Promise<FoundCode[]> {
-  const detectAtSize = (size: Size): Promise<CodeDetection[]> =>
-    withEngineImage(dependencies, page, size, (uri) => dependencies.codeDetector.detectCodes(uri));
-
-  const fullSize = limitPixelCount(getEditedSize(page), MAX_ENGINE_PIXEL_COUNT);
-  const detections = await detectAtSize(fullSize);
-  if (detections.length > 0) return listDistinctCodes(detections, fullSize);
-
-  for (const size of listRetrySizes(fullSize)) {
-    const retryDetections = (await detectAtSize(size)).filter(isReliableRetry);
-    if (retryDetections.length > 0) return listDistinctCodes(retryDetections, size);
+  for (const scale of listScales(page)) {
+    const codes = await withEngineImage(dependencies, page, scale, async (uri, size) => {
+      const detections = await dependencies.codeDetector.detectCodes(uri);
+      return listDistinctCodes(scale === 1 ? detections : detections.filter(isReliableRetry), size);
+    });
+    if (codes.length > 0) return codes;
   }
   return [];
 }

@@ -1,43 +1,59 @@
-import type { Page, PageImage } from '@/lib/features/pages/page';
+import { readJpegHeader } from '@/lib/features/pages/jpegHeader';
+import type { PageImage } from '@/lib/features/pages/page';
 import { renderPage } from '@/lib/features/pages/pageFiles';
+import { getEditedSize, limitPixelCount, scaleSize } from '@/lib/features/pages/pageGeometry';
 import type { Dependencies } from '@/lib/features/runtime/dependencies';
 import { TEMPORARY_DIRECTORY } from '@/lib/features/storage/directories';
+import type { FileStore } from '@/lib/services/fileStore';
 import type { Size } from '@/lib/services/geometry';
-
-/** The most pixels that an engine is given at once: a whole 12-megapixel photo. */
-export const MAX_ENGINE_PIXEL_COUNT = 12.5e6;
 
 export type EngineImageDependencies = Dependencies<'fileStore' | 'idGenerator' | 'imageProcessor'>;
 
-type EnginePage = PageImage & Pick<Page, 'embeddedText'>;
+// A whole 24-megapixel photo, and a whole 12-megapixel one. Encoding a copy takes seconds.
+const MAX_SOURCE_PIXEL_COUNT = 25e6;
+const MAX_COPY_PIXEL_COUNT = 12.5e6;
 
-/** A rendered PDF page is opaque and has no EXIF orientation. An imported image can have both. */
-function canReadSource(page: EnginePage, size: Size): boolean {
-  return (
-    page.embeddedText !== null &&
-    page.rotation === 0 &&
-    page.crop === null &&
-    size.width === page.sourceWidth &&
-    size.height === page.sourceHeight
-  );
+const HEADER_BYTE_COUNT = 128 * 1024;
+const CMYK_COMPONENT_COUNT = 4;
+
+/** An engine needs opaque, upright pixels. Most scans and rendered PDF pages are stored so. */
+async function canReadSource(fileStore: FileStore, page: PageImage): Promise<boolean> {
+  const isEdited = page.rotation !== 0 || page.crop !== null;
+  if (isEdited || page.sourceWidth * page.sourceHeight > MAX_SOURCE_PIXEL_COUNT) return false;
+
+  const reader = await fileStore.openReader(page.sourcePath);
+  const bytes = await reader.read(0, HEADER_BYTE_COUNT).finally(() => reader.close());
+  try {
+    const { isStoredUpright, componentCount } = readJpegHeader(bytes);
+    return isStoredUpright && componentCount !== CMYK_COMPONENT_COUNT;
+  } catch {
+    return false;
+  }
 }
 
-/** Calls `readImage` with the URI of the edited page at `size`, which exists only for that call. */
+/**
+ * Calls `readImage` with the edited page, at `scale` times its full size within the pixel limits.
+ * The URI is valid only during that call.
+ */
 export async function withEngineImage<Result>(
   dependencies: EngineImageDependencies,
-  page: EnginePage,
-  size: Size,
-  readImage: (uri: string) => Promise<Result>,
+  page: PageImage,
+  scale: number,
+  readImage: (uri: string, size: Size) => Promise<Result>,
 ): Promise<Result> {
   const { fileStore, idGenerator } = dependencies;
-  if (canReadSource(page, size)) return readImage(fileStore.getUri(page.sourcePath));
+  const fullSize = getEditedSize(page);
+  if (scale === 1 && (await canReadSource(fileStore, page))) {
+    return readImage(fileStore.getUri(page.sourcePath), fullSize);
+  }
 
+  const outputSize = scaleSize(limitPixelCount(fullSize, MAX_COPY_PIXEL_COUNT), scale);
   const path = `${TEMPORARY_DIRECTORY}/${idGenerator.createId()}.png`;
   try {
     // The artifacts of a second JPEG encoding make small codes unreadable.
     const encoding = { format: 'png' } as const;
-    await renderPage(dependencies, page, { outputSize: size, isGrayscale: false, encoding }, path);
-    return await readImage(fileStore.getUri(path));
+    await renderPage(dependencies, page, { outputSize, isGrayscale: false, encoding }, path);
+    return await readImage(fileStore.getUri(path), outputSize);
   } finally {
     await fileStore.delete(path);
   }

@@ -1,15 +1,11 @@
 import type { Page } from '@/lib/features/pages/page';
-import { getEditedSize, limitPixelCount } from '@/lib/features/pages/pageGeometry';
+import { getEditedSize } from '@/lib/features/pages/pageGeometry';
 import type { Dependencies } from '@/lib/features/runtime/dependencies';
 import type { Rotation } from '@/lib/services/geometry';
 import type { RecognizedLine } from '@/lib/services/textRecognizer';
 
 import { appendMissedLines } from './embeddedText';
-import {
-  MAX_ENGINE_PIXEL_COUNT,
-  withEngineImage,
-  type EngineImageDependencies,
-} from './engineImage';
+import { withEngineImage, type EngineImageDependencies } from './engineImage';
 import { getCenterY, isUpright } from './lineGeometry';
 import { rotatePageBy, splitIntoStrips } from './pageRegions';
 import { arrangeText } from './readingOrder';
@@ -29,12 +25,10 @@ async function recognizeLines(
 ): Promise<RecognizedLine[]> {
   const pageLines: RecognizedLine[] = [];
   for (const { image, imageTop, top, bottom } of splitIntoStrips(page)) {
-    const fullSize = getEditedSize(image);
-    const size = limitPixelCount(fullSize, MAX_ENGINE_PIXEL_COUNT);
-    const scale = fullSize.width / size.width;
-    const lines = await withEngineImage(dependencies, image, size, (uri) =>
-      dependencies.textRecognizer.recognizeLines(uri, size),
-    );
+    const { lines, scale } = await withEngineImage(dependencies, image, 1, async (uri, size) => ({
+      lines: await dependencies.textRecognizer.recognizeLines(uri, size),
+      scale: getEditedSize(image).width / size.width,
+    }));
     for (const line of lines) {
       const { x, y, width, height } = line.bounds;
       const bounds = {
