@@ -1,6 +1,5 @@
 import type { DocumentInfo } from '@/lib/features/documents/document';
-import { getRotatedSize } from '@/lib/features/pages/pageGeometry';
-import { rotatePageBy } from '@/lib/features/recognition/pageRegions';
+import { getRotatedSize, rotatePageBy } from '@/lib/features/pages/pageGeometry';
 import type { Rectangle } from '@/lib/services/geometry';
 
 import { normalizeCrop } from './cropGeometry';

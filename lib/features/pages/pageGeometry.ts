@@ -1,4 +1,4 @@
-import type { Size } from '@/lib/services/geometry';
+import type { Rotation, Size } from '@/lib/services/geometry';
 
 import type { PageImage } from './page';
 
@@ -13,6 +13,23 @@ export function getRotatedSize(page: PageImage): Size {
 /** Returns the full-resolution size of the page after rotation and crop. */
 export function getEditedSize(page: PageImage): Size {
   return page.crop ? { width: page.crop.width, height: page.crop.height } : getRotatedSize(page);
+}
+
+/** Returns the same part of the page, rotated clockwise by `rotation`. */
+export function rotatePageBy<Image extends PageImage>(page: Image, rotation: Rotation): Image {
+  if (rotation === 0) return page;
+  const { crop } = page;
+  const rotatedPage = {
+    ...page,
+    rotation: ((page.rotation + 90) % 360) as Rotation,
+    crop: crop && {
+      x: getRotatedSize(page).height - crop.y - crop.height,
+      y: crop.x,
+      width: crop.height,
+      height: crop.width,
+    },
+  };
+  return rotatePageBy(rotatedPage, (rotation - 90) as Rotation);
 }
 
 export function scaleSize(size: Size, scale: number): Size {

@@ -1,5 +1,5 @@
 import type { Page } from '@/lib/features/pages/page';
-import { getEditedSize } from '@/lib/features/pages/pageGeometry';
+import { getEditedSize, rotatePageBy } from '@/lib/features/pages/pageGeometry';
 import type { Dependencies } from '@/lib/features/runtime/dependencies';
 import type { Rotation } from '@/lib/services/geometry';
 import type { RecognizedLine } from '@/lib/services/textRecognizer';
@@ -7,7 +7,7 @@ import type { RecognizedLine } from '@/lib/services/textRecognizer';
 import { appendMissedLines } from './embeddedText';
 import { withEngineImage, type EngineImageDependencies } from './engineImage';
 import { getCenterY, isUpright } from './lineGeometry';
-import { rotatePageBy, splitIntoStrips } from './pageRegions';
+import { splitIntoStrips } from './strips';
 import { arrangeText } from './readingOrder';
 import type { PageText } from './recognitionSteps';
 import { countAlphanumerics } from './words';

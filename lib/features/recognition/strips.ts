@@ -1,6 +1,5 @@
 import type { PageImage } from '@/lib/features/pages/page';
-import { getEditedSize, getRotatedSize } from '@/lib/features/pages/pageGeometry';
-import type { Rotation } from '@/lib/services/geometry';
+import { getEditedSize } from '@/lib/features/pages/pageGeometry';
 
 // Engines scale their input down to a fixed size, at which a long receipt's print is too small.
 const MAX_ASPECT_RATIO = 4;
@@ -16,23 +15,6 @@ export interface Strip<Image extends PageImage> {
   /** The strip's share of the page, which excludes the overlap with its neighbors. */
   top: number;
   bottom: number;
-}
-
-/** Returns the same part of the page, rotated clockwise by `rotation`. */
-export function rotatePageBy<Image extends PageImage>(page: Image, rotation: Rotation): Image {
-  if (rotation === 0) return page;
-  const { crop } = page;
-  const rotatedPage = {
-    ...page,
-    rotation: ((page.rotation + 90) % 360) as Rotation,
-    crop: crop && {
-      x: getRotatedSize(page).height - crop.y - crop.height,
-      y: crop.x,
-      width: crop.height,
-      height: crop.width,
-    },
-  };
-  return rotatePageBy(rotatedPage, (rotation - 90) as Rotation);
 }
 
 /** Splits a page that is much higher than wide into overlapping strips. */
