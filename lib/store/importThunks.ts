@@ -34,6 +34,12 @@ export function resumeImport(draftId: string): AppThunk<Promise<void>> {
       () => 'paused' as const,
     );
     dispatch(draftActions.sessionChanged({ draftId, changes: { importStatus } }));
+
+    // Files that were staged just as the loop ended found the import still running.
+    const draft = selectOpenDraft(getState(), draftId);
+    if (importStatus === 'idle' && draft && listPendingFiles(draft).length > 0) {
+      await dispatch(resumeImport(draftId));
+    }
   };
 }
 

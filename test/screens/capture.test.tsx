@@ -132,6 +132,12 @@ describe('Import', () => {
 });
 
 describe('Page Review', () => {
+  it('mounts every page of a draft that is longer than one batch', async () => {
+    await renderDraft(draftRoutes.review, 25);
+
+    await waitFor(() => expect(screen.getAllByTestId('page-tile')).toHaveLength(25));
+  });
+
   it('moves the selected page without dragging', async () => {
     await renderDraft(draftRoutes.review);
     await press('Page 3', 'checkbox');
