@@ -1,10 +1,9 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import type { TextStyle } from 'react-native';
 
-export const FONT_ASSETS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
+export const FONT_ASSETS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
 
 export const TEXT_STYLES = {
   figure: { fontFamily: 'Inter_700Bold', fontSize: 24, lineHeight: 30 },
@@ -13,11 +12,11 @@ export const TEXT_STYLES = {
   button: { fontFamily: 'Inter_600SemiBold', fontSize: 16, lineHeight: 22 },
   rowTitle: { fontFamily: 'Inter_600SemiBold', fontSize: 15, lineHeight: 20 },
   body: { fontFamily: 'Inter_400Regular', fontSize: 15, lineHeight: 22 },
-  control: { fontFamily: 'Inter_500Medium', fontSize: 14, lineHeight: 20 },
+  control: { fontFamily: 'Inter_400Regular', fontSize: 14, lineHeight: 20 },
   controlStrong: { fontFamily: 'Inter_600SemiBold', fontSize: 14, lineHeight: 20 },
   secondary: { fontFamily: 'Inter_400Regular', fontSize: 13, lineHeight: 18 },
   secondaryStrong: { fontFamily: 'Inter_600SemiBold', fontSize: 13, lineHeight: 18 },
-  caption: { fontFamily: 'Inter_500Medium', fontSize: 12, lineHeight: 16 },
+  caption: { fontFamily: 'Inter_600SemiBold', fontSize: 12, lineHeight: 16 },
   badge: { fontFamily: 'Inter_600SemiBold', fontSize: 12, lineHeight: 16 },
   label: {
     fontFamily: 'Inter_600SemiBold',
