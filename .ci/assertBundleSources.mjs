@@ -5,7 +5,7 @@ import path from 'node:path';
 
 const TOOLING_PREFIXES = ['/dev/', '/test/', '/bench/'];
 
-// Each of these throws when it is evaluated on a platform that does not link it.
+// The JavaScript of the native modules that a platform does not link.
 const UNLINKED_PREFIXES = {
   ios: ['/node_modules/@react-native-ml-kit/'],
   android: [

@@ -7,6 +7,6 @@ export type PlatformServices = Pick<
 
 /**
  * Implemented in `platformServices.ios.ts` and `platformServices.android.ts`, so that each bundle
- * holds only the libraries that are linked on its platform. The others throw on import.
+ * holds only the libraries that are linked on its platform.
  */
 export function createPlatformServices(): PlatformServices;

@@ -9,7 +9,7 @@ import type { ShareReceiver } from '@/lib/services/sharing';
 
 import { createBufferedEmitter } from './bufferedEmitter';
 
-/** Uses the library's native module, since its hook would miss a share while the app is locked. */
+/** Uses the library's native module, since its hook listens only while a component is mounted. */
 export function createShareReceiver(appLifecycle: AppLifecycle): ShareReceiver {
   const nativeModule = ShareIntentModule;
   if (!nativeModule) throw new Error('ExpoShareIntentModule is not linked');

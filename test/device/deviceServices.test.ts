@@ -1,0 +1,48 @@
+import { NativeModules, Platform } from 'react-native';
+
+const IS_IOS = Platform.OS === 'ios';
+
+const mockExpoModules = {
+  ImageFilter: {},
+  PdfRenderer: {},
+  ...(IS_IOS && { CodeDetector: {}, TextRecognizer: {} }),
+};
+
+jest.mock('expo', () => {
+  const expo = jest.requireActual('expo');
+  return {
+    ...expo,
+    requireNativeModule: (name) => mockExpoModules[name] ?? expo.requireNativeModule(name),
+  };
+});
+jest.mock('expo-file-system', () => jest.requireActual('./support/fakeExpoFileSystem'));
+jest.mock('expo-share-intent', () => ({
+  ShareIntentModule: { addListener: jest.fn(), getShareIntent: jest.fn() },
+}));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+/** Loads the adapters and their libraries over only the native modules that this platform links. */
+function createLinkedServices() {
+  NativeModules.DocumentScanner = {};
+  if (IS_IOS) {
+    NativeModules.WatchConnectivity = {
+      addListener: jest.fn(),
+      removeListeners: jest.fn(),
+      getQueuedUserInfo: async () => ({}),
+      getIsPaired: async () => true,
+      getIsWatchAppInstalled: async () => true,
+      getReachability: async () => false,
+    };
+  }
+  return jest.requireActual('@/lib/device/deviceServices').createDeviceServices();
+}
+
+it('starts with the watch link of its platform', async () => {
+  const { watchLink } = createLinkedServices();
+
+  const { isPaired } = await watchLink.getState();
+
+  expect(isPaired).toBe(IS_IOS);
+});
