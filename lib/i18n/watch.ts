@@ -101,7 +101,7 @@ export const watchStrings = {
   otherItemsUsage: (byteCount: number, maxByteCount: number) =>
     `Your other watch items use ${formatByteCount(byteCount)} of ${formatByteCount(maxByteCount)}.`,
   send: 'Send',
-  waitingForCodes: 'Sends when the codes are found',
+  waitingForCodes: 'Waiting to send…',
   sendWithoutWaiting: 'Send without waiting',
   sending: 'Sending to your watch',
   savedForLater: 'Selection saved for later',

@@ -2,6 +2,7 @@ import type { App } from './support/app';
 import { expect, test } from './support/test';
 import { openWatch } from './support/watch';
 
+const LONG_IMPORT_TIMEOUT_MS = 180_000;
 const BOARDING_PASS = 'M1RIVERA/ALEX         EX7K2QP LISAMSNW 0482 073Y014A0042 100';
 
 /** From Detail: sends the preselection, and comes back to Detail. */
@@ -61,7 +62,9 @@ test('Re-sync after edit', async ({ app, page, inputFiles }) => {
 
 test('Size budget', async ({ app, inputFiles }) => {
   test.slow();
-  await app.createDocument('Manual', [await inputFiles.createPdf(60)]);
+  await app.importFiles([await inputFiles.createPdf(60)]);
+  await expect(app.getByRole('button', 'Save')).toBeEnabled({ timeout: LONG_IMPORT_TIMEOUT_MS });
+  await app.saveDraft('Manual');
   await app.tap('Sync to Watch');
 
   await app.tap('Select all');

@@ -56,12 +56,28 @@ it('holds Send until the codes are found, then sends them', async () => {
   );
   await screen.findByText('Finding codes…');
   await press('Send');
-  await screen.findByText('Sends when the codes are found');
+  await screen.findByText('Waiting to send…');
   expect(await getItem()).toBeNull();
 
   await act(async () => finishDetection());
 
   await waitFor(() => expect(readLastPayload(watchLink).codes).toHaveLength(1));
+});
+
+it('lets a long document go without waiting for its codes', async () => {
+  const { getItem } = await openSyncScreen(
+    { pages: Array(6).fill({}), isRecognized: false },
+    ({ codeDetector }) => {
+      codeDetector.detectCodes = () => new Promise(() => {});
+    },
+  );
+  await press('Page 2', 'checkbox');
+  await press('Send');
+
+  await press('Send without waiting');
+
+  await screen.findByText('Sending to your watch');
+  expect((await getItem()).pageIds).toHaveLength(1);
 });
 
 it('disables Send while nothing is ticked', async () => {

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -16,6 +16,7 @@ import { PageRangeSheet } from './PageRangeSheet';
 
 const TILE_WIDTH = 88;
 const TILE_GAP = 10;
+const MIN_LABEL_WIDTH = 110;
 const MIN_PAGE_COUNT_FOR_RANGE = 4;
 
 interface PagePickerProps {
@@ -26,9 +27,11 @@ interface PagePickerProps {
 
 /** One horizontal strip, so that a long document does not push the other choices off the screen. */
 export function PagePicker({ pages, selectedPageIds, onChange }: PagePickerProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const listRef = useRef<FlashListRef<PageImage>>(null);
   const [isRangeSheetOpen, setIsRangeSheetOpen] = useState(false);
   const pageIds = pages.map((page) => page.id);
+  const [initialIndex] = useState(() => pageIds.findIndex((id) => selectedPageIds.includes(id)));
   const areAllSelected = selectedPageIds.length === pages.length;
 
   function selectRange({ firstPageNumber, lastPageNumber }: PageRange, isAdded: boolean): void {
@@ -57,33 +60,35 @@ export function PagePicker({ pages, selectedPageIds, onChange }: PagePickerProps
 
   return (
     <>
-      <SectionHeader
-        label={watchStrings.pagesHeader(selectedPageIds.length, pages.length)}
-        trailing={
-          <>
-            {pages.length >= MIN_PAGE_COUNT_FOR_RANGE && (
-              <Button
-                label={watchStrings.range}
-                accessibilityLabel={watchStrings.rangeTitle}
-                variant="plain"
-                isCompact
-                onPress={() => setIsRangeSheetOpen(true)}
-              />
-            )}
+      <View style={styles.header}>
+        {/* With large text, the buttons wrap under the label. */}
+        <View style={[styles.label, { minWidth: MIN_LABEL_WIDTH * fontScale }]}>
+          <SectionHeader label={watchStrings.pagesHeader(selectedPageIds.length, pages.length)} />
+        </View>
+        <View style={styles.actions}>
+          {pages.length >= MIN_PAGE_COUNT_FOR_RANGE && (
             <Button
-              label={areAllSelected ? watchStrings.selectNone : watchStrings.selectAll}
+              label={watchStrings.range}
+              accessibilityLabel={watchStrings.rangeTitle}
               variant="plain"
               isCompact
-              onPress={() => onChange(areAllSelected ? [] : pageIds)}
+              onPress={() => setIsRangeSheetOpen(true)}
             />
-          </>
-        }
-      />
+          )}
+          <Button
+            label={areAllSelected ? watchStrings.selectNone : watchStrings.selectAll}
+            variant="plain"
+            isCompact
+            onPress={() => onChange(areAllSelected ? [] : pageIds)}
+          />
+        </View>
+      </View>
       <View style={styles.strip}>
         <FlashList
           ref={listRef}
           horizontal
           data={pages}
+          initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
           keyExtractor={(page) => page.id}
           renderItem={renderPage}
           showsHorizontalScrollIndicator={false}
@@ -103,7 +108,10 @@ export function PagePicker({ pages, selectedPageIds, onChange }: PagePickerProps
 }
 
 const styles = StyleSheet.create({
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  label: { flex: 1 },
+  actions: { flexDirection: 'row', gap: 12 },
   strip: { marginHorizontal: -GUTTER },
-  stripContent: { paddingLeft: GUTTER, paddingRight: GUTTER - TILE_GAP },
-  tile: { width: TILE_WIDTH, marginRight: TILE_GAP },
+  stripContent: { paddingLeft: GUTTER - TILE_GAP, paddingRight: GUTTER },
+  tile: { width: TILE_WIDTH, marginLeft: TILE_GAP },
 });

@@ -112,6 +112,15 @@ describe('acks', () => {
     expect(state.items[0].revision).toBeGreaterThan(9e9);
   });
 
+  it('resends a sent item when the watch stores a transfer from before a restore', () => {
+    const state = receiveAck(createState({ status: 'sent' }), {
+      requestRevision: 501,
+      storedRevision: 501,
+    });
+
+    expect(state.items[0].status).toBe('pending');
+  });
+
   it('ends the transfer', () => {
     expect(receiveAck(createTransferringState()).transfers).toEqual([]);
   });
