@@ -29,3 +29,20 @@ test('the sample documents are imported into the library', async ({ app, page })
   await expect(app.getByText('6 documents')).toBeVisible();
   await expect(app.getDocumentCard('Lisbon to Amsterdam')).toContainText('Travel');
 });
+
+test('a file that is dropped on the window is shared to the app', async ({
+  app,
+  page,
+  inputFiles,
+}) => {
+  const { buffer } = await inputFiles.createPdf(2);
+  const dataTransfer = await page.evaluateHandle((bytes) => {
+    const transfer = new DataTransfer();
+    transfer.items.add(new File([bytes], 'dropped.pdf'));
+    return transfer;
+  }, new Uint8Array(buffer));
+
+  await page.dispatchEvent('body', 'drop', { dataTransfer });
+
+  await expect(app.getByTestId('page-tile')).toHaveCount(2);
+});
