@@ -97,6 +97,7 @@ export function DocumentList({
       ListHeaderComponent={header}
       onEndReached={() => hasNextPage && void fetchNextPage()}
       onEndReachedThreshold={1.5}
+      initialNumToRender={7}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -24,8 +24,8 @@ export const libraryListApi = libraryApi.injectEndpoints({
         if (isSearchView(view)) return ['DocumentList', 'SearchIndex'];
         return view.sort === 'recentlyOpened' ? ['DocumentList', 'OpenedOrder'] : ['DocumentList'];
       },
-      // Each keystroke is a cache entry that holds the query and document text.
-      keepUnusedDataFor: 0,
+      // In seconds. Each keystroke is a cache entry, and the launch's entry waits for the screen.
+      keepUnusedDataFor: 10,
     }),
     areAllFavorites: build.query<boolean, readonly string[]>({
       query:

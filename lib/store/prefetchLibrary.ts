@@ -1,0 +1,22 @@
+import { ALL_DOCUMENTS } from '@/lib/features/library/libraryFilter';
+import { DEFAULT_SETTINGS } from '@/lib/features/settings/settings';
+
+import { libraryListApi } from './libraryListApi';
+import { settingsApi } from './settingsApi';
+import type { AppThunk } from './store';
+
+/** Reads the Library's first screen at launch, so that the first frame already shows its cards. */
+export function prefetchLibrary(): AppThunk<Promise<void>> {
+  const options = { subscribe: false };
+  return async (dispatch) => {
+    const { getDocumentCount, listLibraryItems } = libraryListApi.endpoints;
+    const { data: settings = DEFAULT_SETTINGS } = await dispatch(
+      settingsApi.endpoints.getSettings.initiate(undefined, options),
+    );
+    const view = { filter: ALL_DOCUMENTS, sort: settings.librarySort, query: '' };
+    await Promise.all([
+      dispatch(getDocumentCount.initiate(undefined, options)),
+      dispatch(listLibraryItems.initiate(view, options)),
+    ]);
+  };
+}
