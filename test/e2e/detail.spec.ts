@@ -1,0 +1,106 @@
+import { readPdf } from '@/test/support/readPdf';
+
+import { expect, test } from './support/test';
+
+const BOARDING_PASS = 'M1RIVERA/ALEX         EX7K2QP LISAMSNW 0482 073Y014A0042 100';
+
+test.describe('a boarding pass', () => {
+  test.beforeEach(async ({ app, inputFiles }) => {
+    await app.importFiles([await inputFiles.createCodeImage(BOARDING_PASS, { bcid: 'azteccode' })]);
+    await app.tap('Save');
+    await expect(app.getByTestId('title-input')).toBeVisible();
+    await app.tap('Save');
+    await app.tap('Codes · 1', 'tab');
+  });
+
+  test('has a card with its route, flight, seat and passenger', async ({ app }) => {
+    await expect(app.getByTestId('code-card')).toContainText(
+      /LIS → AMS.*NW 482.*Seat 14A.*Alex Rivera/,
+    );
+  });
+
+  test('suggests a title that replaces the default on a tap', async ({ app }) => {
+    await expect(app.getByText('Suggested title')).toBeVisible();
+    await expect(app.getByRole('heading', /^Scan /)).toBeVisible();
+
+    await app.tap(/^Use “LIS → AMS/);
+
+    await expect(app.getByRole('heading', /^LIS → AMS · NW 482/)).toBeVisible();
+    await expect(app.getByText('Suggested title')).toBeHidden();
+  });
+
+  test('is at maximum brightness only while it fills the screen', async ({ app, device }) => {
+    const isMaximized = async () => (await device.getLog()).isBrightnessMaximized;
+    await app.tap('Show');
+    await expect.poll(isMaximized).toBe(true);
+
+    await app.tap('Close');
+
+    await expect.poll(isMaximized).toBe(false);
+  });
+});
+
+test.describe('a long document', () => {
+  const headings = Array.from({ length: 20 }, (_, index) =>
+    [3, 16].includes(index) ? `Gasket ${index + 1}` : `Sheet ${index + 1}`,
+  );
+
+  test.beforeEach(async ({ app, inputFiles }) => {
+    await app.createDocument('Manual', [await inputFiles.createPdf(headings)]);
+    await app.waitForRecognition();
+  });
+
+  test('find moves the text and the carousel to the next match', async ({ app }) => {
+    await app.tap('Find in document');
+    await app.getByRole('textbox', 'Find in document').fill('gasket');
+    await expect(app.getByText(/^1 of 2$/)).toBeVisible();
+
+    await app.tap('Next match');
+
+    await expect(app.getByRole('slider', 'Pages')).toHaveAttribute('aria-valuenow', '17');
+    await expect(app.getByTestId('active-match')).toBeInViewport();
+  });
+
+  test('go to page shows that page and its text', async ({ app }) => {
+    await app.tap(/Go to page/);
+
+    await app.getByRole('textbox', 'Page number').fill('15');
+    await app.tap('Go');
+
+    await expect(app.getByRole('slider', 'Pages')).toHaveAttribute('aria-valuenow', '15');
+    await expect(app.getByRole('heading', 'Page 15')).toBeInViewport();
+  });
+});
+
+test.describe('Share original', () => {
+  test('hands over an unedited import byte for byte, under a safe name', async ({
+    app,
+    device,
+    inputFiles,
+  }) => {
+    const pdf = await inputFiles.createPdf(2);
+    await app.createDocument('../Rent: May/June', [pdf]);
+
+    const sharedFile = await device.receiveSharedFile(() => app.tap('Share original'));
+
+    expect(sharedFile.name).toBe('Rent May June.pdf');
+    expect(sharedFile.buffer.equals(pdf.buffer)).toBe(true);
+  });
+
+  test('leaves a deleted page out of the PDF', async ({ app, device, inputFiles }) => {
+    await app.importFiles([await inputFiles.createPdf(3)]);
+    await expect(app.getByTestId('page-tile')).toHaveCount(3);
+    await app.tap('Page 2', 'checkbox');
+    await app.tap('Delete');
+    await app.saveDraft('Lease');
+    await app.tap('Share original');
+
+    const sharedFile = await device.receiveSharedFile(() => app.tap('Current pages'));
+
+    const decodedPage = { image: { width: expect.any(Number) } };
+    expect(await readPdf(sharedFile.buffer)).toMatchObject({
+      title: 'Lease',
+      pages: [decodedPage, decodedPage],
+    });
+  });
+});

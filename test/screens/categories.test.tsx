@@ -1,0 +1,74 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createCategory } from '@/lib/features/categories/editCategories';
+import { renderApp } from '@/test/support/renderApp';
+import { pressButton, renderDocument } from '@/test/support/renderDocument';
+import { seedDocument } from '@/test/support/seedDocument';
+import { createTestDependencies } from '@/test/support/testDependencies';
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestDependencies();
+});
+
+async function submitName(name) {
+  const input = await screen.findByLabelText('Name');
+  fireEvent.changeText(input, name);
+  fireEvent(input, 'submitEditing');
+}
+
+it('adds the first category from the empty state', async () => {
+  renderApp(services, '/categories');
+  await pressButton('New category');
+
+  await submitName('Travel');
+
+  expect(await screen.findByRole('button', { name: 'Rename Travel' })).toBeOnTheScreen();
+});
+
+it('refuses a name that is already there and keeps what was typed', async () => {
+  await createCategory(services, 'École');
+  renderApp(services, '/categories');
+  await pressButton('Add category');
+
+  await submitName(' école ');
+
+  expect(
+    await screen.findByText('“École” is already there. Choose another name.'),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue(' école ');
+});
+
+it('lists a category under its new name', async () => {
+  await createCategory(services, 'Travel');
+  renderApp(services, '/categories');
+  await pressButton('Rename Travel');
+
+  await submitName('Holidays');
+
+  expect(await screen.findByRole('button', { name: 'Rename Holidays' })).toBeOnTheScreen();
+});
+
+it('says where the documents go before it deletes a category', async () => {
+  const { id: categoryId } = await createCategory(services, 'Events');
+  await seedDocument(services, { categoryId });
+  await seedDocument(services, { categoryId });
+  renderApp(services, '/categories');
+
+  await pressButton('Delete Events');
+
+  expect(await screen.findByText('Its 2 documents move to Uncategorized.')).toBeOnTheScreen();
+});
+
+it('picks one of 200 categories by its name', async () => {
+  for (let number = 1; number <= 200; number++) await createCategory(services, `Box ${number}`);
+  await renderDocument(services, {}, 'Info');
+  await pressButton('All 200 categories…');
+
+  fireEvent.changeText(await screen.findByLabelText('Find a category'), 'box 187');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Box 187' }));
+
+  expect(await screen.findByRole('radio', { name: 'Box 187', checked: true })).toBeOnTheScreen();
+  expect(screen.getAllByRole('radio')).toHaveLength(9);
+});

@@ -1,0 +1,236 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Mutex } from 'async-mutex';
+
+import { getDocument } from '@/lib/features/documents/documentRows';
+import { renderApp } from '@/test/support/renderApp';
+import { pressButton, renderDocument, selectTab } from '@/test/support/renderDocument';
+import { createTestDependencies } from '@/test/support/testDependencies';
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestDependencies();
+});
+
+describe('the screen', () => {
+  it('explains a document that does not exist', async () => {
+    renderApp(services, '/documents/unknown');
+
+    expect(await screen.findByText('Document not found')).toBeOnTheScreen();
+  });
+
+  it('marks the document as opened', async () => {
+    const { document } = await renderDocument(services);
+
+    const { lastOpenedAt } = await getDocument(services.database, document.id);
+
+    expect(lastOpenedAt).toBe(services.clock.getTime());
+  });
+
+  it('returns to the Library after Delete is confirmed', async () => {
+    await renderDocument(services);
+    await pressButton('Delete');
+    await screen.findByText('Delete “Lease”?');
+
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Scan or import your first document')).toBeOnTheScreen();
+  });
+
+  it('renames to the suggested title only on a tap', async () => {
+    const title = 'Scan 10 Jan 2027 9:41';
+    const pages = [{ text: 'Residential Lease\nThe tenant shall pay the rent.' }];
+    await renderDocument(services, { title, hasDefaultTitle: true, pages });
+    await screen.findByText('Suggested title');
+    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+
+    await pressButton('Use “Residential Lease”');
+
+    expect(await screen.findByRole('heading', { name: 'Residential Lease' })).toBeOnTheScreen();
+  });
+});
+
+describe('the pages', () => {
+  it('turn by the screen reader’s increment action', async () => {
+    await renderDocument(services, { pages: [{}, {}] });
+
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: 'Page 2 of 2' });
+  });
+
+  it.each(['0', '3', '1.5', 'two'])('refuse to go to page %s of 2', async (pageNumber) => {
+    await renderDocument(services, { pages: [{}, {}] });
+    await pressButton(/Go to page/);
+
+    fireEvent.changeText(await screen.findByLabelText('Page number'), pageNumber);
+    await pressButton('Go');
+
+    expect(await screen.findByText('Enter a page number from 1 to 2.')).toBeOnTheScreen();
+  });
+
+  it('stay on the page that the full-screen viewer was closed on', async () => {
+    await renderDocument(services, { pages: [{}, {}] });
+    await pressButton('View full screen');
+
+    await pressButton('Next page');
+    await pressButton('Close');
+
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 2 });
+  });
+});
+
+describe('the Info tab', () => {
+  async function typeNotes(notes) {
+    fireEvent.changeText(await screen.findByLabelText('Notes'), notes);
+    await screen.findByRole('button', { name: 'Save changes' });
+  }
+
+  it('saves the changes and brings the toolbar back', async () => {
+    const { document } = await renderDocument(services, {}, 'Info');
+    fireEvent.changeText(screen.getByTestId('title-input'), ' Flat ');
+    await typeNotes('Renew in August');
+
+    await pressButton('Save changes');
+
+    await screen.findByRole('button', { name: 'Edit Pages' });
+    expect(await getDocument(services.database, document.id)).toMatchObject({
+      title: 'Flat',
+      notes: 'Renew in August',
+    });
+  });
+
+  it('refuses a title of spaces with the reason', async () => {
+    await renderDocument(services, {}, 'Info');
+
+    fireEvent.changeText(screen.getByTestId('title-input'), '   ');
+
+    expect(await screen.findByText('Enter a title. It can’t be only spaces.')).toBeOnTheScreen();
+  });
+
+  it('keeps typed text while another tab is shown', async () => {
+    await renderDocument(services, {}, 'Info');
+    await typeNotes('Renew');
+
+    await selectTab('Text');
+    await selectTab('Info');
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Renew');
+  });
+
+  it('keeps typed text when the header’s star changes the document', async () => {
+    await renderDocument(services, {}, 'Info');
+    await typeNotes('Renew');
+
+    await pressButton('Add to favorites');
+
+    await screen.findByRole('switch', { name: 'Favorite', checked: true });
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Renew');
+    expect(screen.getByRole('button', { name: 'Save changes' })).toBeOnTheScreen();
+  });
+
+  it('keeps typed text when the storage is full', async () => {
+    await renderDocument(services, {}, 'Info');
+    await typeNotes('Renew');
+    jest.spyOn(services.sqlDriver, 'run').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+    await pressButton('Save changes');
+
+    await screen.findByText('Not enough storage');
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Renew');
+  });
+
+  it('leaves with unsaved text only after Discard', async () => {
+    await renderDocument(services, {}, 'Info');
+    await typeNotes('Renew');
+
+    await pressButton('Back');
+    await pressButton('Discard');
+
+    expect(await screen.findByTestId('search-input')).toBeOnTheScreen();
+  });
+
+  it('selects a category that is created from the picker', async () => {
+    await renderDocument(services, {}, 'Info');
+    await pressButton('New category…');
+
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Home');
+    await pressButton('Add category');
+
+    expect(await screen.findByRole('radio', { name: 'Home', checked: true })).toBeOnTheScreen();
+  });
+});
+
+describe('Share original', () => {
+  const originalPath = 'sources/original.png';
+
+  beforeEach(() => services.fileStore.writeBytes(originalPath, Uint8Array.of(1)));
+
+  function waitForShare(fileName, mimeType) {
+    return waitFor(() =>
+      expect(services.shareSheet.shareFile).toHaveBeenCalledWith(
+        expect.stringContaining(fileName),
+        mimeType,
+      ),
+    );
+  }
+
+  it('shares a scan as one PDF', async () => {
+    await renderDocument(services);
+
+    await pressButton('Share original');
+
+    await waitForShare('/Lease.pdf', 'application/pdf');
+  });
+
+  it('shares an unedited import as that file', async () => {
+    await renderDocument(services, { originalPath });
+
+    await pressButton('Share original');
+
+    await waitForShare('/Lease.png', 'image/png');
+  });
+
+  it.each([
+    ['Current pages', '/Lease.pdf', 'application/pdf'],
+    ['Unedited file', '/Lease.png', 'image/png'],
+  ])('offers "%s" for an edited import', async (choice, expectedName, expectedMimeType) => {
+    await renderDocument(services, { originalPath, isEdited: true });
+
+    await pressButton('Share original');
+    await pressButton(choice);
+
+    await waitForShare(expectedName, expectedMimeType);
+  });
+
+  it('shares nothing after Cancel', async () => {
+    await renderDocument(services);
+    const { transformImage } = services.imageProcessor;
+    const renderMutex = new Mutex();
+    await renderMutex.acquire();
+    services.imageProcessor.transformImage = (...parameters) =>
+      renderMutex.runExclusive(() => transformImage(...parameters));
+    const deletePath = jest.spyOn(services.fileStore, 'delete');
+    await pressButton('Share original');
+
+    await pressButton('Cancel');
+    renderMutex.release();
+
+    await waitFor(() =>
+      expect(deletePath).toHaveBeenCalledWith(expect.stringContaining('exports/')),
+    );
+    expect(await services.fileStore.getByteCount('temporary/exports')).toBe(0);
+    expect(services.shareSheet.shareFile).not.toHaveBeenCalled();
+  });
+
+  it('names the page that cannot be read', async () => {
+    const { pages } = await renderDocument(services, { pages: [{}, {}] });
+    await services.fileStore.delete(pages[1].sourcePath);
+
+    await pressButton('Share original');
+
+    expect(await screen.findByText(/^Page 2 can’t be read/)).toBeOnTheScreen();
+  });
+});

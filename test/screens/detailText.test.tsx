@@ -1,0 +1,141 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Mutex } from 'async-mutex';
+
+import { renderApp } from '@/test/support/renderApp';
+import { pressButton, renderDocument } from '@/test/support/renderDocument';
+import { seedDocument } from '@/test/support/seedDocument';
+import { createTestDependencies } from '@/test/support/testDependencies';
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestDependencies();
+});
+
+describe('recognition', () => {
+  /** Resolves to the function that lets the recognizer continue. */
+  function pauseAfterFirstPage() {
+    const { recognizeLines } = services.textRecognizer;
+    const mutex = new Mutex();
+    jest
+      .spyOn(services.textRecognizer, 'recognizeLines')
+      .mockImplementationOnce(recognizeLines)
+      .mockImplementation((uri) => mutex.runExclusive(() => recognizeLines(uri)));
+    return mutex.acquire();
+  }
+
+  const pages = [
+    { text: 'The tenant shall pay the rent on the first day of each month' },
+    { text: 'The deposit is returned within thirty days after the keys' },
+  ];
+
+  it('shows its progress beside the pages that are finished', async () => {
+    const resumeRecognition = await pauseAfterFirstPage();
+
+    await renderDocument(services, { pages, isRecognized: false });
+
+    expect(await screen.findByText(pages[0].text)).toBeOnTheScreen();
+    expect(await screen.findByText('1 of 2 pages')).toBeOnTheScreen();
+    expect(screen.getByText('Recognizing…')).toBeOnTheScreen();
+    resumeRecognition();
+    await screen.findByText(pages[1].text);
+  });
+
+  it('renders only the row of the page that finishes', async () => {
+    const resumeRecognition = await pauseAfterFirstPage();
+    await renderDocument(services, { pages, isRecognized: false });
+    await screen.findByText('1 of 2 pages');
+    // A render of the row would create new props for its text.
+    const previousProps = (await screen.findByText(pages[0].text)).props;
+
+    resumeRecognition();
+
+    await screen.findByText(pages[1].text);
+    expect(screen.getByText(pages[0].text).props).toBe(previousProps);
+  });
+
+  it('reads a failed page again on Retry', async () => {
+    await renderDocument(services, { pages: [{ ...pages[0], ocrStatus: 'failed', ocrText: '' }] });
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText(pages[0].text)).toBeOnTheScreen();
+  });
+
+  it('says so when no page has text', async () => {
+    await renderDocument(services, { pages: [{}, {}] });
+
+    expect(await screen.findByText('No readable text found')).toBeOnTheScreen();
+  });
+});
+
+describe('the text', () => {
+  it('is copied whole by Copy All, with a confirmation', async () => {
+    await renderDocument(services, { pages: [{ text: 'Rent' }, {}, { text: 'Deposit' }] });
+
+    await pressButton('Copy All');
+
+    await screen.findByText('Copied');
+    expect(services.clipboard.copyText).toHaveBeenCalledWith('Rent\n\nDeposit');
+  });
+
+  it('has links that open without their trailing punctuation', async () => {
+    await renderDocument(services, { pages: [{ text: 'Check in (https://example.com/a).' }] });
+
+    fireEvent.press(await screen.findByRole('link'));
+
+    await waitFor(() =>
+      expect(services.linkOpener.openUrl).toHaveBeenCalledWith('https://example.com/a'),
+    );
+  });
+
+  it('refuses a link that is not http or https', async () => {
+    await renderDocument(services, { pages: [{ text: 'See ftp://example.com/file' }] });
+
+    fireEvent.press(await screen.findByRole('link'));
+
+    await screen.findByText('Unsupported link');
+    expect(services.linkOpener.openUrl).not.toHaveBeenCalled();
+  });
+
+  it('is mounted for only some of 200 pages', async () => {
+    await renderDocument(services, { pages: Array(200).fill({ text: 'Descale the boiler' }) });
+
+    expect((await screen.findAllByTestId('page-text')).length).toBeLessThan(30);
+  });
+});
+
+describe('find', () => {
+  const pages = [{ text: 'Rent is due' }, { text: 'Late rent, no RENT' }];
+
+  async function findQuery(query) {
+    await renderDocument(services, { pages });
+    await pressButton('Find in document');
+    fireEvent.changeText(await screen.findByPlaceholderText('Find'), query);
+  }
+
+  it('wraps from the first match to the last', async () => {
+    await findQuery('rent');
+    await screen.findByText('1 of 3');
+
+    await pressButton('Previous match');
+
+    expect(screen.getByText('3 of 3')).toBeOnTheScreen();
+    expect(screen.getByTestId('active-match')).toHaveTextContent('RENT');
+  });
+
+  it('says when nothing matches', async () => {
+    await findQuery('deposit');
+
+    expect(await screen.findByText('No matches')).toBeOnTheScreen();
+  });
+
+  it('starts on the page and the words of a search result', async () => {
+    const seeded = await seedDocument(services, { pages });
+
+    renderApp(services, `/documents/${seeded.document.id}?pageId=${seeded.pages[1].id}&query=rent`);
+
+    expect(await screen.findByText('2 of 3')).toBeOnTheScreen();
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 2 });
+  });
+});

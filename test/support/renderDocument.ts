@@ -1,0 +1,20 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderApp } from './renderApp';
+import { seedDocument } from './seedDocument';
+
+/** Seeds a document with `seedOptions` and opens it on `tabName` of Document Detail. */
+export async function renderDocument(services, seedOptions = {}, tabName = 'Text') {
+  const seeded = await seedDocument(services, seedOptions);
+  renderApp(services, `/documents/${seeded.document.id}`);
+  await selectTab(tabName);
+  return seeded;
+}
+
+export async function selectTab(tabName: string) {
+  fireEvent.press(await screen.findByRole('tab', { name: new RegExp(`^${tabName}`) }));
+}
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
