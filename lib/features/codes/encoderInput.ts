@@ -73,6 +73,8 @@ export function getEncoderInput(code: CodeContent): EncoderInput | null {
   const data = toByteString(bytes).replaceAll('^', '^^');
   const options = { bcid, binarytext: true, parsefnc: true };
   if (isGs1) {
+    // The encoder doubles "%" in a GS1 QR code, which scanners undo only in alphanumeric mode.
+    if (code.format === 'qr' && data.includes('%')) return null;
     return { ...options, text: `^FNC1${data.replaceAll(GROUP_SEPARATOR, '^FNC1')}` };
   }
   const eci = isLinearFormat(code.format) ? null : getRequiredEci(bytes, code.value);

@@ -4,7 +4,7 @@ import { encodeCode } from '@/lib/features/codes/encodeCode';
 import { decodeMatrix } from '@/test/support/zxingReader';
 
 const MATRIX_FORMATS = ['qr', 'aztec', 'datamatrix', 'pdf417'];
-const PROPERTY_OPTIONS = { seed: 20270110, numRuns: Number(process.env.PROPERTY_RUN_COUNT ?? 15) };
+const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 15 };
 const BOARDING_PASS = 'M1RIVERA/ALEX         EX7K2QP LISAMSNW 0482 073Y014A0042 100';
 const GS1_VALUE = '01095040000591012112345678p901\x1d101234567p';
 
@@ -164,6 +164,7 @@ it.each([
   ['a wrong check digit', createCode('ean13', '4006381333930')],
   ['a missing check digit', createCode('ean13', '400638133393')],
   ['Code 39 whose shift pairs are lost', createCode('code39', '10', Buffer.from('10'), ']A4')],
+  ['a percent sign in GS1 QR', createCode('qr', '10a%b', Buffer.from('10a%b'), ']Q3')],
   ['a part of a sequence', createCode('aztec', '3456', Buffer.from('3456'), ']z6')],
   ['an AIM application indicator', createCode('qr', '37AA', Buffer.from('37AA'), ']Q5')],
 ])('draws nothing for %s', async (_description, code) => {
