@@ -8,8 +8,7 @@ import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
 import { importFiles } from '@/lib/features/import/importFiles';
 import { getEditKey, getRotatedSize } from '@/lib/features/pages/pageGeometry';
 import { listPages } from '@/lib/features/pages/pageRows';
-import { getWatchItem } from '@/lib/features/watch/watchItemRows';
-import { createWatchSync } from '@/lib/features/watch/watchSync';
+import { getWatchItem, saveSelection } from '@/lib/features/watch/watchItemRows';
 import { runCleanups } from '@/test/support/cleanups';
 import { createImageFile, listIds, storeEdits } from '@/test/support/drafts';
 import { seedDocument } from '@/test/support/seedDocument';
@@ -79,14 +78,11 @@ async function seedSyncedDocument(dependencies) {
     pageIds: listIds(seeded.pages.slice(0, 3)),
     codeIds: listIds(seeded.codes.slice(1)),
   };
-  const watchSync = createWatchSync(dependencies);
-  await watchSync.sendItem(seeded.document.id, {
-    ...selection,
-    includeText: true,
-    includeNotes: false,
-    quality: 'standard',
-  });
-  await watchSync.stop();
+  const item = { newItemId: 'item', documentId: seeded.document.id, estimatedByteCount: 0 };
+  const options = { includeText: true, includeNotes: false, quality: 'standard' };
+  await dependencies.database.runTransaction((transaction) =>
+    saveSelection(transaction, item, { ...selection, ...options }),
+  );
   return { ...seeded, selection };
 }
 
