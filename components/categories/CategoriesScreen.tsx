@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -49,8 +48,10 @@ export function CategoriesScreen(): ReactNode {
       );
     }
     return (
-      <FlashList
+      <FlatList
         data={categories}
+        initialNumToRender={15}
+        windowSize={5}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
           <CategoryRow
@@ -62,7 +63,6 @@ export function CategoriesScreen(): ReactNode {
           />
         )}
         ListFooterComponent={<UncategorizedCard categories={categories} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />
     );

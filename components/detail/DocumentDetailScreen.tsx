@@ -13,6 +13,7 @@ import type { LibraryDocument } from '@/lib/features/documents/document';
 import { markDocumentOpened } from '@/lib/features/documents/updateDocuments';
 import type { PageImage } from '@/lib/features/pages/page';
 import { detailStrings as strings } from '@/lib/i18n/detail';
+import { shellStrings } from '@/lib/i18n/shell';
 import { routes } from '@/lib/navigation/routes';
 import { useGetDocumentQuery, useListPageImagesQuery } from '@/lib/store/documentsApi';
 
@@ -84,7 +85,10 @@ export function DocumentDetailScreen(): ReactNode {
           title={strings.notFoundTitle}
           message={strings.notFoundMessage}
         >
-          <Button label={strings.backToLibrary} onPress={() => router.dismissTo(routes.library)} />
+          <Button
+            label={shellStrings.backToLibrary}
+            onPress={() => router.dismissTo(routes.library)}
+          />
         </EmptyState>
       ) : (
         <LoadingState />

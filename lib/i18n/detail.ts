@@ -5,7 +5,6 @@ export const detailStrings = {
   title: 'Document',
   notFoundTitle: 'Document not found',
   notFoundMessage: 'It may have been deleted. Your other documents are in the Library.',
-  backToLibrary: 'Back to Library',
   subtitle: (categoryName: string, pageCount: number) =>
     `${categoryName} · ${commonStrings.pageCount(pageCount)}`,
   addFavorite: 'Add to favorites',

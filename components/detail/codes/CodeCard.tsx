@@ -1,6 +1,5 @@
-import { useRecyclingState } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
-import { memo, type ComponentProps, type ReactNode } from 'react';
+import { memo, useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -61,7 +60,7 @@ export const CodeCard = memo(function CodeCard({
             </AppText>
           </View>
           <CodeSummary description={description} />
-          {description.kind !== 'binary' && <CodeValue code={code} />}
+          {description.kind !== 'binary' && <CodeValue value={code.value} />}
         </View>
       </View>
       {!isRedrawn && (
@@ -103,8 +102,8 @@ function CodeButton(props: ComponentProps<typeof Button>): ReactNode {
   return <Button isCompact style={styles.button} {...props} />;
 }
 
-function CodeValue({ code: { id, value } }: Pick<CodeCardProps, 'code'>): ReactNode {
-  const [isExpanded, setIsExpanded] = useRecyclingState(false, [id]);
+function CodeValue({ value }: { value: string }): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
   const isShort = value.length <= MAX_SHORT_VALUE_LENGTH;
   const valueText = (
     <AppText

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { RecognitionBanner } from '@/components/detail/RecognitionBanner';
 import { TabMessage } from '@/components/detail/TabMessage';
@@ -25,8 +24,10 @@ export function CodesTab({ document, pages }: CodesTabProps): ReactNode {
   if (!codes) return <LoadingState />;
 
   return (
-    <FlashList
+    <FlatList
       data={codes}
+      initialNumToRender={4}
+      windowSize={5}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <CodeCard
@@ -37,7 +38,6 @@ export function CodesTab({ document, pages }: CodesTabProps): ReactNode {
       )}
       ListHeaderComponent={<RecognitionBanner documentId={document.id} step="codeScan" />}
       ListEmptyComponent={<NoCodesMessage documentId={document.id} />}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
     />
   );

@@ -33,7 +33,10 @@ interface TextTabProps {
 export function TextTab(props: TextTabProps): ReactNode {
   const { currentData: pages, isError, refetch } = useListPageTextsQuery(props.documentId);
   if (isError) return <LoadFailedState onRetry={refetch} />;
-  return pages ? <PageTextList {...props} pages={pages} /> : <LoadingState />;
+  if (!pages) return <LoadingState />;
+  // FlashList only repositions reordered rows, and a screen reader would keep their old order.
+  const pageOrder = pages.map(({ pageId }) => pageId).join();
+  return <PageTextList key={pageOrder} {...props} pages={pages} />;
 }
 
 function PageTextList({
@@ -45,7 +48,7 @@ function PageTextList({
   onFindRequestChange,
 }: TextTabProps & { pages: PageText[] }): ReactNode {
   const listRef = useRef<FlashListRef<PageText>>(null);
-  const [initialPageIndex] = useState(pageIndex);
+  const [initialPageIndex] = useState(Math.min(pageIndex, pages.length - 1));
   const [isListLoaded, setIsListLoaded] = useState(false);
   const scrolledPageIndexRef = useRef(pageIndex);
   const find = useFindInPages(pages, findRequest);

@@ -1,8 +1,7 @@
+import { readJpegHeader } from '@/lib/features/pages/jpegHeader';
 import { limitLongSide, scaleSize } from '@/lib/features/pages/pageGeometry';
 import type { FileWriter } from '@/lib/services/fileStore';
 import type { Size } from '@/lib/services/geometry';
-
-import { readJpegFrame } from './jpegFrame';
 
 // In points. A page is as wide as A4, within the largest size that PDF allows.
 const PAGE_SHORT_SIDE = 595;
@@ -69,7 +68,7 @@ export async function createPdfWriter(file: FileWriter): Promise<PdfWriter> {
 
   return {
     async addPage(jpegBytes) {
-      const frame = readJpegFrame(jpegBytes);
+      const frame = readJpegHeader(jpegBytes);
       const colorSpace = COLOR_SPACES[frame.componentCount];
       if (!colorSpace) throw new RangeError(`componentCount ${frame.componentCount} is not 1 or 3`);
       const { width, height } = getPageSize(frame);
