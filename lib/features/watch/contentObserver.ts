@@ -4,6 +4,7 @@ import type { Dependencies } from '@/lib/features/runtime/dependencies';
 import type { LibraryEventMap } from '@/lib/features/runtime/libraryEvents';
 
 import type { BackgroundTasks } from './backgroundTasks';
+import type { SyncEvent } from './syncState';
 import type { SyncStore } from './syncStore';
 import { getFingerprint, readWatchContent } from './watchContent';
 
@@ -15,6 +16,19 @@ async function listSyncedDocumentIds(reader: SqlReader): Promise<string[]> {
   return rows.map((row) => row.id);
 }
 
+/** Compares here, because a dispatch reads every item and most checks find no change. */
+async function findContentChange(reader: SqlReader, documentId: string): Promise<SyncEvent | null> {
+  const content = await readWatchContent(reader, documentId);
+  if (!content) return null;
+  const { itemId } = content;
+  const fingerprint = getFingerprint(content);
+  const matchingRows = await reader.query(
+    'SELECT 1 FROM watch_items WHERE id = ? AND fingerprint = ?',
+    [itemId, fingerprint],
+  );
+  return matchingRows.length === 0 ? { type: 'contentRead', itemId, fingerprint } : null;
+}
+
 async function isRecognizing(reader: SqlReader, documentId: string): Promise<boolean> {
   const summary = await getRecognitionSummary(reader, documentId);
   const { pageCount, ocrFinishedPageCount, codeScanFinishedPageCount } = summary;
@@ -22,7 +36,7 @@ async function isRecognizing(reader: SqlReader, documentId: string): Promise<boo
 }
 
 /**
- * Reports each item's fingerprint to `store`: now, after a change to its document, and when the app
+ * Reports changed content to `store`: now, after a change to its document, and when the app
  * returns to the foreground, in case a full disk lost a report. Returns the unsubscribe function.
  */
 export function observeContent(
@@ -41,13 +55,10 @@ export function observeContent(
   async function checkDocument(documentId: string): Promise<void> {
     timerCancelsByDocumentId.get(documentId)?.();
     timerCancelsByDocumentId.delete(documentId);
-    await store.commit(async (transaction) => {
-      const content = await readWatchContent(transaction, documentId);
-      if (!content) return [];
-      return [
-        { type: 'contentRead', itemId: content.itemId, fingerprint: getFingerprint(content) },
-      ];
-    });
+    const event = await database.runTransaction((transaction) =>
+      findContentChange(transaction, documentId),
+    );
+    if (event) await store.dispatch(event);
   }
 
   async function checkDocuments(documentIds?: readonly string[]): Promise<void> {

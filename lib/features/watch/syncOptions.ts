@@ -17,7 +17,7 @@ import { PAGE_SEPARATOR } from './watchText';
 const EXCERPT_LENGTH = 120;
 
 /** Describes the document's whole text, before the cap. */
-export interface TextSummary {
+interface TextSummary {
   characterCount: number;
   byteCount: number;
   excerpt: string;

@@ -16,7 +16,7 @@ import { buildPayload } from './watchPayload';
 
 export type OutboxDependencies = WatchCopyDependencies & Dependencies<'database' | 'watchLink'>;
 
-export interface SyncOutbox {
+interface SyncOutbox {
   /** Hands the system whatever the stored state says is due. Calls must not overlap. */
   flush(): Promise<void>;
 }

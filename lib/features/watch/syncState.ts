@@ -20,14 +20,14 @@ export interface StoredSyncState {
 }
 
 /** The countdown of a pending item whose revision is queued. */
-export interface AckTimeout extends TransferMetadata {
+interface AckTimeout extends TransferMetadata {
   remainingMs: number;
   /** False for a transfer of an earlier launch, whose end the system will not report. */
   isTransferring: boolean;
 }
 
 /** The part of the state that ends with the process. */
-export interface SessionSyncState {
+interface SessionSyncState {
   /** The time of the last event. */
   time: number;
   isReachable: boolean;

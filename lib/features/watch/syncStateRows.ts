@@ -26,7 +26,7 @@ function subtractEntries<Entry>(entries: readonly Entry[], others: readonly Entr
   return entries.filter((entry) => !others.includes(entry));
 }
 
-export interface SyncStateChanges {
+interface SyncStateChanges {
   isChanged: boolean;
   /** The documents whose items changed. */
   documentIds: string[];

@@ -1,7 +1,7 @@
 import { createWatchStore } from '@/dev/watch/watchStore';
 import type { WatchLinkEvent } from '@/lib/services/watchLink';
 
-export type Fault = 'none' | 'duplicate' | 'loss';
+type Fault = 'none' | 'duplicate' | 'loss';
 
 /**
  * The watch's real store behind a link that delivers nothing by itself. A schedule picks which
