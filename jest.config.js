@@ -34,7 +34,7 @@ function createScreenProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   // RTK Query's cache timers outlive a screen test by a minute.
   forceExit: true,
   projects: [

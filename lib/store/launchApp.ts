@@ -3,6 +3,7 @@ import type { Services } from '@/lib/services/services';
 
 import { connectDraft } from './connectDraft';
 import { connectWatch } from './connectWatch';
+import { prefetchLibrary } from './prefetchLibrary';
 import { settingsApi } from './settingsApi';
 import { createStore, type AppStore } from './store';
 
@@ -19,6 +20,7 @@ export async function launchApp(services: Services): Promise<LaunchedApp> {
     store.dispatch(settingsApi.endpoints.getSettings.initiate()),
     store.dispatch(connectDraft()),
     store.dispatch(connectWatch()),
+    store.dispatch(prefetchLibrary()),
   ]);
   return { runtime, store };
 }

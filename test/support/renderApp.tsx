@@ -5,6 +5,8 @@ import requireContext from 'expo-router/build/testing-library/require-context-po
 import { AppRoot } from '@/context/AppRoot';
 
 const routeContext = requireContext(`${process.cwd()}/app`);
+// Transforming the screens on a cold cache would otherwise count against the first test's timeout.
+routeContext.keys().forEach((path) => routeContext(path));
 
 /** Renders the whole app at `path`. Seed the library first, through `createTestDependencies`. */
 export function renderApp(services, path = '/') {

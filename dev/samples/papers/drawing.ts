@@ -4,7 +4,7 @@ import { buffer } from 'node:stream/consumers';
 
 export type Pdf = PDFKit.PDFDocument;
 
-export const INK = '#111827';
+const INK = '#111827';
 export const GRAY = '#4B5563';
 
 export const FONTS = {
