@@ -7,7 +7,14 @@ const previewUrl = process.env.PREVIEW_URL;
 const port = process.env.E2E_PORT ?? '8091';
 const baseURL = previewUrl ?? `http://127.0.0.1:${port}`;
 
-export default defineConfig({
+/** `inspector` chooses what the scenarios in test/e2e/scenarios do with each screen state. */
+export interface ScenarioOptions {
+  inspector: 'accessibility' | 'screenshots';
+}
+
+export const seedProject = { name: 'seed', testMatch: 'seed.setup.ts' };
+
+export default defineConfig<ScenarioOptions>({
   testDir: 'test/e2e',
   // One test keeps two cores busy: the app on one, text recognition on the other.
   workers: 1,
@@ -24,6 +31,17 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
+  projects: [
+    { name: 'features', testMatch: '*.spec.ts' },
+    seedProject,
+    {
+      name: 'accessibility',
+      testMatch: 'scenarios/*.scenarios.ts',
+      dependencies: [seedProject.name],
+      // The narrowest phone has the smallest targets. The height brings scrolled content into view.
+      use: { inspector: 'accessibility', viewport: { width: 320, height: 1200 } },
+    },
+  ],
   webServer: previewUrl
     ? undefined
     : {

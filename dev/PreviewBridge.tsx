@@ -7,12 +7,14 @@ import { loadSamples } from './samples/loadSamples';
 import { setLifecycleState } from './services/appLifecycle';
 import { deviceLog } from './services/deviceLog';
 import { updateDeviceState } from './services/deviceState';
+import { setFontScale } from './services/fontScale';
 import { shareFiles } from './services/sharing';
 
 export interface PreviewControls {
   deviceLog: typeof deviceLog;
   loadSamples: () => Promise<void>;
   runtime: Runtime;
+  setFontScale: typeof setFontScale;
   setLifecycleState: typeof setLifecycleState;
   shareFiles: typeof shareFiles;
   updateDeviceState: typeof updateDeviceState;
@@ -34,6 +36,7 @@ export function PreviewBridge(): null {
       deviceLog,
       loadSamples: () => loadSamples(runtime),
       runtime,
+      setFontScale,
       setLifecycleState,
       shareFiles,
       updateDeviceState,

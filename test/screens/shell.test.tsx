@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '@/test/support/renderApp';
+import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
 it('explains a database from a newer version', async () => {
@@ -28,4 +29,32 @@ it('leads from an unknown link back to the Library', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Back to Library' }));
 
   expect(await screen.findByText('Scan or import your first document')).toBeOnTheScreen();
+});
+
+describe('a screen that throws while it renders', () => {
+  async function renderCrashingDetail() {
+    // React logs each error that a boundary catches.
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const services = await createTestDependencies();
+    // The Info tab cannot format this date.
+    const { document } = await seedDocument(services, { updatedAt: 9e15 });
+    renderApp(services, `/documents/${document.id}`);
+    fireEvent.press(await screen.findByRole('tab', { name: 'Info' }));
+  }
+
+  afterEach(() => jest.mocked(console.error).mockRestore());
+
+  it('is replaced by an explanation', async () => {
+    await renderCrashingDetail();
+
+    expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+  });
+
+  it('leads back to the Library', async () => {
+    await renderCrashingDetail();
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Back to Library' }));
+
+    expect(await screen.findByTestId('document-card')).toBeOnTheScreen();
+  });
 });

@@ -9,7 +9,8 @@ import {
   getCategoryNameKey,
   type Category,
 } from './category';
-import { findCategoryByName, insertCategory } from './categoryRows';
+import { createCategoryId } from './categoryColorIndex';
+import { findCategoryByName, insertCategory, listCategories } from './categoryRows';
 
 async function assertNameIsAvailable(
   reader: SqlReader,
@@ -42,8 +43,9 @@ export async function createCategory(
   }: Dependencies<'database' | 'events' | 'clock' | 'idGenerator'>,
   name: string,
 ): Promise<Category> {
+  const existingIds = (await listCategories(database)).map(({ id }) => id);
   const category = {
-    id: idGenerator.createId(),
+    id: createCategoryId(idGenerator, existingIds),
     name: categoryNameSchema.parse(name),
     createdAt: clock.getTime(),
   };

@@ -8,6 +8,7 @@ import {
 import { getDocument } from '@/lib/features/documents/documentRows';
 import { ALL_DOCUMENTS } from '@/lib/features/library/libraryFilter';
 import { searchDocuments } from '@/lib/features/search/searchDocuments';
+import { getCategoryColor } from '@/lib/theme/categoryColor';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
@@ -136,4 +137,14 @@ describe('deleteCategory', () => {
 
     expect(await countSearchResults('travel')).toBe(0);
   });
+});
+
+it('gives the first five categories five different colors', async () => {
+  const colors = new Set();
+
+  for (const name of ['Events', 'Home', 'Receipts', 'Travel', 'Work']) {
+    colors.add(getCategoryColor((await createCategory(dependencies, name)).id));
+  }
+
+  expect(colors.size).toBe(5);
 });

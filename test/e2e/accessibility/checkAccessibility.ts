@@ -1,0 +1,22 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import { waitUntilSettled } from '../scenarios/support/waitUntilSettled';
+import { auditScreen } from './auditScreen';
+
+const NO_FAILURES = { unnamedControls: [], smallTargets: [], lowContrastTexts: [] };
+
+/** Asserts in both themes that the screen has no unnamed control, small target or low contrast. */
+export async function checkAccessibility(page: Page, stateName: string) {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await waitUntilSettled(page);
+
+    const { controlCount, passingTextCount, failures } = await auditScreen(page);
+
+    const label = `${stateName}, ${colorScheme}`;
+    expect.soft(failures, label).toEqual(NO_FAILURES);
+    // An audit that finds nothing to check would pass.
+    expect.soft(Math.min(controlCount, passingTextCount), label).toBeGreaterThan(0);
+    test.info().annotations.push({ type: label, description: `${controlCount} controls` });
+  }
+}

@@ -1,0 +1,129 @@
+import { TITLES } from './support/profile';
+import { test } from './support/test';
+
+function createFile(name: string, content: string) {
+  return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
+}
+
+test('scan', async ({ app, device, inspect, simulator }) => {
+  await device.setState({ cameraPermission: 'denied' });
+  await app.tap('Scan');
+  await inspect('scan-denied', 'Camera access is off');
+  await app.tap('Close');
+  await device.setState({ cameraPermission: 'granted', isScannerUnavailable: true });
+  await app.tap('Scan');
+  await inspect('scan-unavailable', 'The scanner isn’t available');
+  await app.tap('Close');
+  await simulator.injectFault('documentScanner.scanPages', 'stall');
+  await app.tap('Scan');
+  await inspect('scan-opening', 'Opening the scanner');
+});
+
+test('import progress', async ({ app, device, inputFiles, inspect, simulator }) => {
+  await app.tap('Import');
+  await inspect('import-sheet', 'Choose one or more images');
+  await simulator.injectFault('fileStore.moveIn', 'stall', 9);
+  const pdf = await inputFiles.createPdf(40, { name: 'Statement of account, January to June.pdf' });
+  await device.pickFiles([pdf], () => app.tap('Files'));
+  await inspect('import-progress', /Importing page [5-9] of 40/);
+
+  await app.launch();
+  await inspect('library-with-draft', 'Import not finished');
+  await device.setState({ isStorageFull: true });
+  await app.tap('Continue');
+  await inspect('import-paused', 'Import paused');
+});
+
+test('import start', async ({ app, inputFiles, inspect, simulator }) => {
+  await simulator.injectFault('fileStore.moveIn', 'stall');
+  await app.importFiles([await inputFiles.createPdf(1)]);
+  await inspect('import-loading', 'Importing…');
+});
+
+test('refused files', async ({ app, device, inputFiles, inspect }) => {
+  await app.importFiles([
+    await inputFiles.createPdf(1, { name: 'statement.pdf', userPassword: 'secret' }),
+  ]);
+  await inspect('import-refused', 'No pages');
+  await device.shareFiles([
+    await inputFiles.createPdf(201, { name: 'Collected works, volumes one to twelve.pdf' }),
+    createFile('empty.pdf', ''),
+    createFile('notes.txt', 'Plain text'),
+    await inputFiles.createPdf(2),
+  ]);
+  await app.getByRole('checkbox', 'Page 2').waitFor();
+  await inspect('import-refused-several', 'Show 1 more skipped file');
+});
+
+test('review and crop', async ({ app, device, inspect }) => {
+  await device.setState({ cameraPermission: 'granted' });
+  await app.tap('Scan');
+  await device.capturePages(5);
+  await app.getByRole('checkbox', 'Page 5').waitFor();
+  await inspect('review', '5 pages');
+  await app.tap('Page 4', 'checkbox');
+  await inspect('review-selection', '1 selected');
+  await app.tap('Crop');
+  await app.tap('Crop more');
+  await inspect('review-crop', 'Top: 5% cropped');
+  await app.tap('Done');
+  await app.tap('Delete');
+  await inspect('review-undo', '1 page deleted');
+  await app.tap('Add pages');
+  await inspect('review-add-sheet', 'Use the camera');
+  await app.tap('Cancel');
+  await app.tap('Close');
+  await inspect('review-discard-sheet', 'Discard these pages?');
+  await app.tap('Keep editing');
+  await app.tap('Save');
+  await inspect('info', 'Document info');
+  await app.tap('Back');
+  await app.tap('Select all');
+  await app.tap('Delete');
+  await inspect('review-no-pages', 'No pages');
+});
+
+test('document info', async ({ app, device, inputFiles, inspect }) => {
+  await app.importFiles([
+    await inputFiles.createPdf(2, { name: `${TITLES.longDocument}.pdf` }),
+    await inputFiles.createPdf(1, { name: 'Invoice.pdf' }),
+  ]);
+  await app.tap('Save');
+  await app.getByTestId('title-input').fill(' ');
+  await inspect('info-invalid-title', 'Enter a title.');
+  await app.getByTestId('title-input').fill(TITLES.longDocument);
+  await app.tap('Save as separate documents', 'switch');
+  await app.tap('Use file names as titles', 'switch');
+  await inspect('info-separate-documents', 'Invoice');
+  await app.tap('Save as separate documents', 'switch');
+  await device.setState({ isStorageFull: true });
+  await app.tap('Save');
+  await inspect('info-storage-full', 'Not enough storage');
+});
+
+test('edit pages', async ({ app, device, inputFiles, inspect, simulator }) => {
+  await app.getDocumentCard(TITLES.lease).click();
+  await app.tap('Edit Pages');
+  await app.tap('Page 2', 'checkbox');
+  await simulator.holdToasts();
+  await device.shareFiles([await inputFiles.createPdf(1)]);
+  await inspect('review-share-waiting', 'File received');
+});
+
+test('edit pages without storage', async ({ app, device, inspect }) => {
+  await app.getDocumentCard(TITLES.lease).click();
+  await app.tap('Edit Pages');
+  await app.tap('Page 2', 'checkbox');
+  await device.setState({ isStorageFull: true });
+  await app.tap('Move earlier');
+  await inspect('review-edit-not-stored', 'Changes not kept yet');
+  await app.tap('Save');
+  await inspect('review-storage-full', 'Not enough storage');
+});
+
+test('edit 200 pages', async ({ app, inspect, simulator }) => {
+  await app.launch(`/documents/${await simulator.getDocumentId(TITLES.longDocument)}`);
+  await app.tap('Edit Pages');
+  await app.getByRole('checkbox', 'Page 200').waitFor();
+  await inspect('review-200-pages', 'Tap to select.');
+});

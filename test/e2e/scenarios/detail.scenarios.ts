@@ -1,0 +1,113 @@
+import { TITLES } from './support/profile';
+import { test } from './support/test';
+
+test('boarding pass', async ({ app, inspect, simulator }) => {
+  await app.getDocumentCard(TITLES.boardingPass).click();
+  await inspect('detail-text', 'Copy All');
+  await app.tap('Info', 'tab');
+  await inspect('detail-info', 'About this document');
+  await app.tap(/^Codes/, 'tab');
+  await inspect('detail-codes', 'LIS → AMS');
+  await app.getByRole('button', 'Show').first().click();
+  await inspect('code-boarding-pass', 'Hold it up to the scanner');
+  await app.tap('Close');
+  await app.tap('Text', 'tab');
+  await simulator.holdToasts();
+  await app.tap('Copy All');
+  await inspect('detail-copied-toast', 'Copied');
+});
+
+test('kinds of codes', async ({ app, inspect }) => {
+  await app.getDocumentCard(TITLES.wifiCard).click();
+  await app.tap(/^Codes/, 'tab');
+  await inspect('detail-codes-wifi', 'Copy password');
+  await app.tap('Back');
+  await app.tap('Uncategorized', 'radio');
+  await app.getDocumentCard(TITLES.codes).click();
+  await app.tap(/^Codes/, 'tab');
+  await app.tap('Hide pages');
+  await inspect('detail-codes-several', 'Unsupported link');
+  await app.getByRole('button', 'Show').first().click();
+  const kinds = ['link', 'unsupported-link', 'linear', 'binary', 'long-text', 'not-redrawn'];
+  for (const [index, kind] of kinds.entries()) {
+    if (index > 0) await app.tap('Next code');
+    await inspect(`code-${kind}`, `Code ${index + 1} of 6`);
+  }
+});
+
+test('long document', async ({ app, inspect, simulator }) => {
+  await app.launch(`/documents/${await simulator.getDocumentId(TITLES.longDocument)}`);
+  await inspect('detail-200-pages', '1 / 200');
+  await app.tap(/Go to page$/);
+  await app.getByRole('textbox', 'Page number').fill('201');
+  await app.tap('Go');
+  await inspect('detail-go-to-page-sheet', 'Enter a page number from 1 to 200.');
+  await app.getByRole('textbox', 'Page number').fill('120');
+  await app.tap('Go');
+  await app.tap('View full screen');
+  await inspect('detail-viewer', 'Pinch or double-tap to zoom');
+  await app.tap('Close');
+  await app.tap('Find in document');
+  await app.getByRole('textbox', 'Find in document').fill('ordinary');
+  await inspect('detail-find', '120 of 200');
+  await app.getByRole('textbox', 'Find in document').fill('zeppelin');
+  await inspect('detail-find-no-matches', 'No matches');
+  await app.tap(/^Codes/, 'tab');
+  await inspect('detail-codes-none', 'No codes found');
+});
+
+test('recognition', async ({ app, inspect, simulator }) => {
+  await app.getDocumentCard(TITLES.lease).click();
+  await simulator.setRecognitionStatus(TITLES.lease, 'pending', 1);
+  await inspect('detail-text-recognizing', '1 of 3 pages');
+  await app.tap(/^Codes/, 'tab');
+  await inspect('detail-codes-finding', 'Finding codes…');
+  await simulator.setRecognitionStatus(TITLES.lease, 'failed', 1);
+  await inspect('detail-codes-failed', 'Code detection failed');
+  await app.tap('Text', 'tab');
+  await inspect('detail-text-failed', 'Text recognition failed');
+  await simulator.changeDocument(
+    TITLES.lease,
+    "UPDATE pages SET ocr_status = 'done', ocr_text = '' WHERE document_id = ?1",
+  );
+  await inspect('detail-text-none', 'No readable text found');
+});
+
+test('editing the information', async ({ app, inspect, simulator }) => {
+  await simulator.changeDocument(
+    TITLES.boardingPass,
+    'UPDATE documents SET has_default_title = 1 WHERE id = ?1',
+  );
+  await app.getDocumentCard(TITLES.boardingPass).click();
+  await inspect('detail-suggested-title', 'Suggested title');
+  await app.tap('Info', 'tab');
+  await app.getByTestId('title-input').fill(TITLES.rightToLeft);
+  await inspect('detail-info-changed', 'Save changes');
+  await app.tap('Back');
+  await inspect('detail-discard-sheet', 'Discard your changes?');
+  await app.tap('Keep editing');
+  await simulator.holdToasts();
+  await app.tap('Save changes');
+  await inspect('detail-right-to-left-title', 'Changes saved');
+});
+
+test('sharing', async ({ app, inspect, simulator }) => {
+  await simulator.changeDocument(TITLES.manual, 'UPDATE documents SET is_edited = 1 WHERE id = ?1');
+  await app.getDocumentCard(TITLES.manual).click();
+  await app.tap('Share original');
+  await inspect('detail-share-sheet', 'Unedited file');
+  await simulator.injectFault('fileStore.openWriter', 'stall');
+  await app.tap('Current pages');
+  await inspect('detail-share-progress', 'Preparing the PDF…');
+});
+
+test('missing page files', async ({ app, inspect, page }) => {
+  await page.evaluate(async () => {
+    await window.preview.runtime.fileStore.delete('sources');
+    await window.preview.runtime.fileStore.delete('derived');
+  });
+  await app.launch();
+  await inspect('library-missing-files', TITLES.lease);
+  await app.getDocumentCard(TITLES.lease).click();
+  await inspect('detail-missing-file', 'Page unavailable');
+});

@@ -1,0 +1,85 @@
+import { LONG_CATEGORY_NAME, TITLES } from './support/profile';
+import { test } from './support/test';
+
+const LONG_PRESS = { delay: 700 };
+
+test.describe('fresh install', () => {
+  test.use({ isSeeded: false });
+
+  test('empty screens', async ({ app, inspect }) => {
+    await inspect('library-empty', 'Scan or import your first document');
+    await app.openFromDrawer('Watch Items');
+    await inspect('watch-items-empty', 'Nothing on your watch yet');
+    await app.openFromDrawer('Categories');
+    await inspect('categories-empty', 'No categories yet');
+    await app.openFromDrawer('Settings');
+    await app.tap('Backup and restore');
+    await inspect('backup-empty', '0 documents');
+  });
+
+  test('unsaved draft', async ({ app, inputFiles, inspect }) => {
+    await app.importFiles([await inputFiles.createPdf(2)]);
+    await app.tap('Save');
+    await app.launch();
+    await inspect('library-empty-with-draft', 'Unsaved document');
+  });
+});
+
+test('browsing', async ({ app, inspect, simulator }) => {
+  await inspect('library', TITLES.boardingPass);
+  await app.tap('Open menu');
+  await inspect('library-drawer', 'No account. Works offline.');
+  await app.tap('Library');
+  await app.tap('Sort by Newest');
+  await inspect('library-sort-sheet', 'Recently opened');
+  await app.tap('Newest', 'radio');
+  await simulator.setRecognitionStatus(TITLES.receipt, 'pending');
+  await inspect('library-recognizing', 'Recognizing…');
+  await app.tap('Uncategorized', 'radio');
+  await inspect('library-right-to-left-title', '2 documents');
+  await app.tap(LONG_CATEGORY_NAME, 'radio');
+  await inspect('library-long-title', '200 pages');
+  await app.getDocumentCard(TITLES.longDocument).click(LONG_PRESS);
+  await inspect('library-actions-sheet', 'Sync to Watch');
+  await app.tap('Delete');
+  await inspect('library-delete-sheet', 'This can’t be undone.');
+  await simulator.holdToasts();
+  await app.tap('Delete');
+  await inspect('library-empty-category', 'Nothing in this category');
+});
+
+test('empty filters', async ({ app, inspect, simulator }) => {
+  await simulator.changeDocument(
+    TITLES.lease,
+    `UPDATE documents SET is_favorite = 0,
+       category_id = (SELECT category_id FROM documents WHERE id = ?1)`,
+  );
+  await app.tap('Favorites', 'radio');
+  await inspect('library-no-favorites', 'No favorites yet');
+  await app.tap('Uncategorized', 'radio');
+  await inspect('library-nothing-uncategorized', 'Everything is filed');
+});
+
+test('search', async ({ app, inspect, page }) => {
+  await app.getByTestId('search-input').fill('warr');
+  await inspect('library-search-results', /\d results/);
+  await page.keyboard.press('Enter');
+  await app.getByTestId('search-input').fill('zeppelin');
+  await inspect('library-search-no-results', 'No results');
+  await app.tap('Clear search');
+  await inspect('library-search-recent', 'Recent searches');
+});
+
+test('multi-select', async ({ app, device, inspect, simulator }) => {
+  await app.tap('Select documents');
+  await inspect('library-select-none', '0 selected');
+  await app.getDocumentCard(TITLES.boardingPass).click();
+  await app.getDocumentCard(TITLES.receipt).click();
+  await inspect('library-select', '2 selected');
+  await app.tap('Move');
+  await inspect('library-select-move-sheet', 'Move 2 documents');
+  await simulator.holdToasts();
+  await device.setState({ isStorageFull: true });
+  await app.tap('Home', 'radio');
+  await inspect('library-storage-full-toast', 'Not enough storage');
+});

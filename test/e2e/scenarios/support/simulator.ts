@@ -1,0 +1,89 @@
+import type { Page } from '@playwright/test';
+
+import { WATCH_CHANNEL_NAME, type WatchControls } from '../../../../dev/watch/watchChannel';
+
+/** `stall` makes a call wait forever, and `fail` makes it reject. */
+type Fault = 'stall' | 'fail';
+
+// The shortest time for which a toast is shown.
+const MIN_HELD_TIMER_DELAY_MS = 2500;
+
+/** Puts the running app into states that pass too quickly, or that a user cannot bring about. */
+export class Simulator {
+  constructor(private readonly page: Page) {}
+
+  /** Resolves with the rows of the statement. The app is not notified. */
+  runSql(sql: string, parameters: unknown[] = []) {
+    return this.page.evaluate(
+      (statement) => window.preview.runtime.database.query(statement.sql, statement.parameters),
+      { sql, parameters },
+    );
+  }
+
+  async getDocumentId(title: string): Promise<string> {
+    const [{ id }] = await this.runSql('SELECT id FROM documents WHERE title = ?', [title]);
+    return id;
+  }
+
+  /** Runs `sql` with the document's id as `?1`, and notifies the app of the change. */
+  async changeDocument(title: string, sql: string) {
+    const documentId = await this.getDocumentId(title);
+    await this.runSql(sql, [documentId]);
+    await this.page.evaluate(
+      (id) => window.preview.runtime.events.emit('documentsChanged', { documentIds: [id] }),
+      documentId,
+    );
+  }
+
+  /** Stops the queue, and gives `status` to both steps of the pages from `firstPageIndex` on. */
+  async setRecognitionStatus(title: string, status: 'pending' | 'failed', firstPageIndex = 0) {
+    await this.page.evaluate(() => window.preview.runtime.recognitionQueue.stop());
+    await this.changeDocument(
+      title,
+      `UPDATE pages SET ocr_status = '${status}', code_scan_status = '${status}', ocr_text = ''
+       WHERE document_id = ?1 AND order_index >= ${firstPageIndex}`,
+    );
+  }
+
+  /** Applies `fault` to a method of the runtime, such as `fileStore.openWriter`. */
+  injectFault(methodPath: string, fault: Fault, passingCallCount = 0) {
+    return this.page.evaluate(
+      (options) => {
+        const [serviceName, methodName] = options.methodPath.split('.');
+        const service = window.preview.runtime[serviceName];
+        const method = service[methodName];
+        if (!method) throw new Error(`The runtime has no method ${options.methodPath}`);
+        let callCount = 0;
+        service[methodName] = (...parameters) => {
+          if (callCount++ < options.passingCallCount) return method(...parameters);
+          if (options.fault === 'stall') return new Promise(() => undefined);
+          return Promise.reject(new Error(`Injected fault in ${options.methodPath}`));
+        };
+      },
+      { methodPath, fault, passingCallCount },
+    );
+  }
+
+  /** Applies `fault` to every database read, and has the app drop the reads that it has cached. */
+  async breakReads(fault: Fault) {
+    await this.injectFault('database.query', fault);
+    await this.injectFault('database.runTransaction', fault);
+    await this.page.evaluate(() => window.preview.runtime.events.emit('allDataDeleted'));
+  }
+
+  /** Keeps each later toast on screen until the next one replaces it. */
+  holdToasts() {
+    return this.page.evaluate((minDelayMs) => {
+      const { setTimeout } = window;
+      window.setTimeout = (callback, delayMs, ...parameters) =>
+        delayMs >= minDelayMs ? 0 : setTimeout(callback, delayMs, ...parameters);
+    }, MIN_HELD_TIMER_DELAY_MS);
+  }
+
+  setWatchControls(changes: Partial<WatchControls>) {
+    return this.page.evaluate(
+      ({ channelName, command }) => new BroadcastChannel(channelName).postMessage(command),
+      { channelName: WATCH_CHANNEL_NAME, command: { type: 'setControls', changes } },
+    );
+  }
+}

@@ -1,0 +1,56 @@
+import type { Page } from '@playwright/test';
+import fs from 'node:fs/promises';
+
+import type { ScenarioOptions } from '../../../../playwright.config';
+import { checkAccessibility } from '../../accessibility/checkAccessibility';
+import { captureVariants } from '../../screenshots/captureVariants';
+import { expect, test as appTest } from '../../support/test';
+import { SEEDED_PROFILE_DIRECTORY } from './profile';
+import { Simulator } from './simulator';
+import { waitUntilSettled } from './waitUntilSettled';
+
+const INSPECTORS = { accessibility: checkAccessibility, screenshots: captureVariants };
+
+interface Fixtures {
+  /** False starts from a fresh install. */
+  isSeeded: boolean;
+  profileDirectory: string;
+  page: Page;
+  simulator: Simulator;
+  /** Waits for `expectedText` on screen, then hands the state `stateName` to the inspector. */
+  inspect: (stateName: string, expectedText: string | RegExp) => Promise<void>;
+}
+
+export const test = appTest.extend<ScenarioOptions & Fixtures>({
+  inspector: ['accessibility', { option: true }],
+  isSeeded: [true, { option: true }],
+
+  profileDirectory: async ({ isSeeded }, runTest, testInfo) => {
+    const directory = testInfo.outputPath('profile');
+    if (isSeeded) await fs.cp(SEEDED_PROFILE_DIRECTORY, directory, { recursive: true });
+    await runTest(directory);
+    await fs.rm(directory, { recursive: true, maxRetries: 3 });
+  },
+  context: async ({ playwright, launchOptions, profileDirectory }, runTest) => {
+    const context = await playwright.chromium.launchPersistentContext(profileDirectory, {
+      ...launchOptions,
+      reducedMotion: 'reduce',
+    });
+    await runTest(context);
+    await context.close();
+  },
+  page: ({ context }, runTest) => runTest(context.pages()[0]),
+
+  simulator: ({ app }, runTest) => runTest(new Simulator(app.page)),
+  inspect: ({ app, inspector }, runTest) =>
+    runTest((stateName, expectedText) =>
+      appTest.step(stateName, async () => {
+        const match = app.getByText(expectedText).or(app.page.getByLabel(expectedText));
+        await expect(match.filter({ visible: true }).first()).toBeVisible();
+        await waitUntilSettled(app.page);
+        await INSPECTORS[inspector](app.page, stateName);
+      }),
+    ),
+});
+
+export { expect };

@@ -1,0 +1,77 @@
+import { TITLES } from './support/profile';
+import { test } from './support/test';
+
+test('sending', async ({ app, inspect, simulator }) => {
+  await app.getDocumentCard(TITLES.eventTicket).click();
+  await app.tap('Sync to Watch');
+  await inspect('sync', 'Opens on the code.');
+  await simulator.setWatchControls({ isAppInstalled: false });
+  await inspect('sync-app-not-installed', 'Watch app not installed');
+  await simulator.setWatchControls({ isPaired: false });
+  await inspect('sync-no-watch', 'No paired watch');
+  await simulator.holdToasts();
+  await app.tap('Send');
+  await inspect('sync-saved-toast', 'Selection saved for later');
+});
+
+test('200 pages', async ({ app, inspect, simulator }) => {
+  await app.launch(`/documents/${await simulator.getDocumentId(TITLES.longDocument)}/sync`);
+  await inspect('sync-200-pages', 'of 200');
+  await app.tap('Page range');
+  await app.getByRole('textbox', 'To page').fill('300');
+  await app.tap('Select these pages');
+  await inspect('sync-range-sheet', 'Enter a page from 1 to 200');
+  await app.getByRole('textbox', 'To page').fill('60');
+  await app.tap('Select these pages');
+  await inspect('sync-over-budget', 'Remove pages or choose Compact');
+  await app.getByRole('button', 'Select all').click();
+  await app.getByRole('button', 'Select none').click();
+  await app.tap('Page 1', 'checkbox');
+  await simulator.setRecognitionStatus(TITLES.longDocument, 'pending', 80);
+  await app.getByText('Finding codes…').waitFor();
+  await app.tap('Send');
+  await inspect('sync-finding-codes', 'Send without waiting');
+});
+
+test('problem codes', async ({ app, inspect, simulator }) => {
+  await app.launch(`/documents/${await simulator.getDocumentId(TITLES.codes)}/sync`);
+  await simulator.setRecognitionStatus(TITLES.codes, 'failed');
+  await app.getByText('Some pages couldn’t be checked').scrollIntoViewIfNeeded();
+  await inspect('sync-code-scan-failed', 'Some pages couldn’t be checked');
+  await app.getByText('can’t be redrawn on the watch').scrollIntoViewIfNeeded();
+  await inspect('sync-problem-codes', 'Too dense for the watch');
+});
+
+test('watch items', async ({ app, inspect, page, simulator }) => {
+  const sendFirstPage = async (title: string) => {
+    const documentId = await simulator.getDocumentId(title);
+    const [{ id }] = await simulator.runSql('SELECT id FROM pages WHERE document_id = ?', [
+      documentId,
+    ]);
+    const selection = { pageIds: [id], codeIds: [], includeText: true, includeNotes: false };
+    await page.evaluate(
+      (item) => window.preview.runtime.watchSync.sendItem(item.documentId, item),
+      { documentId, ...selection, quality: 'standard' },
+    );
+  };
+  await simulator.setWatchControls({ isStorageFull: true });
+  await sendFirstPage(TITLES.longDocument);
+  await app.openFromDrawer('Watch Items');
+  await app.getByText('The watch is out of storage.').waitFor();
+  await simulator.holdToasts();
+  await simulator.setWatchControls({ isUnresponsive: true });
+  await sendFirstPage(TITLES.receipt);
+  await inspect('watch-items', 'Pending');
+
+  await app.tap(/^Installation.*Failed$/);
+  await inspect('sync-failed-item', 'Remove from Watch');
+  await app.tap('Close');
+  await simulator.setWatchControls({ isAppInstalled: false });
+  await inspect('watch-items-app-not-installed', 'Watch app not installed');
+  await simulator.setWatchControls({ isPaired: false });
+  await inspect('watch-items-no-watch', 'No paired watch');
+  await app.tap(`More actions for ${TITLES.lease}`);
+  await inspect('watch-items-actions-sheet', 'Open document');
+  await app.tap('Remove from Watch');
+  await inspect('watch-items-removed-toast', 'Removed from your watch');
+});
