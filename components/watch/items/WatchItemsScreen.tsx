@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useIsFocused, useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -72,11 +71,11 @@ function WatchItemList({ items }: { items: readonly WatchItemSummary[] }): React
 
   return (
     <>
-      <FlashList
+      {/* Items change places, and a recycling list would then give screen readers the wrong order. */}
+      <FlatList
         data={items}
         keyExtractor={(item) => item.id}
-        getItemType={(item) => (item.error ? 'failed' : 'other')}
-        maintainVisibleContentPosition={{ disabled: true }}
+        windowSize={5}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>
