@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
+import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
 import { usePalette } from '@/hooks/usePalette';
 import type { ColorName } from '@/lib/theme/palette';
 import { TEXT_STYLES, type TextVariant } from '@/lib/theme/typography';
@@ -17,5 +18,12 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const palette = usePalette();
-  return <Text style={[TEXT_STYLES[variant], { color: palette[color] }, style]} {...textProps} />;
+  const maxFontScale = useContext(MaxFontScaleContext);
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontScale}
+      style={[TEXT_STYLES[variant], { color: palette[color] }, style]}
+      {...textProps}
+    />
+  );
 }

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { GUTTER } from '@/lib/theme/metrics';
 import type { ColorName } from '@/lib/theme/palette';
 
 import { AppLogo } from './AppLogo';
@@ -9,6 +11,8 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 
 const TILE_SIZE = 88;
+// The title is large already. At this scale it stays above the message at 200%.
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 interface EmptyStateProps {
   /** Without an icon, the tile is the app's logo. */
@@ -28,14 +32,25 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  const tile = icon ? (
+    <IconTile icon={icon} color={color} size={TILE_SIZE} />
+  ) : (
+    <AppLogo size={TILE_SIZE} />
+  );
+
   return (
-    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-      {icon ? (
-        <IconTile icon={icon} color={color} size={TILE_SIZE} />
-      ) : (
-        <AppLogo size={TILE_SIZE} />
-      )}
-      <AppText role="heading" variant="title" style={[styles.text, styles.title]}>
+    <ScrollView
+      contentContainerStyle={[styles.content, isLargeText && styles.largeTextContent]}
+      keyboardShouldPersistTaps="handled"
+    >
+      {!isLargeText && tile}
+      <AppText
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        style={[styles.text, styles.title]}
+      >
         {title}
       </AppText>
       <AppText color="textSecondary" style={styles.text}>
@@ -56,6 +71,7 @@ const styles = StyleSheet.create({
     paddingTop: 24,
     paddingBottom: 56,
   },
+  largeTextContent: { paddingHorizontal: GUTTER, paddingTop: 0, paddingBottom: GUTTER },
   title: { marginTop: 12 },
   text: { textAlign: 'center', maxWidth: 340 },
   actions: { width: '100%', maxWidth: 340, gap: 12, marginTop: 12 },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { usePalette } from '@/hooks/usePalette';
 import { RADIUS } from '@/lib/theme/metrics';
 import { getTint } from '@/lib/theme/palette';
@@ -27,6 +28,7 @@ interface InlineAlertProps {
 
 export function InlineAlert({ tone, title, message, icon, trailing }: InlineAlertProps): ReactNode {
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
   const { color, icon: toneIcon } = TONES[tone];
   useAnnouncement(message === undefined ? title : `${title}. ${message}`);
 
@@ -41,8 +43,8 @@ export function InlineAlert({ tone, title, message, icon, trailing }: InlineAler
         },
       ]}
     >
-      <Icon name={icon ?? toneIcon} size={20} color={color} />
-      <View style={styles.text}>
+      {!isLargeText && <Icon name={icon ?? toneIcon} size={20} color={color} />}
+      <View style={[styles.text, isLargeText && styles.largeText]}>
         <AppText variant="secondaryStrong" color={color}>
           {title}
         </AppText>
@@ -60,12 +62,16 @@ export function InlineAlert({ tone, title, message, icon, trailing }: InlineAler
 const styles = StyleSheet.create({
   alert: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 10,
+    justifyContent: 'flex-end',
+    columnGap: 10,
     paddingHorizontal: 12,
     paddingVertical: 4,
     borderWidth: 1,
     borderRadius: RADIUS.card,
   },
   text: { flex: 1, paddingVertical: 8 },
+  // A labelled button then wraps to a line of its own.
+  largeText: { minWidth: '75%' },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ColorName } from '@/lib/theme/palette';
 
 import { AppText } from './AppText';
@@ -27,9 +28,10 @@ export function Row({
   isDestructive,
   trailing,
 }: RowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      <IconTile icon={icon} color={color} />
+      {!isLargeText && <IconTile icon={icon} color={color} />}
       <View style={styles.text}>
         <AppText variant="rowTitle" color={isDestructive ? 'danger' : 'text'}>
           {label}
@@ -60,13 +62,16 @@ export function ActionRow({
   ...rowProps
 }: ActionRowProps): ReactNode {
   const label = value === undefined ? rowProps.label : `${rowProps.label}, ${value}`;
+  // Large text leaves no room beside the label.
+  const isValueBelow = useIsLargeText() && value !== undefined;
   return (
     <Touchable label={label} accessibilityHint={rowProps.description} onPress={onPress}>
       <Row
         {...rowProps}
+        description={isValueBelow ? value : rowProps.description}
         trailing={
           <>
-            {value !== undefined && (
+            {value !== undefined && !isValueBelow && (
               <AppText variant="secondary" color="textSecondary">
                 {value}
               </AppText>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
 import { useGoBack } from '@/hooks/useGoBack';
 import { usePalette } from '@/hooks/usePalette';
 import { commonStrings } from '@/lib/i18n/common';
@@ -56,41 +57,33 @@ export function ScreenScaffold({
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.fill, { backgroundColor: palette.background }]}
     >
-      <View style={[styles.header, { marginTop: insets.top }]}>
-        <IconButton
-          {...LEADING_BUTTONS[leading]}
-          onPress={onLeadingPress ?? (leading === 'menu' ? openDrawer : goBack)}
-        />
-        {titleIcon}
-        <View style={styles.titles}>
-          <AppText
-            role="heading"
-            variant="header"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
-            {title}
-          </AppText>
-          {subtitle !== undefined && (
-            <AppText
-              variant="secondary"
-              color="textSecondary"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            >
-              {subtitle}
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <View style={[styles.header, { marginTop: insets.top }]}>
+          <IconButton
+            {...LEADING_BUTTONS[leading]}
+            onPress={onLeadingPress ?? (leading === 'menu' ? openDrawer : goBack)}
+          />
+          {titleIcon}
+          <View style={styles.titles}>
+            <AppText role="heading" variant="header" numberOfLines={1}>
+              {title}
             </AppText>
-          )}
+            {subtitle !== undefined && (
+              <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          {actions}
         </View>
-        {actions}
-      </View>
+      </MaxFontScaleContext>
       <Divider />
       <View style={styles.fill}>{children}</View>
       {footer ? (
-        <>
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
           <Divider />
           <View style={styles.footer}>{footer}</View>
-        </>
+        </MaxFontScaleContext>
       ) : null}
       <View style={{ height: insets.bottom }} />
     </KeyboardAvoidingView>

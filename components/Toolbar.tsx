@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { GUTTER } from '@/lib/theme/metrics';
 import type { ColorName } from '@/lib/theme/palette';
-import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -30,12 +29,7 @@ export function Toolbar({ actions }: { actions: readonly ToolbarAction[] }): Rea
           style={[styles.action, isDisabled && styles.disabled]}
         >
           <Icon name={icon} size={24} color={color} />
-          <AppText
-            variant="caption"
-            color={color}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            style={styles.label}
-          >
+          <AppText variant="caption" color={color} style={styles.label}>
             {label}
           </AppText>
         </Touchable>

@@ -7,7 +7,6 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { getCropInsets, insetCropEdge, type CropEdge } from '@/lib/features/drafts/cropGeometry';
 import { captureStrings as strings } from '@/lib/i18n/capture';
 import type { Rectangle, Size } from '@/lib/services/geometry';
-import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
 
 const STEP_FRACTION = 0.05;
 const EDGE_OPTIONS = (['top', 'bottom', 'left', 'right'] as const).map((edge) => ({
@@ -53,7 +52,7 @@ export function EdgeStepper({ crop, imageSize, onChange }: EdgeStepperProps): Re
           isDisabled={getCropInsets(crop, imageSize)[edge] === 0}
           onPress={() => moveEdge(-STEP_FRACTION)}
         />
-        <AppText variant="control" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.value}>
+        <AppText variant="control" style={styles.value}>
           {describeInset(crop)}
         </AppText>
         <IconButton

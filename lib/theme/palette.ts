@@ -51,7 +51,7 @@ const darkPalette: Palette = {
   pink: '#F9A8D4',
   searchHighlight: '#854D0E',
   backdrop: '#000000A6',
-  overlay: '#334155',
+  overlay: '#475569',
 };
 
 export const PALETTES: Record<ColorScheme, Palette> = { light: lightPalette, dark: darkPalette };

@@ -35,9 +35,9 @@ export class Simulator {
     );
   }
 
-  /** Stops the queue, and gives `status` to both steps of the pages from `firstPageIndex` on. */
+  /** Stops the workers, and gives `status` to both steps of the pages from `firstPageIndex` on. */
   async setRecognitionStatus(title: string, status: 'pending' | 'failed', firstPageIndex = 0) {
-    await this.page.evaluate(() => window.preview.runtime.recognitionQueue.stop());
+    await this.page.evaluate(() => window.preview.runtime.stopBackgroundWork());
     await this.changeDocument(
       title,
       `UPDATE pages SET ocr_status = '${status}', code_scan_status = '${status}', ocr_text = ''
