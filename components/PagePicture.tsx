@@ -55,7 +55,12 @@ export function PagePicture({
         <>
           <Icon name="file-hidden" color="textSecondary" />
           {variant === 'preview' && (
-            <AppText variant="secondary" color="textSecondary">
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              allowFontScaling={false}
+              style={styles.message}
+            >
               {commonStrings.pageMissing}
             </AppText>
           )}
@@ -82,6 +87,7 @@ export function PagePicture({
 }
 
 const styles = StyleSheet.create({
+  message: { textAlign: 'center' },
   frame: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -48,7 +49,8 @@ export function CategoriesScreen(): ReactNode {
       );
     }
     return (
-      <FlatList
+      <Animated.FlatList
+        itemLayoutAnimation={LinearTransition}
         data={categories}
         initialNumToRender={15}
         windowSize={5}

@@ -1,8 +1,7 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { DocumentNotFoundState } from '@/components/DocumentNotFoundState';
 import { DeleteDocumentsSheet } from '@/components/library/DeleteDocumentsSheet';
 import { LoadFailedState } from '@/components/LoadFailedState';
 import { LoadingState } from '@/components/LoadingState';
@@ -13,8 +12,6 @@ import type { LibraryDocument } from '@/lib/features/documents/document';
 import { markDocumentOpened } from '@/lib/features/documents/updateDocuments';
 import type { PageImage } from '@/lib/features/pages/page';
 import { detailStrings as strings } from '@/lib/i18n/detail';
-import { shellStrings } from '@/lib/i18n/shell';
-import { routes } from '@/lib/navigation/routes';
 import { useGetDocumentQuery, useListPageImagesQuery } from '@/lib/store/documentsApi';
 
 import { DocumentDetail } from './DocumentDetail';
@@ -23,7 +20,6 @@ type RouteParameters = { documentId: string; pageId?: string; query?: string };
 
 export function DocumentDetailScreen(): ReactNode {
   const runtime = useRuntime();
-  const router = useRouter();
   const goBack = useGoBack();
   const { documentId, pageId, query } = useLocalSearchParams<RouteParameters>();
   const documentQuery = useGetDocumentQuery(documentId);
@@ -79,20 +75,7 @@ export function DocumentDetailScreen(): ReactNode {
 
   return (
     <ScreenScaffold title={strings.title} leading="back">
-      {document === null ? (
-        <EmptyState
-          icon="file-question-outline"
-          title={strings.notFoundTitle}
-          message={strings.notFoundMessage}
-        >
-          <Button
-            label={shellStrings.backToLibrary}
-            onPress={() => router.dismissTo(routes.library)}
-          />
-        </EmptyState>
-      ) : (
-        <LoadingState />
-      )}
+      {document === null ? <DocumentNotFoundState /> : <LoadingState />}
     </ScreenScaffold>
   );
 }

@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
+import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
 import { useAction } from '@/hooks/useAction';
 import { usePalette } from '@/hooks/usePalette';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -33,35 +34,33 @@ export function TitleSuggestion({ documentId, title, onDismiss }: TitleSuggestio
   }
 
   return (
-    <View style={[styles.banner, { backgroundColor: palette.primaryTint }]}>
-      <Icon name="auto-fix" size={20} color="primaryText" />
-      <View style={styles.text}>
-        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {strings.suggestedTitle}
-        </AppText>
-        <AppText
-          variant="controlStrong"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
-          {title}
-        </AppText>
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      <View style={[styles.banner, { backgroundColor: palette.primaryTint }]}>
+        <Icon name="auto-fix" size={20} color="primaryText" />
+        <View style={styles.text}>
+          <AppText variant="caption" color="textSecondary">
+            {strings.suggestedTitle}
+          </AppText>
+          <AppText variant="controlStrong" numberOfLines={2}>
+            {title}
+          </AppText>
+        </View>
+        <Button
+          label={strings.useSuggestedTitle}
+          accessibilityLabel={documentFormStrings.useTitle(title)}
+          variant="plain"
+          isCompact
+          isPending={isPending}
+          onPress={() => runAction(renameDocument)}
+        />
+        <IconButton
+          label={strings.dismissSuggestedTitle}
+          icon="close"
+          color="textSecondary"
+          onPress={onDismiss}
+        />
       </View>
-      <Button
-        label={strings.useSuggestedTitle}
-        accessibilityLabel={documentFormStrings.useTitle(title)}
-        variant="plain"
-        isCompact
-        isPending={isPending}
-        onPress={() => runAction(renameDocument)}
-      />
-      <IconButton
-        label={strings.dismissSuggestedTitle}
-        icon="close"
-        color="textSecondary"
-        onPress={onDismiss}
-      />
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

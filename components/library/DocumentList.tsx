@@ -1,5 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type FlatList } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
@@ -87,7 +88,8 @@ export function DocumentList({
 
   // FlashList recycles rows out of order, and screen readers and the Tab key follow the view order.
   return (
-    <FlatList
+    <Animated.FlatList
+      itemLayoutAnimation={LinearTransition}
       ref={listRef}
       data={data.pages.flatMap((page) => page.items)}
       keyExtractor={(item) => item.id}

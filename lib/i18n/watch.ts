@@ -50,8 +50,6 @@ export const watchStrings = {
     'Install Wristfolio from the Watch app on your iPhone. What you send waits until then.',
 
   syncTitle: 'Sync to Watch',
-  documentMissingTitle: 'This document is gone',
-  documentMissingMessage: 'It was deleted from your library.',
   previewTitle: 'How it will look',
   previewMessages: {
     code: 'Opens on the code. Works without your phone.',

@@ -187,5 +187,5 @@ it('removes a synced document from the watch', async () => {
 it('explains a link to a deleted document', async () => {
   renderApp(await createTestDependencies(), '/documents/deleted/sync');
 
-  expect(await screen.findByText('This document is gone')).toBeOnTheScreen();
+  expect(await screen.findByText('Document not found')).toBeOnTheScreen();
 });

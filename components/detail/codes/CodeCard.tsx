@@ -9,6 +9,7 @@ import { CodeImage } from '@/components/codes/CodeImage';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useContentActions } from '@/hooks/useContentActions';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useModuleMatrix } from '@/hooks/useModuleMatrix';
 import { usePalette } from '@/hooks/usePalette';
 import { describeCode } from '@/lib/features/codes/describeCode';
@@ -38,6 +39,7 @@ export const CodeCard = memo(function CodeCard({
 }: CodeCardProps): ReactNode {
   const palette = usePalette();
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   const { copyText, openLink } = useContentActions();
   const isRedrawn = useModuleMatrix(code) !== null;
   const description = describeCode(code, referenceTime);
@@ -50,7 +52,7 @@ export const CodeCard = memo(function CodeCard({
         <Touchable label={strings.enlarge} onPress={showCode}>
           <CodeImage code={code} style={[styles.image, { borderColor: palette.border }]} />
         </Touchable>
-        <View style={styles.text}>
+        <View style={[styles.text, isLargeText && styles.largeText]}>
           <View style={styles.heading}>
             <AppText testID="code-format" variant="controlStrong">
               {getFormatName(code.format)}
@@ -134,9 +136,11 @@ function CodeValue({ value }: { value: string }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 10, marginTop: 10, padding: 12 },
-  content: { flexDirection: 'row', gap: 12 },
+  content: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
   image: { width: 84, height: 84, padding: 3, overflow: 'hidden', borderWidth: 1, borderRadius: 8 },
   text: { flex: 1, gap: 3 },
+  // Wraps below the image.
+  largeText: { minWidth: '100%' },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
   value: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   // One line is shorter than the touch target, whose extra height must not spread the card.

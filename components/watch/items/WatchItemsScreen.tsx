@@ -1,6 +1,7 @@
 import { useIsFocused, useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { FlatList, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -72,7 +73,8 @@ function WatchItemList({ items }: { items: readonly WatchItemSummary[] }): React
   return (
     <>
       {/* Items change places, and a recycling list would then give screen readers the wrong order. */}
-      <FlatList
+      <Animated.FlatList
+        itemLayoutAnimation={LinearTransition}
         data={items}
         keyExtractor={(item) => item.id}
         windowSize={5}

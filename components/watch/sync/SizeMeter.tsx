@@ -7,7 +7,6 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { MAX_ITEM_BYTES, MAX_TOTAL_BYTES } from '@/lib/features/watch/messages';
 import { findBudgetError } from '@/lib/features/watch/watchBudget';
 import { watchStrings } from '@/lib/i18n/watch';
-import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
 
 interface SizeMeterProps {
   byteCount: number;
@@ -31,17 +30,12 @@ export function SizeMeter({
   return (
     <View style={styles.meter}>
       <View style={styles.labels}>
-        <AppText
-          variant="secondaryStrong"
-          color={budgetError ? 'danger' : 'text'}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
+        <AppText variant="secondaryStrong" color={budgetError ? 'danger' : 'text'}>
           {watchStrings.usage(byteCount, maxByteCount)}
         </AppText>
         <AppText
           variant={budgetError ? 'secondaryStrong' : 'secondary'}
           color={budgetError ? 'danger' : 'textSecondary'}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {budgetError ? watchStrings.overBudget : status}
         </AppText>
@@ -52,11 +46,7 @@ export function SizeMeter({
         color={budgetError ? 'danger' : 'primaryText'}
       />
       {maxByteCount < MAX_ITEM_BYTES && (
-        <AppText
-          variant="secondary"
-          color="textSecondary"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
+        <AppText variant="secondary" color="textSecondary">
           {watchStrings.otherItemsUsage(otherItemsByteCount, MAX_TOTAL_BYTES)}
         </AppText>
       )}

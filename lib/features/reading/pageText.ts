@@ -12,11 +12,20 @@ const PAGE_TEXT_COLUMNS = `
   id AS pageId, iif(ocr_status = 'running', 'pending', ocr_status) AS status,
   iif(ocr_status = 'done', ocr_text, '') AS text`;
 
-export function listPageTexts(reader: SqlReader, documentId: string): Promise<PageText[]> {
-  return reader.query<PageText>(
+// A long line whose sentence goes on in lower case was wrapped by the page's width.
+const WRAPPED_LINE = /^(.{39,}[^\n-])\n(?=\p{Ll})/gmu;
+
+/** Lets prose wrap to the phone's width instead. Each character keeps its offset. */
+function joinWrappedLines(page: PageText): PageText {
+  return { ...page, text: page.text.replace(WRAPPED_LINE, '$1 ') };
+}
+
+export async function listPageTexts(reader: SqlReader, documentId: string): Promise<PageText[]> {
+  const pages = await reader.query<PageText>(
     `SELECT ${PAGE_TEXT_COLUMNS} FROM pages WHERE document_id = ? ORDER BY order_index`,
     [documentId],
   );
+  return pages.map(joinWrappedLines);
 }
 
 export async function getPageText(reader: SqlReader, pageId: string): Promise<PageText | null> {
@@ -24,7 +33,7 @@ export async function getPageText(reader: SqlReader, pageId: string): Promise<Pa
     `SELECT ${PAGE_TEXT_COLUMNS} FROM pages WHERE id = ?`,
     [pageId],
   );
-  return pageText ?? null;
+  return pageText ? joinWrappedLines(pageText) : null;
 }
 
 export function hasText(page: PageText): boolean {
