@@ -20,10 +20,18 @@ export const categoryNameSchema = createLineSchema(MAX_CATEGORY_NAME_LENGTH, {
   tooLong: documentFormStrings.tooLong(MAX_CATEGORY_NAME_LENGTH),
 });
 
+// The soft hyphen, the zero-width space and the direction marks, which pasted text can hold.
+const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+
 /** Two names with the same key are the same category. Accents, unlike case, make a difference. */
 export function getCategoryNameKey(name: string): string {
+  // NFKC turns no-break and ideographic spaces into plain ones.
+  const plainName = name
+    .normalize('NFKC')
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .replace(/[‘’]/g, "'");
   // The round trip through upper case folds ß to ss and the final sigma to σ or ς alike.
-  return normalizeLine(name).toLowerCase().toUpperCase().toLowerCase().normalize('NFC');
+  return normalizeLine(plainName).toLowerCase().toUpperCase().toLowerCase().normalize('NFC');
 }
 
 export class DuplicateCategoryError extends Error {

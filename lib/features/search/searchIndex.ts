@@ -1,5 +1,6 @@
 import type { Transaction } from '@/lib/database/database';
 import { listPageCodes } from '@/lib/features/codes/codeRows';
+import { getPrintedDigits } from '@/lib/features/codes/printedDigits';
 
 import { listTokenValues } from './tokens';
 
@@ -86,7 +87,8 @@ export async function indexPage(transaction: Transaction, pageId: string): Promi
   );
   if (!page) return;
   const codes = await listPageCodes(transaction, pageId);
-  const tokens = serializeTokens([page.text, ...codes.map((code) => code.value)]);
+  const codeTexts = codes.flatMap((code) => [code.value, getPrintedDigits(code)]);
+  const tokens = serializeTokens([page.text, ...codeTexts]);
   await writeIndexRows(transaction, 'search_text', `(documentRowId << 32) + ${page.rowId}`, [
     { documentRowId: page.documentRowId, tokens },
   ]);

@@ -46,6 +46,9 @@ describe('createCategory', () => {
     ['École', 'E\u0301COLE'],
     ['Straße', 'STRASSE'],
     ['Tax returns', 'tax   returns'],
+    ['Tax returns', 'Tax\u00a0returns'],
+    ['Tax returns', '\u200eTax returns\u200b'],
+    ["Mum's recipes", 'Mum’s recipes'],
   ])('refuses a duplicate of %j named %j', async (existingName, name) => {
     await createCategory(dependencies, existingName);
 

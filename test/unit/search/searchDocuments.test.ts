@@ -79,6 +79,18 @@ describe('matching', () => {
     expect(await search('lisb aisle trav gate 012345678905')).toEqual(['Lisbon']);
   });
 
+  it.each([
+    ['036000291452', 'upc_a', '036000291452'],
+    ['0 36000 29145 2', 'upc_a', '036000291452'],
+    ['0 425261 4', 'upc_e', '04252614'],
+    ['4 006381 333931', 'ean13', '4006381333931'],
+    ['9638 5074', 'ean8', '96385074'],
+  ])('finds the printed digits %j of a %s code', async (query, format, value) => {
+    await seedDocument(dependencies, { title: 'Label', pages: [{ codes: [{ format, value }] }] });
+
+    expect(await search(query)).toEqual(['Label']);
+  });
+
   it('requires every word', async () => {
     await seedDocument(dependencies, {
       title: 'Both',
