@@ -1,4 +1,4 @@
-import type { Transaction } from '@/lib/database/database';
+import type { SqlReader, Transaction } from '@/lib/database/database';
 import { insertCode, listCodes, replaceCode } from '@/lib/features/codes/codeRows';
 import { getCategoryNameKey } from '@/lib/features/categories/category';
 import { insertCategory, listCategories } from '@/lib/features/categories/categoryRows';
@@ -8,7 +8,7 @@ import {
   insertDocument,
   replaceDocument,
 } from '@/lib/features/documents/documentRows';
-import { getDerivedDirectory } from '@/lib/features/pages/pageFiles';
+import { listPagePaths } from '@/lib/features/drafts/draftPaths';
 import { insertPage, listPageImages, replacePage } from '@/lib/features/pages/pageRows';
 import { indexDocumentInfo, indexPage } from '@/lib/features/search/searchIndex';
 
@@ -83,6 +83,16 @@ async function mergePages(
   }
 }
 
+/** Lists the source files and derived directories of the library's copy of a document. */
+export async function listDocumentPaths(
+  reader: SqlReader,
+  document: LibraryDocument | null,
+): Promise<string[]> {
+  if (!document) return [];
+  const pagePaths = (await listPageImages(reader, document.id)).flatMap(listPagePaths);
+  return document.originalPath === null ? pagePaths : [...pagePaths, document.originalPath];
+}
+
 export interface DocumentMerge {
   outcome: 'added' | 'updated' | 'kept';
   /** The files of the copy that was replaced. Some can still be in use. */
@@ -98,7 +108,7 @@ export async function mergeDocument(
   const storedDocument = await getDocument(transaction, record.id);
   if (!isNewerThanStored(record, storedDocument)) return { outcome: 'kept', previousPaths: [] };
 
-  const previousPages = await listPageImages(transaction, record.id);
+  const previousPaths = await listDocumentPaths(transaction, storedDocument);
   const writeDocument = storedDocument ? replaceDocument : insertDocument;
   await writeDocument(transaction, {
     ...record,
@@ -108,8 +118,5 @@ export async function mergeDocument(
   await indexDocumentInfo(transaction, record.id);
   await mergePages(transaction, record);
 
-  return {
-    outcome: storedDocument ? 'updated' : 'added',
-    previousPaths: previousPages.flatMap((page) => [page.sourcePath, getDerivedDirectory(page.id)]),
-  };
+  return { outcome: storedDocument ? 'updated' : 'added', previousPaths };
 }

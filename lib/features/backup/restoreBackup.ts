@@ -10,6 +10,7 @@ import { DOCUMENT_FILE_NAME } from './backupFormat';
 import { createCheckpoint, type BackupOptions, type Checkpoint } from './backupProgress';
 import {
   isNewerThanStored,
+  listDocumentPaths,
   mergeCategories,
   mergeDocument,
   type DocumentMerge,
@@ -38,11 +39,18 @@ async function planExtraction(
   for (const [index, directory] of archive.documentDirectories.entries()) {
     await checkpoint('checking', index / archive.documentDirectories.length);
     const record = await archive.readDocument(directory);
-    if (!isNewerThanStored(record, await getDocument(database, record.id))) continue;
+    const storedDocument = await getDocument(database, record.id);
+    let files = Object.entries(record.fileNames);
+    if (isNewerThanStored(record, storedDocument)) {
+      requiredByteCount +=
+        archive.getEntry(directory + DOCUMENT_FILE_NAME).byteCount * DATABASE_BYTES_PER_JSON_BYTE;
+    } else {
+      // The library's copy is kept, but gets back any file that it has lost.
+      const storedPaths = await listDocumentPaths(database, storedDocument);
+      files = files.filter(([path]) => storedPaths.includes(path));
+    }
 
-    requiredByteCount +=
-      archive.getEntry(directory + DOCUMENT_FILE_NAME).byteCount * DATABASE_BYTES_PER_JSON_BYTE;
-    for (const [path, fileName] of Object.entries(record.fileNames)) {
+    for (const [path, fileName] of files) {
       // Source files are immutable and uniquely named, so an existing one is the same file.
       if (await fileStore.exists(path)) continue;
       const entry = archive.getEntry(directory + fileName);
@@ -144,5 +152,7 @@ export async function restoreBackup(
       ...extractedPaths,
       ...previousPaths,
     ]);
+    // The log has grown by the whole merge, and holds the content that the merge replaced.
+    await dependencies.database.truncateLog().catch(() => undefined);
   }
 }

@@ -1,8 +1,10 @@
 import type { Transaction } from '@/lib/database/database';
+import { isStorageFullError } from '@/lib/features/errors/storageFull';
 import { getDerivedDirectory } from '@/lib/features/pages/pageFiles';
 import type { Dependencies } from '@/lib/features/runtime/dependencies';
 import { runBulkDelete } from '@/lib/features/search/searchIndex';
 import { EXPORTS_DIRECTORY } from '@/lib/features/storage/directories';
+import { reclaimSpace } from '@/lib/features/storage/reclaimSpace';
 import { deleteUnreferencedFiles } from '@/lib/features/storage/unreferencedFiles';
 
 // Erasing one page from the search index costs about as much as rewriting this many.
@@ -47,9 +49,14 @@ export async function deleteDocuments(
   documentIds: readonly string[],
 ): Promise<void> {
   const { database, events, fileStore } = dependencies;
-  const paths = await database.runTransaction((transaction) =>
-    deleteDocumentRows(transaction, documentIds),
-  );
+  const deleteRows = (): Promise<string[]> =>
+    database.runTransaction((transaction) => deleteDocumentRows(transaction, documentIds));
+  // A deletion is written to the log first, so it needs space before it frees any.
+  const paths = await deleteRows().catch(async (error: unknown) => {
+    if (!isStorageFullError(error)) throw error;
+    await reclaimSpace(dependencies);
+    return deleteRows();
+  });
   events.emit('documentsChanged', { documentIds });
   // The deletion is committed, so a failed clean-up must not report it as failed.
   await Promise.allSettled([database.truncateLog(), fileStore.delete(EXPORTS_DIRECTORY)]);

@@ -19,7 +19,7 @@ export async function updateDocuments(
          category_id = iif(?3, ?4, category_id),
          notes = coalesce(?5, notes),
          is_favorite = coalesce(?6, is_favorite),
-         updated_at = ?7
+         updated_at = max(?7, updated_at + 1)
        WHERE id IN (SELECT value FROM json_each(?8))`,
       [
         title ?? null,

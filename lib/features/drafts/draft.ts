@@ -45,6 +45,15 @@ export function getPagesKey(pages: readonly PageImage[]): string {
   return pages.map((page) => `${page.id}:${getEditKey(page)}`).join();
 }
 
+/** Appends those of `savedPages` that a restore added to the document after the draft started. */
+export function appendUnseenPages(draft: Draft, savedPages: readonly PageImage[]): Draft {
+  const unseenPages = savedPages
+    .filter(({ id }) => !draft.initialPagesKey.includes(`${id}:`))
+    .filter(({ id }) => !draft.pages.some((page) => page.id === id))
+    .map((page) => ({ ...page, origin: null }));
+  return { ...draft, pages: [...draft.pages, ...unseenPages] };
+}
+
 /** The draft is not stored until a file is added or an edit is made. */
 export function createDraft({ clock, idGenerator }: Dependencies<'clock' | 'idGenerator'>): Draft {
   return {

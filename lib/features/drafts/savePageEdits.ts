@@ -7,7 +7,13 @@ import { listPageImages, serializeCrop } from '@/lib/features/pages/pageRows';
 import { indexPage } from '@/lib/features/search/searchIndex';
 import { deleteUnreferencedFiles } from '@/lib/features/storage/unreferencedFiles';
 
-import { combineSourceTypes, getPagesKey, listUsedFiles, type Draft } from './draft';
+import {
+  appendUnseenPages,
+  combineSourceTypes,
+  getPagesKey,
+  listUsedFiles,
+  type Draft,
+} from './draft';
 import { commitAndCleanUp, deleteStaleVariants } from './draftCleanup';
 import { listPagePaths } from './draftPaths';
 import { deleteDraftRows } from './draftRows';
@@ -68,7 +74,7 @@ async function writeDocument(
   const originalPath = keepsSavedPage ? document.originalPath : null;
   await transaction.run(
     `UPDATE documents SET page_count = ?, source_type = ?, original_path = ?, is_edited = ?,
-       updated_at = ?
+       updated_at = max(?, updated_at + 1)
      WHERE id = ?`,
     [
       draft.pages.length,
@@ -92,9 +98,10 @@ export async function savePageEdits(dependencies: SaveDependencies, draft: Draft
     const document = draft.documentId && (await getDocument(transaction, draft.documentId));
     if (!document) throw new DocumentDeletedError(draft.documentId);
     const savedPages = await listPageImages(transaction, document.id);
-    if (getPagesKey(savedPages) !== getPagesKey(draft.pages)) {
-      await writePages(transaction, document.id, draft, savedPages);
-      await writeDocument(transaction, document, draft, dependencies.clock.getTime());
+    const mergedDraft = appendUnseenPages(draft, savedPages);
+    if (getPagesKey(savedPages) !== getPagesKey(mergedDraft.pages)) {
+      await writePages(transaction, document.id, mergedDraft, savedPages);
+      await writeDocument(transaction, document, mergedDraft, dependencies.clock.getTime());
     }
     await deleteDraftRows(transaction, draft.id);
     return { document, savedPages };

@@ -63,8 +63,9 @@ export async function ensureVariant(
   page: PageImage,
   variant: PageVariant,
 ): Promise<string> {
+  const { fileStore } = dependencies;
   const path = getVariantPath(page, variant);
-  if (await dependencies.fileStore.exists(path)) return path;
+  if (await fileStore.exists(path)) return path;
 
   const { quality, isGrayscale } = VARIANT_FORMATS[variant];
   const outputSize = getVariantSize(page, variant);
@@ -74,5 +75,10 @@ export async function ensureVariant(
     { outputSize, isGrayscale, encoding: { format: 'jpeg', quality } },
     path,
   );
+  // A page's source is deleted before its derived images, so this catches a deletion meanwhile.
+  if (!(await fileStore.exists(page.sourcePath))) {
+    await fileStore.delete(getDerivedDirectory(page.id));
+    throw new Error(`Page ${page.id} was deleted while its ${variant} was rendered`);
+  }
   return path;
 }

@@ -3,7 +3,7 @@ import { throwIfCancelled } from '@/lib/features/errors/cancellation';
 import { isStorageFullError } from '@/lib/features/errors/storageFull';
 import type { PageImage } from '@/lib/features/pages/page';
 import { renderPage } from '@/lib/features/pages/pageFiles';
-import { getEditedSize } from '@/lib/features/pages/pageGeometry';
+import { getEditedSize, limitPixelCount } from '@/lib/features/pages/pageGeometry';
 import { listPageImages } from '@/lib/features/pages/pageRows';
 import type { Dependencies } from '@/lib/features/runtime/dependencies';
 import { EXPORTS_DIRECTORY } from '@/lib/features/storage/directories';
@@ -12,6 +12,8 @@ import { createPdfWriter } from './pdfWriter';
 import { getSafeFileName } from './safeFileName';
 
 const PAGE_JPEG_QUALITY = 0.9;
+// A whole 48-megapixel photo. The bitmap of a 200-megapixel one would take 800 MB.
+const MAX_PAGE_PIXEL_COUNT = 50e6;
 
 export interface ExportedFile {
   path: string;
@@ -62,8 +64,8 @@ async function renderPageBytes(
   scratchPath: string,
 ): Promise<Uint8Array> {
   const encoding = { format: 'jpeg', quality: PAGE_JPEG_QUALITY } as const;
-  const output = { outputSize: getEditedSize(page), isGrayscale: false, encoding };
-  await renderPage(dependencies, page, output, scratchPath);
+  const outputSize = limitPixelCount(getEditedSize(page), MAX_PAGE_PIXEL_COUNT);
+  await renderPage(dependencies, page, { outputSize, isGrayscale: false, encoding }, scratchPath);
   return dependencies.fileStore.readBytes(scratchPath);
 }
 

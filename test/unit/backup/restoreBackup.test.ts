@@ -4,10 +4,15 @@ import { listCategories } from '@/lib/features/categories/categoryRows';
 import { createCategory, renameCategory } from '@/lib/features/categories/editCategories';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
+import { createEditDraft } from '@/lib/features/drafts/draft';
+import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
 import { CancellationError } from '@/lib/features/errors/cancellation';
+import { importFiles } from '@/lib/features/import/importFiles';
 import { ALL_DOCUMENTS } from '@/lib/features/library/libraryFilter';
+import { listPages } from '@/lib/features/pages/pageRows';
 import { searchDocuments } from '@/lib/features/search/searchDocuments';
 import { exportBytes, restoreBytes } from '@/test/support/backups';
+import { createImageFile, storeEdits } from '@/test/support/drafts';
 import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
@@ -96,6 +101,64 @@ it('keeps a document that was edited after the backup', async () => {
   expect(await getDocument(dependencies.database, document.id)).toMatchObject({
     title: 'Newer title',
   });
+});
+
+it('keeps an edit that was made on a phone whose clock is behind', async () => {
+  const { dependencies: oldPhone, document } = await createOldPhone();
+  const bytes = await exportBytes(oldPhone);
+  const newPhone = await createTestDependencies();
+  newPhone.clock.advance(-60_000);
+  await restoreBytes(newPhone, bytes);
+  await updateDocuments(newPhone, [document.id], { title: 'Newer title' });
+
+  await restoreBytes(newPhone, bytes);
+
+  expect(await getDocument(newPhone.database, document.id)).toMatchObject({ title: 'Newer title' });
+});
+
+it('brings back the missing file of a document that it keeps', async () => {
+  const { dependencies, pages } = await createOldPhone();
+  const bytes = await exportBytes(dependencies);
+  const expectedSnapshot = await readLibrarySnapshot(dependencies);
+  await dependencies.fileStore.delete(pages[0].sourcePath);
+
+  await restoreBytes(dependencies, bytes);
+
+  expect(await readLibrarySnapshot(dependencies)).toEqual(expectedSnapshot);
+});
+
+it('keeps a page that it added when an earlier Edit Pages draft is saved', async () => {
+  const { dependencies: oldPhone, document, pages } = await createOldPhone();
+  const newPhone = await createTestDependencies();
+  await restoreBytes(newPhone, await exportBytes(oldPhone));
+  const earlierDraft = await storeEdits(newPhone, await createEditDraft(newPhone, document.id), [
+    { type: 'delete', pageIds: [pages[0].id] },
+  ]);
+  const { draft } = await importFiles(oldPhone, [createImageFile(oldPhone)], {
+    draft: await createEditDraft(oldPhone, document.id),
+  });
+  await savePageEdits(oldPhone, draft);
+  await restoreBytes(newPhone, await exportBytes(oldPhone));
+
+  await savePageEdits(newPhone, earlierDraft);
+
+  expect(await listPages(newPhone.database, document.id)).toMatchObject([
+    { id: pages[1].id },
+    { id: draft.pages[2].id },
+  ]);
+});
+
+it('deletes an original that the newer copy no longer has', async () => {
+  const { dependencies: oldPhone } = await createOldPhone();
+  const newPhone = await createTestDependencies();
+  await restoreBytes(newPhone, await exportBytes(oldPhone));
+  await oldPhone.sqlDriver.run(
+    'UPDATE documents SET original_path = NULL, updated_at = updated_at + 1',
+  );
+
+  await restoreBytes(newPhone, await exportBytes(oldPhone));
+
+  expect(await newPhone.fileStore.exists('sources/original.pdf')).toBe(false);
 });
 
 it('replaces an older copy, and deletes the files of its removed pages', async () => {

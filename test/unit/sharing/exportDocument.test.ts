@@ -69,23 +69,41 @@ describe('exportPagesAsPdf', () => {
     expect(content.match(/\/Width \d+ \/Height \d+/g)).toEqual(['/Width 900 /Height 300']);
   });
 
+  it('scales a 200-megapixel page down to 50', async () => {
+    const page = { sourceWidth: 20_000, sourceHeight: 10_000 };
+    const { document } = await seedDocument(dependencies, { pages: [page] });
+    const transformImage = jest.spyOn(dependencies.imageProcessor, 'transformImage');
+
+    await exportPdf(document);
+
+    expect(transformImage.mock.lastCall[1].outputSize).toEqual({ width: 10_000, height: 5000 });
+  });
+
   it('writes each page before it renders the next', async () => {
     const { document } = await seedDocument(dependencies, { pages: [{}, {}, {}] });
     const transformImage = jest.spyOn(dependencies.imageProcessor, 'transformImage');
     const progress = [];
 
     await exportPdf(document, {
-      onProgress: (exportedPageCount) => progress.push([exportedPageCount, transformImage.mock.calls.length]),
+      onProgress: (exportedPageCount) =>
+        progress.push([exportedPageCount, transformImage.mock.calls.length]),
     });
 
-    expect(progress).toEqual([[1, 1], [2, 2], [3, 3]]);
+    expect(progress).toEqual([
+      [1, 1],
+      [2, 2],
+      [3, 3],
+    ]);
   });
 
   it('leaves no file when it is cancelled', async () => {
     const { document } = await seedDocument(dependencies, { pages: [{}, {}] });
     const controller = new AbortController();
 
-    const result = exportPdf(document, { signal: controller.signal, onProgress: () => controller.abort() });
+    const result = exportPdf(document, {
+      signal: controller.signal,
+      onProgress: () => controller.abort(),
+    });
 
     await expect(result).rejects.toThrow(CancellationError);
     expect(await dependencies.fileStore.getByteCount(TEMPORARY_DIRECTORY)).toBe(0);
