@@ -18,6 +18,8 @@ interface ConfirmationSheetProps {
   isPending?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Further choices, between the two buttons. */
+  children?: ReactNode;
 }
 
 /** Asks before an action that cannot be undone. */
@@ -30,6 +32,7 @@ export function ConfirmationSheet({
   isPending = false,
   onConfirm,
   onCancel,
+  children,
 }: ConfirmationSheetProps): ReactNode {
   return (
     <Sheet title={title} isTitleHidden onClose={onCancel}>
@@ -43,6 +46,7 @@ export function ConfirmationSheet({
         </AppText>
       </View>
       <Button label={confirmLabel} variant="danger" isPending={isPending} onPress={onConfirm} />
+      {children}
       <Button label={cancelLabel} variant="outlined" isDisabled={isPending} onPress={onCancel} />
     </Sheet>
   );

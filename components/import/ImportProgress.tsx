@@ -8,9 +8,10 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { useAction } from '@/hooks/useAction';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch } from '@/hooks/useStore';
-import { listPendingFiles, type Draft } from '@/lib/features/drafts/draft';
+import { listPendingFiles } from '@/lib/features/drafts/draft';
 import { commonStrings } from '@/lib/i18n/common';
 import { importStrings } from '@/lib/i18n/import';
+import { isImportPaused } from '@/lib/store/draftSelectors';
 import type { DraftSession } from '@/lib/store/draftSlice';
 import { cancelImport, resumeImport } from '@/lib/store/importThunks';
 
@@ -21,9 +22,10 @@ interface Progress {
 }
 
 /** Counts pages within a PDF, and files within a batch of images. */
-function getProgress(draft: Draft): Progress {
+function getProgress({ draft, deferredFiles }: DraftSession): Progress {
   const [file] = listPendingFiles(draft);
-  if (!file) return { label: importStrings.importing, fraction: 0 };
+  if (!file)
+    return { label: importStrings.importing, fileName: deferredFiles[0]?.name, fraction: 0 };
 
   const { name: fileName, pageCount, importedPageCount } = file;
   if (pageCount !== null) {
@@ -40,9 +42,9 @@ function getProgress(draft: Draft): Progress {
 export function ImportProgress({ session }: { session: DraftSession }): ReactNode {
   const dispatch = useAppDispatch();
   const { runAction } = useAction();
-  const { draft, importStatus } = session;
-  const { label, fileName, fraction } = getProgress(draft);
-  const isPaused = importStatus === 'paused' && fileName !== undefined;
+  const { draft } = session;
+  const { label, fileName, fraction } = getProgress(session);
+  const isPaused = isImportPaused(session);
   useAnnouncement(importStrings.importing);
 
   return (

@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 
+import { Button } from '@/components/Button';
 import { ConfirmationSheet } from '@/components/ConfirmationSheet';
 import { captureStrings } from '@/lib/i18n/capture';
 
@@ -9,6 +10,8 @@ interface DiscardGuardProps {
   isEnabled: boolean;
   title: string;
   message: string;
+  /** Also offers to leave without discarding, for work that outlives the screen. */
+  canFinishLater?: boolean;
   onDiscard?: () => void;
 }
 
@@ -17,11 +20,17 @@ export function DiscardGuard({
   isEnabled,
   title,
   message,
+  canFinishLater = false,
   onDiscard,
 }: DiscardGuardProps): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
+
+  function leaveScreen(action: NavigationAction): void {
+    setBlockedAction(null);
+    navigation.dispatch(action);
+  }
 
   if (!blockedAction) return null;
   return (
@@ -31,11 +40,18 @@ export function DiscardGuard({
       confirmLabel={captureStrings.discard}
       cancelLabel={captureStrings.keepEditing}
       onConfirm={() => {
-        setBlockedAction(null);
         onDiscard?.();
-        navigation.dispatch(blockedAction);
+        leaveScreen(blockedAction);
       }}
       onCancel={() => setBlockedAction(null)}
-    />
+    >
+      {canFinishLater && (
+        <Button
+          label={captureStrings.finishLater}
+          variant="tinted"
+          onPress={() => leaveScreen(blockedAction)}
+        />
+      )}
+    </ConfirmationSheet>
   );
 }

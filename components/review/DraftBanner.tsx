@@ -5,31 +5,31 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { InlineAlert } from '@/components/InlineAlert';
 import { useAppSelector } from '@/hooks/useStore';
-import { hasUnsavedChanges, listPendingFiles, type Draft } from '@/lib/features/drafts/draft';
 import { captureStrings } from '@/lib/i18n/capture';
 import { commonStrings } from '@/lib/i18n/common';
 import { draftRoutes } from '@/lib/navigation/draftRoutes';
 import { useGetDocumentQuery } from '@/lib/store/documentsApi';
-import { selectOpenDrafts } from '@/lib/store/draftSelectors';
+import { hasPendingImport, selectUnfinishedSession } from '@/lib/store/draftSelectors';
+import type { DraftSession } from '@/lib/store/draftSlice';
 
 /** Offers the most recent draft that was neither saved nor discarded. */
 export function DraftBanner(): ReactNode {
   // Beneath Page Review, the banner would announce the draft that is being edited.
   const isFocused = useIsFocused();
-  const draft = useAppSelector((state) =>
-    isFocused ? selectOpenDrafts(state).filter(hasUnsavedChanges).at(-1) : undefined,
+  const session = useAppSelector((state) =>
+    isFocused ? selectUnfinishedSession(state) : undefined,
   );
-  return draft ? <DraftAlert draft={draft} /> : null;
+  return session ? <DraftAlert session={session} /> : null;
 }
 
-function DraftAlert({ draft }: { draft: Draft }): ReactNode {
+function DraftAlert({ session }: { session: DraftSession }): ReactNode {
+  const { draft } = session;
   const router = useRouter();
   const { currentData: editedDocument } = useGetDocumentQuery(draft.documentId ?? skipToken);
   const title = editedDocument?.title ?? draft.info?.title.trim();
-  const summary =
-    listPendingFiles(draft).length > 0
-      ? captureStrings.importUnfinished
-      : commonStrings.pageCount(draft.pages.length);
+  const summary = hasPendingImport(session)
+    ? captureStrings.importUnfinished
+    : commonStrings.pageCount(draft.pages.length);
 
   return (
     <InlineAlert

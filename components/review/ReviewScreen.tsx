@@ -23,7 +23,12 @@ import { captureStrings as strings } from '@/lib/i18n/capture';
 import { commonStrings } from '@/lib/i18n/common';
 import { importStrings } from '@/lib/i18n/import';
 import { draftRoutes } from '@/lib/navigation/draftRoutes';
-import { canSave, hasPendingImport, hasUnsavedWork } from '@/lib/store/draftSelectors';
+import {
+  canSave,
+  hasPendingImport,
+  hasUnsavedWork,
+  isImportPaused,
+} from '@/lib/store/draftSelectors';
 import type { DraftSession } from '@/lib/store/draftSlice';
 import { closeDraft } from '@/lib/store/draftThunks';
 import { GUTTER } from '@/lib/theme/metrics';
@@ -120,7 +125,7 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
             />
           </>
         )}
-        {!hasPages && isImporting && session.importStatus !== 'paused' && <LoadingState />}
+        {!hasPages && isImporting && !isImportPaused(session) && <LoadingState />}
         {!hasPages && !isImporting && (
           <EmptyState
             icon="file-plus-outline"
@@ -143,6 +148,7 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
       )}
       <DiscardGuard
         isEnabled={hasUnsavedWork(session)}
+        canFinishLater
         title={isNewDocument ? strings.discardDraftTitle : strings.discardEditsTitle}
         message={isNewDocument ? strings.discardDraftMessage : strings.discardEditsMessage}
         onDiscard={() => void dispatch(closeDraft(draft.id))}

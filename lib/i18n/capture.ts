@@ -48,6 +48,7 @@ export const captureStrings = {
 
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  finishLater: 'Finish later',
   discardDraftTitle: 'Discard these pages?',
   discardDraftMessage: 'They haven’t been saved to your library.',
   discardEditsTitle: 'Discard your changes?',

@@ -5,7 +5,6 @@ import {
   type RefusalCause,
 } from '@/lib/features/import/refusal';
 
-import { commonStrings } from './common';
 import { formatByteCount, formatCount } from './format';
 
 const CANNOT_OPEN = "This file can't be opened";
@@ -25,10 +24,6 @@ const REFUSALS: Record<RefusalCause, { title: string; reason: string }> = {
   tooManyBytes: { title: TOO_LARGE, reason: `is over ${formatByteCount(MAX_FILE_BYTE_COUNT)}` },
   tooManyPages: { title: TOO_LARGE, reason: `has more than ${MAX_PAGE_COUNT} pages` },
   tooManyPixels: { title: TOO_LARGE, reason: `is over ${MAX_IMAGE_PIXEL_COUNT / 1e6} megapixels` },
-  storageFull: {
-    title: commonStrings.storageFull,
-    reason: 'wasn’t added. Free up some space, then try again',
-  },
 };
 
 export const importStrings = {

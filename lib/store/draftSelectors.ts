@@ -20,8 +20,23 @@ export function selectOpenDrafts(state: RootState): Draft[] {
     .map((session) => session.draft);
 }
 
-export function hasPendingImport(session: DraftSession): boolean {
-  return session.stagingCount > 0 || listPendingFiles(session.draft).length > 0;
+/** Returns the most recent session that the owner left unfinished. */
+export function selectUnfinishedSession(state: RootState): DraftSession | undefined {
+  return Object.values(state.draft.sessions)
+    .filter(({ status }) => status === 'open')
+    .filter(({ draft, deferredFiles }) => deferredFiles.length > 0 || hasUnsavedChanges(draft))
+    .at(-1);
+}
+
+export function hasPendingImport({ draft, stagingCount, deferredFiles }: DraftSession): boolean {
+  return stagingCount > 0 || deferredFiles.length > 0 || listPendingFiles(draft).length > 0;
+}
+
+export function isImportPaused({ draft, importStatus, deferredFiles }: DraftSession): boolean {
+  if (importStatus === 'running') return false;
+  return (
+    deferredFiles.length > 0 || (importStatus === 'paused' && listPendingFiles(draft).length > 0)
+  );
 }
 
 export function canSave(session: DraftSession): boolean {
@@ -29,8 +44,8 @@ export function canSave(session: DraftSession): boolean {
 }
 
 /** Returns true if Page Review has a file or a refusal to show for the session. */
-export function hasContent(session: DraftSession): boolean {
-  return session.draft.files.length > 0 || session.refusals.length > 0;
+export function hasContent({ draft, deferredFiles, refusals }: DraftSession): boolean {
+  return draft.files.length > 0 || deferredFiles.length > 0 || refusals.length > 0;
 }
 
 export function hasUnsavedWork(session: DraftSession): boolean {

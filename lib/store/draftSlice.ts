@@ -8,6 +8,7 @@ import {
   type DraftEdit,
 } from '@/lib/features/drafts/draftEdits';
 import type { Refusal } from '@/lib/features/import/refusal';
+import type { StagingResult, UnstagedFile } from '@/lib/features/import/stageFiles';
 
 /** A draft, with the state about it that lasts only while the app runs. */
 export interface DraftSession {
@@ -18,6 +19,8 @@ export interface DraftSession {
   importStatus: 'idle' | 'running' | 'paused';
   /** The number of batches of files that are being moved into the store. */
   stagingCount: number;
+  /** Files that met full storage before the draft could record them. They wait for Retry or Cancel. */
+  deferredFiles: UnstagedFile[];
   refusals: Refusal[];
   /** True if the last edit could not be written, so that it exists only in memory. */
   hasUnstoredEdit: boolean;
@@ -56,6 +59,7 @@ export const draftSlice = createSlice({
         status: 'open',
         importStatus: 'idle',
         stagingCount: 0,
+        deferredFiles: [],
         refusals: [],
         hasUnstoredEdit: false,
       };
@@ -85,12 +89,14 @@ export const draftSlice = createSlice({
     stagingStarted: reduceSession((session) => ({
       ...session,
       stagingCount: session.stagingCount + 1,
+      deferredFiles: [],
     })),
-    stagingFinished: reduceSession<{ files: DraftFile[]; refusals: Refusal[] }>(
-      (session, { files, refusals }) => ({
+    stagingFinished: reduceSession<StagingResult>(
+      (session, { files, refusals, deferredFiles }) => ({
         ...session,
         draft: { ...session.draft, files: [...session.draft.files, ...files] },
         stagingCount: session.stagingCount - 1,
+        deferredFiles: [...session.deferredFiles, ...deferredFiles],
         refusals: [...session.refusals, ...refusals],
       }),
     ),

@@ -2,7 +2,9 @@ import { createEditDraft, type Draft } from '@/lib/features/drafts/draft';
 import { discardDraft } from '@/lib/features/drafts/draftCleanup';
 import type { DraftEdit } from '@/lib/features/drafts/draftEdits';
 import { writeDraftEdits } from '@/lib/features/drafts/draftRows';
+import { listStoredPaths } from '@/lib/features/import/stageFiles';
 import type { Runtime } from '@/lib/features/runtime/runtime';
+import { deleteUnreferencedFiles } from '@/lib/features/storage/unreferencedFiles';
 
 import { hasUnsavedWork, selectOpenDraft, selectOpenDrafts, selectSession } from './draftSelectors';
 import { draftActions } from './draftSlice';
@@ -62,12 +64,21 @@ export function commitDraft<Result>(
   };
 }
 
+export function discardDeferredFiles(draftId: string): AppThunk<Promise<void>> {
+  return (dispatch, getState, runtime) => {
+    const deferredFiles = selectSession(getState(), draftId)?.deferredFiles ?? [];
+    dispatch(draftActions.sessionChanged({ draftId, changes: { deferredFiles: [] } }));
+    return deleteUnreferencedFiles(runtime, listStoredPaths(deferredFiles));
+  };
+}
+
 /** Stops the draft's import and deletes the draft. If that fails, it is offered at the next launch. */
 export function closeDraft(draftId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, runtime) => {
     const draft = selectOpenDraft(getState(), draftId);
     if (!draft) return;
     dispatch(draftActions.sessionChanged({ draftId, changes: { status: 'closed' } }));
+    await dispatch(discardDeferredFiles(draftId));
     await discardDraft(runtime, draft).catch(() => undefined);
   };
 }

@@ -1,4 +1,4 @@
-import { createDraft, listPendingFiles } from '@/lib/features/drafts/draft';
+import { createDraft, listPendingFiles, type Draft } from '@/lib/features/drafts/draft';
 import { discardDraftFiles } from '@/lib/features/drafts/draftCleanup';
 import { importPendingFiles } from '@/lib/features/import/importPendingFiles';
 import type { Refusal } from '@/lib/features/import/refusal';
@@ -7,6 +7,7 @@ import type { IncomingFile } from '@/lib/services/fileStore';
 
 import { hasContent, hasPendingImport, selectOpenDraft, selectSession } from './draftSelectors';
 import { draftActions } from './draftSlice';
+import { discardDeferredFiles } from './draftThunks';
 import type { AppThunk } from './store';
 
 /** Opens an empty draft and returns its id. */
@@ -19,7 +20,7 @@ export function openNewDraft(): AppThunk<string> {
 }
 
 /** Imports the draft's pending files, unless that is already running. It never rejects. */
-export function resumeImport(draftId: string): AppThunk<Promise<void>> {
+function runImport(draftId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, runtime) => {
     if (selectSession(getState(), draftId)?.importStatus === 'running') return;
     dispatch(draftActions.sessionChanged({ draftId, changes: { importStatus: 'running' } }));
@@ -38,12 +39,15 @@ export function resumeImport(draftId: string): AppThunk<Promise<void>> {
     // Files that were staged just as the loop ended found the import still running.
     const draft = selectOpenDraft(getState(), draftId);
     if (importStatus === 'idle' && draft && listPendingFiles(draft).length > 0) {
-      await dispatch(resumeImport(draftId));
+      await dispatch(runImport(draftId));
     }
   };
 }
 
-/** Adds the pages of `incomingFiles` to the draft, and shows the refusals that `isReported` accepts. */
+/**
+ * Adds the pages of the deferred files and then of `incomingFiles` to the draft, and shows the
+ * refusals that `isReported` accepts.
+ */
 export function addFiles(
   draftId: string,
   incomingFiles: readonly IncomingFile[],
@@ -51,18 +55,24 @@ export function addFiles(
   isReported: (refusal: Refusal) => boolean = () => true,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, runtime) => {
-    dispatch(draftActions.stagingStarted({ draftId }));
-    const { files, refusals } = await stageFiles(
-      runtime,
-      () => selectOpenDraft(getState(), draftId),
-      incomingFiles,
-      source,
-    );
-    dispatch(
-      draftActions.stagingFinished({ draftId, files, refusals: refusals.filter(isReported) }),
-    );
-    await dispatch(resumeImport(draftId));
+    const unstagedFiles = [
+      ...(selectSession(getState(), draftId)?.deferredFiles ?? []),
+      ...incomingFiles.map((file) => ({ ...file, source })),
+    ];
+    if (unstagedFiles.length > 0) {
+      dispatch(draftActions.stagingStarted({ draftId }));
+      const getDraft = (): Draft | null => selectOpenDraft(getState(), draftId);
+      const result = await stageFiles(runtime, getDraft, unstagedFiles);
+      const refusals = result.refusals.filter(isReported);
+      dispatch(draftActions.stagingFinished({ draftId, ...result, refusals }));
+    }
+    await dispatch(runImport(draftId));
   };
+}
+
+/** Continues an import that a restart or full storage interrupted. It never rejects. */
+export function resumeImport(draftId: string): AppThunk<Promise<void>> {
+  return addFiles(draftId, [], 'files');
 }
 
 /** Removes the pending files, including the pages that the current one has already added. */
@@ -72,6 +82,7 @@ export function cancelImport(draftId: string): AppThunk<Promise<void>> {
     if (!draft) return;
     const fileIds = listPendingFiles(draft).map((file) => file.id);
     dispatch(draftActions.filesRemoved({ draftId, fileIds, refusals: [] }));
+    await dispatch(discardDeferredFiles(draftId));
     await discardDraftFiles(runtime, fileIds);
   };
 }

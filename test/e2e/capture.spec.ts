@@ -86,6 +86,18 @@ test('saves the kept draft once storage has room', async ({ app, device, inputFi
   await expect(app.getByRole('button', 'Edit Pages')).toBeVisible();
 });
 
+test('keeps a scan that meets full storage until there is room', async ({ app, device }) => {
+  await app.tap('Scan');
+  await device.setState({ isStorageFull: true });
+  await device.capturePages(2);
+  await expect(app.getByText('Not enough storage')).toBeVisible();
+
+  await device.setState({ isStorageFull: false });
+  await app.tap('Retry');
+
+  await expect(app.getByTestId('page-tile')).toHaveCount(2);
+});
+
 test('opens a share that arrived during Edit Pages afterwards', async ({
   app,
   device,

@@ -197,6 +197,16 @@ describe('Page Review', () => {
     expect(await listDrafts(services.database)).toEqual([]);
   });
 
+  it('offers the draft in the Library after Finish later', async () => {
+    await renderDraft(draftRoutes.review);
+    await press('Close');
+    await press('Finish later');
+
+    await press('Continue');
+
+    expect(await screen.findAllByTestId('page-tile')).toHaveLength(3);
+  });
+
   it('explains a link to a draft that is gone', async () => {
     renderApp(services, draftRoutes.review('unknown'));
 

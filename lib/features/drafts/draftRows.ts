@@ -57,6 +57,11 @@ async function upsertPages(transaction: Transaction, draft: Draft): Promise<void
 
 /** Returns false if the draft already has a row. */
 async function insertDraftRow(transaction: Transaction, draft: Draft): Promise<boolean> {
+  // A discard that failed, or that still waits for its turn, leaves the document's previous draft.
+  await transaction.run('DELETE FROM drafts WHERE document_id = ? AND id <> ?', [
+    draft.documentId,
+    draft.id,
+  ]);
   const { changeCount } = await transaction.run(
     `INSERT INTO drafts (id, document_id, initial_pages_key, created_at) VALUES (?, ?, ?, ?)
      ON CONFLICT (id) DO NOTHING`,

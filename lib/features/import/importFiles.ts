@@ -1,11 +1,12 @@
 import { createDraft, type Draft } from '@/lib/features/drafts/draft';
 import { appendImportedPage, removeFiles } from '@/lib/features/drafts/draftEdits';
 import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import { deleteUnreferencedFiles } from '@/lib/features/storage/unreferencedFiles';
 import type { IncomingFile } from '@/lib/services/fileStore';
 
 import { importPendingFiles, type ImportDependencies } from './importPendingFiles';
 import type { Refusal } from './refusal';
-import { stageFiles, type ImportSource } from './stageFiles';
+import { listStoredPaths, stageFiles, type ImportSource } from './stageFiles';
 
 interface ImportOptions {
   source?: ImportSource;
@@ -26,7 +27,16 @@ export async function importFiles(
   let draft = options.draft ?? createDraft(dependencies);
   const getDraft = (): Draft => draft;
   const source = options.source ?? 'files';
-  const { files, refusals } = await stageFiles(dependencies, getDraft, incomingFiles, source);
+  const unstagedFiles = incomingFiles.map((file) => ({ ...file, source }));
+  const { files, refusals, deferredFiles } = await stageFiles(
+    dependencies,
+    getDraft,
+    unstagedFiles,
+  );
+  if (deferredFiles.length > 0) {
+    await deleteUnreferencedFiles(dependencies, listStoredPaths(deferredFiles));
+    throw new Error(`${deferredFiles.length} of incomingFiles could not be stored`);
+  }
   draft = { ...draft, files: [...draft.files, ...files] };
 
   await importPendingFiles(dependencies, {

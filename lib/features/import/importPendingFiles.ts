@@ -33,6 +33,12 @@ function getDraftOfFile(target: ImportTarget, fileId: string): Draft | null {
   return draft?.files.some((file) => file.id === fileId) ? draft : null;
 }
 
+/** Blames a failed read on the file. A failed write says nothing about it, and must not drop it. */
+function refuseAsDamaged(error: unknown): never {
+  if (error instanceof FileRefusedError || isStorageFullError(error)) throw error;
+  throw new FileRefusedError('damaged');
+}
+
 /** Stores the page with its thumbnail. `file` already counts the page as imported. */
 async function storePage(
   dependencies: ImportDependencies,
@@ -56,7 +62,7 @@ async function storePage(
   try {
     await storageMutex.runExclusive(async () => {
       if (renderedUri !== null) await fileStore.moveIn(renderedUri, page.sourcePath);
-      await ensureVariant(dependencies, page, 'thumbnail');
+      await ensureVariant(dependencies, page, 'thumbnail').catch(refuseAsDamaged);
       const draft = getDraftOfFile(target, file.id);
       if (!draft) return;
       await database.runTransaction((transaction) =>
@@ -75,7 +81,7 @@ async function importFile(
   target: ImportTarget,
   file: DraftFile,
 ): Promise<void> {
-  const source = await openPageSource(dependencies, file);
+  const source = await openPageSource(dependencies, file).catch(refuseAsDamaged);
   try {
     const { pageCount } = source;
     if (pageCount > MAX_PAGE_COUNT) throw new FileRefusedError('tooManyPages');
@@ -84,7 +90,8 @@ async function importFile(
     for (let pageIndex = file.importedPageCount; pageIndex < pageCount; pageIndex++) {
       if (!getDraftOfFile(target, file.id)) return;
       const updatedFile = { ...file, pageCount, importedPageCount: pageIndex + 1 };
-      await storePage(dependencies, target, updatedFile, await source.readPage(pageIndex));
+      const sourcePage = await source.readPage(pageIndex).catch(refuseAsDamaged);
+      await storePage(dependencies, target, updatedFile, sourcePage);
     }
   } finally {
     await source.close();
@@ -98,8 +105,8 @@ function getNextFile(target: ImportTarget): DraftFile | undefined {
 
 /**
  * Imports the draft's pending files one page at a time, including files that are staged meanwhile.
- * A file that fails is removed with its pages. It rejects if storage is full; the files then stay
- * pending, and the next call resumes at the first missing page.
+ * A file that cannot be read is removed with its pages. It rejects if a write fails; the files then
+ * stay pending, and the next call resumes at the first missing page.
  */
 export async function importPendingFiles(
   dependencies: ImportDependencies,
@@ -110,9 +117,8 @@ export async function importPendingFiles(
       await importFile(dependencies, target, file);
     } catch (error) {
       if (!getDraftOfFile(target, file.id)) continue;
-      if (isStorageFullError(error)) throw error;
-      const cause = error instanceof FileRefusedError ? error.refusalCause : 'damaged';
-      target.onFileRefused(file.id, { fileName: file.name, cause });
+      if (!(error instanceof FileRefusedError)) throw error;
+      target.onFileRefused(file.id, { fileName: file.name, cause: error.refusalCause });
       await discardDraftFiles(dependencies, [file.id]);
     }
   }

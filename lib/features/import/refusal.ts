@@ -13,8 +13,7 @@ export type RefusalCause =
   | 'unavailable'
   | 'tooManyBytes'
   | 'tooManyPages'
-  | 'tooManyPixels'
-  | 'storageFull';
+  | 'tooManyPixels';
 
 /** A file that was skipped. */
 export interface Refusal {

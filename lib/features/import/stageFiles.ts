@@ -3,10 +3,10 @@ import { insertDraftFiles } from '@/lib/features/drafts/draftRows';
 import { isStorageFullError } from '@/lib/features/errors/storageFull';
 import type { Dependencies } from '@/lib/features/runtime/dependencies';
 import { SOURCES_DIRECTORY, TEMPORARY_DIRECTORY } from '@/lib/features/storage/directories';
-import type { IncomingFile } from '@/lib/services/fileStore';
+import type { FileStore, IncomingFile } from '@/lib/services/fileStore';
 
 import { detectFileFormat } from './fileFormat';
-import { FileRefusedError, type Refusal, type RefusalCause } from './refusal';
+import { FileRefusedError, type Refusal } from './refusal';
 
 export type ImportSource = 'camera' | 'files';
 
@@ -14,71 +14,90 @@ export type StageDependencies = Dependencies<
   'database' | 'fileStore' | 'idGenerator' | 'storageMutex'
 >;
 
-interface StagingResult {
+/** A file that no draft refers to yet. */
+export interface UnstagedFile extends IncomingFile {
+  source: ImportSource;
+  /** Set once the file has left `uri` for the store. */
+  storedPath?: string;
+}
+
+export interface StagingResult {
   files: DraftFile[];
   refusals: Refusal[];
+  /** The files of a batch that could not be stored. They are intact and can be staged again. */
+  deferredFiles: UnstagedFile[];
 }
 
-function getRefusalCause(error: unknown): RefusalCause {
-  if (error instanceof FileRefusedError) return error.refusalCause;
-  return isStorageFullError(error) ? 'storageFull' : 'unavailable';
+export function listStoredPaths(files: readonly UnstagedFile[]): string[] {
+  return files.flatMap((file) => file.storedPath ?? []);
 }
 
+async function deleteStoredFiles(fileStore: FileStore, files: UnstagedFile[]): Promise<void> {
+  for (const path of listStoredPaths(files)) await fileStore.delete(path).catch(() => undefined);
+}
+
+/** Updates `file.storedPath` after each move, so that a failure loses track of no file. */
 async function stageFile(
   { fileStore, idGenerator }: StageDependencies,
-  { uri, name }: IncomingFile,
-  source: ImportSource,
+  file: UnstagedFile,
 ): Promise<DraftFile> {
   const id = idGenerator.createId();
-  const temporaryPath = `${TEMPORARY_DIRECTORY}/${id}`;
-  try {
-    await fileStore.moveIn(uri, temporaryPath);
-    const format = await detectFileFormat(fileStore, temporaryPath);
-    const path = `${SOURCES_DIRECTORY}/${id}.${format}`;
-    await fileStore.move(temporaryPath, path);
-    const fileType = format === 'pdf' ? 'pdf' : 'image';
-    const sourceType = source === 'camera' ? 'scan' : fileType;
-    return { id, name, path, sourceType, pageCount: null, importedPageCount: 0 };
-  } catch (error) {
-    await fileStore.delete(temporaryPath).catch(() => undefined);
-    throw error;
+  if (file.storedPath === undefined) {
+    const temporaryPath = `${TEMPORARY_DIRECTORY}/${id}`;
+    await fileStore.moveIn(file.uri, temporaryPath);
+    file.storedPath = temporaryPath;
   }
+  const format = await detectFileFormat(fileStore, file.storedPath);
+  const path = `${SOURCES_DIRECTORY}/${id}.${format}`;
+  await fileStore.move(file.storedPath, path);
+  file.storedPath = path;
+
+  const fileType = format === 'pdf' ? 'pdf' : 'image';
+  const sourceType = file.source === 'camera' ? 'scan' : fileType;
+  return { id, name: file.name, path, sourceType, pageCount: null, importedPageCount: 0 };
 }
 
 /**
- * Moves `incomingFiles` into the store and records them as pending files of the draft, so that they
+ * Moves `unstagedFiles` into the store and records them as pending files of the draft, so that they
  * survive a restart before any page is rendered. `getDraft` returns null once the draft is closed.
- * It never rejects: each failure becomes a refusal.
+ * It never rejects: a bad file becomes a refusal, and a failed write defers all the other files.
  */
 export function stageFiles(
   dependencies: StageDependencies,
   getDraft: () => Draft | null,
-  incomingFiles: readonly IncomingFile[],
-  source: ImportSource,
+  unstagedFiles: readonly UnstagedFile[],
 ): Promise<StagingResult> {
   const { database, fileStore, storageMutex } = dependencies;
-  return storageMutex.runExclusive(async () => {
+  const batch = new Set(unstagedFiles.map((file) => ({ ...file })));
+  const refusals: Refusal[] = [];
+
+  async function stageBatch(): Promise<DraftFile[]> {
     const files: DraftFile[] = [];
-    const refusals: Refusal[] = [];
-    for (const incomingFile of incomingFiles) {
+    for (const file of batch) {
       try {
-        files.push(await stageFile(dependencies, incomingFile, source));
+        files.push(await stageFile(dependencies, file));
       } catch (error) {
-        refusals.push({ fileName: incomingFile.name, cause: getRefusalCause(error) });
+        if (isStorageFullError(error)) throw error;
+        const cause = error instanceof FileRefusedError ? error.refusalCause : 'unavailable';
+        refusals.push({ fileName: file.name, cause });
+        batch.delete(file);
+        await deleteStoredFiles(fileStore, [file]);
       }
     }
-
     const draft = getDraft();
     if (draft && files.length > 0) {
-      try {
-        await database.runTransaction((transaction) => insertDraftFiles(transaction, draft, files));
-        return { files, refusals };
-      } catch (error) {
-        const cause = getRefusalCause(error);
-        refusals.push(...files.map((file) => ({ fileName: file.name, cause })));
-      }
+      await database.runTransaction((transaction) => insertDraftFiles(transaction, draft, files));
     }
-    for (const file of files) await fileStore.delete(file.path).catch(() => undefined);
-    return { files: [], refusals };
+    return files;
+  }
+
+  return storageMutex.runExclusive(async () => {
+    const result = await stageBatch().then(
+      (files) => ({ files, refusals, deferredFiles: [] }),
+      () => ({ files: [], refusals, deferredFiles: [...batch] }),
+    );
+    if (getDraft()) return result;
+    await deleteStoredFiles(fileStore, [...batch]);
+    return { files: [], refusals, deferredFiles: [] };
   });
 }

@@ -1,7 +1,7 @@
 import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
 import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { saveDraft } from '@/lib/features/drafts/saveDraft';
-import { selectOpenDrafts, selectSession } from '@/lib/store/draftSelectors';
+import { isImportPaused, selectOpenDrafts, selectSession } from '@/lib/store/draftSelectors';
 import { draftActions } from '@/lib/store/draftSlice';
 import { closeDraft, commitDraft, editDraft, openEditDraft } from '@/lib/store/draftThunks';
 import { addFiles, cancelImport, openNewDraft, resumeImport } from '@/lib/store/importThunks';
@@ -108,6 +108,59 @@ describe('a running import', () => {
 
     expect(listPageCounts()).toEqual([5]);
   });
+
+  it('does not refuse a file because a database write failed', async () => {
+    const draftId = store.dispatch(openNewDraft());
+    const finishImport = await startLongImport(draftId);
+    jest.spyOn(services.sqlDriver, 'run').mockRejectedValueOnce(new Error('disk I/O error'));
+    await finishImport();
+
+    await store.dispatch(resumeImport(draftId));
+
+    expect(listPageCounts()).toEqual([5]);
+  });
+});
+
+describe.each([
+  ['fileStore', 'moveIn'],
+  ['fileStore', 'move'],
+  ['sqlDriver', 'run'],
+])('a scan that meets full storage in %s.%s', (serviceName, methodName) => {
+  async function scanOnFullStorage() {
+    const draftId = store.dispatch(openNewDraft());
+    const files = [100, 200, 300].map((width) => createImageFile(services, { width }));
+    const write = jest.spyOn(services[serviceName], methodName).mockRejectedValue(STORAGE_FULL);
+    await store.dispatch(addFiles(draftId, files, 'camera'));
+    write.mockRestore();
+    return draftId;
+  }
+
+  it('is paused', async () => {
+    const draftId = await scanOnFullStorage();
+
+    expect(isImportPaused(getSession(draftId))).toBe(true);
+  });
+
+  it('gets its pages in order on Retry', async () => {
+    const draftId = await scanOnFullStorage();
+
+    await store.dispatch(resumeImport(draftId));
+
+    const [storedDraft] = await listDrafts(runtime.database);
+    expect(storedDraft.pages.map((page) => page.sourceWidth)).toEqual([100, 200, 300]);
+    await expectNoStrayOrMissingFile({ ...services, ...runtime });
+  });
+
+  it.each([
+    ['Cancel', cancelImport],
+    ['Discard', closeDraft],
+  ])('leaves no file after %s', async (_name, createThunk) => {
+    const draftId = await scanOnFullStorage();
+
+    await store.dispatch(createThunk(draftId));
+
+    expect(listStoredFiles(services)).toEqual([]);
+  });
 });
 
 describe('shares', () => {
@@ -187,6 +240,19 @@ describe('drafts', () => {
     const draftId = await store.dispatch(openEditDraft(document.id));
 
     expect(await store.dispatch(openEditDraft(document.id))).toBe(draftId);
+  });
+
+  it('adds pages to a document whose previous draft could not be discarded', async () => {
+    const { document, pages } = await seedDocument(runtime);
+    const discardedId = await store.dispatch(openEditDraft(document.id));
+    await store.dispatch(editDraft(discardedId, { type: 'rotate', pageIds: [pages[0].id] }));
+    jest.spyOn(services.sqlDriver, 'run').mockRejectedValueOnce(STORAGE_FULL);
+    await store.dispatch(closeDraft(discardedId));
+    const draftId = await store.dispatch(openEditDraft(document.id));
+
+    await store.dispatch(addFiles(draftId, [createImageFile(services)], 'camera'));
+
+    expect(await listDrafts(runtime.database)).toMatchObject([{ id: draftId, pages: [{}, {}] }]);
   });
 
   it('deletes the draft and the added files of a deleted document', async () => {
