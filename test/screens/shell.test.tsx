@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { createImageFile } from '@/test/support/drafts';
 import { renderApp } from '@/test/support/renderApp';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
@@ -57,4 +58,17 @@ describe('a screen that throws while it renders', () => {
 
     expect(await screen.findByTestId('document-card')).toBeOnTheScreen();
   });
+});
+
+it('opens a share after Android has recreated the activity', async () => {
+  const services = await createTestDependencies();
+  renderApp(services);
+  await screen.findByText('Scan or import your first document');
+  screen.unmount();
+  renderApp(services);
+  await screen.findByText('Scan or import your first document');
+
+  await act(async () => services.shareReceiver.emit([createImageFile(services)]));
+
+  expect(await screen.findByTestId('page-tile')).toBeOnTheScreen();
 });

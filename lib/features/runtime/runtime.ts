@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import { recordLibraryUsage } from '@/lib/features/diagnostics/diagnostics';
 import { createAppLock, type AppLock } from '@/lib/features/lock/appLock';
 import {
@@ -31,19 +33,21 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const recognitionQueue = createRecognitionQueue(dependencies);
   const watchSync = createWatchSync(dependencies);
   const workers = [recognitionQueue, watchSync];
-  let startPromise: Promise<unknown> = Promise.resolve();
+  // A start can be requested while a stop is still waiting for a worker, and the reverse.
+  const workerMutex = new Mutex();
 
-  async function startBackgroundWork(): Promise<void> {
-    startPromise = sweepStorage(dependencies)
-      // The next launch sweeps again.
-      .catch(() => undefined)
-      .then(() => Promise.all(workers.map((worker) => worker.start())));
-    await startPromise;
+  function startBackgroundWork(): Promise<void> {
+    return workerMutex.runExclusive(async () => {
+      // After a failure, the next launch sweeps again.
+      await sweepStorage(dependencies).catch(() => undefined);
+      await Promise.all(workers.map((worker) => worker.start()));
+    });
   }
 
-  async function stopBackgroundWork(): Promise<void> {
-    await startPromise;
-    await Promise.all(workers.map((worker) => worker.stop()));
+  function stopBackgroundWork(): Promise<void> {
+    return workerMutex.runExclusive(async () => {
+      await Promise.all(workers.map((worker) => worker.stop()));
+    });
   }
 
   return {
