@@ -67,7 +67,7 @@ export const fileStore: FileStore = {
 
   async list(directoryPath) {
     const entries = await listEntries(await findEntry(directoryPath));
-    return entries.map(({ name, kind }) => ({ name, isDirectory: kind === 'directory' }));
+    return entries.map(({ name }) => name);
   },
 
   readBytes: async (path) => new Uint8Array(await (await readFile(path)).arrayBuffer()),

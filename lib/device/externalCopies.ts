@@ -7,9 +7,12 @@ function listEntries(directory: Directory): (Directory | File)[] {
   return directory.exists ? directory.list() : [];
 }
 
+/** The iOS pickers leave their own copies there. The directory does not exist on Android. */
+function listTemporaryEntries(): (Directory | File)[] {
+  return listEntries(new Directory(Paths.document.parentDirectory, 'tmp'));
+}
+
 function listExternalCopies(): (Directory | File)[] {
-  // The iOS pickers leave their own copies here. The directory does not exist on Android.
-  const temporaryDirectory = new Directory(Paths.document.parentDirectory, 'tmp');
   const scannerFiles = listEntries(Paths.document).filter((entry) =>
     entry.name.startsWith(SCANNER_FILE_PREFIX),
   );
@@ -17,21 +20,26 @@ function listExternalCopies(): (Directory | File)[] {
   const sharedFiles = Object.values(Paths.appleSharedContainers)
     .flatMap(listEntries)
     .filter((entry) => entry instanceof File && !entry.name.startsWith('.'));
-  return [
-    ...listEntries(Paths.cache),
-    ...listEntries(temporaryDirectory),
-    ...scannerFiles,
-    ...sharedFiles,
-  ];
+  return [...listEntries(Paths.cache), ...listTemporaryEntries(), ...scannerFiles, ...sharedFiles];
 }
 
-export async function clearExternalCopies(): Promise<void> {
-  for (const entry of listExternalCopies()) {
+function deleteEntries(entries: readonly (Directory | File)[]): void {
+  for (const entry of entries) {
     try {
       entry.delete();
     } catch {
       // The system keeps entries of its own in these directories, and iOS refuses to delete some.
     }
   }
+}
+
+/** iOS copies picked files to `tmp/<bundle id>-Inbox`, and the library copies them from there. */
+export function clearPickerInbox(): void {
+  const inboxes = listTemporaryEntries().filter(({ name }) => name.endsWith('-Inbox'));
+  deleteEntries(inboxes.flatMap((inbox) => (inbox instanceof Directory ? inbox.list() : [])));
+}
+
+export async function clearExternalCopies(): Promise<void> {
+  deleteEntries(listExternalCopies());
   await Image.clearMemoryCache();
 }

@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { deleteAsync, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { FileReader, FileStore, FileWriter } from '@/lib/services/fileStore';
 
@@ -44,25 +45,19 @@ export function createFileStore(): FileStore {
     [rootUri, ...path.split('/').map(encodeURIComponent)].join('/');
   const getFile = (path: string): File => new File(getUri(path));
 
-  function findEntry(path: string): Directory | File | null {
-    const directory = new Directory(getUri(path));
-    if (directory.exists) return directory;
-    const file = getFile(path);
-    return file.exists ? file : null;
-  }
+  const directoryExists = (path: string): boolean => new Directory(getUri(path)).exists;
 
+  // `Directory` lists, measures and deletes on the JavaScript thread, which a large library would
+  // block for seconds. Only the legacy functions do that work on another thread.
   return {
     getUri,
-    exists: async (path) => findEntry(path) !== null,
-    getByteCount: async (path) => findEntry(path)?.size ?? 0,
-    getAvailableByteCount: async () => Paths.availableDiskSpace,
-    async list(directoryPath) {
-      const directory = findEntry(directoryPath);
-      if (!(directory instanceof Directory)) return [];
-      return directory
-        .list()
-        .map((entry) => ({ name: entry.name, isDirectory: entry instanceof Directory }));
+    exists: async (path) => getFile(path).exists || directoryExists(path),
+    async getByteCount(path) {
+      const info = await getInfoAsync(getUri(path));
+      return info.exists ? info.size : 0;
     },
+    getAvailableByteCount: async () => Paths.availableDiskSpace,
+    list: async (path) => (directoryExists(path) ? readDirectoryAsync(getUri(path)) : []),
     readBytes: async (path) => getFile(path).bytes(),
     // On Android, `File.write` does not notice that a full disk took only a part of the bytes.
     async writeBytes(path, bytes) {
@@ -77,7 +72,7 @@ export function createFileStore(): FileStore {
       relocateFile('move', getFile(sourcePath), getFile(destinationPath)),
     moveIn: async (uri, destinationPath) =>
       relocateFile('move', new File(uri), getFile(destinationPath)),
-    delete: async (path) => findEntry(path)?.delete(),
+    delete: (path) => deleteAsync(getUri(path), { idempotent: true }),
     clearExternalCopies,
   };
 }

@@ -10,6 +10,7 @@ import {
 import type { IncomingFile } from '@/lib/services/fileStore';
 import type { FilePicker, PhotoPicker } from '@/lib/services/pickers';
 
+import { clearPickerInbox } from './externalCopies';
 import { runWrite } from './storageSpace';
 
 // Providers label a file with a missing or unknown extension like this. Import reads the content.
@@ -23,7 +24,7 @@ const PHOTO_OPTIONS: ImagePickerOptions = { mediaTypes: 'images', quality: 1 };
 async function pickFiles(options: DocumentPickerOptions): Promise<IncomingFile[]> {
   const { assets } = await runWrite(() =>
     getDocumentAsync({ ...options, copyToCacheDirectory: true }),
-  );
+  ).finally(clearPickerInbox);
   return (assets ?? []).map(({ uri, name }) => ({ uri, name }));
 }
 

@@ -4,11 +4,6 @@ export interface IncomingFile {
   name: string;
 }
 
-export interface DirectoryEntry {
-  name: string;
-  isDirectory: boolean;
-}
-
 export interface FileReader {
   readonly byteCount: number;
   /** Returns fewer than `length` bytes only at the end of the file. */
@@ -33,8 +28,8 @@ export interface FileStore {
   /** Returns the size of a file, the total size of a directory, or 0 if `path` does not exist. */
   getByteCount(path: string): Promise<number>;
   getAvailableByteCount(): Promise<number>;
-  /** Returns no entries if `directoryPath` does not exist. The root is `''`. */
-  list(directoryPath: string): Promise<DirectoryEntry[]>;
+  /** Returns the entries' names, or none if `directoryPath` does not exist. The root is `''`. */
+  list(directoryPath: string): Promise<string[]>;
   readBytes(path: string): Promise<Uint8Array>;
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   openReader(path: string): Promise<FileReader>;

@@ -16,6 +16,7 @@ jest.mock('expo', () => {
   };
 });
 jest.mock('expo-file-system', () => jest.requireActual('./support/fakeExpoFileSystem'));
+jest.mock('expo-file-system/legacy', () => jest.requireActual('./support/fakeExpoFileSystem'));
 jest.mock('expo-share-intent', () => ({
   ShareIntentModule: { addListener: jest.fn(), getShareIntent: jest.fn() },
 }));

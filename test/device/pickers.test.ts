@@ -5,11 +5,16 @@ import scannerPlugin from 'react-native-document-scanner-plugin';
 import { documentScanner } from '@/lib/device/camera';
 import { filePicker, photoPicker } from '@/lib/device/pickers';
 
+import { hasContainerFile, setUpContainer, writeContainerFile } from './support/deviceContainer';
+
 jest.mock('expo-camera', () => ({}));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({ Paths: { basename: (uri) => uri.split('/').pop() } }));
+jest.mock('expo-file-system', () => jest.requireActual('./support/fakeExpoFileSystem'));
+jest.mock('expo-image', () => ({}));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('react-native-document-scanner-plugin', () => ({ scanDocument: jest.fn() }));
+
+setUpContainer();
 
 it('returns no files when the document picker is cancelled', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
@@ -25,6 +30,15 @@ it('names a picked document as the user knows it', async () => {
   expect(await filePicker.pickDocuments()).toEqual([
     { uri: 'file:///cache/1.pdf', name: 'Lease.pdf' },
   ]);
+});
+
+it('deletes the system’s own copy of a picked document', async () => {
+  writeContainerFile('tmp/app.wristfolio-Inbox/Lease.pdf');
+  getDocumentAsync.mockResolvedValue({ assets: [] });
+
+  await filePicker.pickDocuments();
+
+  expect(hasContainerFile('tmp/app.wristfolio-Inbox/Lease.pdf')).toBe(false);
 });
 
 it('asks for photos in the order of selection, without re-encoding', async () => {

@@ -8,7 +8,7 @@ async function readLibrary() {
     const rows = await database.query(`SELECT * FROM ${table} ORDER BY id`);
     library[table] = rows.map((row) => ({ ...row, row_id: null }));
   }
-  for (const { name } of await fileStore.list('sources')) {
+  for (const name of await fileStore.list('sources')) {
     const hash = await crypto.subtle.digest(
       'SHA-256',
       await fileStore.readBytes(`sources/${name}`),

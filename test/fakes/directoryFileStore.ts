@@ -30,9 +30,7 @@ export function createDirectoryFileStore(rootDirectory: string, cacheDirectory: 
     },
     async list(directoryPath) {
       if (!fs.existsSync(resolvePath(directoryPath))) return [];
-      return fs
-        .readdirSync(resolvePath(directoryPath), { withFileTypes: true })
-        .map((entry) => ({ name: entry.name, isDirectory: entry.isDirectory() }));
+      return fs.readdirSync(resolvePath(directoryPath));
     },
     readBytes: async (path) => new Uint8Array(fs.readFileSync(resolvePath(path))),
     writeBytes: async (path, bytes) => fs.writeFileSync(prepareOutputPath(path), bytes),

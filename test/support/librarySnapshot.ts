@@ -18,7 +18,7 @@ export async function readLibrarySnapshot({ database, fileStore }) {
   }
 
   const fileHashes = {};
-  for (const { name } of await fileStore.list(SOURCES_DIRECTORY)) {
+  for (const name of await fileStore.list(SOURCES_DIRECTORY)) {
     const bytes = await fileStore.readBytes(`${SOURCES_DIRECTORY}/${name}`);
     fileHashes[name] = createHash('sha256').update(bytes).digest('hex');
   }

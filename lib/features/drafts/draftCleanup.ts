@@ -37,7 +37,7 @@ async function deleteStalePageVariants(
   page: PageImage,
 ): Promise<void> {
   const directory = getDerivedDirectory(page.id);
-  for (const { name } of await fileStore.list(directory)) {
+  for (const name of await fileStore.list(directory)) {
     if (!name.startsWith(`${getEditKey(page)}.`)) await fileStore.delete(`${directory}/${name}`);
   }
 }

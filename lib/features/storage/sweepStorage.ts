@@ -10,10 +10,10 @@ export async function sweepStorage(
   const { database, fileStore, storageMutex } = dependencies;
   await storageMutex.runExclusive(() => fileStore.delete(TEMPORARY_DIRECTORY));
   for (const directory of [SOURCES_DIRECTORY, DERIVED_DIRECTORY]) {
-    const entries = await fileStore.list(directory);
+    const names = await fileStore.list(directory);
     await deleteUnreferencedFiles(
       dependencies,
-      entries.map(({ name }) => `${directory}/${name}`),
+      names.map((name) => `${directory}/${name}`),
     );
   }
   await database.truncateLog();

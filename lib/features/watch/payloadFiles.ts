@@ -13,10 +13,10 @@ export async function deleteObsoletePayloads({
   database,
   fileStore,
 }: Dependencies<'database' | 'fileStore'>): Promise<void> {
-  const entries = await fileStore.list(WATCH_TRANSFERS_DIRECTORY);
-  if (entries.length === 0) return;
+  const names = await fileStore.list(WATCH_TRANSFERS_DIRECTORY);
+  if (names.length === 0) return;
   const outstandingPaths = new Set((await listTransfers(database)).map(getPayloadPath));
-  for (const { name } of entries) {
+  for (const name of names) {
     const path = `${WATCH_TRANSFERS_DIRECTORY}/${name}`;
     if (!outstandingPaths.has(path)) await fileStore.delete(path);
   }

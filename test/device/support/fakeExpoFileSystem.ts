@@ -88,6 +88,7 @@ export class File extends Entry {
 const getContainerDirectory = (name) => new Directory(toUri(`${device.containerPath}/${name}`));
 
 export const Paths = {
+  basename: (uri) => uri.split('/').pop(),
   join: (...segments) => segments.map((segment) => segment.uri ?? segment).join('/'),
   get document() {
     return getContainerDirectory('Documents');
@@ -102,3 +103,14 @@ export const Paths = {
     return device.availableByteCount;
   },
 };
+
+export const readDirectoryAsync = async (uri) => fs.readdirSync(parseUri(uri));
+
+export async function getInfoAsync(uri) {
+  const entry = [new File(uri), new Directory(uri)].find(({ exists }) => exists);
+  return entry ? { exists: true, size: entry.size } : { exists: false };
+}
+
+export async function deleteAsync(uri, { idempotent }) {
+  fs.rmSync(parseUri(uri), { recursive: true, force: idempotent });
+}

@@ -14,7 +14,7 @@ export function createMemoryFiles() {
       list: async (directory: string) =>
         [...files.keys()]
           .filter((path) => isInside(path, directory))
-          .map((path) => ({ name: path.slice(directory.length + 1), isDirectory: false })),
+          .map((path) => path.slice(directory.length + 1)),
       readBytes: async (path: string) => files.get(path),
       writeBytes: async (path: string, bytes: Uint8Array) => void files.set(path, bytes),
       moveIn: async (uri: string, path: string) => void files.set(path, Buffer.from(uri)),
