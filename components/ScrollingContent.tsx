@@ -1,12 +1,18 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useFocusedFieldScroll } from '@/hooks/useFocusedFieldScroll';
 import { GUTTER } from '@/lib/theme/metrics';
 
 /** The body of a screen that is not a list. */
 export function ScrollingContent({ children }: { children: ReactNode }): ReactNode {
+  const scrollProps = useFocusedFieldScroll();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      {...scrollProps}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       {children}
     </ScrollView>
   );

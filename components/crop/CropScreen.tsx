@@ -1,4 +1,4 @@
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -72,8 +72,6 @@ function CropEditor({ draftId, page, pageNumber }: CropEditorProps): ReactNode {
         </>
       }
     >
-      {/* On iOS 26 the back swipe starts anywhere on the screen, and would take a handle's drag. */}
-      <Stack.Screen options={{ gestureEnabled: false }} />
       <CropCanvas page={page} crop={crop} onChange={setCrop} />
     </ScreenScaffold>
   );

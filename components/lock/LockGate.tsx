@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { InlineAlert } from '@/components/InlineAlert';
@@ -19,6 +19,16 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => {
     // The keyboard's suggestions would show the text being typed.
     if (status === 'locked') Keyboard.dismiss();
+  }, [status]);
+
+  useEffect(() => {
+    if (status !== 'locked' || Platform.OS !== 'android') return;
+    // Back would otherwise close the hidden screens and sheets, one by one.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
   }, [status]);
 
   return (

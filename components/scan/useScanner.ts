@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useRuntime } from '@/hooks/useRuntime';
+import { waitUntilUnlocked } from '@/lib/features/lock/appLock';
 import type { CameraPermission } from '@/lib/services/camera';
 import type { IncomingFile } from '@/lib/services/fileStore';
 
@@ -16,7 +17,7 @@ async function requestCameraAccess(cameraPermission: CameraPermission): Promise<
  * returns to the foreground with access. `onFinish` receives no files if the scan was cancelled.
  */
 export function useScanner(onFinish: (files: IncomingFile[]) => void): ScannerStatus {
-  const { appLifecycle, cameraPermission, documentScanner } = useRuntime();
+  const { appLifecycle, appLock, cameraPermission, documentScanner } = useRuntime();
   const [status, setStatus] = useState<ScannerStatus>('opening');
   const finishScan = useEffectEvent(onFinish);
 
@@ -25,7 +26,11 @@ export function useScanner(onFinish: (files: IncomingFile[]) => void): ScannerSt
     let isMounted = true;
 
     async function scanPages(): Promise<void> {
+      // The system's screens open above the lock, and a deep link can mount this screen behind it.
+      await waitUntilUnlocked(appLock);
       if (!(await requestCameraAccess(cameraPermission))) return setStatus('denied');
+      // On Android, the permission prompt pauses the app, which locks it.
+      await waitUntilUnlocked(appLock);
       if (!isMounted) return;
       const files = await documentScanner.scanPages();
       if (isMounted) finishScan(files);
@@ -35,7 +40,7 @@ export function useScanner(onFinish: (files: IncomingFile[]) => void): ScannerSt
     return () => {
       isMounted = false;
     };
-  }, [status, cameraPermission, documentScanner]);
+  }, [status, appLock, cameraPermission, documentScanner]);
 
   useEffect(() => {
     if (status !== 'denied') return;

@@ -24,6 +24,8 @@ export function RootLayout(): ReactNode {
           <Stack
             screenOptions={{
               headerShown: false,
+              // On iOS 26 a back swipe starts anywhere by default, and competes with dragging a page.
+              fullScreenGestureEnabled: false,
               contentStyle: { backgroundColor: palette.background },
             }}
           />

@@ -57,6 +57,7 @@ export const detailStrings = {
   },
 
   copyAll: 'Copy All',
+  selectText: 'Select text',
   noTextTitle: 'No readable text found',
   noTextMessage:
     'If the page has words, crop to them in Edit Pages or scan it again in good light.',

@@ -7,6 +7,7 @@ import { DocumentInfoFields } from '@/components/document-form/DocumentInfoField
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { WatchBadge } from '@/components/watch/WatchBadge';
+import { useFocusedFieldScroll } from '@/hooks/useFocusedFieldScroll';
 import type { DocumentInfo, LibraryDocument } from '@/lib/features/documents/document';
 import { detailStrings } from '@/lib/i18n/detail';
 import { formatDateTime, formatNumber } from '@/lib/i18n/format';
@@ -23,8 +24,13 @@ interface InfoTabProps {
 
 export function InfoTab({ document, control, titleSuggestion }: InfoTabProps): ReactNode {
   const { currentData: watchStatus } = useGetWatchItemStatusQuery(document.id);
+  const scrollProps = useFocusedFieldScroll();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      {...scrollProps}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       <DocumentInfoFields control={control} titleSuggestion={titleSuggestion} />
       <View>
         <SectionHeader label={strings.title} />

@@ -13,6 +13,8 @@ import type { TextRange } from '@/lib/features/search/tokens';
 import { commonStrings } from '@/lib/i18n/common';
 import { detailStrings } from '@/lib/i18n/detail';
 
+import { SelectableText } from './SelectableText';
+
 /** The distance from the card's outer edge to its text. */
 export const TEXT_INSET = 15;
 
@@ -43,7 +45,7 @@ export const PageTextRow = memo(function PageTextRow({
       <SectionHeader label={commonStrings.pageNumber(pageNumber)} trailing={headerAction} />
       <Card style={styles.card}>
         {hasText(page) ? (
-          <AppText testID="page-text" selectable>
+          <SelectableText testID="page-text" text={page.text}>
             {splitIntoSegments(page.text, links, matches).map(({ start, text, link, match }) => {
               if (!link && !match) return text;
               const isActiveMatch = match !== undefined && match.start === activeMatchStart;
@@ -62,7 +64,7 @@ export const PageTextRow = memo(function PageTextRow({
                 </Text>
               );
             })}
-          </AppText>
+          </SelectableText>
         ) : (
           <AppText color="textSecondary">{detailStrings.pageWithoutText[page.status]}</AppText>
         )}

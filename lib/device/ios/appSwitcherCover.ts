@@ -8,8 +8,9 @@ import type { AppSwitcherCover } from '@/lib/services/appLock';
 const MAX_BLUR_INTENSITY = 1;
 
 export const appSwitcherCover: AppSwitcherCover = {
-  setEnabled: (isEnabled) =>
-    isEnabled
-      ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
-      : disableAppSwitcherProtectionAsync(),
+  async setEnabled(isEnabled) {
+    // Each `enable` adds the library's observers once more.
+    await disableAppSwitcherProtectionAsync();
+    if (isEnabled) await enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY);
+  },
 };

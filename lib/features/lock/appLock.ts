@@ -31,6 +31,7 @@ export async function createAppLock(
   let state: LockState = { isEnabled: false, status: 'unlocked', hasUnlockFailed: false };
   let isAuthenticating = false;
   let isPromptDue = false;
+  let isInBackground = false;
 
   function updateState(changes: Partial<LockState>): void {
     state = { ...state, ...changes };
@@ -38,7 +39,7 @@ export async function createAppLock(
   }
 
   function applyEnabled(isEnabled: boolean): void {
-    updateState({ isEnabled });
+    updateState(isEnabled ? { isEnabled } : { isEnabled, status: 'unlocked' });
     // If the system's cover fails, the `covered` status still hides the content.
     appSwitcherCover.setEnabled(isEnabled).catch(() => undefined);
   }
@@ -53,6 +54,8 @@ export async function createAppLock(
   async function unlock(): Promise<void> {
     if (state.status !== 'locked' || isAuthenticating) return;
     const result = await authenticate(lockStrings.unlockPrompt);
+    // On Android, a recreated activity has a new window, without the system's cover.
+    applyEnabled(state.isEnabled);
     // Removing the phone's passcode takes that passcode. Staying locked would lose the library.
     const isUnlocked = result === 'success' || result === 'unavailable';
     updateState({
@@ -62,6 +65,7 @@ export async function createAppLock(
   }
 
   function handleLifecycleChange(lifecycleState: LifecycleState): void {
+    isInBackground = lifecycleState === 'background';
     // The system's prompt makes the app inactive on iOS, and sends it to the background on Android.
     if (!state.isEnabled || isAuthenticating) return;
     if (lifecycleState === 'background') {
@@ -98,7 +102,21 @@ export async function createAppLock(
         applyEnabled(isEnabled);
         return 'success';
       }
+      // Leaving the app cancels the prompt, and that change was ignored while the prompt was open.
+      if (isInBackground) handleLifecycleChange('background');
       return result;
     },
   };
+}
+
+export function waitUntilUnlocked(appLock: AppLock): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = appLock.subscribe(resolveIfUnlocked);
+    function resolveIfUnlocked(): void {
+      if (appLock.getState().status !== 'unlocked') return;
+      unsubscribe();
+      resolve();
+    }
+    resolveIfUnlocked();
+  });
 }

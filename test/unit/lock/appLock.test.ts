@@ -89,3 +89,25 @@ it('stays on when authentication to turn it off fails', async () => {
 
   expect(appLock.getState().isEnabled).toBe(true);
 });
+
+it('locks when the owner leaves the app during the prompt to turn it off', async () => {
+  const { appLock, appLifecycle, authenticator } = await launchWithLock();
+  await appLock.unlock();
+  authenticator.authenticate.mockImplementation(async () => {
+    appLifecycle.emit('background');
+    return 'cancelled';
+  });
+
+  await appLock.setEnabled(false);
+
+  expect(appLock.getState().status).toBe('locked');
+});
+
+it('turns on the system cover again at each unlock', async () => {
+  const { appLock, appSwitcherCover } = await launchWithLock();
+  appSwitcherCover.setEnabled.mockClear();
+
+  await appLock.unlock();
+
+  expect(appSwitcherCover.setEnabled).toHaveBeenCalledWith(true);
+});

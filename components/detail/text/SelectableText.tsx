@@ -1,0 +1,63 @@
+import { useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, TextInput } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Sheet } from '@/components/Sheet';
+import { usePalette } from '@/hooks/usePalette';
+import { commonStrings } from '@/lib/i18n/common';
+import { detailStrings } from '@/lib/i18n/detail';
+import { TEXT_STYLES } from '@/lib/theme/typography';
+
+interface SelectableTextProps {
+  testID: string;
+  /** `children` as plain text. */
+  text: string;
+  children: ReactNode;
+}
+
+/**
+ * On iOS, a selectable `Text` can only be copied whole, and a `TextInput` has no pressable links. A
+ * long press there opens the text in a read-only input, which has the system's selection handles.
+ */
+export function SelectableText({ testID, text, children }: SelectableTextProps): ReactNode {
+  const palette = usePalette();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = (): void => setIsSheetOpen(false);
+
+  if (Platform.OS !== 'ios') {
+    return (
+      <AppText testID={testID} selectable>
+        {children}
+      </AppText>
+    );
+  }
+  return (
+    <>
+      <AppText
+        testID={testID}
+        // Without a role, React Native announces a pressable text as a link.
+        accessibilityRole="text"
+        suppressHighlighting
+        onLongPress={() => setIsSheetOpen(true)}
+      >
+        {children}
+      </AppText>
+      {isSheetOpen && (
+        <Sheet title={detailStrings.selectText} onClose={closeSheet}>
+          <TextInput
+            aria-label={detailStrings.textTab}
+            value={text}
+            readOnly
+            multiline
+            scrollEnabled={false}
+            style={[styles.input, { color: palette.text }]}
+          />
+          <Button label={commonStrings.done} variant="outlined" onPress={closeSheet} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ input: { ...TEXT_STYLES.body, paddingTop: 0 } });
