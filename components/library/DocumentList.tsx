@@ -69,7 +69,7 @@ export function DocumentList({
       {!isSearch && <DraftBanner />}
       {/* Not a SectionHeader: with large text, the actions need a line of their own. */}
       <View style={styles.header}>
-        <AppText role="heading" variant="label" color="textSecondary">
+        <AppText role="heading" variant="label" color="textSecondary" style={styles.count}>
           {formatCount(totalCount)}
         </AppText>
         <View style={styles.headerActions}>
@@ -111,6 +111,7 @@ export function DocumentList({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: 6 },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
+  count: { paddingVertical: 8 },
   headerActions: {
     flexDirection: 'row',
     alignItems: 'center',
