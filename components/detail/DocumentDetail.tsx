@@ -102,7 +102,7 @@ export function DocumentDetail({
 
   return (
     <>
-      <View aria-hidden={isViewerOpen} style={styles.fill}>
+      <View aria-hidden={isViewerOpen} collapsable={false} style={styles.fill}>
         <ScreenScaffold
           title={document.title}
           subtitle={strings.subtitle(categoryName, document.pageCount)}

@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Mutex } from 'async-mutex';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { getDocument } from '@/lib/features/documents/documentRows';
+import { registerCleanup } from '@/test/support/cleanups';
 import { renderApp } from '@/test/support/renderApp';
 import { pressButton, renderDocument, selectTab } from '@/test/support/renderDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
@@ -100,6 +102,17 @@ describe('the Info tab', () => {
       title: 'Flat',
       notes: 'Renew in August',
     });
+  });
+
+  it('has the carousel’s room while the keyboard is open', async () => {
+    await renderDocument(services, {}, 'Info');
+    const selectDefaultState = useKeyboardState.getMockImplementation();
+    registerCleanup(() => useKeyboardState.mockImplementation(selectDefaultState));
+    useKeyboardState.mockImplementation((selectState) => selectState({ isVisible: true }));
+
+    await typeNotes('Renew');
+
+    expect(screen.queryByRole('adjustable')).toBeNull();
   });
 
   it('refuses a title of spaces with the reason', async () => {
