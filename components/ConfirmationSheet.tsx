@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { commonStrings } from '@/lib/i18n/common';
 
 import { AppText } from './AppText';
@@ -34,10 +35,11 @@ export function ConfirmationSheet({
   onCancel,
   children,
 }: ConfirmationSheetProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <Sheet title={title} isTitleHidden onClose={onCancel}>
       <View style={styles.summary}>
-        <IconTile icon={icon} color="danger" size={56} />
+        {!isLargeText && <IconTile icon={icon} color="danger" size={56} />}
         <AppText role="heading" variant="header" style={styles.text}>
           {title}
         </AppText>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 interface TabMessageProps {
   icon: IconName;
@@ -13,9 +14,10 @@ interface TabMessageProps {
 
 /** An empty state that is small enough for the area under the carousel. */
 export function TabMessage({ icon, title, message }: TabMessageProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.message}>
-      <IconTile icon={icon} color="primaryText" size={48} />
+      {!isLargeText && <IconTile icon={icon} color="primaryText" size={48} />}
       <AppText role="heading" variant="header" style={styles.text}>
         {title}
       </AppText>

@@ -10,6 +10,7 @@ import { IconButton } from '@/components/IconButton';
 import { PagePicture } from '@/components/PagePicture';
 import { Touchable } from '@/components/Touchable';
 import { WatchBadge } from '@/components/watch/WatchBadge';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { usePalette } from '@/hooks/usePalette';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { LibraryItem } from '@/lib/features/library/libraryItems';
@@ -60,6 +61,7 @@ export const DocumentCard = memo(function DocumentCard({
   onAction,
 }: DocumentCardProps): ReactNode {
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
   // Large text fits fewer words on a line, and the highlighted match must stay visible.
   const lineCount = Math.max(2, Math.round(2 * useWindowDimensions().fontScale));
   const { clock } = useRuntime();
@@ -103,12 +105,14 @@ export const DocumentCard = memo(function DocumentCard({
         onLongPress={() => onAction('showActions', item)}
         style={[styles.target, snippet && styles.resultTarget]}
       >
-        <PagePicture
-          page={item.firstPage}
-          variant="thumbnail"
-          contentFit="cover"
-          style={styles.thumbnail}
-        />
+        {!isLargeText && (
+          <PagePicture
+            page={item.firstPage}
+            variant="thumbnail"
+            contentFit="cover"
+            style={styles.thumbnail}
+          />
+        )}
         <View style={styles.text}>
           <AppText variant="rowTitle" numberOfLines={lineCount}>
             <HighlightedText text={title} matches={item.titleMatches} />

@@ -7,7 +7,7 @@ import { libraryStrings } from '@/lib/i18n/library';
 
 const FILTER_TILES = {
   favorites: { icon: 'star-outline', color: 'favorite' },
-  category: { icon: 'shape-outline', color: 'violet' },
+  category: { icon: 'folder-outline', color: 'violet' },
   uncategorized: { icon: 'check-all', color: 'success' },
 } as const;
 

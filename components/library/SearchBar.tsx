@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { TextField } from '@/components/TextField';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { MAX_QUERY_LENGTH } from '@/lib/features/search/parseQuery';
 import { libraryStrings } from '@/lib/i18n/library';
 import { GUTTER } from '@/lib/theme/metrics';
@@ -18,6 +19,7 @@ interface SearchBarProps {
 
 export function SearchBar({ value, onChange, recentSearches }: SearchBarProps): ReactNode {
   const { queries, addQuery, clearQueries } = recentSearches;
+  const isLargeText = useIsLargeText();
 
   return (
     <>
@@ -28,7 +30,7 @@ export function SearchBar({ value, onChange, recentSearches }: SearchBarProps): 
           isLabelHidden
           role="searchbox"
           icon="magnify"
-          placeholder={libraryStrings.searchPlaceholder}
+          placeholder={isLargeText ? libraryStrings.searchLabel : libraryStrings.searchPlaceholder}
           value={value}
           onChangeText={onChange}
           onSubmitEditing={() => value.trim() && addQuery(value.trim())}

@@ -8,6 +8,7 @@ import { AppText } from '@/components/AppText';
 import { Divider } from '@/components/Divider';
 import { Icon, type IconName } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { usePalette } from '@/hooks/usePalette';
 import { commonStrings } from '@/lib/i18n/common';
 import { formatNumber } from '@/lib/i18n/format';
@@ -94,6 +95,7 @@ interface DrawerLinkProps {
 
 function DrawerLink({ label, icon, count, isActive, onPress }: DrawerLinkProps): ReactNode {
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       label={label}
@@ -104,7 +106,7 @@ function DrawerLink({ label, icon, count, isActive, onPress }: DrawerLinkProps):
         isActive && { backgroundColor: palette.primaryTint, borderLeftColor: palette.primaryText },
       ]}
     >
-      <Icon name={icon} color={isActive ? 'primaryText' : 'textSecondary'} />
+      {!isLargeText && <Icon name={icon} color={isActive ? 'primaryText' : 'textSecondary'} />}
       <AppText
         variant={isActive ? 'rowTitle' : 'body'}
         color={isActive ? 'primaryText' : 'text'}

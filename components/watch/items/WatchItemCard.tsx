@@ -11,6 +11,7 @@ import { PagePicture } from '@/components/PagePicture';
 import { Touchable } from '@/components/Touchable';
 import { STATUS_STYLES } from '@/components/watch/statusStyles';
 import { useAction } from '@/hooks/useAction';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useRemoveFromWatch } from '@/hooks/useRemoveFromWatch';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { SyncError } from '@/lib/features/watch/watchItem';
@@ -30,6 +31,7 @@ export const WatchItemCard = memo(function WatchItemCard({
   onOpenMenu,
 }: WatchItemCardProps): ReactNode {
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   const status = watchStrings.status[item.status];
   const contents = `${watchStrings.describeSelection(item)} · ${formatByteCount(item.payloadBytes)}`;
 
@@ -42,12 +44,14 @@ export const WatchItemCard = memo(function WatchItemCard({
           onPress={() => router.push(routes.syncToWatch(item.documentId))}
           style={styles.summary}
         >
-          <PagePicture
-            page={item.firstPage}
-            variant="thumbnail"
-            contentFit="cover"
-            style={styles.thumbnail}
-          />
+          {!isLargeText && (
+            <PagePicture
+              page={item.firstPage}
+              variant="thumbnail"
+              contentFit="cover"
+              style={styles.thumbnail}
+            />
+          )}
           <View style={styles.text}>
             <AppText variant="rowTitle" numberOfLines={2}>
               {item.title}

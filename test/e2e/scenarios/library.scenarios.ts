@@ -45,7 +45,7 @@ test('browsing', async ({ app, inspect, simulator }) => {
   await inspect('library-delete-sheet', 'This can’t be undone.');
   await simulator.holdToasts();
   await app.tap('Delete');
-  await inspect('library-empty-category', 'Nothing in this category');
+  await inspect('library-empty-category', 'Document deleted');
 });
 
 test('empty filters', async ({ app, inspect, simulator }) => {

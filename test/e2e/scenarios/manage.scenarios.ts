@@ -50,7 +50,7 @@ test('settings', async ({ app, device, inspect, page, simulator }) => {
   await inspect('settings-deleted-toast', 'All data deleted');
 });
 
-test('backup and restore', async ({ app, device, inputFiles, inspect, simulator }) => {
+test('backup and restore', async ({ app, device, inputFiles, inspect, page, simulator }) => {
   // With fewer pages, the export takes a moment.
   await simulator.changeDocument(TITLES.longDocument, 'DELETE FROM documents WHERE id = ?1');
   await app.openFromDrawer('Settings');
@@ -70,8 +70,8 @@ test('backup and restore', async ({ app, device, inputFiles, inspect, simulator 
   await inspect('backup-storage-full', 'Not enough storage');
 
   await device.setState({ isStorageFull: false });
-  await simulator.changeDocument(TITLES.manual, 'DELETE FROM documents WHERE id = ?1');
-  await simulator.injectFault('fileStore.openWriter', 'stall', 3);
+  await page.evaluate(() => window.preview.runtime.deleteAllData());
+  await simulator.injectFault('fileStore.openWriter', 'stall', 12);
   await restoreFile(archive);
   await inspect('backup-restoring', 'Copying pages');
 });

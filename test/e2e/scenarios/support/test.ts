@@ -45,10 +45,12 @@ export const test = appTest.extend<ScenarioOptions & Fixtures>({
   inspect: ({ app, inspector }, runTest) =>
     runTest((stateName, expectedText) =>
       appTest.step(stateName, async () => {
-        const match = app.getByText(expectedText).or(app.page.getByLabel(expectedText));
-        await expect(match.filter({ visible: true }).first()).toBeVisible();
+        const matches = app.page.getByText(expectedText).or(app.page.getByLabel(expectedText));
+        const match = matches.filter({ visible: true }).first();
+        await expect(match).toBeVisible();
         await waitUntilSettled(app.page);
         await INSPECTORS[inspector](app.page, stateName);
+        await expect(match, 'The state must outlast its inspection').toBeVisible();
       }),
     ),
 });
