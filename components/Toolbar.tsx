@@ -43,6 +43,8 @@ const styles = StyleSheet.create({
   action: {
     flexGrow: 1,
     flexShrink: 1,
+    // Holds a one-word label at the largest text size.
+    minWidth: 56,
     alignItems: 'center',
     gap: 2,
     paddingHorizontal: 2,

@@ -1,6 +1,6 @@
 import { useIsFocused, useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { Button } from '@/components/Button';
@@ -34,7 +34,7 @@ export function WatchItemsScreen(): ReactNode {
 function NoWatchItems(): ReactNode {
   const router = useRouter();
   return (
-    <>
+    <ScrollView contentContainerStyle={styles.emptyContent}>
       <View style={styles.content}>
         <WatchSummaryTile byteCount={0} hasPendingItems={false} />
       </View>
@@ -51,7 +51,7 @@ function NoWatchItems(): ReactNode {
           onPress={() => router.navigate(routes.library)}
         />
       </EmptyState>
-    </>
+    </ScrollView>
   );
 }
 
@@ -94,5 +94,6 @@ function WatchItemList({ items }: { items: readonly WatchItemSummary[] }): React
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 6 },
+  emptyContent: { flexGrow: 1 },
   header: { gap: 4 },
 });

@@ -18,7 +18,9 @@ export function ItemStatusCard({ item }: { item: WatchItem }): ReactNode {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <Badge label={watchStrings.status[item.status]} {...STATUS_STYLES[item.status]} />
+        <View style={styles.status}>
+          <Badge label={watchStrings.status[item.status]} {...STATUS_STYLES[item.status]} />
+        </View>
         <Button
           label={watchStrings.removeFromWatch}
           variant="plain"
@@ -44,5 +46,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 12,
   },
+  status: { paddingVertical: 10 },
   error: { marginBottom: 10 },
 });

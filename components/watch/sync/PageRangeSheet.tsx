@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import {
   createPageRangeSchema,
   type PageRange,
@@ -37,6 +38,7 @@ export function PageRangeSheet({
 }
 
 function PageRangeForm({ pageCount, canAdd, onSelect }: PageRangeFormProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const { control, handleSubmit } = useForm<PageRangeInput, unknown, PageRange>({
     resolver: zodResolver(createPageRangeSchema(pageCount)),
     defaultValues: { firstPageNumber: '1', lastPageNumber: String(pageCount) },
@@ -46,9 +48,9 @@ function PageRangeForm({ pageCount, canAdd, onSelect }: PageRangeFormProps): Rea
 
   return (
     <>
-      <View style={styles.fields}>
+      <View style={[styles.fields, !isLargeText && styles.row]}>
         {FIELDS.map(({ name, label }) => (
-          <View key={name} style={styles.field}>
+          <View key={name} style={!isLargeText && styles.field}>
             <Controller
               control={control}
               name={name}
@@ -77,6 +79,7 @@ function PageRangeForm({ pageCount, canAdd, onSelect }: PageRangeFormProps): Rea
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', gap: 12, marginTop: -8 },
+  fields: { gap: 12, marginTop: -8 },
+  row: { flexDirection: 'row' },
   field: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { PagePicture } from '@/components/PagePicture';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useModuleMatrix } from '@/hooks/useModuleMatrix';
 import { usePalette } from '@/hooks/usePalette';
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
@@ -103,6 +104,7 @@ interface PreviewCardProps {
 
 function PreviewCard({ kind, children }: PreviewCardProps): ReactNode {
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
       <View
@@ -113,7 +115,7 @@ function PreviewCard({ kind, children }: PreviewCardProps): ReactNode {
         <View style={styles.screen}>{children}</View>
         <View style={[styles.crown, { backgroundColor: palette.control }]} />
       </View>
-      <View style={styles.caption}>
+      <View style={[styles.caption, isLargeText && styles.largeTextCaption]}>
         <AppText variant="rowTitle">{watchStrings.previewTitle}</AppText>
         <AppText variant="secondary" color={kind === 'denseCode' ? 'warning' : 'textSecondary'}>
           {watchStrings.previewMessages[kind]}
@@ -126,8 +128,10 @@ function PreviewCard({ kind, children }: PreviewCardProps): ReactNode {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 18,
+    columnGap: 18,
+    rowGap: 8,
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
@@ -144,4 +148,6 @@ const styles = StyleSheet.create({
   fill: { width: '100%', height: '100%', borderWidth: 0 },
   text: { alignSelf: 'stretch', paddingHorizontal: 5, fontSize: 7, lineHeight: 10 },
   caption: { flex: 1, gap: 2 },
+  // Wraps below the watch.
+  largeTextCaption: { minWidth: '100%' },
 });

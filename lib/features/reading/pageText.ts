@@ -1,4 +1,5 @@
 import type { SqlReader } from '@/lib/database/database';
+import { joinWrappedLines } from '@/lib/features/text/joinWrappedLines';
 
 export interface PageText {
   pageId: string;
@@ -12,12 +13,8 @@ const PAGE_TEXT_COLUMNS = `
   id AS pageId, iif(ocr_status = 'running', 'pending', ocr_status) AS status,
   iif(ocr_status = 'done', ocr_text, '') AS text`;
 
-// A long line whose sentence goes on in lower case was wrapped by the page's width.
-const WRAPPED_LINE = /^(.{39,}[^\n-])\n(?=\p{Ll})/gmu;
-
-/** Lets prose wrap to the phone's width instead. Each character keeps its offset. */
-function joinWrappedLines(page: PageText): PageText {
-  return { ...page, text: page.text.replace(WRAPPED_LINE, '$1 ') };
+function rewrapPage(page: PageText): PageText {
+  return { ...page, text: joinWrappedLines(page.text) };
 }
 
 export async function listPageTexts(reader: SqlReader, documentId: string): Promise<PageText[]> {
@@ -25,7 +22,7 @@ export async function listPageTexts(reader: SqlReader, documentId: string): Prom
     `SELECT ${PAGE_TEXT_COLUMNS} FROM pages WHERE document_id = ? ORDER BY order_index`,
     [documentId],
   );
-  return pages.map(joinWrappedLines);
+  return pages.map(rewrapPage);
 }
 
 export async function getPageText(reader: SqlReader, pageId: string): Promise<PageText | null> {
@@ -33,7 +30,7 @@ export async function getPageText(reader: SqlReader, pageId: string): Promise<Pa
     `SELECT ${PAGE_TEXT_COLUMNS} FROM pages WHERE id = ?`,
     [pageId],
   );
-  return pageText ? joinWrappedLines(pageText) : null;
+  return pageText ? rewrapPage(pageText) : null;
 }
 
 export function hasText(page: PageText): boolean {

@@ -1,5 +1,7 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
+import { joinWrappedLines } from '@/lib/features/text/joinWrappedLines';
+
 /** In Unicode code points, which is also what SQLite's `length` counts. */
 export const MAX_TEXT_LENGTH = 20_000;
 
@@ -12,7 +14,7 @@ interface PageText {
 
 function joinPages(pages: readonly PageText[]): string {
   return pages
-    .map((page) => page.text)
+    .map((page) => joinWrappedLines(page.text))
     .filter((text) => text !== '')
     .join(PAGE_SEPARATOR);
 }

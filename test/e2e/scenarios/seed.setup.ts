@@ -68,9 +68,10 @@ async function insertCodes(simulator: Simulator, title: string) {
   }
 }
 
-async function sendToWatch(app: App, title: string) {
+async function sendToWatch(app: App, title: string, { includesNotes = false } = {}) {
   await app.getDocumentCard(title).click();
   await app.tap('Sync to Watch');
+  if (includesNotes) await app.tap('Notes', 'checkbox');
   await app.tap('Send');
   await app.tap('Back');
   await expect(app.getDocumentCard(title)).toContainText('On watch');
@@ -102,6 +103,6 @@ test('seed the library', async ({ app, inputFiles, page, simulator }) => {
     );
   }
 
-  await sendToWatch(app, TITLES.lease);
+  await sendToWatch(app, TITLES.lease, { includesNotes: true });
   await sendToWatch(app, TITLES.boardingPass);
 });

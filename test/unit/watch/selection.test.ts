@@ -96,11 +96,11 @@ it.each([
 });
 
 it.each([
-  ['', '3', 'Enter a page from 1 to 20'],
-  ['0', '3', 'Enter a page from 1 to 20'],
-  ['1.5', '3', 'Enter a page from 1 to 20'],
-  ['1', '21', 'Enter a page from 1 to 20'],
-  ['5', '3', 'Can’t be before the first page'],
+  ['', '3', 'Enter a page from 1 to 20.'],
+  ['0', '3', 'Enter a page from 1 to 20.'],
+  ['1.5', '3', 'Enter a page from 1 to 20.'],
+  ['1', '21', 'Enter a page from 1 to 20.'],
+  ['5', '3', 'Can’t be before the first page.'],
 ])('refuses the page range "%s" to "%s"', (firstPageNumber, lastPageNumber, message) => {
   const result = createPageRangeSchema(20).safeParse({ firstPageNumber, lastPageNumber });
 
