@@ -15,6 +15,12 @@ export const CODE_FORMATS = [
 
 export type CodeFormat = (typeof CODE_FORMATS)[number];
 
+/** An Extended Channel Interpretation: it declares the character set of the payload from `offset`. */
+export interface EciMarker {
+  offset: number;
+  eci: number;
+}
+
 export interface CodeDetection {
   format: CodeFormat;
   /** The payload as text. UPC-A has 12 digits and UPC-E has 8. */
@@ -23,6 +29,8 @@ export interface CodeDetection {
   payloadBytes: Uint8Array | null;
   /** The ISO/IEC 15424 identifier, such as `]Q1`, or null if the engine gives none. */
   symbologyIdentifier: string | null;
+  /** In payload order. Absent if the symbol has none, or if the engine does not report them. */
+  eciMarkers?: EciMarker[];
   /** In pixels of the image. */
   bounds: Rectangle;
 }

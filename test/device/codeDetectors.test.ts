@@ -16,7 +16,9 @@ describe('iOS', () => {
       bottomRight: { x: 110, y: 70 },
       bottomLeft: { x: 10, y: 70 },
     };
-    const json = JSON.stringify([{ position, bytesBase64: '', extra: {}, ...result }]);
+    const json = JSON.stringify([
+      { position, bytesBase64: '', bytesEciHex: '', extra: {}, ...result },
+    ]);
     return createIosCodeDetector({ readBarcodes: async () => json }).detectCodes(URI);
   }
 
@@ -37,6 +39,17 @@ describe('iOS', () => {
         bounds: { x: 10, y: 20, width: 100, height: 50 },
       },
     ]);
+  });
+
+  it('reads the ECIs of a symbol', async () => {
+    const [code] = await detectCodes({
+      format: 'QRCode',
+      bytesBase64: 'sKI=',
+      bytesEciHex: '5D 51 32 5C 30 30 30 30 32 39 B0 A2',
+      symbologyIdentifier: ']Q1',
+    });
+
+    expect(code.eciMarkers).toEqual([{ offset: 0, eci: 29 }]);
   });
 
   it('takes the printed digits of a UPC-E symbol from its extra fields', async () => {

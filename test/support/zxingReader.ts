@@ -36,9 +36,9 @@ export async function decodeImage(image) {
   // A dense symbol can also yield a false linear result. The real symbol is the longer one.
   const [result] = results.sort((first, second) => second.bytes.length - first.bytes.length);
   if (!result) return null;
-  const { format, value, payloadBytes, symbologyIdentifier } = mapZxingResult(result);
+  const { format, value, payloadBytes, symbologyIdentifier, eciMarkers } = mapZxingResult(result);
   const payloadBase64 = Buffer.from(payloadBytes).toString('base64');
-  return { format, value, payloadBase64, symbologyIdentifier, hasEci: result.hasECI };
+  return { format, value, payloadBase64, symbologyIdentifier, eciMarkers, hasEci: result.hasECI };
 }
 
 export function decodeMatrix(matrix) {

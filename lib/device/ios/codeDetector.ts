@@ -9,10 +9,11 @@ export function createCodeDetector(nativeModule: CodeDetectorModule): CodeDetect
     async detectCodes(uri) {
       const json = await nativeModule.readBarcodes(uri, ZXING_READER_OPTIONS);
       return (JSON.parse(json) as NativeZxingResult[]).flatMap(
-        ({ bytesBase64, extra, ...result }) =>
+        ({ bytesBase64, bytesEciHex, extra, ...result }) =>
           mapZxingResult({
             ...result,
             bytes: toByteArray(bytesBase64),
+            bytesECI: Uint8Array.from(bytesEciHex.split(' '), (digits) => parseInt(digits, 16)),
             extra: JSON.stringify(extra),
           }) ?? [],
       );

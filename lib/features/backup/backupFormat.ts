@@ -51,6 +51,9 @@ const codeSchema = z.object({
   value: z.string(),
   payloadBase64: z.base64().nullable(),
   symbologyIdentifier: z.string().nullable(),
+  eciMarkers: z
+    .array(z.object({ offset: z.int().min(0), eci: z.int().min(0).max(999_999) }))
+    .optional(),
   isUrl: z.boolean(),
   bounds: rectangleSchema,
 });

@@ -1,3 +1,5 @@
+import type { EciMarker } from '@/lib/services/codeDetector';
+
 import { isBinaryValue, toByteString } from './payload';
 
 /** The Extended Channel Interpretation (ECI) numbers that declare a character set in a symbol. */
@@ -60,11 +62,12 @@ function predictAssumedEci(bytes: Uint8Array): Eci {
 }
 
 /**
- * Returns the ECI without which `bytes` would not decode to `value`, or null. A needless ECI is
- * harmful: it changes the data that a gate's scanner transmits.
+ * Returns the ECI without which `bytes` would not decode to `value`, or null if no known one makes
+ * them. A needless ECI is harmful: it changes the data that a gate's scanner transmits.
  */
-export function getRequiredEci(bytes: Uint8Array, value: string): number | null {
-  if (isBinaryValue(value)) return null;
+export function inferEciMarkers(bytes: Uint8Array, value: string): EciMarker[] | null {
+  if (isBinaryValue(value)) return [];
   const actualEci = findActualEci(bytes, value);
-  return actualEci === predictAssumedEci(bytes) ? null : actualEci;
+  if (actualEci === null) return null;
+  return actualEci === predictAssumedEci(bytes) ? [] : [{ offset: 0, eci: actualEci }];
 }

@@ -1,11 +1,13 @@
 import type { SqlReader, Transaction } from '@/lib/database/database';
 import { insertRow, updateRow, type ColumnValues } from '@/lib/database/rowWrites';
+import type { EciMarker } from '@/lib/services/codeDetector';
 import type { Rectangle } from '@/lib/services/geometry';
 
 import type { DetectedCode } from './detectedCode';
 
-interface CodeRow extends Omit<DetectedCode, 'value' | 'isUrl' | 'bounds'> {
+interface CodeRow extends Omit<DetectedCode, 'value' | 'eciMarkers' | 'isUrl' | 'bounds'> {
   valueJson: string;
+  eciMarkersJson: string | null;
   isUrl: number;
   boundsJson: string;
 }
@@ -13,12 +15,14 @@ interface CodeRow extends Omit<DetectedCode, 'value' | 'isUrl' | 'bounds'> {
 const CODE_COLUMNS = `
   codes.id, codes.document_id AS documentId, page_id AS pageId, format, value_json AS valueJson,
   payload_base64 AS payloadBase64, symbology_identifier AS symbologyIdentifier, is_url AS isUrl,
-  bounds_json AS boundsJson`;
+  eci_markers_json AS eciMarkersJson, bounds_json AS boundsJson`;
 
-function parseCodeRow({ valueJson, isUrl, boundsJson, ...columns }: CodeRow): DetectedCode {
+function parseCodeRow(row: CodeRow): DetectedCode {
+  const { valueJson, eciMarkersJson, isUrl, boundsJson, ...columns } = row;
   return {
     ...columns,
     value: JSON.parse(valueJson) as string,
+    ...(eciMarkersJson !== null && { eciMarkers: JSON.parse(eciMarkersJson) as EciMarker[] }),
     isUrl: isUrl === 1,
     bounds: JSON.parse(boundsJson) as Rectangle,
   };
@@ -51,6 +55,7 @@ function serializeCode(code: DetectedCode): ColumnValues {
     value_json: JSON.stringify(code.value),
     payload_base64: code.payloadBase64,
     symbology_identifier: code.symbologyIdentifier,
+    eci_markers_json: code.eciMarkers ? JSON.stringify(code.eciMarkers) : null,
     is_url: Number(code.isUrl),
     bounds_json: JSON.stringify(code.bounds),
   };

@@ -1,6 +1,6 @@
-import type { CodeFormat } from '@/lib/services/codeDetector';
+import type { CodeFormat, EciMarker } from '@/lib/services/codeDetector';
 
-import { getRequiredEci } from './characterSet';
+import { inferEciMarkers } from './characterSet';
 import { isLinearFormat } from './moduleMatrix';
 import { getPayloadBytes, toByteString, type CodeContent } from './payload';
 
@@ -54,6 +54,17 @@ function getCode39Input(text: string, identifier: string): EncoderInput | null {
   return { bcid: isFullAscii ? 'code39ext' : 'code39', text };
 }
 
+/** With `parsefnc`, a caret starts a function character and two carets are one literal caret. */
+function formatPayload(bytes: Uint8Array, markers: readonly EciMarker[]): string {
+  const formatRange = (start: number, end = bytes.length): string =>
+    toByteString(bytes.subarray(start, end)).replaceAll('^', '^^');
+  const segments = markers.map(
+    ({ offset, eci }, index) =>
+      `^ECI${String(eci).padStart(6, '0')}${formatRange(offset, markers[index + 1]?.offset)}`,
+  );
+  return formatRange(0, markers[0]?.offset) + segments.join('');
+}
+
 /** Returns null if the payload is not known exactly or its kind cannot be reproduced. */
 export function getEncoderInput(code: CodeContent): EncoderInput | null {
   const identifier = code.symbologyIdentifier ?? '';
@@ -69,14 +80,16 @@ export function getEncoderInput(code: CodeContent): EncoderInput | null {
   if (!bytes?.length || !(isGs1 || isPlain)) return null;
   if (code.format === 'code39') return getCode39Input(toByteString(bytes), identifier);
 
-  // With `parsefnc`, a caret starts a function character and two carets are one literal caret.
-  const data = toByteString(bytes).replaceAll('^', '^^');
   const options = { bcid, binarytext: true, parsefnc: true };
   if (isGs1) {
+    const text = formatPayload(bytes, code.eciMarkers ?? []);
     // The encoder doubles "%" in a GS1 QR code, which scanners undo only in alphanumeric mode.
-    if (code.format === 'qr' && data.includes('%')) return null;
-    return { ...options, text: `^FNC1${data.replaceAll(GROUP_SEPARATOR, '^FNC1')}` };
+    if (code.format === 'qr' && text.includes('%')) return null;
+    return { ...options, text: `^FNC1${text.replaceAll(GROUP_SEPARATOR, '^FNC1')}` };
   }
-  const eci = isLinearFormat(code.format) ? null : getRequiredEci(bytes, code.value);
-  return { ...options, text: eci === null ? data : `^ECI${String(eci).padStart(6, '0')}${data}` };
+  // QR's Kanji and Hanzi modes imply a character set without an ECI, and the redraw uses bytes.
+  const markers = isLinearFormat(code.format)
+    ? []
+    : (code.eciMarkers ?? inferEciMarkers(bytes, code.value));
+  return markers && { ...options, text: formatPayload(bytes, markers) };
 }

@@ -5,7 +5,7 @@ import type { DetectedCode } from './detectedCode';
 /** The fields that determine what a code says and how it is drawn. */
 export type CodeContent = Pick<
   DetectedCode,
-  'format' | 'value' | 'payloadBase64' | 'symbologyIdentifier'
+  'format' | 'value' | 'payloadBase64' | 'symbologyIdentifier' | 'eciMarkers'
 >;
 
 // Control characters and U+FFFD, except whitespace and the separators of GS1 and ISO/IEC 15434.

@@ -1,6 +1,8 @@
 import type { CodeDetection, CodeFormat } from '@/lib/services/codeDetector';
 import type { Rectangle } from '@/lib/services/geometry';
 
+import { parseEciMarkers } from './eciMarkers';
+
 interface Point {
   x: number;
   y: number;
@@ -12,6 +14,8 @@ export interface ZxingResult {
   format: string;
   text: string;
   bytes: Uint8Array;
+  /** The symbology identifier and the payload with its ECIs, as a scanner transmits them. */
+  bytesECI: Uint8Array;
   symbologyIdentifier: string;
   position: Record<'topLeft' | 'topRight' | 'bottomRight' | 'bottomLeft', Point>;
   /** A JSON object, or `''`. Its `UPCE` member has the 8 printed digits of a UPC-E symbol. */
@@ -90,6 +94,7 @@ export function mapZxingResult(result: ZxingResult): CodeDetection | null {
     ...getPrintedForm(CODE_FORMATS_BY_ZXING_NAME[result.format as ZxingFormatName], result),
     payloadBytes: result.bytes,
     symbologyIdentifier: result.symbologyIdentifier || null,
+    eciMarkers: parseEciMarkers(result.bytesECI, result.symbologyIdentifier),
     bounds: getBoundingRectangle(Object.values(result.position)),
   };
 }

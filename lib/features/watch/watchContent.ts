@@ -93,6 +93,7 @@ export function getFingerprint({
     code.value,
     code.payloadBase64,
     code.symbologyIdentifier,
+    code.eciMarkers,
   ]);
   return hashText(JSON.stringify([title, pageKeys, text, notes, codeKeys]));
 }

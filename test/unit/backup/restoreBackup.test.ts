@@ -56,6 +56,16 @@ it('reproduces the whole library in an empty app', async () => {
   );
 });
 
+it('keeps the ECIs of a code', async () => {
+  const [oldPhone, newPhone] = [await createTestDependencies(), await createTestDependencies()];
+  const code = { format: 'qr', value: 'Gate', eciMarkers: [{ offset: 0, eci: 26 }] };
+  await seedDocument(oldPhone, { pages: [{ codes: [code] }] });
+
+  await restoreBytes(newPhone, await exportBytes(oldPhone));
+
+  expect((await readLibrarySnapshot(newPhone)).documents).toMatchObject([{ codes: [code] }]);
+});
+
 it('makes the restored text searchable', async () => {
   const oldPhone = await createOldPhone();
   const newPhone = await createTestDependencies();

@@ -55,6 +55,30 @@ describe.each(MATRIX_FORMATS)('a redrawn %s code', (format) => {
     expect(decoded).toMatchObject({ value, payloadBase64: code.payloadBase64, hasEci: true });
   });
 
+  it.each([
+    ['UTF-8 that needs none', 'Gate', '47617465', [{ offset: 0, eci: 26 }]],
+    ['GB 2312', '阿', 'b0a2', [{ offset: 0, eci: 29 }]],
+    [
+      'Greek, a backslash, a caret and Cyrillic',
+      'α\\^б',
+      'e15c5ed1',
+      [
+        { offset: 0, eci: 9 },
+        { offset: 3, eci: 7 },
+      ],
+    ],
+  ])('keeps the ECIs of %s', async (_description, value, hex, eciMarkers) => {
+    const { symbologyIdentifier: _, ...code } = createCode(format, value, Buffer.from(hex, 'hex'));
+
+    expect(await redrawAndDecode({ ...code, eciMarkers })).toMatchObject({ ...code, eciMarkers });
+  });
+
+  it('finds no ECI in a payload that only looks like one', async () => {
+    const decoded = await redrawAndDecode(createCode(format, '\\000026'));
+
+    expect(decoded.eciMarkers).toBeUndefined();
+  });
+
   it('keeps binary data with NUL, without an ECI', async () => {
     const bytes = Buffer.from('2355543031000078daff00c3a9', 'hex');
     const code = createCode(format, bytes.toString('latin1'), bytes);
@@ -160,6 +184,7 @@ it.each([
 
 it.each([
   ['an unknown payload', { ...createCode('aztec', 'lossy\ufffd'), payloadBase64: null }],
+  ['text in an unknown character set', createCode('qr', '阿', Buffer.from('b0a2', 'hex'))],
   ['a payload past the capacity', createCode('qr', 'x'.repeat(2954))],
   ['a wrong check digit', createCode('ean13', '4006381333930')],
   ['a missing check digit', createCode('ean13', '400638133393')],

@@ -98,6 +98,7 @@ export const LIBRARY_TABLES = `
     value_json TEXT NOT NULL,
     payload_base64 TEXT,
     symbology_identifier TEXT,
+    eci_markers_json TEXT,
     is_url INTEGER NOT NULL,
     bounds_json TEXT NOT NULL
   ) STRICT;
