@@ -99,6 +99,8 @@ const config: ExpoConfig = {
         // ImageDecoder, which reads HEIC and applies EXIF orientation, needs Android 9.
         android: { minSdkVersion: 28 },
         ios: {
+          // An app that is built with Xcode 27 does not launch without the scene life cycle.
+          enableSceneSupport: true,
           extraPods: [
             {
               name: 'zxing-cpp',

@@ -98,6 +98,10 @@ it('links the Kotlin modules and ML Kit on Android, without the watch library', 
   ]);
 });
 
+it('adopts the iOS scene life cycle', () => {
+  assert.match(readText('ios/Wristfolio/Info.plist'), /UIApplicationSceneManifest/);
+});
+
 it('embeds the watch app in the iOS app', () => {
   assert.match(
     readText('ios/Wristfolio.xcodeproj/project.pbxproj'),
