@@ -1,12 +1,19 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import { AppState } from 'react-native';
 
 import { authenticator } from '@/lib/device/authenticator';
+import { waitUntil } from '@/test/support/waitUntil';
 
 jest.mock('expo-local-authentication', () => ({
   ...jest.requireActual('expo-local-authentication'),
   authenticateAsync: jest.fn(),
   getEnrolledLevelAsync: jest.fn(),
 }));
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  AppState.currentState = 'active';
+});
 
 it('is unavailable on a device without a passcode', async () => {
   getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.NONE);
@@ -25,4 +32,18 @@ it.each([
   authenticateAsync.mockResolvedValue(result);
 
   expect(await authenticator.authenticate('Unlock')).toBe(expectedResult);
+});
+
+it('holds the prompt until the app is in the foreground', async () => {
+  getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.SECRET);
+  authenticateAsync.mockResolvedValue({ success: true });
+  AppState.currentState = 'background';
+  const result = authenticator.authenticate('Unlock');
+  await waitUntil(() => AppState.addEventListener.mock.calls.length > 0);
+  const [[, onChange]] = AppState.addEventListener.mock.calls;
+  expect(authenticateAsync).not.toHaveBeenCalled();
+
+  onChange('active');
+
+  expect(await result).toBe('success');
 });
