@@ -5,11 +5,13 @@ const globals = require('globals');
 // A layer imports only itself and the layers after it.
 const LAYERS = [
   ['app'],
-  ['context/AppRoot.tsx'],
+  ['context/AppRoot.tsx', 'context/AppRouter.tsx'],
   ['components'],
   ['hooks'],
+  ['context/*Context.ts'],
   ['lib/store'],
-  ['lib/features'],
+  ['lib/navigation', 'lib/theme'],
+  ['lib/features', 'lib/i18n'],
   ['lib/database'],
   ['lib/services'],
 ];
@@ -38,29 +40,46 @@ const DEVICE_LIBRARIES = [
   'react-native-watch-connectivity',
 ];
 
+// The packages that run unchanged on Hermes, in a browser and in Node.
+const PLAIN_LIBRARIES = [
+  'async-mutex',
+  'base64-js',
+  'bcbp',
+  'fflate',
+  'image-dimensions',
+  'linkifyjs',
+  'mitt',
+  'punycode',
+  'unicode-segmenter',
+  'zod',
+];
+
+// A zone's `from` must be all globs or all plain paths, so each path has a zone of its own.
+function forbidImports(targets, sources) {
+  return sources.map((from) => ({ target: targets, from }));
+}
+
 const importZones = [
-  ...LAYERS.slice(1).map((layer, index) => ({
-    target: layer,
-    from: LAYERS.slice(0, index + 1).flat(),
-  })),
-  {
-    target: ['lib/features', 'lib/database', 'lib/services', 'lib/store'],
-    from: ['context', 'lib/theme'],
-  },
-  { target: ['index.ts', ...APP_DIRECTORIES], from: ['dev', 'test', 'bench'] },
-  {
-    target: ['app', 'components', 'context', 'hooks', 'dev', 'lib/!(device)/**'],
-    from: ['lib/device', 'modules'],
-  },
-  { target: ['lib/device'], from: ['app', 'components', 'context', 'hooks', 'lib/store'] },
+  ...LAYERS.flatMap((layer, index) => forbidImports(layer, LAYERS.slice(0, index).flat())),
+  ...forbidImports(['lib/store'], ['lib/theme']),
+  ...forbidImports(['index.ts', ...APP_DIRECTORIES], ['dev', 'test', 'bench']),
+  ...forbidImports(['dev'], ['test', 'bench']),
+  ...forbidImports(
+    ['app', 'components', 'context', 'hooks', 'dev', 'lib/!(device)/**'],
+    ['lib/device', 'modules'],
+  ),
+  ...forbidImports(
+    ['lib/device', 'modules'],
+    ['app', 'components', 'context', 'hooks', 'lib/store'],
+  ),
 ];
 
 const navigationPattern = { group: ['@react-navigation/*'], message: 'Import from expo-router.' };
 const devicePattern = { group: DEVICE_LIBRARIES, message: 'Only lib/device imports this library.' };
 const nodePattern = { group: ['node:*'], message: 'The phone has no Node modules.' };
-const reactPattern = {
-  regex: '^(react|react-.*|expo|expo-.*|@expo/.*)$',
-  message: 'This layer is plain TypeScript, without React or native modules.',
+const plainLayerPattern = {
+  regex: `^(?!\\.|@/|(${PLAIN_LIBRARIES.join('|')})(/|$))`,
+  message: 'This layer is plain TypeScript. It imports only the packages in PLAIN_LIBRARIES.',
 };
 
 function restrictImports(...patterns) {
@@ -140,12 +159,17 @@ module.exports = defineConfig([
             "BinaryExpression[left.property.name='OS'][right.value='web'], Property[key.name='web']",
           message: 'App code has no browser branch. The preview passes its own services in.',
         },
+        {
+          selector:
+            'JSXAttribute Literal[value=/^#[\\da-f]{3,8}$/i], Property[key.name=/color$/i] > Literal[value=/^#/]',
+          message: 'Use a color of lib/theme/palette.ts.',
+        },
       ],
     },
   },
   {
-    files: ['lib/{features,database,services}/**'],
-    rules: restrictImports(devicePattern, reactPattern),
+    files: ['lib/{features,i18n,database,services}/**'],
+    rules: restrictImports(plainLayerPattern),
   },
   { files: ['lib/device/**', 'modules/**/*.ts'], rules: restrictImports() },
   {
