@@ -6,4 +6,5 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-export const ToastContext = createContext<((toast: Toast) => void) | null>(null);
+/** Replaces the current toast. Null dismisses it. */
+export const ToastContext = createContext<((toast: Toast | null) => void) | null>(null);

@@ -2,6 +2,6 @@ import { ToastContext, type Toast } from '@/context/ToastContext';
 
 import { useRequiredContext } from './useRequiredContext';
 
-export function useShowToast(): (toast: Toast) => void {
+export function useShowToast(): (toast: Toast | null) => void {
   return useRequiredContext(ToastContext, 'ToastContext');
 }

@@ -1,14 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CardSegment } from '@/components/CardSegment';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
-import { usePalette } from '@/hooks/usePalette';
 import type { CountedCategory } from '@/lib/features/categories/category';
 import { categoryStrings } from '@/lib/i18n/categories';
 import { commonStrings } from '@/lib/i18n/common';
 import { getCategoryColor } from '@/lib/theme/categoryColor';
-import { RADIUS } from '@/lib/theme/metrics';
 
 interface CategoryRowProps {
   category: CountedCategory;
@@ -18,7 +17,6 @@ interface CategoryRowProps {
   onDelete: (category: CountedCategory) => void;
 }
 
-/** The rows of a virtualized list have no common parent, so each draws its part of the card. */
 export const CategoryRow = memo(function CategoryRow({
   category,
   isFirst,
@@ -26,16 +24,8 @@ export const CategoryRow = memo(function CategoryRow({
   onRename,
   onDelete,
 }: CategoryRowProps): ReactNode {
-  const palette = usePalette();
   return (
-    <View
-      style={[
-        styles.row,
-        { backgroundColor: palette.surface, borderColor: palette.border },
-        isFirst && styles.first,
-        isLast && styles.last,
-      ]}
-    >
+    <CardSegment isFirst={isFirst} isLast={isLast}>
       <Row
         label={category.name}
         description={commonStrings.documentCount(category.documentCount)}
@@ -58,13 +48,10 @@ export const CategoryRow = memo(function CategoryRow({
           </View>
         }
       />
-    </View>
+    </CardSegment>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { borderWidth: 1, borderTopWidth: 0 },
-  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   actions: { flexDirection: 'row', marginRight: -6 },
 });

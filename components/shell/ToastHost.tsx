@@ -13,6 +13,7 @@ import { GUTTER, RADIUS, SHADOWS } from '@/lib/theme/metrics';
 
 const CONFIRMATION_DURATION_MS = 2500;
 const ERROR_OR_ACTION_DURATION_MS = 6000;
+const HEADER_CLEARANCE = 64;
 const FOOTER_CLEARANCE = 84;
 
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
@@ -30,13 +31,18 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
     return () => clearTimeout(timer);
   }, [toast]);
 
+  const toastBar = toast && <ToastBar toast={toast} onDismiss={() => setToast(null)} />;
+  // An error is at the top, so that the button whose action failed stays visible for another try.
+  const isAtTop = toast?.tone === 'error';
+
   return (
     <ToastContext value={setToast}>
       {children}
+      <View style={[styles.anchor, { top: insets.top + HEADER_CLEARANCE }]}>
+        {isAtTop && toastBar}
+      </View>
       <View style={[styles.anchor, { bottom: insets.bottom + FOOTER_CLEARANCE }]}>
-        <KeyboardStickyView style={styles.passThrough}>
-          {toast && <ToastBar toast={toast} onDismiss={() => setToast(null)} />}
-        </KeyboardStickyView>
+        <KeyboardStickyView style={styles.passThrough}>{!isAtTop && toastBar}</KeyboardStickyView>
       </View>
     </ToastContext>
   );

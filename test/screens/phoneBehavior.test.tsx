@@ -52,6 +52,15 @@ it('announces a confirmation to the screen reader', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Document deleted');
 });
 
+it('dismisses a confirmation when a sheet opens', async () => {
+  await deleteFromLibrary();
+  await screen.findByText('Scan or import your first document');
+
+  await pressControl('Import');
+
+  expect(screen.queryByText('Document deleted')).toBeNull();
+});
+
 it('hides the screen behind a sheet from the screen reader', async () => {
   renderApp(services);
 

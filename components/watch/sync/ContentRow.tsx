@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { CardSegment } from '@/components/CardSegment';
 import { Row, ToggleRow } from '@/components/Row';
 import { useAction } from '@/hooks/useAction';
 import { usePalette } from '@/hooks/usePalette';
@@ -15,7 +16,6 @@ import type { WatchSelection } from '@/lib/features/watch/watchItem';
 import { MAX_TEXT_LENGTH } from '@/lib/features/watch/watchText';
 import { commonStrings } from '@/lib/i18n/common';
 import { watchStrings } from '@/lib/i18n/watch';
-import { RADIUS } from '@/lib/theme/metrics';
 
 import { CodeRow } from './CodeRow';
 
@@ -47,24 +47,15 @@ interface RowControlProps {
   onChange: (changes: SelectionChanges) => void;
 }
 
-/** Draws its part of the group's card, because a virtualized list has no common parent for it. */
 export function ContentRow({
   isFirst,
   isLast,
   ...controlProps
 }: RowControlProps & { isFirst: boolean; isLast: boolean }): ReactNode {
-  const palette = usePalette();
   return (
-    <View
-      style={[
-        styles.row,
-        { backgroundColor: palette.surface, borderColor: palette.border },
-        isFirst && styles.first,
-        isLast && styles.last,
-      ]}
-    >
+    <CardSegment isFirst={isFirst} isLast={isLast}>
       <RowControl {...controlProps} />
-    </View>
+    </CardSegment>
   );
 }
 
@@ -138,9 +129,3 @@ function CodeScanFailedRow({ documentId }: { documentId: string }): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { borderLeftWidth: 1, borderRightWidth: 1, borderBottomWidth: 1 },
-  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-});

@@ -80,6 +80,8 @@ test('multi-select', async ({ app, device, inspect, simulator }) => {
   await inspect('library-select-move-sheet', 'Move 2 documents');
   await simulator.holdToasts();
   await device.setState({ isStorageFull: true });
-  await app.tap('Home', 'radio');
+  await app.tap('New category…');
+  await app.getByRole('textbox', 'Name').fill('Taxes');
+  await app.tap('Add category');
   await inspect('library-storage-full-toast', 'Not enough storage');
 });
