@@ -1,5 +1,6 @@
 import { deleteTemporaryUri, readBlob } from '@/dev/engines/blobs';
 import { pdfRenderer } from '@/dev/engines/pdfRenderer';
+import { scaleSize } from '@/lib/features/pages/pageGeometry';
 
 /** Each is a PDF in dev/public/samples, written by dev/scripts/prepareSamples.ts. */
 export type SampleName =
@@ -24,7 +25,7 @@ export async function photographSample(name: SampleName): Promise<File[]> {
   for (let pageIndex = 0; pageIndex < result.pdf.pageCount; pageIndex++) {
     const { width, height } = await result.pdf.getPageSize(pageIndex);
     const scale = PHOTO_LONG_SIDE / Math.max(width, height);
-    const pixelSize = { width: Math.round(width * scale), height: Math.round(height * scale) };
+    const pixelSize = scaleSize({ width, height }, scale);
     const uri = await result.pdf.renderPage(pageIndex, pixelSize, 0.9);
     photos.push(new File([await readBlob(uri)], `${name}-${pageIndex + 1}.jpg`));
     deleteTemporaryUri(uri);

@@ -5,21 +5,12 @@ import { getDeviceState } from './deviceState';
 /** What the app asked of the services that have no visible effect in a browser. Tests read it. */
 export const deviceLog = {
   isBrightnessMaximized: false,
-  isAppSwitcherCoverEnabled: false,
-  authenticationCount: 0,
   diagnosticsEvents: [] as object[],
 };
 
 export const loggedServices = {
-  appSwitcherCover: {
-    setEnabled: async (isEnabled) => void (deviceLog.isAppSwitcherCoverEnabled = isEnabled),
-  },
-  authenticator: {
-    async authenticate() {
-      deviceLog.authenticationCount += 1;
-      return getDeviceState().authenticationResult;
-    },
-  },
+  appSwitcherCover: { setEnabled: async () => undefined },
+  authenticator: { authenticate: async () => getDeviceState().authenticationResult },
   diagnosticsSink: { send: async (event) => void deviceLog.diagnosticsEvents.push(event) },
   screenBrightness: {
     maximize: async () => void (deviceLog.isBrightnessMaximized = true),

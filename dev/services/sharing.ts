@@ -1,20 +1,13 @@
 import { createIncomingFile, createTemporaryUri, readBlob } from '@/dev/engines/blobs';
+import { createBufferedEmitter } from '@/lib/services/bufferedEmitter';
 import type { IncomingFile } from '@/lib/services/fileStore';
 import type { ShareReceiver, ShareSheet } from '@/lib/services/sharing';
 
-const listeners = new Set<(files: IncomingFile[]) => void>();
-const undeliveredShares: IncomingFile[][] = [];
-
-function deliverShares(): void {
-  if (listeners.size === 0) return;
-  for (const files of undeliveredShares.splice(0)) listeners.forEach((listener) => listener(files));
-}
+const shares = createBufferedEmitter<IncomingFile[]>();
 
 /** Hands `files` to the app as the system's share action does. */
 export function shareFiles(files: File[]): void {
-  if (files.length === 0) return;
-  undeliveredShares.push(files.map(createIncomingFile));
-  deliverShares();
+  if (files.length > 0) shares.emit(files.map(createIncomingFile));
 }
 
 /** Calls `onDrop` with the files that are dropped on this window. */
@@ -26,13 +19,7 @@ export function acceptDroppedFiles(onDrop: (files: File[]) => void): void {
   });
 }
 
-export const shareReceiver: ShareReceiver = {
-  subscribe(listener) {
-    listeners.add(listener);
-    deliverShares();
-    return () => listeners.delete(listener);
-  },
-};
+export const shareReceiver: ShareReceiver = { subscribe: shares.subscribe };
 
 /** Shares by download. */
 export const shareSheet: ShareSheet = {

@@ -13,7 +13,7 @@ async function openDriver(): Promise<SqlDriver> {
   const connection = new pool.OpfsSAHPoolDb('/library.db');
   // This VFS has no shared memory, so it supports WAL in exclusive mode only.
   connection.exec('PRAGMA locking_mode = EXCLUSIVE');
-  return createWasmSqlDriver(sqlite, connection);
+  return createWasmSqlDriver(connection);
 }
 
 const driverPromise = openDriver();

@@ -1,19 +1,16 @@
-import type { Database, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+import type { Database } from '@sqlite.org/sqlite-wasm';
 
 import type { SqlDriver, SqlValue } from '@/lib/services/sqlDriver';
 
 /** Wraps one sqlite-wasm connection. The preview's worker and the tests share it. */
-export function createWasmSqlDriver(sqlite: Sqlite3Static, connection: Database): SqlDriver {
+export function createWasmSqlDriver(connection: Database): SqlDriver {
   return {
     async execute(sql) {
       connection.exec(sql);
     },
     async run(sql, parameters = []) {
       connection.exec({ sql, bind: [...parameters] });
-      return {
-        changeCount: connection.changes(),
-        lastInsertRowId: Number(sqlite.capi.sqlite3_last_insert_rowid(connection)),
-      };
+      return { changeCount: connection.changes() };
     },
     async query<Row>(sql: string, parameters: readonly SqlValue[] = []) {
       const rows = connection.selectObjects(sql, [...parameters]);

@@ -1,5 +1,6 @@
 import { type PointerEvent, type ReactNode, useState } from 'react';
 
+import { clamp } from '@/lib/features/math/clamp';
 import type { WatchPage } from '@/lib/features/watch/messages';
 
 import styles from './watch.module.css';
@@ -7,10 +8,6 @@ import styles from './watch.module.css';
 const MAX_ZOOM = 5;
 const DOUBLE_TAP_ZOOM = 3;
 const ZOOM_PER_WHEEL_PIXEL = 0.004;
-
-function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 /** The mouse wheel stands in for the Digital Crown. */
 export function WatchPageView({ page, label }: { page: WatchPage; label: string }): ReactNode {

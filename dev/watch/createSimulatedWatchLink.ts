@@ -1,5 +1,6 @@
 import { createStore, get, set } from 'idb-keyval';
 
+import { readBlob } from '@/dev/engines/blobs';
 import { systemClock } from '@/lib/services/clock';
 import type { WatchLink } from '@/lib/services/watchLink';
 
@@ -9,9 +10,7 @@ import { WATCH_CHANNEL_NAME, type WatchChannelMessage } from './watchChannel';
 const DATA_KEY = 'data';
 
 async function readFile(uri: string): Promise<Uint8Array> {
-  const response = await fetch(uri);
-  if (!response.ok) throw new Error(`Reading ${uri} failed with status ${response.status}`);
-  return new Uint8Array(await response.arrayBuffer());
+  return new Uint8Array(await (await readBlob(uri)).arrayBuffer());
 }
 
 /**

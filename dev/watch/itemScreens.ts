@@ -1,4 +1,5 @@
 import type { UpsertMessage, WatchCode, WatchPage } from '@/lib/features/watch/messages';
+import { formatCount } from '@/lib/i18n/format';
 
 // The Swift twin of this file is targets/watch/Core/ItemPresentation.swift.
 
@@ -29,15 +30,11 @@ export function getScreenName(screen: ItemScreen): string {
   return screen.kind === 'text' ? 'Text' : 'Notes';
 }
 
-function describeCount(count: number, noun: string): string {
-  return count === 0 ? '' : `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 /** Returns the list row's second line, such as "1 code, 2 pages, text". */
 export function getItemSummary({ codes = [], pages, text, notes }: UpsertMessage): string {
   const parts = [
-    describeCount(codes.length, 'code'),
-    describeCount(pages.length, 'page'),
+    codes.length > 0 && formatCount(codes.length, 'code', 'codes'),
+    pages.length > 0 && formatCount(pages.length, 'page', 'pages'),
     text && 'text',
     notes && 'notes',
   ];

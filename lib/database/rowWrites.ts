@@ -2,7 +2,7 @@ import type { SqlValue } from '@/lib/services/sqlDriver';
 
 import type { Transaction } from './database';
 
-/** Column names mapped to values. The names are literals in our code, never user input. */
+/** Column names mapped to values. The names are literals in the source, never user input. */
 export type ColumnValues = { id: string } & Record<string, SqlValue>;
 
 export async function insertRow(
@@ -27,4 +27,17 @@ export async function updateRow(
     ...Object.values(columns),
     id,
   ]);
+}
+
+/** Deletes the document's rows in `table`, except `keptRows`. */
+export async function deleteRowsExcept(
+  transaction: Transaction,
+  table: 'pages' | 'codes',
+  documentId: string,
+  keptRows: readonly { id: string }[],
+): Promise<void> {
+  await transaction.run(
+    `DELETE FROM ${table} WHERE document_id = ? AND id NOT IN (SELECT value FROM json_each(?))`,
+    [documentId, JSON.stringify(keptRows.map(({ id }) => id))],
+  );
 }

@@ -1,7 +1,4 @@
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from '@/lib/services/geometry';
 
 /** Returns the clockwise angle in degrees of the line from `start` to `end`, in image pixels. */
 export function getLineAngle(start: Point, end: Point): number {

@@ -4,10 +4,9 @@ import { Platform } from 'react-native';
 
 import { isShareUrl } from '@/lib/navigation/shareUrl';
 import type { AppLifecycle } from '@/lib/services/appLifecycle';
+import { createBufferedEmitter } from '@/lib/services/bufferedEmitter';
 import type { IncomingFile } from '@/lib/services/fileStore';
 import type { ShareReceiver } from '@/lib/services/sharing';
-
-import { createBufferedEmitter } from './bufferedEmitter';
 
 /** Uses the library's native module, since its hook listens only while a component is mounted. */
 export function createShareReceiver(appLifecycle: AppLifecycle): ShareReceiver {

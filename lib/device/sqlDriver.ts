@@ -18,8 +18,8 @@ export function createSqlDriver(): SqlDriver {
   return {
     execute: async (sql) => getConnection().execAsync(sql),
     async run(sql, parameters = []) {
-      const { changes, lastInsertRowId } = await getConnection().runAsync(sql, [...parameters]);
-      return { changeCount: changes, lastInsertRowId };
+      const { changes } = await getConnection().runAsync(sql, [...parameters]);
+      return { changeCount: changes };
     },
     query: async <Row>(sql: string, parameters: readonly SqlValue[] = []) =>
       getConnection().getAllAsync<Row>(sql, [...parameters]),

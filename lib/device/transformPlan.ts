@@ -1,3 +1,4 @@
+import { clamp } from '@/lib/features/math/clamp';
 import type { Rectangle, Rotation, Size } from '@/lib/services/geometry';
 import type { ImageTransform } from '@/lib/services/imageProcessor';
 
@@ -58,7 +59,7 @@ export function scaleCrop(crop: Rectangle, source: Size, decoded: Size): Rectang
   return {
     x,
     y,
-    width: Math.max(1, Math.min(Math.round(crop.width * scaleX), decoded.width - x)),
-    height: Math.max(1, Math.min(Math.round(crop.height * scaleY), decoded.height - y)),
+    width: clamp(Math.round(crop.width * scaleX), 1, decoded.width - x),
+    height: clamp(Math.round(crop.height * scaleY), 1, decoded.height - y),
   };
 }

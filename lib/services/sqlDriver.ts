@@ -2,7 +2,6 @@ export type SqlValue = string | number | Uint8Array | null;
 
 export interface SqlRunResult {
   changeCount: number;
-  lastInsertRowId: number;
 }
 
 /** One SQLite connection with FTS5. It opens on first use, so any method can reject on open. */

@@ -64,7 +64,7 @@ export const GRADIENTS = {
 
 export type GradientName = keyof typeof GRADIENTS;
 
-/** Returns the six-digit hex `color` at `opacity`. The default is the design's 12% tint. */
+/** Returns the six-digit hex `color` at `opacity`. The default is the tint of icon tiles and badges. */
 export function getTint(color: string, opacity = 0.12): string {
   const alpha = Math.round(opacity * 255).toString(16);
   return `${color}${alpha.padStart(2, '0')}`;

@@ -29,5 +29,5 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
-/** Limits text in headers and footers, which do not scroll and would otherwise leave no room for the content. */
+/** Headers and footers do not scroll, so larger text there would leave no room for the content. */
 export const MAX_BAR_FONT_SCALE = 1.3;

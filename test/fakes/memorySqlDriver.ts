@@ -20,7 +20,7 @@ export async function createMemorySqlDriver() {
   const sqlite = await loadSqlite();
   const connection = new sqlite.oo1.DB(':memory:');
   return {
-    ...createWasmSqlDriver(sqlite, connection),
+    ...createWasmSqlDriver(connection),
     /** Returns every page of the database, free pages included. */
     exportBytes: (): Uint8Array => sqlite.capi.sqlite3_js_db_export(connection),
     close: () => connection.close(),

@@ -1,9 +1,9 @@
-import type { Size } from '@/lib/services/geometry';
+import type { Point, Size } from '@/lib/services/geometry';
 import type { RecognizedLine, TextRecognizer } from '@/lib/services/textRecognizer';
 import type { TextRecognizerModule, VisionLine } from '@/modules/text-recognizer';
 
 import { parseLanguageTag } from '../languageTag';
-import { getLineAngle, type Point } from '../lineAngle';
+import { getLineAngle } from '../lineAngle';
 
 function mapLine(line: VisionLine, imageSize: Size, language: string): RecognizedLine {
   const convertToPixels = ({ x, y }: Point): Point => ({

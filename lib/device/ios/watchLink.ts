@@ -11,9 +11,8 @@ import {
 
 import { transferMetadataSchema } from '@/lib/features/watch/messages';
 import type { AppLifecycle } from '@/lib/services/appLifecycle';
+import { createBufferedEmitter } from '@/lib/services/bufferedEmitter';
 import type { WatchLink, WatchLinkEvent, WatchState } from '@/lib/services/watchLink';
-
-import { createBufferedEmitter } from '../bufferedEmitter';
 
 const TRANSFER_EVENT_TYPES = {
   started: 'transferProgressed',

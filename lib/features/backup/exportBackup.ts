@@ -1,3 +1,4 @@
+import { queryIds } from '@/lib/database/queryIds';
 import { listCategories } from '@/lib/features/categories/categoryRows';
 import { StorageFullError } from '@/lib/features/errors/storageFull';
 import type { Dependencies } from '@/lib/features/runtime/dependencies';
@@ -23,11 +24,11 @@ async function writeLibrary(
 ): Promise<void> {
   const { database, fileStore, clock } = dependencies;
   const categories = await listCategories(database);
-  const rows = await database.query<{ id: string }>('SELECT id FROM documents ORDER BY row_id');
+  const documentIds = await queryIds(database, 'SELECT id FROM documents ORDER BY row_id');
   let documentCount = 0;
 
-  for (const [documentIndex, { id }] of rows.entries()) {
-    await checkpoint('packing', documentIndex / rows.length);
+  for (const [documentIndex, id] of documentIds.entries()) {
+    await checkpoint('packing', documentIndex / documentIds.length);
     const record = await readDocumentRecord(dependencies, id);
     if (!record) continue;
 
@@ -38,7 +39,7 @@ async function writeLibrary(
 
     const files = Object.entries(record.fileNames);
     for (const [fileIndex, [path, fileName]] of files.entries()) {
-      const fraction = (documentIndex + fileIndex / files.length) / rows.length;
+      const fraction = (documentIndex + fileIndex / files.length) / documentIds.length;
       const reader = await fileStore.openReader(path);
       try {
         await zip.addFile(directory + fileName, reader, () => checkpoint('packing', fraction));

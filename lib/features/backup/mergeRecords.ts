@@ -1,14 +1,15 @@
-import type { SqlReader, Transaction } from '@/lib/database/database';
+import type { Transaction } from '@/lib/database/database';
+import { deleteRowsExcept } from '@/lib/database/rowWrites';
 import { insertCode, listCodes, replaceCode } from '@/lib/features/codes/codeRows';
 import { getCategoryNameKey } from '@/lib/features/categories/category';
 import { insertCategory, listCategories } from '@/lib/features/categories/categoryRows';
 import type { LibraryDocument } from '@/lib/features/documents/document';
+import { listDocumentPaths } from '@/lib/features/documents/documentPaths';
 import {
   getDocument,
   insertDocument,
   replaceDocument,
 } from '@/lib/features/documents/documentRows';
-import { listPagePaths } from '@/lib/features/drafts/draftPaths';
 import { insertPage, listPageImages, replacePage } from '@/lib/features/pages/pageRows';
 import { indexDocumentInfo, indexPage } from '@/lib/features/search/searchIndex';
 
@@ -27,11 +28,11 @@ export async function mergeCategories(
 
   const categoryIds = new Map<string, string>();
   for (const category of archivedCategories) {
-    const namesakeId = idsByNameKey.get(getCategoryNameKey(category.name));
+    const sameNameId = idsByNameKey.get(getCategoryNameKey(category.name));
     // A stored id under another name is the same category, renamed since the backup.
-    if (namesakeId === undefined && !storedIds.has(category.id))
+    if (sameNameId === undefined && !storedIds.has(category.id))
       await insertCategory(transaction, category);
-    categoryIds.set(category.id, namesakeId ?? category.id);
+    categoryIds.set(category.id, sameNameId ?? category.id);
   }
   return categoryIds;
 }
@@ -41,18 +42,6 @@ export function isNewerThanStored(
   storedDocument: LibraryDocument | null,
 ): boolean {
   return storedDocument === null || record.updatedAt > storedDocument.updatedAt;
-}
-
-async function deleteRowsExcept(
-  transaction: Transaction,
-  table: 'pages' | 'codes',
-  documentId: string,
-  keptRows: readonly { id: string }[],
-): Promise<void> {
-  await transaction.run(
-    `DELETE FROM ${table} WHERE document_id = ? AND id NOT IN (SELECT value FROM json_each(?))`,
-    [documentId, JSON.stringify(keptRows.map(({ id }) => id))],
-  );
 }
 
 async function mergePages(
@@ -81,16 +70,6 @@ async function mergePages(
     }
     await indexPage(transaction, page.id);
   }
-}
-
-/** Lists the source files and derived directories of the library's copy of a document. */
-export async function listDocumentPaths(
-  reader: SqlReader,
-  document: LibraryDocument | null,
-): Promise<string[]> {
-  if (!document) return [];
-  const pagePaths = (await listPageImages(reader, document.id)).flatMap(listPagePaths);
-  return document.originalPath === null ? pagePaths : [...pagePaths, document.originalPath];
 }
 
 export interface DocumentMerge {

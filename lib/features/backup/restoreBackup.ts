@@ -1,3 +1,4 @@
+import { listDocumentPaths } from '@/lib/features/documents/documentPaths';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import { StorageFullError } from '@/lib/features/errors/storageFull';
 import type { Dependencies } from '@/lib/features/runtime/dependencies';
@@ -10,7 +11,6 @@ import { DOCUMENT_FILE_NAME } from './backupFormat';
 import { createCheckpoint, type BackupOptions, type Checkpoint } from './backupProgress';
 import {
   isNewerThanStored,
-  listDocumentPaths,
   mergeCategories,
   mergeDocument,
   type DocumentMerge,

@@ -1,4 +1,5 @@
 import type { SqlReader } from '@/lib/database/database';
+import { queryIds } from '@/lib/database/queryIds';
 import type { Dependencies } from '@/lib/features/runtime/dependencies';
 import { indexDocumentsInfo } from '@/lib/features/search/searchIndex';
 import { commonStrings } from '@/lib/i18n/common';
@@ -25,12 +26,8 @@ async function assertNameIsAvailable(
   }
 }
 
-async function listDocumentIds(reader: SqlReader, categoryId: string): Promise<string[]> {
-  const rows = await reader.query<{ id: string }>(
-    'SELECT id FROM documents WHERE category_id = ?',
-    [categoryId],
-  );
-  return rows.map((row) => row.id);
+function listCategoryDocumentIds(reader: SqlReader, categoryId: string): Promise<string[]> {
+  return queryIds(reader, 'SELECT id FROM documents WHERE category_id = ?', [categoryId]);
 }
 
 /** Rejects with `DuplicateCategoryError` if `name` is taken. */
@@ -71,7 +68,7 @@ export async function renameCategory(
       getCategoryNameKey(name),
       categoryId,
     ]);
-    await indexDocumentsInfo(transaction, await listDocumentIds(transaction, categoryId));
+    await indexDocumentsInfo(transaction, await listCategoryDocumentIds(transaction, categoryId));
   });
   events.emit('categoriesChanged');
 }
@@ -82,7 +79,7 @@ export async function deleteCategory(
   categoryId: string,
 ): Promise<void> {
   await database.runTransaction(async (transaction) => {
-    const documentIds = await listDocumentIds(transaction, categoryId);
+    const documentIds = await listCategoryDocumentIds(transaction, categoryId);
     await transaction.run('DELETE FROM categories WHERE id = ?', [categoryId]);
     await indexDocumentsInfo(transaction, documentIds);
   });

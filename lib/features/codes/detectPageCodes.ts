@@ -1,6 +1,7 @@
 import { fromByteArray } from 'base64-js';
 
 import { parseWebUrl } from '@/lib/features/links/parseWebUrl';
+import { clamp } from '@/lib/features/math/clamp';
 import type { Page } from '@/lib/features/pages/page';
 import { getEditedSize } from '@/lib/features/pages/pageGeometry';
 import {
@@ -49,15 +50,11 @@ function isFalsePositive(code: FoundCode, codes: readonly FoundCode[]): boolean 
   );
 }
 
-function clampFraction(fraction: number): number {
-  return Math.min(1, Math.max(0, fraction));
-}
-
 function toFoundCode({ payloadBytes, bounds, ...fields }: CodeDetection, size: Size): FoundCode {
-  const x = clampFraction(bounds.x / size.width);
-  const y = clampFraction(bounds.y / size.height);
-  const width = clampFraction((bounds.x + bounds.width) / size.width) - x;
-  const height = clampFraction((bounds.y + bounds.height) / size.height) - y;
+  const x = clamp(bounds.x / size.width, 0, 1);
+  const y = clamp(bounds.y / size.height, 0, 1);
+  const width = clamp((bounds.x + bounds.width) / size.width, 0, 1) - x;
+  const height = clamp((bounds.y + bounds.height) / size.height, 0, 1) - y;
   return {
     ...fields,
     payloadBase64: payloadBytes && fromByteArray(payloadBytes),

@@ -1,12 +1,7 @@
 import type { CodeDetection, CodeFormat } from '@/lib/services/codeDetector';
-import type { Rectangle } from '@/lib/services/geometry';
+import type { Point, Rectangle } from '@/lib/services/geometry';
 
 import { parseEciMarkers } from './eciMarkers';
-
-interface Point {
-  x: number;
-  y: number;
-}
 
 /** The fields of a zxing-cpp result that the app reads. A zxing-wasm `ReadResult` has them all. */
 export interface ZxingResult {

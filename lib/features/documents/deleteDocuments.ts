@@ -1,6 +1,6 @@
 import type { Transaction } from '@/lib/database/database';
 import { isStorageFullError } from '@/lib/features/errors/storageFull';
-import { getDerivedDirectory } from '@/lib/features/pages/pageFiles';
+import { listPagePaths } from '@/lib/features/pages/pageFiles';
 import type { Dependencies } from '@/lib/features/runtime/dependencies';
 import { runBulkDelete } from '@/lib/features/search/searchIndex';
 import { EXPORTS_DIRECTORY } from '@/lib/features/storage/directories';
@@ -39,7 +39,7 @@ async function deleteDocumentRows(
   await (isBulkDelete ? runBulkDelete(transaction, deleteRows) : deleteRows());
 
   return pages
-    .flatMap((page) => [page.sourcePath, page.originalPath, getDerivedDirectory(page.id)])
+    .flatMap((page) => [...listPagePaths(page), page.originalPath])
     .filter((path) => path !== null);
 }
 

@@ -1,13 +1,10 @@
+import { clamp } from '@/lib/features/math/clamp';
 import type { Rectangle, Size } from '@/lib/services/geometry';
 
 export type CropEdge = 'left' | 'top' | 'right' | 'bottom';
 
 /** The smallest crop, as a fraction of the image's shorter side. */
 const MIN_SIDE_FRACTION = 0.1;
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
 
 export function getFullCrop(imageSize: Size): Rectangle {
   return { x: 0, y: 0, ...imageSize };

@@ -1,13 +1,13 @@
 import type { Transaction } from '@/lib/database/database';
 import type { PageImage } from '@/lib/features/pages/page';
-import { getDerivedDirectory } from '@/lib/features/pages/pageFiles';
+import { getDerivedDirectory, listPagePaths } from '@/lib/features/pages/pageFiles';
 import { getEditKey } from '@/lib/features/pages/pageGeometry';
 import { listPageImages } from '@/lib/features/pages/pageRows';
 import type { Dependencies } from '@/lib/features/runtime/dependencies';
 import { deleteUnreferencedFiles } from '@/lib/features/storage/unreferencedFiles';
 
 import type { Draft } from './draft';
-import { listDraftPaths, listPagePaths } from './draftPaths';
+import { listDraftPaths } from './draftPaths';
 import { deleteDraftFileRows, deleteDraftRows } from './draftRows';
 
 export type CleanupDependencies = Dependencies<'database' | 'fileStore' | 'storageMutex'>;

@@ -1,5 +1,5 @@
 import type { SqlReader } from '@/lib/database/database';
-import { getDerivedDirectory } from '@/lib/features/pages/pageFiles';
+import { listPagePaths } from '@/lib/features/pages/pageFiles';
 
 /** Lists the source files and derived directories that any stored draft refers to. */
 export async function listDraftPaths(reader: SqlReader): Promise<string[]> {
@@ -8,8 +8,4 @@ export async function listDraftPaths(reader: SqlReader): Promise<string[]> {
     `SELECT id, page_json ->> '$.sourcePath' AS sourcePath FROM draft_pages`,
   );
   return [...files.map((file) => file.path), ...pages.flatMap(listPagePaths)];
-}
-
-export function listPagePaths(page: { id: string; sourcePath: string }): string[] {
-  return [page.sourcePath, getDerivedDirectory(page.id)];
 }

@@ -1,5 +1,7 @@
 import type { Transaction } from '@/lib/database/database';
+import { deleteRowsExcept } from '@/lib/database/rowWrites';
 import type { LibraryDocument } from '@/lib/features/documents/document';
+import { listDocumentPaths } from '@/lib/features/documents/documentPaths';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import type { PageImage } from '@/lib/features/pages/page';
 import { getEditKey } from '@/lib/features/pages/pageGeometry';
@@ -15,7 +17,6 @@ import {
   type Draft,
 } from './draft';
 import { commitAndCleanUp, deleteStaleVariants } from './draftCleanup';
-import { listPagePaths } from './draftPaths';
 import { deleteDraftRows } from './draftRows';
 import { assertSavable, insertDraftPage } from './savedPages';
 import type { SaveDependencies } from './saveDraft';
@@ -45,10 +46,7 @@ async function writePages(
   draft: Draft,
   savedPages: readonly PageImage[],
 ): Promise<void> {
-  await transaction.run(
-    'DELETE FROM pages WHERE document_id = ? AND id NOT IN (SELECT value FROM json_each(?))',
-    [documentId, JSON.stringify(draft.pages.map((page) => page.id))],
-  );
+  await deleteRowsExcept(transaction, 'pages', documentId, draft.pages);
   const savedPagesById = new Map(savedPages.map((page) => [page.id, page]));
   for (const [orderIndex, page] of draft.pages.entries()) {
     const savedPage = savedPagesById.get(page.id);
@@ -94,23 +92,23 @@ async function writeDocument(
 export async function savePageEdits(dependencies: SaveDependencies, draft: Draft): Promise<void> {
   assertSavable(draft);
   await deleteStaleVariants(dependencies, draft.pages);
-  const { document, savedPages } = await commitAndCleanUp(dependencies, async (transaction) => {
-    const document = draft.documentId && (await getDocument(transaction, draft.documentId));
-    if (!document) throw new DocumentDeletedError(draft.documentId);
-    const savedPages = await listPageImages(transaction, document.id);
-    const mergedDraft = appendUnseenPages(draft, savedPages);
-    if (getPagesKey(savedPages) !== getPagesKey(mergedDraft.pages)) {
-      await writePages(transaction, document.id, mergedDraft, savedPages);
-      await writeDocument(transaction, document, mergedDraft, dependencies.clock.getTime());
-    }
-    await deleteDraftRows(transaction, draft.id);
-    return { document, savedPages };
-  });
+  const { documentId, previousPaths } = await commitAndCleanUp(
+    dependencies,
+    async (transaction) => {
+      const document = draft.documentId && (await getDocument(transaction, draft.documentId));
+      if (!document) throw new DocumentDeletedError(draft.documentId);
+      const previousPaths = await listDocumentPaths(transaction, document);
+      const savedPages = await listPageImages(transaction, document.id);
+      const mergedDraft = appendUnseenPages(draft, savedPages);
+      if (getPagesKey(savedPages) !== getPagesKey(mergedDraft.pages)) {
+        await writePages(transaction, document.id, mergedDraft, savedPages);
+        await writeDocument(transaction, document, mergedDraft, dependencies.clock.getTime());
+      }
+      await deleteDraftRows(transaction, draft.id);
+      return { documentId: document.id, previousPaths };
+    },
+  );
 
-  dependencies.events.emit('documentsChanged', { documentIds: [document.id] });
-  const originalPaths = document.originalPath === null ? [] : [document.originalPath];
-  await deleteUnreferencedFiles(dependencies, [
-    ...savedPages.flatMap(listPagePaths),
-    ...originalPaths,
-  ]);
+  dependencies.events.emit('documentsChanged', { documentIds: [documentId] });
+  await deleteUnreferencedFiles(dependencies, previousPaths);
 }

@@ -5,10 +5,9 @@ import {
   type DraftPage,
 } from '@/lib/features/drafts/draft';
 import { discardDraftFiles } from '@/lib/features/drafts/draftCleanup';
-import { listPagePaths } from '@/lib/features/drafts/draftPaths';
 import { insertImportedPage } from '@/lib/features/drafts/draftRows';
 import { isStorageFullError } from '@/lib/features/errors/storageFull';
-import { ensureVariant } from '@/lib/features/pages/pageFiles';
+import { ensureVariant, listPagePaths } from '@/lib/features/pages/pageFiles';
 import { SOURCES_DIRECTORY } from '@/lib/features/storage/directories';
 import { deleteUnreferencedFiles } from '@/lib/features/storage/unreferencedFiles';
 

@@ -1,4 +1,5 @@
 import type { SqlReader } from '@/lib/database/database';
+import { queryIds } from '@/lib/database/queryIds';
 import { parseQuery } from '@/lib/features/search/parseQuery';
 import {
   searchDocuments,
@@ -50,13 +51,14 @@ export async function listDocumentIds(
   if (isSearchView(view)) return searchDocuments(reader, view, range);
 
   const condition = buildFilterCondition(view.filter);
-  const rows = await reader.query<{ id: string }>(
+  const documentIds = await queryIds(
+    reader,
     `SELECT id FROM documents WHERE ${condition.sql}
      ORDER BY ${ORDER_CLAUSES[view.sort]} LIMIT ? OFFSET ?`,
     [...condition.parameters, range.limit, range.offset],
   );
   return {
-    documentIds: rows.map((row) => row.id),
+    documentIds,
     totalCount: await getDocumentCount(reader, view.filter),
   };
 }

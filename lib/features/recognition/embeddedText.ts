@@ -1,7 +1,7 @@
 import type { Page } from '@/lib/features/pages/page';
 import { isPunctuation, listTokenValues } from '@/lib/features/search/tokens';
 
-import type { PageText } from './recognitionSteps';
+import type { RecognizedText } from './recognitionSteps';
 import { countAlphanumerics, countWords } from './words';
 
 // Fewer words are often a stamp or a footer that was added to a scanned page.
@@ -37,7 +37,7 @@ function getReadableText({ embeddedText, crop }: Page): string {
 }
 
 /** Returns the page's embedded PDF text, or null if the page needs OCR. */
-export function getUsableEmbeddedText(page: Page): PageText | null {
+export function getUsableEmbeddedText(page: Page): RecognizedText | null {
   const ocrText = getReadableText(page);
   return countWords(ocrText) >= MIN_WORD_COUNT ? { ocrText, ocrLanguage: null } : null;
 }

@@ -2,11 +2,11 @@ import type { Transaction } from '@/lib/database/database';
 import { detectPageCodes } from '@/lib/features/codes/detectPageCodes';
 import { storePageCodes } from '@/lib/features/codes/storePageCodes';
 import { getPage } from '@/lib/features/pages/pageRows';
+import { createBackgroundLoop, type ShouldContinue } from '@/lib/features/runtime/backgroundLoop';
 import type { Dependencies } from '@/lib/features/runtime/dependencies';
 import type { Worker } from '@/lib/features/runtime/worker';
 import { indexPage } from '@/lib/features/search/searchIndex';
 
-import { createBackgroundLoop, type ShouldContinue } from './backgroundLoop';
 import { getUsableEmbeddedText } from './embeddedText';
 import {
   claimNextStep,

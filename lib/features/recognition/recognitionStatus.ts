@@ -25,6 +25,15 @@ interface StepSummary {
   failedPageCount: number;
 }
 
+/** True while a page's or a document's step has neither succeeded nor failed. */
+export function isOutstanding(status: RecognitionStatus | undefined): boolean {
+  return status === 'pending' || status === 'running';
+}
+
+export function isRecognizing({ ocrStatus, codeScanStatus }: RecognitionSummary): boolean {
+  return isOutstanding(ocrStatus) || isOutstanding(codeScanStatus);
+}
+
 function countPages(groups: readonly StatusGroup[]): number {
   return groups.reduce((sum, group) => sum + group.pageCount, 0);
 }

@@ -1,4 +1,5 @@
 import type { Database, SqlReader, Transaction } from '@/lib/database/database';
+import { queryIds } from '@/lib/database/queryIds';
 import type { Page, RecognitionStatus } from '@/lib/features/pages/page';
 import { getEditKey } from '@/lib/features/pages/pageGeometry';
 import { getPage } from '@/lib/features/pages/pageRows';
@@ -13,7 +14,7 @@ export const STATUS_COLUMNS: Record<RecognitionStep, string> = {
 // Codes come first: sending a ticket to the watch waits for them.
 const STEP_ORDER: readonly RecognitionStep[] = ['codeScan', 'ocr'];
 
-export type PageText = Pick<Page, 'ocrText' | 'ocrLanguage'>;
+export type RecognizedText = Pick<Page, 'ocrText' | 'ocrLanguage'>;
 
 export interface PageStep {
   page: Page;
@@ -29,24 +30,24 @@ function getOutstandingCondition(step: RecognitionStep): string {
 }
 
 /** Lists the shortest documents first, so that a ticket does not wait for a manual. */
-export async function listOutstandingDocumentIds(reader: SqlReader): Promise<string[]> {
-  const rows = await reader.query<{ id: string }>(
+export function listOutstandingDocumentIds(reader: SqlReader): Promise<string[]> {
+  return queryIds(
+    reader,
     `SELECT id FROM documents WHERE id IN (
        SELECT document_id FROM pages WHERE ${getOutstandingCondition('codeScan')}
        UNION ALL
        SELECT document_id FROM pages WHERE ${getOutstandingCondition('ocr')}
      ) ORDER BY page_count, updated_at DESC`,
   );
-  return rows.map((row) => row.id);
 }
 
 /** Lists the pages whose text may be available without OCR. */
-export async function listOutstandingPdfPageIds(reader: SqlReader): Promise<string[]> {
-  const rows = await reader.query<{ id: string }>(
+export function listOutstandingPdfPageIds(reader: SqlReader): Promise<string[]> {
+  return queryIds(
+    reader,
     `SELECT id FROM pages WHERE ${getOutstandingCondition('ocr')} AND embedded_text <> ''
      ORDER BY document_id, order_index`,
   );
-  return rows.map((row) => row.id);
 }
 
 export async function setStepStatus(
@@ -90,7 +91,7 @@ export async function isStepCurrent(reader: SqlReader, { page, step }: PageStep)
 export async function storePageText(
   transaction: Transaction,
   pageId: string,
-  { ocrText, ocrLanguage }: PageText,
+  { ocrText, ocrLanguage }: RecognizedText,
 ): Promise<void> {
   await transaction.run('UPDATE pages SET ocr_text = ?, ocr_language = ? WHERE id = ?', [
     ocrText,

@@ -9,7 +9,7 @@ import { withEngineImage, type EngineImageDependencies } from './engineImage';
 import { getCenterY, isUpright } from './lineGeometry';
 import { splitIntoStrips } from './strips';
 import { arrangeText } from './readingOrder';
-import type { PageText } from './recognitionSteps';
+import type { RecognizedText } from './recognitionSteps';
 import { countAlphanumerics } from './words';
 
 type TextDependencies = EngineImageDependencies & Dependencies<'textRecognizer'>;
@@ -86,7 +86,7 @@ function getMajorityLanguage(lines: readonly RecognizedLine[]): string | null {
 export async function recognizePageText(
   dependencies: TextDependencies,
   page: Page,
-): Promise<PageText> {
+): Promise<RecognizedText> {
   let bestLines = await recognizeLines(dependencies, page);
   for (const rotation of listOtherRotations(bestLines)) {
     if (readsAsUpright(bestLines)) break;

@@ -1,3 +1,5 @@
+import type { Point } from '@/lib/services/geometry';
+
 import {
   getCenterX,
   getCenterY,
@@ -16,11 +18,6 @@ const ALIGNMENT_TOLERANCE = 0.4;
 // therefore align clearly more.
 const MIN_SCORE_GAIN = 1.15;
 
-interface CenterOffset {
-  x: number;
-  y: number;
-}
-
 /** The bounds of a sloped line grow in height with its width, which limits the possible slope. */
 function getSlopeLimit(lines: readonly TextLine[]): number {
   const ratios = lines.map(({ bounds }) => bounds.height / bounds.width);
@@ -28,8 +25,8 @@ function getSlopeLimit(lines: readonly TextLine[]): number {
 }
 
 /** Lists the offsets between side-by-side lines that some slope could put in one row. */
-function listCenterOffsets(lines: readonly TextLine[], slopeLimit: number): CenterOffset[] {
-  const offsets: CenterOffset[] = [];
+function listCenterOffsets(lines: readonly TextLine[], slopeLimit: number): Point[] {
+  const offsets: Point[] = [];
   for (const { bounds: left } of lines) {
     for (const { bounds: right } of lines) {
       if (right.x < getRight(left)) continue;
@@ -52,7 +49,10 @@ function estimateSlope(lines: readonly TextLine[]): number {
   const offsets = listCenterOffsets(lines, slopeLimit);
   const tolerance = ALIGNMENT_TOLERANCE * getMedianHeight(lines);
   const getScore = (slope: number): number =>
-    offsets.reduce((sum, { x, y }) => sum + Math.max(0, 1 - Math.abs(y - slope * x) / tolerance), 0);
+    offsets.reduce(
+      (sum, { x, y }) => sum + Math.max(0, 1 - Math.abs(y - slope * x) / tolerance),
+      0,
+    );
 
   let best = { slope: 0, score: MIN_SCORE_GAIN * getScore(0) };
   for (let magnitude = SLOPE_STEP; magnitude <= slopeLimit; magnitude += SLOPE_STEP) {

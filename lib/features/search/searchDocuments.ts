@@ -1,4 +1,5 @@
 import type { SqlReader } from '@/lib/database/database';
+import { queryIds } from '@/lib/database/queryIds';
 import { buildFilterCondition, type LibraryFilter } from '@/lib/features/library/libraryFilter';
 import type { SqlValue } from '@/lib/services/sqlDriver';
 
@@ -84,10 +85,11 @@ export async function searchDocuments(
 
   const matchingRowIds = await listMatchingRowIds(reader, expressions, filter);
   const rankedRowIds = await rankByTitle(reader, matchingRowIds, expressions);
-  const rows = await reader.query<{ id: string }>(
+  const documentIds = await queryIds(
+    reader,
     `SELECT documents.id FROM json_each(?) AS row_ids
      CROSS JOIN documents ON row_id = row_ids.value ORDER BY row_ids.key`,
     [JSON.stringify(rankedRowIds.slice(offset, offset + limit))],
   );
-  return { documentIds: rows.map((row) => row.id), totalCount: rankedRowIds.length };
+  return { documentIds, totalCount: rankedRowIds.length };
 }

@@ -1,9 +1,10 @@
 import type { SqlReader } from '@/lib/database/database';
-import { getRecognitionSummary } from '@/lib/features/recognition/recognitionStatus';
+import { queryIds } from '@/lib/database/queryIds';
+import { getRecognitionSummary, isRecognizing } from '@/lib/features/recognition/recognitionStatus';
+import type { BackgroundTasks } from '@/lib/features/runtime/backgroundTasks';
 import type { Dependencies } from '@/lib/features/runtime/dependencies';
 import type { LibraryEventMap } from '@/lib/features/runtime/libraryEvents';
 
-import type { BackgroundTasks } from './backgroundTasks';
 import type { SyncEvent } from './syncState';
 import type { SyncStore } from './syncStore';
 import { getFingerprint, readWatchContent } from './watchContent';
@@ -11,9 +12,8 @@ import { getFingerprint, readWatchContent } from './watchContent';
 /** While a document is being recognized, its item is sent again at most once in this interval. */
 export const RECOGNITION_RESYNC_INTERVAL_MS = 60_000;
 
-async function listSyncedDocumentIds(reader: SqlReader): Promise<string[]> {
-  const rows = await reader.query<{ id: string }>('SELECT document_id AS id FROM watch_items');
-  return rows.map((row) => row.id);
+function listSyncedDocumentIds(reader: SqlReader): Promise<string[]> {
+  return queryIds(reader, 'SELECT document_id AS id FROM watch_items');
 }
 
 /** Compares here, because a dispatch reads every item and most checks find no change. */
@@ -27,12 +27,6 @@ async function findContentChange(reader: SqlReader, documentId: string): Promise
     [itemId, fingerprint],
   );
   return matchingRows.length === 0 ? { type: 'contentRead', itemId, fingerprint } : null;
-}
-
-async function isRecognizing(reader: SqlReader, documentId: string): Promise<boolean> {
-  const summary = await getRecognitionSummary(reader, documentId);
-  const { pageCount, ocrFinishedPageCount, codeScanFinishedPageCount } = summary;
-  return Math.min(ocrFinishedPageCount, codeScanFinishedPageCount) < pageCount;
 }
 
 /**
@@ -70,7 +64,8 @@ export function observeContent(
 
   async function checkRecognizedDocument(documentId: string): Promise<void> {
     if (!(await listSyncedDocumentIds(database)).includes(documentId)) return;
-    if (!(await isRecognizing(database, documentId))) return checkDocument(documentId);
+    const summary = await getRecognitionSummary(database, documentId);
+    if (!isRecognizing(summary)) return checkDocument(documentId);
     if (!isObserving || timerCancelsByDocumentId.has(documentId)) return;
     const cancelTimer = clock.schedule(
       () => tasks.add(checkDocument(documentId)),

@@ -7,6 +7,7 @@ import type { PageImage } from '@/lib/features/pages/page';
 import { listPageImages } from '@/lib/features/pages/pageRows';
 import {
   getRecognitionSummary,
+  isOutstanding,
   type RecognitionSummary,
 } from '@/lib/features/recognition/recognitionStatus';
 
@@ -66,5 +67,5 @@ export async function getSyncOptions(
 }
 
 export function isFindingCodes({ recognition }: SyncOptions): boolean {
-  return recognition.codeScanFinishedPageCount < recognition.pageCount;
+  return isOutstanding(recognition.codeScanStatus);
 }

@@ -1,4 +1,5 @@
 import type { SqlReader, Transaction } from '@/lib/database/database';
+import { queryIds } from '@/lib/database/queryIds';
 import type { TransferMetadata } from '@/lib/services/watchLink';
 
 import type { StoredSyncState, SyncItem } from './syncState';
@@ -80,9 +81,8 @@ async function updateSyncItem(transaction: Transaction, item: SyncItem): Promise
   );
 }
 
-export async function listRemovedItemIds(reader: SqlReader): Promise<string[]> {
-  const rows = await reader.query<{ id: string }>('SELECT item_id AS id FROM watch_removals');
-  return rows.map((row) => row.id);
+export function listRemovedItemIds(reader: SqlReader): Promise<string[]> {
+  return queryIds(reader, 'SELECT item_id AS id FROM watch_removals');
 }
 
 export async function deleteRemovals(

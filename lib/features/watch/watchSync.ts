@@ -1,11 +1,11 @@
 import { Mutex } from 'async-mutex';
 import mitt from 'mitt';
 
+import { createBackgroundTasks } from '@/lib/features/runtime/backgroundTasks';
 import type { Dependencies } from '@/lib/features/runtime/dependencies';
 import type { Worker } from '@/lib/features/runtime/worker';
 import type { WatchLinkEvent, WatchState } from '@/lib/services/watchLink';
 
-import { createBackgroundTasks } from './backgroundTasks';
 import { observeContent } from './contentObserver';
 import { mapLinkEvent } from './linkEvents';
 import { filterDrawableCodes } from './selection';

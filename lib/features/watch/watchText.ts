@@ -7,12 +7,12 @@ export const MAX_TEXT_LENGTH = 20_000;
 
 export const PAGE_SEPARATOR = '\n\n';
 
-interface PageText {
+interface SelectablePageText {
   text: string;
   isSelected: boolean;
 }
 
-function joinPages(pages: readonly PageText[]): string {
+function joinPages(pages: readonly SelectablePageText[]): string {
   return pages
     .map((page) => joinWrappedLines(page.text))
     .filter((text) => text !== '')
@@ -33,7 +33,7 @@ function capText(text: string): string {
 }
 
 /** Returns the document's text in page order or, over the cap, with the selected pages first. */
-export function composeWatchText(pages: readonly PageText[]): string {
+export function composeWatchText(pages: readonly SelectablePageText[]): string {
   const text = joinPages(pages);
   if (capText(text) === text) return text;
   const selectedPages = pages.filter((page) => page.isSelected);

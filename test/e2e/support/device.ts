@@ -27,13 +27,9 @@ export class Device {
     return this.page.evaluate((newState) => window.preview.setLifecycleState(newState), state);
   }
 
-  /** Brightness, the app switcher cover, authentications and diagnostics events since launch. */
+  /** The brightness, and the diagnostics events since launch. */
   getLog() {
     return this.page.evaluate(() => window.preview.deviceLog);
-  }
-
-  readClipboard() {
-    return this.page.evaluate(() => navigator.clipboard.readText());
   }
 
   /** Sends `files` to the app through the system's share action. */

@@ -30,7 +30,6 @@ export async function openWatch(phonePage: Page) {
     openItem: (title: string) => items.filter({ hasText: title }).click(),
     showNextScreen: () => nextButton.click(),
     goBack: () => screen.getByRole('button', { name: 'Back' }).click(),
-    reinstall: () => page.getByRole('button', { name: 'Reinstall watch app' }).click(),
 
     /** Swipes through the open item and returns its screens' names, such as `['Page 1', 'Text']`. */
     async listScreens() {

@@ -2,12 +2,12 @@ import { listCodes } from '@/lib/features/codes/codeRows';
 import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
 import { ALL_DOCUMENTS } from '@/lib/features/library/libraryFilter';
 import { listPages, replacePage } from '@/lib/features/pages/pageRows';
-import { RETRY_DELAY_MS } from '@/lib/features/recognition/backgroundLoop';
 import { createRecognitionQueue } from '@/lib/features/recognition/recognitionQueue';
 import {
   getRecognitionSummary,
   retryRecognition,
 } from '@/lib/features/recognition/recognitionStatus';
+import { RETRY_DELAY_MS } from '@/lib/features/runtime/backgroundLoop';
 import { searchDocuments } from '@/lib/features/search/searchDocuments';
 import { TEMPORARY_DIRECTORY } from '@/lib/features/storage/directories';
 import { registerCleanup } from '@/test/support/cleanups';

@@ -1,6 +1,7 @@
-import type { Worker } from '@/lib/features/runtime/worker';
-import { yieldToEventLoop } from '@/lib/features/runtime/yieldToEventLoop';
 import type { Clock } from '@/lib/services/clock';
+
+import type { Worker } from './worker';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 export const RETRY_DELAY_MS = 30_000;
 
