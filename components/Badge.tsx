@@ -19,7 +19,7 @@ export function Badge({ label, color, icon }: BadgeProps): ReactNode {
   return (
     <View style={[styles.badge, { backgroundColor: getTint(palette[color]) }]}>
       {icon && <Icon name={icon} size={13} color={color} />}
-      <AppText variant="badge" color={color} numberOfLines={1} style={styles.label}>
+      <AppText variant="caption" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
     </View>

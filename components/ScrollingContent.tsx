@@ -1,17 +1,22 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useFocusedFieldScroll } from '@/hooks/useFocusedFieldScroll';
 import { GUTTER } from '@/lib/theme/metrics';
 
+interface ScrollingContentProps {
+  children: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
 /** The body of a screen that is not a list. */
-export function ScrollingContent({ children }: { children: ReactNode }): ReactNode {
+export function ScrollingContent({ children, contentStyle }: ScrollingContentProps): ReactNode {
   const scrollProps = useFocusedFieldScroll();
   return (
     <ScrollView
       {...scrollProps}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, contentStyle]}
     >
       {children}
     </ScrollView>

@@ -1,14 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { useEffect, type ReactNode } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -26,6 +18,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { SheetContext } from '@/context/SheetContext';
 import { usePalette } from '@/hooks/usePalette';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
+import { subscribeToBackButton } from '@/lib/navigation/backButton';
 import { GUTTER, RADIUS } from '@/lib/theme/metrics';
 
 import { AppText } from './AppText';
@@ -55,14 +48,7 @@ export function Sheet(props: SheetProps): ReactNode {
     return registerSheet();
   }, [registerSheet]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useEffect(() => subscribeToBackButton(onClose), [onClose]);
 
   return (
     <Portal>

@@ -30,7 +30,7 @@ export function useAction(): ActionRunner {
       } catch (error) {
         const isStorageFull = isStorageFullError(error);
         showToast({
-          message: isStorageFull ? commonStrings.storageFull : commonStrings.actionFailed,
+          message: isStorageFull ? commonStrings.storageFull.title : commonStrings.actionFailed,
           tone: 'error',
         });
         void recordDiagnostics(runtime, {

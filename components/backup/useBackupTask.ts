@@ -24,13 +24,7 @@ interface BackupTask {
 
 function describeFailure(error: unknown, title: string): BackupOutcome | null {
   if (error instanceof CancellationError) return null;
-  if (isStorageFullError(error)) {
-    return {
-      tone: 'error',
-      title: commonStrings.storageFull,
-      message: commonStrings.storageFullAdvice,
-    };
-  }
+  if (isStorageFullError(error)) return { tone: 'error', ...commonStrings.storageFull };
   const cause =
     error instanceof BackupRefusedError
       ? backupStrings.refusals[error.reason]

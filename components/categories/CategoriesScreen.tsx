@@ -72,7 +72,7 @@ export function CategoriesScreen(): ReactNode {
 
   return (
     <ScreenScaffold
-      title={strings.title}
+      title={commonStrings.categories}
       leading="menu"
       actions={
         <IconButton label={strings.add} icon="plus" color="primaryText" onPress={openAddSheet} />

@@ -2,13 +2,13 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Toolbar } from '@/components/Toolbar';
-import { useEditPages } from '@/hooks/useEditPages';
 import type { LibraryDocument } from '@/lib/features/documents/document';
 import { commonStrings } from '@/lib/i18n/common';
 import { detailStrings as strings } from '@/lib/i18n/detail';
 import { sharingStrings } from '@/lib/i18n/sharing';
 import { routes } from '@/lib/navigation/routes';
 
+import { useEditPages } from './useEditPages';
 import { useShareOriginal } from './useShareOriginal';
 
 interface DetailToolbarProps {
@@ -31,7 +31,7 @@ export function DetailToolbar({ document, onDelete }: DetailToolbarProps): React
             onPress: () => editPages(document.id),
           },
           {
-            label: strings.syncToWatch,
+            label: commonStrings.syncToWatch,
             icon: 'watch',
             color: 'primaryText',
             onPress: () => router.navigate(routes.syncToWatch(document.id)),

@@ -8,6 +8,7 @@ import { ConfirmationSheet } from '@/components/ConfirmationSheet';
 import { IconButton } from '@/components/IconButton';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import type { LibraryDocument } from '@/lib/features/documents/document';
+import { clamp } from '@/lib/features/math/clamp';
 import type { PageImage } from '@/lib/features/pages/page';
 import { commonStrings } from '@/lib/i18n/common';
 import { detailStrings as strings } from '@/lib/i18n/detail';
@@ -77,7 +78,7 @@ export function DocumentDetail({
   );
   const form = useInfoForm(document, () => setTab('info'));
   // Edit Pages can remove the chosen page.
-  const pageIndex = Math.max(0, Math.min(chosenPageIndex, pages.length - 1));
+  const pageIndex = clamp(chosenPageIndex, 0, pages.length - 1);
   const openViewer = useCallback(() => setIsViewerOpen(true), []);
   const openGoToPage = useCallback(() => setIsGoToPageOpen(true), []);
 
@@ -184,11 +185,11 @@ export function DocumentDetail({
       )}
       {discardRequest && (
         <ConfirmationSheet
-          title={strings.discardTitle}
+          title={commonStrings.discardChangesTitle}
           message={strings.discardMessage}
           icon="pencil-off-outline"
-          confirmLabel={strings.discard}
-          cancelLabel={strings.keepEditing}
+          confirmLabel={commonStrings.discard}
+          cancelLabel={commonStrings.keepEditing}
           onConfirm={discardChanges}
           onCancel={() => setDiscardRequest(null)}
         />

@@ -9,7 +9,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { useAction } from '@/hooks/useAction';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useRuntime } from '@/hooks/useRuntime';
-import { retryRecognition } from '@/lib/features/recognition/recognitionStatus';
+import { isOutstanding, retryRecognition } from '@/lib/features/recognition/recognitionStatus';
 import type { RecognitionStep } from '@/lib/features/recognition/recognitionSteps';
 import { commonStrings } from '@/lib/i18n/common';
 import { detailStrings as strings } from '@/lib/i18n/detail';
@@ -26,7 +26,7 @@ export function RecognitionBanner({ documentId, step }: RecognitionBannerProps):
   const { runAction, isPending } = useAction();
   const { currentData: summary } = useGetRecognitionSummaryQuery(documentId);
   const status = summary?.[`${step}Status`];
-  const isRunning = status === 'pending' || status === 'running';
+  const isRunning = isOutstanding(status);
   const wasRunningRef = useRef(false);
 
   useAnnouncement(isRunning ? strings[step].running : null);

@@ -125,7 +125,7 @@ function ExportProgress({ exportedPageCount, pageCount }: ExportProgressProps): 
     <>
       <ProgressBar label={strings.preparingPdf} fraction={exportedPageCount / pageCount} />
       <AppText variant="secondary" color="textSecondary">
-        {strings.progress(Math.min(exportedPageCount + 1, pageCount), pageCount)}
+        {commonStrings.pagePosition(Math.min(exportedPageCount + 1, pageCount), pageCount)}
       </AppText>
     </>
   );

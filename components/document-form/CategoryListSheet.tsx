@@ -10,6 +10,7 @@ import { TextField } from '@/components/TextField';
 import type { Category } from '@/lib/features/categories/category';
 import { foldText } from '@/lib/features/search/foldText';
 import { categoryStrings } from '@/lib/i18n/categories';
+import { commonStrings } from '@/lib/i18n/common';
 import { getCategoryColor } from '@/lib/theme/categoryColor';
 
 interface CategoryListProps {
@@ -44,7 +45,7 @@ function CategoryList({ categories, selectedId, onSelect }: CategoryListProps): 
         onChangeText={setFilter}
         autoCorrect={false}
       />
-      <View role="radiogroup" aria-label={categoryStrings.title} style={styles.list}>
+      <View role="radiogroup" aria-label={commonStrings.categories} style={styles.list}>
         <FlashList
           data={categories.filter(({ name }) => foldText(name).includes(foldedFilter))}
           keyExtractor={({ id }) => id}

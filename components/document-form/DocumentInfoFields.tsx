@@ -10,6 +10,7 @@ import { TextField } from '@/components/TextField';
 import type { DocumentInfo } from '@/lib/features/documents/document';
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '@/lib/features/documents/documentInfoSchema';
 import { countCharacters } from '@/lib/features/text/typedText';
+import { commonStrings } from '@/lib/i18n/common';
 import { documentFormStrings as strings } from '@/lib/i18n/documentForm';
 
 import { CategoryPicker } from './CategoryPicker';
@@ -76,7 +77,7 @@ export function DocumentInfoFields({
         render={({ field, fieldState }) => (
           <TextField
             ref={field.ref}
-            label={strings.notes}
+            label={commonStrings.notes}
             placeholder={strings.notesPlaceholder}
             counter={strings.counter(countCharacters(field.value), MAX_NOTES_LENGTH)}
             errorMessage={fieldState.error?.message}

@@ -52,8 +52,7 @@ export function ImportProgress({ session }: { session: DraftSession }): ReactNod
       {isPaused && (
         <InlineAlert
           tone="error"
-          title={commonStrings.storageFull}
-          message={commonStrings.storageFullAdvice}
+          {...commonStrings.storageFull}
           trailing={
             <Button
               label={commonStrings.retry}

@@ -54,7 +54,7 @@ export function DocumentActionsSheet({
           onPress={() => closeAndRun(onToggleFavorite)}
         />
         <ActionRow
-          label={libraryStrings.syncToWatch}
+          label={commonStrings.syncToWatch}
           icon="watch"
           color="success"
           onPress={() => closeAndRun(() => router.push(routes.syncToWatch(id)))}

@@ -14,6 +14,7 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { usePalette } from '@/hooks/usePalette';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { LibraryItem } from '@/lib/features/library/libraryItems';
+import { isRecognizing } from '@/lib/features/recognition/recognitionStatus';
 import type { Snippet } from '@/lib/features/search/snippets';
 import { commonStrings } from '@/lib/i18n/common';
 import { formatDay } from '@/lib/i18n/format';
@@ -42,15 +43,13 @@ function arePropsEqual(previous: DocumentCardProps, next: DocumentCardProps): bo
 }
 
 function getSnippetSource({ page }: Snippet): string {
-  return page ? commonStrings.pageNumber(page.number) : libraryStrings.notes;
+  return page ? commonStrings.pageNumber(page.number) : commonStrings.notes;
 }
 
 function useIsRecognizing(documentId: string): boolean {
   return useGetRecognitionSummaryQuery(documentId, {
     selectFromResult: ({ currentData }) => ({
-      isRecognizing: [currentData?.ocrStatus, currentData?.codeScanStatus].some(
-        (status) => status === 'pending' || status === 'running',
-      ),
+      isRecognizing: currentData !== undefined && isRecognizing(currentData),
     }),
   }).isRecognizing;
 }
@@ -66,7 +65,7 @@ export const DocumentCard = memo(function DocumentCard({
   const lineCount = Math.max(2, Math.round(2 * useWindowDimensions().fontScale));
   const { clock } = useRuntime();
   const { id, title, categoryId, isFavorite, snippet } = item;
-  const isRecognizing = useIsRecognizing(id);
+  const isBeingRecognized = useIsRecognizing(id);
   const { watchStatus } = useGetWatchItemStatusQuery(id, {
     selectFromResult: ({ currentData }) => ({ watchStatus: currentData ?? null }),
   });
@@ -84,7 +83,7 @@ export const DocumentCard = memo(function DocumentCard({
     categoryName,
     isFavorite && libraryStrings.favorite,
     watchStatus && libraryStrings.watchStatuses[watchStatus],
-    isRecognizing && libraryStrings.recognizing,
+    isBeingRecognized && commonStrings.recognizing,
   ];
 
   return (
@@ -132,9 +131,9 @@ export const DocumentCard = memo(function DocumentCard({
               color={categoryId === null ? 'textSecondary' : getCategoryColor(categoryId)}
             />
             <WatchBadge documentId={id} />
-            {isRecognizing && (
+            {isBeingRecognized && (
               <Badge
-                label={libraryStrings.recognizing}
+                label={commonStrings.recognizing}
                 color="textSecondary"
                 icon="text-recognition"
               />

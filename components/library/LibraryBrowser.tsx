@@ -11,6 +11,7 @@ import { updateDocuments } from '@/lib/features/documents/updateDocuments';
 import { ALL_DOCUMENTS } from '@/lib/features/library/libraryFilter';
 import type { LibraryItem } from '@/lib/features/library/libraryItems';
 import { isSearchView, listDocumentIds } from '@/lib/features/library/libraryView';
+import { commonStrings } from '@/lib/i18n/common';
 import { libraryStrings } from '@/lib/i18n/library';
 import { routes } from '@/lib/navigation/routes';
 import { useListLibraryItemsInfiniteQuery } from '@/lib/store/libraryListApi';
@@ -75,7 +76,7 @@ export function LibraryBrowser({ captureButtons }: { captureButtons: ReactNode }
     onClose: selection.endSelection,
     actions: (
       <Button
-        label={isAllSelected ? libraryStrings.selectNone : libraryStrings.selectAll}
+        label={isAllSelected ? commonStrings.selectNone : commonStrings.selectAll}
         variant="plain"
         isCompact
         onPress={() => (isAllSelected ? selection.selectIds([]) : void runAction(selectAll))}

@@ -10,7 +10,6 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { updateSettings } from '@/lib/features/settings/settings';
 import { commonStrings } from '@/lib/i18n/common';
 import { libraryStrings } from '@/lib/i18n/library';
-import { shellStrings } from '@/lib/i18n/shell';
 import { routes } from '@/lib/navigation/routes';
 
 export interface SelectionHeader {
@@ -51,7 +50,7 @@ function HeaderActions(): ReactNode {
   return (
     <>
       <IconButton
-        label={shellStrings.watchItems}
+        label={commonStrings.watchItems}
         icon="watch"
         onPress={() => router.navigate(routes.watchItems)}
       />

@@ -1,10 +1,10 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getViewKey, type LibraryView } from '@/lib/features/library/libraryView';
 import { libraryStrings } from '@/lib/i18n/library';
+import { subscribeToBackButton } from '@/lib/navigation/backButton';
 
 interface DocumentSelection {
   /** Undefined outside multi-select. */
@@ -33,12 +33,8 @@ export function useDocumentSelection(view: LibraryView): DocumentSelection {
 
   useFocusEffect(
     useCallback(() => {
-      if (!isSelecting || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        endSelection();
-        return true;
-      });
-      return () => subscription.remove();
+      if (!isSelecting) return;
+      return subscribeToBackButton(endSelection);
     }, [isSelecting, endSelection]),
   );
 

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { InlineAlert } from '@/components/InlineAlert';
@@ -7,6 +7,7 @@ import { FullScreenMessage } from '@/components/shell/FullScreenMessage';
 import { useLockState } from '@/hooks/useLockState';
 import { useRuntime } from '@/hooks/useRuntime';
 import { lockStrings } from '@/lib/i18n/lock';
+import { subscribeToBackButton } from '@/lib/navigation/backButton';
 
 /** Hides `children` while the app is locked. They stay mounted, so that typed text survives. */
 export function LockGate({ children }: { children: ReactNode }): ReactNode {
@@ -22,13 +23,9 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
   }, [status]);
 
   useEffect(() => {
-    if (status !== 'locked' || Platform.OS !== 'android') return;
+    if (status !== 'locked') return;
     // Back would otherwise close the hidden screens and sheets, one by one.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
+    return subscribeToBackButton(() => BackHandler.exitApp());
   }, [status]);
 
   return (

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { ConfirmationSheet } from '@/components/ConfirmationSheet';
 import { captureStrings } from '@/lib/i18n/capture';
+import { commonStrings } from '@/lib/i18n/common';
 
 interface DiscardGuardProps {
   isEnabled: boolean;
@@ -37,8 +38,8 @@ export function DiscardGuard({
     <ConfirmationSheet
       title={title}
       message={message}
-      confirmLabel={captureStrings.discard}
-      cancelLabel={captureStrings.keepEditing}
+      confirmLabel={commonStrings.discard}
+      cancelLabel={commonStrings.keepEditing}
       onConfirm={() => {
         onDiscard?.();
         leaveScreen(blockedAction);

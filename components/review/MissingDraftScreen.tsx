@@ -1,16 +1,12 @@
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
+import { BackToLibraryButton } from '@/components/BackToLibraryButton';
 import { EmptyState } from '@/components/EmptyState';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { captureStrings } from '@/lib/i18n/capture';
-import { shellStrings } from '@/lib/i18n/shell';
-import { routes } from '@/lib/navigation/routes';
 
 /** Shown where a link names a draft that no longer exists. */
 export function MissingDraftScreen(): ReactNode {
-  const router = useRouter();
   return (
     <ScreenScaffold title={captureStrings.reviewTitle} leading="close">
       <EmptyState
@@ -18,10 +14,7 @@ export function MissingDraftScreen(): ReactNode {
         title={captureStrings.draftGoneTitle}
         message={captureStrings.draftGoneMessage}
       >
-        <Button
-          label={shellStrings.backToLibrary}
-          onPress={() => router.dismissTo(routes.library)}
-        />
+        <BackToLibraryButton />
       </EmptyState>
     </ScreenScaffold>
   );

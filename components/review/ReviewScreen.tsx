@@ -58,7 +58,7 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
   const openAddSheet = useCallback(() => setIsAddSheetOpen(true), []);
   const { save, failure } = useSaveDraft<void>(draft.id, () => {
-    showToast({ message: strings.changesSaved });
+    showToast({ message: commonStrings.changesSaved });
     goBack();
   });
   const isNewDocument = draft.documentId === null;
@@ -149,7 +149,7 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
       <DiscardGuard
         isEnabled={hasUnsavedWork(session)}
         canFinishLater
-        title={isNewDocument ? strings.discardDraftTitle : strings.discardEditsTitle}
+        title={isNewDocument ? strings.discardDraftTitle : commonStrings.discardChangesTitle}
         message={isNewDocument ? strings.discardDraftMessage : strings.discardEditsMessage}
         onDiscard={() => void dispatch(closeDraft(draft.id))}
       />

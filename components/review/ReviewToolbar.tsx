@@ -46,7 +46,7 @@ export function ReviewToolbar({ draft, actions }: ReviewToolbarProps): ReactNode
             onPress: () => cropPageId && router.navigate(draftRoutes.crop(draft.id, cropPageId)),
           },
           {
-            label: isAllSelected ? strings.selectNone : strings.selectAll,
+            label: isAllSelected ? commonStrings.selectNone : commonStrings.selectAll,
             icon: isAllSelected ? 'checkbox-multiple-blank-outline' : 'checkbox-multiple-outline',
             isDisabled: pageIds.length === 0,
             onPress: actions.toggleAllPages,
@@ -74,7 +74,7 @@ function UndoBar({ draft, actions }: ReviewToolbarProps): ReactNode {
         {strings.pagesDeleted(deletion.length)}
       </AppText>
       <Button
-        label={strings.undo}
+        label={commonStrings.undo}
         icon="undo"
         variant="tinted"
         isCompact

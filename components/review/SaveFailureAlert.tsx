@@ -9,7 +9,7 @@ import { commonStrings } from '@/lib/i18n/common';
 function describeFailure(error: unknown): { title: string; message?: string } {
   if (error instanceof DocumentDeletedError) return { title: captureStrings.documentDeleted };
   return isStorageFullError(error)
-    ? { title: commonStrings.storageFull, message: commonStrings.storageFullAdvice }
+    ? commonStrings.storageFull
     : { title: captureStrings.saveFailedTitle, message: captureStrings.saveFailedMessage };
 }
 

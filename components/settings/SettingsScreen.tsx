@@ -17,6 +17,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useSettings } from '@/hooks/useSettings';
 import { updateSettings, type Settings } from '@/lib/features/settings/settings';
 import { backupStrings } from '@/lib/i18n/backup';
+import { commonStrings } from '@/lib/i18n/common';
 import { settingsStrings } from '@/lib/i18n/settings';
 import { routes } from '@/lib/navigation/routes';
 
@@ -33,7 +34,7 @@ export function SettingsScreen(): ReactNode {
     runAction(() => updateSettings(runtime, changes));
 
   return (
-    <ScreenScaffold title={settingsStrings.title} leading="menu">
+    <ScreenScaffold title={commonStrings.settings} leading="menu">
       <ScrollingContent>
         <SummaryTiles />
         <View>

@@ -12,9 +12,7 @@ function describeFailure(error: unknown): { title: string; message: string } {
   if (error instanceof NewerDatabaseError) {
     return { title: shellStrings.newerDatabaseTitle, message: shellStrings.newerDatabaseMessage };
   }
-  if (isStorageFullError(error)) {
-    return { title: commonStrings.storageFull, message: commonStrings.storageFullAdvice };
-  }
+  if (isStorageFullError(error)) return commonStrings.storageFull;
   return { title: shellStrings.openFailedTitle, message: shellStrings.openFailedMessage };
 }
 

@@ -61,24 +61,24 @@ export function NavigationDrawer({ state, navigation }: DrawerContentComponentPr
           {...linkToRoute('index')}
         />
         <DrawerLink
-          label={shellStrings.watchItems}
+          label={commonStrings.watchItems}
           icon="watch"
           count={watchItemCount}
           {...linkToRoute('watch-items')}
         />
         <DrawerLink
-          label={shellStrings.categories}
+          label={commonStrings.categories}
           icon="shape-outline"
           count={categories?.length}
           {...linkToRoute('categories')}
         />
       </View>
       <Divider />
-      <DrawerLink label={shellStrings.settings} icon="cog-outline" {...linkToRoute('settings')} />
+      <DrawerLink label={commonStrings.settings} icon="cog-outline" {...linkToRoute('settings')} />
       <View style={styles.footer}>
         <Icon name="shield-check-outline" size={16} color="textSecondary" />
         <AppText variant="secondary" color="textSecondary" style={styles.shrink}>
-          {shellStrings.promise}
+          {shellStrings.drawerFooter}
         </AppText>
       </View>
     </ScrollView>

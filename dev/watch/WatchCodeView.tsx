@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { computeCodeLayout, listDarkRectangles } from '@/lib/features/watch/codeLayout';
+import { computeCodeLayout } from '@/lib/features/watch/codeLayout';
+import { getCodePathData } from '@/lib/features/watch/codePath';
 import type { WatchCode } from '@/lib/features/watch/messages';
 
 import styles from './watch.module.css';
@@ -11,9 +12,7 @@ const MAX_FULL_SIZE_LABEL_LENGTH = 22;
 
 export function WatchCodeView({ code }: { code: WatchCode }): ReactNode {
   const layout = computeCodeLayout(code, SCREEN);
-  const path = listDarkRectangles(code, layout)
-    .map(({ x, y, width, height }) => `M${x} ${y}h${width}v${height}h${-width}z`)
-    .join('');
+  const path = getCodePathData(code, layout);
 
   return (
     <>

@@ -2,7 +2,6 @@ import { commonStrings } from './common';
 import { formatNumber } from './format';
 
 export const categoryStrings = {
-  title: 'Categories',
   add: 'Add category',
   newCategory: 'New category',
   newCategoryChip: 'New category…',

@@ -10,7 +10,6 @@ export const detailStrings = {
   addFavorite: 'Add to favorites',
   removeFavorite: 'Remove from favorites',
   editPages: 'Edit Pages',
-  syncToWatch: 'Sync to Watch',
   copy: 'Copy',
   copied: 'Copied',
   unsupportedLink: 'Unsupported link',
@@ -28,7 +27,6 @@ export const detailStrings = {
   zoomHint: 'Pinch or double-tap to zoom',
   previousPage: 'Previous page',
   nextPage: 'Next page',
-  pagePosition: (pageNumber: number, pageCount: number) => `Page ${pageNumber} of ${pageCount}`,
   goToPage: 'Go to page',
   goToPageFrom: (counter: string) => `${counter}, Go to page`,
   pageNumber: 'Page number',
@@ -46,19 +44,18 @@ export const detailStrings = {
   failedPages: (failedPageCount: number) =>
     `${commonStrings.pageCount(failedPageCount)} couldn’t be read.`,
   ocr: {
-    running: 'Recognizing…',
+    running: commonStrings.recognizing,
     done: 'Text recognition finished',
     failed: 'Text recognition failed',
   },
   codeScan: {
-    running: 'Finding codes…',
+    running: commonStrings.findingCodes,
     done: 'Code detection finished',
     failed: 'Code detection failed',
   },
 
   copyAll: 'Copy All',
   selectText: 'Select text',
-  noTextTitle: 'No readable text found',
   noTextMessage:
     'If the page has words, crop to them in Edit Pages or scan it again in good light.',
   pageWithoutText: {
@@ -77,11 +74,7 @@ export const detailStrings = {
     `${formatNumber(matchNumber)} of ${formatNumber(matchCount)}`,
 
   saveChanges: 'Save changes',
-  saved: 'Changes saved',
-  discard: 'Discard',
-  discardTitle: 'Discard your changes?',
   discardMessage: 'What you changed on the Info tab hasn’t been saved.',
-  keepEditing: 'Keep editing',
   facts: {
     title: 'About this document',
     source: 'Source',

@@ -5,7 +5,6 @@ export const documentFormStrings = {
   titleRequired: 'Enter a title. It can’t be only spaces.',
   useTitle: (title: string) => `Use “${title}”`,
   category: 'Category',
-  notes: 'Notes',
   notesPlaceholder: 'Anything worth remembering',
   favorite: 'Favorite',
   counter: (count: number, maxCount: number) =>

@@ -1,5 +1,4 @@
 export const settingsStrings = {
-  title: 'Settings',
   documents: 'Documents',
   storageUsed: 'Storage used',
   watchSection: 'Watch',

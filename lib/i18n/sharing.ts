@@ -8,7 +8,6 @@ export const sharingStrings = {
   uneditedFile: 'Unedited file',
   uneditedFileDescription: 'As you imported it, with anything you removed or cropped',
   preparingPdf: 'Preparing the PDF…',
-  progress: (pageNumber: number, pageCount: number) => `Page ${pageNumber} of ${pageCount}`,
   pageUnreadable: (pageNumber: number) =>
     `Page ${pageNumber} can’t be read. Remove it in Edit Pages, then share again.`,
 } as const;

@@ -1,11 +1,8 @@
 export const shellStrings = {
   tagline: 'Your papers, at a glance',
-  promise: 'No account. Works offline.',
+  drawerFooter: 'No account. Works offline.',
   closeMenu: 'Close menu',
   library: 'Library',
-  watchItems: 'Watch Items',
-  categories: 'Categories',
-  settings: 'Settings',
   backToLibrary: 'Back to Library',
   crashTitle: 'Something went wrong',
   crashMessage: 'Your documents are safe. Go back to the Library and try again.',

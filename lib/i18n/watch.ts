@@ -42,14 +42,11 @@ export const watchStrings = {
   usage: (byteCount: number, maxByteCount: number) =>
     `${formatByteCount(byteCount)} of ${formatByteCount(maxByteCount)}`,
 
-  noPairedWatch: 'No paired watch',
   pairAdvice: 'Send saves your selection for later. It goes to your Apple Watch once you pair one.',
   appleWatchOnly: 'The watch app is for Apple Watch with an iPhone.',
-  appNotInstalled: 'Watch app not installed',
   installAdvice:
     'Install Wristfolio from the Watch app on your iPhone. What you send waits until then.',
 
-  syncTitle: 'Sync to Watch',
   previewTitle: 'How it will look',
   previewMessages: {
     code: 'Opens on the code. Works without your phone.',
@@ -60,8 +57,6 @@ export const watchStrings = {
   },
   pagesHeader: (selectedCount: number, pageCount: number) =>
     `Pages · ${formatNumber(selectedCount)} of ${formatNumber(pageCount)}`,
-  selectAll: 'Select all',
-  selectNone: 'Select none',
   selectAllCodes: 'All codes',
   selectNoCodes: 'No codes',
   range: 'Range',
@@ -77,18 +72,15 @@ export const watchStrings = {
   extractedText: 'Extracted text',
   textRecognizing: 'Recognizing… The watch gets it when it’s ready.',
   textFailed: 'The text couldn’t be recognized',
-  textEmpty: 'No readable text found',
   textLength: (count: number) => formatCount(count, 'character', 'characters'),
   textCut: (maxCount: number, count: number) =>
     `Cut to ${formatNumber(maxCount)} of ${formatNumber(count)} characters. Selected pages go first.`,
-  notes: 'Notes',
   codeName: (formatName: string, pageNumber: number) => `${formatName} · Page ${pageNumber}`,
   codeTooDense: 'Too dense for the watch',
   codeTooDenseAdvice: 'It may not scan from your wrist. Keep your phone at hand.',
   sendPageInstead: (pageNumber: number) => `Send page ${pageNumber} instead`,
   codeNotRedrawable: (formatName: string) =>
     `Its ${formatName} code can’t be redrawn on the watch.`,
-  findingCodes: 'Finding codes…',
   codes: 'Codes',
   findingProgress: (finishedCount: number, pageCount: number) =>
     `${formatNumber(finishedCount)} of ${commonStrings.pageCount(pageCount)} checked`,
@@ -105,9 +97,7 @@ export const watchStrings = {
   savedForLater: 'Selection saved for later',
   removeFromWatch: 'Remove from Watch',
   removed: 'Removed from your watch',
-  undo: 'Undo',
 
-  itemsTitle: 'Watch Items',
   linkTitles: {
     unknown: 'Apple Watch',
     notPaired: 'No paired watch',

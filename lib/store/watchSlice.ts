@@ -25,3 +25,10 @@ export const watchSlice = createSlice({
 });
 
 export const { selectLinkStatus } = watchSlice.selectors;
+
+/** True if nothing can be transferred, even later in the background. */
+export function isLinkUnavailable(
+  status: WatchLinkStatus,
+): status is 'notPaired' | 'appNotInstalled' {
+  return status === 'notPaired' || status === 'appNotInstalled';
+}

@@ -17,7 +17,6 @@ export const TEXT_STYLES = {
   secondary: { fontFamily: 'Inter_400Regular', fontSize: 13, lineHeight: 18 },
   secondaryStrong: { fontFamily: 'Inter_600SemiBold', fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: 'Inter_600SemiBold', fontSize: 12, lineHeight: 16 },
-  badge: { fontFamily: 'Inter_600SemiBold', fontSize: 12, lineHeight: 16 },
   label: {
     fontFamily: 'Inter_600SemiBold',
     fontSize: 12,

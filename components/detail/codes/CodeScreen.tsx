@@ -11,7 +11,6 @@ import { LoadFailedState } from '@/components/LoadFailedState';
 import { LoadingState } from '@/components/LoadingState';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useMaximumBrightness } from '@/hooks/useMaximumBrightness';
 import { useModuleMatrix } from '@/hooks/useModuleMatrix';
 import { usePalette } from '@/hooks/usePalette';
 import { describeCode } from '@/lib/features/codes/describeCode';
@@ -24,6 +23,7 @@ import { useGetDocumentQuery, useListCodesQuery } from '@/lib/store/documentsApi
 import { GUTTER, RADIUS } from '@/lib/theme/metrics';
 
 import { CodeSummary } from './CodeSummary';
+import { useMaximumBrightness } from './useMaximumBrightness';
 
 const WIDE_FORMAT_ASPECT_RATIO = 1.6;
 

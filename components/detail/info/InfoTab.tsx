@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { DocumentInfoFields } from '@/components/document-form/DocumentInfoFields';
 import { RowGroup } from '@/components/RowGroup';
+import { ScrollingContent } from '@/components/ScrollingContent';
 import { SectionHeader } from '@/components/SectionHeader';
 import { WatchBadge } from '@/components/watch/WatchBadge';
-import { useFocusedFieldScroll } from '@/hooks/useFocusedFieldScroll';
 import type { DocumentInfo, LibraryDocument } from '@/lib/features/documents/document';
 import { detailStrings } from '@/lib/i18n/detail';
 import { formatDateTime, formatNumber } from '@/lib/i18n/format';
 import { useGetWatchItemStatusQuery } from '@/lib/store/watchApi';
-import { GUTTER } from '@/lib/theme/metrics';
 
 const { facts: strings } = detailStrings;
 
@@ -24,13 +23,8 @@ interface InfoTabProps {
 
 export function InfoTab({ document, control, titleSuggestion }: InfoTabProps): ReactNode {
   const { currentData: watchStatus } = useGetWatchItemStatusQuery(document.id);
-  const scrollProps = useFocusedFieldScroll();
   return (
-    <ScrollView
-      {...scrollProps}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    >
+    <ScrollingContent contentStyle={styles.content}>
       <DocumentInfoFields control={control} titleSuggestion={titleSuggestion} />
       <View>
         <SectionHeader label={strings.title} />
@@ -45,7 +39,7 @@ export function InfoTab({ document, control, titleSuggestion }: InfoTabProps): R
           />
         </RowGroup>
       </View>
-    </ScrollView>
+    </ScrollingContent>
   );
 }
 
@@ -61,7 +55,7 @@ function Fact({ label, value }: { label: string; value: ReactNode }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: GUTTER },
+  content: { paddingTop: 2 },
   fact: {
     flexDirection: 'row',
     flexWrap: 'wrap',

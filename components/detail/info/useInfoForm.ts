@@ -8,7 +8,7 @@ import { useShowToast } from '@/hooks/useShowToast';
 import type { DocumentInfo, LibraryDocument } from '@/lib/features/documents/document';
 import { documentInfoSchema } from '@/lib/features/documents/documentInfoSchema';
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
-import { detailStrings } from '@/lib/i18n/detail';
+import { commonStrings } from '@/lib/i18n/common';
 
 export interface InfoForm {
   control: Control<DocumentInfo>;
@@ -44,7 +44,7 @@ export function useInfoForm(document: LibraryDocument, onInvalid: () => void): I
     await updateDocuments(runtime, [document.id], info);
     resetFields(info);
     runtime.haptics.play('success');
-    showToast({ message: detailStrings.saved });
+    showToast({ message: commonStrings.changesSaved });
   }
 
   return {

@@ -11,6 +11,7 @@ import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
 import { Touchable } from '@/components/Touchable';
 import type { PageImage } from '@/lib/features/pages/page';
+import { createPageNumberSchema } from '@/lib/features/pages/pageNumberSchema';
 import { commonStrings } from '@/lib/i18n/common';
 import { detailStrings as strings } from '@/lib/i18n/detail';
 
@@ -60,12 +61,7 @@ interface PageNumberFormProps extends Pick<GoToPageSheetProps, 'onSelect'> {
 }
 
 function PageNumberForm({ pageCount, onSelect }: PageNumberFormProps): ReactNode {
-  const error = strings.pageNumberInvalid(pageCount);
-  const pageNumberSchema = z.coerce
-    .number<string>({ error })
-    .int(error)
-    .min(1, error)
-    .max(pageCount, error);
+  const pageNumberSchema = createPageNumberSchema(pageCount, strings.pageNumberInvalid(pageCount));
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ pageNumber: pageNumberSchema })),
     defaultValues: { pageNumber: '' },

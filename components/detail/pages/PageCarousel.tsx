@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { usePalette } from '@/hooks/usePalette';
+import { clamp } from '@/lib/features/math/clamp';
 import type { PageImage } from '@/lib/features/pages/page';
 import { detailStrings as strings } from '@/lib/i18n/detail';
 import { RADIUS } from '@/lib/theme/metrics';
@@ -53,7 +54,7 @@ export const PageCarousel = memo(function PageCarousel({
 }: PageCarouselProps): ReactNode {
   const palette = usePalette();
   const { width, height: windowHeight } = useWindowDimensions();
-  const height = Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, (windowHeight - RESERVED_HEIGHT) / 2));
+  const height = clamp((windowHeight - RESERVED_HEIGHT) / 2, MIN_HEIGHT, MAX_HEIGHT);
   const maxPageSize = useMemo(
     () => ({
       width: width - 2 * PAGE_MARGIN.horizontal,
@@ -85,7 +86,7 @@ export const PageCarousel = memo(function PageCarousel({
           style={[styles.control, styles.counter]}
         >
           <View style={pillStyle}>
-            <AppText variant="badge" color="onFill" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            <AppText variant="caption" color="onFill" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {counter}
             </AppText>
           </View>

@@ -11,6 +11,7 @@ import { PagePicture } from '@/components/PagePicture';
 import type { PageImage } from '@/lib/features/pages/page';
 import { getVariantPath } from '@/lib/features/pages/pageFiles';
 import { getEditedSize } from '@/lib/features/pages/pageGeometry';
+import { commonStrings } from '@/lib/i18n/common';
 import { detailStrings } from '@/lib/i18n/detail';
 import type { Size } from '@/lib/services/geometry';
 
@@ -89,7 +90,7 @@ export function PageGallery({
       aria-valuemin={1}
       aria-valuemax={pages.length}
       aria-valuenow={pageIndex + 1}
-      aria-valuetext={detailStrings.pagePosition(pageIndex + 1, pages.length)}
+      aria-valuetext={commonStrings.pagePosition(pageIndex + 1, pages.length)}
       accessibilityActions={[{ name: 'activate' }, { name: 'increment' }, { name: 'decrement' }]}
       onAccessibilityAction={handleAccessibilityAction}
       style={styles.frame}

@@ -3,8 +3,8 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { useContentActions } from '@/components/detail/useContentActions';
 import { SectionHeader } from '@/components/SectionHeader';
-import { useContentActions } from '@/hooks/useContentActions';
 import { usePalette } from '@/hooks/usePalette';
 import { findLinks } from '@/lib/features/links/findLinks';
 import { hasText, type PageText } from '@/lib/features/reading/pageText';

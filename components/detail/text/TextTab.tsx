@@ -5,11 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { RecognitionBanner } from '@/components/detail/RecognitionBanner';
 import { TabMessage } from '@/components/detail/TabMessage';
+import { useContentActions } from '@/components/detail/useContentActions';
 import { LoadFailedState } from '@/components/LoadFailedState';
 import { LoadingState } from '@/components/LoadingState';
-import { useContentActions } from '@/hooks/useContentActions';
 import type { PageMatch } from '@/lib/features/reading/findInPages';
 import { hasText, joinPageTexts, type PageText } from '@/lib/features/reading/pageText';
+import { commonStrings } from '@/lib/i18n/common';
 import { detailStrings as strings } from '@/lib/i18n/detail';
 import { useListPageTextsQuery } from '@/lib/store/documentsApi';
 import { GUTTER } from '@/lib/theme/metrics';
@@ -101,7 +102,7 @@ function PageTextList({
           pages.every((page) => page.status === 'done') ? (
             <TabMessage
               icon="text-recognition"
-              title={strings.noTextTitle}
+              title={commonStrings.noText}
               message={strings.noTextMessage}
             />
           ) : null

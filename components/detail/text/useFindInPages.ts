@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useRuntime } from '@/hooks/useRuntime';
 import { CancellationError } from '@/lib/features/errors/cancellation';
+import { clamp } from '@/lib/features/math/clamp';
 import {
   findInPages,
   type FindQuery,
@@ -56,7 +57,7 @@ export function useFindInPages(
   if (!request?.text.trim() || !state?.request.text.trim()) return null;
   const { matches, chosenIndex } = state;
   const startIndex = matches.findIndex((match) => match.pageIndex >= state.request.startPageIndex);
-  const activeIndex = Math.max(0, Math.min(chosenIndex ?? startIndex, matches.length - 1));
+  const activeIndex = clamp(chosenIndex ?? startIndex, 0, matches.length - 1);
   return {
     ...state,
     activeIndex,

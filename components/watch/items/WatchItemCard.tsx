@@ -10,9 +10,9 @@ import { IconButton } from '@/components/IconButton';
 import { PagePicture } from '@/components/PagePicture';
 import { Touchable } from '@/components/Touchable';
 import { STATUS_STYLES } from '@/components/watch/statusStyles';
+import { useRemoveFromWatch } from '@/components/watch/useRemoveFromWatch';
 import { useAction } from '@/hooks/useAction';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useRemoveFromWatch } from '@/hooks/useRemoveFromWatch';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { SyncError } from '@/lib/features/watch/watchItem';
 import type { WatchItemSummary } from '@/lib/features/watch/watchItemSummaries';
@@ -82,7 +82,7 @@ function FailureActions({ item, error }: { item: WatchItemSummary; error: SyncEr
   const { runAction } = useAction();
   const removeFromWatch = useRemoveFromWatch();
   // The same selection would be too large again.
-  const fix =
+  const recoveryAction =
     error === 'itemOverBudget' || error === 'tooLarge'
       ? {
           label: watchStrings.change,
@@ -102,8 +102,8 @@ function FailureActions({ item, error }: { item: WatchItemSummary; error: SyncEr
       </AppText>
       <View style={styles.buttons}>
         <Button
-          {...fix}
-          accessibilityLabel={watchStrings.itemAction(fix.label, item.title)}
+          {...recoveryAction}
+          accessibilityLabel={watchStrings.itemAction(recoveryAction.label, item.title)}
           variant="tinted"
           isCompact
           style={styles.button}

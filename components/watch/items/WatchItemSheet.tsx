@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { ActionRow } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
-import { useRemoveFromWatch } from '@/hooks/useRemoveFromWatch';
+import { useRemoveFromWatch } from '@/components/watch/useRemoveFromWatch';
 import type { WatchItemSummary } from '@/lib/features/watch/watchItemSummaries';
 import { formatDateTime } from '@/lib/i18n/format';
 import { watchStrings } from '@/lib/i18n/watch';

@@ -12,6 +12,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { WatchItemStatus } from '@/lib/features/watch/watchItem';
 import type { WatchItemSummary } from '@/lib/features/watch/watchItemSummaries';
+import { commonStrings } from '@/lib/i18n/common';
 import { watchStrings } from '@/lib/i18n/watch';
 import { routes } from '@/lib/navigation/routes';
 import { useListWatchItemsQuery } from '@/lib/store/watchApi';
@@ -24,7 +25,7 @@ import { WatchSummaryTile } from './WatchSummaryTile';
 export function WatchItemsScreen(): ReactNode {
   const { data: items, isError, refetch } = useListWatchItemsQuery();
   return (
-    <ScreenScaffold title={watchStrings.itemsTitle} leading="menu">
+    <ScreenScaffold title={commonStrings.watchItems} leading="menu">
       {!items && (isError ? <LoadFailedState onRetry={refetch} /> : <LoadingState />)}
       {items && (items.length === 0 ? <NoWatchItems /> : <WatchItemList items={items} />)}
     </ScreenScaffold>

@@ -8,13 +8,11 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { useAppSelector } from '@/hooks/useStore';
 import { MAX_TOTAL_BYTES } from '@/lib/features/watch/messages';
 import { watchStrings } from '@/lib/i18n/watch';
-import { selectLinkStatus, type WatchLinkStatus } from '@/lib/store/watchSlice';
+import { isLinkUnavailable, selectLinkStatus, type WatchLinkStatus } from '@/lib/store/watchSlice';
 
 function getAdvice(linkStatus: WatchLinkStatus, hasPendingItems: boolean): string | null {
   if (linkStatus === 'notPaired' && Platform.OS === 'android') return watchStrings.appleWatchOnly;
-  if (linkStatus === 'notPaired' || linkStatus === 'appNotInstalled') {
-    return watchStrings.linkAdvice[linkStatus];
-  }
+  if (isLinkUnavailable(linkStatus)) return watchStrings.linkAdvice[linkStatus];
   return linkStatus === 'paired' && hasPendingItems ? watchStrings.pendingAdvice : null;
 }
 

@@ -8,7 +8,7 @@ import { useAction } from '@/hooks/useAction';
 import { usePalette } from '@/hooks/usePalette';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
-import { retryRecognition } from '@/lib/features/recognition/recognitionStatus';
+import { isOutstanding, retryRecognition } from '@/lib/features/recognition/recognitionStatus';
 import { countCharacters } from '@/lib/features/text/typedText';
 import type { SelectionChanges } from '@/lib/features/watch/selection';
 import { isFindingCodes, type SyncOptions } from '@/lib/features/watch/syncOptions';
@@ -35,9 +35,9 @@ export function listContentRows(options: SyncOptions): ContentRowData[] {
 function describeText({ text: { characterCount }, recognition }: SyncOptions): string {
   if (characterCount > MAX_TEXT_LENGTH)
     return watchStrings.textCut(MAX_TEXT_LENGTH, characterCount);
-  if (recognition.ocrFinishedPageCount < recognition.pageCount) return watchStrings.textRecognizing;
+  if (isOutstanding(recognition.ocrStatus)) return watchStrings.textRecognizing;
   if (characterCount > 0) return watchStrings.textLength(characterCount);
-  return recognition.ocrStatus === 'failed' ? watchStrings.textFailed : watchStrings.textEmpty;
+  return recognition.ocrStatus === 'failed' ? watchStrings.textFailed : commonStrings.noText;
 }
 
 interface RowControlProps {
@@ -80,7 +80,7 @@ function RowControl({ row, options, selection, onChange }: RowControlProps): Rea
       return (
         <ToggleRow
           role="checkbox"
-          label={watchStrings.notes}
+          label={commonStrings.notes}
           description={watchStrings.textLength(countCharacters(libraryDocument.notes))}
           icon="note-text-outline"
           color="warning"

@@ -6,8 +6,8 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { STATUS_STYLES } from '@/components/watch/statusStyles';
+import { useRemoveFromWatch } from '@/components/watch/useRemoveFromWatch';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useRemoveFromWatch } from '@/hooks/useRemoveFromWatch';
 import type { WatchItem } from '@/lib/features/watch/watchItem';
 import { watchStrings } from '@/lib/i18n/watch';
 

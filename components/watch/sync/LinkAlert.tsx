@@ -4,19 +4,22 @@ import { Platform } from 'react-native';
 import { InlineAlert } from '@/components/InlineAlert';
 import { useAppSelector } from '@/hooks/useStore';
 import { watchStrings } from '@/lib/i18n/watch';
-import { selectLinkStatus } from '@/lib/store/watchSlice';
+import { isLinkUnavailable, selectLinkStatus } from '@/lib/store/watchSlice';
 
 const ALERTS = {
   notPaired: {
-    title: watchStrings.noPairedWatch,
+    title: watchStrings.linkTitles.notPaired,
     message: Platform.OS === 'android' ? watchStrings.appleWatchOnly : watchStrings.pairAdvice,
   },
-  appNotInstalled: { title: watchStrings.appNotInstalled, message: watchStrings.installAdvice },
+  appNotInstalled: {
+    title: watchStrings.linkTitles.appNotInstalled,
+    message: watchStrings.installAdvice,
+  },
 };
 
 /** Says why nothing can reach a watch right now. Otherwise it renders nothing. */
 export function LinkAlert(): ReactNode {
   const linkStatus = useAppSelector(selectLinkStatus);
-  if (linkStatus !== 'notPaired' && linkStatus !== 'appNotInstalled') return null;
+  if (!isLinkUnavailable(linkStatus)) return null;
   return <InlineAlert tone="warning" icon="watch" {...ALERTS[linkStatus]} />;
 }

@@ -76,7 +76,7 @@ export function PagePicker({ pages, selectedPageIds, onChange }: PagePickerProps
             />
           )}
           <Button
-            label={areAllSelected ? watchStrings.selectNone : watchStrings.selectAll}
+            label={areAllSelected ? commonStrings.selectNone : commonStrings.selectAll}
             variant="plain"
             isCompact
             onPress={() => onChange(areAllSelected ? [] : pageIds)}

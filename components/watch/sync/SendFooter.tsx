@@ -12,7 +12,7 @@ import { isFindingCodes, type SyncOptions } from '@/lib/features/watch/syncOptio
 import { findBudgetError } from '@/lib/features/watch/watchBudget';
 import type { WatchSelection } from '@/lib/features/watch/watchItem';
 import { watchStrings } from '@/lib/i18n/watch';
-import { selectLinkStatus } from '@/lib/store/watchSlice';
+import { isLinkUnavailable, selectLinkStatus } from '@/lib/store/watchSlice';
 
 import { SizeMeter } from './SizeMeter';
 
@@ -44,7 +44,7 @@ export function SendFooter({ options, selection, byteCount }: SendFooterProps): 
   function sendSelection(): void {
     void runAction(async () => {
       await watchSync.sendItem(libraryDocument.id, selection, byteCount);
-      const isSavedForLater = linkStatus === 'notPaired' || linkStatus === 'appNotInstalled';
+      const isSavedForLater = isLinkUnavailable(linkStatus);
       haptics.play('success');
       showToast({ message: isSavedForLater ? watchStrings.savedForLater : watchStrings.sending });
       goBack();

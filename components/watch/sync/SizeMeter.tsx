@@ -6,6 +6,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { MAX_ITEM_BYTES, MAX_TOTAL_BYTES } from '@/lib/features/watch/messages';
 import { findBudgetError } from '@/lib/features/watch/watchBudget';
+import { commonStrings } from '@/lib/i18n/common';
 import { watchStrings } from '@/lib/i18n/watch';
 
 interface SizeMeterProps {
@@ -23,7 +24,7 @@ export function SizeMeter({
   const freeByteCount = Math.max(0, MAX_TOTAL_BYTES - otherItemsByteCount);
   const maxByteCount = Math.min(MAX_ITEM_BYTES, freeByteCount);
   const status = isFindingCodes
-    ? watchStrings.findingCodes
+    ? commonStrings.findingCodes
     : watchStrings.freeForWatch(freeByteCount - byteCount);
   useAnnouncement(budgetError && watchStrings.overBudget);
 

@@ -7,9 +7,9 @@ import { QualityControl } from '@/components/QualityControl';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useSettings } from '@/hooks/useSettings';
-import { useSizeEstimate } from '@/hooks/useSizeEstimate';
 import { resolveSelection, type SelectionChanges } from '@/lib/features/watch/selection';
 import type { SyncOptions } from '@/lib/features/watch/syncOptions';
+import { commonStrings } from '@/lib/i18n/common';
 import { watchStrings } from '@/lib/i18n/watch';
 import { GUTTER } from '@/lib/theme/metrics';
 
@@ -18,6 +18,7 @@ import { ItemStatusCard } from './ItemStatusCard';
 import { LinkAlert } from './LinkAlert';
 import { PagePicker } from './PagePicker';
 import { SendFooter } from './SendFooter';
+import { useSizeEstimate } from './useSizeEstimate';
 import { WatchPreview } from './WatchPreview';
 
 const MIN_CODE_COUNT_FOR_SELECT_ALL = 3;
@@ -87,7 +88,7 @@ export function SyncForm({ options }: { options: SyncOptions }): ReactNode {
 
   return (
     <ScreenScaffold
-      title={watchStrings.syncTitle}
+      title={commonStrings.syncToWatch}
       subtitle={options.libraryDocument.title}
       leading="close"
       footer={<SendFooter options={options} selection={selection} byteCount={byteCount} />}

@@ -5,7 +5,7 @@ import { DocumentNotFoundState } from '@/components/DocumentNotFoundState';
 import { LoadFailedState } from '@/components/LoadFailedState';
 import { LoadingState } from '@/components/LoadingState';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
-import { watchStrings } from '@/lib/i18n/watch';
+import { commonStrings } from '@/lib/i18n/common';
 import { useGetSyncOptionsQuery } from '@/lib/store/watchApi';
 
 import { SyncForm } from './SyncForm';
@@ -16,7 +16,7 @@ export function SyncToWatchScreen(): ReactNode {
   if (options) return <SyncForm key={documentId} options={options} />;
 
   return (
-    <ScreenScaffold title={watchStrings.syncTitle} leading="close">
+    <ScreenScaffold title={commonStrings.syncToWatch} leading="close">
       {options === null && <DocumentNotFoundState />}
       {options === undefined &&
         (isError ? <LoadFailedState onRetry={refetch} /> : <LoadingState />)}

@@ -14,8 +14,8 @@ import {
   computeCodeLayout,
   isTooDenseForWatch,
   LARGEST_WATCH_SCREEN,
-  listDarkRectangles,
 } from '@/lib/features/watch/codeLayout';
+import { getCodePathData } from '@/lib/features/watch/codePath';
 import type { SyncOptions } from '@/lib/features/watch/syncOptions';
 import { getWatchVariant } from '@/lib/features/watch/watchCopies';
 import type { WatchSelection } from '@/lib/features/watch/watchItem';
@@ -43,12 +43,9 @@ function CodePreview({ code, fallback }: { code: DetectedCode; fallback: ReactNo
   if (moduleMatrix === null) return fallback;
 
   const symbol = moduleMatrix && { format: code.format, moduleMatrix };
-  const rectangles = symbol
-    ? listDarkRectangles(symbol, computeCodeLayout(symbol, LARGEST_WATCH_SCREEN))
-    : [];
-  const path = rectangles
-    .map(({ x, y, width, height }) => `M${x} ${y}h${width}v${height}h${-width}z`)
-    .join('');
+  const path = symbol
+    ? getCodePathData(symbol, computeCodeLayout(symbol, LARGEST_WATCH_SCREEN))
+    : '';
   const isTooDense = symbol !== undefined && isTooDenseForWatch(symbol);
   return (
     <PreviewCard kind={isTooDense ? 'denseCode' : 'code'}>

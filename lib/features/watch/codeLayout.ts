@@ -7,7 +7,7 @@ import type { WatchCode } from './messages';
 // The Swift twin of this file is targets/watch/Core/CodeLayout.swift. Both are held to
 // test/fixtures/watch/codeLayouts.json. Every length is in pixels, at 2 px per point.
 
-type DrawableCode = Pick<WatchCode, 'format' | 'moduleMatrix'>;
+export type DrawableCode = Pick<WatchCode, 'format' | 'moduleMatrix'>;
 
 export const SMALLEST_WATCH_SCREEN: Size = { width: 324, height: 394 };
 export const LARGEST_WATCH_SCREEN: Size = { width: 422, height: 514 };

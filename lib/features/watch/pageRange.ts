@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createPageNumberSchema } from '@/lib/features/pages/pageNumberSchema';
 import { watchStrings } from '@/lib/i18n/watch';
 
 /** One-based and inclusive. */
@@ -11,13 +12,10 @@ export interface PageRange {
 export type PageRangeInput = Record<keyof PageRange, string>;
 
 export function createPageRangeSchema(pageCount: number): z.ZodType<PageRange, PageRangeInput> {
-  const error = watchStrings.pageOutOfRange(pageCount);
-  const pageNumberSchema = z
-    .string()
-    .trim()
-    .regex(/^\d+$/, error)
-    .transform(Number)
-    .pipe(z.number({ error }).min(1, error).max(pageCount, error));
+  const pageNumberSchema = createPageNumberSchema(
+    pageCount,
+    watchStrings.pageOutOfRange(pageCount),
+  );
 
   return z
     .object({ firstPageNumber: pageNumberSchema, lastPageNumber: pageNumberSchema })

@@ -1,9 +1,8 @@
+import { useAction } from '@/hooks/useAction';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useShowToast } from '@/hooks/useShowToast';
 import { parseWebUrl } from '@/lib/features/links/parseWebUrl';
 import { detailStrings } from '@/lib/i18n/detail';
-
-import { useAction } from './useAction';
-import { useRuntime } from './useRuntime';
-import { useShowToast } from './useShowToast';
 
 interface ContentActions {
   copyText: (text: string) => void;

@@ -1,8 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
-import { useLockState } from './useLockState';
-import { useRuntime } from './useRuntime';
+import { useLockState } from '@/hooks/useLockState';
+import { useRuntime } from '@/hooks/useRuntime';
 
 /** Keeps the display at maximum brightness while the screen has the focus and is in view. */
 export function useMaximumBrightness(): void {

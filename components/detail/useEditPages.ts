@@ -1,10 +1,9 @@
 import { useRouter } from 'expo-router';
 
+import { useAction } from '@/hooks/useAction';
+import { useAppDispatch } from '@/hooks/useStore';
 import { draftRoutes } from '@/lib/navigation/draftRoutes';
 import { openEditDraft } from '@/lib/store/draftThunks';
-
-import { useAction } from './useAction';
-import { useAppDispatch } from './useStore';
 
 /** Returns a function that opens Page Review on a saved document. */
 export function useEditPages(): (documentId: string) => void {

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { useRuntime } from '@/hooks/useRuntime';
 import type { PageImage } from '@/lib/features/pages/page';
 import { getVariantPath } from '@/lib/features/pages/pageFiles';
 import { MAX_ITEM_BYTES } from '@/lib/features/watch/messages';
@@ -7,8 +8,6 @@ import { estimatePayloadBytes } from '@/lib/features/watch/sizeEstimate';
 import type { SyncOptions } from '@/lib/features/watch/syncOptions';
 import { getWatchVariant, measureWatchCopy } from '@/lib/features/watch/watchCopies';
 import type { WatchSelection } from '@/lib/features/watch/watchItem';
-
-import { useRuntime } from './useRuntime';
 
 interface SizeEstimate {
   byteCount: number;

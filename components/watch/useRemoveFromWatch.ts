@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 
+import { useAction } from '@/hooks/useAction';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useShowToast } from '@/hooks/useShowToast';
 import type { WatchItem } from '@/lib/features/watch/watchItem';
+import { commonStrings } from '@/lib/i18n/common';
 import { watchStrings } from '@/lib/i18n/watch';
-
-import { useAction } from './useAction';
-import { useRuntime } from './useRuntime';
-import { useShowToast } from './useShowToast';
 
 /** Returns a function that removes `item` and offers Undo. It calls `onRemoved` only on success. */
 export function useRemoveFromWatch(): (item: WatchItem, onRemoved?: () => void) => void {
@@ -23,7 +23,7 @@ export function useRemoveFromWatch(): (item: WatchItem, onRemoved?: () => void) 
         haptics.play('warning');
         showToast({
           message: watchStrings.removed,
-          action: { label: watchStrings.undo, onPress: restoreItem },
+          action: { label: commonStrings.undo, onPress: restoreItem },
         });
         onRemoved?.();
       });
