@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
 import { useRuntime } from '@/hooks/useRuntime';
+import { isStorageFullError } from '@/lib/features/errors/storageFull';
 import { ensureVariant, getVariantPath, type PageVariant } from '@/lib/features/pages/pageFiles';
 import type { PageImage } from '@/lib/features/pages/page';
 import { commonStrings } from '@/lib/i18n/common';
@@ -22,7 +23,13 @@ interface PagePictureProps {
 
 interface Recovery {
   path: string;
-  status: 'rendering' | 'rendered' | 'failed';
+  status: 'rendering' | 'rendered' | 'source' | 'storageFull' | 'failed';
+}
+
+/** A full phone cannot write a variant, but can show an unedited page's source in its place. */
+function getFailureStatus(error: unknown, page: PageImage): Recovery['status'] {
+  if (!isStorageFullError(error)) return 'failed';
+  return page.rotation === 0 && page.crop === null ? 'source' : 'storageFull';
 }
 
 /** Shows a page on white. A variant without a file is rendered from the source, once. */
@@ -40,18 +47,19 @@ export function PagePicture({
   const status = recovery?.path === path ? recovery.status : undefined;
 
   function recoverFile(): void {
-    if (status === 'rendered') return setRecovery({ path, status: 'failed' });
+    if (status !== undefined) return setRecovery({ path, status: 'failed' });
     setRecovery({ path, status: 'rendering' });
     ensureVariant(runtime, page, variant).then(
       () => setRecovery({ path, status: 'rendered' }),
-      () => setRecovery({ path, status: 'failed' }),
+      (error: unknown) => setRecovery({ path, status: getFailureStatus(error, page) }),
     );
   }
 
-  const backgroundColor = status === 'failed' ? palette.surfaceMuted : palette.paper;
+  const hasFailed = status === 'failed' || status === 'storageFull';
+  const backgroundColor = hasFailed ? palette.surfaceMuted : palette.paper;
   return (
     <View style={[styles.frame, { backgroundColor, borderColor: palette.border }, style]}>
-      {status === 'failed' && (
+      {hasFailed && (
         <>
           <Icon name="file-hidden" color="textSecondary" />
           {variant === 'preview' && (
@@ -61,21 +69,21 @@ export function PagePicture({
               allowFontScaling={false}
               style={styles.message}
             >
-              {commonStrings.pageMissing}
+              {status === 'storageFull' ? commonStrings.storageFull : commonStrings.pageMissing}
             </AppText>
           )}
         </>
       )}
-      {(status === undefined || status === 'rendered') && (
+      {!hasFailed && status !== 'rendering' && (
         <Image
-          source={{ uri: runtime.fileStore.getUri(path) }}
+          source={{ uri: runtime.fileStore.getUri(status === 'source' ? page.sourcePath : path) }}
           recyclingKey={path}
           // A disk cache would keep a copy of the page after the document is deleted.
           cachePolicy="memory"
           contentFit={contentFit}
           contentPosition={contentFit === 'cover' ? 'top' : 'center'}
           // A preview keeps its full resolution for pinch zoom.
-          allowDownscaling={variant !== 'preview'}
+          allowDownscaling={variant !== 'preview' || status === 'source'}
           accessible={false}
           accessibilityLabel=""
           onError={recoverFile}
