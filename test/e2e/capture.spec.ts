@@ -87,8 +87,8 @@ test('saves the kept draft once storage has room', async ({ app, device, inputFi
 });
 
 test('keeps a scan that meets full storage until there is room', async ({ app, device }) => {
+  await device.setState({ cameraPermission: 'granted', isStorageFull: true });
   await app.tap('Scan');
-  await device.setState({ isStorageFull: true });
   await device.capturePages(2);
   await expect(app.getByText('Not enough storage')).toBeVisible();
 

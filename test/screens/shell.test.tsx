@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createImageFile } from '@/test/support/drafts';
+import { shellStrings } from '@/lib/i18n/shell';
 import { renderApp } from '@/test/support/renderApp';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
@@ -12,6 +13,17 @@ it('explains a database from a newer version', async () => {
   renderApp(services);
 
   expect(await screen.findByText('Update Wristfolio')).toBeOnTheScreen();
+});
+
+it('explains a database that fails to open, and deletes no file', async () => {
+  const services = await createTestDependencies();
+  const { pages } = await seedDocument(services);
+  jest.spyOn(services.sqlDriver, 'query').mockRejectedValue(new Error('file is not a database'));
+
+  renderApp(services);
+
+  expect(await screen.findByText(shellStrings.openFailedTitle)).toBeOnTheScreen();
+  expect(await services.fileStore.exists(pages[0].sourcePath)).toBe(true);
 });
 
 it('opens the Library when Retry follows a failed launch', async () => {

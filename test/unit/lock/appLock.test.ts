@@ -111,3 +111,14 @@ it('turns on the system cover again at each unlock', async () => {
 
   expect(appSwitcherCover.setEnabled).toHaveBeenCalledWith(true);
 });
+
+it('uncovers the content when Delete All Data finishes while the app is inactive', async () => {
+  const { appLifecycle, appLock, events } = await launchWithLock();
+  await appLock.unlock();
+  appLifecycle.emit('inactive');
+
+  events.emit('allDataDeleted');
+  appLifecycle.emit('active');
+
+  expect(appLock.getState().status).toBe('unlocked');
+});
