@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -57,6 +57,17 @@ export function PagePicture({
 
   const hasFailed = status === 'failed' || status === 'storageFull';
   const backgroundColor = hasFailed ? palette.surfaceMuted : palette.paper;
+  const imageProps: ImageProps = {
+    recyclingKey: path,
+    // A disk cache would keep a copy of the page after the document is deleted.
+    cachePolicy: 'memory',
+    contentFit,
+    contentPosition: contentFit === 'cover' ? 'top' : 'center',
+    accessible: false,
+    accessibilityLabel: '',
+    style: StyleSheet.absoluteFill,
+  };
+
   return (
     <View style={[styles.frame, { backgroundColor, borderColor: palette.border }, style]}>
       {hasFailed && (
@@ -69,25 +80,27 @@ export function PagePicture({
               allowFontScaling={false}
               style={styles.message}
             >
-              {status === 'storageFull' ? commonStrings.storageFull : commonStrings.pageMissing}
+              {status === 'storageFull'
+                ? commonStrings.storageFull.title
+                : commonStrings.pageMissing}
             </AppText>
           )}
         </>
       )}
+      {/* The thumbnail shows until the preview, which takes a moment to render, covers it. */}
+      {!hasFailed && variant === 'preview' && (
+        <Image
+          {...imageProps}
+          source={{ uri: runtime.fileStore.getUri(getVariantPath(page, 'thumbnail')) }}
+        />
+      )}
       {!hasFailed && status !== 'rendering' && (
         <Image
+          {...imageProps}
           source={{ uri: runtime.fileStore.getUri(status === 'source' ? page.sourcePath : path) }}
-          recyclingKey={path}
-          // A disk cache would keep a copy of the page after the document is deleted.
-          cachePolicy="memory"
-          contentFit={contentFit}
-          contentPosition={contentFit === 'cover' ? 'top' : 'center'}
           // A preview keeps its full resolution for pinch zoom.
           allowDownscaling={variant !== 'preview' || status === 'source'}
-          accessible={false}
-          accessibilityLabel=""
           onError={recoverFile}
-          style={StyleSheet.absoluteFill}
         />
       )}
     </View>

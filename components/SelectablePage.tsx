@@ -25,7 +25,7 @@ export function SelectablePage({ page, pageNumber, isSelected }: SelectablePageP
       <PagePicture
         page={page}
         variant="thumbnail"
-        style={[styles.picture, isSelected && { borderWidth: 3, borderColor: palette.primaryText }]}
+        style={[styles.picture, isSelected && { borderWidth: 3, borderColor: palette.primaryFill }]}
       />
       <View
         style={[

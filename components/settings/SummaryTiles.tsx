@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { GradientTile } from '@/components/GradientTile';
 import { Icon, type IconName } from '@/components/Icon';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatByteCount, formatNumber } from '@/lib/i18n/format';
 import { settingsStrings } from '@/lib/i18n/settings';
 import { useGetDocumentCountQuery } from '@/lib/store/libraryListApi';
 import { settingsApi } from '@/lib/store/settingsApi';
 import type { GradientName } from '@/lib/theme/palette';
-import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
 
 const UNKNOWN_VALUE = '–';
 
@@ -45,11 +45,12 @@ interface SummaryTileProps {
 }
 
 function SummaryTile({ gradient, icon, label, value }: SummaryTileProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <GradientTile gradient={gradient} style={styles.tile}>
+    <GradientTile gradient={gradient} style={[styles.tile, isLargeText && styles.largeTextTile]}>
       <Icon name={icon} size={24} color="onFill" />
       <View accessible>
-        <AppText variant="figure" color="onFill" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <AppText variant="figure" color="onFill">
           {value}
         </AppText>
         <AppText variant="caption" color="onFill">
@@ -61,6 +62,7 @@ function SummaryTile({ gradient, icon, label, value }: SummaryTileProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: 8 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  largeTextTile: { minWidth: '100%' },
   tile: { flex: 1, gap: 4, padding: 14 },
 });

@@ -9,7 +9,7 @@ export const categoryStrings = {
   renameNamed: (name: string) => `Rename ${name}`,
   deleteNamed: (name: string) => `Delete ${name}`,
   name: 'Name',
-  namePlaceholder: 'Receipts, Travel, Home…',
+  namePlaceholder: 'Receipts, Travel…',
   nameRequired: 'Enter a name. It can’t be only spaces.',
   nameTaken: (name: string) => `“${name}” is already there. Choose another name.`,
   deleteTitle: (name: string) => `Delete “${name}”?`,

@@ -119,6 +119,8 @@ test('edit pages without storage', async ({ app, device, inspect }) => {
   await inspect('review-edit-not-stored', 'Changes not kept yet');
   await app.tap('Save');
   await inspect('review-storage-full', 'Not enough storage');
+  await app.tap('Close');
+  await inspect('review-discard-edits-sheet', 'Discard your changes?');
 });
 
 test('edit 200 pages', async ({ app, inspect, simulator }) => {
