@@ -8,7 +8,7 @@ import { draftRoutes, isDraftPathname } from '@/lib/navigation/draftRoutes';
 import { hasContent, selectSession } from '@/lib/store/draftSelectors';
 
 /**
- * Opens Page Review for a share, once the owner has left any other draft.
+ * Opens Page Review for a share, once the owner has left any other draft or unsaved form.
  * Mounted beside the navigator, and only while the app is unlocked.
  */
 export function ImportListener(): ReactNode {
@@ -23,14 +23,16 @@ function SharedDraftOpener({ draftId }: { draftId: string }): ReactNode {
   const router = useRouter();
   const showToast = useShowToast();
   const isOnDraftScreen = isDraftPathname(usePathname());
+  const hasGuardedScreen = useAppSelector((state) => state.draft.guardedScreenCount > 0);
+  const isBusy = isOnDraftScreen || hasGuardedScreen;
   const hasOpened = useRef(false);
 
   useEffect(() => {
     if (hasOpened.current) return;
-    if (isOnDraftScreen) return showToast({ message: importStrings.shareWaiting });
+    if (isBusy) return showToast({ message: importStrings.shareWaiting });
     hasOpened.current = true;
     router.push(draftRoutes.review(draftId));
-  }, [draftId, isOnDraftScreen, router, showToast]);
+  }, [draftId, isBusy, router, showToast]);
 
   return null;
 }

@@ -63,6 +63,7 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
   });
   const isNewDocument = draft.documentId === null;
   const isImporting = hasPendingImport(session);
+  const isPaused = isImportPaused(session);
   const hasPages = draft.pages.length > 0;
   const mountedPages = useMountedPages(draft.pages, isImporting);
   const refusalCount = session.refusals.length;
@@ -125,7 +126,15 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
             />
           </>
         )}
-        {!hasPages && isImporting && !isImportPaused(session) && <LoadingState />}
+        {!hasPages && isImporting && !isPaused && <LoadingState />}
+        {!hasPages && isPaused && (
+          <EmptyState
+            icon="file-plus-outline"
+            color="warning"
+            title={strings.pagesWaitingTitle}
+            message={strings.pagesWaitingMessage}
+          />
+        )}
         {!hasPages && !isImporting && (
           <EmptyState
             icon="file-plus-outline"

@@ -34,6 +34,8 @@ export const captureStrings = {
   deleteUndone: 'Delete undone',
   pagesRotated: (count: number) => `${pageCount(count)} rotated`,
   pagesDeleted: (count: number) => `${pageCount(count)} deleted`,
+  pagesWaitingTitle: 'Your pages are waiting',
+  pagesWaitingMessage: 'They appear here once your phone has room.',
   noPagesTitle: 'No pages',
   noPagesMessage: 'Scan or import at least one page to save.',
   draftGoneTitle: 'Nothing to review',

@@ -32,9 +32,16 @@ interface DraftState {
   focusedDraftId: string | null;
   /** The draft that received a share and has not been shown since. */
   sharedDraftId: string | null;
+  /** The number of screens that ask before they are left. A share waits for them. */
+  guardedScreenCount: number;
 }
 
-const initialState: DraftState = { sessions: {}, focusedDraftId: null, sharedDraftId: null };
+const initialState: DraftState = {
+  sessions: {},
+  focusedDraftId: null,
+  sharedDraftId: null,
+  guardedScreenCount: 0,
+};
 
 type SessionAction<Payload> = PayloadAction<{ draftId: string } & Payload>;
 
@@ -68,7 +75,13 @@ export const draftSlice = createSlice({
       delete state.sessions[draftId];
       if (state.sharedDraftId === draftId) state.sharedDraftId = null;
     },
-    allDraftsRemoved: () => initialState,
+    allDraftsRemoved: ({ guardedScreenCount }) => ({ ...initialState, guardedScreenCount }),
+    guardEnabled(state) {
+      state.guardedScreenCount++;
+    },
+    guardDisabled(state) {
+      state.guardedScreenCount--;
+    },
     reviewFocused(state, { payload: draftId }: PayloadAction<string>) {
       state.focusedDraftId = draftId;
       if (state.sharedDraftId === draftId) state.sharedDraftId = null;

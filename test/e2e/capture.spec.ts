@@ -118,3 +118,19 @@ test('opens a share that arrived during Edit Pages afterwards', async ({
   await expect(app.getDocumentCard('Manual')).toContainText('2 pages');
   await expect(app.getDocumentCard('Ticket')).toContainText('1 page');
 });
+
+test('opens a share that arrived over unsaved text once that is saved', async ({
+  app,
+  device,
+  inputFiles,
+}) => {
+  await app.createDocument('Manual', [await inputFiles.createPdf(1)]);
+  await app.tap('Info', 'tab');
+  await app.getByTestId('title-input').fill('Oven manual');
+  await device.shareFiles([await inputFiles.createPdf(1)]);
+  await expect(app.getByText('File received')).toBeVisible();
+
+  await app.tap('Save changes');
+
+  await expect(app.getByRole('heading', 'Review pages')).toBeVisible();
+});
