@@ -1,10 +1,10 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 
 import { usePalette } from '@/hooks/usePalette';
+import { IconSet } from '@/lib/theme/iconSet';
 import type { ColorName } from '@/lib/theme/palette';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof IconSet.glyphMap;
 
 interface IconProps {
   name: IconName;
@@ -15,5 +15,5 @@ interface IconProps {
 /** Decorative: the control around the icon carries the accessibility label. */
 export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactNode {
   const palette = usePalette();
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={palette[color]} />;
+  return <IconSet aria-hidden name={name} size={size} color={palette[color]} />;
 }

@@ -1,4 +1,3 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
@@ -14,6 +13,7 @@ import { useLaunch } from '@/hooks/useLaunch';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSettings } from '@/hooks/useSettings';
 import type { Services } from '@/lib/services/services';
+import { IconSet } from '@/lib/theme/iconSet';
 import { FONT_ASSETS } from '@/lib/theme/typography';
 
 import { EntryInsetsContext } from './EntryInsetsContext';
@@ -28,7 +28,7 @@ interface AppRootProps {
 
 /** The whole app. Each entry point renders it with its own `services`. */
 export function AppRoot({ services, safeAreaInsets, children }: AppRootProps): ReactNode {
-  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...MaterialCommunityIcons.font });
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...IconSet.font });
   const launch = useLaunch(services);
   const isLoading = launch.status === 'pending' || !(areFontsLoaded || fontError);
 

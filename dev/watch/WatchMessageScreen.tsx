@@ -1,7 +1,7 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 
 import type { IconName } from '@/components/Icon';
+import { IconSet } from '@/lib/theme/iconSet';
 
 import styles from './watch.module.css';
 import { WatchStatusBar } from './WatchStatusBar';
@@ -20,7 +20,7 @@ export function WatchMessageScreen(props: WatchMessageScreenProps): ReactNode {
     <div className={styles.screen}>
       <WatchStatusBar title={title} onBack={onBack} />
       <div className={styles.message}>
-        <MaterialCommunityIcons aria-hidden name={icon} size={56} color="#60A5FA" />
+        <IconSet aria-hidden name={icon} size={56} color="#60A5FA" />
         <p className={styles.messageText}>{message}</p>
         {detail && <p className={styles.detail}>{detail}</p>}
       </div>

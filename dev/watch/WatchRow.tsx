@@ -1,5 +1,6 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
+
+import { IconSet } from '@/lib/theme/iconSet';
 
 import styles from './watch.module.css';
 
@@ -22,7 +23,7 @@ interface WatchRowProps {
 export function WatchRow({ testId, kind, title, detail, onClick }: WatchRowProps): ReactNode {
   return (
     <button className={styles.row} data-testid={testId} onClick={onClick}>
-      <MaterialCommunityIcons aria-hidden size={26} {...ICONS[kind]} />
+      <IconSet aria-hidden size={26} {...ICONS[kind]} />
       <span className={styles.rowText}>
         <span className={styles.rowTitle} dir="auto">
           {title}

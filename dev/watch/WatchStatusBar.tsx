@@ -1,5 +1,6 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
+
+import { IconSet } from '@/lib/theme/iconSet';
 
 import styles from './watch.module.css';
 
@@ -15,7 +16,7 @@ export function WatchStatusBar({ title, onBack, isOverPaper }: WatchStatusBarPro
     <div className={isOverPaper ? styles.paperStatusBar : styles.statusBar}>
       {onBack && (
         <button className={styles.backButton} aria-label="Back" onClick={onBack}>
-          <MaterialCommunityIcons aria-hidden name="chevron-left" size={24} color="white" />
+          <IconSet aria-hidden name="chevron-left" size={24} color="white" />
         </button>
       )}
       <span className={styles.barTitle} dir="auto">
