@@ -4,6 +4,10 @@ import type { FileReader, FileWriter } from '@/lib/services/fileStore';
 
 import { CHUNK_BYTE_COUNT } from './zipLimits';
 
+// Info-ZIP's unzip garbles non-ASCII names in an archive that declares MS-DOS, fflate's default.
+const UNIX_HOST_SYSTEM = 3;
+const REGULAR_FILE_ATTRIBUTES = 0o100644 << 16;
+
 export interface ZipWriter {
   addText(name: string, text: string): Promise<void>;
   /** Copies the file in chunks, and awaits `onChunk` after each. */
@@ -28,6 +32,8 @@ export function createZipWriter(output: FileWriter): ZipWriter {
 
   function startEntry(name: string): ZipPassThrough {
     const entry = new ZipPassThrough(name);
+    entry.os = UNIX_HOST_SYSTEM;
+    entry.attrs = REGULAR_FILE_ATTRIBUTES;
     zip.add(entry);
     return entry;
   }
