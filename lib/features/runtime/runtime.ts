@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import { recordLibraryUsage } from '@/lib/features/diagnostics/diagnostics';
-import { createAppLock, type AppLock } from '@/lib/features/lock/appLock';
+import { createAppLock, waitUntilUnlocked, type AppLock } from '@/lib/features/lock/appLock';
 import {
   createRecognitionQueue,
   type RecognitionQueue,
@@ -30,6 +30,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   await resumeDeleteAllData(dependencies);
   recordLibraryUsage(dependencies);
 
+  const appLock = await createAppLock(dependencies);
   const recognitionQueue = createRecognitionQueue(dependencies);
   const watchSync = createWatchSync(dependencies);
   const workers = [recognitionQueue, watchSync];
@@ -52,7 +53,14 @@ export async function createRuntime(services: Services): Promise<Runtime> {
 
   return {
     ...dependencies,
-    appLock: await createAppLock(dependencies),
+    appLock,
+    shareSheet: {
+      // The system's sheet opens above the lock, and an export can finish after the app has locked.
+      async shareFile(uri, mimeType) {
+        await waitUntilUnlocked(appLock);
+        await dependencies.shareSheet.shareFile(uri, mimeType);
+      },
+    },
     recognitionQueue,
     watchSync,
     startBackgroundWork,

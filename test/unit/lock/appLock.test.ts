@@ -1,5 +1,7 @@
 import { createAppLock } from '@/lib/features/lock/appLock';
 import { storeLockEnabled } from '@/lib/features/lock/lockSetting';
+import { createRuntime } from '@/lib/features/runtime/runtime';
+import { yieldToEventLoop } from '@/lib/features/runtime/yieldToEventLoop';
 import { createTestDependencies } from '@/test/support/testDependencies';
 import { waitUntil } from '@/test/support/waitUntil';
 
@@ -121,4 +123,17 @@ it('uncovers the content when Delete All Data finishes while the app is inactive
   appLifecycle.emit('active');
 
   expect(appLock.getState().status).toBe('unlocked');
+});
+
+it('holds the share sheet until the app is unlocked', async () => {
+  const services = await launchWithLock();
+  const runtime = await createRuntime(services);
+  const sharing = runtime.shareSheet.shareFile('file:///backup.zip', 'application/zip');
+  await yieldToEventLoop(services.clock);
+  expect(services.shareSheet.shareFile).not.toHaveBeenCalled();
+
+  await runtime.appLock.unlock();
+  await sharing;
+
+  expect(services.shareSheet.shareFile).toHaveBeenCalledTimes(1);
 });
