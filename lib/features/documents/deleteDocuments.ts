@@ -2,13 +2,10 @@ import type { Transaction } from '@/lib/database/database';
 import { isStorageFullError } from '@/lib/features/errors/storageFull';
 import { listPagePaths } from '@/lib/features/pages/pageFiles';
 import type { Dependencies } from '@/lib/features/runtime/dependencies';
-import { runBulkDelete } from '@/lib/features/search/searchIndex';
+import { runPageErasure } from '@/lib/features/search/searchIndex';
 import { EXPORTS_DIRECTORY } from '@/lib/features/storage/directories';
 import { reclaimSpace } from '@/lib/features/storage/reclaimSpace';
 import { deleteUnreferencedFiles } from '@/lib/features/storage/unreferencedFiles';
-
-// Erasing one page from the search index costs about as much as rewriting this many.
-const BULK_DELETE_PAGE_RATIO = 400;
 
 /** Returns the paths that the deleted rows referred to. */
 async function deleteDocumentRows(
@@ -26,17 +23,12 @@ async function deleteDocumentRows(
      WHERE documents.id IN (SELECT value FROM json_each(?))`,
     parameters,
   );
-  const [library] = await transaction.query<{ pageCount: number }>(
-    'SELECT count(*) AS pageCount FROM pages',
-  );
-
-  const deleteRows = (): Promise<unknown> =>
+  await runPageErasure(transaction, pages.length, () =>
     transaction.run(
       'DELETE FROM documents WHERE id IN (SELECT value FROM json_each(?))',
       parameters,
-    );
-  const isBulkDelete = pages.length * BULK_DELETE_PAGE_RATIO >= (library?.pageCount ?? 0);
-  await (isBulkDelete ? runBulkDelete(transaction, deleteRows) : deleteRows());
+    ),
+  );
 
   return pages
     .flatMap((page) => [...listPagePaths(page), page.originalPath])

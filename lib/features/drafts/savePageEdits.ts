@@ -6,7 +6,7 @@ import { getDocument } from '@/lib/features/documents/documentRows';
 import type { PageImage } from '@/lib/features/pages/page';
 import { getEditKey } from '@/lib/features/pages/pageGeometry';
 import { listPageImages, serializeCrop } from '@/lib/features/pages/pageRows';
-import { indexPage } from '@/lib/features/search/searchIndex';
+import { indexPage, runPageErasure } from '@/lib/features/search/searchIndex';
 import { deleteUnreferencedFiles } from '@/lib/features/storage/unreferencedFiles';
 
 import {
@@ -37,6 +37,12 @@ async function updatePageImage(transaction: Transaction, page: PageImage): Promi
     [page.rotation, serializeCrop(page.crop), page.id],
   );
   await indexPage(transaction, page.id);
+}
+
+/** Counts the saved pages that lose their text, because `draft` deletes, rotates or crops them. */
+function countErasedPages(draft: Draft, savedPages: readonly PageImage[]): number {
+  const editKeysById = new Map(draft.pages.map((page) => [page.id, getEditKey(page)]));
+  return savedPages.filter((page) => editKeysById.get(page.id) !== getEditKey(page)).length;
 }
 
 /** Updates only what the draft changed, which keeps the results that recognition stored since. */
@@ -101,7 +107,9 @@ export async function savePageEdits(dependencies: SaveDependencies, draft: Draft
       const savedPages = await listPageImages(transaction, document.id);
       const mergedDraft = appendUnseenPages(draft, savedPages);
       if (getPagesKey(savedPages) !== getPagesKey(mergedDraft.pages)) {
-        await writePages(transaction, document.id, mergedDraft, savedPages);
+        await runPageErasure(transaction, countErasedPages(mergedDraft, savedPages), () =>
+          writePages(transaction, document.id, mergedDraft, savedPages),
+        );
         await writeDocument(transaction, document, mergedDraft, dependencies.clock.getTime());
       }
       await deleteDraftRows(transaction, draft.id);

@@ -10,7 +10,9 @@ const SEARCH_TABLE_NAMES = ['search_text', 'search_titles'] as const;
 const FIELD_SEPARATOR = '\ue000';
 
 // Replacing a row erases its previous tokens. From this many rows, rewriting the index is faster.
-const MIN_BULK_DOCUMENT_COUNT = 1000;
+export const MIN_BULK_DOCUMENT_COUNT = 1000;
+// Erasing one page from the index costs about as much as rewriting this many.
+const BULK_DELETE_PAGE_RATIO = 400;
 
 interface IndexRow {
   documentRowId: number;
@@ -114,4 +116,17 @@ export async function runBulkDelete(
   await deleteRows();
   await runCommand('optimize', null);
   await runCommand('secure-delete', 1);
+}
+
+/** Runs `erasePages`, which deletes or clears `pageCount` pages, as a bulk delete if that is faster. */
+export async function runPageErasure(
+  transaction: Transaction,
+  pageCount: number,
+  erasePages: () => Promise<unknown>,
+): Promise<void> {
+  const [library] = await transaction.query<{ pageCount: number }>(
+    'SELECT count(*) AS pageCount FROM pages',
+  );
+  const isBulkDelete = pageCount * BULK_DELETE_PAGE_RATIO >= (library?.pageCount ?? 0);
+  await (isBulkDelete ? runBulkDelete(transaction, erasePages) : erasePages());
 }

@@ -1,5 +1,5 @@
 import { ensureVariant } from '@/lib/features/pages/pageFiles';
-import { sweepStorage } from '@/lib/features/storage/sweepStorage';
+import { SWEEP_BATCH_SIZE, sweepStorage } from '@/lib/features/storage/sweepStorage';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
@@ -29,4 +29,15 @@ it('keeps the original, the source and the thumbnail of a saved page', async () 
   await sweepStorage(dependencies);
 
   expect(await Promise.all(paths.map(dependencies.fileStore.exists))).toEqual([true, true, true]);
+});
+
+it('deletes more unreferenced files than one batch holds', async () => {
+  const dependencies = await createTestDependencies();
+  for (let index = 0; index <= SWEEP_BATCH_SIZE; index++) {
+    await dependencies.fileStore.writeBytes(`sources/stray-${index}.jpg`, new Uint8Array(1));
+  }
+
+  await sweepStorage(dependencies);
+
+  expect(await dependencies.fileStore.list('sources')).toEqual([]);
 });
