@@ -12,7 +12,10 @@ const FIELD_SEPARATOR = '\ue000';
 // Replacing a row erases its previous tokens. From this many rows, rewriting the index is faster.
 export const MIN_BULK_DOCUMENT_COUNT = 1000;
 // Erasing one page from the index costs about as much as rewriting this many.
-const BULK_DELETE_PAGE_RATIO = 400;
+const BULK_DELETE_PAGE_RATIO = 200;
+// FTS5's `optimize` can keep deleted tokens if all segments are on one level, as in a small index.
+// `rebuild` never does, but takes five times as long.
+const MAX_REBUILD_PAGE_COUNT = 5000;
 
 interface IndexRow {
   documentRowId: number;
@@ -96,6 +99,13 @@ export async function indexPage(transaction: Transaction, pageId: string): Promi
   ]);
 }
 
+async function countPages(transaction: Transaction): Promise<number> {
+  const [row] = await transaction.query<{ pageCount: number }>(
+    'SELECT count(*) AS pageCount FROM pages',
+  );
+  return row?.pageCount ?? 0;
+}
+
 /**
  * Runs `deleteRows`, then erases the deleted tokens by rewriting the index once. With many rows that
  * is far faster than `secure-delete`, which rewrites an index page for each token of each row.
@@ -114,7 +124,8 @@ export async function runBulkDelete(
 
   await runCommand('secure-delete', 0);
   await deleteRows();
-  await runCommand('optimize', null);
+  const isSmallIndex = (await countPages(transaction)) <= MAX_REBUILD_PAGE_COUNT;
+  await runCommand(isSmallIndex ? 'rebuild' : 'optimize', null);
   await runCommand('secure-delete', 1);
 }
 
@@ -124,9 +135,6 @@ export async function runPageErasure(
   pageCount: number,
   erasePages: () => Promise<unknown>,
 ): Promise<void> {
-  const [library] = await transaction.query<{ pageCount: number }>(
-    'SELECT count(*) AS pageCount FROM pages',
-  );
-  const isBulkDelete = pageCount * BULK_DELETE_PAGE_RATIO >= (library?.pageCount ?? 0);
+  const isBulkDelete = pageCount * BULK_DELETE_PAGE_RATIO >= (await countPages(transaction));
   await (isBulkDelete ? runBulkDelete(transaction, erasePages) : erasePages());
 }

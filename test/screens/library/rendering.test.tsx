@@ -67,3 +67,16 @@ it('launches without evaluating the barcode encoder or the ZIP library', async (
 
   expect(mockEvaluatedPackages).toEqual([]);
 });
+
+it('starts the clean-up after the cards are rendered', async () => {
+  await seedDocument(services);
+  const cardCounts = [];
+  jest.spyOn(services.fileStore, 'list').mockImplementation(async () => {
+    cardCounts.push(screen.queryAllByTestId('document-card').length);
+    return [];
+  });
+
+  await renderLibrary(services);
+
+  await waitFor(() => expect(cardCounts[0]).toBe(1));
+});
