@@ -7,7 +7,6 @@ import { captureVariants } from '../../screenshots/captureVariants';
 import { expect, test as appTest } from '../../support/test';
 import { SEEDED_PROFILE_DIRECTORY } from './profile';
 import { Simulator } from './simulator';
-import { waitUntilSettled } from './waitUntilSettled';
 
 const INSPECTORS = { accessibility: checkAccessibility, screenshots: captureVariants };
 
@@ -48,7 +47,6 @@ export const test = appTest.extend<ScenarioOptions & Fixtures>({
         const matches = app.page.getByText(expectedText).or(app.page.getByLabel(expectedText));
         const match = matches.filter({ visible: true }).first();
         await expect(match).toBeVisible();
-        await waitUntilSettled(app.page);
         await INSPECTORS[inspector](app.page, stateName);
         await expect(match, 'The state must outlast its inspection').toBeVisible();
       }),
