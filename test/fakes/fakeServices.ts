@@ -37,10 +37,10 @@ function createEventSource<Value>() {
  * Creates every service over real SQLite and a temporary directory. To simulate a restart, create
  * a second runtime from the same services.
  */
-export async function createFakeServices() {
+export async function createFakeServices(databaseBytes?: Uint8Array) {
   const baseDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'wristfolio-'));
   const cacheDirectory = path.join(baseDirectory, 'cache');
-  const sqlDriver = await createMemorySqlDriver();
+  const sqlDriver = await createMemorySqlDriver(databaseBytes);
   registerCleanup(() => {
     sqlDriver.close();
     fs.rmSync(baseDirectory, { recursive: true });

@@ -1,0 +1,102 @@
+import fs from 'node:fs';
+
+import { listDrafts } from '@/lib/features/drafts/draftRows';
+import { createRuntime } from '@/lib/features/runtime/runtime';
+import { getSettings } from '@/lib/features/settings/settings';
+import { sweepStorage } from '@/lib/features/storage/sweepStorage';
+import { getWatchItem } from '@/lib/features/watch/watchItemRows';
+import { createFakeServices } from '@/test/fakes/fakeServices';
+import expected from '@/test/fixtures/format-1/expected.json';
+import { restoreBytes } from '@/test/support/backups';
+import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
+import { searchTitles } from '@/test/support/searchTitles';
+import {
+  expectCurrentSearchIndex,
+  expectNoStrayOrMissingFile,
+} from '@/test/support/storeConsistency';
+import { createTestDependencies } from '@/test/support/testDependencies';
+
+// Version 1 wrote these files. They never change: a later format needs a migration instead.
+const FIXTURE_DIRECTORY = 'test/fixtures/format-1';
+
+function readFixture(name: string) {
+  return fs.readFileSync(`${FIXTURE_DIRECTORY}/${name}`);
+}
+
+/** Launches on a copy of the stored library, in a directory other than the one that wrote it. */
+async function openStoredLibrary() {
+  const services = await createFakeServices(readFixture('library.db'));
+  fs.cpSync(`${FIXTURE_DIRECTORY}/files`, `${services.baseDirectory}/files`, { recursive: true });
+  await services.settingsStore.setItem('settings', readFixture('settings.json').toString());
+  const runtime = await createRuntime(services);
+  await sweepStorage(runtime);
+  return { ...services, ...runtime };
+}
+
+it('opens every document, page, code, category and source file', async () => {
+  const library = await openStoredLibrary();
+
+  expect(await readLibrarySnapshot(library)).toMatchObject(expected.library);
+});
+
+it('migrates to the schema of a new installation', async () => {
+  const readSchema = ({ database }) =>
+    database.query('SELECT name, sql FROM sqlite_schema ORDER BY name');
+
+  const migratedSchema = await readSchema(await openStoredLibrary());
+
+  expect(migratedSchema).toEqual(await readSchema(await createTestDependencies()));
+});
+
+it('has no stray or missing file', async () => {
+  await expectNoStrayOrMissingFile(await openStoredLibrary());
+});
+
+it('finds the stored text', async () => {
+  const library = await openStoredLibrary();
+
+  expect(await searchTitles(library, 'hauptstrasse 12.99')).toEqual(['Receipt']);
+});
+
+it('has the search index that the current tokenizer builds', async () => {
+  await expectCurrentSearchIndex(await openStoredLibrary());
+});
+
+it('offers the unsaved draft', async () => {
+  const { database } = await openStoredLibrary();
+
+  expect(await listDrafts(database)).toMatchObject(expected.drafts);
+});
+
+it('keeps the watch item', async () => {
+  const { database } = await openStoredLibrary();
+
+  expect(await getWatchItem(database, expected.watchItem.documentId)).toMatchObject(
+    expected.watchItem,
+  );
+});
+
+it('keeps the settings', async () => {
+  const library = await openStoredLibrary();
+
+  expect(await getSettings(library)).toMatchObject({
+    syncQuality: 'compact',
+    diagnosticsEnabled: true,
+    appearance: 'dark',
+    librarySort: 'title',
+  });
+});
+
+it('keeps the app lock', async () => {
+  const { appLock } = await openStoredLibrary();
+
+  expect(appLock.getState().status).toBe('locked');
+});
+
+it('restores the backup', async () => {
+  const dependencies = await createTestDependencies();
+
+  await restoreBytes(dependencies, readFixture('backup.zip'));
+
+  expect(await readLibrarySnapshot(dependencies)).toMatchObject(expected.library);
+});
