@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
@@ -37,6 +38,9 @@ function DocumentInfoForm({ session }: { session: DraftSession }): ReactNode {
   const [mode, setMode] = useState<SaveMode>({ isSeparate: false, usesFileNames: false });
   const plans = planSeparateDocuments(draft, mode.usesFileNames);
   const { control, handleSubmit } = useDraftInfoForm(draft, !mode.isSeparate);
+
+  // Going back now would end on the Page Review of a draft that no longer exists.
+  usePreventRemove(session.status === 'saving', () => undefined);
 
   const { save, failure } = useSaveDraft<string[]>(draft.id, (documentIds) => {
     const [documentId] = documentIds;

@@ -134,3 +134,19 @@ test('opens a share that arrived over unsaved text once that is saved', async ({
 
   await expect(app.getByRole('heading', 'Review pages')).toBeVisible();
 });
+
+test('opens the document although Back is tapped while it is saved', async ({
+  app,
+  inputFiles,
+  page,
+}) => {
+  await app.importFiles([await inputFiles.createPdf(1)]);
+  await app.tap('Save');
+  await page.evaluate(() => window.preview.runtime.storageMutex.acquire());
+  await app.tap('Save');
+
+  await app.tap('Back');
+  await page.evaluate(() => window.preview.runtime.storageMutex.release());
+
+  await expect(app.getByRole('button', 'Edit Pages')).toBeVisible();
+});
