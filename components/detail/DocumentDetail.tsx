@@ -6,6 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ConfirmationSheet } from '@/components/ConfirmationSheet';
 import { IconButton } from '@/components/IconButton';
+import { useHoldShares } from '@/components/import/useHoldShares';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import type { LibraryDocument } from '@/lib/features/documents/document';
 import { clamp } from '@/lib/features/math/clamp';
@@ -82,6 +83,7 @@ export function DocumentDetail({
   const openViewer = useCallback(() => setIsViewerOpen(true), []);
   const openGoToPage = useCallback(() => setIsGoToPageOpen(true), []);
 
+  useHoldShares(form.isDirty);
   usePreventRemove(isViewerOpen || form.isDirty, ({ data }) => {
     if (isViewerOpen) setIsViewerOpen(false);
     else setDiscardRequest({ nextAction: data.action });

@@ -23,8 +23,8 @@ function SharedDraftOpener({ draftId }: { draftId: string }): ReactNode {
   const router = useRouter();
   const showToast = useShowToast();
   const isOnDraftScreen = isDraftPathname(usePathname());
-  const hasGuardedScreen = useAppSelector((state) => state.draft.guardedScreenCount > 0);
-  const isBusy = isOnDraftScreen || hasGuardedScreen;
+  const isShareHeld = useAppSelector((state) => state.draft.shareHoldCount > 0);
+  const isBusy = isOnDraftScreen || isShareHeld;
   const hasOpened = useRef(false);
 
   useEffect(() => {

@@ -1,13 +1,11 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { ConfirmationSheet } from '@/components/ConfirmationSheet';
-import { useAppDispatch } from '@/hooks/useStore';
 import { captureStrings } from '@/lib/i18n/capture';
 import { commonStrings } from '@/lib/i18n/common';
-import { draftActions } from '@/lib/store/draftSlice';
 
 interface DiscardGuardProps {
   isEnabled: boolean;
@@ -26,16 +24,9 @@ export function DiscardGuard({
   canFinishLater = false,
   onDiscard,
 }: DiscardGuardProps): ReactNode {
-  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
-
-  useEffect(() => {
-    if (!isEnabled) return;
-    dispatch(draftActions.guardEnabled());
-    return () => void dispatch(draftActions.guardDisabled());
-  }, [dispatch, isEnabled]);
 
   function leaveScreen(action: NavigationAction): void {
     setBlockedAction(null);

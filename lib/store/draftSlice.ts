@@ -32,15 +32,15 @@ interface DraftState {
   focusedDraftId: string | null;
   /** The draft that received a share and has not been shown since. */
   sharedDraftId: string | null;
-  /** The number of screens that ask before they are left. A share waits for them. */
-  guardedScreenCount: number;
+  /** The number of screens with unsaved text. A share waits for them. */
+  shareHoldCount: number;
 }
 
 const initialState: DraftState = {
   sessions: {},
   focusedDraftId: null,
   sharedDraftId: null,
-  guardedScreenCount: 0,
+  shareHoldCount: 0,
 };
 
 type SessionAction<Payload> = PayloadAction<{ draftId: string } & Payload>;
@@ -75,12 +75,12 @@ export const draftSlice = createSlice({
       delete state.sessions[draftId];
       if (state.sharedDraftId === draftId) state.sharedDraftId = null;
     },
-    allDraftsRemoved: ({ guardedScreenCount }) => ({ ...initialState, guardedScreenCount }),
-    guardEnabled(state) {
-      state.guardedScreenCount++;
+    allDraftsRemoved: ({ shareHoldCount }) => ({ ...initialState, shareHoldCount }),
+    shareHoldStarted(state) {
+      state.shareHoldCount++;
     },
-    guardDisabled(state) {
-      state.guardedScreenCount--;
+    shareHoldEnded(state) {
+      state.shareHoldCount--;
     },
     reviewFocused(state, { payload: draftId }: PayloadAction<string>) {
       state.focusedDraftId = draftId;
