@@ -57,7 +57,7 @@ export function DocumentActionsSheet({
           label={commonStrings.syncToWatch}
           icon="watch"
           color="success"
-          onPress={() => closeAndRun(() => router.push(routes.syncToWatch(id)))}
+          onPress={() => closeAndRun(() => router.navigate(routes.syncToWatch(id)))}
         />
         <ActionRow
           label={libraryStrings.select}

@@ -25,7 +25,7 @@ export function LibraryScreen(): ReactNode {
   const scanProps = {
     label: commonStrings.scan,
     icon: 'line-scan',
-    onPress: () => router.push(routes.scan),
+    onPress: () => router.navigate(routes.scan),
   } as const;
   const importProps = {
     label: commonStrings.import,

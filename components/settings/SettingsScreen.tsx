@@ -66,7 +66,7 @@ export function SettingsScreen(): ReactNode {
               icon="backup-restore"
               color="pink"
               hasChevron
-              onPress={() => router.push(routes.backup)}
+              onPress={() => router.navigate(routes.backup)}
             />
           </RowGroup>
         </View>
@@ -109,7 +109,7 @@ export function SettingsScreen(): ReactNode {
               icon="scale-balance"
               color="textSecondary"
               hasChevron
-              onPress={() => router.push(routes.licenses)}
+              onPress={() => router.navigate(routes.licenses)}
             />
           </RowGroup>
         </View>

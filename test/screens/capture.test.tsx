@@ -55,6 +55,18 @@ describe('Scan', () => {
     expect(services.cameraPermission.request).toHaveBeenCalledTimes(1);
   });
 
+  it('presents one scanner when Scan is tapped twice', async () => {
+    services.documentScanner.scanPages.mockReturnValue(new Promise(() => {}));
+    renderApp(services);
+    const scanButton = await screen.findByRole('button', { name: 'Scan' });
+
+    await act(async () => fireEvent.press(scanButton));
+    await act(async () => fireEvent.press(scanButton));
+
+    await screen.findByText('Opening the scanner', { exact: false });
+    expect(services.documentScanner.scanPages).toHaveBeenCalledTimes(1);
+  });
+
   it('opens Settings when the camera is denied', async () => {
     services.cameraPermission.getStatus.mockResolvedValue('denied');
     renderApp(services, '/scan');

@@ -41,7 +41,7 @@ export const WatchItemCard = memo(function WatchItemCard({
         <Touchable
           label={`${item.title}, ${contents}, ${status}`}
           accessibilityHint={watchStrings.changeSelection}
-          onPress={() => router.push(routes.syncToWatch(item.documentId))}
+          onPress={() => router.navigate(routes.syncToWatch(item.documentId))}
           style={styles.summary}
         >
           {!isLargeText && (
@@ -87,7 +87,7 @@ function FailureActions({ item, error }: { item: WatchItemSummary; error: SyncEr
       ? {
           label: watchStrings.change,
           icon: 'tune' as const,
-          onPress: () => router.push(routes.syncToWatch(item.documentId)),
+          onPress: () => router.navigate(routes.syncToWatch(item.documentId)),
         }
       : {
           label: commonStrings.retry,

@@ -22,7 +22,7 @@ export function WatchItemSheet({ item, onClose }: WatchItemSheetProps): ReactNod
 
   function openScreen(route: Href): void {
     onClose();
-    router.push(route);
+    router.navigate(route);
   }
 
   return (
