@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { runCleanups } from './cleanups';
 
@@ -25,6 +26,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
   };
 });
+
+// React Native's mock has a font scale of 2, which selects the layouts for large text.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 // Each test launches the whole app, which takes longer than the default of one second.
 configure({ asyncUtilTimeout: 45_000 });
