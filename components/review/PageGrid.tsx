@@ -1,5 +1,14 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentProps,
+  type ReactNode,
+} from 'react';
 import { useWindowDimensions } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
@@ -27,6 +36,20 @@ interface PageGridProps {
   onAddPages: () => void;
 }
 
+// The grid renders every item again if `renderItem` changes, so what varies is passed by context.
+const GridContext = createContext<Pick<PageGridProps, 'pages' | 'selectedIds'>>({
+  pages: [],
+  selectedIds: [],
+});
+
+function GridTile(
+  props: Omit<ComponentProps<typeof PageTile>, 'isLast' | 'isSelected'>,
+): ReactNode {
+  const { pages, selectedIds } = useContext(GridContext);
+  const isLast = props.pageIndex === pages.length - 1;
+  return <PageTile {...props} isLast={isLast} isSelected={selectedIds.includes(props.page.id)} />;
+}
+
 function getItemKey(item: GridItem): string {
   return item === ADD_PAGES_KEY ? item : item.id;
 }
@@ -42,6 +65,7 @@ export function PageGrid({
   const { haptics } = useRuntime();
   const { width } = useWindowDimensions();
   const items = useMemo<GridItem[]>(() => [...pages, ADD_PAGES_KEY], [pages]);
+  const gridState = useMemo(() => ({ pages, selectedIds }), [pages, selectedIds]);
   const [mountCount, setMountCount] = useState(0);
   const hasDragged = useRef(false);
 
@@ -59,39 +83,34 @@ export function PageGrid({
       item === ADD_PAGES_KEY ? (
         <AddPagesTile onPress={onAddPages} />
       ) : (
-        <PageTile
-          page={item}
-          pageIndex={index}
-          isLast={index === pages.length - 1}
-          isSelected={selectedIds.includes(item.id)}
-          onToggle={onToggle}
-          onMove={onMove}
-        />
+        <GridTile page={item} pageIndex={index} onToggle={onToggle} onMove={onMove} />
       ),
-    [pages.length, selectedIds, onToggle, onMove, onAddPages],
+    [onToggle, onMove, onAddPages],
   );
 
   return (
-    <Sortable.Grid
-      key={mountCount}
-      data={items}
-      keyExtractor={getItemKey}
-      renderItem={renderItem}
-      columns={Math.max(MIN_COLUMN_COUNT, Math.floor(width / MIN_WIDE_COLUMN_WIDTH))}
-      columnGap={GAP}
-      rowGap={GAP}
-      customHandle
-      dragActivationDelay={DRAG_DELAY_MS}
-      scrollableRef={scrollRef}
-      inactiveItemOpacity={1}
-      onDragStart={() => {
-        hasDragged.current = true;
-        haptics.play('drag');
-      }}
-      onOrderChange={() => haptics.play('selection')}
-      onDragEnd={({ key, fromIndex, toIndex }) => {
-        if (toIndex !== fromIndex) onMove(key, toIndex);
-      }}
-    />
+    <GridContext value={gridState}>
+      <Sortable.Grid
+        key={mountCount}
+        data={items}
+        keyExtractor={getItemKey}
+        renderItem={renderItem}
+        columns={Math.max(MIN_COLUMN_COUNT, Math.floor(width / MIN_WIDE_COLUMN_WIDTH))}
+        columnGap={GAP}
+        rowGap={GAP}
+        customHandle
+        dragActivationDelay={DRAG_DELAY_MS}
+        scrollableRef={scrollRef}
+        inactiveItemOpacity={1}
+        onDragStart={() => {
+          hasDragged.current = true;
+          haptics.play('drag');
+        }}
+        onOrderChange={() => haptics.play('selection')}
+        onDragEnd={({ key, fromIndex, toIndex }) => {
+          if (toIndex !== fromIndex) onMove(key, toIndex);
+        }}
+      />
+    </GridContext>
   );
 }
