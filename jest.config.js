@@ -29,7 +29,11 @@ function createScreenProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/screens/**/*.test.tsx', '<rootDir>/test/device/**/*.test.ts'],
     transform: { '\\.mjs$': 'babel-jest' },
-    setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.ts'],
+    // In this order, the cleanups run before Testing Library's own.
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/setUpCleanups.ts',
+      '<rootDir>/test/support/setUpScreenTests.ts',
+    ],
   };
 }
 
@@ -44,7 +48,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
       transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
-      setupFilesAfterEnv: ['<rootDir>/test/support/setUpUnitTests.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setUpCleanups.ts'],
     },
     createScreenProject('ios'),
     createScreenProject('android'),

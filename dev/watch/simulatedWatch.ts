@@ -68,22 +68,22 @@ export function createSimulatedWatch(options: SimulatedWatchOptions): SimulatedW
   const isAnswering = (): boolean => getState().isAppInstalled && !controls.isUnresponsive;
   const isAppOpen = (): boolean => isAnswering() && controls.isReachable;
 
-  const save = (): Promise<void> =>
+  const saveState = (): Promise<void> =>
     saveData({ controls, snapshot: store.getSnapshot(), transfers, eventsForPhone });
 
-  async function commit(): Promise<void> {
+  async function commitChanges(): Promise<void> {
     scheduleDelivery();
-    await save();
+    await saveState();
     if (listeners.size === 0 || eventsForPhone.length === 0) return;
     for (const event of eventsForPhone.splice(0)) listeners.forEach((listener) => listener(event));
-    await save();
+    await saveState();
   }
 
   function sendToPhone(message: WatchMessage | null): void {
     if (message) eventsForPhone.push({ type: 'messageReceived', json: JSON.stringify(message) });
   }
 
-  function deliver(transfer: Transfer): void {
+  function deliverTransfer(transfer: Transfer): void {
     if (transfer.type === 'file') {
       eventsForPhone.push({ type: 'transferFinished', metadata: transfer.metadata });
       store.setStorageFull(controls.isStorageFull);
@@ -100,8 +100,8 @@ export function createSimulatedWatch(options: SimulatedWatchOptions): SimulatedW
     isDeliveryScheduled = true;
     clock.schedule(() => {
       isDeliveryScheduled = false;
-      if (isAnswering()) transfers.splice(0).forEach(deliver);
-      void commit();
+      if (isAnswering()) transfers.splice(0).forEach(deliverTransfer);
+      void commitChanges();
     }, DELIVERY_DELAY_MS);
   }
 
@@ -113,7 +113,7 @@ export function createSimulatedWatch(options: SimulatedWatchOptions): SimulatedW
       transfers = transfers.filter(({ type }) => type !== 'applicationContext');
     }
     transfers.push(transfer);
-    await commit();
+    await commitChanges();
   }
 
   async function setControls(changes: Partial<WatchControls>): Promise<void> {
@@ -122,7 +122,7 @@ export function createSimulatedWatch(options: SimulatedWatchOptions): SimulatedW
     if (!controls.isAppInstalled) store = createWatchStore();
     eventsForPhone.push({ type: 'stateChanged', state: getState() });
     if (isAppOpen() && !wasAppOpen) sendToPhone(store.getInventory());
-    await commit();
+    await commitChanges();
   }
 
   if (isAppOpen()) sendToPhone(store.getInventory());
@@ -133,7 +133,7 @@ export function createSimulatedWatch(options: SimulatedWatchOptions): SimulatedW
       getState: async () => getState(),
       subscribe(listener) {
         listeners.add(listener);
-        void commit();
+        void commitChanges();
         return () => void listeners.delete(listener);
       },
       transferFile: async (uri, metadata) =>

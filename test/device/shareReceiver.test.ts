@@ -3,9 +3,7 @@ import { ShareIntentModule } from 'expo-share-intent';
 import { Platform } from 'react-native';
 
 import { createShareReceiver } from '@/lib/device/shareReceiver';
-import { redirectSystemPath } from '@/lib/navigation/redirectSystemPath';
-
-import { createFakeAppLifecycle } from './support/fakeAppLifecycle';
+import { createEventSource } from '@/test/fakes/eventSource';
 
 jest.mock('expo-linking', () => ({ addEventListener: jest.fn(), getLinkingURL: jest.fn() }));
 jest.mock('expo-share-intent', () => ({
@@ -27,7 +25,7 @@ function createSubject({ platform = 'ios', launchUrl = null } = {}) {
   jest.clearAllMocks();
   jest.replaceProperty(Platform, 'OS', platform);
   getLinkingURL.mockReturnValue(launchUrl);
-  const appLifecycle = createFakeAppLifecycle();
+  const appLifecycle = createEventSource();
   const shareReceiver = createShareReceiver(appLifecycle);
   const [[, onChange]] = ShareIntentModule.addListener.mock.calls;
   return { shareReceiver, appLifecycle, receiveShare: (value) => onChange({ value }) };
@@ -114,16 +112,8 @@ it('passes only a well-formed share URL to the iOS module', () => {
 it('requests a waiting Android share at launch and on each return', () => {
   const { appLifecycle } = createSubject({ platform: 'android' });
 
-  appLifecycle.setState('background');
-  appLifecycle.setState('active');
+  appLifecycle.emit('background');
+  appLifecycle.emit('active');
 
   expect(ShareIntentModule.getShareIntent).toHaveBeenCalledTimes(2);
-});
-
-it.each([
-  [{ path: SHARE_URL, initial: true }, '/'],
-  [{ path: SHARE_URL, initial: false }, null],
-  [{ path: 'wristfolio://settings', initial: false }, 'wristfolio://settings'],
-])('redirects %o to %s', (link, expectedPath) => {
-  expect(redirectSystemPath(link)).toBe(expectedPath);
 });

@@ -2,9 +2,8 @@ import * as watchConnectivity from 'react-native-watch-connectivity';
 
 import { unpairedWatchLink } from '@/lib/device/android/watchLink';
 import { createWatchLink } from '@/lib/device/ios/watchLink';
-
-import { waitUntil } from '../support/waitUntil';
-import { createFakeAppLifecycle } from './support/fakeAppLifecycle';
+import { createEventSource } from '@/test/fakes/eventSource';
+import { waitUntil } from '@/test/support/waitUntil';
 
 jest.mock('react-native-watch-connectivity', () => ({
   getIsPaired: jest.fn(),
@@ -27,7 +26,7 @@ function createSubject({ isPaired = true, isAppInstalled = true } = {}) {
   watchConnectivity.getIsPaired.mockResolvedValue(isPaired);
   watchConnectivity.getIsWatchAppInstalled.mockResolvedValue(isAppInstalled);
   watchConnectivity.getReachability.mockResolvedValue(false);
-  const appLifecycle = createFakeAppLifecycle();
+  const appLifecycle = createEventSource();
   return { watchLink: createWatchLink(appLifecycle), nativeListeners, appLifecycle };
 }
 
@@ -100,7 +99,7 @@ it('reads the state again when the app returns to the foreground', async () => {
   const { watchLink, appLifecycle } = createSubject();
   const events = collectEvents(watchLink);
 
-  appLifecycle.setState('active');
+  appLifecycle.emit('active');
   await waitUntil(() => events.length > 0);
 
   expect(events).toMatchObject([{ type: 'stateChanged' }]);

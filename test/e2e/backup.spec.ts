@@ -39,7 +39,7 @@ test('A backup restored into an empty app equals the original', async ({
   const archive = await device.receiveSharedFile(() => app.tap('Export backup'));
   await app.tap('Back');
   await app.tap('Delete All Data');
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete All Data' }).click();
+  await app.tapInSheet('Delete All Data');
   await expect(app.getByText('All data deleted')).toBeVisible();
   await app.tap('Backup and restore');
 

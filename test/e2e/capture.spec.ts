@@ -1,3 +1,4 @@
+import { dragBy } from './support/gestures';
 import { expect, test } from './support/test';
 
 async function listSavedHeadings(page) {
@@ -7,14 +8,6 @@ async function listSavedHeadings(page) {
     ),
   );
   return rows.map(({ text }) => text.match(/Sheet \d+/)[0]);
-}
-
-async function dragBy(page, source, x, y) {
-  await source.hover();
-  const box = await source.boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(box.x + box.width / 2 + x, box.y + box.height / 2 + y, { steps: 8 });
-  await page.mouse.up();
 }
 
 test('saves several files as separate documents', async ({ app, inputFiles }) => {
@@ -45,12 +38,12 @@ test('restores a deleted page at its index on Undo', async ({ app, inputFiles, p
   expect(await listSavedHeadings(page)).toEqual(['Sheet 1', 'Sheet 2', 'Sheet 3']);
 });
 
-test('leaves cropped text out of recognition', async ({ app, inputFiles, page }) => {
+test('leaves cropped text out of recognition', async ({ app, inputFiles }) => {
   const text = `Confidential header${'\n'.repeat(10)}Public footer`;
   await app.importFiles([await inputFiles.createTextImage(text)]);
   await app.tap('Crop');
 
-  await dragBy(page, app.getByTestId('crop-handle-top'), 0, 120);
+  await dragBy(app.getByTestId('crop-handle-top'), 0, 120);
   await app.tap('Done');
 
   await app.saveDraft('Notice');

@@ -31,7 +31,7 @@ test.beforeEach(async ({ app, device, inputFiles, page }) => {
 
 test('Delete leaves no byte of the document in storage', async ({ app, page }) => {
   await app.tap('Delete');
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await app.tapInSheet('Delete');
 
   await expect(app.getByText('Scan or import your first document')).toBeVisible();
   await expect.poll(() => page.evaluate(findStoredWord, UNIQUE_WORD)).toEqual([]);
@@ -42,7 +42,7 @@ test('Delete All Data leaves no byte of the document in storage', async ({ app, 
   await app.openFromDrawer('Settings');
 
   await app.tap('Delete All Data');
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete All Data' }).click();
+  await app.tapInSheet('Delete All Data');
 
   await expect(app.getByText('All data deleted')).toBeVisible();
   expect(await page.evaluate(findStoredWord, UNIQUE_WORD)).toEqual([]);

@@ -1,8 +1,7 @@
+import { BOARDING_PASS } from '@/test/support/boardingPass';
 import { readPdf } from '@/test/support/readPdf';
 
 import { expect, test } from './support/test';
-
-const BOARDING_PASS = 'M1RIVERA/ALEX         EX7K2QP LISAMSNW 0482 073Y014A0042 100';
 
 test.describe('a boarding pass', () => {
   test.beforeEach(async ({ app, inputFiles }) => {

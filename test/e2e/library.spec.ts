@@ -45,7 +45,7 @@ test('multi-select deletes every document', async ({ app, inputFiles }) => {
   await app.tap('Select all');
 
   await app.tap('Delete');
-  await app.page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await app.tapInSheet('Delete');
 
   await expect(app.getByText('Scan or import your first document')).toBeVisible();
 });

@@ -1,9 +1,10 @@
+import { BOARDING_PASS } from '@/test/support/boardingPass';
+
 import type { App } from './support/app';
 import { expect, test } from './support/test';
 import { openWatch } from './support/watch';
 
 const LONG_IMPORT_TIMEOUT_MS = 180_000;
-const BOARDING_PASS = 'M1RIVERA/ALEX         EX7K2QP LISAMSNW 0482 073Y014A0042 100';
 
 /** From Detail: sends the preselection, and comes back to Detail. */
 async function sendPreselection(app: App) {
@@ -81,7 +82,7 @@ test('Delete a document', async ({ app, page, inputFiles }) => {
   await expect(watch.items).toHaveCount(1);
 
   await app.tap('Delete');
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await app.tapInSheet('Delete');
 
   await expect(app.getByText('Scan or import your first document')).toBeVisible();
   await expect(watch.screen).toContainText('Send items from your phone');

@@ -7,6 +7,7 @@ import { pathToFileURL } from 'node:url';
 import { registerCleanup } from '@/test/support/cleanups';
 
 import { createDirectoryFileStore } from './directoryFileStore';
+import { createEventSource } from './eventSource';
 import { createFakeClock } from './fakeClock';
 import { createFakeEngines } from './fakeEngines';
 import { createFakeWatchLink } from './fakeWatchLink';
@@ -18,18 +19,6 @@ function createMemorySettingsStore() {
     getItem: async (key: string) => values.get(key) ?? null,
     setItem: async (key: string, value: string) => void values.set(key, value),
     clear: async () => values.clear(),
-  };
-}
-
-/** A service with `subscribe`, whose listeners a test calls through `emit`. */
-function createEventSource<Value>() {
-  const listeners = new Set<(value: Value) => void>();
-  return {
-    subscribe(listener: (value: Value) => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-    emit: (value: Value) => listeners.forEach((listener) => listener(value)),
   };
 }
 

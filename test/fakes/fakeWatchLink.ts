@@ -1,17 +1,15 @@
 import type { WatchLinkEvent, WatchState } from '@/lib/services/watchLink';
 
+import { createEventSource } from './eventSource';
+
 /** A `WatchLink` that records what the phone sends and emits the events that a test scripts. */
 export function createFakeWatchLink() {
   let state: WatchState = { isPaired: true, isAppInstalled: true, isReachable: false };
-  const listeners = new Set<(event: WatchLinkEvent) => void>();
-  const emit = (event: WatchLinkEvent) => listeners.forEach((listener) => listener(event));
+  const { subscribe, emit } = createEventSource<WatchLinkEvent>();
 
   return {
     getState: async () => state,
-    subscribe(listener: (event: WatchLinkEvent) => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe,
     transferFile: jest.fn(async () => {}),
     transferUserInfo: jest.fn(async () => {}),
     updateApplicationContext: jest.fn(async () => {}),

@@ -1,14 +1,10 @@
 import { createWasmSqlDriver } from '@/dev/sqlite/wasmSqlDriver';
-
-// Jest's module loader cannot load sqlite-wasm's ES module. Node's own can.
-const requireNatively = process
-  .getBuiltinModule('module')
-  .createRequire(`${process.cwd()}/package.json`);
+import { requireWithNode } from '@/test/support/requireWithNode';
 
 let sqlitePromise;
 
 export async function loadSqlite() {
-  sqlitePromise ??= requireNatively('@sqlite.org/sqlite-wasm').default();
+  sqlitePromise ??= requireWithNode('@sqlite.org/sqlite-wasm').default();
   const sqlite = await sqlitePromise;
   // sqlite-wasm logs each error that it also throws, and the fault tests cause many.
   sqlite.config.warn = () => {};

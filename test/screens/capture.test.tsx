@@ -10,6 +10,7 @@ import {
   pausePdfRendering,
   seedPdfDraft,
 } from '@/test/support/drafts';
+import { pressControl } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
@@ -18,11 +19,6 @@ let services;
 beforeEach(async () => {
   services = await createTestDependencies();
 });
-
-async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
-}
 
 async function renderDraft(getPath, pageCount = 3) {
   const draft = await seedPdfDraft(services, pageCount, 'Lease 2027.pdf');
@@ -33,8 +29,8 @@ async function renderDraft(getPath, pageCount = 3) {
 async function importFromLibrary(files) {
   services.filePicker.pickDocuments.mockResolvedValue(files);
   renderApp(services);
-  await press('Import');
-  await press('Files');
+  await pressControl('Import');
+  await pressControl('Files');
 }
 
 async function readStoredPages() {
@@ -71,7 +67,7 @@ describe('Scan', () => {
     services.cameraPermission.getStatus.mockResolvedValue('denied');
     renderApp(services, '/scan');
 
-    await press('Open Settings');
+    await pressControl('Open Settings');
 
     expect(services.cameraPermission.openSettings).toHaveBeenCalled();
   });
@@ -92,7 +88,7 @@ describe('Scan', () => {
     services.photoPicker.takePhoto.mockResolvedValue([createImageFile(services)]);
     renderApp(services, '/scan');
 
-    await press('Take a photo');
+    await pressControl('Take a photo');
 
     expect(await screen.findByTestId('page-tile')).toBeOnTheScreen();
   });
@@ -129,7 +125,7 @@ describe('Import', () => {
     await importFromLibrary([createPdfFile(services, 200)]);
     await screen.findByText('Importing page 2 of 200');
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(await screen.findByText('No pages')).toBeOnTheScreen();
   });
@@ -152,9 +148,9 @@ describe('Page Review', () => {
 
   it('moves the selected page without dragging', async () => {
     await renderDraft(draftRoutes.review);
-    await press('Page 3', 'checkbox');
+    await pressControl('Page 3', 'checkbox');
 
-    await press('Move earlier');
+    await pressControl('Move earlier');
 
     expect((await readStoredPages()).map((page) => page.origin.pageIndex)).toEqual([0, 2, 1]);
   });
@@ -172,9 +168,9 @@ describe('Page Review', () => {
 
   it('disables Save when no page is left', async () => {
     await renderDraft(draftRoutes.review);
-    await press('Select all');
+    await pressControl('Select all');
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
@@ -182,9 +178,9 @@ describe('Page Review', () => {
   it('adds scanned pages to the draft', async () => {
     services.documentScanner.scanPages.mockResolvedValue([createImageFile(services)]);
     await renderDraft(draftRoutes.review);
-    await press('Add pages');
+    await pressControl('Add pages');
 
-    await press('Scan');
+    await pressControl('Scan');
 
     expect(await screen.findByText('4 pages')).toBeOnTheScreen();
   });
@@ -201,9 +197,9 @@ describe('Page Review', () => {
 
   it('deletes the draft on Discard', async () => {
     await renderDraft(draftRoutes.review);
-    await press('Close');
+    await pressControl('Close');
 
-    await press('Discard');
+    await pressControl('Discard');
 
     expect(await screen.findByText('Scan or import your first document')).toBeOnTheScreen();
     expect(await listDrafts(services.database)).toEqual([]);
@@ -211,10 +207,10 @@ describe('Page Review', () => {
 
   it('offers the draft in the Library after Finish later', async () => {
     await renderDraft(draftRoutes.review);
-    await press('Close');
-    await press('Finish later');
+    await pressControl('Close');
+    await pressControl('Finish later');
 
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(await screen.findAllByTestId('page-tile')).toHaveLength(3);
   });
@@ -229,20 +225,20 @@ describe('Page Review', () => {
 describe('Crop', () => {
   it('crops without dragging', async () => {
     const { pages } = await renderDraft(draftRoutes.crop);
-    await press('Left', 'radio');
-    await press('Crop more');
+    await pressControl('Left', 'radio');
+    await pressControl('Crop more');
 
-    await press('Done');
+    await pressControl('Done');
 
     expect((await readStoredPages())[0].crop.x).toBe(Math.round(pages[0].sourceWidth * 0.05));
   });
 
   it('keeps the whole page after Reset', async () => {
     await renderDraft(draftRoutes.crop);
-    await press('Crop more');
+    await pressControl('Crop more');
 
-    await press('Reset');
-    await press('Done');
+    await pressControl('Reset');
+    await pressControl('Done');
 
     expect((await readStoredPages())[0].crop).toBeNull();
   });
@@ -251,9 +247,9 @@ describe('Crop', () => {
 describe('Document Info', () => {
   it("saves the file's name as the title after a tap on its chip", async () => {
     await renderDraft(draftRoutes.documentInfo);
-    await press(/Lease 2027/);
+    await pressControl(/Lease 2027/);
 
-    await press('Save');
+    await pressControl('Save');
 
     await screen.findByRole('button', { name: 'Edit Pages' });
     expect(await listDocuments()).toEqual([{ title: 'Lease 2027' }]);
@@ -277,7 +273,7 @@ describe('Document Info', () => {
     const titleInput = await screen.findByTestId('title-input');
     await act(async () => fireEvent.changeText(titleInput, '   '));
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/title/i);
     expect(await listDocuments()).toEqual([]);
@@ -288,7 +284,7 @@ describe('Document Info', () => {
     await screen.findByTestId('title-input');
     jest.spyOn(services.sqlDriver, 'run').mockRejectedValue(new Error('database or disk is full'));
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText('Not enough storage')).toBeOnTheScreen();
     expect(await readStoredPages()).toHaveLength(3);

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createCategory } from '@/lib/features/categories/editCategories';
+import { pressControl } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
-import { pressButton, renderDocument } from '@/test/support/renderDocument';
+import { renderDocument } from '@/test/support/renderDocument';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
@@ -20,7 +21,7 @@ async function submitName(name) {
 
 it('adds the first category from the empty state', async () => {
   renderApp(services, '/categories');
-  await pressButton('New category');
+  await pressControl('New category');
 
   await submitName('Travel');
 
@@ -30,7 +31,7 @@ it('adds the first category from the empty state', async () => {
 it('refuses a name that is already there and keeps what was typed', async () => {
   await createCategory(services, 'École');
   renderApp(services, '/categories');
-  await pressButton('Add category');
+  await pressControl('Add category');
 
   await submitName(' école ');
 
@@ -43,7 +44,7 @@ it('refuses a name that is already there and keeps what was typed', async () => 
 it('lists a category under its new name', async () => {
   await createCategory(services, 'Travel');
   renderApp(services, '/categories');
-  await pressButton('Rename Travel');
+  await pressControl('Rename Travel');
 
   await submitName('Holidays');
 
@@ -56,7 +57,7 @@ it('says where the documents go before it deletes a category', async () => {
   await seedDocument(services, { categoryId });
   renderApp(services, '/categories');
 
-  await pressButton('Delete Events');
+  await pressControl('Delete Events');
 
   expect(await screen.findByText('Its 2 documents move to Uncategorized.')).toBeOnTheScreen();
 });
@@ -64,10 +65,10 @@ it('says where the documents go before it deletes a category', async () => {
 it('picks one of 200 categories by its name', async () => {
   for (let number = 1; number <= 200; number++) await createCategory(services, `Box ${number}`);
   await renderDocument(services, {}, 'Info');
-  await pressButton('All 200 categories…');
+  await pressControl('All 200 categories…');
 
   fireEvent.changeText(await screen.findByLabelText('Find a category'), 'box 187');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Box 187' }));
+  await pressControl('Box 187', 'radio');
 
   expect(await screen.findByRole('radio', { name: 'Box 187', checked: true })).toBeOnTheScreen();
   expect(screen.getAllByRole('radio')).toHaveLength(9);

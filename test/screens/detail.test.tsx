@@ -4,8 +4,9 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { getDocument } from '@/lib/features/documents/documentRows';
 import { registerCleanup } from '@/test/support/cleanups';
+import { pressControl } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
-import { pressButton, renderDocument, selectTab } from '@/test/support/renderDocument';
+import { renderDocument, selectTab } from '@/test/support/renderDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
 let services;
@@ -31,10 +32,10 @@ describe('the screen', () => {
 
   it('returns to the Library after Delete is confirmed', async () => {
     await renderDocument(services);
-    await pressButton('Delete');
+    await pressControl('Delete');
     await screen.findByText('Delete “Lease”?');
 
-    await pressButton('Delete');
+    await pressControl('Delete');
 
     expect(await screen.findByText('Scan or import your first document')).toBeOnTheScreen();
   });
@@ -46,7 +47,7 @@ describe('the screen', () => {
     await screen.findByText('Suggested title');
     expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
 
-    await pressButton('Use “Residential Lease”');
+    await pressControl('Use “Residential Lease”');
 
     expect(await screen.findByRole('heading', { name: 'Residential Lease' })).toBeOnTheScreen();
   });
@@ -65,20 +66,20 @@ describe('the pages', () => {
 
   it.each(['0', '3', '1.5', 'two'])('refuse to go to page %s of 2', async (pageNumber) => {
     await renderDocument(services, { pages: [{}, {}] });
-    await pressButton(/Go to page/);
+    await pressControl(/Go to page/);
 
     fireEvent.changeText(await screen.findByLabelText('Page number'), pageNumber);
-    await pressButton('Go');
+    await pressControl('Go');
 
     expect(await screen.findByText('Enter a page number from 1 to 2.')).toBeOnTheScreen();
   });
 
   it('stay on the page that the full-screen viewer was closed on', async () => {
     await renderDocument(services, { pages: [{}, {}] });
-    await pressButton('View full screen');
+    await pressControl('View full screen');
 
-    await pressButton('Next page');
-    await pressButton('Close');
+    await pressControl('Next page');
+    await pressControl('Close');
 
     expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 2 });
   });
@@ -95,7 +96,7 @@ describe('the Info tab', () => {
     fireEvent.changeText(screen.getByTestId('title-input'), ' Flat ');
     await typeNotes('Renew in August');
 
-    await pressButton('Save changes');
+    await pressControl('Save changes');
 
     await screen.findByRole('button', { name: 'Edit Pages' });
     expect(await getDocument(services.database, document.id)).toMatchObject({
@@ -137,7 +138,7 @@ describe('the Info tab', () => {
     await renderDocument(services, {}, 'Info');
     await typeNotes('Renew');
 
-    await pressButton('Add to favorites');
+    await pressControl('Add to favorites');
 
     await screen.findByRole('switch', { name: 'Favorite', checked: true });
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Renew');
@@ -149,7 +150,7 @@ describe('the Info tab', () => {
     await typeNotes('Renew');
     jest.spyOn(services.sqlDriver, 'run').mockRejectedValueOnce(new Error('SQLITE_FULL'));
 
-    await pressButton('Save changes');
+    await pressControl('Save changes');
 
     await screen.findByText('Not enough storage');
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Renew');
@@ -159,18 +160,18 @@ describe('the Info tab', () => {
     await renderDocument(services, {}, 'Info');
     await typeNotes('Renew');
 
-    await pressButton('Back');
-    await pressButton('Discard');
+    await pressControl('Back');
+    await pressControl('Discard');
 
     expect(await screen.findByTestId('search-input')).toBeOnTheScreen();
   });
 
   it('selects a category that is created from the picker', async () => {
     await renderDocument(services, {}, 'Info');
-    await pressButton('New category…');
+    await pressControl('New category…');
 
     fireEvent.changeText(await screen.findByLabelText('Name'), 'Home');
-    await pressButton('Add category');
+    await pressControl('Add category');
 
     expect(await screen.findByRole('radio', { name: 'Home', checked: true })).toBeOnTheScreen();
   });
@@ -193,7 +194,7 @@ describe('Share original', () => {
   it('shares a scan as one PDF', async () => {
     await renderDocument(services);
 
-    await pressButton('Share original');
+    await pressControl('Share original');
 
     await waitForShare('/Lease.pdf', 'application/pdf');
   });
@@ -201,7 +202,7 @@ describe('Share original', () => {
   it('shares an unedited import as that file', async () => {
     await renderDocument(services, { originalPath });
 
-    await pressButton('Share original');
+    await pressControl('Share original');
 
     await waitForShare('/Lease.png', 'image/png');
   });
@@ -212,8 +213,8 @@ describe('Share original', () => {
   ])('offers "%s" for an edited import', async (choice, expectedName, expectedMimeType) => {
     await renderDocument(services, { originalPath, isEdited: true });
 
-    await pressButton('Share original');
-    await pressButton(choice);
+    await pressControl('Share original');
+    await pressControl(choice);
 
     await waitForShare(expectedName, expectedMimeType);
   });
@@ -226,9 +227,9 @@ describe('Share original', () => {
     services.imageProcessor.transformImage = (...parameters) =>
       renderMutex.runExclusive(() => transformImage(...parameters));
     const deletePath = jest.spyOn(services.fileStore, 'delete');
-    await pressButton('Share original');
+    await pressControl('Share original');
 
-    await pressButton('Cancel');
+    await pressControl('Cancel');
     renderMutex.release();
 
     await waitFor(() =>
@@ -242,7 +243,7 @@ describe('Share original', () => {
     const { pages } = await renderDocument(services, { pages: [{}, {}] });
     await services.fileStore.delete(pages[1].sourcePath);
 
-    await pressButton('Share original');
+    await pressControl('Share original');
 
     expect(await screen.findByText(/^Page 2 can’t be read/)).toBeOnTheScreen();
   });

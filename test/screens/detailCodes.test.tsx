@@ -1,11 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { BOARDING_PASS } from '@/test/support/boardingPass';
+import { pressControl } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
-import { pressButton, renderDocument } from '@/test/support/renderDocument';
+import { renderDocument } from '@/test/support/renderDocument';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
-
-const BOARDING_PASS = 'M1RIVERA/ALEX         EX7K2QP LISAMSNW 0482 073Y014A0042 100';
 
 let services;
 
@@ -32,7 +32,7 @@ describe('the Codes tab', () => {
     await renderCode(BOARDING_PASS);
     await screen.findByText('LIS → AMS');
 
-    await pressButton(/^Raw value/);
+    await pressControl(/^Raw value/);
 
     expect(screen.getByTestId('code-value')).not.toHaveProp('numberOfLines');
   });
@@ -41,7 +41,7 @@ describe('the Codes tab', () => {
     await renderCode('WIFI:T:WPA;S:Harbor Cafe;P:a\\;b;;');
     await screen.findByText('Harbor Cafe');
 
-    await pressButton('Copy password');
+    await pressControl('Copy password');
 
     await screen.findByText('Copied');
     expect(services.clipboard.copyText).toHaveBeenCalledWith('a;b');
@@ -56,7 +56,7 @@ describe('the Codes tab', () => {
   it('opens an uppercase URL with its path unchanged', async () => {
     await renderCode('HTTPS://EXAMPLE.COM/A');
 
-    await pressButton('Open');
+    await pressControl('Open');
 
     await waitFor(() =>
       expect(services.linkOpener.openUrl).toHaveBeenCalledWith('https://example.com/A'),
@@ -92,7 +92,7 @@ describe('the Codes tab', () => {
   it('offers Retry after a failed detection', async () => {
     await renderDocument(services, { pages: [{ codeScanStatus: 'failed' }] }, 'Codes');
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText('No codes found')).toBeOnTheScreen();
   });
@@ -101,7 +101,7 @@ describe('the Codes tab', () => {
 describe('the full-screen code', () => {
   async function showCode() {
     await renderCode('Locker 12');
-    await pressButton('Show');
+    await pressControl('Show');
     await waitFor(() => expect(services.screenBrightness.maximize).toHaveBeenCalledTimes(1));
     expect(services.screenBrightness.restore).not.toHaveBeenCalled();
   }
@@ -109,7 +109,7 @@ describe('the full-screen code', () => {
   it('restores the brightness when it closes', async () => {
     await showCode();
 
-    await pressButton('Close');
+    await pressControl('Close');
 
     await waitFor(() => expect(services.screenBrightness.restore).toHaveBeenCalled());
   });
@@ -136,7 +136,7 @@ describe('the full-screen code', () => {
     const seeded = await seedDocument(services, { pages: [{ codes }] });
     renderApp(services, `/documents/${seeded.document.id}/codes/${seeded.codes[0].id}`);
 
-    await pressButton('Next code');
+    await pressControl('Next code');
 
     expect(await screen.findByText('Seat 2')).toBeOnTheScreen();
   });

@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Mutex } from 'async-mutex';
 
+import { pressControl } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
-import { pressButton, renderDocument } from '@/test/support/renderDocument';
+import { renderDocument } from '@/test/support/renderDocument';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
@@ -57,7 +58,7 @@ describe('recognition', () => {
   it('reads a failed page again on Retry', async () => {
     await renderDocument(services, { pages: [{ ...pages[0], ocrStatus: 'failed', ocrText: '' }] });
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText(pages[0].text)).toBeOnTheScreen();
   });
@@ -73,7 +74,7 @@ describe('the text', () => {
   it('is copied whole by Copy All, with a confirmation', async () => {
     await renderDocument(services, { pages: [{ text: 'Rent' }, {}, { text: 'Deposit' }] });
 
-    await pressButton('Copy All');
+    await pressControl('Copy All');
 
     await screen.findByText('Copied');
     expect(services.clipboard.copyText).toHaveBeenCalledWith('Rent\n\nDeposit');
@@ -110,7 +111,7 @@ describe('find', () => {
 
   async function findQuery(query) {
     await renderDocument(services, { pages });
-    await pressButton('Find in document');
+    await pressControl('Find in document');
     fireEvent.changeText(await screen.findByPlaceholderText('Find'), query);
   }
 
@@ -118,7 +119,7 @@ describe('find', () => {
     await findQuery('rent');
     await screen.findByText('1 of 3');
 
-    await pressButton('Previous match');
+    await pressControl('Previous match');
 
     expect(screen.getByText('3 of 3')).toBeOnTheScreen();
     expect(screen.getByTestId('active-match')).toHaveTextContent('RENT');

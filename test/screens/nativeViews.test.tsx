@@ -2,11 +2,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter, Platform, ScrollView, TextInput } from 'react-native';
 
-import { storeLockEnabled } from '@/lib/features/lock/lockSetting';
 import { draftRoutes } from '@/lib/navigation/draftRoutes';
 import { seedPdfDraft } from '@/test/support/drafts';
-import { renderApp } from '@/test/support/renderApp';
-import { pressButton, renderDocument } from '@/test/support/renderDocument';
+import { pressControl } from '@/test/support/pressControl';
+import { renderApp, renderLockedApp } from '@/test/support/renderApp';
+import { renderDocument } from '@/test/support/renderDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
 let services;
@@ -17,18 +17,11 @@ beforeEach(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-async function renderLockedApp(path) {
-  await storeLockEnabled(services, true);
-  services.authenticator.authenticate.mockResolvedValueOnce('cancelled');
-  renderApp(services, path);
-  await screen.findByRole('button', { name: 'Unlock' });
-}
-
 it('holds a deep link to the scanner until the app is unlocked', async () => {
-  await renderLockedApp('/scan');
+  await renderLockedApp(services, '/scan');
   expect(services.cameraPermission.getStatus).not.toHaveBeenCalled();
 
-  await pressButton('Unlock');
+  await pressControl('Unlock');
 
   await waitFor(() => expect(services.documentScanner.scanPages).toHaveBeenCalledTimes(1));
 });
@@ -64,7 +57,7 @@ if (Platform.OS === 'ios') {
 if (Platform.OS === 'android') {
   it('leaves the app when Back is pressed on the lock screen', async () => {
     const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
-    await renderLockedApp('/backup');
+    await renderLockedApp(services, '/backup');
 
     act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { draftRoutes } from '@/lib/navigation/draftRoutes';
 import { seedPdfDraft } from '@/test/support/drafts';
-import { getCard, pressControl, renderLibrary } from '@/test/support/libraryScreen';
+import { deleteThroughMenu, renderLibrary } from '@/test/support/libraryScreen';
+import { pressControl } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
@@ -16,10 +17,7 @@ beforeEach(async () => {
 async function deleteFromLibrary() {
   await seedDocument(services, { title: 'Lease' });
   await renderLibrary(services);
-  fireEvent(getCard('Lease'), 'longPress');
-  await pressControl('Delete');
-  await screen.findByText('Delete “Lease”?');
-  await pressControl('Delete');
+  await deleteThroughMenu('Lease');
   await screen.findByText('Document deleted');
 }
 

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { getWatchItem } from '@/lib/features/watch/watchItemRows';
+import { pressControl } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
@@ -22,18 +23,14 @@ async function openSyncScreen(documentOptions = {}, prepareServices = (_services
   };
 }
 
-async function press(name: string, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 it('sends what is ticked and confirms it', async () => {
   const { getItem, pages } = await openSyncScreen({ notes: 'Gate B12', pages: [{}, {}] });
 
-  await press('Page 1', 'checkbox');
-  await press('Extracted text', 'checkbox');
-  await press('Notes', 'checkbox');
-  await press('Compact', 'radio');
-  await press('Send');
+  await pressControl('Page 1', 'checkbox');
+  await pressControl('Extracted text', 'checkbox');
+  await pressControl('Notes', 'checkbox');
+  await pressControl('Compact', 'radio');
+  await pressControl('Send');
 
   await screen.findByText('Sending to your watch');
   expect(await getItem()).toMatchObject({
@@ -50,12 +47,12 @@ it('holds Send until the codes are found, then sends them', async () => {
     { isRecognized: false, pages: [{ codes: [QR_CODE] }] },
     ({ codeDetector }) => {
       const { detectCodes } = codeDetector;
-      const gate = new Promise((resolve) => (finishDetection = resolve));
-      codeDetector.detectCodes = (uri) => gate.then(() => detectCodes(uri));
+      const detectionAllowed = new Promise((resolve) => (finishDetection = resolve));
+      codeDetector.detectCodes = (uri) => detectionAllowed.then(() => detectCodes(uri));
     },
   );
   await screen.findByText('Finding codes…');
-  await press('Send');
+  await pressControl('Send');
   await screen.findByText('Waiting to send…');
   expect(await getItem()).toBeNull();
 
@@ -71,10 +68,10 @@ it('lets a long document go without waiting for its codes', async () => {
       codeDetector.detectCodes = () => new Promise(() => {});
     },
   );
-  await press('Page 2', 'checkbox');
-  await press('Send');
+  await pressControl('Page 2', 'checkbox');
+  await pressControl('Send');
 
-  await press('Send without waiting');
+  await pressControl('Send without waiting');
 
   await screen.findByText('Sending to your watch');
   expect((await getItem()).pageIds).toHaveLength(1);
@@ -88,10 +85,10 @@ it('disables Send while nothing is ticked', async () => {
 
 it('enables Send again when Compact brings 60 pages under the budget', async () => {
   await openSyncScreen({ pages: Array(60).fill({}) });
-  await press('Select all');
+  await pressControl('Select all');
   expect(screen.getByText('Remove pages or choose Compact')).toBeOnTheScreen();
 
-  await press('Compact', 'radio');
+  await pressControl('Compact', 'radio');
 
   expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
 });
@@ -125,11 +122,11 @@ it('preselects the page of a code that cannot be redrawn', async () => {
 
 it('adds a page range to the selection', async () => {
   await openSyncScreen({ pages: Array(20).fill({}) });
-  await press('Page 1', 'checkbox');
-  await press('Page range');
+  await pressControl('Page 1', 'checkbox');
+  await pressControl('Page range');
 
   fireEvent.changeText(await screen.findByLabelText('From page'), '18');
-  await press('Add to selection');
+  await pressControl('Add to selection');
 
   expect(await screen.findByText('Pages · 4 of 20')).toBeOnTheScreen();
 });
@@ -140,7 +137,7 @@ it('saves the selection when no watch is paired', async () => {
   );
   await screen.findByText('No paired watch');
 
-  await press('Send');
+  await pressControl('Send');
 
   await screen.findByText('Selection saved for later');
   expect((await getItem()).status).toBe('pending');
@@ -166,7 +163,7 @@ it('stays open, ready for another try, when storage is full', async () => {
   const { sqlDriver } = await openSyncScreen();
   jest.spyOn(sqlDriver, 'run').mockRejectedValue(new Error('database or disk is full'));
 
-  await press('Send');
+  await pressControl('Send');
 
   expect(await screen.findByText('Not enough storage')).toBeOnTheScreen();
   await waitFor(() => expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled());
@@ -178,7 +175,7 @@ it('removes a synced document from the watch', async () => {
   await watchSync.stop();
   renderApp(dependencies, `/documents/${documentId}/sync`);
 
-  await press('Remove from Watch');
+  await pressControl('Remove from Watch');
 
   await screen.findByText('Removed from your watch');
   expect(await getItem()).toBeNull();

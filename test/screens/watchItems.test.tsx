@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { pressControl } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
 import { createTestDependencies } from '@/test/support/testDependencies';
 import { emitAck, setUpWatchSync } from '@/test/support/watchSync';
@@ -18,10 +19,6 @@ async function refuseItem(watchLink) {
   await act(async () =>
     emitAck(watchLink, { ok: false, reason: 'storageFull', storedRevision: 0 }),
   );
-}
-
-async function press(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('says what to do when nothing is synced', async () => {
@@ -58,7 +55,7 @@ it('sends a failed item again on Retry', async () => {
   const { watchLink } = await openWatchItems();
   await refuseItem(watchLink);
 
-  await press('Retry Lease');
+  await pressControl('Retry Lease');
 
   await waitFor(() => expect(watchLink.transferFile).toHaveBeenCalledTimes(2));
 });
@@ -66,8 +63,8 @@ it('sends a failed item again on Retry', async () => {
 it('removes an item from its menu', async () => {
   await openWatchItems();
 
-  await press('More actions for Lease');
-  await press('Remove from Watch');
+  await pressControl('More actions for Lease');
+  await pressControl('Remove from Watch');
 
   expect(await screen.findByText('Nothing on your watch yet')).toBeOnTheScreen();
 });
@@ -75,10 +72,10 @@ it('removes an item from its menu', async () => {
 it('restores a removed item with its selection on Undo', async () => {
   const { watchLink } = await openWatchItems();
   await refuseItem(watchLink);
-  await press('Remove Lease');
+  await pressControl('Remove Lease');
   await screen.findByText('Nothing on your watch yet');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(await screen.findByText(/2 pages, text/)).toBeOnTheScreen();
 });

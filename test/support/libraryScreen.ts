@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressControl } from './pressControl';
 import { renderApp } from './renderApp';
 
 /** Launches the app on a library that holds documents, and waits for its cards. */
@@ -21,8 +22,11 @@ export function waitForCards(expectedTitles: string[]) {
   });
 }
 
-export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+export async function deleteThroughMenu(title: string) {
+  fireEvent(getCard(title), 'longPress');
+  await pressControl('Delete');
+  await screen.findByText(`Delete “${title}”?`);
+  await pressControl('Delete');
 }
 
 export function typeQuery(query: string) {

@@ -1,5 +1,5 @@
-// pdf.js is an ES module that Jest's loader cannot evaluate, so Node's own `require` loads it.
-const requireWithNode = process.getBuiltinModule('module').createRequire(`${process.cwd()}/`);
+import { requireWithNode } from './requireWithNode';
+
 const { getDocument, OPS, VerbosityLevel } = requireWithNode('pdfjs-dist/legacy/build/pdf.mjs');
 
 async function readPage(page) {

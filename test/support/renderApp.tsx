@@ -1,8 +1,11 @@
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
 
 import { AppRoot } from '@/context/AppRoot';
+import { storeLockEnabled } from '@/lib/features/lock/lockSetting';
+
+import { registerCleanup } from './cleanups';
 
 const routeContext = requireContext(`${process.cwd()}/app`);
 // Transforming the screens on a cold cache would otherwise count against the first test's timeout.
@@ -10,9 +13,19 @@ routeContext.keys().forEach((path) => routeContext(path));
 
 /** Renders the whole app at `path`. Seed the library first, through `createTestDependencies`. */
 export function renderApp(services, path = '/') {
-  return render(
+  const { unmount } = render(
     <AppRoot services={services}>
       <ExpoRoot context={routeContext} location={path} />
     </AppRoot>,
   );
+  // The workers would otherwise update the screen between the test's end and the automatic unmount.
+  registerCleanup(unmount);
+}
+
+/** Renders the app with its lock on, after a cancelled prompt. The next authentication succeeds. */
+export async function renderLockedApp(services, path = '/') {
+  await storeLockEnabled(services, true);
+  services.authenticator.authenticate.mockResolvedValueOnce('cancelled');
+  renderApp(services, path);
+  await screen.findByRole('button', { name: 'Unlock' });
 }

@@ -1,5 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
+import { pressControl } from './pressControl';
 import { renderApp } from './renderApp';
 import { seedDocument } from './seedDocument';
 
@@ -12,9 +11,5 @@ export async function renderDocument(services, seedOptions = {}, tabName = 'Text
 }
 
 export async function selectTab(tabName: string) {
-  fireEvent.press(await screen.findByRole('tab', { name: new RegExp(`^${tabName}`) }));
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await pressControl(new RegExp(`^${tabName}`), 'tab');
 }

@@ -1,8 +1,8 @@
+import { buildDocument, buildPage } from '@/dev/samples/records';
 import { insertCode } from '@/lib/features/codes/codeRows';
 import { insertDocument } from '@/lib/features/documents/documentRows';
 import { insertPage } from '@/lib/features/pages/pageRows';
 import { indexDocumentInfo, indexPage } from '@/lib/features/search/searchIndex';
-import { SOURCES_DIRECTORY } from '@/lib/features/storage/directories';
 import { encodeFakeImage } from '@/test/fakes/fakeFiles';
 
 /**
@@ -13,44 +13,29 @@ export async function seedDocument(
   { database, fileStore, idGenerator, clock },
   { pages: pageOptions = [{}], isRecognized = true, ...fields } = {},
 ) {
-  const document = {
+  const document = buildDocument({
     id: idGenerator.createId(),
     title: 'Lease',
-    hasDefaultTitle: false,
-    categoryId: null,
-    notes: '',
-    isFavorite: false,
     pageCount: pageOptions.length,
-    sourceType: 'scan',
-    originalPath: null,
-    isEdited: false,
     createdAt: clock.getTime(),
     updatedAt: clock.getTime(),
-    lastOpenedAt: null,
     ...fields,
-  };
+  });
   const status = isRecognized ? 'done' : 'pending';
   const pages = [];
   const codes = [];
 
   for (const [orderIndex, options] of pageOptions.entries()) {
     const { text = '', codes: pageCodes = [], ...pageFields } = options;
-    const page = {
+    const page = buildPage({
       id: idGenerator.createId(),
       documentId: document.id,
       orderIndex,
-      sourcePath: `${SOURCES_DIRECTORY}/${idGenerator.createId()}.jpg`,
-      sourceWidth: 1240,
-      sourceHeight: 1754,
-      rotation: 0,
-      crop: null,
       codeScanStatus: status,
       ocrStatus: status,
-      ocrLanguage: null,
       ocrText: isRecognized ? text : '',
-      embeddedText: null,
       ...pageFields,
-    };
+    });
     const image = { width: page.sourceWidth, height: page.sourceHeight, text, codes: pageCodes };
     await fileStore.writeBytes(page.sourcePath, encodeFakeImage(image));
     pages.push(page);

@@ -1,9 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
-
-import { runCleanups } from './cleanups';
+import { Dimensions, ScrollView } from 'react-native';
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
@@ -33,4 +31,11 @@ Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 // Each test launches the whole app, which takes longer than the default of one second.
 configure({ asyncUtilTimeout: 45_000 });
 
-afterEach(runCleanups);
+// In Jest, Reanimated listens to a ScrollView's node as in a browser. The preset's has no node.
+Object.assign(ScrollView.prototype, {
+  getScrollableNode() {
+    return this;
+  },
+  addEventListener() {},
+  removeEventListener() {},
+});

@@ -9,16 +9,16 @@ import { scanScreen } from './support/scanScreen';
 import { createSwiftWatch } from './support/swiftWatch';
 
 // An IATA boarding pass of one leg, with its conditional fields and a signature.
-const BOARDING_PASS =
+const SIGNED_BOARDING_PASS =
   'M1RIVERA/ALEX         EX7K2QP LISAMSNW 0482 010Y014A0025 147>5180  7009BNW              ' +
   '2A07421234567890 NW NW 1234567890      20K ^120GIWVC5EH7JNT684FVNJ91W2QA4DVN5J8';
 
-const EVERYDAY_CODES = [
-  ['a PDF417 boarding pass', 'pdf417', BOARDING_PASS],
-  ['an Aztec boarding pass', 'aztec', BOARDING_PASS],
-  ['a QR boarding pass', 'qr', BOARDING_PASS],
+const TYPICAL_CODES = [
+  ['a PDF417 boarding pass', 'pdf417', SIGNED_BOARDING_PASS],
+  ['an Aztec boarding pass', 'aztec', SIGNED_BOARDING_PASS],
+  ['a QR boarding pass', 'qr', SIGNED_BOARDING_PASS],
   ['a 500-byte Aztec code', 'aztec', createBinaryPayload(500)],
-  ['a Data Matrix', 'datamatrix', BOARDING_PASS],
+  ['a Data Matrix', 'datamatrix', SIGNED_BOARDING_PASS],
   ['an EAN-13', 'ean13', '4006381333931'],
   ['an EAN-8', 'ean8', '96385074'],
   ['a UPC-A', 'upc_a', '036000291452'],
@@ -32,7 +32,7 @@ async function scanWatch(watch, code, screen) {
   return scanScreen(await watch.listDarkRectangles(code, screen), screen);
 }
 
-describe.each(EVERYDAY_CODES)('%s', (_name, format, payload) => {
+describe.each(TYPICAL_CODES)('%s', (_name, format, payload) => {
   it.each([SMALLEST_WATCH_SCREEN, LARGEST_WATCH_SCREEN])(
     'scans from a screen of $width x $height',
     async (screen) => {

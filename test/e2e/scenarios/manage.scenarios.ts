@@ -46,7 +46,7 @@ test('settings', async ({ app, device, inspect, page, simulator }) => {
   await app.tap('Delete All Data');
   await inspect('settings-delete-all-sheet', 'Delete all data?');
   await simulator.holdToasts();
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete All Data' }).click();
+  await app.tapInSheet('Delete All Data');
   await inspect('settings-deleted-toast', 'All data deleted');
 });
 

@@ -35,6 +35,11 @@ export class App {
     return this.getByRole(role, name).click();
   }
 
+  /** Taps the open sheet's button, where the screen behind it has one of the same name. */
+  tapInSheet(name: string) {
+    return this.page.getByRole('dialog').getByRole('button', { name }).click();
+  }
+
   /** From the Library or Scan: imports `files`, and leaves the app on Page Review. */
   async importFiles(files: InputFile[]) {
     await this.tap('Import');

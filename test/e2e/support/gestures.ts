@@ -22,6 +22,15 @@ export async function dragTile(tile: Locator, targetTile: Locator) {
   await mouse.up();
 }
 
+export async function dragBy(locator: Locator, deltaX: number, deltaY: number) {
+  const { mouse } = locator.page();
+  await locator.hover();
+  const { x, y } = await getCenter(locator);
+  await mouse.down();
+  await mouse.move(x + deltaX, y + deltaY, { steps: POINTER_STEP_COUNT });
+  await mouse.up();
+}
+
 export async function swipeLeft(locator: Locator) {
   const { mouse } = locator.page();
   const { x, y, width, height } = await locator.boundingBox();

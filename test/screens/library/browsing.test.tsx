@@ -3,12 +3,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createCategory } from '@/lib/features/categories/editCategories';
 import { getSettings } from '@/lib/features/settings/settings';
 import {
+  deleteThroughMenu,
   getCard,
-  pressControl,
   renderLibrary,
   typeQuery,
   waitForCards,
 } from '@/test/support/libraryScreen';
+import { pressControl } from '@/test/support/pressControl';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
@@ -24,13 +25,6 @@ function submitQuery(query) {
   typeQuery(query);
   fireEvent(screen.getByTestId('search-input'), 'submitEditing');
   typeQuery('');
-}
-
-async function deleteThroughMenu(title) {
-  fireEvent(getCard(title), 'longPress');
-  await pressControl('Delete');
-  await screen.findByText(`Delete “${title}”?`);
-  await pressControl('Delete');
 }
 
 describe('cards', () => {

@@ -3,7 +3,8 @@ import { BackHandler, Platform } from 'react-native';
 
 import { createCategory } from '@/lib/features/categories/editCategories';
 import { getDocumentCount } from '@/lib/features/library/libraryFilter';
-import { getCard, pressControl, renderLibrary, waitForCards } from '@/test/support/libraryScreen';
+import { getCard, renderLibrary, waitForCards } from '@/test/support/libraryScreen';
+import { pressControl } from '@/test/support/pressControl';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 

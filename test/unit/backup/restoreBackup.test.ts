@@ -8,12 +8,11 @@ import { createEditDraft } from '@/lib/features/drafts/draft';
 import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
 import { CancellationError } from '@/lib/features/errors/cancellation';
 import { importFiles } from '@/lib/features/import/importFiles';
-import { ALL_DOCUMENTS } from '@/lib/features/library/libraryFilter';
 import { listPages } from '@/lib/features/pages/pageRows';
-import { searchDocuments } from '@/lib/features/search/searchDocuments';
 import { exportBytes, restoreBytes } from '@/test/support/backups';
 import { createImageFile, storeEdits } from '@/test/support/drafts';
 import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
+import { searchTitles } from '@/test/support/searchTitles';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
@@ -72,12 +71,7 @@ it('makes the restored text searchable', async () => {
 
   await restoreBytes(newPhone, await exportBytes(oldPhone.dependencies));
 
-  const { documentIds } = await searchDocuments(
-    newPhone.database,
-    { query: 'lisb ecole', filter: ALL_DOCUMENTS },
-    { offset: 0, limit: 10 },
-  );
-  expect(documentIds).toEqual([oldPhone.document.id]);
+  expect(await searchTitles(newPhone, 'lisb ecole')).toEqual([oldPhone.document.title]);
 });
 
 it('restores a backup that was unpacked and zipped again inside a directory', async () => {

@@ -6,9 +6,8 @@ import {
   renameCategory,
 } from '@/lib/features/categories/editCategories';
 import { getDocument } from '@/lib/features/documents/documentRows';
-import { ALL_DOCUMENTS } from '@/lib/features/library/libraryFilter';
-import { searchDocuments } from '@/lib/features/search/searchDocuments';
 import { getCategoryColor } from '@/lib/theme/categoryColor';
+import { searchTitles } from '@/test/support/searchTitles';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
@@ -20,12 +19,6 @@ beforeEach(async () => {
 
 async function listNames() {
   return (await listCategories(dependencies.database)).map(({ name }) => name);
-}
-
-async function countSearchResults(query) {
-  const search = { query, filter: ALL_DOCUMENTS };
-  return (await searchDocuments(dependencies.database, search, { offset: 0, limit: 10 }))
-    .totalCount;
 }
 
 async function seedCategoryWithDocument(name) {
@@ -116,9 +109,8 @@ describe('renameCategory', () => {
 
     await renameCategory(dependencies, category.id, 'Holidays');
 
-    expect([await countSearchResults('holidays'), await countSearchResults('travel')]).toEqual([
-      1, 0,
-    ]);
+    expect(await searchTitles(dependencies, 'holidays')).toEqual(['Lease']);
+    expect(await searchTitles(dependencies, 'travel')).toEqual([]);
   });
 });
 
@@ -138,7 +130,7 @@ describe('deleteCategory', () => {
 
     await deleteCategory(dependencies, category.id);
 
-    expect(await countSearchResults('travel')).toBe(0);
+    expect(await searchTitles(dependencies, 'travel')).toEqual([]);
   });
 });
 

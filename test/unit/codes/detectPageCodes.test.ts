@@ -1,4 +1,3 @@
-import { getCodeArea } from '@/lib/features/codes/codeArea';
 import { detectPageCodes } from '@/lib/features/codes/detectPageCodes';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
@@ -70,16 +69,4 @@ it.each([
   const { codes } = await detectCodes([[createDetection('qr', value)]]);
 
   expect(codes[0].isUrl).toBe(expectedIsUrl);
-});
-
-it("keeps a code's area inside the page's crop", () => {
-  const page = { sourceWidth: 2000, sourceHeight: 2000, rotation: 0 };
-  const crop = { x: 100, y: 200, width: 1000, height: 1000 };
-
-  const area = getCodeArea(
-    { ...page, crop },
-    { bounds: { x: 0, y: 0.5, width: 0.5, height: 0.5 } },
-  );
-
-  expect(area.crop).toEqual({ x: 100, y: 625, width: 575, height: 575 });
 });

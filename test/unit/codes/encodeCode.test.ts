@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
 import { encodeCode } from '@/lib/features/codes/encodeCode';
+import { BOARDING_PASS } from '@/test/support/boardingPass';
 import { decodeMatrix } from '@/test/support/zxingReader';
 
 const MATRIX_FORMATS = ['qr', 'aztec', 'datamatrix', 'pdf417'];
 const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 15 };
-const BOARDING_PASS = 'M1RIVERA/ALEX         EX7K2QP LISAMSNW 0482 073Y014A0042 100';
 const GS1_VALUE = '01095040000591012112345678p901\x1d101234567p';
 
 function createCode(format, value, bytes = Buffer.from(value), symbologyIdentifier = null) {

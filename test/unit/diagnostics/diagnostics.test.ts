@@ -45,3 +45,12 @@ it('saves an edit while the sink fails', async () => {
 
   expect(await getDocument(dependencies.database, document.id)).toMatchObject({ title: 'Renamed' });
 });
+
+it('does not reject when the sink does', async () => {
+  const { dependencies } = await launchWithDiagnostics();
+  dependencies.diagnosticsSink.send.mockRejectedValue(new Error('Network request failed'));
+
+  const recording = recordDiagnostics(dependencies, { name: 'screenCrashed' });
+
+  await expect(recording).resolves.toBeUndefined();
+});

@@ -43,7 +43,7 @@ async function startLongImport(draftId) {
   };
 }
 
-async function share(...deliveries) {
+async function deliverShares(...deliveries) {
   for (const files of deliveries) services.shareReceiver.emit(files);
   await waitUntil(() =>
     Object.values(store.getState().draft.sessions).every(
@@ -167,7 +167,7 @@ describe('shares', () => {
   it('imports a share that is delivered twice once, without a message', async () => {
     const files = [createPdfFile(services, 2)];
 
-    await share(files, files);
+    await deliverShares(files, files);
 
     expect(Object.values(store.getState().draft.sessions)).toMatchObject([
       { draft: { pages: [{}, {}] }, refusals: [] },
@@ -176,10 +176,10 @@ describe('shares', () => {
 
   it('opens no draft for a share that is delivered again after Save', async () => {
     const files = [createPdfFile(services)];
-    await share(files);
+    await deliverShares(files);
     await store.dispatch(commitDraft(store.getState().draft.sharedDraftId, saveDraft));
 
-    await share(files);
+    await deliverShares(files);
 
     expect(listPageCounts()).toEqual([]);
   });
@@ -187,7 +187,7 @@ describe('shares', () => {
   it('adds a share to the new document that is on screen', async () => {
     store.dispatch(draftActions.reviewFocused(await openPdfDraft(2)));
 
-    await share([createImageFile(services)]);
+    await deliverShares([createImageFile(services)]);
 
     expect(listPageCounts()).toEqual([3]);
   });
@@ -196,13 +196,13 @@ describe('shares', () => {
     const { document } = await seedDocument(runtime, { pages: [{}, {}] });
     store.dispatch(draftActions.reviewFocused(await store.dispatch(openEditDraft(document.id))));
 
-    await share([createImageFile(services)]);
+    await deliverShares([createImageFile(services)]);
 
     expect(listPageCounts()).toEqual([2, 1]);
   });
 
   it('offers a share that was never opened after a restart', async () => {
-    await share([createPdfFile(services, 2)]);
+    await deliverShares([createPdfFile(services, 2)]);
 
     ({ store } = await launchApp(services));
 

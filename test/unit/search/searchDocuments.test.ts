@@ -14,7 +14,7 @@ beforeEach(async () => {
   dependencies = await createTestDependencies();
 });
 
-const search = (query, filter?) => searchTitles(dependencies, query, filter);
+const findTitles = (query, filter?) => searchTitles(dependencies, query, filter);
 
 describe('matching', () => {
   it.each([
@@ -51,7 +51,7 @@ describe('matching', () => {
     await seedDocument(dependencies, { title: 'Expected', pages: [{ text }] });
     await seedDocument(dependencies, { title: 'Other', pages: [{ text: 'nothing of note' }] });
 
-    expect(await search(query)).toEqual(['Expected']);
+    expect(await findTitles(query)).toEqual(['Expected']);
   });
 
   it.each([
@@ -64,7 +64,7 @@ describe('matching', () => {
   ])('does not find %j in %j', async (query, text) => {
     await seedDocument(dependencies, { pages: [{ text }] });
 
-    expect(await search(query)).toEqual([]);
+    expect(await findTitles(query)).toEqual([]);
   });
 
   it('finds words that are spread over the title, notes, category, pages and codes', async () => {
@@ -76,7 +76,7 @@ describe('matching', () => {
       pages: [{ text: 'gate' }, { codes: [{ format: 'upc_a', value: '012345678905' }] }],
     });
 
-    expect(await search('lisb aisle trav gate 012345678905')).toEqual(['Lisbon']);
+    expect(await findTitles('lisb aisle trav gate 012345678905')).toEqual(['Lisbon']);
   });
 
   it.each([
@@ -88,7 +88,7 @@ describe('matching', () => {
   ])('finds the printed digits %j of a %s code', async (query, format, value) => {
     await seedDocument(dependencies, { title: 'Label', pages: [{ codes: [{ format, value }] }] });
 
-    expect(await search(query)).toEqual(['Label']);
+    expect(await findTitles(query)).toEqual(['Label']);
   });
 
   it('requires every word', async () => {
@@ -98,7 +98,7 @@ describe('matching', () => {
     });
     await seedDocument(dependencies, { title: 'One', pages: [{ text: 'gate' }] });
 
-    expect(await search('gate seat')).toEqual(['Both']);
+    expect(await findTitles('gate seat')).toEqual(['Both']);
   });
 
   it('finds the part of a code value that follows NUL', async () => {
@@ -106,20 +106,20 @@ describe('matching', () => {
       pages: [{ codes: [{ format: 'aztec', value: 'UT01\0Zurich' }] }],
     });
 
-    expect(await search('zurich')).toEqual(['Lease']);
+    expect(await findTitles('zurich')).toEqual(['Lease']);
   });
 
   it('does not match a phrase across two fields', async () => {
     await seedDocument(dependencies, { title: '東', notes: '京' });
 
-    expect(await search('東京')).toEqual([]);
+    expect(await findTitles('東京')).toEqual([]);
   });
 
   it('lists only the documents of the filter', async () => {
     await seedDocument(dependencies, { title: 'Lease A', isFavorite: true });
     await seedDocument(dependencies, { title: 'Lease B' });
 
-    expect(await search('lease', { kind: 'favorites' })).toEqual(['Lease A']);
+    expect(await findTitles('lease', { kind: 'favorites' })).toEqual(['Lease A']);
   });
 });
 
@@ -131,7 +131,7 @@ describe('order', () => {
     await seedDocument(dependencies, { title: 'New warranty', createdAt: 2 });
     await seedDocument(dependencies, { title: 'Old receipt', createdAt: 3, pages });
 
-    expect(await search('warr')).toEqual([
+    expect(await findTitles('warr')).toEqual([
       'New warranty',
       'Old warranty',
       'New receipt',
@@ -145,7 +145,7 @@ describe('order', () => {
     await seedDocument(dependencies, { title: 'Car', createdAt: 2, pages });
     await seedDocument(dependencies, { title: 'Letter', createdAt: 3, pages });
 
-    expect(await search('car insurance')).toEqual(['Car insurance', 'Car', 'Letter']);
+    expect(await findTitles('car insurance')).toEqual(['Car insurance', 'Car', 'Letter']);
   });
 });
 
@@ -158,7 +158,7 @@ describe('index maintenance', () => {
       await indexPage(transaction, pages[0].id);
     });
 
-    expect(await search('previous')).toEqual([]);
+    expect(await findTitles('previous')).toEqual([]);
   });
 
   it('forgets a deleted page and keeps the others', async () => {
@@ -168,7 +168,7 @@ describe('index maintenance', () => {
 
     await dependencies.sqlDriver.run('DELETE FROM pages WHERE id = ?', [pages[0].id]);
 
-    expect([await search('first'), await search('second')]).toEqual([[], ['Lease']]);
+    expect([await findTitles('first'), await findTitles('second')]).toEqual([[], ['Lease']]);
   });
 
   it("does not attribute a deleted document's text to the next one", async () => {
@@ -177,7 +177,7 @@ describe('index maintenance', () => {
 
     await seedDocument(dependencies);
 
-    expect(await search('previous')).toEqual([]);
+    expect(await findTitles('previous')).toEqual([]);
   });
 });
 
@@ -233,6 +233,6 @@ describe('any input', () => {
     const text = Array.from({ length: 2000 }, (_, index) => String.fromCodePoint(0x4e00 + index));
     await seedDocument(dependencies, { pages: [{ text: text.join(' ') }] });
 
-    expect(await search(text.join(' '))).toEqual(['Lease']);
+    expect(await findTitles(text.join(' '))).toEqual(['Lease']);
   });
 });

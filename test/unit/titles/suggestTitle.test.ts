@@ -1,4 +1,5 @@
 import { suggestTitle } from '@/lib/features/titles/suggestTitle';
+import { BOARDING_PASS } from '@/test/support/boardingPass';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
@@ -9,11 +10,9 @@ async function suggestTitleForPages(pages) {
 }
 
 it('prefers a boarding pass on any page to the heading', async () => {
-  const value = 'M1RIVERA/ALEX         EX7K2QP LISAMSNW 0482 073Y014A0042 100';
-
   const title = await suggestTitleForPages([
     { text: 'Your itinerary' },
-    { codes: [{ format: 'aztec', value }] },
+    { codes: [{ format: 'aztec', value: BOARDING_PASS }] },
   ]);
 
   expect(title).toMatch(/^LIS → AMS · NW 482 · .*14/);

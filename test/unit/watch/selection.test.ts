@@ -67,12 +67,17 @@ describe('estimatePayloadBytes', () => {
   it.each([
     [18_000, 70_500],
     [126_000, 126_500],
-  ])('counts a page measured at %i bytes, with the envelope, as %i', async (measured, expected) => {
-    const options = await createOptions({});
-    const measuredByteCounts = new Map([[options.pages[0].id, measured]]);
+  ])(
+    'counts a page measured at %i bytes, with the envelope, as %i',
+    async (measuredByteCount, expectedByteCount) => {
+      const options = await createOptions({});
+      const measuredByteCounts = new Map([[options.pages[0].id, measuredByteCount]]);
 
-    expect(estimatePayloadBytes(options, selectAll(options), measuredByteCounts)).toBe(expected);
-  });
+      expect(estimatePayloadBytes(options, selectAll(options), measuredByteCounts)).toBe(
+        expectedByteCount,
+      );
+    },
+  );
 
   it('is within 5% of the true size of capped multi-byte text', async () => {
     const { sendDocument, getItem, database, documentId } = await setUpWatchSync({

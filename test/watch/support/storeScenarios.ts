@@ -10,7 +10,7 @@ import {
   sendUpsertOfSize,
 } from './phoneMessages';
 
-const withMatrix = (moduleMatrix) => ({ codes: [{ ...SAMPLE_CODE, moduleMatrix }] });
+const createCodeFields = (moduleMatrix) => ({ codes: [{ ...SAMPLE_CODE, moduleMatrix }] });
 
 const MALFORMED_FILES = {
   'no bytes': Buffer.alloc(0),
@@ -27,9 +27,13 @@ const MALFORMED_FILES = {
     pages: [{ ...SAMPLE_PAGE, idx: 2 ** 31 }],
   }),
   'an unknown format': encodeUpsert('lease', 2, { codes: [{ ...SAMPLE_CODE, format: 'itf' }] }),
-  'an empty matrix': encodeUpsert('lease', 2, withMatrix({ columnCount: 2, rows: [] })),
-  'a ragged matrix': encodeUpsert('lease', 2, withMatrix({ columnCount: 2, rows: ['10', '1'] })),
-  'a module of 2': encodeUpsert('lease', 2, withMatrix({ columnCount: 2, rows: ['12'] })),
+  'an empty matrix': encodeUpsert('lease', 2, createCodeFields({ columnCount: 2, rows: [] })),
+  'a ragged matrix': encodeUpsert(
+    'lease',
+    2,
+    createCodeFields({ columnCount: 2, rows: ['10', '1'] }),
+  ),
+  'a module of 2': encodeUpsert('lease', 2, createCodeFields({ columnCount: 2, rows: ['12'] })),
 };
 
 /** Declares the tests that the Swift store and the TypeScript store must both pass. */

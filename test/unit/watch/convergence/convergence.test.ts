@@ -126,7 +126,8 @@ async function expectSentItemsWereStored({ database, channel }) {
 }
 
 async function expectWatchToEqualPhone({ database, channel }) {
-  const sortById = (items) => items.sort((a, b) => a.itemId.localeCompare(b.itemId));
+  const sortById = (items) =>
+    items.sort((first, second) => first.itemId.localeCompare(second.itemId));
   const phoneItems = await listPhoneItems(database);
   const expectedItems = await Promise.all(
     phoneItems.map((item) => describePhoneItem(database, item)),

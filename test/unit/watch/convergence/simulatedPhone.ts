@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import mitt from 'mitt';
 
+import { buildDocument, buildPage } from '@/dev/samples/records';
 import { insertDocument } from '@/lib/features/documents/documentRows';
 import { insertPage } from '@/lib/features/pages/pageRows';
 import { clearWatchItems } from '@/lib/features/watch/clearWatchItems';
@@ -34,37 +35,10 @@ export const EDIT_NAMES = Object.keys(EDITS);
 
 export async function insertDocuments(transaction) {
   for (const id of DOCUMENT_IDS) {
-    await insertDocument(transaction, {
-      id,
-      title: id,
-      hasDefaultTitle: false,
-      categoryId: null,
-      notes: '',
-      isFavorite: false,
-      pageCount: PAGE_COUNT,
-      sourceType: 'scan',
-      originalPath: null,
-      isEdited: false,
-      createdAt: 0,
-      updatedAt: 0,
-      lastOpenedAt: null,
-    });
+    await insertDocument(transaction, buildDocument({ id, title: id, pageCount: PAGE_COUNT }));
     for (let orderIndex = 0; orderIndex < PAGE_COUNT; orderIndex++) {
-      await insertPage(transaction, {
-        id: `${id}-${orderIndex}`,
-        documentId: id,
-        orderIndex,
-        sourcePath: `sources/${id}-${orderIndex}.jpg`,
-        sourceWidth: 1240,
-        sourceHeight: 1754,
-        rotation: 0,
-        crop: null,
-        codeScanStatus: 'done',
-        ocrStatus: 'done',
-        ocrLanguage: null,
-        ocrText: `Page ${orderIndex}`,
-        embeddedText: null,
-      });
+      const fields = { documentId: id, orderIndex, ocrText: `Page ${orderIndex}` };
+      await insertPage(transaction, buildPage({ id: `${id}-${orderIndex}`, ...fields }));
     }
   }
 }
@@ -138,7 +112,7 @@ export function createSimulatedPhone(database, { files, fileStore, imageProcesso
       await phone.engine.start();
     },
 
-    // The clock is right at each backup. Otherwise a restored phone can issue one revision twice:
+    // The clock is correct at each backup. Otherwise a restored phone can issue one revision twice:
     // see "Limits" in docs/watch-sync.md.
     async backUp() {
       await phone.engine.waitUntilIdle();
@@ -155,10 +129,10 @@ export function createSimulatedPhone(database, { files, fileStore, imageProcesso
         for (const [path, bytes] of backup.files) files.set(path, bytes);
 
         // No two restores set the clock to the same millisecond.
-        const rightTime = clock.getTime() + clockLagMs;
-        const time = isClockBehind ? backup.time + 1009 * ++restoreCount : rightTime;
+        const actualTime = clock.getTime() + clockLagMs;
+        const time = isClockBehind ? backup.time + 1009 * ++restoreCount : actualTime;
         clock.advance(time - clock.getTime());
-        clockLagMs = Math.max(0, rightTime - time);
+        clockLagMs = Math.max(0, actualTime - time);
       });
     },
   };
