@@ -13,7 +13,6 @@ import { useLaunch } from '@/hooks/useLaunch';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSettings } from '@/hooks/useSettings';
 import type { Services } from '@/lib/services/services';
-import { IconSet } from '@/lib/theme/iconSet';
 import { FONT_ASSETS } from '@/lib/theme/typography';
 
 import { EntryInsetsContext } from './EntryInsetsContext';
@@ -28,7 +27,7 @@ interface AppRootProps {
 
 /** The whole app. Each entry point renders it with its own `services`. */
 export function AppRoot({ services, safeAreaInsets, children }: AppRootProps): ReactNode {
-  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...IconSet.font });
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const launch = useLaunch(services);
   const isLoading = launch.status === 'pending' || !(areFontsLoaded || fontError);
 

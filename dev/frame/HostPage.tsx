@@ -3,14 +3,13 @@ import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { ColorSchemeContext } from '@/context/ColorSchemeContext';
-import { IconSet } from '@/lib/theme/iconSet';
 import { FONT_ASSETS } from '@/lib/theme/typography';
 
 import styles from './frame.module.css';
 
 /** A page outside the app, with the fonts and the theme that the app's primitives need. */
 export function HostPage({ children }: { children: ReactNode }): ReactNode {
-  const [areFontsLoaded] = useFonts({ ...FONT_ASSETS, ...IconSet.font });
+  const [areFontsLoaded] = useFonts(FONT_ASSETS);
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
   if (!areFontsLoaded) return null;

@@ -45,3 +45,8 @@ export function createDatabase(driver: SqlDriver): Database {
       connectionMutex.runExclusive(() => driver.execute('PRAGMA wal_checkpoint(TRUNCATE)')),
   };
 }
+
+/** Never rejects: a committed change must not be reported as failed because of its log. */
+export async function tryTruncateLog(database: Database): Promise<void> {
+  await database.truncateLog().catch(() => undefined);
+}

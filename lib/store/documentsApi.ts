@@ -53,10 +53,12 @@ export const {
         { extra, dispatch, updateCachedData, cacheDataLoaded, cacheEntryRemoved },
       ) {
         const { database, events } = extra as Runtime;
+        let isEntryRemoved = false;
 
         async function refreshPage(pageId: string): Promise<void> {
           await cacheDataLoaded;
           const pageText = await getPageText(database, pageId);
+          if (isEntryRemoved) return;
           updateCachedData((pages) => {
             const cachedPage = pages.find((page) => page.pageId === pageId);
             if (cachedPage) Object.assign(cachedPage, pageText);
@@ -72,6 +74,7 @@ export const {
 
         events.on('recognitionChanged', handleChange);
         await cacheEntryRemoved;
+        isEntryRemoved = true;
         events.off('recognitionChanged', handleChange);
       },
     }),

@@ -3,7 +3,9 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import type { TextStyle } from 'react-native';
 
-export const FONT_ASSETS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
+import { IconSet } from './iconSet';
+
+export const FONT_ASSETS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...IconSet.font };
 
 export const TEXT_STYLES = {
   figure: { fontFamily: 'Inter_700Bold', fontSize: 24, lineHeight: 30 },

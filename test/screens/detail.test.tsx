@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Mutex } from 'async-mutex';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -57,7 +57,7 @@ describe('the pages', () => {
   it('turn by the screen reader’s increment action', async () => {
     await renderDocument(services, { pages: [{}, {}] });
 
-    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+    await fireEventAsync(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 

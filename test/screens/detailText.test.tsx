@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Mutex } from 'async-mutex';
 
 import { pressControl } from '@/test/support/pressControl';
@@ -112,7 +112,7 @@ describe('find', () => {
   async function findQuery(query) {
     await renderDocument(services, { pages });
     await pressControl('Find in document');
-    fireEvent.changeText(await screen.findByPlaceholderText('Find'), query);
+    await fireEventAsync.changeText(await screen.findByPlaceholderText('Find'), query);
   }
 
   it('wraps from the first match to the last', async () => {

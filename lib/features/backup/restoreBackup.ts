@@ -1,3 +1,4 @@
+import { tryTruncateLog } from '@/lib/database/database';
 import { listDocumentPaths } from '@/lib/features/documents/documentPaths';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import { StorageFullError } from '@/lib/features/errors/storageFull';
@@ -153,6 +154,6 @@ export async function restoreBackup(
       ...previousPaths,
     ]);
     // The log has grown by the whole merge, and holds the content that the merge replaced.
-    await dependencies.database.truncateLog().catch(() => undefined);
+    await tryTruncateLog(dependencies.database);
   }
 }

@@ -1,4 +1,4 @@
-import type { SqlReader } from '@/lib/database/database';
+import { tryTruncateLog, type SqlReader } from '@/lib/database/database';
 import { queryIds } from '@/lib/database/queryIds';
 import type { Dependencies } from '@/lib/features/runtime/dependencies';
 import { indexDocumentsInfo } from '@/lib/features/search/searchIndex';
@@ -84,6 +84,5 @@ export async function deleteCategory(
     await indexDocumentsInfo(transaction, documentIds);
   });
   events.emit('categoriesChanged');
-  // The deletion is committed, so a failure to empty the log must not be reported as its failure.
-  await database.truncateLog().catch(() => undefined);
+  await tryTruncateLog(database);
 }

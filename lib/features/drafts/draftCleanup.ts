@@ -1,4 +1,4 @@
-import type { Transaction } from '@/lib/database/database';
+import { tryTruncateLog, type Transaction } from '@/lib/database/database';
 import type { PageImage } from '@/lib/features/pages/page';
 import { getDerivedDirectory, listPagePaths } from '@/lib/features/pages/pageFiles';
 import { getEditKey } from '@/lib/features/pages/pageGeometry';
@@ -28,7 +28,7 @@ export async function commitAndCleanUp<Result>(
     })),
   );
   await deleteUnreferencedFiles(dependencies, paths);
-  await database.truncateLog().catch(() => undefined);
+  await tryTruncateLog(database);
   return result;
 }
 

@@ -1,3 +1,4 @@
+import { tryTruncateLog } from '@/lib/database/database';
 import type { Dependencies } from '@/lib/features/runtime/dependencies';
 
 import { DERIVED_DIRECTORY, EXPORTS_DIRECTORY } from './directories';
@@ -12,5 +13,5 @@ export async function reclaimSpace({
     fileStore.delete(DERIVED_DIRECTORY),
   ]);
   // A checkpoint can grow the database, so it comes after the deletions.
-  await database.truncateLog().catch(() => undefined);
+  await tryTruncateLog(database);
 }
