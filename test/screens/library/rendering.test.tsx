@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { createCategory } from '@/lib/features/categories/editCategories';
 import { getDerivedDirectory } from '@/lib/features/pages/pageFiles';
@@ -13,8 +12,6 @@ jest.mock('bwip-js/generic', () => mockEvaluatedPackages.push('bwip-js'));
 
 let services;
 beforeEach(async () => {
-  // React Native's mock has a font scale of 2, at which a card has no thumbnail.
-  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
   services = await createTestDependencies();
 });
 
