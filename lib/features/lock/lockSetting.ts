@@ -1,4 +1,5 @@
 import type { SqlReader } from '@/lib/database/database';
+import { getPreference, setPreference } from '@/lib/database/preferences';
 import type { Dependencies } from '@/lib/features/runtime/dependencies';
 
 // In SQLite rather than with the settings: iOS backups leave async-storage out, so a restored phone
@@ -6,11 +7,7 @@ import type { Dependencies } from '@/lib/features/runtime/dependencies';
 const LOCK_PREFERENCE_KEY = 'appLockEnabled';
 
 export async function isLockEnabled(reader: SqlReader): Promise<boolean> {
-  const [row] = await reader.query<{ value: string }>(
-    'SELECT value FROM preferences WHERE key = ?',
-    [LOCK_PREFERENCE_KEY],
-  );
-  return row?.value === 'true';
+  return (await getPreference(reader, LOCK_PREFERENCE_KEY)) === 'true';
 }
 
 export async function storeLockEnabled(
@@ -18,9 +15,6 @@ export async function storeLockEnabled(
   isEnabled: boolean,
 ): Promise<void> {
   await database.runTransaction((transaction) =>
-    transaction.run('INSERT OR REPLACE INTO preferences (key, value) VALUES (?, ?)', [
-      LOCK_PREFERENCE_KEY,
-      String(isEnabled),
-    ]),
+    setPreference(transaction, LOCK_PREFERENCE_KEY, String(isEnabled)),
   );
 }

@@ -7,6 +7,7 @@ import type { Dependencies } from '@/lib/features/runtime/dependencies';
 import type { Worker } from '@/lib/features/runtime/worker';
 import { indexPage } from '@/lib/features/search/searchIndex';
 
+import { failRepeatedlyInterruptedSteps } from './crashGuard';
 import { getUsableEmbeddedText } from './embeddedText';
 import {
   claimNextStep,
@@ -98,8 +99,15 @@ export function createRecognitionQueue(dependencies: QueueDependencies): Recogni
   const { appLifecycle, clock, database, events } = dependencies;
   let isInBackground = false;
   let wasStepInBackground = false;
+  let isFirstPass = true;
 
   async function runImageSteps(shouldContinue: ShouldContinue): Promise<void> {
+    if (isFirstPass) {
+      isFirstPass = false;
+      for (const { documentId, pageId } of await failRepeatedlyInterruptedSteps(database)) {
+        events.emit('recognitionChanged', { documentId, pageId });
+      }
+    }
     for (const documentId of await listOutstandingDocumentIds(database)) {
       while (true) {
         if (!(await shouldContinue())) return;

@@ -50,6 +50,21 @@ export function listOutstandingPdfPageIds(reader: SqlReader): Promise<string[]> 
   );
 }
 
+export interface RunningStep {
+  documentId: string;
+  pageId: string;
+  step: RecognitionStep;
+}
+
+export function listRunningSteps(reader: SqlReader): Promise<RunningStep[]> {
+  const selects = STEP_ORDER.map(
+    (step) =>
+      `SELECT document_id AS documentId, id AS pageId, '${step}' AS step FROM pages
+       WHERE ${getOutstandingCondition(step)} AND ${STATUS_COLUMNS[step]} = 'running'`,
+  );
+  return reader.query<RunningStep>(selects.join(' UNION ALL '));
+}
+
 export async function setStepStatus(
   transaction: Transaction,
   pageId: string,

@@ -1,6 +1,10 @@
 import { listCodes } from '@/lib/features/codes/codeRows';
 import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
 import { listPages, replacePage } from '@/lib/features/pages/pageRows';
+import {
+  failRepeatedlyInterruptedSteps,
+  MAX_INTERRUPTION_COUNT,
+} from '@/lib/features/recognition/crashGuard';
 import { createRecognitionQueue } from '@/lib/features/recognition/recognitionQueue';
 import {
   getRecognitionSummary,
@@ -274,6 +278,20 @@ describe('an interruption', () => {
     await runQueue();
 
     expect(await listTexts(documentId)).toEqual(['Kept', 'Two']);
+  });
+
+  it('by a crash at every launch ends as a failure of that page alone', async () => {
+    const documentId = await saveDocument([{ text: 'One', ocrStatus: 'running' }, { text: 'Two' }]);
+    for (let launchCount = 1; launchCount < MAX_INTERRUPTION_COUNT; launchCount++) {
+      await failRepeatedlyInterruptedSteps(dependencies.database);
+    }
+
+    await runQueue();
+
+    expect(await listPages(dependencies.database, documentId)).toMatchObject([
+      { ocrStatus: 'failed' },
+      { ocrStatus: 'done' },
+    ]);
   });
 
   it('by a suspension is not a failure', async () => {

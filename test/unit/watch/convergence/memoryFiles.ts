@@ -1,6 +1,9 @@
+import { SOURCES_DIRECTORY } from '@/lib/features/storage/directories';
+
 /**
  * The file store and image processor that the sync engine needs, in memory: a schedule runs too
- * often for a directory. A rendered page holds only its source path and rotation.
+ * often for a directory. Every source file exists, and a rendered page holds only its source
+ * path and rotation.
  */
 export function createMemoryFiles() {
   const files = new Map<string, Uint8Array>();
@@ -10,7 +13,7 @@ export function createMemoryFiles() {
     files,
     fileStore: {
       getUri: (path: string) => path,
-      exists: async (path: string) => files.has(path),
+      exists: async (path: string) => files.has(path) || isInside(path, SOURCES_DIRECTORY),
       list: async (directory: string) =>
         [...files.keys()]
           .filter((path) => isInside(path, directory))
