@@ -40,6 +40,13 @@ test('import start', async ({ app, inputFiles, inspect, simulator }) => {
   await inspect('import-loading', 'Importing…');
 });
 
+test('scan without storage', async ({ app, device, inspect }) => {
+  await device.setState({ cameraPermission: 'granted', isStorageFull: true });
+  await app.tap('Scan');
+  await device.capturePages(1);
+  await inspect('import-paused-no-pages', 'Not enough storage');
+});
+
 test('refused files', async ({ app, device, inputFiles, inspect }) => {
   await app.importFiles([
     await inputFiles.createPdf(1, { name: 'statement.pdf', userPassword: 'secret' }),
