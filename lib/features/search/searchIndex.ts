@@ -99,6 +99,28 @@ export async function indexPage(transaction: Transaction, pageId: string): Promi
   ]);
 }
 
+async function runCommand(
+  transaction: Transaction,
+  command: string,
+  argument: number | null,
+): Promise<void> {
+  for (const tableName of SEARCH_TABLE_NAMES) {
+    await transaction.execute(
+      `INSERT INTO ${tableName} (${tableName}, rank) VALUES ('${command}', ${argument})`,
+    );
+  }
+}
+
+/** Empties the index by recreating its tables. DELETE would tokenize every row again. */
+export async function clearSearchIndex(transaction: Transaction): Promise<void> {
+  const tables = await transaction.query<{ name: string; sql: string }>(
+    'SELECT name, sql FROM sqlite_schema WHERE name IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(SEARCH_TABLE_NAMES)],
+  );
+  for (const { name, sql } of tables) await transaction.execute(`DROP TABLE ${name}; ${sql}`);
+  await runCommand(transaction, 'secure-delete', 1);
+}
+
 async function countPages(transaction: Transaction): Promise<number> {
   const [row] = await transaction.query<{ pageCount: number }>(
     'SELECT count(*) AS pageCount FROM pages',
@@ -110,23 +132,15 @@ async function countPages(transaction: Transaction): Promise<number> {
  * Runs `deleteRows`, then erases the deleted tokens by rewriting the index once. With many rows that
  * is far faster than `secure-delete`, which rewrites an index page for each token of each row.
  */
-export async function runBulkDelete(
+async function runBulkDelete(
   transaction: Transaction,
   deleteRows: () => Promise<unknown>,
 ): Promise<void> {
-  async function runCommand(command: string, argument: number | null): Promise<void> {
-    for (const tableName of SEARCH_TABLE_NAMES) {
-      await transaction.execute(
-        `INSERT INTO ${tableName} (${tableName}, rank) VALUES ('${command}', ${argument})`,
-      );
-    }
-  }
-
-  await runCommand('secure-delete', 0);
+  await runCommand(transaction, 'secure-delete', 0);
   await deleteRows();
   const isSmallIndex = (await countPages(transaction)) <= MAX_REBUILD_PAGE_COUNT;
-  await runCommand(isSmallIndex ? 'rebuild' : 'optimize', null);
-  await runCommand('secure-delete', 1);
+  await runCommand(transaction, isSmallIndex ? 'rebuild' : 'optimize', null);
+  await runCommand(transaction, 'secure-delete', 1);
 }
 
 /** Runs `erasePages`, which deletes or clears `pageCount` pages, as a bulk delete if that is faster. */

@@ -1,5 +1,5 @@
 import type { Dependencies } from '@/lib/features/runtime/dependencies';
-import { runBulkDelete } from '@/lib/features/search/searchIndex';
+import { clearSearchIndex } from '@/lib/features/search/searchIndex';
 import {
   ALL_DIRECTORIES,
   DERIVED_DIRECTORY,
@@ -18,7 +18,8 @@ async function eraseEverything({
   events,
 }: EraseDependencies): Promise<void> {
   await database.runTransaction(async (transaction) => {
-    await runBulkDelete(transaction, () => transaction.run('DELETE FROM documents'));
+    await clearSearchIndex(transaction);
+    await transaction.run('DELETE FROM documents');
     await transaction.execute(
       'DELETE FROM categories; DELETE FROM drafts; DELETE FROM preferences',
     );

@@ -48,6 +48,16 @@ it('leaves no word of the content in the database', async () => {
   );
 });
 
+it('leaves an index that still erases the words of a deleted page', async () => {
+  const dependencies = await createTestDependencies();
+  await deleteAllData(dependencies);
+  await seedDocument(dependencies, { pages: [{ text: 'Zanzibar ferry' }] });
+
+  await dependencies.sqlDriver.run('DELETE FROM pages');
+
+  expect(Buffer.from(dependencies.sqlDriver.exportBytes()).includes('anzibar')).toBe(false);
+});
+
 it('leaves no file', async () => {
   const dependencies = await createTestDependencies();
   await fillLibrary(dependencies);
