@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -40,24 +40,36 @@ interface SheetProps {
  * The portal delays props by one render, so a text field's state belongs inside `children`.
  */
 export function Sheet(props: SheetProps): ReactNode {
-  const registerSheet = useRequiredContext(SheetContext, 'SheetContext');
+  const sheetId = useId();
+  const { registerSheet, openSheetIds } = useRequiredContext(SheetContext, 'SheetContext');
   const { onClose } = props;
 
   useEffect(() => {
     Keyboard.dismiss();
-    return registerSheet();
-  }, [registerSheet]);
+    return registerSheet(sheetId);
+  }, [registerSheet, sheetId]);
 
   useEffect(() => subscribeToBackButton(onClose), [onClose]);
 
   return (
     <Portal>
-      <SheetPanel {...props} />
+      <SheetPanel {...props} isCovered={openSheetIds.slice(0, -1).includes(sheetId)} />
     </Portal>
   );
 }
 
-function SheetPanel({ title, isTitleHidden = false, onClose, children }: SheetProps): ReactNode {
+interface SheetPanelProps extends SheetProps {
+  /** True while another sheet is open above this one. */
+  isCovered: boolean;
+}
+
+function SheetPanel({
+  title,
+  isTitleHidden = false,
+  isCovered,
+  onClose,
+  children,
+}: SheetPanelProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const dragOffset = useSharedValue(0);
@@ -71,6 +83,7 @@ function SheetPanel({ title, isTitleHidden = false, onClose, children }: SheetPr
 
   return (
     <KeyboardAvoidingView
+      aria-hidden={isCovered}
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
       style={styles.overlay}

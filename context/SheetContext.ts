@@ -1,4 +1,10 @@
 import { createContext } from 'react';
 
-/** Registers an open sheet, and returns the function that unregisters it. */
-export const SheetContext = createContext<(() => () => void) | null>(null);
+interface SheetStack {
+  /** Registers an open sheet, and returns the function that unregisters it. */
+  registerSheet: (sheetId: string) => () => void;
+  /** The topmost sheet is last. */
+  openSheetIds: readonly string[];
+}
+
+export const SheetContext = createContext<SheetStack | null>(null);

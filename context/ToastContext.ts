@@ -2,7 +2,8 @@ import { createContext } from 'react';
 
 export interface Toast {
   message: string;
-  tone?: 'success' | 'error';
+  /** Without a tone, the toast confirms an action. */
+  tone?: 'info' | 'error';
   action?: { label: string; onPress: () => void };
 }
 

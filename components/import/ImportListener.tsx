@@ -29,7 +29,7 @@ function SharedDraftOpener({ draftId }: { draftId: string }): ReactNode {
 
   useEffect(() => {
     if (hasOpened.current) return;
-    if (isBusy) return showToast({ message: importStrings.shareWaiting });
+    if (isBusy) return showToast({ message: importStrings.shareWaiting, tone: 'info' });
     hasOpened.current = true;
     router.push(draftRoutes.review(draftId));
   }, [draftId, isBusy, router, showToast]);

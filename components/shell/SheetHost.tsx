@@ -8,18 +8,21 @@ import { useShowToast } from '@/hooks/useShowToast';
 /** Draws open sheets over `children`, and hides `children` from screen readers meanwhile. */
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const showToast = useShowToast();
-  const [openSheetCount, setOpenSheetCount] = useState(0);
-  const registerSheet = useCallback(() => {
-    // An earlier confirmation would cover the sheet's buttons.
-    showToast(null);
-    setOpenSheetCount((count) => count + 1);
-    return () => setOpenSheetCount((count) => count - 1);
-  }, [showToast]);
+  const [openSheetIds, setOpenSheetIds] = useState<string[]>([]);
+  const registerSheet = useCallback(
+    (sheetId: string) => {
+      // An earlier confirmation would cover the sheet's buttons.
+      showToast(null);
+      setOpenSheetIds((ids) => [...ids, sheetId]);
+      return () => setOpenSheetIds((ids) => ids.filter((id) => id !== sheetId));
+    },
+    [showToast],
+  );
 
   return (
-    <SheetContext value={registerSheet}>
+    <SheetContext value={{ registerSheet, openSheetIds }}>
       <PortalProvider>
-        <View aria-hidden={openSheetCount > 0} collapsable={false} style={{ flex: 1 }}>
+        <View aria-hidden={openSheetIds.length > 0} collapsable={false} style={{ flex: 1 }}>
           {children}
         </View>
       </PortalProvider>

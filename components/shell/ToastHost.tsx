@@ -12,9 +12,10 @@ import { usePalette } from '@/hooks/usePalette';
 import { GUTTER, RADIUS, SHADOWS } from '@/lib/theme/metrics';
 
 const CONFIRMATION_DURATION_MS = 2500;
-const ERROR_OR_ACTION_DURATION_MS = 6000;
+const NOTICE_DURATION_MS = 6000;
 const HEADER_CLEARANCE = 64;
 const FOOTER_CLEARANCE = 84;
+const TONE_ICONS = { info: 'information-outline', error: 'alert-circle-outline' } as const;
 
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
@@ -23,17 +24,17 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const isConfirmation = toast.tone !== 'error' && !toast.action;
+    const isConfirmation = !toast.tone && !toast.action;
     const timer = setTimeout(
       () => setToast(null),
-      isConfirmation ? CONFIRMATION_DURATION_MS : ERROR_OR_ACTION_DURATION_MS,
+      isConfirmation ? CONFIRMATION_DURATION_MS : NOTICE_DURATION_MS,
     );
     return () => clearTimeout(timer);
   }, [toast]);
 
   const toastBar = toast && <ToastBar toast={toast} onDismiss={() => setToast(null)} />;
-  // An error is at the top, so that the button whose action failed stays visible for another try.
-  const isAtTop = toast?.tone === 'error';
+  // After an error or a notice the footer's buttons are still needed, so neither may cover them.
+  const isAtTop = toast?.tone !== undefined;
 
   return (
     <ToastContext value={setToast}>
@@ -67,11 +68,7 @@ function ToastBar({ toast, onDismiss }: { toast: Toast; onDismiss: () => void })
           { backgroundColor: isError ? palette.dangerFill : palette.overlay },
         ]}
       >
-        <Icon
-          name={isError ? 'alert-circle-outline' : 'check-circle-outline'}
-          size={20}
-          color="onFill"
-        />
+        <Icon name={tone ? TONE_ICONS[tone] : 'check-circle-outline'} size={20} color="onFill" />
         <AppText variant="control" color="onFill" style={styles.message}>
           {message}
         </AppText>

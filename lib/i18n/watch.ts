@@ -57,8 +57,8 @@ export const watchStrings = {
   },
   pagesHeader: (selectedCount: number, pageCount: number) =>
     `Pages · ${formatNumber(selectedCount)} of ${formatNumber(pageCount)}`,
-  selectAllCodes: 'All codes',
-  selectNoCodes: 'No codes',
+  selectAllCodes: 'Select codes',
+  selectNoCodes: 'Deselect codes',
   range: 'Range',
   rangeTitle: 'Page range',
   rangeFirst: 'From page',
