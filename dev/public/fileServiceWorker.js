@@ -1,5 +1,3 @@
-/* global self */
-
 // Serves /files/<path> from the origin private file system, so that a stored file has a plain URL.
 
 async function readFile(pathname) {

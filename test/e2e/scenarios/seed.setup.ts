@@ -29,6 +29,7 @@ const CODES = [
 ];
 
 const test = scenarioTest.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   profileDirectory: async ({}, runTest) => {
     await fs.rm(SEEDED_PROFILE_DIRECTORY, { recursive: true, force: true });
     await runTest(SEEDED_PROFILE_DIRECTORY);
