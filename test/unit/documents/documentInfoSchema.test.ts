@@ -5,9 +5,14 @@ function parseInfo(fields) {
   return documentInfoSchema.safeParse({ ...defaultInfo, ...fields });
 }
 
-it.each(['', '   ', '\u00a0\u3000', '\u200b'])('refuses the blank title %j with the reason', (title) => {
-  expect(parseInfo({ title }).error.issues[0].message).toBe('Enter a title. It can’t be only spaces.');
-});
+it.each(['', '   ', '\u00a0\u3000', '\u200b'])(
+  'refuses the blank title %j with the reason',
+  (title) => {
+    expect(parseInfo({ title }).error.issues[0].message).toBe(
+      'Enter a title. It can’t be only spaces.',
+    );
+  },
+);
 
 it.each(['a', '🧾', '🇵🇹', '👨‍👩‍👧', 'e\u0301'])('accepts a title of 80 times %s', (character) => {
   const title = character.repeat(80);
@@ -16,7 +21,9 @@ it.each(['a', '🧾', '🇵🇹', '👨‍👩‍👧', 'e\u0301'])('accepts a t
 });
 
 it('refuses a title of 81 characters with the limit', () => {
-  expect(parseInfo({ title: '🧾'.repeat(81) }).error.issues[0].message).toBe('Use 80 characters or fewer.');
+  expect(parseInfo({ title: '🧾'.repeat(81) }).error.issues[0].message).toBe(
+    'Use 80 characters or fewer.',
+  );
 });
 
 it('keeps a right-to-left title unchanged', () => {

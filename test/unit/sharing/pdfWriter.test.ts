@@ -3,11 +3,14 @@ import { encodeFakeImage } from '@/test/fakes/fakeFiles';
 import { readPdf } from '@/test/support/readPdf';
 
 // 16 by 8 red pixels.
-const RED_JPEG = Buffer.from('/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDAAMCAgMCAgMDAwMEAwMEBQgFBQQEBQoHBwYIDAoMDAsKCwsNDhIQDQ4R' +
-'DgsLEBYQERMUFRUVDA8XGBYUGBIUFRT/2wBDAQMEBAUEBQkFBQkUDQsNFBQUFBQUFBQUFBQUFBQUFBQUFBQUFBQU' +
-'FBQUFBQUFBQUFBQUFBQUFBQUFBQUFBQUFBT/wAARCAAIABADASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAA' +
-'AAj/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFQEBAQAAAAAAAAAAAAAAAAAABwn/xAAUEQEAAAAAAAAAAAAAAAAA' +
-'AAAA/9oADAMBAAIRAxEAPwCdAAYqm//Z', 'base64');
+const RED_JPEG = Buffer.from(
+  '/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDAAMCAgMCAgMDAwMEAwMEBQgFBQQEBQoHBwYIDAoMDAsKCwsNDhIQDQ4R' +
+    'DgsLEBYQERMUFRUVDA8XGBYUGBIUFRT/2wBDAQMEBAUEBQkFBQkUDQsNFBQUFBQUFBQUFBQUFBQUFBQUFBQUFBQU' +
+    'FBQUFBQUFBQUFBQUFBQUFBQUFBQUFBQUFBT/wAARCAAIABADASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAA' +
+    'AAj/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFQEBAQAAAAAAAAAAAAAAAAAABwn/xAAUEQEAAAAAAAAAAAAAAAAA' +
+    'AAAA/9oADAMBAAIRAxEAPwCdAAYqm//Z',
+  'base64',
+);
 
 async function writePdf(jpegs, title = 'Lease') {
   const chunks = [];
@@ -68,5 +71,7 @@ it('declares a one-component JPEG as grayscale', async () => {
 });
 
 it('refuses bytes without a JPEG frame header', async () => {
-  await expect(writePdf([Buffer.from('not an image')])).rejects.toMatchObject({ name: 'RangeError' });
+  await expect(writePdf([Buffer.from('not an image')])).rejects.toMatchObject({
+    name: 'RangeError',
+  });
 });
