@@ -15,7 +15,7 @@ export interface Database extends SqlReader {
   runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   /** Empties the write-ahead log, which keeps the previous content of deleted rows. */
   truncateLog(): Promise<void>;
-  /** Returns the space of deleted rows to the file system. */
+  /** Rewrites the database with only its live rows. */
   vacuum(): Promise<void>;
 }
 

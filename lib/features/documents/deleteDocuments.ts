@@ -6,6 +6,7 @@ import { runPageErasure } from '@/lib/features/search/searchIndex';
 import { EXPORTS_DIRECTORY } from '@/lib/features/storage/directories';
 import { reclaimSpace } from '@/lib/features/storage/reclaimSpace';
 import { deleteUnreferencedFiles } from '@/lib/features/storage/unreferencedFiles';
+import { markVacuumDue, vacuumIfSmall } from '@/lib/features/storage/vacuum';
 
 /** Returns the paths that the deleted rows referred to. */
 async function deleteDocumentRows(
@@ -29,6 +30,7 @@ async function deleteDocumentRows(
       parameters,
     ),
   );
+  await markVacuumDue(transaction);
 
   return pages
     .flatMap((page) => [...listPagePaths(page), page.originalPath])
@@ -53,4 +55,5 @@ export async function deleteDocuments(
   // The deletion is committed, so a failed clean-up must not report it as failed.
   await Promise.allSettled([database.truncateLog(), fileStore.delete(EXPORTS_DIRECTORY)]);
   await deleteUnreferencedFiles(dependencies, paths);
+  await vacuumIfSmall(database).catch(() => undefined);
 }

@@ -8,6 +8,7 @@ import {
 } from '@/lib/features/recognition/recognitionQueue';
 import { deleteAllData, resumeDeleteAllData } from '@/lib/features/settings/deleteAllData';
 import { sweepStorage } from '@/lib/features/storage/sweepStorage';
+import { vacuumInBackground } from '@/lib/features/storage/vacuum';
 import { createWatchSync, type WatchSync } from '@/lib/features/watch/watchSync';
 import type { Services } from '@/lib/services/services';
 
@@ -29,6 +30,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const dependencies = await createDependencies(services);
   await resumeDeleteAllData(dependencies);
   recordLibraryUsage(dependencies);
+  vacuumInBackground(dependencies);
 
   const appLock = await createAppLock(dependencies);
   const recognitionQueue = createRecognitionQueue(dependencies);

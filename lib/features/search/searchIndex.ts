@@ -12,9 +12,9 @@ const FIELD_SEPARATOR = '\ue000';
 // Replacing a row erases its previous tokens. From this many rows, rewriting the index is faster.
 export const MIN_BULK_DOCUMENT_COUNT = 1000;
 // Erasing one page from the index costs about as much as rewriting this many.
-const BULK_DELETE_PAGE_RATIO = 200;
-// FTS5's `optimize` can keep deleted tokens if all segments are on one level, as in a small index.
-// `rebuild` never does, but takes five times as long.
+const BULK_DELETE_PAGE_RATIO = 100;
+// From this size two passes of FTS5's `optimize` replace `rebuild`, which takes five times as long
+// as one.
 const MAX_REBUILD_PAGE_COUNT = 5000;
 
 interface IndexRow {
@@ -128,6 +128,21 @@ async function countPages(transaction: Transaction): Promise<number> {
   return row?.pageCount ?? 0;
 }
 
+async function rewriteIndex(transaction: Transaction): Promise<void> {
+  if ((await countPages(transaction)) <= MAX_REBUILD_PAGE_COUNT) {
+    return runCommand(transaction, 'rebuild', null);
+  }
+  // `optimize` can keep deleted tokens if all segments are on one level. After the first pass there
+  // is one large segment, so writing an unused rowid adds a small one on another level.
+  await transaction.execute(`
+    INSERT INTO search_titles (search_titles) VALUES ('rebuild');
+    INSERT INTO search_text (search_text) VALUES ('optimize');
+    INSERT INTO search_text (rowid, tokens) VALUES (0, 'x');
+    DELETE FROM search_text WHERE rowid = 0;
+    INSERT INTO search_text (search_text) VALUES ('optimize');
+  `);
+}
+
 /**
  * Runs `deleteRows`, then erases the deleted tokens by rewriting the index once. With many rows that
  * is far faster than `secure-delete`, which rewrites an index page for each token of each row.
@@ -138,8 +153,7 @@ async function runBulkDelete(
 ): Promise<void> {
   await runCommand(transaction, 'secure-delete', 0);
   await deleteRows();
-  const isSmallIndex = (await countPages(transaction)) <= MAX_REBUILD_PAGE_COUNT;
-  await runCommand(transaction, isSmallIndex ? 'rebuild' : 'optimize', null);
+  await rewriteIndex(transaction);
   await runCommand(transaction, 'secure-delete', 1);
 }
 

@@ -1,16 +1,14 @@
 import type { Dependencies } from '@/lib/features/runtime/dependencies';
 
 import { ALL_DIRECTORIES } from './directories';
+import { getDatabaseByteCount } from './vacuum';
 
 /** Returns the size of the app's files and its database. */
 export async function getUsedByteCount({
   database,
   fileStore,
 }: Dependencies<'database' | 'fileStore'>): Promise<number> {
-  const [row] = await database.query<{ byteCount: number }>(
-    'SELECT page_count * page_size AS byteCount FROM pragma_page_count(), pragma_page_size()',
-  );
-  let byteCount = row?.byteCount ?? 0;
+  let byteCount = await getDatabaseByteCount(database);
   for (const directory of ALL_DIRECTORIES) byteCount += await fileStore.getByteCount(directory);
   return byteCount;
 }

@@ -104,6 +104,16 @@ it.each([
   expect(isUniqueWordStored()).toBe(false);
 });
 
+it('leaves no byte of a unique word after a bulk delete from over 5,000 pages', async () => {
+  const createPages = (length, text) => Array.from({ length }, () => ({ text }));
+  await seedDocument(dependencies, { pages: createPages(5001, 'quiet text') });
+  const { document } = await seedDocument(dependencies, { pages: createPages(60, UNIQUE_WORD) });
+
+  await deleteDocuments(dependencies, [document.id]);
+
+  expect(isUniqueWordStored()).toBe(false);
+});
+
 it('leaves no byte of a deleted page, also after a bulk delete', async () => {
   const { pages } = await seedDocument(dependencies, { pages: [{ text: UNIQUE_WORD }, {}] });
   const { document: otherDocument } = await seedDocument(dependencies);
