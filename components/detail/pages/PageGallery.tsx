@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 import {
   fitContainer,
   Gallery,
@@ -17,6 +18,10 @@ import type { Size } from '@/lib/services/geometry';
 
 // The current page and its neighbors. A decoded preview takes about 12 MB.
 const WINDOW_PAGE_COUNT = 3;
+
+// The gallery changes its index only when a snap ends, and a swipe that starts before then is lost.
+// This is shorter than the time between two swipes of a thumb, which its default is not.
+const SNAP_TIMING = { duration: 140, easing: Easing.out(Easing.quad) };
 
 interface PageGalleryProps {
   pages: PageImage[];
@@ -103,6 +108,7 @@ export function PageGallery({
         renderItem={renderPage}
         windowSize={WINDOW_PAGE_COUNT}
         maxScale={currentPage && getMaxScale(currentPage, maxPageSize)}
+        snapTimingConfig={SNAP_TIMING}
         customTransition={transition}
         onIndexChange={handleIndexChange}
         onTap={onTap}

@@ -31,13 +31,16 @@ export async function dragBy(locator: Locator, deltaX: number, deltaY: number) {
   await mouse.up();
 }
 
+/** Swipes a carousel by one page, and resolves once it reports that page. */
 export async function swipeLeft(locator: Locator) {
+  const pageNumber = Number(await locator.getAttribute('aria-valuenow'));
   const { mouse } = locator.page();
   const { x, y, width, height } = await locator.boundingBox();
   await mouse.move(x + width * 0.9, y + height / 2);
   await mouse.down();
   await mouse.move(x + width * 0.05, y + height / 2, { steps: POINTER_STEP_COUNT });
   await mouse.up();
+  await expect(locator).toHaveAttribute('aria-valuenow', String(pageNumber + 1));
 }
 
 /** Decodes the codes that are on screen inside `locator`, as a scanner held to the phone would. */
