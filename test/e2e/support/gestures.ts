@@ -10,6 +10,10 @@ async function getCenter(locator: Locator) {
 /** Holds `tile` until it lifts, drags it onto `targetTile`, and drops it once that has made room. */
 export async function dragTile(tile: Locator, targetTile: Locator) {
   const { mouse } = tile.page();
+  // The grid accepts drags once it has positioned its items, 100 ms after its first layout.
+  await expect(
+    tile.locator('xpath=ancestor::*[contains(@style, "position: absolute")]').first(),
+  ).toBeAttached();
   await tile.hover();
   const [{ width }, target] = [await tile.boundingBox(), await getCenter(targetTile)];
   const targetElement = await targetTile.elementHandle();
