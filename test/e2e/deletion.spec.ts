@@ -16,6 +16,15 @@ async function findStoredWord(word) {
   return matchingNames;
 }
 
+/** A scan rejects if the app changes a file under it, so it repeats until one completes. */
+async function scanStorage(page) {
+  let matchingNames;
+  await expect(async () => {
+    matchingNames = await page.evaluate(findStoredWord, UNIQUE_WORD);
+  }).toPass();
+  return matchingNames;
+}
+
 test.beforeEach(async ({ app, device, inputFiles, page }) => {
   await app.createDocument(`Trip to ${UNIQUE_WORD}`, [
     await inputFiles.createPdf([UNIQUE_WORD], { name: `${UNIQUE_WORD}.pdf` }),
@@ -26,7 +35,7 @@ test.beforeEach(async ({ app, device, inputFiles, page }) => {
   await app.tap('Sync to Watch');
   await app.tap('Send');
   await expect(app.getByRole('button', 'Edit Pages')).toBeVisible();
-  expect(await page.evaluate(findStoredWord, UNIQUE_WORD)).not.toEqual([]);
+  expect(await scanStorage(page)).not.toEqual([]);
 });
 
 test('Delete leaves no byte of the document in storage', async ({ app, page }) => {
@@ -34,7 +43,7 @@ test('Delete leaves no byte of the document in storage', async ({ app, page }) =
   await app.tapInSheet('Delete');
 
   await expect(app.getByText('Scan or import your first document')).toBeVisible();
-  await expect.poll(() => page.evaluate(findStoredWord, UNIQUE_WORD)).toEqual([]);
+  await expect.poll(() => scanStorage(page)).toEqual([]);
 });
 
 test('Delete All Data leaves no byte of the document in storage', async ({ app, page }) => {
@@ -45,5 +54,5 @@ test('Delete All Data leaves no byte of the document in storage', async ({ app, 
   await app.tapInSheet('Delete All Data');
 
   await expect(app.getByText('All data deleted')).toBeVisible();
-  expect(await page.evaluate(findStoredWord, UNIQUE_WORD)).toEqual([]);
+  expect(await scanStorage(page)).toEqual([]);
 });
