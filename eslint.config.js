@@ -11,7 +11,9 @@ const LAYERS = [
   ['context/*Context.ts'],
   ['lib/store'],
   ['lib/navigation', 'lib/theme'],
+  ['lib/runtime'],
   ['lib/features', 'lib/i18n'],
+  ['lib/foundation'],
   ['lib/database'],
   ['lib/services'],
 ];
@@ -168,7 +170,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['lib/{features,i18n,database,services}/**'],
+    files: ['lib/{runtime,features,i18n,foundation,database,services}/**'],
     rules: restrictImports(plainLayerPattern),
   },
   { files: ['lib/device/**', 'modules/**/*.ts'], rules: restrictImports() },

@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
 import { useRuntime } from '@/hooks/useRuntime';
-import { isStorageFullError } from '@/lib/features/errors/storageFull';
+import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import { ensureVariant, getVariantPath, type PageVariant } from '@/lib/features/pages/pageFiles';
 import type { PageImage } from '@/lib/features/pages/page';
 import { commonStrings } from '@/lib/i18n/common';

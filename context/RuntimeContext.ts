@@ -1,5 +1,5 @@
 import { createContext } from 'react';
 
-import type { Runtime } from '@/lib/features/runtime/runtime';
+import type { Runtime } from '@/lib/runtime/runtime';
 
 export const RuntimeContext = createContext<Runtime | null>(null);

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useRuntime } from '@/hooks/useRuntime';
-import type { Runtime } from '@/lib/features/runtime/runtime';
+import type { Runtime } from '@/lib/runtime/runtime';
 
 import { loadSamples } from './samples/loadSamples';
 import { setLifecycleState } from './services/appLifecycle';

@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 
 import { recordDiagnostics } from '@/lib/features/diagnostics/diagnostics';
-import { isStorageFullError } from '@/lib/features/errors/storageFull';
+import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import { commonStrings } from '@/lib/i18n/common';
 
 import { useRuntime } from './useRuntime';

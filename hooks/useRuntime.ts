@@ -1,5 +1,5 @@
 import { RuntimeContext } from '@/context/RuntimeContext';
-import type { Runtime } from '@/lib/features/runtime/runtime';
+import type { Runtime } from '@/lib/runtime/runtime';
 
 import { useRequiredContext } from './useRequiredContext';
 

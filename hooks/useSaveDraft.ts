@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { Draft } from '@/lib/features/drafts/draft';
-import type { Runtime } from '@/lib/features/runtime/runtime';
+import type { Runtime } from '@/lib/runtime/runtime';
 import { commitDraft } from '@/lib/store/draftThunks';
 
 import { useRuntime } from './useRuntime';

@@ -3,8 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 import { useRuntime } from '@/hooks/useRuntime';
 import { BackupRefusedError } from '@/lib/features/backup/backupError';
 import type { BackupOptions, BackupProgress } from '@/lib/features/backup/backupProgress';
-import { CancellationError } from '@/lib/features/errors/cancellation';
-import { isStorageFullError } from '@/lib/features/errors/storageFull';
+import { CancellationError } from '@/lib/foundation/errors/cancellation';
+import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import { backupStrings } from '@/lib/i18n/backup';
 import { commonStrings } from '@/lib/i18n/common';
 

@@ -12,7 +12,7 @@ import {
   DuplicateCategoryError,
   MAX_CATEGORY_NAME_LENGTH,
 } from '@/lib/features/categories/category';
-import { countCharacters } from '@/lib/features/text/typedText';
+import { countCharacters } from '@/lib/foundation/text/typedText';
 import { categoryStrings } from '@/lib/i18n/categories';
 import { commonStrings } from '@/lib/i18n/common';
 import { documentFormStrings } from '@/lib/i18n/documentForm';

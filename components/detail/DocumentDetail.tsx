@@ -9,7 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { useHoldShares } from '@/components/import/useHoldShares';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import type { LibraryDocument } from '@/lib/features/documents/document';
-import { clamp } from '@/lib/features/math/clamp';
+import { clamp } from '@/lib/foundation/math/clamp';
 import type { PageImage } from '@/lib/features/pages/page';
 import { commonStrings } from '@/lib/i18n/common';
 import { detailStrings as strings } from '@/lib/i18n/detail';

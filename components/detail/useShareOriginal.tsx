@@ -10,7 +10,7 @@ import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useShowToast } from '@/hooks/useShowToast';
 import type { LibraryDocument } from '@/lib/features/documents/document';
-import { CancellationError } from '@/lib/features/errors/cancellation';
+import { CancellationError } from '@/lib/foundation/errors/cancellation';
 import {
   exportImportedFile,
   exportPagesAsPdf,

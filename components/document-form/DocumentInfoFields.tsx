@@ -9,7 +9,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { TextField } from '@/components/TextField';
 import type { DocumentInfo } from '@/lib/features/documents/document';
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '@/lib/features/documents/documentInfoSchema';
-import { countCharacters } from '@/lib/features/text/typedText';
+import { countCharacters } from '@/lib/foundation/text/typedText';
 import { commonStrings } from '@/lib/i18n/common';
 import { documentFormStrings as strings } from '@/lib/i18n/documentForm';
 

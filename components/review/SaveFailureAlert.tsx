@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { InlineAlert } from '@/components/InlineAlert';
 import { DocumentDeletedError } from '@/lib/features/drafts/savePageEdits';
-import { isStorageFullError } from '@/lib/features/errors/storageFull';
+import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import { captureStrings } from '@/lib/i18n/capture';
 import { commonStrings } from '@/lib/i18n/common';
 

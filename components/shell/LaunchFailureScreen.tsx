@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { NewerDatabaseError } from '@/lib/database/openDatabase';
-import { isStorageFullError } from '@/lib/features/errors/storageFull';
+import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import { commonStrings } from '@/lib/i18n/common';
 import { shellStrings } from '@/lib/i18n/shell';
 

@@ -5,7 +5,7 @@ import type { DocumentInfo } from '@/lib/features/documents/document';
 import { saveDraft } from '@/lib/features/drafts/saveDraft';
 import { importFiles } from '@/lib/features/import/importFiles';
 import type { ImportSource } from '@/lib/features/import/stageFiles';
-import type { Runtime } from '@/lib/features/runtime/runtime';
+import type { Runtime } from '@/lib/runtime/runtime';
 
 import { photographSample, readSample, type SampleName } from './sampleFiles';
 

@@ -5,6 +5,7 @@ import { textRecognizer } from '@/dev/engines/textRecognizer';
 import { workerSqlDriver } from '@/dev/sqlite/workerSqlDriver';
 import { createSimulatedWatchLink } from '@/dev/watch/createSimulatedWatchLink';
 import { systemClock } from '@/lib/services/clock';
+import { consoleLogger } from '@/lib/services/logger';
 import type { Services } from '@/lib/services/services';
 
 import { appLifecycle } from './appLifecycle';
@@ -31,6 +32,7 @@ export async function createHeadlessServices(): Promise<
     haptics: { play: () => undefined },
     idGenerator: { createId: () => crypto.randomUUID() },
     imageProcessor,
+    logger: consoleLogger,
     pdfRenderer,
     photoPicker,
     settingsStore,

@@ -1,6 +1,6 @@
 import { type PointerEvent, type ReactNode, useState } from 'react';
 
-import { clamp } from '@/lib/features/math/clamp';
+import { clamp } from '@/lib/foundation/math/clamp';
 import type { WatchPage } from '@/lib/features/watch/messages';
 
 import styles from './watch.module.css';

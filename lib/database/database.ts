@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { logError, type Logger } from '@/lib/services/logger';
 import type { SqlDriver } from '@/lib/services/sqlDriver';
 
 /** Accepted by read-only functions, so that they work inside and outside a transaction. */
@@ -19,7 +20,7 @@ export interface Database extends SqlReader {
   vacuum(): Promise<void>;
 }
 
-export function createDatabase(driver: SqlDriver): Database {
+export function createDatabase(driver: SqlDriver, logger: Logger): Database {
   const connectionMutex = new Mutex();
 
   return {
@@ -34,7 +35,9 @@ export function createDatabase(driver: SqlDriver): Database {
           return result;
         } catch (error) {
           // SQLite rolls back by itself on a full disk. ROLLBACK then fails and would mask `error`.
-          await driver.execute('ROLLBACK').catch(() => undefined);
+          await driver
+            .execute('ROLLBACK')
+            .catch((rollbackError) => logError(logger, 'rollBack', rollbackError));
           throw error;
         }
       }),
@@ -44,9 +47,4 @@ export function createDatabase(driver: SqlDriver): Database {
     truncateLog: () =>
       connectionMutex.runExclusive(() => driver.execute('PRAGMA wal_checkpoint(TRUNCATE)')),
   };
-}
-
-/** Never rejects: a committed change must not be reported as failed because of its log. */
-export async function tryTruncateLog(database: Database): Promise<void> {
-  await database.truncateLog().catch(() => undefined);
 }

@@ -1,36 +1,56 @@
+import type { Logger } from '@/lib/services/logger';
 import type { SqlDriver } from '@/lib/services/sqlDriver';
 
-import { createDatabase, type Database } from './database';
-import { MIGRATIONS } from './migrations';
+import { createDatabase, type Database, type Transaction } from './database';
+import { MIGRATIONS, type Migration } from './migrations';
 
 export class NewerDatabaseError extends Error {
-  constructor(storedVersion: number) {
-    super(`user_version ${storedVersion} is above the supported version ${MIGRATIONS.length}`);
+  constructor(storedVersion: number, supportedVersion: number) {
+    super(`user_version ${storedVersion} is above the supported version ${supportedVersion}`);
     this.name = 'NewerDatabaseError';
   }
 }
 
-const CONNECTION_PRAGMAS = `
-  PRAGMA journal_mode = WAL;
-  PRAGMA foreign_keys = ON;
-  PRAGMA secure_delete = ON;
-`;
+async function assertForeignKeysHold(transaction: Transaction, version: number): Promise<void> {
+  const [violation] = await transaction.query<{ table: string; parent: string }>(
+    'PRAGMA foreign_key_check',
+  );
+  if (!violation) return;
+  throw new Error(
+    `Migration ${version} leaves a row of ${violation.table} without its row of ${violation.parent}`,
+  );
+}
 
-/** Applies each outstanding migration in its own transaction. A newer database is left untouched. */
-export async function openDatabase(driver: SqlDriver): Promise<Database> {
+/**
+ * Applies each outstanding entry of `migrations` in its own transaction. Rejects with
+ * `NewerDatabaseError`, and writes nothing, if the stored version is above the last entry's.
+ */
+export async function openDatabase(
+  driver: SqlDriver,
+  logger: Logger,
+  migrations: readonly Migration[] = MIGRATIONS,
+): Promise<Database> {
   const [row] = await driver.query<{ user_version: number }>('PRAGMA user_version');
   const storedVersion = row?.user_version ?? 0;
-  if (storedVersion > MIGRATIONS.length) throw new NewerDatabaseError(storedVersion);
+  if (storedVersion > migrations.length) {
+    throw new NewerDatabaseError(storedVersion, migrations.length);
+  }
 
-  await driver.execute(CONNECTION_PRAGMAS);
-  const database = createDatabase(driver);
-  for (const [index, migration] of MIGRATIONS.entries()) {
+  // With foreign keys on, dropping a table to rebuild it would delete every row that refers to it.
+  await driver.execute(`
+    PRAGMA journal_mode = WAL;
+    PRAGMA foreign_keys = OFF;
+  `);
+  const database = createDatabase(driver, logger);
+  for (const [index, migrate] of migrations.entries()) {
     const version = index + 1;
     if (version <= storedVersion) continue;
     await database.runTransaction(async (transaction) => {
-      await transaction.execute(migration);
+      await migrate(transaction);
+      await assertForeignKeysHold(transaction, version);
       await transaction.execute(`PRAGMA user_version = ${version}`);
     });
   }
+  await driver.execute('PRAGMA foreign_keys = ON');
   return database;
 }

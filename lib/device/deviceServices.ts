@@ -5,6 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import { systemClock } from '@/lib/services/clock';
+import { consoleLogger } from '@/lib/services/logger';
 import type { Services } from '@/lib/services/services';
 import { imageFilterModule } from '@/modules/image-filter';
 import { pdfRendererModule } from '@/modules/pdf-renderer';
@@ -47,6 +48,7 @@ export function createDeviceServices(): Services {
         await openBrowserAsync(url);
       },
     },
+    logger: consoleLogger,
     pdfRenderer: createPdfRenderer(pdfRendererModule),
     photoPicker,
     settingsStore: AsyncStorage,

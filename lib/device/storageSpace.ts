@@ -1,6 +1,6 @@
 import { Paths } from 'expo-file-system';
 
-import { StorageFullError } from '@/lib/features/errors/storageFull';
+import { StorageFullError } from '@/lib/foundation/errors/storageFull';
 
 const MIN_AVAILABLE_BYTE_COUNT = 1_000_000;
 

@@ -1,4 +1,4 @@
-import { clamp } from '@/lib/features/math/clamp';
+import { clamp } from '@/lib/foundation/math/clamp';
 import type { Rectangle, Rotation, Size } from '@/lib/services/geometry';
 import type { ImageTransform } from '@/lib/services/imageProcessor';
 

@@ -8,6 +8,7 @@ import type { FileStore } from './fileStore';
 import type { Haptics } from './haptics';
 import type { IdGenerator } from './idGenerator';
 import type { ImageProcessor } from './imageProcessor';
+import type { Logger } from './logger';
 import type { PdfRenderer } from './pdfRenderer';
 import type { FilePicker, PhotoPicker } from './pickers';
 import type { ScreenBrightness } from './screenBrightness';
@@ -34,6 +35,7 @@ export interface Services {
   idGenerator: IdGenerator;
   imageProcessor: ImageProcessor;
   linkOpener: LinkOpener;
+  logger: Logger;
   pdfRenderer: PdfRenderer;
   photoPicker: PhotoPicker;
   screenBrightness: ScreenBrightness;

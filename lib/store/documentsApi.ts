@@ -9,8 +9,8 @@ import {
   getRecognitionSummary,
   type RecognitionSummary,
 } from '@/lib/features/recognition/recognitionStatus';
-import type { LibraryEventMap } from '@/lib/features/runtime/libraryEvents';
-import type { Runtime } from '@/lib/features/runtime/runtime';
+import type { LibraryEventMap } from '@/lib/foundation/libraryEvents';
+import type { Runtime } from '@/lib/runtime/runtime';
 import { suggestTitle } from '@/lib/features/titles/suggestTitle';
 
 import { libraryApi } from './libraryApi';

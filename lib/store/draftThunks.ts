@@ -3,8 +3,8 @@ import { discardDraft } from '@/lib/features/drafts/draftCleanup';
 import type { DraftEdit } from '@/lib/features/drafts/draftEdits';
 import { writeDraftEdits } from '@/lib/features/drafts/draftRows';
 import { listStoredPaths } from '@/lib/features/import/stageFiles';
-import type { Runtime } from '@/lib/features/runtime/runtime';
-import { deleteUnreferencedFiles } from '@/lib/features/storage/unreferencedFiles';
+import type { Runtime } from '@/lib/runtime/runtime';
+import { deleteUnreferencedFiles } from '@/lib/features/storage/fileDeletions';
 
 import { hasUnsavedWork, selectOpenDraft, selectOpenDrafts, selectSession } from './draftSelectors';
 import { draftActions } from './draftSlice';

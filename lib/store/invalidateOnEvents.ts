@@ -1,6 +1,6 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 
-import type { LibraryEvents } from '@/lib/features/runtime/libraryEvents';
+import type { LibraryEvents } from '@/lib/foundation/libraryEvents';
 
 import { libraryApi } from './libraryApi';
 

@@ -1,4 +1,4 @@
-import { createRuntime, type Runtime } from '@/lib/features/runtime/runtime';
+import { createRuntime, type Runtime } from '@/lib/runtime/runtime';
 import type { Services } from '@/lib/services/services';
 
 import { connectDraft } from './connectDraft';

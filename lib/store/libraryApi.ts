@@ -1,7 +1,7 @@
 import { miniSerializeError, type SerializedError } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 
-import type { Runtime } from '@/lib/features/runtime/runtime';
+import type { Runtime } from '@/lib/runtime/runtime';
 
 /** An endpoint's `query` returns one of these: `query: (id) => ({ database }) => read(database, id)`. */
 type ReadOperation = (runtime: Runtime) => Promise<unknown>;

@@ -5,7 +5,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 
-import type { Runtime } from '@/lib/features/runtime/runtime';
+import type { Runtime } from '@/lib/runtime/runtime';
 
 import { draftSlice } from './draftSlice';
 import { invalidateOnEvents } from './invalidateOnEvents';

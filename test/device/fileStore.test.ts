@@ -1,5 +1,5 @@
 import { createFileStore } from '@/lib/device/fileStore';
-import { StorageFullError } from '@/lib/features/errors/storageFull';
+import { StorageFullError } from '@/lib/foundation/errors/storageFull';
 
 import { hasContainerFile, setUpContainer, writeContainerFile } from './support/deviceContainer';
 import { device } from './support/fakeExpoFileSystem';

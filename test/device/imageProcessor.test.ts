@@ -1,7 +1,7 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 
 import { createImageProcessor } from '@/lib/device/imageProcessor';
-import { StorageFullError } from '@/lib/features/errors/storageFull';
+import { StorageFullError } from '@/lib/foundation/errors/storageFull';
 
 import { hasContainerFile, setUpContainer, writeContainerFile } from './support/deviceContainer';
 import { device } from './support/fakeExpoFileSystem';

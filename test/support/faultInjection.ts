@@ -1,5 +1,5 @@
 import { createDatabase } from '@/lib/database/database';
-import { createDependencies } from '@/lib/features/runtime/dependencies';
+import { createDependencies } from '@/lib/runtime/createDependencies';
 
 import { runCleanups } from './cleanups';
 import { createTestDependencies } from './testDependencies';
@@ -71,7 +71,7 @@ export async function runWithEachFault(kind: FaultKind, { arrange, act, assert }
     const dependencies = await createTestDependencies();
     const context = await arrange(dependencies);
     const { services, hasFired } = injectFault(dependencies, kind, faultIndex);
-    const database = createDatabase(services.sqlDriver);
+    const database = createDatabase(services.sqlDriver, services.logger);
 
     const error = await act({ ...services, database }, context).then(
       () => null,

@@ -1,4 +1,4 @@
-import { createDependencies } from '@/lib/features/runtime/dependencies';
+import { createDependencies } from '@/lib/runtime/createDependencies';
 import { createFakeServices } from '@/test/fakes/fakeServices';
 
 /** Returns the fake services together with a migrated database. No worker is running. */

@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { usePalette } from '@/hooks/usePalette';
-import { clamp } from '@/lib/features/math/clamp';
+import { clamp } from '@/lib/foundation/math/clamp';
 import type { PageImage } from '@/lib/features/pages/page';
 import { detailStrings as strings } from '@/lib/i18n/detail';
 import { RADIUS } from '@/lib/theme/metrics';

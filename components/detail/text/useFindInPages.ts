@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import { useRuntime } from '@/hooks/useRuntime';
-import { CancellationError } from '@/lib/features/errors/cancellation';
-import { clamp } from '@/lib/features/math/clamp';
+import { CancellationError } from '@/lib/foundation/errors/cancellation';
+import { clamp } from '@/lib/foundation/math/clamp';
 import {
   findInPages,
   type FindQuery,

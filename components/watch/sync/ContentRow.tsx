@@ -9,7 +9,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
 import { isOutstanding, retryRecognition } from '@/lib/features/recognition/recognitionStatus';
-import { countCharacters } from '@/lib/features/text/typedText';
+import { countCharacters } from '@/lib/foundation/text/typedText';
 import type { SelectionChanges } from '@/lib/features/watch/selection';
 import { isFindingCodes, type SyncOptions } from '@/lib/features/watch/syncOptions';
 import type { WatchSelection } from '@/lib/features/watch/watchItem';

@@ -3,7 +3,7 @@ import { listCodes } from '@/lib/features/codes/codeRows';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import { listPages } from '@/lib/features/pages/pageRows';
 import type { RecognitionStatus } from '@/lib/features/pages/page';
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 
 import { documentRecordSchema, type DocumentRecord } from './backupFormat';
 

@@ -1,7 +1,7 @@
 import { queryIds } from '@/lib/database/queryIds';
 import { listCategories } from '@/lib/features/categories/categoryRows';
-import { StorageFullError } from '@/lib/features/errors/storageFull';
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import { StorageFullError } from '@/lib/foundation/errors/storageFull';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 import { getSafeFileName } from '@/lib/features/sharing/safeFileName';
 import { EXPORTS_DIRECTORY, SOURCES_DIRECTORY } from '@/lib/features/storage/directories';
 

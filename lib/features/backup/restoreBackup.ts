@@ -1,10 +1,9 @@
-import { tryTruncateLog } from '@/lib/database/database';
 import { listDocumentPaths } from '@/lib/features/documents/documentPaths';
 import { getDocument } from '@/lib/features/documents/documentRows';
-import { StorageFullError } from '@/lib/features/errors/storageFull';
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import { StorageFullError } from '@/lib/foundation/errors/storageFull';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 import { TEMPORARY_DIRECTORY } from '@/lib/features/storage/directories';
-import { deleteUnreferencedFiles } from '@/lib/features/storage/unreferencedFiles';
+import { deleteUnreferencedFiles, recordFileDeletions } from '@/lib/features/storage/fileDeletions';
 import type { FileReader, FileStore, IncomingFile } from '@/lib/services/fileStore';
 
 import { openBackupArchive, type BackupArchive } from './backupArchive';
@@ -116,7 +115,9 @@ function mergeArchive(
  * `BackupRefusedError`, `StorageFullError` or `CancellationError`.
  */
 export async function restoreBackup(
-  dependencies: Dependencies<'database' | 'fileStore' | 'storageMutex' | 'events' | 'clock'>,
+  dependencies: Dependencies<
+    'database' | 'fileStore' | 'storageMutex' | 'events' | 'clock' | 'logger'
+  >,
   file: IncomingFile,
   options: BackupOptions,
 ): Promise<RestoreResult> {
@@ -131,6 +132,9 @@ export async function restoreBackup(
       const archive = await openBackupArchive(reader);
       const entriesByPath = await planExtraction(dependencies, archive, checkpoint);
       extractedPaths = [...entriesByPath.keys()];
+      await dependencies.database.runTransaction((transaction) =>
+        recordFileDeletions(transaction, extractedPaths),
+      );
       await extractFiles(fileStore, reader, entriesByPath, checkpoint);
       return await mergeArchive(dependencies, archive, checkpoint);
     } finally {
@@ -153,7 +157,5 @@ export async function restoreBackup(
       ...extractedPaths,
       ...previousPaths,
     ]);
-    // The log has grown by the whole merge, and holds the content that the merge replaced.
-    await tryTruncateLog(dependencies.database);
   }
 }

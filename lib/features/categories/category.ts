@@ -1,4 +1,4 @@
-import { createLineSchema, normalizeLine } from '@/lib/features/text/typedText';
+import { createLineSchema, normalizeLine } from '@/lib/foundation/text/typedText';
 import { categoryStrings } from '@/lib/i18n/categories';
 import { documentFormStrings } from '@/lib/i18n/documentForm';
 

@@ -1,6 +1,6 @@
-import { tryTruncateLog, type SqlReader } from '@/lib/database/database';
+import type { SqlReader } from '@/lib/database/database';
 import { queryIds } from '@/lib/database/queryIds';
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 import { indexDocumentsInfo } from '@/lib/features/search/searchIndex';
 import { commonStrings } from '@/lib/i18n/common';
 
@@ -84,5 +84,4 @@ export async function deleteCategory(
     await indexDocumentsInfo(transaction, documentIds);
   });
   events.emit('categoriesChanged');
-  await tryTruncateLog(database);
 }

@@ -1,14 +1,14 @@
 import { fromByteArray } from 'base64-js';
 
 import { parseWebUrl } from '@/lib/features/links/parseWebUrl';
-import { clamp } from '@/lib/features/math/clamp';
+import { clamp } from '@/lib/foundation/math/clamp';
 import type { Page } from '@/lib/features/pages/page';
 import { getEditedSize } from '@/lib/features/pages/pageGeometry';
 import {
   withEngineImage,
   type EngineImageDependencies,
 } from '@/lib/features/recognition/engineImage';
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { CodeDetection } from '@/lib/services/codeDetector';
 import type { Rectangle, Size } from '@/lib/services/geometry';
 

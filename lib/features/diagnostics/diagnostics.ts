@@ -1,4 +1,4 @@
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 import { getSettings } from '@/lib/features/settings/settings';
 
 const INSTALL_ID_KEY = 'diagnosticsInstallId';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { countCharacters, createLineSchema } from '@/lib/features/text/typedText';
+import { countCharacters, createLineSchema } from '@/lib/foundation/text/typedText';
 import { documentFormStrings } from '@/lib/i18n/documentForm';
 
 import type { DocumentInfo } from './document';

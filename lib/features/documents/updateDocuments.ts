@@ -1,4 +1,4 @@
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 import { indexDocumentsInfo } from '@/lib/features/search/searchIndex';
 
 import type { DocumentInfo } from './document';

@@ -1,4 +1,4 @@
-import { clamp } from '@/lib/features/math/clamp';
+import { clamp } from '@/lib/foundation/math/clamp';
 import type { Rectangle, Size } from '@/lib/services/geometry';
 
 export type CropEdge = 'left' | 'top' | 'right' | 'bottom';

@@ -2,7 +2,7 @@ import type { DocumentInfo, SourceType } from '@/lib/features/documents/document
 import type { PageImage } from '@/lib/features/pages/page';
 import { getEditKey } from '@/lib/features/pages/pageGeometry';
 import { listPageImages } from '@/lib/features/pages/pageRows';
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 
 /** A file in the store that pages are imported from. Each page of a scan is one file. */
 export interface DraftFile {

@@ -1,19 +1,21 @@
-import { tryTruncateLog, type Transaction } from '@/lib/database/database';
+import type { Transaction } from '@/lib/database/database';
 import type { PageImage } from '@/lib/features/pages/page';
-import { getDerivedDirectory, listPagePaths } from '@/lib/features/pages/pageFiles';
+import { getDerivedDirectory } from '@/lib/features/pages/pageFiles';
 import { getEditKey } from '@/lib/features/pages/pageGeometry';
 import { listPageImages } from '@/lib/features/pages/pageRows';
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
-import { deleteUnreferencedFiles } from '@/lib/features/storage/unreferencedFiles';
+import type { Dependencies } from '@/lib/foundation/dependencies';
+import {
+  deleteRecordedFiles,
+  type DeletionDependencies,
+} from '@/lib/features/storage/fileDeletions';
 
 import type { Draft } from './draft';
-import { listDraftPaths } from './draftPaths';
 import { deleteDraftFileRows, deleteDraftRows } from './draftRows';
 
-export type CleanupDependencies = Dependencies<'database' | 'fileStore' | 'storageMutex'>;
+export type CleanupDependencies = DeletionDependencies;
 
 /**
- * Commits `operation`, then deletes the files that only the draft rows it removed referred to.
+ * Commits `operation`, then deletes the files that only the rows it removed referred to.
  * It rejects only if the transaction does: the next launch deletes what the clean-up leaves.
  */
 export async function commitAndCleanUp<Result>(
@@ -21,14 +23,8 @@ export async function commitAndCleanUp<Result>(
   operation: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const { database, storageMutex } = dependencies;
-  const { paths, result } = await storageMutex.runExclusive(() =>
-    database.runTransaction(async (transaction) => ({
-      paths: await listDraftPaths(transaction),
-      result: await operation(transaction),
-    })),
-  );
-  await deleteUnreferencedFiles(dependencies, paths);
-  await tryTruncateLog(database);
+  const result = await storageMutex.runExclusive(() => database.runTransaction(operation));
+  await deleteRecordedFiles(dependencies);
   return result;
 }
 
@@ -60,11 +56,7 @@ export async function discardDraft(dependencies: CleanupDependencies, draft: Dra
     const savedPages = await listPageImages(dependencies.database, draft.documentId);
     await deleteStaleVariants(dependencies, savedPages);
   }
-  // Deleting a document deletes its draft's rows, after which only `draft` names the added files.
-  const pages = [...draft.pages, ...draft.deletions.flat().map(({ page }) => page)];
-  const paths = [...draft.files.map((file) => file.path), ...pages.flatMap(listPagePaths)];
   await commitAndCleanUp(dependencies, (transaction) => deleteDraftRows(transaction, draft.id));
-  await deleteUnreferencedFiles(dependencies, paths);
 }
 
 /** Deletes the files, and the pages that were already imported from them. */

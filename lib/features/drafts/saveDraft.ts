@@ -2,7 +2,7 @@ import type { SqlReader, Transaction } from '@/lib/database/database';
 import type { DocumentInfo } from '@/lib/features/documents/document';
 import { documentInfoSchema } from '@/lib/features/documents/documentInfoSchema';
 import { getDocument, insertDocument } from '@/lib/features/documents/documentRows';
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 import { indexDocumentInfo } from '@/lib/features/search/searchIndex';
 
 import {

@@ -1,13 +1,11 @@
 import type { Transaction } from '@/lib/database/database';
 import { deleteRowsExcept } from '@/lib/database/rowWrites';
 import type { LibraryDocument } from '@/lib/features/documents/document';
-import { listDocumentPaths } from '@/lib/features/documents/documentPaths';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import type { PageImage } from '@/lib/features/pages/page';
 import { getEditKey } from '@/lib/features/pages/pageGeometry';
 import { listPageImages, serializeCrop } from '@/lib/features/pages/pageRows';
-import { indexPage, runPageErasure } from '@/lib/features/search/searchIndex';
-import { deleteUnreferencedFiles } from '@/lib/features/storage/unreferencedFiles';
+import { indexPage } from '@/lib/features/search/searchIndex';
 
 import {
   appendUnseenPages,
@@ -37,12 +35,6 @@ async function updatePageImage(transaction: Transaction, page: PageImage): Promi
     [page.rotation, serializeCrop(page.crop), page.id],
   );
   await indexPage(transaction, page.id);
-}
-
-/** Counts the saved pages that lose their text, because `draft` deletes, rotates or crops them. */
-function countErasedPages(draft: Draft, savedPages: readonly PageImage[]): number {
-  const editKeysById = new Map(draft.pages.map((page) => [page.id, getEditKey(page)]));
-  return savedPages.filter((page) => editKeysById.get(page.id) !== getEditKey(page)).length;
 }
 
 /** Updates only what the draft changed, which keeps the results that recognition stored since. */
@@ -98,25 +90,18 @@ async function writeDocument(
 export async function savePageEdits(dependencies: SaveDependencies, draft: Draft): Promise<void> {
   assertSavable(draft);
   await deleteStaleVariants(dependencies, draft.pages);
-  const { documentId, previousPaths } = await commitAndCleanUp(
-    dependencies,
-    async (transaction) => {
-      const document = draft.documentId && (await getDocument(transaction, draft.documentId));
-      if (!document) throw new DocumentDeletedError(draft.documentId);
-      const previousPaths = await listDocumentPaths(transaction, document);
-      const savedPages = await listPageImages(transaction, document.id);
-      const mergedDraft = appendUnseenPages(draft, savedPages);
-      if (getPagesKey(savedPages) !== getPagesKey(mergedDraft.pages)) {
-        await runPageErasure(transaction, countErasedPages(mergedDraft, savedPages), () =>
-          writePages(transaction, document.id, mergedDraft, savedPages),
-        );
-        await writeDocument(transaction, document, mergedDraft, dependencies.clock.getTime());
-      }
-      await deleteDraftRows(transaction, draft.id);
-      return { documentId: document.id, previousPaths };
-    },
-  );
+  const documentId = await commitAndCleanUp(dependencies, async (transaction) => {
+    const document = draft.documentId && (await getDocument(transaction, draft.documentId));
+    if (!document) throw new DocumentDeletedError(draft.documentId);
+    const savedPages = await listPageImages(transaction, document.id);
+    const mergedDraft = appendUnseenPages(draft, savedPages);
+    if (getPagesKey(savedPages) !== getPagesKey(mergedDraft.pages)) {
+      await writePages(transaction, document.id, mergedDraft, savedPages);
+      await writeDocument(transaction, document, mergedDraft, dependencies.clock.getTime());
+    }
+    await deleteDraftRows(transaction, draft.id);
+    return document.id;
+  });
 
   dependencies.events.emit('documentsChanged', { documentIds: [documentId] });
-  await deleteUnreferencedFiles(dependencies, previousPaths);
 }

@@ -1,7 +1,7 @@
 import { createDraft, type Draft } from '@/lib/features/drafts/draft';
 import { appendImportedPage, removeFiles } from '@/lib/features/drafts/draftEdits';
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
-import { deleteUnreferencedFiles } from '@/lib/features/storage/unreferencedFiles';
+import type { Dependencies } from '@/lib/foundation/dependencies';
+import { deleteUnreferencedFiles } from '@/lib/features/storage/fileDeletions';
 import type { IncomingFile } from '@/lib/services/fileStore';
 
 import { importPendingFiles, type ImportDependencies } from './importPendingFiles';

@@ -6,10 +6,10 @@ import {
 } from '@/lib/features/drafts/draft';
 import { discardDraftFiles } from '@/lib/features/drafts/draftCleanup';
 import { insertImportedPage } from '@/lib/features/drafts/draftRows';
-import { isStorageFullError } from '@/lib/features/errors/storageFull';
+import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import { ensureVariant, listPagePaths } from '@/lib/features/pages/pageFiles';
 import { SOURCES_DIRECTORY } from '@/lib/features/storage/directories';
-import { deleteUnreferencedFiles } from '@/lib/features/storage/unreferencedFiles';
+import { deleteUnreferencedFiles } from '@/lib/features/storage/fileDeletions';
 
 import { openPageSource, type PageSourceDependencies, type SourcePage } from './pageSource';
 import { FileRefusedError, MAX_PAGE_COUNT, type Refusal } from './refusal';

@@ -1,6 +1,6 @@
 import type { DraftFile } from '@/lib/features/drafts/draft';
 import { limitLongSide, limitPixelCount, scaleSize } from '@/lib/features/pages/pageGeometry';
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { Size } from '@/lib/services/geometry';
 
 import { FileRefusedError } from './refusal';

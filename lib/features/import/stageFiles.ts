@@ -1,7 +1,7 @@
 import type { Draft, DraftFile } from '@/lib/features/drafts/draft';
 import { insertDraftFiles } from '@/lib/features/drafts/draftRows';
-import { isStorageFullError } from '@/lib/features/errors/storageFull';
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 import { SOURCES_DIRECTORY, TEMPORARY_DIRECTORY } from '@/lib/features/storage/directories';
 import type { FileStore, IncomingFile } from '@/lib/services/fileStore';
 
@@ -11,7 +11,7 @@ import { FileRefusedError, type Refusal } from './refusal';
 export type ImportSource = 'camera' | 'files';
 
 export type StageDependencies = Dependencies<
-  'database' | 'fileStore' | 'idGenerator' | 'storageMutex'
+  'database' | 'fileStore' | 'idGenerator' | 'logger' | 'storageMutex' | 'events'
 >;
 
 /** A file that no draft refers to yet. */

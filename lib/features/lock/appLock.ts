@@ -1,4 +1,4 @@
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 import { lockStrings } from '@/lib/i18n/lock';
 import type { LifecycleState } from '@/lib/services/appLifecycle';
 import type { AuthenticationResult } from '@/lib/services/appLock';

@@ -1,6 +1,6 @@
 import type { SqlReader } from '@/lib/database/database';
 import { getPreference, setPreference } from '@/lib/database/preferences';
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 
 // In SQLite rather than with the settings: iOS backups leave async-storage out, so a restored phone
 // would have the documents without the lock.

@@ -1,4 +1,4 @@
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 import { DERIVED_DIRECTORY } from '@/lib/features/storage/directories';
 import type { Size } from '@/lib/services/geometry';
 import type { ImageTransform } from '@/lib/services/imageProcessor';

@@ -1,6 +1,6 @@
-import { throwIfCancelled } from '@/lib/features/errors/cancellation';
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
-import { yieldToEventLoop } from '@/lib/features/runtime/yieldToEventLoop';
+import { throwIfCancelled } from '@/lib/foundation/errors/cancellation';
+import type { Dependencies } from '@/lib/foundation/dependencies';
+import { yieldToEventLoop } from '@/lib/foundation/async/yieldToEventLoop';
 import { findMatches, iterateMatches } from '@/lib/features/search/findMatches';
 import { listTokenValues, type TextRange } from '@/lib/features/search/tokens';
 

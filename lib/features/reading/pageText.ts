@@ -1,5 +1,5 @@
 import type { SqlReader } from '@/lib/database/database';
-import { joinWrappedLines } from '@/lib/features/text/joinWrappedLines';
+import { joinWrappedLines } from '@/lib/foundation/text/joinWrappedLines';
 
 export interface PageText {
   pageId: string;

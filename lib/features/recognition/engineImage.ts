@@ -2,7 +2,7 @@ import { readJpegHeader } from '@/lib/features/pages/jpegHeader';
 import type { PageImage } from '@/lib/features/pages/page';
 import { renderPage } from '@/lib/features/pages/pageFiles';
 import { getEditedSize, limitPixelCount, scaleSize } from '@/lib/features/pages/pageGeometry';
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 import { TEMPORARY_DIRECTORY } from '@/lib/features/storage/directories';
 import type { FileStore } from '@/lib/services/fileStore';
 import type { Size } from '@/lib/services/geometry';

@@ -2,9 +2,9 @@ import type { Transaction } from '@/lib/database/database';
 import { detectPageCodes } from '@/lib/features/codes/detectPageCodes';
 import { storePageCodes } from '@/lib/features/codes/storePageCodes';
 import { getPage } from '@/lib/features/pages/pageRows';
-import { createBackgroundLoop, type ShouldContinue } from '@/lib/features/runtime/backgroundLoop';
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
-import type { Worker } from '@/lib/features/runtime/worker';
+import { createBackgroundLoop, type ShouldContinue } from '@/lib/foundation/async/backgroundLoop';
+import type { Dependencies } from '@/lib/foundation/dependencies';
+import type { Worker } from '@/lib/foundation/async/worker';
 import { indexPage } from '@/lib/features/search/searchIndex';
 
 import { failRepeatedlyInterruptedSteps } from './crashGuard';
@@ -23,6 +23,7 @@ import { recognizePageText } from './recognizePageText';
 type QueueDependencies = Dependencies<
   | 'appLifecycle'
   | 'clock'
+  | 'logger'
   | 'codeDetector'
   | 'database'
   | 'events'
@@ -126,10 +127,10 @@ export function createRecognitionQueue(dependencies: QueueDependencies): Recogni
   }
 
   const loops = [
-    createBackgroundLoop(clock, (shouldContinue) =>
+    createBackgroundLoop(dependencies, 'storeEmbeddedTexts', (shouldContinue) =>
       storeEmbeddedTexts(dependencies, shouldContinue),
     ),
-    createBackgroundLoop(clock, runImageSteps),
+    createBackgroundLoop(dependencies, 'runImageSteps', runImageSteps),
   ];
   const wakeLoops = (): void => loops.forEach((loop) => loop.wake());
   let unsubscribeFromLifecycle: (() => void) | null = null;

@@ -1,6 +1,6 @@
 import type { SqlReader } from '@/lib/database/database';
 import type { RecognitionStatus } from '@/lib/features/pages/page';
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 
 import { STATUS_COLUMNS, type RecognitionStep } from './recognitionSteps';
 

@@ -1,6 +1,6 @@
 import type { Page } from '@/lib/features/pages/page';
 import { getEditedSize, rotatePageBy } from '@/lib/features/pages/pageGeometry';
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { Rotation } from '@/lib/services/geometry';
 import type { RecognizedLine } from '@/lib/services/textRecognizer';
 

@@ -4,18 +4,10 @@ import { getPrintedDigits } from '@/lib/features/codes/printedDigits';
 
 import { listTokenValues } from './tokens';
 
-const SEARCH_TABLE_NAMES = ['search_text', 'search_titles'] as const;
+export const SEARCH_TABLE_NAMES = ['search_text', 'search_titles'] as const;
 
 // A private-use character. No query token can equal it, so no phrase matches across two fields.
 const FIELD_SEPARATOR = '\ue000';
-
-// Replacing a row erases its previous tokens. From this many rows, rewriting the index is faster.
-export const MIN_BULK_DOCUMENT_COUNT = 1000;
-// Erasing one page from the index costs about as much as rewriting this many.
-const BULK_DELETE_PAGE_RATIO = 100;
-// From this size two passes of FTS5's `optimize` replace `rebuild`, which takes five times as long
-// as one.
-const MAX_REBUILD_PAGE_COUNT = 5000;
 
 interface IndexRow {
   documentRowId: number;
@@ -72,10 +64,7 @@ export async function indexDocumentsInfo(
     tokens: serializeTokens([title, notes, categoryName]),
   }));
   await writeIndexRows(transaction, 'search_titles', 'documentRowId', titleRows);
-  const writeInfoRows = (): Promise<void> =>
-    writeIndexRows(transaction, 'search_text', 'documentRowId << 32', infoRows);
-  const isBulkWrite = documents.length >= MIN_BULK_DOCUMENT_COUNT;
-  await (isBulkWrite ? runBulkDelete(transaction, writeInfoRows) : writeInfoRows());
+  await writeIndexRows(transaction, 'search_text', 'documentRowId << 32', infoRows);
 }
 
 /** Call it after inserting a document or changing its title, notes, category or category name. */
@@ -99,18 +88,6 @@ export async function indexPage(transaction: Transaction, pageId: string): Promi
   ]);
 }
 
-async function runCommand(
-  transaction: Transaction,
-  command: string,
-  argument: number | null,
-): Promise<void> {
-  for (const tableName of SEARCH_TABLE_NAMES) {
-    await transaction.execute(
-      `INSERT INTO ${tableName} (${tableName}, rank) VALUES ('${command}', ${argument})`,
-    );
-  }
-}
-
 /** Empties the index by recreating its tables. DELETE would tokenize every row again. */
 export async function clearSearchIndex(transaction: Transaction): Promise<void> {
   const tables = await transaction.query<{ name: string; sql: string }>(
@@ -118,51 +95,4 @@ export async function clearSearchIndex(transaction: Transaction): Promise<void> 
     [JSON.stringify(SEARCH_TABLE_NAMES)],
   );
   for (const { name, sql } of tables) await transaction.execute(`DROP TABLE ${name}; ${sql}`);
-  await runCommand(transaction, 'secure-delete', 1);
-}
-
-async function countPages(transaction: Transaction): Promise<number> {
-  const [row] = await transaction.query<{ pageCount: number }>(
-    'SELECT count(*) AS pageCount FROM pages',
-  );
-  return row?.pageCount ?? 0;
-}
-
-async function rewriteIndex(transaction: Transaction): Promise<void> {
-  if ((await countPages(transaction)) <= MAX_REBUILD_PAGE_COUNT) {
-    return runCommand(transaction, 'rebuild', null);
-  }
-  // `optimize` can keep deleted tokens if all segments are on one level. After the first pass there
-  // is one large segment, so writing an unused rowid adds a small one on another level.
-  await transaction.execute(`
-    INSERT INTO search_titles (search_titles) VALUES ('rebuild');
-    INSERT INTO search_text (search_text) VALUES ('optimize');
-    INSERT INTO search_text (rowid, tokens) VALUES (0, 'x');
-    DELETE FROM search_text WHERE rowid = 0;
-    INSERT INTO search_text (search_text) VALUES ('optimize');
-  `);
-}
-
-/**
- * Runs `deleteRows`, then erases the deleted tokens by rewriting the index once. With many rows that
- * is far faster than `secure-delete`, which rewrites an index page for each token of each row.
- */
-async function runBulkDelete(
-  transaction: Transaction,
-  deleteRows: () => Promise<unknown>,
-): Promise<void> {
-  await runCommand(transaction, 'secure-delete', 0);
-  await deleteRows();
-  await rewriteIndex(transaction);
-  await runCommand(transaction, 'secure-delete', 1);
-}
-
-/** Runs `erasePages`, which deletes or clears `pageCount` pages, as a bulk delete if that is faster. */
-export async function runPageErasure(
-  transaction: Transaction,
-  pageCount: number,
-  erasePages: () => Promise<unknown>,
-): Promise<void> {
-  const isBulkDelete = pageCount * BULK_DELETE_PAGE_RATIO >= (await countPages(transaction));
-  await (isBulkDelete ? runBulkDelete(transaction, erasePages) : erasePages());
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 
 const SETTINGS_KEY = 'settings';
 

@@ -1,11 +1,11 @@
 import type { LibraryDocument } from '@/lib/features/documents/document';
-import { throwIfCancelled } from '@/lib/features/errors/cancellation';
-import { isStorageFullError } from '@/lib/features/errors/storageFull';
+import { throwIfCancelled } from '@/lib/foundation/errors/cancellation';
+import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import type { PageImage } from '@/lib/features/pages/page';
 import { renderPage } from '@/lib/features/pages/pageFiles';
 import { getEditedSize, limitPixelCount } from '@/lib/features/pages/pageGeometry';
 import { listPageImages } from '@/lib/features/pages/pageRows';
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 import { EXPORTS_DIRECTORY } from '@/lib/features/storage/directories';
 
 import { createPdfWriter } from './pdfWriter';

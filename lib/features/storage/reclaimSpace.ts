@@ -1,17 +1,34 @@
-import { tryTruncateLog } from '@/lib/database/database';
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import type { Transaction } from '@/lib/database/database';
+import type { Dependencies } from '@/lib/foundation/dependencies';
+import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
+import { logError } from '@/lib/services/logger';
 
 import { DERIVED_DIRECTORY, EXPORTS_DIRECTORY } from './directories';
 
+type ReclaimDependencies = Dependencies<'database' | 'fileStore' | 'logger'>;
+
 /** Deletes what the app can rebuild, which makes room for a transaction on a full phone. */
-export async function reclaimSpace({
-  database,
-  fileStore,
-}: Dependencies<'database' | 'fileStore'>): Promise<void> {
-  await Promise.allSettled([
-    fileStore.delete(EXPORTS_DIRECTORY),
-    fileStore.delete(DERIVED_DIRECTORY),
-  ]);
+async function reclaimSpace({ database, fileStore }: ReclaimDependencies): Promise<void> {
+  await fileStore.delete(EXPORTS_DIRECTORY);
+  await fileStore.delete(DERIVED_DIRECTORY);
   // A checkpoint can grow the database, so it comes after the deletions.
-  await tryTruncateLog(database);
+  await database.truncateLog();
+}
+
+/**
+ * Commits `deleteRows`. A deletion is written to the log first, so it needs space before it frees
+ * any: on a full phone, `deleteRows` runs a second time after `reclaimSpace`.
+ */
+export async function commitDeletion<Result>(
+  dependencies: ReclaimDependencies,
+  deleteRows: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const { database, logger } = dependencies;
+  try {
+    return await database.runTransaction(deleteRows);
+  } catch (error) {
+    if (!isStorageFullError(error)) throw error;
+    await reclaimSpace(dependencies).catch((cause) => logError(logger, 'reclaimSpace', cause));
+    return database.runTransaction(deleteRows);
+  }
 }

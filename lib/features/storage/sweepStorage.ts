@@ -1,26 +1,28 @@
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
-
-import { DERIVED_DIRECTORY, SOURCES_DIRECTORY, TEMPORARY_DIRECTORY } from './directories';
-import { deleteUnreferencedFiles } from './unreferencedFiles';
+import { DERIVED_DIRECTORY, TEMPORARY_DIRECTORY } from './directories';
+import {
+  deleteRecordedFiles,
+  deleteUnreferencedFiles,
+  type DeletionDependencies,
+} from './fileDeletions';
 
 // The Library's reads and a save wait for one batch, and not for the check of every file.
 export const SWEEP_BATCH_SIZE = 1000;
 
-/** Deletes what an interrupted operation left behind. Call it before the workers start. */
-export async function sweepStorage(
-  dependencies: Dependencies<'database' | 'fileStore' | 'storageMutex'>,
-): Promise<void> {
-  const { database, fileStore, storageMutex } = dependencies;
+/**
+ * Deletes what an interrupted operation left behind: temporary files, recorded files, and images
+ * derived from a page that has no row. A source file that was not recorded is never deleted.
+ * Call it before the workers start.
+ */
+export async function sweepStorage(dependencies: DeletionDependencies): Promise<void> {
+  const { fileStore, storageMutex } = dependencies;
   await storageMutex.runExclusive(() => fileStore.delete(TEMPORARY_DIRECTORY));
-  for (const directory of [SOURCES_DIRECTORY, DERIVED_DIRECTORY]) {
-    const names = await fileStore.list(directory);
-    for (let offset = 0; offset < names.length; offset += SWEEP_BATCH_SIZE) {
-      const batchNames = names.slice(offset, offset + SWEEP_BATCH_SIZE);
-      await deleteUnreferencedFiles(
-        dependencies,
-        batchNames.map((name) => `${directory}/${name}`),
-      );
-    }
+  await deleteRecordedFiles(dependencies);
+  const pageIds = await fileStore.list(DERIVED_DIRECTORY);
+  for (let offset = 0; offset < pageIds.length; offset += SWEEP_BATCH_SIZE) {
+    const batchIds = pageIds.slice(offset, offset + SWEEP_BATCH_SIZE);
+    await deleteUnreferencedFiles(
+      dependencies,
+      batchIds.map((pageId) => `${DERIVED_DIRECTORY}/${pageId}`),
+    );
   }
-  await database.truncateLog();
 }

@@ -1,9 +1,9 @@
 import type { SqlReader } from '@/lib/database/database';
 import { queryIds } from '@/lib/database/queryIds';
 import { getRecognitionSummary, isRecognizing } from '@/lib/features/recognition/recognitionStatus';
-import type { BackgroundTasks } from '@/lib/features/runtime/backgroundTasks';
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
-import type { LibraryEventMap } from '@/lib/features/runtime/libraryEvents';
+import type { BackgroundTasks } from '@/lib/foundation/async/backgroundTasks';
+import type { Dependencies } from '@/lib/foundation/dependencies';
+import type { LibraryEventMap } from '@/lib/foundation/libraryEvents';
 
 import type { SyncEvent } from './syncState';
 import type { SyncStore } from './syncStore';

@@ -1,4 +1,4 @@
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 import { WATCH_TRANSFERS_DIRECTORY } from '@/lib/features/storage/directories';
 import type { TransferMetadata } from '@/lib/services/watchLink';
 

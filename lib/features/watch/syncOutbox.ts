@@ -1,5 +1,5 @@
-import { isStorageFullError } from '@/lib/features/errors/storageFull';
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { TransferMetadata } from '@/lib/services/watchLink';
 
 import type { ManifestMessage, RemoveMessage } from './messages';

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { Transaction } from '@/lib/database/database';
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 
 import { reduceSyncState } from './syncReducer';
 import { INITIAL_SESSION_STATE, type SyncEvent, type SyncState } from './syncState';

@@ -1,6 +1,6 @@
 import type { PageImage } from '@/lib/features/pages/page';
 import { ensureVariant, type PageVariant } from '@/lib/features/pages/pageFiles';
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { SyncQuality } from '@/lib/features/settings/settings';
 
 export type WatchCopyDependencies = Dependencies<'fileStore' | 'imageProcessor' | 'storageMutex'>;

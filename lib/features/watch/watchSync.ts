@@ -1,9 +1,9 @@
 import { Mutex } from 'async-mutex';
 import mitt from 'mitt';
 
-import { createBackgroundTasks } from '@/lib/features/runtime/backgroundTasks';
-import type { Dependencies } from '@/lib/features/runtime/dependencies';
-import type { Worker } from '@/lib/features/runtime/worker';
+import { createBackgroundTasks } from '@/lib/foundation/async/backgroundTasks';
+import type { Dependencies } from '@/lib/foundation/dependencies';
+import type { Worker } from '@/lib/foundation/async/worker';
 import type { WatchLinkEvent, WatchState } from '@/lib/services/watchLink';
 
 import { observeContent } from './contentObserver';
@@ -34,14 +34,14 @@ export interface WatchSync extends Worker {
 }
 
 type WatchSyncDependencies = OutboxDependencies &
-  Dependencies<'appLifecycle' | 'clock' | 'events' | 'idGenerator'>;
+  Dependencies<'appLifecycle' | 'clock' | 'events' | 'idGenerator' | 'logger'>;
 
 export function createWatchSync(dependencies: WatchSyncDependencies): WatchSync {
   const { clock, database, events, idGenerator, watchLink } = dependencies;
   const linkEvents = mitt<{ stateChanged: WatchState }>();
   // A background task fails only if storage does. The stored state then still says what is due, and
   // the next event, foreground or launch picks it up.
-  const tasks = createBackgroundTasks();
+  const tasks = createBackgroundTasks(dependencies.logger, 'syncWatch');
   const store = createSyncStore(dependencies, handleCommit);
   const outbox = createSyncOutbox(dependencies, store, () => !isRunning);
   const flushMutex = new Mutex();

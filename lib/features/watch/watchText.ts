@@ -1,6 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import { joinWrappedLines } from '@/lib/features/text/joinWrappedLines';
+import { joinWrappedLines } from '@/lib/foundation/text/joinWrappedLines';
 
 /** In Unicode code points, which is also what SQLite's `length` counts. */
 export const MAX_TEXT_LENGTH = 20_000;

@@ -1,8 +1,8 @@
 import { strFromU8, unzipSync } from 'fflate';
 
 import { exportBackup } from '@/lib/features/backup/exportBackup';
-import { CancellationError } from '@/lib/features/errors/cancellation';
-import { StorageFullError } from '@/lib/features/errors/storageFull';
+import { CancellationError } from '@/lib/foundation/errors/cancellation';
+import { StorageFullError } from '@/lib/foundation/errors/storageFull';
 import { EXPORTS_DIRECTORY } from '@/lib/features/storage/directories';
 import { createBackupOptions, exportBytes } from '@/test/support/backups';
 import { seedDocument } from '@/test/support/seedDocument';

@@ -1,6 +1,6 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
-import { StorageFullError } from '@/lib/features/errors/storageFull';
+import { StorageFullError } from '@/lib/foundation/errors/storageFull';
 import { exportBytes, restoreBytes } from '@/test/support/backups';
 import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
 import { seedDocument } from '@/test/support/seedDocument';

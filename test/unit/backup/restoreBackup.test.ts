@@ -6,7 +6,7 @@ import { getDocument } from '@/lib/features/documents/documentRows';
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
 import { createEditDraft } from '@/lib/features/drafts/draft';
 import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
-import { CancellationError } from '@/lib/features/errors/cancellation';
+import { CancellationError } from '@/lib/foundation/errors/cancellation';
 import { importFiles } from '@/lib/features/import/importFiles';
 import { listPages } from '@/lib/features/pages/pageRows';
 import { exportBytes, restoreBytes } from '@/test/support/backups';

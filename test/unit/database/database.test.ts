@@ -1,4 +1,4 @@
-import { isStorageFullError } from '@/lib/features/errors/storageFull';
+import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
 const INSERT_PREFERENCE = "INSERT INTO preferences VALUES ('example', ?)";

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 
 import { listDrafts } from '@/lib/features/drafts/draftRows';
-import { createRuntime } from '@/lib/features/runtime/runtime';
+import { createRuntime } from '@/lib/runtime/runtime';
 import { getSettings } from '@/lib/features/settings/settings';
 import { sweepStorage } from '@/lib/features/storage/sweepStorage';
 import { getWatchItem } from '@/lib/features/watch/watchItemRows';

@@ -4,7 +4,7 @@ import { discardDraft } from '@/lib/features/drafts/draftCleanup';
 import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { saveDraft, saveSeparateDocuments } from '@/lib/features/drafts/saveDraft';
 import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
-import { isStorageFullError } from '@/lib/features/errors/storageFull';
+import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import { importFiles } from '@/lib/features/import/importFiles';
 import { ensureVariant } from '@/lib/features/pages/pageFiles';
 import { sweepStorage } from '@/lib/features/storage/sweepStorage';

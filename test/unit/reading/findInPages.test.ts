@@ -1,4 +1,4 @@
-import { CancellationError } from '@/lib/features/errors/cancellation';
+import { CancellationError } from '@/lib/foundation/errors/cancellation';
 import { findInPages } from '@/lib/features/reading/findInPages';
 import { createFakeClock } from '@/test/fakes/fakeClock';
 

@@ -10,7 +10,7 @@ import {
   getRecognitionSummary,
   retryRecognition,
 } from '@/lib/features/recognition/recognitionStatus';
-import { RETRY_DELAY_MS } from '@/lib/features/runtime/backgroundLoop';
+import { RETRY_DELAY_MS } from '@/lib/foundation/async/backgroundLoop';
 import { TEMPORARY_DIRECTORY } from '@/lib/features/storage/directories';
 import { registerCleanup } from '@/test/support/cleanups';
 import { searchTitles } from '@/test/support/searchTitles';

@@ -1,5 +1,5 @@
-import { CancellationError } from '@/lib/features/errors/cancellation';
-import { isStorageFullError } from '@/lib/features/errors/storageFull';
+import { CancellationError } from '@/lib/foundation/errors/cancellation';
+import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import { exportImportedFile, exportPagesAsPdf } from '@/lib/features/sharing/exportDocument';
 import { TEMPORARY_DIRECTORY } from '@/lib/features/storage/directories';
 import { readPdf } from '@/test/support/readPdf';

@@ -1,9 +1,10 @@
 import { ensureVariant } from '@/lib/features/pages/pageFiles';
+import { recordFileDeletions } from '@/lib/features/storage/fileDeletions';
 import { SWEEP_BATCH_SIZE, sweepStorage } from '@/lib/features/storage/sweepStorage';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
-it.each(['sources/stray.jpg', 'derived/stray/r0.thumbnail.jpg', 'temporary/exports/Lease.pdf'])(
+it.each(['derived/stray/r0.thumbnail.jpg', 'temporary/exports/Lease.pdf'])(
   'deletes the unreferenced file %s',
   async (path) => {
     const dependencies = await createTestDependencies();
@@ -34,10 +35,42 @@ it('keeps the original, the source and the thumbnail of a saved page', async () 
 it('deletes more unreferenced files than one batch holds', async () => {
   const dependencies = await createTestDependencies();
   for (let index = 0; index <= SWEEP_BATCH_SIZE; index++) {
-    await dependencies.fileStore.writeBytes(`sources/stray-${index}.jpg`, new Uint8Array(1));
+    await dependencies.fileStore.writeBytes(
+      `derived/stray-${index}/r0.thumbnail.jpg`,
+      new Uint8Array(1),
+    );
   }
 
   await sweepStorage(dependencies);
 
+  expect(await dependencies.fileStore.list('derived')).toEqual([]);
+});
+
+it('keeps a source file that has no row and was not recorded for deletion', async () => {
+  const dependencies = await createTestDependencies();
+  await dependencies.fileStore.writeBytes('sources/scan.jpg', new Uint8Array(1));
+
+  await sweepStorage(dependencies);
+
+  expect(await dependencies.fileStore.list('sources')).toEqual(['scan.jpg']);
+});
+
+it('deletes the source file of a page whose deletion was killed after its commit', async () => {
+  const dependencies = await createTestDependencies();
+  await seedDocument(dependencies);
+  await dependencies.sqlDriver.run('DELETE FROM documents');
+
+  await sweepStorage(dependencies);
+
   expect(await dependencies.fileStore.list('sources')).toEqual([]);
+});
+
+it('keeps a recorded file that a page refers to', async () => {
+  const dependencies = await createTestDependencies();
+  const { pages } = await seedDocument(dependencies);
+  await recordFileDeletions(dependencies.sqlDriver, [pages[0].sourcePath]);
+
+  await sweepStorage(dependencies);
+
+  expect(await dependencies.fileStore.exists(pages[0].sourcePath)).toBe(true);
 });

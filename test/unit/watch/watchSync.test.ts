@@ -1,8 +1,9 @@
 import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
-import { createRuntime } from '@/lib/features/runtime/runtime';
+import { createRuntime } from '@/lib/runtime/runtime';
 import { ACK_TIMEOUT_MS } from '@/lib/features/watch/syncReducer';
 import { registerCleanup } from '@/test/support/cleanups';
+import { runErasure } from '@/test/support/erasure';
 import { seedDocument } from '@/test/support/seedDocument';
 import {
   emitAck,
@@ -199,6 +200,7 @@ describe('removal', () => {
 
     await deleteDocuments(dependencies, [documentId]);
     await watchSync.waitUntilIdle();
+    await runErasure(dependencies);
 
     expect(await fileStore.getByteCount('')).toBe(0);
     expect(Buffer.from(sqlDriver.exportBytes()).includes('ylophonist')).toBe(false);

@@ -167,7 +167,7 @@ async function runSchedule(database, steps, finalIndex: number) {
 it(
   'converges once the watch app is opened, and shows Sent only for what the watch stored',
   async () => {
-    const database = await openDatabase(await createCachingSqlDriver());
+    const database = await openDatabase(await createCachingSqlDriver(), { write() {} });
     await database.runTransaction(insertDocuments);
     const initialTables = await readTables(database);
     const steps = fc.array(step, { maxLength: 40, size: 'max' });

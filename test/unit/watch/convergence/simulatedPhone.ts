@@ -69,6 +69,7 @@ export function createSimulatedPhone(database, { files, fileStore, imageProcesso
 
   const createEngine = () =>
     createWatchSync({
+      logger: { write() {} },
       appLifecycle: { subscribe: () => () => {} },
       clock,
       database,

@@ -9,6 +9,8 @@ export type LibraryEventMap = {
   recognitionChanged: { documentId: string; pageId: string };
   categoriesChanged: undefined;
   watchItemsChanged: { documentIds: readonly string[] };
+  /** The files that a deletion recorded are gone. Its bytes can still be in the database file. */
+  filesDeleted: undefined;
   settingsChanged: undefined;
   allDataDeleted: undefined;
 };

@@ -1,16 +1,19 @@
+import { logError, type Logger } from '@/lib/services/logger';
+
 export interface BackgroundTasks {
-  /** Tracks `task` and drops its rejection. */
+  /** Tracks `task` and logs its rejection. */
   add(task: Promise<unknown>): void;
   /** Resolves when no task is left, including those that other tasks have added meanwhile. */
   waitUntilIdle(): Promise<void>;
 }
 
-export function createBackgroundTasks(): BackgroundTasks {
+/** A task that rejects is logged as `operation`. */
+export function createBackgroundTasks(logger: Logger, operation: string): BackgroundTasks {
   const tasks = new Set<Promise<unknown>>();
   return {
     add(task) {
       const trackedTask: Promise<unknown> = task
-        .catch(() => undefined)
+        .catch((error) => logError(logger, operation, error))
         .finally(() => tasks.delete(trackedTask));
       tasks.add(trackedTask);
     },

@@ -1,11 +1,9 @@
-import { Mutex } from 'async-mutex';
-import mitt from 'mitt';
+import type { Mutex } from 'async-mutex';
 
 import type { Database } from '@/lib/database/database';
-import { openDatabase } from '@/lib/database/openDatabase';
 import type { Services } from '@/lib/services/services';
 
-import type { LibraryEventMap, LibraryEvents } from './libraryEvents';
+import type { LibraryEvents } from './libraryEvents';
 
 export interface AllDependencies extends Omit<Services, 'sqlDriver'> {
   database: Database;
@@ -20,15 +18,3 @@ export interface AllDependencies extends Omit<Services, 'sqlDriver'> {
 
 /** Declares the dependencies that a function uses: `Dependencies<'database' | 'clock'>`. */
 export type Dependencies<Name extends keyof AllDependencies> = Pick<AllDependencies, Name>;
-
-export async function createDependencies({
-  sqlDriver,
-  ...services
-}: Services): Promise<AllDependencies> {
-  return {
-    ...services,
-    database: await openDatabase(sqlDriver),
-    events: mitt<LibraryEventMap>(),
-    storageMutex: new Mutex(),
-  };
-}

@@ -1,4 +1,5 @@
-import type { Clock } from '@/lib/services/clock';
+import type { Dependencies } from '@/lib/foundation/dependencies';
+import { logError } from '@/lib/services/logger';
 
 import type { Worker } from './worker';
 import { yieldToEventLoop } from './yieldToEventLoop';
@@ -14,9 +15,13 @@ export interface BackgroundLoop extends Worker {
 /** Yields to the event loop, then resolves to false if the pass must end. Await it before a step. */
 export type ShouldContinue = () => Promise<boolean>;
 
-/** Runs one pass at a time. A pass that rejects runs again on `wake` or after `RETRY_DELAY_MS`. */
+/**
+ * Runs `runPass`, one call at a time. A pass that rejects is logged as `operation`, and runs again on
+ * `wake` or after `RETRY_DELAY_MS`.
+ */
 export function createBackgroundLoop(
-  clock: Clock,
+  { clock, logger }: Dependencies<'clock' | 'logger'>,
+  operation: string,
   runPass: (shouldContinue: ShouldContinue) => Promise<void>,
 ): BackgroundLoop {
   let isStarted = false;
@@ -33,7 +38,8 @@ export function createBackgroundLoop(
     do {
       isPassRequested = false;
       cancelRetry();
-      await runPass(shouldContinue).catch(() => {
+      await runPass(shouldContinue).catch((error) => {
+        logError(logger, operation, error);
         cancelRetry = clock.schedule(wake, RETRY_DELAY_MS);
       });
     } while (isStarted && isPassRequested);

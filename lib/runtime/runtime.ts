@@ -1,18 +1,21 @@
 import { Mutex } from 'async-mutex';
 
 import { recordLibraryUsage } from '@/lib/features/diagnostics/diagnostics';
-import { createAppLock, waitUntilUnlocked, type AppLock } from '@/lib/features/lock/appLock';
+import { createAppLock, type AppLock } from '@/lib/features/lock/appLock';
 import {
   createRecognitionQueue,
   type RecognitionQueue,
 } from '@/lib/features/recognition/recognitionQueue';
 import { deleteAllData, resumeDeleteAllData } from '@/lib/features/settings/deleteAllData';
+import { createEraser } from '@/lib/features/storage/eraser';
 import { sweepStorage } from '@/lib/features/storage/sweepStorage';
-import { vacuumInBackground } from '@/lib/features/storage/vacuum';
 import { createWatchSync, type WatchSync } from '@/lib/features/watch/watchSync';
+import type { AllDependencies } from '@/lib/foundation/dependencies';
+import { logError } from '@/lib/services/logger';
 import type { Services } from '@/lib/services/services';
 
-import { createDependencies, type AllDependencies } from './dependencies';
+import { createDependencies } from './createDependencies';
+import { wrapSystemScreens } from './systemScreens';
 
 /** The dependencies, plus the long-lived objects that are built on them. */
 export interface Runtime extends AllDependencies {
@@ -30,19 +33,21 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const dependencies = await createDependencies(services);
   await resumeDeleteAllData(dependencies);
   recordLibraryUsage(dependencies);
-  vacuumInBackground(dependencies);
 
   const appLock = await createAppLock(dependencies);
   const recognitionQueue = createRecognitionQueue(dependencies);
   const watchSync = createWatchSync(dependencies);
-  const workers = [recognitionQueue, watchSync];
+  const eraser = createEraser(dependencies);
+  const workers = [recognitionQueue, watchSync, eraser];
   // A start can be requested while a stop is still waiting for a worker, and the reverse.
   const workerMutex = new Mutex();
 
   function startBackgroundWork(): Promise<void> {
     return workerMutex.runExclusive(async () => {
       // After a failure, the next launch sweeps again.
-      await sweepStorage(dependencies).catch(() => undefined);
+      await sweepStorage(dependencies).catch((error) =>
+        logError(dependencies.logger, 'sweepStorage', error),
+      );
       await Promise.all(workers.map((worker) => worker.start()));
     });
   }
@@ -55,14 +60,8 @@ export async function createRuntime(services: Services): Promise<Runtime> {
 
   return {
     ...dependencies,
+    ...wrapSystemScreens(dependencies, appLock, eraser),
     appLock,
-    shareSheet: {
-      // The system's sheet opens above the lock, and an export can finish after the app has locked.
-      async shareFile(uri, mimeType) {
-        await waitUntilUnlocked(appLock);
-        await dependencies.shareSheet.shareFile(uri, mimeType);
-      },
-    },
     recognitionQueue,
     watchSync,
     startBackgroundWork,

@@ -1,0 +1,91 @@
+import type { Transaction } from '@/lib/database/database';
+
+const REQUEST_ERASURE = 'UPDATE erasure_requests SET request_count = request_count + 1;';
+
+// An earlier PDF or backup holds the content too.
+const RECORD_EXPORTS = `
+  INSERT INTO file_deletions SELECT 'temporary/exports'
+  WHERE NOT EXISTS (SELECT 1 FROM file_deletions WHERE path = 'temporary/exports');`;
+
+/**
+ * Adds the triggers that record each deletion in the transaction that makes it: the files to delete,
+ * and that the database must be rewritten. No writer can forget either.
+ */
+export function addDeletionRecords(transaction: Transaction): Promise<void> {
+  return transaction.execute(`
+    -- Paths to delete, unless a row refers to them again or still. A path can repeat.
+    CREATE TABLE file_deletions (path TEXT NOT NULL) STRICT;
+    CREATE INDEX file_deletions_by_path ON file_deletions (path);
+    CREATE INDEX draft_files_by_path ON draft_files (path);
+    CREATE INDEX draft_pages_by_source ON draft_pages (page_json ->> '$.sourcePath');
+
+    -- One row: the deletions since the last erasure. A version 1 library can hold deleted text.
+    CREATE TABLE erasure_requests (request_count INTEGER NOT NULL) STRICT;
+    INSERT INTO erasure_requests SELECT EXISTS (SELECT 1 FROM documents);
+
+    -- An erasure rebuilds the index, so a write need not erase tokens one by one.
+    INSERT INTO search_text (search_text, rank) VALUES ('secure-delete', 0);
+    INSERT INTO search_titles (search_titles, rank) VALUES ('secure-delete', 0);
+
+    CREATE TRIGGER record_deleted_page AFTER DELETE ON pages BEGIN
+      INSERT INTO file_deletions VALUES (old.source_path), ('derived/' || old.id);
+      ${RECORD_EXPORTS}
+      ${REQUEST_ERASURE}
+    END;
+
+    CREATE TRIGGER record_cropped_page AFTER UPDATE OF crop_json ON pages
+    WHEN new.crop_json IS NOT old.crop_json BEGIN
+      ${RECORD_EXPORTS}
+      ${REQUEST_ERASURE}
+    END;
+
+    CREATE TRIGGER record_deleted_original AFTER DELETE ON documents
+    WHEN old.original_path IS NOT NULL BEGIN
+      INSERT INTO file_deletions VALUES (old.original_path);
+    END;
+
+    CREATE TRIGGER record_replaced_original AFTER UPDATE OF original_path ON documents
+    WHEN old.original_path IS NOT NULL AND new.original_path IS NOT old.original_path BEGIN
+      INSERT INTO file_deletions VALUES (old.original_path);
+    END;
+
+    -- Text that was only added to, or a generated title, leaves nothing to erase.
+    CREATE TRIGGER record_removed_info AFTER UPDATE OF title, notes ON documents
+    WHEN instr(new.notes, old.notes) = 0
+      OR (instr(new.title, old.title) = 0 AND NOT old.has_default_title) BEGIN
+      ${RECORD_EXPORTS}
+      ${REQUEST_ERASURE}
+    END;
+
+    CREATE TRIGGER record_deleted_code AFTER DELETE ON codes BEGIN
+      ${REQUEST_ERASURE}
+    END;
+
+    CREATE TRIGGER record_deleted_category AFTER DELETE ON categories BEGIN
+      ${RECORD_EXPORTS}
+      ${REQUEST_ERASURE}
+    END;
+
+    CREATE TRIGGER record_renamed_category AFTER UPDATE OF name ON categories
+    WHEN instr(new.name, old.name) = 0 BEGIN
+      ${RECORD_EXPORTS}
+      ${REQUEST_ERASURE}
+    END;
+
+    CREATE TRIGGER record_deleted_draft_file AFTER DELETE ON draft_files BEGIN
+      INSERT INTO file_deletions VALUES (old.path);
+    END;
+
+    -- Saving a draft deletes its rows too. Only a page that was not saved is a deletion.
+    CREATE TRIGGER record_deleted_draft_page AFTER DELETE ON draft_pages
+    WHEN NOT EXISTS (SELECT 1 FROM pages WHERE id = old.id) BEGIN
+      INSERT INTO file_deletions VALUES (old.page_json ->> '$.sourcePath'), ('derived/' || old.id);
+      ${REQUEST_ERASURE}
+    END;
+
+    CREATE TRIGGER record_removed_draft_info AFTER UPDATE OF info_json ON drafts
+    WHEN instr(coalesce(new.info_json ->> '$.notes', ''), old.info_json ->> '$.notes') = 0 BEGIN
+      ${REQUEST_ERASURE}
+    END;
+  `);
+}

@@ -1,0 +1,11 @@
+import { eraseDeletedContent } from '@/lib/features/storage/eraseDeletedContent';
+
+/** Runs the erasure that the eraser would run after its delay. */
+export function runErasure({ database }) {
+  return eraseDeletedContent(database, async () => true);
+}
+
+/** Returns true if any page of the database, free pages included, holds `text`. */
+export function isTextInDatabase({ sqlDriver }, text: string) {
+  return Buffer.from(sqlDriver.exportBytes()).includes(text);
+}
