@@ -1,3 +1,17 @@
+export type DetailTab = 'text' | 'codes' | 'info';
+
+/** Where Document Detail opens. A type alias, which expo-router accepts as search parameters. */
+export type DetailParameters = {
+  /** Defaults to `text`. */
+  tab?: DetailTab;
+  /** The current page. Defaults to the page of `codeId`, or else the first page. */
+  pageId?: string;
+  /** The code that the Codes tab opens at. */
+  codeId?: string;
+  /** The Library's query. Its matches are marked in the text and on the page image. */
+  query?: string;
+};
+
 /** The paths of the files in `app/`. */
 export const routes = {
   library: '/',
@@ -10,8 +24,7 @@ export const routes = {
   review: '/review',
   crop: (pageId: string) => `/crop/${pageId}`,
   documentInfo: '/document-info',
-  /** Opens on the page `pageId`, and marks the words of `query` in the Text tab. */
-  document: (documentId: string, parameters: { pageId?: string; query?: string } = {}) => ({
+  document: (documentId: string, parameters: DetailParameters = {}) => ({
     pathname: '/documents/[documentId]',
     params: { documentId, ...parameters },
   }),
