@@ -25,6 +25,7 @@ describe('a boarding pass', () => {
           flight: 'NW 482',
           date: Date.UTC(2027, 2, 14),
           seat: '14A',
+          bookingReference: 'X7K2QP',
         },
       ],
     });
@@ -42,6 +43,35 @@ describe('a boarding pass', () => {
     const { legs } = describeCode(createBoardingPass({ legs: [legWithIssueDate] }), REFERENCE_TIME);
 
     expect(legs[0].date).toBe(Date.UTC(2024, 2, 13));
+  });
+
+  it.each([
+    ['a day after it, in a leap year', '114', '4115', Date.UTC(2024, 3, 23)],
+    ['a week after it, in the year before a leap year', '114', '3121', Date.UTC(2023, 3, 24)],
+    ['in the January after it', '365', '5001', Date.UTC(2024, 11, 30)],
+    ['in the January after day 366', '366', '5002', Date.UTC(2024, 11, 31)],
+    ['on day 366', '366', '4366', Date.UTC(2024, 11, 31)],
+    ['in the December before a leap year', '061', '3360', Date.UTC(2024, 2, 1)],
+    ['on the first day of a leap year', '061', '4001', Date.UTC(2024, 2, 1)],
+  ])('has the date of its flight when issued %s', (_description, day, issueDate, expectedDate) => {
+    const leg = FIRST_LEG.replace('073Y', `${day}Y`).replace(/00$/, `0B>5070WW${issueDate}`);
+
+    const { legs } = describeCode(createBoardingPass({ legs: [leg] }), REFERENCE_TIME);
+
+    expect(legs[0].date).toBe(expectedDate);
+  });
+
+  it('dates day 366 as the last day of a leap year without an issue date', () => {
+    const pass = createBoardingPass({ legs: [FIRST_LEG.replace('073Y', '366Y')] });
+
+    expect(describeCode(pass, REFERENCE_TIME).legs[0].date).toBe(Date.UTC(2028, 11, 31));
+  });
+
+  it('reads a second leg after the conditional fields of the first', () => {
+    const firstLeg = FIRST_LEG.replace(/00$/, '0B>5070WW4070');
+    const pass = createBoardingPass({ legs: [firstLeg, FIRST_LEG.replace('073Y', '074Y')] });
+
+    expect(describeCode(pass, REFERENCE_TIME).legs[1].date).toBe(Date.UTC(2024, 2, 14));
   });
 
   it('has no date or seat where those fields are blank', () => {
