@@ -30,7 +30,7 @@ export const CategoryRow = memo(function CategoryRow({
         label={category.name}
         description={commonStrings.documentCount(category.documentCount)}
         icon="folder-outline"
-        color={getCategoryColor(category.id)}
+        color={getCategoryColor(category.colorIndex)}
         trailing={
           <View style={styles.actions}>
             <IconButton

@@ -49,12 +49,12 @@ function CategoryList({ categories, selectedId, onSelect }: CategoryListProps): 
         <FlashList
           data={categories.filter(({ name }) => foldText(name).includes(foldedFilter))}
           keyExtractor={({ id }) => id}
-          renderItem={({ item: { id, name } }) => (
+          renderItem={({ item: { id, name, colorIndex } }) => (
             <ToggleRow
               role="radio"
               label={name}
               icon="folder-outline"
-              color={getCategoryColor(id)}
+              color={getCategoryColor(colorIndex)}
               isChecked={id === selectedId}
               onChange={() => onSelect(id)}
             />

@@ -64,7 +64,7 @@ export const DocumentCard = memo(function DocumentCard({
   // Large text fits fewer words on a line, and the highlighted match must stay visible.
   const lineCount = Math.max(2, Math.round(2 * useWindowDimensions().fontScale));
   const { clock } = useRuntime();
-  const { id, title, categoryId, isFavorite, snippet } = item;
+  const { id, title, isFavorite, snippet } = item;
   const isBeingRecognized = useIsRecognizing(id);
   const { watchStatus } = useGetWatchItemStatusQuery(id, {
     selectFromResult: ({ currentData }) => ({ watchStatus: currentData ?? null }),
@@ -126,10 +126,7 @@ export const DocumentCard = memo(function DocumentCard({
             </AppText>
           )}
           <View style={styles.badges}>
-            <Badge
-              label={categoryName}
-              color={categoryId === null ? 'textSecondary' : getCategoryColor(categoryId)}
-            />
+            <Badge label={categoryName} color={getCategoryColor(item.categoryColorIndex)} />
             <WatchBadge documentId={id} />
             {isBeingRecognized && (
               <Badge

@@ -1,9 +1,8 @@
-import { getColorIndex } from '@/lib/features/categories/categoryColorIndex';
-
 import type { ColorName } from './palette';
 
 const CATEGORY_COLORS = ['primaryText', 'violet', 'pink', 'warning', 'success'] as const;
 
-export function getCategoryColor(categoryId: string): ColorName {
-  return CATEGORY_COLORS[getColorIndex(categoryId)] ?? 'primaryText';
+/** `colorIndex` is null for Uncategorized. */
+export function getCategoryColor(colorIndex: number | null): ColorName {
+  return (colorIndex === null ? null : CATEGORY_COLORS[colorIndex]) ?? 'textSecondary';
 }

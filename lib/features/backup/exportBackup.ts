@@ -24,7 +24,10 @@ async function writeLibrary(
 ): Promise<void> {
   const { database, fileStore, clock } = dependencies;
   const categories = await listCategories(database);
-  const documentIds = await queryIds(database, 'SELECT id FROM documents ORDER BY row_id');
+  const documentIds = await queryIds(
+    database,
+    'SELECT id FROM documents WHERE deleted_at IS NULL ORDER BY row_id',
+  );
   let documentCount = 0;
 
   for (const [documentIndex, id] of documentIds.entries()) {

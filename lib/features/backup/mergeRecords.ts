@@ -1,4 +1,5 @@
 import type { Transaction } from '@/lib/database/database';
+import { getVersion1ColorIndex } from '@/lib/database/migrations/002/categoryColors';
 import { deleteRowsExcept } from '@/lib/database/rowWrites';
 import { insertCode, listCodes, replaceCode } from '@/lib/features/codes/codeRows';
 import { getCategoryNameKey } from '@/lib/features/categories/category';
@@ -31,7 +32,10 @@ export async function mergeCategories(
     const sameNameId = idsByNameKey.get(getCategoryNameKey(category.name));
     // A stored id under another name is the same category, renamed since the backup.
     if (sameNameId === undefined && !storedIds.has(category.id))
-      await insertCategory(transaction, category);
+      await insertCategory(transaction, {
+        ...category,
+        colorIndex: getVersion1ColorIndex(category.id),
+      });
     categoryIds.set(category.id, sameNameId ?? category.id);
   }
   return categoryIds;

@@ -3,10 +3,13 @@ import { categoryStrings } from '@/lib/i18n/categories';
 import { documentFormStrings } from '@/lib/i18n/documentForm';
 
 export const MAX_CATEGORY_NAME_LENGTH = 40;
+export const CATEGORY_COLOR_COUNT = 5;
 
 export interface Category {
   id: string;
   name: string;
+  /** In 0..`CATEGORY_COLOR_COUNT` - 1. */
+  colorIndex: number;
   /** In milliseconds since the Unix epoch. */
   createdAt: number;
 }

@@ -3,29 +3,45 @@ import { queryIds } from '@/lib/database/queryIds';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import { indexDocumentsInfo } from '@/lib/features/search/searchIndex';
 import { commonStrings } from '@/lib/i18n/common';
+import { libraryStrings } from '@/lib/i18n/library';
 
 import {
+  CATEGORY_COLOR_COUNT,
   categoryNameSchema,
   DuplicateCategoryError,
   getCategoryNameKey,
   type Category,
 } from './category';
-import { createCategoryId } from './categoryColorIndex';
 import { findCategoryByName, insertCategory, listCategories } from './categoryRows';
+
+const BUILT_IN_FILTER_NAMES = [
+  libraryStrings.all,
+  libraryStrings.favorites,
+  commonStrings.uncategorized,
+];
 
 async function assertNameIsAvailable(
   reader: SqlReader,
-  { id, name }: Omit<Category, 'createdAt'>,
+  { id, name }: Pick<Category, 'id' | 'name'>,
 ): Promise<void> {
-  if (getCategoryNameKey(name) === getCategoryNameKey(commonStrings.uncategorized)) {
-    throw new DuplicateCategoryError(commonStrings.uncategorized);
-  }
+  const nameKey = getCategoryNameKey(name);
+  const filterName = BUILT_IN_FILTER_NAMES.find((entry) => getCategoryNameKey(entry) === nameKey);
+  if (filterName) throw new DuplicateCategoryError(filterName);
   const existingCategory = await findCategoryByName(reader, name);
   if (existingCategory && existingCategory.id !== id) {
     throw new DuplicateCategoryError(existingCategory.name);
   }
 }
 
+function getLeastUsedColorIndex(categories: readonly Category[]): number {
+  const useCounts = Array.from(
+    { length: CATEGORY_COLOR_COUNT },
+    (_, index) => categories.filter(({ colorIndex }) => colorIndex === index).length,
+  );
+  return useCounts.indexOf(Math.min(...useCounts));
+}
+
+/** Includes the documents in Recently Deleted, which keep their rows in the search index. */
 function listCategoryDocumentIds(reader: SqlReader, categoryId: string): Promise<string[]> {
   return queryIds(reader, 'SELECT id FROM documents WHERE category_id = ?', [categoryId]);
 }
@@ -40,10 +56,10 @@ export async function createCategory(
   }: Dependencies<'database' | 'events' | 'clock' | 'idGenerator'>,
   name: string,
 ): Promise<Category> {
-  const existingIds = (await listCategories(database)).map(({ id }) => id);
   const category = {
-    id: createCategoryId(idGenerator, existingIds),
+    id: idGenerator.createId(),
     name: categoryNameSchema.parse(name),
+    colorIndex: getLeastUsedColorIndex(await listCategories(database)),
     createdAt: clock.getTime(),
   };
   await database.runTransaction(async (transaction) => {

@@ -7,6 +7,7 @@ import { getTitleSortKey } from './titleSortKey';
 type BooleanField = 'hasDefaultTitle' | 'isFavorite' | 'isEdited';
 type DocumentRow = Omit<LibraryDocument, BooleanField> & Record<BooleanField, number>;
 
+/** Returns null for a document in Recently Deleted, as for an unknown `documentId`. */
 export async function getDocument(
   reader: SqlReader,
   documentId: string,
@@ -16,7 +17,7 @@ export async function getDocument(
        is_favorite AS isFavorite, page_count AS pageCount, source_type AS sourceType,
        original_path AS originalPath, is_edited AS isEdited, created_at AS createdAt,
        updated_at AS updatedAt, last_opened_at AS lastOpenedAt
-     FROM documents WHERE id = ?`,
+     FROM documents WHERE id = ? AND deleted_at IS NULL`,
     [documentId],
   );
   if (!row) return null;

@@ -16,17 +16,17 @@ export function getFilterKey(filter: LibraryFilter): string {
   return filter.kind === 'category' ? filter.categoryId : filter.kind;
 }
 
-/** Returns the condition on `documents` that selects the filter's rows. */
+/** Returns the condition on `documents` that selects the filter's rows, none of them deleted. */
 export function buildFilterCondition(filter: LibraryFilter): SqlFragment {
   switch (filter.kind) {
     case 'all':
-      return { sql: 'TRUE', parameters: [] };
+      return { sql: 'deleted_at IS NULL', parameters: [] };
     case 'favorites':
-      return { sql: 'is_favorite = 1', parameters: [] };
+      return { sql: 'deleted_at IS NULL AND is_favorite = 1', parameters: [] };
     case 'uncategorized':
-      return { sql: 'category_id IS NULL', parameters: [] };
+      return { sql: 'deleted_at IS NULL AND category_id IS NULL', parameters: [] };
     case 'category':
-      return { sql: 'category_id = ?', parameters: [filter.categoryId] };
+      return { sql: 'deleted_at IS NULL AND category_id = ?', parameters: [filter.categoryId] };
   }
 }
 

@@ -15,6 +15,7 @@ type CardField = 'id' | 'title' | 'categoryId' | 'isFavorite' | 'pageCount' | 'c
 /** What one card of the Library shows. */
 export interface LibraryItem extends Pick<LibraryDocument, CardField> {
   categoryName: string | null;
+  categoryColorIndex: number | null;
   firstPage: PageImage;
   titleMatches: TextRange[];
   snippet: Snippet | null;
@@ -33,6 +34,7 @@ interface ItemRow extends PageImageRow {
   title: string;
   categoryId: string | null;
   categoryName: string | null;
+  categoryColorIndex: number | null;
   isFavorite: number;
   pageCount: number;
   createdAt: number;
@@ -41,6 +43,7 @@ interface ItemRow extends PageImageRow {
 function listItemRows(reader: SqlReader, documentIds: readonly string[]): Promise<ItemRow[]> {
   return reader.query<ItemRow>(
     `SELECT documents.id AS documentId, title, category_id AS categoryId, name AS categoryName,
+       color_index AS categoryColorIndex,
        is_favorite AS isFavorite, page_count AS pageCount, documents.created_at AS createdAt,
        pages.id, source_path AS sourcePath, source_width AS sourceWidth,
        source_height AS sourceHeight, rotation, crop_json AS cropJson
@@ -71,6 +74,7 @@ export async function listLibraryItems(
       title,
       categoryId,
       categoryName,
+      categoryColorIndex,
       isFavorite,
       pageCount,
       createdAt,
@@ -80,6 +84,7 @@ export async function listLibraryItems(
       title,
       categoryId,
       categoryName,
+      categoryColorIndex,
       isFavorite: isFavorite === 1,
       pageCount,
       createdAt,

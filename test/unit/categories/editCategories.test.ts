@@ -138,7 +138,7 @@ it('gives the first five categories five different colors', async () => {
   const colors = new Set();
 
   for (const name of ['Events', 'Home', 'Receipts', 'Travel', 'Work']) {
-    colors.add(getCategoryColor((await createCategory(dependencies, name)).id));
+    colors.add(getCategoryColor((await createCategory(dependencies, name)).colorIndex));
   }
 
   expect(colors.size).toBe(5);

@@ -1,8 +1,12 @@
 import type { Transaction } from '@/lib/database/database';
 
+import { addCategoryColors } from './categoryColors';
 import { addDeletionRecords } from './deletionRecords';
+import { addTrash } from './trash';
 
 export async function migrateToVersion2(transaction: Transaction): Promise<void> {
+  await addCategoryColors(transaction);
+  await addTrash(transaction);
   // Last, because rebuilding a table drops its triggers.
   await addDeletionRecords(transaction);
 }

@@ -1,0 +1,77 @@
+import type { SqlReader, Transaction } from '@/lib/database/database';
+import { queryIds } from '@/lib/database/queryIds';
+import type { WatchSelection } from '@/lib/features/watch/watchItem';
+import { deleteWatchItem, getWatchItem } from '@/lib/features/watch/watchItemRows';
+
+import { RETENTION_MS } from './retention';
+
+const INPUT_IDS = '(SELECT value FROM json_each(?1))';
+
+export interface RestoredDocument {
+  documentId: string;
+  /** What the document had on the watch when it was deleted. */
+  watchSelection: WatchSelection | null;
+}
+
+export async function isInTrash(reader: SqlReader, documentId: string): Promise<boolean> {
+  const rows = await reader.query('SELECT 1 FROM trash_entries WHERE document_id = ?', [
+    documentId,
+  ]);
+  return rows.length > 0;
+}
+
+/**
+ * Moves the documents to Recently Deleted and deletes their watch items. Unknown and already deleted
+ * ids are ignored. After the commit, emit `documentsChanged`.
+ */
+export async function moveToTrash(
+  transaction: Transaction,
+  documentIds: readonly string[],
+  time: number,
+): Promise<void> {
+  const idsJson = JSON.stringify(documentIds);
+  const condition = `id IN ${INPUT_IDS} AND +deleted_at IS NULL`;
+  await transaction.run(
+    `INSERT INTO trash_entries (document_id, remaining_ms, checked_at)
+     SELECT id, ?2, ?3 FROM documents WHERE ${condition} ORDER BY created_at, row_id`,
+    [idsJson, RETENTION_MS, time],
+  );
+  await transaction.run(`UPDATE documents SET deleted_at = ?2 WHERE ${condition}`, [idsJson, time]);
+
+  const syncedIds = await queryIds(
+    transaction,
+    `SELECT document_id AS id FROM watch_items WHERE document_id IN ${INPUT_IDS}`,
+    [idsJson],
+  );
+  for (const documentId of syncedIds) {
+    await transaction.run(
+      'UPDATE trash_entries SET watch_selection_json = ? WHERE document_id = ?',
+      [JSON.stringify(await getWatchItem(transaction, documentId)), documentId],
+    );
+    await deleteWatchItem(transaction, documentId);
+  }
+}
+
+/**
+ * Returns the documents to the Library, and lists those that were in Recently Deleted. It creates no
+ * watch item. After the commit, emit `documentsChanged`.
+ */
+export async function restoreFromTrash(
+  transaction: Transaction,
+  documentIds: readonly string[],
+): Promise<RestoredDocument[]> {
+  const parameters = [JSON.stringify(documentIds)];
+  await transaction.run(
+    `UPDATE documents SET deleted_at = NULL WHERE id IN ${INPUT_IDS}`,
+    parameters,
+  );
+  const rows = await transaction.query<{ documentId: string; selectionJson: string | null }>(
+    `DELETE FROM trash_entries WHERE document_id IN ${INPUT_IDS}
+     RETURNING document_id AS documentId, watch_selection_json AS selectionJson`,
+    parameters,
+  );
+  return rows.map(({ documentId, selectionJson }) => ({
+    documentId,
+    watchSelection: selectionJson === null ? null : (JSON.parse(selectionJson) as WatchSelection),
+  }));
+}
