@@ -1,5 +1,6 @@
 import type { LibraryDocument } from '@/lib/features/documents/document';
 import type { Page } from '@/lib/features/pages/page';
+import { EMPTY_TEXT_FIELDS } from '@/lib/features/pages/pageTextFields';
 
 /** Returns an uncategorized scan of one page, with `fields` in place of the defaults. */
 export function buildDocument(
@@ -32,9 +33,7 @@ export function buildPage(fields: Pick<Page, 'id' | 'documentId'> & Partial<Page
     crop: null,
     codeScanStatus: 'done',
     ocrStatus: 'done',
-    ocrLanguage: null,
-    ocrText: '',
-    embeddedText: null,
+    ...EMPTY_TEXT_FIELDS,
     ...fields,
   };
 }

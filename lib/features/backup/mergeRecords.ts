@@ -12,6 +12,7 @@ import {
   replaceDocument,
 } from '@/lib/features/documents/documentRows';
 import { insertPage, listPageImages, replacePage } from '@/lib/features/pages/pageRows';
+import { upgradeVersion1TextFields } from '@/lib/features/pages/pageTextFields';
 import { indexDocumentInfo, indexPage } from '@/lib/features/search/searchIndex';
 
 import type { DocumentRecord, Manifest } from './backupFormat';
@@ -67,7 +68,12 @@ async function mergePages(
 
   for (const [orderIndex, { codes, ...page }] of pages.entries()) {
     const writePage = storedIds.has(page.id) ? replacePage : insertPage;
-    await writePage(transaction, { ...page, documentId, orderIndex });
+    await writePage(transaction, {
+      ...page,
+      ...upgradeVersion1TextFields(page),
+      documentId,
+      orderIndex,
+    });
     for (const code of codes) {
       const writeCode = storedIds.has(code.id) ? replaceCode : insertCode;
       await writeCode(transaction, { ...code, documentId, pageId: page.id });

@@ -1,5 +1,6 @@
 import type { SqlReader, Transaction } from '@/lib/database/database';
 import type { DocumentInfo } from '@/lib/features/documents/document';
+import type { TextLayer } from '@/lib/features/pages/pageTextFields';
 
 import type { Draft, DraftFile, DraftPage } from './draft';
 
@@ -101,12 +102,19 @@ export async function insertImportedPage(
   draftId: string,
   file: DraftFile,
   page: DraftPage,
-  embeddedText: string | null,
+  textLayer: TextLayer | null,
 ): Promise<void> {
   await transaction.run(
-    `INSERT INTO draft_pages (id, draft_id, file_id, order_index, page_json, embedded_text)
+    `INSERT INTO draft_pages (id, draft_id, file_id, order_index, page_json, text_layer_json)
      SELECT ?, ?, ?, coalesce(max(order_index) + 1, 0), ?, ? FROM draft_pages WHERE draft_id = ?`,
-    [page.id, draftId, file.id, JSON.stringify(page), embeddedText, draftId],
+    [
+      page.id,
+      draftId,
+      file.id,
+      JSON.stringify(page),
+      textLayer && JSON.stringify(textLayer),
+      draftId,
+    ],
   );
   await transaction.run(
     'UPDATE draft_files SET page_count = ?, imported_page_count = ? WHERE id = ?',
@@ -114,12 +122,12 @@ export async function insertImportedPage(
   );
 }
 
-export async function getEmbeddedText(reader: SqlReader, pageId: string): Promise<string | null> {
-  const [row] = await reader.query<{ embeddedText: string | null }>(
-    'SELECT embedded_text AS embeddedText FROM draft_pages WHERE id = ?',
+export async function getTextLayer(reader: SqlReader, pageId: string): Promise<TextLayer | null> {
+  const [row] = await reader.query<{ json: string | null }>(
+    'SELECT text_layer_json AS json FROM draft_pages WHERE id = ?',
     [pageId],
   );
-  return row?.embeddedText ?? null;
+  return row?.json ? (JSON.parse(row.json) as TextLayer) : null;
 }
 
 export async function isDraftStored(reader: SqlReader, draftId: string): Promise<boolean> {

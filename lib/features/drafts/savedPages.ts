@@ -1,9 +1,10 @@
 import type { Transaction } from '@/lib/database/database';
 import { insertPage } from '@/lib/features/pages/pageRows';
+import { EMPTY_TEXT_FIELDS } from '@/lib/features/pages/pageTextFields';
 import { indexPage } from '@/lib/features/search/searchIndex';
 
 import { listPendingFiles, type Draft, type DraftPage } from './draft';
-import { getEmbeddedText } from './draftRows';
+import { getTextLayer } from './draftRows';
 
 export function assertSavable(draft: Draft): void {
   if (draft.pages.length === 0) throw new RangeError(`Draft ${draft.id} has no pages`);
@@ -26,9 +27,8 @@ export async function insertDraftPage(
     orderIndex,
     codeScanStatus: 'pending',
     ocrStatus: 'pending',
-    ocrLanguage: null,
-    ocrText: '',
-    embeddedText: await getEmbeddedText(transaction, image.id),
+    ...EMPTY_TEXT_FIELDS,
+    ...(await getTextLayer(transaction, image.id)),
   });
   await indexPage(transaction, image.id);
 }

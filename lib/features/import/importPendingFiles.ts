@@ -43,7 +43,7 @@ async function storePage(
   dependencies: ImportDependencies,
   target: ImportTarget,
   file: DraftFile,
-  { size, renderedUri, embeddedText }: SourcePage,
+  { size, renderedUri, textLayer }: SourcePage,
 ): Promise<void> {
   const { database, fileStore, idGenerator, storageMutex } = dependencies;
   const id = idGenerator.createId();
@@ -65,7 +65,7 @@ async function storePage(
       const draft = getDraftOfFile(target, file.id);
       if (!draft) return;
       await database.runTransaction((transaction) =>
-        insertImportedPage(transaction, draft.id, file, page, embeddedText),
+        insertImportedPage(transaction, draft.id, file, page, textLayer),
       );
       isStored = true;
     });

@@ -1,5 +1,6 @@
 import type { DraftFile } from '@/lib/features/drafts/draft';
 import { limitLongSide, limitPixelCount, scaleSize } from '@/lib/features/pages/pageGeometry';
+import type { TextLayer } from '@/lib/features/pages/pageTextFields';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { Size } from '@/lib/services/geometry';
 
@@ -9,8 +10,8 @@ export interface SourcePage {
   size: Size;
   /** The temporary image of a PDF page. Null if the imported file itself is the page's image. */
   renderedUri: string | null;
-  /** Empty for a PDF page without a text layer. Null for an image. */
-  embeddedText: string | null;
+  /** Null for an image. */
+  textLayer: TextLayer | null;
 }
 
 /** An open PDF or image. */
@@ -52,7 +53,8 @@ async function openPdf({ pdfRenderer }: PageSourceDependencies, uri: string): Pr
       const renderedUri = await pdf.renderPage(pageIndex, size, RENDERED_JPEG_QUALITY);
       // SQLite drivers truncate text at NUL. U+FFFD also counts as garbage when the text is judged.
       const embeddedText = text.replaceAll('\0', '\uFFFD');
-      return { size, renderedUri, embeddedText };
+      const textLayer = { embeddedText, embeddedBounds: null, linkAnnotations: [] };
+      return { size, renderedUri, textLayer };
     },
     close: () => pdf.close(),
   };
@@ -68,7 +70,7 @@ async function openImage(
   });
   return {
     pageCount: 1,
-    readPage: async () => ({ size, renderedUri: null, embeddedText: null }),
+    readPage: async () => ({ size, renderedUri: null, textLayer: null }),
     close: async () => {},
   };
 }

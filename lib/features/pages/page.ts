@@ -1,5 +1,7 @@
 import type { Rectangle, Rotation } from '@/lib/services/geometry';
 
+import type { PageTextFields } from './pageTextFields';
+
 export type RecognitionStatus = 'pending' | 'running' | 'done' | 'failed';
 
 /** An untouched source image and the edits to it. Draft pages and saved pages share this shape. */
@@ -14,13 +16,9 @@ export interface PageImage {
   crop: Rectangle | null;
 }
 
-export interface Page extends PageImage {
+export interface Page extends PageImage, PageTextFields {
   documentId: string;
   orderIndex: number;
   codeScanStatus: RecognitionStatus;
   ocrStatus: RecognitionStatus;
-  ocrLanguage: string | null;
-  ocrText: string;
-  /** The text layer of the PDF page that the source image was rendered from. */
-  embeddedText: string | null;
 }

@@ -3,12 +3,19 @@ import { insertRow, updateRow, type ColumnValues } from '@/lib/database/rowWrite
 import type { Rectangle } from '@/lib/services/geometry';
 
 import type { Page, PageImage } from './page';
+import type { PageLine } from './pageTextFields';
 
 export interface PageImageRow extends Omit<PageImage, 'crop'> {
   cropJson: string | null;
 }
 
-type PageRow = PageImageRow & Omit<Page, keyof PageImage>;
+type JsonFields = Pick<Page, 'lines' | 'embeddedBounds' | 'linkAnnotations'>;
+
+interface PageRow extends PageImageRow, Omit<Page, keyof PageImage | keyof JsonFields> {
+  linesJson: string;
+  embeddedBoundsJson: string | null;
+  linkAnnotationsJson: string;
+}
 
 const PAGE_IMAGE_COLUMNS = `
   id, source_path AS sourcePath, source_width AS sourceWidth, source_height AS sourceHeight,
@@ -17,13 +24,25 @@ const PAGE_IMAGE_COLUMNS = `
 const PAGE_COLUMNS = `${PAGE_IMAGE_COLUMNS},
   document_id AS documentId, order_index AS orderIndex, code_scan_status AS codeScanStatus,
   ocr_status AS ocrStatus, ocr_language AS ocrLanguage, ocr_text AS ocrText,
-  embedded_text AS embeddedText`;
+  embedded_text AS embeddedText, background_ocr_status AS backgroundOcrStatus,
+  background_code_scan_status AS backgroundCodeScanStatus, upright_rotation AS uprightRotation,
+  link_annotations_json AS linkAnnotationsJson, alternate_text AS alternateText,
+  lines_json AS linesJson, embedded_bounds_json AS embeddedBoundsJson`;
 
 export function parsePageRow<Row extends PageImageRow>({
   cropJson,
   ...columns
 }: Row): Omit<Row, 'cropJson'> & Pick<PageImage, 'crop'> {
   return { ...columns, crop: cropJson === null ? null : (JSON.parse(cropJson) as Rectangle) };
+}
+
+function parsePage({ linesJson, embeddedBoundsJson, linkAnnotationsJson, ...row }: PageRow): Page {
+  return {
+    ...parsePageRow(row),
+    lines: JSON.parse(linesJson) as Page['lines'],
+    embeddedBounds: JSON.parse(embeddedBoundsJson ?? 'null') as Page['embeddedBounds'],
+    linkAnnotations: JSON.parse(linkAnnotationsJson) as Page['linkAnnotations'],
+  };
 }
 
 export function serializeCrop(crop: Rectangle | null): string | null {
@@ -34,7 +53,7 @@ export async function getPage(reader: SqlReader, pageId: string): Promise<Page |
   const [row] = await reader.query<PageRow>(`SELECT ${PAGE_COLUMNS} FROM pages WHERE id = ?`, [
     pageId,
   ]);
-  return row ? parsePageRow(row) : null;
+  return row ? parsePage(row) : null;
 }
 
 export async function listPages(reader: SqlReader, documentId: string): Promise<Page[]> {
@@ -42,7 +61,16 @@ export async function listPages(reader: SqlReader, documentId: string): Promise<
     `SELECT ${PAGE_COLUMNS} FROM pages WHERE document_id = ? ORDER BY order_index`,
     [documentId],
   );
-  return rows.map(parsePageRow);
+  return rows.map(parsePage);
+}
+
+/** Lists the page's lines in reading order, with bounds in fractions of the edited page. */
+export async function listPageLines(reader: SqlReader, pageId: string): Promise<PageLine[]> {
+  const [row] = await reader.query<{ linesJson: string }>(
+    'SELECT lines_json AS linesJson FROM pages WHERE id = ?',
+    [pageId],
+  );
+  return row ? (JSON.parse(row.linesJson) as PageLine[]) : [];
 }
 
 /** Lists the document's pages in order, without reading their text. */
@@ -69,6 +97,13 @@ function serializePage(page: Page): ColumnValues {
     ocr_language: page.ocrLanguage,
     ocr_text: page.ocrText,
     embedded_text: page.embeddedText,
+    background_ocr_status: page.backgroundOcrStatus,
+    background_code_scan_status: page.backgroundCodeScanStatus,
+    upright_rotation: page.uprightRotation,
+    link_annotations_json: JSON.stringify(page.linkAnnotations),
+    alternate_text: page.alternateText,
+    lines_json: JSON.stringify(page.lines),
+    embedded_bounds_json: page.embeddedBounds && JSON.stringify(page.embeddedBounds),
   };
 }
 

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
-import { getEmbeddedText, listDrafts } from '@/lib/features/drafts/draftRows';
+import { getTextLayer, listDrafts } from '@/lib/features/drafts/draftRows';
 import { importFiles } from '@/lib/features/import/importFiles';
 import { getVariantPath } from '@/lib/features/pages/pageFiles';
 import { encodeFakeImage, encodeFakePdf } from '@/test/fakes/fakeFiles';
@@ -222,7 +222,8 @@ describe('pages', () => {
 
     const { draft } = await importFiles(dependencies, [file]);
 
-    expect(await getEmbeddedText(dependencies.database, draft.pages[0].id)).toBe('Gate\uFFFD 12');
+    const textLayer = await getTextLayer(dependencies.database, draft.pages[0].id);
+    expect(textLayer.embeddedText).toBe('Gate\uFFFD 12');
   });
 
   it('imports a page whose text layer cannot be read', async () => {

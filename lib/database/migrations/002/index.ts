@@ -7,6 +7,10 @@ import { addTrash } from './trash';
 export async function migrateToVersion2(transaction: Transaction): Promise<void> {
   await addCategoryColors(transaction);
   await addTrash(transaction);
+import { addPageText } from './pageText';
+
+export async function migrateToVersion2(transaction: Transaction): Promise<void> {
+  await addPageText(transaction);
   // Last, because rebuilding a table drops its triggers.
   await addDeletionRecords(transaction);
 }

@@ -1,0 +1,81 @@
+import { z } from 'zod';
+
+import type { Rectangle } from '@/lib/services/geometry';
+
+const boundsSchema = z.object({
+  x: z.number(),
+  y: z.number(),
+  width: z.number(),
+  height: z.number(),
+});
+
+const pageLineSchema = z.object({
+  text: z.string(),
+  /** In fractions of the edited page. */
+  bounds: boundsSchema,
+  /** The reading that is not shown, where the text layer and OCR differ. */
+  alternateText: z.string().optional(),
+});
+
+const textLayerSchema = z.object({
+  /** The text of the PDF page that the source image was rendered from. Null for an image. */
+  embeddedText: z.string().nullable(),
+  /** One for each line of `embeddedText`, in fractions of the source image. Null in version 1. */
+  embeddedBounds: z.array(boundsSchema).nullable(),
+  /** `bounds` are in fractions of the source image. */
+  linkAnnotations: z.array(z.object({ url: z.string(), bounds: boundsSchema })),
+});
+
+// A step that was running when the fields were copied is not running in the copy.
+const backgroundStatusSchema = z
+  .enum(['pending', 'running', 'done', 'failed'])
+  .overwrite((status) => (status === 'running' ? 'pending' : status));
+
+/** A page's text, and the status of the recognition steps that no screen shows. */
+export const pageTextFieldsSchema = textLayerSchema.extend({
+  ocrLanguage: z.string().nullable(),
+  /** The text that is shown and copied. */
+  ocrText: z.string(),
+  /** The `alternateText` of every line, for the search index. */
+  alternateText: z.string(),
+  /** The lines of `ocrText`, in order. Empty for a version 1 page until its background OCR. */
+  lines: z.array(pageLineSchema),
+  /** The `rotation` at which OCR read the source image upright. Null if that is unknown. */
+  uprightRotation: z.literal([0, 90, 180, 270]).nullable(),
+  backgroundOcrStatus: backgroundStatusSchema,
+  backgroundCodeScanStatus: backgroundStatusSchema,
+});
+
+export type PageLine = z.infer<typeof pageLineSchema>;
+export type TextLayer = z.infer<typeof textLayerSchema>;
+export type PageTextFields = z.infer<typeof pageTextFieldsSchema>;
+
+export const EMPTY_TEXT_FIELDS: PageTextFields = {
+  embeddedText: null,
+  embeddedBounds: null,
+  linkAnnotations: [],
+  ocrLanguage: null,
+  ocrText: '',
+  alternateText: '',
+  lines: [],
+  uprightRotation: null,
+  backgroundOcrStatus: 'done',
+  backgroundCodeScanStatus: 'done',
+};
+
+type Version1Page = Pick<PageTextFields, 'ocrText' | 'ocrLanguage' | 'embeddedText'> & {
+  crop: Rectangle | null;
+};
+
+/** Returns what the database migration makes of a version 1 page. */
+export function upgradeVersion1TextFields(page: Version1Page): PageTextFields {
+  return {
+    ...EMPTY_TEXT_FIELDS,
+    ocrText: page.ocrText,
+    ocrLanguage: page.ocrLanguage,
+    // Without bounds, the text that was cropped away cannot be told from the rest.
+    embeddedText: page.crop ? null : page.embeddedText,
+    backgroundOcrStatus: 'pending',
+    backgroundCodeScanStatus: 'pending',
+  };
+}
