@@ -1,6 +1,6 @@
 import { deleteAllTemporaryUris, deleteTemporaryUri, readBlob } from '@/dev/engines/blobs';
 import { TEMPORARY_DIRECTORY } from '@/lib/features/storage/directories';
-import type { FileStore } from '@/lib/services/fileStore';
+import type { FileReader, FileStore } from '@/lib/services/fileStore';
 
 import {
   findEntry,
@@ -21,6 +21,15 @@ declare global {
 
 async function readFile(path: string): Promise<File> {
   return (await openFile(path)).getFile();
+}
+
+function createReader(blob: Blob): FileReader {
+  return {
+    byteCount: blob.size,
+    read: async (offset, length) =>
+      new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+    close: async () => undefined,
+  };
 }
 
 async function openStream(path: string): Promise<FileSystemWritableFileStream> {
@@ -59,6 +68,7 @@ export const fileStore: FileStore = {
   getUri: (path) => [location.origin, ...splitPath(path).map(encodeURIComponent)].join('/'),
   exists: async (path) => (await findEntry(path)) !== null,
   getByteCount: async (path) => measureEntry(await findEntry(path)),
+  getModificationTime: async (path) => (await readFile(path)).lastModified,
 
   async getAvailableByteCount() {
     const { quota = 0, usage = 0 } = await navigator.storage.estimate();
@@ -70,18 +80,15 @@ export const fileStore: FileStore = {
     return entries.map(({ name }) => name);
   },
 
+  async createDirectory(path) {
+    const { directory, name } = await openParent(path, { create: true });
+    await directory.getDirectoryHandle(name, { create: true });
+  },
+
   readBytes: async (path) => new Uint8Array(await (await readFile(path)).arrayBuffer()),
   writeBytes: writeFile,
 
-  async openReader(path) {
-    const file = await readFile(path);
-    return {
-      byteCount: file.size,
-      read: async (offset, length) =>
-        new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
-      close: async () => undefined,
-    };
-  },
+  openReader: async (path) => createReader(await readFile(path)),
 
   async openWriter(path) {
     const stream = await openStream(path);
@@ -94,6 +101,8 @@ export const fileStore: FileStore = {
   copy: async (sourcePath, destinationPath) =>
     writeFile(destinationPath, await readFile(sourcePath)),
   move: moveFile,
+  openIncoming: async (uri) => createReader(await readBlob(uri)),
+  deleteIncoming: async (uri) => deleteTemporaryUri(uri),
 
   async moveIn(uri, destinationPath) {
     // The destination appears complete or not at all, as it does after a rename on the phone.

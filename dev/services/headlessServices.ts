@@ -14,7 +14,7 @@ import { fileStore, startFileServer } from './fileStore';
 import { filePicker, photoPicker } from './pickers';
 import { settingsStore } from './settingsStore';
 import { shareReceiver, shareSheet } from './sharing';
-import { limitFileStore, limitSqlDriver } from './storageFull';
+import { limitFileStore, limitImageProcessor, limitSqlDriver } from './storageFull';
 
 /** Creates the services that draw no dialog, and so need no React. */
 export async function createHeadlessServices(): Promise<
@@ -31,7 +31,7 @@ export async function createHeadlessServices(): Promise<
     fileStore: limitFileStore(fileStore),
     haptics: { play: () => undefined },
     idGenerator: { createId: () => crypto.randomUUID() },
-    imageProcessor,
+    imageProcessor: limitImageProcessor(imageProcessor),
     logger: consoleLogger,
     pdfRenderer,
     photoPicker,

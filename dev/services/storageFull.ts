@@ -1,4 +1,5 @@
 import type { FileStore } from '@/lib/services/fileStore';
+import type { ImageProcessor } from '@/lib/services/imageProcessor';
 import type { SqlDriver } from '@/lib/services/sqlDriver';
 
 import { getDeviceState } from './deviceState';
@@ -13,20 +14,47 @@ function rejectWhileFull<Parameters extends unknown[], Result>(
   };
 }
 
-/** Makes file writes fail with the phone's error while `isStorageFull` is set. */
+/**
+ * Makes the file writes that need room fail with the phone's error while `isStorageFull` is set.
+ * An empty file and a rename need none, unless their directory must be created first.
+ */
 export function limitFileStore(fileStore: FileStore): FileStore {
+  const createDirectory = rejectWhileFull(fileStore.createDirectory);
+
+  async function ensureDirectory(path: string): Promise<void> {
+    if (path !== '' && !(await fileStore.exists(path))) await createDirectory(path);
+  }
+
+  async function assertRoomForEntry(path: string): Promise<void> {
+    if (getDeviceState().isStorageFull)
+      await ensureDirectory(path.split('/').slice(0, -1).join('/'));
+  }
+
   return {
     ...fileStore,
     getAvailableByteCount: async () =>
       getDeviceState().isStorageFull ? 0 : fileStore.getAvailableByteCount(),
-    writeBytes: rejectWhileFull(fileStore.writeBytes),
+    createDirectory: ensureDirectory,
+    async writeBytes(path, bytes) {
+      if (bytes.length > 0) return rejectWhileFull(fileStore.writeBytes)(path, bytes);
+      await assertRoomForEntry(path);
+      await fileStore.writeBytes(path, bytes);
+    },
     copy: rejectWhileFull(fileStore.copy),
-    moveIn: rejectWhileFull(fileStore.moveIn),
+    async moveIn(uri, destinationPath) {
+      await assertRoomForEntry(destinationPath);
+      await fileStore.moveIn(uri, destinationPath);
+    },
     async openWriter(path) {
       const writer = await fileStore.openWriter(path);
       return { ...writer, write: rejectWhileFull(writer.write) };
     },
   };
+}
+
+/** On a phone, each transformed image is a new temporary file. */
+export function limitImageProcessor(imageProcessor: ImageProcessor): ImageProcessor {
+  return { ...imageProcessor, transformImage: rejectWhileFull(imageProcessor.transformImage) };
 }
 
 /** Makes database writes fail with SQLite's error while `isStorageFull` is set. */

@@ -56,8 +56,11 @@ export function createFileStore(): FileStore {
       const info = await getInfoAsync(getUri(path));
       return info.exists ? info.size : 0;
     },
+    getModificationTime: async (path) => getFile(path).lastModified ?? 0,
     getAvailableByteCount: async () => Paths.availableDiskSpace,
     list: async (path) => (directoryExists(path) ? readDirectoryAsync(getUri(path)) : []),
+    createDirectory: (path) =>
+      runWrite(() => new Directory(getUri(path)).create({ intermediates: true, idempotent: true })),
     readBytes: async (path) => getFile(path).bytes(),
     // On Android, `File.write` does not notice that a full disk took only a part of the bytes.
     async writeBytes(path, bytes) {
@@ -70,6 +73,11 @@ export function createFileStore(): FileStore {
       relocateFile('copy', getFile(sourcePath), getFile(destinationPath)),
     move: (sourcePath, destinationPath) =>
       relocateFile('move', getFile(sourcePath), getFile(destinationPath)),
+    openIncoming: async (uri) => openReader(new File(uri)),
+    async deleteIncoming(uri) {
+      const file = new File(uri);
+      if (file.exists) file.delete();
+    },
     moveIn: async (uri, destinationPath) =>
       relocateFile('move', new File(uri), getFile(destinationPath)),
     delete: (path) => deleteAsync(getUri(path), { idempotent: true }),

@@ -27,15 +27,23 @@ export interface FileStore {
   exists(path: string): Promise<boolean>;
   /** Returns the size of a file, the total size of a directory, or 0 if `path` does not exist. */
   getByteCount(path: string): Promise<number>;
+  /** Returns when the file was last written, in milliseconds since the Unix epoch, or 0 if unknown. */
+  getModificationTime(path: string): Promise<number>;
   getAvailableByteCount(): Promise<number>;
   /** Returns the entries' names, or none if `directoryPath` does not exist. The root is `''`. */
   list(directoryPath: string): Promise<string[]>;
+  /** Creates the directory with its parents, unless it exists. */
+  createDirectory(path: string): Promise<void>;
   readBytes(path: string): Promise<Uint8Array>;
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   openReader(path: string): Promise<FileReader>;
   openWriter(path: string): Promise<FileWriter>;
   copy(sourcePath: string, destinationPath: string): Promise<void>;
   move(sourcePath: string, destinationPath: string): Promise<void>;
+  /** Opens the temporary file at `uri`, from another service. It rejects if there is none. */
+  openIncoming(uri: string): Promise<FileReader>;
+  /** Deletes the temporary file at `uri`, from another service. A missing file is not an error. */
+  deleteIncoming(uri: string): Promise<void>;
   /** Moves the temporary file at `uri`, from another service, into the store. */
   moveIn(uri: string, destinationPath: string): Promise<void>;
   /** Deletes a file, or a directory with its contents. A missing `path` is not an error. */

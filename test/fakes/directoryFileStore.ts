@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import nodePath from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-import type { FileStore } from '@/lib/services/fileStore';
+import type { FileReader, FileStore } from '@/lib/services/fileStore';
 
 function measurePath(absolutePath: string): number {
   const stats = fs.statSync(absolutePath, { throwIfNoEntry: false });
@@ -10,6 +10,18 @@ function measurePath(absolutePath: string): number {
   return fs
     .readdirSync(absolutePath)
     .reduce((total, name) => total + measurePath(nodePath.join(absolutePath, name)), 0);
+}
+
+function openReader(absolutePath: string): FileReader {
+  const descriptor = fs.openSync(absolutePath, 'r');
+  return {
+    byteCount: fs.fstatSync(descriptor).size,
+    async read(offset, length) {
+      const bytes = new Uint8Array(length);
+      return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, offset));
+    },
+    close: async () => fs.closeSync(descriptor),
+  };
 }
 
 /** A `FileStore` in `rootDirectory`. Other services put their temporary files in `cacheDirectory`. */
@@ -24,6 +36,7 @@ export function createDirectoryFileStore(rootDirectory: string, cacheDirectory: 
     getUri: (path) => pathToFileURL(resolvePath(path)).href,
     exists: async (path) => fs.existsSync(resolvePath(path)),
     getByteCount: async (path) => measurePath(resolvePath(path)),
+    getModificationTime: async (path) => fs.statSync(resolvePath(path)).mtimeMs,
     async getAvailableByteCount() {
       const { bavail, bsize } = fs.statfsSync(nodePath.dirname(rootDirectory));
       return bavail * bsize;
@@ -32,19 +45,10 @@ export function createDirectoryFileStore(rootDirectory: string, cacheDirectory: 
       if (!fs.existsSync(resolvePath(directoryPath))) return [];
       return fs.readdirSync(resolvePath(directoryPath));
     },
+    createDirectory: async (path) => void fs.mkdirSync(resolvePath(path), { recursive: true }),
     readBytes: async (path) => new Uint8Array(fs.readFileSync(resolvePath(path))),
     writeBytes: async (path, bytes) => fs.writeFileSync(prepareOutputPath(path), bytes),
-    async openReader(path) {
-      const descriptor = fs.openSync(resolvePath(path), 'r');
-      return {
-        byteCount: fs.fstatSync(descriptor).size,
-        async read(offset, length) {
-          const bytes = new Uint8Array(length);
-          return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, offset));
-        },
-        close: async () => fs.closeSync(descriptor),
-      };
-    },
+    openReader: async (path) => openReader(resolvePath(path)),
     async openWriter(path) {
       const descriptor = fs.openSync(prepareOutputPath(path), 'w');
       return {
@@ -56,6 +60,8 @@ export function createDirectoryFileStore(rootDirectory: string, cacheDirectory: 
       fs.copyFileSync(resolvePath(sourcePath), prepareOutputPath(destinationPath)),
     move: async (sourcePath, destinationPath) =>
       fs.renameSync(resolvePath(sourcePath), prepareOutputPath(destinationPath)),
+    openIncoming: async (uri) => openReader(fileURLToPath(uri)),
+    deleteIncoming: async (uri) => fs.rmSync(fileURLToPath(uri), { force: true }),
     moveIn: async (uri, destinationPath) =>
       fs.renameSync(fileURLToPath(uri), prepareOutputPath(destinationPath)),
     delete: async (path) => fs.rmSync(resolvePath(path), { recursive: true, force: true }),
