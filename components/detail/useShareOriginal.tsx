@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -10,19 +10,21 @@ import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useShowToast } from '@/hooks/useShowToast';
 import type { LibraryDocument } from '@/lib/features/documents/document';
-import { CancellationError } from '@/lib/foundation/errors/cancellation';
+import { CancellationError, rejectOnAbort } from '@/lib/foundation/errors/cancellation';
+import type { ExportedFile } from '@/lib/features/sharing/exportedFile';
 import {
   exportImportedFile,
-  exportPagesAsPdf,
-  PageExportError,
-  type ExportedFile,
-} from '@/lib/features/sharing/exportDocument';
+  findShareableOriginal,
+} from '@/lib/features/sharing/exportImportedFile';
+import { exportPagesAsPdf, PageExportError } from '@/lib/features/sharing/exportPagesAsPdf';
 import { commonStrings } from '@/lib/i18n/common';
 import { sharingStrings as strings } from '@/lib/i18n/sharing';
+import { logError } from '@/lib/services/logger';
 
 type ShareState =
-  | { step: 'idle' | 'choosing' }
-  | { step: 'exporting'; exportedPageCount: number; abortController: AbortController };
+  | { step: 'idle' }
+  | { step: 'choosing'; originalPath: string }
+  | { step: 'exporting'; exportedPageCount: number };
 
 interface ShareOriginal {
   shareOriginal: () => void;
@@ -35,53 +37,61 @@ export function useShareOriginal(document: LibraryDocument): ShareOriginal {
   const showToast = useShowToast();
   const { runAction } = useAction();
   const [state, setState] = useState<ShareState>({ step: 'idle' });
-  const closeSheet = (): void => setState({ step: 'idle' });
+  const abortControllerRef = useRef<AbortController>(null);
 
-  // Closing the progress sheet or leaving the screen cancels the export.
-  const activeController = state.step === 'exporting' ? state.abortController : null;
-  useEffect(() => () => activeController?.abort(), [activeController]);
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
 
-  async function shareExport(exportFile: () => Promise<ExportedFile>): Promise<void> {
-    await runAction(async () => {
-      try {
-        const file = await exportFile().finally(closeSheet);
-        await runtime.shareSheet.shareFile(runtime.fileStore.getUri(file.path), file.mimeType);
-      } catch (error) {
-        if (error instanceof CancellationError) return;
-        if (!(error instanceof PageExportError)) throw error;
-        showToast({ message: strings.pageUnreadable(error.pageNumber), tone: 'error' });
-      }
-    });
+  function cancelShare(): void {
+    abortControllerRef.current?.abort();
+    setState({ step: 'idle' });
   }
 
-  function shareImportedFile(): void {
-    void shareExport(() => exportImportedFile(runtime, document));
+  /** A cancelled `exportFile` is not waited for, so that the next share can start at once. */
+  async function shareExport(
+    exportFile: (signal: AbortSignal) => Promise<ExportedFile>,
+  ): Promise<void> {
+    abortControllerRef.current = new AbortController();
+    const { signal } = abortControllerRef.current;
+    try {
+      const file = await rejectOnAbort(exportFile(signal), signal).finally(() =>
+        setState({ step: 'idle' }),
+      );
+      await runtime.shareSheet.shareFile(runtime.fileStore.getUri(file.path), file.mimeType);
+    } catch (error) {
+      if (error instanceof CancellationError) return;
+      if (!(error instanceof PageExportError)) throw error;
+      logError(runtime.logger, 'exportPagesAsPdf', error.cause);
+      showToast({ message: strings.pageUnreadable(error.pageNumber), tone: 'error' });
+    }
   }
 
-  function shareCurrentPages(): void {
-    void shareExport(() => {
-      const abortController = new AbortController();
-      setState({ step: 'exporting', exportedPageCount: 0, abortController });
-      return exportPagesAsPdf(runtime, document, {
-        signal: abortController.signal,
-        onProgress: (exportedPageCount) =>
-          setState((current) =>
-            current.step === 'exporting' ? { ...current, exportedPageCount } : current,
-          ),
-      });
-    });
+  function shareImportedFile(originalPath: string): Promise<void> {
+    return shareExport((signal) => exportImportedFile(runtime, document, originalPath, signal));
   }
 
-  function shareOriginal(): void {
-    if (document.originalPath === null) shareCurrentPages();
-    else if (document.isEdited) setState({ step: 'choosing' });
-    else shareImportedFile();
+  function shareCurrentPages(): Promise<void> {
+    setState({ step: 'exporting', exportedPageCount: 0 });
+    return shareExport((signal) =>
+      exportPagesAsPdf(runtime, document, {
+        signal,
+        onProgress(exportedPageCount) {
+          if (!signal.aborted) setState({ step: 'exporting', exportedPageCount });
+        },
+      }),
+    );
+  }
+
+  async function chooseExport(): Promise<void> {
+    const originalPath = await findShareableOriginal(runtime.fileStore, document);
+    if (originalPath === null) await shareCurrentPages();
+    else if (document.isEdited) setState({ step: 'choosing', originalPath });
+    else await shareImportedFile(originalPath);
   }
 
   const shareSheet = state.step !== 'idle' && (
     <Sheet
       title={state.step === 'exporting' ? strings.preparingPdf : strings.shareOriginal}
-      onClose={closeSheet}
+      onClose={cancelShare}
     >
       {state.step === 'exporting' ? (
         <ExportProgress
@@ -96,7 +106,7 @@ export function useShareOriginal(document: LibraryDocument): ShareOriginal {
             icon="file-pdf-box"
             color="primaryText"
             hasChevron
-            onPress={shareCurrentPages}
+            onPress={() => runAction(shareCurrentPages)}
           />
           <ActionRow
             label={strings.uneditedFile}
@@ -104,15 +114,15 @@ export function useShareOriginal(document: LibraryDocument): ShareOriginal {
             icon="file-restore-outline"
             color="warning"
             hasChevron
-            onPress={shareImportedFile}
+            onPress={() => runAction(() => shareImportedFile(state.originalPath))}
           />
         </RowGroup>
       )}
-      <Button label={commonStrings.cancel} variant="outlined" onPress={closeSheet} />
+      <Button label={commonStrings.cancel} variant="outlined" onPress={cancelShare} />
     </Sheet>
   );
 
-  return { shareOriginal, shareSheet };
+  return { shareOriginal: () => void runAction(chooseExport), shareSheet };
 }
 
 interface ExportProgressProps {

@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { getDocument } from '@/lib/features/documents/documentRows';
 import { registerCleanup } from '@/test/support/cleanups';
+import { encodeFakeImage } from '@/test/fakes/fakeFiles';
 import { pressControl } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
 import { renderDocument, selectTab } from '@/test/support/renderDocument';
@@ -180,7 +181,7 @@ describe('the Info tab', () => {
 describe('Share original', () => {
   const originalPath = 'sources/original.png';
 
-  beforeEach(() => services.fileStore.writeBytes(originalPath, Uint8Array.of(1)));
+  beforeEach(() => services.fileStore.writeBytes(originalPath, encodeFakeImage()));
 
   function waitForShare(fileName, mimeType) {
     return waitFor(() =>
@@ -237,6 +238,27 @@ describe('Share original', () => {
     );
     expect(await services.fileStore.getByteCount('temporary/exports')).toBe(0);
     expect(services.shareSheet.shareFile).not.toHaveBeenCalled();
+  });
+
+  it('starts again at once after Cancel', async () => {
+    await renderDocument(services);
+    jest
+      .spyOn(services.imageProcessor, 'transformImage')
+      .mockReturnValueOnce(new Promise(() => {}));
+    await pressControl('Share original');
+    await pressControl('Cancel');
+
+    await pressControl('Share original');
+
+    await waitForShare('/Lease.pdf', 'application/pdf');
+  });
+
+  it('shares the pages if the imported file is missing', async () => {
+    await renderDocument(services, { originalPath: 'sources/missing.pdf' });
+
+    await pressControl('Share original');
+
+    await waitForShare('/Lease.pdf', 'application/pdf');
   });
 
   it('names the page that cannot be read', async () => {

@@ -16,19 +16,35 @@ const EXIF_SIGNATURE = 0x45786966;
 const LITTLE_ENDIAN_SIGNATURE = 0x4949;
 const ORIENTATION_TAG = 0x0112;
 const UPRIGHT_ORIENTATION = 1;
+const EXIF_ENTRY_BYTE_COUNT = 12;
 
-/** `tiffOffset` is the start of the EXIF segment's TIFF structure, whose entries have 12 bytes. */
-function readOrientation(view: DataView, tiffOffset: number): number {
-  const isLittleEndian = view.getUint16(tiffOffset) === LITTLE_ENDIAN_SIGNATURE;
-  const directoryOffset = tiffOffset + view.getUint32(tiffOffset + 4, isLittleEndian);
-  const entryCount = view.getUint16(directoryOffset, isLittleEndian);
+/**
+ * Returns the first 16 bits of the value of `tag` in the first directory of `tiffView`, the TIFF
+ * structure of an EXIF segment. Returns null if the tag is absent or the structure is cut off.
+ */
+export function findExifValue(tiffView: DataView, tag: number): number | null {
+  if (tiffView.byteLength < 8) return null;
+  const isLittleEndian = tiffView.getUint16(0) === LITTLE_ENDIAN_SIGNATURE;
+  const firstEntryOffset = tiffView.getUint32(4, isLittleEndian) + 2;
+  if (firstEntryOffset > tiffView.byteLength) return null;
+  const entryCount = tiffView.getUint16(firstEntryOffset - 2, isLittleEndian);
   for (let entryIndex = 0; entryIndex < entryCount; entryIndex++) {
-    const entryOffset = directoryOffset + 2 + 12 * entryIndex;
-    if (view.getUint16(entryOffset, isLittleEndian) === ORIENTATION_TAG) {
-      return view.getUint16(entryOffset + 8, isLittleEndian);
+    const entryOffset = firstEntryOffset + EXIF_ENTRY_BYTE_COUNT * entryIndex;
+    if (entryOffset + EXIF_ENTRY_BYTE_COUNT > tiffView.byteLength) return null;
+    if (tiffView.getUint16(entryOffset, isLittleEndian) === tag) {
+      return tiffView.getUint16(entryOffset + 8, isLittleEndian);
     }
   }
-  return UPRIGHT_ORIENTATION;
+  return null;
+}
+
+function readOrientation(bytes: Uint8Array, tiffOffset: number): number {
+  const tiffView = new DataView(
+    bytes.buffer,
+    bytes.byteOffset + tiffOffset,
+    bytes.length - tiffOffset,
+  );
+  return findExifValue(tiffView, ORIENTATION_TAG) ?? UPRIGHT_ORIENTATION;
 }
 
 /** Throws `RangeError` if `bytes` does not hold a JPEG up to its frame header. */
@@ -42,7 +58,7 @@ export function readJpegHeader(bytes: Uint8Array): JpegHeader {
   while (!START_OF_FRAME_MARKERS.includes(view.getUint16(offset))) {
     const isExif =
       view.getUint16(offset) === METADATA_MARKER && view.getUint32(offset + 4) === EXIF_SIGNATURE;
-    if (isExif) isStoredUpright &&= readOrientation(view, offset + 10) === UPRIGHT_ORIENTATION;
+    if (isExif) isStoredUpright &&= readOrientation(bytes, offset + 10) === UPRIGHT_ORIENTATION;
     offset += 2 + view.getUint16(offset + 2);
   }
   return {

@@ -9,3 +9,14 @@ export class CancellationError extends Error {
 export function throwIfCancelled(signal: AbortSignal): void {
   if (signal.aborted) throw new CancellationError();
 }
+
+/** Settles as `operation` does, or rejects with `CancellationError` as soon as `signal` aborts. */
+export function rejectOnAbort<Result>(
+  operation: Promise<Result>,
+  signal: AbortSignal,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new CancellationError()));
+    operation.then(resolve, reject);
+  });
+}

@@ -6,7 +6,7 @@ import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { saveDraft } from '@/lib/features/drafts/saveDraft';
 import { ensureVariant } from '@/lib/features/pages/pageFiles';
 import { listPageImages } from '@/lib/features/pages/pageRows';
-import { exportImportedFile } from '@/lib/features/sharing/exportDocument';
+import { exportImportedFile } from '@/lib/features/sharing/exportImportedFile';
 import { sweepStorage } from '@/lib/features/storage/sweepStorage';
 import { createDirectoryFileStore } from '@/test/fakes/directoryFileStore';
 import { seedPdfDraft } from '@/test/support/drafts';
@@ -39,7 +39,12 @@ it("renders a document's page", async () => {
 it("shares a document's original", async () => {
   const document = await getDocument(dependencies.database, documentId);
 
-  const file = await exportImportedFile(dependencies, document);
+  const file = await exportImportedFile(
+    dependencies,
+    document,
+    document.originalPath,
+    new AbortController().signal,
+  );
 
   expect(await dependencies.fileStore.exists(file.path)).toBe(true);
 });
