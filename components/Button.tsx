@@ -20,6 +20,8 @@ const VARIANT_COLORS = {
   tinted: { fill: 'primaryTint', content: 'primaryText' },
   outlined: { border: 'border', content: 'text' },
   danger: { fill: 'dangerFill', content: 'onFill' },
+  dangerOutlined: { border: 'border', content: 'danger' },
+  dangerPlain: { content: 'danger' },
   plain: { content: 'primaryText' },
 } satisfies Record<string, ButtonColors>;
 
@@ -33,6 +35,8 @@ interface ButtonProps {
   isCompact?: boolean;
   isDisabled?: boolean;
   isPending?: boolean;
+  /** See `Touchable`. It is the default for the danger variants. */
+  waitsForSheet?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -45,6 +49,7 @@ export function Button({
   isCompact = false,
   isDisabled = false,
   isPending = false,
+  waitsForSheet = variant.startsWith('danger'),
   style,
 }: ButtonProps): ReactNode {
   const palette = usePalette();
@@ -58,6 +63,7 @@ export function Button({
       label={accessibilityLabel}
       onPress={onPress}
       disabled={isDisabled || isPending}
+      waitsForSheet={waitsForSheet}
       aria-busy={isPending}
       style={[
         styles.button,

@@ -23,7 +23,7 @@ interface ConfirmationSheetProps {
   children?: ReactNode;
 }
 
-/** Asks before an action that cannot be undone. */
+/** Asks before a destructive action. A double tap on its opener neither confirms nor cancels. */
 export function ConfirmationSheet({
   title,
   message,
@@ -49,7 +49,13 @@ export function ConfirmationSheet({
       </View>
       <Button label={confirmLabel} variant="danger" isPending={isPending} onPress={onConfirm} />
       {children}
-      <Button label={cancelLabel} variant="outlined" isDisabled={isPending} onPress={onCancel} />
+      <Button
+        label={cancelLabel}
+        variant="outlined"
+        isDisabled={isPending}
+        waitsForSheet
+        onPress={onCancel}
+      />
     </Sheet>
   );
 }

@@ -65,7 +65,12 @@ export function ActionRow({
   // Large text leaves no room beside the label.
   const isValueBelow = useIsLargeText() && value !== undefined;
   return (
-    <Touchable label={label} accessibilityHint={rowProps.description} onPress={onPress}>
+    <Touchable
+      label={label}
+      accessibilityHint={rowProps.description}
+      waitsForSheet={rowProps.isDestructive}
+      onPress={onPress}
+    >
       <Row
         {...rowProps}
         description={isValueBelow ? value : rowProps.description}

@@ -1,12 +1,18 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useId, type ReactNode } from 'react';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useId, useState, type ReactNode } from 'react';
+import {
+  Keyboard,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   FadeIn,
   FadeOut,
-  SlideInDown,
   SlideOutDown,
   useAnimatedStyle,
   useSharedValue,
@@ -15,6 +21,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { SheetAppearingContext } from '@/context/SheetAppearingContext';
 import { SheetContext } from '@/context/SheetContext';
 import { usePalette } from '@/hooks/usePalette';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
@@ -24,6 +31,8 @@ import { GUTTER, RADIUS } from '@/lib/theme/metrics';
 import { AppText } from './AppText';
 
 const ANIMATION_DURATION_MS = 220;
+// Longer than the interval of a double tap. It also applies when Reduce Motion skips the animation.
+const APPEARING_DURATION_MS = 500;
 const DISMISS_DRAG_DISTANCE = 60;
 
 interface SheetProps {
@@ -43,17 +52,20 @@ export function Sheet(props: SheetProps): ReactNode {
   const sheetId = useId();
   const { registerSheet, openSheetIds } = useRequiredContext(SheetContext, 'SheetContext');
   const { onClose } = props;
+  const isCovered = openSheetIds.slice(0, -1).includes(sheetId);
 
   useEffect(() => {
     Keyboard.dismiss();
     return registerSheet(sheetId);
   }, [registerSheet, sheetId]);
 
-  useEffect(() => subscribeToBackButton(onClose), [onClose]);
+  useEffect(() => {
+    if (!isCovered) return subscribeToBackButton(onClose);
+  }, [isCovered, onClose]);
 
   return (
     <Portal>
-      <SheetPanel {...props} isCovered={openSheetIds.slice(0, -1).includes(sheetId)} />
+      <SheetPanel {...props} isCovered={isCovered} />
     </Portal>
   );
 }
@@ -72,14 +84,23 @@ function SheetPanel({
 }: SheetPanelProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const dragOffset = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const [isAppearing, setIsAppearing] = useState(true);
+  const offset = useSharedValue(useWindowDimensions().height);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const dragGesture = Gesture.Pan()
-    .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
+    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
       if (translationY > DISMISS_DRAG_DISTANCE) scheduleOnRN(onClose);
-      dragOffset.set(withTiming(0));
+      offset.set(withTiming(0));
     });
+
+  useEffect(() => {
+    // An `entering` animation ends at the frame measured on insertion, even if the keyboard has
+    // moved the sheet since.
+    offset.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
+    const timer = setTimeout(() => setIsAppearing(false), APPEARING_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [offset]);
 
   return (
     <KeyboardAvoidingView
@@ -93,10 +114,14 @@ function SheetPanel({
         exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
         style={[StyleSheet.absoluteFill, { backgroundColor: palette.backdrop }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => !isAppearing && onClose()}
+          style={StyleSheet.absoluteFill}
+        />
       </Animated.View>
       <Animated.View
-        entering={SlideInDown.duration(ANIMATION_DURATION_MS)}
         exiting={SlideOutDown.duration(ANIMATION_DURATION_MS)}
         style={[styles.shrink, { marginTop: insets.top + GUTTER }]}
       >
@@ -108,7 +133,7 @@ function SheetPanel({
           style={[
             styles.panel,
             { backgroundColor: palette.background, paddingBottom: insets.bottom },
-            dragStyle,
+            offsetStyle,
           ]}
         >
           <GestureDetector gesture={dragGesture}>
@@ -126,7 +151,7 @@ function SheetPanel({
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}
           >
-            {children}
+            <SheetAppearingContext value={isAppearing}>{children}</SheetAppearingContext>
           </ScrollView>
         </Animated.View>
       </Animated.View>

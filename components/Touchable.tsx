@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,11 +7,14 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { SheetAppearingContext } from '@/context/SheetAppearingContext';
 import { MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-label'> {
   /** The accessible name. It should contain the control's visible text. */
   label: string;
+  /** Ignores taps while the enclosing sheet is appearing, without looking disabled. */
+  waitsForSheet?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -19,13 +22,17 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-lab
 export function Touchable({
   label,
   role = 'button',
+  disabled,
+  waitsForSheet = false,
   style,
   ...pressableProps
 }: TouchableProps): ReactNode {
+  const isSheetAppearing = useContext(SheetAppearingContext);
   return (
     <Pressable
       aria-label={label}
       role={role}
+      disabled={(waitsForSheet && isSheetAppearing) || disabled}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...pressableProps}
     />

@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useState, type ReactNode } from 'react';
+import { useController, useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button } from '@/components/Button';
+import { ConfirmationSheet } from '@/components/ConfirmationSheet';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
 import { useAction } from '@/hooks/useAction';
@@ -28,23 +29,52 @@ interface CategoryNameSheetProps {
 }
 
 export function CategoryNameSheet(props: CategoryNameSheetProps): ReactNode {
-  const isNew = props.currentName === undefined;
+  const { currentName, onClose } = props;
+  const initialName = currentName ?? '';
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { name: initialName } });
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+
+  function requestClose(): void {
+    if (form.getValues('name').trim() === initialName) onClose();
+    else setIsConfirmingClose(true);
+  }
+
   return (
-    <Sheet
-      title={isNew ? categoryStrings.newCategory : categoryStrings.rename}
-      onClose={props.onClose}
-    >
-      <CategoryNameForm {...props} />
-    </Sheet>
+    <>
+      <Sheet
+        title={currentName === undefined ? categoryStrings.newCategory : categoryStrings.rename}
+        onClose={requestClose}
+      >
+        <CategoryNameForm {...props} form={form} onCancel={requestClose} />
+      </Sheet>
+      {isConfirmingClose && (
+        <ConfirmationSheet
+          title={commonStrings.discardChangesTitle}
+          message={categoryStrings.discardNameMessage}
+          icon="pencil-outline"
+          confirmLabel={commonStrings.discard}
+          cancelLabel={commonStrings.keepEditing}
+          onConfirm={onClose}
+          onCancel={() => setIsConfirmingClose(false)}
+        />
+      )}
+    </>
   );
 }
 
-function CategoryNameForm({ currentName, onSubmit, onClose }: CategoryNameSheetProps): ReactNode {
+interface CategoryNameFormProps extends CategoryNameSheetProps {
+  form: UseFormReturn<z.infer<typeof formSchema>>;
+  onCancel: () => void;
+}
+
+function CategoryNameForm({
+  form: { control, handleSubmit, setError },
+  currentName,
+  onSubmit,
+  onCancel,
+  onClose,
+}: CategoryNameFormProps): ReactNode {
   const { runAction, isPending } = useAction();
-  const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { name: currentName ?? '' },
-  });
   const {
     field: { value, onChange },
     fieldState,
@@ -81,7 +111,7 @@ function CategoryNameForm({ currentName, onSubmit, onClose }: CategoryNameSheetP
         isPending={isPending}
         onPress={() => submitName()}
       />
-      <Button label={commonStrings.cancel} variant="outlined" onPress={onClose} />
+      <Button label={commonStrings.cancel} variant="outlined" onPress={onCancel} />
     </>
   );
 }

@@ -12,6 +12,7 @@ export const categoryStrings = {
   namePlaceholder: 'Receipts, Travel…',
   nameRequired: 'Enter a name. It can’t be only spaces.',
   nameTaken: (name: string) => `“${name}” is already there. Choose another name.`,
+  discardNameMessage: 'The name that you typed hasn’t been saved.',
   deleteTitle: (name: string) => `Delete “${name}”?`,
   deleteMessage: (documentCount: number) => {
     if (documentCount === 0) return 'It has no documents.';

@@ -51,6 +51,38 @@ it('lists a category under its new name', async () => {
   expect(await screen.findByRole('button', { name: 'Rename Holidays' })).toBeOnTheScreen();
 });
 
+describe('closing the name sheet', () => {
+  beforeEach(async () => {
+    await createCategory(services, 'Travel');
+    renderApp(services, '/categories');
+    await pressControl('Rename Travel');
+  });
+
+  it('needs no confirmation while the name is unchanged', async () => {
+    await pressControl('Cancel');
+
+    expect(screen.queryByLabelText('Name', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('keeps a changed name on Keep editing', async () => {
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Holidays');
+    await pressControl('Cancel');
+
+    await pressControl('Keep editing');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Holidays');
+  });
+
+  it('drops a changed name on Discard', async () => {
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Holidays');
+    await pressControl('Cancel');
+
+    await pressControl('Discard');
+
+    expect(await screen.findByRole('button', { name: 'Rename Travel' })).toBeOnTheScreen();
+  });
+});
+
 it('says where the documents go before it deletes a category', async () => {
   const { id: categoryId } = await createCategory(services, 'Events');
   await seedDocument(services, { categoryId });

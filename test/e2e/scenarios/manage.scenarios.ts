@@ -12,6 +12,8 @@ test('categories', async ({ app, inspect }) => {
   await app.tap('Save');
   await inspect('categories-name-taken', 'is already there');
   await app.tap('Cancel');
+  await inspect('categories-discard-sheet', 'Discard your changes?');
+  await app.tap('Discard');
   await app.tap(`Delete ${LONG_CATEGORY_NAME}`);
   await inspect('categories-delete-sheet', 'moves to Uncategorized');
 });

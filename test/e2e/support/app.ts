@@ -37,7 +37,7 @@ export class App {
 
   /** Taps the open sheet's button, where the screen behind it has one of the same name. */
   tapInSheet(name: string) {
-    return this.page.getByRole('dialog').getByRole('button', { name }).click();
+    return this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
   }
 
   /** From the Library or Scan: imports `files`, and leaves the app on Page Review. */
@@ -62,7 +62,9 @@ export class App {
   }
 
   /** From a screen that has the menu button. */
-  async openFromDrawer(screenName: 'Library' | 'Watch Items' | 'Categories' | 'Settings') {
+  async openFromDrawer(
+    screenName: 'Library' | 'Watch Items' | 'Categories' | 'Recently Deleted' | 'Settings',
+  ) {
     await this.tap('Open menu');
     await this.tap(screenName);
   }
