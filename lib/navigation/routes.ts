@@ -10,6 +10,8 @@ export type DetailParameters = {
   codeId?: string;
   /** The Library's query. Its matches are marked in the text and on the page image. */
   query?: string;
+  /** Set for a result from Similar matches, so that the similar words are marked too. */
+  match?: 'similar';
 };
 
 /** The paths of the files in `app/`. */

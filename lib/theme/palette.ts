@@ -25,6 +25,8 @@ const lightPalette = {
   // Pages and codes keep these in both themes.
   paper: '#FFFFFF',
   ink: '#000000',
+  pageMarkBorder: '#CA8A04',
+  pageMarkFill: '#FACC1559',
 };
 
 export type Palette = typeof lightPalette;
