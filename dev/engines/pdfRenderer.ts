@@ -1,11 +1,11 @@
 import type * as Pdfjs from 'pdfjs-dist';
-import type { TextItem } from 'pdfjs-dist/types/src/display/api';
 
 import type { OpenPdf, PdfRenderer } from '@/lib/services/pdfRenderer';
 
 import { readBlob } from './blobs';
 import { encodeJpeg } from './imageProcessor';
 import { importEngine, loadOnce } from './loadOnce';
+import { readPageContent } from './pdfPageContent';
 
 const RESOURCE_URLS = {
   cMapUrl: '/engines/pdfjs/cmaps/',
@@ -19,13 +19,6 @@ const getEngine = loadOnce(async () => {
   pdfjs.GlobalWorkerOptions.workerSrc = '/engines/pdfjs/pdf.worker.min.mjs';
   return { pdfjs, worker: new pdfjs.PDFWorker() };
 });
-
-/** pdf.js sets no `hasEOL` where small text starts just below a large heading. */
-function endsLine(item: TextItem, nextItem: TextItem | undefined): boolean {
-  const [, skew, , , x, y] = item.transform;
-  const [, , , , nextX, nextY] = nextItem?.transform ?? item.transform;
-  return item.hasEOL || (skew === 0 && nextX < x && nextY < y);
-}
 
 function wrapDocument(pdf: Pdfjs.PDFDocumentProxy): OpenPdf {
   return {
@@ -50,13 +43,7 @@ function wrapDocument(pdf: Pdfjs.PDFDocumentProxy): OpenPdf {
       return uri;
     },
 
-    async getPageText(pageIndex) {
-      const { items } = await (await pdf.getPage(pageIndex + 1)).getTextContent();
-      const textItems = items.filter((item) => 'str' in item);
-      return textItems
-        .map((item, index) => (endsLine(item, textItems[index + 1]) ? `${item.str}\n` : item.str))
-        .join('');
-    },
+    getPageContent: async (pageIndex) => readPageContent(await pdf.getPage(pageIndex + 1)),
 
     close: () => pdf.destroy(),
   };

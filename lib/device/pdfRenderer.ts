@@ -10,9 +10,7 @@ export function createPdfRenderer(nativeModule: PdfRendererModule): PdfRenderer 
       getPageSize: (pageIndex) => nativeModule.getPageSize(uri, pageIndex),
       renderPage: (pageIndex, { width, height }, jpegQuality) =>
         runWrite(() => nativeModule.renderPage(uri, pageIndex, width, height, jpegQuality)),
-      // Android separates lines with CR LF.
-      getPageText: async (pageIndex) =>
-        (await nativeModule.getPageText(uri, pageIndex)).replace(/\r\n?/g, '\n'),
+      getPageContent: (pageIndex) => nativeModule.getPageContent(uri, pageIndex),
       // The module holds nothing open between calls.
       close: () => Promise.resolve(),
     };

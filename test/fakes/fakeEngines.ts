@@ -11,6 +11,17 @@ function readContent(uri: string) {
   return decodeFakeFile(fs.readFileSync(fileURLToPath(uri)));
 }
 
+/** Sets the embedded text from the top of the page, in rows of 3% of its height or less. */
+function layOutPdfPage({ embeddedText = '', links = [] }) {
+  const texts = embeddedText.split('\n');
+  const rowHeight = Math.min(0.03, 1 / texts.length);
+  const lines = texts.map((text, index) => ({
+    text,
+    bounds: { x: 0.01, y: index * rowHeight, width: 0.8, height: rowHeight * 0.7 },
+  }));
+  return { lines, links };
+}
+
 /** Engines for the files of `fakeFiles.ts`. `writeCacheFile` returns the new file's URI. */
 export function createFakeEngines(writeCacheFile: (bytes: Uint8Array) => string): Engines {
   return {
@@ -43,7 +54,7 @@ export function createFakeEngines(writeCacheFile: (bytes: Uint8Array) => string)
             }),
             renderPage: async (pageIndex, pixelSize) =>
               writeCacheFile(encodeFakeImage({ ...pages[pageIndex], ...pixelSize })),
-            getPageText: async (pageIndex) => pages[pageIndex].embeddedText ?? '',
+            getPageContent: async (pageIndex) => layOutPdfPage(pages[pageIndex]),
             close: async () => {},
           },
         };

@@ -1,4 +1,5 @@
 import type { CodeFormat } from '@/lib/services/codeDetector';
+import type { PdfPageContent } from '@/lib/services/pdfRenderer';
 
 /**
  * Fake images and PDFs have a real file header followed by JSON that describes their content. The
@@ -12,7 +13,7 @@ export interface FakeImage {
 }
 
 export interface FakePdf {
-  pages: (FakeImage & { embeddedText?: string })[];
+  pages: (FakeImage & { embeddedText?: string; links?: PdfPageContent['links'] })[];
   isLocked?: boolean;
 }
 

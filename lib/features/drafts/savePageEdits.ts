@@ -4,8 +4,7 @@ import type { LibraryDocument } from '@/lib/features/documents/document';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import type { PageImage } from '@/lib/features/pages/page';
 import { getEditKey } from '@/lib/features/pages/pageGeometry';
-import { listPageImages, serializeCrop } from '@/lib/features/pages/pageRows';
-import { indexPage } from '@/lib/features/search/searchIndex';
+import { listPageImages } from '@/lib/features/pages/pageRows';
 
 import {
   appendUnseenPages,
@@ -16,6 +15,7 @@ import {
 } from './draft';
 import { commitAndCleanUp, deleteStaleVariants } from './draftCleanup';
 import { deleteDraftRows } from './draftRows';
+import { editSavedPage } from './editSavedPage';
 import { assertSavable, insertDraftPage } from './savedPages';
 import type { SaveDependencies } from './saveDraft';
 
@@ -24,17 +24,6 @@ export class DocumentDeletedError extends Error {
     super(`Document ${documentId} does not exist`);
     this.name = 'DocumentDeletedError';
   }
-}
-
-/** The page's codes stay, so that recognition keeps the id of each code that it finds again. */
-async function updatePageImage(transaction: Transaction, page: PageImage): Promise<void> {
-  await transaction.run(
-    `UPDATE pages SET rotation = ?, crop_json = ?, code_scan_status = 'pending',
-       ocr_status = 'pending', ocr_language = NULL, ocr_text = ''
-     WHERE id = ?`,
-    [page.rotation, serializeCrop(page.crop), page.id],
-  );
-  await indexPage(transaction, page.id);
 }
 
 /** Updates only what the draft changed, which keeps the results that recognition stored since. */
@@ -52,7 +41,7 @@ async function writePages(
       await insertDraftPage(transaction, page, documentId, orderIndex);
       continue;
     }
-    if (getEditKey(page) !== getEditKey(savedPage)) await updatePageImage(transaction, page);
+    if (getEditKey(page) !== getEditKey(savedPage)) await editSavedPage(transaction, page);
     if (savedPage !== savedPages[orderIndex]) {
       await transaction.run('UPDATE pages SET order_index = ? WHERE id = ?', [orderIndex, page.id]);
     }

@@ -1,6 +1,7 @@
 import type { Transaction } from '@/lib/database/database';
 import { insertPage } from '@/lib/features/pages/pageRows';
 import { EMPTY_TEXT_FIELDS } from '@/lib/features/pages/pageTextFields';
+import { cropTextLayer } from '@/lib/features/pages/textLayer';
 import { indexPage } from '@/lib/features/search/searchIndex';
 
 import { listPendingFiles, type Draft, type DraftPage } from './draft';
@@ -21,6 +22,7 @@ export async function insertDraftPage(
   documentId: string,
   orderIndex: number,
 ): Promise<void> {
+  const textLayer = await getTextLayer(transaction, image.id);
   await insertPage(transaction, {
     ...image,
     documentId,
@@ -28,7 +30,7 @@ export async function insertDraftPage(
     codeScanStatus: 'pending',
     ocrStatus: 'pending',
     ...EMPTY_TEXT_FIELDS,
-    ...(await getTextLayer(transaction, image.id)),
+    ...(textLayer && cropTextLayer(textLayer, image)),
   });
   await indexPage(transaction, image.id);
 }

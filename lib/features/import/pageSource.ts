@@ -1,8 +1,10 @@
 import type { DraftFile } from '@/lib/features/drafts/draft';
 import { limitLongSide, limitPixelCount, scaleSize } from '@/lib/features/pages/pageGeometry';
 import type { TextLayer } from '@/lib/features/pages/pageTextFields';
+import { createTextLayer } from '@/lib/features/pages/textLayer';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { Size } from '@/lib/services/geometry';
+import { logError } from '@/lib/services/logger';
 
 import { FileRefusedError } from './refusal';
 
@@ -21,12 +23,16 @@ export interface PageSource {
   close(): Promise<void>;
 }
 
-export type PageSourceDependencies = Dependencies<'fileStore' | 'imageProcessor' | 'pdfRenderer'>;
+export type PageSourceDependencies = Dependencies<
+  'fileStore' | 'imageProcessor' | 'logger' | 'pdfRenderer'
+>;
 
 const POINTS_PER_INCH = 72;
 const MAX_SHORT_PDF_PAGE_COUNT = 10;
 const SHORT_PDF_DPI = 300;
 const LONG_PDF_DPI = 200;
+// A scanner can store a whole sheet on a page of one inch. A smaller page is rendered as this size.
+const MIN_LONG_SIDE_POINTS = 480;
 const MAX_RENDERED_PIXEL_COUNT = 9e6;
 // Below the 16,384 px at which bitmaps and GPU textures fail, for a page like a long till roll.
 const MAX_RENDERED_LONG_SIDE = 16_000;
@@ -34,11 +40,16 @@ const RENDERED_JPEG_QUALITY = 0.9;
 
 function getRenderedSize(pointSize: Size, pageCount: number): Size {
   const dpi = pageCount <= MAX_SHORT_PDF_PAGE_COUNT ? SHORT_PDF_DPI : LONG_PDF_DPI;
-  const size = scaleSize(pointSize, dpi / POINTS_PER_INCH);
+  const longSide = Math.max(pointSize.width, pointSize.height);
+  const enlargement = Math.max(1, MIN_LONG_SIDE_POINTS / longSide);
+  const size = scaleSize(pointSize, (enlargement * dpi) / POINTS_PER_INCH);
   return limitLongSide(limitPixelCount(size, MAX_RENDERED_PIXEL_COUNT), MAX_RENDERED_LONG_SIDE);
 }
 
-async function openPdf({ pdfRenderer }: PageSourceDependencies, uri: string): Promise<PageSource> {
+async function openPdf(
+  { logger, pdfRenderer }: PageSourceDependencies,
+  uri: string,
+): Promise<PageSource> {
   const result = await pdfRenderer.openPdf(uri);
   if (result.status === 'locked') throw new FileRefusedError('password');
   if (result.status === 'unreadable') throw new FileRefusedError('damaged');
@@ -48,12 +59,12 @@ async function openPdf({ pdfRenderer }: PageSourceDependencies, uri: string): Pr
     pageCount: pdf.pageCount,
     async readPage(pageIndex) {
       const size = getRenderedSize(await pdf.getPageSize(pageIndex), pdf.pageCount);
-      // A page whose text layer cannot be read still imports, and goes through OCR.
-      const text = await pdf.getPageText(pageIndex).catch(() => '');
       const renderedUri = await pdf.renderPage(pageIndex, size, RENDERED_JPEG_QUALITY);
-      // SQLite drivers truncate text at NUL. U+FFFD also counts as garbage when the text is judged.
-      const embeddedText = text.replaceAll('\0', '\uFFFD');
-      const textLayer = { embeddedText, embeddedBounds: null, linkAnnotations: [] };
+      // A page whose text layer cannot be read still imports, and goes through OCR.
+      const textLayer = await pdf.getPageContent(pageIndex).then(createTextLayer, (error) => {
+        logError(logger, 'getPageContent', error);
+        return null;
+      });
       return { size, renderedUri, textLayer };
     },
     close: () => pdf.close(),

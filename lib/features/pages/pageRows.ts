@@ -45,10 +45,6 @@ function parsePage({ linesJson, embeddedBoundsJson, linkAnnotationsJson, ...row 
   };
 }
 
-export function serializeCrop(crop: Rectangle | null): string | null {
-  return crop && JSON.stringify(crop);
-}
-
 export async function getPage(reader: SqlReader, pageId: string): Promise<Page | null> {
   const [row] = await reader.query<PageRow>(`SELECT ${PAGE_COLUMNS} FROM pages WHERE id = ?`, [
     pageId,
@@ -91,7 +87,7 @@ function serializePage(page: Page): ColumnValues {
     source_width: page.sourceWidth,
     source_height: page.sourceHeight,
     rotation: page.rotation,
-    crop_json: serializeCrop(page.crop),
+    crop_json: page.crop && JSON.stringify(page.crop),
     code_scan_status: page.codeScanStatus,
     ocr_status: page.ocrStatus,
     ocr_language: page.ocrLanguage,

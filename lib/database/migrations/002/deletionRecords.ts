@@ -83,6 +83,13 @@ export function addDeletionRecords(transaction: Transaction): Promise<void> {
       ${REQUEST_ERASURE}
     END;
 
+    -- A page that is saved with a crop leaves the rest of its text layer in the draft's row.
+    CREATE TRIGGER record_cropped_draft_page AFTER DELETE ON draft_pages
+    WHEN old.text_layer_json IS NOT NULL
+      AND EXISTS (SELECT 1 FROM pages WHERE id = old.id AND crop_json IS NOT NULL) BEGIN
+      ${REQUEST_ERASURE}
+    END;
+
     CREATE TRIGGER record_removed_draft_info AFTER UPDATE OF info_json ON drafts
     WHEN instr(coalesce(new.info_json ->> '$.notes', ''), old.info_json ->> '$.notes') = 0 BEGIN
       ${REQUEST_ERASURE}

@@ -1,0 +1,104 @@
+import type * as Pdfjs from 'pdfjs-dist';
+import type { TextItem } from 'pdfjs-dist/types/src/display/api';
+
+import type { Point, Rectangle } from '@/lib/services/geometry';
+import type { PdfPageContent } from '@/lib/services/pdfRenderer';
+
+// All in font sizes.
+const ASCENT = 0.85;
+const DESCENT = 0.25;
+const MAX_BASELINE_OFFSET = 0.6;
+const MAX_WORD_GAP = 2;
+const MAX_BACKWARD_STEP = 1.5;
+
+/** A text item's position in PDF coordinates. `direction` is the unit vector of its baseline. */
+interface Run {
+  text: string;
+  start: Point;
+  direction: Point;
+  length: number;
+  fontSize: number;
+}
+
+interface Annotation {
+  url?: string;
+  rect: [number, number, number, number];
+}
+
+function createRun({ str, transform, width, height, dir }: TextItem): Run {
+  const [a = 1, b = 0, , , x = 0, y = 0] = transform as number[];
+  const scale = Math.hypot(a, b);
+  const direction = { x: a / scale, y: b / scale };
+  if (dir !== 'ttb')
+    return { text: str, start: { x, y }, direction, length: width, fontSize: height };
+  const downward = { x: direction.y, y: -direction.x };
+  return { text: str, start: { x, y }, direction: downward, length: height, fontSize: width };
+}
+
+/** pdf.js sets no `hasEOL` after some lines, nor between the cells of a table. */
+function continuesRun(previousRun: Run, run: Run): boolean {
+  const { start, direction, length } = previousRun;
+  const x = run.start.x - start.x;
+  const y = run.start.y - start.y;
+  const startOffset = x * direction.x + y * direction.y;
+  const fontSize = Math.max(previousRun.fontSize, run.fontSize);
+  return (
+    Math.abs(y * direction.x - x * direction.y) <= MAX_BASELINE_OFFSET * fontSize &&
+    startOffset - length <= MAX_WORD_GAP * fontSize &&
+    // Right-to-left text and separate accents step backward.
+    startOffset + run.length >= -MAX_BACKWARD_STEP * fontSize
+  );
+}
+
+function groupIntoLines(items: readonly TextItem[]): Run[][] {
+  const lines: Run[][] = [];
+  for (const item of items) {
+    const previousRun = lines.at(-1)?.at(-1);
+    if (item.str.trim() === '') {
+      if (previousRun) previousRun.text += item.str;
+      continue;
+    }
+    const run = createRun(item);
+    if (previousRun && continuesRun(previousRun, run)) lines.at(-1)?.push(run);
+    else lines.push([run]);
+  }
+  return lines;
+}
+
+function listCorners({ start, direction, length, fontSize }: Run): Point[] {
+  return [0, length].flatMap((along) =>
+    [-DESCENT * fontSize, ASCENT * fontSize].map((up) => ({
+      x: start.x + along * direction.x - up * direction.y,
+      y: start.y + along * direction.y + up * direction.x,
+    })),
+  );
+}
+
+/** Returns the bounds of `pdfPoints` in fractions of the rendered page. */
+function getBounds(viewport: Pdfjs.PageViewport, pdfPoints: readonly Point[]): Rectangle {
+  const points = pdfPoints.map(({ x, y }) => viewport.convertToViewportPoint(x, y) as number[]);
+  const xs = points.map(([x = 0]) => x / viewport.width);
+  const ys = points.map(([, y = 0]) => y / viewport.height);
+  const x = Math.min(...xs);
+  const y = Math.min(...ys);
+  return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
+}
+
+export async function readPageContent(page: Pdfjs.PDFPageProxy): Promise<PdfPageContent> {
+  const viewport = page.getViewport({ scale: 1 });
+  const { items } = await page.getTextContent();
+  const annotations = (await page.getAnnotations()) as Annotation[];
+  return {
+    lines: groupIntoLines(items.filter((item) => 'str' in item)).map((runs) => ({
+      text: runs.map((run) => run.text).join(''),
+      bounds: getBounds(viewport, runs.flatMap(listCorners)),
+    })),
+    links: annotations.flatMap(({ url, rect: [left, bottom, right, top] }) => {
+      const corners = [
+        { x: left, y: bottom },
+        { x: right, y: top },
+      ];
+      return url ? [{ url, bounds: getBounds(viewport, corners) }] : [];
+    }),
+  };
+}

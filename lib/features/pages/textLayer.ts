@@ -1,0 +1,73 @@
+import type { Rectangle } from '@/lib/services/geometry';
+import type { PdfPageContent } from '@/lib/services/pdfRenderer';
+
+import type { PageImage } from './page';
+import { clipToPage, createBoundsMapping, getUneditedPage, scaleBounds } from './pageBounds';
+import { getEditedSize } from './pageGeometry';
+import type { TextLayer } from './pageTextFields';
+
+// Of a line's thickness. Its bounds include the space above and below its letters.
+const CROP_TOLERANCE_RATIO = 0.25;
+
+export interface EmbeddedLine {
+  text: string;
+  /** In fractions of the source image. Null for a version 1 page. */
+  bounds: Rectangle | null;
+}
+
+/** A PDF can hold text outside its crop box, which no viewer shows. */
+function isCenterOnPage({ bounds }: { bounds: Rectangle }): boolean {
+  const x = bounds.x + bounds.width / 2;
+  const y = bounds.y + bounds.height / 2;
+  return x >= 0 && x <= 1 && y >= 0 && y <= 1;
+}
+
+export function createTextLayer({ lines, links }: PdfPageContent): TextLayer {
+  const visibleLines = lines.filter((line) => line.text.trim() !== '' && isCenterOnPage(line));
+  return {
+    // SQLite drivers truncate text at NUL. U+FFFD also counts as unreadable when a line is judged.
+    embeddedText: visibleLines
+      .map(({ text }) =>
+        text
+          .replace(/[\r\n]+/g, ' ')
+          .replaceAll('\0', '\uFFFD')
+          .trim(),
+      )
+      .join('\n'),
+    embeddedBounds: visibleLines.map(({ bounds }) => clipToPage(bounds)),
+    linkAnnotations: links
+      .filter((link) => /^https?:/i.test(link.url) && isCenterOnPage(link))
+      .map(({ url, bounds }) => ({ url, bounds: clipToPage(bounds) })),
+  };
+}
+
+export function listEmbeddedLines({ embeddedText, embeddedBounds }: TextLayer): EmbeddedLine[] {
+  if (!embeddedText) return [];
+  return embeddedText
+    .split(/\r\n?|\n/)
+    .map((text, index) => ({ text, bounds: embeddedBounds?.[index] ?? null }));
+}
+
+/** Removes each line and link that the crop of `page` cuts, and text that has no bounds. */
+export function cropTextLayer(textLayer: TextLayer, page: PageImage): TextLayer {
+  const { embeddedText, embeddedBounds, linkAnnotations } = textLayer;
+  if (!page.crop) return { embeddedText, embeddedBounds, linkAnnotations };
+
+  const mapToPage = createBoundsMapping(getUneditedPage(page), page);
+  const size = getEditedSize(page);
+  function isInsideCrop<Item extends Pick<EmbeddedLine, 'bounds'>>(
+    item: Item,
+  ): item is Item & { bounds: Rectangle } {
+    if (!item.bounds) return false;
+    const { x, y, width, height } = scaleBounds(mapToPage(item.bounds), size.width, size.height);
+    const overflow = Math.max(-x, -y, x + width - size.width, y + height - size.height);
+    return overflow <= CROP_TOLERANCE_RATIO * Math.min(width, height);
+  }
+
+  const lines = listEmbeddedLines(textLayer).filter(isInsideCrop);
+  return {
+    embeddedText: embeddedText && lines.map((line) => line.text).join('\n'),
+    embeddedBounds: embeddedBounds && lines.map((line) => line.bounds),
+    linkAnnotations: linkAnnotations.filter(isInsideCrop),
+  };
+}
