@@ -22,7 +22,7 @@ export function useRemoveFromWatch(): (item: WatchItem, onRemoved?: () => void) 
         await watchSync.removeItem(item.documentId);
         haptics.play('warning');
         showToast({
-          message: watchStrings.removed,
+          message: item.mayBeOnWatch ? watchStrings.removing : watchStrings.removedUnsent,
           action: { label: commonStrings.undo, onPress: restoreItem },
         });
         onRemoved?.();

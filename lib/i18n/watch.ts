@@ -14,7 +14,7 @@ const SYNC_ERRORS: Record<SyncError, string> = {
   unsupportedVersion: 'Update Wristfolio on your watch.',
   tooLarge: OVER_BUDGET,
   itemOverBudget: OVER_BUDGET,
-  totalOverBudget: OVER_BUDGET,
+  totalOverBudget: 'Remove another item from your watch to make room',
   phoneStorageFull: 'Not enough storage on your phone to prepare it.',
   payloadFailed: 'A page couldn’t be prepared. Try again, or leave the page out.',
 };
@@ -35,8 +35,20 @@ function describeSelection(selection: WatchSelection): string {
 }
 
 export const watchStrings = {
-  status: { pending: 'Pending', sent: 'Sent', failed: 'Failed' },
-  badge: { pending: 'Pending', sent: 'On watch', failed: 'Failed' },
+  status: { pending: 'Pending', sent: 'Sent', failed: 'Failed', empty: 'Empty' },
+  badge: { pending: 'Pending', sent: 'On watch', failed: 'Failed', empty: 'Empty' },
+  statusLabels: {
+    pending: 'Watch sync pending',
+    sent: 'On watch',
+    failed: 'Watch sync failed',
+    empty: 'Watch item empty',
+  },
+  notices: {
+    awaitingCodes: 'Waiting for its codes to be found.',
+    empty: 'This item is now empty. Choose what to send instead.',
+    codesDeleted: 'It has no code now. The one you sent is no longer in the document.',
+  },
+  outdatedCopy: 'Your watch won’t keep the earlier copy, which has content that you removed.',
   syncErrors: SYNC_ERRORS,
   describeSelection,
   usage: (byteCount: number, maxByteCount: number) =>
@@ -70,11 +82,14 @@ export const watchStrings = {
   imageQuality: 'Image quality',
   textAndCodes: 'Text and codes',
   extractedText: 'Extracted text',
+  textScopes: { wholeDocument: 'Whole document', selectedPages: 'Ticked pages only' },
+  formatTextDescription: (scope: string, detail: string) => `${scope} · ${detail}`,
+  followsAddedPages: 'Pages that you add later go to your watch too, with their codes.',
   textRecognizing: 'Recognizing… The watch gets it when it’s ready.',
   textFailed: 'The text couldn’t be recognized',
   textLength: (count: number) => formatCount(count, 'character', 'characters'),
   textCut: (maxCount: number, count: number) =>
-    `Cut to ${formatNumber(maxCount)} of ${formatNumber(count)} characters. Selected pages go first.`,
+    `Cut to ${formatNumber(maxCount)} of ${formatNumber(count)} characters`,
   codeName: (formatName: string, pageNumber: number) => `${formatName} · Page ${pageNumber}`,
   codeTooDense: 'Too dense for the watch',
   codeTooDenseAdvice: 'It may not scan from your wrist. Keep your phone at hand.',
@@ -87,16 +102,20 @@ export const watchStrings = {
   codeScanFailed: 'Some pages couldn’t be checked for codes',
   sizeMeter: 'Size on the watch',
   freeForWatch: (byteCount: number) => `${formatByteCount(byteCount)} free for the watch`,
-  overBudget: OVER_BUDGET,
   otherItemsUsage: (byteCount: number, maxByteCount: number) =>
     `Your other watch items use ${formatByteCount(byteCount)} of ${formatByteCount(maxByteCount)}.`,
   send: 'Send',
-  waitingForCodes: 'Waiting to send…',
   sendWithoutWaiting: 'Send without waiting',
   sending: 'Sending to your watch',
+  sendingAfterCodes: 'It goes to your watch once its codes are found',
   savedForLater: 'Selection saved for later',
   removeFromWatch: 'Remove from Watch',
-  removed: 'Removed from your watch',
+  removing: 'Removing from your watch',
+  removedUnsent: 'Removed from Watch Items',
+  formatWaitingRemovals: (count: number) =>
+    formatCount(count, 'removal is waiting', 'removals are waiting'),
+  removalAdvice: 'Your watch may still show what you removed. Open Wristfolio on it to finish.',
+  removalAdviceWithoutWatch: 'This finishes when Wristfolio on your watch next connects.',
 
   linkTitles: {
     unknown: 'Apple Watch',
@@ -115,6 +134,7 @@ export const watchStrings = {
   statusCounts: (sentCount: number, pendingCount: number, failedCount: number) =>
     `${sentCount} sent, ${pendingCount} pending, ${failedCount} failed`,
   emptyTitle: 'Nothing on your watch yet',
+  emptyTitleWhileRemoving: 'No watch items',
   emptyMessage:
     'Open a document and choose Sync to Watch to put its pages, text or codes on your wrist.',
   emptyMessageOnAndroid:

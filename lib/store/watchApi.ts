@@ -1,5 +1,8 @@
 import { getSyncOptions, type SyncOptions } from '@/lib/features/watch/syncOptions';
-import type { WatchItemStatus } from '@/lib/features/watch/watchItem';
+import type { Removal } from '@/lib/features/watch/syncState';
+import { listRemovals } from '@/lib/features/watch/syncStateRows';
+import type { WatchItem } from '@/lib/features/watch/watchItem';
+import { getWatchItem } from '@/lib/features/watch/watchItemRows';
 import {
   countWatchItems,
   getWatchItemStatus,
@@ -9,11 +12,24 @@ import {
 
 import { libraryApi } from './libraryApi';
 
+export interface WatchOverview {
+  items: WatchItemSummary[];
+  removals: Removal[];
+}
+
+function listItemTags(documentId: string): { type: 'WatchItem' | 'Document'; id: string }[] {
+  return [
+    { type: 'WatchItem', id: documentId },
+    { type: 'Document', id: documentId },
+  ];
+}
+
 export const {
   useGetSyncOptionsQuery,
   useGetWatchItemCountQuery,
+  useGetWatchItemQuery,
   useGetWatchItemStatusQuery,
-  useListWatchItemsQuery,
+  useGetWatchOverviewQuery,
 } = libraryApi.injectEndpoints({
   endpoints: (build) => ({
     getSyncOptions: build.query<SyncOptions | null, string>({
@@ -34,21 +50,28 @@ export const {
           countWatchItems(database),
       providesTags: ['WatchItemList', 'DocumentList'],
     }),
-    getWatchItemStatus: build.query<WatchItemStatus | null, string>({
+    getWatchItem: build.query<WatchItem | null, string>({
+      query:
+        (documentId) =>
+        ({ database }) =>
+          getWatchItem(database, documentId),
+      providesTags: (_item, _error, documentId) => listItemTags(documentId),
+    }),
+    getWatchItemStatus: build.query<WatchItem['status'] | null, string>({
       query:
         (documentId) =>
         ({ database }) =>
           getWatchItemStatus(database, documentId),
-      providesTags: (_status, _error, id) => [
-        { type: 'WatchItem', id },
-        { type: 'Document', id },
-      ],
+      providesTags: (_status, _error, documentId) => listItemTags(documentId),
     }),
-    listWatchItems: build.query<WatchItemSummary[], void>({
+    getWatchOverview: build.query<WatchOverview, void>({
       query:
         () =>
         ({ database }) =>
-          listWatchItemSummaries(database),
+          database.runTransaction(async (transaction) => ({
+            items: await listWatchItemSummaries(transaction),
+            removals: await listRemovals(transaction),
+          })),
       providesTags: ['WatchItemList', 'DocumentList'],
     }),
   }),

@@ -41,9 +41,9 @@ it('sends what is ticked and confirms it', async () => {
   });
 });
 
-it('holds Send until the codes are found, then sends them', async () => {
+it('closes on Send while codes are being found, and sends them afterwards', async () => {
   let finishDetection;
-  const { watchLink, getItem } = await openSyncScreen(
+  const { watchLink } = await openSyncScreen(
     { isRecognized: false, pages: [{ codes: [QR_CODE] }] },
     ({ codeDetector }) => {
       const { detectCodes } = codeDetector;
@@ -53,8 +53,8 @@ it('holds Send until the codes are found, then sends them', async () => {
   );
   await screen.findByText('Finding codes…');
   await pressControl('Send');
-  await screen.findByText('Waiting to send…');
-  expect(await getItem()).toBeNull();
+  await screen.findByText('It goes to your watch once its codes are found');
+  await waitFor(() => expect(screen.queryByText('How it will look')).toBeNull());
 
   await act(async () => finishDetection());
 
@@ -69,7 +69,6 @@ it('lets a long document go without waiting for its codes', async () => {
     },
   );
   await pressControl('Page 2', 'checkbox');
-  await pressControl('Send');
 
   await pressControl('Send without waiting');
 
@@ -104,6 +103,34 @@ it('says that long text is cut', async () => {
   await openSyncScreen({ pages: [{ text: 'a'.repeat(25_000) }] });
 
   expect(await screen.findByText(/Cut to 20,000 of 25,000 characters/)).toBeOnTheScreen();
+});
+
+it('says that the text is that of the ticked pages', async () => {
+  await openSyncScreen({ pages: [{ text: 'One' }, { text: 'Three' }] });
+
+  await pressControl('Page 1', 'checkbox');
+
+  expect(screen.getByText('Ticked pages only · 12 characters')).toBeOnTheScreen();
+});
+
+it('says that the text is the whole document’s when no page is ticked', async () => {
+  await openSyncScreen({ pages: [{ text: 'One' }, { text: 'Three' }] });
+
+  await pressControl('Select none');
+
+  expect(screen.getByText('Whole document · 24 characters')).toBeOnTheScreen();
+});
+
+it('advises removing another item when the other items fill the watch', async () => {
+  const { sendDocument, dependencies, database, watchSync } = await setUpWatchSync();
+  await sendDocument();
+  await watchSync.stop();
+  await database.query('UPDATE watch_items SET payload_bytes = 24999900');
+  const { document } = await seedDocument(dependencies);
+
+  renderApp(dependencies, `/documents/${document.id}/sync`);
+
+  expect(await screen.findByText(/Remove another item from your watch/)).toBeOnTheScreen();
 });
 
 it('warns of a code that is too dense for the watch', async () => {
@@ -177,7 +204,7 @@ it('removes a synced document from the watch', async () => {
 
   await pressControl('Remove from Watch');
 
-  await screen.findByText('Removed from your watch');
+  await screen.findByText('Removing from your watch');
   expect(await getItem()).toBeNull();
 });
 

@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { pressControl } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
 import { createTestDependencies } from '@/test/support/testDependencies';
-import { emitAck, setUpWatchSync } from '@/test/support/watchSync';
+import { emitAck, emitRemoveAck, setUpWatchSync } from '@/test/support/watchSync';
 
 /** Opens Watch Items on one pending item, once the app's own engine listens to the watch. */
 async function openWatchItems() {
@@ -60,20 +60,44 @@ it('sends a failed item again on Retry', async () => {
   await waitFor(() => expect(watchLink.transferFile).toHaveBeenCalledTimes(2));
 });
 
-it('removes an item from its menu', async () => {
-  await openWatchItems();
-
+async function removeSentItem() {
+  const context = await openWatchItems();
+  await act(async () => emitAck(context.watchLink));
+  await screen.findByText('Sent');
   await pressControl('More actions for Lease');
   await pressControl('Remove from Watch');
+  await screen.findByText('1 removal is waiting');
+  return context;
+}
+
+it('counts no space for an item that the watch has not confirmed', async () => {
+  await openWatchItems();
+
+  expect(screen.getByText('0 KB of 25 MB used')).toBeOnTheScreen();
+});
+
+it('drops a removed item from the list, and still counts its space', async () => {
+  await removeSentItem();
+
+  expect(screen.queryByTestId('watch-item')).toBeNull();
+  expect(screen.getByText('1 KB of 25 MB used')).toBeOnTheScreen();
+});
+
+it('says that the watch is empty once it confirms the removal', async () => {
+  const { watchLink } = await removeSentItem();
+  await waitFor(() => expect(watchLink.transferUserInfo).toHaveBeenCalled());
+
+  await act(async () => emitRemoveAck(watchLink));
 
   expect(await screen.findByText('Nothing on your watch yet')).toBeOnTheScreen();
+  expect(screen.queryByText('1 removal is waiting')).toBeNull();
 });
 
 it('restores a removed item with its selection on Undo', async () => {
   const { watchLink } = await openWatchItems();
   await refuseItem(watchLink);
   await pressControl('Remove Lease');
-  await screen.findByText('Nothing on your watch yet');
+  await screen.findByText('No watch items');
 
   await pressControl('Undo');
 

@@ -28,11 +28,28 @@ export function selectAll({ pages, codes }, changes = {}) {
   };
 }
 
+export function emitMessage(watchLink, message) {
+  watchLink.emit({ type: 'messageReceived', json: JSON.stringify(message) });
+}
+
+function createAck(itemId: string, revision: number) {
+  return { ack: itemId, ok: true, requestRevision: revision, storedRevision: revision };
+}
+
 /** Answers the last transfer as the watch does. `fields` overrides those of a success. */
 export function emitAck(watchLink, fields = {}) {
   const [, { itemId, revision }] = watchLink.transferFile.mock.lastCall;
-  const ack = { ack: itemId, ok: true, requestRevision: revision, storedRevision: revision };
-  watchLink.emit({ type: 'messageReceived', json: JSON.stringify({ ...ack, ...fields }) });
+  emitMessage(watchLink, { ...createAck(itemId, revision), ...fields });
+}
+
+export function readLastRemove(watchLink) {
+  return JSON.parse(watchLink.transferUserInfo.mock.lastCall[0]);
+}
+
+/** Answers the last remove as the watch does. `fields` overrides those of a success. */
+export function emitRemoveAck(watchLink, fields = {}) {
+  const { itemId, revision } = readLastRemove(watchLink);
+  emitMessage(watchLink, { ...createAck(itemId, revision), ...fields });
 }
 
 export function readLastPayload(watchLink) {

@@ -9,11 +9,13 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { PagePicture } from '@/components/PagePicture';
 import { Touchable } from '@/components/Touchable';
+import { ItemMessage } from '@/components/watch/ItemMessage';
 import { STATUS_STYLES } from '@/components/watch/statusStyles';
 import { useRemoveFromWatch } from '@/components/watch/useRemoveFromWatch';
 import { useAction } from '@/hooks/useAction';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useRuntime } from '@/hooks/useRuntime';
+import { getDisplayStatus } from '@/lib/features/watch/itemStatus';
 import type { SyncError } from '@/lib/features/watch/watchItem';
 import type { WatchItemSummary } from '@/lib/features/watch/watchItemSummaries';
 import { commonStrings } from '@/lib/i18n/common';
@@ -32,14 +34,15 @@ export const WatchItemCard = memo(function WatchItemCard({
 }: WatchItemCardProps): ReactNode {
   const router = useRouter();
   const isLargeText = useIsLargeText();
-  const status = watchStrings.status[item.status];
+  const status = getDisplayStatus(item);
+  const statusName = watchStrings.status[status];
   const contents = `${watchStrings.describeSelection(item)} · ${formatByteCount(item.payloadBytes)}`;
 
   return (
     <Card testID="watch-item" style={styles.card}>
       <View style={styles.row}>
         <Touchable
-          label={`${item.title}, ${contents}, ${status}`}
+          label={`${item.title}, ${contents}, ${statusName}`}
           accessibilityHint={watchStrings.changeSelection}
           onPress={() => router.navigate(routes.syncToWatch(item.documentId))}
           style={styles.summary}
@@ -60,7 +63,7 @@ export const WatchItemCard = memo(function WatchItemCard({
               {contents}
             </AppText>
             <View style={styles.status}>
-              <Badge label={status} {...STATUS_STYLES[item.status]} />
+              <Badge label={statusName} {...STATUS_STYLES[status]} />
             </View>
           </View>
         </Touchable>
@@ -71,6 +74,7 @@ export const WatchItemCard = memo(function WatchItemCard({
           onPress={() => onOpenMenu(item.id)}
         />
       </View>
+      <ItemMessage item={item} style={styles.message} />
       {item.error && <FailureActions item={item} error={item.error} />}
     </Card>
   );
@@ -96,27 +100,22 @@ function FailureActions({ item, error }: { item: WatchItemSummary; error: SyncEr
         };
 
   return (
-    <View style={styles.failure}>
-      <AppText variant="secondary" color="danger">
-        {watchStrings.syncErrors[error]}
-      </AppText>
-      <View style={styles.buttons}>
-        <Button
-          {...recoveryAction}
-          accessibilityLabel={watchStrings.itemAction(recoveryAction.label, item.title)}
-          variant="tinted"
-          isCompact
-          style={styles.button}
-        />
-        <Button
-          label={watchStrings.remove}
-          accessibilityLabel={watchStrings.itemAction(watchStrings.remove, item.title)}
-          variant="outlined"
-          isCompact
-          onPress={() => removeFromWatch(item)}
-          style={styles.button}
-        />
-      </View>
+    <View style={styles.buttons}>
+      <Button
+        {...recoveryAction}
+        accessibilityLabel={watchStrings.itemAction(recoveryAction.label, item.title)}
+        variant="tinted"
+        isCompact
+        style={styles.button}
+      />
+      <Button
+        label={watchStrings.remove}
+        accessibilityLabel={watchStrings.itemAction(watchStrings.remove, item.title)}
+        variant="outlined"
+        isCompact
+        onPress={() => removeFromWatch(item)}
+        style={styles.button}
+      />
     </View>
   );
 }
@@ -135,7 +134,13 @@ const styles = StyleSheet.create({
   thumbnail: { width: 50, height: 68 },
   text: { flex: 1, gap: 1 },
   status: { flexDirection: 'row', marginTop: 4 },
-  failure: { gap: 10, paddingHorizontal: 12, paddingBottom: 12 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  message: { gap: 4, paddingHorizontal: 12, paddingBottom: 10 },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 8,
+    paddingHorizontal: 12,
+    paddingBottom: 12,
+  },
   button: { flexGrow: 1 },
 });

@@ -11,37 +11,53 @@ import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { WatchItemStatus } from '@/lib/features/watch/watchItem';
-import type { WatchItemSummary } from '@/lib/features/watch/watchItemSummaries';
 import { commonStrings } from '@/lib/i18n/common';
 import { watchStrings } from '@/lib/i18n/watch';
 import { routes } from '@/lib/navigation/routes';
-import { useListWatchItemsQuery } from '@/lib/store/watchApi';
+import { useGetWatchOverviewQuery, type WatchOverview } from '@/lib/store/watchApi';
 import { GUTTER } from '@/lib/theme/metrics';
 
+import { RemovalAlert } from './RemovalAlert';
 import { WatchItemCard } from './WatchItemCard';
 import { WatchItemSheet } from './WatchItemSheet';
 import { WatchSummaryTile } from './WatchSummaryTile';
 
 export function WatchItemsScreen(): ReactNode {
-  const { data: items, isError, refetch } = useListWatchItemsQuery();
+  const { data: overview, isError, refetch } = useGetWatchOverviewQuery();
   return (
     <ScreenScaffold title={commonStrings.watchItems} leading="menu">
-      {!items && (isError ? <LoadFailedState onRetry={refetch} /> : <LoadingState />)}
-      {items && (items.length === 0 ? <NoWatchItems /> : <WatchItemList items={items} />)}
+      {!overview && (isError ? <LoadFailedState onRetry={refetch} /> : <LoadingState />)}
+      {overview &&
+        (overview.items.length === 0 ? (
+          <NoWatchItems {...overview} />
+        ) : (
+          <WatchItemList {...overview} />
+        ))}
     </ScreenScaffold>
   );
 }
 
-function NoWatchItems(): ReactNode {
+function WatchSummary({ items, removals }: WatchOverview): ReactNode {
+  const byteCount = [...items, ...removals].reduce((sum, entry) => sum + entry.storedBytes, 0);
+  const hasPendingItems = items.some((item) => item.status === 'pending');
+  return (
+    <View style={styles.summary}>
+      <WatchSummaryTile byteCount={byteCount} hasPendingItems={hasPendingItems} />
+      <RemovalAlert removals={removals} />
+    </View>
+  );
+}
+
+function NoWatchItems({ items, removals }: WatchOverview): ReactNode {
   const router = useRouter();
   return (
     <ScrollView contentContainerStyle={styles.emptyContent}>
       <View style={styles.content}>
-        <WatchSummaryTile byteCount={0} hasPendingItems={false} />
+        <WatchSummary items={items} removals={removals} />
       </View>
       <EmptyState
         icon="watch"
-        title={watchStrings.emptyTitle}
+        title={removals.length > 0 ? watchStrings.emptyTitleWhileRemoving : watchStrings.emptyTitle}
         message={
           Platform.OS === 'android' ? watchStrings.emptyMessageOnAndroid : watchStrings.emptyMessage
         }
@@ -56,11 +72,10 @@ function NoWatchItems(): ReactNode {
   );
 }
 
-function WatchItemList({ items }: { items: readonly WatchItemSummary[] }): ReactNode {
+function WatchItemList({ items, removals }: WatchOverview): ReactNode {
   const isFocused = useIsFocused();
   const [menuItemId, setMenuItemId] = useState<string | null>(null);
   const menuItem = items.find((item) => item.id === menuItemId);
-  const byteCount = items.reduce((sum, item) => sum + item.payloadBytes, 0);
   const countItems = (status: WatchItemStatus): number =>
     items.filter((item) => item.status === status).length;
   const statusCounts = watchStrings.statusCounts(
@@ -82,7 +97,7 @@ function WatchItemList({ items }: { items: readonly WatchItemSummary[] }): React
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>
-            <WatchSummaryTile byteCount={byteCount} hasPendingItems={countItems('pending') > 0} />
+            <WatchSummary items={items} removals={removals} />
             <SectionHeader label={watchStrings.itemCount(items.length)} />
           </View>
         }
@@ -96,5 +111,6 @@ function WatchItemList({ items }: { items: readonly WatchItemSummary[] }): React
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 6 },
   emptyContent: { flexGrow: 1 },
+  summary: { gap: 10 },
   header: { gap: 4 },
 });

@@ -11,7 +11,7 @@ import type { DetectedCode } from '@/lib/features/codes/detectedCode';
 import { isOutstanding, retryRecognition } from '@/lib/features/recognition/recognitionStatus';
 import { countCharacters } from '@/lib/foundation/text/typedText';
 import type { SelectionChanges } from '@/lib/features/watch/selection';
-import { isFindingCodes, type SyncOptions } from '@/lib/features/watch/syncOptions';
+import { isFindingCodes, summarizeText, type SyncOptions } from '@/lib/features/watch/syncOptions';
 import type { WatchSelection } from '@/lib/features/watch/watchItem';
 import { MAX_TEXT_LENGTH } from '@/lib/features/watch/watchText';
 import { commonStrings } from '@/lib/i18n/common';
@@ -32,12 +32,20 @@ export function listContentRows(options: SyncOptions): ContentRowData[] {
   return [...rows, ...options.codes.map((code) => ({ kind: 'code' as const, code }))];
 }
 
-function describeText({ text: { characterCount }, recognition }: SyncOptions): string {
+function describeTextLength(characterCount: number, { recognition }: SyncOptions): string {
   if (characterCount > MAX_TEXT_LENGTH)
     return watchStrings.textCut(MAX_TEXT_LENGTH, characterCount);
   if (isOutstanding(recognition.ocrStatus)) return watchStrings.textRecognizing;
   if (characterCount > 0) return watchStrings.textLength(characterCount);
   return recognition.ocrStatus === 'failed' ? watchStrings.textFailed : commonStrings.noText;
+}
+
+function describeText(options: SyncOptions, selection: WatchSelection): string {
+  const { selectedPages, wholeDocument } = watchStrings.textScopes;
+  return watchStrings.formatTextDescription(
+    selection.pageIds.length > 0 ? selectedPages : wholeDocument,
+    describeTextLength(summarizeText(options, selection).characterCount, options),
+  );
 }
 
 interface RowControlProps {
@@ -69,7 +77,7 @@ function RowControl({ row, options, selection, onChange }: RowControlProps): Rea
         <ToggleRow
           role="checkbox"
           label={watchStrings.extractedText}
-          description={describeText(options)}
+          description={describeText(options, selection)}
           icon="text"
           color="success"
           isChecked={selection.includeText}

@@ -1,25 +1,27 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { ItemMessage } from '@/components/watch/ItemMessage';
 import { STATUS_STYLES } from '@/components/watch/statusStyles';
 import { useRemoveFromWatch } from '@/components/watch/useRemoveFromWatch';
 import { useGoBack } from '@/hooks/useGoBack';
+import { getDisplayStatus } from '@/lib/features/watch/itemStatus';
 import type { WatchItem } from '@/lib/features/watch/watchItem';
 import { watchStrings } from '@/lib/i18n/watch';
 
 export function ItemStatusCard({ item }: { item: WatchItem }): ReactNode {
   const removeFromWatch = useRemoveFromWatch();
   const goBack = useGoBack();
+  const status = getDisplayStatus(item);
 
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
         <View style={styles.status}>
-          <Badge label={watchStrings.status[item.status]} {...STATUS_STYLES[item.status]} />
+          <Badge label={watchStrings.status[status]} {...STATUS_STYLES[status]} />
         </View>
         <Button
           label={watchStrings.removeFromWatch}
@@ -28,11 +30,7 @@ export function ItemStatusCard({ item }: { item: WatchItem }): ReactNode {
           onPress={() => removeFromWatch(item, goBack)}
         />
       </View>
-      {item.error && (
-        <AppText variant="secondary" color="danger" style={styles.error}>
-          {watchStrings.syncErrors[item.error]}
-        </AppText>
-      )}
+      <ItemMessage item={item} style={styles.message} />
     </Card>
   );
 }
@@ -47,5 +45,5 @@ const styles = StyleSheet.create({
     columnGap: 12,
   },
   status: { paddingVertical: 10 },
-  error: { marginBottom: 10 },
+  message: { gap: 4, marginBottom: 10 },
 });

@@ -1,8 +1,7 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { useAction } from '@/hooks/useAction';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useShowToast } from '@/hooks/useShowToast';
@@ -25,57 +24,56 @@ interface SendFooterProps {
   byteCount: number;
 }
 
-/** Send can be pressed while codes are being found. It then goes through when they are. */
+/** Send stores the request at once. While codes are being found, the engine then waits for them. */
 export function SendFooter({ options, selection, byteCount }: SendFooterProps): ReactNode {
   const { watchSync, haptics } = useRuntime();
   const { runAction, isPending } = useAction();
   const showToast = useShowToast();
   const goBack = useGoBack();
   const linkStatus = useAppSelector(selectLinkStatus);
-  const [isSendRequested, setIsSendRequested] = useState(false);
 
-  const { libraryDocument, otherItemsByteCount } = options;
+  const { libraryDocument, codes, otherItemsByteCount } = options;
   const canSend = !isSelectionEmpty(selection) && !findBudgetError(byteCount, otherItemsByteCount);
-  const isWaitingForCodes = isSendRequested && isFindingCodes(options);
-  const isSendDue = isSendRequested && !isWaitingForCodes;
-  if (isSendRequested && !canSend) setIsSendRequested(false);
-  useAnnouncement(isWaitingForCodes ? watchStrings.waitingForCodes : null);
+  const isScanning = isFindingCodes(options);
 
-  function sendSelection(): void {
-    void runAction(async () => {
-      await watchSync.sendItem(libraryDocument.id, selection, byteCount);
-      const isSavedForLater = isLinkUnavailable(linkStatus);
-      haptics.play('success');
-      showToast({ message: isSavedForLater ? watchStrings.savedForLater : watchStrings.sending });
-      goBack();
-    }).then(() => setIsSendRequested(false));
+  function getToastMessage(isAwaitingCodes: boolean): string {
+    if (isLinkUnavailable(linkStatus)) return watchStrings.savedForLater;
+    return isAwaitingCodes ? watchStrings.sendingAfterCodes : watchStrings.sending;
   }
 
-  const handleSendDue = useEffectEvent(sendSelection);
-  useEffect(() => {
-    if (isSendDue) handleSendDue();
-  }, [isSendDue]);
+  function sendSelection(isAwaitingCodes: boolean): void {
+    const declinedCodeIds = codes
+      .map(({ id }) => id)
+      .filter((id) => !selection.codeIds.includes(id));
+    const request = { ...selection, isAwaitingCodes, declinedCodeIds };
+    void runAction(async () => {
+      await watchSync.sendItem(libraryDocument.id, request, byteCount);
+      haptics.play('success');
+      showToast({ message: getToastMessage(isAwaitingCodes) });
+      goBack();
+    });
+  }
 
   return (
     <>
       <SizeMeter
         byteCount={isSelectionEmpty(selection) ? 0 : byteCount}
         otherItemsByteCount={otherItemsByteCount}
-        isFindingCodes={isFindingCodes(options)}
+        isFindingCodes={isScanning}
       />
       <Button
-        label={isWaitingForCodes ? watchStrings.waitingForCodes : watchStrings.send}
+        label={watchStrings.send}
         icon="watch-import"
         isDisabled={!canSend}
-        isPending={isSendRequested || isPending}
-        onPress={() => setIsSendRequested(true)}
+        isPending={isPending}
+        onPress={() => sendSelection(isScanning)}
       />
-      {isWaitingForCodes && libraryDocument.pageCount >= MIN_PAGE_COUNT_FOR_SKIP && (
+      {isScanning && canSend && libraryDocument.pageCount >= MIN_PAGE_COUNT_FOR_SKIP && (
         <Button
           label={watchStrings.sendWithoutWaiting}
           variant="plain"
           isCompact
-          onPress={sendSelection}
+          onPress={() => sendSelection(false)}
         />
       )}
     </>

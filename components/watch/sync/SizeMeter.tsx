@@ -26,7 +26,8 @@ export function SizeMeter({
   const status = isFindingCodes
     ? commonStrings.findingCodes
     : watchStrings.freeForWatch(freeByteCount - byteCount);
-  useAnnouncement(budgetError && watchStrings.overBudget);
+  const advice = budgetError && watchStrings.syncErrors[budgetError];
+  useAnnouncement(advice);
 
   return (
     <View style={styles.meter}>
@@ -38,7 +39,7 @@ export function SizeMeter({
           variant={budgetError ? 'secondaryStrong' : 'secondary'}
           color={budgetError ? 'danger' : 'textSecondary'}
         >
-          {budgetError ? watchStrings.overBudget : status}
+          {advice ?? status}
         </AppText>
       </View>
       <ProgressBar

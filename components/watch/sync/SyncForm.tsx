@@ -2,12 +2,17 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { QualityControl } from '@/components/QualityControl';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useSettings } from '@/hooks/useSettings';
-import { resolveSelection, type SelectionChanges } from '@/lib/features/watch/selection';
+import {
+  isWholeSelection,
+  resolveSelection,
+  type SelectionChanges,
+} from '@/lib/features/watch/selection';
 import type { SyncOptions } from '@/lib/features/watch/syncOptions';
 import { commonStrings } from '@/lib/i18n/common';
 import { watchStrings } from '@/lib/i18n/watch';
@@ -61,6 +66,11 @@ export function SyncForm({ options }: { options: SyncOptions }): ReactNode {
         selectedPageIds={selection.pageIds}
         onChange={(pageIds) => changeSelection({ pageIds })}
       />
+      {isWholeSelection(selection, options) && (
+        <AppText variant="secondary" color="textSecondary" style={styles.pagesNote}>
+          {watchStrings.followsAddedPages}
+        </AppText>
+      )}
       <SectionHeader label={watchStrings.imageQuality} />
       <QualityControl
         value={selection.quality}
@@ -118,5 +128,6 @@ export function SyncForm({ options }: { options: SyncOptions }): ReactNode {
 const styles = StyleSheet.create({
   list: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: GUTTER },
   cards: { gap: 10 },
+  pagesNote: { marginTop: 8 },
   contentHeader: { marginTop: 6 },
 });

@@ -16,7 +16,7 @@ import {
   LARGEST_WATCH_SCREEN,
 } from '@/lib/features/watch/codeLayout';
 import { getCodePathData } from '@/lib/features/watch/codePath';
-import type { SyncOptions } from '@/lib/features/watch/syncOptions';
+import { summarizeText, type SyncOptions } from '@/lib/features/watch/syncOptions';
 import { getWatchVariant } from '@/lib/features/watch/watchCopies';
 import type { WatchSelection } from '@/lib/features/watch/watchItem';
 import { watchStrings } from '@/lib/i18n/watch';
@@ -79,7 +79,7 @@ function PageOrTextPreview({
   }
 
   const text =
-    (selection.includeText && options.text.excerpt) ||
+    (selection.includeText && summarizeText(options, selection).excerpt) ||
     (selection.includeNotes && options.libraryDocument.notes);
   return (
     <PreviewCard kind={text ? 'text' : 'empty'}>

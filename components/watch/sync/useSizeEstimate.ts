@@ -8,6 +8,7 @@ import { estimatePayloadBytes } from '@/lib/features/watch/sizeEstimate';
 import type { SyncOptions } from '@/lib/features/watch/syncOptions';
 import { getWatchVariant, measureWatchCopy } from '@/lib/features/watch/watchCopies';
 import type { WatchSelection } from '@/lib/features/watch/watchItem';
+import { logError } from '@/lib/services/logger';
 
 interface SizeEstimate {
   byteCount: number;
@@ -37,8 +38,11 @@ export function useSizeEstimate(options: SyncOptions, selection: WatchSelection)
     if (!nextPage) return;
     const path = getVariantPath(nextPage, getWatchVariant(quality));
     void measureWatchCopy(runtime, nextPage, quality)
-      // The page then counts as the minimum. Sending it reports the cause.
-      .catch(() => 0)
+      .catch((error) => {
+        logError(runtime.logger, 'measureWatchCopy', error);
+        // The page then counts as the minimum. Sending it reports the cause.
+        return 0;
+      })
       .then((count) => setByteCountsByPath((counts) => ({ ...counts, [path]: count })));
   }, [runtime, nextPage, quality]);
 

@@ -1,15 +1,20 @@
-import type { SqlReader } from '@/lib/database/database';
+import type { SqlReader, Transaction } from '@/lib/database/database';
 import { queryIds } from '@/lib/database/queryIds';
-import { getRecognitionSummary, isRecognizing } from '@/lib/features/recognition/recognitionStatus';
+import {
+  getRecognitionSummary,
+  isOutstanding,
+  isRecognizing,
+} from '@/lib/features/recognition/recognitionStatus';
 import type { BackgroundTasks } from '@/lib/foundation/async/backgroundTasks';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { LibraryEventMap } from '@/lib/foundation/libraryEvents';
 
 import type { SyncEvent } from './syncState';
 import type { SyncStore } from './syncStore';
-import { getFingerprint, readWatchContent } from './watchContent';
+import { createContentEvent, refreshWatchContent } from './watchContent';
+import { getWatchItem } from './watchItemRows';
 
-/** While a document is being recognized, its item is sent again at most once in this interval. */
+/** While its pages' text keeps changing, an item is sent again at most once in this interval. */
 export const RECOGNITION_RESYNC_INTERVAL_MS = 60_000;
 
 function listSyncedDocumentIds(reader: SqlReader): Promise<string[]> {
@@ -17,16 +22,18 @@ function listSyncedDocumentIds(reader: SqlReader): Promise<string[]> {
 }
 
 /** Compares here, because a dispatch reads every item and most checks find no change. */
-async function findContentChange(reader: SqlReader, documentId: string): Promise<SyncEvent | null> {
-  const content = await readWatchContent(reader, documentId);
+async function findContentChange(
+  transaction: Transaction,
+  documentId: string,
+): Promise<SyncEvent | null> {
+  const content = await refreshWatchContent(transaction, documentId);
   if (!content) return null;
-  const { itemId } = content;
-  const fingerprint = getFingerprint(content);
-  const matchingRows = await reader.query(
+  const event = createContentEvent(content);
+  const matchingRows = await transaction.query(
     'SELECT 1 FROM watch_items WHERE id = ? AND fingerprint = ?',
-    [itemId, fingerprint],
+    [event.itemId, event.fingerprint],
   );
-  return matchingRows.length === 0 ? { type: 'contentRead', itemId, fingerprint } : null;
+  return matchingRows.length === 0 ? event : null;
 }
 
 /**
@@ -44,6 +51,8 @@ export function observeContent(
   tasks: BackgroundTasks,
 ): () => void {
   const timerCancelsByDocumentId = new Map<string, () => void>();
+  /** The documents that were checked at the end of their recognition, and not edited since. */
+  const recognizedDocumentIds = new Set<string>();
   let isObserving = true;
 
   async function checkDocument(documentId: string): Promise<void> {
@@ -63,9 +72,14 @@ export function observeContent(
   }
 
   async function checkRecognizedDocument(documentId: string): Promise<void> {
-    if (!(await listSyncedDocumentIds(database)).includes(documentId)) return;
+    const item = await getWatchItem(database, documentId);
+    if (!item) return;
     const summary = await getRecognitionSummary(database, documentId);
-    if (!isRecognizing(summary)) return checkDocument(documentId);
+    const hasRecognitionEnded = !isRecognizing(summary) && !recognizedDocumentIds.has(documentId);
+    const hasWaitEnded = item.isAwaitingCodes && !isOutstanding(summary.codeScanStatus);
+    if (hasRecognitionEnded) recognizedDocumentIds.add(documentId);
+    if (hasRecognitionEnded || hasWaitEnded) return checkDocument(documentId);
+
     if (!isObserving || timerCancelsByDocumentId.has(documentId)) return;
     const cancelTimer = clock.schedule(
       () => tasks.add(checkDocument(documentId)),
@@ -74,8 +88,10 @@ export function observeContent(
     timerCancelsByDocumentId.set(documentId, cancelTimer);
   }
 
-  const handleDocumentsChanged = ({ documentIds }: LibraryEventMap['documentsChanged']): void =>
+  const handleDocumentsChanged = ({ documentIds }: LibraryEventMap['documentsChanged']): void => {
+    documentIds.forEach((documentId) => recognizedDocumentIds.delete(documentId));
     tasks.add(checkDocuments(documentIds));
+  };
   const handleRecognitionChanged = ({ documentId }: LibraryEventMap['recognitionChanged']): void =>
     tasks.add(checkRecognizedDocument(documentId));
 

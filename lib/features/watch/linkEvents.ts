@@ -7,7 +7,7 @@ import type { SyncEvent } from './syncState';
 export function mapLinkEvent(event: WatchLinkEvent): SyncEvent | null {
   switch (event.type) {
     case 'stateChanged':
-      return { type: 'linkChanged', isReachable: event.state.isReachable };
+      return { type: 'linkChanged', link: event.state };
     case 'transferProgressed':
       return { type: 'transferProgressed' };
     case 'transferFinished':

@@ -111,6 +111,7 @@ export function parseMessage<Message>(schema: z.ZodType<Message>, json: string):
   try {
     return schema.parse(JSON.parse(json));
   } catch {
+    // Malformed input is an expected result, which each caller handles.
     return null;
   }
 }

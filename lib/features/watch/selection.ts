@@ -1,16 +1,15 @@
-import type { SqlReader } from '@/lib/database/database';
-import { listCodes } from '@/lib/features/codes/codeRows';
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
-import { encodeCode } from '@/lib/features/codes/encodeCode';
 import { getEncoderInput } from '@/lib/features/codes/encoderInput';
 import { isLinearFormat } from '@/lib/features/codes/moduleMatrix';
 import type { SyncQuality } from '@/lib/features/settings/settings';
 
 import type { SyncOptions } from './syncOptions';
-import type { WatchSelection } from './watchItem';
+import type { WatchItem, WatchSelection } from './watchItem';
 
 const MAX_PRESELECTED_PAGE_COUNT = 5;
 const MAX_PRESELECTED_CODE_COUNT = 10;
+
+export type DocumentParts = Pick<SyncOptions, 'pages' | 'codes'>;
 
 /** What the owner has changed on Sync to Watch. The rest follows the initial selection. */
 export interface SelectionChanges extends Partial<Omit<WatchSelection, 'codeIds'>> {
@@ -19,25 +18,57 @@ export interface SelectionChanges extends Partial<Omit<WatchSelection, 'codeIds'
 }
 
 /** An item opens on its code, which suits a booking's pass but not a manual's barcode or link. */
-function isLikelyTicket(code: DetectedCode): boolean {
+function isNonUrlMatrixCode(code: DetectedCode): boolean {
   return !isLinearFormat(code.format) && !code.isUrl;
 }
 
-/** A short document goes whole, except its notes. Of a long one, only its tickets are ticked. */
-function getDefaultSelection({ pages, codes }: SyncOptions, quality: SyncQuality): WatchSelection {
+function listPreselectedCodes({ pages, codes }: DocumentParts): DetectedCode[] {
   const isShort = pages.length <= MAX_PRESELECTED_PAGE_COUNT;
-  const firstCodes = (isShort ? codes : codes.filter(isLikelyTicket)).slice(
-    0,
-    MAX_PRESELECTED_CODE_COUNT,
-  );
-  // A code whose exact payload is unknown cannot be redrawn, so its page stands in for it.
-  const inexactCodes = firstCodes.filter((code) => !getEncoderInput(code));
+  return (isShort ? codes : codes.filter(isNonUrlMatrixCode)).slice(0, MAX_PRESELECTED_CODE_COUNT);
+}
+
+/** Omits the codes whose exact payload is unknown, which cannot be redrawn. */
+function listPreselectedCodeIds(parts: DocumentParts): string[] {
+  return listPreselectedCodes(parts)
+    .filter((code) => getEncoderInput(code))
+    .map((code) => code.id);
+}
+
+/** Selects the preselected codes, and every page and the text up to `MAX_PRESELECTED_PAGE_COUNT`. */
+function getDefaultSelection(parts: DocumentParts, quality: SyncQuality): WatchSelection {
+  const isShort = parts.pages.length <= MAX_PRESELECTED_PAGE_COUNT;
+  const codeIds = listPreselectedCodeIds(parts);
+  // The page of a code that cannot be redrawn is selected instead.
+  const inexactCodes = listPreselectedCodes(parts).filter((code) => !codeIds.includes(code.id));
   return {
-    pageIds: isShort ? pages.map((page) => page.id) : inexactCodes.map((code) => code.pageId),
-    codeIds: firstCodes.filter((code) => !inexactCodes.includes(code)).map((code) => code.id),
+    pageIds: isShort ? parts.pages.map((page) => page.id) : inexactCodes.map((code) => code.pageId),
+    codeIds,
     includeText: isShort,
     includeNotes: false,
     quality,
+  };
+}
+
+/** True if `selection` has every page and every preselected code. */
+export function isWholeSelection(selection: WatchSelection, parts: DocumentParts): boolean {
+  const pageIds = new Set(selection.pageIds);
+  return (
+    parts.pages.every((page) => pageIds.has(page.id)) &&
+    listPreselectedCodeIds(parts).every((id) => selection.codeIds.includes(id))
+  );
+}
+
+/** Returns the item's selection, with the pages and codes that its `FollowRules` add. */
+export function extendSelection(item: WatchItem, parts: DocumentParts): WatchSelection {
+  if (!item.isWhole && !item.isAwaitingCodes) return item;
+  const candidateIds = item.isWhole
+    ? parts.codes.map((code) => code.id)
+    : listPreselectedCodeIds(parts);
+  const followedIds = candidateIds.filter((id) => !item.declinedCodeIds.includes(id));
+  return {
+    ...item,
+    pageIds: item.isWhole ? parts.pages.map((page) => page.id) : item.pageIds,
+    codeIds: [...new Set([...item.codeIds, ...followedIds])],
   };
 }
 
@@ -47,7 +78,9 @@ export function resolveSelection(
   defaultQuality: SyncQuality,
   changes: SelectionChanges,
 ): WatchSelection {
-  const initial = options.item ?? getDefaultSelection(options, defaultQuality);
+  const initial = options.item
+    ? extendSelection(options.item, options)
+    : getDefaultSelection(options, defaultQuality);
   const { pageIds, includeText, includeNotes, quality, codeChoices } = { ...initial, ...changes };
   const selectedPageIds = new Set(pageIds);
   return {
@@ -64,17 +97,4 @@ export function resolveSelection(
 export function isSelectionEmpty(selection: WatchSelection): boolean {
   const { pageIds, codeIds, includeText, includeNotes } = selection;
   return pageIds.length === 0 && codeIds.length === 0 && !includeText && !includeNotes;
-}
-
-/** Returns those of the document's `codeIds` that the watch can redraw. */
-export async function filterDrawableCodes(
-  reader: SqlReader,
-  documentId: string,
-  codeIds: readonly string[],
-): Promise<string[]> {
-  const drawableCodeIds: string[] = [];
-  for (const code of await listCodes(reader, documentId)) {
-    if (codeIds.includes(code.id) && (await encodeCode(code))) drawableCodeIds.push(code.id);
-  }
-  return drawableCodeIds;
 }

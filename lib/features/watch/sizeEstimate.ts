@@ -1,6 +1,6 @@
 import type { SyncQuality } from '@/lib/features/settings/settings';
 
-import type { SyncOptions } from './syncOptions';
+import { summarizeText, type SyncOptions } from './syncOptions';
 import type { WatchSelection } from './watchItem';
 import { MAX_TEXT_LENGTH } from './watchText';
 
@@ -15,10 +15,11 @@ const CODE_BYTES_PER_CHARACTER = 24;
 
 /** `measuredByteCounts` holds the base64 size of the selected pages that are measured, by id. */
 export function estimatePayloadBytes(
-  { libraryDocument, codes, text }: SyncOptions,
+  options: SyncOptions,
   selection: WatchSelection,
   measuredByteCounts: ReadonlyMap<string, number> = new Map(),
 ): number {
+  const { libraryDocument, codes } = options;
   let byteCount = ENVELOPE_BYTES;
   for (const pageId of selection.pageIds) {
     byteCount += Math.max(measuredByteCounts.get(pageId) ?? 0, MIN_PAGE_BYTES[selection.quality]);
@@ -28,6 +29,7 @@ export function estimatePayloadBytes(
     byteCount += CODE_BASE_BYTES + value.length * CODE_BYTES_PER_CHARACTER;
   }
   if (selection.includeText) {
+    const text = summarizeText(options, selection);
     byteCount += Math.ceil(text.byteCount * Math.min(1, MAX_TEXT_LENGTH / text.characterCount));
   }
   if (selection.includeNotes) byteCount += new TextEncoder().encode(libraryDocument.notes).length;

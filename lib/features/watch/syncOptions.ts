@@ -11,41 +11,51 @@ import {
   type RecognitionSummary,
 } from '@/lib/features/recognition/recognitionStatus';
 
-import type { WatchItem } from './watchItem';
+import type { WatchItem, WatchSelection } from './watchItem';
 import { getOtherItemsByteCount, getWatchItem } from './watchItemRows';
-import { PAGE_SEPARATOR } from './watchText';
+import { listTextPages, PAGE_SEPARATOR } from './watchText';
 
 const EXCERPT_LENGTH = 120;
 
-/** Describes the document's whole text, before the cap. */
+/** Describes a text before the cap. */
 interface TextSummary {
   characterCount: number;
   byteCount: number;
   excerpt: string;
 }
 
+type PageTextSummary = TextSummary & { id: string };
+
 /** What the owner can choose from on Sync to Watch. */
 export interface SyncOptions {
   libraryDocument: LibraryDocument;
   pages: PageImage[];
   codes: DetectedCode[];
-  text: TextSummary;
+  /** One for each of `pages`. */
+  pageTexts: PageTextSummary[];
   recognition: RecognitionSummary;
   item: WatchItem | null;
   otherItemsByteCount: number;
 }
 
-async function getTextSummary(reader: SqlReader, documentId: string): Promise<TextSummary> {
-  const [summary] = await reader.query<TextSummary>(
-    `SELECT length(text) AS characterCount, length(CAST(text AS BLOB)) AS byteCount,
-       substr(text, 1, ${EXCERPT_LENGTH}) AS excerpt
-     FROM (
-       SELECT group_concat(ocr_text, ?) AS text
-       FROM (SELECT ocr_text FROM pages WHERE document_id = ? AND ocr_text != '' ORDER BY order_index)
-     ) WHERE text IS NOT NULL`,
-    [PAGE_SEPARATOR, documentId],
+function listPageTexts(reader: SqlReader, documentId: string): Promise<PageTextSummary[]> {
+  return reader.query(
+    `SELECT id, length(ocr_text) AS characterCount, length(CAST(ocr_text AS BLOB)) AS byteCount,
+       substr(ocr_text, 1, ${EXCERPT_LENGTH}) AS excerpt
+     FROM pages WHERE document_id = ? ORDER BY order_index`,
+    [documentId],
   );
-  return summary ?? { characterCount: 0, byteCount: 0, excerpt: '' };
+}
+
+/** Describes the text that `selection` has if its `includeText` is true, headings included. */
+export function summarizeText({ pageTexts }: SyncOptions, selection: WatchSelection): TextSummary {
+  const pages = listTextPages(pageTexts, selection.pageIds).filter((page) => page.byteCount > 0);
+  const headingLength = pages.map((page) => page.heading).join(PAGE_SEPARATOR).length;
+  return {
+    characterCount: pages.reduce((sum, page) => sum + page.characterCount, headingLength),
+    byteCount: pages.reduce((sum, page) => sum + page.byteCount, headingLength),
+    excerpt: pages[0] ? pages[0].heading + pages[0].excerpt : '',
+  };
 }
 
 /** Call it in a transaction: `codes` must be complete when `recognition` says that they are. */
@@ -59,7 +69,7 @@ export async function getSyncOptions(
     libraryDocument,
     pages: await listPageImages(reader, documentId),
     codes: await listCodes(reader, documentId),
-    text: await getTextSummary(reader, documentId),
+    pageTexts: await listPageTexts(reader, documentId),
     recognition: await getRecognitionSummary(reader, documentId),
     item: await getWatchItem(reader, documentId),
     otherItemsByteCount: await getOtherItemsByteCount(reader, documentId),

@@ -1,20 +1,28 @@
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import type { Dependencies } from '@/lib/foundation/dependencies';
+import { logError } from '@/lib/services/logger';
 import type { TransferMetadata } from '@/lib/services/watchLink';
 
 import type { ManifestMessage, RemoveMessage } from './messages';
 import { deleteObsoletePayloads, getPayloadPath } from './payloadFiles';
-import { findCurrentItem, getTransferMetadata, type SyncItem } from './syncState';
-import { deleteRemovals, listRemovedItemIds, readSyncState } from './syncStateRows';
+import {
+  findCurrentItem,
+  getTransferMetadata,
+  isLinkAvailable,
+  type Removal,
+  type SyncItem,
+} from './syncState';
+import { listRemovals, readSyncState } from './syncStateRows';
 import type { SyncStore } from './syncStore';
 import { findBudgetError } from './watchBudget';
-import { getFingerprint, readWatchContent, type WatchContent } from './watchContent';
+import { createContentEvent, refreshWatchContent, type WatchContent } from './watchContent';
 import type { WatchCopyDependencies } from './watchCopies';
 import type { SyncError } from './watchItem';
 import { getOtherItemsByteCount } from './watchItemRows';
 import { buildPayload } from './watchPayload';
 
-export type OutboxDependencies = WatchCopyDependencies & Dependencies<'database' | 'watchLink'>;
+export type OutboxDependencies = WatchCopyDependencies &
+  Dependencies<'database' | 'logger' | 'watchLink'>;
 
 interface SyncOutbox {
   /** Hands the system whatever the stored state says is due. Calls must not overlap. */
@@ -26,19 +34,23 @@ export function createSyncOutbox(
   store: SyncStore,
   isStopped: () => boolean,
 ): SyncOutbox {
-  const { database, fileStore, watchLink } = dependencies;
+  const { database, fileStore, logger, watchLink } = dependencies;
   let sentManifestRevision = 0;
 
-  async function sendRemoves(isLinkAvailable: boolean): Promise<void> {
-    const itemIds = await listRemovedItemIds(database);
-    if (itemIds.length === 0) return;
-    const { lastRevision: revision } = await store.dispatch({ type: 'itemsRemoved' });
-    // A watch that gets no remove still deletes the item, when the manifest omits it.
-    for (const itemId of isLinkAvailable ? itemIds : []) {
+  async function sendRemoves(): Promise<void> {
+    if ((await listRemovals(database)).every((removal) => removal.isQueued)) return;
+    const { removals } = await store.dispatch({ type: 'itemsRemoved' });
+    const queuedRemovals: Removal[] = [];
+    for (const removal of removals.filter(({ isQueued }) => !isQueued)) {
+      const { itemId, revision } = removal;
       const message: RemoveMessage = { op: 'remove', itemId, revision };
-      await watchLink.transferUserInfo(JSON.stringify(message)).catch(() => undefined);
+      await watchLink.transferUserInfo(JSON.stringify(message)).then(
+        () => queuedRemovals.push(removal),
+        // The next flush tries again.
+        (error) => logError(logger, 'sendWatchRemove', error),
+      );
     }
-    await database.runTransaction((transaction) => deleteRemovals(transaction, itemIds));
+    await store.dispatch({ type: 'removesQueued', removals: queuedRemovals });
   }
 
   async function sendManifest(revision: number, items: readonly SyncItem[]): Promise<void> {
@@ -48,7 +60,7 @@ export function createSyncOutbox(
     await watchLink.updateApplicationContext(JSON.stringify(message)).then(
       () => (sentManifestRevision = revision),
       // The next flush tries again. The items do not depend on the manifest.
-      () => undefined,
+      (error) => logError(logger, 'sendWatchManifest', error),
     );
   }
 
@@ -71,6 +83,7 @@ export function createSyncOutbox(
       await fileStore.writeBytes(getPayloadPath(metadata), bytes);
       return bytes.length;
     } catch (error) {
+      logError(logger, 'writeWatchPayload', error);
       await reportFailure(
         metadata,
         isStorageFullError(error) ? 'phoneStorageFull' : 'payloadFailed',
@@ -81,33 +94,36 @@ export function createSyncOutbox(
 
   async function sendUpsert(item: SyncItem): Promise<void> {
     const content = await database.runTransaction((transaction) =>
-      readWatchContent(transaction, item.documentId),
+      refreshWatchContent(transaction, item.documentId),
     );
     if (content?.itemId !== item.id) return;
-    const fingerprint = getFingerprint(content);
-    if (fingerprint !== item.fingerprint) {
+    const contentEvent = createContentEvent(content);
+    if (contentEvent.fingerprint !== item.fingerprint) {
       // A revision stands for one content. The next flush sends this content under a new one.
-      await store.dispatch({ type: 'contentRead', itemId: item.id, fingerprint });
+      await store.dispatch(contentEvent);
       return;
     }
+    if (content.isAwaitingCodes) return;
 
     const payloadBytes = await writePayload(item, content);
     if (payloadBytes === null) return;
     const metadata = getTransferMetadata(item);
-    const state = await store.dispatch({ type: 'transferQueued', metadata, payloadBytes });
+    const state = await store.dispatch({ type: 'payloadWritten', metadata, payloadBytes });
     if (!findCurrentItem(state, metadata)) return;
-    await watchLink
-      .transferFile(fileStore.getUri(getPayloadPath(metadata)), metadata)
-      .catch(() => reportFailure(metadata, 'transferFailed'));
+    await watchLink.transferFile(fileStore.getUri(getPayloadPath(metadata)), metadata).then(
+      () => store.dispatch({ type: 'transferQueued', metadata }),
+      (error) => {
+        logError(logger, 'transferWatchPayload', error);
+        return reportFailure(metadata, 'transferFailed');
+      },
+    );
   }
 
   return {
     async flush() {
       await deleteObsoletePayloads(dependencies);
-      const { isPaired, isAppInstalled } = await watchLink.getState();
-      const isLinkAvailable = isPaired && isAppInstalled;
-      await sendRemoves(isLinkAvailable);
-      if (!isLinkAvailable) return;
+      if (!isLinkAvailable(await watchLink.getState())) return;
+      await sendRemoves();
 
       const { lastRevision, items } = await database.runTransaction(readSyncState);
       await sendManifest(lastRevision, items);

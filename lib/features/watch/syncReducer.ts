@@ -1,10 +1,24 @@
-import type { TransferMetadata } from '@/lib/services/watchLink';
+import type { TransferMetadata, WatchState } from '@/lib/services/watchLink';
 
 import type { AckMessage, InventoryMessage } from './messages';
 import {
+  applyAckToRemovals,
+  applyInventoryToRemovals,
+  dropRemoval,
+  issueRemovalRevisions,
+  markRemovesQueued,
+  requeueRemoves,
+  resetRemovals,
+  withdrawOutdatedCopy,
+} from './syncRemovals';
+import { issueRevision, issueRevisionAbove } from './syncRevisions';
+import {
   findCurrentItem,
+  findItem,
   getTransferMetadata,
+  isLinkAvailable,
   isSameTransfer,
+  updateItem,
   type SyncEvent,
   type SyncItem,
   type SyncState,
@@ -27,21 +41,25 @@ export function getTimeoutDelay({ isReachable, ackTimeouts }: SyncState): number
 function applyEvent(state: SyncState, event: SyncEvent): SyncState {
   switch (event.type) {
     case 'launched':
-      return issueRevision({ ...state, isReachable: event.isReachable });
+      return applyLaunch({ ...state, revisionGap: event.revisionGap }, event.link);
     case 'linkChanged':
-      return applyLinkChange(state, event.isReachable);
+      return applyLinkChange(state, event.link);
     case 'timerFired':
       return state;
     case 'contentRead':
-      return applyContent(state, event.itemId, event.fingerprint);
+      return applyContent(state, event.itemId, event.fingerprint, event.partHashes);
     case 'retryRequested':
       return findItem(state, event.itemId)?.status === 'failed'
         ? resendItem(state, event.itemId)
         : state;
     case 'itemsRemoved':
-      return issueRevision(state);
-    case 'transferQueued':
+      return issueRemovalRevisions(state);
+    case 'removesQueued':
+      return markRemovesQueued(state, event.removals);
+    case 'payloadWritten':
       return startTransfer(state, event.metadata, event.payloadBytes);
+    case 'transferQueued':
+      return markQueued(state, event.metadata);
     case 'transferProgressed':
       return restartAckTimeouts(state);
     case 'transferFinished':
@@ -49,25 +67,10 @@ function applyEvent(state: SyncState, event: SyncEvent): SyncState {
     case 'sendFailed':
       return failPendingItem(endTransfer(state, event.metadata), event.metadata, event.error);
     case 'ackReceived':
-      return applyAck(state, event.ack);
+      return applyAckToRemovals(applyAck(state, event.ack), event.ack);
     case 'inventoryReceived':
-      return applyInventory(state, event.inventory);
+      return applyInventoryToRemovals(applyInventory(state, event.inventory), event.inventory);
   }
-}
-
-function findItem(state: SyncState, itemId: string): SyncItem | undefined {
-  return state.items.find((item) => item.id === itemId);
-}
-
-function updateItem(state: SyncState, itemId: string, changes: Partial<SyncItem>): SyncState {
-  const items = state.items.map((item) => (item.id === itemId ? { ...item, ...changes } : item));
-  return { ...state, items };
-}
-
-/** A new revision makes a new manifest due. `watchRevision` is one that the watch has reported. */
-function issueRevision(state: SyncState, watchRevision = 0): SyncState {
-  const lastRevision = Math.max(state.lastRevision + 1, watchRevision + 1, state.time);
-  return { ...state, lastRevision };
 }
 
 /** Each attempt has its own revision, so that a late answer to an earlier one cannot count. */
@@ -81,9 +84,27 @@ function resendItem(state: SyncState, itemId: string): SyncState {
   });
 }
 
+function resendItems(state: SyncState, isDue: (item: SyncItem) => boolean): SyncState {
+  return state.items
+    .filter(isDue)
+    .map((item) => item.id)
+    .reduce(resendItem, state);
+}
+
 function markSent(state: SyncState, item: SyncItem): SyncState {
   if (item.status === 'sent') return state;
-  return updateItem(state, item.id, { status: 'sent', error: null, lastSyncedAt: state.time });
+  return updateItem(dropRemoval(state, item.id), item.id, {
+    status: 'sent',
+    error: null,
+    lastSyncedAt: state.time,
+    storedBytes: item.payloadBytes,
+    mayBeOnWatch: true,
+    hasRemovedContent: false,
+  });
+}
+
+function failItem(state: SyncState, item: SyncItem, error: SyncError): SyncState {
+  return withdrawOutdatedCopy(updateItem(state, item.id, { status: 'failed', error }), item);
 }
 
 function failPendingItem(
@@ -91,8 +112,12 @@ function failPendingItem(
   metadata: TransferMetadata,
   error: SyncError,
 ): SyncState {
-  if (findCurrentItem(state, metadata)?.status !== 'pending') return state;
-  return updateItem(state, metadata.itemId, { status: 'failed', error });
+  const item = findCurrentItem(state, metadata);
+  return item?.status === 'pending' ? failItem(state, item, error) : state;
+}
+
+function isAwaitingQueue(item: SyncItem): boolean {
+  return item.status === 'pending' && !item.isQueued;
 }
 
 /** True if the item is about to be queued, or the system is known to be transferring it. */
@@ -104,32 +129,70 @@ function isInTransit(state: SyncState, item: SyncItem): boolean {
   );
 }
 
-function applyLinkChange(state: SyncState, isReachable: boolean): SyncState {
+/** An uninstalled or unpaired watch app loses its store, so every item must be sent again. */
+function applyLinkLoss(state: SyncState): SyncState {
+  const items = state.items.map((item) =>
+    item.storedBytes > 0 ? { ...item, storedBytes: 0 } : item,
+  );
+  return resendItems(resetRemovals({ ...state, items }), (item) => !isAwaitingQueue(item));
+}
+
+function applyLaunch(previousState: SyncState, link: WatchState): SyncState {
+  const { isReachable } = link;
+  let state = issueRevisionAbove({ ...previousState, isReachable }, previousState.lastRevision);
+  // After a kill during a send, it is unknown whether the system got the item's revision.
+  state = resendItems(state, isAwaitingQueue);
+  return isLinkAvailable(link) ? state : applyLinkLoss(state);
+}
+
+function applyLinkChange(state: SyncState, link: WatchState): SyncState {
+  const { isReachable } = link;
   // The change may be a switch to another watch, which has not seen the manifest.
   const nextState = issueRevision({ ...state, isReachable });
+  if (!isLinkAvailable(link)) return applyLinkLoss(nextState);
   if (state.isReachable || !isReachable) return nextState;
-  return state.items
-    .filter((item) => item.status !== 'sent' && !isInTransit(state, item))
-    .map((item) => item.id)
-    .reduce(resendItem, nextState);
+  return resendItems(
+    requeueRemoves(nextState),
+    (item) => item.status !== 'sent' && !isInTransit(state, item),
+  );
 }
 
-function applyContent(state: SyncState, itemId: string, fingerprint: string): SyncState {
+function applyContent(
+  state: SyncState,
+  itemId: string,
+  fingerprint: string,
+  partHashes: string,
+): SyncState {
   const item = findItem(state, itemId);
   if (!item || item.fingerprint === fingerprint) return state;
-  return resendItem(updateItem(state, itemId, { fingerprint }), itemId);
+  const keptHashes = new Set(partHashes.split(' '));
+  const isPartRemoved = item.partHashes.split(' ').some((hash) => hash && !keptHashes.has(hash));
+  const hasRemovedContent = item.hasRemovedContent || (item.mayBeOnWatch && isPartRemoved);
+  return resendItem(
+    updateItem(state, itemId, { fingerprint, partHashes, hasRemovedContent }),
+    itemId,
+  );
 }
 
+/** Is committed before the system gets the file, so that a kill cannot hide a transfer. */
 function startTransfer(
   state: SyncState,
   metadata: TransferMetadata,
   payloadBytes: number,
 ): SyncState {
   if (!findCurrentItem(state, metadata)) return state;
-  const timeout = { ...metadata, remainingMs: ACK_TIMEOUT_MS, isTransferring: true };
   return {
-    ...updateItem(state, metadata.itemId, { isQueued: true, payloadBytes }),
-    transfers: [...state.transfers, metadata],
+    ...updateItem(state, metadata.itemId, { mayBeOnWatch: true, payloadBytes }),
+    transfers: [...endTransfer(state, metadata).transfers, metadata],
+  };
+}
+
+function markQueued(state: SyncState, metadata: TransferMetadata): SyncState {
+  if (!findCurrentItem(state, metadata)) return state;
+  const isTransferring = state.transfers.some((transfer) => isSameTransfer(transfer, metadata));
+  const timeout = { ...metadata, remainingMs: ACK_TIMEOUT_MS, isTransferring };
+  return {
+    ...updateItem(state, metadata.itemId, { isQueued: true }),
     ackTimeouts: [...state.ackTimeouts, timeout],
   };
 }
@@ -154,7 +217,7 @@ function endTransfersUpTo(state: SyncState, itemId: string, revision: number): S
 function applyAck(previousState: SyncState, ack: AckMessage): SyncState {
   const { ack: itemId, requestRevision, storedRevision, reason = 'writeFailed' } = ack;
   let state = endTransfersUpTo(previousState, itemId, requestRevision);
-  if (storedRevision > state.lastRevision) state = issueRevision(state, storedRevision);
+  if (storedRevision > state.lastRevision) state = issueRevisionAbove(state, storedRevision);
 
   const item = findItem(state, itemId);
   if (!item) return state;
@@ -164,14 +227,17 @@ function applyAck(previousState: SyncState, ack: AckMessage): SyncState {
   if (requestRevision !== item.revision) return state;
   if (ack.ok) return markSent(state, item);
   if (reason === 'stale') return resendItem(state, itemId);
-  return updateItem(state, itemId, { status: 'failed', error: reason });
+  return failItem(state, item, reason);
 }
 
 function applyInventory(previousState: SyncState, inventory: InventoryMessage): SyncState {
-  let state = issueRevision(previousState, inventory.highestRevision);
+  let state = issueRevisionAbove(previousState, inventory.highestRevision);
   for (const item of previousState.items) {
     const storedRevision = inventory.items[item.id] ?? 0;
     state = endTransfersUpTo(state, item.id, storedRevision);
+    if (storedRevision === 0 && item.storedBytes > 0) {
+      state = updateItem(state, item.id, { storedBytes: 0 });
+    }
     if (storedRevision === item.revision && item.isQueued) {
       state = markSent(state, item);
     } else if (storedRevision >= item.revision || !isInTransit(state, item)) {

@@ -1,4 +1,4 @@
-import type { TransferMetadata } from '@/lib/services/watchLink';
+import type { TransferMetadata, WatchState } from '@/lib/services/watchLink';
 
 import type { AckMessage, InventoryMessage } from './messages';
 import type { SyncError, WatchItemState } from './watchItem';
@@ -6,8 +6,23 @@ import type { SyncError, WatchItemState } from './watchItem';
 export interface SyncItem extends WatchItemState {
   /** Identifies the content of `revision`. */
   fingerprint: string;
+  /** A hash for each page image, page text, code and note of `revision`, separated by spaces. */
+  partHashes: string;
   /** True once `revision` was handed to the system. No revision is queued twice. */
   isQueued: boolean;
+}
+
+/** The `itemId` of a removal that stands for the items of a database that could not be read. */
+export const UNKNOWN_ITEMS_ID = 'unknown-items';
+
+/** A remove that the watch has not confirmed. If the item exists, it is for an outdated copy. */
+export interface Removal {
+  itemId: string;
+  /** 0 until one is issued. */
+  revision: number;
+  isQueued: boolean;
+  /** The size of a deleted item's copy on the watch, or 0 if it is unknown. */
+  storedBytes: number;
 }
 
 /** The part of the state that is in the database. */
@@ -15,6 +30,7 @@ export interface StoredSyncState {
   /** The last revision that was issued. It is also the revision of the current manifest. */
   lastRevision: number;
   items: readonly SyncItem[];
+  removals: readonly Removal[];
   /** The transfers whose payload files the system may still read. */
   transfers: readonly TransferMetadata[];
 }
@@ -31,19 +47,23 @@ interface SessionSyncState {
   /** The time of the last event. */
   time: number;
   isReachable: boolean;
+  /** A random number. See `issueRevisionAbove`. */
+  revisionGap: number;
   ackTimeouts: readonly AckTimeout[];
 }
 
 export type SyncState = StoredSyncState & SessionSyncState;
 
 export type SyncEvent =
-  | { type: 'launched'; isReachable: boolean }
-  | { type: 'linkChanged'; isReachable: boolean }
+  | { type: 'launched'; link: WatchState; revisionGap: number }
+  | { type: 'linkChanged'; link: WatchState }
   | { type: 'timerFired' }
-  | { type: 'contentRead'; itemId: string; fingerprint: string }
+  | { type: 'contentRead'; itemId: string; fingerprint: string; partHashes: string }
   | { type: 'retryRequested'; itemId: string }
   | { type: 'itemsRemoved' }
-  | { type: 'transferQueued'; metadata: TransferMetadata; payloadBytes: number }
+  | { type: 'removesQueued'; removals: readonly Removal[] }
+  | { type: 'payloadWritten'; metadata: TransferMetadata; payloadBytes: number }
+  | { type: 'transferQueued'; metadata: TransferMetadata }
   | { type: 'transferProgressed' }
   | { type: 'transferFinished'; metadata: TransferMetadata }
   | { type: 'sendFailed'; metadata: TransferMetadata; error: SyncError }
@@ -53,8 +73,27 @@ export type SyncEvent =
 export const INITIAL_SESSION_STATE: SessionSyncState = {
   time: 0,
   isReachable: false,
+  revisionGap: 0,
   ackTimeouts: [],
 };
+
+/** False if nothing can be transferred, even later in the background. */
+export function isLinkAvailable({ isPaired, isAppInstalled }: WatchState): boolean {
+  return isPaired && isAppInstalled;
+}
+
+export function findItem(state: SyncState, itemId: string): SyncItem | undefined {
+  return state.items.find((item) => item.id === itemId);
+}
+
+export function updateItem(
+  state: SyncState,
+  itemId: string,
+  changes: Partial<SyncItem>,
+): SyncState {
+  const items = state.items.map((item) => (item.id === itemId ? { ...item, ...changes } : item));
+  return { ...state, items };
+}
 
 export function getTransferMetadata(item: SyncItem): TransferMetadata {
   return { itemId: item.id, revision: item.revision };

@@ -27,7 +27,7 @@ export function createSyncStore(
 
   const commit: SyncStore['commit'] = (createEvents) =>
     mutex.runExclusive(async () => {
-      const { state, isChanged, documentIds } = await database.runTransaction(
+      const { state, isChanged, isListChanged, documentIds } = await database.runTransaction(
         async (transaction) => {
           const syncEvents = await createEvents(transaction);
           const previousState = { ...sessionState, ...(await readSyncState(transaction)) };
@@ -39,9 +39,9 @@ export function createSyncStore(
           return { state: nextState, ...changes };
         },
       );
-      const { time, isReachable, ackTimeouts } = state;
-      sessionState = { time, isReachable, ackTimeouts };
-      if (documentIds.length > 0) events.emit('watchItemsChanged', { documentIds });
+      const { time, isReachable, revisionGap, ackTimeouts } = state;
+      sessionState = { time, isReachable, revisionGap, ackTimeouts };
+      if (isListChanged) events.emit('watchItemsChanged', { documentIds });
       onCommit(state, isChanged);
       return state;
     });

@@ -25,6 +25,21 @@ export interface WatchSelection {
   quality: SyncQuality;
 }
 
+/** How an item's selection follows its document. */
+export interface FollowRules {
+  /** The whole document was selected, so added pages and their codes are selected too. */
+  isWhole: boolean;
+  /** The item is held until the code scan ends, and selects the preselectable codes that it finds. */
+  isAwaitingCodes: boolean;
+  /** The codes that were left out, and are never selected automatically. */
+  declinedCodeIds: readonly string[];
+  /** A code was selected, whether or not it still exists. */
+  hadCodes: boolean;
+}
+
+/** A `WatchItem` is a valid request, which restores it. */
+export type SendRequest = WatchSelection & Partial<FollowRules>;
+
 export interface WatchItemState {
   id: string;
   documentId: string;
@@ -34,7 +49,13 @@ export interface WatchItemState {
   revision: number;
   /** The size of the last payload that was queued. Before the first one, an estimate. */
   payloadBytes: number;
+  /** The size of the copy that the watch has confirmed, or 0. */
+  storedBytes: number;
   lastSyncedAt: number | null;
+  /** A payload was handed to the system, so removing the item needs the watch's confirmation. */
+  mayBeOnWatch: boolean;
+  /** The watch may hold a copy with content that was deleted, cropped away or deselected since. */
+  hasRemovedContent: boolean;
 }
 
-export type WatchItem = WatchItemState & WatchSelection;
+export type WatchItem = WatchItemState & WatchSelection & FollowRules;

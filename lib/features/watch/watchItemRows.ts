@@ -1,32 +1,50 @@
 import type { SqlReader, Transaction } from '@/lib/database/database';
+import { updateRow } from '@/lib/database/rowWrites';
 
-import type { WatchItem, WatchItemState, WatchSelection } from './watchItem';
+import type { SendRequest, WatchItem, WatchItemState } from './watchItem';
 
 export const ITEM_STATE_COLUMNS = `
   watch_items.id, watch_items.document_id AS documentId, status, error, revision,
-  payload_bytes AS payloadBytes, last_synced_at AS lastSyncedAt`;
+  payload_bytes AS payloadBytes, stored_bytes AS storedBytes, last_synced_at AS lastSyncedAt,
+  may_be_on_watch AS mayBeOnWatch, has_removed_content AS hasRemovedContent`;
 
 export const ITEM_COLUMNS = `${ITEM_STATE_COLUMNS},
-  quality, include_text AS includeText, include_notes AS includeNotes,
+  quality, include_text AS includeText, include_notes AS includeNotes, is_whole AS isWhole,
+  is_awaiting_codes AS isAwaitingCodes, had_codes AS hadCodes,
+  declined_code_ids_json AS declinedCodeIdsJson,
   (SELECT json_group_array(page_id) FROM watch_item_pages WHERE item_id = watch_items.id)
     AS pageIdsJson,
   (SELECT json_group_array(code_id) FROM watch_item_codes WHERE item_id = watch_items.id)
     AS codeIdsJson`;
 
-export interface WatchItemRow extends WatchItemState, Pick<WatchSelection, 'quality'> {
-  includeText: number;
-  includeNotes: number;
-  pageIdsJson: string;
-  codeIdsJson: string;
+/** SQLite returns a boolean as 0 or 1. */
+export type StoredFields<Fields> = {
+  [Name in keyof Fields]: Fields[Name] extends boolean ? number : Fields[Name];
+};
+
+export type WatchItemRow = StoredFields<
+  Omit<WatchItem, 'pageIds' | 'codeIds' | 'declinedCodeIds'>
+> & { pageIdsJson: string; codeIdsJson: string; declinedCodeIdsJson: string };
+
+export function parseStateFlags(
+  row: StoredFields<WatchItemState>,
+): Pick<WatchItemState, 'mayBeOnWatch' | 'hasRemovedContent'> {
+  return { mayBeOnWatch: row.mayBeOnWatch === 1, hasRemovedContent: row.hasRemovedContent === 1 };
 }
 
-export function parseItemRow({ pageIdsJson, codeIdsJson, ...columns }: WatchItemRow): WatchItem {
+export function parseItemRow(row: WatchItemRow): WatchItem {
+  const { pageIdsJson, codeIdsJson, declinedCodeIdsJson, ...columns } = row;
   return {
     ...columns,
+    ...parseStateFlags(columns),
     includeText: columns.includeText === 1,
     includeNotes: columns.includeNotes === 1,
+    isWhole: columns.isWhole === 1,
+    isAwaitingCodes: columns.isAwaitingCodes === 1,
+    hadCodes: columns.hadCodes === 1,
     pageIds: JSON.parse(pageIdsJson) as string[],
     codeIds: JSON.parse(codeIdsJson) as string[],
+    declinedCodeIds: JSON.parse(declinedCodeIdsJson) as string[],
   };
 }
 
@@ -53,35 +71,33 @@ export async function getOtherItemsByteCount(
   return row?.byteCount ?? 0;
 }
 
+export interface ItemTarget {
+  documentId: string;
+  /** The item's id, unless the document has an item already. */
+  newItemId: string;
+  estimatedByteCount: number;
+}
+
 /**
- * Stores the selection of a document, in its existing item or in a new one with the id `newItemId`.
- * A new item has no revision until the reducer sees its content. Ids that are not the document's
- * are ignored: a page or a code can be deleted while the owner chooses.
+ * Stores the selection of a document. A new item has no revision until the reducer sees its
+ * content. Ids that are not the document's are ignored: a page or a code can be deleted while the
+ * owner chooses.
  */
 export async function saveSelection(
   transaction: Transaction,
-  item: { newItemId: string; documentId: string; estimatedByteCount: number },
-  selection: WatchSelection,
+  { newItemId, documentId, estimatedByteCount }: ItemTarget,
+  selection: SendRequest,
 ): Promise<void> {
-  const { newItemId, documentId, estimatedByteCount } = item;
   const [row] = await transaction.query<{ id: string }>(
     `INSERT INTO watch_items (
-       id, document_id, include_text, include_notes, quality, payload_bytes, status, revision,
+       id, document_id, quality, payload_bytes, include_text, include_notes, status, revision,
        fingerprint, is_queued
-     ) VALUES (?, ?, ?, ?, ?, ?, 'pending', 0, '', 0)
+     ) VALUES (?, ?, ?, ?, 0, 0, 'pending', 0, '', 0)
      ON CONFLICT (document_id) DO UPDATE SET
-       include_text = excluded.include_text, include_notes = excluded.include_notes,
        quality = excluded.quality,
        payload_bytes = iif(is_queued, payload_bytes, excluded.payload_bytes)
      RETURNING id`,
-    [
-      newItemId,
-      documentId,
-      Number(selection.includeText),
-      Number(selection.includeNotes),
-      selection.quality,
-      estimatedByteCount,
-    ],
+    [newItemId, documentId, selection.quality, estimatedByteCount],
   );
   const itemId = row?.id ?? newItemId;
 
@@ -96,6 +112,23 @@ export async function saveSelection(
       [itemId, documentId, JSON.stringify(ids)],
     );
   }
+
+  // Last, because deleting the page rows clears `include_text` by trigger. It stays cleared if
+  // every selected page is gone.
+  const pageRows = await transaction.query(
+    'SELECT 1 FROM watch_item_pages WHERE item_id = ? LIMIT 1',
+    [itemId],
+  );
+  const arePagesGone = selection.pageIds.length > 0 && pageRows.length === 0;
+  await updateRow(transaction, 'watch_items', {
+    id: itemId,
+    include_text: Number(selection.includeText && !arePagesGone),
+    include_notes: Number(selection.includeNotes),
+    is_whole: Number(selection.isWhole ?? false),
+    is_awaiting_codes: Number(selection.isAwaitingCodes ?? false),
+    had_codes: Number(selection.hadCodes ?? false),
+    declined_code_ids_json: JSON.stringify(selection.declinedCodeIds ?? []),
+  });
 }
 
 export async function deleteWatchItem(transaction: Transaction, documentId: string): Promise<void> {

@@ -2,8 +2,8 @@ import type { SqlReader } from '@/lib/database/database';
 import type { PageImage } from '@/lib/features/pages/page';
 import { parsePageRow, type PageImageRow } from '@/lib/features/pages/pageRows';
 
-import type { WatchItem, WatchItemStatus } from './watchItem';
-import { ITEM_COLUMNS, parseItemRow, type WatchItemRow } from './watchItemRows';
+import type { WatchItem } from './watchItem';
+import { getWatchItem, ITEM_COLUMNS, parseItemRow, type WatchItemRow } from './watchItemRows';
 
 export interface WatchItemSummary extends WatchItem {
   title: string;
@@ -18,12 +18,9 @@ export async function countWatchItems(reader: SqlReader): Promise<number> {
 export async function getWatchItemStatus(
   reader: SqlReader,
   documentId: string,
-): Promise<WatchItemStatus | null> {
-  const [row] = await reader.query<{ status: WatchItemStatus }>(
-    'SELECT status FROM watch_items WHERE document_id = ?',
-    [documentId],
-  );
-  return row?.status ?? null;
+): Promise<WatchItem['status'] | null> {
+  const item = await getWatchItem(reader, documentId);
+  return item && item.status;
 }
 
 /** Lists the failed items first, and otherwise the latest added. */

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import mitt from 'mitt';
 
+import { getDocument } from '@/lib/features/documents/documentRows';
 import { createBackgroundTasks } from '@/lib/foundation/async/backgroundTasks';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { Worker } from '@/lib/foundation/async/worker';
@@ -8,23 +9,23 @@ import type { WatchLinkEvent, WatchState } from '@/lib/services/watchLink';
 
 import { observeContent } from './contentObserver';
 import { mapLinkEvent } from './linkEvents';
-import { filterDrawableCodes } from './selection';
+import { storeRequest } from './selectionUpdates';
 import { createSyncOutbox, type OutboxDependencies } from './syncOutbox';
 import { getTimeoutDelay } from './syncReducer';
+import { parseRevisionGap } from './syncRevisions';
 import type { SyncState } from './syncState';
 import { createSyncStore } from './syncStore';
-import { getFingerprint, readWatchContent } from './watchContent';
-import type { WatchSelection } from './watchItem';
-import { deleteWatchItem, getWatchItem, saveSelection } from './watchItemRows';
+import { createContentEvent, refreshWatchContent } from './watchContent';
+import type { SendRequest } from './watchItem';
+import { deleteWatchItem, getWatchItem } from './watchItemRows';
 
 /** The three actions resolve once they are stored. The watch is updated in the background. */
 export interface WatchSync extends Worker {
-  /** Creates or updates the document's item. Its size is `estimatedByteCount` until it is built. */
-  sendItem(
-    documentId: string,
-    selection: WatchSelection,
-    estimatedByteCount?: number,
-  ): Promise<void>;
+  /**
+   * Creates or updates the document's item, unless the document is deleted. Its size is
+   * `estimatedByteCount` until it is built.
+   */
+  sendItem(documentId: string, request: SendRequest, estimatedByteCount?: number): Promise<void>;
   retryItem(documentId: string): Promise<void>;
   removeItem(documentId: string): Promise<void>;
   /** Calls `listener` at each start and on each change. */
@@ -34,7 +35,7 @@ export interface WatchSync extends Worker {
 }
 
 type WatchSyncDependencies = OutboxDependencies &
-  Dependencies<'appLifecycle' | 'clock' | 'events' | 'idGenerator' | 'logger'>;
+  Dependencies<'appLifecycle' | 'clock' | 'events' | 'idGenerator'>;
 
 export function createWatchSync(dependencies: WatchSyncDependencies): WatchSync {
   const { clock, database, events, idGenerator, watchLink } = dependencies;
@@ -76,17 +77,15 @@ export function createWatchSync(dependencies: WatchSyncDependencies): WatchSync 
     if (event) tasks.add(store.dispatch(event));
   }
 
-  async function dispatchLaunch(): Promise<void> {
-    const state = await watchLink.getState();
-    linkEvents.emit('stateChanged', state);
-    await store.dispatch({ type: 'launched', isReachable: state.isReachable });
-  }
-
   return {
     async start() {
+      const link = await watchLink.getState();
       if (isRunning) return;
       isRunning = true;
-      tasks.add(dispatchLaunch());
+      linkEvents.emit('stateChanged', link);
+      // First, so that every other revision of this launch follows the random gap.
+      const revisionGap = parseRevisionGap(idGenerator.createId());
+      tasks.add(store.dispatch({ type: 'launched', link, revisionGap }));
       // Deleting a document removes its item without an event of the reducer.
       events.on('documentsChanged', requestFlush);
       unsubscribeFunctions = [
@@ -104,18 +103,14 @@ export function createWatchSync(dependencies: WatchSyncDependencies): WatchSync 
       await tasks.waitUntilIdle();
     },
 
-    async sendItem(documentId, selection, estimatedByteCount = 0) {
-      const codeIds = await filterDrawableCodes(database, documentId, selection.codeIds);
+    async sendItem(documentId, request, estimatedByteCount = 0) {
       await store.commit(async (transaction) => {
-        const item = { newItemId: idGenerator.createId(), documentId, estimatedByteCount };
-        await saveSelection(transaction, item, { ...selection, codeIds });
-        const content = await readWatchContent(transaction, documentId);
+        if (!(await getDocument(transaction, documentId))) return [];
+        const target = { newItemId: idGenerator.createId(), documentId, estimatedByteCount };
+        await storeRequest(transaction, target, request);
+        const content = await refreshWatchContent(transaction, documentId);
         if (!content) return [];
-        const { itemId } = content;
-        return [
-          { type: 'contentRead', itemId, fingerprint: getFingerprint(content) },
-          { type: 'retryRequested', itemId },
-        ];
+        return [createContentEvent(content), { type: 'retryRequested', itemId: content.itemId }];
       });
       // The selection can change while the content stays the same.
       events.emit('watchItemsChanged', { documentIds: [documentId] });

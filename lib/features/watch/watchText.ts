@@ -1,22 +1,28 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { joinWrappedLines } from '@/lib/foundation/text/joinWrappedLines';
+import { commonStrings } from '@/lib/i18n/common';
 
 /** In Unicode code points, which is also what SQLite's `length` counts. */
 export const MAX_TEXT_LENGTH = 20_000;
 
 export const PAGE_SEPARATOR = '\n\n';
 
-interface SelectablePageText {
-  text: string;
-  isSelected: boolean;
-}
-
-function joinPages(pages: readonly SelectablePageText[]): string {
+/**
+ * Returns the pages whose text an item holds: the selected ones, or all if none is selected. `pages`
+ * is the whole document, in order. Each page gets a `heading`, unless it is the document's only one.
+ */
+export function listTextPages<Page extends { id: string }>(
+  pages: readonly Page[],
+  selectedPageIds: readonly string[],
+): (Page & { heading: string })[] {
+  const selectedIds = new Set(selectedPageIds);
   return pages
-    .map((page) => joinWrappedLines(page.text))
-    .filter((text) => text !== '')
-    .join(PAGE_SEPARATOR);
+    .map((page, index) => ({
+      ...page,
+      heading: pages.length > 1 ? `${commonStrings.pageNumber(index + 1)}\n` : '',
+    }))
+    .filter((page) => selectedIds.size === 0 || selectedIds.has(page.id));
 }
 
 /** Cuts `text` to `MAX_TEXT_LENGTH`, between two characters as the reader sees them. */
@@ -32,11 +38,12 @@ function capText(text: string): string {
   return text.slice(0, endIndex);
 }
 
-/** Returns the document's text in page order or, over the cap, with the selected pages first. */
-export function composeWatchText(pages: readonly SelectablePageText[]): string {
-  const text = joinPages(pages);
-  if (capText(text) === text) return text;
-  const selectedPages = pages.filter((page) => page.isSelected);
-  const otherPages = pages.filter((page) => !page.isSelected);
-  return capText(joinPages([...selectedPages, ...otherPages]));
+/** Joins the pages that have text, each under its heading. */
+export function composeWatchText(pages: readonly { heading: string; text: string }[]): string {
+  return capText(
+    pages
+      .filter((page) => page.text !== '')
+      .map((page) => page.heading + joinWrappedLines(page.text))
+      .join(PAGE_SEPARATOR),
+  );
 }

@@ -49,7 +49,7 @@ it('sends a new page order without encoding an image', async () => {
 
   await editPages('UPDATE pages SET order_index = 1 - order_index');
 
-  expect(readLastPayload(watchLink).text).toBe('Two\n\nOne');
+  expect(readLastPayload(watchLink).text).toBe('Page 1\nTwo\n\nPage 2\nOne');
   expect(transformImage).not.toHaveBeenCalled();
 });
 
@@ -125,5 +125,17 @@ it('sends the text so far when recognition outlasts the interval', async () => {
   clock.advance(RECOGNITION_RESYNC_INTERVAL_MS);
   await watchSync.waitUntilIdle();
 
-  expect(readLastPayload(watchLink).text).toBe('Step 1');
+  expect(readLastPayload(watchLink).text).toBe('Page 1\nStep 1');
+});
+
+it('resends twice, not 20 times, while a later pass changes the text of each page', async () => {
+  const manual = { pages: Array(20).fill({ text: 'Stop' }) };
+  const { recognizePage, pages, clock, watchSync, watchLink } = await setUpSentItem(manual);
+  for (const page of pages) await recognizePage(page, 'Step');
+
+  clock.advance(RECOGNITION_RESYNC_INTERVAL_MS);
+  await watchSync.waitUntilIdle();
+
+  expect(watchLink.transferFile).toHaveBeenCalledTimes(3);
+  expect(readLastPayload(watchLink).text).not.toContain('Stop');
 });

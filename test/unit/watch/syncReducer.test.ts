@@ -4,6 +4,13 @@ const TIME = 1_000_000;
 const REVISION = 500;
 const METADATA = { itemId: 'item', revision: REVISION };
 
+const REVISION_GAP = 12_345;
+const LINK = { isPaired: true, isAppInstalled: true, isReachable: false };
+
+function launch(state, link = LINK, time = TIME) {
+  return reduceSyncState(state, { type: 'launched', link, revisionGap: REVISION_GAP }, time);
+}
+
 /** Returns the state after a launch, with one item whose revision an earlier launch queued. */
 function createState(itemFields = {}, { isReachable = false } = {}) {
   const item = {
@@ -13,19 +20,31 @@ function createState(itemFields = {}, { isReachable = false } = {}) {
     error: null,
     revision: REVISION,
     fingerprint: 'a',
+    partHashes: '',
     isQueued: true,
+    mayBeOnWatch: true,
+    hasRemovedContent: false,
     payloadBytes: 100,
+    storedBytes: 0,
     lastSyncedAt: null,
     ...itemFields,
   };
-  const storedState = { lastRevision: REVISION, items: [item], transfers: [] };
+  const storedState = { lastRevision: REVISION, items: [item], removals: [], transfers: [] };
   const state = { ...storedState, time: 0, isReachable: false, ackTimeouts: [] };
-  return reduceSyncState(state, { type: 'launched', isReachable }, TIME);
+  return launch(state, { ...LINK, isReachable });
 }
 
 function createTransferringState(options = {}) {
-  const event = { type: 'transferQueued', metadata: METADATA, payloadBytes: 100 };
-  return reduceSyncState(createState({ isQueued: false }, options), event, TIME);
+  const launchedState = createState({}, options);
+  const items = [{ ...launchedState.items[0], isQueued: false }];
+  return [
+    { type: 'payloadWritten', metadata: METADATA, payloadBytes: 100 },
+    { type: 'transferQueued', metadata: METADATA },
+  ].reduce((state, event) => reduceSyncState(state, event, TIME), {
+    ...launchedState,
+    items,
+    ackTimeouts: [],
+  });
 }
 
 function receiveAck(state, fields = {}) {
@@ -39,7 +58,8 @@ function receiveInventory(state, items, highestRevision = Math.max(0, ...Object.
 }
 
 function setReachable(state, isReachable: boolean, elapsedMs = 0) {
-  return reduceSyncState(state, { type: 'linkChanged', isReachable }, TIME + elapsedMs);
+  const link = { ...LINK, isReachable };
+  return reduceSyncState(state, { type: 'linkChanged', link }, TIME + elapsedMs);
 }
 
 function fireTimer(state, elapsedMs: number) {
@@ -47,7 +67,7 @@ function fireTimer(state, elapsedMs: number) {
 }
 
 describe('revisions', () => {
-  const changedContent = { type: 'contentRead', itemId: 'item', fingerprint: 'b' };
+  const changedContent = { type: 'contentRead', itemId: 'item', fingerprint: 'b', partHashes: '' };
 
   it('makes a changed item pending under the current time as its revision', () => {
     const state = reduceSyncState(createState({ status: 'sent' }), changedContent, TIME + 50);
@@ -64,7 +84,21 @@ describe('revisions', () => {
 
     const state = reduceSyncState(previousState, changedContent, 10);
 
-    expect(state.items[0].revision).toBe(previousState.lastRevision + 1);
+    expect(state.items[0].revision).toBeGreaterThan(previousState.lastRevision);
+  });
+
+  it('skips the random gap at a launch whose clock is behind the counter', () => {
+    const state = launch(createState(), LINK, 10);
+
+    expect(state.lastRevision).toBeGreaterThan(TIME + REVISION_GAP);
+  });
+
+  it('follows the clock at a launch whose clock is ahead of the counter', () => {
+    expect(launch(createState(), LINK, TIME + 50).lastRevision).toBe(TIME + 50);
+  });
+
+  it('gives a new revision at launch to an item whose send was interrupted', () => {
+    expect(createState({ isQueued: false }).items[0].revision).toBeGreaterThan(REVISION);
   });
 
   it('leaves an item sent when its fingerprint is the same', () => {

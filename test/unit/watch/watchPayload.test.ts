@@ -8,7 +8,7 @@ const TICKET = {
   pages: [{ text: 'First', codes: [{ format: 'qr', value: 'ADMIT ONE' }] }, { text: 'Second' }],
 };
 
-it('holds only the selected page and the text', async () => {
+it('holds only the selected page and its text', async () => {
   const { sendDocument, pages, watchLink } = await setUpWatchSync(TICKET);
 
   await sendDocument({ pageIds: [pages[1].id], codeIds: [] });
@@ -21,7 +21,7 @@ it('holds only the selected page and the text', async () => {
     title: 'Ticket',
     updatedAt: expect.any(Number),
     pages: [expect.objectContaining({ idx: 1 })],
-    text: 'First\n\nSecond',
+    text: 'Page 2\nSecond',
   });
 });
 

@@ -1,17 +1,30 @@
-import { composeWatchText, MAX_TEXT_LENGTH } from '@/lib/features/watch/watchText';
+import { composeWatchText, listTextPages, MAX_TEXT_LENGTH } from '@/lib/features/watch/watchText';
 
-const createPage = (text: string, isSelected = false) => ({ text, isSelected });
+const PAGES = [
+  { id: 'a', text: 'One' },
+  { id: 'b', text: '' },
+  { id: 'c', text: 'Three' },
+  { id: 'd', text: 'Four' },
+];
 
-it('keeps page order and skips empty pages under the cap', () => {
-  const pages = [createPage('One'), createPage(''), createPage('Three', true)];
+const createPage = (text: string) => ({ text, heading: '' });
 
-  expect(composeWatchText(pages)).toBe('One\n\nThree');
+it('holds the selected pages in page order, each under its heading', () => {
+  expect(composeWatchText(listTextPages(PAGES, ['d', 'c']))).toBe('Page 3\nThree\n\nPage 4\nFour');
 });
 
-it('puts the selected pages first over the cap', () => {
-  const text = composeWatchText([createPage('a'.repeat(30_000)), createPage('Descaling', true)]);
+it('holds every page that has text when none is selected', () => {
+  expect(composeWatchText(listTextPages(PAGES, []))).toBe(
+    'Page 1\nOne\n\nPage 3\nThree\n\nPage 4\nFour',
+  );
+});
 
-  expect(text).toBe('Descaling\n\n'.padEnd(20_000, 'a'));
+it('is empty when the selected page has no text', () => {
+  expect(composeWatchText(listTextPages(PAGES, ['b']))).toBe('');
+});
+
+it('has no heading for a one-page document', () => {
+  expect(composeWatchText(listTextPages([PAGES[0]], ['a']))).toBe('One');
 });
 
 it('counts a surrogate pair as one character', () => {

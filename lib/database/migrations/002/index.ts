@@ -4,11 +4,13 @@ import { addCategoryColors } from './categoryColors';
 import { addDeletionRecords } from './deletionRecords';
 import { addPageText } from './pageText';
 import { addTrash } from './trash';
+import { addWatchSyncState } from './watchSync';
 
 export async function migrateToVersion2(transaction: Transaction): Promise<void> {
   await addCategoryColors(transaction);
   await addTrash(transaction);
   await addPageText(transaction);
+  await addWatchSyncState(transaction);
   // Last, because rebuilding a table drops its triggers.
   await addDeletionRecords(transaction);
 }

@@ -4,6 +4,7 @@ import { openDatabase } from '@/lib/database/openDatabase';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import { listPages } from '@/lib/features/pages/pageRows';
 import { ACK_TIMEOUT_MS } from '@/lib/features/watch/syncReducer';
+import { listRemovals } from '@/lib/features/watch/syncStateRows';
 import { getWatchItem } from '@/lib/features/watch/watchItemRows';
 
 import { createCachingSqlDriver } from './cachingSqlDriver';
@@ -34,21 +35,26 @@ function defineStep(weight: number, type: string, fields = {}) {
   return { weight, arbitrary: fc.record({ type: fc.constant(type), isOverlapping, ...fields }) };
 }
 
+const sendFields = {
+  documentId,
+  pageIndexes: fc.uniqueArray(fc.nat(PAGE_COUNT - 1)),
+  includeText: fc.boolean(),
+};
+
 const step = fc.oneof(
   defineStep(24, 'deliver', {
     index,
     fault: fc.constantFrom('none', 'none', 'none', 'duplicate', 'loss'),
   }),
   defineStep(4, 'deliverAll', { index }),
-  defineStep(10, 'send', {
-    documentId,
-    pageIndexes: fc.uniqueArray(fc.nat(PAGE_COUNT - 1)),
-    includeText: fc.boolean(),
-  }),
+  defineStep(10, 'send', sendFields),
+  defineStep(3, 'killDuringSend', { ...sendFields, writeCount: fc.nat(9) }),
+  defineStep(2, 'killDuringRemove', { documentId, writeCount: fc.nat(5) }),
   defineStep(7, 'edit', { documentId, editName }),
   defineStep(2, 'remove', { documentId }),
   defineStep(1, 'retry', { documentId }),
-  defineStep(1, 'deleteAllData'),
+  defineStep(2, 'deleteAllData', { isDatabaseReadable: fc.boolean() }),
+  defineStep(3, 'setClock', { yearCount: fc.constantFrom(1, 0, 0, -1) }),
   defineStep(2, 'restartPhone', { documentId, editName: fc.option(editName, { freq: 2 }) }),
   defineStep(3, 'backUp'),
   defineStep(3, 'restore', { isClockBehind: fc.boolean() }),
@@ -57,6 +63,7 @@ const step = fc.oneof(
   defineStep(1, 'closeWatchApp'),
   defineStep(1, 'restartWatch'),
   defineStep(2, 'reinstallWatch'),
+  defineStep(1, 'uninstallWatchApp'),
   defineStep(2, 'setStorageFull', { isFull: fc.boolean() }),
 );
 
@@ -69,19 +76,27 @@ async function deliverAll({ phone, channel }, index: number) {
   }
 }
 
+async function sendDocument({ database, phone }, { documentId, pageIndexes, includeText }) {
+  const pageIds = (await listPages(database, documentId))
+    .filter((_, pageIndex) => pageIndexes.includes(pageIndex))
+    .map((page) => page.id);
+  const selection = { pageIds, codeIds: [], includeText, includeNotes: false };
+  await phone.engine.sendItem(documentId, { ...selection, quality: 'standard' });
+}
+
 const STEP_RUNNERS = {
   deliver: ({ channel }, { index, fault }) => channel.deliverMessage(index, fault),
   deliverAll: (simulation, { index }) => deliverAll(simulation, index),
-  async send({ database, phone }, { documentId, pageIndexes, includeText }) {
-    if (!(await getDocument(database, documentId))) return;
-    const pageIds = pageIndexes.map((pageIndex) => `${documentId}-${pageIndex}`);
-    const selection = { pageIds, codeIds: [], includeText, includeNotes: false };
-    await phone.engine.sendItem(documentId, { ...selection, quality: 'standard' });
-  },
+  send: sendDocument,
+  killDuringSend: (simulation, fields) =>
+    simulation.phone.killDuring(() => sendDocument(simulation, fields), fields.writeCount),
+  killDuringRemove: ({ phone }, { documentId, writeCount }) =>
+    phone.killDuring(() => phone.engine.removeItem(documentId), writeCount),
+  setClock: ({ phone }, { yearCount }) => phone.setClockYearOffset(yearCount),
   edit: ({ phone }, { documentId, editName }) => phone.editDocument(documentId, editName),
   remove: ({ phone }, { documentId }) => phone.engine.removeItem(documentId),
   retry: ({ phone }, { documentId }) => phone.engine.retryItem(documentId),
-  deleteAllData: ({ phone }) => phone.deleteAllData(),
+  deleteAllData: ({ phone }, { isDatabaseReadable }) => phone.deleteAllData(isDatabaseReadable),
   restartPhone: ({ phone }, { documentId, editName }) =>
     phone.restart(async () => editName && phone.editDocument(documentId, editName)),
   backUp: ({ phone }) => phone.backUp(),
@@ -91,6 +106,7 @@ const STEP_RUNNERS = {
   closeWatchApp: ({ channel }) => channel.closeWatchApp(),
   restartWatch: ({ channel }) => channel.restartWatch(),
   reinstallWatch: ({ channel }) => channel.reinstallWatch(),
+  uninstallWatchApp: ({ channel }) => channel.uninstallWatchApp(),
   setStorageFull: ({ channel }, { isFull }) => channel.setStorageFull(isFull),
 };
 
@@ -106,8 +122,15 @@ async function describePhoneItem(database, item) {
   const images = pages
     .map((page, pageIndex) => `${pageIndex}: ${describeImage(page.sourcePath, page.rotation)}`)
     .filter((_, pageIndex) => item.pageIds.includes(pages[pageIndex].id));
-  const text = item.includeText ? pages.map((page) => page.ocrText).join('\n\n') : '';
-  return { itemId: item.id, title, images, text };
+  const text = pages
+    .map(({ ocrText }, pageIndex) =>
+      pages.length > 1 ? `Page ${pageIndex + 1}\n${ocrText}` : ocrText,
+    )
+    .filter(
+      (_, pageIndex) => item.pageIds.length === 0 || item.pageIds.includes(pages[pageIndex].id),
+    )
+    .join('\n\n');
+  return { itemId: item.id, title, images, text: item.includeText ? text : '' };
 }
 
 async function listPhoneItems(database, status?: string) {
@@ -119,10 +142,26 @@ async function listPhoneItems(database, status?: string) {
 }
 
 async function expectSentItemsWereStored({ database, channel }) {
-  for (const item of await listPhoneItems(database, 'sent')) {
+  const sentItems = await listPhoneItems(database, 'sent');
+  if (!channel.isAppInstalled()) expect(sentItems).toEqual([]);
+  for (const item of sentItems) {
     const upsert = channel.findStoredUpsert(item);
     expect(upsert && describeUpsert(upsert)).toEqual(await describePhoneItem(database, item));
   }
+}
+
+/**
+ * Expects that each of `heldItemIds` that the watch still holds is an item or a waiting removal on
+ * the phone. Returns the ids for the next call: the watch's items that the phone accounts for.
+ */
+async function expectHeldItemsAreListed({ database, channel }, heldItemIds) {
+  const listedIds = [
+    ...(await listPhoneItems(database)).map((item) => item.id),
+    ...(await listRemovals(database)).map((removal) => removal.itemId),
+  ];
+  const watchIds = channel.listWatchItems().map((item) => item.itemId);
+  expect(heldItemIds.filter((id) => watchIds.includes(id) && !listedIds.includes(id))).toEqual([]);
+  return watchIds.filter((id) => listedIds.includes(id));
 }
 
 async function expectWatchToEqualPhone({ database, channel }) {
@@ -135,22 +174,32 @@ async function expectWatchToEqualPhone({ database, channel }) {
 
   expect(sortById(channel.listWatchItems().map(describeUpsert))).toEqual(sortById(expectedItems));
   expect(phoneItems.filter((item) => item.status !== 'sent')).toEqual([]);
+  expect(await listRemovals(database)).toEqual([]);
 }
 
-async function runSchedule(database, steps, finalIndex: number) {
+/** The phone cannot know of the items that it lost with its database. */
+function isStateLost({ type, isDatabaseReadable }) {
+  return type === 'restore' || isDatabaseReadable === false;
+}
+
+async function runSchedule(database, initialTables, steps, finalIndex: number) {
   const storage = createMemoryFiles();
   const channel = createFaultyChannel(storage.files);
-  const phone = createSimulatedPhone(database, storage, channel);
+  const phone = createSimulatedPhone(database, initialTables, storage, channel);
   const simulation = { database, channel, phone };
+  let heldItemIds = [];
+  let hasLostState = false;
   await phone.engine.start();
 
   try {
     for (const currentStep of steps) {
       phone.clock.advance(STEP_DURATION_MS);
       await STEP_RUNNERS[currentStep.type](simulation, currentStep);
+      hasLostState ||= isStateLost(currentStep);
       if (currentStep.isOverlapping) continue;
       await phone.engine.waitUntilIdle();
       await expectSentItemsWereStored(simulation);
+      if (!hasLostState) heldItemIds = await expectHeldItemsAreListed(simulation, heldItemIds);
     }
 
     channel.setStorageFull(false);
@@ -164,21 +213,50 @@ async function runSchedule(database, steps, finalIndex: number) {
   }
 }
 
+async function checkSchedules(steps, runCount: number) {
+  const database = await openDatabase(await createCachingSqlDriver(), { write() {} });
+  await database.runTransaction(insertDocuments);
+  const initialTables = await readTables(database);
+
+  await fc.assert(
+    fc.asyncProperty(steps, index, async (schedule, finalIndex) => {
+      await database.runTransaction((transaction) => replaceTables(transaction, initialTables));
+      await runSchedule(database, initialTables, schedule, finalIndex);
+    }),
+    { seed: SEED, numRuns: runCount },
+  );
+}
+
 it(
   'converges once the watch app is opened, and shows Sent only for what the watch stored',
-  async () => {
-    const database = await openDatabase(await createCachingSqlDriver(), { write() {} });
-    await database.runTransaction(insertDocuments);
-    const initialTables = await readTables(database);
-    const steps = fc.array(step, { maxLength: 40, size: 'max' });
-
-    await fc.assert(
-      fc.asyncProperty(steps, index, async (schedule, finalIndex) => {
-        await database.runTransaction((transaction) => replaceTables(transaction, initialTables));
-        await runSchedule(database, schedule, finalIndex);
-      }),
-      { seed: SEED, numRuns: RUN_COUNT },
-    );
-  },
+  () => checkSchedules(fc.array(step, { maxLength: 40, size: 'max' }), RUN_COUNT),
   60_000 + RUN_COUNT * 1000,
 );
+
+it('converges when the clock was a year ahead and the phone is restored from a backup', () => {
+  const editSteps = fc.array(defineStep(1, 'edit', { documentId, editName }).arbitrary, {
+    minLength: 1,
+    maxLength: 4,
+  });
+  const steps = fc
+    .tuple(editSteps, editSteps)
+    .map(([lostEdits, laterEdits]) => [
+      { type: 'setClock', yearCount: 1 },
+      ...DOCUMENT_IDS.map((id) => ({
+        type: 'send',
+        documentId: id,
+        pageIndexes: [0],
+        includeText: true,
+      })),
+      { type: 'setClock', yearCount: 0 },
+      { type: 'deliverAll', index: 0 },
+      { type: 'backUp' },
+      { type: 'restartPhone' },
+      ...lostEdits,
+      { type: 'deliverAll', index: 0 },
+      { type: 'restore', isClockBehind: false },
+      ...laterEdits,
+    ]);
+
+  return checkSchedules(steps, 40);
+}, 60_000);

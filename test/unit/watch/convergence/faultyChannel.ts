@@ -10,6 +10,7 @@ type Fault = 'none' | 'duplicate' | 'loss';
 export function createFaultyChannel(files: Map<string, Uint8Array>) {
   let watch = createWatchStore();
   let isReachable = false;
+  let isAppInstalled = true;
   let launchCount = 0;
   let listener: ((event: WatchLinkEvent) => void) | null = null;
   let context: string | null = null;
@@ -17,7 +18,7 @@ export function createFaultyChannel(files: Map<string, Uint8Array>) {
   /** Every upsert that any installation of the watch app has stored. */
   const storedUpserts = new Map();
 
-  const getState = () => ({ isPaired: true, isAppInstalled: true, isReachable });
+  const getState = () => ({ isPaired: true, isAppInstalled, isReachable });
 
   function queueMessage(receive: () => void) {
     deliveries.push((fault) => {
@@ -71,11 +72,12 @@ export function createFaultyChannel(files: Map<string, Uint8Array>) {
 
   return {
     watchLink,
-    getQueueLength: () => deliveries.length,
+    getQueueLength: () => (isAppInstalled ? deliveries.length : 0),
     deliverMessage(index: number, fault: Fault) {
-      deliveries.splice(index % deliveries.length, 1)[0]?.(fault);
+      if (isAppInstalled) deliveries.splice(index % deliveries.length, 1)[0]?.(fault);
     },
     openWatchApp() {
+      isAppInstalled = true;
       setReachable(false);
       setReachable(true);
       sendToPhone(watch.getInventory());
@@ -83,6 +85,12 @@ export function createFaultyChannel(files: Map<string, Uint8Array>) {
     closeWatchApp: () => setReachable(false),
     restartWatch: () => (watch = createWatchStore(JSON.parse(JSON.stringify(watch.getSnapshot())))),
     reinstallWatch: () => (watch = createWatchStore()),
+    uninstallWatchApp() {
+      watch = createWatchStore();
+      isAppInstalled = false;
+      setReachable(false);
+    },
+    isAppInstalled: () => isAppInstalled,
     setStorageFull: (isFull: boolean) => watch.setStorageFull(isFull),
     forgetTransfers: () => launchCount++,
     listWatchItems: () => watch.listItems(),

@@ -1,15 +1,22 @@
+import { createHash } from 'node:crypto';
+
 import { Mutex } from 'async-mutex';
 import mitt from 'mitt';
 
 import { buildDocument, buildPage } from '@/dev/samples/records';
 import { insertDocument } from '@/lib/features/documents/documentRows';
 import { insertPage } from '@/lib/features/pages/pageRows';
-import { clearWatchItems } from '@/lib/features/watch/clearWatchItems';
+import { RECOGNITION_RESYNC_INTERVAL_MS } from '@/lib/features/watch/contentObserver';
+import { applyWatchHandover, readWatchHandover } from '@/lib/features/watch/watchHandover';
 import { createWatchSync } from '@/lib/features/watch/watchSync';
 import { createFakeClock } from '@/test/fakes/fakeClock';
 
+import { createKillSwitch, KilledError } from './killSwitch';
+
 export const DOCUMENT_IDS = ['ticket', 'lease', 'manual'];
 export const PAGE_COUNT = 3;
+
+const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
 // Each comes after the tables that it refers to.
 const TABLES = [
@@ -28,6 +35,12 @@ const EDITS = {
   reorder: 'UPDATE pages SET order_index = -order_index WHERE document_id = ?',
   recognize: "UPDATE pages SET ocr_text = ocr_text || '+' WHERE document_id = ?",
   deletePage: 'DELETE FROM pages WHERE id = (SELECT min(id) FROM pages WHERE document_id = ?)',
+  addPage: `INSERT INTO pages (
+      id, document_id, order_index, source_path, source_width, source_height, rotation,
+      code_scan_status, ocr_status, ocr_text
+    ) SELECT max(id) || '+', document_id, max(order_index) + 1, source_path, 600, 800, 0,
+      'done', 'done', 'Added'
+    FROM pages WHERE document_id = ? GROUP BY document_id`,
   delete: 'DELETE FROM documents WHERE id = ?',
 };
 
@@ -37,7 +50,7 @@ export async function insertDocuments(transaction) {
   for (const id of DOCUMENT_IDS) {
     await insertDocument(transaction, buildDocument({ id, title: id, pageCount: PAGE_COUNT }));
     for (let orderIndex = 0; orderIndex < PAGE_COUNT; orderIndex++) {
-      const fields = { documentId: id, orderIndex, ocrText: `Page ${orderIndex}` };
+      const fields = { documentId: id, orderIndex, ocrText: `Text ${orderIndex}` };
       await insertPage(transaction, buildPage({ id: `${id}-${orderIndex}`, ...fields }));
     }
   }
@@ -59,38 +72,55 @@ export async function replaceTables(transaction, tables) {
 }
 
 /** The real engine on `database`, with everything that can happen to the phone around it. */
-export function createSimulatedPhone(database, { files, fileStore, imageProcessor }, channel) {
+export function createSimulatedPhone(database, initialTables, storage, channel) {
+  const { files, fileStore, imageProcessor } = storage;
   const clock = createFakeClock();
   const events = mitt();
   let idCount = 0;
   let backup = null;
   let restoreCount = 0;
-  let clockLagMs = 0;
+  let clockErrorMs = 0;
+  let killSwitch;
 
-  const createEngine = () =>
-    createWatchSync({
+  /** Looks random and is the same in each run. */
+  const createId = () => createHash('md5').update(String(++idCount)).digest('hex');
+
+  function createEngine() {
+    killSwitch = createKillSwitch();
+    return createWatchSync({
       logger: { write() {} },
       appLifecycle: { subscribe: () => () => {} },
       clock,
-      database,
+      database: killSwitch.wrapService(database),
       events,
-      fileStore,
-      idGenerator: { createId: () => `item-${++idCount}` },
+      fileStore: killSwitch.wrapService(fileStore),
+      idGenerator: { createId },
       imageProcessor,
       storageMutex: new Mutex(),
-      watchLink: channel.watchLink,
+      watchLink: killSwitch.wrapService(channel.watchLink),
     });
+  }
+
+  function setClockError(errorMs: number) {
+    clock.advance(errorMs - clockErrorMs);
+    clockErrorMs = errorMs;
+  }
 
   const phone = {
     clock,
     engine: createEngine(),
 
+    setClockYearOffset: (yearCount: number) => setClockError(yearCount * YEAR_MS),
+
     async editDocument(documentId: string, editName: string) {
       await database.runTransaction((transaction) =>
         transaction.run(EDITS[editName], [documentId]),
       );
-      if (editName === 'recognize') events.emit('recognitionChanged', { documentId });
-      else events.emit('documentsChanged', { documentIds: [documentId] });
+      if (editName !== 'recognize')
+        return events.emit('documentsChanged', { documentIds: [documentId] });
+      events.emit('recognitionChanged', { documentId });
+      await phone.engine.waitUntilIdle();
+      clock.advance(RECOGNITION_RESYNC_INTERVAL_MS);
     },
 
     /** `runOffline` runs while no engine listens, like a write that a kill cut off from its event. */
@@ -102,24 +132,31 @@ export function createSimulatedPhone(database, { files, fileStore, imageProcesso
       await phone.engine.start();
     },
 
-    async deleteAllData() {
-      await phone.engine.stop();
-      await database.runTransaction(async (transaction) => {
-        await transaction.run('DELETE FROM documents');
-        await clearWatchItems(transaction);
-        await insertDocuments(transaction);
+    /** Runs `operation`, kills the app after `writeCount` of the engine's writes, and launches it. */
+    async killDuring(operation, writeCount: number) {
+      await phone.engine.waitUntilIdle();
+      killSwitch.killAfter(writeCount);
+      await operation().catch((error) => {
+        if (!(error instanceof KilledError)) throw error;
       });
-      files.clear();
-      await phone.engine.start();
+      await phone.engine.waitUntilIdle();
+      await phone.restart();
     },
 
-    // The clock is correct at each backup. Otherwise a restored phone can issue one revision twice:
-    // see "Limits" in docs/watch-sync.md.
+    /** Replaces the database with a new one, and imports the documents again. */
+    deleteAllData: (isDatabaseReadable: boolean) =>
+      phone.restart(async () => {
+        const handover = isDatabaseReadable ? await readWatchHandover(database) : null;
+        await database.runTransaction(async (transaction) => {
+          await replaceTables(transaction, initialTables);
+          await applyWatchHandover(transaction, handover);
+        });
+        files.clear();
+      }),
+
     async backUp() {
-      await phone.engine.waitUntilIdle();
-      clock.advance(clockLagMs);
-      clockLagMs = 0;
-      backup = { tables: await readTables(database), files: [...files], time: clock.getTime() };
+      const tables = await database.runTransaction(readTables);
+      backup = { tables, files: [...files], time: clock.getTime() };
     },
 
     async restore(isClockBehind: boolean) {
@@ -129,11 +166,9 @@ export function createSimulatedPhone(database, { files, fileStore, imageProcesso
         files.clear();
         for (const [path, bytes] of backup.files) files.set(path, bytes);
 
-        // No two restores set the clock to the same millisecond.
-        const actualTime = clock.getTime() + clockLagMs;
-        const time = isClockBehind ? backup.time + 1009 * ++restoreCount : actualTime;
-        clock.advance(time - clock.getTime());
-        clockLagMs = Math.max(0, actualTime - time);
+        // A step lasts a whole number of seconds. A real clock does not repeat its milliseconds.
+        const actualTime = clock.getTime() - clockErrorMs;
+        setClockError(isClockBehind ? backup.time + 1009 * ++restoreCount - actualTime : 0);
       });
     },
   };

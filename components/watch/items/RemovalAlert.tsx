@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+import { InlineAlert } from '@/components/InlineAlert';
+import { useAppSelector } from '@/hooks/useStore';
+import { UNKNOWN_ITEMS_ID, type Removal } from '@/lib/features/watch/syncState';
+import { watchStrings } from '@/lib/i18n/watch';
+import { isLinkUnavailable, selectLinkStatus } from '@/lib/store/watchSlice';
+
+/** Says that the watch has not confirmed `removals`. Renders nothing if there are none. */
+export function RemovalAlert({ removals }: { removals: readonly Removal[] }): ReactNode {
+  const hasNoWatch = isLinkUnavailable(useAppSelector(selectLinkStatus));
+  // Without a watch, nothing suggests that an unreadable database had any item.
+  const removalCount = removals.filter(
+    ({ itemId }) => !hasNoWatch || itemId !== UNKNOWN_ITEMS_ID,
+  ).length;
+  if (removalCount === 0) return null;
+  return (
+    <InlineAlert
+      tone="warning"
+      icon="clock-outline"
+      title={watchStrings.formatWaitingRemovals(removalCount)}
+      message={hasNoWatch ? watchStrings.removalAdviceWithoutWatch : watchStrings.removalAdvice}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import type { Transaction } from '@/lib/database/database';
+import { listCodes } from '@/lib/features/codes/codeRows';
+import type { DetectedCode } from '@/lib/features/codes/detectedCode';
+import { encodeCode } from '@/lib/features/codes/encodeCode';
+import { listPageImages } from '@/lib/features/pages/pageRows';
+import { getRecognitionSummary, isOutstanding } from '@/lib/features/recognition/recognitionStatus';
+
+import { extendSelection, isWholeSelection, type DocumentParts } from './selection';
+import type { SendRequest, WatchItem } from './watchItem';
+import { saveSelection, type ItemTarget } from './watchItemRows';
+
+async function readParts(transaction: Transaction, documentId: string): Promise<DocumentParts> {
+  return {
+    pages: await listPageImages(transaction, documentId),
+    codes: await listCodes(transaction, documentId),
+  };
+}
+
+/** Returns those of `codeIds` that the watch can redraw. */
+async function filterDrawableCodes(
+  codes: readonly DetectedCode[],
+  codeIds: readonly string[],
+): Promise<string[]> {
+  const drawableCodeIds: string[] = [];
+  for (const code of codes) {
+    if (codeIds.includes(code.id) && (await encodeCode(code))) drawableCodeIds.push(code.id);
+  }
+  return drawableCodeIds;
+}
+
+/** Stores `request`, and derives the rules that it leaves out from the document's current parts. */
+export async function storeRequest(
+  transaction: Transaction,
+  target: ItemTarget,
+  request: SendRequest,
+): Promise<void> {
+  const parts = await readParts(transaction, target.documentId);
+  const codeIds = await filterDrawableCodes(parts.codes, request.codeIds);
+  const { isAwaitingCodes = false } = request;
+  await saveSelection(transaction, target, {
+    ...request,
+    codeIds,
+    isWhole: request.isWhole ?? (!isAwaitingCodes && isWholeSelection(request, parts)),
+    declinedCodeIds: isAwaitingCodes
+      ? request.declinedCodeIds
+      : parts.codes.map((code) => code.id).filter((id) => !codeIds.includes(id)),
+    hadCodes: request.hadCodes === true || codeIds.length > 0,
+  });
+}
+
+/** Adds the pages and codes that `item` follows, and starts or ends its wait for the code scan. */
+export async function followDocument(transaction: Transaction, item: WatchItem): Promise<void> {
+  if (!item.isWhole && !item.isAwaitingCodes) return;
+  const { id: newItemId, documentId, payloadBytes: estimatedByteCount } = item;
+  const { pageIds, codeIds } = extendSelection(item, await readParts(transaction, documentId));
+  const { codeScanStatus } = await getRecognitionSummary(transaction, documentId);
+
+  const hasNewPages = pageIds.length > item.pageIds.length;
+  const hasNewCodes = codeIds.length > item.codeIds.length;
+  const isAwaitingCodes = (item.isAwaitingCodes || hasNewPages) && isOutstanding(codeScanStatus);
+  if (!hasNewPages && !hasNewCodes && isAwaitingCodes === item.isAwaitingCodes) return;
+
+  // Whether a waiting item is whole is decided when its wait ends.
+  const isWhole = item.isWhole || undefined;
+  await storeRequest(
+    transaction,
+    { newItemId, documentId, estimatedByteCount },
+    { ...item, pageIds, codeIds, isAwaitingCodes, isWhole },
+  );
+}
