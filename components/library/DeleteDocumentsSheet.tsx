@@ -1,12 +1,18 @@
 import type { ReactNode } from 'react';
 
+import { Button } from '@/components/Button';
 import { ConfirmationSheet } from '@/components/ConfirmationSheet';
+import { useRestoreDocuments } from '@/components/trash/useRestoreDocuments';
+import type { Toast } from '@/context/ToastContext';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useShowToast } from '@/hooks/useShowToast';
 import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
+import { RETENTION_DAY_COUNT } from '@/lib/features/trash/retention';
+import { trashDocuments } from '@/lib/features/trash/trashActions';
 import { commonStrings } from '@/lib/i18n/common';
 import { libraryStrings } from '@/lib/i18n/library';
+import { trashStrings } from '@/lib/i18n/trash';
 
 interface DeleteDocumentsSheetProps {
   documentIds: readonly string[];
@@ -26,26 +32,47 @@ export function DeleteDocumentsSheet({
   const runtime = useRuntime();
   const showToast = useShowToast();
   const { runAction, isPending } = useAction();
+  const restoreDocuments = useRestoreDocuments();
+  const count = documentIds.length;
 
-  async function confirmDeletion(): Promise<void> {
-    await deleteDocuments(runtime, documentIds);
+  function finishDeletion(toast: Toast): void {
     runtime.haptics.play('warning');
-    showToast({ message: libraryStrings.deleted(documentIds.length) });
+    showToast(toast);
     onDeleted();
+  }
+
+  async function deleteWithUndo(): Promise<void> {
+    await trashDocuments(runtime, documentIds);
+    finishDeletion({
+      message: libraryStrings.deleted(count),
+      action: { label: commonStrings.undo, onPress: () => restoreDocuments(documentIds) },
+    });
+  }
+
+  async function deletePermanently(): Promise<void> {
+    await deleteDocuments(runtime, documentIds);
+    finishDeletion({ message: trashStrings.formatDeletedPermanently(count) });
   }
 
   return (
     <ConfirmationSheet
       title={
         title === undefined
-          ? libraryStrings.deleteTitle(documentIds.length)
+          ? libraryStrings.deleteTitle(count)
           : libraryStrings.deleteNamedTitle(title)
       }
-      message={libraryStrings.deleteMessage(documentIds.length)}
+      message={trashStrings.formatDeleteMessage(count, RETENTION_DAY_COUNT)}
       confirmLabel={commonStrings.delete}
       isPending={isPending}
-      onConfirm={() => void runAction(confirmDeletion)}
+      onConfirm={() => void runAction(deleteWithUndo)}
       onCancel={onClose}
-    />
+    >
+      <Button
+        label={trashStrings.deletePermanently}
+        variant="dangerOutlined"
+        isDisabled={isPending}
+        onPress={() => void runAction(deletePermanently)}
+      />
+    </ConfirmationSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ComponentProps, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ComponentProps, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
@@ -26,6 +26,12 @@ export const FilterChips = memo(function FilterChips({
   onChange,
 }: FilterChipsProps): ReactNode {
   const { data: categories = [] } = useListCategoriesQuery();
+  const listRef = useRef<FlatList<FilterOption>>(null);
+  useEffect(() => {
+    // The app can return to All by itself, while that chip is scrolled out of view.
+    if (value.kind === 'all') listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [value.kind]);
+
   const options: FilterOption[] = [
     { filter: ALL_DOCUMENTS, label: libraryStrings.all },
     {
@@ -43,6 +49,7 @@ export const FilterChips = memo(function FilterChips({
 
   return (
     <FlatList
+      ref={listRef}
       horizontal
       role="radiogroup"
       aria-label={libraryStrings.filters}

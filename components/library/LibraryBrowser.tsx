@@ -14,7 +14,6 @@ import { isSearchView, listDocumentIds } from '@/lib/features/library/libraryVie
 import { commonStrings } from '@/lib/i18n/common';
 import { libraryStrings } from '@/lib/i18n/library';
 import { routes } from '@/lib/navigation/routes';
-import { useListLibraryItemsInfiniteQuery } from '@/lib/store/libraryListApi';
 
 import { DocumentActionsSheet } from './DocumentActionsSheet';
 import type { CardAction } from './DocumentCard';
@@ -26,6 +25,7 @@ import { SelectionToolbar } from './SelectionToolbar';
 import { useDocumentSelection } from './useDocumentSelection';
 import { useLibraryFilter } from './useLibraryFilter';
 import { useRecentSearches } from './useRecentSearches';
+import { useRevealAddedDocuments } from './useRevealAddedDocuments';
 import { useStableCallback } from './useStableCallback';
 
 /** The Library once it holds a document: search, filters, the list and multi-select. */
@@ -39,10 +39,11 @@ export function LibraryBrowser({ captureButtons }: { captureButtons: ReactNode }
   const view = { filter, sort: useSettings().librarySort, query: searchText.trim() };
   const recentSearches = useRecentSearches();
   const selection = useDocumentSelection(view);
-  const { listedCount } = useListLibraryItemsInfiniteQuery(view, {
-    selectFromResult: ({ data }) => ({ listedCount: data?.pages[0]?.totalCount ?? 0 }),
-  });
   const [menuItem, setMenuItem] = useState<LibraryItem | null>(null);
+  useRevealAddedDocuments(view, () => {
+    setFilter(ALL_DOCUMENTS);
+    setSearchText('');
+  });
 
   function openItem({ id, snippet }: LibraryItem): void {
     Keyboard.dismiss();
@@ -66,20 +67,20 @@ export function LibraryBrowser({ captureButtons }: { captureButtons: ReactNode }
   });
 
   async function selectAll(): Promise<void> {
-    selection.selectIds((await listDocumentIds(runtime.database, view)).documentIds);
+    selection.addIds((await listDocumentIds(runtime.database, view)).documentIds);
   }
 
-  const { selectedIds } = selection;
-  const isAllSelected = listedCount > 0 && selectedIds?.size === listedCount;
+  const { selectedIds, isViewSelected, unlistedCount } = selection;
   const selectionHeader = selectedIds && {
     title: libraryStrings.selectedCount(selectedIds.size),
+    subtitle: unlistedCount > 0 ? libraryStrings.formatUnlistedCount(unlistedCount) : undefined,
     onClose: selection.endSelection,
     actions: (
       <Button
-        label={isAllSelected ? commonStrings.selectNone : commonStrings.selectAll}
+        label={isViewSelected ? commonStrings.selectNone : commonStrings.selectAll}
         variant="plain"
         isCompact
-        onPress={() => (isAllSelected ? selection.selectIds([]) : void runAction(selectAll))}
+        onPress={() => (isViewSelected ? selection.selectIds([]) : void runAction(selectAll))}
         style={styles.headerButton}
       />
     ),

@@ -14,6 +14,7 @@ import { routes } from '@/lib/navigation/routes';
 
 export interface SelectionHeader {
   title: string;
+  subtitle?: string;
   actions: ReactNode;
   onClose: () => void;
 }

@@ -49,6 +49,12 @@ export function LibraryScreen(): ReactNode {
           <EmptyState title={libraryStrings.emptyTitle} message={libraryStrings.emptyMessage}>
             <Button {...scanProps} />
             <Button {...importProps} />
+            <Button
+              label={libraryStrings.restoreBackup}
+              icon="backup-restore"
+              variant="plain"
+              onPress={() => router.navigate(routes.backup)}
+            />
           </EmptyState>
         </LibraryScaffold>
       )}

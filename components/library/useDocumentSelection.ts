@@ -1,16 +1,25 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { getViewKey, type LibraryView } from '@/lib/features/library/libraryView';
+import { getFilterKey } from '@/lib/features/library/libraryFilter';
+import type { LibraryView } from '@/lib/features/library/libraryView';
 import { libraryStrings } from '@/lib/i18n/library';
 import { subscribeToBackButton } from '@/lib/navigation/backButton';
+import { useListViewIdsQuery } from '@/lib/store/libraryListApi';
 
 interface DocumentSelection {
   /** Undefined outside multi-select. */
   selectedIds: ReadonlySet<string> | undefined;
+  /** True if the selection includes every document of the view, and the view has one. */
+  isViewSelected: boolean;
+  /** The number of selected documents that the view does not list. */
+  unlistedCount: number;
   /** Starts multi-select if necessary, and replaces the selection. */
   selectIds: (documentIds: readonly string[]) => void;
+  /** Adds to the selection, unlike `selectIds`. */
+  addIds: (documentIds: readonly string[]) => void;
   toggleId: (documentId: string) => void;
   endSelection: () => void;
 }
@@ -21,11 +30,14 @@ export function useDocumentSelection(view: LibraryView): DocumentSelection {
   const isSelecting = selectedIds !== undefined;
   useAnnouncement(isSelecting ? libraryStrings.selectedCount(selectedIds.size) : null);
 
-  // A new filter or query empties the selection, so that no action applies to an unlisted document.
-  const viewKey = getViewKey(view);
-  const [previousViewKey, setPreviousViewKey] = useState(viewKey);
-  if (viewKey !== previousViewKey) {
-    setPreviousViewKey(viewKey);
+  const { data: listedIds } = useListViewIdsQuery(isSelecting ? view : skipToken);
+  const listedSelectionCount = listedIds?.filter((id) => selectedIds?.has(id)).length ?? 0;
+
+  // A search is a way to find more documents for the selection. A new filter starts a new one.
+  const filterKey = getFilterKey(view.filter);
+  const [previousFilterKey, setPreviousFilterKey] = useState(filterKey);
+  if (filterKey !== previousFilterKey) {
+    setPreviousFilterKey(filterKey);
     if (isSelecting) setSelectedIds(new Set());
   }
 
@@ -40,7 +52,11 @@ export function useDocumentSelection(view: LibraryView): DocumentSelection {
 
   return {
     selectedIds,
+    isViewSelected: listedSelectionCount > 0 && listedSelectionCount === listedIds?.length,
+    unlistedCount: isSelecting && listedIds ? selectedIds.size - listedSelectionCount : 0,
     selectIds: (documentIds) => setSelectedIds(new Set(documentIds)),
+    addIds: (documentIds) =>
+      setSelectedIds((previousIds) => previousIds && new Set([...previousIds, ...documentIds])),
     toggleId: (documentId) =>
       setSelectedIds((previousIds) => {
         const nextIds = new Set(previousIds);

@@ -4,6 +4,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { ALL_DOCUMENTS } from '@/lib/features/library/libraryFilter';
 import { foldText } from '@/lib/features/search/foldText';
 import { searchDocuments } from '@/lib/features/search/searchDocuments';
+import { logError } from '@/lib/services/logger';
 
 const MAX_QUERY_COUNT = 6;
 
@@ -18,14 +19,14 @@ export interface RecentSearches {
  * dropped, so the list holds no word of a deleted document.
  */
 export function useRecentSearches(): RecentSearches {
-  const { database, events } = useRuntime();
+  const { database, events, logger } = useRuntime();
   const [queries, setQueries] = useState<readonly string[]>([]);
 
   useEffect(() => {
     async function dropQueryWithoutResults(query: string): Promise<void> {
       const search = { query, filter: ALL_DOCUMENTS };
       const result = await searchDocuments(database, search, { offset: 0, limit: 1 }).catch(
-        () => null,
+        (error) => logError(logger, 'checkRecentSearch', error),
       );
       if (!result?.totalCount) setQueries((list) => list.filter((entry) => entry !== query));
     }
@@ -33,7 +34,7 @@ export function useRecentSearches(): RecentSearches {
 
     events.on('documentsChanged', checkQueries);
     return () => events.off('documentsChanged', checkQueries);
-  }, [database, events, queries]);
+  }, [database, events, logger, queries]);
 
   return {
     queries,

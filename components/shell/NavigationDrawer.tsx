@@ -13,8 +13,10 @@ import { usePalette } from '@/hooks/usePalette';
 import { commonStrings } from '@/lib/i18n/common';
 import { formatNumber } from '@/lib/i18n/format';
 import { shellStrings } from '@/lib/i18n/shell';
+import { trashStrings } from '@/lib/i18n/trash';
 import { useListCategoriesQuery } from '@/lib/store/categoriesApi';
 import { useGetDocumentCountQuery } from '@/lib/store/libraryListApi';
+import { useGetTrashCountQuery } from '@/lib/store/trashApi';
 import { useGetWatchItemCountQuery } from '@/lib/store/watchApi';
 import { GUTTER } from '@/lib/theme/metrics';
 
@@ -24,6 +26,7 @@ export function NavigationDrawer({ state, navigation }: DrawerContentComponentPr
   const { data: documentCount } = useGetDocumentCountQuery();
   const { data: watchItemCount } = useGetWatchItemCountQuery();
   const { data: categories } = useListCategoriesQuery();
+  const { data: trashCount } = useGetTrashCountQuery();
 
   function linkToRoute(routeName: string): Pick<DrawerLinkProps, 'isActive' | 'onPress'> {
     return {
@@ -71,6 +74,12 @@ export function NavigationDrawer({ state, navigation }: DrawerContentComponentPr
           icon="shape-outline"
           count={categories?.length}
           {...linkToRoute('categories')}
+        />
+        <DrawerLink
+          label={trashStrings.title}
+          icon="trash-can-outline"
+          count={trashCount}
+          {...linkToRoute('recently-deleted')}
         />
       </View>
       <Divider />

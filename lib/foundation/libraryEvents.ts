@@ -7,6 +7,8 @@ export type LibraryEventMap = {
   documentOpened: { documentId: string };
   /** A page's recognition status, text or codes changed. */
   recognitionChanged: { documentId: string; pageId: string };
+  /** The remaining times in Recently Deleted were counted down. */
+  trashTimesChanged: undefined;
   categoriesChanged: undefined;
   watchItemsChanged: { documentIds: readonly string[] };
   /** The files that a deletion recorded are gone. Its bytes can still be in the database file. */

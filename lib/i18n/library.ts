@@ -5,6 +5,7 @@ export const libraryStrings = {
   emptyTitle: 'Scan or import your first document',
   emptyMessage:
     'Keep receipts, tickets and manuals on your phone, and take the part you need on your wrist.',
+  restoreBackup: 'Restore a backup',
   useDarkTheme: 'Switch to dark theme',
   useLightTheme: 'Switch to light theme',
 
@@ -51,6 +52,7 @@ export const libraryStrings = {
   select: 'Select',
 
   selectedCount: (count: number) => `${formatNumber(count)} selected`,
+  formatUnlistedCount: (count: number) => `${formatNumber(count)} not in these results`,
   selectDocuments: 'Select documents',
   move: 'Move',
   moveTitle: (count: number) => `Move ${commonStrings.documentCount(count)}`,
@@ -60,8 +62,6 @@ export const libraryStrings = {
 
   deleteNamedTitle: (title: string) => `Delete “${title}”?`,
   deleteTitle: (count: number) => `Delete ${commonStrings.documentCount(count)}?`,
-  deleteMessage: (count: number) =>
-    `${count === 1 ? 'Its' : 'Their'} pages, text and codes will be removed from this phone and from your watch. This can’t be undone.`,
   deleted: (count: number) =>
     count === 1 ? 'Document deleted' : `${commonStrings.documentCount(count)} deleted`,
 } as const;

@@ -19,6 +19,7 @@ export const routes = {
   library: '/',
   watchItems: '/watch-items',
   categories: '/categories',
+  trash: '/recently-deleted',
   settings: '/settings',
   backup: '/backup',
   licenses: '/licenses',

@@ -9,6 +9,7 @@ import {
 import { deleteAllData, resumeDeleteAllData } from '@/lib/features/settings/deleteAllData';
 import { createEraser } from '@/lib/features/storage/eraser';
 import { sweepStorage } from '@/lib/features/storage/sweepStorage';
+import { createTrashExpiry } from '@/lib/features/trash/trashExpiry';
 import { createWatchSync, type WatchSync } from '@/lib/features/watch/watchSync';
 import type { AllDependencies } from '@/lib/foundation/dependencies';
 import { logError } from '@/lib/services/logger';
@@ -38,7 +39,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const recognitionQueue = createRecognitionQueue(dependencies);
   const watchSync = createWatchSync(dependencies);
   const eraser = createEraser(dependencies);
-  const workers = [recognitionQueue, watchSync, eraser];
+  const workers = [recognitionQueue, watchSync, eraser, createTrashExpiry(dependencies)];
   // A start can be requested while a stop is still waiting for a worker, and the reverse.
   const workerMutex = new Mutex();
 

@@ -27,6 +27,7 @@ export function invalidateOnEvents(events: LibraryEvents, dispatch: Dispatch): v
       { type: 'PageRecognition', id: pageId },
     ]),
   );
+  events.on('trashTimesChanged', () => invalidateTags(['TrashTimes']));
   events.on('categoriesChanged', () => invalidateTags(['Categories', 'DocumentList', 'Document']));
   events.on('watchItemsChanged', ({ documentIds }) =>
     invalidateTags([

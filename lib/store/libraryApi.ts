@@ -37,6 +37,7 @@ export const libraryApi = createApi({
     // The text and codes of any page.
     'SearchIndex',
     'WatchItemList',
+    'TrashTimes',
     'Categories',
     'Settings',
   ],

@@ -1,7 +1,11 @@
 import { areAllFavorites } from '@/lib/features/library/areAllFavorites';
 import { getDocumentCount } from '@/lib/features/library/libraryFilter';
 import { listLibraryItems, type LibraryItemPage } from '@/lib/features/library/libraryItems';
-import { isSearchView, type LibraryView } from '@/lib/features/library/libraryView';
+import {
+  isSearchView,
+  listDocumentIds,
+  type LibraryView,
+} from '@/lib/features/library/libraryView';
 
 import { libraryApi } from './libraryApi';
 
@@ -27,6 +31,14 @@ export const libraryListApi = libraryApi.injectEndpoints({
       // In seconds. Each keystroke is a cache entry, and the launch's entry waits for the screen.
       keepUnusedDataFor: 10,
     }),
+    listViewIds: build.query<string[], LibraryView>({
+      query:
+        (view) =>
+        async ({ database }) =>
+          (await listDocumentIds(database, view)).documentIds,
+      providesTags: ['DocumentList', 'SearchIndex'],
+      keepUnusedDataFor: 0,
+    }),
     areAllFavorites: build.query<boolean, readonly string[]>({
       query:
         (documentIds) =>
@@ -42,4 +54,5 @@ export const {
   useAreAllFavoritesQuery,
   useGetDocumentCountQuery,
   useListLibraryItemsInfiniteQuery,
+  useListViewIdsQuery,
 } = libraryListApi;

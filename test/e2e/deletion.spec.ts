@@ -38,9 +38,24 @@ test.beforeEach(async ({ app, device, inputFiles, page }) => {
   expect(await scanStorage(page)).not.toEqual([]);
 });
 
-test('Delete leaves no byte of the document in storage', async ({ app, page }) => {
+test('Emptying Recently Deleted leaves no byte of the document in storage', async ({
+  app,
+  page,
+}) => {
   await app.tap('Delete');
   await app.tapInSheet('Delete');
+  await app.openFromDrawer('Recently Deleted');
+
+  await app.tap('Empty Recently Deleted');
+  await app.tapInSheet('Delete permanently');
+
+  await expect(app.getByText('Nothing deleted lately')).toBeVisible();
+  await expect.poll(() => scanStorage(page)).toEqual([]);
+});
+
+test('Delete permanently leaves no byte of the document in storage', async ({ app, page }) => {
+  await app.tap('Delete');
+  await app.tapInSheet('Delete permanently');
 
   await expect(app.getByText('Scan or import your first document')).toBeVisible();
   await expect.poll(() => scanStorage(page)).toEqual([]);

@@ -50,6 +50,17 @@ test('multi-select deletes every document', async ({ app, inputFiles }) => {
   await expect(app.getByText('Scan or import your first document')).toBeVisible();
 });
 
+test('a double tap on Delete leaves the confirmation open', async ({ app, inputFiles }) => {
+  await createDocuments(app, inputFiles, ['Lease']);
+  await app.getDocumentCard('Lease').click({ delay: 700 });
+
+  await app.getByRole('button', 'Delete').dblclick({ delay: 100 });
+
+  await expect(app.getByRole('button', 'Delete permanently')).toBeEnabled();
+  await app.tap('Cancel');
+  await expect(app.getDocumentCard('Lease')).toBeVisible();
+});
+
 test('Recently opened follows the documents that are opened', async ({ app, inputFiles }) => {
   await createDocuments(app, inputFiles, ['Lease', 'Ticket']);
   await app.tap('Sort by Newest');

@@ -88,6 +88,8 @@ test('Delete a document', async ({ app, page, inputFiles }) => {
   await expect(watch.screen).toContainText('Send items from your phone');
   await app.openFromDrawer('Watch Items');
   await expect(app.getByText('Nothing on your watch yet')).toBeVisible();
+  await app.openFromDrawer('Recently Deleted');
+  await expect(app.getByTestId('trash-card')).toHaveText([/Lease.*30 days left/]);
 });
 
 test('A shared ticket reaches the wrist in four taps', async ({

@@ -4,7 +4,7 @@ import {
 } from '@/lib/features/storage/fileDeletions';
 import { commitDeletion } from '@/lib/features/storage/reclaimSpace';
 
-/** Deletes the documents with their pages, codes, index rows and files. Unknown ids are ignored. */
+/** Permanently deletes the documents with their rows and files. Unknown ids are ignored. */
 export async function deleteDocuments(
   dependencies: DeletionDependencies,
   documentIds: readonly string[],

@@ -17,7 +17,7 @@ interface PageRow extends PageImageRow, Omit<Page, keyof PageImage | keyof JsonF
   linkAnnotationsJson: string;
 }
 
-const PAGE_IMAGE_COLUMNS = `
+export const PAGE_IMAGE_COLUMNS = `
   id, source_path AS sourcePath, source_width AS sourceWidth, source_height AS sourceHeight,
   rotation, crop_json AS cropJson`;
 

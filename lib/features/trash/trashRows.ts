@@ -1,17 +1,11 @@
 import type { SqlReader, Transaction } from '@/lib/database/database';
 import { queryIds } from '@/lib/database/queryIds';
-import type { WatchSelection } from '@/lib/features/watch/watchItem';
+import type { WatchItem } from '@/lib/features/watch/watchItem';
 import { deleteWatchItem, getWatchItem } from '@/lib/features/watch/watchItemRows';
 
 import { RETENTION_MS } from './retention';
 
 const INPUT_IDS = '(SELECT value FROM json_each(?1))';
-
-export interface RestoredDocument {
-  documentId: string;
-  /** What the document had on the watch when it was deleted. */
-  watchSelection: WatchSelection | null;
-}
 
 export async function isInTrash(reader: SqlReader, documentId: string): Promise<boolean> {
   const rows = await reader.query('SELECT 1 FROM trash_entries WHERE document_id = ?', [
@@ -44,34 +38,33 @@ export async function moveToTrash(
     [idsJson],
   );
   for (const documentId of syncedIds) {
-    await transaction.run(
-      'UPDATE trash_entries SET watch_selection_json = ? WHERE document_id = ?',
-      [JSON.stringify(await getWatchItem(transaction, documentId)), documentId],
-    );
+    await transaction.run('UPDATE trash_entries SET watch_item_json = ? WHERE document_id = ?', [
+      JSON.stringify(await getWatchItem(transaction, documentId)),
+      documentId,
+    ]);
     await deleteWatchItem(transaction, documentId);
   }
 }
 
 /**
- * Returns the documents to the Library, and lists those that were in Recently Deleted. It creates no
- * watch item. After the commit, emit `documentsChanged`.
+ * Returns the documents to the Library, and resolves to the watch items that they had, without
+ * sending them again. After the commit, emit `documentsChanged`.
  */
 export async function restoreFromTrash(
   transaction: Transaction,
   documentIds: readonly string[],
-): Promise<RestoredDocument[]> {
+): Promise<WatchItem[]> {
   const parameters = [JSON.stringify(documentIds)];
   await transaction.run(
     `UPDATE documents SET deleted_at = NULL WHERE id IN ${INPUT_IDS}`,
     parameters,
   );
-  const rows = await transaction.query<{ documentId: string; selectionJson: string | null }>(
+  const rows = await transaction.query<{ itemJson: string | null }>(
     `DELETE FROM trash_entries WHERE document_id IN ${INPUT_IDS}
-     RETURNING document_id AS documentId, watch_selection_json AS selectionJson`,
+     RETURNING watch_item_json AS itemJson`,
     parameters,
   );
-  return rows.map(({ documentId, selectionJson }) => ({
-    documentId,
-    watchSelection: selectionJson === null ? null : (JSON.parse(selectionJson) as WatchSelection),
-  }));
+  return rows.flatMap(({ itemJson }) =>
+    itemJson === null ? [] : (JSON.parse(itemJson) as WatchItem),
+  );
 }

@@ -12,6 +12,8 @@ test.describe('fresh install', () => {
     await inspect('watch-items-empty', 'Nothing on your watch yet');
     await app.openFromDrawer('Categories');
     await inspect('categories-empty', 'No categories yet');
+    await app.openFromDrawer('Recently Deleted');
+    await inspect('trash-empty', 'Nothing deleted lately');
     await app.openFromDrawer('Settings');
     await app.tap('Backup and restore');
     await inspect('backup-empty', '0 documents');
@@ -42,10 +44,30 @@ test('browsing', async ({ app, inspect, simulator }) => {
   await app.getDocumentCard(TITLES.longDocument).click(LONG_PRESS);
   await inspect('library-actions-sheet', 'Sync to Watch');
   await app.tap('Delete');
-  await inspect('library-delete-sheet', 'This can’t be undone.');
+  await inspect('library-delete-sheet', 'stays in Recently Deleted');
   await simulator.holdToasts();
   await app.tap('Delete');
   await inspect('library-empty-category', 'Document deleted');
+});
+
+test('recently deleted', async ({ app, inspect, simulator }) => {
+  await app.tap('Select documents');
+  await app.tap('Select all');
+  await app.tap('Delete');
+  await app.tapInSheet('Delete');
+  await app.openFromDrawer('Recently Deleted');
+  await simulator.changeDocument(
+    TITLES.receipt,
+    'UPDATE trash_entries SET remaining_ms = 2 * 86400000 WHERE document_id = ?1',
+  );
+  await app.tap(`More actions for ${TITLES.receipt}`);
+  await inspect('trash-actions-sheet', 'Delete permanently');
+  await app.tap('Delete permanently');
+  await inspect('trash-delete-sheet', 'This can’t be undone.');
+  await app.tap('Cancel');
+  await inspect('trash', '2 days left');
+  await app.tap('Empty Recently Deleted');
+  await inspect('trash-empty-sheet', 'Empty Recently Deleted?');
 });
 
 test('empty filters', async ({ app, inspect, simulator }) => {
@@ -76,6 +98,8 @@ test('multi-select', async ({ app, device, inspect, simulator }) => {
   await app.getDocumentCard(TITLES.boardingPass).click();
   await app.getDocumentCard(TITLES.receipt).click();
   await inspect('library-select', '2 selected');
+  await app.getByTestId('search-input').fill('harbor');
+  await inspect('library-select-search', '1 not in these results');
   await app.tap('Move');
   await inspect('library-select-move-sheet', 'Move 2 documents');
   await simulator.holdToasts();

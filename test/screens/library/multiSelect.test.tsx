@@ -3,7 +3,7 @@ import { BackHandler, Platform } from 'react-native';
 
 import { createCategory } from '@/lib/features/categories/editCategories';
 import { getDocumentCount } from '@/lib/features/library/libraryFilter';
-import { getCard, renderLibrary, waitForCards } from '@/test/support/libraryScreen';
+import { getCard, renderLibrary, typeQuery, waitForCards } from '@/test/support/libraryScreen';
 import { pressControl } from '@/test/support/pressControl';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
@@ -86,6 +86,28 @@ it('empties the selection when the filter changes', async () => {
 
   await waitForCards(['Ticket']);
   expect(screen.getByText('0 selected')).toBeOnTheScreen();
+});
+
+describe('during a search', () => {
+  beforeEach(async () => {
+    await renderSelection(['Visa']);
+    typeQuery('lease');
+    await waitForCards(['Lease']);
+  });
+
+  it('keeps the selection', () => {
+    expect(screen.getByText('1 selected')).toBeOnTheScreen();
+  });
+
+  it('says how many selected documents are not listed', async () => {
+    expect(await screen.findByText('1 not in these results')).toBeOnTheScreen();
+  });
+
+  it('adds the results to the selection on Select all', async () => {
+    await pressControl('Select all');
+
+    expect(await screen.findByText('2 selected')).toBeOnTheScreen();
+  });
 });
 
 if (Platform.OS === 'android') {

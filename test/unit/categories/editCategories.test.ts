@@ -56,11 +56,12 @@ describe('createCategory', () => {
     expect(await listNames()).toEqual(['Resume', 'Résumé']);
   });
 
-  it('refuses Uncategorized as already there', async () => {
-    await expect(createCategory(dependencies, ' uncategorized')).rejects.toThrow(
-      DuplicateCategoryError,
-    );
-  });
+  it.each([' uncategorized', 'All', 'ALL ', 'favorites', 'Ｆavorites\u200b'])(
+    'refuses the name of the built-in filter %j',
+    async (name) => {
+      await expect(createCategory(dependencies, name)).rejects.toThrow(DuplicateCategoryError);
+    },
+  );
 
   it.each([
     ['  ', 'Enter a name'],

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 
+import { listCategories } from '@/lib/features/categories/categoryRows';
 import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { createRuntime } from '@/lib/runtime/runtime';
 import { getSettings } from '@/lib/features/settings/settings';
@@ -46,6 +47,14 @@ it('migrates to the schema of a new installation', async () => {
   const migratedSchema = await readSchema(await openStoredLibrary());
 
   expect(migratedSchema).toEqual(await readSchema(await createTestDependencies()));
+});
+
+it('keeps the color that version 1 showed for each category', async () => {
+  const { database } = await openStoredLibrary();
+
+  const categories = await listCategories(database);
+
+  expect(categories.map(({ colorIndex }) => colorIndex)).toEqual([0, 2]);
 });
 
 it('has no stray or missing file', async () => {

@@ -24,7 +24,7 @@ export function addTrash(transaction: Transaction): Promise<void> {
       remaining_ms INTEGER NOT NULL,
       checked_at INTEGER NOT NULL,
       -- What the document had on the watch. Null if it had no watch item.
-      watch_selection_json TEXT
+      watch_item_json TEXT
     ) STRICT;
 
     DROP INDEX documents_by_created;

@@ -1,0 +1,81 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { PagePicture } from '@/components/PagePicture';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import type { TrashItem } from '@/lib/features/trash/trashItems';
+import { commonStrings } from '@/lib/i18n/common';
+import { trashStrings } from '@/lib/i18n/trash';
+
+import { useRestoreDocuments } from './useRestoreDocuments';
+
+const WARNING_DAY_COUNT = 3;
+
+interface TrashCardProps {
+  item: TrashItem;
+  onShowActions: (item: TrashItem) => void;
+}
+
+export const TrashCard = memo(function TrashCard({
+  item,
+  onShowActions,
+}: TrashCardProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  const restoreDocuments = useRestoreDocuments();
+  const { id, title, pageCount, remainingDayCount, firstPage } = item;
+
+  return (
+    <Card testID="trash-card" style={[styles.card, !isLargeText && styles.row]}>
+      {!isLargeText && (
+        <PagePicture
+          page={firstPage}
+          variant="thumbnail"
+          contentFit="cover"
+          style={styles.thumbnail}
+        />
+      )}
+      <View style={[styles.text, !isLargeText && styles.fill]}>
+        <AppText variant="rowTitle" numberOfLines={isLargeText ? 4 : 2} style={styles.title}>
+          {title}
+        </AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {commonStrings.pageCount(pageCount)}
+        </AppText>
+        <Badge
+          label={trashStrings.formatDaysLeft(remainingDayCount)}
+          color={remainingDayCount <= WARNING_DAY_COUNT ? 'warning' : 'textSecondary'}
+        />
+      </View>
+      <View style={[styles.row, styles.actions]}>
+        <Button
+          label={trashStrings.restore}
+          accessibilityLabel={trashStrings.formatRestoreLabel(title)}
+          variant="tinted"
+          isCompact
+          onPress={() => restoreDocuments([id])}
+        />
+        <IconButton
+          label={trashStrings.formatActionsLabel(title)}
+          icon="dots-vertical"
+          color="textSecondary"
+          onPress={() => onShowActions(item)}
+        />
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: 12, marginBottom: 10, padding: 8, paddingLeft: 10, paddingRight: 2 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  thumbnail: { width: 46, height: 64 },
+  text: { alignItems: 'flex-start', gap: 2 },
+  title: { alignSelf: 'stretch' },
+  actions: { justifyContent: 'space-between' },
+});

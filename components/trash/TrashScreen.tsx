@@ -1,0 +1,121 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+
+import { AppText } from '@/components/AppText';
+import { BackToLibraryButton } from '@/components/BackToLibraryButton';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { LoadFailedState } from '@/components/LoadFailedState';
+import { LoadingState } from '@/components/LoadingState';
+import { ScreenScaffold } from '@/components/ScreenScaffold';
+import { useAction } from '@/hooks/useAction';
+import { useRuntime } from '@/hooks/useRuntime';
+import { RETENTION_DAY_COUNT } from '@/lib/features/trash/retention';
+import { listTrashedIds, type TrashItem } from '@/lib/features/trash/trashItems';
+import { trashStrings as strings } from '@/lib/i18n/trash';
+import { useListTrashItemsInfiniteQuery } from '@/lib/store/trashApi';
+import { GUTTER } from '@/lib/theme/metrics';
+
+import { PermanentDeletionSheet } from './PermanentDeletionSheet';
+import { TrashCard } from './TrashCard';
+import { TrashItemSheet } from './TrashItemSheet';
+import { useRestoreDocuments } from './useRestoreDocuments';
+
+// With fewer documents, each card's own Restore is on screen and as quick.
+const MIN_RESTORE_ALL_COUNT = 4;
+
+export function TrashScreen(): ReactNode {
+  const { database } = useRuntime();
+  const { runAction } = useAction();
+  const restoreDocuments = useRestoreDocuments();
+  const { data, isError, hasNextPage, fetchNextPage, refetch } = useListTrashItemsInfiniteQuery();
+  const [menuItem, setMenuItem] = useState<TrashItem | null>(null);
+  const [idsToDelete, setIdsToDelete] = useState<readonly string[] | null>(null);
+  const totalCount = data?.pages[0]?.totalCount ?? 0;
+
+  function applyToAll(action: (documentIds: readonly string[]) => void): void {
+    void runAction(async () => action(await listTrashedIds(database)));
+  }
+
+  function renderContent(): ReactNode {
+    if (isError) return <LoadFailedState onRetry={refetch} />;
+    if (!data) return <LoadingState />;
+    if (totalCount === 0) {
+      return (
+        <EmptyState
+          icon="trash-can-outline"
+          title={strings.emptyTitle}
+          message={strings.formatEmptyMessage(RETENTION_DAY_COUNT)}
+        >
+          <BackToLibraryButton />
+        </EmptyState>
+      );
+    }
+    return (
+      <Animated.FlatList
+        itemLayoutAnimation={LinearTransition}
+        // With clipping, Android makes the last row blink during a removal.
+        removeClippedSubviews={false}
+        data={data.pages.flatMap((page) => page.items)}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <TrashCard item={item} onShowActions={setMenuItem} />}
+        ListHeaderComponent={
+          <AppText variant="secondary" color="textSecondary" style={styles.retention}>
+            {strings.formatRetention(RETENTION_DAY_COUNT)}
+          </AppText>
+        }
+        onEndReached={() => hasNextPage && void fetchNextPage()}
+        onEndReachedThreshold={1.5}
+        windowSize={7}
+        contentContainerStyle={styles.list}
+      />
+    );
+  }
+
+  return (
+    <ScreenScaffold
+      title={strings.title}
+      leading="menu"
+      actions={
+        totalCount > 0 && (
+          <Button
+            label={strings.emptyTrash}
+            accessibilityLabel={strings.emptyTrashLabel}
+            variant="dangerPlain"
+            isCompact
+            onPress={() => applyToAll(setIdsToDelete)}
+            style={styles.headerButton}
+          />
+        )
+      }
+      footer={
+        totalCount >= MIN_RESTORE_ALL_COUNT && (
+          <Button
+            label={strings.restoreAll}
+            icon="restore"
+            variant="tinted"
+            onPress={() => applyToAll(restoreDocuments)}
+          />
+        )
+      }
+    >
+      {renderContent()}
+      {menuItem && <TrashItemSheet item={menuItem} onClose={() => setMenuItem(null)} />}
+      {idsToDelete && (
+        <PermanentDeletionSheet
+          documentIds={idsToDelete}
+          title={strings.emptyTrashTitle}
+          message={strings.formatEmptyTrashMessage(idsToDelete.length)}
+          onClose={() => setIdsToDelete(null)}
+        />
+      )}
+    </ScreenScaffold>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: GUTTER, paddingTop: 12 },
+  retention: { marginBottom: 10 },
+  headerButton: { marginRight: 8 },
+});
