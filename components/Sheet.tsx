@@ -65,7 +65,8 @@ export function Sheet(props: SheetProps): ReactNode {
 
   return (
     <Portal>
-      <SheetPanel {...props} isCovered={isCovered} />
+      {/* The portal host sets no keys, so the next sheet would inherit this one's state. */}
+      <SheetPanel key={sheetId} {...props} isCovered={isCovered} />
     </Portal>
   );
 }

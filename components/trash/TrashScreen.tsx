@@ -1,9 +1,9 @@
+import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
-import { BackToLibraryButton } from '@/components/BackToLibraryButton';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadFailedState } from '@/components/LoadFailedState';
@@ -13,7 +13,9 @@ import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { RETENTION_DAY_COUNT } from '@/lib/features/trash/retention';
 import { listTrashedIds, type TrashItem } from '@/lib/features/trash/trashItems';
+import { shellStrings } from '@/lib/i18n/shell';
 import { trashStrings as strings } from '@/lib/i18n/trash';
+import { routes } from '@/lib/navigation/routes';
 import { useListTrashItemsInfiniteQuery } from '@/lib/store/trashApi';
 import { GUTTER } from '@/lib/theme/metrics';
 
@@ -26,6 +28,7 @@ import { useRestoreDocuments } from './useRestoreDocuments';
 const MIN_RESTORE_ALL_COUNT = 4;
 
 export function TrashScreen(): ReactNode {
+  const router = useRouter();
   const { database } = useRuntime();
   const { runAction } = useAction();
   const restoreDocuments = useRestoreDocuments();
@@ -48,7 +51,11 @@ export function TrashScreen(): ReactNode {
           title={strings.emptyTitle}
           message={strings.formatEmptyMessage(RETENTION_DAY_COUNT)}
         >
-          <BackToLibraryButton />
+          <Button
+            label={shellStrings.backToLibrary}
+            variant="tinted"
+            onPress={() => router.navigate(routes.library)}
+          />
         </EmptyState>
       );
     }

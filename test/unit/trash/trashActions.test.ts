@@ -148,7 +148,7 @@ describe('a document on the watch', () => {
   it('leaves the manifest when deleted', async () => {
     const { watchLink } = await deleteSyncedDocument();
 
-    expect(readLastManifest(watchLink).items).toEqual([]);
+    expect(readLastManifest(watchLink).itemIds).toEqual([]);
   });
 
   it('gets its selection back when restored', async () => {
