@@ -113,14 +113,6 @@ const config: ExpoConfig = {
       },
     ],
     [
-      'expo-camera',
-      {
-        cameraPermission: PERMISSION_TEXTS.camera,
-        microphonePermission: false,
-        recordAudioAndroid: false,
-      },
-    ],
-    [
       'expo-image-picker',
       {
         cameraPermission: PERMISSION_TEXTS.camera,
@@ -140,6 +132,7 @@ const config: ExpoConfig = {
     ],
     '@bacons/apple-targets',
     './plugins/withLegacyPhotoPermission',
+    './plugins/withZxingSearchPaths',
     ...(diagnosticsUrl ? [] : ['./plugins/withOfflineRelease']),
   ],
 };

@@ -46,7 +46,6 @@ const DEVICE_LIBRARIES = [
 const PLAIN_LIBRARIES = [
   'async-mutex',
   'base64-js',
-  'bcbp',
   'fflate',
   'image-dimensions',
   'linkifyjs',

@@ -93,9 +93,17 @@ it('links every local module and the watch library on iOS, without ML Kit', () =
 it('links the Kotlin modules and ML Kit on Android, without the watch library', () => {
   assert.deepEqual(listPlatformDependentModules('android'), [
     ML_KIT,
+    'code-detector',
     'image-filter',
     'pdf-renderer',
   ]);
+});
+
+it('builds zxing-cpp without the header map that all pods share', () => {
+  assert.match(
+    readText('ios/Podfile'),
+    /post_install do[^]*'zxing-cpp'[^]*'USE_HEADERMAP'\] = 'NO'/,
+  );
 });
 
 it('adopts the iOS scene life cycle', () => {

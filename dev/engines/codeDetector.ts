@@ -1,4 +1,3 @@
-import { mapZxingResult, ZXING_READER_OPTIONS } from '@/lib/features/codes/zxing';
 import type { CodeDetector } from '@/lib/services/codeDetector';
 
 import { readBlob } from './blobs';
@@ -8,8 +7,5 @@ import type { ZxingWorker } from './zxingWorker';
 const getWorker = loadWorkerOnce<ZxingWorker>('zxingWorker');
 
 export const codeDetector: CodeDetector = {
-  async detectCodes(uri) {
-    const results = await getWorker().readCodes(await readBlob(uri), ZXING_READER_OPTIONS);
-    return results.map(mapZxingResult).filter((detection) => detection !== null);
-  },
+  detectCodes: async (uri) => getWorker().detectCodes(await readBlob(uri)),
 };

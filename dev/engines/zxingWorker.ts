@@ -1,23 +1,21 @@
 import { expose } from 'comlink';
-import {
-  prepareZXingModule,
-  readBarcodes,
-  type ReaderOptions,
-  type ReadResult,
-} from 'zxing-wasm/reader';
+import { prepareZXingModule } from 'zxing-wasm/reader';
+
+import type { CodeDetection } from '@/lib/services/codeDetector';
 
 import { createCanvasContext } from './canvas';
+import { readZxingPasses } from './readZxingPasses';
 
 prepareZXingModule({ overrides: { locateFile: (name: string) => `/engines/${name}` } });
 
 const zxingWorker = {
-  async readCodes(image: Blob, options: ReaderOptions): Promise<ReadResult[]> {
+  async detectCodes(image: Blob): Promise<CodeDetection[]> {
     const bitmap = await createImageBitmap(image);
     const context = createCanvasContext(bitmap);
     context.drawImage(bitmap, 0, 0);
     const pixels = context.getImageData(0, 0, bitmap.width, bitmap.height);
     bitmap.close();
-    return readBarcodes(pixels, options);
+    return readZxingPasses(pixels);
   },
 };
 

@@ -1,5 +1,5 @@
-import { Camera } from 'expo-camera';
 import { Paths } from 'expo-file-system';
+import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { Linking } from 'react-native';
 import scannerPlugin from 'react-native-document-scanner-plugin';
 
@@ -9,8 +9,8 @@ import type { CameraPermission, DocumentScanner } from '@/lib/services/camera';
 const SCAN_JPEG_QUALITY = 90;
 
 export const cameraPermission: CameraPermission = {
-  getStatus: async () => (await Camera.getCameraPermissionsAsync()).status,
-  request: async () => (await Camera.requestCameraPermissionsAsync()).status,
+  getStatus: async () => (await getCameraPermissionsAsync()).status,
+  request: async () => (await requestCameraPermissionsAsync()).status,
   openSettings: () => Linking.openSettings(),
 };
 

@@ -7,12 +7,14 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { systemClock } from '@/lib/services/clock';
 import { consoleLogger } from '@/lib/services/logger';
 import type { Services } from '@/lib/services/services';
+import { codeDetectorModule } from '@/modules/code-detector';
 import { imageFilterModule } from '@/modules/image-filter';
 import { pdfRendererModule } from '@/modules/pdf-renderer';
 
 import { appLifecycle } from './appLifecycle';
 import { authenticator } from './authenticator';
 import { cameraPermission, documentScanner } from './camera';
+import { createCodeDetector } from './codeDetector';
 import { createDiagnosticsSink } from './diagnosticsSink';
 import { createFileStore } from './fileStore';
 import { haptics } from './haptics';
@@ -42,6 +44,7 @@ export function createDeviceServices(): Services {
     fileStore: createFileStore(),
     haptics,
     idGenerator: { createId: () => randomUUID().toLowerCase() },
+    codeDetector: createCodeDetector(codeDetectorModule),
     imageProcessor: createImageProcessor(imageFilterModule),
     linkOpener: {
       async openUrl(url) {

@@ -2,7 +2,7 @@ import type { Services } from '@/lib/services/services';
 
 export type PlatformServices = Pick<
   Services,
-  'appSwitcherCover' | 'codeDetector' | 'screenBrightness' | 'textRecognizer' | 'watchLink'
+  'appSwitcherCover' | 'screenBrightness' | 'textRecognizer' | 'watchLink'
 >;
 
 /**

@@ -1,9 +1,7 @@
-import { codeDetectorModule } from '@/modules/code-detector';
 import { textRecognizerModule } from '@/modules/text-recognizer';
 
 import { appLifecycle } from './appLifecycle';
 import { appSwitcherCover } from './ios/appSwitcherCover';
-import { createCodeDetector } from './ios/codeDetector';
 import { createScreenBrightness } from './ios/screenBrightness';
 import { createTextRecognizer } from './ios/textRecognizer';
 import { createWatchLink } from './ios/watchLink';
@@ -12,7 +10,6 @@ import type { PlatformServices } from './platformServices';
 export function createPlatformServices(): PlatformServices {
   return {
     appSwitcherCover,
-    codeDetector: createCodeDetector(codeDetectorModule),
     screenBrightness: createScreenBrightness(),
     textRecognizer: createTextRecognizer(textRecognizerModule),
     watchLink: createWatchLink(appLifecycle),

@@ -6,6 +6,7 @@ export const codeCardStrings = {
   rawValue: (value: string) => `Raw value: ${value}`,
   route: (origin: string, destination: string) => `${origin} → ${destination}`,
   seat: (seat: string) => `Seat ${seat}`,
+  formatAddOn: (digits: string) => `Add-on ${digits}`,
   wifiNetwork: 'Wi-Fi network',
   notRedrawn: 'This code can’t be redrawn exactly, so it’s shown as it appears on the page.',
   noCodesTitle: 'No codes found',

@@ -18,6 +18,9 @@ const FORMAT_NAMES: Record<CodeFormat, string> = {
   pdf417: 'PDF417',
   aztec: 'Aztec',
   datamatrix: 'Data Matrix',
+  itf: 'ITF',
+  codabar: 'Codabar',
+  code93: 'Code 93',
 };
 
 export const codeStrings = {

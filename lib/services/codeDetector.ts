@@ -11,6 +11,9 @@ export const CODE_FORMATS = [
   'pdf417',
   'aztec',
   'datamatrix',
+  'itf',
+  'codabar',
+  'code93',
 ] as const;
 
 export type CodeFormat = (typeof CODE_FORMATS)[number];
@@ -23,19 +26,18 @@ export interface EciMarker {
 
 export interface CodeDetection {
   format: CodeFormat;
-  /** The payload as text. UPC-A has 12 digits and UPC-E has 8. */
+  /** The payload as text. UPC-A has 12 digits and UPC-E has 8. An add-on is only in the bytes. */
   value: string;
-  /** The exact payload, or null if the engine does not know it. */
-  payloadBytes: Uint8Array | null;
+  payloadBytes: Uint8Array;
   /** The ISO/IEC 15424 identifier, such as `]Q1`, or null if the engine gives none. */
   symbologyIdentifier: string | null;
-  /** In payload order. Absent if the symbol has none, or if the engine does not report them. */
+  /** In payload order. Absent if the symbol has none. */
   eciMarkers?: EciMarker[];
   /** In pixels of the image. */
   bounds: Rectangle;
 }
 
 export interface CodeDetector {
-  /** `uri` is an opaque image without EXIF orientation. */
+  /** `uri` is an opaque image without EXIF orientation. Rejects if it cannot be read. */
   detectCodes(uri: string): Promise<CodeDetection[]>;
 }

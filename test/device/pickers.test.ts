@@ -7,7 +7,6 @@ import { filePicker, photoPicker } from '@/lib/device/pickers';
 
 import { hasContainerFile, setUpContainer, writeContainerFile } from './support/deviceContainer';
 
-jest.mock('expo-camera', () => ({}));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => jest.requireActual('./support/fakeExpoFileSystem'));
 jest.mock('expo-image', () => ({}));

@@ -28,6 +28,14 @@ describe('the Codes tab', () => {
     expect(await screen.findByTestId('code-card')).toHaveTextContent(/^QRPage 2Locker 12/);
   });
 
+  it('shows the add-on of a retail code', async () => {
+    const payloadBase64 = btoa('978123456789751299');
+
+    await renderCode('9781234567897', { format: 'ean13', payloadBase64 });
+
+    expect(await screen.findByText('Add-on 51299')).toBeOnTheScreen();
+  });
+
   it('expands a boarding pass to its raw value', async () => {
     await renderCode(BOARDING_PASS);
     await screen.findByText('LIS → AMS');

@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 
-import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+import { prepareZXingModule } from 'zxing-wasm/reader';
 
-import { mapZxingResult, ZXING_READER_OPTIONS } from '@/lib/features/codes/zxing';
+import { readZxingPasses } from '@/dev/engines/readZxingPasses';
 
 const MODULE_SIZE = 3;
 const MARGIN_MODULE_COUNT = 12;
@@ -14,7 +14,7 @@ prepareZXingModule({
   },
 });
 
-function rasterizeMatrix({ columnCount, rows }) {
+export function rasterizeMatrix({ columnCount, rows }) {
   const drawnRows = rows.length === 1 ? Array(BAR_MODULE_COUNT).fill(rows[0]) : rows;
   const width = (columnCount + 2 * MARGIN_MODULE_COUNT) * MODULE_SIZE;
   const height = (drawnRows.length + 2 * MARGIN_MODULE_COUNT) * MODULE_SIZE;
@@ -30,15 +30,18 @@ function rasterizeMatrix({ columnCount, rows }) {
   return { width, height, data };
 }
 
-/** Reads RGBA pixels with zxing-cpp, as the iOS detector does. */
+/** Reads RGBA pixels with zxing-cpp, as the phone's detector does. */
 export async function decodeImage(image) {
-  const results = await readBarcodes(image, ZXING_READER_OPTIONS);
+  const detections = await readZxingPasses(image);
   // A dense symbol can also yield a false linear result. The real symbol is the longer one.
-  const [result] = results.sort((first, second) => second.bytes.length - first.bytes.length);
-  if (!result) return null;
-  const { format, value, payloadBytes, symbologyIdentifier, eciMarkers } = mapZxingResult(result);
+  const [detection] = detections.sort(
+    (first, second) => second.payloadBytes.length - first.payloadBytes.length,
+  );
+  if (!detection) return null;
+  const { format, value, payloadBytes, symbologyIdentifier, eciMarkers } = detection;
   const payloadBase64 = Buffer.from(payloadBytes).toString('base64');
-  return { format, value, payloadBase64, symbologyIdentifier, eciMarkers, hasEci: result.hasECI };
+  const hasEci = eciMarkers !== undefined;
+  return { format, value, payloadBase64, symbologyIdentifier, eciMarkers, hasEci };
 }
 
 export function decodeMatrix(matrix) {

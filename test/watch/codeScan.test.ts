@@ -25,6 +25,11 @@ const TYPICAL_CODES = [
   ['a UPC-E', 'upc_e', '04252614'],
   ['a Code 128', 'code128', 'HH2048114600931'],
   ['a Code 39', 'code39', 'MEMBER-42'],
+  ['an ITF', 'itf', '15400141288763'],
+  ['a Codabar', 'codabar', 'A21234000567890B'],
+  ['the longest ITF without a warning', 'itf', '573153554233443203267810'],
+  ['the longest Codabar without a warning', 'codabar', 'A5731535542334432B'],
+  ['a Code 93', 'code93', 'LIB0047710'],
 ];
 
 /** Returns what a scanner reads from the rectangles that the Swift Core lays out. */
@@ -49,7 +54,7 @@ describe.each(TYPICAL_CODES)('%s', (_name, format, payload) => {
   );
 
   it('gets no density warning', async () => {
-    expect(isTooDenseForWatch(await createWatchCode(format, payload))).toBe(false);
+    expect(isTooDenseForWatch({ ...(await createWatchCode(format, payload)), format })).toBe(false);
   });
 });
 

@@ -20,6 +20,7 @@ import { commonStrings } from '@/lib/i18n/common';
 import { detailStrings } from '@/lib/i18n/detail';
 import { routes } from '@/lib/navigation/routes';
 
+import { AddOnText } from './AddOnText';
 import { CodeSummary } from './CodeSummary';
 
 // A value up to this length is shown whole. A longer one expands on a tap.
@@ -30,12 +31,14 @@ interface CodeCardProps {
   pageNumber: number;
   /** See `describeCode`. */
   referenceTime: number;
+  isHighlighted: boolean;
 }
 
 export const CodeCard = memo(function CodeCard({
   code,
   pageNumber,
   referenceTime,
+  isHighlighted,
 }: CodeCardProps): ReactNode {
   const palette = usePalette();
   const router = useRouter();
@@ -44,10 +47,11 @@ export const CodeCard = memo(function CodeCard({
   const isRedrawn = useModuleMatrix(code) !== null;
   const description = describeCode(code, referenceTime);
   const password = description.kind === 'wifi' ? description.password : null;
+  const highlightStyle = { borderColor: palette.primaryText, backgroundColor: palette.primaryTint };
   const showCode = (): void => router.navigate(routes.code(code.documentId, code.id));
 
   return (
-    <Card testID="code-card" style={styles.card}>
+    <Card testID="code-card" style={[styles.card, isHighlighted && highlightStyle]}>
       <View style={styles.content}>
         <Touchable label={strings.enlarge} onPress={showCode}>
           <CodeImage code={code} style={[styles.image, { borderColor: palette.border }]} />
@@ -63,6 +67,7 @@ export const CodeCard = memo(function CodeCard({
           </View>
           <CodeSummary description={description} />
           {description.kind !== 'binary' && <CodeValue value={code.value} />}
+          <AddOnText code={code} />
         </View>
       </View>
       {!isRedrawn && (

@@ -22,6 +22,7 @@ import { commonStrings } from '@/lib/i18n/common';
 import { useGetDocumentQuery, useListCodesQuery } from '@/lib/store/documentsApi';
 import { GUTTER, RADIUS } from '@/lib/theme/metrics';
 
+import { AddOnText } from './AddOnText';
 import { CodeSummary } from './CodeSummary';
 import { useMaximumBrightness } from './useMaximumBrightness';
 
@@ -31,15 +32,19 @@ export function CodeScreen(): ReactNode {
   const router = useRouter();
   const goBack = useGoBack();
   const { documentId, codeId } = useLocalSearchParams<{ documentId: string; codeId: string }>();
-  const { currentData: document } = useGetDocumentQuery(documentId);
-  const { currentData: codes, isError, refetch } = useListCodesQuery(documentId);
+  const documentQuery = useGetDocumentQuery(documentId);
+  const codesQuery = useListCodesQuery(documentId);
+  const { currentData: document } = documentQuery;
+  const { currentData: codes } = codesQuery;
   const codeIndex = codes?.findIndex(({ id }) => id === codeId) ?? -1;
-  const code = codes?.[codeIndex];
+  // A document in Recently Deleted keeps its codes.
+  const code = document ? codes?.[codeIndex] : undefined;
 
   function renderContent(): ReactNode {
-    if (isError) return <LoadFailedState onRetry={refetch} />;
-    if (!codes) return <LoadingState />;
-    if (code) return <FullScreenCode code={code} referenceTime={document?.createdAt} />;
+    const failedQuery = [documentQuery, codesQuery].find((query) => query.isError);
+    if (failedQuery) return <LoadFailedState onRetry={failedQuery.refetch} />;
+    if (!codes || document === undefined) return <LoadingState />;
+    if (code && document) return <FullScreenCode code={code} referenceTime={document.createdAt} />;
     return (
       <EmptyState
         icon="qrcode-remove"
@@ -51,7 +56,7 @@ export function CodeScreen(): ReactNode {
     );
   }
 
-  const stepper = code && codes.length > 1 && (
+  const stepper = code && codes && codes.length > 1 && (
     <Stepper
       index={codeIndex}
       count={codes.length}
@@ -77,7 +82,7 @@ export function CodeScreen(): ReactNode {
 
 interface FullScreenCodeProps {
   code: DetectedCode;
-  referenceTime: number | undefined;
+  referenceTime: number;
 }
 
 function FullScreenCode({ code, referenceTime }: FullScreenCodeProps): ReactNode {
@@ -105,6 +110,7 @@ function FullScreenCode({ code, referenceTime }: FullScreenCodeProps): ReactNode
           {code.value}
         </AppText>
       )}
+      <AddOnText code={code} isProminent />
       {matrix === null && (
         <AppText variant="secondary" color="textSecondary" style={styles.text}>
           {strings.notRedrawn}

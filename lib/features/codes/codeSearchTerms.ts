@@ -1,5 +1,5 @@
 import { parseBoardingPass, type FlightLeg } from './boardingPass';
-import type { CodeContent } from './payload';
+import { getPayloadBytes, toByteString, type CodeContent } from './payload';
 import { getPrintedDigits } from './printedDigits';
 
 // No term has a date, so any year serves.
@@ -15,9 +15,16 @@ function listLegTerms({
   return [origin, destination, flight, flight.replace(' ', ''), seat ?? '', bookingReference];
 }
 
+/** The data characters of Code 39 differ from its value if that was read as Full ASCII. */
+function getCode39Characters(code: CodeContent): string {
+  const bytes = code.format === 'code39' && getPayloadBytes(code);
+  return bytes ? toByteString(bytes) : '';
+}
+
 /** Lists the distinct, non-empty texts by which a code is found. Each is a field of its own. */
 export function listCodeSearchTerms(code: CodeContent): string[] {
   const pass = parseBoardingPass(code.value, REFERENCE_TIME);
   const passTerms = pass ? [pass.passenger, ...pass.legs.flatMap(listLegTerms)] : [];
-  return [...new Set([code.value, getPrintedDigits(code), ...passTerms])].filter(Boolean);
+  const terms = [code.value, getPrintedDigits(code), getCode39Characters(code), ...passTerms];
+  return [...new Set(terms)].filter(Boolean);
 }

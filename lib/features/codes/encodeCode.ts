@@ -5,6 +5,9 @@ import type { CodeContent } from './payload';
 /** `sbs` has the widths of a linear symbol's bars and spaces. `pixs` has modules, row by row. */
 type RawSymbol = { sbs: number[] } | { pixs: number[]; pixx: number; pixy: number };
 
+// The default gap of 12 modules is the standard's maximum, and zxing-cpp reads across only 10.
+const RETAIL_OPTIONS = [{ addongap: 9, permitaddon: true }];
+
 /** Each encoder's options in order of preference. A later entry holds a longer payload. */
 const SYMBOL_OPTIONS: Record<string, object[]> = {
   qrcode: [{ eclevel: 'M' }, { eclevel: 'L' }],
@@ -13,7 +16,17 @@ const SYMBOL_OPTIONS: Record<string, object[]> = {
   datamatrixrectangularextension: [{ version: '20x36' }, { version: '26x64' }],
   // The default is about three times as wide as high, which leaves tiny modules on a watch.
   pdf417: [3, 4, 6, 8, 12, 16].map((columns) => ({ columns })),
+  code93ext: [{ includecheck: true }],
+  ean13: RETAIL_OPTIONS,
+  ean8: RETAIL_OPTIONS,
+  upca: RETAIL_OPTIONS,
+  upce: RETAIL_OPTIONS,
 };
+
+/** The encoder's wide ITF elements have 2 modules, which is too few for modules under 0.5 mm. */
+function widenItfElements(symbol: RawSymbol): RawSymbol {
+  return 'sbs' in symbol ? { sbs: symbol.sbs.map((width) => (width === 2 ? 3 : width)) } : symbol;
+}
 
 function toModuleMatrix(symbol: RawSymbol): ModuleMatrix {
   if ('sbs' in symbol) {
@@ -42,7 +55,10 @@ export async function encodeCode(code: CodeContent): Promise<ModuleMatrix | null
 
   for (const options of SYMBOL_OPTIONS[input.bcid] ?? [{}]) {
     try {
-      const [matrix] = bwipJs.raw({ ...input, ...options }).map(toModuleMatrix);
+      const symbols: RawSymbol[] = bwipJs.raw({ ...input, ...options });
+      const [matrix] = (code.format === 'itf' ? symbols.map(widenItfElements) : symbols).map(
+        toModuleMatrix,
+      );
       if (matrix && matrix.rows.length <= matrix.columnCount) return matrix;
     } catch {
       // The encoder throws if the payload is invalid for the format or too long for `options`.

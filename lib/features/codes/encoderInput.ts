@@ -3,6 +3,7 @@ import type { CodeFormat, EciMarker } from '@/lib/services/codeDetector';
 import { inferEciMarkers } from './characterSet';
 import { isLinearFormat } from './moduleMatrix';
 import { getPayloadBytes, toByteString, type CodeContent } from './payload';
+import { getAddOn } from './printedDigits';
 
 /** The arguments of bwip-js. */
 export interface EncoderInput {
@@ -10,7 +11,6 @@ export interface EncoderInput {
   text: string;
   binarytext?: boolean;
   parsefnc?: boolean;
-  includecheck?: boolean;
 }
 
 const ENCODER_NAMES: Record<CodeFormat, string> = {
@@ -24,6 +24,9 @@ const ENCODER_NAMES: Record<CodeFormat, string> = {
   upc_e: 'upce',
   code128: 'code128',
   code39: 'code39',
+  itf: 'interleaved2of5',
+  codabar: 'rationalizedCodabar',
+  code93: 'code93ext',
 };
 
 const RETAIL_DIGIT_COUNTS: Partial<Record<CodeFormat, number>> = {
@@ -33,26 +36,23 @@ const RETAIL_DIGIT_COUNTS: Partial<Record<CodeFormat, number>> = {
   upc_e: 8,
 };
 
+const FORMATS_WITHOUT_FUNCTION_CHARACTERS: readonly CodeFormat[] = [
+  'code39',
+  'itf',
+  'codabar',
+  'code93',
+];
+
 // ISO/IEC 15424 identifiers.
 const GS1_IDENTIFIERS = [']C1', ']Q3', ']Q4', ']d2', ']d5', ']d8', ']z1', ']z4'];
-// Other identifiers mark what the payload alone does not reproduce, such as a part of a sequence.
-const PLAIN_IDENTIFIER_PATTERN = /^\](A[0145]|C0|Q[12]|d[147]|z[03]|L[012])$/;
+// Other identifiers mark what the payload alone does not reproduce, such as a part of a sequence,
+// or Code 39 whose shift characters version 1 removed.
+const PLAIN_IDENTIFIER_PATTERN = /^\](A[01]|C0|F0|G0|I[01]|Q[12]|d[147]|z[03]|L[012])$/;
 
 // Data Matrix Rectangular Extension, which scanners report apart from Data Matrix.
 const DMRE_IDENTIFIERS = [']d7', ']d8'];
 
 const GROUP_SEPARATOR = '\x1d';
-
-function getCode39Input(text: string, identifier: string): EncoderInput | null {
-  // The detector took pairs such as "/P" for alternative spellings of plain characters.
-  if (identifier === ']A4' && /^[0-9A-Z .-]*$/.test(text)) return null;
-  // Full ASCII, with a check character that is computed over the shifted pairs.
-  if (identifier === ']A5') {
-    return { bcid: 'code39ext', text: text.slice(0, -1), includecheck: true };
-  }
-  const isFullAscii = identifier === ']A4' || /[^0-9A-Z .$/+%-]/.test(text);
-  return { bcid: isFullAscii ? 'code39ext' : 'code39', text };
-}
 
 /** With `parsefnc`, a caret starts a function character and two carets are one literal caret. */
 function formatPayload(bytes: Uint8Array, markers: readonly EciMarker[]): string {
@@ -72,13 +72,18 @@ export function getEncoderInput(code: CodeContent): EncoderInput | null {
   const bcid = isDmre ? 'datamatrixrectangularextension' : ENCODER_NAMES[code.format];
   const digitCount = RETAIL_DIGIT_COUNTS[code.format];
   // The encoder would take a shorter value and append a check digit.
-  if (digitCount) return code.value.length === digitCount ? { bcid, text: code.value } : null;
+  if (digitCount) {
+    const text = `${code.value} ${getAddOn(code)}`.trim();
+    return code.value.length === digitCount ? { bcid, text } : null;
+  }
 
   const bytes = getPayloadBytes(code);
   const isGs1 = GS1_IDENTIFIERS.includes(identifier);
   const isPlain = identifier === '' || PLAIN_IDENTIFIER_PATTERN.test(identifier);
   if (!bytes?.length || !(isGs1 || isPlain)) return null;
-  if (code.format === 'code39') return getCode39Input(toByteString(bytes), identifier);
+  if (FORMATS_WITHOUT_FUNCTION_CHARACTERS.includes(code.format)) {
+    return { bcid, binarytext: true, text: toByteString(bytes) };
+  }
 
   const options = { bcid, binarytext: true, parsefnc: true };
   if (isGs1) {

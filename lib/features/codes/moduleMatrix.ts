@@ -25,6 +25,9 @@ export const QUIET_ZONE_MODULE_COUNTS: Record<CodeFormat, number> = {
   upc_e: 9,
   code128: 10,
   code39: 10,
+  itf: 10,
+  codabar: 10,
+  code93: 10,
 };
 
 const MATRIX_FORMATS: readonly CodeFormat[] = ['qr', 'aztec', 'datamatrix', 'pdf417'];

@@ -1,13 +1,18 @@
-import { isLinearFormat, QUIET_ZONE_MODULE_COUNTS } from '@/lib/features/codes/moduleMatrix';
+import {
+  isLinearFormat,
+  QUIET_ZONE_MODULE_COUNTS,
+  type ModuleMatrix,
+} from '@/lib/features/codes/moduleMatrix';
 import type { CodeFormat } from '@/lib/services/codeDetector';
 import type { Rectangle, Size } from '@/lib/services/geometry';
-
-import type { WatchCode } from './messages';
 
 // The Swift twin of this file is targets/watch/Core/CodeLayout.swift. Both are held to
 // test/fixtures/watch/codeLayouts.json. Every length is in pixels, at 2 px per point.
 
-export type DrawableCode = Pick<WatchCode, 'format' | 'moduleMatrix'>;
+export interface DrawableCode {
+  format: CodeFormat;
+  moduleMatrix: ModuleMatrix;
+}
 
 export const SMALLEST_WATCH_SCREEN: Size = { width: 324, height: 394 };
 export const LARGEST_WATCH_SCREEN: Size = { width: 422, height: 514 };
@@ -31,11 +36,14 @@ const BAR_HEIGHT_PERCENT = 40;
 
 const MIN_WHOLE_MODULE_SIZE = 2;
 
-// Measured with zxing-cpp after a 0.8 px blur. PDF417 and Code 39 tolerate antialiased edges, a
-// large Aztec symbol fails at times even at 2 px, and the other formats need whole modules.
+// Measured with zxing-cpp after a 0.8 px blur. PDF417 and the formats with two bar widths tolerate
+// antialiased edges, a large Aztec symbol fails at times even at 2 px, and the other formats need
+// whole modules.
 const MIN_SCANNABLE_MODULE_SIZES: Partial<Record<CodeFormat, number>> = {
   pdf417: 1.7,
   code39: 1.6,
+  itf: 1.6,
+  codabar: 1.6,
   aztec: 3,
 };
 

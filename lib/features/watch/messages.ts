@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { CODE_FORMATS } from '@/lib/services/codeDetector';
+import { WATCH_CODE_FORMATS } from './watchCodeFormat';
 
 // The Swift twin of this file is targets/watch/Core/Messages.swift. See docs/watch-protocol.md.
 
@@ -31,7 +31,7 @@ const moduleMatrixSchema = z
   });
 
 const codeSchema = z.object({
-  format: z.enum(CODE_FORMATS),
+  format: z.enum(WATCH_CODE_FORMATS),
   value: z.string(),
   label: z.string(),
   moduleMatrix: moduleMatrixSchema,

@@ -5,6 +5,7 @@ import { getVariantSize } from '@/lib/features/pages/pageFiles';
 import { getCodeLabel } from '@/lib/i18n/codes';
 
 import { PROTOCOL_VERSION, type UpsertMessage, type WatchCode, type WatchPage } from './messages';
+import { getWatchCodeFormat } from './watchCodeFormat';
 import type { WatchContent } from './watchContent';
 import { ensureWatchCopy, getWatchVariant, type WatchCopyDependencies } from './watchCopies';
 
@@ -13,8 +14,9 @@ async function encodeWatchCodes({ codes, createdAt }: WatchContent): Promise<Wat
   for (const code of codes) {
     const moduleMatrix = await encodeCode(code);
     if (!moduleMatrix) continue;
-    const { format, value } = code;
-    watchCodes.push({ format, value, label: getCodeLabel(code, createdAt), moduleMatrix });
+    const format = getWatchCodeFormat(code.format);
+    const label = getCodeLabel(code, createdAt);
+    watchCodes.push({ format, value: code.value, label, moduleMatrix });
   }
   return watchCodes;
 }

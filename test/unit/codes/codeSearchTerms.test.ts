@@ -24,8 +24,14 @@ it('lists the terms of a later leg', () => {
   expect(terms.slice(-5)).toEqual(['OSL', 'U2 8571', 'U28571', '27F', 'ZZ9TOP']);
 });
 
-it('lists the digits of a retail code as they are printed', () => {
-  const terms = listCodeSearchTerms({ format: 'ean8', value: '96385074' });
+it('lists the digits of a retail code as they are printed, with its add-on', () => {
+  const code = { format: 'ean8', value: '96385074', payloadBase64: btoa('9638507412') };
 
-  expect(terms).toEqual(['96385074', '9638 5074']);
+  expect(listCodeSearchTerms(code)).toEqual(['96385074', '9638 5074 12']);
+});
+
+it('lists both readings of Full ASCII Code 39', () => {
+  const code = { format: 'code39', value: 'Gates', payloadBase64: btoa('G+A+T+E+S') };
+
+  expect(listCodeSearchTerms(code)).toEqual(['Gates', 'G+A+T+E+S']);
 });

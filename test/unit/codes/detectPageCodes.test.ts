@@ -62,6 +62,59 @@ it('distrusts a linear code that a retry read from a few scan lines', async () =
   expect(values).toEqual([]);
 });
 
+it('adds a code of another scale to one that was already found', async () => {
+  const { values } = await detectCodes([
+    [createDetection('qr', 'sharp', [0, 0, 200, 200])],
+    [
+      createDetection('qr', 'sharp', [0, 0, 100, 100]),
+      createDetection('code128', 'blurred', [500, 300, 200, 60]),
+    ],
+  ]);
+
+  expect(values).toEqual(['sharp', 'blurred']);
+});
+
+it('ignores another value that a retry reads from the same linear code', async () => {
+  const { values } = await detectCodes([
+    [createDetection('ean8', '96385074', [0, 200, 400, 20])],
+    [createDetection('ean8', '55123457', [0, 120, 200, 60])],
+  ]);
+
+  expect(values).toEqual(['96385074']);
+});
+
+it('keeps stacked linear codes of one scale apart', async () => {
+  const { values } = await detectCodes([
+    [
+      createDetection('code128', 'SN123', [0, 0, 400, 40]),
+      createDetection('code128', 'SN1234', [0, 60, 400, 40]),
+    ],
+  ]);
+
+  expect(values).toEqual(['SN123', 'SN1234']);
+});
+
+it('lists a retail code once, with the add-on that only some scan lines cross', async () => {
+  const payloadBytes = Buffer.from('978123456789751299');
+  const { codes } = await detectCodes([
+    [
+      createDetection('ean13', '9781234567897', [90, 60, 285, 30]),
+      { ...createDetection('ean13', '9781234567897', [90, 92, 450, 100]), payloadBytes },
+    ],
+  ]);
+
+  expect(codes).toMatchObject([{ payloadBase64: payloadBytes.toString('base64') }]);
+});
+
+it('replaces a part of an ITF code with the whole that a retry reads', async () => {
+  const { values } = await detectCodes([
+    [createDetection('itf', '447100', [0, 0, 240, 40])],
+    [createDetection('itf', '4471002093', [0, 0, 200, 60])],
+  ]);
+
+  expect(values).toEqual(['4471002093']);
+});
+
 it.each([
   ['HTTPS://EXAMPLE.COM/A', true],
   ['tel:+15550100', false],

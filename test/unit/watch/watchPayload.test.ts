@@ -43,6 +43,20 @@ it('holds a code as its value, label and module matrix', async () => {
   ]);
 });
 
+it.each([
+  ['itf', '4471002093'],
+  ['codabar', 'A21234B'],
+  ['code93', 'LIB0047710'],
+])('holds a %s code under a format name that a version 1 watch accepts', async (format, value) => {
+  const { sendDocument, watchLink } = await setUpWatchSync({
+    pages: [{ codes: [{ format, value }] }],
+  });
+
+  await sendDocument();
+
+  expect(readLastPayload(watchLink).codes).toMatchObject([{ format: 'code128', value }]);
+});
+
 it('leaves a code that cannot be redrawn out of the item', async () => {
   const code = { format: 'aztec', value: '\uFFFD\uFFFD', payloadBase64: null };
   const { sendDocument, getItem } = await setUpWatchSync({ pages: [{ codes: [code] }] });

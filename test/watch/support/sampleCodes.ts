@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { encodeCode } from '@/lib/features/codes/encodeCode';
+import { getWatchCodeFormat } from '@/lib/features/watch/watchCodeFormat';
 
 /** Returns the same pseudorandom bytes for the same `byteCount`. */
 export function createBinaryPayload(byteCount: number) {
@@ -18,7 +19,7 @@ export async function createWatchCode(format, payload: string | Buffer) {
     payloadBase64,
     symbologyIdentifier: null,
   });
-  return { format, value, label: format, moduleMatrix };
+  return { format: getWatchCodeFormat(format), value, label: format, moduleMatrix };
 }
 
 /** Returns pseudorandom capital letters, which every format with a free payload can encode. */

@@ -1,20 +1,19 @@
 import { toByteArray } from 'base64-js';
 
-import { mapZxingResult, ZXING_READER_OPTIONS } from '@/lib/features/codes/zxing';
+import { mapZxingResult, ZXING_PASSES } from '@/lib/features/codes/zxing';
 import type { CodeDetector } from '@/lib/services/codeDetector';
 import type { CodeDetectorModule, NativeZxingResult } from '@/modules/code-detector';
 
 export function createCodeDetector(nativeModule: CodeDetectorModule): CodeDetector {
   return {
     async detectCodes(uri) {
-      const json = await nativeModule.readBarcodes(uri, ZXING_READER_OPTIONS);
+      const json = await nativeModule.readBarcodes(uri, ZXING_PASSES);
       return (JSON.parse(json) as NativeZxingResult[]).flatMap(
-        ({ bytesBase64, bytesEciHex, extra, ...result }) =>
+        ({ bytesBase64, bytesEciBase64, ...result }) =>
           mapZxingResult({
             ...result,
             bytes: toByteArray(bytesBase64),
-            bytesECI: Uint8Array.from(bytesEciHex.split(' '), (digits) => parseInt(digits, 16)),
-            extra: JSON.stringify(extra),
+            bytesECI: toByteArray(bytesEciBase64),
           }) ?? [],
       );
     },

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import type { CodeContent } from '@/lib/features/codes/payload';
+import { getAddOn } from '@/lib/features/codes/printedDigits';
+import { codeCardStrings as strings } from '@/lib/i18n/codeCards';
+
+interface AddOnTextProps {
+  code: CodeContent;
+  /** Large and centered, under a full-screen code. */
+  isProminent?: boolean;
+}
+
+/** Shows the digits of a retail code's add-on. It is empty for any other code. */
+export function AddOnText({ code, isProminent = false }: AddOnTextProps): ReactNode {
+  const addOn = getAddOn(code);
+  if (addOn === '') return null;
+  return (
+    <AppText
+      variant={isProminent ? 'body' : 'secondary'}
+      color="textSecondary"
+      style={isProminent && styles.centeredText}
+    >
+      {strings.formatAddOn(addOn)}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ centeredText: { textAlign: 'center' } });

@@ -1,0 +1,30 @@
+// In Full ASCII, a shift character and a letter stand for one character. The letter's index in the
+// alphabet selects it. A space marks a pair that no encoder writes.
+const SHIFTED_CHARACTERS: Record<string, string> = {
+  $: String.fromCharCode(...Array.from({ length: 26 }, (_, index) => index + 1)),
+  '%': '\x1b\x1c\x1d\x1e\x1f;<=>?[\\]^_{|}~\x7f\0@`   ',
+  '/': '!"#$%&\'()*+,  /          :',
+  '+': 'abcdefghijklmnopqrstuvwxyz',
+};
+
+const SHIFT_PATTERN = /[$%/+].?/g;
+const LOWERCASE_WORD_PATTERN = /(\+[A-Z]){4}/;
+
+function decodeShiftPair(pair: string): string | undefined {
+  const letterIndex = pair.charCodeAt(1) - 'A'.charCodeAt(0);
+  const character = SHIFTED_CHARACTERS[pair.charAt(0)]?.[letterIndex];
+  return character === ' ' ? undefined : character;
+}
+
+/**
+ * Nothing in a symbol says whether `/`, `+`, `$` and `%` are shift characters. They are taken as
+ * such only if `dataCharacters` spell a lowercase word that way, and every pair is valid.
+ */
+export function getCode39Value(dataCharacters: string): string {
+  const isFullAscii =
+    LOWERCASE_WORD_PATTERN.test(dataCharacters) &&
+    (dataCharacters.match(SHIFT_PATTERN) ?? []).every(decodeShiftPair);
+  return isFullAscii
+    ? dataCharacters.replace(SHIFT_PATTERN, (pair) => decodeShiftPair(pair) ?? pair)
+    : dataCharacters;
+}
