@@ -8,7 +8,7 @@ import { getTint, type ColorName } from '@/lib/theme/palette';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-interface BadgeProps {
+export interface BadgeProps {
   label: string;
   color: ColorName;
   icon?: IconName;

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Badge } from '@/components/Badge';
+import { Badge, type BadgeProps } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -14,7 +14,10 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { usePalette } from '@/hooks/usePalette';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { LibraryItem } from '@/lib/features/library/libraryItems';
-import { isRecognizing } from '@/lib/features/recognition/recognitionStatus';
+import {
+  isRecognizing,
+  type RecognitionSummary,
+} from '@/lib/features/recognition/recognitionStatus';
 import type { Snippet } from '@/lib/features/search/snippets';
 import { commonStrings } from '@/lib/i18n/common';
 import { formatDay } from '@/lib/i18n/format';
@@ -36,22 +39,38 @@ interface DocumentCardProps {
 }
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: libraryStrings.moreActions }];
+const RECOGNIZING_BADGE: BadgeProps = {
+  label: commonStrings.recognizing,
+  color: 'textSecondary',
+  icon: 'text-recognition',
+};
+const RECOGNITION_FAILED_BADGE: BadgeProps = {
+  label: libraryStrings.recognitionFailed,
+  color: 'danger',
+  icon: 'alert-circle-outline',
+};
 
 /** Each read creates new item objects, so they are compared by content. */
 function arePropsEqual(previous: DocumentCardProps, next: DocumentCardProps): boolean {
   return copyWithStructuralSharing(previous, next) === previous;
 }
 
-function getSnippetSource({ page }: Snippet): string {
-  return page ? commonStrings.pageNumber(page.number) : commonStrings.notes;
+function formatSnippetSource({ source }: Snippet): string {
+  switch (source.kind) {
+    case 'text':
+      return commonStrings.pageNumber(source.pageNumber);
+    case 'code':
+      return libraryStrings.formatCodeSource(source.pageNumber);
+    case 'notes':
+      return commonStrings.notes;
+  }
 }
 
-function useIsRecognizing(documentId: string): boolean {
-  return useGetRecognitionSummaryQuery(documentId, {
-    selectFromResult: ({ currentData }) => ({
-      isRecognizing: currentData !== undefined && isRecognizing(currentData),
-    }),
-  }).isRecognizing;
+function getRecognitionBadge(summary: RecognitionSummary | undefined): BadgeProps | null {
+  if (!summary) return null;
+  if (isRecognizing(summary)) return RECOGNIZING_BADGE;
+  const hasFailed = summary.ocrStatus === 'failed' || summary.codeScanStatus === 'failed';
+  return hasFailed ? RECOGNITION_FAILED_BADGE : null;
 }
 
 export const DocumentCard = memo(function DocumentCard({
@@ -65,7 +84,9 @@ export const DocumentCard = memo(function DocumentCard({
   const lineCount = Math.max(2, Math.round(2 * useWindowDimensions().fontScale));
   const { clock } = useRuntime();
   const { id, title, isFavorite, snippet } = item;
-  const isBeingRecognized = useIsRecognizing(id);
+  const { recognitionBadge } = useGetRecognitionSummaryQuery(id, {
+    selectFromResult: ({ currentData }) => ({ recognitionBadge: getRecognitionBadge(currentData) }),
+  });
   const { watchStatus } = useGetWatchItemStatusQuery(id, {
     selectFromResult: ({ currentData }) => ({ watchStatus: currentData ?? null }),
   });
@@ -79,11 +100,11 @@ export const DocumentCard = memo(function DocumentCard({
   const labelParts = [
     title,
     ...details,
-    snippet && `${getSnippetSource(snippet)} ${snippet.text}`,
+    snippet && `${formatSnippetSource(snippet)} ${snippet.text}`,
     categoryName,
     isFavorite && libraryStrings.favorite,
     watchStatus && libraryStrings.watchStatuses[watchStatus],
-    isBeingRecognized && commonStrings.recognizing,
+    recognitionBadge?.label,
   ];
 
   return (
@@ -121,20 +142,14 @@ export const DocumentCard = memo(function DocumentCard({
           </AppText>
           {snippet && (
             <AppText variant="secondary" numberOfLines={lineCount}>
-              <AppText variant="secondaryStrong">{getSnippetSource(snippet)}</AppText>{' '}
+              <AppText variant="secondaryStrong">{formatSnippetSource(snippet)}</AppText>{' '}
               <HighlightedText text={snippet.text} matches={snippet.matches} />
             </AppText>
           )}
           <View style={styles.badges}>
             <Badge label={categoryName} color={getCategoryColor(item.categoryColorIndex)} />
             <WatchBadge documentId={id} />
-            {isBeingRecognized && (
-              <Badge
-                label={commonStrings.recognizing}
-                color="textSecondary"
-                icon="text-recognition"
-              />
-            )}
+            {recognitionBadge && <Badge {...recognitionBadge} />}
           </View>
         </View>
       </Touchable>

@@ -3,12 +3,13 @@ import { StyleSheet, View, type FlatList } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { LoadFailedState } from '@/components/LoadFailedState';
 import { LoadingState } from '@/components/LoadingState';
 import { DraftBanner } from '@/components/review/DraftBanner';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { LibraryItem } from '@/lib/features/library/libraryItems';
+import type { LibraryItem, LibraryItemPage } from '@/lib/features/library/libraryItems';
 import { getViewKey, type LibraryView } from '@/lib/features/library/libraryView';
 import { commonStrings } from '@/lib/i18n/common';
 import { libraryStrings } from '@/lib/i18n/library';
@@ -17,7 +18,9 @@ import { GUTTER } from '@/lib/theme/metrics';
 
 import { DocumentCard, type CardAction } from './DocumentCard';
 import { NoDocumentsState } from './NoDocumentsState';
+import { SimilarMatchesHeader } from './SimilarMatchesHeader';
 import { SortButton } from './SortButton';
+import { useSimilarMatches } from './useSimilarMatches';
 
 interface DocumentListProps {
   view: LibraryView;
@@ -29,6 +32,28 @@ interface DocumentListProps {
   onClearSearch: () => void;
 }
 
+const SIMILAR_HEADER_ROW = 'similarHeader';
+
+type ListRow = LibraryItem | typeof SIMILAR_HEADER_ROW;
+
+function isCompleteSearch(pages: readonly LibraryItemPage[] | undefined): boolean {
+  return pages?.some(({ isSearch, nextOffset }) => isSearch && nextOffset === null) ?? false;
+}
+
+function listRows(pages: readonly LibraryItemPage[], similarItems: LibraryItem[]): ListRow[] {
+  const items = pages.flatMap((page) => page.items);
+  // The two lists are read at different times, so a document can be in both for a moment.
+  const listedIds = new Set(items.map(({ id }) => id));
+  const otherItems = similarItems.filter(({ id }) => !listedIds.has(id));
+  if (!isCompleteSearch(pages) || otherItems.length === 0) return items;
+  return [...items, SIMILAR_HEADER_ROW, ...otherItems];
+}
+
+function formatSearchOutcome(resultCount: number, similarCount: number | null): string | null {
+  if (resultCount > 0 || similarCount === 0) return libraryStrings.resultCount(resultCount);
+  return similarCount === null ? null : libraryStrings.formatSimilarCount(similarCount);
+}
+
 export function DocumentList({
   view,
   selectedIds,
@@ -38,21 +63,27 @@ export function DocumentList({
   onClearSearch,
 }: DocumentListProps): ReactNode {
   // `data` keeps the previous view's items until the new ones arrive, so the list never flashes.
-  const { data, isError, hasNextPage, fetchNextPage, refetch } =
+  const { data, currentData, isError, hasNextPage, fetchNextPage, refetch } =
     useListLibraryItemsInfiniteQuery(view);
-  const listRef = useRef<FlatList<LibraryItem>>(null);
+  const similar = useSimilarMatches(view, isCompleteSearch(currentData?.pages));
+  const listRef = useRef<FlatList<ListRow>>(null);
   const viewKey = getViewKey(view);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [viewKey]);
 
   const firstPage = data?.pages[0];
-  useAnnouncement(firstPage?.isSearch ? libraryStrings.resultCount(firstPage.totalCount) : null);
+  useAnnouncement(
+    firstPage?.isSearch ? formatSearchOutcome(firstPage.totalCount, similar.totalCount) : null,
+  );
 
   if (isError) return <LoadFailedState onRetry={refetch} />;
   if (!data || !firstPage) return <LoadingState />;
   const { isSearch, totalCount } = firstPage;
-  if (totalCount === 0) {
+  const rows = listRows(data.pages, similar.items);
+  if (rows.length === 0) {
+    if (similar.isError) return <LoadFailedState onRetry={similar.retry} />;
+    if (isSearch && similar.totalCount !== 0) return <LoadingState />;
     return (
       <NoDocumentsState
         filter={view.filter}
@@ -70,10 +101,18 @@ export function DocumentList({
       {/* Not a SectionHeader: with large text, the actions need a line of their own. */}
       <View style={styles.header}>
         <AppText role="heading" variant="label" color="textSecondary" style={styles.count}>
-          {formatCount(totalCount)}
+          {totalCount > 0 ? formatCount(totalCount) : libraryStrings.noExactResults}
         </AppText>
         <View style={styles.headerActions}>
           {!isSearch && <SortButton />}
+          {totalCount === 0 && view.filter.kind !== 'all' && (
+            <Button
+              label={libraryStrings.searchAllDocuments}
+              variant="plain"
+              isCompact
+              onPress={onClearFilter}
+            />
+          )}
           <IconButton
             label={libraryStrings.selectDocuments}
             icon="check-circle-outline"
@@ -91,13 +130,17 @@ export function DocumentList({
     <Animated.FlatList
       itemLayoutAnimation={LinearTransition}
       ref={listRef}
-      data={data.pages.flatMap((page) => page.items)}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item }) => (
-        <DocumentCard item={item} isSelected={selectedIds?.has(item.id)} onAction={onCardAction} />
-      )}
+      data={rows}
+      keyExtractor={(row) => (row === SIMILAR_HEADER_ROW ? row : row.id)}
+      renderItem={({ item: row }) =>
+        row === SIMILAR_HEADER_ROW ? (
+          <SimilarMatchesHeader />
+        ) : (
+          <DocumentCard item={row} isSelected={selectedIds?.has(row.id)} onAction={onCardAction} />
+        )
+      }
       ListHeaderComponent={header}
-      onEndReached={() => hasNextPage && void fetchNextPage()}
+      onEndReached={() => (hasNextPage ? void fetchNextPage() : similar.loadMore())}
       onEndReachedThreshold={1.5}
       initialNumToRender={7}
       windowSize={7}

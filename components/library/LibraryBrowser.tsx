@@ -15,6 +15,7 @@ import { commonStrings } from '@/lib/i18n/common';
 import { libraryStrings } from '@/lib/i18n/library';
 import { routes } from '@/lib/navigation/routes';
 
+import { getDetailParameters } from './detailParameters';
 import { DocumentActionsSheet } from './DocumentActionsSheet';
 import type { CardAction } from './DocumentCard';
 import { DocumentList } from './DocumentList';
@@ -45,12 +46,11 @@ export function LibraryBrowser({ captureButtons }: { captureButtons: ReactNode }
     setSearchText('');
   });
 
-  function openItem({ id, snippet }: LibraryItem): void {
+  function openItem(item: LibraryItem): void {
     Keyboard.dismiss();
-    if (!isSearchView(view)) return router.navigate(routes.document(id));
+    if (!isSearchView(view)) return router.navigate(routes.document(item.id));
     recentSearches.addQuery(view.query);
-    const pageParameter = snippet?.page && { pageId: snippet.page.id };
-    router.navigate(routes.document(id, { ...pageParameter, query: view.query }));
+    router.navigate(routes.document(item.id, getDetailParameters(item, view.query)));
   }
 
   function toggleFavorite({ id, isFavorite }: LibraryItem): void {

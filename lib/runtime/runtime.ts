@@ -6,6 +6,7 @@ import {
   createRecognitionQueue,
   type RecognitionQueue,
 } from '@/lib/features/recognition/recognitionQueue';
+import { createReindexer } from '@/lib/features/search/staleIndexRows';
 import { deleteAllData, resumeDeleteAllData } from '@/lib/features/settings/deleteAllData';
 import { createEraser } from '@/lib/features/storage/eraser';
 import { sweepStorage } from '@/lib/features/storage/sweepStorage';
@@ -39,7 +40,13 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const recognitionQueue = createRecognitionQueue(dependencies);
   const watchSync = createWatchSync(dependencies);
   const eraser = createEraser(dependencies);
-  const workers = [recognitionQueue, watchSync, eraser, createTrashExpiry(dependencies)];
+  const workers = [
+    recognitionQueue,
+    watchSync,
+    eraser,
+    createTrashExpiry(dependencies),
+    createReindexer(dependencies),
+  ];
   // A start can be requested while a stop is still waiting for a worker, and the reverse.
   const workerMutex = new Mutex();
 

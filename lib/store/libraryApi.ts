@@ -4,14 +4,14 @@ import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { Runtime } from '@/lib/runtime/runtime';
 
 /** An endpoint's `query` returns one of these: `query: (id) => ({ database }) => read(database, id)`. */
-type ReadOperation = (runtime: Runtime) => Promise<unknown>;
+type ReadOperation = (runtime: Runtime, signal: AbortSignal) => Promise<unknown>;
 
 const runReadOperation: BaseQueryFn<ReadOperation, unknown, SerializedError> = async (
   operation,
-  { extra },
+  { extra, signal },
 ) => {
   try {
-    return { data: await operation(extra as Runtime) };
+    return { data: await operation(extra as Runtime, signal) };
   } catch (error) {
     return { error: miniSerializeError(error) };
   }

@@ -1,13 +1,23 @@
 import { areAllFavorites } from '@/lib/features/library/areAllFavorites';
 import { getDocumentCount } from '@/lib/features/library/libraryFilter';
-import { listLibraryItems, type LibraryItemPage } from '@/lib/features/library/libraryItems';
+import {
+  listLibraryItems,
+  listSimilarItems,
+  type LibraryItemPage,
+} from '@/lib/features/library/libraryItems';
 import {
   isSearchView,
   listDocumentIds,
   type LibraryView,
 } from '@/lib/features/library/libraryView';
+import type { SearchRequest } from '@/lib/features/search/searchDocuments';
 
 import { libraryApi } from './libraryApi';
+
+const ITEM_PAGE_OPTIONS = {
+  initialPageParam: 0,
+  getNextPageParam: (page: LibraryItemPage) => page.nextOffset,
+};
 
 export const libraryListApi = libraryApi.injectEndpoints({
   endpoints: (build) => ({
@@ -19,7 +29,7 @@ export const libraryListApi = libraryApi.injectEndpoints({
       providesTags: ['DocumentList'],
     }),
     listLibraryItems: build.infiniteQuery<LibraryItemPage, LibraryView, number>({
-      infiniteQueryOptions: { initialPageParam: 0, getNextPageParam: (page) => page.nextOffset },
+      infiniteQueryOptions: ITEM_PAGE_OPTIONS,
       query:
         ({ queryArg: view, pageParam: offset }) =>
         ({ database }) =>
@@ -39,6 +49,16 @@ export const libraryListApi = libraryApi.injectEndpoints({
       providesTags: ['DocumentList', 'SearchIndex'],
       keepUnusedDataFor: 0,
     }),
+    listSimilarItems: build.infiniteQuery<LibraryItemPage, SearchRequest, number>({
+      infiniteQueryOptions: ITEM_PAGE_OPTIONS,
+      query:
+        ({ queryArg: request, pageParam: offset }) =>
+        ({ database }, signal) =>
+          listSimilarItems(database, request, offset, signal),
+      providesTags: ['DocumentList', 'SearchIndex'],
+      // The next keystroke removes the entry, which aborts `signal` and frees the connection.
+      keepUnusedDataFor: 0,
+    }),
     areAllFavorites: build.query<boolean, readonly string[]>({
       query:
         (documentIds) =>
@@ -55,4 +75,5 @@ export const {
   useGetDocumentCountQuery,
   useListLibraryItemsInfiniteQuery,
   useListViewIdsQuery,
+  useListSimilarItemsInfiniteQuery,
 } = libraryListApi;

@@ -2,11 +2,15 @@ import type { SqlReader } from '@/lib/database/database';
 import type { LibraryDocument } from '@/lib/features/documents/document';
 import type { PageImage } from '@/lib/features/pages/page';
 import { parsePageRow, type PageImageRow } from '@/lib/features/pages/pageRows';
-import { findMatches } from '@/lib/features/search/findMatches';
+import { findWordMatches } from '@/lib/features/search/findMatches';
+import { parseQuery, type QueryWord } from '@/lib/features/search/parseQuery';
+import type { DocumentIdPage, SearchRequest } from '@/lib/features/search/searchDocuments';
+import { searchSimilarDocuments } from '@/lib/features/search/searchSimilarDocuments';
 import { getSnippets, type Snippet } from '@/lib/features/search/snippets';
 import type { TextRange } from '@/lib/features/search/tokens';
+import { throwIfCancelled } from '@/lib/foundation/errors/cancellation';
 
-import { isSearchView, listDocumentIds, type LibraryView } from './libraryView';
+import { listDocumentIds, type LibraryView } from './libraryView';
 
 const PAGE_SIZE = 30;
 
@@ -19,6 +23,7 @@ export interface LibraryItem extends Pick<LibraryDocument, CardField> {
   firstPage: PageImage;
   titleMatches: TextRange[];
   snippet: Snippet | null;
+  isSimilarMatch: boolean;
 }
 
 export interface LibraryItemPage {
@@ -57,16 +62,15 @@ function listItemRows(reader: SqlReader, documentIds: readonly string[]): Promis
   );
 }
 
-/** Reads one page of the Library's list. Snippets are computed for the page's items only. */
-export async function listLibraryItems(
+/** Snippets are computed for the page's items only. `words` is empty outside a search. */
+async function readItemPage(
   reader: SqlReader,
-  view: LibraryView,
-  offset = 0,
+  { documentIds, totalCount }: DocumentIdPage,
+  words: readonly QueryWord[],
+  { offset, isSimilarMatch }: { offset: number; isSimilarMatch: boolean },
 ): Promise<LibraryItemPage> {
-  const range = { offset, limit: PAGE_SIZE };
-  const { documentIds, totalCount } = await listDocumentIds(reader, view, range);
   const rows = await listItemRows(reader, documentIds);
-  const snippets = await getSnippets(reader, documentIds, view.query);
+  const snippets = await getSnippets(reader, documentIds, words);
 
   const items = rows.map(
     ({
@@ -89,10 +93,41 @@ export async function listLibraryItems(
       pageCount,
       createdAt,
       firstPage: parsePageRow(page),
-      titleMatches: findMatches(title, view.query),
+      titleMatches: findWordMatches(title, words),
       snippet: snippets.get(documentId) ?? null,
+      isSimilarMatch,
     }),
   );
   const nextOffset = offset + PAGE_SIZE < totalCount ? offset + PAGE_SIZE : null;
-  return { items, totalCount, isSearch: isSearchView(view), nextOffset };
+  return { items, totalCount, isSearch: words.length > 0, nextOffset };
+}
+
+/** Reads one page of the Library's list. */
+export async function listLibraryItems(
+  reader: SqlReader,
+  view: LibraryView,
+  offset = 0,
+): Promise<LibraryItemPage> {
+  const idPage = await listDocumentIds(reader, view, { offset, limit: PAGE_SIZE });
+  return readItemPage(reader, idPage, parseQuery(view.query), { offset, isSimilarMatch: false });
+}
+
+/**
+ * Reads one page of the Similar matches that follow the results of `request`. Once `signal` aborts,
+ * it starts no further statement and rejects with `CancellationError`.
+ */
+export async function listSimilarItems(
+  database: SqlReader,
+  request: SearchRequest,
+  offset: number,
+  signal: AbortSignal,
+): Promise<LibraryItemPage> {
+  const reader: SqlReader = {
+    async query(sql, parameters) {
+      throwIfCancelled(signal);
+      return database.query(sql, parameters);
+    },
+  };
+  const idPage = await searchSimilarDocuments(reader, request, { offset, limit: PAGE_SIZE });
+  return readItemPage(reader, idPage, idPage.words, { offset, isSimilarMatch: true });
 }

@@ -1,8 +1,8 @@
 import { throwIfCancelled } from '@/lib/foundation/errors/cancellation';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import { yieldToEventLoop } from '@/lib/foundation/async/yieldToEventLoop';
-import { findMatches, iterateMatches } from '@/lib/features/search/findMatches';
-import { listTokenValues, type TextRange } from '@/lib/features/search/tokens';
+import { findMatches, findPhraseMatches } from '@/lib/features/search/findMatches';
+import type { TextRange } from '@/lib/features/search/tokens';
 
 import type { PageText } from './pageText';
 
@@ -30,7 +30,7 @@ const lastSearches = new WeakMap<PageText, { query: FindQuery; ranges: TextRange
 
 function findRanges(pageText: string, { text, mode }: FindQuery): TextRange[] {
   if (mode === 'words') return findMatches(pageText, text);
-  return [...iterateMatches(pageText, [listTokenValues(text)])];
+  return findPhraseMatches(pageText, text);
 }
 
 /** Ignores case and accents. Rejects with `CancellationError` if `signal` aborts. */

@@ -1,63 +1,53 @@
-import { foldText } from './foldText';
-import { parseQuery, type Phrase } from './parseQuery';
-import { iterateTokens, type TextRange, type Token } from './tokens';
+import { listDehyphenatedTokens } from './hyphenation';
+import { listQueryWords, parseQuery, type QueryWord } from './parseQuery';
+import { listPhraseMatches, mergeRanges, type PhraseMatch } from './phraseMatches';
+import { createSimilarityTest, getSingleValue } from './similarWords';
+import { hasLetterOrDigit, iterateTokens, type TextRange } from './tokens';
 
-const CHARACTER_PATTERN = /\P{M}\p{M}*/gu;
+const MAX_WORD_GAP_LENGTH = 32;
 
-/** Returns the offset in `text` at which the first `prefixLength` folded units of `token` end. */
-function getPrefixEnd(text: string, token: Token, prefixLength: number): number {
-  if (prefixLength === token.value.length) return token.end;
-  let prefix = '';
-  for (const character of text.slice(token.start, token.end).match(CHARACTER_PATTERN) ?? []) {
-    prefix += character;
-    if (foldText(prefix).length >= prefixLength) break;
-  }
-  return token.start + prefix.length;
-}
-
-/** Returns the range of `phrase` if it ends at the last of `tokens`, or null. */
-function matchPhraseAtEnd(text: string, tokens: Token[], phrase: Phrase): TextRange | null {
-  const firstIndex = tokens.length - phrase.length;
-  const firstToken = tokens[firstIndex];
-  const lastToken = tokens[tokens.length - 1];
-  const prefix = phrase[phrase.length - 1] ?? '';
-  if (!firstToken || !lastToken?.value.startsWith(prefix)) return null;
-
-  const isMatch = phrase
-    .slice(0, -1)
-    .every((value, index) => tokens[firstIndex + index]?.value === value);
-  if (!isMatch) return null;
-  return { start: firstToken.start, end: getPrefixEnd(text, lastToken, prefix.length) };
-}
-
-/** Yields the matches of any of `phrases`, and tokenizes only as much of `text` as is consumed. */
-export function* iterateMatches(text: string, phrases: readonly Phrase[]): Generator<TextRange> {
-  const tokens: Token[] = [];
-  for (const token of iterateTokens(text)) {
-    tokens.push(token);
-    for (const phrase of phrases) {
-      const range = matchPhraseAtEnd(text, tokens, phrase);
-      if (range) yield range;
-    }
-  }
+/** Returns the ranges of `text` that match any of `words`, sorted and disjoint. */
+export function findWordMatches(text: string, words: readonly QueryWord[]): TextRange[] {
+  return mergeRanges(listPhraseMatches(text, words.flat()));
 }
 
 /** Returns the ranges of `text` that search matches for any word of `query`, sorted and disjoint. */
 export function findMatches(text: string, query: string): TextRange[] {
-  const phrases = parseQuery(query);
-  if (phrases.length === 0) return [];
+  return findWordMatches(text, parseQuery(query));
+}
 
-  const ranges = [...iterateMatches(text, phrases)].sort(
-    (first, second) => first.start - second.start,
-  );
-  const mergedRanges: TextRange[] = [];
-  for (const range of ranges) {
-    const previousRange = mergedRanges[mergedRanges.length - 1];
-    if (previousRange && range.start < previousRange.end) {
-      previousRange.end = Math.max(previousRange.end, range.end);
-    } else {
-      mergedRanges.push(range);
+/** `findMatches`, plus the words that Similar matches accepts for a word of `query`. */
+export function findSimilarMatches(text: string, query: string): TextRange[] {
+  const words = parseQuery(query);
+  const isSimilar = createSimilarityTest(words.flatMap((word) => getSingleValue(word) ?? []));
+  const tokens = [...iterateTokens(text), ...listDehyphenatedTokens(text)];
+  return mergeRanges([
+    ...findWordMatches(text, words),
+    ...tokens.filter(({ value }) => isSimilar(value)),
+  ]);
+}
+
+/** Extends each of `runs` by a match of `word` that follows it without a letter or digit between. */
+function extendRuns(text: string, runs: readonly PhraseMatch[], word: QueryWord): PhraseMatch[] {
+  const runsByEnd = new Map(runs.map((run) => [run.end, run]));
+  const extendedRuns = listPhraseMatches(text, word).flatMap((match) => {
+    for (let end = match.start; end > match.start - MAX_WORD_GAP_LENGTH; end--) {
+      const run = runsByEnd.get(end);
+      if (run) return { ...match, start: run.start };
+      if (hasLetterOrDigit(text.charAt(end - 1))) break;
     }
+    return [];
+  });
+  // The match of a number that was typed as several words covers each of them.
+  return extendedRuns.concat(runs.filter(({ phrase }) => word.includes(phrase)));
+}
+
+/** Returns the ranges of `text` that match the words of `query` in a row, sorted and disjoint. */
+export function findPhraseMatches(text: string, query: string): TextRange[] {
+  const [firstWord = [], ...otherWords] = listQueryWords(query);
+  let runs = listPhraseMatches(text, firstWord);
+  for (const word of otherWords) {
+    if (runs.length > 0) runs = extendRuns(text, runs, word);
   }
-  return mergedRanges;
+  return mergeRanges(runs);
 }

@@ -2,6 +2,8 @@ import type { Database, Transaction } from '@/lib/database/database';
 import type { ShouldContinue } from '@/lib/foundation/async/backgroundLoop';
 
 import { SEARCH_TABLE_NAMES } from './searchIndex';
+import { reindexStaleRows } from './staleIndexRows';
+import { deleteUnusedWords } from './vocabulary';
 
 // One batch takes about 0.1 s, which is the longest that a screen's read waits for it.
 export const REBUILD_BATCH_ROW_COUNT = 200;
@@ -57,14 +59,17 @@ function replaceWithCopy(
 }
 
 /**
- * Replaces each search table by a copy of its live rows, which has no token of a deleted row. FTS5's
- * own `rebuild` would block every read for 15 s in a library of 10,000 documents.
+ * Replaces each search table by a copy of its live rows, which has no token of a deleted row, and
+ * deletes those rows' words. FTS5's own `rebuild` would block every read for 15 s in a library of
+ * 10,000 documents.
  * Resolves to false if `shouldContinue` ended the work early. The index is usable either way.
  */
 export async function rebuildSearchIndex(
   database: Database,
   shouldContinue: ShouldContinue,
 ): Promise<boolean> {
+  // Rows that are reindexed during the copy would all be copied again in its last transaction.
+  if (!(await reindexStaleRows(database, shouldContinue))) return false;
   for (const tableName of SEARCH_TABLE_NAMES) {
     const copyName = `rebuilt_${tableName}`;
     await database.runTransaction((transaction) =>
@@ -81,5 +86,5 @@ export async function rebuildSearchIndex(
       replaceWithCopy(transaction, tableName, copyName),
     );
   }
-  return true;
+  return deleteUnusedWords(database, shouldContinue);
 }

@@ -3,7 +3,12 @@ import { queryIds } from '@/lib/database/queryIds';
 import { buildFilterCondition, type LibraryFilter } from '@/lib/features/library/libraryFilter';
 import type { SqlValue } from '@/lib/services/sqlDriver';
 
-import { parseQuery, type Phrase } from './parseQuery';
+import { parseQuery, type Phrase, type QueryWord } from './parseQuery';
+
+export interface SearchRequest {
+  query: string;
+  filter: LibraryFilter;
+}
 
 export interface RowRange {
   offset: number;
@@ -17,8 +22,12 @@ export interface DocumentIdPage {
 }
 
 /** Quoting makes every character literal, FTS5's operators included. */
-function buildMatchExpression(phrase: Phrase): string {
-  return `"${phrase.join(' ').replaceAll('"', '""')}"*`;
+function quotePhrase({ values, isPrefix }: Phrase): string {
+  return `"${values.join(' ').replaceAll('"', '""')}"${isPrefix ? '*' : ''}`;
+}
+
+function buildMatchExpression(word: QueryWord): string {
+  return word.map(quotePhrase).join(' OR ');
 }
 
 /** Reads the `row_id` column of `sql` as one JSON array: thousands of row objects cost far more. */
@@ -34,12 +43,13 @@ async function queryRowIds(
   return JSON.parse(row?.json ?? '[]') as number[];
 }
 
-/** Lists the filter's documents that match all `expressions`, the most recent first. */
-function listMatchingRowIds(
+/** Lists the filter's documents that match all `words`, the most recent first. */
+export function listMatchingRowIds(
   reader: SqlReader,
-  expressions: readonly string[],
+  words: readonly QueryWord[],
   filter: LibraryFilter,
 ): Promise<number[]> {
+  const expressions = words.map(buildMatchExpression);
   const condition = buildFilterCondition(filter);
   // The high bits of a `search_text` rowid are the document's row_id. The unary plus makes SQLite
   // walk the filter's index in order, which is faster than looking up and sorting the matches.
@@ -52,12 +62,13 @@ function listMatchingRowIds(
   );
 }
 
-/** Moves the documents whose title matches the most `expressions` to the front, in a stable order. */
+/** Moves the documents whose title matches the most `words` to the front, in a stable order. */
 async function rankByTitle(
   reader: SqlReader,
   rowIds: readonly number[],
-  expressions: readonly string[],
+  words: readonly QueryWord[],
 ): Promise<number[]> {
+  const expressions = words.map(buildMatchExpression);
   const titleQueries = expressions.map(() => 'SELECT rowid AS row_id FROM search_titles(?)');
   const matchCounts = new Map<number, number>();
   const getMatchCount = (rowId: number): number => matchCounts.get(rowId) ?? 0;
@@ -71,20 +82,14 @@ async function rankByTitle(
   return titleRowIds.concat(rowIds.filter((rowId) => !matchCounts.has(rowId)));
 }
 
-/**
- * Finds the documents that hold every word of `query`, each in any field or page. Documents with
- * more of the words in their title come first, then the most recent ones.
- */
-export async function searchDocuments(
+/** Ranks `rowIds`, which are the most recent first, and returns the ids of one page of them. */
+export async function getRankedPage(
   reader: SqlReader,
-  { query, filter }: { query: string; filter: LibraryFilter },
+  rowIds: readonly number[],
+  words: readonly QueryWord[],
   { offset, limit }: RowRange,
 ): Promise<DocumentIdPage> {
-  const expressions = parseQuery(query).map(buildMatchExpression);
-  if (expressions.length === 0) return { documentIds: [], totalCount: 0 };
-
-  const matchingRowIds = await listMatchingRowIds(reader, expressions, filter);
-  const rankedRowIds = await rankByTitle(reader, matchingRowIds, expressions);
+  const rankedRowIds = await rankByTitle(reader, rowIds, words);
   const documentIds = await queryIds(
     reader,
     `SELECT documents.id FROM json_each(?) AS row_ids
@@ -92,4 +97,18 @@ export async function searchDocuments(
     [JSON.stringify(rankedRowIds.slice(offset, offset + limit))],
   );
   return { documentIds, totalCount: rankedRowIds.length };
+}
+
+/**
+ * Finds the documents that hold every word of `query`, each in any field or page. Documents with
+ * more of the words in their title come first, then the most recent ones.
+ */
+export async function searchDocuments(
+  reader: SqlReader,
+  { query, filter }: SearchRequest,
+  range: RowRange,
+): Promise<DocumentIdPage> {
+  const words = parseQuery(query);
+  if (words.length === 0) return { documentIds: [], totalCount: 0 };
+  return getRankedPage(reader, await listMatchingRowIds(reader, words, filter), words, range);
 }

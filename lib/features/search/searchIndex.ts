@@ -1,8 +1,11 @@
 import type { Transaction } from '@/lib/database/database';
 import { listPageCodes } from '@/lib/features/codes/codeRows';
-import { getPrintedDigits } from '@/lib/features/codes/printedDigits';
+import { listCodeSearchTerms } from '@/lib/features/codes/codeSearchTerms';
 
-import { listTokenValues } from './tokens';
+import { listDehyphenatedTokens } from './hyphenation';
+import { listNumberTokens } from './phraseMatches';
+import { listTokenValues, type Token } from './tokens';
+import { addWords } from './vocabulary';
 
 export const SEARCH_TABLE_NAMES = ['search_text', 'search_titles'] as const;
 
@@ -11,14 +14,24 @@ const FIELD_SEPARATOR = '\ue000';
 
 interface IndexRow {
   documentRowId: number;
-  tokens: string;
+  fields: readonly string[];
 }
 
-function serializeTokens(fields: readonly string[]): string {
-  return fields
-    .map((field) => listTokenValues(field).join(' '))
-    .filter((tokens) => tokens !== '')
+function listDistinctValues(tokens: readonly Token[]): string[] {
+  return [...new Set(tokens.map(({ value }) => value))];
+}
+
+/** `tokens` is the row's content. `words` are its values, except those of numbers in other forms. */
+function tokenizeFields(fields: readonly string[]): { tokens: string; words: string[] } {
+  const wordLists = [
+    ...fields.map(listTokenValues),
+    listDistinctValues(fields.flatMap(listDehyphenatedTokens)),
+  ];
+  const tokens = [...wordLists, listDistinctValues(fields.flatMap(listNumberTokens))]
+    .filter((values) => values.length > 0)
+    .map((values) => values.join(' '))
     .join(` ${FIELD_SEPARATOR} `);
+  return { tokens, words: wordLists.flat() };
 }
 
 /** `rowIdSql` computes the rowid from `documentRowId`. A row that is already current is skipped. */
@@ -28,6 +41,14 @@ async function writeIndexRows(
   rowIdSql: string,
   rows: readonly IndexRow[],
 ): Promise<void> {
+  const tokenizedRows = rows.map(({ documentRowId, fields }) => ({
+    documentRowId,
+    ...tokenizeFields(fields),
+  }));
+  await addWords(
+    transaction,
+    tokenizedRows.flatMap(({ words }) => words),
+  );
   await transaction.run(
     `WITH input AS (
        SELECT value ->> 'documentRowId' AS documentRowId, value ->> 'tokens' AS newTokens
@@ -35,7 +56,7 @@ async function writeIndexRows(
      INSERT OR REPLACE INTO ${tableName} (rowid, tokens)
      SELECT ${rowIdSql}, newTokens FROM input
      WHERE newTokens <> coalesce((SELECT tokens FROM ${tableName} WHERE rowid = ${rowIdSql}), '')`,
-    [JSON.stringify(rows)],
+    [JSON.stringify(tokenizedRows, ['documentRowId', 'tokens'])],
   );
 }
 
@@ -57,11 +78,11 @@ export async function indexDocumentsInfo(
   );
   const titleRows = documents.map(({ documentRowId, title }) => ({
     documentRowId,
-    tokens: serializeTokens([title]),
+    fields: [title],
   }));
   const infoRows = documents.map(({ documentRowId, title, notes, categoryName }) => ({
     documentRowId,
-    tokens: serializeTokens([title, notes, categoryName]),
+    fields: [title, notes, categoryName],
   }));
   await writeIndexRows(transaction, 'search_titles', 'documentRowId', titleRows);
   await writeIndexRows(transaction, 'search_text', 'documentRowId << 32', infoRows);
@@ -74,17 +95,22 @@ export function indexDocumentInfo(transaction: Transaction, documentId: string):
 
 /** Call it after changing a page's text or codes. Deleted pages and documents need no call. */
 export async function indexPage(transaction: Transaction, pageId: string): Promise<void> {
-  const [page] = await transaction.query<{ documentRowId: number; rowId: number; text: string }>(
-    `SELECT documents.row_id AS documentRowId, pages.row_id AS rowId, ocr_text AS text
+  const [page] = await transaction.query<{
+    documentRowId: number;
+    rowId: number;
+    text: string;
+    alternateText: string;
+  }>(
+    `SELECT documents.row_id AS documentRowId, pages.row_id AS rowId, ocr_text AS text,
+       alternate_text AS alternateText
      FROM pages JOIN documents ON documents.id = document_id WHERE pages.id = ?`,
     [pageId],
   );
   if (!page) return;
   const codes = await listPageCodes(transaction, pageId);
-  const codeTexts = codes.flatMap((code) => [code.value, getPrintedDigits(code)]);
-  const tokens = serializeTokens([page.text, ...codeTexts]);
+  const fields = [page.text, page.alternateText, ...codes.flatMap(listCodeSearchTerms)];
   await writeIndexRows(transaction, 'search_text', `(documentRowId << 32) + ${page.rowId}`, [
-    { documentRowId: page.documentRowId, tokens },
+    { documentRowId: page.documentRowId, fields },
   ]);
 }
 
@@ -95,4 +121,5 @@ export async function clearSearchIndex(transaction: Transaction): Promise<void> 
     [JSON.stringify(SEARCH_TABLE_NAMES)],
   );
   for (const { name, sql } of tables) await transaction.execute(`DROP TABLE ${name}; ${sql}`);
+  await transaction.run('DELETE FROM search_words');
 }

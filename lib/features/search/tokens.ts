@@ -22,19 +22,33 @@ const WORD = `(?:${WORD_CHARACTER}[\\p{M}\\p{Cf}]*)+`;
 const SINGLE_CHARACTER = '[\\p{L}\\p{N}\\p{P}\\p{S}][\\p{M}\\uff9e\\uff9f]*';
 const TOKEN_PATTERN = new RegExp(`${WORD}|${SINGLE_CHARACTER}`, 'gu');
 
-/** Yields each word, and each punctuation mark, symbol and unspaced-script character by itself. */
-export function* iterateTokens(text: string): Generator<Token> {
-  for (const { 0: source, index: start } of text.matchAll(TOKEN_PATTERN)) {
-    const end = start + source.length;
-    const foldedSource = foldText(source);
-    // Folding can split a token: "½" becomes "1⁄2".
-    const values = foldedSource === source ? [source] : (foldedSource.match(TOKEN_PATTERN) ?? []);
-    for (const value of values) yield { value, start, end };
+function listFoldedValues(source: string): string[] {
+  const foldedSource = foldText(source);
+  // Folding can split a token: "½" becomes "1⁄2".
+  return foldedSource === source ? [source] : (foldedSource.match(TOKEN_PATTERN) ?? []);
+}
+
+/**
+ * Yields each word, and each punctuation mark, symbol and unspaced-script character by itself.
+ * `offset` is added to each range, for a `text` that is a slice.
+ */
+export function* iterateTokens(text: string, offset = 0): Generator<Token> {
+  for (const { 0: source, index } of text.matchAll(TOKEN_PATTERN)) {
+    const start = offset + index;
+    for (const value of listFoldedValues(source)) {
+      yield { value, start, end: start + source.length };
+    }
   }
 }
 
 export function listTokenValues(text: string): string[] {
-  return Array.from(iterateTokens(text), (token) => token.value);
+  const values: string[] = [];
+  for (const source of text.match(TOKEN_PATTERN) ?? []) values.push(...listFoldedValues(source));
+  return values;
+}
+
+export function hasLetterOrDigit(text: string): boolean {
+  return /[\p{L}\p{N}]/u.test(text);
 }
 
 export function isPunctuation(tokenValue: string): boolean {

@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import { listCategories } from '@/lib/features/categories/categoryRows';
 import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { createRuntime } from '@/lib/runtime/runtime';
+import { reindexStaleRows } from '@/lib/features/search/staleIndexRows';
 import { getSettings } from '@/lib/features/settings/settings';
 import { sweepStorage } from '@/lib/features/storage/sweepStorage';
 import { getWatchItem } from '@/lib/features/watch/watchItemRows';
@@ -67,8 +68,12 @@ it('finds the stored text', async () => {
   expect(await searchTitles(library, 'hauptstrasse 12.99')).toEqual(['Receipt']);
 });
 
-it('has the search index that the current tokenizer builds', async () => {
-  await expectCurrentSearchIndex(await openStoredLibrary());
+it('gets the search index that the current tokenizer builds', async () => {
+  const library = await openStoredLibrary();
+
+  await reindexStaleRows(library.database, async () => true);
+
+  await expectCurrentSearchIndex(library);
 });
 
 it('offers the unsaved draft', async () => {

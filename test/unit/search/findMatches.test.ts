@@ -1,4 +1,8 @@
-import { findMatches } from '@/lib/features/search/findMatches';
+import {
+  findMatches,
+  findPhraseMatches,
+  findSimilarMatches,
+} from '@/lib/features/search/findMatches';
 
 it.each([
   ['marks only the typed prefix', 'Warranty', 'warr', ['Warr']],
@@ -20,4 +24,31 @@ it.each([
   const matches = findMatches(text, query);
 
   expect(matches.map(({ start, end }) => text.slice(start, end))).toEqual(expectedTexts);
+});
+
+it.each([
+  ['marks only words in a row', 'rent late, late\nrent', 'late rent', ['late\nrent']],
+  ['needs each word but the last whole', 'later rent', 'late rent', []],
+  ['needs a repeated word twice', 'no, not no no', 'no no no', []],
+  ['skips punctuation between the words', 'Mr. Smith', 'mr smi', ['Mr. Smi']],
+  [
+    'continues after a number of several words',
+    'to 12345678 now',
+    '1234 5678 now',
+    ['12345678 now'],
+  ],
+  ['marks nothing for a blank query', 'rent', ' ', []],
+])('as a phrase, %s', (_, text, query, expectedTexts) => {
+  const matches = findPhraseMatches(text, query);
+
+  expect(matches.map(({ start, end }) => text.slice(start, end))).toEqual(expectedTexts);
+});
+
+it('marks the exact matches together with the similar words', () => {
+  const matches = findSimilarMatches('Laptop warranty', 'lap warrenty');
+
+  expect(matches).toEqual([
+    { start: 0, end: 3 },
+    { start: 7, end: 15 },
+  ]);
 });

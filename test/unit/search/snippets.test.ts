@@ -1,11 +1,15 @@
+import { parseQuery } from '@/lib/features/search/parseQuery';
 import { getSnippets } from '@/lib/features/search/snippets';
+import { BOARDING_PASS } from '@/test/support/boardingPass';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
 async function getSnippet(query, documentOptions) {
   const dependencies = await createTestDependencies();
   const { document } = await seedDocument(dependencies, documentOptions);
-  return (await getSnippets(dependencies.database, [document.id], query)).get(document.id);
+  return (await getSnippets(dependencies.database, [document.id], parseQuery(query))).get(
+    document.id,
+  );
 }
 
 it('shows the first matching page on one line, with the match marked', async () => {
@@ -16,7 +20,7 @@ it('shows the first matching page on one line, with the match marked', async () 
   expect(snippet).toMatchObject({
     text: 'Two-year warranty',
     matches: [{ start: 9, end: 12 }],
-    page: { number: 2 },
+    source: { kind: 'text', pageNumber: 2 },
   });
 });
 
@@ -32,13 +36,17 @@ it('follows the page order, not the order of insertion', async () => {
 it('prefers a page that holds all the words', async () => {
   const pages = [{ text: 'boarding' }, { text: 'boarding pass' }];
 
-  expect(await getSnippet('boarding pass', { pages })).toMatchObject({ page: { number: 2 } });
+  expect(await getSnippet('boarding pass', { pages })).toMatchObject({
+    source: { kind: 'text', pageNumber: 2 },
+  });
 });
 
 it('falls back to a page that holds one of the words', async () => {
   const pages = [{}, { text: 'deposit' }];
 
-  expect(await getSnippet('lease deposit', { pages })).toMatchObject({ page: { number: 2 } });
+  expect(await getSnippet('lease deposit', { pages })).toMatchObject({
+    source: { kind: 'text', pageNumber: 2 },
+  });
 });
 
 it('cuts long text between words', async () => {
@@ -66,9 +74,51 @@ it("shows a code's value without its control characters", async () => {
 it('shows the notes when no page matches', async () => {
   const snippet = await getSnippet('key', { notes: 'Spare key next door' });
 
-  expect(snippet).toMatchObject({ text: 'Spare key next door', page: null });
+  expect(snippet).toMatchObject({ text: 'Spare key next door', source: { kind: 'notes' } });
 });
 
 it('has no snippet when only the title matches', async () => {
   expect(await getSnippet('lease', { pages: [{ text: 'Rent is due' }] })).toBeNull();
+});
+
+it('prefers notes that hold all the words to a page that holds one', async () => {
+  const snippet = await getSnippet('spare key', { notes: 'Spare key', pages: [{ text: 'key' }] });
+
+  expect(snippet.source).toEqual({ kind: 'notes' });
+});
+
+it('names the code that matches', async () => {
+  const codes = [
+    { id: 'first', format: 'qr', value: 'Lisbon' },
+    { id: 'second', format: 'qr', value: 'Zurich' },
+  ];
+
+  const snippet = await getSnippet('zur', { pages: [{ codes }] });
+
+  expect(snippet.source).toMatchObject({ kind: 'code', codeId: 'second', pageNumber: 1 });
+});
+
+it("shows a boarding pass's details instead of its value", async () => {
+  const codes = [{ format: 'aztec', value: BOARDING_PASS }];
+
+  const snippet = await getSnippet('rivera', { pages: [{ codes }] });
+
+  expect(snippet.text).toBe('Alex Rivera · LIS · AMS · NW 482 · 14A · X7K2QP');
+});
+
+it('shows the other reading when only that matches', async () => {
+  const pages = [{ text: 'Your ight', alternateText: 'Your flight' }];
+
+  expect(await getSnippet('flight', { pages })).toMatchObject({
+    text: 'Your flight',
+    source: { kind: 'text' },
+  });
+});
+
+it('marks a hyphenated word across its line break', async () => {
+  const pages = [{ text: '  A  full reim-\n  bursement' }];
+
+  const { text, matches } = await getSnippet('reimbursement', { pages });
+
+  expect(matches.map(({ start, end }) => text.slice(start, end))).toEqual(['reim- bursement']);
 });

@@ -3,6 +3,7 @@ import type { Transaction } from '@/lib/database/database';
 import { addCategoryColors } from './categoryColors';
 import { addDeletionRecords } from './deletionRecords';
 import { addPageText } from './pageText';
+import { addSearchWords } from './searchWords';
 import { addTrash } from './trash';
 import { addWatchSyncState } from './watchSync';
 
@@ -11,6 +12,7 @@ export async function migrateToVersion2(transaction: Transaction): Promise<void>
   await addTrash(transaction);
   await addPageText(transaction);
   await addWatchSyncState(transaction);
+  await addSearchWords(transaction);
   // Last, because rebuilding a table drops its triggers.
   await addDeletionRecords(transaction);
 }

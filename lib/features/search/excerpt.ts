@@ -1,0 +1,50 @@
+import { findWordMatches } from './findMatches';
+import type { QueryWord } from './parseQuery';
+import { mergeRanges } from './phraseMatches';
+import type { TextRange } from './tokens';
+
+const LEADING_CONTEXT_LENGTH = 20;
+const EXCERPT_LENGTH = 110;
+const ELLIPSIS = '…';
+
+/** One line of text, and the ranges to highlight in it. */
+export interface Excerpt {
+  text: string;
+  matches: TextRange[];
+}
+
+/** Moves `offset` back to the start of its code point, so that no slice splits a surrogate pair. */
+function alignToCodePoint(text: string, offset: number): number {
+  return /[\udc00-\udfff]/.test(text.charAt(offset)) ? offset - 1 : offset;
+}
+
+function collapseWhitespace(text: string): string {
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trimStart();
+}
+
+/** Returns the part of `text` around `match`, cut at spaces where the script has them. */
+export function createExcerpt(
+  text: string,
+  match: TextRange,
+  words: readonly QueryWord[],
+): Excerpt {
+  const start = alignToCodePoint(text, Math.max(0, match.start - LEADING_CONTEXT_LENGTH));
+  const end = alignToCodePoint(text, Math.max(match.end, start + EXCERPT_LENGTH));
+  const leadingText = text.slice(start, match.start);
+  const trailingText = text.slice(match.end, end);
+  const head = start > 0 ? ELLIPSIS + leadingText.replace(/^\S*\s+/, '') : leadingText;
+  const body = head + text.slice(match.start, match.end);
+  const tail = end < text.length ? trailingText.replace(/\s+\S*$/, '') + ELLIPSIS : trailingText;
+
+  // Matching precedes collapsing: a hyphenated word needs its line break, and table cells their gap.
+  const source = body + tail;
+  const ranges = [{ start: head.length, end: body.length }, ...findWordMatches(source, words)];
+  const mapOffset = (offset: number): number => collapseWhitespace(source.slice(0, offset)).length;
+  return {
+    text: collapseWhitespace(source).trimEnd(),
+    matches: mergeRanges(ranges).map((range) => ({
+      start: mapOffset(range.start),
+      end: mapOffset(range.end),
+    })),
+  };
+}

@@ -1,0 +1,31 @@
+import { iterateTokens, type Token } from './tokens';
+
+// OCR engines write a line's last hyphen as "¬" too. A soft hyphen can have lost its line break.
+const WORD_BREAK_PATTERN = /(?:[-\u2010\u2011¬][ \t]*\r?\n|\u00ad\s)\s*(?=\p{L})/gu;
+const LETTER_END_PATTERN = /[\p{L}\p{M}]$/u;
+const MAX_PART_LENGTH = 48;
+const MAX_WORD_LENGTH = 2 * MAX_PART_LENGTH;
+
+/** Lists each word that is hyphenated at a line end as one token. Its parts stay tokens too. */
+export function listDehyphenatedTokens(text: string): Token[] {
+  const tokens: Token[] = [];
+  for (const { 0: wordBreak, index } of text.matchAll(WORD_BREAK_PATTERN)) {
+    const leadingStart = Math.max(0, index - MAX_PART_LENGTH);
+    const leadingText = text.slice(leadingStart, index);
+    const trailingStart = index + wordBreak.length;
+    const trailingText = text.slice(trailingStart, trailingStart + MAX_PART_LENGTH);
+    const firstPart = [...iterateTokens(leadingText, leadingStart)].pop();
+    const [lastPart] = iterateTokens(trailingText, trailingStart);
+    if (!firstPart || !lastPart || !LETTER_END_PATTERN.test(leadingText)) continue;
+
+    // In a narrow column, one word can span more than two lines.
+    const previousToken = tokens[tokens.length - 1];
+    const isContinued =
+      previousToken &&
+      previousToken.end > firstPart.start &&
+      previousToken.value.length < MAX_WORD_LENGTH;
+    const { value, start } = isContinued ? previousToken : firstPart;
+    tokens.push({ value: value + lastPart.value, start, end: lastPart.end });
+  }
+  return tokens;
+}

@@ -1,0 +1,48 @@
+import type { SqlReader } from '@/lib/database/database';
+
+import { parseQuery, type QueryWord } from './parseQuery';
+import {
+  getRankedPage,
+  listMatchingRowIds,
+  type DocumentIdPage,
+  type RowRange,
+  type SearchRequest,
+} from './searchDocuments';
+import { getSingleValue } from './similarWords';
+import { listSimilarWords } from './vocabulary';
+
+export interface SimilarDocumentIdPage extends DocumentIdPage {
+  /** The query's words, each with the library's similar words as further phrases. */
+  words: QueryWord[];
+}
+
+async function addSimilarPhrases(reader: SqlReader, word: QueryWord): Promise<QueryWord> {
+  const value = getSingleValue(word);
+  const similarWords = value === null ? [] : await listSimilarWords(reader, value);
+  return [
+    ...word,
+    ...similarWords.map((similarWord) => ({ values: [similarWord], isPrefix: false })),
+  ];
+}
+
+/**
+ * Finds the documents that hold each word of `query` or a similar word, in the order of
+ * `searchDocuments` and without its results. It runs as many short statements, never a long one.
+ */
+export async function searchSimilarDocuments(
+  reader: SqlReader,
+  { query, filter }: SearchRequest,
+  range: RowRange,
+): Promise<SimilarDocumentIdPage> {
+  const exactWords = parseQuery(query);
+  const words: QueryWord[] = [];
+  for (const word of exactWords) words.push(await addSimilarPhrases(reader, word));
+  if (words.flat().length === exactWords.flat().length) {
+    return { documentIds: [], totalCount: 0, words };
+  }
+
+  const exactRowIds = new Set(await listMatchingRowIds(reader, exactWords, filter));
+  const rowIds = await listMatchingRowIds(reader, words, filter);
+  const similarRowIds = rowIds.filter((rowId) => !exactRowIds.has(rowId));
+  return { ...(await getRankedPage(reader, similarRowIds, words, range)), words };
+}

@@ -1,0 +1,56 @@
+import type { Database, Transaction } from '@/lib/database/database';
+import { createBackgroundLoop, type ShouldContinue } from '@/lib/foundation/async/backgroundLoop';
+import type { Worker } from '@/lib/foundation/async/worker';
+import type { Dependencies } from '@/lib/foundation/dependencies';
+
+import { indexDocumentsInfo, indexPage } from './searchIndex';
+
+// Tokenizing a page takes about 4 ms without a JIT, and a screen's read waits for a whole batch.
+export const REINDEX_BATCH_ROW_COUNT = 20;
+
+interface StaleRow {
+  /** A row has one of the two ids, or neither if its document or page has been deleted. */
+  documentId: string | null;
+  pageId: string | null;
+}
+
+const NEXT_BATCH = `SELECT * FROM stale_search_rows ORDER BY id DESC LIMIT ${REINDEX_BATCH_ROW_COUNT}`;
+
+async function reindexNextBatch(transaction: Transaction): Promise<void> {
+  const rows = await transaction.query<StaleRow>(
+    `SELECT documents.id AS documentId, pages.id AS pageId FROM (${NEXT_BATCH})
+     LEFT JOIN documents ON documents.row_id = document_row_id
+     LEFT JOIN pages ON pages.row_id = page_row_id`,
+  );
+  await indexDocumentsInfo(
+    transaction,
+    rows.flatMap(({ documentId }) => documentId ?? []),
+  );
+  for (const { pageId } of rows) if (pageId !== null) await indexPage(transaction, pageId);
+  await transaction.run(
+    `DELETE FROM stale_search_rows WHERE id IN (SELECT id FROM (${NEXT_BATCH}))`,
+  );
+}
+
+/**
+ * Rewrites the index rows that a migration has listed in `stale_search_rows`. Until then they match
+ * by the earlier rules. Resolves to false if `shouldContinue` ended the work early.
+ */
+export async function reindexStaleRows(
+  database: Database,
+  shouldContinue: ShouldContinue,
+): Promise<boolean> {
+  while ((await database.query('SELECT 1 FROM stale_search_rows LIMIT 1')).length > 0) {
+    if (!(await shouldContinue())) return false;
+    await database.runTransaction(reindexNextBatch);
+  }
+  return true;
+}
+
+export function createReindexer(
+  dependencies: Dependencies<'clock' | 'database' | 'logger'>,
+): Worker {
+  return createBackgroundLoop(dependencies, 'reindexStaleRows', async (shouldContinue) => {
+    await reindexStaleRows(dependencies.database, shouldContinue);
+  });
+}

@@ -1,0 +1,118 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { getCard, renderLibrary, typeQuery, waitForCards } from '@/test/support/libraryScreen';
+import { pressControl } from '@/test/support/pressControl';
+import { seedDocument } from '@/test/support/seedDocument';
+import { createTestDependencies } from '@/test/support/testDependencies';
+
+let services;
+beforeEach(async () => {
+  services = await createTestDependencies();
+  await seedDocument(services, { title: 'Bill', pages: [{ text: 'Rechnung' }] });
+  await seedDocument(services, {
+    title: 'Policy',
+    notes: 'Spare key',
+    pages: [{ text: 'Beitragsrechnung', codes: [{ format: 'qr', value: 'Zurich' }] }],
+  });
+});
+
+/** Runs `intercept` before each statement that reads the vocabulary. */
+function interceptVocabulary(intercept) {
+  const runQuery = services.sqlDriver.query.bind(services.sqlDriver);
+  jest.spyOn(services.sqlDriver, 'query').mockImplementation(async (sql, parameters) => {
+    if (sql.includes('search_words')) await intercept();
+    return runQuery(sql, parameters);
+  });
+}
+
+describe('similar matches', () => {
+  it('follow the exact results under their heading', async () => {
+    await renderLibrary(services);
+
+    typeQuery('rechnung');
+
+    await waitForCards(['Bill', 'Policy']);
+    expect(screen.getByText('Similar matches')).toBeOnTheScreen();
+    expect(screen.getByText('1 result')).toBeOnTheScreen();
+  });
+
+  it('replace "No results"', async () => {
+    await renderLibrary(services);
+
+    typeQuery('rechnumg');
+
+    await waitForCards(['Bill']);
+    expect(screen.getByText('No exact matches')).toBeOnTheScreen();
+  });
+
+  it('do not hold back the exact results', async () => {
+    await renderLibrary(services);
+    interceptVocabulary(() => new Promise(() => {}));
+
+    typeQuery('rechnung');
+
+    await waitForCards(['Bill']);
+  });
+
+  it('hold back "No results" while they are searched', async () => {
+    await renderLibrary(services);
+    let finishSearch;
+    const search = new Promise((resolve) => (finishSearch = resolve));
+    interceptVocabulary(() => search);
+
+    typeQuery('zeppelin');
+    await waitForCards([]);
+
+    expect(screen.queryByText('No results')).toBeNull();
+    finishSearch();
+    expect(await screen.findByText('No results')).toBeOnTheScreen();
+  });
+
+  it('are no longer searched after the next keystroke', async () => {
+    await renderLibrary(services);
+    let finishStatement;
+    const intercept = jest.fn(() => new Promise((resolve) => (finishStatement = resolve)));
+    interceptVocabulary(intercept);
+    typeQuery('zeppelin');
+    await waitFor(() => expect(intercept).toHaveBeenCalled());
+
+    typeQuery('bil');
+    await new Promise((resolve) => setTimeout(resolve, 10));
+    finishStatement();
+
+    await waitForCards(['Bill']);
+    expect(intercept).toHaveBeenCalledTimes(1);
+  });
+
+  it('offer a retry if their search fails', async () => {
+    await renderLibrary(services);
+    interceptVocabulary(jest.fn().mockRejectedValueOnce(new Error('disk I/O error')));
+    typeQuery('rechnumg');
+
+    await pressControl('Retry');
+
+    await waitForCards(['Bill']);
+  });
+});
+
+it.each([
+  ['beitrag', /Page 1 Beitragsrechnung/, /^Text/],
+  ['zurich', /Code on page 1 Zurich/, /^Codes/],
+  ['spare', /Notes Spare key/, /^Info/],
+])('shows why %j matches, and opens there', async (query, expectedSnippet, expectedTab) => {
+  await renderLibrary(services);
+  typeQuery(query);
+  await waitFor(() => expect(getCard('Policy')).toHaveTextContent(expectedSnippet));
+
+  fireEvent.press(getCard('Policy'));
+
+  expect(await screen.findByRole('tab', { name: expectedTab, selected: true })).toBeOnTheScreen();
+});
+
+it.each(['ocrStatus', 'codeScanStatus'])('shows on a card that %s is failed', async (field) => {
+  await seedDocument(services, { title: 'Receipt', pages: [{}, { [field]: 'failed' }] });
+
+  await renderLibrary(services);
+
+  await waitFor(() => expect(getCard('Receipt')).toHaveTextContent(/Recognition failed/));
+});
