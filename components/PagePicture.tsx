@@ -1,12 +1,12 @@
 import { Image, type ImageProps } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { usePageFile } from '@/hooks/usePageFile';
 import { usePalette } from '@/hooks/usePalette';
 import { useRuntime } from '@/hooks/useRuntime';
-import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
-import { ensureVariant, getVariantPath, type PageVariant } from '@/lib/features/pages/pageFiles';
 import type { PageImage } from '@/lib/features/pages/page';
+import { getVariantPath, type PageVariant } from '@/lib/features/pages/pageFiles';
 import { commonStrings } from '@/lib/i18n/common';
 import { RADIUS } from '@/lib/theme/metrics';
 
@@ -21,18 +21,15 @@ interface PagePictureProps {
   style?: StyleProp<ViewStyle>;
 }
 
-interface Recovery {
-  path: string;
-  status: 'rendering' | 'rendered' | 'source' | 'storageFull' | 'failed';
+/** Shows until the preview, which takes a moment to render, covers it. */
+function ThumbnailUnderlay({ page, ...imageProps }: ImageProps & { page: PageImage }): ReactNode {
+  const { fileStore } = useRuntime();
+  const { status, path, recoverFile } = usePageFile(page, 'thumbnail');
+  if (path === null || status === 'source') return null;
+  return <Image {...imageProps} source={{ uri: fileStore.getUri(path) }} onError={recoverFile} />;
 }
 
-/** A full phone cannot write a variant, but can show an unedited page's source in its place. */
-function getFailureStatus(error: unknown, page: PageImage): Recovery['status'] {
-  if (!isStorageFullError(error)) return 'failed';
-  return page.rotation === 0 && page.crop === null ? 'source' : 'storageFull';
-}
-
-/** Shows a page on white. A variant without a file is rendered from the source, once. */
+/** Shows a page on white. A variant without a file is rendered from the source. */
 export function PagePicture({
   page,
   variant,
@@ -40,25 +37,12 @@ export function PagePicture({
   style,
 }: PagePictureProps): ReactNode {
   const palette = usePalette();
-  const runtime = useRuntime();
-  const path = getVariantPath(page, variant);
-  const [recovery, setRecovery] = useState<Recovery>();
-  // A recycled list row keeps its state, so the state names the path that it is about.
-  const status = recovery?.path === path ? recovery.status : undefined;
-
-  function recoverFile(): void {
-    if (status !== undefined) return setRecovery({ path, status: 'failed' });
-    setRecovery({ path, status: 'rendering' });
-    ensureVariant(runtime, page, variant).then(
-      () => setRecovery({ path, status: 'rendered' }),
-      (error: unknown) => setRecovery({ path, status: getFailureStatus(error, page) }),
-    );
-  }
-
+  const { fileStore } = useRuntime();
+  const { status, path, recoverFile } = usePageFile(page, variant);
   const hasFailed = status === 'failed' || status === 'storageFull';
   const backgroundColor = hasFailed ? palette.surfaceMuted : palette.paper;
   const imageProps: ImageProps = {
-    recyclingKey: path,
+    recyclingKey: getVariantPath(page, variant),
     // A disk cache would keep a copy of the page after the document is deleted.
     cachePolicy: 'memory',
     contentFit,
@@ -87,17 +71,11 @@ export function PagePicture({
           )}
         </>
       )}
-      {/* The thumbnail shows until the preview, which takes a moment to render, covers it. */}
-      {!hasFailed && variant === 'preview' && (
+      {!hasFailed && variant === 'preview' && <ThumbnailUnderlay {...imageProps} page={page} />}
+      {path !== null && (
         <Image
           {...imageProps}
-          source={{ uri: runtime.fileStore.getUri(getVariantPath(page, 'thumbnail')) }}
-        />
-      )}
-      {!hasFailed && status !== 'rendering' && (
-        <Image
-          {...imageProps}
-          source={{ uri: runtime.fileStore.getUri(status === 'source' ? page.sourcePath : path) }}
+          source={{ uri: fileStore.getUri(path) }}
           // A preview keeps its full resolution for pinch zoom.
           allowDownscaling={variant !== 'preview' || status === 'source'}
           onError={recoverFile}

@@ -1,6 +1,6 @@
 import { usePathname, useRouter } from 'expo-router';
 
-import type { ImportSource } from '@/lib/features/import/stageFiles';
+import type { ImportSource } from '@/lib/features/import/addIncomingFiles';
 import { draftRoutes } from '@/lib/navigation/draftRoutes';
 import { routes } from '@/lib/navigation/routes';
 import type { IncomingFile } from '@/lib/services/fileStore';

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { Draft } from '@/lib/features/drafts/draft';
 import type { Runtime } from '@/lib/runtime/runtime';
+import { logError } from '@/lib/services/logger';
 import { commitDraft } from '@/lib/store/draftThunks';
 
 import { useRuntime } from './useRuntime';
@@ -22,7 +23,7 @@ export function useSaveDraft<Result>(
   onSaved: (result: Result) => void,
 ): DraftSaver<Result> {
   const dispatch = useAppDispatch();
-  const { haptics } = useRuntime();
+  const { haptics, logger } = useRuntime();
   const [outcome, setOutcome] = useState<SaveOutcome<Result> | null>(null);
   const finishSave = useEffectEvent(onSaved);
 
@@ -38,6 +39,7 @@ export function useSaveDraft<Result>(
         const result = await dispatch(commitDraft(draftId, operation));
         if (result !== null) setOutcome({ status: 'saved', result });
       } catch (error) {
+        logError(logger, 'saveDraft', error);
         setOutcome({ status: 'failed', error });
       }
     },

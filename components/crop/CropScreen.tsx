@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { DiscardGuard } from '@/components/review/DiscardGuard';
 import { MissingDraftScreen } from '@/components/review/MissingDraftScreen';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { useDraftSession } from '@/hooks/useDraftSession';
@@ -10,7 +11,7 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { useAppDispatch } from '@/hooks/useStore';
 import { getFullCrop, normalizeCrop } from '@/lib/features/drafts/cropGeometry';
 import type { DraftPage } from '@/lib/features/drafts/draft';
-import { getRotatedSize } from '@/lib/features/pages/pageGeometry';
+import { getEditKey, getRotatedSize } from '@/lib/features/pages/pageGeometry';
 import { captureStrings } from '@/lib/i18n/capture';
 import { commonStrings } from '@/lib/i18n/common';
 import { editDraft } from '@/lib/store/draftThunks';
@@ -34,15 +35,21 @@ interface CropEditorProps {
 
 function CropEditor({ draftId, page, pageNumber }: CropEditorProps): ReactNode {
   const dispatch = useAppDispatch();
-  const goBack = useGoBack();
+  const goBack = useEffectEvent(useGoBack());
   const imageSize = getRotatedSize(page);
   const [crop, setCrop] = useState(page.crop ?? getFullCrop(imageSize));
   const [isApplied, setIsApplied] = useState(false);
+  const isChanged =
+    getEditKey({ ...page, crop: normalizeCrop(crop, imageSize) }) !== getEditKey(page);
+
+  // After the render that disables the guard.
+  useEffect(() => {
+    if (isApplied) goBack();
+  }, [isApplied]);
 
   function applyCrop(): void {
     setIsApplied(true);
     void dispatch(editDraft(draftId, { type: 'crop', pageId: page.id, crop }));
-    goBack();
   }
 
   return (
@@ -73,6 +80,11 @@ function CropEditor({ draftId, page, pageNumber }: CropEditorProps): ReactNode {
       }
     >
       <CropCanvas page={page} crop={crop} onChange={setCrop} />
+      <DiscardGuard
+        isEnabled={isChanged && !isApplied}
+        title={captureStrings.discardCropTitle}
+        message={captureStrings.discardCropMessage}
+      />
     </ScreenScaffold>
   );
 }

@@ -1,16 +1,18 @@
 import { useRouter } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { DocumentInfoFields } from '@/components/document-form/DocumentInfoFields';
 import { MissingDraftScreen } from '@/components/review/MissingDraftScreen';
 import { SaveFailureAlert } from '@/components/review/SaveFailureAlert';
+import { UnstoredEditAlert } from '@/components/review/UnstoredEditAlert';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { ScrollingContent } from '@/components/ScrollingContent';
 import { useDraftSession } from '@/hooks/useDraftSession';
 import { useSaveDraft } from '@/hooks/useSaveDraft';
 import { useShowToast } from '@/hooks/useShowToast';
+import { useAppDispatch } from '@/hooks/useStore';
 import type { DocumentInfo } from '@/lib/features/documents/document';
 import { getFileTitle } from '@/lib/features/drafts/draftTitles';
 import { saveDraft, saveSeparateDocuments } from '@/lib/features/drafts/saveDraft';
@@ -20,9 +22,10 @@ import { commonStrings } from '@/lib/i18n/common';
 import { routes } from '@/lib/navigation/routes';
 import { canSave } from '@/lib/store/draftSelectors';
 import type { DraftSession } from '@/lib/store/draftSlice';
+import { editDraft } from '@/lib/store/draftThunks';
 
 import { PageStack } from './PageStack';
-import { SaveModeOptions, type SaveMode } from './SaveModeOptions';
+import { SaveModeOptions } from './SaveModeOptions';
 import { useDraftInfoForm } from './useDraftInfoForm';
 
 export function DocumentInfoScreen(): ReactNode {
@@ -35,9 +38,12 @@ function DocumentInfoForm({ session }: { session: DraftSession }): ReactNode {
   const { draft } = session;
   const router = useRouter();
   const showToast = useShowToast();
-  const [mode, setMode] = useState<SaveMode>({ isSeparate: false, usesFileNames: false });
-  const plans = planSeparateDocuments(draft, mode.usesFileNames);
-  const { control, handleSubmit } = useDraftInfoForm(draft, !mode.isSeparate);
+  const dispatch = useAppDispatch();
+  const { usesFileNames } = draft.saveMode;
+  const plans = planSeparateDocuments(draft, usesFileNames);
+  // Pages can be deleted after the choice, until one document is left and the switch is hidden.
+  const isSeparate = draft.saveMode.isSeparate && plans.length > 1;
+  const { control, handleSubmit } = useDraftInfoForm(draft, !isSeparate);
 
   // Going back now would end on the Page Review of a draft that no longer exists.
   usePreventRemove(session.status === 'saving', () => undefined);
@@ -51,8 +57,8 @@ function DocumentInfoForm({ session }: { session: DraftSession }): ReactNode {
 
   function saveWithInfo(info: DocumentInfo): Promise<void> {
     return save(async (runtime, currentDraft) =>
-      mode.isSeparate
-        ? saveSeparateDocuments(runtime, currentDraft, info, mode.usesFileNames)
+      isSeparate
+        ? saveSeparateDocuments(runtime, currentDraft, info, usesFileNames)
         : [await saveDraft(runtime, currentDraft, info)],
     );
   }
@@ -63,7 +69,11 @@ function DocumentInfoForm({ session }: { session: DraftSession }): ReactNode {
       leading="back"
       footer={
         <>
-          {failure && <SaveFailureAlert error={failure.error} />}
+          {failure ? (
+            <SaveFailureAlert error={failure.error} session={session} />
+          ) : (
+            <UnstoredEditAlert session={session} />
+          )}
           <Button
             label={commonStrings.save}
             icon="check"
@@ -76,11 +86,19 @@ function DocumentInfoForm({ session }: { session: DraftSession }): ReactNode {
     >
       <ScrollingContent>
         <PageStack pages={draft.pages} />
-        {plans.length > 1 && <SaveModeOptions plans={plans} mode={mode} onChange={setMode} />}
+        {plans.length > 1 && (
+          <SaveModeOptions
+            plans={plans}
+            mode={draft.saveMode}
+            onChange={(saveMode) =>
+              void dispatch(editDraft(draft.id, { type: 'setSaveMode', saveMode }))
+            }
+          />
+        )}
         <DocumentInfoFields
           control={control}
           titleSuggestion={getFileTitle(draft, draft.pages)}
-          hasTitleField={!mode.isSeparate}
+          hasTitleField={!isSeparate}
         />
       </ScrollingContent>
     </ScreenScaffold>

@@ -5,16 +5,12 @@ import { AppText } from '@/components/AppText';
 import { PagePicture } from '@/components/PagePicture';
 import { ToggleRow } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
+import type { SaveMode } from '@/lib/features/drafts/draft';
 import type { DocumentPlan } from '@/lib/features/drafts/separateDocuments';
 import { captureStrings as strings } from '@/lib/i18n/capture';
 import { commonStrings } from '@/lib/i18n/common';
 
 const MAX_LISTED_DOCUMENT_COUNT = 5;
-
-export interface SaveMode {
-  isSeparate: boolean;
-  usesFileNames: boolean;
-}
 
 interface SaveModeOptionsProps {
   plans: readonly DocumentPlan[];

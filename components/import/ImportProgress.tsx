@@ -1,64 +1,77 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { ConfirmationSheet } from '@/components/ConfirmationSheet';
 import { InlineAlert } from '@/components/InlineAlert';
 import { ProgressBar } from '@/components/ProgressBar';
-import { useAction } from '@/hooks/useAction';
+import { describeFullStorage } from '@/components/review/describeFullStorage';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch } from '@/hooks/useStore';
-import { listPendingFiles } from '@/lib/features/drafts/draft';
+import { listPendingFiles, type Draft, type DraftFile } from '@/lib/features/drafts/draft';
 import { commonStrings } from '@/lib/i18n/common';
 import { importStrings } from '@/lib/i18n/import';
 import { isImportPaused } from '@/lib/store/draftSelectors';
 import type { DraftSession } from '@/lib/store/draftSlice';
-import { cancelImport, resumeImport } from '@/lib/store/importThunks';
+import { cancelImport, runImport } from '@/lib/store/importThunks';
 
 interface Progress {
   label: string;
-  fileName?: string;
   fraction: number;
 }
 
-/** Counts pages within a PDF, and files within a batch of images. */
-function getProgress({ draft, deferredFiles }: DraftSession): Progress {
-  const [file] = listPendingFiles(draft);
-  if (!file)
-    return { label: importStrings.importing, fileName: deferredFiles[0]?.name, fraction: 0 };
-
-  const { name: fileName, pageCount, importedPageCount } = file;
+/** Counts pages within a PDF, and files within a batch of images. `file` is the current one. */
+function getProgress({ files }: Draft, file: DraftFile): Progress {
+  const { pageCount, importedPageCount } = file;
   if (pageCount !== null) {
     const label = importStrings.importingPage(importedPageCount + 1, pageCount);
-    return { label, fileName, fraction: importedPageCount / pageCount };
+    return { label, fraction: importedPageCount / pageCount };
   }
-  const fileCount = draft.files.length;
-  const fileIndex = draft.files.indexOf(file);
-  const label =
-    fileCount > 1 ? importStrings.importingFile(fileIndex + 1, fileCount) : importStrings.importing;
-  return { label, fileName, fraction: fileIndex / fileCount };
+  const fileIndex = files.indexOf(file);
+  const isCounting = files.length > 1 && files.every(({ incomingUri }) => incomingUri === null);
+  return {
+    label: isCounting
+      ? importStrings.importingFile(fileIndex + 1, files.length)
+      : importStrings.importing,
+    fraction: fileIndex / files.length,
+  };
 }
 
+/** It appears once the files are recorded in the draft, so that a restart can resume what it shows. */
 export function ImportProgress({ session }: { session: DraftSession }): ReactNode {
+  const [file] = listPendingFiles(session.draft);
+  const isRecording = session.batchCount > 0 && session.importStatus !== 'running';
+  return file && !isRecording ? <FileProgress session={session} file={file} /> : null;
+}
+
+function FileProgress({ session, file }: { session: DraftSession; file: DraftFile }): ReactNode {
   const dispatch = useAppDispatch();
-  const { runAction } = useAction();
-  const { draft } = session;
-  const { label, fileName, fraction } = getProgress(session);
+  const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
+  const { draft, importStatus } = session;
+  const { label, fraction } = getProgress(draft, file);
   const isPaused = isImportPaused(session);
   useAnnouncement(importStrings.importing);
+
+  function discardPendingFiles(): void {
+    setIsConfirmationOpen(false);
+    void dispatch(cancelImport(draft.id));
+  }
 
   return (
     <View style={styles.container}>
       {isPaused && (
         <InlineAlert
           tone="error"
-          {...commonStrings.storageFull}
+          {...(importStatus === 'storageFull'
+            ? describeFullStorage(session)
+            : importStrings.importFailed)}
           trailing={
             <Button
               label={commonStrings.retry}
               variant="plain"
               isCompact
-              onPress={() => void dispatch(resumeImport(draft.id))}
+              onPress={() => void dispatch(runImport(draft.id))}
             />
           }
         />
@@ -72,18 +85,30 @@ export function ImportProgress({ session }: { session: DraftSession }): ReactNod
             numberOfLines={1}
             ellipsizeMode="middle"
           >
-            {fileName}
+            {file.name}
           </AppText>
         </View>
-        <Button
-          label={commonStrings.cancel}
-          variant="outlined"
-          isCompact
-          isDisabled={fileName === undefined}
-          onPress={() => void runAction(() => dispatch(cancelImport(draft.id)))}
-        />
+        {/* Cancel deletes files, and a recovered one has no other copy. Close offers Discard. */}
+        {!draft.isRecovered && (
+          <Button
+            label={commonStrings.cancel}
+            variant="outlined"
+            isCompact
+            onPress={isPaused ? () => setIsConfirmationOpen(true) : discardPendingFiles}
+          />
+        )}
       </View>
       <ProgressBar label={label} fraction={fraction} />
+      {isConfirmationOpen && (
+        <ConfirmationSheet
+          title={importStrings.cancelImportTitle}
+          message={importStrings.cancelImportMessage}
+          confirmLabel={commonStrings.discard}
+          cancelLabel={importStrings.keepWaitingPages}
+          onConfirm={discardPendingFiles}
+          onCancel={() => setIsConfirmationOpen(false)}
+        />
+      )}
     </View>
   );
 }

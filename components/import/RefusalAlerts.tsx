@@ -4,23 +4,23 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { InlineAlert } from '@/components/InlineAlert';
 import { useAppDispatch } from '@/hooks/useStore';
+import type { Draft } from '@/lib/features/drafts/draft';
 import { commonStrings } from '@/lib/i18n/common';
 import { importStrings } from '@/lib/i18n/import';
-import { draftActions, type DraftSession } from '@/lib/store/draftSlice';
+import { editDraft } from '@/lib/store/draftThunks';
 
 const COLLAPSED_ALERT_COUNT = 3;
 
 /** One alert for each skipped file, with its name and the cause. */
-export function RefusalAlerts({ session }: { session: DraftSession }): ReactNode {
+export function RefusalAlerts({ draft }: { draft: Draft }): ReactNode {
   const dispatch = useAppDispatch();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { draft, refusals } = session;
+  const { refusals } = draft;
   const visibleRefusals = isExpanded ? refusals : refusals.slice(0, COLLAPSED_ALERT_COUNT);
   const hiddenCount = refusals.length - visibleRefusals.length;
 
-  function dismissRefusal(dismissedIndex: number): void {
-    const changes = { refusals: refusals.filter((_, index) => index !== dismissedIndex) };
-    dispatch(draftActions.sessionChanged({ draftId: draft.id, changes }));
+  function dismissRefusal(refusalIndex: number): void {
+    void dispatch(editDraft(draft.id, { type: 'dismissRefusal', refusalIndex }));
   }
 
   return (

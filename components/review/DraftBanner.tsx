@@ -1,50 +1,66 @@
-import { skipToken } from '@reduxjs/toolkit/query';
-import { useIsFocused, useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { Button } from '@/components/Button';
-import { InlineAlert } from '@/components/InlineAlert';
+import { Sheet } from '@/components/Sheet';
 import { useAppSelector } from '@/hooks/useStore';
-import { captureStrings } from '@/lib/i18n/capture';
+import { captureStrings as strings } from '@/lib/i18n/capture';
 import { commonStrings } from '@/lib/i18n/common';
-import { draftRoutes } from '@/lib/navigation/draftRoutes';
-import { useGetDocumentQuery } from '@/lib/store/documentsApi';
-import { hasPendingImport, selectUnfinishedSession } from '@/lib/store/draftSelectors';
-import type { DraftSession } from '@/lib/store/draftSlice';
+import { selectUnfinishedSessions } from '@/lib/store/draftSelectors';
+import { useListRecoveredFilesQuery } from '@/lib/store/recoveryApi';
 
-/** Offers the most recent draft that was neither saved nor discarded. */
+import { DraftAlert } from './DraftAlert';
+import { RecoveryAlert } from './RecoveryAlert';
+
+const MAX_INLINE_DRAFT_COUNT = 3;
+
+/** Offers the recovered pages, and every draft that was neither saved nor discarded. */
 export function DraftBanner(): ReactNode {
   // Beneath Page Review, the banner would announce the draft that is being edited.
   const isFocused = useIsFocused();
-  const session = useAppSelector((state) =>
-    isFocused ? selectUnfinishedSession(state) : undefined,
+  const sessions = useAppSelector(
+    (state) => (isFocused ? selectUnfinishedSessions(state) : []),
+    shallowEqual,
   );
-  return session ? <DraftAlert session={session} /> : null;
-}
+  const { data: recoveredFiles = [] } = useListRecoveredFilesQuery();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = (): void => setIsSheetOpen(false);
+  if (!isFocused || sessions.length + recoveredFiles.length === 0) return null;
 
-function DraftAlert({ session }: { session: DraftSession }): ReactNode {
-  const { draft } = session;
-  const router = useRouter();
-  const { currentData: editedDocument } = useGetDocumentQuery(draft.documentId ?? skipToken);
-  const title = editedDocument?.title ?? draft.info?.title.trim();
-  const summary = hasPendingImport(session)
-    ? captureStrings.importUnfinished
-    : commonStrings.pageCount(draft.pages.length);
+  const isCollapsed = sessions.length > MAX_INLINE_DRAFT_COUNT;
+  const alerts = sessions.map((session) => (
+    <DraftAlert
+      key={session.draft.id}
+      session={session}
+      needsName={sessions.length > 1}
+      onOpen={closeSheet}
+    />
+  ));
 
   return (
-    <InlineAlert
-      tone="info"
-      icon="file-edit-outline"
-      title={draft.documentId === null ? captureStrings.unsavedDraft : captureStrings.unsavedEdits}
-      message={title ? `${title} · ${summary}` : summary}
-      trailing={
+    <View style={styles.list}>
+      {recoveredFiles.length > 0 && <RecoveryAlert files={recoveredFiles} />}
+      {isCollapsed ? alerts.slice(0, MAX_INLINE_DRAFT_COUNT - 1) : alerts}
+      {isCollapsed && (
         <Button
-          label={captureStrings.continueDraft}
+          label={strings.showAllDrafts}
           variant="plain"
           isCompact
-          onPress={() => router.navigate(draftRoutes.review(draft.id))}
+          onPress={() => setIsSheetOpen(true)}
         />
-      }
-    />
+      )}
+      {isSheetOpen && (
+        <Sheet title={strings.allDraftsTitle} onClose={closeSheet}>
+          {alerts}
+          <Button label={commonStrings.close} variant="outlined" onPress={closeSheet} />
+        </Sheet>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: 8 },
+});

@@ -64,7 +64,10 @@ export function PageGrid({
 }: PageGridProps): ReactNode {
   const { haptics } = useRuntime();
   const { width } = useWindowDimensions();
-  const items = useMemo<GridItem[]>(() => [...pages, ADD_PAGES_KEY], [pages]);
+  // New items reset the grid's order, so the pages of a running import wait for the end of a drag.
+  const [pagesAtDragStart, setPagesAtDragStart] = useState<readonly DraftPage[] | null>(null);
+  const gridPages = pagesAtDragStart ?? pages;
+  const items = useMemo<GridItem[]>(() => [...gridPages, ADD_PAGES_KEY], [gridPages]);
   const gridState = useMemo(() => ({ pages, selectedIds }), [pages, selectedIds]);
   const [mountCount, setMountCount] = useState(0);
   const hasDragged = useRef(false);
@@ -104,11 +107,13 @@ export function PageGrid({
         inactiveItemOpacity={1}
         onDragStart={() => {
           hasDragged.current = true;
+          setPagesAtDragStart(pages);
           haptics.play('drag');
         }}
         onOrderChange={() => haptics.play('selection')}
         onDragEnd={({ key, fromIndex, toIndex }) => {
           if (toIndex !== fromIndex) onMove(key, toIndex);
+          setPagesAtDragStart(null);
         }}
       />
     </GridContext>

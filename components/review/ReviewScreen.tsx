@@ -9,15 +9,16 @@ import { EmptyState } from '@/components/EmptyState';
 import { ImportProgress } from '@/components/import/ImportProgress';
 import { ImportSheet } from '@/components/import/ImportSheet';
 import { RefusalAlerts } from '@/components/import/RefusalAlerts';
-import { InlineAlert } from '@/components/InlineAlert';
 import { LoadingState } from '@/components/LoadingState';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
+import { useAction } from '@/hooks/useAction';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDraftSession } from '@/hooks/useDraftSession';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useSaveDraft } from '@/hooks/useSaveDraft';
 import { useShowToast } from '@/hooks/useShowToast';
 import { useAppDispatch } from '@/hooks/useStore';
+import type { Draft } from '@/lib/features/drafts/draft';
 import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
 import { captureStrings as strings } from '@/lib/i18n/capture';
 import { commonStrings } from '@/lib/i18n/common';
@@ -30,7 +31,7 @@ import {
   isImportPaused,
 } from '@/lib/store/draftSelectors';
 import type { DraftSession } from '@/lib/store/draftSlice';
-import { closeDraft } from '@/lib/store/draftThunks';
+import { discardOpenDraft } from '@/lib/store/draftThunks';
 import { GUTTER } from '@/lib/theme/metrics';
 
 import { DiscardGuard } from './DiscardGuard';
@@ -38,6 +39,7 @@ import { MissingDraftScreen } from './MissingDraftScreen';
 import { PageGrid } from './PageGrid';
 import { ReviewToolbar } from './ReviewToolbar';
 import { SaveFailureAlert } from './SaveFailureAlert';
+import { UnstoredEditAlert } from './UnstoredEditAlert';
 import { useMountedPages } from './useMountedPages';
 import { usePageActions } from './usePageActions';
 import { useReviewLifecycle } from './useReviewLifecycle';
@@ -47,12 +49,18 @@ export function ReviewScreen(): ReactNode {
   return session ? <PageReview key={session.draft.id} session={session} /> : <MissingDraftScreen />;
 }
 
+function getDiscardMessage({ documentId, isRecovered }: Draft): string {
+  if (documentId !== null) return strings.discardEditsMessage;
+  return isRecovered ? strings.discardRecoveredMessage : strings.discardDraftMessage;
+}
+
 function PageReview({ session }: { session: DraftSession }): ReactNode {
   const { draft } = session;
   const dispatch = useAppDispatch();
   const router = useRouter();
   const goBack = useGoBack();
   const showToast = useShowToast();
+  const { runAction } = useAction();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const actions = usePageActions(draft);
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
@@ -66,7 +74,7 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
   const isPaused = isImportPaused(session);
   const hasPages = draft.pages.length > 0;
   const mountedPages = useMountedPages(draft.pages, isImporting);
-  const refusalCount = session.refusals.length;
+  const refusalCount = draft.refusals.length;
   useReviewLifecycle(draft.id);
   useAnnouncement(!isImporting && draft.files.length > 0 ? importStrings.importFinished : null);
 
@@ -96,21 +104,15 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
       }
       footer={
         <>
-          {failure && <SaveFailureAlert error={failure.error} />}
+          {failure && <SaveFailureAlert error={failure.error} session={session} />}
           {isImporting && <ImportProgress session={session} />}
           <ReviewToolbar draft={draft} actions={actions} />
         </>
       }
     >
       <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
-        <RefusalAlerts session={session} />
-        {session.hasUnstoredEdit && !failure && (
-          <InlineAlert
-            tone="warning"
-            title={strings.draftNotStoredTitle}
-            message={strings.draftNotStoredMessage}
-          />
-        )}
+        <RefusalAlerts draft={draft} />
+        {!failure && !isPaused && <UnstoredEditAlert session={session} />}
         {hasPages && (
           <>
             <AppText variant="secondary" color="textSecondary">
@@ -159,8 +161,8 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
         isEnabled={hasUnsavedWork(session)}
         canFinishLater
         title={isNewDocument ? strings.discardDraftTitle : commonStrings.discardChangesTitle}
-        message={isNewDocument ? strings.discardDraftMessage : strings.discardEditsMessage}
-        onDiscard={() => void dispatch(closeDraft(draft.id))}
+        message={getDiscardMessage(draft)}
+        onDiscard={() => void runAction(() => dispatch(discardOpenDraft(draft.id)))}
       />
     </ScreenScaffold>
   );

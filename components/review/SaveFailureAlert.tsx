@@ -4,15 +4,25 @@ import { InlineAlert } from '@/components/InlineAlert';
 import { DocumentDeletedError } from '@/lib/features/drafts/savePageEdits';
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import { captureStrings } from '@/lib/i18n/capture';
-import { commonStrings } from '@/lib/i18n/common';
+import type { DraftSession } from '@/lib/store/draftSlice';
 
-function describeFailure(error: unknown): { title: string; message?: string } {
+import { describeFullStorage } from './describeFullStorage';
+
+interface SaveFailureAlertProps {
+  error: unknown;
+  session: DraftSession;
+}
+
+function describeFailure(
+  error: unknown,
+  session: DraftSession,
+): { title: string; message?: string } {
   if (error instanceof DocumentDeletedError) return { title: captureStrings.documentDeleted };
   return isStorageFullError(error)
-    ? commonStrings.storageFull
+    ? describeFullStorage(session)
     : { title: captureStrings.saveFailedTitle, message: captureStrings.saveFailedMessage };
 }
 
-export function SaveFailureAlert({ error }: { error: unknown }): ReactNode {
-  return <InlineAlert tone="error" {...describeFailure(error)} />;
+export function SaveFailureAlert({ error, session }: SaveFailureAlertProps): ReactNode {
+  return <InlineAlert tone="error" {...describeFailure(error, session)} />;
 }

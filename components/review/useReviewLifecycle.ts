@@ -4,14 +4,14 @@ import { useCallback, useEffect } from 'react';
 import { useAppDispatch } from '@/hooks/useStore';
 import { draftActions } from '@/lib/store/draftSlice';
 import { releaseDraft } from '@/lib/store/draftThunks';
-import { resumeImport } from '@/lib/store/importThunks';
+import { runImport } from '@/lib/store/importThunks';
 
 /** Resumes an interrupted import, receives shares while focused, and releases the draft on exit. */
 export function useReviewLifecycle(draftId: string): void {
   const dispatch = useAppDispatch();
 
   useEffect(() => {
-    void dispatch(resumeImport(draftId));
+    void dispatch(runImport(draftId));
     return () => dispatch(releaseDraft(draftId));
   }, [dispatch, draftId]);
 

@@ -4,6 +4,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { waitUntilUnlocked } from '@/lib/features/lock/appLock';
 import type { CameraPermission } from '@/lib/services/camera';
 import type { IncomingFile } from '@/lib/services/fileStore';
+import { logError } from '@/lib/services/logger';
 
 type ScannerStatus = 'opening' | 'denied' | 'unavailable';
 
@@ -17,7 +18,7 @@ async function requestCameraAccess(cameraPermission: CameraPermission): Promise<
  * returns to the foreground with access. `onFinish` receives no files if the scan was cancelled.
  */
 export function useScanner(onFinish: (files: IncomingFile[]) => void): ScannerStatus {
-  const { appLifecycle, appLock, cameraPermission, documentScanner } = useRuntime();
+  const { appLifecycle, appLock, cameraPermission, documentScanner, logger } = useRuntime();
   const [status, setStatus] = useState<ScannerStatus>('opening');
   const finishScan = useEffectEvent(onFinish);
 
@@ -36,11 +37,14 @@ export function useScanner(onFinish: (files: IncomingFile[]) => void): ScannerSt
       if (isMounted) finishScan(files);
     }
 
-    scanPages().catch(() => setStatus('unavailable'));
+    scanPages().catch((error) => {
+      logError(logger, 'scanPages', error);
+      setStatus('unavailable');
+    });
     return () => {
       isMounted = false;
     };
-  }, [status, appLock, cameraPermission, documentScanner]);
+  }, [status, appLock, cameraPermission, documentScanner, logger]);
 
   useEffect(() => {
     if (status !== 'denied') return;
@@ -49,10 +53,13 @@ export function useScanner(onFinish: (files: IncomingFile[]) => void): ScannerSt
       // `getStatus` only: a request would show Android's prompt again each time it is dismissed.
       cameraPermission.getStatus().then(
         (permission) => setStatus(permission === 'granted' ? 'opening' : 'denied'),
-        () => setStatus('unavailable'),
+        (error) => {
+          logError(logger, 'getCameraPermission', error);
+          setStatus('unavailable');
+        },
       );
     });
-  }, [status, appLifecycle, cameraPermission]);
+  }, [status, appLifecycle, cameraPermission, logger]);
 
   return status;
 }

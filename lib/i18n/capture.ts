@@ -35,26 +35,44 @@ export const captureStrings = {
   pagesRotated: (count: number) => `${pageCount(count)} rotated`,
   pagesDeleted: (count: number) => `${pageCount(count)} deleted`,
   pagesWaitingTitle: 'Your pages are waiting',
-  pagesWaitingMessage: 'They appear here once your phone has room.',
+  pagesWaitingMessage: 'They appear here when the import continues.',
   noPagesTitle: 'No pages',
   noPagesMessage: 'Scan or import at least one page to save.',
   draftGoneTitle: 'Nothing to review',
   draftGoneMessage: 'These pages were already saved or discarded.',
   draftNotStoredMessage: 'Your latest changes will be lost if you close the app before saving.',
   draftNotStoredTitle: 'Changes not kept yet',
+  storageFullMessages: {
+    files:
+      'Free up some space on your phone, then try again. These files may be lost if you close the app first.',
+    edits:
+      'Free up some space on your phone, then try again. Your latest changes will be lost if you close the app first.',
+  },
   documentDeleted: 'This document was deleted',
 
   finishLater: 'Finish later',
   discardDraftTitle: 'Discard these pages?',
   discardDraftMessage: 'They haven’t been saved to your library.',
+  discardRecoveredMessage: 'They aren’t in your library, and this may be your only copy.',
   discardEditsMessage: 'The document stays as it was.',
 
   unsavedDraft: 'Unsaved document',
   unsavedEdits: 'Unsaved page changes',
   importUnfinished: 'Import not finished',
   continueDraft: 'Continue',
+  showAllDrafts: 'Show all drafts',
+  allDraftsTitle: 'Unsaved drafts',
+
+  recoveredPages: 'Recovered pages',
+  formatRecoveryOffer: (count: number) =>
+    count === 1
+      ? '1 page on this phone isn’t in your library.'
+      : `${pageCount(count)} on this phone aren’t in your library.`,
+  formatRecoveredName: (fileNumber: number) => `Recovered file ${fileNumber}`,
 
   cropTitle: (pageNumber: number) => `Crop page ${pageNumber}`,
+  discardCropTitle: 'Discard this crop?',
+  discardCropMessage: 'The page stays as it was.',
   reset: 'Reset',
   cropEdge: 'Edge to move',
   cropEdges: { top: 'Top', bottom: 'Bottom', left: 'Left', right: 'Right' },

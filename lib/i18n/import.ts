@@ -1,8 +1,8 @@
+import type { RefusalCause } from '@/lib/features/drafts/draft';
 import {
   MAX_FILE_BYTE_COUNT,
   MAX_IMAGE_PIXEL_COUNT,
   MAX_PAGE_COUNT,
-  type RefusalCause,
 } from '@/lib/features/import/refusal';
 
 import { formatByteCount, formatCount } from './format';
@@ -21,6 +21,10 @@ const REFUSALS: Record<RefusalCause, { title: string; reason: string }> = {
     reason: 'is a HEIC or AVIF image that this device can’t read',
   },
   unavailable: { title: CANNOT_OPEN, reason: 'couldn’t be read. Try choosing it again' },
+  expired: {
+    title: 'This file couldn’t be kept',
+    reason: 'wasn’t imported before the app closed. Add it again',
+  },
   tooManyBytes: { title: TOO_LARGE, reason: `is over ${formatByteCount(MAX_FILE_BYTE_COUNT)}` },
   tooManyPages: { title: TOO_LARGE, reason: `has more than ${MAX_PAGE_COUNT} pages` },
   tooManyPixels: { title: TOO_LARGE, reason: `is over ${MAX_IMAGE_PIXEL_COUNT / 1e6} megapixels` },
@@ -35,6 +39,13 @@ export const importStrings = {
   importingPage: (pageNumber: number, count: number) => `Importing page ${pageNumber} of ${count}`,
   importingFile: (fileNumber: number, count: number) => `Importing file ${fileNumber} of ${count}`,
   importPaused: 'Import paused',
+  importFailed: {
+    title: 'The import stopped',
+    message: 'Wristfolio couldn’t write to your library. Please try again.',
+  },
+  cancelImportTitle: 'Discard the waiting pages?',
+  cancelImportMessage: 'Scans and files that haven’t finished importing are removed.',
+  keepWaitingPages: 'Keep them',
   importFinished: 'Import finished',
   shareWaiting: 'File received. It opens when you finish here.',
   refusalTitle: (cause: RefusalCause) => REFUSALS[cause].title,

@@ -1,42 +1,88 @@
-import { getDocument } from '@/lib/features/documents/documentRows';
+import {
+  discardFiles,
+  finishDiscard,
+  listDiscardedDraftIds,
+} from '@/lib/features/drafts/discardDraft';
 import { hasUnsavedChanges } from '@/lib/features/drafts/draft';
-import { listDrafts } from '@/lib/features/drafts/draftRows';
+import { hasDocumentRow, listDrafts } from '@/lib/features/drafts/draftRows';
+import { listRestoredFiles } from '@/lib/features/drafts/recoveredFiles';
+import { hasIncomingFile } from '@/lib/features/import/addIncomingFiles';
+import type { IncomingFile } from '@/lib/services/fileStore';
+import { logError } from '@/lib/services/logger';
 
 import { selectOpenDrafts } from './draftSelectors';
 import { draftActions } from './draftSlice';
-import { removeDraft } from './draftThunks';
+import { getDraftHolder, removeDraft } from './draftThunks';
 import { receiveShare } from './importThunks';
 import type { AppThunk } from './store';
 
-function removeDraftsOfDeletedDocuments(documentIds: readonly string[]): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { database }) => {
-    for (const { id, documentId } of selectOpenDrafts(getState())) {
-      if (documentId === null || !documentIds.includes(documentId)) continue;
-      if (!(await getDocument(database, documentId))) await dispatch(removeDraft(id));
+/**
+ * Removes the drafts of permanently deleted documents, and takes the files that a document uses
+ * again out of the recovered drafts. It never rejects.
+ */
+function reconcileDrafts(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, runtime) => {
+    const { database, logger } = runtime;
+    try {
+      for (const draft of selectOpenDrafts(getState())) {
+        if (draft.documentId !== null && !(await hasDocumentRow(database, draft.documentId))) {
+          await dispatch(removeDraft(draft.id));
+        }
+        const restoredFiles = draft.isRecovered ? await listRestoredFiles(database, draft) : [];
+        if (restoredFiles.length > 0) {
+          await discardFiles(runtime, dispatch(getDraftHolder(draft.id)), restoredFiles);
+        }
+      }
+    } catch (error) {
+      logError(logger, 'reconcileDrafts', error);
     }
+  };
+}
+
+/** The system can deliver one share twice. The repeat is dropped if the first took its files. */
+function subscribeToShares(): AppThunk {
+  return (dispatch, _getState, { fileStore, shareReceiver }) => {
+    const importsByUri = new Map<string, Promise<void>>();
+
+    async function importShare(files: readonly IncomingFile[]): Promise<void> {
+      const earlierImports = files.map(({ uri }) => importsByUri.get(uri));
+      if (earlierImports.every(Boolean)) {
+        await Promise.all(earlierImports);
+        const existence = await Promise.all(
+          files.map(({ uri }) => hasIncomingFile(fileStore, uri)),
+        );
+        if (!existence.includes(true)) return;
+      }
+      await dispatch(receiveShare(files));
+    }
+
+    shareReceiver.subscribe((files) => {
+      const importing = importShare(files);
+      for (const { uri } of files) importsByUri.set(uri, importing);
+    });
   };
 }
 
 /** Runs once at launch, before the first frame: loads the slice and subscribes it to the runtime. */
 export function connectDraft(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { database, events, shareReceiver }) => {
-    for (const draft of await listDrafts(database)) {
+  return async (dispatch, _getState, runtime) => {
+    const { database, events, fileStore, logger } = runtime;
+    const [drafts, discardedIds] = await Promise.all([
+      listDrafts(database),
+      listDiscardedDraftIds(fileStore),
+    ]);
+    for (const draft of drafts.filter(({ id }) => !discardedIds.includes(id))) {
       dispatch(draftActions.draftOpened(draft));
       if (!hasUnsavedChanges(draft)) void dispatch(removeDraft(draft.id));
     }
+    for (const draftId of discardedIds) {
+      finishDiscard(runtime, draftId).catch((error) => logError(logger, 'finishDiscard', error));
+    }
+    void dispatch(reconcileDrafts());
 
     // A running import stops when its draft is gone.
     events.on('allDataDeleted', () => dispatch(draftActions.allDraftsRemoved()));
-    events.on('documentsChanged', ({ documentIds }) => {
-      // After a failed read the draft stays, and saving it reports the deleted document.
-      dispatch(removeDraftsOfDeletedDocuments(documentIds)).catch(() => undefined);
-    });
-
-    const receivedUris = new Set<string>();
-    shareReceiver.subscribe((files) => {
-      const isRepeat = files.every((file) => receivedUris.has(file.uri));
-      for (const file of files) receivedUris.add(file.uri);
-      void dispatch(receiveShare(files, isRepeat));
-    });
+    events.on('documentsChanged', () => void dispatch(reconcileDrafts()));
+    dispatch(subscribeToShares());
   };
 }

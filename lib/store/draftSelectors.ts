@@ -20,23 +20,34 @@ export function selectOpenDrafts(state: RootState): Draft[] {
     .map((session) => session.draft);
 }
 
-/** Returns the most recent session that the owner left unfinished. */
-export function selectUnfinishedSession(state: RootState): DraftSession | undefined {
+/** Lists every draft in memory, including one that is being saved or discarded. */
+export function selectDrafts(state: RootState): Draft[] {
+  return Object.values(state.draft.sessions).map((session) => session.draft);
+}
+
+/** Lists the sessions that the owner left unfinished, newest first. */
+export function selectUnfinishedSessions(state: RootState): DraftSession[] {
   return Object.values(state.draft.sessions)
-    .filter(({ status }) => status === 'open')
-    .filter(({ draft, deferredFiles }) => deferredFiles.length > 0 || hasUnsavedChanges(draft))
-    .at(-1);
+    .filter(({ draft, status }) => status === 'open' && hasUnsavedChanges(draft))
+    .reverse();
 }
 
-export function hasPendingImport({ draft, stagingCount, deferredFiles }: DraftSession): boolean {
-  return stagingCount > 0 || deferredFiles.length > 0 || listPendingFiles(draft).length > 0;
+export function hasPendingImport({ draft, batchCount }: DraftSession): boolean {
+  return batchCount > 0 || listPendingFiles(draft).length > 0;
 }
 
-export function isImportPaused({ draft, importStatus, deferredFiles }: DraftSession): boolean {
-  if (importStatus === 'running') return false;
-  return (
-    deferredFiles.length > 0 || (importStatus === 'paused' && listPendingFiles(draft).length > 0)
-  );
+export function isImportPaused({ draft, importStatus }: DraftSession): boolean {
+  const hasFailed = importStatus === 'storageFull' || importStatus === 'failed';
+  return hasFailed && listPendingFiles(draft).length > 0;
+}
+
+/** Returns what the end of the app's process would lose. Files in the store would be recovered. */
+export function getUnstoredWork({
+  draft,
+  hasUnstoredEdit,
+}: DraftSession): 'files' | 'edits' | null {
+  if (draft.files.some((file) => file.incomingUri !== null)) return 'files';
+  return hasUnstoredEdit && draft.pages.length > 0 ? 'edits' : null;
 }
 
 export function canSave(session: DraftSession): boolean {
@@ -44,8 +55,8 @@ export function canSave(session: DraftSession): boolean {
 }
 
 /** Returns true if Page Review has a file or a refusal to show for the session. */
-export function hasContent({ draft, deferredFiles, refusals }: DraftSession): boolean {
-  return draft.files.length > 0 || deferredFiles.length > 0 || refusals.length > 0;
+export function hasContent({ draft }: DraftSession): boolean {
+  return draft.files.length > 0 || draft.refusals.length > 0;
 }
 
 export function hasUnsavedWork(session: DraftSession): boolean {

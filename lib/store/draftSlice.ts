@@ -1,28 +1,17 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Draft, DraftFile, DraftPage } from '@/lib/features/drafts/draft';
-import {
-  appendImportedPage,
-  applyEdit,
-  removeFiles,
-  type DraftEdit,
-} from '@/lib/features/drafts/draftEdits';
-import type { Refusal } from '@/lib/features/import/refusal';
-import type { StagingResult, UnstagedFile } from '@/lib/features/import/stageFiles';
+import type { Draft } from '@/lib/features/drafts/draft';
 
 /** A draft, with the state about it that lasts only while the app runs. */
 export interface DraftSession {
   draft: Draft;
   /** A closed draft was saved or discarded. It stays while its screens animate out. */
   status: 'open' | 'saving' | 'closed';
-  /** `paused` follows a storage failure: the pending files wait for Retry or Cancel. */
-  importStatus: 'idle' | 'running' | 'paused';
-  /** The number of batches of files that are being moved into the store. */
-  stagingCount: number;
-  /** Files that met full storage before the draft could record them. They wait for Retry or Cancel. */
-  deferredFiles: UnstagedFile[];
-  refusals: Refusal[];
-  /** True if the last edit could not be written, so that it exists only in memory. */
+  /** After `storageFull` or another failed write, the pending files wait for Retry or Cancel. */
+  importStatus: 'idle' | 'running' | 'storageFull' | 'failed';
+  /** The number of batches of incoming files that are being identified and recorded. */
+  batchCount: number;
+  /** True if the last write of the draft failed, so that its latest state is only in memory. */
   hasUnstoredEdit: boolean;
 }
 
@@ -65,9 +54,7 @@ export const draftSlice = createSlice({
         draft,
         status: 'open',
         importStatus: 'idle',
-        stagingCount: 0,
-        deferredFiles: [],
-        refusals: [],
+        batchCount: 0,
         hasUnstoredEdit: false,
       };
     },
@@ -92,40 +79,14 @@ export const draftSlice = createSlice({
     shareQueued(state, { payload: draftId }: PayloadAction<string>) {
       state.sharedDraftId = draftId;
     },
-    sessionChanged: reduceSession<{ changes: Partial<Omit<DraftSession, 'draft'>> }>(
-      (session, { changes }) => ({ ...session, ...changes }),
-    ),
-    draftEdited: reduceSession<{ edit: DraftEdit }>((session, { edit }) => ({
+    sessionChanged: reduceSession<{ changes: Partial<DraftSession> }>((session, { changes }) => ({
       ...session,
-      draft: applyEdit(session.draft, edit),
+      ...changes,
     })),
-    stagingStarted: reduceSession((session) => ({
+    batchCountChanged: reduceSession<{ delta: number }>((session, { delta }) => ({
       ...session,
-      stagingCount: session.stagingCount + 1,
-      deferredFiles: [],
+      batchCount: session.batchCount + delta,
     })),
-    stagingFinished: reduceSession<StagingResult>(
-      (session, { files, refusals, deferredFiles }) => ({
-        ...session,
-        draft: { ...session.draft, files: [...session.draft.files, ...files] },
-        stagingCount: session.stagingCount - 1,
-        deferredFiles: [...session.deferredFiles, ...deferredFiles],
-        refusals: [...session.refusals, ...refusals],
-      }),
-    ),
-    pageImported: reduceSession<{ file: DraftFile; page: DraftPage }>(
-      (session, { file, page }) => ({
-        ...session,
-        draft: appendImportedPage(session.draft, file, page),
-      }),
-    ),
-    filesRemoved: reduceSession<{ fileIds: string[]; refusals: Refusal[] }>(
-      (session, { fileIds, refusals }) => ({
-        ...session,
-        draft: removeFiles(session.draft, fileIds),
-        refusals: [...session.refusals, ...refusals],
-      }),
-    ),
   },
 });
 

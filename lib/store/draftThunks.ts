@@ -1,14 +1,16 @@
+import { discardDraft } from '@/lib/features/drafts/discardDraft';
 import { createEditDraft, type Draft } from '@/lib/features/drafts/draft';
-import { discardDraft } from '@/lib/features/drafts/draftCleanup';
-import type { DraftEdit } from '@/lib/features/drafts/draftEdits';
-import { writeDraftEdits } from '@/lib/features/drafts/draftRows';
-import { listStoredPaths } from '@/lib/features/import/stageFiles';
+import { applyEdit, type DraftEdit } from '@/lib/features/drafts/draftEdits';
+import type { DraftHolder } from '@/lib/features/drafts/draftHolder';
+import { writeDraft } from '@/lib/features/drafts/draftRows';
 import type { Runtime } from '@/lib/runtime/runtime';
-import { deleteUnreferencedFiles } from '@/lib/features/storage/fileDeletions';
+import { logError } from '@/lib/services/logger';
 
 import { hasUnsavedWork, selectOpenDraft, selectOpenDrafts, selectSession } from './draftSelectors';
 import { draftActions } from './draftSlice';
 import type { AppThunk } from './store';
+
+export const STORE_RETRY_DELAY_MS = 1000;
 
 /** Resolves with the id of the document's Edit Pages draft, which it creates if there is none. */
 export function openEditDraft(documentId: string): AppThunk<Promise<string>> {
@@ -21,23 +23,59 @@ export function openEditDraft(documentId: string): AppThunk<Promise<string>> {
   };
 }
 
-/** Applies `edit` at once, then stores the draft. A failed write leaves the edit in memory. */
-export function editDraft(draftId: string, edit: DraftEdit): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { database }) => {
-    if (!selectOpenDraft(getState(), draftId)) return;
-    dispatch(draftActions.draftEdited({ draftId, edit }));
+/** Repeats `storeDraft` until the draft is stored or closed. No event tells that there is room. */
+function scheduleStoreRetry(draftId: string): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    clock.schedule(async () => {
+      const session = selectSession(getState(), draftId);
+      if (!session?.hasUnstoredEdit || session.status === 'closed') return;
+      await dispatch(storeDraft(draftId));
+      dispatch(scheduleStoreRetry(draftId));
+    }, STORE_RETRY_DELAY_MS);
+  };
+}
 
-    const hasUnstoredEdit = await database
+/** Writes the draft as it is in memory. It never rejects: a failed write is repeated. */
+export function storeDraft(draftId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { database, logger }) => {
+    const isRetrying = (): boolean => selectSession(getState(), draftId)?.hasUnstoredEdit ?? false;
+    const isStored = await database
       .runTransaction(async (transaction) => {
         // Read here, so that a write that waited for its turn cannot bring back a closed draft.
         const draft = selectOpenDraft(getState(), draftId);
-        if (draft) await writeDraftEdits(transaction, draft);
+        if (draft) await writeDraft(transaction, draft);
+        return draft !== null;
       })
-      .then(
-        () => false,
-        () => true,
-      );
+      .catch((error) => {
+        if (!isRetrying()) logError(logger, 'storeDraft', error);
+        return false;
+      });
+    const hasUnstoredEdit = !isStored;
+    if (hasUnstoredEdit === isRetrying()) return;
     dispatch(draftActions.sessionChanged({ draftId, changes: { hasUnstoredEdit } }));
+    if (hasUnstoredEdit) dispatch(scheduleStoreRetry(draftId));
+  };
+}
+
+export function getDraftHolder(draftId: string): AppThunk<DraftHolder> {
+  return (dispatch, getState) => ({
+    getDraft: () => selectOpenDraft(getState(), draftId),
+    updateDraft(update) {
+      const draft = selectOpenDraft(getState(), draftId);
+      if (draft)
+        dispatch(draftActions.sessionChanged({ draftId, changes: { draft: update(draft) } }));
+    },
+    storeDraft: () => dispatch(storeDraft(draftId)),
+  });
+}
+
+/** Applies `edit` at once, then stores the draft. */
+export function editDraft(draftId: string, edit: DraftEdit): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const holder = dispatch(getDraftHolder(draftId));
+    if (!holder.getDraft()) return;
+    holder.updateDraft((draft) => applyEdit(draft, edit));
+    await holder.storeDraft();
   };
 }
 
@@ -64,31 +102,28 @@ export function commitDraft<Result>(
   };
 }
 
-export function discardDeferredFiles(draftId: string): AppThunk<Promise<void>> {
-  return (dispatch, getState, runtime) => {
-    const deferredFiles = selectSession(getState(), draftId)?.deferredFiles ?? [];
-    dispatch(draftActions.sessionChanged({ draftId, changes: { deferredFiles: [] } }));
-    return deleteUnreferencedFiles(runtime, listStoredPaths(deferredFiles));
-  };
-}
-
-/** Stops the draft's import and deletes the draft. If that fails, it is offered at the next launch. */
-export function closeDraft(draftId: string): AppThunk<Promise<void>> {
+/** Stops the draft's import and deletes the draft. If it rejects, the draft is open again. */
+export function discardOpenDraft(draftId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, runtime) => {
     const draft = selectOpenDraft(getState(), draftId);
     if (!draft) return;
     dispatch(draftActions.sessionChanged({ draftId, changes: { status: 'closed' } }));
-    await dispatch(discardDeferredFiles(draftId));
-    await discardDraft(runtime, draft).catch(() => undefined);
+    try {
+      await discardDraft(runtime, draft);
+    } catch (error) {
+      dispatch(draftActions.draftOpened(draft));
+      void dispatch(storeDraft(draftId));
+      throw error;
+    }
   };
 }
 
-/** Closes and forgets a draft that no screen shows. */
+/** Discards and forgets a draft that no screen shows. It never rejects. */
 export function removeDraft(draftId: string): AppThunk<Promise<void>> {
-  return (dispatch) => {
-    const closing = dispatch(closeDraft(draftId));
+  return (dispatch, _getState, { logger }) => {
+    const discarding = dispatch(discardOpenDraft(draftId));
     dispatch(draftActions.draftRemoved(draftId));
-    return closing;
+    return discarding.catch((error) => logError(logger, 'discardOpenDraft', error));
   };
 }
 

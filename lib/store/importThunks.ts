@@ -1,13 +1,14 @@
-import { createDraft, listPendingFiles, type Draft } from '@/lib/features/drafts/draft';
-import { discardDraftFiles } from '@/lib/features/drafts/draftCleanup';
+import { discardFiles } from '@/lib/features/drafts/discardDraft';
+import { createDraft, listPendingFiles } from '@/lib/features/drafts/draft';
+import { addIncomingFiles, type ImportSource } from '@/lib/features/import/addIncomingFiles';
 import { importPendingFiles } from '@/lib/features/import/importPendingFiles';
-import type { Refusal } from '@/lib/features/import/refusal';
-import { stageFiles, type ImportSource } from '@/lib/features/import/stageFiles';
+import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import type { IncomingFile } from '@/lib/services/fileStore';
+import { logError } from '@/lib/services/logger';
 
-import { hasContent, hasPendingImport, selectOpenDraft, selectSession } from './draftSelectors';
-import { draftActions } from './draftSlice';
-import { discardDeferredFiles } from './draftThunks';
+import { selectOpenDraft, selectSession } from './draftSelectors';
+import { draftActions, type DraftSession } from './draftSlice';
+import { getDraftHolder } from './draftThunks';
 import type { AppThunk } from './store';
 
 /** Opens an empty draft and returns its id. */
@@ -19,99 +20,68 @@ export function openNewDraft(): AppThunk<string> {
   };
 }
 
-/** Imports the draft's pending files, unless that is already running. It never rejects. */
-function runImport(draftId: string): AppThunk<Promise<void>> {
+/** Imports the draft's pending files, unless that is running or `addFiles` will. It never rejects. */
+export function runImport(draftId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, runtime) => {
-    if (selectSession(getState(), draftId)?.importStatus === 'running') return;
-    dispatch(draftActions.sessionChanged({ draftId, changes: { importStatus: 'running' } }));
+    const setStatus = (importStatus: DraftSession['importStatus']): void =>
+      void dispatch(draftActions.sessionChanged({ draftId, changes: { importStatus } }));
+    const holder = dispatch(getDraftHolder(draftId));
+    const hasPendingFiles = (): boolean => {
+      const draft = holder.getDraft();
+      return draft !== null && listPendingFiles(draft).length > 0;
+    };
 
-    const importStatus = await importPendingFiles(runtime, {
-      getDraft: () => selectOpenDraft(getState(), draftId),
-      onPageImported: (file, page) => dispatch(draftActions.pageImported({ draftId, file, page })),
-      onFileRefused: (fileId, refusal) =>
-        dispatch(draftActions.filesRemoved({ draftId, fileIds: [fileId], refusals: [refusal] })),
-    }).then(
-      () => 'idle' as const,
-      () => 'paused' as const,
-    );
-    dispatch(draftActions.sessionChanged({ draftId, changes: { importStatus } }));
-
-    // Files that were staged just as the loop ended found the import still running.
-    const draft = selectOpenDraft(getState(), draftId);
-    if (importStatus === 'idle' && draft && listPendingFiles(draft).length > 0) {
-      await dispatch(runImport(draftId));
+    const session = selectSession(getState(), draftId);
+    if (!session || session.importStatus === 'running' || session.batchCount > 0) return;
+    setStatus('running');
+    try {
+      // Files that are added just as a pass ends find the import still running.
+      while (hasPendingFiles()) await importPendingFiles(runtime, holder);
+      setStatus('idle');
+    } catch (error) {
+      logError(runtime.logger, 'importPendingFiles', error);
+      setStatus(isStorageFullError(error) ? 'storageFull' : 'failed');
     }
   };
 }
 
-/**
- * Adds the pages of the deferred files and then of `incomingFiles` to the draft, and shows the
- * refusals that `isReported` accepts.
- */
+/** Adds the pages of `incomingFiles` to the draft. It never rejects. */
 export function addFiles(
   draftId: string,
   incomingFiles: readonly IncomingFile[],
   source: ImportSource,
-  isReported: (refusal: Refusal) => boolean = () => true,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState, runtime) => {
-    const unstagedFiles = [
-      ...(selectSession(getState(), draftId)?.deferredFiles ?? []),
-      ...incomingFiles.map((file) => ({ ...file, source })),
-    ];
-    if (unstagedFiles.length > 0) {
-      dispatch(draftActions.stagingStarted({ draftId }));
-      const getDraft = (): Draft | null => selectOpenDraft(getState(), draftId);
-      const result = await stageFiles(runtime, getDraft, unstagedFiles);
-      const refusals = result.refusals.filter(isReported);
-      dispatch(draftActions.stagingFinished({ draftId, ...result, refusals }));
-    }
+  return async (dispatch, _getState, runtime) => {
+    dispatch(draftActions.batchCountChanged({ draftId, delta: 1 }));
+    await addIncomingFiles(runtime, dispatch(getDraftHolder(draftId)), incomingFiles, source);
+    dispatch(draftActions.batchCountChanged({ draftId, delta: -1 }));
     await dispatch(runImport(draftId));
   };
 }
 
-/** Continues an import that a restart or full storage interrupted. It never rejects. */
-export function resumeImport(draftId: string): AppThunk<Promise<void>> {
-  return addFiles(draftId, [], 'files');
-}
-
 /** Removes the pending files, including the pages that the current one has already added. */
 export function cancelImport(draftId: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState, runtime) => {
-    const draft = selectOpenDraft(getState(), draftId);
-    if (!draft) return;
-    const fileIds = listPendingFiles(draft).map((file) => file.id);
-    dispatch(draftActions.filesRemoved({ draftId, fileIds, refusals: [] }));
-    await dispatch(discardDeferredFiles(draftId));
-    await discardDraftFiles(runtime, fileIds);
+  return async (dispatch, _getState, runtime) => {
+    const holder = dispatch(getDraftHolder(draftId));
+    const draft = holder.getDraft();
+    if (draft) await discardFiles(runtime, holder, listPendingFiles(draft));
   };
 }
 
 /**
- * Adds shared files to the new document on screen. Otherwise they get a draft of their own, which
- * `ImportListener` opens. `isRepeat` means that the same URIs were delivered before: if the first
- * delivery consumed the files, this one is dropped without a message.
+ * Adds shared files to the new document on screen. Otherwise, and while a sheet covers that
+ * document, they get a draft of their own, which `ImportListener` opens.
  */
-export function receiveShare(
-  files: readonly IncomingFile[],
-  isRepeat: boolean,
-): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const isReported = ({ cause }: Refusal): boolean => !isRepeat || cause !== 'unavailable';
-    const { focusedDraftId, sharedDraftId } = getState().draft;
+export function receiveShare(files: readonly IncomingFile[]): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const { focusedDraftId, sharedDraftId, shareHoldCount } = getState().draft;
     const focusedDraft = selectOpenDraft(getState(), focusedDraftId);
-    if (focusedDraft?.documentId === null) {
-      return dispatch(addFiles(focusedDraft.id, files, 'files', isReported));
+    if (focusedDraft?.documentId === null && !focusedDraft.isRecovered && shareHoldCount === 0) {
+      return dispatch(addFiles(focusedDraft.id, files, 'files'));
     }
 
     const draftId = selectOpenDraft(getState(), sharedDraftId)?.id ?? dispatch(openNewDraft());
     dispatch(draftActions.shareQueued(draftId));
-    await dispatch(addFiles(draftId, files, 'files', isReported));
-
-    const session = selectSession(getState(), draftId);
-    const isWaiting = getState().draft.sharedDraftId === draftId;
-    if (session && isWaiting && !hasContent(session) && !hasPendingImport(session)) {
-      dispatch(draftActions.draftRemoved(draftId));
-    }
+    return dispatch(addFiles(draftId, files, 'files'));
   };
 }

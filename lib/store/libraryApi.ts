@@ -40,6 +40,7 @@ export const libraryApi = createApi({
     'TrashTimes',
     'Categories',
     'Settings',
+    'RecoveredFiles',
   ],
   endpoints: () => ({}),
 });

@@ -1,18 +1,32 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { router } from 'expo-router';
 
+import { ROOM_CHECK_INTERVAL_MS } from '@/hooks/usePageFile';
 import { listDrafts } from '@/lib/features/drafts/draftRows';
+import { getVariantPath } from '@/lib/features/pages/pageFiles';
 import { draftRoutes } from '@/lib/navigation/draftRoutes';
+import { encodeFakeImage } from '@/test/fakes/fakeFiles';
 import {
   createImageFile,
   createLockedPdfFile,
   createPdfFile,
   pausePdfRendering,
   seedPdfDraft,
+  storeEdits,
 } from '@/test/support/drafts';
 import { pressControl } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
 import { createTestDependencies } from '@/test/support/testDependencies';
+
+const STORAGE_FULL = new Error('database or disk is full');
 
 let services;
 
@@ -130,6 +144,27 @@ describe('Import', () => {
     expect(await screen.findByText('No pages')).toBeOnTheScreen();
   });
 
+  it('asks before Cancel discards a paused import', async () => {
+    jest.spyOn(services.imageProcessor, 'transformImage').mockRejectedValue(STORAGE_FULL);
+    await importFromLibrary([createImageFile(services)]);
+    await screen.findByText('Import paused');
+
+    await pressControl('Cancel');
+
+    expect(await screen.findByText('Discard the waiting pages?')).toBeOnTheScreen();
+    expect(await listDrafts(services.database)).toHaveLength(1);
+  });
+
+  it('does not call a failed database write full storage', async () => {
+    const file = createImageFile(services);
+    jest.spyOn(services.sqlDriver, 'run').mockRejectedValue(new Error('disk I/O error'));
+
+    await importFromLibrary([file]);
+
+    expect(await screen.findByText('The import stopped')).toBeOnTheScreen();
+    expect(screen.queryByText('Not enough storage')).toBeNull();
+  });
+
   it('opens Page Review for a share that arrived before the launch', async () => {
     services.shareReceiver.subscribe = (listener) => listener([createPdfFile(services)]);
 
@@ -222,7 +257,58 @@ describe('Page Review', () => {
   });
 });
 
+describe('the Library', () => {
+  it('reaches the oldest of five drafts', async () => {
+    for (const pageCount of [1, 2, 3, 4, 5]) await seedPdfDraft(services, pageCount);
+    renderApp(services);
+    await pressControl('Show all drafts');
+
+    const buttons = await screen.findAllByRole('button', { name: 'Continue' });
+    await fireEventAsync.press(buttons.at(-1));
+
+    expect(await screen.findAllByTestId('page-tile')).toHaveLength(1);
+  });
+
+  it('offers a source file that has no row', async () => {
+    await services.fileStore.writeBytes('sources/scan.jpg', encodeFakeImage());
+    renderApp(services);
+    await screen.findByText('1 page on this phone isn’t in your library.');
+
+    await pressControl('Continue');
+
+    expect(await screen.findByTestId('page-tile')).toBeOnTheScreen();
+  });
+});
+
+describe('a page’s picture', () => {
+  it('is rendered once a full phone has room again', async () => {
+    const draft = await seedPdfDraft(services, 1);
+    const { pages } = await storeEdits(services, draft, [
+      { type: 'rotate', pageIds: [draft.pages[0].id] },
+    ]);
+    jest.spyOn(services.imageProcessor, 'transformImage').mockRejectedValueOnce(STORAGE_FULL);
+    renderApp(services, draftRoutes.review(draft.id));
+    const tile = within(await screen.findByTestId('page-tile'));
+    const failImage = () => act(async () => tile.UNSAFE_getByType(Image).props.onError());
+    await failImage();
+
+    await act(async () => services.clock.advance(ROOM_CHECK_INTERVAL_MS));
+    await failImage();
+
+    expect(await services.fileStore.exists(getVariantPath(pages[0], 'thumbnail'))).toBe(true);
+  });
+});
+
 describe('Crop', () => {
+  it('asks before Close discards a changed crop', async () => {
+    await renderDraft(draftRoutes.crop);
+    await pressControl('Crop more');
+
+    await pressControl('Close');
+
+    expect(await screen.findByText('Discard this crop?')).toBeOnTheScreen();
+  });
+
   it('crops without dragging', async () => {
     const { pages } = await renderDraft(draftRoutes.crop);
     await pressControl('Left', 'radio');
@@ -279,10 +365,22 @@ describe('Document Info', () => {
     expect(await listDocuments()).toEqual([]);
   });
 
+  it('does not say that nothing was lost while the typed title is not stored', async () => {
+    await renderDraft(draftRoutes.documentInfo);
+    const titleInput = await screen.findByTestId('title-input');
+    jest.spyOn(services.sqlDriver, 'run').mockRejectedValue(STORAGE_FULL);
+    await fireEventAsync.changeText(titleInput, 'Lease');
+
+    await pressControl('Save');
+
+    expect(await screen.findByText(/then try again. Your latest changes/)).toBeOnTheScreen();
+    expect(screen.queryByText(/Nothing was lost/)).toBeNull();
+  });
+
   it('keeps the draft when storage is full', async () => {
     await renderDraft(draftRoutes.documentInfo);
     await screen.findByTestId('title-input');
-    jest.spyOn(services.sqlDriver, 'run').mockRejectedValue(new Error('database or disk is full'));
+    jest.spyOn(services.sqlDriver, 'run').mockRejectedValue(STORAGE_FULL);
 
     await pressControl('Save');
 

@@ -1,6 +1,6 @@
 import { applyEdit } from '@/lib/features/drafts/draftEdits';
-import { writeDraftEdits } from '@/lib/features/drafts/draftRows';
-import { importFiles } from '@/lib/features/import/importFiles';
+import { writeDraft } from '@/lib/features/drafts/draftRows';
+import { importFiles } from '@/dev/samples/importFiles';
 import { encodeFakeImage, encodeFakePdf } from '@/test/fakes/fakeFiles';
 
 /** `pages` is a page count, or the pages of a fake PDF. */
@@ -25,7 +25,7 @@ export async function seedPdfDraft(dependencies, pages = 3, name = undefined) {
 
 export async function storeEdits({ database }, draft, edits) {
   const editedDraft = edits.reduce(applyEdit, draft);
-  await database.runTransaction((transaction) => writeDraftEdits(transaction, editedDraft));
+  await database.runTransaction((transaction) => writeDraft(transaction, editedDraft));
   return editedDraft;
 }
 

@@ -4,11 +4,13 @@ import { getEditKey } from '@/lib/features/pages/pageGeometry';
 import { listPageImages } from '@/lib/features/pages/pageRows';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 
-/** A file in the store that pages are imported from. Each page of a scan is one file. */
+/** A file that pages are imported from. Each page of a scan is one file. */
 export interface DraftFile {
   id: string;
   name: string;
   path: string;
+  /** The temporary copy to move to `path`. Null once the file is known to be there. */
+  incomingUri: string | null;
   sourceType: Exclude<SourceType, 'mixed'>;
   /** Null until the first page is imported. */
   pageCount: number | null;
@@ -25,6 +27,32 @@ export interface DeletedPage {
   orderIndex: number;
 }
 
+export type RefusalCause =
+  | 'empty'
+  | 'unsupported'
+  | 'password'
+  | 'damaged'
+  /** A HEIC or AVIF image, which not every device can decode. */
+  | 'undecodable'
+  /** The temporary copy could not be read. */
+  | 'unavailable'
+  /** The temporary copy was gone when an interrupted import resumed. */
+  | 'expired'
+  | 'tooManyBytes'
+  | 'tooManyPages'
+  | 'tooManyPixels';
+
+/** A file that was skipped. */
+export interface Refusal {
+  fileName: string;
+  cause: RefusalCause;
+}
+
+export interface SaveMode {
+  isSeparate: boolean;
+  usesFileNames: boolean;
+}
+
 export interface Draft {
   id: string;
   /** The document that Edit Pages opened, or null for a new document. */
@@ -33,9 +61,13 @@ export interface Draft {
   initialPagesKey: string;
   /** What was typed on Document Info, not yet validated. */
   info: DocumentInfo | null;
+  saveMode: SaveMode;
+  /** True if its files were found in the store without rows. */
+  isRecovered: boolean;
   createdAt: number;
   files: DraftFile[];
   pages: DraftPage[];
+  refusals: Refusal[];
   /** One entry for each delete that can be undone, oldest first. It does not survive a restart. */
   deletions: DeletedPage[][];
 }
@@ -61,9 +93,12 @@ export function createDraft({ clock, idGenerator }: Dependencies<'clock' | 'idGe
     documentId: null,
     initialPagesKey: getPagesKey([]),
     info: null,
+    saveMode: { isSeparate: false, usesFileNames: false },
+    isRecovered: false,
     createdAt: clock.getTime(),
     files: [],
     pages: [],
+    refusals: [],
     deletions: [],
   };
 }

@@ -2,15 +2,11 @@ import type { Transaction } from '@/lib/database/database';
 import type { PageImage } from '@/lib/features/pages/page';
 import { getDerivedDirectory } from '@/lib/features/pages/pageFiles';
 import { getEditKey } from '@/lib/features/pages/pageGeometry';
-import { listPageImages } from '@/lib/features/pages/pageRows';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import {
   deleteRecordedFiles,
   type DeletionDependencies,
 } from '@/lib/features/storage/fileDeletions';
-
-import type { Draft } from './draft';
-import { deleteDraftFileRows, deleteDraftRows } from './draftRows';
 
 export type CleanupDependencies = DeletionDependencies;
 
@@ -49,20 +45,4 @@ export async function deleteStaleVariants(
   await dependencies.storageMutex.runExclusive(async () => {
     for (const page of pages) await deleteStalePageVariants(dependencies, page);
   });
-}
-
-export async function discardDraft(dependencies: CleanupDependencies, draft: Draft): Promise<void> {
-  if (draft.documentId !== null) {
-    const savedPages = await listPageImages(dependencies.database, draft.documentId);
-    await deleteStaleVariants(dependencies, savedPages);
-  }
-  await commitAndCleanUp(dependencies, (transaction) => deleteDraftRows(transaction, draft.id));
-}
-
-/** Deletes the files, and the pages that were already imported from them. */
-export function discardDraftFiles(
-  dependencies: CleanupDependencies,
-  fileIds: readonly string[],
-): Promise<void> {
-  return commitAndCleanUp(dependencies, (transaction) => deleteDraftFileRows(transaction, fileIds));
 }

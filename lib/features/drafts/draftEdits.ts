@@ -3,7 +3,7 @@ import { getRotatedSize, rotatePageBy } from '@/lib/features/pages/pageGeometry'
 import type { Rectangle } from '@/lib/services/geometry';
 
 import { normalizeCrop } from './cropGeometry';
-import type { Draft, DraftFile, DraftPage } from './draft';
+import type { Draft, DraftFile, DraftPage, SaveMode } from './draft';
 
 export type DraftEdit =
   | { type: 'move'; pageId: string; toIndex: number }
@@ -12,7 +12,9 @@ export type DraftEdit =
   | { type: 'crop'; pageId: string; crop: Rectangle | null }
   | { type: 'delete'; pageIds: readonly string[] }
   | { type: 'undoDelete' }
-  | { type: 'setInfo'; info: DocumentInfo };
+  | { type: 'setInfo'; info: DocumentInfo }
+  | { type: 'setSaveMode'; saveMode: SaveMode }
+  | { type: 'dismissRefusal'; refusalIndex: number };
 
 function movePage(pages: readonly DraftPage[], pageId: string, toIndex: number): DraftPage[] {
   const otherPages = pages.filter((page) => page.id !== pageId);
@@ -86,25 +88,33 @@ export function applyEdit(draft: Draft, edit: DraftEdit): Draft {
       return undoDelete(draft);
     case 'setInfo':
       return { ...draft, info: edit.info };
+    case 'setSaveMode':
+      return { ...draft, saveMode: edit.saveMode };
+    case 'dismissRefusal':
+      return {
+        ...draft,
+        refusals: draft.refusals.filter((_, index) => index !== edit.refusalIndex),
+      };
   }
 }
 
-/** `file` replaces the draft's entry of the same id: it has the new page counts. */
+/** Replaces the draft's entry that has the id of `file`. */
+export function replaceFile(draft: Draft, file: DraftFile): Draft {
+  const files = draft.files.map((draftFile) => (draftFile.id === file.id ? file : draftFile));
+  return { ...draft, files };
+}
+
+/** `file` has the new page counts. */
 export function appendImportedPage(draft: Draft, file: DraftFile, page: DraftPage): Draft {
-  return {
-    ...draft,
-    files: draft.files.map((draftFile) => (draftFile.id === file.id ? file : draftFile)),
-    pages: [...draft.pages, page],
-  };
+  return { ...replaceFile(draft, file), pages: [...draft.pages, page] };
 }
 
 /** Removes the files and every page that was imported from them. This cannot be undone. */
-export function removeFiles(draft: Draft, fileIds: readonly string[]): Draft {
-  const isRetained = ({ origin }: DraftPage): boolean =>
-    !origin || !fileIds.includes(origin.fileId);
+export function removeFiles(draft: Draft, fileIds: ReadonlySet<string>): Draft {
+  const isRetained = ({ origin }: DraftPage): boolean => !origin || !fileIds.has(origin.fileId);
   return {
     ...draft,
-    files: draft.files.filter((file) => !fileIds.includes(file.id)),
+    files: draft.files.filter((file) => !fileIds.has(file.id)),
     pages: draft.pages.filter(isRetained),
     deletions: draft.deletions
       .map((deletion) => deletion.filter(({ page }) => isRetained(page)))

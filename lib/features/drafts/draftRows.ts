@@ -2,16 +2,20 @@ import type { SqlReader, Transaction } from '@/lib/database/database';
 import type { DocumentInfo } from '@/lib/features/documents/document';
 import type { TextLayer } from '@/lib/features/pages/pageTextFields';
 
-import type { Draft, DraftFile, DraftPage } from './draft';
+import type { Draft, DraftFile, DraftPage, Refusal, SaveMode } from './draft';
 
 type DraftRow = Pick<Draft, 'id' | 'documentId' | 'initialPagesKey' | 'createdAt'> & {
   infoJson: string | null;
+  saveModeJson: string;
+  refusalsJson: string;
+  isRecovered: number;
 };
 
-async function readDraft(reader: SqlReader, { infoJson, ...columns }: DraftRow): Promise<Draft> {
+async function readDraft(reader: SqlReader, row: DraftRow): Promise<Draft> {
+  const { infoJson, saveModeJson, refusalsJson, isRecovered, ...columns } = row;
   const files = await reader.query<DraftFile>(
     `SELECT id, name, path, source_type AS sourceType, page_count AS pageCount,
-       imported_page_count AS importedPageCount
+       imported_page_count AS importedPageCount, incoming_uri AS incomingUri
      FROM draft_files WHERE draft_id = ? ORDER BY row_id`,
     [columns.id],
   );
@@ -23,8 +27,11 @@ async function readDraft(reader: SqlReader, { infoJson, ...columns }: DraftRow):
   return {
     ...columns,
     info: infoJson === null ? null : (JSON.parse(infoJson) as DocumentInfo),
+    saveMode: JSON.parse(saveModeJson) as SaveMode,
+    isRecovered: isRecovered === 1,
+    refusals: JSON.parse(refusalsJson) as Refusal[],
     files,
-    pages: pageRows.map((row) => JSON.parse(row.pageJson) as DraftPage),
+    pages: pageRows.map(({ pageJson }) => JSON.parse(pageJson) as DraftPage),
     deletions: [],
   };
 }
@@ -33,7 +40,8 @@ async function readDraft(reader: SqlReader, { infoJson, ...columns }: DraftRow):
 export async function listDrafts(reader: SqlReader): Promise<Draft[]> {
   const rows = await reader.query<DraftRow>(
     `SELECT id, document_id AS documentId, initial_pages_key AS initialPagesKey,
-       info_json AS infoJson, created_at AS createdAt
+       info_json AS infoJson, save_mode_json AS saveModeJson, refusals_json AS refusalsJson,
+       is_recovered AS isRecovered, created_at AS createdAt
      FROM drafts ORDER BY created_at`,
   );
   return Promise.all(rows.map((row) => readDraft(reader, row)));
@@ -56,68 +64,83 @@ async function upsertPages(transaction: Transaction, draft: Draft): Promise<void
   );
 }
 
-/** Returns false if the draft already has a row. */
-async function insertDraftRow(transaction: Transaction, draft: Draft): Promise<boolean> {
-  // A discard that failed, or that still waits for its turn, leaves the document's previous draft.
+/** Leaves the page counts of a stored file alone: they are written with its pages. */
+async function writeFiles(transaction: Transaction, draft: Draft): Promise<void> {
+  const parameters = [draft.id, JSON.stringify(draft.files)];
+  await transaction.run(
+    `DELETE FROM draft_files
+     WHERE draft_id = ? AND id NOT IN (SELECT value ->> '$.id' FROM json_each(?))`,
+    parameters,
+  );
+  await transaction.run(
+    `INSERT INTO draft_files
+       (id, draft_id, name, path, incoming_uri, source_type, imported_page_count)
+     SELECT value ->> '$.id', ?, value ->> '$.name', value ->> '$.path', value ->> '$.incomingUri',
+       value ->> '$.sourceType', 0
+     FROM json_each(?) WHERE true
+     ON CONFLICT (id) DO NOTHING`,
+    parameters,
+  );
+}
+
+/**
+ * Makes the draft's rows match `draft`, whichever earlier writes have failed. A new document's
+ * draft that has no file has no rows.
+ */
+export async function writeDraft(transaction: Transaction, draft: Draft): Promise<void> {
+  if (draft.documentId === null && draft.files.length === 0) {
+    return deleteDraftRows(transaction, draft.id);
+  }
+  // A discard that is not finished leaves the document's previous draft.
   await transaction.run('DELETE FROM drafts WHERE document_id = ? AND id <> ?', [
     draft.documentId,
     draft.id,
   ]);
-  const { changeCount } = await transaction.run(
-    `INSERT INTO drafts (id, document_id, initial_pages_key, created_at) VALUES (?, ?, ?, ?)
-     ON CONFLICT (id) DO NOTHING`,
-    [draft.id, draft.documentId, draft.initialPagesKey, draft.createdAt],
+  await transaction.run(
+    `INSERT INTO drafts (id, document_id, initial_pages_key, created_at, is_recovered, info_json,
+       save_mode_json, refusals_json)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?)
+     ON CONFLICT (id) DO UPDATE SET info_json = excluded.info_json,
+       save_mode_json = excluded.save_mode_json, refusals_json = excluded.refusals_json`,
+    [
+      draft.id,
+      draft.documentId,
+      draft.initialPagesKey,
+      draft.createdAt,
+      Number(draft.isRecovered),
+      draft.info && JSON.stringify(draft.info),
+      JSON.stringify(draft.saveMode),
+      JSON.stringify(draft.refusals),
+    ],
   );
-  return changeCount > 0;
-}
-
-export async function writeDraftEdits(transaction: Transaction, draft: Draft): Promise<void> {
-  await insertDraftRow(transaction, draft);
+  await writeFiles(transaction, draft);
   await upsertPages(transaction, draft);
-  await transaction.run('UPDATE drafts SET info_json = ? WHERE id = ?', [
-    draft.info && JSON.stringify(draft.info),
-    draft.id,
-  ]);
-}
-
-export async function insertDraftFiles(
-  transaction: Transaction,
-  draft: Draft,
-  files: readonly DraftFile[],
-): Promise<void> {
-  const isNewDraft = await insertDraftRow(transaction, draft);
-  if (isNewDraft) await upsertPages(transaction, draft);
-  for (const file of files) {
-    await transaction.run(
-      `INSERT INTO draft_files (id, draft_id, name, path, source_type, imported_page_count)
-       VALUES (?, ?, ?, ?, ?, 0)`,
-      [file.id, draft.id, file.name, file.path, file.sourceType],
-    );
-  }
 }
 
 /** Appends `page`, and records the page counts of `file` so that an interrupted import resumes. */
 export async function insertImportedPage(
   transaction: Transaction,
-  draftId: string,
+  draft: Draft,
   file: DraftFile,
   page: DraftPage,
   textLayer: TextLayer | null,
 ): Promise<void> {
+  const fileRows = await transaction.query('SELECT 1 FROM draft_files WHERE id = ?', [file.id]);
+  if (fileRows.length === 0) await writeDraft(transaction, draft);
   await transaction.run(
     `INSERT INTO draft_pages (id, draft_id, file_id, order_index, page_json, text_layer_json)
      SELECT ?, ?, ?, coalesce(max(order_index) + 1, 0), ?, ? FROM draft_pages WHERE draft_id = ?`,
     [
       page.id,
-      draftId,
+      draft.id,
       file.id,
       JSON.stringify(page),
       textLayer && JSON.stringify(textLayer),
-      draftId,
+      draft.id,
     ],
   );
   await transaction.run(
-    'UPDATE draft_files SET page_count = ?, imported_page_count = ? WHERE id = ?',
+    'UPDATE draft_files SET page_count = ?, imported_page_count = ?, incoming_uri = NULL WHERE id = ?',
     [file.pageCount, file.importedPageCount, file.id],
   );
 }
@@ -139,15 +162,8 @@ export async function deleteDraftRows(transaction: Transaction, draftId: string)
   await transaction.run('DELETE FROM drafts WHERE id = ?', [draftId]);
 }
 
-/** Also deletes the files' pages, and a new document's draft that has no file left. */
-export async function deleteDraftFileRows(
-  transaction: Transaction,
-  fileIds: readonly string[],
-): Promise<void> {
-  await transaction.run('DELETE FROM draft_files WHERE id IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(fileIds),
-  ]);
-  await transaction.run(
-    'DELETE FROM drafts WHERE document_id IS NULL AND id NOT IN (SELECT draft_id FROM draft_files)',
-  );
+/** Also true for a document in Recently Deleted, whose draft is kept for its restore. */
+export async function hasDocumentRow(reader: SqlReader, documentId: string): Promise<boolean> {
+  const rows = await reader.query('SELECT 1 FROM documents WHERE id = ?', [documentId]);
+  return rows.length > 0;
 }

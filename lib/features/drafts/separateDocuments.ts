@@ -1,7 +1,8 @@
 import { captureStrings } from '@/lib/i18n/capture';
 
-import type { Draft, DraftPage } from './draft';
+import type { Draft, DraftFile, DraftPage } from './draft';
 import { getDefaultInfo, getFileTitle } from './draftTitles';
+import { parseSourcePath } from './sourcePaths';
 
 export interface DocumentPlan {
   /** Taken from the draft, so that saving it twice cannot create a second document. */
@@ -11,12 +12,21 @@ export interface DocumentPlan {
   pages: DraftPage[];
 }
 
-/** Plans one document for each imported file and one for all scanned pages, in page order. */
+/** Scanned pages stay together. Recovered ones are told apart by the document they came from. */
+function getGroupKey({ id, path, sourceType }: DraftFile, isRecovered: boolean): string {
+  if (sourceType !== 'scan') return id;
+  return (isRecovered && parseSourcePath(path)?.documentKey) || sourceType;
+}
+
+/** Plans one document for each imported file and one for the scanned pages, in page order. */
 export function planSeparateDocuments(draft: Draft, usesFileNames: boolean): DocumentPlan[] {
-  const firstScan = draft.files.find((file) => file.sourceType === 'scan');
-  const documentIdsByFileId = new Map<string | undefined, string | undefined>(
-    draft.files.map((file) => [file.id, file.sourceType === 'scan' ? firstScan?.id : file.id]),
-  );
+  const documentIdsByKey = new Map<string, string>();
+  const documentIdsByFileId = new Map<string | undefined, string | undefined>();
+  for (const file of draft.files) {
+    const key = getGroupKey(file, draft.isRecovered);
+    if (!documentIdsByKey.has(key)) documentIdsByKey.set(key, file.id);
+    documentIdsByFileId.set(file.id, documentIdsByKey.get(key));
+  }
   const pagesByDocumentId = new Map<string, DraftPage[]>();
   for (const page of draft.pages) {
     const documentId = documentIdsByFileId.get(page.origin?.fileId) ?? draft.id;

@@ -53,11 +53,11 @@ async function readFormat(reader: FileReader): Promise<FileFormat> {
 }
 
 /**
- * Identifies the file by its content, without decoding it. Rejects with `FileRefusedError` if it is
+ * Identifies an incoming file by its content, without decoding it. Rejects with `FileRefusedError` if it is
  * neither a PDF nor an image, or if its size or its header exceeds a limit.
  */
-export async function detectFileFormat(fileStore: FileStore, path: string): Promise<FileFormat> {
-  const reader = await fileStore.openReader(path);
+export async function detectFileFormat(fileStore: FileStore, uri: string): Promise<FileFormat> {
+  const reader = await fileStore.openIncoming(uri);
   try {
     return await readFormat(reader);
   } finally {

@@ -1,124 +1,154 @@
+import { deleteIncomingFiles, discardFiles } from '@/lib/features/drafts/discardDraft';
 import {
   listPendingFiles,
   type Draft,
   type DraftFile,
   type DraftPage,
 } from '@/lib/features/drafts/draft';
-import { discardDraftFiles } from '@/lib/features/drafts/draftCleanup';
+import { appendImportedPage, replaceFile } from '@/lib/features/drafts/draftEdits';
+import type { DraftHolder } from '@/lib/features/drafts/draftHolder';
 import { insertImportedPage } from '@/lib/features/drafts/draftRows';
+import { getRenderedPagePath } from '@/lib/features/drafts/sourcePaths';
+import { ensureVariant, getDerivedDirectory } from '@/lib/features/pages/pageFiles';
+import { deleteUnreferencedFiles, recordFileDeletions } from '@/lib/features/storage/fileDeletions';
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
-import { ensureVariant, listPagePaths } from '@/lib/features/pages/pageFiles';
-import { SOURCES_DIRECTORY } from '@/lib/features/storage/directories';
-import { deleteUnreferencedFiles } from '@/lib/features/storage/fileDeletions';
+import { logError } from '@/lib/services/logger';
 
+import { hasIncomingFile, type IncomingDependencies } from './addIncomingFiles';
 import { openPageSource, type PageSourceDependencies, type SourcePage } from './pageSource';
-import { FileRefusedError, MAX_PAGE_COUNT, type Refusal } from './refusal';
-import type { StageDependencies } from './stageFiles';
+import { FileRefusedError, MAX_PAGE_COUNT } from './refusal';
 
-export type ImportDependencies = StageDependencies & PageSourceDependencies;
+export type ImportDependencies = IncomingDependencies & PageSourceDependencies;
 
-/** Holds the draft in memory. Removing a file from the draft cancels that file's import. */
-export interface ImportTarget {
-  /** Returns null once the draft is closed. */
-  getDraft(): Draft | null;
-  /** Must apply `appendImportedPage`. */
-  onPageImported(file: DraftFile, page: DraftPage): void;
-  /** Must apply `removeFiles`. */
-  onFileRefused(fileId: string, refusal: Refusal): void;
-}
-
-function getDraftOfFile(target: ImportTarget, fileId: string): Draft | null {
-  const draft = target.getDraft();
+/** Removing a file from the draft, or closing the draft, cancels that file's import. */
+function getDraftOfFile(holder: DraftHolder, fileId: string): Draft | null {
+  const draft = holder.getDraft();
   return draft?.files.some((file) => file.id === fileId) ? draft : null;
 }
 
-/** Blames a failed read on the file. A failed write says nothing about it, and must not drop it. */
-function refuseAsDamaged(error: unknown): never {
-  if (error instanceof FileRefusedError || isStorageFullError(error)) throw error;
-  throw new FileRefusedError('damaged');
+/** Every incoming file is moved before a page is rendered: the system can remove a temporary copy. */
+function getNextFile(holder: DraftHolder): DraftFile | undefined {
+  const draft = holder.getDraft();
+  const files = draft ? listPendingFiles(draft) : [];
+  return files.find((file) => file.incomingUri !== null) ?? files[0];
+}
+
+/** Awaits `reading`, and rethrows its error as a `FileRefusedError` unless storage is full. */
+function refuseOnFailure<Result>(
+  { logger }: ImportDependencies,
+  reading: Promise<Result>,
+): Promise<Result> {
+  return reading.catch((error) => {
+    if (error instanceof FileRefusedError || isStorageFullError(error)) throw error;
+    logError(logger, 'readImportedFile', error);
+    throw new FileRefusedError('damaged');
+  });
+}
+
+/** It needs no database write, and does nothing for a file that was moved before a restart. */
+function moveFileIn(
+  { fileStore, storageMutex }: ImportDependencies,
+  holder: DraftHolder,
+  file: DraftFile,
+  incomingUri: string,
+): Promise<void> {
+  return storageMutex.runExclusive(async () => {
+    if (!getDraftOfFile(holder, file.id)) return;
+    if (!(await fileStore.exists(file.path))) {
+      if (!(await hasIncomingFile(fileStore, incomingUri))) throw new FileRefusedError('expired');
+      await fileStore.moveIn(incomingUri, file.path);
+    }
+    holder.updateDraft((draft) => replaceFile(draft, { ...file, incomingUri: null }));
+  });
 }
 
 /** Stores the page with its thumbnail. `file` already counts the page as imported. */
 async function storePage(
   dependencies: ImportDependencies,
-  target: ImportTarget,
+  holder: DraftHolder,
   file: DraftFile,
   { size, renderedUri, textLayer }: SourcePage,
 ): Promise<void> {
   const { database, fileStore, idGenerator, storageMutex } = dependencies;
-  const id = idGenerator.createId();
+  const pageIndex = file.importedPageCount - 1;
   const page: DraftPage = {
-    id,
-    sourcePath: renderedUri === null ? file.path : `${SOURCES_DIRECTORY}/${id}.jpg`,
+    id: idGenerator.createId(),
+    sourcePath: renderedUri === null ? file.path : getRenderedPagePath(file.path, pageIndex),
     sourceWidth: size.width,
     sourceHeight: size.height,
     rotation: 0,
     crop: null,
-    origin: { fileId: file.id, pageIndex: file.importedPageCount - 1 },
+    origin: { fileId: file.id, pageIndex },
   };
+  const renderedPaths = renderedUri === null ? [] : [page.sourcePath];
 
   let isStored = false;
   try {
     await storageMutex.runExclusive(async () => {
-      if (renderedUri !== null) await fileStore.moveIn(renderedUri, page.sourcePath);
-      await ensureVariant(dependencies, page, 'thumbnail').catch(refuseAsDamaged);
-      const draft = getDraftOfFile(target, file.id);
-      if (!draft) return;
-      await database.runTransaction((transaction) =>
-        insertImportedPage(transaction, draft.id, file, page, textLayer),
-      );
-      isStored = true;
+      if (renderedUri !== null) {
+        await database.runTransaction((transaction) =>
+          recordFileDeletions(transaction, renderedPaths),
+        );
+        await fileStore.moveIn(renderedUri, page.sourcePath);
+      }
+      await refuseOnFailure(dependencies, ensureVariant(dependencies, page, 'thumbnail'));
+      isStored = await database.runTransaction(async (transaction) => {
+        const draft = getDraftOfFile(holder, file.id);
+        if (draft) await insertImportedPage(transaction, draft, file, page, textLayer);
+        return draft !== null;
+      });
     });
   } finally {
-    if (!isStored) await deleteUnreferencedFiles(dependencies, listPagePaths(page));
+    if (!isStored) {
+      await deleteUnreferencedFiles(dependencies, [...renderedPaths, getDerivedDirectory(page.id)]);
+      if (renderedUri !== null) await deleteIncomingFiles(dependencies, [renderedUri]);
+    }
   }
-  if (getDraftOfFile(target, file.id)) target.onPageImported(file, page);
+  if (getDraftOfFile(holder, file.id)) {
+    holder.updateDraft((draft) => appendImportedPage(draft, file, page));
+  }
 }
 
-async function importFile(
+async function importPages(
   dependencies: ImportDependencies,
-  target: ImportTarget,
+  holder: DraftHolder,
   file: DraftFile,
 ): Promise<void> {
-  const source = await openPageSource(dependencies, file).catch(refuseAsDamaged);
+  const source = await refuseOnFailure(dependencies, openPageSource(dependencies, file));
   try {
     const { pageCount } = source;
     if (pageCount > MAX_PAGE_COUNT) throw new FileRefusedError('tooManyPages');
     if (pageCount <= file.importedPageCount) throw new FileRefusedError('damaged');
 
     for (let pageIndex = file.importedPageCount; pageIndex < pageCount; pageIndex++) {
-      if (!getDraftOfFile(target, file.id)) return;
+      if (getNextFile(holder)?.id !== file.id) return;
       const updatedFile = { ...file, pageCount, importedPageCount: pageIndex + 1 };
-      const sourcePage = await source.readPage(pageIndex).catch(refuseAsDamaged);
-      await storePage(dependencies, target, updatedFile, sourcePage);
+      const sourcePage = await refuseOnFailure(dependencies, source.readPage(pageIndex));
+      await storePage(dependencies, holder, updatedFile, sourcePage);
     }
   } finally {
     await source.close();
   }
 }
 
-function getNextFile(target: ImportTarget): DraftFile | undefined {
-  const draft = target.getDraft();
-  return draft ? listPendingFiles(draft)[0] : undefined;
-}
-
 /**
- * Imports the draft's pending files one page at a time, including files that are staged meanwhile.
+ * Imports the draft's pending files one page at a time, including files that are added meanwhile.
  * A file that cannot be read is removed with its pages. It rejects if a write fails; the files then
  * stay pending, and the next call resumes at the first missing page.
  */
 export async function importPendingFiles(
   dependencies: ImportDependencies,
-  target: ImportTarget,
+  holder: DraftHolder,
 ): Promise<void> {
-  for (let file = getNextFile(target); file; file = getNextFile(target)) {
+  for (let file = getNextFile(holder); file; file = getNextFile(holder)) {
     try {
-      await importFile(dependencies, target, file);
+      if (file.incomingUri === null) await importPages(dependencies, holder, file);
+      else await moveFileIn(dependencies, holder, file, file.incomingUri);
     } catch (error) {
-      if (!getDraftOfFile(target, file.id)) continue;
+      if (!getDraftOfFile(holder, file.id)) continue;
       if (!(error instanceof FileRefusedError)) throw error;
-      target.onFileRefused(file.id, { fileName: file.name, cause: error.refusalCause });
-      await discardDraftFiles(dependencies, [file.id]);
+      const refusal = { fileName: file.name, cause: error.refusalCause };
+      await discardFiles(dependencies, holder, [file], [refusal]);
     }
   }
 }

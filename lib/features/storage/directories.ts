@@ -1,4 +1,6 @@
-/** Imported files and page source images, each named `<uuid>.<extension>` and never modified. */
+import type { FileStore } from '@/lib/services/fileStore';
+
+/** Imported files and page source images, which are never modified. */
 export const SOURCES_DIRECTORY = 'sources';
 
 /** One directory per page id, holding the images that are derived from the page's source. */
@@ -19,3 +21,11 @@ export const ALL_DIRECTORIES = [
   TEMPORARY_DIRECTORY,
   WATCH_TRANSFERS_DIRECTORY,
 ];
+
+export async function listSourcePaths(fileStore: FileStore): Promise<string[]> {
+  const names = await fileStore.list(SOURCES_DIRECTORY);
+  // A hidden file belongs to the system.
+  return names
+    .filter((name) => !name.startsWith('.'))
+    .map((name) => `${SOURCES_DIRECTORY}/${name}`);
+}

@@ -7,7 +7,7 @@ import { updateDocuments } from '@/lib/features/documents/updateDocuments';
 import { createEditDraft } from '@/lib/features/drafts/draft';
 import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
 import { CancellationError } from '@/lib/foundation/errors/cancellation';
-import { importFiles } from '@/lib/features/import/importFiles';
+import { importFiles } from '@/dev/samples/importFiles';
 import { listPages } from '@/lib/features/pages/pageRows';
 import { exportBytes, restoreBytes } from '@/test/support/backups';
 import { createImageFile, storeEdits } from '@/test/support/drafts';

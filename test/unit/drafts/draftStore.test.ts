@@ -1,10 +1,14 @@
+import fs from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
 import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
 import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { saveDraft } from '@/lib/features/drafts/saveDraft';
+import { moveToTrash } from '@/lib/features/trash/trashRows';
 import { isImportPaused, selectOpenDrafts, selectSession } from '@/lib/store/draftSelectors';
 import { draftActions } from '@/lib/store/draftSlice';
-import { closeDraft, commitDraft, editDraft, openEditDraft } from '@/lib/store/draftThunks';
-import { addFiles, cancelImport, openNewDraft, resumeImport } from '@/lib/store/importThunks';
+import { discardOpenDraft, commitDraft, editDraft, openEditDraft } from '@/lib/store/draftThunks';
+import { addFiles, cancelImport, openNewDraft, runImport } from '@/lib/store/importThunks';
 import { launchApp } from '@/lib/store/launchApp';
 import { createFakeServices } from '@/test/fakes/fakeServices';
 import { createImageFile, createPdfFile, pausePdfRendering } from '@/test/support/drafts';
@@ -47,7 +51,7 @@ async function deliverShares(...deliveries) {
   for (const files of deliveries) services.shareReceiver.emit(files);
   await waitUntil(() =>
     Object.values(store.getState().draft.sessions).every(
-      (session) => session.stagingCount === 0 && session.importStatus === 'idle',
+      (session) => session.batchCount === 0 && session.importStatus === 'idle',
     ),
   );
 }
@@ -60,7 +64,7 @@ describe('a running import', () => {
     await store.dispatch(cancelImport(draftId));
     await finishImport();
 
-    expect(getSession(draftId)).toMatchObject({ draft: { pages: [{}] }, refusals: [] });
+    expect(getSession(draftId)).toMatchObject({ draft: { pages: [{}], refusals: [] } });
     await expectNoStrayOrMissingFile({ ...services, ...runtime });
   });
 
@@ -68,7 +72,7 @@ describe('a running import', () => {
     const draftId = store.dispatch(openNewDraft());
     const finishImport = await startLongImport(draftId);
 
-    await store.dispatch(closeDraft(draftId));
+    await store.dispatch(discardOpenDraft(draftId));
     await finishImport();
 
     expect(listStoredFiles(services)).toEqual([]);
@@ -102,11 +106,35 @@ describe('a running import', () => {
     const finishImport = await startLongImport(draftId);
     jest.spyOn(services.fileStore, 'moveIn').mockRejectedValueOnce(STORAGE_FULL);
     await finishImport();
-    expect(getSession(draftId).importStatus).toBe('paused');
+    expect(getSession(draftId).importStatus).toBe('storageFull');
 
-    await store.dispatch(resumeImport(draftId));
+    await store.dispatch(runImport(draftId));
 
     expect(listPageCounts()).toEqual([5]);
+  });
+
+  it('does not report another database failure as full storage', async () => {
+    const draftId = store.dispatch(openNewDraft());
+    const finishImport = await startLongImport(draftId);
+    jest.spyOn(services.sqlDriver, 'run').mockRejectedValueOnce(new Error('disk I/O error'));
+
+    await finishImport();
+
+    expect(getSession(draftId).importStatus).toBe('failed');
+    expect(services.logger.write).toHaveBeenCalledWith(
+      expect.objectContaining({ operation: 'importPendingFiles' }),
+    );
+  });
+
+  it('keeps the order when files are added meanwhile', async () => {
+    const draftId = store.dispatch(openNewDraft());
+    const finishImport = await startLongImport(draftId);
+
+    await store.dispatch(addFiles(draftId, [createImageFile(services)], 'files'));
+    await finishImport();
+
+    const { pages } = getSession(draftId).draft;
+    expect(pages.map((page) => page.origin.pageIndex)).toEqual([0, 1, 2, 3, 4, 0]);
   });
 
   it('does not refuse a file because a database write failed', async () => {
@@ -115,7 +143,7 @@ describe('a running import', () => {
     jest.spyOn(services.sqlDriver, 'run').mockRejectedValueOnce(new Error('disk I/O error'));
     await finishImport();
 
-    await store.dispatch(resumeImport(draftId));
+    await store.dispatch(runImport(draftId));
 
     expect(listPageCounts()).toEqual([5]);
   });
@@ -123,7 +151,7 @@ describe('a running import', () => {
 
 describe.each([
   ['fileStore', 'moveIn'],
-  ['fileStore', 'move'],
+  ['imageProcessor', 'transformImage'],
   ['sqlDriver', 'run'],
 ])('a scan that meets full storage in %s.%s', (serviceName, methodName) => {
   async function scanOnFullStorage() {
@@ -144,7 +172,7 @@ describe.each([
   it('gets its pages in order on Retry', async () => {
     const draftId = await scanOnFullStorage();
 
-    await store.dispatch(resumeImport(draftId));
+    await store.dispatch(runImport(draftId));
 
     const [storedDraft] = await listDrafts(runtime.database);
     expect(storedDraft.pages.map((page) => page.sourceWidth)).toEqual([100, 200, 300]);
@@ -153,7 +181,7 @@ describe.each([
 
   it.each([
     ['Cancel', cancelImport],
-    ['Discard', closeDraft],
+    ['Discard', discardOpenDraft],
   ])('leaves no file after %s', async (_name, createThunk) => {
     const draftId = await scanOnFullStorage();
 
@@ -170,7 +198,7 @@ describe('shares', () => {
     await deliverShares(files, files);
 
     expect(Object.values(store.getState().draft.sessions)).toMatchObject([
-      { draft: { pages: [{}, {}] }, refusals: [] },
+      { draft: { pages: [{}, {}], refusals: [] } },
     ]);
   });
 
@@ -182,6 +210,31 @@ describe('shares', () => {
     await deliverShares(files);
 
     expect(listPageCounts()).toEqual([]);
+  });
+
+  it('imports the same file again right after its import was cancelled', async () => {
+    const file = createPdfFile(services, 5);
+    const bytes = fs.readFileSync(fileURLToPath(file.uri));
+    const rendering = pausePdfRendering(services, 2);
+    services.shareReceiver.emit([file]);
+    await rendering.paused;
+    await store.dispatch(cancelImport(store.getState().draft.sharedDraftId));
+
+    fs.writeFileSync(fileURLToPath(file.uri), bytes);
+    services.shareReceiver.emit([file]);
+    rendering.resume();
+
+    await waitUntil(() => listPageCounts()[0] === 5);
+    expect(listPageCounts()).toEqual([5]);
+  });
+
+  it('keeps a share apart from the draft that a sheet covers', async () => {
+    store.dispatch(draftActions.reviewFocused(await openPdfDraft(2)));
+    store.dispatch(draftActions.shareHoldStarted());
+
+    await deliverShares([createImageFile(services)]);
+
+    expect(listPageCounts()).toEqual([2, 1]);
   });
 
   it('adds a share to the new document that is on screen', async () => {
@@ -247,7 +300,7 @@ describe('drafts', () => {
     const discardedId = await store.dispatch(openEditDraft(document.id));
     await store.dispatch(editDraft(discardedId, { type: 'rotate', pageIds: [pages[0].id] }));
     jest.spyOn(services.sqlDriver, 'run').mockRejectedValueOnce(STORAGE_FULL);
-    await store.dispatch(closeDraft(discardedId));
+    await store.dispatch(discardOpenDraft(discardedId));
     const draftId = await store.dispatch(openEditDraft(document.id));
 
     await store.dispatch(addFiles(draftId, [createImageFile(services)], 'camera'));
@@ -264,6 +317,20 @@ describe('drafts', () => {
 
     await waitUntil(() => listStoredFiles(services).length === 0);
     expect(getSession(draftId)).toBeUndefined();
+  });
+
+  it('keeps the added pages of a document in Recently Deleted', async () => {
+    const { document } = await seedDocument(runtime, { pages: [{}] });
+    const draftId = await store.dispatch(openEditDraft(document.id));
+    await store.dispatch(addFiles(draftId, [createImageFile(services)], 'camera'));
+
+    await runtime.database.runTransaction((transaction) =>
+      moveToTrash(transaction, [document.id], 0),
+    );
+    runtime.events.emit('documentsChanged', { documentIds: [document.id] });
+    ({ store } = await launchApp(services));
+
+    expect(listPageCounts()).toEqual([2]);
   });
 
   it('does not offer a draft whose pages were all deleted', async () => {

@@ -1,11 +1,12 @@
 import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
 import { createEditDraft } from '@/lib/features/drafts/draft';
-import { discardDraft } from '@/lib/features/drafts/draftCleanup';
+import { discardDraft } from '@/lib/features/drafts/discardDraft';
 import { listDrafts } from '@/lib/features/drafts/draftRows';
+import { listRecoveredFiles } from '@/lib/features/drafts/recoveredFiles';
 import { saveDraft, saveSeparateDocuments } from '@/lib/features/drafts/saveDraft';
 import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
-import { importFiles } from '@/lib/features/import/importFiles';
+import { importFiles } from '@/dev/samples/importFiles';
 import { ensureVariant } from '@/lib/features/pages/pageFiles';
 import { sweepStorage } from '@/lib/features/storage/sweepStorage';
 import {
@@ -143,7 +144,8 @@ describe.each(FAULT_KINDS)('with %s at each write', (kind) => {
           draft,
         }),
       async assert(dependencies, oldDraft) {
-        await sweepAndExpectConsistency(dependencies);
+        await sweepStorage(dependencies);
+        expect(await listRecoveredFiles(dependencies, () => [])).toEqual([]);
         const [storedDraft] = await listDrafts(dependencies.database);
 
         const { draft } = await importFiles(dependencies, [], { draft: storedDraft });

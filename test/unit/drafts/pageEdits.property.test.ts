@@ -5,7 +5,7 @@ import { getDocument } from '@/lib/features/documents/documentRows';
 import { createEditDraft } from '@/lib/features/drafts/draft';
 import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
-import { importFiles } from '@/lib/features/import/importFiles';
+import { importFiles } from '@/dev/samples/importFiles';
 import { scaleBounds } from '@/lib/features/pages/pageBounds';
 import { getEditKey, getRotatedSize, rotatePageBy } from '@/lib/features/pages/pageGeometry';
 import { listPages } from '@/lib/features/pages/pageRows';

@@ -1,13 +1,14 @@
 import { createCategory, deleteCategory } from '@/lib/features/categories/editCategories';
 import { getDocument } from '@/lib/features/documents/documentRows';
-import { discardDraft } from '@/lib/features/drafts/draftCleanup';
+import { discardDraft } from '@/lib/features/drafts/discardDraft';
 import { applyEdit } from '@/lib/features/drafts/draftEdits';
 import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { getFileTitle } from '@/lib/features/drafts/draftTitles';
 import { saveDraft, saveSeparateDocuments } from '@/lib/features/drafts/saveDraft';
-import { importFiles } from '@/lib/features/import/importFiles';
+import { importFiles } from '@/dev/samples/importFiles';
 import { listPages } from '@/lib/features/pages/pageRows';
 import { createImageFile, createPdfFile, seedPdfDraft, storeEdits } from '@/test/support/drafts';
+import { isTextInDatabase, runErasure } from '@/test/support/erasure';
 import { expectNoStrayOrMissingFile, listStoredFiles } from '@/test/support/storeConsistency';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
@@ -203,8 +204,9 @@ describe('stored drafts', () => {
     const draft = await seedPdfDraft(dependencies, [{ embeddedText: 'Zanzibar' }]);
 
     await discardDraft(dependencies, draft);
+    await runErasure(dependencies);
 
     expect(listStoredFiles(dependencies)).toEqual([]);
-    expect(Buffer.from(dependencies.sqlDriver.exportBytes()).includes('Zanzibar')).toBe(false);
+    expect(isTextInDatabase(dependencies, 'Zanzibar')).toBe(false);
   });
 });

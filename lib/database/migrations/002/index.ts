@@ -2,6 +2,7 @@ import type { Transaction } from '@/lib/database/database';
 
 import { addCategoryColors } from './categoryColors';
 import { addDeletionRecords } from './deletionRecords';
+import { addDraftState } from './draftState';
 import { addPageText } from './pageText';
 import { addSearchWords } from './searchWords';
 import { addTrash } from './trash';
@@ -13,6 +14,7 @@ export async function migrateToVersion2(transaction: Transaction): Promise<void>
   await addPageText(transaction);
   await addWatchSyncState(transaction);
   await addSearchWords(transaction);
+  await addDraftState(transaction);
   // Last, because rebuilding a table drops its triggers.
   await addDeletionRecords(transaction);
 }

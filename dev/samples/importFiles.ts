@@ -1,0 +1,27 @@
+import { createDraft, type Draft, type Refusal } from '@/lib/features/drafts/draft';
+import type { DraftHolder } from '@/lib/features/drafts/draftHolder';
+import { writeDraft } from '@/lib/features/drafts/draftRows';
+import { addIncomingFiles, type ImportSource } from '@/lib/features/import/addIncomingFiles';
+import {
+  importPendingFiles,
+  type ImportDependencies,
+} from '@/lib/features/import/importPendingFiles';
+import type { IncomingFile } from '@/lib/services/fileStore';
+
+/** Imports into a draft that no store holds, for samples, benchmarks and tests. */
+export async function importFiles(
+  dependencies: ImportDependencies,
+  incomingFiles: readonly IncomingFile[],
+  options: { source?: ImportSource; draft?: Draft } = {},
+): Promise<{ draft: Draft; refusals: Refusal[] }> {
+  let draft = options.draft ?? createDraft(dependencies);
+  const holder: DraftHolder = {
+    getDraft: () => draft,
+    updateDraft: (update) => void (draft = update(draft)),
+    storeDraft: () =>
+      dependencies.database.runTransaction((transaction) => writeDraft(transaction, draft)),
+  };
+  await addIncomingFiles(dependencies, holder, incomingFiles, options.source ?? 'files');
+  await importPendingFiles(dependencies, holder);
+  return { draft, refusals: draft.refusals };
+}

@@ -1,0 +1,82 @@
+import { useEffect, useState } from 'react';
+
+import type { PageImage } from '@/lib/features/pages/page';
+import { ensureVariant, getVariantPath, type PageVariant } from '@/lib/features/pages/pageFiles';
+import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
+import { logError } from '@/lib/services/logger';
+
+import { useRuntime } from './useRuntime';
+
+export const ROOM_CHECK_INTERVAL_MS = 2000;
+const MIN_ROOM_BYTE_COUNT = 1e6;
+
+/** `source` stands in for the variant of an unedited page on a full phone. */
+type Status = 'stored' | 'rendering' | 'rendered' | 'source' | 'storageFull' | 'failed';
+
+interface PageFile {
+  status: Status;
+  /** The file to show, or null while there is none. */
+  path: string | null;
+  /** Call it when the file at `path` does not load. */
+  recoverFile: () => void;
+}
+
+function getFailureStatus(error: unknown, page: PageImage): Status {
+  if (!isStorageFullError(error)) return 'failed';
+  return page.rotation === 0 && page.crop === null ? 'source' : 'storageFull';
+}
+
+/** Renders a variant that has no file, and tries again when the cause of a failure can have gone. */
+export function usePageFile(page: PageImage, variant: PageVariant): PageFile {
+  const runtime = useRuntime();
+  const path = getVariantPath(page, variant);
+  const [recovery, setRecovery] = useState<{ path: string; status: Status } | null>(null);
+  // A recycled list row keeps its state, so the state names the path that it is about.
+  const status = recovery?.path === path ? recovery.status : 'stored';
+
+  // No event tells that there is room again. A new `recovery` schedules the next check.
+  useEffect(() => {
+    if (status !== 'storageFull') return;
+    const { clock, fileStore, logger } = runtime;
+    return clock.schedule(() => {
+      fileStore.getAvailableByteCount().then(
+        (byteCount) => setRecovery(byteCount < MIN_ROOM_BYTE_COUNT ? { path, status } : null),
+        (error) => logError(logger, 'getAvailableByteCount', error),
+      );
+    }, ROOM_CHECK_INTERVAL_MS);
+  }, [runtime, recovery, path, status]);
+
+  // A restore can repair the source, and memory can be free on the next visit.
+  useEffect(() => {
+    if (status !== 'failed') return;
+    const resetRecovery = (): void => setRecovery(null);
+    const unsubscribe = runtime.appLifecycle.subscribe((state) => {
+      if (state === 'active') resetRecovery();
+    });
+    runtime.events.on('documentsChanged', resetRecovery);
+    return () => {
+      unsubscribe();
+      runtime.events.off('documentsChanged', resetRecovery);
+    };
+  }, [runtime, status]);
+
+  function recoverFile(): void {
+    if (status === 'source') return setRecovery({ path, status: 'storageFull' });
+    if (status !== 'stored') return setRecovery({ path, status: 'failed' });
+    setRecovery({ path, status: 'rendering' });
+    ensureVariant(runtime, page, variant).then(
+      () => setRecovery({ path, status: 'rendered' }),
+      (error: unknown) => {
+        logError(runtime.logger, 'ensureVariant', error);
+        setRecovery({ path, status: getFailureStatus(error, page) });
+      },
+    );
+  }
+
+  const shownPaths: Partial<Record<Status, string>> = {
+    stored: path,
+    rendered: path,
+    source: page.sourcePath,
+  };
+  return { status, path: shownPaths[status] ?? null, recoverFile };
+}

@@ -1,0 +1,148 @@
+import type { SqlReader } from '@/lib/database/database';
+import { listSourcePaths } from '@/lib/features/storage/directories';
+import { SWEEP_BATCH_SIZE } from '@/lib/features/storage/sweepStorage';
+import { selectUnreferencedPaths } from '@/lib/features/storage/unreferencedPaths';
+import type { Dependencies } from '@/lib/foundation/dependencies';
+import { captureStrings } from '@/lib/i18n/capture';
+import type { FileStore } from '@/lib/services/fileStore';
+
+import { createDraft, type Draft, type DraftFile } from './draft';
+import { getPdfPath, parseSourcePath } from './sourcePaths';
+
+/** Page Review mounts every tile, so a larger recovery takes several drafts. */
+export const RECOVERED_DRAFT_PAGE_COUNT = 200;
+
+/** A source file that has no row and was not recorded for deletion. */
+export interface RecoveredFile {
+  path: string;
+  sourceType: DraftFile['sourceType'];
+  /** For a PDF, the number of its rendered pages that were found, and at least 1. */
+  estimatedPageCount: number;
+}
+
+type RecoveryDependencies = Dependencies<'database' | 'fileStore' | 'storageMutex'>;
+
+function getSourceType(path: string): DraftFile['sourceType'] {
+  if (path.endsWith('.pdf')) return 'pdf';
+  return parseSourcePath(path)?.isScan ? 'scan' : 'image';
+}
+
+async function selectUnrecordedPaths(reader: SqlReader, paths: string[]): Promise<string[]> {
+  const rows = await reader.query<{ path: string }>(
+    `SELECT value AS path FROM json_each(?)
+     WHERE NOT EXISTS (SELECT 1 FROM file_deletions WHERE file_deletions.path = value)`,
+    [JSON.stringify(paths)],
+  );
+  return rows.map((row) => row.path);
+}
+
+async function selectOrphanedPaths(
+  { database, fileStore, storageMutex }: RecoveryDependencies,
+  paths: readonly string[],
+): Promise<string[]> {
+  return storageMutex.runExclusive(async () => {
+    const unreferencedPaths = await selectUnreferencedPaths(database, paths);
+    const orphanedPaths = await selectUnrecordedPaths(database, unreferencedPaths);
+    // A file can be deleted, and its record with it, after the directory was listed.
+    const existence = await Promise.all(orphanedPaths.map((path) => fileStore.exists(path)));
+    return orphanedPaths.filter((_, index) => existence[index]);
+  });
+}
+
+/**
+ * Lists the source files that nothing uses, in no order. A PDF stands for its rendered pages.
+ * `getOpenDrafts` returns the drafts in memory, whose files can be without rows on a full phone.
+ */
+export async function listRecoveredFiles(
+  dependencies: RecoveryDependencies,
+  getOpenDrafts: () => readonly Draft[],
+): Promise<RecoveredFile[]> {
+  const sourcePaths = await listSourcePaths(dependencies.fileStore);
+  const renderedCounts = new Map(sourcePaths.map((path) => [path, 0]));
+  for (const path of sourcePaths) {
+    const pdfPath = getPdfPath(path) ?? '';
+    const renderedCount = renderedCounts.get(pdfPath);
+    if (renderedCount === undefined) continue;
+    renderedCounts.set(pdfPath, renderedCount + 1);
+    renderedCounts.delete(path);
+  }
+
+  const paths = [...renderedCounts.keys()];
+  const orphanedPaths: string[] = [];
+  for (let offset = 0; offset < paths.length; offset += SWEEP_BATCH_SIZE) {
+    const batchPaths = paths.slice(offset, offset + SWEEP_BATCH_SIZE);
+    orphanedPaths.push(...(await selectOrphanedPaths(dependencies, batchPaths)));
+  }
+
+  const openPaths = new Set(getOpenDrafts().flatMap(({ files }) => files.map(({ path }) => path)));
+  return orphanedPaths
+    .filter((path) => !openPaths.has(path))
+    .map((path) => ({
+      path,
+      sourceType: getSourceType(path),
+      estimatedPageCount: Math.max(1, renderedCounts.get(path) ?? 0),
+    }));
+}
+
+/** Groups `files` by the document that they were added to, each group and its files oldest first. */
+async function groupByDocument(
+  fileStore: FileStore,
+  files: readonly RecoveredFile[],
+): Promise<RecoveredFile[][]> {
+  const entries = await Promise.all(
+    files.map(async (file) => {
+      const name = parseSourcePath(file.path);
+      const time = name?.addedAt ?? (await fileStore.getModificationTime(file.path));
+      return { file, time, key: name?.documentKey ?? file.path };
+    }),
+  );
+  entries.sort(
+    (first, second) => first.time - second.time || (first.file.path < second.file.path ? -1 : 1),
+  );
+  const groups = new Map<string, RecoveredFile[]>();
+  for (const { file, key } of entries) {
+    const group = groups.get(key) ?? [];
+    group.push(file);
+    groups.set(key, group);
+  }
+  return [...groups.values()];
+}
+
+/** Takes the oldest of `files`, in whole documents, until it has `RECOVERED_DRAFT_PAGE_COUNT` pages. */
+export async function createRecoveredDraft(
+  dependencies: Dependencies<'clock' | 'fileStore' | 'idGenerator'>,
+  files: readonly RecoveredFile[],
+): Promise<Draft> {
+  const takenFiles: RecoveredFile[] = [];
+  let pageCount = 0;
+  for (const group of await groupByDocument(dependencies.fileStore, files)) {
+    if (pageCount >= RECOVERED_DRAFT_PAGE_COUNT) break;
+    takenFiles.push(...group);
+    for (const file of group) pageCount += file.estimatedPageCount;
+  }
+  return {
+    ...createDraft(dependencies),
+    isRecovered: true,
+    files: takenFiles.map(({ path, sourceType }, index) => ({
+      id: dependencies.idGenerator.createId(),
+      name: captureStrings.formatRecoveredName(index + 1),
+      path,
+      incomingUri: null,
+      sourceType,
+      pageCount: null,
+      importedPageCount: 0,
+    })),
+  };
+}
+
+/** Lists the files of a recovered draft that a restore has since given back to a document. */
+export async function listRestoredFiles(reader: SqlReader, draft: Draft): Promise<DraftFile[]> {
+  const rows = await reader.query<{ path: string }>(
+    `SELECT value AS path FROM json_each(?)
+     WHERE EXISTS (SELECT 1 FROM pages WHERE source_path = value)
+       OR EXISTS (SELECT 1 FROM documents WHERE original_path = value)`,
+    [JSON.stringify(draft.files.map((file) => file.path))],
+  );
+  const restoredPaths = new Set(rows.map((row) => row.path));
+  return draft.files.filter((file) => restoredPaths.has(file.path));
+}

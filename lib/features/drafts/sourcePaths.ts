@@ -1,0 +1,50 @@
+import { SOURCES_DIRECTORY } from '@/lib/features/storage/directories';
+
+/**
+ * What the name of a source file records, so that its pages can be put in order without a database:
+ * `<time>_<index>_<scan|file>_<document key>_<file key>[_<page index>].<extension>`.
+ */
+export interface SourceName {
+  addedAt: number;
+  isScan: boolean;
+  /** Equal for the files that were added to one draft or document. */
+  documentKey: string;
+}
+
+const KEY_LENGTH = 8;
+const SOURCE_NAME_PATTERN = /\/(\d+)_\d+_(scan|file)_([\w-]{8})_/;
+const RENDERED_PAGE_SUFFIX_PATTERN = /_\d{3}\.jpg$/;
+
+export function createSourcePath(file: {
+  id: string;
+  index: number;
+  addedAt: number;
+  isScan: boolean;
+  documentId: string;
+  extension: string;
+}): string {
+  const name = [
+    file.addedAt,
+    String(file.index).padStart(4, '0'),
+    file.isScan ? 'scan' : 'file',
+    file.documentId.slice(0, KEY_LENGTH),
+    file.id.slice(0, KEY_LENGTH),
+  ].join('_');
+  return `${SOURCES_DIRECTORY}/${name}.${file.extension}`;
+}
+
+/** Returns null for a file of format version 1, whose name is only a UUID. */
+export function parseSourcePath(path: string): SourceName | null {
+  const [, time, kind, documentKey] = SOURCE_NAME_PATTERN.exec(path) ?? [];
+  return documentKey ? { addedAt: Number(time), isScan: kind === 'scan', documentKey } : null;
+}
+
+export function getRenderedPagePath(pdfPath: string, pageIndex: number): string {
+  return pdfPath.replace(/\.pdf$/, `_${String(pageIndex).padStart(3, '0')}.jpg`);
+}
+
+/** The inverse of `getRenderedPagePath`. Returns null if `path` is not a rendered page. */
+export function getPdfPath(path: string): string | null {
+  const pdfPath = path.replace(RENDERED_PAGE_SUFFIX_PATTERN, '.pdf');
+  return pdfPath === path ? null : pdfPath;
+}

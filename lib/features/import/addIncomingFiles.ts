@@ -1,0 +1,90 @@
+import { deleteIncomingFiles } from '@/lib/features/drafts/discardDraft';
+import type { Draft, DraftFile, Refusal } from '@/lib/features/drafts/draft';
+import type { CleanupDependencies } from '@/lib/features/drafts/draftCleanup';
+import type { DraftHolder } from '@/lib/features/drafts/draftHolder';
+import { createSourcePath } from '@/lib/features/drafts/sourcePaths';
+import type { Dependencies } from '@/lib/foundation/dependencies';
+import type { FileStore, IncomingFile } from '@/lib/services/fileStore';
+import { logError } from '@/lib/services/logger';
+
+import { detectFileFormat, type FileFormat } from './fileFormat';
+import { FileRefusedError } from './refusal';
+
+export type ImportSource = 'camera' | 'files';
+
+export type IncomingDependencies = CleanupDependencies & Dependencies<'clock' | 'idGenerator'>;
+
+type AcceptedFile = IncomingFile & { format: FileFormat };
+
+/** Returns false if the temporary copy at `uri` was already taken, or the system removed it. */
+export function hasIncomingFile(fileStore: FileStore, uri: string): Promise<boolean> {
+  return fileStore.openIncoming(uri).then(
+    (reader) => reader.close().then(() => true),
+    // The rejection is the answer.
+    () => false,
+  );
+}
+
+function appendFiles(
+  { clock, idGenerator }: IncomingDependencies,
+  draft: Draft,
+  acceptedFiles: readonly AcceptedFile[],
+  source: ImportSource,
+): DraftFile[] {
+  const batch = {
+    addedAt: clock.getTime(),
+    isScan: source === 'camera',
+    documentId: draft.documentId ?? draft.id,
+  };
+  const files = [...draft.files];
+  for (const { uri, name, format } of acceptedFiles) {
+    if (files.some((file) => file.incomingUri === uri)) continue;
+    const id = idGenerator.createId();
+    const fileType = format === 'pdf' ? 'pdf' : 'image';
+    files.push({
+      id,
+      name,
+      path: createSourcePath({ ...batch, id, index: files.length, extension: format }),
+      incomingUri: uri,
+      sourceType: batch.isScan ? 'scan' : fileType,
+      pageCount: null,
+      importedPageCount: 0,
+    });
+  }
+  return files;
+}
+
+/**
+ * Adds `incomingFiles` to the draft as pending files or refusals, and stores it. No file is moved
+ * before that, so after a kill the draft knows each file that it should have.
+ */
+export async function addIncomingFiles(
+  dependencies: IncomingDependencies,
+  holder: DraftHolder,
+  incomingFiles: readonly IncomingFile[],
+  source: ImportSource,
+): Promise<void> {
+  const acceptedFiles: AcceptedFile[] = [];
+  const refusals: Refusal[] = [];
+  const refusedUris: string[] = [];
+  for (const file of incomingFiles) {
+    try {
+      const format = await detectFileFormat(dependencies.fileStore, file.uri);
+      acceptedFiles.push({ ...file, format });
+    } catch (error) {
+      const isRefused = error instanceof FileRefusedError;
+      if (!isRefused) logError(dependencies.logger, 'detectFileFormat', error);
+      refusals.push({ fileName: file.name, cause: isRefused ? error.refusalCause : 'unavailable' });
+      refusedUris.push(file.uri);
+    }
+  }
+
+  const unusedUris = holder.getDraft() ? refusedUris : incomingFiles.map((file) => file.uri);
+  holder.updateDraft((draft) => ({
+    ...draft,
+    files: appendFiles(dependencies, draft, acceptedFiles, source),
+    refusals: [...draft.refusals, ...refusals],
+  }));
+  await holder.storeDraft();
+  await deleteIncomingFiles(dependencies, unusedUris);
+}

@@ -1,0 +1,197 @@
+import fs from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+import { importFiles } from '@/dev/samples/importFiles';
+import {
+  listRecoveredFiles,
+  RECOVERED_DRAFT_PAGE_COUNT,
+} from '@/lib/features/drafts/recoveredFiles';
+import { saveDraft } from '@/lib/features/drafts/saveDraft';
+import { planSeparateDocuments } from '@/lib/features/drafts/separateDocuments';
+import { recordFileDeletions } from '@/lib/features/storage/fileDeletions';
+import { sweepStorage } from '@/lib/features/storage/sweepStorage';
+import { selectSession } from '@/lib/store/draftSelectors';
+import { discardOpenDraft } from '@/lib/store/draftThunks';
+import { runImport } from '@/lib/store/importThunks';
+import { launchApp } from '@/lib/store/launchApp';
+import { openRecoveredDraft, recoveryApi } from '@/lib/store/recoveryApi';
+import { encodeFakeImage } from '@/test/fakes/fakeFiles';
+import { createFakeServices } from '@/test/fakes/fakeServices';
+import { exportBytes, restoreBytes } from '@/test/support/backups';
+import { createImageFile, createPdfFile } from '@/test/support/drafts';
+import { expectNoStrayOrMissingFile, listStoredFiles } from '@/test/support/storeConsistency';
+import { createTestDependencies } from '@/test/support/testDependencies';
+import { waitUntil } from '@/test/support/waitUntil';
+
+let oldPhone;
+let runtime;
+let store;
+
+beforeEach(async () => {
+  oldPhone = await createTestDependencies();
+});
+
+async function saveFiles(files, source) {
+  oldPhone.clock.advance(60_000);
+  const { draft } = await importFiles(oldPhone, files, { source });
+  await saveDraft(oldPhone, draft);
+}
+
+const saveScan = (widths) =>
+  saveFiles(
+    widths.map((width) => createImageFile(oldPhone, { width })),
+    'camera',
+  );
+
+async function launchWithEmptyDatabase() {
+  const { sqlDriver } = await createFakeServices();
+  ({ runtime, store } = await launchApp({ ...oldPhone, sqlDriver }));
+  await sweepStorage(runtime);
+}
+
+const getDraft = (draftId) => selectSession(store.getState(), draftId).draft;
+const listWidths = ({ pages }) => pages.map((page) => page.sourceWidth);
+const listOffer = () => listRecoveredFiles(runtime, () => []);
+
+async function importRecoveredDraft() {
+  const draftId = await store.dispatch(openRecoveredDraft());
+  await store.dispatch(runImport(draftId));
+  return getDraft(draftId);
+}
+
+it('offers nothing while the library has every file', async () => {
+  await saveScan([100]);
+  await saveFiles([createPdfFile(oldPhone, 2)], 'files');
+
+  expect(await listRecoveredFiles(oldPhone, () => [])).toEqual([]);
+});
+
+it('does not offer a file that was recorded for deletion', async () => {
+  await oldPhone.fileStore.writeBytes('sources/a.jpg', encodeFakeImage());
+
+  await oldPhone.database.runTransaction((transaction) =>
+    recordFileDeletions(transaction, ['sources/a.jpg']),
+  );
+
+  expect(await listRecoveredFiles(oldPhone, () => [])).toEqual([]);
+});
+
+describe('after the database is lost', () => {
+  it('recovers 50 scanned pages in their order', async () => {
+    const widths = Array.from({ length: 50 }, (_, index) => 100 + index);
+    await saveScan(widths.slice(0, 30));
+    await saveScan(widths.slice(30));
+    await launchWithEmptyDatabase();
+
+    const draft = await importRecoveredDraft();
+
+    expect(listWidths(draft)).toEqual(widths);
+  });
+
+  it('can save the scans as the documents that they were', async () => {
+    await saveScan([100, 101]);
+    await saveScan([200]);
+    await launchWithEmptyDatabase();
+
+    const plans = planSeparateDocuments(await importRecoveredDraft(), false);
+
+    expect(plans.map(listWidths)).toEqual([[100, 101], [200]]);
+  });
+
+  it('recovers each page of a PDF once', async () => {
+    await saveFiles([createPdfFile(oldPhone, 3)], 'files');
+    await launchWithEmptyDatabase();
+
+    const draft = await importRecoveredDraft();
+
+    expect(draft.pages.map((page) => page.origin.pageIndex)).toEqual([0, 1, 2]);
+    await expectNoStrayOrMissingFile({ ...oldPhone, ...runtime });
+  });
+
+  it('recovers the rendered pages of PDFs that were not kept', async () => {
+    await saveFiles([createPdfFile(oldPhone, 2), createPdfFile(oldPhone, 1)], 'files');
+    const savedPages = await oldPhone.database.query(
+      'SELECT source_path AS sourcePath FROM pages ORDER BY order_index',
+    );
+    await launchWithEmptyDatabase();
+
+    const draft = await importRecoveredDraft();
+
+    expect(draft.pages).toMatchObject(savedPages);
+  });
+
+  it('orders the files of format version 1 by their modification time', async () => {
+    for (const [name, width] of Object.entries({ a: 300, b: 100, c: 200 })) {
+      await oldPhone.fileStore.writeBytes(`sources/${name}.jpg`, encodeFakeImage({ width }));
+      fs.utimesSync(fileURLToPath(oldPhone.fileStore.getUri(`sources/${name}.jpg`)), width, width);
+    }
+    await launchWithEmptyDatabase();
+
+    const draft = await importRecoveredDraft();
+
+    expect(listWidths(draft)).toEqual([100, 200, 300]);
+  });
+
+  it('keeps on offer the files that do not fit one draft', async () => {
+    for (let index = 0; index < 1100; index++) {
+      await oldPhone.fileStore.writeBytes(`sources/${index}.jpg`, encodeFakeImage());
+    }
+    await launchWithEmptyDatabase();
+
+    await store.dispatch(openRecoveredDraft());
+
+    expect(await listOffer()).toHaveLength(1100 - RECOVERED_DRAFT_PAGE_COUNT);
+  });
+
+  it('leaves no file when the recovered draft is discarded', async () => {
+    await saveFiles([createPdfFile(oldPhone, 3)], 'files');
+    await launchWithEmptyDatabase();
+    const draftId = await store.dispatch(openRecoveredDraft());
+
+    await store.dispatch(discardOpenDraft(draftId));
+
+    expect(listStoredFiles(oldPhone)).toEqual([]);
+  });
+});
+
+describe('a restore after the database is lost', () => {
+  let restoreBackup;
+
+  beforeEach(async () => {
+    await saveScan([100]);
+    await saveFiles([createPdfFile(oldPhone, 2)], 'files');
+    const backupBytes = await exportBytes(oldPhone);
+    await saveScan([200]);
+    await launchWithEmptyDatabase();
+    restoreBackup = () => restoreBytes({ ...oldPhone, ...runtime }, backupBytes);
+  });
+
+  it('leaves on offer only the files that the backup lacks', async () => {
+    const { initiate, select } = recoveryApi.endpoints.listRecoveredFiles;
+    await store.dispatch(initiate());
+
+    await restoreBackup();
+
+    await waitUntil(() => select()(store.getState()).data.length < 3);
+    expect(select()(store.getState()).data).toMatchObject([{ sourceType: 'scan' }]);
+  });
+
+  it('takes the restored files out of an open recovered draft', async () => {
+    const { id } = await importRecoveredDraft();
+
+    await restoreBackup();
+
+    await waitUntil(() => getDraft(id).pages.length < 4);
+    expect(listWidths(getDraft(id))).toEqual([200]);
+  });
+
+  it('keeps the restored files when the recovered draft is discarded at once', async () => {
+    const { id } = await importRecoveredDraft();
+    await restoreBackup();
+
+    await store.dispatch(discardOpenDraft(id));
+
+    await sweepStorage(runtime);
+    await expectNoStrayOrMissingFile({ ...oldPhone, ...runtime });
+  });
+});
