@@ -39,7 +39,15 @@ export function AppRoot({ services, safeAreaInsets, children }: AppRootProps): R
   if (launch.status === 'failed') {
     return (
       <ThemeProvider appearance="system">
-        <LaunchFailureScreen error={launch.error} onRetry={launch.retry} />
+        <GestureHandlerRootView>
+          <KeyboardProvider>
+            <LaunchFailureScreen
+              error={launch.error}
+              services={services}
+              onRelaunch={launch.relaunch}
+            />
+          </KeyboardProvider>
+        </GestureHandlerRootView>
       </ThemeProvider>
     );
   }

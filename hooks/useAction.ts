@@ -1,8 +1,14 @@
+import { router } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 
+import type { Toast } from '@/context/ToastContext';
+import { isDatabaseDamagedError } from '@/lib/database/damage';
 import { recordDiagnostics } from '@/lib/features/diagnostics/diagnostics';
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import { commonStrings } from '@/lib/i18n/common';
+import { recoveryStrings } from '@/lib/i18n/recovery';
+import { routes } from '@/lib/navigation/routes';
+import { logError } from '@/lib/services/logger';
 
 import { useRuntime } from './useRuntime';
 import { useShowToast } from './useShowToast';
@@ -11,6 +17,17 @@ interface ActionRunner {
   /** Runs `action` and shows its failure in a toast. A call is ignored while another is pending. */
   runAction: (action: () => Promise<unknown>) => Promise<void>;
   isPending: boolean;
+}
+
+function describeFailure(error: unknown): Toast {
+  if (isDatabaseDamagedError(error)) {
+    const action = { label: recoveryStrings.open, onPress: () => router.navigate(routes.recovery) };
+    return { message: recoveryStrings.damagedTitle, tone: 'error', action };
+  }
+  const message = isStorageFullError(error)
+    ? commonStrings.storageFull.title
+    : commonStrings.actionFailed;
+  return { message, tone: 'error' };
 }
 
 export function useAction(): ActionRunner {
@@ -28,14 +45,11 @@ export function useAction(): ActionRunner {
       try {
         await action();
       } catch (error) {
-        const isStorageFull = isStorageFullError(error);
-        showToast({
-          message: isStorageFull ? commonStrings.storageFull.title : commonStrings.actionFailed,
-          tone: 'error',
-        });
+        logError(runtime.logger, 'runAction', error);
+        showToast(describeFailure(error));
         void recordDiagnostics(runtime, {
           name: 'actionFailed',
-          cause: isStorageFull ? 'storageFull' : 'other',
+          cause: isStorageFullError(error) ? 'storageFull' : 'other',
         });
       } finally {
         isPendingRef.current = false;

@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
 
+import { logError } from '@/lib/services/logger';
 import type { Services } from '@/lib/services/services';
 import { launchApp, type LaunchedApp } from '@/lib/store/launchApp';
+import { recoveryActions, type RecoveryOutcome } from '@/lib/store/recoverySlice';
 
 type Launch =
   | { status: 'pending' }
-  | { status: 'failed'; error: unknown; retry: () => void }
+  | { status: 'failed'; error: unknown; relaunch: (recoveryOutcome?: RecoveryOutcome) => void }
   | { status: 'ready'; app: LaunchedApp };
 
 // Android recreates the activity, and with it the React tree, in the same JavaScript runtime. A
@@ -13,23 +15,33 @@ type Launch =
 const launchesByServices = new WeakMap<Services, Promise<LaunchedApp>>();
 
 function ensureLaunched(services: Services): Promise<LaunchedApp> {
-  const launch = launchesByServices.get(services) ?? launchApp(services);
+  const launch =
+    launchesByServices.get(services) ??
+    launchApp(services).catch((error) => {
+      launchesByServices.delete(services);
+      logError(services.logger, 'launchApp', error);
+      throw error;
+    });
   launchesByServices.set(services, launch);
-  launch.catch(() => launchesByServices.delete(services));
   return launch;
 }
 
 export function useLaunch(services: Services): Launch {
   const [launch, setLaunch] = useState<Launch>({ status: 'pending' });
-  const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
-    ensureLaunched(services).then(
-      (app) => setLaunch({ status: 'ready', app }),
-      (error: unknown) =>
-        setLaunch({ status: 'failed', error, retry: () => setAttemptCount(attemptCount + 1) }),
-    );
-  }, [services, attemptCount]);
+    function startLaunch(recoveryOutcome?: RecoveryOutcome): void {
+      setLaunch({ status: 'pending' });
+      ensureLaunched(services).then(
+        (app) => {
+          if (recoveryOutcome) app.store.dispatch(recoveryActions.outcomeChanged(recoveryOutcome));
+          setLaunch({ status: 'ready', app });
+        },
+        (error: unknown) => setLaunch({ status: 'failed', error, relaunch: startLaunch }),
+      );
+    }
+    startLaunch();
+  }, [services]);
 
   return launch;
 }

@@ -2,23 +2,16 @@ import { useState, type ReactNode } from 'react';
 
 import { ConfirmationSheet } from '@/components/ConfirmationSheet';
 import { ActionRow } from '@/components/Row';
-import { useAction } from '@/hooks/useAction';
-import { useRuntime } from '@/hooks/useRuntime';
-import { useShowToast } from '@/hooks/useShowToast';
 import { settingsStrings } from '@/lib/i18n/settings';
 
-export function DeleteAllDataRow(): ReactNode {
-  const runtime = useRuntime();
-  const showToast = useShowToast();
-  const { runAction, isPending } = useAction();
-  const [isConfirming, setIsConfirming] = useState(false);
+interface DeleteAllDataRowProps {
+  isPending: boolean;
+  /** Reports its own failure. The sheet closes when it resolves. */
+  onConfirm: () => Promise<void>;
+}
 
-  async function deleteAllData(): Promise<void> {
-    await runtime.deleteAllData();
-    runtime.haptics.play('warning');
-    setIsConfirming(false);
-    showToast({ message: settingsStrings.deleteAllDone });
-  }
+export function DeleteAllDataRow({ isPending, onConfirm }: DeleteAllDataRowProps): ReactNode {
+  const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <>
@@ -35,7 +28,7 @@ export function DeleteAllDataRow(): ReactNode {
           message={settingsStrings.deleteAllMessage}
           confirmLabel={settingsStrings.deleteAllData}
           isPending={isPending}
-          onConfirm={() => runAction(deleteAllData)}
+          onConfirm={() => onConfirm().then(() => setIsConfirming(false))}
           onCancel={() => setIsConfirming(false)}
         />
       )}

@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { AppLockRow } from '@/components/lock/AppLockRow';
 import { QualityControl } from '@/components/QualityControl';
+import { DamageAlert } from '@/components/recovery/DamageAlert';
 import { ActionRow, Row, ToggleRow } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
@@ -15,6 +16,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSettings } from '@/hooks/useSettings';
+import { useShowToast } from '@/hooks/useShowToast';
 import { updateSettings, type Settings } from '@/lib/features/settings/settings';
 import { backupStrings } from '@/lib/i18n/backup';
 import { commonStrings } from '@/lib/i18n/common';
@@ -30,12 +32,21 @@ export function SettingsScreen(): ReactNode {
   const runtime = useRuntime();
   const settings = useSettings();
   const { runAction } = useAction();
+  const deletion = useAction();
+  const showToast = useShowToast();
   const changeSettings = (changes: Partial<Settings>): Promise<void> =>
     runAction(() => updateSettings(runtime, changes));
+
+  async function deleteAllData(): Promise<void> {
+    await runtime.deleteAllData();
+    runtime.haptics.play('warning');
+    showToast({ message: settingsStrings.deleteAllDone });
+  }
 
   return (
     <ScreenScaffold title={commonStrings.settings} leading="menu">
       <ScrollingContent>
+        <DamageAlert />
         <SummaryTiles />
         <View>
           <SectionHeader label={settingsStrings.watchSection} />
@@ -83,7 +94,10 @@ export function SettingsScreen(): ReactNode {
               isChecked={settings.diagnosticsEnabled}
               onChange={(diagnosticsEnabled) => changeSettings({ diagnosticsEnabled })}
             />
-            <DeleteAllDataRow />
+            <DeleteAllDataRow
+              isPending={deletion.isPending}
+              onConfirm={() => deletion.runAction(deleteAllData)}
+            />
           </RowGroup>
         </View>
         <AppText variant="secondary" color="textSecondary">

@@ -6,12 +6,16 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { recordDiagnostics } from '@/lib/features/diagnostics/diagnostics';
 import { shellStrings } from '@/lib/i18n/shell';
 import { routes } from '@/lib/navigation/routes';
+import { logError } from '@/lib/services/logger';
 
 import { FullScreenMessage } from './FullScreenMessage';
 
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const runtime = useRuntime();
-  useEffect(() => void recordDiagnostics(runtime, { name: 'screenCrashed' }), [runtime]);
+  useEffect(() => {
+    logError(runtime.logger, 'renderScreen', error);
+    void recordDiagnostics(runtime, { name: 'screenCrashed' });
+  }, [runtime, error]);
 
   function returnToLibrary(): void {
     router.replace(routes.library);

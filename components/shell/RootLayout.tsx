@@ -3,6 +3,8 @@ import { useContext, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ImportListener } from '@/components/import/ImportListener';
+import { SheetShareHold } from '@/components/import/SheetShareHold';
+import { RecoveryListener } from '@/components/recovery/RecoveryListener';
 import { EntryInsetsContext } from '@/context/EntryInsetsContext';
 import { useLockState } from '@/hooks/useLockState';
 import { usePalette } from '@/hooks/usePalette';
@@ -29,7 +31,9 @@ export function RootLayout(): ReactNode {
               contentStyle: { backgroundColor: palette.background },
             }}
           />
+          <SheetShareHold />
           {!isLocked && <ImportListener />}
+          {!isLocked && <RecoveryListener />}
         </SheetHost>
       </ToastHost>
     </SafeAreaInsetsContext>

@@ -2,7 +2,6 @@ import { PortalProvider } from '@gorhom/portal';
 import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useHoldShares } from '@/components/import/useHoldShares';
 import { SheetContext } from '@/context/SheetContext';
 import { useShowToast } from '@/hooks/useShowToast';
 
@@ -10,8 +9,6 @@ import { useShowToast } from '@/hooks/useShowToast';
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const showToast = useShowToast();
   const [openSheetIds, setOpenSheetIds] = useState<string[]>([]);
-  // A sheet would cover the shared draft, and closing the sheet could lose typed text.
-  useHoldShares(openSheetIds.length > 0);
   const registerSheet = useCallback(
     (sheetId: string) => {
       // An earlier confirmation would cover the sheet's buttons.

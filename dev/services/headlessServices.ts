@@ -2,7 +2,7 @@ import { codeDetector } from '@/dev/engines/codeDetector';
 import { imageProcessor } from '@/dev/engines/imageProcessor';
 import { pdfRenderer } from '@/dev/engines/pdfRenderer';
 import { textRecognizer } from '@/dev/engines/textRecognizer';
-import { workerSqlDriver } from '@/dev/sqlite/workerSqlDriver';
+import { databaseFiles, workerSqlDriver } from '@/dev/sqlite/sqliteServices';
 import { createSimulatedWatchLink } from '@/dev/watch/createSimulatedWatchLink';
 import { systemClock } from '@/lib/services/clock';
 import { consoleLogger } from '@/lib/services/logger';
@@ -27,6 +27,7 @@ export async function createHeadlessServices(): Promise<
     clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
     clock: systemClock,
     codeDetector,
+    databaseFiles,
     filePicker,
     fileStore: limitFileStore(fileStore),
     haptics: { play: () => undefined },

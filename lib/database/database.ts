@@ -14,6 +14,8 @@ export interface Database extends SqlReader {
    * `operation` must use its `transaction` argument: a call to this `Database` would deadlock.
    */
   runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Runs `operation`, which uses the driver directly, while every other caller waits. */
+  runExclusive<Result>(operation: () => Promise<Result>): Promise<Result>;
   /** Empties the write-ahead log, which keeps the previous content of deleted rows. */
   truncateLog(): Promise<void>;
   /** Rewrites the database with only its live rows. */
@@ -41,6 +43,8 @@ export function createDatabase(driver: SqlDriver, logger: Logger): Database {
           throw error;
         }
       }),
+
+    runExclusive: (operation) => connectionMutex.runExclusive(operation),
 
     vacuum: () => connectionMutex.runExclusive(() => driver.execute('VACUUM')),
 

@@ -1,7 +1,7 @@
 import type { Logger } from '@/lib/services/logger';
 import type { SqlDriver } from '@/lib/services/sqlDriver';
 
-import { createDatabase, type Database, type Transaction } from './database';
+import { createDatabase, type Database, type SqlReader, type Transaction } from './database';
 import { MIGRATIONS, type Migration } from './migrations';
 
 export class NewerDatabaseError extends Error {
@@ -9,6 +9,11 @@ export class NewerDatabaseError extends Error {
     super(`user_version ${storedVersion} is above the supported version ${supportedVersion}`);
     this.name = 'NewerDatabaseError';
   }
+}
+
+export async function getFormatVersion(reader: SqlReader): Promise<number> {
+  const [row] = await reader.query<{ user_version: number }>('PRAGMA user_version');
+  return row?.user_version ?? 0;
 }
 
 async function assertForeignKeysHold(transaction: Transaction, version: number): Promise<void> {
@@ -30,8 +35,7 @@ export async function openDatabase(
   logger: Logger,
   migrations: readonly Migration[] = MIGRATIONS,
 ): Promise<Database> {
-  const [row] = await driver.query<{ user_version: number }>('PRAGMA user_version');
-  const storedVersion = row?.user_version ?? 0;
+  const storedVersion = await getFormatVersion(driver);
   if (storedVersion > migrations.length) {
     throw new NewerDatabaseError(storedVersion, migrations.length);
   }

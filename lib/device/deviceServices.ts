@@ -23,12 +23,14 @@ import { createPdfRenderer } from './pdfRenderer';
 import { filePicker, photoPicker } from './pickers';
 import { createPlatformServices } from './platformServices';
 import { createShareReceiver } from './shareReceiver';
-import { createSqlDriver } from './sqlDriver';
+import { createSqliteServices } from './sqlite';
 
 /** Call it once, at start-up: the watch link and the share receiver begin to listen here. */
 export function createDeviceServices(): Services {
+  const fileStore = createFileStore();
   return {
     ...createPlatformServices(),
+    ...createSqliteServices(fileStore),
     appLifecycle,
     authenticator,
     cameraPermission,
@@ -41,7 +43,7 @@ export function createDeviceServices(): Services {
     diagnosticsSink: createDiagnosticsSink(process.env.EXPO_PUBLIC_DIAGNOSTICS_URL),
     documentScanner,
     filePicker,
-    fileStore: createFileStore(),
+    fileStore,
     haptics,
     idGenerator: { createId: () => randomUUID().toLowerCase() },
     codeDetector: createCodeDetector(codeDetectorModule),
@@ -57,6 +59,5 @@ export function createDeviceServices(): Services {
     settingsStore: AsyncStorage,
     shareReceiver: createShareReceiver(appLifecycle),
     shareSheet: { shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }) },
-    sqlDriver: createSqlDriver(),
   };
 }

@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
+import { consoleLogger, logError } from '@/lib/services/logger';
+
 const SCANNER_FILE_PREFIX = 'DOCUMENT_SCAN_';
 
 function listEntries(directory: Directory): (Directory | File)[] {
@@ -27,8 +29,9 @@ function deleteEntries(entries: readonly (Directory | File)[]): void {
   for (const entry of entries) {
     try {
       entry.delete();
-    } catch {
+    } catch (error) {
       // The system keeps entries of its own in these directories, and iOS refuses to delete some.
+      logError(consoleLogger, 'deleteExternalCopy', error);
     }
   }
 }

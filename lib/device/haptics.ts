@@ -7,6 +7,7 @@ import {
 } from 'expo-haptics';
 
 import type { HapticFeedback, Haptics } from '@/lib/services/haptics';
+import { consoleLogger, logError } from '@/lib/services/logger';
 
 const PLAYERS: Record<HapticFeedback, () => Promise<void>> = {
   selection: () => selectionAsync(),
@@ -17,5 +18,6 @@ const PLAYERS: Record<HapticFeedback, () => Promise<void>> = {
 
 export const haptics: Haptics = {
   // A device without a vibrator must not fail the action that the feedback accompanies.
-  play: (feedback) => void PLAYERS[feedback]().catch(() => undefined),
+  play: (feedback) =>
+    void PLAYERS[feedback]().catch((error) => logError(consoleLogger, 'playHaptics', error)),
 };

@@ -5,7 +5,7 @@ import type { Services } from '@/lib/services/services';
 
 import type { LibraryEvents } from './libraryEvents';
 
-export interface AllDependencies extends Omit<Services, 'sqlDriver'> {
+export interface AllDependencies extends Omit<Services, 'databaseFiles' | 'sqlDriver'> {
   database: Database;
   events: LibraryEvents;
   /**

@@ -14,7 +14,10 @@ export type LibraryEventMap = {
   /** The files that a deletion recorded are gone. Its bytes can still be in the database file. */
   filesDeleted: undefined;
   settingsChanged: undefined;
-  allDataDeleted: undefined;
+  /** A statement failed because the database file is damaged. */
+  databaseDamaged: undefined;
+  /** Nothing that was read before is valid any more. */
+  databaseReplaced: { cause: 'deletion' | 'recovery' };
 };
 
 export type LibraryEvents = Emitter<LibraryEventMap>;

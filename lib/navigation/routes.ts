@@ -22,6 +22,7 @@ export const routes = {
   trash: '/recently-deleted',
   settings: '/settings',
   backup: '/backup',
+  recovery: '/recovery',
   licenses: '/licenses',
   scan: '/scan',
   review: '/review',

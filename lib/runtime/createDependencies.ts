@@ -1,19 +1,23 @@
 import { Mutex } from 'async-mutex';
 import mitt from 'mitt';
 
+import { observeDamage } from '@/lib/database/damage';
 import { openDatabase } from '@/lib/database/openDatabase';
 import type { AllDependencies } from '@/lib/foundation/dependencies';
 import type { LibraryEventMap } from '@/lib/foundation/libraryEvents';
 import type { Services } from '@/lib/services/services';
 
 export async function createDependencies({
+  databaseFiles: _databaseFiles,
   sqlDriver,
   ...services
 }: Services): Promise<AllDependencies> {
+  const events = mitt<LibraryEventMap>();
+  const observedDriver = observeDamage(sqlDriver, () => events.emit('databaseDamaged'));
   return {
     ...services,
-    database: await openDatabase(sqlDriver, services.logger),
-    events: mitt<LibraryEventMap>(),
+    database: await openDatabase(observedDriver, services.logger),
+    events,
     storageMutex: new Mutex(),
   };
 }

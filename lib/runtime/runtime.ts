@@ -2,10 +2,12 @@ import { Mutex } from 'async-mutex';
 
 import { recordLibraryUsage } from '@/lib/features/diagnostics/diagnostics';
 import { createAppLock, type AppLock } from '@/lib/features/lock/appLock';
+import { storeLockEnabled } from '@/lib/features/lock/lockSetting';
 import {
   createRecognitionQueue,
   type RecognitionQueue,
 } from '@/lib/features/recognition/recognitionQueue';
+import { recoverLibrary } from '@/lib/features/recovery/recoverLibrary';
 import { createReindexer } from '@/lib/features/search/staleIndexRows';
 import { deleteAllData, resumeDeleteAllData } from '@/lib/features/settings/deleteAllData';
 import { createEraser } from '@/lib/features/storage/eraser';
@@ -29,11 +31,14 @@ export interface Runtime extends AllDependencies {
   /** Resolves when the workers have finished their current step. */
   stopBackgroundWork(): Promise<void>;
   deleteAllData(): Promise<void>;
+  /** Replaces a damaged database. Resolves with the number of documents that were salvaged. */
+  recoverLibrary(): Promise<number>;
 }
 
 export async function createRuntime(services: Services): Promise<Runtime> {
+  await resumeDeleteAllData(services);
   const dependencies = await createDependencies(services);
-  await resumeDeleteAllData(dependencies);
+  const { database, events, storageMutex } = dependencies;
   recordLibraryUsage(dependencies);
 
   const appLock = await createAppLock(dependencies);
@@ -66,6 +71,16 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     });
   }
 
+  /** Runs `replaceFiles` while nothing else uses the database or the files. */
+  async function replaceDatabase<Result>(replaceFiles: () => Promise<Result>): Promise<Result> {
+    await stopBackgroundWork();
+    try {
+      return await storageMutex.runExclusive(() => database.runExclusive(replaceFiles));
+    } finally {
+      await startBackgroundWork();
+    }
+  }
+
   return {
     ...dependencies,
     ...wrapSystemScreens(dependencies, appLock, eraser),
@@ -74,10 +89,16 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     watchSync,
     startBackgroundWork,
     stopBackgroundWork,
-    async deleteAllData() {
-      await stopBackgroundWork();
-      // Starting again sends the watch an empty manifest.
-      await deleteAllData(dependencies).finally(startBackgroundWork);
+    deleteAllData: () =>
+      replaceDatabase(() =>
+        deleteAllData(services, () => events.emit('databaseReplaced', { cause: 'deletion' })),
+      ),
+    async recoverLibrary() {
+      const documentCount = await replaceDatabase(() => recoverLibrary(services));
+      events.emit('databaseReplaced', { cause: 'recovery' });
+      // The stored flag can be among the rows that were lost.
+      if (appLock.getState().isEnabled) await storeLockEnabled(dependencies, true);
+      return documentCount;
     },
   };
 }

@@ -3,6 +3,7 @@ import type { AppSwitcherCover, Authenticator } from './appLock';
 import type { CameraPermission, DocumentScanner } from './camera';
 import type { Clock } from './clock';
 import type { CodeDetector } from './codeDetector';
+import type { DatabaseFiles } from './databaseFiles';
 import type { DiagnosticsSink } from './diagnosticsSink';
 import type { FileStore } from './fileStore';
 import type { Haptics } from './haptics';
@@ -27,6 +28,7 @@ export interface Services {
   clipboard: Clipboard;
   clock: Clock;
   codeDetector: CodeDetector;
+  databaseFiles: DatabaseFiles;
   diagnosticsSink: DiagnosticsSink;
   documentScanner: DocumentScanner;
   filePicker: FilePicker;

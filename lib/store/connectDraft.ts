@@ -81,7 +81,7 @@ export function connectDraft(): AppThunk<Promise<void>> {
     void dispatch(reconcileDrafts());
 
     // A running import stops when its draft is gone.
-    events.on('allDataDeleted', () => dispatch(draftActions.allDraftsRemoved()));
+    events.on('databaseReplaced', () => dispatch(draftActions.allDraftsRemoved()));
     events.on('documentsChanged', () => void dispatch(reconcileDrafts()));
     dispatch(subscribeToShares());
   };

@@ -37,5 +37,5 @@ export function invalidateOnEvents(events: LibraryEvents, dispatch: Dispatch): v
   );
   events.on('settingsChanged', () => invalidateTags(['Settings']));
   // Resetting, unlike invalidating, also drops the cached content of deleted documents at once.
-  events.on('allDataDeleted', () => dispatch(libraryApi.util.resetApiState()));
+  events.on('databaseReplaced', () => dispatch(libraryApi.util.resetApiState()));
 }

@@ -2,17 +2,19 @@ import { miniSerializeError, type SerializedError } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 
 import type { Runtime } from '@/lib/runtime/runtime';
+import { logError } from '@/lib/services/logger';
 
 /** An endpoint's `query` returns one of these: `query: (id) => ({ database }) => read(database, id)`. */
 type ReadOperation = (runtime: Runtime, signal: AbortSignal) => Promise<unknown>;
 
 const runReadOperation: BaseQueryFn<ReadOperation, unknown, SerializedError> = async (
   operation,
-  { extra, signal },
+  { endpoint, extra, signal },
 ) => {
   try {
     return { data: await operation(extra as Runtime, signal) };
   } catch (error) {
+    logError((extra as Runtime).logger, endpoint, error);
     return { error: miniSerializeError(error) };
   }
 };

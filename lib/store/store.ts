@@ -10,9 +10,10 @@ import type { Runtime } from '@/lib/runtime/runtime';
 import { draftSlice } from './draftSlice';
 import { invalidateOnEvents } from './invalidateOnEvents';
 import { libraryApi } from './libraryApi';
+import { recoveryActions, recoverySlice } from './recoverySlice';
 import { watchSlice } from './watchSlice';
 
-const rootReducer = combineSlices(libraryApi, draftSlice, watchSlice);
+const rootReducer = combineSlices(libraryApi, draftSlice, recoverySlice, watchSlice);
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- AppStore is inferred from it.
 export function createStore(runtime: Runtime) {
@@ -27,6 +28,8 @@ export function createStore(runtime: Runtime) {
       }).concat(libraryApi.middleware),
   });
   invalidateOnEvents(runtime.events, store.dispatch);
+  runtime.events.on('databaseDamaged', () => store.dispatch(recoveryActions.damageChanged(true)));
+  runtime.events.on('databaseReplaced', () => store.dispatch(recoveryActions.damageChanged(false)));
   return store;
 }
 

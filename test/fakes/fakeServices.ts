@@ -11,7 +11,7 @@ import { createEventSource } from './eventSource';
 import { createFakeClock } from './fakeClock';
 import { createFakeEngines } from './fakeEngines';
 import { createFakeWatchLink } from './fakeWatchLink';
-import { createMemorySqlDriver } from './memorySqlDriver';
+import { createMemoryDatabaseFiles, createMemorySqlDriver } from './memorySqlDriver';
 
 function createMemorySettingsStore() {
   const values = new Map<string, string>();
@@ -30,6 +30,7 @@ export async function createFakeServices(databaseBytes?: Uint8Array) {
   const baseDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'wristfolio-'));
   const cacheDirectory = path.join(baseDirectory, 'cache');
   const sqlDriver = await createMemorySqlDriver(databaseBytes);
+  const fileStore = createDirectoryFileStore(path.join(baseDirectory, 'files'), cacheDirectory);
   registerCleanup(() => {
     sqlDriver.close();
     fs.rmSync(baseDirectory, { recursive: true });
@@ -54,10 +55,11 @@ export async function createFakeServices(databaseBytes?: Uint8Array) {
     },
     clipboard: { copyText: jest.fn(async () => {}) },
     clock: createFakeClock(),
+    databaseFiles: createMemoryDatabaseFiles(sqlDriver, fileStore),
     diagnosticsSink: { send: jest.fn(async () => {}) },
     documentScanner: { scanPages: jest.fn(async () => []) },
     filePicker: { pickDocuments: jest.fn(async () => []), pickArchive: jest.fn(async () => []) },
-    fileStore: createDirectoryFileStore(path.join(baseDirectory, 'files'), cacheDirectory),
+    fileStore,
     haptics: { play: jest.fn() },
     idGenerator: { createId: () => randomUUID() },
     linkOpener: { openUrl: jest.fn(async () => {}) },

@@ -11,11 +11,9 @@ export async function loadSqlite() {
   return sqlite;
 }
 
-/** A real SQLite database in memory. With `fileBytes`, it starts as a copy of that database file. */
-export async function createMemorySqlDriver(fileBytes?: Uint8Array) {
-  const sqlite = await loadSqlite();
+function openConnection(sqlite, fileBytes?: Uint8Array) {
   const connection = new sqlite.oo1.DB(':memory:');
-  if (fileBytes) {
+  if (fileBytes?.length) {
     const { capi, wasm } = sqlite;
     const pointer = wasm.alloc(fileBytes.length);
     wasm.heap8u().set(fileBytes, pointer);
@@ -31,10 +29,41 @@ export async function createMemorySqlDriver(fileBytes?: Uint8Array) {
       ),
     );
   }
+  return connection;
+}
+
+/** A real SQLite database in memory. With `fileBytes`, it starts as a copy of that database file. */
+export async function createMemorySqlDriver(fileBytes?: Uint8Array) {
+  const sqlite = await loadSqlite();
+  let connection = openConnection(sqlite, fileBytes);
   return {
-    ...createWasmSqlDriver(connection),
+    execute: (sql) => createWasmSqlDriver(connection).execute(sql),
+    run: (sql, parameters?) => createWasmSqlDriver(connection).run(sql, parameters),
+    query: (sql, parameters?) => createWasmSqlDriver(connection).query(sql, parameters),
     /** Returns every page of the database, free pages included. */
     exportBytes: (): Uint8Array => sqlite.capi.sqlite3_js_db_export(connection),
+    /** Opens a new connection on `bytes`, or on an empty database. */
+    replaceBytes(bytes?: Uint8Array) {
+      connection.close();
+      connection = openConnection(sqlite, bytes);
+    },
     close: () => connection.close(),
+  };
+}
+
+/** The `DatabaseFiles` of `sqlDriver`, a memory driver. */
+export function createMemoryDatabaseFiles(sqlDriver, fileStore) {
+  let replacement;
+  return {
+    async createReplacement() {
+      replacement?.close();
+      replacement = await createMemorySqlDriver();
+      return replacement;
+    },
+    async swapInReplacement(directoryPath) {
+      await fileStore.writeBytes(`${directoryPath}/library.db`, sqlDriver.exportBytes());
+      sqlDriver.replaceBytes(replacement.exportBytes());
+    },
+    delete: async () => sqlDriver.replaceBytes(),
   };
 }

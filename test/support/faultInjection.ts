@@ -10,7 +10,7 @@ type FaultKind = (typeof FAULT_KINDS)[number];
 
 /** Wraps the file store and the database so that write number `faultIndex`, from 0, fails. */
 function injectFault(services, kind: FaultKind, faultIndex: number) {
-  const { fileStore, settingsStore, sqlDriver } = services;
+  const { databaseFiles, fileStore, settingsStore, sqlDriver } = services;
   let writeCount = 0;
   const hasFired = () => writeCount > faultIndex;
 
@@ -30,6 +30,11 @@ function injectFault(services, kind: FaultKind, faultIndex: number) {
     hasFired,
     services: {
       ...services,
+      databaseFiles: {
+        createReplacement: guardWrite(databaseFiles.createReplacement),
+        swapInReplacement: guardWrite(databaseFiles.swapInReplacement),
+        delete: guardWrite(databaseFiles.delete, () => true),
+      },
       fileStore: {
         ...fileStore,
         writeBytes: guardWrite(fileStore.writeBytes),

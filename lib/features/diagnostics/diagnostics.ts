@@ -1,5 +1,6 @@
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import { getSettings } from '@/lib/features/settings/settings';
+import { logError } from '@/lib/services/logger';
 
 const INSTALL_ID_KEY = 'diagnosticsInstallId';
 
@@ -13,7 +14,7 @@ export type DiagnosticsEvent =
   | { name: 'screenCrashed' };
 
 type DiagnosticsDependencies = Dependencies<
-  'settingsStore' | 'diagnosticsSink' | 'idGenerator' | 'clock'
+  'settingsStore' | 'diagnosticsSink' | 'idGenerator' | 'clock' | 'logger'
 >;
 
 async function getInstallId({
@@ -40,8 +41,8 @@ export async function recordDiagnostics(
       installId,
       time: dependencies.clock.getTime(),
     });
-  } catch {
-    // A lost event must not affect the app.
+  } catch (error) {
+    logError(dependencies.logger, 'recordDiagnostics', error);
   }
 }
 

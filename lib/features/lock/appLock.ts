@@ -2,6 +2,7 @@ import type { Dependencies } from '@/lib/foundation/dependencies';
 import { lockStrings } from '@/lib/i18n/lock';
 import type { LifecycleState } from '@/lib/services/appLifecycle';
 import type { AuthenticationResult } from '@/lib/services/appLock';
+import { logError } from '@/lib/services/logger';
 
 import { isLockEnabled, storeLockEnabled } from './lockSetting';
 
@@ -23,10 +24,10 @@ export interface AppLock {
 
 export async function createAppLock(
   dependencies: Dependencies<
-    'database' | 'events' | 'authenticator' | 'appLifecycle' | 'appSwitcherCover'
+    'database' | 'events' | 'logger' | 'authenticator' | 'appLifecycle' | 'appSwitcherCover'
   >,
 ): Promise<AppLock> {
-  const { database, events, authenticator, appLifecycle, appSwitcherCover } = dependencies;
+  const { database, events, logger, authenticator, appLifecycle, appSwitcherCover } = dependencies;
   const listeners = new Set<() => void>();
   let state: LockState = { isEnabled: false, status: 'unlocked', hasUnlockFailed: false };
   let isAuthenticating = false;
@@ -41,12 +42,17 @@ export async function createAppLock(
   function applyEnabled(isEnabled: boolean): void {
     updateState(isEnabled ? { isEnabled } : { isEnabled, status: 'unlocked' });
     // If the system's cover fails, the `covered` status still hides the content.
-    appSwitcherCover.setEnabled(isEnabled).catch(() => undefined);
+    appSwitcherCover
+      .setEnabled(isEnabled)
+      .catch((error) => logError(logger, 'setAppSwitcherCover', error));
   }
 
   async function authenticate(promptMessage: string): Promise<AuthenticationResult> {
     isAuthenticating = true;
-    const result = await authenticator.authenticate(promptMessage).catch(() => 'failed' as const);
+    const result = await authenticator.authenticate(promptMessage).catch((error) => {
+      logError(logger, 'authenticate', error);
+      return 'failed' as const;
+    });
     isAuthenticating = false;
     return result;
   }
@@ -84,7 +90,9 @@ export async function createAppLock(
     updateState({ status: 'locked' });
   }
   appLifecycle.subscribe(handleLifecycleChange);
-  events.on('allDataDeleted', () => applyEnabled(false));
+  events.on('databaseReplaced', ({ cause }) => {
+    if (cause === 'deletion') applyEnabled(false);
+  });
 
   return {
     getState: () => state,

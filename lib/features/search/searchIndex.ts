@@ -113,13 +113,3 @@ export async function indexPage(transaction: Transaction, pageId: string): Promi
     { documentRowId: page.documentRowId, fields },
   ]);
 }
-
-/** Empties the index by recreating its tables. DELETE would tokenize every row again. */
-export async function clearSearchIndex(transaction: Transaction): Promise<void> {
-  const tables = await transaction.query<{ name: string; sql: string }>(
-    'SELECT name, sql FROM sqlite_schema WHERE name IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(SEARCH_TABLE_NAMES)],
-  );
-  for (const { name, sql } of tables) await transaction.execute(`DROP TABLE ${name}; ${sql}`);
-  await transaction.run('DELETE FROM search_words');
-}

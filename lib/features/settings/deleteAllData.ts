@@ -1,66 +1,83 @@
-import type { Dependencies } from '@/lib/foundation/dependencies';
-import { clearSearchIndex } from '@/lib/features/search/searchIndex';
+import { openDatabase } from '@/lib/database/openDatabase';
 import {
   ALL_DIRECTORIES,
   DERIVED_DIRECTORY,
   TEMPORARY_DIRECTORY,
 } from '@/lib/features/storage/directories';
-import { clearWatchItems } from '@/lib/features/watch/clearWatchItems';
+import {
+  applyWatchHandover,
+  readWatchHandover,
+  type WatchHandover,
+} from '@/lib/features/watch/watchHandover';
+import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
+import { logError } from '@/lib/services/logger';
+import type { Services } from '@/lib/services/services';
 
 const MARKER_PATH = 'delete-all-data.marker';
 
-type EraseDependencies = Dependencies<'database' | 'fileStore' | 'settingsStore' | 'events'>;
+type StorageServices = Pick<
+  Services,
+  'databaseFiles' | 'fileStore' | 'logger' | 'settingsStore' | 'sqlDriver'
+>;
 
-async function eraseEverything({
-  database,
-  fileStore,
-  settingsStore,
-  events,
-}: EraseDependencies): Promise<void> {
-  await database.runTransaction(async (transaction) => {
-    await clearSearchIndex(transaction);
-    await transaction.run('DELETE FROM documents');
-    await transaction.execute(
-      'DELETE FROM categories; DELETE FROM drafts; DELETE FROM preferences',
-    );
-    await clearWatchItems(transaction);
-  });
-
-  // The library is empty from here on, so one failing step must not skip the others.
+/** Deletes the files and settings, and starts a new database. The old one must be deleted already. */
+async function resetStorage(
+  { fileStore, logger, settingsStore, sqlDriver }: StorageServices,
+  watchHandover: WatchHandover | null,
+): Promise<void> {
+  // The library is gone at this point, so one failing step must not skip the others.
   const results = await Promise.allSettled([
     ...ALL_DIRECTORIES.map((directory) => fileStore.delete(directory)),
     fileStore.clearExternalCopies(),
     settingsStore.clear(),
   ]);
-  events.emit('allDataDeleted');
-  await database.vacuum().finally(() => database.truncateLog());
+  const database = await openDatabase(sqlDriver, logger);
+  await database.runTransaction((transaction) => applyWatchHandover(transaction, watchHandover));
   for (const result of results) if (result.status === 'rejected') throw result.reason;
 }
 
-/** Deletes everything that the app stores. The workers must be stopped. */
-export function deleteAllData(
-  dependencies: EraseDependencies & Dependencies<'storageMutex'>,
-): Promise<void> {
-  const { fileStore, storageMutex } = dependencies;
-
-  return storageMutex.runExclusive(async () => {
-    // These files can be rebuilt. Deleting them first makes room for the writes on a full phone.
-    await fileStore.delete(TEMPORARY_DIRECTORY);
-    await fileStore.delete(DERIVED_DIRECTORY);
-    try {
-      await fileStore.writeBytes(MARKER_PATH, new Uint8Array(0));
-      await eraseEverything(dependencies);
-    } finally {
-      // The marker survives only a kill. After a reported failure the app stays in use, and a
-      // marker would make the next launch delete documents that were added since.
-      await fileStore.delete(MARKER_PATH);
-    }
-  });
+async function writeMarker({ fileStore, logger }: StorageServices): Promise<void> {
+  // These files can be rebuilt. Deleting them first makes room on a full phone.
+  await fileStore.delete(TEMPORARY_DIRECTORY);
+  await fileStore.delete(DERIVED_DIRECTORY);
+  try {
+    await fileStore.writeBytes(MARKER_PATH, new Uint8Array(0));
+  } catch (error) {
+    // A full phone must not prevent the deletion that frees it.
+    if (!isStorageFullError(error)) throw error;
+    logError(logger, 'writeMarker', error);
+  }
 }
 
-/** Finishes a `deleteAllData` that a kill interrupted. Call it before anything reads the library. */
-export async function resumeDeleteAllData(dependencies: EraseDependencies): Promise<void> {
-  if (!(await dependencies.fileStore.exists(MARKER_PATH))) return;
-  await eraseEverything(dependencies);
-  await dependencies.fileStore.delete(MARKER_PATH);
+/**
+ * Deletes everything that the app stores, the database by its files, so that a damaged one is no
+ * obstacle. Calls `onLibraryDeleted` if the database was deleted, even if a later step failed.
+ * Nothing else may use `sqlDriver` meanwhile.
+ */
+export async function deleteAllData(
+  services: StorageServices,
+  onLibraryDeleted?: () => void,
+): Promise<void> {
+  const { databaseFiles, fileStore, logger, sqlDriver } = services;
+  const watchHandover = await readWatchHandover(sqlDriver).catch((error) => {
+    logError(logger, 'readWatchHandover', error);
+    return null;
+  });
+  try {
+    await writeMarker(services);
+    await databaseFiles.delete();
+    await resetStorage(services, watchHandover).finally(onLibraryDeleted);
+  } finally {
+    // The marker survives only a kill. After a reported failure the app stays in use, and a marker
+    // would make the next launch delete documents that were added since.
+    await fileStore.delete(MARKER_PATH);
+  }
+}
+
+/** Finishes a `deleteAllData` that a kill interrupted. Call it before the database is opened. */
+export async function resumeDeleteAllData(services: StorageServices): Promise<void> {
+  if (!(await services.fileStore.exists(MARKER_PATH))) return;
+  await services.databaseFiles.delete();
+  await resetStorage(services, null);
+  await services.fileStore.delete(MARKER_PATH);
 }

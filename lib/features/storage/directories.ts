@@ -15,7 +15,11 @@ export const EXPORTS_DIRECTORY = `${TEMPORARY_DIRECTORY}/exports`;
 /** Watch payloads, each kept until its transfer ends. */
 export const WATCH_TRANSFERS_DIRECTORY = 'watch-transfers';
 
+/** One directory for each database that a recovery set aside. */
+export const DAMAGED_DATABASES_DIRECTORY = 'damaged-databases';
+
 export const ALL_DIRECTORIES = [
+  DAMAGED_DATABASES_DIRECTORY,
   SOURCES_DIRECTORY,
   DERIVED_DIRECTORY,
   TEMPORARY_DIRECTORY,

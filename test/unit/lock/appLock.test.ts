@@ -119,7 +119,7 @@ it('uncovers the content when Delete All Data finishes while the app is inactive
   await appLock.unlock();
   appLifecycle.emit('inactive');
 
-  events.emit('allDataDeleted');
+  events.emit('databaseReplaced', { cause: 'deletion' });
   appLifecycle.emit('active');
 
   expect(appLock.getState().status).toBe('unlocked');

@@ -6,6 +6,7 @@ import { deleteAllData, resumeDeleteAllData } from '@/lib/features/settings/dele
 import { DEFAULT_SETTINGS, getSettings, updateSettings } from '@/lib/features/settings/settings';
 import { sweepStorage } from '@/lib/features/storage/sweepStorage';
 import { registerCleanup } from '@/test/support/cleanups';
+import { DAMAGES } from '@/test/support/databaseDamage';
 import { seedPdfDraft } from '@/test/support/drafts';
 import { FAULT_KINDS, runWithEachFault } from '@/test/support/faultInjection';
 import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
@@ -77,6 +78,26 @@ it('turns the app lock off', async () => {
   expect(runtime.appLock.getState().isEnabled).toBe(false);
 });
 
+it.each(Object.entries(DAMAGES))('empties a library whose database is %s', async (_, damage) => {
+  const dependencies = await createTestDependencies();
+  await fillLibrary(dependencies);
+  await damage(dependencies);
+
+  await deleteAllData(dependencies);
+
+  expect(await readState(dependencies)).toEqual(EMPTY_STATE);
+});
+
+it('succeeds on a phone that has no room for the marker', async () => {
+  const dependencies = await createTestDependencies();
+  await fillLibrary(dependencies);
+  jest.spyOn(dependencies.fileStore, 'writeBytes').mockRejectedValue(new Error('ENOSPC'));
+
+  await deleteAllData(dependencies);
+
+  expect(await readState(dependencies)).toEqual(EMPTY_STATE);
+});
+
 it('finishes at the next launch after a kill', async () => {
   const dependencies = await createTestDependencies();
   await fillLibrary(dependencies);
@@ -86,7 +107,7 @@ it('finishes at the next launch after a kill', async () => {
     (await fileStore.exists('delete-all-data.marker')) ? failAsKilled() : fileStore.delete(path);
   await deleteAllData({
     ...dependencies,
-    database: { runTransaction: failAsKilled },
+    databaseFiles: { delete: failAsKilled },
     fileStore: { ...fileStore, delete: deleteUntilKilled },
   }).catch(() => undefined);
 
@@ -103,8 +124,12 @@ it.each(FAULT_KINDS)('leaves the whole library or nothing after %s at any write'
       await resumeDeleteAllData(dependencies);
       await sweepStorage(dependencies);
 
-      const allowedStates = error ? [previousState, EMPTY_STATE] : [EMPTY_STATE];
-      expect(allowedStates).toContainEqual(await readState(dependencies));
+      // Files that a reported failure leaves are offered as recovered pages, until it is repeated.
+      expect([previousState.documents, []]).toContainEqual(
+        (await readState(dependencies)).documents,
+      );
+      if (error) await deleteAllData(dependencies);
+      expect(await readState(dependencies)).toEqual(EMPTY_STATE);
       await expectNoStrayOrMissingFile(dependencies);
       await expectCurrentSearchIndex(dependencies);
     },

@@ -33,6 +33,12 @@ export function addDeletionRecords(transaction: Transaction): Promise<void> {
       ${REQUEST_ERASURE}
     END;
 
+    -- A database that a recovery set aside holds the page's text too.
+    CREATE TRIGGER record_damaged_databases AFTER DELETE ON pages BEGIN
+      INSERT INTO file_deletions SELECT 'damaged-databases'
+      WHERE NOT EXISTS (SELECT 1 FROM file_deletions WHERE path = 'damaged-databases');
+    END;
+
     CREATE TRIGGER record_cropped_page AFTER UPDATE OF crop_json ON pages
     WHEN new.crop_json IS NOT old.crop_json BEGIN
       ${RECORD_EXPORTS}

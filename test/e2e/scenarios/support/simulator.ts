@@ -68,7 +68,9 @@ export class Simulator {
   async breakReads(fault: Fault) {
     await this.injectFault('database.query', fault);
     await this.injectFault('database.runTransaction', fault);
-    await this.page.evaluate(() => window.preview.runtime.events.emit('allDataDeleted'));
+    await this.page.evaluate(() =>
+      window.preview.runtime.events.emit('databaseReplaced', { cause: 'deletion' }),
+    );
   }
 
   /** Keeps each later toast on screen until the next one replaces it. */

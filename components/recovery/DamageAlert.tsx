@@ -1,0 +1,28 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { InlineAlert } from '@/components/InlineAlert';
+import { useAppSelector } from '@/hooks/useStore';
+import { recoveryStrings } from '@/lib/i18n/recovery';
+import { routes } from '@/lib/navigation/routes';
+
+/** Leads back to the recovery screen for as long as the database is damaged. */
+export function DamageAlert(): ReactNode {
+  const router = useRouter();
+  if (!useAppSelector((state) => state.recovery.isDatabaseDamaged)) return null;
+  return (
+    <InlineAlert
+      tone="warning"
+      title={recoveryStrings.damagedTitle}
+      trailing={
+        <Button
+          label={recoveryStrings.open}
+          variant="plain"
+          isCompact
+          onPress={() => router.navigate(routes.recovery)}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { InlineAlert } from '@/components/InlineAlert';
+import { ActionRow } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { DeleteAllDataRow } from '@/components/settings/DeleteAllDataRow';
+import { usePalette } from '@/hooks/usePalette';
+import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
+import { commonStrings } from '@/lib/i18n/common';
+import { recoveryStrings as strings } from '@/lib/i18n/recovery';
+import { logError, type Logger } from '@/lib/services/logger';
+
+interface RecoveryOptionsProps {
+  logger: Logger;
+  onRecover: (isRestoreRequested: boolean) => Promise<void>;
+  onDeleteAllData: () => Promise<void>;
+}
+
+/** The ways on from a database that cannot be read. It needs no runtime, as a failed launch has none. */
+export function RecoveryOptions({
+  logger,
+  onRecover,
+  onDeleteAllData,
+}: RecoveryOptionsProps): ReactNode {
+  const palette = usePalette();
+  const [pendingStep, setPendingStep] = useState<'recover' | 'delete' | null>(null);
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+  // A second tap can arrive before `pendingStep` has rendered.
+  const isPendingRef = useRef(false);
+
+  async function runStep(
+    step: 'recover' | 'delete',
+    operation: () => Promise<void>,
+  ): Promise<void> {
+    if (isPendingRef.current) return;
+    isPendingRef.current = true;
+    setPendingStep(step);
+    setFailureMessage(null);
+    try {
+      await operation();
+    } catch (error) {
+      logError(logger, 'runRecoveryStep', error);
+      setFailureMessage(
+        isStorageFullError(error) ? commonStrings.storageFull.title : commonStrings.actionFailed,
+      );
+    }
+    isPendingRef.current = false;
+    setPendingStep(null);
+  }
+
+  if (pendingStep === 'recover') {
+    return (
+      <View role="status" style={styles.progress}>
+        <ActivityIndicator aria-hidden color={palette.primaryText} />
+        <AppText color="textSecondary">{strings.recovering}</AppText>
+      </View>
+    );
+  }
+  return (
+    <>
+      {failureMessage !== null && <InlineAlert tone="error" title={failureMessage} />}
+      <RowGroup>
+        <ActionRow
+          label={strings.recover}
+          description={strings.recoverDescription}
+          icon="file-restore-outline"
+          color="primaryText"
+          onPress={() => runStep('recover', () => onRecover(false))}
+        />
+        <ActionRow
+          label={strings.restore}
+          description={strings.restoreDescription}
+          icon="backup-restore"
+          color="pink"
+          onPress={() => runStep('recover', () => onRecover(true))}
+        />
+        <DeleteAllDataRow
+          isPending={pendingStep === 'delete'}
+          onConfirm={() => runStep('delete', onDeleteAllData)}
+        />
+      </RowGroup>
+      <AppText variant="secondary" color="textSecondary" style={styles.footnote}>
+        {strings.footnote}
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { alignItems: 'center', gap: 12, paddingVertical: 24 },
+  footnote: { textAlign: 'center' },
+});

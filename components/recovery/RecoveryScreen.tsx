@@ -1,0 +1,53 @@
+import { Redirect, useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { EmptyState } from '@/components/EmptyState';
+import { ScreenScaffold } from '@/components/ScreenScaffold';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useShowToast } from '@/hooks/useShowToast';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { recoveryStrings as strings } from '@/lib/i18n/recovery';
+import { settingsStrings } from '@/lib/i18n/settings';
+import { routes } from '@/lib/navigation/routes';
+import { recoveryActions } from '@/lib/store/recoverySlice';
+
+import { RecoveryOptions } from './RecoveryOptions';
+
+/** Offers the ways on from damage that the running app has found. Closing it keeps the library as it is. */
+export function RecoveryScreen(): ReactNode {
+  const router = useRouter();
+  const runtime = useRuntime();
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  // A link can open this route on an intact library.
+  const [wasDamagedAtMount] = useState(useAppSelector((state) => state.recovery.isDatabaseDamaged));
+
+  async function recoverLibrary(isRestoreRequested: boolean): Promise<void> {
+    const documentCount = await runtime.recoverLibrary();
+    dispatch(recoveryActions.outcomeChanged({ documentCount, isRestoreRequested }));
+  }
+
+  async function deleteAllData(): Promise<void> {
+    await runtime.deleteAllData();
+    router.dismissTo(routes.library);
+    showToast({ message: settingsStrings.deleteAllDone });
+  }
+
+  if (!wasDamagedAtMount) return <Redirect href={routes.library} />;
+  return (
+    <ScreenScaffold title={strings.screenTitle} leading="close">
+      <EmptyState
+        icon="database-alert-outline"
+        color="warning"
+        title={strings.damagedTitle}
+        message={strings.damagedMessage}
+      >
+        <RecoveryOptions
+          logger={runtime.logger}
+          onRecover={recoverLibrary}
+          onDeleteAllData={deleteAllData}
+        />
+      </EmptyState>
+    </ScreenScaffold>
+  );
+}

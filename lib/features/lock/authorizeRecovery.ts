@@ -1,0 +1,23 @@
+import { lockStrings } from '@/lib/i18n/lock';
+import { logError } from '@/lib/services/logger';
+import type { Services } from '@/lib/services/services';
+
+import { isLockEnabled } from './lockSetting';
+
+/**
+ * Stands in for the app lock after a failed launch. Resolves to true if the lock is known to be off,
+ * or if the owner authenticates.
+ */
+export async function authorizeRecovery({
+  authenticator,
+  logger,
+  sqlDriver,
+}: Pick<Services, 'authenticator' | 'logger' | 'sqlDriver'>): Promise<boolean> {
+  try {
+    if (!(await isLockEnabled(sqlDriver))) return true;
+  } catch (error) {
+    logError(logger, 'isLockEnabled', error);
+  }
+  const result = await authenticator.authenticate(lockStrings.unlockPrompt);
+  return result === 'success' || result === 'unavailable';
+}

@@ -1,0 +1,51 @@
+import type { SqlReader, Transaction } from '@/lib/database/database';
+import { insertRow, type ColumnValues } from '@/lib/database/rowWrites';
+import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
+import { logError, type Logger } from '@/lib/services/logger';
+
+// A damaged page makes the rowids on it fail. This many in a row mean that the table's rest is lost.
+const MAX_CONSECUTIVE_FAILURE_COUNT = 2000;
+
+/** Throws `SyntaxError` if a JSON column is cut off, as it is when its last overflow page is zeroed. */
+function assertValidJson(columns: ColumnValues): void {
+  for (const [name, value] of Object.entries(columns)) {
+    if (name.endsWith('_json') && value !== null) JSON.parse(String(value));
+  }
+}
+
+/**
+ * Inserts each row of `tableName` that `source` can still read. It seeks by rowid, so it needs no
+ * index and gets past a damaged page. Returns false if a row was skipped.
+ */
+export async function copyReadableRows(
+  source: SqlReader,
+  transaction: Transaction,
+  tableName: string,
+  logger: Logger,
+): Promise<boolean> {
+  let nextRowId = 0;
+  let consecutiveFailureCount = 0;
+  let isComplete = true;
+
+  while (consecutiveFailureCount < MAX_CONSECUTIVE_FAILURE_COUNT) {
+    try {
+      const [row] = await source.query<ColumnValues & { sourceRowId: number }>(
+        `SELECT rowid AS sourceRowId, * FROM ${tableName} WHERE rowid >= ? ORDER BY rowid LIMIT 1`,
+        [nextRowId],
+      );
+      if (!row) break;
+      const { sourceRowId, ...columns } = row;
+      nextRowId = Math.max(nextRowId, sourceRowId);
+      assertValidJson(columns);
+      await insertRow(transaction, tableName, columns);
+      consecutiveFailureCount = 0;
+    } catch (error) {
+      if (isStorageFullError(error)) throw error;
+      if (isComplete) logError(logger, 'copyReadableRows', error);
+      isComplete = false;
+      consecutiveFailureCount++;
+    }
+    nextRowId++;
+  }
+  return isComplete;
+}

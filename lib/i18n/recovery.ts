@@ -1,0 +1,19 @@
+export const recoveryStrings = {
+  screenTitle: 'Recover your library',
+  damagedTitle: 'Your library is damaged',
+  damagedMessage:
+    'Part of the file that lists your documents can’t be read. Your pages are stored separately, and none was deleted.',
+  recover: 'Recover my pages',
+  recoverDescription:
+    'Keeps every document that can be read, and offers the other pages to save again',
+  restore: 'Restore a backup',
+  restoreDescription: 'Recovers what it can, then asks for your backup',
+  footnote:
+    'The damaged file is set aside, not deleted. Documents on your watch have to be sent again.',
+  recovering: 'Recovering your library…',
+  open: 'Recover',
+  formatOutcome(documentCount: number): string {
+    if (documentCount === 0) return 'No document could be read. Your pages were kept.';
+    return documentCount === 1 ? '1 document recovered' : `${documentCount} documents recovered`;
+  },
+} as const;
