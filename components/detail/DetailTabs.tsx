@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { detailStrings as strings } from '@/lib/i18n/detail';
+import type { DetailTab } from '@/lib/navigation/routes';
 import { useListCodesQuery } from '@/lib/store/documentsApi';
 import { GUTTER } from '@/lib/theme/metrics';
-
-export type DetailTab = 'text' | 'codes' | 'info';
 
 interface DetailTabsProps {
   documentId: string;

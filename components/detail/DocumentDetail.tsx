@@ -8,16 +8,18 @@ import { ConfirmationSheet } from '@/components/ConfirmationSheet';
 import { IconButton } from '@/components/IconButton';
 import { useHoldShares } from '@/components/import/useHoldShares';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
+import { WatchStatusBanner } from '@/components/watch/WatchStatusBanner';
 import type { LibraryDocument } from '@/lib/features/documents/document';
-import { clamp } from '@/lib/foundation/math/clamp';
 import type { PageImage } from '@/lib/features/pages/page';
+import type { FindQuery } from '@/lib/features/reading/findInPages';
 import { commonStrings } from '@/lib/i18n/common';
 import { detailStrings as strings } from '@/lib/i18n/detail';
+import type { DetailParameters, DetailTab } from '@/lib/navigation/routes';
 import { useListCategoriesQuery } from '@/lib/store/categoriesApi';
 import { useSuggestTitleQuery } from '@/lib/store/documentsApi';
 
 import { CodesTab } from './codes/CodesTab';
-import { DetailTabs, type DetailTab } from './DetailTabs';
+import { DetailTabs } from './DetailTabs';
 import { DetailToolbar } from './DetailToolbar';
 import { FavoriteButton } from './FavoriteButton';
 import { InfoFormActions } from './info/InfoFormActions';
@@ -26,16 +28,17 @@ import { useInfoForm } from './info/useInfoForm';
 import { GoToPageSheet } from './pages/GoToPageSheet';
 import { PageCarousel } from './pages/PageCarousel';
 import { PageViewer } from './pages/PageViewer';
+import { FindBar } from './text/FindBar';
 import { TextTab } from './text/TextTab';
-import type { FindRequest } from './text/useFindInPages';
 import { TitleSuggestion } from './TitleSuggestion';
+import { useFind } from './useFind';
+import { useReadingPosition } from './useReadingPosition';
 
 interface DocumentDetailProps {
   document: LibraryDocument;
   pages: PageImage[];
-  initialPageIndex: number;
-  /** The Library's search query, to mark in the text. */
-  searchQuery: string | undefined;
+  /** Read once, when the screen opens. */
+  parameters: DetailParameters;
   onDelete: () => void;
 }
 
@@ -52,11 +55,17 @@ function useSuggestedTitle({ id, hasDefaultTitle }: LibraryDocument): string | n
   return hasDefaultTitle ? title : null;
 }
 
+/** A result that matched a code or a note opens there, and its words must not move the page. */
+function getInitialQuery({ tab = 'text', query, match }: DetailParameters): FindQuery | null {
+  return query && tab === 'text'
+    ? { text: query, mode: match === 'similar' ? 'similar' : 'words' }
+    : null;
+}
+
 export function DocumentDetail({
   document,
   pages,
-  initialPageIndex,
-  searchQuery,
+  parameters,
   onDelete,
 }: DocumentDetailProps): ReactNode {
   const navigation = useNavigation();
@@ -64,12 +73,13 @@ export function DocumentDetail({
   const suggestedTitle = useSuggestedTitle(document);
   // With the keyboard open, a small screen has room for the tab's content only.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const [tab, setTab] = useState<DetailTab>('text');
-  const [chosenPageIndex, setPageIndex] = useState(initialPageIndex);
-  const [findRequest, setFindRequest] = useState<FindRequest | null>(
-    searchQuery ? { text: searchQuery, mode: 'words', startPageIndex: initialPageIndex } : null,
-  );
-  const [isCarouselShown, setIsCarouselShown] = useState(true);
+  const [tab, setTab] = useState<DetailTab>(parameters.tab ?? 'text');
+  const position = useReadingPosition(pages, parameters.pageId);
+  const { pageIndex, goToPage } = position;
+  const [findQuery, setFindQuery] = useState(getInitialQuery(parameters));
+  const find = useFind(document.id, findQuery, position);
+  // Under the carousel, the note that a search result opens on would be out of view.
+  const [isCarouselShown, setIsCarouselShown] = useState(parameters.tab !== 'info');
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const [isGoToPageOpen, setIsGoToPageOpen] = useState(false);
   const [isSuggestionDismissed, setIsSuggestionDismissed] = useState(false);
@@ -78,8 +88,6 @@ export function DocumentDetail({
     null,
   );
   const form = useInfoForm(document, () => setTab('info'));
-  // Edit Pages can remove the chosen page.
-  const pageIndex = clamp(chosenPageIndex, 0, pages.length - 1);
   const openViewer = useCallback(() => setIsViewerOpen(true), []);
   const openGoToPage = useCallback(() => setIsGoToPageOpen(true), []);
 
@@ -91,7 +99,7 @@ export function DocumentDetail({
 
   function openFind(): void {
     setTab('text');
-    setFindRequest({ text: '', mode: 'phrase', startPageIndex: pageIndex });
+    setFindQuery({ text: '', mode: 'phrase' });
   }
 
   function discardChanges(): void {
@@ -100,8 +108,10 @@ export function DocumentDetail({
     if (discardRequest?.nextAction) navigation.dispatch(discardRequest.nextAction);
   }
 
-  const isSuggestionShown =
-    !isSuggestionDismissed && tab !== 'info' && findRequest?.mode !== 'phrase';
+  // The Library's words can match the title, and no text.
+  const isFindBarShown =
+    tab === 'text' && (findQuery?.mode === 'phrase' || Boolean(find?.activeMatch));
+  const isSuggestionShown = !isSuggestionDismissed && tab !== 'info' && !isFindBarShown;
 
   return (
     <>
@@ -126,9 +136,11 @@ export function DocumentDetail({
         >
           {isCarouselShown && !isKeyboardVisible && pages.length > 0 && (
             <PageCarousel
+              documentId={document.id}
+              match={find?.activeMatch}
               pages={pages}
               pageIndex={pageIndex}
-              onPageChange={setPageIndex}
+              onPageChange={goToPage}
               onGoToPage={openGoToPage}
               onOpenViewer={openViewer}
             />
@@ -142,6 +154,7 @@ export function DocumentDetail({
               onToggleCarousel={() => setIsCarouselShown(!isCarouselShown)}
             />
           )}
+          {!isKeyboardVisible && <WatchStatusBanner documentId={document.id} />}
           {suggestedTitle !== null && isSuggestionShown && (
             <TitleSuggestion
               documentId={document.id}
@@ -149,16 +162,18 @@ export function DocumentDetail({
               onDismiss={() => setIsSuggestionDismissed(true)}
             />
           )}
-          {tab === 'text' && (
-            <TextTab
-              documentId={document.id}
-              pageIndex={pageIndex}
-              onPageChange={setPageIndex}
-              findRequest={findRequest}
-              onFindRequestChange={setFindRequest}
+          {findQuery && isFindBarShown && (
+            <FindBar
+              query={findQuery.text}
+              find={find}
+              onChangeQuery={(text) => setFindQuery({ text, mode: 'phrase' })}
+              onClose={() => setFindQuery(null)}
             />
           )}
-          {tab === 'codes' && <CodesTab document={document} pages={pages} />}
+          {tab === 'text' && <TextTab documentId={document.id} position={position} find={find} />}
+          {tab === 'codes' && (
+            <CodesTab document={document} pages={pages} initialCodeId={parameters.codeId} />
+          )}
           {tab === 'info' && (
             <InfoTab document={document} control={form.control} titleSuggestion={suggestedTitle} />
           )}
@@ -166,10 +181,11 @@ export function DocumentDetail({
       </View>
       {isViewerOpen && (
         <PageViewer
-          title={document.title}
+          document={document}
+          find={find}
           pages={pages}
           pageIndex={pageIndex}
-          onPageChange={setPageIndex}
+          onPageChange={goToPage}
           onGoToPage={openGoToPage}
           onClose={() => setIsViewerOpen(false)}
         />
@@ -179,7 +195,7 @@ export function DocumentDetail({
           pages={pages}
           pageIndex={pageIndex}
           onSelect={(index) => {
-            setPageIndex(index);
+            goToPage(index);
             setIsGoToPageOpen(false);
           }}
           onClose={() => setIsGoToPageOpen(false)}

@@ -12,16 +12,18 @@ import type { LibraryDocument } from '@/lib/features/documents/document';
 import { markDocumentOpened } from '@/lib/features/documents/updateDocuments';
 import type { PageImage } from '@/lib/features/pages/page';
 import { detailStrings as strings } from '@/lib/i18n/detail';
+import type { DetailParameters } from '@/lib/navigation/routes';
+import { logError } from '@/lib/services/logger';
 import { useGetDocumentQuery, useListPageImagesQuery } from '@/lib/store/documentsApi';
 
 import { DocumentDetail } from './DocumentDetail';
 
-type RouteParameters = { documentId: string; pageId?: string; query?: string };
+type RouteParameters = DetailParameters & { documentId: string };
 
 export function DocumentDetailScreen(): ReactNode {
   const runtime = useRuntime();
   const goBack = useGoBack();
-  const { documentId, pageId, query } = useLocalSearchParams<RouteParameters>();
+  const { documentId, ...parameters } = useLocalSearchParams<RouteParameters>();
   const documentQuery = useGetDocumentQuery(documentId);
   const pagesQuery = useListPageImagesQuery(documentId);
   // The content as it was when Delete was tapped. It stays on screen until the screen has closed.
@@ -31,21 +33,19 @@ export function DocumentDetailScreen(): ReactNode {
 
   useEffect(() => {
     // A full disk must not keep the document from being read.
-    markDocumentOpened(runtime, documentId).catch(() => undefined);
+    markDocumentOpened(runtime, documentId).catch((error: unknown) =>
+      logError(runtime.logger, 'markDocumentOpened', error),
+    );
   }, [runtime, documentId]);
 
   if (document && pages) {
     return (
       <>
         <DocumentDetail
-          key={`${documentId}:${pageId}:${query}`}
+          key={JSON.stringify([documentId, parameters])}
           document={document}
           pages={pages}
-          initialPageIndex={Math.max(
-            0,
-            pages.findIndex((page) => page.id === pageId),
-          )}
-          searchQuery={query}
+          parameters={parameters}
           onDelete={() => setDeletion({ document, pages })}
         />
         {deletion && (

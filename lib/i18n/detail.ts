@@ -55,6 +55,8 @@ export const detailStrings = {
   },
 
   copyAll: 'Copy All',
+  formatCopyPage: (pageNumber: number) => `Copy page ${formatNumber(pageNumber)}`,
+  pageLinks: 'Links on this page',
   selectText: 'Select text',
   noTextMessage:
     'If the page has words, crop to them in Edit Pages or scan it again in good light.',
@@ -70,6 +72,9 @@ export const detailStrings = {
   previousMatch: 'Previous match',
   nextMatch: 'Next match',
   noMatches: 'No matches',
+  approximateMatches: 'No exact match. These are similar.',
+  formatQueryPosition: (query: string, matchNumber: number, matchCount: number) =>
+    `“${query}” · ${formatNumber(matchNumber)} of ${formatNumber(matchCount)}`,
   matchPosition: (matchNumber: number, matchCount: number) =>
     `${formatNumber(matchNumber)} of ${formatNumber(matchCount)}`,
 

@@ -4,7 +4,7 @@ export type DetailTab = 'text' | 'codes' | 'info';
 export type DetailParameters = {
   /** Defaults to `text`. */
   tab?: DetailTab;
-  /** The current page. Defaults to the page of `codeId`, or else the first page. */
+  /** The current page. Defaults to the first. */
   pageId?: string;
   /** The code that the Codes tab opens at. */
   codeId?: string;

@@ -2,8 +2,10 @@ import { listCodes } from '@/lib/features/codes/codeRows';
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
 import type { LibraryDocument } from '@/lib/features/documents/document';
 import { getDocument } from '@/lib/features/documents/documentRows';
+import { listAnnotationUrls } from '@/lib/features/links/annotationUrls';
 import type { PageImage } from '@/lib/features/pages/page';
-import { listPageImages } from '@/lib/features/pages/pageRows';
+import { listPageImages, listPageLines } from '@/lib/features/pages/pageRows';
+import type { PageLine } from '@/lib/features/pages/pageTextFields';
 import { getPageText, listPageTexts, type PageText } from '@/lib/features/reading/pageText';
 import {
   getRecognitionSummary,
@@ -12,14 +14,33 @@ import {
 import type { LibraryEventMap } from '@/lib/foundation/libraryEvents';
 import type { Runtime } from '@/lib/runtime/runtime';
 import { suggestTitle } from '@/lib/features/titles/suggestTitle';
+import { logError } from '@/lib/services/logger';
 
 import { libraryApi } from './libraryApi';
 
-/** Each endpoint takes a document id. */
+interface PageKey {
+  documentId: string;
+  pageId: string;
+}
+
+function getPageTags(
+  _result: unknown,
+  _error: unknown,
+  { documentId, pageId }: PageKey,
+): { type: 'Document' | 'PageRecognition'; id: string }[] {
+  return [
+    { type: 'Document', id: documentId },
+    { type: 'PageRecognition', id: pageId },
+  ];
+}
+
+/** Each endpoint takes a document id or a `PageKey`. */
 export const {
   useGetDocumentQuery,
   useListPageImagesQuery,
   useListPageTextsQuery,
+  useListPageLinesQuery,
+  useListAnnotationUrlsQuery,
   useListCodesQuery,
   useGetRecognitionSummaryQuery,
   useSuggestTitleQuery,
@@ -52,7 +73,7 @@ export const {
         id,
         { extra, dispatch, updateCachedData, cacheDataLoaded, cacheEntryRemoved },
       ) {
-        const { database, events } = extra as Runtime;
+        const { database, events, logger } = extra as Runtime;
         let isEntryRemoved = false;
 
         async function refreshPage(pageId: string): Promise<void> {
@@ -67,9 +88,10 @@ export const {
 
         function handleChange({ documentId, pageId }: LibraryEventMap['recognitionChanged']): void {
           if (documentId !== id) return;
-          refreshPage(pageId).catch(() =>
-            dispatch(libraryApi.util.invalidateTags([{ type: 'Document', id }])),
-          );
+          refreshPage(pageId).catch((error: unknown) => {
+            logError(logger, 'refreshPageText', error);
+            dispatch(libraryApi.util.invalidateTags([{ type: 'Document', id }]));
+          });
         }
 
         events.on('recognitionChanged', handleChange);
@@ -77,6 +99,22 @@ export const {
         isEntryRemoved = true;
         events.off('recognitionChanged', handleChange);
       },
+    }),
+
+    listPageLines: build.query<PageLine[], PageKey>({
+      query:
+        ({ pageId }) =>
+        ({ database }) =>
+          listPageLines(database, pageId),
+      providesTags: getPageTags,
+    }),
+
+    listAnnotationUrls: build.query<string[], PageKey>({
+      query:
+        ({ pageId }) =>
+        ({ database }) =>
+          listAnnotationUrls(database, pageId),
+      providesTags: getPageTags,
     }),
 
     listCodes: build.query<DetectedCode[], string>({

@@ -69,6 +69,45 @@ test.describe('a long document', () => {
     await expect(app.getByRole('slider', 'Pages')).toHaveAttribute('aria-valuenow', '15');
     await expect(app.getByRole('heading', 'Page 15')).toBeInViewport();
   });
+
+  test('the picture follows the scrolled text, and both stay through a tab switch', async ({
+    app,
+  }) => {
+    const heading = app.getByRole('heading', 'Page 3');
+    await heading.evaluate((element) => element.scrollIntoView());
+    await expect(app.getByRole('slider', 'Pages')).toHaveAttribute('aria-valuenow', '3');
+
+    await app.tap('Info', 'tab');
+    await app.tap('Text', 'tab');
+
+    await expect(heading).toBeInViewport();
+    await expect(app.getByRole('slider', 'Pages')).toHaveAttribute('aria-valuenow', '3');
+    await expect(app.getByRole('button', 'Copy All')).toBeInViewport();
+  });
+
+  test('the text stays on the current page while earlier pages gain text', async ({
+    app,
+    page,
+  }) => {
+    await app.tap(/Go to page/);
+    await app.getByRole('textbox', 'Page number').fill('15');
+    await app.tap('Go');
+
+    await page.evaluate(async () => {
+      const { database, events } = window.preview.runtime;
+      const changes = await database.runTransaction((transaction) =>
+        transaction.query<{ documentId: string; pageId: string }>(
+          `UPDATE pages SET ocr_text = ocr_text || ocr_text || ' Late text'
+           RETURNING document_id AS documentId, id AS pageId`,
+        ),
+      );
+      for (const change of changes) events.emit('recognitionChanged', change);
+    });
+
+    await expect(app.getByText(/^Sheet 15.*Late text$/s)).toBeInViewport();
+    await expect(app.getByRole('heading', 'Page 15')).toBeInViewport();
+    await expect(app.getByRole('slider', 'Pages')).toHaveAttribute('aria-valuenow', '15');
+  });
 });
 
 test.describe('Share original', () => {

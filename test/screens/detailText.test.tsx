@@ -2,9 +2,7 @@ import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/rea
 import { Mutex } from 'async-mutex';
 
 import { pressControl } from '@/test/support/pressControl';
-import { renderApp } from '@/test/support/renderApp';
 import { renderDocument } from '@/test/support/renderDocument';
-import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
 let services;
@@ -80,6 +78,28 @@ describe('the text', () => {
     expect(services.clipboard.copyText).toHaveBeenCalledWith('Rent\n\nDeposit');
   });
 
+  it('of one page is copied by that page’s button', async () => {
+    await renderDocument(services, { pages: [{ text: 'Rent' }, { text: 'Deposit' }] });
+
+    await pressControl('Copy page 2');
+
+    await screen.findByText('Copied');
+    expect(services.clipboard.copyText).toHaveBeenCalledWith('Deposit');
+  });
+
+  it('has a link that opens whole from either of its two lines', async () => {
+    const text = 'See https://tickets.example.com/booking/manage/change-\nor-cancel?ref=77410';
+    await renderDocument(services, { pages: [{ text }] });
+
+    fireEvent.press(await screen.findByRole('link', { name: /or-cancel/ }));
+
+    await waitFor(() =>
+      expect(services.linkOpener.openUrl).toHaveBeenCalledWith(
+        'https://tickets.example.com/booking/manage/change-or-cancel?ref=77410',
+      ),
+    );
+  });
+
   it('has links that open without their trailing punctuation', async () => {
     await renderDocument(services, { pages: [{ text: 'Check in (https://example.com/a).' }] });
 
@@ -103,6 +123,31 @@ describe('the text', () => {
     await renderDocument(services, { pages: Array(200).fill({ text: 'Descale the boiler' }) });
 
     expect((await screen.findAllByTestId('page-text')).length).toBeLessThan(30);
+  });
+});
+
+describe('a PDF’s link annotations', () => {
+  function renderPage(text, urls) {
+    const bounds = { x: 0.1, y: 0.1, width: 0.2, height: 0.05 };
+    const linkAnnotations = urls.map((url) => ({ url, bounds }));
+    return renderDocument(services, { pages: [{ text, linkAnnotations }] });
+  }
+
+  it.each(['Manage your booking', ''])('open from a page with the text %j', async (text) => {
+    await renderPage(text, ['https://example.com/manage']);
+
+    await pressControl('https://example.com/manage', 'link');
+
+    expect(services.linkOpener.openUrl).toHaveBeenCalledWith('https://example.com/manage');
+  });
+
+  it('leave out a link that the text has, and one that is not http or https', async () => {
+    const urls = ['https://example.com/', 'javascript:alert(1)', 'https://example.com/manage'];
+
+    await renderPage('See www.example.org or example.com', urls);
+
+    await screen.findByRole('link', { name: 'https://example.com/manage' });
+    expect(screen.getAllByRole('link')).toHaveLength(3);
   });
 });
 
@@ -131,12 +176,10 @@ describe('find', () => {
     expect(await screen.findByText('No matches')).toBeOnTheScreen();
   });
 
-  it('starts on the page and the words of a search result', async () => {
-    const seeded = await seedDocument(services, { pages });
+  it('says so when it shows similar words', async () => {
+    await findQuery('latte');
 
-    renderApp(services, `/documents/${seeded.document.id}?pageId=${seeded.pages[1].id}&query=rent`);
-
-    expect(await screen.findByText('2 of 3')).toBeOnTheScreen();
-    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 2 });
+    expect(await screen.findByText('No exact match. These are similar.')).toBeOnTheScreen();
+    expect(screen.getByTestId('active-match')).toHaveTextContent('Late');
   });
 });

@@ -8,6 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { usePalette } from '@/hooks/usePalette';
 import { clamp } from '@/lib/foundation/math/clamp';
 import type { PageImage } from '@/lib/features/pages/page';
+import type { PageMatch } from '@/lib/features/reading/findInPages';
 import { detailStrings as strings } from '@/lib/i18n/detail';
 import { RADIUS } from '@/lib/theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
@@ -22,8 +23,10 @@ const PAGE_MARGIN = { horizontal: 40, vertical: 14 };
 const NEIGHBOR_VISIBLE_WIDTH = 26;
 
 interface PageCarouselProps {
+  documentId: string;
   pages: PageImage[];
   pageIndex: number;
+  match: PageMatch | undefined;
   onPageChange: (pageIndex: number) => void;
   onGoToPage: () => void;
   onOpenViewer: () => void;
@@ -46,8 +49,10 @@ function createTransition(pageWidths: number[], galleryWidth: number): GalleryTr
 }
 
 export const PageCarousel = memo(function PageCarousel({
+  documentId,
   pages,
   pageIndex,
+  match,
   onPageChange,
   onGoToPage,
   onOpenViewer,
@@ -72,8 +77,10 @@ export const PageCarousel = memo(function PageCarousel({
   return (
     <View style={{ height, backgroundColor: palette.surfaceMuted }}>
       <PageGallery
+        documentId={documentId}
         pages={pages}
         pageIndex={pageIndex}
+        match={match}
         maxPageSize={maxPageSize}
         transition={transition}
         onPageChange={onPageChange}

@@ -12,9 +12,13 @@ import { PagePicture } from '@/components/PagePicture';
 import type { PageImage } from '@/lib/features/pages/page';
 import { getVariantPath } from '@/lib/features/pages/pageFiles';
 import { getEditedSize } from '@/lib/features/pages/pageGeometry';
+import type { PageMatch } from '@/lib/features/reading/findInPages';
 import { commonStrings } from '@/lib/i18n/common';
 import { detailStrings } from '@/lib/i18n/detail';
 import type { Size } from '@/lib/services/geometry';
+
+import { MatchMark } from './MatchMark';
+import { useGalleryIndex } from './useGalleryIndex';
 
 // The current page and its neighbors. A decoded preview takes about 12 MB.
 const WINDOW_PAGE_COUNT = 3;
@@ -24,8 +28,11 @@ const WINDOW_PAGE_COUNT = 3;
 const SNAP_TIMING = { duration: 140, easing: Easing.out(Easing.quad) };
 
 interface PageGalleryProps {
+  documentId: string;
   pages: PageImage[];
   pageIndex: number;
+  /** Marked on its page. */
+  match: PageMatch | undefined;
   /** The largest size of a page before zooming. */
   maxPageSize: Size;
   transition?: GalleryTransitionCallback;
@@ -46,38 +53,37 @@ function getMaxScale(page: PageImage, maxPageSize: Size): number {
 
 /** Pages to swipe and pinch. For a screen reader it is one adjustable control. */
 export function PageGallery({
+  documentId,
   pages,
   pageIndex,
+  match,
   maxPageSize,
   transition,
   onPageChange,
   onTap,
 }: PageGalleryProps): ReactNode {
   const galleryRef = useRef<GalleryRefType>(null);
-  const galleryIndexRef = useRef(pageIndex);
+  const handleIndexChange = useGalleryIndex(galleryRef, pageIndex, onPageChange);
   const currentPage = pages[pageIndex];
 
+  // On a zoomed page, the next match could be out of view.
   useEffect(() => {
-    // `setIndex` stops a gesture, so it is not called for a change that came from one.
-    if (galleryIndexRef.current === pageIndex) return;
-    galleryIndexRef.current = pageIndex;
-    galleryRef.current?.setIndex(pageIndex);
-  }, [pageIndex]);
-
-  const handleIndexChange = useCallback(
-    (index: number) => {
-      if (galleryIndexRef.current === index) return;
-      galleryIndexRef.current = index;
-      onPageChange(index);
-    },
-    [onPageChange],
-  );
+    if (match?.start !== undefined) galleryRef.current?.reset(true);
+  }, [match?.start]);
 
   const renderPage = useCallback(
-    (page: PageImage) => (
-      <PagePicture page={page} variant="preview" style={fitPage(page, maxPageSize)} />
-    ),
-    [maxPageSize],
+    (page: PageImage, index: number) => {
+      const pageSize = fitPage(page, maxPageSize);
+      return (
+        <View>
+          <PagePicture page={page} variant="preview" style={pageSize} />
+          {match?.pageIndex === index && (
+            <MatchMark documentId={documentId} pageId={page.id} range={match} pageSize={pageSize} />
+          )}
+        </View>
+      );
+    },
+    [documentId, match, maxPageSize],
   );
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {

@@ -3,10 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { Button } from '@/components/Button';
+import { MatchStepper } from '@/components/detail/MatchStepper';
 import { Stepper } from '@/components/detail/Stepper';
+import type { Find } from '@/components/detail/useFind';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { usePalette } from '@/hooks/usePalette';
+import type { LibraryDocument } from '@/lib/features/documents/document';
 import type { PageImage } from '@/lib/features/pages/page';
+import { truncateText } from '@/lib/foundation/text/truncateText';
 import { detailStrings as strings } from '@/lib/i18n/detail';
 import type { Size } from '@/lib/services/geometry';
 
@@ -14,21 +18,31 @@ import { PageGallery } from './PageGallery';
 
 const FADE_DURATION_MS = 160;
 const PAGE_MARGIN = 8;
+const MAX_SHOWN_QUERY_LENGTH = 14;
 
 interface PageViewerProps {
-  title: string;
+  document: LibraryDocument;
   pages: PageImage[];
   pageIndex: number;
+  find: Find | null;
   onPageChange: (pageIndex: number) => void;
   onGoToPage: () => void;
   onClose: () => void;
 }
 
+function getSubtitle(find: Find | null): string {
+  if (!find?.activeMatch) return strings.zoomHint;
+  // The subtitle is one line, whose end would be cut off by a long query.
+  const query = truncateText(find.query.text.trim(), MAX_SHOWN_QUERY_LENGTH);
+  return strings.formatQueryPosition(query, find.activeIndex + 1, find.matches.length);
+}
+
 /** Covers Document Detail with its pages at full size. Both show the same current page. */
 export function PageViewer({
-  title,
+  document,
   pages,
   pageIndex,
+  find,
   onPageChange,
   onGoToPage,
   onClose,
@@ -63,8 +77,9 @@ export function PageViewer({
       style={StyleSheet.absoluteFill}
     >
       <ScreenScaffold
-        title={title}
-        subtitle={strings.zoomHint}
+        title={document.title}
+        subtitle={getSubtitle(find)}
+        actions={find?.activeMatch && <MatchStepper find={find} />}
         leading="close"
         onLeadingPress={onClose}
         footer={pageControls}
@@ -80,8 +95,10 @@ export function PageViewer({
         >
           {maxPageSize && (
             <PageGallery
+              documentId={document.id}
               pages={pages}
               pageIndex={pageIndex}
+              match={find?.activeMatch}
               maxPageSize={maxPageSize}
               onPageChange={onPageChange}
             />

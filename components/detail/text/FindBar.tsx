@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { MatchStepper } from '@/components/detail/MatchStepper';
+import type { Find } from '@/components/detail/useFind';
 import { IconButton } from '@/components/IconButton';
 import { TextField } from '@/components/TextField';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -9,8 +11,6 @@ import { MAX_QUERY_LENGTH } from '@/lib/features/search/parseQuery';
 import { detailStrings as strings } from '@/lib/i18n/detail';
 import { GUTTER } from '@/lib/theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
-
-import type { Find } from './useFindInPages';
 
 interface FindBarProps {
   query: string;
@@ -27,50 +27,50 @@ function getStatus({ matches, activeIndex }: Find): string {
 
 export function FindBar({ query, find, onChangeQuery, onClose }: FindBarProps): ReactNode {
   const status = find && getStatus(find);
-  const hasMatches = find?.activeMatch !== undefined;
   useAnnouncement(status);
 
   return (
-    <View style={styles.bar}>
-      <View style={styles.field}>
-        <TextField
-          label={strings.find}
-          isLabelHidden
-          placeholder={strings.findPlaceholder}
-          value={query}
-          onChangeText={onChangeQuery}
-          maxLength={MAX_QUERY_LENGTH}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          // A query that came from the Library's search needs no keyboard.
-          autoFocus={query === ''}
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="search"
-          trailing={
-            <AppText
-              variant="caption"
-              color="textSecondary"
-              maxFontSizeMultiplier={1}
-              style={styles.status}
-            >
-              {status}
-            </AppText>
-          }
-        />
+    <View>
+      <View style={styles.bar}>
+        <View style={styles.field}>
+          <TextField
+            label={strings.find}
+            isLabelHidden
+            placeholder={strings.findPlaceholder}
+            value={query}
+            onChangeText={onChangeQuery}
+            maxLength={MAX_QUERY_LENGTH}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            // A query that came from the Library's search needs no keyboard.
+            autoFocus={query === ''}
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="search"
+            trailing={
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                maxFontSizeMultiplier={1}
+                style={styles.status}
+              >
+                {status}
+              </AppText>
+            }
+          />
+        </View>
+        <MatchStepper find={find} />
+        <IconButton label={strings.closeFind} icon="close" onPress={onClose} />
       </View>
-      <IconButton
-        label={strings.previousMatch}
-        icon="chevron-up"
-        isDisabled={!hasMatches}
-        onPress={() => find?.moveActiveMatch(-1)}
-      />
-      <IconButton
-        label={strings.nextMatch}
-        icon="chevron-down"
-        isDisabled={!hasMatches}
-        onPress={() => find?.moveActiveMatch(1)}
-      />
-      <IconButton label={strings.closeFind} icon="close" onPress={onClose} />
+      {find?.isApproximate && (
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.note}
+        >
+          {strings.approximateMatches}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     paddingRight: 4,
     paddingVertical: 6,
   },
+  note: { paddingHorizontal: GUTTER },
   field: { flex: 1 },
   status: { marginLeft: -16, marginRight: 10 },
 });

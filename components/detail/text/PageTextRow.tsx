@@ -4,7 +4,8 @@ import { StyleSheet, Text, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { useContentActions } from '@/components/detail/useContentActions';
-import { SectionHeader } from '@/components/SectionHeader';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
 import { usePalette } from '@/hooks/usePalette';
 import { findLinks } from '@/lib/features/links/findLinks';
 import { hasText, type PageText } from '@/lib/features/reading/pageText';
@@ -12,37 +13,60 @@ import { splitIntoSegments } from '@/lib/features/reading/textSegments';
 import type { TextRange } from '@/lib/features/search/tokens';
 import { commonStrings } from '@/lib/i18n/common';
 import { detailStrings } from '@/lib/i18n/detail';
+import { MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
 
+import { AnnotationLinks } from './AnnotationLinks';
 import { SelectableText } from './SelectableText';
 
 /** The distance from the card's outer edge to its text. */
 export const TEXT_INSET = 15;
 
 interface PageTextRowProps {
+  documentId: string;
   page: PageText;
   pageNumber: number;
+  isCopyShown: boolean;
   matches?: readonly TextRange[];
   /** The start of the one of `matches` that Find is on. */
   activeMatchStart?: number;
-  headerAction?: ReactNode;
 }
 
 export const PageTextRow = memo(function PageTextRow({
+  documentId,
   page,
   pageNumber,
+  isCopyShown,
   matches = [],
   activeMatchStart,
-  headerAction,
 }: PageTextRowProps): ReactNode {
   const palette = usePalette();
-  const { openLink } = useContentActions();
+  const { copyText, openLink } = useContentActions();
   const links = useMemo(() => findLinks(page.text), [page.text]);
   const matchStyle = { color: palette.text, backgroundColor: palette.searchHighlight };
   const activeMatchStyle = { color: palette.onFill, backgroundColor: palette.primaryFill };
 
   return (
     <View>
-      <SectionHeader label={commonStrings.pageNumber(pageNumber)} trailing={headerAction} />
+      <View style={styles.header}>
+        <AppText
+          role="heading"
+          variant="label"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {commonStrings.pageNumber(pageNumber)}
+        </AppText>
+        {isCopyShown && hasText(page) && (
+          <Touchable
+            label={detailStrings.formatCopyPage(pageNumber)}
+            onPress={() => copyText(page.text)}
+            style={styles.copyButton}
+          >
+            <Icon name="content-copy" size={16} color="primaryText" />
+          </Touchable>
+        )}
+      </View>
       <Card style={styles.card}>
         {hasText(page) ? (
           <SelectableText testID="page-text" text={page.text}>
@@ -68,12 +92,17 @@ export const PageTextRow = memo(function PageTextRow({
         ) : (
           <AppText color="textSecondary">{detailStrings.pageWithoutText[page.status]}</AppText>
         )}
+        {page.hasLinkAnnotations && (
+          <AnnotationLinks documentId={documentId} pageId={page.pageId} textLinks={links} />
+        )}
       </Card>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE },
+  copyButton: { justifyContent: 'center', paddingLeft: 10 },
   // The card's border is the remaining point.
   card: { paddingHorizontal: TEXT_INSET - 1, paddingVertical: 12 },
   link: { textDecorationLine: 'underline' },

@@ -1,17 +1,30 @@
-import { throwIfCancelled } from '@/lib/foundation/errors/cancellation';
-import type { Dependencies } from '@/lib/foundation/dependencies';
-import { yieldToEventLoop } from '@/lib/foundation/async/yieldToEventLoop';
-import { findMatches, findPhraseMatches } from '@/lib/features/search/findMatches';
+import { listPageLines } from '@/lib/features/pages/pageRows';
+import {
+  findMatches,
+  findPhraseMatches,
+  findSimilarMatches,
+} from '@/lib/features/search/findMatches';
 import type { TextRange } from '@/lib/features/search/tokens';
+import { yieldToEventLoop } from '@/lib/foundation/async/yieldToEventLoop';
+import type { Dependencies } from '@/lib/foundation/dependencies';
+import { throwIfCancelled } from '@/lib/foundation/errors/cancellation';
 
+import { findAlternateRanges, hasOverlap, locateLines } from './lineRanges';
 import type { PageText } from './pageText';
 
 const CHARACTER_COUNT_PER_YIELD = 20_000;
 
+const MATCHERS = { phrase: findPhraseMatches, words: findMatches, similar: findSimilarMatches };
+
+type FindDependencies = Dependencies<'clock' | 'database'>;
+
 export interface FindQuery {
   text: string;
-  /** `phrase` matches the words next to each other. `words` matches each, as the Library does. */
-  mode: 'phrase' | 'words';
+  /**
+   * `phrase` matches the words next to each other. `words` matches each, as the Library does, and
+   * `similar` as its Similar matches do.
+   */
+  mode: keyof typeof MATCHERS;
 }
 
 export interface PageMatch extends TextRange {
@@ -23,43 +36,98 @@ export interface FindResult {
   matches: PageMatch[];
   /** By page index. A page's entry keeps its identity while the page and the query are unchanged. */
   pageRanges: TextRange[][];
+  /** True if a phrase has no match, and `matches` holds the similar words instead. */
+  isApproximate: boolean;
+}
+
+interface PageSearch {
+  queryText: string;
+  ranges: Partial<Record<FindQuery['mode'], TextRange[]>>;
 }
 
 // While a long document is being recognized, only the page that changed is searched again.
-const lastSearches = new WeakMap<PageText, { query: FindQuery; ranges: TextRange[] }>();
+const lastSearches = new WeakMap<PageText, PageSearch>();
 
-function findRanges(pageText: string, { text, mode }: FindQuery): TextRange[] {
-  if (mode === 'words') return findMatches(pageText, text);
-  return findPhraseMatches(pageText, text);
+async function findInPage(
+  { database }: FindDependencies,
+  page: PageText,
+  { text, mode }: FindQuery,
+): Promise<TextRange[]> {
+  const findRanges = (pageText: string): TextRange[] => MATCHERS[mode](pageText, text);
+  const ranges = findRanges(page.text);
+  if (page.alternateText === '' || findRanges(page.alternateText).length === 0) return ranges;
+
+  const lines = locateLines(page.text, await listPageLines(database, page.pageId));
+  for (const alternateRange of findAlternateRanges(lines, findRanges)) {
+    if (!ranges.some((range) => hasOverlap(range, alternateRange))) ranges.push(alternateRange);
+  }
+  return ranges.sort((first, second) => first.start - second.start);
 }
 
-/** Ignores case and accents. Rejects with `CancellationError` if `signal` aborts. */
-export async function findInPages(
-  { clock }: Dependencies<'clock'>,
+async function listPageRanges(
+  dependencies: FindDependencies,
   pages: readonly PageText[],
   query: FindQuery,
   signal: AbortSignal,
-): Promise<FindResult> {
+): Promise<TextRange[][]> {
   const pageRanges: TextRange[][] = [];
   let characterCountSinceYield = 0;
 
   for (const page of pages) {
     if (characterCountSinceYield >= CHARACTER_COUNT_PER_YIELD) {
-      await yieldToEventLoop(clock);
-      throwIfCancelled(signal);
+      await yieldToEventLoop(dependencies.clock);
       characterCountSinceYield = 0;
     }
+    throwIfCancelled(signal);
     let search = lastSearches.get(page);
-    if (search?.query !== query) {
-      search = { query, ranges: findRanges(page.text, query) };
+    if (search?.queryText !== query.text) {
+      search = { queryText: query.text, ranges: {} };
       lastSearches.set(page, search);
-      characterCountSinceYield += page.text.length;
     }
-    pageRanges.push(search.ranges);
+    let ranges = search.ranges[query.mode];
+    if (!ranges) {
+      ranges = await findInPage(dependencies, page, query);
+      search.ranges[query.mode] = ranges;
+      characterCountSinceYield += page.text.length + page.alternateText.length;
+    }
+    pageRanges.push(ranges);
   }
+  return pageRanges;
+}
 
+/** The Library lists a document only if it has every word of the query, and so does Find. */
+function hasEveryWord(matchedPages: readonly PageText[], queryText: string): boolean {
+  const words = queryText.match(/\S*[\p{L}\p{N}]\S*/gu) ?? [];
+  return words.every((word) =>
+    matchedPages.some(
+      (page) => findSimilarMatches(`${page.text}\n${page.alternateText}`, word).length > 0,
+    ),
+  );
+}
+
+function createResult(pageRanges: TextRange[][], isApproximate: boolean): FindResult {
   const matches = pageRanges.flatMap((ranges, pageIndex) =>
     ranges.map((range) => ({ ...range, pageIndex })),
   );
-  return { matches, pageRanges };
+  return { matches, pageRanges, isApproximate };
+}
+
+/**
+ * Searches both readings of each page by the Library's rules. Rejects with `CancellationError` if
+ * `signal` aborts.
+ */
+export async function findInPages(
+  dependencies: FindDependencies,
+  pages: readonly PageText[],
+  query: FindQuery,
+  signal: AbortSignal,
+): Promise<FindResult> {
+  const result = createResult(await listPageRanges(dependencies, pages, query, signal), false);
+  if (result.matches.length > 0 || query.mode !== 'phrase') return result;
+
+  const similarQuery: FindQuery = { text: query.text, mode: 'similar' };
+  const similarRanges = await listPageRanges(dependencies, pages, similarQuery, signal);
+  const matchedPages = pages.filter((_page, index) => similarRanges[index]?.length);
+  const isApproximate = matchedPages.length > 0 && hasEveryWord(matchedPages, query.text);
+  return isApproximate ? createResult(similarRanges, true) : result;
 }

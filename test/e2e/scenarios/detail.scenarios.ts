@@ -56,6 +56,28 @@ test('long document', async ({ app, inspect, simulator }) => {
   await inspect('detail-codes-none', 'No codes found');
 });
 
+test('a match on its page', async ({ app, inspect, simulator }) => {
+  const linkAnnotations = [
+    { url: 'https://example.com/videos/descaling', bounds: { x: 0, y: 0, width: 1, height: 0.1 } },
+  ];
+  await simulator.changeDocument(
+    TITLES.manual,
+    `UPDATE pages SET link_annotations_json = '${JSON.stringify(linkAnnotations)}'
+     WHERE document_id = ?1 AND order_index = 0`,
+  );
+  const path = `/documents/${await simulator.getDocumentId(TITLES.manual)}`;
+  await app.launch(path);
+  await app.tap('Hide pages');
+  await inspect('detail-page-links', 'Links on this page');
+  await app.launch(`${path}?query=tank`);
+  await inspect('detail-search-match', '1 of ');
+  await app.tap('View full screen');
+  await inspect('detail-viewer-match', '“tank” · 1 of ');
+  await app.tap('Close');
+  await app.getByRole('textbox', 'Find in document').fill('filtre');
+  await inspect('detail-find-similar', 'No exact match');
+});
+
 test('recognition', async ({ app, inspect, simulator }) => {
   await app.getDocumentCard(TITLES.lease).click();
   await simulator.setRecognitionStatus(TITLES.lease, 'pending', 1);

@@ -1,0 +1,106 @@
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { useRef, type RefObject } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+
+/** Scroll offsets are rounded to pixels. Without this inset, the previous row could stay visible. */
+export const ROW_INSET = 1;
+const OFFSET_TOLERANCE = 1.5;
+const SCROLL_IDLE_TIMEOUT_MS = 150;
+
+/** The point of a row that is held at the list's top edge. */
+interface Pin {
+  rowIndex: number;
+  offsetInRow: number;
+  /** The pin's scroll offset when the list was last seen there. */
+  reachedOffset: number | null;
+}
+
+interface PinnedScroll<Row> {
+  /** Scrolls to the row, and keeps it there until the user scrolls. */
+  pinRow: (rowIndex: number, offsetInRow?: number) => void;
+  listProps: Pick<FlashListProps<Row>, 'onScroll' | 'onScrollBeginDrag' | 'onCommitLayoutEffect'>;
+}
+
+function getPinOffset<Row>(list: FlashListRef<Row>, { rowIndex, offsetInRow }: Pin): number {
+  const { y = 0, height = 0 } = list.getLayout(rowIndex) ?? {};
+  const maxOffset = list.getChildContainerDimensions().height - list.getWindowSize().height;
+  return Math.max(0, Math.min(y + offsetInRow, y + height - ROW_INSET, maxOffset));
+}
+
+/**
+ * FlashList's `scrollToIndex` scrolls once, to an estimate, and its offset correction loses track
+ * when several rows grow in one frame. This holds the top row in place whenever the user is not
+ * scrolling, and calls `onUserScroll` with that row's index only for a scroll that no layout explains.
+ */
+export function usePinnedScroll<Row>(
+  listRef: RefObject<FlashListRef<Row> | null>,
+  onUserScroll: (rowIndex: number) => void,
+): PinnedScroll<Row> {
+  const pinRef = useRef<Pin | null>(null);
+  const scrollOffsetRef = useRef(0);
+  const idleTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  /** Returns the offset to scroll to if a layout has moved the pin, or else null. */
+  function getCorrectedOffset(list: FlashListRef<Row>, pin: Pin): number | null {
+    const offset = getPinOffset(list, pin);
+    if (isAtOffset(offset)) pin.reachedOffset = offset;
+    return pin.reachedOffset === offset ? null : offset;
+  }
+
+  function isAtOffset(offset: number): boolean {
+    return Math.abs(scrollOffsetRef.current - offset) <= OFFSET_TOLERANCE;
+  }
+
+  // By the next frame, FlashList's own offset correction has run and cannot add to this one.
+  function scheduleAlignment(): void {
+    if (!pinRef.current) return;
+    requestAnimationFrame(() => {
+      const [list, pin] = [listRef.current, pinRef.current];
+      const offset = list && pin && getCorrectedOffset(list, pin);
+      if (offset !== null) list?.scrollToOffset({ offset, animated: false });
+    });
+  }
+
+  function pinRow(rowIndex: number, offsetInRow = 0): void {
+    const viewOffset = Math.max(offsetInRow, rowIndex > 0 ? ROW_INSET : 0);
+    clearTimeout(idleTimerRef.current);
+    pinRef.current = { rowIndex, offsetInRow: viewOffset, reachedOffset: null };
+    void listRef.current?.scrollToIndex({ index: rowIndex, viewOffset, animated: false });
+    scheduleAlignment();
+  }
+
+  function pinTopRow(): void {
+    const list = listRef.current;
+    if (!list) return;
+    const rowIndex = Math.max(0, list.getFirstVisibleIndex());
+    const offsetInRow = scrollOffsetRef.current - (list.getLayout(rowIndex)?.y ?? 0);
+    const pin: Pin = { rowIndex, offsetInRow, reachedOffset: null };
+    pinRef.current = { ...pin, reachedOffset: getPinOffset(list, pin) };
+    onUserScroll(rowIndex);
+  }
+
+  function releasePin(): void {
+    pinRef.current = null;
+    clearTimeout(idleTimerRef.current);
+    idleTimerRef.current = setTimeout(pinTopRow, SCROLL_IDLE_TIMEOUT_MS);
+  }
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const [list, pin] = [listRef.current, pinRef.current];
+    if (!list) return;
+    scrollOffsetRef.current = nativeEvent.contentOffset.y;
+    if (pin && getCorrectedOffset(list, pin) !== null) return scheduleAlignment();
+    if (pin && isAtOffset(getPinOffset(list, pin))) return;
+    releasePin();
+    onUserScroll(Math.max(0, list.getFirstVisibleIndex()));
+  }
+
+  return {
+    pinRow,
+    listProps: {
+      onScroll: handleScroll,
+      onScrollBeginDrag: releasePin,
+      onCommitLayoutEffect: scheduleAlignment,
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import { useCallback, useState } from 'react';
+
+import type { PageImage } from '@/lib/features/pages/page';
+
+interface PositionState {
+  pages: readonly PageImage[];
+  pageIndex: number;
+  /** The offset in the page's text that the last jump went to. */
+  textOffset: number;
+  /** Changes with each jump, which the text must scroll to. Scrolling the text is not a jump. */
+  jumpId: number;
+}
+
+/** The one current page of Document Detail. Its functions keep their identity. */
+export interface ReadingPosition extends Omit<PositionState, 'pages'> {
+  goToPage: (pageIndex: number) => void;
+  goToText: (pageIndex: number, textOffset: number) => void;
+  /** For the text list, when the user has scrolled it to `pageIndex`. */
+  followScroll: (pageIndex: number) => void;
+}
+
+/** Keeps the current page through a page edit. A removed page gives way to the next one. */
+function applyPageEdit(state: PositionState, pages: readonly PageImage[]): PositionState {
+  const indexesById = new Map(pages.map(({ id }, index) => [id, index]));
+  const keptPage = state.pages.slice(state.pageIndex).find(({ id }) => indexesById.has(id));
+  const pageIndex = (keptPage && indexesById.get(keptPage.id)) ?? Math.max(0, pages.length - 1);
+  return { pages, pageIndex, textOffset: 0, jumpId: state.jumpId + 1 };
+}
+
+export function useReadingPosition(
+  pages: readonly PageImage[],
+  initialPageId: string | undefined,
+): ReadingPosition {
+  const [state, setState] = useState<PositionState>(() => ({
+    pages,
+    pageIndex: Math.max(
+      0,
+      pages.findIndex(({ id }) => id === initialPageId),
+    ),
+    textOffset: 0,
+    jumpId: 0,
+  }));
+  if (state.pages !== pages) setState(applyPageEdit(state, pages));
+
+  const goToText = useCallback((pageIndex: number, textOffset: number) => {
+    setState((previous) => ({ ...previous, pageIndex, textOffset, jumpId: previous.jumpId + 1 }));
+  }, []);
+  const goToPage = useCallback((pageIndex: number) => goToText(pageIndex, 0), [goToText]);
+  const followScroll = useCallback((pageIndex: number) => {
+    setState((previous) =>
+      previous.pageIndex === pageIndex ? previous : { ...previous, pageIndex, textOffset: 0 },
+    );
+  }, []);
+
+  const { pageIndex, textOffset, jumpId } = state;
+  return { pageIndex, textOffset, jumpId, goToPage, goToText, followScroll };
+}

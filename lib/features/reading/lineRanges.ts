@@ -1,0 +1,55 @@
+import type { PageLine } from '@/lib/features/pages/pageTextFields';
+import type { TextRange } from '@/lib/features/search/tokens';
+import type { Rectangle } from '@/lib/services/geometry';
+
+export type LocatedLine = PageLine & TextRange;
+
+/** Adds each line's range in `pageText`. A line that `pageText` lacks is left out. */
+export function locateLines(pageText: string, lines: readonly PageLine[]): LocatedLine[] {
+  let offset = 0;
+  return lines.flatMap((line) => {
+    const start = pageText.indexOf(line.text, offset);
+    if (start < 0) return [];
+    offset = start + line.text.length;
+    return [{ ...line, start, end: offset }];
+  });
+}
+
+export function hasOverlap(first: TextRange, second: TextRange): boolean {
+  return first.start < second.end && second.start < first.end;
+}
+
+/** Returns the bounds of each line that holds a part of `range` of `pageText`. */
+export function listRangeBounds(
+  pageText: string,
+  lines: readonly PageLine[],
+  range: TextRange,
+): Rectangle[] {
+  return locateLines(pageText, lines)
+    .filter((line) => hasOverlap(line, range))
+    .map((line) => line.bounds);
+}
+
+/**
+ * Runs `findRanges` on the page's alternate reading. Its offsets mean nothing in the text that is
+ * shown, so each match is returned as the range of its whole lines in that text.
+ */
+export function findAlternateRanges(
+  lines: readonly LocatedLine[],
+  findRanges: (text: string) => TextRange[],
+): TextRange[] {
+  let alternateText = '';
+  const linePairs = lines.map((line) => {
+    const start = alternateText.length;
+    alternateText += `${line.alternateText ?? line.text}\n`;
+    return { line, alternateRange: { start, end: alternateText.length - 1 } };
+  });
+
+  return findRanges(alternateText).flatMap((range) => {
+    const matchedPairs = linePairs.filter(({ alternateRange }) =>
+      hasOverlap(alternateRange, range),
+    );
+    const [firstPair, lastPair] = [matchedPairs[0], matchedPairs.at(-1)];
+    return firstPair && lastPair ? [{ start: firstPair.line.start, end: lastPair.line.end }] : [];
+  });
+}
