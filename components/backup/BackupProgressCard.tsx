@@ -27,7 +27,7 @@ export function BackupProgressCard({ progress }: { progress: BackupProgress }): 
           {title}
         </AppText>
         <AppText variant="secondaryStrong" color="textSecondary">
-          {backupStrings.percent(totalFraction)}
+          {backupStrings.formatPercent(totalFraction)}
         </AppText>
       </View>
       <ProgressBar label={title} fraction={totalFraction} />

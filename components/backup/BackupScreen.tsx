@@ -16,11 +16,14 @@ import { commonStrings } from '@/lib/i18n/common';
 import { useGetDocumentCountQuery } from '@/lib/store/libraryListApi';
 
 import { BackupProgressCard } from './BackupProgressCard';
+import { BackupTaskSheets } from './BackupTaskSheets';
+import { OmissionList } from './OmissionList';
 import { useBackupTask } from './useBackupTask';
 
 export function BackupScreen(): ReactNode {
   const { data: documentCount } = useGetDocumentCountQuery();
-  const { progress, outcome, startExport, startRestore, cancel } = useBackupTask();
+  const { progress, question, outcome, startExport, startRestore, cancel } = useBackupTask();
+  const isEmpty = documentCount === 0;
 
   const footer = progress ? (
     <>
@@ -29,17 +32,13 @@ export function BackupScreen(): ReactNode {
     </>
   ) : (
     <>
-      {outcome && <InlineAlert {...outcome} />}
-      <Button
-        label={backupStrings.export}
-        icon="export-variant"
-        isDisabled={documentCount === 0}
-        onPress={startExport}
-      />
+      {!isEmpty && (
+        <Button label={backupStrings.export} icon="export-variant" onPress={startExport} />
+      )}
       <Button
         label={backupStrings.restore}
         icon="backup-restore"
-        variant="tinted"
+        variant={isEmpty ? 'primary' : 'tinted'}
         onPress={startRestore}
       />
     </>
@@ -48,24 +47,28 @@ export function BackupScreen(): ReactNode {
   return (
     <ScreenScaffold
       title={backupStrings.title}
-      subtitle={
-        documentCount === undefined ? undefined : commonStrings.documentCount(documentCount)
-      }
+      subtitle={documentCount ? commonStrings.documentCount(documentCount) : undefined}
       leading="back"
       footer={footer}
     >
-      <ScrollingContent>
-        <GradientTile gradient="blue" style={styles.summary}>
-          <Icon name="folder-zip-outline" size={34} color="onFill" />
-          <View style={styles.summaryText}>
-            <AppText variant="header" color="onFill">
-              {backupStrings.summaryTitle}
-            </AppText>
-            <AppText variant="secondary" color="onFill">
-              {backupStrings.summaryMessage}
-            </AppText>
-          </View>
-        </GradientTile>
+      {/* The key scrolls back to the top, where the outcome is. */}
+      <ScrollingContent key={outcome?.title}>
+        {outcome ? (
+          <InlineAlert tone={outcome.tone} title={outcome.title} message={outcome.message} />
+        ) : (
+          <GradientTile gradient="blue" style={styles.summary}>
+            <Icon name="folder-zip-outline" size={34} color="onFill" />
+            <View style={styles.summaryText}>
+              <AppText variant="header" color="onFill">
+                {isEmpty ? backupStrings.emptyTitle : backupStrings.summaryTitle}
+              </AppText>
+              <AppText variant="secondary" color="onFill">
+                {isEmpty ? backupStrings.emptyMessage : backupStrings.summaryMessage}
+              </AppText>
+            </View>
+          </GradientTile>
+        )}
+        {outcome?.omissions && <OmissionList omissions={outcome.omissions} />}
         <View>
           <SectionHeader label={backupStrings.contentsSection} />
           <RowGroup>
@@ -76,9 +79,9 @@ export function BackupScreen(): ReactNode {
               color="primaryText"
             />
             <Row
-              label={backupStrings.text}
-              description={backupStrings.textDescription}
-              icon="qrcode"
+              label={backupStrings.originals}
+              description={backupStrings.originalsDescription}
+              icon="crop"
               color="violet"
             />
             <Row
@@ -93,6 +96,13 @@ export function BackupScreen(): ReactNode {
           {backupStrings.mergeNote}
         </AppText>
       </ScrollingContent>
+      {progress && (
+        <BackupTaskSheets
+          isExport={progress.step === 'packing'}
+          question={question}
+          onCancel={cancel}
+        />
+      )}
     </ScreenScaffold>
   );
 }

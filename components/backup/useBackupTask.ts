@@ -1,55 +1,61 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { useRuntime } from '@/hooks/useRuntime';
-import { BackupRefusedError } from '@/lib/features/backup/backupError';
 import type { BackupOptions, BackupProgress } from '@/lib/features/backup/backupProgress';
+import type { DocumentCopy } from '@/lib/features/backup/documentCopies';
+import type { ConflictResolution } from '@/lib/features/backup/restorePlan';
 import { CancellationError } from '@/lib/foundation/errors/cancellation';
-import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
-import { backupStrings } from '@/lib/i18n/backup';
-import { commonStrings } from '@/lib/i18n/common';
+import { logError } from '@/lib/services/logger';
 
-export interface BackupOutcome {
-  tone: 'success' | 'error';
-  title: string;
-  message: string;
+import {
+  describeExport,
+  describeFailure,
+  describeRestore,
+  type BackupOutcome,
+  type BackupTaskType,
+} from './backupOutcome';
+
+export interface ConflictQuestion {
+  copies: DocumentCopy[];
+  answer: (resolution: ConflictResolution) => void;
 }
 
 interface BackupTask {
   progress: BackupProgress | null;
+  question: ConflictQuestion | null;
   outcome: BackupOutcome | null;
   startExport: () => void;
   startRestore: () => void;
   cancel: () => void;
 }
 
-function describeFailure(error: unknown, title: string): BackupOutcome | null {
-  if (error instanceof CancellationError) return null;
-  if (isStorageFullError(error)) return { tone: 'error', ...commonStrings.storageFull };
-  const cause =
-    error instanceof BackupRefusedError
-      ? backupStrings.refusals[error.reason]
-      : commonStrings.actionFailed;
-  return { tone: 'error', title, message: `${cause} ${backupStrings.unchanged}` };
-}
-
-/** Runs one export or restore at a time. Leaving the screen cancels it. */
+/** Runs one export or restore at a time. Unmounting cancels it. */
 export function useBackupTask(): BackupTask {
   const runtime = useRuntime();
   const [progress, setProgress] = useState<BackupProgress | null>(null);
+  const [question, setQuestion] = useState<ConflictQuestion | null>(null);
   const [outcome, setOutcome] = useState<BackupOutcome | null>(null);
   const abortControllerRef = useRef<AbortController | null>(null);
 
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   async function runTask(
+    taskType: BackupTaskType,
     task: (options: BackupOptions) => Promise<BackupOutcome | null>,
-    failureTitle: string,
   ): Promise<void> {
     if (abortControllerRef.current) return;
     abortControllerRef.current = new AbortController();
     setOutcome(null);
-    const options = { signal: abortControllerRef.current.signal, onProgress: setProgress };
-    setOutcome(await task(options).catch((error: unknown) => describeFailure(error, failureTitle)));
+    try {
+      setOutcome(
+        await task({ signal: abortControllerRef.current.signal, onProgress: setProgress }),
+      );
+    } catch (error) {
+      if (!(error instanceof CancellationError)) {
+        logError(runtime.logger, `${taskType}Backup`, error);
+        setOutcome(describeFailure(taskType, error));
+      }
+    }
     setProgress(null);
     abortControllerRef.current = null;
   }
@@ -58,14 +64,20 @@ export function useBackupTask(): BackupTask {
   async function exportAndShare(options: BackupOptions): Promise<BackupOutcome> {
     setProgress({ step: 'packing', fraction: 0 });
     const { exportBackup } = await import('@/lib/features/backup/exportBackup');
-    const path = await exportBackup(runtime, options);
+    const result = await exportBackup(runtime, options);
     setProgress(null);
-    await runtime.shareSheet.shareFile(runtime.fileStore.getUri(path), 'application/zip');
-    return {
-      tone: 'success',
-      title: backupStrings.exportedTitle,
-      message: backupStrings.exportedMessage,
-    };
+    await runtime.shareSheet.shareFile(runtime.fileStore.getUri(result.path), 'application/zip');
+    return describeExport(result);
+  }
+
+  function askForResolution(
+    copies: DocumentCopy[],
+    signal: AbortSignal,
+  ): Promise<ConflictResolution> {
+    return new Promise<ConflictResolution>((resolve, reject) => {
+      signal.addEventListener('abort', () => reject(new CancellationError()));
+      setQuestion({ copies, answer: resolve });
+    }).finally(() => setQuestion(null));
   }
 
   async function pickAndRestore(options: BackupOptions): Promise<BackupOutcome | null> {
@@ -73,20 +85,21 @@ export function useBackupTask(): BackupTask {
     if (!file) return null;
     setProgress({ step: 'checking', fraction: 0 });
     const { restoreBackup } = await import('@/lib/features/backup/restoreBackup');
-    const result = await restoreBackup(runtime, file, options);
-    runtime.haptics.play('success');
-    return {
-      tone: 'success',
-      title: backupStrings.restoredTitle,
-      message: backupStrings.restoredMessage(result),
-    };
+    const result = await restoreBackup(runtime, file, {
+      ...options,
+      resolveConflicts: (copies) => askForResolution(copies, options.signal),
+    });
+    const restoreOutcome = describeRestore(result);
+    if (restoreOutcome.tone === 'success') runtime.haptics.play('success');
+    return restoreOutcome;
   }
 
   return {
     progress,
+    question,
     outcome,
-    startExport: () => void runTask(exportAndShare, backupStrings.exportFailedTitle),
-    startRestore: () => void runTask(pickAndRestore, backupStrings.restoreFailedTitle),
+    startExport: () => void runTask('export', exportAndShare),
+    startRestore: () => void runTask('restore', pickAndRestore),
     cancel: () => abortControllerRef.current?.abort(),
   };
 }

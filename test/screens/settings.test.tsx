@@ -2,7 +2,6 @@ import { act, screen } from '@testing-library/react-native';
 
 import { getSettings } from '@/lib/features/settings/settings';
 import { encodeFakeImage } from '@/test/fakes/fakeFiles';
-import { exportBytes } from '@/test/support/backups';
 import { pressControl } from '@/test/support/pressControl';
 import { renderApp, renderLockedApp } from '@/test/support/renderApp';
 import { seedDocument } from '@/test/support/seedDocument';
@@ -43,45 +42,6 @@ describe('Settings', () => {
     await pressControl('App lock', 'switch');
 
     expect(await screen.findByText('Set a passcode first')).toBeOnTheScreen();
-  });
-});
-
-describe('Backup and restore', () => {
-  it('hands the archive to the share sheet', async () => {
-    await seedDocument(services);
-    renderApp(services, '/backup');
-    await screen.findByText('1 document');
-
-    await pressControl('Export backup');
-
-    await screen.findByText('Backup created');
-    expect(services.shareSheet.shareFile).toHaveBeenCalledWith(
-      expect.stringMatching(/\.zip$/),
-      'application/zip',
-    );
-  });
-
-  it('says what a restore added', async () => {
-    const oldPhone = await createTestDependencies();
-    await seedDocument(oldPhone);
-    const file = services.createIncomingFile('backup.zip', await exportBytes(oldPhone));
-    services.filePicker.pickArchive.mockResolvedValue([file]);
-    renderApp(services, '/backup');
-
-    await pressControl('Restore from backup');
-
-    expect(await screen.findByText('1 document added.')).toBeOnTheScreen();
-  });
-
-  it('names the cause when a file is not a backup', async () => {
-    services.filePicker.pickArchive.mockResolvedValue([
-      services.createIncomingFile('photo.zip', encodeFakeImage()),
-    ]);
-    renderApp(services, '/backup');
-
-    await pressControl('Restore from backup');
-
-    expect(await screen.findByText(/isn’t a Wristfolio backup/)).toBeOnTheScreen();
   });
 });
 

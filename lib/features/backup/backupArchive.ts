@@ -1,77 +1,183 @@
 import type { z } from 'zod';
 
 import type { FileReader } from '@/lib/services/fileStore';
+import type { Logger } from '@/lib/services/logger';
 
-import { BackupRefusedError } from './backupError';
+import { BackupRefusedError, DamagedEntryError } from './backupError';
 import {
   BACKUP_VERSION,
   DOCUMENT_FILE_NAME,
-  documentRecordSchema,
+  documentFileSchema,
+  DOCUMENTS_DIRECTORY,
+  getPageBaseName,
   MANIFEST_FILE_NAME,
   manifestSchema,
+  pageRecordSchema,
+  version1PageSchema,
+  version1PagesSchema,
   versionSchema,
-  type DocumentRecord,
+  type DocumentFile,
   type Manifest,
 } from './backupFormat';
+import type { PageRecordReader } from './libraryRecords';
+import { skipDamagedEntry, type Omission } from './omissions';
 import { readZipDirectory, type ZipEntry } from './zip/zipDirectory';
-import { readZipText } from './zip/zipEntry';
+import { hasSupportedCompression, readZipText } from './zip/zipEntry';
+import { MAX_ENTRY_BYTE_COUNT } from './zip/zipLimits';
+
+export interface ArchivedDocument extends DocumentFile {
+  /** The prefix of the document's entry names, with its trailing slash. */
+  directory: string;
+  /** The size of the document's JSON entries. */
+  jsonByteCount: number;
+}
 
 export interface BackupArchive {
-  manifest: Manifest;
-  /** One entry name prefix per document, with its trailing slash. */
-  documentDirectories: string[];
-  readDocument(directory: string): Promise<DocumentRecord>;
-  getEntry(name: string): ZipEntry;
+  reader: FileReader;
+  categories: Manifest['categories'];
+  /** The documents whose `document.json` is intact. They hold no page's text. */
+  documents: ArchivedDocument[];
+  omissions: Omission[];
+  /** Returns undefined if the archive has no usable entry for the source file at `path`. */
+  findFileEntry(document: ArchivedDocument, path: string): ZipEntry | undefined;
+  openPageRecords(document: ArchivedDocument): Promise<PageRecordReader>;
 }
 
-function parseJson<Value>(json: string, schema: z.ZodType<Value>): Value {
-  try {
-    return schema.parse(JSON.parse(json));
-  } catch (error) {
-    throw new BackupRefusedError('damaged', `A JSON entry is invalid: ${String(error)}`);
-  }
+type ZipEntries = ReadonlyMap<string, ZipEntry>;
+
+const DIRECTORY_NAME_PATTERN = /([^/]*?) ?(?:\(([\w-]+)\))?\/$/;
+
+function parseValue<Value>(value: unknown, schema: z.ZodType<Value>): Value {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  throw new DamagedEntryError(`A JSON entry has ${result.error.issues.length} invalid fields`);
 }
 
-/** Checks that `reader` holds a backup that this version can read. */
-export async function openBackupArchive(reader: FileReader): Promise<BackupArchive> {
-  const entries = await readZipDirectory(reader);
-  // A backup that was unpacked and zipped again has everything inside one more directory.
-  const findEntries = (fileName: string): ZipEntry[] =>
-    [...entries.values()].filter(({ name }) => `/${name}`.endsWith(`/${fileName}`));
-
-  const [manifestEntry] = findEntries(MANIFEST_FILE_NAME);
-  if (!manifestEntry) throw new BackupRefusedError('foreign', `${MANIFEST_FILE_NAME} is missing`);
-  const manifestJson = await readZipText(reader, manifestEntry);
-  const { version } = parseJson(manifestJson, versionSchema);
-  if (version > BACKUP_VERSION) {
+/** Parses a JSON entry that states its version. Refuses the backup if that version is newer. */
+function parseVersionedValue<Value>(value: unknown, schema: z.ZodType<Value>): Value {
+  const { version } = parseValue(value, versionSchema);
+  if (version > BACKUP_VERSION)
     throw new BackupRefusedError('newerVersion', `version ${version} is above ${BACKUP_VERSION}`);
-  }
+  return parseValue(value, schema);
+}
 
-  const manifest = parseJson(manifestJson, manifestSchema);
-  const documentDirectories = findEntries(DOCUMENT_FILE_NAME).map(({ name }) =>
-    name.slice(0, -DOCUMENT_FILE_NAME.length),
+async function readJson(reader: FileReader, entry: ZipEntry | undefined): Promise<unknown> {
+  if (!entry) throw new DamagedEntryError('A JSON entry is missing');
+  const json = await readZipText(reader, entry);
+  try {
+    return JSON.parse(json);
+  } catch {
+    // The parser's message quotes the document's content.
+    throw new DamagedEntryError(`The entry at offset ${entry.headerOffset} is not JSON`);
+  }
+}
+
+/** Returns the manifest's directory. A backup that was zipped again is often inside one more. */
+function findRootDirectory(entries: ZipEntries): string {
+  const [name, ...otherNames] = [...entries.keys()].filter((entryName) =>
+    `/${entryName}`.endsWith(`/${MANIFEST_FILE_NAME}`),
   );
-  if (documentDirectories.length !== manifest.documentCount) {
-    throw new BackupRefusedError(
-      'damaged',
-      `documentCount is ${manifest.documentCount}, but the archive has ${documentDirectories.length}`,
+  if (name === undefined)
+    throw new BackupRefusedError('foreign', `${MANIFEST_FILE_NAME} is missing`);
+  if (otherNames.length > 0)
+    throw new BackupRefusedError('severalBackups', `${otherNames.length + 1} manifests were found`);
+  return name.slice(0, -MANIFEST_FILE_NAME.length);
+}
+
+/** Maps each directory below `parentDirectory` that holds a file to the size of its JSON entries. */
+function measureDirectories(entries: ZipEntries, parentDirectory: string): Map<string, number> {
+  const jsonByteCounts = new Map<string, number>();
+  for (const { name, byteCount } of entries.values()) {
+    const directory = name.slice(0, name.lastIndexOf('/') + 1);
+    if (!name.startsWith(parentDirectory) || directory === parentDirectory || directory === name)
+      continue;
+    const isReadableJson = name.endsWith('.json') && byteCount <= MAX_ENTRY_BYTE_COUNT;
+    const total = jsonByteCounts.get(directory) ?? 0;
+    jsonByteCounts.set(directory, isReadableJson ? total + byteCount : total);
+  }
+  return jsonByteCounts;
+}
+
+/** Lists the documents that the archive should hold and that are not among `documentIds`. */
+function listDocumentOmissions(
+  manifest: Manifest | null,
+  documentIds: ReadonlySet<string>,
+  damagedDirectories: readonly string[],
+): Omission[] {
+  const omissions = damagedDirectories.flatMap((directory): Omission[] => {
+    const [, title = '', id = ''] = DIRECTORY_NAME_PATTERN.exec(directory) ?? [];
+    return id === '' || documentIds.has(id) ? [] : [{ type: 'document', title }];
+  });
+  const count = (manifest?.documentCount ?? 0) - documentIds.size - omissions.length;
+  return count > 0 ? [...omissions, { type: 'unidentifiedDocuments', count }] : omissions;
+}
+
+/**
+ * Reads the manifest and every `document.json`, and awaits `checkpoint` with the fraction that is
+ * read. Rejects with `BackupRefusedError` if nothing in `reader` can be restored.
+ */
+export async function openBackupArchive(
+  reader: FileReader,
+  logger: Logger,
+  checkpoint: (fraction: number) => Promise<void>,
+): Promise<BackupArchive> {
+  const entries = await readZipDirectory(reader);
+  const rootDirectory = findRootDirectory(entries);
+  if (![...entries.values()].every(hasSupportedCompression))
+    throw new BackupRefusedError('unsupportedCompression', 'An entry is not stored or deflated');
+
+  const readEntry = <Value>(
+    name: string,
+    parse: (value: unknown) => Value,
+  ): Promise<Value | null> =>
+    skipDamagedEntry(logger, async () => parse(await readJson(reader, entries.get(name))));
+
+  const manifest = await readEntry(rootDirectory + MANIFEST_FILE_NAME, (value) =>
+    parseVersionedValue(value, manifestSchema),
+  );
+  const directories = [...measureDirectories(entries, `${rootDirectory}${DOCUMENTS_DIRECTORY}/`)];
+  const documents: ArchivedDocument[] = [];
+  const damagedDirectories: string[] = [];
+  for (const [index, [directory, jsonByteCount]] of directories.entries()) {
+    await checkpoint(index / directories.length);
+    const file = await readEntry(directory + DOCUMENT_FILE_NAME, (value) =>
+      parseVersionedValue(value, documentFileSchema),
     );
+    if (file) documents.push({ ...file, directory, jsonByteCount });
+    else damagedDirectories.push(directory);
   }
 
-  function getEntry(name: string): ZipEntry {
-    const entry = entries.get(name);
-    if (!entry) throw new BackupRefusedError('damaged', 'A file that a document lists is missing');
-    return entry;
-  }
+  const documentIds = new Set(documents.map(({ id }) => id));
+  const omissions = listDocumentOmissions(manifest, documentIds, damagedDirectories);
+  if (!manifest) omissions.push({ type: 'categories' });
+  if (documents.length === 0 && omissions.length > 0)
+    throw new BackupRefusedError('damaged', `No ${DOCUMENT_FILE_NAME} can be read`);
 
   return {
-    manifest,
-    documentDirectories,
-    getEntry,
-    readDocument: async (directory) =>
-      parseJson(
-        await readZipText(reader, getEntry(directory + DOCUMENT_FILE_NAME)),
-        documentRecordSchema,
-      ),
+    reader,
+    categories: manifest?.categories ?? [],
+    documents,
+    omissions,
+    findFileEntry({ directory, fileNames }, path) {
+      const fileName = fileNames[path];
+      const entry = fileName === undefined ? undefined : entries.get(directory + fileName);
+      const isUsable = entry && entry.byteCount > 0 && entry.byteCount <= MAX_ENTRY_BYTE_COUNT;
+      return isUsable ? entry : undefined;
+    },
+    async openPageRecords({ directory, version }) {
+      if (version > 1) {
+        return (pageIndex) =>
+          readEntry(`${directory}${getPageBaseName(pageIndex)}.json`, (value) =>
+            parseValue(value, pageRecordSchema),
+          );
+      }
+      const file = await readEntry(directory + DOCUMENT_FILE_NAME, (value) =>
+        parseValue(value, version1PagesSchema),
+      );
+      return (pageIndex) =>
+        skipDamagedEntry(logger, async () =>
+          parseValue(file?.pages[pageIndex], version1PageSchema),
+        );
+    },
   };
 }

@@ -1,7 +1,15 @@
 export type BackupRefusalReason =
-  'foreign' | 'truncated' | 'damaged' | 'newerVersion' | 'unsafePath' | 'tooLarge';
+  | 'foreign'
+  | 'truncated'
+  | 'damaged'
+  | 'newerVersion'
+  | 'passwordProtected'
+  | 'severalBackups'
+  | 'unsafePath'
+  | 'unsupportedCompression'
+  | 'tooLarge';
 
-/** An archive that cannot be restored. The library is unchanged when this is thrown. */
+/** An archive of which nothing can be restored. */
 export class BackupRefusedError extends Error {
   constructor(
     readonly reason: BackupRefusalReason,
@@ -9,5 +17,13 @@ export class BackupRefusedError extends Error {
   ) {
     super(message);
     this.name = 'BackupRefusedError';
+  }
+}
+
+/** One entry is missing, invalid or corrupt. The rest of its archive can still be restored. */
+export class DamagedEntryError extends Error {
+  constructor(message: string) {
+    super(message);
+    this.name = 'DamagedEntryError';
   }
 }

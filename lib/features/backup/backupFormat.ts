@@ -1,11 +1,26 @@
 import { z } from 'zod';
 
+import { getVersion1ColorIndex } from '@/lib/database/migrations/002/categoryColors';
+import { CATEGORY_COLOR_COUNT } from '@/lib/features/categories/category';
+import {
+  pageTextFieldsSchema,
+  upgradeVersion1TextFields,
+} from '@/lib/features/pages/pageTextFields';
 import { SOURCES_DIRECTORY } from '@/lib/features/storage/directories';
 import { CODE_FORMATS } from '@/lib/services/codeDetector';
 
-export const BACKUP_VERSION = 1;
+// Export and restore copy exactly the fields of these schemas. To add a field, add it here, with a
+// `.default()` for the backups that lack it.
+
+export const BACKUP_VERSION = 2;
 export const MANIFEST_FILE_NAME = 'wristfolio-backup.json';
+export const DOCUMENTS_DIRECTORY = 'documents';
 export const DOCUMENT_FILE_NAME = 'document.json';
+
+/** Returns the name, without an extension, of the page's image and of its record. */
+export function getPageBaseName(pageIndex: number): string {
+  return `page-${String(pageIndex + 1).padStart(3, '0')}`;
+}
 
 // Ids and source paths become file names on the phone, so neither can hold a separator.
 const idSchema = z.string().regex(/^[\w-]{1,64}$/);
@@ -13,7 +28,10 @@ const sourcePathSchema = z
   .string()
   .regex(new RegExp(`^${SOURCES_DIRECTORY}/[\\w-]{1,64}\\.\\w{1,8}$`));
 const timeSchema = z.int().min(0).max(8.64e15);
-const statusSchema = z.enum(['pending', 'running', 'done', 'failed']);
+// Nothing is running on the phone that restores the page.
+const statusSchema = z
+  .enum(['pending', 'running', 'done', 'failed'])
+  .overwrite((status) => (status === 'running' ? 'pending' : status));
 const rectangleSchema = z.object({
   x: z.number(),
   y: z.number(),
@@ -21,16 +39,38 @@ const rectangleSchema = z.object({
   height: z.number(),
 });
 
-/** The part of the manifest that every version shares. */
-export const versionSchema = z.object({ version: z.int().positive() });
+/** The manifest and each `document.json` state their version, except `document.json` in version 1. */
+export const versionSchema = z.object({ version: z.int().positive().default(1) });
+
+const categorySchema = z
+  .object({
+    id: idSchema,
+    name: z.string().min(1),
+    colorIndex: z.int().min(0).lt(CATEGORY_COLOR_COUNT).optional(),
+    createdAt: timeSchema,
+  })
+  .transform((category) => ({
+    ...category,
+    colorIndex: category.colorIndex ?? getVersion1ColorIndex(category.id),
+  }));
 
 export const manifestSchema = versionSchema.extend({
   createdAt: timeSchema,
   documentCount: z.int(),
-  categories: z.array(z.object({ id: idSchema, name: z.string().min(1), createdAt: timeSchema })),
+  categories: z.array(categorySchema),
 });
 
-const documentSchema = z.object({
+const pageImageSchema = z.object({
+  id: idSchema,
+  sourcePath: sourcePathSchema,
+  sourceWidth: z.int().positive(),
+  sourceHeight: z.int().positive(),
+  rotation: z.literal([0, 90, 180, 270]),
+  crop: rectangleSchema.nullable(),
+});
+
+/** What the user made: it decides whether two copies of a document conflict. */
+export const documentRecordSchema = z.object({
   id: idSchema,
   title: z.string().min(1),
   hasDefaultTitle: z.boolean(),
@@ -43,6 +83,13 @@ const documentSchema = z.object({
   createdAt: timeSchema,
   updatedAt: timeSchema,
   lastOpenedAt: timeSchema.nullable(),
+  pages: z.array(pageImageSchema).min(1),
+});
+
+export const documentFileSchema = documentRecordSchema.extend({
+  ...versionSchema.shape,
+  /** Maps each source path to the name of its file in the document's directory of the archive. */
+  fileNames: z.record(sourcePathSchema, z.string()),
 });
 
 const codeSchema = z.object({
@@ -58,26 +105,39 @@ const codeSchema = z.object({
   bounds: rectangleSchema,
 });
 
-const pageSchema = z.object({
-  id: idSchema,
-  sourcePath: sourcePathSchema,
-  sourceWidth: z.int().positive(),
-  sourceHeight: z.int().positive(),
-  rotation: z.literal([0, 90, 180, 270]),
-  crop: rectangleSchema.nullable(),
+/** What recognition found on one page. */
+export const pageRecordSchema = z.object({
   codeScanStatus: statusSchema,
   ocrStatus: statusSchema,
-  ocrLanguage: z.string().nullable(),
-  ocrText: z.string(),
-  embeddedText: z.string().nullable(),
   codes: z.array(codeSchema),
+  ...pageTextFieldsSchema.shape,
 });
 
-export const documentRecordSchema = documentSchema.extend({
-  pages: z.array(pageSchema).min(1),
-  /** Maps each source path to the name of its file in the document's directory of the archive. */
-  fileNames: z.record(sourcePathSchema, z.string()),
-});
+/** Version 1 has no page records: it stores their fields in the `pages` of `document.json`. */
+export const version1PagesSchema = z.object({ pages: z.array(z.unknown()) });
+
+/** Upgrades a version 1 page as the database migration does. */
+export const version1PageSchema = pageRecordSchema
+  .pick({
+    codeScanStatus: true,
+    ocrStatus: true,
+    codes: true,
+    ocrLanguage: true,
+    ocrText: true,
+    embeddedText: true,
+  })
+  .extend({ crop: rectangleSchema.nullable() })
+  .transform(({ crop, ...page }): PageRecord => {
+    // Version 1 kept the codes from before a crop until a rescan succeeded.
+    const hasStaleCodes = crop !== null && page.codeScanStatus !== 'done' && page.codes.length > 0;
+    return {
+      ...page,
+      ...upgradeVersion1TextFields({ ...page, crop }),
+      ...(hasStaleCodes && { codes: [], codeScanStatus: 'pending' }),
+    };
+  });
 
 export type Manifest = z.infer<typeof manifestSchema>;
 export type DocumentRecord = z.infer<typeof documentRecordSchema>;
+export type DocumentFile = z.infer<typeof documentFileSchema>;
+export type PageRecord = z.infer<typeof pageRecordSchema>;

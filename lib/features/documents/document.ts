@@ -20,7 +20,7 @@ export interface LibraryDocument extends DocumentInfo {
   /** True if the pages differ from the file at `originalPath` in content, order or number. */
   isEdited: boolean;
   createdAt: number;
-  /** Each edit raises it, even if the clock is behind: a restore compares copies by it. */
+  /** Each edit raises it, even if the clock is behind. */
   updatedAt: number;
   lastOpenedAt: number | null;
 }

@@ -1,5 +1,5 @@
 import type { SqlReader, Transaction } from '@/lib/database/database';
-import { insertRow, updateRow, type ColumnValues } from '@/lib/database/rowWrites';
+import { insertRow, type ColumnValues } from '@/lib/database/rowWrites';
 
 import type { LibraryDocument } from './document';
 import { getTitleSortKey } from './titleSortKey';
@@ -50,12 +50,4 @@ function serializeDocument(document: LibraryDocument): ColumnValues {
 
 export function insertDocument(transaction: Transaction, document: LibraryDocument): Promise<void> {
   return insertRow(transaction, 'documents', serializeDocument(document));
-}
-
-/** Overwrites the stored row in place, so that the rows that refer to it survive. */
-export function replaceDocument(
-  transaction: Transaction,
-  document: LibraryDocument,
-): Promise<void> {
-  return updateRow(transaction, 'documents', serializeDocument(document));
 }

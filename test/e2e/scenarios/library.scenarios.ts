@@ -16,7 +16,7 @@ test.describe('fresh install', () => {
     await inspect('trash-empty', 'Nothing deleted lately');
     await app.openFromDrawer('Settings');
     await app.tap('Backup and restore');
-    await inspect('backup-empty', '0 documents');
+    await inspect('backup-empty', 'Bring your documents back');
   });
 
   test('unsaved draft', async ({ app, inputFiles, inspect }) => {

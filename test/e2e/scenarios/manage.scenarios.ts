@@ -51,37 +51,3 @@ test('settings', async ({ app, device, inspect, page, simulator }) => {
   await app.tapInSheet('Delete All Data');
   await inspect('settings-deleted-toast', 'All data deleted');
 });
-
-test('backup and restore', async ({ app, device, inputFiles, inspect, page, simulator }) => {
-  // With fewer pages, the export takes a moment.
-  await simulator.changeDocument(TITLES.longDocument, 'DELETE FROM documents WHERE id = ?1');
-  await app.openFromDrawer('Settings');
-  await app.tap('Backup and restore');
-  await inspect('backup', 'A copy of your own');
-  const archive = await device.receiveSharedFile(() => app.tap('Export backup'));
-  await inspect('backup-exported', 'Backup created');
-
-  const restoreFile = (file) => device.pickFiles([file], () => app.tap('Restore from backup'));
-  await restoreFile(await inputFiles.createPdf(1));
-  await inspect('backup-refused', 'The file isn’t a Wristfolio backup.');
-  await simulator.changeDocument(TITLES.receipt, 'DELETE FROM documents WHERE id = ?1');
-  await restoreFile(archive);
-  await inspect('backup-restored', 'Backup restored');
-  await device.setState({ isStorageFull: true });
-  await app.tap('Export backup');
-  await inspect('backup-storage-full', 'Not enough storage');
-
-  await device.setState({ isStorageFull: false });
-  await page.evaluate(() => window.preview.runtime.deleteAllData());
-  await simulator.injectFault('fileStore.openWriter', 'stall', 12);
-  await restoreFile(archive);
-  await inspect('backup-restoring', 'Copying pages');
-});
-
-test('export progress', async ({ app, inspect, simulator }) => {
-  await app.openFromDrawer('Settings');
-  await app.tap('Backup and restore');
-  await simulator.injectFault('fileStore.openReader', 'stall', 8);
-  await app.tap('Export backup');
-  await inspect('backup-exporting', /^[1-9]\d*%/);
-});

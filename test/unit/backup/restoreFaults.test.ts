@@ -34,3 +34,26 @@ it.each(FAULT_KINDS)('restores everything or nothing after %s at any write', asy
 
   expect(faultCount).toBeGreaterThan(10);
 });
+
+it.each(FAULT_KINDS)('keeps the source files that have no row after %s', async (kind) => {
+  const oldPhone = await createTestDependencies();
+  const { pages } = await seedDocument(oldPhone, { pages: [{}, {}, {}] });
+  const archiveBytes = await exportBytes(oldPhone);
+  const intactBytes = await oldPhone.fileStore.readBytes(pages[0].sourcePath);
+
+  await runWithEachFault(kind, {
+    async arrange({ fileStore }) {
+      await fileStore.writeBytes(pages[0].sourcePath, intactBytes);
+      await fileStore.writeBytes(pages[1].sourcePath, intactBytes.subarray(0, 20));
+    },
+    act: (dependencies) => restoreBytes(dependencies, archiveBytes),
+    async assert(dependencies, _context, { error }) {
+      await sweepStorage(dependencies);
+
+      const exist = await Promise.all(
+        pages.map((page) => dependencies.fileStore.exists(page.sourcePath)),
+      );
+      expect(exist).toEqual([true, true, error === null]);
+    },
+  });
+});

@@ -29,7 +29,6 @@ export function addDeletionRecords(transaction: Transaction): Promise<void> {
 
     CREATE TRIGGER record_deleted_page AFTER DELETE ON pages BEGIN
       INSERT INTO file_deletions VALUES (old.source_path), ('derived/' || old.id);
-      ${RECORD_EXPORTS}
       ${REQUEST_ERASURE}
     END;
 
@@ -37,6 +36,23 @@ export function addDeletionRecords(transaction: Transaction): Promise<void> {
     CREATE TRIGGER record_damaged_databases AFTER DELETE ON pages BEGIN
       INSERT INTO file_deletions SELECT 'damaged-databases'
       WHERE NOT EXISTS (SELECT 1 FROM file_deletions WHERE path = 'damaged-databases');
+    END;
+
+    -- Exports are recorded when content leaves the Library. No later export holds it, so expiry from
+    -- Recently Deleted, which runs in the background, must not delete one that is being shared.
+    CREATE TRIGGER record_exports_of_removed_page AFTER DELETE ON pages
+    WHEN EXISTS (SELECT 1 FROM documents WHERE id = old.document_id) BEGIN
+      ${RECORD_EXPORTS}
+    END;
+
+    CREATE TRIGGER record_exports_of_deleted_document AFTER DELETE ON documents
+    WHEN old.deleted_at IS NULL BEGIN
+      ${RECORD_EXPORTS}
+    END;
+
+    CREATE TRIGGER record_exports_of_trashed_document AFTER UPDATE OF deleted_at ON documents
+    WHEN new.deleted_at IS NOT NULL BEGIN
+      ${RECORD_EXPORTS}
     END;
 
     CREATE TRIGGER record_cropped_page AFTER UPDATE OF crop_json ON pages

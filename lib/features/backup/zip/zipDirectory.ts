@@ -2,15 +2,17 @@ import { strFromU8 } from 'fflate';
 
 import type { FileReader } from '@/lib/services/fileStore';
 
-import { BackupRefusedError } from '../backupError';
-import { MAX_DIRECTORY_BYTE_COUNT, MAX_ENTRY_BYTE_COUNT } from './zipLimits';
+import { BackupRefusedError, DamagedEntryError } from '../backupError';
+import { MAX_DIRECTORY_BYTE_COUNT } from './zipLimits';
 
 // fflate's streaming reader ends an entry at the first bytes that look like a ZIP signature, which
 // large images contain by chance, and its other reader needs the whole archive in memory. So the
 // central directory is read here. The offsets are those of PKWARE's APPNOTE.TXT, section 4.3.
 
 export interface ZipEntry {
+  /** With `/` as its separator, also if a Windows tool wrote `\`. */
   name: string;
+  isEncrypted: boolean;
   compressionMethod: number;
   crc32: number;
   byteCount: number;
@@ -26,7 +28,9 @@ const ZIP64_END_RECORD_BYTE_COUNT = 56;
 const ZIP64_EXTRA_FIELD_ID = 1;
 const ZIP64_PLACEHOLDER = 0xffffffff;
 const MAX_COMMENT_BYTE_COUNT = 0xffff;
-const UNSAFE_NAME_PATTERN = /^[\\/]|^[a-z]:|(^|[\\/])\.\.([\\/]|$)/i;
+// ZipCrypto and AES both set this flag.
+const ENCRYPTED_FLAG = 1;
+const UNSAFE_NAME_PATTERN = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
 
 async function readView(reader: FileReader, offset: number, length: number): Promise<DataView> {
   if (offset + length > reader.byteCount) {
@@ -100,8 +104,10 @@ function* parseEntries(view: DataView): Generator<ZipEntry> {
     const nameOffset = offset + DIRECTORY_HEADER.byteCount;
     const nameLength = view.getUint16(offset + 28, true);
     const extraEndOffset = nameOffset + nameLength + view.getUint16(offset + 30, true);
+    const nameBytes = new Uint8Array(view.buffer, view.byteOffset + nameOffset, nameLength);
     const entry: ZipEntry = {
-      name: strFromU8(new Uint8Array(view.buffer, view.byteOffset + nameOffset, nameLength)),
+      name: strFromU8(nameBytes).replaceAll('\\', '/'),
+      isEncrypted: (view.getUint16(offset + 8, true) & ENCRYPTED_FLAG) !== 0,
       compressionMethod: view.getUint16(offset + 10, true),
       crc32: view.getUint32(offset + 16, true),
       compressedByteCount: view.getUint32(offset + 20, true),
@@ -114,7 +120,7 @@ function* parseEntries(view: DataView): Generator<ZipEntry> {
   }
 }
 
-/** Returns the archive's entries by name, after checking their paths and declared sizes. */
+/** Returns the archive's entries by name, after checking that each is safe and unencrypted. */
 export async function readZipDirectory(reader: FileReader): Promise<Map<string, ZipEntry>> {
   const { offset, byteCount } = await locateDirectory(reader);
   if (byteCount > MAX_DIRECTORY_BYTE_COUNT) {
@@ -130,12 +136,8 @@ export async function readZipDirectory(reader: FileReader): Promise<Map<string, 
           `Entry ${entries.size} has a path outside the archive`,
         );
       }
-      if (entry.byteCount > MAX_ENTRY_BYTE_COUNT) {
-        throw new BackupRefusedError(
-          'tooLarge',
-          `Entry ${entries.size} has ${entry.byteCount} bytes`,
-        );
-      }
+      if (entry.isEncrypted)
+        throw new BackupRefusedError('passwordProtected', `Entry ${entries.size} is encrypted`);
       entries.set(entry.name, entry);
     }
   } catch (error) {
@@ -152,6 +154,8 @@ export async function getDataOffset(
   reader: FileReader,
   { headerOffset }: ZipEntry,
 ): Promise<number> {
+  if (headerOffset + LOCAL_HEADER.byteCount > reader.byteCount)
+    throw new DamagedEntryError(`headerOffset ${headerOffset} is past the end`);
   const header = await readView(reader, headerOffset, LOCAL_HEADER.byteCount);
   return (
     headerOffset + LOCAL_HEADER.byteCount + header.getUint16(26, true) + header.getUint16(28, true)

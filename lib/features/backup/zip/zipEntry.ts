@@ -1,15 +1,20 @@
-import { Inflate, strFromU8, ZipPassThrough } from 'fflate';
+import { DecodeUTF8, Inflate, ZipPassThrough } from 'fflate';
 
 import type { FileReader } from '@/lib/services/fileStore';
 
-import { BackupRefusedError } from '../backupError';
+import { DamagedEntryError } from '../backupError';
 import { getDataOffset, type ZipEntry } from './zipDirectory';
-import { CHUNK_BYTE_COUNT, MAX_JSON_BYTE_COUNT } from './zipLimits';
+import { CHUNK_BYTE_COUNT, MAX_ENTRY_BYTE_COUNT } from './zipLimits';
 
 const STORED_METHOD = 0;
+const DEFLATED_METHOD = 8;
 
 // Deflate expands up to 1,032 times, so this bounds one chunk's output at about 17 MB.
 const DEFLATED_CHUNK_BYTE_COUNT = 16 * 1024;
+
+export function hasSupportedCompression({ compressionMethod }: ZipEntry): boolean {
+  return compressionMethod === STORED_METHOD || compressionMethod === DEFLATED_METHOD;
+}
 
 /** Deflated entries occur when a backup was unpacked and zipped again. */
 function createInflater(): (chunk: Uint8Array, isLast: boolean) => Uint8Array[] {
@@ -19,13 +24,16 @@ function createInflater(): (chunk: Uint8Array, isLast: boolean) => Uint8Array[] 
     try {
       inflate.push(chunk, isLast);
     } catch (error) {
-      throw new BackupRefusedError('damaged', `Inflating failed: ${String(error)}`);
+      throw new DamagedEntryError(`Inflating failed: ${String(error)}`);
     }
     return outputChunks.splice(0);
   };
 }
 
-/** Passes the entry's content to `onChunk`, then verifies its declared size and checksum. */
+/**
+ * Passes the entry's content to `onChunk`. Rejects with `DamagedEntryError`, possibly after the last
+ * chunk, if the content does not match the declared size and checksum.
+ */
 export async function streamZipEntry(
   reader: FileReader,
   entry: ZipEntry,
@@ -44,10 +52,7 @@ export async function streamZipEntry(
     for (const chunk of inflateChunk?.(input, offset + input.length === endOffset) ?? [input]) {
       checksum.push(chunk);
       if (checksum.size > entry.byteCount) {
-        throw new BackupRefusedError(
-          'damaged',
-          `An entry exceeds its declared ${entry.byteCount} bytes`,
-        );
+        throw new DamagedEntryError(`An entry exceeds its declared ${entry.byteCount} bytes`);
       }
       await onChunk(chunk);
     }
@@ -55,22 +60,16 @@ export async function streamZipEntry(
 
   checksum.push(new Uint8Array(0), true);
   if (checksum.size !== entry.byteCount || checksum.crc >>> 0 !== entry.crc32) {
-    throw new BackupRefusedError(
-      'damaged',
-      `The entry at offset ${entry.headerOffset} fails its CRC-32`,
-    );
+    throw new DamagedEntryError(`The entry at offset ${entry.headerOffset} fails its CRC-32`);
   }
 }
 
 export async function readZipText(reader: FileReader, entry: ZipEntry): Promise<string> {
-  if (entry.byteCount > MAX_JSON_BYTE_COUNT) {
-    throw new BackupRefusedError('tooLarge', `A JSON entry has ${entry.byteCount} bytes`);
-  }
-  const bytes = new Uint8Array(entry.byteCount);
-  let offset = 0;
-  await streamZipEntry(reader, entry, (chunk) => {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  });
-  return strFromU8(bytes);
+  if (entry.byteCount > MAX_ENTRY_BYTE_COUNT)
+    throw new DamagedEntryError(`A text entry has ${entry.byteCount} bytes`);
+  // Decoding chunk by chunk never holds the whole entry as bytes too.
+  const parts: string[] = [];
+  const decoder = new DecodeUTF8((part) => void parts.push(part));
+  await streamZipEntry(reader, entry, (chunk) => decoder.push(chunk));
+  return parts.join('');
 }

@@ -1,10 +1,10 @@
 export const CHUNK_BYTE_COUNT = 512 * 1024;
 
-/** About 400,000 entries, which is ten times what 10,000 one-page documents need. */
-export const MAX_DIRECTORY_BYTE_COUNT = 64e6;
+/** Two entries for each of at least 400,000 pages, which is more than a phone holds. */
+export const MAX_DIRECTORY_BYTE_COUNT = 256e6;
 
-/** Twice the import limit, which bounds every source file. */
-export const MAX_ENTRY_BYTE_COUNT = 200e6;
-
-/** Applies to the entries that are read into memory whole. */
-export const MAX_JSON_BYTE_COUNT = 32e6;
+/**
+ * Above the import limit, which bounds every source file, and at the length of Hermes's longest
+ * string, which bounds every JSON entry that a phone wrote.
+ */
+export const MAX_ENTRY_BYTE_COUNT = 256 * 2 ** 20;

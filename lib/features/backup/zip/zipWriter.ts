@@ -1,8 +1,6 @@
 import { strToU8, Zip, ZipPassThrough } from 'fflate';
 
-import type { FileReader, FileWriter } from '@/lib/services/fileStore';
-
-import { CHUNK_BYTE_COUNT } from './zipLimits';
+import type { FileWriter } from '@/lib/services/fileStore';
 
 // Info-ZIP's unzip garbles non-ASCII names in an archive that declares MS-DOS, fflate's default.
 const UNIX_HOST_SYSTEM = 3;
@@ -10,8 +8,11 @@ const REGULAR_FILE_ATTRIBUTES = 0o100644 << 16;
 
 export interface ZipWriter {
   addText(name: string, text: string): Promise<void>;
-  /** Copies the file in chunks, and awaits `onChunk` after each. */
-  addFile(name: string, reader: FileReader, onChunk: () => Promise<void>): Promise<void>;
+  /** Adds an entry with the chunks that `writeContent` writes, and returns that function's result. */
+  addEntry<Result>(
+    name: string,
+    writeContent: (write: FileWriter['write']) => Promise<Result>,
+  ): Promise<Result>;
   /** Writes the central directory. */
   finish(): Promise<void>;
 }
@@ -43,17 +44,15 @@ export function createZipWriter(output: FileWriter): ZipWriter {
       startEntry(name).push(strToU8(text), true);
       await flushChunks();
     },
-    async addFile(name, reader, onChunk) {
+    async addEntry(name, writeContent) {
       const entry = startEntry(name);
-      for (let offset = 0; offset < reader.byteCount; offset += CHUNK_BYTE_COUNT) {
-        entry.push(
-          await reader.read(offset, Math.min(CHUNK_BYTE_COUNT, reader.byteCount - offset)),
-        );
-        await flushChunks();
-        await onChunk();
-      }
+      const result = await writeContent((chunk) => {
+        entry.push(chunk);
+        return flushChunks();
+      });
       entry.push(new Uint8Array(0), true);
       await flushChunks();
+      return result;
     },
     async finish() {
       zip.end();

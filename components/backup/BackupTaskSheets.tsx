@@ -1,0 +1,59 @@
+import { useIsFocused, useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useState, type ReactNode } from 'react';
+
+import { ConfirmationSheet } from '@/components/ConfirmationSheet';
+import { backupStrings } from '@/lib/i18n/backup';
+
+import { ConflictSheet } from './ConflictSheet';
+import type { ConflictQuestion } from './useBackupTask';
+
+interface BackupTaskSheetsProps {
+  isExport: boolean;
+  question: ConflictQuestion | null;
+  onCancel: () => void;
+}
+
+/**
+ * Mounted while a task runs. It shows the conflict question, and asks before the task is cancelled by
+ * the header's Back button, Android's back button or the iOS back swipe.
+ */
+export function BackupTaskSheets({
+  isExport,
+  question,
+  onCancel,
+}: BackupTaskSheetsProps): ReactNode {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const [stopRequest, setStopRequest] = useState<{ blockedAction?: NavigationAction } | null>(null);
+  usePreventRemove(true, ({ data }) => setStopRequest({ blockedAction: data.action }));
+
+  function stopTask(): void {
+    onCancel();
+    setStopRequest(null);
+    if (stopRequest?.blockedAction) navigation.dispatch(stopRequest.blockedAction);
+  }
+
+  // A shared file opens Page Review above this screen, and the question waits for the return.
+  if (!isFocused && !stopRequest?.blockedAction) return null;
+  if (stopRequest) {
+    return (
+      <ConfirmationSheet
+        {...(isExport ? backupStrings.stopExport : backupStrings.stopRestore)}
+        icon="alert-outline"
+        onConfirm={stopTask}
+        onCancel={() => setStopRequest(null)}
+      />
+    );
+  }
+  return (
+    question && (
+      <ConflictSheet
+        copies={question.copies}
+        onAnswer={question.answer}
+        onCancel={onCancel}
+        onDismiss={() => setStopRequest({})}
+      />
+    )
+  );
+}

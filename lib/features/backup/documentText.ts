@@ -1,0 +1,24 @@
+import type { DocumentRecord, PageRecord } from './backupFormat';
+
+// The parts of `text.txt`, which a person reads without the app. A restore does not use it.
+
+function joinSections(sections: readonly (string | undefined)[]): string {
+  return `${sections.filter(Boolean).join('\n\n')}\n`;
+}
+
+export function formatInfoText(record: DocumentRecord, categoryName: string | undefined): string {
+  return joinSections([
+    record.title,
+    categoryName && `Category: ${categoryName}`,
+    record.notes && `Notes: ${record.notes}`,
+  ]);
+}
+
+export function formatPageText(pageIndex: number, page: PageRecord | null): string {
+  const codes = page?.codes ?? [];
+  return joinSections([
+    `\n--- Page ${pageIndex + 1} ---`,
+    page?.ocrText,
+    ...codes.map((code) => `Code (${code.format}): ${JSON.stringify(code.value)}`),
+  ]);
+}

@@ -1,0 +1,85 @@
+import type { SqlReader, Transaction } from '@/lib/database/database';
+import { insertCode, listPageCodes } from '@/lib/features/codes/codeRows';
+import { getDocument, insertDocument } from '@/lib/features/documents/documentRows';
+import { getPage, insertPage, listPageImages } from '@/lib/features/pages/pageRows';
+import { EMPTY_TEXT_FIELDS } from '@/lib/features/pages/pageTextFields';
+import { indexDocumentInfo, indexPage } from '@/lib/features/search/searchIndex';
+import type { IdGenerator } from '@/lib/services/idGenerator';
+
+import {
+  documentRecordSchema,
+  pageRecordSchema,
+  type DocumentRecord,
+  type PageRecord,
+} from './backupFormat';
+
+/** Resolves with null if the page's record cannot be read. */
+export type PageRecordReader = (pageIndex: number) => Promise<PageRecord | null>;
+
+const UNRECOGNIZED_PAGE: PageRecord = {
+  ...EMPTY_TEXT_FIELDS,
+  codeScanStatus: 'pending',
+  ocrStatus: 'pending',
+  codes: [],
+};
+
+// Parsing drops the fields that the format derives, and proves that the record can be restored.
+
+/** Returns null for an unknown `documentId`, and for a document in Recently Deleted. */
+export async function readDocumentRecord(
+  reader: SqlReader,
+  documentId: string,
+): Promise<DocumentRecord | null> {
+  const document = await getDocument(reader, documentId);
+  if (!document) return null;
+  return documentRecordSchema.parse({
+    ...document,
+    pages: await listPageImages(reader, documentId),
+  });
+}
+
+export async function readPageRecord(
+  reader: SqlReader,
+  pageId: string,
+): Promise<PageRecord | null> {
+  const page = await getPage(reader, pageId);
+  return page && pageRecordSchema.parse({ ...page, codes: await listPageCodes(reader, pageId) });
+}
+
+/**
+ * Inserts and indexes the document, one page at a time, and returns its id. An id that the library
+ * already uses is replaced with a new one. A page without a record is queued for recognition.
+ */
+export async function insertDocumentRecord(
+  transaction: Transaction,
+  idGenerator: IdGenerator,
+  { pages, ...document }: DocumentRecord,
+  readPage: PageRecordReader,
+): Promise<string> {
+  async function getUnusedId(id: string, tableNames: readonly string[]): Promise<string> {
+    const sql = tableNames.map((name) => `SELECT 1 FROM ${name} WHERE id = ?1`).join(' UNION ');
+    return (await transaction.query(sql, [id])).length === 0 ? id : idGenerator.createId();
+  }
+
+  const documentId = await getUnusedId(document.id, ['documents']);
+  await insertDocument(transaction, { ...document, id: documentId, pageCount: pages.length });
+  await indexDocumentInfo(transaction, documentId);
+
+  for (const [orderIndex, image] of pages.entries()) {
+    const { codes, ...fields } = (await readPage(orderIndex)) ?? UNRECOGNIZED_PAGE;
+    const pageId = await getUnusedId(image.id, ['pages', 'draft_pages']);
+    await insertPage(transaction, { ...image, ...fields, id: pageId, documentId, orderIndex });
+    for (const code of codes) {
+      const id = await getUnusedId(code.id, ['codes']);
+      await insertCode(transaction, { ...code, id, documentId, pageId });
+    }
+    await indexPage(transaction, pageId);
+  }
+  return documentId;
+}
+
+/** Lists the source files of `record`, without repeats. */
+export function listSourcePaths({ originalPath, pages }: DocumentRecord): string[] {
+  const pagePaths = pages.map((page) => page.sourcePath);
+  return [...new Set(originalPath === null ? pagePaths : [...pagePaths, originalPath])];
+}

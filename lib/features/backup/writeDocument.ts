@@ -1,0 +1,117 @@
+import { strToU8 } from 'fflate';
+
+import { getSafeFileName } from '@/lib/features/sharing/safeFileName';
+import type { Dependencies } from '@/lib/foundation/dependencies';
+import { logError, type Logger } from '@/lib/services/logger';
+
+import {
+  BACKUP_VERSION,
+  DOCUMENT_FILE_NAME,
+  DOCUMENTS_DIRECTORY,
+  getPageBaseName,
+  type DocumentFile,
+  type DocumentRecord,
+  type PageRecord,
+} from './backupFormat';
+import { formatInfoText, formatPageText } from './documentText';
+import { readPageRecord } from './libraryRecords';
+import { listFileOmissions, listTextOmissions, type Omission } from './omissions';
+import { CHUNK_BYTE_COUNT } from './zip/zipLimits';
+import type { ZipWriter } from './zip/zipWriter';
+
+export const JSON_INDENT = 2;
+
+interface DocumentExport {
+  record: DocumentRecord;
+  categoryName: string | undefined;
+  /** Receives the fraction of the document that is written. */
+  checkpoint: (fraction: number) => Promise<void>;
+}
+
+/** Logs a failure of `read` and resolves with null, so that the export goes on without it. */
+export function skipUnreadable<Result>(
+  logger: Logger,
+  read: Promise<Result>,
+): Promise<Result | null> {
+  return read.catch((error: unknown) => {
+    logError(logger, 'readForBackup', error);
+    return null;
+  });
+}
+
+/** Returns false if the file at `path` is missing, empty or cannot be read to its end. */
+async function writeFile(
+  { fileStore, logger }: Dependencies<'fileStore' | 'logger'>,
+  zip: ZipWriter,
+  path: string,
+  entryName: string,
+  onChunk: () => Promise<void>,
+): Promise<boolean> {
+  const reader = await skipUnreadable(logger, fileStore.openReader(path));
+  if (!reader) return false;
+  try {
+    if (reader.byteCount === 0) return false;
+    return await zip.addEntry(entryName, async (write) => {
+      for (let offset = 0; offset < reader.byteCount; offset += CHUNK_BYTE_COUNT) {
+        const length = Math.min(CHUNK_BYTE_COUNT, reader.byteCount - offset);
+        const chunk = await skipUnreadable(logger, reader.read(offset, length));
+        if (chunk?.length !== length) return false;
+        await write(chunk);
+        await onChunk();
+      }
+      return true;
+    });
+  } finally {
+    await reader.close();
+  }
+}
+
+/** Writes the document's directory, one page at a time. Returns what could not be read. */
+export async function writeDocument(
+  dependencies: Dependencies<'database' | 'fileStore' | 'logger'>,
+  zip: ZipWriter,
+  { record, categoryName, checkpoint }: DocumentExport,
+): Promise<Omission[]> {
+  const { database, logger } = dependencies;
+  const directory = `${DOCUMENTS_DIRECTORY}/${getSafeFileName(record.title)} (${record.id})/`;
+  const fileNames: DocumentFile['fileNames'] = {};
+  const missingPaths = new Set<string>();
+  const unreadablePageNumbers: number[] = [];
+
+  const readPage = (pageId: string): Promise<PageRecord | null> =>
+    skipUnreadable(logger, readPageRecord(database, pageId));
+
+  async function writeSource(path: string, baseName: string, fraction: number): Promise<void> {
+    if (path in fileNames || missingPaths.has(path)) return;
+    const fileName = baseName + path.slice(path.lastIndexOf('.'));
+    const onChunk = (): Promise<void> => checkpoint(fraction);
+    if (await writeFile(dependencies, zip, path, directory + fileName, onChunk))
+      fileNames[path] = fileName;
+    else missingPaths.add(path);
+  }
+
+  await zip.addEntry(`${directory}text.txt`, async (write) => {
+    await write(strToU8(formatInfoText(record, categoryName)));
+    for (const [pageIndex, { id }] of record.pages.entries()) {
+      await write(strToU8(formatPageText(pageIndex, await readPage(id))));
+      await checkpoint(0);
+    }
+  });
+
+  for (const [pageIndex, { id, sourcePath }] of record.pages.entries()) {
+    const baseName = getPageBaseName(pageIndex);
+    const page = await readPage(id);
+    if (page) await zip.addText(`${directory}${baseName}.json`, JSON.stringify(page));
+    else unreadablePageNumbers.push(pageIndex + 1);
+    await writeSource(sourcePath, baseName, pageIndex / record.pages.length);
+  }
+  if (record.originalPath !== null) await writeSource(record.originalPath, 'original', 1);
+
+  // Last, so that it lists only the files that were written whole.
+  const file: DocumentFile = { version: BACKUP_VERSION, ...record, fileNames };
+  await zip.addText(directory + DOCUMENT_FILE_NAME, JSON.stringify(file, null, JSON_INDENT));
+  return [
+    ...listFileOmissions(record, missingPaths),
+    ...listTextOmissions(record, unreadablePageNumbers),
+  ];
+}

@@ -1,0 +1,182 @@
+import { unzipSync, zipSync } from 'fflate';
+
+import { createCategory } from '@/lib/features/categories/editCategories';
+import { ensureVariant } from '@/lib/features/pages/pageFiles';
+import { getPage } from '@/lib/features/pages/pageRows';
+import { encodeFakePdf } from '@/test/fakes/fakeFiles';
+import { corruptText, editEntry, exportBytes, restoreBytes } from '@/test/support/backups';
+import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
+import { searchTitles } from '@/test/support/searchTitles';
+import { seedDocument } from '@/test/support/seedDocument';
+import { createTestDependencies } from '@/test/support/testDependencies';
+
+const ORIGINAL_PATH = 'sources/original.pdf';
+const DIRECTORY_HEADER = { byteCount: 46, sizeOffset: 24, localHeaderOffset: 42 };
+
+async function createLibrary() {
+  const phone = await createTestDependencies();
+  const category = await createCategory(phone, 'Home');
+  await phone.fileStore.writeBytes(ORIGINAL_PATH, encodeFakePdf({ pages: [{}, {}] }));
+  await seedDocument(phone, { title: 'First', categoryId: category.id, pages: [{ text: 'Rent' }] });
+  const { pages } = await seedDocument(phone, {
+    title: 'Second (2)',
+    originalPath: ORIGINAL_PATH,
+    pages: [{ text: 'Rent' }, { text: 'Terms' }],
+  });
+  return { phone, pages, bytes: Buffer.from(await exportBytes(phone)) };
+}
+
+/** Overwrites a 32-bit field in the directory header of the last entry that ends with `suffix`. */
+function setHeaderField(archive, suffix, fieldOffset, value) {
+  const nameOffset = archive.lastIndexOf('documents/', archive.lastIndexOf(suffix));
+  archive.writeUInt32LE(value, nameOffset - DIRECTORY_HEADER.byteCount + fieldOffset);
+  return archive;
+}
+
+describe('a damaged entry', () => {
+  const title = 'Second (2)';
+  const image = { type: 'images', title, pageNumbers: [2] };
+  const text = { type: 'text', title, pageNumbers: [2] };
+  const document = { type: 'document', title };
+  const { sizeOffset, localHeaderOffset } = DIRECTORY_HEADER;
+
+  it.each([
+    ['a flipped bit in an image', image, (bytes) => corruptText(bytes, '"text":"Terms"')],
+    ['a missing image', image, (bytes) => editEntry(bytes, '002.jpg', () => null)],
+    [
+      'an image past the limit',
+      image,
+      (bytes) => setHeaderField(bytes, '002.jpg', sizeOffset, 3e9),
+    ],
+    ['an image over its size', image, (bytes) => setHeaderField(bytes, '002.jpg', sizeOffset, 10)],
+    [
+      'an image past the end',
+      image,
+      (bytes) => setHeaderField(bytes, '002.jpg', localHeaderOffset, 3e9),
+    ],
+    ['a flipped bit in a page record', text, (bytes) => corruptText(bytes, '"ocrText":"Terms"')],
+    [
+      'a page record past the limit',
+      text,
+      (bytes) => setHeaderField(bytes, '002.json', sizeOffset, 3e9),
+    ],
+    [
+      'a flipped bit in an original',
+      { type: 'original', title },
+      (bytes) => corruptText(bytes, '%PDF'),
+    ],
+    [
+      'a flipped bit in the manifest',
+      { type: 'categories' },
+      (bytes) => corruptText(bytes, '"documentCount"'),
+    ],
+    ['a missing record', document, (bytes) => editEntry(bytes, 'document.json', () => null)],
+    [
+      'a record that is not JSON',
+      document,
+      (bytes) => editEntry(bytes, 'document.json', () => '{'),
+    ],
+    [
+      'a record that names a file outside the sources directory',
+      document,
+      (bytes) =>
+        editEntry(bytes, 'document.json', (json) => json.replaceAll('sources/', 'sources/../')),
+    ],
+    [
+      'a missing directory',
+      { type: 'unidentifiedDocuments', count: 1 },
+      (bytes) => zipSync(unzipSync(bytes, { filter: ({ name }) => !name.includes(title) })),
+    ],
+  ])('names %s and restores the rest', async (_description, expectedOmission, damageArchive) => {
+    const { bytes } = await createLibrary();
+    const newPhone = await createTestDependencies();
+
+    const { omissions } = await restoreBytes(newPhone, damageArchive(bytes));
+
+    expect(omissions).toEqual([expectedOmission]);
+    expect(await searchTitles(newPhone, 'rent')).toContain('First');
+  });
+
+  it('queues a page whose record is damaged for recognition', async () => {
+    const { bytes, pages } = await createLibrary();
+    const newPhone = await createTestDependencies();
+
+    await restoreBytes(newPhone, corruptText(bytes, '"ocrText":"Terms"'));
+
+    expect(await getPage(newPhone.database, pages[1].id)).toMatchObject({
+      ocrStatus: 'pending',
+      codeScanStatus: 'pending',
+    });
+  });
+
+  it('gets a skipped image from an intact backup later', async () => {
+    const { phone, bytes } = await createLibrary();
+    const newPhone = await createTestDependencies();
+    await restoreBytes(newPhone, corruptText(bytes, '"text":"Terms"'));
+
+    await restoreBytes(newPhone, bytes);
+
+    expect(await readLibrarySnapshot(newPhone)).toEqual(await readLibrarySnapshot(phone));
+  });
+});
+
+describe('a damaged file in the library', () => {
+  async function editFile({ fileStore }, path, edit) {
+    await fileStore.writeBytes(path, edit(await fileStore.readBytes(path)));
+  }
+  const truncateFile = (phone, path) => editFile(phone, path, (bytes) => bytes.subarray(0, 20));
+
+  it.each([
+    ['missing', (phone, path) => phone.fileStore.delete(path)],
+    ['empty', (phone, path) => editFile(phone, path, () => new Uint8Array(0))],
+    ['truncated', truncateFile],
+    [
+      'too long',
+      (phone, path) =>
+        editFile(phone, path, (bytes) => Buffer.concat([bytes, bytes.subarray(0, 9)])),
+    ],
+  ])('is repaired when it is %s', async (_description, damageFile) => {
+    const { phone, pages, bytes } = await createLibrary();
+    const expectedSnapshot = await readLibrarySnapshot(phone);
+    await damageFile(phone, pages[0].sourcePath);
+    await damageFile(phone, ORIGINAL_PATH);
+
+    const { repairedFileCount } = await restoreBytes(phone, bytes);
+
+    expect(repairedFileCount).toBe(2);
+    expect(await readLibrarySnapshot(phone)).toEqual(expectedSnapshot);
+  });
+
+  it('loses the images that were derived from it', async () => {
+    const { phone, pages, bytes } = await createLibrary();
+    const thumbnailPath = await ensureVariant(phone, pages[0], 'thumbnail');
+    await truncateFile(phone, pages[0].sourcePath);
+
+    await restoreBytes(phone, bytes);
+
+    expect(await phone.fileStore.exists(thumbnailPath)).toBe(false);
+  });
+
+  it('has its failed recognition queued again', async () => {
+    const { phone, pages, bytes } = await createLibrary();
+    await truncateFile(phone, pages[0].sourcePath);
+    await phone.sqlDriver.run("UPDATE pages SET ocr_status = 'failed'");
+
+    await restoreBytes(phone, bytes);
+
+    expect(await getPage(phone.database, pages[0].id)).toMatchObject({ ocrStatus: 'pending' });
+  });
+
+  it('never replaces an intact file with a backup of a truncated one', async () => {
+    const { phone, pages, bytes } = await createLibrary();
+    const intactPhone = await createTestDependencies();
+    await restoreBytes(intactPhone, bytes);
+    const expectedSnapshot = await readLibrarySnapshot(intactPhone);
+    await truncateFile(phone, pages[0].sourcePath);
+    await truncateFile(phone, ORIGINAL_PATH);
+
+    await restoreBytes(intactPhone, await exportBytes(phone));
+
+    expect(await readLibrarySnapshot(intactPhone)).toEqual(expectedSnapshot);
+  });
+});
