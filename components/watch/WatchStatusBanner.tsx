@@ -27,13 +27,13 @@ export function WatchStatusBanner({ documentId }: { documentId: string }): React
 
   const status = getDisplayStatus(item);
   const { color } = STATUS_STYLES[status];
-  const message = describeItem(item);
+  const message = describeItem(item) ?? watchStrings.describeSelection(item);
   return (
     <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
       <Touchable
         testID="watch-status"
-        label={watchStrings.statusLabels[status]}
-        accessibilityHint={message ?? watchStrings.changeSelection}
+        label={watchStrings.formatStatusLabel(watchStrings.status[status], message)}
+        accessibilityHint={watchStrings.changeSelection}
         onPress={() => router.navigate(routes.syncToWatch(documentId))}
         style={[styles.banner, { backgroundColor: getTint(palette[color], 0.09) }]}
       >
@@ -43,7 +43,7 @@ export function WatchStatusBanner({ documentId }: { documentId: string }): React
             {watchStrings.status[status]}
           </AppText>
           <AppText variant="secondary" color={color} numberOfLines={2} style={styles.message}>
-            {message ?? watchStrings.describeSelection(item)}
+            {message}
           </AppText>
         </View>
         <Icon name="chevron-right" size={20} color={color} />

@@ -37,12 +37,7 @@ function describeSelection(selection: WatchSelection): string {
 export const watchStrings = {
   status: { pending: 'Pending', sent: 'Sent', failed: 'Failed', empty: 'Empty' },
   badge: { pending: 'Pending', sent: 'On watch', failed: 'Failed', empty: 'Empty' },
-  statusLabels: {
-    pending: 'Watch sync pending',
-    sent: 'On watch',
-    failed: 'Watch sync failed',
-    empty: 'Watch item empty',
-  },
+  formatStatusLabel: (status: string, detail: string) => `Watch status: ${status}. ${detail}`,
   notices: {
     awaitingCodes: 'Waiting for its codes to be found.',
     empty: 'This item is now empty. Choose what to send instead.',

@@ -1,3 +1,4 @@
+import type { DisplayStatus } from '@/lib/features/watch/itemStatus';
 import { getSyncOptions, type SyncOptions } from '@/lib/features/watch/syncOptions';
 import type { Removal } from '@/lib/features/watch/syncState';
 import { listRemovals } from '@/lib/features/watch/syncStateRows';
@@ -57,7 +58,7 @@ export const {
           getWatchItem(database, documentId),
       providesTags: (_item, _error, documentId) => listItemTags(documentId),
     }),
-    getWatchItemStatus: build.query<WatchItem['status'] | null, string>({
+    getWatchItemStatus: build.query<DisplayStatus | null, string>({
       query:
         (documentId) =>
         ({ database }) =>

@@ -2,7 +2,7 @@ import type { SyncQuality } from '@/lib/features/settings/settings';
 
 import type { RefusalReason } from './messages';
 
-/** A removed item has no status: its row is deleted, and its id waits in `watch_removals`. */
+/** A removed item has no status: its row is deleted, and `watch_removals` has its id. */
 export type WatchItemStatus = 'pending' | 'sent' | 'failed';
 
 export type BudgetError = 'itemOverBudget' | 'totalOverBudget';

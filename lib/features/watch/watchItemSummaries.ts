@@ -2,6 +2,7 @@ import type { SqlReader } from '@/lib/database/database';
 import type { PageImage } from '@/lib/features/pages/page';
 import { parsePageRow, type PageImageRow } from '@/lib/features/pages/pageRows';
 
+import { getDisplayStatus, type DisplayStatus } from './itemStatus';
 import type { WatchItem } from './watchItem';
 import { getWatchItem, ITEM_COLUMNS, parseItemRow, type WatchItemRow } from './watchItemRows';
 
@@ -18,9 +19,9 @@ export async function countWatchItems(reader: SqlReader): Promise<number> {
 export async function getWatchItemStatus(
   reader: SqlReader,
   documentId: string,
-): Promise<WatchItem['status'] | null> {
+): Promise<DisplayStatus | null> {
   const item = await getWatchItem(reader, documentId);
-  return item && item.status;
+  return item && getDisplayStatus(item);
 }
 
 /** Lists the failed items first, and otherwise the latest added. */

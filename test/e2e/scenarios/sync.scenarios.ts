@@ -74,3 +74,32 @@ test('watch items', async ({ app, inspect, page, simulator }) => {
   await app.tap('Remove from Watch');
   await inspect('watch-items-removed-toast', 'Removing from your watch');
 });
+
+test('watch statuses', async ({ app, inspect, simulator }) => {
+  await app.getDocumentCard(TITLES.lease).click();
+  await inspect('detail-watch-sent', 'Sent');
+  await simulator.setWatchControls({ isStorageFull: true });
+  await app.tap('Sync to Watch');
+  await app.tap('Page 1', 'checkbox');
+  await app.tap('Send');
+  await inspect('detail-watch-failed', 'The watch is out of storage.');
+
+  await simulator.setWatchControls({ isStorageFull: false });
+  await app.tap('Back');
+  await app.getDocumentCard(TITLES.boardingPass).click();
+  await app.tap('Sync to Watch');
+  await app.tap('Select none');
+  await app.tap('Extracted text', 'checkbox');
+  await simulator.runSql('DELETE FROM codes');
+  await app.tap('Send');
+  await inspect('detail-watch-empty', /^Empty$/);
+  await app.tap('Back');
+  await app.openFromDrawer('Watch Items');
+  await inspect('watch-items-empty-item', 'won’t keep the earlier copy');
+
+  await simulator.setWatchControls({ isUnresponsive: true });
+  await app.tap(`Remove ${TITLES.lease}`);
+  await app.tap(`More actions for ${TITLES.boardingPass}`);
+  await app.tap('Remove from Watch');
+  await inspect('watch-items-removals-waiting', '2 removals are waiting');
+});
