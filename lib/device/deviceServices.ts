@@ -8,7 +8,6 @@ import { systemClock } from '@/lib/services/clock';
 import { consoleLogger } from '@/lib/services/logger';
 import type { Services } from '@/lib/services/services';
 import { codeDetectorModule } from '@/modules/code-detector';
-import { imageFilterModule } from '@/modules/image-filter';
 import { pdfRendererModule } from '@/modules/pdf-renderer';
 
 import { appLifecycle } from './appLifecycle';
@@ -18,7 +17,6 @@ import { createCodeDetector } from './codeDetector';
 import { createDiagnosticsSink } from './diagnosticsSink';
 import { createFileStore } from './fileStore';
 import { haptics } from './haptics';
-import { createImageProcessor } from './imageProcessor';
 import { createPdfRenderer } from './pdfRenderer';
 import { filePicker, photoPicker } from './pickers';
 import { createPlatformServices } from './platformServices';
@@ -40,14 +38,13 @@ export function createDeviceServices(): Services {
       },
     },
     clock: systemClock,
+    codeDetector: createCodeDetector(codeDetectorModule),
     diagnosticsSink: createDiagnosticsSink(process.env.EXPO_PUBLIC_DIAGNOSTICS_URL),
     documentScanner,
     filePicker,
     fileStore,
     haptics,
     idGenerator: { createId: () => randomUUID().toLowerCase() },
-    codeDetector: createCodeDetector(codeDetectorModule),
-    imageProcessor: createImageProcessor(imageFilterModule),
     linkOpener: {
       async openUrl(url) {
         await openBrowserAsync(url);

@@ -3,8 +3,8 @@ import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type SaveOptions } from 'expo-image-manipulator';
 
 import type { Rectangle, Rotation, Size } from '@/lib/services/geometry';
-import type { ImageProcessor, ImageTransform } from '@/lib/services/imageProcessor';
-import type { DecodedImage, ImageFilterModule } from '@/modules/image-filter';
+import type { ImageProcessor, ImageTransform, TiffDecoder } from '@/lib/services/imageProcessor';
+import type { DecodedImage, ImageFilterModule, TiffModule } from '@/modules/image-filter';
 
 import { assertStorageAvailable, runWrite } from './storageSpace';
 import { planTransform, scaleCrop } from './transformPlan';
@@ -43,30 +43,65 @@ function assertFileComplete(uri: string): void {
   }
 }
 
+/** `decodeImage` receives the factor by which it divides each side of `sourceSize`. */
+async function transformBitmap(
+  sourceSize: Size,
+  decodeImage: (sampleSize: number) => Promise<DecodedImage>,
+  transform: ImageTransform,
+): Promise<string> {
+  const { sampleSize, crop, scaledSize } = planTransform(sourceSize, transform);
+  const image = await decodeImage(sampleSize);
+  const steps = {
+    crop: scaleCrop(crop, sourceSize, image),
+    size: scaledSize,
+    rotation: transform.rotation,
+  };
+  const outputUri = await runWrite(() =>
+    manipulateImage(image, steps, getSaveOptions(transform)),
+  ).finally(() => image.release());
+  assertFileComplete(outputUri);
+  return outputUri;
+}
+
+function createTiffDecoder(tiffModule: TiffModule, bitmapMutex: Mutex): TiffDecoder {
+  return {
+    getPageCount: (uri) => tiffModule.getTiffPageCount(uri),
+    getPageHeader: (uri, pageIndex) => tiffModule.getTiffPageHeader(uri, pageIndex),
+    renderPage: (uri, pageIndex, outputSize, quality) =>
+      bitmapMutex.runExclusive(async () =>
+        transformBitmap(
+          await tiffModule.getTiffPageHeader(uri, pageIndex),
+          (sampleSize) => tiffModule.decodeTiffPage(uri, pageIndex, sampleSize),
+          {
+            rotation: 0,
+            crop: null,
+            outputSize,
+            isGrayscale: false,
+            encoding: { format: 'jpeg', quality },
+          },
+        ),
+      ),
+  };
+}
+
 /** `imageFilter` decodes, because the manipulator decodes at full size and keeps transparency. */
-export function createImageProcessor(imageFilter: ImageFilterModule): ImageProcessor {
+export function createImageProcessor(
+  imageFilter: ImageFilterModule,
+  tiffModule?: TiffModule,
+): ImageProcessor {
   // Limits memory to the bitmaps of one image, however many thumbnails a screen requests.
   const bitmapMutex = new Mutex();
 
-  async function transformImage(uri: string, transform: ImageTransform): Promise<string> {
-    const sourceSize = await imageFilter.getImageSize(uri);
-    const { sampleSize, crop, scaledSize } = planTransform(sourceSize, transform);
-    const image = await imageFilter.decodeImage(uri, sampleSize, transform.isGrayscale);
-    const steps = {
-      crop: scaleCrop(crop, sourceSize, image),
-      size: scaledSize,
-      rotation: transform.rotation,
-    };
-    const outputUri = await runWrite(() =>
-      manipulateImage(image, steps, getSaveOptions(transform)),
-    ).finally(() => image.release());
-    assertFileComplete(outputUri);
-    return outputUri;
-  }
-
   return {
+    tiffDecoder: tiffModule && createTiffDecoder(tiffModule, bitmapMutex),
     getImageSize: (uri) => imageFilter.getImageSize(uri),
     transformImage: (uri, transform) =>
-      bitmapMutex.runExclusive(() => transformImage(uri, transform)),
+      bitmapMutex.runExclusive(async () =>
+        transformBitmap(
+          await imageFilter.getImageSize(uri),
+          (sampleSize) => imageFilter.decodeImage(uri, sampleSize, transform.isGrayscale),
+          transform,
+        ),
+      ),
   };
 }

@@ -2,7 +2,7 @@ import type { Services } from '@/lib/services/services';
 
 export type PlatformServices = Pick<
   Services,
-  'appSwitcherCover' | 'screenBrightness' | 'textRecognizer' | 'watchLink'
+  'appSwitcherCover' | 'imageProcessor' | 'screenBrightness' | 'textRecognizer' | 'watchLink'
 >;
 
 /**

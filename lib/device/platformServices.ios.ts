@@ -1,6 +1,8 @@
+import { imageFilterModule } from '@/modules/image-filter';
 import { textRecognizerModule } from '@/modules/text-recognizer';
 
 import { appLifecycle } from './appLifecycle';
+import { createImageProcessor } from './imageProcessor';
 import { appSwitcherCover } from './ios/appSwitcherCover';
 import { createScreenBrightness } from './ios/screenBrightness';
 import { createTextRecognizer } from './ios/textRecognizer';
@@ -10,6 +12,7 @@ import type { PlatformServices } from './platformServices';
 export function createPlatformServices(): PlatformServices {
   return {
     appSwitcherCover,
+    imageProcessor: createImageProcessor(imageFilterModule, imageFilterModule),
     screenBrightness: createScreenBrightness(),
     textRecognizer: createTextRecognizer(textRecognizerModule),
     watchLink: createWatchLink(appLifecycle),

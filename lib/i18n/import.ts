@@ -20,6 +20,10 @@ const REFUSALS: Record<RefusalCause, { title: string; reason: string }> = {
     title: CANNOT_OPEN,
     reason: 'is a HEIC or AVIF image that this device can’t read',
   },
+  unsupportedTiff: {
+    title: CANNOT_OPEN,
+    reason: 'is a TIFF image that this device can’t read. Save it as a PDF or JPEG first',
+  },
   unavailable: { title: CANNOT_OPEN, reason: 'couldn’t be read. Try choosing it again' },
   expired: {
     title: 'This file couldn’t be kept',

@@ -44,13 +44,21 @@ function createSubject({ saveError } = {}) {
       renderAsync: async () => allocate({ saveAsync }),
     }),
   );
-  const imageProcessor = createImageProcessor({
+  const tiffModule = {
+    getTiffPageHeader: async () => ({ width: 10_000, height: 14_000 }),
+    async decodeTiffPage(_uri, pageIndex, sampleSize) {
+      steps.push(['decode', { pageIndex, sampleSize }]);
+      return allocate({ width: 10_000 / sampleSize, height: 14_000 / sampleSize });
+    },
+  };
+  const imageFilter = {
     getImageSize: async () => ({ width: 4000, height: 3000 }),
     async decodeImage(_uri, sampleSize, isGrayscale) {
       steps.push(['decode', { sampleSize, isGrayscale }]);
       return allocate({ width: 4000 / sampleSize, height: 3000 / sampleSize });
     },
-  });
+  };
+  const imageProcessor = createImageProcessor(imageFilter, tiffModule);
   return { imageProcessor, steps, allocations };
 }
 
@@ -84,6 +92,31 @@ it('holds the three native objects of one image at a time', async () => {
   await Promise.all(
     ['a', 'b', 'c'].map((name) => imageProcessor.transformImage(`file:///${name}`, TRANSFORM)),
   );
+
+  expect(allocations.peakCount).toBe(3);
+});
+
+it('decodes a large TIFF page subsampled, and saves it as a JPEG', async () => {
+  const { imageProcessor, steps } = createSubject();
+  const outputSize = { width: 2500, height: 3500 };
+
+  await imageProcessor.tiffDecoder.renderPage('file:///scan.tif', 1, outputSize, 0.9);
+
+  expect(steps).toEqual([
+    ['decode', { pageIndex: 1, sampleSize: 4 }],
+    ['crop', { originX: 0, originY: 0, ...outputSize }],
+    ['resize', outputSize],
+    ['save', { format: 'jpeg', compress: 0.9 }],
+  ]);
+});
+
+it('does not decode a TIFF page while it holds another image', async () => {
+  const { imageProcessor, allocations } = createSubject();
+
+  await Promise.all([
+    imageProcessor.transformImage('file:///a', TRANSFORM),
+    imageProcessor.tiffDecoder.renderPage('file:///scan.tif', 0, TRANSFORM.outputSize, 0.9),
+  ]);
 
   expect(allocations.peakCount).toBe(3);
 });

@@ -26,6 +26,16 @@ function layOutPdfPage({ embeddedText = '', links = [] }) {
 export function createFakeEngines(writeCacheFile: (bytes: Uint8Array) => string): Engines {
   return {
     imageProcessor: {
+      tiffDecoder: {
+        getPageCount: async (uri) => readContent(uri).pages.length,
+        async getPageHeader(uri, pageIndex) {
+          const page = readContent(uri).pages[pageIndex];
+          const { width = 1240, height = 1754, horizontalDpi = 0, verticalDpi = 0 } = page;
+          return { width, height, horizontalDpi, verticalDpi };
+        },
+        renderPage: async (uri, pageIndex, outputSize) =>
+          writeCacheFile(encodeFakeImage({ ...readContent(uri).pages[pageIndex], ...outputSize })),
+      },
       async getImageSize(uri) {
         const { width, height } = readContent(uri);
         return { width, height };

@@ -1,4 +1,5 @@
 import type { CodeFormat } from '@/lib/services/codeDetector';
+import type { TiffPageHeader } from '@/lib/services/imageProcessor';
 import type { PdfPageContent } from '@/lib/services/pdfRenderer';
 
 /**
@@ -35,6 +36,13 @@ export function encodeFakeImage({ width = 1240, height = 1754, ...content }: Fak
 
 export function encodeFakePdf(pdf: FakePdf) {
   return appendContent(Buffer.from('%PDF-1.7\n'), pdf);
+}
+
+export function encodeFakeTiff(
+  pages: (FakeImage & Partial<TiffPageHeader>)[],
+  signature = 'II*\0',
+) {
+  return appendContent(Buffer.from(signature), { pages });
 }
 
 export function decodeFakeFile(bytes: Uint8Array) {

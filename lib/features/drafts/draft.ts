@@ -34,6 +34,8 @@ export type RefusalCause =
   | 'damaged'
   /** A HEIC or AVIF image, which not every device can decode. */
   | 'undecodable'
+  /** A TIFF file, which only iOS decodes. */
+  | 'unsupportedTiff'
   /** The temporary copy could not be read. */
   | 'unavailable'
   /** The temporary copy was gone when an interrupted import resumed. */

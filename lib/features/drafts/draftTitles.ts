@@ -18,7 +18,9 @@ export function getOriginalFile(draft: Draft, pages: readonly DraftPage[]): Draf
 /** Returns the original file's name without its extension, as a valid title. */
 export function getFileTitle(draft: Draft, pages: readonly DraftPage[]): string | null {
   const fileName = getOriginalFile(draft, pages)?.name ?? '';
-  const baseName = fileName.normalize().replace(/\.(pdf|jpe?g|png|gif|webp|avif|hei[cf])$/i, '');
+  const baseName = fileName
+    .normalize()
+    .replace(/\.(pdf|jpe?g|png|gif|webp|avif|hei[cf]|tiff?)$/i, '');
   const title = [...baseName].slice(0, MAX_TITLE_LENGTH).join('');
   return documentInfoSchema.shape.title.safeParse(title).data ?? null;
 }

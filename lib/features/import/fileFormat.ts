@@ -7,11 +7,13 @@ import { FileRefusedError, MAX_FILE_BYTE_COUNT, MAX_IMAGE_PIXEL_COUNT } from './
 type ImageHeader = NonNullable<ReturnType<typeof imageDimensionsFromData>>;
 
 /** Also the extension of the stored file. */
-export type FileFormat = 'pdf' | 'jpg' | Exclude<ImageHeader['type'], 'jpeg'>;
+export type FileFormat = 'pdf' | 'jpg' | 'tif' | Exclude<ImageHeader['type'], 'jpeg'>;
 
 const HEADER_BYTE_COUNT = 64 * 1024;
 // Color profiles, thumbnails and depth maps can precede the size of a JPEG or HEIF image.
 const EXTENDED_HEADER_BYTE_COUNTS = [1024 * 1024, 16 * 1024 * 1024];
+// Little-endian and big-endian, and the same for BigTIFF.
+const TIFF_SIGNATURES = ['II*\0', 'MM\0*', 'II+\0', 'MM\0+'];
 
 function hasSignature(bytes: Uint8Array, signature: string, offset: number): boolean {
   return [...signature].every(
@@ -42,6 +44,8 @@ async function readFormat(reader: FileReader): Promise<FileFormat> {
   if (reader.byteCount > MAX_FILE_BYTE_COUNT) throw new FileRefusedError('tooManyBytes');
 
   const bytes = await reader.read(0, Math.min(HEADER_BYTE_COUNT, reader.byteCount));
+  // The limits of a TIFF's pages are checked when it is opened.
+  if (TIFF_SIGNATURES.some((signature) => hasSignature(bytes, signature, 0))) return 'tif';
   const image = await readImageHeader(reader, bytes);
   if (image) {
     if (image.width * image.height > MAX_IMAGE_PIXEL_COUNT)

@@ -7,10 +7,11 @@ import type { Size } from '@/lib/services/geometry';
 import { logError } from '@/lib/services/logger';
 
 import { FileRefusedError } from './refusal';
+import { listTiffPageSizes } from './tiffPages';
 
 export interface SourcePage {
   size: Size;
-  /** The temporary image of a PDF page. Null if the imported file itself is the page's image. */
+  /** The temporary image of a PDF or TIFF page. Null if the imported file itself is the page's image. */
   renderedUri: string | null;
   /** Null for an image. */
   textLayer: TextLayer | null;
@@ -38,12 +39,15 @@ const MAX_RENDERED_PIXEL_COUNT = 9e6;
 const MAX_RENDERED_LONG_SIDE = 16_000;
 const RENDERED_JPEG_QUALITY = 0.9;
 
+function limitRenderedSize(size: Size): Size {
+  return limitLongSide(limitPixelCount(size, MAX_RENDERED_PIXEL_COUNT), MAX_RENDERED_LONG_SIDE);
+}
+
 function getRenderedSize(pointSize: Size, pageCount: number): Size {
   const dpi = pageCount <= MAX_SHORT_PDF_PAGE_COUNT ? SHORT_PDF_DPI : LONG_PDF_DPI;
   const longSide = Math.max(pointSize.width, pointSize.height);
   const enlargement = Math.max(1, MIN_LONG_SIDE_POINTS / longSide);
-  const size = scaleSize(pointSize, (enlargement * dpi) / POINTS_PER_INCH);
-  return limitLongSide(limitPixelCount(size, MAX_RENDERED_PIXEL_COUNT), MAX_RENDERED_LONG_SIDE);
+  return limitRenderedSize(scaleSize(pointSize, (enlargement * dpi) / POINTS_PER_INCH));
 }
 
 async function openPdf(
@@ -71,6 +75,25 @@ async function openPdf(
   };
 }
 
+async function openTiff(
+  { imageProcessor }: PageSourceDependencies,
+  uri: string,
+): Promise<PageSource> {
+  const { tiffDecoder } = imageProcessor;
+  if (!tiffDecoder) throw new FileRefusedError('unsupportedTiff');
+  const sizes = (await listTiffPageSizes(tiffDecoder, uri)).map(limitRenderedSize);
+  return {
+    pageCount: sizes.length,
+    async readPage(pageIndex) {
+      const size = sizes[pageIndex];
+      if (!size) throw new RangeError(`pageIndex ${pageIndex} is outside 0..${sizes.length - 1}`);
+      const renderedUri = await tiffDecoder.renderPage(uri, pageIndex, size, RENDERED_JPEG_QUALITY);
+      return { size, renderedUri, textLayer: null };
+    },
+    close: async () => {},
+  };
+}
+
 async function openImage(
   { imageProcessor }: PageSourceDependencies,
   uri: string,
@@ -91,6 +114,7 @@ export function openPageSource(
   file: DraftFile,
 ): Promise<PageSource> {
   const uri = dependencies.fileStore.getUri(file.path);
+  if (file.path.endsWith('.tif')) return openTiff(dependencies, uri);
   return file.sourceType === 'pdf'
     ? openPdf(dependencies, uri)
     : openImage(dependencies, uri, file.path);
