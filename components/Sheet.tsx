@@ -130,6 +130,7 @@ function SheetPanel({
           role="dialog"
           aria-label={title}
           aria-modal
+          aria-busy={isAppearing}
           onAccessibilityEscape={onClose}
           style={[
             styles.panel,

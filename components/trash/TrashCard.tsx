@@ -71,10 +71,10 @@ export const TrashCard = memo(function TrashCard({
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 12, marginBottom: 10, padding: 8, paddingLeft: 10, paddingRight: 2 },
+  card: { gap: 4, marginBottom: 10, paddingVertical: 8, paddingLeft: 10 },
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
-  thumbnail: { width: 46, height: 64 },
+  thumbnail: { width: 46, height: 64, marginRight: 6 },
   text: { alignItems: 'flex-start', gap: 2 },
   title: { alignSelf: 'stretch' },
   actions: { justifyContent: 'space-between' },

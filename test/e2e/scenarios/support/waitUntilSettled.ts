@@ -21,7 +21,7 @@ export function waitUntilSettled(page: Page) {
       const isBusy =
         [...document.images].some(isLoading) ||
         document.getAnimations().some(isFinite) ||
-        document.querySelector('[role="img"][aria-busy="true"]') !== null;
+        document.querySelector(':is([role="img"], [role="dialog"])[aria-busy="true"]') !== null;
       if (isBusy || markup !== previousMarkup) frameCount = 0;
       previousMarkup = markup;
     }
