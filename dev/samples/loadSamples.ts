@@ -66,9 +66,10 @@ async function loadSample(runtime: Runtime, sample: SampleDocument): Promise<voi
 /** Imports and saves, as the screens do, each sample whose title is not in the library yet. */
 export async function loadSamples(runtime: Runtime): Promise<void> {
   for (const sample of SAMPLE_DOCUMENTS) {
-    const rows = await runtime.database.query('SELECT 1 FROM documents WHERE title = ?', [
-      sample.info.title,
-    ]);
+    const rows = await runtime.database.query(
+      'SELECT 1 FROM documents WHERE title = ? AND deleted_at IS NULL',
+      [sample.info.title],
+    );
     if (rows.length === 0) await loadSample(runtime, sample);
   }
 }

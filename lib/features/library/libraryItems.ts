@@ -14,7 +14,7 @@ import { listDocumentIds, type LibraryView } from './libraryView';
 
 const PAGE_SIZE = 30;
 
-type CardField = 'id' | 'title' | 'categoryId' | 'isFavorite' | 'pageCount' | 'createdAt';
+type CardField = 'id' | 'title' | 'isFavorite' | 'pageCount' | 'createdAt';
 
 /** What one card of the Library shows. */
 export interface LibraryItem extends Pick<LibraryDocument, CardField> {
@@ -37,7 +37,6 @@ export interface LibraryItemPage {
 interface ItemRow extends PageImageRow {
   documentId: string;
   title: string;
-  categoryId: string | null;
   categoryName: string | null;
   categoryColorIndex: number | null;
   isFavorite: number;
@@ -47,7 +46,7 @@ interface ItemRow extends PageImageRow {
 
 function listItemRows(reader: SqlReader, documentIds: readonly string[]): Promise<ItemRow[]> {
   return reader.query<ItemRow>(
-    `SELECT documents.id AS documentId, title, category_id AS categoryId, name AS categoryName,
+    `SELECT documents.id AS documentId, title, name AS categoryName,
        color_index AS categoryColorIndex,
        is_favorite AS isFavorite, page_count AS pageCount, documents.created_at AS createdAt,
        pages.id, source_path AS sourcePath, source_width AS sourceWidth,
@@ -76,7 +75,6 @@ async function readItemPage(
     ({
       documentId,
       title,
-      categoryId,
       categoryName,
       categoryColorIndex,
       isFavorite,
@@ -86,7 +84,6 @@ async function readItemPage(
     }) => ({
       id: documentId,
       title,
-      categoryId,
       categoryName,
       categoryColorIndex,
       isFavorite: isFavorite === 1,
