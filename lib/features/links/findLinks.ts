@@ -1,5 +1,7 @@
 import { find } from 'linkifyjs';
 
+import { listWrapOffsets } from './wrappedLinks';
+
 export interface TextLink {
   start: number;
   end: number;
@@ -11,9 +13,23 @@ export interface TextLink {
 // therefore needs a scheme, "www.", a path or a generic top-level domain.
 const INTENDED_LINK_PATTERN = /^[a-z]+:|^www\.|\/|\.(com|org|net|gov|edu)(\.[a-z]{2})?$/i;
 
-/** Finds links of any scheme, without trailing punctuation. `parseWebUrl` tells which can open. */
+/**
+ * Finds links of any scheme, without trailing punctuation. `parseWebUrl` tells which can open. The
+ * range of a link that wraps includes its line breaks, and its value does not.
+ */
 export function findLinks(text: string): TextLink[] {
-  return find(text, 'url', { defaultProtocol: 'https' })
+  const wrapOffsets = listWrapOffsets(text);
+  const joinedText = [-1, ...wrapOffsets]
+    .map((offset, index) => text.slice(offset + 1, wrapOffsets[index]))
+    .join('');
+  const restoreOffset = (joinedOffset: number): number =>
+    joinedOffset + wrapOffsets.filter((offset, index) => offset - index <= joinedOffset).length;
+
+  return find(joinedText, 'url', { defaultProtocol: 'https' })
     .filter((link) => INTENDED_LINK_PATTERN.test(link.value))
-    .map(({ start, end, href }) => ({ start, end, value: href }));
+    .map(({ start, end, href }) => ({
+      start: restoreOffset(start),
+      end: restoreOffset(end - 1) + 1,
+      value: href,
+    }));
 }

@@ -22,11 +22,11 @@ const MIN_TABLE_ALIGNED_RATIO = 0.8;
 const MAX_CELL_OFFSET = 0.25;
 const MAX_COLUMN_GAP = 2.5;
 
-export interface ColumnSplit {
-  above: TextLine[];
-  left: TextLine[];
-  right: TextLine[];
-  below: TextLine[];
+export interface ColumnSplit<Line> {
+  above: Line[];
+  left: Line[];
+  right: Line[];
+  below: Line[];
 }
 
 interface MeasuredLine extends TextLine {
@@ -62,8 +62,12 @@ function areSeparateColumns(left: MeasuredLine[], right: MeasuredLine[]): boolea
 }
 
 /** Splits lines, sorted from the top, at each line that crosses `gutterX` and at each wide gap. */
-function listRegions(lines: MeasuredLine[], gutterX: number, maxGap: number): MeasuredLine[][] {
-  const regions: MeasuredLine[][] = [];
+function listRegions<Line extends TextLine>(
+  lines: Line[],
+  gutterX: number,
+  maxGap: number,
+): Line[][] {
+  const regions: Line[][] = [];
   let regionBottom = -Infinity;
   for (const line of lines) {
     const { bounds } = line;
@@ -79,7 +83,9 @@ function listRegions(lines: MeasuredLine[], gutterX: number, maxGap: number): Me
 }
 
 /** Finds the largest region with a column of text on each side of a vertical gutter. */
-export function findColumnSplit(unsortedLines: readonly TextLine[]): ColumnSplit | null {
+export function findColumnSplit<Line extends TextLine>(
+  unsortedLines: readonly Line[],
+): ColumnSplit<Line> | null {
   const lines = sortFromTop(unsortedLines).map((line) => ({
     ...line,
     wordCount: countWords(line.text),
@@ -87,7 +93,7 @@ export function findColumnSplit(unsortedLines: readonly TextLine[]): ColumnSplit
   const maxGap = MAX_COLUMN_GAP * getMedianHeight(lines);
   const gutterXs = new Set(lines.map(({ bounds }) => Math.floor(bounds.x)));
 
-  let bestSplit: ColumnSplit | null = null;
+  let bestSplit: ColumnSplit<Line> | null = null;
   let bestLineCount = 0;
   for (const gutterX of gutterXs) {
     for (const region of listRegions(lines, gutterX, maxGap)) {

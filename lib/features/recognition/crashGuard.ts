@@ -1,7 +1,7 @@
 import type { Database } from '@/lib/database/database';
 import { getPreference, setPreference } from '@/lib/database/preferences';
 
-import { listRunningSteps, setStepStatus, type RunningStep } from './recognitionSteps';
+import { listRunningSteps, setStepStatuses, type RunningStep } from './recognitionSteps';
 
 const INTERRUPTIONS_KEY = 'recognitionInterruptions';
 
@@ -28,7 +28,7 @@ export async function failRepeatedlyInterruptedSteps(database: Database): Promis
       if (count < MAX_INTERRUPTION_COUNT) {
         counts[stepKey] = count;
       } else {
-        await setStepStatus(transaction, pageId, step, 'failed');
+        await setStepStatuses(transaction, pageId, { [step]: 'failed' });
         failedSteps.push(runningStep);
       }
     }

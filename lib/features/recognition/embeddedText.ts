@@ -1,53 +1,52 @@
-import type { Page } from '@/lib/features/pages/page';
-import { isPunctuation, listTokenValues } from '@/lib/features/search/tokens';
+import type { TextLayer } from '@/lib/features/pages/pageTextFields';
+import { listEmbeddedLines, type EmbeddedLine } from '@/lib/features/pages/textLayer';
 
-import type { RecognizedText } from './recognitionSteps';
-import { countAlphanumerics, countWords } from './words';
+import { composeAccents } from './accents';
+import { countAlphanumerics } from './words';
 
-// Fewer words are often a stamp or a footer that was added to a scanned page.
-const MIN_WORD_COUNT = 20;
 // A font with a missing or wrong Unicode map yields unreadable characters or mostly punctuation.
-const MAX_UNREADABLE_RATIO = 0.05;
-const MIN_ALPHANUMERIC_RATIO = 0.6;
-const MAX_BYTE_SWAPPED_RATIO = 0.5;
+// One or two in a line are a bullet or a ligature.
+const MIN_UNREADABLE_COUNT = 3;
+const MIN_UNREADABLE_RATIO = 0.1;
+const MIN_BYTE_SWAPPED_RATIO = 0.75;
+const MIN_ALPHANUMERIC_RATIO = 0.5;
 
-const UNREADABLE_PATTERN = /(?!\s)[\p{Cc}\p{Co}\ufffd]/gu;
+const UNREADABLE_PATTERN = /[\0-\x08\x0e-\x1f\x7f-\x9f\ue000-\uf8ff\ufffd]/g;
+const LIGATURE_PATTERN = /[\ufb00-\ufb06]/g;
 // The leaders of a table of contents, and the rules of a form.
-const REPEATED_PUNCTUATION_PATTERN = /([._·=-])\1+/g;
+const REPEATED_PUNCTUATION_PATTERN = /([._·=…*-])\1+/g;
 
 /** ASCII whose UTF-16 bytes are swapped looks like Chinese, with a zero low byte throughout. */
-function countByteSwapped(characters: string): number {
-  return characters.split('').filter((unit) => unit.charCodeAt(0) % 0x100 === 0).length;
+function isByteSwapped(text: string): boolean {
+  if (text.length < MIN_UNREADABLE_COUNT || !/[\u2100-\u7e00]/.test(text)) return false;
+  const swappedCount = text.split('').filter((unit) => unit.charCodeAt(0) % 0x100 === 0).length;
+  return swappedCount >= MIN_BYTE_SWAPPED_RATIO * text.length;
 }
 
-function isReadable(text: string): boolean {
-  const characters = text.replace(/\s/g, '').replace(REPEATED_PUNCTUATION_PATTERN, '$1');
-  const unreadableCount = characters.match(UNREADABLE_PATTERN)?.length ?? 0;
-  return (
-    unreadableCount < MAX_UNREADABLE_RATIO * characters.length &&
-    countByteSwapped(characters) < MAX_BYTE_SWAPPED_RATIO * characters.length &&
-    countAlphanumerics(characters) >= MIN_ALPHANUMERIC_RATIO * characters.length
-  );
+function isReadableLine({ text }: EmbeddedLine): boolean {
+  const unreadableCount = text.match(UNREADABLE_PATTERN)?.length ?? 0;
+  const limit = Math.max(MIN_UNREADABLE_COUNT, MIN_UNREADABLE_RATIO * text.length);
+  return unreadableCount < limit && !isByteSwapped(text);
 }
 
-/** Returns `''` for garbage, and for a cropped page, whose text includes what was cut off. */
-function getReadableText({ embeddedText, crop }: Page): string {
-  if (!embeddedText || crop || !isReadable(embeddedText)) return '';
-  return embeddedText.replace(/\r\n?/g, '\n').replace(UNREADABLE_PATTERN, '').trim();
+function cleanText(text: string): string {
+  return composeAccents(text)
+    .replace(UNREADABLE_PATTERN, '')
+    .replace(LIGATURE_PATTERN, (ligature) => ligature.normalize('NFKC'))
+    .normalize('NFC');
 }
 
-/** Returns the page's embedded PDF text, or null if the page needs OCR. */
-export function getUsableEmbeddedText(page: Page): RecognizedText | null {
-  const ocrText = getReadableText(page);
-  return countWords(ocrText) >= MIN_WORD_COUNT ? { ocrText, ocrLanguage: null } : null;
-}
+/** Lists the lines of the text layer that are not evidently garbage, and none if most are. */
+export function listReadableLines(textLayer: TextLayer): EmbeddedLine[] {
+  const lines = listEmbeddedLines(textLayer).filter(isReadableLine);
+  const text = cleanText(lines.map((line) => line.text).join('\n'));
+  const characters = (textLayer.embeddedText ?? '')
+    .replace(/\s+/g, '')
+    .replace(REPEATED_PUNCTUATION_PATTERN, '$1');
+  if (countAlphanumerics(text) < MIN_ALPHANUMERIC_RATIO * characters.length) return [];
 
-/** Appends each line of a short embedded text that has a word missing from `recognizedText`. */
-export function appendMissedLines(recognizedText: string, page: Page): string {
-  const embeddedLines = getReadableText(page).split('\n');
-  const recognizedTokens = new Set(listTokenValues(recognizedText));
-  const missedLines = embeddedLines.filter((line) =>
-    listTokenValues(line).some((token) => !isPunctuation(token) && !recognizedTokens.has(token)),
-  );
-  return `${recognizedText}\n\n${missedLines.join('\n')}`.trim();
+  const texts = text.split('\n');
+  return lines
+    .map(({ bounds }, index) => ({ text: texts[index]?.trim() ?? '', bounds }))
+    .filter((line) => line.text !== '');
 }

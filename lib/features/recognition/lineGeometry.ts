@@ -3,6 +3,11 @@ import type { RecognizedLine } from '@/lib/services/textRecognizer';
 
 export type TextLine = Pick<RecognizedLine, 'text' | 'bounds' | 'angle'>;
 
+export interface MergedLine extends TextLine {
+  /** The readings that are not shown. */
+  alternateText?: string;
+}
+
 // Shorter upright text, such as "1" or "II", can be higher than wide.
 const MIN_SIDEWAYS_LENGTH = 4;
 
@@ -29,8 +34,26 @@ export function getMedianHeight(lines: readonly TextLine[]): number {
   return getQuantile(heights, 0.5);
 }
 
-export function sortFromTop(lines: readonly TextLine[]): TextLine[] {
+export function sortFromTop<Line extends TextLine>(lines: readonly Line[]): Line[] {
   return [...lines].sort((first, second) => getCenterY(first.bounds) - getCenterY(second.bounds));
+}
+
+/** Sorts the cells of a row. Lines of different rows keep their order. */
+export function sortFromLeft<Line extends TextLine>(lines: readonly Line[]): Line[] {
+  const sortedLines = [...lines].sort((first, second) => first.bounds.x - second.bounds.x);
+  const isOneRow = sortedLines.every(({ bounds }, index) => {
+    const nextLine = sortedLines[index + 1];
+    return !nextLine || nextLine.bounds.x >= getCenterX(bounds);
+  });
+  return isOneRow ? sortedLines : [...lines];
+}
+
+export function getEnclosingBounds(lines: readonly TextLine[]): Rectangle {
+  const x = Math.min(...lines.map(({ bounds }) => bounds.x));
+  const y = Math.min(...lines.map(({ bounds }) => bounds.y));
+  const right = Math.max(...lines.map(({ bounds }) => getRight(bounds)));
+  const bottom = Math.max(...lines.map(({ bounds }) => bounds.y + bounds.height));
+  return { x, y, width: right - x, height: bottom - y };
 }
 
 export function isUpright({ text, bounds, angle }: TextLine): boolean {

@@ -1,43 +1,67 @@
 import type { Database, SqlReader, Transaction } from '@/lib/database/database';
 import { queryIds } from '@/lib/database/queryIds';
+import { updateRow } from '@/lib/database/rowWrites';
 import type { Page, RecognitionStatus } from '@/lib/features/pages/page';
 import { getEditKey } from '@/lib/features/pages/pageGeometry';
 import { getPage } from '@/lib/features/pages/pageRows';
 
+import type { RecognizedText } from './recognizePageText';
+
+/** A step whose progress and failure the screens show. */
 export type RecognitionStep = 'codeScan' | 'ocr';
 
-export const STATUS_COLUMNS: Record<RecognitionStep, string> = {
+/** A background step reads a page again that already has a result. */
+export type QueueStep = RecognitionStep | 'backgroundCodeScan' | 'backgroundOcr';
+
+export const STATUS_COLUMNS: Record<QueueStep, string> = {
   codeScan: 'code_scan_status',
   ocr: 'ocr_status',
+  backgroundCodeScan: 'background_code_scan_status',
+  backgroundOcr: 'background_ocr_status',
 };
 
-// Codes come first: sending a ticket to the watch waits for them.
-const STEP_ORDER: readonly RecognitionStep[] = ['codeScan', 'ocr'];
+export interface Priority {
+  /** The order within a document. Codes come first: sending a ticket to the watch waits for them. */
+  steps: readonly QueueStep[];
+  documentOrder: string;
+}
 
-export type RecognizedText = Pick<Page, 'ocrText' | 'ocrLanguage'>;
+/** A ticket does not wait for a manual. */
+export const FOREGROUND: Priority = {
+  steps: ['codeScan', 'ocr'],
+  documentOrder: 'page_count, updated_at DESC',
+};
+
+/** A new document does not wait for a whole upgraded library. */
+export const BACKGROUND: Priority = {
+  steps: ['backgroundCodeScan', 'backgroundOcr'],
+  documentOrder: 'updated_at DESC',
+};
 
 export interface PageStep {
   page: Page;
-  step: RecognitionStep;
+  step: QueueStep;
 }
 
 /**
  * Repeats the condition of the step's partial index, so that SQLite uses it. A step that is still
  * `running` when the queue looks for work was interrupted.
  */
-function getOutstandingCondition(step: RecognitionStep): string {
+function getOutstandingCondition(step: QueueStep): string {
   return `${STATUS_COLUMNS[step]} IN ('pending', 'running')`;
 }
 
-/** Lists the shortest documents first, so that a ticket does not wait for a manual. */
-export function listOutstandingDocumentIds(reader: SqlReader): Promise<string[]> {
+export function listOutstandingDocumentIds(
+  reader: SqlReader,
+  { steps, documentOrder }: Priority,
+): Promise<string[]> {
+  const selects = steps.map(
+    (step) => `SELECT document_id FROM pages WHERE ${getOutstandingCondition(step)}`,
+  );
   return queryIds(
     reader,
-    `SELECT id FROM documents WHERE id IN (
-       SELECT document_id FROM pages WHERE ${getOutstandingCondition('codeScan')}
-       UNION ALL
-       SELECT document_id FROM pages WHERE ${getOutstandingCondition('ocr')}
-     ) ORDER BY page_count, updated_at DESC`,
+    `SELECT id FROM documents WHERE id IN (${selects.join(' UNION ALL ')})
+       AND +deleted_at IS NULL ORDER BY ${documentOrder}`,
   );
 }
 
@@ -53,11 +77,11 @@ export function listOutstandingPdfPageIds(reader: SqlReader): Promise<string[]> 
 export interface RunningStep {
   documentId: string;
   pageId: string;
-  step: RecognitionStep;
+  step: QueueStep;
 }
 
 export function listRunningSteps(reader: SqlReader): Promise<RunningStep[]> {
-  const selects = STEP_ORDER.map(
+  const selects = [...FOREGROUND.steps, ...BACKGROUND.steps].map(
     (step) =>
       `SELECT document_id AS documentId, id AS pageId, '${step}' AS step FROM pages
        WHERE ${getOutstandingCondition(step)} AND ${STATUS_COLUMNS[step]} = 'running'`,
@@ -65,22 +89,26 @@ export function listRunningSteps(reader: SqlReader): Promise<RunningStep[]> {
   return reader.query<RunningStep>(selects.join(' UNION ALL '));
 }
 
-export async function setStepStatus(
+export async function setStepStatuses(
   transaction: Transaction,
   pageId: string,
-  step: RecognitionStep,
-  status: RecognitionStatus,
+  statuses: Partial<Record<QueueStep, RecognitionStatus>>,
 ): Promise<void> {
-  await transaction.run(`UPDATE pages SET ${STATUS_COLUMNS[step]} = ? WHERE id = ?`, [
-    status,
-    pageId,
-  ]);
+  const steps = Object.keys(statuses) as QueueStep[];
+  await transaction.run(
+    `UPDATE pages SET ${steps.map((step) => `${STATUS_COLUMNS[step]} = ?`).join(', ')} WHERE id = ?`,
+    [...Object.values(statuses), pageId],
+  );
 }
 
 /** Marks the document's next outstanding step as running. Returns null if there is none. */
-export function claimNextStep(database: Database, documentId: string): Promise<PageStep | null> {
+export function claimNextStep(
+  database: Database,
+  documentId: string,
+  { steps }: Priority,
+): Promise<PageStep | null> {
   return database.runTransaction(async (transaction) => {
-    for (const step of STEP_ORDER) {
+    for (const step of steps) {
       const [row] = await transaction.query<{ id: string }>(
         `SELECT id FROM pages WHERE document_id = ? AND ${getOutstandingCondition(step)}
          ORDER BY order_index LIMIT 1`,
@@ -88,7 +116,7 @@ export function claimNextStep(database: Database, documentId: string): Promise<P
       );
       const page = row && (await getPage(transaction, row.id));
       if (!page) continue;
-      await setStepStatus(transaction, page.id, step, 'running');
+      await setStepStatuses(transaction, page.id, { [step]: 'running' });
       return { page, step };
     }
     return null;
@@ -103,14 +131,17 @@ export async function isStepCurrent(reader: SqlReader, { page, step }: PageStep)
   );
 }
 
-export async function storePageText(
+export function storePageText(
   transaction: Transaction,
   pageId: string,
-  { ocrText, ocrLanguage }: RecognizedText,
+  pageText: RecognizedText,
 ): Promise<void> {
-  await transaction.run('UPDATE pages SET ocr_text = ?, ocr_language = ? WHERE id = ?', [
-    ocrText,
-    ocrLanguage,
-    pageId,
-  ]);
+  return updateRow(transaction, 'pages', {
+    id: pageId,
+    ocr_text: pageText.ocrText,
+    ocr_language: pageText.ocrLanguage,
+    alternate_text: pageText.alternateText,
+    lines_json: JSON.stringify(pageText.lines),
+    upright_rotation: pageText.uprightRotation,
+  });
 }

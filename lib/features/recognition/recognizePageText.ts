@@ -1,75 +1,75 @@
-import type { Page } from '@/lib/features/pages/page';
-import { getEditedSize, rotatePageBy } from '@/lib/features/pages/pageGeometry';
-import type { Dependencies } from '@/lib/foundation/dependencies';
-import type { Rotation } from '@/lib/services/geometry';
+import type { Page, PageImage } from '@/lib/features/pages/page';
+import {
+  clipToPage,
+  createBoundsMapping,
+  getUneditedPage,
+  scaleBounds,
+} from '@/lib/features/pages/pageBounds';
+import { getEditedSize } from '@/lib/features/pages/pageGeometry';
+import type { EmbeddedLine } from '@/lib/features/pages/textLayer';
 import type { RecognizedLine } from '@/lib/services/textRecognizer';
 
-import { appendMissedLines } from './embeddedText';
-import { withEngineImage, type EngineImageDependencies } from './engineImage';
-import { getCenterY, isUpright } from './lineGeometry';
-import { splitIntoStrips } from './strips';
-import { arrangeText } from './readingOrder';
-import type { RecognizedText } from './recognitionSteps';
-import { countAlphanumerics } from './words';
+import { listReadableLines } from './embeddedText';
+import { arrangeInFileOrder } from './fileOrder';
+import type { MergedLine, TextLine } from './lineGeometry';
+import { locateLines } from './locateLines';
+import { mergeReadings } from './mergeReadings';
+import { arrangeLines, joinArrangedLines, type ArrangedLine } from './readingOrder';
+import {
+  hasHorizontalText,
+  recognizeLines,
+  recognizeUprightLines,
+  type OcrDependencies,
+  type OcrReading,
+} from './recognizeUprightLines';
+import { hasNonLatinScript } from './words';
 
-type TextDependencies = EngineImageDependencies & Dependencies<'textRecognizer'>;
+export type RecognizedText = Pick<
+  Page,
+  'ocrText' | 'ocrLanguage' | 'alternateText' | 'lines' | 'uprightRotation'
+>;
 
-const MIN_UPRIGHT_CONFIDENCE = 0.5;
-// Another rotation must read clearly better than the page as the owner saved it.
-const MIN_SCORE_GAIN = 1.25;
-
-/** Returns the lines with their bounds in pixels of the edited page. */
-async function recognizeLines(
-  dependencies: TextDependencies,
-  page: Page,
-): Promise<RecognizedLine[]> {
-  const pageLines: RecognizedLine[] = [];
-  for (const { image, imageTop, top, bottom } of splitIntoStrips(page)) {
-    const { lines, scale } = await withEngineImage(dependencies, image, 1, async (uri, size) => ({
-      lines: await dependencies.textRecognizer.recognizeLines(uri, size),
-      scale: getEditedSize(image).width / size.width,
-    }));
-    for (const line of lines) {
-      const { x, y, width, height } = line.bounds;
-      const bounds = {
-        x: x * scale,
-        y: y * scale + imageTop,
-        width: width * scale,
-        height: height * scale,
-      };
-      const centerY = getCenterY(bounds);
-      if (centerY >= top && centerY < bottom) pageLines.push({ ...line, bounds });
-    }
-  }
-  return pageLines;
+function createPlainText(ocrText: string, ocrLanguage: string | null = null): RecognizedText {
+  return { ocrText, ocrLanguage, alternateText: '', lines: [], uprightRotation: null };
 }
 
-function sumOverCharacters(
-  lines: readonly RecognizedLine[],
-  getWeight: (line: RecognizedLine) => number,
-): number {
-  return lines.reduce((sum, line) => sum + countAlphanumerics(line.text) * getWeight(line), 0);
+/** The bounds of `arrangedLines` are in pixels of `image`, another edit of `page`. */
+function createPageText(
+  page: PageImage,
+  image: PageImage,
+  arrangedLines: readonly ArrangedLine<MergedLine>[],
+): RecognizedText {
+  const { width, height } = getEditedSize(image);
+  const mapToPage = createBoundsMapping(image, page);
+  const lines = arrangedLines.map(({ line: { text, bounds, alternateText } }) => ({
+    text,
+    bounds: clipToPage(mapToPage(scaleBounds(bounds, 1 / width, 1 / height))),
+    ...(alternateText && { alternateText }),
+  }));
+  const alternateText = lines.flatMap((line) => line.alternateText ?? []).join('\n');
+  return { ...createPlainText(joinArrangedLines(arrangedLines)), alternateText, lines };
 }
 
-function getUprightConfidence(line: RecognizedLine): number {
-  return isUpright(line) ? (line.confidence ?? 1) : 0;
+/** Returns the lines that have bounds, in pixels of `image`. */
+function mapToImage(lines: readonly EmbeddedLine[], image: PageImage): TextLine[] {
+  const { width, height } = getEditedSize(image);
+  const mapFromSource = createBoundsMapping(getUneditedPage(image), image);
+  return lines.flatMap(({ text, bounds }) =>
+    bounds ? { text, bounds: scaleBounds(mapFromSource(bounds), width, height) } : [],
+  );
 }
 
-function readsAsUpright(lines: readonly RecognizedLine[]): boolean {
-  const characterCount = sumOverCharacters(lines, () => 1);
-  const confidenceSum = sumOverCharacters(lines, getUprightConfidence);
-  return characterCount > 0 && confidenceSum >= MIN_UPRIGHT_CONFIDENCE * characterCount;
+function joinTexts(lines: readonly { text: string }[]): string {
+  return lines.map((line) => line.text).join('\n');
 }
 
-/** The square favors a few certain characters over many doubtful ones. */
-function getScore(lines: readonly RecognizedLine[]): number {
-  return sumOverCharacters(lines, (line) => getUprightConfidence(line) ** 2);
-}
-
-/** Doubtful text in horizontal lines is more likely upside down than sideways. */
-function listOtherRotations(lines: readonly RecognizedLine[]): Rotation[] {
-  const horizontalLines = lines.filter(({ bounds }) => bounds.width > bounds.height);
-  return horizontalLines.length > lines.length / 2 ? [180, 90, 270] : [90, 270, 180];
+/** Returns the text of the page's text layer alone, or null if it has none that is readable. */
+export function readEmbeddedText(page: Page): RecognizedText | null {
+  const lines = listReadableLines(page);
+  if (lines.length === 0) return null;
+  if (!page.embeddedBounds) return createPlainText(joinTexts(lines));
+  const image = getUneditedPage(page);
+  return createPageText(page, image, arrangeInFileOrder(mapToImage(lines, image)));
 }
 
 function getMajorityLanguage(lines: readonly RecognizedLine[]): string | null {
@@ -82,19 +82,37 @@ function getMajorityLanguage(lines: readonly RecognizedLine[]): string | null {
   return [...characterCounts].sort((first, second) => second[1] - first[1])[0]?.[0] ?? null;
 }
 
-/** Runs OCR. A page that does not read as upright is tried in its other three rotations. */
+function arrangeReadings(
+  page: Page,
+  embeddedLines: readonly EmbeddedLine[],
+  { image, lines }: OcrReading,
+): ArrangedLine<MergedLine>[] {
+  if (embeddedLines.length === 0) return arrangeLines(lines);
+  if (page.embeddedBounds) return mergeReadings(mapToImage(embeddedLines, image), lines);
+  const texts = embeddedLines.map((line) => line.text);
+  const orderedLines = arrangeLines(lines).map(({ line }) => line);
+  return mergeReadings(locateLines(texts, orderedLines), lines);
+}
+
+/** Runs OCR, and merges its reading with the page's text layer. */
 export async function recognizePageText(
-  dependencies: TextDependencies,
+  dependencies: OcrDependencies,
   page: Page,
 ): Promise<RecognizedText> {
-  let bestLines = await recognizeLines(dependencies, page);
-  for (const rotation of listOtherRotations(bestLines)) {
-    if (readsAsUpright(bestLines)) break;
-    const lines = await recognizeLines(dependencies, rotatePageBy(page, rotation));
-    if (getScore(lines) > MIN_SCORE_GAIN * getScore(bestLines)) bestLines = lines;
-  }
+  const embeddedLines = listReadableLines(page);
+  const knownText = joinTexts(embeddedLines) || page.ocrText;
+  // A script that the engine may not know reads as badly in every rotation.
+  const isNonLatin = hasNonLatinScript(knownText);
+  const reading = await (isNonLatin ? recognizeLines : recognizeUprightLines)(dependencies, page);
+  const isUnread =
+    reading.lines.length === 0 || (isNonLatin && !hasNonLatinScript(joinTexts(reading.lines)));
+
+  // A stored text can come from another phone's engine, through a backup.
+  if (isUnread && embeddedLines.length === 0) return createPlainText(knownText, page.ocrLanguage);
+  if (reading.lines.length === 0) return readEmbeddedText(page) ?? createPlainText('');
   return {
-    ocrText: appendMissedLines(arrangeText(bestLines), page),
-    ocrLanguage: getMajorityLanguage(bestLines),
+    ...createPageText(page, reading.image, arrangeReadings(page, embeddedLines, reading)),
+    ocrLanguage: isUnread ? null : getMajorityLanguage(reading.lines),
+    uprightRotation: !isUnread && hasHorizontalText(reading) ? reading.image.rotation : null,
   };
 }

@@ -64,13 +64,18 @@ function estimateSlope(lines: readonly TextLine[]): number {
   return best.slope;
 }
 
-/** Returns the lines as they would lie on a straight page. */
-export function removeSkew(lines: readonly TextLine[]): TextLine[] {
+/** A line as it would lie on a straight page. */
+export interface StraightLine<Line> extends TextLine {
+  source: Line;
+}
+
+export function removeSkew<Line extends TextLine>(lines: readonly Line[]): StraightLine<Line>[] {
   const slope = estimateSlope(lines);
-  return lines.map(({ text, bounds }) => {
+  return lines.map((source) => {
+    const { text, bounds } = source;
     const height = Math.max(bounds.height - Math.abs(slope) * bounds.width, bounds.height / 4);
     const x = bounds.x + slope * getCenterY(bounds);
     const y = getCenterY(bounds) - slope * getCenterX(bounds) - height / 2;
-    return { text, bounds: { x, y, width: bounds.width, height } };
+    return { text, bounds: { x, y, width: bounds.width, height }, source };
   });
 }

@@ -5,6 +5,10 @@ const WORD_PATTERN = new RegExp(
   'gu',
 );
 
+// The blocks of the scripts from Greek on, without Latin Extended Additional and the symbols.
+const NON_LATIN_PATTERN = /[\u0370-\u1cff\u1f00-\u1fff\u2e80-\ud7ff\ufb1d-\ufdff\ufe70-\ufefc]/g;
+const MIN_NON_LATIN_RATIO = 0.2;
+
 /** Counts runs of two or more letters. Numbers and symbols are not words. */
 export function countWords(text: string): number {
   return text.match(WORD_PATTERN)?.length ?? 0;
@@ -12,4 +16,39 @@ export function countWords(text: string): number {
 
 export function countAlphanumerics(text: string): number {
   return text.match(/[\p{L}\p{M}\p{N}]/gu)?.length ?? 0;
+}
+
+export function hasNonLatinScript(text: string): boolean {
+  const nonLatinCount = text.match(NON_LATIN_PATTERN)?.length ?? 0;
+  return nonLatinCount > 0 && nonLatinCount >= MIN_NON_LATIN_RATIO * countAlphanumerics(text);
+}
+
+export function splitAtSpaces(text: string): string[] {
+  return text.match(/\S+/g) ?? [];
+}
+
+/** Keeps the letters and digits, without case and accents: what two readings are compared by. */
+export function getComparisonKey(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]+/gu, '');
+}
+
+/** Lists each substring of `length` characters, or a shorter `key` itself. */
+export function listNgrams(key: string, length: number): string[] {
+  if (key.length <= length) return key === '' ? [] : [key];
+  return Array.from({ length: key.length - length + 1 }, (_, index) =>
+    key.slice(index, index + length),
+  );
+}
+
+/** Returns the share, from 0 to 1, of the shorter key's character pairs that the longer key has. */
+export function getSimilarity(firstKey: string, secondKey: string): number {
+  const [shortKey, longKey] =
+    firstKey.length <= secondKey.length ? [firstKey, secondKey] : [secondKey, firstKey];
+  if (longKey.includes(shortKey)) return 1;
+  const longPairs = new Set(listNgrams(longKey, 2));
+  const shortPairs = listNgrams(shortKey, 2);
+  return shortPairs.filter((pair) => longPairs.has(pair)).length / shortPairs.length;
 }

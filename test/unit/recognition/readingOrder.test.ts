@@ -1,9 +1,13 @@
-import { arrangeText } from '@/lib/features/recognition/readingOrder';
+import { arrangeLines, joinArrangedLines } from '@/lib/features/recognition/readingOrder';
 
 const LINE_HEIGHT = 20;
 const ROW_PITCH = 26;
 const ITEMS = ['Whole milk, two litres', 'Bread', 'Free range eggs', 'Salted butter', 'TOTAL'];
 const RECEIPT_ROWS = ITEMS.map((item, index) => `${item}  ${index + 1}.99`);
+
+function arrangeText(lines) {
+  return joinArrangedLines(arrangeLines(lines));
+}
 
 function createLine(text, x, rowIndex, width = text.length * 10) {
   return { text, bounds: { x, y: rowIndex * ROW_PITCH, width, height: LINE_HEIGHT } };

@@ -1,0 +1,184 @@
+import type { RecognizedLine } from '@/lib/services/textRecognizer';
+
+import { arrangeInFileOrder } from './fileOrder';
+import { sortFromLeft, type MergedLine, type TextLine } from './lineGeometry';
+import { groupLines, type LineGroup } from './lineGroups';
+import { addAlternateText, mergeWords } from './mergeWords';
+import { arrangeLines, type ArrangedLine } from './readingOrder';
+import { getComparisonKey, getSimilarity, hasNonLatinScript, splitAtSpaces } from './words';
+
+// What OCR needs for a line to be searchable, to be added, to overrule embedded text, and to be
+// believed beside a script that the engine cannot read.
+const MIN_ALTERNATE_CONFIDENCE = 0.5;
+const MIN_ADDED_CONFIDENCE = 0.65;
+const MIN_OVERRULING_CONFIDENCE = 0.8;
+const MIN_CERTAIN_CONFIDENCE = 0.88;
+
+const MIN_SIMILARITY = 0.4;
+// A shorter line can differ entirely by misreading, as "10.00" does from "IO.OO".
+const MIN_OVERRULING_LENGTH = 6;
+// Glyph ids give one wrong character for each right one.
+const MAX_GARBLED_LENGTH_RATIO = 1.6;
+const MIN_DUPLICATE_RATIO = 0.6;
+
+/**
+ * How a group's two readings relate. `foreign` is embedded text in a script that OCR did not read.
+ * `garbled` and `unrelated` are other text than OCR is sure of, of a similar and of another length.
+ */
+type Relation = 'equal' | 'similar' | 'foreign' | 'garbled' | 'unrelated' | 'doubtful';
+
+interface IndexedLine extends MergedLine {
+  /** The position in the file's order. */
+  fileIndex: number;
+}
+
+interface ComparedGroup extends LineGroup<IndexedLine> {
+  relation: Relation;
+}
+
+/** An engine that gives no confidence is believed, but never taken as certain. */
+function getConfidence(lines: readonly RecognizedLine[]): number {
+  return Math.min(...lines.map((line) => line.confidence ?? MIN_OVERRULING_CONFIDENCE));
+}
+
+function joinLines(lines: readonly TextLine[]): string {
+  return lines.map((line) => line.text).join(' ');
+}
+
+function listKeys(lines: readonly TextLine[]): string[] {
+  return splitAtSpaces(joinLines(lines)).map(getComparisonKey);
+}
+
+function compareReadings({ embeddedLines, ocrLines }: LineGroup<TextLine>): Relation {
+  const embeddedText = joinLines(embeddedLines);
+  const ocrText = joinLines(ocrLines);
+  if (embeddedText === ocrText) return 'equal';
+
+  const embeddedKey = getComparisonKey(embeddedText);
+  const ocrKey = getComparisonKey(ocrText);
+  const isSimilar = getSimilarity(embeddedKey, ocrKey) >= MIN_SIMILARITY;
+  if (hasNonLatinScript(embeddedText) && !(isSimilar && hasNonLatinScript(ocrText))) {
+    return 'foreign';
+  }
+  if (isSimilar) return 'similar';
+
+  const isSure = getConfidence(ocrLines) >= MIN_OVERRULING_CONFIDENCE;
+  if (!isSure || ocrKey.length < MIN_OVERRULING_LENGTH) return 'doubtful';
+  const lengthRatio = ocrKey.length / embeddedKey.length;
+  return Math.max(lengthRatio, 1 / lengthRatio) <= MAX_GARBLED_LENGTH_RATIO
+    ? 'garbled'
+    : 'unrelated';
+}
+
+/** Counts the embedded words that OCR did not read in their own position. */
+function countUnmatchedWords(groups: readonly LineGroup<TextLine>[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const { embeddedLines, ocrLines } of groups) {
+    const ocrKeys = new Set(listKeys(ocrLines));
+    for (const key of listKeys(embeddedLines)) {
+      if (!ocrKeys.has(key)) counts.set(key, (counts.get(key) ?? 0) + 1);
+    }
+  }
+  return counts;
+}
+
+/** An invisible OCR layer is often not exactly over its text. Consumes the words that it matches. */
+function isDuplicate(line: TextLine, unmatchedCounts: Map<string, number>): boolean {
+  const keys = listKeys([line]);
+  const knownKeys = keys.filter((key) => (unmatchedCounts.get(key) ?? 0) > 0);
+  if (knownKeys.join('').length < MIN_DUPLICATE_RATIO * keys.join('').length) return false;
+  for (const key of knownKeys) unmatchedCounts.set(key, (unmatchedCounts.get(key) ?? 0) - 1);
+  return true;
+}
+
+function keepEmbeddedLines({ embeddedLines, ocrLines }: ComparedGroup, minConfidence: number): IndexedLine[] {
+  const ocrText = getConfidence(ocrLines) >= minConfidence ? joinLines(ocrLines) : '';
+  return embeddedLines.map((line, index) => addAlternateText(line, index === 0 ? [ocrText] : []));
+}
+
+function indexOcrLines({ embeddedLines, ocrLines }: ComparedGroup): IndexedLine[] {
+  const fileIndex = embeddedLines[0]?.fileIndex ?? 0;
+  return sortFromLeft(ocrLines).map((line) => ({ ...line, fileIndex }));
+}
+
+function keepOcrLines(group: ComparedGroup): IndexedLine[] {
+  const embeddedText = joinLines(group.embeddedLines);
+  return indexOcrLines(group).map((line, index) =>
+    addAlternateText(line, index === 0 ? [embeddedText] : []),
+  );
+}
+
+function mergeGroup(
+  group: ComparedGroup,
+  isLayerGarbled: boolean,
+  unmatchedCounts: ReadonlyMap<string, number>,
+): IndexedLine[] {
+  const { embeddedLines, ocrLines } = group;
+  switch (group.relation) {
+    case 'equal':
+      return keepEmbeddedLines(group, 1);
+    case 'foreign':
+      return keepEmbeddedLines(group, MIN_CERTAIN_CONFIDENCE);
+    case 'garbled':
+      return keepOcrLines(group);
+    case 'unrelated':
+      return isLayerGarbled ? keepOcrLines(group) : [...embeddedLines, ...indexOcrLines(group)];
+    case 'doubtful':
+      return isLayerGarbled
+        ? keepOcrLines(group)
+        : keepEmbeddedLines(group, MIN_ALTERNATE_CONFIDENCE);
+    case 'similar': {
+      const confidence = getConfidence(ocrLines);
+      const canAddWord = (key: string): boolean =>
+        confidence >= MIN_ADDED_CONFIDENCE && !unmatchedCounts.has(key);
+      return mergeWords(sortFromLeft(embeddedLines), sortFromLeft(ocrLines), canAddWord);
+    }
+  }
+}
+
+/** The engine also "reads" pictures, codes and scripts that it does not know. */
+function isBelievable(line: RecognizedLine, hasForeignScript: boolean): boolean {
+  const { length } = getComparisonKey(line.text);
+  const needsCertainty = hasForeignScript || length <= 2;
+  const minConfidence = needsCertainty ? MIN_CERTAIN_CONFIDENCE : MIN_ADDED_CONFIDENCE;
+  return length > 0 && getConfidence([line]) >= minConfidence;
+}
+
+/**
+ * Returns the better reading of each line once, and the lines that only one reading has.
+ * `embeddedLines` are in the file's order. All bounds are in pixels of one image.
+ */
+export function mergeReadings(
+  embeddedLines: readonly TextLine[],
+  ocrLines: readonly RecognizedLine[],
+): ArrangedLine<MergedLine>[] {
+  const allGroups = groupLines(
+    embeddedLines.map((line, fileIndex) => ({ ...line, fileIndex })),
+    ocrLines,
+  );
+  const groups = allGroups
+    .filter((group) => group.embeddedLines.length > 0)
+    .map((group) => ({ ...group, relation: compareReadings(group) }));
+  const measure = (...relations: Relation[]): number =>
+    joinLines(groups.flatMap((group) => (relations.includes(group.relation) ? group.ocrLines : [])))
+      .length;
+  const isLayerGarbled = measure('garbled') > measure('equal', 'similar', 'foreign');
+  const hasForeignScript = measure('foreign') > measure('equal', 'similar', 'garbled');
+  const unmatchedCounts = countUnmatchedWords(
+    groups.filter(({ relation }) => relation !== 'equal'),
+  );
+
+  const mergedLines = groups.flatMap((group) => {
+    if (group.ocrLines.length > 0) return mergeGroup(group, isLayerGarbled, unmatchedCounts);
+    return isLayerGarbled ? [] : keepEmbeddedLines(group, 1);
+  }).sort((first, second) => first.fileIndex - second.fileIndex);
+  const ocrOnlyLines = allGroups
+    .flatMap((group) => (group.embeddedLines.length === 0 ? group.ocrLines : []))
+    .filter((line) => isLayerGarbled || !isDuplicate(line, unmatchedCounts));
+  const addedLines = ocrOnlyLines.filter((line) => isBelievable(line, hasForeignScript));
+
+  // A scan with a typed footer is read as any other scan, with its doubtful lines.
+  const isScan = joinLines(addedLines).length > joinLines(mergedLines).length;
+  if (!isScan) return arrangeInFileOrder<MergedLine>(mergedLines, addedLines);
+  return arrangeLines([...mergedLines, ...ocrOnlyLines]);
+}

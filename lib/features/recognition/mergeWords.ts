@@ -1,0 +1,156 @@
+import { diffWords } from './diffWords';
+import { getEnclosingBounds, type MergedLine, type TextLine } from './lineGeometry';
+import { getComparisonKey, getSimilarity, splitAtSpaces } from './words';
+
+const LIGATURE_PATTERNS = [/ff[il]?|f[il]/g, /ff[il]?|f[ilt]|t[it]/g];
+const MAX_PIECE_COUNT = 40;
+const MIN_SPACED_PIECE_COUNT = 3;
+const MAX_SPACED_PIECE_LENGTH = 2;
+const SPACED_LETTERS_PATTERN = /(?:^| )(?:\S ){3,}\S(?= |$)/g;
+
+// A misreading such as "fiir" for "für" is also longer than the embedded word.
+const MIN_ADDED_LENGTH = 2;
+const MIN_ADDED_RATIO = 0.5;
+const MIN_MISREADING_SIMILARITY = 0.4;
+
+interface Word {
+  text: string;
+  key: string;
+}
+
+interface PositionedWord extends Word {
+  lineIndex: number;
+}
+
+/** Tells whether OCR's `key` may be shown, if the text layer has nothing in its position. */
+export type CanAddWord = (key: string) => boolean;
+
+function listWords(text: string): Word[] {
+  return splitAtSpaces(text).map((word) => ({ text: word, key: getComparisonKey(word) }));
+}
+
+function joinKeys(words: readonly Word[]): string {
+  return words.map((word) => word.key).join('');
+}
+
+function joinTexts(words: readonly Word[], separator = ' '): string {
+  return words.map((word) => word.text).join(separator);
+}
+
+/** Returns the word that `pieces` of the text layer are a damaged form of, or null. */
+function findRepair(pieces: readonly Word[], key: string, ocrWord: Word): string | null {
+  if (key !== ocrWord.key) return ocrWord.text;
+  const isLetterSpaced =
+    pieces.length >= MIN_SPACED_PIECE_COUNT && key.length < MAX_SPACED_PIECE_LENGTH * pieces.length;
+  // The pieces keep their accents, which OCR can lose.
+  return isLetterSpaced ? joinTexts(pieces, '') : null;
+}
+
+/** Joins letter-spaced words ("I N V O I C E") and restores ligatures ("o ce") that OCR read. */
+function repairWords(
+  words: readonly PositionedWord[],
+  ocrWords: readonly Word[],
+): PositionedWord[] {
+  const ocrWordsByDamagedKey = new Map<string, Word>();
+  for (const word of ocrWords) {
+    const keys = LIGATURE_PATTERNS.map((pattern) => word.key.replace(pattern, ''));
+    for (const key of [...keys, word.key]) if (key !== '') ocrWordsByDamagedKey.set(key, word);
+  }
+
+  const repairedWords: PositionedWord[] = [];
+  let nextIndex = 0;
+  for (const [startIndex, word] of words.entries()) {
+    if (startIndex < nextIndex) continue;
+    let repairedWord = word;
+    let key = '';
+    const candidates = word.key === '' ? [] : words.slice(startIndex, startIndex + MAX_PIECE_COUNT);
+    for (const [offset, piece] of candidates.entries()) {
+      key += piece.key;
+      const ocrWord = piece.key !== '' && ocrWordsByDamagedKey.get(key);
+      const text = ocrWord && findRepair(candidates.slice(0, offset + 1), key, ocrWord);
+      if (!text) continue;
+      repairedWord = { text, key: ocrWord.key, lineIndex: word.lineIndex };
+      nextIndex = startIndex + offset + 1;
+    }
+    repairedWords.push(repairedWord);
+  }
+  return repairedWords;
+}
+
+/** Lists the `ocrWords` that are no reading of `words`, such as the value in a form's field. */
+function listAddedWords(words: readonly Word[], ocrWords: readonly Word[]): Word[] {
+  const key = joinKeys(words);
+  const addedLength = joinKeys(ocrWords).length - key.length;
+  if (addedLength < MIN_ADDED_LENGTH + MIN_ADDED_RATIO * key.length) return [];
+  return ocrWords.filter(
+    (word) => key === '' || getSimilarity(word.key, key) < MIN_MISREADING_SIMILARITY,
+  );
+}
+
+/** OCR can read letter-spaced text as spaced too. Search then still finds its first word. */
+function collapseSpacedLetters(text: string): string {
+  return text.replace(SPACED_LETTERS_PATTERN, (letters) => ` ${letters.replaceAll(' ', '')}`);
+}
+
+function getWordsKey(text: string): string {
+  return splitAtSpaces(text).map(getComparisonKey).filter(Boolean).join(' ');
+}
+
+/** Returns `line` with those of `readings` as its `alternateText` that search would tell from it. */
+export function addAlternateText<Line extends MergedLine>(line: Line, readings: readonly string[]): Line {
+  const differentReadings = [...readings, collapseSpacedLetters(line.text).trim()].filter(
+    (reading) => reading !== '' && reading !== line.text,
+  );
+  if (differentReadings.length === 0) return line;
+  const key = getWordsKey(line.text);
+  const alternates = new Set(differentReadings.filter((reading) => getWordsKey(reading) !== key));
+  return alternates.size > 0 ? { ...line, alternateText: [...alternates].join('\n') } : line;
+}
+
+/**
+ * Merges two similar readings of one area word by word into `embeddedLines`.
+ * The embedded word wins unless it is damaged.
+ */
+export function mergeWords<Line extends MergedLine>(
+  embeddedLines: readonly Line[],
+  ocrLines: readonly TextLine[],
+  canAddWord: CanAddWord,
+): Line[] {
+  const embeddedWords = embeddedLines.flatMap(({ text }, lineIndex) =>
+    listWords(text).map((word) => ({ ...word, lineIndex })),
+  );
+  const ocrWords = ocrLines.flatMap((line) => listWords(line.text));
+  const embeddedKeys = new Set(embeddedWords.map((word) => word.key));
+  const readings = embeddedLines.map(() => ({
+    shownWords: [] as Word[],
+    ocrWords: [] as Word[],
+    hasAddedWords: false,
+  }));
+
+  let lineIndex = 0;
+  for (const { isEqual, firstWords, secondWords } of diffWords(embeddedWords, ocrWords)) {
+    const words = isEqual ? firstWords : repairWords(firstWords, secondWords);
+    for (const word of words) readings[word.lineIndex]?.shownWords.push(word);
+    lineIndex = words[0]?.lineIndex ?? lineIndex;
+    const reading = readings[lineIndex];
+    if (!reading) continue;
+
+    reading.ocrWords.push(...secondWords);
+    const addedWords = (isEqual ? [] : listAddedWords(words, secondWords)).filter(
+      ({ key }) => key !== '' && !embeddedKeys.has(key) && canAddWord(key),
+    );
+    reading.shownWords.push(...addedWords);
+    reading.hasAddedWords ||= addedWords.length > 0;
+    lineIndex = words.at(-1)?.lineIndex ?? lineIndex;
+  }
+
+  return embeddedLines.flatMap((line, index) => {
+    const { shownWords = [], ocrWords: lineOcrWords = [], hasAddedWords } = readings[index] ?? {};
+    if (shownWords.length === 0) return [];
+    const text = joinTexts(shownWords);
+    const isUnchanged = text === splitAtSpaces(line.text).join(' ');
+    const bounds = hasAddedWords ? getEnclosingBounds([line, ...ocrLines]) : line.bounds;
+    const otherReadings = [joinTexts(lineOcrWords), hasAddedWords ? '' : line.text];
+    return addAlternateText(isUnchanged ? line : { ...line, text, bounds }, otherReadings);
+  });
+}

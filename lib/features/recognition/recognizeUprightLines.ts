@@ -1,0 +1,100 @@
+import type { PageImage } from '@/lib/features/pages/page';
+import { scaleBounds } from '@/lib/features/pages/pageBounds';
+import { getEditedSize, rotatePageBy } from '@/lib/features/pages/pageGeometry';
+import type { Dependencies } from '@/lib/foundation/dependencies';
+import type { Rotation } from '@/lib/services/geometry';
+import type { RecognizedLine } from '@/lib/services/textRecognizer';
+
+import { withEngineImage, type EngineImageDependencies } from './engineImage';
+import { getCenterY, isUpright } from './lineGeometry';
+import { splitIntoStrips } from './strips';
+import { countAlphanumerics } from './words';
+
+export type OcrDependencies = EngineImageDependencies & Dependencies<'textRecognizer'>;
+
+// Upside-down text reads as gibberish with a confidence of up to 0.7, depending on its font. Such a
+// confidence therefore tells only that the lines are horizontal.
+const MIN_HORIZONTAL_CONFIDENCE = 0.5;
+const MIN_UPRIGHT_CONFIDENCE = 0.8;
+// Another rotation must read clearly better than the page as the owner saved it.
+const MIN_SCORE_GAIN = 1.25;
+
+export interface OcrReading {
+  /** The page in the rotation in which it was read. */
+  image: PageImage;
+  /** Their bounds are in pixels of `image`. */
+  lines: RecognizedLine[];
+  /** The mean over all characters, in which a line that is not upright counts as 0. */
+  confidence: number;
+  /** The square of the confidence favors a few certain characters over many doubtful ones. */
+  score: number;
+}
+
+async function recognizeStrips(
+  dependencies: OcrDependencies,
+  page: PageImage,
+): Promise<RecognizedLine[]> {
+  const pageLines: RecognizedLine[] = [];
+  for (const { image, imageTop, top, bottom } of splitIntoStrips(page)) {
+    const { lines, scale } = await withEngineImage(dependencies, image, 1, async (uri, size) => ({
+      lines: await dependencies.textRecognizer.recognizeLines(uri, size),
+      scale: getEditedSize(image).width / size.width,
+    }));
+    for (const line of lines) {
+      const stripBounds = scaleBounds(line.bounds, scale, scale);
+      const bounds = { ...stripBounds, y: stripBounds.y + imageTop };
+      const centerY = getCenterY(bounds);
+      const text = line.text.replace(/\p{Cc}/gu, ' ').trim();
+      if (text !== '' && centerY >= top && centerY < bottom) {
+        pageLines.push({ ...line, text, bounds });
+      }
+    }
+  }
+  return pageLines;
+}
+
+/** Runs OCR on the page as it is. */
+export async function recognizeLines(
+  dependencies: OcrDependencies,
+  image: PageImage,
+): Promise<OcrReading> {
+  const lines = await recognizeStrips(dependencies, image);
+  let characterCount = 0;
+  let confidenceSum = 0;
+  let score = 0;
+  for (const line of lines) {
+    const count = countAlphanumerics(line.text);
+    const confidence = isUpright(line) ? (line.confidence ?? 1) : 0;
+    characterCount += count;
+    confidenceSum += count * confidence;
+    score += count * confidence ** 2;
+  }
+  return { image, lines, confidence: confidenceSum / Math.max(1, characterCount), score };
+}
+
+export function hasHorizontalText({ confidence }: OcrReading): boolean {
+  return confidence >= MIN_HORIZONTAL_CONFIDENCE;
+}
+
+/** Doubtful text in horizontal lines is more likely upside down than sideways. */
+function listOtherRotations(lines: readonly RecognizedLine[]): Rotation[] {
+  const horizontalLines = lines.filter(({ bounds }) => bounds.width > bounds.height);
+  return horizontalLines.length > lines.length / 2 ? [180, 90, 270] : [90, 270, 180];
+}
+
+/** Runs OCR in each rotation that could read better than those before, and returns the best. */
+export async function recognizeUprightLines(
+  dependencies: OcrDependencies,
+  page: PageImage,
+): Promise<OcrReading> {
+  let bestReading = await recognizeLines(dependencies, page);
+  for (const rotation of listOtherRotations(bestReading.lines)) {
+    if (bestReading.confidence >= MIN_UPRIGHT_CONFIDENCE) break;
+    const image = rotatePageBy(page, rotation);
+    const isPerpendicular = (image.rotation - bestReading.image.rotation) % 180 !== 0;
+    if (isPerpendicular && hasHorizontalText(bestReading)) continue;
+    const reading = await recognizeLines(dependencies, image);
+    if (reading.score > MIN_SCORE_GAIN * bestReading.score) bestReading = reading;
+  }
+  return bestReading;
+}
