@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { createPdf } from '@/dev/samples/papers/drawing';
 
+import { loadTestFont } from './support/fonts';
 import { expect, test } from './support/test';
 
 // Generated with Pillow. Shown upright and on white, each is `UPRIGHT_PICTURE`.
@@ -31,13 +32,14 @@ function describePicture(tile: Locator) {
 
 /** Returns a JPEG on white, with each of `lines` at an equal share of its height. */
 async function createPhoto(page: Page, size: { width: number; height: number }, lines: string[]) {
+  await loadTestFont(page);
   const bytes = await page.evaluate(
     async ({ width, height, texts }) => {
       const context = new OffscreenCanvas(width, height).getContext('2d');
       context.fillStyle = 'white';
       context.fillRect(0, 0, width, height);
       context.fillStyle = 'black';
-      context.font = `${width / 16}px sans-serif`;
+      context.font = `${width / 16}px TestFont`;
       for (const [index, text] of texts.entries()) {
         context.fillText(text, width / 12, ((index + 0.5) * height) / texts.length);
       }

@@ -2,6 +2,7 @@ import { toBuffer } from 'bwip-js/node';
 
 import { createPdf, drawCode } from '@/dev/samples/papers/drawing';
 
+import { TEST_FONTS, type TestFont } from './support/fonts';
 import { scanCodes } from './support/gestures';
 import { expect, test } from './support/test';
 
@@ -67,18 +68,82 @@ test('a code that cannot be redrawn scans from its area of the page', async ({
   await expect.poll(() => scanCodes(area)).toEqual(['123']);
 });
 
-for (const angle of [90, 180]) {
-  test(`the text of a page turned by ${angle} degrees is found`, async ({ app, inputFiles }) => {
-    const text = 'The tenant pays the rent\non the first day of each month';
-    const { buffer } = await inputFiles.createTextImage(text);
+const LEASE_TEXT = 'The tenant pays the rent\non the first day of each month';
+
+for (const font of Object.keys(TEST_FONTS) as TestFont[]) {
+  test(`the text of pages in ${font} turned by 90, 180 and 270 degrees is found`, async ({
+    app,
+    inputFiles,
+  }) => {
+    const { buffer } = await inputFiles.createTextImage(LEASE_TEXT, 'text.png', font);
     const file = await createPdfFile((pdf) => {
-      pdf.addPage({ size: [300, 300] }).rotate(angle, { origin: [150, 150] });
-      pdf.image(buffer, 0, 0, { height: 300 });
+      for (const angle of [90, 180, 270]) {
+        pdf.addPage({ size: [300, 300] }).rotate(angle, { origin: [150, 150] });
+        pdf.image(buffer, 0, 0, { height: 300 });
+      }
     });
 
     await app.createDocument('Turned', [file]);
     await app.waitForRecognition();
 
-    await expect(app.getByTestId('page-text')).toHaveText(text);
+    await expect(app.getByTestId('page-text')).toHaveText(Array(3).fill(LEASE_TEXT));
   });
 }
+
+test('a typed page shows its letter-spaced heading, form value and picture once each', async ({
+  app,
+  inputFiles,
+}) => {
+  const { buffer } = await inputFiles.createTextImage('Taxi fare 18.40');
+  const file = await createPdfFile((pdf) => {
+    pdf.addPage({ size: 'A5' }).font('Helvetica').initForm();
+    pdf.fontSize(18).text('INVOICE', 40, 40, { characterSpacing: 3 });
+    pdf.fontSize(12).text('Müller Versicherung für Reisende', 40, 90).text('Company', 40, 120);
+    pdf.formText('company', 110, 116, 150, 18, { value: 'Marigold', fontSize: 12 });
+    pdf.image(buffer, 18, 150, { width: 250 });
+    pdf.text('Thank you for your order', 40, 500);
+  });
+
+  await app.createDocument('Invoice', [file]);
+  await app.waitForRecognition();
+
+  await expect(app.getByTestId('page-text')).toHaveText(
+    'INVOICE Müller Versicherung für Reisende Company Marigold Taxi fare 18.40 Thank you for your order',
+  );
+});
+
+test('a scan on a page of one inch is read', async ({ app, inputFiles }) => {
+  const { buffer } = await inputFiles.createTextImage(LEASE_TEXT);
+  const file = await createPdfFile((pdf) => {
+    pdf.addPage({ size: [54, 72] }).image(buffer, 0, 0, { height: 18 });
+  });
+
+  await app.createDocument('Tiny', [file]);
+  await app.waitForRecognition();
+
+  await expect(app.getByTestId('page-text')).toHaveText(LEASE_TEXT);
+});
+
+test('a line and a link of a rotated PDF page have bounds on the page as it is shown', async ({
+  app,
+  page,
+}) => {
+  const file = await createPdfFile((pdf) => {
+    pdf.addPage({ size: [200, 400], margin: 0 }).page.dictionary.data.Rotate = 90;
+    pdf.font('Helvetica').fontSize(20).text('Manage booking', 20, 40);
+    pdf.link(20, 40, 140, 20, 'https://example.com/booking');
+  });
+
+  await app.createDocument('Booking', [file]);
+  await app.waitForRecognition();
+
+  const [row] = await page.evaluate(() =>
+    window.preview.runtime.database.query('SELECT lines_json, link_annotations_json FROM pages'),
+  );
+  const closeTo = (value) => expect.closeTo(value, 1);
+  const bounds = { x: closeTo(0.85), y: closeTo(0.1), width: closeTo(0.05), height: closeTo(0.7) };
+  expect(Object.values(row).map((json) => JSON.parse(json))).toEqual([
+    [{ text: 'Manage booking', bounds }],
+    [{ url: 'https://example.com/booking', bounds }],
+  ]);
+});

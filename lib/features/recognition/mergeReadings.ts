@@ -91,7 +91,10 @@ function isDuplicate(line: TextLine, unmatchedCounts: Map<string, number>): bool
   return true;
 }
 
-function keepEmbeddedLines({ embeddedLines, ocrLines }: ComparedGroup, minConfidence: number): IndexedLine[] {
+function keepEmbeddedLines(
+  { embeddedLines, ocrLines }: ComparedGroup,
+  minConfidence: number,
+): IndexedLine[] {
   const ocrText = getConfidence(ocrLines) >= minConfidence ? joinLines(ocrLines) : '';
   return embeddedLines.map((line, index) => addAlternateText(line, index === 0 ? [ocrText] : []));
 }
@@ -168,10 +171,12 @@ export function mergeReadings(
     groups.filter(({ relation }) => relation !== 'equal'),
   );
 
-  const mergedLines = groups.flatMap((group) => {
-    if (group.ocrLines.length > 0) return mergeGroup(group, isLayerGarbled, unmatchedCounts);
-    return isLayerGarbled ? [] : keepEmbeddedLines(group, 1);
-  }).sort((first, second) => first.fileIndex - second.fileIndex);
+  const mergedLines = groups
+    .flatMap((group) => {
+      if (group.ocrLines.length > 0) return mergeGroup(group, isLayerGarbled, unmatchedCounts);
+      return isLayerGarbled ? [] : keepEmbeddedLines(group, 1);
+    })
+    .sort((first, second) => first.fileIndex - second.fileIndex);
   const ocrOnlyLines = allGroups
     .flatMap((group) => (group.embeddedLines.length === 0 ? group.ocrLines : []))
     .filter((line) => isLayerGarbled || !isDuplicate(line, unmatchedCounts));

@@ -1,6 +1,8 @@
+import type { Rectangle } from '@/lib/services/geometry';
+
 import { diffWords } from './diffWords';
-import { getEnclosingBounds, type MergedLine, type TextLine } from './lineGeometry';
-import { getComparisonKey, getSimilarity, splitAtSpaces } from './words';
+import { getEnclosingBounds, getRight, type MergedLine, type TextLine } from './lineGeometry';
+import { countAlphanumerics, getComparisonKey, getSimilarity, splitAtSpaces } from './words';
 
 const LIGATURE_PATTERNS = [/ff[il]?|f[il]/g, /ff[il]?|f[ilt]|t[it]/g];
 const MAX_PIECE_COUNT = 40;
@@ -12,6 +14,7 @@ const SPACED_LETTERS_PATTERN = /(?:^| )(?:\S ){3,}\S(?= |$)/g;
 const MIN_ADDED_LENGTH = 2;
 const MIN_ADDED_RATIO = 0.5;
 const MIN_MISREADING_SIMILARITY = 0.4;
+const FIELD_BORDER_PATTERN = /^[|_]+|[|_]+$/g;
 
 interface Word {
   text: string;
@@ -82,9 +85,24 @@ function listAddedWords(words: readonly Word[], ocrWords: readonly Word[]): Word
   const key = joinKeys(words);
   const addedLength = joinKeys(ocrWords).length - key.length;
   if (addedLength < MIN_ADDED_LENGTH + MIN_ADDED_RATIO * key.length) return [];
-  return ocrWords.filter(
-    (word) => key === '' || getSimilarity(word.key, key) < MIN_MISREADING_SIMILARITY,
-  );
+  return ocrWords
+    .filter((word) => countAlphanumerics(word.text) > 0)
+    .filter((word) => key === '' || getSimilarity(word.key, key) < MIN_MISREADING_SIMILARITY)
+    .map((word) => ({ ...word, text: word.text.replace(FIELD_BORDER_PATTERN, '') }));
+}
+
+/** Widens the line at `index` of a row to the extent of `ocrLines`, but not over its neighbors. */
+function widenBounds(
+  embeddedLines: readonly TextLine[],
+  index: number,
+  ocrLines: readonly TextLine[],
+): Rectangle {
+  const ownLines = embeddedLines.slice(index, index + 1);
+  const ownBounds = getEnclosingBounds(ownLines);
+  const rowBounds = getEnclosingBounds([...ownLines, ...ocrLines]);
+  const x = index === 0 ? rowBounds.x : ownBounds.x;
+  const nextX = embeddedLines[index + 1]?.bounds.x ?? getRight(rowBounds);
+  return { ...rowBounds, x, width: Math.max(nextX, getRight(ownBounds)) - x };
 }
 
 /** OCR can read letter-spaced text as spaced too. Search then still finds its first word. */
@@ -97,7 +115,10 @@ function getWordsKey(text: string): string {
 }
 
 /** Returns `line` with those of `readings` as its `alternateText` that search would tell from it. */
-export function addAlternateText<Line extends MergedLine>(line: Line, readings: readonly string[]): Line {
+export function addAlternateText<Line extends MergedLine>(
+  line: Line,
+  readings: readonly string[],
+): Line {
   const differentReadings = [...readings, collapseSpacedLetters(line.text).trim()].filter(
     (reading) => reading !== '' && reading !== line.text,
   );
@@ -137,7 +158,7 @@ export function mergeWords<Line extends MergedLine>(
 
     reading.ocrWords.push(...secondWords);
     const addedWords = (isEqual ? [] : listAddedWords(words, secondWords)).filter(
-      ({ key }) => key !== '' && !embeddedKeys.has(key) && canAddWord(key),
+      ({ key }) => !embeddedKeys.has(key) && canAddWord(key),
     );
     reading.shownWords.push(...addedWords);
     reading.hasAddedWords ||= addedWords.length > 0;
@@ -149,7 +170,7 @@ export function mergeWords<Line extends MergedLine>(
     if (shownWords.length === 0) return [];
     const text = joinTexts(shownWords);
     const isUnchanged = text === splitAtSpaces(line.text).join(' ');
-    const bounds = hasAddedWords ? getEnclosingBounds([line, ...ocrLines]) : line.bounds;
+    const bounds = hasAddedWords ? widenBounds(embeddedLines, index, ocrLines) : line.bounds;
     const otherReadings = [joinTexts(lineOcrWords), hasAddedWords ? '' : line.text];
     return addAlternateText(isUnchanged ? line : { ...line, text, bounds }, otherReadings);
   });

@@ -5,13 +5,13 @@ import {
   getUneditedPage,
   scaleBounds,
 } from '@/lib/features/pages/pageBounds';
-import { getEditedSize } from '@/lib/features/pages/pageGeometry';
+import { getEditedSize, rotatePageBy } from '@/lib/features/pages/pageGeometry';
 import type { EmbeddedLine } from '@/lib/features/pages/textLayer';
 import type { RecognizedLine } from '@/lib/services/textRecognizer';
 
 import { listReadableLines } from './embeddedText';
 import { arrangeInFileOrder } from './fileOrder';
-import type { MergedLine, TextLine } from './lineGeometry';
+import { isUpright, type MergedLine, type TextLine } from './lineGeometry';
 import { locateLines } from './locateLines';
 import { mergeReadings } from './mergeReadings';
 import { arrangeLines, joinArrangedLines, type ArrangedLine } from './readingOrder';
@@ -68,7 +68,10 @@ export function readEmbeddedText(page: Page): RecognizedText | null {
   const lines = listReadableLines(page);
   if (lines.length === 0) return null;
   if (!page.embeddedBounds) return createPlainText(joinTexts(lines));
-  const image = getUneditedPage(page);
+  const source = getUneditedPage(page);
+  const uprightLength = joinTexts(mapToImage(lines, source).filter(isUpright)).length;
+  // The cells of a sideways table share a row in either direction of turning.
+  const image = uprightLength > joinTexts(lines).length / 2 ? source : rotatePageBy(source, 90);
   return createPageText(page, image, arrangeInFileOrder(mapToImage(lines, image)));
 }
 

@@ -1,6 +1,6 @@
 import type { Transaction } from '@/lib/database/database';
 import { detectPageCodes } from '@/lib/features/codes/detectPageCodes';
-import { storePageCodes } from '@/lib/features/codes/storePageCodes';
+import { mergePageCodes, storePageCodes } from '@/lib/features/codes/storePageCodes';
 import { getPage } from '@/lib/features/pages/pageRows';
 import { indexPage } from '@/lib/features/search/searchIndex';
 import type { Dependencies } from '@/lib/foundation/dependencies';
@@ -61,8 +61,10 @@ export async function runStep(dependencies: StepDependencies, pageStep: PageStep
   const { page, step } = pageStep;
   if (step === 'codeScan' || step === 'backgroundCodeScan') {
     const codes = await detectPageCodes(dependencies, page);
+    // The page is unchanged, so a code that another detector found is still on it.
+    const storeCodes = step === 'codeScan' ? storePageCodes : mergePageCodes;
     return finishStep(dependencies, pageStep, async (transaction) => {
-      await storePageCodes(transaction, dependencies.idGenerator, page, codes);
+      await storeCodes(transaction, dependencies.idGenerator, page, codes);
       await setStepStatuses(transaction, page.id, { codeScan: 'done', backgroundCodeScan: 'done' });
     });
   }

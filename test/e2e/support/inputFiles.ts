@@ -3,13 +3,14 @@ import { toBuffer } from 'bwip-js/node';
 
 import { createPdf } from '@/dev/samples/papers/drawing';
 
+import { loadTestFont, type TestFont } from './fonts';
+
 export interface InputFile {
   name: string;
   mimeType: string;
   buffer: Buffer;
 }
 
-// With this, a page has enough words for its embedded text to be used in place of OCR.
 const FILLER_TEXT =
   'This page was generated for a test. It holds enough ordinary words for the app to read ' +
   'its text straight from the file, without running the slower recognition engine.';
@@ -19,9 +20,10 @@ export class InputFiles {
   constructor(private readonly browser: Browser) {}
 
   /** A PNG of printed text, which has to be recognized. */
-  async createTextImage(text: string, name = 'text.png'): Promise<InputFile> {
+  async createTextImage(text: string, name = 'text.png', font?: TestFont): Promise<InputFile> {
     const page = await this.browser.newPage({ viewport: { width: 900, height: 1200 } });
-    await page.setContent('<body style="margin: 80px; font: 44px/1.6 sans-serif">');
+    await page.setContent('<body style="margin: 80px; font: 44px/1.6 TestFont">');
+    await loadTestFont(page, font);
     await page.evaluate((bodyText) => (document.body.innerText = bodyText), text);
     const buffer = await page.screenshot();
     await page.close();

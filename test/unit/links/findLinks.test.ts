@@ -1,4 +1,5 @@
 import { findLinks } from '@/lib/features/links/findLinks';
+import { joinWrappedLines } from '@/lib/foundation/text/joinWrappedLines';
 
 it.each([
   ['See https://example.com/checkin.', 'https://example.com/checkin'],
@@ -20,3 +21,56 @@ it.each(['Total 12.99', 'à la fin.de ce mois', 'alex@example.com'])(
   'finds no link in "%s"',
   (text) => expect(findLinks(text)).toEqual([]),
 );
+
+describe('a link at the end of a line', () => {
+  function findLinksAsShown(text) {
+    const shownText = joinWrappedLines(`To change or cancel your booking, see ${text}`);
+    return findLinks(shownText).map(({ start, end, value }) => ({
+      text: shownText.slice(start, end),
+      value,
+    }));
+  }
+
+  it.each([
+    'https://example.com/booking/change-\nor-cancel?ref=77410',
+    'https://example.com/booking/change-\nflight',
+    'https://example.com/booking/\nmanage/77410',
+    'https://example.com/boo\nking/manage?ref=77410',
+    'https://example.com/booking?\nref=77410',
+    'https://example.com/booking?ref=\n77410',
+    'https://example.com/ter\nms.html',
+    'https://example.com\n/booking',
+    'https://tickets.example.\ncom/booking',
+    'https://\nexample.com/booking',
+    'https://example.com/t?key=9f8e7d\n6c5b4a3921',
+    'https://example.com/booking/\nmanage/change-or-\ncancel',
+  ])('is found whole in %j', (link) => {
+    expect(findLinksAsShown(`${link} before you travel.`)).toEqual([
+      { text: link, value: link.replaceAll('\n', '') },
+    ]);
+  });
+
+  it.each([
+    ['https://example.com/terms', 'before you travel'],
+    ['https://example.com/terms/', 'before you travel'],
+    ['https://example.com/terms/', 'e-mail us'],
+    ['https://example.com/terms', 'and/or call us'],
+    ['https://example.com/terms', '12/03/2026 is the last day'],
+    ['https://example.com/terms.', 'Thank you'],
+    ['https://example.com.', 'de facto rules apply'],
+    ['https://example.com/terms', 'first_name@example.com answers'],
+  ])('%s is not joined to "%s"', (link, nextLine) => {
+    const [{ text }] = findLinksAsShown(`${link}\n${nextLine}`);
+
+    expect(text).toBe(link.replace(/\.$/, ''));
+  });
+
+  it('is not joined to a link on the next line', () => {
+    const links = findLinksAsShown('https://example.com/a/\nwww.example.org/b/c/d');
+
+    expect(links.map((link) => link.text)).toEqual([
+      'https://example.com/a/',
+      'www.example.org/b/c/d',
+    ]);
+  });
+});

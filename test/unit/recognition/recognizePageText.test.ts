@@ -48,6 +48,38 @@ it.each([
   },
 );
 
+it.each([90, 180, 270])(
+  'finds text at %i degrees that reads as gibberish of confidence 0.7 upside down',
+  async (uprightRotation) => {
+    const pageText = await recognizePage({}, ({ rotation }) => {
+      if (rotation === uprightRotation) return [createLine('Residential Lease')];
+      const isInverted = (rotation - uprightRotation) % 180 === 0;
+      return isInverted ? [createLine('aseaT jenuapisay', { confidence: 0.7 })] : [];
+    });
+
+    expect(pageText).toMatchObject({ ocrText: 'Residential Lease', uprightRotation });
+  },
+);
+
+it('reads a doubtful upright page only twice', async () => {
+  const { transforms } = await recognizePage({}, () => [createLine('Lease', { confidence: 0.7 })]);
+
+  expect(transforms.map(({ rotation }) => rotation)).toEqual([0, 180]);
+});
+
+it('records no upright rotation for a page without text', async () => {
+  expect((await recognizePage({}, () => [])).uprightRotation).toBeNull();
+});
+
+it('gives the bounds of a sideways line in fractions of the page as it is shown', async () => {
+  const page = { sourceWidth: 1000, sourceHeight: 2000 };
+  const line = createLine('Lease', { bounds: { x: 200, y: 100, width: 600, height: 50 } });
+
+  const { lines } = await recognizePage(page, ({ rotation }) => (rotation === 90 ? [line] : []));
+
+  expect(lines).toEqual([{ text: 'Lease', bounds: { x: 0.1, y: 0.6, width: 0.05, height: 0.3 } }]);
+});
+
 it('keeps the text of a faint upright page', async () => {
   const { ocrText } = await recognizePage({}, ({ rotation }) => [
     createLine(rotation === 0 ? 'Faint' : 'noise', { confidence: rotation === 0 ? 0.4 : 0.42 }),
@@ -88,6 +120,14 @@ describe('a receipt ten times as long as wide', () => {
     const { transforms } = await recognizePage(receipt, getVisibleLines);
 
     expect(transforms.map(({ outputSize }) => outputSize.width)).toEqual(Array(5).fill(1500));
+  });
+
+  it('has bounds in fractions of the whole receipt', async () => {
+    const { lines } = await recognizePage(receipt, getVisibleLines);
+
+    expect(lines.map(({ bounds }) => bounds.y)).toEqual(
+      lineTops.map((top) => expect.closeTo(top / 15_000, 3)),
+    );
   });
 
   it('has each line once and in order', async () => {
