@@ -22,7 +22,11 @@ const BUNDLED_WORKS: LicenseEntry[] = [
     url: 'https://github.com/Templarian/MaterialDesign',
   },
   { name: 'PDFium', license: 'BSD-3-Clause', url: 'https://pdfium.googlesource.com/pdfium' },
-  { name: 'PdfiumAndroidKt', license: 'Apache-2.0', url: 'https://github.com/johngray1965/PdfiumAndroidKt' },
+  {
+    name: 'PdfiumAndroidKt',
+    license: 'Apache-2.0',
+    url: 'https://github.com/johngray1965/PdfiumAndroidKt',
+  },
   { name: 'SQLite', license: 'Public domain', url: 'https://sqlite.org/copyright.html' },
   { name: 'zxing-cpp', license: 'Apache-2.0', url: 'https://github.com/zxing-cpp/zxing-cpp' },
 ];

@@ -300,7 +300,13 @@ describe('a version 1 page', () => {
     const documentId = await seedVersion1Page({ ocrText: '' });
     const bounds = { x: 0, y: 0, width: 300, height: 100 };
     dependencies.codeDetector.detectCodes = async () => [
-      { format: 'qr', value: 'missed', payloadBytes: Buffer.from('missed'), symbologyIdentifier: null, bounds },
+      {
+        format: 'qr',
+        value: 'missed',
+        payloadBytes: Buffer.from('missed'),
+        symbologyIdentifier: null,
+        bounds,
+      },
     ];
 
     await runQueue();
