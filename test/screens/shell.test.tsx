@@ -18,7 +18,7 @@ it('explains a database from a newer version', async () => {
 it('explains a database that fails to open, and deletes no file', async () => {
   const services = await createTestDependencies();
   const { pages } = await seedDocument(services);
-  jest.spyOn(services.sqlDriver, 'query').mockRejectedValue(new Error('file is not a database'));
+  jest.spyOn(services.sqlDriver, 'query').mockRejectedValue(new Error('disk I/O error'));
 
   renderApp(services);
 

@@ -1,3 +1,4 @@
+import { damageDatabase } from '../support/damageDatabase';
 import { TITLES } from './support/profile';
 import { expect, test } from './support/test';
 
@@ -50,6 +51,25 @@ test('launch failures', async ({ inspect, page, simulator }) => {
   await simulator.runSql('DROP TABLE preferences');
   await page.reload();
   await inspect('shell-launch-failed', 'Your library can’t be opened');
+});
+
+test('damaged database at launch', async ({ inspect, page }) => {
+  await damageDatabase(page, { keptFraction: 0.5 });
+  await inspect('recovery-at-launch', 'Your library is damaged');
+});
+
+test('damaged database in use', async ({ app, inspect, page }) => {
+  await damageDatabase(page, { zeroedRootPage: 'documents_by_created' });
+  await inspect('recovery-in-use', 'Your library is damaged');
+  await app.tap('Close');
+  await app.openFromDrawer('Settings');
+  await inspect('settings-damaged', 'Your library is damaged');
+  await app.tap('Recover');
+  await page.evaluate(() => {
+    window.preview.runtime.recoverLibrary = () => new Promise(() => {});
+  });
+  await app.tap('Recover my pages');
+  await inspect('recovery-running', 'Recovering your library…');
 });
 
 test('newer database', async ({ inspect, page, simulator }) => {

@@ -1,0 +1,48 @@
+import { damageDatabase } from './support/damageDatabase';
+import { expect, test } from './support/test';
+
+test.beforeEach(async ({ app, inputFiles }) => {
+  await app.createDocument('Ticket', [await inputFiles.createCodeImage('row 12')]);
+  await app.waitForRecognition();
+  await app.tap('Back');
+});
+
+test('the pages of an emptied database are offered', async ({ app, page }) => {
+  await damageDatabase(page, { keptFraction: 0 });
+
+  await expect(app.getByText('Recovered pages')).toBeVisible();
+});
+
+test('a backup restores over a database that was cut in half', async ({ app, device, page }) => {
+  await app.openFromDrawer('Settings');
+  await app.tap('Backup and restore');
+  const backup = await device.receiveSharedFile(() => app.tap(/^Export/));
+  await damageDatabase(page, { keptFraction: 0.5 });
+
+  await app.tap('Restore a backup');
+  await device.pickFiles([backup], () => app.tap(/^Restore/));
+  await app.getByText('Backup restored').waitFor();
+  await app.tap('Back');
+
+  await expect(app.getDocumentCard('Ticket')).toBeVisible();
+  await expect(app.getByText('Recovered pages')).toBeHidden();
+});
+
+test('a document outlives a zeroed page of an index, and a restart', async ({ app, page }) => {
+  await damageDatabase(page, { zeroedRootPage: 'documents_by_created' });
+
+  await app.tap('Recover my pages');
+  await app.getByText('1 document recovered').waitFor();
+  await app.launch();
+
+  await expect(app.getDocumentCard('Ticket')).toBeVisible();
+});
+
+test('Delete All Data works on a damaged database', async ({ app, page }) => {
+  await damageDatabase(page, { zeroedRootPage: 'documents' });
+
+  await app.tap('Delete All Data');
+  await app.tapInSheet('Delete All Data');
+
+  await expect(app.getByText('Scan or import your first document')).toBeVisible();
+});
