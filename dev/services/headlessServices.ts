@@ -14,7 +14,12 @@ import { fileStore, startFileServer } from './fileStore';
 import { filePicker, photoPicker } from './pickers';
 import { settingsStore } from './settingsStore';
 import { shareReceiver, shareSheet } from './sharing';
-import { limitFileStore, limitImageProcessor, limitSqlDriver } from './storageFull';
+import {
+  limitDatabaseFiles,
+  limitFileStore,
+  limitImageProcessor,
+  limitSqlDriver,
+} from './storageFull';
 
 /** Creates the services that draw no dialog, and so need no React. */
 export async function createHeadlessServices(): Promise<
@@ -27,7 +32,7 @@ export async function createHeadlessServices(): Promise<
     clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
     clock: systemClock,
     codeDetector,
-    databaseFiles,
+    databaseFiles: limitDatabaseFiles(databaseFiles),
     filePicker,
     fileStore: limitFileStore(fileStore),
     haptics: { play: () => undefined },

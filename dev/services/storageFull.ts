@@ -1,8 +1,9 @@
+import type { DatabaseFiles } from '@/lib/services/databaseFiles';
 import type { FileStore } from '@/lib/services/fileStore';
 import type { ImageProcessor } from '@/lib/services/imageProcessor';
 import type { SqlDriver } from '@/lib/services/sqlDriver';
 
-import { getDeviceState } from './deviceState';
+import { getDeviceState, updateDeviceState } from './deviceState';
 
 function rejectWhileFull<Parameters extends unknown[], Result>(
   write: (...parameters: Parameters) => Promise<Result>,
@@ -60,4 +61,16 @@ export function limitImageProcessor(imageProcessor: ImageProcessor): ImageProces
 /** Makes database writes fail with SQLite's error while `isStorageFull` is set. */
 export function limitSqlDriver(driver: SqlDriver): SqlDriver {
   return { ...driver, run: rejectWhileFull(driver.run, 'SQLITE_FULL: database or disk is full') };
+}
+
+/** A replacement needs room. Deleting the database frees some, as it does on a phone. */
+export function limitDatabaseFiles(databaseFiles: DatabaseFiles): DatabaseFiles {
+  return {
+    ...databaseFiles,
+    createReplacement: rejectWhileFull(databaseFiles.createReplacement),
+    async delete() {
+      await databaseFiles.delete();
+      updateDeviceState({ isStorageFull: false });
+    },
+  };
 }

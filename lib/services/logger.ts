@@ -13,7 +13,7 @@ export interface Logger {
 
 // Content reaches a message as a quotation (JSON, SQL and Cocoa errors), or in a path or a URL.
 const QUOTATION_PATTERN = /(?:["“„«‘`]|(?<!\w)')[^]*["”“»’'`]/;
-const PATH_PATTERN = /\S*\/.*/g;
+const PATH_PATTERN = /(?<!\S)(?!I\/O )\S*\/.*/g;
 const REDACTION_MARK = '<redacted>';
 const MAX_MESSAGE_LENGTH = 300;
 

@@ -1,9 +1,5 @@
 import { openDatabase } from '@/lib/database/openDatabase';
-import {
-  ALL_DIRECTORIES,
-  DERIVED_DIRECTORY,
-  TEMPORARY_DIRECTORY,
-} from '@/lib/features/storage/directories';
+import { DERIVED_DIRECTORY, TEMPORARY_DIRECTORY } from '@/lib/features/storage/directories';
 import {
   applyWatchHandover,
   readWatchHandover,
@@ -25,9 +21,10 @@ async function resetStorage(
   { fileStore, logger, settingsStore, sqlDriver }: StorageServices,
   watchHandover: WatchHandover | null,
 ): Promise<void> {
+  const storedNames = (await fileStore.list('')).filter((name) => name !== MARKER_PATH);
   // The library is gone at this point, so one failing step must not skip the others.
   const results = await Promise.allSettled([
-    ...ALL_DIRECTORIES.map((directory) => fileStore.delete(directory)),
+    ...storedNames.map((name) => fileStore.delete(name)),
     fileStore.clearExternalCopies(),
     settingsStore.clear(),
   ]);

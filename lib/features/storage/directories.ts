@@ -17,19 +17,3 @@ export const WATCH_TRANSFERS_DIRECTORY = 'watch-transfers';
 
 /** One directory for each database that a recovery set aside. */
 export const DAMAGED_DATABASES_DIRECTORY = 'damaged-databases';
-
-export const ALL_DIRECTORIES = [
-  DAMAGED_DATABASES_DIRECTORY,
-  SOURCES_DIRECTORY,
-  DERIVED_DIRECTORY,
-  TEMPORARY_DIRECTORY,
-  WATCH_TRANSFERS_DIRECTORY,
-];
-
-export async function listSourcePaths(fileStore: FileStore): Promise<string[]> {
-  const names = await fileStore.list(SOURCES_DIRECTORY);
-  // A hidden file belongs to the system.
-  return names
-    .filter((name) => !name.startsWith('.'))
-    .map((name) => `${SOURCES_DIRECTORY}/${name}`);
-}

@@ -13,7 +13,9 @@ async function editPoolFile({ headerByteCount, keptFraction, zeroedRange }) {
     const file = await handle.getFile();
     if (!(await file.slice(0, 12).text()).startsWith('/library.db\0')) continue;
     const stream = await handle.createWritable({ keepExistingData: true });
-    await stream.truncate(headerByteCount + Math.floor((file.size - headerByteCount) * keptFraction));
+    await stream.truncate(
+      headerByteCount + Math.floor((file.size - headerByteCount) * keptFraction),
+    );
     if (zeroedRange) {
       const data = new Uint8Array(zeroedRange.byteCount);
       await stream.write({ type: 'write', position: headerByteCount + zeroedRange.offset, data });

@@ -14,6 +14,10 @@ it('logs the operation, the name and the message', () => {
   });
 });
 
+it('keeps the message of an I/O error', () => {
+  expect(createEntry(new Error('disk I/O error')).message).toBe('disk I/O error');
+});
+
 it.each([
   `Unexpected token 'S', "Secret note" is not valid JSON`,
   `Unexpected token 'S', "Secret\nsecond Secret line"... is not valid JSON`,
