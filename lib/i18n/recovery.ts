@@ -5,9 +5,9 @@ export const recoveryStrings = {
     'Part of the file that lists your documents can’t be read. Your pages are stored separately, and none was deleted.',
   recover: 'Recover my pages',
   recoverDescription:
-    'Keeps every document that can be read, and offers the other pages to save again',
+    'Keeps what can be read, and offers the other pages to save again',
   restore: 'Restore a backup',
-  restoreDescription: 'Recovers what it can, then asks for your backup',
+  restoreDescription: 'Recovers first, then opens Restore',
   footnote:
     'The damaged file is set aside, not deleted. Documents on your watch have to be sent again.',
   recovering: 'Recovering your library…',

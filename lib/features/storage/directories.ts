@@ -17,3 +17,11 @@ export const WATCH_TRANSFERS_DIRECTORY = 'watch-transfers';
 
 /** One directory for each database that a recovery set aside. */
 export const DAMAGED_DATABASES_DIRECTORY = 'damaged-databases';
+
+export async function listSourcePaths(fileStore: FileStore): Promise<string[]> {
+  const names = await fileStore.list(SOURCES_DIRECTORY);
+  // A hidden file belongs to the system.
+  return names
+    .filter((name) => !name.startsWith('.'))
+    .map((name) => `${SOURCES_DIRECTORY}/${name}`);
+}
