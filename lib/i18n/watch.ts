@@ -79,7 +79,7 @@ export const watchStrings = {
   extractedText: 'Extracted text',
   textScopes: { wholeDocument: 'Whole document', selectedPages: 'Ticked pages only' },
   formatTextDescription: (scope: string, detail: string) => `${scope} · ${detail}`,
-  followsAddedPages: 'Pages that you add later go to your watch too, with their codes.',
+  followsAddedPages: 'Pages and codes you add later are sent too.',
   textRecognizing: 'Recognizing… The watch gets it when it’s ready.',
   textFailed: 'The text couldn’t be recognized',
   textLength: (count: number) => formatCount(count, 'character', 'characters'),

@@ -67,6 +67,7 @@ async function queueTicket() {
     getItem: () => getWatchItem(dependencies.database, document.id),
     renameTicket: (title) => updateDocuments(dependencies, [document.id], { title }),
     deleteTicket: () => deleteDocuments(dependencies, [document.id]),
+    clearNotes: () => updateDocuments(dependencies, [document.id], { notes: '' }),
     retryTicket: () => engine.retryItem(document.id),
     async discardTransfers() {
       await engine.waitUntilIdle();
@@ -147,6 +148,17 @@ it("fails the item with the full watch's reason", async () => {
   await deliverAll();
 
   expect(await getItem()).toMatchObject({ status: 'failed', error: 'storageFull' });
+});
+
+it('takes a copy with cleared notes off a watch that refuses the new one', async () => {
+  const { watch, deliverAll, clearNotes } = await queueTicket();
+  await deliverAll();
+  watch.setStorageFull(true);
+
+  await clearNotes();
+  await deliverAll();
+
+  expect(await watch.listShownItems()).toEqual([]);
 });
 
 it('delivers a refused item on Retry once the watch has room', async () => {

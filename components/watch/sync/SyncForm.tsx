@@ -128,6 +128,6 @@ export function SyncForm({ options }: { options: SyncOptions }): ReactNode {
 const styles = StyleSheet.create({
   list: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: GUTTER },
   cards: { gap: 10 },
-  pagesNote: { marginTop: 8 },
+  pagesNote: { marginVertical: 6 },
   contentHeader: { marginTop: 6 },
 });

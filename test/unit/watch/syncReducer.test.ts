@@ -155,6 +155,22 @@ describe('acks', () => {
     expect(state.items[0].status).toBe('pending');
   });
 
+  it('resends an item when the watch refuses a transfer from before a restore', () => {
+    const refusal = { ok: false, reason: 'storageFull', requestRevision: 9e9, storedRevision: 0 };
+
+    const state = receiveAck(createTransferringState(), refusal);
+
+    expect(state.items[0].revision).toBeGreaterThan(9e9);
+  });
+
+  it('resends a sent item when a refusal of the same revision arrives', () => {
+    const refusal = { ok: false, reason: 'storageFull', storedRevision: 0 };
+
+    const state = receiveAck(createState({ status: 'sent' }), refusal);
+
+    expect(state.items[0]).toMatchObject({ status: 'pending', isQueued: false });
+  });
+
   it('ends the transfer', () => {
     expect(receiveAck(createTransferringState()).transfers).toEqual([]);
   });
