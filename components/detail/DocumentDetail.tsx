@@ -154,7 +154,7 @@ export function DocumentDetail({
               onToggleCarousel={() => setIsCarouselShown(!isCarouselShown)}
             />
           )}
-          {!isKeyboardVisible && <WatchStatusBanner documentId={document.id} />}
+          {!isKeyboardVisible && !isFindBarShown && <WatchStatusBanner documentId={document.id} />}
           {suggestedTitle !== null && isSuggestionShown && (
             <TitleSuggestion
               documentId={document.id}

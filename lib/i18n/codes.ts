@@ -1,6 +1,7 @@
 import type { BoardingPass } from '@/lib/features/codes/boardingPass';
 import { describeCode } from '@/lib/features/codes/describeCode';
 import type { CodeContent } from '@/lib/features/codes/payload';
+import { truncateText } from '@/lib/foundation/text/truncateText';
 import type { CodeFormat } from '@/lib/services/codeDetector';
 
 import { formatCount } from './format';
@@ -61,9 +62,7 @@ export function getBoardingPassTitle(pass: BoardingPass): string {
 }
 
 function abbreviateText(text: string): string {
-  const characters = Array.from(text.replace(/[\s\p{Cc}]+/gu, ' ').trim());
-  if (characters.length <= MAX_LABEL_CHARACTER_COUNT) return characters.join('');
-  return `${characters.slice(0, MAX_LABEL_CHARACTER_COUNT - 1).join('')}…`;
+  return truncateText(text.replace(/[\s\p{Cc}]+/gu, ' ').trim(), MAX_LABEL_CHARACTER_COUNT);
 }
 
 /** Returns one short line that says what the code is, for lists and the watch. */

@@ -58,6 +58,7 @@ test.describe('a long document', () => {
 
     await expect(app.getByRole('slider', 'Pages')).toHaveAttribute('aria-valuenow', '17');
     await expect(app.getByTestId('active-match')).toBeInViewport();
+    await expect(app.getByTestId('match-mark')).toBeInViewport();
   });
 
   test('go to page shows that page and its text', async ({ app }) => {
@@ -94,7 +95,9 @@ test.describe('a long document', () => {
     await app.tap('Go');
 
     await page.evaluate(async () => {
-      const { database, events } = window.preview.runtime;
+      const { database, events, recognitionQueue } = window.preview.runtime;
+      // Background OCR would overwrite the added text.
+      await recognitionQueue.stop();
       const changes = await database.runTransaction((transaction) =>
         transaction.query<{ documentId: string; pageId: string }>(
           `UPDATE pages SET ocr_text = ocr_text || ocr_text || ' Late text'

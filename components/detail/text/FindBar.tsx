@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     paddingRight: 4,
     paddingVertical: 6,
   },
-  note: { paddingHorizontal: GUTTER },
+  note: { paddingHorizontal: GUTTER, paddingBottom: 6 },
   field: { flex: 1 },
   status: { marginLeft: -16, marginRight: 10 },
 });

@@ -7,12 +7,12 @@ import type { ReadingPosition } from '@/components/detail/useReadingPosition';
 import type { PageText } from '@/lib/features/reading/pageText';
 import { GUTTER } from '@/lib/theme/metrics';
 
-import { PageTextRow } from './PageTextRow';
+import { PageTextRow, TEXT_TOP } from './PageTextRow';
 import { TextHeightProbe } from './TextHeightProbe';
 import { ROW_INSET, usePinnedScroll } from './usePinnedScroll';
 
-// A match is scrolled to just under Copy All, so that neither it nor the keyboard covers the match.
-const MATCH_SCROLL_MARGIN = 24;
+// A match's line ends in the middle of the list, and in a short list far enough down to clear Copy All.
+const MIN_MATCH_BOTTOM = 88;
 
 interface PageTextListProps {
   documentId: string;
@@ -78,7 +78,9 @@ export function PageTextList({
         <TextHeightProbe
           key={jumpId}
           text={pages[pageIndex]?.text.slice(0, textOffset) ?? ''}
-          onMeasure={(textHeight) => pinRow(pageIndex, textHeight - MATCH_SCROLL_MARGIN)}
+          onMeasure={(textHeight) =>
+            pinRow(pageIndex, TEXT_TOP + textHeight - Math.max(height / 2, MIN_MATCH_BOTTOM))
+          }
         />
       )}
     </View>

@@ -21,6 +21,9 @@ import { SelectableText } from './SelectableText';
 
 /** The distance from the card's outer edge to its text. */
 export const TEXT_INSET = 15;
+const CARD_PADDING = 12;
+/** The distance from the row's top edge to its text. */
+export const TEXT_TOP = MIN_TOUCH_SIZE + CARD_PADDING + 1;
 
 interface PageTextRowProps {
   documentId: string;
@@ -104,6 +107,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE },
   copyButton: { justifyContent: 'center', paddingLeft: 10 },
   // The card's border is the remaining point.
-  card: { paddingHorizontal: TEXT_INSET - 1, paddingVertical: 12 },
+  card: { paddingHorizontal: TEXT_INSET - 1, paddingVertical: CARD_PADDING },
   link: { textDecorationLine: 'underline' },
 });

@@ -7,11 +7,13 @@ import type { Find } from '@/components/detail/useFind';
 import type { ReadingPosition } from '@/components/detail/useReadingPosition';
 import { LoadFailedState } from '@/components/LoadFailedState';
 import { LoadingState } from '@/components/LoadingState';
+import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
 import { hasText } from '@/lib/features/reading/pageText';
 import { commonStrings } from '@/lib/i18n/common';
 import { detailStrings as strings } from '@/lib/i18n/detail';
 import { useListPageTextsQuery } from '@/lib/store/documentsApi';
 import { GUTTER } from '@/lib/theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
 
 import { CopyAllButton } from './CopyAllButton';
 import { PageTextList } from './PageTextList';
@@ -40,7 +42,9 @@ export function TextTab({ documentId, position, find }: TextTabProps): ReactNode
         style={isListShown && styles.aboveList}
         contentContainerStyle={styles.status}
       >
-        <RecognitionBanner documentId={documentId} step="ocr" />
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+          <RecognitionBanner documentId={documentId} step="ocr" />
+        </MaxFontScaleContext>
         {!isListShown && pages.every((page) => page.status === 'done') && (
           <TabMessage
             icon="text-recognition"
@@ -74,6 +78,6 @@ export function TextTab({ documentId, position, find }: TextTabProps): ReactNode
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  aboveList: { flexGrow: 0, maxHeight: '55%' },
+  aboveList: { flexGrow: 0, maxHeight: '70%' },
   status: { paddingHorizontal: GUTTER },
 });
