@@ -24,7 +24,7 @@ export function RecoveryAlert({ files }: { files: readonly RecoveredFile[] }): R
   return (
     <InlineAlert
       tone="info"
-      icon="delete-restore"
+      icon="file-multiple-outline"
       title={strings.recoveredPages}
       message={strings.formatRecoveryOffer(pageCount)}
       trailing={

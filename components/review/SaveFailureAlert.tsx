@@ -16,8 +16,8 @@ interface SaveFailureAlertProps {
 function describeFailure(
   error: unknown,
   session: DraftSession,
-): { title: string; message?: string } {
-  if (error instanceof DocumentDeletedError) return { title: captureStrings.documentDeleted };
+): { title: string; message: string } {
+  if (error instanceof DocumentDeletedError) return captureStrings.documentDeleted;
   return isStorageFullError(error)
     ? describeFullStorage(session)
     : { title: captureStrings.saveFailedTitle, message: captureStrings.saveFailedMessage };

@@ -1,6 +1,6 @@
 import { deleteAllTemporaryUris, deleteTemporaryUri, readBlob } from '@/dev/engines/blobs';
 import { TEMPORARY_DIRECTORY } from '@/lib/features/storage/directories';
-import type { FileReader, FileStore } from '@/lib/services/fileStore';
+import type { FileReader, FileStore, IncomingFile } from '@/lib/services/fileStore';
 
 import {
   findEntry,
@@ -17,6 +17,16 @@ declare global {
   interface FileSystemFileHandle {
     move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
   }
+}
+
+// Stands in for the phone's cache directory, whose files outlast the app's process. It is in the
+// store's directory so that its files are served, but `list` leaves it out.
+const PICKER_CACHE_DIRECTORY = 'picker-cache';
+
+/** Returns null if `uri` is an object URL. */
+function getCachePath(uri: string): string | null {
+  const path = uri.slice(location.origin.length).replace(/^\/files\//, '');
+  return path.startsWith(`${PICKER_CACHE_DIRECTORY}/`) ? path : null;
 }
 
 async function readFile(path: string): Promise<File> {
@@ -64,6 +74,13 @@ export async function startFileServer(): Promise<void> {
   });
 }
 
+/** Copies `file` as the phone's pickers do before they return. */
+export async function copyToPickerCache(file: File): Promise<IncomingFile> {
+  const path = `${PICKER_CACHE_DIRECTORY}/${crypto.randomUUID()}`;
+  await writeFile(path, file);
+  return { name: file.name, uri: fileStore.getUri(path) };
+}
+
 export const fileStore: FileStore = {
   getUri: (path) => [location.origin, ...splitPath(path).map(encodeURIComponent)].join('/'),
   exists: async (path) => (await findEntry(path)) !== null,
@@ -77,7 +94,7 @@ export const fileStore: FileStore = {
 
   async list(directoryPath) {
     const entries = await listEntries(await findEntry(directoryPath));
-    return entries.map(({ name }) => name);
+    return entries.map(({ name }) => name).filter((name) => name !== PICKER_CACHE_DIRECTORY);
   },
 
   async createDirectory(path) {
@@ -101,10 +118,20 @@ export const fileStore: FileStore = {
   copy: async (sourcePath, destinationPath) =>
     writeFile(destinationPath, await readFile(sourcePath)),
   move: moveFile,
-  openIncoming: async (uri) => createReader(await readBlob(uri)),
-  deleteIncoming: async (uri) => deleteTemporaryUri(uri),
+
+  async openIncoming(uri) {
+    const cachePath = getCachePath(uri);
+    return createReader(await (cachePath === null ? readBlob(uri) : readFile(cachePath)));
+  },
+
+  async deleteIncoming(uri) {
+    const cachePath = getCachePath(uri);
+    return cachePath === null ? deleteTemporaryUri(uri) : fileStore.delete(cachePath);
+  },
 
   async moveIn(uri, destinationPath) {
+    const cachePath = getCachePath(uri);
+    if (cachePath !== null) return moveFile(cachePath, destinationPath);
     // The destination appears complete or not at all, as it does after a rename on the phone.
     const stagingPath = `${TEMPORARY_DIRECTORY}/${crypto.randomUUID()}`;
     await writeFile(stagingPath, await readBlob(uri));
@@ -113,5 +140,9 @@ export const fileStore: FileStore = {
   },
 
   delete: async (path) => void (await deleteEntry(path).catch(ignoreNotFound)),
-  clearExternalCopies: async () => deleteAllTemporaryUris(),
+
+  async clearExternalCopies() {
+    deleteAllTemporaryUris();
+    await fileStore.delete(PICKER_CACHE_DIRECTORY);
+  },
 };

@@ -1,6 +1,7 @@
-import { createIncomingFile } from '@/dev/engines/blobs';
 import type { IncomingFile } from '@/lib/services/fileStore';
 import type { FilePicker, PhotoPicker } from '@/lib/services/pickers';
+
+import { copyToPickerCache } from './fileStore';
 
 export const DOCUMENT_TYPES = 'application/pdf,image/*';
 
@@ -22,7 +23,7 @@ export function chooseFiles(options: { accept: string; multiple: boolean }): Pro
 }
 
 async function pickFiles(accept: string, multiple: boolean): Promise<IncomingFile[]> {
-  return (await chooseFiles({ accept, multiple })).map(createIncomingFile);
+  return Promise.all((await chooseFiles({ accept, multiple })).map(copyToPickerCache));
 }
 
 export const filePicker: FilePicker = {

@@ -48,7 +48,10 @@ export const captureStrings = {
     edits:
       'Free up some space on your phone, then try again. Your latest changes will be lost if you close the app first.',
   },
-  documentDeleted: 'This document was deleted',
+  documentDeleted: {
+    title: 'This document was deleted',
+    message: 'Restore it from Recently Deleted, then save again.',
+  },
 
   finishLater: 'Finish later',
   discardDraftTitle: 'Discard these pages?',

@@ -7,6 +7,8 @@ import { hasUnsavedChanges } from '@/lib/features/drafts/draft';
 import { hasDocumentRow, listDrafts } from '@/lib/features/drafts/draftRows';
 import { listRestoredFiles } from '@/lib/features/drafts/recoveredFiles';
 import { hasIncomingFile } from '@/lib/features/import/addIncomingFiles';
+import { SOURCES_DIRECTORY } from '@/lib/features/storage/directories';
+import type { Runtime } from '@/lib/runtime/runtime';
 import type { IncomingFile } from '@/lib/services/fileStore';
 import { logError } from '@/lib/services/logger';
 
@@ -63,6 +65,13 @@ function subscribeToShares(): AppThunk {
   };
 }
 
+/** A full phone can rename a scan into this directory, but has no room to create it. */
+function createSourcesDirectory({ fileStore, logger }: Runtime): Promise<void> {
+  return fileStore
+    .createDirectory(SOURCES_DIRECTORY)
+    .catch((error) => logError(logger, 'createSourcesDirectory', error));
+}
+
 /** Runs once at launch, before the first frame: loads the slice and subscribes it to the runtime. */
 export function connectDraft(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, runtime) => {
@@ -70,6 +79,7 @@ export function connectDraft(): AppThunk<Promise<void>> {
     const [drafts, discardedIds] = await Promise.all([
       listDrafts(database),
       listDiscardedDraftIds(fileStore),
+      createSourcesDirectory(runtime),
     ]);
     for (const draft of drafts.filter(({ id }) => !discardedIds.includes(id))) {
       dispatch(draftActions.draftOpened(draft));
@@ -81,7 +91,10 @@ export function connectDraft(): AppThunk<Promise<void>> {
     void dispatch(reconcileDrafts());
 
     // A running import stops when its draft is gone.
-    events.on('databaseReplaced', () => dispatch(draftActions.allDraftsRemoved()));
+    events.on('databaseReplaced', () => {
+      dispatch(draftActions.allDraftsRemoved());
+      void createSourcesDirectory(runtime);
+    });
     events.on('documentsChanged', () => void dispatch(reconcileDrafts()));
     dispatch(subscribeToShares());
   };

@@ -1,4 +1,4 @@
-import { dragBy } from './support/gestures';
+import { dragBy, dragTile } from './support/gestures';
 import { expect, test } from './support/test';
 
 async function listSavedHeadings(page) {
@@ -142,4 +142,44 @@ test('opens the document although Back is tapped while it is saved', async ({
   await page.evaluate(() => window.preview.runtime.storageMutex.release());
 
   await expect(app.getByRole('button', 'Edit Pages')).toBeVisible();
+});
+
+test('offers a scan from a full phone after a restart', async ({ app, device }) => {
+  await device.setState({ cameraPermission: 'granted', isStorageFull: true });
+  await app.tap('Scan');
+  await device.capturePages(2);
+  await expect(app.getByText('Nothing was lost')).toBeVisible();
+  await app.tap('Close');
+  await app.tap('Finish later');
+
+  await app.launch();
+  await device.setState({ isStorageFull: false });
+  await app.tap('Continue');
+
+  await expect(app.getByTestId('page-tile')).toHaveCount(2);
+});
+
+test('moves a page that is dragged while an import adds more', async ({ app, inputFiles }) => {
+  await app.importFiles([await inputFiles.createPdf(60)]);
+  const movedTile = app.getByRole('checkbox', 'Page 2');
+  const imageUri = await movedTile.locator('img').getAttribute('src');
+
+  await dragTile(movedTile, app.getByRole('checkbox', 'Page 1'));
+
+  const firstImage = app.getByRole('checkbox', 'Page 1').locator('img');
+  await expect(firstImage).toHaveAttribute('src', imageUri);
+});
+
+test('imports every picked photo after a kill at "Importing"', async ({
+  app,
+  inputFiles,
+  page,
+}) => {
+  await app.importFiles(Array(30).fill(await inputFiles.createTextImage('Receipt')));
+  await page.waitForFunction(() => document.body.innerText.includes('Importing'));
+
+  await app.launch();
+  await app.tap('Continue');
+
+  await expect(app.getByTestId('page-tile')).toHaveCount(30);
 });

@@ -1,4 +1,4 @@
-import { DERIVED_DIRECTORY, SOURCES_DIRECTORY, TEMPORARY_DIRECTORY } from './directories';
+import { DERIVED_DIRECTORY, TEMPORARY_DIRECTORY } from './directories';
 import {
   deleteRecordedFiles,
   deleteUnreferencedFiles,
@@ -25,6 +25,4 @@ export async function sweepStorage(dependencies: DeletionDependencies): Promise<
       batchIds.map((pageId) => `${DERIVED_DIRECTORY}/${pageId}`),
     );
   }
-  // A full phone can rename a scan into this directory, but has no room to create it.
-  await fileStore.createDirectory(SOURCES_DIRECTORY);
 }

@@ -45,6 +45,34 @@ test('scan without storage', async ({ app, device, inspect }) => {
   await app.tap('Scan');
   await device.capturePages(1);
   await inspect('import-paused-no-pages', 'Not enough storage');
+  await app.tap('Cancel');
+  await inspect('import-cancel-sheet', 'Discard the waiting pages?');
+});
+
+test('recovered pages and several drafts', async ({
+  app,
+  device,
+  inputFiles,
+  inspect,
+  simulator,
+}) => {
+  await device.setState({ cameraPermission: 'granted' });
+  await app.tap('Scan');
+  await simulator.injectFault('database.runTransaction', 'fail');
+  await device.capturePages(2);
+  await inspect('import-failed', 'The import stopped');
+  await app.launch();
+  await inspect('library-recovered-pages', 'Recovered pages');
+
+  for (const name of ['Invoice', 'Warranty', 'Payslip', 'Timetable']) {
+    await app.importFiles([await inputFiles.createPdf(1, { name: `${name}.pdf` })]);
+    await app.getByRole('checkbox', 'Page 1').waitFor();
+    await app.tap('Close');
+    await app.tap('Finish later');
+  }
+  await inspect('library-several-drafts', 'Show all drafts');
+  await app.tap('Show all drafts');
+  await inspect('library-drafts-sheet', 'Invoice');
 });
 
 test('refused files', async ({ app, device, inputFiles, inspect }) => {
@@ -73,6 +101,9 @@ test('review and crop', async ({ app, device, inspect }) => {
   await app.tap('Crop');
   await app.tap('Crop more');
   await inspect('review-crop', 'Top: 5% cropped');
+  await app.tap('Close');
+  await inspect('review-crop-discard-sheet', 'Discard this crop?');
+  await app.tap('Keep editing');
   await app.tap('Done');
   await app.tap('Delete');
   await inspect('review-undo', '1 page deleted');
