@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -43,9 +43,9 @@ export function LibraryScreen(): ReactNode {
       )}
       {documentCount === 0 && (
         <LibraryScaffold>
-          <View style={styles.banner}>
+          <ScrollView style={styles.banner} contentContainerStyle={styles.bannerContent}>
             <DraftBanner />
-          </View>
+          </ScrollView>
           <EmptyState title={libraryStrings.emptyTitle} message={libraryStrings.emptyMessage}>
             <Button {...scanProps} />
             <Button {...importProps} />
@@ -75,7 +75,8 @@ export function LibraryScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: GUTTER, paddingTop: 12 },
+  banner: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
+  bannerContent: { paddingHorizontal: GUTTER, paddingTop: 12 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
   scanButton: { flexGrow: 3 },
   importButton: { flexGrow: 1 },
