@@ -33,11 +33,6 @@ export function getDerivedDirectory(pageId: string): string {
   return `${DERIVED_DIRECTORY}/${pageId}`;
 }
 
-/** Lists the page's source file and its derived directory. */
-export function listPagePaths(page: { id: string; sourcePath: string }): string[] {
-  return [page.sourcePath, getDerivedDirectory(page.id)];
-}
-
 /** The path contains the edit key, so an edit never overwrites a file or hits a stale image cache. */
 export function getVariantPath(page: PageImage, variant: PageVariant): string {
   return `${getDerivedDirectory(page.id)}/${getEditKey(page)}.${variant}.jpg`;
