@@ -46,7 +46,7 @@ test.describe('a long document', () => {
 
   test.beforeEach(async ({ app, inputFiles }) => {
     await app.createDocument('Manual', [await inputFiles.createPdf(headings)]);
-    await app.waitForRecognition();
+    await app.waitForText();
   });
 
   test('find moves the text and the carousel to the next match', async ({ app }) => {

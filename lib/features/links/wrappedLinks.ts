@@ -5,9 +5,8 @@ const CLOSING_PUNCTUATION_PATTERN = /[.,;:!?)>\]"']+$/;
 
 // No link ends in these, nor in its scheme or a lone "www.".
 const UNFINISHED_LINK_PATTERN = /[-_=&%#+~]$|^\W?(?:https?:\/*(?:www\.)?|www\.)$/i;
-// A query, an escape, a file name, or a path that starts on the line or has several segments.
-const CERTAIN_TAIL_PATTERN =
-  /\w=|^[?&#/]\w|%[\dA-F]{2}|\w\.(?:html?|php|aspx?|jsp|pdf)$|[a-z]{2}.*\/.*\/|\/.*\/.*[a-z]{2}/;
+// A query, an escape, a file name, or a path that starts on the line.
+const CERTAIN_TAIL_PATTERN = /\w=|^[?&#/]\w|%[\dA-F]{2}|\w\.(?:html?|php|aspx?|jsp|pdf)$/;
 // After a separator, less tells a link's rest from a word: a path, an id or a slug.
 const LIKELY_TAIL_PATTERN = /^(?=.*[a-z])(?=.*[\d/_-])[a-z\d]/;
 // "and/or", "e-mail" and "3rd" are shorter.
@@ -16,6 +15,11 @@ const HOST_TAIL_PATTERN = /^(?:[a-z\d-]+\.)*(?:com|org|net|gov|edu)(?:\/|$)|^[a-
 // A key or a token that the line's width cut.
 const TOKEN_END_PATTERN = /[=/](?=[a-z]*\d)[a-z\d]+$/i;
 const TOKEN_TAIL_PATTERN = /^(?=(?:[a-z]*\d){2})(?=\d*[a-z])[a-z\d]{8,}$/i;
+
+/** "and/or" has too few segments, and a date has no word. */
+function isPath(text: string): boolean {
+  return text.split('/').length > 2 && /[a-z]{2}/.test(text);
+}
 
 /** Tells whether `word`, the first of a line, belongs to `link`, which ended the line before. */
 function continuesLink(link: string, word: string): boolean {
@@ -27,7 +31,7 @@ function continuesLink(link: string, word: string): boolean {
   const hasPath = /[^/:]\//.test(link);
   if (!hasPath && link.endsWith('.')) return HOST_TAIL_PATTERN.test(tail);
   if (LINK_START_PATTERN.test(tail) || /[,;:!)>\]"']$/.test(link)) return false;
-  if (CERTAIN_TAIL_PATTERN.test(tail)) return true;
+  if (CERTAIN_TAIL_PATTERN.test(tail) || isPath(tail)) return true;
   if (link.endsWith('/')) {
     return tail.length >= MIN_LIKELY_TAIL_LENGTH && LIKELY_TAIL_PATTERN.test(tail);
   }

@@ -12,8 +12,9 @@ const SPACED_LETTERS_PATTERN = /(?:^| )(?:\S ){3,}\S(?= |$)/g;
 
 // A misreading such as "fiir" for "für" is also longer than the embedded word.
 const MIN_ADDED_LENGTH = 2;
-const MIN_ADDED_RATIO = 0.5;
+const MIN_ADDED_LENGTH_RATIO = 1.5;
 const MIN_MISREADING_SIMILARITY = 0.4;
+const LEADER_PATTERN = /\.{4}|…/;
 const FIELD_BORDER_PATTERN = /^[|_]+|[|_]+$/g;
 
 interface Word {
@@ -40,13 +41,15 @@ function joinTexts(words: readonly Word[], separator = ' '): string {
   return words.map((word) => word.text).join(separator);
 }
 
-/** Returns the word that `pieces` of the text layer are a damaged form of, or null. */
-function findRepair(pieces: readonly Word[], key: string, ocrWord: Word): string | null {
-  if (key !== ocrWord.key) return ocrWord.text;
-  const isLetterSpaced =
-    pieces.length >= MIN_SPACED_PIECE_COUNT && key.length < MAX_SPACED_PIECE_LENGTH * pieces.length;
-  // The pieces keep their accents, which OCR can lose.
-  return isLetterSpaced ? joinTexts(pieces, '') : null;
+/** The cells of a table are short too, but they are numbers or lines of their own. */
+function isLetterSpaced(words: readonly PositionedWord[]): boolean {
+  const key = joinKeys(words);
+  return (
+    words.length >= MIN_SPACED_PIECE_COUNT &&
+    key.length < MAX_SPACED_PIECE_LENGTH * words.length &&
+    words[0]?.lineIndex === words.at(-1)?.lineIndex &&
+    /\D/.test(key)
+  );
 }
 
 /** Joins letter-spaced words ("I N V O I C E") and restores ligatures ("o ce") that OCR read. */
@@ -60,6 +63,7 @@ function repairWords(
     for (const key of [...keys, word.key]) if (key !== '') ocrWordsByDamagedKey.set(key, word);
   }
 
+  const areAllSpaced = isLetterSpaced(words);
   const repairedWords: PositionedWord[] = [];
   let nextIndex = 0;
   for (const [startIndex, word] of words.entries()) {
@@ -70,8 +74,12 @@ function repairWords(
     for (const [offset, piece] of candidates.entries()) {
       key += piece.key;
       const ocrWord = piece.key !== '' && ocrWordsByDamagedKey.get(key);
-      const text = ocrWord && findRepair(candidates.slice(0, offset + 1), key, ocrWord);
-      if (!text) continue;
+      if (!ocrWord) continue;
+      const pieces = candidates.slice(0, offset + 1);
+      const lacksLigature = key !== ocrWord.key;
+      if (!lacksLigature && !areAllSpaced && !isLetterSpaced(pieces)) continue;
+      // Spaced letters keep their accents, which OCR can lose.
+      const text = lacksLigature ? ocrWord.text : joinTexts(pieces, '');
       repairedWord = { text, key: ocrWord.key, lineIndex: word.lineIndex };
       nextIndex = startIndex + offset + 1;
     }
@@ -83,10 +91,14 @@ function repairWords(
 /** Lists the `ocrWords` that are no reading of `words`, such as the value in a form's field. */
 function listAddedWords(words: readonly Word[], ocrWords: readonly Word[]): Word[] {
   const key = joinKeys(words);
-  const addedLength = joinKeys(ocrWords).length - key.length;
-  if (addedLength < MIN_ADDED_LENGTH + MIN_ADDED_RATIO * key.length) return [];
+  const ocrKey = joinKeys(ocrWords);
+  const isLonger = ocrKey.length >= MIN_ADDED_LENGTH + MIN_ADDED_LENGTH_RATIO * key.length;
+  if (!isLonger && !(key === '' && /^[1-9]$/.test(ocrKey))) return [];
+  // OCR reads a row of dots as lowercase letters.
+  const hasLeader = LEADER_PATTERN.test(joinTexts(words, ''));
   return ocrWords
     .filter((word) => countAlphanumerics(word.text) > 0)
+    .filter((word) => !hasLeader || /[\p{Lu}\d]/u.test(word.text))
     .filter((word) => key === '' || getSimilarity(word.key, key) < MIN_MISREADING_SIMILARITY)
     .map((word) => ({ ...word, text: word.text.replace(FIELD_BORDER_PATTERN, '') }));
 }

@@ -69,6 +69,15 @@ export class App {
     await this.tap(screenName);
   }
 
+  /** Waits until every page shows its text, which background OCR can still add to. */
+  async waitForText() {
+    const listUnreadPages = () =>
+      this.page.evaluate(() =>
+        window.preview.runtime.database.query("SELECT id FROM pages WHERE ocr_status <> 'done'"),
+      );
+    await expect.poll(listUnreadPages).toEqual([]);
+  }
+
   waitForRecognition() {
     return this.page.evaluate(() => window.preview.runtime.recognitionQueue.waitUntilIdle());
   }

@@ -36,6 +36,7 @@ describe('a link at the end of a line', () => {
     'https://example.com/booking/change-\nflight',
     'https://example.com/booking/\nmanage/77410',
     'https://example.com/boo\nking/manage?ref=77410',
+    'https://example.com/boo\nking/manage/cancel',
     'https://example.com/booking?\nref=77410',
     'https://example.com/booking?ref=\n77410',
     'https://example.com/ter\nms.html',

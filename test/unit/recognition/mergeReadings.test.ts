@@ -46,6 +46,8 @@ describe('a line that both readings have', () => {
     ['a short amount', '10.00', 'IO.OO'],
     ['a space', 'terms of the lease', 'terms ofthe lease'],
     ['a bullet', '• Bring your ticket', 'e Bring your ticket'],
+    ['a row of digits', 'Sold 0 0 0 4', 'Sold 0004'],
+    ['a row of dots', 'Contents ........ 4', 'Contents ccceee 4'],
     ['single letters that are no word', 'Seats A B C D', 'Seats A B C D'],
   ])('keeps the embedded text where OCR could misread %s', (_name, embeddedText, ocrText) => {
     expect(mergeLine(embeddedText, ocrText).text).toBe(embeddedText);
@@ -53,6 +55,7 @@ describe('a line that both readings have', () => {
 
   it.each([
     ['letter spacing', 'H A R B O U R B A K E RY', 'HARBOUR BAKERY', 'HARBOUR BAKERY'],
+    ['a spaced word of two letters', 'T E R M S O F U S E', 'TERMS OF USE', null],
     ['letter spacing with an accent', 'M Ü L L E R', 'MULLER', 'MÜLLER'],
     ['ligatures read as spaces', 'Certi cate of the o ce', 'Certificate of the office', null],
     ['a dropped ligature', 'Your ight is booked', 'Your flight is booked', null],
@@ -130,6 +133,10 @@ describe('a filled form', () => {
 
   it('has a value that OCR read in one line with its label', () => {
     expect(mergeLine('Gültig', 'Giiltig 31.03.2027').text).toBe('Gültig 31.03.2027');
+  });
+
+  it('has a value of one digit', () => {
+    expect(mergeLine('Children', 'Children 2').text).toBe('Children 2');
   });
 
   it('keeps two labels in their row when a value is added between them', () => {
