@@ -42,7 +42,7 @@ export function emitAck(watchLink, fields = {}) {
   emitMessage(watchLink, { ...createAck(itemId, revision), ...fields });
 }
 
-export function readLastRemove(watchLink) {
+function readLastRemove(watchLink) {
   return JSON.parse(watchLink.transferUserInfo.mock.lastCall[0]);
 }
 
