@@ -10,7 +10,7 @@ import { deleteStaleVariants, type CleanupDependencies } from './draftCleanup';
 import { removeFiles } from './draftEdits';
 import type { DraftHolder } from './draftHolder';
 import { deleteDraftRows, isDraftStored } from './draftRows';
-import { getPdfPath } from './sourcePaths';
+import { listPossibleOriginalPaths } from './sourcePaths';
 
 // An empty file in the store's root, which needs no room. The rest of its name is a draft's id.
 const MARKER_PREFIX = 'discarded-draft.';
@@ -40,13 +40,15 @@ async function deleteUnrecordedFiles(
   );
 }
 
-/** A recovered PDF can have pages beside it that were rendered before the database was lost. */
+/** A recovered PDF or TIFF can have pages beside it that were rendered before the database was lost. */
 async function deleteRenderedPages(dependencies: CleanupDependencies, draft: Draft): Promise<void> {
-  const filePaths = new Set<string | null>(draft.files.map((file) => file.path));
+  const filePaths = new Set(draft.files.map((file) => file.path));
   const sourcePaths = await listSourcePaths(dependencies.fileStore);
   await deleteUnreferencedFiles(
     dependencies,
-    sourcePaths.filter((path) => filePaths.has(getPdfPath(path))),
+    sourcePaths.filter((path) =>
+      listPossibleOriginalPaths(path).some((originalPath) => filePaths.has(originalPath)),
+    ),
   );
 }
 

@@ -7,7 +7,7 @@ import { captureStrings } from '@/lib/i18n/capture';
 import type { FileStore } from '@/lib/services/fileStore';
 
 import { createDraft, type Draft, type DraftFile } from './draft';
-import { getPdfPath, parseSourcePath } from './sourcePaths';
+import { listPossibleOriginalPaths, parseSourcePath } from './sourcePaths';
 
 /** Page Review mounts every tile, so a larger recovery takes several drafts. */
 export const RECOVERED_DRAFT_PAGE_COUNT = 200;
@@ -16,7 +16,7 @@ export const RECOVERED_DRAFT_PAGE_COUNT = 200;
 export interface RecoveredFile {
   path: string;
   sourceType: DraftFile['sourceType'];
-  /** For a PDF, the number of its rendered pages that were found, and at least 1. */
+  /** For a PDF or TIFF, the number of its rendered pages that were found, and at least 1. */
   estimatedPageCount: number;
 }
 
@@ -50,7 +50,7 @@ async function selectOrphanedPaths(
 }
 
 /**
- * Lists the source files that nothing uses, in no order. A PDF stands for its rendered pages.
+ * Lists the source files that nothing uses, in no order. A PDF or TIFF stands for its rendered pages.
  * `getOpenDrafts` returns the drafts in memory, whose files can be without rows on a full phone.
  */
 export async function listRecoveredFiles(
@@ -60,11 +60,12 @@ export async function listRecoveredFiles(
   const sourcePaths = await listSourcePaths(dependencies.fileStore);
   const renderedCounts = new Map(sourcePaths.map((path) => [path, 0]));
   for (const path of sourcePaths) {
-    const pdfPath = getPdfPath(path) ?? '';
-    const renderedCount = renderedCounts.get(pdfPath);
-    if (renderedCount === undefined) continue;
-    renderedCounts.set(pdfPath, renderedCount + 1);
-    renderedCounts.delete(path);
+    for (const originalPath of listPossibleOriginalPaths(path)) {
+      const renderedCount = renderedCounts.get(originalPath);
+      if (renderedCount === undefined) continue;
+      renderedCounts.set(originalPath, renderedCount + 1);
+      renderedCounts.delete(path);
+    }
   }
 
   const paths = [...renderedCounts.keys()];

@@ -39,12 +39,13 @@ export function parseSourcePath(path: string): SourceName | null {
   return documentKey ? { addedAt: Number(time), isScan: kind === 'scan', documentKey } : null;
 }
 
-export function getRenderedPagePath(pdfPath: string, pageIndex: number): string {
-  return pdfPath.replace(/\.pdf$/, `_${String(pageIndex).padStart(3, '0')}.jpg`);
+/** `filePath` is a PDF or a TIFF. */
+export function getRenderedPagePath(filePath: string, pageIndex: number): string {
+  return filePath.replace(/\.\w+$/, `_${String(pageIndex).padStart(3, '0')}.jpg`);
 }
 
-/** The inverse of `getRenderedPagePath`. Returns null if `path` is not a rendered page. */
-export function getPdfPath(path: string): string | null {
-  const pdfPath = path.replace(RENDERED_PAGE_SUFFIX_PATTERN, '.pdf');
-  return pdfPath === path ? null : pdfPath;
+/** Lists the paths from which `getRenderedPagePath` can have made `path`. */
+export function listPossibleOriginalPaths(path: string): string[] {
+  if (!RENDERED_PAGE_SUFFIX_PATTERN.test(path)) return [];
+  return ['.pdf', '.tif'].map((extension) => path.replace(RENDERED_PAGE_SUFFIX_PATTERN, extension));
 }

@@ -1,4 +1,5 @@
 import { importFiles } from '@/dev/samples/importFiles';
+import { listRecoveredFiles } from '@/lib/features/drafts/recoveredFiles';
 import { importStrings } from '@/lib/i18n/import';
 import { decodeFakeFile, encodeFakeTiff } from '@/test/fakes/fakeFiles';
 import { listStoredFiles } from '@/test/support/storeConsistency';
@@ -57,6 +58,17 @@ it.each([
   expect(refusals).toEqual([{ fileName: 'scan.tif', cause }]);
   expect(renderPage).not.toHaveBeenCalled();
   expect(listStoredFiles(dependencies)).toEqual([]);
+});
+
+it('offers a TIFF that lost its rows once, in place of its pages', async () => {
+  const { draft } = await importBytes(encodeFakeTiff([{}, {}]));
+  await dependencies.database.runTransaction((transaction) =>
+    transaction.execute('DELETE FROM drafts; DELETE FROM file_deletions'),
+  );
+
+  const files = await listRecoveredFiles(dependencies, () => []);
+
+  expect(files).toMatchObject([{ path: draft.files[0].path, estimatedPageCount: 2 }]);
 });
 
 it('names the format where it cannot be decoded', async () => {
