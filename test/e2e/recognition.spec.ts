@@ -16,25 +16,27 @@ const CODES = [
   { name: 'UPC-A', bcid: 'upca', text: '036000291452', width: 100 },
   { name: 'UPC-E', bcid: 'upce', text: '04252614', width: 55 },
   { name: 'Code 128', bcid: 'code128', text: 'Order 42', width: 120 },
-  { name: 'Code 39', bcid: 'code39', text: 'GATE-12', width: 140 },
+  { name: 'Code 39', bcid: 'code39', text: 'LAB/PC/A17', width: 180 },
+  { name: 'ITF', bcid: 'interleaved2of5', text: '4471002093', width: 100 },
+  { name: 'Codabar', bcid: 'rationalizedCodabar', text: 'A21234B', width: 90 },
 ];
 
 async function createPdfFile(draw: Parameters<typeof createPdf>[0]) {
   return { name: 'document.pdf', mimeType: 'application/pdf', buffer: await createPdf(draw) };
 }
 
-test.describe('on a screen that fits ten cards', () => {
-  test.use({ viewport: { width: 390, height: 2600 }, deviceScaleFactor: 2 });
+test.describe('on a screen that fits twelve cards', () => {
+  test.use({ viewport: { width: 390, height: 3000 }, deviceScaleFactor: 2 });
 
-  test('each of the ten formats is found and scans once redrawn', async ({ app }) => {
+  test('a code of each of twelve formats is found and scans once redrawn', async ({ app }) => {
     const file = await createPdfFile(async (pdf) => {
-      pdf.addPage({ size: [300, 1050] });
+      pdf.addPage({ size: [300, 1250] });
       for (const [index, { bcid, text, width }] of CODES.entries()) {
         await drawCode(pdf, { bcid, text }, { y: 30 + index * 100, width });
       }
     });
 
-    await app.createDocument('Ten codes', [file]);
+    await app.createDocument('Many codes', [file]);
     await app.tap(/^Codes/, 'tab');
 
     await expect(app.getByTestId('code-format')).toHaveText(CODES.map((code) => code.name));

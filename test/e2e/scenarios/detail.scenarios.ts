@@ -17,7 +17,7 @@ test('boarding pass', async ({ app, inspect, simulator }) => {
   await inspect('detail-copied-toast', 'Copied');
 });
 
-test('kinds of codes', async ({ app, inspect }) => {
+test('kinds of codes', async ({ app, inspect, simulator }) => {
   await app.getDocumentCard(TITLES.wifiCard).click();
   await app.tap(/^Codes/, 'tab');
   await inspect('detail-codes-wifi', 'Copy password');
@@ -33,6 +33,10 @@ test('kinds of codes', async ({ app, inspect }) => {
     if (index > 0) await app.tap('Next code');
     await inspect(`code-${kind}`, `Code ${index + 1} of 6`);
   }
+  await app.launch(
+    `/documents/${await simulator.getDocumentId(TITLES.codes)}?tab=codes&codeId=code-4`,
+  );
+  await inspect('detail-codes-match', 'Terms and conditions');
 });
 
 test('long document', async ({ app, inspect, simulator }) => {

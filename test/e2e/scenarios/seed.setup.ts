@@ -20,7 +20,7 @@ const AGES_IN_DAYS = {
 const CODES = [
   { format: 'qr', value: 'https://example.com/warranty/register?model=WMX-4400&serial=0093' },
   { format: 'qr', value: 'tel:+15550100' },
-  { format: 'ean13', value: '4006381333931' },
+  { format: 'ean13', value: '9781234567897', addOn: '51299' },
   { format: 'aztec', value: '#UT01\u0000\u0001\u0002\u0003\u0004\u0005\u0006\u0007' },
   // Too dense for the watch.
   { format: 'qr', value: 'Terms and conditions apply. '.repeat(90) },
@@ -52,7 +52,7 @@ async function repeatPages(simulator: Simulator, title: string) {
 
 async function insertCodes(simulator: Simulator, title: string) {
   const documentId = await simulator.getDocumentId(title);
-  for (const [index, { format, value }] of CODES.entries()) {
+  for (const [index, { format, value, addOn = '' }] of CODES.entries()) {
     await simulator.runSql(
       `INSERT INTO codes (id, document_id, page_id, format, value_json, payload_base64, is_url, bounds_json)
        SELECT ?, document_id, id, ?, ?, ?, ?, ? FROM pages WHERE document_id = ?`,
@@ -60,7 +60,7 @@ async function insertCodes(simulator: Simulator, title: string) {
         `code-${index}`,
         format,
         JSON.stringify(value),
-        Buffer.from(value).toString('base64'),
+        Buffer.from(value + addOn).toString('base64'),
         Number(value.startsWith('https:')),
         JSON.stringify({ x: 0.1, y: 0.05 + index * 0.01, width: 0.8, height: 0.3 }),
         documentId,
