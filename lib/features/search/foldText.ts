@@ -19,13 +19,18 @@ const DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
 const IGNORED_MARK_PATTERN =
   /[\u0300-\u036f\u05b0-\u05bd\u05c1\u05c2\u064b-\u065f\u0670\ufe00-\ufe0f]|\p{Cf}/gu;
 
+/** True if `text` has only printable ASCII characters. */
+export function isAscii(text: string): boolean {
+  return ASCII_PATTERN.test(text);
+}
+
 /**
  * Removes the differences that search ignores: case, accents, ligatures, stroked letters, invisible
  * characters, and the typographic forms of quotation marks and dashes.
  */
 export function foldText(text: string): string {
   // On Hermes, `normalize` is a call into the platform, and most words do not need it.
-  if (ASCII_PATTERN.test(text)) return text.toLowerCase();
+  if (isAscii(text)) return text.toLowerCase();
   return text
     .replace(APOSTROPHE_PATTERN, "'")
     .normalize('NFKD')

@@ -10,11 +10,11 @@ const MAX_WORD_LENGTH = 2 * MAX_PART_LENGTH;
 export function listDehyphenatedTokens(text: string): Token[] {
   const tokens: Token[] = [];
   for (const { 0: wordBreak, index } of text.matchAll(WORD_BREAK_PATTERN)) {
-    const leadingStart = Math.max(0, index - MAX_PART_LENGTH);
-    const leadingText = text.slice(leadingStart, index);
+    const leadingText =
+      text.slice(Math.max(0, index - MAX_PART_LENGTH), index).split(/\s/).pop() ?? '';
     const trailingStart = index + wordBreak.length;
     const trailingText = text.slice(trailingStart, trailingStart + MAX_PART_LENGTH);
-    const firstPart = [...iterateTokens(leadingText, leadingStart)].pop();
+    const firstPart = [...iterateTokens(leadingText, index - leadingText.length)].pop();
     const [lastPart] = iterateTokens(trailingText, trailingStart);
     if (!firstPart || !lastPart || !LETTER_END_PATTERN.test(leadingText)) continue;
 

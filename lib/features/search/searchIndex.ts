@@ -21,8 +21,8 @@ function listDistinctValues(tokens: readonly Token[]): string[] {
   return [...new Set(tokens.map(({ value }) => value))];
 }
 
-/** `tokens` is the row's content. `words` are its values, except those of numbers in other forms. */
-function tokenizeFields(fields: readonly string[]): { tokens: string; words: string[] } {
+/** `tokens` is the row's content. `wordLists` has its values, except the numbers in other forms. */
+function tokenizeFields(fields: readonly string[]): { tokens: string; wordLists: string[][] } {
   const wordLists = [
     ...fields.map(listTokenValues),
     listDistinctValues(fields.flatMap(listDehyphenatedTokens)),
@@ -31,7 +31,7 @@ function tokenizeFields(fields: readonly string[]): { tokens: string; words: str
     .filter((values) => values.length > 0)
     .map((values) => values.join(' '))
     .join(` ${FIELD_SEPARATOR} `);
-  return { tokens, words: wordLists.flat() };
+  return { tokens, wordLists };
 }
 
 /** `rowIdSql` computes the rowid from `documentRowId`. A row that is already current is skipped. */
@@ -47,7 +47,7 @@ async function writeIndexRows(
   }));
   await addWords(
     transaction,
-    tokenizedRows.flatMap(({ words }) => words),
+    tokenizedRows.flatMap(({ wordLists }) => wordLists),
   );
   await transaction.run(
     `WITH input AS (

@@ -1,4 +1,4 @@
-import { foldText } from './foldText';
+import { foldText, isAscii } from './foldText';
 
 /** Offsets in UTF-16 code units. `end` is exclusive. */
 export interface TextRange {
@@ -21,6 +21,8 @@ const WORD = `(?:${WORD_CHARACTER}[\\p{M}\\p{Cf}]*)+`;
 // U+FF9E and U+FF9F, the half-width voicing marks, are classified as letters.
 const SINGLE_CHARACTER = '[\\p{L}\\p{N}\\p{P}\\p{S}][\\p{M}\\uff9e\\uff9f]*';
 const TOKEN_PATTERN = new RegExp(`${WORD}|${SINGLE_CHARACTER}`, 'gu');
+// The same for lowercase ASCII, and several times faster without a JIT.
+const ASCII_TOKEN_PATTERN = /[a-z\d]+|\S/g;
 
 function listFoldedValues(source: string): string[] {
   const foldedSource = foldText(source);
@@ -41,9 +43,15 @@ export function* iterateTokens(text: string, offset = 0): Generator<Token> {
   }
 }
 
+function listLineValues(line: string): string[] {
+  if (isAscii(line)) return line.toLowerCase().match(ASCII_TOKEN_PATTERN) ?? [];
+  return (line.match(TOKEN_PATTERN) ?? []).flatMap(listFoldedValues);
+}
+
+/** Lists the values of `iterateTokens`. */
 export function listTokenValues(text: string): string[] {
   const values: string[] = [];
-  for (const source of text.match(TOKEN_PATTERN) ?? []) values.push(...listFoldedValues(source));
+  for (const line of text.split('\n')) for (const value of listLineValues(line)) values.push(value);
   return values;
 }
 

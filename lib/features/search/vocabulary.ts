@@ -18,17 +18,20 @@ interface WordRange {
   end: string;
 }
 
-/** Adds the words among `tokenValues` to `search_words`, the words that a query can be similar to. */
+/** Adds the words among `valueLists` to `search_words`, the words that a query can be similar to. */
 export async function addWords(
   transaction: Transaction,
-  tokenValues: readonly string[],
+  valueLists: readonly string[][],
 ): Promise<void> {
-  const words = [...new Set(tokenValues)].filter(
-    ({ length }) => length >= MIN_WORD_LENGTH && length <= MAX_WORD_LENGTH,
-  );
-  if (words.length === 0) return;
+  const words = new Set<string>();
+  for (const values of valueLists) {
+    for (const value of values) {
+      if (value.length >= MIN_WORD_LENGTH && value.length <= MAX_WORD_LENGTH) words.add(value);
+    }
+  }
+  if (words.size === 0) return;
   await transaction.run('INSERT OR IGNORE INTO search_words SELECT value FROM json_each(?)', [
-    JSON.stringify(words),
+    JSON.stringify([...words]),
   ]);
 }
 
