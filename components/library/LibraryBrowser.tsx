@@ -10,7 +10,7 @@ import { useSettings } from '@/hooks/useSettings';
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
 import { ALL_DOCUMENTS } from '@/lib/features/library/libraryFilter';
 import type { LibraryItem } from '@/lib/features/library/libraryItems';
-import { isSearchView, listDocumentIds } from '@/lib/features/library/libraryView';
+import { isSearchView, listViewIds } from '@/lib/features/library/libraryView';
 import { commonStrings } from '@/lib/i18n/common';
 import { libraryStrings } from '@/lib/i18n/library';
 import { routes } from '@/lib/navigation/routes';
@@ -67,7 +67,7 @@ export function LibraryBrowser({ captureButtons }: { captureButtons: ReactNode }
   });
 
   async function selectAll(): Promise<void> {
-    selection.addIds((await listDocumentIds(runtime.database, view)).documentIds);
+    selection.addIds((await listViewIds(runtime.database, view)).primaryIds);
   }
 
   const { selectedIds, isViewSelected, unlistedCount } = selection;

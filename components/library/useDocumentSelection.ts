@@ -12,7 +12,7 @@ import { useListViewIdsQuery } from '@/lib/store/libraryListApi';
 interface DocumentSelection {
   /** Undefined outside multi-select. */
   selectedIds: ReadonlySet<string> | undefined;
-  /** True if the selection includes every document of the view, and the view has one. */
+  /** True if the selection includes every document that Select all adds, and there is one. */
   isViewSelected: boolean;
   /** The number of selected documents that the view does not list. */
   unlistedCount: number;
@@ -30,7 +30,8 @@ export function useDocumentSelection(view: LibraryView): DocumentSelection {
   const isSelecting = selectedIds !== undefined;
   useAnnouncement(isSelecting ? libraryStrings.selectedCount(selectedIds.size) : null);
 
-  const { data: listedIds } = useListViewIdsQuery(isSelecting ? view : skipToken);
+  const { data: viewIds } = useListViewIdsQuery(isSelecting ? view : skipToken);
+  const { listedIds, primaryIds = [] } = viewIds ?? {};
   const listedSelectionCount = listedIds?.filter((id) => selectedIds?.has(id)).length ?? 0;
 
   // A search is a way to find more documents for the selection. A new filter starts a new one.
@@ -52,7 +53,7 @@ export function useDocumentSelection(view: LibraryView): DocumentSelection {
 
   return {
     selectedIds,
-    isViewSelected: listedSelectionCount > 0 && listedSelectionCount === listedIds?.length,
+    isViewSelected: primaryIds.length > 0 && primaryIds.every((id) => selectedIds?.has(id)),
     unlistedCount: isSelecting && listedIds ? selectedIds.size - listedSelectionCount : 0,
     selectIds: (documentIds) => setSelectedIds(new Set(documentIds)),
     addIds: (documentIds) =>

@@ -1,6 +1,7 @@
 import { miniSerializeError, type SerializedError } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 
+import { CancellationError } from '@/lib/foundation/errors/cancellation';
 import type { Runtime } from '@/lib/runtime/runtime';
 import { logError } from '@/lib/services/logger';
 
@@ -14,7 +15,7 @@ const runReadOperation: BaseQueryFn<ReadOperation, unknown, SerializedError> = a
   try {
     return { data: await operation(extra as Runtime, signal) };
   } catch (error) {
-    logError((extra as Runtime).logger, endpoint, error);
+    if (!(error instanceof CancellationError)) logError((extra as Runtime).logger, endpoint, error);
     return { error: miniSerializeError(error) };
   }
 };

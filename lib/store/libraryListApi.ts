@@ -1,4 +1,5 @@
 import { areAllFavorites } from '@/lib/features/library/areAllFavorites';
+import { createCancellableReader } from '@/lib/features/library/cancellableReader';
 import { getDocumentCount } from '@/lib/features/library/libraryFilter';
 import {
   listLibraryItems,
@@ -7,8 +8,9 @@ import {
 } from '@/lib/features/library/libraryItems';
 import {
   isSearchView,
-  listDocumentIds,
+  listViewIds,
   type LibraryView,
+  type ViewIds,
 } from '@/lib/features/library/libraryView';
 import type { SearchRequest } from '@/lib/features/search/searchDocuments';
 
@@ -41,11 +43,11 @@ export const libraryListApi = libraryApi.injectEndpoints({
       // In seconds. Each keystroke is a cache entry, and the launch's entry waits for the screen.
       keepUnusedDataFor: 10,
     }),
-    listViewIds: build.query<string[], LibraryView>({
+    listViewIds: build.query<ViewIds, LibraryView>({
       query:
         (view) =>
-        async ({ database }) =>
-          (await listDocumentIds(database, view)).documentIds,
+        ({ database }, signal) =>
+          listViewIds(createCancellableReader(database, signal), view),
       providesTags: ['DocumentList', 'SearchIndex'],
       keepUnusedDataFor: 0,
     }),

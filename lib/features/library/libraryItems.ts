@@ -8,8 +8,8 @@ import type { DocumentIdPage, SearchRequest } from '@/lib/features/search/search
 import { searchSimilarDocuments } from '@/lib/features/search/searchSimilarDocuments';
 import { getSnippets, type Snippet } from '@/lib/features/search/snippets';
 import type { TextRange } from '@/lib/features/search/tokens';
-import { throwIfCancelled } from '@/lib/foundation/errors/cancellation';
 
+import { createCancellableReader } from './cancellableReader';
 import { listDocumentIds, type LibraryView } from './libraryView';
 
 const PAGE_SIZE = 30;
@@ -109,22 +109,14 @@ export async function listLibraryItems(
   return readItemPage(reader, idPage, parseQuery(view.query), { offset, isSimilarMatch: false });
 }
 
-/**
- * Reads one page of the Similar matches that follow the results of `request`. Once `signal` aborts,
- * it starts no further statement and rejects with `CancellationError`.
- */
+/** Reads one page of the Similar matches that follow the results of `request`, until `signal` aborts. */
 export async function listSimilarItems(
   database: SqlReader,
   request: SearchRequest,
   offset: number,
   signal: AbortSignal,
 ): Promise<LibraryItemPage> {
-  const reader: SqlReader = {
-    async query(sql, parameters) {
-      throwIfCancelled(signal);
-      return database.query(sql, parameters);
-    },
-  };
+  const reader = createCancellableReader(database, signal);
   const idPage = await searchSimilarDocuments(reader, request, { offset, limit: PAGE_SIZE });
   return readItemPage(reader, idPage, idPage.words, { offset, isSimilarMatch: true });
 }

@@ -6,6 +6,7 @@ import {
   type DocumentIdPage,
   type RowRange,
 } from '@/lib/features/search/searchDocuments';
+import { searchSimilarDocuments } from '@/lib/features/search/searchSimilarDocuments';
 import type { Settings } from '@/lib/features/settings/settings';
 
 import {
@@ -60,5 +61,21 @@ export async function listDocumentIds(
   return {
     documentIds,
     totalCount: await getDocumentCount(reader, view.filter),
+  };
+}
+
+export interface ViewIds {
+  /** Every listed document, similar matches included. */
+  listedIds: string[];
+  /** What Select all adds. It has similar matches only if nothing else is listed. */
+  primaryIds: string[];
+}
+
+export async function listViewIds(reader: SqlReader, view: LibraryView): Promise<ViewIds> {
+  const { documentIds } = await listDocumentIds(reader, view);
+  const { documentIds: similarIds } = await searchSimilarDocuments(reader, view, ALL_ROWS);
+  return {
+    listedIds: documentIds.concat(similarIds),
+    primaryIds: documentIds.length > 0 ? documentIds : similarIds,
   };
 }

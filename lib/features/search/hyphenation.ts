@@ -11,7 +11,10 @@ export function listDehyphenatedTokens(text: string): Token[] {
   const tokens: Token[] = [];
   for (const { 0: wordBreak, index } of text.matchAll(WORD_BREAK_PATTERN)) {
     const leadingText =
-      text.slice(Math.max(0, index - MAX_PART_LENGTH), index).split(/\s/).pop() ?? '';
+      text
+        .slice(Math.max(0, index - MAX_PART_LENGTH), index)
+        .split(/\s/)
+        .pop() ?? '';
     const trailingStart = index + wordBreak.length;
     const trailingText = text.slice(trailingStart, trailingStart + MAX_PART_LENGTH);
     const firstPart = [...iterateTokens(leadingText, index - leadingText.length)].pop();

@@ -82,10 +82,19 @@ test('empty filters', async ({ app, inspect, simulator }) => {
   await inspect('library-nothing-uncategorized', 'Everything is filed');
 });
 
-test('search', async ({ app, inspect, page }) => {
+test('search', async ({ app, inspect, page, simulator }) => {
   await app.getByTestId('search-input').fill('warr');
   await inspect('library-search-results', /\d results/);
   await page.keyboard.press('Enter');
+  await app.getByTestId('search-input').fill('water');
+  await inspect('library-search-similar', 'Similar matches');
+  await app.getByTestId('search-input').fill('warrenty');
+  await inspect('library-search-only-similar', 'No exact matches');
+  await app.getByTestId('search-input').fill('nw482');
+  await inspect('library-search-code', /Code on page/);
+  await simulator.setRecognitionStatus(TITLES.lease, 'failed', 1);
+  await app.getByTestId('search-input').fill('renew august');
+  await inspect('library-recognition-failed', 'Recognition failed');
   await app.getByTestId('search-input').fill('zeppelin');
   await inspect('library-search-no-results', 'No results');
   await app.tap('Clear search');

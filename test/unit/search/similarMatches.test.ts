@@ -1,5 +1,6 @@
 import { ALL_DOCUMENTS } from '@/lib/features/library/libraryFilter';
 import { listSimilarItems } from '@/lib/features/library/libraryItems';
+import { listViewIds } from '@/lib/features/library/libraryView';
 import { findSimilarMatches } from '@/lib/features/search/findMatches';
 import { SCAN_BATCH_WORD_COUNT } from '@/lib/features/search/vocabulary';
 import { CancellationError } from '@/lib/foundation/errors/cancellation';
@@ -137,4 +138,25 @@ it('starts no statement after its signal aborts', async () => {
 
   await expect(result).rejects.toThrow(CancellationError);
   expect(querySpy).toHaveBeenCalledTimes(1);
+});
+
+describe('Select all', () => {
+  const listIds = (query) =>
+    listViewIds(dependencies.database, { query, filter: ALL_DOCUMENTS, sort: 'newest' });
+
+  it('leaves out the similar matches that follow exact results', async () => {
+    const exact = await seedText('Exact', 'Rechnung');
+    const similar = await seedText('Similar', 'Beitragsrechnung');
+
+    expect(await listIds('rechnung')).toEqual({
+      listedIds: [exact.document.id, similar.document.id],
+      primaryIds: [exact.document.id],
+    });
+  });
+
+  it('takes the similar matches if nothing else is listed', async () => {
+    const { document } = await seedText('Similar', 'Beitragsrechnung');
+
+    expect((await listIds('rechnung')).primaryIds).toEqual([document.id]);
+  });
 });
