@@ -86,7 +86,7 @@ test('search', async ({ app, inspect, page, simulator }) => {
   await app.getByTestId('search-input').fill('warr');
   await inspect('library-search-results', /\d results/);
   await page.keyboard.press('Enter');
-  await app.getByTestId('search-input').fill('water');
+  await app.getByTestId('search-input').fill('part');
   await inspect('library-search-similar', 'Similar matches');
   await app.getByTestId('search-input').fill('warrenty');
   await inspect('library-search-only-similar', 'No exact matches');
