@@ -3,9 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconTile } from '@/components/IconTile';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { libraryStrings } from '@/lib/i18n/library';
 
 export function SimilarMatchesHeader(): ReactNode {
+  // With large text, the hint would push the first match off a small screen.
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.header}>
       <IconTile icon="text-search" color="primaryText" size={36} />
@@ -13,9 +16,11 @@ export function SimilarMatchesHeader(): ReactNode {
         <AppText role="heading" variant="rowTitle">
           {libraryStrings.similarMatches}
         </AppText>
-        <AppText variant="secondary" color="textSecondary">
-          {libraryStrings.similarMatchesHint}
-        </AppText>
+        {!isLargeText && (
+          <AppText variant="secondary" color="textSecondary">
+            {libraryStrings.similarMatchesHint}
+          </AppText>
+        )}
       </View>
     </View>
   );
