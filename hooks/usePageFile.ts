@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { PageImage } from '@/lib/features/pages/page';
+import { isPageEdited, type PageImage } from '@/lib/features/pages/page';
 import { ensureVariant, getVariantPath, type PageVariant } from '@/lib/features/pages/pageFiles';
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import { logError } from '@/lib/services/logger';
@@ -23,7 +23,7 @@ interface PageFile {
 
 function getFailureStatus(error: unknown, page: PageImage): Status {
   if (!isStorageFullError(error)) return 'failed';
-  return page.rotation === 0 && page.crop === null ? 'source' : 'storageFull';
+  return isPageEdited(page) ? 'storageFull' : 'source';
 }
 
 /** Renders a variant that has no file, and tries again when the cause of a failure can have gone. */

@@ -37,7 +37,7 @@ export function CropCanvas({ page, crop, onChange }: CropCanvasProps): ReactNode
       {scale > 0 && (
         <View style={styles.page}>
           <PagePicture
-            page={{ ...page, crop: null }}
+            page={{ ...page, corners: null }}
             variant="preview"
             style={[
               styles.picture,

@@ -11,7 +11,9 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { useAppDispatch } from '@/hooks/useStore';
 import { getFullCrop, normalizeCrop } from '@/lib/features/drafts/cropGeometry';
 import type { DraftPage } from '@/lib/features/drafts/draft';
-import { getEditKey, getRotatedSize } from '@/lib/features/pages/pageGeometry';
+import { cropPage } from '@/lib/features/pages/pageBounds';
+import { getEditKey, getRotatedSize, rotateRectangle } from '@/lib/features/pages/pageGeometry';
+import { getBoundingBox } from '@/lib/foundation/math/quadrilateral';
 import { captureStrings } from '@/lib/i18n/capture';
 import { commonStrings } from '@/lib/i18n/common';
 import { editDraft } from '@/lib/store/draftThunks';
@@ -37,10 +39,12 @@ function CropEditor({ draftId, page, pageNumber }: CropEditorProps): ReactNode {
   const dispatch = useAppDispatch();
   const goBack = useEffectEvent(useGoBack());
   const imageSize = getRotatedSize(page);
-  const [crop, setCrop] = useState(page.crop ?? getFullCrop(imageSize));
+  const [crop, setCrop] = useState(
+    page.corners ? rotateRectangle(page, getBoundingBox(page.corners)) : getFullCrop(imageSize),
+  );
   const [isApplied, setIsApplied] = useState(false);
-  const isChanged =
-    getEditKey({ ...page, crop: normalizeCrop(crop, imageSize) }) !== getEditKey(page);
+  const { corners } = cropPage({ ...page, corners: null }, crop);
+  const isChanged = getEditKey({ ...page, corners }) !== getEditKey(page);
 
   // After the render that disables the guard.
   useEffect(() => {
@@ -49,7 +53,7 @@ function CropEditor({ draftId, page, pageNumber }: CropEditorProps): ReactNode {
 
   function applyCrop(): void {
     setIsApplied(true);
-    void dispatch(editDraft(draftId, { type: 'crop', pageId: page.id, crop }));
+    void dispatch(editDraft(draftId, { type: 'setCorners', pageId: page.id, corners }));
   }
 
   return (

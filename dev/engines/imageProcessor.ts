@@ -19,7 +19,8 @@ export async function encodeJpeg(canvas: HTMLCanvasElement, quality: number): Pr
   const bitmap = await createImageBitmap(canvas);
   const jpeg = await getWorker().transformImage(transfer(bitmap, [bitmap]), {
     rotation: 0,
-    crop: null,
+    corners: null,
+    filter: 'original',
     outputSize: { width: canvas.width, height: canvas.height },
     isGrayscale: false,
     encoding: { format: 'jpeg', quality },

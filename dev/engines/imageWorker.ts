@@ -1,5 +1,6 @@
 import { expose } from 'comlink';
 
+import { getBoundingBox, getImageCorners } from '@/lib/foundation/math/quadrilateral';
 import type { Size } from '@/lib/services/geometry';
 import type { ImageTransform } from '@/lib/services/imageProcessor';
 
@@ -7,17 +8,17 @@ import { createCanvasContext } from './canvas';
 
 function drawTransformed(bitmap: ImageBitmap, transform: ImageTransform): OffscreenCanvas {
   const { rotation, outputSize, isGrayscale } = transform;
-  const { width, height } = bitmap;
-  const rotatedSize = rotation % 180 === 0 ? { width, height } : { width: height, height: width };
-  const crop = transform.crop ?? { x: 0, y: 0, ...rotatedSize };
+  const crop = getBoundingBox(transform.corners ?? getImageCorners(bitmap));
+  const { width, height } =
+    rotation % 180 === 0 ? outputSize : { width: outputSize.height, height: outputSize.width };
 
   const context = createCanvasContext(outputSize);
   context.imageSmoothingQuality = 'high';
   context.save();
-  context.scale(outputSize.width / crop.width, outputSize.height / crop.height);
-  context.translate(rotatedSize.width / 2 - crop.x, rotatedSize.height / 2 - crop.y);
+  context.translate(outputSize.width / 2, outputSize.height / 2);
   context.rotate((rotation * Math.PI) / 180);
-  context.drawImage(bitmap, -width / 2, -height / 2);
+  context.scale(width / crop.width, height / crop.height);
+  context.drawImage(bitmap, -crop.x - crop.width / 2, -crop.y - crop.height / 2);
   context.restore();
   if (isGrayscale) {
     // Blending with the white fill style takes its zero saturation and keeps the luminosity.

@@ -1,5 +1,5 @@
 import type { LibraryDocument } from '@/lib/features/documents/document';
-import type { Page } from '@/lib/features/pages/page';
+import { NO_EDITS, type Page } from '@/lib/features/pages/page';
 import { EMPTY_TEXT_FIELDS } from '@/lib/features/pages/pageTextFields';
 
 /** Returns an uncategorized scan of one page, with `fields` in place of the defaults. */
@@ -29,8 +29,7 @@ export function buildPage(fields: Pick<Page, 'id' | 'documentId'> & Partial<Page
     sourcePath: `sources/${fields.id}.jpg`,
     sourceWidth: 1240,
     sourceHeight: 1754,
-    rotation: 0,
-    crop: null,
+    ...NO_EDITS,
     codeScanStatus: 'done',
     ocrStatus: 'done',
     ...EMPTY_TEXT_FIELDS,

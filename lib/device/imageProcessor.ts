@@ -74,7 +74,8 @@ function createTiffDecoder(tiffModule: TiffModule, bitmapMutex: Mutex): TiffDeco
           (sampleSize) => tiffModule.decodeTiffPage(uri, pageIndex, sampleSize),
           {
             rotation: 0,
-            crop: null,
+            corners: null,
+            filter: 'original',
             outputSize,
             isGrayscale: false,
             encoding: { format: 'jpeg', quality },

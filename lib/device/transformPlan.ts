@@ -1,5 +1,6 @@
 import { clamp } from '@/lib/foundation/math/clamp';
-import type { Rectangle, Rotation, Size } from '@/lib/services/geometry';
+import { getBoundingBox, getImageCorners } from '@/lib/foundation/math/quadrilateral';
+import type { Rectangle, Size } from '@/lib/services/geometry';
 import type { ImageTransform } from '@/lib/services/imageProcessor';
 
 // A 24-megapixel photo decodes whole, into 100 MB. A 48-megapixel photo decodes at half its width.
@@ -15,20 +16,6 @@ export interface TransformPlan {
   scaledSize: Size;
 }
 
-function unrotateCrop(crop: Rectangle, rotation: Rotation, source: Size): Rectangle {
-  const { x, y, width, height } = crop;
-  switch (rotation) {
-    case 0:
-      return crop;
-    case 90:
-      return { x: y, y: source.height - x - width, width: height, height: width };
-    case 180:
-      return { x: source.width - x - width, y: source.height - y - height, width, height };
-    case 270:
-      return { x: source.width - y - height, y: x, width: height, height: width };
-  }
-}
-
 function getSampleSize(source: Size, crop: Size, scaledSize: Size): number {
   const reduction = Math.min(crop.width / scaledSize.width, crop.height / scaledSize.height);
   const minimumReduction = Math.sqrt((source.width * source.height) / MAX_DECODED_PIXEL_COUNT);
@@ -42,9 +29,7 @@ function getSampleSize(source: Size, crop: Size, scaledSize: Size): number {
 
 export function planTransform(source: Size, transform: ImageTransform): TransformPlan {
   const { rotation, outputSize } = transform;
-  const crop = transform.crop
-    ? unrotateCrop(transform.crop, rotation, source)
-    : { x: 0, y: 0, ...source };
+  const crop = getBoundingBox(transform.corners ?? getImageCorners(source));
   const scaledSize =
     rotation % 180 === 0 ? outputSize : { width: outputSize.height, height: outputSize.width };
   return { sampleSize: getSampleSize(source, crop, scaledSize), crop, scaledSize };

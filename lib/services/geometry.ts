@@ -11,5 +11,8 @@ export interface Size {
 /** The origin is the top left corner. */
 export interface Rectangle extends Point, Size {}
 
+/** Clockwise from the top left corner. */
+export type Quadrilateral = [Point, Point, Point, Point];
+
 /** Clockwise, in degrees. */
 export type Rotation = 0 | 90 | 180 | 270;

@@ -1,10 +1,19 @@
-import type { Rectangle, Rotation, Size } from './geometry';
+import type { Quadrilateral, Rotation, Size } from './geometry';
 
-/** The steps apply in this order: EXIF orientation, `rotation`, `crop`, scaling, white background. */
-export interface ImageTransform {
+export const PAGE_FILTERS = ['original', 'clean', 'gray', 'blackAndWhite'] as const;
+
+export type PageFilter = (typeof PAGE_FILTERS)[number];
+
+/** The edits apply after EXIF orientation, in this order: `corners`, `rotation`, `filter`. */
+export interface ImageEdits {
+  /** The area that is stretched to a rectangle, in whole pixels. Null keeps the whole image. */
+  corners: Quadrilateral | null;
   rotation: Rotation;
-  /** In whole pixels of the rotated image, and inside it. Null keeps the whole image. */
-  crop: Rectangle | null;
+  filter: PageFilter;
+}
+
+/** The edited image is scaled to `outputSize` and drawn on white. */
+export interface ImageTransform extends ImageEdits {
   outputSize: Size;
   isGrayscale: boolean;
   encoding: { format: 'jpeg'; quality: number } | { format: 'png' };

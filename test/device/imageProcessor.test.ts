@@ -2,6 +2,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 
 import { createImageProcessor } from '@/lib/device/imageProcessor';
 import { StorageFullError } from '@/lib/foundation/errors/storageFull';
+import { getRectangleCorners } from '@/lib/foundation/math/quadrilateral';
 
 import { hasContainerFile, setUpContainer, writeContainerFile } from './support/deviceContainer';
 import { device } from './support/fakeExpoFileSystem';
@@ -14,7 +15,8 @@ jest.mock('expo-image-manipulator', () => ({
 
 const TRANSFORM = {
   rotation: 90,
-  crop: { x: 0, y: 0, width: 1500, height: 2000 },
+  corners: getRectangleCorners({ x: 0, y: 1500, width: 2000, height: 1500 }),
+  filter: 'original',
   outputSize: { width: 375, height: 500 },
   isGrayscale: true,
   encoding: { format: 'jpeg', quality: 0.6 },

@@ -316,7 +316,7 @@ describe('Crop', () => {
 
     await pressControl('Done');
 
-    expect((await readStoredPages())[0].crop.x).toBe(Math.round(pages[0].sourceWidth * 0.05));
+    expect((await readStoredPages())[0].corners[0].x).toBe(Math.round(pages[0].sourceWidth * 0.05));
   });
 
   it('keeps the whole page after Reset', async () => {
@@ -326,7 +326,7 @@ describe('Crop', () => {
     await pressControl('Reset');
     await pressControl('Done');
 
-    expect((await readStoredPages())[0].crop).toBeNull();
+    expect((await readStoredPages())[0].corners).toBeNull();
   });
 });
 

@@ -1,13 +1,16 @@
 import { z } from 'zod';
 
 import { getVersion1ColorIndex } from '@/lib/database/migrations/002/categoryColors';
+import { upgradeVersion1Image } from '@/lib/database/migrations/002/pageEdits';
 import { CATEGORY_COLOR_COUNT } from '@/lib/features/categories/category';
 import {
   pageTextFieldsSchema,
   upgradeVersion1TextFields,
 } from '@/lib/features/pages/pageTextFields';
 import { SOURCES_DIRECTORY } from '@/lib/features/storage/directories';
+import { isConvex } from '@/lib/foundation/math/quadrilateral';
 import { CODE_FORMATS } from '@/lib/services/codeDetector';
+import { PAGE_FILTERS } from '@/lib/services/imageProcessor';
 
 // Export and restore copy exactly the fields of these schemas. To add a field, add it here, with a
 // `.default()` for the backups that lack it.
@@ -60,14 +63,27 @@ export const manifestSchema = versionSchema.extend({
   categories: z.array(categorySchema),
 });
 
-const pageImageSchema = z.object({
+const rotatedSourceSchema = z.object({
   id: idSchema,
   sourcePath: sourcePathSchema,
   sourceWidth: z.int().positive(),
   sourceHeight: z.int().positive(),
   rotation: z.literal([0, 90, 180, 270]),
-  crop: rectangleSchema.nullable(),
 });
+
+const pointSchema = z.object({ x: z.int().min(0), y: z.int().min(0) });
+const cornersSchema = z
+  .tuple([pointSchema, pointSchema, pointSchema, pointSchema])
+  .refine((corners) => isConvex(corners));
+
+const pageImageSchema = z.union([
+  rotatedSourceSchema.extend({
+    corners: cornersSchema.nullable(),
+    filter: z.enum(PAGE_FILTERS),
+    isRotationManual: z.boolean(),
+  }),
+  rotatedSourceSchema.extend({ crop: rectangleSchema.nullable() }).transform(upgradeVersion1Image),
+]);
 
 /** What the user made: it decides whether two copies of a document conflict. */
 export const documentRecordSchema = z.object({

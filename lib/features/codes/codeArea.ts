@@ -1,4 +1,5 @@
 import type { PageImage } from '@/lib/features/pages/page';
+import { cropPage } from '@/lib/features/pages/pageBounds';
 import { getEditedSize } from '@/lib/features/pages/pageGeometry';
 
 import type { DetectedCode } from './detectedCode';
@@ -14,11 +15,10 @@ export function getCodeArea(page: PageImage, { bounds }: Pick<DetectedCode, 'bou
   const top = Math.max(0, Math.floor(bounds.y * pageSize.height - margin));
   const right = Math.min(pageSize.width, (bounds.x + bounds.width) * pageSize.width + margin);
   const bottom = Math.min(pageSize.height, (bounds.y + bounds.height) * pageSize.height + margin);
-  const crop = {
-    x: (page.crop?.x ?? 0) + left,
-    y: (page.crop?.y ?? 0) + top,
+  return cropPage(page, {
+    x: left,
+    y: top,
     width: Math.ceil(right) - left,
     height: Math.ceil(bottom) - top,
-  };
-  return { ...page, crop };
+  });
 }

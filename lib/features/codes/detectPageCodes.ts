@@ -42,8 +42,10 @@ export async function detectPageCodes(
   page: Page,
 ): Promise<FoundCode[]> {
   const readsByScale: FoundCode[][] = [];
+  // Codes are read without the filter, so that the choice of one never changes what is found.
+  const unfilteredPage = { ...page, filter: 'original' } as const;
   for (const scale of listScales(page)) {
-    const reads = await withEngineImage(dependencies, page, scale, async (uri, size) => {
+    const reads = await withEngineImage(dependencies, unfilteredPage, scale, async (uri, size) => {
       const detections = await dependencies.codeDetector.detectCodes(uri);
       return detections.map((detection) => toFoundCode(detection, size));
     });

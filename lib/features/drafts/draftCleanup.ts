@@ -35,7 +35,7 @@ async function deleteStalePageVariants(
 }
 
 /**
- * Deletes the derived images of every rotation and crop other than the one in `pages`. Call it
+ * Deletes the derived images of every edit other than the one in `pages`. Call it
  * before the commit, so that a kill leaves none behind: a missing image is rendered again on demand.
  */
 export async function deleteStaleVariants(

@@ -1,15 +1,15 @@
 import type { DocumentInfo } from '@/lib/features/documents/document';
-import { getRotatedSize, rotatePageBy } from '@/lib/features/pages/pageGeometry';
-import type { Rectangle } from '@/lib/services/geometry';
+import { normalizeCorners } from '@/lib/features/pages/pageCorners';
+import { getSourceSize, rotatePageBy } from '@/lib/features/pages/pageGeometry';
+import type { Quadrilateral } from '@/lib/services/geometry';
 
-import { normalizeCrop } from './cropGeometry';
 import type { Draft, DraftFile, DraftPage, SaveMode } from './draft';
 
 export type DraftEdit =
   | { type: 'move'; pageId: string; toIndex: number }
   | { type: 'shift'; pageIds: readonly string[]; direction: 'earlier' | 'later' }
   | { type: 'rotate'; pageIds: readonly string[] }
-  | { type: 'crop'; pageId: string; crop: Rectangle | null }
+  | { type: 'setCorners'; pageId: string; corners: Quadrilateral | null }
   | { type: 'delete'; pageIds: readonly string[] }
   | { type: 'undoDelete' }
   | { type: 'setInfo'; info: DocumentInfo }
@@ -76,11 +76,14 @@ export function applyEdit(draft: Draft, edit: DraftEdit): Draft {
       return { ...draft, pages };
     }
     case 'rotate':
-      return updatePages(draft, edit.pageIds, (page) => rotatePageBy(page, 90));
-    case 'crop':
+      return updatePages(draft, edit.pageIds, (page) => ({
+        ...rotatePageBy(page, 90),
+        isRotationManual: true,
+      }));
+    case 'setCorners':
       return updatePages(draft, [edit.pageId], (page) => ({
         ...page,
-        crop: edit.crop && normalizeCrop(edit.crop, getRotatedSize(page)),
+        corners: edit.corners && normalizeCorners(edit.corners, getSourceSize(page)),
       }));
     case 'delete':
       return deletePages(draft, edit.pageIds);

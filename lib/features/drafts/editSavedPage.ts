@@ -2,9 +2,9 @@ import type { Transaction } from '@/lib/database/database';
 import { listPageCodes, replaceCode } from '@/lib/features/codes/codeRows';
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
 import { isLinearFormat } from '@/lib/features/codes/moduleMatrix';
-import type { PageImage } from '@/lib/features/pages/page';
+import type { Page, PageImage, RecognitionStatus } from '@/lib/features/pages/page';
 import { clipToPage, createBoundsMapping, scaleBounds } from '@/lib/features/pages/pageBounds';
-import { getEditedSize } from '@/lib/features/pages/pageGeometry';
+import { getEditedSize, getEditKey } from '@/lib/features/pages/pageGeometry';
 import { getPage, replacePage } from '@/lib/features/pages/pageRows';
 import { EMPTY_TEXT_FIELDS } from '@/lib/features/pages/pageTextFields';
 import { cropTextLayer } from '@/lib/features/pages/textLayer';
@@ -44,20 +44,43 @@ async function cropCodes(
   }
 }
 
+/** The queue drops the result of a step that started before the edit. */
+function restartIfRunning(status: RecognitionStatus): RecognitionStatus {
+  return status === 'running' ? 'pending' : status;
+}
+
+/** A filter moves nothing, so the text and the codes stay while OCR reads the page again. */
+function changeFilter(page: Page, { filter }: PageImage): Page {
+  const hasText = page.ocrStatus === 'done';
+  return {
+    ...page,
+    filter,
+    ocrStatus: hasText ? 'done' : 'pending',
+    backgroundOcrStatus: hasText ? 'pending' : restartIfRunning(page.backgroundOcrStatus),
+    codeScanStatus: restartIfRunning(page.codeScanStatus),
+    backgroundCodeScanStatus: restartIfRunning(page.backgroundCodeScanStatus),
+  };
+}
+
 /**
- * Stores the rotation and crop of `image`, and queues the page for recognition. The text, links and
+ * Stores the edits of `image`, and queues the page for recognition. The text, links and
  * codes that the crop removes leave the database in `transaction`.
  */
 export async function editSavedPage(transaction: Transaction, image: PageImage): Promise<void> {
   const savedPage = await getPage(transaction, image.id);
   if (!savedPage) throw new Error(`Page ${image.id} does not exist`);
 
+  if (getEditKey({ ...savedPage, filter: image.filter }) === getEditKey(image)) {
+    return replacePage(transaction, changeFilter(savedPage, image));
+  }
   await replacePage(transaction, {
     ...savedPage,
     ...EMPTY_TEXT_FIELDS,
     ...cropTextLayer(savedPage, image),
     rotation: image.rotation,
-    crop: image.crop,
+    corners: image.corners,
+    filter: image.filter,
+    isRotationManual: image.isRotationManual,
     codeScanStatus: 'pending',
     ocrStatus: 'pending',
   });

@@ -2,6 +2,7 @@ import type { SqlReader, Transaction } from '@/lib/database/database';
 import type { DocumentInfo } from '@/lib/features/documents/document';
 import { documentInfoSchema } from '@/lib/features/documents/documentInfoSchema';
 import { getDocument, insertDocument } from '@/lib/features/documents/documentRows';
+import { isPageEdited } from '@/lib/features/pages/page';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import { indexDocumentInfo } from '@/lib/features/search/searchIndex';
 
@@ -27,9 +28,7 @@ const sharedInfoSchema = documentInfoSchema.omit({ title: true });
 function matchesFile(pages: readonly DraftPage[], file: DraftFile): boolean {
   return (
     pages.length === file.pageCount &&
-    pages.every(
-      (page, index) => page.origin?.pageIndex === index && page.rotation === 0 && !page.crop,
-    )
+    pages.every((page, index) => page.origin?.pageIndex === index && !isPageEdited(page))
   );
 }
 

@@ -9,6 +9,7 @@ import { appendImportedPage, replaceFile } from '@/lib/features/drafts/draftEdit
 import type { DraftHolder } from '@/lib/features/drafts/draftHolder';
 import { insertImportedPage } from '@/lib/features/drafts/draftRows';
 import { getRenderedPagePath } from '@/lib/features/drafts/sourcePaths';
+import { NO_EDITS } from '@/lib/features/pages/page';
 import { ensureVariant, getDerivedDirectory } from '@/lib/features/pages/pageFiles';
 import { deleteUnreferencedFiles, recordFileDeletions } from '@/lib/features/storage/fileDeletions';
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
@@ -76,8 +77,7 @@ async function storePage(
     sourcePath: renderedUri === null ? file.path : getRenderedPagePath(file.path, pageIndex),
     sourceWidth: size.width,
     sourceHeight: size.height,
-    rotation: 0,
-    crop: null,
+    ...NO_EDITS,
     origin: { fileId: file.id, pageIndex },
   };
   const renderedPaths = renderedUri === null ? [] : [page.sourcePath];

@@ -1,7 +1,7 @@
 import type { SqlReader } from '@/lib/database/database';
 import type { LibraryDocument } from '@/lib/features/documents/document';
 import type { PageImage } from '@/lib/features/pages/page';
-import { parsePageRow, type PageImageRow } from '@/lib/features/pages/pageRows';
+import { PAGE_EDIT_COLUMNS, parsePageRow, type PageImageRow } from '@/lib/features/pages/pageRows';
 import { findWordMatches } from '@/lib/features/search/findMatches';
 import { parseQuery, type QueryWord } from '@/lib/features/search/parseQuery';
 import type { DocumentIdPage, SearchRequest } from '@/lib/features/search/searchDocuments';
@@ -50,7 +50,7 @@ function listItemRows(reader: SqlReader, documentIds: readonly string[]): Promis
        color_index AS categoryColorIndex,
        is_favorite AS isFavorite, page_count AS pageCount, documents.created_at AS createdAt,
        pages.id, source_path AS sourcePath, source_width AS sourceWidth,
-       source_height AS sourceHeight, rotation, crop_json AS cropJson
+       source_height AS sourceHeight, ${PAGE_EDIT_COLUMNS}
      FROM json_each(?) AS ids
      CROSS JOIN documents ON documents.id = ids.value
      CROSS JOIN pages ON pages.row_id =

@@ -1,69 +1,69 @@
 import { clamp } from '@/lib/foundation/math/clamp';
+import {
+  applyHomography,
+  createHomography,
+  invertHomography,
+  type Homography,
+} from '@/lib/foundation/math/homography';
+import {
+  getBoundingBox,
+  getImageCorners,
+  getRectangleCorners,
+  mapCorners,
+  rotateCorners,
+  shiftCorners,
+} from '@/lib/foundation/math/quadrilateral';
 import type { Point, Rectangle } from '@/lib/services/geometry';
 
-import type { PageImage } from './page';
-import { getRotatedSize } from './pageGeometry';
+import { NO_EDITS, type PageImage } from './page';
+import { normalizeCorners } from './pageCorners';
+import { getEditedSize, getSourceSize } from './pageGeometry';
 
 // A ten-thousandth is below two pixels of the longest page, and keeps the stored JSON short.
 const FRACTION_PRECISION = 10_000;
 
-/** Maps a point in fractions of the edited page to fractions of the source image. */
-function mapPointToSource(page: PageImage, point: Point): Point {
-  const size = getRotatedSize(page);
-  const crop = page.crop ?? { x: 0, y: 0, ...size };
-  const x = (crop.x + point.x * crop.width) / size.width;
-  const y = (crop.y + point.y * crop.height) / size.height;
-  switch (page.rotation) {
-    case 0:
-      return { x, y };
-    case 90:
-      return { x: y, y: 1 - x };
-    case 180:
-      return { x: 1 - x, y: 1 - y };
-    case 270:
-      return { x: 1 - y, y: x };
-  }
-}
-
-/** Returns the inverse of `mapPointToSource`, which is affine. */
-function createMappingFromSource(page: PageImage): (point: Point) => Point {
-  const origin = mapPointToSource(page, { x: 0, y: 0 });
-  const getOffset = ({ x, y }: Point): Point => ({ x: x - origin.x, y: y - origin.y });
-  const xAxis = getOffset(mapPointToSource(page, { x: 1, y: 0 }));
-  const yAxis = getOffset(mapPointToSource(page, { x: 0, y: 1 }));
-  const determinant = xAxis.x * yAxis.y - xAxis.y * yAxis.x;
-  return (point) => {
-    const { x, y } = getOffset(point);
-    return {
-      x: (x * yAxis.y - y * yAxis.x) / determinant,
-      y: (y * xAxis.x - x * xAxis.y) / determinant,
-    };
-  };
+/** Returns the mapping of fractions of the edited page to pixels of the source image. */
+function createSourceHomography(page: PageImage): Homography {
+  const corners = page.corners ?? getImageCorners(getSourceSize(page));
+  return createHomography(rotateCorners(corners, page.rotation));
 }
 
 export function getUneditedPage(page: PageImage): PageImage {
-  return { ...page, rotation: 0, crop: null };
+  return { ...page, ...NO_EDITS };
 }
 
 /**
- * Returns the mapping of bounds in fractions of `fromPage` to fractions of `toPage`, two edits of
+ * Returns the mapping of a point in fractions of `fromPage` to fractions of `toPage`, two edits of
  * one source image. A result exceeds 0..1 where `toPage` crops it.
  */
+export function createPointMapping(
+  fromPage: PageImage,
+  toPage: PageImage,
+): (point: Point) => Point {
+  const toSource = createSourceHomography(fromPage);
+  const fromSource = invertHomography(createSourceHomography(toPage));
+  return (point) => applyHomography(fromSource, applyHomography(toSource, point));
+}
+
+/** `createPointMapping` for bounds. Bounds that the mapping tilts grow to their bounding box. */
 export function createBoundsMapping(
   fromPage: PageImage,
   toPage: PageImage,
 ): (bounds: Rectangle) => Rectangle {
-  const mapFromSource = createMappingFromSource(toPage);
-  return ({ x, y, width, height }) => {
-    const first = mapFromSource(mapPointToSource(fromPage, { x, y }));
-    const second = mapFromSource(mapPointToSource(fromPage, { x: x + width, y: y + height }));
-    return {
-      x: Math.min(first.x, second.x),
-      y: Math.min(first.y, second.y),
-      width: Math.abs(second.x - first.x),
-      height: Math.abs(second.y - first.y),
-    };
-  };
+  const mapPoint = createPointMapping(fromPage, toPage);
+  return (bounds) => getBoundingBox(getRectangleCorners(bounds).map(mapPoint));
+}
+
+/** Returns the part of `page` that `area`, in pixels of the edited page, covers. */
+export function cropPage<Image extends PageImage>(page: Image, area: Rectangle): Image {
+  const { width, height } = getEditedSize(page);
+  const toSource = createSourceHomography(page);
+  const corners = mapCorners(
+    getRectangleCorners(scaleBounds(area, 1 / width, 1 / height)),
+    (point) => applyHomography(toSource, point),
+  );
+  const sourceCorners = shiftCorners(corners, page.rotation / 90);
+  return { ...page, corners: normalizeCorners(sourceCorners, getSourceSize(page)) };
 }
 
 function toStoredFraction(value: number): number {

@@ -1,7 +1,7 @@
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import { DERIVED_DIRECTORY } from '@/lib/features/storage/directories';
 import type { Size } from '@/lib/services/geometry';
-import type { ImageTransform } from '@/lib/services/imageProcessor';
+import type { ImageEdits, ImageTransform } from '@/lib/services/imageProcessor';
 
 import type { PageImage } from './page';
 import { getEditedSize, getEditKey, limitLongSide, limitPixelCount } from './pageGeometry';
@@ -42,16 +42,17 @@ export function getVariantSize(page: PageImage, variant: PageVariant): Size {
   return VARIANT_FORMATS[variant].limitSize(getEditedSize(page));
 }
 
-/** Writes the page, with its rotation and crop applied, to `outputPath`. */
+/** Writes the page, with its edits applied, to `outputPath`. */
 export async function renderPage(
   { fileStore, imageProcessor }: Dependencies<'fileStore' | 'imageProcessor'>,
   page: PageImage,
-  output: Omit<ImageTransform, 'rotation' | 'crop'>,
+  output: Omit<ImageTransform, keyof ImageEdits>,
   outputPath: string,
 ): Promise<void> {
   const uri = await imageProcessor.transformImage(fileStore.getUri(page.sourcePath), {
     rotation: page.rotation,
-    crop: page.crop,
+    corners: page.corners,
+    filter: page.filter,
     ...output,
   });
   await fileStore.moveIn(uri, outputPath);

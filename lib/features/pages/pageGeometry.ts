@@ -1,35 +1,33 @@
-import type { Rotation, Size } from '@/lib/services/geometry';
+import { getBoundingBox, isUprightRectangle } from '@/lib/foundation/math/quadrilateral';
+import type { Rectangle, Rotation, Size } from '@/lib/services/geometry';
 
 import type { PageImage } from './page';
+import { getStraightenedSize } from './pageCorners';
 
-/** Returns the size of the source image after `page.rotation`, before `page.crop`. */
-export function getRotatedSize(page: PageImage): Size {
-  const isSideways = page.rotation % 180 !== 0;
-  return isSideways
-    ? { width: page.sourceHeight, height: page.sourceWidth }
-    : { width: page.sourceWidth, height: page.sourceHeight };
+function rotateSize({ width, height }: Size, rotation: Rotation): Size {
+  return rotation % 180 === 0 ? { width, height } : { width: height, height: width };
 }
 
-/** Returns the full-resolution size of the page after rotation and crop. */
+export function getSourceSize(page: PageImage): Size {
+  return { width: page.sourceWidth, height: page.sourceHeight };
+}
+
+/** Returns the size of the whole source image after `page.rotation`. */
+export function getRotatedSize(page: PageImage): Size {
+  return rotateSize(getSourceSize(page), page.rotation);
+}
+
+/** Returns the full-resolution size of the edited page. It has no more pixels than the source. */
 export function getEditedSize(page: PageImage): Size {
-  return page.crop ? { width: page.crop.width, height: page.crop.height } : getRotatedSize(page);
+  if (!page.corners) return getRotatedSize(page);
+  const size = getStraightenedSize(page.corners, getSourceSize(page));
+  return rotateSize(limitPixelCount(size, page.sourceWidth * page.sourceHeight), page.rotation);
 }
 
 /** Returns the same part of the page, rotated clockwise by `rotation`. */
 export function rotatePageBy<Image extends PageImage>(page: Image, rotation: Rotation): Image {
   if (rotation === 0) return page;
-  const { crop } = page;
-  const rotatedPage = {
-    ...page,
-    rotation: ((page.rotation + 90) % 360) as Rotation,
-    crop: crop && {
-      x: getRotatedSize(page).height - crop.y - crop.height,
-      y: crop.x,
-      width: crop.height,
-      height: crop.width,
-    },
-  };
-  return rotatePageBy(rotatedPage, (rotation - 90) as Rotation);
+  return { ...page, rotation: ((page.rotation + rotation) % 360) as Rotation };
 }
 
 export function scaleSize(size: Size, scale: number): Size {
@@ -49,7 +47,30 @@ export function limitPixelCount(size: Size, maxPixelCount: number): Size {
   return scaleSize(size, Math.min(1, Math.sqrt(maxPixelCount / (size.width * size.height))));
 }
 
-/** Identifies the page's pixels: the key changes exactly when its rotation or crop does. */
-export function getEditKey({ rotation, crop }: PageImage): string {
-  return crop ? `r${rotation}_${crop.x}_${crop.y}_${crop.width}_${crop.height}` : `r${rotation}`;
+/** Maps `rectangle` from the source image to the source image after `page.rotation`. */
+export function rotateRectangle(page: PageImage, rectangle: Rectangle): Rectangle {
+  const { x, y, width, height } = rectangle;
+  const rightMargin = page.sourceWidth - x - width;
+  const bottomMargin = page.sourceHeight - y - height;
+  const origin = {
+    0: { x, y },
+    90: { x: bottomMargin, y: x },
+    180: { x: rightMargin, y: bottomMargin },
+    270: { x: y, y: rightMargin },
+  }[page.rotation];
+  return { ...origin, ...rotateSize(rectangle, page.rotation) };
+}
+
+function listCornerValues(page: PageImage): number[] {
+  if (!page.corners) return [];
+  if (!isUprightRectangle(page.corners)) return page.corners.flatMap(({ x, y }) => [x, y]);
+  // File names, stored drafts and watch fingerprints hold the key of a rectangle in this form.
+  const { x, y, width, height } = rotateRectangle(page, getBoundingBox(page.corners));
+  return [x, y, width, height];
+}
+
+/** Identifies the page's pixels: the key changes exactly when its rotation, corners or filter do. */
+export function getEditKey(page: PageImage): string {
+  const filterNames = page.filter === 'original' ? [] : [page.filter];
+  return [`r${page.rotation}`, ...listCornerValues(page), ...filterNames].join('_');
 }

@@ -1,12 +1,12 @@
 import type { SqlReader, Transaction } from '@/lib/database/database';
 import { insertRow, updateRow, type ColumnValues } from '@/lib/database/rowWrites';
-import type { Rectangle } from '@/lib/services/geometry';
 
 import type { Page, PageImage } from './page';
 import type { PageLine } from './pageTextFields';
 
-export interface PageImageRow extends Omit<PageImage, 'crop'> {
-  cropJson: string | null;
+export interface PageImageRow extends Omit<PageImage, 'corners' | 'isRotationManual'> {
+  cornersJson: string | null;
+  isRotationManual: number;
 }
 
 type JsonFields = Pick<Page, 'lines' | 'embeddedBounds' | 'linkAnnotations'>;
@@ -17,9 +17,13 @@ interface PageRow extends PageImageRow, Omit<Page, keyof PageImage | keyof JsonF
   linkAnnotationsJson: string;
 }
 
+export const PAGE_EDIT_COLUMNS = `
+  rotation, corners_json AS cornersJson, filter_name AS "filter",
+  is_rotation_manual AS isRotationManual`;
+
 export const PAGE_IMAGE_COLUMNS = `
   id, source_path AS sourcePath, source_width AS sourceWidth, source_height AS sourceHeight,
-  rotation, crop_json AS cropJson`;
+  ${PAGE_EDIT_COLUMNS}`;
 
 const PAGE_COLUMNS = `${PAGE_IMAGE_COLUMNS},
   document_id AS documentId, order_index AS orderIndex, code_scan_status AS codeScanStatus,
@@ -30,10 +34,16 @@ const PAGE_COLUMNS = `${PAGE_IMAGE_COLUMNS},
   lines_json AS linesJson, embedded_bounds_json AS embeddedBoundsJson`;
 
 export function parsePageRow<Row extends PageImageRow>({
-  cropJson,
+  cornersJson,
+  isRotationManual,
   ...columns
-}: Row): Omit<Row, 'cropJson'> & Pick<PageImage, 'crop'> {
-  return { ...columns, crop: cropJson === null ? null : (JSON.parse(cropJson) as Rectangle) };
+}: Row): Omit<Row, 'cornersJson' | 'isRotationManual'> &
+  Pick<PageImage, 'corners' | 'isRotationManual'> {
+  return {
+    ...columns,
+    corners: JSON.parse(cornersJson ?? 'null') as PageImage['corners'],
+    isRotationManual: isRotationManual === 1,
+  };
 }
 
 function parsePage({ linesJson, embeddedBoundsJson, linkAnnotationsJson, ...row }: PageRow): Page {
@@ -87,7 +97,9 @@ function serializePage(page: Page): ColumnValues {
     source_width: page.sourceWidth,
     source_height: page.sourceHeight,
     rotation: page.rotation,
-    crop_json: page.crop && JSON.stringify(page.crop),
+    corners_json: page.corners && JSON.stringify(page.corners),
+    filter_name: page.filter,
+    is_rotation_manual: Number(page.isRotationManual),
     code_scan_status: page.codeScanStatus,
     ocr_status: page.ocrStatus,
     ocr_language: page.ocrLanguage,

@@ -51,7 +51,7 @@ export function listEmbeddedLines({ embeddedText, embeddedBounds }: TextLayer): 
 /** Removes each line and link that the crop of `page` cuts, and text that has no bounds. */
 export function cropTextLayer(textLayer: TextLayer, page: PageImage): TextLayer {
   const { embeddedText, embeddedBounds, linkAnnotations } = textLayer;
-  if (!page.crop) return { embeddedText, embeddedBounds, linkAnnotations };
+  if (!page.corners) return { embeddedText, embeddedBounds, linkAnnotations };
 
   const mapToPage = createBoundsMapping(getUneditedPage(page), page);
   const size = getEditedSize(page);

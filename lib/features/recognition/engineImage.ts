@@ -1,5 +1,5 @@
 import { readJpegHeader } from '@/lib/features/pages/jpegHeader';
-import type { PageImage } from '@/lib/features/pages/page';
+import { isPageEdited, type PageImage } from '@/lib/features/pages/page';
 import { renderPage } from '@/lib/features/pages/pageFiles';
 import { getEditedSize, limitPixelCount, scaleSize } from '@/lib/features/pages/pageGeometry';
 import type { Dependencies } from '@/lib/foundation/dependencies';
@@ -18,8 +18,8 @@ const CMYK_COMPONENT_COUNT = 4;
 
 /** An engine needs opaque, upright pixels. Most scans and rendered PDF pages are stored so. */
 async function canReadSource(fileStore: FileStore, page: PageImage): Promise<boolean> {
-  const isEdited = page.rotation !== 0 || page.crop !== null;
-  if (isEdited || page.sourceWidth * page.sourceHeight > MAX_SOURCE_PIXEL_COUNT) return false;
+  if (isPageEdited(page) || page.sourceWidth * page.sourceHeight > MAX_SOURCE_PIXEL_COUNT)
+    return false;
 
   const reader = await fileStore.openReader(page.sourcePath);
   const bytes = await reader.read(0, HEADER_BYTE_COUNT).finally(() => reader.close());

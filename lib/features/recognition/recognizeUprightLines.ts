@@ -1,6 +1,6 @@
 import type { PageImage } from '@/lib/features/pages/page';
 import { scaleBounds } from '@/lib/features/pages/pageBounds';
-import { getEditedSize, rotatePageBy } from '@/lib/features/pages/pageGeometry';
+import { rotatePageBy } from '@/lib/features/pages/pageGeometry';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { Rotation } from '@/lib/services/geometry';
 import type { RecognizedLine } from '@/lib/services/textRecognizer';
@@ -35,14 +35,18 @@ async function recognizeStrips(
   page: PageImage,
 ): Promise<RecognizedLine[]> {
   const pageLines: RecognizedLine[] = [];
-  for (const { image, imageTop, top, bottom } of splitIntoStrips(page)) {
-    const { lines, scale } = await withEngineImage(dependencies, image, 1, async (uri, size) => ({
+  for (const { image, area, top, bottom } of splitIntoStrips(page)) {
+    const { lines, size } = await withEngineImage(dependencies, image, 1, async (uri, size) => ({
       lines: await dependencies.textRecognizer.recognizeLines(uri, size),
-      scale: getEditedSize(image).width / size.width,
+      size,
     }));
     for (const line of lines) {
-      const stripBounds = scaleBounds(line.bounds, scale, scale);
-      const bounds = { ...stripBounds, y: stripBounds.y + imageTop };
+      const stripBounds = scaleBounds(
+        line.bounds,
+        area.width / size.width,
+        area.height / size.height,
+      );
+      const bounds = { ...stripBounds, y: stripBounds.y + area.y };
       const centerY = getCenterY(bounds);
       const text = line.text.replace(/\p{Cc}/gu, ' ').trim();
       if (text !== '' && centerY >= top && centerY < bottom) {

@@ -1,5 +1,7 @@
 import type { PageImage } from '@/lib/features/pages/page';
+import { cropPage } from '@/lib/features/pages/pageBounds';
 import { getEditedSize } from '@/lib/features/pages/pageGeometry';
+import type { Rectangle } from '@/lib/services/geometry';
 
 // Engines scale their input down to a fixed size, at which a long receipt's print is too small.
 const MAX_ASPECT_RATIO = 4;
@@ -11,7 +13,8 @@ const STRIP_OVERLAP_RATIO = 0.15;
 /** A horizontal part of a page. Its coordinates are in pixels of the edited page. */
 export interface Strip<Image extends PageImage> {
   image: Image;
-  imageTop: number;
+  /** What `image` shows. The strip of a tilted page has a resolution of its own. */
+  area: Rectangle;
   /** The strip's share of the page, which excludes the overlap with its neighbors. */
   top: number;
   bottom: number;
@@ -21,7 +24,7 @@ export interface Strip<Image extends PageImage> {
 export function splitIntoStrips<Image extends PageImage>(page: Image): Strip<Image>[] {
   const { width, height } = getEditedSize(page);
   if (height <= MAX_ASPECT_RATIO * width) {
-    return [{ image: page, imageTop: 0, top: -Infinity, bottom: Infinity }];
+    return [{ image: page, area: { x: 0, y: 0, width, height }, top: -Infinity, bottom: Infinity }];
   }
 
   const stripCount = Math.min(MAX_STRIP_COUNT, Math.ceil(height / width / STRIP_ASPECT_RATIO));
@@ -30,12 +33,8 @@ export function splitIntoStrips<Image extends PageImage>(page: Image): Strip<Ima
     const top = (index * height) / stripCount;
     const bottom = ((index + 1) * height) / stripCount;
     const imageTop = Math.max(0, Math.floor(top - overlap));
-    const crop = {
-      x: page.crop?.x ?? 0,
-      y: (page.crop?.y ?? 0) + imageTop,
-      width,
-      height: Math.min(height, Math.ceil(bottom + overlap)) - imageTop,
-    };
-    return { image: { ...page, crop }, imageTop, top, bottom };
+    const imageHeight = Math.min(height, Math.ceil(bottom + overlap)) - imageTop;
+    const area = { x: 0, y: imageTop, width, height: imageHeight };
+    return { image: cropPage(page, area), area, top, bottom };
   });
 }

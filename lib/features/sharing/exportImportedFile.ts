@@ -35,7 +35,8 @@ async function copyImageWithoutMetadata(
   const sourceUri = fileStore.getUri(sourcePath);
   const outputUri = await imageProcessor.transformImage(sourceUri, {
     rotation: 0,
-    crop: null,
+    corners: null,
+    filter: 'original',
     outputSize: limitPixelCount(
       await imageProcessor.getImageSize(sourceUri),
       MAX_EXPORT_PIXEL_COUNT,

@@ -3,10 +3,9 @@ import { listCodes } from '@/lib/features/codes/codeRows';
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import type { PageImage } from '@/lib/features/pages/page';
-import { getEditKey, rotatePageBy } from '@/lib/features/pages/pageGeometry';
+import { getEditKey } from '@/lib/features/pages/pageGeometry';
 import { listPageImages } from '@/lib/features/pages/pageRows';
 import type { SyncQuality } from '@/lib/features/settings/settings';
-import type { Rotation } from '@/lib/services/geometry';
 
 import { followDocument } from './selectionUpdates';
 import type { SyncEvent } from './syncState';
@@ -93,9 +92,9 @@ function hashText(text: string): string {
   return (hash >>> 0).toString(16);
 }
 
-/** Changes with the page's crop, and not with its rotation. */
+/** Changes with the page's corners, and not with its rotation or filter. */
 function getAreaKey(page: PageImage): string {
-  return `${page.id} ${getEditKey(rotatePageBy(page, ((360 - page.rotation) % 360) as Rotation))}`;
+  return `${page.id} ${getEditKey({ ...page, rotation: 0, filter: 'original' })}`;
 }
 
 function hashParts({ pages, textPages, notes, codes }: WatchContent): string {

@@ -30,7 +30,8 @@ export async function listWatchItemSummaries(reader: SqlReader): Promise<WatchIt
     `SELECT ${ITEM_COLUMNS}, title,
        (SELECT json_object(
           'id', id, 'sourcePath', source_path, 'sourceWidth', source_width,
-          'sourceHeight', source_height, 'rotation', rotation, 'cropJson', crop_json
+          'sourceHeight', source_height, 'rotation', rotation, 'cornersJson', corners_json,
+          'filter', filter_name, 'isRotationManual', is_rotation_manual
         ) FROM pages WHERE document_id = documents.id ORDER BY order_index LIMIT 1
        ) AS firstPageJson
      FROM watch_items JOIN documents ON documents.id = watch_items.document_id

@@ -8,6 +8,7 @@ import {
 } from '@/lib/features/categories/editCategories';
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
 import { CancellationError } from '@/lib/foundation/errors/cancellation';
+import { getRectangleCorners } from '@/lib/foundation/math/quadrilateral';
 import { exportBytes, restoreBytes } from '@/test/support/backups';
 import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
 import { searchTitles } from '@/test/support/searchTitles';
@@ -40,7 +41,11 @@ async function createOldPhone() {
         embeddedText: 'Lisbon',
         lines: [{ text: 'Lisbon', bounds: { x: 0.1, y: 0.2, width: 0.3, height: 0.1 } }],
       },
-      { text: 'Terms', rotation: 90, crop: { x: 1, y: 2, width: 300, height: 400 } },
+      {
+        text: 'Terms',
+        rotation: 90,
+        corners: getRectangleCorners({ x: 1, y: 2, width: 300, height: 400 }),
+      },
     ],
   });
   await seedDocument(dependencies, { isRecognized: false });

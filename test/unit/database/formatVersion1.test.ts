@@ -2,13 +2,14 @@ import fs from 'node:fs';
 
 import { listCategories } from '@/lib/features/categories/categoryRows';
 import { listDrafts } from '@/lib/features/drafts/draftRows';
+import { getRectangleCorners } from '@/lib/foundation/math/quadrilateral';
 import { createRuntime } from '@/lib/runtime/runtime';
 import { reindexStaleRows } from '@/lib/features/search/staleIndexRows';
 import { getSettings } from '@/lib/features/settings/settings';
 import { sweepStorage } from '@/lib/features/storage/sweepStorage';
 import { getWatchItem } from '@/lib/features/watch/watchItemRows';
 import { createFakeServices } from '@/test/fakes/fakeServices';
-import expected from '@/test/fixtures/format-1/expected.json';
+import version1Values from '@/test/fixtures/format-1/expected.json';
 import { restoreBytes } from '@/test/support/backups';
 import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
 import { searchTitles } from '@/test/support/searchTitles';
@@ -20,6 +21,16 @@ import { createTestDependencies } from '@/test/support/testDependencies';
 
 // Version 1 wrote these files. They never change: a later format needs a migration instead.
 const FIXTURE_DIRECTORY = 'test/fixtures/format-1';
+
+// The one crop, 1000x800 at (10, 20) of a 1240x1754 image that is rotated by 90 degrees.
+const CROP_CORNERS = getRectangleCorners({ x: 20, y: 744, width: 800, height: 1000 });
+
+const expected = JSON.parse(JSON.stringify(version1Values), (_key, value) => {
+  if (value?.crop === undefined) return value;
+  const { crop, ...page } = value;
+  const isRotationManual = page.rotation !== 0;
+  return { ...page, corners: crop && CROP_CORNERS, filter: 'original', isRotationManual };
+});
 
 function readFixture(name: string) {
   return fs.readFileSync(`${FIXTURE_DIRECTORY}/${name}`);

@@ -3,6 +3,7 @@ import { createEditDraft } from '@/lib/features/drafts/draft';
 import { saveDraft } from '@/lib/features/drafts/saveDraft';
 import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
 import { listAnnotationUrls } from '@/lib/features/links/annotationUrls';
+import { cropPage } from '@/lib/features/pages/pageBounds';
 import { getRotatedSize } from '@/lib/features/pages/pageGeometry';
 import { listPages } from '@/lib/features/pages/pageRows';
 import { createRecognitionQueue } from '@/lib/features/recognition/recognitionQueue';
@@ -38,7 +39,7 @@ async function runRecognition() {
 
 /** `fractions` are of the page after `rotation`. */
 function cropFirstPage(draft, fractions, rotation = 0) {
-  const page = { ...draft.pages[0], rotation };
+  const page = { ...draft.pages[0], corners: null, rotation };
   const size = getRotatedSize(page);
   const crop = {
     x: Math.round(fractions.x * size.width),
@@ -46,7 +47,7 @@ function cropFirstPage(draft, fractions, rotation = 0) {
     width: Math.round(fractions.width * size.width),
     height: Math.round(fractions.height * size.height),
   };
-  return storeEdits(dependencies, { ...draft, pages: [{ ...page, crop }] }, []);
+  return storeEdits(dependencies, { ...draft, pages: [cropPage(page, crop)] }, []);
 }
 
 async function cropSavedPage(documentId, fractions, rotation) {

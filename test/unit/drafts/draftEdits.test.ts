@@ -1,5 +1,7 @@
 import { insetCropEdge, moveCropEdges, translateCrop } from '@/lib/features/drafts/cropGeometry';
 import { applyEdit } from '@/lib/features/drafts/draftEdits';
+import { NO_EDITS } from '@/lib/features/pages/page';
+import { getRectangleCorners } from '@/lib/foundation/math/quadrilateral';
 import { listIds } from '@/test/support/drafts';
 
 const IMAGE_SIZE = { width: 1000, height: 2000 };
@@ -11,8 +13,7 @@ function editPages(letters, ...edits) {
     id,
     sourceWidth: 1000,
     sourceHeight: 2000,
-    rotation: 0,
-    crop: null,
+    ...NO_EDITS,
   }));
   return edits.reduce(applyEdit, { pages, deletions: [] }).pages;
 }
@@ -39,24 +40,24 @@ it('restores deleted pages at their indexes, latest deletion first', () => {
   expect(listIds(pages).join('')).toBe('bcde');
 });
 
-it('rotates the crop with the page', () => {
+it('keeps the corners through a rotation, and records it as manual', () => {
   const [page] = editPages(
     'a',
-    { type: 'crop', pageId: 'a', crop: CROP },
+    { type: 'setCorners', pageId: 'a', corners: getRectangleCorners(CROP) },
     { type: 'rotate', pageIds: ['a'] },
   );
 
-  expect(page.crop).toEqual({ x: 1400, y: 100, width: 400, height: 300 });
+  expect(page).toMatchObject({ corners: getRectangleCorners(CROP), isRotationManual: true });
 });
 
 it('stores a crop of the whole page as none', () => {
   const [page] = editPages('a', {
-    type: 'crop',
+    type: 'setCorners',
     pageId: 'a',
-    crop: { x: 0.2, y: 0, ...IMAGE_SIZE },
+    corners: getRectangleCorners({ x: 0.2, y: 0, ...IMAGE_SIZE }),
   });
 
-  expect(page.crop).toBeNull();
+  expect(page.corners).toBeNull();
 });
 
 it('stops a crop corner at the edge of the image', () => {

@@ -7,6 +7,7 @@ import { getFileTitle } from '@/lib/features/drafts/draftTitles';
 import { saveDraft, saveSeparateDocuments } from '@/lib/features/drafts/saveDraft';
 import { importFiles } from '@/dev/samples/importFiles';
 import { listPages } from '@/lib/features/pages/pageRows';
+import { getRectangleCorners } from '@/lib/foundation/math/quadrilateral';
 import { createImageFile, createPdfFile, seedPdfDraft, storeEdits } from '@/test/support/drafts';
 import { isTextInDatabase, runErasure } from '@/test/support/erasure';
 import { expectNoStrayOrMissingFile, listStoredFiles } from '@/test/support/storeConsistency';
@@ -55,7 +56,13 @@ describe('saveDraft', () => {
     ['delete', (pageId) => ({ pageIds: [pageId] })],
     ['rotate', (pageId) => ({ pageIds: [pageId] })],
     ['move', (pageId) => ({ pageId, toIndex: 0 })],
-    ['crop', (pageId) => ({ pageId, crop: { x: 0, y: 0, width: 500, height: 500 } })],
+    [
+      'setCorners',
+      (pageId) => ({
+        pageId,
+        corners: getRectangleCorners({ x: 0, y: 0, width: 500, height: 500 }),
+      }),
+    ],
   ])('marks an import as edited after a %s', async (type, createFields) => {
     const draft = await seedPdfDraft(dependencies);
 

@@ -14,6 +14,7 @@ import {
 import { moveToTrash } from '@/lib/features/trash/trashRows';
 import { RETRY_DELAY_MS } from '@/lib/foundation/async/backgroundLoop';
 import { TEMPORARY_DIRECTORY } from '@/lib/features/storage/directories';
+import { getRectangleCorners } from '@/lib/foundation/math/quadrilateral';
 import { registerCleanup } from '@/test/support/cleanups';
 import { searchTitles } from '@/test/support/searchTitles';
 import { seedDocument } from '@/test/support/seedDocument';
@@ -113,7 +114,9 @@ describe('results', () => {
     await runQueue();
     dependencies.codeDetector.detectCodes = async () => [];
 
-    await editFirstPage(documentId, { crop: { x: 0, y: 0, width: 500, height: 500 } });
+    await editFirstPage(documentId, {
+      corners: getRectangleCorners({ x: 0, y: 0, width: 500, height: 500 }),
+    });
     await queue.waitUntilIdle();
 
     expect(await listCodes(dependencies.database, documentId)).toEqual([]);
@@ -261,8 +264,8 @@ describe('background OCR', () => {
 
   it('drops its result if the page was cropped meanwhile', async () => {
     const documentId = await saveDocument([INVOICE]);
-    const crop = { x: 0, y: 0, width: 500, height: 500 };
-    interruptNextOcr(() => editFirstPage(documentId, { crop }));
+    const corners = getRectangleCorners({ x: 0, y: 0, width: 500, height: 500 });
+    interruptNextOcr(() => editFirstPage(documentId, { corners }));
 
     await runQueue();
 

@@ -1,4 +1,5 @@
 import { recognizePageText } from '@/lib/features/recognition/recognizePageText';
+import { getBoundingBox, getRectangleCorners } from '@/lib/foundation/math/quadrilateral';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
@@ -14,7 +15,7 @@ async function recognizePage(pageFields, getLines) {
   const transformImage = jest.spyOn(dependencies.imageProcessor, 'transformImage');
   const transforms = [];
   dependencies.textRecognizer.recognizeLines = async () => {
-    const transform = transformImage.mock.lastCall?.[1] ?? { rotation: 0, crop: null };
+    const transform = transformImage.mock.lastCall?.[1] ?? { rotation: 0, corners: null };
     transforms.push(transform);
     return getLines(transform);
   };
@@ -88,27 +89,23 @@ it('keeps the text of a faint upright page', async () => {
   expect(ocrText).toBe('Faint');
 });
 
-it('rotates the crop with the page', async () => {
-  const crop = { x: 10, y: 20, width: 300, height: 400 };
+it('reads the same corners in every rotation', async () => {
+  const corners = getRectangleCorners({ x: 10, y: 20, width: 300, height: 400 });
 
   const { transforms } = await recognizePage(
-    { sourceWidth: 1000, sourceHeight: 2000, crop },
+    { sourceWidth: 1000, sourceHeight: 2000, corners },
     () => [],
   );
 
-  expect(transforms.map((transform) => [transform.rotation, transform.crop])).toEqual([
-    [0, crop],
-    [90, { x: 1580, y: 10, width: 400, height: 300 }],
-    [270, { x: 20, y: 690, width: 400, height: 300 }],
-    [180, { x: 690, y: 1580, width: 300, height: 400 }],
-  ]);
+  expect(transforms).toMatchObject([0, 90, 270, 180].map((rotation) => ({ rotation, corners })));
 });
 
 describe('a receipt ten times as long as wide', () => {
   const receipt = { sourceWidth: 1500, sourceHeight: 15_000 };
   const lineTops = Array.from({ length: 300 }, (_, index) => index * 50 - 10).slice(1);
 
-  function getVisibleLines({ crop }) {
+  function getVisibleLines({ corners }) {
+    const crop = getBoundingBox(corners);
     return lineTops
       .filter((top) => top >= crop.y && top + 40 <= crop.y + crop.height)
       .map((top) =>

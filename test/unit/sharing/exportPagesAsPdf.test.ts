@@ -2,6 +2,7 @@ import { CancellationError } from '@/lib/foundation/errors/cancellation';
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import { exportPagesAsPdf } from '@/lib/features/sharing/exportPagesAsPdf';
 import { TEMPORARY_DIRECTORY } from '@/lib/features/storage/directories';
+import { getRectangleCorners } from '@/lib/foundation/math/quadrilateral';
 import { readPdf } from '@/test/support/readPdf';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
@@ -29,14 +30,14 @@ it('writes the pages in their order and orientation', async () => {
 });
 
 it('embeds only the cropped area of a page, at full resolution', async () => {
-  const crop = { x: 100, y: 200, width: 900, height: 300 };
-  const { document } = await seedDocument(dependencies, { pages: [{ crop }] });
+  const corners = getRectangleCorners({ x: 100, y: 200, width: 900, height: 300 });
+  const { document } = await seedDocument(dependencies, { pages: [{ corners }] });
   const transformImage = jest.spyOn(dependencies.imageProcessor, 'transformImage');
 
   const { path } = await exportPdf(document);
 
   const content = Buffer.from(await dependencies.fileStore.readBytes(path)).toString('latin1');
-  expect(transformImage.mock.calls).toMatchObject([[expect.any(String), { crop }]]);
+  expect(transformImage.mock.calls).toMatchObject([[expect.any(String), { corners }]]);
   expect(content.match(/\/Width \d+ \/Height \d+/g)).toEqual(['/Width 900 /Height 300']);
 });
 

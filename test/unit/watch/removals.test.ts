@@ -4,6 +4,7 @@ import { ACK_TIMEOUT_MS } from '@/lib/features/watch/syncReducer';
 import { listRemovals } from '@/lib/features/watch/syncStateRows';
 import { applyWatchHandover, readWatchHandover } from '@/lib/features/watch/watchHandover';
 import { getWatchItemStatus } from '@/lib/features/watch/watchItemSummaries';
+import { getImageCorners } from '@/lib/foundation/math/quadrilateral';
 import { createTestDependencies } from '@/test/support/testDependencies';
 import { setUpSyncedItem } from '@/test/support/syncedWatch';
 import { setUpWatchSync, startWatchSync } from '@/test/support/watchSync';
@@ -76,7 +77,10 @@ describe.each(['isPaired', 'isAppInstalled'])('when %s turns false', (field) => 
 describe('a failed item', () => {
   it.each([
     ['a deleted page', 'DELETE FROM pages WHERE order_index = 1'],
-    ['a cropped page', `UPDATE pages SET crop_json = '{"x":0,"y":0,"width":90,"height":90}'`],
+    [
+      'a cropped page',
+      `UPDATE pages SET corners_json = '${JSON.stringify(getImageCorners({ width: 90, height: 90 }))}'`,
+    ],
     ['a deleted code', 'DELETE FROM codes'],
     ['a cleared note', "UPDATE documents SET notes = ''"],
   ])('leaves the watch if its copy has %s', async (_name, sql) => {
@@ -116,6 +120,7 @@ describe('a failed item', () => {
 
   it.each([
     ['a new title', "UPDATE documents SET title = 'Flat'"],
+    ['a filter', `UPDATE pages SET filter_name = 'clean'`],
     ['a rotation', 'UPDATE pages SET rotation = 90'],
   ])('keeps its earlier copy after %s', async (_name, sql) => {
     const { watch, editDocument } = await setUpSyncedItem(TWO_PAGES);

@@ -55,8 +55,8 @@ export function addDeletionRecords(transaction: Transaction): Promise<void> {
       ${RECORD_EXPORTS}
     END;
 
-    CREATE TRIGGER record_cropped_page AFTER UPDATE OF crop_json ON pages
-    WHEN new.crop_json IS NOT old.crop_json BEGIN
+    CREATE TRIGGER record_cropped_page AFTER UPDATE OF corners_json ON pages
+    WHEN new.corners_json IS NOT old.corners_json BEGIN
       ${RECORD_EXPORTS}
       ${REQUEST_ERASURE}
     END;
@@ -108,7 +108,7 @@ export function addDeletionRecords(transaction: Transaction): Promise<void> {
     -- A page that is saved with a crop leaves the rest of its text layer in the draft's row.
     CREATE TRIGGER record_cropped_draft_page AFTER DELETE ON draft_pages
     WHEN old.text_layer_json IS NOT NULL
-      AND EXISTS (SELECT 1 FROM pages WHERE id = old.id AND crop_json IS NOT NULL) BEGIN
+      AND EXISTS (SELECT 1 FROM pages WHERE id = old.id AND corners_json IS NOT NULL) BEGIN
       ${REQUEST_ERASURE}
     END;
 

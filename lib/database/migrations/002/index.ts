@@ -3,6 +3,7 @@ import type { Transaction } from '@/lib/database/database';
 import { addCategoryColors } from './categoryColors';
 import { addDeletionRecords } from './deletionRecords';
 import { addDraftState } from './draftState';
+import { addPageEdits } from './pageEdits';
 import { addPageText } from './pageText';
 import { addSearchWords } from './searchWords';
 import { addTrash } from './trash';
@@ -11,6 +12,7 @@ import { addWatchSyncState } from './watchSync';
 export async function migrateToVersion2(transaction: Transaction): Promise<void> {
   await addCategoryColors(transaction);
   await addTrash(transaction);
+  await addPageEdits(transaction);
   await addPageText(transaction);
   await addWatchSyncState(transaction);
   await addSearchWords(transaction);

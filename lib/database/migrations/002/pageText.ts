@@ -24,14 +24,14 @@ export function addPageText(transaction: Transaction): Promise<void> {
       WHERE background_code_scan_status IN ('pending', 'running');
 
     -- Without bounds, the text that was cropped away cannot be told from the rest.
-    UPDATE pages SET embedded_text = NULL WHERE crop_json IS NOT NULL AND embedded_text IS NOT NULL;
+    UPDATE pages SET embedded_text = NULL WHERE corners_json IS NOT NULL AND embedded_text IS NOT NULL;
 
     -- Version 1 kept the codes from before a crop until a rescan succeeded. The rescan that is
     -- queued here indexes the page again, whether it succeeds or fails.
     CREATE TEMPORARY TABLE unscanned_pages AS
       SELECT pages.id, (documents.row_id << 32) + pages.row_id AS search_row_id
       FROM pages JOIN documents ON documents.id = document_id
-      WHERE crop_json IS NOT NULL AND code_scan_status <> 'done'
+      WHERE corners_json IS NOT NULL AND code_scan_status <> 'done'
         AND pages.id IN (SELECT page_id FROM codes);
     DELETE FROM codes WHERE page_id IN (SELECT id FROM unscanned_pages);
     DELETE FROM watch_item_codes WHERE code_id NOT IN (SELECT id FROM codes);
