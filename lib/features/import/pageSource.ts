@@ -95,11 +95,12 @@ async function openTiff(
 }
 
 async function openImage(
-  { imageProcessor }: PageSourceDependencies,
+  { imageProcessor, logger }: PageSourceDependencies,
   uri: string,
   path: string,
 ): Promise<PageSource> {
-  const size = await imageProcessor.getImageSize(uri).catch(() => {
+  const size = await imageProcessor.getImageSize(uri).catch((error) => {
+    logError(logger, 'getImageSize', error);
     throw new FileRefusedError(/\.(heic|avif)$/.test(path) ? 'undecodable' : 'damaged');
   });
   return {

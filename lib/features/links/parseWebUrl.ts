@@ -13,6 +13,7 @@ export function parseWebUrl(value: string): string | null {
     url.hostname = toASCII(url.hostname.normalize('NFKC').toLowerCase());
     return url.href;
   } catch {
+    // The parser throws for text that is no URL, which is an expected input.
     return null;
   }
 }

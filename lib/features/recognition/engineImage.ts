@@ -27,6 +27,7 @@ async function canReadSource(fileStore: FileStore, page: PageImage): Promise<boo
     const { isStoredUpright, componentCount } = readJpegHeader(bytes);
     return isStoredUpright && componentCount !== CMYK_COMPONENT_COUNT;
   } catch {
+    // The source is in another format than JPEG.
     return false;
   }
 }
