@@ -24,7 +24,6 @@ const DEVICE_LIBRARIES = [
   '@react-native-async-storage/*',
   '@react-native-ml-kit/*',
   'expo-brightness',
-  'expo-camera',
   'expo-clipboard',
   'expo-crypto',
   'expo-document-picker',

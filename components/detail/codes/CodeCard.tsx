@@ -47,7 +47,7 @@ export const CodeCard = memo(function CodeCard({
   const isRedrawn = useModuleMatrix(code) !== null;
   const description = describeCode(code, referenceTime);
   const password = description.kind === 'wifi' ? description.password : null;
-  const highlightStyle = { borderColor: palette.primaryText, backgroundColor: palette.primaryTint };
+  const highlightStyle = [styles.highlightedCard, { borderColor: palette.primaryText }];
   const showCode = (): void => router.navigate(routes.code(code.documentId, code.id));
 
   return (
@@ -141,6 +141,7 @@ function CodeValue({ value }: { value: string }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 10, marginTop: 10, padding: 12 },
+  highlightedCard: { padding: 11, borderWidth: 2 },
   content: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
   image: { width: 84, height: 84, padding: 3, overflow: 'hidden', borderWidth: 1, borderRadius: 8 },
   text: { flex: 1, gap: 3 },
