@@ -3,10 +3,11 @@ import { useCallback } from 'react';
 
 import { useLockState } from '@/hooks/useLockState';
 import { useRuntime } from '@/hooks/useRuntime';
+import { logError } from '@/lib/services/logger';
 
 /** Keeps the display at maximum brightness while the screen has the focus and is in view. */
 export function useMaximumBrightness(): void {
-  const { appLifecycle, screenBrightness } = useRuntime();
+  const { appLifecycle, logger, screenBrightness } = useRuntime();
   const isUnlocked = useLockState().status === 'unlocked';
 
   useFocusEffect(
@@ -16,7 +17,7 @@ export function useMaximumBrightness(): void {
       function setMaximized(isMaximized: boolean): void {
         const change = isMaximized ? screenBrightness.maximize() : screenBrightness.restore();
         // The code can still be scanned at the current brightness.
-        change.catch(() => undefined);
+        change.catch((error) => logError(logger, 'setBrightness', error));
       }
 
       setMaximized(true);
@@ -25,6 +26,6 @@ export function useMaximumBrightness(): void {
         unsubscribe();
         setMaximized(false);
       };
-    }, [appLifecycle, screenBrightness, isUnlocked]),
+    }, [appLifecycle, logger, screenBrightness, isUnlocked]),
   );
 }
