@@ -1,4 +1,5 @@
 import { codeDetector } from '@/dev/engines/codeDetector';
+import { cornerDetector } from '@/dev/engines/cornerDetector';
 import { imageProcessor } from '@/dev/engines/imageProcessor';
 import { pdfRenderer } from '@/dev/engines/pdfRenderer';
 import { textRecognizer } from '@/dev/engines/textRecognizer';
@@ -32,6 +33,7 @@ export async function createHeadlessServices(): Promise<
     clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
     clock: systemClock,
     codeDetector,
+    cornerDetector,
     databaseFiles: limitDatabaseFiles(databaseFiles),
     filePicker,
     fileStore: limitFileStore(fileStore),

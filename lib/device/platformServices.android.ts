@@ -1,15 +1,20 @@
+import { createCornerDetector } from '@/lib/features/corners/createCornerDetector';
+import { systemClock } from '@/lib/services/clock';
+import { cornerDetectorModule } from '@/modules/corner-detector';
 import { imageFilterModule } from '@/modules/image-filter';
 
 import { appSwitcherCover } from './android/appSwitcherCover';
 import { screenBrightness } from './android/screenBrightness';
 import { textRecognizer } from './android/textRecognizer';
 import { unpairedWatchLink } from './android/watchLink';
+import { createPixelEngine } from './cornerEngines';
 import { createImageProcessor } from './imageProcessor';
 import type { PlatformServices } from './platformServices';
 
 export function createPlatformServices(): PlatformServices {
   return {
     appSwitcherCover,
+    cornerDetector: createCornerDetector(createPixelEngine(cornerDetectorModule), systemClock),
     imageProcessor: createImageProcessor(imageFilterModule),
     screenBrightness,
     textRecognizer,

@@ -2,7 +2,7 @@ import type { Services } from '@/lib/services/services';
 
 export type PlatformServices = Pick<
   Services,
-  'appSwitcherCover' | 'imageProcessor' | 'screenBrightness' | 'textRecognizer' | 'watchLink'
+  'appSwitcherCover' | 'cornerDetector' | 'imageProcessor' | 'screenBrightness' | 'textRecognizer' | 'watchLink'
 >;
 
 /**

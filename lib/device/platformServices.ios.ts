@@ -1,7 +1,11 @@
+import { createCornerDetector } from '@/lib/features/corners/createCornerDetector';
+import { systemClock } from '@/lib/services/clock';
+import { cornerDetectorModule } from '@/modules/corner-detector';
 import { imageFilterModule } from '@/modules/image-filter';
 import { textRecognizerModule } from '@/modules/text-recognizer';
 
 import { appLifecycle } from './appLifecycle';
+import { createVisionEngine } from './cornerEngines';
 import { createImageProcessor } from './imageProcessor';
 import { appSwitcherCover } from './ios/appSwitcherCover';
 import { createScreenBrightness } from './ios/screenBrightness';
@@ -12,6 +16,7 @@ import type { PlatformServices } from './platformServices';
 export function createPlatformServices(): PlatformServices {
   return {
     appSwitcherCover,
+    cornerDetector: createCornerDetector(createVisionEngine(cornerDetectorModule), systemClock),
     imageProcessor: createImageProcessor(imageFilterModule, imageFilterModule),
     screenBrightness: createScreenBrightness(),
     textRecognizer: createTextRecognizer(textRecognizerModule),

@@ -3,6 +3,7 @@ import type { AppSwitcherCover, Authenticator } from './appLock';
 import type { CameraPermission, DocumentScanner } from './camera';
 import type { Clock } from './clock';
 import type { CodeDetector } from './codeDetector';
+import type { CornerDetector } from './cornerDetector';
 import type { DatabaseFiles } from './databaseFiles';
 import type { DiagnosticsSink } from './diagnosticsSink';
 import type { FileStore } from './fileStore';
@@ -28,6 +29,7 @@ export interface Services {
   clipboard: Clipboard;
   clock: Clock;
   codeDetector: CodeDetector;
+  cornerDetector: CornerDetector;
   databaseFiles: DatabaseFiles;
   diagnosticsSink: DiagnosticsSink;
   documentScanner: DocumentScanner;

@@ -5,7 +5,7 @@ import type { Services } from '@/lib/services/services';
 
 import { decodeFakeFile, encodeFakeImage } from './fakeFiles';
 
-type Engines = Pick<Services, 'imageProcessor' | 'pdfRenderer' | 'textRecognizer' | 'codeDetector'>;
+type Engines = Pick<Services, 'imageProcessor' | 'pdfRenderer' | 'textRecognizer' | 'codeDetector' | 'cornerDetector'>;
 
 function readContent(uri: string) {
   return decodeFakeFile(fs.readFileSync(fileURLToPath(uri)));
@@ -82,6 +82,8 @@ export function createFakeEngines(writeCacheFile: (bytes: Uint8Array) => string)
         }));
       },
     },
+
+    cornerDetector: { detectCorners: async (uri) => readContent(uri).paper ?? null },
 
     codeDetector: {
       async detectCodes(uri) {

@@ -1,4 +1,5 @@
 import type { CodeFormat } from '@/lib/services/codeDetector';
+import type { CornerDetection } from '@/lib/services/cornerDetector';
 import type { TiffPageHeader } from '@/lib/services/imageProcessor';
 import type { PdfPageContent } from '@/lib/services/pdfRenderer';
 
@@ -11,6 +12,7 @@ export interface FakeImage {
   height?: number;
   text?: string;
   codes?: { format: CodeFormat; value: string }[];
+  paper?: CornerDetection;
 }
 
 export interface FakePdf {

@@ -1,0 +1,93 @@
+import { isValidQuadrilateral } from '@/lib/features/pages/pageCorners';
+import { limitLongSide } from '@/lib/features/pages/pageGeometry';
+import { yieldToEventLoop } from '@/lib/foundation/async/yieldToEventLoop';
+import { clamp } from '@/lib/foundation/math/clamp';
+import { mapCorners } from '@/lib/foundation/math/quadrilateral';
+import type { Clock } from '@/lib/services/clock';
+import type { CornerDetection, CornerDetector } from '@/lib/services/cornerDetector';
+import type { Quadrilateral, Size } from '@/lib/services/geometry';
+
+import { createPhotoSample, type PhotoSample } from './colorImage';
+import { detectEdges } from './edges';
+import { detectLines } from './houghLines';
+import { listInkPoints } from './ink';
+import { orderCorners } from './outline';
+import { findPaper, isSafeToCrop } from './paperRules';
+import { proposeOutlines } from './proposeOutlines';
+import { refineOutline } from './refineOutline';
+
+/** What a platform provides. Each function sees the image after EXIF orientation. */
+export interface CornerEngine {
+  /** Returns the RGBA bytes, row by row, of the image on white, scaled to `size`. */
+  readPixels(uri: string, size: Size): Promise<Uint8Array>;
+  /**
+   * The platform's own detector, in place of the search for straight edges. The corners are
+   * fractions of the image's sides.
+   */
+  segmentDocument?(uri: string): Promise<Quadrilateral | null>;
+}
+
+// Every length in this directory is in pixels of a sample of this size.
+const SAMPLE_LONG_SIDE = 256;
+const MIN_SAMPLE_SHORT_SIDE = 32;
+// A smaller image is an icon, a code or a clipping. No phone's camera takes one.
+const MIN_PHOTO_LONG_SIDE = 500;
+
+async function searchOutlines(clock: Clock, { surface }: PhotoSample): Promise<Quadrilateral[]> {
+  const edges = detectEdges(surface);
+  await yieldToEventLoop(clock);
+  const lines = detectLines(edges);
+  await yieldToEventLoop(clock);
+  return proposeOutlines(edges, lines);
+}
+
+/** Takes the first of `outlines` that holds paper. Without one, the first is an unconfident result. */
+function selectOutline(sample: PhotoSample, outlines: readonly Quadrilateral[]): CornerDetection | null {
+  const ink = listInkPoints(sample);
+  let fallback: CornerDetection | null = null;
+  for (const outline of outlines) {
+    const corners = refineOutline(sample.surface, outline);
+    const paper = findPaper(sample, ink, corners);
+    if (paper) return { corners, isConfident: isSafeToCrop(sample, paper) };
+    fallback ??= { corners, isConfident: false };
+  }
+  return fallback;
+}
+
+function scaleCorners(corners: Quadrilateral, from: Size, to: Size): Quadrilateral {
+  return mapCorners(corners, ({ x, y }) => ({
+    x: (x * to.width) / from.width,
+    y: (y * to.height) / from.height,
+  }));
+}
+
+/** Every platform's outline is refined and judged by the same rules. */
+export function createCornerDetector(engine: CornerEngine, clock: Clock): CornerDetector {
+  async function listOutlines(uri: string, sample: PhotoSample): Promise<Quadrilateral[]> {
+    if (!engine.segmentDocument) return searchOutlines(clock, sample);
+    const corners = await engine.segmentDocument(uri);
+    if (!corners) return [];
+    return [orderCorners(scaleCorners(corners, { width: 1, height: 1 }, sample.surface))];
+  }
+
+  return {
+    async detectCorners(uri, size) {
+      const sampleSize = limitLongSide(size, SAMPLE_LONG_SIDE);
+      if (Math.min(sampleSize.width, sampleSize.height) < MIN_SAMPLE_SHORT_SIDE) return null;
+      const sample = createPhotoSample(await engine.readPixels(uri, sampleSize), sampleSize);
+      await yieldToEventLoop(clock);
+      const outlines = await listOutlines(uri, sample);
+      await yieldToEventLoop(clock);
+      const detection = selectOutline(sample, outlines);
+      if (!detection) return null;
+
+      const corners = mapCorners(scaleCorners(detection.corners, sampleSize, size), ({ x, y }) => ({
+        x: clamp(Math.round(x), 0, size.width),
+        y: clamp(Math.round(y), 0, size.height),
+      }));
+      if (!isValidQuadrilateral(corners, size)) return null;
+      const isPhotoSized = Math.max(size.width, size.height) >= MIN_PHOTO_LONG_SIDE;
+      return { corners, isConfident: detection.isConfident && isPhotoSized };
+    },
+  };
+}
