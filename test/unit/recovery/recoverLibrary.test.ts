@@ -4,6 +4,7 @@ import { isDatabaseDamagedError } from '@/lib/database/damage';
 import { createCategory } from '@/lib/features/categories/editCategories';
 import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
 import { getDocument } from '@/lib/features/documents/documentRows';
+import { updateDocuments } from '@/lib/features/documents/updateDocuments';
 import { isLockEnabled, storeLockEnabled } from '@/lib/features/lock/lockSetting';
 import { listPages } from '@/lib/features/pages/pageRows';
 import { recoverLibrary } from '@/lib/features/recovery/recoverLibrary';
@@ -143,6 +144,15 @@ it('deletes that file when a document that it holds is deleted permanently', asy
   await recoverLibrary(dependencies);
 
   await deleteDocuments(dependencies, [document.id]);
+
+  expect(await dependencies.fileStore.exists('damaged-databases')).toBe(false);
+});
+
+it('deletes that file when a note that it holds is cleared', async () => {
+  await recoverLibrary(dependencies);
+
+  await updateDocuments(dependencies, [document.id], { notes: '' });
+  await sweepStorage(dependencies);
 
   expect(await dependencies.fileStore.exists('damaged-databases')).toBe(false);
 });

@@ -7,6 +7,11 @@ const RECORD_EXPORTS = `
   INSERT INTO file_deletions SELECT 'temporary/exports'
   WHERE NOT EXISTS (SELECT 1 FROM file_deletions WHERE path = 'temporary/exports');`;
 
+// So does a database that a recovery set aside.
+const RECORD_DAMAGED_DATABASES = `
+  INSERT INTO file_deletions SELECT 'damaged-databases'
+  WHERE NOT EXISTS (SELECT 1 FROM file_deletions WHERE path = 'damaged-databases');`;
+
 /**
  * Adds the triggers that record each deletion in the transaction that makes it: the files to delete,
  * and that the database must be rewritten. No writer can forget either.
@@ -29,13 +34,8 @@ export function addDeletionRecords(transaction: Transaction): Promise<void> {
 
     CREATE TRIGGER record_deleted_page AFTER DELETE ON pages BEGIN
       INSERT INTO file_deletions VALUES (old.source_path), ('derived/' || old.id);
+      ${RECORD_DAMAGED_DATABASES}
       ${REQUEST_ERASURE}
-    END;
-
-    -- A database that a recovery set aside holds the page's text too.
-    CREATE TRIGGER record_damaged_databases AFTER DELETE ON pages BEGIN
-      INSERT INTO file_deletions SELECT 'damaged-databases'
-      WHERE NOT EXISTS (SELECT 1 FROM file_deletions WHERE path = 'damaged-databases');
     END;
 
     -- Exports are recorded when content leaves the Library. No later export holds it, so expiry from
@@ -58,6 +58,7 @@ export function addDeletionRecords(transaction: Transaction): Promise<void> {
     CREATE TRIGGER record_cropped_page AFTER UPDATE OF corners_json ON pages
     WHEN new.corners_json IS NOT old.corners_json BEGIN
       ${RECORD_EXPORTS}
+      ${RECORD_DAMAGED_DATABASES}
       ${REQUEST_ERASURE}
     END;
 
@@ -76,6 +77,7 @@ export function addDeletionRecords(transaction: Transaction): Promise<void> {
     WHEN instr(new.notes, old.notes) = 0
       OR (instr(new.title, old.title) = 0 AND NOT old.has_default_title) BEGIN
       ${RECORD_EXPORTS}
+      ${RECORD_DAMAGED_DATABASES}
       ${REQUEST_ERASURE}
     END;
 
