@@ -94,8 +94,12 @@ export async function createRuntime(services: Services): Promise<Runtime> {
         deleteAllData(services, () => events.emit('databaseReplaced', { cause: 'deletion' })),
       ),
     async recoverLibrary() {
-      const documentCount = await replaceDatabase(() => recoverLibrary(services));
-      events.emit('databaseReplaced', { cause: 'recovery' });
+      const documentCount = await replaceDatabase(async () => {
+        const salvagedCount = await recoverLibrary(services);
+        // Before a waiting write runs, which would store a draft of the previous database.
+        events.emit('databaseReplaced', { cause: 'recovery' });
+        return salvagedCount;
+      });
       // The stored flag can be among the rows that were lost.
       if (appLock.getState().isEnabled) await storeLockEnabled(dependencies, true);
       return documentCount;

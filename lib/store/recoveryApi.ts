@@ -28,8 +28,8 @@ export const recoveryApi = libraryApi.injectEndpoints({
           return { error: miniSerializeError(error) };
         }
       },
-      // A change to the library can take files off the list, but adds none. An empty list is
-      // therefore read once a launch, which matters because the read checks every source file.
+      // A change to the library adds only an unreadable file that was just reviewed. An empty list
+      // is therefore read once a launch, which matters because the read checks every source file.
       providesTags: (files) =>
         files?.length === 0 ? ['RecoveredFiles'] : ['RecoveredFiles', 'DocumentList'],
       keepUnusedDataFor: Infinity,

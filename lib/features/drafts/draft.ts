@@ -15,6 +15,8 @@ export interface DraftFile {
   /** Null until the first page is imported. */
   pageCount: number | null;
   importedPageCount: number;
+  /** Set on a recovered file whose import failed. It is not stored, so a restart tries again. */
+  isUnreadable?: true;
 }
 
 export interface DraftPage extends PageImage {
@@ -120,11 +122,21 @@ export async function createEditDraft(
 
 /** Lists the files that have pages left to import, in import order. */
 export function listPendingFiles(draft: Draft): DraftFile[] {
-  return draft.files.filter((file) => file.importedPageCount !== file.pageCount);
+  return draft.files.filter(
+    (file) => file.importedPageCount !== file.pageCount && !file.isUnreadable,
+  );
+}
+
+export function listUnreadableFiles(draft: Draft): DraftFile[] {
+  return draft.files.filter((file) => file.isUnreadable);
 }
 
 export function hasUnsavedChanges(draft: Draft): boolean {
-  return listPendingFiles(draft).length > 0 || getPagesKey(draft.pages) !== draft.initialPagesKey;
+  return (
+    listPendingFiles(draft).length > 0 ||
+    listUnreadableFiles(draft).length > 0 ||
+    getPagesKey(draft.pages) !== draft.initialPagesKey
+  );
 }
 
 /** Lists the files that at least one of `pages` was imported from. */

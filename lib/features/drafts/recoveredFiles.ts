@@ -6,8 +6,9 @@ import type { Dependencies } from '@/lib/foundation/dependencies';
 import { captureStrings } from '@/lib/i18n/capture';
 import type { FileStore } from '@/lib/services/fileStore';
 
-import { createDraft, type Draft, type DraftFile } from './draft';
-import { listPossibleOriginalPaths, parseSourcePath } from './sourcePaths';
+import { createDraft, type Draft, type DraftFile, type Refusal } from './draft';
+import type { DraftHolder } from './draftHolder';
+import { listPossibleOriginalPaths, parseSourcePath, wasAddedTo } from './sourcePaths';
 
 /** Page Review mounts every tile, so a larger recovery takes several drafts. */
 export const RECOVERED_DRAFT_PAGE_COUNT = 200;
@@ -15,7 +16,6 @@ export const RECOVERED_DRAFT_PAGE_COUNT = 200;
 /** A source file that has no row and was not recorded for deletion. */
 export interface RecoveredFile {
   path: string;
-  sourceType: DraftFile['sourceType'];
   /** For a PDF or TIFF, the number of its rendered pages that were found, and at least 1. */
   estimatedPageCount: number;
 }
@@ -80,7 +80,6 @@ export async function listRecoveredFiles(
     .filter((path) => !openPaths.has(path))
     .map((path) => ({
       path,
-      sourceType: getSourceType(path),
       estimatedPageCount: Math.max(1, renderedCounts.get(path) ?? 0),
     }));
 }
@@ -109,6 +108,22 @@ async function groupByDocument(
   return [...groups.values()];
 }
 
+function createDraftFile(
+  { idGenerator }: Dependencies<'idGenerator'>,
+  path: string,
+  fileNumber: number,
+): DraftFile {
+  return {
+    id: idGenerator.createId(),
+    name: captureStrings.formatRecoveredName(fileNumber),
+    path,
+    incomingUri: null,
+    sourceType: getSourceType(path),
+    pageCount: null,
+    importedPageCount: 0,
+  };
+}
+
 /** Takes the oldest of `files`, in whole documents, until it has `RECOVERED_DRAFT_PAGE_COUNT` pages. */
 export async function createRecoveredDraft(
   dependencies: Dependencies<'clock' | 'fileStore' | 'idGenerator'>,
@@ -124,16 +139,42 @@ export async function createRecoveredDraft(
   return {
     ...createDraft(dependencies),
     isRecovered: true,
-    files: takenFiles.map(({ path, sourceType }, index) => ({
-      id: dependencies.idGenerator.createId(),
-      name: captureStrings.formatRecoveredName(index + 1),
-      path,
-      incomingUri: null,
-      sourceType,
-      pageCount: null,
-      importedPageCount: 0,
-    })),
+    files: takenFiles.map(({ path }, index) => createDraftFile(dependencies, path, index + 1)),
   };
+}
+
+/** False for a file that the owner added to the recovered draft, which has a copy elsewhere. */
+export function isRecoveredFile(draft: Draft, file: DraftFile): boolean {
+  return draft.isRecovered && !wasAddedTo(file.path, draft.id);
+}
+
+/**
+ * Ends the import of a recovered file without deleting it, since it can be the only copy. The pages
+ * that were once rendered from it are imported in its place.
+ */
+export async function skipRecoveredFile(
+  dependencies: RecoveryDependencies & Dependencies<'idGenerator'>,
+  holder: DraftHolder,
+  file: DraftFile,
+  refusal: Refusal,
+): Promise<void> {
+  const renderedPaths = (await listSourcePaths(dependencies.fileStore)).filter((path) =>
+    listPossibleOriginalPaths(path).includes(file.path),
+  );
+  const orphanedPaths = (await selectOrphanedPaths(dependencies, renderedPaths)).sort();
+  holder.updateDraft((draft) => {
+    const renderedFiles = orphanedPaths.map((path, index) =>
+      createDraftFile(dependencies, path, draft.files.length + index + 1),
+    );
+    return {
+      ...draft,
+      files: draft.files.flatMap((other): DraftFile[] =>
+        other.id === file.id ? [{ ...other, isUnreadable: true }, ...renderedFiles] : [other],
+      ),
+      refusals: [...draft.refusals.filter(({ fileName }) => fileName !== file.name), refusal],
+    };
+  });
+  await holder.storeDraft();
 }
 
 /** Lists the files of a recovered draft that a restore has since given back to a document. */

@@ -5,9 +5,11 @@ import { getDocument, insertDocument } from '@/lib/features/documents/documentRo
 import { isPageEdited } from '@/lib/features/pages/page';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import { indexDocumentInfo } from '@/lib/features/search/searchIndex';
+import { cancelFileDeletions } from '@/lib/features/storage/fileDeletions';
 
 import {
   combineSourceTypes,
+  listUnreadableFiles,
   listUsedFiles,
   type Draft,
   type DraftFile,
@@ -81,6 +83,10 @@ async function saveDocuments(
       await insertPlannedDocument(transaction, draft, plan, info, time);
     }
     await deleteDraftRows(transaction, draft.id);
+    await cancelFileDeletions(
+      transaction,
+      listUnreadableFiles(draft).map((file) => file.path),
+    );
   });
   dependencies.events.emit('documentsChanged', { documentIds: plans.map((plan) => plan.id) });
 }

@@ -39,6 +39,11 @@ export function parseSourcePath(path: string): SourceName | null {
   return documentKey ? { addedAt: Number(time), isScan: kind === 'scan', documentKey } : null;
 }
 
+/** True if the file at `path` was first added to the draft or document with the id `documentId`. */
+export function wasAddedTo(path: string, documentId: string): boolean {
+  return parseSourcePath(path)?.documentKey === documentId.slice(0, KEY_LENGTH);
+}
+
 /** `filePath` is a PDF or a TIFF. */
 export function getRenderedPagePath(filePath: string, pageIndex: number): string {
   return filePath.replace(/\.\w+$/, `_${String(pageIndex).padStart(3, '0')}.jpg`);

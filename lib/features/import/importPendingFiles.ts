@@ -8,6 +8,7 @@ import {
 import { appendImportedPage, replaceFile } from '@/lib/features/drafts/draftEdits';
 import type { DraftHolder } from '@/lib/features/drafts/draftHolder';
 import { insertImportedPage } from '@/lib/features/drafts/draftRows';
+import { isRecoveredFile, skipRecoveredFile } from '@/lib/features/drafts/recoveredFiles';
 import { getRenderedPagePath } from '@/lib/features/drafts/sourcePaths';
 import { NO_EDITS } from '@/lib/features/pages/page';
 import { ensureVariant, getDerivedDirectory } from '@/lib/features/pages/pageFiles';
@@ -133,8 +134,8 @@ async function importPages(
 
 /**
  * Imports the draft's pending files one page at a time, including files that are added meanwhile.
- * A file that cannot be read is removed with its pages. It rejects if a write fails; the files then
- * stay pending, and the next call resumes at the first missing page.
+ * A file that cannot be read is removed with its pages, unless it was recovered. It rejects if a
+ * write fails; the files then stay pending, and the next call resumes at the first missing page.
  */
 export async function importPendingFiles(
   dependencies: ImportDependencies,
@@ -145,10 +146,13 @@ export async function importPendingFiles(
       if (file.incomingUri === null) await importPages(dependencies, holder, file);
       else await moveFileIn(dependencies, holder, file, file.incomingUri);
     } catch (error) {
-      if (!getDraftOfFile(holder, file.id)) continue;
+      const draft = getDraftOfFile(holder, file.id);
+      if (!draft) continue;
       if (!(error instanceof FileRefusedError)) throw error;
       const refusal = { fileName: file.name, cause: error.refusalCause };
-      await discardFiles(dependencies, holder, [file], [refusal]);
+      if (isRecoveredFile(draft, file))
+        await skipRecoveredFile(dependencies, holder, file, refusal);
+      else await discardFiles(dependencies, holder, [file], [refusal]);
     }
   }
 }

@@ -22,6 +22,17 @@ export async function recordFileDeletions(
   ]);
 }
 
+/** Keeps the files at `paths`, whose rows `transaction` has deleted. They are offered as recovered pages. */
+export async function cancelFileDeletions(
+  transaction: Transaction,
+  paths: readonly string[],
+): Promise<void> {
+  await transaction.run(
+    'DELETE FROM file_deletions WHERE path IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(paths)],
+  );
+}
+
 async function deleteUnreferencedPaths(
   { database, fileStore }: DeletionDependencies,
   paths: readonly string[],
