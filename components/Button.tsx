@@ -37,6 +37,7 @@ interface ButtonProps {
   isPending?: boolean;
   /** See `Touchable`. It is the default for the danger variants. */
   waitsForSheet?: boolean;
+  testID?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -50,6 +51,7 @@ export function Button({
   isDisabled = false,
   isPending = false,
   waitsForSheet = variant.startsWith('danger'),
+  testID,
   style,
 }: ButtonProps): ReactNode {
   const palette = usePalette();
@@ -64,6 +66,7 @@ export function Button({
       onPress={onPress}
       disabled={isDisabled || isPending}
       waitsForSheet={waitsForSheet}
+      testID={testID}
       aria-busy={isPending}
       style={[
         styles.button,

@@ -94,6 +94,7 @@ interface ToggleRowProps extends Omit<RowProps, 'trailing'> {
   role: 'switch' | 'checkbox' | 'radio';
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
+  testID?: string;
 }
 
 const TOGGLE_ICONS = {
@@ -101,7 +102,13 @@ const TOGGLE_ICONS = {
   radio: { checked: 'radiobox-marked', unchecked: 'radiobox-blank' },
 } as const;
 
-export function ToggleRow({ role, isChecked, onChange, ...rowProps }: ToggleRowProps): ReactNode {
+export function ToggleRow({
+  role,
+  isChecked,
+  onChange,
+  testID,
+  ...rowProps
+}: ToggleRowProps): ReactNode {
   const indicator =
     role === 'switch' ? (
       <SwitchIndicator isOn={isChecked} />
@@ -117,6 +124,7 @@ export function ToggleRow({ role, isChecked, onChange, ...rowProps }: ToggleRowP
     <Touchable
       label={rowProps.label}
       accessibilityHint={rowProps.description}
+      testID={testID}
       role={role}
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}

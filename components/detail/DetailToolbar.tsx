@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useShare } from '@/components/sharing/useShare';
 import { Toolbar } from '@/components/Toolbar';
 import type { LibraryDocument } from '@/lib/features/documents/document';
 import { commonStrings } from '@/lib/i18n/common';
@@ -9,7 +10,6 @@ import { sharingStrings } from '@/lib/i18n/sharing';
 import { routes } from '@/lib/navigation/routes';
 
 import { useEditPages } from './useEditPages';
-import { useShareOriginal } from './useShareOriginal';
 
 interface DetailToolbarProps {
   document: LibraryDocument;
@@ -19,7 +19,7 @@ interface DetailToolbarProps {
 export function DetailToolbar({ document, onDelete }: DetailToolbarProps): ReactNode {
   const router = useRouter();
   const editPages = useEditPages();
-  const { shareOriginal, shareSheet } = useShareOriginal(document);
+  const { openShareSheet, shareSheet } = useShare();
 
   return (
     <>
@@ -36,7 +36,11 @@ export function DetailToolbar({ document, onDelete }: DetailToolbarProps): React
             color: 'primaryText',
             onPress: () => router.navigate(routes.syncToWatch(document.id)),
           },
-          { label: sharingStrings.shareOriginal, icon: 'export-variant', onPress: shareOriginal },
+          {
+            label: sharingStrings.shareOriginal,
+            icon: 'export-variant',
+            onPress: () => openShareSheet({ documentIds: [document.id] }),
+          },
           {
             label: commonStrings.delete,
             icon: 'trash-can-outline',

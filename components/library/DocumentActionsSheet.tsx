@@ -8,6 +8,7 @@ import { Sheet } from '@/components/Sheet';
 import type { LibraryItem } from '@/lib/features/library/libraryItems';
 import { commonStrings } from '@/lib/i18n/common';
 import { libraryStrings } from '@/lib/i18n/library';
+import { sharingStrings } from '@/lib/i18n/sharing';
 import { routes } from '@/lib/navigation/routes';
 
 import { DeleteDocumentsSheet } from './DeleteDocumentsSheet';
@@ -15,6 +16,7 @@ import { DeleteDocumentsSheet } from './DeleteDocumentsSheet';
 interface DocumentActionsSheetProps {
   item: LibraryItem;
   onToggleFavorite: () => void;
+  onShare: () => void;
   onSelect: () => void;
   onClose: () => void;
 }
@@ -23,6 +25,7 @@ interface DocumentActionsSheetProps {
 export function DocumentActionsSheet({
   item: { id, title, isFavorite },
   onToggleFavorite,
+  onShare,
   onSelect,
   onClose,
 }: DocumentActionsSheetProps): ReactNode {
@@ -47,6 +50,12 @@ export function DocumentActionsSheet({
   return (
     <Sheet title={title} onClose={onClose}>
       <RowGroup>
+        <ActionRow
+          label={sharingStrings.share}
+          icon="export-variant"
+          color="violet"
+          onPress={() => closeAndRun(onShare)}
+        />
         <ActionRow
           label={isFavorite ? libraryStrings.unfavorite : libraryStrings.favorite}
           icon={isFavorite ? 'star-off-outline' : 'star-outline'}

@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
+import { useShare } from '@/components/sharing/useShare';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSettings } from '@/hooks/useSettings';
@@ -41,6 +42,7 @@ export function LibraryBrowser({ captureButtons }: { captureButtons: ReactNode }
   const recentSearches = useRecentSearches();
   const selection = useDocumentSelection(view);
   const [menuItem, setMenuItem] = useState<LibraryItem | null>(null);
+  const { openShareSheet, shareSheet } = useShare();
   useRevealAddedDocuments(view, () => {
     setFilter(ALL_DOCUMENTS);
     setSearchText('');
@@ -109,10 +111,12 @@ export function LibraryBrowser({ captureButtons }: { captureButtons: ReactNode }
         <DocumentActionsSheet
           item={menuItem}
           onToggleFavorite={() => toggleFavorite(menuItem)}
+          onShare={() => openShareSheet({ documentIds: [menuItem.id] })}
           onSelect={() => selection.selectIds([menuItem.id])}
           onClose={() => setMenuItem(null)}
         />
       )}
+      {shareSheet}
     </LibraryScaffold>
   );
 }

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { CategoryPicker } from '@/components/document-form/CategoryPicker';
+import { useShare } from '@/components/sharing/useShare';
 import { Sheet } from '@/components/Sheet';
 import { Toolbar } from '@/components/Toolbar';
 import { useAction } from '@/hooks/useAction';
@@ -11,6 +12,7 @@ import type { DocumentInfo } from '@/lib/features/documents/document';
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
 import { commonStrings } from '@/lib/i18n/common';
 import { libraryStrings } from '@/lib/i18n/library';
+import { sharingStrings } from '@/lib/i18n/sharing';
 import { useAreAllFavoritesQuery } from '@/lib/store/libraryListApi';
 
 import { DeleteDocumentsSheet } from './DeleteDocumentsSheet';
@@ -27,6 +29,7 @@ export function SelectionToolbar({ documentIds, onDone }: SelectionToolbarProps)
   const { runAction, isPending } = useAction();
   const { data: areAllFavorites = false } = useAreAllFavoritesQuery(documentIds);
   const [openSheet, setOpenSheet] = useState<'move' | 'delete' | null>(null);
+  const { openShareSheet, shareSheet } = useShare();
   const closeSheet = (): void => setOpenSheet(null);
   const count = documentIds.length;
   const isDisabled = count === 0 || isPending;
@@ -57,6 +60,12 @@ export function SelectionToolbar({ documentIds, onDone }: SelectionToolbarProps)
     <>
       <Toolbar
         actions={[
+          {
+            label: sharingStrings.share,
+            icon: 'export-variant',
+            isDisabled,
+            onPress: () => openShareSheet({ documentIds }),
+          },
           { ...favoriteAction, isDisabled },
           {
             label: libraryStrings.move,
@@ -73,6 +82,7 @@ export function SelectionToolbar({ documentIds, onDone }: SelectionToolbarProps)
           },
         ]}
       />
+      {shareSheet}
       {openSheet === 'move' && (
         <Sheet title={libraryStrings.moveTitle(count)} onClose={closeSheet}>
           <CategoryPicker

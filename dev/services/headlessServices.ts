@@ -40,6 +40,7 @@ export async function createHeadlessServices(): Promise<
     haptics: { play: () => undefined },
     idGenerator: { createId: () => crypto.randomUUID() },
     imageProcessor: limitImageProcessor(imageProcessor),
+    locale: { getRegionCode: () => new Intl.Locale(navigator.language).region ?? null },
     logger: consoleLogger,
     pdfRenderer,
     photoPicker,

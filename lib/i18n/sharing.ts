@@ -1,13 +1,64 @@
 import { commonStrings } from './common';
+import { formatByteCount, formatNumber } from './format';
+
+const { documentCount, pageCount } = commonStrings;
 
 export const sharingStrings = {
+  share: 'Share',
   shareOriginal: 'Share original',
-  currentPages: 'Current pages',
-  currentPagesDescription: (pageCount: number) =>
-    `A PDF of the ${commonStrings.pageCount(pageCount)} as you see ${pageCount === 1 ? 'it' : 'them'} here`,
+  sharePage: 'Share this page',
+  formatDocumentHeading: (title: string) => `Share “${title}”`,
+  formatDocumentsHeading: (count: number) => `Share ${documentCount(count)}`,
+  formatPageHeading: (pageNumber: number) => `Share page ${pageNumber}`,
+  formatSize: (count: number, byteCount: number) =>
+    `${pageCount(count)} · about ${formatByteCount(byteCount)}`,
+  formatPendingSize: (count: number) => `${pageCount(count)} · estimating the size…`,
+  formatFileSize: (byteCount: number) => `Imported file · about ${formatByteCount(byteCount)}`,
+  pendingFileSize: 'Imported file · estimating the size…',
+
+  format: 'Format',
+  pdf: 'PDF',
+  pdfDescription: 'Searchable, as you see it here',
+  combinedPdf: 'One PDF',
+  combinedPdfDescription: 'Searchable, with a bookmark for each',
+  zip: 'A PDF for each, in a ZIP',
+  zipDescription: 'Searchable, and named by title',
+  originalFile: 'Original file',
+  originalFileDescription: 'As you imported it, without its location',
   uneditedFile: 'Unedited file',
   uneditedFileDescription: 'As you imported it, with anything you removed or cropped',
-  preparingPdf: 'Preparing the PDF…',
-  pageUnreadable: (pageNumber: number) =>
-    `Page ${pageNumber} can’t be read. Remove it in Edit Pages, then share again.`,
+
+  fileSize: 'File size',
+  small: 'Small, for email',
+  full: 'Full quality',
+  formatPendingText: (count: number) =>
+    count === 1
+      ? '1 page is still being read. If you share now, its text won’t be searchable.'
+      : `${pageCount(count)} are still being read. If you share now, their text won’t be searchable.`,
+
+  preparing: {
+    pdf: 'Preparing the PDF…',
+    zip: 'Preparing the ZIP…',
+    original: 'Preparing the file…',
+  },
+  collectionTitle: 'Wristfolio documents',
+  formatPageTitle: (title: string, pageNumber: number) => `${title} (page ${pageNumber})`,
+
+  formatUnreadablePage: (pageNumber: number) => ({
+    title: `Page ${pageNumber} can’t be read`,
+    message: 'Remove it in Edit Pages, then share again.',
+  }),
+  noReadableDocument: {
+    title: 'None of these documents can be read',
+    message: 'Open each one, remove its unavailable pages in Edit Pages, then share again.',
+  },
+  tooLarge: {
+    title: 'This is too much for one file',
+    message: 'A file can hold up to 4 GB. Share fewer documents, or choose Small.',
+  },
+  formatSkippedHeading: (count: number) =>
+    count === 1 ? '1 document was left out' : `${documentCount(count)} were left out`,
+  skippedMessage:
+    'A document is left out when one of its pages can’t be read. The rest are in the file.',
+  formatUnlistedCount: (count: number) => `And ${formatNumber(count)} more`,
 } as const;

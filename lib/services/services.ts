@@ -10,6 +10,7 @@ import type { FileStore } from './fileStore';
 import type { Haptics } from './haptics';
 import type { IdGenerator } from './idGenerator';
 import type { ImageProcessor } from './imageProcessor';
+import type { Locale } from './locale';
 import type { Logger } from './logger';
 import type { PdfRenderer } from './pdfRenderer';
 import type { FilePicker, PhotoPicker } from './pickers';
@@ -39,6 +40,7 @@ export interface Services {
   idGenerator: IdGenerator;
   imageProcessor: ImageProcessor;
   linkOpener: LinkOpener;
+  locale: Locale;
   logger: Logger;
   pdfRenderer: PdfRenderer;
   photoPicker: PhotoPicker;

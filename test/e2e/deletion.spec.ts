@@ -31,7 +31,8 @@ test.beforeEach(async ({ app, device, inputFiles, page }) => {
     await inputFiles.createCodeImage(UNIQUE_WORD),
   ]);
   await app.waitForRecognition();
-  await device.receiveSharedFile(() => app.tap('Share original'));
+  await app.tap('Share original');
+  await device.receiveSharedFile(() => app.getByTestId('share-submit').click());
   await app.tap('Sync to Watch');
   await app.tap('Send');
   await expect(app.getByRole('button', 'Edit Pages')).toBeVisible();

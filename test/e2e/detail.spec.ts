@@ -121,8 +121,11 @@ test.describe('Share original', () => {
   }) => {
     const pdf = await inputFiles.createPdf(2);
     await app.createDocument('../Rent: May/June', [pdf]);
+    await app.tap('Share original');
 
-    const sharedFile = await device.receiveSharedFile(() => app.tap('Share original'));
+    const sharedFile = await device.receiveSharedFile(() =>
+      app.getByTestId('share-submit').click(),
+    );
 
     expect(sharedFile.name).toBe('Rent May June.pdf');
     expect(sharedFile.buffer.equals(pdf.buffer)).toBe(true);
@@ -136,7 +139,9 @@ test.describe('Share original', () => {
     await app.saveDraft('Lease');
     await app.tap('Share original');
 
-    const sharedFile = await device.receiveSharedFile(() => app.tap('Current pages'));
+    const sharedFile = await device.receiveSharedFile(() =>
+      app.getByTestId('share-submit').click(),
+    );
 
     const decodedPage = { image: { width: expect.any(Number) } };
     expect(await readPdf(sharedFile.buffer)).toMatchObject({

@@ -63,6 +63,7 @@ export async function createFakeServices(databaseBytes?: Uint8Array) {
     haptics: { play: jest.fn() },
     idGenerator: { createId: () => randomUUID() },
     linkOpener: { openUrl: jest.fn(async () => {}) },
+    locale: { getRegionCode: jest.fn(() => 'GB') },
     logger: { write: jest.fn() },
     photoPicker: { pickPhotos: jest.fn(async () => []), takePhoto: jest.fn(async () => []) },
     screenBrightness: { maximize: jest.fn(async () => {}), restore: jest.fn(async () => {}) },

@@ -1,10 +1,8 @@
-import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { Mutex } from 'async-mutex';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { getDocument } from '@/lib/features/documents/documentRows';
 import { registerCleanup } from '@/test/support/cleanups';
-import { encodeFakeImage } from '@/test/fakes/fakeFiles';
 import { pressControl } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
 import { renderDocument, selectTab } from '@/test/support/renderDocument';
@@ -175,98 +173,5 @@ describe('the Info tab', () => {
     await pressControl('Add category');
 
     expect(await screen.findByRole('radio', { name: 'Home', checked: true })).toBeOnTheScreen();
-  });
-});
-
-describe('Share original', () => {
-  const originalPath = 'sources/original.png';
-
-  beforeEach(() => services.fileStore.writeBytes(originalPath, encodeFakeImage()));
-
-  function waitForShare(fileName, mimeType) {
-    return waitFor(() =>
-      expect(services.shareSheet.shareFile).toHaveBeenCalledWith(
-        expect.stringContaining(fileName),
-        mimeType,
-      ),
-    );
-  }
-
-  it('shares a scan as one PDF', async () => {
-    await renderDocument(services);
-
-    await pressControl('Share original');
-
-    await waitForShare('/Lease.pdf', 'application/pdf');
-  });
-
-  it('shares an unedited import as that file', async () => {
-    await renderDocument(services, { originalPath });
-
-    await pressControl('Share original');
-
-    await waitForShare('/Lease.png', 'image/png');
-  });
-
-  it.each([
-    ['Current pages', '/Lease.pdf', 'application/pdf'],
-    ['Unedited file', '/Lease.png', 'image/png'],
-  ])('offers "%s" for an edited import', async (choice, expectedName, expectedMimeType) => {
-    await renderDocument(services, { originalPath, isEdited: true });
-
-    await pressControl('Share original');
-    await pressControl(choice);
-
-    await waitForShare(expectedName, expectedMimeType);
-  });
-
-  it('shares nothing after Cancel', async () => {
-    await renderDocument(services);
-    const { transformImage } = services.imageProcessor;
-    const renderMutex = new Mutex();
-    await renderMutex.acquire();
-    services.imageProcessor.transformImage = (...parameters) =>
-      renderMutex.runExclusive(() => transformImage(...parameters));
-    const deletePath = jest.spyOn(services.fileStore, 'delete');
-    await pressControl('Share original');
-
-    await pressControl('Cancel');
-    renderMutex.release();
-
-    await waitFor(() =>
-      expect(deletePath).toHaveBeenCalledWith(expect.stringContaining('exports/')),
-    );
-    expect(await services.fileStore.getByteCount('temporary/exports')).toBe(0);
-    expect(services.shareSheet.shareFile).not.toHaveBeenCalled();
-  });
-
-  it('starts again at once after Cancel', async () => {
-    await renderDocument(services);
-    jest
-      .spyOn(services.imageProcessor, 'transformImage')
-      .mockReturnValueOnce(new Promise(() => {}));
-    await pressControl('Share original');
-    await pressControl('Cancel');
-
-    await pressControl('Share original');
-
-    await waitForShare('/Lease.pdf', 'application/pdf');
-  });
-
-  it('shares the pages if the imported file is missing', async () => {
-    await renderDocument(services, { originalPath: 'sources/missing.pdf' });
-
-    await pressControl('Share original');
-
-    await waitForShare('/Lease.pdf', 'application/pdf');
-  });
-
-  it('names the page that cannot be read', async () => {
-    const { pages } = await renderDocument(services, { pages: [{}, {}] });
-    await services.fileStore.delete(pages[1].sourcePath);
-
-    await pressControl('Share original');
-
-    expect(await screen.findByText(/^Page 2 can’t be read/)).toBeOnTheScreen();
   });
 });

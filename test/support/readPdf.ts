@@ -8,10 +8,18 @@ async function readPage(page) {
   const [, , width, height] = page.view;
   // Null if the image does not decode.
   const image = await new Promise((resolve) => page.objs.get(imageId, resolve));
-  return { width, height, image };
+  const { items } = await page.getTextContent();
+  const text = items.map(({ str, hasEOL }) => (hasEOL ? `${str}\n` : str)).join('');
+  return {
+    width,
+    height,
+    image,
+    text: text.trim(),
+    textItems: items.filter(({ str }) => str.trim()),
+  };
 }
 
-/** Opens a PDF of one image per page with pdf.js. Page sizes are in points. */
+/** Opens a PDF with pdf.js. `image` is a page's first. Page sizes are in points. */
 export async function readPdf(bytes: Uint8Array) {
   const data = Uint8Array.from(bytes);
   const pdf = await getDocument({ data, verbosity: VerbosityLevel.ERRORS }).promise;
@@ -20,6 +28,10 @@ export async function readPdf(bytes: Uint8Array) {
   for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
     pages.push(await readPage(await pdf.getPage(pageNumber)));
   }
+  const bookmarks = [];
+  for (const { title, dest } of (await pdf.getOutline()) ?? []) {
+    bookmarks.push({ title, pageIndex: await pdf.getPageIndex(dest[0]) });
+  }
   await pdf.destroy();
-  return { title: info.Title, pages };
+  return { title: info.Title, pages, bookmarks };
 }

@@ -6,12 +6,15 @@ import { Button } from '@/components/Button';
 import { MatchStepper } from '@/components/detail/MatchStepper';
 import { Stepper } from '@/components/detail/Stepper';
 import type { Find } from '@/components/detail/useFind';
+import { IconButton } from '@/components/IconButton';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
+import { useShare } from '@/components/sharing/useShare';
 import { usePalette } from '@/hooks/usePalette';
 import type { LibraryDocument } from '@/lib/features/documents/document';
 import type { PageImage } from '@/lib/features/pages/page';
 import { truncateText } from '@/lib/foundation/text/truncateText';
 import { detailStrings as strings } from '@/lib/i18n/detail';
+import { sharingStrings } from '@/lib/i18n/sharing';
 import type { Size } from '@/lib/services/geometry';
 
 import { PageGallery } from './PageGallery';
@@ -49,6 +52,7 @@ export function PageViewer({
 }: PageViewerProps): ReactNode {
   const palette = usePalette();
   const [maxPageSize, setMaxPageSize] = useState<Size>();
+  const { openShareSheet, shareSheet } = useShare();
   const counter = strings.pageCounter(pageIndex + 1, pages.length);
 
   const pageControls = pages.length > 1 && (
@@ -79,7 +83,16 @@ export function PageViewer({
       <ScreenScaffold
         title={document.title}
         subtitle={getSubtitle(find)}
-        actions={find?.activeMatch && <MatchStepper find={find} />}
+        actions={
+          <>
+            {find?.activeMatch && <MatchStepper find={find} />}
+            <IconButton
+              label={sharingStrings.sharePage}
+              icon="export-variant"
+              onPress={() => openShareSheet({ documentIds: [document.id], pageIndex })}
+            />
+          </>
+        }
         leading="close"
         onLeadingPress={onClose}
         footer={pageControls}
@@ -105,6 +118,7 @@ export function PageViewer({
           )}
         </View>
       </ScreenScaffold>
+      {shareSheet}
     </Animated.View>
   );
 }

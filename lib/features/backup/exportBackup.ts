@@ -8,6 +8,7 @@ import {
 } from '@/lib/features/storage/fileDeletions';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import { StorageFullError } from '@/lib/foundation/errors/storageFull';
+import { createZipWriter, type ZipWriter } from '@/lib/foundation/zip/zipWriter';
 import { logError } from '@/lib/services/logger';
 
 import {
@@ -20,7 +21,6 @@ import { createCheckpoint, type BackupOptions, type Checkpoint } from './backupP
 import { readDocumentRecord } from './libraryRecords';
 import type { Omission } from './omissions';
 import { JSON_INDENT, skipUnreadable, writeDocument } from './writeDocument';
-import { createZipWriter, type ZipWriter } from './zip/zipWriter';
 
 type ExportDependencies = DeletionDependencies & Dependencies<'clock'>;
 

@@ -2,6 +2,7 @@ import { strToU8 } from 'fflate';
 
 import { getSafeFileName } from '@/lib/features/sharing/safeFileName';
 import type { Dependencies } from '@/lib/foundation/dependencies';
+import type { ZipWriter } from '@/lib/foundation/zip/zipWriter';
 import { logError, type Logger } from '@/lib/services/logger';
 
 import {
@@ -17,7 +18,6 @@ import { formatInfoText, formatPageText } from './documentText';
 import { readPageRecord } from './libraryRecords';
 import { listFileOmissions, listTextOmissions, type Omission } from './omissions';
 import { CHUNK_BYTE_COUNT } from './zip/zipLimits';
-import type { ZipWriter } from './zip/zipWriter';
 
 export const JSON_INDENT = 2;
 

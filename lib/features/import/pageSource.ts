@@ -62,14 +62,15 @@ async function openPdf(
   return {
     pageCount: pdf.pageCount,
     async readPage(pageIndex) {
-      const size = getRenderedSize(await pdf.getPageSize(pageIndex), pdf.pageCount);
+      const { width, height } = await pdf.getPageSize(pageIndex);
+      const size = getRenderedSize({ width, height }, pdf.pageCount);
       const renderedUri = await pdf.renderPage(pageIndex, size, RENDERED_JPEG_QUALITY);
       // A page whose text layer cannot be read still imports, and goes through OCR.
-      const textLayer = await pdf.getPageContent(pageIndex).then(createTextLayer, (error) => {
+      const content = await pdf.getPageContent(pageIndex).catch((error: unknown) => {
         logError(logger, 'getPageContent', error);
-        return null;
+        return { lines: [], links: [] };
       });
-      return { size, renderedUri, textLayer };
+      return { size, renderedUri, textLayer: createTextLayer(content, { width, height }) };
     },
     close: () => pdf.close(),
   };

@@ -9,12 +9,13 @@ export interface PageImageRow extends Omit<PageImage, 'corners' | 'isRotationMan
   isRotationManual: number;
 }
 
-type JsonFields = Pick<Page, 'lines' | 'embeddedBounds' | 'linkAnnotations'>;
+type JsonFields = Pick<Page, 'lines' | 'embeddedBounds' | 'linkAnnotations' | 'pdfPageSize'>;
 
 interface PageRow extends PageImageRow, Omit<Page, keyof PageImage | keyof JsonFields> {
   linesJson: string;
   embeddedBoundsJson: string | null;
   linkAnnotationsJson: string;
+  pdfPageSizeJson: string | null;
 }
 
 export const PAGE_EDIT_COLUMNS = `
@@ -31,7 +32,8 @@ const PAGE_COLUMNS = `${PAGE_IMAGE_COLUMNS},
   embedded_text AS embeddedText, background_ocr_status AS backgroundOcrStatus,
   background_code_scan_status AS backgroundCodeScanStatus, upright_rotation AS uprightRotation,
   link_annotations_json AS linkAnnotationsJson, alternate_text AS alternateText,
-  lines_json AS linesJson, embedded_bounds_json AS embeddedBoundsJson`;
+  lines_json AS linesJson, embedded_bounds_json AS embeddedBoundsJson,
+  pdf_page_size_json AS pdfPageSizeJson`;
 
 export function parsePageRow<Row extends PageImageRow>({
   cornersJson,
@@ -46,12 +48,19 @@ export function parsePageRow<Row extends PageImageRow>({
   };
 }
 
-function parsePage({ linesJson, embeddedBoundsJson, linkAnnotationsJson, ...row }: PageRow): Page {
+function parsePage({
+  linesJson,
+  embeddedBoundsJson,
+  linkAnnotationsJson,
+  pdfPageSizeJson,
+  ...row
+}: PageRow): Page {
   return {
     ...parsePageRow(row),
     lines: JSON.parse(linesJson) as Page['lines'],
     embeddedBounds: JSON.parse(embeddedBoundsJson ?? 'null') as Page['embeddedBounds'],
     linkAnnotations: JSON.parse(linkAnnotationsJson) as Page['linkAnnotations'],
+    pdfPageSize: JSON.parse(pdfPageSizeJson ?? 'null') as Page['pdfPageSize'],
   };
 }
 
@@ -112,6 +121,7 @@ function serializePage(page: Page): ColumnValues {
     alternate_text: page.alternateText,
     lines_json: JSON.stringify(page.lines),
     embedded_bounds_json: page.embeddedBounds && JSON.stringify(page.embeddedBounds),
+    pdf_page_size_json: page.pdfPageSize && JSON.stringify(page.pdfPageSize),
   };
 }
 

@@ -24,6 +24,11 @@ const textLayerSchema = z.object({
   embeddedBounds: z.array(boundsSchema).nullable(),
   /** `bounds` are in fractions of the source image. */
   linkAnnotations: z.array(z.object({ url: z.string(), bounds: boundsSchema })),
+  /** That PDF page's size in points, oriented as the source image. Null for an image and in version 1. */
+  pdfPageSize: z
+    .object({ width: z.number().positive(), height: z.number().positive() })
+    .nullable()
+    .default(null),
 });
 
 // A step that was running when the fields were copied is not running in the copy.
@@ -54,6 +59,7 @@ export const EMPTY_TEXT_FIELDS: PageTextFields = {
   embeddedText: null,
   embeddedBounds: null,
   linkAnnotations: [],
+  pdfPageSize: null,
   ocrLanguage: null,
   ocrText: '',
   alternateText: '',

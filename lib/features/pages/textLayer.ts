@@ -1,4 +1,4 @@
-import type { Rectangle } from '@/lib/services/geometry';
+import type { Rectangle, Size } from '@/lib/services/geometry';
 import type { PdfPageContent } from '@/lib/services/pdfRenderer';
 
 import type { PageImage } from './page';
@@ -22,7 +22,7 @@ function isCenterOnPage({ bounds }: { bounds: Rectangle }): boolean {
   return x >= 0 && x <= 1 && y >= 0 && y <= 1;
 }
 
-export function createTextLayer({ lines, links }: PdfPageContent): TextLayer {
+export function createTextLayer({ lines, links }: PdfPageContent, pdfPageSize: Size): TextLayer {
   const visibleLines = lines.filter((line) => line.text.trim() !== '' && isCenterOnPage(line));
   return {
     // SQLite drivers truncate text at NUL. U+FFFD also counts as unreadable when a line is judged.
@@ -38,6 +38,7 @@ export function createTextLayer({ lines, links }: PdfPageContent): TextLayer {
     linkAnnotations: links
       .filter((link) => /^https?:/i.test(link.url) && isCenterOnPage(link))
       .map(({ url, bounds }) => ({ url, bounds: clipToPage(bounds) })),
+    pdfPageSize,
   };
 }
 
@@ -50,8 +51,8 @@ export function listEmbeddedLines({ embeddedText, embeddedBounds }: TextLayer): 
 
 /** Removes each line and link that the crop of `page` cuts, and text that has no bounds. */
 export function cropTextLayer(textLayer: TextLayer, page: PageImage): TextLayer {
-  const { embeddedText, embeddedBounds, linkAnnotations } = textLayer;
-  if (!page.corners) return { embeddedText, embeddedBounds, linkAnnotations };
+  const { embeddedText, embeddedBounds, linkAnnotations, pdfPageSize } = textLayer;
+  if (!page.corners) return { embeddedText, embeddedBounds, linkAnnotations, pdfPageSize };
 
   const mapToPage = createBoundsMapping(getUneditedPage(page), page);
   const size = getEditedSize(page);
@@ -69,5 +70,6 @@ export function cropTextLayer(textLayer: TextLayer, page: PageImage): TextLayer 
     embeddedText: embeddedText && lines.map((line) => line.text).join('\n'),
     embeddedBounds: embeddedBounds && lines.map((line) => line.bounds),
     linkAnnotations: linkAnnotations.filter(isInsideCrop),
+    pdfPageSize,
   };
 }

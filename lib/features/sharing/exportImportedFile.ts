@@ -12,7 +12,7 @@ const ENCODINGS = { jpg: { format: 'jpeg', quality: 0.95 }, png: { format: 'png'
 /** Returns the path of the document's imported file, or null if only its pages can be shared. */
 export async function findShareableOriginal(
   fileStore: FileStore,
-  { originalPath }: LibraryDocument,
+  { originalPath }: Pick<LibraryDocument, 'originalPath'>,
 ): Promise<string | null> {
   // A TIFF can hold a location, and encoding it anew would keep only its first page.
   if (originalPath === null || /\.tiff?$/.test(originalPath)) return null;
@@ -50,7 +50,7 @@ async function copyImageWithoutMetadata(
 /** Exports the imported file at `originalPath` under the title of `document`, without a location. */
 export function exportImportedFile(
   dependencies: Dependencies<'fileStore' | 'idGenerator' | 'imageProcessor'>,
-  document: LibraryDocument,
+  document: Pick<LibraryDocument, 'id' | 'title'>,
   originalPath: string,
   signal: AbortSignal,
 ): Promise<ExportedFile> {

@@ -5,7 +5,12 @@ import { throwIfCancelled } from '@/lib/foundation/errors/cancellation';
 
 import { getSafeFileName } from './safeFileName';
 
-const MIME_TYPES = { pdf: 'application/pdf', jpg: 'image/jpeg', png: 'image/png' };
+const MIME_TYPES = {
+  pdf: 'application/pdf',
+  jpg: 'image/jpeg',
+  png: 'image/png',
+  zip: 'application/zip',
+};
 
 // A whole 48-megapixel photo. The bitmap of a 200-megapixel one would take 800 MB.
 export const MAX_EXPORT_PIXEL_COUNT = 50e6;
@@ -15,27 +20,37 @@ export interface ExportedFile {
   mimeType: string;
 }
 
-/**
- * Has `writeFile` write to a scratch path, then names the file by the title of `document`. If
- * `writeFile` rejects or `signal` aborts, no file is left beside that path either.
- */
-export async function createExportedFile(
+/** Calls `run` with a new directory, and deletes that directory afterwards. */
+export async function withScratchDirectory<Result>(
   { fileStore, idGenerator }: Dependencies<'fileStore' | 'idGenerator'>,
-  document: LibraryDocument,
-  extension: keyof typeof MIME_TYPES,
-  signal: AbortSignal,
-  writeFile: (path: string) => Promise<void>,
-): Promise<ExportedFile> {
+  run: (scratchDirectory: string) => Promise<Result>,
+): Promise<Result> {
   const scratchDirectory = `${EXPORTS_DIRECTORY}/${idGenerator.createId()}`;
-  const partialPath = `${scratchDirectory}/partial`;
-  // Each document has its own directory, so exports with the same title do not replace each other.
-  const path = `${EXPORTS_DIRECTORY}/${document.id}/${getSafeFileName(document.title, extension)}`;
   try {
-    await writeFile(partialPath);
-    throwIfCancelled(signal);
-    await fileStore.move(partialPath, path);
-    return { path, mimeType: MIME_TYPES[extension] };
+    return await run(scratchDirectory);
   } finally {
     await fileStore.delete(scratchDirectory);
   }
+}
+
+/**
+ * Has `writeFile` write to a scratch path, then names the file by the title of `document`. If
+ * `writeFile` rejects or `signal` aborts, no file is left in the scratch directory either.
+ */
+export function createExportedFile(
+  dependencies: Dependencies<'fileStore' | 'idGenerator'>,
+  document: Pick<LibraryDocument, 'id' | 'title'>,
+  extension: keyof typeof MIME_TYPES,
+  signal: AbortSignal,
+  writeFile: (path: string, scratchDirectory: string) => Promise<void>,
+): Promise<ExportedFile> {
+  // Each document has its own directory, so exports with the same title do not replace each other.
+  const path = `${EXPORTS_DIRECTORY}/${document.id}/${getSafeFileName(document.title, extension)}`;
+  return withScratchDirectory(dependencies, async (scratchDirectory) => {
+    const partialPath = `${scratchDirectory}/partial`;
+    await writeFile(partialPath, scratchDirectory);
+    throwIfCancelled(signal);
+    await dependencies.fileStore.move(partialPath, path);
+    return { path, mimeType: MIME_TYPES[extension] };
+  });
 }

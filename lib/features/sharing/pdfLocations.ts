@@ -1,6 +1,6 @@
 import { findExifValue } from '@/lib/features/pages/jpegHeader';
 import { throwIfCancelled } from '@/lib/foundation/errors/cancellation';
-import type { FileReader, FileStore } from '@/lib/services/fileStore';
+import type { FileStore, FileWriter } from '@/lib/services/fileStore';
 
 import { createView, listSignatureOffsets, readLatin1 } from './bytes';
 
@@ -16,7 +16,7 @@ const XMP_POSITION_PATTERN = /^(GPS(?:Dest)?(?:Latitude|Longitude)(?:=["']|>))[-
 const MAX_XMP_PROPERTY_LENGTH = 100;
 const SPACE_BYTE = 0x20;
 
-interface ByteRange {
+export interface ByteRange {
   start: number;
   end: number;
 }
@@ -41,58 +41,66 @@ function listXmpRanges(bytes: Uint8Array): ByteRange[] {
   });
 }
 
-async function listLocationRanges(reader: FileReader, signal: AbortSignal): Promise<ByteRange[]> {
+/** Calls `handleChunk` with each chunk of the file, followed by `overlapByteCount` more bytes. */
+async function readChunks(
+  fileStore: FileStore,
+  path: string,
+  overlapByteCount: number,
+  handleChunk: (bytes: Uint8Array, offset: number) => void | Promise<void>,
+): Promise<void> {
+  const reader = await fileStore.openReader(path);
+  try {
+    for (let offset = 0; offset < reader.byteCount; offset += CHUNK_BYTE_COUNT) {
+      const length = Math.min(CHUNK_BYTE_COUNT + overlapByteCount, reader.byteCount - offset);
+      await handleChunk(await reader.read(offset, length), offset);
+    }
+  } finally {
+    await reader.close();
+  }
+}
+
+/** Lists the GPS positions in the photos and the metadata of the PDF at `path`. */
+export async function listLocationRanges(
+  fileStore: FileStore,
+  path: string,
+  signal: AbortSignal,
+): Promise<ByteRange[]> {
   const ranges: ByteRange[] = [];
-  for (let offset = 0; offset < reader.byteCount; offset += CHUNK_BYTE_COUNT) {
+  await readChunks(fileStore, path, MAX_SEGMENT_BYTE_COUNT, (bytes, offset) => {
     throwIfCancelled(signal);
-    const length = Math.min(CHUNK_BYTE_COUNT + MAX_SEGMENT_BYTE_COUNT, reader.byteCount - offset);
-    const bytes = await reader.read(offset, length);
     for (const { start, end } of [...listExifRanges(bytes), ...listXmpRanges(bytes)]) {
       ranges.push({ start: offset + start, end: offset + end });
     }
-  }
+  });
   return ranges;
 }
 
-async function writeWithBlanks(
+/** Streams the file with spaces in place of `ranges`. No offset changes, so a PDF stays valid. */
+export function writeWithBlanks(
   fileStore: FileStore,
-  reader: FileReader,
+  path: string,
   ranges: readonly ByteRange[],
-  outputPath: string,
+  write: FileWriter['write'],
 ): Promise<void> {
-  const writer = await fileStore.openWriter(outputPath);
-  try {
-    for (let offset = 0; offset < reader.byteCount; offset += CHUNK_BYTE_COUNT) {
-      const bytes = await reader.read(
-        offset,
-        Math.min(CHUNK_BYTE_COUNT, reader.byteCount - offset),
-      );
-      for (const { start, end } of ranges) {
-        bytes.fill(SPACE_BYTE, Math.max(0, start - offset), Math.max(0, end - offset));
-      }
-      await writer.write(bytes);
+  return readChunks(fileStore, path, 0, (bytes, offset) => {
+    for (const { start, end } of ranges) {
+      bytes.fill(SPACE_BYTE, Math.max(0, start - offset), Math.max(0, end - offset));
     }
-  } finally {
-    await writer.close();
-  }
+    return write(bytes);
+  });
 }
 
-/**
- * Copies the PDF at `sourcePath`, with spaces in place of the GPS positions in its photos and its
- * metadata. No offset changes, so the copy stays valid. A PDF without one is copied byte for byte.
- */
+/** Copies the PDF at `sourcePath`. A PDF without a location is copied byte for byte. */
 export async function copyPdfWithoutLocations(
   fileStore: FileStore,
   sourcePath: string,
   outputPath: string,
   signal: AbortSignal,
 ): Promise<void> {
-  const reader = await fileStore.openReader(sourcePath);
-  try {
-    const ranges = await listLocationRanges(reader, signal);
-    if (ranges.length === 0) await fileStore.copy(sourcePath, outputPath);
-    else await writeWithBlanks(fileStore, reader, ranges, outputPath);
-  } finally {
-    await reader.close();
-  }
+  const ranges = await listLocationRanges(fileStore, sourcePath, signal);
+  if (ranges.length === 0) return fileStore.copy(sourcePath, outputPath);
+  const writer = await fileStore.openWriter(outputPath);
+  await writeWithBlanks(fileStore, sourcePath, ranges, (bytes) => writer.write(bytes)).finally(() =>
+    writer.close(),
+  );
 }

@@ -36,3 +36,19 @@ export function getSafeFileName(title: string, extension?: string): string {
       .replace(WINDOWS_DEVICE_NAME_PATTERN, '$1_') || FALLBACK_BASE_NAME;
   return extension === undefined ? baseName : `${baseName}.${extension}`;
 }
+
+/** Returns a function that gives safe names, which are distinct also where case is ignored. */
+export function createFileNamer(extension: string): (title: string) => string {
+  const foldCase = (name: string): string => name.toLowerCase().toUpperCase().normalize('NFC');
+  const usedNames = new Set<string>();
+  const lastCopyNumbers = new Map<string, number>();
+  return (title) => {
+    const baseName = getSafeFileName(title);
+    let copyNumber = lastCopyNumbers.get(foldCase(baseName)) ?? 1;
+    let name = baseName;
+    while (usedNames.has(foldCase(name))) name = `${baseName} (${++copyNumber})`;
+    usedNames.add(foldCase(name));
+    lastCopyNumbers.set(foldCase(baseName), copyNumber);
+    return `${name}.${extension}`;
+  };
+}

@@ -1,6 +1,6 @@
 import { readZipDirectory } from '@/lib/features/backup/zip/zipDirectory';
 import { readZipText } from '@/lib/features/backup/zip/zipEntry';
-import { createZipWriter } from '@/lib/features/backup/zip/zipWriter';
+import { createZipWriter } from '@/lib/foundation/zip/zipWriter';
 
 it('reads an archive with more entries than fit without ZIP64', async () => {
   const entryCount = 2 ** 16 + 1;

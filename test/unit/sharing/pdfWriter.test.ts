@@ -1,4 +1,4 @@
-import { createPdfWriter } from '@/lib/features/sharing/pdfWriter';
+import { createPdfWriter } from '@/lib/features/sharing/pdf/pdfWriter';
 import { encodeFakeImage } from '@/test/fakes/fakeFiles';
 import { readPdf } from '@/test/support/readPdf';
 
@@ -12,10 +12,16 @@ const RED_JPEG = Buffer.from(
   'base64',
 );
 
-async function writePdf(jpegs, title = 'Lease') {
+const PAPER_SIZE = { width: 600, height: 800 };
+const LINE_BOUNDS = { x: 100, y: 50, width: 300, height: 20 };
+
+async function writePdf(jpegs, title = 'Lease', lines = []) {
   const chunks = [];
-  const pdf = await createPdfWriter({ write: async (bytes) => void chunks.push(bytes) });
-  for (const jpeg of jpegs) await pdf.addPage(jpeg);
+  const pdf = await createPdfWriter(async (bytes) => void chunks.push(bytes));
+  for (const jpeg of jpegs) {
+    const images = [{ readJpeg: async () => jpeg, bounds: { x: 0, y: 0, ...PAPER_SIZE } }];
+    await pdf.addPage({ paperSize: PAPER_SIZE, images, lines });
+  }
   await pdf.finish(title);
   return Buffer.concat(chunks);
 }
@@ -29,14 +35,48 @@ it('embeds a JPEG that pdf.js decodes to its pixels', async () => {
   expect([red > 245, green < 10, blue < 10]).toEqual([true, true, true]);
 });
 
-it.each([
-  ['portrait', { width: 1240, height: 1754 }, { width: 595, height: 842 }],
-  ['landscape', { width: 2000, height: 1000 }, { width: 1190, height: 595 }],
-  ['very long', { width: 500, height: 20_000 }, { width: 360, height: 14_400 }],
-])('keeps the proportions of a %s page', async (_name, imageSize, expectedPageSize) => {
-  const bytes = await writePdf([encodeFakeImage(imageSize)]);
+async function readLine(line) {
+  const lines = [{ text: 'Total due', bounds: LINE_BOUNDS, rotation: 0, ...line }];
+  return (await readPdf(await writePdf([RED_JPEG], 'Lease', lines))).pages[0];
+}
 
-  expect((await readPdf(bytes)).pages).toMatchObject([expectedPageSize]);
+it.each([
+  'Καλημέρα κόσμε, τι κάνεις;',
+  '租赁合同的签订日期',
+  '𠮷野家 🧾 𝒜',
+  'किराया समझौता',
+  'عقد الإيجار 2026 للشقة',
+  'חוזה שכירות 12.50 לחודש',
+  'Paid to דוד כהן today',
+  ') Tj ET (\\ <feff>',
+])('stores the line %s so that pdf.js extracts it', async (text) => {
+  expect((await readLine({ text })).text).toBe(text);
+});
+
+it('stores more distinct characters than one block of the Unicode map holds', async () => {
+  const text = String.fromCodePoint(...Array.from({ length: 300 }, (_, index) => 0x4e00 + index));
+
+  expect((await readLine({ text })).text).toBe(text);
+});
+
+it('replaces control characters and unpaired surrogates with a space', async () => {
+  expect((await readLine({ text: 'Total\u0000\ud83d\tdue' })).text).toBe('Total due');
+});
+
+it.each([
+  [0, LINE_BOUNDS, [100, 734]],
+  [180, LINE_BOUNDS, [400, 746]],
+  [90, { x: 100, y: 50, width: 20, height: 300 }, [104, 750]],
+  [270, { x: 100, y: 50, width: 20, height: 300 }, [116, 450]],
+])('stretches a line rotated by %d over its bounds', async (rotation, bounds, expectedOrigin) => {
+  const { textItems } = await readLine({
+    text: 'Lease-agreement-of-the-apartment',
+    bounds,
+    rotation,
+  });
+
+  expect(textItems).toMatchObject([{ width: expect.closeTo(300, 1), height: expect.closeTo(20) }]);
+  expect(textItems[0].transform.slice(4)).toEqual(expectedOrigin);
 });
 
 it.each(['a) /Author (b', 'back\\slash >> endobj', 'Straße 🧾', 'عقد الإيجار'])(
@@ -56,8 +96,8 @@ it('lists the exact offset of each object in the cross-reference table', async (
   const headers = Array.from(table.matchAll(/(\d{10}) 00000 n \n/g), ([, offset]) =>
     content.slice(Number(offset), content.indexOf('\n', Number(offset))),
   );
-  expect(table).toMatch(/^xref\n0 10\n/);
-  expect(headers).toEqual(Array.from({ length: 9 }, (_, index) => `${index + 1} 0 obj`));
+  expect(table).toMatch(/^xref\n0 16\n/);
+  expect(headers).toEqual(Array.from({ length: 15 }, (_, index) => `${index + 1} 0 obj`));
 });
 
 it('declares a one-component JPEG as grayscale', async () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { getSafeFileName } from '@/lib/features/sharing/safeFileName';
+import { createFileNamer, getSafeFileName } from '@/lib/features/sharing/safeFileName';
 
 it.each([
   ['Lease 2027', 'Lease 2027.pdf'],
@@ -31,4 +31,27 @@ it('returns one visible path segment for any title', () => {
     }),
     { seed: 1 },
   );
+});
+
+it.each([
+  [
+    ['Lease', 'LEASE', 'lease'],
+    ['Lease.pdf', 'LEASE (2).pdf', 'lease (3).pdf'],
+  ],
+  [
+    ['A (2)', 'A', 'A', 'a (3)'],
+    ['A (2).pdf', 'A.pdf', 'A (3).pdf', 'a (3) (2).pdf'],
+  ],
+  [
+    ['May/June', 'May:June'],
+    ['May June.pdf', 'May June (2).pdf'],
+  ],
+  [
+    ['Straße', 'STRASSE'],
+    ['Straße.pdf', 'STRASSE (2).pdf'],
+  ],
+])('gives the titles %j distinct names', (titles, expectedNames) => {
+  const getFileName = createFileNamer('pdf');
+
+  expect(titles.map((title) => getFileName(title))).toEqual(expectedNames);
 });

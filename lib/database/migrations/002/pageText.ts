@@ -3,8 +3,8 @@ import type { Transaction } from '@/lib/database/database';
 const STATUSES = `('pending', 'running', 'done', 'failed')`;
 
 /**
- * Adds line bounds, the second reading and link annotations to pages. The defaults queue every
- * stored page for background recognition without rewriting its row.
+ * Adds line bounds, the second reading, link annotations and the PDF's page size to pages. The
+ * defaults queue every stored page for background recognition without rewriting its row.
  */
 export function addPageText(transaction: Transaction): Promise<void> {
   return transaction.execute(`
@@ -17,6 +17,7 @@ export function addPageText(transaction: Transaction): Promise<void> {
     ALTER TABLE pages ADD alternate_text TEXT NOT NULL DEFAULT '';
     ALTER TABLE pages ADD lines_json TEXT NOT NULL DEFAULT '[]';
     ALTER TABLE pages ADD embedded_bounds_json TEXT;
+    ALTER TABLE pages ADD pdf_page_size_json TEXT;
 
     CREATE INDEX pages_awaiting_background_ocr ON pages (document_id, order_index)
       WHERE background_ocr_status IN ('pending', 'running');
@@ -41,7 +42,8 @@ export function addPageText(transaction: Transaction): Promise<void> {
 
     ALTER TABLE draft_pages RENAME embedded_text TO text_layer_json;
     UPDATE draft_pages SET text_layer_json = json_object(
-      'embeddedText', text_layer_json, 'embeddedBounds', NULL, 'linkAnnotations', json_array())
+      'embeddedText', text_layer_json, 'embeddedBounds', NULL, 'linkAnnotations', json_array(),
+      'pdfPageSize', NULL)
     WHERE text_layer_json IS NOT NULL;
   `);
 }

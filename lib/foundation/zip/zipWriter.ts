@@ -18,7 +18,7 @@ export interface ZipWriter {
 }
 
 /** Stores entries uncompressed: images and PDFs, which are nearly all the bytes, do not shrink. */
-export function createZipWriter(output: FileWriter): ZipWriter {
+export function createZipWriter(output: Pick<FileWriter, 'write'>): ZipWriter {
   const pendingChunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;

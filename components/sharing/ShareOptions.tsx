@@ -1,0 +1,88 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { InlineAlert } from '@/components/InlineAlert';
+import { ToggleRow, type Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { SectionHeader } from '@/components/SectionHeader';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import {
+  countPagesAwaitingText,
+  listFormats,
+  type ShareFormat,
+  type ShareSelection,
+} from '@/lib/features/sharing/shareSelection';
+import { sharingStrings as strings } from '@/lib/i18n/sharing';
+
+import type { ShareChoice } from './useExport';
+
+const QUALITY_OPTIONS = (['small', 'full'] as const).map((value) => ({
+  value,
+  label: strings[value],
+}));
+
+const FORMAT_ROWS = {
+  pdf: { icon: 'file-pdf-box', color: 'primaryText' },
+  combinedPdf: { icon: 'file-pdf-box', color: 'primaryText' },
+  zip: { icon: 'folder-zip-outline', color: 'violet' },
+  originalFile: { icon: 'file-outline', color: 'violet' },
+  uneditedFile: { icon: 'file-restore-outline', color: 'warning' },
+} as const;
+
+function describeFormat(
+  format: ShareFormat,
+  { documents }: ShareSelection,
+): ComponentProps<typeof Row> {
+  const name = (
+    {
+      pdf: documents.length > 1 ? 'combinedPdf' : 'pdf',
+      zip: 'zip',
+      original: documents[0]?.isEdited ? 'uneditedFile' : 'originalFile',
+    } as const
+  )[format];
+  return { ...FORMAT_ROWS[name], label: strings[name], description: strings[`${name}Description`] };
+}
+
+interface ShareOptionsProps {
+  selection: ShareSelection;
+  choice: ShareChoice;
+  onChange: (choice: ShareChoice) => void;
+}
+
+export function ShareOptions({ selection, choice, onChange }: ShareOptionsProps): ReactNode {
+  const isGenerated = choice.format !== 'original';
+  const pendingPageCount = countPagesAwaitingText(selection);
+  return (
+    <>
+      <View role="radiogroup" aria-label={strings.format}>
+        <RowGroup>
+          {listFormats(selection).map((format) => (
+            <ToggleRow
+              key={format}
+              {...describeFormat(format, selection)}
+              testID={`share-as-${format}`}
+              role="radio"
+              isChecked={format === choice.format}
+              onChange={() => onChange({ ...choice, format })}
+            />
+          ))}
+        </RowGroup>
+      </View>
+      {isGenerated && (
+        <View>
+          <SectionHeader label={strings.fileSize} />
+          <SegmentedControl
+            label={strings.fileSize}
+            role="radio"
+            options={QUALITY_OPTIONS}
+            value={choice.quality}
+            onChange={(quality) => onChange({ ...choice, quality })}
+          />
+        </View>
+      )}
+      {isGenerated && pendingPageCount > 0 && (
+        <InlineAlert tone="info" title={strings.formatPendingText(pendingPageCount)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { useEffect, useState } from 'react';
+
+import { useRuntime } from '@/hooks/useRuntime';
+import type { ShareSelection } from '@/lib/features/sharing/shareSelection';
+import { CancellationError } from '@/lib/foundation/errors/cancellation';
+import { logError } from '@/lib/services/logger';
+
+import type { ShareChoice } from './useExport';
+
+/** Returns undefined until the estimate is known, and null if there is none. */
+export function useByteCountEstimate(
+  selection: ShareSelection,
+  { format, quality }: ShareChoice,
+  isPaused: boolean,
+): number | null | undefined {
+  const runtime = useRuntime();
+  const [estimates, setEstimates] = useState<Record<string, number | null>>({});
+  const key = `${format} ${quality}`;
+  const isNeeded = !isPaused && !(key in estimates);
+
+  useEffect(() => {
+    if (!isNeeded) return;
+    const abortController = new AbortController();
+    const { signal } = abortController;
+    const storeEstimate = (byteCount: number | null): void =>
+      setEstimates((previousEstimates) => ({ ...previousEstimates, [key]: byteCount }));
+    void import('@/lib/features/sharing/estimateByteCount')
+      .then(({ estimateByteCount }) =>
+        estimateByteCount(runtime, selection, { format, quality, signal }),
+      )
+      .then(
+        (byteCount) => storeEstimate(byteCount > 0 ? byteCount : null),
+        (error: unknown) => {
+          if (error instanceof CancellationError) return;
+          // Sharing reports the cause.
+          logError(runtime.logger, 'estimateByteCount', error);
+          storeEstimate(null);
+        },
+      );
+    return () => abortController.abort();
+  }, [runtime, selection, format, quality, key, isNeeded]);
+
+  return estimates[key];
+}

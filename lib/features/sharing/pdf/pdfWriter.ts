@@ -1,0 +1,121 @@
+import { readJpegHeader } from '@/lib/features/pages/jpegHeader';
+import type { FileWriter } from '@/lib/services/fileStore';
+import type { Rectangle, Size } from '@/lib/services/geometry';
+
+import { createObjectWriter, type ObjectWriter, type Reference } from './objectWriter';
+import { encodePdfString, formatNumbers } from './pdfSyntax';
+import { createTextFont } from './textFont';
+import {
+  createTextOperators,
+  FONT_NAME,
+  INVISIBLE_TEXT_MODE,
+  type PdfTextLine,
+} from './textOperators';
+
+const COLOR_SPACES: Record<number, string> = { 1: '/DeviceGray', 3: '/DeviceRGB' };
+
+/** All lengths are in points, and all bounds start at the top left corner of the paper. */
+export interface PdfPage {
+  paperSize: Size;
+  /** Each is drawn over the ones before it. */
+  images: { readJpeg: () => Promise<Uint8Array>; bounds: Rectangle }[];
+  lines: PdfTextLine[];
+}
+
+export interface PdfWriter {
+  addPage(page: PdfPage, bookmarkTitle?: string): Promise<void>;
+  /** Writes the font, the bookmarks, the page tree and the cross-reference table. */
+  finish(title: string): Promise<void>;
+}
+
+interface Bookmark {
+  reference: Reference;
+  title: string;
+  page: Reference;
+}
+
+function writeImage(objects: ObjectWriter, jpegBytes: Uint8Array): Promise<Reference> {
+  const { width, height, componentCount } = readJpegHeader(jpegBytes);
+  const colorSpace = COLOR_SPACES[componentCount];
+  if (!colorSpace) throw new RangeError(`componentCount ${componentCount} is not 1 or 3`);
+  return objects.writeStream(
+    `/Type /XObject /Subtype /Image /Width ${width} /Height ${height} ` +
+      `/ColorSpace ${colorSpace} /BitsPerComponent 8 /Filter /DCTDecode`,
+    jpegBytes,
+  );
+}
+
+/** Returns the entries that the bookmarks add to the catalog. */
+async function writeOutline(
+  objects: ObjectWriter,
+  bookmarks: readonly Bookmark[],
+): Promise<string> {
+  const [first] = bookmarks;
+  const last = bookmarks.at(-1);
+  if (!first || !last) return '';
+
+  const outline = await objects.writeDictionary(
+    `/Type /Outlines /First ${first.reference} /Last ${last.reference} /Count ${bookmarks.length}`,
+  );
+  for (const [index, { reference, title, page }] of bookmarks.entries()) {
+    const previous = bookmarks[index - 1];
+    const next = bookmarks[index + 1];
+    await objects.writeDictionary(
+      `/Title ${encodePdfString(title)} /Parent ${outline} /Dest [${page} /Fit]` +
+        (previous ? ` /Prev ${previous.reference}` : '') +
+        (next ? ` /Next ${next.reference}` : ''),
+      reference,
+    );
+  }
+  return `/Outlines ${outline} /PageMode /UseOutlines`;
+}
+
+/** Streams a PDF of JPEG pages with invisible text to `write`. It holds one image at a time. */
+export async function createPdfWriter(write: FileWriter['write']): Promise<PdfWriter> {
+  const objects = await createObjectWriter(write);
+  const pageTree = objects.reserveReference();
+  const font = createTextFont(objects);
+  const pages: Reference[] = [];
+  const bookmarks: Bookmark[] = [];
+
+  return {
+    async addPage({ paperSize, images, lines }, bookmarkTitle) {
+      const imageEntries: string[] = [];
+      const operators: string[] = [];
+      for (const [index, { readJpeg, bounds }] of images.entries()) {
+        const { x, y, width, height } = bounds;
+        const matrix = formatNumbers(width, 0, 0, height, x, paperSize.height - y - height);
+        imageEntries.push(`/Image${index} ${await writeImage(objects, await readJpeg())}`);
+        operators.push(`q ${matrix} cm /Image${index} Do Q`);
+      }
+      const textOperators = lines.map((line) => createTextOperators(font, line, paperSize.height));
+      const contents = await objects.writeCompressedStream(
+        '',
+        [...operators, 'BT', INVISIBLE_TEXT_MODE, ...textOperators, 'ET'].join('\n'),
+      );
+      const page = await objects.writeDictionary(
+        `/Type /Page /Parent ${pageTree} /Contents ${contents} ` +
+          `/MediaBox [0 0 ${formatNumbers(paperSize.width, paperSize.height)}] /Resources << ` +
+          `/XObject << ${imageEntries.join(' ')} >> /Font << ${FONT_NAME} ${font.reference} >> >>`,
+      );
+      pages.push(page);
+      if (bookmarkTitle !== undefined) {
+        bookmarks.push({ reference: objects.reserveReference(), title: bookmarkTitle, page });
+      }
+    },
+
+    async finish(title) {
+      await font.finish();
+      await objects.writeDictionary(
+        `/Type /Pages /Kids [${pages.join(' ')}] /Count ${pages.length}`,
+        pageTree,
+      );
+      const outlineEntries = await writeOutline(objects, bookmarks);
+      const catalog = await objects.writeDictionary(
+        `/Type /Catalog /Pages ${pageTree} ${outlineEntries}`,
+      );
+      const info = await objects.writeDictionary(`/Title ${encodePdfString(title)}`);
+      await objects.finish(`/Root ${catalog} /Info ${info}`);
+    },
+  };
+}
