@@ -3,9 +3,11 @@ import { NativeModules, Platform } from 'react-native';
 const IS_IOS = Platform.OS === 'ios';
 
 const mockExpoModules = {
+  CodeDetector: {},
+  CornerDetector: {},
   ImageFilter: {},
   PdfRenderer: {},
-  ...(IS_IOS && { CodeDetector: {}, TextRecognizer: {} }),
+  ...(IS_IOS && { TextRecognizer: {} }),
 };
 
 jest.mock('expo', () => {

@@ -71,8 +71,9 @@ it('launches without evaluating the barcode encoder or the ZIP library', async (
 it('starts the clean-up after the cards are rendered', async () => {
   await seedDocument(services);
   const cardCounts = [];
-  jest.spyOn(services.fileStore, 'list').mockImplementation(async () => {
-    cardCounts.push(screen.queryAllByTestId('document-card').length);
+  jest.spyOn(services.fileStore, 'list').mockImplementation(async (path) => {
+    // The launch lists the root, which has a few entries, for the markers of discarded drafts.
+    if (path !== '') cardCounts.push(screen.queryAllByTestId('document-card').length);
     return [];
   });
 
