@@ -14,22 +14,29 @@ export interface ToolbarAction {
   onPress: () => void;
   color?: ColorName;
   isDisabled?: boolean;
+  /** For an action that chooses a mode. */
+  isSelected?: boolean;
 }
 
 /** A row of labelled icon buttons, for the footer of a `ScreenScaffold`. */
 export function Toolbar({ actions }: { actions: readonly ToolbarAction[] }): ReactNode {
   return (
     <View style={styles.toolbar}>
-      {actions.map(({ label, icon, onPress, color, isDisabled }) => (
+      {actions.map(({ label, icon, onPress, color, isDisabled, isSelected }) => (
         <Touchable
           key={label}
           label={label}
           onPress={onPress}
           disabled={isDisabled}
+          aria-expanded={isSelected}
           style={[styles.action, isDisabled && styles.disabled]}
         >
-          <Icon name={icon} size={24} color={color} />
-          <AppText variant="caption" color={color} style={styles.label}>
+          <Icon name={icon} size={24} color={isSelected ? 'primaryText' : color} />
+          <AppText
+            variant="caption"
+            color={isSelected ? 'primaryText' : color}
+            style={styles.label}
+          >
             {label}
           </AppText>
         </Touchable>

@@ -33,6 +33,7 @@ interface PageGridProps {
   scrollRef: AnimatedRef<Animated.ScrollView>;
   onToggle: (pageId: string) => void;
   onMove: (pageId: string, toIndex: number) => void;
+  onEdit: (pageId: string) => void;
   onAddPages: () => void;
 }
 
@@ -60,6 +61,7 @@ export function PageGrid({
   scrollRef,
   onToggle,
   onMove,
+  onEdit,
   onAddPages,
 }: PageGridProps): ReactNode {
   const { haptics } = useRuntime();
@@ -86,9 +88,15 @@ export function PageGrid({
       item === ADD_PAGES_KEY ? (
         <AddPagesTile onPress={onAddPages} />
       ) : (
-        <GridTile page={item} pageIndex={index} onToggle={onToggle} onMove={onMove} />
+        <GridTile
+          page={item}
+          pageIndex={index}
+          onToggle={onToggle}
+          onMove={onMove}
+          onEdit={onEdit}
+        />
       ),
-    [onToggle, onMove, onAddPages],
+    [onToggle, onMove, onEdit, onAddPages],
   );
 
   return (

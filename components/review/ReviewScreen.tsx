@@ -124,6 +124,7 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
               scrollRef={scrollRef}
               onToggle={actions.togglePage}
               onMove={actions.movePage}
+              onEdit={actions.openEditor}
               onAddPages={openAddSheet}
             />
           </>

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +8,7 @@ import { Toolbar } from '@/components/Toolbar';
 import type { Draft } from '@/lib/features/drafts/draft';
 import { captureStrings as strings } from '@/lib/i18n/capture';
 import { commonStrings } from '@/lib/i18n/common';
-import { draftRoutes } from '@/lib/navigation/draftRoutes';
+import { pageEditorStrings } from '@/lib/i18n/pageEditor';
 
 import type { PageActions } from './usePageActions';
 
@@ -19,13 +18,10 @@ interface ReviewToolbarProps {
 }
 
 export function ReviewToolbar({ draft, actions }: ReviewToolbarProps): ReactNode {
-  const router = useRouter();
   const { selectedIds } = actions;
   const pageIds = draft.pages.map((page) => page.id);
   const isAllSelected = pageIds.length > 0 && selectedIds.length === pageIds.length;
-  // A draft's only page can be rotated and cropped without selecting it first.
-  const targetIds = pageIds.length === 1 ? pageIds : selectedIds;
-  const cropPageId = targetIds.length === 1 ? targetIds[0] : undefined;
+  const editorPageId = pageIds.find((id) => selectedIds.includes(id)) ?? pageIds[0];
 
   return (
     <>
@@ -34,16 +30,22 @@ export function ReviewToolbar({ draft, actions }: ReviewToolbarProps): ReactNode
       <Toolbar
         actions={[
           {
-            label: strings.rotate,
+            label: pageEditorStrings.rotate,
             icon: 'rotate-right',
-            isDisabled: targetIds.length === 0,
-            onPress: () => actions.rotatePages(targetIds),
+            isDisabled: actions.rotationIds.length === 0,
+            onPress: actions.rotatePages,
           },
           {
-            label: strings.crop,
+            label: pageEditorStrings.crop,
             icon: 'crop',
-            isDisabled: cropPageId === undefined,
-            onPress: () => cropPageId && router.navigate(draftRoutes.crop(draft.id, cropPageId)),
+            isDisabled: editorPageId === undefined,
+            onPress: () => editorPageId && actions.openEditor(editorPageId, 'crop'),
+          },
+          {
+            label: pageEditorStrings.filter,
+            icon: 'image-filter-black-white',
+            isDisabled: editorPageId === undefined,
+            onPress: () => editorPageId && actions.openEditor(editorPageId, 'filter'),
           },
           {
             label: isAllSelected ? commonStrings.selectNone : commonStrings.selectAll,

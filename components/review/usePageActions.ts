@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
@@ -6,15 +7,19 @@ import { useAppDispatch } from '@/hooks/useStore';
 import type { Draft } from '@/lib/features/drafts/draft';
 import type { DraftEdit } from '@/lib/features/drafts/draftEdits';
 import { captureStrings } from '@/lib/i18n/capture';
+import { draftRoutes, type EditorTool } from '@/lib/navigation/draftRoutes';
 import { editDraft } from '@/lib/store/draftThunks';
 
 export interface PageActions {
   selectedIds: readonly string[];
+  /** The pages that Rotate turns: the selection, else the ones it last turned or the only page. */
+  rotationIds: readonly string[];
   togglePage: (pageId: string) => void;
   toggleAllPages: () => void;
   movePage: (pageId: string, toIndex: number) => void;
   shiftSelection: (direction: 'earlier' | 'later') => void;
-  rotatePages: (pageIds: readonly string[]) => void;
+  rotatePages: () => void;
+  openEditor: (pageId: string, tool?: EditorTool) => void;
   deleteSelection: () => void;
   undoDelete: () => void;
 }
@@ -22,8 +27,11 @@ export interface PageActions {
 /** Holds the selection, and applies page edits with their haptics and announcements. */
 export function usePageActions({ id: draftId, pages }: Draft): PageActions {
   const dispatch = useAppDispatch();
+  const router = useRouter();
   const { haptics } = useRuntime();
   const [markedIds, setMarkedIds] = useState<readonly string[]>([]);
+  // Rotate ends the selection, and a second tap must still turn the same pages.
+  const [rotatedIds, setRotatedIds] = useState<readonly string[]>([]);
   // Cancelling an import removes pages that can be selected.
   const selectedIds = useMemo(
     () => markedIds.filter((id) => pages.some((page) => page.id === id)),
@@ -39,6 +47,7 @@ export function usePageActions({ id: draftId, pages }: Draft): PageActions {
   );
 
   const togglePage = useCallback((pageId: string) => {
+    setRotatedIds([]);
     setMarkedIds((ids) =>
       ids.includes(pageId) ? ids.filter((id) => id !== pageId) : [...ids, pageId],
     );
@@ -50,16 +59,39 @@ export function usePageActions({ id: draftId, pages }: Draft): PageActions {
     [runEdit],
   );
 
+  const openEditor = useCallback(
+    (pageId: string, tool?: EditorTool) => {
+      setMarkedIds([]);
+      setRotatedIds([]);
+      router.navigate(draftRoutes.pageEditor(draftId, pageId, tool));
+    },
+    [router, draftId],
+  );
+
+  const rotationIds = pages
+    .map((page) => page.id)
+    .filter((id) => pages.length === 1 || selectedIds.includes(id) || rotatedIds.includes(id));
+
   return {
     selectedIds,
+    rotationIds,
+    openEditor,
     togglePage,
     movePage,
-    toggleAllPages: () =>
-      setMarkedIds(selectedIds.length === pages.length ? [] : pages.map((page) => page.id)),
+    toggleAllPages() {
+      setRotatedIds([]);
+      setMarkedIds(selectedIds.length === pages.length ? [] : pages.map((page) => page.id));
+    },
     shiftSelection: (direction) =>
       runEdit({ type: 'shift', pageIds: selectedIds, direction }, captureStrings.moved[direction]),
-    rotatePages: (pageIds) =>
-      runEdit({ type: 'rotate', pageIds }, captureStrings.pagesRotated(pageIds.length)),
+    rotatePages() {
+      runEdit(
+        { type: 'rotate', pageIds: rotationIds },
+        captureStrings.pagesRotated(rotationIds.length),
+      );
+      setRotatedIds(rotationIds);
+      setMarkedIds([]);
+    },
     deleteSelection() {
       haptics.play('warning');
       runEdit(

@@ -25,8 +25,6 @@ export const captureStrings = {
   reviewHint: 'Tap to select. Hold and drag to reorder.',
   addPages: 'Add pages',
   scanDescription: 'Use the camera',
-  rotate: 'Rotate',
-  crop: 'Crop',
   moveEarlier: 'Move earlier',
   moveLater: 'Move later',
   movedTo: (pageNumber: number) => `Moved to page ${pageNumber}`,
@@ -72,16 +70,6 @@ export const captureStrings = {
       ? '1 page on this phone isn’t in your library.'
       : `${pageCount(count)} on this phone aren’t in your library.`,
   formatRecoveredName: (fileNumber: number) => `Recovered file ${fileNumber}`,
-
-  cropTitle: (pageNumber: number) => `Crop page ${pageNumber}`,
-  discardCropTitle: 'Discard this crop?',
-  discardCropMessage: 'The page stays as it was.',
-  reset: 'Reset',
-  cropEdge: 'Edge to move',
-  cropEdges: { top: 'Top', bottom: 'Bottom', left: 'Left', right: 'Right' },
-  cropLess: 'Crop less',
-  cropMore: 'Crop more',
-  cropInset: (edgeName: string, percent: number) => `${edgeName}: ${percent}% cropped`,
 
   infoTitle: 'Document info',
   saveSeparately: 'Save as separate documents',

@@ -26,7 +26,7 @@ export const routes = {
   licenses: '/licenses',
   scan: '/scan',
   review: '/review',
-  crop: (pageId: string) => `/crop/${pageId}`,
+  pageEditor: (pageId: string) => `/page-editor/${pageId}`,
   documentInfo: '/document-info',
   document: (documentId: string, parameters: DetailParameters = {}) => ({
     pathname: '/documents/[documentId]',

@@ -22,6 +22,9 @@ const lightPalette = {
   backdrop: '#0F172A8C',
   // Toasts and the pills over pages, under `onFill`.
   overlay: '#1E293B',
+  // Around the photo in the page editor, and the line between its corners.
+  canvas: '#020617',
+  cropOutline: '#60A5FA',
   // Pages and codes keep these in both themes.
   paper: '#FFFFFF',
   ink: '#000000',

@@ -43,7 +43,8 @@ test('leaves cropped text out of recognition', async ({ app, inputFiles }) => {
   await app.importFiles([await inputFiles.createTextImage(text)]);
   await app.tap('Crop');
 
-  await dragBy(app.getByTestId('crop-handle-top'), 0, 120);
+  await dragBy(app.getByTestId('corner-handle-0'), 0, 120);
+  await dragBy(app.getByTestId('corner-handle-1'), 0, 120);
   await app.tap('Done');
 
   await app.saveDraft('Notice');

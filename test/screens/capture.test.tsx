@@ -299,37 +299,6 @@ describe('a page’s picture', () => {
   });
 });
 
-describe('Crop', () => {
-  it('asks before Close discards a changed crop', async () => {
-    await renderDraft(draftRoutes.crop);
-    await pressControl('Crop more');
-
-    await pressControl('Close');
-
-    expect(await screen.findByText('Discard this crop?')).toBeOnTheScreen();
-  });
-
-  it('crops without dragging', async () => {
-    const { pages } = await renderDraft(draftRoutes.crop);
-    await pressControl('Left', 'radio');
-    await pressControl('Crop more');
-
-    await pressControl('Done');
-
-    expect((await readStoredPages())[0].corners[0].x).toBe(Math.round(pages[0].sourceWidth * 0.05));
-  });
-
-  it('keeps the whole page after Reset', async () => {
-    await renderDraft(draftRoutes.crop);
-    await pressControl('Crop more');
-
-    await pressControl('Reset');
-    await pressControl('Done');
-
-    expect((await readStoredPages())[0].corners).toBeNull();
-  });
-});
-
 describe('Document Info', () => {
   it("saves the file's name as the title after a tap on its chip", async () => {
     await renderDraft(draftRoutes.documentInfo);

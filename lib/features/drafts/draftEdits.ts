@@ -2,6 +2,7 @@ import type { DocumentInfo } from '@/lib/features/documents/document';
 import { normalizeCorners } from '@/lib/features/pages/pageCorners';
 import { getSourceSize, rotatePageBy } from '@/lib/features/pages/pageGeometry';
 import type { Quadrilateral } from '@/lib/services/geometry';
+import type { PageFilter } from '@/lib/services/imageProcessor';
 
 import type { Draft, DraftFile, DraftPage, SaveMode } from './draft';
 
@@ -10,6 +11,8 @@ export type DraftEdit =
   | { type: 'shift'; pageIds: readonly string[]; direction: 'earlier' | 'later' }
   | { type: 'rotate'; pageIds: readonly string[] }
   | { type: 'setCorners'; pageId: string; corners: Quadrilateral | null }
+  | { type: 'setFilter'; pageIds: readonly string[]; filter: PageFilter }
+  | { type: 'revert'; pages: readonly DraftPage[]; deletionCount: number }
   | { type: 'delete'; pageIds: readonly string[] }
   | { type: 'undoDelete' }
   | { type: 'setInfo'; info: DocumentInfo }
@@ -54,6 +57,14 @@ function undoDelete(draft: Draft): Draft {
   return { ...draft, pages, deletions: draft.deletions.slice(0, -1) };
 }
 
+/** Undoes each delete after the first `deletionCount`, and puts back the edits of `oldPages`. */
+function revertPages(draft: Draft, oldPages: readonly DraftPage[], deletionCount: number): Draft {
+  const undoneDraft = draft.deletions.slice(deletionCount).reduce(undoDelete, draft);
+  const oldPagesById = new Map(oldPages.map((page) => [page.id, page]));
+  const pages = undoneDraft.pages.map((page) => oldPagesById.get(page.id) ?? page);
+  return { ...undoneDraft, pages };
+}
+
 function updatePages(
   draft: Draft,
   pageIds: readonly string[],
@@ -85,6 +96,10 @@ export function applyEdit(draft: Draft, edit: DraftEdit): Draft {
         ...page,
         corners: edit.corners && normalizeCorners(edit.corners, getSourceSize(page)),
       }));
+    case 'setFilter':
+      return updatePages(draft, edit.pageIds, (page) => ({ ...page, filter: edit.filter }));
+    case 'revert':
+      return revertPages(draft, edit.pages, edit.deletionCount);
     case 'delete':
       return deletePages(draft, edit.pageIds);
     case 'undoDelete':

@@ -1,3 +1,4 @@
+import { dragBy, swipeLeft } from '../support/gestures';
 import { TITLES } from './support/profile';
 import { test } from './support/test';
 
@@ -90,7 +91,7 @@ test('refused files', async ({ app, device, inputFiles, inspect }) => {
   await inspect('import-refused-several', 'Show 1 more skipped file');
 });
 
-test('review and crop', async ({ app, device, inspect }) => {
+test('review', async ({ app, device, inspect }) => {
   await device.setState({ cameraPermission: 'granted' });
   await app.tap('Scan');
   await device.capturePages(5);
@@ -98,13 +99,6 @@ test('review and crop', async ({ app, device, inspect }) => {
   await inspect('review', '5 pages');
   await app.tap('Page 4', 'checkbox');
   await inspect('review-selection', '1 selected');
-  await app.tap('Crop');
-  await app.tap('Crop more');
-  await inspect('review-crop', 'Top: 5% cropped');
-  await app.tap('Close');
-  await inspect('review-crop-discard-sheet', 'Discard this crop?');
-  await app.tap('Keep editing');
-  await app.tap('Done');
   await app.tap('Delete');
   await inspect('review-undo', '1 page deleted');
   await app.tap('Add pages');
@@ -119,6 +113,34 @@ test('review and crop', async ({ app, device, inspect }) => {
   await app.tap('Select all');
   await app.tap('Delete');
   await inspect('review-no-pages', 'No pages');
+});
+
+test('page editor', async ({ app, device, inspect }) => {
+  await device.setState({ cameraPermission: 'granted' });
+  await app.tap('Scan');
+  await device.capturePages(3);
+  await app.getByRole('checkbox', 'Page 3').waitFor();
+  await app.tap('Edit page 1');
+  await swipeLeft(app.getByRole('slider', 'Pages'));
+  await dragBy(app.getByTestId('corner-handle-0'), 40, 30);
+  await dragBy(app.getByTestId('corner-handle-2'), -20, -50);
+  await inspect('editor-crop', 'Page 2 of 3');
+  await app.tap('Move corners with buttons');
+  await app.tap('Move down');
+  await inspect('editor-corner-buttons', 'Top left');
+  await app.tap('Filter');
+  await app.tap('B&W', 'radio');
+  await inspect('editor-filter', 'Apply to all 3 pages');
+  await app.tap('Delete');
+  await inspect('editor-delete-sheet', 'Delete page 2?');
+  await app.tap('Cancel');
+  await app.tap('Close');
+  await inspect('editor-discard-sheet', 'Discard your changes?');
+  await app.tap('Keep editing');
+  await app.tap('Crop');
+  await device.setState({ isStorageFull: true });
+  await app.tap('Rotate');
+  await inspect('editor-storage-full', 'Changes not kept yet');
 });
 
 test('document info', async ({ app, device, inputFiles, inspect }) => {

@@ -1,4 +1,3 @@
-import { insetCropEdge, moveCropEdges, translateCrop } from '@/lib/features/drafts/cropGeometry';
 import { applyEdit } from '@/lib/features/drafts/draftEdits';
 import { NO_EDITS } from '@/lib/features/pages/page';
 import { getRectangleCorners } from '@/lib/foundation/math/quadrilateral';
@@ -60,20 +59,23 @@ it('stores a crop of the whole page as none', () => {
   expect(page.corners).toBeNull();
 });
 
-it('stops a crop corner at the edge of the image', () => {
-  const crop = moveCropEdges(CROP, IMAGE_SIZE, ['top', 'left'], -500, -500);
+it('reverts edits and later deletes, and keeps an earlier delete', () => {
+  const oldPages = editPages('abcd', { type: 'delete', pageIds: ['a'] });
 
-  expect(crop).toEqual({ x: 0, y: 0, width: 400, height: 600 });
+  const pages = editPages(
+    'abcd',
+    { type: 'delete', pageIds: ['a'] },
+    { type: 'setFilter', pageIds: ['b', 'c'], filter: 'gray' },
+    { type: 'delete', pageIds: ['c'] },
+    { type: 'delete', pageIds: ['b'] },
+    { type: 'revert', pages: oldPages, deletionCount: 1 },
+  );
+
+  expect(pages).toEqual(oldPages);
 });
 
-it('stops a crop edge short of the opposite edge', () => {
-  expect(moveCropEdges(CROP, IMAGE_SIZE, ['right'], -900, 0).width).toBe(100);
-});
+it('keeps a page that was imported after the pages that it reverts', () => {
+  const pages = editPages('ab', { type: 'revert', pages: editPages('a'), deletionCount: 0 });
 
-it('moves the bottom edge up when it is inset', () => {
-  expect(insetCropEdge(CROP, IMAGE_SIZE, 'bottom', 0.05)).toEqual({ ...CROP, height: 300 });
-});
-
-it('keeps a dragged crop inside the image', () => {
-  expect(translateCrop(CROP, IMAGE_SIZE, 5000, -5000)).toEqual({ ...CROP, x: 700, y: 0 });
+  expect(listIds(pages)).toEqual(['a', 'b']);
 });

@@ -1,1 +1,0 @@
-export { CropScreen as default } from '@/components/crop/CropScreen';

@@ -1,0 +1,1 @@
+export { PageEditorScreen as default } from '@/components/page-editor/PageEditorScreen';

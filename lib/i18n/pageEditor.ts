@@ -1,0 +1,36 @@
+import type { PageFilter } from '@/lib/services/imageProcessor';
+
+import { commonStrings } from './common';
+
+export const pageEditorStrings = {
+  formatEditPage: (pageNumber: number) => `Edit page ${pageNumber}`,
+  swipeHint: 'Swipe for other pages',
+  pages: 'Pages',
+  rotate: 'Rotate',
+  crop: 'Crop',
+  filter: 'Filter',
+
+  findEdges: 'Find edges',
+  edgesFound: 'Edges found',
+  noEdgesFound: 'No edges found. Drag the corners yourself.',
+  wholePhoto: 'Whole photo',
+  moveInSteps: 'Move corners with buttons',
+  cornerNames: ['Top left', 'Top right', 'Bottom right', 'Bottom left'],
+  nextCornerHint: 'Chooses the next corner',
+  directions: { left: 'Move left', up: 'Move up', down: 'Move down', right: 'Move right' },
+  formatCornerPosition: (cornerName: string, leftPercent: number, topPercent: number) =>
+    `${cornerName}: ${leftPercent}% from the left, ${topPercent}% from the top`,
+
+  filterNames: {
+    original: 'Original',
+    clean: 'Clean',
+    gray: 'Gray',
+    blackAndWhite: 'B&W',
+  } satisfies Record<PageFilter, string>,
+  formatApplyToAll: (count: number) => `Apply to all ${commonStrings.pageCount(count)}`,
+  formatAppliedToAll: (count: number) => `All ${commonStrings.pageCount(count)} have this filter`,
+
+  formatDeleteTitle: (pageNumber: number) => `Delete page ${pageNumber}?`,
+  deleteMessage: 'Until you save, Undo below your pages brings it back.',
+  discardMessage: 'The pages go back to how they were when you opened the editor.',
+} as const;
