@@ -89,7 +89,7 @@ function DocumentInfoForm({ session }: { session: DraftSession }): ReactNode {
         {plans.length > 1 && (
           <SaveModeOptions
             plans={plans}
-            mode={draft.saveMode}
+            draft={draft}
             onChange={(saveMode) =>
               void dispatch(editDraft(draft.id, { type: 'setSaveMode', saveMode }))
             }

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { PagePicture } from '@/components/PagePicture';
 import { ToggleRow } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
-import type { SaveMode } from '@/lib/features/drafts/draft';
+import { listUsedFiles, type Draft, type SaveMode } from '@/lib/features/drafts/draft';
 import type { DocumentPlan } from '@/lib/features/drafts/separateDocuments';
 import { captureStrings as strings } from '@/lib/i18n/capture';
 import { commonStrings } from '@/lib/i18n/common';
@@ -14,25 +14,36 @@ const MAX_LISTED_DOCUMENT_COUNT = 5;
 
 interface SaveModeOptionsProps {
   plans: readonly DocumentPlan[];
-  mode: SaveMode;
+  draft: Draft;
   onChange: (mode: SaveMode) => void;
 }
 
-/** Offers one document for each file, and lists the documents that this would create. */
-export function SaveModeOptions({ plans, mode, onChange }: SaveModeOptionsProps): ReactNode {
+function describePlans(draft: Draft, planCount: number): string {
+  const files = listUsedFiles(draft, draft.pages);
+  const scanCount = files.filter(({ sourceType }) => sourceType === 'scan').length;
+  if (scanCount === 0 || draft.isRecovered) return strings.formatSeparateFiles(planCount);
+  return scanCount === files.length
+    ? strings.formatSeparatePages(planCount)
+    : strings.formatSeparateParts(planCount);
+}
+
+/** Offers one document for each file or scanned page, and lists the documents that this would create. */
+export function SaveModeOptions({ plans, draft, onChange }: SaveModeOptionsProps): ReactNode {
+  const mode = draft.saveMode;
+  const hasFileName = draft.files.some(({ sourceType }) => sourceType !== 'scan');
   const unlistedCount = plans.length - MAX_LISTED_DOCUMENT_COUNT;
   return (
     <RowGroup>
       <ToggleRow
         role="switch"
         label={strings.saveSeparately}
-        description={strings.saveSeparatelyDescription(plans.length)}
+        description={describePlans(draft, plans.length)}
         icon="file-multiple-outline"
         color="violet"
         isChecked={mode.isSeparate}
         onChange={(isSeparate) => onChange({ ...mode, isSeparate })}
       />
-      {mode.isSeparate && (
+      {mode.isSeparate && hasFileName && (
         <ToggleRow
           role="switch"
           label={strings.useFileNames}

@@ -16,6 +16,7 @@ import { sharingStrings } from '@/lib/i18n/sharing';
 import { useAreAllFavoritesQuery } from '@/lib/store/libraryListApi';
 
 import { DeleteDocumentsSheet } from './DeleteDocumentsSheet';
+import { useMergeAction } from './useMergeAction';
 
 interface SelectionToolbarProps {
   documentIds: readonly string[];
@@ -33,6 +34,8 @@ export function SelectionToolbar({ documentIds, onDone }: SelectionToolbarProps)
   const closeSheet = (): void => setOpenSheet(null);
   const count = documentIds.length;
   const isDisabled = count === 0 || isPending;
+
+  const merge = useMergeAction(documentIds, onDone);
 
   function applyChanges(changes: Partial<DocumentInfo>, message: string): void {
     closeSheet();
@@ -73,6 +76,7 @@ export function SelectionToolbar({ documentIds, onDone }: SelectionToolbarProps)
             isDisabled,
             onPress: () => setOpenSheet('move'),
           },
+          merge.action,
           {
             label: commonStrings.delete,
             icon: 'trash-can-outline',
@@ -92,6 +96,7 @@ export function SelectionToolbar({ documentIds, onDone }: SelectionToolbarProps)
           <Button label={commonStrings.cancel} variant="outlined" onPress={closeSheet} />
         </Sheet>
       )}
+      {merge.sheet}
       {openSheet === 'delete' && (
         <DeleteDocumentsSheet documentIds={documentIds} onClose={closeSheet} onDeleted={onDone} />
       )}

@@ -39,6 +39,7 @@ import { MissingDraftScreen } from './MissingDraftScreen';
 import { PageGrid } from './PageGrid';
 import { ReviewToolbar } from './ReviewToolbar';
 import { SaveFailureAlert } from './SaveFailureAlert';
+import { SplitSheet } from './SplitSheet';
 import { UnstoredEditAlert } from './UnstoredEditAlert';
 import { useMountedPages } from './useMountedPages';
 import { usePageActions } from './usePageActions';
@@ -64,6 +65,7 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const actions = usePageActions(draft);
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
+  const [isSplitSheetOpen, setIsSplitSheetOpen] = useState(false);
   const openAddSheet = useCallback(() => setIsAddSheetOpen(true), []);
   const { save, failure } = useSaveDraft<void>(draft.id, () => {
     showToast({ message: commonStrings.changesSaved });
@@ -73,6 +75,7 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
   const isImporting = hasPendingImport(session);
   const isPaused = isImportPaused(session);
   const hasPages = draft.pages.length > 0;
+  const canSplit = !isNewDocument && canSave(session);
   const mountedPages = useMountedPages(draft.pages, isImporting);
   const refusalCount = draft.refusals.length;
   useReviewLifecycle(draft.id);
@@ -106,7 +109,11 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
         <>
           {failure && <SaveFailureAlert error={failure.error} session={session} />}
           {isImporting && <ImportProgress session={session} />}
-          <ReviewToolbar draft={draft} actions={actions} />
+          <ReviewToolbar
+            draft={draft}
+            actions={actions}
+            onSplit={canSplit ? () => setIsSplitSheetOpen(true) : undefined}
+          />
         </>
       }
     >
@@ -156,6 +163,13 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
             router.navigate(draftRoutes.scan(draft.id));
           }}
           onClose={() => setIsAddSheetOpen(false)}
+        />
+      )}
+      {isSplitSheetOpen && (
+        <SplitSheet
+          session={session}
+          pageIds={actions.selectedIds}
+          onClose={() => setIsSplitSheetOpen(false)}
         />
       )}
       <DiscardGuard

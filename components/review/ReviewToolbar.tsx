@@ -9,24 +9,40 @@ import type { Draft } from '@/lib/features/drafts/draft';
 import { captureStrings as strings } from '@/lib/i18n/capture';
 import { commonStrings } from '@/lib/i18n/common';
 import { pageEditorStrings } from '@/lib/i18n/pageEditor';
+import { splitMergeStrings } from '@/lib/i18n/splitMerge';
 
 import type { PageActions } from './usePageActions';
 
-interface ReviewToolbarProps {
+interface BarProps {
   draft: Draft;
   actions: PageActions;
 }
 
-export function ReviewToolbar({ draft, actions }: ReviewToolbarProps): ReactNode {
+interface ReviewToolbarProps extends BarProps {
+  /** Undefined while the draft cannot be split. */
+  onSplit: (() => void) | undefined;
+}
+
+export function ReviewToolbar({ draft, actions, onSplit }: ReviewToolbarProps): ReactNode {
   const { selectedIds } = actions;
   const pageIds = draft.pages.map((page) => page.id);
   const isAllSelected = pageIds.length > 0 && selectedIds.length === pageIds.length;
+  const isPartSelected = selectedIds.length > 0 && !isAllSelected;
   const editorPageId = pageIds.find((id) => selectedIds.includes(id)) ?? pageIds[0];
 
   return (
     <>
       {selectedIds.length === 0 && <UndoBar draft={draft} actions={actions} />}
-      {selectedIds.length > 0 && !isAllSelected && <MoveBar draft={draft} actions={actions} />}
+      {isPartSelected && onSplit && (
+        <Button
+          label={splitMergeStrings.split}
+          icon="call-split"
+          variant="tinted"
+          isCompact
+          onPress={onSplit}
+        />
+      )}
+      {isPartSelected && <MoveBar draft={draft} actions={actions} />}
       <Toolbar
         actions={[
           {
@@ -66,7 +82,7 @@ export function ReviewToolbar({ draft, actions }: ReviewToolbarProps): ReactNode
   );
 }
 
-function UndoBar({ draft, actions }: ReviewToolbarProps): ReactNode {
+function UndoBar({ draft, actions }: BarProps): ReactNode {
   const deletion = draft.deletions.at(-1);
   if (!deletion) return null;
   return (
@@ -86,7 +102,7 @@ function UndoBar({ draft, actions }: ReviewToolbarProps): ReactNode {
   );
 }
 
-function MoveBar({ draft, actions }: ReviewToolbarProps): ReactNode {
+function MoveBar({ draft, actions }: BarProps): ReactNode {
   const { selectedIds, shiftSelection } = actions;
   const isSelected = (page: { id: string }): boolean => selectedIds.includes(page.id);
   return (

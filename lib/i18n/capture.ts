@@ -73,7 +73,10 @@ export const captureStrings = {
 
   infoTitle: 'Document info',
   saveSeparately: 'Save as separate documents',
-  saveSeparatelyDescription: (count: number) => `${documentCount(count)}, one for each file`,
+  formatSeparateFiles: (count: number) => `${documentCount(count)}, one for each file`,
+  formatSeparatePages: (count: number) => `${documentCount(count)}, one for each page`,
+  formatSeparateParts: (count: number) =>
+    `${documentCount(count)}, one for each file or scanned page`,
   useFileNames: 'Use file names as titles',
   moreDocuments: (count: number) => `and ${formatCount(count, 'more document', 'more documents')}`,
   documentsSaved: (count: number) => `${documentCount(count)} saved`,

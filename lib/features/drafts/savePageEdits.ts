@@ -1,6 +1,6 @@
 import type { Transaction } from '@/lib/database/database';
 import { deleteRowsExcept } from '@/lib/database/rowWrites';
-import type { LibraryDocument } from '@/lib/features/documents/document';
+import type { LibraryDocument, SourceType } from '@/lib/features/documents/document';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import type { PageImage } from '@/lib/features/pages/page';
 import { getEditKey } from '@/lib/features/pages/pageGeometry';
@@ -48,28 +48,57 @@ async function writePages(
   }
 }
 
-async function writeDocument(
+/** `document` is as it was before the draft. */
+export function getSourceType(document: LibraryDocument, draft: Draft): SourceType {
+  const addedTypes = listUsedFiles(draft, draft.pages).map((file) => file.sourceType);
+  return combineSourceTypes(
+    hasSavedPage(draft) ? [document.sourceType, ...addedTypes] : addedTypes,
+  );
+}
+
+export function hasSavedPage(draft: Draft): boolean {
+  return draft.pages.some((page) => page.origin === null);
+}
+
+/** Updates the row of `document`, as it was before the draft, for the pages of `draft`. */
+export async function writeDocument(
   transaction: Transaction,
   document: LibraryDocument,
   draft: Draft,
   time: number,
 ): Promise<void> {
-  const keepsSavedPage = draft.pages.some((page) => page.origin === null);
-  const addedTypes = listUsedFiles(draft, draft.pages).map((file) => file.sourceType);
-  const originalPath = keepsSavedPage ? document.originalPath : null;
+  const originalPath = hasSavedPage(draft) ? document.originalPath : null;
   await transaction.run(
     `UPDATE documents SET page_count = ?, source_type = ?, original_path = ?, is_edited = ?,
        updated_at = max(?, updated_at + 1)
      WHERE id = ?`,
     [
       draft.pages.length,
-      combineSourceTypes(keepsSavedPage ? [document.sourceType, ...addedTypes] : addedTypes),
+      getSourceType(document, draft),
       originalPath,
       Number(originalPath !== null),
       time,
       document.id,
     ],
   );
+}
+
+/** Writes the draft to its document and deletes its rows. `document` is as it was before. */
+export async function applyPageEdits(
+  transaction: Transaction,
+  draft: Draft,
+  time: number,
+): Promise<{ document: LibraryDocument; mergedDraft: Draft }> {
+  const document = draft.documentId && (await getDocument(transaction, draft.documentId));
+  if (!document) throw new DocumentDeletedError(draft.documentId);
+  const savedPages = await listPageImages(transaction, document.id);
+  const mergedDraft = appendUnseenPages(draft, savedPages);
+  if (getPagesKey(savedPages) !== getPagesKey(mergedDraft.pages)) {
+    await writePages(transaction, document.id, mergedDraft, savedPages);
+    await writeDocument(transaction, document, mergedDraft, time);
+  }
+  await deleteDraftRows(transaction, draft.id);
+  return { document, mergedDraft };
 }
 
 /**
@@ -79,18 +108,9 @@ async function writeDocument(
 export async function savePageEdits(dependencies: SaveDependencies, draft: Draft): Promise<void> {
   assertSavable(draft);
   await deleteStaleVariants(dependencies, draft.pages);
-  const documentId = await commitAndCleanUp(dependencies, async (transaction) => {
-    const document = draft.documentId && (await getDocument(transaction, draft.documentId));
-    if (!document) throw new DocumentDeletedError(draft.documentId);
-    const savedPages = await listPageImages(transaction, document.id);
-    const mergedDraft = appendUnseenPages(draft, savedPages);
-    if (getPagesKey(savedPages) !== getPagesKey(mergedDraft.pages)) {
-      await writePages(transaction, document.id, mergedDraft, savedPages);
-      await writeDocument(transaction, document, mergedDraft, dependencies.clock.getTime());
-    }
-    await deleteDraftRows(transaction, draft.id);
-    return document.id;
-  });
+  const { document } = await commitAndCleanUp(dependencies, (transaction) =>
+    applyPageEdits(transaction, draft, dependencies.clock.getTime()),
+  );
 
-  dependencies.events.emit('documentsChanged', { documentIds: [documentId] });
+  dependencies.events.emit('documentsChanged', { documentIds: [document.id] });
 }

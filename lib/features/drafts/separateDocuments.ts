@@ -12,13 +12,13 @@ export interface DocumentPlan {
   pages: DraftPage[];
 }
 
-/** Scanned pages stay together. Recovered ones are told apart by the document they came from. */
+/** Recovered scans stay together with the pages of the document that they came from. */
 function getGroupKey({ id, path, sourceType }: DraftFile, isRecovered: boolean): string {
-  if (sourceType !== 'scan') return id;
-  return (isRecovered && parseSourcePath(path)?.documentKey) || sourceType;
+  if (sourceType !== 'scan' || !isRecovered) return id;
+  return parseSourcePath(path)?.documentKey ?? sourceType;
 }
 
-/** Plans one document for each imported file and one for the scanned pages, in page order. */
+/** Plans one document for each imported file and for each scanned page, in page order. */
 export function planSeparateDocuments(draft: Draft, usesFileNames: boolean): DocumentPlan[] {
   const documentIdsByKey = new Map<string, string>();
   const documentIdsByFileId = new Map<string | undefined, string | undefined>();

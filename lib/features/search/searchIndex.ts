@@ -113,3 +113,20 @@ export async function indexPage(transaction: Transaction, pageId: string): Promi
     { documentRowId: page.documentRowId, fields },
   ]);
 }
+
+/** Call it before changing the pages' `document_id`, which is part of their rowid in the index. */
+export async function moveIndexedPages(
+  transaction: Transaction,
+  pageIds: readonly string[],
+  toDocumentId: string,
+): Promise<void> {
+  await transaction.run(
+    `UPDATE search_text
+     SET rowid = (SELECT row_id << 32 FROM documents WHERE id = ?2) + (rowid & 0xffffffff)
+     WHERE rowid IN (
+       SELECT (documents.row_id << 32) + pages.row_id
+       FROM pages JOIN documents ON documents.id = document_id
+       WHERE pages.id IN (SELECT value FROM json_each(?1)))`,
+    [JSON.stringify(pageIds), toDocumentId],
+  );
+}

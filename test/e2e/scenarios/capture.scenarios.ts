@@ -170,6 +170,18 @@ test('edit pages', async ({ app, device, inputFiles, inspect, simulator }) => {
   await inspect('review-share-waiting', 'File received');
 });
 
+test('split pages', async ({ app, inspect, simulator }) => {
+  await app.getDocumentCard(TITLES.lease).click();
+  await app.tap('Edit Pages');
+  await app.tap('Page 2', 'checkbox');
+  await inspect('review-split', 'Move to a new document');
+  await app.tap('Move to a new document');
+  await inspect('review-split-sheet', 'Move 1 page to a new document');
+  await simulator.holdToasts();
+  await app.tap('Move 1 page');
+  await inspect('detail-split-toast', '1 page moved to a new document');
+});
+
 test('edit pages without storage', async ({ app, device, inspect }) => {
   await app.getDocumentCard(TITLES.lease).click();
   await app.tap('Edit Pages');

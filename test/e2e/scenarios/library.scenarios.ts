@@ -118,3 +118,14 @@ test('multi-select', async ({ app, device, inspect, simulator }) => {
   await app.tap('Add category');
   await inspect('library-storage-full-toast', 'Not enough storage');
 });
+
+test('merge', async ({ app, inspect, simulator }) => {
+  await app.tap('Select documents');
+  await app.getDocumentCard(TITLES.boardingPass).click();
+  await app.getDocumentCard(TITLES.receipt).click();
+  await app.tap('Merge');
+  await inspect('library-merge-sheet', 'Merge 2 documents');
+  await simulator.holdToasts();
+  await app.tap(/^Merge \d+ pages/);
+  await inspect('library-merge-toast', '2 documents merged');
+});

@@ -168,14 +168,14 @@ describe('saveSeparateDocuments', () => {
     expect(documents.map((document) => document.title)).toEqual(['Lease', 'Receipt']);
   });
 
-  it('keeps scanned pages in one document', async () => {
+  it('saves each scanned page as a document', async () => {
     const scans = [createImageFile(dependencies), createImageFile(dependencies)];
     const options = { source: 'camera', draft: await seedPdfDraft(dependencies, 1) };
     const { draft } = await importFiles(dependencies, scans, options);
 
     const documents = await saveSeparatelyAndRead(draft, true);
 
-    expect(documents.map((document) => document.pageCount)).toEqual([1, 2]);
+    expect(documents.map((document) => document.pageCount)).toEqual([1, 1, 1]);
   });
 });
 

@@ -1,0 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { ConfirmationSheet } from '@/components/ConfirmationSheet';
+import { Sheet } from '@/components/Sheet';
+import type { DocumentInfo } from '@/lib/features/documents/document';
+import { documentInfoSchema } from '@/lib/features/documents/documentInfoSchema';
+import { commonStrings } from '@/lib/i18n/common';
+import { splitMergeStrings } from '@/lib/i18n/splitMerge';
+
+import { DocumentInfoFields } from './DocumentInfoFields';
+
+interface NewDocumentSheetProps {
+  title: string;
+  /** A change applies to the fields that were not edited. */
+  defaultInfo: DocumentInfo;
+  /** What else submitting does. */
+  messages: readonly string[];
+  submitLabel: string;
+  isPending: boolean;
+  onSubmit: (info: DocumentInfo) => Promise<void>;
+  onClose: () => void;
+  /** Shown above the fields. */
+  children?: ReactNode;
+  /** Shown above the submit button. */
+  alert?: ReactNode;
+}
+
+/** Asks for the information of the document that a split or a merge creates. */
+export function NewDocumentSheet(props: NewDocumentSheetProps): ReactNode {
+  const { title, defaultInfo, messages, submitLabel, isPending, onSubmit, onClose } = props;
+  const { control, formState, handleSubmit } = useForm({
+    values: defaultInfo,
+    resetOptions: { keepDirtyValues: true },
+    resolver: zodResolver(documentInfoSchema),
+    mode: 'onChange',
+  });
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const isDirty = Object.keys(formState.dirtyFields).length > 0;
+
+  function requestClose(): void {
+    if (isPending) return;
+    if (isDirty) setIsConfirmingClose(true);
+    else onClose();
+  }
+
+  return (
+    <>
+      <Sheet title={title} onClose={requestClose}>
+        <AppText color="textSecondary">{messages.join(' ')}</AppText>
+        {props.children}
+        <DocumentInfoFields control={control} />
+        {props.alert}
+        <Button
+          label={submitLabel}
+          isPending={isPending}
+          waitsForSheet
+          onPress={() => void handleSubmit(onSubmit)()}
+        />
+        <Button
+          label={commonStrings.cancel}
+          variant="outlined"
+          isDisabled={isPending}
+          waitsForSheet
+          onPress={requestClose}
+        />
+      </Sheet>
+      {isConfirmingClose && (
+        <ConfirmationSheet
+          title={commonStrings.discardChangesTitle}
+          message={splitMergeStrings.discardMessage}
+          icon="pencil-outline"
+          confirmLabel={commonStrings.discard}
+          cancelLabel={commonStrings.keepEditing}
+          onConfirm={onClose}
+          onCancel={() => setIsConfirmingClose(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import type { DocumentInfo, LibraryDocument } from '@/lib/features/documents/document';
+import { documentInfoSchema } from '@/lib/features/documents/documentInfoSchema';
+import { insertDocument } from '@/lib/features/documents/documentRows';
+import { indexDocumentInfo } from '@/lib/features/search/searchIndex';
+import { captureStrings } from '@/lib/i18n/capture';
+
+import type { Draft } from './draft';
+import { commitAndCleanUp, deleteStaleVariants } from './draftCleanup';
+import { getDefaultInfo } from './draftTitles';
+import { movePages, orderPages } from './movePages';
+import type { SaveDependencies } from './saveDraft';
+import { assertSavable } from './savedPages';
+import { applyPageEdits, getSourceType, hasSavedPage, writeDocument } from './savePageEdits';
+
+/** Proposes the information for pages that leave `document`. Its notes and its star stay with it. */
+export function getSplitInfo(draft: Draft, document: LibraryDocument | null): DocumentInfo {
+  const defaultInfo = getDefaultInfo(draft);
+  if (!document) return defaultInfo;
+  const numberedTitle = captureStrings.numberedTitle(document.title, 2);
+  const isUsable =
+    !document.hasDefaultTitle && documentInfoSchema.shape.title.safeParse(numberedTitle).success;
+  const title = isUsable ? numberedTitle : defaultInfo.title;
+  return { ...defaultInfo, title, categoryId: document.categoryId };
+}
+
+/**
+ * Saves an Edit Pages draft, and moves `pageIds` to a new document in the same transaction. Returns
+ * that document's id. It rejects like `savePageEdits`, and if either document would have no page.
+ */
+export async function splitPages(
+  dependencies: SaveDependencies,
+  draft: Draft,
+  pageIds: readonly string[],
+  info: DocumentInfo,
+): Promise<string> {
+  const validInfo = documentInfoSchema.parse(info);
+  const movedPages = draft.pages.filter(({ id }) => pageIds.includes(id));
+  if (movedPages.length === 0 || movedPages.length === draft.pages.length) {
+    throw new RangeError(`pageIds names ${movedPages.length} of ${draft.pages.length} pages`);
+  }
+  assertSavable(draft);
+  await deleteStaleVariants(dependencies, draft.pages);
+  const time = dependencies.clock.getTime();
+
+  const oldDocumentId = await commitAndCleanUp(dependencies, async (transaction) => {
+    const { document, mergedDraft } = await applyPageEdits(transaction, draft, time);
+    const movedDraft = { ...draft, pages: movedPages };
+    const keptPages = mergedDraft.pages.filter(({ id }) => !pageIds.includes(id));
+    const keptDraft = { ...draft, pages: keptPages };
+    // The imported file would disclose the pages that stay, so it moves only if none of them does.
+    const movesOriginal = hasSavedPage(movedDraft) && !hasSavedPage(keptDraft);
+    const originalPath = movesOriginal ? document.originalPath : null;
+    await insertDocument(transaction, {
+      ...validInfo,
+      id: draft.id,
+      hasDefaultTitle: validInfo.title === getDefaultInfo(draft).title,
+      pageCount: movedPages.length,
+      sourceType: getSourceType(document, movedDraft),
+      originalPath,
+      isEdited: originalPath !== null,
+      createdAt: time,
+      updatedAt: time,
+      lastOpenedAt: null,
+    });
+    await indexDocumentInfo(transaction, draft.id);
+    await movePages(transaction, movedPages, draft.id);
+    await orderPages(transaction, keptPages);
+    await writeDocument(transaction, document, keptDraft, time);
+    return document.id;
+  });
+
+  dependencies.events.emit('documentsChanged', { documentIds: [oldDocumentId, draft.id] });
+  return draft.id;
+}
