@@ -16,7 +16,7 @@ export const RECOVERED_DRAFT_PAGE_COUNT = 200;
 /** A source file that has no row and was not recorded for deletion. */
 export interface RecoveredFile {
   path: string;
-  /** For a PDF or TIFF, the number of its rendered pages that were found, and at least 1. */
+  /** For a PDF or TIFF, the number of its rendered pages without a row, and at least 1. */
   estimatedPageCount: number;
 }
 
@@ -49,6 +49,20 @@ async function selectOrphanedPaths(
   });
 }
 
+/** Maps each of `sourcePaths` to the pages rendered from it. Those pages have no entry of their own. */
+function groupRenderedPaths(sourcePaths: readonly string[]): Map<string, string[]> {
+  const renderedPathsByPath = new Map<string, string[]>(sourcePaths.map((path) => [path, []]));
+  for (const path of sourcePaths) {
+    for (const originalPath of listPossibleOriginalPaths(path)) {
+      const renderedPaths = renderedPathsByPath.get(originalPath);
+      if (!renderedPaths) continue;
+      renderedPaths.push(path);
+      renderedPathsByPath.delete(path);
+    }
+  }
+  return renderedPathsByPath;
+}
+
 /**
  * Lists the source files that nothing uses, in no order. A PDF or TIFF stands for its rendered pages.
  * `getOpenDrafts` returns the drafts in memory, whose files can be without rows on a full phone.
@@ -57,18 +71,8 @@ export async function listRecoveredFiles(
   dependencies: RecoveryDependencies,
   getOpenDrafts: () => readonly Draft[],
 ): Promise<RecoveredFile[]> {
-  const sourcePaths = await listSourcePaths(dependencies.fileStore);
-  const renderedCounts = new Map(sourcePaths.map((path) => [path, 0]));
-  for (const path of sourcePaths) {
-    for (const originalPath of listPossibleOriginalPaths(path)) {
-      const renderedCount = renderedCounts.get(originalPath);
-      if (renderedCount === undefined) continue;
-      renderedCounts.set(originalPath, renderedCount + 1);
-      renderedCounts.delete(path);
-    }
-  }
-
-  const paths = [...renderedCounts.keys()];
+  const renderedPathsByPath = groupRenderedPaths(await listSourcePaths(dependencies.fileStore));
+  const paths = [...renderedPathsByPath.keys()];
   const orphanedPaths: string[] = [];
   for (let offset = 0; offset < paths.length; offset += SWEEP_BATCH_SIZE) {
     const batchPaths = paths.slice(offset, offset + SWEEP_BATCH_SIZE);
@@ -76,12 +80,17 @@ export async function listRecoveredFiles(
   }
 
   const openPaths = new Set(getOpenDrafts().flatMap(({ files }) => files.map(({ path }) => path)));
-  return orphanedPaths
-    .filter((path) => !openPaths.has(path))
-    .map((path) => ({
-      path,
-      estimatedPageCount: Math.max(1, renderedCounts.get(path) ?? 0),
-    }));
+  const files: RecoveredFile[] = [];
+  for (const path of orphanedPaths.filter((orphanedPath) => !openPaths.has(orphanedPath))) {
+    const renderedPaths = renderedPathsByPath.get(path) ?? [];
+    // The rendered pages of an unreadable file can have been saved without it.
+    const unsavedPaths =
+      renderedPaths.length > 0
+        ? await selectUnreferencedPaths(dependencies.database, renderedPaths)
+        : [];
+    files.push({ path, estimatedPageCount: Math.max(1, unsavedPaths.length) });
+  }
+  return files;
 }
 
 /** Groups `files` by the document that they were added to, each group and its files oldest first. */
@@ -158,9 +167,8 @@ export async function skipRecoveredFile(
   file: DraftFile,
   refusal: Refusal,
 ): Promise<void> {
-  const renderedPaths = (await listSourcePaths(dependencies.fileStore)).filter((path) =>
-    listPossibleOriginalPaths(path).includes(file.path),
-  );
+  const sourcePaths = await listSourcePaths(dependencies.fileStore);
+  const renderedPaths = groupRenderedPaths(sourcePaths).get(file.path) ?? [];
   const orphanedPaths = (await selectOrphanedPaths(dependencies, renderedPaths)).sort();
   holder.updateDraft((draft) => {
     const renderedFiles = orphanedPaths.map((path, index) =>

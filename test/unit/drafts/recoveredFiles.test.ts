@@ -201,16 +201,27 @@ describe('a recovered file that cannot be read', () => {
   });
 });
 
-it('recovers the rendered pages of a damaged PDF', async () => {
-  await saveFiles([createPdfFile(oldPhone, 3)], 'files');
-  const [{ path }] = await oldPhone.database.query('SELECT original_path AS path FROM documents');
-  const savedPages = await listSavedPages();
-  await oldPhone.fileStore.writeBytes(path, new Uint8Array([1, 2, 3]));
-  await launchWithEmptyDatabase();
+describe('a recovered PDF that is damaged', () => {
+  beforeEach(async () => {
+    await saveFiles([createPdfFile(oldPhone, 3)], 'files');
+    const [{ path }] = await oldPhone.database.query('SELECT original_path AS path FROM documents');
+    await oldPhone.fileStore.writeBytes(path, new Uint8Array([1, 2, 3]));
+    await launchWithEmptyDatabase();
+  });
 
-  const draft = await importRecoveredDraft();
+  it('is replaced by its rendered pages', async () => {
+    const draft = await importRecoveredDraft();
 
-  expect(draft.pages).toMatchObject(savedPages);
+    expect(draft.pages).toMatchObject(await listSavedPages());
+  });
+
+  it('no longer counts those pages once they are saved', async () => {
+    const { id } = await importRecoveredDraft();
+
+    await store.dispatch(commitDraft(id, saveDraft));
+
+    expect(await listOffer()).toMatchObject([{ estimatedPageCount: 1 }]);
+  });
 });
 
 it('deletes a refused file that was added to a recovered draft', async () => {
