@@ -15,7 +15,7 @@ const THREE_DECIMALS_PATTERN = /^\d+[.,]\d{3}$/;
 
 const CURRENCY_NAMES =
   'aed|aud|brl|cad|chf|cny|czk|dkk|eur|euros?|fr|gbp|hkd|huf|idr|inr|jpy|kč|kr|krw|lei|mxn|myr|' +
-  'nok|nzd|pln|rm|rmb|rp|rs|sek|sfr|sgd|thb|tl|usd|zar|zł';
+  'nok|nzd|pln|rm|rmb|rp|rs|sek|sfr|sgd|thb|tl|usd|zar|zł|грн|лв|руб';
 const CURRENCY = `(?<!\\p{L})(?:[a-z]{0,2}\\p{Sc}|${CURRENCY_NAMES})(?!\\p{L})`;
 const CURRENCY_PREFIX_PATTERN = new RegExp(`${CURRENCY}\\.?${DIGIT_GROUP_SPACE}?$`, 'iu');
 // A dash in place of the decimals, as in "49,-", marks a price too.

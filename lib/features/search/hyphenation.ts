@@ -1,4 +1,4 @@
-import { iterateTokens, type Token } from './tokens';
+import { iterateTokens, trimPunctuation, type Token } from './tokens';
 
 // OCR engines write a line's last hyphen as "¬" too. A soft hyphen can have lost its line break.
 const WORD_BREAK_PATTERN = /(?:[-\u2010\u2011¬][ \t]*\r?\n|\u00ad\s)\s*(?=\p{L})/gu;
@@ -6,9 +6,18 @@ const LETTER_END_PATTERN = /[\p{L}\p{M}]$/u;
 const MAX_PART_LENGTH = 48;
 const MAX_WORD_LENGTH = 2 * MAX_PART_LENGTH;
 
-/** Lists each word that is hyphenated at a line end as one token. Its parts stay tokens too. */
+function joinTokens(tokens: readonly Token[]): Token {
+  const value = tokens.map((token) => token.value).join('');
+  return { value, start: tokens[0]?.start ?? 0, end: tokens.at(-1)?.end ?? 0 };
+}
+
+/**
+ * Lists each word that is hyphenated at a line end as one token. Its parts stay tokens too. If it
+ * belongs to a compound, as in "l'assu-rance", the compound is a token with its punctuation.
+ */
 export function listDehyphenatedTokens(text: string): Token[] {
   const tokens: Token[] = [];
+  const compoundTokens: Token[] = [];
   for (const { 0: wordBreak, index } of text.matchAll(WORD_BREAK_PATTERN)) {
     const leadingText =
       text
@@ -16,9 +25,12 @@ export function listDehyphenatedTokens(text: string): Token[] {
         .split(/\s/)
         .pop() ?? '';
     const trailingStart = index + wordBreak.length;
-    const trailingText = text.slice(trailingStart, trailingStart + MAX_PART_LENGTH);
-    const firstPart = [...iterateTokens(leadingText, index - leadingText.length)].pop();
-    const [lastPart] = iterateTokens(trailingText, trailingStart);
+    const [trailingText = ''] = text
+      .slice(trailingStart, trailingStart + MAX_PART_LENGTH)
+      .split(/\s/, 1);
+    const leadingTokens = [...iterateTokens(leadingText, index - leadingText.length)];
+    const firstPart = leadingTokens.pop();
+    const [lastPart, ...trailingTokens] = iterateTokens(trailingText, trailingStart);
     if (!firstPart || !lastPart || !LETTER_END_PATTERN.test(leadingText)) continue;
 
     // In a narrow column, one word can span more than two lines.
@@ -27,8 +39,11 @@ export function listDehyphenatedTokens(text: string): Token[] {
       previousToken &&
       previousToken.end > firstPart.start &&
       previousToken.value.length < MAX_WORD_LENGTH;
-    const { value, start } = isContinued ? previousToken : firstPart;
-    tokens.push({ value: value + lastPart.value, start, end: lastPart.end });
+    const token = joinTokens([isContinued ? previousToken : firstPart, lastPart]);
+    tokens.push(token);
+
+    const compoundParts = trimPunctuation([...leadingTokens, token, ...trailingTokens]);
+    if (compoundParts.length > 1) compoundTokens.push(joinTokens(compoundParts));
   }
-  return tokens;
+  return tokens.concat(compoundTokens);
 }

@@ -12,14 +12,23 @@ export const JOINED_NUMBER_MARKER = '\ue001';
 
 const DASH = '[-\\u2010-\\u2013]';
 const SEPARATOR = `(?:\\)${DASH}|${SPACE}?(?:${DASH}|[/()])${SPACE}?|${SPACE}|\\.)`;
-const NUMBER_PATTERN = new RegExp(`\\d[\\da-z]*(?:${SEPARATOR}[a-z]{0,4}\\d[\\da-z]*)*`, 'gi');
-const LETTER_PREFIX_PATTERN = new RegExp(`\\b[a-z]{1,4}${SEPARATOR}?$`, 'i');
-const LETTER_PREFIX_CONTEXT_LENGTH = 8;
-// Unlike other numbers, an IBAN can have groups without a digit.
-const IBAN_PATTERN = new RegExp(
-  `\\b[a-z]{2}\\d\\d(?:${SEPARATOR}[\\da-z]{4}){1,7}(?:${SEPARATOR}[\\da-z]{1,3})?\\b`,
+const DIGIT_GROUP = '[a-z]{0,4}\\d[\\da-z]*';
+const NUMBER_PATTERN = new RegExp(`\\d[\\da-z]*(?:${SEPARATOR}${DIGIT_GROUP})*`, 'gi');
+// Also takes groups of one or two letters, as in "RR 123 456 785 GB".
+const LETTERED_NUMBER_PATTERN = new RegExp(
+  `\\d[\\da-z]*(?:${SEPARATOR}(?:${DIGIT_GROUP}|[a-z]{1,2}\\b))*`,
   'gi',
 );
+const LETTER_PREFIX_PATTERN = new RegExp(`\\b[a-z]{1,4}${SEPARATOR}?$`, 'i');
+const LETTER_PREFIX_CONTEXT_LENGTH = 8;
+// The groups of an IBAN and of a card number are evident, so they are joined across cells and lines.
+const WIDE_SEPARATOR = `(?:\\s{1,3}|${SEPARATOR})`;
+const IBAN = `[a-z]{2}\\d\\d(?:${WIDE_SEPARATOR}[\\da-z]{4}){1,7}(?:${WIDE_SEPARATOR}[\\da-z]{1,3})?`;
+const CARD_NUMBER = '\\d{4}(?:(?:\\s{1,3}\\d{4}){3}|\\s{1,3}\\d{6}\\s{1,3}\\d{5})';
+const ACCOUNT_NUMBER_PATTERN = new RegExp(`\\b(?:${IBAN}|${CARD_NUMBER})\\b`, 'gi');
+// Without its separators, 1/12/2026 would equal 11/2/2026.
+const UNPADDED_DATE_PATTERN = /^(?:\d[./-]\d\d?|\d\d[./-]\d)[./-]\d{4}$/;
+const COUNTRY_CODE_LENGTHS = [1, 2, 3];
 const DECIMAL_AMOUNT_PATTERN = /(?=\d)(?<!\d[.,]?)\d+(?:[.,'’]\d{3})*[.,]\d\d?(?![.,]?\d)/g;
 const GROUP_PATTERN = /[\da-z]+/gi;
 const TRUNK_PREFIX = '(0)';
@@ -30,10 +39,10 @@ interface NumberSource {
 }
 
 /** Yields each run of digit groups, also with the letters before it, as in "DE 123 456". */
-function* iterateNumbers(text: string): Generator<NumberSource> {
+function* iterateNumbers(text: string, numberPattern: RegExp): Generator<NumberSource> {
   // An amount is no part of a longer number, and `123456` must not find "1234.56".
   const maskedText = text.replace(DECIMAL_AMOUNT_PATTERN, (amount) => '\n'.repeat(amount.length));
-  for (const { 0: source, index: start } of maskedText.matchAll(NUMBER_PATTERN)) {
+  for (const { 0: source, index: start } of maskedText.matchAll(numberPattern)) {
     yield { source, start };
     // "+49 (0)30" is dialed without the zero.
     if (source.includes(TRUNK_PREFIX)) yield { source: source.replace(TRUNK_PREFIX, '( )'), start };
@@ -41,7 +50,8 @@ function* iterateNumbers(text: string): Generator<NumberSource> {
     const prefix = LETTER_PREFIX_PATTERN.exec(leadingText)?.[0];
     if (prefix) yield { source: prefix + source, start: start - prefix.length };
   }
-  for (const { 0: source, index } of text.matchAll(IBAN_PATTERN)) yield { source, start: index };
+  for (const { 0: source, index } of text.matchAll(ACCOUNT_NUMBER_PATTERN))
+    yield { source, start: index };
 }
 
 function joinGroups({ source, start }: NumberSource): Token {
@@ -55,7 +65,12 @@ function isLongNumber({ value }: Token): boolean {
 
 /** Lists each long number of `query` without its separators, and without the marker. */
 export function listQueryNumbers(query: string): Token[] {
-  return Array.from(iterateNumbers(query), joinGroups).filter(isLongNumber);
+  // A short word beside a number can be a part of it, or not.
+  return [NUMBER_PATTERN, LETTERED_NUMBER_PATTERN]
+    .flatMap((numberPattern) => [...iterateNumbers(query, numberPattern)])
+    .filter(({ source }) => !UNPADDED_DATE_PATTERN.test(source))
+    .map(joinGroups)
+    .filter(isLongNumber);
 }
 
 /**
@@ -64,16 +79,19 @@ export function listQueryNumbers(query: string): Token[] {
  */
 export function listLongNumberTokens(text: string): Token[] {
   const tokens: Token[] = [];
-  for (const { source, start } of iterateNumbers(text)) {
+  for (const { source, start } of iterateNumbers(text, LETTERED_NUMBER_PATTERN)) {
     if (source.length < MIN_LENGTH) continue;
-    for (const { index } of source.matchAll(GROUP_PATTERN)) {
+    const groupIndexes = Array.from(source.matchAll(GROUP_PATTERN), ({ index }) => index);
+    // In "+15550100199", no separator tells where the country code ends.
+    const hasJoinedCountryCode = text[start - 1] === '+' && /^\d{4}/.test(source);
+    for (const index of groupIndexes.concat(hasJoinedCountryCode ? COUNTRY_CODE_LENGTHS : [])) {
       const suffix = source.slice(index, index + 2 * MAX_LENGTH);
       tokens.push(joinGroups({ source: suffix, start: start + index }));
     }
   }
   // A single group is already a token, unless it ends a word such as "RE20240815".
   const isWrittenToken = ({ value, start, end }: Token): boolean =>
-    value.length === end - start && !/[a-z]/i.test(text.charAt(start - 1));
+    value.length === end - start && !/[\da-z]/i.test(text.charAt(start - 1));
   return tokens
     .filter((token) => isLongNumber(token) && !isWrittenToken(token))
     .map((token) => ({ ...token, value: JOINED_NUMBER_MARKER + token.value }));

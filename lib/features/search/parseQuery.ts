@@ -4,6 +4,7 @@ import {
   hasLetterOrDigit,
   isPunctuation,
   iterateTokens,
+  trimPunctuation,
   type TextRange,
   type Token,
 } from './tokens';
@@ -62,9 +63,12 @@ function dropCurrencyWords(query: string, words: readonly Token[][]): Token[][] 
   return words.filter((tokens) => !currencyRanges.some((range) => containsTokens(range, tokens)));
 }
 
-function trimPunctuation(tokens: readonly Token[]): Token[] {
-  const wordFlags = tokens.map(({ value }) => !isPunctuation(value));
-  return tokens.slice(wordFlags.indexOf(true), wordFlags.lastIndexOf(true) + 1);
+/** Returns the phrase for the compound token of `listDehyphenatedTokens`, if `values` could be one. */
+function listCompoundPhrases(values: readonly string[]): Phrase[] {
+  const value = values.join('');
+  return values.some(isPunctuation) && /\p{L}{2}/u.test(value)
+    ? [{ values: [value], isPrefix: true }]
+    : [];
 }
 
 function splitWords(query: string): Token[][] {
@@ -96,8 +100,10 @@ export function listQueryWords(typedQuery: string): QueryWord[] {
     // A sign, as in `+49` or `2.5%`, is outside its number's range.
     const alphanumericTokens = tokens.filter(({ value }) => hasLetterOrDigit(value));
     const requiredTokens = alphanumericTokens.length > 0 ? alphanumericTokens : tokens;
+    const values = tokens.map(({ value }) => value);
     return removeDuplicates([
-      { values: tokens.map(({ value }) => value), isPrefix: true },
+      { values, isPrefix: true },
+      ...listCompoundPhrases(values),
       ...numberPhrases
         .filter((numberPhrase) => containsTokens(numberPhrase, requiredTokens))
         .map(({ phrase }) => phrase),

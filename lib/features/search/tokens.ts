@@ -62,3 +62,8 @@ export function hasLetterOrDigit(text: string): boolean {
 export function isPunctuation(tokenValue: string): boolean {
   return /^\p{P}/u.test(tokenValue);
 }
+
+export function trimPunctuation(tokens: readonly Token[]): Token[] {
+  const wordFlags = tokens.map(({ value }) => !isPunctuation(value));
+  return tokens.slice(wordFlags.indexOf(true), wordFlags.lastIndexOf(true) + 1);
+}

@@ -1,5 +1,6 @@
-// A long line whose sentence goes on in lower case was wrapped by the page's width.
-const WRAPPED_LINE = /^(.{39,}[^\n-])\n(?=\p{Ll})/gmu;
+// A long line whose sentence goes on in lower case was wrapped by the page's width. After a hyphen,
+// a space would split the word for Find.
+const WRAPPED_LINE = /^(.{39,}[^\n\u2010\u2011¬-])\n(?=\p{Ll})/gmu;
 // A link can go on in the next line, and a space would cut it.
 const URL_PART_PATTERN = /[/=]|^www\./;
 

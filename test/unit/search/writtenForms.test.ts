@@ -1,4 +1,5 @@
 import { findMatches, findPhraseMatches } from '@/lib/features/search/findMatches';
+import { joinWrappedLines } from '@/lib/foundation/text/joinWrappedLines';
 import { BOARDING_PASS } from '@/test/support/boardingPass';
 import { searchTitles } from '@/test/support/searchTitles';
 import { seedDocument } from '@/test/support/seedDocument';
@@ -18,7 +19,7 @@ async function isPageFound(query, page) {
 async function searchEverywhere(query, text) {
   return {
     library: await isPageFound(query, { text }),
-    find: findPhraseMatches(text, query).length > 0,
+    find: findPhraseMatches(joinWrappedLines(text), query).length > 0,
   };
 }
 
@@ -54,6 +55,7 @@ describe('amounts', () => {
     ['49.00', 'Preis 49,- inkl.'],
     ['€100', '100,00 €'],
     ['5 €', '€5'],
+    ['12500 руб', '12 500,00 руб.'],
     ['12.50', '12.5 kg'],
     ['1.849', 'Diesel 1,849'],
     ['150.00', 'Chair 2 150,00'],
@@ -105,6 +107,15 @@ describe('long numbers', () => {
     ['DE123456789', 'VAT DE 123 456 789'],
     ['RE-2024-0815', 'RE20240815'],
     ['20240815', 'Invoice RE20240815'],
+    ['4111111111111111', '4111  1111  1111  1111'],
+    ['DE00123456780000123456', 'DE00  1234  5678  0000  1234  56'],
+    ['DE00123456780000123456', 'Pay to DE00 1234 5678\n0000 1234 56'],
+    ['IT00X0123456789000000123456', 'IT 00 X 01234 56789 000000123456'],
+    ['RR123456785GB', 'RR 123 456 785 GB'],
+    ['qq 12 34 56 c', 'QQ123456C'],
+    ['555 010 0199 on', 'Call 5550100199 on Monday'],
+    ['555 010 0199', '+15550100199'],
+    ['05.03.2026', '05/03/2026'],
   ])('finds %j in %j', async (query, text) => {
     expect(await searchEverywhere(query, text)).toEqual(FOUND);
   });
@@ -116,6 +127,7 @@ describe('long numbers', () => {
     ['12501399', '12.50 13.99'],
     ['20261250', '2026 12.50'],
     ['4111111111111112', '4111 1111 1111 1111'],
+    ['1/12/2026', '11/2/2026'],
     ['#', '4111 1111 1111 1111'],
   ])('does not find %j in %j', async (query, text) => {
     expect(await searchEverywhere(query, text)).toEqual(NOT_FOUND);
@@ -133,6 +145,10 @@ describe('hyphenation', () => {
     ['страхование', 'страхо-\nвание'],
     ['employed', 'self-\nemployed'],
     ['self-employed', 'self-\nemployed'],
+    ['self-employment', 'self-employ-\nment'],
+    ["l'assurance", '(l’assu-\nrance)'],
+    ['Reiserücktritts-Versicherung', 'Reise-\nrücktritts-Versicherung'],
+    ['reimbursement', 'Within thirty days of it you can ask for a reim\u2010\nbursement'],
   ])('finds %j in %j', async (query, text) => {
     expect(await searchEverywhere(query, text)).toEqual(FOUND);
   });
@@ -140,6 +156,7 @@ describe('hyphenation', () => {
   it.each([
     ['seatgate', 'seat\ngate'],
     ['seatgate', 'seat -\ngate'],
+    ['e-mail', 'email'],
   ])('does not find %j in %j', async (query, text) => {
     expect(await searchEverywhere(query, text)).toEqual(NOT_FOUND);
   });
