@@ -24,8 +24,10 @@ const MIN_DUPLICATE_RATIO = 0.6;
 /**
  * How a group's two readings relate. `foreign` is embedded text in a script that OCR did not read.
  * `garbled` and `unrelated` are other text than OCR is sure of, of a similar and of another length.
+ * `ambiguous` would be `garbled`, but is short enough to be a misreading.
  */
-type Relation = 'equal' | 'similar' | 'foreign' | 'garbled' | 'unrelated' | 'doubtful';
+type Relation =
+  'equal' | 'similar' | 'foreign' | 'garbled' | 'ambiguous' | 'unrelated' | 'doubtful';
 
 interface IndexedLine extends MergedLine {
   /** The position in the file's order. */
@@ -34,6 +36,13 @@ interface IndexedLine extends MergedLine {
 
 interface ComparedGroup extends LineGroup<IndexedLine> {
   relation: Relation;
+}
+
+/** One font of a page can lack its Unicode map while the others have theirs. */
+interface LayerDamage {
+  hasGarbledLine: boolean;
+  /** True if most of the text is garbled. */
+  isLayerGarbled: boolean;
 }
 
 /** An engine that gives no confidence is believed, but never taken as certain. */
@@ -63,7 +72,10 @@ function compareReadings({ embeddedLines, ocrLines }: LineGroup<TextLine>): Rela
   if (isSimilar) return 'similar';
 
   const isSure = getConfidence(ocrLines) >= MIN_OVERRULING_CONFIDENCE;
-  if (!isSure || ocrKey.length < MIN_OVERRULING_LENGTH) return 'doubtful';
+  if (!isSure) return 'doubtful';
+  if (ocrKey.length < MIN_OVERRULING_LENGTH) {
+    return ocrText.length === embeddedText.length ? 'ambiguous' : 'doubtful';
+  }
   const lengthRatio = ocrKey.length / embeddedKey.length;
   return Math.max(lengthRatio, 1 / lengthRatio) <= MAX_GARBLED_LENGTH_RATIO
     ? 'garbled'
@@ -113,7 +125,7 @@ function keepOcrLines(group: ComparedGroup): IndexedLine[] {
 
 function mergeGroup(
   group: ComparedGroup,
-  isLayerGarbled: boolean,
+  { isLayerGarbled, hasGarbledLine }: LayerDamage,
   unmatchedCounts: ReadonlyMap<string, number>,
 ): IndexedLine[] {
   const { embeddedLines, ocrLines } = group;
@@ -126,6 +138,10 @@ function mergeGroup(
       return keepOcrLines(group);
     case 'unrelated':
       return isLayerGarbled ? keepOcrLines(group) : [...embeddedLines, ...indexOcrLines(group)];
+    case 'ambiguous':
+      return hasGarbledLine
+        ? keepOcrLines(group)
+        : keepEmbeddedLines(group, MIN_ALTERNATE_CONFIDENCE);
     case 'doubtful':
       return isLayerGarbled
         ? keepOcrLines(group)
@@ -166,6 +182,7 @@ export function mergeReadings(
     joinLines(groups.flatMap((group) => (relations.includes(group.relation) ? group.ocrLines : [])))
       .length;
   const isLayerGarbled = measure('garbled') > measure('equal', 'similar', 'foreign');
+  const damage = { isLayerGarbled, hasGarbledLine: measure('garbled') > 0 };
   const hasForeignScript = measure('foreign') > measure('equal', 'similar', 'garbled');
   const unmatchedCounts = countUnmatchedWords(
     groups.filter(({ relation }) => relation !== 'equal'),
@@ -173,7 +190,7 @@ export function mergeReadings(
 
   const mergedLines = groups
     .flatMap((group) => {
-      if (group.ocrLines.length > 0) return mergeGroup(group, isLayerGarbled, unmatchedCounts);
+      if (group.ocrLines.length > 0) return mergeGroup(group, damage, unmatchedCounts);
       return isLayerGarbled ? [] : keepEmbeddedLines(group, 1);
     })
     .sort((first, second) => first.fileIndex - second.fileIndex);

@@ -6,8 +6,9 @@ import { countAlphanumerics, getComparisonKey, getSimilarity, splitAtSpaces } fr
 
 const LIGATURE_PATTERNS = [/ff[il]?|f[il]/g, /ff[il]?|f[ilt]|t[it]/g];
 const MAX_PIECE_COUNT = 40;
-const MIN_SPACED_PIECE_COUNT = 3;
-const MAX_SPACED_PIECE_LENGTH = 2;
+// Kerning can keep two spaced letters together. "A or B is" and "x = f (y)" are not spaced.
+const MIN_SINGLE_LETTER_COUNT = 3;
+const MIN_SINGLE_LETTER_RATIO = 0.6;
 const SPACED_LETTERS_PATTERN = /(?:^| )(?:\S ){3,}\S(?= |$)/g;
 
 // A misreading such as "fiir" for "für" is also longer than the embedded word.
@@ -15,7 +16,7 @@ const MIN_ADDED_LENGTH = 2;
 const MIN_ADDED_LENGTH_RATIO = 1.5;
 const MIN_MISREADING_SIMILARITY = 0.4;
 const LEADER_PATTERN = /\.{4}|…/;
-const FIELD_BORDER_PATTERN = /^[|_]+|[|_]+$/g;
+const FIELD_BORDER_PATTERN = /^(?:[|_…]+|\.{2,})|(?:[|_…]+|\.{2,})$/g;
 
 interface Word {
   text: string;
@@ -43,12 +44,12 @@ function joinTexts(words: readonly Word[], separator = ' '): string {
 
 /** The cells of a table are short too, but they are numbers or lines of their own. */
 function isLetterSpaced(words: readonly PositionedWord[]): boolean {
-  const key = joinKeys(words);
+  const singleLetterCount = words.filter(({ text, key }) => text.length === 1 && key !== '').length;
   return (
-    words.length >= MIN_SPACED_PIECE_COUNT &&
-    key.length < MAX_SPACED_PIECE_LENGTH * words.length &&
+    singleLetterCount >= MIN_SINGLE_LETTER_COUNT &&
+    singleLetterCount > MIN_SINGLE_LETTER_RATIO * words.length &&
     words[0]?.lineIndex === words.at(-1)?.lineIndex &&
-    /\D/.test(key)
+    /\D/.test(joinKeys(words))
   );
 }
 
@@ -94,11 +95,8 @@ function listAddedWords(words: readonly Word[], ocrWords: readonly Word[]): Word
   const ocrKey = joinKeys(ocrWords);
   const isLonger = ocrKey.length >= MIN_ADDED_LENGTH + MIN_ADDED_LENGTH_RATIO * key.length;
   if (!isLonger && !(key === '' && /^[1-9]$/.test(ocrKey))) return [];
-  // OCR reads a row of dots as lowercase letters.
-  const hasLeader = LEADER_PATTERN.test(joinTexts(words, ''));
   return ocrWords
     .filter((word) => countAlphanumerics(word.text) > 0)
-    .filter((word) => !hasLeader || /[\p{Lu}\d]/u.test(word.text))
     .filter((word) => key === '' || getSimilarity(word.key, key) < MIN_MISREADING_SIMILARITY)
     .map((word) => ({ ...word, text: word.text.replace(FIELD_BORDER_PATTERN, '') }));
 }
@@ -154,6 +152,9 @@ export function mergeWords<Line extends MergedLine>(
   );
   const ocrWords = ocrLines.flatMap((line) => listWords(line.text));
   const embeddedKeys = new Set(embeddedWords.map((word) => word.key));
+  const hasLeader = LEADER_PATTERN.test(joinTexts(embeddedWords, ''));
+  // OCR reads a row of dots as lowercase letters.
+  const isLeaderReading = (text: string): boolean => hasLeader && !/[\p{Lu}\d]/u.test(text);
   const readings = embeddedLines.map(() => ({
     shownWords: [] as Word[],
     ocrWords: [] as Word[],
@@ -170,7 +171,7 @@ export function mergeWords<Line extends MergedLine>(
 
     reading.ocrWords.push(...secondWords);
     const addedWords = (isEqual ? [] : listAddedWords(words, secondWords)).filter(
-      ({ key }) => !embeddedKeys.has(key) && canAddWord(key),
+      ({ text, key }) => !embeddedKeys.has(key) && !isLeaderReading(text) && canAddWord(key),
     );
     reading.shownWords.push(...addedWords);
     reading.hasAddedWords ||= addedWords.length > 0;

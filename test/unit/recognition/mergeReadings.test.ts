@@ -45,9 +45,12 @@ describe('a line that both readings have', () => {
     ['several umlauts', 'Gültig für Grüße', 'Giiltig fiir GriiBe'],
     ['a short amount', '10.00', 'IO.OO'],
     ['a space', 'terms of the lease', 'terms ofthe lease'],
+    ['the spaces of short words', 'Plan A or B is open', 'Plan Aor Bis open'],
     ['a bullet', '• Bring your ticket', 'e Bring your ticket'],
     ['a row of digits', 'Sold 0 0 0 4', 'Sold 0004'],
     ['a row of dots', 'Contents ........ 4', 'Contents ccceee 4'],
+    ['dots after a page number', 'Contents 4........', 'Contents ccceee 4'],
+    ['a formula', 'C = { f (a, D) = Y }', 'C={f(a,D)=Y}'],
     ['single letters that are no word', 'Seats A B C D', 'Seats A B C D'],
   ])('keeps the embedded text where OCR could misread %s', (_name, embeddedText, ocrText) => {
     expect(mergeLine(embeddedText, ocrText).text).toBe(embeddedText);
@@ -91,6 +94,17 @@ it('takes even short lines from OCR where the whole layer is glyph ids', () => {
   const { rows } = merge(createLines(texts.map(shiftLetters)), createLines(texts));
 
   expect(rows).toEqual(texts);
+});
+
+it('takes a short line from OCR where one font of the page is glyph ids', () => {
+  const address = ['Alice Pemberton', 'Leeds'];
+
+  const { rows } = merge(
+    createLines([...PROSE, ...address.map(shiftLetters)]),
+    createLines([...PROSE, ...address]),
+  );
+
+  expect(rows).toEqual([...PROSE, ...address]);
 });
 
 it('reads a scan with a typed footer from the top', () => {
@@ -144,6 +158,12 @@ describe('a filled form', () => {
     const ocrLine = createLine('First name |Alice Last name', 0, { width: 390 });
 
     expect(merge(labels, [ocrLine]).rows).toEqual(['First name Alice  Last name']);
+  });
+
+  it('has a value without the dots that it is written on', () => {
+    const { text } = mergeLine('Street ..........', 'Street ...14 Birchwood.....');
+
+    expect(text).toBe('Street .......... 14 Birchwood');
   });
 
   it('has the values that are written over its rules', () => {
