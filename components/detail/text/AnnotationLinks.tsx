@@ -9,23 +9,16 @@ import { Touchable } from '@/components/Touchable';
 import type { TextLink } from '@/lib/features/links/findLinks';
 import { parseWebUrl } from '@/lib/features/links/parseWebUrl';
 import { detailStrings as strings } from '@/lib/i18n/detail';
-import { useListAnnotationUrlsQuery } from '@/lib/store/documentsApi';
 
 interface AnnotationLinksProps {
-  documentId: string;
-  pageId: string;
+  annotationUrls: readonly string[];
   /** The links in the page's text, which are not listed again. */
   textLinks: readonly TextLink[];
 }
 
 /** Lists the targets of a PDF page's link annotations. Each shows its URL, not the page's label. */
-export function AnnotationLinks({
-  documentId,
-  pageId,
-  textLinks,
-}: AnnotationLinksProps): ReactNode {
+export function AnnotationLinks({ annotationUrls, textLinks }: AnnotationLinksProps): ReactNode {
   const { openLink } = useContentActions();
-  const { currentData: annotationUrls = [] } = useListAnnotationUrlsQuery({ documentId, pageId });
   const textUrls = new Set(textLinks.map((link) => parseWebUrl(link.value)));
   const urls = annotationUrls.filter((url) => !textUrls.has(url));
   if (urls.length === 0) return null;

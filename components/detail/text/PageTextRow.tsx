@@ -13,6 +13,7 @@ import { splitIntoSegments } from '@/lib/features/reading/textSegments';
 import type { TextRange } from '@/lib/features/search/tokens';
 import { commonStrings } from '@/lib/i18n/common';
 import { detailStrings } from '@/lib/i18n/detail';
+import { useListAnnotationUrlsQuery } from '@/lib/store/documentsApi';
 import { MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
 
@@ -45,7 +46,11 @@ export const PageTextRow = memo(function PageTextRow({
 }: PageTextRowProps): ReactNode {
   const palette = usePalette();
   const { copyText, openLink } = useContentActions();
-  const links = useMemo(() => findLinks(page.text), [page.text]);
+  const { currentData: annotationUrls } = useListAnnotationUrlsQuery(
+    { documentId, pageId: page.pageId },
+    { skip: !page.hasLinkAnnotations },
+  );
+  const links = useMemo(() => findLinks(page.text, annotationUrls), [page.text, annotationUrls]);
   const matchStyle = { color: palette.text, backgroundColor: palette.searchHighlight };
   const activeMatchStyle = { color: palette.onFill, backgroundColor: palette.primaryFill };
 
@@ -95,9 +100,7 @@ export const PageTextRow = memo(function PageTextRow({
         ) : (
           <AppText color="textSecondary">{detailStrings.pageWithoutText[page.status]}</AppText>
         )}
-        {page.hasLinkAnnotations && (
-          <AnnotationLinks documentId={documentId} pageId={page.pageId} textLinks={links} />
-        )}
+        {annotationUrls && <AnnotationLinks annotationUrls={annotationUrls} textLinks={links} />}
       </Card>
     </View>
   );

@@ -15,10 +15,11 @@ const INTENDED_LINK_PATTERN = /^[a-z]+:|^www\.|\/|\.(com|org|net|gov|edu)(\.[a-z
 
 /**
  * Finds links of any scheme, without trailing punctuation. `parseWebUrl` tells which can open. The
- * range of a link that wraps includes its line breaks, and its value does not.
+ * range of a link that wraps includes its line breaks, and its value does not. `annotationUrls`, the
+ * targets of the page's PDF links, tell exactly where such a link ends.
  */
-export function findLinks(text: string): TextLink[] {
-  const wrapOffsets = listWrapOffsets(text);
+export function findLinks(text: string, annotationUrls: readonly string[] = []): TextLink[] {
+  const wrapOffsets = listWrapOffsets(text, annotationUrls);
   const joinedText = [-1, ...wrapOffsets]
     .map((offset, index) => text.slice(offset + 1, wrapOffsets[index]))
     .join('');

@@ -3,15 +3,23 @@ const NEW_ADDRESS_PATTERN = /^(?:https?:|www\.)|^[\w.+-]+@/i;
 const URL_CHARACTERS_PATTERN = /^[\w/?&#%=.~-][!-~]*$/;
 const CLOSING_PUNCTUATION_PATTERN = /[.,;:!?)>\]"']+$/;
 
-// No link ends in these, nor in its scheme or a lone "www.".
-const UNFINISHED_LINK_PATTERN = /[-_=&%#+~]$|^\W?(?:https?:\/*(?:www\.)?|www\.)$/i;
-// A query, an escape, a file name, or a path that starts on the line.
-const CERTAIN_TAIL_PATTERN = /\w=|^[?&#/]\w|%[\dA-F]{2}|\w\.(?:html?|php|aspx?|jsp|pdf)$/;
+// No link ends in these, nor in its scheme or a lone "www.". "==" ends Base64.
+const UNFINISHED_LINK_PATTERN = /(?:[-_&%+~]|[^=]=)$|^\W?(?:https?:\/*(?:www\.)?|www\.)$/i;
+const FIRST_HOST_LABEL_PATTERN = /^\W?(?:https?:\/\/(?:www\.)?|www\.)\w+$/i;
+// A query, a fragment, an escape, a file name, or a path or domain that starts on the line.
+const CERTAIN_TAIL_PATTERN =
+  /\w=|^[?&/]\w|^[#._][a-z]{2}|%[\dA-F]{2}|\w\.(?:html?|php|aspx?|jsp|pdf)$/;
+const FILE_EXTENSION_PATTERN = /^(?:html?|php|aspx?|jsp|pdf)$/;
 // After a separator, less tells a link's rest from a word: a path, an id or a slug.
 const LIKELY_TAIL_PATTERN = /^(?=.*[a-z])(?=.*[\d/_-])[a-z\d]/;
 // "and/or", "e-mail" and "3rd" are shorter.
 const MIN_LIKELY_TAIL_LENGTH = 7;
 const HOST_TAIL_PATTERN = /^(?:[a-z\d-]+\.)*(?:com|org|net|gov|edu)(?:\/|$)|^[a-z]{2}\/\w/;
+// A link of this length can fill a line, and is then cut at any character.
+const MIN_CUT_LINK_LENGTH = 40;
+// What is left of a path, a slug or an id. "follow-up" and "and/or" are words.
+const CUT_TAIL_PATTERN =
+  /^(?=.{7})(?:[a-z\d]+(?:[/_]|-\w+-)\w*[a-z]|[a-z]+\d)|^-[a-z]|^(?=.*\d).*[a-z][A-Z]/;
 // A key or a token that the line's width cut.
 const TOKEN_END_PATTERN = /[=/](?=[a-z]*\d)[a-z\d]+$/i;
 const TOKEN_TAIL_PATTERN = /^(?=(?:[a-z]*\d){2})(?=\d*[a-z])[a-z\d]{8,}$/i;
@@ -21,17 +29,26 @@ function isPath(text: string): boolean {
   return text.split('/').length > 2 && /[a-z]{2}/.test(text);
 }
 
-/** Tells whether `word`, the first of a line, belongs to `link`, which ended the line before. */
-function continuesLink(link: string, word: string): boolean {
+/** Tells whether the first word of `line` belongs to `link`, which ended the line before. */
+function continuesLink(link: string, line: string, annotationUrls: readonly string[]): boolean {
+  const [word = ''] = line.split(' ', 1);
   if (!URL_CHARACTERS_PATTERN.test(word)) return false;
-  if (UNFINISHED_LINK_PATTERN.test(link)) return !/^https?:/i.test(word);
-
   const tail = word.replace(CLOSING_PUNCTUATION_PATTERN, '');
+  const address = link.replace(/^\W/, '');
+  if (tail !== '' && annotationUrls.some((url) => url.includes(address + tail))) return true;
+  if (UNFINISHED_LINK_PATTERN.test(link)) return !/^https?:/i.test(word);
+  if (annotationUrls.some((url) => url.endsWith(address))) return false;
+
   if (NEW_ADDRESS_PATTERN.test(tail)) return false;
+  if (FIRST_HOST_LABEL_PATTERN.test(link)) return /^[a-z\d]*\.[a-z]{2}/.test(tail);
   const hasPath = /[^/:]\//.test(link);
   if (!hasPath && link.endsWith('.')) return HOST_TAIL_PATTERN.test(tail);
   if (LINK_START_PATTERN.test(tail) || /[,;:!)>\]"']$/.test(link)) return false;
   if (CERTAIN_TAIL_PATTERN.test(tail) || isPath(tail)) return true;
+  if (link.endsWith('.')) return FILE_EXTENSION_PATTERN.test(tail);
+  if (/[?#]$/.test(link)) return /^[a-z]/.test(tail);
+  const isCutTail = CUT_TAIL_PATTERN.test(tail) || /^[a-z]+$/.test(line);
+  if (link.length >= MIN_CUT_LINK_LENGTH && isCutTail) return true;
   if (link.endsWith('/')) {
     return tail.length >= MIN_LIKELY_TAIL_LENGTH && LIKELY_TAIL_PATTERN.test(tail);
   }
@@ -39,17 +56,16 @@ function continuesLink(link: string, word: string): boolean {
 }
 
 /** Lists, in ascending order, the offsets of the line breaks in `text` that are inside a link. */
-export function listWrapOffsets(text: string): number[] {
+export function listWrapOffsets(text: string, annotationUrls: readonly string[]): number[] {
   const wrapOffsets: number[] = [];
   let link = '';
   let lineStart = 0;
   for (const line of text.split('\n')) {
-    const [firstWord = ''] = line.split(' ', 1);
     const lastWord = line.slice(line.lastIndexOf(' ') + 1);
-    const isContinued = link !== '' && continuesLink(link, firstWord);
+    const isContinued = link !== '' && continuesLink(link, line, annotationUrls);
     if (isContinued) wrapOffsets.push(lineStart - 1);
 
-    if (isContinued && firstWord === line) link += line;
+    if (isContinued && lastWord === line) link += line;
     else link = LINK_START_PATTERN.test(lastWord) ? lastWord : '';
     lineStart += line.length + 1;
   }

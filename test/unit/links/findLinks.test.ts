@@ -45,6 +45,14 @@ describe('a link at the end of a line', () => {
     'https://\nexample.com/booking',
     'https://example.com/t?key=9f8e7d\n6c5b4a3921',
     'https://example.com/booking/\nmanage/change-or-\ncancel',
+    'https://exam\nple.com/booking',
+    'https://tickets.example\n.com/booking',
+    'https://example.com/terms.\nhtml',
+    'https://example.com/booking?\nmanage',
+    'https://portal.example.org/claims/2027/docu\nments/upload',
+    'https://news.example.org/2027/how-to-cla\nim-a-refund',
+    'https://news.example.org/2027/how-to-claim\n-a-refund',
+    'https://docs.example.com/document/d/1aB3xYz\nErTy_77uIoP',
   ])('is found whole in %j', (link) => {
     expect(findLinksAsShown(`${link} before you travel.`)).toEqual([
       { text: link, value: link.replaceAll('\n', '') },
@@ -58,12 +66,40 @@ describe('a link at the end of a line', () => {
     ['https://example.com/terms', 'and/or call us'],
     ['https://example.com/terms', '12/03/2026 is the last day'],
     ['https://example.com/terms.', 'Thank you'],
+    ['http://intranet', 'Thank you'],
+    ['https://example.com/terms', '#4471 is your order'],
+    ['https://example.com/?key=YWJjZA==', 'Kind regards'],
+    ['https://portal.example.org/claims/2027/documents', 'before you travel'],
+    ['https://portal.example.org/claims/2027/documents', 'follow-up questions are welcome'],
+    ['https://portal.example.org/claims/2027/documents', '12/03/2026 is the last day'],
     ['https://example.com.', 'de facto rules apply'],
     ['https://example.com/terms', 'first_name@example.com answers'],
   ])('%s is not joined to "%s"', (link, nextLine) => {
     const [{ text }] = findLinksAsShown(`${link}\n${nextLine}`);
 
     expect(text).toBe(link.replace(/\.$/, ''));
+  });
+
+  it('is joined to a word that is alone on its line, if it is long', () => {
+    const [{ value }] = findLinksAsShown('https://portal.example.org/claims/2027/docu\nments');
+
+    expect(value).toBe('https://portal.example.org/claims/2027/documents');
+  });
+
+  it('is joined to a plain word if a link annotation has both', () => {
+    const [{ value }] = findLinks('See https://example.com/ter\nms today', [
+      'https://example.com/terms',
+    ]);
+
+    expect(value).toBe('https://example.com/terms');
+  });
+
+  it('is not joined to a file name if a link annotation ends with it', () => {
+    const [{ value }] = findLinks('https://example.com/a\nbill.pdf is attached', [
+      'https://example.com/a',
+    ]);
+
+    expect(value).toBe('https://example.com/a');
   });
 
   it('is not joined to a link on the next line', () => {
