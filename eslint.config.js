@@ -13,6 +13,7 @@ const LAYERS = [
   ['lib/navigation', 'lib/theme'],
   ['lib/runtime'],
   ['lib/features', 'lib/i18n'],
+  ['lib/imaging'],
   ['lib/foundation'],
   ['lib/database'],
   ['lib/services'],
@@ -23,6 +24,7 @@ const APP_FILES = ['index.ts', ...APP_DIRECTORIES.map((directory) => `${director
 const DEVICE_LIBRARIES = [
   '@react-native-async-storage/*',
   '@react-native-ml-kit/*',
+  '@shopify/react-native-skia',
   'expo-brightness',
   'expo-clipboard',
   'expo-crypto',
@@ -171,7 +173,7 @@ module.exports = defineConfig([
     files: ['lib/{runtime,features,i18n,foundation,database,services}/**'],
     rules: restrictImports(plainLayerPattern),
   },
-  { files: ['lib/device/**', 'modules/**/*.ts'], rules: restrictImports() },
+  { files: ['lib/{device,imaging}/**', 'modules/**/*.ts'], rules: restrictImports() },
   {
     files: ['test/**'],
     rules: {

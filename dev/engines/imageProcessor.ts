@@ -1,17 +1,26 @@
 import { transfer } from 'comlink';
 
-import type { ImageProcessor } from '@/lib/services/imageProcessor';
+import { needsWarp } from '@/lib/imaging/warpPlan';
+import type { ImageProcessor, ImageTransform } from '@/lib/services/imageProcessor';
 
 import { createTemporaryUri, readBlob } from './blobs';
 import type { ImageWorker } from './imageWorker';
 import { loadWorkerOnce } from './loadOnce';
+import type { WarpWorker } from './warpWorker';
 
 const getWorker = loadWorkerOnce<ImageWorker>('imageWorker');
+const getWarpWorker = loadWorkerOnce<WarpWorker>('warpWorker');
+
+async function transformBlob(image: Blob, transform: ImageTransform): Promise<Blob> {
+  if (!needsWarp(transform)) return getWorker().transformImage(image, transform);
+  const { input, warp } = await getWorker().prepareWarp(image, transform);
+  return getWarpWorker().drawWarp(input, warp);
+}
 
 export const imageProcessor: ImageProcessor = {
   getImageSize: async (uri) => getWorker().getImageSize(await readBlob(uri)),
   transformImage: async (uri, transform) =>
-    createTemporaryUri(await getWorker().transformImage(await readBlob(uri), transform)),
+    createTemporaryUri(await transformBlob(await readBlob(uri), transform)),
 };
 
 /** Encodes `canvas` off the main thread, and returns the URI of the temporary JPEG. */

@@ -1,6 +1,7 @@
 import { expose } from 'comlink';
 
 import { getBoundingBox, getImageCorners } from '@/lib/foundation/math/quadrilateral';
+import { planWarp, type Warp } from '@/lib/imaging/warpPlan';
 import type { Size } from '@/lib/services/geometry';
 import type { ImageTransform } from '@/lib/services/imageProcessor';
 
@@ -42,6 +43,12 @@ const imageWorker = {
     bitmap.close();
     const { format, ...options } = transform.encoding;
     return canvas.convertToBlob({ type: `image/${format}`, ...options });
+  },
+
+  async prepareWarp(image: Blob, transform: ImageTransform): Promise<{ input: Blob; warp: Warp }> {
+    const bitmap = await createImageBitmap(image);
+    const { inputTransform, warp } = planWarp(bitmap, transform);
+    return { input: await imageWorker.transformImage(bitmap, inputTransform), warp };
   },
 };
 

@@ -27,6 +27,7 @@ const BUNDLED_WORKS: LicenseEntry[] = [
     license: 'Apache-2.0',
     url: 'https://github.com/johngray1965/PdfiumAndroidKt',
   },
+  { name: 'Skia', license: 'BSD-3-Clause', url: 'https://skia.org' },
   { name: 'SQLite', license: 'Public domain', url: 'https://sqlite.org/copyright.html' },
   { name: 'zxing-cpp', license: 'Apache-2.0', url: 'https://github.com/zxing-cpp/zxing-cpp' },
 ];

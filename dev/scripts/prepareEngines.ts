@@ -9,12 +9,17 @@ const ENGINES_DIRECTORY = path.join(PUBLIC_DIRECTORY, 'engines');
 const WORKER_ENTRIES = [
   'sqlite/sqliteWorker.ts',
   'engines/imageWorker.ts',
+  'engines/warpWorker.ts',
   'engines/zxingWorker.ts',
 ];
 
 /** Paths in node_modules, by the subdirectory of the engines directory that they are copied to. */
 const ENGINE_FILES = {
-  '.': ['@sqlite.org/sqlite-wasm/dist/sqlite3.wasm', 'zxing-wasm/dist/reader/zxing_reader.wasm'],
+  '.': [
+    '@sqlite.org/sqlite-wasm/dist/sqlite3.wasm',
+    'canvaskit-wasm/bin/full/canvaskit.wasm',
+    'zxing-wasm/dist/reader/zxing_reader.wasm',
+  ],
   pdfjs: [
     'pdfjs-dist/legacy/build/pdf.min.mjs',
     'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
@@ -49,5 +54,8 @@ export async function prepareEngines(): Promise<void> {
     bundle: true,
     format: 'esm',
     minify: true,
+    // Skia's headless build is written for Node too. A worker reaches neither module.
+    define: { global: 'globalThis' },
+    external: ['fs', 'path'],
   });
 }

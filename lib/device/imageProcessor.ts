@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type SaveOptions } from 'expo-image-manipulator';
 
+import { needsWarp, planWarp, type Warp } from '@/lib/imaging/warpPlan';
 import type { Rectangle, Rotation, Size } from '@/lib/services/geometry';
 import type { ImageProcessor, ImageTransform, TiffDecoder } from '@/lib/services/imageProcessor';
 import type { DecodedImage, ImageFilterModule, TiffModule } from '@/modules/image-filter';
@@ -63,6 +64,23 @@ async function transformBitmap(
   return outputUri;
 }
 
+/** Replaces the input image at `inputUri` with the output of `warp`, and returns its new URI. */
+async function warpFile(inputUri: string, warp: Warp): Promise<string> {
+  const inputFile = new File(inputUri);
+  const inputBytes = await inputFile.bytes().finally(() => inputFile.delete());
+  // Skia loads with the first page that needs it, and not at launch.
+  const { drawWarpOffThread } = await import('./warpThread');
+  const outputBytes = await drawWarpOffThread(inputBytes, warp);
+  const outputFile = new File(`${inputUri}.${warp.encoding.format}`);
+  try {
+    await runWrite(() => outputFile.write(outputBytes));
+  } catch (error) {
+    if (outputFile.exists) outputFile.delete();
+    throw error;
+  }
+  return outputFile.uri;
+}
+
 function createTiffDecoder(tiffModule: TiffModule, bitmapMutex: Mutex): TiffDecoder {
   return {
     getPageCount: (uri) => tiffModule.getTiffPageCount(uri),
@@ -93,16 +111,24 @@ export function createImageProcessor(
   // Limits memory to the bitmaps of one image, however many thumbnails a screen requests.
   const bitmapMutex = new Mutex();
 
+  async function transformImage(uri: string, transform: ImageTransform): Promise<string> {
+    const sourceSize = await imageFilter.getImageSize(uri);
+    const transformSource = (step: ImageTransform): Promise<string> =>
+      transformBitmap(
+        sourceSize,
+        (sampleSize) => imageFilter.decodeImage(uri, sampleSize, step.isGrayscale),
+        step,
+      );
+    if (!needsWarp(transform)) return transformSource(transform);
+
+    const { inputTransform, warp } = planWarp(sourceSize, transform);
+    return warpFile(await transformSource(inputTransform), warp);
+  }
+
   return {
     tiffDecoder: tiffModule && createTiffDecoder(tiffModule, bitmapMutex),
     getImageSize: (uri) => imageFilter.getImageSize(uri),
     transformImage: (uri, transform) =>
-      bitmapMutex.runExclusive(async () =>
-        transformBitmap(
-          await imageFilter.getImageSize(uri),
-          (sampleSize) => imageFilter.decodeImage(uri, sampleSize, transform.isGrayscale),
-          transform,
-        ),
-      ),
+      bitmapMutex.runExclusive(() => transformImage(uri, transform)),
   };
 }

@@ -1,4 +1,6 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
+import { runOnRuntimeAsync } from 'react-native-worklets';
 
 import { createImageProcessor } from '@/lib/device/imageProcessor';
 import { StorageFullError } from '@/lib/foundation/errors/storageFull';
@@ -11,6 +13,11 @@ jest.mock('expo-file-system', () => jest.requireActual('./support/fakeExpoFileSy
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+}));
+jest.mock('@shopify/react-native-skia', () => ({}));
+jest.mock('react-native-worklets', () => ({
+  createWorkletRuntime: () => 'runtime',
+  runOnRuntimeAsync: jest.fn(),
 }));
 
 const TRANSFORM = {
@@ -132,4 +139,37 @@ it('discards an output that a full disk may have truncated', async () => {
   );
 
   expect(hasContainerFile('Caches/output.jpg')).toBe(false);
+});
+
+describe('a filtered page', () => {
+  const filterPage = () =>
+    createSubject().imageProcessor.transformImage('file:///photo.heic', {
+      ...TRANSFORM,
+      filter: 'clean',
+    });
+
+  it('has the bytes that the worklet runtime draws', async () => {
+    runOnRuntimeAsync.mockResolvedValue(Uint8Array.of(1, 2, 3));
+
+    const uri = await filterPage();
+
+    expect([...(await new File(uri).bytes())]).toEqual([1, 2, 3]);
+  });
+
+  it('leaves no input image behind if drawing fails', async () => {
+    runOnRuntimeAsync.mockRejectedValue(new Error('Skia could not create the surface'));
+
+    await expect(filterPage()).rejects.toThrow('surface');
+
+    expect(hasContainerFile('Caches/output.jpg')).toBe(false);
+  });
+
+  it('reports a disk that fills up while it is drawn', async () => {
+    runOnRuntimeAsync.mockImplementation(async () => {
+      device.availableByteCount = 0;
+      return Uint8Array.of(1);
+    });
+
+    await expect(filterPage()).rejects.toThrow(StorageFullError);
+  });
 });

@@ -61,6 +61,10 @@ export class File extends Entry {
     if (device.availableByteCount > 0)
       fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
   }
+  write(bytes) {
+    if (device.availableByteCount === 0) throw new Error('No space left on device');
+    fs.writeFileSync(this.path, bytes);
+  }
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));
   }

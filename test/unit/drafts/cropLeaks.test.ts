@@ -181,3 +181,30 @@ describe('a code', () => {
     expect(await listCodes(dependencies.database, documentId)).toMatchObject([{ id: codeId }]);
   });
 });
+
+describe('a change of the filter alone', () => {
+  async function filterSavedPage(documentId) {
+    const draft = await createEditDraft(dependencies, documentId);
+    const pages = [{ ...draft.pages[0], filter: 'gray' }];
+    await savePageEdits(dependencies, await storeEdits(dependencies, { ...draft, pages }, []));
+  }
+
+  it('keeps the text while the page is read again', async () => {
+    const { document } = await seedDocument(dependencies, { pages: [{ text: 'Lease' }] });
+
+    await filterSavedPage(document.id);
+
+    expect(await listPages(dependencies.database, document.id)).toMatchObject([
+      { filter: 'gray', ocrText: 'Lease', ocrStatus: 'done', backgroundOcrStatus: 'pending' },
+    ]);
+  });
+
+  it('keeps the codes', async () => {
+    const pages = [{ codes: [{ format: 'qr', value: 'Gate 4' }] }];
+    const { document, codes } = await seedDocument(dependencies, { pages });
+
+    await filterSavedPage(document.id);
+
+    expect(await listCodes(dependencies.database, document.id)).toEqual(codes);
+  });
+});

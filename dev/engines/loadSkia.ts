@@ -1,0 +1,11 @@
+import * as headlessSkia from '@shopify/react-native-skia/lib/commonjs/headless';
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/commonjs/web/LoadSkiaWeb';
+
+import type { SkiaLibrary } from '@/lib/imaging/drawWarp';
+
+/** Loads React Native Skia's headless build, which draws with CanvasKit. */
+export async function loadSkia(options?: Parameters<typeof LoadSkiaWeb>[0]): Promise<SkiaLibrary> {
+  await LoadSkiaWeb(options);
+  // The package declares the same enums once for each build, which TypeScript tells apart.
+  return { ...headlessSkia, ...headlessSkia.getSkiaExports() } as unknown as SkiaLibrary;
+}

@@ -1,0 +1,165 @@
+'worklet';
+
+import type {
+  BlendMode as SkBlendMode,
+  ImageInfo,
+  SkImage,
+  SkShader,
+  SkSurface,
+} from '@shopify/react-native-skia';
+
+import type { Size } from '@/lib/services/geometry';
+
+import { CELL_SIDE_LENGTH, measureBackground } from './backgroundCells';
+import { createFilterMaps, type FilterMaps } from './filterMaps';
+import { findPaper } from './paperMask';
+import type { Warp } from './warpPlan';
+
+/** React Native Skia on a phone, and its CanvasKit build elsewhere. */
+export type SkiaLibrary = Pick<
+  typeof import('@shopify/react-native-skia'),
+  | 'Skia'
+  | 'AlphaType'
+  | 'BlendMode'
+  | 'ColorType'
+  | 'FilterMode'
+  | 'ImageFormat'
+  | 'MipmapMode'
+  | 'TileMode'
+>;
+
+// The same at every output size, so that a thumbnail and the full page get the same light.
+const CELL_COUNT = 10_000;
+
+interface Resource {
+  dispose(): void;
+}
+
+interface Context extends SkiaLibrary {
+  /** Returns `resource`, which is disposed of when the step ends. Throws if it is null. */
+  own<Value extends Resource>(resource: Value | null, name: string): Value;
+}
+
+/** Skia's objects hold bitmaps that no garbage collector frees in time, or in a browser at all. */
+function runStep<Result>(library: SkiaLibrary, step: (context: Context) => Result): Result {
+  const resources: Resource[] = [];
+  const own: Context['own'] = (resource, name) => {
+    if (!resource) throw new Error(`Skia could not create the ${name}`);
+    resources.push(resource);
+    return resource;
+  };
+  try {
+    return step({ ...library, own });
+  } finally {
+    for (const resource of resources.reverse()) resource.dispose();
+  }
+}
+
+function getImageInfo({ AlphaType, ColorType }: Context, { width, height }: Size): ImageInfo {
+  return { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
+}
+
+function createImageShader(context: Context, image: SkImage, matrix: number[]): SkShader {
+  const { Skia, FilterMode, MipmapMode, TileMode, own } = context;
+  const { Clamp } = TileMode;
+  const localMatrix = own(Skia.Matrix(matrix), 'matrix');
+  return own(
+    image.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, MipmapMode.None, localMatrix),
+    'image shader',
+  );
+}
+
+function stretchImage(context: Context, image: SkImage, { width, height }: Size): SkShader {
+  const matrix = [width / image.width(), 0, 0, 0, height / image.height(), 0, 0, 0, 1];
+  return createImageShader(context, image, matrix);
+}
+
+/** The surface is in main memory: it has no texture size limit, and draws while the app is hidden. */
+function createSurface({ Skia, own }: Context, { width, height }: Size): SkSurface {
+  return own(Skia.Surface.Make(width, height), `${width}x${height} surface`);
+}
+
+function drawShader(
+  { Skia, own }: Context,
+  surface: SkSurface,
+  shader: SkShader,
+  blendMode?: SkBlendMode,
+): void {
+  const paint = own(Skia.Paint(), 'paint');
+  paint.setShader(shader);
+  if (blendMode !== undefined) paint.setBlendMode(blendMode);
+  surface.getCanvas().drawPaint(paint);
+}
+
+function drawInput(context: Context, surface: SkSurface, inputBytes: Uint8Array, warp: Warp): void {
+  const { Skia, own } = context;
+  const data = own(Skia.Data.fromBytes(inputBytes), 'input data');
+  const input = own(Skia.Image.MakeImageFromEncoded(data), 'input image');
+  drawShader(context, surface, createImageShader(context, input, warp.matrix));
+}
+
+function getGridSize({ width, height }: Size): Size {
+  const scale = Math.sqrt(CELL_COUNT / (width * height));
+  return { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
+}
+
+/** Returns null if the page on `surface` has no paper. */
+function measurePage(context: Context, surface: SkSurface, warp: Warp): FilterMaps | null {
+  const gridSize = getGridSize(warp.outputSize);
+  const size = {
+    width: gridSize.width * CELL_SIDE_LENGTH,
+    height: gridSize.height * CELL_SIDE_LENGTH,
+  };
+  const sampleSurface = createSurface(context, size);
+  const page = context.own(surface.makeImageSnapshot(), 'snapshot');
+  drawShader(context, sampleSurface, stretchImage(context, page, size));
+  // An image's own `readPixels` creates a GPU context.
+  const pixels = sampleSurface.getCanvas().readPixels(0, 0, getImageInfo(context, size));
+  if (!pixels) throw new Error(`Skia could not read ${size.width}x${size.height} pixels`);
+  const background = measureBackground(pixels, gridSize);
+  const paper = findPaper(background);
+  return paper && createFilterMaps(background, paper, warp.filter);
+}
+
+/** Blend modes do the arithmetic of the filters, because a runtime shader is far slower on a CPU. */
+function blendMap(
+  context: Context,
+  surface: SkSurface,
+  map: Uint8Array,
+  blendMode: SkBlendMode,
+): void {
+  const { Skia, own } = context;
+  const size = { width: surface.width(), height: surface.height() };
+  const gridSize = getGridSize(size);
+  const data = own(Skia.Data.fromBytes(map), 'map data');
+  const image = own(
+    Skia.Image.MakeImage(getImageInfo(context, gridSize), data, 4 * gridSize.width),
+    'map',
+  );
+  drawShader(context, surface, stretchImage(context, image, size), blendMode);
+}
+
+/** Returns the encoded output. It blocks for up to seconds, so it runs on a thread of its own. */
+export function drawWarp(library: SkiaLibrary, inputBytes: Uint8Array, warp: Warp): Uint8Array {
+  const { Skia, BlendMode, ImageFormat } = library;
+  const { filter, isGrayscale, encoding } = warp;
+  return runStep(library, (context) => {
+    const surface = createSurface(context, warp.outputSize);
+    runStep(library, (stepContext) => drawInput(stepContext, surface, inputBytes, warp));
+    const maps =
+      filter === 'original'
+        ? null
+        : runStep(library, (stepContext) => measurePage(stepContext, surface, warp));
+
+    if (maps) blendMap(context, surface, maps.dodgeMap, BlendMode.ColorDodge);
+    if (isGrayscale || filter === 'gray' || filter === 'blackAndWhite') {
+      surface.getCanvas().drawColor(Skia.Color('white'), BlendMode.Saturation);
+    }
+    if (maps) blendMap(context, surface, maps.burnMap, BlendMode.ColorBurn);
+
+    const page = context.own(surface.makeImageSnapshot(), 'snapshot');
+    return encoding.format === 'jpeg'
+      ? page.encodeToBytes(ImageFormat.JPEG, Math.round(100 * encoding.quality))
+      : page.encodeToBytes(ImageFormat.PNG);
+  });
+}
