@@ -19,11 +19,15 @@ export interface ReadingPosition extends Omit<PositionState, 'pages'> {
   followScroll: (pageIndex: number) => void;
 }
 
-/** Keeps the current page through a page edit. A removed page gives way to the next one. */
+/**
+ * Keeps the current page through a page edit. A removed page gives way to the next one. A position at
+ * the start stays there, so that a page that was moved to the front is shown.
+ */
 function applyPageEdit(state: PositionState, pages: readonly PageImage[]): PositionState {
   const indexesById = new Map(pages.map(({ id }, index) => [id, index]));
   const keptPage = state.pages.slice(state.pageIndex).find(({ id }) => indexesById.has(id));
-  const pageIndex = (keptPage && indexesById.get(keptPage.id)) ?? Math.max(0, pages.length - 1);
+  const keptIndex = (keptPage && indexesById.get(keptPage.id)) ?? Math.max(0, pages.length - 1);
+  const pageIndex = state.pageIndex === 0 ? 0 : keptIndex;
   return { pages, pageIndex, textOffset: 0, jumpId: state.jumpId + 1 };
 }
 

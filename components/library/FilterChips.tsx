@@ -2,11 +2,7 @@ import { memo, useEffect, useRef, type ComponentProps, type ReactNode } from 're
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
-import {
-  ALL_DOCUMENTS,
-  getFilterKey,
-  type LibraryFilter,
-} from '@/lib/features/library/libraryFilter';
+import { ALL_DOCUMENTS, getFilterKey, type LibraryFilter } from '@/lib/database/libraryFilter';
 import { commonStrings } from '@/lib/i18n/common';
 import { libraryStrings } from '@/lib/i18n/library';
 import { useListCategoriesQuery } from '@/lib/store/categoriesApi';

@@ -9,7 +9,7 @@ import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSettings } from '@/hooks/useSettings';
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
-import { ALL_DOCUMENTS } from '@/lib/features/library/libraryFilter';
+import { ALL_DOCUMENTS } from '@/lib/database/libraryFilter';
 import type { LibraryItem } from '@/lib/features/library/libraryItems';
 import { isSearchView, listViewIds } from '@/lib/features/library/libraryView';
 import { commonStrings } from '@/lib/i18n/common';

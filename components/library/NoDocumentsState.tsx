@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import type { LibraryFilter } from '@/lib/features/library/libraryFilter';
+import type { LibraryFilter } from '@/lib/database/libraryFilter';
 import { libraryStrings } from '@/lib/i18n/library';
 
 const FILTER_TILES = {

@@ -3,7 +3,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { getFilterKey } from '@/lib/features/library/libraryFilter';
+import { getFilterKey } from '@/lib/database/libraryFilter';
 import type { LibraryView } from '@/lib/features/library/libraryView';
 import { libraryStrings } from '@/lib/i18n/library';
 import { subscribeToBackButton } from '@/lib/navigation/backButton';

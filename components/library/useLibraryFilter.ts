@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { ALL_DOCUMENTS, type LibraryFilter } from '@/lib/features/library/libraryFilter';
+import { ALL_DOCUMENTS, type LibraryFilter } from '@/lib/database/libraryFilter';
 import { useListCategoriesQuery } from '@/lib/store/categoriesApi';
 
 /** Holds the chosen filter, and falls back to All if its category is deleted. */

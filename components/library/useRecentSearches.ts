@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useRuntime } from '@/hooks/useRuntime';
-import { ALL_DOCUMENTS } from '@/lib/features/library/libraryFilter';
+import { ALL_DOCUMENTS } from '@/lib/database/libraryFilter';
 import { foldText } from '@/lib/features/search/foldText';
 import { searchDocuments } from '@/lib/features/search/searchDocuments';
 import { logError } from '@/lib/services/logger';

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useRuntime } from '@/hooks/useRuntime';
-import { getDocumentCount } from '@/lib/features/library/libraryFilter';
+import { getDocumentCount } from '@/lib/database/libraryFilter';
 import {
   isSearchView,
   listDocumentIds,

@@ -7,7 +7,7 @@ import { isDatabaseDamagedError } from '@/lib/database/damage';
 import { NewerDatabaseError } from '@/lib/database/openDatabase';
 import { authorizeRecovery } from '@/lib/features/lock/authorizeRecovery';
 import { recoverLibrary } from '@/lib/features/recovery/recoverLibrary';
-import { deleteAllData } from '@/lib/features/settings/deleteAllData';
+import { deleteAllData } from '@/lib/features/reset/deleteAllData';
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import { commonStrings } from '@/lib/i18n/common';
 import { recoveryStrings } from '@/lib/i18n/recovery';

@@ -9,8 +9,8 @@ import {
 } from '@/lib/features/recognition/recognitionQueue';
 import { recoverLibrary } from '@/lib/features/recovery/recoverLibrary';
 import { createReindexer } from '@/lib/features/search/staleIndexRows';
-import { deleteAllData, resumeDeleteAllData } from '@/lib/features/settings/deleteAllData';
-import { createEraser } from '@/lib/features/storage/eraser';
+import { deleteAllData, resumeDeleteAllData } from '@/lib/features/reset/deleteAllData';
+import { createEraser } from '@/lib/features/erasure/eraser';
 import { sweepStorage } from '@/lib/features/storage/sweepStorage';
 import { createTrashExpiry } from '@/lib/features/trash/trashExpiry';
 import { createWatchSync, type WatchSync } from '@/lib/features/watch/watchSync';

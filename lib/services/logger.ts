@@ -24,11 +24,12 @@ function redactMessage(message: string): string {
     .replace(PATH_PATTERN, REDACTION_MARK);
 }
 
-/** Logs that `operation` failed with `error`. `operation` must not contain user data. */
+/** Logs that `operation` failed with `error`, and then its cause. `operation` must not contain user data. */
 export function logError(logger: Logger, operation: string, error: unknown): void {
   // An error from a worker or a native module is not always an instance of this realm's `Error`.
-  const { name = 'UnknownError', message = '' } = Object(error) as Partial<Error>;
-  logger.write({ operation, errorName: name, message: redactMessage(message) });
+  const { name = 'UnknownError', message = '', cause } = Object(error) as Partial<Error>;
+  logger.write({ operation, errorName: name, message: redactMessage(String(message)) });
+  if (cause !== undefined) logError(logger, operation, cause);
 }
 
 /** React Native forwards the console to the unified log on iOS and to Logcat on Android. */

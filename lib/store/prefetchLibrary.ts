@@ -1,4 +1,4 @@
-import { ALL_DOCUMENTS } from '@/lib/features/library/libraryFilter';
+import { ALL_DOCUMENTS } from '@/lib/database/libraryFilter';
 import { DEFAULT_SETTINGS } from '@/lib/features/settings/settings';
 
 import { libraryListApi } from './libraryListApi';

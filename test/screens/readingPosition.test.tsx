@@ -20,6 +20,16 @@ describe('the current page', () => {
 
     expect(result.current.pageIndex).toBe(expectedIndex);
   });
+
+  it('stays at the start when another page is moved to the front', () => {
+    const { result, rerender } = renderHook((pages) => useReadingPosition(pages, 'a'), {
+      initialProps: createPages('abc'),
+    });
+
+    rerender(createPages('cab'));
+
+    expect(result.current.pageIndex).toBe(0);
+  });
 });
 
 describe('the gallery', () => {

@@ -1,6 +1,6 @@
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
-import { getDocumentCount } from '@/lib/features/library/libraryFilter';
+import { getDocumentCount } from '@/lib/database/libraryFilter';
 import { trashDocuments } from '@/lib/features/trash/trashActions';
 import { getTrashCount } from '@/lib/features/trash/trashItems';
 import { routes } from '@/lib/navigation/routes';

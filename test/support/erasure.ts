@@ -1,4 +1,4 @@
-import { eraseDeletedContent } from '@/lib/features/storage/eraseDeletedContent';
+import { eraseDeletedContent } from '@/lib/features/erasure/eraseDeletedContent';
 
 /** Runs the erasure that the eraser would run after its delay. */
 export function runErasure({ database }) {

@@ -1,4 +1,4 @@
-import { ALL_DOCUMENTS } from '@/lib/features/library/libraryFilter';
+import { ALL_DOCUMENTS } from '@/lib/database/libraryFilter';
 import { listLibraryItems } from '@/lib/features/library/libraryItems';
 
 /** Returns the titles of the Library's first page of results, in order. */

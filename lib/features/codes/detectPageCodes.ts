@@ -4,10 +4,7 @@ import { parseWebUrl } from '@/lib/features/links/parseWebUrl';
 import { clamp } from '@/lib/foundation/math/clamp';
 import type { Page } from '@/lib/features/pages/page';
 import { getEditedSize } from '@/lib/features/pages/pageGeometry';
-import {
-  withEngineImage,
-  type EngineImageDependencies,
-} from '@/lib/features/recognition/engineImage';
+import { withEngineImage, type EngineImageDependencies } from '@/lib/features/pages/engineImage';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { CodeDetection } from '@/lib/services/codeDetector';
 import type { Size } from '@/lib/services/geometry';

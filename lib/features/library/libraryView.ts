@@ -14,7 +14,7 @@ import {
   getDocumentCount,
   getFilterKey,
   type LibraryFilter,
-} from './libraryFilter';
+} from '@/lib/database/libraryFilter';
 
 export type LibrarySort = Settings['librarySort'];
 

@@ -5,7 +5,7 @@ import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { Rotation } from '@/lib/services/geometry';
 import type { RecognizedLine } from '@/lib/services/textRecognizer';
 
-import { withEngineImage, type EngineImageDependencies } from './engineImage';
+import { withEngineImage, type EngineImageDependencies } from '@/lib/features/pages/engineImage';
 import { getCenterY, isUpright } from './lineGeometry';
 import { splitIntoStrips } from './strips';
 import { countAlphanumerics } from './words';

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { createCategory } from '@/lib/features/categories/editCategories';
-import { getDocumentCount } from '@/lib/features/library/libraryFilter';
+import { getDocumentCount } from '@/lib/database/libraryFilter';
 import { getCard, renderLibrary, typeQuery, waitForCards } from '@/test/support/libraryScreen';
 import { pressControl } from '@/test/support/pressControl';
 import { seedDocument } from '@/test/support/seedDocument';

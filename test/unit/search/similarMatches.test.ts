@@ -1,4 +1,4 @@
-import { ALL_DOCUMENTS } from '@/lib/features/library/libraryFilter';
+import { ALL_DOCUMENTS } from '@/lib/database/libraryFilter';
 import { listSimilarItems } from '@/lib/features/library/libraryItems';
 import { listViewIds } from '@/lib/features/library/libraryView';
 import { findSimilarMatches } from '@/lib/features/search/findMatches';

@@ -38,3 +38,11 @@ it('leaves out a thrown value that is not an error', () => {
     message: '',
   });
 });
+
+it('logs the cause after the error', () => {
+  const logger = { write: jest.fn() };
+
+  logError(logger, 'saveDraft', new Error('outer', { cause: new Error('inner') }));
+
+  expect(logger.write.mock.calls.map(([entry]) => entry.message)).toEqual(['outer', 'inner']);
+});

@@ -1,6 +1,6 @@
 import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
-import { createEraser, MIN_ERASURE_DELAY_MS } from '@/lib/features/storage/eraser';
+import { createEraser, MIN_ERASURE_DELAY_MS } from '@/lib/features/erasure/eraser';
 import { registerCleanup } from '@/test/support/cleanups';
 import { isTextInDatabase } from '@/test/support/erasure';
 import { seedDocument } from '@/test/support/seedDocument';

@@ -9,7 +9,7 @@ import { REBUILD_BATCH_ROW_COUNT } from '@/lib/features/search/rebuildSearchInde
 import {
   eraseDeletedContent,
   getErasureRequestCount,
-} from '@/lib/features/storage/eraseDeletedContent';
+} from '@/lib/features/erasure/eraseDeletedContent';
 import { isTextInDatabase, runErasure } from '@/test/support/erasure';
 import { FAULT_KINDS, runWithEachFault } from '@/test/support/faultInjection';
 import { searchTitles } from '@/test/support/searchTitles';

@@ -1,7 +1,7 @@
-import { readJpegHeader } from '@/lib/features/pages/jpegHeader';
-import { isPageEdited, type PageImage } from '@/lib/features/pages/page';
-import { renderPage } from '@/lib/features/pages/pageFiles';
-import { getEditedSize, limitPixelCount, scaleSize } from '@/lib/features/pages/pageGeometry';
+import { readJpegHeader } from './jpegHeader';
+import { isPageEdited, type PageImage } from './page';
+import { renderPage } from './pageFiles';
+import { getEditedSize, limitPixelCount, scaleSize } from './pageGeometry';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import { TEMPORARY_DIRECTORY } from '@/lib/features/storage/directories';
 import type { FileStore } from '@/lib/services/fileStore';

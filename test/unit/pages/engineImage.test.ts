@@ -1,4 +1,4 @@
-import { withEngineImage } from '@/lib/features/recognition/engineImage';
+import { withEngineImage } from '@/lib/features/pages/engineImage';
 import { encodeFakeImage } from '@/test/fakes/fakeFiles';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';

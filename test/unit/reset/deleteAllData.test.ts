@@ -2,7 +2,7 @@ import { createCategory } from '@/lib/features/categories/editCategories';
 import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { storeLockEnabled } from '@/lib/features/lock/lockSetting';
 import { createRuntime } from '@/lib/runtime/runtime';
-import { deleteAllData, resumeDeleteAllData } from '@/lib/features/settings/deleteAllData';
+import { deleteAllData, resumeDeleteAllData } from '@/lib/features/reset/deleteAllData';
 import { DEFAULT_SETTINGS, getSettings, updateSettings } from '@/lib/features/settings/settings';
 import { sweepStorage } from '@/lib/features/storage/sweepStorage';
 import { registerCleanup } from '@/test/support/cleanups';
