@@ -17,6 +17,9 @@ import type { Paper } from './paperMask';
 // Of the paper's color. Grain and creases are above it, and faint pencil is below it.
 const WHITE_POINT = 0.93;
 
+// A cell whose neighbors differ by more is on the edge of a hard shadow.
+const HARD_EDGE_RATIO = 0.75;
+
 // Black points are fractions of the white point.
 const PICTURE_BLACK_POINT = 0.05;
 const INK_BLACK_POINT = 0.38;
@@ -48,6 +51,16 @@ function packComplements(channels: [Plane, Plane, Plane]): Uint8Array {
   return pixels;
 }
 
+/** A cell that a hard shadow covers in part has the lit color, which would leave a dark line. */
+function widenHardShadows(paperColors: Plane, background: BackgroundCells): Plane {
+  const minColors = foldNeighborhoods(paperColors, background, 1, Math.min);
+  const maxColors = foldNeighborhoods(paperColors, background, 1, Math.max);
+  return paperColors.map((value, cell) => {
+    const minValue = getValue(minColors, cell);
+    return minValue < HARD_EDGE_RATIO * getValue(maxColors, cell) ? minValue : value;
+  });
+}
+
 /** Returns 1 for a cell of a picture and 0 for one far from any. */
 function getPictureWeights(background: BackgroundCells, { mask }: Paper): Plane {
   const gaplessMask = closeGaps(mask, background, PICTURE_RADIUS);
@@ -60,10 +73,15 @@ export function createFilterMaps(
   paper: Paper,
   filter: PageFilter,
 ): FilterMaps {
-  const getWhitePoints = (channel: 'red' | 'green' | 'blue'): Plane =>
-    interpolateGaps(background[channel], paper.mask, background, paper.color[channel]).map(
-      (value) => WHITE_POINT * value,
+  const getWhitePoints = (channel: 'red' | 'green' | 'blue'): Plane => {
+    const colors = interpolateGaps(
+      background[channel],
+      paper.mask,
+      background,
+      paper.color[channel],
     );
+    return widenHardShadows(colors, background).map((value) => WHITE_POINT * value);
+  };
   const red = getWhitePoints('red');
   const green = getWhitePoints('green');
   const blue = getWhitePoints('blue');

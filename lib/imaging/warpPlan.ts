@@ -15,8 +15,8 @@ import {
 import type { Quadrilateral, Size } from '@/lib/services/geometry';
 import type { ImageEdits, ImageTransform } from '@/lib/services/imageProcessor';
 
-// 64 MB as a bitmap.
-const MAX_INPUT_PIXEL_COUNT = 16e6;
+/** Of a warp's input and of its output: 64 MB as a bitmap. */
+export const MAX_WARP_PIXEL_COUNT = 16e6;
 
 export interface Warp extends Omit<ImageTransform, 'corners' | 'rotation'> {
   /** Maps pixels of the input image to pixels of the output. */
@@ -67,7 +67,7 @@ export function planWarp(
   const scale = Math.min(
     1,
     getMaxScale(outputCorners, output.outputSize),
-    Math.sqrt(MAX_INPUT_PIXEL_COUNT / (box.width * box.height)),
+    Math.sqrt(MAX_WARP_PIXEL_COUNT / (box.width * box.height)),
   );
   const inputSize = {
     width: Math.max(1, Math.round(box.width * scale)),

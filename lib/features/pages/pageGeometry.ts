@@ -1,4 +1,5 @@
 import { getBoundingBox, isUprightRectangle } from '@/lib/foundation/math/quadrilateral';
+import { MAX_WARP_PIXEL_COUNT, needsWarp } from '@/lib/imaging/warpPlan';
 import type { Rectangle, Rotation, Size } from '@/lib/services/geometry';
 
 import type { PageImage } from './page';
@@ -17,11 +18,15 @@ export function getRotatedSize(page: PageImage): Size {
   return rotateSize(getSourceSize(page), page.rotation);
 }
 
-/** Returns the full-resolution size of the edited page. It has no more pixels than the source. */
+/** Returns the largest size at which the edited page is rendered. */
 export function getEditedSize(page: PageImage): Size {
-  if (!page.corners) return getRotatedSize(page);
-  const size = getStraightenedSize(page.corners, getSourceSize(page));
-  return rotateSize(limitPixelCount(size, page.sourceWidth * page.sourceHeight), page.rotation);
+  const sourceSize = getSourceSize(page);
+  const size = page.corners ? getStraightenedSize(page.corners, sourceSize) : sourceSize;
+  const maxPixelCount = Math.min(
+    sourceSize.width * sourceSize.height,
+    needsWarp(page) ? MAX_WARP_PIXEL_COUNT : Infinity,
+  );
+  return rotateSize(limitPixelCount(size, maxPixelCount), page.rotation);
 }
 
 /** Returns the same part of the page, rotated clockwise by `rotation`. */

@@ -65,6 +65,12 @@ it.each([
   },
 );
 
+it('limits a filtered 48-megapixel page to 16 megapixels', () => {
+  const page = { ...PAGE, sourceWidth: 8064, sourceHeight: 6048, filter: 'clean' };
+
+  expect(getEditedSize(page)).toEqual({ width: 4619, height: 3464 });
+});
+
 it('maps the top left of a rotated page to the bottom left corner in the source', () => {
   const page = { ...TILTED_PAGE, rotation: 90 };
 
