@@ -1,6 +1,6 @@
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { usePageFile } from '@/hooks/usePageFile';
 import { usePalette } from '@/hooks/usePalette';
@@ -70,6 +70,9 @@ export function PagePicture({
             </AppText>
           )}
         </>
+      )}
+      {status === 'rendering' && variant === 'preview' && (
+        <ActivityIndicator aria-hidden color={palette.control} />
       )}
       {!hasFailed && variant === 'preview' && <ThumbnailUnderlay {...imageProps} page={page} />}
       {path !== null && (

@@ -24,6 +24,66 @@ interface DocumentInfoFieldsProps {
 }
 
 /** The text fields have no `maxLength`: it counts UTF-16 units, and cuts pasted text silently. */
+export function TitleField({
+  control,
+  titleSuggestion,
+}: Omit<DocumentInfoFieldsProps, 'hasTitleField'>): ReactNode {
+  return (
+    <Controller
+      control={control}
+      name="title"
+      render={({ field, fieldState }) => (
+        <View>
+          <TextField
+            ref={field.ref}
+            testID="title-input"
+            label={strings.title}
+            counter={strings.counter(countCharacters(field.value), MAX_TITLE_LENGTH)}
+            errorMessage={fieldState.error?.message}
+            value={field.value}
+            onChangeText={field.onChange}
+            onBlur={field.onBlur}
+            returnKeyType="done"
+            // One keystroke replaces a title that was not typed here.
+            selectTextOnFocus={!fieldState.isDirty}
+          />
+          {titleSuggestion && titleSuggestion !== field.value ? (
+            <View style={styles.suggestion}>
+              <Chip
+                label={strings.useTitle(titleSuggestion)}
+                icon="auto-fix"
+                onPress={() => field.onChange(titleSuggestion)}
+              />
+            </View>
+          ) : null}
+        </View>
+      )}
+    />
+  );
+}
+
+export function NotesField({ control }: Pick<DocumentInfoFieldsProps, 'control'>): ReactNode {
+  return (
+    <Controller
+      control={control}
+      name="notes"
+      render={({ field, fieldState }) => (
+        <TextField
+          ref={field.ref}
+          label={commonStrings.notes}
+          placeholder={strings.notesPlaceholder}
+          counter={strings.counter(countCharacters(field.value), MAX_NOTES_LENGTH)}
+          errorMessage={fieldState.error?.message}
+          value={field.value}
+          onChangeText={field.onChange}
+          onBlur={field.onBlur}
+          multiline
+        />
+      )}
+    />
+  );
+}
+
 export function DocumentInfoFields({
   control,
   titleSuggestion,
@@ -31,38 +91,7 @@ export function DocumentInfoFields({
 }: DocumentInfoFieldsProps): ReactNode {
   return (
     <View style={styles.fields}>
-      {hasTitleField && (
-        <Controller
-          control={control}
-          name="title"
-          render={({ field, fieldState }) => (
-            <View>
-              <TextField
-                ref={field.ref}
-                testID="title-input"
-                label={strings.title}
-                counter={strings.counter(countCharacters(field.value), MAX_TITLE_LENGTH)}
-                errorMessage={fieldState.error?.message}
-                value={field.value}
-                onChangeText={field.onChange}
-                onBlur={field.onBlur}
-                returnKeyType="done"
-                // One keystroke replaces a title that was not typed here.
-                selectTextOnFocus={!fieldState.isDirty}
-              />
-              {titleSuggestion && titleSuggestion !== field.value ? (
-                <View style={styles.suggestion}>
-                  <Chip
-                    label={strings.useTitle(titleSuggestion)}
-                    icon="auto-fix"
-                    onPress={() => field.onChange(titleSuggestion)}
-                  />
-                </View>
-              ) : null}
-            </View>
-          )}
-        />
-      )}
+      {hasTitleField && <TitleField control={control} titleSuggestion={titleSuggestion} />}
       <View>
         <SectionHeader label={strings.category} />
         <Controller
@@ -71,23 +100,7 @@ export function DocumentInfoFields({
           render={({ field }) => <CategoryPicker value={field.value} onChange={field.onChange} />}
         />
       </View>
-      <Controller
-        control={control}
-        name="notes"
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            label={commonStrings.notes}
-            placeholder={strings.notesPlaceholder}
-            counter={strings.counter(countCharacters(field.value), MAX_NOTES_LENGTH)}
-            errorMessage={fieldState.error?.message}
-            value={field.value}
-            onChangeText={field.onChange}
-            onBlur={field.onBlur}
-            multiline
-          />
-        )}
-      />
+      <NotesField control={control} />
       <Controller
         control={control}
         name="isFavorite"

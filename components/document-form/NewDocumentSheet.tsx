@@ -11,7 +11,7 @@ import { documentInfoSchema } from '@/lib/features/documents/documentInfoSchema'
 import { commonStrings } from '@/lib/i18n/common';
 import { splitMergeStrings } from '@/lib/i18n/splitMerge';
 
-import { DocumentInfoFields } from './DocumentInfoFields';
+import { NotesField, TitleField } from './DocumentInfoFields';
 
 interface NewDocumentSheetProps {
   title: string;
@@ -29,7 +29,7 @@ interface NewDocumentSheetProps {
   alert?: ReactNode;
 }
 
-/** Asks for the information of the document that a split or a merge creates. */
+/** Asks for the title of the document that a split or a merge creates, and shows any notes it gets. */
 export function NewDocumentSheet(props: NewDocumentSheetProps): ReactNode {
   const { title, defaultInfo, messages, submitLabel, isPending, onSubmit, onClose } = props;
   const { control, formState, handleSubmit } = useForm({
@@ -50,9 +50,12 @@ export function NewDocumentSheet(props: NewDocumentSheetProps): ReactNode {
   return (
     <>
       <Sheet title={title} onClose={requestClose}>
-        <AppText color="textSecondary">{messages.join(' ')}</AppText>
         {props.children}
-        <DocumentInfoFields control={control} />
+        <TitleField control={control} />
+        {defaultInfo.notes !== '' && <NotesField control={control} />}
+        <AppText variant="secondary" color="textSecondary">
+          {messages.join(' ')}
+        </AppText>
         {props.alert}
         <Button
           label={submitLabel}

@@ -58,7 +58,7 @@ export function Magnifier({ page, scale, corner, outline, canvasSize }: Magnifie
         viewSize={{ width: DIAMETER, height: DIAMETER }}
       />
       <View style={styles.crosshair}>
-        <Icon name="plus" size={22} color="onFill" />
+        <Icon name="plus" size={22} color="primaryFill" />
       </View>
     </View>
   );

@@ -55,15 +55,17 @@ export function SourcePicture({
           },
         ]}
       />
-      <Svg width={width} height={height} viewBox={`${viewBox.x} ${viewBox.y} ${width} ${height}`}>
-        <Path
-          d={formatPath(getRectangleCorners(viewBox)) + formatPath(outline)}
-          fill={palette.canvas}
-          fillOpacity={0.45}
-          fillRule="evenodd"
-        />
-        <Path d={formatPath(outline)} fill="none" stroke={palette.cropOutline} strokeWidth={2} />
-      </Svg>
+      <View style={StyleSheet.absoluteFill}>
+        <Svg width={width} height={height} viewBox={`${viewBox.x} ${viewBox.y} ${width} ${height}`}>
+          <Path
+            d={formatPath(getRectangleCorners(viewBox)) + formatPath(outline)}
+            fill={palette.canvas}
+            fillOpacity={0.45}
+            fillRule="evenodd"
+          />
+          <Path d={formatPath(outline)} fill="none" stroke={palette.cropOutline} strokeWidth={2} />
+        </Svg>
+      </View>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { commonStrings } from './common';
 
 export const pageEditorStrings = {
   formatEditPage: (pageNumber: number) => `Edit page ${pageNumber}`,
-  swipeHint: 'Swipe for other pages',
+  swipeHint: 'Swipe for more',
   pages: 'Pages',
   rotate: 'Rotate',
   crop: 'Crop',

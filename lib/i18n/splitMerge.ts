@@ -22,8 +22,7 @@ export const splitMergeStrings = {
   formatMoveDown: (title: string) => `Move ${title} down`,
   formatMovedTo: (position: number, count: number) => `Moved to ${position} of ${count}`,
   mergeMessage: 'The separate documents go to Recently Deleted.',
-  mergeOriginalsMessage:
-    'The separate documents go to Recently Deleted, with the files that you imported. The new document has all their pages.',
+  mergeOriginalsMessage: 'The separate documents and their imported files go to Recently Deleted.',
   mergeWatchMessage: 'Their pages leave your watch until you send the new document.',
   formatMergeSubmit: (count: number) => `Merge ${pageCount(count)}`,
   formatMergeDone: (count: number) => `${documentCount(count)} merged`,
