@@ -4,7 +4,7 @@ import { useController, useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button } from '@/components/Button';
-import { ConfirmationSheet } from '@/components/ConfirmationSheet';
+import { DiscardChangesSheet } from '@/components/DiscardChangesSheet';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
 import { useAction } from '@/hooks/useAction';
@@ -48,12 +48,8 @@ export function CategoryNameSheet(props: CategoryNameSheetProps): ReactNode {
         <CategoryNameForm {...props} form={form} onCancel={requestClose} />
       </Sheet>
       {isConfirmingClose && (
-        <ConfirmationSheet
-          title={commonStrings.discardChangesTitle}
+        <DiscardChangesSheet
           message={categoryStrings.discardNameMessage}
-          icon="pencil-outline"
-          confirmLabel={commonStrings.discard}
-          cancelLabel={commonStrings.keepEditing}
           onConfirm={onClose}
           onCancel={() => setIsConfirmingClose(false)}
         />

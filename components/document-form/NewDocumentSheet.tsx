@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { ConfirmationSheet } from '@/components/ConfirmationSheet';
+import { DiscardChangesSheet } from '@/components/DiscardChangesSheet';
 import { Sheet } from '@/components/Sheet';
 import type { DocumentInfo } from '@/lib/features/documents/document';
 import { documentInfoSchema } from '@/lib/features/documents/documentInfoSchema';
@@ -72,12 +72,8 @@ export function NewDocumentSheet(props: NewDocumentSheetProps): ReactNode {
         />
       </Sheet>
       {isConfirmingClose && (
-        <ConfirmationSheet
-          title={commonStrings.discardChangesTitle}
+        <DiscardChangesSheet
           message={splitMergeStrings.discardMessage}
-          icon="pencil-outline"
-          confirmLabel={commonStrings.discard}
-          cancelLabel={commonStrings.keepEditing}
           onConfirm={onClose}
           onCancel={() => setIsConfirmingClose(false)}
         />
