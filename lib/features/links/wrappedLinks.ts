@@ -1,7 +1,7 @@
 const LINK_START_PATTERN = /^[(<["']?(?:https?:|www\.|[\w-]+(?:\.[\w-]+)*\.[a-z]{2,}\/)/i;
 const NEW_ADDRESS_PATTERN = /^(?:https?:|www\.)|^[\w.+-]+@/i;
 const URL_CHARACTERS_PATTERN = /^[\w/?&#%=.~-][!-~]*$/;
-const CLOSING_PUNCTUATION_PATTERN = /[.,;:!?)>\]"']+$/;
+const CLOSING_PUNCTUATION_PATTERN = /[.,;:!?)>\]"']{1,8}$/;
 
 // No link ends in these, nor in its scheme or a lone "www.". "==" ends Base64.
 const UNFINISHED_LINK_PATTERN = /(?:[-_&%+~]|[^=]=)$|^\W?(?:https?:\/*(?:www\.)?|www\.)$/i;
