@@ -1,7 +1,8 @@
 import { readBarcodes, type ReaderOptions } from 'zxing-wasm/reader';
 
-import { mapZxingResult, ZXING_PASSES } from '@/lib/features/codes/zxing';
+import { readCodes } from '@/lib/features/codes/readCodes';
 import type { CodeDetection } from '@/lib/services/codeDetector';
+import type { Rectangle } from '@/lib/services/geometry';
 
 // modules/code-detector sets the same options on both platforms.
 const READER_OPTIONS: ReaderOptions = {
@@ -22,13 +23,26 @@ function invertPixels({ width, height, colorSpace, data }: ImageData): ImageData
   return { width, height, colorSpace, data: invertedData };
 }
 
-/** Reads `image` as the phone's module does. The caller prepares the WebAssembly module. */
-export async function readZxingPasses(image: ImageData): Promise<CodeDetection[]> {
-  const detections = [];
-  for (const { formats, isInverted } of ZXING_PASSES) {
-    const options = { ...READER_OPTIONS, formats: [...formats], tryInvert: !isInverted };
-    const results = await readBarcodes(isInverted ? invertPixels(image) : image, options);
-    detections.push(...results.flatMap((result) => mapZxingResult(result) ?? []));
+function cutPixels({ width, height, colorSpace, data }: ImageData, cut: Rectangle): ImageData {
+  const cutData = data.slice();
+  const offset = (cut.height * width + cut.width) * 4;
+  for (let y = cut.y; y < height - cut.height; y++) {
+    const start = (y * width + cut.x) * 4;
+    const end = ((y + 1) * width - cut.width) * 4;
+    cutData.copyWithin(start, start + offset, end + offset);
   }
-  return detections;
+  return { width, height, colorSpace, data: cutData };
+}
+
+/** Reads `image` as the phone's module does. The caller prepares the WebAssembly module. */
+export function readZxingPasses(image: ImageData): Promise<CodeDetection[]> {
+  return readCodes(async (passes) => {
+    const results = [];
+    for (const { formats, isInverted, cut } of passes) {
+      const options = { ...READER_OPTIONS, formats: [...formats], tryInvert: !isInverted };
+      const pixels = isInverted ? invertPixels(image) : image;
+      results.push(...(await readBarcodes(cut ? cutPixels(pixels, cut) : pixels, options)));
+    }
+    return results;
+  });
 }

@@ -1,21 +1,23 @@
 import { toByteArray } from 'base64-js';
 
-import { mapZxingResult, ZXING_PASSES } from '@/lib/features/codes/zxing';
+import { readCodes } from '@/lib/features/codes/readCodes';
+import type { ZxingResult } from '@/lib/features/codes/zxing';
 import type { CodeDetector } from '@/lib/services/codeDetector';
 import type { CodeDetectorModule, NativeZxingResult } from '@/modules/code-detector';
 
+function parseResults(json: string): ZxingResult[] {
+  return (JSON.parse(json) as NativeZxingResult[]).map(
+    ({ bytesBase64, bytesEciBase64, ...result }) => ({
+      ...result,
+      bytes: toByteArray(bytesBase64),
+      bytesECI: toByteArray(bytesEciBase64),
+    }),
+  );
+}
+
 export function createCodeDetector(nativeModule: CodeDetectorModule): CodeDetector {
   return {
-    async detectCodes(uri) {
-      const json = await nativeModule.readBarcodes(uri, ZXING_PASSES);
-      return (JSON.parse(json) as NativeZxingResult[]).flatMap(
-        ({ bytesBase64, bytesEciBase64, ...result }) =>
-          mapZxingResult({
-            ...result,
-            bytes: toByteArray(bytesBase64),
-            bytesECI: toByteArray(bytesEciBase64),
-          }) ?? [],
-      );
-    },
+    detectCodes: (uri) =>
+      readCodes(async (passes) => parseResults(await nativeModule.readBarcodes(uri, passes))),
   };
 }

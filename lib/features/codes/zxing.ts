@@ -32,6 +32,11 @@ export interface ZxingPass {
   formats: readonly ZxingFormatName[];
   /** True if the pixels are inverted before the read. */
   isInverted: boolean;
+  /**
+   * Removed before the read, in whole pixels: `width` columns from `x` on, or `height` rows from `y`
+   * on. The other two values are 0.
+   */
+  cut?: Rectangle;
 }
 
 const SELF_INVERTING_FORMATS = ['QRCode', 'Aztec', 'DataMatrix'] as const;

@@ -1,3 +1,5 @@
+import bwipJs from 'bwip-js/generic';
+
 import { readZxingPasses } from '@/dev/engines/readZxingPasses';
 import { encodeCode } from '@/lib/features/codes/encodeCode';
 import { mergeReads } from '@/lib/features/codes/mergeReads';
@@ -40,6 +42,21 @@ it.each([
   const image = invertImage(await drawCode(format, value));
 
   expect(await decodeImage(image)).toMatchObject({ format, value });
+});
+
+it.each([
+  ['ean13', '9781234567897 51299'],
+  ['ean13', '9771234567003 07'],
+  ['upca', '036000291452 52495'],
+])('reads the add-on of %s %s across the widest gap of the standard', async (bcid, text) => {
+  const [{ sbs: widths }] = bwipJs.raw({ bcid, text, addongap: 12 });
+  const row = widths.map((width, index) => (index % 2 === 0 ? '1' : '0').repeat(width)).join('');
+
+  const { payloadBase64 } = await decodeImage(
+    rasterizeMatrix({ columnCount: row.length, rows: [row] }),
+  );
+
+  expect(atob(payloadBase64)).toContain(text.replace(' ', ''));
 });
 
 it('lists no part of an ITF code that is too skewed for a scan line to cross', async () => {
