@@ -94,6 +94,7 @@ it('links the Kotlin modules and ML Kit on Android, without the watch library', 
   assert.deepEqual(listPlatformDependentModules('android'), [
     ML_KIT,
     'code-detector',
+    'corner-detector',
     'image-filter',
     'pdf-renderer',
   ]);

@@ -34,6 +34,7 @@ import type { DraftSession } from '@/lib/store/draftSlice';
 import { discardOpenDraft } from '@/lib/store/draftThunks';
 import { GUTTER } from '@/lib/theme/metrics';
 
+import { CorrectionBanner } from './CorrectionBanner';
 import { DiscardGuard } from './DiscardGuard';
 import { MissingDraftScreen } from './MissingDraftScreen';
 import { PageGrid } from './PageGrid';
@@ -120,6 +121,7 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
       <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
         <RefusalAlerts draft={draft} />
         {!failure && !isPaused && <UnstoredEditAlert session={session} />}
+        <CorrectionBanner draft={draft} />
         {hasPages && (
           <>
             <AppText variant="secondary" color="textSecondary">

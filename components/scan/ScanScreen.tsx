@@ -48,7 +48,8 @@ export function ScanScreen(): ReactNode {
 
   async function takePhoto(): Promise<void> {
     const files = await photoPicker.takePhoto();
-    if (files.length > 0) addPages(files, 'camera');
+    // Unlike the scanner's pages, this photo has not been straightened.
+    if (files.length > 0) addPages(files, 'files');
   }
 
   return (

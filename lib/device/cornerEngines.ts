@@ -9,7 +9,9 @@ export function createPixelEngine(module: CornerDetectorModule): CornerEngine {
   return { readPixels: (uri, { width, height }) => module.readPixels(uri, width, height) };
 }
 
-export function createVisionEngine(module: CornerDetectorModule & SegmentationModule): CornerEngine {
+export function createVisionEngine(
+  module: CornerDetectorModule & SegmentationModule,
+): CornerEngine {
   return {
     ...createPixelEngine(module),
     async segmentDocument(uri) {

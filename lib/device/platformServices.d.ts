@@ -2,7 +2,12 @@ import type { Services } from '@/lib/services/services';
 
 export type PlatformServices = Pick<
   Services,
-  'appSwitcherCover' | 'cornerDetector' | 'imageProcessor' | 'screenBrightness' | 'textRecognizer' | 'watchLink'
+  | 'appSwitcherCover'
+  | 'cornerDetector'
+  | 'imageProcessor'
+  | 'screenBrightness'
+  | 'textRecognizer'
+  | 'watchLink'
 >;
 
 /**

@@ -51,6 +51,8 @@ export const importStrings = {
   cancelImportMessage: 'Scans and files that haven’t finished importing are removed.',
   keepWaitingPages: 'Keep them',
   importFinished: 'Import finished',
+  formatCorrectedPhotos: (count: number) =>
+    `${formatCount(count, 'photo was', 'photos were')} straightened and cleaned`,
   shareWaiting: 'File received. It opens when you finish here.',
   refusalTitle: (cause: RefusalCause) => REFUSALS[cause].title,
   refusalMessage: (fileName: string, cause: RefusalCause) =>

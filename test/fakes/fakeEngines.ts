@@ -5,7 +5,10 @@ import type { Services } from '@/lib/services/services';
 
 import { decodeFakeFile, encodeFakeImage } from './fakeFiles';
 
-type Engines = Pick<Services, 'imageProcessor' | 'pdfRenderer' | 'textRecognizer' | 'codeDetector' | 'cornerDetector'>;
+type Engines = Pick<
+  Services,
+  'imageProcessor' | 'pdfRenderer' | 'textRecognizer' | 'codeDetector' | 'cornerDetector'
+>;
 
 function readContent(uri: string) {
   return decodeFakeFile(fs.readFileSync(fileURLToPath(uri)));

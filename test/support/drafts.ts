@@ -3,6 +3,19 @@ import { writeDraft } from '@/lib/features/drafts/draftRows';
 import { importFiles } from '@/dev/samples/importFiles';
 import { encodeFakeImage, encodeFakePdf } from '@/test/fakes/fakeFiles';
 
+/** A fake image in which the corner detector is confident of a tilted paper. */
+export const PAPER_PHOTO = {
+  paper: {
+    corners: [
+      { x: 200, y: 220 },
+      { x: 1000, y: 160 },
+      { x: 1120, y: 1500 },
+      { x: 140, y: 1560 },
+    ],
+    isConfident: true,
+  },
+};
+
 /** `pages` is a page count, or the pages of a fake PDF. */
 export function createPdfFile(services, pages = 1, name = 'manual.pdf') {
   const pdf = { pages: Array.isArray(pages) ? pages : Array(pages).fill({}) };

@@ -2,6 +2,7 @@ import { isValidQuadrilateral } from '@/lib/features/pages/pageCorners';
 import { limitLongSide } from '@/lib/features/pages/pageGeometry';
 import { yieldToEventLoop } from '@/lib/foundation/async/yieldToEventLoop';
 import { clamp } from '@/lib/foundation/math/clamp';
+import { applyHomography, createHomography } from '@/lib/foundation/math/homography';
 import { mapCorners } from '@/lib/foundation/math/quadrilateral';
 import type { Clock } from '@/lib/services/clock';
 import type { CornerDetection, CornerDetector } from '@/lib/services/cornerDetector';
@@ -11,8 +12,9 @@ import { createPhotoSample, type PhotoSample } from './colorImage';
 import { detectEdges } from './edges';
 import { detectLines } from './houghLines';
 import { listInkPoints } from './ink';
+import { getOffset } from './lines';
 import { orderCorners } from './outline';
-import { findPaper, isSafeToCrop } from './paperRules';
+import { findPaper, isSafeToCrop, isSecondPaper, type Paper } from './paperRules';
 import { proposeOutlines } from './proposeOutlines';
 import { refineOutline } from './refineOutline';
 
@@ -41,17 +43,32 @@ async function searchOutlines(clock: Clock, { surface }: PhotoSample): Promise<Q
   return proposeOutlines(edges, lines);
 }
 
+function hasCenterOutside(outline: Quadrilateral, { sides }: Paper): boolean {
+  const center = applyHomography(createHomography(outline), { x: 0.5, y: 0.5 });
+  return sides.some((side) => getOffset(side, center) > 0);
+}
+
 /** Takes the first of `outlines` that holds paper. Without one, the first is an unconfident result. */
-function selectOutline(sample: PhotoSample, outlines: readonly Quadrilateral[]): CornerDetection | null {
+async function selectOutline(
+  clock: Clock,
+  sample: PhotoSample,
+  outlines: readonly Quadrilateral[],
+): Promise<CornerDetection | null> {
   const ink = listInkPoints(sample);
-  let fallback: CornerDetection | null = null;
+  let paper: Paper | null = null;
+  let firstCorners: Quadrilateral | undefined;
   for (const outline of outlines) {
+    if (paper && !hasCenterOutside(outline, paper)) continue;
+    await yieldToEventLoop(clock);
     const corners = refineOutline(sample.surface, outline);
-    const paper = findPaper(sample, ink, corners);
-    if (paper) return { corners, isConfident: isSafeToCrop(sample, paper) };
-    fallback ??= { corners, isConfident: false };
+    const foundPaper = findPaper(sample, paper?.outerInk ?? ink, corners);
+    if (paper && foundPaper && isSecondPaper(sample, foundPaper, paper))
+      return { corners: paper.corners, isConfident: false };
+    paper ??= foundPaper;
+    firstCorners ??= corners;
   }
-  return fallback;
+  if (paper) return { corners: paper.corners, isConfident: isSafeToCrop(sample, paper) };
+  return firstCorners ? { corners: firstCorners, isConfident: false } : null;
 }
 
 function scaleCorners(corners: Quadrilateral, from: Size, to: Size): Quadrilateral {
@@ -77,8 +94,7 @@ export function createCornerDetector(engine: CornerEngine, clock: Clock): Corner
       const sample = createPhotoSample(await engine.readPixels(uri, sampleSize), sampleSize);
       await yieldToEventLoop(clock);
       const outlines = await listOutlines(uri, sample);
-      await yieldToEventLoop(clock);
-      const detection = selectOutline(sample, outlines);
+      const detection = await selectOutline(clock, sample, outlines);
       if (!detection) return null;
 
       const corners = mapCorners(scaleCorners(detection.corners, sampleSize, size), ({ x, y }) => ({

@@ -46,6 +46,9 @@ export function isOnPlainSurface(surface: ColorImage, { x, y }: Point): boolean 
   const right = getColor(surface, { x: x + PLAIN_RADIUS, y });
   const top = getColor(surface, { x, y: y - PLAIN_RADIUS });
   const bottom = getColor(surface, { x, y: y + PLAIN_RADIUS });
-  const distance = getColorDistance(Math.min(left, right, top, bottom), Math.max(left, right, top, bottom));
+  const distance = getColorDistance(
+    Math.min(left, right, top, bottom),
+    Math.max(left, right, top, bottom),
+  );
   return distance < MAX_PLAIN_DISTANCE;
 }

@@ -10,9 +10,9 @@ import {
   type PhotoSample,
 } from './colorImage';
 import { isOnPlainSurface, type InkPoint } from './ink';
-import { getLinePoint, getOffset, type Line } from './lines';
+import { getLinePoint, getOffset, getSine, type Line } from './lines';
 import { getSignedArea, listSides, type Side, type Sides } from './outline';
-import { getQuantile, listProbePositions } from './refineOutline';
+import { traceEdge } from './traceEdge';
 
 /** An outline whose inside looks like paper. Lengths are in pixels of the sample. */
 export interface Paper {
@@ -34,21 +34,28 @@ const MIN_MARGIN_FRACTION = 0.7;
 const MIN_AREA_FRACTION = 0.08;
 const MAX_AREA_FRACTION = 0.92;
 const MAX_CORNER_OVERHANG = 2;
-const MAX_LEVEL_SINE = 0.012;
+const MAX_PARALLEL_SINE = 0.02;
+const MAX_SCAN_SKEW_SINE = 0.05;
 const MAX_FRAME_SKEW_SINE = 0.17;
 const MIN_EDGE_CONTRAST = 12;
 const MIN_EDGE_FRACTION = 0.8;
 const MIN_BACKGROUND_RATIO = 0.85;
+const MIN_SECOND_PAPER_RATIO = 1.15;
 const CONTINUATION_DISTANCES = [5, 7, 9, 11];
 const MIN_LIT_RATIO = 0.6;
 const MIN_SHADED_INK_CONTRAST = 0.2;
 const MIN_BOLD_INK_CONTRAST = 0.3;
 const MIN_INK_FRACTION = 0.003;
-const MAX_OUTER_INK_FRACTION = 0.012;
+const MAX_OUTER_INK_FRACTION = 0.02;
 const MAX_OUTER_INK_RATIO = 0.25;
 
 function getFraction<Value>(values: readonly Value[], test: (value: Value) => boolean): number {
   return values.filter(test).length / values.length;
+}
+
+function getQuantile(values: readonly number[], fraction: number): number {
+  const sortedValues = [...values].sort((first, second) => first - second);
+  return sortedValues[Math.floor(fraction * (values.length - 1))] ?? 0;
 }
 
 function interpolate(start: Point, end: Point, fraction: number): Point {
@@ -66,15 +73,17 @@ function listInnerColors(image: ColorImage, corners: Quadrilateral): number[] {
 }
 
 /** Returns the colors just inside and just outside `line`. */
-function probeEdge(image: ColorImage, line: Line, position: number): [number, number] {
+function probeEdge(image: ColorImage, line: Line, position: number, offset = 0): [number, number] {
   return [
-    getColor(image, getLinePoint(line, position, -MARGIN_OFFSET - 1)),
-    getColor(image, getLinePoint(line, position, MARGIN_OFFSET)),
+    getColor(image, getLinePoint(line, position, offset - MARGIN_OFFSET - 1)),
+    getColor(image, getLinePoint(line, position, offset + MARGIN_OFFSET)),
   ];
 }
 
 function probeSide(image: ColorImage, side: Side): [number, number][] {
-  return listProbePositions(side).map((position) => probeEdge(image, side, position));
+  return traceEdge(image, side).map(({ position, offset }) =>
+    probeEdge(image, side, position, offset),
+  );
 }
 
 /** True if `color` can be the paper of `paperColor`, in the light or in a shadow. */
@@ -111,7 +120,12 @@ export function findPaper(
   const outerInk: InkPoint[] = [];
   let innerInkCount = 0;
   for (const point of ink) {
-    const offset = Math.max(getOffset(top, point), getOffset(right, point), getOffset(bottom, point), getOffset(left, point));
+    const offset = Math.max(
+      getOffset(top, point),
+      getOffset(right, point),
+      getOffset(bottom, point),
+      getOffset(left, point),
+    );
     if (offset > MARGIN_OFFSET) outerInk.push(point);
     else if (offset < -MARGIN_OFFSET) innerInkCount++;
   }
@@ -128,9 +142,16 @@ function getTiltSine({ direction }: Line): number {
   return Math.min(Math.abs(direction.x), Math.abs(direction.y));
 }
 
-/** A camera never aligns every side with the pixels. A screenshot and a flatbed scanner do. */
-function isTilted(_sample: PhotoSample, { sides }: Paper): boolean {
-  return sides.some((side) => !side.isOnFrame && getTiltSine(side) > MAX_LEVEL_SINE);
+/** A screenshot and a flatbed scan show an exact rectangle that is level, or nearly. */
+function isPhotographed(_sample: PhotoSample, { sides }: Paper): boolean {
+  const [top, right, bottom, left] = sides;
+  const converges = (first: Side, second: Side): boolean =>
+    !first.isOnFrame && !second.isOnFrame && Math.abs(getSine(first, second)) > MAX_PARALLEL_SINE;
+  return (
+    converges(top, bottom) ||
+    converges(left, right) ||
+    sides.some((side) => getTiltSine(side) > MAX_SCAN_SKEW_SINE)
+  );
 }
 
 /**
@@ -157,11 +178,16 @@ function hasDistinctSides({ surface }: PhotoSample, { sides }: Paper): boolean {
   );
 }
 
+/** Lists, for each side that is not on the frame, the median luma inside over that outside. */
+function listBackgroundRatios(surface: ColorImage, { sides }: Paper): number[] {
+  return sides
+    .filter((side) => !side.isOnFrame)
+    .map((side) => Math.exp(getQuantile(probeSide(surface, side).map(getLumaRatio), 0.5)));
+}
+
 /** A picture, a code or a tinted box is darker than the page around it. */
-function isLighterThanBackground({ surface }: PhotoSample, { sides }: Paper): boolean {
-  const probes = sides.flatMap((side) => (side.isOnFrame ? [] : probeSide(surface, side)));
-  const ratios = probes.map(([inner, outer]) => getLuma(inner) / (getLuma(outer) + 1));
-  return getQuantile(ratios, 0.5) >= MIN_BACKGROUND_RATIO;
+function isLighterThanBackground({ surface }: PhotoSample, paper: Paper): boolean {
+  return getQuantile(listBackgroundRatios(surface, paper), 0.5) >= MIN_BACKGROUND_RATIO;
 }
 
 function getLumaRatio([inner, outer]: [number, number]): number {
@@ -177,15 +203,17 @@ function continuesPast(image: ColorImage, side: Side, end: 'start' | 'end'): boo
   const getPosition = (distance: number): number =>
     end === 'start' ? -distance : side.length + distance;
   const reference = probeEdge(image, side, getPosition(-5));
-  const minContrast = Math.max(MIN_EDGE_CONTRAST, getColorDistance(...reference) / 4);
+  const minContrast = Math.max(MIN_EDGE_CONTRAST, getColorDistance(...reference) / 6);
   const fraction = getFraction(CONTINUATION_DISTANCES.map(getPosition), (position) => {
     const probe = probeEdge(image, side, position);
     const contrast = getColorDistance(...probe);
     const hasSameBackground =
       contrast >= Math.max(minContrast, 1.5 * getColorDistance(probe[1], reference[1]));
-    const hasSameRatio =
-      contrast >= MIN_EDGE_CONTRAST / 2 && getLumaRatio(probe) / getLumaRatio(reference) > 0.5;
-    return containsPoint(image, getLinePoint(side, position)) && (hasSameBackground || hasSameRatio);
+    const ratioChange = getLumaRatio(probe) / getLumaRatio(reference);
+    const hasSameRatio = contrast >= MIN_EDGE_CONTRAST / 2 && ratioChange > 0.5 && ratioChange < 2;
+    return (
+      containsPoint(image, getLinePoint(side, position)) && (hasSameBackground || hasSameRatio)
+    );
   });
   return fraction > 0.5;
 }
@@ -226,7 +254,7 @@ function enclosesAllInk({ surface }: PhotoSample, paper: Paper): boolean {
 
 export const CONFIDENCE_RULES = [
   hasUsableSize,
-  isTilted,
+  isPhotographed,
   fitsFrame,
   hasDistinctSides,
   isLighterThanBackground,
@@ -237,4 +265,12 @@ export const CONFIDENCE_RULES = [
 /** True if a crop to `paper` is useful and removes no content. */
 export function isSafeToCrop(sample: PhotoSample, paper: Paper): boolean {
   return CONFIDENCE_RULES.every((passesRule) => passesRule(sample, paper));
+}
+
+/** True if `other`, an outline beside `paper`, is a sheet too and not a patch of the background. */
+export function isSecondPaper(sample: PhotoSample, other: Paper, paper: Paper): boolean {
+  return (
+    getLuma(other.color) >= MIN_LIT_RATIO * getLuma(paper.color) &&
+    listBackgroundRatios(sample.surface, other).every((ratio) => ratio > MIN_SECOND_PAPER_RATIO)
+  );
 }

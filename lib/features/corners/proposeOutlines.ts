@@ -18,7 +18,7 @@ const EDGE_ANGLE_TOLERANCE = 14;
 const MAX_OPPOSITE_SINE = 0.6;
 const MIN_CORNER_SINE = 0.68;
 const MIN_SIDE_LENGTH = 28;
-const MIN_EDGE_FRACTION = 0.55;
+const MIN_EDGE_FRACTION = 0.4;
 const GAP_PENALTY = 1.5;
 // An edge that continues past a corner suggests that the paper does too.
 const OVERSHOOT_LENGTH = 12;
@@ -88,7 +88,9 @@ function listDistinctOutlines(candidates: readonly Quadrilateral[]): Quadrilater
   const outlines: Quadrilateral[] = [];
   for (const corners of candidates) {
     const isCopy = outlines.some((outline) =>
-      corners.every((corner) => outline.some((other) => getDistance(corner, other) < MIN_CORNER_DISTANCE)),
+      corners.every((corner) =>
+        outline.some((other) => getDistance(corner, other) < MIN_CORNER_DISTANCE),
+      ),
     );
     if (!isCopy) outlines.push(orderCorners(corners));
     if (outlines.length === MAX_OUTLINE_COUNT) break;
@@ -119,9 +121,13 @@ export function proposeOutlines(edges: EdgeMap, lines: readonly Line[]): Quadril
       if (score <= 0) continue;
       const corners = intersectPairs(pair, crossPair);
       const [first, second, third, fourth] = corners;
-      if (isConvex(corners, MIN_CORNER_SINE) || isConvex([fourth, third, second, first], MIN_CORNER_SINE)) candidates.push({ corners, score });
+      if (
+        isConvex(corners, MIN_CORNER_SINE) ||
+        isConvex([fourth, third, second, first], MIN_CORNER_SINE)
+      )
+        candidates.push({ corners, score });
     }
   });
   candidates.sort((first, second) => second.score - first.score);
-  return listDistinctOutlines(candidates    .map(({ corners }) => corners));
+  return listDistinctOutlines(candidates.map(({ corners }) => corners));
 }

@@ -1,60 +1,48 @@
 import type { Quadrilateral, Point } from '@/lib/services/geometry';
 
-import { containsPoint, getColor, getColorDistance, type ColorImage } from './colorImage';
-import { fitLine, getIntersection, getLinePoint, getOffset, type Line } from './lines';
+import type { ColorImage } from './colorImage';
+import { createSegment, getIntersection, getLinePoint, getOffset, type Line } from './lines';
 import { listSides, type Side } from './outline';
+import { traceEdge } from './traceEdge';
 
-const PROBE_COUNT = 32;
-const SEARCH_DISTANCE = 4;
 const MIN_CONTRAST = 8;
-const MAX_INLIER_DISTANCE = 1.5;
-// A curled paper bulges. The side moves out until this fraction of its edge is inside.
-const ENCLOSED_FRACTION = 0.85;
+const MIN_POINT_COUNT = 16;
+// An edge further inside is more likely print than the paper's own.
+const MIN_OFFSET = -3;
+// The cost of a pixel of paper outside the side, in pixels of background inside it.
+const LOSS_WEIGHT = 12;
+// About the error of a traced edge.
+const SAFETY_MARGIN = 0.4;
 
-/** Lists evenly spaced positions on `side`, clear of its corners. */
-export function listProbePositions({ length }: Side): number[] {
-  return Array.from(
-    { length: PROBE_COUNT },
-    (_, index) => (length * (index + 1.5)) / (PROBE_COUNT + 2),
-  );
+function getFitCost(line: Line, points: readonly Point[]): number {
+  return points.reduce((cost, point) => {
+    const offset = getOffset(line, point);
+    return cost + (offset > 0 ? LOSS_WEIGHT * offset : -offset);
+  }, 0);
 }
 
-export function getQuantile(values: readonly number[], fraction: number): number {
-  const sortedValues = [...values].sort((first, second) => first - second);
-  return sortedValues[Math.floor(fraction * (values.length - 1))] ?? 0;
-}
-
-/** Returns the point of the steepest color change across `side`, to a fraction of a pixel. */
-function findEdgePoint(image: ColorImage, side: Side, position: number): Point[] {
-  const colors: number[] = [];
-  for (let offset = -SEARCH_DISTANCE - 2; offset <= SEARCH_DISTANCE + 2; offset++) {
-    colors.push(getColor(image, getLinePoint(side, position, offset)));
-  }
-  const contrasts = colors.slice(2).map((color, index) => getColorDistance(color, colors[index] ?? 0));
-  const peak = Math.max(...contrasts.slice(1, -1));
-  const peakIndex = contrasts.indexOf(peak, 1);
-  const before = contrasts[peakIndex - 1] ?? 0;
-  const after = contrasts[peakIndex + 1] ?? 0;
-  const offset = peakIndex - SEARCH_DISTANCE - 1 + (after - before) / (before + peak + after);
-  const point = getLinePoint(side, position, offset);
-  return peak >= MIN_CONTRAST && containsPoint(image, point) ? [point] : [];
-}
-
+/** Returns the line through two points of the edge that best encloses a curled or folded paper. */
 function refineSide(image: ColorImage, side: Side): Line {
   if (side.isOnFrame) return side;
-  const points = listProbePositions(side).flatMap((position) =>
-    findEdgePoint(image, side, position),
-  );
-  if (points.length < PROBE_COUNT / 2) return side;
-  const firstFit = fitLine(points, side.direction);
-  const inliers = points.filter((point) => Math.abs(getOffset(firstFit, point)) < MAX_INLIER_DISTANCE);
-  const line = inliers.length < PROBE_COUNT / 2 ? firstFit : fitLine(inliers, side.direction);
-  const offsets = points.map((point) => getOffset(line, point));
-  return { ...line, origin: getLinePoint(line, 0, getQuantile(offsets, ENCLOSED_FRACTION)) };
+  const points = traceEdge(image, side)
+    .filter(({ contrast, offset }) => contrast >= MIN_CONTRAST && offset >= MIN_OFFSET)
+    .sort((first, second) => first.position - second.position)
+    .map(({ position, offset }) => getLinePoint(side, position, offset));
+  if (points.length < MIN_POINT_COUNT) return side;
+
+  const anchors = points.filter((_, index) => index % 2 === 0);
+  let best: { line: Line; cost: number } = { line: side, cost: Infinity };
+  for (const start of anchors.slice(0, anchors.length / 2)) {
+    for (const end of anchors.slice(anchors.length / 2)) {
+      const line = createSegment(start, end);
+      const cost = getFitCost(line, points);
+      if (cost < best.cost) best = { line, cost };
+    }
+  }
+  return { ...best.line, origin: getLinePoint(best.line, 0, SAFETY_MARGIN) };
 }
 
-/** Moves each side of the clockwise `corners` onto the edge near it. */
-export function refineOutline(image: ColorImage, corners: Quadrilateral): Quadrilateral {
+function refineSides(image: ColorImage, corners: Quadrilateral): Quadrilateral {
   const sides = listSides(corners, image);
   const top = refineSide(image, sides[0]);
   const right = refineSide(image, sides[1]);
@@ -66,4 +54,10 @@ export function refineOutline(image: ColorImage, corners: Quadrilateral): Quadri
     getIntersection(right, bottom),
     getIntersection(bottom, left),
   ];
+}
+
+/** Moves each side of the clockwise `corners` onto the edge near it. */
+export function refineOutline(image: ColorImage, corners: Quadrilateral): Quadrilateral {
+  // The first pass can leave the far end of a bent side out of reach.
+  return refineSides(image, refineSides(image, corners));
 }

@@ -3,6 +3,7 @@ import type { PageImage } from '@/lib/features/pages/page';
 import { getEditKey } from '@/lib/features/pages/pageGeometry';
 import { listPageImages } from '@/lib/features/pages/pageRows';
 import type { Dependencies } from '@/lib/foundation/dependencies';
+import type { Quadrilateral } from '@/lib/services/geometry';
 
 /** A file that pages are imported from. Each page of a scan is one file. */
 export interface DraftFile {
@@ -22,6 +23,8 @@ export interface DraftFile {
 export interface DraftPage extends PageImage {
   /** Null for a page that the edited document already has. */
   origin: { fileId: string; pageIndex: number } | null;
+  /** The corners that the import straightened this photo to. */
+  automaticCorners?: Quadrilateral;
 }
 
 export interface DeletedPage {

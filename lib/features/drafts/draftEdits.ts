@@ -4,6 +4,7 @@ import { getSourceSize, rotatePageBy } from '@/lib/features/pages/pageGeometry';
 import type { Quadrilateral } from '@/lib/services/geometry';
 import type { PageFilter } from '@/lib/services/imageProcessor';
 
+import { undoCorrections } from './corrections';
 import type { Draft, DraftFile, DraftPage, SaveMode } from './draft';
 
 export type DraftEdit =
@@ -15,6 +16,7 @@ export type DraftEdit =
   | { type: 'revert'; pages: readonly DraftPage[]; deletionCount: number }
   | { type: 'delete'; pageIds: readonly string[] }
   | { type: 'undoDelete' }
+  | { type: 'undoCorrections' }
   | { type: 'setInfo'; info: DocumentInfo }
   | { type: 'setSaveMode'; saveMode: SaveMode }
   | { type: 'dismissRefusal'; refusalIndex: number };
@@ -104,6 +106,8 @@ export function applyEdit(draft: Draft, edit: DraftEdit): Draft {
       return deletePages(draft, edit.pageIds);
     case 'undoDelete':
       return undoDelete(draft);
+    case 'undoCorrections':
+      return undoCorrections(draft);
     case 'setInfo':
       return { ...draft, info: edit.info };
     case 'setSaveMode':

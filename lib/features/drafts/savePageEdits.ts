@@ -6,6 +6,7 @@ import type { PageImage } from '@/lib/features/pages/page';
 import { getEditKey } from '@/lib/features/pages/pageGeometry';
 import { listPageImages } from '@/lib/features/pages/pageRows';
 
+import { adoptAutomaticRotations } from './corrections';
 import {
   appendUnseenPages,
   combineSourceTypes,
@@ -92,7 +93,7 @@ export async function applyPageEdits(
   const document = draft.documentId && (await getDocument(transaction, draft.documentId));
   if (!document) throw new DocumentDeletedError(draft.documentId);
   const savedPages = await listPageImages(transaction, document.id);
-  const mergedDraft = appendUnseenPages(draft, savedPages);
+  const mergedDraft = adoptAutomaticRotations(appendUnseenPages(draft, savedPages), savedPages);
   if (getPagesKey(savedPages) !== getPagesKey(mergedDraft.pages)) {
     await writePages(transaction, document.id, mergedDraft, savedPages);
     await writeDocument(transaction, document, mergedDraft, time);

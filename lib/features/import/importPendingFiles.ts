@@ -17,10 +17,13 @@ import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import { logError } from '@/lib/services/logger';
 
 import { hasIncomingFile, type IncomingDependencies } from './addIncomingFiles';
+import { correctPhoto, type CorrectionDependencies } from './correctPhoto';
 import { openPageSource, type PageSourceDependencies, type SourcePage } from './pageSource';
 import { FileRefusedError, MAX_PAGE_COUNT } from './refusal';
 
-export type ImportDependencies = IncomingDependencies & PageSourceDependencies;
+export type ImportDependencies = IncomingDependencies &
+  PageSourceDependencies &
+  CorrectionDependencies;
 
 /** Removing a file from the draft, or closing the draft, cancels that file's import. */
 function getDraftOfFile(holder: DraftHolder, fileId: string): Draft | null {
@@ -64,6 +67,12 @@ function moveFileIn(
   });
 }
 
+/** The system scanner has straightened its pages, and a recovered page may be one of them. */
+function mayBePhoto(holder: DraftHolder, file: DraftFile): boolean {
+  const draft = holder.getDraft();
+  return file.sourceType === 'image' && draft !== null && !isRecoveredFile(draft, file);
+}
+
 /** Stores the page with its thumbnail. `file` already counts the page as imported. */
 async function storePage(
   dependencies: ImportDependencies,
@@ -73,7 +82,7 @@ async function storePage(
 ): Promise<void> {
   const { database, fileStore, idGenerator, storageMutex } = dependencies;
   const pageIndex = file.importedPageCount - 1;
-  const page: DraftPage = {
+  let page: DraftPage = {
     id: idGenerator.createId(),
     sourcePath: renderedUri === null ? file.path : getRenderedPagePath(file.path, pageIndex),
     sourceWidth: size.width,
@@ -92,6 +101,8 @@ async function storePage(
         );
         await fileStore.moveIn(renderedUri, page.sourcePath);
       }
+      if (mayBePhoto(holder, file) && renderedUri === null)
+        page = await correctPhoto(dependencies, page);
       await refuseOnFailure(dependencies, ensureVariant(dependencies, page, 'thumbnail'));
       isStored = await database.runTransaction(async (transaction) => {
         const draft = getDraftOfFile(holder, file.id);

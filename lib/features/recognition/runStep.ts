@@ -9,6 +9,7 @@ import { isOutstanding } from './recognitionStatus';
 import { isStepCurrent, setStepStatuses, storePageText, type PageStep } from './recognitionSteps';
 import { readEmbeddedText, recognizePageText, type RecognizedText } from './recognizePageText';
 import type { OcrDependencies } from './recognizeUprightLines';
+import { turnUpright } from './turnUpright';
 
 export type StepDependencies = OcrDependencies &
   Dependencies<'codeDetector' | 'database' | 'events'>;
@@ -77,10 +78,13 @@ export async function runStep(dependencies: StepDependencies, pageStep: PageStep
   }
 
   const pageText = await recognizePageText(dependencies, page);
-  return finishStep(dependencies, pageStep, async (transaction) => {
+  let isTurned = false;
+  await finishStep(dependencies, pageStep, async (transaction) => {
     await storePageText(transaction, page.id, pageText);
     await setStepStatuses(transaction, page.id, { ocr: 'done', backgroundOcr: 'done' });
+    isTurned = await turnUpright(transaction, pageStep);
   });
+  if (isTurned) dependencies.events.emit('documentsChanged', { documentIds: [page.documentId] });
 }
 
 export function failStep(dependencies: StepDependencies, pageStep: PageStep): Promise<void> {

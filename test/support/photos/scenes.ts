@@ -1,5 +1,13 @@
-import { applyHomography, createHomography, invertHomography } from '@/lib/foundation/math/homography';
-import { getBoundingBox, getRectangleCorners, mapCorners } from '@/lib/foundation/math/quadrilateral';
+import {
+  applyHomography,
+  createHomography,
+  invertHomography,
+} from '@/lib/foundation/math/homography';
+import {
+  getBoundingBox,
+  getRectangleCorners,
+  mapCorners,
+} from '@/lib/foundation/math/quadrilateral';
 import type { Quadrilateral, Size } from '@/lib/services/geometry';
 
 import {
@@ -28,7 +36,10 @@ export const PHOTO_SIZE = { width: 1500, height: 2000 };
 /** Projects a tilted sheet through a pinhole camera, and fits it in the frame. */
 function createPaperCorners(random: Random, aspectRatio: number, minFill: number): Quadrilateral {
   const [roll, pitch, yaw] = [random(-0.45, 0.45), random(-0.15, 0.5), random(-0.25, 0.25)];
-  const [width, height] = [aspectRatio, 1].map((side) => side / Math.max(aspectRatio, 1)) as [number, number];
+  const [width, height] = [aspectRatio, 1].map((side) => side / Math.max(aspectRatio, 1)) as [
+    number,
+    number,
+  ];
   const sheet = getRectangleCorners({ x: -width / 2, y: -height / 2, width, height });
   const project = rotateTexture((x, y) => {
     const depth = 1.4 - y * Math.sin(pitch) + x * Math.sin(yaw);
@@ -65,7 +76,8 @@ export function generateScene(seed: number, page?: { print: Texture; aspectRatio
   const random = createRandom(seed);
   const backgrounds = Object.entries(BACKGROUNDS);
   const [backgroundName, createBackground] = backgrounds[seed % backgrounds.length]!;
-  const aspectRatio = page?.aspectRatio ?? [0.707, 0.773, 0.707, 0.4, 1.5][Math.floor(random(0, 5))]!;
+  const aspectRatio =
+    page?.aspectRatio ?? [0.707, 0.773, 0.707, 0.4, 1.5][Math.floor(random(0, 5))]!;
   const corners = createPaperCorners(random, aspectRatio, page ? 0.85 : 0.65);
   return {
     backgroundName,
@@ -105,7 +117,10 @@ export function renderScene(scene: Scene, { width, height }: Size) {
     const [x, y] = [(index % width) + 0.5, Math.floor(index / width) + 0.5];
     const sum: Color = [0, 0, 0];
     for (const [offsetX, offsetY] of SUBPIXEL_OFFSETS) {
-      const color = getSurfaceColor((x + offsetX * spread) / width, (y + offsetY * spread) / height);
+      const color = getSurfaceColor(
+        (x + offsetX * spread) / width,
+        (y + offsetY * spread) / height,
+      );
       sum[0] += color[0];
       sum[1] += color[1];
       sum[2] += color[2];
@@ -115,4 +130,8 @@ export function renderScene(scene: Scene, { width, height }: Size) {
     bytes[index * 4 + 3] = 255;
   }
   return bytes;
+}
+
+export function scaleToPhoto(corners: Quadrilateral) {
+  return mapCorners(corners, ({ x, y }) => ({ x: x * PHOTO_SIZE.width, y: y * PHOTO_SIZE.height }));
 }

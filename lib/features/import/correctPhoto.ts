@@ -1,0 +1,34 @@
+import { applyCorrection } from '@/lib/features/drafts/corrections';
+import type { DraftPage } from '@/lib/features/drafts/draft';
+import { ensureVariant } from '@/lib/features/pages/pageFiles';
+import { getSourceSize } from '@/lib/features/pages/pageGeometry';
+import type { Dependencies } from '@/lib/foundation/dependencies';
+import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
+import { logError } from '@/lib/services/logger';
+
+export type CorrectionDependencies = Dependencies<
+  'cornerDetector' | 'fileStore' | 'imageProcessor' | 'logger'
+>;
+
+/**
+ * Returns `page` straightened and cleaned, with its thumbnail, if the detector is confident.
+ * Otherwise, and if a step fails, it returns `page`. It rejects only if storage is full.
+ */
+export async function correctPhoto(
+  dependencies: CorrectionDependencies,
+  page: DraftPage,
+): Promise<DraftPage> {
+  const { cornerDetector, fileStore, logger } = dependencies;
+  try {
+    const uri = fileStore.getUri(page.sourcePath);
+    const detection = await cornerDetector.detectCorners(uri, getSourceSize(page));
+    if (!detection?.isConfident) return page;
+    const correctedPage = applyCorrection(page, detection.corners);
+    await ensureVariant(dependencies, correctedPage, 'thumbnail');
+    return correctedPage;
+  } catch (error) {
+    if (isStorageFullError(error)) throw error;
+    logError(logger, 'correctPhoto', error);
+    return page;
+  }
+}
