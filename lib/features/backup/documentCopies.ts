@@ -47,15 +47,9 @@ function hasSameTitle(row: CopyRow, record: DocumentRecord): boolean {
   );
 }
 
-/** Page ids are left out, because a second copy of a document has its own. So is an automatic
- * rotation, because recognition can turn a page after the backup was made. */
+/** Page ids are left out, because a second copy of a document has its own. */
 function getPagesKey(pages: readonly PageImage[]): string {
-  return pages
-    .map(
-      (page) =>
-        `${page.sourcePath} ${getEditKey(page.isRotationManual ? page : { ...page, rotation: 0 })}`,
-    )
-    .join();
+  return pages.map((page) => `${page.sourcePath} ${getEditKey(page)}`).join();
 }
 
 /**

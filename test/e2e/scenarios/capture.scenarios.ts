@@ -115,6 +115,12 @@ test('review', async ({ app, device, inspect }) => {
   await inspect('review-no-pages', 'No pages');
 });
 
+test('straightened photos', async ({ app, inputFiles, inspect }) => {
+  const photo = await inputFiles.createPaperPhoto('Cafe Lumen');
+  await app.importFiles([photo, { ...photo, name: 'second photo.jpg' }]);
+  await inspect('review-straightened', '2 photos were straightened and cleaned');
+});
+
 test('page editor', async ({ app, device, inspect }) => {
   await device.setState({ cameraPermission: 'granted' });
   await app.tap('Scan');

@@ -30,6 +30,22 @@ export class InputFiles {
     return { name, mimeType: 'image/png', buffer };
   }
 
+  /** A JPEG of a printed sheet that lies tilted on a desk, partly in a shadow. */
+  async createPaperPhoto(heading: string, name = 'photo.jpg'): Promise<InputFile> {
+    const page = await this.browser.newPage({ viewport: { width: 900, height: 1200 } });
+    await page.setContent(`
+      <body style="margin: 0; background: #5a3d2b; font: 34px/1.6 TestFont">
+        <div style="margin: 130px auto 0; width: 500px; height: 760px; padding: 60px;
+          background: linear-gradient(120deg, #ece5d3 50%, #a19c90 75%);
+          transform: perspective(1500px) rotateX(18deg) rotateZ(-6deg)">
+          <h1 style="font-size: 48px">${heading}</h1>${FILLER_TEXT}
+        </div>`);
+    await loadTestFont(page);
+    const buffer = await page.screenshot({ type: 'jpeg' });
+    await page.close();
+    return { name, mimeType: 'image/jpeg', buffer };
+  }
+
   /** A PNG of one code. `bcid` is a bwip-js symbology name. */
   async createCodeImage(
     text: string,
