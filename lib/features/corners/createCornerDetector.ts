@@ -9,12 +9,13 @@ import type { CornerDetection, CornerDetector } from '@/lib/services/cornerDetec
 import type { Quadrilateral, Size } from '@/lib/services/geometry';
 
 import { createPhotoSample, type PhotoSample } from './colorImage';
+import { isSafeToCrop, isSecondPaper } from './confidenceRules';
 import { detectEdges } from './edges';
+import { findPaper, type Paper } from './findPaper';
 import { detectLines } from './houghLines';
 import { listInkPoints } from './ink';
 import { getOffset } from './lines';
 import { orderCorners } from './outline';
-import { findPaper, isSafeToCrop, isSecondPaper, type Paper } from './paperRules';
 import { proposeOutlines } from './proposeOutlines';
 import { refineOutline } from './refineOutline';
 

@@ -74,6 +74,16 @@ describe('crops to the whole paper', () => {
   });
 });
 
+it('does not crop at a printed band where the paper leaves the frame', async () => {
+  const corners = createCorners(0.2, -0.2, 0.8, -0.12, 0.84, 0.8, 0.1, 0.78);
+  const isInBand = (x, y) => y < 0.21 && x > 0.06 && x < 0.94;
+  const scene = placeOnDesk(corners, (x, y) => (isInBand(x, y) ? BLACK : printText(x, y)));
+
+  const { isConfident, corners: crop } = await detectCorners(scene);
+
+  expect(isConfident && Math.max(crop[0].y, crop[1].y) > 0).toBe(false);
+});
+
 it('starts the corners at the top left', async () => {
   const { corners } = await detectCorners(placeOnDesk(TILTED));
 
