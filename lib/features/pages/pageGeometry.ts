@@ -53,7 +53,7 @@ export function limitPixelCount(size: Size, maxPixelCount: number): Size {
 }
 
 /** Maps `rectangle` from the source image to the source image after `page.rotation`. */
-export function rotateRectangle(page: PageImage, rectangle: Rectangle): Rectangle {
+function rotateRectangle(page: PageImage, rectangle: Rectangle): Rectangle {
   const { x, y, width, height } = rectangle;
   const rightMargin = page.sourceWidth - x - width;
   const bottomMargin = page.sourceHeight - y - height;
