@@ -6,11 +6,15 @@ import type { DetectedCode } from './detectedCode';
 
 const MARGIN_RATIO = 0.15;
 
-/** Returns `page` cropped to the code and a margin around it. */
-export function getCodeArea(page: PageImage, { bounds }: Pick<DetectedCode, 'bounds'>): PageImage {
+/** Returns `page` cropped to the code and a margin of `marginRatio` times its long side. */
+export function getCodeArea(
+  page: PageImage,
+  { bounds }: Pick<DetectedCode, 'bounds'>,
+  marginRatio = MARGIN_RATIO,
+): PageImage {
   const pageSize = getEditedSize(page);
   const margin =
-    MARGIN_RATIO * Math.max(bounds.width * pageSize.width, bounds.height * pageSize.height, 1);
+    marginRatio * Math.max(bounds.width * pageSize.width, bounds.height * pageSize.height, 1);
   const left = Math.max(0, Math.floor(bounds.x * pageSize.width - margin));
   const top = Math.max(0, Math.floor(bounds.y * pageSize.height - margin));
   const right = Math.min(pageSize.width, (bounds.x + bounds.width) * pageSize.width + margin);

@@ -3,11 +3,15 @@ import { listPageCodes } from '@/lib/features/codes/codeRows';
 import type { FoundCode } from '@/lib/features/codes/detectedCode';
 import { detectPageCodes } from '@/lib/features/codes/detectPageCodes';
 import { encodeCode } from '@/lib/features/codes/encodeCode';
+import { QUIET_ZONE_MODULE_COUNTS } from '@/lib/features/codes/moduleMatrix';
 import type { Page, PageImage } from '@/lib/features/pages/page';
 import { scaleBounds } from '@/lib/features/pages/pageBounds';
 import { getEditedSize } from '@/lib/features/pages/pageGeometry';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import { logError } from '@/lib/services/logger';
+
+// A detector's bounds can miss the outermost modules.
+const EXTRA_MARGIN_MODULE_COUNT = 4;
 
 export type CodeAreaDependencies = Dependencies<
   'codeDetector' | 'database' | 'fileStore' | 'idGenerator' | 'imageProcessor' | 'logger'
@@ -29,15 +33,22 @@ async function listCodes(dependencies: CodeAreaDependencies, page: Page): Promis
   });
 }
 
-/** Divides the bounds by the modules that the payload needs. Returns 1 where those are unknown. */
-async function estimateModuleSize(page: Page, code: FoundCode): Promise<number> {
+/** Estimates the module size as the bounds divided by the modules that the payload needs. */
+async function measureCode(page: Page, code: FoundCode): Promise<CodeArea> {
   const matrix = await encodeCode(code);
-  if (!matrix) return 1;
+  if (!matrix) return { image: getCodeArea(page, code), moduleSize: 1 };
   const pageSize = getEditedSize(page);
   const { width, height } = scaleBounds(code.bounds, pageSize.width, pageSize.height);
-  return matrix.rows.length === 1
-    ? Math.max(width, height) / matrix.columnCount
-    : Math.sqrt((width * height) / (matrix.columnCount * matrix.rows.length));
+  const longSide = Math.max(width, height, 1);
+  const moduleSize =
+    matrix.rows.length === 1
+      ? longSide / matrix.columnCount
+      : Math.sqrt((width * height) / (matrix.columnCount * matrix.rows.length));
+  const marginModuleCount = QUIET_ZONE_MODULE_COUNTS[code.format] + EXTRA_MARGIN_MODULE_COUNT;
+  return {
+    image: getCodeArea(page, code, (marginModuleCount * moduleSize) / longSide),
+    moduleSize,
+  };
 }
 
 /** Lists the areas of the page's codes, from the coarsest to the densest. */
@@ -47,10 +58,7 @@ export async function listCodeAreas(
 ): Promise<CodeArea[]> {
   const areas: CodeArea[] = [];
   for (const code of await listCodes(dependencies, page)) {
-    areas.push({
-      image: getCodeArea(page, code),
-      moduleSize: await estimateModuleSize(page, code),
-    });
+    areas.push(await measureCode(page, code));
   }
   return areas.sort((first, second) => second.moduleSize - first.moduleSize);
 }

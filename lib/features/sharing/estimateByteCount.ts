@@ -20,7 +20,7 @@ type EstimateOptions = Omit<ExportOptions, 'onProgress'>;
 
 interface InspectedPage {
   page: Page;
-  /** The bytes of the source file that the edited page covers. */
+  /** Roughly proportional to the bytes of the page at full quality. */
   weight: number;
 }
 
@@ -45,7 +45,9 @@ async function inspectPage(
   if (!page) return null;
   const { width, height } = getEditedSize(page);
   const areaRatio = (width * height) / (page.sourceWidth * page.sourceHeight);
-  const weight = (await fileStore.getByteCount(page.sourcePath)) * areaRatio;
+  const sourceByteCount = (await fileStore.getByteCount(page.sourcePath)) * areaRatio;
+  // Bytes alone depend on the source's format, and pixels alone ignore its detail.
+  const weight = Math.sqrt(sourceByteCount * width * height);
   return weight > 0 ? { page, weight } : null;
 }
 

@@ -21,20 +21,24 @@ export const MAX_SMALL_PAGE_BYTE_COUNT = 200_000;
 // The rest is for the text layer.
 const MAX_SMALL_JPEG_BYTE_COUNT = MAX_SMALL_PAGE_BYTE_COUNT - 15_000;
 // A page of many dense codes exceeds the limit, rather than lose its text.
-const MIN_BACKGROUND_BYTE_COUNT = 60_000;
+const MIN_BACKGROUND_BYTE_COUNT = 80_000;
+// A larger image of a code has sharp modules, which survive the reduced quality.
+const MAX_CODE_BYTE_COUNT = 20_000;
 // A4 at 150 dpi.
 const SMALL_PIXEL_COUNT = 2.2e6;
 const MAX_REDUCTION_COUNT = 5;
 // Bytes fall more slowly than pixels, because a reduced image has more detail in each.
 const REDUCTION_MARGIN = 0.92;
 
-const JPEG_QUALITIES = { full: 0.9, small: 0.5, reduced: 0.3, code: 0.5, fineCode: 0.85 };
+const JPEG_QUALITIES = { full: 0.9, small: 0.5, reduced: 0.3, code: 0.8 };
 // Of the bytes at the `reduced` quality to those at the `small` one, for a page of text.
 const REDUCED_BYTE_RATIO = 0.75;
 
-// In pixels. A code survives the page's compression from the first size, and its own from the second.
+// In pixels. A code with smaller modules on the reduced page gets an image of its own.
 const MIN_UNPROTECTED_MODULE_SIZE = 6;
 const PROTECTED_MODULE_SIZE = 4;
+// Below this, compression artifacts are as large as the modules.
+const FINE_MODULE_SIZE = 2.5;
 
 const WHOLE_PAGE = { x: 0, y: 0, width: 1, height: 1 };
 
@@ -63,8 +67,10 @@ async function renderCode(
   path: string,
 ): Promise<PageJpeg> {
   const size = scaleSize(getEditedSize(image), Math.min(1, PROTECTED_MODULE_SIZE / moduleSize));
-  const quality = JPEG_QUALITIES[moduleSize < PROTECTED_MODULE_SIZE ? 'fineCode' : 'code'];
-  const jpeg = await renderJpeg(dependencies, image, size, quality, path);
+  let jpeg = await renderJpeg(dependencies, image, size, JPEG_QUALITIES.code, path);
+  if (jpeg.byteCount > MAX_CODE_BYTE_COUNT && moduleSize >= FINE_MODULE_SIZE) {
+    jpeg = await renderJpeg(dependencies, image, size, JPEG_QUALITIES.reduced, path);
+  }
   return { ...jpeg, bounds: createBoundsMapping(image, page)(WHOLE_PAGE) };
 }
 
