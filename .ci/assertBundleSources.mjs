@@ -8,11 +8,7 @@ const TOOLING_PREFIXES = ['/dev/', '/test/', '/bench/'];
 // The JavaScript of the native modules that a platform does not link.
 const UNLINKED_PREFIXES = {
   ios: ['/node_modules/@react-native-ml-kit/'],
-  android: [
-    '/node_modules/react-native-watch-connectivity/',
-    '/modules/code-detector/',
-    '/modules/text-recognizer/',
-  ],
+  android: ['/node_modules/react-native-watch-connectivity/', '/modules/text-recognizer/'],
 };
 
 const [exportDirectory] = process.argv.slice(2);
