@@ -3,10 +3,10 @@ import { findCategoryByName } from '@/lib/features/categories/categoryRows';
 import { createCategory } from '@/lib/features/categories/editCategories';
 import type { DocumentInfo } from '@/lib/features/documents/document';
 import { saveDraft } from '@/lib/features/drafts/saveDraft';
-import { importFiles } from './importFiles';
 import type { ImportSource } from '@/lib/features/import/addIncomingFiles';
 import type { Runtime } from '@/lib/runtime/runtime';
 
+import { importFiles } from './importFiles';
 import { photographSample, readSample, type SampleName } from './sampleFiles';
 
 interface SampleDocument {

@@ -1,7 +1,7 @@
 import { type PointerEvent, type ReactNode, useState } from 'react';
 
-import { clamp } from '@/lib/foundation/math/clamp';
 import type { WatchPage } from '@/lib/features/watch/messages';
+import { clamp } from '@/lib/foundation/math/clamp';
 
 import styles from './watch.module.css';
 

@@ -4,8 +4,7 @@ export const recoveryStrings = {
   damagedMessage:
     'Part of the file that lists your documents can’t be read. Your pages are stored separately, and none was deleted.',
   recover: 'Recover my pages',
-  recoverDescription:
-    'Keeps what can be read, and offers the other pages to save again',
+  recoverDescription: 'Keeps what can be read, and offers the other pages to save again',
   restore: 'Restore a backup',
   restoreDescription: 'Recovers first, then opens Restore',
   footnote:

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import { recordLibraryUsage } from '@/lib/features/diagnostics/diagnostics';
+import { createEraser } from '@/lib/features/erasure/eraser';
 import { createAppLock, type AppLock } from '@/lib/features/lock/appLock';
 import { storeLockEnabled } from '@/lib/features/lock/lockSetting';
 import {
@@ -8,9 +9,8 @@ import {
   type RecognitionQueue,
 } from '@/lib/features/recognition/recognitionQueue';
 import { recoverLibrary } from '@/lib/features/recovery/recoverLibrary';
-import { createReindexer } from '@/lib/features/search/staleIndexRows';
 import { deleteAllData, resumeDeleteAllData } from '@/lib/features/reset/deleteAllData';
-import { createEraser } from '@/lib/features/erasure/eraser';
+import { createReindexer } from '@/lib/features/search/staleIndexRows';
 import { sweepStorage } from '@/lib/features/storage/sweepStorage';
 import { createTrashExpiry } from '@/lib/features/trash/trashExpiry';
 import { createWatchSync, type WatchSync } from '@/lib/features/watch/watchSync';

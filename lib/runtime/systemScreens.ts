@@ -1,5 +1,5 @@
-import { waitUntilUnlocked, type AppLock } from '@/lib/features/lock/appLock';
 import type { Eraser } from '@/lib/features/erasure/eraser';
+import { waitUntilUnlocked, type AppLock } from '@/lib/features/lock/appLock';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 
 type SystemScreens = Dependencies<'documentScanner' | 'filePicker' | 'photoPicker' | 'shareSheet'>;

@@ -11,9 +11,9 @@ import {
   getRecognitionSummary,
   type RecognitionSummary,
 } from '@/lib/features/recognition/recognitionStatus';
+import { suggestTitle } from '@/lib/features/titles/suggestTitle';
 import type { LibraryEventMap } from '@/lib/foundation/libraryEvents';
 import type { Runtime } from '@/lib/runtime/runtime';
-import { suggestTitle } from '@/lib/features/titles/suggestTitle';
 import { logError } from '@/lib/services/logger';
 
 import { libraryApi } from './libraryApi';

@@ -1,6 +1,6 @@
+import { getDocumentCount } from '@/lib/database/libraryFilter';
 import { areAllFavorites } from '@/lib/features/library/areAllFavorites';
 import { createCancellableReader } from '@/lib/features/library/cancellableReader';
-import { getDocumentCount } from '@/lib/database/libraryFilter';
 import {
   listLibraryItems,
   listSimilarItems,

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createImageFile } from '@/test/support/drafts';
 import { shellStrings } from '@/lib/i18n/shell';
+import { createImageFile } from '@/test/support/drafts';
 import { renderApp } from '@/test/support/renderApp';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';

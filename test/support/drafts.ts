@@ -1,6 +1,6 @@
+import { importFiles } from '@/dev/samples/importFiles';
 import { applyEdit } from '@/lib/features/drafts/draftEdits';
 import { writeDraft } from '@/lib/features/drafts/draftRows';
-import { importFiles } from '@/dev/samples/importFiles';
 import { encodeFakeImage, encodeFakePdf } from '@/test/fakes/fakeFiles';
 
 /** A fake image in which the corner detector is confident of a tilted paper. */

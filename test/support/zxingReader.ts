@@ -1,5 +1,4 @@
 import fs from 'node:fs';
-
 import { prepareZXingModule } from 'zxing-wasm/reader';
 
 import { readZxingPasses } from '@/dev/engines/readZxingPasses';

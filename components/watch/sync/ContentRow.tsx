@@ -9,11 +9,11 @@ import { usePalette } from '@/hooks/usePalette';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
 import { isOutstanding, retryRecognition } from '@/lib/features/recognition/recognitionStatus';
-import { countCharacters } from '@/lib/foundation/text/typedText';
 import type { SelectionChanges } from '@/lib/features/watch/selection';
 import { isFindingCodes, summarizeText, type SyncOptions } from '@/lib/features/watch/syncOptions';
 import type { WatchSelection } from '@/lib/features/watch/watchItem';
 import { MAX_TEXT_LENGTH } from '@/lib/features/watch/watchText';
+import { countCharacters } from '@/lib/foundation/text/typedText';
 import { commonStrings } from '@/lib/i18n/common';
 import { watchStrings } from '@/lib/i18n/watch';
 

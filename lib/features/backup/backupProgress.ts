@@ -1,5 +1,5 @@
-import { throwIfCancelled } from '@/lib/foundation/errors/cancellation';
 import { yieldToEventLoop } from '@/lib/foundation/async/yieldToEventLoop';
+import { throwIfCancelled } from '@/lib/foundation/errors/cancellation';
 import type { Clock } from '@/lib/services/clock';
 
 const MAX_BLOCKING_MS = 40;

@@ -1,7 +1,7 @@
 import type { SqlReader } from '@/lib/database/database';
 import { queryIds } from '@/lib/database/queryIds';
-import type { Dependencies } from '@/lib/foundation/dependencies';
 import { indexDocumentsInfo } from '@/lib/features/search/searchIndex';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 import { commonStrings } from '@/lib/i18n/common';
 import { libraryStrings } from '@/lib/i18n/library';
 

@@ -1,11 +1,11 @@
 import { fromByteArray } from 'base64-js';
 
 import { parseWebUrl } from '@/lib/features/links/parseWebUrl';
-import { clamp } from '@/lib/foundation/math/clamp';
+import { withEngineImage, type EngineImageDependencies } from '@/lib/features/pages/engineImage';
 import type { Page } from '@/lib/features/pages/page';
 import { getEditedSize } from '@/lib/features/pages/pageGeometry';
-import { withEngineImage, type EngineImageDependencies } from '@/lib/features/pages/engineImage';
 import type { Dependencies } from '@/lib/foundation/dependencies';
+import { clamp } from '@/lib/foundation/math/clamp';
 import type { CodeDetection } from '@/lib/services/codeDetector';
 import type { Size } from '@/lib/services/geometry';
 

@@ -1,5 +1,5 @@
-import type { Dependencies } from '@/lib/foundation/dependencies';
 import { getSettings } from '@/lib/features/settings/settings';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 import { logError } from '@/lib/services/logger';
 
 const INSTALL_ID_KEY = 'diagnosticsInstallId';

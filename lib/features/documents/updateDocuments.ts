@@ -1,5 +1,5 @@
-import type { Dependencies } from '@/lib/foundation/dependencies';
 import { indexDocumentsInfo } from '@/lib/features/search/searchIndex';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 
 import type { DocumentInfo } from './document';
 import { getTitleSortKey } from './titleSortKey';

@@ -2,11 +2,11 @@ import type { Transaction } from '@/lib/database/database';
 import type { PageImage } from '@/lib/features/pages/page';
 import { getDerivedDirectory } from '@/lib/features/pages/pageFiles';
 import { getEditKey } from '@/lib/features/pages/pageGeometry';
-import type { Dependencies } from '@/lib/foundation/dependencies';
 import {
   deleteRecordedFiles,
   type DeletionDependencies,
 } from '@/lib/features/storage/fileDeletions';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 
 export type CleanupDependencies = DeletionDependencies;
 

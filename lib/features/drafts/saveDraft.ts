@@ -3,9 +3,9 @@ import type { DocumentInfo } from '@/lib/features/documents/document';
 import { documentInfoSchema } from '@/lib/features/documents/documentInfoSchema';
 import { getDocument, insertDocument } from '@/lib/features/documents/documentRows';
 import { isPageEdited } from '@/lib/features/pages/page';
-import type { Dependencies } from '@/lib/foundation/dependencies';
 import { indexDocumentInfo } from '@/lib/features/search/searchIndex';
 import { cancelFileDeletions } from '@/lib/features/storage/fileDeletions';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 
 import {
   combineSourceTypes,

@@ -8,8 +8,8 @@ import type { Draft } from './draft';
 import { commitAndCleanUp, deleteStaleVariants } from './draftCleanup';
 import { getDefaultInfo } from './draftTitles';
 import { movePages, orderPages } from './movePages';
-import type { SaveDependencies } from './saveDraft';
 import { assertSavable } from './savedPages';
+import type { SaveDependencies } from './saveDraft';
 import { applyPageEdits, getSourceType, hasSavedPage, writeDocument } from './savePageEdits';
 
 /** Proposes the information for pages that leave `document`. Its notes and its star stay with it. */

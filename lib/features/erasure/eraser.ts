@@ -1,13 +1,13 @@
-import { createBackgroundLoop } from '@/lib/foundation/async/backgroundLoop';
-import type { Worker } from '@/lib/foundation/async/worker';
-import type { Dependencies } from '@/lib/foundation/dependencies';
-
-import { eraseDeletedContent, getErasureRequestCount } from './eraseDeletedContent';
 import {
   deleteRecordedFiles,
   type DeletionDependencies,
 } from '@/lib/features/storage/fileDeletions';
 import { getDatabaseByteCount } from '@/lib/features/storage/storageUsage';
+import { createBackgroundLoop } from '@/lib/foundation/async/backgroundLoop';
+import type { Worker } from '@/lib/foundation/async/worker';
+import type { Dependencies } from '@/lib/foundation/dependencies';
+
+import { eraseDeletedContent, getErasureRequestCount } from './eraseDeletedContent';
 
 // An erasure rewrites the whole database, so a larger one collects deletions for longer first.
 export const MIN_ERASURE_DELAY_MS = 1000;

@@ -1,4 +1,10 @@
 import type { SqlReader } from '@/lib/database/database';
+import {
+  buildFilterCondition,
+  getDocumentCount,
+  getFilterKey,
+  type LibraryFilter,
+} from '@/lib/database/libraryFilter';
 import { queryIds } from '@/lib/database/queryIds';
 import { parseQuery } from '@/lib/features/search/parseQuery';
 import {
@@ -8,13 +14,6 @@ import {
 } from '@/lib/features/search/searchDocuments';
 import { searchSimilarDocuments } from '@/lib/features/search/searchSimilarDocuments';
 import type { Settings } from '@/lib/features/settings/settings';
-
-import {
-  buildFilterCondition,
-  getDocumentCount,
-  getFilterKey,
-  type LibraryFilter,
-} from '@/lib/database/libraryFilter';
 
 export type LibrarySort = Settings['librarySort'];
 

@@ -1,11 +1,12 @@
+import { TEMPORARY_DIRECTORY } from '@/lib/features/storage/directories';
+import type { Dependencies } from '@/lib/foundation/dependencies';
+import type { FileStore } from '@/lib/services/fileStore';
+import type { Size } from '@/lib/services/geometry';
+
 import { readJpegHeader } from './jpegHeader';
 import { isPageEdited, type PageImage } from './page';
 import { renderPage } from './pageFiles';
 import { getEditedSize, limitPixelCount, scaleSize } from './pageGeometry';
-import type { Dependencies } from '@/lib/foundation/dependencies';
-import { TEMPORARY_DIRECTORY } from '@/lib/features/storage/directories';
-import type { FileStore } from '@/lib/services/fileStore';
-import type { Size } from '@/lib/services/geometry';
 
 export type EngineImageDependencies = Dependencies<'fileStore' | 'idGenerator' | 'imageProcessor'>;
 

@@ -1,5 +1,5 @@
-import type { Dependencies } from '@/lib/foundation/dependencies';
 import { DERIVED_DIRECTORY } from '@/lib/features/storage/directories';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { Size } from '@/lib/services/geometry';
 import type { ImageEdits, ImageTransform } from '@/lib/services/imageProcessor';
 

@@ -1,3 +1,4 @@
+import { withEngineImage, type EngineImageDependencies } from '@/lib/features/pages/engineImage';
 import type { PageImage } from '@/lib/features/pages/page';
 import { scaleBounds } from '@/lib/features/pages/pageBounds';
 import { rotatePageBy } from '@/lib/features/pages/pageGeometry';
@@ -5,7 +6,6 @@ import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { Rotation } from '@/lib/services/geometry';
 import type { RecognizedLine } from '@/lib/services/textRecognizer';
 
-import { withEngineImage, type EngineImageDependencies } from '@/lib/features/pages/engineImage';
 import { getCenterY, isUpright } from './lineGeometry';
 import { splitIntoStrips } from './strips';
 import { countAlphanumerics } from './words';

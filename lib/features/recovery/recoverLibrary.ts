@@ -1,5 +1,5 @@
-import { openDatabase } from '@/lib/database/openDatabase';
 import { getDocumentCount } from '@/lib/database/libraryFilter';
+import { openDatabase } from '@/lib/database/openDatabase';
 import { DAMAGED_DATABASES_DIRECTORY } from '@/lib/features/storage/directories';
 import { applyWatchHandover } from '@/lib/features/watch/watchHandover';
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';

@@ -1,6 +1,6 @@
 import type { SqlReader } from '@/lib/database/database';
-import { queryIds } from '@/lib/database/queryIds';
 import { buildFilterCondition, type LibraryFilter } from '@/lib/database/libraryFilter';
+import { queryIds } from '@/lib/database/queryIds';
 import type { SqlValue } from '@/lib/services/sqlDriver';
 
 import { parseQuery, type Phrase, type QueryWord } from './parseQuery';

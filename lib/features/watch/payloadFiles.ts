@@ -1,5 +1,5 @@
-import type { Dependencies } from '@/lib/foundation/dependencies';
 import { WATCH_TRANSFERS_DIRECTORY } from '@/lib/features/storage/directories';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { TransferMetadata } from '@/lib/services/watchLink';
 
 import { listTransfers } from './syncStateRows';

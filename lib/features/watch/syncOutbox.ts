@@ -1,5 +1,5 @@
-import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import type { Dependencies } from '@/lib/foundation/dependencies';
+import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import { logError } from '@/lib/services/logger';
 import type { TransferMetadata } from '@/lib/services/watchLink';
 

@@ -1,7 +1,7 @@
 import type { PageImage } from '@/lib/features/pages/page';
 import { ensureVariant, type PageVariant } from '@/lib/features/pages/pageFiles';
-import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { SyncQuality } from '@/lib/features/settings/settings';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 
 export type WatchCopyDependencies = Dependencies<'fileStore' | 'imageProcessor' | 'storageMutex'>;
 

@@ -3,8 +3,8 @@ import mitt from 'mitt';
 
 import { getDocument } from '@/lib/features/documents/documentRows';
 import { createBackgroundTasks } from '@/lib/foundation/async/backgroundTasks';
-import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { Worker } from '@/lib/foundation/async/worker';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { WatchLinkEvent, WatchState } from '@/lib/services/watchLink';
 
 import { observeContent } from './contentObserver';

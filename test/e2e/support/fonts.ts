@@ -1,5 +1,4 @@
 import fs from 'node:fs';
-
 import type { Page } from '@playwright/test';
 
 /** Recognition depends on the font, so tests draw with these and never with an installed one. */

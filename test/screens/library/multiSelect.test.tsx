@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
-import { createCategory } from '@/lib/features/categories/editCategories';
 import { getDocumentCount } from '@/lib/database/libraryFilter';
+import { createCategory } from '@/lib/features/categories/editCategories';
 import { getCard, renderLibrary, typeQuery, waitForCards } from '@/test/support/libraryScreen';
 import { pressControl } from '@/test/support/pressControl';
 import { seedDocument } from '@/test/support/seedDocument';

@@ -1,11 +1,11 @@
 import { strFromU8, unzipSync } from 'fflate';
 
 import { exportBackup } from '@/lib/features/backup/exportBackup';
-import { CancellationError } from '@/lib/foundation/errors/cancellation';
-import { StorageFullError } from '@/lib/foundation/errors/storageFull';
 import { EXPORTS_DIRECTORY } from '@/lib/features/storage/directories';
 import { deleteRecordedFiles, recordFileDeletions } from '@/lib/features/storage/fileDeletions';
 import { moveToTrash } from '@/lib/features/trash/trashRows';
+import { CancellationError } from '@/lib/foundation/errors/cancellation';
+import { StorageFullError } from '@/lib/foundation/errors/storageFull';
 import { createBackupOptions, exportBytes, restoreBytes } from '@/test/support/backups';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';

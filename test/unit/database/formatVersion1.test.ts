@@ -2,12 +2,12 @@ import fs from 'node:fs';
 
 import { listCategories } from '@/lib/features/categories/categoryRows';
 import { listDrafts } from '@/lib/features/drafts/draftRows';
-import { getRectangleCorners } from '@/lib/foundation/math/quadrilateral';
-import { createRuntime } from '@/lib/runtime/runtime';
 import { reindexStaleRows } from '@/lib/features/search/staleIndexRows';
 import { getSettings } from '@/lib/features/settings/settings';
 import { sweepStorage } from '@/lib/features/storage/sweepStorage';
 import { getWatchItem } from '@/lib/features/watch/watchItemRows';
+import { getRectangleCorners } from '@/lib/foundation/math/quadrilateral';
+import { createRuntime } from '@/lib/runtime/runtime';
 import { createFakeServices } from '@/test/fakes/fakeServices';
 import version1Values from '@/test/fixtures/format-1/expected.json';
 import { restoreBytes } from '@/test/support/backups';

@@ -2,8 +2,8 @@ import { MIGRATIONS } from '@/lib/database/migrations';
 import { NewerDatabaseError, openDatabase } from '@/lib/database/openDatabase';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import { listPageImages } from '@/lib/features/pages/pageRows';
-import { createTestDependencies } from '@/test/support/testDependencies';
 import { seedDocument } from '@/test/support/seedDocument';
+import { createTestDependencies } from '@/test/support/testDependencies';
 
 it('keeps stored rows when it opens a database again', async () => {
   const dependencies = await createTestDependencies();

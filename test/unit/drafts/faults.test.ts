@@ -1,14 +1,14 @@
+import { importFiles } from '@/dev/samples/importFiles';
 import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
-import { createEditDraft } from '@/lib/features/drafts/draft';
 import { discardDraft } from '@/lib/features/drafts/discardDraft';
+import { createEditDraft } from '@/lib/features/drafts/draft';
 import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { listRecoveredFiles } from '@/lib/features/drafts/recoveredFiles';
 import { saveDraft, saveSeparateDocuments } from '@/lib/features/drafts/saveDraft';
 import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
-import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
-import { importFiles } from '@/dev/samples/importFiles';
 import { ensureVariant } from '@/lib/features/pages/pageFiles';
 import { sweepStorage } from '@/lib/features/storage/sweepStorage';
+import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import {
   createImageFile,
   createPdfFile,

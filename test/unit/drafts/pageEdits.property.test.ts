@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
+import { importFiles } from '@/dev/samples/importFiles';
 import { listCodes } from '@/lib/features/codes/codeRows';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import { createEditDraft } from '@/lib/features/drafts/draft';
 import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
-import { importFiles } from '@/dev/samples/importFiles';
 import { scaleBounds } from '@/lib/features/pages/pageBounds';
 import { getEditKey, getSourceSize } from '@/lib/features/pages/pageGeometry';
 import { listPages } from '@/lib/features/pages/pageRows';

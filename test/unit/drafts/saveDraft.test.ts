@@ -1,3 +1,4 @@
+import { importFiles } from '@/dev/samples/importFiles';
 import { createCategory, deleteCategory } from '@/lib/features/categories/editCategories';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import { discardDraft } from '@/lib/features/drafts/discardDraft';
@@ -5,7 +6,6 @@ import { applyEdit } from '@/lib/features/drafts/draftEdits';
 import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { getFileTitle } from '@/lib/features/drafts/draftTitles';
 import { saveDraft, saveSeparateDocuments } from '@/lib/features/drafts/saveDraft';
-import { importFiles } from '@/dev/samples/importFiles';
 import { listPages } from '@/lib/features/pages/pageRows';
 import { getRectangleCorners } from '@/lib/foundation/math/quadrilateral';
 import { createImageFile, createPdfFile, seedPdfDraft, storeEdits } from '@/test/support/drafts';

@@ -1,10 +1,10 @@
+import { importFiles } from '@/dev/samples/importFiles';
 import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
 import { getDocument } from '@/lib/features/documents/documentRows';
-import { createEditDraft } from '@/lib/features/drafts/draft';
 import { discardDraft } from '@/lib/features/drafts/discardDraft';
+import { createEditDraft } from '@/lib/features/drafts/draft';
 import { saveDraft } from '@/lib/features/drafts/saveDraft';
 import { DocumentDeletedError, savePageEdits } from '@/lib/features/drafts/savePageEdits';
-import { importFiles } from '@/dev/samples/importFiles';
 import { ensureVariant } from '@/lib/features/pages/pageFiles';
 import { getPage, listPages } from '@/lib/features/pages/pageRows';
 import { createImageFile, seedPdfDraft, storeEdits } from '@/test/support/drafts';

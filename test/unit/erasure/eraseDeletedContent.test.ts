@@ -5,11 +5,11 @@ import {
 } from '@/lib/features/categories/editCategories';
 import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
-import { REBUILD_BATCH_ROW_COUNT } from '@/lib/features/search/rebuildSearchIndex';
 import {
   eraseDeletedContent,
   getErasureRequestCount,
 } from '@/lib/features/erasure/eraseDeletedContent';
+import { REBUILD_BATCH_ROW_COUNT } from '@/lib/features/search/rebuildSearchIndex';
 import { isTextInDatabase, runErasure } from '@/test/support/erasure';
 import { FAULT_KINDS, runWithEachFault } from '@/test/support/faultInjection';
 import { searchTitles } from '@/test/support/searchTitles';

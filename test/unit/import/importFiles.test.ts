@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
-import { getTextLayer, listDrafts } from '@/lib/features/drafts/draftRows';
 import { importFiles } from '@/dev/samples/importFiles';
+import { getTextLayer, listDrafts } from '@/lib/features/drafts/draftRows';
 import { getVariantPath } from '@/lib/features/pages/pageFiles';
 import { encodeFakeImage, encodeFakePdf } from '@/test/fakes/fakeFiles';
 import {

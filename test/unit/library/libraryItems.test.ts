@@ -1,7 +1,7 @@
+import { ALL_DOCUMENTS, getDocumentCount } from '@/lib/database/libraryFilter';
 import { createCategory, deleteCategory } from '@/lib/features/categories/editCategories';
 import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
 import { markDocumentOpened, updateDocuments } from '@/lib/features/documents/updateDocuments';
-import { ALL_DOCUMENTS, getDocumentCount } from '@/lib/database/libraryFilter';
 import { listLibraryItems } from '@/lib/features/library/libraryItems';
 import { listDocumentIds } from '@/lib/features/library/libraryView';
 import { seedDocument } from '@/test/support/seedDocument';

@@ -1,7 +1,7 @@
 import { createAppLock } from '@/lib/features/lock/appLock';
 import { storeLockEnabled } from '@/lib/features/lock/lockSetting';
-import { createRuntime } from '@/lib/runtime/runtime';
 import { yieldToEventLoop } from '@/lib/foundation/async/yieldToEventLoop';
+import { createRuntime } from '@/lib/runtime/runtime';
 import { createTestDependencies } from '@/test/support/testDependencies';
 import { waitUntil } from '@/test/support/waitUntil';
 

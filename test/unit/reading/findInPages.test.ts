@@ -1,6 +1,6 @@
-import { CancellationError } from '@/lib/foundation/errors/cancellation';
 import { findInPages } from '@/lib/features/reading/findInPages';
 import { listPageTexts } from '@/lib/features/reading/pageText';
+import { CancellationError } from '@/lib/foundation/errors/cancellation';
 import { createFakeClock } from '@/test/fakes/fakeClock';
 import { createPageWithLines } from '@/test/support/pageLines';
 import { seedDocument } from '@/test/support/seedDocument';

@@ -11,9 +11,9 @@ import {
   getRecognitionSummary,
   retryRecognition,
 } from '@/lib/features/recognition/recognitionStatus';
+import { TEMPORARY_DIRECTORY } from '@/lib/features/storage/directories';
 import { moveToTrash } from '@/lib/features/trash/trashRows';
 import { RETRY_DELAY_MS } from '@/lib/foundation/async/backgroundLoop';
-import { TEMPORARY_DIRECTORY } from '@/lib/features/storage/directories';
 import { getRectangleCorners } from '@/lib/foundation/math/quadrilateral';
 import { registerCleanup } from '@/test/support/cleanups';
 import { searchTitles } from '@/test/support/searchTitles';

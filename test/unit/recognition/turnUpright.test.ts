@@ -1,3 +1,4 @@
+import { importFiles } from '@/dev/samples/importFiles';
 import { listCodes } from '@/lib/features/codes/codeRows';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import { createEditDraft } from '@/lib/features/drafts/draft';
@@ -7,7 +8,6 @@ import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
 import { listPages, replacePage } from '@/lib/features/pages/pageRows';
 import { upgradeVersion1TextFields } from '@/lib/features/pages/pageTextFields';
 import { createRecognitionQueue } from '@/lib/features/recognition/recognitionQueue';
-import { importFiles } from '@/dev/samples/importFiles';
 import { registerCleanup } from '@/test/support/cleanups';
 import { createImageFile, createPdfFile } from '@/test/support/drafts';
 import { createTestDependencies } from '@/test/support/testDependencies';

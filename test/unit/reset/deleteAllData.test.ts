@@ -1,10 +1,10 @@
 import { createCategory } from '@/lib/features/categories/editCategories';
 import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { storeLockEnabled } from '@/lib/features/lock/lockSetting';
-import { createRuntime } from '@/lib/runtime/runtime';
 import { deleteAllData, resumeDeleteAllData } from '@/lib/features/reset/deleteAllData';
 import { DEFAULT_SETTINGS, getSettings, updateSettings } from '@/lib/features/settings/settings';
 import { sweepStorage } from '@/lib/features/storage/sweepStorage';
+import { createRuntime } from '@/lib/runtime/runtime';
 import { registerCleanup } from '@/test/support/cleanups';
 import { DAMAGES } from '@/test/support/databaseDamage';
 import { seedPdfDraft } from '@/test/support/drafts';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { createCategory } from '@/lib/features/categories/editCategories';
 import { ALL_DOCUMENTS } from '@/lib/database/libraryFilter';
+import { createCategory } from '@/lib/features/categories/editCategories';
 import { findMatches } from '@/lib/features/search/findMatches';
 import { searchDocuments } from '@/lib/features/search/searchDocuments';
 import { indexPage } from '@/lib/features/search/searchIndex';

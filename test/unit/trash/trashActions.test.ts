@@ -1,8 +1,8 @@
+import { getDocumentCount } from '@/lib/database/libraryFilter';
 import { listCategories } from '@/lib/features/categories/categoryRows';
 import { createCategory, deleteCategory } from '@/lib/features/categories/editCategories';
 import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
 import { getDocument } from '@/lib/features/documents/documentRows';
-import { getDocumentCount } from '@/lib/database/libraryFilter';
 import { listDocumentIds } from '@/lib/features/library/libraryView';
 import { ensureVariant } from '@/lib/features/pages/pageFiles';
 import { sweepStorage } from '@/lib/features/storage/sweepStorage';

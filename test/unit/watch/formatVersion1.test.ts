@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 
-import { createDependencies } from '@/lib/runtime/createDependencies';
 import { getWatchItem } from '@/lib/features/watch/watchItemRows';
+import { createDependencies } from '@/lib/runtime/createDependencies';
 import { createFakeServices } from '@/test/fakes/fakeServices';
 import expected from '@/test/fixtures/format-1/expected.json';
 

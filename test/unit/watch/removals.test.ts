@@ -5,8 +5,8 @@ import { listRemovals } from '@/lib/features/watch/syncStateRows';
 import { applyWatchHandover, readWatchHandover } from '@/lib/features/watch/watchHandover';
 import { getWatchItemStatus } from '@/lib/features/watch/watchItemSummaries';
 import { getImageCorners } from '@/lib/foundation/math/quadrilateral';
-import { createTestDependencies } from '@/test/support/testDependencies';
 import { setUpSyncedItem } from '@/test/support/syncedWatch';
+import { createTestDependencies } from '@/test/support/testDependencies';
 import { setUpWatchSync, startWatchSync } from '@/test/support/watchSync';
 
 const TWO_PAGES = {

@@ -1,7 +1,7 @@
 import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
-import { createRuntime } from '@/lib/runtime/runtime';
 import { ACK_TIMEOUT_MS } from '@/lib/features/watch/syncReducer';
+import { createRuntime } from '@/lib/runtime/runtime';
 import { registerCleanup } from '@/test/support/cleanups';
 import { runErasure } from '@/test/support/erasure';
 import { seedDocument } from '@/test/support/seedDocument';

@@ -238,25 +238,23 @@ it('converges when the clock was a year ahead and the phone is restored from a b
     minLength: 1,
     maxLength: 4,
   });
-  const steps = fc
-    .tuple(editSteps, editSteps)
-    .map(([lostEdits, laterEdits]) => [
-      { type: 'setClock', yearCount: 1 },
-      ...DOCUMENT_IDS.map((id) => ({
-        type: 'send',
-        documentId: id,
-        pageIndexes: [0],
-        includeText: true,
-      })),
-      { type: 'setClock', yearCount: 0 },
-      { type: 'deliverAll', index: 0 },
-      { type: 'backUp' },
-      { type: 'restartPhone' },
-      ...lostEdits,
-      { type: 'deliverAll', index: 0 },
-      { type: 'restore', isClockBehind: false },
-      ...laterEdits,
-    ]);
+  const steps = fc.tuple(editSteps, editSteps).map(([lostEdits, laterEdits]) => [
+    { type: 'setClock', yearCount: 1 },
+    ...DOCUMENT_IDS.map((id) => ({
+      type: 'send',
+      documentId: id,
+      pageIndexes: [0],
+      includeText: true,
+    })),
+    { type: 'setClock', yearCount: 0 },
+    { type: 'deliverAll', index: 0 },
+    { type: 'backUp' },
+    { type: 'restartPhone' },
+    ...lostEdits,
+    { type: 'deliverAll', index: 0 },
+    { type: 'restore', isClockBehind: false },
+    ...laterEdits,
+  ]);
 
   return checkSchedules(steps, 40);
 }, 60_000);

@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-
 import { Mutex } from 'async-mutex';
 import mitt from 'mitt';
 
