@@ -1,5 +1,6 @@
 import { findPriceRange, hasSeparator, iterateAmounts } from './amounts';
 import { JOINED_NUMBER_MARKER, listQueryNumbers } from './longNumbers';
+import { normalizeNumbers } from './normalizeNumbers';
 import {
   hasLetterOrDigit,
   isPunctuation,
@@ -94,9 +95,13 @@ function removeDuplicates<Item>(items: readonly Item[]): Item[] {
  */
 export function listQueryWords(typedQuery: string): QueryWord[] {
   const query = typedQuery.slice(0, MAX_QUERY_LENGTH);
-  const numberPhrases = [...listAmountPhrases(query), ...listLongNumberPhrases(query)];
+  const normalizedQuery = normalizeNumbers(query);
+  const numberPhrases = [
+    ...listAmountPhrases(normalizedQuery),
+    ...listLongNumberPhrases(normalizedQuery),
+  ];
 
-  return dropCurrencyWords(query, splitWords(query)).map((tokens) => {
+  return dropCurrencyWords(normalizedQuery, splitWords(query)).map((tokens) => {
     // A sign, as in `+49` or `2.5%`, is outside its number's range.
     const alphanumericTokens = tokens.filter(({ value }) => hasLetterOrDigit(value));
     const requiredTokens = alphanumericTokens.length > 0 ? alphanumericTokens : tokens;

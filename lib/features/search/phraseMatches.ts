@@ -2,6 +2,7 @@ import { listAmountTokens } from './amounts';
 import { foldText } from './foldText';
 import { listDehyphenatedTokens } from './hyphenation';
 import { listLongNumberTokens } from './longNumbers';
+import { normalizeNumbers } from './normalizeNumbers';
 import type { Phrase } from './parseQuery';
 import { iterateTokens, type TextRange, type Token } from './tokens';
 
@@ -70,7 +71,8 @@ function* iterateWrittenMatches(text: string, phrases: readonly Phrase[]): Gener
 
 /** Lists the tokens that the index holds for the numbers of `text`, besides those as written. */
 export function listNumberTokens(text: string): Token[] {
-  return listAmountTokens(text).concat(listLongNumberTokens(text));
+  const normalizedText = normalizeNumbers(text);
+  return listAmountTokens(normalizedText).concat(listLongNumberTokens(normalizedText));
 }
 
 function listDerivedMatches(text: string, phrases: readonly Phrase[]): PhraseMatch[] {
