@@ -10,6 +10,12 @@ const FIRST_HOST_LABEL_PATTERN = /^\W?(?:https?:\/\/(?:www\.)?|www\.)\w+$/i;
 const CERTAIN_TAIL_PATTERN =
   /\w=|^[?&/]\w|^[#._][a-z]{2}|%[\dA-F]{2}|\w\.(?:html?|php|aspx?|jsp|pdf)$/;
 const FILE_EXTENSION_PATTERN = /^(?:html?|php|aspx?|jsp|pdf)$/;
+// A line can start with the name of an attachment, but hardly with that of a web page.
+const ATTACHMENT_NAME_PATTERN =
+  /^[a-z\d][\w.-]*\.(?:pdf|docx?|xlsx?|pptx?|od[pst]|rtf|txt|csv|xml|zip|jpe?g|png|heic|tiff?)$/i;
+const PAGE_NAME_PATTERN = /^[a-z\d][\w.-]*\.(?:html?|php|aspx?|jsp)$/i;
+// A path whose last segment has no extension yet.
+const OPEN_PATH_PATTERN = /[^/:]\/[\w-]*$/;
 // After a separator, less tells a link's rest from a word: a path, an id or a slug.
 const LIKELY_TAIL_PATTERN = /^(?=.*[a-z])(?=.*[\d/_-])[a-z\d]/;
 // "and/or", "e-mail" and "3rd" are shorter.
@@ -40,6 +46,8 @@ function continuesLink(link: string, line: string, annotationUrls: readonly stri
   if (annotationUrls.some((url) => url.endsWith(address))) return false;
 
   if (NEW_ADDRESS_PATTERN.test(tail)) return false;
+  if (ATTACHMENT_NAME_PATTERN.test(tail)) return link.endsWith('/');
+  if (PAGE_NAME_PATTERN.test(tail)) return OPEN_PATH_PATTERN.test(link);
   if (FIRST_HOST_LABEL_PATTERN.test(link)) return /^[a-z\d]*\.[a-z]{2}/.test(tail);
   const hasPath = /[^/:]\//.test(link);
   if (!hasPath && link.endsWith('.')) return HOST_TAIL_PATTERN.test(tail);
