@@ -1,11 +1,13 @@
 import type { RecognizedLine } from '@/lib/services/textRecognizer';
 
 import { arrangeInFileOrder } from './fileOrder';
+import { hasLabel, isFragment, isNoise } from './fragments';
 import { sortFromLeft, type MergedLine, type TextLine } from './lineGeometry';
 import { groupLines, type LineGroup } from './lineGroups';
 import { addAlternateText, mergeWords } from './mergeWords';
 import { arrangeLines, type ArrangedLine } from './readingOrder';
 import { getComparisonKey, getSimilarity, hasNonLatinScript, splitAtSpaces } from './words';
+import { createWrongScriptTest, type ReadingPair } from './wrongScript';
 
 // What OCR needs for a line to be searchable, to be added, to overrule embedded text, and to be
 // believed beside a script that the engine cannot read.
@@ -58,9 +60,12 @@ function listKeys(lines: readonly TextLine[]): string[] {
   return splitAtSpaces(joinLines(lines)).map(getComparisonKey);
 }
 
-function compareReadings({ embeddedLines, ocrLines }: LineGroup<TextLine>): Relation {
-  const embeddedText = joinLines(embeddedLines);
-  const ocrText = joinLines(ocrLines);
+function joinReadings({ embeddedLines, ocrLines }: LineGroup<TextLine>): ReadingPair {
+  return { embeddedText: joinLines(embeddedLines), ocrText: joinLines(ocrLines) };
+}
+
+function compareReadings(group: LineGroup<TextLine>): Relation {
+  const { embeddedText, ocrText } = joinReadings(group);
   if (embeddedText === ocrText) return 'equal';
 
   const embeddedKey = getComparisonKey(embeddedText);
@@ -71,7 +76,7 @@ function compareReadings({ embeddedLines, ocrLines }: LineGroup<TextLine>): Rela
   }
   if (isSimilar) return 'similar';
 
-  const isSure = getConfidence(ocrLines) >= MIN_OVERRULING_CONFIDENCE;
+  const isSure = getConfidence(group.ocrLines) >= MIN_OVERRULING_CONFIDENCE;
   if (!isSure) return 'doubtful';
   if (ocrKey.length < MIN_OVERRULING_LENGTH) {
     return ocrText.length === embeddedText.length ? 'ambiguous' : 'doubtful';
@@ -80,6 +85,19 @@ function compareReadings({ embeddedLines, ocrLines }: LineGroup<TextLine>): Rela
   return Math.max(lengthRatio, 1 / lengthRatio) <= MAX_GARBLED_LENGTH_RATIO
     ? 'garbled'
     : 'unrelated';
+}
+
+function compareGroups(groups: readonly LineGroup<IndexedLine>[]): ComparedGroup[] {
+  const hasWrongScript = createWrongScriptTest(
+    groups
+      .filter(({ ocrLines }) => getConfidence(ocrLines) >= MIN_CERTAIN_CONFIDENCE)
+      .map(joinReadings),
+  );
+  return groups.map((group) => {
+    const relation = compareReadings(group);
+    const isWronglyMapped = relation === 'foreign' && hasWrongScript(joinReadings(group));
+    return { ...group, relation: isWronglyMapped ? 'garbled' : relation };
+  });
 }
 
 /** Counts the embedded words that OCR did not read in their own position. */
@@ -156,7 +174,12 @@ function mergeGroup(
 }
 
 /** The engine also "reads" pictures, codes and scripts that it does not know. */
-function isBelievable(line: RecognizedLine, hasForeignScript: boolean): boolean {
+function isBelievable(
+  line: RecognizedLine,
+  pageLines: readonly TextLine[],
+  hasForeignScript: boolean,
+): boolean {
+  if (isNoise(line.text) || (isFragment(line.text) && !hasLabel(line, pageLines))) return false;
   const { length } = getComparisonKey(line.text);
   const needsCertainty = hasForeignScript || length <= 2;
   const minConfidence = needsCertainty ? MIN_CERTAIN_CONFIDENCE : MIN_ADDED_CONFIDENCE;
@@ -175,9 +198,7 @@ export function mergeReadings(
     embeddedLines.map((line, fileIndex) => ({ ...line, fileIndex })),
     ocrLines,
   );
-  const groups = allGroups
-    .filter((group) => group.embeddedLines.length > 0)
-    .map((group) => ({ ...group, relation: compareReadings(group) }));
+  const groups = compareGroups(allGroups.filter((group) => group.embeddedLines.length > 0));
   const measure = (...relations: Relation[]): number =>
     joinLines(groups.flatMap((group) => (relations.includes(group.relation) ? group.ocrLines : [])))
       .length;
@@ -197,10 +218,11 @@ export function mergeReadings(
   const ocrOnlyLines = allGroups
     .flatMap((group) => (group.embeddedLines.length === 0 ? group.ocrLines : []))
     .filter((line) => isLayerGarbled || !isDuplicate(line, unmatchedCounts));
-  const addedLines = ocrOnlyLines.filter((line) => isBelievable(line, hasForeignScript));
+  const pageLines = [...mergedLines, ...ocrOnlyLines];
+  const addedLines = ocrOnlyLines.filter((line) => isBelievable(line, pageLines, hasForeignScript));
 
   // A scan with a typed footer is read as any other scan, with its doubtful lines.
   const isScan = joinLines(addedLines).length > joinLines(mergedLines).length;
   if (!isScan) return arrangeInFileOrder<MergedLine>(mergedLines, addedLines);
-  return arrangeLines([...mergedLines, ...ocrOnlyLines]);
+  return arrangeLines(pageLines);
 }

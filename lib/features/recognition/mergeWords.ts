@@ -1,6 +1,7 @@
 import type { Rectangle } from '@/lib/services/geometry';
 
 import { diffWords } from './diffWords';
+import { isNoise } from './fragments';
 import { getEnclosingBounds, getRight, type MergedLine, type TextLine } from './lineGeometry';
 import { countAlphanumerics, getComparisonKey, getSimilarity, splitAtSpaces } from './words';
 
@@ -95,10 +96,11 @@ function listAddedWords(words: readonly Word[], ocrWords: readonly Word[]): Word
   const ocrKey = joinKeys(ocrWords);
   const isLonger = ocrKey.length >= MIN_ADDED_LENGTH + MIN_ADDED_LENGTH_RATIO * key.length;
   if (!isLonger && !(key === '' && /^[1-9]$/.test(ocrKey))) return [];
-  return ocrWords
+  const addedWords = ocrWords
     .filter((word) => countAlphanumerics(word.text) > 0)
     .filter((word) => key === '' || getSimilarity(word.key, key) < MIN_MISREADING_SIMILARITY)
     .map((word) => ({ ...word, text: word.text.replace(FIELD_BORDER_PATTERN, '') }));
+  return isNoise(joinTexts(addedWords)) ? [] : addedWords;
 }
 
 /** Widens the line at `index` of a row to the extent of `ocrLines`, but not over its neighbors. */

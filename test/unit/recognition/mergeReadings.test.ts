@@ -136,7 +136,33 @@ it('adds nothing for a picture that OCR reads as noise', () => {
   expect(merge(createLines(PROSE), [...createLines(PROSE), noise]).rows).toEqual(PROSE);
 });
 
+describe('an ornament that OCR is certain of', () => {
+  it.each(['e', 'oO', '~ Y ~', 'ee Se a', 'W'])('does not add the line %j', (text) => {
+    const ocrLines = [...createLines(PROSE), createLine(text, 8)];
+
+    expect(merge(createLines(PROSE), ocrLines).rows).toEqual(PROSE);
+  });
+
+  it('adds nothing to the line that it is beside', () => {
+    expect(mergeLine('Wedding menu', 'ee Wedding menu @s').text).toBe('Wedding menu');
+  });
+
+  it('does not make a page with little text a scan', () => {
+    const title = createLine('Menu', 0);
+
+    expect(merge([title], [title, ...createLines(['ee Se a', 'oO ae'], 4)]).rows).toEqual(['Menu']);
+  });
+});
+
 describe('a filled form', () => {
+  it.each(['M', 'CA', 'No', 'N/A', 'x', '2'])('has the short value %j', (value) => {
+    const typedLines = createLines(['Answer', ...PROSE]);
+
+    const { rows } = merge(typedLines, [...typedLines, createLine(value, 0, { x: 300 })]);
+
+    expect(rows).toEqual([`Answer  ${value}`, ...PROSE]);
+  });
+
   it('has a value that is a line of its own beside its label', () => {
     const typedLines = createLines(['Company', ...PROSE]);
 
@@ -193,6 +219,50 @@ describe.each([
     const ocrLines = createLines(gibberish, 0, { confidence: 0.7 });
 
     expect(merge(locateLines(texts, ocrLines), ocrLines).rows).toEqual(texts);
+  });
+});
+
+describe('a layer in Greek or Cyrillic letters', () => {
+  const SYMBOL_FONT_LETTERS = 'αβχδεφγηιϕκλμνοπθρστυϖωξψζ';
+  const mapToCyrillic = (text) =>
+    text.replace(/[a-z]/gi, (letter) => String.fromCharCode(letter.charCodeAt(0) + 0x3cf));
+  const mapToGreek = (text) =>
+    text.replace(/[a-z]/g, (letter) => SYMBOL_FONT_LETTERS[letter.charCodeAt(0) - 0x61]);
+
+  it.each([
+    ['Cyrillic', mapToCyrillic],
+    ['Greek', mapToGreek],
+  ])('is replaced if it is Latin text that was mapped to %s', (_name, mapLetters) => {
+    const texts = [...PROSE, 'Total 12.00'];
+
+    expect(merge(createLines(texts.map(mapLetters)), createLines(texts)).rows).toEqual(texts);
+  });
+
+  it('stays if OCR is not certain', () => {
+    const texts = PROSE.map(mapToCyrillic);
+
+    const { rows } = merge(createLines(texts), createLines(PROSE, 0, { confidence: 0.7 }));
+
+    expect(rows).toEqual(texts);
+  });
+
+  it.each([
+    ['МОСКВА РЕСТОРАН КОСМОС', 'MOCKBA PECTOPAH KOCMOC'],
+    ['Договор аренды квартиры', 'AoroBop apeHgb KBapTupb'],
+    ['Срок оплаты товара', 'Cpok onnatb toBapa'],
+    ['ΚΑΤΑΣΤΗΜΑ ΑΘΗΝΩΝ', 'KATAZTHMA AOHNQN'],
+    ['την πρώτη ημέρα του μήνα', 'tnv mpwtn nuépa tou unva'],
+  ])('stays if it is the real text %j, which OCR is certain to be %j', (text, ocrText) => {
+    expect(mergeLine(text, ocrText).text).toBe(text);
+  });
+
+  it('keeps a real line beside wrongly mapped ones', () => {
+    const { rows } = merge(
+      createLines([...PROSE.map(mapToCyrillic), 'Срок оплаты товара']),
+      createLines([...PROSE, 'Cpok onnatb toBapa']),
+    );
+
+    expect(rows).toEqual([...PROSE, 'Срок оплаты товара']);
   });
 });
 
