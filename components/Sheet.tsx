@@ -15,6 +15,7 @@ import Animated, {
   FadeOut,
   SlideOutDown,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -86,7 +87,8 @@ function SheetPanel({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const [isAppearing, setIsAppearing] = useState(true);
-  const offset = useSharedValue(useWindowDimensions().height);
+  const windowHeight = useWindowDimensions().height;
+  const offset = useSharedValue(useReducedMotion() ? 0 : windowHeight);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const dragGesture = Gesture.Pan()
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))

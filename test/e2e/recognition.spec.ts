@@ -126,7 +126,7 @@ test('a scan on a page of one inch is read', async ({ app, inputFiles }) => {
   await expect(app.getByTestId('page-text')).toHaveText(LEASE_TEXT);
 });
 
-test('a line and a link of a rotated PDF page have bounds on the page as it is shown', async ({
+test('a rotated PDF page has its line on the upright page, and its link on the source image', async ({
   app,
   page,
 }) => {
@@ -143,9 +143,20 @@ test('a line and a link of a rotated PDF page have bounds on the page as it is s
     window.preview.runtime.database.query('SELECT lines_json, link_annotations_json FROM pages'),
   );
   const closeTo = (value) => expect.closeTo(value, 1);
-  const bounds = { x: closeTo(0.85), y: closeTo(0.1), width: closeTo(0.05), height: closeTo(0.7) };
+  const lineBounds = {
+    x: closeTo(0.1),
+    y: closeTo(0.1),
+    width: closeTo(0.7),
+    height: closeTo(0.05),
+  };
+  const linkBounds = {
+    x: closeTo(0.85),
+    y: closeTo(0.1),
+    width: closeTo(0.05),
+    height: closeTo(0.7),
+  };
   expect(Object.values(row).map((json) => JSON.parse(json))).toEqual([
-    [{ text: 'Manage booking', bounds }],
-    [{ url: 'https://example.com/booking', bounds }],
+    [{ text: 'Manage booking', bounds: lineBounds }],
+    [{ url: 'https://example.com/booking', bounds: linkBounds }],
   ]);
 });
