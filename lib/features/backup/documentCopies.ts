@@ -47,9 +47,21 @@ function hasSameTitle(row: CopyRow, record: DocumentRecord): boolean {
   );
 }
 
-/** Page ids are left out, because a second copy of a document has its own. */
-function getPagesKey(pages: readonly PageImage[]): string {
-  return pages.map((page) => `${page.sourcePath} ${getEditKey(page)}`).join();
+/**
+ * Ids are not compared, because a second copy of a document has its own. Neither is a rotation that
+ * is manual in neither page, because recognition can turn a page after the backup was made.
+ */
+function isSamePage(first: PageImage, second: PageImage | undefined): boolean {
+  if (first.sourcePath !== second?.sourcePath) return false;
+  const { rotation } = first.isRotationManual || second.isRotationManual ? second : first;
+  return getEditKey(first) === getEditKey({ ...second, rotation });
+}
+
+function hasSamePages(pages: readonly PageImage[], record: DocumentRecord): boolean {
+  return (
+    pages.length === record.pages.length &&
+    pages.every((page, index) => isSamePage(page, record.pages[index]))
+  );
 }
 
 /**
@@ -77,8 +89,7 @@ export async function listCopies(
   const copies: DocumentCopy[] = [];
   for (const row of rows) {
     const differences: Difference[] = [];
-    if (getPagesKey(await listPageImages(reader, row.id)) !== getPagesKey(record.pages))
-      differences.push('pages');
+    if (!hasSamePages(await listPageImages(reader, row.id), record)) differences.push('pages');
     if (!hasSameTitle(row, record)) differences.push('title');
     if (row.notes !== record.notes) differences.push('notes');
     copies.push({

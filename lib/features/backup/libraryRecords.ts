@@ -1,6 +1,8 @@
 import type { SqlReader, Transaction } from '@/lib/database/database';
 import { insertCode, listPageCodes } from '@/lib/features/codes/codeRows';
 import { getDocument, insertDocument } from '@/lib/features/documents/documentRows';
+import type { PageImage } from '@/lib/features/pages/page';
+import { rotateBounds } from '@/lib/features/pages/pageBounds';
 import { getPage, insertPage, listPageImages } from '@/lib/features/pages/pageRows';
 import { EMPTY_TEXT_FIELDS } from '@/lib/features/pages/pageTextFields';
 import { indexDocumentInfo, indexPage } from '@/lib/features/search/searchIndex';
@@ -38,12 +40,23 @@ export async function readDocumentRecord(
   });
 }
 
+/**
+ * The record's bounds are for the rotation of `image`. Recognition can turn the stored page after
+ * its document's record was read.
+ */
 export async function readPageRecord(
   reader: SqlReader,
-  pageId: string,
+  image: PageImage,
 ): Promise<PageRecord | null> {
-  const page = await getPage(reader, pageId);
-  return page && pageRecordSchema.parse({ ...page, codes: await listPageCodes(reader, pageId) });
+  const page = await getPage(reader, image.id);
+  if (!page) return null;
+  const codes = await listPageCodes(reader, page.id);
+  if (page.rotation === image.rotation) return pageRecordSchema.parse({ ...page, codes });
+  return pageRecordSchema.parse({
+    ...page,
+    lines: rotateBounds(page.lines, page, image.rotation),
+    codes: rotateBounds(codes, page, image.rotation),
+  });
 }
 
 /**

@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate';
 
+import type { PageImage } from '@/lib/features/pages/page';
 import { getSafeFileName } from '@/lib/features/sharing/safeFileName';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { ZipWriter } from '@/lib/foundation/zip/zipWriter';
@@ -78,8 +79,8 @@ export async function writeDocument(
   const missingPaths = new Set<string>();
   const unreadablePageNumbers: number[] = [];
 
-  const readPage = (pageId: string): Promise<PageRecord | null> =>
-    skipUnreadable(logger, readPageRecord(database, pageId));
+  const readPage = (image: PageImage): Promise<PageRecord | null> =>
+    skipUnreadable(logger, readPageRecord(database, image));
 
   async function writeSource(path: string, baseName: string, fraction: number): Promise<void> {
     if (path in fileNames || missingPaths.has(path)) return;
@@ -92,18 +93,18 @@ export async function writeDocument(
 
   await zip.addEntry(`${directory}text.txt`, async (write) => {
     await write(strToU8(formatInfoText(record, categoryName)));
-    for (const [pageIndex, { id }] of record.pages.entries()) {
-      await write(strToU8(formatPageText(pageIndex, await readPage(id))));
+    for (const [pageIndex, image] of record.pages.entries()) {
+      await write(strToU8(formatPageText(pageIndex, await readPage(image))));
       await checkpoint(0);
     }
   });
 
-  for (const [pageIndex, { id, sourcePath }] of record.pages.entries()) {
+  for (const [pageIndex, image] of record.pages.entries()) {
     const baseName = getPageBaseName(pageIndex);
-    const page = await readPage(id);
+    const page = await readPage(image);
     if (page) await zip.addText(`${directory}${baseName}.json`, JSON.stringify(page));
     else unreadablePageNumbers.push(pageIndex + 1);
-    await writeSource(sourcePath, baseName, pageIndex / record.pages.length);
+    await writeSource(image.sourcePath, baseName, pageIndex / record.pages.length);
   }
   if (record.originalPath !== null) await writeSource(record.originalPath, 'original', 1);
 

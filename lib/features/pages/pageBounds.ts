@@ -13,7 +13,7 @@ import {
   rotateCorners,
   shiftCorners,
 } from '@/lib/foundation/math/quadrilateral';
-import type { Point, Rectangle } from '@/lib/services/geometry';
+import type { Point, Rectangle, Rotation } from '@/lib/services/geometry';
 
 import { NO_EDITS, type PageImage } from './page';
 import { normalizeCorners } from './pageCorners';
@@ -80,6 +80,16 @@ export function clipToPage({ x, y, width, height }: Rectangle): Rectangle {
     width: toStoredFraction(Math.min(x + width, 1) - left),
     height: toStoredFraction(Math.min(y + height, 1) - top),
   };
+}
+
+/** Maps the `bounds` of `items` from fractions of `page` to fractions of that page at `rotation`. */
+export function rotateBounds<Item extends { bounds: Rectangle }>(
+  items: readonly Item[],
+  page: PageImage,
+  rotation: Rotation,
+): Item[] {
+  const mapBounds = createBoundsMapping(page, { ...page, rotation });
+  return items.map((item) => ({ ...item, bounds: clipToPage(mapBounds(item.bounds)) }));
 }
 
 export function scaleBounds(bounds: Rectangle, scaleX: number, scaleY: number): Rectangle {

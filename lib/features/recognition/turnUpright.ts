@@ -1,7 +1,7 @@
 import type { Transaction } from '@/lib/database/database';
 import { listPageCodes, replaceCode } from '@/lib/features/codes/codeRows';
 import type { Page } from '@/lib/features/pages/page';
-import { clipToPage, createBoundsMapping } from '@/lib/features/pages/pageBounds';
+import { rotateBounds } from '@/lib/features/pages/pageBounds';
 import { getPage, replacePage } from '@/lib/features/pages/pageRows';
 import type { Rotation } from '@/lib/services/geometry';
 
@@ -24,12 +24,10 @@ async function rotateWithResults(
   page: Page,
   rotation: Rotation,
 ): Promise<void> {
-  const mapBounds = createBoundsMapping(page, { ...page, rotation });
-  const lines = page.lines.map((line) => ({ ...line, bounds: clipToPage(mapBounds(line.bounds)) }));
+  const lines = rotateBounds(page.lines, page, rotation);
   await replacePage(transaction, { ...page, rotation, lines });
-  for (const code of await listPageCodes(transaction, page.id)) {
-    await replaceCode(transaction, { ...code, bounds: clipToPage(mapBounds(code.bounds)) });
-  }
+  const codes = await listPageCodes(transaction, page.id);
+  for (const code of rotateBounds(codes, page, rotation)) await replaceCode(transaction, code);
   await transaction.run('UPDATE documents SET is_edited = original_path IS NOT NULL WHERE id = ?', [
     page.documentId,
   ]);

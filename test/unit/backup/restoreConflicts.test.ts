@@ -61,7 +61,10 @@ describe('the question', () => {
       'pages',
       ({ phone, id, pages }) => editPages(phone, id, { type: 'delete', pageIds: [pages[1].id] }),
     ],
-    ['pages', ({ phone }) => phone.sqlDriver.run('UPDATE pages SET rotation = 90')],
+    [
+      'pages',
+      ({ phone, id, pages }) => editPages(phone, id, { type: 'rotate', pageIds: [pages[1].id] }),
+    ],
     ['pages', ({ phone }) => phone.sqlDriver.run('UPDATE pages SET order_index = -order_index')],
   ])('names a difference in the %s (case %#)', async (difference, edit) => {
     const library = await createLibrary();

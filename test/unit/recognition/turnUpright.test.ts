@@ -1,4 +1,5 @@
 import { importFiles } from '@/dev/samples/importFiles';
+import { readPageRecord } from '@/lib/features/backup/libraryRecords';
 import { listCodes } from '@/lib/features/codes/codeRows';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import { createEditDraft } from '@/lib/features/drafts/draft';
@@ -8,6 +9,7 @@ import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
 import { listPages, replacePage } from '@/lib/features/pages/pageRows';
 import { upgradeVersion1TextFields } from '@/lib/features/pages/pageTextFields';
 import { createRecognitionQueue } from '@/lib/features/recognition/recognitionQueue';
+import { exportBytes, restoreBytes } from '@/test/support/backups';
 import { registerCleanup } from '@/test/support/cleanups';
 import { createImageFile, createPdfFile } from '@/test/support/drafts';
 import { createTestDependencies } from '@/test/support/testDependencies';
@@ -156,5 +158,32 @@ describe('an Edit Pages draft that was opened before the turn', () => {
     await savePageEdits(dependencies, rotateFirstPage(draft));
 
     expect((await readFirstPage(draft.documentId)).rotation).toBe(90);
+  });
+});
+
+describe('a backup', () => {
+  it('that was made before the turn restores without a conflict', async () => {
+    setUprightRotation(90);
+    const documentId = await saveFile();
+    const bytes = await exportBytes(dependencies);
+    await recognize(documentId);
+    const resolveConflicts = jest.fn().mockResolvedValue('useBackup');
+
+    await restoreBytes(dependencies, bytes, { resolveConflicts });
+
+    expect(resolveConflicts).not.toHaveBeenCalled();
+    expect((await readFirstPage(documentId)).rotation).toBe(90);
+  });
+
+  it('that is running during the turn has the bounds for the rotation that it stores', async () => {
+    setUprightRotation(180);
+    const documentId = await saveFile();
+    const unturnedPage = await readFirstPage(documentId);
+    await recognize(documentId);
+
+    const { lines, codes } = await readPageRecord(dependencies.database, unturnedPage);
+
+    expect(lines[0].bounds).toMatchObject({ y: 0.925, height: 0.025 });
+    expect(codes[0].bounds).toEqual({ x: 0.04, y: 0.02, width: 0.2, height: 0.1 });
   });
 });
