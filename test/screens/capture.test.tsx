@@ -18,6 +18,7 @@ import {
   createImageFile,
   createLockedPdfFile,
   createPdfFile,
+  PAPER_PHOTO,
   pausePdfRendering,
   seedPdfDraft,
   storeEdits,
@@ -105,6 +106,16 @@ describe('Scan', () => {
     await pressControl('Take a photo');
 
     expect(await screen.findByTestId('page-tile')).toBeOnTheScreen();
+  });
+
+  it('straightens a plain photo of paper', async () => {
+    services.documentScanner.scanPages.mockRejectedValue(new Error('No Play services'));
+    services.photoPicker.takePhoto.mockResolvedValue([createImageFile(services, PAPER_PHOTO)]);
+    renderApp(services, '/scan');
+
+    await pressControl('Take a photo');
+
+    expect(await screen.findByText(/straightened and cleaned/)).toBeOnTheScreen();
   });
 
   it('returns to the Library when the scan is cancelled', async () => {
