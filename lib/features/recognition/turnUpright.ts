@@ -28,9 +28,6 @@ async function rotateWithResults(
   await replacePage(transaction, { ...page, rotation, lines });
   const codes = await listPageCodes(transaction, page.id);
   for (const code of rotateBounds(codes, page, rotation)) await replaceCode(transaction, code);
-  await transaction.run('UPDATE documents SET is_edited = original_path IS NOT NULL WHERE id = ?', [
-    page.documentId,
-  ]);
 }
 
 /**
@@ -45,5 +42,12 @@ export async function turnUpright(transaction: Transaction, pageStep: PageStep):
   if (uprightRotation === null || uprightRotation === page.rotation) return false;
   if (countAlphanumerics(page.ocrText) < MIN_CHARACTER_COUNT) return false;
   await rotateWithResults(transaction, page, uprightRotation);
+  // One sideways table must not make a typed PDF be shared as pictures of its pages.
+  if (pageStep.step === 'ocr') {
+    await transaction.run(
+      'UPDATE documents SET is_edited = original_path IS NOT NULL WHERE id = ?',
+      [page.documentId],
+    );
+  }
   return true;
 }

@@ -23,10 +23,11 @@ test('scan', async ({ app, device, inspect, simulator }) => {
 test('import progress', async ({ app, device, inputFiles, inspect, simulator }) => {
   await app.tap('Import');
   await inspect('import-sheet', 'Choose one or more images');
-  await simulator.injectFault('fileStore.moveIn', 'stall', 9);
+  // Background recognition moves files too, so the page at which the import stalls varies.
+  await simulator.injectFault('fileStore.moveIn', 'stall', 13);
   const pdf = await inputFiles.createPdf(40, { name: 'Statement of account, January to June.pdf' });
   await device.pickFiles([pdf], () => app.tap('Files'));
-  await inspect('import-progress', /Importing page [5-9] of 40/);
+  await inspect('import-progress', /Importing page [3-9] of 40/);
 
   await app.launch();
   await inspect('library-with-draft', 'Import not finished');

@@ -99,6 +99,15 @@ it('marks the document as edited', async () => {
   expect((await getDocument(dependencies.database, documentId)).isEdited).toBe(true);
 });
 
+it('leaves a typed PDF unedited', async () => {
+  setUprightRotation(180);
+  const documentId = await saveFile(createPdfFile(dependencies, [{ embeddedText: TEXT }]));
+
+  await recognize(documentId);
+
+  expect((await getDocument(dependencies.database, documentId)).isEdited).toBe(false);
+});
+
 it('tells the screens and the watch that the document changed', async () => {
   setUprightRotation(90);
   const documentId = await saveFile();
