@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { isPageEdited, type PageImage } from '@/lib/features/pages/page';
 import { ensureVariant, getVariantPath, type PageVariant } from '@/lib/features/pages/pageFiles';
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
+import type { Runtime } from '@/lib/runtime/runtime';
 import { logError } from '@/lib/services/logger';
 
 import { useRuntime } from './useRuntime';
@@ -19,6 +20,18 @@ interface PageFile {
   path: string | null;
   /** Call it when the file at `path` does not load. */
   recoverFile: () => void;
+}
+
+// Two pictures can miss the same file at once, such as a filter's tile and the preview's underlay.
+const rendersByUri = new Map<string, Promise<string>>();
+
+function renderOnce(runtime: Runtime, page: PageImage, variant: PageVariant): Promise<string> {
+  const uri = runtime.fileStore.getUri(getVariantPath(page, variant));
+  const render =
+    rendersByUri.get(uri) ??
+    ensureVariant(runtime, page, variant).finally(() => rendersByUri.delete(uri));
+  rendersByUri.set(uri, render);
+  return render;
 }
 
 function getFailureStatus(error: unknown, page: PageImage): Status {
@@ -64,7 +77,7 @@ export function usePageFile(page: PageImage, variant: PageVariant): PageFile {
     if (status === 'source') return setRecovery({ path, status: 'storageFull' });
     if (status !== 'stored') return setRecovery({ path, status: 'failed' });
     setRecovery({ path, status: 'rendering' });
-    ensureVariant(runtime, page, variant).then(
+    renderOnce(runtime, page, variant).then(
       () => setRecovery({ path, status: 'rendered' }),
       (error: unknown) => {
         logError(runtime.logger, 'ensureVariant', error);
