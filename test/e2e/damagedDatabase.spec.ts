@@ -16,11 +16,11 @@ test('the pages of an emptied database are offered', async ({ app, page }) => {
 test('a backup restores over a database that was cut short', async ({ app, device, page }) => {
   await app.openFromDrawer('Settings');
   await app.tap('Backup and restore');
-  const backup = await device.receiveSharedFile(() => app.tap(/^Export/));
+  const backup = await device.receiveSharedFile(() => app.tap('Export backup'));
   await damageDatabase(page, { keptFraction: 0.1 });
 
   await app.tap('Restore a backup');
-  await device.pickFiles([backup], () => app.tap(/^Restore/));
+  await device.pickFiles([backup], () => app.tap('Restore from backup'));
   await app.getByText('Backup restored').waitFor();
   await app.tap('Back');
 
