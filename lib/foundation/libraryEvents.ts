@@ -4,6 +4,8 @@ import type { Emitter } from 'mitt';
 export type LibraryEventMap = {
   /** Documents were created or deleted, or their information or pages changed. */
   documentsChanged: { documentIds: readonly string[] };
+  /** A date, an amount, an expiry, a reminder, a suggested title or a pass can have changed. */
+  detailsChanged: { documentIds: readonly string[] };
   documentOpened: { documentId: string };
   /** A page's recognition status, text or codes changed. */
   recognitionChanged: { documentId: string; pageId: string };

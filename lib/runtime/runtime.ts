@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { createAnalyzer } from '@/lib/features/analysis/analyzer';
 import { recordLibraryUsage } from '@/lib/features/diagnostics/diagnostics';
 import { createEraser } from '@/lib/features/erasure/eraser';
 import { createAppLock, type AppLock } from '@/lib/features/lock/appLock';
@@ -47,6 +48,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const eraser = createEraser(dependencies);
   const workers = [
     recognitionQueue,
+    createAnalyzer(dependencies),
     watchSync,
     eraser,
     createTrashExpiry(dependencies),

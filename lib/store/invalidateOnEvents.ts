@@ -19,6 +19,12 @@ export function invalidateOnEvents(events: LibraryEvents, dispatch: Dispatch): v
       ]),
     ]),
   );
+  events.on('detailsChanged', ({ documentIds }) =>
+    invalidateTags([
+      'DocumentList',
+      ...documentIds.map((id) => ({ type: 'Document' as const, id })),
+    ]),
+  );
   events.on('documentOpened', () => invalidateTags(['OpenedOrder']));
   events.on('recognitionChanged', ({ documentId, pageId }) =>
     invalidateTags([

@@ -2,6 +2,7 @@ import type { Transaction } from '@/lib/database/database';
 
 import { addCategoryColors } from './categoryColors';
 import { addDeletionRecords } from './deletionRecords';
+import { addDetails } from './details';
 import { addDraftState } from './draftState';
 import { addPageEdits } from './pageEdits';
 import { addPageText } from './pageText';
@@ -17,6 +18,7 @@ export async function migrateToVersion2(transaction: Transaction): Promise<void>
   await addWatchSyncState(transaction);
   await addSearchWords(transaction);
   await addDraftState(transaction);
+  await addDetails(transaction);
   // Last, because rebuilding a table drops its triggers.
   await addDeletionRecords(transaction);
 }

@@ -1,0 +1,26 @@
+import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
+import { THOUSANDTHS_PER_UNIT, type Money } from '@/lib/foundation/values/money';
+
+// A `CalendarDate` parses as midnight UTC.
+const DAY_OPTIONS = { day: 'numeric', month: 'short', timeZone: 'UTC' } as const;
+const dayFormat = new Intl.DateTimeFormat(undefined, DAY_OPTIONS);
+const dateFormat = new Intl.DateTimeFormat(undefined, { ...DAY_OPTIONS, year: 'numeric' });
+const moneyFormats = new Map<string | null, Intl.NumberFormat>();
+
+/** Omits the year if `today` is given and is in the year of `date`. */
+export function formatCalendarDate(date: CalendarDate, today?: CalendarDate): string {
+  const isCurrentYear = date.slice(0, 4) === today?.slice(0, 4);
+  return (isCurrentYear ? dayFormat : dateFormat).format(new Date(date));
+}
+
+function createMoneyFormat(currency: string | null): Intl.NumberFormat {
+  const options: Intl.NumberFormatOptions =
+    currency === null ? { minimumFractionDigits: 2 } : { style: 'currency', currency };
+  return new Intl.NumberFormat(undefined, { ...options, maximumFractionDigits: 3 });
+}
+
+export function formatMoney({ thousandths, currency }: Money): string {
+  const moneyFormat = moneyFormats.get(currency) ?? createMoneyFormat(currency);
+  moneyFormats.set(currency, moneyFormat);
+  return moneyFormat.format(thousandths / THOUSANDTHS_PER_UNIT);
+}
