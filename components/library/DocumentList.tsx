@@ -7,7 +7,6 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { LoadFailedState } from '@/components/LoadFailedState';
 import { LoadingState } from '@/components/LoadingState';
-import { DraftBanner } from '@/components/review/DraftBanner';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { LibraryItem, LibraryItemPage } from '@/lib/features/library/libraryItems';
 import { getViewKey, type LibraryView } from '@/lib/features/library/libraryView';
@@ -17,6 +16,7 @@ import { useListLibraryItemsInfiniteQuery } from '@/lib/store/libraryListApi';
 import { GUTTER } from '@/lib/theme/metrics';
 
 import { DocumentCard, type CardAction } from './DocumentCard';
+import { LibraryHighlights } from './LibraryHighlights';
 import { NoDocumentsState } from './NoDocumentsState';
 import { SimilarMatchesHeader } from './SimilarMatchesHeader';
 import { SortButton } from './SortButton';
@@ -97,7 +97,7 @@ export function DocumentList({
   const formatCount = isSearch ? libraryStrings.resultCount : commonStrings.documentCount;
   const header = (
     <>
-      {!isSearch && <DraftBanner />}
+      {!isSearch && <LibraryHighlights />}
       {/* Not a SectionHeader: with large text, the actions need a line of their own. */}
       <View style={styles.header}>
         <AppText role="heading" variant="label" color="textSecondary" style={styles.count}>

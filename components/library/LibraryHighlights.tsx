@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DraftBanner } from '@/components/review/DraftBanner';
+
+/**
+ * What the Library shows above its documents outside a search. Each child renders null if it has
+ * no content, and then takes no space.
+ */
+export function LibraryHighlights(): ReactNode {
+  return (
+    <View style={styles.stack}>
+      <DraftBanner />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ stack: { gap: 8 } });
