@@ -58,7 +58,12 @@ export const backupStrings = {
   formatConflictTitle: (count: number) =>
     formatCount(count, 'document differs', 'documents differ'),
   conflictMessage: 'The backup’s version isn’t the same as yours.',
-  differences: { pages: 'Different pages', title: 'Different title', notes: 'Different notes' },
+  differences: {
+    pages: 'Different pages',
+    title: 'Different title',
+    notes: 'Different notes',
+    details: 'Different date, amount or expiry',
+  },
   isOnWatch: 'On your watch',
   hasDraft: 'Unsaved page edits',
   resolutions: {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { getVersion1ColorIndex } from '@/lib/database/migrations/002/categoryColors';
 import { upgradeVersion1Image } from '@/lib/database/migrations/002/pageEdits';
 import { CATEGORY_COLOR_COUNT } from '@/lib/features/categories/category';
+import { documentDetailsSchema, NO_DETAILS } from '@/lib/features/details/details';
 import {
   pageTextFieldsSchema,
   upgradeVersion1TextFields,
@@ -99,6 +100,7 @@ export const documentRecordSchema = z.object({
   createdAt: timeSchema,
   updatedAt: timeSchema,
   lastOpenedAt: timeSchema.nullable(),
+  details: documentDetailsSchema.default(NO_DETAILS),
   pages: z.array(pageImageSchema).min(1),
 });
 

@@ -1,4 +1,6 @@
 import type { SqlReader } from '@/lib/database/database';
+import { getDetails } from '@/lib/features/details/detailRows';
+import type { DocumentDetails } from '@/lib/features/details/details';
 import { MAX_TITLE_LENGTH } from '@/lib/features/documents/documentInfoSchema';
 import type { PageImage } from '@/lib/features/pages/page';
 import { getEditKey } from '@/lib/features/pages/pageGeometry';
@@ -8,7 +10,7 @@ import { backupStrings } from '@/lib/i18n/backup';
 
 import type { DocumentRecord } from './backupFormat';
 
-export type Difference = 'pages' | 'title' | 'notes';
+export type Difference = 'pages' | 'title' | 'notes' | 'details';
 
 /** A document in the library that is a version of an archived one. */
 export interface DocumentCopy {
@@ -64,6 +66,18 @@ function hasSamePages(pages: readonly PageImage[], record: DocumentRecord): bool
   );
 }
 
+/** Read values are not compared, because they follow from the pages. */
+function hasManualValuesOf(details: DocumentDetails | null, archived: DocumentDetails): boolean {
+  const hasAmount =
+    details?.amount?.thousandths === archived.amount?.thousandths &&
+    details?.amount?.currency === archived.amount?.currency;
+  return (
+    (!archived.isDateManual || details?.date === archived.date) &&
+    (!archived.isAmountManual || hasAmount) &&
+    (!archived.isExpiryManual || details?.expiry?.date === archived.expiry?.date)
+  );
+}
+
 /**
  * Lists the library's copies of `record`, the one with its id first. A copy that an earlier restore
  * added has another id, but the same `createdAt` and a source file in common.
@@ -92,6 +106,8 @@ export async function listCopies(
     if (!hasSamePages(await listPageImages(reader, row.id), record)) differences.push('pages');
     if (!hasSameTitle(row, record)) differences.push('title');
     if (row.notes !== record.notes) differences.push('notes');
+    if (!hasManualValuesOf(await getDetails(reader, row.id), record.details))
+      differences.push('details');
     copies.push({
       id: row.id,
       title: row.title,

@@ -1,14 +1,21 @@
+import { THOUSANDTHS_PER_UNIT } from '@/lib/foundation/values/money';
+
 import type { DocumentRecord, PageRecord } from './backupFormat';
 
 // The parts of `text.txt`, which a person reads without the app. A restore does not use it.
 
-function joinSections(sections: readonly (string | undefined)[]): string {
+function joinSections(sections: readonly (string | null | undefined)[]): string {
   return `${sections.filter(Boolean).join('\n\n')}\n`;
 }
 
 export function formatInfoText(record: DocumentRecord, categoryName: string | undefined): string {
+  const { date, amount, expiry } = record.details;
   return joinSections([
     record.title,
+    date && `Date: ${date}`,
+    amount &&
+      `Amount: ${amount.thousandths / THOUSANDTHS_PER_UNIT} ${amount.currency ?? ''}`.trim(),
+    expiry && `Expires: ${expiry.date}`,
     categoryName && `Category: ${categoryName}`,
     record.notes && `Notes: ${record.notes}`,
   ]);

@@ -1,5 +1,6 @@
 import type { SqlReader, Transaction } from '@/lib/database/database';
 import { insertCode, listPageCodes } from '@/lib/features/codes/codeRows';
+import { getDetails, writeDetails } from '@/lib/features/details/detailRows';
 import { getDocument, insertDocument } from '@/lib/features/documents/documentRows';
 import type { PageImage } from '@/lib/features/pages/page';
 import { rotateBounds } from '@/lib/features/pages/pageBounds';
@@ -36,6 +37,7 @@ export async function readDocumentRecord(
   if (!document) return null;
   return documentRecordSchema.parse({
     ...document,
+    details: await getDetails(reader, documentId),
     pages: await listPageImages(reader, documentId),
   });
 }
@@ -66,7 +68,7 @@ export async function readPageRecord(
 export async function insertDocumentRecord(
   transaction: Transaction,
   idGenerator: IdGenerator,
-  { pages, ...document }: DocumentRecord,
+  { pages, details, ...document }: DocumentRecord,
   readPage: PageRecordReader,
 ): Promise<string> {
   async function getUnusedId(id: string, tableNames: readonly string[]): Promise<string> {
@@ -76,6 +78,7 @@ export async function insertDocumentRecord(
 
   const documentId = await getUnusedId(document.id, ['documents']);
   await insertDocument(transaction, { ...document, id: documentId, pageCount: pages.length });
+  await writeDetails(transaction, documentId, details);
   await indexDocumentInfo(transaction, documentId);
 
   for (const [orderIndex, image] of pages.entries()) {

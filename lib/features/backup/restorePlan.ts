@@ -8,7 +8,7 @@ export type ConflictResolution = 'keepBoth' | 'keepMine' | 'useBackup';
 /** How one archived document relates to the library. */
 export interface DocumentPlan {
   document: ArchivedDocument;
-  /** A copy with the same pages, title and notes. It can be in Recently Deleted. */
+  /** A copy with the same pages, title, notes and manual details. It can be in Recently Deleted. */
   identicalCopy: DocumentCopy | undefined;
   /** The copy in the Library that differs, if the Library has no identical one. */
   conflictingCopy: DocumentCopy | undefined;

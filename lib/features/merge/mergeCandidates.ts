@@ -1,4 +1,6 @@
 import type { SqlReader } from '@/lib/database/database';
+import { getDetails } from '@/lib/features/details/detailRows';
+import type { DocumentDetails } from '@/lib/features/details/details';
 import type { DocumentInfo, LibraryDocument } from '@/lib/features/documents/document';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import type { PageImage } from '@/lib/features/pages/page';
@@ -11,6 +13,7 @@ const MAX_MERGED_DOCUMENT_COUNT = 50;
 const MAX_MERGED_PAGE_COUNT = 1000;
 
 export interface MergeCandidate extends LibraryDocument {
+  details: DocumentDetails;
   firstPage: PageImage | undefined;
   isOnWatch: boolean;
   /** True if it has an unsaved Edit Pages draft, which would expire with it. */
@@ -26,11 +29,12 @@ export function getTotalPageCount(documents: readonly LibraryDocument[]): number
 
 async function readCandidate(reader: SqlReader, documentId: string): Promise<MergeCandidate> {
   const document = await getDocument(reader, documentId);
-  if (!document) throw new Error(`Document ${documentId} does not exist`);
+  const details = await getDetails(reader, documentId);
+  if (!document || !details) throw new Error(`Document ${documentId} does not exist`);
   const [firstPage] = await listPageImages(reader, documentId);
   const draftRows = await reader.query('SELECT 1 FROM drafts WHERE document_id = ?', [documentId]);
   const isOnWatch = (await getWatchItem(reader, documentId)) !== null;
-  return { ...document, firstPage, isOnWatch, hasDraft: draftRows.length > 0 };
+  return { ...document, details, firstPage, isOnWatch, hasDraft: draftRows.length > 0 };
 }
 
 /** Reads the documents in the order of `documentIds`. Rejects if one is not in the Library. */

@@ -1,5 +1,6 @@
 import type { Transaction } from '@/lib/database/database';
 import { insertCode, listPageCodes } from '@/lib/features/codes/codeRows';
+import { writeDetails } from '@/lib/features/details/detailRows';
 import type { DocumentInfo } from '@/lib/features/documents/document';
 import { documentInfoSchema } from '@/lib/features/documents/documentInfoSchema';
 import { insertDocument } from '@/lib/features/documents/documentRows';
@@ -12,6 +13,7 @@ import { moveToTrash } from '@/lib/features/trash/trashRows';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { IdGenerator } from '@/lib/services/idGenerator';
 
+import { combineDetails } from './combineDetails';
 import { checkMerge, getTotalPageCount } from './mergeCandidates';
 
 /** The copy shares the source file of `page`, and has its text, its codes and an id of its own. */
@@ -65,6 +67,11 @@ export async function mergeDocuments(
       updatedAt: time,
       lastOpenedAt: null,
     });
+    await writeDetails(
+      transaction,
+      documentId,
+      combineDetails(candidates.map(({ details }) => details)),
+    );
     await indexDocumentInfo(transaction, documentId);
 
     let orderIndex = 0;

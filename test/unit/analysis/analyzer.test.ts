@@ -1,0 +1,91 @@
+import { analyzeQueuedDocuments } from '@/lib/features/analysis/analyzer';
+import { getDetails } from '@/lib/features/details/detailRows';
+import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
+import { createEditDraft } from '@/lib/features/drafts/draft';
+import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
+import { seedDetails } from '@/test/support/details';
+import { storeEdits } from '@/test/support/drafts';
+import { seedDocument } from '@/test/support/seedDocument';
+import { createTestDependencies } from '@/test/support/testDependencies';
+
+let dependencies;
+beforeEach(async () => {
+  dependencies = await createTestDependencies();
+});
+
+const runAnalyzer = () => analyzeQueuedDocuments(dependencies, async () => true);
+
+async function listQueuedIds() {
+  const rows = await dependencies.database.query('SELECT * FROM unanalyzed_documents');
+  return rows.map((row) => row.document_id);
+}
+
+async function deletePage(documentId, pageId) {
+  const draft = await createEditDraft(dependencies, documentId);
+  const edit = { type: 'delete', pageIds: [pageId] };
+  await savePageEdits(dependencies, await storeEdits(dependencies, draft, [edit]));
+}
+
+it('announces every saved document, across several batches', async () => {
+  const expectedIds = [];
+  for (let index = 0; index < 45; index++)
+    expectedIds.push((await seedDocument(dependencies)).document.id);
+  const announcedIds = [];
+  dependencies.events.on('detailsChanged', ({ documentIds }) => announcedIds.push(...documentIds));
+
+  await runAnalyzer();
+
+  expect(announcedIds).toEqual(expectedIds.reverse());
+});
+
+it('leaves a document queued while its pages are being recognized', async () => {
+  const { document } = await seedDocument(dependencies, { isRecognized: false });
+
+  await runAnalyzer();
+
+  expect(await listQueuedIds()).toEqual([document.id]);
+});
+
+it('queues a document again when a page is deleted', async () => {
+  const { document, pages } = await seedDocument(dependencies, { pages: [{}, {}] });
+  await runAnalyzer();
+
+  await deletePage(document.id, pages[1].id);
+
+  expect(await listQueuedIds()).toEqual([document.id]);
+});
+
+it('clears the read values, and no manual one, in the transaction that deletes a page', async () => {
+  const { document, pages } = await seedDocument(dependencies, { pages: [{}, {}] });
+  const expiry = { date: '2028-03-21', wording: 'Warranty 24 months' };
+  await seedDetails(dependencies, document.id, { date: '2026-03-21', isDateManual: true, expiry });
+
+  await deletePage(document.id, pages[1].id);
+
+  expect(await getDetails(dependencies.database, document.id)).toMatchObject({
+    date: '2026-03-21',
+    expiry: null,
+  });
+});
+
+it('removes a permanently deleted document from the queue', async () => {
+  const { document } = await seedDocument(dependencies);
+
+  await deleteDocuments(dependencies, [document.id]);
+
+  expect(await listQueuedIds()).toEqual([]);
+});
+
+it('goes on to the next document after one whose analysis throws', async () => {
+  await seedDocument(dependencies);
+  const { pages } = await seedDocument(dependencies, {
+    pages: [{ codes: [{ format: 'qr', value: 'A' }] }],
+  });
+  await dependencies.sqlDriver.run(`UPDATE codes SET value_json = '{' WHERE page_id = ?`, [
+    pages[0].id,
+  ]);
+
+  await runAnalyzer();
+
+  expect(await listQueuedIds()).toEqual([]);
+});
