@@ -17,7 +17,7 @@ const revisionSchema = z.int().positive();
 export const transferMetadataSchema = z.object({ itemId: itemIdSchema, revision: revisionSchema });
 
 const pageSchema = z.object({
-  /** The page's zero-based index in its document. */
+  /** The page's zero-based index in its document. Consecutive tiles of one page share it. */
   idx: z.int32().nonnegative(),
   jpegBase64: z.base64().min(1),
   w: z.int32().positive(),
@@ -30,13 +30,37 @@ const moduleMatrixSchema = z
     error: 'Each of rows must have columnCount modules',
   });
 
+/** The fields of `Pass` that the watch shows. */
+const passSchema = z.object({
+  heading: z.string().nullish(),
+  title: z.string(),
+  route: z
+    .object({ origin: z.string(), destination: z.string(), transitType: z.string() })
+    .nullish(),
+  date: z.iso.date().nullish(),
+  /** `HH:MM`. It is shown as it is, and orders the passes of one day. */
+  time: z.string().nullish(),
+  passenger: z.string().nullish(),
+  gate: z.string().nullish(),
+  seat: z.string().nullish(),
+});
+
 const codeSchema = z.object({
   format: z.enum(WATCH_CODE_FORMATS),
   value: z.string(),
   label: z.string(),
   moduleMatrix: moduleMatrixSchema,
+  pass: passSchema.optional(),
 });
 
+/** Says how much of the start of `text` or `pages` belongs to a clip. See itemContent.ts. */
+const clipSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('text'), lineCount: z.int32().positive() }),
+  z.object({ kind: z.literal('picture'), tileCount: z.int32().positive() }),
+]);
+
+// Every field that was added after the first release is optional, and `version` is still 1, so
+// that a phone and a watch of different releases accept each other's messages.
 export const upsertMessageSchema = z.object({
   op: z.literal('upsert'),
   version: z.literal(PROTOCOL_VERSION),
@@ -48,7 +72,12 @@ export const upsertMessageSchema = z.object({
   pages: z.array(pageSchema),
   text: z.string().optional(),
   notes: z.string().optional(),
+  /** The most useful code is first. */
   codes: z.array(codeSchema).optional(),
+  clips: z.array(clipSchema).optional(),
+  isPinned: z.boolean().optional(),
+  /** The day of a ticket. The watch uses it if no code has a pass with a date. */
+  date: z.iso.date().optional(),
 });
 
 export const removeMessageSchema = z.object({
@@ -91,11 +120,14 @@ const inventoryMessageSchema = z.object({
   items: z.record(itemIdSchema, revisionSchema),
   /** The highest revision of any stored item, removal or manifest; otherwise 0. */
   highestRevision: z.int().nonnegative(),
+  /** The items that an earlier watch app stored, without the fields that it did not know. */
+  outdatedItemIds: z.array(itemIdSchema).optional(),
 });
 
 const watchMessageSchema = z.union([ackMessageSchema, inventoryMessageSchema]);
 
 export type WatchPage = z.infer<typeof pageSchema>;
+export type WatchPass = z.infer<typeof passSchema>;
 export type WatchCode = z.infer<typeof codeSchema>;
 export type UpsertMessage = z.infer<typeof upsertMessageSchema>;
 export type RemoveMessage = z.infer<typeof removeMessageSchema>;
