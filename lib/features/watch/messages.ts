@@ -50,7 +50,8 @@ const codeSchema = z.object({
   value: z.string(),
   label: z.string(),
   moduleMatrix: moduleMatrixSchema,
-  pass: passSchema.optional(),
+  /** A boarding pass code has one for each leg. */
+  passes: z.array(passSchema).optional(),
 });
 
 /** Says how much of the start of `text` or `pages` belongs to a clip. See itemContent.ts. */
