@@ -1,11 +1,19 @@
+import type { DetectedCode } from '@/lib/features/codes/detectedCode';
 import type { ModuleMatrix } from '@/lib/features/codes/moduleMatrix';
 import type { CodeContent } from '@/lib/features/codes/payload';
 import { useGetModuleMatrixQuery } from '@/lib/store/codesApi';
 
-/** Returns undefined while the code is being encoded, and null if it cannot be redrawn exactly. */
-export function useModuleMatrix(code: CodeContent): ModuleMatrix | null | undefined {
-  const { format, value, payloadBase64, symbologyIdentifier, eciMarkers } = code;
+/**
+ * Returns null if the code cannot be redrawn exactly, and undefined while a code without a stored
+ * matrix is being encoded.
+ */
+export function useModuleMatrix(
+  code: CodeContent & Pick<DetectedCode, 'matrix'>,
+): ModuleMatrix | null | undefined {
+  const { format, value, payloadBase64, symbologyIdentifier, eciMarkers, matrix } = code;
   const content = { format, value, payloadBase64, symbologyIdentifier, eciMarkers };
-  const { currentData, isError } = useGetModuleMatrixQuery(content);
+  const isStored = matrix !== undefined;
+  const { currentData, isError } = useGetModuleMatrixQuery(content, { skip: isStored });
+  if (isStored) return matrix;
   return isError ? null : currentData;
 }

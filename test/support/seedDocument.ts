@@ -57,6 +57,7 @@ function createCode(idGenerator, page, fields) {
     id: idGenerator.createId(),
     documentId: page.documentId,
     pageId: page.id,
+    origin: 'detected',
     payloadBase64: Buffer.from(fields.value).toString('base64'),
     symbologyIdentifier: null,
     isUrl: /^https?:\/\//i.test(fields.value),

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { getVersion1ColorIndex } from '@/lib/database/migrations/002/categoryColors';
 import { upgradeVersion1Image } from '@/lib/database/migrations/002/pageEdits';
 import { CATEGORY_COLOR_COUNT } from '@/lib/features/categories/category';
+import { CODE_ORIGINS } from '@/lib/features/codes/detectedCode';
 import { documentDetailsSchema, NO_DETAILS } from '@/lib/features/details/details';
 import {
   pageTextFieldsSchema,
@@ -112,6 +113,7 @@ export const documentFileSchema = documentRecordSchema.extend({
 
 const codeSchema = z.object({
   id: idSchema,
+  origin: z.enum(CODE_ORIGINS).default('detected'),
   format: z.enum(CODE_FORMATS),
   value: z.string(),
   payloadBase64: z.base64().nullable(),

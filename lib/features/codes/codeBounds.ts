@@ -3,6 +3,13 @@ import type { Rectangle, Size } from '@/lib/services/geometry';
 // Of a read's length. The bounds of a linear code cover only the scan lines that decoded.
 const BAR_EXTENSION_RATIO = 0.15;
 
+/** The bounds of a code that its page does not show. */
+export const EMPTY_BOUNDS: Rectangle = { x: 0, y: 0, width: 0, height: 0 };
+
+export function hasBounds({ bounds }: { bounds: Rectangle }): boolean {
+  return bounds.width > 0 || bounds.height > 0;
+}
+
 /** Returns the short side of `bounds` divided by the long side, in pixels of `pageSize`. */
 export function getThicknessRatio(bounds: Rectangle, pageSize: Size): number {
   const width = bounds.width * pageSize.width;

@@ -5,26 +5,31 @@ import type { Rectangle } from '@/lib/services/geometry';
 
 import type { DetectedCode } from './detectedCode';
 
-interface CodeRow extends Omit<DetectedCode, 'value' | 'eciMarkers' | 'isUrl' | 'bounds'> {
+interface CodeRow extends Omit<
+  DetectedCode,
+  'value' | 'eciMarkers' | 'isUrl' | 'bounds' | 'matrix'
+> {
   valueJson: string;
   eciMarkersJson: string | null;
   isUrl: number;
   boundsJson: string;
+  matrixJson: string | null;
 }
 
 const CODE_COLUMNS = `
   codes.id, codes.document_id AS documentId, page_id AS pageId, format, value_json AS valueJson,
   payload_base64 AS payloadBase64, symbology_identifier AS symbologyIdentifier, is_url AS isUrl,
-  eci_markers_json AS eciMarkersJson, bounds_json AS boundsJson`;
+  eci_markers_json AS eciMarkersJson, bounds_json AS boundsJson, origin, matrix_json AS matrixJson`;
 
 function parseCodeRow(row: CodeRow): DetectedCode {
-  const { valueJson, eciMarkersJson, isUrl, boundsJson, ...columns } = row;
+  const { valueJson, eciMarkersJson, isUrl, boundsJson, matrixJson, ...columns } = row;
   return {
     ...columns,
     value: JSON.parse(valueJson) as string,
     ...(eciMarkersJson !== null && { eciMarkers: JSON.parse(eciMarkersJson) as EciMarker[] }),
     isUrl: isUrl === 1,
     bounds: JSON.parse(boundsJson) as Rectangle,
+    ...(matrixJson !== null && { matrix: JSON.parse(matrixJson) as DetectedCode['matrix'] }),
   };
 }
 
@@ -58,6 +63,8 @@ function serializeCode(code: DetectedCode): ColumnValues {
     eci_markers_json: code.eciMarkers ? JSON.stringify(code.eciMarkers) : null,
     is_url: Number(code.isUrl),
     bounds_json: JSON.stringify(code.bounds),
+    origin: code.origin,
+    matrix_json: code.matrix === undefined ? null : JSON.stringify(code.matrix),
   };
 }
 

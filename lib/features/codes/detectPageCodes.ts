@@ -10,6 +10,7 @@ import type { CodeDetection } from '@/lib/services/codeDetector';
 import type { Size } from '@/lib/services/geometry';
 
 import type { FoundCode } from './detectedCode';
+import { encodeCode } from './encodeCode';
 import { mergeReads } from './mergeReads';
 
 const MAX_ENLARGED_PIXEL_COUNT = 1e6;
@@ -33,7 +34,7 @@ function toFoundCode({ payloadBytes, bounds, ...fields }: CodeDetection, size: S
   };
 }
 
-/** Returns each distinct code of the page once, from top to bottom. */
+/** Returns each distinct code of the page once, from top to bottom, with its matrix. */
 export async function detectPageCodes(
   dependencies: EngineImageDependencies & Dependencies<'codeDetector'>,
   page: Page,
@@ -48,5 +49,9 @@ export async function detectPageCodes(
     });
     readsByScale.push(reads);
   }
-  return mergeReads(readsByScale, getEditedSize(page));
+  const codes: FoundCode[] = [];
+  for (const code of mergeReads(readsByScale, getEditedSize(page))) {
+    codes.push({ ...code, matrix: await encodeCode(code) });
+  }
+  return codes;
 }

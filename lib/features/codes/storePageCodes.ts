@@ -14,10 +14,13 @@ function matchStoredCodes(
   foundCodes: readonly FoundCode[],
   storedCodes: readonly DetectedCode[],
 ): Map<DetectedCode, FoundCode> {
-  const isSameSymbol = (first: FoundCode, second: FoundCode): boolean =>
-    first.format === second.format &&
-    (first.value === second.value ||
-      hasSamePosition(first.bounds, second.bounds, getEditedSize(page)));
+  // A detector can decode the bytes of an imported code in another character set than its issuer's.
+  const isSameSymbol = (foundCode: FoundCode, storedCode: DetectedCode): boolean =>
+    foundCode.format === storedCode.format &&
+    (foundCode.value === storedCode.value ||
+      (storedCode.origin === 'detected'
+        ? hasSamePosition(foundCode.bounds, storedCode.bounds, getEditedSize(page))
+        : foundCode.payloadBase64 === storedCode.payloadBase64));
   const matches = new Map<DetectedCode, FoundCode>();
   const unmatchedCodes = new Set(foundCodes);
   for (const isMatch of [hasSamePayload, isSameSymbol]) {
@@ -32,8 +35,9 @@ function matchStoredCodes(
 }
 
 /**
- * Adds `foundCodes` to the page's codes, and returns the stored codes that were not found again. A
- * code that is found again keeps its id, and so stays on the watch.
+ * Adds `foundCodes` to the page's codes, and returns the detected codes that were not found again. A
+ * code that is found again keeps its id, and so stays on the watch. A typed or imported one takes
+ * only its bounds from the detector.
  */
 export async function mergePageCodes(
   transaction: Transaction,
@@ -44,18 +48,28 @@ export async function mergePageCodes(
   const storedCodes = await listPageCodes(transaction, page.id);
   const matches = matchStoredCodes(page, foundCodes, storedCodes);
   const matchedCodes = new Set(matches.values());
-  const pageIds = { documentId: page.documentId, pageId: page.id };
+  const createCode = (id: string, foundCode: FoundCode): DetectedCode => ({
+    id,
+    documentId: page.documentId,
+    pageId: page.id,
+    origin: 'detected',
+    ...foundCode,
+  });
 
-  for (const [{ id }, foundCode] of matches) {
-    await replaceCode(transaction, { id, ...pageIds, ...foundCode });
+  for (const [storedCode, foundCode] of matches) {
+    const code =
+      storedCode.origin === 'detected'
+        ? createCode(storedCode.id, foundCode)
+        : { ...storedCode, bounds: foundCode.bounds };
+    await replaceCode(transaction, code);
   }
   for (const foundCode of foundCodes.filter((code) => !matchedCodes.has(code))) {
-    await insertCode(transaction, { id: idGenerator.createId(), ...pageIds, ...foundCode });
+    await insertCode(transaction, createCode(idGenerator.createId(), foundCode));
   }
-  return storedCodes.filter((code) => !matches.has(code));
+  return storedCodes.filter((code) => code.origin === 'detected' && !matches.has(code));
 }
 
-/** Replaces the page's codes: `mergePageCodes`, and deletes the codes that were not found again. */
+/** `mergePageCodes`, and deletes the detected codes that were not found again. */
 export async function storePageCodes(
   transaction: Transaction,
   idGenerator: IdGenerator,

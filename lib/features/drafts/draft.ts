@@ -1,7 +1,9 @@
+import type { DrawnCode } from '@/lib/features/codes/detectedCode';
 import type { DocumentInfo, SourceType } from '@/lib/features/documents/document';
 import type { PageImage } from '@/lib/features/pages/page';
 import { getEditKey } from '@/lib/features/pages/pageGeometry';
 import { listPageImages } from '@/lib/features/pages/pageRows';
+import type { TextLayer } from '@/lib/features/pages/pageTextFields';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { Quadrilateral } from '@/lib/services/geometry';
 
@@ -25,6 +27,13 @@ export interface DraftPage extends PageImage {
   origin: { fileId: string; pageIndex: number } | null;
   /** The corners that the import straightened this photo to. */
   automaticCorners?: Quadrilateral;
+}
+
+/** What is known about a page before recognition. */
+export interface PageContent {
+  /** Null for an image. */
+  textLayer: TextLayer | null;
+  codes: DrawnCode[];
 }
 
 export interface DeletedPage {

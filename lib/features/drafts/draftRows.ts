@@ -1,8 +1,7 @@
 import type { SqlReader, Transaction } from '@/lib/database/database';
 import type { DocumentInfo } from '@/lib/features/documents/document';
-import type { TextLayer } from '@/lib/features/pages/pageTextFields';
 
-import type { Draft, DraftFile, DraftPage, Refusal, SaveMode } from './draft';
+import type { Draft, DraftFile, DraftPage, PageContent, Refusal, SaveMode } from './draft';
 
 type DraftRow = Pick<Draft, 'id' | 'documentId' | 'initialPagesKey' | 'createdAt'> & {
   infoJson: string | null;
@@ -123,19 +122,20 @@ export async function insertImportedPage(
   draft: Draft,
   file: DraftFile,
   page: DraftPage,
-  textLayer: TextLayer | null,
+  { textLayer, codes }: PageContent,
 ): Promise<void> {
   const fileRows = await transaction.query('SELECT 1 FROM draft_files WHERE id = ?', [file.id]);
   if (fileRows.length === 0) await writeDraft(transaction, draft);
   await transaction.run(
-    `INSERT INTO draft_pages (id, draft_id, file_id, order_index, page_json, text_layer_json)
-     SELECT ?, ?, ?, coalesce(max(order_index) + 1, 0), ?, ? FROM draft_pages WHERE draft_id = ?`,
+    `INSERT INTO draft_pages (id, draft_id, file_id, order_index, page_json, text_layer_json, codes_json)
+     SELECT ?, ?, ?, coalesce(max(order_index) + 1, 0), ?, ?, ? FROM draft_pages WHERE draft_id = ?`,
     [
       page.id,
       draft.id,
       file.id,
       JSON.stringify(page),
       textLayer && JSON.stringify(textLayer),
+      JSON.stringify(codes),
       draft.id,
     ],
   );
@@ -145,12 +145,15 @@ export async function insertImportedPage(
   );
 }
 
-export async function getTextLayer(reader: SqlReader, pageId: string): Promise<TextLayer | null> {
-  const [row] = await reader.query<{ json: string | null }>(
-    'SELECT text_layer_json AS json FROM draft_pages WHERE id = ?',
+export async function getPageContent(reader: SqlReader, pageId: string): Promise<PageContent> {
+  const [row] = await reader.query<{ textLayerJson: string | null; codesJson: string }>(
+    'SELECT text_layer_json AS textLayerJson, codes_json AS codesJson FROM draft_pages WHERE id = ?',
     [pageId],
   );
-  return row?.json ? (JSON.parse(row.json) as TextLayer) : null;
+  return {
+    textLayer: JSON.parse(row?.textLayerJson ?? 'null') as PageContent['textLayer'],
+    codes: JSON.parse(row?.codesJson ?? '[]') as PageContent['codes'],
+  };
 }
 
 export async function isDraftStored(reader: SqlReader, draftId: string): Promise<boolean> {

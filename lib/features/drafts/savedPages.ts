@@ -1,11 +1,15 @@
 import type { Transaction } from '@/lib/database/database';
+import { insertCode } from '@/lib/features/codes/codeRows';
+import { cropCode } from '@/lib/features/codes/cropCode';
+import type { Page, PageImage } from '@/lib/features/pages/page';
+import { getUneditedPage } from '@/lib/features/pages/pageBounds';
 import { insertPage } from '@/lib/features/pages/pageRows';
 import { EMPTY_TEXT_FIELDS } from '@/lib/features/pages/pageTextFields';
 import { cropTextLayer } from '@/lib/features/pages/textLayer';
 import { indexPage } from '@/lib/features/search/searchIndex';
 
-import { listPendingFiles, type Draft, type DraftPage } from './draft';
-import { getTextLayer } from './draftRows';
+import { listPendingFiles, type Draft, type DraftPage, type PageContent } from './draft';
+import { getPageContent } from './draftRows';
 
 export function assertSavable(draft: Draft): void {
   if (draft.pages.length === 0) throw new RangeError(`Draft ${draft.id} has no pages`);
@@ -15,22 +19,34 @@ export function assertSavable(draft: Draft): void {
   }
 }
 
-/** Adds the page to the document, pending recognition. Call it before deleting the draft's rows. */
+/** Adds the page to the document, pending recognition. */
+export async function insertNewPage(
+  transaction: Transaction,
+  page: PageImage & Pick<Page, 'documentId' | 'orderIndex'>,
+  { textLayer, codes }: PageContent,
+): Promise<void> {
+  await insertPage(transaction, {
+    ...page,
+    codeScanStatus: 'pending',
+    ocrStatus: 'pending',
+    ...EMPTY_TEXT_FIELDS,
+    ...(textLayer && cropTextLayer(textLayer, page)),
+  });
+  for (const drawnCode of codes) {
+    const sourceCode = { ...drawnCode, documentId: page.documentId, pageId: page.id };
+    const code = cropCode(sourceCode, getUneditedPage(page), page);
+    if (code) await insertCode(transaction, code);
+  }
+  await indexPage(transaction, page.id);
+}
+
+/** `insertNewPage` with the content that the draft stores. Call it before deleting the draft's rows. */
 export async function insertDraftPage(
   transaction: Transaction,
   { origin: _origin, ...image }: DraftPage,
   documentId: string,
   orderIndex: number,
 ): Promise<void> {
-  const textLayer = await getTextLayer(transaction, image.id);
-  await insertPage(transaction, {
-    ...image,
-    documentId,
-    orderIndex,
-    codeScanStatus: 'pending',
-    ocrStatus: 'pending',
-    ...EMPTY_TEXT_FIELDS,
-    ...(textLayer && cropTextLayer(textLayer, image)),
-  });
-  await indexPage(transaction, image.id);
+  const content = await getPageContent(transaction, image.id);
+  await insertNewPage(transaction, { ...image, documentId, orderIndex }, content);
 }

@@ -78,7 +78,7 @@ async function storePage(
   dependencies: ImportDependencies,
   holder: DraftHolder,
   file: DraftFile,
-  { size, renderedUri, textLayer }: SourcePage,
+  { size, renderedUri, ...content }: SourcePage,
 ): Promise<void> {
   const { database, fileStore, idGenerator, storageMutex } = dependencies;
   const pageIndex = file.importedPageCount - 1;
@@ -106,7 +106,7 @@ async function storePage(
       await refuseOnFailure(dependencies, ensureVariant(dependencies, page, 'thumbnail'));
       isStored = await database.runTransaction(async (transaction) => {
         const draft = getDraftOfFile(holder, file.id);
-        if (draft) await insertImportedPage(transaction, draft, file, page, textLayer);
+        if (draft) await insertImportedPage(transaction, draft, file, page, content);
         return draft !== null;
       });
     });

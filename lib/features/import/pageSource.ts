@@ -1,6 +1,5 @@
-import type { DraftFile } from '@/lib/features/drafts/draft';
+import type { DraftFile, PageContent } from '@/lib/features/drafts/draft';
 import { limitLongSide, limitPixelCount, scaleSize } from '@/lib/features/pages/pageGeometry';
-import type { TextLayer } from '@/lib/features/pages/pageTextFields';
 import { createTextLayer } from '@/lib/features/pages/textLayer';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { Size } from '@/lib/services/geometry';
@@ -9,12 +8,10 @@ import { logError } from '@/lib/services/logger';
 import { FileRefusedError } from './refusal';
 import { listTiffPageSizes } from './tiffPages';
 
-export interface SourcePage {
+export interface SourcePage extends PageContent {
   size: Size;
   /** The temporary image of a PDF or TIFF page. Null if the imported file itself is the page's image. */
   renderedUri: string | null;
-  /** Null for an image. */
-  textLayer: TextLayer | null;
 }
 
 /** An open PDF or image. */
@@ -70,7 +67,12 @@ async function openPdf(
         logError(logger, 'getPageContent', error);
         return { lines: [], links: [] };
       });
-      return { size, renderedUri, textLayer: createTextLayer(content, { width, height }) };
+      return {
+        size,
+        renderedUri,
+        textLayer: createTextLayer(content, { width, height }),
+        codes: [],
+      };
     },
     close: () => pdf.close(),
   };
@@ -89,7 +91,7 @@ async function openTiff(
       const size = sizes[pageIndex];
       if (!size) throw new RangeError(`pageIndex ${pageIndex} is outside 0..${sizes.length - 1}`);
       const renderedUri = await tiffDecoder.renderPage(uri, pageIndex, size, RENDERED_JPEG_QUALITY);
-      return { size, renderedUri, textLayer: null };
+      return { size, renderedUri, textLayer: null, codes: [] };
     },
     close: async () => {},
   };
@@ -106,7 +108,7 @@ async function openImage(
   });
   return {
     pageCount: 1,
-    readPage: async () => ({ size, renderedUri: null, textLayer: null }),
+    readPage: async () => ({ size, renderedUri: null, textLayer: null, codes: [] }),
     close: async () => {},
   };
 }

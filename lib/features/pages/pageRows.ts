@@ -3,19 +3,25 @@ import { insertRow, updateRow, type ColumnValues } from '@/lib/database/rowWrite
 
 import type { Page, PageImage } from './page';
 import type { PageLine } from './pageTextFields';
+import type { WalletPass } from './walletPass';
 
 export interface PageImageRow extends Omit<PageImage, 'corners' | 'isRotationManual'> {
   cornersJson: string | null;
   isRotationManual: number;
 }
 
-type JsonFields = Pick<Page, 'lines' | 'embeddedBounds' | 'linkAnnotations' | 'pdfPageSize'>;
+type JsonFields = Pick<
+  Page,
+  'lines' | 'embeddedBounds' | 'linkAnnotations' | 'pdfPageSize' | 'walletPass'
+>;
 
-interface PageRow extends PageImageRow, Omit<Page, keyof PageImage | keyof JsonFields> {
+interface PageRow extends PageImageRow, Omit<Page, keyof PageImage | keyof JsonFields | 'isDrawn'> {
   linesJson: string;
   embeddedBoundsJson: string | null;
   linkAnnotationsJson: string;
   pdfPageSizeJson: string | null;
+  isDrawn: number;
+  walletPassJson: string | null;
 }
 
 export const PAGE_EDIT_COLUMNS = `
@@ -33,7 +39,7 @@ const PAGE_COLUMNS = `${PAGE_IMAGE_COLUMNS},
   background_code_scan_status AS backgroundCodeScanStatus, upright_rotation AS uprightRotation,
   link_annotations_json AS linkAnnotationsJson, alternate_text AS alternateText,
   lines_json AS linesJson, embedded_bounds_json AS embeddedBoundsJson,
-  pdf_page_size_json AS pdfPageSizeJson`;
+  pdf_page_size_json AS pdfPageSizeJson, is_drawn AS isDrawn, wallet_pass_json AS walletPassJson`;
 
 export function parsePageRow<Row extends PageImageRow>({
   cornersJson,
@@ -53,6 +59,8 @@ function parsePage({
   embeddedBoundsJson,
   linkAnnotationsJson,
   pdfPageSizeJson,
+  isDrawn,
+  walletPassJson,
   ...row
 }: PageRow): Page {
   return {
@@ -61,6 +69,8 @@ function parsePage({
     embeddedBounds: JSON.parse(embeddedBoundsJson ?? 'null') as Page['embeddedBounds'],
     linkAnnotations: JSON.parse(linkAnnotationsJson) as Page['linkAnnotations'],
     pdfPageSize: JSON.parse(pdfPageSizeJson ?? 'null') as Page['pdfPageSize'],
+    isDrawn: isDrawn === 1,
+    walletPass: JSON.parse(walletPassJson ?? 'null') as Page['walletPass'],
   };
 }
 
@@ -97,6 +107,19 @@ export async function listPageImages(reader: SqlReader, documentId: string): Pro
   return rows.map(parsePageRow);
 }
 
+/** Lists the document's pages that were drawn from a Wallet file, in order. */
+export async function listWalletPasses(
+  reader: SqlReader,
+  documentId: string,
+): Promise<{ pageId: string; pass: WalletPass }[]> {
+  const rows = await reader.query<{ pageId: string; passJson: string }>(
+    `SELECT id AS pageId, wallet_pass_json AS passJson FROM pages
+     WHERE document_id = ? AND wallet_pass_json IS NOT NULL ORDER BY order_index`,
+    [documentId],
+  );
+  return rows.map(({ pageId, passJson }) => ({ pageId, pass: JSON.parse(passJson) as WalletPass }));
+}
+
 function serializePage(page: Page): ColumnValues {
   return {
     id: page.id,
@@ -122,6 +145,8 @@ function serializePage(page: Page): ColumnValues {
     lines_json: JSON.stringify(page.lines),
     embedded_bounds_json: page.embeddedBounds && JSON.stringify(page.embeddedBounds),
     pdf_page_size_json: page.pdfPageSize && JSON.stringify(page.pdfPageSize),
+    is_drawn: Number(page.isDrawn),
+    wallet_pass_json: page.walletPass && JSON.stringify(page.walletPass),
   };
 }
 

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import type { Rectangle } from '@/lib/services/geometry';
 
+import { walletPassSchema } from './walletPass';
+
 const boundsSchema = z.object({
   x: z.number(),
   y: z.number(),
@@ -18,7 +20,7 @@ const pageLineSchema = z.object({
 });
 
 const textLayerSchema = z.object({
-  /** The text of the PDF page that the source image was rendered from. Null for an image. */
+  /** The text of the PDF page or the drawing that is the source image. Null for an image. */
   embeddedText: z.string().nullable(),
   /** One for each line of `embeddedText`, in fractions of the source image. Null in version 1. */
   embeddedBounds: z.array(boundsSchema).nullable(),
@@ -29,6 +31,10 @@ const textLayerSchema = z.object({
     .object({ width: z.number().positive(), height: z.number().positive() })
     .nullable()
     .default(null),
+  /** True if the app drew the source image. `embeddedText` is then exact, and OCR does not run. */
+  isDrawn: z.boolean().default(false),
+  /** The pass that the source image was drawn from. A crop keeps it, as it keeps the pass's code. */
+  walletPass: walletPassSchema.nullable().default(null),
 });
 
 // A step that was running when the fields were copied is not running in the copy.
@@ -60,6 +66,8 @@ export const EMPTY_TEXT_FIELDS: PageTextFields = {
   embeddedBounds: null,
   linkAnnotations: [],
   pdfPageSize: null,
+  isDrawn: false,
+  walletPass: null,
   ocrLanguage: null,
   ocrText: '',
   alternateText: '',

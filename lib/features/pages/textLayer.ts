@@ -22,7 +22,10 @@ function isCenterOnPage({ bounds }: { bounds: Rectangle }): boolean {
   return x >= 0 && x <= 1 && y >= 0 && y <= 1;
 }
 
-export function createTextLayer({ lines, links }: PdfPageContent, pdfPageSize: Size): TextLayer {
+export function createTextLayer(
+  { lines, links }: PdfPageContent,
+  pdfPageSize: Size | null,
+): TextLayer {
   const visibleLines = lines.filter((line) => line.text.trim() !== '' && isCenterOnPage(line));
   return {
     // SQLite drivers truncate text at NUL. U+FFFD also counts as unreadable when a line is judged.
@@ -39,6 +42,8 @@ export function createTextLayer({ lines, links }: PdfPageContent, pdfPageSize: S
       .filter((link) => /^https?:/i.test(link.url) && isCenterOnPage(link))
       .map(({ url, bounds }) => ({ url, bounds: clipToPage(bounds) })),
     pdfPageSize,
+    isDrawn: false,
+    walletPass: null,
   };
 }
 
@@ -51,8 +56,10 @@ export function listEmbeddedLines({ embeddedText, embeddedBounds }: TextLayer): 
 
 /** Removes each line and link that the crop of `page` cuts, and text that has no bounds. */
 export function cropTextLayer(textLayer: TextLayer, page: PageImage): TextLayer {
-  const { embeddedText, embeddedBounds, linkAnnotations, pdfPageSize } = textLayer;
-  if (!page.corners) return { embeddedText, embeddedBounds, linkAnnotations, pdfPageSize };
+  const { embeddedText, embeddedBounds, linkAnnotations, pdfPageSize, isDrawn, walletPass } =
+    textLayer;
+  const sourceFields = { pdfPageSize, isDrawn, walletPass };
+  if (!page.corners) return { ...sourceFields, embeddedText, embeddedBounds, linkAnnotations };
 
   const mapToPage = createBoundsMapping(getUneditedPage(page), page);
   const size = getEditedSize(page);
@@ -67,9 +74,9 @@ export function cropTextLayer(textLayer: TextLayer, page: PageImage): TextLayer 
 
   const lines = listEmbeddedLines(textLayer).filter(isInsideCrop);
   return {
+    ...sourceFields,
     embeddedText: embeddedText && lines.map((line) => line.text).join('\n'),
     embeddedBounds: embeddedBounds && lines.map((line) => line.bounds),
     linkAnnotations: linkAnnotations.filter(isInsideCrop),
-    pdfPageSize,
   };
 }

@@ -102,6 +102,7 @@ export async function recognizePageText(
   dependencies: OcrDependencies,
   page: Page,
 ): Promise<RecognizedText> {
+  if (page.isDrawn) return readEmbeddedText(page) ?? createPlainText('');
   const embeddedLines = listReadableLines(page);
   const knownText = joinTexts(embeddedLines) || page.ocrText;
   // A script that the engine may not know reads as badly in every rotation.

@@ -1,9 +1,10 @@
 import { getCodeArea } from '@/lib/features/codes/codeArea';
+import { hasBounds } from '@/lib/features/codes/codeBounds';
 import { listPageCodes } from '@/lib/features/codes/codeRows';
 import type { FoundCode } from '@/lib/features/codes/detectedCode';
 import { detectPageCodes } from '@/lib/features/codes/detectPageCodes';
-import { encodeCode } from '@/lib/features/codes/encodeCode';
 import { QUIET_ZONE_MODULE_COUNTS } from '@/lib/features/codes/moduleMatrix';
+import { getModuleMatrix } from '@/lib/features/codes/storedMatrices';
 import type { Page, PageImage } from '@/lib/features/pages/page';
 import { scaleBounds } from '@/lib/features/pages/pageBounds';
 import { getEditedSize } from '@/lib/features/pages/pageGeometry';
@@ -25,7 +26,7 @@ export interface CodeArea {
 
 /** A page can be shared before the recognition queue reaches it. */
 async function listCodes(dependencies: CodeAreaDependencies, page: Page): Promise<FoundCode[]> {
-  const storedCodes = await listPageCodes(dependencies.database, page.id);
+  const storedCodes = (await listPageCodes(dependencies.database, page.id)).filter(hasBounds);
   if (page.codeScanStatus === 'done' || page.codeScanStatus === 'failed') return storedCodes;
   return detectPageCodes(dependencies, page).catch((error: unknown) => {
     logError(dependencies.logger, 'detectPageCodes', error);
@@ -35,7 +36,7 @@ async function listCodes(dependencies: CodeAreaDependencies, page: Page): Promis
 
 /** Estimates the module size as the bounds divided by the modules that the payload needs. */
 async function measureCode(page: Page, code: FoundCode): Promise<CodeArea> {
-  const matrix = await encodeCode(code);
+  const matrix = await getModuleMatrix(code);
   if (!matrix) return { image: getCodeArea(page, code), moduleSize: 1 };
   const pageSize = getEditedSize(page);
   const { width, height } = scaleBounds(code.bounds, pageSize.width, pageSize.height);

@@ -1,7 +1,7 @@
 import type { Transaction } from '@/lib/database/database';
 import { listCodes } from '@/lib/features/codes/codeRows';
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
-import { encodeCode } from '@/lib/features/codes/encodeCode';
+import { getModuleMatrix } from '@/lib/features/codes/storedMatrices';
 import { listPageImages } from '@/lib/features/pages/pageRows';
 import { getRecognitionSummary, isOutstanding } from '@/lib/features/recognition/recognitionStatus';
 
@@ -23,7 +23,7 @@ async function filterDrawableCodes(
 ): Promise<string[]> {
   const drawableCodeIds: string[] = [];
   for (const code of codes) {
-    if (codeIds.includes(code.id) && (await encodeCode(code))) drawableCodeIds.push(code.id);
+    if (codeIds.includes(code.id) && (await getModuleMatrix(code))) drawableCodeIds.push(code.id);
   }
   return drawableCodeIds;
 }

@@ -1,6 +1,6 @@
 import { fromByteArray } from 'base64-js';
 
-import { encodeCode } from '@/lib/features/codes/encodeCode';
+import { getModuleMatrix } from '@/lib/features/codes/storedMatrices';
 import { getVariantSize } from '@/lib/features/pages/pageFiles';
 import { getCodeLabel } from '@/lib/i18n/codes';
 
@@ -12,7 +12,7 @@ import { ensureWatchCopy, getWatchVariant, type WatchCopyDependencies } from './
 async function encodeWatchCodes({ codes, createdAt }: WatchContent): Promise<WatchCode[]> {
   const watchCodes: WatchCode[] = [];
   for (const code of codes) {
-    const moduleMatrix = await encodeCode(code);
+    const moduleMatrix = await getModuleMatrix(code);
     if (!moduleMatrix) continue;
     const format = getWatchCodeFormat(code.format);
     const label = getCodeLabel(code, createdAt);

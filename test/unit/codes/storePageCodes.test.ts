@@ -53,3 +53,22 @@ it.each([
 
   expect(newCodes.map((code) => code.value)).toEqual(expectedValues);
 });
+
+it.each(['typed', 'imported'])('keeps a code of origin %s that is not found', async (origin) => {
+  const { oldCodes, newCodes } = await rescanPage(
+    storePageCodes,
+    [{ ...createCode('code39', 'CARD'), origin }],
+    [],
+  );
+
+  expect(newCodes).toEqual(oldCodes);
+});
+
+it('takes only the bounds from a read of an imported code in another character set', async () => {
+  const importedCode = { ...createCode('qr', 'Ã©'), origin: 'imported' };
+  const read = { ...createCode('qr', 'Ã©', 0.7), value: 'é' };
+
+  const { oldCodes, newCodes } = await rescanPage(storePageCodes, [importedCode], [read]);
+
+  expect(newCodes).toEqual([{ ...oldCodes[0], bounds: read.bounds }]);
+});

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import { importFiles } from '@/dev/samples/importFiles';
-import { getTextLayer, listDrafts } from '@/lib/features/drafts/draftRows';
+import { getPageContent, listDrafts } from '@/lib/features/drafts/draftRows';
 import { getVariantPath } from '@/lib/features/pages/pageFiles';
 import { encodeFakeImage, encodeFakePdf } from '@/test/fakes/fakeFiles';
 import {
@@ -222,7 +222,7 @@ describe('pages', () => {
 
     const { draft } = await importFiles(dependencies, [file]);
 
-    const textLayer = await getTextLayer(dependencies.database, draft.pages[0].id);
+    const { textLayer } = await getPageContent(dependencies.database, draft.pages[0].id);
     expect(textLayer.embeddedText).toBe('Gate\uFFFD 12');
   });
 

@@ -4,6 +4,7 @@ import { addCategoryColors } from './categoryColors';
 import { addDeletionRecords } from './deletionRecords';
 import { addDetails } from './details';
 import { addDraftState } from './draftState';
+import { addDrawnPages } from './drawnPages';
 import { addPageEdits } from './pageEdits';
 import { addPageText } from './pageText';
 import { addSearchWords } from './searchWords';
@@ -18,6 +19,7 @@ export async function migrateToVersion2(transaction: Transaction): Promise<void>
   await addWatchSyncState(transaction);
   await addSearchWords(transaction);
   await addDraftState(transaction);
+  await addDrawnPages(transaction);
   await addDetails(transaction);
   // Last, because rebuilding a table drops its triggers.
   await addDeletionRecords(transaction);

@@ -43,7 +43,7 @@ export function addPageText(transaction: Transaction): Promise<void> {
     ALTER TABLE draft_pages RENAME embedded_text TO text_layer_json;
     UPDATE draft_pages SET text_layer_json = json_object(
       'embeddedText', text_layer_json, 'embeddedBounds', NULL, 'linkAnnotations', json_array(),
-      'pdfPageSize', NULL)
+      'pdfPageSize', NULL, 'isDrawn', json('false'), 'walletPass', NULL)
     WHERE text_layer_json IS NOT NULL;
   `);
 }

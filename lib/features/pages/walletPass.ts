@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+const colorSchema = z.string().regex(/^#[\da-f]{6}$/);
+
+/** What a Wallet file says about one pass, in the language that the phone had at the import. */
+export const walletPassSchema = z.object({
+  style: z.enum(['boardingPass', 'eventTicket', 'coupon', 'storeCard', 'generic']),
+  organization: z.string(),
+  /** The flight, such as `NW 482`, or the issuer. */
+  heading: z.string().nullable(),
+  title: z.string(),
+  route: z
+    .object({
+      origin: z.string(),
+      destination: z.string(),
+      transitType: z.enum(['air', 'train', 'bus', 'boat', 'generic']),
+    })
+    .nullable(),
+  /** The day on which the pass is used, at the place where it is used. */
+  date: z.iso.date().nullable(),
+  /** The boarding or start time as `HH:MM`, at that place. */
+  time: z.iso.time({ precision: -1 }).nullable(),
+  passenger: z.string().nullable(),
+  gate: z.string().nullable(),
+  seat: z.string().nullable(),
+  /** The front's fields that no property above holds, in the issuer's order. */
+  otherFields: z.array(z.object({ label: z.string(), value: z.string() })),
+  /** As issued, whatever their contrast. Null unless the issuer chose a background. */
+  colors: z
+    .object({ background: colorSchema, foreground: colorSchema, label: colorSchema })
+    .nullable(),
+  expiryDate: z.iso.date().nullable(),
+  /** True if the issuer marked the pass as used or cancelled. */
+  isVoided: z.boolean(),
+});
+
+export type WalletPass = z.infer<typeof walletPassSchema>;
