@@ -95,6 +95,7 @@ it('links the Kotlin modules and ML Kit on Android, without the watch library', 
     ML_KIT,
     'code-detector',
     'corner-detector',
+    'file-access',
     'image-filter',
     'pdf-renderer',
   ]);

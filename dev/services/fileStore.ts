@@ -2,6 +2,8 @@ import { deleteAllTemporaryUris, deleteTemporaryUri, readBlob } from '@/dev/engi
 import { TEMPORARY_DIRECTORY } from '@/lib/features/storage/directories';
 import type { FileReader, FileStore, IncomingFile } from '@/lib/services/fileStore';
 
+import { checksum } from './checksum';
+import { createRangeCopier } from './copyRange';
 import {
   findEntry,
   ignoreNotFound,
@@ -33,8 +35,9 @@ async function readFile(path: string): Promise<File> {
   return (await openFile(path)).getFile();
 }
 
-function createReader(blob: Blob): FileReader {
+function createReader(uri: string, blob: Blob): FileReader {
   return {
+    uri,
     byteCount: blob.size,
     read: async (offset, length) =>
       new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
@@ -105,12 +108,15 @@ export const fileStore: FileStore = {
   readBytes: async (path) => new Uint8Array(await (await readFile(path)).arrayBuffer()),
   writeBytes: writeFile,
 
-  openReader: async (path) => createReader(await readFile(path)),
+  openReader: async (path) => createReader(fileStore.getUri(path), await readFile(path)),
 
   async openWriter(path) {
     const stream = await openStream(path);
+    const write = (bytes: Uint8Array): Promise<void> =>
+      stream.write(bytes as FileSystemWriteChunkType);
     return {
-      write: (bytes) => stream.write(bytes as FileSystemWriteChunkType),
+      write,
+      copyFrom: createRangeCopier(write, checksum.createCrc32),
       close: () => stream.close(),
     };
   },
@@ -121,7 +127,7 @@ export const fileStore: FileStore = {
 
   async openIncoming(uri) {
     const cachePath = getCachePath(uri);
-    return createReader(await (cachePath === null ? readBlob(uri) : readFile(cachePath)));
+    return createReader(uri, await (cachePath === null ? readBlob(uri) : readFile(cachePath)));
   },
 
   async deleteIncoming(uri) {

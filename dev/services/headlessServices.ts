@@ -10,6 +10,7 @@ import { consoleLogger } from '@/lib/services/logger';
 import type { Services } from '@/lib/services/services';
 
 import { appLifecycle } from './appLifecycle';
+import { checksum } from './checksum';
 import { loggedServices } from './deviceLog';
 import { fileStore, startFileServer } from './fileStore';
 import { filePicker, photoPicker } from './pickers';
@@ -30,6 +31,7 @@ export async function createHeadlessServices(): Promise<
   return {
     ...loggedServices,
     appLifecycle,
+    checksum,
     clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
     clock: systemClock,
     codeDetector,

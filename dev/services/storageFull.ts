@@ -48,7 +48,11 @@ export function limitFileStore(fileStore: FileStore): FileStore {
     },
     async openWriter(path) {
       const writer = await fileStore.openWriter(path);
-      return { ...writer, write: rejectWhileFull(writer.write) };
+      return {
+        ...writer,
+        write: rejectWhileFull(writer.write),
+        copyFrom: rejectWhileFull(writer.copyFrom),
+      };
     },
   };
 }

@@ -9,6 +9,7 @@ import { systemClock } from '@/lib/services/clock';
 import { consoleLogger } from '@/lib/services/logger';
 import type { Services } from '@/lib/services/services';
 import { codeDetectorModule } from '@/modules/code-detector';
+import { fileAccessModule } from '@/modules/file-access';
 import { pdfRendererModule } from '@/modules/pdf-renderer';
 
 import { appLifecycle } from './appLifecycle';
@@ -26,13 +27,14 @@ import { createSqliteServices } from './sqlite';
 
 /** Call it once, at start-up: the watch link and the share receiver begin to listen here. */
 export function createDeviceServices(): Services {
-  const fileStore = createFileStore();
+  const fileStore = createFileStore(fileAccessModule);
   return {
     ...createPlatformServices(),
     ...createSqliteServices(fileStore),
     appLifecycle,
     authenticator,
     cameraPermission,
+    checksum: { createCrc32: () => new fileAccessModule.Crc32() },
     clipboard: {
       async copyText(text) {
         await setStringAsync(text);

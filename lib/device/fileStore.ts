@@ -2,6 +2,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { deleteAsync, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { FileReader, FileStore, FileWriter } from '@/lib/services/fileStore';
+import type { FileAccessModule } from '@/modules/file-access';
 
 import { clearExternalCopies } from './externalCopies';
 import { runWrite } from './storageSpace';
@@ -12,6 +13,7 @@ const ROOT_DIRECTORY_NAME = 'library';
 function openReader(file: File): FileReader {
   const handle = file.open(FileMode.ReadOnly);
   return {
+    uri: file.uri,
     byteCount: file.size,
     async read(offset, length) {
       handle.offset = offset;
@@ -21,11 +23,16 @@ function openReader(file: File): FileReader {
   };
 }
 
-function openWriter(file: File): FileWriter {
+function openWriter(fileAccess: FileAccessModule, file: File): FileWriter {
   file.create({ intermediates: true, overwrite: true });
   const handle = file.open(FileMode.WriteOnly);
   return {
     write: (bytes) => runWrite(() => handle.writeBytes(bytes)),
+    async copyFrom({ uri }, offset, length) {
+      const result = await runWrite(() => fileAccess.appendRange(uri, offset, length, file.uri));
+      handle.offset = handle.size;
+      return result;
+    },
     close: async () => handle.close(),
   };
 }
@@ -37,7 +44,7 @@ function relocateFile(operation: 'copy' | 'move', source: File, destination: Fil
   });
 }
 
-export function createFileStore(): FileStore {
+export function createFileStore(fileAccess: FileAccessModule): FileStore {
   const rootUri = Paths.join(Paths.document, ROOT_DIRECTORY_NAME);
 
   // `Paths.join` leaves characters such as `[` and `|` unescaped, and Android rejects such a URI.
@@ -57,18 +64,18 @@ export function createFileStore(): FileStore {
       return info.exists ? info.size : 0;
     },
     getModificationTime: async (path) => getFile(path).lastModified ?? 0,
-    getAvailableByteCount: async () => Paths.availableDiskSpace,
+    getAvailableByteCount: () => fileAccess.getAvailableByteCount(),
     list: async (path) => (directoryExists(path) ? readDirectoryAsync(getUri(path)) : []),
     createDirectory: (path) =>
       runWrite(() => new Directory(getUri(path)).create({ intermediates: true, idempotent: true })),
     readBytes: async (path) => getFile(path).bytes(),
     // On Android, `File.write` does not notice that a full disk took only a part of the bytes.
     async writeBytes(path, bytes) {
-      const writer = await runWrite(() => openWriter(getFile(path)));
+      const writer = await runWrite(() => openWriter(fileAccess, getFile(path)));
       await writer.write(bytes).finally(writer.close);
     },
     openReader: async (path) => openReader(getFile(path)),
-    openWriter: (path) => runWrite(() => openWriter(getFile(path))),
+    openWriter: (path) => runWrite(() => openWriter(fileAccess, getFile(path))),
     copy: (sourcePath, destinationPath) =>
       relocateFile('copy', getFile(sourcePath), getFile(destinationPath)),
     move: (sourcePath, destinationPath) =>

@@ -5,14 +5,25 @@ export interface IncomingFile {
 }
 
 export interface FileReader {
+  readonly uri: string;
   readonly byteCount: number;
   /** Returns fewer than `length` bytes only at the end of the file. */
   read(offset: number, length: number): Promise<Uint8Array>;
   close(): Promise<void>;
 }
 
+export interface CopyResult {
+  /** The bytes that were appended: fewer than requested if the source ended or could not be read. */
+  byteCount: number;
+  crc32: number;
+  /** The message of the read that ended the copy, or null. */
+  readError: string | null;
+}
+
 export interface FileWriter {
   write(bytes: Uint8Array): Promise<void>;
+  /** Appends `length` bytes of `reader` from `offset`, off the JavaScript thread. Only a failed write rejects. */
+  copyFrom(reader: FileReader, offset: number, length: number): Promise<CopyResult>;
   close(): Promise<void>;
 }
 

@@ -1,6 +1,7 @@
 import type { AppLifecycle } from './appLifecycle';
 import type { AppSwitcherCover, Authenticator } from './appLock';
 import type { CameraPermission, DocumentScanner } from './camera';
+import type { Checksum } from './checksum';
 import type { Clock } from './clock';
 import type { CodeDetector } from './codeDetector';
 import type { CornerDetector } from './cornerDetector';
@@ -27,6 +28,7 @@ export interface Services {
   appSwitcherCover: AppSwitcherCover;
   authenticator: Authenticator;
   cameraPermission: CameraPermission;
+  checksum: Checksum;
   clipboard: Clipboard;
   clock: Clock;
   codeDetector: CodeDetector;

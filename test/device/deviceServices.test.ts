@@ -5,6 +5,7 @@ const IS_IOS = Platform.OS === 'ios';
 const mockExpoModules = {
   CodeDetector: {},
   CornerDetector: {},
+  FileAccess: {},
   ImageFilter: {},
   PdfRenderer: {},
   ...(IS_IOS && { TextRecognizer: {} }),

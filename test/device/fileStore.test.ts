@@ -2,7 +2,7 @@ import { createFileStore } from '@/lib/device/fileStore';
 import { StorageFullError } from '@/lib/foundation/errors/storageFull';
 
 import { hasContainerFile, setUpContainer, writeContainerFile } from './support/deviceContainer';
-import { device } from './support/fakeExpoFileSystem';
+import { device, fakeFileAccess } from './support/fakeExpoFileSystem';
 
 jest.mock('expo-file-system', () => jest.requireActual('./support/fakeExpoFileSystem'));
 jest.mock('expo-file-system/legacy', () => jest.requireActual('./support/fakeExpoFileSystem'));
@@ -11,7 +11,7 @@ jest.mock('expo-image', () => ({ Image: { clearMemoryCache: async () => true } }
 setUpContainer();
 
 it.each(['Ticket [2] | 50% #1?.pdf', 'Café 🎫.pdf'])('stores a file named %s', async (name) => {
-  const fileStore = createFileStore();
+  const fileStore = createFileStore(fakeFileAccess);
 
   await fileStore.writeBytes(`exports/${name}`, Uint8Array.of(1));
 
@@ -19,7 +19,7 @@ it.each(['Ticket [2] | 50% #1?.pdf', 'Café 🎫.pdf'])('stores a file named %s'
 });
 
 it('replaces a longer file completely', async () => {
-  const fileStore = createFileStore();
+  const fileStore = createFileStore(fakeFileAccess);
   await fileStore.writeBytes('file', Uint8Array.of(1, 2, 3));
 
   await fileStore.writeBytes('file', Uint8Array.of(4));
@@ -28,7 +28,7 @@ it('replaces a longer file completely', async () => {
 });
 
 it('reads from an offset up to the end of the file', async () => {
-  const fileStore = createFileStore();
+  const fileStore = createFileStore(fakeFileAccess);
   await fileStore.writeBytes('file', Uint8Array.of(1, 2, 3));
   const reader = await fileStore.openReader('file');
 
@@ -37,10 +37,23 @@ it('reads from an offset up to the end of the file', async () => {
   expect([...bytes]).toEqual([2, 3]);
 });
 
+it('writes after the bytes that native code has copied', async () => {
+  const fileStore = createFileStore(fakeFileAccess);
+  await fileStore.writeBytes('source', Uint8Array.of(1, 2, 3, 4));
+  const reader = await fileStore.openReader('source');
+  const writer = await fileStore.openWriter('destination');
+
+  await writer.write(Uint8Array.of(8));
+  await writer.copyFrom(reader, 1, 2).finally(reader.close);
+  await writer.write(Uint8Array.of(9)).finally(writer.close);
+
+  expect([...(await fileStore.readBytes('destination'))]).toEqual([8, 2, 3, 9]);
+});
+
 it('moves an incoming file into a directory that does not exist yet', async () => {
   const uri = writeContainerFile('Caches/picked.pdf');
 
-  await createFileStore().moveIn(uri, 'sources/a.pdf');
+  await createFileStore(fakeFileAccess).moveIn(uri, 'sources/a.pdf');
 
   expect(hasContainerFile('Documents/library/sources/a.pdf')).toBe(true);
   expect(hasContainerFile('Caches/picked.pdf')).toBe(false);
@@ -49,7 +62,7 @@ it('moves an incoming file into a directory that does not exist yet', async () =
 it('copies over an existing file', async () => {
   writeContainerFile('Documents/library/source', 'new content');
   writeContainerFile('Documents/library/destination', 'old');
-  const fileStore = createFileStore();
+  const fileStore = createFileStore(fakeFileAccess);
 
   await fileStore.copy('source', 'destination');
 
@@ -60,27 +73,27 @@ it('measures the root without the database beside it', async () => {
   writeContainerFile('Documents/library/sources/a', '12345');
   writeContainerFile('Documents/SQLite/library.db');
 
-  expect(await createFileStore().getByteCount('')).toBe(5);
+  expect(await createFileStore(fakeFileAccess).getByteCount('')).toBe(5);
 });
 
 it('lists no entries for a missing directory', async () => {
-  expect(await createFileStore().list('missing')).toEqual([]);
+  expect(await createFileStore(fakeFileAccess).list('missing')).toEqual([]);
 });
 
 it('deletes a missing path without an error', async () => {
-  await expect(createFileStore().delete('missing')).resolves.toBeUndefined();
+  await expect(createFileStore(fakeFileAccess).delete('missing')).resolves.toBeUndefined();
 });
 
 it('reports a write that fails on a full disk as storage full', async () => {
   device.availableByteCount = 0;
 
-  await expect(createFileStore().writeBytes('file', Uint8Array.of(1))).rejects.toThrow(
-    StorageFullError,
-  );
+  await expect(
+    createFileStore(fakeFileAccess).writeBytes('file', Uint8Array.of(1)),
+  ).rejects.toThrow(StorageFullError);
 });
 
 it('keeps the original error when the disk has space', async () => {
-  await expect(createFileStore().move('missing', 'file')).rejects.toThrow('ENOENT');
+  await expect(createFileStore(fakeFileAccess).move('missing', 'file')).rejects.toThrow('ENOENT');
 });
 
 it.each([
@@ -91,7 +104,7 @@ it.each([
 ])('clears the external copy %s', async (path) => {
   writeContainerFile(path);
 
-  await createFileStore().clearExternalCopies();
+  await createFileStore(fakeFileAccess).clearExternalCopies();
 
   expect(hasContainerFile(path)).toBe(false);
 });
@@ -104,7 +117,7 @@ it.each([
 ])('keeps %s when it clears external copies', async (path) => {
   writeContainerFile(path);
 
-  await createFileStore().clearExternalCopies();
+  await createFileStore(fakeFileAccess).clearExternalCopies();
 
   expect(hasContainerFile(path)).toBe(true);
 });

@@ -4,6 +4,7 @@ import { createFileStore } from '@/lib/device/fileStore';
 import { createSqliteServices } from '@/lib/device/sqlite';
 
 import { hasContainerFile, setUpContainer, writeContainerFile } from './support/deviceContainer';
+import { fakeFileAccess } from './support/fakeExpoFileSystem';
 
 jest.mock('expo-file-system', () => jest.requireActual('./support/fakeExpoFileSystem'));
 jest.mock('expo-file-system/legacy', () => jest.requireActual('./support/fakeExpoFileSystem'));
@@ -19,7 +20,7 @@ let fileStore;
 let databaseFiles;
 let sqlDriver;
 beforeEach(() => {
-  fileStore = createFileStore();
+  fileStore = createFileStore(fakeFileAccess);
   ({ databaseFiles, sqlDriver } = createSqliteServices(fileStore));
   for (const path of LIBRARY_PATHS) writeContainerFile(path);
 });

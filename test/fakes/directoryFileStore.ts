@@ -2,7 +2,10 @@ import fs from 'node:fs';
 import nodePath from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
+import { createRangeCopier } from '@/dev/services/copyRange';
 import type { FileReader, FileStore } from '@/lib/services/fileStore';
+
+import { nodeChecksum } from './nodeChecksum';
 
 function measurePath(absolutePath: string): number {
   const stats = fs.statSync(absolutePath, { throwIfNoEntry: false });
@@ -15,6 +18,7 @@ function measurePath(absolutePath: string): number {
 function openReader(absolutePath: string): FileReader {
   const descriptor = fs.openSync(absolutePath, 'r');
   return {
+    uri: pathToFileURL(absolutePath).href,
     byteCount: fs.fstatSync(descriptor).size,
     async read(offset, length) {
       const bytes = new Uint8Array(length);
@@ -51,8 +55,10 @@ export function createDirectoryFileStore(rootDirectory: string, cacheDirectory: 
     openReader: async (path) => openReader(resolvePath(path)),
     async openWriter(path) {
       const descriptor = fs.openSync(prepareOutputPath(path), 'w');
+      const write = async (bytes: Uint8Array) => fs.writeFileSync(descriptor, bytes);
       return {
-        write: async (bytes) => fs.writeFileSync(descriptor, bytes),
+        write,
+        copyFrom: createRangeCopier(write, nodeChecksum.createCrc32),
         close: async () => fs.closeSync(descriptor),
       };
     },

@@ -12,6 +12,7 @@ import { createFakeClock } from './fakeClock';
 import { createFakeEngines } from './fakeEngines';
 import { createFakeWatchLink } from './fakeWatchLink';
 import { createMemoryDatabaseFiles, createMemorySqlDriver } from './memorySqlDriver';
+import { nodeChecksum } from './nodeChecksum';
 
 function createMemorySettingsStore() {
   const values = new Map<string, string>();
@@ -53,6 +54,7 @@ export async function createFakeServices(databaseBytes?: Uint8Array) {
       request: jest.fn(async () => 'granted'),
       openSettings: jest.fn(async () => {}),
     },
+    checksum: nodeChecksum,
     clipboard: { copyText: jest.fn(async () => {}) },
     clock: createFakeClock(),
     databaseFiles: createMemoryDatabaseFiles(sqlDriver, fileStore),

@@ -45,7 +45,11 @@ function injectFault(services, kind: FaultKind, faultIndex: number) {
         clearExternalCopies: guardWrite(fileStore.clearExternalCopies, () => true),
         async openWriter(path) {
           const writer = await guardWrite(fileStore.openWriter)(path);
-          return { ...writer, write: guardWrite(writer.write) };
+          return {
+            ...writer,
+            write: guardWrite(writer.write),
+            copyFrom: guardWrite(writer.copyFrom),
+          };
         },
       },
       settingsStore: {

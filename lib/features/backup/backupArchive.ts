@@ -1,6 +1,5 @@
 import type { z } from 'zod';
 
-import type { FileReader } from '@/lib/services/fileStore';
 import type { Logger } from '@/lib/services/logger';
 
 import { BackupRefusedError, DamagedEntryError } from './backupError';
@@ -22,7 +21,7 @@ import {
 import type { PageRecordReader } from './libraryRecords';
 import { skipDamagedEntry, type Omission } from './omissions';
 import { readZipDirectory, type ZipEntry } from './zip/zipDirectory';
-import { hasSupportedCompression, readZipText } from './zip/zipEntry';
+import { hasSupportedCompression, readZipText, type ZipSource } from './zip/zipEntry';
 import { MAX_ENTRY_BYTE_COUNT } from './zip/zipLimits';
 
 export interface ArchivedDocument extends DocumentFile {
@@ -33,7 +32,7 @@ export interface ArchivedDocument extends DocumentFile {
 }
 
 export interface BackupArchive {
-  reader: FileReader;
+  source: ZipSource;
   categories: Manifest['categories'];
   /** The documents whose `document.json` is intact. They hold no page's text. */
   documents: ArchivedDocument[];
@@ -61,9 +60,9 @@ function parseVersionedValue<Value>(value: unknown, schema: z.ZodType<Value>): V
   return parseValue(value, schema);
 }
 
-async function readJson(reader: FileReader, entry: ZipEntry | undefined): Promise<unknown> {
+async function readJson(source: ZipSource, entry: ZipEntry | undefined): Promise<unknown> {
   if (!entry) throw new DamagedEntryError('A JSON entry is missing');
-  const json = await readZipText(reader, entry);
+  const json = await readZipText(source, entry);
   try {
     return JSON.parse(json);
   } catch {
@@ -114,14 +113,14 @@ function listDocumentOmissions(
 
 /**
  * Reads the manifest and every `document.json`, and awaits `checkpoint` with the fraction that is
- * read. Rejects with `BackupRefusedError` if nothing in `reader` can be restored.
+ * read. Rejects with `BackupRefusedError` if nothing in `source` can be restored.
  */
 export async function openBackupArchive(
-  reader: FileReader,
+  source: ZipSource,
   logger: Logger,
   checkpoint: (fraction: number) => Promise<void>,
 ): Promise<BackupArchive> {
-  const entries = await readZipDirectory(reader);
+  const entries = await readZipDirectory(source.reader);
   const rootDirectory = findRootDirectory(entries);
   if (![...entries.values()].every(hasSupportedCompression))
     throw new BackupRefusedError('unsupportedCompression', 'An entry is not stored or deflated');
@@ -130,7 +129,7 @@ export async function openBackupArchive(
     name: string,
     parse: (value: unknown) => Value,
   ): Promise<Value | null> =>
-    skipDamagedEntry(logger, async () => parse(await readJson(reader, entries.get(name))));
+    skipDamagedEntry(logger, async () => parse(await readJson(source, entries.get(name))));
 
   const manifest = await readEntry(rootDirectory + MANIFEST_FILE_NAME, (value) =>
     parseVersionedValue(value, manifestSchema),
@@ -154,7 +153,7 @@ export async function openBackupArchive(
     throw new BackupRefusedError('damaged', `No ${DOCUMENT_FILE_NAME} can be read`);
 
   return {
-    reader,
+    source,
     categories: manifest?.categories ?? [],
     documents,
     omissions,

@@ -8,7 +8,9 @@ import {
 } from '@/lib/features/storage/fileDeletions';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import { StorageFullError } from '@/lib/foundation/errors/storageFull';
-import { createZipWriter, type ZipWriter } from '@/lib/foundation/zip/zipWriter';
+import { getLocalDate } from '@/lib/foundation/values/calendarDate';
+import { createZipWriter } from '@/lib/foundation/zip/zipWriter';
+import type { FileWriter } from '@/lib/services/fileStore';
 import { logError } from '@/lib/services/logger';
 
 import {
@@ -22,7 +24,7 @@ import { readDocumentRecord } from './libraryRecords';
 import type { Omission } from './omissions';
 import { JSON_INDENT, skipUnreadable, writeDocument } from './writeDocument';
 
-type ExportDependencies = DeletionDependencies & Dependencies<'clock'>;
+type ExportDependencies = DeletionDependencies & Dependencies<'checksum' | 'clock'>;
 
 export interface ExportResult {
   path: string;
@@ -32,10 +34,11 @@ export interface ExportResult {
 
 async function writeLibrary(
   dependencies: ExportDependencies,
-  zip: ZipWriter,
+  writer: FileWriter,
   checkpoint: Checkpoint,
 ): Promise<Omit<ExportResult, 'path'>> {
   const { database, clock, logger } = dependencies;
+  const zip = createZipWriter(dependencies, writer.write);
   const categories = await skipUnreadable(logger, listCategories(database));
   // This reads only the index of ids, so a damaged page of the table costs only its own rows.
   const documentIds = await queryIds(database, 'SELECT id FROM documents ORDER BY +row_id');
@@ -59,11 +62,15 @@ async function writeLibrary(
     await checkpoint('packing', index / documentIds.length);
     const record = await readRecord(documentId);
     if (!record) continue;
-    const documentOmissions = await writeDocument(dependencies, zip, {
-      record,
-      categoryName: categories?.find(({ id }) => id === record.categoryId)?.name,
-      checkpoint: (fraction) => checkpoint('packing', (index + fraction) / documentIds.length),
-    });
+    const documentOmissions = await writeDocument(
+      dependencies,
+      { zip, writer },
+      {
+        record,
+        categoryName: categories?.find(({ id }) => id === record.categoryId)?.name,
+        checkpoint: (fraction) => checkpoint('packing', (index + fraction) / documentIds.length),
+      },
+    );
     omissions.push(...documentOmissions);
     documentCount++;
   }
@@ -102,13 +109,6 @@ async function assertArchiveFits({ database, fileStore }: ExportDependencies): P
   }
 }
 
-function formatLocalDate(time: number): string {
-  const date = new Date(time);
-  return [date.getFullYear(), date.getMonth() + 1, date.getDate()]
-    .map((part) => String(part).padStart(2, '0'))
-    .join('-');
-}
-
 /**
  * Writes the library, except Recently Deleted, to one ZIP file. It skips and lists what it cannot
  * read. A failure leaves no file.
@@ -118,7 +118,7 @@ export async function exportBackup(
   options: BackupOptions,
 ): Promise<ExportResult> {
   const { fileStore, storageMutex, clock } = dependencies;
-  const path = `${EXPORTS_DIRECTORY}/Wristfolio backup ${formatLocalDate(clock.getTime())}.zip`;
+  const path = `${EXPORTS_DIRECTORY}/Wristfolio backup ${getLocalDate(clock.getTime())}.zip`;
 
   // An outstanding record of EXPORTS_DIRECTORY would otherwise delete the new archive.
   await deleteRecordedFiles(dependencies);
@@ -130,7 +130,7 @@ export async function exportBackup(
     try {
       const summary = await writeLibrary(
         dependencies,
-        createZipWriter(writer),
+        writer,
         createCheckpoint(clock, options),
       ).finally(() => writer.close());
       // A deletion on a full phone frees EXPORTS_DIRECTORY at once, and writes still succeed.

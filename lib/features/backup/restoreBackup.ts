@@ -20,7 +20,7 @@ const ARCHIVE_PATH = `${RESTORE_DIRECTORY}/archive.zip`;
 
 type RestoreDependencies = DeletionDependencies &
   FileDependencies &
-  Dependencies<'clock' | 'idGenerator'>;
+  Dependencies<'checksum' | 'clock' | 'idGenerator'>;
 
 export interface RestoreOptions extends BackupOptions {
   /**
@@ -88,8 +88,10 @@ async function restoreArchive(
 ): Promise<RestoreResult> {
   const { clock, database, logger, storageMutex } = dependencies;
   const checkpoint = createCheckpoint(clock, options);
-  const archive = await openBackupArchive(reader, logger, (fraction) =>
-    checkpoint('checking', fraction / 2),
+  const archive = await openBackupArchive(
+    { reader, checksum: dependencies.checksum },
+    logger,
+    (fraction) => checkpoint('checking', fraction / 2),
   );
   const plans = await planRestore(database, archive.documents, (fraction) =>
     checkpoint('checking', (1 + fraction) / 2),

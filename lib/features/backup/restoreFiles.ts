@@ -12,7 +12,7 @@ import type { Checkpoint } from './backupProgress';
 import { listSourcePaths } from './libraryRecords';
 import { skipDamagedEntry } from './omissions';
 import type { ZipEntry } from './zip/zipDirectory';
-import { streamZipEntry } from './zip/zipEntry';
+import { extractZipEntry } from './zip/zipEntry';
 
 export const RESTORE_DIRECTORY = `${TEMPORARY_DIRECTORY}/restore`;
 const PARTIAL_FILE_PATH = `${RESTORE_DIRECTORY}/partial`;
@@ -116,17 +116,14 @@ async function planExtractions(
 /** Writes the first intact one of `entries` to `PARTIAL_FILE_PATH`. Returns false if none is. */
 async function extractPartialFile(
   { fileStore, logger }: FileDependencies,
-  { reader }: BackupArchive,
+  { source }: BackupArchive,
   entries: readonly ZipEntry[],
   onChunk: (byteCount: number) => Promise<void>,
 ): Promise<boolean> {
   for (const entry of entries) {
     const writer = await fileStore.openWriter(PARTIAL_FILE_PATH);
     const isIntact = await skipDamagedEntry(logger, async () => {
-      await streamZipEntry(reader, entry, async (chunk) => {
-        await writer.write(chunk);
-        await onChunk(chunk.length);
-      });
+      await extractZipEntry(source, entry, writer, onChunk);
       return true;
     }).finally(() => writer.close());
     if (isIntact) return true;

@@ -4,6 +4,7 @@ import type { PageImage } from '@/lib/features/pages/page';
 import { getSafeFileName } from '@/lib/features/sharing/safeFileName';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { ZipWriter } from '@/lib/foundation/zip/zipWriter';
+import type { FileWriter } from '@/lib/services/fileStore';
 import { logError, type Logger } from '@/lib/services/logger';
 
 import {
@@ -18,9 +19,14 @@ import {
 import { formatInfoText, formatPageText } from './documentText';
 import { readPageRecord } from './libraryRecords';
 import { listFileOmissions, listTextOmissions, type Omission } from './omissions';
-import { CHUNK_BYTE_COUNT } from './zip/zipLimits';
 
 export const JSON_INDENT = 2;
+
+interface ArchiveOutput {
+  zip: ZipWriter;
+  /** The file that `zip` writes to. */
+  writer: FileWriter;
+}
 
 interface DocumentExport {
   record: DocumentRecord;
@@ -43,25 +49,19 @@ export function skipUnreadable<Result>(
 /** Returns false if the file at `path` is missing, empty or cannot be read to its end. */
 async function writeFile(
   { fileStore, logger }: Dependencies<'fileStore' | 'logger'>,
-  zip: ZipWriter,
+  { zip, writer }: ArchiveOutput,
   path: string,
   entryName: string,
-  onChunk: () => Promise<void>,
 ): Promise<boolean> {
   const reader = await skipUnreadable(logger, fileStore.openReader(path));
   if (!reader) return false;
   try {
     if (reader.byteCount === 0) return false;
-    return await zip.addEntry(entryName, async (write) => {
-      for (let offset = 0; offset < reader.byteCount; offset += CHUNK_BYTE_COUNT) {
-        const length = Math.min(CHUNK_BYTE_COUNT, reader.byteCount - offset);
-        const chunk = await skipUnreadable(logger, reader.read(offset, length));
-        if (chunk?.length !== length) return false;
-        await write(chunk);
-        await onChunk();
-      }
-      return true;
-    });
+    const { byteCount, readError } = await zip.addCopiedEntry(entryName, () =>
+      writer.copyFrom(reader, 0, reader.byteCount),
+    );
+    if (readError !== null) logError(logger, 'readForBackup', new Error(readError));
+    return byteCount === reader.byteCount;
   } finally {
     await reader.close();
   }
@@ -70,10 +70,11 @@ async function writeFile(
 /** Writes the document's directory, one page at a time. Returns what could not be read. */
 export async function writeDocument(
   dependencies: Dependencies<'database' | 'fileStore' | 'logger'>,
-  zip: ZipWriter,
+  output: ArchiveOutput,
   { record, categoryName, checkpoint }: DocumentExport,
 ): Promise<Omission[]> {
   const { database, logger } = dependencies;
+  const { zip } = output;
   const directory = `${DOCUMENTS_DIRECTORY}/${getSafeFileName(record.title)} (${record.id})/`;
   const fileNames: DocumentFile['fileNames'] = {};
   const missingPaths = new Set<string>();
@@ -85,10 +86,10 @@ export async function writeDocument(
   async function writeSource(path: string, baseName: string, fraction: number): Promise<void> {
     if (path in fileNames || missingPaths.has(path)) return;
     const fileName = baseName + path.slice(path.lastIndexOf('.'));
-    const onChunk = (): Promise<void> => checkpoint(fraction);
-    if (await writeFile(dependencies, zip, path, directory + fileName, onChunk))
+    if (await writeFile(dependencies, output, path, directory + fileName))
       fileNames[path] = fileName;
     else missingPaths.add(path);
+    await checkpoint(fraction);
   }
 
   await zip.addEntry(`${directory}text.txt`, async (write) => {

@@ -81,7 +81,7 @@ async function inspectReusableOriginal(
 }
 
 function createZipContainer(dependencies: ExportDependencies, write: Write): Container {
-  const zip = createZipWriter({ write });
+  const zip = createZipWriter(dependencies, write);
   const getFileName = createFileNamer('pdf');
   return {
     async addDocument(document, options) {

@@ -11,7 +11,8 @@ import type { PdfPage } from './pdf/pdfWriter';
 import type { SharedDocument } from './shareSelection';
 import { layOutTextLines } from './textLines';
 
-export type ExportDependencies = CodeAreaDependencies & Dependencies<'locale'>;
+export type ExportDependencies = CodeAreaDependencies &
+  Dependencies<'checksum' | 'clock' | 'locale'>;
 
 export interface PreparationOptions {
   quality: ShareQuality;

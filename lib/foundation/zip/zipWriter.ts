@@ -1,62 +1,82 @@
-import { strToU8, Zip, ZipPassThrough } from 'fflate';
+import { strToU8 } from 'fflate';
 
-import type { FileWriter } from '@/lib/services/fileStore';
+import type { Dependencies } from '@/lib/foundation/dependencies';
+import type { CopyResult, FileWriter } from '@/lib/services/fileStore';
 
-// Info-ZIP's unzip garbles non-ASCII names in an archive that declares MS-DOS, fflate's default.
-const UNIX_HOST_SYSTEM = 3;
-const REGULAR_FILE_ATTRIBUTES = 0o100644 << 16;
+import {
+  encodeDataDescriptor,
+  encodeDirectoryHeader,
+  encodeEndRecords,
+  encodeLocalHeader,
+  getDosDateTime,
+} from './zipRecords';
+
+type Write = FileWriter['write'];
+type EntryContent = Pick<CopyResult, 'byteCount' | 'crc32'>;
 
 export interface ZipWriter {
   addText(name: string, text: string): Promise<void>;
-  /** Adds an entry with the chunks that `writeContent` writes, and returns that function's result. */
-  addEntry<Result>(
+  /** Adds an entry with the chunks that `writeContent` writes. */
+  addEntry(name: string, writeContent: (write: Write) => Promise<void>): Promise<void>;
+  /** Adds an entry whose content `appendContent` appends to the output itself, and returns its result. */
+  addCopiedEntry<Content extends EntryContent>(
     name: string,
-    writeContent: (write: FileWriter['write']) => Promise<Result>,
-  ): Promise<Result>;
+    appendContent: () => Promise<Content>,
+  ): Promise<Content>;
   /** Writes the central directory. */
   finish(): Promise<void>;
 }
 
-/** Stores entries uncompressed: images and PDFs, which are nearly all the bytes, do not shrink. */
-export function createZipWriter(output: Pick<FileWriter, 'write'>): ZipWriter {
-  const pendingChunks: Uint8Array[] = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    pendingChunks.push(chunk);
-  });
+/**
+ * Stores entries uncompressed: images and PDFs, which are nearly all the bytes, do not shrink.
+ * fflate's writer is not used, because every byte must pass through its JavaScript checksum.
+ */
+export function createZipWriter(
+  { checksum, clock }: Dependencies<'checksum' | 'clock'>,
+  write: Write,
+): ZipWriter {
+  const dosDateTime = getDosDateTime(clock.getTime());
+  const directoryHeaders: Uint8Array[] = [];
+  let offset = 0;
 
-  async function flushChunks(): Promise<void> {
-    for (const chunk of pendingChunks.splice(0)) {
-      if (chunk.length > 0) await output.write(chunk);
-    }
+  function writeRecord(bytes: Uint8Array): Promise<void> {
+    offset += bytes.length;
+    return write(bytes);
   }
 
-  function startEntry(name: string): ZipPassThrough {
-    const entry = new ZipPassThrough(name);
-    entry.os = UNIX_HOST_SYSTEM;
-    entry.attrs = REGULAR_FILE_ATTRIBUTES;
-    zip.add(entry);
-    return entry;
-  }
+  const addCopiedEntry: ZipWriter['addCopiedEntry'] = async (name, appendContent) => {
+    const header = { name: strToU8(name), dosDateTime, headerOffset: offset };
+    await writeRecord(encodeLocalHeader(header));
+    const content = await appendContent();
+    offset += content.byteCount;
+    const entry = { ...header, ...content };
+    await writeRecord(encodeDataDescriptor(entry));
+    directoryHeaders.push(encodeDirectoryHeader(entry));
+    return content;
+  };
+
+  const addEntry: ZipWriter['addEntry'] = async (name, writeContent) => {
+    await addCopiedEntry(name, async () => {
+      const crc32 = checksum.createCrc32();
+      let byteCount = 0;
+      await writeContent((chunk) => {
+        crc32.update(chunk);
+        byteCount += chunk.length;
+        return write(chunk);
+      });
+      return { byteCount, crc32: crc32.getValue() };
+    });
+  };
 
   return {
-    async addText(name, text) {
-      startEntry(name).push(strToU8(text), true);
-      await flushChunks();
-    },
-    async addEntry(name, writeContent) {
-      const entry = startEntry(name);
-      const result = await writeContent((chunk) => {
-        entry.push(chunk);
-        return flushChunks();
-      });
-      entry.push(new Uint8Array(0), true);
-      await flushChunks();
-      return result;
-    },
+    addText: (name, text) => addEntry(name, (writeChunk) => writeChunk(strToU8(text))),
+    addEntry,
+    addCopiedEntry,
     async finish() {
-      zip.end();
-      await flushChunks();
+      const directoryOffset = offset;
+      for (const header of directoryHeaders) await writeRecord(header);
+      const entryCount = directoryHeaders.length;
+      await write(encodeEndRecords(entryCount, directoryOffset, offset - directoryOffset));
     },
   };
 }

@@ -3,6 +3,7 @@
 import fs from 'node:fs';
 import nodePath from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import zlib from 'node:zlib';
 
 export const device = { containerPath: '', availableByteCount: 0 };
 
@@ -83,7 +84,12 @@ export class File extends Entry {
         const bytes = new Uint8Array(length);
         return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, this.offset));
       },
-      writeBytes: (bytes) => fs.writeSync(descriptor, bytes),
+      writeBytes(bytes) {
+        this.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset);
+      },
+      get size() {
+        return fs.fstatSync(descriptor).size;
+      },
       close: () => fs.closeSync(descriptor),
     };
   }
@@ -118,3 +124,13 @@ export async function getInfoAsync(uri) {
 export async function deleteAsync(uri, { idempotent }) {
   fs.rmSync(parseUri(uri), { recursive: true, force: idempotent });
 }
+
+/** Stands in for `modules/file-access`. */
+export const fakeFileAccess = {
+  async appendRange(sourceUri, offset, length, destinationUri) {
+    const bytes = fs.readFileSync(parseUri(sourceUri)).subarray(offset, offset + length);
+    fs.appendFileSync(parseUri(destinationUri), bytes);
+    return { byteCount: bytes.length, crc32: zlib.crc32(bytes), readError: null };
+  },
+  getAvailableByteCount: async () => device.availableByteCount,
+};

@@ -1,5 +1,10 @@
 import { strFromU8 } from 'fflate';
 
+import {
+  SIGNATURES,
+  ZIP64_EXTRA_FIELD_ID,
+  ZIP64_PLACEHOLDER,
+} from '@/lib/foundation/zip/zipRecords';
 import type { FileReader } from '@/lib/services/fileStore';
 
 import { BackupRefusedError, DamagedEntryError } from '../backupError';
@@ -20,13 +25,11 @@ export interface ZipEntry {
   headerOffset: number;
 }
 
-const LOCAL_HEADER = { signature: 0x04034b50, byteCount: 30 };
-const DIRECTORY_HEADER = { signature: 0x02014b50, byteCount: 46 };
-const END_RECORD = { signature: 0x06054b50, byteCount: 22 };
-const ZIP64_LOCATOR = { signature: 0x07064b50, byteCount: 20 };
+const LOCAL_HEADER = { signature: SIGNATURES.localHeader, byteCount: 30 };
+const DIRECTORY_HEADER = { signature: SIGNATURES.directoryHeader, byteCount: 46 };
+const END_RECORD = { signature: SIGNATURES.endRecord, byteCount: 22 };
+const ZIP64_LOCATOR = { signature: SIGNATURES.zip64Locator, byteCount: 20 };
 const ZIP64_END_RECORD_BYTE_COUNT = 56;
-const ZIP64_EXTRA_FIELD_ID = 1;
-const ZIP64_PLACEHOLDER = 0xffffffff;
 const MAX_COMMENT_BYTE_COUNT = 0xffff;
 // ZipCrypto and AES both set this flag.
 const ENCRYPTED_FLAG = 1;

@@ -1,16 +1,22 @@
-import { DecodeUTF8, Inflate, ZipPassThrough } from 'fflate';
+import { DecodeUTF8, Inflate } from 'fflate';
 
-import type { FileReader } from '@/lib/services/fileStore';
+import { STORED_METHOD } from '@/lib/foundation/zip/zipRecords';
+import type { Checksum } from '@/lib/services/checksum';
+import type { CopyResult, FileReader, FileWriter } from '@/lib/services/fileStore';
 
 import { DamagedEntryError } from '../backupError';
 import { getDataOffset, type ZipEntry } from './zipDirectory';
 import { CHUNK_BYTE_COUNT, MAX_ENTRY_BYTE_COUNT } from './zipLimits';
 
-const STORED_METHOD = 0;
 const DEFLATED_METHOD = 8;
 
 // Deflate expands up to 1,032 times, so this bounds one chunk's output at about 17 MB.
 const DEFLATED_CHUNK_BYTE_COUNT = 16 * 1024;
+
+export interface ZipSource {
+  reader: FileReader;
+  checksum: Checksum;
+}
 
 export function hasSupportedCompression({ compressionMethod }: ZipEntry): boolean {
   return compressionMethod === STORED_METHOD || compressionMethod === DEFLATED_METHOD;
@@ -30,46 +36,71 @@ function createInflater(): (chunk: Uint8Array, isLast: boolean) => Uint8Array[] 
   };
 }
 
+function assertIntact(
+  entry: ZipEntry,
+  { byteCount, crc32 }: Pick<CopyResult, 'byteCount' | 'crc32'>,
+): void {
+  if (byteCount !== entry.byteCount || crc32 !== entry.crc32) {
+    throw new DamagedEntryError(`The entry at offset ${entry.headerOffset} fails its CRC-32`);
+  }
+}
+
 /**
  * Passes the entry's content to `onChunk`. Rejects with `DamagedEntryError`, possibly after the last
  * chunk, if the content does not match the declared size and checksum.
  */
-export async function streamZipEntry(
-  reader: FileReader,
+async function streamZipEntry(
+  { reader, checksum }: ZipSource,
   entry: ZipEntry,
   onChunk: (chunk: Uint8Array) => Promise<void> | void,
 ): Promise<void> {
   const inflateChunk = entry.compressionMethod === STORED_METHOD ? null : createInflater();
   const chunkByteCount = inflateChunk ? DEFLATED_CHUNK_BYTE_COUNT : CHUNK_BYTE_COUNT;
-  // fflate exposes its CRC-32 only through this stream.
-  const checksum = new ZipPassThrough(entry.name);
-  checksum.ondata = () => undefined;
+  const crc32 = checksum.createCrc32();
+  let byteCount = 0;
 
   const startOffset = await getDataOffset(reader, entry);
   const endOffset = Math.min(reader.byteCount, startOffset + entry.compressedByteCount);
   for (let offset = startOffset; offset < endOffset; offset += chunkByteCount) {
     const input = await reader.read(offset, Math.min(chunkByteCount, endOffset - offset));
     for (const chunk of inflateChunk?.(input, offset + input.length === endOffset) ?? [input]) {
-      checksum.push(chunk);
-      if (checksum.size > entry.byteCount) {
+      crc32.update(chunk);
+      byteCount += chunk.length;
+      if (byteCount > entry.byteCount) {
         throw new DamagedEntryError(`An entry exceeds its declared ${entry.byteCount} bytes`);
       }
       await onChunk(chunk);
     }
   }
-
-  checksum.push(new Uint8Array(0), true);
-  if (checksum.size !== entry.byteCount || checksum.crc >>> 0 !== entry.crc32) {
-    throw new DamagedEntryError(`The entry at offset ${entry.headerOffset} fails its CRC-32`);
-  }
+  assertIntact(entry, { byteCount, crc32: crc32.getValue() });
 }
 
-export async function readZipText(reader: FileReader, entry: ZipEntry): Promise<string> {
+/** Writes the content of `entry` to `writer`, and awaits `onProgress` with each number of new bytes. */
+export async function extractZipEntry(
+  source: ZipSource,
+  entry: ZipEntry,
+  writer: FileWriter,
+  onProgress: (byteCount: number) => Promise<void>,
+): Promise<void> {
+  if (entry.compressionMethod !== STORED_METHOD) {
+    return streamZipEntry(source, entry, async (chunk) => {
+      await writer.write(chunk);
+      await onProgress(chunk.length);
+    });
+  }
+  const { reader } = source;
+  const copy = await writer.copyFrom(reader, await getDataOffset(reader, entry), entry.byteCount);
+  if (copy.readError !== null) throw new Error(copy.readError);
+  await onProgress(copy.byteCount);
+  assertIntact(entry, copy);
+}
+
+export async function readZipText(source: ZipSource, entry: ZipEntry): Promise<string> {
   if (entry.byteCount > MAX_ENTRY_BYTE_COUNT)
     throw new DamagedEntryError(`A text entry has ${entry.byteCount} bytes`);
   // Decoding chunk by chunk never holds the whole entry as bytes too.
   const parts: string[] = [];
   const decoder = new DecodeUTF8((part) => void parts.push(part));
-  await streamZipEntry(reader, entry, (chunk) => decoder.push(chunk));
+  await streamZipEntry(source, entry, (chunk) => decoder.push(chunk));
   return parts.join('');
 }
