@@ -1,10 +1,12 @@
+import type { SqlReader } from '@/lib/database/database';
+import { queryIds } from '@/lib/database/queryIds';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import { logError } from '@/lib/services/logger';
 import type { TransferMetadata } from '@/lib/services/watchLink';
 
 import type { ManifestMessage, RemoveMessage } from './messages';
-import { deleteObsoletePayloads, getPayloadPath } from './payloadFiles';
+import { deleteEndedPayloads, deleteOrphanedPayloads, getPayloadPath } from './payloadFiles';
 import {
   findCurrentItem,
   getTransferMetadata,
@@ -12,7 +14,7 @@ import {
   type Removal,
   type SyncItem,
 } from './syncState';
-import { listRemovals, readSyncState } from './syncStateRows';
+import { getLastRevision, listDueItems, listRemovals } from './syncStateRows';
 import type { SyncStore } from './syncStore';
 import { findBudgetError } from './watchBudget';
 import { createContentEvent, refreshWatchContent, type WatchContent } from './watchContent';
@@ -27,6 +29,10 @@ export type OutboxDependencies = WatchCopyDependencies &
 interface SyncOutbox {
   /** Hands the system whatever the stored state says is due. Calls must not overlap. */
   flush(): Promise<void>;
+  /** Makes the next flush delete the payloads of `transfers`, unless they are outstanding. */
+  releasePayloads(transfers: readonly TransferMetadata[]): void;
+  /** Makes the next flush check every payload file. Call it when items may have been deleted. */
+  releaseAllPayloads(): void;
 }
 
 export function createSyncOutbox(
@@ -35,7 +41,22 @@ export function createSyncOutbox(
   isStopped: () => boolean,
 ): SyncOutbox {
   const { database, fileStore, logger, watchLink } = dependencies;
+  const releasedTransfers: TransferMetadata[] = [];
+  let areAllPayloadsReleased = false;
   let sentManifestRevision = 0;
+
+  async function deleteReleasedPayloads(): Promise<void> {
+    const transfers = releasedTransfers.splice(0);
+    const isFullCheckDue = areAllPayloadsReleased;
+    areAllPayloadsReleased = false;
+    try {
+      if (isFullCheckDue) await deleteOrphanedPayloads(dependencies);
+      else await deleteEndedPayloads(dependencies, transfers);
+    } catch (error) {
+      areAllPayloadsReleased = true;
+      throw error;
+    }
+  }
 
   async function sendRemoves(): Promise<void> {
     if ((await listRemovals(database)).every((removal) => removal.isQueued)) return;
@@ -53,12 +74,16 @@ export function createSyncOutbox(
     await store.dispatch({ type: 'removesQueued', removals: queuedRemovals });
   }
 
-  async function sendManifest(revision: number, items: readonly SyncItem[]): Promise<void> {
-    if (revision === sentManifestRevision) return;
-    const itemIds = items.map((item) => item.id);
-    const message: ManifestMessage = { op: 'manifest', revision, itemIds };
+  async function readDueManifest(reader: SqlReader): Promise<ManifestMessage | null> {
+    const revision = await getLastRevision(reader);
+    if (revision === sentManifestRevision) return null;
+    const itemIds = await queryIds(reader, 'SELECT id FROM watch_items');
+    return { op: 'manifest', revision, itemIds };
+  }
+
+  async function sendManifest(message: ManifestMessage): Promise<void> {
     await watchLink.updateApplicationContext(JSON.stringify(message)).then(
-      () => (sentManifestRevision = revision),
+      () => (sentManifestRevision = message.revision),
       // The next flush tries again. The items do not depend on the manifest.
       (error) => logError(logger, 'sendWatchManifest', error),
     );
@@ -80,6 +105,8 @@ export function createSyncOutbox(
         await reportFailure(metadata, budgetError);
         return null;
       }
+      // The file is obsolete if its transfer never starts.
+      releasedTransfers.push(metadata);
       await fileStore.writeBytes(getPayloadPath(metadata), bytes);
       return bytes.length;
     } catch (error) {
@@ -121,15 +148,20 @@ export function createSyncOutbox(
 
   return {
     async flush() {
-      await deleteObsoletePayloads(dependencies);
+      await deleteReleasedPayloads();
       if (!isLinkAvailable(await watchLink.getState())) return;
       await sendRemoves();
 
-      const { lastRevision, items } = await database.runTransaction(readSyncState);
-      await sendManifest(lastRevision, items);
-      for (const item of items) {
-        if (item.status === 'pending' && !item.isQueued && !isStopped()) await sendUpsert(item);
+      const { manifest, dueItems } = await database.runTransaction(async (transaction) => ({
+        manifest: await readDueManifest(transaction),
+        dueItems: await listDueItems(transaction),
+      }));
+      if (manifest) await sendManifest(manifest);
+      for (const item of dueItems) {
+        if (!isStopped()) await sendUpsert(item);
       }
     },
+    releasePayloads: (transfers) => void releasedTransfers.push(...transfers),
+    releaseAllPayloads: () => void (areAllPayloadsReleased = true),
   };
 }

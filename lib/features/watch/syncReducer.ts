@@ -12,6 +12,7 @@ import {
   withdrawOutdatedCopy,
 } from './syncRemovals';
 import { issueRevision, issueRevisionAbove } from './syncRevisions';
+import { reduceEachItem } from './syncScope';
 import {
   findCurrentItem,
   findItem,
@@ -19,6 +20,7 @@ import {
   isLinkAvailable,
   isSameTransfer,
   updateItem,
+  type AckTimeout,
   type SyncEvent,
   type SyncItem,
   type SyncState,
@@ -33,9 +35,13 @@ export function reduceSyncState(state: SyncState, event: SyncEvent, time: number
 }
 
 /** Returns the delay until the next item times out, or null while no countdown runs. */
-export function getTimeoutDelay({ isReachable, ackTimeouts }: SyncState): number | null {
-  if (!isReachable || ackTimeouts.length === 0) return null;
-  return Math.min(...ackTimeouts.map((timeout) => timeout.remainingMs));
+export function getTimeoutDelay(state: SyncState): number | null {
+  if (!state.isReachable || state.ackTimeouts.length === 0) return null;
+  return Math.min(...state.ackTimeouts.map((timeout) => getRemainingMs(state, timeout)));
+}
+
+function getRemainingMs({ reachableMs, lastProgressMs }: SyncState, timeout: AckTimeout): number {
+  return Math.max(timeout.startMs, lastProgressMs) + ACK_TIMEOUT_MS - reachableMs;
 }
 
 function applyEvent(state: SyncState, event: SyncEvent): SyncState {
@@ -84,11 +90,13 @@ function resendItem(state: SyncState, itemId: string): SyncState {
   });
 }
 
-function resendItems(state: SyncState, isDue: (item: SyncItem) => boolean): SyncState {
-  return state.items
-    .filter(isDue)
-    .map((item) => item.id)
-    .reduce(resendItem, state);
+function resendItems(
+  state: SyncState,
+  isDue: (item: SyncItem, itemState: SyncState) => boolean,
+): SyncState {
+  return reduceEachItem(state, (itemState, item) =>
+    isDue(item, itemState) ? resendItem(itemState, item.id) : itemState,
+  );
 }
 
 function markSent(state: SyncState, item: SyncItem): SyncState {
@@ -153,7 +161,7 @@ function applyLinkChange(state: SyncState, link: WatchState): SyncState {
   if (state.isReachable || !isReachable) return nextState;
   return resendItems(
     requeueRemoves(nextState),
-    (item) => item.status !== 'sent' && !isInTransit(state, item),
+    (item, itemState) => item.status !== 'sent' && !isInTransit(itemState, item),
   );
 }
 
@@ -190,7 +198,7 @@ function startTransfer(
 function markQueued(state: SyncState, metadata: TransferMetadata): SyncState {
   if (!findCurrentItem(state, metadata)) return state;
   const isTransferring = state.transfers.some((transfer) => isSameTransfer(transfer, metadata));
-  const timeout = { ...metadata, remainingMs: ACK_TIMEOUT_MS, isTransferring };
+  const timeout = { ...metadata, startMs: state.reachableMs, isTransferring };
   return {
     ...updateItem(state, metadata.itemId, { isQueued: true }),
     ackTimeouts: [...state.ackTimeouts, timeout],
@@ -232,58 +240,60 @@ function applyAck(previousState: SyncState, ack: AckMessage): SyncState {
   return failItem(state, item, reason);
 }
 
-function applyInventory(previousState: SyncState, inventory: InventoryMessage): SyncState {
-  let state = issueRevisionAbove(previousState, inventory.highestRevision);
-  for (const item of previousState.items) {
-    const storedRevision = inventory.items[item.id] ?? 0;
-    state = endTransfersUpTo(state, item.id, storedRevision);
-    if (storedRevision === 0 && item.storedBytes > 0) {
-      state = updateItem(state, item.id, { storedBytes: 0 });
-    }
-    if (storedRevision === item.revision && item.isQueued) {
-      state = markSent(state, item);
-    } else if (storedRevision >= item.revision || !isInTransit(state, item)) {
-      state = resendItem(state, item.id);
-    }
+function applyStoredRevision(
+  previousState: SyncState,
+  item: SyncItem,
+  storedRevision: number,
+  isOutdated: boolean,
+): SyncState {
+  let state = endTransfersUpTo(previousState, item.id, storedRevision);
+  if (storedRevision === 0 && item.storedBytes > 0) {
+    state = updateItem(state, item.id, { storedBytes: 0 });
   }
-  return state;
+  if (storedRevision === item.revision && item.isQueued && !isOutdated) {
+    return markSent(state, item);
+  }
+  const isDue = storedRevision >= item.revision || !isInTransit(state, item);
+  return isDue ? resendItem(state, item.id) : state;
+}
+
+function applyInventory(state: SyncState, inventory: InventoryMessage): SyncState {
+  const outdatedIds = new Set(inventory.outdatedItemIds);
+  return reduceEachItem(issueRevisionAbove(state, inventory.highestRevision), (itemState, item) =>
+    applyStoredRevision(itemState, item, inventory.items[item.id] ?? 0, outdatedIds.has(item.id)),
+  );
 }
 
 /** Files travel one at a time, so progress on any of them restarts every countdown. */
 function restartAckTimeouts(state: SyncState): SyncState {
-  const ackTimeouts = state.ackTimeouts.map((timeout) => ({
-    ...timeout,
-    remainingMs: ACK_TIMEOUT_MS,
-  }));
-  return { ...state, ackTimeouts };
+  return { ...state, lastProgressMs: state.reachableMs };
+}
+
+function failIfTimedOut(itemState: SyncState): SyncState {
+  const [timeout] = itemState.ackTimeouts;
+  const isTimedOut = timeout && getRemainingMs(itemState, timeout) <= 0;
+  return isTimedOut ? failPendingItem(itemState, timeout, 'timeout') : itemState;
 }
 
 /** Counts down while the watch is reachable, and fails the items whose time is up. */
 function advanceTime(state: SyncState, time: number): SyncState {
   const elapsedMs = state.isReachable ? Math.max(0, time - state.time) : 0;
-  const ackTimeouts = state.ackTimeouts.map((timeout) => ({
-    ...timeout,
-    remainingMs: timeout.remainingMs - elapsedMs,
-  }));
-  return ackTimeouts
-    .filter((timeout) => timeout.remainingMs <= 0)
-    .reduce<SyncState>((nextState, timeout) => failPendingItem(nextState, timeout, 'timeout'), {
-      ...state,
-      time,
-      ackTimeouts,
-    });
+  const reachableMs = state.reachableMs + elapsedMs;
+  return reduceEachItem({ ...state, time, reachableMs }, failIfTimedOut);
 }
 
 /** Leaves exactly one countdown for each item that awaits an ack. */
 function alignAckTimeouts(state: SyncState): SyncState {
+  const getKey = ({ itemId, revision }: TransferMetadata): string => `${itemId} ${revision}`;
+  const timeoutsByKey = new Map(state.ackTimeouts.map((timeout) => [getKey(timeout), timeout]));
   const ackTimeouts = state.items
     .filter((item) => item.status === 'pending' && item.isQueued)
     .map(getTransferMetadata)
     .map(
       (metadata) =>
-        state.ackTimeouts.find((timeout) => isSameTransfer(timeout, metadata)) ?? {
+        timeoutsByKey.get(getKey(metadata)) ?? {
           ...metadata,
-          remainingMs: ACK_TIMEOUT_MS,
+          startMs: state.reachableMs,
           isTransferring: false,
         },
     );

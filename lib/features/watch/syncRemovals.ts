@@ -26,15 +26,15 @@ function updateRemovals(
   return { ...state, removals };
 }
 
-function addRemoval(state: SyncState, itemId: string, revision: number): SyncState {
-  const removal = { itemId, revision, isQueued: false, storedBytes: 0 };
-  return { ...state, removals: [...dropRemoval(state, itemId).removals, removal] };
+function createRemoval(itemId: string, revision: number): Removal {
+  return { itemId, revision, isQueued: false, storedBytes: 0 };
 }
 
 /** Removes the earlier copy of a failed item, if it holds content that the item no longer has. */
 export function withdrawOutdatedCopy(state: SyncState, item: SyncItem): SyncState {
   if (!item.hasRemovedContent) return state;
-  return addRemoval(state, item.id, getWithdrawalRevision(item.revision));
+  const removal = createRemoval(item.id, getWithdrawalRevision(item.revision));
+  return { ...state, removals: [...dropRemoval(state, item.id).removals, removal] };
 }
 
 export function issueRemovalRevisions(state: SyncState): SyncState {
@@ -82,12 +82,11 @@ export function applyInventoryToRemovals(state: SyncState, inventory: InventoryM
     ...state.items.map((item) => item.id),
     ...state.removals.map((removal) => removal.itemId),
   ]);
-  return Object.keys(inventory.items)
+  const addedRemovals = Object.keys(inventory.items)
     .filter((itemId) => !knownIds.has(itemId))
-    .reduce(
-      (nextState, itemId) => addRemoval(nextState, itemId, 0),
-      requeueRemoves(dropRemoval(state, UNKNOWN_ITEMS_ID)),
-    );
+    .map((itemId) => createRemoval(itemId, 0));
+  const { removals } = requeueRemoves(dropRemoval(state, UNKNOWN_ITEMS_ID));
+  return { ...state, removals: [...removals, ...addedRemovals] };
 }
 
 /** An uninstalled or unpaired watch app loses its store and its queue. */

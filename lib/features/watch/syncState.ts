@@ -36,8 +36,9 @@ export interface StoredSyncState {
 }
 
 /** The countdown of a pending item whose revision is queued. */
-interface AckTimeout extends TransferMetadata {
-  remainingMs: number;
+export interface AckTimeout extends TransferMetadata {
+  /** The state's `reachableMs` when the countdown started. */
+  startMs: number;
   /** False for a transfer of an earlier launch, whose end the system will not report. */
   isTransferring: boolean;
 }
@@ -47,12 +48,18 @@ interface SessionSyncState {
   /** The time of the last event. */
   time: number;
   isReachable: boolean;
+  /** The total time for which the watch has been reachable. Countdowns run on this clock. */
+  reachableMs: number;
+  /** `reachableMs` at the last progress of any transfer. */
+  lastProgressMs: number;
   /** A random number. See `issueRevisionAbove`. */
   revisionGap: number;
-  ackTimeouts: readonly AckTimeout[];
 }
 
-export type SyncState = StoredSyncState & SessionSyncState;
+export interface SyncState extends StoredSyncState, SessionSyncState {
+  /** These end with the process too. */
+  ackTimeouts: readonly AckTimeout[];
+}
 
 export type SyncEvent =
   | { type: 'launched'; link: WatchState; revisionGap: number }
@@ -73,8 +80,9 @@ export type SyncEvent =
 export const INITIAL_SESSION_STATE: SessionSyncState = {
   time: 0,
   isReachable: false,
+  reachableMs: 0,
+  lastProgressMs: 0,
   revisionGap: 0,
-  ackTimeouts: [],
 };
 
 /** False if nothing can be transferred, even later in the background. */

@@ -2,32 +2,72 @@ import type { SqlReader, Transaction } from '@/lib/database/database';
 import { updateRow } from '@/lib/database/rowWrites';
 import type { TransferMetadata } from '@/lib/services/watchLink';
 
+import type { SyncScope } from './syncScope';
 import type { Removal, StoredSyncState, SyncItem } from './syncState';
 import { ITEM_STATE_COLUMNS, parseStateFlags, type StoredFields } from './watchItemRows';
 
-export function listTransfers(reader: SqlReader): Promise<TransferMetadata[]> {
-  return reader.query('SELECT item_id AS itemId, revision FROM watch_transfers');
+/** Returns the WHERE clause that limits the item id in `column` to `scope`, and its parameters. */
+function buildScopeClause(column: string, scope: SyncScope): [string, string[]] {
+  if (scope === 'all') return ['', []];
+  return [`WHERE ${column} IN (SELECT value FROM json_each(?))`, [JSON.stringify(scope)]];
 }
 
-export async function listRemovals(reader: SqlReader): Promise<Removal[]> {
+export function listTransfers(
+  reader: SqlReader,
+  scope: SyncScope = 'all',
+): Promise<TransferMetadata[]> {
+  const [clause, parameters] = buildScopeClause('item_id', scope);
+  return reader.query(
+    `SELECT item_id AS itemId, revision FROM watch_transfers ${clause}`,
+    parameters,
+  );
+}
+
+export async function listRemovals(
+  reader: SqlReader,
+  scope: SyncScope = 'all',
+): Promise<Removal[]> {
+  const [clause, parameters] = buildScopeClause('item_id', scope);
   const rows = await reader.query<StoredFields<Removal>>(
     `SELECT item_id AS itemId, revision, is_queued AS isQueued, stored_bytes AS storedBytes
-     FROM watch_removals`,
+     FROM watch_removals ${clause}`,
+    parameters,
   );
   return rows.map((row) => ({ ...row, isQueued: row.isQueued === 1 }));
 }
 
-export async function readSyncState(reader: SqlReader): Promise<StoredSyncState> {
-  const [counter] = await reader.query<{ revision: number }>('SELECT revision FROM watch_counter');
+async function listItems(
+  reader: SqlReader,
+  clause: string,
+  parameters: string[] = [],
+): Promise<SyncItem[]> {
   const rows = await reader.query<StoredFields<SyncItem>>(
     `SELECT ${ITEM_STATE_COLUMNS}, fingerprint, part_hashes AS partHashes, is_queued AS isQueued
-     FROM watch_items ORDER BY revision`,
+     FROM watch_items ${clause} ORDER BY revision`,
+    parameters,
   );
+  return rows.map((row) => ({ ...row, ...parseStateFlags(row), isQueued: row.isQueued === 1 }));
+}
+
+/** Lists the pending items whose revision is not queued yet. An index has this condition. */
+export function listDueItems(reader: SqlReader): Promise<SyncItem[]> {
+  return listItems(reader, "WHERE status = 'pending' AND is_queued = 0");
+}
+
+export async function getLastRevision(reader: SqlReader): Promise<number> {
+  const [counter] = await reader.query<{ revision: number }>('SELECT revision FROM watch_counter');
+  return counter?.revision ?? 0;
+}
+
+export async function readSyncState(
+  reader: SqlReader,
+  scope: SyncScope = 'all',
+): Promise<StoredSyncState> {
   return {
-    lastRevision: counter?.revision ?? 0,
-    items: rows.map((row) => ({ ...row, ...parseStateFlags(row), isQueued: row.isQueued === 1 })),
-    removals: await listRemovals(reader),
-    transfers: await listTransfers(reader),
+    lastRevision: await getLastRevision(reader),
+    items: await listItems(reader, ...buildScopeClause('id', scope)),
+    removals: await listRemovals(reader, scope),
+    transfers: await listTransfers(reader, scope),
   };
 }
 
@@ -37,12 +77,13 @@ function subtractEntries<Entry>(entries: readonly Entry[], others: readonly Entr
   return entries.filter((entry) => !otherEntries.has(entry));
 }
 
-interface SyncStateChanges {
+export interface SyncStateChanges {
   isChanged: boolean;
   /** True if an item or a removal changed. */
   isListChanged: boolean;
   /** The documents whose items changed. */
   documentIds: string[];
+  endedTransfers: TransferMetadata[];
 }
 
 /** Writes the difference between the two states. */
@@ -85,6 +126,7 @@ export async function writeSyncState(
     isChanged: isCounterChanged || isListChanged || endedTransfers.length > 0,
     isListChanged,
     documentIds: changedItems.map((item) => item.documentId),
+    endedTransfers,
   };
 }
 

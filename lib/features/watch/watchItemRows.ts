@@ -65,7 +65,8 @@ export async function getOtherItemsByteCount(
   documentId: string,
 ): Promise<number> {
   const [row] = await reader.query<{ byteCount: number }>(
-    'SELECT total(payload_bytes) AS byteCount FROM watch_items WHERE document_id != ?',
+    `SELECT (SELECT total(payload_bytes) FROM watch_items)
+       - (SELECT total(payload_bytes) FROM watch_items WHERE document_id = ?) AS byteCount`,
     [documentId],
   );
   return row?.byteCount ?? 0;

@@ -13,8 +13,7 @@ import { storeRequest } from './selectionUpdates';
 import { createSyncOutbox, type OutboxDependencies } from './syncOutbox';
 import { getTimeoutDelay } from './syncReducer';
 import { parseRevisionGap } from './syncRevisions';
-import type { SyncState } from './syncState';
-import { createSyncStore } from './syncStore';
+import { createSyncStore, type SyncCommit } from './syncStore';
 import { createContentEvent, refreshWatchContent } from './watchContent';
 import type { SendRequest } from './watchItem';
 import { deleteWatchItem, getWatchItem } from './watchItemRows';
@@ -34,7 +33,7 @@ export interface WatchSync extends Worker {
   waitUntilIdle(): Promise<void>;
 }
 
-type WatchSyncDependencies = OutboxDependencies &
+export type WatchSyncDependencies = OutboxDependencies &
   Dependencies<'appLifecycle' | 'clock' | 'events' | 'idGenerator'>;
 
 export function createWatchSync(dependencies: WatchSyncDependencies): WatchSync {
@@ -62,13 +61,26 @@ export function createWatchSync(dependencies: WatchSyncDependencies): WatchSync 
     );
   }
 
-  function handleCommit(state: SyncState, isStoredStateChanged: boolean): void {
+  function requestFullFlush(): void {
+    outbox.releaseAllPayloads();
+    requestFlush();
+  }
+
+  function fireTimer(): void {
+    cancelTimer = null;
+    tasks.add(store.dispatch({ type: 'timerFired' }));
+  }
+
+  function handleCommit({ scope, state, isChanged, endedTransfers }: SyncCommit): void {
     if (!isRunning) return;
-    cancelTimer?.();
-    const delayMs = getTimeoutDelay(state);
-    const fireTimer = (): void => tasks.add(store.dispatch({ type: 'timerFired' }));
-    cancelTimer = delayMs === null ? null : clock.schedule(fireTimer, delayMs);
-    if (isStoredStateChanged) requestFlush();
+    // An event of one item only postpones timeouts or adds a later one, so a running timer stays.
+    if (scope === 'all' || !cancelTimer) {
+      cancelTimer?.();
+      const delayMs = getTimeoutDelay(state);
+      cancelTimer = delayMs === null ? null : clock.schedule(fireTimer, delayMs);
+    }
+    outbox.releasePayloads(endedTransfers);
+    if (isChanged) requestFlush();
   }
 
   function handleLinkEvent(linkEvent: WatchLinkEvent): void {
@@ -87,13 +99,13 @@ export function createWatchSync(dependencies: WatchSyncDependencies): WatchSync 
       const revisionGap = parseRevisionGap(idGenerator.createId());
       tasks.add(store.dispatch({ type: 'launched', link, revisionGap }));
       // Deleting a document removes its item without an event of the reducer.
-      events.on('documentsChanged', requestFlush);
+      events.on('documentsChanged', requestFullFlush);
       unsubscribeFunctions = [
-        () => events.off('documentsChanged', requestFlush),
+        () => events.off('documentsChanged', requestFullFlush),
         watchLink.subscribe(handleLinkEvent),
         observeContent(dependencies, store, tasks),
       ];
-      requestFlush();
+      requestFullFlush();
     },
 
     async stop() {
@@ -124,7 +136,7 @@ export function createWatchSync(dependencies: WatchSyncDependencies): WatchSync 
     async removeItem(documentId) {
       await database.runTransaction((transaction) => deleteWatchItem(transaction, documentId));
       events.emit('watchItemsChanged', { documentIds: [documentId] });
-      requestFlush();
+      requestFullFlush();
     },
 
     addLinkStateListener: (listener) => linkEvents.on('stateChanged', listener),

@@ -1,4 +1,5 @@
 import { ACK_TIMEOUT_MS, getTimeoutDelay, reduceSyncState } from '@/lib/features/watch/syncReducer';
+import { INITIAL_SESSION_STATE } from '@/lib/features/watch/syncState';
 
 const TIME = 1_000_000;
 const REVISION = 500;
@@ -30,7 +31,7 @@ function createState(itemFields = {}, { isReachable = false } = {}) {
     ...itemFields,
   };
   const storedState = { lastRevision: REVISION, items: [item], removals: [], transfers: [] };
-  const state = { ...storedState, time: 0, isReachable: false, ackTimeouts: [] };
+  const state = { ...storedState, ...INITIAL_SESSION_STATE, ackTimeouts: [] };
   return launch(state, { ...LINK, isReachable });
 }
 
@@ -191,6 +192,16 @@ describe('inventory', () => {
     const state = receiveInventory(createState(), { item: REVISION });
 
     expect(state.items[0].status).toBe('sent');
+  });
+
+  it('resends a sent item that an earlier watch app stored', () => {
+    const items = { item: REVISION };
+    const inventory = { items, highestRevision: REVISION, outdatedItemIds: ['item'] };
+    const event = { type: 'inventoryReceived', inventory };
+
+    const state = reduceSyncState(createState({ status: 'sent' }), event, TIME);
+
+    expect(state.items[0]).toMatchObject({ status: 'pending', isQueued: false });
   });
 
   it('moves the counter past the highest revision on the watch', () => {

@@ -57,6 +57,24 @@ describe('delivery', () => {
     expect(await getItem()).toMatchObject({ status: 'failed', error: 'timeout' });
   });
 
+  it('times out an item whose countdown started after that of another', async () => {
+    const { sendDocument, getItem, dependencies, watchLink, watchSync, clock } =
+      await setUpWatchSync();
+    const other = await seedDocument(dependencies);
+    watchLink.setState({ isReachable: true });
+    await watchSync.sendItem(other.document.id, selectAll(other));
+    await watchSync.waitUntilIdle();
+    clock.advance(ACK_TIMEOUT_MS / 2);
+    await sendDocument();
+    clock.advance(ACK_TIMEOUT_MS / 2);
+    await watchSync.waitUntilIdle();
+
+    clock.advance(ACK_TIMEOUT_MS / 2);
+    await watchSync.waitUntilIdle();
+
+    expect(await getItem()).toMatchObject({ status: 'failed', error: 'timeout' });
+  });
+
   it('ignores a malformed message', async () => {
     const { sendDocument, getItem, watchLink, watchSync } = await setUpWatchSync();
     await sendDocument();

@@ -29,6 +29,11 @@ export function addWatchSyncState(transaction: Transaction): Promise<void> {
         status != 'sent' OR (include_text AND ${SELECTED_PAGE_COUNT} BETWEEN 1 AND ${PAGE_COUNT} - 1)
       );
 
+    -- The engine runs these two queries for each item that it sends.
+    CREATE INDEX due_watch_items ON watch_items (revision)
+      WHERE status = 'pending' AND is_queued = 0;
+    CREATE INDEX watch_item_sizes ON watch_items (payload_bytes);
+
     -- A removal's row now stays until the watch confirms it. Revision 0 is not issued yet.
     ALTER TABLE watch_removals ADD COLUMN revision INTEGER NOT NULL DEFAULT 0;
     ALTER TABLE watch_removals ADD COLUMN is_queued INTEGER NOT NULL DEFAULT 0;
