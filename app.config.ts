@@ -130,6 +130,8 @@ const config: ExpoConfig = {
         androidMultiIntentFilters: SHARED_MIME_TYPES,
       },
     ],
+    './plugins/withLocalNotifications',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#1D4ED8' }],
     '@bacons/apple-targets',
     './plugins/withLegacyPhotoPermission',
     './plugins/withZxingSearchPaths',

@@ -23,6 +23,7 @@ const APP_FILES = ['index.ts', ...APP_DIRECTORIES.map((directory) => `${director
 
 const DEVICE_LIBRARIES = [
   '@react-native-async-storage/*',
+  '@react-native-community/datetimepicker',
   '@react-native-ml-kit/*',
   '@shopify/react-native-skia',
   'expo-brightness',
@@ -34,6 +35,7 @@ const DEVICE_LIBRARIES = [
   'expo-image-manipulator',
   'expo-image-picker',
   'expo-local-authentication',
+  'expo-notifications',
   'expo-screen-capture',
   'expo-share-intent',
   'expo-sharing',

@@ -59,6 +59,8 @@ it('requests only the expected Android permissions in a release', () => {
     'ACCESS_NETWORK_STATE',
     'CAMERA',
     'DETECT_SCREEN_CAPTURE',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
     'USE_BIOMETRIC',
     'USE_FINGERPRINT',
     'VIBRATE',
@@ -68,6 +70,28 @@ it('requests only the expected Android permissions in a release', () => {
 
 it('turns off Android backup', () => {
   assert.match(readText('android/app/src/main/AndroidManifest.xml'), /android:allowBackup="false"/);
+});
+
+it('does not register with Firebase Cloud Messaging', () => {
+  assert.match(
+    readText('android/app/src/main/AndroidManifest.xml'),
+    /"firebase_messaging_auto_init_enabled" android:value="false"/,
+  );
+});
+
+it('blocks the Android permission to receive push messages', () => {
+  assert.match(
+    readText('android/app/src/main/AndroidManifest.xml'),
+    /c2dm\.permission\.RECEIVE" tools:node="remove"/,
+  );
+});
+
+it('has no iOS push entitlement', () => {
+  assert.doesNotMatch(readText('ios/Wristfolio/Wristfolio.entitlements'), /aps-environment/);
+});
+
+it('has no iOS background mode for remote notifications', () => {
+  assert.doesNotMatch(readText('ios/Wristfolio/Info.plist'), /remote-notification/);
 });
 
 it('declares only the expected iOS usage descriptions', () => {

@@ -8,23 +8,30 @@ import { FRAME_INSETS, SystemBars } from './frame/SystemBars';
 import { PreviewBridge } from './PreviewBridge';
 import { createHeadlessServices } from './services/headlessServices';
 import { linkOpener } from './system/BrowserSheet';
-import { cameraPermission } from './system/cameraPermission';
+import { datePicker } from './system/Calendar';
+import { NotificationBanners } from './system/NotificationBanners';
+import { cameraPermission, notificationPermission } from './system/permissions';
 import { documentScanner } from './system/Scanner';
 
 const getServices = loadOnce(async () => ({
   ...(await createHeadlessServices()),
   cameraPermission,
+  datePicker,
   documentScanner,
   linkOpener,
+  notificationPermission,
 }));
 
 export function PreviewApp({ isFramed }: { isFramed: boolean }): ReactNode {
   const services = use(getServices());
   return (
-    <AppRoot services={services} safeAreaInsets={isFramed ? FRAME_INSETS : undefined}>
-      <AppRouter />
-      {isFramed && <SystemBars />}
-      <PreviewBridge />
-    </AppRoot>
+    <>
+      <AppRoot services={services} safeAreaInsets={isFramed ? FRAME_INSETS : undefined}>
+        <AppRouter />
+        {isFramed && <SystemBars />}
+        <PreviewBridge />
+      </AppRoot>
+      <NotificationBanners />
+    </>
   );
 }

@@ -8,9 +8,11 @@ import { setLifecycleState } from './services/appLifecycle';
 import { deviceLog } from './services/deviceLog';
 import { updateDeviceState } from './services/deviceState';
 import { setFontScale } from './services/fontScale';
+import { deliverNextNotification } from './services/notifier';
 import { shareFiles } from './services/sharing';
 
 export interface PreviewControls {
+  deliverNextNotification: typeof deliverNextNotification;
   deviceLog: typeof deviceLog;
   loadSamples: () => Promise<void>;
   runtime: Runtime;
@@ -33,6 +35,7 @@ export function PreviewBridge(): null {
 
   useEffect(() => {
     window.preview = {
+      deliverNextNotification,
       deviceLog,
       loadSamples: () => loadSamples(runtime),
       runtime,

@@ -2,13 +2,13 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useRuntime } from '@/hooks/useRuntime';
 import { waitUntilUnlocked } from '@/lib/features/lock/appLock';
-import type { CameraPermission } from '@/lib/services/camera';
 import type { IncomingFile } from '@/lib/services/fileStore';
 import { logError } from '@/lib/services/logger';
+import type { Permission } from '@/lib/services/permission';
 
 type ScannerStatus = 'opening' | 'denied' | 'unavailable';
 
-async function requestCameraAccess(cameraPermission: CameraPermission): Promise<boolean> {
+async function requestCameraAccess(cameraPermission: Permission): Promise<boolean> {
   const status = await cameraPermission.getStatus();
   return (status === 'undetermined' ? await cameraPermission.request() : status) === 'granted';
 }

@@ -37,6 +37,12 @@ export function ControlPanel(): ReactNode {
       <p>You can also drop a PDF or an image on this window.</p>
       <DeviceStateControls />
       <Button
+        label="Deliver the next reminder"
+        icon="bell-outline"
+        variant="tinted"
+        onPress={() => getAppControls().deliverNextNotification()}
+      />
+      <Button
         label="Leave the app and return"
         icon="gesture-swipe-up"
         variant="tinted"

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { Fragment, useEffect, useState, type ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { ToggleRow } from '@/components/Row';
@@ -7,6 +7,11 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { getDeviceState, updateDeviceState, type DeviceState } from '@/dev/services/deviceState';
 
 import { getAppControls } from './appControls';
+
+const PERMISSIONS = [
+  { name: 'cameraPermission', label: 'Camera permission' },
+  { name: 'notificationPermission', label: 'Notification permission' },
+] as const;
 
 const PERMISSION_OPTIONS = [
   { value: 'undetermined', label: 'Ask' },
@@ -38,20 +43,24 @@ export function DeviceStateControls(): ReactNode {
 
   return (
     <>
-      <AppText variant="label" color="textSecondary">
-        Camera permission
-      </AppText>
-      <SegmentedControl
-        label="Camera permission"
-        role="radio"
-        options={PERMISSION_OPTIONS}
-        value={state.cameraPermission}
-        onChange={(cameraPermission) => {
-          changeState({ cameraPermission });
-          // On a phone, the app comes back to the foreground after this change.
-          getAppControls().setLifecycleState('active');
-        }}
-      />
+      {PERMISSIONS.map(({ name, label }) => (
+        <Fragment key={name}>
+          <AppText variant="label" color="textSecondary">
+            {label}
+          </AppText>
+          <SegmentedControl
+            label={label}
+            role="radio"
+            options={PERMISSION_OPTIONS}
+            value={state[name]}
+            onChange={(status) => {
+              changeState({ [name]: status });
+              // On a phone, the app comes back to the foreground after this change.
+              getAppControls().setLifecycleState('active');
+            }}
+          />
+        </Fragment>
+      ))}
       <AppText variant="label" color="textSecondary">
         Face ID or passcode
       </AppText>

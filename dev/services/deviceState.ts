@@ -1,9 +1,12 @@
 import type { AuthenticationResult } from '@/lib/services/appLock';
-import type { CameraPermissionStatus } from '@/lib/services/camera';
+import type { PermissionStatus } from '@/lib/services/permission';
+
+export type PermissionName = 'cameraPermission' | 'notificationPermission';
 
 /** The conditions that the stand-ins simulate. The frame's controls and the tests set them. */
 export interface DeviceState {
-  cameraPermission: CameraPermissionStatus;
+  cameraPermission: PermissionStatus;
+  notificationPermission: PermissionStatus;
   isScannerUnavailable: boolean;
   isStorageFull: boolean;
   authenticationResult: AuthenticationResult;
@@ -11,6 +14,7 @@ export interface DeviceState {
 
 const DEFAULT_STATE: DeviceState = {
   cameraPermission: 'undetermined',
+  notificationPermission: 'undetermined',
   isScannerUnavailable: false,
   isStorageFull: false,
   authenticationResult: 'success',

@@ -13,6 +13,8 @@ import { appLifecycle } from './appLifecycle';
 import { checksum } from './checksum';
 import { loggedServices } from './deviceLog';
 import { fileStore, startFileServer } from './fileStore';
+import { locale } from './locale';
+import { notifier } from './notifier';
 import { filePicker, photoPicker } from './pickers';
 import { settingsStore } from './settingsStore';
 import { shareReceiver, shareSheet } from './sharing';
@@ -25,7 +27,10 @@ import {
 
 /** Creates the services that draw no dialog, and so need no React. */
 export async function createHeadlessServices(): Promise<
-  Omit<Services, 'cameraPermission' | 'documentScanner' | 'linkOpener'>
+  Omit<
+    Services,
+    'cameraPermission' | 'datePicker' | 'documentScanner' | 'linkOpener' | 'notificationPermission'
+  >
 > {
   const [watchLink] = await Promise.all([createSimulatedWatchLink(), startFileServer()]);
   return {
@@ -42,8 +47,9 @@ export async function createHeadlessServices(): Promise<
     haptics: { play: () => undefined },
     idGenerator: { createId: () => crypto.randomUUID() },
     imageProcessor: limitImageProcessor(imageProcessor),
-    locale: { getRegionCode: () => new Intl.Locale(navigator.language).region ?? null },
+    locale,
     logger: consoleLogger,
+    notifier,
     pdfRenderer,
     photoPicker,
     settingsStore,

@@ -140,3 +140,41 @@ dialog header {
   background: #ffffff;
   box-shadow: inset 0 0 0 3px #000000;
 }
+
+.system-notifications {
+  position: fixed;
+  inset: calc(var(--inset-top, 0px) + 8px) 8px auto;
+  z-index: 1;
+  display: grid;
+  gap: 8px;
+}
+
+.system-notifications section {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) 48px;
+  border-radius: 20px;
+  background: #334155;
+  box-shadow: 0 8px 24px #0f172a59;
+}
+
+.system-notifications button {
+  display: grid;
+  padding: 12px 0 12px 16px;
+  border: 0;
+  color: #f8fafc;
+  background: none;
+  font: 15px/1.35 Inter_400Regular;
+  text-align: left;
+  overflow-wrap: anywhere;
+  cursor: pointer;
+}
+
+.system-notifications button + button {
+  place-content: center;
+  padding: 0;
+  font-size: 22px;
+}
+
+.system-notifications strong {
+  font: 15px/1.35 Inter_600SemiBold;
+}

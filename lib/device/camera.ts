@@ -3,12 +3,13 @@ import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-i
 import { Linking } from 'react-native';
 import scannerPlugin from 'react-native-document-scanner-plugin';
 
-import type { CameraPermission, DocumentScanner } from '@/lib/services/camera';
+import type { DocumentScanner } from '@/lib/services/camera';
+import type { Permission } from '@/lib/services/permission';
 
 // In percent. The plugin's default of 100 makes much larger files.
 const SCAN_JPEG_QUALITY = 90;
 
-export const cameraPermission: CameraPermission = {
+export const cameraPermission: Permission = {
   getStatus: async () => (await getCameraPermissionsAsync()).status,
   request: async () => (await requestCameraPermissionsAsync()).status,
   openSettings: () => Linking.openSettings(),

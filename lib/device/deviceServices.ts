@@ -19,13 +19,14 @@ import { createCodeDetector } from './codeDetector';
 import { createDiagnosticsSink } from './diagnosticsSink';
 import { createFileStore } from './fileStore';
 import { haptics } from './haptics';
+import { createNotifier, notificationPermission } from './notifications';
 import { createPdfRenderer } from './pdfRenderer';
 import { filePicker, photoPicker } from './pickers';
 import { createPlatformServices } from './platformServices';
 import { createShareReceiver } from './shareReceiver';
 import { createSqliteServices } from './sqlite';
 
-/** Call it once, at start-up: the watch link and the share receiver begin to listen here. */
+/** Call it once, at start-up: the watch link, share receiver and notifier begin to listen here. */
 export function createDeviceServices(): Services {
   const fileStore = createFileStore(fileAccessModule);
   return {
@@ -53,8 +54,13 @@ export function createDeviceServices(): Services {
         await openBrowserAsync(url);
       },
     },
-    locale: { getRegionCode: () => getLocales()[0].regionCode },
+    locale: {
+      getRegionCode: () => getLocales()[0].regionCode,
+      getCurrencyCode: () => getLocales()[0].currencyCode,
+    },
     logger: consoleLogger,
+    notificationPermission,
+    notifier: createNotifier(),
     pdfRenderer: createPdfRenderer(pdfRendererModule),
     photoPicker,
     settingsStore: AsyncStorage,

@@ -4,9 +4,11 @@ import { cornerDetectorModule } from '@/modules/corner-detector';
 import { imageFilterModule } from '@/modules/image-filter';
 
 import { appSwitcherCover } from './android/appSwitcherCover';
+import { createDatePicker } from './android/datePicker';
 import { screenBrightness } from './android/screenBrightness';
 import { textRecognizer } from './android/textRecognizer';
 import { unpairedWatchLink } from './android/watchLink';
+import { appLifecycle } from './appLifecycle';
 import { createPixelEngine } from './cornerEngines';
 import { createImageProcessor } from './imageProcessor';
 import type { PlatformServices } from './platformServices';
@@ -15,6 +17,7 @@ export function createPlatformServices(): PlatformServices {
   return {
     appSwitcherCover,
     cornerDetector: createCornerDetector(createPixelEngine(cornerDetectorModule), systemClock),
+    datePicker: createDatePicker(appLifecycle),
     imageProcessor: createImageProcessor(imageFilterModule),
     screenBrightness,
     textRecognizer,

@@ -4,6 +4,7 @@ export type PlatformServices = Pick<
   Services,
   | 'appSwitcherCover'
   | 'cornerDetector'
+  | 'datePicker'
   | 'imageProcessor'
   | 'screenBrightness'
   | 'textRecognizer'

@@ -8,6 +8,7 @@ import { appLifecycle } from './appLifecycle';
 import { createVisionEngine } from './cornerEngines';
 import { createImageProcessor } from './imageProcessor';
 import { appSwitcherCover } from './ios/appSwitcherCover';
+import { datePicker } from './ios/datePicker';
 import { createScreenBrightness } from './ios/screenBrightness';
 import { createTextRecognizer } from './ios/textRecognizer';
 import { createWatchLink } from './ios/watchLink';
@@ -17,6 +18,7 @@ export function createPlatformServices(): PlatformServices {
   return {
     appSwitcherCover,
     cornerDetector: createCornerDetector(createVisionEngine(cornerDetectorModule), systemClock),
+    datePicker,
     imageProcessor: createImageProcessor(imageFilterModule, imageFilterModule),
     screenBrightness: createScreenBrightness(),
     textRecognizer: createTextRecognizer(textRecognizerModule),

@@ -10,11 +10,13 @@ import {
   type RecognitionQueue,
 } from '@/lib/features/recognition/recognitionQueue';
 import { recoverLibrary } from '@/lib/features/recovery/recoverLibrary';
+import { createReminderScheduler } from '@/lib/features/reminders/reminderScheduler';
 import { deleteAllData, resumeDeleteAllData } from '@/lib/features/reset/deleteAllData';
 import { createReindexer } from '@/lib/features/search/staleIndexRows';
 import { sweepStorage } from '@/lib/features/storage/sweepStorage';
 import { createTrashExpiry } from '@/lib/features/trash/trashExpiry';
 import { createWatchSync, type WatchSync } from '@/lib/features/watch/watchSync';
+import type { BackgroundLoop } from '@/lib/foundation/async/backgroundLoop';
 import type { AllDependencies } from '@/lib/foundation/dependencies';
 import { logError } from '@/lib/services/logger';
 import type { Services } from '@/lib/services/services';
@@ -26,6 +28,7 @@ import { wrapSystemScreens } from './systemScreens';
 export interface Runtime extends AllDependencies {
   appLock: AppLock;
   recognitionQueue: RecognitionQueue;
+  reminderScheduler: BackgroundLoop;
   watchSync: WatchSync;
   /** Sweeps the storage and starts the workers. The app calls it after its first frame. */
   startBackgroundWork(): Promise<void>;
@@ -44,11 +47,13 @@ export async function createRuntime(services: Services): Promise<Runtime> {
 
   const appLock = await createAppLock(dependencies);
   const recognitionQueue = createRecognitionQueue(dependencies);
+  const reminderScheduler = createReminderScheduler(dependencies, appLock);
   const watchSync = createWatchSync(dependencies);
   const eraser = createEraser(dependencies);
   const workers = [
     recognitionQueue,
     createAnalyzer(dependencies),
+    reminderScheduler,
     watchSync,
     eraser,
     createTrashExpiry(dependencies),
@@ -88,6 +93,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     ...wrapSystemScreens(dependencies, appLock, eraser),
     appLock,
     recognitionQueue,
+    reminderScheduler,
     watchSync,
     startBackgroundWork,
     stopBackgroundWork,

@@ -1,13 +1,5 @@
 import type { IncomingFile } from './fileStore';
 
-export type CameraPermissionStatus = 'undetermined' | 'granted' | 'denied';
-
-export interface CameraPermission {
-  getStatus(): Promise<CameraPermissionStatus>;
-  request(): Promise<CameraPermissionStatus>;
-  openSettings(): Promise<void>;
-}
-
 export interface DocumentScanner {
   /**
    * Presents the system scanner. Resolves with one image per page, or with none on cancel.

@@ -1,4 +1,6 @@
 export interface Locale {
   /** Returns the ISO 3166-1 code of the region in the phone's settings, such as "US". */
   getRegionCode(): string | null;
+  /** Returns the ISO 4217 code of that region's currency, such as "USD". */
+  getCurrencyCode(): string | null;
 }

@@ -20,6 +20,11 @@ jest.mock('expo', () => {
 });
 jest.mock('expo-file-system', () => jest.requireActual('./support/fakeExpoFileSystem'));
 jest.mock('expo-file-system/legacy', () => jest.requireActual('./support/fakeExpoFileSystem'));
+jest.mock('expo-notifications', () => ({
+  addNotificationResponseReceivedListener: jest.fn(),
+  getLastNotificationResponse: () => null,
+  setNotificationHandler: jest.fn(),
+}));
 jest.mock('expo-share-intent', () => ({
   ShareIntentModule: { addListener: jest.fn(), getShareIntent: jest.fn() },
 }));
@@ -39,6 +44,14 @@ function createLinkedServices() {
       getIsWatchAppInstalled: async () => true,
       getReachability: async () => false,
     };
+  } else {
+    for (const name of [
+      'RNCDatePicker',
+      'RNCTimePicker',
+      'RNCMaterialDatePicker',
+      'RNCMaterialTimePicker',
+    ])
+      NativeModules[name] = {};
   }
   return jest.requireActual('@/lib/device/deviceServices').createDeviceServices();
 }

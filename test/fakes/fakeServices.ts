@@ -10,6 +10,7 @@ import { createDirectoryFileStore } from './directoryFileStore';
 import { createEventSource } from './eventSource';
 import { createFakeClock } from './fakeClock';
 import { createFakeEngines } from './fakeEngines';
+import { createFakeNotifier } from './fakeNotifier';
 import { createFakeWatchLink } from './fakeWatchLink';
 import { createMemoryDatabaseFiles, createMemorySqlDriver } from './memorySqlDriver';
 import { nodeChecksum } from './nodeChecksum';
@@ -23,6 +24,14 @@ function createMemorySettingsStore() {
   };
 }
 
+function createGrantedPermission() {
+  return {
+    getStatus: jest.fn(async () => 'granted'),
+    request: jest.fn(async () => 'granted'),
+    openSettings: jest.fn(async () => {}),
+  };
+}
+
 /**
  * Creates every service over real SQLite and a temporary directory. To simulate a restart, create
  * a second runtime from the same services.
@@ -32,6 +41,7 @@ export async function createFakeServices(databaseBytes?: Uint8Array) {
   const cacheDirectory = path.join(baseDirectory, 'cache');
   const sqlDriver = await createMemorySqlDriver(databaseBytes);
   const fileStore = createDirectoryFileStore(path.join(baseDirectory, 'files'), cacheDirectory);
+  const clock = createFakeClock();
   registerCleanup(() => {
     sqlDriver.close();
     fs.rmSync(baseDirectory, { recursive: true });
@@ -49,15 +59,12 @@ export async function createFakeServices(databaseBytes?: Uint8Array) {
     appLifecycle: createEventSource(),
     appSwitcherCover: { setEnabled: jest.fn(async () => {}) },
     authenticator: { authenticate: jest.fn(async () => 'success') },
-    cameraPermission: {
-      getStatus: jest.fn(async () => 'granted'),
-      request: jest.fn(async () => 'granted'),
-      openSettings: jest.fn(async () => {}),
-    },
+    cameraPermission: createGrantedPermission(),
     checksum: nodeChecksum,
     clipboard: { copyText: jest.fn(async () => {}) },
-    clock: createFakeClock(),
+    clock,
     databaseFiles: createMemoryDatabaseFiles(sqlDriver, fileStore),
+    datePicker: { kind: 'dialog', pickDate: jest.fn(async () => null) },
     diagnosticsSink: { send: jest.fn(async () => {}) },
     documentScanner: { scanPages: jest.fn(async () => []) },
     filePicker: { pickDocuments: jest.fn(async () => []), pickArchive: jest.fn(async () => []) },
@@ -65,8 +72,10 @@ export async function createFakeServices(databaseBytes?: Uint8Array) {
     haptics: { play: jest.fn() },
     idGenerator: { createId: () => randomUUID() },
     linkOpener: { openUrl: jest.fn(async () => {}) },
-    locale: { getRegionCode: jest.fn(() => 'GB') },
+    locale: { getRegionCode: jest.fn(() => 'GB'), getCurrencyCode: jest.fn(() => 'GBP') },
     logger: { write: jest.fn() },
+    notificationPermission: createGrantedPermission(),
+    notifier: createFakeNotifier(clock),
     photoPicker: { pickPhotos: jest.fn(async () => []), takePhoto: jest.fn(async () => []) },
     screenBrightness: { maximize: jest.fn(async () => {}), restore: jest.fn(async () => {}) },
     settingsStore: createMemorySettingsStore(),

@@ -32,6 +32,7 @@ export function addDetails(transaction: Transaction): Promise<void> {
     ALTER TABLE documents ADD is_expiry_manual INTEGER NOT NULL DEFAULT 0;
     ALTER TABLE documents ADD reminder_day_count INTEGER;
     ALTER TABLE documents ADD suggested_title TEXT;
+    CREATE INDEX documents_with_reminder ON documents (id) WHERE reminder_day_count IS NOT NULL;
 
     -- The documents whose text or codes changed after their last analysis.
     CREATE TABLE unanalyzed_documents (

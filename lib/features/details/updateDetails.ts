@@ -1,0 +1,107 @@
+import type { SqlReader } from '@/lib/database/database';
+import { chooseLeadDayCount } from '@/lib/features/reminders/leadTimes';
+import type { Dependencies } from '@/lib/foundation/dependencies';
+import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
+import type { Money } from '@/lib/foundation/values/money';
+
+import { getDetails, writeDetails } from './detailRows';
+import type { DetailValues, DocumentDetails } from './details';
+
+export type DetailName = keyof DetailValues;
+
+export const MANUAL_FLAG_NAMES = {
+  date: 'isDateManual',
+  amount: 'isAmountManual',
+  expiry: 'isExpiryManual',
+} as const satisfies Record<DetailName, keyof DocumentDetails>;
+
+type UpdateDependencies = Dependencies<'clock' | 'database' | 'events'>;
+
+/**
+ * Applies the result of `getChanges` as an edit of the document. `needsAnalysis` puts the document
+ * first in the analyzer's queue. An unknown `documentId` is ignored.
+ */
+async function updateDetails(
+  { clock, database, events }: UpdateDependencies,
+  documentId: string,
+  getChanges: (details: DocumentDetails) => Partial<DocumentDetails>,
+  { needsAnalysis = false } = {},
+): Promise<void> {
+  await database.runTransaction(async (transaction) => {
+    const details = await getDetails(transaction, documentId);
+    if (!details) return;
+    await writeDetails(transaction, documentId, { ...details, ...getChanges(details) });
+    await transaction.run('UPDATE documents SET updated_at = max(?, updated_at + 1) WHERE id = ?', [
+      clock.getTime(),
+      documentId,
+    ]);
+    if (needsAnalysis) {
+      await transaction.run('REPLACE INTO unanalyzed_documents (document_id) VALUES (?)', [
+        documentId,
+      ]);
+    }
+  });
+  events.emit('detailsChanged', { documentIds: [documentId] });
+  if (needsAnalysis) events.emit('documentsChanged', { documentIds: [documentId] });
+}
+
+/** An expiry such as "Warranty 24 months" counts from `date`, so the document is analyzed again. */
+export function setDate(
+  dependencies: UpdateDependencies,
+  documentId: string,
+  date: CalendarDate | null,
+): Promise<void> {
+  return updateDetails(dependencies, documentId, () => ({ date, isDateManual: true }), {
+    needsAnalysis: true,
+  });
+}
+
+export function setAmount(
+  dependencies: UpdateDependencies,
+  documentId: string,
+  amount: Money | null,
+): Promise<void> {
+  return updateDetails(dependencies, documentId, () => ({ amount, isAmountManual: true }));
+}
+
+/** Shortens a reminder's lead time until it can be met, and turns the reminder off if none can. */
+export function setExpiryDate(
+  dependencies: UpdateDependencies,
+  documentId: string,
+  date: CalendarDate | null,
+): Promise<void> {
+  return updateDetails(dependencies, documentId, ({ reminderDayCount }) => ({
+    expiry: date === null ? null : { date, wording: null },
+    isExpiryManual: true,
+    reminderDayCount:
+      date === null || reminderDayCount === null
+        ? null
+        : chooseLeadDayCount(date, dependencies.clock.getTime(), reminderDayCount),
+  }));
+}
+
+/** Discards the manual value of `name`, which the analyzer then reads from the pages again. */
+export function resetDetail(
+  dependencies: UpdateDependencies,
+  documentId: string,
+  name: DetailName,
+): Promise<void> {
+  const changes = { [name]: null, [MANUAL_FLAG_NAMES[name]]: false };
+  return updateDetails(dependencies, documentId, () => changes, { needsAnalysis: true });
+}
+
+/** A `reminderDayCount` of null turns the reminder off. */
+export function setReminder(
+  dependencies: UpdateDependencies,
+  documentId: string,
+  reminderDayCount: number | null,
+): Promise<void> {
+  return updateDetails(dependencies, documentId, () => ({ reminderDayCount }));
+}
+
+export async function isAnalysisPending(reader: SqlReader, documentId: string): Promise<boolean> {
+  const rows = await reader.query('SELECT 1 FROM unanalyzed_documents WHERE document_id = ?', [
+    documentId,
+  ]);
+  return rows.length > 0;
+}

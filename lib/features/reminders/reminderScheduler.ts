@@ -1,0 +1,117 @@
+import type { AppLock } from '@/lib/features/lock/appLock';
+import { createBackgroundLoop, type BackgroundLoop } from '@/lib/foundation/async/backgroundLoop';
+import type { Dependencies } from '@/lib/foundation/dependencies';
+import { reminderStrings } from '@/lib/i18n/reminders';
+import type { LocalNotification } from '@/lib/services/notifier';
+
+import {
+  listDocumentsAwaitingExpiry,
+  listReminders,
+  writeSchedule,
+  type Reminder,
+} from './reminders';
+
+/** The number of pending notifications that iOS keeps for an app. */
+export const MAX_PENDING_COUNT = 64;
+
+type SchedulerDependencies = Dependencies<
+  | 'appLifecycle'
+  | 'clock'
+  | 'database'
+  | 'events'
+  | 'logger'
+  | 'notificationPermission'
+  | 'notifier'
+  | 'settingsStore'
+>;
+
+function getNotificationTitle(documentTitle: string, isLockEnabled: boolean): string {
+  return isLockEnabled ? reminderStrings.lockedNotificationTitle : documentTitle;
+}
+
+function buildNotification(reminder: Reminder, isLockEnabled: boolean): LocalNotification {
+  return {
+    id: reminder.documentId,
+    title: getNotificationTitle(reminder.title, isLockEnabled),
+    body: isLockEnabled
+      ? reminderStrings.lockedNotificationBody
+      : reminderStrings.formatNotificationBody(reminder.expiryDate),
+    time: reminder.time,
+  };
+}
+
+/**
+ * Removes each notification that differs from its entry in `reminders`, or has none. Returns the ids
+ * of those that remain.
+ */
+async function removeOutdatedNotifications(
+  { database, notifier }: SchedulerDependencies,
+  reminders: readonly Reminder[],
+  isLockEnabled: boolean,
+): Promise<Set<string>> {
+  const expectedFieldsById = new Map<string, Partial<LocalNotification>>();
+  // The app can be closed before the expiry is read again, so the earlier notification stays.
+  for (const { id, title } of await listDocumentsAwaitingExpiry(database)) {
+    expectedFieldsById.set(id, { title: getNotificationTitle(title, isLockEnabled) });
+  }
+  for (const reminder of reminders) {
+    expectedFieldsById.set(reminder.documentId, buildNotification(reminder, isLockEnabled));
+  }
+
+  const notifications = await notifier.list();
+  const remainingIds = new Set(notifications.map(({ id }) => id));
+  for (const { id, title, body, time } of notifications) {
+    const expected = { body, time, ...expectedFieldsById.get(id) };
+    if (expected.title === title && expected.body === body && expected.time === time) continue;
+    await notifier.remove(id);
+    remainingIds.delete(id);
+  }
+  return remainingIds;
+}
+
+/** Makes the phone's pending and delivered notifications match the reminders in the database. */
+export function createReminderScheduler(
+  dependencies: SchedulerDependencies,
+  appLock: AppLock,
+): BackgroundLoop {
+  const { appLifecycle, clock, events, notificationPermission, notifier } = dependencies;
+  // A force stop on Android cancels the alarms, while their notifications are still listed.
+  let hasScheduledSinceLaunch = false;
+
+  async function reconcileNotifications(): Promise<void> {
+    const isLockEnabled = appLock.getState().isEnabled;
+    const reminders = await listReminders(dependencies);
+    const currentTime = clock.getTime();
+    const passedReminders = reminders.filter(({ time }) => time <= currentTime);
+    const nextReminders = reminders
+      .filter(({ time }) => time > currentTime)
+      .slice(0, MAX_PENDING_COUNT);
+    const trackedReminders = [...passedReminders, ...nextReminders];
+
+    const remainingIds = await removeOutdatedNotifications(
+      dependencies,
+      trackedReminders,
+      isLockEnabled,
+    );
+    const missingReminders = hasScheduledSinceLaunch
+      ? nextReminders.filter(({ documentId }) => !remainingIds.has(documentId))
+      : nextReminders;
+    if (missingReminders.length > 0 && (await notificationPermission.getStatus()) === 'granted') {
+      for (const reminder of missingReminders) {
+        await notifier.schedule(buildNotification(reminder, isLockEnabled));
+      }
+      hasScheduledSinceLaunch = true;
+    }
+    await writeSchedule(dependencies, trackedReminders);
+  }
+
+  const loop = createBackgroundLoop(dependencies, 'reconcileNotifications', reconcileNotifications);
+  events.on('documentsChanged', loop.wake);
+  events.on('detailsChanged', loop.wake);
+  appLock.subscribe(loop.wake);
+  // The permission and the time zone change while the app is in the background.
+  appLifecycle.subscribe((state) => {
+    if (state === 'active') loop.wake();
+  });
+  return loop;
+}

@@ -1,0 +1,33 @@
+import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
+
+import { formatNumber } from './format';
+import { formatCalendarDate } from './values';
+
+export const reminderStrings = {
+  remindMe: 'Remind me',
+  off: 'Before it expires',
+  needsExpiry: 'Needs an expiry date',
+  tooLate: 'Too late for a reminder',
+  notAllowed: 'Notifications are off',
+  reminderDate: 'Reminder',
+  chooseLeadTime: 'When to remind you',
+  formatLeadTime(dayCount: number): string {
+    if (dayCount === 0) return 'On the day';
+    return dayCount === 1 ? '1 day before' : `${formatNumber(dayCount)} days before`;
+  },
+  formatPassed: (date: CalendarDate) => `Was set for ${formatCalendarDate(date)}`,
+  chooseLater: 'Choose a later day',
+
+  permissionTitle: 'Reminders can’t reach you',
+  undeterminedMessage: 'Allow Wristfolio to send notifications.',
+  deniedMessage: 'Turn on notifications for Wristfolio in Settings.',
+  allow: 'Allow notifications',
+  openSettings: 'Open Settings',
+
+  channelName: 'Expiry reminders',
+  formatNotificationBody: (expiryDate: CalendarDate) =>
+    `Expires on ${formatCalendarDate(expiryDate)}.`,
+  lockedNotificationTitle: 'Expiry reminder',
+  lockedNotificationBody: 'Tap to see which document is expiring.',
+  documentWaiting: 'Your reminder’s document opens when you finish here.',
+} as const;
