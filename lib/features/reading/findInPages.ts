@@ -4,13 +4,15 @@ import {
   findPhraseMatches,
   findSimilarMatches,
 } from '@/lib/features/search/findMatches';
+import { mergeRanges } from '@/lib/features/search/phraseMatches';
 import type { TextRange } from '@/lib/features/search/tokens';
 import { yieldToEventLoop } from '@/lib/foundation/async/yieldToEventLoop';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import { throwIfCancelled } from '@/lib/foundation/errors/cancellation';
 
-import { findAlternateRanges, hasOverlap, locateLines } from './lineRanges';
+import { findAlternateRanges, locateLines } from './lineRanges';
 import type { PageText } from './pageText';
+import { listOverlappingRanges } from './sortedRanges';
 
 const CHARACTER_COUNT_PER_YIELD = 20_000;
 
@@ -58,10 +60,10 @@ async function findInPage(
   if (page.alternateText === '' || findRanges(page.alternateText).length === 0) return ranges;
 
   const lines = locateLines(page.text, await listPageLines(database, page.pageId));
-  for (const alternateRange of findAlternateRanges(lines, findRanges)) {
-    if (!ranges.some((range) => hasOverlap(range, alternateRange))) ranges.push(alternateRange);
-  }
-  return ranges.sort((first, second) => first.start - second.start);
+  const addedRanges = findAlternateRanges(lines, findRanges).filter(
+    (range) => listOverlappingRanges(ranges, range).length === 0,
+  );
+  return mergeRanges([...ranges, ...addedRanges]);
 }
 
 async function listPageRanges(

@@ -2,6 +2,8 @@ import type { PageLine } from '@/lib/features/pages/pageTextFields';
 import type { TextRange } from '@/lib/features/search/tokens';
 import type { Rectangle } from '@/lib/services/geometry';
 
+import { listOverlappingRanges } from './sortedRanges';
+
 export type LocatedLine = PageLine & TextRange;
 
 /** Adds each line's range in `pageText`. A line that `pageText` lacks is left out. */
@@ -15,19 +17,13 @@ export function locateLines(pageText: string, lines: readonly PageLine[]): Locat
   });
 }
 
-export function hasOverlap(first: TextRange, second: TextRange): boolean {
-  return first.start < second.end && second.start < first.end;
-}
-
 /** Returns the bounds of each line that holds a part of `range` of `pageText`. */
 export function listRangeBounds(
   pageText: string,
   lines: readonly PageLine[],
   range: TextRange,
 ): Rectangle[] {
-  return locateLines(pageText, lines)
-    .filter((line) => hasOverlap(line, range))
-    .map((line) => line.bounds);
+  return listOverlappingRanges(locateLines(pageText, lines), range).map((line) => line.bounds);
 }
 
 /**
@@ -39,17 +35,15 @@ export function findAlternateRanges(
   findRanges: (text: string) => TextRange[],
 ): TextRange[] {
   let alternateText = '';
-  const linePairs = lines.map((line) => {
+  const alternateLines = lines.map((line) => {
     const start = alternateText.length;
     alternateText += `${line.alternateText ?? line.text}\n`;
-    return { line, alternateRange: { start, end: alternateText.length - 1 } };
+    return { shownLine: line, start, end: alternateText.length - 1 };
   });
 
   return findRanges(alternateText).flatMap((range) => {
-    const matchedPairs = linePairs.filter(({ alternateRange }) =>
-      hasOverlap(alternateRange, range),
-    );
-    const [firstPair, lastPair] = [matchedPairs[0], matchedPairs.at(-1)];
-    return firstPair && lastPair ? [{ start: firstPair.line.start, end: lastPair.line.end }] : [];
+    const matchedLines = listOverlappingRanges(alternateLines, range);
+    const [firstLine, lastLine] = [matchedLines[0]?.shownLine, matchedLines.at(-1)?.shownLine];
+    return firstLine && lastLine ? [{ start: firstLine.start, end: lastLine.end }] : [];
   });
 }

@@ -1,6 +1,8 @@
 import type { TextLink } from '@/lib/features/links/findLinks';
 import type { TextRange } from '@/lib/features/search/tokens';
 
+import { listOverlappingRanges } from './sortedRanges';
+
 /** A run of text that is styled alike. */
 export interface TextSegment {
   start: number;
@@ -13,10 +15,10 @@ function findRangeAt<Range extends TextRange>(
   ranges: readonly Range[],
   offset: number,
 ): Range | undefined {
-  return ranges.find(({ start, end }) => start <= offset && offset < end);
+  return listOverlappingRanges(ranges, { start: offset, end: offset + 1 })[0];
 }
 
-/** Splits `text` at each end of `links` and `matches`. A match can overlap a link. */
+/** Splits `text` at each end of `links` and `matches`, both sorted and disjoint. A match can overlap a link. */
 export function splitIntoSegments(
   text: string,
   links: readonly TextLink[],

@@ -46,11 +46,17 @@ function isList(lines: readonly MeasuredLine[]): boolean {
   return wordedCount >= Math.max(MIN_LIST_LINE_COUNT, MIN_LIST_WORDED_RATIO * lines.length);
 }
 
+/** Counts the `lines` that are level with one of `others`. Both are sorted from the top. */
 function countAlignedLines(lines: readonly TextLine[], others: readonly TextLine[]): number {
   const centerYs = others.map((line) => getCenterY(line.bounds));
-  return lines.filter(({ bounds }) =>
-    centerYs.some((y) => Math.abs(y - getCenterY(bounds)) <= MAX_CELL_OFFSET * bounds.height),
-  ).length;
+  let belowIndex = 0;
+  return lines.filter(({ bounds }) => {
+    const y = getCenterY(bounds);
+    while ((centerYs[belowIndex] ?? Infinity) < y) belowIndex++;
+    const offsetAbove = y - (centerYs[belowIndex - 1] ?? -Infinity);
+    const offsetBelow = (centerYs[belowIndex] ?? Infinity) - y;
+    return Math.min(offsetAbove, offsetBelow) <= MAX_CELL_OFFSET * bounds.height;
+  }).length;
 }
 
 /** Two lists whose lines align are a table, such as a form's labels and values. */

@@ -17,6 +17,8 @@ const ALIGNMENT_TOLERANCE = 0.4;
 // Rows are evenly spaced, so a steeper slope can align each line with the next row's. It must
 // therefore align clearly more.
 const MIN_SCORE_GAIN = 1.15;
+// Each of these is compared with every line. The leftmost lines span the longest distances.
+const MAX_ANCHOR_LINE_COUNT = 150;
 
 /** The bounds of a sloped line grow in height with its width, which limits the possible slope. */
 function getSlopeLimit(lines: readonly TextLine[]): number {
@@ -27,7 +29,10 @@ function getSlopeLimit(lines: readonly TextLine[]): number {
 /** Lists the offsets between side-by-side lines that some slope could put in one row. */
 function listCenterOffsets(lines: readonly TextLine[], slopeLimit: number): Point[] {
   const offsets: Point[] = [];
-  for (const { bounds: left } of lines) {
+  const anchorLines = [...lines]
+    .sort((first, second) => first.bounds.x - second.bounds.x)
+    .slice(0, MAX_ANCHOR_LINE_COUNT);
+  for (const { bounds: left } of anchorLines) {
     for (const { bounds: right } of lines) {
       if (right.x < getRight(left)) continue;
       const x = getCenterX(right) - getCenterX(left);
