@@ -35,12 +35,12 @@ async function dequeueDocument(transaction: Transaction, documentId: string): Pr
 
 /** A document whose analysis throws leaves the queue too, so that it blocks no other. */
 async function analyzeQueuedDocument(
-  { database, logger }: AnalyzerDependencies,
+  { database, locale, logger }: AnalyzerDependencies,
   documentId: string,
 ): Promise<void> {
   try {
     await database.runTransaction(async (transaction) => {
-      await analyzeDocument(transaction, documentId);
+      await analyzeDocument(transaction, documentId, locale.getRegionCode());
       await dequeueDocument(transaction, documentId);
     });
   } catch (error) {

@@ -1,0 +1,100 @@
+import { getMostFrequent } from './candidates';
+import type { Origin } from './origin';
+
+// ISO 4217 codes that are not also common words.
+const CODES = (
+  'aed ars aud bgn bhd brl cad chf clp cny cop czk dkk egp eur gbp hkd huf idr ils inr isk jod ' +
+  'jpy krw kwd mxn myr nok nzd omr php pln qar ron sar sek sgd thb tnd twd uah usd vnd zar'
+).split(' ');
+
+const CODES_BY_SYMBOL: Record<string, string> = {
+  '€': 'EUR',
+  euro: 'EUR',
+  euros: 'EUR',
+  '£': 'GBP',
+  us$: 'USD',
+  a$: 'AUD',
+  au$: 'AUD',
+  c$: 'CAD',
+  ca$: 'CAD',
+  hk$: 'HKD',
+  mx$: 'MXN',
+  nz$: 'NZD',
+  r$: 'BRL',
+  s$: 'SGD',
+  rm: 'MYR',
+  rp: 'IDR',
+  sfr: 'CHF',
+  zl: 'PLN',
+  kc: 'CZK',
+  '₹': 'INR',
+  '₩': 'KRW',
+  '₺': 'TRY',
+  '₪': 'ILS',
+  '₱': 'PHP',
+  '฿': 'THB',
+};
+
+/** The symbols that several currencies share, and each one's currency by region. */
+const SHARED_SYMBOLS: Record<string, Record<string, string>> = {
+  $: {
+    AR: 'ARS',
+    AU: 'AUD',
+    CA: 'CAD',
+    CL: 'CLP',
+    CO: 'COP',
+    HK: 'HKD',
+    MX: 'MXN',
+    NZ: 'NZD',
+    SG: 'SGD',
+    TW: 'TWD',
+    US: 'USD',
+  },
+  '¥': { CN: 'CNY', JP: 'JPY' },
+  kr: { DK: 'DKK', IS: 'ISK', NO: 'NOK', SE: 'SEK' },
+};
+
+/** The currency of a shared symbol that neither the page nor the phone's region settles. */
+const DEFAULT_CODES: Record<string, string> = { '$ en': 'USD', '$ fr': 'CAD' };
+
+const MARKS = [...CODES, ...Object.keys(CODES_BY_SYMBOL), ...Object.keys(SHARED_SYMBOLS)];
+// The other marks are also abbreviations, such as BHD for a company, or specks that OCR misread.
+const STANDALONE_MARKS = new Set(
+  '€ euro euros rm aud cad chf dkk eur gbp hkd jpy mxn myr nok nzd pln sek sgd usd'.split(' '),
+);
+
+/** The source of a pattern for a currency's code or symbol in folded text. */
+export const CURRENCY_MARK = `(?:${MARKS.join('|').replaceAll('$', '\\$')})`;
+
+export function hasThreeDecimals(mark: string | null): boolean {
+  return ['bhd', 'jod', 'kwd', 'omr', 'tnd'].includes(mark ?? '');
+}
+
+/** Lists the marks of `foldedText` that stand apart from an amount, as in `Total (EUR)`. */
+export function listCurrencyWords(foldedText: string): string[] {
+  return (foldedText.match(/[a-z]+|€/g) ?? []).filter((word) => STANDALONE_MARKS.has(word));
+}
+
+/**
+ * Returns the ISO 4217 code of `mark`, or of the most frequent of `pageMarks` if `mark` is null.
+ * A shared symbol is settled by `pageMarks`, then by `origin`, then by `phoneRegionCode`.
+ */
+export function resolveCurrency(
+  mark: string | null,
+  pageMarks: readonly string[],
+  origin: Origin,
+  phoneRegionCode: string | null,
+): string | null {
+  const symbol = mark ?? getMostFrequent(pageMarks);
+  if (symbol === null) return null;
+  const getCode = (text: string): string => CODES_BY_SYMBOL[text] ?? text.toUpperCase();
+  const codesByRegion = SHARED_SYMBOLS[symbol];
+  if (!codesByRegion) return getCode(symbol);
+  return (
+    pageMarks.map(getCode).find((code) => Object.values(codesByRegion).includes(code)) ??
+    codesByRegion[origin.regionCode ?? ''] ??
+    codesByRegion[phoneRegionCode ?? ''] ??
+    DEFAULT_CODES[`${symbol} ${origin.language ?? 'en'}`] ??
+    null
+  );
+}

@@ -1,0 +1,122 @@
+import { addDays, addMonths, type CalendarDate } from '@/lib/foundation/values/calendarDate';
+
+import { listBest } from './candidates';
+import type { DateEntry } from './dateEntries';
+import { BIRTH_PATTERN, type DateRole } from './dateLabels';
+import { resolveDate, type DateContext } from './dateOrder';
+import { isIdentityDocument, isTicket } from './pageKinds';
+import type { ParsedPage } from './parsedPage';
+import { joinFoldedText } from './textRows';
+
+type Scores = Partial<Record<DateRole | 'timestamp' | 'unlabeled', number>>;
+
+const DOCUMENT_SCORES: Scores = {
+  issue: 6,
+  signing: 5,
+  plain: 5,
+  purchase: 4,
+  timestamp: 3,
+  unlabeled: 2,
+  event: 1,
+};
+const TICKET_SCORES: Scores = { event: 3, validFrom: 2, plain: 1, timestamp: 1, unlabeled: 1 };
+const LABELED_SCORES: Scores = { issue: 3, signing: 2, plain: 2, purchase: 1 };
+
+// More dates without a label are a list, such as a schedule.
+const MAX_UNLABELED_DATE_COUNT = 2;
+// A later date is an error of OCR. Pages can be added to a document after it was saved.
+const MAX_FUTURE_MONTH_COUNT = 12;
+
+interface Candidate {
+  entry: DateEntry;
+  date: CalendarDate;
+  score: number;
+}
+
+function hasYear({ readings }: DateEntry): boolean {
+  return readings.every(({ year }) => year !== null);
+}
+
+/** Lists the dates of `entries` that have a role in `scores`, and are not part of a sentence. */
+function listCandidates(
+  entries: readonly DateEntry[],
+  scores: Scores,
+  resolve: (entry: DateEntry) => CalendarDate | null,
+): Candidate[] {
+  return entries.flatMap((entry) => {
+    const { role, format, hasTime, isInSentence } = entry;
+    const score = scores[role ?? (hasTime ? 'timestamp' : 'unlabeled')];
+    if (!score || (format.needsLabel && !role) || (isInSentence && role !== 'signing')) return [];
+    const date = resolve(entry);
+    return date ? { entry, date, score } : [];
+  });
+}
+
+/** A paper is not dated after it was saved, which outranks the order of the phone's region. */
+function resolvePastDate(entry: DateEntry, context: DateContext): CalendarDate | null {
+  if (!hasYear(entry)) return null;
+  const date = resolveDate(entry, context);
+  const latestDate = addDays(context.referenceDate, 1);
+  if (context.documentOrder || (date !== null && date <= latestDate)) return date;
+  const pastDates = (['dayFirst', 'monthFirst'] as const)
+    .flatMap((documentOrder) => resolveDate(entry, { ...context, documentOrder }) ?? [])
+    .filter((otherDate) => otherDate <= latestDate);
+  return pastDates.length === 1 ? (pastDates[0] ?? null) : date;
+}
+
+/** Returns the first date of `page` whose label names a purchase. */
+export function findPurchaseDate(page: ParsedPage, context: DateContext): CalendarDate | null {
+  const resolve = (entry: DateEntry): CalendarDate | null => resolvePastDate(entry, context);
+  return listCandidates(page.dates, { purchase: 1 }, resolve)[0]?.date ?? null;
+}
+
+/** Returns the day of the event, or of the first journey. */
+function findTicketDate(page: ParsedPage, context: DateContext): CalendarDate | null {
+  const purchaseDate = findPurchaseDate(page, context);
+  const candidates = listCandidates(page.dates, TICKET_SCORES, (entry) =>
+    resolveDate(entry, context, purchaseDate),
+  );
+  const bestCandidates = listBest(candidates, ({ score }) => score);
+  const [first] = bestCandidates;
+  if (first?.entry.role === 'event') return first.date;
+  // One of these can be the day of the purchase, which is the earliest and is never in the future.
+  const dates = bestCandidates.map(({ date }) => date).sort();
+  return dates.find((date) => date > context.referenceDate) ?? dates.at(-1) ?? null;
+}
+
+/** True if `page` has a birth date's label, and that date can be any of those without a label. */
+function hasUnpairedBirthLabel(page: ParsedPage): boolean {
+  return (
+    !page.dates.some(({ role }) => role === 'birth') &&
+    BIRTH_PATTERN.test(joinFoldedText(page.rows))
+  );
+}
+
+function findIssueDate(pages: readonly ParsedPage[], context: DateContext): CalendarDate | null {
+  const latestDate = addMonths(context.referenceDate, MAX_FUTURE_MONTH_COUNT);
+  for (const [pageIndex, page] of pages.entries()) {
+    if (page.dates.length === 0) continue;
+    const needsLabel = pageIndex > 0 || isIdentityDocument(page) || hasUnpairedBirthLabel(page);
+    const candidates = listCandidates(
+      page.dates,
+      needsLabel ? LABELED_SCORES : DOCUMENT_SCORES,
+      (entry) => resolvePastDate(entry, context),
+    ).filter(({ date }) => date <= latestDate);
+    const bestCandidates = listBest(candidates, ({ score }) => score);
+    const [first] = bestCandidates;
+    const dateCount = new Set(bestCandidates.map(({ date }) => date)).size;
+    if (first && (first.entry.role || dateCount <= MAX_UNLABELED_DATE_COUNT)) return first.date;
+  }
+  return null;
+}
+
+/** Returns the day on which a ticket is used, or on which any other document was issued. */
+export function findDocumentDate(
+  pages: readonly ParsedPage[],
+  context: DateContext,
+): CalendarDate | null {
+  const [firstPage] = pages;
+  return firstPage && isTicket(firstPage)
+    ? findTicketDate(firstPage, context)
+    : findIssueDate(pages, context);
+}

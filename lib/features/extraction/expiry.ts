@@ -1,0 +1,90 @@
+import type { Expiry } from '@/lib/features/details/details';
+import { truncateText } from '@/lib/foundation/text/truncateText';
+import {
+  addDays,
+  addMonths,
+  createCalendarDate,
+  type CalendarDate,
+} from '@/lib/foundation/values/calendarDate';
+
+import { getUnanimous } from './candidates';
+import type { DateEntry } from './dateEntries';
+import { resolveDate, type DateContext } from './dateOrder';
+import { findPurchaseDate } from './documentDate';
+import { addDuration, findDurations } from './durations';
+import type { Span } from './labels';
+import type { ParsedPage } from './parsedPage';
+import { joinFoldedText } from './textRows';
+import { compileWords } from './vocabulary';
+
+const MAX_WORDING_LENGTH = 80;
+// `03/28` is a month and a year only if that year is this close to the reference date.
+const MAX_CARD_YEAR_DISTANCE = 10;
+// On a coupon, `03/28` is a month and a day.
+const COUPON_PATTERN = compileWords(['coupon|offer|off|sale|discount']);
+
+export interface ExpiryContext extends DateContext {
+  documentDate: CalendarDate | null;
+  /** True if `documentDate` comes from the user, and so outranks a purchase date on the page. */
+  isDateManual: boolean;
+  hasTotal: boolean;
+}
+
+function createExpiry(date: CalendarDate, wording: string): Expiry {
+  return { date, wording: truncateText(wording.replace(/\s+/g, ' '), MAX_WORDING_LENGTH) };
+}
+
+function getText({ row, start, end }: Span): string {
+  return row.text.slice(start, end);
+}
+
+/** A date without a day expires at the end of its month. */
+function resolveExpiryDate(
+  page: ParsedPage,
+  entry: DateEntry,
+  context: ExpiryContext,
+): CalendarDate | null {
+  const { year, month = 0 } = entry.readings.find(({ day }) => day === null) ?? {};
+  const referenceYear = Number(context.referenceDate.slice(0, 4));
+  const isAmbiguous = entry.readings.length > 1;
+  const isMonthOnly =
+    year &&
+    (!isAmbiguous ||
+      (Math.abs(year - referenceYear) <= MAX_CARD_YEAR_DISTANCE &&
+        !COUPON_PATTERN.test(joinFoldedText(page.rows))));
+  if (!isMonthOnly) return resolveDate(entry, context, context.documentDate);
+
+  // A receipt prints the expiry of the card that paid.
+  const isCardFormat = entry.format.orders.length > 1;
+  const firstDay = isCardFormat && context.hasTotal ? null : createCalendarDate(year, month, 1);
+  return firstDay && addDays(addMonths(firstDay, 1), -1);
+}
+
+function listLabeledExpiries(page: ParsedPage, context: ExpiryContext): Expiry[] {
+  return page.dates.flatMap((entry) => {
+    const isExpiry = entry.role === 'expiry' || (entry.role === 'expiryOrDue' && !context.hasTotal);
+    const date = isExpiry ? resolveExpiryDate(page, entry, context) : null;
+    if (!date || !entry.label || date < (context.documentDate ?? '')) return [];
+    return createExpiry(date, `${getText(entry.label)} ${getText(entry)}`);
+  });
+}
+
+/** A period runs from the purchase, or else from the document's date. */
+function listPeriodExpiries(pages: readonly ParsedPage[], context: ExpiryContext): Expiry[] {
+  const [purchaseDate] = context.isDateManual
+    ? []
+    : pages.flatMap((page) => findPurchaseDate(page, context) ?? []);
+  const startDate = purchaseDate ?? context.documentDate;
+  if (!startDate) return [];
+  return pages
+    .flatMap((page) => findDurations(page.rows))
+    .map((duration) => createExpiry(addDuration(startDate, duration), duration.wording));
+}
+
+/** Returns the printed expiry, or else the end of a period. Null if the pages name several. */
+export function findExpiry(pages: readonly ParsedPage[], context: ExpiryContext): Expiry | null {
+  const labeledExpiries = pages.flatMap((page) => listLabeledExpiries(page, context));
+  const expiries =
+    labeledExpiries.length > 0 ? labeledExpiries : listPeriodExpiries(pages, context);
+  return getUnanimous(expiries, ({ date }) => date);
+}

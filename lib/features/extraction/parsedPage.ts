@@ -1,0 +1,36 @@
+import type { PageTextFields } from '@/lib/features/pages/pageTextFields';
+
+import { listAmountEntries, type AmountEntry } from './amountEntries';
+import { listCurrencyWords } from './currencies';
+import { listDateEntries, type DateEntry } from './dateEntries';
+import { joinFoldedText, listTextRows, type TextRow } from './textRows';
+import { countWords } from './vocabulary';
+
+// A cell of more words can be a sentence that only mentions a ticket or a receipt.
+const MAX_HEADING_WORD_COUNT = 5;
+
+export type PageText = Pick<PageTextFields, 'ocrText' | 'lines' | 'ocrLanguage'>;
+
+export interface ParsedPage {
+  rows: TextRow[];
+  amounts: AmountEntry[];
+  dates: DateEntry[];
+  /** The currency codes and symbols on the page, with repeats. */
+  currencyMarks: string[];
+  /** The cells that are headings or labels, folded, one on each line. */
+  headingText: string;
+}
+
+export function parsePage(page: PageText): ParsedPage {
+  const rows = listTextRows(page);
+  const amounts = listAmountEntries(rows);
+  const headingText = rows
+    .flatMap(({ cells, foldedText }) => cells.map(({ start, end }) => foldedText.slice(start, end)))
+    .filter((text) => countWords(text) <= MAX_HEADING_WORD_COUNT)
+    .join('\n');
+  const currencyMarks = [
+    ...amounts.flatMap(({ mark }) => mark ?? []),
+    ...listCurrencyWords(joinFoldedText(rows)),
+  ];
+  return { rows, amounts, dates: listDateEntries(rows), currencyMarks, headingText };
+}

@@ -1,0 +1,143 @@
+import type { PageLine, PageTextFields } from '@/lib/features/pages/pageTextFields';
+import { locateLines, type LocatedLine } from '@/lib/features/reading/lineRanges';
+import { foldText, isAscii } from '@/lib/features/search/foldText';
+import type { TextRange } from '@/lib/features/search/tokens';
+
+// A full page of print has about half of this. Of a longer text, only the start and end are read.
+const MAX_PAGE_LENGTH = 12_000;
+const CELL_SEPARATOR = '  ';
+const CELL_PATTERN = /\S+(?: \S+)*/g;
+
+/** Characters that OCR confuses. Each replacement has the length of its match. */
+const OCR_REPAIRS = [
+  [/t[o0a]ta[li1](?![a-z])/g, 'total'],
+  [/oo(?<=\d[.,]?oo)(?![a-z])/g, '00'],
+  [/o(?:(?<=\d[.,/:-]?o)(?![a-z])|(?<![a-z]o)(?=[.,/]?\d))/g, '0'],
+  [/[li|](?<![a-z].)(?=\d|[.,/]\d\d)/g, '1'],
+] as const;
+
+/** The lines that are side by side on a page. */
+export interface TextRow {
+  text: string;
+  /** `text` in lowercase, without accents and with `OCR_REPAIRS`. It has the same offsets. */
+  foldedText: string;
+  /** The parts of `text` that wide gaps separate. */
+  cells: TextRange[];
+  lines: LocatedLine[];
+  centerY: number;
+  height: number;
+}
+
+function foldCharacters(text: string): string {
+  const foldedText = text.replace(/[^ -~]/g, (character) => {
+    const foldedCharacter = foldText(character);
+    return foldedCharacter.length === 1 ? foldedCharacter : character;
+  });
+  return OCR_REPAIRS.reduce(
+    (repairedText, [pattern, replacement]) => repairedText.replace(pattern, replacement),
+    foldedText.toLowerCase(),
+  );
+}
+
+/** Expands ligatures and replaces no-break spaces. NFKC alone would turn `1º` into `1o`. */
+function normalizeText(text: string): string {
+  return isAscii(text) ? text : text.replaceAll('º', '°').normalize('NFKC');
+}
+
+function getCenterY(lines: readonly PageLine[]): number {
+  return lines.reduce((sum, { bounds }) => sum + bounds.y + bounds.height / 2, 0) / lines.length;
+}
+
+function getHeight(lines: readonly PageLine[]): number {
+  return Math.min(...lines.map(({ bounds }) => bounds.height));
+}
+
+function createRow(pageLines: readonly PageLine[]): TextRow {
+  const lines = pageLines.map(({ text, bounds }) => ({ text: normalizeText(text), bounds }));
+  const text = lines.map((line) => line.text).join(CELL_SEPARATOR);
+  return {
+    text,
+    foldedText: foldCharacters(text),
+    cells: [...text.matchAll(CELL_PATTERN)].map(getMatchRange),
+    lines: locateLines(text, lines),
+    centerY: getCenterY(lines),
+    height: getHeight(lines),
+  };
+}
+
+/** For a page without bounds: the cells of each row of `text` share the page's width equally. */
+function estimateLines(text: string): PageLine[][] {
+  return text.split('\n').flatMap((rowText, y) => {
+    const cells = rowText.match(CELL_PATTERN) ?? [];
+    const width = 1 / cells.length;
+    const lines = cells.map((cell, index) => ({
+      text: cell,
+      bounds: { x: index * width, y, width, height: 1 },
+    }));
+    return lines.length > 0 ? [lines] : [];
+  });
+}
+
+function groupByTextRow(text: string, lines: readonly LocatedLine[]): PageLine[][] {
+  const groups: PageLine[][] = [];
+  for (const line of lines) {
+    if (groups.length === 0 || text[line.start - 1] === '\n') groups.push([]);
+    groups.at(-1)?.push(line);
+  }
+  return groups;
+}
+
+function isSideBySide(first: readonly PageLine[], second: readonly PageLine[]): boolean {
+  const maxOffset = Math.min(getHeight(first), getHeight(second)) / 2;
+  return (
+    Math.abs(getCenterY(first) - getCenterY(second)) <= maxOffset &&
+    first.every(({ bounds: a }) =>
+      second.every(({ bounds: b }) => a.x + a.width <= b.x || b.x + b.width <= a.x),
+    )
+  );
+}
+
+/**
+ * Sorts `groups` from the top, and joins those that are side by side, since a PDF can store all
+ * labels before all values. Consecutive groups stay apart: the reading order, which corrects for
+ * skew, has already compared them.
+ */
+function joinColumns(groups: readonly PageLine[][]): PageLine[][] {
+  const sortedGroups = groups
+    .map((lines, index) => ({ lines, index, centerY: getCenterY(lines) }))
+    .sort((first, second) => first.centerY - second.centerY);
+  const rows: typeof sortedGroups = [];
+  for (const group of sortedGroups) {
+    const row = rows.at(-1);
+    if (row && Math.abs(row.index - group.index) > 1 && isSideBySide(row.lines, group.lines)) {
+      row.lines = [...row.lines, ...group.lines].sort((a, b) => a.bounds.x - b.bounds.x);
+    } else rows.push(group);
+  }
+  return rows.map((row) => row.lines);
+}
+
+/** Lists the rows of a page from the top. `lines` may be empty, as on a version 1 page. */
+export function listTextRows({
+  ocrText,
+  lines,
+}: Pick<PageTextFields, 'ocrText' | 'lines'>): TextRow[] {
+  const headEnd = MAX_PAGE_LENGTH / 2;
+  const tailStart = Math.max(headEnd, ocrText.length - headEnd);
+  if (lines.length === 0) {
+    const omission = tailStart > headEnd ? '\n' : '';
+    const text = ocrText.slice(0, headEnd) + omission + ocrText.slice(tailStart);
+    return estimateLines(text).map(createRow);
+  }
+  const keptLines = locateLines(ocrText, lines).filter(
+    ({ start, end }) => tailStart === headEnd || end <= headEnd || start >= tailStart,
+  );
+  return joinColumns(groupByTextRow(ocrText, keptLines)).map(createRow);
+}
+
+export function getMatchRange({ 0: text, index }: RegExpExecArray): TextRange {
+  return { start: index, end: index + text.length };
+}
+
+export function joinFoldedText(rows: readonly TextRow[]): string {
+  return rows.map((row) => row.foldedText).join('\n');
+}
