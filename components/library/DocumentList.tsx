@@ -1,52 +1,37 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type FlatList } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
 import { LoadFailedState } from '@/components/LoadFailedState';
 import { LoadingState } from '@/components/LoadingState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { LibraryItem, LibraryItemPage } from '@/lib/features/library/libraryItems';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useSettings } from '@/hooks/useSettings';
+import type { LibraryItem } from '@/lib/features/library/libraryItems';
 import { getViewKey, type LibraryView } from '@/lib/features/library/libraryView';
-import { commonStrings } from '@/lib/i18n/common';
+import { buildListRows, isCompleteSearch, type ListRow } from '@/lib/features/library/listRows';
+import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 import { libraryStrings } from '@/lib/i18n/library';
 import { useListLibraryItemsInfiniteQuery } from '@/lib/store/libraryListApi';
 import { GUTTER } from '@/lib/theme/metrics';
 
 import { DocumentCard, type CardAction } from './DocumentCard';
 import { LibraryHighlights } from './LibraryHighlights';
+import { ListControls } from './ListControls';
+import { MonthHeader } from './MonthHeader';
 import { NoDocumentsState } from './NoDocumentsState';
 import { SimilarMatchesHeader } from './SimilarMatchesHeader';
-import { SortButton } from './SortButton';
 import { useSimilarMatches } from './useSimilarMatches';
 
 interface DocumentListProps {
   view: LibraryView;
+  today: CalendarDate;
   selectedIds: ReadonlySet<string> | undefined;
   /** Must keep its identity between renders. */
   onCardAction: (action: CardAction, item: LibraryItem) => void;
   onSelect: () => void;
   onClearFilter: () => void;
   onClearSearch: () => void;
-}
-
-const SIMILAR_HEADER_ROW = 'similarHeader';
-
-type ListRow = LibraryItem | typeof SIMILAR_HEADER_ROW;
-
-function isCompleteSearch(pages: readonly LibraryItemPage[] | undefined): boolean {
-  return pages?.some(({ isSearch, nextOffset }) => isSearch && nextOffset === null) ?? false;
-}
-
-function listRows(pages: readonly LibraryItemPage[], similarItems: LibraryItem[]): ListRow[] {
-  const items = pages.flatMap((page) => page.items);
-  // The two lists are read at different times, so a document can be in both for a moment.
-  const listedIds = new Set(items.map(({ id }) => id));
-  const otherItems = similarItems.filter(({ id }) => !listedIds.has(id));
-  if (!isCompleteSearch(pages) || otherItems.length === 0) return items;
-  return [...items, SIMILAR_HEADER_ROW, ...otherItems];
 }
 
 function formatSearchOutcome(resultCount: number, similarCount: number | null): string | null {
@@ -56,6 +41,7 @@ function formatSearchOutcome(resultCount: number, similarCount: number | null): 
 
 export function DocumentList({
   view,
+  today,
   selectedIds,
   onCardAction,
   onSelect,
@@ -66,6 +52,9 @@ export function DocumentList({
   const { data, currentData, isError, hasNextPage, fetchNextPage, refetch } =
     useListLibraryItemsInfiniteQuery(view);
   const similar = useSimilarMatches(view, isCompleteSearch(currentData?.pages));
+  const { libraryLayout: layout } = useSettings();
+  const isLargeText = useIsLargeText();
+  const columnCount = layout === 'grid' && !isLargeText ? 2 : 1;
   const listRef = useRef<FlatList<ListRow>>(null);
   const viewKey = getViewKey(view);
   useEffect(() => {
@@ -80,7 +69,7 @@ export function DocumentList({
   if (isError) return <LoadFailedState onRetry={refetch} />;
   if (!data || !firstPage) return <LoadingState />;
   const { isSearch, totalCount } = firstPage;
-  const rows = listRows(data.pages, similar.items);
+  const rows = buildListRows(data.pages, similar.items, columnCount);
   if (rows.length === 0) {
     if (similar.isError) return <LoadFailedState onRetry={similar.retry} />;
     if (isSearch && similar.totalCount !== 0) return <LoadingState />;
@@ -94,34 +83,39 @@ export function DocumentList({
     );
   }
 
-  const formatCount = isSearch ? libraryStrings.resultCount : commonStrings.documentCount;
+  function renderRow(row: ListRow): ReactElement {
+    if (row.kind === 'similarHeader') return <SimilarMatchesHeader />;
+    if (row.kind === 'month') return <MonthHeader month={row.month} summary={row.summary} />;
+    return (
+      <View style={styles.row}>
+        {row.items.map((item) => (
+          <View key={item.id} style={styles.cell}>
+            <DocumentCard
+              item={item}
+              layout={layout}
+              today={today}
+              isGroupedByMonth={row.isGroupedByMonth}
+              isSelected={selectedIds?.has(item.id)}
+              onAction={onCardAction}
+            />
+          </View>
+        ))}
+        {row.items.length < columnCount && <View style={styles.cell} />}
+      </View>
+    );
+  }
+
   const header = (
     <>
       {!isSearch && <LibraryHighlights />}
-      {/* Not a SectionHeader: with large text, the actions need a line of their own. */}
-      <View style={styles.header}>
-        <AppText role="heading" variant="label" color="textSecondary" style={styles.count}>
-          {totalCount > 0 ? formatCount(totalCount) : libraryStrings.noExactResults}
-        </AppText>
-        <View style={styles.headerActions}>
-          {!isSearch && <SortButton />}
-          {totalCount === 0 && view.filter.kind !== 'all' && (
-            <Button
-              label={libraryStrings.searchAllDocuments}
-              variant="plain"
-              isCompact
-              onPress={onClearFilter}
-            />
-          )}
-          <IconButton
-            label={libraryStrings.selectDocuments}
-            icon="check-circle-outline"
-            color="primaryText"
-            isDisabled={selectedIds !== undefined}
-            onPress={onSelect}
-          />
-        </View>
-      </View>
+      <ListControls
+        totalCount={totalCount}
+        isSearch={isSearch}
+        isFiltered={view.filter.kind !== 'all'}
+        isSelecting={selectedIds !== undefined}
+        onSelect={onSelect}
+        onClearFilter={onClearFilter}
+      />
     </>
   );
 
@@ -131,18 +125,11 @@ export function DocumentList({
       itemLayoutAnimation={LinearTransition}
       ref={listRef}
       data={rows}
-      keyExtractor={(row) => (row === SIMILAR_HEADER_ROW ? row : row.id)}
-      renderItem={({ item: row }) =>
-        row === SIMILAR_HEADER_ROW ? (
-          <SimilarMatchesHeader />
-        ) : (
-          <DocumentCard item={row} isSelected={selectedIds?.has(row.id)} onAction={onCardAction} />
-        )
-      }
+      renderItem={({ item: row }) => renderRow(row)}
       ListHeaderComponent={header}
       onEndReached={() => (hasNextPage ? void fetchNextPage() : similar.loadMore())}
       onEndReachedThreshold={1.5}
-      initialNumToRender={7}
+      initialNumToRender={layout === 'grid' ? 4 : 8}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -153,13 +140,6 @@ export function DocumentList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: 6 },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
-  count: { paddingVertical: 8 },
-  headerActions: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    flexShrink: 1,
-    marginLeft: 'auto',
-    marginRight: -8,
-  },
+  row: { flexDirection: 'row', gap: 10, marginBottom: 8 },
+  cell: { flex: 1 },
 });

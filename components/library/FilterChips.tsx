@@ -14,11 +14,20 @@ interface FilterOption extends Pick<ComponentProps<typeof Chip>, 'label' | 'icon
 
 interface FilterChipsProps {
   value: LibraryFilter;
+  /** Null hides its chip. */
+  expiringFilter: LibraryFilter | null;
   onChange: (filter: LibraryFilter) => void;
 }
 
+const EXPIRING_CHIP = {
+  label: libraryStrings.expiring,
+  icon: 'clock-alert-outline',
+  iconColor: 'warning',
+} as const;
+
 export const FilterChips = memo(function FilterChips({
   value,
+  expiringFilter,
   onChange,
 }: FilterChipsProps): ReactNode {
   const { data: categories = [] } = useListCategoriesQuery();
@@ -36,6 +45,7 @@ export const FilterChips = memo(function FilterChips({
       icon: 'star',
       iconColor: 'favorite',
     },
+    ...(expiringFilter ? [{ filter: expiringFilter, ...EXPIRING_CHIP }] : []),
     ...categories.map(({ id, name }) => ({
       filter: { kind: 'category' as const, categoryId: id },
       label: name,

@@ -3,17 +3,20 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { useShare } from '@/components/sharing/useShare';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSettings } from '@/hooks/useSettings';
+import { useToday } from '@/hooks/useToday';
 import { ALL_DOCUMENTS } from '@/lib/database/libraryFilter';
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
 import type { LibraryItem } from '@/lib/features/library/libraryItems';
 import { isSearchView, listViewIds } from '@/lib/features/library/libraryView';
 import { commonStrings } from '@/lib/i18n/common';
 import { libraryStrings } from '@/lib/i18n/library';
+import { formatSums } from '@/lib/i18n/values';
 import { routes } from '@/lib/navigation/routes';
 
 import { getDetailParameters } from './detailParameters';
@@ -37,7 +40,8 @@ export function LibraryBrowser({ captureButtons }: { captureButtons: ReactNode }
   const { runAction } = useAction();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [searchText, setSearchText] = useState('');
-  const [filter, setFilter] = useLibraryFilter();
+  const today = useToday();
+  const { filter, expiringFilter, setFilter } = useLibraryFilter(today);
   const view = { filter, sort: useSettings().librarySort, query: searchText.trim() };
   const recentSearches = useRecentSearches();
   const selection = useDocumentSelection(view);
@@ -72,10 +76,14 @@ export function LibraryBrowser({ captureButtons }: { captureButtons: ReactNode }
     selection.addIds((await listViewIds(runtime.database, view)).primaryIds);
   }
 
-  const { selectedIds, isViewSelected, unlistedCount } = selection;
+  const { selectedIds, isViewSelected, unlistedCount, totals } = selection;
+  const sums = totals.length > 0 ? formatSums(totals) : undefined;
+  // The header has one short line. Several sums go above the toolbar, where they can wrap.
+  const areSumsInHeader = totals.length === 1 && unlistedCount === 0;
+  const headerSums = areSumsInHeader ? sums : undefined;
   const selectionHeader = selectedIds && {
     title: libraryStrings.selectedCount(selectedIds.size),
-    subtitle: unlistedCount > 0 ? libraryStrings.formatUnlistedCount(unlistedCount) : undefined,
+    subtitle: unlistedCount > 0 ? libraryStrings.formatUnlistedCount(unlistedCount) : headerSums,
     onClose: selection.endSelection,
     actions: (
       <Button
@@ -88,7 +96,14 @@ export function LibraryBrowser({ captureButtons }: { captureButtons: ReactNode }
     ),
   };
   const footer = selectedIds ? (
-    <SelectionToolbar documentIds={[...selectedIds]} onDone={selection.endSelection} />
+    <>
+      {sums !== undefined && !areSumsInHeader && (
+        <AppText variant="secondaryStrong" style={styles.total}>
+          {libraryStrings.formatTotal(sums)}
+        </AppText>
+      )}
+      <SelectionToolbar documentIds={selection.documentIds} onDone={selection.endSelection} />
+    </>
   ) : (
     !isKeyboardVisible && captureButtons
   );
@@ -97,10 +112,11 @@ export function LibraryBrowser({ captureButtons }: { captureButtons: ReactNode }
     <LibraryScaffold selectionHeader={selectionHeader} footer={footer}>
       <View style={styles.controls}>
         <SearchBar value={searchText} onChange={setSearchText} recentSearches={recentSearches} />
-        <FilterChips value={filter} onChange={setFilter} />
+        <FilterChips value={filter} expiringFilter={expiringFilter} onChange={setFilter} />
       </View>
       <DocumentList
         view={view}
+        today={today}
         selectedIds={selectedIds}
         onCardAction={handleCardAction}
         onSelect={() => selection.selectIds([])}
@@ -123,5 +139,6 @@ export function LibraryBrowser({ captureButtons }: { captureButtons: ReactNode }
 
 const styles = StyleSheet.create({
   controls: { gap: 6, paddingTop: 12 },
+  total: { textAlign: 'center' },
   headerButton: { marginRight: 8 },
 });

@@ -40,8 +40,8 @@ export function NoDocumentsState({
       </EmptyState>
     );
   }
-  // An empty library has its own screen, so this lasts only until the unfiltered list has loaded.
-  if (kind === 'all') return null;
+  // An empty library has its own screen, and an empty Expiring returns to All, so this is transient.
+  if (kind === 'all' || kind === 'expiring') return null;
   return (
     <EmptyState {...FILTER_TILES[kind]} {...libraryStrings.emptyFilters[kind]}>
       <Button label={libraryStrings.showAllDocuments} variant="tinted" onPress={onClearFilter} />

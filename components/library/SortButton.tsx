@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import type { IconName } from '@/components/Icon';
 import { ToggleRow } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
@@ -9,21 +10,46 @@ import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSettings } from '@/hooks/useSettings';
 import type { LibrarySort } from '@/lib/features/library/libraryView';
-import { updateSettings } from '@/lib/features/settings/settings';
+import { DEFAULT_SETTINGS, updateSettings } from '@/lib/features/settings/settings';
 import { libraryStrings } from '@/lib/i18n/library';
 
-const SORT_OPTIONS = [
-  { sort: 'newest', icon: 'calendar-blank-outline' },
-  { sort: 'title', icon: 'sort-alphabetical-variant' },
-  { sort: 'recentlyOpened', icon: 'history' },
-] as const;
+interface SortOption {
+  sort: LibrarySort;
+  label: string;
+  icon: IconName;
+}
 
-export function SortButton(): ReactNode {
+const { sorts } = libraryStrings;
+const DATE_OPTION: SortOption = {
+  sort: 'documentDate',
+  label: sorts.documentDate,
+  icon: 'calendar-month-outline',
+};
+const SORT_OPTIONS: SortOption[] = [
+  { sort: 'newest', label: sorts.newest, icon: 'calendar-blank-outline' },
+  { sort: 'title', label: sorts.title, icon: 'sort-alphabetical-variant' },
+  { sort: 'recentlyOpened', label: sorts.recentlyOpened, icon: 'history' },
+  DATE_OPTION,
+];
+
+/** A search ranks its results under every sort but Document date, so those are one option. */
+function listSearchOptions(currentSort: LibrarySort): SortOption[] {
+  const sort = currentSort === 'documentDate' ? DEFAULT_SETTINGS.librarySort : currentSort;
+  return [{ sort, label: libraryStrings.bestMatch, icon: 'text-search' }, DATE_OPTION];
+}
+
+export function SortButton({ isSearch }: { isSearch: boolean }): ReactNode {
   const runtime = useRuntime();
   const { librarySort } = useSettings();
   const { runAction } = useAction();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const sortName = libraryStrings.sorts[librarySort];
+  const options = isSearch ? listSearchOptions(librarySort) : SORT_OPTIONS;
+  const sortName = options.find(({ sort }) => sort === librarySort)?.label ?? '';
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
 
   function chooseSort(sort: LibrarySort): void {
     setIsSheetOpen(false);
@@ -38,18 +64,18 @@ export function SortButton(): ReactNode {
         icon="sort"
         variant="plain"
         isCompact
-        onPress={() => setIsSheetOpen(true)}
+        onPress={openSheet}
         style={styles.button}
       />
       {isSheetOpen && (
         <Sheet title={libraryStrings.sortBy} onClose={() => setIsSheetOpen(false)}>
           <View role="radiogroup" aria-label={libraryStrings.sortBy}>
             <RowGroup>
-              {SORT_OPTIONS.map(({ sort, icon }) => (
+              {options.map(({ sort, label, icon }) => (
                 <ToggleRow
                   key={sort}
                   role="radio"
-                  label={libraryStrings.sorts[sort]}
+                  label={label}
                   icon={icon}
                   color="primaryText"
                   isChecked={sort === librarySort}
@@ -64,4 +90,4 @@ export function SortButton(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexShrink: 1 } });
+const styles = StyleSheet.create({ button: { flexShrink: 1, marginRight: 4 } });

@@ -1,17 +1,22 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getFilterKey } from '@/lib/database/libraryFilter';
 import type { LibraryView } from '@/lib/features/library/libraryView';
+import type { Money } from '@/lib/foundation/values/money';
 import { libraryStrings } from '@/lib/i18n/library';
 import { subscribeToBackButton } from '@/lib/navigation/backButton';
-import { useListViewIdsQuery } from '@/lib/store/libraryListApi';
+import { useListTotalsQuery, useListViewIdsQuery } from '@/lib/store/libraryListApi';
 
 interface DocumentSelection {
   /** Undefined outside multi-select. */
   selectedIds: ReadonlySet<string> | undefined;
+  /** `selectedIds` as an array, which keeps its identity until the selection changes. */
+  documentIds: readonly string[];
+  /** The sum of the selected amounts in each currency. */
+  totals: readonly Money[];
   /** True if the selection includes every document that Select all adds, and there is one. */
   isViewSelected: boolean;
   /** The number of selected documents that the view does not list. */
@@ -29,6 +34,9 @@ export function useDocumentSelection(view: LibraryView): DocumentSelection {
   const endSelection = useCallback(() => setSelectedIds(undefined), []);
   const isSelecting = selectedIds !== undefined;
   useAnnouncement(isSelecting ? libraryStrings.selectedCount(selectedIds.size) : null);
+
+  const documentIds = useMemo(() => [...(selectedIds ?? [])], [selectedIds]);
+  const { data: totals = [] } = useListTotalsQuery(documentIds);
 
   const { data: viewIds } = useListViewIdsQuery(isSelecting ? view : skipToken);
   const { listedIds, primaryIds = [] } = viewIds ?? {};
@@ -53,11 +61,13 @@ export function useDocumentSelection(view: LibraryView): DocumentSelection {
 
   return {
     selectedIds,
+    documentIds,
+    totals,
     isViewSelected: primaryIds.length > 0 && primaryIds.every((id) => selectedIds?.has(id)),
     unlistedCount: isSelecting && listedIds ? selectedIds.size - listedSelectionCount : 0,
-    selectIds: (documentIds) => setSelectedIds(new Set(documentIds)),
-    addIds: (documentIds) =>
-      setSelectedIds((previousIds) => previousIds && new Set([...previousIds, ...documentIds])),
+    selectIds: (ids) => setSelectedIds(new Set(ids)),
+    addIds: (ids) =>
+      setSelectedIds((previousIds) => previousIds && new Set([...previousIds, ...ids])),
     toggleId: (documentId) =>
       setSelectedIds((previousIds) => {
         const nextIds = new Set(previousIds);

@@ -32,12 +32,7 @@ export const TrashCard = memo(function TrashCard({
   return (
     <Card testID="trash-card" style={[styles.card, !isLargeText && styles.row]}>
       {!isLargeText && (
-        <PagePicture
-          page={firstPage}
-          variant="thumbnail"
-          contentFit="cover"
-          style={styles.thumbnail}
-        />
+        <PagePicture page={firstPage} variant="thumbnail" style={styles.thumbnail} />
       )}
       <View style={[styles.text, !isLargeText && styles.fill]}>
         <AppText variant="rowTitle" numberOfLines={isLargeText ? 4 : 2} style={styles.title}>

@@ -2,7 +2,10 @@ import type { SqlReader } from '@/lib/database/database';
 import type { SqlValue } from '@/lib/services/sqlDriver';
 
 export type LibraryFilter =
-  { kind: 'all' | 'favorites' | 'uncategorized' } | { kind: 'category'; categoryId: string };
+  | { kind: 'all' | 'favorites' | 'uncategorized' }
+  | { kind: 'category'; categoryId: string }
+  /** The range of the expiry, with both ends included, as `YYYY-MM-DD`. */
+  | { kind: 'expiring'; firstDate: string; lastDate: string };
 
 export const ALL_DOCUMENTS: LibraryFilter = { kind: 'all' };
 
@@ -11,7 +14,7 @@ export interface SqlFragment {
   parameters: SqlValue[];
 }
 
-/** Returns the filter's key in `document_counts`. */
+/** Returns a string that identifies the filter's chip. It is also its key in `document_counts`. */
 export function getFilterKey(filter: LibraryFilter): string {
   return filter.kind === 'category' ? filter.categoryId : filter.kind;
 }
@@ -27,13 +30,31 @@ export function buildFilterCondition(filter: LibraryFilter): SqlFragment {
       return { sql: 'deleted_at IS NULL AND category_id IS NULL', parameters: [] };
     case 'category':
       return { sql: 'deleted_at IS NULL AND category_id = ?', parameters: [filter.categoryId] };
+    case 'expiring':
+      // Without the subquery, SQLite would walk the sort's whole index to avoid sorting a few rows.
+      return {
+        sql: `row_id IN (SELECT row_id FROM documents
+          WHERE deleted_at IS NULL AND expiry_date BETWEEN ? AND ?)`,
+        parameters: [filter.firstDate, filter.lastDate],
+      };
   }
+}
+
+/** Counts the rows of `documents` that meet `condition`, by reading each. */
+export async function countDocuments(reader: SqlReader, condition: SqlFragment): Promise<number> {
+  const [row] = await reader.query<{ documentCount: number }>(
+    `SELECT count(*) AS documentCount FROM documents WHERE ${condition.sql}`,
+    condition.parameters,
+  );
+  return row?.documentCount ?? 0;
 }
 
 export async function getDocumentCount(
   reader: SqlReader,
   filter: LibraryFilter = ALL_DOCUMENTS,
 ): Promise<number> {
+  // It depends on the date, so no trigger can keep it.
+  if (filter.kind === 'expiring') return countDocuments(reader, buildFilterCondition(filter));
   const [row] = await reader.query<{ documentCount: number }>(
     'SELECT document_count AS documentCount FROM document_counts WHERE filter_key = ?',
     [getFilterKey(filter)],

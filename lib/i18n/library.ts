@@ -21,6 +21,7 @@ export const libraryStrings = {
   formatSimilarCount: (count: number) => formatCount(count, 'similar match', 'similar matches'),
   formatCodeSource: (pageNumber: number) => `Code on page ${formatNumber(pageNumber)}`,
   recognitionFailed: 'Recognition failed',
+  formatDateMatch: (date: string) => `Dated ${date}`,
   noResultsTitle: 'No results',
   noResultsMessage: 'Check the spelling, or try fewer or shorter words.',
   noFilteredResultsMessage: 'Nothing under this filter matches your search.',
@@ -29,6 +30,7 @@ export const libraryStrings = {
   filters: 'Filters',
   all: 'All',
   favorites: 'Favorites',
+  expiring: 'Expiring',
   showAllDocuments: 'Show all documents',
   emptyFilters: {
     favorites: {
@@ -47,7 +49,26 @@ export const libraryStrings = {
 
   sortBy: 'Sort by',
   sortButton: (sortName: string) => `Sort by ${sortName}`,
-  sorts: { newest: 'Newest', title: 'Title A–Z', recentlyOpened: 'Recently opened' },
+  sorts: {
+    newest: 'Newest',
+    title: 'Title A–Z',
+    recentlyOpened: 'Recently opened',
+    documentDate: 'Document date',
+  },
+  bestMatch: 'Best match',
+  showGrid: 'Show as grid',
+  showList: 'Show as list',
+
+  noDate: 'No date',
+  formatAddedDate: (date: string) => `Added ${date}`,
+  formatTotal: (sums: string) => `Total ${sums}`,
+  expired: 'Expired',
+  formatExpiring(remainingDayCount: number) {
+    if (remainingDayCount === 0) return 'Expires today';
+    if (remainingDayCount === 1) return 'Expires tomorrow';
+    return `Expires in ${formatNumber(remainingDayCount)} days`;
+  },
+  formatWarranty: (end: string) => `Warranty to ${end}`,
 
   watchStatuses: {
     pending: 'Watch sync pending',

@@ -5,12 +5,22 @@ import { THOUSANDTHS_PER_UNIT, type Money } from '@/lib/foundation/values/money'
 const DAY_OPTIONS = { day: 'numeric', month: 'short', timeZone: 'UTC' } as const;
 const dayFormat = new Intl.DateTimeFormat(undefined, DAY_OPTIONS);
 const dateFormat = new Intl.DateTimeFormat(undefined, { ...DAY_OPTIONS, year: 'numeric' });
+const monthFormat = new Intl.DateTimeFormat(undefined, {
+  month: 'long',
+  year: 'numeric',
+  timeZone: 'UTC',
+});
 const moneyFormats = new Map<string | null, Intl.NumberFormat>();
 
 /** Omits the year if `today` is given and is in the year of `date`. */
 export function formatCalendarDate(date: CalendarDate, today?: CalendarDate): string {
   const isCurrentYear = date.slice(0, 4) === today?.slice(0, 4);
   return (isCurrentYear ? dayFormat : dateFormat).format(new Date(date));
+}
+
+/** `month` is `YYYY-MM`. */
+export function formatMonth(month: string): string {
+  return monthFormat.format(new Date(`${month}-01`));
 }
 
 function createMoneyFormat(currency: string | null): Intl.NumberFormat {
@@ -23,4 +33,9 @@ export function formatMoney({ thousandths, currency }: Money): string {
   const moneyFormat = moneyFormats.get(currency) ?? createMoneyFormat(currency);
   moneyFormats.set(currency, moneyFormat);
   return moneyFormat.format(thousandths / THOUSANDTHS_PER_UNIT);
+}
+
+/** Lists `sums` of different currencies. A line can break only after a plus sign. */
+export function formatSums(sums: readonly Money[]): string {
+  return sums.map(formatMoney).join('\u00a0+ ');
 }

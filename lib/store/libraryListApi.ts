@@ -1,6 +1,7 @@
 import { getDocumentCount } from '@/lib/database/libraryFilter';
 import { areAllFavorites } from '@/lib/features/library/areAllFavorites';
 import { createCancellableReader } from '@/lib/features/library/cancellableReader';
+import { createExpiringFilter } from '@/lib/features/library/expiry';
 import {
   listLibraryItems,
   listSimilarItems,
@@ -12,7 +13,10 @@ import {
   type LibraryView,
   type ViewIds,
 } from '@/lib/features/library/libraryView';
+import { listTotals } from '@/lib/features/library/totals';
 import type { SearchRequest } from '@/lib/features/search/searchDocuments';
+import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
+import type { Money } from '@/lib/foundation/values/money';
 
 import { libraryApi } from './libraryApi';
 
@@ -28,6 +32,13 @@ export const libraryListApi = libraryApi.injectEndpoints({
         () =>
         ({ database }) =>
           getDocumentCount(database),
+      providesTags: ['DocumentList'],
+    }),
+    getExpiringCount: build.query<number, CalendarDate>({
+      query:
+        (today) =>
+        ({ database }) =>
+          getDocumentCount(database, createExpiringFilter(today)),
       providesTags: ['DocumentList'],
     }),
     listLibraryItems: build.infiniteQuery<LibraryItemPage, LibraryView, number>({
@@ -69,13 +80,23 @@ export const libraryListApi = libraryApi.injectEndpoints({
       providesTags: ['DocumentList'],
       keepUnusedDataFor: 0,
     }),
+    listTotals: build.query<Money[], readonly string[]>({
+      query:
+        (documentIds) =>
+        ({ database }) =>
+          listTotals(database, documentIds),
+      providesTags: ['DocumentList'],
+      keepUnusedDataFor: 0,
+    }),
   }),
 });
 
 export const {
   useAreAllFavoritesQuery,
   useGetDocumentCountQuery,
+  useGetExpiringCountQuery,
   useListLibraryItemsInfiniteQuery,
+  useListTotalsQuery,
   useListViewIdsQuery,
   useListSimilarItemsInfiniteQuery,
 } = libraryListApi;

@@ -1,5 +1,6 @@
 import { ALL_DOCUMENTS } from '@/lib/database/libraryFilter';
 import { DEFAULT_SETTINGS } from '@/lib/features/settings/settings';
+import { getLocalDate } from '@/lib/foundation/values/calendarDate';
 
 import { libraryListApi } from './libraryListApi';
 import { settingsApi } from './settingsApi';
@@ -8,14 +9,15 @@ import type { AppThunk } from './store';
 /** Reads the Library's first screen at launch, so that the first frame already shows its cards. */
 export function prefetchLibrary(): AppThunk<Promise<void>> {
   const options = { subscribe: false };
-  return async (dispatch) => {
-    const { getDocumentCount, listLibraryItems } = libraryListApi.endpoints;
+  return async (dispatch, _getState, { clock }) => {
+    const { getDocumentCount, getExpiringCount, listLibraryItems } = libraryListApi.endpoints;
     const { data: settings = DEFAULT_SETTINGS } = await dispatch(
       settingsApi.endpoints.getSettings.initiate(undefined, options),
     );
     const view = { filter: ALL_DOCUMENTS, sort: settings.librarySort, query: '' };
     await Promise.all([
       dispatch(getDocumentCount.initiate(undefined, options)),
+      dispatch(getExpiringCount.initiate(getLocalDate(clock.getTime()), options)),
       dispatch(listLibraryItems.initiate(view, options)),
     ]);
   };

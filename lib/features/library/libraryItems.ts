@@ -1,28 +1,42 @@
 import type { SqlReader } from '@/lib/database/database';
+import {
+  DETAIL_VALUE_COLUMNS,
+  parseDetailValues,
+  type DetailValueRow,
+} from '@/lib/features/details/detailRows';
+import type { DetailValues } from '@/lib/features/details/details';
 import type { LibraryDocument } from '@/lib/features/documents/document';
 import type { PageImage } from '@/lib/features/pages/page';
 import { PAGE_EDIT_COLUMNS, parsePageRow, type PageImageRow } from '@/lib/features/pages/pageRows';
 import { findWordMatches } from '@/lib/features/search/findMatches';
 import { parseQuery, type QueryWord } from '@/lib/features/search/parseQuery';
-import type { DocumentIdPage, SearchRequest } from '@/lib/features/search/searchDocuments';
+import { listDatePatterns, matchesDatePattern } from '@/lib/features/search/queryDates';
+import {
+  buildSearchCondition,
+  type DocumentIdPage,
+  type SearchRequest,
+} from '@/lib/features/search/searchDocuments';
 import { searchSimilarDocuments } from '@/lib/features/search/searchSimilarDocuments';
 import { getSnippets, type Snippet } from '@/lib/features/search/snippets';
 import type { TextRange } from '@/lib/features/search/tokens';
 
 import { createCancellableReader } from './cancellableReader';
 import { listDocumentIds, type LibraryView } from './libraryView';
+import { listMonthSummaries, type MonthSummary } from './totals';
 
 const PAGE_SIZE = 30;
 
 type CardField = 'id' | 'title' | 'isFavorite' | 'pageCount' | 'createdAt';
 
 /** What one card of the Library shows. */
-export interface LibraryItem extends Pick<LibraryDocument, CardField> {
+export interface LibraryItem extends Pick<LibraryDocument, CardField>, DetailValues {
   categoryName: string | null;
   categoryColorIndex: number | null;
   firstPage: PageImage;
   titleMatches: TextRange[];
   snippet: Snippet | null;
+  /** True if the query names the document's date. */
+  isDateMatch: boolean;
   isSimilarMatch: boolean;
 }
 
@@ -32,9 +46,11 @@ export interface LibraryItemPage {
   isSearch: boolean;
   /** Null on the last page. */
   nextOffset: number | null;
+  /** The months of `items`, with their documents on other pages. Null unless sorted by date. */
+  monthSummaries: MonthSummary[] | null;
 }
 
-interface ItemRow extends PageImageRow {
+interface ItemRow extends PageImageRow, DetailValueRow {
   documentId: string;
   title: string;
   categoryName: string | null;
@@ -49,6 +65,7 @@ function listItemRows(reader: SqlReader, documentIds: readonly string[]): Promis
     `SELECT documents.id AS documentId, title, name AS categoryName,
        color_index AS categoryColorIndex,
        is_favorite AS isFavorite, page_count AS pageCount, documents.created_at AS createdAt,
+       ${DETAIL_VALUE_COLUMNS},
        pages.id, source_path AS sourcePath, source_width AS sourceWidth,
        source_height AS sourceHeight, ${PAGE_EDIT_COLUMNS}
      FROM json_each(?) AS ids
@@ -61,6 +78,13 @@ function listItemRows(reader: SqlReader, documentIds: readonly string[]): Promis
   );
 }
 
+function parseFirstPage(row: ItemRow): PageImage {
+  const { id, sourcePath, sourceWidth, sourceHeight } = row;
+  const { rotation, cornersJson, filter, isRotationManual } = row;
+  const edits = { rotation, cornersJson, filter, isRotationManual };
+  return parsePageRow({ id, sourcePath, sourceWidth, sourceHeight, ...edits });
+}
+
 /** Snippets are computed for the page's items only. `words` is empty outside a search. */
 async function readItemPage(
   reader: SqlReader,
@@ -70,33 +94,30 @@ async function readItemPage(
 ): Promise<LibraryItemPage> {
   const rows = await listItemRows(reader, documentIds);
   const snippets = await getSnippets(reader, documentIds, words);
+  const datePatterns = listDatePatterns(words).flat();
 
-  const items = rows.map(
-    ({
-      documentId,
-      title,
-      categoryName,
-      categoryColorIndex,
-      isFavorite,
-      pageCount,
-      createdAt,
-      ...page
-    }) => ({
+  const items = rows.map((row): LibraryItem => {
+    const { documentId, documentDate, title } = row;
+    return {
       id: documentId,
       title,
-      categoryName,
-      categoryColorIndex,
-      isFavorite: isFavorite === 1,
-      pageCount,
-      createdAt,
-      firstPage: parsePageRow(page),
+      categoryName: row.categoryName,
+      categoryColorIndex: row.categoryColorIndex,
+      isFavorite: row.isFavorite === 1,
+      pageCount: row.pageCount,
+      createdAt: row.createdAt,
+      ...parseDetailValues(row),
+      firstPage: parseFirstPage(row),
       titleMatches: findWordMatches(title, words),
       snippet: snippets.get(documentId) ?? null,
+      isDateMatch:
+        documentDate !== null &&
+        datePatterns.some((pattern) => matchesDatePattern(documentDate, pattern)),
       isSimilarMatch,
-    }),
-  );
+    };
+  });
   const nextOffset = offset + PAGE_SIZE < totalCount ? offset + PAGE_SIZE : null;
-  return { items, totalCount, isSearch: words.length > 0, nextOffset };
+  return { items, totalCount, isSearch: words.length > 0, nextOffset, monthSummaries: null };
 }
 
 /** Reads one page of the Library's list. */
@@ -106,7 +127,13 @@ export async function listLibraryItems(
   offset = 0,
 ): Promise<LibraryItemPage> {
   const idPage = await listDocumentIds(reader, view, { offset, limit: PAGE_SIZE });
-  return readItemPage(reader, idPage, parseQuery(view.query), { offset, isSimilarMatch: false });
+  const words = parseQuery(view.query);
+  const page = await readItemPage(reader, idPage, words, { offset, isSimilarMatch: false });
+  if (view.sort !== 'documentDate') return page;
+
+  const condition = buildSearchCondition(words, view.filter);
+  const dates = page.items.map(({ date }) => date);
+  return { ...page, monthSummaries: await listMonthSummaries(reader, condition, dates) };
 }
 
 /** Reads one page of the Similar matches that follow the results of `request`, until `signal` aborts. */

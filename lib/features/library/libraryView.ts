@@ -1,6 +1,6 @@
 import type { SqlReader } from '@/lib/database/database';
 import {
-  buildFilterCondition,
+  countDocuments,
   getDocumentCount,
   getFilterKey,
   type LibraryFilter,
@@ -8,6 +8,7 @@ import {
 import { queryIds } from '@/lib/database/queryIds';
 import { parseQuery } from '@/lib/features/search/parseQuery';
 import {
+  buildSearchCondition,
   searchDocuments,
   type DocumentIdPage,
   type RowRange,
@@ -20,7 +21,7 @@ export type LibrarySort = Settings['librarySort'];
 /** Determines which documents the Library lists, and their order. */
 export interface LibraryView {
   filter: LibraryFilter;
-  /** Ignored during a search, which has its own order. */
+  /** A search has its own order, unless this is `documentDate`. */
   sort: LibrarySort;
   query: string;
 }
@@ -30,6 +31,7 @@ const ORDER_CLAUSES: Record<LibrarySort, string> = {
   newest: 'created_at DESC, row_id DESC',
   title: 'title_sort_key, row_id',
   recentlyOpened: 'last_opened_at DESC, created_at DESC, row_id DESC',
+  documentDate: 'document_date DESC, created_at DESC, row_id DESC',
 };
 
 const ALL_ROWS: RowRange = { offset: 0, limit: Number.MAX_SAFE_INTEGER };
@@ -48,9 +50,11 @@ export async function listDocumentIds(
   view: LibraryView,
   range: RowRange = ALL_ROWS,
 ): Promise<DocumentIdPage> {
-  if (isSearchView(view)) return searchDocuments(reader, view, range);
+  const words = parseQuery(view.query);
+  const isSearch = words.length > 0;
+  if (isSearch && view.sort !== 'documentDate') return searchDocuments(reader, view, range);
 
-  const condition = buildFilterCondition(view.filter);
+  const condition = buildSearchCondition(words, view.filter);
   const documentIds = await queryIds(
     reader,
     `SELECT id FROM documents WHERE ${condition.sql}
@@ -59,7 +63,9 @@ export async function listDocumentIds(
   );
   return {
     documentIds,
-    totalCount: await getDocumentCount(reader, view.filter),
+    totalCount: isSearch
+      ? await countDocuments(reader, condition)
+      : await getDocumentCount(reader, view.filter),
   };
 }
 

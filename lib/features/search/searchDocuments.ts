@@ -1,9 +1,14 @@
 import type { SqlReader } from '@/lib/database/database';
-import { buildFilterCondition, type LibraryFilter } from '@/lib/database/libraryFilter';
+import {
+  buildFilterCondition,
+  type LibraryFilter,
+  type SqlFragment,
+} from '@/lib/database/libraryFilter';
 import { queryIds } from '@/lib/database/queryIds';
 import type { SqlValue } from '@/lib/services/sqlDriver';
 
 import { parseQuery, type Phrase, type QueryWord } from './parseQuery';
+import { listDatePatterns, type DatePattern } from './queryDates';
 
 export interface SearchRequest {
   query: string;
@@ -43,22 +48,50 @@ async function queryRowIds(
   return JSON.parse(row?.json ?? '[]') as number[];
 }
 
+/** Returns the condition on `documents` that its text holds `word`, or its date has a pattern. */
+function buildWordCondition(word: QueryWord, datePatterns: readonly DatePattern[]): SqlFragment {
+  const sources = [
+    // The high bits of a `search_text` rowid are the document's row_id.
+    'SELECT rowid >> 32 FROM search_text(?)',
+    ...datePatterns.map(
+      () => 'SELECT row_id FROM documents WHERE deleted_at IS NULL AND document_date GLOB ?',
+    ),
+  ];
+  return {
+    // The unary plus makes SQLite walk the filter's index in order, which is faster than looking up
+    // and sorting the matches.
+    sql: `+row_id IN (${sources.join(' UNION ALL ')})`,
+    parameters: [buildMatchExpression(word), ...datePatterns],
+  };
+}
+
+/** Returns the condition on `documents` that selects the rows of `filter` that match all `words`. */
+export function buildSearchCondition(
+  words: readonly QueryWord[],
+  filter: LibraryFilter,
+): SqlFragment {
+  const datePatterns = listDatePatterns(words);
+  const conditions = [
+    buildFilterCondition(filter),
+    ...words.map((word, index) => buildWordCondition(word, datePatterns[index] ?? [])),
+  ];
+  return {
+    sql: conditions.map(({ sql }) => sql).join(' AND '),
+    parameters: conditions.flatMap(({ parameters }) => parameters),
+  };
+}
+
 /** Lists the filter's documents that match all `words`, the most recent first. */
 export function listMatchingRowIds(
   reader: SqlReader,
   words: readonly QueryWord[],
   filter: LibraryFilter,
 ): Promise<number[]> {
-  const expressions = words.map(buildMatchExpression);
-  const condition = buildFilterCondition(filter);
-  // The high bits of a `search_text` rowid are the document's row_id. The unary plus makes SQLite
-  // walk the filter's index in order, which is faster than looking up and sorting the matches.
-  const tests = expressions.map(() => '+row_id IN (SELECT rowid >> 32 FROM search_text(?))');
+  const { sql, parameters } = buildSearchCondition(words, filter);
   return queryRowIds(
     reader,
-    `SELECT row_id FROM documents WHERE ${[condition.sql, ...tests].join(' AND ')}
-     ORDER BY created_at DESC, row_id DESC`,
-    [...condition.parameters, ...expressions],
+    `SELECT row_id FROM documents WHERE ${sql} ORDER BY created_at DESC, row_id DESC`,
+    parameters,
   );
 }
 
@@ -100,8 +133,8 @@ export async function getRankedPage(
 }
 
 /**
- * Finds the documents that hold every word of `query`, each in any field or page. Documents with
- * more of the words in their title come first, then the most recent ones.
+ * Finds the documents that hold every word of `query`, each in any field, page or the date. Those
+ * with more of the words in their title come first, then the most recent ones.
  */
 export async function searchDocuments(
   reader: SqlReader,

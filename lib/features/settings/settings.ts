@@ -8,7 +8,8 @@ const settingsSchema = z.object({
   syncQuality: z.enum(['standard', 'compact']).catch('standard'),
   diagnosticsEnabled: z.boolean().catch(false),
   appearance: z.enum(['system', 'light', 'dark']).catch('system'),
-  librarySort: z.enum(['newest', 'title', 'recentlyOpened']).catch('newest'),
+  librarySort: z.enum(['newest', 'title', 'recentlyOpened', 'documentDate']).catch('newest'),
+  libraryLayout: z.enum(['list', 'grid']).catch('list'),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -111,7 +111,7 @@ describe('filters', () => {
   });
 });
 
-describe.each(['newest', 'title', 'recentlyOpened'])('the %s sort', (sort) => {
+describe.each(['newest', 'title', 'recentlyOpened', 'documentDate'])('the %s sort', (sort) => {
   it.each(['all', 'favorites', 'uncategorized', 'category'])(
     'reads the %s filter from its own index, without sorting',
     async (kind) => {

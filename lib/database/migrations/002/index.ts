@@ -1,6 +1,7 @@
 import type { Transaction } from '@/lib/database/database';
 
 import { addCategoryColors } from './categoryColors';
+import { addDateIndexes } from './dateIndexes';
 import { addDeletionRecords } from './deletionRecords';
 import { addDetails } from './details';
 import { addDraftState } from './draftState';
@@ -21,6 +22,7 @@ export async function migrateToVersion2(transaction: Transaction): Promise<void>
   await addDraftState(transaction);
   await addDrawnPages(transaction);
   await addDetails(transaction);
+  await addDateIndexes(transaction);
   // Last, because rebuilding a table drops its triggers.
   await addDeletionRecords(transaction);
 }
