@@ -94,6 +94,8 @@ interface ToggleRowProps extends Omit<RowProps, 'trailing'> {
   role: 'switch' | 'checkbox' | 'radio';
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
+  /** See `Touchable`. */
+  waitsForSheet?: boolean;
   testID?: string;
 }
 
@@ -106,6 +108,7 @@ export function ToggleRow({
   role,
   isChecked,
   onChange,
+  waitsForSheet,
   testID,
   ...rowProps
 }: ToggleRowProps): ReactNode {
@@ -124,6 +127,7 @@ export function ToggleRow({
     <Touchable
       label={rowProps.label}
       accessibilityHint={rowProps.description}
+      waitsForSheet={waitsForSheet}
       testID={testID}
       role={role}
       aria-checked={isChecked}

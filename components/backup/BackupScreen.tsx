@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { GradientTile } from '@/components/GradientTile';
 import { Icon } from '@/components/Icon';
 import { InlineAlert } from '@/components/InlineAlert';
+import { RestoredRemindersAlert } from '@/components/reminders/RestoredRemindersAlert';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
@@ -68,6 +69,7 @@ export function BackupScreen(): ReactNode {
             </View>
           </GradientTile>
         )}
+        {outcome && <RestoredRemindersAlert />}
         {outcome?.omissions && <OmissionList omissions={outcome.omissions} />}
         <View>
           <SectionHeader label={backupStrings.contentsSection} />

@@ -1,10 +1,9 @@
-import { usePathname, useRouter } from 'expo-router';
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { useShowToast } from '@/hooks/useShowToast';
+import { DeferredNavigation } from '@/components/shell/DeferredNavigation';
 import { useAppSelector } from '@/hooks/useStore';
 import { importStrings } from '@/lib/i18n/import';
-import { draftRoutes, isDraftPathname } from '@/lib/navigation/draftRoutes';
+import { draftRoutes } from '@/lib/navigation/draftRoutes';
 import { hasContent, selectSession } from '@/lib/store/draftSelectors';
 
 /**
@@ -16,23 +15,13 @@ export function ImportListener(): ReactNode {
     const session = selectSession(state, state.draft.sharedDraftId);
     return session && hasContent(session) ? session.draft.id : null;
   });
-  return draftId && <SharedDraftOpener key={draftId} draftId={draftId} />;
-}
-
-function SharedDraftOpener({ draftId }: { draftId: string }): ReactNode {
-  const router = useRouter();
-  const showToast = useShowToast();
-  const isOnDraftScreen = isDraftPathname(usePathname());
-  const isShareHeld = useAppSelector((state) => state.draft.shareHoldCount > 0);
-  const isBusy = isOnDraftScreen || isShareHeld;
-  const hasOpened = useRef(false);
-
-  useEffect(() => {
-    if (hasOpened.current) return;
-    if (isBusy) return showToast({ message: importStrings.shareWaiting, tone: 'info' });
-    hasOpened.current = true;
-    router.push(draftRoutes.review(draftId));
-  }, [draftId, isBusy, router, showToast]);
-
-  return null;
+  return (
+    draftId && (
+      <DeferredNavigation
+        key={draftId}
+        href={draftRoutes.review(draftId)}
+        waitingMessage={importStrings.shareWaiting}
+      />
+    )
+  );
 }

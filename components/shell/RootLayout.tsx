@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { ImportListener } from '@/components/import/ImportListener';
 import { SheetShareHold } from '@/components/import/SheetShareHold';
 import { RecoveryListener } from '@/components/recovery/RecoveryListener';
+import { ReminderListener } from '@/components/reminders/ReminderListener';
 import { EntryInsetsContext } from '@/context/EntryInsetsContext';
 import { useLockState } from '@/hooks/useLockState';
 import { usePalette } from '@/hooks/usePalette';
@@ -32,6 +33,7 @@ export function RootLayout(): ReactNode {
             }}
           />
           <SheetShareHold />
+          <ReminderListener />
           {!isLocked && <ImportListener />}
           {!isLocked && <RecoveryListener />}
         </SheetHost>

@@ -16,7 +16,6 @@ export const reminderStrings = {
     return dayCount === 1 ? '1 day before' : `${formatNumber(dayCount)} days before`;
   },
   formatPassed: (date: CalendarDate) => `Was set for ${formatCalendarDate(date)}`,
-  chooseLater: 'Choose a later day',
 
   permissionTitle: 'Reminders can’t reach you',
   undeterminedMessage: 'Allow Wristfolio to send notifications.',

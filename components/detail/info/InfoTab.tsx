@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +12,10 @@ import { WatchBadge } from '@/components/watch/WatchBadge';
 import type { DocumentInfo, LibraryDocument } from '@/lib/features/documents/document';
 import { detailStrings } from '@/lib/i18n/detail';
 import { formatDateTime, formatNumber } from '@/lib/i18n/format';
+import type { DetailParameters } from '@/lib/navigation/routes';
 import { useGetWatchItemStatusQuery } from '@/lib/store/watchApi';
+
+import { DetailsGroup } from './DetailsGroup';
 
 const { facts: strings } = detailStrings;
 
@@ -23,9 +27,14 @@ interface InfoTabProps {
 
 export function InfoTab({ document, control, titleSuggestion }: InfoTabProps): ReactNode {
   const { currentData: watchStatus } = useGetWatchItemStatusQuery(document.id);
+  const { tab, query } = useLocalSearchParams<DetailParameters>();
+  // Below the details, the note that a search result opens on would be out of view.
+  const isNoteMatch = tab === 'info' && Boolean(query);
   return (
     <ScrollingContent contentStyle={styles.content}>
+      {!isNoteMatch && <DetailsGroup documentId={document.id} />}
       <DocumentInfoFields control={control} titleSuggestion={titleSuggestion} />
+      {isNoteMatch && <DetailsGroup documentId={document.id} />}
       <View>
         <SectionHeader label={strings.title} />
         <RowGroup>

@@ -25,6 +25,14 @@ export interface DocumentDetails extends DetailValues {
   reminderDayCount: number | null;
 }
 
+export type DetailName = keyof DetailValues;
+
+export const MANUAL_FLAG_NAMES = {
+  date: 'isDateManual',
+  amount: 'isAmountManual',
+  expiry: 'isExpiryManual',
+} as const satisfies Record<DetailName, keyof DocumentDetails>;
+
 export const NO_DETAILS: DocumentDetails = {
   date: null,
   amount: null,

@@ -1,19 +1,10 @@
-import type { SqlReader } from '@/lib/database/database';
 import { chooseLeadDayCount } from '@/lib/features/reminders/leadTimes';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 import type { Money } from '@/lib/foundation/values/money';
 
 import { getDetails, writeDetails } from './detailRows';
-import type { DetailValues, DocumentDetails } from './details';
-
-export type DetailName = keyof DetailValues;
-
-export const MANUAL_FLAG_NAMES = {
-  date: 'isDateManual',
-  amount: 'isAmountManual',
-  expiry: 'isExpiryManual',
-} as const satisfies Record<DetailName, keyof DocumentDetails>;
+import { MANUAL_FLAG_NAMES, type DetailName, type DocumentDetails } from './details';
 
 type UpdateDependencies = Dependencies<'clock' | 'database' | 'events'>;
 
@@ -97,11 +88,4 @@ export function setReminder(
   reminderDayCount: number | null,
 ): Promise<void> {
   return updateDetails(dependencies, documentId, () => ({ reminderDayCount }));
-}
-
-export async function isAnalysisPending(reader: SqlReader, documentId: string): Promise<boolean> {
-  const rows = await reader.query('SELECT 1 FROM unanalyzed_documents WHERE document_id = ?', [
-    documentId,
-  ]);
-  return rows.length > 0;
 }

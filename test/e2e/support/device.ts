@@ -27,6 +27,10 @@ export class Device {
     return this.page.evaluate((newState) => window.preview.setLifecycleState(newState), state);
   }
 
+  deliverNextNotification() {
+    return this.page.evaluate(() => window.preview.deliverNextNotification());
+  }
+
   /** The brightness, and the diagnostics events since launch. */
   getLog() {
     return this.page.evaluate(() => window.preview.deviceLog);

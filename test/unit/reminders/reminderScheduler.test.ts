@@ -7,6 +7,7 @@ import { addDays, getLocalTime } from '@/lib/foundation/values/calendarDate';
 import { formatCalendarDate } from '@/lib/i18n/values';
 import { createRuntime } from '@/lib/runtime/runtime';
 import { createFakeServices } from '@/test/fakes/fakeServices';
+import { exportBytes, restoreBytes } from '@/test/support/backups';
 import { registerCleanup } from '@/test/support/cleanups';
 import { seedDetails } from '@/test/support/details';
 import { seedDocument } from '@/test/support/seedDocument';
@@ -276,6 +277,18 @@ describe('deletion and restore', () => {
     await waitForScheduler();
 
     await restoreDocuments(runtime, [id]);
+    await waitForScheduler();
+
+    expect(listPendingTimes()).toEqual([REMINDER_TIME]);
+  });
+
+  it('schedules the reminders of a restored backup', async () => {
+    await addReminder();
+    const backupBytes = await exportBytes(runtime);
+    await runtime.deleteAllData();
+    await waitForScheduler();
+
+    await restoreBytes({ ...services, ...runtime }, backupBytes);
     await waitForScheduler();
 
     expect(listPendingTimes()).toEqual([REMINDER_TIME]);

@@ -1,0 +1,121 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { useController, useForm, type UseFormReturn } from 'react-hook-form';
+import { Platform } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { DiscardChangesSheet } from '@/components/DiscardChangesSheet';
+import { Sheet } from '@/components/Sheet';
+import { TextField } from '@/components/TextField';
+import { useRuntime } from '@/hooks/useRuntime';
+import {
+  amountFormSchema,
+  getInitialValues,
+  getTypedCurrency,
+  type AmountFormValues,
+} from '@/lib/features/amountForm/amountForm';
+import type { Money } from '@/lib/foundation/values/money';
+import { commonStrings } from '@/lib/i18n/common';
+import { documentDetailsStrings as strings } from '@/lib/i18n/documentDetails';
+import { formatMoney } from '@/lib/i18n/values';
+
+import { CurrencyField } from './CurrencyField';
+import { DetailSheetButtons, type DetailSheetProps } from './DetailSheetButtons';
+import { useSheetSubmit } from './useSheetSubmit';
+
+// The decimal pad of iOS has no minus sign, which a refund needs.
+const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+export function AmountSheet(props: DetailSheetProps<Money>): ReactNode {
+  const { value, onSave, onClose } = props;
+  const { locale } = useRuntime();
+  const [initialValues] = useState(() => getInitialValues(value, locale.getCurrencyCode()));
+  const form = useForm({ resolver: zodResolver(amountFormSchema), defaultValues: initialValues });
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const { submit, isPending } = useSheetSubmit(onClose);
+
+  function isChanged(): boolean {
+    const { text, currency } = form.getValues();
+    return text.trim() !== initialValues.text || currency !== initialValues.currency;
+  }
+
+  function requestClose(): void {
+    if (isChanged()) setIsConfirmingClose(true);
+    else onClose();
+  }
+
+  // An unchanged value stays a read one.
+  const saveAmount = form.handleSubmit((amount) =>
+    isChanged() ? submit(() => onSave(amount)) : onClose(),
+  );
+
+  return (
+    <>
+      <Sheet title={strings.sheetTitles.amount} onClose={requestClose}>
+        <AmountFields form={form} onSubmit={() => void saveAmount()} />
+        <Button
+          label={commonStrings.save}
+          icon="check"
+          isPending={isPending}
+          waitsForSheet
+          onPress={() => void saveAmount()}
+        />
+        <DetailSheetButtons {...props} name="amount" submit={submit} onClose={requestClose} />
+      </Sheet>
+      {isConfirmingClose && (
+        <DiscardChangesSheet
+          message={strings.discardAmountMessage}
+          onConfirm={onClose}
+          onCancel={() => setIsConfirmingClose(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface AmountFieldsProps {
+  form: UseFormReturn<AmountFormValues, unknown, Money>;
+  onSubmit: () => void;
+}
+
+function AmountFields({ form: { control }, onSubmit }: AmountFieldsProps): ReactNode {
+  const { locale } = useRuntime();
+  const text = useController({ control, name: 'text' });
+  const currency = useController({ control, name: 'currency' });
+  const { data: amount } = amountFormSchema.safeParse({
+    text: text.field.value,
+    currency: currency.field.value,
+  });
+
+  function changeText(newText: string): void {
+    text.field.onChange(newText);
+    currency.field.onChange(
+      getTypedCurrency(newText, currency.field.value, locale.getRegionCode()),
+    );
+  }
+
+  return (
+    <>
+      <TextField
+        label={strings.total}
+        // Shows how the text is understood.
+        counter={amount && formatMoney(amount)}
+        errorMessage={text.fieldState.error?.message}
+        value={text.field.value}
+        onChangeText={changeText}
+        onSubmitEditing={onSubmit}
+        keyboardType={KEYBOARD_TYPE}
+        submitBehavior="submit"
+        returnKeyType="done"
+        autoCorrect={false}
+        selectTextOnFocus={!text.fieldState.isDirty}
+        autoFocus
+      />
+      <CurrencyField
+        value={currency.field.value}
+        errorMessage={currency.fieldState.error?.message}
+        onChange={currency.field.onChange}
+      />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon, type IconName } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { documentDetailsStrings as strings } from '@/lib/i18n/documentDetails';
+import type { ColorName } from '@/lib/theme/palette';
+
+interface DetailRowProps {
+  label: string;
+  /** Null offers to add one. */
+  value: string | null;
+  description?: string;
+  icon: IconName;
+  color: ColorName;
+  onPress: () => void;
+}
+
+export function DetailRow({ value, description, onPress, ...rowProps }: DetailRowProps): ReactNode {
+  // Large text leaves no room beside the label.
+  const isValueBelow = useIsLargeText();
+  const valueText = value ?? strings.add;
+
+  return (
+    <Touchable
+      label={`${rowProps.label}, ${valueText}`}
+      accessibilityHint={description}
+      onPress={onPress}
+    >
+      <Row
+        {...rowProps}
+        description={isValueBelow ? [valueText, description].join('\n').trim() : description}
+        trailing={
+          <View style={styles.trailing}>
+            {!isValueBelow && (
+              <AppText color={value === null ? 'primaryText' : 'text'}>{valueText}</AppText>
+            )}
+            <Icon name="chevron-right" size={20} color="textSecondary" />
+          </View>
+        }
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: 2, marginLeft: -6, marginRight: -4 },
+});

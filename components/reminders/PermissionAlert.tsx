@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { InlineAlert } from '@/components/InlineAlert';
+import { useAction } from '@/hooks/useAction';
+import { useRuntime } from '@/hooks/useRuntime';
+import { reminderStrings as strings } from '@/lib/i18n/reminders';
+
+import type { NotificationPermission } from './useNotificationPermission';
+
+/** Says that reminders cannot be delivered, and offers the way to allow them. */
+export function PermissionAlert({ permission }: { permission: NotificationPermission }): ReactNode {
+  const { notificationPermission } = useRuntime();
+  const { runAction } = useAction();
+  if (permission.status === undefined || permission.status === 'granted') return null;
+  const isDenied = permission.status === 'denied';
+
+  return (
+    <View style={styles.alert}>
+      <InlineAlert
+        tone="warning"
+        icon="bell-off-outline"
+        title={strings.permissionTitle}
+        message={isDenied ? strings.deniedMessage : strings.undeterminedMessage}
+      />
+      <Button
+        label={isDenied ? strings.openSettings : strings.allow}
+        icon={isDenied ? 'cog-outline' : 'bell-outline'}
+        variant="tinted"
+        isCompact
+        onPress={() =>
+          runAction(() => (isDenied ? notificationPermission.openSettings() : permission.request()))
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ alert: { gap: 8 } });

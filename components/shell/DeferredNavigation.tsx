@@ -1,0 +1,40 @@
+import { usePathname, useRouter, type Href } from 'expo-router';
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { useShowToast } from '@/hooks/useShowToast';
+import { useAppSelector } from '@/hooks/useStore';
+import { isDraftPathname } from '@/lib/navigation/draftRoutes';
+
+interface DeferredNavigationProps {
+  href: Href;
+  /** Shown in a toast if the navigation has to wait. */
+  waitingMessage: string;
+  onNavigate?: () => void;
+}
+
+/** Opens `href` once, as soon as the owner has left any draft, sheet or unsaved form. */
+export function DeferredNavigation({
+  href,
+  waitingMessage,
+  onNavigate,
+}: DeferredNavigationProps): null {
+  const router = useRouter();
+  const showToast = useShowToast();
+  const isOnDraftScreen = isDraftPathname(usePathname());
+  const isHeld = useAppSelector((state) => state.draft.shareHoldCount > 0);
+  const isBusy = isOnDraftScreen || isHeld;
+  const hasNavigated = useRef(false);
+  const navigate = useEffectEvent(() => {
+    router.push(href);
+    onNavigate?.();
+  });
+
+  useEffect(() => {
+    if (hasNavigated.current) return;
+    if (isBusy) return showToast({ message: waitingMessage, tone: 'info' });
+    hasNavigated.current = true;
+    navigate();
+  }, [isBusy, showToast, waitingMessage]);
+
+  return null;
+}

@@ -1,0 +1,57 @@
+import { getDetails } from '@/lib/features/details/detailRows';
+import type { DocumentDetails } from '@/lib/features/details/details';
+import { getDetailsStatus, type DetailsStatus } from '@/lib/features/details/detailsStatus';
+import { listReminders, type Reminder } from '@/lib/features/reminders/reminders';
+import type { Runtime } from '@/lib/runtime/runtime';
+import type { PermissionStatus } from '@/lib/services/permission';
+
+import { libraryApi } from './libraryApi';
+
+export interface DetailsSummary {
+  details: DocumentDetails;
+  status: DetailsStatus | null;
+  /** Null if the reminder is off, or the document has no expiry. */
+  reminder: Reminder | null;
+}
+
+async function getDetailsSummary(runtime: Runtime, id: string): Promise<DetailsSummary | null> {
+  const details = await getDetails(runtime.database, id);
+  if (!details) return null;
+  const reminders = details.reminderDayCount === null ? [] : await listReminders(runtime);
+  return {
+    details,
+    status: await getDetailsStatus(runtime.database, id, details),
+    reminder: reminders.find(({ documentId }) => documentId === id) ?? null,
+  };
+}
+
+async function hasUpcomingReminder(runtime: Runtime): Promise<boolean> {
+  return (await listReminders(runtime)).some(({ time }) => time > runtime.clock.getTime());
+}
+
+export const {
+  useGetDetailsSummaryQuery,
+  useHasUpcomingReminderQuery,
+  useGetNotificationPermissionQuery,
+} = libraryApi.injectEndpoints({
+  endpoints: (build) => ({
+    getDetailsSummary: build.query<DetailsSummary | null, string>({
+      query: (id) => (runtime) => getDetailsSummary(runtime, id),
+      providesTags: (_result, _error, id) => [
+        { type: 'Document', id },
+        { type: 'Recognition', id },
+      ],
+    }),
+
+    hasUpcomingReminder: build.query<boolean, void>({
+      query: () => hasUpcomingReminder,
+      providesTags: ['DocumentList'],
+    }),
+
+    getNotificationPermission: build.query<PermissionStatus, void>({
+      query: () => (runtime) => runtime.notificationPermission.getStatus(),
+      // No event reports a change, so a value that no screen is following can be outdated.
+      keepUnusedDataFor: 0,
+    }),
+  }),
+});
