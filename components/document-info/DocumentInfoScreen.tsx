@@ -40,10 +40,15 @@ function DocumentInfoForm({ session }: { session: DraftSession }): ReactNode {
   const showToast = useShowToast();
   const dispatch = useAppDispatch();
   const { usesFileNames } = draft.saveMode;
-  const plans = planSeparateDocuments(draft, usesFileNames);
+  const plans = planSeparateDocuments(
+    draft,
+    usesFileNames,
+    usesFileNames ? undefined : draft.info?.title,
+  );
   // Pages can be deleted after the choice, until one document is left and the switch is hidden.
   const isSeparate = draft.saveMode.isSeparate && plans.length > 1;
-  const { control, handleSubmit } = useDraftInfoForm(draft, !isSeparate);
+  const hasTitleField = !(isSeparate && usesFileNames);
+  const { control, handleSubmit } = useDraftInfoForm(draft, hasTitleField);
 
   // Going back now would end on the Page Review of a draft that no longer exists.
   usePreventRemove(session.status === 'saving', () => undefined);
@@ -98,7 +103,7 @@ function DocumentInfoForm({ session }: { session: DraftSession }): ReactNode {
         <DocumentInfoFields
           control={control}
           titleSuggestion={getFileTitle(draft, draft.pages)}
-          hasTitleField={!isSeparate}
+          hasTitleField={hasTitleField}
         />
       </ScrollingContent>
     </ScreenScaffold>

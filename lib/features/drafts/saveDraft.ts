@@ -112,10 +112,10 @@ export async function saveDraft(
 export async function saveSeparateDocuments(
   dependencies: SaveDependencies,
   draft: Draft,
-  info: SharedInfo,
+  info: SharedInfo & { title?: string },
   usesFileNames: boolean,
 ): Promise<string[]> {
-  const plans = planSeparateDocuments(draft, usesFileNames);
+  const plans = planSeparateDocuments(draft, usesFileNames, info.title);
   await saveDocuments(dependencies, draft, plans, sharedInfoSchema.parse(info));
   return plans.map((plan) => plan.id);
 }

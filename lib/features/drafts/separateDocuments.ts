@@ -1,8 +1,13 @@
+import { documentInfoSchema, MAX_TITLE_LENGTH } from '@/lib/features/documents/documentInfoSchema';
+import { truncateText } from '@/lib/foundation/text/truncateText';
+import { countCharacters } from '@/lib/foundation/text/typedText';
 import { captureStrings } from '@/lib/i18n/capture';
 
 import type { Draft, DraftFile, DraftPage } from './draft';
 import { getDefaultInfo, getFileTitle } from './draftTitles';
 import { parseSourcePath } from './sourcePaths';
+
+const titleSchema = documentInfoSchema.shape.title;
 
 export interface DocumentPlan {
   /** Taken from the draft, so that saving it twice cannot create a second document. */
@@ -18,8 +23,23 @@ function getGroupKey({ id, path, sourceType }: DraftFile, isRecovered: boolean):
   return parseSourcePath(path)?.documentKey ?? sourceType;
 }
 
-/** Plans one document for each imported file and for each scanned page, in page order. */
-export function planSeparateDocuments(draft: Draft, usesFileNames: boolean): DocumentPlan[] {
+/** Shortens `title` if the number would make it too long. */
+function getNumberedTitle(title: string, documentNumber: number): string {
+  const maxLength = MAX_TITLE_LENGTH - captureStrings.numberedTitle('', documentNumber).length;
+  const baseTitle = countCharacters(title) > maxLength ? truncateText(title, maxLength) : title;
+  return captureStrings.numberedTitle(baseTitle, documentNumber);
+}
+
+/**
+ * Plans one document for each imported file and for each scanned page, in page order. Each is named
+ * by its file if `usesFileNames`, or else by `typedTitle` and its number. The default title replaces
+ * an invalid `typedTitle`.
+ */
+export function planSeparateDocuments(
+  draft: Draft,
+  usesFileNames: boolean,
+  typedTitle?: string,
+): DocumentPlan[] {
   const documentIdsByKey = new Map<string, string>();
   const documentIdsByFileId = new Map<string | undefined, string | undefined>();
   for (const file of draft.files) {
@@ -33,10 +53,11 @@ export function planSeparateDocuments(draft: Draft, usesFileNames: boolean): Doc
     pagesByDocumentId.set(documentId, [...(pagesByDocumentId.get(documentId) ?? []), page]);
   }
 
-  const defaultTitle = getDefaultInfo(draft).title;
+  const defaultTitle = titleSchema.parse(getDefaultInfo(draft).title);
+  const baseTitle = titleSchema.safeParse(typedTitle).data ?? defaultTitle;
   return [...pagesByDocumentId].map(([id, pages], index) => {
     const fileTitle = usesFileNames ? getFileTitle(draft, pages) : null;
-    const title = fileTitle ?? captureStrings.numberedTitle(defaultTitle, index + 1);
-    return { id, title, hasDefaultTitle: fileTitle === null, pages };
+    const title = fileTitle ?? getNumberedTitle(baseTitle, index + 1);
+    return { id, title, hasDefaultTitle: fileTitle === null && baseTitle === defaultTitle, pages };
   });
 }

@@ -25,8 +25,9 @@ async function saveAndRead(draft, info) {
   return getDocument(dependencies.database, await saveDraft(dependencies, draft, info));
 }
 
-async function saveSeparatelyAndRead(draft, usesFileNames) {
-  const ids = await saveSeparateDocuments(dependencies, draft, SHARED_INFO, usesFileNames);
+async function saveSeparatelyAndRead(draft, usesFileNames, title) {
+  const info = { ...SHARED_INFO, title };
+  const ids = await saveSeparateDocuments(dependencies, draft, info, usesFileNames);
   return Promise.all(ids.map((id) => getDocument(dependencies.database, id)));
 }
 
@@ -160,6 +161,21 @@ describe('saveSeparateDocuments', () => {
       { pageCount: 2, sourceType: 'pdf', isEdited: false, hasDefaultTitle: true },
       { pageCount: 1, sourceType: 'image', isEdited: false, hasDefaultTitle: true },
     ]);
+  });
+
+  it('numbers a typed title', async () => {
+    const documents = await saveSeparatelyAndRead(await seedTwoFileDraft(), false, ' Trip ');
+
+    expect(documents).toMatchObject([
+      { title: 'Trip (1)', hasDefaultTitle: false },
+      { title: 'Trip (2)', hasDefaultTitle: false },
+    ]);
+  });
+
+  it('shortens a typed title to make room for its number', async () => {
+    const documents = await saveSeparatelyAndRead(await seedTwoFileDraft(), false, 'a'.repeat(80));
+
+    expect(documents[1].title).toBe(`${'a'.repeat(75)}… (2)`);
   });
 
   it('uses the file names as titles on request', async () => {
