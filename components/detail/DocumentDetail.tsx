@@ -16,7 +16,7 @@ import { commonStrings } from '@/lib/i18n/common';
 import { detailStrings as strings } from '@/lib/i18n/detail';
 import type { DetailParameters, DetailTab } from '@/lib/navigation/routes';
 import { useListCategoriesQuery } from '@/lib/store/categoriesApi';
-import { useSuggestTitleQuery } from '@/lib/store/documentsApi';
+import { useGetStoredSuggestionQuery } from '@/lib/store/titlesApi';
 
 import { CodesTab } from './codes/CodesTab';
 import { DetailTabs } from './DetailTabs';
@@ -47,14 +47,6 @@ function useCategoryName(categoryId: string | null): string {
   return categories?.find(({ id }) => id === categoryId)?.name ?? commonStrings.uncategorized;
 }
 
-function useSuggestedTitle({ id, hasDefaultTitle }: LibraryDocument): string | null {
-  const { title } = useSuggestTitleQuery(id, {
-    skip: !hasDefaultTitle,
-    selectFromResult: ({ data }) => ({ title: data ?? null }),
-  });
-  return hasDefaultTitle ? title : null;
-}
-
 /** A result that matched a code or a note opens there, and its words must not move the page. */
 function getInitialQuery({ tab = 'text', query, match }: DetailParameters): FindQuery | null {
   return query && tab === 'text'
@@ -70,7 +62,8 @@ export function DocumentDetail({
 }: DocumentDetailProps): ReactNode {
   const navigation = useNavigation();
   const categoryName = useCategoryName(document.categoryId);
-  const suggestedTitle = useSuggestedTitle(document);
+  const { data: suggestion } = useGetStoredSuggestionQuery(document.id);
+  const suggestedTitle = document.hasDefaultTitle ? (suggestion?.title ?? null) : null;
   // With the keyboard open, a small screen has room for the tab's content only.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [tab, setTab] = useState<DetailTab>(parameters.tab ?? 'text');
@@ -82,7 +75,6 @@ export function DocumentDetail({
   const [isCarouselShown, setIsCarouselShown] = useState(parameters.tab !== 'info');
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const [isGoToPageOpen, setIsGoToPageOpen] = useState(false);
-  const [isSuggestionDismissed, setIsSuggestionDismissed] = useState(false);
   // Set while the user is asked whether to discard. `nextAction` is the navigation that waits.
   const [discardRequest, setDiscardRequest] = useState<{ nextAction?: NavigationAction } | null>(
     null,
@@ -111,7 +103,7 @@ export function DocumentDetail({
   // The Library's words can match the title, and no text.
   const isFindBarShown =
     tab === 'text' && (findQuery?.mode === 'phrase' || Boolean(find?.activeMatch));
-  const isSuggestionShown = !isSuggestionDismissed && tab !== 'info' && !isFindBarShown;
+  const isSuggestionShown = !suggestion?.isDismissed && tab !== 'info' && !isFindBarShown;
 
   return (
     <>
@@ -156,11 +148,7 @@ export function DocumentDetail({
           )}
           {!isKeyboardVisible && !isFindBarShown && <WatchStatusBanner documentId={document.id} />}
           {suggestedTitle !== null && isSuggestionShown && (
-            <TitleSuggestion
-              documentId={document.id}
-              title={suggestedTitle}
-              onDismiss={() => setIsSuggestionDismissed(true)}
-            />
+            <TitleSuggestion documentId={document.id} title={suggestedTitle} />
           )}
           {findQuery && isFindBarShown && (
             <FindBar

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DraftBanner } from '@/components/review/DraftBanner';
+import { SuggestedTitlesBanner } from '@/components/titles/SuggestedTitlesBanner';
 
 /**
  * What the Library shows above its documents outside a search. Each child renders null if it has
@@ -11,6 +12,7 @@ export function LibraryHighlights(): ReactNode {
   return (
     <View style={styles.stack}>
       <DraftBanner />
+      <SuggestedTitlesBanner />
     </View>
   );
 }

@@ -17,7 +17,6 @@ export const detailStrings = {
   suggestedTitle: 'Suggested title',
   useSuggestedTitle: 'Use',
   dismissSuggestedTitle: 'Dismiss suggested title',
-  renamed: 'Title changed',
 
   pages: 'Pages',
   pageCounter: (pageNumber: number, pageCount: number) => `${pageNumber} / ${pageCount}`,

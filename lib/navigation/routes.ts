@@ -24,6 +24,7 @@ export const routes = {
   backup: '/backup',
   recovery: '/recovery',
   licenses: '/licenses',
+  suggestedTitles: '/suggested-titles',
   scan: '/scan',
   review: '/review',
   pageEditor: (pageId: string) => `/page-editor/${pageId}`,

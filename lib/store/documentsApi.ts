@@ -11,7 +11,6 @@ import {
   getRecognitionSummary,
   type RecognitionSummary,
 } from '@/lib/features/recognition/recognitionStatus';
-import { suggestTitle } from '@/lib/features/titles/suggestTitle';
 import type { LibraryEventMap } from '@/lib/foundation/libraryEvents';
 import type { Runtime } from '@/lib/runtime/runtime';
 import { logError } from '@/lib/services/logger';
@@ -43,7 +42,6 @@ export const {
   useListAnnotationUrlsQuery,
   useListCodesQuery,
   useGetRecognitionSummaryQuery,
-  useSuggestTitleQuery,
 } = libraryApi.injectEndpoints({
   endpoints: (build) => ({
     getDocument: build.query<LibraryDocument | null, string>({
@@ -130,14 +128,6 @@ export const {
         (id) =>
         ({ database }) =>
           getRecognitionSummary(database, id),
-      providesTags: (_result, _error, id) => [{ type: 'Recognition', id }],
-    }),
-
-    suggestTitle: build.query<string | null, string>({
-      query:
-        (id) =>
-        ({ database }) =>
-          suggestTitle(database, id),
       providesTags: (_result, _error, id) => [{ type: 'Recognition', id }],
     }),
   }),

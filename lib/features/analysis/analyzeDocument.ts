@@ -1,6 +1,6 @@
 import type { Transaction } from '@/lib/database/database';
 import { storeMissingMatrices } from '@/lib/features/codes/storedMatrices';
-import { suggestTitle } from '@/lib/features/titles/suggestTitle';
+import { storeSuggestedTitle } from '@/lib/features/titles/suggestTitle';
 
 import { storeDetails } from './storeDetails';
 
@@ -12,8 +12,5 @@ export async function analyzeDocument(
 ): Promise<void> {
   await storeDetails(transaction, documentId, { regionCode, passDate: null });
   await storeMissingMatrices(transaction, documentId);
-  await transaction.run('UPDATE documents SET suggested_title = ? WHERE id = ?', [
-    await suggestTitle(transaction, documentId),
-    documentId,
-  ]);
+  await storeSuggestedTitle(transaction, documentId);
 }

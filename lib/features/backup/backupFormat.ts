@@ -101,6 +101,7 @@ export const documentRecordSchema = z.object({
   createdAt: timeSchema,
   updatedAt: timeSchema,
   lastOpenedAt: timeSchema.nullable(),
+  isSuggestionDismissed: z.boolean().default(false),
   details: documentDetailsSchema.default(NO_DETAILS),
   pages: z.array(pageImageSchema).min(1),
 });

@@ -7,6 +7,7 @@ import { rotateBounds } from '@/lib/features/pages/pageBounds';
 import { getPage, insertPage, listPageImages } from '@/lib/features/pages/pageRows';
 import { EMPTY_TEXT_FIELDS } from '@/lib/features/pages/pageTextFields';
 import { indexDocumentInfo, indexPage } from '@/lib/features/search/searchIndex';
+import { getStoredSuggestion, setSuggestionsDismissed } from '@/lib/features/titles/suggestionRows';
 import type { IdGenerator } from '@/lib/services/idGenerator';
 
 import {
@@ -37,6 +38,7 @@ export async function readDocumentRecord(
   if (!document) return null;
   return documentRecordSchema.parse({
     ...document,
+    isSuggestionDismissed: (await getStoredSuggestion(reader, documentId)).isDismissed,
     details: await getDetails(reader, documentId),
     pages: await listPageImages(reader, documentId),
   });
@@ -68,7 +70,7 @@ export async function readPageRecord(
 export async function insertDocumentRecord(
   transaction: Transaction,
   idGenerator: IdGenerator,
-  { pages, details, ...document }: DocumentRecord,
+  { pages, details, isSuggestionDismissed, ...document }: DocumentRecord,
   readPage: PageRecordReader,
 ): Promise<string> {
   async function getUnusedId(id: string, tableNames: readonly string[]): Promise<string> {
@@ -79,6 +81,7 @@ export async function insertDocumentRecord(
   const documentId = await getUnusedId(document.id, ['documents']);
   await insertDocument(transaction, { ...document, id: documentId, pageCount: pages.length });
   await writeDetails(transaction, documentId, details);
+  if (isSuggestionDismissed) await setSuggestionsDismissed(transaction, [documentId], true);
   await indexDocumentInfo(transaction, documentId);
 
   for (const [orderIndex, image] of pages.entries()) {

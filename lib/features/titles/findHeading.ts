@@ -1,35 +1,51 @@
 import { findLinks } from '@/lib/features/links/findLinks';
 
+import { isAddress } from './addressLines';
+import { hasLongWord, removeOcrNoise } from './ocrNoise';
+import { convertToReadableCase } from './readableCase';
+import { getWordKey, LEGAL_FORMS } from './titleLabels';
+import { MIN_LARGE_SCALE, type TitleLine } from './titleLines';
+
 const SEARCHED_LINE_COUNT = 6;
 const MAX_HEADING_LENGTH = 60;
 const MAX_HEADING_WORD_COUNT = 8;
 const MIN_LETTER_RATIO = 0.6;
 
-// Three letters in a row, or two ideographs. Specks are recognized as shorter fragments.
-const WORD_PATTERN = /\p{L}{3}|[\u3040-\u9fff\uac00-\ud7af]{2}/u;
-const SENTENCE_PART_PATTERN = /^\p{Ll}+\s|[,;:-]$/u;
-const PAGE_NUMBER_PATTERN = /^page \d/i;
-const DECORATION_PATTERN = /^[\s*=_~|#•-]+|[\s*=_~|#•]+$/g;
+const SENTENCE_PART_PATTERN = /^\p{Ll}{2,}(?:\s|$)|[,;:-]$/u;
+const PAGE_NUMBER_PATTERN = /^(?:page|seite|página) \d/i;
 
-function isHeading(line: string): boolean {
-  const letterCount = line.match(/[\p{L}\p{M}]/gu)?.length ?? 0;
-  return (
-    line.length <= MAX_HEADING_LENGTH &&
-    line.split(' ').length <= MAX_HEADING_WORD_COUNT &&
-    letterCount >= MIN_LETTER_RATIO * line.replaceAll(' ', '').length &&
-    WORD_PATTERN.test(line) &&
-    !SENTENCE_PART_PATTERN.test(line) &&
-    !PAGE_NUMBER_PATTERN.test(line) &&
-    findLinks(line).length === 0
+function removeLegalForm(text: string): string {
+  const words = text.split(' ');
+  while (LEGAL_FORMS.has(getWordKey(words.at(-1) ?? ''))) words.pop();
+  return words.join(' ');
+}
+
+function parseHeading({ text, scale }: TitleLine): TitleLine | null {
+  if (text.length > MAX_HEADING_LENGTH || SENTENCE_PART_PATTERN.test(text)) return null;
+  const heading = removeOcrNoise(removeLegalForm(text)) ?? '';
+  const letterCount = heading.match(/[\p{L}\p{M}]/gu)?.length ?? 0;
+  const isHeading =
+    hasLongWord(heading) &&
+    heading.split(' ').length <= MAX_HEADING_WORD_COUNT &&
+    letterCount >= MIN_LETTER_RATIO * heading.replaceAll(' ', '').length &&
+    !PAGE_NUMBER_PATTERN.test(heading) &&
+    findLinks(text).length === 0;
+  return isHeading ? { text: heading, scale } : null;
+}
+
+/** Lists the top lines without the first address and what follows it, except for large lines. */
+function listSearchedLines(lines: readonly TitleLine[]): TitleLine[] {
+  const topLines = lines.slice(0, SEARCHED_LINE_COUNT);
+  const addressIndex = topLines.findIndex(({ text }) => /\d/.test(text) && isAddress(text));
+  return topLines.filter(
+    ({ scale }, index) => addressIndex < 0 || index < addressIndex || scale >= MIN_LARGE_SCALE,
   );
 }
 
-/** Returns the first short line of words near the top of `text`, or null. */
-export function findHeading(text: string): string | null {
-  const lines = text
-    .split('\n')
-    .filter((line) => line.trim() !== '')
-    .slice(0, SEARCHED_LINE_COUNT)
-    .map((line) => line.replace(DECORATION_PATTERN, '').replace(/\s+/g, ' '));
-  return lines.find(isHeading) ?? null;
+/** Returns the first short line of words near the top, or a later one that is clearly larger. */
+export function findHeading(lines: readonly TitleLine[]): string | null {
+  const headings = listSearchedLines(lines).flatMap((line) => parseHeading(line) ?? []);
+  const maxScale = Math.max(...headings.map(({ scale }) => scale));
+  const heading = headings.find(({ scale }) => scale * MIN_LARGE_SCALE > maxScale);
+  return heading ? convertToReadableCase(heading.text) : null;
 }

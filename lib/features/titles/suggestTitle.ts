@@ -1,25 +1,52 @@
-import type { SqlReader } from '@/lib/database/database';
+import type { SqlReader, Transaction } from '@/lib/database/database';
+import { queryIds } from '@/lib/database/queryIds';
 import { listCodes } from '@/lib/features/codes/codeRows';
 import { describeCode } from '@/lib/features/codes/describeCode';
+import { MAX_TITLE_LENGTH } from '@/lib/features/documents/documentInfoSchema';
 import { getDocument } from '@/lib/features/documents/documentRows';
+import { getPage, listWalletPasses } from '@/lib/features/pages/pageRows';
+import { truncateText } from '@/lib/foundation/text/truncateText';
+import { normalizeLine } from '@/lib/foundation/text/typedText';
 import { getBoardingPassTitle } from '@/lib/i18n/codes';
+import { formatWalletPassTitle } from '@/lib/i18n/titles';
 
-import { findHeading } from './findHeading';
+import { findPageTitle } from './findPageTitle';
 
-/** Suggests a title from the document's first boarding pass, or else from its heading. */
-export async function suggestTitle(reader: SqlReader, documentId: string): Promise<string | null> {
+async function findPassTitle(reader: SqlReader, documentId: string): Promise<string | null> {
+  const [walletPage] = await listWalletPasses(reader, documentId);
+  if (walletPage) return formatWalletPassTitle(walletPage.pass);
+
   const document = await getDocument(reader, documentId);
-  if (!document) return null;
-
   for (const code of await listCodes(reader, documentId)) {
-    const description = describeCode(code, document.createdAt);
+    const description = describeCode(code, document?.createdAt);
     if (description.kind === 'boardingPass') return getBoardingPassTitle(description);
   }
+  return null;
+}
 
-  const [page] = await reader.query<{ text: string }>(
-    `SELECT ocr_text AS text FROM pages WHERE document_id = ? AND ocr_text <> ''
-     ORDER BY order_index LIMIT 1`,
+async function findTextTitle(reader: SqlReader, documentId: string): Promise<string | null> {
+  const [pageId] = await queryIds(
+    reader,
+    `SELECT id FROM pages WHERE document_id = ? AND ocr_text <> '' ORDER BY order_index LIMIT 1`,
     [documentId],
   );
-  return page ? findHeading(page.text) : null;
+  const page = pageId === undefined ? null : await getPage(reader, pageId);
+  return page && findPageTitle(page);
+}
+
+/** Suggests a valid title from the document's first pass, or else from its first page with text. */
+export async function suggestTitle(reader: SqlReader, documentId: string): Promise<string | null> {
+  const title =
+    (await findPassTitle(reader, documentId)) ?? (await findTextTitle(reader, documentId));
+  return truncateText(normalizeLine(title ?? ''), MAX_TITLE_LENGTH) || null;
+}
+
+export async function storeSuggestedTitle(
+  transaction: Transaction,
+  documentId: string,
+): Promise<void> {
+  await transaction.run('UPDATE documents SET suggested_title = ? WHERE id = ?', [
+    await suggestTitle(transaction, documentId),
+    documentId,
+  ]);
 }

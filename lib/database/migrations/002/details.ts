@@ -32,6 +32,10 @@ export function addDetails(transaction: Transaction): Promise<void> {
     ALTER TABLE documents ADD is_expiry_manual INTEGER NOT NULL DEFAULT 0;
     ALTER TABLE documents ADD reminder_day_count INTEGER;
     ALTER TABLE documents ADD suggested_title TEXT;
+    ALTER TABLE documents ADD is_suggestion_dismissed INTEGER NOT NULL DEFAULT 0;
+    CREATE INDEX documents_with_suggestion ON documents (created_at)
+    WHERE has_default_title = 1 AND is_suggestion_dismissed = 0 AND deleted_at IS NULL
+      AND suggested_title IS NOT NULL;
     CREATE INDEX documents_with_reminder ON documents (id) WHERE reminder_day_count IS NOT NULL;
 
     -- The documents whose text or codes changed after their last analysis.

@@ -1,0 +1,1 @@
+export { SuggestedTitlesScreen as default } from '@/components/titles/SuggestedTitlesScreen';

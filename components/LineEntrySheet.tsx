@@ -1,0 +1,107 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { useController, useForm, type UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+
+import { useAction } from '@/hooks/useAction';
+import { countCharacters } from '@/lib/foundation/text/typedText';
+import { commonStrings } from '@/lib/i18n/common';
+import { documentFormStrings } from '@/lib/i18n/documentForm';
+
+import { Button } from './Button';
+import { DiscardChangesSheet } from './DiscardChangesSheet';
+import { Sheet } from './Sheet';
+import { TextField } from './TextField';
+
+interface LineEntrySheetProps {
+  title: string;
+  label: string;
+  placeholder?: string;
+  submitLabel: string;
+  discardMessage: string;
+  initialText: string;
+  schema: z.ZodString;
+  maxCharacterCount: number;
+  /** Resolves to a message to show at the field, or to null, which closes the sheet. */
+  onSubmit: (text: string) => Promise<string | null>;
+  onClose: () => void;
+}
+
+/** A sheet with one single-line field. It asks before typed text is lost. */
+export function LineEntrySheet(props: LineEntrySheetProps): ReactNode {
+  const { title, discardMessage, initialText, schema, onClose } = props;
+  const form = useForm({
+    resolver: zodResolver(z.object({ text: schema })),
+    defaultValues: { text: initialText },
+  });
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+
+  function requestClose(): void {
+    if (form.getValues('text').trim() === initialText) onClose();
+    else setIsConfirmingClose(true);
+  }
+
+  return (
+    <>
+      <Sheet title={title} onClose={requestClose}>
+        <LineEntryForm {...props} form={form} onCancel={requestClose} />
+      </Sheet>
+      {isConfirmingClose && (
+        <DiscardChangesSheet
+          message={discardMessage}
+          onConfirm={onClose}
+          onCancel={() => setIsConfirmingClose(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface LineEntryFormProps extends LineEntrySheetProps {
+  form: UseFormReturn<{ text: string }>;
+  onCancel: () => void;
+}
+
+function LineEntryForm({
+  form: { control, handleSubmit, setError },
+  label,
+  placeholder,
+  submitLabel,
+  maxCharacterCount,
+  onSubmit,
+  onCancel,
+  onClose,
+}: LineEntryFormProps): ReactNode {
+  const { runAction, isPending } = useAction();
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name: 'text' });
+
+  const submitText = handleSubmit(({ text }) =>
+    runAction(async () => {
+      const message = await onSubmit(text);
+      if (message === null) onClose();
+      else setError('text', { message });
+    }),
+  );
+
+  return (
+    <>
+      <TextField
+        label={label}
+        placeholder={placeholder}
+        counter={documentFormStrings.counter(countCharacters(value), maxCharacterCount)}
+        errorMessage={fieldState.error?.message}
+        value={value}
+        onChangeText={onChange}
+        onSubmitEditing={() => submitText()}
+        submitBehavior="submit"
+        returnKeyType="done"
+        autoFocus
+      />
+      <Button label={submitLabel} isPending={isPending} onPress={() => submitText()} />
+      <Button label={commonStrings.cancel} variant="outlined" onPress={onCancel} />
+    </>
+  );
+}

@@ -1,0 +1,160 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useEffect, useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { BackToLibraryButton } from '@/components/BackToLibraryButton';
+import { Button } from '@/components/Button';
+import { DiscardChangesSheet } from '@/components/DiscardChangesSheet';
+import { EmptyState } from '@/components/EmptyState';
+import { useHoldShares } from '@/components/import/useHoldShares';
+import { InlineAlert } from '@/components/InlineAlert';
+import { LineEntrySheet } from '@/components/LineEntrySheet';
+import { LoadFailedState } from '@/components/LoadFailedState';
+import { LoadingState } from '@/components/LoadingState';
+import { ScreenScaffold } from '@/components/ScreenScaffold';
+import { useAction } from '@/hooks/useAction';
+import { useGoBack } from '@/hooks/useGoBack';
+import { documentInfoSchema, MAX_TITLE_LENGTH } from '@/lib/features/documents/documentInfoSchema';
+import type { TitleSuggestion } from '@/lib/features/titles/suggestionRows';
+import { commonStrings } from '@/lib/i18n/common';
+import { documentFormStrings } from '@/lib/i18n/documentForm';
+import { titleStrings as strings } from '@/lib/i18n/titles';
+import { useGetSuggestionSummaryQuery, useListSuggestionsQuery } from '@/lib/store/titlesApi';
+import { GUTTER } from '@/lib/theme/metrics';
+
+import { SuggestionCard } from './SuggestionCard';
+import { useApplyReview } from './useApplyReview';
+import { useReviewForm } from './useReviewForm';
+
+// With fewer suggestions, their own checkboxes are as quick.
+const MIN_SELECT_ALL_COUNT = 4;
+
+export function SuggestedTitlesScreen(): ReactNode {
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const applyReview = useApplyReview();
+  const { runAction, isPending } = useAction();
+  const [isApplied, setIsApplied] = useState(false);
+  // Skipping keeps the list in view while the screen closes.
+  const { data, isError, refetch } = useListSuggestionsQuery(undefined, { skip: isApplied });
+  const { data: summary } = useGetSuggestionSummaryQuery();
+  const { items, review, uncheckedIds, hasEdits, setChecked, setTitle } = useReviewForm(data);
+  const [editedItem, setEditedItem] = useState<TitleSuggestion | null>(null);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const checkedCount = review.titles.length;
+  const areAllChecked = checkedCount === items.length;
+
+  useHoldShares(hasEdits);
+  usePreventRemove(hasEdits && !isApplied, (event) => setBlockedAction(event.data.action));
+  useEffect(() => {
+    if (isApplied) goBack();
+  }, [isApplied, goBack]);
+
+  async function submitReview(): Promise<void> {
+    await applyReview(review);
+    setIsApplied(true);
+  }
+
+  function toggleAll(): void {
+    const documentIds = items.map(({ documentId }) => documentId);
+    setChecked(documentIds, !areAllChecked);
+  }
+
+  function renderContent(): ReactNode {
+    if (isError) return <LoadFailedState onRetry={refetch} />;
+    if (!data) return <LoadingState />;
+    if (items.length === 0) {
+      return (
+        <EmptyState icon="auto-fix" title={strings.emptyTitle} message={strings.emptyMessage}>
+          <BackToLibraryButton />
+        </EmptyState>
+      );
+    }
+    return (
+      <FlatList
+        data={items}
+        extraData={uncheckedIds}
+        keyExtractor={({ documentId }) => documentId}
+        renderItem={({ item }) => (
+          <SuggestionCard
+            suggestion={item}
+            isChecked={!uncheckedIds.has(item.documentId)}
+            onToggle={() => setChecked([item.documentId], uncheckedIds.has(item.documentId))}
+            onEdit={() => setEditedItem(item)}
+          />
+        )}
+        windowSize={5}
+        contentContainerStyle={styles.list}
+      />
+    );
+  }
+
+  return (
+    <ScreenScaffold
+      title={strings.screenTitle}
+      subtitle={items.length > 0 ? commonStrings.documentCount(items.length) : undefined}
+      leading="close"
+      actions={
+        items.length >= MIN_SELECT_ALL_COUNT && (
+          <Button
+            label={areAllChecked ? commonStrings.selectNone : commonStrings.selectAll}
+            variant="plain"
+            isCompact
+            onPress={toggleAll}
+            style={styles.headerButton}
+          />
+        )
+      }
+      footer={
+        items.length > 0 && (
+          <>
+            {summary?.hasPendingDocuments && (
+              <InlineAlert tone="info" title={strings.stillReadingMessage} />
+            )}
+            <Button
+              label={checkedCount > 0 ? strings.formatUseTitles(checkedCount) : strings.keepTitles}
+              icon={checkedCount > 0 ? 'check' : undefined}
+              variant={checkedCount > 0 ? 'primary' : 'tinted'}
+              isPending={isPending || isApplied}
+              onPress={() => runAction(submitReview)}
+            />
+          </>
+        )
+      }
+    >
+      {renderContent()}
+      {editedItem && (
+        <LineEntrySheet
+          title={strings.editTitle}
+          label={documentFormStrings.title}
+          submitLabel={commonStrings.done}
+          discardMessage={strings.discardTitleMessage}
+          initialText={editedItem.title}
+          schema={documentInfoSchema.shape.title}
+          maxCharacterCount={MAX_TITLE_LENGTH}
+          onSubmit={async (title) => {
+            if (title !== editedItem.title) setTitle(editedItem.documentId, title);
+            return null;
+          }}
+          onClose={() => setEditedItem(null)}
+        />
+      )}
+      {blockedAction && (
+        <DiscardChangesSheet
+          message={strings.discardEditsMessage}
+          onConfirm={() => {
+            setBlockedAction(null);
+            navigation.dispatch(blockedAction);
+          }}
+          onCancel={() => setBlockedAction(null)}
+        />
+      )}
+    </ScreenScaffold>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 4 },
+  headerButton: { marginRight: 8 },
+});

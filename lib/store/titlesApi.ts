@@ -1,0 +1,41 @@
+import {
+  getStoredSuggestion,
+  getSuggestionSummary,
+  listSuggestions,
+  type StoredSuggestion,
+  type SuggestionSummary,
+  type TitleSuggestion,
+} from '@/lib/features/titles/suggestionRows';
+
+import { libraryApi } from './libraryApi';
+
+export const {
+  useGetStoredSuggestionQuery,
+  useGetSuggestionSummaryQuery,
+  useListSuggestionsQuery,
+} = libraryApi.injectEndpoints({
+  endpoints: (build) => ({
+    getStoredSuggestion: build.query<StoredSuggestion, string>({
+      query:
+        (id) =>
+        ({ database }) =>
+          getStoredSuggestion(database, id),
+      providesTags: (_result, _error, id) => [{ type: 'Document', id }],
+    }),
+    getSuggestionSummary: build.query<SuggestionSummary, void>({
+      query:
+        () =>
+        ({ database }) =>
+          getSuggestionSummary(database),
+      providesTags: ['DocumentList'],
+    }),
+    listSuggestions: build.query<TitleSuggestion[], void>({
+      query:
+        () =>
+        ({ database }) =>
+          listSuggestions(database),
+      providesTags: ['DocumentList'],
+      keepUnusedDataFor: 0,
+    }),
+  }),
+});

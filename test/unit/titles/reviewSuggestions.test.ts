@@ -1,0 +1,159 @@
+import { analyzeQueuedDocuments } from '@/lib/features/analysis/analyzer';
+import { getDocument } from '@/lib/features/documents/documentRows';
+import { updateDocuments } from '@/lib/features/documents/updateDocuments';
+import { applyReview, undoReview } from '@/lib/features/titles/reviewSuggestions';
+import {
+  getSuggestionSummary,
+  listBannerDocumentIds,
+  listSuggestions,
+} from '@/lib/features/titles/suggestionRows';
+import { trashDocuments } from '@/lib/features/trash/trashActions';
+import { exportBytes, restoreBytes } from '@/test/support/backups';
+import { searchTitles } from '@/test/support/searchTitles';
+import { seedDocument } from '@/test/support/seedDocument';
+import { createTestDependencies } from '@/test/support/testDependencies';
+
+let dependencies;
+
+beforeEach(async () => {
+  dependencies = await createTestDependencies();
+});
+
+async function seedScan(text, fields = {}) {
+  const options = { title: 'Scan', hasDefaultTitle: true, pages: [{ text }], ...fields };
+  const { document } = await seedDocument(dependencies, options);
+  await analyzeQueuedDocuments(dependencies, async () => true);
+  return document.id;
+}
+
+async function listSuggestedTitles({ database } = dependencies) {
+  return (await listSuggestions(database)).map(({ title }) => title);
+}
+
+function useTitle(documentId, title) {
+  return applyReview(dependencies, { titles: [{ documentId, title }], dismissedIds: [] });
+}
+
+function dismissSuggestions(dismissedIds) {
+  return applyReview(dependencies, { titles: [], dismissedIds });
+}
+
+function readDocument(documentId) {
+  return getDocument(dependencies.database, documentId);
+}
+
+describe('the suggestions', () => {
+  it('cover only the documents in the Library that have a default title and a heading', async () => {
+    await seedScan('Cafe Lumen');
+    await seedScan('Ridge Fuel', { hasDefaultTitle: false });
+    await seedScan('');
+    await trashDocuments(dependencies, [await seedScan('Paper Mill')]);
+
+    expect(await listSuggestedTitles()).toEqual(['Cafe Lumen']);
+  });
+
+  it('are summarized with whether more can follow', async () => {
+    await seedScan('Cafe Lumen');
+    await seedScan('Ridge Fuel', { isRecognized: false });
+
+    const summary = await getSuggestionSummary(dependencies.database);
+
+    expect(summary).toEqual({ suggestionCount: 1, hasPendingDocuments: true });
+  });
+
+  it('do not wait for a document that the user has named', async () => {
+    await seedScan('Ridge Fuel', { isRecognized: false, hasDefaultTitle: false });
+
+    const summary = await getSuggestionSummary(dependencies.database);
+
+    expect(summary.hasPendingDocuments).toBe(false);
+  });
+});
+
+describe('using a title', () => {
+  it('renames the document', async () => {
+    const documentId = await seedScan('Cafe Lumen');
+
+    await useTitle(documentId, '0012');
+
+    expect(await readDocument(documentId)).toMatchObject({ title: '0012', hasDefaultTitle: false });
+  });
+
+  it('makes the title searchable', async () => {
+    await useTitle(await seedScan('Cafe Lumen'), 'Breakfast');
+
+    expect(await searchTitles(dependencies, 'breakfast')).toEqual(['Breakfast']);
+  });
+
+  it('skips a document that was renamed meanwhile', async () => {
+    const documentId = await seedScan('Cafe Lumen');
+    await updateDocuments(dependencies, [documentId], { title: 'Lunch' });
+
+    await useTitle(documentId, 'Cafe Lumen');
+
+    expect((await readDocument(documentId)).title).toBe('Lunch');
+  });
+});
+
+describe('Undo', () => {
+  it('restores the default title and its flag', async () => {
+    const documentId = await seedScan('Cafe Lumen');
+    const review = await useTitle(documentId, 'Cafe Lumen');
+
+    await undoReview(dependencies, review);
+
+    expect(await readDocument(documentId)).toMatchObject({ title: 'Scan', hasDefaultTitle: true });
+  });
+
+  it('keeps a later rename', async () => {
+    const documentId = await seedScan('Cafe Lumen');
+    const review = await useTitle(documentId, 'Cafe Lumen');
+    await updateDocuments(dependencies, [documentId], { title: 'Lunch' });
+
+    await undoReview(dependencies, review);
+
+    expect(await readDocument(documentId)).toMatchObject({
+      title: 'Lunch',
+      hasDefaultTitle: false,
+    });
+  });
+
+  it('offers a dismissed suggestion again', async () => {
+    const review = await dismissSuggestions([await seedScan('Cafe Lumen')]);
+
+    await undoReview(dependencies, review);
+
+    expect(await listSuggestedTitles()).toEqual(['Cafe Lumen']);
+  });
+});
+
+describe('dismissing', () => {
+  it('does not apply to later documents', async () => {
+    await dismissSuggestions([await seedScan('Cafe Lumen')]);
+
+    await seedScan('Ridge Fuel');
+
+    expect(await listSuggestedTitles()).toEqual(['Ridge Fuel']);
+  });
+
+  it('covers the documents that are still being read', async () => {
+    await seedScan('Cafe Lumen');
+    await seedScan('Ridge Fuel', { isRecognized: false });
+
+    await dismissSuggestions(await listBannerDocumentIds(dependencies.database));
+
+    const summary = await getSuggestionSummary(dependencies.database);
+    expect(summary).toEqual({ suggestionCount: 0, hasPendingDocuments: false });
+  });
+
+  it('is kept in a backup', async () => {
+    await dismissSuggestions([await seedScan('Cafe Lumen')]);
+    await seedScan('Ridge Fuel');
+    const newPhone = await createTestDependencies();
+
+    await restoreBytes(newPhone, await exportBytes(dependencies));
+    await analyzeQueuedDocuments(newPhone, async () => true);
+
+    expect(await listSuggestedTitles(newPhone)).toEqual(['Ridge Fuel']);
+  });
+});
