@@ -9,6 +9,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { LockGate } from '@/components/lock/LockGate';
 import { LaunchFailureScreen } from '@/components/shell/LaunchFailureScreen';
 import { ThemeProvider } from '@/components/shell/ThemeProvider';
+import { UpgradeScreen } from '@/components/shell/UpgradeScreen';
 import { useLaunch } from '@/hooks/useLaunch';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSettings } from '@/hooks/useSettings';
@@ -36,6 +37,13 @@ export function AppRoot({ services, safeAreaInsets, children }: AppRootProps): R
   }, [isLoading]);
 
   if (isLoading) return null;
+  if (launch.status === 'upgrading') {
+    return (
+      <ThemeProvider appearance="system">
+        <UpgradeScreen fraction={launch.fraction} />
+      </ThemeProvider>
+    );
+  }
   if (launch.status === 'failed') {
     return (
       <ThemeProvider appearance="system">

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import type { UpgradeListener } from '@/lib/database/openDatabase';
 import { logError } from '@/lib/services/logger';
 import type { Services } from '@/lib/services/services';
 import { launchApp, type LaunchedApp } from '@/lib/store/launchApp';
@@ -7,6 +8,7 @@ import { recoveryActions, type RecoveryOutcome } from '@/lib/store/recoverySlice
 
 type Launch =
   | { status: 'pending' }
+  | { status: 'upgrading'; fraction: number }
   | { status: 'failed'; error: unknown; relaunch: (recoveryOutcome?: RecoveryOutcome) => void }
   | { status: 'ready'; app: LaunchedApp };
 
@@ -14,10 +16,13 @@ type Launch =
 // second launch would share the database connection and the incoming shares with the first.
 const launchesByServices = new WeakMap<Services, Promise<LaunchedApp>>();
 
-function ensureLaunched(services: Services): Promise<LaunchedApp> {
+function ensureLaunched(
+  services: Services,
+  onUpgradeProgress: UpgradeListener,
+): Promise<LaunchedApp> {
   const launch =
     launchesByServices.get(services) ??
-    launchApp(services).catch((error) => {
+    launchApp(services, onUpgradeProgress).catch((error) => {
       launchesByServices.delete(services);
       logError(services.logger, 'launchApp', error);
       throw error;
@@ -32,7 +37,7 @@ export function useLaunch(services: Services): Launch {
   useEffect(() => {
     function startLaunch(recoveryOutcome?: RecoveryOutcome): void {
       setLaunch({ status: 'pending' });
-      ensureLaunched(services).then(
+      ensureLaunched(services, (fraction) => setLaunch({ status: 'upgrading', fraction })).then(
         (app) => {
           if (recoveryOutcome) app.store.dispatch(recoveryActions.outcomeChanged(recoveryOutcome));
           setLaunch({ status: 'ready', app });

@@ -11,6 +11,14 @@ export class NewerDatabaseError extends Error {
   }
 }
 
+/** Receives the fraction, from 0 to 1, of the upgrade of a stored database. A new one reports none. */
+export type UpgradeListener = (fraction: number) => void;
+
+interface OpenOptions {
+  migrations?: readonly Migration[];
+  onUpgradeProgress?: UpgradeListener;
+}
+
 export async function getFormatVersion(reader: SqlReader): Promise<number> {
   const [row] = await reader.query<{ user_version: number }>('PRAGMA user_version');
   return row?.user_version ?? 0;
@@ -33,7 +41,7 @@ async function assertForeignKeysHold(transaction: Transaction, version: number):
 export async function openDatabase(
   driver: SqlDriver,
   logger: Logger,
-  migrations: readonly Migration[] = MIGRATIONS,
+  { migrations = MIGRATIONS, onUpgradeProgress }: OpenOptions = {},
 ): Promise<Database> {
   const storedVersion = await getFormatVersion(driver);
   if (storedVersion > migrations.length) {
@@ -46,11 +54,16 @@ export async function openDatabase(
     PRAGMA foreign_keys = OFF;
   `);
   const database = createDatabase(driver, logger);
-  for (const [index, migrate] of migrations.entries()) {
+  const stepCount = migrations.slice(storedVersion).flat().length;
+  let finishedStepCount = 0;
+  for (const [index, steps] of migrations.entries()) {
     const version = index + 1;
     if (version <= storedVersion) continue;
     await database.runTransaction(async (transaction) => {
-      await migrate(transaction);
+      for (const runStep of steps) {
+        if (storedVersion > 0) onUpgradeProgress?.(finishedStepCount++ / stepCount);
+        await runStep(transaction);
+      }
       await assertForeignKeysHold(transaction, version);
       await transaction.execute(`PRAGMA user_version = ${version}`);
     });

@@ -8,6 +8,9 @@ export const shellStrings = {
   crashMessage: 'Your documents are safe. Go back to the Library and try again.',
   notFoundTitle: 'Nothing to show here',
   notFoundMessage: 'That link doesn’t lead anywhere in Wristfolio.',
+  upgradeTitle: 'Updating your library',
+  upgradeMessage:
+    'This happens once. If you leave now, nothing is lost and it starts again next time.',
   newerDatabaseTitle: 'Update Wristfolio',
   newerDatabaseMessage:
     'Your library was saved by a newer version of the app. Update to open it. Nothing was deleted.',

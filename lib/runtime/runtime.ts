@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import type { UpgradeListener } from '@/lib/database/openDatabase';
 import { createAnalyzer } from '@/lib/features/analysis/analyzer';
 import { recordLibraryUsage } from '@/lib/features/diagnostics/diagnostics';
 import { createEraser } from '@/lib/features/erasure/eraser';
@@ -39,9 +40,12 @@ export interface Runtime extends AllDependencies {
   recoverLibrary(): Promise<number>;
 }
 
-export async function createRuntime(services: Services): Promise<Runtime> {
+export async function createRuntime(
+  services: Services,
+  onUpgradeProgress?: UpgradeListener,
+): Promise<Runtime> {
   await resumeDeleteAllData(services);
-  const dependencies = await createDependencies(services);
+  const dependencies = await createDependencies(services, onUpgradeProgress);
   const { database, events, storageMutex } = dependencies;
   recordLibraryUsage(dependencies);
 

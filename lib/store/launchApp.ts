@@ -1,3 +1,4 @@
+import type { UpgradeListener } from '@/lib/database/openDatabase';
 import { createRuntime, type Runtime } from '@/lib/runtime/runtime';
 import type { Services } from '@/lib/services/services';
 
@@ -13,8 +14,11 @@ export interface LaunchedApp {
 }
 
 /** Opens the library and loads only what the first frame needs. */
-export async function launchApp(services: Services): Promise<LaunchedApp> {
-  const runtime = await createRuntime(services);
+export async function launchApp(
+  services: Services,
+  onUpgradeProgress?: UpgradeListener,
+): Promise<LaunchedApp> {
+  const runtime = await createRuntime(services, onUpgradeProgress);
   const store = createStore(runtime);
   await Promise.all([
     store.dispatch(settingsApi.endpoints.getSettings.initiate()),

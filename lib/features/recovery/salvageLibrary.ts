@@ -64,7 +64,7 @@ export async function salvageLibrary(
   await damaged.execute('PRAGMA writable_schema = ON');
   try {
     const storedMigrations = MIGRATIONS.slice(0, await getFormatVersion(damaged));
-    const storedFormat = await openDatabase(replacement, logger, storedMigrations);
+    const storedFormat = await openDatabase(replacement, logger, { migrations: storedMigrations });
     await storedFormat.runTransaction((transaction) => copyLibrary(damaged, transaction, logger));
     const currentFormat = await openDatabase(replacement, logger);
     await currentFormat.runTransaction((transaction) =>

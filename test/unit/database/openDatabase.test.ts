@@ -33,8 +33,8 @@ describe('a migration', () => {
   });
 
   function openWithMigration(sql) {
-    const migrations = [...MIGRATIONS, (transaction) => transaction.execute(sql)];
-    return openDatabase(dependencies.sqlDriver, dependencies.logger, migrations);
+    const migrations = [...MIGRATIONS, [(transaction) => transaction.execute(sql)]];
+    return openDatabase(dependencies.sqlDriver, dependencies.logger, { migrations });
   }
 
   it('keeps the pages when it rebuilds the documents table', async () => {
@@ -50,7 +50,9 @@ describe('a migration', () => {
   });
 
   it('is rolled back if it leaves a page without its document', async () => {
-    await expect(openWithMigration('DELETE FROM documents')).rejects.toThrow('without its row of documents');
+    await expect(openWithMigration('DELETE FROM documents')).rejects.toThrow(
+      'without its row of documents',
+    );
 
     expect(await getDocument(dependencies.database, documentId)).not.toBeNull();
   });

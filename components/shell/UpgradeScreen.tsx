@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { ProgressBar } from '@/components/ProgressBar';
+import { shellStrings } from '@/lib/i18n/shell';
+
+import { FullScreenMessage } from './FullScreenMessage';
+
+export function UpgradeScreen({ fraction }: { fraction: number }): ReactNode {
+  return (
+    <FullScreenMessage title={shellStrings.upgradeTitle} message={shellStrings.upgradeMessage}>
+      <ProgressBar label={shellStrings.upgradeTitle} fraction={fraction} />
+    </FullScreenMessage>
+  );
+}
