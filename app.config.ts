@@ -1,9 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 
+import importedMimeTypes from './lib/device/importedMimeTypes.json';
 import { version } from './package.json';
 
 const APP_ID = 'app.wristfolio';
-const SHARED_MIME_TYPES = ['application/pdf', 'image/*'];
 
 const diagnosticsUrl = process.env.EXPO_PUBLIC_DIAGNOSTICS_URL;
 if (diagnosticsUrl && !diagnosticsUrl.startsWith('https://')) {
@@ -17,11 +17,14 @@ const PERMISSION_TEXTS = {
   faceId: 'Wristfolio uses Face ID to unlock your library.',
 };
 
-// The dictionary form of an activation rule cannot single out PDFs from other files.
+// The dictionary form of an activation rule cannot single out PDFs and passes from other files.
 const SHARE_ACTIVATION_RULE = `SUBQUERY(extensionItems, $item,
   SUBQUERY($item.attachments, $attachment,
     ANY $attachment.registeredTypeIdentifiers UTI-CONFORMS-TO "com.adobe.pdf" ||
-    ANY $attachment.registeredTypeIdentifiers UTI-CONFORMS-TO "public.image"
+    ANY $attachment.registeredTypeIdentifiers UTI-CONFORMS-TO "public.image" ||
+    ANY $attachment.registeredTypeIdentifiers UTI-CONFORMS-TO "com.apple.pkpass" ||
+    ANY $attachment.registeredTypeIdentifiers UTI-CONFORMS-TO "com.apple.pkpass-data" ||
+    ANY $attachment.registeredTypeIdentifiers UTI-CONFORMS-TO "com.apple.pkpasses-data"
   ).@count > 0
 ).@count > 0`;
 
@@ -126,8 +129,8 @@ const config: ExpoConfig = {
       {
         iosShareExtensionName: 'Add to Wristfolio',
         iosActivationRules: SHARE_ACTIVATION_RULE,
-        androidIntentFilters: SHARED_MIME_TYPES,
-        androidMultiIntentFilters: SHARED_MIME_TYPES,
+        androidIntentFilters: importedMimeTypes,
+        androidMultiIntentFilters: importedMimeTypes,
       },
     ],
     './plugins/withLocalNotifications',

@@ -47,8 +47,10 @@ const DEVICE_LIBRARIES = [
 
 // The packages that run unchanged on Hermes, in a browser and in Node.
 const PLAIN_LIBRARIES = [
+  '@exodus/bytes',
   'async-mutex',
   'base64-js',
+  'bwip-js',
   'fflate',
   'image-dimensions',
   'linkifyjs',

@@ -2,6 +2,7 @@ const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
   'expo',
+  '@exodus/bytes',
   '@expo',
   'standard-navigation',
   '@reduxjs/toolkit',

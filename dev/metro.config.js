@@ -3,5 +3,6 @@ const path = require('node:path');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
+config.transformer.babelTransformerPath = require.resolve('../plugins/treeShakingTransformer');
 
 module.exports = config;

@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
@@ -7,9 +8,11 @@ import { Sheet } from '@/components/Sheet';
 import { useAction } from '@/hooks/useAction';
 import { useAddPages } from '@/hooks/useAddPages';
 import { useRuntime } from '@/hooks/useRuntime';
+import { addCodeStrings } from '@/lib/i18n/addCode';
 import { captureStrings } from '@/lib/i18n/capture';
 import { commonStrings } from '@/lib/i18n/common';
 import { importStrings } from '@/lib/i18n/import';
+import { routes } from '@/lib/navigation/routes';
 import type { IncomingFile } from '@/lib/services/fileStore';
 
 interface ImportSheetProps {
@@ -22,6 +25,7 @@ interface ImportSheetProps {
 
 export function ImportSheet({ onClose, draftId, onScan }: ImportSheetProps): ReactNode {
   const { filePicker, photoPicker } = useRuntime();
+  const router = useRouter();
   const { runAction } = useAction();
   const addPages = useAddPages(draftId);
 
@@ -63,6 +67,19 @@ export function ImportSheet({ onClose, draftId, onScan }: ImportSheetProps): Rea
           hasChevron
           onPress={() => importPickedFiles(() => photoPicker.pickPhotos())}
         />
+        {draftId === undefined && (
+          <ActionRow
+            label={addCodeStrings.title}
+            description={addCodeStrings.importDescription}
+            icon="barcode"
+            color="violet"
+            hasChevron
+            onPress={() => {
+              onClose();
+              router.navigate(routes.addCode());
+            }}
+          />
+        )}
       </RowGroup>
       <Button label={commonStrings.cancel} variant="outlined" onPress={onClose} />
     </Sheet>

@@ -1,7 +1,7 @@
 import * as headlessSkia from '@shopify/react-native-skia/lib/commonjs/headless';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/commonjs/web/LoadSkiaWeb';
 
-import type { SkiaLibrary } from '@/lib/imaging/drawWarp';
+import type { SkiaLibrary } from '@/lib/imaging/skiaContext';
 
 /** Loads React Native Skia's headless build, which draws with CanvasKit. */
 export async function loadSkia(options?: Parameters<typeof LoadSkiaWeb>[0]): Promise<SkiaLibrary> {

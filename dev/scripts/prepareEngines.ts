@@ -2,6 +2,8 @@ import { build } from 'esbuild';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
+import { PAGE_FONT_PATHS } from '@/dev/engines/pageFonts';
+
 import { MODULES_DIRECTORY, PREVIEW_DIRECTORY, PUBLIC_DIRECTORY } from './paths';
 
 const ENGINES_DIRECTORY = path.join(PUBLIC_DIRECTORY, 'engines');
@@ -9,7 +11,7 @@ const ENGINES_DIRECTORY = path.join(PUBLIC_DIRECTORY, 'engines');
 const WORKER_ENTRIES = [
   'sqlite/sqliteWorker.ts',
   'engines/imageWorker.ts',
-  'engines/warpWorker.ts',
+  'engines/skiaWorker.ts',
   'engines/zxingWorker.ts',
 ];
 
@@ -20,6 +22,7 @@ const ENGINE_FILES = {
     'canvaskit-wasm/bin/full/canvaskit.wasm',
     'zxing-wasm/dist/reader/zxing_reader.wasm',
   ],
+  fonts: Object.values(PAGE_FONT_PATHS).flat(),
   pdfjs: [
     'pdfjs-dist/legacy/build/pdf.min.mjs',
     'pdfjs-dist/legacy/build/pdf.worker.min.mjs',

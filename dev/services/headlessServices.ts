@@ -1,6 +1,6 @@
 import { codeDetector } from '@/dev/engines/codeDetector';
 import { cornerDetector } from '@/dev/engines/cornerDetector';
-import { imageProcessor } from '@/dev/engines/imageProcessor';
+import { imageProcessor, pageDrawer } from '@/dev/engines/imageProcessor';
 import { pdfRenderer } from '@/dev/engines/pdfRenderer';
 import { textRecognizer } from '@/dev/engines/textRecognizer';
 import { databaseFiles, workerSqlDriver } from '@/dev/sqlite/sqliteServices';
@@ -22,6 +22,7 @@ import {
   limitDatabaseFiles,
   limitFileStore,
   limitImageProcessor,
+  limitPageDrawer,
   limitSqlDriver,
 } from './storageFull';
 
@@ -50,6 +51,7 @@ export async function createHeadlessServices(): Promise<
     locale,
     logger: consoleLogger,
     notifier,
+    pageDrawer: limitPageDrawer(pageDrawer),
     pdfRenderer,
     photoPicker,
     settingsStore,

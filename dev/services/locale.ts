@@ -20,6 +20,7 @@ function getRegionCode(): string | null {
 }
 
 export const locale: Locale = {
+  listLanguageTags: () => [...navigator.languages],
   getRegionCode,
   getCurrencyCode: () => CURRENCIES_BY_REGION[getRegionCode() ?? ''] ?? null,
 };

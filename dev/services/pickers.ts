@@ -3,7 +3,7 @@ import type { FilePicker, PhotoPicker } from '@/lib/services/pickers';
 
 import { copyToPickerCache } from './fileStore';
 
-export const DOCUMENT_TYPES = 'application/pdf,image/*';
+export const DOCUMENT_TYPES = 'application/pdf,image/*,.pkpass,.pkpasses';
 
 /** Opens the browser's file chooser. Resolves with no files on cancel. */
 export function chooseFiles(options: { accept: string; multiple: boolean }): Promise<File[]> {

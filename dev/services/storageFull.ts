@@ -1,6 +1,7 @@
 import type { DatabaseFiles } from '@/lib/services/databaseFiles';
 import type { FileStore } from '@/lib/services/fileStore';
 import type { ImageProcessor } from '@/lib/services/imageProcessor';
+import type { PageDrawer } from '@/lib/services/pageDrawer';
 import type { SqlDriver } from '@/lib/services/sqlDriver';
 
 import { getDeviceState, updateDeviceState } from './deviceState';
@@ -60,6 +61,10 @@ export function limitFileStore(fileStore: FileStore): FileStore {
 /** On a phone, each transformed image is a new temporary file. */
 export function limitImageProcessor(imageProcessor: ImageProcessor): ImageProcessor {
   return { ...imageProcessor, transformImage: rejectWhileFull(imageProcessor.transformImage) };
+}
+
+export function limitPageDrawer(pageDrawer: PageDrawer): PageDrawer {
+  return { drawPage: rejectWhileFull(pageDrawer.drawPage) };
 }
 
 /** Makes database writes fail with SQLite's error while `isStorageFull` is set. */

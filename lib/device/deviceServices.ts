@@ -20,6 +20,7 @@ import { createDiagnosticsSink } from './diagnosticsSink';
 import { createFileStore } from './fileStore';
 import { haptics } from './haptics';
 import { createNotifier, notificationPermission } from './notifications';
+import { pageDrawer } from './pageDrawer';
 import { createPdfRenderer } from './pdfRenderer';
 import { filePicker, photoPicker } from './pickers';
 import { createPlatformServices } from './platformServices';
@@ -57,10 +58,12 @@ export function createDeviceServices(): Services {
     locale: {
       getRegionCode: () => getLocales()[0].regionCode,
       getCurrencyCode: () => getLocales()[0].currencyCode,
+      listLanguageTags: () => getLocales().map((locale) => locale.languageTag),
     },
     logger: consoleLogger,
     notificationPermission,
     notifier: createNotifier(),
+    pageDrawer,
     pdfRenderer: createPdfRenderer(pdfRendererModule),
     photoPicker,
     settingsStore: AsyncStorage,

@@ -7,7 +7,7 @@ import type { Rectangle, Rotation, Size } from '@/lib/services/geometry';
 import type { ImageProcessor, ImageTransform, TiffDecoder } from '@/lib/services/imageProcessor';
 import type { DecodedImage, ImageFilterModule, TiffModule } from '@/modules/image-filter';
 
-import { assertStorageAvailable, runWrite } from './storageSpace';
+import { assertStorageAvailable, runWrite, writeTemporaryFile } from './storageSpace';
 import { planTransform, scaleCrop } from './transformPlan';
 
 function getSaveOptions({ encoding }: ImageTransform): SaveOptions {
@@ -69,16 +69,9 @@ async function warpFile(inputUri: string, warp: Warp): Promise<string> {
   const inputFile = new File(inputUri);
   const inputBytes = await inputFile.bytes().finally(() => inputFile.delete());
   // Skia loads with the first page that needs it, and not at launch.
-  const { drawWarpOffThread } = await import('./warpThread');
+  const { drawWarpOffThread } = await import('./skiaThread');
   const outputBytes = await drawWarpOffThread(inputBytes, warp);
-  const outputFile = new File(`${inputUri}.${warp.encoding.format}`);
-  try {
-    await runWrite(() => outputFile.write(outputBytes));
-  } catch (error) {
-    if (outputFile.exists) outputFile.delete();
-    throw error;
-  }
-  return outputFile.uri;
+  return writeTemporaryFile(new File(`${inputUri}.${warp.encoding.format}`), outputBytes);
 }
 
 function createTiffDecoder(tiffModule: TiffModule, bitmapMutex: Mutex): TiffDecoder {

@@ -11,12 +11,16 @@ import type { IncomingFile } from '@/lib/services/fileStore';
 import type { FilePicker, PhotoPicker } from '@/lib/services/pickers';
 
 import { clearPickerInbox } from './externalCopies';
+import importedMimeTypes from './importedMimeTypes.json';
 import { runWrite } from './storageSpace';
 
-// Providers label a file with a missing or unknown extension like this. Import reads the content.
-const UNKNOWN_TYPE = 'application/octet-stream';
-const DOCUMENT_TYPES = ['application/pdf', 'image/*', UNKNOWN_TYPE];
-const ARCHIVE_TYPES = ['application/zip', 'application/x-zip-compressed', UNKNOWN_TYPE];
+// Providers label a file with an unknown extension as an octet stream, which both lists therefore
+// have. Mail apps have several names for a Wallet pass. The content decides what a file is.
+const ARCHIVE_TYPES = [
+  'application/zip',
+  'application/x-zip-compressed',
+  'application/octet-stream',
+];
 
 // At any lower quality, the picker decodes the whole image to encode it again.
 const PHOTO_OPTIONS: ImagePickerOptions = { mediaTypes: 'images', quality: 1 };
@@ -37,7 +41,7 @@ async function pickImages(launchPicker: () => Promise<ImagePickerResult>): Promi
 }
 
 export const filePicker: FilePicker = {
-  pickDocuments: () => pickFiles({ type: DOCUMENT_TYPES, multiple: true }),
+  pickDocuments: () => pickFiles({ type: importedMimeTypes, multiple: true }),
   pickArchive: () => pickFiles({ type: ARCHIVE_TYPES }),
 };
 

@@ -1,4 +1,4 @@
-import { Paths } from 'expo-file-system';
+import { Paths, type File } from 'expo-file-system';
 
 import { StorageFullError } from '@/lib/foundation/errors/storageFull';
 
@@ -22,4 +22,17 @@ export async function runWrite<Result>(write: () => Result | Promise<Result>): P
     assertStorageAvailable();
     throw error;
   }
+}
+
+/** Writes `bytes` to the new `file`, and returns its URI. A failed write leaves no file. */
+export async function writeTemporaryFile(file: File, bytes: Uint8Array): Promise<string> {
+  try {
+    await runWrite(() => file.write(bytes));
+    // On Android, `write` does not notice that a full disk took only a part of the bytes.
+    if (file.size !== bytes.length) throw new StorageFullError(bytes.length, file.size);
+  } catch (error) {
+    if (file.exists) file.delete();
+    throw error;
+  }
+  return file.uri;
 }

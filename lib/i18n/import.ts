@@ -3,7 +3,7 @@ import {
   MAX_FILE_BYTE_COUNT,
   MAX_IMAGE_PIXEL_COUNT,
   MAX_PAGE_COUNT,
-} from '@/lib/features/import/refusal';
+} from '@/lib/features/drafts/refusal';
 
 import { formatByteCount, formatCount } from './format';
 
@@ -13,7 +13,7 @@ const TOO_LARGE = 'File too large';
 /** Each `reason` completes a sentence that starts with the file's name. */
 const REFUSALS: Record<RefusalCause, { title: string; reason: string }> = {
   empty: { title: CANNOT_OPEN, reason: 'is empty' },
-  unsupported: { title: CANNOT_OPEN, reason: 'is not a PDF or a supported image' },
+  unsupported: { title: CANNOT_OPEN, reason: 'is not a PDF, a supported image or a Wallet pass' },
   password: { title: CANNOT_OPEN, reason: 'is protected by a password' },
   damaged: { title: CANNOT_OPEN, reason: 'is damaged or incomplete' },
   undecodable: {
@@ -29,6 +29,19 @@ const REFUSALS: Record<RefusalCause, { title: string; reason: string }> = {
     title: 'This file couldn’t be kept',
     reason: 'wasn’t imported before the app closed. Add it again',
   },
+  invalidPass: {
+    title: CANNOT_OPEN,
+    reason: 'is a Wallet pass whose details are missing or damaged',
+  },
+  unsupportedPassCode: {
+    title: CANNOT_OPEN,
+    reason: 'is a Wallet pass with a code that Wristfolio can’t draw',
+  },
+  oversizedPass: {
+    title: CANNOT_OPEN,
+    reason: 'holds pictures or files that are too large for a Wallet pass',
+  },
+  tooManyPasses: { title: CANNOT_OPEN, reason: `holds more than ${MAX_PAGE_COUNT} Wallet passes` },
   tooManyBytes: { title: TOO_LARGE, reason: `is over ${formatByteCount(MAX_FILE_BYTE_COUNT)}` },
   tooManyPages: { title: TOO_LARGE, reason: `has more than ${MAX_PAGE_COUNT} pages` },
   tooManyPixels: { title: TOO_LARGE, reason: `is over ${MAX_IMAGE_PIXEL_COUNT / 1e6} megapixels` },
@@ -36,7 +49,7 @@ const REFUSALS: Record<RefusalCause, { title: string; reason: string }> = {
 
 export const importStrings = {
   files: 'Files',
-  filesDescription: `PDF or image, up to ${MAX_PAGE_COUNT} pages`,
+  filesDescription: 'PDF, image or Wallet pass',
   photos: 'Photos',
   photosDescription: 'Choose one or more images',
   importing: 'Importing…',

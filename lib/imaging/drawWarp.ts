@@ -13,47 +13,11 @@ import type { Size } from '@/lib/services/geometry';
 import { CELL_SIDE_LENGTH, measureBackground } from './backgroundCells';
 import { createFilterMaps, type FilterMaps } from './filterMaps';
 import { findPaper } from './paperMask';
+import { createSurface, runStep, type Context, type SkiaLibrary } from './skiaContext';
 import type { Warp } from './warpPlan';
-
-/** React Native Skia on a phone, and its CanvasKit build elsewhere. */
-export type SkiaLibrary = Pick<
-  typeof import('@shopify/react-native-skia'),
-  | 'Skia'
-  | 'AlphaType'
-  | 'BlendMode'
-  | 'ColorType'
-  | 'FilterMode'
-  | 'ImageFormat'
-  | 'MipmapMode'
-  | 'TileMode'
->;
 
 // The same at every output size, so that a thumbnail and the full page get the same light.
 const CELL_COUNT = 10_000;
-
-interface Resource {
-  dispose(): void;
-}
-
-interface Context extends SkiaLibrary {
-  /** Returns `resource`, which is disposed of when the step ends. Throws if it is null. */
-  own<Value extends Resource>(resource: Value | null, name: string): Value;
-}
-
-/** Skia's objects hold bitmaps that no garbage collector frees in time, or in a browser at all. */
-function runStep<Result>(library: SkiaLibrary, step: (context: Context) => Result): Result {
-  const resources: Resource[] = [];
-  const own: Context['own'] = (resource, name) => {
-    if (!resource) throw new Error(`Skia could not create the ${name}`);
-    resources.push(resource);
-    return resource;
-  };
-  try {
-    return step({ ...library, own });
-  } finally {
-    for (const resource of resources.reverse()) resource.dispose();
-  }
-}
 
 function getImageInfo({ AlphaType, ColorType }: Context, { width, height }: Size): ImageInfo {
   return { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
@@ -72,11 +36,6 @@ function createImageShader(context: Context, image: SkImage, matrix: number[]): 
 function stretchImage(context: Context, image: SkImage, { width, height }: Size): SkShader {
   const matrix = [width / image.width(), 0, 0, 0, height / image.height(), 0, 0, 0, 1];
   return createImageShader(context, image, matrix);
-}
-
-/** The surface is in main memory: it has no texture size limit, and draws while the app is hidden. */
-function createSurface({ Skia, own }: Context, { width, height }: Size): SkSurface {
-  return own(Skia.Surface.Make(width, height), `${width}x${height} surface`);
 }
 
 function drawShader(

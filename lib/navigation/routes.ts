@@ -14,6 +14,9 @@ export type DetailParameters = {
   match?: 'similar';
 };
 
+/** Without `documentId`, the typed code becomes a new document. */
+export type AddCodeParameters = { documentId?: string; pageId?: string };
+
 /** The paths of the files in `app/`. */
 export const routes = {
   library: '/',
@@ -25,6 +28,7 @@ export const routes = {
   recovery: '/recovery',
   licenses: '/licenses',
   suggestedTitles: '/suggested-titles',
+  addCode: (parameters: AddCodeParameters = {}) => ({ pathname: '/add-code', params: parameters }),
   scan: '/scan',
   review: '/review',
   pageEditor: (pageId: string) => `/page-editor/${pageId}`,

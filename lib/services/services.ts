@@ -15,6 +15,7 @@ import type { ImageProcessor } from './imageProcessor';
 import type { Locale } from './locale';
 import type { Logger } from './logger';
 import type { Notifier } from './notifier';
+import type { PageDrawer } from './pageDrawer';
 import type { PdfRenderer } from './pdfRenderer';
 import type { Permission } from './permission';
 import type { FilePicker, PhotoPicker } from './pickers';
@@ -50,6 +51,7 @@ export interface Services {
   logger: Logger;
   notificationPermission: Permission;
   notifier: Notifier;
+  pageDrawer: PageDrawer;
   pdfRenderer: PdfRenderer;
   photoPicker: PhotoPicker;
   screenBrightness: ScreenBrightness;

@@ -13,7 +13,7 @@ test('loads CanvasKit only to read the text of a tilted, filtered page', async (
       .workers()
       .map((worker) => worker.url())
       .join(),
-  ).not.toContain('warpWorker');
+  ).not.toContain('skiaWorker');
 
   const text = await page.evaluate(async () => {
     const { database, events, recognitionQueue } = window.preview.runtime;

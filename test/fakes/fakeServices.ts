@@ -11,6 +11,7 @@ import { createEventSource } from './eventSource';
 import { createFakeClock } from './fakeClock';
 import { createFakeEngines } from './fakeEngines';
 import { createFakeNotifier } from './fakeNotifier';
+import { createFakePageDrawer } from './fakePageDrawer';
 import { createFakeWatchLink } from './fakeWatchLink';
 import { createMemoryDatabaseFiles, createMemorySqlDriver } from './memorySqlDriver';
 import { nodeChecksum } from './nodeChecksum';
@@ -72,10 +73,15 @@ export async function createFakeServices(databaseBytes?: Uint8Array) {
     haptics: { play: jest.fn() },
     idGenerator: { createId: () => randomUUID() },
     linkOpener: { openUrl: jest.fn(async () => {}) },
-    locale: { getRegionCode: jest.fn(() => 'GB'), getCurrencyCode: jest.fn(() => 'GBP') },
+    locale: {
+      getRegionCode: jest.fn(() => 'GB'),
+      getCurrencyCode: jest.fn(() => 'GBP'),
+      listLanguageTags: jest.fn(() => ['en-GB']),
+    },
     logger: { write: jest.fn() },
     notificationPermission: createGrantedPermission(),
     notifier: createFakeNotifier(clock),
+    pageDrawer: createFakePageDrawer(writeCacheFile),
     photoPicker: { pickPhotos: jest.fn(async () => []), takePhoto: jest.fn(async () => []) },
     screenBrightness: { maximize: jest.fn(async () => {}), restore: jest.fn(async () => {}) },
     settingsStore: createMemorySettingsStore(),

@@ -25,6 +25,8 @@ function getCode39Characters(code: CodeContent): string {
 export function listCodeSearchTerms(code: CodeContent): string[] {
   const pass = parseBoardingPass(code.value, REFERENCE_TIME);
   const passTerms = pass ? [pass.passenger, ...pass.legs.flatMap(listLegTerms)] : [];
-  const terms = [code.value, getPrintedDigits(code), getCode39Characters(code), ...passTerms];
+  // A card prints a Codabar number without its start and stop letters.
+  const printedValue = code.format === 'codabar' ? code.value.slice(1, -1) : getPrintedDigits(code);
+  const terms = [code.value, printedValue, getCode39Characters(code), ...passTerms];
   return [...new Set(terms)].filter(Boolean);
 }

@@ -5,15 +5,17 @@ import { isLinearFormat } from './moduleMatrix';
 import { getPayloadBytes, toByteString, type CodeContent } from './payload';
 import { getAddOn } from './printedDigits';
 
+export type EncoderName = keyof typeof import('./encoders');
+
 /** The arguments of bwip-js. */
 export interface EncoderInput {
-  bcid: string;
+  bcid: EncoderName;
   text: string;
   binarytext?: boolean;
   parsefnc?: boolean;
 }
 
-const ENCODER_NAMES: Record<CodeFormat, string> = {
+const ENCODER_NAMES: Record<CodeFormat, EncoderName> = {
   qr: 'qrcode',
   aztec: 'azteccode',
   datamatrix: 'datamatrix',
@@ -69,7 +71,7 @@ function formatPayload(bytes: Uint8Array, markers: readonly EciMarker[]): string
 export function getEncoderInput(code: CodeContent): EncoderInput | null {
   const identifier = code.symbologyIdentifier ?? '';
   const isDmre = DMRE_IDENTIFIERS.includes(identifier);
-  const bcid = isDmre ? 'datamatrixrectangularextension' : ENCODER_NAMES[code.format];
+  const bcid: EncoderName = isDmre ? 'datamatrixrectangularextension' : ENCODER_NAMES[code.format];
   const digitCount = RETAIL_DIGIT_COUNTS[code.format];
   // The encoder would take a shorter value and append a check digit.
   if (digitCount) {

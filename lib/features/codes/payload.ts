@@ -1,5 +1,7 @@
 import { toByteArray } from 'base64-js';
 
+import type { CodeFormat } from '@/lib/services/codeDetector';
+
 import type { DetectedCode } from './detectedCode';
 
 /** The fields that determine what a code says and how it is drawn. */
@@ -31,4 +33,18 @@ export function hasSamePayload(first: CodeContent, second: CodeContent): boolean
     first.value === second.value &&
     first.payloadBase64 === second.payloadBase64
   );
+}
+
+const EAN_13_FORMATS: readonly CodeFormat[] = ['ean13', 'upc_a'];
+
+/**
+ * True if both codes say the same in the same symbology. A detector can decode bytes in another
+ * character set than their issuer's, and reads an EAN-13 that starts with 0 as UPC-A.
+ */
+export function isSameCode(first: CodeContent, second: CodeContent): boolean {
+  const isSameSymbology =
+    first.format === second.format ||
+    [first, second].every(({ format }) => EAN_13_FORMATS.includes(format));
+  const hasSameBytes = first.payloadBase64 !== null && first.payloadBase64 === second.payloadBase64;
+  return isSameSymbology && (hasSameBytes || first.value === second.value);
 }

@@ -6,7 +6,7 @@ import type { IdGenerator } from '@/lib/services/idGenerator';
 import { hasSamePosition } from './codeBounds';
 import { insertCode, listPageCodes, replaceCode } from './codeRows';
 import type { DetectedCode, FoundCode } from './detectedCode';
-import { hasSamePayload } from './payload';
+import { hasSamePayload, isSameCode } from './payload';
 
 /** Pairs codes with the same payload first, and then corrected reads of the same symbol. */
 function matchStoredCodes(
@@ -14,13 +14,11 @@ function matchStoredCodes(
   foundCodes: readonly FoundCode[],
   storedCodes: readonly DetectedCode[],
 ): Map<DetectedCode, FoundCode> {
-  // A detector can decode the bytes of an imported code in another character set than its issuer's.
   const isSameSymbol = (foundCode: FoundCode, storedCode: DetectedCode): boolean =>
-    foundCode.format === storedCode.format &&
-    (foundCode.value === storedCode.value ||
-      (storedCode.origin === 'detected'
-        ? hasSamePosition(foundCode.bounds, storedCode.bounds, getEditedSize(page))
-        : foundCode.payloadBase64 === storedCode.payloadBase64));
+    isSameCode(foundCode, storedCode) ||
+    (storedCode.origin === 'detected' &&
+      foundCode.format === storedCode.format &&
+      hasSamePosition(foundCode.bounds, storedCode.bounds, getEditedSize(page)));
   const matches = new Map<DetectedCode, FoundCode>();
   const unmatchedCodes = new Set(foundCodes);
   for (const isMatch of [hasSamePayload, isSameSymbol]) {

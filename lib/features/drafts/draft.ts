@@ -54,6 +54,11 @@ export type RefusalCause =
   | 'unavailable'
   /** The temporary copy was gone when an interrupted import resumed. */
   | 'expired'
+  /** A Wallet file whose `pass.json` is missing or cannot be parsed. */
+  | 'invalidPass'
+  | 'unsupportedPassCode'
+  | 'oversizedPass'
+  | 'tooManyPasses'
   | 'tooManyBytes'
   | 'tooManyPages'
   | 'tooManyPixels';

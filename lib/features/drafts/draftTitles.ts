@@ -20,7 +20,7 @@ export function getFileTitle(draft: Draft, pages: readonly DraftPage[]): string 
   const fileName = getOriginalFile(draft, pages)?.name ?? '';
   const baseName = fileName
     .normalize()
-    .replace(/\.(pdf|jpe?g|png|gif|webp|avif|hei[cf]|tiff?)$/i, '');
+    .replace(/\.(pdf|jpe?g|png|gif|webp|avif|hei[cf]|tiff?|pkpass(es)?)$/i, '');
   const title = [...baseName].slice(0, MAX_TITLE_LENGTH).join('');
   return documentInfoSchema.shape.title.safeParse(title).data ?? null;
 }

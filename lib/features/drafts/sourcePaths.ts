@@ -1,3 +1,4 @@
+import { WALLET_FORMATS } from '@/lib/features/pages/walletPass';
 import { SOURCES_DIRECTORY } from '@/lib/features/storage/directories';
 
 /**
@@ -44,7 +45,7 @@ export function wasAddedTo(path: string, documentId: string): boolean {
   return parseSourcePath(path)?.documentKey === documentId.slice(0, KEY_LENGTH);
 }
 
-/** `filePath` is a PDF or a TIFF. */
+/** `filePath` is a PDF, a TIFF or a Wallet file. */
 export function getRenderedPagePath(filePath: string, pageIndex: number): string {
   return filePath.replace(/\.\w+$/, `_${String(pageIndex).padStart(3, '0')}.jpg`);
 }
@@ -52,5 +53,7 @@ export function getRenderedPagePath(filePath: string, pageIndex: number): string
 /** Lists the paths from which `getRenderedPagePath` can have made `path`. */
 export function listPossibleOriginalPaths(path: string): string[] {
   if (!RENDERED_PAGE_SUFFIX_PATTERN.test(path)) return [];
-  return ['.pdf', '.tif'].map((extension) => path.replace(RENDERED_PAGE_SUFFIX_PATTERN, extension));
+  return ['pdf', 'tif', ...WALLET_FORMATS].map((extension) =>
+    path.replace(RENDERED_PAGE_SUFFIX_PATTERN, `.${extension}`),
+  );
 }

@@ -2,17 +2,18 @@ import { deleteIncomingFiles } from '@/lib/features/drafts/discardDraft';
 import type { Draft, DraftFile, Refusal } from '@/lib/features/drafts/draft';
 import type { CleanupDependencies } from '@/lib/features/drafts/draftCleanup';
 import type { DraftHolder } from '@/lib/features/drafts/draftHolder';
+import { FileRefusedError } from '@/lib/features/drafts/refusal';
 import { createSourcePath } from '@/lib/features/drafts/sourcePaths';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { FileStore, IncomingFile } from '@/lib/services/fileStore';
 import { logError } from '@/lib/services/logger';
 
 import { detectFileFormat, type FileFormat } from './fileFormat';
-import { FileRefusedError } from './refusal';
 
 export type ImportSource = 'camera' | 'files';
 
-export type IncomingDependencies = CleanupDependencies & Dependencies<'clock' | 'idGenerator'>;
+export type IncomingDependencies = CleanupDependencies &
+  Dependencies<'checksum' | 'clock' | 'idGenerator'>;
 
 type AcceptedFile = IncomingFile & { format: FileFormat };
 
@@ -69,7 +70,7 @@ export async function addIncomingFiles(
   const refusedUris: string[] = [];
   for (const file of incomingFiles) {
     try {
-      const format = await detectFileFormat(dependencies.fileStore, file.uri);
+      const format = await detectFileFormat(dependencies, file.uri);
       acceptedFiles.push({ ...file, format });
     } catch (error) {
       const isRefused = error instanceof FileRefusedError;

@@ -1,19 +1,27 @@
 import { imageDimensionsFromData } from 'image-dimensions';
 
-import type { FileReader, FileStore } from '@/lib/services/fileStore';
-
-import { FileRefusedError, MAX_FILE_BYTE_COUNT, MAX_IMAGE_PIXEL_COUNT } from './refusal';
+import {
+  FileRefusedError,
+  MAX_FILE_BYTE_COUNT,
+  MAX_IMAGE_PIXEL_COUNT,
+} from '@/lib/features/drafts/refusal';
+import type { WalletFormat } from '@/lib/features/pages/walletPass';
+import type { Dependencies } from '@/lib/foundation/dependencies';
+import type { Checksum } from '@/lib/services/checksum';
+import type { FileReader } from '@/lib/services/fileStore';
 
 type ImageHeader = NonNullable<ReturnType<typeof imageDimensionsFromData>>;
 
 /** Also the extension of the stored file. */
-export type FileFormat = 'pdf' | 'jpg' | 'tif' | Exclude<ImageHeader['type'], 'jpeg'>;
+export type FileFormat =
+  'pdf' | 'jpg' | 'tif' | WalletFormat | Exclude<ImageHeader['type'], 'jpeg'>;
 
 const HEADER_BYTE_COUNT = 64 * 1024;
 // Color profiles, thumbnails and depth maps can precede the size of a JPEG or HEIF image.
 const EXTENDED_HEADER_BYTE_COUNTS = [1024 * 1024, 16 * 1024 * 1024];
 // Little-endian and big-endian, and the same for BigTIFF.
 const TIFF_SIGNATURES = ['II*\0', 'MM\0*', 'II+\0', 'MM\0+'];
+const ZIP_SIGNATURE = 'PK\x03\x04';
 
 function hasSignature(bytes: Uint8Array, signature: string, offset: number): boolean {
   return [...signature].every(
@@ -39,13 +47,18 @@ async function readImageHeader(reader: FileReader, bytes: Uint8Array): Promise<I
   return header;
 }
 
-async function readFormat(reader: FileReader): Promise<FileFormat> {
+async function readFormat(reader: FileReader, checksum: Checksum): Promise<FileFormat> {
   if (reader.byteCount === 0) throw new FileRefusedError('empty');
   if (reader.byteCount > MAX_FILE_BYTE_COUNT) throw new FileRefusedError('tooManyBytes');
 
   const bytes = await reader.read(0, Math.min(HEADER_BYTE_COUNT, reader.byteCount));
   // The limits of a TIFF's pages are checked when it is opened.
   if (TIFF_SIGNATURES.some((signature) => hasSignature(bytes, signature, 0))) return 'tif';
+  if (hasSignature(bytes, ZIP_SIGNATURE, 0)) {
+    // The ZIP code loads on first use.
+    const { openWalletArchive } = await import('@/lib/features/wallet/walletArchive');
+    return (await openWalletArchive({ reader, checksum })).format;
+  }
   const image = await readImageHeader(reader, bytes);
   if (image) {
     if (image.width * image.height > MAX_IMAGE_PIXEL_COUNT)
@@ -58,12 +71,15 @@ async function readFormat(reader: FileReader): Promise<FileFormat> {
 
 /**
  * Identifies an incoming file by its content, without decoding it. Rejects with `FileRefusedError` if it is
- * neither a PDF nor an image, or if its size or its header exceeds a limit.
+ * not a PDF, an image or a Wallet file, or if its size or its header exceeds a limit.
  */
-export async function detectFileFormat(fileStore: FileStore, uri: string): Promise<FileFormat> {
+export async function detectFileFormat(
+  { checksum, fileStore }: Dependencies<'checksum' | 'fileStore'>,
+  uri: string,
+): Promise<FileFormat> {
   const reader = await fileStore.openIncoming(uri);
   try {
-    return await readFormat(reader);
+    return await readFormat(reader, checksum);
   } finally {
     await reader.close();
   }

@@ -9,6 +9,7 @@ import { appendImportedPage, replaceFile } from '@/lib/features/drafts/draftEdit
 import type { DraftHolder } from '@/lib/features/drafts/draftHolder';
 import { insertImportedPage } from '@/lib/features/drafts/draftRows';
 import { isRecoveredFile, skipRecoveredFile } from '@/lib/features/drafts/recoveredFiles';
+import { FileRefusedError, MAX_PAGE_COUNT } from '@/lib/features/drafts/refusal';
 import { getRenderedPagePath } from '@/lib/features/drafts/sourcePaths';
 import { NO_EDITS } from '@/lib/features/pages/page';
 import { ensureVariant, getDerivedDirectory } from '@/lib/features/pages/pageFiles';
@@ -19,7 +20,6 @@ import { logError } from '@/lib/services/logger';
 import { hasIncomingFile, type IncomingDependencies } from './addIncomingFiles';
 import { correctPhoto, type CorrectionDependencies } from './correctPhoto';
 import { openPageSource, type PageSourceDependencies, type SourcePage } from './pageSource';
-import { FileRefusedError, MAX_PAGE_COUNT } from './refusal';
 
 export type ImportDependencies = IncomingDependencies &
   PageSourceDependencies &

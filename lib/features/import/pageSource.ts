@@ -1,29 +1,30 @@
 import type { DraftFile, PageContent } from '@/lib/features/drafts/draft';
+import { FileRefusedError } from '@/lib/features/drafts/refusal';
 import { limitLongSide, limitPixelCount, scaleSize } from '@/lib/features/pages/pageGeometry';
 import { createTextLayer } from '@/lib/features/pages/textLayer';
+import { getWalletFormat } from '@/lib/features/pages/walletPass';
+import type { WalletDependencies } from '@/lib/features/wallet/walletPages';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { Size } from '@/lib/services/geometry';
 import { logError } from '@/lib/services/logger';
 
-import { FileRefusedError } from './refusal';
 import { listTiffPageSizes } from './tiffPages';
 
 export interface SourcePage extends PageContent {
   size: Size;
-  /** The temporary image of a PDF or TIFF page. Null if the imported file itself is the page's image. */
+  /** The temporary image of a PDF page, a TIFF page or a pass. Null if the imported file itself is the page's image. */
   renderedUri: string | null;
 }
 
-/** An open PDF or image. */
+/** An open PDF, image or Wallet file. */
 export interface PageSource {
   pageCount: number;
   readPage(pageIndex: number): Promise<SourcePage>;
   close(): Promise<void>;
 }
 
-export type PageSourceDependencies = Dependencies<
-  'fileStore' | 'imageProcessor' | 'logger' | 'pdfRenderer'
->;
+export type PageSourceDependencies = WalletDependencies &
+  Dependencies<'fileStore' | 'imageProcessor' | 'logger' | 'pdfRenderer'>;
 
 const POINTS_PER_INCH = 72;
 const MAX_SHORT_PDF_PAGE_COUNT = 10;
@@ -113,10 +114,15 @@ async function openImage(
   };
 }
 
-export function openPageSource(
+export async function openPageSource(
   dependencies: PageSourceDependencies,
   file: DraftFile,
 ): Promise<PageSource> {
+  if (getWalletFormat(file.path)) {
+    // The ZIP code and the character sets load on first use.
+    const { openWalletPages } = await import('@/lib/features/wallet/walletPages');
+    return openWalletPages(dependencies, file.path);
+  }
   const uri = dependencies.fileStore.getUri(file.path);
   if (file.path.endsWith('.tif')) return openTiff(dependencies, uri);
   return file.sourceType === 'pdf'

@@ -1,7 +1,10 @@
+import {
+  FileRefusedError,
+  MAX_IMAGE_PIXEL_COUNT,
+  MAX_PAGE_COUNT,
+} from '@/lib/features/drafts/refusal';
 import type { Size } from '@/lib/services/geometry';
 import type { TiffDecoder, TiffPageHeader } from '@/lib/services/imageProcessor';
-
-import { FileRefusedError, MAX_IMAGE_PIXEL_COUNT, MAX_PAGE_COUNT } from './refusal';
 
 // A fax's pixels are at most about four times as long as wide. A larger ratio is a wrong header.
 const MAX_PIXEL_ASPECT_RATIO = 4.5;

@@ -35,3 +35,13 @@ export const walletPassSchema = z.object({
 });
 
 export type WalletPass = z.infer<typeof walletPassSchema>;
+
+/** The extensions of a stored Wallet file with one pass, and with several. */
+export const WALLET_FORMATS = ['pkpass', 'pkpasses'] as const;
+
+export type WalletFormat = (typeof WALLET_FORMATS)[number];
+
+/** Returns null unless `path` is a stored Wallet file. */
+export function getWalletFormat(path: string): WalletFormat | null {
+  return WALLET_FORMATS.find((format) => path.endsWith(`.${format}`)) ?? null;
+}

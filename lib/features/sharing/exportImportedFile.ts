@@ -1,5 +1,6 @@
 import type { LibraryDocument } from '@/lib/features/documents/document';
 import { limitPixelCount } from '@/lib/features/pages/pageGeometry';
+import { getWalletFormat } from '@/lib/features/pages/walletPass';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { FileStore } from '@/lib/services/fileStore';
 
@@ -57,6 +58,13 @@ export function exportImportedFile(
   if (originalPath.endsWith('.pdf')) {
     return createExportedFile(dependencies, document, 'pdf', signal, (path) =>
       copyPdfWithoutLocations(dependencies.fileStore, originalPath, path, signal),
+    );
+  }
+  const walletFormat = getWalletFormat(originalPath);
+  if (walletFormat) {
+    // Any change would break the issuer's signature, without which Wallet refuses the pass.
+    return createExportedFile(dependencies, document, walletFormat, signal, (path) =>
+      dependencies.fileStore.copy(originalPath, path),
     );
   }
   const extension = /\.(png|gif)$/.test(originalPath) ? 'png' : 'jpg';

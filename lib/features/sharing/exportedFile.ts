@@ -10,6 +10,8 @@ const MIME_TYPES = {
   jpg: 'image/jpeg',
   png: 'image/png',
   zip: 'application/zip',
+  pkpass: 'application/vnd.apple.pkpass',
+  pkpasses: 'application/vnd.apple.pkpasses',
 };
 
 // A whole 48-megapixel photo. The bitmap of a 200-megapixel one would take 800 MB.

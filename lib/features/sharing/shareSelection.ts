@@ -1,5 +1,6 @@
 import type { SqlReader } from '@/lib/database/database';
 import type { LibraryDocument } from '@/lib/features/documents/document';
+import { getWalletFormat } from '@/lib/features/pages/walletPass';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 
 import { findShareableOriginal } from './exportImportedFile';
@@ -90,5 +91,6 @@ export function listFormats({ documents, originalPath }: ShareSelection): ShareF
 /** An edited document's imported file is never the default: it holds what the user removed. */
 export function getDefaultFormat({ documents, originalPath }: ShareSelection): ShareFormat {
   if (documents.length > 1) return 'zip';
-  return originalPath?.endsWith('.pdf') && !documents[0]?.isEdited ? 'original' : 'pdf';
+  const isDocumentFile = originalPath?.endsWith('.pdf') || getWalletFormat(originalPath ?? '');
+  return isDocumentFile && !documents[0]?.isEdited ? 'original' : 'pdf';
 }

@@ -14,6 +14,9 @@ import { MAX_DIRECTORY_BYTE_COUNT } from './zipLimits';
 // large images contain by chance, and its other reader needs the whole archive in memory. So the
 // central directory is read here. The offsets are those of PKWARE's APPNOTE.TXT, section 4.3.
 
+/** A file, or an archive that is in memory because it was an entry of another. */
+export type ByteSource = Pick<FileReader, 'byteCount' | 'read'>;
+
 export interface ZipEntry {
   /** With `/` as its separator, also if a Windows tool wrote `\`. */
   name: string;
@@ -35,7 +38,7 @@ const MAX_COMMENT_BYTE_COUNT = 0xffff;
 const ENCRYPTED_FLAG = 1;
 const UNSAFE_NAME_PATTERN = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
 
-async function readView(reader: FileReader, offset: number, length: number): Promise<DataView> {
+async function readView(reader: ByteSource, offset: number, length: number): Promise<DataView> {
   if (offset + length > reader.byteCount) {
     throw new BackupRefusedError('damaged', `${length} bytes at offset ${offset} are past the end`);
   }
@@ -47,7 +50,7 @@ function getUint64(view: DataView, offset: number): number {
   return view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
 }
 
-async function locateDirectory(reader: FileReader): Promise<{ offset: number; byteCount: number }> {
+async function locateDirectory(reader: ByteSource): Promise<{ offset: number; byteCount: number }> {
   const maxTailLength = ZIP64_LOCATOR.byteCount + END_RECORD.byteCount + MAX_COMMENT_BYTE_COUNT;
   const tailLength = Math.min(reader.byteCount, maxTailLength);
   const tail = await readView(reader, reader.byteCount - tailLength, tailLength);
@@ -124,7 +127,7 @@ function* parseEntries(view: DataView): Generator<ZipEntry> {
 }
 
 /** Returns the archive's entries by name, after checking that each is safe and unencrypted. */
-export async function readZipDirectory(reader: FileReader): Promise<Map<string, ZipEntry>> {
+export async function readZipDirectory(reader: ByteSource): Promise<Map<string, ZipEntry>> {
   const { offset, byteCount } = await locateDirectory(reader);
   if (byteCount > MAX_DIRECTORY_BYTE_COUNT) {
     throw new BackupRefusedError('tooLarge', `The central directory has ${byteCount} bytes`);
@@ -154,7 +157,7 @@ export async function readZipDirectory(reader: FileReader): Promise<Map<string, 
 }
 
 export async function getDataOffset(
-  reader: FileReader,
+  reader: ByteSource,
   { headerOffset }: ZipEntry,
 ): Promise<number> {
   if (headerOffset + LOCAL_HEADER.byteCount > reader.byteCount)

@@ -5,7 +5,7 @@ import type { Checksum } from '@/lib/services/checksum';
 import type { CopyResult, FileReader, FileWriter } from '@/lib/services/fileStore';
 
 import { DamagedEntryError } from '../backupError';
-import { getDataOffset, type ZipEntry } from './zipDirectory';
+import { getDataOffset, type ByteSource, type ZipEntry } from './zipDirectory';
 import { CHUNK_BYTE_COUNT, MAX_ENTRY_BYTE_COUNT } from './zipLimits';
 
 const DEFLATED_METHOD = 8;
@@ -13,8 +13,8 @@ const DEFLATED_METHOD = 8;
 // Deflate expands up to 1,032 times, so this bounds one chunk's output at about 17 MB.
 const DEFLATED_CHUNK_BYTE_COUNT = 16 * 1024;
 
-export interface ZipSource {
-  reader: FileReader;
+export interface ZipSource<Reader extends ByteSource = FileReader> {
+  reader: Reader;
   checksum: Checksum;
 }
 
@@ -50,7 +50,7 @@ function assertIntact(
  * chunk, if the content does not match the declared size and checksum.
  */
 async function streamZipEntry(
-  { reader, checksum }: ZipSource,
+  { reader, checksum }: ZipSource<ByteSource>,
   entry: ZipEntry,
   onChunk: (chunk: Uint8Array) => Promise<void> | void,
 ): Promise<void> {
@@ -93,6 +93,20 @@ export async function extractZipEntry(
   if (copy.readError !== null) throw new Error(copy.readError);
   await onProgress(copy.byteCount);
   assertIntact(entry, copy);
+}
+
+/** The caller limits `entry.byteCount`, which is allocated at once. */
+export async function readZipBytes(
+  source: ZipSource<ByteSource>,
+  entry: ZipEntry,
+): Promise<Uint8Array> {
+  const bytes = new Uint8Array(entry.byteCount);
+  let offset = 0;
+  await streamZipEntry(source, entry, (chunk) => {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  });
+  return bytes;
 }
 
 export async function readZipText(source: ZipSource, entry: ZipEntry): Promise<string> {

@@ -1,4 +1,4 @@
-import type { RefusalCause } from '@/lib/features/drafts/draft';
+import type { RefusalCause } from './draft';
 
 export const MAX_FILE_BYTE_COUNT = 100e6;
 export const MAX_PAGE_COUNT = 200;

@@ -1,0 +1,1 @@
+export { AddCodeScreen as default } from '@/components/add-code/AddCodeScreen';

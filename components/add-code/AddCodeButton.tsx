@@ -1,0 +1,25 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { addCodeStrings } from '@/lib/i18n/addCode';
+import { routes } from '@/lib/navigation/routes';
+
+interface AddCodeButtonProps {
+  documentId: string;
+  /** The page that the code is listed under. Defaults to the first. */
+  pageId?: string;
+}
+
+export function AddCodeButton({ documentId, pageId }: AddCodeButtonProps): ReactNode {
+  const router = useRouter();
+  return (
+    <Button
+      label={addCodeStrings.title}
+      icon="plus"
+      variant="tinted"
+      isCompact
+      onPress={() => router.navigate(routes.addCode({ documentId, pageId }))}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { CodeSymbol } from '@/components/codes/CodeSymbol';
+import { Icon } from '@/components/Icon';
+import { RowGroup } from '@/components/RowGroup';
+import { SectionHeader } from '@/components/SectionHeader';
+import { Touchable } from '@/components/Touchable';
+import { usePalette } from '@/hooks/usePalette';
+import type { EncodedCode } from '@/lib/features/codes/createCode';
+import { addCodeStrings as strings } from '@/lib/i18n/addCode';
+import { getFormatName } from '@/lib/i18n/codes';
+import type { CodeFormat } from '@/lib/services/codeDetector';
+import { RADIUS } from '@/lib/theme/metrics';
+
+interface FormatListProps {
+  codes: readonly EncodedCode[];
+  selectedFormat: CodeFormat;
+  onSelect: (format: CodeFormat) => void;
+}
+
+/** One row for each format, with the typed value drawn in it. */
+export const FormatList = memo(function FormatList({
+  codes,
+  selectedFormat,
+  onSelect,
+}: FormatListProps): ReactNode {
+  const palette = usePalette();
+  const frameColors = { backgroundColor: palette.paper, borderColor: palette.border };
+  return (
+    <View role="radiogroup" aria-label={strings.formatLabel}>
+      <SectionHeader
+        label={strings.formatLabel}
+        trailing={
+          <AppText variant="secondary" color="textSecondary" style={styles.hint}>
+            {strings.formatHint}
+          </AppText>
+        }
+      />
+      <RowGroup>
+        {codes.map(({ format, matrix }) => (
+          <Touchable
+            key={format}
+            label={getFormatName(format)}
+            role="radio"
+            aria-checked={format === selectedFormat}
+            onPress={() => onSelect(format)}
+            style={styles.row}
+          >
+            <View accessibilityIgnoresInvertColors style={[styles.symbol, frameColors]}>
+              <CodeSymbol format={format} matrix={matrix} />
+            </View>
+            <AppText variant="rowTitle" style={styles.name}>
+              {getFormatName(format)}
+            </AppText>
+            <Icon
+              name={format === selectedFormat ? 'radiobox-marked' : 'radiobox-blank'}
+              size={24}
+              color={format === selectedFormat ? 'primaryText' : 'textSecondary'}
+            />
+          </Touchable>
+        ))}
+      </RowGroup>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  hint: { maxWidth: '72%', textAlign: 'right' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+  },
+  symbol: { width: 110, height: 46, padding: 2, borderWidth: 1, borderRadius: RADIUS.page },
+  name: { flex: 1 },
+});

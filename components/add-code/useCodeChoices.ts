@@ -1,0 +1,38 @@
+import { useEffect, useState } from 'react';
+
+import { useRuntime } from '@/hooks/useRuntime';
+import type { EncodedCode } from '@/lib/features/codes/createCode';
+import { listTypedCodes } from '@/lib/features/codes/typedValue';
+import { logError } from '@/lib/services/logger';
+
+// Encoding every format takes longer than the pause between two keys.
+const TYPING_DELAY_MS = 120;
+
+/** The codes that hold `value`, one for each format. */
+export interface CodeChoices {
+  value: string;
+  codes: EncodedCode[];
+}
+
+/** Returns the previous value's choices until those of `value` are encoded, so nothing flickers. */
+export function useCodeChoices(value: string): CodeChoices {
+  const { clock, logger } = useRuntime();
+  const [choices, setChoices] = useState<CodeChoices>({ value: '', codes: [] });
+
+  useEffect(() => {
+    const controller = new AbortController();
+    const { signal } = controller;
+    const timeoutId = setTimeout(() => {
+      listTypedCodes(clock, value, signal).then(
+        (codes) => !signal.aborted && setChoices({ value, codes }),
+        (error) => logError(logger, 'listTypedCodes', error),
+      );
+    }, TYPING_DELAY_MS);
+    return () => {
+      clearTimeout(timeoutId);
+      controller.abort();
+    };
+  }, [clock, logger, value]);
+
+  return choices;
+}

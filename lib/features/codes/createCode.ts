@@ -1,0 +1,42 @@
+import { fromByteArray } from 'base64-js';
+
+import { parseWebUrl } from '@/lib/features/links/parseWebUrl';
+import type { CodeFormat, EciMarker } from '@/lib/services/codeDetector';
+
+import { encodeCode } from './encodeCode';
+import type { ModuleMatrix } from './moduleMatrix';
+import type { CodeContent } from './payload';
+
+/** A code that was typed or imported, and that can be drawn. */
+export interface EncodedCode extends CodeContent {
+  isUrl: boolean;
+  matrix: ModuleMatrix;
+}
+
+const CODABAR_GUARD_PATTERN = /^[A-D].*[A-D]$/;
+
+/** Returns the GS1 check digit that follows `digits`. */
+export function getCheckDigit(digits: string): string {
+  const sum = [...digits]
+    .reverse()
+    .reduce((total, digit, index) => total + Number(digit) * (index % 2 === 0 ? 3 : 1), 0);
+  return String((10 - (sum % 10)) % 10);
+}
+
+/** Codabar starts and ends with a letter that cards do not print, and that most scanners drop. */
+export function addCodabarGuards(value: string): string {
+  return CODABAR_GUARD_PATTERN.test(value) ? value : `A${value}A`;
+}
+
+/** Encodes exactly `bytes` and `eciMarkers`. Returns null if `format` cannot hold them. */
+export async function createCode(
+  format: CodeFormat,
+  value: string,
+  bytes: Uint8Array,
+  eciMarkers: EciMarker[] = [],
+): Promise<EncodedCode | null> {
+  const payloadBase64 = fromByteArray(bytes);
+  const content = { format, value, payloadBase64, symbologyIdentifier: null, eciMarkers };
+  const matrix = await encodeCode(content);
+  return matrix && { ...content, isUrl: parseWebUrl(value) !== null, matrix };
+}

@@ -1,0 +1,63 @@
+import {
+  addCodabarGuards,
+  createCode,
+  getCheckDigit,
+  type EncodedCode,
+} from '@/lib/features/codes/createCode';
+import { FileRefusedError } from '@/lib/features/drafts/refusal';
+import type { CodeFormat } from '@/lib/services/codeDetector';
+
+import { encodeText } from './characterSets';
+import type { BarcodeJson, PassJson } from './passJson';
+
+const FORMATS_BY_NAME = new Map<string, CodeFormat>([
+  ['pkbarcodeformatqr', 'qr'],
+  ['pkbarcodeformatpdf417', 'pdf417'],
+  ['pkbarcodeformataztec', 'aztec'],
+  ['pkbarcodeformatcode128', 'code128'],
+  ['pkbarcodeformatcode39', 'code39'],
+  ['pkbarcodeformatcodabar', 'codabar'],
+  ['pkbarcodeformatean13', 'ean13'],
+  ['pkbarcodeformati2of5', 'itf'],
+]);
+
+// The capacity of the largest QR code, in digits. The encoder is slow to refuse a longer message.
+const MAX_MESSAGE_LENGTH = 7089;
+
+/** Adds what the symbol has and an issuer can leave out. */
+function completeValue(format: CodeFormat, message: string): string {
+  if (format === 'codabar') return addCodabarGuards(message.toUpperCase());
+  if (format === 'ean13' && message.length === 12) return message + getCheckDigit(message);
+  return format === 'itf' && message.length % 2 === 1 ? `0${message}` : message;
+}
+
+async function encodeBarcode({
+  format: formatName = '',
+  message = '',
+  messageEncoding = 'iso-8859-1',
+}: BarcodeJson): Promise<EncodedCode | null> {
+  const format = FORMATS_BY_NAME.get(formatName.trim().toLowerCase());
+  if (!format || message.length > MAX_MESSAGE_LENGTH) return null;
+  const value = completeValue(format, message);
+  // The symbol gets no ECI, which would change the data that a gate's scanner transmits.
+  return createCode(format, value, encodeText(value, messageEncoding));
+}
+
+/**
+ * Returns the first barcode of the pass that can be drawn, or null if the pass has none. Rejects with
+ * `FileRefusedError` if it has only others: a ticket without its code would fail at the gate.
+ */
+export async function readPassCode({
+  barcodes,
+  barcode,
+}: PassJson): Promise<{ code: EncodedCode; altText: string | undefined } | null> {
+  const candidates = [...barcodes.slice(0, FORMATS_BY_NAME.size), ...barcode.slice(0, 1)].filter(
+    ({ message }) => message,
+  );
+  for (const candidate of candidates) {
+    const code = await encodeBarcode(candidate);
+    if (code) return { code, altText: candidate.altText };
+  }
+  if (candidates.length > 0) throw new FileRefusedError('unsupportedPassCode');
+  return null;
+}

@@ -1,0 +1,44 @@
+import type { WalletPass } from '@/lib/features/pages/walletPass';
+import { clamp } from '@/lib/foundation/math/clamp';
+import { getContrastRatio, listChannels } from '@/lib/foundation/math/contrast';
+
+import type { PassJson } from './passJson';
+
+// WCAG AA for text of any size.
+const MIN_CONTRAST_RATIO = 4.5;
+const WHITE = '#ffffff';
+const BLACK = '#000000';
+
+const HEX_PATTERN = /^#?([\da-f]{3}|[\da-f]{6})$/;
+const RGB_PATTERN = /^rgba?\s*\(([\d.]+)[,\s]+([\d.]+)[,\s]+([\d.]+)(?:[,\s]+([\d.]+))?\s*\)$/;
+
+/** Parses `rgb()`, `rgba()` or hexadecimal digits. A translucent color is blended with `backdrop`. */
+function parseColor(text: string | undefined, backdrop: string): string | null {
+  const color = (text ?? '').trim().toLowerCase().replace(/\(\s+/, '(');
+  const digits = HEX_PATTERN.exec(color)?.[1];
+  if (digits) return `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`;
+
+  const match = RGB_PATTERN.exec(color);
+  if (!match) return null;
+  const alpha = clamp(Number(match[4] ?? 1), 0, 1);
+  const channels = listChannels(backdrop).map((backdropChannel, index) =>
+    Math.round(alpha * clamp(Number(match[index + 1]), 0, 255) + (1 - alpha) * backdropChannel),
+  );
+  if (channels.some(Number.isNaN)) return null;
+  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
+}
+
+/** Returns null if the pass has no background, or if its values would be hard to read on it. */
+export function getPassColors(
+  json: Pick<PassJson, 'backgroundColor' | 'foregroundColor' | 'labelColor'>,
+): WalletPass['colors'] {
+  const background = parseColor(json.backgroundColor, WHITE);
+  if (!background) return null;
+  const isReadable = (color: string): boolean =>
+    getContrastRatio(color, background) >= MIN_CONTRAST_RATIO;
+  const foreground =
+    parseColor(json.foregroundColor, background) ?? (isReadable(WHITE) ? WHITE : BLACK);
+  if (!isReadable(foreground)) return null;
+  const label = parseColor(json.labelColor, background) ?? foreground;
+  return { background, foreground, label: isReadable(label) ? label : foreground };
+}

@@ -1,0 +1,66 @@
+import { createCalendarDate, type CalendarDate } from '@/lib/foundation/values/calendarDate';
+
+/** What a clock shows at the place where a pass is used. */
+export interface LocalDateTime {
+  date: CalendarDate;
+  /** `HH:MM`, or null for a date alone. */
+  time: string | null;
+}
+
+const TIMESTAMP_PATTERN =
+  /^(\d{4})-(\d\d)-(\d\d)(?:[T ]([01]\d|2[0-3]):([0-5]\d)(?::\d\d(?:[.,]\d+)?)?)?\s?(Z|[+-]\d\d(?::?\d\d)?)?$/i;
+const UTC_OFFSET_PATTERN = /^(Z|[+-]00(:?00)?)$/i;
+// `9:25`, `09h25`, `5:10 PM` or `8 pm`, alone or beside a date. `9.25` only alone: dates have dots too.
+const TIME_PATTERN =
+  /(?:^|[^\d:./-])(\d{1,2})(?:(?:[:h]|(?<=^\d{1,2})\.(?=\d\d(?![\d.])))([0-5]\d)(?::\d\d)?(?!\d)|(?=\s?[ap]\.?m\b))\s?(?:([ap])\.?\s?m\b)?/i;
+
+function formatTime(hour: number, minute: number): string {
+  return [hour, minute].map((value) => String(value).padStart(2, '0')).join(':');
+}
+
+function createZoneFormat(timeZone: string | undefined): Intl.DateTimeFormat {
+  const options = { month: 'numeric', day: 'numeric', hour: 'numeric', minute: 'numeric' } as const;
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...options, year: 'numeric', timeZone });
+  } catch (error) {
+    if (timeZone === undefined) throw error;
+    // The pass names a zone that the phone does not know.
+    return createZoneFormat(undefined);
+  }
+}
+
+/** Returns the first time of day in `text` as `HH:MM`, or null. */
+export function findTime(text: string): string | null {
+  const [, hourDigits, minuteDigits = '0', period] = TIME_PATTERN.exec(text) ?? [];
+  const hour = Number(hourDigits);
+  if (!(hour <= 23)) return null;
+  const periodOffset = period?.toLowerCase() === 'p' ? 12 : 0;
+  return formatTime(period && hour <= 12 ? (hour % 12) + periodOffset : hour, Number(minuteDigits));
+}
+
+/** `timeZone` defaults to the phone's. */
+function convertToZone(time: number, timeZone: string | undefined): LocalDateTime | null {
+  const text = createZoneFormat(timeZone).format(time);
+  const [month = 0, day = 0, year = 0] = (text.match(/\d+/g) ?? []).map(Number);
+  const date = createCalendarDate(year, month, day);
+  return date === null ? null : { date, time: findTime(text) };
+}
+
+/**
+ * Parses a W3C timestamp. One with an offset is taken as written, because issuers use the offset of
+ * the place. One in UTC says nothing about the place: unless `ignoresTimeZone`, it is converted to
+ * `timeZone`, or to the phone's zone.
+ */
+export function parseTimestamp(
+  text: string | undefined,
+  { timeZone, ignoresTimeZone }: { timeZone?: string; ignoresTimeZone?: boolean } = {},
+): LocalDateTime | null {
+  const [, year, month, day, hour, minute, offset = ''] =
+    TIMESTAMP_PATTERN.exec(text?.trim() ?? '') ?? [];
+  const date = createCalendarDate(Number(year), Number(month), Number(day));
+  if (date === null) return null;
+  if (hour === undefined) return { date, time: null };
+  const time = `${hour}:${minute}`;
+  if (ignoresTimeZone || !UTC_OFFSET_PATTERN.test(offset)) return { date, time };
+  return convertToZone(Date.parse(`${date}T${time}Z`), timeZone);
+}

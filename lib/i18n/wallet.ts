@@ -1,0 +1,53 @@
+import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
+
+/** The app's own words on the page of a Wallet pass. */
+export const walletStrings = {
+  untitled: 'Pass',
+  departs: 'Departs',
+  formatRoute: (origin: string, destination: string) => `${origin} → ${destination}`,
+  formatExpiry: (date: string) => `Valid until ${date}`,
+  voided: 'The issuer marked this pass as void',
+  journeyAsIssued: 'Gate and times are as issued. Wristfolio doesn’t update this pass.',
+  asIssued: 'Details are as issued. Wristfolio doesn’t update this pass.',
+} as const;
+
+// The short style is written like the medium one, which no reader takes for another day.
+const DATE_OPTIONS = new Map<string | undefined, Intl.DateTimeFormatOptions>([
+  ['PKDateStyleLong', { month: 'long' }],
+  ['PKDateStyleFull', { month: 'long', weekday: 'long' }],
+]);
+
+const NUMBER_OPTIONS = new Map<string | undefined, Intl.NumberFormatOptions>([
+  ['PKNumberStylePercent', { style: 'percent', maximumFractionDigits: 2 }],
+  ['PKNumberStyleScientific', { notation: 'scientific' }],
+]);
+
+/** Formats the parts that are not null, without any change of time zone. `time` is `HH:MM`. */
+export function formatPassDate(
+  { date, time }: { date: CalendarDate | null; time: string | null },
+  dateStyle: string | undefined,
+): string {
+  return new Intl.DateTimeFormat(undefined, {
+    ...(date && {
+      day: 'numeric',
+      month: 'short',
+      year: 'numeric',
+      ...DATE_OPTIONS.get(dateStyle),
+    }),
+    ...(time && { hour: 'numeric', minute: '2-digit' }),
+    timeZone: 'UTC',
+  }).format(Date.parse(`${date ?? '2000-01-01'}T${time ?? '00:00'}Z`));
+}
+
+export function formatPassNumber(
+  value: number,
+  numberStyle: string | undefined,
+  currencyCode = '',
+): string {
+  if (/^[a-z]{3}$/i.test(currencyCode)) {
+    const options = { style: 'currency', currency: currencyCode.toUpperCase() } as const;
+    return new Intl.NumberFormat(undefined, options).format(value);
+  }
+  const number = new Intl.NumberFormat(undefined, NUMBER_OPTIONS.get(numberStyle)).format(value);
+  return `${number} ${currencyCode}`.trim();
+}

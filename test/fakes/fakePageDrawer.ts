@@ -1,0 +1,24 @@
+import type { PageDrawer } from '@/lib/services/pageDrawer';
+
+import { encodeFakeImage } from './fakeFiles';
+
+/** Sets each line of the text items in a row of its own, in the top half of the page. */
+export function createFakePageDrawer(writeCacheFile: (bytes: Uint8Array) => string): PageDrawer {
+  return {
+    async drawPage({ width, sections }) {
+      const items = sections.flatMap(({ rows }) => rows.flatMap(({ cells }) => cells.flat()));
+      const texts = items.flatMap((item) => (item.kind === 'text' ? item.text.split('\n') : []));
+      const rowHeight = 0.5 / texts.length;
+      const lines = texts.map((text, index) => ({
+        text,
+        bounds: { x: 0.05, y: index * rowHeight, width: 0.8, height: 0.8 * rowHeight },
+      }));
+      const hasCode = items.some((item) => item.kind === 'code');
+      const codeBounds = hasCode ? { x: 0.25, y: 0.6, width: 0.5, height: 0.3 } : null;
+      const size = { width, height: 1800 };
+      // What OCR would make of a drawn page, if it ran.
+      const uri = writeCacheFile(encodeFakeImage({ ...size, text: 'Misread by OCR' }));
+      return { uri, size, lines, codeBounds };
+    },
+  };
+}

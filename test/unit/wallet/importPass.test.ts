@@ -1,0 +1,266 @@
+import { importFiles } from '@/dev/samples/importFiles';
+import { ALL_DOCUMENTS } from '@/lib/database/libraryFilter';
+import { listCodes } from '@/lib/features/codes/codeRows';
+import { createEditDraft } from '@/lib/features/drafts/draft';
+import { applyEdit } from '@/lib/features/drafts/draftEdits';
+import { listDrafts } from '@/lib/features/drafts/draftRows';
+import { saveDraft } from '@/lib/features/drafts/saveDraft';
+import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
+import { splitPages } from '@/lib/features/drafts/splitPages';
+import { mergeDocuments } from '@/lib/features/merge/mergeDocuments';
+import { listPages, listWalletPasses } from '@/lib/features/pages/pageRows';
+import { createRecognitionQueue } from '@/lib/features/recognition/recognitionQueue';
+import { searchDocuments } from '@/lib/features/search/searchDocuments';
+import { exportSelection } from '@/lib/features/sharing/exportSelection';
+import { getDefaultFormat, loadShareSelection } from '@/lib/features/sharing/shareSelection';
+import { getRectangleCorners } from '@/lib/foundation/math/quadrilateral';
+import { encodeFakeImage } from '@/test/fakes/fakeFiles';
+import { createImageFile } from '@/test/support/drafts';
+import { seedDocument } from '@/test/support/seedDocument';
+import { createTestDependencies } from '@/test/support/testDependencies';
+import {
+  BOARDING_PASS,
+  buildPass,
+  createPkpass,
+  createPkpasses,
+  createZip,
+  FLIGHT_MESSAGE,
+} from '@/test/support/walletFiles';
+
+const INFO = { title: 'Trip', categoryId: null, notes: '', isFavorite: false };
+const PASS_JSON = JSON.stringify(BOARDING_PASS);
+const TOP_CORNERS = getRectangleCorners({ x: 0, y: 0, width: 1080, height: 400 });
+
+let dependencies;
+beforeEach(async () => {
+  dependencies = await createTestDependencies();
+});
+
+function importBytes(bytes, name = 'ticket.pkpass') {
+  return importFiles(dependencies, [dependencies.createIncomingFile(name, bytes)]);
+}
+
+async function runRecognition() {
+  const queue = createRecognitionQueue(dependencies);
+  await queue.start();
+  await queue.waitUntilIdle();
+  await queue.stop();
+}
+
+async function savePass(bytes = createPkpass()) {
+  const { draft } = await importBytes(bytes);
+  const documentId = await saveDraft(dependencies, draft, INFO);
+  await runRecognition();
+  return documentId;
+}
+
+async function editFirstPage(documentId, createEdit) {
+  const draft = await createEditDraft(dependencies, documentId);
+  await savePageEdits(dependencies, applyEdit(draft, createEdit(draft.pages[0].id)));
+  await runRecognition();
+}
+
+async function expectPassAndCode(documentId) {
+  const [{ pageId, pass }] = await listWalletPasses(dependencies.database, documentId);
+  expect(pass.gate).toBe('B12');
+  expect(await listCodes(dependencies.database, documentId)).toMatchObject([
+    { pageId, origin: 'imported', format: 'aztec', value: FLIGHT_MESSAGE },
+  ]);
+}
+
+/** Overwrites the size that the directory of a ZIP file declares for its last entry. */
+function declareLastSize(bytes, byteCount) {
+  const buffer = Buffer.from(bytes);
+  buffer.writeUInt32LE(byteCount, buffer.lastIndexOf('PK\x01\x02') + 24);
+  return buffer;
+}
+
+describe('a saved pass', () => {
+  it('has its card and its code', async () => {
+    await expectPassAndCode(await savePass());
+  });
+
+  it('has a card without a code', async () => {
+    const documentId = await savePass(createPkpass(buildPass('storeCard')));
+
+    expect(await listWalletPasses(dependencies.database, documentId)).toMatchObject([
+      { pass: { title: 'Harbor Club' } },
+    ]);
+  });
+
+  it('says that gate and times are as issued', async () => {
+    const [page] = await listPages(dependencies.database, await savePass());
+
+    expect(page.ocrText).toContain('Gate and times are as issued');
+  });
+
+  it('keeps its exact text, without OCR', async () => {
+    const [page] = await listPages(dependencies.database, await savePass());
+
+    expect(page.lines.map(({ text }) => text).join('\n')).toBe(page.embeddedText);
+  });
+
+  it('is found by a word on its back', async () => {
+    const documentId = await savePass();
+
+    const search = { query: 'kilograms', filter: ALL_DOCUMENTS };
+    const result = await searchDocuments(dependencies.database, search, { offset: 0, limit: 5 });
+
+    expect(result.documentIds).toEqual([documentId]);
+  });
+
+  it('leaves neither the token nor the address of its web service in the database', async () => {
+    await savePass();
+
+    const tables = await dependencies.database.query(
+      `SELECT name FROM sqlite_schema WHERE type = 'table'`,
+    );
+    const rows = await Promise.all(
+      tables.map(({ name }) => dependencies.database.query(`SELECT * FROM "${name}"`)),
+    );
+    expect(JSON.stringify(rows)).not.toMatch(/vxwxd7J8|passes\.northwind/i);
+  });
+
+  it.each([
+    ['pkpass', createPkpass()],
+    ['pkpasses', createPkpasses([BOARDING_PASS, BOARDING_PASS])],
+  ])('is shared by default as its unchanged .%s file', async (extension, bytes) => {
+    const selection = await loadShareSelection(dependencies, {
+      documentIds: [await savePass(bytes)],
+    });
+
+    const file = await exportSelection(dependencies, selection, {
+      format: getDefaultFormat(selection),
+      signal: new AbortController().signal,
+    });
+
+    expect(file.path).toMatch(new RegExp(`/Trip\\.${extension}$`));
+    expect(file.mimeType).toBe(`application/vnd.apple.${extension}`);
+    expect([...(await dependencies.fileStore.readBytes(file.path))]).toEqual([...bytes]);
+  });
+});
+
+describe('the card and the code', () => {
+  it('survive a restart before the draft is saved', async () => {
+    await importBytes(createPkpass());
+
+    const [draft] = await listDrafts(dependencies.database);
+
+    await expectPassAndCode(await saveDraft(dependencies, draft));
+  });
+
+  it('survive a crop in the draft', async () => {
+    const { draft } = await importBytes(createPkpass());
+    const edit = { type: 'setCorners', pageId: draft.pages[0].id, corners: TOP_CORNERS };
+
+    await expectPassAndCode(await saveDraft(dependencies, applyEdit(draft, edit)));
+  });
+
+  it.each([
+    ['a rotation', (pageId) => ({ type: 'rotate', pageIds: [pageId] })],
+    ['a crop', (pageId) => ({ type: 'setCorners', pageId, corners: TOP_CORNERS })],
+  ])('survive %s and the scan after it', async (_name, createEdit) => {
+    const documentId = await savePass();
+
+    await editFirstPage(documentId, createEdit);
+
+    await expectPassAndCode(documentId);
+  });
+
+  it('are listed once if the detector finds the code too', async () => {
+    const bounds = { x: 10, y: 10, width: 50, height: 50 };
+    const payloadBytes = new Uint8Array(Buffer.from(FLIGHT_MESSAGE));
+    dependencies.codeDetector.detectCodes = async () => [
+      { format: 'aztec', value: FLIGHT_MESSAGE, payloadBytes, symbologyIdentifier: ']z0', bounds },
+    ];
+
+    await expectPassAndCode(await savePass());
+  });
+
+  it('follow a merge', async () => {
+    const { document } = await seedDocument(dependencies);
+
+    await expectPassAndCode(
+      await mergeDocuments(dependencies, [document.id, await savePass()], INFO),
+    );
+  });
+
+  it('follow a split', async () => {
+    const documentId = await savePass(createPkpasses([buildPass('coupon'), BOARDING_PASS]));
+    const draft = await createEditDraft(dependencies, documentId);
+
+    await expectPassAndCode(await splitPages(dependencies, draft, [draft.pages[1].id], INFO));
+  });
+});
+
+describe('a file', () => {
+  it.each([
+    ['a wrong extension', createPkpass(), 1],
+    [
+      'a top directory',
+      createZip({ '__MACOSX/._pass.json': '\0', 'A.pass/pass.json': PASS_JSON }),
+      1,
+    ],
+    ['a logo that is no image', createPkpass(BOARDING_PASS, { 'logo.png': '' }), 1],
+    ['three passes', createPkpasses(Array(3).fill(BOARDING_PASS)), 3],
+    [
+      'resource forks beside its passes',
+      createZip({ 'A.PKPASS': createPkpass(), '__MACOSX/._A.pkpass': '\0' }),
+      1,
+    ],
+  ])('with %s has one page for each pass', async (_name, bytes, expectedPageCount) => {
+    const { draft } = await importBytes(bytes, 'download.pdf');
+
+    expect(draft.pages).toHaveLength(expectedPageCount);
+  });
+
+  const unknownCode = { barcodes: [{ format: 'PKBarcodeFormatHologram', message: '1' }] };
+  const createBomb = (byteCount) =>
+    createPkpass(BOARDING_PASS, { 'logo.png': new Uint8Array(byteCount) });
+
+  it.each([
+    ['is truncated', () => createPkpass().subarray(0, 300), 'damaged'],
+    ['has a corrupt entry', () => createPkpass().fill(7, 100, 110), 'damaged'],
+    ['is a .docx', () => createZip({ 'word/document.xml': '<w/>' }), 'unsupported'],
+    [
+      'is a backup',
+      () => createZip({ 'documents/a/original.pkpass': createPkpass() }),
+      'unsupported',
+    ],
+    ['lacks pass.json', () => createZip({ 'manifest.json': '{}', signature: '' }), 'invalidPass'],
+    ['has no JSON', () => createPkpass('<html>'), 'invalidPass'],
+    ['has JSON of another kind', () => createPkpass({ name: 'a' }), 'invalidPass'],
+    [
+      'has an unknown code',
+      () => createPkpass(buildPass('coupon', {}, unknownCode)),
+      'unsupportedPassCode',
+    ],
+    [
+      'has a second pass that is damaged',
+      () => createPkpasses([BOARDING_PASS, '{']),
+      'invalidPass',
+    ],
+    ['declares 2 GB', () => declareLastSize(createBomb(10), 2e9), 'oversizedPass'],
+    ['unpacks to more than it declares', () => declareLastSize(createBomb(5e6), 1000), 'damaged'],
+    ['has a pass.json of 2 MB', () => createPkpass(PASS_JSON + ' '.repeat(2e6)), 'oversizedPass'],
+    [
+      'has a picture of 900 megapixels',
+      () =>
+        createPkpass(BOARDING_PASS, { 'strip.png': encodeFakeImage({ width: 3e4, height: 3e4 }) }),
+      'oversizedPass',
+    ],
+    ['has 201 passes', () => createPkpasses(Array(201).fill('{}')), 'tooManyPasses'],
+  ])('that %s is refused, and the next file is imported', async (_name, createBytes, cause) => {
+    const file = dependencies.createIncomingFile('ticket.pkpass', createBytes());
+
+    const { draft, refusals } = await importFiles(dependencies, [
+      file,
+      createImageFile(dependencies),
+    ]);
+
+    expect(refusals).toEqual([{ fileName: 'ticket.pkpass', cause }]);
+    expect(await dependencies.fileStore.list('sources')).toEqual([
+      draft.pages[0].sourcePath.replace('sources/', ''),
+    ]);
+  });
+});
