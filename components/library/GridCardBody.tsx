@@ -55,9 +55,10 @@ export function GridCardBody({ item, content }: CardBodyProps): ReactNode {
               <WatchBadge documentId={item.id} />
             </View>
           )}
-          {statusBadges.map((badge) => (
-            <View key={badge.label} style={[styles.badge, backing]}>
-              <Badge {...badge} />
+          {/* Without icons, so that the labels fit a small phone. */}
+          {statusBadges.map(({ label, color }) => (
+            <View key={label} style={[styles.badge, backing]}>
+              <Badge label={label} color={color} />
             </View>
           ))}
         </View>
@@ -73,7 +74,7 @@ export function GridCardBody({ item, content }: CardBodyProps): ReactNode {
           >
             {content.categoryName}
           </AppText>
-          <AppText variant="secondary" color="textSecondary">
+          <AppText variant="secondary" color="textSecondary" style={styles.pageCount}>
             {`· ${content.pageCount}`}
           </AppText>
         </View>
@@ -95,8 +96,9 @@ const styles = StyleSheet.create({
   },
   watchIcon: { position: 'absolute', top: 42, right: 7, padding: 6, borderRadius: RADIUS.pill },
   badges: { position: 'absolute', right: 4, bottom: 4, left: 4, alignItems: 'flex-start', gap: 2 },
-  badge: { maxWidth: '100%', borderRadius: RADIUS.page },
+  badge: { maxWidth: '100%', padding: 1, borderRadius: RADIUS.page + 1 },
   text: { gap: 1, paddingHorizontal: 10, paddingVertical: 8 },
   subtitle: { flexDirection: 'row', gap: 4 },
   category: { flexShrink: 1 },
+  pageCount: { flexShrink: 0 },
 });

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import type { IconName } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
 import { ToggleRow } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
@@ -18,6 +19,9 @@ interface SortOption {
   label: string;
   icon: IconName;
 }
+
+// On a narrower screen, or with larger text, the sort's name does not fit beside the count.
+const MIN_LABELED_WIDTH = 350;
 
 const { sorts } = libraryStrings;
 const DATE_OPTION: SortOption = {
@@ -42,9 +46,11 @@ export function SortButton({ isSearch }: { isSearch: boolean }): ReactNode {
   const runtime = useRuntime();
   const { librarySort } = useSettings();
   const { runAction } = useAction();
+  const { width, fontScale } = useWindowDimensions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const options = isSearch ? listSearchOptions(librarySort) : SORT_OPTIONS;
   const sortName = options.find(({ sort }) => sort === librarySort)?.label ?? '';
+  const accessibilityLabel = libraryStrings.sortButton(sortName);
 
   function openSheet(): void {
     Keyboard.dismiss();
@@ -58,15 +64,24 @@ export function SortButton({ isSearch }: { isSearch: boolean }): ReactNode {
 
   return (
     <>
-      <Button
-        label={sortName}
-        accessibilityLabel={libraryStrings.sortButton(sortName)}
-        icon="sort"
-        variant="plain"
-        isCompact
-        onPress={openSheet}
-        style={styles.button}
-      />
+      {width / fontScale < MIN_LABELED_WIDTH ? (
+        <IconButton
+          label={accessibilityLabel}
+          icon="sort"
+          color="primaryText"
+          onPress={openSheet}
+        />
+      ) : (
+        <Button
+          label={sortName}
+          accessibilityLabel={accessibilityLabel}
+          icon="sort"
+          variant="plain"
+          isCompact
+          onPress={openSheet}
+          style={styles.button}
+        />
+      )}
       {isSheetOpen && (
         <Sheet title={libraryStrings.sortBy} onClose={() => setIsSheetOpen(false)}>
           <View role="radiogroup" aria-label={libraryStrings.sortBy}>

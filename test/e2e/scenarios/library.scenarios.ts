@@ -1,7 +1,30 @@
 import { LONG_CATEGORY_NAME, TITLES } from './support/profile';
+import type { Simulator } from './support/simulator';
 import { test } from './support/test';
 
 const LONG_PRESS = { delay: 700 };
+
+const DETAILS = [
+  [TITLES.receipt, '2026-03-21', 114_600, 'EUR', '+700 days', 'Warranty 24 months'],
+  [TITLES.eventTicket, '2026-03-12', 96_300, 'EUR', '-3 days', null],
+  [TITLES.wifiCard, '2026-02-27', 1_249_500, 'USD', null, null],
+  [TITLES.codes, '2026-02-19', 73_250, 'GBP', null, null],
+  [TITLES.rightToLeft, '2026-02-02', 18_500_000, null, null, null],
+  [TITLES.lease, '2026-01-03', null, null, '+24 days', null],
+];
+
+/** Gives six documents dates, amounts in several currencies, and each kind of expiry. */
+async function setDetails(simulator: Simulator) {
+  for (const details of DETAILS) {
+    await simulator.runSql(
+      `UPDATE documents SET document_date = ?2, amount_thousandths = ?3, amount_currency = ?4,
+         expiry_date = date('now', ?5), expiry_wording = ?6,
+         is_date_manual = 1, is_amount_manual = 1, is_expiry_manual = 1
+       WHERE title = ?1`,
+      details,
+    );
+  }
+}
 
 test.describe('fresh install', () => {
   test.use({ isSeeded: false });
@@ -48,6 +71,40 @@ test('browsing', async ({ app, inspect, simulator }) => {
   await simulator.holdToasts();
   await app.tap('Delete');
   await inspect('library-empty-category', 'Document deleted');
+});
+
+test('dates and amounts', async ({ app, inspect, simulator }) => {
+  await setDetails(simulator);
+  await app.launch();
+  await app.tap('Expiring', 'radio');
+  await inspect('library-expiring', /Expires in \d+ days/);
+  await app.tap('All', 'radio');
+  await app.tap('Sort by Newest');
+  await app.tap('Document date', 'radio');
+  await inspect('library-by-date', 'March 2026');
+  await app.getByTestId('search-input').fill('march');
+  await inspect('library-search-date', /Dated /);
+  await app.tap('Select documents');
+  await app.getDocumentCard(TITLES.receipt).click();
+  await inspect('library-select-total', '1 selected');
+  await app.tap('Clear search');
+  await app.tap('Select all');
+  await inspect('library-select-currencies', /^Total /);
+});
+
+test('grid', async ({ app, inspect, simulator }) => {
+  await setDetails(simulator);
+  await app.launch();
+  await app.tap('Show as grid');
+  await inspect('library-grid', 'Show as list');
+  await app.getByTestId('search-input').fill('warr');
+  await inspect('library-grid-search', /\d results/);
+  await app.tap('Clear search');
+  await app.tap('Sort by Newest');
+  await app.tap('Document date', 'radio');
+  await app.tap('Select documents');
+  await app.getDocumentCard(TITLES.receipt).click();
+  await inspect('library-grid-select', '1 selected');
 });
 
 test('recently deleted', async ({ app, inspect, simulator }) => {

@@ -60,6 +60,29 @@ it('renders only the card whose recognition finishes', async () => {
   expect(listRenderedTitles()).toEqual(['Receipt']);
 });
 
+it('renders only the card whose date and amount are read, and keeps the order', async () => {
+  const recognizeLines = services.textRecognizer.recognizeLines.bind(services.textRecognizer);
+  let startRecognition;
+  const startPromise = new Promise((resolve) => (startRecognition = resolve));
+  jest
+    .spyOn(services.textRecognizer, 'recognizeLines')
+    .mockImplementation((...parameters) => startPromise.then(() => recognizeLines(...parameters)));
+  const pages = [{ text: 'Cafe Lumen\nReceipt\nDate 21/03/2020\nTotal €19.00\nCash €20.00' }];
+  const seededDocuments = [
+    await seedDocument(services, { title: 'Lease' }),
+    await seedDocument(services, { title: 'Receipt', pages, isRecognized: false }),
+  ];
+  await renderLibrary(services);
+  await screen.findByText('Recognizing…');
+  const listRenderedTitles = recordCardRenders(seededDocuments);
+
+  startRecognition();
+
+  await screen.findByText('€19.00');
+  await waitForCards(['Receipt', 'Lease']);
+  expect(listRenderedTitles()).toEqual(['Receipt']);
+});
+
 it('launches without evaluating the barcode encoder or the ZIP library', async () => {
   await seedDocument(services, { pages: [{ codes: [{ format: 'qr', value: 'A1' }] }] });
 

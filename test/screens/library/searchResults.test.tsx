@@ -86,8 +86,12 @@ describe('similar matches', () => {
 
   it('offer a retry if their search fails', async () => {
     await renderLibrary(services);
-    interceptVocabulary(jest.fn().mockRejectedValueOnce(new Error('disk I/O error')));
+    // The fault lasts, since the analysis of the seeded documents also repeats the search.
+    const intercept = jest.fn().mockRejectedValue(new Error('disk I/O error'));
+    interceptVocabulary(intercept);
     typeQuery('rechnumg');
+    await screen.findByRole('button', { name: 'Retry' });
+    intercept.mockReset();
 
     await pressControl('Retry');
 
