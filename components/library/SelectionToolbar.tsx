@@ -5,6 +5,7 @@ import { CategoryPicker } from '@/components/document-form/CategoryPicker';
 import { useShare } from '@/components/sharing/useShare';
 import { Sheet } from '@/components/Sheet';
 import { Toolbar } from '@/components/Toolbar';
+import { useSendToWatchAction } from '@/components/watch/useSendToWatchAction';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useShowToast } from '@/hooks/useShowToast';
@@ -36,6 +37,7 @@ export function SelectionToolbar({ documentIds, onDone }: SelectionToolbarProps)
   const isDisabled = count === 0 || isPending;
 
   const merge = useMergeAction(documentIds, onDone);
+  const sendToWatch = useSendToWatchAction(documentIds, onDone);
 
   function applyChanges(changes: Partial<DocumentInfo>, message: string): void {
     closeSheet();
@@ -69,6 +71,7 @@ export function SelectionToolbar({ documentIds, onDone }: SelectionToolbarProps)
             isDisabled,
             onPress: () => openShareSheet({ documentIds }),
           },
+          sendToWatch.action,
           { ...favoriteAction, isDisabled },
           {
             label: libraryStrings.move,
@@ -97,6 +100,7 @@ export function SelectionToolbar({ documentIds, onDone }: SelectionToolbarProps)
         </Sheet>
       )}
       {merge.sheet}
+      {sendToWatch.sheet}
       {openSheet === 'delete' && (
         <DeleteDocumentsSheet documentIds={documentIds} onClose={closeSheet} onDeleted={onDone} />
       )}

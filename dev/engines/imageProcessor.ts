@@ -1,10 +1,12 @@
 import { transfer } from 'comlink';
 
 import { needsWarp } from '@/lib/imaging/warpPlan';
+import type { Size } from '@/lib/services/geometry';
 import type { ImageProcessor, ImageTransform } from '@/lib/services/imageProcessor';
 import type { PageDrawer } from '@/lib/services/pageDrawer';
 
 import { createTemporaryUri, readBlob } from './blobs';
+import { createCanvasContext } from './canvas';
 import type { ImageWorker } from './imageWorker';
 import { loadWorkerOnce } from './loadOnce';
 import type { SkiaWorker } from './skiaWorker';
@@ -18,8 +20,21 @@ async function transformBlob(image: Blob, transform: ImageTransform): Promise<Bl
   return getSkiaWorker().drawWarp(input, warp);
 }
 
+async function readPixels(uri: string, size: Size): Promise<Uint8Array> {
+  const bitmap = await createImageBitmap(await readBlob(uri), {
+    resizeWidth: size.width,
+    resizeHeight: size.height,
+    resizeQuality: 'high',
+  });
+  const context = createCanvasContext(size);
+  context.drawImage(bitmap, 0, 0);
+  bitmap.close();
+  return new Uint8Array(context.getImageData(0, 0, size.width, size.height).data.buffer);
+}
+
 export const imageProcessor: ImageProcessor = {
   getImageSize: async (uri) => getWorker().getImageSize(await readBlob(uri)),
+  readPixels,
   transformImage: async (uri, transform) =>
     createTemporaryUri(await transformBlob(await readBlob(uri), transform)),
 };

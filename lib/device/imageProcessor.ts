@@ -5,8 +5,10 @@ import { ImageManipulator, SaveFormat, type SaveOptions } from 'expo-image-manip
 import { needsWarp, planWarp, type Warp } from '@/lib/imaging/warpPlan';
 import type { Rectangle, Rotation, Size } from '@/lib/services/geometry';
 import type { ImageProcessor, ImageTransform, TiffDecoder } from '@/lib/services/imageProcessor';
+import type { CornerDetectorModule } from '@/modules/corner-detector';
 import type { DecodedImage, ImageFilterModule, TiffModule } from '@/modules/image-filter';
 
+import { createPixelEngine } from './cornerEngines';
 import { assertStorageAvailable, runWrite, writeTemporaryFile } from './storageSpace';
 import { planTransform, scaleCrop } from './transformPlan';
 
@@ -99,6 +101,7 @@ function createTiffDecoder(tiffModule: TiffModule, bitmapMutex: Mutex): TiffDeco
 /** `imageFilter` decodes, because the manipulator decodes at full size and keeps transparency. */
 export function createImageProcessor(
   imageFilter: ImageFilterModule,
+  pixelModule: CornerDetectorModule,
   tiffModule?: TiffModule,
 ): ImageProcessor {
   // Limits memory to the bitmaps of one image, however many thumbnails a screen requests.
@@ -121,6 +124,7 @@ export function createImageProcessor(
   return {
     tiffDecoder: tiffModule && createTiffDecoder(tiffModule, bitmapMutex),
     getImageSize: (uri) => imageFilter.getImageSize(uri),
+    readPixels: createPixelEngine(pixelModule).readPixels,
     transformImage: (uri, transform) =>
       bitmapMutex.runExclusive(() => transformImage(uri, transform)),
   };

@@ -18,7 +18,7 @@ export function createPlatformServices(): PlatformServices {
     appSwitcherCover,
     cornerDetector: createCornerDetector(createPixelEngine(cornerDetectorModule), systemClock),
     datePicker: createDatePicker(appLifecycle),
-    imageProcessor: createImageProcessor(imageFilterModule),
+    imageProcessor: createImageProcessor(imageFilterModule, cornerDetectorModule),
     screenBrightness,
     textRecognizer,
     watchLink: unpairedWatchLink,

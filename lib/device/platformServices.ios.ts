@@ -19,7 +19,11 @@ export function createPlatformServices(): PlatformServices {
     appSwitcherCover,
     cornerDetector: createCornerDetector(createVisionEngine(cornerDetectorModule), systemClock),
     datePicker,
-    imageProcessor: createImageProcessor(imageFilterModule, imageFilterModule),
+    imageProcessor: createImageProcessor(
+      imageFilterModule,
+      cornerDetectorModule,
+      imageFilterModule,
+    ),
     screenBrightness: createScreenBrightness(),
     textRecognizer: createTextRecognizer(textRecognizerModule),
     watchLink: createWatchLink(appLifecycle),

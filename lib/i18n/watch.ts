@@ -20,8 +20,9 @@ const SYNC_ERRORS: Record<SyncError, string> = {
 };
 
 function describeSelection(selection: WatchSelection): string {
-  const { pageIds, codeIds, includeText, includeNotes } = selection;
+  const { pageIds, codeIds, clips, includeText, includeNotes } = selection;
   const description = [
+    clips.length > 0 && formatCount(clips.length, 'clip', 'clips'),
     pageIds.length > 0 && commonStrings.pageCount(pageIds.length),
     includeText && 'text',
     includeNotes && 'notes',
@@ -56,16 +57,24 @@ export const watchStrings = {
 
   previewTitle: 'How it will look',
   previewMessages: {
+    clip: 'Clips come first. Works without your phone.',
     code: 'Opens on the code. Works without your phone.',
     denseCode: 'This code is too dense to scan reliably from a watch.',
-    page: 'Turn the Digital Crown to zoom in. Works without your phone.',
+    page: 'Fits the width and scrolls. Works without your phone.',
     text: 'Opens on the text. Works without your phone.',
-    empty: 'Tick the pages, text or codes that you want on your wrist.',
+    empty: 'Tick what you want on your wrist, or add a clip.',
   },
+  formatNextDate: (date: string) => `Moves to the top of your watch in the week before ${date}.`,
+  formatCodesHeader: (selectedCount: number, codeCount: number) =>
+    `Codes · ${formatNumber(selectedCount)} of ${formatNumber(codeCount)}`,
+  formatMoreCodes: (count: number) => `${formatNumber(count)} more`,
+  pin: 'Pin to the top',
+  pinned: 'Pinned',
+  unpin: 'Unpin',
   pagesHeader: (selectedCount: number, pageCount: number) =>
     `Pages · ${formatNumber(selectedCount)} of ${formatNumber(pageCount)}`,
-  selectAllCodes: 'Select codes',
-  selectNoCodes: 'Deselect codes',
+  selectAllCodes: 'Select all codes',
+  selectNoCodes: 'Select none of the codes',
   range: 'Range',
   rangeTitle: 'Page range',
   rangeFirst: 'From page',
@@ -75,7 +84,6 @@ export const watchStrings = {
   rangeReversed: 'Can’t be before the first page.',
   pageOutOfRange: (pageCount: number) => `Enter a page from 1 to ${formatNumber(pageCount)}.`,
   imageQuality: 'Image quality',
-  textAndCodes: 'Text and codes',
   extractedText: 'Extracted text',
   textScopes: { wholeDocument: 'Whole document', selectedPages: 'Ticked pages only' },
   formatTextDescription: (scope: string, detail: string) => `${scope} · ${detail}`,
@@ -92,6 +100,7 @@ export const watchStrings = {
   codeNotRedrawable: (formatName: string) =>
     `Its ${formatName} code can’t be redrawn on the watch.`,
   codes: 'Codes',
+  lookingForCodes: 'Looking for codes',
   findingProgress: (finishedCount: number, pageCount: number) =>
     `${formatNumber(finishedCount)} of ${commonStrings.pageCount(pageCount)} checked`,
   codeScanFailed: 'Some pages couldn’t be checked for codes',
@@ -104,6 +113,21 @@ export const watchStrings = {
   sending: 'Sending to your watch',
   sendingAfterCodes: 'It goes to your watch once its codes are found',
   savedForLater: 'Selection saved for later',
+  toolbarAction: 'Watch',
+  formatSendingCount: (count: number) =>
+    `Sending ${commonStrings.documentCount(count)} to your watch`,
+  formatTooManyDocuments: (maxCount: number) =>
+    `Select up to ${formatNumber(maxCount)} documents to send to your watch`,
+  formatAddedCount: (addedCount: number, documentCount: number) =>
+    `${formatNumber(addedCount)} of ${formatNumber(documentCount)} added to Watch Items`,
+  sendOutcomes: {
+    totalOverBudget: 'Not sent. Remove another item from your watch to make room.',
+    itemOverBudget: 'Not sent. It’s too large, so choose what to send.',
+    needsSelection: 'Not sent. It’s long, so choose its pages or a clip.',
+    stillScanning: 'Not sent. It’s long and still being read. Try again soon, or choose its pages.',
+    awaitingCodes: 'Still being read. It goes once its codes are found.',
+    hasItem: 'Already in Watch Items. What you chose for it is kept.',
+  },
   removeFromWatch: 'Remove from Watch',
   removing: 'Removing from your watch',
   removedUnsent: 'Removed from Watch Items',

@@ -38,5 +38,6 @@ export const routes = {
     params: { documentId, ...parameters },
   }),
   syncToWatch: (documentId: string) => `/documents/${documentId}/sync`,
+  clip: (documentId: string, pageId: string) => `/documents/${documentId}/clip/${pageId}`,
   code: (documentId: string, codeId: string) => `/documents/${documentId}/codes/${codeId}`,
 } as const;

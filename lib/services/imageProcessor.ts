@@ -32,11 +32,16 @@ export interface TiffDecoder {
   renderPage(uri: string, pageIndex: number, outputSize: Size, quality: number): Promise<string>;
 }
 
+/** iOS decodes no larger copy for `readPixels`. */
+export const MAX_SAMPLE_SIDE = 1024;
+
 export interface ImageProcessor {
   /** Absent where the platform cannot decode TIFF. */
   tiffDecoder?: TiffDecoder;
   /** Returns the size in pixels after EXIF orientation. Rejects if the image cannot be decoded. */
   getImageSize(uri: string): Promise<Size>;
+  /** Returns the RGBA bytes, row by row, of the upright image on white, scaled to a small `size`. */
+  readPixels(uri: string, size: Size): Promise<Uint8Array>;
   /** Returns the URI of a temporary, opaque image without metadata. */
   transformImage(uri: string, transform: ImageTransform): Promise<string>;
 }

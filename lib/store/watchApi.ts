@@ -1,3 +1,5 @@
+import type { Page } from '@/lib/features/pages/page';
+import { getPage } from '@/lib/features/pages/pageRows';
 import type { DisplayStatus } from '@/lib/features/watch/itemStatus';
 import { getSyncOptions, type SyncOptions } from '@/lib/features/watch/syncOptions';
 import type { Removal } from '@/lib/features/watch/syncState';
@@ -26,6 +28,7 @@ function listItemTags(documentId: string): { type: 'WatchItem' | 'Document'; id:
 }
 
 export const {
+  useGetPageQuery,
   useGetSyncOptionsQuery,
   useGetWatchItemCountQuery,
   useGetWatchItemQuery,
@@ -33,6 +36,16 @@ export const {
   useGetWatchOverviewQuery,
 } = libraryApi.injectEndpoints({
   endpoints: (build) => ({
+    getPage: build.query<Page | null, { documentId: string; pageId: string }>({
+      query:
+        ({ pageId }) =>
+        ({ database }) =>
+          getPage(database, pageId),
+      providesTags: (_page, _error, { documentId, pageId }) => [
+        { type: 'Document', id: documentId },
+        { type: 'PageRecognition', id: pageId },
+      ],
+    }),
     getSyncOptions: build.query<SyncOptions | null, string>({
       query:
         (documentId) =>

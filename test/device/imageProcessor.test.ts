@@ -67,7 +67,7 @@ function createSubject({ saveError } = {}) {
       return allocate({ width: 4000 / sampleSize, height: 3000 / sampleSize });
     },
   };
-  const imageProcessor = createImageProcessor(imageFilter, tiffModule);
+  const imageProcessor = createImageProcessor(imageFilter, {}, tiffModule);
   return { imageProcessor, steps, allocations };
 }
 

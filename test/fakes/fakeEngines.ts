@@ -43,6 +43,7 @@ export function createFakeEngines(writeCacheFile: (bytes: Uint8Array) => string)
         const { width, height } = readContent(uri);
         return { width, height };
       },
+      readPixels: async (_uri, { width, height }) => new Uint8Array(4 * width * height).fill(255),
       transformImage: async (uri, { outputSize }) =>
         writeCacheFile(encodeFakeImage({ ...readContent(uri), ...outputSize })),
     },

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { getWatchItem } from '@/lib/features/watch/watchItemRows';
+import { BOARDING_PASS } from '@/test/support/boardingPass';
 import { pressControl } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
 import { seedDocument } from '@/test/support/seedDocument';
@@ -39,6 +40,39 @@ it('sends what is ticked and confirms it', async () => {
     includeNotes: true,
     quality: 'compact',
   });
+});
+
+it('pins the item', async () => {
+  const { getItem } = await openSyncScreen();
+
+  await pressControl('Pin to the top', 'switch');
+  await pressControl('Send');
+
+  await screen.findByText('Sending to your watch');
+  expect((await getItem()).isPinned).toBe(true);
+});
+
+it('lists codes first, then pages, with the quality last', async () => {
+  await openSyncScreen({ pages: [{ codes: [QR_CODE] }] });
+
+  const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
+
+  expect(headings).toEqual(['Sync to Watch', 'Codes · 1 of 1', 'Pages · 1 of 1', 'Image quality']);
+});
+
+it('lists a pass by its passenger, ahead of the codes that it hides', async () => {
+  const codes = [QR_CODE, QR_CODE, QR_CODE, { format: 'aztec', value: BOARDING_PASS }];
+  await openSyncScreen({ pages: [{ codes }] });
+
+  expect(await screen.findByRole('checkbox', { name: 'Alex Rivera · 14A' })).toBeChecked();
+});
+
+it('shows the other codes on request', async () => {
+  await openSyncScreen({ pages: [{ codes: Array(4).fill(QR_CODE) }] });
+
+  await pressControl('2 more');
+
+  await waitFor(() => expect(screen.getAllByText('QR · Page 1')).toHaveLength(4));
 });
 
 it('closes on Send while codes are being found, and sends them afterwards', async () => {

@@ -35,6 +35,15 @@ it('lists an item with its contents, size and status', async () => {
   ).toBeOnTheScreen();
 });
 
+it('pins an item from its menu', async () => {
+  await openWatchItems();
+  await pressControl('More actions for Lease');
+
+  await pressControl('Pin to the top');
+
+  expect(await screen.findByText('Pinned')).toBeOnTheScreen();
+});
+
 it('turns Pending into Sent when the watch acks', async () => {
   const { watchLink } = await openWatchItems();
 

@@ -13,3 +13,18 @@ export function createPageWithLines(...readings) {
     lines,
   };
 }
+
+/**
+ * Returns the text fields of a page on which `ocrText` is typed from the top left corner. A letter
+ * is 1% of the page's width, a row 2.5% of its height, and two spaces separate a row's cells.
+ */
+export function layOutText(ocrText: string) {
+  const lines = ocrText.split('\n').flatMap((row, rowIndex) =>
+    Array.from(row.matchAll(/\S+(?: \S+)*/g), ({ 0: text, index }) => {
+      const width = (/[\u3000-\u9fff]/.test(text) ? 0.02 : 0.01) * text.length;
+      const y = 0.1 + 0.025 * rowIndex;
+      return { text, bounds: { x: 0.1 + 0.01 * index, y, width, height: 0.02 } };
+    }),
+  );
+  return { ocrText, lines };
+}

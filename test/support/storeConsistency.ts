@@ -2,7 +2,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import { listDrafts } from '@/lib/features/drafts/draftRows';
-import { getDerivedDirectory, getVariantPath } from '@/lib/features/pages/pageFiles';
+import { getDerivedDirectory } from '@/lib/features/pages/pageFiles';
+import { getEditKey } from '@/lib/features/pages/pageGeometry';
 import { listPageImages } from '@/lib/features/pages/pageRows';
 import { indexDocumentInfo, indexPage } from '@/lib/features/search/searchIndex';
 
@@ -31,15 +32,15 @@ export async function expectNoStrayOrMissingFile(dependencies) {
     ...documents.map((document) => document.originalPath).filter(Boolean),
     ...drafts.flatMap((draft) => draft.files.map((file) => file.path)),
   ]);
-  const variantPaths = pages.flatMap((page) =>
-    ['thumbnail', 'preview', 'watch-standard', 'watch-compact'].map((variant) =>
-      getVariantPath(page, variant),
-    ),
+  const derivedPrefixes = pages.map(
+    (page) => `${getDerivedDirectory(page.id)}/${getEditKey(page)}.`,
   );
   // A draft keeps the images of its earlier edits until it is saved or discarded.
   const draftDirectories = draftPages.map((page) => getDerivedDirectory(page.id));
   const storedPaths = listStoredFiles(dependencies).filter(
-    (name) => !variantPaths.includes(name) && !draftDirectories.includes(path.dirname(name)),
+    (name) =>
+      !derivedPrefixes.some((prefix) => name.startsWith(prefix)) &&
+      !draftDirectories.includes(path.dirname(name)),
   );
   expect(storedPaths).toEqual([...sourcePaths].sort());
 }

@@ -21,8 +21,10 @@ export function selectAll({ pages, codes }, changes = {}) {
   return {
     pageIds: pages.map((page) => page.id),
     codeIds: codes.map((code) => code.id),
+    clips: [],
     includeText: true,
     includeNotes: false,
+    isPinned: false,
     quality: 'standard',
     ...changes,
   };

@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
@@ -13,8 +14,10 @@ import { usePalette } from '@/hooks/usePalette';
 import type { LibraryDocument } from '@/lib/features/documents/document';
 import type { PageImage } from '@/lib/features/pages/page';
 import { truncateText } from '@/lib/foundation/text/truncateText';
+import { clipStrings } from '@/lib/i18n/clips';
 import { detailStrings as strings } from '@/lib/i18n/detail';
 import { sharingStrings } from '@/lib/i18n/sharing';
+import { routes } from '@/lib/navigation/routes';
 import type { Size } from '@/lib/services/geometry';
 
 import { PageGallery } from './PageGallery';
@@ -51,9 +54,11 @@ export function PageViewer({
   onClose,
 }: PageViewerProps): ReactNode {
   const palette = usePalette();
+  const router = useRouter();
   const [maxPageSize, setMaxPageSize] = useState<Size>();
   const { openShareSheet, shareSheet } = useShare();
   const counter = strings.pageCounter(pageIndex + 1, pages.length);
+  const page = pages[pageIndex];
 
   const pageControls = pages.length > 1 && (
     <Stepper
@@ -86,6 +91,13 @@ export function PageViewer({
         actions={
           <>
             {find?.activeMatch && <MatchStepper find={find} />}
+            {page && (
+              <IconButton
+                label={clipStrings.title}
+                icon="selection-drag"
+                onPress={() => router.navigate(routes.clip(document.id, page.id))}
+              />
+            )}
             <IconButton
               label={sharingStrings.sharePage}
               icon="export-variant"

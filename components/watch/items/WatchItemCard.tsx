@@ -42,7 +42,12 @@ export const WatchItemCard = memo(function WatchItemCard({
     <Card testID="watch-item" style={styles.card}>
       <View style={styles.row}>
         <Touchable
-          label={`${item.title}, ${contents}, ${statusName}`}
+          label={[
+            item.title,
+            ...(item.isPinned ? [watchStrings.pinned] : []),
+            contents,
+            statusName,
+          ].join(', ')}
           accessibilityHint={watchStrings.changeSelection}
           onPress={() => router.navigate(routes.syncToWatch(item.documentId))}
           style={styles.summary}
@@ -64,6 +69,9 @@ export const WatchItemCard = memo(function WatchItemCard({
             </AppText>
             <View style={styles.status}>
               <Badge label={statusName} {...STATUS_STYLES[status]} />
+              {item.isPinned && (
+                <Badge label={watchStrings.pinned} icon="pin-outline" color="pink" />
+              )}
             </View>
           </View>
         </Touchable>
@@ -133,7 +141,7 @@ const styles = StyleSheet.create({
   },
   thumbnail: { width: 50, height: 68 },
   text: { flex: 1, gap: 1 },
-  status: { flexDirection: 'row', marginTop: 4 },
+  status: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 4 },
   message: { gap: 4, paddingHorizontal: 12, paddingBottom: 10 },
   buttons: {
     flexDirection: 'row',

@@ -6,6 +6,8 @@ import { ActionRow } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
 import { useRemoveFromWatch } from '@/components/watch/useRemoveFromWatch';
+import { useAction } from '@/hooks/useAction';
+import { useRuntime } from '@/hooks/useRuntime';
 import type { WatchItemSummary } from '@/lib/features/watch/watchItemSummaries';
 import { formatDateTime } from '@/lib/i18n/format';
 import { watchStrings } from '@/lib/i18n/watch';
@@ -19,6 +21,14 @@ interface WatchItemSheetProps {
 export function WatchItemSheet({ item, onClose }: WatchItemSheetProps): ReactNode {
   const router = useRouter();
   const removeFromWatch = useRemoveFromWatch();
+  const { watchSync } = useRuntime();
+  const { runAction } = useAction();
+
+  async function togglePin(): Promise<void> {
+    const request = { ...item, isPinned: !item.isPinned };
+    await watchSync.sendItem(item.documentId, request, item.payloadBytes);
+    onClose();
+  }
 
   function openScreen(route: Href): void {
     onClose();
@@ -33,6 +43,12 @@ export function WatchItemSheet({ item, onClose }: WatchItemSheetProps): ReactNod
         </AppText>
       )}
       <RowGroup>
+        <ActionRow
+          label={item.isPinned ? watchStrings.unpin : watchStrings.pin}
+          icon={item.isPinned ? 'pin-off-outline' : 'pin-outline'}
+          color="pink"
+          onPress={() => runAction(togglePin)}
+        />
         <ActionRow
           label={watchStrings.changeSelection}
           icon="tune"

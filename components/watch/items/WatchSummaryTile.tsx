@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { GradientTile } from '@/components/GradientTile';
 import { Icon } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
+import { getLinkAdvice } from '@/components/watch/getLinkAdvice';
 import { useAppSelector } from '@/hooks/useStore';
 import { MAX_TOTAL_BYTES } from '@/lib/features/watch/messages';
 import { watchStrings } from '@/lib/i18n/watch';
 import { isLinkUnavailable, selectLinkStatus, type WatchLinkStatus } from '@/lib/store/watchSlice';
 
 function getAdvice(linkStatus: WatchLinkStatus, hasPendingItems: boolean): string | null {
-  if (linkStatus === 'notPaired' && Platform.OS === 'android') return watchStrings.appleWatchOnly;
-  if (isLinkUnavailable(linkStatus)) return watchStrings.linkAdvice[linkStatus];
+  if (isLinkUnavailable(linkStatus)) return getLinkAdvice(linkStatus);
   return linkStatus === 'paired' && hasPendingItems ? watchStrings.pendingAdvice : null;
 }
 

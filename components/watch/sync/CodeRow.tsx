@@ -7,17 +7,14 @@ import { useModuleMatrix } from '@/hooks/useModuleMatrix';
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
 import { isLinearFormat } from '@/lib/features/codes/moduleMatrix';
 import { isTooDenseForWatch } from '@/lib/features/watch/codeLayout';
-import type { SelectionChanges } from '@/lib/features/watch/selection';
-import type { SyncOptions } from '@/lib/features/watch/syncOptions';
-import type { WatchSelection } from '@/lib/features/watch/watchItem';
 import { getCodeLabel, getFormatName } from '@/lib/i18n/codes';
 import { watchStrings } from '@/lib/i18n/watch';
+import { formatPassHolder, formatPassSubject } from '@/lib/i18n/watchCodes';
 
-interface CodeRowProps {
+import type { SelectionProps } from './selectionProps';
+
+interface CodeRowProps extends SelectionProps {
   code: DetectedCode;
-  options: SyncOptions;
-  selection: WatchSelection;
-  onChange: (changes: SelectionChanges) => void;
 }
 
 /** The checkbox of a code. If the code cannot be redrawn, it is the checkbox of the code's page. */
@@ -43,14 +40,17 @@ export function CodeRow({ code, options, selection, onChange }: CodeRowProps): R
     );
   }
 
+  const codeName = watchStrings.codeName(formatName, pageNumber);
+  const codeIcon = isLinearFormat(code.format) ? 'barcode' : 'qrcode';
+  const pass = options.passesByCodeId[code.id]?.[0];
   return (
     <>
       <ToggleRow
         role="checkbox"
-        label={watchStrings.codeName(formatName, pageNumber)}
-        description={getCodeLabel(code, options.libraryDocument.createdAt)}
-        icon={isLinearFormat(code.format) ? 'barcode' : 'qrcode'}
-        color="violet"
+        label={pass ? formatPassHolder(pass) : codeName}
+        description={pass ? formatPassSubject(pass) || codeName : getCodeLabel(code)}
+        icon={pass?.route?.transitType === 'air' ? 'airplane' : codeIcon}
+        color={pass ? 'primaryText' : 'violet'}
         isChecked={selection.codeIds.includes(code.id)}
         onChange={(isChecked) => onChange({ codeChoices: { [code.id]: isChecked } })}
       />

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -8,26 +8,31 @@ import { SelectablePage } from '@/components/SelectablePage';
 import { Touchable } from '@/components/Touchable';
 import type { PageImage } from '@/lib/features/pages/page';
 import type { PageRange } from '@/lib/features/watch/pageRange';
+import { clipStrings } from '@/lib/i18n/clips';
 import { commonStrings } from '@/lib/i18n/common';
 import { watchStrings } from '@/lib/i18n/watch';
 import { GUTTER } from '@/lib/theme/metrics';
 
 import { PageRangeSheet } from './PageRangeSheet';
 
-const TILE_WIDTH = 88;
+const TILE_WIDTH = 76;
 const TILE_GAP = 10;
-const MIN_LABEL_WIDTH = 110;
 const MIN_PAGE_COUNT_FOR_RANGE = 4;
 
 interface PagePickerProps {
   pages: readonly PageImage[];
   selectedPageIds: readonly string[];
   onChange: (pageIds: readonly string[]) => void;
+  onAddClip: () => void;
 }
 
 /** One horizontal strip, so that a long document does not push the other choices off the screen. */
-export function PagePicker({ pages, selectedPageIds, onChange }: PagePickerProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+export function PagePicker({
+  pages,
+  selectedPageIds,
+  onChange,
+  onAddClip,
+}: PagePickerProps): ReactNode {
   const listRef = useRef<FlashListRef<PageImage>>(null);
   const [isRangeSheetOpen, setIsRangeSheetOpen] = useState(false);
   const pageIds = pages.map((page) => page.id);
@@ -60,29 +65,18 @@ export function PagePicker({ pages, selectedPageIds, onChange }: PagePickerProps
 
   return (
     <>
-      <View style={styles.header}>
-        {/* With large text, the buttons wrap under the label. */}
-        <View style={[styles.label, { minWidth: MIN_LABEL_WIDTH * fontScale }]}>
-          <SectionHeader label={watchStrings.pagesHeader(selectedPageIds.length, pages.length)} />
-        </View>
-        <View style={styles.actions}>
-          {pages.length >= MIN_PAGE_COUNT_FOR_RANGE && (
-            <Button
-              label={watchStrings.range}
-              accessibilityLabel={watchStrings.rangeTitle}
-              variant="plain"
-              isCompact
-              onPress={() => setIsRangeSheetOpen(true)}
-            />
-          )}
+      <SectionHeader
+        label={watchStrings.pagesHeader(selectedPageIds.length, pages.length)}
+        trailing={
           <Button
-            label={areAllSelected ? commonStrings.selectNone : commonStrings.selectAll}
+            label={clipStrings.addClip}
+            icon="selection-drag"
             variant="plain"
             isCompact
-            onPress={() => onChange(areAllSelected ? [] : pageIds)}
+            onPress={onAddClip}
           />
-        </View>
-      </View>
+        }
+      />
       <View style={styles.strip}>
         <FlashList
           ref={listRef}
@@ -94,6 +88,23 @@ export function PagePicker({ pages, selectedPageIds, onChange }: PagePickerProps
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.stripContent}
         />
+      </View>
+      <View style={styles.actions}>
+        <Button
+          label={areAllSelected ? commonStrings.selectNone : commonStrings.selectAll}
+          variant="plain"
+          isCompact
+          onPress={() => onChange(areAllSelected ? [] : pageIds)}
+        />
+        {pages.length >= MIN_PAGE_COUNT_FOR_RANGE && (
+          <Button
+            label={watchStrings.range}
+            accessibilityLabel={watchStrings.rangeTitle}
+            variant="plain"
+            isCompact
+            onPress={() => setIsRangeSheetOpen(true)}
+          />
+        )}
       </View>
       {isRangeSheetOpen && (
         <PageRangeSheet
@@ -108,9 +119,7 @@ export function PagePicker({ pages, selectedPageIds, onChange }: PagePickerProps
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  label: { flex: 1 },
-  actions: { flexDirection: 'row', gap: 12 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 20 },
   strip: { marginHorizontal: -GUTTER },
   stripContent: { paddingLeft: GUTTER - TILE_GAP, paddingRight: GUTTER },
   tile: { width: TILE_WIDTH, marginLeft: TILE_GAP },

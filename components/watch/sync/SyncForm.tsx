@@ -1,40 +1,54 @@
 import { FlashList } from '@shopify/flash-list';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { CardSegment } from '@/components/CardSegment';
 import { QualityControl } from '@/components/QualityControl';
+import { ToggleRow } from '@/components/Row';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { SectionHeader } from '@/components/SectionHeader';
+import { ClipEditor } from '@/components/watch/clip/ClipEditor';
 import { useSettings } from '@/hooks/useSettings';
+import { addClip, type Clip } from '@/lib/features/watch/clip';
 import {
   isWholeSelection,
   resolveSelection,
   type SelectionChanges,
 } from '@/lib/features/watch/selection';
 import type { SyncOptions } from '@/lib/features/watch/syncOptions';
+import { clipStrings } from '@/lib/i18n/clips';
 import { commonStrings } from '@/lib/i18n/common';
 import { watchStrings } from '@/lib/i18n/watch';
 import { GUTTER } from '@/lib/theme/metrics';
 
-import { ContentRow, listContentRows } from './ContentRow';
+import { ClipList } from './ClipList';
+import { CodeListRow, listCodeRows } from './CodeListRow';
+import { CodesHeader } from './CodesHeader';
 import { ItemStatusCard } from './ItemStatusCard';
 import { LinkAlert } from './LinkAlert';
 import { PagePicker } from './PagePicker';
+import type { SelectionProps } from './selectionProps';
 import { SendFooter } from './SendFooter';
+import { TextOptions } from './TextOptions';
 import { useSizeEstimate } from './useSizeEstimate';
 import { WatchPreview } from './WatchPreview';
 
-const MIN_CODE_COUNT_FOR_SELECT_ALL = 3;
-
 export function SyncForm({ options }: { options: SyncOptions }): ReactNode {
+  const { libraryDocument, pages, item } = options;
   const { syncQuality } = useSettings();
   const [changes, setChanges] = useState<SelectionChanges>({});
+  const [areCodesExpanded, setAreCodesExpanded] = useState(false);
+  const [isClipEditorOpen, setIsClipEditorOpen] = useState(false);
   const selection = resolveSelection(options, syncQuality, changes);
-  const { byteCount, measuredByteCounts } = useSizeEstimate(options, selection);
-  const rows = listContentRows(options);
-  const areAllCodesSelected = selection.codeIds.length === options.codes.length;
+  const { byteCount, measurements } = useSizeEstimate(options, selection);
+  const codeRows = listCodeRows(options, areCodesExpanded);
+  const selectionProps = { options, selection, onChange: changeSelection };
+  const clipPage = pages.find(({ id }) => id === selection.pageIds[0]) ?? pages[0];
+  const closeClipEditor = (): void => setIsClipEditorOpen(false);
+  usePreventRemove(isClipEditorOpen, closeClipEditor);
 
   function changeSelection(newChanges: SelectionChanges): void {
     setChanges((previous) => ({
@@ -44,90 +58,105 @@ export function SyncForm({ options }: { options: SyncOptions }): ReactNode {
     }));
   }
 
-  function toggleAllCodes(): void {
-    const choices = options.codes.map((code) => [code.id, !areAllCodesSelected] as const);
-    changeSelection({ codeChoices: Object.fromEntries(choices) });
+  function submitClip(clip: Clip): void {
+    changeSelection({ clips: addClip(selection.clips, clip) });
+    closeClipEditor();
   }
 
-  // The codes are the list's rows, and come last: a catalog can have hundreds.
+  if (isClipEditorOpen && clipPage) {
+    return (
+      <ClipEditor
+        documentId={libraryDocument.id}
+        pages={pages}
+        initialPage={clipPage}
+        submitButton={{ label: clipStrings.add, icon: 'plus' }}
+        onSubmit={submitClip}
+        onClose={closeClipEditor}
+      />
+    );
+  }
+
   const header = (
-    <View>
+    <>
       <View style={styles.cards}>
         <LinkAlert />
-        {options.item && <ItemStatusCard item={options.item} />}
-        <WatchPreview
-          options={options}
-          selection={selection}
-          measuredByteCounts={measuredByteCounts}
-        />
+        {item && <ItemStatusCard item={item} />}
+        <WatchPreview options={options} selection={selection} measurements={measurements} />
       </View>
-      <PagePicker
-        pages={options.pages}
-        selectedPageIds={selection.pageIds}
-        onChange={(pageIds) => changeSelection({ pageIds })}
-      />
-      {isWholeSelection(selection, options) && (
-        <AppText variant="secondary" color="textSecondary" style={styles.pagesNote}>
-          {watchStrings.followsAddedPages}
-        </AppText>
-      )}
-      <SectionHeader label={watchStrings.imageQuality} />
-      <QualityControl
-        value={selection.quality}
-        onChange={(quality) => changeSelection({ quality })}
-      />
-      <View style={styles.contentHeader}>
-        <SectionHeader
-          label={watchStrings.textAndCodes}
-          trailing={
-            options.codes.length >= MIN_CODE_COUNT_FOR_SELECT_ALL && (
-              <Button
-                label={
-                  areAllCodesSelected ? watchStrings.selectNoCodes : watchStrings.selectAllCodes
-                }
-                variant="plain"
-                isCompact
-                onPress={toggleAllCodes}
-              />
-            )
-          }
-        />
-      </View>
-    </View>
+      {codeRows.length > 0 && <CodesHeader {...selectionProps} />}
+    </>
   );
 
+  // The codes are the list's rows, because a catalog can have hundreds.
   return (
     <ScreenScaffold
       title={commonStrings.syncToWatch}
-      subtitle={options.libraryDocument.title}
+      subtitle={libraryDocument.title}
       leading="close"
       footer={<SendFooter options={options} selection={selection} byteCount={byteCount} />}
     >
       <FlashList
-        data={rows}
+        data={codeRows}
         keyExtractor={(row) => (row.kind === 'code' ? row.code.id : row.kind)}
         getItemType={(row) => row.kind}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={header}
         renderItem={({ item: row, index }) => (
-          <ContentRow
-            row={row}
-            isFirst={index === 0}
-            isLast={index === rows.length - 1}
-            options={options}
-            selection={selection}
-            onChange={changeSelection}
-          />
+          <CardSegment isFirst={index === 0} isLast={index === codeRows.length - 1}>
+            <CodeListRow row={row} onExpand={() => setAreCodesExpanded(true)} {...selectionProps} />
+          </CardSegment>
         )}
+        ListFooterComponent={
+          <ContentOptions {...selectionProps} onAddClip={() => setIsClipEditorOpen(true)} />
+        }
       />
     </ScreenScaffold>
   );
 }
 
+/** Everything below the codes. */
+function ContentOptions({
+  onAddClip,
+  ...selectionProps
+}: SelectionProps & { onAddClip: () => void }): ReactNode {
+  const { options, selection, onChange } = selectionProps;
+  return (
+    <View style={styles.contentOptions}>
+      <ClipList {...selectionProps} />
+      <PagePicker
+        pages={options.pages}
+        selectedPageIds={selection.pageIds}
+        onChange={(pageIds) => onChange({ pageIds })}
+        onAddClip={onAddClip}
+      />
+      {isWholeSelection(selection, options) && (
+        <AppText variant="secondary" color="textSecondary" style={styles.pagesNote}>
+          {watchStrings.followsAddedPages}
+        </AppText>
+      )}
+      <View style={styles.cards}>
+        <TextOptions {...selectionProps} />
+        <Card>
+          <ToggleRow
+            role="switch"
+            label={watchStrings.pin}
+            icon="pin-outline"
+            color="pink"
+            isChecked={selection.isPinned}
+            onChange={(isPinned) => onChange({ isPinned })}
+          />
+        </Card>
+      </View>
+      <SectionHeader label={watchStrings.imageQuality} />
+      <QualityControl value={selection.quality} onChange={(quality) => onChange({ quality })} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   list: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: GUTTER },
-  cards: { gap: 10 },
-  pagesNote: { marginVertical: 6 },
-  contentHeader: { marginTop: 6 },
+  cards: { gap: 10, marginBottom: 4 },
+  contentOptions: { marginTop: 4 },
+  pagesNote: { marginBottom: 12 },
 });

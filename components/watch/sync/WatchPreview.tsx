@@ -1,121 +1,150 @@
+import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
 import { PagePicture } from '@/components/PagePicture';
+import { ClipPreview } from '@/components/watch/clip/ClipPreview';
+import { useClipText } from '@/components/watch/clip/useClipText';
+import { WatchFrame, WatchPlaceholder, WatchText } from '@/components/watch/WatchFrame';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useModuleMatrix } from '@/hooks/useModuleMatrix';
-import { usePalette } from '@/hooks/usePalette';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useToday } from '@/hooks/useToday';
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
-import {
-  computeCodeLayout,
-  isTooDenseForWatch,
-  LARGEST_WATCH_SCREEN,
-} from '@/lib/features/watch/codeLayout';
-import { getCodePathData } from '@/lib/features/watch/codePath';
+import { locateClips, type LocatedClip } from '@/lib/features/watch/clip';
+import { isTooDenseForWatch } from '@/lib/features/watch/codeLayout';
+import { reflowRows } from '@/lib/features/watch/reflow';
+import type { Measurement } from '@/lib/features/watch/sizeEstimate';
 import { summarizeText, type SyncOptions } from '@/lib/features/watch/syncOptions';
-import { getWatchVariant } from '@/lib/features/watch/watchCopies';
+import { listPlainRows } from '@/lib/features/watch/textRows';
 import type { WatchSelection } from '@/lib/features/watch/watchItem';
+import { commonStrings } from '@/lib/i18n/common';
+import { formatCalendarDate } from '@/lib/i18n/values';
 import { watchStrings } from '@/lib/i18n/watch';
+import { formatGateAndTime, formatWatchCodeLabel } from '@/lib/i18n/watchCodes';
 
-const { width: SCREEN_WIDTH, height: SCREEN_HEIGHT } = LARGEST_WATCH_SCREEN;
+import { CodePreview } from './CodePreview';
+
+const messages = watchStrings.previewMessages;
 
 interface WatchPreviewProps {
   options: SyncOptions;
   selection: WatchSelection;
-  /** Has an entry for each page whose watch copy is ready. */
-  measuredByteCounts: ReadonlyMap<string, number>;
+  measurements: ReadonlyMap<string, Measurement>;
 }
 
-/** Shows what the item opens on: its first code, or else its first page, or else its text. */
+/** Shows the item's first screen: a clip, or else a code, or else a page, or else the text. */
 export function WatchPreview(props: WatchPreviewProps): ReactNode {
-  const code = props.options.codes.find(({ id }) => id === props.selection.codeIds[0]);
-  const pagePreview = <PageOrTextPreview {...props} />;
-  return code ? <CodePreview code={code} fallback={pagePreview} /> : pagePreview;
+  const { options, selection } = props;
+  const [clip] = locateClips(selection.clips, options.pages);
+  if (clip) return <ClipCard documentId={options.libraryDocument.id} {...clip} />;
+
+  const code = options.codes.find(({ id }) => id === selection.codeIds[0]);
+  const pageCard = <PageOrTextCard {...props} />;
+  return code ? <CodeCard code={code} options={options} fallback={pageCard} /> : pageCard;
 }
 
-function CodePreview({ code, fallback }: { code: DetectedCode; fallback: ReactNode }): ReactNode {
-  const palette = usePalette();
-  const moduleMatrix = useModuleMatrix(code);
-  if (moduleMatrix === null) return fallback;
-
-  const symbol = moduleMatrix && { format: code.format, moduleMatrix };
-  const path = symbol
-    ? getCodePathData(symbol, computeCodeLayout(symbol, LARGEST_WATCH_SCREEN))
-    : '';
-  const isTooDense = symbol !== undefined && isTooDenseForWatch(symbol);
+function ClipCard({ documentId, clip, page }: LocatedClip & { documentId: string }): ReactNode {
+  const text = useClipText(documentId, clip);
   return (
-    <PreviewCard kind={isTooDense ? 'denseCode' : 'code'}>
-      <View style={[styles.fill, { backgroundColor: palette.paper }]}>
-        <Svg width="100%" height="100%" viewBox={`0 0 ${SCREEN_WIDTH} ${SCREEN_HEIGHT}`}>
-          <Path d={path} fill={palette.ink} />
-        </Svg>
-      </View>
+    <PreviewCard message={messages.clip}>
+      <ClipPreview clip={clip} page={page} text={text} />
     </PreviewCard>
   );
 }
 
-function PageOrTextPreview({
-  options,
-  selection,
-  measuredByteCounts,
-}: WatchPreviewProps): ReactNode {
-  const page = options.pages.find(({ id }) => id === selection.pageIds[0]);
+interface CodeCardProps {
+  code: DetectedCode;
+  options: SyncOptions;
+  /** Is shown if `code` cannot be redrawn. */
+  fallback: ReactNode;
+}
+
+function CodeCard({ code, options, fallback }: CodeCardProps): ReactNode {
+  const moduleMatrix = useModuleMatrix(code);
+  const today = useToday();
+  if (moduleMatrix === null) return fallback;
+
+  const passes = options.passesByCodeId[code.id] ?? [];
+  const drawableCode = moduleMatrix && { format: code.format, moduleMatrix };
+  const isTooDense = drawableCode !== undefined && isTooDenseForWatch(drawableCode);
+  const nextDate = options.passDates.find((date) => date >= today);
+  const message = nextDate
+    ? watchStrings.formatNextDate(formatCalendarDate(nextDate, today))
+    : messages.code;
+  return (
+    <PreviewCard message={isTooDense ? messages.denseCode : message} isWarning={isTooDense}>
+      <CodePreview
+        code={drawableCode}
+        label={formatWatchCodeLabel({ code, passes }, options.libraryDocument.title)}
+        detail={passes[0] ? formatGateAndTime(passes[0]) : ''}
+      />
+    </PreviewCard>
+  );
+}
+
+function PageOrTextCard({ options, selection, measurements }: WatchPreviewProps): ReactNode {
+  const { fileStore } = useRuntime();
+  const { libraryDocument, pages } = options;
+  const page = pages.find(({ id }) => id === selection.pageIds[0]);
   if (page) {
-    const hasWatchCopy = measuredByteCounts.has(page.id);
+    const tilePath = measurements.get(page.id)?.tilePaths[0];
     return (
-      <PreviewCard kind="page">
-        <PagePicture
-          page={page}
-          variant={hasWatchCopy ? getWatchVariant(selection.quality) : 'thumbnail'}
-          contentFit="cover"
-          style={styles.fill}
-        />
+      <PreviewCard message={messages.page}>
+        <WatchFrame title={commonStrings.pageNumber(pages.indexOf(page) + 1)}>
+          {tilePath ? (
+            <TilePreview uri={fileStore.getUri(tilePath)} />
+          ) : (
+            <PagePicture page={page} variant="thumbnail" contentFit="cover" style={styles.page} />
+          )}
+        </WatchFrame>
       </PreviewCard>
     );
   }
 
+  const excerpt = selection.includeText ? summarizeText(options, selection).excerpt : '';
   const text =
-    (selection.includeText && summarizeText(options, selection).excerpt) ||
-    (selection.includeNotes && options.libraryDocument.notes);
+    reflowRows(listPlainRows(excerpt)) || (selection.includeNotes && libraryDocument.notes);
   return (
-    <PreviewCard kind={text ? 'text' : 'empty'}>
-      {text ? (
-        <AppText color="onFill" allowFontScaling={false} numberOfLines={7} style={styles.text}>
-          {text}
-        </AppText>
-      ) : (
-        <Icon name="line-scan" size={28} color="control" />
-      )}
+    <PreviewCard message={text ? messages.text : messages.empty}>
+      <WatchFrame title={text ? libraryDocument.title : undefined}>
+        {text ? <WatchText>{text}</WatchText> : <WatchPlaceholder icon="line-scan" />}
+      </WatchFrame>
     </PreviewCard>
   );
 }
 
+/** The view is as tall as any tile, so `contain` fits the width. The watch's frame cuts the rest off. */
+function TilePreview({ uri }: { uri: string }): ReactNode {
+  return (
+    <Image
+      source={{ uri }}
+      cachePolicy="memory"
+      contentFit="contain"
+      contentPosition="top"
+      accessibilityLabel=""
+      style={styles.tile}
+    />
+  );
+}
+
 interface PreviewCardProps {
-  kind: keyof typeof watchStrings.previewMessages;
+  message: string;
+  isWarning?: boolean;
   children: ReactNode;
 }
 
-function PreviewCard({ kind, children }: PreviewCardProps): ReactNode {
-  const palette = usePalette();
+function PreviewCard({ message, isWarning = false, children }: PreviewCardProps): ReactNode {
   const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
-      <View
-        aria-hidden
-        accessibilityIgnoresInvertColors
-        style={[styles.watchCase, { backgroundColor: palette.ink, borderColor: palette.control }]}
-      >
-        <View style={styles.screen}>{children}</View>
-        <View style={[styles.crown, { backgroundColor: palette.control }]} />
-      </View>
+      {children}
       <View style={[styles.caption, isLargeText && styles.largeTextCaption]}>
         <AppText variant="rowTitle">{watchStrings.previewTitle}</AppText>
-        <AppText variant="secondary" color={kind === 'denseCode' ? 'warning' : 'textSecondary'}>
-          {watchStrings.previewMessages[kind]}
+        <AppText variant="secondary" color={isWarning ? 'warning' : 'textSecondary'}>
+          {message}
         </AppText>
       </View>
     </Card>
@@ -129,21 +158,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 18,
     rowGap: 8,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     paddingVertical: 10,
   },
-  watchCase: { padding: 5, borderWidth: 2, borderRadius: 25 },
-  screen: {
-    width: 74,
-    aspectRatio: SCREEN_WIDTH / SCREEN_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: 18,
-  },
-  crown: { position: 'absolute', top: 24, right: -6, width: 5, height: 16, borderRadius: 2 },
-  fill: { width: '100%', height: '100%', borderWidth: 0 },
-  text: { alignSelf: 'stretch', paddingHorizontal: 5, fontSize: 7, lineHeight: 10 },
+  page: { flex: 1, borderWidth: 0, borderRadius: 0 },
+  tile: { width: '100%', aspectRatio: 0.25 },
   caption: { flex: 1, gap: 2 },
   // Wraps below the watch.
   largeTextCaption: { minWidth: '100%' },

@@ -1,50 +1,60 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useRuntime } from '@/hooks/useRuntime';
-import type { PageImage } from '@/lib/features/pages/page';
-import { getVariantPath } from '@/lib/features/pages/pageFiles';
 import { MAX_ITEM_BYTES } from '@/lib/features/watch/messages';
-import { estimatePayloadBytes } from '@/lib/features/watch/sizeEstimate';
+import {
+  estimatePayloadBytes,
+  listMeasurableParts,
+  measurePart,
+  type MeasurablePart,
+  type Measurement,
+} from '@/lib/features/watch/sizeEstimate';
 import type { SyncOptions } from '@/lib/features/watch/syncOptions';
-import { getWatchVariant, measureWatchCopy } from '@/lib/features/watch/watchCopies';
+import { getCopyName } from '@/lib/features/watch/watchCopies';
 import type { WatchSelection } from '@/lib/features/watch/watchItem';
 import { logError } from '@/lib/services/logger';
 
 interface SizeEstimate {
   byteCount: number;
-  /** The base64 size of each selected page whose watch copy was rendered, by page id. */
-  measuredByteCounts: ReadonlyMap<string, number>;
+  /** Has each selected clip and page that is measured, by its `MeasurablePart.id`. */
+  measurements: ReadonlyMap<string, Measurement>;
 }
 
-/** Estimates at once, then measures the selected pages one by one, which also caches their copies. */
+/** Estimates at once, then measures the selected clips and pages one by one. */
 export function useSizeEstimate(options: SyncOptions, selection: WatchSelection): SizeEstimate {
   const runtime = useRuntime();
   const { quality } = selection;
-  const [byteCountsByPath, setByteCountsByPath] = useState<Record<string, number>>({});
+  const [measurementsByKey, setMeasurementsByKey] = useState<Record<string, Measurement>>({});
+  const getKey = (part: MeasurablePart): string => `${part.id}/${getCopyName(part, quality)}`;
 
-  const selectedPageIds = new Set(selection.pageIds);
-  const measuredByteCounts = new Map<string, number>();
-  let unmeasuredPage: PageImage | undefined;
-  for (const page of options.pages.filter(({ id }) => selectedPageIds.has(id))) {
-    const pageByteCount = byteCountsByPath[getVariantPath(page, getWatchVariant(quality))];
-    if (pageByteCount === undefined) unmeasuredPage ??= page;
-    else measuredByteCounts.set(page.id, pageByteCount);
+  const parts = listMeasurableParts(options, selection);
+  const measurements = new Map<string, Measurement>();
+  const byteCounts = new Map<string, number>();
+  for (const part of parts) {
+    const measurement = measurementsByKey[getKey(part)];
+    if (!measurement) continue;
+    measurements.set(part.id, measurement);
+    byteCounts.set(part.id, measurement.byteCount);
   }
-  const byteCount = estimatePayloadBytes(options, selection, measuredByteCounts);
-  // A measurement can only raise the estimate, so there is nothing to learn past the budget.
-  const nextPage = byteCount > MAX_ITEM_BYTES ? undefined : unmeasuredPage;
+  // There is nothing to learn once the item is over the budget even if the other parts are empty.
+  const minByteCounts = new Map(parts.map(({ id }) => [id, byteCounts.get(id) ?? 0]));
+  const canFit = estimatePayloadBytes(options, selection, minByteCounts) <= MAX_ITEM_BYTES;
+  const nextPart = canFit ? parts.find(({ id }) => !measurements.has(id)) : undefined;
+  const nextKey = nextPart && getKey(nextPart);
 
-  useEffect(() => {
-    if (!nextPage) return;
-    const path = getVariantPath(nextPage, getWatchVariant(quality));
-    void measureWatchCopy(runtime, nextPage, quality)
+  const measureNextPart = useEffectEvent((key: string) => {
+    if (!nextPart) return;
+    void measurePart(runtime, nextPart, quality)
       .catch((error) => {
-        logError(runtime.logger, 'measureWatchCopy', error);
-        // The page then counts as the minimum. Sending it reports the cause.
-        return 0;
+        logError(runtime.logger, 'measureWatchPart', error);
+        // The part then counts as the minimum. Sending it reports the cause.
+        return { byteCount: 0, tilePaths: [] };
       })
-      .then((count) => setByteCountsByPath((counts) => ({ ...counts, [path]: count })));
-  }, [runtime, nextPage, quality]);
+      .then((result) => setMeasurementsByKey((previous) => ({ ...previous, [key]: result })));
+  });
+  useEffect(() => {
+    if (nextKey !== undefined) measureNextPart(nextKey);
+  }, [nextKey]);
 
-  return { byteCount, measuredByteCounts };
+  return { byteCount: estimatePayloadBytes(options, selection, byteCounts), measurements };
 }

@@ -7,6 +7,7 @@ import { mapCorners } from '@/lib/foundation/math/quadrilateral';
 import type { Clock } from '@/lib/services/clock';
 import type { CornerDetection, CornerDetector } from '@/lib/services/cornerDetector';
 import type { Quadrilateral, Size } from '@/lib/services/geometry';
+import type { ImageProcessor } from '@/lib/services/imageProcessor';
 
 import { createPhotoSample, type PhotoSample } from './colorImage';
 import { isSafeToCrop, isSecondPaper } from './confidenceRules';
@@ -20,9 +21,7 @@ import { proposeOutlines } from './proposeOutlines';
 import { refineOutline } from './refineOutline';
 
 /** What a platform provides. Each function sees the image after EXIF orientation. */
-export interface CornerEngine {
-  /** Returns the RGBA bytes, row by row, of the image on white, scaled to `size`. */
-  readPixels(uri: string, size: Size): Promise<Uint8Array>;
+export interface CornerEngine extends Pick<ImageProcessor, 'readPixels'> {
   /**
    * The platform's own detector, in place of the search for straight edges. The corners are
    * fractions of the image's sides.

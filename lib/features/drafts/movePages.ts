@@ -46,7 +46,9 @@ export async function movePages(
   const pageIds = pages.map(({ id }) => id);
   const idsJson = JSON.stringify(pageIds);
   const inputIds = '(SELECT value FROM json_each(?1))';
-  await transaction.run(`DELETE FROM watch_item_pages WHERE page_id IN ${inputIds}`, [idsJson]);
+  for (const table of ['watch_item_pages', 'watch_item_clips']) {
+    await transaction.run(`DELETE FROM ${table} WHERE page_id IN ${inputIds}`, [idsJson]);
+  }
   await transaction.run(
     `DELETE FROM watch_item_codes
      WHERE code_id IN (SELECT id FROM codes WHERE page_id IN ${inputIds})`,

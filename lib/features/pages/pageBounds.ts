@@ -57,10 +57,14 @@ export function createBoundsMapping(
 /** Returns the part of `page` that `area`, in pixels of the edited page, covers. */
 export function cropPage<Image extends PageImage>(page: Image, area: Rectangle): Image {
   const { width, height } = getEditedSize(page);
+  return cropToFractions(page, scaleBounds(area, 1 / width, 1 / height));
+}
+
+/** `cropPage` for an `area` in fractions of the edited page. */
+export function cropToFractions<Image extends PageImage>(page: Image, area: Rectangle): Image {
   const toSource = createSourceHomography(page);
-  const corners = mapCorners(
-    getRectangleCorners(scaleBounds(area, 1 / width, 1 / height)),
-    (point) => applyHomography(toSource, point),
+  const corners = mapCorners(getRectangleCorners(area), (point) =>
+    applyHomography(toSource, point),
   );
   const sourceCorners = shiftCorners(corners, page.rotation / 90);
   return { ...page, corners: normalizeCorners(sourceCorners, getSourceSize(page)) };

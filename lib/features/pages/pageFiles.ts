@@ -6,27 +6,16 @@ import type { ImageEdits, ImageTransform } from '@/lib/services/imageProcessor';
 import type { PageImage } from './page';
 import { getEditedSize, getEditKey, limitLongSide, limitPixelCount } from './pageGeometry';
 
-export type PageVariant = 'thumbnail' | 'preview' | 'watch-standard' | 'watch-compact';
+export type PageVariant = 'thumbnail' | 'preview';
 
 interface VariantFormat {
   limitSize: (size: Size) => Size;
   quality: number;
-  isGrayscale: boolean;
 }
 
 const VARIANT_FORMATS: Record<PageVariant, VariantFormat> = {
-  thumbnail: { limitSize: (size) => limitLongSide(size, 400), quality: 0.75, isGrayscale: false },
-  preview: { limitSize: (size) => limitPixelCount(size, 3e6), quality: 0.8, isGrayscale: false },
-  'watch-standard': {
-    limitSize: (size) => limitLongSide(size, 768),
-    quality: 0.6,
-    isGrayscale: true,
-  },
-  'watch-compact': {
-    limitSize: (size) => limitLongSide(size, 512),
-    quality: 0.6,
-    isGrayscale: true,
-  },
+  thumbnail: { limitSize: (size) => limitLongSide(size, 400), quality: 0.75 },
+  preview: { limitSize: (size) => limitPixelCount(size, 3e6), quality: 0.8 },
 };
 
 export function getDerivedDirectory(pageId: string): string {
@@ -38,7 +27,7 @@ export function getVariantPath(page: PageImage, variant: PageVariant): string {
   return `${getDerivedDirectory(page.id)}/${getEditKey(page)}.${variant}.jpg`;
 }
 
-export function getVariantSize(page: PageImage, variant: PageVariant): Size {
+function getVariantSize(page: PageImage, variant: PageVariant): Size {
   return VARIANT_FORMATS[variant].limitSize(getEditedSize(page));
 }
 
@@ -68,12 +57,12 @@ export async function ensureVariant(
   const path = getVariantPath(page, variant);
   if (await fileStore.exists(path)) return path;
 
-  const { quality, isGrayscale } = VARIANT_FORMATS[variant];
+  const { quality } = VARIANT_FORMATS[variant];
   const outputSize = getVariantSize(page, variant);
   await renderPage(
     dependencies,
     page,
-    { outputSize, isGrayscale, encoding: { format: 'jpeg', quality } },
+    { outputSize, isGrayscale: false, encoding: { format: 'jpeg', quality } },
     path,
   );
   // A page's source is deleted before its derived images, so this catches a deletion meanwhile.

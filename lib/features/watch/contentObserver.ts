@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import type { SqlReader, Transaction } from '@/lib/database/database';
 import { queryIds } from '@/lib/database/queryIds';
 import {
@@ -9,19 +11,28 @@ import type { BackgroundTasks } from '@/lib/foundation/async/backgroundTasks';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { LibraryEventMap } from '@/lib/foundation/libraryEvents';
 
+import { createContentEvent } from './contentHash';
 import type { SyncEvent } from './syncState';
 import type { SyncStore } from './syncStore';
-import { createContentEvent, refreshWatchContent } from './watchContent';
+import { refreshWatchContent } from './watchContent';
 import { getWatchItem } from './watchItemRows';
 
 /** While its pages' text keeps changing, an item is sent again at most once in this interval. */
 export const RECOGNITION_RESYNC_INTERVAL_MS = 60_000;
 
-function listSyncedDocumentIds(reader: SqlReader): Promise<string[]> {
-  return queryIds(reader, 'SELECT document_id AS id FROM watch_items');
+/** Lists those of `documentIds` that have an item. The default is every document. */
+function listSyncedDocumentIds(
+  reader: SqlReader,
+  documentIds?: readonly string[],
+): Promise<string[]> {
+  const sql = 'SELECT document_id AS id FROM watch_items';
+  if (!documentIds) return queryIds(reader, sql);
+  return queryIds(reader, `${sql} WHERE document_id IN (SELECT value FROM json_each(?))`, [
+    JSON.stringify(documentIds),
+  ]);
 }
 
-/** Compares here, because a dispatch reads every item and most checks find no change. */
+/** Compares here, because most checks find no change and then need no dispatch. */
 async function findContentChange(
   transaction: Transaction,
   documentId: string,
@@ -53,6 +64,8 @@ export function observeContent(
   const timerCancelsByDocumentId = new Map<string, () => void>();
   /** The documents that were checked at the end of their recognition, and not edited since. */
   const recognizedDocumentIds = new Set<string>();
+  // Keeps a page's recognition and the analysis that follows it in order.
+  const resultMutex = new Mutex();
   let isObserving = true;
 
   async function checkDocument(documentId: string): Promise<void> {
@@ -65,10 +78,14 @@ export function observeContent(
   }
 
   async function checkDocuments(documentIds?: readonly string[]): Promise<void> {
-    for (const documentId of await listSyncedDocumentIds(database)) {
-      const isAffected = documentIds?.includes(documentId) ?? true;
-      if (isAffected && isObserving) await checkDocument(documentId);
+    for (const documentId of await listSyncedDocumentIds(database, documentIds)) {
+      if (isObserving) await checkDocument(documentId);
     }
+  }
+
+  /** Details follow each recognized page, so they must not bring a batched check forward. */
+  function checkAnalyzedDocuments(documentIds: readonly string[]): Promise<void> {
+    return checkDocuments(documentIds.filter((id) => !timerCancelsByDocumentId.has(id)));
   }
 
   async function checkRecognizedDocument(documentId: string): Promise<void> {
@@ -93,10 +110,13 @@ export function observeContent(
     tasks.add(checkDocuments(documentIds));
   };
   const handleRecognitionChanged = ({ documentId }: LibraryEventMap['recognitionChanged']): void =>
-    tasks.add(checkRecognizedDocument(documentId));
+    tasks.add(resultMutex.runExclusive(() => checkRecognizedDocument(documentId)));
+  const handleDetailsChanged = ({ documentIds }: LibraryEventMap['detailsChanged']): void =>
+    tasks.add(resultMutex.runExclusive(() => checkAnalyzedDocuments(documentIds)));
 
   events.on('documentsChanged', handleDocumentsChanged);
   events.on('recognitionChanged', handleRecognitionChanged);
+  events.on('detailsChanged', handleDetailsChanged);
   const unsubscribeFromLifecycle = appLifecycle.subscribe((state) => {
     if (state === 'active') tasks.add(checkDocuments());
   });
@@ -106,6 +126,7 @@ export function observeContent(
     isObserving = false;
     events.off('documentsChanged', handleDocumentsChanged);
     events.off('recognitionChanged', handleRecognitionChanged);
+    events.off('detailsChanged', handleDetailsChanged);
     unsubscribeFromLifecycle();
     timerCancelsByDocumentId.forEach((cancelTimer) => cancelTimer());
   };

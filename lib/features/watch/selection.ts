@@ -3,11 +3,21 @@ import { getEncoderInput } from '@/lib/features/codes/encoderInput';
 import { isLinearFormat } from '@/lib/features/codes/moduleMatrix';
 import type { SyncQuality } from '@/lib/features/settings/settings';
 
+import { addClip, locateClips, type Clip } from './clip';
 import type { SyncOptions } from './syncOptions';
-import type { WatchItem, WatchSelection } from './watchItem';
+import type { SendRequest, WatchItem, WatchSelection } from './watchItem';
 
 const MAX_PRESELECTED_PAGE_COUNT = 5;
 const MAX_PRESELECTED_CODE_COUNT = 10;
+
+const EMPTY_SELECTION: Omit<WatchSelection, 'quality'> = {
+  pageIds: [],
+  codeIds: [],
+  clips: [],
+  includeText: false,
+  includeNotes: false,
+  isPinned: false,
+};
 
 export type DocumentParts = Pick<SyncOptions, 'pages' | 'codes'>;
 
@@ -41,16 +51,19 @@ function getDefaultSelection(parts: DocumentParts, quality: SyncQuality): WatchS
   // The page of a code that cannot be redrawn is selected instead.
   const inexactCodes = listPreselectedCodes(parts).filter((code) => !codeIds.includes(code.id));
   return {
+    ...EMPTY_SELECTION,
     pageIds: isShort ? parts.pages.map((page) => page.id) : inexactCodes.map((code) => code.pageId),
     codeIds,
     includeText: isShort,
-    includeNotes: false,
     quality,
   };
 }
 
 /** True if `selection` has every page and every preselected code. */
-export function isWholeSelection(selection: WatchSelection, parts: DocumentParts): boolean {
+export function isWholeSelection(
+  selection: Pick<WatchSelection, 'pageIds' | 'codeIds'>,
+  parts: DocumentParts,
+): boolean {
   const pageIds = new Set(selection.pageIds);
   return (
     parts.pages.every((page) => pageIds.has(page.id)) &&
@@ -72,7 +85,7 @@ export function extendSelection(item: WatchItem, parts: DocumentParts): WatchSel
   };
 }
 
-/** Applies `changes` to the item's selection or the default one. The ids are in page order. */
+/** Applies `changes` to the item's selection or the default one. Ids are in the order of `options`. */
 export function resolveSelection(
   options: SyncOptions,
   defaultQuality: SyncQuality,
@@ -81,20 +94,46 @@ export function resolveSelection(
   const initial = options.item
     ? extendSelection(options.item, options)
     : getDefaultSelection(options, defaultQuality);
-  const { pageIds, includeText, includeNotes, quality, codeChoices } = { ...initial, ...changes };
+  const { pageIds, clips, includeText, includeNotes, isPinned, quality, codeChoices } = {
+    ...initial,
+    ...changes,
+  };
   const selectedPageIds = new Set(pageIds);
   return {
     pageIds: options.pages.map((page) => page.id).filter((id) => selectedPageIds.has(id)),
     codeIds: options.codes
       .map((code) => code.id)
       .filter((id) => codeChoices?.[id] ?? initial.codeIds.includes(id)),
+    clips: locateClips(clips, options.pages).map(({ clip }) => clip),
     includeText,
     includeNotes: includeNotes && options.libraryDocument.notes !== '',
+    isPinned,
     quality,
   };
 }
 
 export function isSelectionEmpty(selection: WatchSelection): boolean {
-  const { pageIds, codeIds, includeText, includeNotes } = selection;
-  return pageIds.length === 0 && codeIds.length === 0 && !includeText && !includeNotes;
+  const { pageIds, codeIds, clips, includeText, includeNotes } = selection;
+  return pageIds.length + codeIds.length + clips.length === 0 && !includeText && !includeNotes;
+}
+
+/** Adds `clip` to `item`. Without an item, `clip` is the only content, at `defaultQuality`. */
+export function createClipRequest(
+  item: WatchItem | null,
+  clip: Clip,
+  defaultQuality: SyncQuality,
+): SendRequest & WatchSelection {
+  const selection = item ?? { ...EMPTY_SELECTION, quality: defaultQuality };
+  return { ...selection, clips: addClip(selection.clips, clip) };
+}
+
+/** With `isAwaitingCodes`, the item gains the codes that are found later, and no other of `parts`. */
+export function createSendRequest(
+  parts: DocumentParts,
+  selection: WatchSelection,
+  isAwaitingCodes: boolean,
+): SendRequest {
+  const codeIds = parts.codes.map(({ id }) => id);
+  const declinedCodeIds = codeIds.filter((id) => !selection.codeIds.includes(id));
+  return { ...selection, isAwaitingCodes, declinedCodeIds };
 }

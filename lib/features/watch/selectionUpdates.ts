@@ -1,18 +1,20 @@
 import type { Transaction } from '@/lib/database/database';
-import { listCodes } from '@/lib/features/codes/codeRows';
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
 import { getModuleMatrix } from '@/lib/features/codes/storedMatrices';
 import { listPageImages } from '@/lib/features/pages/pageRows';
+import { readDocumentCodes } from '@/lib/features/passes/documentCodes';
 import { getRecognitionSummary, isOutstanding } from '@/lib/features/recognition/recognitionStatus';
 
+import { locateClips } from './clip';
 import { extendSelection, isWholeSelection, type DocumentParts } from './selection';
 import type { SendRequest, WatchItem } from './watchItem';
-import { saveSelection, type ItemTarget } from './watchItemRows';
+import { saveClips, saveSelection, type ItemTarget } from './watchItemRows';
 
 async function readParts(transaction: Transaction, documentId: string): Promise<DocumentParts> {
+  const { rankedCodes } = await readDocumentCodes(transaction, documentId);
   return {
     pages: await listPageImages(transaction, documentId),
-    codes: await listCodes(transaction, documentId),
+    codes: rankedCodes.map(({ code }) => code),
   };
 }
 
@@ -49,7 +51,7 @@ export async function storeRequest(
 }
 
 /** Adds the pages and codes that `item` follows, and starts or ends its wait for the code scan. */
-export async function followDocument(transaction: Transaction, item: WatchItem): Promise<void> {
+async function addFollowedParts(transaction: Transaction, item: WatchItem): Promise<void> {
   if (!item.isWhole && !item.isAwaitingCodes) return;
   const { id: newItemId, documentId, payloadBytes: estimatedByteCount } = item;
   const { pageIds, codeIds } = extendSelection(item, await readParts(transaction, documentId));
@@ -67,4 +69,17 @@ export async function followDocument(transaction: Transaction, item: WatchItem):
     { newItemId, documentId, estimatedByteCount },
     { ...item, pageIds, codeIds, isAwaitingCodes, isWhole },
   );
+}
+
+async function deleteCroppedClips(transaction: Transaction, item: WatchItem): Promise<void> {
+  if (item.clips.length === 0) return;
+  const pages = await listPageImages(transaction, item.documentId);
+  const clips = locateClips(item.clips, pages).map(({ clip }) => clip);
+  if (clips.length < item.clips.length) await saveClips(transaction, item.id, clips);
+}
+
+/** Brings the stored selection of `item` in line with its document's pages and codes. */
+export async function followDocument(transaction: Transaction, item: WatchItem): Promise<void> {
+  await addFollowedParts(transaction, item);
+  await deleteCroppedClips(transaction, item);
 }

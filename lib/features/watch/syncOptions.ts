@@ -1,21 +1,23 @@
 import type { SqlReader } from '@/lib/database/database';
-import { listCodes } from '@/lib/features/codes/codeRows';
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
 import type { LibraryDocument } from '@/lib/features/documents/document';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import type { PageImage } from '@/lib/features/pages/page';
 import { listPageImages } from '@/lib/features/pages/pageRows';
+import { readDocumentCodes } from '@/lib/features/passes/documentCodes';
+import type { Pass } from '@/lib/features/passes/pass';
 import {
   getRecognitionSummary,
   isOutstanding,
   type RecognitionSummary,
 } from '@/lib/features/recognition/recognitionStatus';
+import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 
 import type { WatchItem, WatchSelection } from './watchItem';
 import { getOtherItemsByteCount, getWatchItem } from './watchItemRows';
 import { listTextPages, PAGE_SEPARATOR } from './watchText';
 
-const EXCERPT_LENGTH = 120;
+const EXCERPT_LENGTH = 240;
 
 /** Describes a text before the cap. */
 interface TextSummary {
@@ -30,7 +32,10 @@ type PageTextSummary = TextSummary & { id: string };
 export interface SyncOptions {
   libraryDocument: LibraryDocument;
   pages: PageImage[];
+  /** The most useful code is first. */
   codes: DetectedCode[];
+  passesByCodeId: Record<string, Pass[]>;
+  passDates: CalendarDate[];
   /** One for each of `pages`. */
   pageTexts: PageTextSummary[];
   recognition: RecognitionSummary;
@@ -65,10 +70,13 @@ export async function getSyncOptions(
 ): Promise<SyncOptions | null> {
   const libraryDocument = await getDocument(reader, documentId);
   if (!libraryDocument) return null;
+  const { rankedCodes, passDates } = await readDocumentCodes(reader, documentId);
   return {
     libraryDocument,
     pages: await listPageImages(reader, documentId),
-    codes: await listCodes(reader, documentId),
+    codes: rankedCodes.map(({ code }) => code),
+    passesByCodeId: Object.fromEntries(rankedCodes.map(({ code, passes }) => [code.id, passes])),
+    passDates,
     pageTexts: await listPageTexts(reader, documentId),
     recognition: await getRecognitionSummary(reader, documentId),
     item: await getWatchItem(reader, documentId),

@@ -5,6 +5,7 @@ import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import { logError } from '@/lib/services/logger';
 import type { TransferMetadata } from '@/lib/services/watchLink';
 
+import { createContentEvent } from './contentHash';
 import type { ManifestMessage, RemoveMessage } from './messages';
 import { deleteEndedPayloads, deleteOrphanedPayloads, getPayloadPath } from './payloadFiles';
 import {
@@ -17,7 +18,7 @@ import {
 import { getLastRevision, listDueItems, listRemovals } from './syncStateRows';
 import type { SyncStore } from './syncStore';
 import { findBudgetError } from './watchBudget';
-import { createContentEvent, refreshWatchContent, type WatchContent } from './watchContent';
+import { refreshWatchContent, type WatchContent } from './watchContent';
 import type { WatchCopyDependencies } from './watchCopies';
 import type { SyncError } from './watchItem';
 import { getOtherItemsByteCount } from './watchItemRows';

@@ -1,46 +1,60 @@
 import type { SqlReader, Transaction } from '@/lib/database/database';
-import { listCodes } from '@/lib/features/codes/codeRows';
-import type { DetectedCode } from '@/lib/features/codes/detectedCode';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import type { PageImage } from '@/lib/features/pages/page';
-import { getEditKey } from '@/lib/features/pages/pageGeometry';
-import { listPageImages } from '@/lib/features/pages/pageRows';
+import { getPage, listPageImages } from '@/lib/features/pages/pageRows';
+import { readDocumentCodes, type RankedCode } from '@/lib/features/passes/documentCodes';
 import type { SyncQuality } from '@/lib/features/settings/settings';
+import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 
+import { getClipText, locateClips, type Clip, type LocatedClip } from './clip';
+import { reflowRows } from './reflow';
 import { followDocument } from './selectionUpdates';
-import type { SyncEvent } from './syncState';
+import { listPageRows } from './textRows';
 import { getWatchItem } from './watchItemRows';
-import { composeWatchText, listTextPages } from './watchText';
+import { capTexts, composeWatchText, listTextPages, MAX_TEXT_LENGTH } from './watchText';
 
 /** The selected parts of a document. Text and notes that are not selected are empty. */
 export interface WatchContent {
   itemId: string;
   title: string;
-  createdAt: number;
   updatedAt: number;
+  isPinned: boolean;
+  /** The first day of the document's passes, whether or not their codes are selected. */
+  date: CalendarDate | null;
   quality: SyncQuality;
-  pages: { image: PageImage; pageIndex: number }[];
+  /** A clip with an empty `text` is sent as a picture. */
+  clips: (LocatedClip & { text: string })[];
+  pages: { page: PageImage; pageIndex: number }[];
   /** The pages that `text` is from. */
   textPages: PageImage[];
   text: string;
   notes: string;
-  codes: DetectedCode[];
+  /** The most useful code is first. */
+  codes: RankedCode[];
   /** True while `codes` may be incomplete. Such content is not sent. */
   isAwaitingCodes: boolean;
 }
 
+export async function readClipText(reader: SqlReader, clip: Clip): Promise<string> {
+  const page = await getPage(reader, clip.pageId);
+  return page ? getClipText(clip, page) : '';
+}
+
+/** Reflows the text of `pages`, and reads none of them past `MAX_TEXT_LENGTH`. */
 async function readText(
   reader: SqlReader,
   pages: readonly { id: string; heading: string }[],
 ): Promise<string> {
-  const rows = await reader.query<{ id: string; text: string }>(
-    'SELECT id, ocr_text AS text FROM pages WHERE id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(pages.map((page) => page.id))],
-  );
-  const textsById = new Map(rows.map(({ id, text }) => [id, text]));
-  return composeWatchText(
-    pages.map(({ id, heading }) => ({ heading, text: textsById.get(id) ?? '' })),
-  );
+  const pageTexts: { heading: string; text: string }[] = [];
+  let codePointCount = 0;
+  for (const { id, heading } of pages) {
+    if (codePointCount >= MAX_TEXT_LENGTH) break;
+    const page = await getPage(reader, id);
+    const text = page ? reflowRows(listPageRows(page)) : '';
+    pageTexts.push({ heading, text });
+    codePointCount += Array.from(text).length;
+  }
+  return composeWatchText(pageTexts);
 }
 
 async function readContent(reader: SqlReader, documentId: string): Promise<WatchContent | null> {
@@ -49,22 +63,28 @@ async function readContent(reader: SqlReader, documentId: string): Promise<Watch
   if (!libraryDocument) return null;
 
   const pageIds = new Set(item.pageIds);
-  const images = await listPageImages(reader, documentId);
-  const codes = await listCodes(reader, documentId);
-  const textPages = item.includeText ? listTextPages(images, item.pageIds) : [];
+  const pages = await listPageImages(reader, documentId);
+  const { rankedCodes, passDates } = await readDocumentCodes(reader, documentId);
+  const textPages = item.includeText ? listTextPages(pages, item.pageIds) : [];
+  const clips = locateClips(item.clips, pages);
+  const uncappedTexts: string[] = [];
+  for (const { clip } of clips) uncappedTexts.push(await readClipText(reader, clip));
+  const texts = capTexts([...uncappedTexts, await readText(reader, textPages)]);
   return {
     itemId: item.id,
     title: libraryDocument.title,
-    createdAt: libraryDocument.createdAt,
     updatedAt: libraryDocument.updatedAt,
+    isPinned: item.isPinned,
+    date: passDates[0] ?? null,
     quality: item.quality,
-    pages: images
-      .map((image, pageIndex) => ({ image, pageIndex }))
-      .filter(({ image }) => pageIds.has(image.id)),
+    clips: clips.map((clip, index) => ({ ...clip, text: texts[index] ?? '' })),
+    pages: pages
+      .map((page, pageIndex) => ({ page, pageIndex }))
+      .filter(({ page }) => pageIds.has(page.id)),
     textPages,
-    text: await readText(reader, textPages),
+    text: texts.at(-1) ?? '',
     notes: item.includeNotes ? libraryDocument.notes : '',
-    codes: codes.filter((code) => item.codeIds.includes(code.id)),
+    codes: rankedCodes.filter(({ code }) => item.codeIds.includes(code.id)),
     isAwaitingCodes: item.isAwaitingCodes,
   };
 }
@@ -81,50 +101,4 @@ export async function refreshWatchContent(
   if (!item) return null;
   await followDocument(transaction, item);
   return readContent(transaction, documentId);
-}
-
-/** 32-bit FNV-1a over UTF-16 code units. Hermes has no `crypto`, and this only detects changes. */
-function hashText(text: string): string {
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < text.length; index++) {
-    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
-  }
-  return (hash >>> 0).toString(16);
-}
-
-/** Changes with the page's corners, and not with its rotation or filter. */
-function getAreaKey(page: PageImage): string {
-  return `${page.id} ${getEditKey({ ...page, rotation: 0, filter: 'original' })}`;
-}
-
-function hashParts({ pages, textPages, notes, codes }: WatchContent): string {
-  return [
-    ...pages.map(({ image }) => `image ${getAreaKey(image)}`),
-    ...textPages.map((page) => `text ${getAreaKey(page)}`),
-    ...codes.map((code) => `code ${code.id}`),
-    ...(notes === '' ? [] : [`notes ${notes}`]),
-  ]
-    .map(hashText)
-    .join(' ');
-}
-
-/** The event's fingerprint changes when what the watch shows does. It holds no document text. */
-export function createContentEvent(content: WatchContent): SyncEvent & { type: 'contentRead' } {
-  const { itemId, title, quality, pages, text, notes, codes, isAwaitingCodes } = content;
-  const partHashes = hashParts(content);
-  const pageKeys = pages.map(({ image, pageIndex }) => [
-    image.id,
-    getEditKey(image),
-    pageIndex,
-    quality,
-  ]);
-  const codeKeys = codes.map((code) => [
-    code.format,
-    code.value,
-    code.payloadBase64,
-    code.symbologyIdentifier,
-    code.eciMarkers,
-  ]);
-  const fields = [title, pageKeys, text, notes, codeKeys, partHashes, isAwaitingCodes];
-  return { type: 'contentRead', itemId, fingerprint: hashText(JSON.stringify(fields)), partHashes };
 }

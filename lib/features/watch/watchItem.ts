@@ -1,5 +1,6 @@
 import type { SyncQuality } from '@/lib/features/settings/settings';
 
+import type { Clip } from './clip';
 import type { RefusalReason } from './messages';
 
 /** A removed item has no status: its row is deleted, and `watch_removals` has its id. */
@@ -20,8 +21,10 @@ export type SyncError =
 export interface WatchSelection {
   pageIds: readonly string[];
   codeIds: readonly string[];
+  clips: readonly Clip[];
   includeText: boolean;
   includeNotes: boolean;
+  isPinned: boolean;
   quality: SyncQuality;
 }
 
@@ -38,7 +41,8 @@ export interface FollowRules {
 }
 
 /** A `WatchItem` is a valid request, which restores it. */
-export type SendRequest = WatchSelection & Partial<FollowRules>;
+export type SendRequest = Omit<WatchSelection, 'clips' | 'isPinned'> &
+  Partial<WatchSelection & FollowRules>;
 
 export interface WatchItemState {
   id: string;

@@ -1,6 +1,7 @@
 import type { SqlReader, Transaction } from '@/lib/database/database';
 import { updateRow } from '@/lib/database/rowWrites';
 
+import type { Clip } from './clip';
 import type { SendRequest, WatchItem, WatchItemState } from './watchItem';
 
 export const ITEM_STATE_COLUMNS = `
@@ -10,12 +11,15 @@ export const ITEM_STATE_COLUMNS = `
 
 export const ITEM_COLUMNS = `${ITEM_STATE_COLUMNS},
   quality, include_text AS includeText, include_notes AS includeNotes, is_whole AS isWhole,
-  is_awaiting_codes AS isAwaitingCodes, had_codes AS hadCodes,
+  is_awaiting_codes AS isAwaitingCodes, had_codes AS hadCodes, is_pinned AS isPinned,
   declined_code_ids_json AS declinedCodeIdsJson,
   (SELECT json_group_array(page_id) FROM watch_item_pages WHERE item_id = watch_items.id)
     AS pageIdsJson,
   (SELECT json_group_array(code_id) FROM watch_item_codes WHERE item_id = watch_items.id)
-    AS codeIdsJson`;
+    AS codeIdsJson,
+  (SELECT json_group_array(
+     json_object('pageId', page_id, 'corners', json(corners_json), 'kind', kind) ORDER BY order_index
+   ) FROM watch_item_clips WHERE item_id = watch_items.id) AS clipsJson`;
 
 /** SQLite returns a boolean as 0 or 1. */
 export type StoredFields<Fields> = {
@@ -23,8 +27,8 @@ export type StoredFields<Fields> = {
 };
 
 export type WatchItemRow = StoredFields<
-  Omit<WatchItem, 'pageIds' | 'codeIds' | 'declinedCodeIds'>
-> & { pageIdsJson: string; codeIdsJson: string; declinedCodeIdsJson: string };
+  Omit<WatchItem, 'pageIds' | 'codeIds' | 'clips' | 'declinedCodeIds'>
+> & { pageIdsJson: string; codeIdsJson: string; clipsJson: string; declinedCodeIdsJson: string };
 
 export function parseStateFlags(
   row: StoredFields<WatchItemState>,
@@ -33,17 +37,19 @@ export function parseStateFlags(
 }
 
 export function parseItemRow(row: WatchItemRow): WatchItem {
-  const { pageIdsJson, codeIdsJson, declinedCodeIdsJson, ...columns } = row;
+  const { pageIdsJson, codeIdsJson, clipsJson, declinedCodeIdsJson, ...columns } = row;
   return {
     ...columns,
     ...parseStateFlags(columns),
     includeText: columns.includeText === 1,
     includeNotes: columns.includeNotes === 1,
+    isPinned: columns.isPinned === 1,
     isWhole: columns.isWhole === 1,
     isAwaitingCodes: columns.isAwaitingCodes === 1,
     hadCodes: columns.hadCodes === 1,
     pageIds: JSON.parse(pageIdsJson) as string[],
     codeIds: JSON.parse(codeIdsJson) as string[],
+    clips: JSON.parse(clipsJson) as Clip[],
     declinedCodeIds: JSON.parse(declinedCodeIdsJson) as string[],
   };
 }
@@ -77,6 +83,22 @@ export interface ItemTarget {
   /** The item's id, unless the document has an item already. */
   newItemId: string;
   estimatedByteCount: number;
+}
+
+/** Replaces the clips of the item `itemId`. A clip of another document's page is ignored. */
+export async function saveClips(
+  transaction: Transaction,
+  itemId: string,
+  clips: readonly Clip[],
+): Promise<void> {
+  await transaction.run('DELETE FROM watch_item_clips WHERE item_id = ?', [itemId]);
+  await transaction.run(
+    `INSERT INTO watch_item_clips (item_id, order_index, page_id, corners_json, kind)
+     SELECT ?1, clip.key, pages.id, clip.value -> 'corners', clip.value ->> 'kind'
+     FROM json_each(?2) AS clip JOIN pages ON pages.id = clip.value ->> 'pageId'
+     WHERE document_id = (SELECT document_id FROM watch_items WHERE id = ?1)`,
+    [itemId, JSON.stringify(clips)],
+  );
 }
 
 /**
@@ -114,6 +136,8 @@ export async function saveSelection(
     );
   }
 
+  await saveClips(transaction, itemId, selection.clips ?? []);
+
   // Last, because deleting the page rows clears `include_text` by trigger. It stays cleared if
   // every selected page is gone.
   const pageRows = await transaction.query(
@@ -125,6 +149,7 @@ export async function saveSelection(
     id: itemId,
     include_text: Number(selection.includeText && !arePagesGone),
     include_notes: Number(selection.includeNotes),
+    is_pinned: Number(selection.isPinned ?? false),
     is_whole: Number(selection.isWhole ?? false),
     is_awaiting_codes: Number(selection.isAwaitingCodes ?? false),
     had_codes: Number(selection.hadCodes ?? false),

@@ -24,7 +24,7 @@ export async function getWatchItemStatus(
   return item && getDisplayStatus(item);
 }
 
-/** Lists the failed items first, and otherwise the latest added. */
+/** Lists the failed items first, then the pinned ones, and otherwise the latest added. */
 export async function listWatchItemSummaries(reader: SqlReader): Promise<WatchItemSummary[]> {
   const rows = await reader.query<WatchItemRow & { title: string; firstPageJson: string }>(
     `SELECT ${ITEM_COLUMNS}, title,
@@ -35,7 +35,7 @@ export async function listWatchItemSummaries(reader: SqlReader): Promise<WatchIt
         ) FROM pages WHERE document_id = documents.id ORDER BY order_index LIMIT 1
        ) AS firstPageJson
      FROM watch_items JOIN documents ON documents.id = watch_items.document_id
-     ORDER BY status = 'failed' DESC, watch_items.rowid DESC`,
+     ORDER BY status = 'failed' DESC, is_pinned DESC, watch_items.rowid DESC`,
   );
   return rows.map(({ title, firstPageJson, ...itemRow }) => ({
     ...parseItemRow(itemRow),

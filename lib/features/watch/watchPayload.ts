@@ -1,41 +1,73 @@
 import { fromByteArray } from 'base64-js';
 
 import { getModuleMatrix } from '@/lib/features/codes/storedMatrices';
-import { getVariantSize } from '@/lib/features/pages/pageFiles';
-import { getCodeLabel } from '@/lib/i18n/codes';
+import { readJpegHeader } from '@/lib/features/pages/jpegHeader';
+import type { Pass } from '@/lib/features/passes/pass';
+import { formatWatchCodeLabel } from '@/lib/i18n/watchCodes';
 
-import { PROTOCOL_VERSION, type UpsertMessage, type WatchCode, type WatchPage } from './messages';
+import { packItemContent, type Tiles, type WatchClip } from './itemContent';
+import { PROTOCOL_VERSION, type UpsertMessage, type WatchCode, type WatchPass } from './messages';
 import { getWatchCodeFormat } from './watchCodeFormat';
 import type { WatchContent } from './watchContent';
-import { ensureWatchCopy, getWatchVariant, type WatchCopyDependencies } from './watchCopies';
+import { ensureWatchCopy, type CopySource, type WatchCopyDependencies } from './watchCopies';
 
-async function encodeWatchCodes({ codes, createdAt }: WatchContent): Promise<WatchCode[]> {
+/** Leaves out the fields of `pass` that the watch does not show. */
+export function toWatchPass(pass: Pass): WatchPass {
+  const { heading, title, route, date, time, passenger, gate, seat } = pass;
+  return { heading, title, route, date, time, passenger, gate, seat };
+}
+
+async function encodeWatchCodes({ codes, title }: WatchContent): Promise<WatchCode[]> {
   const watchCodes: WatchCode[] = [];
-  for (const code of codes) {
+  for (const { code, passes } of codes) {
     const moduleMatrix = await getModuleMatrix(code);
     if (!moduleMatrix) continue;
-    const format = getWatchCodeFormat(code.format);
-    const label = getCodeLabel(code, createdAt);
-    watchCodes.push({ format, value: code.value, label, moduleMatrix });
+    watchCodes.push({
+      format: getWatchCodeFormat(code.format),
+      value: code.value,
+      label: formatWatchCodeLabel({ code, passes }, title),
+      moduleMatrix,
+      ...(passes.length > 0 && { passes: passes.map(toWatchPass) }),
+    });
   }
   return watchCodes;
 }
 
-/** Returns the upsert's JSON in UTF-8, or null if `isCancelled` became true between two pages. */
+async function readTiles(
+  dependencies: WatchCopyDependencies,
+  source: CopySource & { pageIndex: number },
+  { quality }: WatchContent,
+): Promise<Tiles> {
+  const tiles: Tiles = [];
+  for (const path of await ensureWatchCopy(dependencies, source, quality)) {
+    const bytes = await dependencies.fileStore.readBytes(path);
+    const { width, height } = readJpegHeader(bytes);
+    tiles.push({ idx: source.pageIndex, jpegBase64: fromByteArray(bytes), w: width, h: height });
+  }
+  return tiles;
+}
+
+/** Returns the upsert's JSON in UTF-8, or null if `isCancelled` became true between two images. */
 export async function buildPayload(
   dependencies: WatchCopyDependencies,
   content: WatchContent,
   revision: number,
   isCancelled: () => boolean,
 ): Promise<Uint8Array | null> {
-  const { itemId, title, updatedAt, quality, text, notes } = content;
-  const pages: WatchPage[] = [];
-  for (const { image, pageIndex } of content.pages) {
+  const { itemId, title, updatedAt, isPinned, date, text, notes } = content;
+  const clips: WatchClip[] = [];
+  for (const clip of content.clips) {
     if (isCancelled()) return null;
-    const path = await ensureWatchCopy(dependencies, image, quality);
-    const jpegBase64 = fromByteArray(await dependencies.fileStore.readBytes(path));
-    const { width, height } = getVariantSize(image, getWatchVariant(quality));
-    pages.push({ idx: pageIndex, jpegBase64, w: width, h: height });
+    clips.push(
+      clip.text === ''
+        ? { kind: 'picture', tiles: await readTiles(dependencies, clip, content) }
+        : { kind: 'text', text: clip.text },
+    );
+  }
+  const pages: Tiles[] = [];
+  for (const source of content.pages) {
+    if (isCancelled()) return null;
+    pages.push(await readTiles(dependencies, source, content));
   }
   const codes = await encodeWatchCodes(content);
 
@@ -46,10 +78,11 @@ export async function buildPayload(
     revision,
     title,
     updatedAt,
-    pages,
-    ...(text !== '' && { text }),
+    ...packItemContent({ clips, pages, text }),
     ...(notes !== '' && { notes }),
     ...(codes.length > 0 && { codes }),
+    ...(isPinned && { isPinned }),
+    ...(date !== null && { date }),
   };
   return new TextEncoder().encode(JSON.stringify(message));
 }

@@ -7,6 +7,7 @@ import type { Worker } from '@/lib/foundation/async/worker';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { WatchLinkEvent, WatchState } from '@/lib/services/watchLink';
 
+import { createContentEvent } from './contentHash';
 import { observeContent } from './contentObserver';
 import { mapLinkEvent } from './linkEvents';
 import { storeRequest } from './selectionUpdates';
@@ -14,7 +15,7 @@ import { createSyncOutbox, type OutboxDependencies } from './syncOutbox';
 import { getTimeoutDelay } from './syncReducer';
 import { parseRevisionGap } from './syncRevisions';
 import { createSyncStore, type SyncCommit } from './syncStore';
-import { createContentEvent, refreshWatchContent } from './watchContent';
+import { refreshWatchContent } from './watchContent';
 import type { SendRequest } from './watchItem';
 import { deleteWatchItem, getWatchItem } from './watchItemRows';
 
@@ -34,7 +35,7 @@ export interface WatchSync extends Worker {
 }
 
 export type WatchSyncDependencies = OutboxDependencies &
-  Dependencies<'appLifecycle' | 'clock' | 'events' | 'idGenerator'>;
+  Dependencies<'appLifecycle' | 'clock' | 'events'>;
 
 export function createWatchSync(dependencies: WatchSyncDependencies): WatchSync {
   const { clock, database, events, idGenerator, watchLink } = dependencies;

@@ -1,6 +1,5 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import { joinWrappedLines } from '@/lib/foundation/text/joinWrappedLines';
 import { commonStrings } from '@/lib/i18n/common';
 
 /** In Unicode code points, which is also what SQLite's `length` counts. */
@@ -25,25 +24,33 @@ export function listTextPages<Page extends { id: string }>(
     .filter((page) => selectedIds.size === 0 || selectedIds.has(page.id));
 }
 
-/** Cuts `text` to `MAX_TEXT_LENGTH`, between two characters as the reader sees them. */
-function capText(text: string): string {
-  if (text.length <= MAX_TEXT_LENGTH) return text;
+/** Cuts `text` to `maxLength` code points, between two characters as the reader sees them. */
+function capText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
   let codePointCount = 0;
   let endIndex = 0;
   for (const grapheme of splitGraphemes(text)) {
     codePointCount += [...grapheme].length;
-    if (codePointCount > MAX_TEXT_LENGTH) break;
+    if (codePointCount > maxLength) break;
     endIndex += grapheme.length;
   }
   return text.slice(0, endIndex);
 }
 
+/** Cuts the later of `texts`, so that all of them, joined by blank lines, fit `MAX_TEXT_LENGTH`. */
+export function capTexts(texts: readonly string[]): string[] {
+  let remainingLength = MAX_TEXT_LENGTH;
+  return texts.map((text) => {
+    const cappedText = capText(text, remainingLength);
+    if (cappedText !== '') remainingLength -= Array.from(cappedText).length + PAGE_SEPARATOR.length;
+    return cappedText;
+  });
+}
+
 /** Joins the pages that have text, each under its heading. */
 export function composeWatchText(pages: readonly { heading: string; text: string }[]): string {
-  return capText(
-    pages
-      .filter((page) => page.text !== '')
-      .map((page) => page.heading + joinWrappedLines(page.text))
-      .join(PAGE_SEPARATOR),
-  );
+  return pages
+    .filter((page) => page.text !== '')
+    .map((page) => page.heading + page.text)
+    .join(PAGE_SEPARATOR);
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { getDocumentCount } from '@/lib/database/libraryFilter';
@@ -39,6 +39,37 @@ it('favorites a selection that is only partly favorite', async () => {
 
   await screen.findByText('2 documents added to Favorites');
   expect(await getDocumentCount(services.database, { kind: 'favorites' })).toBe(2);
+});
+
+describe('sending to the watch', () => {
+  it('confirms in a toast when every document goes', async () => {
+    await renderSelection(['Ticket', 'Visa']);
+
+    await pressControl('Watch');
+
+    await screen.findByText('Sending 2 documents to your watch');
+    await waitFor(() => expect(services.watchLink.transferFile).toHaveBeenCalledTimes(2));
+  });
+
+  it('opens Sync to Watch for a document that needs a choice', async () => {
+    await seedDocument(services, { title: 'Manual', pages: Array(6).fill({}) });
+    await renderSelection(['Manual', 'Visa']);
+    await pressControl('Watch');
+    await screen.findByText('1 of 2 added to Watch Items');
+
+    await pressControl('Manual');
+
+    expect(await screen.findByText('Pages · 0 of 6')).toBeOnTheScreen();
+  });
+
+  it('says that no watch is paired', async () => {
+    services.watchLink.setState({ isPaired: false });
+    await renderSelection(['Visa']);
+
+    await pressControl('Watch');
+
+    expect(await screen.findByText('No paired watch')).toBeOnTheScreen();
+  });
 });
 
 it('unfavorites a selection of favorites', async () => {

@@ -1,5 +1,6 @@
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
 import { RECOGNITION_RESYNC_INTERVAL_MS } from '@/lib/features/watch/contentObserver';
+import { BOARDING_PASS } from '@/test/support/boardingPass';
 import { emitAck, readLastPayload, setUpWatchSync, startWatchSync } from '@/test/support/watchSync';
 
 /** Sends a document and has the watch ack it. */
@@ -21,12 +22,18 @@ async function setUpSentItem(documentOptions = {}, selectionChanges = {}) {
       events.emit('documentsChanged', { documentIds: [documentId] });
       await watchSync.waitUntilIdle();
     },
+    async reportDetails() {
+      events.emit('detailsChanged', { documentIds: [documentId] });
+      await watchSync.waitUntilIdle();
+    },
     async recognizePage({ id }, text: string) {
       await database.query(
         "UPDATE pages SET ocr_text = ?, ocr_status = 'done', code_scan_status = 'done' WHERE id = ?",
         [text, id],
       );
       events.emit('recognitionChanged', { documentId, pageId: id });
+      if (documentOptions.isRecognized !== false)
+        events.emit('detailsChanged', { documentIds: [documentId] });
       await watchSync.waitUntilIdle();
     },
   };
@@ -51,6 +58,33 @@ it('sends a new page order without encoding an image', async () => {
 
   expect(readLastPayload(watchLink).text).toBe('Page 1\nTwo\n\nPage 2\nOne');
   expect(transformImage).not.toHaveBeenCalled();
+});
+
+it('sends a new pin', async () => {
+  const { sendDocument, watchLink } = await setUpSentItem();
+
+  await sendDocument({ isPinned: true });
+
+  expect(readLastPayload(watchLink).isPinned).toBe(true);
+});
+
+it('sends a pass that the analysis of the document changed', async () => {
+  const codes = [{ format: 'aztec', value: BOARDING_PASS }];
+  const { database, reportDetails, watchLink } = await setUpSentItem({ pages: [{ codes }] });
+  // The code has only the day of the year. The document's creation time settles the year.
+  await database.query('UPDATE documents SET created_at = ?', [Date.UTC(2031, 2, 1)]);
+
+  await reportDetails();
+
+  expect(readLastPayload(watchLink).codes[0].passes[0].date).toBe('2031-03-14');
+});
+
+it('stays sent after an analysis that changed nothing on the watch', async () => {
+  const { reportDetails, getItem } = await setUpSentItem();
+
+  await reportDetails();
+
+  expect((await getItem()).status).toBe('sent');
 });
 
 it('sends a rotated page', async () => {

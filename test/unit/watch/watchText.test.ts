@@ -1,4 +1,9 @@
-import { composeWatchText, listTextPages, MAX_TEXT_LENGTH } from '@/lib/features/watch/watchText';
+import {
+  capTexts,
+  composeWatchText,
+  listTextPages,
+  MAX_TEXT_LENGTH,
+} from '@/lib/features/watch/watchText';
 
 const PAGES = [
   { id: 'a', text: 'One' },
@@ -6,8 +11,6 @@ const PAGES = [
   { id: 'c', text: 'Three' },
   { id: 'd', text: 'Four' },
 ];
-
-const createPage = (text: string) => ({ text, heading: '' });
 
 it('holds the selected pages in page order, each under its heading', () => {
   expect(composeWatchText(listTextPages(PAGES, ['d', 'c']))).toBe('Page 3\nThree\n\nPage 4\nFour');
@@ -30,11 +33,11 @@ it('has no heading for a one-page document', () => {
 it('counts a surrogate pair as one character', () => {
   const text = '😀'.repeat(MAX_TEXT_LENGTH);
 
-  expect(composeWatchText([createPage(text)])).toBe(text);
+  expect(capTexts([text])).toEqual([text]);
 });
 
 it.each(['e\u0301', '🇵🇹', '👩‍👩‍👧'])('does not split %s at the cap', (character) => {
   const prefix = 'a'.repeat(MAX_TEXT_LENGTH - 1);
 
-  expect(composeWatchText([createPage(prefix + character)])).toBe(prefix);
+  expect(capTexts([prefix + character])).toEqual([prefix]);
 });

@@ -10,6 +10,7 @@ import { addPageEdits } from './pageEdits';
 import { addPageText } from './pageText';
 import { addSearchWords } from './searchWords';
 import { addTrash } from './trash';
+import { addWatchClips } from './watchClips';
 import { addWatchSyncState } from './watchSync';
 
 export async function migrateToVersion2(transaction: Transaction): Promise<void> {
@@ -18,6 +19,7 @@ export async function migrateToVersion2(transaction: Transaction): Promise<void>
   await addPageEdits(transaction);
   await addPageText(transaction);
   await addWatchSyncState(transaction);
+  await addWatchClips(transaction);
   await addSearchWords(transaction);
   await addDraftState(transaction);
   await addDrawnPages(transaction);

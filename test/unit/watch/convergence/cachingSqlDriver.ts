@@ -8,13 +8,22 @@ export async function createCachingSqlDriver() {
   registerCleanup(() => connection.close());
   const statements = new Map();
 
+  function prepareStatement(sql: string) {
+    const statement = connection.prepare(sql);
+    return { statement, columnNames: statement.columnCount > 0 ? statement.getColumnNames() : [] };
+  }
+
   async function query(sql: string, parameters = []) {
-    if (!statements.has(sql)) statements.set(sql, connection.prepare(sql));
-    const statement = statements.get(sql);
+    if (!statements.has(sql)) statements.set(sql, prepareStatement(sql));
+    const { statement, columnNames } = statements.get(sql);
     const rows = [];
     try {
       if (parameters.length > 0) statement.bind(parameters);
-      while (statement.step()) rows.push(statement.get({}));
+      while (statement.step()) {
+        rows.push(
+          Object.fromEntries(columnNames.map((name, index) => [name, statement.get(index)])),
+        );
+      }
     } finally {
       statement.reset();
     }

@@ -1,9 +1,10 @@
 import { SOURCES_DIRECTORY } from '@/lib/features/storage/directories';
+import { encodeFakeImage } from '@/test/fakes/fakeFiles';
 
 /**
  * The file store and image processor that the sync engine needs, in memory: a schedule runs too
  * often for a directory. Every source file exists, and a rendered page holds only its source
- * path and rotation.
+ * path, rotation and corners.
  */
 export function createMemoryFiles() {
   const files = new Map<string, Uint8Array>();
@@ -20,15 +21,16 @@ export function createMemoryFiles() {
           .map((path) => path.slice(directory.length + 1)),
       readBytes: async (path: string) => files.get(path),
       writeBytes: async (path: string, bytes: Uint8Array) => void files.set(path, bytes),
-      moveIn: async (uri: string, path: string) => void files.set(path, Buffer.from(uri)),
+      moveIn: async (text: string, path: string) => void files.set(path, encodeFakeImage({ text })),
       delete: async (path: string) => void files.delete(path),
     },
     imageProcessor: {
-      transformImage: async (uri: string, { rotation }) => describeImage(uri, rotation),
+      transformImage: async (sourcePath: string, edits) => describeImage({ sourcePath, ...edits }),
+      readPixels: async (_uri, { width, height }) => new Uint8Array(4 * width * height),
     },
   };
 }
 
-export function describeImage(sourcePath: string, rotation: number) {
-  return `${sourcePath} at ${rotation}`;
+export function describeImage({ sourcePath, rotation, corners }) {
+  return `${sourcePath} at ${rotation} in ${JSON.stringify(corners)}`;
 }

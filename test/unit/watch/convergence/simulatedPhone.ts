@@ -8,12 +8,19 @@ import { insertPage } from '@/lib/features/pages/pageRows';
 import { RECOGNITION_RESYNC_INTERVAL_MS } from '@/lib/features/watch/contentObserver';
 import { applyWatchHandover, readWatchHandover } from '@/lib/features/watch/watchHandover';
 import { createWatchSync } from '@/lib/features/watch/watchSync';
+import { getRectangleCorners } from '@/lib/foundation/math/quadrilateral';
 import { createFakeClock } from '@/test/fakes/fakeClock';
 
 import { createKillSwitch, KilledError } from './killSwitch';
 
 export const DOCUMENT_IDS = ['ticket', 'lease', 'manual'];
 export const PAGE_COUNT = 3;
+
+const CROP_CORNERS = getRectangleCorners({ x: 0, y: 0, width: 30, height: 20 });
+/** The `crop` edit keeps the first, and removes the second. */
+export const CLIP_CORNERS = [2, 28].map((y) =>
+  getRectangleCorners({ x: 5, y, width: 20, height: 10 }),
+);
 
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
@@ -23,6 +30,7 @@ const TABLES = [
   'pages',
   'watch_items',
   'watch_item_pages',
+  'watch_item_clips',
   'watch_transfers',
   'watch_removals',
   'watch_counter',
@@ -31,13 +39,15 @@ const TABLES = [
 const EDITS = {
   rename: "UPDATE documents SET title = title || '+' WHERE id = ?",
   rotate: 'UPDATE pages SET rotation = (rotation + 90) % 360 WHERE document_id = ?',
+  crop: `UPDATE pages SET corners_json = iif(corners_json IS NULL, '${JSON.stringify(CROP_CORNERS)}', NULL)
+    WHERE document_id = ?`,
   reorder: 'UPDATE pages SET order_index = -order_index WHERE document_id = ?',
   recognize: "UPDATE pages SET ocr_text = ocr_text || '+' WHERE document_id = ?",
   deletePage: 'DELETE FROM pages WHERE id = (SELECT min(id) FROM pages WHERE document_id = ?)',
   addPage: `INSERT INTO pages (
       id, document_id, order_index, source_path, source_width, source_height, rotation,
       code_scan_status, ocr_status, ocr_text
-    ) SELECT max(id) || '+', document_id, max(order_index) + 1, source_path, 600, 800, 0,
+    ) SELECT max(id) || '+', document_id, max(order_index) + 1, source_path, 30, 40, 0,
       'done', 'done', 'Added'
     FROM pages WHERE document_id = ? GROUP BY document_id`,
   delete: 'DELETE FROM documents WHERE id = ?',
@@ -49,7 +59,17 @@ export async function insertDocuments(transaction) {
   for (const id of DOCUMENT_IDS) {
     await insertDocument(transaction, buildDocument({ id, title: id, pageCount: PAGE_COUNT }));
     for (let orderIndex = 0; orderIndex < PAGE_COUNT; orderIndex++) {
-      const fields = { documentId: id, orderIndex, ocrText: `Text ${orderIndex}` };
+      const ocrText = `Text ${orderIndex}`;
+      // The line covers the page, so that every clip has its text.
+      const lines = [{ text: ocrText, bounds: { x: 0, y: 0, width: 1, height: 1 } }];
+      const fields = {
+        documentId: id,
+        orderIndex,
+        sourceWidth: 30,
+        sourceHeight: 40,
+        ocrText,
+        lines,
+      };
       await insertPage(transaction, buildPage({ id: `${id}-${orderIndex}`, ...fields }));
     }
   }

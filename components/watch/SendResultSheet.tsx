@@ -1,0 +1,92 @@
+import { useRouter } from 'expo-router';
+import { Fragment, type ReactNode } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import type { IconName } from '@/components/Icon';
+import { InlineAlert } from '@/components/InlineAlert';
+import { ActionRow } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { Sheet } from '@/components/Sheet';
+import { useAppSelector } from '@/hooks/useStore';
+import type { SendOutcome, SendResult } from '@/lib/features/watch/sendDocuments';
+import { commonStrings } from '@/lib/i18n/common';
+import { sharingStrings } from '@/lib/i18n/sharing';
+import { watchStrings as strings } from '@/lib/i18n/watch';
+import { routes } from '@/lib/navigation/routes';
+import { isLinkUnavailable, selectLinkStatus } from '@/lib/store/watchSlice';
+import type { ColorName } from '@/lib/theme/palette';
+
+import { getLinkAdvice } from './getLinkAdvice';
+
+const MAX_LISTED_COUNT = 20;
+
+/** In the order of the sheet. The documents that need the user come first. */
+const OUTCOME_STYLES: [Exclude<SendOutcome, 'queued'>, IconName, ColorName][] = [
+  ['totalOverBudget', 'alert-outline', 'warning'],
+  ['itemOverBudget', 'alert-outline', 'warning'],
+  ['needsSelection', 'tune', 'warning'],
+  ['stillScanning', 'timer-sand', 'warning'],
+  ['awaitingCodes', 'barcode-scan', 'violet'],
+  ['hasItem', 'watch', 'success'],
+];
+
+interface SendResultSheetProps {
+  results: readonly SendResult[];
+  onClose: () => void;
+}
+
+/** Says why each document that is not on its way yet is not. A row opens its Sync to Watch. */
+export function SendResultSheet({ results, onClose }: SendResultSheetProps): ReactNode {
+  const router = useRouter();
+  const linkStatus = useAppSelector(selectLinkStatus);
+  const addedResults = results.filter(
+    ({ outcome }) => outcome === 'queued' || outcome === 'awaitingCodes',
+  );
+
+  function openSyncScreen(documentId: string): void {
+    onClose();
+    router.navigate(routes.syncToWatch(documentId));
+  }
+
+  return (
+    <Sheet title={strings.formatAddedCount(addedResults.length, results.length)} onClose={onClose}>
+      {isLinkUnavailable(linkStatus) && (
+        <InlineAlert
+          tone="warning"
+          icon="watch"
+          title={strings.linkTitles[linkStatus]}
+          message={getLinkAdvice(linkStatus)}
+        />
+      )}
+      {OUTCOME_STYLES.map(([outcome, icon, color]) => {
+        const group = results.filter((result) => result.outcome === outcome);
+        const unlistedCount = group.length - MAX_LISTED_COUNT;
+        if (group.length === 0) return null;
+        return (
+          <Fragment key={outcome}>
+            <RowGroup>
+              {group.slice(0, MAX_LISTED_COUNT).map(({ documentId, title }) => (
+                <ActionRow
+                  key={documentId}
+                  label={title}
+                  description={strings.sendOutcomes[outcome]}
+                  icon={icon}
+                  color={color}
+                  hasChevron
+                  onPress={() => openSyncScreen(documentId)}
+                />
+              ))}
+            </RowGroup>
+            {unlistedCount > 0 && (
+              <AppText color="textSecondary">
+                {sharingStrings.formatUnlistedCount(unlistedCount)}
+              </AppText>
+            )}
+          </Fragment>
+        );
+      })}
+      <Button label={commonStrings.done} waitsForSheet onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,10 @@
+import { useMemo } from 'react';
+
+import { getClipText, type Clip } from '@/lib/features/watch/clip';
+import { useGetPageQuery } from '@/lib/store/watchApi';
+
+/** Returns the text that the watch gets for `clip`. It is empty for a picture, and while it loads. */
+export function useClipText(documentId: string, clip: Clip): string {
+  const { currentData: page } = useGetPageQuery({ documentId, pageId: clip.pageId });
+  return useMemo(() => (page ? getClipText(clip, page) : ''), [clip, page]);
+}

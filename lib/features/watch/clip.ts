@@ -1,0 +1,125 @@
+import type { Page, PageImage } from '@/lib/features/pages/page';
+import {
+  clipToPage,
+  createBoundsMapping,
+  createPointMapping,
+  cropToFractions,
+  getUneditedPage,
+} from '@/lib/features/pages/pageBounds';
+import { normalizeCorners } from '@/lib/features/pages/pageCorners';
+import { getSourceSize } from '@/lib/features/pages/pageGeometry';
+import { clamp } from '@/lib/foundation/math/clamp';
+import {
+  getBoundingBox,
+  getImageCorners,
+  getRectangleCorners,
+  mapCorners,
+} from '@/lib/foundation/math/quadrilateral';
+import type { Quadrilateral, Rectangle } from '@/lib/services/geometry';
+
+import { reflowRows } from './reflow';
+import { listLocatedRows } from './textRows';
+
+export const WHOLE_AREA: Rectangle = { x: 0, y: 0, width: 1, height: 1 };
+
+// Of the clip's area.
+const MIN_VISIBLE_RATIO = 0.5;
+// Of the line's or the clip's side, whichever is shorter.
+const MIN_OVERLAP_RATIO = 0.5;
+
+export type ClipKind = 'text' | 'picture';
+
+/** A part of a page. It stores no content, which is read from the page each time. */
+export interface Clip {
+  pageId: string;
+  /** In pixels of the page's source image, so that no edit of the page moves the clip. */
+  corners: Quadrilateral;
+  /** A text clip goes as a picture while no text is known in it. */
+  kind: ClipKind;
+}
+
+export interface LocatedClip<Image extends PageImage = PageImage> {
+  clip: Clip;
+  page: Image;
+  pageIndex: number;
+  /** `page`, cropped to the part of the clip that it shows. */
+  image: PageImage;
+}
+
+/** `area` is in fractions of the edited `page`. */
+export function createClip(page: PageImage, area: Rectangle, kind: ClipKind): Clip {
+  const corners = cropToFractions(page, area).corners ?? getImageCorners(getSourceSize(page));
+  return { pageId: page.id, corners, kind };
+}
+
+/** Two clips with the same key are the same clip. */
+export function getClipKey({ pageId, corners, kind }: Clip): string {
+  return [pageId, kind, ...corners.flatMap(({ x, y }) => [x, y])].join('_');
+}
+
+export function removeClip(clips: readonly Clip[], clip: Clip): Clip[] {
+  return clips.filter((other) => getClipKey(other) !== getClipKey(clip));
+}
+
+/** The latest clip is first, so that the item opens on it. */
+export function addClip(clips: readonly Clip[], clip: Clip): Clip[] {
+  return [clip, ...removeClip(clips, clip)];
+}
+
+/** Returns the corners of `clip` in fractions of the edited `page`, unclipped. */
+function mapToPage({ corners }: Clip, page: PageImage): Quadrilateral {
+  const mapPoint = createPointMapping({ ...page, corners, rotation: 0 }, page);
+  return mapCorners(getRectangleCorners(WHOLE_AREA), mapPoint);
+}
+
+/** Returns the bounds of `clip` in fractions of the edited `page`. */
+export function getClipArea(clip: Clip, page: PageImage): Rectangle {
+  return clipToPage(getBoundingBox(mapToPage(clip, page)));
+}
+
+/** Crops `page` to its part of `clip`. Returns null if the page's own crop removed most of `clip`. */
+function cropToClip(clip: Clip, page: PageImage): PageImage | null {
+  const pageCorners = mapToPage(clip, page);
+  const bounds = getBoundingBox(pageCorners);
+  const visibleBounds = clipToPage(bounds);
+  const visibleRatio =
+    (visibleBounds.width * visibleBounds.height) / (bounds.width * bounds.height);
+  if (visibleRatio < MIN_VISIBLE_RATIO) return null;
+
+  const size = getSourceSize(page);
+  const mapToSource = createPointMapping(page, getUneditedPage(page));
+  const corners = mapCorners(pageCorners, (corner) => {
+    const { x, y } = mapToSource({ x: clamp(corner.x, 0, 1), y: clamp(corner.y, 0, 1) });
+    return { x: x * size.width, y: y * size.height };
+  });
+  return { ...page, corners: normalizeCorners(corners, size) };
+}
+
+/** Leaves out each of `clips` whose part of a page is not in `pages`, the document's pages in order. */
+export function locateClips<Image extends PageImage>(
+  clips: readonly Clip[],
+  pages: readonly Image[],
+): LocatedClip<Image>[] {
+  return clips.flatMap((clip) => {
+    const pageIndex = pages.findIndex(({ id }) => id === clip.pageId);
+    const page = pages[pageIndex];
+    const image = page && cropToClip(clip, page);
+    return image ? { clip, page, pageIndex, image } : [];
+  });
+}
+
+function overlapsUnitInterval(start: number, length: number): boolean {
+  const overlap = Math.min(start + length, 1) - Math.max(start, 0);
+  return overlap >= MIN_OVERLAP_RATIO * Math.min(length, 1);
+}
+
+/** Returns the reflowed lines of `page` that lie in `clip`. It is empty for a picture clip. */
+export function getClipText(clip: Clip, page: Page): string {
+  if (clip.kind === 'picture') return '';
+  const mapToClip = createBoundsMapping(page, { ...page, corners: clip.corners });
+  const rows = listLocatedRows(page, ({ bounds }) => {
+    const { x, y, width, height } = mapToClip(bounds);
+    return overlapsUnitInterval(x, width) && overlapsUnitInterval(y, height);
+  });
+  return reflowRows(rows);
+}
