@@ -5,7 +5,7 @@ import { IconButton } from '@/components/IconButton';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { detailStrings as strings } from '@/lib/i18n/detail';
 import type { DetailTab } from '@/lib/navigation/routes';
-import { useListCodesQuery } from '@/lib/store/documentsApi';
+import { useGetDocumentCodesQuery } from '@/lib/store/passesApi';
 import { GUTTER } from '@/lib/theme/metrics';
 
 interface DetailTabsProps {
@@ -13,7 +13,8 @@ interface DetailTabsProps {
   tab: DetailTab;
   onChange: (tab: DetailTab) => void;
   isCarouselShown: boolean;
-  onToggleCarousel: () => void;
+  /** Null if the page strip above the tabs has its own button. */
+  onToggleCarousel: (() => void) | null;
 }
 
 export function DetailTabs({
@@ -23,12 +24,12 @@ export function DetailTabs({
   isCarouselShown,
   onToggleCarousel,
 }: DetailTabsProps): ReactNode {
-  const { codeCount } = useListCodesQuery(documentId, {
-    selectFromResult: ({ currentData }) => ({ codeCount: currentData?.length ?? 0 }),
+  const { codeCount } = useGetDocumentCodesQuery(documentId, {
+    selectFromResult: ({ currentData }) => ({ codeCount: currentData?.rankedCodes.length ?? 0 }),
   });
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, !onToggleCarousel && { paddingRight: GUTTER }]}>
       <View style={styles.tabs}>
         <SegmentedControl
           label={strings.tabs}
@@ -42,12 +43,14 @@ export function DetailTabs({
           onChange={onChange}
         />
       </View>
-      <IconButton
-        label={isCarouselShown ? strings.hidePages : strings.showPages}
-        icon={isCarouselShown ? 'chevron-double-up' : 'chevron-double-down'}
-        color="textSecondary"
-        onPress={onToggleCarousel}
-      />
+      {onToggleCarousel && (
+        <IconButton
+          label={isCarouselShown ? strings.hidePages : strings.showPages}
+          icon={isCarouselShown ? 'chevron-double-up' : 'chevron-double-down'}
+          color="textSecondary"
+          onPress={onToggleCarousel}
+        />
+      )}
     </View>
   );
 }

@@ -27,6 +27,7 @@ import { InfoTab } from './info/InfoTab';
 import { useInfoForm } from './info/useInfoForm';
 import { GoToPageSheet } from './pages/GoToPageSheet';
 import { PageCarousel } from './pages/PageCarousel';
+import { PageStrip } from './pages/PageStrip';
 import { PageViewer } from './pages/PageViewer';
 import { FindBar } from './text/FindBar';
 import { TextTab } from './text/TextTab';
@@ -39,6 +40,8 @@ interface DocumentDetailProps {
   pages: PageImage[];
   /** Read once, when the screen opens. */
   parameters: DetailParameters;
+  /** Also read once, so that no tab changes under a finger when recognition ends. */
+  isMainlyCodes: boolean;
   onDelete: () => void;
 }
 
@@ -47,8 +50,12 @@ function useCategoryName(categoryId: string | null): string {
   return categories?.find(({ id }) => id === categoryId)?.name ?? commonStrings.uncategorized;
 }
 
+function getInitialTab({ tab, pageId }: DetailParameters, isMainlyCodes: boolean): DetailTab {
+  return tab ?? (isMainlyCodes && pageId === undefined ? 'codes' : 'text');
+}
+
 /** A result that matched a code or a note opens there, and its words must not move the page. */
-function getInitialQuery({ tab = 'text', query, match }: DetailParameters): FindQuery | null {
+function getInitialQuery({ query, match }: DetailParameters, tab: DetailTab): FindQuery | null {
   return query && tab === 'text'
     ? { text: query, mode: match === 'similar' ? 'similar' : 'words' }
     : null;
@@ -58,6 +65,7 @@ export function DocumentDetail({
   document,
   pages,
   parameters,
+  isMainlyCodes,
   onDelete,
 }: DocumentDetailProps): ReactNode {
   const navigation = useNavigation();
@@ -66,13 +74,14 @@ export function DocumentDetail({
   const suggestedTitle = document.hasDefaultTitle ? (suggestion?.title ?? null) : null;
   // With the keyboard open, a small screen has room for the tab's content only.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const [tab, setTab] = useState<DetailTab>(parameters.tab ?? 'text');
+  const [tab, setTab] = useState(getInitialTab(parameters, isMainlyCodes));
+  const [hasPageStrip] = useState(isMainlyCodes && tab === 'codes');
   const position = useReadingPosition(pages, parameters.pageId);
   const { pageIndex, goToPage } = position;
-  const [findQuery, setFindQuery] = useState(getInitialQuery(parameters));
+  const [findQuery, setFindQuery] = useState(getInitialQuery(parameters, tab));
   const find = useFind(document.id, findQuery, position);
   // Under the carousel, the note that a search result opens on would be out of view.
-  const [isCarouselShown, setIsCarouselShown] = useState(parameters.tab !== 'info');
+  const [isCarouselShown, setIsCarouselShown] = useState(tab !== 'info' && !hasPageStrip);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const [isGoToPageOpen, setIsGoToPageOpen] = useState(false);
   // Set while the user is asked whether to discard. `nextAction` is the navigation that waits.
@@ -82,6 +91,14 @@ export function DocumentDetail({
   const form = useInfoForm(document, () => setTab('info'));
   const openViewer = useCallback(() => setIsViewerOpen(true), []);
   const openGoToPage = useCallback(() => setIsGoToPageOpen(true), []);
+  const showCarousel = useCallback(() => setIsCarouselShown(true), []);
+  const viewPage = useCallback(
+    (index: number) => {
+      goToPage(index);
+      setIsViewerOpen(true);
+    },
+    [goToPage],
+  );
 
   useHoldShares(form.isDirty);
   usePreventRemove(isViewerOpen || form.isDirty, ({ data }) => {
@@ -104,6 +121,7 @@ export function DocumentDetail({
   const isFindBarShown =
     tab === 'text' && (findQuery?.mode === 'phrase' || Boolean(find?.activeMatch));
   const isSuggestionShown = !suggestion?.isDismissed && tab !== 'info' && !isFindBarShown;
+  const isStripShown = hasPageStrip && !isCarouselShown;
 
   return (
     <>
@@ -137,13 +155,16 @@ export function DocumentDetail({
               onOpenViewer={openViewer}
             />
           )}
+          {isStripShown && !isKeyboardVisible && (
+            <PageStrip pages={pages} onOpenPage={viewPage} onExpand={showCarousel} />
+          )}
           {!isKeyboardVisible && (
             <DetailTabs
               documentId={document.id}
               tab={tab}
               onChange={setTab}
               isCarouselShown={isCarouselShown}
-              onToggleCarousel={() => setIsCarouselShown(!isCarouselShown)}
+              onToggleCarousel={isStripShown ? null : () => setIsCarouselShown(!isCarouselShown)}
             />
           )}
           {!isKeyboardVisible && !isFindBarShown && <WatchStatusBanner documentId={document.id} />}
@@ -160,7 +181,12 @@ export function DocumentDetail({
           )}
           {tab === 'text' && <TextTab documentId={document.id} position={position} find={find} />}
           {tab === 'codes' && (
-            <CodesTab document={document} pages={pages} initialCodeId={parameters.codeId} />
+            <CodesTab
+              documentId={document.id}
+              pageIndex={pageIndex}
+              pages={pages}
+              initialCodeId={parameters.codeId}
+            />
           )}
           {tab === 'info' && (
             <InfoTab document={document} control={form.control} titleSuggestion={suggestedTitle} />

@@ -15,6 +15,7 @@ import { detailStrings as strings } from '@/lib/i18n/detail';
 import type { DetailParameters } from '@/lib/navigation/routes';
 import { logError } from '@/lib/services/logger';
 import { useGetDocumentQuery, useListPageImagesQuery } from '@/lib/store/documentsApi';
+import { useGetDocumentCodesQuery } from '@/lib/store/passesApi';
 
 import { DocumentDetail } from './DocumentDetail';
 
@@ -26,6 +27,13 @@ export function DocumentDetailScreen(): ReactNode {
   const { documentId, ...parameters } = useLocalSearchParams<RouteParameters>();
   const documentQuery = useGetDocumentQuery(documentId);
   const pagesQuery = useListPageImagesQuery(documentId);
+  // The first tab depends on the codes. The Codes tab reports a failure to read them.
+  const { areCodesSettled, isMainlyCodes } = useGetDocumentCodesQuery(documentId, {
+    selectFromResult: ({ currentData, error }) => ({
+      areCodesSettled: currentData !== undefined || error !== undefined,
+      isMainlyCodes: currentData?.isMainlyCodes ?? false,
+    }),
+  });
   // The content as it was when Delete was tapped. It stays on screen until the screen has closed.
   const [deletion, setDeletion] = useState<{ document: LibraryDocument; pages: PageImage[] }>();
   const document = deletion?.document ?? documentQuery.currentData;
@@ -38,7 +46,7 @@ export function DocumentDetailScreen(): ReactNode {
     );
   }, [runtime, documentId]);
 
-  if (document && pages) {
+  if (document && pages && areCodesSettled) {
     return (
       <>
         <DocumentDetail
@@ -46,6 +54,7 @@ export function DocumentDetailScreen(): ReactNode {
           document={document}
           pages={pages}
           parameters={parameters}
+          isMainlyCodes={isMainlyCodes}
           onDelete={() => setDeletion({ document, pages })}
         />
         {deletion && (

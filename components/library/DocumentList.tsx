@@ -107,7 +107,9 @@ export function DocumentList({
 
   const header = (
     <>
-      {!isSearch && <LibraryHighlights />}
+      {!isSearch && (
+        <LibraryHighlights isUpNextShown={view.filter.kind === 'all' && !selectedIds} />
+      )}
       <ListControls
         totalCount={totalCount}
         isSearch={isSearch}

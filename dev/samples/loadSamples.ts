@@ -3,15 +3,25 @@ import { findCategoryByName } from '@/lib/features/categories/categoryRows';
 import { createCategory } from '@/lib/features/categories/editCategories';
 import type { DocumentInfo } from '@/lib/features/documents/document';
 import { saveDraft } from '@/lib/features/drafts/saveDraft';
-import type { ImportSource } from '@/lib/features/import/addIncomingFiles';
 import type { Runtime } from '@/lib/runtime/runtime';
 
 import { importFiles } from './importFiles';
-import { photographSample, readSample, type SampleName } from './sampleFiles';
+import {
+  photographSample,
+  photographTiltedSample,
+  readSample,
+  type SampleName,
+} from './sampleFiles';
+
+const FILE_READERS = {
+  camera: photographSample,
+  files: readSample,
+  photos: photographTiltedSample,
+};
 
 interface SampleDocument {
   name: SampleName;
-  source: ImportSource;
+  source: keyof typeof FILE_READERS;
   categoryName: string;
   info: Pick<DocumentInfo, 'title'> & Partial<DocumentInfo>;
 }
@@ -44,6 +54,18 @@ const SAMPLE_DOCUMENTS: SampleDocument[] = [
     info: { title: 'Harbor Hardware' },
   },
   {
+    name: 'fuel-receipt',
+    source: 'photos',
+    categoryName: 'Receipts',
+    info: { title: 'Ridge Fuel' },
+  },
+  {
+    name: 'cafe-receipt',
+    source: 'files',
+    categoryName: 'Receipts',
+    info: { title: 'Cafe Lumen' },
+  },
+  {
     name: 'boarding-pass',
     source: 'files',
     categoryName: 'Travel',
@@ -53,8 +75,10 @@ const SAMPLE_DOCUMENTS: SampleDocument[] = [
 
 async function loadSample(runtime: Runtime, sample: SampleDocument): Promise<void> {
   const { name, source, categoryName, info } = sample;
-  const files = await (source === 'camera' ? photographSample(name) : readSample(name));
-  const { draft, refusals } = await importFiles(runtime, files.map(createIncomingFile), { source });
+  const files = await FILE_READERS[source](name);
+  const { draft, refusals } = await importFiles(runtime, files.map(createIncomingFile), {
+    source: source === 'camera' ? 'camera' : 'files',
+  });
   if (refusals[0]) throw new Error(`The sample ${name} was refused: ${refusals[0].cause}`);
 
   const category =

@@ -1,12 +1,22 @@
 import { deleteTemporaryUri, readBlob } from '@/dev/engines/blobs';
+import { createCanvasContext } from '@/dev/engines/canvas';
 import { pdfRenderer } from '@/dev/engines/pdfRenderer';
 import { scaleSize } from '@/lib/features/pages/pageGeometry';
 
 /** Each is a PDF in dev/public/samples, written by dev/scripts/prepareSamples.ts. */
 export type SampleName =
-  'boarding-pass' | 'event-ticket' | 'lease' | 'manual' | 'receipt' | 'wifi-card';
+  | 'boarding-pass'
+  | 'cafe-receipt'
+  | 'event-ticket'
+  | 'fuel-receipt'
+  | 'lease'
+  | 'manual'
+  | 'receipt'
+  | 'wifi-card';
 
 const PHOTO_LONG_SIDE = 1800;
+const TILTED_PHOTO = { width: 1200, height: 1600, paperHeight: 1150, angle: -0.16, shear: 0.06 };
+const TABLE_COLOR = '#5B4636';
 
 function getSampleUri(name: SampleName): string {
   return `/samples/${name}.pdf`;
@@ -32,4 +42,24 @@ export async function photographSample(name: SampleName): Promise<File[]> {
   }
   await result.pdf.close();
   return photos;
+}
+
+async function drawOnTable(scan: File): Promise<File> {
+  const { width, height, paperHeight, angle, shear } = TILTED_PHOTO;
+  const paper = await createImageBitmap(scan);
+  const paperWidth = (paperHeight * paper.width) / paper.height;
+  const context = createCanvasContext({ width, height });
+  context.fillStyle = TABLE_COLOR;
+  context.fillRect(0, 0, width, height);
+  context.transform(1, 0, shear, 1, width / 2, height / 2);
+  context.rotate(angle);
+  context.drawImage(paper, -paperWidth / 2, -paperHeight / 2, paperWidth, paperHeight);
+  paper.close();
+  const jpeg = await context.canvas.convertToBlob({ type: 'image/jpeg', quality: 0.9 });
+  return new File([jpeg], scan.name);
+}
+
+/** Returns one JPEG per page, tilted on a table, as a photo from the camera roll is. */
+export async function photographTiltedSample(name: SampleName): Promise<File[]> {
+  return Promise.all((await photographSample(name)).map(drawOnTable));
 }

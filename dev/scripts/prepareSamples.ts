@@ -4,7 +4,11 @@ import path from 'node:path';
 import { createPdf, type Pdf } from '@/dev/samples/papers/drawing';
 import { drawLease } from '@/dev/samples/papers/lease';
 import { drawManual } from '@/dev/samples/papers/manual';
-import { drawReceipt } from '@/dev/samples/papers/receipt';
+import {
+  drawCafeReceipt,
+  drawFuelReceipt,
+  drawHardwareReceipt,
+} from '@/dev/samples/papers/receipt';
 import { drawBoardingPass, drawEventTicket, drawWifiCard } from '@/dev/samples/papers/tickets';
 import type { SampleName } from '@/dev/samples/sampleFiles';
 
@@ -14,10 +18,12 @@ const SAMPLES_DIRECTORY = path.join(PUBLIC_DIRECTORY, 'samples');
 
 const DRAW_FUNCTIONS: Record<SampleName, (pdf: Pdf) => void | Promise<void>> = {
   'boarding-pass': drawBoardingPass,
+  'cafe-receipt': drawCafeReceipt,
   'event-ticket': drawEventTicket,
+  'fuel-receipt': drawFuelReceipt,
   lease: drawLease,
   manual: drawManual,
-  receipt: drawReceipt,
+  receipt: drawHardwareReceipt,
   'wifi-card': drawWifiCard,
 };
 

@@ -12,6 +12,7 @@ export const loggedServices = {
   appSwitcherCover: { setEnabled: async () => undefined },
   authenticator: { authenticate: async () => getDeviceState().authenticationResult },
   diagnosticsSink: { send: async (event) => void deviceLog.diagnosticsEvents.push(event) },
+  keepAwake: { activate: async () => undefined, deactivate: async () => undefined },
   screenBrightness: {
     maximize: async () => void (deviceLog.isBrightnessMaximized = true),
     restore: async () => void (deviceLog.isBrightnessMaximized = false),

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
@@ -50,6 +51,7 @@ export function createDeviceServices(): Services {
     fileStore,
     haptics,
     idGenerator: { createId: () => randomUUID().toLowerCase() },
+    keepAwake: { activate: activateKeepAwakeAsync, deactivate: deactivateKeepAwake },
     linkOpener: {
       async openUrl(url) {
         await openBrowserAsync(url);

@@ -22,6 +22,7 @@ export const detailStrings = {
   pageCounter: (pageNumber: number, pageCount: number) => `${pageNumber} / ${pageCount}`,
   showPages: 'Show pages',
   hidePages: 'Hide pages',
+  formatViewPage: (pageNumber: number) => `View page ${formatNumber(pageNumber)}`,
   openViewer: 'View full screen',
   zoomHint: 'Pinch or double-tap to zoom',
   previousPage: 'Previous page',

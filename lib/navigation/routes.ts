@@ -2,7 +2,7 @@ export type DetailTab = 'text' | 'codes' | 'info';
 
 /** Where Document Detail opens. A type alias, which expo-router accepts as search parameters. */
 export type DetailParameters = {
-  /** Defaults to `text`. */
+  /** Defaults to `codes` for a ticket or a card that has no `pageId`, and otherwise to `text`. */
   tab?: DetailTab;
   /** The current page. Defaults to the first. */
   pageId?: string;
@@ -40,4 +40,6 @@ export const routes = {
   syncToWatch: (documentId: string) => `/documents/${documentId}/sync`,
   clip: (documentId: string, pageId: string) => `/documents/${documentId}/clip/${pageId}`,
   code: (documentId: string, codeId: string) => `/documents/${documentId}/codes/${codeId}`,
+  /** Opens the passes of one flight or event on `date`, at the entry with the id `entryId`. */
+  pass: (date: string, entryId: string) => `/passes/${date}/${entryId}`,
 } as const;

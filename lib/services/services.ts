@@ -12,6 +12,7 @@ import type { FileStore } from './fileStore';
 import type { Haptics } from './haptics';
 import type { IdGenerator } from './idGenerator';
 import type { ImageProcessor } from './imageProcessor';
+import type { KeepAwake } from './keepAwake';
 import type { Locale } from './locale';
 import type { Logger } from './logger';
 import type { Notifier } from './notifier';
@@ -46,6 +47,7 @@ export interface Services {
   haptics: Haptics;
   idGenerator: IdGenerator;
   imageProcessor: ImageProcessor;
+  keepAwake: KeepAwake;
   linkOpener: LinkOpener;
   locale: Locale;
   logger: Logger;

@@ -1,5 +1,3 @@
-import { listCodes } from '@/lib/features/codes/codeRows';
-import type { DetectedCode } from '@/lib/features/codes/detectedCode';
 import type { LibraryDocument } from '@/lib/features/documents/document';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import { listAnnotationUrls } from '@/lib/features/links/annotationUrls';
@@ -40,7 +38,6 @@ export const {
   useListPageTextsQuery,
   useListPageLinesQuery,
   useListAnnotationUrlsQuery,
-  useListCodesQuery,
   useGetRecognitionSummaryQuery,
 } = libraryApi.injectEndpoints({
   endpoints: (build) => ({
@@ -113,14 +110,6 @@ export const {
         ({ database }) =>
           listAnnotationUrls(database, pageId),
       providesTags: getPageTags,
-    }),
-
-    listCodes: build.query<DetectedCode[], string>({
-      query:
-        (id) =>
-        ({ database }) =>
-          listCodes(database, id),
-      providesTags: (_result, _error, id) => [{ type: 'Recognition', id }],
     }),
 
     getRecognitionSummary: build.query<RecognitionSummary, string>({

@@ -3,6 +3,7 @@ import { DEFAULT_SETTINGS } from '@/lib/features/settings/settings';
 import { getLocalDate } from '@/lib/foundation/values/calendarDate';
 
 import { libraryListApi } from './libraryListApi';
+import { passesApi } from './passesApi';
 import { settingsApi } from './settingsApi';
 import type { AppThunk } from './store';
 
@@ -15,10 +16,12 @@ export function prefetchLibrary(): AppThunk<Promise<void>> {
       settingsApi.endpoints.getSettings.initiate(undefined, options),
     );
     const view = { filter: ALL_DOCUMENTS, sort: settings.librarySort, query: '' };
+    const today = getLocalDate(clock.getTime());
     await Promise.all([
       dispatch(getDocumentCount.initiate(undefined, options)),
-      dispatch(getExpiringCount.initiate(getLocalDate(clock.getTime()), options)),
+      dispatch(getExpiringCount.initiate(today, options)),
       dispatch(listLibraryItems.initiate(view, options)),
+      dispatch(passesApi.endpoints.listUpNext.initiate(today, options)),
     ]);
   };
 }

@@ -8,6 +8,7 @@ import { IconSet } from './iconSet';
 export const FONT_ASSETS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...IconSet.font };
 
 export const TEXT_STYLES = {
+  display: { fontFamily: 'Inter_700Bold', fontSize: 44, lineHeight: 52 },
   figure: { fontFamily: 'Inter_700Bold', fontSize: 24, lineHeight: 30 },
   title: { fontFamily: 'Inter_700Bold', fontSize: 21, lineHeight: 28 },
   header: { fontFamily: 'Inter_700Bold', fontSize: 17, lineHeight: 22 },

@@ -13,9 +13,7 @@ test.describe('a boarding pass', () => {
   });
 
   test('has a card with its route, flight, seat and passenger', async ({ app }) => {
-    await expect(app.getByTestId('code-card')).toContainText(
-      /LIS → AMS.*NW 482.*Seat 14A.*Alex Rivera/,
-    );
+    await expect(app.getByTestId('code-card')).toContainText(/NW 482.*LIS.*AMS.*Alex Rivera.*14A/);
   });
 
   test('suggests a title that replaces the default on a tap', async ({ app }) => {

@@ -26,7 +26,7 @@ test('a second tab waits until the first one is closed', async ({ app, context }
 test('the sample documents are imported into the library', async ({ app, page }) => {
   await page.evaluate(() => window.preview.loadSamples());
 
-  await expect(app.getByText('6 documents')).toBeVisible();
+  await expect(app.getByText('8 documents')).toBeVisible();
   await expect(app.getDocumentCard('Lisbon to Amsterdam')).toContainText('Travel');
 });
 

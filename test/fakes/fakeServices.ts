@@ -72,6 +72,7 @@ export async function createFakeServices(databaseBytes?: Uint8Array) {
     fileStore,
     haptics: { play: jest.fn() },
     idGenerator: { createId: () => randomUUID() },
+    keepAwake: { activate: jest.fn(async () => {}), deactivate: jest.fn(async () => {}) },
     linkOpener: { openUrl: jest.fn(async () => {}) },
     locale: {
       getRegionCode: jest.fn(() => 'GB'),

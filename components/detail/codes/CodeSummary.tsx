@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
-import type { FlightLeg } from '@/lib/features/codes/boardingPass';
 import type { CodeDescription } from '@/lib/features/codes/describeCode';
 import { codeCardStrings as strings } from '@/lib/i18n/codeCards';
-import { codeStrings, formatFlightDate } from '@/lib/i18n/codes';
+import { codeStrings } from '@/lib/i18n/codes';
 import { detailStrings } from '@/lib/i18n/detail';
 
 interface CodeSummaryProps {
@@ -15,46 +14,20 @@ interface CodeSummaryProps {
   isProminent?: boolean;
 }
 
-function getLegDetails({ flight, date, seat }: FlightLeg): string {
-  return [flight, date && formatFlightDate(date), seat && strings.seat(seat)]
-    .filter(Boolean)
-    .join(' · ');
-}
-
-/** Says what a code is. It is empty for plain text, where the value says it all. */
+/** Says what a code is. It is empty for plain text, and for a pass, which has its own card. */
 export function CodeSummary({ description, isProminent = false }: CodeSummaryProps): ReactNode {
   const style = isProminent && styles.centeredText;
-  const renderTitle = (title: string): ReactNode => (
-    <AppText variant={isProminent ? 'title' : 'header'} style={style}>
-      {title}
-    </AppText>
-  );
-  const renderDetails = (details: string): ReactNode => (
-    <AppText variant={isProminent ? 'body' : 'secondary'} color="textSecondary" style={style}>
-      {details}
-    </AppText>
-  );
 
   switch (description.kind) {
-    case 'boardingPass':
-      return (
-        <>
-          {description.legs.map((leg, legIndex) => (
-            <View key={legIndex}>
-              {renderTitle(strings.route(leg.origin, leg.destination))}
-              {renderDetails(getLegDetails(leg))}
-            </View>
-          ))}
-          <AppText variant={isProminent ? 'header' : 'control'} style={style}>
-            {description.passenger}
-          </AppText>
-        </>
-      );
     case 'wifi':
       return (
         <View>
-          {renderTitle(description.networkName)}
-          {renderDetails(strings.wifiNetwork)}
+          <AppText variant={isProminent ? 'title' : 'header'} style={style}>
+            {description.networkName}
+          </AppText>
+          <AppText variant={isProminent ? 'body' : 'secondary'} color="textSecondary" style={style}>
+            {strings.wifiNetwork}
+          </AppText>
         </View>
       );
     case 'link':
@@ -80,6 +53,7 @@ export function CodeSummary({ description, isProminent = false }: CodeSummaryPro
           {codeStrings.binaryData(description.byteCount)}
         </AppText>
       );
+    case 'boardingPass':
     case 'text':
       return null;
   }

@@ -1,5 +1,6 @@
 import { encode } from 'bcbp';
 
+import { formatSampleDate, getSampleDate } from './dates';
 import {
   drawCentered,
   drawCode,
@@ -15,7 +16,13 @@ const TICKET_PAGE = { size: [340, 480], margins: { top: 28, left: 28, right: 28,
 const AIRLINE_COLOR = '#0B3A8F';
 const AIRPLANE_PATH = 'M0 15h6l3 4h12L15 4h5l12 15h9a3 3 0 0 1 0 6h-9L20 40h-5l6-15H9l-3 4H0l3-7z';
 const CHECK_IN_URL = 'https://example.com/checkin';
-const DAY_MS = 86_400_000;
+const FLIGHT_DAY_OFFSET = 1;
+const CONCERT_DAY_OFFSET = 6;
+const PASSENGERS = [
+  { givenName: 'Alex', seat: '14A' },
+  { givenName: 'Sam', seat: '14B' },
+  { givenName: 'Noa', seat: '14C' },
+];
 
 function addAirlinePage(pdf: Pdf, heading: string): void {
   pdf.addPage(TICKET_PAGE).rect(0, 0, 340, 68).fill(AIRLINE_COLOR);
@@ -23,10 +30,10 @@ function addAirlinePage(pdf: Pdf, heading: string): void {
   setFont(pdf, FONTS.regular, 13, 'white').text(heading, 28, 29, { align: 'right' });
 }
 
-export async function drawBoardingPass(pdf: Pdf): Promise<void> {
+async function drawPassengerPage(pdf: Pdf, givenName: string, seat: string): Promise<void> {
   const payload = encode({
     data: {
-      passengerName: 'RIVERA/ALEX',
+      passengerName: `RIVERA/${givenName.toUpperCase()}`,
       legs: [
         {
           operatingCarrierPNR: 'X7K2QP',
@@ -34,9 +41,9 @@ export async function drawBoardingPass(pdf: Pdf): Promise<void> {
           arrivalAirport: 'AMS',
           operatingCarrierDesignator: 'NW',
           flightNumber: '0482',
-          flightDate: new Date(Date.now() + 5 * DAY_MS),
+          flightDate: getSampleDate(FLIGHT_DAY_OFFSET),
           compartmentCode: 'Y',
-          seatNumber: '014A',
+          seatNumber: `0${seat}`,
           checkInSequenceNumber: '0027',
           passengerStatus: '1',
         },
@@ -54,14 +61,20 @@ export async function drawBoardingPass(pdf: Pdf): Promise<void> {
     [
       [28, 'FLIGHT', 'NW 482'],
       [128, 'GATE', 'B12'],
-      [194, 'SEAT', '14A'],
+      [194, 'SEAT', seat],
       [258, 'BOARDS', '09:25'],
     ],
     168,
   );
   drawRule(pdf, 218);
   await drawCode(pdf, { bcid: 'azteccode', text: payload }, { y: 238, width: 186 });
-  drawCentered(setFont(pdf, FONTS.bold, 13), 'Alex Rivera · Booking X7K2QP', 440);
+  drawCentered(setFont(pdf, FONTS.bold, 13), `${givenName} Rivera · Booking X7K2QP`, 434);
+  drawCentered(setFont(pdf, FONTS.regular, 11, GRAY), formatSampleDate(FLIGHT_DAY_OFFSET), 452);
+}
+
+/** Draws a page for each passenger, and one whose QR code is an advert's link. */
+export async function drawBoardingPass(pdf: Pdf): Promise<void> {
+  for (const { givenName, seat } of PASSENGERS) await drawPassengerPage(pdf, givenName, seat);
 
   addAirlinePage(pdf, 'Before you fly');
   setFont(pdf, FONTS.regular, 13).text(
@@ -71,8 +84,8 @@ export async function drawBoardingPass(pdf: Pdf): Promise<void> {
     96,
     { lineGap: 4 },
   );
-  await drawCode(pdf, { bcid: 'qrcode', text: `${CHECK_IN_URL}/X7K2QP` }, { y: 262, width: 150 });
-  drawCentered(setFont(pdf, FONTS.regular, 12, GRAY), 'Scan to manage your booking', 432);
+  await drawCode(pdf, { bcid: 'qrcode', text: 'https://example.com/app' }, { y: 262, width: 150 });
+  drawCentered(setFont(pdf, FONTS.regular, 12, GRAY), 'Get our app and save 10% on hotels', 432);
 }
 
 export async function drawEventTicket(pdf: Pdf): Promise<void> {
@@ -83,10 +96,10 @@ export async function drawEventTicket(pdf: Pdf): Promise<void> {
   drawFields(
     pdf,
     [
-      [28, 'DAY', 'Saturday'],
-      [134, 'DOORS', '19:30'],
-      [212, 'ROW', 'F'],
-      [274, 'SEAT', '12'],
+      [28, 'DATE', formatSampleDate(CONCERT_DAY_OFFSET)],
+      [164, 'DOORS', '19:30'],
+      [234, 'ROW', 'F'],
+      [286, 'SEAT', '12'],
     ],
     196,
   );

@@ -1,5 +1,6 @@
 import type { Transaction } from '@/lib/database/database';
 import { storeMissingMatrices } from '@/lib/features/codes/storedMatrices';
+import { storePassDates } from '@/lib/features/passes/storePassDates';
 import { storeSuggestedTitle } from '@/lib/features/titles/suggestTitle';
 
 import { storeDetails } from './storeDetails';
@@ -10,7 +11,9 @@ export async function analyzeDocument(
   documentId: string,
   regionCode: string | null,
 ): Promise<void> {
-  await storeDetails(transaction, documentId, { regionCode, passDate: null });
+  await storeDetails(transaction, documentId, regionCode);
+  // After `storeDetails`: a ticket's pass can take the read date, and any pass's date replaces it.
+  await storePassDates(transaction, documentId);
   await storeMissingMatrices(transaction, documentId);
   await storeSuggestedTitle(transaction, documentId);
 }

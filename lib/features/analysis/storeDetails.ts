@@ -6,14 +6,7 @@ import { getDocument } from '@/lib/features/documents/documentRows';
 import { extractValues, selectReadPages } from '@/lib/features/extraction/extractValues';
 import type { PageText } from '@/lib/features/extraction/parsedPage';
 import { getPage, listWalletPasses } from '@/lib/features/pages/pageRows';
-import { getLocalDate, type CalendarDate } from '@/lib/foundation/values/calendarDate';
-
-interface StoreDetailsOptions {
-  /** The region in the phone's settings. */
-  regionCode: string | null;
-  /** The date in the document's boarding pass code, which outranks its text. */
-  passDate: CalendarDate | null;
-}
+import { getLocalDate } from '@/lib/foundation/values/calendarDate';
 
 async function listReadPages(reader: SqlReader, documentId: string): Promise<PageText[]> {
   const pageIds = await queryIds(
@@ -35,7 +28,7 @@ async function listReadPages(reader: SqlReader, documentId: string): Promise<Pag
 export async function storeDetails(
   transaction: Transaction,
   documentId: string,
-  { regionCode, passDate }: StoreDetailsOptions,
+  regionCode: string | null,
 ): Promise<void> {
   const document = await getDocument(transaction, documentId);
   const details = await getDetails(transaction, documentId);
@@ -52,7 +45,7 @@ export async function storeDetails(
   const isTicket = walletPass?.style === 'boardingPass' || walletPass?.style === 'eventTicket';
   const expiryDate = isTicket ? null : walletPass?.expiryDate;
   const readValues = {
-    date: passDate ?? walletPass?.date ?? values.date,
+    date: walletPass?.date ?? values.date,
     amount: values.amount,
     expiry: expiryDate ? { date: expiryDate, wording: null } : values.expiry,
   };

@@ -2,47 +2,114 @@ import type { SqlReader } from '@/lib/database/database';
 import { parseBoardingPass } from '@/lib/features/codes/boardingPass';
 import { listCodes } from '@/lib/features/codes/codeRows';
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
-import { isLinearFormat } from '@/lib/features/codes/moduleMatrix';
+import { getDetails } from '@/lib/features/details/detailRows';
+import { NO_DETAILS, type DocumentDetails } from '@/lib/features/details/details';
+import type { LibraryDocument } from '@/lib/features/documents/document';
 import { getDocument } from '@/lib/features/documents/documentRows';
+import { listWalletPasses } from '@/lib/features/pages/pageRows';
+import { findPageTitle } from '@/lib/features/titles/findPageTitle';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 
+import { readBoardingPasses } from './boardingPasses';
+import { compareDates, type RankedCode } from './codeEntries';
+import { listCodePages } from './codePages';
+import { getCodeRank } from './codeRank';
 import type { Pass } from './pass';
-
-export interface RankedCode {
-  code: DetectedCode;
-  /** Empty unless the code is a pass. A boarding pass code has one for each leg. */
-  passes: Pass[];
-}
+import { listTicketPages } from './ticketPages';
+import { readTicketPasses } from './tickets';
 
 export interface DocumentCodes {
-  /** Passes by date, then other matrix codes, linear codes and links, each in page order. */
+  /** Passes by date, then typed codes, other matrix codes, linear codes and links, in page order. */
   rankedCodes: RankedCode[];
   /** The distinct dates of the passes, ascending. */
   passDates: CalendarDate[];
+  /** True if the document is mainly a pass, a ticket or a card. */
+  isMainlyCodes: boolean;
 }
 
-function getRank({ code, passes }: RankedCode): number {
-  if (passes.length > 0) return 0;
-  if (code.isUrl) return 3;
-  return isLinearFormat(code.format) ? 2 : 1;
+// A ticket can come with pages of terms and adverts.
+const MAX_PAGES_PER_CODE_PAGE = 4;
+// A longer run of pages with codes is a form or a catalog, whose text need not be read.
+const MAX_TICKET_PAGE_COUNT = 20;
+
+async function readWalletPasses(
+  reader: SqlReader,
+  documentId: string,
+  importedCodes: readonly DetectedCode[],
+): Promise<Map<DetectedCode, Pass[]>> {
+  const walletPasses = importedCodes.length > 0 ? await listWalletPasses(reader, documentId) : [];
+  return new Map(
+    walletPasses.flatMap(({ pageId, pass }) => {
+      const code = importedCodes.find((importedCode) => importedCode.pageId === pageId);
+      // Without a date, a voided pass is never next, on the phone or on the watch.
+      const date = pass.isVoided ? null : pass.date;
+      return code ? [[code, [{ ...pass, date, isFromWallet: true }]]] : [];
+    }),
+  );
 }
 
-function listPasses(code: DetectedCode, referenceTime: number): Pass[] {
-  const boardingPass = parseBoardingPass(code.value, referenceTime);
-  if (!boardingPass) return [];
-  return boardingPass.legs.map(({ origin, destination, flight, date, seat }) => ({
-    style: 'boardingPass',
-    heading: flight,
-    title: `${origin} → ${destination}`,
-    route: { origin, destination, transitType: 'air' },
-    date: date === null ? null : new Date(date).toISOString().slice(0, 10),
-    time: null,
-    passenger: boardingPass.passenger,
-    gate: null,
-    seat,
-    otherFields: [],
-    colors: null,
+function countPages(codes: Iterable<DetectedCode>): number {
+  return new Set(Array.from(codes, ({ pageId }) => pageId)).size;
+}
+
+async function readPasses(
+  reader: SqlReader,
+  document: LibraryDocument,
+  codes: readonly DetectedCode[],
+  details: DocumentDetails,
+): Promise<{ passesByCode: Map<DetectedCode, Pass[]>; isMainlyCodes: boolean }> {
+  const isMainPart = (pageCount: number): boolean =>
+    pageCount * MAX_PAGES_PER_CODE_PAGE >= document.pageCount;
+  const importedCodes = codes.filter(({ origin }) => origin === 'imported');
+  const boardingCodes = codes.filter(
+    ({ origin, value }) => origin !== 'imported' && parseBoardingPass(value, document.createdAt),
+  );
+  const passesByCode = new Map([
+    ...(await readWalletPasses(reader, document.id, importedCodes)),
+    ...readBoardingPasses(await listCodePages(reader, document, boardingCodes)),
+  ]);
+  if (passesByCode.size > 0) {
+    return { passesByCode, isMainlyCodes: isMainPart(countPages(passesByCode.keys())) };
+  }
+
+  const codePageCount = countPages(codes);
+  const mayBeTicket = isMainPart(codePageCount) && codePageCount <= MAX_TICKET_PAGE_COUNT;
+  const pages = mayBeTicket ? await listCodePages(reader, document, codes) : [];
+  const ticketPages = listTicketPages(pages, details);
+  if (!isMainPart(ticketPages.length)) return { passesByCode, isMainlyCodes: false };
+  const [firstPage] = ticketPages;
+  const heading = document.hasDefaultTitle && firstPage ? findPageTitle(firstPage) : null;
+  return {
+    passesByCode: readTicketPasses(ticketPages, heading ?? document.title),
+    isMainlyCodes: true,
+  };
+}
+
+function listPassDates(rankedCodes: readonly RankedCode[]): CalendarDate[] {
+  const dates = rankedCodes.flatMap(({ passes }) => passes.flatMap(({ date }) => date ?? []));
+  return [...new Set(dates)].sort();
+}
+
+/** The document's date is that of its first passes, so `manualDate` replaces theirs. */
+function applyManualDate(
+  rankedCodes: readonly RankedCode[],
+  manualDate: CalendarDate | null,
+): RankedCode[] {
+  const [firstDate = null] = listPassDates(rankedCodes);
+  return rankedCodes.map(({ code, passes }) => ({
+    code,
+    passes: passes.map((pass) =>
+      pass.date === firstDate && !pass.isVoided ? { ...pass, date: manualDate } : pass,
+    ),
   }));
+}
+
+function compareUsefulness(first: RankedCode, second: RankedCode): number {
+  const [firstPass] = first.passes;
+  const [secondPass] = second.passes;
+  if (firstPass && secondPass) return compareDates(firstPass.date, secondPass.date);
+  if (firstPass || secondPass) return firstPass ? -1 : 1;
+  return getCodeRank(first.code) - getCodeRank(second.code);
 }
 
 /** Lists the codes of the document in order of usefulness. A deleted document has none. */
@@ -52,12 +119,12 @@ export async function readDocumentCodes(
 ): Promise<DocumentCodes> {
   const codes = await listCodes(reader, documentId);
   const document = codes.length > 0 ? await getDocument(reader, documentId) : null;
-  if (!document) return { rankedCodes: [], passDates: [] };
+  if (!document) return { rankedCodes: [], passDates: [], isMainlyCodes: false };
 
-  const getSortKey = ({ passes }: RankedCode): string => passes[0]?.date ?? '9999';
-  const rankedCodes = codes
-    .map((code) => ({ code, passes: listPasses(code, document.createdAt) }))
-    .sort((a, b) => getRank(a) - getRank(b) || getSortKey(a).localeCompare(getSortKey(b)));
-  const dates = rankedCodes.flatMap(({ passes }) => passes.flatMap(({ date }) => date ?? []));
-  return { rankedCodes, passDates: [...new Set(dates)].sort() };
+  const details = (await getDetails(reader, documentId)) ?? NO_DETAILS;
+  const { passesByCode, isMainlyCodes } = await readPasses(reader, document, codes, details);
+  const readCodes = codes.map((code) => ({ code, passes: passesByCode.get(code) ?? [] }));
+  const rankedCodes = details.isDateManual ? applyManualDate(readCodes, details.date) : readCodes;
+  rankedCodes.sort(compareUsefulness);
+  return { rankedCodes, passDates: listPassDates(rankedCodes), isMainlyCodes };
 }

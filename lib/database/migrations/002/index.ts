@@ -8,6 +8,7 @@ import { addDraftState } from './draftState';
 import { addDrawnPages } from './drawnPages';
 import { addPageEdits } from './pageEdits';
 import { addPageText } from './pageText';
+import { addPassDates } from './passDates';
 import { addSearchWords } from './searchWords';
 import { addTrash } from './trash';
 import { addWatchClips } from './watchClips';
@@ -25,6 +26,7 @@ export async function migrateToVersion2(transaction: Transaction): Promise<void>
   await addDrawnPages(transaction);
   await addDetails(transaction);
   await addDateIndexes(transaction);
+  await addPassDates(transaction);
   // Last, because rebuilding a table drops its triggers.
   await addDeletionRecords(transaction);
 }

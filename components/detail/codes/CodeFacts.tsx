@@ -1,0 +1,73 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import type { DetectedCode } from '@/lib/features/codes/detectedCode';
+import { codeCardStrings as strings } from '@/lib/i18n/codeCards';
+import { getFormatName } from '@/lib/i18n/codes';
+import { commonStrings } from '@/lib/i18n/common';
+
+// A value up to this length is shown whole. A longer one expands on a tap.
+const MAX_SHORT_VALUE_LENGTH = 40;
+
+export function CodeOrigin({
+  code,
+  pageNumber,
+}: {
+  code: DetectedCode;
+  pageNumber: number;
+}): ReactNode {
+  return (
+    <AppText variant="secondary" color="textSecondary">
+      <AppText testID="code-format" variant="secondaryStrong" color="textSecondary">
+        {getFormatName(code.format)}
+      </AppText>
+      {` · ${commonStrings.pageNumber(pageNumber)}`}
+    </AppText>
+  );
+}
+
+interface CodeValueProps {
+  value: string;
+  /** For a code whose value is all that there is to say about it. */
+  isProminent?: boolean;
+}
+
+export function CodeValue({ value, isProminent = false }: CodeValueProps): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isShort = value.length <= MAX_SHORT_VALUE_LENGTH;
+  const valueText = (
+    <AppText
+      testID="code-value"
+      variant={isProminent && !isExpanded ? 'rowTitle' : 'secondary'}
+      color={isProminent ? 'text' : 'textSecondary'}
+      selectable={isShort}
+      numberOfLines={isShort || isExpanded ? undefined : 1}
+      style={styles.valueText}
+    >
+      {value}
+    </AppText>
+  );
+  if (isShort) return <View>{valueText}</View>;
+
+  return (
+    <Touchable
+      label={strings.rawValue(value)}
+      aria-expanded={isExpanded}
+      onPress={() => setIsExpanded(!isExpanded)}
+      style={[styles.value, !isExpanded && styles.collapsedValue]}
+    >
+      {valueText}
+      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  // One line is shorter than the touch target, whose extra height must not spread the card.
+  collapsedValue: { marginVertical: -12 },
+  valueText: { flexShrink: 1 },
+});

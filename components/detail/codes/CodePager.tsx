@@ -1,0 +1,121 @@
+import { useRef, type ReactNode } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Stepper } from '@/components/detail/Stepper';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { usePalette } from '@/hooks/usePalette';
+import type { CodeEntry } from '@/lib/features/passes/codeEntries';
+import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
+import { codeCardStrings } from '@/lib/i18n/codeCards';
+import { formatPassPosition, passStrings } from '@/lib/i18n/passes';
+import { GUTTER } from '@/lib/theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
+
+import { FullScreenCode } from './FullScreenCode';
+import { useScannerDisplay } from './useScannerDisplay';
+
+const MAX_DOT_COUNT = 10;
+
+interface CodePagerProps {
+  /** Either all are passes, or none is. */
+  entries: readonly CodeEntry[];
+  index: number;
+  today: CalendarDate;
+  onChange: (entry: CodeEntry) => void;
+}
+
+/** Shows `entries[index]` for a scanner. A swipe or a button moves to the next one. */
+export function CodePager({ entries, index, today, onChange }: CodePagerProps): ReactNode {
+  const { width } = useWindowDimensions();
+  const listRef = useRef<FlatList<CodeEntry>>(null);
+  const isPass = entries.some(({ pass }) => pass !== null);
+  const position = isPass
+    ? formatPassPosition(entries, index)
+    : codeCardStrings.position(index + 1, entries.length);
+  useScannerDisplay();
+  useAnnouncement(entries.length > 1 ? position : null);
+
+  function selectIndex(newIndex: number): void {
+    const entry = entries[newIndex];
+    if (entry && newIndex !== index) onChange(entry);
+  }
+
+  return (
+    <>
+      <FlatList
+        // The list opens at the current entry again when that entry's offset may have changed.
+        key={JSON.stringify([width, ...entries.map(({ id }) => id)])}
+        ref={listRef}
+        testID="code-pager"
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        data={entries}
+        extraData={index}
+        initialScrollIndex={index}
+        initialNumToRender={2}
+        windowSize={3}
+        getItemLayout={(_entries, itemIndex) => ({
+          index: itemIndex,
+          length: width,
+          offset: width * itemIndex,
+        })}
+        onScroll={({ nativeEvent }) => selectIndex(Math.round(nativeEvent.contentOffset.x / width))}
+        renderItem={({ item, index: itemIndex }) => (
+          <View aria-hidden={itemIndex !== index} style={[styles.slide, { width }]}>
+            <FullScreenCode entry={item} today={today} />
+          </View>
+        )}
+      />
+      {entries.length > 1 && (
+        <View style={styles.controls}>
+          <Stepper
+            index={index}
+            count={entries.length}
+            previousLabel={isPass ? passStrings.previousPass : codeCardStrings.previousCode}
+            nextLabel={isPass ? passStrings.nextPass : codeCardStrings.nextCode}
+            onChange={(newIndex) => {
+              listRef.current?.scrollToIndex({ index: newIndex, animated: false });
+              selectIndex(newIndex);
+            }}
+          >
+            <View style={styles.position}>
+              {entries.length <= MAX_DOT_COUNT && <PageDots count={entries.length} index={index} />}
+              <AppText
+                variant="secondary"
+                color="textSecondary"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
+                {position}
+              </AppText>
+            </View>
+          </Stepper>
+        </View>
+      )}
+    </>
+  );
+}
+
+function PageDots({ count, index }: { count: number; index: number }): ReactNode {
+  const palette = usePalette();
+  return (
+    <View style={styles.dots}>
+      {Array.from({ length: count }, (_, dotIndex) => (
+        <View
+          key={dotIndex}
+          style={[styles.dot, { backgroundColor: palette.text }, dotIndex !== index && styles.dim]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slide: { height: '100%' },
+  controls: { paddingHorizontal: GUTTER, paddingVertical: 6 },
+  position: { alignItems: 'center', gap: 6 },
+  dots: { flexDirection: 'row', gap: 6 },
+  dot: { width: 7, height: 7, borderRadius: 4 },
+  dim: { opacity: 0.25 },
+});

@@ -1,0 +1,80 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { LoadFailedState } from '@/components/LoadFailedState';
+import { LoadingState } from '@/components/LoadingState';
+import { ScreenScaffold } from '@/components/ScreenScaffold';
+import { useGoBack } from '@/hooks/useGoBack';
+import type { CodeEntry } from '@/lib/features/passes/codeEntries';
+import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
+import { codeCardStrings as strings } from '@/lib/i18n/codeCards';
+import { getFormatName } from '@/lib/i18n/codes';
+import { commonStrings } from '@/lib/i18n/common';
+import { passStrings } from '@/lib/i18n/passes';
+import { useGetDocumentQuery } from '@/lib/store/documentsApi';
+
+import { CodePager } from './CodePager';
+
+interface CodeViewerProps {
+  /** The lists that a swipe moves within. Undefined until they are read. */
+  entryLists: readonly (readonly CodeEntry[])[] | undefined;
+  initialEntryId: string;
+  today: CalendarDate;
+  isError: boolean;
+  onRetry: () => void;
+}
+
+function formatScanHint({ code, pass }: CodeEntry): string {
+  return pass ? passStrings.scanHint : strings.scanHint(getFormatName(code.format));
+}
+
+/** The screen that shows a code to a scanner, and its loading and failure states. */
+export function CodeViewer({
+  entryLists,
+  initialEntryId,
+  today,
+  isError,
+  onRetry,
+}: CodeViewerProps): ReactNode {
+  const goBack = useGoBack();
+  const [entryId, setEntryId] = useState(initialEntryId);
+  const isCurrent = ({ id }: CodeEntry): boolean => id === entryId;
+  const entries = entryLists?.find((list) => list.some(isCurrent)) ?? [];
+  const entry = entries.find(isCurrent);
+  const { data: document } = useGetDocumentQuery(entry?.code.documentId ?? '', { skip: !entry });
+
+  function renderContent(): ReactNode {
+    if (entry) {
+      return (
+        <CodePager
+          entries={entries}
+          index={entries.indexOf(entry)}
+          today={today}
+          onChange={({ id }) => setEntryId(id)}
+        />
+      );
+    }
+    if (isError) return <LoadFailedState onRetry={onRetry} />;
+    if (!entryLists) return <LoadingState />;
+    return (
+      <EmptyState
+        icon="qrcode-remove"
+        title={strings.notFoundTitle}
+        message={strings.notFoundMessage}
+      >
+        <Button label={commonStrings.back} onPress={goBack} />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <ScreenScaffold
+      title={document?.title ?? strings.title}
+      subtitle={entry && formatScanHint(entry)}
+      leading="close"
+    >
+      {renderContent()}
+    </ScreenScaffold>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, TextStyle } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { useModuleMatrix } from '@/hooks/useModuleMatrix';
+import type { DetectedCode } from '@/lib/features/codes/detectedCode';
+import { codeCardStrings as strings } from '@/lib/i18n/codeCards';
+
+interface NotRedrawnTextProps {
+  code: DetectedCode;
+  style?: StyleProp<TextStyle>;
+}
+
+/** Says that the image of `code` is a part of its page. It is empty for a redrawn code. */
+export function NotRedrawnText({ code, style }: NotRedrawnTextProps): ReactNode {
+  if (useModuleMatrix(code) !== null) return null;
+  return (
+    <AppText variant="secondary" color="textSecondary" style={style}>
+      {strings.notRedrawn}
+    </AppText>
+  );
+}

@@ -1,0 +1,25 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useToday } from '@/hooks/useToday';
+import { useListDayPassesQuery } from '@/lib/store/passesApi';
+
+import { CodeViewer } from './CodeViewer';
+
+/** The passes of one Up next card, from any documents. They stay on screen when their day ends. */
+export function PassScreen(): ReactNode {
+  const today = useToday();
+  const { date, entryId } = useLocalSearchParams<{ date: string; entryId: string }>();
+  const { currentData: groups, isError, refetch } = useListDayPassesQuery(date);
+
+  return (
+    <CodeViewer
+      key={entryId}
+      entryLists={groups}
+      initialEntryId={entryId}
+      today={today}
+      isError={isError}
+      onRetry={refetch}
+    />
+  );
+}

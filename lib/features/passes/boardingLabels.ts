@@ -1,0 +1,88 @@
+import type { FlightLeg } from '@/lib/features/codes/boardingPass';
+import type { PageLine } from '@/lib/features/pages/pageTextFields';
+import type { Rectangle } from '@/lib/services/geometry';
+
+import { getOnlyValue, listLabeledValues, type LabeledValue, type ValueFormat } from './pageLabels';
+import { POSITION_FORMAT, TIME_FORMAT } from './valueFormats';
+
+/** One passenger's leg, and the bounds of the code or the flight number that locates it. */
+export interface PrintedLeg {
+  leg: FlightLeg;
+  bounds: Rectangle;
+}
+
+export interface BoardingLabels {
+  gate: string | null;
+  time: string | null;
+}
+
+const AXES = [
+  { position: 'y', length: 'height' },
+  { position: 'x', length: 'width' },
+] as const;
+
+function getFlightKey({ flight, date }: FlightLeg): string {
+  return `${flight} ${date}`;
+}
+
+function sortAlong<Item extends { bounds: Rectangle }>(
+  items: readonly Item[],
+  position: 'x' | 'y',
+): Item[] {
+  return [...items].sort((first, second) => first.bounds[position] - second.bounds[position]);
+}
+
+/** Returns the axis along which `legs` follow each other without overlap, if there is one. */
+function findSeparatingAxis(legs: readonly PrintedLeg[]): 'x' | 'y' | undefined {
+  return AXES.find(({ position, length }) =>
+    sortAlong(legs, position).every(({ bounds }, index, sortedLegs) => {
+      const nextBounds = sortedLegs[index + 1]?.bounds;
+      return !nextBounds || bounds[position] + bounds[length] <= nextBounds[position];
+    }),
+  )?.position;
+}
+
+/**
+ * The passes on one page share a layout, so their labels divide into equal runs, in the order of the
+ * passes. The nearest code is no guide: a pass's labels can be nearer to the code of the one before.
+ */
+function getLegValue(
+  printedLeg: PrintedLeg,
+  legs: readonly PrintedLeg[],
+  labeledValues: readonly LabeledValue[],
+): string | null {
+  const isOneFlight = legs.every(({ leg }) => getFlightKey(leg) === getFlightKey(printedLeg.leg));
+  if (isOneFlight) return getOnlyValue(labeledValues.map(({ value }) => value));
+
+  const axis = findSeparatingAxis(legs);
+  const runLength = labeledValues.length / legs.length;
+  if (!axis || !Number.isInteger(runLength)) return null;
+  const startIndex = sortAlong(legs, axis).indexOf(printedLeg) * runLength;
+  const run = sortAlong(labeledValues, axis).slice(startIndex, startIndex + runLength);
+  return getOnlyValue(run.map(({ value }) => value));
+}
+
+/** Rejects the seats and flight numbers of `legs`, which can have the shape of a gate or a time. */
+function excludeKnownValues(format: ValueFormat, legs: readonly PrintedLeg[]): ValueFormat {
+  const knownValues = new Set(
+    legs.flatMap(({ leg }) => [leg.seat, leg.flight.split(' ')[1], leg.flight.replace(' ', '')]),
+  );
+  const parse = (text: string): string | null =>
+    knownValues.has(text.replace(/^0+/, '')) ? null : format.parse(text);
+  return { ...format, parse };
+}
+
+/** Reads the gate and boarding time of each of a page's `legs` from its `lines`. */
+export function readBoardingLabels(
+  lines: readonly PageLine[],
+  legs: readonly PrintedLeg[],
+): Map<FlightLeg, BoardingLabels> {
+  const gates = listLabeledValues(lines, 'gate', excludeKnownValues(POSITION_FORMAT, legs));
+  const times = listLabeledValues(lines, 'boarding', excludeKnownValues(TIME_FORMAT, legs));
+  return new Map(
+    legs.map((printedLeg) => [
+      printedLeg.leg,
+      { gate: getLegValue(printedLeg, legs, gates), time: getLegValue(printedLeg, legs, times) },
+    ]),
+  );
+}

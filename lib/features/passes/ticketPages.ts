@@ -1,0 +1,74 @@
+import type { DocumentDetails } from '@/lib/features/details/details';
+import { resolveDate } from '@/lib/features/extraction/dateOrder';
+import { extractValues, isReceipt } from '@/lib/features/extraction/extractValues';
+import { isTicket } from '@/lib/features/extraction/pageKinds';
+import { parsePage, type ParsedPage } from '@/lib/features/extraction/parsedPage';
+import { joinFoldedText } from '@/lib/features/extraction/textRows';
+import { compileWords, countWords } from '@/lib/features/extraction/vocabulary';
+import { getLocalDate, type CalendarDate } from '@/lib/foundation/values/calendarDate';
+
+import type { CodePage } from './codePages';
+import { getOnlyValue } from './pageLabels';
+
+/** A page that is a ticket or a card. */
+export interface TicketPage extends CodePage {
+  /** Null for a card, and for a ticket whose day is unknown. */
+  eventDate: CalendarDate | null;
+}
+
+type DocumentDate = Pick<DocumentDetails, 'date' | 'isDateManual'>;
+
+const MAX_CARD_WORD_COUNT = 30;
+const CARD_HEADING_PATTERN = compileWords([
+  '(?:loyalty|rewards?|member(?:ship)?|club|gift|library) card|member(?:ship)? (?:no|number|id)',
+  'kundenkarte|mitglieds(?:karte|ausweis|nummer)|bibliotheksausweis',
+  'tarjeta (?:de )?(?:socio|fidelidad|regalo)|carte (?:de )?(?:fidelite|membre|cadeau)',
+]);
+const RECEIPT_HEADING_PATTERN =
+  /^(?:\w+ )?(?:receipt|quittung|kassenbon|recibo|recu|ticket de caisse)\b/m;
+
+/** A till's receipt for tickets names seats and events too. */
+function isTillReceipt({ headingText, amounts }: ParsedPage): boolean {
+  return RECEIPT_HEADING_PATTERN.test(headingText) || amounts.some(({ role }) => role === 'change');
+}
+
+function isCard(page: CodePage, { headingText, rows }: ParsedPage): boolean {
+  const isSparse =
+    page.ocrStatus === 'done' && countWords(joinFoldedText(rows)) <= MAX_CARD_WORD_COUNT;
+  const isTyped = page.codes.some(({ origin }) => origin === 'typed');
+  return (isSparse || isTyped || CARD_HEADING_PATTERN.test(headingText)) && !isReceipt(page);
+}
+
+/** A card is for an event only on a day after it was added: a parcel's label has a time too. */
+function findCardDate(
+  page: CodePage,
+  { dates }: ParsedPage,
+  { date, isDateManual }: DocumentDate,
+): CalendarDate | null {
+  const referenceDate = getLocalDate(page.addedAt);
+  const context = { documentOrder: null, regionOrder: null, referenceDate };
+  const printedDates = dates
+    .filter(({ role, hasTime }) => role === 'event' || (hasTime && (role ?? 'plain') === 'plain'))
+    .map((entry) => resolveDate(entry, context));
+  const cardDate = isDateManual ? date : getOnlyValue(printedDates);
+  return cardDate !== null && cardDate > referenceDate ? cardDate : null;
+}
+
+/** Lists those of a document's `pages` that are tickets or cards. */
+export function listTicketPages(
+  pages: readonly CodePage[],
+  documentDate: DocumentDate,
+): TicketPage[] {
+  return pages.flatMap((page) => {
+    const parsedPage = parsePage(page);
+    if (isTillReceipt(parsedPage)) return [];
+    if (isTicket(parsedPage)) {
+      // Each page has its own day, as a return ticket does. The document's date, which was read
+      // with the phone's region, settles one that is ambiguous.
+      const options = { regionCode: null, referenceDate: getLocalDate(page.addedAt) };
+      return [{ ...page, eventDate: extractValues([page], options).date ?? documentDate.date }];
+    }
+    if (!isCard(page, parsedPage)) return [];
+    return [{ ...page, eventDate: findCardDate(page, parsedPage, documentDate) }];
+  });
+}

@@ -1,0 +1,90 @@
+import { getGroupKey, type CodeEntry, type PassGroup } from '@/lib/features/passes/codeEntries';
+import type { Pass, PassField } from '@/lib/features/passes/pass';
+import { countDays, type CalendarDate } from '@/lib/foundation/values/calendarDate';
+
+import { formatNumber } from './format';
+
+export const passStrings = {
+  upNext: 'Up next',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  labels: {
+    passenger: 'Passenger',
+    boarding: 'Boards',
+    departure: 'Departs',
+    doors: 'Doors',
+    start: 'Starts',
+    gate: 'Gate',
+    row: 'Row',
+    seat: 'Seat',
+  },
+  formatRoute: (origin: string, destination: string) => `${origin} to ${destination}`,
+  formatSeats: (firstSeat: string, otherCount: number) =>
+    `${firstSeat} +${formatNumber(otherCount)}`,
+  formatShowLabel: (description: string) => `Show pass: ${description}`,
+  scanHint: 'Hold it up to the scanner',
+  travelAsIssued: 'Gate and times are as issued. They aren’t updated.',
+  asIssued: 'This pass is shown as issued. It isn’t updated.',
+  voided: 'Its issuer marked this pass as no longer valid.',
+  previousPass: 'Previous pass',
+  nextPass: 'Next pass',
+  formatPassengerPosition: (passengerNumber: number, passengerCount: number) =>
+    `Passenger ${formatNumber(passengerNumber)} of ${formatNumber(passengerCount)}`,
+  formatPassPosition: (passNumber: number, passCount: number) =>
+    `Pass ${formatNumber(passNumber)} of ${formatNumber(passCount)}`,
+} as const;
+
+// A `CalendarDate` parses as midnight UTC.
+const DAY_OPTIONS = { weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC' } as const;
+const dayFormat = new Intl.DateTimeFormat(undefined, DAY_OPTIONS);
+const dateFormat = new Intl.DateTimeFormat(undefined, { ...DAY_OPTIONS, year: 'numeric' });
+
+/** Returns `date` with its weekday, and with its year unless that is the year of `today`. */
+export function formatPassDate(date: CalendarDate, today: CalendarDate): string {
+  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+  return (isCurrentYear ? dayFormat : dateFormat).format(new Date(date));
+}
+
+export function formatUpcomingDate(date: CalendarDate, today: CalendarDate): string {
+  const dayCount = countDays(today, date);
+  if (dayCount === 0) return passStrings.today;
+  return dayCount === 1 ? passStrings.tomorrow : formatPassDate(date, today);
+}
+
+export function formatPassTitle({ route, title }: Pass): string {
+  return route ? passStrings.formatRoute(route.origin, route.destination) : title;
+}
+
+/** Lists the fields of `pass` that have a value, the most needed first. */
+export function listPassFields(pass: Pass): PassField[] {
+  const { labels } = passStrings;
+  const timeField = pass.otherFields.find(({ value }) => value === pass.time);
+  const timeLabel = pass.style === 'boardingPass' ? labels.boarding : labels.start;
+  return [
+    { label: labels.passenger, value: pass.passenger },
+    timeField ?? { label: timeLabel, value: pass.time },
+    { label: labels.gate, value: pass.gate },
+    { label: labels.seat, value: pass.seat },
+    ...pass.otherFields.filter((field) => field !== timeField),
+  ].filter((field): field is PassField => field.value !== null);
+}
+
+/** Lists the fields of the group's first pass, with the number of further seats and no passenger. */
+export function listGroupFields([{ pass }, ...otherEntries]: PassGroup): PassField[] {
+  const otherCount = otherEntries.length;
+  const seat =
+    pass.seat !== null && otherCount > 0
+      ? passStrings.formatSeats(pass.seat, otherCount)
+      : pass.seat;
+  return listPassFields({ ...pass, passenger: null, seat });
+}
+
+/** Counts the passengers of the flight of `entries[index]`, or all passes if it has only one. */
+export function formatPassPosition(entries: readonly CodeEntry[], index: number): string {
+  const groupKeys = entries.map(({ pass }) => (pass?.route ? getGroupKey(pass) : null));
+  const groupKey = groupKeys[index] ?? null;
+  const passengerCount = groupKeys.filter((key) => key === groupKey).length;
+  return groupKey !== null && passengerCount > 1
+    ? passStrings.formatPassengerPosition(index - groupKeys.indexOf(groupKey) + 1, passengerCount)
+    : passStrings.formatPassPosition(index + 1, entries.length);
+}
