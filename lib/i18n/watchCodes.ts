@@ -1,5 +1,5 @@
 import { describeCode } from '@/lib/features/codes/describeCode';
-import type { RankedCode } from '@/lib/features/passes/documentCodes';
+import type { RankedCode } from '@/lib/features/passes/codeEntries';
 import type { Pass } from '@/lib/features/passes/pass';
 
 import { getCodeLabel } from './codes';

@@ -2,7 +2,8 @@ import type { SqlReader, Transaction } from '@/lib/database/database';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import type { PageImage } from '@/lib/features/pages/page';
 import { getPage, listPageImages } from '@/lib/features/pages/pageRows';
-import { readDocumentCodes, type RankedCode } from '@/lib/features/passes/documentCodes';
+import type { RankedCode } from '@/lib/features/passes/codeEntries';
+import { readDocumentCodes } from '@/lib/features/passes/documentCodes';
 import type { SyncQuality } from '@/lib/features/settings/settings';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 
