@@ -146,3 +146,14 @@ it('embeds the watch app in the iOS app', () => {
 it('generates the share extension from the patched template', () => {
   assert.match(readText('ios/AddtoWristfolio/ShareViewController.swift'), /func shareFiles\(/);
 });
+
+it('is offered for a shared Wallet pass on both platforms', () => {
+  assert.match(
+    readText('ios/AddtoWristfolio/ShareExtension-Info.plist'),
+    /com\.apple\.pkpass-data/,
+  );
+  assert.match(
+    readText('android/app/src/main/AndroidManifest.xml'),
+    /android:mimeType="application\/vnd\.apple\.pkpass"/,
+  );
+});

@@ -1,5 +1,3 @@
-import vm from 'node:vm';
-
 import { drawWarp } from '@/lib/imaging/drawWarp';
 import { planWarp } from '@/lib/imaging/warpPlan';
 import {
@@ -8,6 +6,7 @@ import {
   photographPage,
   renderPhotographedPage,
 } from '@/test/support/photographedPage';
+import { isolateWorklet } from '@/test/support/worklet';
 
 const drawTopLeftMark = fillRectangle({ x: 40, y: 40, width: 10, height: 10 }, [0, 0, 0]);
 
@@ -47,19 +46,9 @@ it('rejects an input that is not an image', async () => {
 });
 
 it("draws the same as a worklet, which has none of its module's scope", async () => {
-  const context = vm.createContext({ Uint8Array });
-  const copyToContext = (value) => {
-    if (typeof value !== 'function') return value;
-    const entries = Object.entries(value.__closure).map(([name, item]) => [
-      name,
-      copyToContext(item),
-    ]);
-    const __closure = Object.fromEntries(entries);
-    return vm.runInContext(`(${value.__initData.code})`, context).bind({ __closure });
-  };
   const parameters = await photographPage(drawTopLeftMark, { filter: 'blackAndWhite' });
 
-  const bytes = copyToContext(drawWarp)(...parameters);
+  const bytes = isolateWorklet(drawWarp)(...parameters);
 
   expect(bytes).toEqual(drawWarp(...parameters));
 });

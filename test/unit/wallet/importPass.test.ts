@@ -15,6 +15,7 @@ import { exportSelection } from '@/lib/features/sharing/exportSelection';
 import { getDefaultFormat, loadShareSelection } from '@/lib/features/sharing/shareSelection';
 import { getRectangleCorners } from '@/lib/foundation/math/quadrilateral';
 import { encodeFakeImage } from '@/test/fakes/fakeFiles';
+import { exportBytes, restoreBytes } from '@/test/support/backups';
 import { createImageFile } from '@/test/support/drafts';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
@@ -175,6 +176,16 @@ describe('the card and the code', () => {
     ];
 
     await expectPassAndCode(await savePass());
+  });
+
+  it('survive a backup and a restore', async () => {
+    const documentId = await savePass();
+    const archive = await exportBytes(dependencies);
+    dependencies = await createTestDependencies();
+
+    await restoreBytes(dependencies, archive);
+
+    await expectPassAndCode(documentId);
   });
 
   it('follow a merge', async () => {
