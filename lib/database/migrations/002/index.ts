@@ -1,5 +1,3 @@
-import type { Transaction } from '@/lib/database/database';
-
 import { addCategoryColors } from './categoryColors';
 import { addDateIndexes } from './dateIndexes';
 import { addDeletionRecords } from './deletionRecords';
@@ -14,19 +12,19 @@ import { addTrash } from './trash';
 import { addWatchClips } from './watchClips';
 import { addWatchSyncState } from './watchSync';
 
-export async function migrateToVersion2(transaction: Transaction): Promise<void> {
-  await addCategoryColors(transaction);
-  await addTrash(transaction);
-  await addPageEdits(transaction);
-  await addPageText(transaction);
-  await addWatchSyncState(transaction);
-  await addWatchClips(transaction);
-  await addSearchWords(transaction);
-  await addDraftState(transaction);
-  await addDrawnPages(transaction);
-  await addDetails(transaction);
-  await addDateIndexes(transaction);
-  await addPassDates(transaction);
+export const VERSION_2_STEPS = [
+  addCategoryColors,
+  addTrash,
+  addPageEdits,
+  addPageText,
+  addWatchSyncState,
+  addWatchClips,
+  addSearchWords,
+  addDraftState,
+  addDrawnPages,
+  addDetails,
+  addDateIndexes,
+  addPassDates,
   // Last, because rebuilding a table drops its triggers.
-  await addDeletionRecords(transaction);
-}
+  addDeletionRecords,
+];
