@@ -1,6 +1,6 @@
 import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
-import { Button } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { formatCalendarDate, formatMoney } from '@/lib/i18n/values';
 import { pressControl } from '@/test/support/pressControl';
 import { renderDocument } from '@/test/support/renderDocument';
@@ -50,7 +50,7 @@ describe('a date', () => {
 
   it('is saved from the inline calendar', async () => {
     const Calendar = ({ onChange }) => (
-      <Button title="2 April" onPress={() => onChange('2026-04-02')} />
+      <Button label="2 April" onPress={() => onChange('2026-04-02')} />
     );
     services.datePicker = { kind: 'inline', Calendar };
     await renderReceipt();

@@ -50,7 +50,7 @@ test('reminder', async ({ app, device, inspect, page, simulator }) => {
   await app.tap(/^Reminder,/);
   await inspect('reminder-lead-time-sheet', 'When to remind you');
   await app.tap('30 days before', 'radio');
-  await app.launch();
+  await app.tap('Back');
   await expect(app.getDocumentCard(TITLES.lease)).toBeVisible();
   await device.deliverNextNotification();
   await inspect('reminder-notification', 'Expires on');
