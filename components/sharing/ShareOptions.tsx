@@ -6,6 +6,7 @@ import { ToggleRow, type Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { getWalletFormat } from '@/lib/features/pages/walletPass';
 import {
   countPagesAwaitingText,
   listFormats,
@@ -26,18 +27,20 @@ const FORMAT_ROWS = {
   combinedPdf: { icon: 'file-pdf-box', color: 'primaryText' },
   zip: { icon: 'folder-zip-outline', color: 'violet' },
   originalFile: { icon: 'file-outline', color: 'violet' },
+  walletFile: { icon: 'file-outline', color: 'violet' },
   uneditedFile: { icon: 'file-restore-outline', color: 'warning' },
 } as const;
 
 function describeFormat(
   format: ShareFormat,
-  { documents }: ShareSelection,
+  { documents, originalPath }: ShareSelection,
 ): ComponentProps<typeof Row> {
+  const originalName = getWalletFormat(originalPath ?? '') ? 'walletFile' : 'originalFile';
   const name = (
     {
       pdf: documents.length > 1 ? 'combinedPdf' : 'pdf',
       zip: 'zip',
-      original: documents[0]?.isEdited ? 'uneditedFile' : 'originalFile',
+      original: documents[0]?.isEdited ? 'uneditedFile' : originalName,
     } as const
   )[format];
   return { ...FORMAT_ROWS[name], label: strings[name], description: strings[`${name}Description`] };

@@ -63,6 +63,7 @@ export const backupStrings = {
     title: 'Different title',
     notes: 'Different notes',
     details: 'Different date, amount or expiry',
+    codes: 'Different typed codes',
   },
   isOnWatch: 'On your watch',
   hasDraft: 'Unsaved page edits',

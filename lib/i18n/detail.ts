@@ -87,6 +87,12 @@ export const detailStrings = {
     updated: 'Last changed',
     watch: 'Watch',
     notSynced: 'Not synced',
-    sourceTypes: { scan: 'Scan', pdf: 'PDF', image: 'Image', mixed: 'Several sources' },
+    sourceTypes: {
+      scan: 'Scan',
+      pdf: 'PDF',
+      image: 'Image',
+      wallet: 'Wallet pass',
+      mixed: 'Several sources',
+    },
   },
 } as const;

@@ -25,6 +25,8 @@ export const sharingStrings = {
   zipDescription: 'Searchable, and named by title',
   originalFile: 'Original file',
   originalFileDescription: 'As you imported it, without its location',
+  walletFile: 'Original file',
+  walletFileDescription: 'The Wallet file, exactly as it was issued',
   uneditedFile: 'Unedited file',
   uneditedFileDescription: 'As you imported it, with anything you removed or cropped',
 

@@ -2,12 +2,14 @@ import type { PageDrawer } from '@/lib/services/pageDrawer';
 
 import { encodeFakeImage } from './fakeFiles';
 
-/** Sets each line of the text items in a row of its own, in the top half of the page. */
+/** Sets the text items in rows of up to 80 characters, in the top half of the page. */
 export function createFakePageDrawer(writeCacheFile: (bytes: Uint8Array) => string): PageDrawer {
   return {
     async drawPage({ width, sections }) {
       const items = sections.flatMap(({ rows }) => rows.flatMap(({ cells }) => cells.flat()));
-      const texts = items.flatMap((item) => (item.kind === 'text' ? item.text.split('\n') : []));
+      const texts = items.flatMap((item) =>
+        item.kind === 'text' ? (item.text.match(/.{1,80}/g) ?? []) : [],
+      );
       const rowHeight = 0.5 / texts.length;
       const lines = texts.map((text, index) => ({
         text,

@@ -10,6 +10,7 @@ import { ScrollingContent } from '@/components/ScrollingContent';
 import { SectionHeader } from '@/components/SectionHeader';
 import { WatchBadge } from '@/components/watch/WatchBadge';
 import type { DocumentInfo, LibraryDocument } from '@/lib/features/documents/document';
+import { getWalletFormat } from '@/lib/features/pages/walletPass';
 import { detailStrings } from '@/lib/i18n/detail';
 import { formatDateTime, formatNumber } from '@/lib/i18n/format';
 import type { DetailParameters } from '@/lib/navigation/routes';
@@ -38,7 +39,14 @@ export function InfoTab({ document, control, titleSuggestion }: InfoTabProps): R
       <View>
         <SectionHeader label={strings.title} />
         <RowGroup>
-          <Fact label={strings.source} value={strings.sourceTypes[document.sourceType]} />
+          <Fact
+            label={strings.source}
+            value={
+              strings.sourceTypes[
+                getWalletFormat(document.originalPath ?? '') ? 'wallet' : document.sourceType
+              ]
+            }
+          />
           <Fact label={detailStrings.pages} value={formatNumber(document.pageCount)} />
           <Fact label={strings.created} value={formatDateTime(document.createdAt)} />
           <Fact label={strings.updated} value={formatDateTime(document.updatedAt)} />

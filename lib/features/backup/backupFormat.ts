@@ -103,6 +103,8 @@ export const documentRecordSchema = z.object({
   lastOpenedAt: timeSchema.nullable(),
   isSuggestionDismissed: z.boolean().default(false),
   details: documentDetailsSchema.default(NO_DETAILS),
+  /** For comparing copies. The codes themselves are in the page records. */
+  typedCodeKeys: z.array(z.string()).default([]),
   pages: z.array(pageImageSchema).min(1),
 });
 

@@ -1,4 +1,5 @@
 import type { SqlReader } from '@/lib/database/database';
+import { listTypedCodeKeys } from '@/lib/features/codes/codeRows';
 import { getDetails } from '@/lib/features/details/detailRows';
 import type { DocumentDetails } from '@/lib/features/details/details';
 import { MAX_TITLE_LENGTH } from '@/lib/features/documents/documentInfoSchema';
@@ -10,7 +11,7 @@ import { backupStrings } from '@/lib/i18n/backup';
 
 import type { DocumentRecord } from './backupFormat';
 
-export type Difference = 'pages' | 'title' | 'notes' | 'details';
+export type Difference = 'pages' | 'title' | 'notes' | 'details' | 'codes';
 
 /** A document in the library that is a version of an archived one. */
 export interface DocumentCopy {
@@ -108,6 +109,8 @@ export async function listCopies(
     if (row.notes !== record.notes) differences.push('notes');
     if (!hasManualValuesOf(await getDetails(reader, row.id), record.details))
       differences.push('details');
+    const codeKeys = await listTypedCodeKeys(reader, row.id);
+    if (record.typedCodeKeys.some((key) => !codeKeys.includes(key))) differences.push('codes');
     copies.push({
       id: row.id,
       title: row.title,

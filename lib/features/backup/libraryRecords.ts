@@ -1,5 +1,5 @@
 import type { SqlReader, Transaction } from '@/lib/database/database';
-import { insertCode, listPageCodes } from '@/lib/features/codes/codeRows';
+import { insertCode, listPageCodes, listTypedCodeKeys } from '@/lib/features/codes/codeRows';
 import { getDetails, writeDetails } from '@/lib/features/details/detailRows';
 import { getDocument, insertDocument } from '@/lib/features/documents/documentRows';
 import type { PageImage } from '@/lib/features/pages/page';
@@ -40,6 +40,7 @@ export async function readDocumentRecord(
     ...document,
     isSuggestionDismissed: (await getStoredSuggestion(reader, documentId)).isDismissed,
     details: await getDetails(reader, documentId),
+    typedCodeKeys: await listTypedCodeKeys(reader, documentId),
     pages: await listPageImages(reader, documentId),
   });
 }

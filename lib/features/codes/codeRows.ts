@@ -51,6 +51,16 @@ export async function listPageCodes(reader: SqlReader, pageId: string): Promise<
   return rows.map(parseCodeRow);
 }
 
+/** Lists the document's typed codes, each as its format and its value in JSON. */
+export async function listTypedCodeKeys(reader: SqlReader, documentId: string): Promise<string[]> {
+  const rows = await reader.query<{ codeKey: string }>(
+    `SELECT format || ' ' || value_json AS codeKey FROM codes
+     WHERE document_id = ? AND origin = 'typed' ORDER BY rowid`,
+    [documentId],
+  );
+  return rows.map(({ codeKey }) => codeKey);
+}
+
 function serializeCode(code: DetectedCode): ColumnValues {
   return {
     id: code.id,

@@ -13,6 +13,15 @@ export interface EncodedCode extends CodeContent {
   matrix: ModuleMatrix;
 }
 
+// The capacity of each format's largest symbol, in digits. The encoder is slow to refuse more.
+const MAX_BYTE_COUNTS: Partial<Record<CodeFormat, number>> = {
+  qr: 7089,
+  aztec: 3832,
+  datamatrix: 3116,
+  pdf417: 2710,
+};
+const MAX_LINEAR_BYTE_COUNT = 500;
+
 const CODABAR_GUARD_PATTERN = /^[A-D].*[A-D]$/;
 
 /** Returns the GS1 check digit that follows `digits`. */
@@ -35,6 +44,7 @@ export async function createCode(
   bytes: Uint8Array,
   eciMarkers: EciMarker[] = [],
 ): Promise<EncodedCode | null> {
+  if (bytes.length > (MAX_BYTE_COUNTS[format] ?? MAX_LINEAR_BYTE_COUNT)) return null;
   const payloadBase64 = fromByteArray(bytes);
   const content = { format, value, payloadBase64, symbologyIdentifier: null, eciMarkers };
   const matrix = await encodeCode(content);

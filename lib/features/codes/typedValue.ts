@@ -6,8 +6,6 @@ import { addCodabarGuards, createCode, getCheckDigit, type EncodedCode } from '.
 import type { CodeContent } from './payload';
 import { getPrintedDigits } from './printedDigits';
 
-// The capacity of the largest QR code, in digits.
-const MAX_VALUE_LENGTH = 7089;
 // A longer text is more likely from a matrix code than from bars.
 const MAX_LIKELY_LINEAR_LENGTH = 30;
 const UTF8_ECI = 26;
@@ -56,7 +54,7 @@ export function parseTypedValue(text: string, keepsSeparators: boolean): TypedVa
 
 /** Lists the formats whose characters and lengths allow `value`, the likeliest first. */
 function listCandidateFormats(value: string): CodeFormat[] {
-  if (value === '' || value.length > MAX_VALUE_LENGTH) return [];
+  if (value === '') return [];
   const linearFormats = LINEAR_PATTERNS.flatMap(([format, pattern]) =>
     pattern.test(value) ? [format] : [],
   );

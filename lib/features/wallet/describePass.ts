@@ -134,7 +134,9 @@ function describeJourney(source: PassSource, codeValue: string, currentTime: num
   const usedFields = [passengerField, gateField, seatField, timeField];
   if (vehicle) usedFields.push(vehicleField);
   if (route) usedFields.push(...text.primaryFields.slice(0, 2));
-  if (!dateField?.time) usedFields.push(dateField);
+  // The card has the day in its header, also where the field's own wording could not be read.
+  const dayFields = listFieldsWithRole(fields, 'start').filter(({ time }) => time === null);
+  if (values.date) usedFields.push(...dayFields);
   return [values, usedFields];
 }
 

@@ -2,12 +2,14 @@ import { EMPTY_BOUNDS } from '@/lib/features/codes/codeBounds';
 import type { EncodedCode } from '@/lib/features/codes/createCode';
 import { isLinearFormat, QUIET_ZONE_MODULE_COUNTS } from '@/lib/features/codes/moduleMatrix';
 import type { PageContent } from '@/lib/features/drafts/draft';
+import { findLinks } from '@/lib/features/links/findLinks';
 import { createTextLayer } from '@/lib/features/pages/textLayer';
 import type { WalletPass } from '@/lib/features/pages/walletPass';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import { clamp } from '@/lib/foundation/math/clamp';
 import type { Size } from '@/lib/services/geometry';
-import type { CodeItem, DrawingSection } from '@/lib/services/pageDrawer';
+import type { CodeItem, DrawingSection, PageLayout } from '@/lib/services/pageDrawer';
+import type { PdfPageContent } from '@/lib/services/pdfRenderer';
 
 export interface DrawnPage extends PageContent {
   size: Size;
@@ -50,6 +52,25 @@ export function createCodeItem({ format, matrix }: EncodedCode): CodeItem {
   };
 }
 
+/** Annotates each link that wraps at its first line, so that the Text tab knows where it ends. */
+function listWrappedLinks(
+  sections: readonly DrawingSection[],
+  lines: PageLayout['lines'],
+): PdfPageContent['links'] {
+  const items = sections.flatMap(({ rows }) => rows.flatMap(({ cells }) => cells.flat()));
+  const text = items
+    .flatMap((item) => (item.kind === 'text' ? item.text.split('\n') : []))
+    .join(' ');
+  const lineEnds = lines.flatMap(({ text: lineText, bounds }) => {
+    const start = /https?:\S*$/i.exec(lineText)?.[0];
+    return start ? [{ start, bounds }] : [];
+  });
+  return findLinks(text).flatMap(({ value: url }) => {
+    const lineEnd = lineEnds.find(({ start }) => url !== start && url.startsWith(start));
+    return lineEnd ? [{ url, bounds: lineEnd.bounds }] : [];
+  });
+}
+
 /** Draws `sections`, which show `code`. That code is imported if there is a `walletPass`, or else typed. */
 export async function drawPage(
   { idGenerator, pageDrawer }: Dependencies<'idGenerator' | 'pageDrawer'>,
@@ -61,12 +82,13 @@ export async function drawPage(
   const codeWidth = item ? code.matrix.columnCount * item.moduleSize.width + 2 * item.margin : 0;
   const width = Math.max(PAGE_WIDTH, codeWidth + 2 * PAGE_PADDING);
   const { uri, size, lines, codeBounds } = await pageDrawer.drawPage({ width, sections });
+  const links = listWrappedLinks(sections, lines);
   const origin = walletPass ? 'imported' : 'typed';
   const bounds = codeBounds ?? EMPTY_BOUNDS;
   return {
     size,
     renderedUri: uri,
-    textLayer: { ...createTextLayer({ lines, links: [] }, null), isDrawn: true, walletPass },
+    textLayer: { ...createTextLayer({ lines, links }, null), isDrawn: true, walletPass },
     codes: code ? [{ ...code, id: idGenerator.createId(), origin, bounds }] : [],
   };
 }

@@ -21,9 +21,6 @@ const FORMATS_BY_NAME = new Map<string, CodeFormat>([
   ['pkbarcodeformati2of5', 'itf'],
 ]);
 
-// The capacity of the largest QR code, in digits. The encoder is slow to refuse a longer message.
-const MAX_MESSAGE_LENGTH = 7089;
-
 /** Adds what the symbol has and an issuer can leave out. */
 function completeValue(format: CodeFormat, message: string): string {
   if (format === 'codabar') return addCodabarGuards(message.toUpperCase());
@@ -37,7 +34,7 @@ async function encodeBarcode({
   messageEncoding = 'iso-8859-1',
 }: BarcodeJson): Promise<EncodedCode | null> {
   const format = FORMATS_BY_NAME.get(formatName.trim().toLowerCase());
-  if (!format || message.length > MAX_MESSAGE_LENGTH) return null;
+  if (!format) return null;
   const value = completeValue(format, message);
   // The symbol gets no ECI, which would change the data that a gate's scanner transmits.
   return createCode(format, value, encodeText(value, messageEncoding));

@@ -36,14 +36,16 @@ const MAX_BACK_CHARACTER_COUNT = 20_000;
 const HTML_ENTITIES = new Map(
   Object.entries({ amp: '&', lt: '<', gt: '>', quot: '"', apos: "'", nbsp: ' ' }),
 );
-const LINK_PATTERN = /<a\s[^<>]*?href\s*=\s*["']?([^\s"'<>]*)[^<>]*>([^<]*)/gi;
+const LINK_PATTERN = /<a\s([^<>]*)>([^<]*)/gi;
+const WEB_HREF_PATTERN = /href\s*=\s*["']?(https?:[^\s"']*)/i;
 
 /** Keeps a web link's address beside its text, where the Text tab makes it tappable. */
 function convertHtml(html: string): string {
   return html
-    .replace(LINK_PATTERN, (_, url: string, text: string) =>
-      /^https?:/i.test(url) && text.trim() !== url ? `${text} ${url}` : text,
-    )
+    .replace(LINK_PATTERN, (_, attributes: string, text: string) => {
+      const url = WEB_HREF_PATTERN.exec(attributes)?.[1];
+      return url && text.trim() !== url ? `${text} ${url}` : text;
+    })
     .replace(/<br\s*\/?>|<\/p>/gi, '\n')
     .replace(/<\/?[a-z][^<>]*>/gi, '')
     .replace(/&(?:#(\d{1,5})|(\w{2,4}));/g, (entity, digits?: string, name: string = '') =>
@@ -99,7 +101,9 @@ function formatValue(field: FieldJson, translations: Translations): string {
   // A number without a style can be a card's number, which must not be grouped or rounded.
   const isAmount = (numberStyle || currencyCode) && /^-?\d{1,15}(\.\d+)?$/.test(String(value));
   if (isAmount) return formatPassNumber(Number(value), numberStyle, currencyCode);
-  const text = translate(attributedValue || value?.toString(), translations);
+  const wholeText = translate(attributedValue || value?.toString(), translations);
+  // Markup can be several times as long as its text.
+  const text = wholeText.slice(0, 4 * MAX_BACK_CHARACTER_COUNT);
   // Issuers also put links into a plain value.
   return attributedValue || text.includes('</a>') ? convertHtml(text) : text;
 }

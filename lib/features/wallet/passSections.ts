@@ -8,7 +8,7 @@ import type { PassContent } from './readPass';
 
 type Colors = typeof DEFAULT_COLORS;
 
-const BACK_COLORS: Colors = { background: '#ffffff', foreground: '#0f172a', label: '#475569' };
+const BACK_COLORS: Colors = { background: '#f1f5f9', foreground: '#0f172a', label: '#475569' };
 const FONT_SIZES = { label: 28, back: 28, value: 44, primary: 72, airport: 128 };
 const MAX_AIRPORT_CODE_LENGTH = 5;
 const MAX_SHORT_PRIMARY_LENGTH = 10;
@@ -108,7 +108,7 @@ function createBackRows({ pass, text }: PassContent): DrawingRow[] {
   );
 }
 
-/** Lays out the front of a pass in its colors, and its back on white below that. */
+/** Lays out the front of a pass in its colors, and its back on light gray below that. */
 export function createPassSections(content: PassContent): DrawingSection[] {
   const colors = content.pass.colors ?? DEFAULT_COLORS;
   const front = { color: colors.background, padding: PAGE_PADDING, rowGap: 32 };

@@ -7,6 +7,8 @@ import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { saveDraft } from '@/lib/features/drafts/saveDraft';
 import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
 import { splitPages } from '@/lib/features/drafts/splitPages';
+import { listAnnotationUrls } from '@/lib/features/links/annotationUrls';
+import { findLinks } from '@/lib/features/links/findLinks';
 import { mergeDocuments } from '@/lib/features/merge/mergeDocuments';
 import { listPages, listWalletPasses } from '@/lib/features/pages/pageRows';
 import { createRecognitionQueue } from '@/lib/features/recognition/recognitionQueue';
@@ -108,6 +110,17 @@ describe('a saved pass', () => {
     const result = await searchDocuments(dependencies.database, search, { offset: 0, limit: 5 });
 
     expect(result.documentIds).toEqual([documentId]);
+  });
+
+  it('has the whole address of a link that wraps', async () => {
+    const url = `https://northwind.example/${'a'.repeat(54)}manage`;
+    const backFields = [{ value: `${url} for changes` }];
+    const documentId = await savePass(createPkpass(buildPass('generic', { backFields })));
+
+    const [page] = await listPages(dependencies.database, documentId);
+    const links = findLinks(page.ocrText, await listAnnotationUrls(dependencies.database, page.id));
+
+    expect(links.map(({ value }) => value)).toEqual([url]);
   });
 
   it('leaves neither the token nor the address of its web service in the database', async () => {

@@ -133,6 +133,18 @@ describe('a code that is added to a document', () => {
     ]);
   });
 
+  it('makes a restore ask about a copy that lacks it', async () => {
+    const { documentId } = await seedTypedCode();
+    const archive = await exportBytes(dependencies);
+    await removeTypedCode(dependencies, (await listCodes(dependencies.database, documentId))[0]);
+
+    const result = await restoreBytes(dependencies, archive, {
+      resolveConflicts: async () => 'keepBoth',
+    });
+
+    expect(result.documentCounts.keepBoth).toBe(1);
+  });
+
   it('is neither listed nor found after its removal', async () => {
     const { documentId } = await seedTypedCode();
 
