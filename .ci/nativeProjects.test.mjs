@@ -4,6 +4,8 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { it } from 'node:test';
 
+import configPlugins from 'expo/config-plugins.js';
+
 const LOCAL_MODULES = fs.readdirSync('modules');
 const ML_KIT = '@react-native-ml-kit/text-recognition';
 const WATCH_CONNECTIVITY = 'react-native-watch-connectivity';
@@ -52,6 +54,25 @@ function listReleasePermissions() {
   const getName = (element) => element.match(/android:name="(?:android\.permission\.)?(.+?)"/)[1];
   const removedNames = elements.filter((element) => element.includes('"remove"')).map(getName);
   return [...new Set(elements.map(getName))].filter((name) => !removedNames.includes(name)).sort();
+}
+
+/** Returns the build settings, embedded products and source directories of an Xcode target. */
+function readXcodeTarget(targetName) {
+  const project = configPlugins.IOSConfig.XcodeUtils.getPbxproj('.');
+  const { objects } = project.hash.project;
+  const [, target] = configPlugins.IOSConfig.Target.findNativeTargetByName(project, targetName);
+  const configuration = configPlugins.IOSConfig.XcodeUtils.getBuildConfigurationForListIdAndName(
+    project,
+    { configurationListId: target.buildConfigurationList, buildConfiguration: 'Release' },
+  )[1];
+  const getSetting = (name) => String(configuration.buildSettings[name]).replaceAll('"', '');
+  return {
+    getSetting,
+    embeddedProducts: target.buildPhases
+      .flatMap(({ value }) => objects.PBXCopyFilesBuildPhase[value]?.files ?? [])
+      .map(({ comment }) => comment.split(' in ')[0]),
+    sourceDirectories: (target.fileSystemSynchronizedGroups ?? []).map(({ comment }) => comment),
+  };
 }
 
 it('requests only the expected Android permissions in a release', () => {
@@ -137,11 +158,37 @@ it('adopts the iOS scene life cycle', () => {
 });
 
 it('embeds the watch app in the iOS app', () => {
-  assert.match(
-    readText('ios/Wristfolio.xcodeproj/project.pbxproj'),
-    /\.app in Embed Watch Content/,
-  );
+  assert.ok(readXcodeTarget('Wristfolio').embeddedProducts.includes('WristfolioWatch.app'));
 });
+
+it('embeds the widget in the watch app', () => {
+  assert.deepEqual(readXcodeTarget('WristfolioWatch').embeddedProducts, [
+    'WristfolioWatchWidget.appex',
+  ]);
+});
+
+it("derives the widget's bundle identifier from the iOS app's", () => {
+  const [appId, widgetId] = ['Wristfolio', 'WristfolioWatchWidget'].map((name) =>
+    readXcodeTarget(name).getSetting('PRODUCT_BUNDLE_IDENTIFIER'),
+  );
+
+  assert.equal(widgetId, `${appId}.watchkitapp.widget`);
+});
+
+for (const targetName of ['WristfolioWatch', 'WristfolioWatchWidget']) {
+  it(`gives ${targetName} only the app group that is named after the watch app`, () => {
+    const watchAppId = readXcodeTarget('WristfolioWatch').getSetting('PRODUCT_BUNDLE_IDENTIFIER');
+    const entitlementsPath = readXcodeTarget(targetName).getSetting('CODE_SIGN_ENTITLEMENTS');
+
+    const groups = readText(`ios/${entitlementsPath}`).match(/group\.[^<]+/g);
+
+    assert.deepEqual(groups, [`group.${watchAppId}`]);
+  });
+
+  it(`compiles the shared Swift files into ${targetName}`, () => {
+    assert.ok(readXcodeTarget(targetName).sourceDirectories.includes('_shared'));
+  });
+}
 
 it('generates the share extension from the patched template', () => {
   assert.match(readText('ios/AddtoWristfolio/ShareViewController.swift'), /func shareFiles\(/);

@@ -1,51 +1,51 @@
 import { type ReactNode, useState } from 'react';
 
+import { IconButton } from '@/components/IconButton';
 import type { UpsertMessage } from '@/lib/features/watch/messages';
 
-import { getItemSummary, listItemScreens } from './itemScreens';
 import styles from './watch.module.css';
+import { WatchFace } from './WatchFace';
+import { WatchItemList } from './WatchItemList';
 import { WatchItemView } from './WatchItemView';
-import { WatchMessageScreen } from './WatchMessageScreen';
-import { WatchRow } from './WatchRow';
-import { WatchStatusBar } from './WatchStatusBar';
 
-const APP_NAME = 'Wristfolio';
+type Route = 'face' | 'list' | { itemId: string; isFromWidget: boolean };
 
-/** Shows what the SwiftUI app in targets/watch/Views shows for the same items. */
+/** Shows what the SwiftUI app and the widget in targets/ show for the same items. */
 export function WatchApp({ items }: { items: UpsertMessage[] }): ReactNode {
-  const [openItemId, setOpenItemId] = useState<string | null>(null);
-  const openItem = items.find(({ itemId }) => itemId === openItemId);
-  if (openItemId !== null && !openItem) setOpenItemId(null);
+  const [route, setRoute] = useState<Route>('list');
+  const itemRoute = typeof route === 'object' ? route : null;
+  const openItem = items.find(({ itemId }) => itemId === itemRoute?.itemId);
+  if (itemRoute && !openItem) setRoute('list');
 
-  if (openItem) {
-    return (
-      <WatchItemView key={openItem.revision} item={openItem} onBack={() => setOpenItemId(null)} />
-    );
-  }
-  if (items.length === 0) {
-    return (
-      <WatchMessageScreen
-        title={APP_NAME}
-        icon="cellphone-arrow-down"
-        message="Send items from your phone"
-      />
-    );
-  }
   return (
-    <div className={styles.screen}>
-      <WatchStatusBar title={APP_NAME} />
-      <div className={styles.list}>
-        {items.map((item) => (
-          <WatchRow
-            key={item.itemId}
-            testId="watch-item"
-            kind={listItemScreens(item)[0]?.kind ?? 'empty'}
-            title={item.title}
-            detail={getItemSummary(item)}
-            onClick={() => setOpenItemId(item.itemId)}
-          />
-        ))}
+    <>
+      {route === 'face' && (
+        <WatchFace
+          items={items}
+          onWidgetClick={(itemId) => setRoute(itemId ? { itemId, isFromWidget: true } : 'list')}
+        />
+      )}
+      {route === 'list' && (
+        <WatchItemList
+          items={items}
+          onOpen={(itemId) => setRoute({ itemId, isFromWidget: false })}
+        />
+      )}
+      {itemRoute && openItem && (
+        <WatchItemView
+          key={openItem.revision}
+          item={openItem}
+          isFromWidget={itemRoute.isFromWidget}
+          onBack={() => setRoute('list')}
+        />
+      )}
+      <div className={styles.faceButton}>
+        <IconButton
+          label={route === 'face' ? 'Open the watch app' : 'Show the watch face'}
+          icon={route === 'face' ? 'apps' : 'clock-outline'}
+          onPress={() => setRoute(route === 'face' ? 'list' : 'face')}
+        />
       </div>
-    </div>
+    </>
   );
 }

@@ -4,15 +4,22 @@ import { computeCodeLayout } from '@/lib/features/watch/codeLayout';
 import { getCodePathData } from '@/lib/features/watch/codePath';
 import type { WatchCode } from '@/lib/features/watch/messages';
 
-import styles from './watch.module.css';
+import type { CodeCaption } from './core/codeCaption';
+import styles from './watchItem.module.css';
 
 /** A 45 mm watch, in pixels. */
 const SCREEN = { width: 396, height: 484 };
-const MAX_FULL_SIZE_LABEL_LENGTH = 22;
+const MAX_FULL_SIZE_LINE_LENGTH = 22;
 
-export function WatchCodeView({ code }: { code: WatchCode }): ReactNode {
-  const layout = computeCodeLayout(code, SCREEN);
-  const path = getCodePathData(code, layout);
+interface WatchCodeViewProps {
+  code: WatchCode;
+  caption: CodeCaption;
+}
+
+export function WatchCodeView({ code, caption }: WatchCodeViewProps): ReactNode {
+  const layout = computeCodeLayout(code, SCREEN, caption.detail !== '');
+  const lines =
+    layout.labelPosition === 'below' ? [caption.singleLine] : [caption.title, caption.detail];
 
   return (
     <>
@@ -20,17 +27,22 @@ export function WatchCodeView({ code }: { code: WatchCode }): ReactNode {
         className={styles.code}
         viewBox={`0 0 ${SCREEN.width} ${SCREEN.height}`}
         role="img"
-        aria-label={code.label}
+        aria-label={caption.title}
         data-testid="watch-code"
       >
-        <path d={path} />
+        <path d={getCodePathData(code, layout)} />
       </svg>
-      <span
-        className={layout.labelPosition === 'below' ? styles.codeLabel : styles.sideCodeLabel}
-        style={{ fontSize: code.label.length > MAX_FULL_SIZE_LABEL_LENGTH ? 12 : 15 }}
-      >
-        {code.label}
-      </span>
+      <div className={layout.labelPosition === 'beside' ? styles.sideCaption : styles.caption}>
+        {lines.map((line, index) => (
+          <span
+            key={index}
+            dir="auto"
+            className={line.length > MAX_FULL_SIZE_LINE_LENGTH ? styles.longLine : undefined}
+          >
+            {line}
+          </span>
+        ))}
+      </div>
     </>
   );
 }

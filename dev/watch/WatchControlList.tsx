@@ -43,7 +43,7 @@ export function WatchControlList({ status, onCommand }: WatchControlListProps): 
       <AppText variant="secondary" color="textSecondary" role="status">
         {status.queuedCount > 0
           ? `${formatCount(status.queuedCount, 'transfer', 'transfers')} on the way`
-          : 'Drag to swipe. Scroll to turn the Digital Crown.'}
+          : 'Drag to swipe. Scroll to turn the Digital Crown. Double-click to zoom.'}
       </AppText>
     </>
   );

@@ -3,7 +3,9 @@ import { type PointerEvent, type ReactNode, useRef, useState } from 'react';
 import { IconButton } from '@/components/IconButton';
 import type { UpsertMessage } from '@/lib/features/watch/messages';
 
-import { getScreenName, listItemScreens } from './itemScreens';
+import { findOpeningIndex, listItemScreens } from './core/itemScreens';
+import { savedOffsets } from './savedOffsets';
+import { useWatchTime } from './useWatchTime';
 import styles from './watch.module.css';
 import { WatchCodeView } from './WatchCodeView';
 import { WatchMessageScreen } from './WatchMessageScreen';
@@ -16,18 +18,25 @@ const MIN_SWIPE_DISTANCE = 40;
 
 interface WatchItemViewProps {
   item: UpsertMessage;
+  isFromWidget: boolean;
   onBack: () => void;
 }
 
-export function WatchItemView({ item, onBack }: WatchItemViewProps): ReactNode {
-  const [screenIndex, setScreenIndex] = useState(0);
+export function WatchItemView({ item, isFromWidget, onBack }: WatchItemViewProps): ReactNode {
+  const now = useWatchTime();
+  const itemKey = `${item.itemId}/${item.revision}`;
+  const [screenIndex, setScreenIndex] = useState(() =>
+    findOpeningIndex(item, now, { lastIndex: savedOffsets.get(itemKey), isFromWidget }),
+  );
   const [isContentsOpen, setIsContentsOpen] = useState(false);
   const swipeStartX = useRef<number>(null);
-  const screens = listItemScreens(item);
+  const screens = listItemScreens(item, now);
   const screen = screens[screenIndex];
 
   function showScreen(index: number): void {
-    if (screens[index]) setScreenIndex(index);
+    if (!screens[index]) return;
+    savedOffsets.set(itemKey, index);
+    setScreenIndex(index);
     setIsContentsOpen(false);
   }
 
@@ -59,7 +68,8 @@ export function WatchItemView({ item, onBack }: WatchItemViewProps): ReactNode {
               key={index}
               testId="watch-contents-entry"
               kind={entry.kind}
-              title={getScreenName(entry)}
+              title={entry.name}
+              detail={entry.kind === 'code' ? entry.title : undefined}
               onClick={() => showScreen(index)}
             />
           ))}
@@ -68,8 +78,8 @@ export function WatchItemView({ item, onBack }: WatchItemViewProps): ReactNode {
     );
   }
 
-  const isOverPaper = screen.kind === 'code' || screen.kind === 'page';
-  const title = screen.kind === 'notes' ? getScreenName(screen) : item.title;
+  const { content } = screen;
+  const offsetKey = `${itemKey}/${screenIndex}`;
 
   return (
     <>
@@ -77,34 +87,21 @@ export function WatchItemView({ item, onBack }: WatchItemViewProps): ReactNode {
         key={screenIndex}
         className={styles.screen}
         role="group"
-        aria-label={getScreenName(screen)}
+        aria-label={screen.name}
         onPointerDown={({ clientX }) => (swipeStartX.current = clientX)}
         onPointerUp={endSwipe}
       >
-        <WatchStatusBar
-          title={isOverPaper ? '' : title}
-          onBack={onBack}
-          isOverPaper={isOverPaper}
-        />
-        {screen.kind === 'code' && <WatchCodeView code={screen.code} />}
-        {screen.kind === 'page' && (
-          <>
-            <WatchPageView page={screen.page} label={getScreenName(screen)} />
-            <button
-              className={styles.pagePill}
-              aria-label={`Contents, page ${screen.position} of ${screen.pageCount}`}
-              onClick={() => setIsContentsOpen(true)}
-            >
-              {screen.position} / {screen.pageCount}
-            </button>
-          </>
-        )}
-        {!isOverPaper && (
-          <WatchTextView
-            text={screen.text}
-            offsetKey={`${item.itemId}/${item.revision}/${screen.kind}`}
+        <WatchStatusBar title={screen.title} onBack={onBack} isOnWhite={content.kind === 'code'} />
+        {content.kind === 'code' && <WatchCodeView code={content.code} caption={content.caption} />}
+        {content.kind === 'picture' && (
+          <WatchPageView
+            tiles={content.tiles}
+            name={screen.name}
+            offsetKey={offsetKey}
+            onShowContents={screens.length > 1 ? () => setIsContentsOpen(true) : undefined}
           />
         )}
+        {content.kind === 'text' && <WatchTextView text={content.text} offsetKey={offsetKey} />}
       </div>
       <div className={styles.swipeButtons}>
         <IconButton

@@ -1,45 +1,74 @@
-import { type PointerEvent, type ReactNode, useState } from 'react';
+import { type MouseEvent, type PointerEvent, type ReactNode, useState } from 'react';
+import { flushSync } from 'react-dom';
 
-import type { WatchPage } from '@/lib/features/watch/messages';
-import { clamp } from '@/lib/foundation/math/clamp';
+import type { Tiles } from '@/lib/features/watch/itemContent';
 
-import styles from './watch.module.css';
+import { useSavedScroll } from './savedOffsets';
+import styles from './watchItem.module.css';
 
-const MAX_ZOOM = 5;
-const DOUBLE_TAP_ZOOM = 3;
-const ZOOM_PER_WHEEL_PIXEL = 0.004;
+const MAX_ZOOM = 3;
+
+interface WatchPageViewProps {
+  tiles: Tiles;
+  name: string;
+  offsetKey: string;
+  /** Is absent if the item has no other screen. */
+  onShowContents?: () => void;
+}
 
 /** The mouse wheel stands in for the Digital Crown. */
-export function WatchPageView({ page, label }: { page: WatchPage; label: string }): ReactNode {
+export function WatchPageView(props: WatchPageViewProps): ReactNode {
+  const { tiles, name, offsetKey, onShowContents } = props;
   const [zoom, setZoom] = useState(1);
-  // The point that stays fixed while zooming, in fractions of the screen.
-  const [origin, setOrigin] = useState({ x: 0.5, y: 0.5 });
+  const scrollProps = useSavedScroll(offsetKey);
+
+  /** Keeps the clicked point of the page under the pointer. */
+  function changeZoom({ currentTarget: element, clientX, clientY }: MouseEvent): void {
+    const nextZoom = (zoom % MAX_ZOOM) + 1;
+    const { left, top } = element.getBoundingClientRect();
+    const scaleOffset = (offset: number, pointerOffset: number): number =>
+      ((offset + pointerOffset) * nextZoom) / zoom - pointerOffset;
+    const x = scaleOffset(element.scrollLeft, clientX - left);
+    const y = scaleOffset(element.scrollTop, clientY - top);
+    flushSync(() => setZoom(nextZoom));
+    element.scrollTo(x, y);
+  }
 
   function panPage({ buttons, currentTarget, movementX, movementY }: PointerEvent): void {
-    if (buttons === 0 || zoom === 1) return;
-    const { clientWidth, clientHeight } = currentTarget;
-    setOrigin(({ x, y }) => ({
-      x: clamp(x - movementX / (clientWidth * (zoom - 1)), 0, 1),
-      y: clamp(y - movementY / (clientHeight * (zoom - 1)), 0, 1),
-    }));
+    if (buttons !== 0) currentTarget.scrollBy(-movementX, -movementY);
   }
 
   return (
     <div
+      {...scrollProps}
       className={styles.page}
-      onWheel={({ deltaY }) => setZoom(clamp(zoom - deltaY * ZOOM_PER_WHEEL_PIXEL, 1, MAX_ZOOM))}
-      onDoubleClick={() => setZoom(zoom === 1 ? DOUBLE_TAP_ZOOM : 1)}
+      tabIndex={0}
+      onDoubleClick={changeZoom}
       // A drag on a zoomed page pans, so it must not start a swipe.
       onPointerDown={(event) => zoom > 1 && event.stopPropagation()}
       onPointerMove={panPage}
     >
-      <img
-        src={`data:image/jpeg;base64,${page.jpegBase64}`}
-        alt={label}
-        draggable={false}
+      <div
+        role="img"
+        aria-label={name}
         data-testid="watch-page"
-        style={{ scale: String(zoom), transformOrigin: `${origin.x * 100}% ${origin.y * 100}%` }}
-      />
+        style={{ width: `${zoom * 100}%` }}
+      >
+        {tiles.map(({ jpegBase64, w, h }, index) => (
+          <img
+            key={index}
+            src={`data:image/jpeg;base64,${jpegBase64}`}
+            alt=""
+            draggable={false}
+            style={{ aspectRatio: w / h }}
+          />
+        ))}
+      </div>
+      {onShowContents && zoom === 1 && (
+        <button className={styles.contentsButton} onClick={onShowContents}>
+          Contents
+        </button>
+      )}
     </div>
   );
 }

@@ -5,6 +5,8 @@ import { IconSet } from '@/lib/theme/iconSet';
 import styles from './watch.module.css';
 
 const ICONS = {
+  pinned: { name: 'pin', color: '#F9A8D4' },
+  clip: { name: 'content-cut', color: '#FBBF24' },
   code: { name: 'qrcode', color: '#C4B5FD' },
   page: { name: 'file-document-outline', color: '#60A5FA' },
   text: { name: 'text', color: '#34D399' },
@@ -23,7 +25,7 @@ interface WatchRowProps {
 export function WatchRow({ testId, kind, title, detail, onClick }: WatchRowProps): ReactNode {
   return (
     <button className={styles.row} data-testid={testId} onClick={onClick}>
-      <IconSet aria-hidden size={26} {...ICONS[kind]} />
+      <IconSet aria-hidden size={24} {...ICONS[kind]} />
       <span className={styles.rowText}>
         <span className={styles.rowTitle} dir="auto">
           {title}

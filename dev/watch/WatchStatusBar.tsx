@@ -2,27 +2,29 @@ import type { ReactNode } from 'react';
 
 import { IconSet } from '@/lib/theme/iconSet';
 
+import { formatClockTime, useWatchTime } from './useWatchTime';
 import styles from './watch.module.css';
 
 interface WatchStatusBarProps {
   title?: string;
   onBack?: () => void;
-  /** The bar floats over a page or a code, and leaves it visible. */
-  isOverPaper?: boolean;
+  /** The bar lies on the white of a code's screen. */
+  isOnWhite?: boolean;
 }
 
-export function WatchStatusBar({ title, onBack, isOverPaper }: WatchStatusBarProps): ReactNode {
+export function WatchStatusBar({ title, onBack, isOnWhite }: WatchStatusBarProps): ReactNode {
+  const now = useWatchTime();
   return (
-    <div className={isOverPaper ? styles.paperStatusBar : styles.statusBar}>
+    <div className={isOnWhite ? styles.whiteStatusBar : styles.statusBar}>
       {onBack && (
         <button className={styles.backButton} aria-label="Back" onClick={onBack}>
-          <IconSet aria-hidden name="chevron-left" size={24} color="white" />
+          <IconSet aria-hidden name="chevron-left" size={22} color="currentColor" />
         </button>
       )}
       <span className={styles.barTitle} dir="auto">
         {title}
       </span>
-      <span className={styles.clock}>9:41</span>
+      <span className={styles.clock}>{formatClockTime(now)}</span>
     </div>
   );
 }

@@ -1,32 +1,30 @@
-import { type ReactNode, useLayoutEffect, useRef } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
-import styles from './watch.module.css';
-
-const scrollOffsets = new Map<string, number>();
+import { listTextBlocks } from './core/textBlocks';
+import { useSavedScroll } from './savedOffsets';
+import styles from './watchItem.module.css';
 
 interface WatchTextViewProps {
   text: string;
-  /** Text that is shown again under the same key reopens where it was left. */
   offsetKey: string;
 }
 
 export function WatchTextView({ text, offsetKey }: WatchTextViewProps): ReactNode {
-  const elementRef = useRef<HTMLParagraphElement>(null);
-
-  useLayoutEffect(() => {
-    elementRef.current?.scrollTo({ top: scrollOffsets.get(offsetKey) ?? 0 });
-  }, [offsetKey]);
+  const blocks = useMemo(() => listTextBlocks(text), [text]);
+  const scrollProps = useSavedScroll(offsetKey);
 
   return (
-    <p
-      ref={elementRef}
-      className={styles.text}
-      dir="auto"
-      tabIndex={0}
-      data-testid="watch-text"
-      onScroll={({ currentTarget }) => scrollOffsets.set(offsetKey, currentTarget.scrollTop)}
-    >
-      {text}
-    </p>
+    <div {...scrollProps} className={styles.text} tabIndex={0} data-testid="watch-text">
+      {blocks.map((block) => (
+        <p
+          key={block.id}
+          className={block.kind === 'pageHeading' ? styles.pageHeading : undefined}
+          dir="auto"
+        >
+          {block.marker && <span className={styles.marker}>{block.marker} </span>}
+          {block.text}
+        </p>
+      ))}
+    </div>
   );
 }

@@ -61,94 +61,122 @@
 }
 
 .statusBar,
-.paperStatusBar {
+.whiteStatusBar {
   z-index: 1;
   display: flex;
   flex: none;
   align-items: center;
-  gap: 6px;
   height: 32px;
-  padding: 12px 18px 4px;
+  padding: 12px 22px 2px;
   box-sizing: content-box;
+  color: #60a5fa;
   font-family: Inter_600SemiBold, sans-serif;
   font-size: 17px;
-  pointer-events: none;
 }
 
-.paperStatusBar .clock {
-  padding: 1px 6px;
-  margin-right: -6px;
-  border-radius: 10px;
-  background: white;
+.statusBar .clock {
+  color: white;
+}
+
+/* Small enough to leave the middle of the screen to a rotated barcode. */
+.whiteStatusBar {
   color: #475569;
+  font-size: 15px;
 }
 
 .barTitle,
-.rowTitle,
-.codeLabel,
-.sideCodeLabel {
+.cardHeading,
+.cardDetail,
+.route > span {
+  max-width: 100%;
   overflow: hidden;
-  font-family: Inter_600SemiBold, sans-serif;
   text-overflow: ellipsis;
   white-space: nowrap;
 }
 
 .barTitle {
   flex: 1;
-  color: #60a5fa;
+  margin-right: 6px;
 }
 
-.backButton,
-.row,
-.pagePill {
+.display button {
   border: 0;
   color: inherit;
   font: inherit;
   cursor: pointer;
 }
 
-.backButton:active,
-.row:active,
-.pagePill:active {
+.display button:active {
   opacity: 0.7;
 }
 
 .backButton {
-  display: grid;
+  display: flex;
   flex: none;
-  place-items: center;
+  align-items: center;
+  justify-content: flex-end;
   width: 32px;
   height: 32px;
+  margin: 0 -2px 0 -16px;
   padding: 0;
-  border-radius: 50%;
-  background: #334155;
-  pointer-events: auto;
-}
-
-.list,
-.text {
-  flex: 1;
-  overflow-y: auto;
-  scrollbar-width: none;
+  background: none;
 }
 
 .list {
   display: flex;
+  flex: 1;
   flex-direction: column;
   gap: 6px;
   padding: 0 8px 28px;
+  overflow-y: auto;
+  scrollbar-width: none;
 }
 
-.row {
+.row,
+.card,
+.emptyCard {
   display: flex;
   flex: none;
-  align-items: center;
-  gap: 12px;
-  min-height: 52px;
   padding: 11px 13px;
   border-radius: 16px;
   background: #1e293b;
   text-align: start;
+}
+
+.row {
+  align-items: center;
+  gap: 10px;
+  min-height: 46px;
+}
+
+.card,
+.emptyCard {
+  flex-direction: column;
+  justify-content: center;
+  gap: 1px;
+  min-height: 88px;
+}
+
+.card {
+  background: linear-gradient(135deg, #1d4ed8, #0f2a6b);
+}
+
+.cardHeading {
+  font-family: Inter_600SemiBold, sans-serif;
+  font-size: 14px;
+}
+
+.cardDetail {
+  font-size: 15px;
+}
+
+.route {
+  display: flex;
+  align-items: center;
+  gap: 6px;
+  max-width: 100%;
+  font-family: Inter_700Bold, sans-serif;
+  font-size: 26px;
 }
 
 .rowText {
@@ -158,7 +186,14 @@
 }
 
 .rowTitle {
-  font-size: 18px;
+  display: -webkit-box;
+  overflow: hidden;
+  font-family: Inter_600SemiBold, sans-serif;
+  font-size: 17px;
+  line-height: 22px;
+  overflow-wrap: anywhere;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 
 .detail {
@@ -185,70 +220,44 @@
   line-height: 25px;
 }
 
-.text {
-  margin: 0;
-  padding: 0 16px 36px;
-  font-size: 19px;
-  line-height: 26px;
-  overflow-wrap: anywhere;
-  white-space: pre-wrap;
+.face {
+  display: flex;
+  flex-direction: column;
+  padding: 20px 8px 0;
 }
 
-.code,
-.page {
-  position: absolute;
-  inset: 0;
-  width: 100%;
-  height: 100%;
+.faceDate,
+.faceTime {
+  padding-inline: 12px;
 }
 
-.code {
-  background: white;
+.faceDate {
+  color: #f87171;
+  font-family: Inter_600SemiBold, sans-serif;
+  font-size: 18px;
+  text-transform: uppercase;
 }
 
-.codeLabel,
-.sideCodeLabel {
-  position: absolute;
-  left: 50%;
-  max-width: 190px;
-  color: black;
-  translate: -50%;
+.faceTime {
+  margin-bottom: 12px;
+  font-size: 58px;
+  line-height: 72px;
 }
 
-.codeLabel {
-  bottom: 12px;
-}
-
-.sideCodeLabel {
-  top: 52%;
-  left: 18%;
-  rotate: 90deg;
-}
-
-.page img {
-  width: 100%;
-  height: 100%;
-  object-fit: contain;
-}
-
-.pagePill {
-  position: absolute;
-  bottom: 8px;
-  left: 50%;
-  padding: 4px 12px;
-  border-radius: 13px;
+.otherWidget {
+  height: 50px;
+  margin: 6px 12px 0;
+  border-radius: 16px;
   background: #1e293b;
-  font-size: 15px;
-  translate: -50%;
 }
 
 /* Positioned against the case, so that the display does not clip them. */
-.swipeButtons {
+.swipeButtons,
+.faceButton {
   position: absolute;
   top: calc(100% + 6px);
-  left: 0;
+  left: 50%;
   display: flex;
-  justify-content: center;
-  gap: 24px;
-  width: 100%;
+  gap: 76px;
+  translate: -50%;
 }

@@ -35,7 +35,7 @@ export interface WatchStore {
   /** Applies a manifest. A malformed or outdated one is ignored. */
   receiveApplicationContext(json: string): void;
   getInventory(): InventoryMessage;
-  /** Returns the items in the order of the watch's list: the latest revision first. */
+  /** Returns the items with the latest revision first, which `orderItems` refines. */
   listItems(): UpsertMessage[];
   getSnapshot(): WatchSnapshot;
   /** While true, an upsert that needs a write is refused with `storageFull`. */

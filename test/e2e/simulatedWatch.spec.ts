@@ -27,7 +27,7 @@ test("The watch's contents jump to a page", async ({ app, page, inputFiles }) =>
   const watch = await sendManual({ app, page, inputFiles });
   await watch.openItem('Manual');
 
-  await watch.screen.getByRole('button', { name: 'Contents, page 1 of 3' }).click();
+  await watch.screen.getByRole('button', { name: 'Contents' }).click();
   await watch.screen.getByRole('button', { name: 'Page 3' }).click();
 
   await expect(watch.pageImage).toHaveAccessibleName('Page 3');
@@ -43,7 +43,17 @@ test("The watch's text reopens where it was left", async ({ app, page, inputFile
 
   await watch.goBack();
   await watch.openItem('Manual');
-  for (let swipeCount = 0; swipeCount < 3; swipeCount++) await watch.showNextScreen();
 
   await expect(watch.text).toHaveJSProperty('scrollTop', 200);
+});
+
+test('A double tap zooms a page on the watch', async ({ app, page, inputFiles }) => {
+  const watch = await sendManual({ app, page, inputFiles });
+  await watch.openItem('Manual');
+  const screenWidth = await watch.screen.evaluate((element) => element.clientWidth);
+  await expect(watch.pageImage).toHaveJSProperty('clientWidth', screenWidth);
+
+  await watch.pageImage.dblclick({ position: { x: 100, y: 10 } });
+
+  await expect(watch.pageImage).toHaveJSProperty('clientWidth', 2 * screenWidth);
 });

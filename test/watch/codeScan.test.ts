@@ -33,17 +33,21 @@ const TYPICAL_CODES = [
 ];
 
 /** Returns what a scanner reads from the rectangles that the Swift Core lays out. */
-async function scanWatch(watch, code, screen) {
-  return scanScreen(await watch.listDarkRectangles(code, screen), screen);
+async function scanWatch(watch, code, screen, hasSecondLine = true) {
+  return scanScreen(await watch.listDarkRectangles(code, screen, hasSecondLine), screen);
 }
 
 describe.each(TYPICAL_CODES)('%s', (_name, format, payload) => {
-  it.each([SMALLEST_WATCH_SCREEN, LARGEST_WATCH_SCREEN])(
-    'scans from a screen of $width x $height',
-    async (screen) => {
+  it.each([
+    { screen: SMALLEST_WATCH_SCREEN, lineCount: 1 },
+    { screen: SMALLEST_WATCH_SCREEN, lineCount: 2 },
+    { screen: LARGEST_WATCH_SCREEN, lineCount: 2 },
+  ])(
+    'scans from a screen $screen.width wide with $lineCount lines of text',
+    async ({ screen, lineCount }) => {
       const code = await createWatchCode(format, payload);
 
-      const result = await scanWatch(createSwiftWatch(), code, screen);
+      const result = await scanWatch(createSwiftWatch(), code, screen, lineCount === 2);
 
       const content =
         typeof payload === 'string'

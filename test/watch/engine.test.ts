@@ -89,7 +89,6 @@ it('puts the selected page, code, text and notes on the watch', async () => {
   expect(await watch.listShownItems()).toMatchObject([
     {
       title: 'Jazz in the Park',
-      summary: '1 code, 1 page, text, notes',
       screenNames: [expect.any(String), 'Page 2', 'Text', 'Notes'],
       text: expect.stringContaining('Gate B'),
       notes: 'Café at the north entrance',

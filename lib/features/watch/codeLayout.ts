@@ -30,11 +30,14 @@ export const WATCH_SCREENS: Size[] = [
 // In percent of the screen's width or height.
 const CLOCK_BAND_PERCENT = 20;
 const LABEL_BAND_PERCENT = 12;
+const TWO_LINE_BAND_PERCENT = 18;
 const SIDE_INSET_PERCENT = 3;
 const STRIP_INSET_PERCENT = 36;
 const BAR_HEIGHT_PERCENT = 40;
 
 const MIN_WHOLE_MODULE_SIZE = 2;
+/** A symbol moves or shrinks for a second line of text only if its modules keep this size. */
+const MIN_RAISED_MODULE_SIZE = 4;
 
 // Measured with zxing-cpp after a 0.8 px blur. PDF417 and the formats with two bar widths tolerate
 // antialiased edges, a large Aztec symbol fails at times even at 2 px, and the other formats need
@@ -55,7 +58,7 @@ export interface CodeLayout {
   /** The symbol on the screen, without its quiet zone. */
   frame: Rectangle;
   /** `beside` if the symbol runs through the band at the bottom of the screen. */
-  labelPosition: 'below' | 'beside';
+  labelPosition: 'below' | 'twoLinesBelow' | 'beside';
 }
 
 function getPercentage(length: number, percent: number): number {
@@ -63,10 +66,10 @@ function getPercentage(length: number, percent: number): number {
 }
 
 /** The area under the clock and the back button, above the label and the rounded corners. */
-function getMainArea({ width, height }: Size): Rectangle {
+function getMainArea({ width, height }: Size, bandPercent: number): Rectangle {
   const x = getPercentage(width, SIDE_INSET_PERCENT);
   const y = getPercentage(height, CLOCK_BAND_PERCENT);
-  const labelHeight = getPercentage(height, LABEL_BAND_PERCENT);
+  const labelHeight = getPercentage(height, bandPercent);
   return { x, y, width: width - 2 * x, height: height - y - labelHeight };
 }
 
@@ -104,16 +107,39 @@ function fitSymbol(
 }
 
 /** Places the symbol upright, or rotated if that makes its modules larger. */
-export function computeCodeLayout(code: DrawableCode, screen: Size): CodeLayout {
+function placeSymbol(code: DrawableCode, screen: Size, bandPercent: number): CodeLayout {
   const isLinear = isLinearFormat(code.format);
   const barHeight = getPercentage(screen.height, BAR_HEIGHT_PERCENT);
-  const mainArea = getMainArea(screen);
+  const mainArea = getMainArea(screen, bandPercent);
   const upright = fitSymbol(code, mainArea, false, barHeight);
   const rotated = fitSymbol(code, isLinear ? getStripArea(screen) : mainArea, true, barHeight);
 
   return rotated.moduleSize > upright.moduleSize
     ? { ...rotated, labelPosition: isLinear ? 'beside' : 'below' }
     : { ...upright, labelPosition: 'below' };
+}
+
+/** With `hasSecondLine`, makes room for two lines of text unless the symbol is too dense for that. */
+export function computeCodeLayout(
+  code: DrawableCode,
+  screen: Size,
+  hasSecondLine = false,
+): CodeLayout {
+  const layout = placeSymbol(code, screen, LABEL_BAND_PERCENT);
+  if (!hasSecondLine || layout.labelPosition === 'beside') return layout;
+
+  const { frame, moduleSize } = layout;
+  const quietZone = isLinearFormat(code.format)
+    ? 0
+    : QUIET_ZONE_MODULE_COUNTS[code.format] * moduleSize;
+  const bandTop = screen.height - getPercentage(screen.height, TWO_LINE_BAND_PERCENT);
+  if (frame.y + frame.height + quietZone <= bandTop)
+    return { ...layout, labelPosition: 'twoLinesBelow' };
+
+  const raised = placeSymbol(code, screen, TWO_LINE_BAND_PERCENT);
+  return raised.moduleSize >= MIN_RAISED_MODULE_SIZE
+    ? { ...raised, labelPosition: 'twoLinesBelow' }
+    : layout;
 }
 
 /** Returns one rectangle on the screen for each run of dark modules in a row. */

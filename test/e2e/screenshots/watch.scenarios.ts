@@ -15,12 +15,14 @@ test('simulated watch', async ({ app, simulator }) => {
   };
 
   await captureWatch('list', TITLES.lease);
-  await watch.openItem(TITLES.boardingPass);
+  await watch.showFace();
+  await captureWatch('widget', 'LIS');
+  await watch.widget.click();
   await captureWatch('code', 'Alex Rivera');
   await watch.goBack();
   await watch.openItem(TITLES.lease);
-  await captureWatch('page', '1 / 3');
-  await watch.screen.getByRole('button', { name: /^Contents/ }).click();
+  await captureWatch('page', '1 of 3');
+  await watch.screen.getByRole('button', { name: 'Contents' }).click();
   await captureWatch('contents', 'Contents');
   await watch.screen.getByRole('button', { name: 'Text' }).click();
   await captureWatch('text', TITLES.lease);
@@ -29,6 +31,8 @@ test('simulated watch', async ({ app, simulator }) => {
 
   await app.page.evaluate(() => window.preview.runtime.deleteAllData());
   await captureWatch('empty', 'Send items from your phone');
+  await watch.showFace();
+  await captureWatch('widget-empty', 'Nothing up next');
   await simulator.setWatchControls({ isAppInstalled: false });
   await captureWatch('not-installed', 'Wristfolio is not installed');
   await simulator.setWatchControls({ isPaired: false });

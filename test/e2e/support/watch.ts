@@ -27,6 +27,8 @@ export async function openWatch(phonePage: Page) {
     pageImage,
     code,
     text,
+    widget: screen.getByTestId('watch-widget'),
+    showFace: () => page.getByRole('button', { name: 'Show the watch face' }).click(),
     openItem: (title: string) => items.filter({ hasText: title }).click(),
     showNextScreen: () => nextButton.click(),
     goBack: () => screen.getByRole('button', { name: 'Back' }).click(),

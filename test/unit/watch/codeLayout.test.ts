@@ -42,7 +42,11 @@ function assertForAnyCode(check) {
 }
 
 it.each(vectors)('matches the vector: $name', ({ format, columnCount, rowCount, ...vector }) => {
-  const layout = computeCodeLayout(createCode(format, columnCount, rowCount), vector.screen);
+  const layout = computeCodeLayout(
+    createCode(format, columnCount, rowCount),
+    vector.screen,
+    vector.hasSecondLine,
+  );
 
   expect(layout).toEqual(vector.expected);
 });
@@ -65,6 +69,16 @@ it('keeps the quiet zone clear of the clock and the back button, to within a pix
     const isBelowControls = top + 1 >= CONTROL_HEIGHT * screen.height;
     const isBetweenControls = Math.min(left, screen.width - right) >= CONTROL_WIDTH * screen.width;
     expect(isBelowControls || isBetweenControls).toBe(true);
+  });
+});
+
+it('takes no room for a second line from modules of 4 px or less', () => {
+  assertForAnyCode((code, screen) => {
+    const fullSize = computeCodeLayout(code, screen).moduleSize;
+
+    const { moduleSize } = computeCodeLayout(code, screen, true);
+
+    expect(moduleSize).toBeGreaterThanOrEqual(Math.min(fullSize, 4));
   });
 });
 

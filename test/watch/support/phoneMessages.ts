@@ -6,6 +6,9 @@ export const SAMPLE_CODE = {
   moduleMatrix: { columnCount: 2, rows: ['10', '01'] },
 };
 
+/** The watch's local time, unless a test gives another. */
+export const MONDAY_MORNING = { date: '2027-01-11', minuteOfDay: 8 * 60 };
+
 export function encodeUpsert(itemId: string, revision: number, fields = {}) {
   const title = `${itemId} ${revision}`;
   const message = { op: 'upsert', version: 1, itemId, revision, title, updatedAt: 0, pages: [] };

@@ -6,6 +6,8 @@ import readline from 'node:readline';
 
 import { registerCleanup } from '@/test/support/cleanups';
 
+import { MONDAY_MORNING } from './phoneMessages';
+
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../../..');
 
 function startDriver(directory: string) {
@@ -62,9 +64,10 @@ export function createSwiftWatch() {
       await driver.send({ applicationContext: { json } });
     },
     getInventory: () => driver.send({ inventory: {} }),
-    listShownItems: () => driver.send({ items: {} }),
-    listDarkRectangles: (code: object, screen: object) =>
-      driver.send({ darkRectangles: { code, screen } }),
+    listShownItems: (now = MONDAY_MORNING) => driver.send({ items: { now } }),
+    findWidgetItem: (now = MONDAY_MORNING) => driver.send({ widgetItem: { now } }),
+    listDarkRectangles: (code: object, screen: object, hasSecondLine = false) =>
+      driver.send({ darkRectangles: { code, screen, hasSecondLine } }),
     setStorageFull(value: boolean) {
       isStorageFull = value;
     },

@@ -1,0 +1,76 @@
+import type { UpsertMessage, WatchPass } from '@/lib/features/watch/messages';
+import { countDays } from '@/lib/foundation/values/calendarDate';
+
+import {
+  compareEvents,
+  findNextEvent,
+  formatGateAndTime,
+  formatRoute,
+  type ItemEvent,
+  type LocalTime,
+} from './itemEvents';
+import { joinFields, watchStrings } from './watchStrings';
+
+// The Swift twins of this file are ItemOrder.swift and WidgetTimeline.swift in targets/_shared.
+
+const MAX_ROUTE_LENGTH = 13;
+
+// The simulated watch is set to American English.
+const dayFormat = new Intl.DateTimeFormat('en-US', {
+  weekday: 'short',
+  day: 'numeric',
+  month: 'short',
+  timeZone: 'UTC',
+});
+
+export interface ItemCard {
+  heading: string;
+  title: string;
+  route?: NonNullable<WatchPass['route']>;
+  detail: string;
+}
+
+export interface ListedItem {
+  item: UpsertMessage;
+  /** Is set if the item is next. */
+  card?: ItemCard;
+}
+
+function createCard(event: ItemEvent, now: LocalTime): ItemCard {
+  const day =
+    [watchStrings.today, watchStrings.tomorrow][countDays(now.date, event.date)] ??
+    dayFormat.format(new Date(event.date));
+  const title = formatRoute(event) ?? event.title;
+  return {
+    heading: joinFields([day, event.heading]),
+    title,
+    route: event.route && [...title].length <= MAX_ROUTE_LENGTH ? event.route : undefined,
+    detail: formatGateAndTime(event),
+  };
+}
+
+/** Returns the items that are next, soonest first, then the pinned ones, then the rest. */
+export function orderItems(items: UpsertMessage[], now: LocalTime): ListedItem[] {
+  const entries = items.map((item) => ({ item, event: findNextEvent(item, now) }));
+  const nextItems = entries
+    .flatMap(({ item, event }) => (event ? { item, event } : []))
+    .sort((first, second) => compareEvents(first.event, second.event, now))
+    .map(({ item, event }) => ({ item, card: createCard(event, now) }));
+  const otherItems = entries.flatMap(({ item, event }) => (event ? [] : { item }));
+  return [
+    ...nextItems,
+    ...otherItems.filter(({ item }) => item.isPinned),
+    ...otherItems.filter(({ item }) => !item.isPinned),
+  ];
+}
+
+/** Returns the first item of the list, or null if that is neither next nor pinned. */
+export function findWidgetItem(
+  items: UpsertMessage[],
+  now: LocalTime,
+): { itemId: string; card: ItemCard } | null {
+  const [first] = orderItems(items, now);
+  if (!first || !(first.card || first.item.isPinned)) return null;
+  const { itemId, title } = first.item;
+  return { itemId, card: first.card ?? { heading: watchStrings.pinned, title, detail: '' } };
+}
