@@ -1,3 +1,5 @@
+import { parseAmount } from '@/lib/foundation/values/parseAmount';
+
 import { classifyAmountLabel, TOTAL_WORD_PATTERN, type AmountRole } from './amountLabels';
 import { detectDecimalSeparator, findAmounts, type AmountMatch } from './amounts';
 import { listCurrencyWords } from './currencies';
@@ -9,6 +11,13 @@ import { countWords, isProse } from './vocabulary';
 export interface AmountEntry extends AmountMatch {
   label: string;
   role: AmountRole | null;
+}
+
+type Labeling = Pick<AmountEntry, 'label' | 'role'>;
+
+interface AmountGroup {
+  label: string;
+  amounts: AmountMatch[];
 }
 
 function hasLabelWord(foldedText: string): boolean {
@@ -26,8 +35,8 @@ function trimLabel(foldedText: string): string {
 function groupByLabel(
   row: TextRow,
   amounts: readonly AmountMatch[],
-): { label: string; amounts: AmountMatch[] }[] {
-  const groups: { label: string; amounts: AmountMatch[] }[] = [];
+): AmountGroup[] {
+  const groups: AmountGroup[] = [];
   for (const [index, amount] of amounts.entries()) {
     const text = row.foldedText.slice(amounts[index - 1]?.end ?? 0, amount.start);
     if (index === 0 || hasLabelWord(text)) groups.push({ label: trimLabel(text), amounts: [] });
@@ -48,42 +57,64 @@ function findNamedAmount(amounts: readonly AmountMatch[]): AmountMatch | undefin
     : undefined;
 }
 
-/** Returns the label of a row's last amount from the row above, which must have no amount. */
+/** Classifies the text above the last of `amounts`. Returns null unless it is a known label. */
 function readLabelAbove(
   rows: readonly TextRow[],
   rowIndex: number,
   amounts: readonly AmountMatch[],
-  isAmountAlone: boolean,
-): Pick<AmountEntry, 'label' | 'role'> {
+): Labeling | null {
   const rowAbove = rows[rowIndex - 1];
-  if (isAmountAlone && rowAbove?.cells.length === 1) {
-    return { label: rowAbove.foldedText, role: classifyAmountLabel(rowAbove.foldedText) };
+  const text = rows[rowIndex]?.foldedText ?? '';
+  const isAlone = amounts.every(({ start, end }) => !/[a-z]{2}|\d/.test(text.slice(0, start) + text.slice(end)));
+  if (isAlone && rowAbove?.cells.length === 1) {
+    const role = classifyAmountLabel(rowAbove.foldedText);
+    return role && { label: rowAbove.foldedText, role };
   }
   // A column's heading also stands above the first item of the column.
   const span = findLabelAbove(rows, rowIndex, amounts, amounts.length - 1);
   const label = span ? getFoldedText(span) : '';
   const role = classifyAmountLabel(label);
-  return { label, role: role === 'total' || role === 'finalTotal' ? 'possibleTotal' : null };
+  return role === 'total' || role === 'finalTotal' ? { label, role: 'possibleTotal' } : null;
+}
+
+/** Classifies the label before `group`. `previous` is the entry before it in the same `row`. */
+function readLabelBeside(row: TextRow, group: AmountGroup, previous?: AmountEntry): Labeling {
+  const { label } = group;
+  const [trailingCell = ''] = row.foldedText.slice(group.amounts.at(-1)?.end).split('  ', 1);
+  const isInSentence = countWords(trailingCell) > 1 && isProse(label + trailingCell);
+  // A guest check lists tips to choose from, as in "18% 9.36 Total 61.36".
+  const isSuggestion =
+    previous?.label.includes('%') && (previous.role === 'tip' || !hasLabelWord(previous.label));
+  return { label, role: isInSentence || isSuggestion ? 'other' : classifyAmountLabel(label) };
+}
+
+/** `2 150.00` is a quantity and an amount if `150.00` is one of the page's `values` too. */
+function removeQuantity(row: TextRow, amount: AmountMatch, values: Set<number>): AmountMatch {
+  const [, number = ''] = /^\d+ (\d{3}\.\d\d)/.exec(getFoldedText({ ...amount, row })) ?? [];
+  const thousandths = parseAmount(number, '.');
+  return thousandths !== null && values.has(thousandths) ? { ...amount, thousandths } : amount;
 }
 
 /** Lists every amount of a page from the top. */
 export function listAmountEntries(rows: readonly TextRow[]): AmountEntry[] {
   const separator = detectDecimalSeparator(joinFoldedText(rows));
   const amountsByRow = rows.map((row) => findAmounts(row.foldedText, separator));
+  const values = new Set(amountsByRow.flat().map(({ thousandths }) => thousandths));
+
   return rows.flatMap((row, rowIndex) => {
-    const rowAmounts = amountsByRow[rowIndex] ?? [];
-    return groupByLabel(row, rowAmounts).flatMap(({ label, amounts }) => {
-      const namedAmount = findNamedAmount(amounts);
-      const [trailingCell = ''] = row.foldedText.slice(amounts.at(-1)?.end).split('  ');
-      const isInSentence = countWords(trailingCell) > 1 && isProse(label + trailingCell);
-      let naming = { label, role: isInSentence ? 'other' : classifyAmountLabel(label) } as const;
-      if (!naming.role && amountsByRow[rowIndex - 1]?.length === 0) {
-        const isAlone = rowAmounts.length === 1 && !hasLabelWord(label + trailingCell);
-        naming = readLabelAbove(rows, rowIndex, rowAmounts, isAlone);
+    const amounts = (amountsByRow[rowIndex] ?? []).map((amount) => removeQuantity(row, amount, values));
+    const isUnderText = amountsByRow[rowIndex - 1]?.length === 0;
+    const entries: AmountEntry[] = [];
+    for (const group of groupByLabel(row, amounts)) {
+      const beside = readLabelBeside(row, group, entries.at(-1));
+      const isLast = group.amounts.at(-1) === amounts.at(-1);
+      const above = !beside.role && isLast && isUnderText && readLabelAbove(rows, rowIndex, amounts);
+      const namedAmount = findNamedAmount(group.amounts);
+      for (const amount of group.amounts) {
+        const labeling = amount === namedAmount ? above || beside : { ...beside, role: null };
+        entries.push({ ...amount, ...labeling });
       }
-      return amounts.map((amount) =>
-        amount === namedAmount ? { ...amount, ...naming } : { ...amount, label, role: null },
-      );
-    });
+    }
+    return entries;
   });
 }

@@ -11,21 +11,30 @@ export type AmountRole =
   | 'payment'
   | 'change'
   | 'tip'
+  /** A tax or a delivery charge, which can be included in a total or added to it. */
+  | 'surcharge'
   | 'other';
 
-const TAX = 'tax(?:es)?|vat|gst|hst|pst|sst|mwst|ust|\\w*steuer|iva|igic|impuestos?|tva|tps|tvq';
+const SURCHARGE =
+  'tax(?:es)?|vat|gst|hst|pst|sst|shipping|postage|mwst|ust|(?:umsatz|mehrwert)?steuer|versand\\w*|' +
+  'iva|igic|impuestos?|envio|tva|tps|tvq|livraison';
 const TOTAL = 'total|totale|totaal|totaux|summe|gesamt|insgesamt|suma';
+const REFUND = 'refund(?:ed)?|credit note|erstattung\\w*|gutschrift\\w*|reembolso|devolucion|rembours\\w+';
 const INCLUDING = 'incl?|inclu\\w+|with|after|inkl\\w*|mit|con|avec';
 
 // "Total including VAT" is a total, and "Total VAT" is not.
-const INCLUDED_TAX_PATTERN = compileWords(
-  [`(?:${INCLUDING})[^a-z]{0,8}(?:of )?(?:${TAX})|(?:${TAX}) (?:incl|inclu\\w+|comprises?)`],
+const INCLUDED_PATTERN = compileWords(
+  [
+`(?:${INCLUDING})[^a-z]{0,12}(?:[a-z]{2,12}[^a-z]{1,12})?(?:${SURCHARGE})`,
+`(?:${SURCHARGE}) (?:incl|inclu\\w+|comprises?)`],
   'g',
 );
 const FILLER_PATTERN = compileWords(
   [
     `${CURRENCY_MARK}|${TOTAL}`,
-    'amount|amt|sales?|price|bill|order|invoice|charges?|purchase|in|betrag|importe|montant|prix',
+    'amount|amt|sales?|price|cost|bill|order|invoice|charge[sd]?|purchase|nett?|gross|rounded|in',
+    'betrag|brutto|importe|precio|compra|pedido|montant|prix|facture|commande',
+    REFUND,
   ],
   'g',
 );
@@ -33,22 +42,23 @@ const FILLER_PATTERN = compileWords(
 const SENTENCE_END_PATTERN = /\b(?:of|is|was|be|von|betragt|de|es|est|sera)\s*$/;
 
 export const TOTAL_WORD_PATTERN = compileWords([TOTAL]);
+export const REFUND_WORD_PATTERN = compileWords([REFUND]);
 
 /** The first row that matches gives the role. */
 const ROLE_WORDS: [AmountRole, string[]][] = [
-  ['finalTotal', ['(?:after|incl\\w*|with) (?:round\\w*|adj\\w*|discounts?|tip|gratuity)']],
+  ['finalTotal', ['total (?:after|incl\\w*|with) (?:round\\w*|adj\\w*|discounts?|tip|gratuity)', 'net (?:a payer|t t c)|neto a pagar']],
   [
     'other',
     [
       'sav(?:ings?|ed)|disc(?:ounts?)?|promo\\w*|points?|qty|quantity|weight|hours|area|suggested',
       '(?:previous|prior|last|opening|closing|available|remaining|card) (?:balance|bill|total)',
       'forward|page total|minimum|past due|limit|deposits|withdrawals|deductions|year to date|ytd',
-      'rabatt\\w*|ersparnis|gespart|punkte|menge|\\w*gewicht|stunden|ubertrag|kontostand|guthaben',
+      'rabatt\\w*|skonto|ersparnis|gespart|punkte|menge|\\w*gewicht|stunden|ubertrag|kontostand|guthaben',
       'descuentos?|dto|ahorro|puntos|cantidad|peso|horas|suma y sigue|saldo anterior',
-      'remises?|economies?|quantite|poids|heures|report|a reporter|solde precedent|cagnotte',
+      'remises?|escompte|economies?|quantite|poids|heures|report|a reporter|solde precedent|cagnotte',
     ],
   ],
-  ['change', ['change?|ruckgeld|wechselgeld|zuruck|cambio|vuelto|a devolver|rendu|monnaie']],
+  ['change', ['change?|ruckgeld|wechselgeld|zuruck|cambio|vuelto|a devolver|^devolucion|rendu|monnaie']],
   ['tip', ['tip|gratuity|trinkgeld|propina|pourboire']],
   [
     'subtotal',
@@ -57,13 +67,15 @@ const ROLE_WORDS: [AmountRole, string[]][] = [
       'zwischensumme|\\w*netto\\w*|ohne|exkl|zzgl|base|sin|neto|sous total|h t|hors',
     ],
   ],
-  ['other', [TAX, 'shipping|postage|versand\\w*|envio|livraison|rounding|total items?']],
+  ['surcharge', [SURCHARGE]],
+  ['other', ['rounding|total items?']],
   [
     'finalTotal',
     [
-      '(?:grand|final|nett?|rounded|invoice) total|total (?:rounded|due|to pay)|payable|net pay',
+      '(?:grand|final|rounded|invoice) total|total (?:rounded|due|to pay)|payable|net pay',
       '(?:amount|amt|balance|payment) (?:due|to pay)|to pay|please pay',
-      '(?:gesamt|rechnungs|end|zahl|zahlungs|brutto) (?:betrag|summe|preis)|zu zahlen\\w*',
+      '(?:gesamt|rechnungs|end|zahl|zahlungs|brutto|gutschrifts) (?:betrag|summe|preis)',
+      'zu zahlen\\w*|zu bezahlen',
       'a pagar|importe total|total (?:factura|general)|a payer|a regler|(?:total|montant) t t c',
       '(?:total|montant) du$',
     ],
@@ -71,8 +83,8 @@ const ROLE_WORDS: [AmountRole, string[]][] = [
   [
     'payment',
     [
-      'cash|tender\\w*|paid|pay|payments?|received|accepted|deposit|card|credit|debit|contactless',
-      'visa|master(?:card)?|amex|maestro|discover|paypal|eftpos|voucher',
+      'cash|tender\\w*|paid|pay|payments?|received|accepted|deposit|card|debit|contactless',
+      'visa|master(?:card)?|amex|maestro|discover|paypal|eftpos|voucher|credit(?! note)',
       'bar|bargeld|gegeben|geg|bezahlt|\\w*zahlung|\\w*karte|ec|girocard|gutschein',
       'efectivo|entregado|entrega|pagado|pago|tarjeta|contado',
       'especes?|carte|cb|cheque|recu|regle|paye|reglement|acompte',
@@ -82,19 +94,24 @@ const ROLE_WORDS: [AmountRole, string[]][] = [
   [
     'possibleTotal',
     [
-      'amount|amt|due|balance|nett?|price|fare|refund',
+      'amount|amt|due|bal|balance|nett?|gross|price|fare|refund',
       'betrag|brutto|\\w*preis|importe|precio|montant|prix|tarif|ttc',
     ],
   ],
 ];
 const ROLE_PATTERNS = ROLE_WORDS.map(([role, words]) => ({ role, pattern: compileWords(words) }));
 
+/** True if `foldedLabel` is like "Total including VAT", which can name the tax as well. */
+export function hasIncludedSurcharge(foldedLabel: string): boolean {
+  return foldedLabel.search(INCLUDED_PATTERN) >= 0;
+}
+
 /** Returns the role of the amount that `foldedLabel` names, or null if the label is unknown. */
 export function classifyAmountLabel(foldedLabel: string): AmountRole | null {
   if (countWords(foldedLabel) === 0) return null;
   if (SENTENCE_END_PATTERN.test(foldedLabel) || isProse(foldedLabel)) return 'other';
-  const label = foldedLabel.replace(INCLUDED_TAX_PATTERN, '').replace(/[^a-z]+$/, '');
+  const label = foldedLabel.replace(INCLUDED_PATTERN, '').replace(/[^a-z]+$/, '');
   const role = ROLE_PATTERNS.find(({ pattern }) => pattern.test(label))?.role ?? null;
-  const isQualified = role === 'total' && /[a-z]{3}/.test(label.replace(FILLER_PATTERN, ''));
+  const isQualified = role === 'total' && countWords(label.replace(FILLER_PATTERN, '')) > 0;
   return isQualified ? 'possibleTotal' : role;
 }

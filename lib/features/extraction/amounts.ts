@@ -3,8 +3,10 @@ import { parseAmount, type DecimalSeparator } from '@/lib/foundation/values/pars
 
 import { getMostFrequent } from './candidates';
 import { CURRENCY_MARK, hasThreeDecimals } from './currencies';
+import { getMatchRange } from './textRows';
 
-const INTEGER = "[1-9]\\d{0,2}(?:(?:,\\d\\d)*,\\d{3}|[.' ]\\d{3}){1,3}(?!\\d)|\\d{1,9}";
+const GROUP = "(?:,\\d\\d){0,3},\\d{3}|[.' ]\\d{3}";
+const INTEGER = `[1-9]\\d{0,2}(?:${GROUP}){1,3}(?!\\d)|\\d{1,9}`;
 // OCR can add a space beside the separator. A dash stands for no cents, as in `49,-`.
 const FRACTION = '[.,]\\d{1,3}|(?: [.,]|[.,] )\\d\\d|[.,]--?';
 // The lookarounds exclude the parts of a date, a time or a longer number.
@@ -21,6 +23,7 @@ export interface AmountMatch extends TextRange {
   /** Never negative. */
   thousandths: number;
   isNegative: boolean;
+  hasDecimals: boolean;
   /** The currency's code or symbol beside the number, folded. */
   mark: string | null;
 }
@@ -40,39 +43,53 @@ function chooseSeparator(
   return pageSeparator ?? (number.includes('.') ? ',' : '.');
 }
 
+/** Returns null unless `match` has two decimals or a currency. Its prefix starts after `minStart`. */
+function parseMatch(
+  match: RegExpExecArray,
+  minStart: number,
+  pageSeparator: DecimalSeparator | null,
+): AmountMatch | null {
+  const { 1: integer = '', 2: fraction = '', input } = match;
+  const { start, end } = getMatchRange(match);
+  const leadingText = input.slice(Math.max(minStart, start - CONTEXT_LENGTH), start);
+  const trailingText = input.slice(end, end + CONTEXT_LENGTH);
+  if (UNIT_PATTERN.test(trailingText)) return null;
+
+  const [prefix = '', outerSign, leadingMark, innerSign] = PREFIX_PATTERN.exec(leadingText) ?? [];
+  const [suffix = '', trailingSign, trailingMark] = SUFFIX_PATTERN.exec(trailingText) ?? [];
+  const mark = leadingMark ?? trailingMark ?? null;
+  const hasDecimals = /^\D+(?:\d\d|-)$/.test(fraction);
+  if (mark === null && !hasDecimals) return null;
+
+  const number = integer + fraction.replace(/[ -]/g, '');
+  const thousandths = parseAmount(number, chooseSeparator(number, mark, pageSeparator));
+  if (thousandths === null) return null;
+  // A dash that follows a letter or another dash leads from the label to the amount.
+  const isLeader = /[a-z.-]$/.test(leadingText.slice(0, leadingText.length - prefix.length));
+  const isNegative =
+    (outerSign === '-' && !isLeader) ||
+    (outerSign === '(' && trailingSign === ')') ||
+    (innerSign === '-' && leadingMark !== undefined) ||
+    trailingSign === '-';
+  return {
+    start: start - prefix.length,
+    end: end + (leadingMark ? 0 : suffix.length),
+    thousandths,
+    isNegative,
+    hasDecimals,
+    mark,
+  };
+}
+
 /** Finds the numbers of a row's `foldedText` that have two decimals or a currency. */
 export function findAmounts(
   foldedText: string,
   pageSeparator: DecimalSeparator | null,
 ): AmountMatch[] {
-  return [...foldedText.matchAll(NUMBER_PATTERN)].flatMap((match) => {
-    const { 0: source, 1: integer = '', 2: fraction = '', index: start } = match;
-    const end = start + source.length;
-    const leadingText = foldedText.slice(Math.max(0, start - CONTEXT_LENGTH), start);
-    const trailingText = foldedText.slice(end, end + CONTEXT_LENGTH);
-    if (UNIT_PATTERN.test(trailingText)) return [];
-
-    const [prefix = '', outerSign, leadingMark, innerSign] = PREFIX_PATTERN.exec(leadingText) ?? [];
-    const [suffix = '', trailingSign, trailingMark] = SUFFIX_PATTERN.exec(trailingText) ?? [];
-    const mark = leadingMark ?? trailingMark ?? null;
-    if (mark === null && !/^\D+(?:\d\d|-)$/.test(fraction)) return [];
-
-    const number = integer + fraction.replace(/[ -]/g, '');
-    const thousandths = parseAmount(number, chooseSeparator(number, mark, pageSeparator));
-    if (thousandths === null) return [];
-    // A dash that follows a letter or another dash leads from the label to the amount.
-    const isLeader = /[a-z.-]$/.test(leadingText.slice(0, leadingText.length - prefix.length));
-    const isNegative =
-      (outerSign === '-' && !isLeader) ||
-      (outerSign === '(' && trailingSign === ')') ||
-      (innerSign === '-' && leadingMark !== undefined) ||
-      trailingSign === '-';
-    return {
-      start: start - prefix.length,
-      end: end + (leadingMark ? 0 : suffix.length),
-      thousandths,
-      isNegative,
-      mark,
-    };
-  });
+  const amounts: AmountMatch[] = [];
+  for (const match of foldedText.matchAll(NUMBER_PATTERN)) {
+    const amount = parseMatch(match, amounts.at(-1)?.end ?? 0, pageSeparator);
+    if (amount) amounts.push(amount);
+  }
+  return amounts;
 }

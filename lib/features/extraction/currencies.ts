@@ -90,11 +90,12 @@ export function resolveCurrency(
   const getCode = (text: string): string => CODES_BY_SYMBOL[text] ?? text.toUpperCase();
   const codesByRegion = SHARED_SYMBOLS[symbol];
   if (!codesByRegion) return getCode(symbol);
-  return (
+
+  const statedCode =
     pageMarks.map(getCode).find((code) => Object.values(codesByRegion).includes(code)) ??
-    codesByRegion[origin.regionCode ?? ''] ??
-    codesByRegion[phoneRegionCode ?? ''] ??
-    DEFAULT_CODES[`${symbol} ${origin.language ?? 'en'}`] ??
-    null
-  );
+    codesByRegion[origin.regionCode ?? ''];
+  const likelyCode =
+    codesByRegion[phoneRegionCode ?? ''] ?? DEFAULT_CODES[`${symbol} ${origin.language ?? 'en'}`];
+  const isRuledOut = likelyCode === 'USD' && origin.hasValueAddedTax;
+  return statedCode ?? (isRuledOut ? null : likelyCode) ?? null;
 }

@@ -4,19 +4,20 @@ import { findDates, type DateMatch } from './dateFormats';
 import { classifyDateLabel, type DateRole } from './dateLabels';
 import { findLabelAbove, getFoldedText, type Span } from './labels';
 import type { TextRow } from './textRows';
-import { findTimes } from './times';
-import { compileWords, isProse } from './vocabulary';
+import { isProse } from './vocabulary';
 
 const MIN_TABLE_ROW_COUNT = 3;
+// A date without a label or a time stands nearly alone in its cell, in any language.
+const MAX_NEIGHBOR_WORD_COUNT = 5;
 // The text around a date that is examined, on each side.
 const CONTEXT_LENGTH = 120;
 
+const TIME_PATTERN = /\d[:h][0-5]\d|\d ?(?:[ap]m|uhr)\b/;
 const RANGE_PATTERN =
   /^\s*(?:-|to|until|till|through|thru|bis(?: zum)?|al?|hasta(?: el)?|(?:jusqu')?au)[\s:]*$/;
-// A dateline, as in "Paris, le 3 mars", has an article too, but a comma before it.
-const PREPOSITION_PATTERN = new RegExp(
-  `(?<!, )${compileWords(['on|of|by|from|until|after|in|am|ab|vom|zum|bis|el|del?|desde|le|du|au']).source} $`,
-);
+// A letter's place and date, as in "Paris, le 3 mars 2026".
+const DATELINE_PATTERN = /(?:^| {2})[a-zß][a-zß .-]{2,24}, (?:(?:den|le|a) )?$/;
+const PREPOSITION_PATTERN = /\b(?:on|of|by|from|until|after|in|am|ab|vom|zum|bis|el|del?|desde|du|au) $/;
 
 /** A date and what the text around it says about it. */
 export interface DateEntry extends DateMatch {
@@ -29,6 +30,9 @@ export interface DateEntry extends DateMatch {
 }
 
 type Labeling = Pick<DateEntry, 'role' | 'label'>;
+
+const PLAIN: Labeling = { role: 'plain', label: null };
+const OTHER: Labeling = { role: 'other', label: null };
 
 function classifySpan(span: Span): Labeling | null {
   const label = classifyDateLabel(getFoldedText(span));
@@ -55,61 +59,73 @@ function readLabelBeside(row: TextRow, gap: TextRange): Labeling | null {
     : labeling;
 }
 
-/** The end of a range, as in "valid from 1 May to 30 June", takes its role from the start. */
-function labelRangeEnd({ role, label }: DateEntry, date: DateMatch): Labeling {
-  return role === 'validFrom' && label
-    ? { role: 'expiry', label: { ...label, end: label.end <= date.start ? date.start : label.end } }
-    : { role: 'other', label: null };
+/** Classifies `span`, which stands above a date. `spanRowDates` are the dates of its own row. */
+function readLabelAbove(span: Span, spanRowDates: readonly DateMatch[], hasTime: boolean): Labeling | null {
+  const text = getFoldedText(span);
+  const hasOwnDate = spanRowDates.some(({ start }) => start >= span.start && start <= span.end + 2);
+  const labeling = hasOwnDate ? null : classifySpan(span);
+  const isSentence = isProse(text) && labeling?.role !== 'expiry';
+  // A till prints its timestamp under any line.
+  if (hasTime) return isSentence || labeling?.role === 'other' ? null : labeling;
+  if (!isSentence) return labeling;
+  // An unfinished sentence continues with the date.
+  return /[.!?:]$/.test(text) ? null : OTHER;
 }
 
-function isInSentence(row: TextRow, date: DateMatch): boolean {
-  const { foldedText } = row;
+/** Gives roles to both ends of a range, as in "valid from 1 May to 30 June". */
+function labelRange(first: DateEntry, last: DateEntry): DateEntry[] {
+  const { role, label, row } = first;
+  if (!label || (role !== 'validFrom' && role !== 'expiry')) {
+    return [{ ...first, role: role ?? 'validFrom' }, { ...last, ...OTHER }];
+  }
+  const rangeLabel = label.row === row ? { ...label, end: last.start } : label;
+  return [
+    { ...first, role: 'validFrom' },
+    { ...last, role: 'expiry', label: rangeLabel },
+  ];
+}
+
+/** `isBare` is true if `date` has neither a label nor a time. */
+function isInSentence({ foldedText }: TextRow, date: DateMatch, isBare: boolean): boolean {
   const leadingText = foldedText.slice(Math.max(0, date.start - CONTEXT_LENGTH), date.start);
   const before = leadingText.split('  ').at(-1) ?? '';
   const [after = ''] = foldedText.slice(date.end, date.end + CONTEXT_LENGTH).split('  ');
-  return isProse(`${before} ${after}`);
+  const text = `${before} ${after}`;
+  if (isProse(text)) return true;
+  const wordCount = text.match(/\p{L}{2,}/gu)?.length ?? 0;
+  return isBare && (wordCount > MAX_NEIGHBOR_WORD_COUNT || PREPOSITION_PATTERN.test(before));
 }
 
 function listRowEntries(
   rows: readonly TextRow[],
   rowIndex: number,
-  row: TextRow,
   datesByRow: ReadonlyMap<TextRow, DateMatch[]>,
 ): DateEntry[] {
-  const dates = datesByRow.get(row) ?? [];
-  const hasTime = dates.length > 0 && findTimes(row.foldedText).length > 0;
-
-  function readLabelAbove(dateIndex: number): Labeling | null {
-    const span = findLabelAbove(rows, rowIndex, dates, dateIndex);
-    if (!span) return null;
-    const hasOwnDate = datesByRow
-      .get(span.row)
-      ?.some(({ start }) => start >= span.start && start <= span.end + 2);
-    const labeling = hasOwnDate ? null : classifySpan(span);
-    // A sentence can wrap before its date.
-    const isWrapped = isProse(getFoldedText(span)) && !/[.!?:]$/.test(getFoldedText(span));
-    if (!isProse(getFoldedText(span)) || labeling?.role === 'expiry') return labeling;
-    return isWrapped && !hasTime ? { role: 'other', label: null } : null;
-  }
+  const row = rows[rowIndex];
+  const dates = row && datesByRow.get(row);
+  if (!dates?.length || !row) return [];
+  const hasTime = TIME_PATTERN.test(row.foldedText);
 
   const entries: DateEntry[] = [];
   for (const [dateIndex, date] of dates.entries()) {
     const previous = entries.at(-1);
     const gap = { start: previous?.end ?? 0, end: date.start };
-    const gapText = row.foldedText.slice(gap.start, gap.end);
+    const gapText = getFoldedText({ ...gap, row });
+    const spanAbove = findLabelAbove(rows, rowIndex, dates, dateIndex);
     const labeling =
-      previous && RANGE_PATTERN.test(gapText)
-        ? labelRangeEnd(previous, date)
-        : (readLabelBeside(row, gap) ?? readLabelAbove(dateIndex));
-    entries.push({
+      readLabelBeside(row, gap) ??
+      (spanAbove && readLabelAbove(spanAbove, datesByRow.get(spanAbove.row) ?? [], hasTime)) ??
+      (DATELINE_PATTERN.test(gapText) ? PLAIN : null);
+    const entry = {
       ...date,
       row,
       role: labeling?.role ?? null,
       label: labeling?.label ?? null,
       hasTime,
-      isInSentence:
-        isInSentence(row, date) || (!labeling && !hasTime && PREPOSITION_PATTERN.test(gapText)),
-    });
+      isInSentence: isInSentence(row, date, !labeling && !hasTime),
+    };
+    if (previous && RANGE_PATTERN.test(gapText)) entries.splice(-1, 1, ...labelRange(previous, entry));
+    else entries.push(entry);
   }
   return entries;
 }
@@ -134,7 +150,7 @@ function listTableRows(entriesByRow: readonly DateEntry[][]): Set<TextRow> {
 /** Lists every date of a page from the top. */
 export function listDateEntries(rows: readonly TextRow[]): DateEntry[] {
   const datesByRow = new Map(rows.map((row) => [row, findDates(row.foldedText)]));
-  const entriesByRow = rows.map((row, index) => listRowEntries(rows, index, row, datesByRow));
+  const entriesByRow = rows.map((_row, rowIndex) => listRowEntries(rows, rowIndex, datesByRow));
   const tableRows = listTableRows(entriesByRow);
   return entriesByRow
     .flat()

@@ -24,7 +24,7 @@ const VALID = 'valid\\w*|good|covered|warranty|guarantee\\w*|\\w*gultig\\w*|gara
 const UNTIL = "until|till?|through|thru|to|ends?|bis|hasta|jusqu'(?:au|a|en)";
 
 export const BIRTH_PATTERN = compileWords([
-  'birth\\w*|born|d o b|geburts\\w+|geboren|geb|nacimiento|nacid[oa]|naissance|ne(?:e|\\(e\\))? le',
+  'birth\\w*|born|d o b|geburts\\w+|geboren|geb|nacimiento|nacid[oa]|naiss\\w*|ne(?:e|\\(e\\))? le',
 ]);
 
 /** The match that ends nearest to the date gives the role. Of equal ones, the longest does. */
@@ -34,7 +34,8 @@ const ROLE_WORDS: [DateRole, string[]][] = [
     [
       'due|pay(?:able)? (?:by|before|until)|return\\w*|exchange|deadline|deliver\\w*|ship\\w*|since',
       'period|next|last|previous|rev|revis\\w+|version|updated|edition|sort code|tel|phone|fax|ref',
-      'check out|not valid (?:until|before)|arriv\\w+|start\\w*|ends?|ending|before',
+      'check out|not valid (?:until|before)|arriv(?:al|es|ee)|start\\w*|ends?|ending|before',
+      'your \\w+ dated',
       'fallig\\w*|zahlbar|zahlungsziel|liefer\\w+|leistungs\\w+|\\w*zeitraum|seit|stand|ruck\\w+',
       'umtausch|abreise|entrega|periodo|vuelta|regreso|devolucion\\w*|limite de pago|proxim[oa]',
       'echeance|livraison|periode|depuis|retour|prochaine?|avant le|limite de paiement|mise a jour',
@@ -44,10 +45,12 @@ const ROLE_WORDS: [DateRole, string[]][] = [
     'expiry',
     [
       `(?:${VALID})(?:[^.\\d]{0,30}\\s)? (?:${UNTIL})(?:\\sdate)?`,
-      'exp|expir\\w+|thru|use by|best before(?: end)?|best by|not valid after|redeem by|4b',
+      '(?:date of |fecha de |date d\')?(?:expir\\w+|caduc\\w+)(?: end)?',
+      'exp|thru|use by|best before(?: end)?|best by|not valid after|redeem by|4b',
       '(?:offer|cover|coverage|policy|membership|lease|contract) ends?(?: date)?',
-      'ablauf\\w*|lauft ab|verfall\\w*|haltbar bis(?: ende)?|mhd|einlosbar bis|garantieende',
-      'caduc\\w+|cad|validez|consumir (?:preferentemente )?antes del?|fin de (?:la )?garanti[ae]',
+      'ablauf\\w*|lauft (?:ab|am)|verfall\\w*|mhd|garantieende',
+      '(?:haltbar|verwendbar|einlosbar|verbrauchen) bis(?: ende)?',
+      'cad|validez|consumir (?:preferentemente )?antes del?|fin de (?:la )?garanti[ae]',
       "(?:fin|limite|date) de validite|a (?:consommer|utiliser)[^.\\d]{0,15} (?:avant le|jusqu'au)",
     ],
   ],
@@ -99,8 +102,10 @@ const ROLE_PATTERNS = ROLE_WORDS.map(([role, words]) => ({
   pattern: compileWords(words, 'g'),
 }));
 const PLAIN_PATTERN = compileWords(['date|datum|fecha']);
+// A label that has a value of its own, as in "Ref 4471" or "Ref: A1 Date:", is not the date's.
+const OWN_VALUE_PATTERN = /\d{3}|[:#\d].*(?:date|datum|fecha)/;
 // What expires here is not the document.
-const OTHER_SUBJECT_PATTERN = /points|rewards?\b|miles\b|punkte|puntos|prices?\b|\bpreise?\b/;
+const OTHER_SUBJECT_PATTERN = /return|points|rewards?\b|miles\b|punkte|puntos|prices?\b|\bpreise?\b/;
 
 export interface DateLabel {
   role: DateRole;
@@ -121,7 +126,10 @@ export function classifyDateLabel(foldedText: string): DateLabel | null {
       start: offset + index,
       end: index + text.length,
     })),
-  ).filter(({ end }) => countWords(sentence.slice(end)) <= MAX_TRAILING_WORD_COUNT);
+  ).filter(({ end }) => {
+    const trailingText = sentence.slice(end);
+    return countWords(trailingText) <= MAX_TRAILING_WORD_COUNT && !OWN_VALUE_PATTERN.test(trailingText);
+  });
   const nearestMatches = listBest(matches, ({ end }) => end);
   const [label] = listBest(nearestMatches, ({ start }) => -start);
   if (!label) return PLAIN_PATTERN.test(sentence) ? { role: 'plain', start: offset } : null;

@@ -12,8 +12,6 @@ import type { Origin } from './origin';
 
 const MONTH_FIRST_REGIONS = ['US', 'CA', 'PH', 'PR', 'GU', 'VI', 'AS', 'MP', 'FM', 'MH', 'PA'];
 const MONTH_FIRST_CURRENCIES = ['USD', 'CAD', 'PHP'];
-// Taxes that the United States does not have.
-const DAY_FIRST_TAX_PATTERN = /\b(?:vat|gst)\b/;
 // A paper without a year is rarely saved later than this after its day.
 const MAX_PAST_DAY_COUNT = 90;
 
@@ -62,8 +60,7 @@ function findOrderOfDates(dates: readonly DateEntry[]): DateOrder | null {
 /** Settles the order by the document's dates, its country, its language and then its currency. */
 export function detectDateOrder(
   dates: readonly DateEntry[],
-  foldedText: string,
-  { language, regionCode }: Origin,
+  { language, regionCode, hasValueAddedTax }: Origin,
   currency: string | null,
 ): DateOrder | null {
   const isForeign = language !== null && language !== 'en';
@@ -76,7 +73,7 @@ export function detectDateOrder(
     (regionCode === 'CA' ? null : getRegionOrder(regionCode)) ??
     (isForeign ? 'dayFirst' : null) ??
     (currency === null ? null : selectOrder(MONTH_FIRST_CURRENCIES.includes(currency))) ??
-    (hasDottedDate || DAY_FIRST_TAX_PATTERN.test(foldedText) ? 'dayFirst' : null)
+    (hasDottedDate || hasValueAddedTax ? 'dayFirst' : null)
   );
 }
 

@@ -20,7 +20,8 @@ const DOCUMENT_SCORES: Scores = {
   event: 1,
 };
 const TICKET_SCORES: Scores = { event: 3, validFrom: 2, plain: 1, timestamp: 1, unlabeled: 1 };
-const LABELED_SCORES: Scores = { issue: 3, signing: 2, plain: 2, purchase: 1 };
+const LATER_PAGE_SCORES: Scores = { issue: 3, signing: 2, plain: 2, purchase: 1 };
+const IDENTITY_SCORES: Scores = { issue: 1 };
 
 // More dates without a label are a list, such as a schedule.
 const MAX_UNLABELED_DATE_COUNT = 2;
@@ -92,14 +93,18 @@ function hasUnpairedBirthLabel(page: ParsedPage): boolean {
   );
 }
 
+function selectScores(page: ParsedPage, pageIndex: number): Scores {
+  if (isIdentityDocument(page) || hasUnpairedBirthLabel(page)) return IDENTITY_SCORES;
+  return pageIndex === 0 ? DOCUMENT_SCORES : LATER_PAGE_SCORES;
+}
+
 function findIssueDate(pages: readonly ParsedPage[], context: DateContext): CalendarDate | null {
   const latestDate = addMonths(context.referenceDate, MAX_FUTURE_MONTH_COUNT);
   for (const [pageIndex, page] of pages.entries()) {
     if (page.dates.length === 0) continue;
-    const needsLabel = pageIndex > 0 || isIdentityDocument(page) || hasUnpairedBirthLabel(page);
     const candidates = listCandidates(
       page.dates,
-      needsLabel ? LABELED_SCORES : DOCUMENT_SCORES,
+      selectScores(page, pageIndex),
       (entry) => resolvePastDate(entry, context),
     ).filter(({ date }) => date <= latestDate);
     const bestCandidates = listBest(candidates, ({ score }) => score);

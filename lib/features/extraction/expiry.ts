@@ -12,7 +12,7 @@ import type { DateEntry } from './dateEntries';
 import { resolveDate, type DateContext } from './dateOrder';
 import { findPurchaseDate } from './documentDate';
 import { addDuration, findDurations } from './durations';
-import type { Span } from './labels';
+import { getFoldedText, type Span } from './labels';
 import type { ParsedPage } from './parsedPage';
 import { joinFoldedText } from './textRows';
 import { compileWords } from './vocabulary';
@@ -22,6 +22,10 @@ const MAX_WORDING_LENGTH = 80;
 const MAX_CARD_YEAR_DISTANCE = 10;
 // On a coupon, `03/28` is a month and a day.
 const COUPON_PATTERN = compileWords(['coupon|offer|off|sale|discount']);
+// A receipt also prints when a coupon or the right to return goods expires.
+const FOOTER_PATTERN = compileWords(['coupon|off|survey|returns?|rabatt\\w*|descuento|reduction']);
+const FOOTER_ROW_COUNT = 4;
+const WARRANTY_PATTERN = /warrant|gu?arant/;
 
 export interface ExpiryContext extends DateContext {
   documentDate: CalendarDate | null;
@@ -54,15 +58,24 @@ function resolveExpiryDate(
         !COUPON_PATTERN.test(joinFoldedText(page.rows))));
   if (!isMonthOnly) return resolveDate(entry, context, context.documentDate);
 
-  // A receipt prints the expiry of the card that paid.
-  const isCardFormat = entry.format.orders.length > 1;
-  const firstDay = isCardFormat && context.hasTotal ? null : createCalendarDate(year, month, 1);
+  const firstDay = createCalendarDate(year, month, 1);
   return firstDay && addDays(addMonths(firstDay, 1), -1);
+}
+
+/** True if `entry` is the expiry of the document, and not of something else on a receipt. */
+function isDocumentExpiry(page: ParsedPage, entry: DateEntry, hasTotal: boolean): boolean {
+  const { role, label, readings, row } = entry;
+  if (!hasTotal) return role === 'expiry' || role === 'expiryOrDue';
+  if (role !== 'expiry') return false;
+  if (label && WARRANTY_PATTERN.test(getFoldedText(label))) return true;
+  const isPaymentCard = readings.some(({ day }) => day === null);
+  const precedingRows = page.rows.slice(0, page.rows.indexOf(row) + 1).slice(-FOOTER_ROW_COUNT);
+  return !isPaymentCard && !FOOTER_PATTERN.test(joinFoldedText(precedingRows));
 }
 
 function listLabeledExpiries(page: ParsedPage, context: ExpiryContext): Expiry[] {
   return page.dates.flatMap((entry) => {
-    const isExpiry = entry.role === 'expiry' || (entry.role === 'expiryOrDue' && !context.hasTotal);
+    const isExpiry = isDocumentExpiry(page, entry, context.hasTotal);
     const date = isExpiry ? resolveExpiryDate(page, entry, context) : null;
     if (!date || !entry.label || date < (context.documentDate ?? '')) return [];
     return createExpiry(date, `${getText(entry.label)} ${getText(entry)}`);

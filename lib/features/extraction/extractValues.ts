@@ -37,8 +37,7 @@ export function extractValues(
 ): DetailValues {
   const readPages = selectReadPages(pageTexts).filter(({ ocrText }) => ocrText.trim() !== '');
   const pages = readPages.map(parsePage);
-  const firstPageText = joinFoldedText(pages[0]?.rows ?? []);
-  const origin = detectOrigin(firstPageText, readPages[0]?.ocrLanguage ?? null);
+  const origin = detectOrigin(joinFoldedText(pages[0]?.rows ?? []), readPages[0]?.ocrLanguage ?? null);
 
   const total = findTotal(pages);
   const currencyMarks = pages.flatMap((page) => page.currencyMarks);
@@ -46,7 +45,7 @@ export function extractValues(
 
   const dates = pages.flatMap((page) => page.dates);
   const dateContext = {
-    documentOrder: detectDateOrder(dates, firstPageText, origin, currency),
+    documentOrder: detectDateOrder(dates, origin, currency),
     regionOrder: getRegionOrder(regionCode),
     referenceDate,
   };

@@ -25,31 +25,19 @@ function getX({ lines }: TextRow, offset: number): number {
   return line.bounds.x + ratio * line.bounds.width;
 }
 
-/** Returns the one of `ranges` in `row` that shares the most width with `span`, if any does. */
-function findAligned<Range extends TextRange>(
-  row: TextRow,
-  ranges: readonly Range[],
-  span: Span,
-): Range | undefined {
+/** Returns the cell of `row` that shares the most width with `span`, if any does. */
+function findAlignedCell(row: TextRow, span: Span): TextRange | undefined {
   const [left, right] = [getX(span.row, span.start), getX(span.row, span.end)];
   const getOverlap = ({ start, end }: TextRange): number =>
     Math.min(right, getX(row, end)) - Math.max(left, getX(row, start));
-  return listBest(ranges, getOverlap).find((range) => getOverlap(range) > 0);
+  return listBest(row.cells, getOverlap).find((cell) => getOverlap(cell) > 0);
 }
 
-/** Returns the nearest cell that is aligned with `span`, above (-1) or below (1) its row. */
-function findAlignedCell(
-  rows: readonly TextRow[],
-  rowIndex: number,
-  span: Span,
-  direction: -1 | 1,
-): Span | null {
-  for (let offset = 1; offset <= MAX_ROW_OFFSET; offset++) {
-    const row = rows[rowIndex + direction * offset];
-    if (!row) break;
+/** Returns the nearest cell above `span`, which is in `rows[rowIndex]`. */
+function findCellAbove(rows: readonly TextRow[], rowIndex: number, span: Span): Span | null {
+  for (const row of rows.slice(Math.max(0, rowIndex - MAX_ROW_OFFSET), rowIndex).reverse()) {
     const maxDistance = MAX_ROW_DISTANCE * Math.max(row.height, span.row.height);
-    if (Math.abs(row.centerY - span.row.centerY) > maxDistance) break;
-    const cell = findAligned(row, row.cells, span);
+    const cell = span.row.centerY - row.centerY <= maxDistance && findAlignedCell(row, span);
     if (cell) return { row, ...cell };
   }
   return null;
@@ -66,7 +54,7 @@ export function findLabelAbove(
   valueIndex: number,
 ): Span | null {
   const [row, value] = [rows[rowIndex], values[valueIndex]];
-  const cell = row && value && findAlignedCell(rows, rowIndex, { ...value, row }, -1);
+  const cell = row && value && findCellAbove(rows, rowIndex, { ...value, row });
   if (!cell) return null;
 
   const [previous, next] = [values[valueIndex - 1], values[valueIndex + 1]];
@@ -83,27 +71,4 @@ export function findLabelAbove(
   return firstWord && lastWord
     ? { row: cell.row, start: firstWord.start, end: lastWord.end }
     : null;
-}
-
-/**
- * For each match of the global `labelPattern` in the folded text of `rows`, returns the one of
- * `findValues` that directly follows it, or else the one under it.
- */
-export function findLabeledValues<Value extends TextRange>(
-  rows: readonly TextRow[],
-  labelPattern: RegExp,
-  findValues: (row: TextRow) => Value[],
-): Value[] {
-  return rows.flatMap((row, rowIndex) =>
-    [...row.foldedText.matchAll(labelPattern)].map(getMatchRange).flatMap((label) => {
-      const nextValue = findValues(row).find(({ start }) => start >= label.end);
-      if (nextValue && !/[a-z\d]/.test(row.foldedText.slice(label.end, nextValue.start))) {
-        return [nextValue];
-      }
-      const span = { ...label, row };
-      const cell = findAlignedCell(rows, rowIndex, span, 1);
-      const valueBelow = cell && findAligned(cell.row, findValues(cell.row), span);
-      return valueBelow ? [valueBelow] : [];
-    }),
-  );
 }

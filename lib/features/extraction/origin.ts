@@ -2,14 +2,20 @@ import { listBest } from './candidates';
 import { compileWords, countDistinctMatches } from './vocabulary';
 
 const LANGUAGE_WORDS = {
-  en: 'the|and|of|you|your|thanks?|cash|receipt|invoice|tax|due|until|expires|warranty|paid',
-  de: 'und|der|das|fur|ihren?|summe|mwst|ust|datum|rechnung|betrag|danke?|gultig|bis|uhr|gmbh',
-  es: 'el|los|del|por|gracias|fecha|factura|iva|importe|efectivo|tarjeta|hasta|valid[oa]|garantia',
-  fr: "les?|du|et|votre|merci|facture|tva|ttc|montant|especes|carte|valable|jusqu'au|caisse",
+  en: ['the|and|of|you|your|thanks?|cash|receipt|invoice|tax|due|until|expires|warranty|paid'],
+  de: ['und|der|das|fur|ihren?|summe|mwst|ust|datum|rechnung|betrag|danke?|gultig|bis|uhr|gmbh'],
+  es: [
+    'el|los|del|por|gracias|fecha|factura|iva|importe|efectivo|tarjeta|hasta|valid[oa]|garantia',
+    'compra|pagar|precio|recibo|nacimiento|nacionalidad|validez|caducidad|vencimiento',
+  ],
+  fr: [
+    "les?|du|et|votre|merci|facture|tva|ttc|montant|especes|carte|valable|jusqu'au|caisse",
+    "date d[e']|achat|prix|pour|naissance|nationalite|echeance",
+  ],
 };
 const LANGUAGE_PATTERNS = Object.entries(LANGUAGE_WORDS).map(([language, words]) => ({
   language,
-  pattern: compileWords([words], 'g'),
+  pattern: compileWords(words, 'g'),
 }));
 
 const US_STATES =
@@ -28,11 +34,15 @@ const REGION_PATTERNS = Object.entries({
   US: `[a-z]{3,},?\\s(?:${US_STATES}),?\\s\\d{5}(?:-\\d{4})?(?=$|,|\\s\\s|\\sus)`,
 }).map(([regionCode, words]) => ({ regionCode, pattern: compileWords([words], 'm') }));
 
+const VALUE_ADDED_TAX_PATTERN = compileWords(['vat|gst']);
+
 /** Where a document is from, as far as its text tells. */
 export interface Origin {
   /** An ISO 639-1 code. */
   language: string | null;
   regionCode: string | null;
+  /** The United States has no such tax. */
+  hasValueAddedTax: boolean;
 }
 
 /** The words of `foldedText` outrank `ocrLanguage`, which engines guess from single lines. */
@@ -44,5 +54,6 @@ export function detectOrigin(foldedText: string, ocrLanguage: string | null): Or
   return {
     language: (tied ? ocrLanguage?.split('-')[0] : best?.language) ?? null,
     regionCode: region && !otherRegion ? region.regionCode : null,
+    hasValueAddedTax: VALUE_ADDED_TAX_PATTERN.test(foldedText),
   };
 }

@@ -4,15 +4,18 @@ import { compileWords, countDistinctMatches } from './vocabulary';
 const MIN_TICKET_WORD_COUNT = 2;
 
 const SALE_PATTERN = compileWords([
-  'receipt|invoice|bill|cashier|sub total|vat|gst|tax|visa|mastercard|approved|purchase|ticket',
-  'rechnung\\w*|quittung|\\w*beleg|kassenbon|mwst|kauf\\w+|fahrkarte',
-  'factura|recibo|iva|compra|entrada|billete|facture|recu|tva|achat|billet|carte bancaire',
+  'receipt|invoice|bill|cash|cashier|sub total|vat|gst|tax|visa|mastercard|approved|purchase|ticket',
+  'rechnung\\w*|quittung|\\w*beleg|kassenbon|zwischensumme|mwst|kauf\\w+|fahrkarte',
+  'factura|recibo|iva|compra|efectivo|entrada|billete',
+  'facture|recu|tva|achat|especes|sous total|billet|carte bancaire',
+]);
+const MEASUREMENT_PATTERN = compileWords([
+  'hours|weight|score|grade|credits|distance|stunden|gewicht|horas|peso|heures|poids',
 ]);
 const INVOICE_PATTERN = /^(?:tax )?(?:invoice|rechnung|factura|facture)\b/m;
 const REFUND_PATTERN = new RegExp(
-  '^[* ]*(?:refund|(?:refund|return) receipt|credit (?:note|memo)|gutschrift|retoure|' +
-    "nota de credito|devolucion|(?:facture d')?avoir|remboursement)(?:[* ]*$| (?:n[or°]|#))",
-  'm',
+  '(?:^|  )[* ]*(?:refund|(?:refund|return) receipt|credit (?:note|memo)|gutschrift|retoure|' +
+    "nota de credito|devolucion|(?:facture d')?avoir|remboursement)(?:[* ]*$| {1,2}(?:n[or°]|#))",
 );
 const TICKET_HEADING_PATTERN = compileWords([
   'boarding pass|admits? one|general admission|e ticket|bordkarte|eintrittskarte|fahrkarte',
@@ -38,8 +41,18 @@ export function isSale({ headingText }: ParsedPage): boolean {
   return SALE_PATTERN.test(headingText);
 }
 
-export function isRefund({ headingText }: ParsedPage): boolean {
-  return REFUND_PATTERN.test(headingText);
+export function isRefund({ rows }: ParsedPage): boolean {
+  return rows.some(({ foldedText }) => REFUND_PATTERN.test(foldedText));
+}
+
+/** True if the figures of `page` are hours, weights or marks, and nothing on it suggests money. */
+export function isMeasurementTable(page: ParsedPage): boolean {
+  return (
+    page.currencyMarks.length === 0 &&
+    !page.amounts.some(({ role }) => role === 'payment' || role === 'subtotal') &&
+    MEASUREMENT_PATTERN.test(page.headingText) &&
+    !isSale(page)
+  );
 }
 
 export function isIdentityDocument({ headingText }: ParsedPage): boolean {
@@ -47,10 +60,12 @@ export function isIdentityDocument({ headingText }: ParsedPage): boolean {
 }
 
 /** True for a ticket to an event or for a journey, and false for the invoice for one. */
-export function isTicket({ headingText }: ParsedPage): boolean {
+export function isTicket({ amounts, headingText }: ParsedPage): boolean {
+  // A till also prints "ticket" and "seat".
+  const isFromTill = amounts.some(({ role }) => role === 'change' || role === 'tip');
   return (
     !INVOICE_PATTERN.test(headingText) &&
     (TICKET_HEADING_PATTERN.test(headingText) ||
-      countDistinctMatches(headingText, TICKET_WORD_PATTERN) >= MIN_TICKET_WORD_COUNT)
+      (!isFromTill && countDistinctMatches(headingText, TICKET_WORD_PATTERN) >= MIN_TICKET_WORD_COUNT))
   );
 }

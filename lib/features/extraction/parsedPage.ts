@@ -29,7 +29,8 @@ export function parsePage(page: PageText): ParsedPage {
     .filter((text) => countWords(text) <= MAX_HEADING_WORD_COUNT)
     .join('\n');
   const currencyMarks = [
-    ...amounts.flatMap(({ mark }) => mark ?? []),
+    // OCR reads an S as a dollar sign, so a whole number needs a label to count as a price.
+    ...amounts.flatMap(({ mark, hasDecimals, role }) => (mark && (hasDecimals || role) ? mark : [])),
     ...listCurrencyWords(joinFoldedText(rows)),
   ];
   return { rows, amounts, dates: listDateEntries(rows), currencyMarks, headingText };

@@ -3,8 +3,11 @@ import { locateLines, type LocatedLine } from '@/lib/features/reading/lineRanges
 import { foldText, isAscii } from '@/lib/features/search/foldText';
 import type { TextRange } from '@/lib/features/search/tokens';
 
-// A full page of print has about half of this. Of a longer text, only the start and end are read.
+// A full page of print has about half of this. Of a longer text, only the start and end are
+// read, without bounds.
 const MAX_PAGE_LENGTH = 12_000;
+// Pairing the labels and values of a row takes quadratic time, so a longer row is not read.
+const MAX_ROW_LENGTH = 300;
 const CELL_SEPARATOR = '  ';
 const CELL_PATTERN = /\S+(?: \S+)*/g;
 
@@ -14,6 +17,8 @@ const OCR_REPAIRS = [
   [/oo(?<=\d[.,]?oo)(?![a-z])/g, '00'],
   [/o(?:(?<=\d[.,/:-]?o)(?![a-z])|(?<![a-z]o)(?=[.,/]?\d))/g, '0'],
   [/[li|](?<![a-z].)(?=\d|[.,/]\d\d)/g, '1'],
+  // American tills print 0.99 as .99.
+  [/ (?=\.\d\d(?!\d))(?<!\d )/g, '0'],
 ] as const;
 
 /** The lines that are side by side on a page. */
@@ -68,7 +73,7 @@ function createRow(pageLines: readonly PageLine[]): TextRow {
 /** For a page without bounds: the cells of each row of `text` share the page's width equally. */
 function estimateLines(text: string): PageLine[][] {
   return text.split('\n').flatMap((rowText, y) => {
-    const cells = rowText.match(CELL_PATTERN) ?? [];
+    const cells = normalizeText(rowText).match(CELL_PATTERN) ?? [];
     const width = 1 / cells.length;
     const lines = cells.map((cell, index) => ({
       text: cell,
@@ -116,22 +121,26 @@ function joinColumns(groups: readonly PageLine[][]): PageLine[][] {
   return rows.map((row) => row.lines);
 }
 
+/** Removes whole rows from the middle of `text` until it is within `MAX_PAGE_LENGTH`. */
+function shortenText(text: string): string {
+  if (text.length <= MAX_PAGE_LENGTH) return text;
+  const head = text.slice(0, MAX_PAGE_LENGTH / 2);
+  const tail = text.slice(-MAX_PAGE_LENGTH / 2);
+  return head.slice(0, head.lastIndexOf('\n') + 1) + tail.replace(/^.*/, '');
+}
+
 /** Lists the rows of a page from the top. `lines` may be empty, as on a version 1 page. */
 export function listTextRows({
   ocrText,
   lines,
 }: Pick<PageTextFields, 'ocrText' | 'lines'>): TextRow[] {
-  const headEnd = MAX_PAGE_LENGTH / 2;
-  const tailStart = Math.max(headEnd, ocrText.length - headEnd);
-  if (lines.length === 0) {
-    const omission = tailStart > headEnd ? '\n' : '';
-    const text = ocrText.slice(0, headEnd) + omission + ocrText.slice(tailStart);
-    return estimateLines(text).map(createRow);
-  }
-  const keptLines = locateLines(ocrText, lines).filter(
-    ({ start, end }) => tailStart === headEnd || end <= headEnd || start >= tailStart,
-  );
-  return joinColumns(groupByTextRow(ocrText, keptLines)).map(createRow);
+  const groups =
+    lines.length === 0 || ocrText.length > MAX_PAGE_LENGTH
+      ? estimateLines(shortenText(ocrText))
+      : joinColumns(groupByTextRow(ocrText, locateLines(ocrText, lines)));
+  return groups
+    .filter((group) => group.reduce((sum, { text }) => sum + text.length, 0) <= MAX_ROW_LENGTH)
+    .map(createRow);
 }
 
 export function getMatchRange({ 0: text, index }: RegExpExecArray): TextRange {

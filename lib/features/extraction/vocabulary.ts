@@ -28,10 +28,10 @@ export function countDistinctMatches(foldedText: string, pattern: RegExp): numbe
   return new Set(foldedText.match(pattern)).size;
 }
 
-/** True if `foldedText` is part of a sentence, as opposed to a label or a heading. */
+/** True if `foldedText` is part of a sentence. A slash separates the translations of a label. */
 export function isProse(foldedText: string): boolean {
-  return (
-    countWords(foldedText) >= MIN_PROSE_WORD_COUNT &&
-    countDistinctMatches(foldedText, FUNCTION_WORD_PATTERN) >= MIN_PROSE_FUNCTION_WORD_COUNT
+  return foldedText.split('/').some((part) =>
+    countWords(part) >= MIN_PROSE_WORD_COUNT &&
+    countDistinctMatches(part, FUNCTION_WORD_PATTERN) >= MIN_PROSE_FUNCTION_WORD_COUNT
   );
 }

@@ -1,6 +1,8 @@
 import fs from 'node:fs';
 
+import { analyzeQueuedDocuments } from '@/lib/features/analysis/analyzer';
 import { listCategories } from '@/lib/features/categories/categoryRows';
+import { getDetails } from '@/lib/features/details/detailRows';
 import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { reindexStaleRows } from '@/lib/features/search/staleIndexRows';
 import { getSettings } from '@/lib/features/settings/settings';
@@ -85,6 +87,17 @@ it('gets the search index that the current tokenizer builds', async () => {
   await reindexStaleRows(library.database, async () => true);
 
   await expectCurrentSearchIndex(library);
+});
+
+it("reads a receipt's total from its stored text, which has no line bounds", async () => {
+  const library = await openStoredLibrary();
+  const receipt = expected.library.documents.find(({ title }) => title === 'Receipt');
+
+  await analyzeQueuedDocuments(library, async () => true);
+
+  expect(await getDetails(library.database, receipt.id)).toMatchObject({
+    amount: { thousandths: 12_990 },
+  });
 });
 
 it('offers the unsaved draft', async () => {
