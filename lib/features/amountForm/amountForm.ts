@@ -34,7 +34,7 @@ export function getTypedCurrency(
   const mark = MARK_PATTERN.exec(foldText(text))?.[0];
   if (!mark) return selectedCurrency;
   const selectedMarks = selectedCurrency ? [selectedCurrency.toLowerCase()] : [];
-  const origin = { language: null, regionCode: null };
+  const origin = { language: null, regionCode: null, hasValueAddedTax: false };
   return resolveCurrency(mark, selectedMarks, origin, regionCode) ?? selectedCurrency;
 }
 

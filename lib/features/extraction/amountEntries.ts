@@ -32,10 +32,7 @@ function trimLabel(foldedText: string): string {
 }
 
 /** Groups the amounts of `row` by the label before them. A table's row has several for one. */
-function groupByLabel(
-  row: TextRow,
-  amounts: readonly AmountMatch[],
-): AmountGroup[] {
+function groupByLabel(row: TextRow, amounts: readonly AmountMatch[]): AmountGroup[] {
   const groups: AmountGroup[] = [];
   for (const [index, amount] of amounts.entries()) {
     const text = row.foldedText.slice(amounts[index - 1]?.end ?? 0, amount.start);
@@ -65,7 +62,9 @@ function readLabelAbove(
 ): Labeling | null {
   const rowAbove = rows[rowIndex - 1];
   const text = rows[rowIndex]?.foldedText ?? '';
-  const isAlone = amounts.every(({ start, end }) => !/[a-z]{2}|\d/.test(text.slice(0, start) + text.slice(end)));
+  const isAlone = amounts.every(
+    ({ start, end }) => !/[a-z]{2}|\d/.test(text.slice(0, start) + text.slice(end)),
+  );
   if (isAlone && rowAbove?.cells.length === 1) {
     const role = classifyAmountLabel(rowAbove.foldedText);
     return role && { label: rowAbove.foldedText, role };
@@ -102,13 +101,16 @@ export function listAmountEntries(rows: readonly TextRow[]): AmountEntry[] {
   const values = new Set(amountsByRow.flat().map(({ thousandths }) => thousandths));
 
   return rows.flatMap((row, rowIndex) => {
-    const amounts = (amountsByRow[rowIndex] ?? []).map((amount) => removeQuantity(row, amount, values));
+    const amounts = (amountsByRow[rowIndex] ?? []).map((amount) =>
+      removeQuantity(row, amount, values),
+    );
     const isUnderText = amountsByRow[rowIndex - 1]?.length === 0;
     const entries: AmountEntry[] = [];
     for (const group of groupByLabel(row, amounts)) {
       const beside = readLabelBeside(row, group, entries.at(-1));
       const isLast = group.amounts.at(-1) === amounts.at(-1);
-      const above = !beside.role && isLast && isUnderText && readLabelAbove(rows, rowIndex, amounts);
+      const above =
+        !beside.role && isLast && isUnderText && readLabelAbove(rows, rowIndex, amounts);
       const namedAmount = findNamedAmount(group.amounts);
       for (const amount of group.amounts) {
         const labeling = amount === namedAmount ? above || beside : { ...beside, role: null };

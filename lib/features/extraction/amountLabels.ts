@@ -19,14 +19,16 @@ const SURCHARGE =
   'tax(?:es)?|vat|gst|hst|pst|sst|shipping|postage|mwst|ust|(?:umsatz|mehrwert)?steuer|versand\\w*|' +
   'iva|igic|impuestos?|envio|tva|tps|tvq|livraison';
 const TOTAL = 'total|totale|totaal|totaux|summe|gesamt|insgesamt|suma';
-const REFUND = 'refund(?:ed)?|credit note|erstattung\\w*|gutschrift\\w*|reembolso|devolucion|rembours\\w+';
+const REFUND =
+  'refund(?:ed)?|credit note|erstattung\\w*|gutschrift\\w*|reembolso|devolucion|rembours\\w+';
 const INCLUDING = 'incl?|inclu\\w+|with|after|inkl\\w*|mit|con|avec';
 
 // "Total including VAT" is a total, and "Total VAT" is not.
 const INCLUDED_PATTERN = compileWords(
   [
-`(?:${INCLUDING})[^a-z]{0,12}(?:[a-z]{2,12}[^a-z]{1,12})?(?:${SURCHARGE})`,
-`(?:${SURCHARGE}) (?:incl|inclu\\w+|comprises?)`],
+    `(?:${INCLUDING})[^a-z]{0,12}(?:[a-z]{2,12}[^a-z]{1,12})?(?:${SURCHARGE})`,
+    `(?:${SURCHARGE}) (?:incl|inclu\\w+|comprises?)`,
+  ],
   'g',
 );
 const FILLER_PATTERN = compileWords(
@@ -46,7 +48,13 @@ export const REFUND_WORD_PATTERN = compileWords([REFUND]);
 
 /** The first row that matches gives the role. */
 const ROLE_WORDS: [AmountRole, string[]][] = [
-  ['finalTotal', ['total (?:after|incl\\w*|with) (?:round\\w*|adj\\w*|discounts?|tip|gratuity)', 'net (?:a payer|t t c)|neto a pagar']],
+  [
+    'finalTotal',
+    [
+      'total (?:after|incl\\w*|with) (?:round\\w*|adj\\w*|discounts?|tip|gratuity)',
+      'net (?:a payer|t t c)|neto a pagar',
+    ],
+  ],
   [
     'other',
     [
@@ -58,7 +66,10 @@ const ROLE_WORDS: [AmountRole, string[]][] = [
       'remises?|escompte|economies?|quantite|poids|heures|report|a reporter|solde precedent|cagnotte',
     ],
   ],
-  ['change', ['change?|ruckgeld|wechselgeld|zuruck|cambio|vuelto|a devolver|^devolucion|rendu|monnaie']],
+  [
+    'change',
+    ['change?|ruckgeld|wechselgeld|zuruck|cambio|vuelto|a devolver|^devolucion|rendu|monnaie'],
+  ],
   ['tip', ['tip|gratuity|trinkgeld|propina|pourboire']],
   [
     'subtotal',

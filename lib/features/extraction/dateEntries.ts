@@ -17,7 +17,8 @@ const RANGE_PATTERN =
   /^\s*(?:-|to|until|till|through|thru|bis(?: zum)?|al?|hasta(?: el)?|(?:jusqu')?au)[\s:]*$/;
 // A letter's place and date, as in "Paris, le 3 mars 2026".
 const DATELINE_PATTERN = /(?:^| {2})[a-zß][a-zß .-]{2,24}, (?:(?:den|le|a) )?$/;
-const PREPOSITION_PATTERN = /\b(?:on|of|by|from|until|after|in|am|ab|vom|zum|bis|el|del?|desde|du|au) $/;
+const PREPOSITION_PATTERN =
+  /\b(?:on|of|by|from|until|after|in|am|ab|vom|zum|bis|el|del?|desde|du|au) $/;
 
 /** A date and what the text around it says about it. */
 export interface DateEntry extends DateMatch {
@@ -60,7 +61,11 @@ function readLabelBeside(row: TextRow, gap: TextRange): Labeling | null {
 }
 
 /** Classifies `span`, which stands above a date. `spanRowDates` are the dates of its own row. */
-function readLabelAbove(span: Span, spanRowDates: readonly DateMatch[], hasTime: boolean): Labeling | null {
+function readLabelAbove(
+  span: Span,
+  spanRowDates: readonly DateMatch[],
+  hasTime: boolean,
+): Labeling | null {
   const text = getFoldedText(span);
   const hasOwnDate = spanRowDates.some(({ start }) => start >= span.start && start <= span.end + 2);
   const labeling = hasOwnDate ? null : classifySpan(span);
@@ -76,7 +81,10 @@ function readLabelAbove(span: Span, spanRowDates: readonly DateMatch[], hasTime:
 function labelRange(first: DateEntry, last: DateEntry): DateEntry[] {
   const { role, label, row } = first;
   if (!label || (role !== 'validFrom' && role !== 'expiry')) {
-    return [{ ...first, role: role ?? 'validFrom' }, { ...last, ...OTHER }];
+    return [
+      { ...first, role: role ?? 'validFrom' },
+      { ...last, ...OTHER },
+    ];
   }
   const rangeLabel = label.row === row ? { ...label, end: last.start } : label;
   return [
@@ -124,7 +132,8 @@ function listRowEntries(
       hasTime,
       isInSentence: isInSentence(row, date, !labeling && !hasTime),
     };
-    if (previous && RANGE_PATTERN.test(gapText)) entries.splice(-1, 1, ...labelRange(previous, entry));
+    if (previous && RANGE_PATTERN.test(gapText))
+      entries.splice(-1, 1, ...labelRange(previous, entry));
     else entries.push(entry);
   }
   return entries;

@@ -45,7 +45,7 @@ const ROLE_WORDS: [DateRole, string[]][] = [
     'expiry',
     [
       `(?:${VALID})(?:[^.\\d]{0,30}\\s)? (?:${UNTIL})(?:\\sdate)?`,
-      '(?:date of |fecha de |date d\')?(?:expir\\w+|caduc\\w+)(?: end)?',
+      "(?:date of |fecha de |date d')?(?:expir\\w+|caduc\\w+)(?: end)?",
       'exp|thru|use by|best before(?: end)?|best by|not valid after|redeem by|4b',
       '(?:offer|cover|coverage|policy|membership|lease|contract) ends?(?: date)?',
       'ablauf\\w*|lauft (?:ab|am)|verfall\\w*|mhd|garantieende',
@@ -105,7 +105,8 @@ const PLAIN_PATTERN = compileWords(['date|datum|fecha']);
 // A label that has a value of its own, as in "Ref 4471" or "Ref: A1 Date:", is not the date's.
 const OWN_VALUE_PATTERN = /\d{3}|[:#\d].*(?:date|datum|fecha)/;
 // What expires here is not the document.
-const OTHER_SUBJECT_PATTERN = /return|points|rewards?\b|miles\b|punkte|puntos|prices?\b|\bpreise?\b/;
+const OTHER_SUBJECT_PATTERN =
+  /return|points|rewards?\b|miles\b|punkte|puntos|prices?\b|\bpreise?\b/;
 
 export interface DateLabel {
   role: DateRole;
@@ -128,7 +129,9 @@ export function classifyDateLabel(foldedText: string): DateLabel | null {
     })),
   ).filter(({ end }) => {
     const trailingText = sentence.slice(end);
-    return countWords(trailingText) <= MAX_TRAILING_WORD_COUNT && !OWN_VALUE_PATTERN.test(trailingText);
+    return (
+      countWords(trailingText) <= MAX_TRAILING_WORD_COUNT && !OWN_VALUE_PATTERN.test(trailingText)
+    );
   });
   const nearestMatches = listBest(matches, ({ end }) => end);
   const [label] = listBest(nearestMatches, ({ start }) => -start);

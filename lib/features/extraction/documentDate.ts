@@ -102,10 +102,8 @@ function findIssueDate(pages: readonly ParsedPage[], context: DateContext): Cale
   const latestDate = addMonths(context.referenceDate, MAX_FUTURE_MONTH_COUNT);
   for (const [pageIndex, page] of pages.entries()) {
     if (page.dates.length === 0) continue;
-    const candidates = listCandidates(
-      page.dates,
-      selectScores(page, pageIndex),
-      (entry) => resolvePastDate(entry, context),
+    const candidates = listCandidates(page.dates, selectScores(page, pageIndex), (entry) =>
+      resolvePastDate(entry, context),
     ).filter(({ date }) => date <= latestDate);
     const bestCandidates = listBest(candidates, ({ score }) => score);
     const [first] = bestCandidates;

@@ -37,7 +37,10 @@ export function extractValues(
 ): DetailValues {
   const readPages = selectReadPages(pageTexts).filter(({ ocrText }) => ocrText.trim() !== '');
   const pages = readPages.map(parsePage);
-  const origin = detectOrigin(joinFoldedText(pages[0]?.rows ?? []), readPages[0]?.ocrLanguage ?? null);
+  const origin = detectOrigin(
+    joinFoldedText(pages[0]?.rows ?? []),
+    readPages[0]?.ocrLanguage ?? null,
+  );
 
   const total = findTotal(pages);
   const currencyMarks = pages.flatMap((page) => page.currencyMarks);

@@ -4,7 +4,8 @@ import { compileWords, countDistinctMatches } from './vocabulary';
 const MIN_TICKET_WORD_COUNT = 2;
 
 const SALE_PATTERN = compileWords([
-  'receipt|invoice|bill|cash|cashier|sub total|vat|gst|tax|visa|mastercard|approved|purchase|ticket',
+  'receipt|invoice|bill|sale|cash|cashier|sub total|vat|gst|tax|visa|mastercard|approved',
+  'purchase|ticket',
   'rechnung\\w*|quittung|\\w*beleg|kassenbon|zwischensumme|mwst|kauf\\w+|fahrkarte',
   'factura|recibo|iva|compra|efectivo|entrada|billete',
   'facture|recu|tva|achat|especes|sous total|billet|carte bancaire',
@@ -66,6 +67,7 @@ export function isTicket({ amounts, headingText }: ParsedPage): boolean {
   return (
     !INVOICE_PATTERN.test(headingText) &&
     (TICKET_HEADING_PATTERN.test(headingText) ||
-      (!isFromTill && countDistinctMatches(headingText, TICKET_WORD_PATTERN) >= MIN_TICKET_WORD_COUNT))
+      (!isFromTill &&
+        countDistinctMatches(headingText, TICKET_WORD_PATTERN) >= MIN_TICKET_WORD_COUNT))
   );
 }

@@ -30,7 +30,9 @@ export function parsePage(page: PageText): ParsedPage {
     .join('\n');
   const currencyMarks = [
     // OCR reads an S as a dollar sign, so a whole number needs a label to count as a price.
-    ...amounts.flatMap(({ mark, hasDecimals, role }) => (mark && (hasDecimals || role) ? mark : [])),
+    ...amounts.flatMap(({ mark, hasDecimals, role }) =>
+      mark && (hasDecimals || role) ? mark : [],
+    ),
     ...listCurrencyWords(joinFoldedText(rows)),
   ];
   return { rows, amounts, dates: listDateEntries(rows), currencyMarks, headingText };

@@ -15,7 +15,9 @@ export interface Payments {
 }
 
 export function listValues(entries: readonly AmountEntry[], ...roles: AmountRole[]): number[] {
-  return entries.flatMap(({ role, thousandths }) => (role && roles.includes(role) ? thousandths : []));
+  return entries.flatMap(({ role, thousandths }) =>
+    role && roles.includes(role) ? thousandths : [],
+  );
 }
 
 /** Ignores the `entries` before the first total, where "card" or "bar" is part of an item's name. */

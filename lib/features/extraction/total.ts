@@ -72,11 +72,15 @@ function listCandidates(page: ParsedPage, { hasChange, paidValues }: Payments): 
         return isPaid || (isSalePage && thousandths === maxCharge);
       case 'payment':
         return (
-          !hasTotal && !hasChange && (isSum || (thousandths >= maxCharge && SETTLEMENT_PATTERN.test(label)))
+          !hasTotal &&
+          !hasChange &&
+          (isSum || (thousandths >= maxCharge && SETTLEMENT_PATTERN.test(label)))
         );
       case 'subtotal':
       case null:
-        return isSum || (isPaid && (hasChange || (!hasTotal && isSalePage && thousandths === maxCharge)));
+        return (
+          isSum || (isPaid && (hasChange || (!hasTotal && isSalePage && thousandths === maxCharge)))
+        );
       default:
         return false;
     }

@@ -30,8 +30,11 @@ export function countDistinctMatches(foldedText: string, pattern: RegExp): numbe
 
 /** True if `foldedText` is part of a sentence. A slash separates the translations of a label. */
 export function isProse(foldedText: string): boolean {
-  return foldedText.split('/').some((part) =>
-    countWords(part) >= MIN_PROSE_WORD_COUNT &&
-    countDistinctMatches(part, FUNCTION_WORD_PATTERN) >= MIN_PROSE_FUNCTION_WORD_COUNT
-  );
+  return foldedText
+    .split('/')
+    .some(
+      (part) =>
+        countWords(part) >= MIN_PROSE_WORD_COUNT &&
+        countDistinctMatches(part, FUNCTION_WORD_PATTERN) >= MIN_PROSE_FUNCTION_WORD_COUNT,
+    );
 }

@@ -62,9 +62,14 @@ it.each([
   ['before suggested tips', 'Total 50.00\n18% 9.00 Total 59.00\nTip 20% 10.00 Total 60.00', 50],
   ['after items named like labels', 'Birthday card 2.50\nColgate Total 4.00\nTotal 6.50', 6.5],
   ['beside a tax without a leading zero', 'Milk 4.99\n**** TAX .00 BAL 4.99', 4.99],
-  ['that its items add up to, despite a misread payment', 'A 4.10\nB 2.00\nTotal 6.10\nVisa 8.10', 6.1],
+  [
+    'that its items add up to, despite a misread payment',
+    'A 4.10\nB 2.00\nTotal 6.10\nVisa 8.10',
+    6.1,
+  ],
   ['whose label is garbled', 'Subtotal 68.87\nTax 4.13\nTO 73.00', 73],
   ['before an early payment offer', 'Gesamt 119,00\n2% Skonto: Zahlbetrag 116,62', 119],
+  ['of a fuel sale', 'FUEL SALE 41.27\nCREDIT 41.27', 41.27],
   ['of a card slip', 'VISA DEBIT\nAMOUNT 23.40\nAPPROVED', 23.4],
 ])('reads a total %s', (_name, text, units) => {
   expect(extractFrom(text).amount).toEqual(createMoney(units));
