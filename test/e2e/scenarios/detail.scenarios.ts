@@ -1,20 +1,35 @@
+import { createPkpass } from '@/test/support/walletFiles';
+
 import { TITLES } from './support/profile';
 import { test } from './support/test';
 
 test('boarding pass', async ({ app, inspect, simulator }) => {
   await app.getDocumentCard(TITLES.boardingPass).click();
-  await inspect('detail-text', 'Copy All');
+  await inspect('detail-codes', 'Alex Rivera');
+  await app.getByRole('button', 'Show').first().click();
+  await inspect('code-boarding-pass', 'Passenger 1 of 3');
+  await app.tap('Close');
   await app.tap('Info', 'tab');
   await inspect('detail-info', 'About this document');
-  await app.tap(/^Codes/, 'tab');
-  await inspect('detail-codes', 'LIS → AMS');
-  await app.getByRole('button', 'Show').first().click();
-  await inspect('code-boarding-pass', 'Hold it up to the scanner');
-  await app.tap('Close');
+  await app.tap('Show pages');
   await app.tap('Text', 'tab');
+  await inspect('detail-text', 'Copy All');
   await simulator.holdToasts();
   await app.tap('Copy All');
   await inspect('detail-copied-toast', 'Copied');
+});
+
+test('passes of other kinds', async ({ app, inspect }) => {
+  await app.tap(/^Show pass: Midnight Jazz/);
+  await inspect('code-event-ticket', 'Hold it up to the scanner');
+  await app.tap('Close');
+  const buffer = Buffer.from(createPkpass());
+  await app.createDocument('Northwind Air', [
+    { name: 'flight.pkpass', mimeType: 'application/vnd.apple.pkpass', buffer },
+  ]);
+  await inspect('detail-codes-wallet', 'Gate and times are as issued');
+  await app.getByRole('button', 'Show').first().click();
+  await inspect('code-wallet-pass', 'Hold it up to the scanner');
 });
 
 test('kinds of codes', async ({ app, inspect, simulator }) => {
@@ -25,10 +40,9 @@ test('kinds of codes', async ({ app, inspect, simulator }) => {
   await app.tap('Uncategorized', 'radio');
   await app.getDocumentCard(TITLES.codes).click();
   await app.tap(/^Codes/, 'tab');
-  await app.tap('Hide pages');
   await inspect('detail-codes-several', 'Unsupported link');
   await app.getByRole('button', 'Show').first().click();
-  const kinds = ['link', 'unsupported-link', 'linear', 'binary', 'long-text', 'not-redrawn'];
+  const kinds = ['unsupported-link', 'binary', 'long-text', 'linear', 'not-redrawn', 'link'];
   for (const [index, kind] of kinds.entries()) {
     if (index > 0) await app.tap('Next code');
     await inspect(`code-${kind}`, `Code ${index + 1} of 6`);

@@ -1,6 +1,6 @@
 import { analyzeQueuedDocuments } from '@/lib/features/analysis/analyzer';
-import { getDetails, writeDetails } from '@/lib/features/details/detailRows';
-import { NO_DETAILS } from '@/lib/features/details/details';
+import { getDetails } from '@/lib/features/details/detailRows';
+import { setDate } from '@/lib/features/details/updateDetails';
 import { listUpNext } from '@/lib/features/passes/upNext';
 import { trashDocuments } from '@/lib/features/trash/trashActions';
 import { createBoardingPage, createTicketPage, createWalletPage } from '@/test/support/passPages';
@@ -26,9 +26,7 @@ async function addDocument(...pages) {
 }
 
 async function setManualDate(documentId, date) {
-  await dependencies.database.runTransaction((transaction) =>
-    writeDetails(transaction, documentId, { ...NO_DETAILS, date, isDateManual: true }),
-  );
+  await setDate(dependencies, documentId, date);
   await analyzeDocuments();
 }
 

@@ -21,12 +21,5 @@ export function addPassDates(transaction: Transaction): Promise<void> {
     WHEN new.corners_json IS NOT old.corners_json BEGIN
       ${CLEAR_PASS_DATES}
     END;
-
-    -- A manual date replaces the date of the document's pass.
-    CREATE TRIGGER analyze_manual_date AFTER UPDATE OF document_date, is_date_manual ON documents
-    WHEN new.is_date_manual <> old.is_date_manual
-      OR (new.is_date_manual AND new.document_date IS NOT old.document_date) BEGIN
-      INSERT INTO unanalyzed_documents (document_id) VALUES (new.id) ON CONFLICT DO NOTHING;
-    END;
   `);
 }
