@@ -1,4 +1,5 @@
 import { BOARDING_PASS } from '@/test/support/boardingPass';
+import { createBoardingCode } from '@/test/support/passPages';
 import { readPdf } from '@/test/support/readPdf';
 
 import { expect, test } from './support/test';
@@ -35,6 +36,26 @@ test.describe('a boarding pass', () => {
 
     await expect.poll(isMaximized).toBe(false);
   });
+});
+
+test('a family’s passes are one tap from the Library, and one swipe apart', async ({
+  app,
+  inputFiles,
+  page,
+}) => {
+  const legs = [{ date: new Date(Date.now() + 3 * 86_400_000).toISOString() }];
+  const images = ['RIVERA/ALEX', 'RIVERA/SAM'].map((name) =>
+    inputFiles.createCodeImage(createBoardingCode({ name, legs }).value, { bcid: 'azteccode' }),
+  );
+  await app.createDocument('Trip', await Promise.all(images));
+  await app.tap('Back');
+  await app.tap(/^Show pass: LIS to AMS/);
+  await app.getByTestId('code-pager').hover();
+
+  await page.mouse.wheel(390, 0);
+
+  await expect(app.getByText('Passenger 2 of 2')).toBeVisible();
+  await expect(app.getByText('Sam Rivera')).toBeInViewport();
 });
 
 test.describe('a long document', () => {

@@ -96,6 +96,22 @@ describe('the Codes tab', () => {
     expect(await screen.findByText('No codes found')).toBeOnTheScreen();
   });
 
+  it('offers to add a code when there is none', async () => {
+    await renderDocument(services, {}, 'Codes');
+
+    expect(await screen.findByRole('button', { name: 'Add a code' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['typed', 1],
+    ['detected', 0],
+  ])('offers to remove a code only if it is typed: %s', async (origin, buttonCount) => {
+    await renderCode('Locker 12', { origin });
+
+    await screen.findByTestId('code-card');
+    expect(screen.queryAllByRole('button', { name: /^Remove/ })).toHaveLength(buttonCount);
+  });
+
   it('offers Retry after a failed detection', async () => {
     await renderDocument(services, { pages: [{ codeScanStatus: 'failed' }] }, 'Codes');
 

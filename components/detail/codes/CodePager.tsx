@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -29,6 +29,8 @@ interface CodePagerProps {
 export function CodePager({ entries, index, today, onChange }: CodePagerProps): ReactNode {
   const { width } = useWindowDimensions();
   const listRef = useRef<FlatList<CodeEntry>>(null);
+  // A slide scrolls vertically within the list's height.
+  const [height, setHeight] = useState<number>();
   const isPass = entries.some(({ pass }) => pass !== null);
   const position = isPass
     ? formatPassPosition(entries, index)
@@ -48,11 +50,12 @@ export function CodePager({ entries, index, today, onChange }: CodePagerProps): 
         key={JSON.stringify([width, ...entries.map(({ id }) => id)])}
         ref={listRef}
         testID="code-pager"
+        style={styles.list}
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
         data={entries}
-        extraData={index}
+        extraData={[index, height]}
         initialScrollIndex={index}
         initialNumToRender={2}
         windowSize={3}
@@ -61,9 +64,10 @@ export function CodePager({ entries, index, today, onChange }: CodePagerProps): 
           length: width,
           offset: width * itemIndex,
         })}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         onScroll={({ nativeEvent }) => selectIndex(Math.round(nativeEvent.contentOffset.x / width))}
         renderItem={({ item, index: itemIndex }) => (
-          <View aria-hidden={itemIndex !== index} style={[styles.slide, { width }]}>
+          <View aria-hidden={itemIndex !== index} style={{ width, height }}>
             <FullScreenCode entry={item} today={today} />
           </View>
         )}
@@ -112,7 +116,7 @@ function PageDots({ count, index }: { count: number; index: number }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  slide: { height: '100%' },
+  list: { flex: 1 },
   controls: { paddingHorizontal: GUTTER, paddingVertical: 6 },
   position: { alignItems: 'center', gap: 6 },
   dots: { flexDirection: 'row', gap: 6 },
