@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useId, useState, type ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import {
   Keyboard,
   Pressable,
@@ -24,6 +24,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { SheetAppearingContext } from '@/context/SheetAppearingContext';
 import { SheetContext } from '@/context/SheetContext';
+import { useIsAppearing } from '@/hooks/useIsAppearing';
 import { usePalette } from '@/hooks/usePalette';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { subscribeToBackButton } from '@/lib/navigation/backButton';
@@ -32,8 +33,6 @@ import { GUTTER, RADIUS } from '@/lib/theme/metrics';
 import { AppText } from './AppText';
 
 const ANIMATION_DURATION_MS = 220;
-// Longer than the interval of a double tap. It also applies when Reduce Motion skips the animation.
-const APPEARING_DURATION_MS = 500;
 const DISMISS_DRAG_DISTANCE = 60;
 
 interface SheetProps {
@@ -86,7 +85,7 @@ function SheetPanel({
 }: SheetPanelProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const [isAppearing, setIsAppearing] = useState(true);
+  const isAppearing = useIsAppearing();
   const windowHeight = useWindowDimensions().height;
   const offset = useSharedValue(useReducedMotion() ? 0 : windowHeight);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -101,8 +100,6 @@ function SheetPanel({
     // An `entering` animation ends at the frame measured on insertion, even if the keyboard has
     // moved the sheet since.
     offset.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
-    const timer = setTimeout(() => setIsAppearing(false), APPEARING_DURATION_MS);
-    return () => clearTimeout(timer);
   }, [offset]);
 
   return (

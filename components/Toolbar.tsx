@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GUTTER } from '@/lib/theme/metrics';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { GUTTER, MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
 import type { ColorName } from '@/lib/theme/palette';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+// More actions than this do not fit a 320-point screen at their usual width.
+const MAX_WIDE_ACTION_COUNT = 5;
 
 export interface ToolbarAction {
   label: string;
@@ -20,8 +24,10 @@ export interface ToolbarAction {
 
 /** A row of labelled icon buttons, for the footer of a `ScreenScaffold`. */
 export function Toolbar({ actions }: { actions: readonly ToolbarAction[] }): ReactNode {
+  const isCrowded = actions.length > MAX_WIDE_ACTION_COUNT;
+  const isWrapped = useIsLargeText() && isCrowded;
   return (
-    <View style={styles.toolbar}>
+    <View style={[styles.toolbar, isWrapped && styles.wrappedToolbar]}>
       {actions.map(({ label, icon, onPress, color, isDisabled, isSelected }) => (
         <Touchable
           key={label}
@@ -29,7 +35,12 @@ export function Toolbar({ actions }: { actions: readonly ToolbarAction[] }): Rea
           onPress={onPress}
           disabled={isDisabled}
           aria-expanded={isSelected}
-          style={[styles.action, isDisabled && styles.disabled]}
+          style={[
+            styles.action,
+            isCrowded && styles.narrowAction,
+            isWrapped && styles.wrappedAction,
+            isDisabled && styles.disabled,
+          ]}
         >
           <Icon name={icon} size={24} color={isSelected ? 'primaryText' : color} />
           <AppText
@@ -57,6 +68,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     paddingVertical: 4,
   },
+  narrowAction: { minWidth: MIN_TOUCH_SIZE },
+  wrappedToolbar: { flexWrap: 'wrap' },
+  wrappedAction: { flexBasis: '30%' },
   disabled: { opacity: 0.35 },
   label: { textAlign: 'center' },
 });

@@ -1,6 +1,7 @@
 import { BOARDING_PASS } from '@/test/support/boardingPass';
 
 import type { App } from './support/app';
+import { dragBy } from './support/gestures';
 import { expect, test } from './support/test';
 import { openWatch } from './support/watch';
 
@@ -141,4 +142,18 @@ test('A selection saved without a watch is sent after pairing', async ({
   await watch.setControl('Paired', true);
 
   await expect(watch.items).toContainText('Lease');
+});
+
+test('A box that is dragged in the viewer reaches the watch', async ({ app, page, inputFiles }) => {
+  const watch = await openWatch(page);
+  await app.createDocument('Manual', [await inputFiles.createPdf(1)]);
+  await app.waitForText();
+  await app.tap('View full screen');
+  await app.tap('Clip for watch');
+
+  await dragBy(app.getByTestId('clip-canvas'), -180, -300);
+  await app.tap('Send to watch');
+
+  await watch.openItem('Manual');
+  await expect(watch.text).toContainText('Sheet 1');
 });

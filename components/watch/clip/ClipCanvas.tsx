@@ -137,7 +137,7 @@ interface AreaMaskProps {
   size: Size;
 }
 
-/** Dims the page at `frame`, except for `area`. */
+/** Dims the canvas, except for `area` of the page at `frame`. */
 function AreaMask({ area, frame, size }: AreaMaskProps): ReactNode {
   const palette = usePalette();
   const bounds = scaleBounds(area, frame.width, frame.height);
@@ -145,7 +145,7 @@ function AreaMask({ area, frame, size }: AreaMaskProps): ReactNode {
   return (
     <Svg {...size} style={styles.mask}>
       <Path
-        d={getRectanglePath(frame) + areaPath}
+        d={getRectanglePath({ x: 0, y: 0, ...size }) + areaPath}
         fillRule="evenodd"
         fill={getTint(palette.canvas, 0.42)}
       />

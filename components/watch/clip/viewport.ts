@@ -5,7 +5,7 @@ import { clamp } from '@/lib/foundation/math/clamp';
 import type { Point, Rectangle, Size } from '@/lib/services/geometry';
 
 const PAGE_MARGIN = 6;
-const MIN_ZOOM_STEP = 2.5;
+const MIN_ZOOM_STEP = 2;
 // Of a long page's aspect ratio. It about fills the canvas's width.
 const LONG_PAGE_ZOOM_RATIO = 0.8;
 

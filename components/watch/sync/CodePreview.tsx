@@ -24,7 +24,7 @@ interface CodePreviewProps {
 
 export function CodePreview({ code, label, detail }: CodePreviewProps): ReactNode {
   const palette = usePalette();
-  const layout = code && computeCodeLayout(code, LARGEST_WATCH_SCREEN);
+  const layout = code && computeCodeLayout(code, LARGEST_WATCH_SCREEN, detail !== '');
   return (
     <WatchFrame>
       <View style={[styles.screen, { backgroundColor: palette.paper }]}>
@@ -36,7 +36,7 @@ export function CodePreview({ code, label, detail }: CodePreviewProps): ReactNod
             {label}
           </WatchText>
         )}
-        {layout?.labelPosition === 'below' && detail !== '' && (
+        {layout?.labelPosition === 'twoLinesBelow' && (
           <WatchText color="ink" numberOfLines={1} style={styles.caption}>
             {detail}
           </WatchText>

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SelectablePage } from '@/components/SelectablePage';
 import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { PageImage } from '@/lib/features/pages/page';
 import type { PageRange } from '@/lib/features/watch/pageRange';
 import { clipStrings } from '@/lib/i18n/clips';
@@ -33,6 +34,7 @@ export function PagePicker({
   onChange,
   onAddClip,
 }: PagePickerProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const listRef = useRef<FlashListRef<PageImage>>(null);
   const [isRangeSheetOpen, setIsRangeSheetOpen] = useState(false);
   const pageIds = pages.map((page) => page.id);
@@ -63,19 +65,21 @@ export function PagePicker({
     );
   }
 
+  const addClipButton = (
+    <Button
+      label={clipStrings.addClip}
+      icon="selection-drag"
+      variant="plain"
+      isCompact
+      onPress={onAddClip}
+    />
+  );
+
   return (
     <>
       <SectionHeader
         label={watchStrings.pagesHeader(selectedPageIds.length, pages.length)}
-        trailing={
-          <Button
-            label={clipStrings.addClip}
-            icon="selection-drag"
-            variant="plain"
-            isCompact
-            onPress={onAddClip}
-          />
-        }
+        trailing={!isLargeText && addClipButton}
       />
       <View style={styles.strip}>
         <FlashList
@@ -105,6 +109,7 @@ export function PagePicker({
             onPress={() => setIsRangeSheetOpen(true)}
           />
         )}
+        {isLargeText && addClipButton}
       </View>
       {isRangeSheetOpen && (
         <PageRangeSheet

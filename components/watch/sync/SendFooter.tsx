@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { useSendItem } from '@/components/watch/useSendItem';
+import { SheetAppearingContext } from '@/context/SheetAppearingContext';
+import { useIsAppearing } from '@/hooks/useIsAppearing';
 import { createSendRequest, isSelectionEmpty } from '@/lib/features/watch/selection';
 import { isFindingCodes, type SyncOptions } from '@/lib/features/watch/syncOptions';
 import { findBudgetError } from '@/lib/features/watch/watchBudget';
@@ -17,12 +19,20 @@ interface SendFooterProps {
   options: SyncOptions;
   selection: WatchSelection;
   byteCount: number;
+  /** Send then mounts where Add clip was, and must ignore the second half of a double tap. */
+  followsClipEditor: boolean;
 }
 
 /** Send stores the request at once. While codes are being found, the engine then waits for them. */
-export function SendFooter({ options, selection, byteCount }: SendFooterProps): ReactNode {
+export function SendFooter({
+  options,
+  selection,
+  byteCount,
+  followsClipEditor,
+}: SendFooterProps): ReactNode {
   const { libraryDocument, otherItemsByteCount } = options;
   const { sendItem, isPending } = useSendItem(libraryDocument.id);
+  const isAppearing = useIsAppearing();
   const canSend = !isSelectionEmpty(selection) && !findBudgetError(byteCount, otherItemsByteCount);
   const isScanning = isFindingCodes(options);
 
@@ -31,7 +41,7 @@ export function SendFooter({ options, selection, byteCount }: SendFooterProps): 
   }
 
   return (
-    <>
+    <SheetAppearingContext value={followsClipEditor && isAppearing}>
       <SizeMeter
         byteCount={isSelectionEmpty(selection) ? 0 : byteCount}
         otherItemsByteCount={otherItemsByteCount}
@@ -42,6 +52,7 @@ export function SendFooter({ options, selection, byteCount }: SendFooterProps): 
         icon="watch-import"
         isDisabled={!canSend}
         isPending={isPending}
+        waitsForSheet
         onPress={() => sendSelection(isScanning)}
       />
       {isScanning && canSend && libraryDocument.pageCount >= MIN_PAGE_COUNT_FOR_SKIP && (
@@ -49,9 +60,10 @@ export function SendFooter({ options, selection, byteCount }: SendFooterProps): 
           label={watchStrings.sendWithoutWaiting}
           variant="plain"
           isCompact
+          waitsForSheet
           onPress={() => sendSelection(false)}
         />
       )}
-    </>
+    </SheetAppearingContext>
   );
 }

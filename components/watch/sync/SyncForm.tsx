@@ -46,7 +46,8 @@ export function SyncForm({ options }: { options: SyncOptions }): ReactNode {
   const { byteCount, measurements } = useSizeEstimate(options, selection);
   const codeRows = listCodeRows(options, areCodesExpanded);
   const selectionProps = { options, selection, onChange: changeSelection };
-  const clipPage = pages.find(({ id }) => id === selection.pageIds[0]) ?? pages[0];
+  const clipPageId = selection.clips[0]?.pageId ?? selection.pageIds[0];
+  const clipPage = pages.find(({ id }) => id === clipPageId) ?? pages[0];
   const closeClipEditor = (): void => setIsClipEditorOpen(false);
   usePreventRemove(isClipEditorOpen, closeClipEditor);
 
@@ -93,7 +94,14 @@ export function SyncForm({ options }: { options: SyncOptions }): ReactNode {
       title={commonStrings.syncToWatch}
       subtitle={libraryDocument.title}
       leading="close"
-      footer={<SendFooter options={options} selection={selection} byteCount={byteCount} />}
+      footer={
+        <SendFooter
+          options={options}
+          selection={selection}
+          byteCount={byteCount}
+          followsClipEditor={changes.clips !== undefined}
+        />
+      }
     >
       <FlashList
         data={codeRows}

@@ -21,7 +21,7 @@ import { summarizeText, type SyncOptions } from '@/lib/features/watch/syncOption
 import { listPlainRows } from '@/lib/features/watch/textRows';
 import type { WatchSelection } from '@/lib/features/watch/watchItem';
 import { commonStrings } from '@/lib/i18n/common';
-import { formatCalendarDate } from '@/lib/i18n/values';
+import { formatPassDate } from '@/lib/i18n/passes';
 import { watchStrings } from '@/lib/i18n/watch';
 import { formatGateAndTime, formatWatchCodeLabel } from '@/lib/i18n/watchCodes';
 
@@ -72,7 +72,7 @@ function CodeCard({ code, options, fallback }: CodeCardProps): ReactNode {
   const isTooDense = drawableCode !== undefined && isTooDenseForWatch(drawableCode);
   const nextDate = options.passDates.find((date) => date >= today);
   const message = nextDate
-    ? watchStrings.formatNextDate(formatCalendarDate(nextDate, today))
+    ? watchStrings.formatNextDate(formatPassDate(nextDate, today))
     : messages.code;
   return (
     <PreviewCard message={isTooDense ? messages.denseCode : message} isWarning={isTooDense}>

@@ -1,10 +1,11 @@
+import { dragBy } from '../support/gestures';
 import { TITLES } from './support/profile';
 import { test } from './support/test';
 
 test('sending', async ({ app, inspect, simulator }) => {
   await app.getDocumentCard(TITLES.eventTicket).click();
   await app.tap('Sync to Watch');
-  await inspect('sync', 'Opens on the code.');
+  await inspect('sync', 'How it will look');
   await simulator.setWatchControls({ isAppInstalled: false });
   await inspect('sync-app-not-installed', 'Watch app not installed');
   await simulator.setWatchControls({ isPaired: false });
@@ -12,6 +13,51 @@ test('sending', async ({ app, inspect, simulator }) => {
   await simulator.holdToasts();
   await app.tap('Send');
   await inspect('sync-saved-toast', 'Selection saved for later');
+});
+
+test('sending a pass', async ({ app, inspect, simulator }) => {
+  await app.launch(`/documents/${await simulator.getDocumentId(TITLES.boardingPass)}/sync`);
+  await inspect('sync-pass', /^Codes · /);
+  await app.tap('Pin to the top', 'switch');
+  await app.getByRole('radio', 'Compact').scrollIntoViewIfNeeded();
+  await inspect('sync-pin-and-quality', 'Image quality');
+  await app.tap('Send');
+  await app.openFromDrawer('Watch Items');
+  await inspect('watch-items-pinned', 'Pinned');
+});
+
+test('clips', async ({ app, inspect, simulator }) => {
+  await app.launch(`/documents/${await simulator.getDocumentId(TITLES.manual)}/sync`);
+  await app.tap('Add a clip');
+  await app.tap('Next page');
+  await inspect('clip-empty', 'Choose a part of the page.');
+  await app.tap('Select with buttons', 'switch');
+  for (let count = 0; count < 3; count++) await app.tap('Next paragraph');
+  await app.tap('Zoom in');
+  await inspect('clip-buttons-zoomed', 'Top edge');
+  await app.tap('Zoom in');
+  await app.tap('Show the whole page');
+  await app.tap('Select with buttons', 'switch');
+  await inspect('clip-text', 'Comes first on your watch.');
+  await app.tap('Add clip');
+
+  await app.tap('Add a clip');
+  await app.tap('Previous page');
+  await dragBy(app.getByTestId('clip-canvas'), -70, -70);
+  await inspect('clip-picture', 'so it goes as a picture');
+  await app.tap('Add clip');
+  await inspect('sync-clips', 'Clips · 2');
+});
+
+test('sending several documents', async ({ app, inspect, simulator }) => {
+  await simulator.setWatchControls({ isPaired: false });
+  await app.tap('Select documents');
+  for (const title of [TITLES.receipt, TITLES.lease, TITLES.manual]) {
+    await app.getDocumentCard(title).click();
+  }
+  await inspect('library-select-watch', '3 selected');
+  await app.tap('Watch');
+  await inspect('library-send-result-sheet', '1 of 3 added to Watch Items');
 });
 
 test('200 pages', async ({ app, inspect, simulator }) => {
@@ -37,6 +83,7 @@ test('problem codes', async ({ app, inspect, simulator }) => {
   await simulator.setRecognitionStatus(TITLES.codes, 'failed');
   await app.getByText('Some pages couldn’t be checked').scrollIntoViewIfNeeded();
   await inspect('sync-code-scan-failed', 'Some pages couldn’t be checked');
+  await app.tap(/^\d+ more$/);
   await app.getByText('can’t be redrawn on the watch').scrollIntoViewIfNeeded();
   await inspect('sync-problem-codes', 'Too dense for the watch');
 });

@@ -36,6 +36,11 @@ it.each([
   ['uneven light', (x, y) => 240 - x / 3 - y / 4, 20],
   ['the shadow of a scanner’s lid', (x, y) => (x < 15 || y > 290 ? 30 : 235), 0],
   ['a sheet on a dark table', (x, y) => (x < 20 || x > 180 || y < 20 || y > 270 ? 50 : 220), 0],
+  [
+    'the edges of the sheet',
+    (x, y) => (x === 5 || x === 193 || y === 4 || y === 295 ? 120 : 235),
+    0,
+  ],
   ['a speck of dust', (x, y) => (x === 20 && y === 270 ? 215 : 255), 0],
   ['faint pencil', () => 230, 205],
   ['a dark screen', () => 20, 230],
