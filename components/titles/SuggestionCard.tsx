@@ -38,7 +38,7 @@ export function SuggestionCard({
     <Card testID="suggestion-card" style={styles.card}>
       <Touchable
         label={titleStrings.formatEditLabel(title)}
-        accessibilityHint={details ?? undefined}
+        accessibilityHint={details}
         onPress={onEdit}
         style={styles.content}
       >
@@ -50,11 +50,9 @@ export function SuggestionCard({
             </AppText>
             <Icon name="pencil-outline" size={16} color="textSecondary" />
           </View>
-          {details !== null && (
-            <AppText variant="secondary" color="textSecondary">
-              {details}
-            </AppText>
-          )}
+          <AppText variant="secondary" color="textSecondary">
+            {details}
+          </AppText>
         </View>
       </Touchable>
       <Touchable

@@ -1,5 +1,6 @@
 import type { WalletPass } from '@/lib/features/pages/walletPass';
 import type { TitleSuggestion } from '@/lib/features/titles/suggestionRows';
+import { getLocalDate } from '@/lib/foundation/values/calendarDate';
 
 import { formatCount } from './format';
 import { formatCalendarDate, formatMoney } from './values';
@@ -27,10 +28,10 @@ export const titleStrings = {
     count === 1 ? 'Suggestion dismissed' : 'Suggestions dismissed',
 } as const;
 
-/** Returns null if the document has neither a date nor an amount. */
-export function formatSuggestionDetails({ date, amount }: TitleSuggestion): string | null {
-  const parts = [date && formatCalendarDate(date), amount && formatMoney(amount)];
-  return parts.filter(Boolean).join(' · ') || null;
+/** A document without a date shows the day on which it was saved, as in the Library. */
+export function formatSuggestionDetails({ date, createdAt, amount }: TitleSuggestion): string {
+  const dateText = formatCalendarDate(date ?? getLocalDate(createdAt));
+  return amount ? `${dateText} · ${formatMoney(amount)}` : dateText;
 }
 
 /** A journey is named by its route, service and day, as a printed boarding pass is. */

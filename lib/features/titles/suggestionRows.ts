@@ -10,6 +10,7 @@ import type { DetailValues } from '@/lib/features/details/details';
 export interface TitleSuggestion extends Pick<DetailValues, 'date' | 'amount'> {
   documentId: string;
   title: string;
+  createdAt: number;
 }
 
 export interface SuggestionSummary {
@@ -44,13 +45,15 @@ export async function getSuggestionSummary(reader: SqlReader): Promise<Suggestio
 
 /** Lists the newest import first, and the documents of one import in their order. */
 export async function listSuggestions(reader: SqlReader): Promise<TitleSuggestion[]> {
-  const rows = await reader.query<DetailValueRow & { documentId: string; title: string }>(
-    `SELECT id AS documentId, suggested_title AS title, ${DETAIL_VALUE_COLUMNS}
+  const rows = await reader.query<DetailValueRow & Omit<TitleSuggestion, 'date' | 'amount'>>(
+    `SELECT id AS documentId, suggested_title AS title, created_at AS createdAt,
+       ${DETAIL_VALUE_COLUMNS}
      FROM ${SUGGESTED_DOCUMENTS} ORDER BY created_at DESC, row_id`,
   );
   return rows.map((row) => {
     const { date, amount } = parseDetailValues(row);
-    return { documentId: row.documentId, title: row.title, date, amount };
+    const { documentId, title, createdAt } = row;
+    return { documentId, title, createdAt, date, amount };
   });
 }
 

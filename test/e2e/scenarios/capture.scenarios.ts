@@ -160,6 +160,7 @@ test('document info', async ({ app, device, inputFiles, inspect }) => {
   await inspect('info-invalid-title', 'Enter a title.');
   await app.getByTestId('title-input').fill(TITLES.longDocument);
   await app.tap('Save as separate documents', 'switch');
+  await inspect('info-numbered-titles', '(2)');
   await app.tap('Use file names as titles', 'switch');
   await inspect('info-separate-documents', 'Invoice');
   await app.tap('Save as separate documents', 'switch');
