@@ -4,6 +4,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import type { BackupOptions, BackupProgress } from '@/lib/features/backup/backupProgress';
 import type { DocumentCopy } from '@/lib/features/backup/documentCopies';
 import type { ConflictResolution } from '@/lib/features/backup/restorePlan';
+import { updateSettings } from '@/lib/features/settings/settings';
 import { CancellationError } from '@/lib/foundation/errors/cancellation';
 import { logError } from '@/lib/services/logger';
 
@@ -14,6 +15,9 @@ import {
   type BackupOutcome,
   type BackupTaskType,
 } from './backupOutcome';
+
+// After this time the system's sheet covers the screen, so a second tap cannot start a task.
+const SHARE_SHEET_OPENING_MS = 2000;
 
 export interface ConflictQuestion {
   copies: DocumentCopy[];
@@ -60,13 +64,27 @@ export function useBackupTask(): BackupTask {
     abortControllerRef.current = null;
   }
 
+  async function shareBackup(path: string): Promise<void> {
+    const { clock, fileStore, logger, shareSheet } = runtime;
+    const lastBackupTime = clock.getTime();
+    const result = await shareSheet.shareFile(fileStore.getUri(path), 'application/zip');
+    if (result === 'cancelled') return;
+    await updateSettings(runtime, { lastBackupTime }).catch((error: unknown) =>
+      logError(logger, 'storeLastBackupTime', error),
+    );
+  }
+
   // Both tasks import their code on first use, which keeps the ZIP library out of the launch.
   async function exportAndShare(options: BackupOptions): Promise<BackupOutcome> {
     setProgress({ step: 'packing', fraction: 0 });
     const { exportBackup } = await import('@/lib/features/backup/exportBackup');
     const result = await exportBackup(runtime, options);
     setProgress(null);
-    await runtime.shareSheet.shareFile(runtime.fileStore.getUri(result.path), 'application/zip');
+    // The sheet's promise can stay pending, which must not block the next task.
+    await Promise.race([
+      shareBackup(result.path),
+      new Promise<void>((resolve) => runtime.clock.schedule(resolve, SHARE_SHEET_OPENING_MS)),
+    ]);
     return describeExport(result);
   }
 

@@ -74,6 +74,7 @@ export function SettingsScreen(): ReactNode {
             />
             <ActionRow
               label={backupStrings.title}
+              description={settingsStrings.formatLastBackup(settings.lastBackupTime)}
               icon="backup-restore"
               color="pink"
               hasChevron

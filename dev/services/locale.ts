@@ -22,5 +22,6 @@ function getRegionCode(): string | null {
 export const locale: Locale = {
   listLanguageTags: () => [...navigator.languages],
   getRegionCode,
+  getDecimalSeparator: () => ((0.5).toLocaleString(navigator.language).includes(',') ? ',' : '.'),
   getCurrencyCode: () => CURRENCIES_BY_REGION[getRegionCode() ?? ''] ?? null,
 };

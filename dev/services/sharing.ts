@@ -28,5 +28,6 @@ export const shareSheet: ShareSheet = {
     link.href = createTemporaryUri(new Blob([await readBlob(uri)], { type: mimeType }));
     link.download = decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
     link.click();
+    return 'closed';
   },
 };

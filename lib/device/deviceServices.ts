@@ -3,7 +3,6 @@ import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
-import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import { systemClock } from '@/lib/services/clock';
@@ -58,6 +57,7 @@ export function createDeviceServices(): Services {
       },
     },
     locale: {
+      getDecimalSeparator: () => (getLocales()[0].decimalSeparator === ',' ? ',' : '.'),
       getRegionCode: () => getLocales()[0].regionCode,
       getCurrencyCode: () => getLocales()[0].currencyCode,
       listLanguageTags: () => getLocales().map((locale) => locale.languageTag),
@@ -70,6 +70,5 @@ export function createDeviceServices(): Services {
     photoPicker,
     settingsStore: AsyncStorage,
     shareReceiver: createShareReceiver(appLifecycle),
-    shareSheet: { shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }) },
   };
 }

@@ -6,6 +6,7 @@ import { imageFilterModule } from '@/modules/image-filter';
 import { appSwitcherCover } from './android/appSwitcherCover';
 import { createDatePicker } from './android/datePicker';
 import { screenBrightness } from './android/screenBrightness';
+import { shareSheet } from './android/shareSheet';
 import { textRecognizer } from './android/textRecognizer';
 import { unpairedWatchLink } from './android/watchLink';
 import { appLifecycle } from './appLifecycle';
@@ -20,6 +21,7 @@ export function createPlatformServices(): PlatformServices {
     datePicker: createDatePicker(appLifecycle),
     imageProcessor: createImageProcessor(imageFilterModule, cornerDetectorModule),
     screenBrightness,
+    shareSheet,
     textRecognizer,
     watchLink: unpairedWatchLink,
   };

@@ -7,6 +7,7 @@ export type PlatformServices = Pick<
   | 'datePicker'
   | 'imageProcessor'
   | 'screenBrightness'
+  | 'shareSheet'
   | 'textRecognizer'
   | 'watchLink'
 >;

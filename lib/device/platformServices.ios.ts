@@ -10,6 +10,7 @@ import { createImageProcessor } from './imageProcessor';
 import { appSwitcherCover } from './ios/appSwitcherCover';
 import { datePicker } from './ios/datePicker';
 import { createScreenBrightness } from './ios/screenBrightness';
+import { shareSheet } from './ios/shareSheet';
 import { createTextRecognizer } from './ios/textRecognizer';
 import { createWatchLink } from './ios/watchLink';
 import type { PlatformServices } from './platformServices';
@@ -25,6 +26,7 @@ export function createPlatformServices(): PlatformServices {
       imageFilterModule,
     ),
     screenBrightness: createScreenBrightness(),
+    shareSheet,
     textRecognizer: createTextRecognizer(textRecognizerModule),
     watchLink: createWatchLink(appLifecycle),
   };

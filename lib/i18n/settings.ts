@@ -1,3 +1,5 @@
+import { formatDateTime } from './format';
+
 export const settingsStrings = {
   documents: 'Documents',
   storageUsed: 'Storage used',
@@ -8,6 +10,8 @@ export const settingsStrings = {
   generalSection: 'General',
   appearance: 'Appearance',
   appearanceNames: { system: 'System', light: 'Light', dark: 'Dark' },
+  formatLastBackup: (time: number | null) =>
+    time === null ? 'Last backup: never' : `Last backup: ${formatDateTime(time)}`,
   privacySection: 'Privacy',
   diagnostics: 'Share diagnostics',
   diagnosticsDescription: 'Never includes your documents',

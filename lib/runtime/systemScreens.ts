@@ -24,7 +24,7 @@ export function wrapSystemScreens(
       // The system's sheet opens above the lock, and an export can finish after the app has locked.
       async shareFile(uri, mimeType) {
         await waitUntilUnlocked(appLock);
-        await shareSheet.shareFile(uri, mimeType);
+        return shareSheet.shareFile(uri, mimeType);
       },
     },
   };

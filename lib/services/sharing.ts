@@ -9,8 +9,11 @@ export interface ShareReceiver {
 }
 
 export interface ShareSheet {
-  /** Recipients see the last segment of `uri` as the file's name. */
-  shareFile(uri: string, mimeType: string): Promise<void>;
+  /**
+   * Recipients see the last segment of `uri` as the file's name. Only iOS reports `cancelled`, and
+   * there the promise stays pending if the user cancels inside the chosen activity.
+   */
+  shareFile(uri: string, mimeType: string): Promise<'closed' | 'cancelled'>;
 }
 
 export interface LinkOpener {

@@ -75,6 +75,7 @@ export async function createFakeServices(databaseBytes?: Uint8Array) {
     keepAwake: { activate: jest.fn(async () => {}), deactivate: jest.fn(async () => {}) },
     linkOpener: { openUrl: jest.fn(async () => {}) },
     locale: {
+      getDecimalSeparator: jest.fn(() => '.'),
       getRegionCode: jest.fn(() => 'GB'),
       getCurrencyCode: jest.fn(() => 'GBP'),
       listLanguageTags: jest.fn(() => ['en-GB']),
@@ -87,7 +88,7 @@ export async function createFakeServices(databaseBytes?: Uint8Array) {
     screenBrightness: { maximize: jest.fn(async () => {}), restore: jest.fn(async () => {}) },
     settingsStore: createMemorySettingsStore(),
     shareReceiver: createEventSource(),
-    shareSheet: { shareFile: jest.fn(async () => {}) },
+    shareSheet: { shareFile: jest.fn(async () => 'closed') },
     sqlDriver,
     watchLink: createFakeWatchLink(),
 

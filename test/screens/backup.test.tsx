@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
+import { formatDateTime } from '@/lib/i18n/format';
 import { encodeFakeImage } from '@/test/fakes/fakeFiles';
 import { editEntry, exportBytes } from '@/test/support/backups';
 import { pressControl } from '@/test/support/pressControl';
@@ -34,6 +35,39 @@ it('hands the archive to the share sheet', async () => {
     expect.stringMatching(/\.zip$/),
     'application/zip',
   );
+});
+
+describe('the last backup in Settings', () => {
+  async function exportFromSettings() {
+    await seedDocument(services);
+    renderApp(services, '/settings');
+    await pressControl('Backup and restore');
+    await screen.findByText('1 document');
+    await pressControl('Export backup');
+  }
+
+  it('is the time of the export', async () => {
+    await exportFromSettings();
+    await screen.findByText('Backup created');
+
+    await pressControl('Back');
+
+    const expectedText = `Last backup: ${formatDateTime(services.clock.getTime())}`;
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['is cancelled', async () => 'cancelled', 'Backup created'],
+    ['fails', () => Promise.reject(new Error('No activity')), 'The backup couldn’t be created'],
+  ])('stays "never" if the share sheet %s', async (_description, shareFile, outcomeTitle) => {
+    services.shareSheet.shareFile.mockImplementation(shareFile);
+    await exportFromSettings();
+    await screen.findByText(outcomeTitle);
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('Last backup: never')).toBeOnTheScreen();
+  });
 });
 
 it('says what a restore added', async () => {

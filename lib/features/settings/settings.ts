@@ -6,6 +6,8 @@ const SETTINGS_KEY = 'settings';
 
 const settingsSchema = z.object({
   syncQuality: z.enum(['standard', 'compact']).catch('standard'),
+  /** When this phone last handed a backup to another app. A restore does not change it. */
+  lastBackupTime: z.number().nullable().catch(null),
   diagnosticsEnabled: z.boolean().catch(false),
   appearance: z.enum(['system', 'light', 'dark']).catch('system'),
   librarySort: z.enum(['newest', 'title', 'recentlyOpened', 'documentDate']).catch('newest'),
