@@ -14,6 +14,7 @@ import {
   type ShareSelection,
 } from '@/lib/features/sharing/shareSelection';
 import { sharingStrings as strings } from '@/lib/i18n/sharing';
+import { useCountUnanalyzedDocumentsQuery } from '@/lib/store/sharingApi';
 
 import type { ShareChoice } from './useExport';
 
@@ -44,6 +45,14 @@ function describeFormat(
     } as const
   )[format];
   return { ...FORMAT_ROWS[name], label: strings[name], description: strings[`${name}Description`] };
+}
+
+/** It goes away once the last document of `selection` has been analyzed. */
+function PendingDetailsAlert({ selection }: { selection: ShareSelection }): ReactNode {
+  const documentIds = selection.documents.map(({ id }) => id);
+  const { data: documentCount = 0 } = useCountUnanalyzedDocumentsQuery(documentIds);
+  if (documentCount === 0) return null;
+  return <InlineAlert tone="info" title={strings.formatPendingDetails(documentCount)} />;
 }
 
 interface ShareOptionsProps {
@@ -83,9 +92,10 @@ export function ShareOptions({ selection, choice, onChange }: ShareOptionsProps)
           />
         </View>
       )}
-      {isGenerated && pendingPageCount > 0 && (
+      {choice.format === 'pdf' && pendingPageCount > 0 && (
         <InlineAlert tone="info" title={strings.formatPendingText(pendingPageCount)} />
       )}
+      {choice.format === 'zip' && <PendingDetailsAlert selection={selection} />}
     </>
   );
 }

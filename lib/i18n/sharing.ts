@@ -22,7 +22,7 @@ export const sharingStrings = {
   combinedPdf: 'One PDF',
   combinedPdfDescription: 'Searchable, with a bookmark for each',
   zip: 'A PDF for each, in a ZIP',
-  zipDescription: 'Searchable, and named by title',
+  zipDescription: 'With a spreadsheet of dates and amounts',
   originalFile: 'Original file',
   originalFileDescription: 'As you imported it, without its location',
   walletFile: 'Original file',
@@ -37,6 +37,10 @@ export const sharingStrings = {
     count === 1
       ? '1 page is still being read. If you share now, its text won’t be searchable.'
       : `${pageCount(count)} are still being read. If you share now, their text won’t be searchable.`,
+  formatPendingDetails: (count: number) =>
+    count === 1
+      ? '1 document is still being read. If you share now, its date, amount and text may be missing.'
+      : `${documentCount(count)} are still being read. If you share now, their dates, amounts and text may be missing.`,
 
   preparing: {
     pdf: 'Preparing the PDF…',
@@ -44,6 +48,7 @@ export const sharingStrings = {
     original: 'Preparing the file…',
   },
   collectionTitle: 'Wristfolio documents',
+  indexColumns: ['Date', 'Title', 'Category', 'Amount', 'Currency', 'File'],
   formatPageTitle: (title: string, pageNumber: number) => `${title} (page ${pageNumber})`,
 
   formatUnreadablePage: (pageNumber: number) => ({

@@ -186,3 +186,17 @@ describe('from the Library', () => {
     expect(await screen.findByLabelText('1 document was left out')).toHaveTextContent(/Lease/);
   });
 });
+
+it('says that a document of the ZIP is still being read', async () => {
+  await seedDocument(services, { title: 'Lease' });
+  await seedDocument(services, { title: 'Visa', isRecognized: false });
+  jest.spyOn(services.textRecognizer, 'recognizeLines').mockReturnValue(new Promise(() => {}));
+  await renderLibrary(services);
+  await pressControl('Select documents');
+  await pressControl('Select all');
+  await screen.findByText('2 selected');
+
+  await pressControl('Share');
+
+  expect(await screen.findByText(/^1 document is still being read/)).toBeOnTheScreen();
+});

@@ -4,6 +4,7 @@ import { sharingStrings } from '@/lib/i18n/sharing';
 import type { FileStore, FileWriter } from '@/lib/services/fileStore';
 import { logError } from '@/lib/services/logger';
 
+import { formatIndex, getBaseName, readIndexEntry, type IndexedFile } from './documentIndex';
 import { createExportedFile, type ExportedFile } from './exportedFile';
 import { ExportTooLargeError, NoReadableDocumentError, PageExportError } from './exportErrors';
 import { exportImportedFile } from './exportImportedFile';
@@ -12,7 +13,7 @@ import { createPdfWriter, type PdfPage } from './pdf/pdfWriter';
 import { listLocationRanges, writeWithBlanks, type ByteRange } from './pdfLocations';
 import { preparePages, type ExportDependencies, type PreparationOptions } from './preparePages';
 import { findReusableOriginal } from './reusableOriginal';
-import { createFileNamer } from './safeFileName';
+import { createFileNamer, getSafeFileName } from './safeFileName';
 import type { SharedDocument, ShareFormat, ShareSelection } from './shareSelection';
 
 // ZIP offsets have 32 bits.
@@ -80,27 +81,40 @@ async function inspectReusableOriginal(
   }
 }
 
+/** Returns the function that writes the document's PDF. Rejects with `PageExportError`. */
+async function preparePdf(
+  dependencies: ExportDependencies,
+  document: SharedDocument,
+  options: PreparationOptions,
+): Promise<(write: Write) => Promise<void>> {
+  const original = await inspectReusableOriginal(dependencies, document, options);
+  if (original) {
+    const { path, locationRanges } = original;
+    return (write) => writeWithBlanks(dependencies.fileStore, path, locationRanges, write);
+  }
+  const pages = await preparePages(dependencies, document, options);
+  return (write) => writePdf(write, pages, document.title);
+}
+
 function createZipContainer(dependencies: ExportDependencies, write: Write): Container {
   const zip = createZipWriter(dependencies, write);
   const getFileName = createFileNamer('pdf');
+  const files: IndexedFile[] = [];
   return {
     async addDocument(document, options) {
-      const { title } = document;
-      const original = await inspectReusableOriginal(dependencies, document, options);
-      if (original) {
-        return zip.addEntry(getFileName(title), (writeEntry) =>
-          writeWithBlanks(
-            dependencies.fileStore,
-            original.path,
-            original.locationRanges,
-            writeEntry,
-          ),
-        );
-      }
-      const pages = await preparePages(dependencies, document, options);
-      await zip.addEntry(getFileName(title), (writeEntry) => writePdf(writeEntry, pages, title));
+      const writeContent = await preparePdf(dependencies, document, options);
+      const entry = await readIndexEntry(dependencies.database, document);
+      const fileName = getFileName(getBaseName(entry));
+      await zip.addEntry(fileName, writeContent);
+      files.push({ ...entry, fileName });
     },
-    finish: () => zip.finish(),
+    async finish() {
+      await zip.addText(
+        getSafeFileName(sharingStrings.collectionTitle, 'csv'),
+        formatIndex(files, dependencies.locale.getDecimalSeparator()),
+      );
+      await zip.finish();
+    },
   };
 }
 

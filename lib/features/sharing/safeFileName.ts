@@ -11,8 +11,10 @@ const WINDOWS_DEVICE_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
 function truncateToByteCount(text: string, maxByteCount: number): string {
   const encoder = new TextEncoder();
   let truncatedText = '';
+  let byteCount = 0;
   for (const codePoint of text) {
-    if (encoder.encode(truncatedText + codePoint).length > maxByteCount) break;
+    byteCount += encoder.encode(codePoint).length;
+    if (byteCount > maxByteCount) break;
     truncatedText += codePoint;
   }
   return truncatedText;

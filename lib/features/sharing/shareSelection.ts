@@ -94,3 +94,16 @@ export function getDefaultFormat({ documents, originalPath }: ShareSelection): S
   const isDocumentFile = originalPath?.endsWith('.pdf') || getWalletFormat(originalPath ?? '');
   return isDocumentFile && !documents[0]?.isEdited ? 'original' : 'pdf';
 }
+
+/** Counts the documents whose date and amount have not been read yet. */
+export async function countUnanalyzedDocuments(
+  reader: SqlReader,
+  documentIds: readonly string[],
+): Promise<number> {
+  const [row] = await reader.query<{ documentCount: number }>(
+    `SELECT count(*) AS documentCount FROM unanalyzed_documents
+     WHERE document_id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(documentIds)],
+  );
+  return row?.documentCount ?? 0;
+}

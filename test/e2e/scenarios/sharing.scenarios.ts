@@ -30,6 +30,8 @@ test('sharing several documents', async ({ app, inspect, simulator }) => {
   await inspect('share-toolbar', '2 selected');
   await app.tap('Share');
   await inspect('share-several', /pages · about/);
+  await simulator.setRecognitionStatus(TITLES.boardingPass, 'pending');
+  await inspect('share-still-reading', 'still being read');
   await app.getByTestId('share-as-pdf').click();
   await app.getByTestId('share-submit').click();
   await inspect('share-left-out', '1 document was left out');

@@ -30,6 +30,23 @@ export class InputFiles {
     return { name, mimeType: 'image/png', buffer };
   }
 
+  /** A small JPEG of a till receipt for each entry of `texts`. */
+  async createReceiptPhotos(texts: string[]): Promise<InputFile[]> {
+    const page = await this.browser.newPage({ viewport: { width: 480, height: 360 } });
+    await page.setContent(
+      '<body style="margin: 32px; font: 26px/1.7 TestFont; background: #f7f4ec">',
+    );
+    await loadTestFont(page);
+    const photos = [];
+    for (const [index, text] of texts.entries()) {
+      await page.evaluate((bodyText) => (document.body.innerText = bodyText), text);
+      const buffer = await page.screenshot({ type: 'jpeg' });
+      photos.push({ name: `IMG_${1001 + index}.jpg`, mimeType: 'image/jpeg', buffer });
+    }
+    await page.close();
+    return photos;
+  }
+
   /** A JPEG of a printed sheet that lies tilted on a desk, partly in a shadow. */
   async createPaperPhoto(heading: string, name = 'photo.jpg'): Promise<InputFile> {
     const page = await this.browser.newPage({ viewport: { width: 900, height: 1200 } });

@@ -1,5 +1,8 @@
 import { unzipSync } from 'fflate';
 
+import { createCategory } from '@/lib/features/categories/editCategories';
+import { writeDetails } from '@/lib/features/details/detailRows';
+import { NO_DETAILS } from '@/lib/features/details/details';
 import { saveDraft } from '@/lib/features/drafts/saveDraft';
 import { listPages } from '@/lib/features/pages/pageRows';
 import { estimateByteCount } from '@/lib/features/sharing/estimateByteCount';
@@ -15,6 +18,8 @@ import { createExifSegment, LOCATION_MARK } from '@/test/support/locatedFiles';
 import { readPdf } from '@/test/support/readPdf';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
+
+const CSV_NAME = 'Wristfolio documents.csv';
 
 let dependencies;
 
@@ -188,7 +193,7 @@ describe('several documents', () => {
 
     const entries = unzipSync((await exportDocuments(seeds, { format: 'zip' })).bytes);
 
-    expect(Object.keys(entries)).toEqual(['Rent.pdf', 'RENT (2).pdf']);
+    expect(Object.keys(entries)).toEqual(['Rent.pdf', 'RENT (2).pdf', CSV_NAME]);
     expect(await listPageTexts(entries['RENT (2).pdf'])).toEqual(['June']);
   });
 
@@ -229,6 +234,86 @@ describe('several documents', () => {
 
     expect(isStorageFullError(error)).toBe(true);
     expect(await dependencies.fileStore.getByteCount(TEMPORARY_DIRECTORY)).toBe(0);
+  });
+});
+
+describe("the ZIP's spreadsheet", () => {
+  const AMOUNT = { thousandths: 1_114_600, currency: 'EUR' };
+
+  async function seedReceipt(title, details = {}, fields = {}) {
+    const seed = await seedDocument(dependencies, { title, ...fields });
+    await dependencies.database.runTransaction((transaction) =>
+      writeDetails(transaction, seed.document.id, { ...NO_DETAILS, ...details }),
+    );
+    return seed;
+  }
+
+  async function exportZip(seeds) {
+    const { [CSV_NAME]: csv, ...pdfs } = unzipSync(
+      (await exportDocuments(seeds, { format: 'zip' })).bytes,
+    );
+    return { rows: Buffer.from(csv).toString().split('\r\n'), fileNames: Object.keys(pdfs) };
+  }
+
+  it('lists the documents by date, after a byte order mark and a header', async () => {
+    const { id: categoryId } = await createCategory(dependencies, 'Büro');
+    const seeds = [
+      await seedReceipt('Manual'),
+      await seedReceipt('Café "Sol"', { date: '2026-03-21', amount: AMOUNT }, { categoryId }),
+      await seedReceipt('Refund', {
+        date: '2026-02-01',
+        amount: { ...AMOUNT, thousandths: -5000 },
+      }),
+    ];
+
+    const { rows } = await exportZip(seeds);
+
+    expect(rows).toEqual([
+      '\ufeffDate,Title,Category,Amount,Currency,File',
+      '2026-02-01,"Refund",,-5.00,EUR,"2026-02-01 Refund.pdf"',
+      '2026-03-21,"Café ""Sol""","Büro",1114.60,EUR,"2026-03-21 Café Sol.pdf"',
+      ',"Manual",,,,"Manual.pdf"',
+      '',
+    ]);
+  });
+
+  it('has semicolons and decimal commas where the phone has a decimal comma', async () => {
+    dependencies.locale.getDecimalSeparator.mockReturnValue(',');
+
+    const { rows } = await exportZip([await seedReceipt('Sol', { amount: AMOUNT })]);
+
+    expect(rows[1]).toBe(';"Sol";;1114,60;EUR;"Sol.pdf"');
+  });
+
+  it('numbers the files that share a date and a title', async () => {
+    const details = { date: '2026-03-21' };
+    const seeds = [await seedReceipt('Sol', details), await seedReceipt('Sol', details)];
+
+    const { fileNames } = await exportZip(seeds);
+
+    expect(fileNames).toEqual(['2026-03-21 Sol.pdf', '2026-03-21 Sol (2).pdf']);
+  });
+
+  it.each([
+    ['=1+1', '_=1+1.pdf'],
+    ['-5', '_-5.pdf'],
+    ['@x', '_@x.pdf'],
+    ['0012', '0012.pdf'],
+    ['3/4', '3 4.pdf'],
+  ])('keeps the title %s as text, and names its file exactly', async (title, expectedName) => {
+    const zip = await exportZip([await seedReceipt(title)]);
+
+    expect(zip.rows[1]).toBe(`,"'${title}",,,,"${expectedName}"`);
+    expect(zip.fileNames).toEqual([expectedName]);
+  });
+
+  it('has no row for a document that is left out', async () => {
+    const seeds = [await seedReceipt('Lost'), await seedReceipt('Sol')];
+    await dependencies.fileStore.delete(seeds[0].pages[0].sourcePath);
+
+    const { rows } = await exportZip(seeds);
+
+    expect(rows.slice(1)).toEqual([',"Sol",,,,"Sol.pdf"', '']);
   });
 });
 
