@@ -1,3 +1,5 @@
+import { BOARDING_PASS } from '@/test/support/boardingPass';
+
 import { expect, test } from './support/test';
 import { openWatch } from './support/watch';
 
@@ -11,6 +13,41 @@ async function sendManual({ app, page, inputFiles }) {
   await expect(watch.items).toHaveCount(1);
   return watch;
 }
+
+/** Sends `BOARDING_PASS` on the morning of its flight, and shows the watch face. */
+async function sendTodaysPass({ app, page, inputFiles }) {
+  await page.clock.setSystemTime('2027-03-14T08:00');
+  await app.launch();
+  const watch = await openWatch(page);
+  const image = await inputFiles.createCodeImage(BOARDING_PASS, { bcid: 'azteccode' });
+  await app.createDocument('Flight', [image]);
+  await app.tap('Sync to Watch');
+  await app.tap('Send');
+  await watch.showFace();
+  await expect(watch.widget).toContainText('Today · NW 482');
+  return watch;
+}
+
+test("The widget opens today's pass", async ({ app, page, inputFiles }) => {
+  const watch = await sendTodaysPass({ app, page, inputFiles });
+
+  await watch.widget.click();
+
+  await expect(watch.code).toHaveAccessibleName('Alex Rivera · 14A');
+});
+
+test('The widget drops a pass at midnight, without the phone', async ({
+  app,
+  page,
+  inputFiles,
+}) => {
+  const watch = await sendTodaysPass({ app, page, inputFiles });
+  await watch.setControl('No answer', true);
+
+  await watch.page.clock.setSystemTime('2027-03-15T00:00');
+
+  await expect(watch.widget).toContainText('Nothing up next');
+});
 
 test('The watch keeps its items across a reload', async ({ app, page, inputFiles }) => {
   const watch = await sendManual({ app, page, inputFiles });
