@@ -39,7 +39,8 @@ export function RemoveCodeButton({ code }: { code: DetectedCode }): ReactNode {
   return (
     <>
       <Button
-        label={strings.removeLabel}
+        label={strings.remove}
+        accessibilityLabel={strings.removeLabel}
         icon="trash-can-outline"
         variant="dangerPlain"
         isCompact

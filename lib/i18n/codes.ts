@@ -43,7 +43,7 @@ export function getFormatName(format: CodeFormat): string {
   return FORMAT_NAMES[format];
 }
 
-export function formatFlightDate(date: number): string {
+function formatFlightDate(date: number): string {
   return flightDateFormat.format(date);
 }
 
