@@ -37,15 +37,13 @@ const library: SkiaLibrary = {
 const runtime = createWorkletRuntime({ name: 'skia' });
 
 // iOS has the first family and Android the second. Skia finds other scripts among the system's fonts.
-const fonts = {
-  provider: Skia.TypefaceFontProvider.Make(),
-  families: ['Helvetica Neue', 'sans-serif'],
-};
+const FONT_FAMILIES = ['Helvetica Neue', 'sans-serif'];
 
 export function drawWarpOffThread(inputBytes: Uint8Array, warp: Warp): Promise<Uint8Array> {
   return runOnRuntimeAsync(runtime, drawWarp, library, inputBytes, warp);
 }
 
 export function drawPageOffThread(drawing: PageDrawing): Promise<ReturnType<typeof drawPage>> {
+  const fonts = { provider: Skia.TypefaceFontProvider.Make(), families: FONT_FAMILIES };
   return runOnRuntimeAsync(runtime, drawPage, library, fonts, drawing);
 }
