@@ -3,7 +3,17 @@ import type { ExpoConfig } from 'expo/config';
 import importedMimeTypes from './lib/device/importedMimeTypes.json';
 import { version } from './package.json';
 
-const APP_ID = 'app.wristfolio';
+// The identifiers of the other iOS targets and of the app groups are derived from this one.
+const appId = process.env.APP_ID || 'app.wristfolio';
+// Android allows no hyphen in it, and iOS no underscore.
+if (!/^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i.test(appId)) {
+  throw new Error(`APP_ID must be dot-separated words of letters and digits, got ${appId}`);
+}
+
+const buildNumber = process.env.APP_BUILD_NUMBER || '1';
+if (!/^[1-9]\d*$/.test(buildNumber)) {
+  throw new Error(`APP_BUILD_NUMBER must be a positive integer, got ${buildNumber}`);
+}
 
 const diagnosticsUrl = process.env.EXPO_PUBLIC_DIAGNOSTICS_URL;
 if (diagnosticsUrl && !diagnosticsUrl.startsWith('https://')) {
@@ -50,7 +60,8 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {
-    bundleIdentifier: APP_ID,
+    bundleIdentifier: appId,
+    buildNumber,
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: false,
     config: { usesNonExemptEncryption: false },
@@ -70,7 +81,8 @@ const config: ExpoConfig = {
     },
   },
   android: {
-    package: APP_ID,
+    package: appId,
+    versionCode: Number(buildNumber),
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon-foreground.png',
@@ -136,6 +148,8 @@ const config: ExpoConfig = {
     './plugins/withLocalNotifications',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#1D4ED8' }],
     '@bacons/apple-targets',
+    './plugins/withDebugInfoPlist',
+    './plugins/withLeftToRightLayout',
     './plugins/withLegacyPhotoPermission',
     './plugins/withZxingSearchPaths',
     ...(diagnosticsUrl ? [] : ['./plugins/withOfflineRelease']),

@@ -6,6 +6,13 @@ import { it } from 'node:test';
 
 import configPlugins from 'expo/config-plugins.js';
 
+const { APP_ID, APP_BUILD_NUMBER, APPLE_TEAM_ID } = process.env;
+const BUNDLE_SUFFIXES_BY_TARGET = {
+  Wristfolio: '',
+  AddtoWristfolio: '.share-extension',
+  WristfolioWatch: '.watchkitapp',
+  WristfolioWatchWidget: '.watchkitapp.widget',
+};
 const LOCAL_MODULES = fs.readdirSync('modules');
 const ML_KIT = '@react-native-ml-kit/text-recognition';
 const WATCH_CONNECTIVITY = 'react-native-watch-connectivity';
@@ -57,13 +64,13 @@ function listReleasePermissions() {
 }
 
 /** Returns the build settings, embedded products and source directories of an Xcode target. */
-function readXcodeTarget(targetName) {
+function readXcodeTarget(targetName, buildConfiguration = 'Release') {
   const project = configPlugins.IOSConfig.XcodeUtils.getPbxproj('.');
   const { objects } = project.hash.project;
   const [, target] = configPlugins.IOSConfig.Target.findNativeTargetByName(project, targetName);
   const configuration = configPlugins.IOSConfig.XcodeUtils.getBuildConfigurationForListIdAndName(
     project,
-    { configurationListId: target.buildConfigurationList, buildConfiguration: 'Release' },
+    { configurationListId: target.buildConfigurationList, buildConfiguration },
   )[1];
   const getSetting = (name) => String(configuration.buildSettings[name]).replaceAll('"', '');
   return {
@@ -73,6 +80,16 @@ function readXcodeTarget(targetName) {
       .map(({ comment }) => comment.split(' in ')[0]),
     sourceDirectories: (target.fileSystemSynchronizedGroups ?? []).map(({ comment }) => comment),
   };
+}
+
+function readInfoPlist(buildConfiguration) {
+  const target = readXcodeTarget('Wristfolio', buildConfiguration);
+  return readText(`ios/${target.getSetting('INFOPLIST_FILE')}`);
+}
+
+function listAppGroups(targetName) {
+  const entitlementsPath = readXcodeTarget(targetName).getSetting('CODE_SIGN_ENTITLEMENTS');
+  return readText(`ios/${entitlementsPath}`).match(/group\.[^<]+/g);
 }
 
 it('requests only the expected Android permissions in a release', () => {
@@ -115,17 +132,47 @@ it('has no iOS background mode for remote notifications', () => {
   assert.doesNotMatch(readText('ios/Wristfolio/Info.plist'), /remote-notification/);
 });
 
-it('declares only the expected iOS usage descriptions', () => {
-  const keys = readText('ios/Wristfolio/Info.plist').match(/NS\w+UsageDescription/g);
+it('declares only the expected iOS usage descriptions in a release', () => {
+  const keys = readInfoPlist('Release').match(/NS\w+UsageDescription/g);
 
   assert.deepEqual(keys.sort(), [
     'NSCameraUsageDescription',
     'NSFaceIDUsageDescription',
-    // From expo-dev-client, whose build phase removes it from a release.
-    'NSLocalNetworkUsageDescription',
     'NSPhotoLibraryAddUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
+});
+
+it('declares no Bonjour service in an iOS release', () => {
+  assert.doesNotMatch(readInfoPlist('Release'), /NSBonjourServices|_expo\._tcp/);
+});
+
+it('lets an iOS debug build find Metro on the local network', () => {
+  assert.match(readInfoPlist('Debug'), /_expo\._tcp[^]*NSLocalNetworkUsageDescription/);
+});
+
+it("declares the share extension's use of the app group's defaults", () => {
+  const reasons = readText('ios/AddtoWristfolio/PrivacyInfo.xcprivacy').match(/\w{4}\.\d(?=<)/g);
+
+  assert.deepEqual(reasons, ['1C8F.1']);
+});
+
+it('keeps the Android layout left to right', () => {
+  assert.match(readText('android/app/src/main/AndroidManifest.xml'), /android:supportsRtl="false"/);
+});
+
+// With it, ActivityResultRegistry would answer the next scan with the result of an interrupted one.
+it("restores no saved state in Android's main activity", () => {
+  const directory = `android/app/src/main/java/${APP_ID.replaceAll('.', '/')}`;
+
+  assert.match(readText(`${directory}/MainActivity.kt`), /super\.onCreate\(null\)/);
+});
+
+it('gives the Android app APP_ID and APP_BUILD_NUMBER', () => {
+  const gradleFile = readText('android/app/build.gradle');
+
+  assert.ok(gradleFile.includes(`applicationId '${APP_ID}'`));
+  assert.ok(gradleFile.includes(`versionCode ${APP_BUILD_NUMBER}`));
 });
 
 it('links every local module and the watch library on iOS, without ML Kit', () => {
@@ -167,22 +214,47 @@ it('embeds the widget in the watch app', () => {
   ]);
 });
 
-it("derives the widget's bundle identifier from the iOS app's", () => {
-  const [appId, widgetId] = ['Wristfolio', 'WristfolioWatchWidget'].map((name) =>
-    readXcodeTarget(name).getSetting('PRODUCT_BUNDLE_IDENTIFIER'),
-  );
+for (const [targetName, suffix] of Object.entries(BUNDLE_SUFFIXES_BY_TARGET)) {
+  it(`derives the bundle identifier of ${targetName} from APP_ID`, () => {
+    const { getSetting } = readXcodeTarget(targetName);
 
-  assert.equal(widgetId, `${appId}.watchkitapp.widget`);
+    assert.equal(getSetting('PRODUCT_BUNDLE_IDENTIFIER'), APP_ID + suffix);
+  });
+
+  it(`signs ${targetName} with APPLE_TEAM_ID`, () => {
+    assert.equal(readXcodeTarget(targetName).getSetting('DEVELOPMENT_TEAM'), APPLE_TEAM_ID);
+  });
+}
+
+it('gives the iOS app APP_BUILD_NUMBER', () => {
+  const [, buildNumber] = readInfoPlist('Release').match(/CFBundleVersion<\/key>\s*<string>(.*)</);
+
+  assert.equal(buildNumber, APP_BUILD_NUMBER);
 });
+
+for (const targetName of ['AddtoWristfolio', 'WristfolioWatch', 'WristfolioWatchWidget']) {
+  it(`gives ${targetName} APP_BUILD_NUMBER`, () => {
+    const { getSetting } = readXcodeTarget(targetName);
+
+    assert.equal(getSetting('CURRENT_PROJECT_VERSION'), APP_BUILD_NUMBER);
+  });
+}
+
+it("names the iOS app as the watch app's companion", () => {
+  const { getSetting } = readXcodeTarget('WristfolioWatch');
+
+  assert.equal(getSetting('INFOPLIST_KEY_WKCompanionAppBundleIdentifier'), APP_ID);
+});
+
+for (const targetName of ['Wristfolio', 'AddtoWristfolio']) {
+  it(`gives ${targetName} only the app group that is named after APP_ID`, () => {
+    assert.deepEqual(listAppGroups(targetName), [`group.${APP_ID}`]);
+  });
+}
 
 for (const targetName of ['WristfolioWatch', 'WristfolioWatchWidget']) {
   it(`gives ${targetName} only the app group that is named after the watch app`, () => {
-    const watchAppId = readXcodeTarget('WristfolioWatch').getSetting('PRODUCT_BUNDLE_IDENTIFIER');
-    const entitlementsPath = readXcodeTarget(targetName).getSetting('CODE_SIGN_ENTITLEMENTS');
-
-    const groups = readText(`ios/${entitlementsPath}`).match(/group\.[^<]+/g);
-
-    assert.deepEqual(groups, [`group.${watchAppId}`]);
+    assert.deepEqual(listAppGroups(targetName), [`group.${APP_ID}.watchkitapp`]);
   });
 
   it(`compiles the shared Swift files into ${targetName}`, () => {
