@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Pass } from '@/lib/features/passes/pass';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 import { formatPassDate, listPassFields, passStrings as strings } from '@/lib/i18n/passes';
@@ -19,7 +20,7 @@ const MAX_LEADING_FIELD_COUNT = 4;
 interface PassCardProps {
   pass: Pass;
   today: CalendarDate;
-  /** The code's image. */
+  /** The code's image. It comes first if large text would push it off the screen. */
   children: ReactNode;
 }
 
@@ -29,6 +30,7 @@ function getWalletNote({ isVoided, route }: Pass): string {
 }
 
 export function PassCard({ pass, today, children }: PassCardProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const colors = getCardColors(pass);
   const textStyle = { color: colors.foreground };
   const fields = listPassFields(pass);
@@ -37,6 +39,7 @@ export function PassCard({ pass, today, children }: PassCardProps): ReactNode {
 
   return (
     <PassSurface pass={pass} style={styles.card}>
+      {isLargeText && children}
       <View style={styles.header}>
         {(heading !== null || date !== null) && (
           <View style={styles.headingRow}>
@@ -59,7 +62,7 @@ export function PassCard({ pass, today, children }: PassCardProps): ReactNode {
           style={styles.leadingFields}
         />
       </View>
-      {children}
+      {!isLargeText && children}
       <PassFields fields={fields.slice(MAX_LEADING_FIELD_COUNT)} colors={colors} />
       {pass.isFromWallet && (
         <AppText variant="secondary" style={[styles.note, textStyle]}>
