@@ -75,7 +75,8 @@ export function DocumentDetail({
   // With the keyboard open, a small screen has room for the tab's content only.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [tab, setTab] = useState(getInitialTab(parameters, isMainlyCodes));
-  const [hasPageStrip] = useState(isMainlyCodes && tab === 'codes');
+  // A search result keeps the carousel, which shows the page that matched.
+  const [hasPageStrip] = useState(isMainlyCodes && tab === 'codes' && !parameters.pageId);
   const position = useReadingPosition(pages, parameters.pageId);
   const { pageIndex, goToPage } = position;
   const [findQuery, setFindQuery] = useState(getInitialQuery(parameters, tab));
