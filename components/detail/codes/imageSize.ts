@@ -2,7 +2,7 @@ import { isLinearFormat } from '@/lib/features/codes/moduleMatrix';
 import type { CodeFormat } from '@/lib/services/codeDetector';
 import type { Size } from '@/lib/services/geometry';
 
-const WIDE_FORMAT_ASPECT_RATIO = 2;
+const WIDE_FORMAT_ASPECT_RATIO = 1.6;
 
 /** Returns the largest frame within `maxSize` that suits the shape of `format`. */
 export function getImageSize(format: CodeFormat, { width, height }: Size): Size {
