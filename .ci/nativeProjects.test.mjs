@@ -6,7 +6,9 @@ import { it } from 'node:test';
 
 import configPlugins from 'expo/config-plugins.js';
 
-const { APP_ID, APP_BUILD_NUMBER, APPLE_TEAM_ID } = process.env;
+const APP_ID = process.env.APP_ID;
+const APP_BUILD_NUMBER = process.env.APP_BUILD_NUMBER;
+const APPLE_TEAM_ID = process.env.APPLE_TEAM_ID;
 const BUNDLE_SUFFIXES_BY_TARGET = {
   Wristfolio: '',
   AddtoWristfolio: '.share-extension',
@@ -264,6 +266,13 @@ for (const targetName of ['WristfolioWatch', 'WristfolioWatchWidget']) {
 
 it('generates the share extension from the patched template', () => {
   assert.match(readText('ios/AddtoWristfolio/ShareViewController.swift'), /func shareFiles\(/);
+});
+
+it('copies a shared Wallet pass in the share extension', () => {
+  assert.match(
+    readText('ios/AddtoWristfolio/ShareViewController.swift'),
+    /com\.apple\.pkpasses-data/,
+  );
 });
 
 it('is offered for a shared Wallet pass on both platforms', () => {
