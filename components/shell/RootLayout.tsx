@@ -3,6 +3,7 @@ import { useContext, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ImportListener } from '@/components/import/ImportListener';
+import { InterruptedCaptureListener } from '@/components/import/InterruptedCaptureListener';
 import { SheetShareHold } from '@/components/import/SheetShareHold';
 import { RecoveryListener } from '@/components/recovery/RecoveryListener';
 import { ReminderListener } from '@/components/reminders/ReminderListener';
@@ -34,6 +35,7 @@ export function RootLayout(): ReactNode {
           />
           <SheetShareHold />
           <ReminderListener />
+          <InterruptedCaptureListener />
           {!isLocked && <ImportListener />}
           {!isLocked && <RecoveryListener />}
         </SheetHost>

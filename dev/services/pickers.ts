@@ -34,4 +34,5 @@ export const filePicker: FilePicker = {
 export const photoPicker: PhotoPicker = {
   pickPhotos: () => pickFiles('image/*', true),
   takePhoto: () => pickFiles('image/*', false),
+  takePendingPhotos: async () => [],
 };

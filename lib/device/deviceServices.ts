@@ -22,7 +22,7 @@ import { haptics } from './haptics';
 import { createNotifier, notificationPermission } from './notifications';
 import { pageDrawer } from './pageDrawer';
 import { createPdfRenderer } from './pdfRenderer';
-import { filePicker, photoPicker } from './pickers';
+import { photoPicker } from './pickers';
 import { createPlatformServices } from './platformServices';
 import { createShareReceiver } from './shareReceiver';
 import { createSqliteServices } from './sqlite';
@@ -46,7 +46,6 @@ export function createDeviceServices(): Services {
     codeDetector: createCodeDetector(codeDetectorModule),
     diagnosticsSink: createDiagnosticsSink(process.env.EXPO_PUBLIC_DIAGNOSTICS_URL),
     documentScanner,
-    filePicker,
     fileStore,
     haptics,
     idGenerator: { createId: () => randomUUID().toLowerCase() },

@@ -1,6 +1,7 @@
-import { getDocumentAsync, type DocumentPickerOptions } from 'expo-document-picker';
+import type { DocumentPickerOptions } from 'expo-document-picker';
 import { Paths } from 'expo-file-system';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   type ImagePickerOptions,
@@ -10,7 +11,6 @@ import {
 import type { IncomingFile } from '@/lib/services/fileStore';
 import type { FilePicker, PhotoPicker } from '@/lib/services/pickers';
 
-import { clearPickerInbox } from './externalCopies';
 import importedMimeTypes from './importedMimeTypes.json';
 import { runWrite } from './storageSpace';
 
@@ -25,12 +25,8 @@ const ARCHIVE_TYPES = [
 // At any lower quality, the picker decodes the whole image to encode it again.
 const PHOTO_OPTIONS: ImagePickerOptions = { mediaTypes: 'images', quality: 1 };
 
-async function pickFiles(options: DocumentPickerOptions): Promise<IncomingFile[]> {
-  const { assets } = await runWrite(() =>
-    getDocumentAsync({ ...options, copyToCacheDirectory: true }),
-  ).finally(clearPickerInbox);
-  return (assets ?? []).map(({ uri, name }) => ({ uri, name }));
-}
+/** Presents the system's document picker. Each platform copies the picked files in its own way. */
+export type DocumentPicker = (options: DocumentPickerOptions) => Promise<IncomingFile[]>;
 
 async function pickImages(launchPicker: () => Promise<ImagePickerResult>): Promise<IncomingFile[]> {
   const { assets } = await runWrite(launchPicker);
@@ -40,10 +36,18 @@ async function pickImages(launchPicker: () => Promise<ImagePickerResult>): Promi
   }));
 }
 
-export const filePicker: FilePicker = {
-  pickDocuments: () => pickFiles({ type: importedMimeTypes, multiple: true }),
-  pickArchive: () => pickFiles({ type: ARCHIVE_TYPES }),
-};
+async function takePendingResult(): Promise<ImagePickerResult> {
+  const result = await getPendingResultAsync();
+  if (result && 'code' in result) throw new Error(`The picker failed with code ${result.code}`);
+  return result ?? { canceled: true, assets: null };
+}
+
+export function createFilePicker(pickFiles: DocumentPicker): FilePicker {
+  return {
+    pickDocuments: () => pickFiles({ type: importedMimeTypes, multiple: true }),
+    pickArchive: () => pickFiles({ type: ARCHIVE_TYPES }),
+  };
+}
 
 export const photoPicker: PhotoPicker = {
   pickPhotos: () =>
@@ -55,4 +59,5 @@ export const photoPicker: PhotoPicker = {
       }),
     ),
   takePhoto: () => pickImages(() => launchCameraAsync(PHOTO_OPTIONS)),
+  takePendingPhotos: () => pickImages(takePendingResult),
 };

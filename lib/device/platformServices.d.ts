@@ -5,6 +5,7 @@ export type PlatformServices = Pick<
   | 'appSwitcherCover'
   | 'cornerDetector'
   | 'datePicker'
+  | 'filePicker'
   | 'imageProcessor'
   | 'screenBrightness'
   | 'shareSheet'

@@ -9,10 +9,12 @@ import { createVisionEngine } from './cornerEngines';
 import { createImageProcessor } from './imageProcessor';
 import { appSwitcherCover } from './ios/appSwitcherCover';
 import { datePicker } from './ios/datePicker';
+import { documentPicker } from './ios/documentPicker';
 import { createScreenBrightness } from './ios/screenBrightness';
 import { shareSheet } from './ios/shareSheet';
 import { createTextRecognizer } from './ios/textRecognizer';
 import { createWatchLink } from './ios/watchLink';
+import { createFilePicker } from './pickers';
 import type { PlatformServices } from './platformServices';
 
 export function createPlatformServices(): PlatformServices {
@@ -20,6 +22,7 @@ export function createPlatformServices(): PlatformServices {
     appSwitcherCover,
     cornerDetector: createCornerDetector(createVisionEngine(cornerDetectorModule), systemClock),
     datePicker,
+    filePicker: createFilePicker(documentPicker),
     imageProcessor: createImageProcessor(
       imageFilterModule,
       cornerDetectorModule,

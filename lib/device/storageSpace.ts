@@ -24,15 +24,22 @@ export async function runWrite<Result>(write: () => Result | Promise<Result>): P
   }
 }
 
-/** Writes `bytes` to the new `file`, and returns its URI. A failed write leaves no file. */
-export async function writeTemporaryFile(file: File, bytes: Uint8Array): Promise<string> {
+/** Runs `write`, which creates `file`. A failed write leaves no file. */
+export async function createTemporaryFile(file: File, write: () => Promise<void>): Promise<void> {
   try {
-    await runWrite(() => file.write(bytes));
-    // On Android, `write` does not notice that a full disk took only a part of the bytes.
-    if (file.size !== bytes.length) throw new StorageFullError(bytes.length, file.size);
+    await runWrite(write);
   } catch (error) {
     if (file.exists) file.delete();
     throw error;
   }
+}
+
+/** Writes `bytes` to the new `file`, and returns its URI. */
+export async function writeTemporaryFile(file: File, bytes: Uint8Array): Promise<string> {
+  await createTemporaryFile(file, async () => {
+    file.write(bytes);
+    // On Android, `write` does not notice that a full disk took only a part of the bytes.
+    if (file.size !== bytes.length) throw new StorageFullError(bytes.length, file.size);
+  });
   return file.uri;
 }

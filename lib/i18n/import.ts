@@ -5,6 +5,7 @@ import {
   MAX_PAGE_COUNT,
 } from '@/lib/features/drafts/refusal';
 
+import { commonStrings } from './common';
 import { formatByteCount, formatCount } from './format';
 
 const CANNOT_OPEN = "This file can't be opened";
@@ -25,6 +26,10 @@ const REFUSALS: Record<RefusalCause, { title: string; reason: string }> = {
     reason: 'is a TIFF image that this device can’t read. Save it as a PDF or JPEG first',
   },
   unavailable: { title: CANNOT_OPEN, reason: 'couldn’t be read. Try choosing it again' },
+  storageFull: {
+    title: commonStrings.storageFull.title,
+    reason: 'doesn’t fit on this phone. Free up some space and add it again',
+  },
   expired: {
     title: 'This file couldn’t be kept',
     reason: 'wasn’t imported before the app closed. Add it again',
@@ -66,6 +71,10 @@ export const importStrings = {
   importFinished: 'Import finished',
   formatCorrectedPhotos: (count: number) =>
     `${formatCount(count, 'photo was', 'photos were')} straightened and cleaned`,
+  interruptedCapture: {
+    scan: 'Wristfolio was closed during your scan, so no pages were added. Please scan again.',
+    photos: 'Wristfolio was closed before your photos were added. Please add them again.',
+  },
   shareWaiting: 'File received. It opens when you finish here.',
   refusalTitle: (cause: RefusalCause) => REFUSALS[cause].title,
   refusalMessage: (fileName: string, cause: RefusalCause) =>

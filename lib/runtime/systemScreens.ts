@@ -1,24 +1,36 @@
 import type { Eraser } from '@/lib/features/erasure/eraser';
+import { trackCapture, type CaptureKind } from '@/lib/features/import/interruptedCapture';
 import { waitUntilUnlocked, type AppLock } from '@/lib/features/lock/appLock';
 import type { Dependencies } from '@/lib/foundation/dependencies';
+import type { IncomingFile } from '@/lib/services/fileStore';
 
 type SystemScreens = Dependencies<'documentScanner' | 'filePicker' | 'photoPicker' | 'shareSheet'>;
 
 /** Wraps the services that present a screen of the system with what the app must do around it. */
 export function wrapSystemScreens(
-  { documentScanner, filePicker, photoPicker, shareSheet }: SystemScreens,
+  dependencies: SystemScreens & Dependencies<'logger' | 'settingsStore'>,
   appLock: AppLock,
   eraser: Eraser,
 ): SystemScreens {
+  const { documentScanner, filePicker, photoPicker, shareSheet } = dependencies;
+
+  function runCapture(
+    kind: CaptureKind,
+    presentScreen: () => Promise<IncomingFile[]>,
+  ): Promise<IncomingFile[]> {
+    return eraser.pauseDuring(() => trackCapture(dependencies, kind, presentScreen));
+  }
+
   return {
-    documentScanner: { scanPages: () => eraser.pauseDuring(() => documentScanner.scanPages()) },
+    documentScanner: { scanPages: () => runCapture('scan', () => documentScanner.scanPages()) },
     filePicker: {
       pickArchive: () => eraser.pauseDuring(() => filePicker.pickArchive()),
       pickDocuments: () => eraser.pauseDuring(() => filePicker.pickDocuments()),
     },
     photoPicker: {
-      pickPhotos: () => eraser.pauseDuring(() => photoPicker.pickPhotos()),
-      takePhoto: () => eraser.pauseDuring(() => photoPicker.takePhoto()),
+      pickPhotos: () => runCapture('photos', () => photoPicker.pickPhotos()),
+      takePhoto: () => runCapture('photos', () => photoPicker.takePhoto()),
+      takePendingPhotos: () => photoPicker.takePendingPhotos(),
     },
     shareSheet: {
       // The system's sheet opens above the lock, and an export can finish after the app has locked.

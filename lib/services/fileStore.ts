@@ -2,6 +2,13 @@
 export interface IncomingFile {
   uri: string;
   name: string;
+  /** If it is set, no file exists at `uri` until `write` has resolved. */
+  deferredCopy?: {
+    /** The size that the original's provider reports, or 0 if it reports none. */
+    byteCount: number;
+    /** Leaves no file if it rejects. */
+    write(): Promise<void>;
+  };
 }
 
 export interface FileReader {

@@ -1,17 +1,23 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import scannerPlugin from 'react-native-document-scanner-plugin';
 
 import { documentScanner } from '@/lib/device/camera';
-import { filePicker, photoPicker } from '@/lib/device/pickers';
+import { documentPicker } from '@/lib/device/ios/documentPicker';
+import { createFilePicker, photoPicker } from '@/lib/device/pickers';
 
 import { hasContainerFile, setUpContainer, writeContainerFile } from './support/deviceContainer';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => jest.requireActual('./support/fakeExpoFileSystem'));
 jest.mock('expo-image', () => ({}));
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
 jest.mock('react-native-document-scanner-plugin', () => ({ scanDocument: jest.fn() }));
+
+const filePicker = createFilePicker(documentPicker);
 
 setUpContainer();
 
@@ -56,6 +62,22 @@ it('names a photo after its URI when the library gives no name', async () => {
   });
 
   expect(await photoPicker.pickPhotos()).toMatchObject([{ name: '1.heic' }]);
+});
+
+it('returns the photos of an interrupted picker', async () => {
+  getPendingResultAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///cache/1.jpg', fileName: 'Receipt.jpg' }],
+  });
+
+  expect(await photoPicker.takePendingPhotos()).toEqual([
+    { uri: 'file:///cache/1.jpg', name: 'Receipt.jpg' },
+  ]);
+});
+
+it('returns no photos if no picker was interrupted', async () => {
+  getPendingResultAsync.mockResolvedValue(null);
+
+  expect(await photoPicker.takePendingPhotos()).toEqual([]);
 });
 
 it('returns no pages when the scanner is cancelled', async () => {

@@ -84,7 +84,11 @@ export async function createFakeServices(databaseBytes?: Uint8Array) {
     notificationPermission: createGrantedPermission(),
     notifier: createFakeNotifier(clock),
     pageDrawer: createFakePageDrawer(writeCacheFile),
-    photoPicker: { pickPhotos: jest.fn(async () => []), takePhoto: jest.fn(async () => []) },
+    photoPicker: {
+      pickPhotos: jest.fn(async () => []),
+      takePhoto: jest.fn(async () => []),
+      takePendingPhotos: jest.fn(async () => []),
+    },
     screenBrightness: { maximize: jest.fn(async () => {}), restore: jest.fn(async () => {}) },
     settingsStore: createMemorySettingsStore(),
     shareReceiver: createEventSource(),

@@ -118,6 +118,7 @@ export async function restoreBackup(
 ): Promise<RestoreResult> {
   const { fileStore, logger } = dependencies;
   try {
+    await file.deferredCopy?.write();
     await fileStore.moveIn(file.uri, ARCHIVE_PATH);
     const reader = await fileStore.openReader(ARCHIVE_PATH);
     return await restoreArchive(dependencies, reader, options).finally(() =>

@@ -52,6 +52,8 @@ export type RefusalCause =
   | 'unsupportedTiff'
   /** The temporary copy could not be read. */
   | 'unavailable'
+  /** The temporary copy did not fit. */
+  | 'storageFull'
   /** The temporary copy was gone when an interrupted import resumed. */
   | 'expired'
   /** A Wallet file whose `pass.json` is missing or cannot be parsed. */

@@ -33,14 +33,17 @@ export function createEraser(
     dependencies,
     'eraseDeletedContent',
     async (shouldContinue) => {
-      if (!isErasureScheduled || pauseCount > 0) return;
-      await eraseDeletedContent(database, async () => (await shouldContinue()) && pauseCount === 0);
+      if (!isErasureScheduled || openScreens.size > 0) return;
+      await eraseDeletedContent(
+        database,
+        async () => (await shouldContinue()) && openScreens.size === 0,
+      );
       isErasureScheduled = false;
       checkLoop.wake();
     },
   );
   let isErasureScheduled = false;
-  let pauseCount = 0;
+  const openScreens = new Set<() => Promise<unknown>>();
   let cancelDelay = (): void => {};
 
   async function checkDeletions(): Promise<void> {
@@ -70,13 +73,15 @@ export function createEraser(
       await Promise.all([checkLoop.stop(), erasureLoop.stop()]);
       cancelDelay();
       isErasureScheduled = false;
+      // The workers stop when Android destroys the activity, whose open screens then never settle.
+      openScreens.clear();
     },
     async pauseDuring(presentScreen) {
-      pauseCount++;
+      openScreens.add(presentScreen);
       try {
         return await presentScreen();
       } finally {
-        pauseCount--;
+        openScreens.delete(presentScreen);
         erasureLoop.wake();
       }
     },

@@ -1,10 +1,11 @@
 import { deleteIncomingFiles } from '@/lib/features/drafts/discardDraft';
-import type { Draft, DraftFile, Refusal } from '@/lib/features/drafts/draft';
+import type { Draft, DraftFile, Refusal, RefusalCause } from '@/lib/features/drafts/draft';
 import type { CleanupDependencies } from '@/lib/features/drafts/draftCleanup';
 import type { DraftHolder } from '@/lib/features/drafts/draftHolder';
-import { FileRefusedError } from '@/lib/features/drafts/refusal';
+import { FileRefusedError, MAX_FILE_BYTE_COUNT } from '@/lib/features/drafts/refusal';
 import { createSourcePath } from '@/lib/features/drafts/sourcePaths';
 import type { Dependencies } from '@/lib/foundation/dependencies';
+import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import type { FileStore, IncomingFile } from '@/lib/services/fileStore';
 import { logError } from '@/lib/services/logger';
 
@@ -24,6 +25,18 @@ export function hasIncomingFile(fileStore: FileStore, uri: string): Promise<bool
     // The rejection is the answer.
     () => false,
   );
+}
+
+async function writeDeferredCopy({ deferredCopy }: IncomingFile): Promise<void> {
+  if (!deferredCopy) return;
+  if (deferredCopy.byteCount > MAX_FILE_BYTE_COUNT) throw new FileRefusedError('tooManyBytes');
+  await deferredCopy.write();
+}
+
+function getRefusalCause({ logger }: IncomingDependencies, error: unknown): RefusalCause {
+  if (error instanceof FileRefusedError) return error.refusalCause;
+  logError(logger, 'readIncomingFile', error);
+  return isStorageFullError(error) ? 'storageFull' : 'unavailable';
 }
 
 function appendFiles(
@@ -70,12 +83,11 @@ export async function addIncomingFiles(
   const refusedUris: string[] = [];
   for (const file of incomingFiles) {
     try {
+      await writeDeferredCopy(file);
       const format = await detectFileFormat(dependencies, file.uri);
       acceptedFiles.push({ ...file, format });
     } catch (error) {
-      const isRefused = error instanceof FileRefusedError;
-      if (!isRefused) logError(dependencies.logger, 'detectFileFormat', error);
-      refusals.push({ fileName: file.name, cause: isRefused ? error.refusalCause : 'unavailable' });
+      refusals.push({ fileName: file.name, cause: getRefusalCause(dependencies, error) });
       refusedUris.push(file.uri);
     }
   }

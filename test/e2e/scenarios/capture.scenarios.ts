@@ -18,6 +18,8 @@ test('scan', async ({ app, device, inspect, simulator }) => {
   await simulator.injectFault('documentScanner.scanPages', 'stall');
   await app.tap('Scan');
   await inspect('scan-opening', 'Opening the scanner');
+  await app.launch();
+  await inspect('scan-interrupted', /closed during your scan/);
 });
 
 test('import progress', async ({ app, device, inputFiles, inspect, simulator }) => {

@@ -85,3 +85,13 @@ it('erases once the picker has closed', async () => {
 
   expect(isTextInDatabase(dependencies, NOTES)).toBe(false);
 });
+
+it('erases after a restart, although a picker never settled', async () => {
+  void eraser.pauseDuring(() => new Promise(() => {}));
+  await eraser.stop();
+  await startAndDeleteDocument();
+
+  await passDelay();
+
+  expect(isTextInDatabase(dependencies, NOTES)).toBe(false);
+});

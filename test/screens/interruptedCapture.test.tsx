@@ -1,0 +1,77 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { takeInterruptedCapture, trackCapture } from '@/lib/features/import/interruptedCapture';
+import { createImageFile } from '@/test/support/drafts';
+import { pressControl } from '@/test/support/pressControl';
+import { renderApp, renderLockedApp } from '@/test/support/renderApp';
+import { createTestDependencies } from '@/test/support/testDependencies';
+
+const SCAN_MESSAGE = /closed during your scan/;
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestDependencies();
+});
+
+/** Resolves once a screen of `kind` is open. That screen never closes. */
+function interruptCapture(kind) {
+  return new Promise((resolve) => {
+    void trackCapture(services, kind, () => new Promise(() => resolve()));
+  });
+}
+
+it('says that a scan was lost when the activity is recreated behind the scanner', async () => {
+  services.documentScanner.scanPages.mockReturnValue(new Promise(() => {}));
+  renderApp(services, '/scan');
+  await waitFor(() => expect(services.documentScanner.scanPages).toHaveBeenCalled());
+  screen.unmount();
+
+  renderApp(services);
+
+  expect(await screen.findByText(SCAN_MESSAGE)).toBeOnTheScreen();
+});
+
+it('says it after the unlock', async () => {
+  await interruptCapture('scan');
+  await renderLockedApp(services);
+
+  await pressControl('Unlock');
+
+  expect(await screen.findByText(SCAN_MESSAGE)).toBeOnTheScreen();
+});
+
+it('says it only once', async () => {
+  await interruptCapture('scan');
+
+  renderApp(services);
+
+  await screen.findByText(SCAN_MESSAGE);
+  expect(await takeInterruptedCapture(services)).toBeNull();
+});
+
+it('does not count a finished scan as interrupted', async () => {
+  services.documentScanner.scanPages.mockResolvedValue([createImageFile(services)]);
+
+  renderApp(services, '/scan');
+
+  await screen.findByTestId('page-tile');
+  expect(await takeInterruptedCapture(services)).toBeNull();
+});
+
+it('reviews the photos of an interrupted picker', async () => {
+  await interruptCapture('photos');
+  services.photoPicker.takePendingPhotos.mockResolvedValue([createImageFile(services)]);
+
+  renderApp(services);
+
+  expect(await screen.findByTestId('page-tile')).toBeOnTheScreen();
+});
+
+it('says that photos were lost if the picker has none', async () => {
+  await interruptCapture('photos');
+
+  renderApp(services);
+
+  expect(await screen.findByText(/closed before your photos were added/)).toBeOnTheScreen();
+});
