@@ -170,6 +170,11 @@ module.exports = defineConfig([
             'JSXAttribute Literal[value=/^#[\\da-f]{3,8}$/i], Property[key.name=/color$/i] > Literal[value=/^#/]',
           message: 'Use a color of lib/theme/palette.ts.',
         },
+        {
+          selector:
+            'JSXOpeningElement:matches([name.name=/^(ActivityIndicator|.*ScrollView|.*List)$/], [name.property.name=/^(ScrollView|FlatList)$/]) > JSXAttribute[name.name=/^aria-/]',
+          message: 'On a phone this component ignores aria-* props. Put them on a View around it.',
+        },
       ],
     },
   },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { Spinner } from '@/components/Spinner';
 import { usePalette } from '@/hooks/usePalette';
 import { BUTTON_HEIGHT, RADIUS } from '@/lib/theme/metrics';
 import type { ColorName } from '@/lib/theme/palette';
@@ -78,7 +79,7 @@ export function Button({
       ]}
     >
       {isPending ? (
-        <ActivityIndicator aria-hidden color={palette[content]} />
+        <Spinner color={palette[content]} />
       ) : (
         icon && <Icon name={icon} size={isCompact ? 18 : 20} color={content} />
       )}

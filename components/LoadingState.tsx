@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { Spinner } from '@/components/Spinner';
 import { usePalette } from '@/hooks/usePalette';
 import { commonStrings } from '@/lib/i18n/common';
 
@@ -12,11 +13,9 @@ export function LoadingState(): ReactNode {
   const palette = usePalette();
   return (
     <Animated.View entering={FadeIn.delay(SPINNER_DELAY_MS)} style={styles.container}>
-      <ActivityIndicator
-        aria-label={commonStrings.loading}
-        size="large"
-        color={palette.primaryText}
-      />
+      <View accessible role="progressbar" aria-label={commonStrings.loading}>
+        <Spinner size="large" color={palette.primaryText} />
+      </View>
     </Animated.View>
   );
 }

@@ -1,7 +1,8 @@
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { Spinner } from '@/components/Spinner';
 import { usePageFile } from '@/hooks/usePageFile';
 import { usePalette } from '@/hooks/usePalette';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -71,9 +72,7 @@ export function PagePicture({
           )}
         </>
       )}
-      {status === 'rendering' && variant === 'preview' && (
-        <ActivityIndicator aria-hidden color={palette.control} />
-      )}
+      {status === 'rendering' && variant === 'preview' && <Spinner color={palette.control} />}
       {!hasFailed && variant === 'preview' && <ThumbnailUnderlay {...imageProps} page={page} />}
       {path !== null && (
         <Image

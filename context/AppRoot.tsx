@@ -10,10 +10,13 @@ import { LockGate } from '@/components/lock/LockGate';
 import { LaunchFailureScreen } from '@/components/shell/LaunchFailureScreen';
 import { ThemeProvider } from '@/components/shell/ThemeProvider';
 import { UpgradeScreen } from '@/components/shell/UpgradeScreen';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useLaunch } from '@/hooks/useLaunch';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSettings } from '@/hooks/useSettings';
+import { useAppSelector } from '@/hooks/useStore';
 import type { Services } from '@/lib/services/services';
+import { selectIsImporting } from '@/lib/store/draftSelectors';
 import { FONT_ASSETS } from '@/lib/theme/typography';
 
 import { EntryInsetsContext } from './EntryInsetsContext';
@@ -32,6 +35,7 @@ export function AppRoot({ services, safeAreaInsets, children }: AppRootProps): R
   const launch = useLaunch(services);
   const isLoading = launch.status === 'pending' || !(areFontsLoaded || fontError);
 
+  useKeepAwake(services, launch.status === 'upgrading');
   useEffect(() => {
     if (!isLoading) hideSplashScreen();
   }, [isLoading]);
@@ -74,6 +78,7 @@ function RunningApp({ children }: { children: ReactNode }): ReactNode {
   const runtime = useRuntime();
   const { appearance } = useSettings();
 
+  useKeepAwake(runtime, useAppSelector(selectIsImporting));
   useEffect(() => {
     const frameId = requestAnimationFrame(() => void runtime.startBackgroundWork());
     return () => {

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { BackupOptions, BackupProgress } from '@/lib/features/backup/backupProgress';
 import type { DocumentCopy } from '@/lib/features/backup/documentCopies';
@@ -41,6 +42,7 @@ export function useBackupTask(): BackupTask {
   const [outcome, setOutcome] = useState<BackupOutcome | null>(null);
   const abortControllerRef = useRef<AbortController | null>(null);
 
+  useKeepAwake(runtime, progress !== null && question === null);
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   async function runTask(

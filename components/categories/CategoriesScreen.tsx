@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { LinearTransition } from 'react-native-reanimated';
 
+import { AnimatedList } from '@/components/AnimatedList';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -49,8 +49,7 @@ export function CategoriesScreen(): ReactNode {
       );
     }
     return (
-      <Animated.FlatList
-        itemLayoutAnimation={LinearTransition}
+      <AnimatedList
         data={categories}
         initialNumToRender={15}
         windowSize={5}

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type FlatList } from 'react-native';
-import Animated, { LinearTransition } from 'react-native-reanimated';
 
+import { AnimatedList } from '@/components/AnimatedList';
 import { LoadFailedState } from '@/components/LoadFailedState';
 import { LoadingState } from '@/components/LoadingState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -123,8 +123,7 @@ export function DocumentList({
 
   // FlashList recycles rows out of order, and screen readers and the Tab key follow the view order.
   return (
-    <Animated.FlatList
-      itemLayoutAnimation={LinearTransition}
+    <AnimatedList
       ref={listRef}
       data={rows}
       renderItem={({ item: row }) => renderRow(row)}

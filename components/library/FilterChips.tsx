@@ -58,7 +58,7 @@ export const FilterChips = memo(function FilterChips({
       ref={listRef}
       horizontal
       role="radiogroup"
-      aria-label={libraryStrings.filters}
+      accessibilityLabel={libraryStrings.filters}
       data={options}
       keyExtractor={({ filter }) => getFilterKey(filter)}
       renderItem={({ item: { filter, ...chipProps } }) => (

@@ -1,26 +1,29 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { InlineAlert } from '@/components/InlineAlert';
 import { ActionRow } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { DeleteAllDataRow } from '@/components/settings/DeleteAllDataRow';
+import { Spinner } from '@/components/Spinner';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { usePalette } from '@/hooks/usePalette';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import { commonStrings } from '@/lib/i18n/common';
 import { recoveryStrings as strings } from '@/lib/i18n/recovery';
-import { logError, type Logger } from '@/lib/services/logger';
+import { logError } from '@/lib/services/logger';
 
 interface RecoveryOptionsProps {
-  logger: Logger;
+  services: Dependencies<'keepAwake' | 'logger'>;
   onRecover: (isRestoreRequested: boolean) => Promise<void>;
   onDeleteAllData: () => Promise<void>;
 }
 
 /** The ways on from a database that cannot be read. It needs no runtime, as a failed launch has none. */
 export function RecoveryOptions({
-  logger,
+  services,
   onRecover,
   onDeleteAllData,
 }: RecoveryOptionsProps): ReactNode {
@@ -29,6 +32,7 @@ export function RecoveryOptions({
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   // A second tap can arrive before `pendingStep` has rendered.
   const isPendingRef = useRef(false);
+  useKeepAwake(services, pendingStep !== null);
 
   async function runStep(
     step: 'recover' | 'delete',
@@ -41,7 +45,7 @@ export function RecoveryOptions({
     try {
       await operation();
     } catch (error) {
-      logError(logger, 'runRecoveryStep', error);
+      logError(services.logger, 'runRecoveryStep', error);
       setFailureMessage(
         isStorageFullError(error) ? commonStrings.storageFull.title : commonStrings.actionFailed,
       );
@@ -53,7 +57,7 @@ export function RecoveryOptions({
   if (pendingStep === 'recover') {
     return (
       <View role="status" style={styles.progress}>
-        <ActivityIndicator aria-hidden color={palette.primaryText} />
+        <Spinner color={palette.primaryText} />
         <AppText color="textSecondary">{strings.recovering}</AppText>
       </View>
     );

@@ -43,7 +43,7 @@ export function RecoveryScreen(): ReactNode {
         message={strings.damagedMessage}
       >
         <RecoveryOptions
-          logger={runtime.logger}
+          services={runtime}
           onRecover={recoverLibrary}
           onDeleteAllData={deleteAllData}
         />

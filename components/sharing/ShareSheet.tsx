@@ -68,7 +68,7 @@ export function ShareSheet({ selection, onClose }: ShareSheetProps): ReactNode {
         <AppText role="heading" variant="header" numberOfLines={2}>
           {heading}
         </AppText>
-        <AppText variant="secondary" color="textSecondary" aria-live="polite">
+        <AppText variant="secondary" color="textSecondary" accessibilityLiveRegion="polite">
           {describeSize(choice.format, pageCount, isExporting ? (estimate ?? null) : estimate)}
         </AppText>
       </View>

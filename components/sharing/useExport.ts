@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { useAction } from '@/hooks/useAction';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useRuntime } from '@/hooks/useRuntime';
 import {
   ExportTooLargeError,
@@ -50,6 +51,7 @@ export function useExport(
   const [state, setState] = useState<ExportState>({ step: 'choosing', failure: null });
   const abortControllerRef = useRef<AbortController>(null);
 
+  useKeepAwake(runtime, state.step === 'exporting');
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   async function shareSelection(choice: ShareChoice): Promise<void> {

@@ -68,7 +68,7 @@ export function LaunchFailureScreen({
             )}
             {!isDatabaseIntact && (
               <RecoveryOptions
-                logger={services.logger}
+                services={services}
                 onRecover={recoverAndRelaunch}
                 onDeleteAllData={deleteAndRelaunch}
               />

@@ -39,58 +39,63 @@ export function NavigationDrawer({ state, navigation }: DrawerContentComponentPr
   }
 
   return (
-    <ScrollView
-      aria-hidden={!isOpen}
-      contentContainerStyle={[
-        styles.content,
-        { paddingTop: insets.top + 12, paddingBottom: insets.bottom + 12 },
-      ]}
-    >
-      <View style={styles.brand}>
-        <AppLogo size={42} />
-        <View style={styles.fill}>
-          <AppText variant="header">{commonStrings.appName}</AppText>
-          <AppText variant="secondary" color="textSecondary">
-            {shellStrings.tagline}
+    <View aria-hidden={!isOpen} style={styles.fill}>
+      <ScrollView
+        contentContainerStyle={[
+          styles.content,
+          { paddingTop: insets.top + 12, paddingBottom: insets.bottom + 12 },
+        ]}
+      >
+        <View style={styles.brand}>
+          <AppLogo size={42} />
+          <View style={styles.fill}>
+            <AppText variant="header">{commonStrings.appName}</AppText>
+            <AppText variant="secondary" color="textSecondary">
+              {shellStrings.tagline}
+            </AppText>
+          </View>
+        </View>
+        <Divider />
+        <View>
+          <DrawerLink
+            label={shellStrings.library}
+            icon="file-document-multiple-outline"
+            count={documentCount}
+            {...linkToRoute('index')}
+          />
+          <DrawerLink
+            label={commonStrings.watchItems}
+            icon="watch"
+            count={watchItemCount}
+            {...linkToRoute('watch-items')}
+          />
+          <DrawerLink
+            label={commonStrings.categories}
+            icon="shape-outline"
+            count={categories?.length}
+            {...linkToRoute('categories')}
+          />
+          <DrawerLink
+            label={trashStrings.title}
+            icon="trash-can-outline"
+            count={trashCount}
+            {...linkToRoute('recently-deleted')}
+          />
+        </View>
+        <Divider />
+        <DrawerLink
+          label={commonStrings.settings}
+          icon="cog-outline"
+          {...linkToRoute('settings')}
+        />
+        <View style={styles.footer}>
+          <Icon name="shield-check-outline" size={16} color="textSecondary" />
+          <AppText variant="secondary" color="textSecondary" style={styles.shrink}>
+            {shellStrings.drawerFooter}
           </AppText>
         </View>
-      </View>
-      <Divider />
-      <View>
-        <DrawerLink
-          label={shellStrings.library}
-          icon="file-document-multiple-outline"
-          count={documentCount}
-          {...linkToRoute('index')}
-        />
-        <DrawerLink
-          label={commonStrings.watchItems}
-          icon="watch"
-          count={watchItemCount}
-          {...linkToRoute('watch-items')}
-        />
-        <DrawerLink
-          label={commonStrings.categories}
-          icon="shape-outline"
-          count={categories?.length}
-          {...linkToRoute('categories')}
-        />
-        <DrawerLink
-          label={trashStrings.title}
-          icon="trash-can-outline"
-          count={trashCount}
-          {...linkToRoute('recently-deleted')}
-        />
-      </View>
-      <Divider />
-      <DrawerLink label={commonStrings.settings} icon="cog-outline" {...linkToRoute('settings')} />
-      <View style={styles.footer}>
-        <Icon name="shield-check-outline" size={16} color="textSecondary" />
-        <AppText variant="secondary" color="textSecondary" style={styles.shrink}>
-          {shellStrings.drawerFooter}
-        </AppText>
-      </View>
-    </ScrollView>
+      </ScrollView>
+    </View>
   );
 }
 

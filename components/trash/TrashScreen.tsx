@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { LinearTransition } from 'react-native-reanimated';
 
+import { AnimatedList } from '@/components/AnimatedList';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -60,10 +60,7 @@ export function TrashScreen(): ReactNode {
       );
     }
     return (
-      <Animated.FlatList
-        itemLayoutAnimation={LinearTransition}
-        // With clipping, Android makes the last row blink during a removal.
-        removeClippedSubviews={false}
+      <AnimatedList
         data={data.pages.flatMap((page) => page.items)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <TrashCard item={item} onShowActions={setMenuItem} />}

@@ -32,6 +32,12 @@ export function selectUnfinishedSessions(state: RootState): DraftSession[] {
     .reverse();
 }
 
+export function selectIsImporting(state: RootState): boolean {
+  return Object.values(state.draft.sessions).some(
+    ({ batchCount, importStatus }) => batchCount > 0 || importStatus === 'running',
+  );
+}
+
 export function hasPendingImport({ draft, batchCount }: DraftSession): boolean {
   return batchCount > 0 || listPendingFiles(draft).length > 0;
 }

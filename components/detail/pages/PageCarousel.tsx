@@ -11,6 +11,7 @@ import type { PageMatch } from '@/lib/features/reading/findInPages';
 import { clamp } from '@/lib/foundation/math/clamp';
 import { detailStrings as strings } from '@/lib/i18n/detail';
 import { RADIUS } from '@/lib/theme/metrics';
+import { getTint } from '@/lib/theme/palette';
 import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
 
 import { fitPage, PageGallery } from './PageGallery';
@@ -72,6 +73,9 @@ export const PageCarousel = memo(function PageCarousel({
     return createTransition(pageWidths, width);
   }, [pages, maxPageSize, width]);
   const pillStyle = [styles.pill, { backgroundColor: palette.overlay }];
+  // On Android, a touch reaches the gallery's gestures through a view that has no background, and
+  // a fully transparent one counts as none.
+  const controlStyle = [styles.control, { backgroundColor: getTint(palette.surfaceMuted, 0.01) }];
   const counter = strings.pageCounter(pageIndex + 1, pages.length);
 
   return (
@@ -90,7 +94,7 @@ export const PageCarousel = memo(function PageCarousel({
         <Touchable
           label={strings.goToPageFrom(counter)}
           onPress={onGoToPage}
-          style={[styles.control, styles.counter]}
+          style={[controlStyle, styles.counter]}
         >
           <View style={pillStyle}>
             <AppText variant="caption" color="onFill" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
@@ -102,7 +106,7 @@ export const PageCarousel = memo(function PageCarousel({
       <Touchable
         label={strings.openViewer}
         onPress={onOpenViewer}
-        style={[styles.control, styles.expand]}
+        style={[controlStyle, styles.expand]}
       >
         <View style={pillStyle}>
           <Icon name="arrow-expand" size={16} color="onFill" />

@@ -1,8 +1,8 @@
 import { useIsFocused, useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { LinearTransition } from 'react-native-reanimated';
 
+import { AnimatedList } from '@/components/AnimatedList';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadFailedState } from '@/components/LoadFailedState';
@@ -89,8 +89,7 @@ function WatchItemList({ items, removals }: WatchOverview): ReactNode {
   return (
     <>
       {/* Items change places, and a recycling list would then give screen readers the wrong order. */}
-      <Animated.FlatList
-        itemLayoutAnimation={LinearTransition}
+      <AnimatedList
         data={items}
         keyExtractor={(item) => item.id}
         windowSize={5}

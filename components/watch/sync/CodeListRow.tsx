@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
+import { Spinner } from '@/components/Spinner';
 import { useAction } from '@/hooks/useAction';
 import { usePalette } from '@/hooks/usePalette';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -54,7 +54,7 @@ export function CodeListRow({ row, onExpand, ...selectionProps }: CodeListRowPro
           )}
           icon="barcode-scan"
           color="violet"
-          trailing={<ActivityIndicator aria-hidden color={palette.primaryText} />}
+          trailing={<Spinner color={palette.primaryText} />}
         />
       );
     case 'codeScanFailed':
