@@ -61,6 +61,10 @@ export const documentDetailsSchema = z.object({
   reminderDayCount: z.int().min(0).max(366).nullable(),
 }) satisfies z.ZodType<DocumentDetails>;
 
+export function mentionsWarranty(foldedWording: string): boolean {
+  return /warrant|gu?arant|gewahrleist/.test(foldedWording);
+}
+
 /** Replaces each value of `details` that is not manual with the one in `readValues`. */
 export function applyReadValues(
   details: DocumentDetails,

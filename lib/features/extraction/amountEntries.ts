@@ -20,6 +20,12 @@ interface AmountGroup {
   amounts: AmountMatch[];
 }
 
+const BARE_RATE_PATTERN = /^[^a-z]*%[^a-z]*(?:is[^a-z]*)?$/;
+
+function isTipRate({ label, role }: Labeling): boolean {
+  return role === 'tip' && label.includes('%');
+}
+
 function hasLabelWord(foldedText: string): boolean {
   return countWords(foldedText) > listCurrencyWords(foldedText).length;
 }
@@ -65,8 +71,8 @@ function readLabelAbove(
   const isAlone = amounts.every(
     ({ start, end }) => !/[a-z]{2}|\d/.test(text.slice(0, start) + text.slice(end)),
   );
-  if (isAlone && rowAbove?.cells.length === 1) {
-    const role = classifyAmountLabel(rowAbove.foldedText);
+  if (rowAbove?.cells.length === 1) {
+    const role = isAlone ? classifyAmountLabel(rowAbove.foldedText) : null;
     return role && { label: rowAbove.foldedText, role };
   }
   // A column's heading also stands above the first item of the column.
@@ -83,7 +89,7 @@ function readLabelBeside(row: TextRow, group: AmountGroup, previous?: AmountEntr
   const isInSentence = countWords(trailingCell) > 1 && isProse(label + trailingCell);
   // A guest check lists tips to choose from, as in "18% 9.36 Total 61.36".
   const isSuggestion =
-    previous?.label.includes('%') && (previous.role === 'tip' || !hasLabelWord(previous.label));
+    previous && (previous.role === 'tip' || BARE_RATE_PATTERN.test(previous.label));
   return { label, role: isInSentence || isSuggestion ? 'other' : classifyAmountLabel(label) };
 }
 
@@ -94,13 +100,24 @@ function removeQuantity(row: TextRow, amount: AmountMatch, values: Set<number>):
   return thousandths !== null && values.has(thousandths) ? { ...amount, thousandths } : amount;
 }
 
+/** Several tip rates are choices, so the totals that include them are not what was paid. */
+function excludeSuggestedTotals(entries: AmountEntry[]): AmountEntry[] {
+  if (entries.filter(isTipRate).length < 2) return entries;
+  const values = new Set(entries.map(({ thousandths }) => thousandths));
+  return entries.map((entry, index) => {
+    const tip = entries[index - 1];
+    const isSuggested = tip && isTipRate(tip) && values.has(entry.thousandths - tip.thousandths);
+    return isSuggested ? { ...entry, role: 'other' } : entry;
+  });
+}
+
 /** Lists every amount of a page from the top. */
 export function listAmountEntries(rows: readonly TextRow[]): AmountEntry[] {
   const separator = detectDecimalSeparator(joinFoldedText(rows));
   const amountsByRow = rows.map((row) => findAmounts(row.foldedText, separator));
   const values = new Set(amountsByRow.flat().map(({ thousandths }) => thousandths));
 
-  return rows.flatMap((row, rowIndex) => {
+  const pageEntries = rows.flatMap((row, rowIndex) => {
     const amounts = (amountsByRow[rowIndex] ?? []).map((amount) =>
       removeQuantity(row, amount, values),
     );
@@ -119,4 +136,5 @@ export function listAmountEntries(rows: readonly TextRow[]): AmountEntry[] {
     }
     return entries;
   });
+  return excludeSuggestedTotals(pageEntries);
 }

@@ -40,6 +40,7 @@ const FILLER_PATTERN = compileWords(
   ],
   'g',
 );
+const ITEM_COUNT_PATTERN = /\((?:qty:? ?\d+|\d+ items?)\)/;
 // A sentence leads to its amount with a verb or a preposition.
 const SENTENCE_END_PATTERN = /\b(?:of|is|was|be|von|betragt|de|es|est|sera)\s*$/;
 
@@ -52,18 +53,20 @@ const ROLE_WORDS: [AmountRole, string[]][] = [
     'finalTotal',
     [
       'total (?:after|incl\\w*|with) (?:round\\w*|adj\\w*|discounts?|tip|gratuity)',
-      'net (?:a payer|t t c)|neto a pagar',
+      'net (?:a payer(?! avant)|paye|t t c)|neto a pagar',
     ],
   ],
   [
     'other',
     [
       'sav(?:ings?|ed)|disc(?:ounts?)?|promo\\w*|points?|qty|quantity|weight|hours|area|suggested',
-      '(?:previous|prior|last|opening|closing|available|remaining|card) (?:balance|bill|total)',
+      '(?:opening|closing|available|remaining|card) (?:balance|bill|total)|previous|prior|overdue',
+      'last (?:balance|bill|invoice|statement|month|year|total)|(?:due|pay|payable|paid) after|late',
       'forward|page total|minimum|past due|limit|deposits|withdrawals|deductions|year to date|ytd',
       'rabatt\\w*|skonto|ersparnis|gespart|punkte|menge|\\w*gewicht|stunden|ubertrag|kontostand|guthaben',
-      'descuentos?|dto|ahorro|puntos|cantidad|peso|horas|suma y sigue|saldo anterior',
-      'remises?|escompte|economies?|quantite|poids|heures|report|a reporter|solde precedent|cagnotte',
+      'vorherige\\w*|vormonat\\w*|vorjahr\\w*|letzten? (?:ab)?rechnung',
+      'descuentos?|dto|ahorro|puntos|cantidad|peso|horas|suma y sigue|anterior',
+      'remises?|escompte|economies?|quantite|poids|heures|report|a reporter|precedente?|cagnotte',
     ],
   ],
   [
@@ -75,7 +78,7 @@ const ROLE_WORDS: [AmountRole, string[]][] = [
     'subtotal',
     [
       'sub total|excl?|exclu\\w+|ex (?:vat|gst|tax)|before|without|pre tax|total net|items? total',
-      'zwischensumme|\\w*netto\\w*|ohne|exkl|zzgl|base|sin|neto|sous total|h t|hors',
+      'zwischensumme|\\w*netto\\w*|ohne|exkl|zzgl|base|sin|neto|sous total|h t|hors|avant',
     ],
   ],
   ['surcharge', [SURCHARGE]],
@@ -121,7 +124,10 @@ export function hasIncludedSurcharge(foldedLabel: string): boolean {
 export function classifyAmountLabel(foldedLabel: string): AmountRole | null {
   if (countWords(foldedLabel) === 0) return null;
   if (SENTENCE_END_PATTERN.test(foldedLabel) || isProse(foldedLabel)) return 'other';
-  const label = foldedLabel.replace(INCLUDED_PATTERN, '').replace(/[^a-z]+$/, '');
+  const label = foldedLabel
+    .replace(INCLUDED_PATTERN, '')
+    .replace(ITEM_COUNT_PATTERN, '')
+    .replace(/[^a-z]+$/, '');
   const role = ROLE_PATTERNS.find(({ pattern }) => pattern.test(label))?.role ?? null;
   const isQualified = role === 'total' && countWords(label.replace(FILLER_PATTERN, '')) > 0;
   return isQualified ? 'possibleTotal' : role;

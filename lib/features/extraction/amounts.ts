@@ -7,8 +7,8 @@ import { getMatchRange } from './textRows';
 
 const GROUP = "(?:,\\d\\d){0,3},\\d{3}|[.' ]\\d{3}";
 const INTEGER = `[1-9]\\d{0,2}(?:${GROUP}){1,3}(?!\\d)|\\d{1,9}`;
-// OCR can add a space beside the separator. A dash stands for no cents, as in `49,-`.
-const FRACTION = '[.,]\\d{1,3}|(?: [.,]|[.,] )\\d\\d|[.,]--?';
+// OCR can add a space beside the separator, or end a cell there. A dash stands for no cents, as in `49,-`.
+const FRACTION = '[.,]\\d{1,3}|(?: {1,2}[.,]|[.,] {1,2})\\d\\d|[.,]--?';
 // The lookarounds exclude the parts of a date, a time or a longer number.
 const NUMBER_PATTERN = new RegExp(
   `(?=\\d)(?<!\\d[.,:/]?)(${INTEGER})(${FRACTION})?(?![.,:/]?\\d)`,

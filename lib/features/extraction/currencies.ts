@@ -57,6 +57,9 @@ const SHARED_SYMBOLS: Record<string, Record<string, string>> = {
 /** The currency of a shared symbol that neither the page nor the phone's region settles. */
 const DEFAULT_CODES: Record<string, string> = { '$ en': 'USD', '$ fr': 'CAD' };
 
+/** The currency of a page that names none, for each region that `detectOrigin` knows. */
+const CODES_BY_REGION: Record<string, string> = { ...SHARED_SYMBOLS.$, GB: 'GBP', MY: 'MYR' };
+
 const MARKS = [...CODES, ...Object.keys(CODES_BY_SYMBOL), ...Object.keys(SHARED_SYMBOLS)];
 // The other marks are also abbreviations, such as BHD for a company, or specks that OCR misread.
 const STANDALONE_MARKS = new Set(
@@ -70,14 +73,24 @@ export function hasThreeDecimals(mark: string | null): boolean {
   return ['bhd', 'jod', 'kwd', 'omr', 'tnd'].includes(mark ?? '');
 }
 
+function listStandaloneMarks(foldedText: string, wordPattern: RegExp): string[] {
+  return (foldedText.match(wordPattern) ?? []).filter((word) => STANDALONE_MARKS.has(word));
+}
+
 /** Lists the marks of `foldedText` that stand apart from an amount, as in `Total (EUR)`. */
 export function listCurrencyWords(foldedText: string): string[] {
-  return (foldedText.match(/[a-z]+|€/g) ?? []).filter((word) => STANDALONE_MARKS.has(word));
+  return listStandaloneMarks(foldedText, /[a-z]+|€/g);
+}
+
+/** Lists the marks that end a cell or a sentence. Those in "Rm 214" and "Euro Parts" are words. */
+export function listStatedCurrencies(foldedText: string): string[] {
+  return listStandaloneMarks(foldedText, /\b[a-z]{2,5}(?= ?\)|[.:]?(?: {2}|$))|€/gm);
 }
 
 /**
  * Returns the ISO 4217 code of `mark`, or of the most frequent of `pageMarks` if `mark` is null.
- * A shared symbol is settled by `pageMarks`, then by `origin`, then by `phoneRegionCode`.
+ * Without either, it is the currency of `origin`. A shared symbol is settled by `pageMarks`, then
+ * by `origin`, then by `phoneRegionCode`.
  */
 export function resolveCurrency(
   mark: string | null,
@@ -86,7 +99,7 @@ export function resolveCurrency(
   phoneRegionCode: string | null,
 ): string | null {
   const symbol = mark ?? getMostFrequent(pageMarks);
-  if (symbol === null) return null;
+  if (symbol === null) return CODES_BY_REGION[origin.regionCode ?? ''] ?? null;
   const getCode = (text: string): string => CODES_BY_SYMBOL[text] ?? text.toUpperCase();
   const codesByRegion = SHARED_SYMBOLS[symbol];
   if (!codesByRegion) return getCode(symbol);

@@ -36,6 +36,7 @@ const ROLE_WORDS: [DateRole, string[]][] = [
       'period|next|last|previous|rev|revis\\w+|version|updated|edition|sort code|tel|phone|fax|ref',
       'check out|not valid (?:until|before)|arriv(?:al|es|ee)|start\\w*|ends?|ending|before',
       'your \\w+ dated',
+      "hired?|join(?:ed|ing)|eintritts datum|antiguedad|fecha de alta|date d'(?:entree|embauche)",
       'fallig\\w*|zahlbar|zahlungsziel|liefer\\w+|leistungs\\w+|\\w*zeitraum|seit|stand|ruck\\w+',
       'umtausch|abreise|entrega|periodo|vuelta|regreso|devolucion\\w*|limite de pago|proxim[oa]',
       'echeance|livraison|periode|depuis|retour|prochaine?|avant le|limite de paiement|mise a jour',

@@ -4,7 +4,7 @@ import { listBest } from './candidates';
 import type { DateEntry } from './dateEntries';
 import { BIRTH_PATTERN, type DateRole } from './dateLabels';
 import { resolveDate, type DateContext } from './dateOrder';
-import { isIdentityDocument, isTicket } from './pageKinds';
+import { hasCheckoutAmount, isIdentityDocument, isTicket } from './pageKinds';
 import type { ParsedPage } from './parsedPage';
 import { joinFoldedText } from './textRows';
 
@@ -19,6 +19,7 @@ const DOCUMENT_SCORES: Scores = {
   unlabeled: 2,
   event: 1,
 };
+const LABELED_SCORES: Scores = { ...DOCUMENT_SCORES, unlabeled: 0 };
 const TICKET_SCORES: Scores = { event: 3, validFrom: 2, plain: 1, timestamp: 1, unlabeled: 1 };
 const LATER_PAGE_SCORES: Scores = { issue: 3, signing: 2, plain: 2, purchase: 1 };
 const IDENTITY_SCORES: Scores = { issue: 1 };
@@ -94,8 +95,11 @@ function hasUnpairedBirthLabel(page: ParsedPage): boolean {
 }
 
 function selectScores(page: ParsedPage, pageIndex: number): Scores {
-  if (isIdentityDocument(page) || hasUnpairedBirthLabel(page)) return IDENTITY_SCORES;
-  return pageIndex === 0 ? DOCUMENT_SCORES : LATER_PAGE_SCORES;
+  const canHaveBirthDate = isIdentityDocument(page) || hasUnpairedBirthLabel(page);
+  // A shop also sells birthday cards and passport photos.
+  if (canHaveBirthDate && !hasCheckoutAmount(page)) return IDENTITY_SCORES;
+  if (pageIndex > 0) return LATER_PAGE_SCORES;
+  return canHaveBirthDate ? LABELED_SCORES : DOCUMENT_SCORES;
 }
 
 function findIssueDate(pages: readonly ParsedPage[], context: DateContext): CalendarDate | null {

@@ -28,7 +28,8 @@ const WARRANTY =
 const VALIDITY = '(?:valid(?:[oa]|ity|ez|ite)?|valable|gultig(?:keit)?(?:sdauer)?|expires?|caduca)';
 const LINK_WORDS =
   "period|term|length|of|for|is|in|lasts|after|a|von|fur|betragt|gilt|de|es|por|durante|en|los|est|pendant|d'une|duree|" +
-  "limited|full|standard|manufacturer'?s?|limitada|legal|legale|comercial|commerciale|constructeur";
+  "limited|full|standard|manufacturer'?s?|limitada|legal|legale|comercial|commerciale|constructeur|" +
+  'parts|and|labou?r|pieces|et';
 const LINK = `(?:[\\s:'(-]{1,4}(?:${LINK_WORDS})(?![a-z])){0,5}[\\s:'(-]{0,5}`;
 
 const DURATION_PATTERNS = [

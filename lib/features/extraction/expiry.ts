@@ -1,4 +1,4 @@
-import type { Expiry } from '@/lib/features/details/details';
+import { mentionsWarranty, type Expiry } from '@/lib/features/details/details';
 import { truncateText } from '@/lib/foundation/text/truncateText';
 import {
   addDays,
@@ -13,6 +13,7 @@ import { resolveDate, type DateContext } from './dateOrder';
 import { findPurchaseDate } from './documentDate';
 import { addDuration, findDurations } from './durations';
 import { getFoldedText, type Span } from './labels';
+import { isPaymentSlip } from './pageKinds';
 import type { ParsedPage } from './parsedPage';
 import { joinFoldedText } from './textRows';
 import { compileWords } from './vocabulary';
@@ -22,10 +23,12 @@ const MAX_WORDING_LENGTH = 80;
 const MAX_CARD_YEAR_DISTANCE = 10;
 // On a coupon, `03/28` is a month and a day.
 const COUPON_PATTERN = compileWords(['coupon|offer|off|sale|discount']);
-// A receipt also prints when a coupon or the right to return goods expires.
-const FOOTER_PATTERN = compileWords(['coupon|off|survey|returns?|rabatt\\w*|descuento|reduction']);
+// A receipt also prints when a coupon, points, a card or the right to return goods expires.
+const FOOTER_PATTERN = compileWords([
+  'coupons?|off|offer|promo\\w*|survey|returns?|points|rewards?|card exp\\w*',
+  'rabatt\\w*|punkte|umtausch|descuento|puntos|devolucion\\w*|reduction|cagnotte|fidelite',
+]);
 const FOOTER_ROW_COUNT = 4;
-const WARRANTY_PATTERN = /warrant|gu?arant/;
 
 export interface ExpiryContext extends DateContext {
   documentDate: CalendarDate | null;
@@ -65,9 +68,9 @@ function resolveExpiryDate(
 /** True if `entry` is the expiry of the document, and not of something else on a receipt. */
 function isDocumentExpiry(page: ParsedPage, entry: DateEntry, hasTotal: boolean): boolean {
   const { role, label, readings, row } = entry;
-  if (!hasTotal) return role === 'expiry' || role === 'expiryOrDue';
+  if (!hasTotal && !isPaymentSlip(page)) return role === 'expiry' || role === 'expiryOrDue';
   if (role !== 'expiry') return false;
-  if (label && WARRANTY_PATTERN.test(getFoldedText(label))) return true;
+  if (label && mentionsWarranty(getFoldedText(label))) return true;
   const isPaymentCard = readings.some(({ day }) => day === null);
   const precedingRows = page.rows.slice(0, page.rows.indexOf(row) + 1).slice(-FOOTER_ROW_COUNT);
   return !isPaymentCard && !FOOTER_PATTERN.test(joinFoldedText(precedingRows));

@@ -6,7 +6,7 @@ import { detectDateOrder, getRegionOrder } from './dateOrder';
 import { findDocumentDate } from './documentDate';
 import { findExpiry } from './expiry';
 import { detectOrigin } from './origin';
-import { isTicket } from './pageKinds';
+import { hasCheckoutAmount, isTicket } from './pageKinds';
 import { parsePage, type PageText } from './parsedPage';
 import { joinFoldedText } from './textRows';
 import { findTotal } from './total';
@@ -65,6 +65,5 @@ export function extractValues(
 /** True if `pageText` is a receipt or an invoice: it has a total or a payment, and is no ticket. */
 export function isReceipt(pageText: PageText): boolean {
   const page = parsePage(pageText);
-  const hasPayment = page.amounts.some(({ role }) => role === 'payment' || role === 'subtotal');
-  return (hasPayment || findTotal([page]) !== null) && !isTicket(page);
+  return (hasCheckoutAmount(page) || findTotal([page]) !== null) && !isTicket(page);
 }

@@ -10,6 +10,17 @@ const SALE_PATTERN = compileWords([
   'factura|recibo|iva|compra|efectivo|entrada|billete',
   'facture|recu|tva|achat|especes|sous total|billet|carte bancaire',
 ]);
+const PRICE_LIST_PATTERN = compileWords([
+  'price list|preisliste|speisekarte|lista de precios|liste des? prix|nos tarifs',
+]);
+const BANK_STATEMENT_PATTERN = compileWords([
+  '(?:bank|account|checking|savings) statement|kontoauszug',
+  'extracto (?:de cuenta|bancario)|releve (?:de compte|bancaire)',
+]);
+const PAYMENT_SLIP_PATTERN = compileWords([
+  '(?:approval|auth\\w*) code|(?:customer|merchant|cardholder) copy|(?:kunden|handler) beleg',
+  'ticket (?:client|commercant)|copia (?:para el )?cliente',
+]);
 const MEASUREMENT_PATTERN = compileWords([
   'hours|weight|score|grade|credits|distance|stunden|gewicht|horas|peso|heures|poids',
 ]);
@@ -39,7 +50,20 @@ const IDENTITY_PATTERN = compileWords([
 ]);
 
 export function isSale({ headingText }: ParsedPage): boolean {
-  return SALE_PATTERN.test(headingText);
+  return SALE_PATTERN.test(headingText) && !PRICE_LIST_PATTERN.test(headingText);
+}
+
+export function isPaymentSlip({ amounts, headingText }: ParsedPage): boolean {
+  return amounts.length > 0 && PAYMENT_SLIP_PATTERN.test(headingText);
+}
+
+export function isBankStatement({ headingText }: ParsedPage): boolean {
+  return BANK_STATEMENT_PATTERN.test(headingText);
+}
+
+/** True if `page` has a subtotal or a payment. */
+export function hasCheckoutAmount({ amounts }: ParsedPage): boolean {
+  return amounts.some(({ role }) => role === 'payment' || role === 'subtotal');
 }
 
 export function isRefund({ rows }: ParsedPage): boolean {
@@ -50,7 +74,7 @@ export function isRefund({ rows }: ParsedPage): boolean {
 export function isMeasurementTable(page: ParsedPage): boolean {
   return (
     page.currencyMarks.length === 0 &&
-    !page.amounts.some(({ role }) => role === 'payment' || role === 'subtotal') &&
+    !hasCheckoutAmount(page) &&
     MEASUREMENT_PATTERN.test(page.headingText) &&
     !isSale(page)
   );

@@ -1,7 +1,7 @@
 import type { PageTextFields } from '@/lib/features/pages/pageTextFields';
 
 import { listAmountEntries, type AmountEntry } from './amountEntries';
-import { listCurrencyWords } from './currencies';
+import { listStatedCurrencies } from './currencies';
 import { listDateEntries, type DateEntry } from './dateEntries';
 import { joinFoldedText, listTextRows, type TextRow } from './textRows';
 import { countWords } from './vocabulary';
@@ -33,7 +33,7 @@ export function parsePage(page: PageText): ParsedPage {
     ...amounts.flatMap(({ mark, hasDecimals, role }) =>
       mark && (hasDecimals || role) ? mark : [],
     ),
-    ...listCurrencyWords(joinFoldedText(rows)),
+    ...listStatedCurrencies(joinFoldedText(rows)),
   ];
   return { rows, amounts, dates: listDateEntries(rows), currencyMarks, headingText };
 }

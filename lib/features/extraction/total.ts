@@ -2,7 +2,7 @@ import type { AmountEntry } from './amountEntries';
 import { hasIncludedSurcharge, REFUND_WORD_PATTERN, type AmountRole } from './amountLabels';
 import { getUnanimous, listBest } from './candidates';
 import { listCurrencyWords } from './currencies';
-import { isMeasurementTable, isRefund, isSale } from './pageKinds';
+import { isBankStatement, isMeasurementTable, isRefund, isSale } from './pageKinds';
 import type { ParsedPage } from './parsedPage';
 import {
   findPayments,
@@ -51,6 +51,8 @@ function isLabeledTotal({ role }: AmountEntry): boolean {
 /** Lists the entries of `page` that can be its total. */
 function listCandidates(page: ParsedPage, { hasChange, paidValues }: Payments): AmountEntry[] {
   const entries = page.amounts.filter(({ thousandths }) => thousandths > 0);
+  // A bank's totals are sums of credits or debits.
+  if (isBankStatement(page)) return entries.filter(({ role }) => role === 'finalTotal');
   const charges = entries.filter(({ role }) => role !== 'payment' && role !== 'change');
   const maxCharge = Math.max(...charges.map(({ thousandths }) => thousandths));
   const hasTotal = entries.some(isLabeledTotal);
@@ -91,7 +93,7 @@ function listCandidates(page: ParsedPage, { hasChange, paidValues }: Payments): 
 function findAdjustedTotal(
   total: AmountEntry,
   entries: readonly AmountEntry[],
-  { hasChange }: Payments,
+  { hasChange, paidValues }: Payments,
 ): AmountEntry | undefined {
   const laterEntries = entries
     .slice(entries.indexOf(total) + 1)
@@ -99,10 +101,17 @@ function findAdjustedTotal(
   const additions = listValues(laterEntries, 'tip', 'surcharge');
   const totals = laterEntries.filter((entry) => getRoleScore(entry) > 0);
   const exactPayments = hasChange ? [] : laterEntries.filter(({ role }) => role === 'payment');
+  // The rounded total can be labelled "Rounding", as the difference is.
+  const paidEntries = laterEntries.filter(
+    ({ role, thousandths }) => role !== 'payment' && paidValues.includes(thousandths),
+  );
   return (
     [...totals, ...exactPayments].find(({ thousandths }) =>
       additions.includes(thousandths - total.thousandths),
-    ) ?? totals.find(({ thousandths }) => isRoundedFrom(thousandths, total.thousandths))
+    ) ??
+    [...totals, ...paidEntries].find(({ thousandths }) =>
+      isRoundedFrom(thousandths, total.thousandths),
+    )
   );
 }
 
@@ -121,7 +130,10 @@ function findPageTotal(page: ParsedPage): PageTotal | null {
   const best = listBest(listCandidates(page, payments), getScore).at(-1);
   if (!best || isMeasurementTable(page)) return null;
   const total = findAdjustedTotal(best, entries, payments) ?? best;
-  if (isContradicted(total.thousandths, payments) && !isCorroborated(total, entries)) return null;
+  // OCR can lose a decimal point, or the digits after it.
+  const lacksDecimals = !total.hasDecimals && entries.some(({ hasDecimals }) => hasDecimals);
+  const isDoubtful = lacksDecimals || isContradicted(total.thousandths, payments);
+  if (isDoubtful && !isCorroborated(total, entries)) return null;
 
   const isSigned = total.isNegative || REFUND_WORD_PATTERN.test(total.label);
   const isNegative = isSigned || isRefund(page);

@@ -1,6 +1,7 @@
 const FUNCTION_WORD_PATTERN = compileWords(
   [
     'the|of|and|is|are|was|were|has|have|will|to|in|on|for|with|that|this|you|your|we|our|if|be',
+    'by|after|shall|must',
     'der|die|das|den|dem|und|ist|sind|wird|wurde|von|vom|fur|mit|sie|ihre?|wir|am|im|eine?',
     'el|los|las|del?|que|es|son|fue|por|para|con|su|una?|se|en',
     'la|les?|des|du|et|est|sont|pour|avec|votre|vous|nous|une|au|ce|cette',

@@ -1,10 +1,9 @@
 import type { LibraryFilter } from '@/lib/database/libraryFilter';
-import type { Expiry } from '@/lib/features/details/details';
+import { mentionsWarranty, type Expiry } from '@/lib/features/details/details';
 import { foldText } from '@/lib/features/search/foldText';
 import { addDays, countDays, type CalendarDate } from '@/lib/foundation/values/calendarDate';
 
 const MAX_EXPIRING_DAY_COUNT = 30;
-const WARRANTY_PATTERN = /warrant|guarant|garant|gewahrleist/;
 
 export type ExpiryStatus =
   | { kind: 'expired' }
@@ -16,7 +15,7 @@ export function getExpiryStatus(expiry: Expiry, today: CalendarDate): ExpiryStat
   const remainingDayCount = countDays(today, expiry.date);
   if (remainingDayCount < 0) return { kind: 'expired' };
   if (remainingDayCount <= MAX_EXPIRING_DAY_COUNT) return { kind: 'expiring', remainingDayCount };
-  const isWarranty = WARRANTY_PATTERN.test(foldText(expiry.wording ?? ''));
+  const isWarranty = mentionsWarranty(foldText(expiry.wording ?? ''));
   return isWarranty ? { kind: 'warranty', endDate: expiry.date } : null;
 }
 

@@ -1,20 +1,16 @@
 import {
+  MANUAL_FLAG_NAMES,
   NO_DETAILS,
-  type DetailValues,
+  type DetailName,
   type DocumentDetails,
 } from '@/lib/features/details/details';
 
-type ManualFlag = 'isDateManual' | 'isAmountManual' | 'isExpiryManual';
-
 /** Prefers a value that the user set, then a read one, then one that the user cleared. */
-function findSource(
-  sources: readonly DocumentDetails[],
-  field: keyof DetailValues,
-  manualFlag: ManualFlag,
-): DocumentDetails {
+function findSource(sources: readonly DocumentDetails[], name: DetailName): DocumentDetails {
+  const manualFlag = MANUAL_FLAG_NAMES[name];
   return (
-    sources.find((details) => details[field] !== null && details[manualFlag]) ??
-    sources.find((details) => details[field] !== null) ??
+    sources.find((details) => details[name] !== null && details[manualFlag]) ??
+    sources.find((details) => details[name] !== null) ??
     sources.find((details) => details[manualFlag]) ??
     NO_DETAILS
   );
@@ -22,9 +18,9 @@ function findSource(
 
 /** Returns the details of the document that is merged from `sources`, until it is analyzed. */
 export function combineDetails(sources: readonly DocumentDetails[]): DocumentDetails {
-  const { date, isDateManual } = findSource(sources, 'date', 'isDateManual');
-  const { amount, isAmountManual } = findSource(sources, 'amount', 'isAmountManual');
-  const { expiry, isExpiryManual } = findSource(sources, 'expiry', 'isExpiryManual');
+  const { date, isDateManual } = findSource(sources, 'date');
+  const { amount, isAmountManual } = findSource(sources, 'amount');
+  const { expiry, isExpiryManual } = findSource(sources, 'expiry');
   const reminderSource = sources.find(({ reminderDayCount }) => reminderDayCount !== null);
   const reminderDayCount = reminderSource?.reminderDayCount ?? null;
   return { date, isDateManual, amount, isAmountManual, expiry, isExpiryManual, reminderDayCount };

@@ -11,6 +11,7 @@ import {
   LEGAL_FORMS,
   listWordKeys,
   RECIPIENT_PATTERN,
+  SENTENCE_WORDS,
   TRADE_WORDS,
 } from './titleLabels';
 import { MIN_LARGE_SCALE, type TitleLine } from './titleLines';
@@ -18,6 +19,8 @@ import { MIN_LARGE_SCALE, type TitleLine } from './titleLines';
 const HEADER_LINE_COUNT = 14;
 const FOOTER_LINE_COUNT = 12;
 const RECIPIENT_LINE_COUNT = 2;
+// A longer line that is repeated is a notice.
+const MAX_REPEATED_WORD_COUNT = 4;
 
 const WEIGHTS = {
   legalForm: 4,
@@ -36,8 +39,9 @@ const WEIGHTS = {
 // An amount with two decimals at the end of a row, before an optional currency or tax code.
 const PRICE_PATTERN = /\d[.,]\d\d(?: ?\S{1,3})?$/;
 const SENTENCE_PATTERN = /[.!?] \p{Lu}\p{Ll}+ \p{Ll}|(?:^| )\p{Ll}{3,} \p{Ll}{3}|\p{Ll} \p{Ll}{4}/u;
-const REGISTRATION_LINE_PATTERN = /^\(?[A-Z]{0,3} ?\d{5,}[ -]*[A-Z]?\)?$/;
+const REGISTRATION_LINE_PATTERN = /^\(?[A-Z]{0,3} ?\d{5,12}[ -]*[A-Z]?\)?$/;
 const UNFINISHED_NAME_PATTERN = /\p{L}{3} (?:&|\(\p{L}+)$/u;
+const NOTE_PATTERN = /\([^)]*\)?/g;
 const INITIALS_PATTERN = /^(?:(?!(.)\1)[A-Z]{3}|[A-Z]{1,2}&[A-Z])$/;
 
 interface Candidate extends ShopName {
@@ -53,16 +57,19 @@ interface ScoredName extends Pick<ShopName, 'text' | 'hasLegalForm'> {
   isBrand: boolean;
 }
 
-/** True if `text` continues a company's name, as "Sdn Bhd", "& Sons" or a lone "Trading" does. */
+/** True if `text` continues a company's name, as "Sdn Bhd", "& Sons" or "Trading Ltd" does. */
 function isContinuation(previousText: string, text: string): boolean {
   const [firstWord = '', secondWord = '('] = text.split(' ');
   const key = getWordKey(firstWord);
   const isAlone = secondWord.startsWith('(');
+  const keys = listWordKeys(text.replace(NOTE_PATTERN, ''));
+  const isGeneric =
+    keys.length > 0 && keys.every((word) => TRADE_WORDS.has(word) || LEGAL_FORMS.has(word));
   return (
     UNFINISHED_NAME_PATTERN.test(previousText) ||
     firstWord === '&' ||
     (LEGAL_FORMS.has(key) && (isAlone || !LEADING_LEGAL_FORMS.has(key))) ||
-    (TRADE_WORDS.has(key) && isAlone)
+    (isGeneric && parseShopName(previousText) !== null)
   );
 }
 
@@ -121,9 +128,11 @@ function scoreCandidate(
   lines: readonly TitleLine[],
 ): ScoredName | null {
   const { text, scale, hasLegalForm, isGreeted, isRegistered, isBelowAddress } = candidate;
-  const hasTradeWord = listWordKeys(text).some((key) => TRADE_WORDS.has(key));
-  const hasRepetition = !isGreeted && isRepeated(text, lines);
-  const isSentence = SENTENCE_PATTERN.test(text);
+  const keys = listWordKeys(text);
+  const hasTradeWord = keys.some((key) => TRADE_WORDS.has(key));
+  const hasRepetition =
+    !isGreeted && keys.length <= MAX_REPEATED_WORD_COUNT && isRepeated(text, lines);
+  const isSentence = SENTENCE_PATTERN.test(text) || keys.some((key) => SENTENCE_WORDS.has(key));
   const isCompany = hasLegalForm || isGreeted || hasTradeWord;
   const isWord = (hasLongWord(text) && !/^\p{Ll}/u.test(text)) || INITIALS_PATTERN.test(text);
   if (!isCompany && !isWord && !hasRepetition) return null;
@@ -144,7 +153,11 @@ function scoreCandidate(
 
 /** Lists the possible names from the top of the page. */
 function listScoredNames(lines: readonly TitleLine[]): ScoredName[] {
-  const priceFlags = lines.map(({ text }) => PRICE_PATTERN.test(text));
+  // A price above all words is a note in handwriting, or the end of another receipt.
+  const firstWordIndex = lines.findIndex(({ text }) => hasLongWord(text));
+  const priceFlags = lines.map(
+    ({ text }, index) => index >= firstWordIndex && PRICE_PATTERN.test(text),
+  );
   const firstPriceIndex = priceFlags.includes(true) ? priceFlags.indexOf(true) : lines.length;
   const topLines = lines.slice(0, Math.min(firstPriceIndex, HEADER_LINE_COUNT));
   const header = joinContinuedLines(topLines);

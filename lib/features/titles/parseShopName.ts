@@ -10,6 +10,8 @@ import {
   LEGAL_FORMS,
   listWordKeys,
   NAME_END_LABELS,
+  OWNER_PREFIX_PATTERN,
+  PRONOUNS,
 } from './titleLabels';
 
 export interface ShopName {
@@ -25,9 +27,10 @@ const MAX_NAME_WORD_COUNT = 8;
 const BRANCH_NUMBER_PATTERN = /(?:\b(?:store|filiale|magasin|tienda) )?# ?\d+|\bstore \d+/gi;
 const SEGMENT_SEPARATOR_PATTERN = / [-–—·•|] |, | (?=\d{1,5} \p{L})/gu;
 const REGISTRATION_NUMBER_PATTERN = /\d{5}/;
-// A link, an email address, a field's colon, a date or a price.
-const FIELD_PATTERN = /www\.|@\S+\.|:|\d[./-]\d\d/i;
-const FIELD_LABEL_PATTERN = /^.*: /;
+// A link, an email address, a field's colon or number, a date or a price.
+const FIELD_PATTERN = /www\.|@\S+\.|:|\[\d|\d[./-]\d\d/i;
+// A field's label, or the bracket of a note.
+const NAME_PREFIX_PATTERN = /^.*: |^\((?!.*\))/;
 const HOUSE_NUMBER_PATTERN = /\b\d{1,4}\b/;
 // A branch, a region or a number in brackets. After a single word, a region is part of the name.
 const TRAILING_NOTE_PATTERN = /(?<= \S+) \([^)]*\)?$| \([^)]*$| \(.*\d.*$/;
@@ -66,7 +69,7 @@ function isName(text: string): boolean {
   return (
     text.length <= MAX_NAME_LENGTH &&
     text.split(' ').length <= MAX_NAME_WORD_COUNT &&
-    letterCount > text.length / 2 &&
+    letterCount > text.replaceAll('.', '').length / 2 &&
     keys.filter((key) => DOCUMENT_WORDS.has(key)).length <= keys.length / 2 &&
     !isAddress(text)
   );
@@ -84,7 +87,9 @@ function getNameText(words: readonly string[], endIndex: number): string {
 /** Returns the name at the start of `line`, without legal form, address and numbers, or null. */
 export function parseShopName(line: string): ShopName | null {
   const greetedText = GREETING_PATTERNS.map((pattern) => pattern.exec(line)?.[1]).find(Boolean);
+  if (PRONOUNS.has(listWordKeys(greetedText ?? '')[0] ?? '')) return null;
   const words = (greetedText ?? line)
+    .replace(OWNER_PREFIX_PATTERN, '')
     .replace(BRANCH_NUMBER_PATTERN, '')
     .replaceAll('(', ' (')
     .trim()
@@ -96,10 +101,11 @@ export function parseShopName(line: string): ShopName | null {
   const hasLegalForm = hasLeadingForm || isCertainLegalForm(words[endIndex] ?? '');
   const nameText = getNameText(words, endIndex);
   const isField = FIELD_PATTERN.test(nameText) || FIELD_LABELS.has(listWordKeys(nameText)[0] ?? '');
-  if (isField && !hasLegalForm) return null;
+  const isNote = nameText.startsWith('(');
+  if ((isField || isNote) && !hasLegalForm) return null;
 
   const text = removeOcrNoise(
-    nameText.replace(FIELD_LABEL_PATTERN, '').replace(TRAILING_NOTE_PATTERN, ''),
+    nameText.replace(NAME_PREFIX_PATTERN, '').replace(TRAILING_NOTE_PATTERN, ''),
   );
   return text && isName(text) ? { text, hasLegalForm, isGreeted: greetedText !== undefined } : null;
 }

@@ -41,8 +41,9 @@ export const TRADE_WORDS = createSet(
 export const DOCUMENT_WORDS = createSet(
   'receipt invoice bill tax vat sales sale cash simplified official customer merchant copy',
   'duplicate original reprint guest check paid payment card credit statement your welcome to',
+  'debit contactless posted received void',
   'rechnung quittung kassenbon kassenbeleg beleg kundenbeleg bon ihre ihr herzlich willkommen bei',
-  'facture ticket de caisse recu note client duplicata bienvenue chez',
+  'facture ticket de caisse recu note client duplicata bienvenue chez carte bancaire sans contact',
   'factura simplificada recibo copia cliente venta compra bienvenido bienvenidos',
 );
 
@@ -88,8 +89,18 @@ export const TWO_LETTER_WORDS = createSet('mr dr st co my go up no da di al un m
 /** Each pattern applies to a line in any case, and captures the name. */
 export const GREETING_PATTERNS = [
   /\b(?:welcome to|willkommen (?:bei|im|in der)|bienvenue (?:chez|au|à|a)|bienvenid[oa]s? al?) (.+)/i,
-  /\b(?:shopping at|dining at|for visiting|for choosing|einkauf bei|visite chez|compra en) (.+)/i,
+  /\b(?:(?:shopping|dining) (?:at|with)|for (?:visiting|choosing)|einkauf bei|visite chez|compra en) (.+)/i,
 ];
+
+/** A greeting that continues with one of these, as "Thanks for visiting us" does, has no name. */
+export const PRONOUNS = createSet('us our uns unserem unserer nous notre nuestro nuestra');
+
+/** What precedes the name of the company that runs a shop. */
+export const OWNER_PREFIX_PATTERN =
+  /^\(?(?:(?:own\w*|operated|managed) by|betrieben von|exploitée? par|dimiliki oleh)\b[ :]*/i;
+
+/** A line in capitals with one of these is a sentence. */
+export const SENTENCE_WORDS = createSet('are is not sind ist nicht sont est');
 
 /** Applies to folded text. The lines after it name the customer. */
 export const RECIPIENT_PATTERN =

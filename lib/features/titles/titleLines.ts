@@ -32,6 +32,7 @@ function listMeasuredLines(lines: PageText['lines']): TitleLine[] {
     const isWrapped =
       upperBounds &&
       upperLine &&
+      /\p{L}/u.test(upperLine.text) &&
       Math.min(scale, upperLine.scale) >= MIN_LARGE_SCALE &&
       Math.max(scale / upperLine.scale, upperLine.scale / scale) <= MAX_WRAPPED_HEIGHT_RATIO &&
       Math.max(text.length, upperLine.text.length) <= MAX_WRAPPED_LENGTH &&

@@ -165,3 +165,19 @@ describe('a ticket', () => {
     expect(extractFrom(text).date).toBe('2027-01-02');
   });
 });
+
+it.each(['Birthday card 5.00', 'Passport photos 5.00'])('dates a receipt for %j', (item) => {
+  const text = `21/03/2026 14:05\n${item}\nTotal 5.00\nCash 5.00`;
+
+  expect(extractFrom(text).date).toBe('2026-03-21');
+});
+
+it("takes no unlabelled date from a receipt that has a birth date's label", () => {
+  const text = 'Born\nAlex Rivera\nLeeds\nUK\n05/04/1988\nTotal 5.00\nCash 5.00';
+
+  expect(extractFrom(text).date).toBeNull();
+});
+
+it.each(['Hire date', "Date d'entrée", 'Fecha de alta'])("ignores a payslip's %j", (label) => {
+  expect(extractFrom(`${label}: 21/03/2019`).date).toBeNull();
+});

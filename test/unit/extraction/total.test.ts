@@ -16,18 +16,23 @@ it.each([
   ['Total - 12.50', 12.5, null],
   ['Total amount payable\nUS$ 12.50', 12.5, 'USD'],
   ['Tea €3.00\nTotal 3.00', 3, 'EUR'],
+  ['Tea €2.50\nCake €3.50\nTotal €6', 6, 'EUR'],
   ['Drill 150.00\nTOTAL 1 150.00', 150, null],
   ['Total 10,00 €  11,20 CHF', 10, 'EUR'],
 ])('reads %j', (text, units, currency) => {
   expect(extractFrom(text).amount).toEqual(createMoney(units, currency));
 });
 
-it.each(['T0TAL 1O.5O', 'TOTAL10.50', 'TOTAI l0.50', 'TOTAL 10. 50', 'GRANDTOTAL: 10 ,50'])(
-  'reads %s, which has an error of OCR',
-  (text) => {
-    expect(extractFrom(text).amount).toEqual(createMoney(10.5));
-  },
-);
+it.each([
+  'T0TAL 1O.5O',
+  'TOTAL10.50',
+  'TOTAI l0.50',
+  'TOTAL 10. 50',
+  'TOTAL 10.  50',
+  'GRANDTOTAL: 10 ,50',
+])('reads %s, which has an error of OCR', (text) => {
+  expect(extractFrom(text).amount).toEqual(createMoney(10.5));
+});
 
 it.each([
   ['a code on the page', 'All prices in CAD', 'US', 'CAD'],
@@ -60,6 +65,36 @@ it.each([
   ['that is labelled as paid', 'Subtotal 40.00\nTax 5.00\nTotal paid 45.00', 45],
   ['that includes a tax', 'Summe netto 10,00\nSumme inkl. gesetzl. 19,00 % MwSt. 11,90', 11.9],
   ['before suggested tips', 'Total 50.00\n18% 9.00 Total 59.00\nTip 20% 10.00 Total 60.00', 50],
+  [
+    'before tips that are suggested in words',
+    'Total 50.00\n18% is 9.00 (total 59.00)\n20% is 10.00 (total 60.00)',
+    50,
+  ],
+  [
+    'before suggested tips with their totals on rows of their own',
+    'Total 50.00\nTip 18% 9.00\nTotal 59.00\nTip 20% 10.00\nTotal 60.00',
+    50,
+  ],
+  ['before a suggested tip whose rate is misread', 'Total 50.00\n20 (Tip 10.00 Total 60.00)', 50],
+  ['with one tip that has a rate', 'Total 50.00\nTip 18% 9.00\nTotal 59.00', 59],
+  [
+    'whose rounded value is labelled as the rounding',
+    'Total 19.98\nRounding adj 0.02\nRounding 20.00\nCash 50.00\nChange 30.00',
+    20,
+  ],
+  ['whose label has a count of items', 'Subtotal (Qty 4) 41.45\nCash 50.00\nChange 8.55', 41.45],
+  [
+    'after the paid total of the previous bill',
+    'Amount due on previous statement 168.40\nPayment received -168.40\nAmount due 142.18',
+    142.18,
+  ],
+  ['before the price of paying late', 'Amount due 142.18\nAmount due after 10/27 149.29', 142.18],
+  [
+    'of a payslip, after income tax',
+    'Net à payer avant impôt 1 979,42\nNet payé 1 902,11',
+    1902.11,
+  ],
+  ['of a card statement', 'Account statement\nTotal fees 80.00\nAmount due 95.00', 95],
   ['after items named like labels', 'Birthday card 2.50\nColgate Total 4.00\nTotal 6.50', 6.5],
   ['beside a tax without a leading zero', 'Milk 4.99\n**** TAX .00 BAL 4.99', 4.99],
   [
@@ -90,6 +125,20 @@ it('takes no currency from a misread letter', () => {
   expect(extractFrom('No 33, $5, High Street\nTotal 11.60').amount).toEqual(createMoney(11.6));
 });
 
+it.each(['Rm 214', 'Euro Spares', 'Block C, Sek, U3'])('takes no currency from %j', (text) => {
+  expect(extractFrom(`${text}\nTotal 11.60`).amount).toEqual(createMoney(11.6));
+});
+
+it.each([
+  ['Salem, MA 01970', 'USD'],
+  ['Leeds LS1 6DT', 'GBP'],
+  ['Leeds LS1 6DT\nPrices in EUR', 'EUR'],
+])('gives a total without a symbol the currency of %j', (text, currency) => {
+  const { amount } = extractFrom(`${text}\nTotal 11.60`, { regionCode: 'DE' });
+
+  expect(amount).toEqual(createMoney(11.6, currency));
+});
+
 it('does not take a refund policy for a refund', () => {
   expect(extractFrom('Total £25.00\nNo refund').amount).toEqual(createMoney(25, 'GBP'));
 });
@@ -98,6 +147,12 @@ it.each([
   ['a subtotal and its tax', 'Subtotal 10.00\nTotal tax 0.80'],
   ['cash alone', 'Tea 2.00\nCash 10.00'],
   ['a count', 'Total 3'],
+  ['a total without its decimal point', 'Tea $2.40\nCake $3.15\nTotal $555'],
+  ['a total that is cut at its decimal point', 'Tea $2.40\nCake $3.15\nTotal $5 55'],
+  ['a clause of a contract', '4. The amount due increases by $75.00 after the fifth day.'],
+  ['a price list', 'Price list\nPuncture £12.00\nTotal overhaul £140.00\nPrices include VAT'],
+  ['a bank statement', 'Kontoauszug\nMiete -890,00\nGehalt 2.410,00\nSumme Umsätze 1.520,00'],
+  ['a figure under an unrelated sentence', 'Your bill\nPlease pay by Friday\nYearly use £1,204.00'],
   ['a rent that equals its deposit', 'Monthly rent: $1,250.00\nDeposit: $1,250.00'],
   ['a credit note that shows a sale', 'CREDIT NOTE\nTotal 5.00\nCash 10.00\nChange 5.00'],
   ['an included tax', 'Cake 25.15\n(Total included GST @ 6%: 1.42)'],

@@ -88,6 +88,46 @@ describe('a receipt or an invoice', () => {
     expect(findReceiptTitle([logoRow, 'Harbor Lights', '120 Main St'])).toBe('Harbor Lights');
   });
 
+  it.each([
+    ['has initials with full stops', ['MR. A.B.C. LTD', '2 Mill Lane'], 'Mr. A.B.C.'],
+    ['ends on a second line', ['NORTH STAR', 'BAKERY LTD'], 'North Star Bakery'],
+    ['has its trade on a second line', ['THREE OAKS', 'BISTRO & CAFE'], 'Three Oaks Bistro & Cafe'],
+    ['has its region on a second line', ['HOLT MOTORS', '(YORK) LTD'], 'Holt Motors'],
+    ['has a note below it', ['FERNHILL', '(GARDEN SHOP (95874))'], 'Fernhill'],
+    ['has a stamp above it', ['POSTED', 'FERNHILL'], 'Fernhill'],
+    ['has a price above it', ['4.00', 'FERNHILL'], 'Fernhill'],
+    [
+      'has a large number above it',
+      [
+        ['3-1708032', 2],
+        ['FERNHILL', 2],
+      ],
+      'Fernhill',
+    ],
+    ['has its owner below it', ['OAK CAFE', 'OPERATED BY HOLT LTD'], 'Oak Cafe (Holt)'],
+    [
+      'follows a card slip’s bank',
+      ['CARTE BANCAIRE', 'BANQUE NORD', 'A0000000421010', 'PHARMACIE ROUX'],
+      'Pharmacie Roux',
+    ],
+  ])('finds a name that %s', (_name, rows, expectedTitle) => {
+    expect(findReceiptTitle(rows)).toBe(expectedTitle);
+  });
+
+  it.each(['GOODS ARE NOT RETURNABLE', 'REDEEM VOUCHERS BEFORE POINTS EXPIRE'])(
+    'does not take the repeated notice %j for a brand',
+    (notice) => {
+      expect(findReceiptTitle([notice, 'HOLT LTD'], [notice])).toBe('Holt');
+    },
+  );
+
+  it.each(['Thank you for visiting us', 'Danke für Ihren Einkauf bei uns'])(
+    'takes no name from %j',
+    (greeting) => {
+      expect(findReceiptTitle(['12 Oak Ave'], [greeting])).toBeNull();
+    },
+  );
+
   it('removes specks around the name', () => {
     expect(findReceiptTitle(['| © CORNER MARKET ¢7. ae'])).toBe('Corner Market');
   });
