@@ -14,7 +14,7 @@ import {
   type ShareSelection,
 } from '@/lib/features/sharing/shareSelection';
 import { sharingStrings as strings } from '@/lib/i18n/sharing';
-import { useCountUnanalyzedDocumentsQuery } from '@/lib/store/sharingApi';
+import { useCountMissingDetailsQuery } from '@/lib/store/sharingApi';
 
 import type { ShareChoice } from './useExport';
 
@@ -47,12 +47,17 @@ function describeFormat(
   return { ...FORMAT_ROWS[name], label: strings[name], description: strings[`${name}Description`] };
 }
 
-/** It goes away once the last document of `selection` has been analyzed. */
-function PendingDetailsAlert({ selection }: { selection: ShareSelection }): ReactNode {
+/** Says what the spreadsheet will lack. A selection without any amount is not one of receipts. */
+function MissingDetailsAlert({ selection }: { selection: ShareSelection }): ReactNode {
   const documentIds = selection.documents.map(({ id }) => id);
-  const { data: documentCount = 0 } = useCountUnanalyzedDocumentsQuery(documentIds);
-  if (documentCount === 0) return null;
-  return <InlineAlert tone="info" title={strings.formatPendingDetails(documentCount)} />;
+  const { data: counts } = useCountMissingDetailsQuery(documentIds);
+  if (!counts) return null;
+  const { unanalyzedCount, missingAmountCount } = counts;
+  if (unanalyzedCount > 0) {
+    return <InlineAlert tone="info" title={strings.formatPendingDetails(unanalyzedCount)} />;
+  }
+  if (missingAmountCount === 0 || missingAmountCount === documentIds.length) return null;
+  return <InlineAlert tone="info" title={strings.formatMissingAmounts(missingAmountCount)} />;
 }
 
 interface ShareOptionsProps {
@@ -95,7 +100,7 @@ export function ShareOptions({ selection, choice, onChange }: ShareOptionsProps)
       {choice.format === 'pdf' && pendingPageCount > 0 && (
         <InlineAlert tone="info" title={strings.formatPendingText(pendingPageCount)} />
       )}
-      {choice.format === 'zip' && <PendingDetailsAlert selection={selection} />}
+      {choice.format === 'zip' && <MissingDetailsAlert selection={selection} />}
     </>
   );
 }

@@ -6,6 +6,8 @@ export type LibraryEventMap = {
   documentsChanged: { documentIds: readonly string[] };
   /** A date, an amount, an expiry, a reminder, a suggested title or a pass can have changed. */
   detailsChanged: { documentIds: readonly string[] };
+  /** Scheduling the documents' notifications failed, or succeeded after a failure. */
+  reminderStatusChanged: { documentIds: readonly string[] };
   documentOpened: { documentId: string };
   /** A page's recognition status, text or codes changed. */
   recognitionChanged: { documentId: string; pageId: string };

@@ -9,6 +9,7 @@ export const reminderStrings = {
   needsExpiry: 'Needs an expiry date',
   tooLate: 'Too late for a reminder',
   notAllowed: 'Notifications are off',
+  notScheduled: 'Not scheduled yet',
   reminderDate: 'Reminder',
   chooseLeadTime: 'When to remind you',
   formatLeadTime(dayCount: number): string {
@@ -22,6 +23,9 @@ export const reminderStrings = {
   deniedMessage: 'Turn on notifications for Wristfolio in Settings.',
   allow: 'Allow notifications',
   openSettings: 'Open Settings',
+
+  failedTitle: 'The phone didn’t accept this reminder',
+  failedMessage: 'Wristfolio tries again while it is open.',
 
   channelName: 'Expiry reminders',
   formatNotificationBody: (expiryDate: CalendarDate) =>

@@ -10,8 +10,9 @@ export const settingsStrings = {
   generalSection: 'General',
   appearance: 'Appearance',
   appearanceNames: { system: 'System', light: 'Light', dark: 'Dark' },
+  // Android does not report whether the share sheet saved the file, so this claims only its creation.
   formatLastBackup: (time: number | null) =>
-    time === null ? 'Last backup: never' : `Last backup: ${formatDateTime(time)}`,
+    time === null ? 'Last backup: never' : `Last backup created ${formatDateTime(time)}`,
   privacySection: 'Privacy',
   diagnostics: 'Share diagnostics',
   diagnosticsDescription: 'Never includes your documents',

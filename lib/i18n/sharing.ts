@@ -41,6 +41,10 @@ export const sharingStrings = {
     count === 1
       ? '1 document is still being read. If you share now, its date, amount and text may be missing.'
       : `${documentCount(count)} are still being read. If you share now, their dates, amounts and text may be missing.`,
+  formatMissingAmounts: (count: number) =>
+    count === 1
+      ? '1 document has no amount. You can add it in its Info tab.'
+      : `${documentCount(count)} have no amount. You can add each in its Info tab.`,
 
   preparing: {
     pdf: 'Preparing the PDF…',

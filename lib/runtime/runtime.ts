@@ -11,13 +11,15 @@ import {
   type RecognitionQueue,
 } from '@/lib/features/recognition/recognitionQueue';
 import { recoverLibrary } from '@/lib/features/recovery/recoverLibrary';
-import { createReminderScheduler } from '@/lib/features/reminders/reminderScheduler';
+import {
+  createReminderScheduler,
+  type ReminderScheduler,
+} from '@/lib/features/reminders/reminderScheduler';
 import { deleteAllData, resumeDeleteAllData } from '@/lib/features/reset/deleteAllData';
 import { createReindexer } from '@/lib/features/search/staleIndexRows';
 import { sweepStorage } from '@/lib/features/storage/sweepStorage';
 import { createTrashExpiry } from '@/lib/features/trash/trashExpiry';
 import { createWatchSync, type WatchSync } from '@/lib/features/watch/watchSync';
-import type { BackgroundLoop } from '@/lib/foundation/async/backgroundLoop';
 import type { AllDependencies } from '@/lib/foundation/dependencies';
 import { logError } from '@/lib/services/logger';
 import type { Services } from '@/lib/services/services';
@@ -29,7 +31,7 @@ import { wrapSystemScreens } from './systemScreens';
 export interface Runtime extends AllDependencies {
   appLock: AppLock;
   recognitionQueue: RecognitionQueue;
-  reminderScheduler: BackgroundLoop;
+  reminderScheduler: ReminderScheduler;
   watchSync: WatchSync;
   /** Sweeps the storage and starts the workers. The app calls it after its first frame. */
   startBackgroundWork(): Promise<void>;

@@ -12,6 +12,7 @@ export interface DetailsSummary {
   status: DetailsStatus | null;
   /** Null if the reminder is off, or the document has no expiry. */
   reminder: Reminder | null;
+  hasSchedulingFailed: boolean;
 }
 
 async function getDetailsSummary(runtime: Runtime, id: string): Promise<DetailsSummary | null> {
@@ -22,6 +23,7 @@ async function getDetailsSummary(runtime: Runtime, id: string): Promise<DetailsS
     details,
     status: await getDetailsStatus(runtime.database, id, details),
     reminder: reminders.find(({ documentId }) => documentId === id) ?? null,
+    hasSchedulingFailed: runtime.reminderScheduler.hasFailed(id),
   };
 }
 

@@ -25,6 +25,9 @@ export function invalidateOnEvents(events: LibraryEvents, dispatch: Dispatch): v
       ...documentIds.map((id) => ({ type: 'Document' as const, id })),
     ]),
   );
+  events.on('reminderStatusChanged', ({ documentIds }) =>
+    invalidateTags(documentIds.map((id) => ({ type: 'Document' as const, id }))),
+  );
   events.on('documentOpened', () => invalidateTags(['OpenedOrder']));
   events.on('recognitionChanged', ({ documentId, pageId }) =>
     invalidateTags([

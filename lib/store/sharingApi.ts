@@ -1,14 +1,14 @@
-import { countUnanalyzedDocuments } from '@/lib/features/sharing/shareSelection';
+import { countMissingDetails, type DetailCounts } from '@/lib/features/sharing/shareSelection';
 
 import { libraryApi } from './libraryApi';
 
-export const { useCountUnanalyzedDocumentsQuery } = libraryApi.injectEndpoints({
+export const { useCountMissingDetailsQuery } = libraryApi.injectEndpoints({
   endpoints: (build) => ({
-    countUnanalyzedDocuments: build.query<number, string[]>({
+    countMissingDetails: build.query<DetailCounts, string[]>({
       query:
         (documentIds) =>
         ({ database }) =>
-          countUnanalyzedDocuments(database, documentIds),
+          countMissingDetails(database, documentIds),
       providesTags: ['DocumentList'],
       keepUnusedDataFor: 0,
     }),

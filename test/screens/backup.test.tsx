@@ -52,7 +52,7 @@ describe('the last backup in Settings', () => {
 
     await pressControl('Back');
 
-    const expectedText = `Last backup: ${formatDateTime(services.clock.getTime())}`;
+    const expectedText = `Last backup created ${formatDateTime(services.clock.getTime())}`;
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 

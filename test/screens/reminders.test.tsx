@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { trashDocuments } from '@/lib/features/trash/trashActions';
+import { RETRY_DELAY_MS } from '@/lib/foundation/async/backgroundLoop';
 import { getLocalTime } from '@/lib/foundation/values/calendarDate';
 import { exportBytes } from '@/test/support/backups';
 import { seedDetails } from '@/test/support/details';
@@ -59,6 +60,27 @@ describe('Remind me', () => {
     await pressControl('Remind me', 'switch');
 
     await expectNotificationOn('2027-05-31');
+    expect(await screen.findByText('30 days before')).toBeOnTheScreen();
+  });
+
+  it('says that the phone refused the notification', async () => {
+    services.notifier.schedule.mockRejectedValue(new Error('Too many alarms'));
+    await renderPassport();
+
+    await pressControl('Remind me', 'switch');
+
+    expect(await screen.findByText('Not scheduled yet')).toBeOnTheScreen();
+    expect(screen.queryByText('30 days before')).not.toBeOnTheScreen();
+  });
+
+  it('shows the lead time again once a retry has succeeded', async () => {
+    services.notifier.schedule.mockRejectedValueOnce(new Error('Too many alarms'));
+    await renderPassport();
+    await pressControl('Remind me', 'switch');
+    await screen.findByText('Not scheduled yet');
+
+    await act(async () => services.clock.advance(RETRY_DELAY_MS));
+
     expect(await screen.findByText('30 days before')).toBeOnTheScreen();
   });
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Mutex } from 'async-mutex';
 
+import { setAmount } from '@/lib/features/details/updateDetails';
 import { encodeFakeImage } from '@/test/fakes/fakeFiles';
 import { getCard, renderLibrary } from '@/test/support/libraryScreen';
 import { pressControl } from '@/test/support/pressControl';
@@ -185,6 +186,20 @@ describe('from the Library', () => {
     await waitForShare('/Wristfolio%20documents.pdf', 'application/pdf');
     expect(await screen.findByLabelText('1 document was left out')).toHaveTextContent(/Lease/);
   });
+});
+
+it('says that a receipt of the ZIP has no amount', async () => {
+  await seedDocument(services, { title: 'Faded receipt' });
+  const { document } = await seedDocument(services, { title: 'Fuel' });
+  await setAmount(services, document.id, { thousandths: 41_870, currency: 'USD' });
+  await renderLibrary(services);
+  await pressControl('Select documents');
+  await pressControl('Select all');
+  await screen.findByText('2 selected');
+
+  await pressControl('Share');
+
+  expect(await screen.findByText(/^1 document has no amount/)).toBeOnTheScreen();
 });
 
 it('says that a document of the ZIP is still being read', async () => {

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/Divider';
+import { InlineAlert } from '@/components/InlineAlert';
 import { LeadTimeSheet } from '@/components/reminders/LeadTimeSheet';
 import { PermissionAlert } from '@/components/reminders/PermissionAlert';
 import type { NotificationPermission } from '@/components/reminders/useNotificationPermission';
@@ -27,7 +28,7 @@ interface ReminderRowsProps {
 
 export function ReminderRows({
   documentId,
-  summary: { details, reminder },
+  summary: { details, reminder, hasSchedulingFailed },
   permission,
   onEnable,
 }: ReminderRowsProps): ReactNode {
@@ -40,11 +41,13 @@ export function ReminderRows({
   const isUpcoming = reminder !== null && reminder.time > currentTime;
   // While an action is pending, the system's prompt can be open.
   const isBlocked = isUpcoming && !isPending && (permission.status ?? 'granted') !== 'granted';
+  const isUnscheduled = isUpcoming && hasSchedulingFailed && !isBlocked;
 
   function describeReminder(): string {
     if (!expiry) return strings.needsExpiry;
     if (!reminder || reminderDayCount === null) return strings.off;
     if (!isUpcoming) return strings.formatPassed(reminder.date);
+    if (isUnscheduled) return strings.notScheduled;
     return isBlocked ? strings.notAllowed : strings.formatLeadTime(reminderDayCount);
   }
 
@@ -72,7 +75,17 @@ export function ReminderRows({
           <PermissionAlert permission={permission} />
         </View>
       )}
-      {reminder && dayCounts.length > 0 && !isBlocked && (
+      {isUnscheduled && (
+        <View style={styles.alert}>
+          <InlineAlert
+            tone="warning"
+            icon="bell-off-outline"
+            title={strings.failedTitle}
+            message={strings.failedMessage}
+          />
+        </View>
+      )}
+      {reminder && dayCounts.length > 0 && !isBlocked && !isUnscheduled && (
         <>
           <Divider />
           <DetailRow

@@ -2,6 +2,7 @@ import type { AppLock } from '@/lib/features/lock/appLock';
 import { createBackgroundLoop, type BackgroundLoop } from '@/lib/foundation/async/backgroundLoop';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import { reminderStrings } from '@/lib/i18n/reminders';
+import { logError } from '@/lib/services/logger';
 import type { LocalNotification } from '@/lib/services/notifier';
 
 import {
@@ -24,6 +25,11 @@ type SchedulerDependencies = Dependencies<
   | 'notifier'
   | 'settingsStore'
 >;
+
+export interface ReminderScheduler extends BackgroundLoop {
+  /** True if the last attempt to schedule the document's notification failed. */
+  hasFailed(documentId: string): boolean;
+}
 
 function getNotificationTitle(documentTitle: string, isLockEnabled: boolean): string {
   return isLockEnabled ? reminderStrings.lockedNotificationTitle : documentTitle;
@@ -69,25 +75,44 @@ async function removeOutdatedNotifications(
   return remainingIds;
 }
 
+/** Returns the document ids of the `reminders` that the phone refused. */
+async function scheduleNotifications(
+  { logger, notifier }: SchedulerDependencies,
+  reminders: readonly Reminder[],
+  isLockEnabled: boolean,
+): Promise<string[]> {
+  const refusedIds: string[] = [];
+  for (const reminder of reminders) {
+    await notifier.schedule(buildNotification(reminder, isLockEnabled)).catch((error: unknown) => {
+      logError(logger, 'scheduleNotification', error);
+      refusedIds.push(reminder.documentId);
+    });
+  }
+  return refusedIds;
+}
+
 /** Makes the phone's pending and delivered notifications match the reminders in the database. */
 export function createReminderScheduler(
   dependencies: SchedulerDependencies,
   appLock: AppLock,
-): BackgroundLoop {
-  const { appLifecycle, clock, events, notificationPermission, notifier } = dependencies;
+): ReminderScheduler {
+  const { appLifecycle, clock, events, notificationPermission } = dependencies;
   // A force stop on Android cancels the alarms, while their notifications are still listed.
   let hasScheduledSinceLaunch = false;
+  let failedIds: readonly string[] = [];
 
-  async function reconcileNotifications(): Promise<void> {
+  function setFailedIds(newIds: readonly string[]): void {
+    const documentIds = [...failedIds, ...newIds];
+    failedIds = newIds;
+    if (documentIds.length > 0) events.emit('reminderStatusChanged', { documentIds });
+  }
+
+  /** Returns the document ids of the `nextReminders` that the phone refused. */
+  async function updateNotifications(
+    trackedReminders: readonly Reminder[],
+    nextReminders: readonly Reminder[],
+  ): Promise<string[]> {
     const isLockEnabled = appLock.getState().isEnabled;
-    const reminders = await listReminders(dependencies);
-    const currentTime = clock.getTime();
-    const passedReminders = reminders.filter(({ time }) => time <= currentTime);
-    const nextReminders = reminders
-      .filter(({ time }) => time > currentTime)
-      .slice(0, MAX_PENDING_COUNT);
-    const trackedReminders = [...passedReminders, ...nextReminders];
-
     const remainingIds = await removeOutdatedNotifications(
       dependencies,
       trackedReminders,
@@ -96,13 +121,32 @@ export function createReminderScheduler(
     const missingReminders = hasScheduledSinceLaunch
       ? nextReminders.filter(({ documentId }) => !remainingIds.has(documentId))
       : nextReminders;
-    if (missingReminders.length > 0 && (await notificationPermission.getStatus()) === 'granted') {
-      for (const reminder of missingReminders) {
-        await notifier.schedule(buildNotification(reminder, isLockEnabled));
-      }
-      hasScheduledSinceLaunch = true;
+    if (missingReminders.length === 0) return [];
+    if ((await notificationPermission.getStatus()) !== 'granted') return [];
+
+    const refusedIds = await scheduleNotifications(dependencies, missingReminders, isLockEnabled);
+    hasScheduledSinceLaunch ||= refusedIds.length === 0;
+    return refusedIds;
+  }
+
+  async function reconcileNotifications(): Promise<void> {
+    const reminders = await listReminders(dependencies);
+    const currentTime = clock.getTime();
+    const passedReminders = reminders.filter(({ time }) => time <= currentTime);
+    const nextReminders = reminders
+      .filter(({ time }) => time > currentTime)
+      .slice(0, MAX_PENDING_COUNT);
+    const trackedReminders = [...passedReminders, ...nextReminders];
+
+    try {
+      setFailedIds(await updateNotifications(trackedReminders, nextReminders));
+    } catch (error) {
+      setFailedIds(nextReminders.map(({ documentId }) => documentId));
+      throw error;
     }
     await writeSchedule(dependencies, trackedReminders);
+    // The loop retries a pass that rejects.
+    if (failedIds.length > 0) throw new Error(`${failedIds.length} notifications were refused`);
   }
 
   const loop = createBackgroundLoop(dependencies, 'reconcileNotifications', reconcileNotifications);
@@ -113,5 +157,5 @@ export function createReminderScheduler(
   appLifecycle.subscribe((state) => {
     if (state === 'active') loop.wake();
   });
-  return loop;
+  return { ...loop, hasFailed: (documentId) => failedIds.includes(documentId) };
 }

@@ -95,15 +95,22 @@ export function getDefaultFormat({ documents, originalPath }: ShareSelection): S
   return isDocumentFile && !documents[0]?.isEdited ? 'original' : 'pdf';
 }
 
-/** Counts the documents whose date and amount have not been read yet. */
-export async function countUnanalyzedDocuments(
+export interface DetailCounts {
+  /** The documents whose date and amount have not been read yet. */
+  unanalyzedCount: number;
+  missingAmountCount: number;
+}
+
+export async function countMissingDetails(
   reader: SqlReader,
   documentIds: readonly string[],
-): Promise<number> {
-  const [row] = await reader.query<{ documentCount: number }>(
-    `SELECT count(*) AS documentCount FROM unanalyzed_documents
-     WHERE document_id IN (SELECT value FROM json_each(?))`,
+): Promise<DetailCounts> {
+  const [counts] = await reader.query<DetailCounts>(
+    `SELECT count(queue.document_id) AS unanalyzedCount,
+       count(*) - count(amount_thousandths) AS missingAmountCount
+     FROM documents LEFT JOIN unanalyzed_documents AS queue ON queue.document_id = id
+     WHERE id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(documentIds)],
   );
-  return row?.documentCount ?? 0;
+  return counts ?? { unanalyzedCount: 0, missingAmountCount: 0 };
 }

@@ -61,3 +61,12 @@ test('reminder', async ({ app, device, inspect, page, simulator }) => {
   );
   await inspect('reminder-passed', 'Was set for');
 });
+
+test('refused reminder', async ({ app, device, inspect, simulator }) => {
+  await device.setState({ notificationPermission: 'granted' });
+  await simulator.changeDocument(TITLES.receipt, SET_READ_DETAILS);
+  await openInfo(app, simulator, TITLES.receipt);
+  await simulator.injectFault('notifier.schedule', 'fail');
+  await app.tap('Remind me', 'switch');
+  await inspect('reminder-refused', 'Not scheduled yet');
+});

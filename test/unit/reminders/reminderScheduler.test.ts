@@ -121,6 +121,28 @@ describe('scheduling', () => {
     expect(notifier.schedule).toHaveBeenCalledTimes(1);
   });
 
+  it('schedules the other reminders when the phone refuses one', async () => {
+    const scheduleNotification = notifier.schedule.getMockImplementation();
+    notifier.schedule.mockImplementation((notification) =>
+      notification.time === REMINDER_TIME
+        ? Promise.reject(new Error('Too many alarms'))
+        : scheduleNotification(notification),
+    );
+    await addReminder();
+
+    const laterId = await addReminder({ date: '2027-09-30' });
+
+    expect(notifier.listPending()).toMatchObject([{ id: laterId }]);
+  });
+
+  it("reports a reminder as failed when the phone's notifications cannot be listed", async () => {
+    notifier.list = () => Promise.reject(new Error('Service unavailable'));
+
+    const documentId = await addReminder();
+
+    expect(runtime.reminderScheduler.hasFailed(documentId)).toBe(true);
+  });
+
   it('keeps a delivered notification', async () => {
     await addReminder();
     advanceTo(REMINDER_TIME + HOUR_MS);
