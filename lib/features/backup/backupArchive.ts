@@ -1,8 +1,16 @@
 import type { z } from 'zod';
 
+import { readZipDirectory, type ZipEntry } from '@/lib/foundation/zip/zipDirectory';
+import {
+  hasSupportedCompression,
+  MAX_ENTRY_BYTE_COUNT,
+  readZipText,
+  type ZipSource,
+} from '@/lib/foundation/zip/zipEntry';
+import { DamagedEntryError, UnreadableZipError } from '@/lib/foundation/zip/zipErrors';
 import type { Logger } from '@/lib/services/logger';
 
-import { BackupRefusedError, DamagedEntryError } from './backupError';
+import { BackupRefusedError } from './backupError';
 import {
   BACKUP_VERSION,
   DOCUMENT_FILE_NAME,
@@ -20,9 +28,6 @@ import {
 } from './backupFormat';
 import type { PageRecordReader } from './libraryRecords';
 import { skipDamagedEntry, type Omission } from './omissions';
-import { readZipDirectory, type ZipEntry } from './zip/zipDirectory';
-import { hasSupportedCompression, readZipText, type ZipSource } from './zip/zipEntry';
-import { MAX_ENTRY_BYTE_COUNT } from './zip/zipLimits';
 
 export interface ArchivedDocument extends DocumentFile {
   /** The prefix of the document's entry names, with its trailing slash. */
@@ -58,6 +63,15 @@ function parseVersionedValue<Value>(value: unknown, schema: z.ZodType<Value>): V
   if (version > BACKUP_VERSION)
     throw new BackupRefusedError('newerVersion', `version ${version} is above ${BACKUP_VERSION}`);
   return parseValue(value, schema);
+}
+
+async function readEntries({ reader }: ZipSource): Promise<ZipEntries> {
+  try {
+    return await readZipDirectory(reader);
+  } catch (error) {
+    if (!(error instanceof UnreadableZipError)) throw error;
+    throw new BackupRefusedError(error.reason, error.message);
+  }
 }
 
 async function readJson(source: ZipSource, entry: ZipEntry | undefined): Promise<unknown> {
@@ -120,7 +134,7 @@ export async function openBackupArchive(
   logger: Logger,
   checkpoint: (fraction: number) => Promise<void>,
 ): Promise<BackupArchive> {
-  const entries = await readZipDirectory(source.reader);
+  const entries = await readEntries(source);
   const rootDirectory = findRootDirectory(entries);
   if (![...entries.values()].every(hasSupportedCompression))
     throw new BackupRefusedError('unsupportedCompression', 'An entry is not stored or deflated');

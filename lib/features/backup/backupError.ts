@@ -1,13 +1,7 @@
+import type { ZipFailureReason } from '@/lib/foundation/zip/zipErrors';
+
 export type BackupRefusalReason =
-  | 'foreign'
-  | 'truncated'
-  | 'damaged'
-  | 'newerVersion'
-  | 'passwordProtected'
-  | 'severalBackups'
-  | 'unsafePath'
-  | 'unsupportedCompression'
-  | 'tooLarge';
+  ZipFailureReason | 'newerVersion' | 'severalBackups' | 'unsupportedCompression';
 
 /** An archive of which nothing can be restored. */
 export class BackupRefusedError extends Error {
@@ -17,13 +11,5 @@ export class BackupRefusedError extends Error {
   ) {
     super(message);
     this.name = 'BackupRefusedError';
-  }
-}
-
-/** One entry is missing, invalid or corrupt. The rest of its archive can still be restored. */
-export class DamagedEntryError extends Error {
-  constructor(message: string) {
-    super(message);
-    this.name = 'DamagedEntryError';
   }
 }

@@ -1,6 +1,6 @@
+import { DamagedEntryError } from '@/lib/foundation/zip/zipErrors';
 import { logError, type Logger } from '@/lib/services/logger';
 
-import { DamagedEntryError } from './backupError';
 import type { DocumentRecord } from './backupFormat';
 
 /** A part of the library that an export or a restore skipped. */

@@ -5,14 +5,14 @@ import { recordFileDeletions } from '@/lib/features/storage/fileDeletions';
 import { selectUnreferencedPaths } from '@/lib/features/storage/unreferencedPaths';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import { StorageFullError } from '@/lib/foundation/errors/storageFull';
+import type { ZipEntry } from '@/lib/foundation/zip/zipDirectory';
+import { extractZipEntry } from '@/lib/foundation/zip/zipEntry';
 import { logError } from '@/lib/services/logger';
 
 import type { ArchivedDocument, BackupArchive } from './backupArchive';
 import type { Checkpoint } from './backupProgress';
 import { listSourcePaths } from './libraryRecords';
 import { skipDamagedEntry } from './omissions';
-import type { ZipEntry } from './zip/zipDirectory';
-import { extractZipEntry } from './zip/zipEntry';
 
 export const RESTORE_DIRECTORY = `${TEMPORARY_DIRECTORY}/restore`;
 const PARTIAL_FILE_PATH = `${RESTORE_DIRECTORY}/partial`;

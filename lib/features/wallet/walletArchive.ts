@@ -1,16 +1,16 @@
-import { BackupRefusedError } from '@/lib/features/backup/backupError';
-import {
-  readZipDirectory,
-  type ByteSource,
-  type ZipEntry,
-} from '@/lib/features/backup/zip/zipDirectory';
-import { readZipBytes, type ZipSource } from '@/lib/features/backup/zip/zipEntry';
 import {
   FileRefusedError,
   MAX_FILE_BYTE_COUNT,
   MAX_PAGE_COUNT,
 } from '@/lib/features/drafts/refusal';
 import type { WalletFormat } from '@/lib/features/pages/walletPass';
+import {
+  readZipDirectory,
+  type ByteSource,
+  type ZipEntry,
+} from '@/lib/foundation/zip/zipDirectory';
+import { readZipBytes, type ZipSource } from '@/lib/foundation/zip/zipEntry';
+import { UnreadableZipError } from '@/lib/foundation/zip/zipErrors';
 
 /** The files of one pass. Names are in lowercase, and relative to its `pass.json`. */
 export interface PassFiles {
@@ -38,7 +38,7 @@ async function listEntries(reader: ByteSource): Promise<ZipEntry[]> {
     const entries = [...(await readZipDirectory(reader)).values()];
     return entries.filter(({ name }) => !RESOURCE_FORK_PATTERN.test(name));
   } catch (error) {
-    if (!(error instanceof BackupRefusedError)) throw error;
+    if (!(error instanceof UnreadableZipError)) throw error;
     throw new FileRefusedError(error.reason === 'passwordProtected' ? 'password' : 'damaged');
   }
 }

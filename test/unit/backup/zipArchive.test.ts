@@ -1,7 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
 
-import { readZipDirectory } from '@/lib/features/backup/zip/zipDirectory';
-import { readZipText } from '@/lib/features/backup/zip/zipEntry';
+import { readZipDirectory } from '@/lib/foundation/zip/zipDirectory';
+import { readZipText } from '@/lib/foundation/zip/zipEntry';
 import { createZipWriter } from '@/lib/foundation/zip/zipWriter';
 import { createFakeClock } from '@/test/fakes/fakeClock';
 import { nodeChecksum as checksum } from '@/test/fakes/nodeChecksum';

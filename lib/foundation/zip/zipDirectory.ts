@@ -1,14 +1,9 @@
 import { strFromU8 } from 'fflate';
 
-import {
-  SIGNATURES,
-  ZIP64_EXTRA_FIELD_ID,
-  ZIP64_PLACEHOLDER,
-} from '@/lib/foundation/zip/zipRecords';
 import type { FileReader } from '@/lib/services/fileStore';
 
-import { BackupRefusedError, DamagedEntryError } from '../backupError';
-import { MAX_DIRECTORY_BYTE_COUNT } from './zipLimits';
+import { DamagedEntryError, UnreadableZipError } from './zipErrors';
+import { SIGNATURES, ZIP64_EXTRA_FIELD_ID, ZIP64_PLACEHOLDER } from './zipRecords';
 
 // fflate's streaming reader ends an entry at the first bytes that look like a ZIP signature, which
 // large images contain by chance, and its other reader needs the whole archive in memory. So the
@@ -34,13 +29,15 @@ const END_RECORD = { signature: SIGNATURES.endRecord, byteCount: 22 };
 const ZIP64_LOCATOR = { signature: SIGNATURES.zip64Locator, byteCount: 20 };
 const ZIP64_END_RECORD_BYTE_COUNT = 56;
 const MAX_COMMENT_BYTE_COUNT = 0xffff;
+// Two entries for each of at least 400,000 pages, which is more than a phone holds.
+const MAX_DIRECTORY_BYTE_COUNT = 256e6;
 // ZipCrypto and AES both set this flag.
 const ENCRYPTED_FLAG = 1;
 const UNSAFE_NAME_PATTERN = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
 
 async function readView(reader: ByteSource, offset: number, length: number): Promise<DataView> {
   if (offset + length > reader.byteCount) {
-    throw new BackupRefusedError('damaged', `${length} bytes at offset ${offset} are past the end`);
+    throw new UnreadableZipError('damaged', `${length} bytes at offset ${offset} are past the end`);
   }
   const bytes = await reader.read(offset, length);
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
@@ -61,7 +58,7 @@ async function locateDirectory(reader: ByteSource): Promise<{ offset: number; by
     const startsAsZip =
       reader.byteCount >= 4 &&
       (await readView(reader, 0, 4)).getUint32(0, true) === LOCAL_HEADER.signature;
-    throw new BackupRefusedError(
+    throw new UnreadableZipError(
       startsAsZip ? 'truncated' : 'foreign',
       'The ZIP end record is missing',
     );
@@ -105,7 +102,7 @@ function* parseEntries(view: DataView): Generator<ZipEntry> {
   let offset = 0;
   while (offset < view.byteLength) {
     if (view.getUint32(offset, true) !== DIRECTORY_HEADER.signature) {
-      throw new BackupRefusedError('damaged', `No directory header at directory offset ${offset}`);
+      throw new UnreadableZipError('damaged', `No directory header at directory offset ${offset}`);
     }
     const nameOffset = offset + DIRECTORY_HEADER.byteCount;
     const nameLength = view.getUint16(offset + 28, true);
@@ -130,25 +127,25 @@ function* parseEntries(view: DataView): Generator<ZipEntry> {
 export async function readZipDirectory(reader: ByteSource): Promise<Map<string, ZipEntry>> {
   const { offset, byteCount } = await locateDirectory(reader);
   if (byteCount > MAX_DIRECTORY_BYTE_COUNT) {
-    throw new BackupRefusedError('tooLarge', `The central directory has ${byteCount} bytes`);
+    throw new UnreadableZipError('tooLarge', `The central directory has ${byteCount} bytes`);
   }
 
   const entries = new Map<string, ZipEntry>();
   try {
     for (const entry of parseEntries(await readView(reader, offset, byteCount))) {
       if (UNSAFE_NAME_PATTERN.test(entry.name)) {
-        throw new BackupRefusedError(
+        throw new UnreadableZipError(
           'unsafePath',
           `Entry ${entries.size} has a path outside the archive`,
         );
       }
       if (entry.isEncrypted)
-        throw new BackupRefusedError('passwordProtected', `Entry ${entries.size} is encrypted`);
+        throw new UnreadableZipError('passwordProtected', `Entry ${entries.size} is encrypted`);
       entries.set(entry.name, entry);
     }
   } catch (error) {
     if (!(error instanceof RangeError)) throw error;
-    throw new BackupRefusedError(
+    throw new UnreadableZipError(
       'damaged',
       `Entry ${entries.size} runs past the central directory`,
     );

@@ -1,15 +1,21 @@
 import { DecodeUTF8, Inflate } from 'fflate';
 
-import { STORED_METHOD } from '@/lib/foundation/zip/zipRecords';
 import type { Checksum } from '@/lib/services/checksum';
 import type { CopyResult, FileReader, FileWriter } from '@/lib/services/fileStore';
 
-import { DamagedEntryError } from '../backupError';
 import { getDataOffset, type ByteSource, type ZipEntry } from './zipDirectory';
-import { CHUNK_BYTE_COUNT, MAX_ENTRY_BYTE_COUNT } from './zipLimits';
+import { DamagedEntryError } from './zipErrors';
+import { STORED_METHOD } from './zipRecords';
+
+/**
+ * Above the import limit, which bounds every source file, and at the length of Hermes's longest
+ * string, which bounds every JSON entry that a phone wrote.
+ */
+export const MAX_ENTRY_BYTE_COUNT = 256 * 2 ** 20;
 
 const DEFLATED_METHOD = 8;
 
+const CHUNK_BYTE_COUNT = 512 * 1024;
 // Deflate expands up to 1,032 times, so this bounds one chunk's output at about 17 MB.
 const DEFLATED_CHUNK_BYTE_COUNT = 16 * 1024;
 
@@ -22,7 +28,6 @@ export function hasSupportedCompression({ compressionMethod }: ZipEntry): boolea
   return compressionMethod === STORED_METHOD || compressionMethod === DEFLATED_METHOD;
 }
 
-/** Deflated entries occur when a backup was unpacked and zipped again. */
 function createInflater(): (chunk: Uint8Array, isLast: boolean) => Uint8Array[] {
   const outputChunks: Uint8Array[] = [];
   const inflate = new Inflate((chunk) => void outputChunks.push(chunk));
