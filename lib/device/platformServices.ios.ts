@@ -2,6 +2,7 @@ import { createCornerDetector } from '@/lib/features/corners/createCornerDetecto
 import { systemClock } from '@/lib/services/clock';
 import { cornerDetectorModule } from '@/modules/corner-detector';
 import { imageFilterModule } from '@/modules/image-filter';
+import { shareSheetModule } from '@/modules/share-sheet';
 import { textRecognizerModule } from '@/modules/text-recognizer';
 
 import { appLifecycle } from './appLifecycle';
@@ -11,7 +12,7 @@ import { appSwitcherCover } from './ios/appSwitcherCover';
 import { datePicker } from './ios/datePicker';
 import { documentPicker } from './ios/documentPicker';
 import { createScreenBrightness } from './ios/screenBrightness';
-import { shareSheet } from './ios/shareSheet';
+import { createShareSheet } from './ios/shareSheet';
 import { createTextRecognizer } from './ios/textRecognizer';
 import { createWatchLink } from './ios/watchLink';
 import { createFilePicker } from './pickers';
@@ -29,7 +30,7 @@ export function createPlatformServices(): PlatformServices {
       imageFilterModule,
     ),
     screenBrightness: createScreenBrightness(),
-    shareSheet,
+    shareSheet: createShareSheet(shareSheetModule),
     textRecognizer: createTextRecognizer(textRecognizerModule),
     watchLink: createWatchLink(appLifecycle),
   };

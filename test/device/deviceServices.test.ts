@@ -8,7 +8,7 @@ const mockExpoModules = {
   FileAccess: {},
   ImageFilter: {},
   PdfRenderer: {},
-  ...(IS_IOS && { TextRecognizer: {} }),
+  ...(IS_IOS && { ShareSheet: {}, TextRecognizer: {} }),
 };
 
 jest.mock('expo', () => {

@@ -1,12 +1,10 @@
-import { Share } from 'react-native';
-
-import { shareSheet } from '@/lib/device/ios/shareSheet';
+import { createShareSheet } from '@/lib/device/ios/shareSheet';
 
 it.each([
-  [Share.sharedAction, 'closed'],
-  [Share.dismissedAction, 'cancelled'],
-])('reports the iOS action %s as %s', async (action, expectedResult) => {
-  jest.spyOn(Share, 'share').mockResolvedValue({ action });
+  [true, 'closed'],
+  [false, 'cancelled'],
+])('reports an iOS share whose completion is %s as %s', async (isCompleted, expectedResult) => {
+  const shareSheet = createShareSheet({ shareFile: async () => isCompleted });
 
   const result = await shareSheet.shareFile('file:///backup.zip', 'application/zip');
 

@@ -1,11 +1,8 @@
-import { Share } from 'react-native';
-
 import type { ShareSheet } from '@/lib/services/sharing';
+import type { ShareSheetModule } from '@/modules/share-sheet';
 
-// expo-sharing resolves in the same way whether or not the user cancelled.
-export const shareSheet: ShareSheet = {
-  async shareFile(uri) {
-    const { action } = await Share.share({ url: uri });
-    return action === Share.dismissedAction ? 'cancelled' : 'closed';
-  },
-};
+export function createShareSheet(nativeModule: ShareSheetModule): ShareSheet {
+  return {
+    shareFile: async (uri) => ((await nativeModule.shareFile(uri)) ? 'closed' : 'cancelled'),
+  };
+}
