@@ -21,6 +21,7 @@ import { ListControls } from './ListControls';
 import { MonthHeader } from './MonthHeader';
 import { NoDocumentsState } from './NoDocumentsState';
 import { SimilarMatchesHeader } from './SimilarMatchesHeader';
+import { useResultCount } from './useResultCount';
 import { useSimilarMatches } from './useSimilarMatches';
 
 interface DocumentListProps {
@@ -34,7 +35,11 @@ interface DocumentListProps {
   onClearSearch: () => void;
 }
 
-function formatSearchOutcome(resultCount: number, similarCount: number | null): string | null {
+function formatSearchOutcome(
+  resultCount: number | null,
+  similarCount: number | null,
+): string | null {
+  if (resultCount === null) return null;
   if (resultCount > 0 || similarCount === 0) return libraryStrings.resultCount(resultCount);
   return similarCount === null ? null : libraryStrings.formatSimilarCount(similarCount);
 }
@@ -52,6 +57,7 @@ export function DocumentList({
   const { data, currentData, isError, hasNextPage, fetchNextPage, refetch } =
     useListLibraryItemsInfiniteQuery(view);
   const similar = useSimilarMatches(view, isCompleteSearch(currentData?.pages));
+  const resultCount = useResultCount(view, currentData?.pages[0]);
   const { libraryLayout: layout } = useSettings();
   const isLargeText = useIsLargeText();
   const columnCount = layout === 'grid' && !isLargeText ? 2 : 1;
@@ -62,13 +68,12 @@ export function DocumentList({
   }, [viewKey]);
 
   const firstPage = data?.pages[0];
-  useAnnouncement(
-    firstPage?.isSearch ? formatSearchOutcome(firstPage.totalCount, similar.totalCount) : null,
-  );
+  const totalCount = firstPage?.totalCount ?? resultCount;
+  useAnnouncement(firstPage?.isSearch ? formatSearchOutcome(totalCount, similar.totalCount) : null);
 
   if (isError) return <LoadFailedState onRetry={refetch} />;
   if (!data || !firstPage) return <LoadingState />;
-  const { isSearch, totalCount } = firstPage;
+  const { isSearch } = firstPage;
   const rows = buildListRows(data.pages, similar.items, columnCount);
   if (rows.length === 0) {
     if (similar.isError) return <LoadFailedState onRetry={similar.retry} />;
@@ -111,7 +116,8 @@ export function DocumentList({
         <LibraryHighlights isUpNextShown={view.filter.kind === 'all' && !selectedIds} />
       )}
       <ListControls
-        totalCount={totalCount}
+        count={totalCount ?? firstPage.items.length}
+        isCountPartial={totalCount === null}
         isSearch={isSearch}
         isFiltered={view.filter.kind !== 'all'}
         isSelecting={selectedIds !== undefined}

@@ -14,7 +14,9 @@ import { libraryStrings } from '@/lib/i18n/library';
 import { SortButton } from './SortButton';
 
 interface ListControlsProps {
-  totalCount: number;
+  count: number;
+  /** True while a search has more than `count` results that are not counted yet. */
+  isCountPartial: boolean;
   isSearch: boolean;
   isFiltered: boolean;
   isSelecting: boolean;
@@ -40,23 +42,27 @@ function LayoutButton(): ReactNode {
 
 /** The number of listed documents, and the sort, layout and Select buttons. */
 export function ListControls({
-  totalCount,
+  count,
+  isCountPartial,
   isSearch,
   isFiltered,
   isSelecting,
   onSelect,
   onClearFilter,
 }: ListControlsProps): ReactNode {
-  const formatCount = isSearch ? libraryStrings.resultCount : commonStrings.documentCount;
+  const formatResults = isCountPartial
+    ? libraryStrings.formatPartialCount
+    : libraryStrings.resultCount;
+  const formatCount = isSearch ? formatResults : commonStrings.documentCount;
   // Not a SectionHeader: with large text, the actions need a line of their own.
   return (
     <View style={styles.row}>
       <AppText role="heading" variant="label" color="textSecondary" style={styles.count}>
-        {totalCount > 0 ? formatCount(totalCount) : libraryStrings.noExactResults}
+        {count > 0 ? formatCount(count) : libraryStrings.noExactResults}
       </AppText>
       <View style={styles.actions}>
-        {totalCount > 0 && <SortButton isSearch={isSearch} />}
-        {totalCount === 0 && isFiltered && (
+        {count > 0 && <SortButton isSearch={isSearch} />}
+        {count === 0 && isFiltered && (
           <Button
             label={libraryStrings.searchAllDocuments}
             variant="plain"

@@ -28,7 +28,8 @@ export function useRecentSearches(): RecentSearches {
       const result = await searchDocuments(database, search, { offset: 0, limit: 1 }).catch(
         (error) => logError(logger, 'checkRecentSearch', error),
       );
-      if (!result?.totalCount) setQueries((list) => list.filter((entry) => entry !== query));
+      if (!result?.documentIds.length)
+        setQueries((list) => list.filter((entry) => entry !== query));
     }
     const checkQueries = (): void => queries.forEach(dropQueryWithoutResults);
 

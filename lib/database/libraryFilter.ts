@@ -1,5 +1,5 @@
 import type { SqlReader } from '@/lib/database/database';
-import type { SqlValue } from '@/lib/services/sqlDriver';
+import type { SqlFragment } from '@/lib/database/sqlFragment';
 
 export type LibraryFilter =
   | { kind: 'all' | 'favorites' | 'uncategorized' }
@@ -8,11 +8,6 @@ export type LibraryFilter =
   | { kind: 'expiring'; firstDate: string; lastDate: string };
 
 export const ALL_DOCUMENTS: LibraryFilter = { kind: 'all' };
-
-export interface SqlFragment {
-  sql: string;
-  parameters: SqlValue[];
-}
 
 /** Returns a string that identifies the filter's chip. It is also its key in `document_counts`. */
 export function getFilterKey(filter: LibraryFilter): string {

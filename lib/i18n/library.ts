@@ -15,6 +15,7 @@ export const libraryStrings = {
   recentSearches: 'Recent searches',
   clearRecentSearches: 'Clear recent searches',
   resultCount: (count: number) => formatCount(count, 'result', 'results'),
+  formatPartialCount: (count: number) => `${formatNumber(count)}+ results`,
   noExactResults: 'No exact matches',
   similarMatches: 'Similar matches',
   similarMatchesHint: 'Inside a longer word, or spelled a little differently.',

@@ -14,7 +14,7 @@ import {
   type ViewIds,
 } from '@/lib/features/library/libraryView';
 import { listTotals } from '@/lib/features/library/totals';
-import type { SearchRequest } from '@/lib/features/search/searchDocuments';
+import { countResults, type SearchRequest } from '@/lib/features/search/searchDocuments';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 import type { Money } from '@/lib/foundation/values/money';
 
@@ -53,6 +53,14 @@ export const libraryListApi = libraryApi.injectEndpoints({
       },
       // In seconds. Each keystroke is a cache entry, and the launch's entry waits for the screen.
       keepUnusedDataFor: 10,
+    }),
+    countResults: build.query<number, SearchRequest>({
+      query:
+        (request) =>
+        ({ database }) =>
+          countResults(database, request),
+      providesTags: ['DocumentList', 'SearchIndex'],
+      keepUnusedDataFor: 0,
     }),
     listViewIds: build.query<ViewIds, LibraryView>({
       query:
@@ -93,6 +101,7 @@ export const libraryListApi = libraryApi.injectEndpoints({
 
 export const {
   useAreAllFavoritesQuery,
+  useCountResultsQuery,
   useGetDocumentCountQuery,
   useGetExpiringCountQuery,
   useListLibraryItemsInfiniteQuery,

@@ -5,7 +5,7 @@ import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { getDerivedDirectory } from '@/lib/features/pages/pageFiles';
 import { getEditKey } from '@/lib/features/pages/pageGeometry';
 import { listPageImages } from '@/lib/features/pages/pageRows';
-import { indexDocumentInfo, indexPage } from '@/lib/features/search/searchIndex';
+import { indexCategory, indexDocumentInfo, indexPage } from '@/lib/features/search/searchIndex';
 
 /** Lists every file in the file store, by relative path. */
 export function listStoredFiles({ baseDirectory }) {
@@ -48,7 +48,11 @@ export async function expectNoStrayOrMissingFile(dependencies) {
 async function readIndex(reader) {
   const readTable = (tableName) =>
     reader.query(`SELECT CAST(rowid AS TEXT) AS id, tokens FROM ${tableName} WHERE tokens <> ''`);
-  return { text: await readTable('search_text'), titles: await readTable('search_titles') };
+  return {
+    text: await readTable('search_text'),
+    titles: await readTable('search_titles'),
+    categories: await reader.query('SELECT id, search_tokens FROM categories'),
+  };
 }
 
 /** Expects that rebuilding the search index from the library changes nothing. */
@@ -56,6 +60,9 @@ export async function expectCurrentSearchIndex({ database }) {
   const storedIndex = await readIndex(database);
   await database.runTransaction(async (transaction) => {
     await transaction.execute('DELETE FROM search_text; DELETE FROM search_titles');
+    for (const { id } of await transaction.query('SELECT id FROM categories')) {
+      await indexCategory(transaction, id);
+    }
     for (const { id } of await transaction.query('SELECT id FROM documents')) {
       await indexDocumentInfo(transaction, id);
     }

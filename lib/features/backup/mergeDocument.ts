@@ -1,5 +1,4 @@
 import type { Transaction } from '@/lib/database/database';
-import { indexDocumentInfo } from '@/lib/features/search/searchIndex';
 import { isInTrash, moveToTrash, restoreFromTrash } from '@/lib/features/trash/trashRows';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 
@@ -62,11 +61,10 @@ async function restoreCategory(
   const category = findCategory(context, document);
   if (!category?.wasMissing) return;
   for (const copyId of copyIds) {
-    const { changeCount } = await context.transaction.run(
+    await context.transaction.run(
       'UPDATE documents SET category_id = ? WHERE id = ? AND category_id IS NULL',
       [category.id, copyId],
     );
-    if (changeCount > 0) await indexDocumentInfo(context.transaction, copyId);
   }
 }
 

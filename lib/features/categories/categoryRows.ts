@@ -1,5 +1,6 @@
 import type { SqlReader, Transaction } from '@/lib/database/database';
 import { insertRow } from '@/lib/database/rowWrites';
+import { indexCategory } from '@/lib/features/search/searchIndex';
 
 import { getCategoryNameKey, type Category, type CountedCategory } from './category';
 
@@ -36,4 +37,5 @@ export async function insertCategory(transaction: Transaction, category: Categor
     color_index: category.colorIndex,
     created_at: category.createdAt,
   });
+  await indexCategory(transaction, category.id);
 }

@@ -1,6 +1,5 @@
 import type { SqlReader } from '@/lib/database/database';
-import { queryIds } from '@/lib/database/queryIds';
-import { indexDocumentsInfo } from '@/lib/features/search/searchIndex';
+import { indexCategory } from '@/lib/features/search/searchIndex';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import { commonStrings } from '@/lib/i18n/common';
 import { libraryStrings } from '@/lib/i18n/library';
@@ -41,11 +40,6 @@ function getLeastUsedColorIndex(categories: readonly Category[]): number {
   return useCounts.indexOf(Math.min(...useCounts));
 }
 
-/** Includes the documents in Recently Deleted, which keep their rows in the search index. */
-function listCategoryDocumentIds(reader: SqlReader, categoryId: string): Promise<string[]> {
-  return queryIds(reader, 'SELECT id FROM documents WHERE category_id = ?', [categoryId]);
-}
-
 /** Rejects with `DuplicateCategoryError` if `name` is taken. */
 export async function createCategory(
   {
@@ -84,7 +78,7 @@ export async function renameCategory(
       getCategoryNameKey(name),
       categoryId,
     ]);
-    await indexDocumentsInfo(transaction, await listCategoryDocumentIds(transaction, categoryId));
+    await indexCategory(transaction, categoryId);
   });
   events.emit('categoriesChanged');
 }
@@ -94,10 +88,8 @@ export async function deleteCategory(
   { database, events }: Dependencies<'database' | 'events'>,
   categoryId: string,
 ): Promise<void> {
-  await database.runTransaction(async (transaction) => {
-    const documentIds = await listCategoryDocumentIds(transaction, categoryId);
-    await transaction.run('DELETE FROM categories WHERE id = ?', [categoryId]);
-    await indexDocumentsInfo(transaction, documentIds);
-  });
+  await database.runTransaction((transaction) =>
+    transaction.run('DELETE FROM categories WHERE id = ?', [categoryId]),
+  );
   events.emit('categoriesChanged');
 }

@@ -43,12 +43,20 @@ export async function listCodes(reader: SqlReader, documentId: string): Promise<
   return rows.map(parseCodeRow);
 }
 
-export async function listPageCodes(reader: SqlReader, pageId: string): Promise<DetectedCode[]> {
+export async function listCodesOfPages(
+  reader: SqlReader,
+  pageIds: readonly string[],
+): Promise<DetectedCode[]> {
   const rows = await reader.query<CodeRow>(
-    `SELECT ${CODE_COLUMNS} FROM codes WHERE page_id = ? ORDER BY rowid`,
-    [pageId],
+    `SELECT ${CODE_COLUMNS} FROM codes WHERE page_id IN (SELECT value FROM json_each(?))
+     ORDER BY rowid`,
+    [JSON.stringify(pageIds)],
   );
   return rows.map(parseCodeRow);
+}
+
+export function listPageCodes(reader: SqlReader, pageId: string): Promise<DetectedCode[]> {
+  return listCodesOfPages(reader, [pageId]);
 }
 
 /** Lists the document's typed codes, each as its format and its value in JSON. */

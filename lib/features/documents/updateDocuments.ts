@@ -1,39 +1,51 @@
+import { joinFragments, type SqlFragment } from '@/lib/database/sqlFragment';
 import { indexDocumentsInfo } from '@/lib/features/search/searchIndex';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 
 import type { DocumentInfo } from './document';
 import { getTitleSortKey } from './titleSortKey';
 
+/** SQLite rewrites each index of an assigned column, even if the value stays the same. */
+function listAssignments({
+  title,
+  categoryId,
+  notes,
+  isFavorite,
+}: Partial<DocumentInfo>): SqlFragment[] {
+  const assignments: SqlFragment[] = [];
+  if (title !== undefined) {
+    assignments.push({
+      sql: 'title = ?, has_default_title = has_default_title AND title = ?, title_sort_key = ?',
+      parameters: [title, title, getTitleSortKey(title)],
+    });
+  }
+  if (categoryId !== undefined)
+    assignments.push({ sql: 'category_id = ?', parameters: [categoryId] });
+  if (notes !== undefined) assignments.push({ sql: 'notes = ?', parameters: [notes] });
+  if (isFavorite !== undefined) {
+    assignments.push({ sql: 'is_favorite = ?', parameters: [Number(isFavorite)] });
+  }
+  return assignments;
+}
+
 /** Applies the defined fields of `changes` to each document. Unknown ids are ignored. */
 export async function updateDocuments(
   { database, events, clock }: Dependencies<'database' | 'events' | 'clock'>,
   documentIds: readonly string[],
-  { title, categoryId, notes, isFavorite }: Partial<DocumentInfo>,
+  changes: Partial<DocumentInfo>,
 ): Promise<void> {
+  const timeAssignment = {
+    sql: 'updated_at = max(?, updated_at + 1)',
+    parameters: [clock.getTime()],
+  };
+  const { sql, parameters } = joinFragments([...listAssignments(changes), timeAssignment], ', ');
   await database.runTransaction(async (transaction) => {
     await transaction.run(
-      `UPDATE documents SET
-         title = coalesce(?1, title),
-         has_default_title = has_default_title AND title = coalesce(?1, title),
-         title_sort_key = coalesce(?2, title_sort_key),
-         category_id = iif(?3, ?4, category_id),
-         notes = coalesce(?5, notes),
-         is_favorite = coalesce(?6, is_favorite),
-         updated_at = max(?7, updated_at + 1)
-       WHERE id IN (SELECT value FROM json_each(?8))`,
-      [
-        title ?? null,
-        title === undefined ? null : getTitleSortKey(title),
-        Number(categoryId !== undefined),
-        categoryId ?? null,
-        notes ?? null,
-        isFavorite === undefined ? null : Number(isFavorite),
-        clock.getTime(),
-        JSON.stringify(documentIds),
-      ],
+      `UPDATE documents SET ${sql} WHERE id IN (SELECT value FROM json_each(?))`,
+      [...parameters, JSON.stringify(documentIds)],
     );
-    const hasSearchableChange = [title, categoryId, notes].some((value) => value !== undefined);
-    if (hasSearchableChange) await indexDocumentsInfo(transaction, documentIds);
+    const hasTextChange = changes.title !== undefined || changes.notes !== undefined;
+    if (hasTextChange) await indexDocumentsInfo(transaction, documentIds);
   });
   events.emit('documentsChanged', { documentIds });
 }

@@ -1,4 +1,5 @@
 import type { SqlReader } from '@/lib/database/database';
+import { queryAsJson } from '@/lib/database/queryAsJson';
 import {
   DETAIL_VALUE_COLUMNS,
   parseDetailValues,
@@ -11,11 +12,8 @@ import { PAGE_EDIT_COLUMNS, parsePageRow, type PageImageRow } from '@/lib/featur
 import { findWordMatches } from '@/lib/features/search/findMatches';
 import { parseQuery, type QueryWord } from '@/lib/features/search/parseQuery';
 import { listDatePatterns, matchesDatePattern } from '@/lib/features/search/queryDates';
-import {
-  buildSearchCondition,
-  type DocumentIdPage,
-  type SearchRequest,
-} from '@/lib/features/search/searchDocuments';
+import { buildSearchCondition } from '@/lib/features/search/searchCondition';
+import type { DocumentIdPage, SearchRequest } from '@/lib/features/search/searchDocuments';
 import { searchSimilarDocuments } from '@/lib/features/search/searchSimilarDocuments';
 import { getSnippets, type Snippet } from '@/lib/features/search/snippets';
 import type { TextRange } from '@/lib/features/search/tokens';
@@ -42,7 +40,8 @@ export interface LibraryItem extends Pick<LibraryDocument, CardField>, DetailVal
 
 export interface LibraryItemPage {
   items: LibraryItem[];
-  totalCount: number;
+  /** Null on each page of a search but the last. `countResults` has it then. */
+  totalCount: number | null;
   isSearch: boolean;
   /** Null on the last page. */
   nextOffset: number | null;
@@ -60,8 +59,33 @@ interface ItemRow extends PageImageRow, DetailValueRow {
   createdAt: number;
 }
 
+const ITEM_COLUMN_NAMES = [
+  'documentId',
+  'title',
+  'categoryName',
+  'categoryColorIndex',
+  'isFavorite',
+  'pageCount',
+  'createdAt',
+  'documentDate',
+  'amountThousandths',
+  'amountCurrency',
+  'expiryDate',
+  'expiryWording',
+  'id',
+  'sourcePath',
+  'sourceWidth',
+  'sourceHeight',
+  'rotation',
+  'cornersJson',
+  'filter',
+  'isRotationManual',
+] as const;
+
 function listItemRows(reader: SqlReader, documentIds: readonly string[]): Promise<ItemRow[]> {
-  return reader.query<ItemRow>(
+  return queryAsJson<Pick<ItemRow, (typeof ITEM_COLUMN_NAMES)[number]>>(
+    reader,
+    ITEM_COLUMN_NAMES,
     `SELECT documents.id AS documentId, title, name AS categoryName,
        color_index AS categoryColorIndex,
        is_favorite AS isFavorite, page_count AS pageCount, documents.created_at AS createdAt,
@@ -116,7 +140,7 @@ async function readItemPage(
       isSimilarMatch,
     };
   });
-  const nextOffset = offset + PAGE_SIZE < totalCount ? offset + PAGE_SIZE : null;
+  const nextOffset = offset + PAGE_SIZE < (totalCount ?? Infinity) ? offset + PAGE_SIZE : null;
   return { items, totalCount, isSearch: words.length > 0, nextOffset, monthSummaries: null };
 }
 

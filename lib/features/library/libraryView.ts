@@ -7,8 +7,8 @@ import {
 } from '@/lib/database/libraryFilter';
 import { queryIds } from '@/lib/database/queryIds';
 import { parseQuery } from '@/lib/features/search/parseQuery';
+import { buildSearchCondition } from '@/lib/features/search/searchCondition';
 import {
-  buildSearchCondition,
   searchDocuments,
   type DocumentIdPage,
   type RowRange,

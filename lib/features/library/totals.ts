@@ -1,5 +1,5 @@
 import type { SqlReader } from '@/lib/database/database';
-import type { SqlFragment } from '@/lib/database/libraryFilter';
+import type { SqlFragment } from '@/lib/database/sqlFragment';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 import type { Money } from '@/lib/foundation/values/money';
 

@@ -12,6 +12,8 @@ export interface TextLink {
 // Recognized text often loses a space after a full stop, and "fin.de" is a valid host name. A link
 // therefore needs a scheme, "www.", a path or a generic top-level domain.
 const INTENDED_LINK_PATTERN = /^[a-z]+:|^www\.|\/|\.(com|org|net|gov|edu)(\.[a-z]{2})?$/i;
+// The words that can hold such a link. linkify reads the others ten times slower than this skips them.
+const CANDIDATE_WORD_PATTERN = /(?<!\S)\S*?(?::\S|www\.|\/|\.(?:com|org|net|gov|edu))\S*/gi;
 
 /**
  * Finds links of any scheme, without trailing punctuation. `parseWebUrl` tells which can open. The
@@ -23,14 +25,20 @@ export function findLinks(text: string, annotationUrls: readonly string[] = []):
   const joinedText = [-1, ...wrapOffsets]
     .map((offset, index) => text.slice(offset + 1, wrapOffsets[index]))
     .join('');
-  const restoreOffset = (joinedOffset: number): number =>
-    joinedOffset + wrapOffsets.filter((offset, index) => offset - index <= joinedOffset).length;
+  // Links are restored in ascending order.
+  let wrapCount = 0;
+  function restoreOffset(joinedOffset: number): number {
+    while ((wrapOffsets[wrapCount] ?? Infinity) - wrapCount <= joinedOffset) wrapCount++;
+    return joinedOffset + wrapCount;
+  }
 
-  return find(joinedText, 'url', { defaultProtocol: 'https' })
-    .filter((link) => INTENDED_LINK_PATTERN.test(link.value))
-    .map(({ start, end, href }) => ({
-      start: restoreOffset(start),
-      end: restoreOffset(end - 1) + 1,
-      value: href,
-    }));
+  return [...joinedText.matchAll(CANDIDATE_WORD_PATTERN)].flatMap(({ 0: word, index }) =>
+    find(word, 'url', { defaultProtocol: 'https' })
+      .filter((link) => INTENDED_LINK_PATTERN.test(link.value))
+      .map(({ start, end, href }) => ({
+        start: restoreOffset(index + start),
+        end: restoreOffset(index + end - 1) + 1,
+        value: href,
+      })),
+  );
 }

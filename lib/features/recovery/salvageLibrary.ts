@@ -2,7 +2,7 @@ import type { SqlReader, Transaction } from '@/lib/database/database';
 import { MIGRATIONS } from '@/lib/database/migrations';
 import { getFormatVersion, openDatabase } from '@/lib/database/openDatabase';
 import { queryIds } from '@/lib/database/queryIds';
-import { indexDocumentsInfo, indexPage } from '@/lib/features/search/searchIndex';
+import { indexCategory, indexDocumentsInfo, indexPage } from '@/lib/features/search/searchIndex';
 import type { Logger } from '@/lib/services/logger';
 import type { SqlDriver } from '@/lib/services/sqlDriver';
 
@@ -45,6 +45,9 @@ async function completeLibrary(
     UPDATE documents SET deleted_at = NULL
     WHERE deleted_at IS NOT NULL AND id NOT IN (SELECT document_id FROM trash_entries);
   `);
+  for (const categoryId of await queryIds(transaction, 'SELECT id FROM categories')) {
+    await indexCategory(transaction, categoryId);
+  }
   await indexDocumentsInfo(transaction, await queryIds(transaction, 'SELECT id FROM documents'));
   for (const pageId of await queryIds(transaction, 'SELECT id FROM pages')) {
     await indexPage(transaction, pageId);

@@ -19,7 +19,7 @@ function alignToCodePoint(text: string, offset: number): number {
 }
 
 function collapseWhitespace(text: string): string {
-  return text.replace(/[\s\p{Cc}]+/gu, ' ').trimStart();
+  return text.replace(/[\s\p{Cc}]+/gu, ' ');
 }
 
 /** Returns the part of `text` around `match`, cut at spaces where the script has them. */
@@ -32,19 +32,27 @@ export function createExcerpt(
   const end = alignToCodePoint(text, Math.max(match.end, start + EXCERPT_LENGTH));
   const leadingText = text.slice(start, match.start);
   const trailingText = text.slice(match.end, end);
-  const head = start > 0 ? ELLIPSIS + leadingText.replace(/^\S*\s+/, '') : leadingText;
+  const head = start > 0 ? leadingText.replace(/^\S*\s+/, '') : leadingText;
   const body = head + text.slice(match.start, match.end);
-  const tail = end < text.length ? trailingText.replace(/\s+\S*$/, '') + ELLIPSIS : trailingText;
+  const tail = end < text.length ? trailingText.replace(/\s+\S*$/, '') : trailingText;
 
   // Matching precedes collapsing: a hyphenated word needs its line break, and table cells their gap.
   const source = body + tail;
-  const ranges = [{ start: head.length, end: body.length }, ...findWordMatches(source, words)];
-  const mapOffset = (offset: number): number => collapseWhitespace(source.slice(0, offset)).length;
-  return {
-    text: collapseWhitespace(source).trimEnd(),
-    matches: mergeRanges(ranges).map((range) => ({
-      start: mapOffset(range.start),
-      end: mapOffset(range.end),
-    })),
-  };
+  const ranges = mergeRanges([
+    { start: head.length, end: body.length },
+    ...findWordMatches(source, words),
+  ]);
+  let line = start > 0 ? ELLIPSIS : '';
+  let sourceOffset = 0;
+  function appendSource(endOffset: number): number {
+    line = (line + collapseWhitespace(source.slice(sourceOffset, endOffset))).trimStart();
+    sourceOffset = endOffset;
+    return line.length;
+  }
+  const matches = ranges.map((range) => ({
+    start: appendSource(range.start),
+    end: appendSource(range.end),
+  }));
+  appendSource(source.length);
+  return { text: end < text.length ? line + ELLIPSIS : line.trimEnd(), matches };
 }

@@ -1,8 +1,8 @@
 import { listDehyphenatedTokens } from './hyphenation';
 import { listQueryWords, parseQuery, type QueryWord } from './parseQuery';
 import { listPhraseMatches, mergeRanges, type PhraseMatch } from './phraseMatches';
-import { createSimilarityTest, getSingleValue } from './similarWords';
-import { hasLetterOrDigit, iterateTokens, type TextRange } from './tokens';
+import { createSimilarityTest, createWordPhrase, getSingleValue } from './similarWords';
+import { hasLetterOrDigit, listTokenValues, type TextRange } from './tokens';
 
 const MAX_WORD_GAP_LENGTH = 32;
 
@@ -20,11 +20,9 @@ export function findMatches(text: string, query: string): TextRange[] {
 export function findSimilarMatches(text: string, query: string): TextRange[] {
   const words = parseQuery(query);
   const isSimilar = createSimilarityTest(words.flatMap((word) => getSingleValue(word) ?? []));
-  const tokens = [...iterateTokens(text), ...listDehyphenatedTokens(text)];
-  return mergeRanges([
-    ...findWordMatches(text, words),
-    ...tokens.filter(({ value }) => isSimilar(value)),
-  ]);
+  const dehyphenatedValues = listDehyphenatedTokens(text).map(({ value }) => value);
+  const values = new Set(listTokenValues(text).concat(dehyphenatedValues));
+  return findWordMatches(text, [...words, [...values].filter(isSimilar).map(createWordPhrase)]);
 }
 
 /** Extends each of `runs` by a match of `word` that follows it without a letter or digit between. */

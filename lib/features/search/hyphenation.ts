@@ -1,4 +1,4 @@
-import { iterateTokens, trimPunctuation, type Token } from './tokens';
+import { listTokens, trimPunctuation, type Token } from './tokens';
 
 // OCR engines write a line's last hyphen as "¬" too. A soft hyphen can have lost its line break.
 const WORD_BREAK_PATTERN = /(?:[-\u2010\u2011¬][ \t]*\r?\n|\u00ad\s)\s*(?=\p{L})/gu;
@@ -16,6 +16,8 @@ function joinTokens(tokens: readonly Token[]): Token {
  * belongs to a compound, as in "l'assu-rance", the compound is a token with its punctuation.
  */
 export function listDehyphenatedTokens(text: string): Token[] {
+  // `matchAll` copies its pattern, which costs more than searching a title or an excerpt.
+  if (text.search(WORD_BREAK_PATTERN) < 0) return [];
   const tokens: Token[] = [];
   const compoundTokens: Token[] = [];
   for (const { 0: wordBreak, index } of text.matchAll(WORD_BREAK_PATTERN)) {
@@ -28,9 +30,12 @@ export function listDehyphenatedTokens(text: string): Token[] {
     const [trailingText = ''] = text
       .slice(trailingStart, trailingStart + MAX_PART_LENGTH)
       .split(/\s/, 1);
-    const leadingTokens = [...iterateTokens(leadingText, index - leadingText.length)];
+    const leadingTokens = listTokens(text, { start: index - leadingText.length, end: index });
     const firstPart = leadingTokens.pop();
-    const [lastPart, ...trailingTokens] = iterateTokens(trailingText, trailingStart);
+    const [lastPart, ...trailingTokens] = listTokens(text, {
+      start: trailingStart,
+      end: trailingStart + trailingText.length,
+    });
     if (!firstPart || !lastPart || !LETTER_END_PATTERN.test(leadingText)) continue;
 
     // In a narrow column, one word can span more than two lines.

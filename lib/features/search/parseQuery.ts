@@ -4,7 +4,7 @@ import { normalizeNumbers } from './normalizeNumbers';
 import {
   hasLetterOrDigit,
   isPunctuation,
-  iterateTokens,
+  listTokens,
   trimPunctuation,
   type TextRange,
   type Token,
@@ -73,9 +73,9 @@ function listCompoundPhrases(values: readonly string[]): Phrase[] {
 }
 
 function splitWords(query: string): Token[][] {
-  const words = Array.from(query.matchAll(/\S+/g), (match) => [
-    ...iterateTokens(match[0], match.index),
-  ]).filter((tokens) => tokens.length > 0);
+  const words = Array.from(query.matchAll(/\S+/g), ({ 0: source, index }) =>
+    listTokens(query, { start: index, end: index + source.length }),
+  ).filter((tokens) => tokens.length > 0);
   const trimmedWords = words.map(trimPunctuation).filter((tokens) => tokens.length > 0);
   return trimmedWords.length > 0 ? trimmedWords : words;
 }

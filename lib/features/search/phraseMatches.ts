@@ -4,9 +4,22 @@ import { listDehyphenatedTokens } from './hyphenation';
 import { listLongNumberTokens } from './longNumbers';
 import { normalizeNumbers } from './normalizeNumbers';
 import type { Phrase } from './parseQuery';
-import { iterateTokens, type TextRange, type Token } from './tokens';
+import { listTokens, type TextRange, type Token } from './tokens';
 
 const CHARACTER_PATTERN = /\P{M}\p{M}*/gu;
+// Whole words in ASCII, over any number of lines, or else the rest of a line.
+const BLOCK_PATTERN = /([ -~\n]*(?:[ \n]|$))|.+/g;
+const ASCII_WORD_PATTERN = /^[a-z\d]+$/;
+const WORD_INTERIOR_PATTERN = /^[a-z\d]{2}/;
+// A derived token is made from less text than this.
+const MAX_DERIVED_SOURCE_LENGTH = 200;
+
+/** A part of a text that no token crosses. */
+interface Block extends TextRange {
+  foldedText: string;
+  /** True if each character has the same offset in `foldedText` as in the block. */
+  isAligned: boolean;
+}
 
 export interface PhraseMatch extends TextRange {
   phrase: Phrase;
@@ -19,9 +32,13 @@ function countLettersAndDigits(text: string): number {
 /** Returns the offset in `text` at which `prefix`, the start of the value of `token`, ends. */
 function getPrefixEnd(text: string, token: Token, prefix: string): number {
   if (prefix.length === token.value.length) return token.end;
+  const source = text.slice(token.start, token.end);
+  const isAligned = ASCII_WORD_PATTERN.test(token.value) && source.toLowerCase() === token.value;
+  if (isAligned) return token.start + prefix.length;
+
   let remainingCount = countLettersAndDigits(prefix);
   let end = token.start;
-  for (const character of text.slice(token.start, token.end).match(CHARACTER_PATTERN) ?? []) {
+  for (const character of source.match(CHARACTER_PATTERN) ?? []) {
     end += character.length;
     remainingCount -= countLettersAndDigits(foldText(character));
     if (remainingCount <= 0) break;
@@ -29,44 +46,82 @@ function getPrefixEnd(text: string, token: Token, prefix: string): number {
   return end;
 }
 
-/** Returns the match of `phrase` that ends at the last of `tokens`, or null. */
-function matchPhraseAtEnd(text: string, tokens: Token[], phrase: Phrase): PhraseMatch | null {
+/** Returns the match of `phrase` that starts at `tokens[firstIndex]`, or null. */
+function matchPhrase(
+  text: string,
+  tokens: readonly Token[],
+  firstIndex: number,
+  phrase: Phrase,
+): PhraseMatch | null {
   const { values, isPrefix } = phrase;
-  const firstIndex = tokens.length - values.length;
   const firstToken = tokens[firstIndex];
-  const lastToken = tokens[tokens.length - 1];
+  const lastToken = tokens[firstIndex + values.length - 1];
   const lastValue = values[values.length - 1] ?? '';
   if (!firstToken || !lastToken?.value.startsWith(lastValue)) return null;
 
-  const wholeValues = isPrefix ? values.slice(0, -1) : values;
-  if (!wholeValues.every((value, index) => tokens[firstIndex + index]?.value === value))
-    return null;
+  const wholeValueCount = isPrefix ? values.length - 1 : values.length;
+  for (let index = 0; index < wholeValueCount; index++) {
+    if (tokens[firstIndex + index]?.value !== values[index]) return null;
+  }
   return { phrase, start: firstToken.start, end: getPrefixEnd(text, lastToken, lastValue) };
 }
 
-/** Yields the matches among the tokens as written, and reads only as much of `text` as is consumed. */
-function* iterateWrittenMatches(text: string, phrases: readonly Phrase[]): Generator<PhraseMatch> {
-  const firstValues = phrases.map(({ values }) => values[0] ?? '');
-  const maxPhraseLength = Math.max(...phrases.map(({ values }) => values.length));
-  const tokens: Token[] = [];
-  // A phrase can continue on the next lines, up to this length of `tokens`.
-  let requiredTokenCount = 0;
+/** Returns the first block at or after `offset`, or null at the end of `text`. */
+function readBlock(text: string, offset: number): Block | null {
+  BLOCK_PATTERN.lastIndex = offset;
+  const match = BLOCK_PATTERN.exec(text);
+  if (!match?.[0]) return null;
+  const isAligned = match[1] !== undefined;
+  const foldedText = isAligned ? match[0].toLowerCase() : foldText(match[0]);
+  return { start: match.index, end: match.index + match[0].length, foldedText, isAligned };
+}
 
-  for (const { 0: line, index } of text.matchAll(/.+/g)) {
-    // Folding a whole line costs far less than tokenizing it.
-    const foldedLine = foldText(line);
-    const hasPhraseStart = firstValues.some((value) => foldedLine.includes(value));
-    if (!hasPhraseStart && tokens.length >= requiredTokenCount) continue;
-
-    for (const token of iterateTokens(line, index)) {
-      tokens.push(token);
-      for (const phrase of phrases) {
-        const match = matchPhraseAtEnd(text, tokens, phrase);
-        if (match) yield match;
-      }
+/**
+ * Lists the matches of `phrase` that start in `block`, and can stop after `maxCount`. Folding and
+ * `indexOf` cost far less than tokenizing, so only the text where the phrase can start is tokenized.
+ */
+function listBlockMatches(
+  text: string,
+  block: Block,
+  phrase: Phrase,
+  maxCount: number,
+): PhraseMatch[] {
+  const { foldedText, isAligned } = block;
+  const firstValue = phrase.values[0] ?? '';
+  const matches: PhraseMatch[] = [];
+  function addMatches(range: TextRange): void {
+    const tokens = listTokens(text, range, phrase.values.length - 1);
+    for (let index = 0; index < tokens.length; index++) {
+      const match = matchPhrase(text, tokens, index, phrase);
+      if (match) matches.push(match);
     }
-    if (hasPhraseStart) requiredTokenCount = tokens.length + maxPhraseLength - 1;
   }
+
+  let offset = foldedText.indexOf(firstValue);
+  if (offset >= 0 && !isAligned) addMatches(block);
+  while (offset >= 0 && isAligned && matches.length < maxCount) {
+    if (offset === 0 || !WORD_INTERIOR_PATTERN.test(foldedText.slice(offset - 1, offset + 1))) {
+      addMatches({ start: block.start + offset, end: block.start + offset + 1 });
+    }
+    offset = foldedText.indexOf(firstValue, offset + 1);
+  }
+  return matches;
+}
+
+/** Lists the matches among the tokens as written: all, or at least the first `maxCount`. */
+function listWrittenMatches(
+  text: string,
+  phrases: readonly Phrase[],
+  maxCount = Infinity,
+): PhraseMatch[] {
+  const matches: PhraseMatch[] = [];
+  for (let block = readBlock(text, 0); block; block = readBlock(text, block.end)) {
+    for (const phrase of phrases) {
+      for (const match of listBlockMatches(text, block, phrase, maxCount)) matches.push(match);
+    }
+    if (matches.length >= maxCount) break;
+  }
+  return matches;
 }
 
 /** Lists the tokens that the index holds for the numbers of `text`, besides those as written. */
@@ -79,20 +134,21 @@ function listDerivedMatches(text: string, phrases: readonly Phrase[]): PhraseMat
   const hasDigit = phrases.some(({ values }) => /\d/.test(values[0] ?? ''));
   return listDehyphenatedTokens(text)
     .concat(hasDigit ? listNumberTokens(text) : [])
-    .flatMap((token) => phrases.flatMap((phrase) => matchPhraseAtEnd(text, [token], phrase) ?? []));
+    .flatMap((token) => phrases.flatMap((phrase) => matchPhrase(text, [token], 0, phrase) ?? []));
 }
 
 /** Lists every match of `phrases` in `text`, in no order. Matches can overlap. */
 export function listPhraseMatches(text: string, phrases: readonly Phrase[]): PhraseMatch[] {
   if (phrases.length === 0) return [];
-  return [...iterateWrittenMatches(text, phrases), ...listDerivedMatches(text, phrases)];
+  return listWrittenMatches(text, phrases).concat(listDerivedMatches(text, phrases));
 }
 
 /** Returns the earliest match of `phrases` in `text`, the longest of several, or null. */
 export function findFirstMatch(text: string, phrases: readonly Phrase[]): TextRange | null {
-  const [writtenMatch] = iterateWrittenMatches(text, phrases);
-  const matches = listDerivedMatches(text, phrases).concat(writtenMatch ?? []);
-  return mergeRanges(matches)[0] ?? null;
+  const writtenMatches = listWrittenMatches(text, phrases, 1);
+  const searchedLength = (writtenMatches[0]?.end ?? text.length) + MAX_DERIVED_SOURCE_LENGTH;
+  const derivedMatches = listDerivedMatches(text.slice(0, searchedLength), phrases);
+  return mergeRanges(writtenMatches.concat(derivedMatches))[0] ?? null;
 }
 
 /** Returns the union of `ranges` as sorted and disjoint ranges. */

@@ -1,14 +1,19 @@
 import type { SqlReader } from '@/lib/database/database';
 import {
   buildFilterCondition,
+  countDocuments,
   type LibraryFilter,
-  type SqlFragment,
 } from '@/lib/database/libraryFilter';
-import { queryIds } from '@/lib/database/queryIds';
-import type { SqlValue } from '@/lib/services/sqlDriver';
+import { queryValues } from '@/lib/database/queryAsJson';
+import { joinFragments } from '@/lib/database/sqlFragment';
 
-import { parseQuery, type Phrase, type QueryWord } from './parseQuery';
-import { listDatePatterns, type DatePattern } from './queryDates';
+import { listFrequentWords } from './frequentWords';
+import { parseQuery, type QueryWord } from './parseQuery';
+import { buildMatchExpression, buildSearchCondition, listWordConditions } from './searchCondition';
+
+// Up to this many results, scanning documents for a frequent word costs less than its postings.
+const MAX_SCANNED_RESULT_COUNT = 200;
+const RECENT_FIRST = 'created_at DESC, row_id DESC';
 
 export interface SearchRequest {
   query: string;
@@ -22,126 +27,71 @@ export interface RowRange {
 
 export interface DocumentIdPage {
   documentIds: string[];
-  /** The number of documents in all pages together. */
-  totalCount: number;
-}
-
-/** Quoting makes every character literal, FTS5's operators included. */
-function quotePhrase({ values, isPrefix }: Phrase): string {
-  return `"${values.join(' ').replaceAll('"', '""')}"${isPrefix ? '*' : ''}`;
-}
-
-function buildMatchExpression(word: QueryWord): string {
-  return word.map(quotePhrase).join(' OR ');
-}
-
-/** Reads the `row_id` column of `sql` as one JSON array: thousands of row objects cost far more. */
-async function queryRowIds(
-  reader: SqlReader,
-  sql: string,
-  parameters: readonly SqlValue[],
-): Promise<number[]> {
-  const [row] = await reader.query<{ json: string }>(
-    `SELECT json_group_array(row_id) AS json FROM (${sql})`,
-    parameters,
-  );
-  return JSON.parse(row?.json ?? '[]') as number[];
-}
-
-/** Returns the condition on `documents` that its text holds `word`, or its date has a pattern. */
-function buildWordCondition(word: QueryWord, datePatterns: readonly DatePattern[]): SqlFragment {
-  const sources = [
-    // The high bits of a `search_text` rowid are the document's row_id.
-    'SELECT rowid >> 32 FROM search_text(?)',
-    ...datePatterns.map(
-      () => 'SELECT row_id FROM documents WHERE deleted_at IS NULL AND document_date GLOB ?',
-    ),
-  ];
-  return {
-    // The unary plus makes SQLite walk the filter's index in order, which is faster than looking up
-    // and sorting the matches.
-    sql: `+row_id IN (${sources.join(' UNION ALL ')})`,
-    parameters: [buildMatchExpression(word), ...datePatterns],
-  };
-}
-
-/** Returns the condition on `documents` that selects the rows of `filter` that match all `words`. */
-export function buildSearchCondition(
-  words: readonly QueryWord[],
-  filter: LibraryFilter,
-): SqlFragment {
-  const datePatterns = listDatePatterns(words);
-  const conditions = [
-    buildFilterCondition(filter),
-    ...words.map((word, index) => buildWordCondition(word, datePatterns[index] ?? [])),
-  ];
-  return {
-    sql: conditions.map(({ sql }) => sql).join(' AND '),
-    parameters: conditions.flatMap(({ parameters }) => parameters),
-  };
-}
-
-/** Lists the filter's documents that match all `words`, the most recent first. */
-export function listMatchingRowIds(
-  reader: SqlReader,
-  words: readonly QueryWord[],
-  filter: LibraryFilter,
-): Promise<number[]> {
-  const { sql, parameters } = buildSearchCondition(words, filter);
-  return queryRowIds(
-    reader,
-    `SELECT row_id FROM documents WHERE ${sql} ORDER BY created_at DESC, row_id DESC`,
-    parameters,
-  );
-}
-
-/** Moves the documents whose title matches the most `words` to the front, in a stable order. */
-async function rankByTitle(
-  reader: SqlReader,
-  rowIds: readonly number[],
-  words: readonly QueryWord[],
-): Promise<number[]> {
-  const expressions = words.map(buildMatchExpression);
-  const titleQueries = expressions.map(() => 'SELECT rowid AS row_id FROM search_titles(?)');
-  const matchCounts = new Map<number, number>();
-  const getMatchCount = (rowId: number): number => matchCounts.get(rowId) ?? 0;
-  for (const rowId of await queryRowIds(reader, titleQueries.join(' UNION ALL '), expressions)) {
-    matchCounts.set(rowId, getMatchCount(rowId) + 1);
-  }
-
-  const titleRowIds = rowIds
-    .filter((rowId) => matchCounts.has(rowId))
-    .sort((first, second) => getMatchCount(second) - getMatchCount(first));
-  return titleRowIds.concat(rowIds.filter((rowId) => !matchCounts.has(rowId)));
-}
-
-/** Ranks `rowIds`, which are the most recent first, and returns the ids of one page of them. */
-export async function getRankedPage(
-  reader: SqlReader,
-  rowIds: readonly number[],
-  words: readonly QueryWord[],
-  { offset, limit }: RowRange,
-): Promise<DocumentIdPage> {
-  const rankedRowIds = await rankByTitle(reader, rowIds, words);
-  const documentIds = await queryIds(
-    reader,
-    `SELECT documents.id FROM json_each(?) AS row_ids
-     CROSS JOIN documents ON row_id = row_ids.value ORDER BY row_ids.key`,
-    [JSON.stringify(rankedRowIds.slice(offset, offset + limit))],
-  );
-  return { documentIds, totalCount: rankedRowIds.length };
+  /** The number of documents in all pages together. Null if more follow that were not counted. */
+  totalCount: number | null;
 }
 
 /**
- * Finds the documents that hold every word of `query`, each in any field, page or the date. Those
- * with more of the words in their title come first, then the most recent ones.
+ * Lists the filter's documents that match all `words`, up to `maxCount`. Those with more of the words
+ * in their title come first, then the most recent ones.
+ */
+export async function listRankedIds(
+  reader: SqlReader,
+  words: readonly QueryWord[],
+  filter: LibraryFilter,
+  maxCount = Number.MAX_SAFE_INTEGER,
+): Promise<string[]> {
+  // A single frequent word is usually in enough titles to fill the page.
+  const canScan = words.length > 1 && maxCount <= MAX_SCANNED_RESULT_COUNT;
+  const scannedWords = canScan ? await listFrequentWords(reader, words) : [];
+  const filterCondition = buildFilterCondition(filter);
+  const wordCondition = joinFragments(listWordConditions(words, scannedWords), ' AND ');
+  const parameters = [...filterCondition.parameters, ...wordCondition.parameters, maxCount];
+
+  // The inner LIMIT makes SQLite sort the titles first, and test only as many as it needs. It runs a
+  // subquery on first use, so titles that hold every word spare it `search_text`.
+  const titleQueries = words.map(() => 'SELECT rowid AS row_id FROM search_titles(?)');
+  const titleIds = await queryValues<string>(
+    reader,
+    'id',
+    `SELECT id FROM (
+       SELECT id, row_id, created_at, wordCount
+       FROM (SELECT row_id, count(*) AS wordCount FROM (${titleQueries.join(' UNION ALL ')})
+         GROUP BY row_id)
+       CROSS JOIN documents USING (row_id)
+       WHERE ${filterCondition.sql} ORDER BY wordCount DESC, ${RECENT_FIRST} LIMIT -1)
+     WHERE CASE WHEN wordCount = ${words.length} THEN TRUE WHEN ${wordCondition.sql} THEN TRUE END
+     ORDER BY wordCount DESC, ${RECENT_FIRST} LIMIT ?`,
+    [...words.map(buildMatchExpression), ...parameters],
+  );
+  if (titleIds.length === maxCount) return titleIds;
+
+  const recentIds = await queryValues<string>(
+    reader,
+    'id',
+    `SELECT id FROM documents WHERE ${filterCondition.sql} AND ${wordCondition.sql}
+     ORDER BY ${RECENT_FIRST} LIMIT ?`,
+    parameters,
+  );
+  return [...new Set(titleIds.concat(recentIds))].slice(0, maxCount);
+}
+
+/**
+ * Finds the documents that hold every word of `query`, each in any field, page or the date. It stops
+ * after `range`, so only the last page has a `totalCount`.
  */
 export async function searchDocuments(
   reader: SqlReader,
   { query, filter }: SearchRequest,
-  range: RowRange,
+  { offset, limit }: RowRange,
 ): Promise<DocumentIdPage> {
   const words = parseQuery(query);
-  if (words.length === 0) return { documentIds: [], totalCount: 0 };
-  return getRankedPage(reader, await listMatchingRowIds(reader, words, filter), words, range);
+  const end = offset + limit;
+  const ids = words.length > 0 ? await listRankedIds(reader, words, filter, end + 1) : [];
+  return { documentIds: ids.slice(offset, end), totalCount: ids.length > end ? null : ids.length };
+}
+
+/** Counts the results of `searchDocuments` for a `query` that has a word. */
+export function countResults(reader: SqlReader, { query, filter }: SearchRequest): Promise<number> {
+  return countDocuments(reader, buildSearchCondition(parseQuery(query), filter));
 }

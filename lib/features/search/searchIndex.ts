@@ -1,4 +1,5 @@
 import type { Transaction } from '@/lib/database/database';
+import { updateRow } from '@/lib/database/rowWrites';
 import { listPageCodes } from '@/lib/features/codes/codeRows';
 import { listCodeSearchTerms } from '@/lib/features/codes/codeSearchTerms';
 
@@ -69,28 +70,38 @@ export async function indexDocumentsInfo(
     documentRowId: number;
     title: string;
     notes: string;
-    categoryName: string;
   }>(
-    `SELECT row_id AS documentRowId, title, notes, coalesce(categories.name, '') AS categoryName
-     FROM documents LEFT JOIN categories ON categories.id = category_id
-     WHERE documents.id IN (SELECT value FROM json_each(?)) ORDER BY row_id`,
+    `SELECT row_id AS documentRowId, title, notes FROM documents
+     WHERE id IN (SELECT value FROM json_each(?)) ORDER BY row_id`,
     [JSON.stringify(documentIds)],
   );
   const titleRows = documents.map(({ documentRowId, title }) => ({
     documentRowId,
     fields: [title],
   }));
-  const infoRows = documents.map(({ documentRowId, title, notes, categoryName }) => ({
+  const infoRows = documents.map(({ documentRowId, title, notes }) => ({
     documentRowId,
-    fields: [title, notes, categoryName],
+    fields: [title, notes],
   }));
   await writeIndexRows(transaction, 'search_titles', 'documentRowId', titleRows);
   await writeIndexRows(transaction, 'search_text', 'documentRowId << 32', infoRows);
 }
 
-/** Call it after inserting a document or changing its title, notes, category or category name. */
+/** Call it after inserting a document or changing its title or notes. */
 export function indexDocumentInfo(transaction: Transaction, documentId: string): Promise<void> {
   return indexDocumentsInfo(transaction, [documentId]);
+}
+
+/** Call it after inserting or renaming a category. Its documents' rows do not hold its name. */
+export async function indexCategory(transaction: Transaction, categoryId: string): Promise<void> {
+  const [category] = await transaction.query<{ name: string }>(
+    'SELECT name FROM categories WHERE id = ?',
+    [categoryId],
+  );
+  if (!category) return;
+  const { tokens, wordLists } = tokenizeFields([category.name]);
+  await addWords(transaction, wordLists);
+  await updateRow(transaction, 'categories', { id: categoryId, search_tokens: tokens });
 }
 
 /** Call it after changing a page's text or codes. Deleted pages and documents need no call. */

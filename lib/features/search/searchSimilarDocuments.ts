@@ -2,16 +2,16 @@ import type { SqlReader } from '@/lib/database/database';
 
 import { parseQuery, type QueryWord } from './parseQuery';
 import {
-  getRankedPage,
-  listMatchingRowIds,
+  listRankedIds,
   type DocumentIdPage,
   type RowRange,
   type SearchRequest,
 } from './searchDocuments';
-import { getSingleValue } from './similarWords';
+import { createWordPhrase, getSingleValue } from './similarWords';
 import { listSimilarWords } from './vocabulary';
 
 export interface SimilarDocumentIdPage extends DocumentIdPage {
+  totalCount: number;
   /** The query's words, each with the library's similar words as further phrases. */
   words: QueryWord[];
 }
@@ -19,10 +19,7 @@ export interface SimilarDocumentIdPage extends DocumentIdPage {
 async function addSimilarPhrases(reader: SqlReader, word: QueryWord): Promise<QueryWord> {
   const value = getSingleValue(word);
   const similarWords = value === null ? [] : await listSimilarWords(reader, value);
-  return [
-    ...word,
-    ...similarWords.map((similarWord) => ({ values: [similarWord], isPrefix: false })),
-  ];
+  return [...word, ...similarWords.map(createWordPhrase)];
 }
 
 /**
@@ -32,7 +29,7 @@ async function addSimilarPhrases(reader: SqlReader, word: QueryWord): Promise<Qu
 export async function searchSimilarDocuments(
   reader: SqlReader,
   { query, filter }: SearchRequest,
-  range: RowRange,
+  { offset, limit }: RowRange,
 ): Promise<SimilarDocumentIdPage> {
   const exactWords = parseQuery(query);
   const words: QueryWord[] = [];
@@ -41,8 +38,7 @@ export async function searchSimilarDocuments(
     return { documentIds: [], totalCount: 0, words };
   }
 
-  const exactRowIds = new Set(await listMatchingRowIds(reader, exactWords, filter));
-  const rowIds = await listMatchingRowIds(reader, words, filter);
-  const similarRowIds = rowIds.filter((rowId) => !exactRowIds.has(rowId));
-  return { ...(await getRankedPage(reader, similarRowIds, words, range)), words };
+  const exactIds = new Set(await listRankedIds(reader, exactWords, filter));
+  const ids = (await listRankedIds(reader, words, filter)).filter((id) => !exactIds.has(id));
+  return { documentIds: ids.slice(offset, offset + limit), totalCount: ids.length, words };
 }

@@ -1,4 +1,4 @@
-import type { QueryWord } from './parseQuery';
+import type { Phrase, QueryWord } from './parseQuery';
 
 // In characters of the typed word. Below these, most similar words are unrelated: "gate", "date".
 const MIN_LENGTH = 4;
@@ -25,6 +25,11 @@ const OCR_REPLACEMENTS = LOOKALIKE_PAIRS.flatMap(([pair, letter]) => [
 export function getSingleValue([typedPhrase]: QueryWord): string | null {
   const [value = null, ...otherValues] = typedPhrase?.values ?? [];
   return otherValues.length === 0 ? value : null;
+}
+
+/** Returns the phrase that matches the whole token `value` only. */
+export function createWordPhrase(value: string): Phrase {
+  return { values: [value], isPrefix: false };
 }
 
 function buildLookalikePattern(characters: readonly string[]): string {

@@ -1,11 +1,15 @@
 import type { SqlReader } from '@/lib/database/database';
-import { listPageCodes } from '@/lib/features/codes/codeRows';
+import { queryAsJson } from '@/lib/database/queryAsJson';
+import { joinFragments, type SqlFragment } from '@/lib/database/sqlFragment';
+import { listCodesOfPages } from '@/lib/features/codes/codeRows';
 import { listCodeSearchTerms } from '@/lib/features/codes/codeSearchTerms';
+import type { DetectedCode } from '@/lib/features/codes/detectedCode';
 import type { CodeContent } from '@/lib/features/codes/payload';
 
 import { createExcerpt, type Excerpt } from './excerpt';
-import type { Phrase, QueryWord } from './parseQuery';
+import type { QueryWord } from './parseQuery';
 import { findFirstMatch, mergeRanges } from './phraseMatches';
+import { buildTokenCondition } from './searchCondition';
 import type { TextRange } from './tokens';
 
 const CODE_TERM_SEPARATOR = ' · ';
@@ -41,39 +45,36 @@ interface DocumentRow {
   hasCodes: number;
 }
 
-/** The stored tokens are separated by spaces, so a phrase is a substring that follows a space. */
-function serializePhrase({ values, isPrefix }: Phrase): string {
-  return ` ${values.join(' ')}${isPrefix ? '' : ' '}`;
-}
-
 /** For each document, selects the first page with all of `words`, or else with any of them. */
 function listDocumentRows(
   reader: SqlReader,
   documentIds: readonly string[],
   words: readonly QueryWord[],
 ): Promise<DocumentRow[]> {
-  const parameters = [JSON.stringify(documentIds)];
-  // This reads a few rows, where MATCH would merge a prefix's postings again for each document.
-  const tests = words.map((word) =>
-    word
-      .map((phrase) => `instr(' ' || tokens || ' ', ?${parameters.push(serializePhrase(phrase))})`)
-      .join(' OR '),
-  );
-  const selectFirstPage = (operator: 'AND' | 'OR'): string => `(
-    SELECT candidates.row_id FROM pages AS candidates
-    CROSS JOIN search_text ON search_text.rowid = (documents.row_id << 32) + candidates.row_id
-    WHERE candidates.document_id = documents.id AND ((${tests.join(`) ${operator} (`)}))
-    ORDER BY candidates.order_index LIMIT 1)`;
-  const anyWordPage = words.length > 1 ? selectFirstPage('OR') : 'NULL';
+  const conditions = words.map((word) => buildTokenCondition('tokens', word));
+  const operators = words.length > 1 ? [' AND ', ' OR '] : [' AND '];
+  const pageQueries = operators.map((operator): SqlFragment => {
+    const { sql, parameters } = joinFragments(conditions, operator);
+    return {
+      sql: `(SELECT candidates.row_id FROM pages AS candidates
+        CROSS JOIN search_text ON search_text.rowid = (documents.row_id << 32) + candidates.row_id
+        WHERE candidates.document_id = documents.id AND (${sql})
+        ORDER BY candidates.order_index LIMIT 1)`,
+      parameters,
+    };
+  });
+  const { sql, parameters } = joinFragments(pageQueries, ', ');
 
-  return reader.query<DocumentRow>(
+  return queryAsJson<DocumentRow>(
+    reader,
+    ['documentId', 'notes', 'pageId', 'orderIndex', 'pageText', 'alternateText', 'hasCodes'],
     `SELECT documents.id AS documentId, notes, pages.id AS pageId, order_index AS orderIndex,
        ocr_text AS pageText, alternate_text AS alternateText,
        EXISTS (SELECT 1 FROM codes WHERE page_id = pages.id) AS hasCodes
      FROM documents
-     LEFT JOIN pages ON pages.row_id = coalesce(${selectFirstPage('AND')}, ${anyWordPage})
-     WHERE documents.id IN (SELECT value FROM json_each(?1))`,
-    parameters,
+     LEFT JOIN pages ON pages.row_id = coalesce(${sql}, NULL)
+     WHERE documents.id IN (SELECT value FROM json_each(?))`,
+    [...parameters, JSON.stringify(documentIds)],
   );
 }
 
@@ -87,19 +88,21 @@ function listCodeTexts(code: CodeContent): string[] {
 }
 
 /** Lists the texts that can give the document's snippet, the preferred one first. */
-async function listCandidates(reader: SqlReader, row: DocumentRow): Promise<Candidate[]> {
+function listCandidates(row: DocumentRow, codes: readonly DetectedCode[]): Candidate[] {
   const notes: Candidate = { source: { kind: 'notes' }, text: row.notes };
   if (row.pageId === null) return [notes];
 
-  const page = { pageId: row.pageId, pageNumber: row.orderIndex + 1 };
-  const codes = row.hasCodes ? await listPageCodes(reader, row.pageId) : [];
-  const codeCandidates = codes.flatMap((code) =>
-    listCodeTexts(code).map((text): Candidate => ({
-      source: { kind: 'code', ...page, codeId: code.id },
-      text,
-    })),
-  );
-  const source = { kind: 'text', ...page } as const;
+  const { pageId } = row;
+  const pageNumber = row.orderIndex + 1;
+  const codeCandidates = codes
+    .filter((code) => code.pageId === pageId)
+    .flatMap((code) =>
+      listCodeTexts(code).map((text): Candidate => ({
+        source: { kind: 'code', pageId, pageNumber, codeId: code.id },
+        text,
+      })),
+    );
+  const source = { kind: 'text', pageId, pageNumber } as const;
   return [
     { source, text: row.pageText },
     ...codeCandidates,
@@ -108,22 +111,29 @@ async function listCandidates(reader: SqlReader, row: DocumentRow): Promise<Cand
   ];
 }
 
-/** Creates the snippet from the first of `candidates` that holds the most of `words`. */
-function createSnippet(
+/** Returns the first of `candidates` that holds the most of `words`, or null if none holds one. */
+function selectCandidate(
   candidates: readonly Candidate[],
   words: readonly QueryWord[],
-): Snippet | null {
-  let bestCandidate: MatchedCandidate | undefined;
-  for (const candidate of candidates) {
-    const matches = words.flatMap((word) => findFirstMatch(candidate.text, word) ?? []);
+): MatchedCandidate | null {
+  let bestCandidate: MatchedCandidate | null = null;
+  for (const { source, text } of candidates) {
+    const matches = words.flatMap((word) => findFirstMatch(text, word) ?? []);
     if (matches.length > (bestCandidate?.matches.length ?? 0)) {
-      bestCandidate = { ...candidate, matches };
+      bestCandidate = { source, text, matches };
     }
     if (matches.length === words.length) break;
   }
-  const [firstMatch] = mergeRanges(bestCandidate?.matches ?? []);
-  if (!bestCandidate || !firstMatch) return null;
-  return { ...createExcerpt(bestCandidate.text, firstMatch, words), source: bestCandidate.source };
+  return bestCandidate;
+}
+
+function createSnippet(
+  candidate: MatchedCandidate | null,
+  words: readonly QueryWord[],
+): Snippet | null {
+  const firstMatch = mergeRanges(candidate?.matches ?? [])[0];
+  if (!candidate || !firstMatch) return null;
+  return { ...createExcerpt(candidate.text, firstMatch, words), source: candidate.source };
 }
 
 /** Maps each id to its snippet, or to null if only the title or the category matches `words`. */
@@ -134,8 +144,25 @@ export async function getSnippets(
 ): Promise<Map<string, Snippet | null>> {
   const snippets = new Map<string, Snippet | null>();
   if (words.length === 0) return snippets;
+
+  // Codes are read only for the pages whose text lacks a word.
+  const rowsWithCodes: DocumentRow[] = [];
   for (const row of await listDocumentRows(reader, documentIds, words)) {
-    snippets.set(row.documentId, createSnippet(await listCandidates(reader, row), words));
+    const candidate = selectCandidate(listCandidates(row, []), words);
+    const isComplete =
+      candidate?.text === row.pageText && candidate.matches.length === words.length;
+    if (row.hasCodes && !isComplete) rowsWithCodes.push(row);
+    else snippets.set(row.documentId, createSnippet(candidate, words));
+  }
+  if (rowsWithCodes.length === 0) return snippets;
+
+  const codes = await listCodesOfPages(
+    reader,
+    rowsWithCodes.flatMap(({ pageId }) => pageId ?? []),
+  );
+  for (const row of rowsWithCodes) {
+    const candidate = selectCandidate(listCandidates(row, codes), words);
+    snippets.set(row.documentId, createSnippet(candidate, words));
   }
   return snippets;
 }

@@ -3,13 +3,14 @@ import { createBackgroundLoop, type ShouldContinue } from '@/lib/foundation/asyn
 import type { Worker } from '@/lib/foundation/async/worker';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 
-import { indexDocumentsInfo, indexPage } from './searchIndex';
+import { indexCategory, indexDocumentsInfo, indexPage } from './searchIndex';
 
 // Tokenizing a page takes about 4 ms without a JIT, and a screen's read waits for a whole batch.
 export const REINDEX_BATCH_ROW_COUNT = 20;
 
 interface StaleRow {
-  /** A row has one of the two ids, or neither if its document or page has been deleted. */
+  /** A row has one of the ids, or none if its document or page has been deleted. */
+  categoryId: string | null;
   documentId: string | null;
   pageId: string | null;
 }
@@ -18,7 +19,8 @@ const NEXT_BATCH = `SELECT * FROM stale_search_rows ORDER BY id DESC LIMIT ${REI
 
 async function reindexNextBatch(transaction: Transaction): Promise<void> {
   const rows = await transaction.query<StaleRow>(
-    `SELECT documents.id AS documentId, pages.id AS pageId FROM (${NEXT_BATCH})
+    `SELECT batch.category_id AS categoryId, documents.id AS documentId, pages.id AS pageId
+     FROM (${NEXT_BATCH}) AS batch
      LEFT JOIN documents ON documents.row_id = document_row_id
      LEFT JOIN pages ON pages.row_id = page_row_id`,
   );
@@ -26,7 +28,10 @@ async function reindexNextBatch(transaction: Transaction): Promise<void> {
     transaction,
     rows.flatMap(({ documentId }) => documentId ?? []),
   );
-  for (const { pageId } of rows) if (pageId !== null) await indexPage(transaction, pageId);
+  for (const { categoryId, pageId } of rows) {
+    if (categoryId !== null) await indexCategory(transaction, categoryId);
+    if (pageId !== null) await indexPage(transaction, pageId);
+  }
   await transaction.run(
     `DELETE FROM stale_search_rows WHERE id IN (SELECT id FROM (${NEXT_BATCH}))`,
   );

@@ -31,16 +31,21 @@ function listFoldedValues(source: string): string[] {
 }
 
 /**
- * Yields each word, and each punctuation mark, symbol and unspaced-script character by itself.
- * `offset` is added to each range, for a `text` that is a slice.
+ * Lists each word, and each punctuation mark, symbol and unspaced-script character by itself: those
+ * that start in `range`, and the next `extraCount`.
  */
-export function* iterateTokens(text: string, offset = 0): Generator<Token> {
-  for (const { 0: source, index } of text.matchAll(TOKEN_PATTERN)) {
-    const start = offset + index;
-    for (const value of listFoldedValues(source)) {
-      yield { value, start, end: start + source.length };
-    }
+export function listTokens(text: string, range: TextRange, extraCount = 0): Token[] {
+  const tokens: Token[] = [];
+  let remainingCount = extraCount;
+  let end = range.start;
+  while (end < range.end || remainingCount > 0) {
+    TOKEN_PATTERN.lastIndex = end;
+    const match = TOKEN_PATTERN.exec(text);
+    if (!match || (match.index >= range.end && remainingCount-- === 0)) break;
+    end = TOKEN_PATTERN.lastIndex;
+    for (const value of listFoldedValues(match[0])) tokens.push({ value, start: match.index, end });
   }
+  return tokens;
 }
 
 function listLineValues(line: string): string[] {
@@ -48,7 +53,7 @@ function listLineValues(line: string): string[] {
   return (line.match(TOKEN_PATTERN) ?? []).flatMap(listFoldedValues);
 }
 
-/** Lists the values of `iterateTokens`. */
+/** Lists the value of each token of `text`. */
 export function listTokenValues(text: string): string[] {
   const values: string[] = [];
   for (const line of text.split('\n')) for (const value of listLineValues(line)) values.push(value);

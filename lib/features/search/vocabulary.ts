@@ -88,7 +88,7 @@ export async function listSimilarWords(reader: SqlReader, value: string): Promis
 }
 
 /**
- * Deletes the words that no row of `search_text` holds any more. Resolves to false if
+ * Deletes the words that no category and no row of `search_text` holds any more. Resolves to false if
  * `shouldContinue` ended the work early.
  */
 export async function deleteUnusedWords(
@@ -102,7 +102,9 @@ export async function deleteUnusedWords(
     await database.runTransaction((transaction) =>
       transaction.run(
         `DELETE FROM search_words WHERE word >= ? AND word < ?
-           AND NOT EXISTS (SELECT 1 FROM search_text('"' || replace(word, '"', '""') || '"'))`,
+           AND NOT EXISTS (SELECT 1 FROM search_text('"' || replace(word, '"', '""') || '"'))
+           AND NOT EXISTS (SELECT 1 FROM categories
+             WHERE instr(' ' || search_tokens || ' ', ' ' || word || ' '))`,
         [start, end],
       ),
     );

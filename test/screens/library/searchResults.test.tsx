@@ -16,14 +16,16 @@ beforeEach(async () => {
   });
 });
 
-/** Runs `intercept` before each statement that reads the vocabulary. */
-function interceptVocabulary(intercept) {
+/** Runs `intercept` before each statement that holds `sqlPart`. */
+function interceptStatements(sqlPart, intercept) {
   const runQuery = services.sqlDriver.query.bind(services.sqlDriver);
   jest.spyOn(services.sqlDriver, 'query').mockImplementation(async (sql, parameters) => {
-    if (sql.includes('search_words')) await intercept();
+    if (sql.includes(sqlPart)) await intercept();
     return runQuery(sql, parameters);
   });
 }
+
+const interceptVocabulary = (intercept) => interceptStatements('search_words', intercept);
 
 describe('similar matches', () => {
   it('follow the exact results under their heading', async () => {
@@ -96,6 +98,32 @@ describe('similar matches', () => {
     await pressControl('Retry');
 
     await waitForCards(['Bill']);
+  });
+});
+
+describe('more than a page of results', () => {
+  beforeEach(async () => {
+    for (let index = 0; index < 32; index++) await seedDocument(services, { title: 'Ticket' });
+  });
+
+  it('are counted', async () => {
+    await renderLibrary(services);
+
+    typeQuery('ticket');
+
+    expect(await screen.findByText('32 results')).toBeOnTheScreen();
+  });
+
+  it('are listed before they are counted', async () => {
+    await renderLibrary(services);
+    interceptStatements(
+      'count(*) AS documentCount FROM documents WHERE deleted_at IS NULL AND +row_id',
+      () => new Promise(() => {}),
+    );
+
+    typeQuery('ticket');
+
+    expect(await screen.findByText('30+ results')).toBeOnTheScreen();
   });
 });
 

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { ALL_DOCUMENTS } from '@/lib/database/libraryFilter';
 import { createCategory } from '@/lib/features/categories/editCategories';
 import { findMatches } from '@/lib/features/search/findMatches';
-import { searchDocuments } from '@/lib/features/search/searchDocuments';
+import { countResults, searchDocuments } from '@/lib/features/search/searchDocuments';
 import { indexPage } from '@/lib/features/search/searchIndex';
 import { searchTitles } from '@/test/support/searchTitles';
 import { seedDocument } from '@/test/support/seedDocument';
@@ -146,6 +146,40 @@ describe('order', () => {
     await seedDocument(dependencies, { title: 'Letter', createdAt: 3, pages });
 
     expect(await findTitles('car insurance')).toEqual(['Car insurance', 'Car', 'Letter']);
+  });
+});
+
+describe('pages of results', () => {
+  const request = { query: 'warranty', filter: ALL_DOCUMENTS };
+  let expectedIds;
+  beforeEach(async () => {
+    const pages = [{ text: 'warranty' }];
+    const titles = ['Warranty', 'Warranty', 'Receipt', 'Receipt', 'Receipt'];
+    const creationTimes = [4, 1, 5, 3, 2];
+    expectedIds = [];
+    for (const [index, title] of titles.entries()) {
+      const options = { title, createdAt: creationTimes[index], pages };
+      expectedIds.push((await seedDocument(dependencies, options)).document.id);
+    }
+  });
+
+  it.each([0, 1, 2, 3, 4])('keep the order from offset %i', async (offset) => {
+    const page = await searchDocuments(dependencies.database, request, { offset, limit: 2 });
+
+    expect(page.documentIds).toEqual(expectedIds.slice(offset, offset + 2));
+  });
+
+  it.each([
+    [2, null],
+    [3, 5],
+  ])('have a count only at the end: at offset %i, %j', async (offset, expectedCount) => {
+    const page = await searchDocuments(dependencies.database, request, { offset, limit: 2 });
+
+    expect(page.totalCount).toBe(expectedCount);
+  });
+
+  it('are counted together by countResults', async () => {
+    expect(await countResults(dependencies.database, request)).toBe(5);
   });
 });
 

@@ -1,4 +1,5 @@
 import { addSearchWords } from '@/lib/database/migrations/002/searchWords';
+import { createCategory } from '@/lib/features/categories/editCategories';
 import { REINDEX_BATCH_ROW_COUNT, reindexStaleRows } from '@/lib/features/search/staleIndexRows';
 import { listSimilarWords } from '@/lib/features/search/vocabulary';
 import { createRuntime } from '@/lib/runtime/runtime';
@@ -14,12 +15,14 @@ let dependencies;
 beforeEach(async () => {
   dependencies = await createTestDependencies();
   const pages = Array(2 * REINDEX_BATCH_ROW_COUNT).fill({ text: 'Total $1,249.50' });
-  await seedDocument(dependencies, { title: 'Receipt', pages });
+  const { id: categoryId } = await createCategory(dependencies, 'Garden');
+  await seedDocument(dependencies, { title: 'Receipt', categoryId, pages });
   await dependencies.database.runTransaction(async (transaction) => {
     await transaction.run('UPDATE search_text SET tokens = ? WHERE rowid & 0xffffffff', [
       VERSION_1_TOKENS,
     ]);
-    await transaction.execute('DROP TABLE search_words; DROP TABLE stale_search_rows');
+    await transaction.execute(`
+      DROP TABLE search_words; DROP TABLE stale_search_rows; ALTER TABLE categories DROP search_tokens`);
     await addSearchWords(transaction);
   });
 });
@@ -46,6 +49,14 @@ it('adds the words of a row that needs no rewriting', async () => {
   await reindexAll();
 
   expect(await listSimilarWords(dependencies.database, 'reciept')).toEqual(['receipt']);
+});
+
+it('indexes the categories in its first batch', async () => {
+  const shouldContinue = jest.fn(async () => false).mockResolvedValueOnce(true);
+
+  await reindexStaleRows(dependencies.database, shouldContinue);
+
+  expect(await searchTitles(dependencies, 'garden')).toEqual(['Receipt']);
 });
 
 it('resumes after an interruption', async () => {
