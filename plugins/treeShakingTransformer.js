@@ -12,7 +12,9 @@ function bundleEncoders() {
   return buildSync(options).outputFiles[0].text;
 }
 
+// https://docs.expo.dev/versions/latest/config/metro/#extending-the-babel-transformer
 module.exports = {
+  bundleEncoders,
   transform(input) {
     const isEncoders = path.resolve(input.options.projectRoot, input.filename) === ENCODERS_PATH;
     return expoTransformer.transform(isEncoders ? { ...input, src: bundleEncoders() } : input);
