@@ -6,6 +6,8 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Pass } from '@/lib/features/passes/pass';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 import { formatPassDate, listPassFields, passStrings as strings } from '@/lib/i18n/passes';
+import { formatCalendarDate } from '@/lib/i18n/values';
+import { RADIUS } from '@/lib/theme/metrics';
 import { getCardColors } from '@/lib/theme/passColors';
 
 import { PassFields } from './PassFields';
@@ -24,9 +26,15 @@ interface PassCardProps {
   children: ReactNode;
 }
 
-function getWalletNote({ isVoided, route }: Pass): string {
+/** Says why a scanner may refuse `pass`. */
+function getInvalidNotice(
+  { date, expiryDate, isVoided }: Pass,
+  today: CalendarDate,
+): string | null {
   if (isVoided) return strings.voided;
-  return route ? strings.travelAsIssued : strings.asIssued;
+  // An expiry in UTC can be on the day before the pass is used, where the phone was at the import.
+  const isExpired = expiryDate !== null && expiryDate < today && (date === null || date < today);
+  return isExpired ? strings.formatExpired(formatCalendarDate(expiryDate)) : null;
 }
 
 export function PassCard({ pass, today, children }: PassCardProps): ReactNode {
@@ -36,9 +44,17 @@ export function PassCard({ pass, today, children }: PassCardProps): ReactNode {
   const fields = listPassFields(pass);
   const heading = pass.heading === pass.title ? null : pass.heading;
   const date = pass.date && formatPassDate(pass.date, today);
+  const invalidNotice = getInvalidNotice(pass, today);
 
   return (
     <PassSurface pass={pass} style={styles.card}>
+      {invalidNotice !== null && (
+        <View style={[styles.notice, { backgroundColor: colors.foreground }]}>
+          <AppText variant="secondaryStrong" style={[styles.note, { color: colors.gradient[0] }]}>
+            {invalidNotice}
+          </AppText>
+        </View>
+      )}
       {isLargeText && children}
       <View style={styles.header}>
         {(heading !== null || date !== null) && (
@@ -66,7 +82,7 @@ export function PassCard({ pass, today, children }: PassCardProps): ReactNode {
       <PassFields fields={fields.slice(MAX_LEADING_FIELD_COUNT)} colors={colors} />
       {pass.isFromWallet && (
         <AppText variant="secondary" style={[styles.note, textStyle]}>
-          {getWalletNote(pass)}
+          {pass.route ? strings.travelAsIssued : strings.asIssued}
         </AppText>
       )}
     </PassSurface>
@@ -84,5 +100,6 @@ const styles = StyleSheet.create({
   },
   heading: { flexShrink: 1 },
   leadingFields: { justifyContent: 'space-between' },
+  notice: { paddingHorizontal: 12, paddingVertical: 8, borderRadius: RADIUS.card },
   note: { textAlign: 'center' },
 });

@@ -14,6 +14,7 @@ export const passStrings = {
     departure: 'Departs',
     doors: 'Doors',
     start: 'Starts',
+    time: 'Time',
     gate: 'Gate',
     row: 'Row',
     seat: 'Seat',
@@ -26,6 +27,7 @@ export const passStrings = {
   travelAsIssued: 'Gate and times are as issued. They aren’t updated.',
   asIssued: 'This pass is shown as issued. It isn’t updated.',
   voided: 'Its issuer marked this pass as no longer valid.',
+  formatExpired: (date: string) => `This pass expired on ${date}.`,
   previousPass: 'Previous pass',
   nextPass: 'Next pass',
   formatPassengerPosition: (passengerNumber: number, passengerCount: number) =>
@@ -56,9 +58,9 @@ export function formatPassTitle({ route, title }: Pass): string {
 }
 
 /** Lists the fields of `pass` that have a value, the most needed first. */
-export function listPassFields(pass: Pass): PassField[] {
+export function listPassFields(pass: Omit<Pass, 'isFromWallet'>): PassField[] {
   const { labels } = passStrings;
-  const timeField = pass.otherFields.find(({ value }) => value === pass.time);
+  const timeField = pass.otherFields.find(({ value }) => pass.time && value.startsWith(pass.time));
   const timeLabel = pass.style === 'boardingPass' ? labels.boarding : labels.start;
   return [
     { label: labels.passenger, value: pass.passenger },

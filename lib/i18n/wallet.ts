@@ -3,7 +3,6 @@ import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 /** The app's own words on the page of a Wallet pass. */
 export const walletStrings = {
   untitled: 'Pass',
-  departs: 'Departs',
   formatRoute: (origin: string, destination: string) => `${origin} → ${destination}`,
   formatExpiry: (date: string) => `Valid until ${date}`,
   voided: 'The issuer marked this pass as void',
@@ -23,7 +22,7 @@ const NUMBER_OPTIONS = new Map<string | undefined, Intl.NumberFormatOptions>([
 ]);
 
 /** Formats the parts that are not null, without any change of time zone. `time` is `HH:MM`. */
-export function formatPassDate(
+export function formatFieldDate(
   { date, time }: { date: CalendarDate | null; time: string | null },
   dateStyle: string | undefined,
 ): string {
@@ -39,7 +38,19 @@ export function formatPassDate(
   }).format(Date.parse(`${date ?? '2000-01-01'}T${time ?? '00:00'}Z`));
 }
 
-export function formatPassNumber(
+/** Names the zone that is `minuteCount` ahead of UTC, as in `UTC+5:30`. */
+export function formatUtcOffset(minuteCount: number): string {
+  if (minuteCount === 0) return 'UTC';
+  const hours = Math.floor(Math.abs(minuteCount) / 60);
+  const minutes = Math.abs(minuteCount) % 60;
+  return `UTC${minuteCount < 0 ? '−' : '+'}${hours}${minutes === 0 ? '' : `:${minutes}`}`;
+}
+
+export function formatZonedTime(time: string, zoneName: string | undefined): string {
+  return zoneName ? `${time} ${zoneName}` : time;
+}
+
+export function formatFieldNumber(
   value: number,
   numberStyle: string | undefined,
   currencyCode = '',

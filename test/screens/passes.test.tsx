@@ -81,6 +81,7 @@ describe('Detail of a pass', () => {
   it.each([
     [{}, /^Gate and times are as issued/],
     [{ isVoided: true }, /no longer valid/],
+    [{ date: null, expiryDate: '2026-12-31' }, /expired on Dec 31, 2026/],
   ])('says how far a Wallet pass with %j holds', async (passFields, note) => {
     await renderDetail([createWalletPage(passFields)]);
 

@@ -25,7 +25,7 @@ export const walletPassSchema = z.object({
   seat: z.string().nullable(),
   /** The front's fields that no property above holds, in the issuer's order. */
   otherFields: z.array(z.object({ label: z.string(), value: z.string() })),
-  /** `foreground` and `label` meet WCAG AA on `background`. Null if the issuer has none that do. */
+  /** `foreground` and `label` meet WCAG AA on `background`. Null if the issuer names no background. */
   colors: z
     .object({ background: colorSchema, foreground: colorSchema, label: colorSchema })
     .nullable(),

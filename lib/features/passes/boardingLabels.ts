@@ -1,9 +1,12 @@
 import type { FlightLeg } from '@/lib/features/codes/boardingPass';
 import type { PageLine } from '@/lib/features/pages/pageTextFields';
+import { passStrings } from '@/lib/i18n/passes';
 import type { Rectangle } from '@/lib/services/geometry';
 
+import { isBoardingBeforeMidnight } from './flightDates';
 import { getOnlyValue, listLabeledValues, type LabeledValue, type ValueFormat } from './pageLabels';
-import { POSITION_FORMAT, TIME_FORMAT } from './valueFormats';
+import type { Pass } from './pass';
+import { GATE_FORMAT, TIME_FORMAT } from './valueFormats';
 
 /** One passenger's leg, and the bounds of the code or the flight number that locates it. */
 export interface PrintedLeg {
@@ -11,10 +14,7 @@ export interface PrintedLeg {
   bounds: Rectangle;
 }
 
-export interface BoardingLabels {
-  gate: string | null;
-  time: string | null;
-}
+export type BoardingLabels = Pick<Pass, 'gate' | 'time' | 'otherFields'>;
 
 const AXES = [
   { position: 'y', length: 'height' },
@@ -67,9 +67,24 @@ function excludeKnownValues(format: ValueFormat, legs: readonly PrintedLeg[]): V
   const knownValues = new Set(
     legs.flatMap(({ leg }) => [leg.seat, leg.flight.split(' ')[1], leg.flight.replace(' ', '')]),
   );
-  const parse = (text: string): string | null =>
-    knownValues.has(text.replace(/^0+/, '')) ? null : format.parse(text);
+  const parse: ValueFormat['parse'] = (text, followingText) =>
+    knownValues.has(text.replace(/^0+/, '')) ? null : format.parse(text, followingText);
   return { ...format, parse };
+}
+
+function describeTimes(
+  boardingTime: string | null,
+  departureTime: string | null,
+): Omit<BoardingLabels, 'gate'> {
+  if (!boardingTime || !departureTime || !isBoardingBeforeMidnight(boardingTime, departureTime)) {
+    return { time: boardingTime, otherFields: [] };
+  }
+  const { labels } = passStrings;
+  const otherFields = [
+    { label: labels.departure, value: departureTime },
+    { label: labels.boarding, value: boardingTime },
+  ];
+  return { time: departureTime, otherFields };
 }
 
 /** Reads the gate and boarding time of each of a page's `legs` from its `lines`. */
@@ -77,12 +92,16 @@ export function readBoardingLabels(
   lines: readonly PageLine[],
   legs: readonly PrintedLeg[],
 ): Map<FlightLeg, BoardingLabels> {
-  const gates = listLabeledValues(lines, 'gate', excludeKnownValues(POSITION_FORMAT, legs));
-  const times = listLabeledValues(lines, 'boarding', excludeKnownValues(TIME_FORMAT, legs));
+  const timeFormat = excludeKnownValues(TIME_FORMAT, legs);
+  const gates = listLabeledValues(lines, 'gate', excludeKnownValues(GATE_FORMAT, legs));
+  const boardingTimes = listLabeledValues(lines, 'boarding', timeFormat);
+  const departureTimes = listLabeledValues(lines, 'departure', timeFormat);
   return new Map(
-    legs.map((printedLeg) => [
-      printedLeg.leg,
-      { gate: getLegValue(printedLeg, legs, gates), time: getLegValue(printedLeg, legs, times) },
-    ]),
+    legs.map((printedLeg) => {
+      const getValue = (values: LabeledValue[]): string | null =>
+        getLegValue(printedLeg, legs, values);
+      const times = describeTimes(getValue(boardingTimes), getValue(departureTimes));
+      return [printedLeg.leg, { gate: getValue(gates), ...times }];
+    }),
   );
 }

@@ -39,3 +39,14 @@ export function getFlightDate(
   });
   return matchingDates.includes(inferredDate) ? inferredDate : (matchingDates[0] ?? inferredDate);
 }
+
+/**
+ * True if boarding starts late on the day before the flight. A card then leads with the departure,
+ * because "Boards 23:40" under the flight's day would be 24 hours late. Times are `HH:MM`.
+ */
+export function isBoardingBeforeMidnight(
+  boardingTime: string,
+  departureTime: string | null | undefined,
+): boolean {
+  return boardingTime >= '21:00' && !!departureTime && departureTime < '03:00';
+}

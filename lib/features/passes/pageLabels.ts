@@ -6,7 +6,7 @@ import { findLabels, type LabelKind } from './passLabels';
 /** A value's format. `pattern` has the `g` flag. `parse` returns null to reject a match. */
 export interface ValueFormat {
   pattern: RegExp;
-  parse: (text: string) => string | null;
+  parse: (text: string, followingText: string) => string | null;
 }
 
 export interface LabeledValue {
@@ -42,7 +42,7 @@ function createSpan(line: PageLine, start: number, end: number): Span {
 
 function listValueSpans(line: PageLine, format: ValueFormat): (Span & { value: string })[] {
   return [...line.text.matchAll(format.pattern)].flatMap(({ 0: text, index }) => {
-    const value = format.parse(text);
+    const value = format.parse(text, line.text.slice(index + text.length));
     return value === null ? [] : [{ ...createSpan(line, index, index + text.length), value }];
   });
 }

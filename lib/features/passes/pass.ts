@@ -1,7 +1,7 @@
 import type { WalletPass } from '@/lib/features/pages/walletPass';
 
 /** What a pass card shows. It comes from a Wallet file, or from a code and the labels on its page. */
-export interface Pass extends Omit<WalletPass, 'organization' | 'expiryDate'> {
+export interface Pass extends Omit<WalletPass, 'organization'> {
   isFromWallet: boolean;
 }
 
@@ -19,6 +19,7 @@ export function createPass(fields: Pick<Pass, 'style' | 'title'> & Partial<Pass>
     seat: null,
     otherFields: [],
     colors: null,
+    expiryDate: null,
     isVoided: false,
     isFromWallet: false,
     ...fields,

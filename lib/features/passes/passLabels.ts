@@ -1,17 +1,21 @@
 import { foldText } from '@/lib/features/search/foldText';
 
 /**
- * The labels of a pass in English, German, Spanish and French, in lowercase. The longest one wins,
- * so an `other` label keeps "gate closes" from being a gate, and "boarding group" from being a time.
+ * The labels of a pass in English, German, Spanish and French, in lowercase, with the gate and the
+ * boarding time also in Italian, Portuguese and Dutch. The longest one wins, so an `other` label keeps
+ * "gate closes" from being a gate, and "boarding group" from being a time.
  */
 const LABELS = {
   gate: `gate, boarding gate, departure gate, gate no, gate number, flugsteig, ausgang, abfluggate,
-    puerta, puerta de embarque, porte, porte d embarquement`,
+    puerta, puerta de embarque, porte, porte d embarquement, at gate, from gate, your gate,
+    entry gate, entrance gate, uscita, porta, porta de embarque, portão, portão de embarque`,
   boarding: `boarding, boards, boards at, boarding at, boarding time, board time, boarding from,
     boarding starts, boarding starts at, boarding begins, boarding begins at, boarding ab,
     boardingzeit, boarding zeit, einstieg, einsteigezeit, einstiegszeit, einsteigen,
     embarque, hora de embarque, hora embarque, inicio de embarque, embarque a las,
-    embarquement, embarquement à, heure d embarquement, début d embarquement`,
+    embarquement, embarquement à, heure d embarquement, début d embarquement,
+    boarding opens, boarding commences, your boarding time, imbarco, orario d imbarco,
+    ora d imbarco, instappen, instaptijd`,
   doors: `doors, doors open, doors at, doors open at, einlass, einlass ab, puertas,
     apertura de puertas, portes, ouverture des portes`,
   start: `time, start, starts, starts at, start time, show, showtime, kick off, beginn, uhrzeit,
@@ -30,7 +34,8 @@ const LABELS = {
     groupe d embarquement, fin d embarquement, fin de l embarquement, fin embarquement,
     limite d embarquement, fermeture de la porte, fermeture porte, fermeture des portes,
     porte ferme, doors close, arrival time, end time, hora de llegada, heure d arrivée,
-    hora de compra, flight, flug, vuelo, vol, terminal, zone, group, gruppe, grupo`,
+    hora de compra, flight, flug, vuelo, vol, terminal, zone, group, gruppe, grupo, block, section,
+    class, date, seq, sequence`,
 };
 
 export type LabelKind = keyof typeof LABELS;
@@ -42,6 +47,12 @@ interface Label {
 }
 
 const MAX_LABEL_WORD_COUNT = 4;
+const WORD_PATTERN = /[\p{L}\d]+/gu;
+// A word in the Latin script, which only a space, a comma or an apostrophe keeps from a label.
+const PREVIOUS_WORD_PATTERN = /(?<![\p{L}\d])([A-Za-zÀ-ÿ]+)(?:,? |['’])$/u;
+const NEXT_WORD_PATTERN = /^ ([A-Za-zÀ-ÿ]+)(?![\p{L}\d])/u;
+// The letters of a gate, as in `B 12`, or `AM`.
+const VALUE_LETTERS_PATTERN = /^[A-Z]{1,2}$/;
 // A line with more lowercase words than this, apart from its labels, is a sentence.
 const MAX_LOWERCASE_WORD_COUNT = 2;
 
@@ -55,9 +66,35 @@ const KINDS_BY_KEY = new Map(
   ),
 );
 
+/**
+ * True if the words around `labels[index]` may give it another meaning, as in "Arrival gate",
+ * "Latest boarding" or "Terminal / Gate". In a row of several labels, such as OCR joins, a word with
+ * a capital is only an unknown label.
+ */
+function isQualified(text: string, labels: readonly Label[], index: number): boolean {
+  const [previousLabel, label, nextLabel] = [labels[index - 1], labels[index], labels[index + 1]];
+  if (label?.kind !== 'gate' && label?.kind !== 'boarding') return false;
+  const textBefore = text.slice(previousLabel?.end ?? 0, label.start);
+  const textAfter = text.slice(label.end, nextLabel?.start);
+
+  const isCombinedWith = (otherLabel: Label | undefined, gap: string): boolean =>
+    gap.trim() === '/' && otherLabel !== undefined && otherLabel.kind !== label.kind;
+  if (isCombinedWith(previousLabel, textBefore) || isCombinedWith(nextLabel, textAfter))
+    return true;
+
+  return [PREVIOUS_WORD_PATTERN.exec(textBefore), NEXT_WORD_PATTERN.exec(textAfter)].some(
+    (match) => {
+      const word = match?.[1];
+      if (!word || VALUE_LETTERS_PATTERN.test(word)) return false;
+      const isLowercase = (start: string): boolean => /^\p{Ll}/u.test(start);
+      return labels.length === 1 || isLowercase(word) || isLowercase(text.slice(label.start));
+    },
+  );
+}
+
 /** Lists the labels in one line's `text`. A sentence has none. */
 export function findLabels(text: string): Label[] {
-  const matches = [...text.matchAll(/[\p{L}\d]+/gu)];
+  const matches = [...text.matchAll(WORD_PATTERN)];
   const words = matches.map(([word]) => word);
   const labels: Label[] = [];
   let lowercaseWordCount = 0;
@@ -75,5 +112,7 @@ export function findLabels(text: string): Label[] {
     else if (/^\p{Ll}/u.test(word)) lowercaseWordCount++;
     if (lowercaseWordCount > MAX_LOWERCASE_WORD_COUNT) return [];
   }
-  return labels;
+  return labels.map((label, index) =>
+    isQualified(text, labels, index) ? { ...label, kind: 'other' } : label,
+  );
 }

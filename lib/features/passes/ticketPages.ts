@@ -1,4 +1,5 @@
 import type { DocumentDetails } from '@/lib/features/details/details';
+import type { DateEntry } from '@/lib/features/extraction/dateEntries';
 import { resolveDate } from '@/lib/features/extraction/dateOrder';
 import { extractValues, isReceipt } from '@/lib/features/extraction/extractValues';
 import { isTicket } from '@/lib/features/extraction/pageKinds';
@@ -9,11 +10,14 @@ import { getLocalDate, type CalendarDate } from '@/lib/foundation/values/calenda
 
 import type { CodePage } from './codePages';
 import { getOnlyValue } from './pageLabels';
+import { TIME_FORMAT } from './valueFormats';
 
 /** A page that is a ticket or a card. */
 export interface TicketPage extends CodePage {
   /** Null for a card, and for a ticket whose day is unknown. */
   eventDate: CalendarDate | null;
+  /** The time that the page prints after `eventDate`, as `HH:MM`. */
+  eventTime: string | null;
 }
 
 type DocumentDate = Pick<DocumentDetails, 'date' | 'isDateManual'>;
@@ -26,6 +30,11 @@ const CARD_HEADING_PATTERN = compileWords([
 ]);
 const RECEIPT_HEADING_PATTERN =
   /^(?:\w+ )?(?:receipt|quittung|kassenbon|recibo|recu|ticket de caisse)\b/m;
+
+// What joins a date and its time, as in `16 Jan, 19:30`, `16 Jan at 7 PM` or `16/01 à 08h04`.
+const TIME_CONNECTOR_PATTERN = /^[\s,.·|@–-]*(?:(?:at|from|um|ab|von|a|a las?|de) )?$/;
+// Without "Uhr", `12.50` can be a price. `1930` can be any number.
+const BARE_NUMBER_PATTERN = /^[\d.]+$/;
 
 /** A till's receipt for tickets names seats and events too. */
 function isTillReceipt({ headingText, amounts }: ParsedPage): boolean {
@@ -54,6 +63,27 @@ function findCardDate(
   return cardDate !== null && cardDate > referenceDate ? cardDate : null;
 }
 
+function findTimeAfter({ row, end }: DateEntry): string | null {
+  const [match] = row.text.slice(end).matchAll(TIME_FORMAT.pattern);
+  if (!match) return null;
+  const startIndex = end + match.index;
+  const followingText = row.text.slice(startIndex + match[0].length);
+  const isNumber = BARE_NUMBER_PATTERN.test(match[0]) && !followingText.startsWith(' Uhr');
+  const isJoined = TIME_CONNECTOR_PATTERN.test(row.foldedText.slice(end, startIndex));
+  return isJoined && !isNumber ? TIME_FORMAT.parse(match[0], followingText) : null;
+}
+
+/** A ticket that was bought on its day also prints the time of the order, which is left out. */
+function findEventTime({ dates }: ParsedPage, eventDate: CalendarDate | null): string | null {
+  const [, eventMonth, eventDay] = eventDate?.split('-').map(Number) ?? [];
+  const eventEntries = dates.filter(
+    ({ role, readings }) =>
+      (role === null || role === 'event' || role === 'plain') &&
+      readings.some(({ month, day }) => month === eventMonth && day === eventDay),
+  );
+  return getOnlyValue(eventEntries.map(findTimeAfter));
+}
+
 /** Lists those of a document's `pages` that are tickets or cards. */
 export function listTicketPages(
   pages: readonly CodePage[],
@@ -62,13 +92,18 @@ export function listTicketPages(
   return pages.flatMap((page) => {
     const parsedPage = parsePage(page);
     if (isTillReceipt(parsedPage)) return [];
+    const createTicketPage = (eventDate: CalendarDate | null): TicketPage => ({
+      ...page,
+      eventDate,
+      eventTime: findEventTime(parsedPage, eventDate),
+    });
     if (isTicket(parsedPage)) {
       // Each page has its own day, as a return ticket does. The document's date, which was read
       // with the phone's region, settles one that is ambiguous.
       const options = { regionCode: null, referenceDate: getLocalDate(page.addedAt) };
-      return [{ ...page, eventDate: extractValues([page], options).date ?? documentDate.date }];
+      return [createTicketPage(extractValues([page], options).date ?? documentDate.date)];
     }
     if (!isCard(page, parsedPage)) return [];
-    return [{ ...page, eventDate: findCardDate(page, parsedPage, documentDate) }];
+    return [createTicketPage(findCardDate(page, parsedPage, documentDate))];
   });
 }

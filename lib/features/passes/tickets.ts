@@ -8,7 +8,7 @@ import { getOnlyValue, listLabeledValues, type ValueFormat } from './pageLabels'
 import { createPass, type Pass } from './pass';
 import type { LabelKind } from './passLabels';
 import type { TicketPage } from './ticketPages';
-import { POSITION_FORMAT, ROW_FORMAT, TIME_FORMAT } from './valueFormats';
+import { GATE_FORMAT, POSITION_FORMAT, ROW_FORMAT, TIME_FORMAT } from './valueFormats';
 
 // A code that is smaller than this part of the largest one is an advert's.
 const MIN_TICKET_CODE_AREA_RATIO = 0.5;
@@ -24,7 +24,7 @@ function listTicketCodes({ codes }: CodePage, bestRank: number): DetectedCode[] 
   return bestCodes.filter((code) => getArea(code) >= minArea);
 }
 
-function createTicketPass(page: CodePage, title: string, date: CalendarDate): Pass {
+function createTicketPass(page: TicketPage, title: string, date: CalendarDate): Pass {
   const readValue = (kind: LabelKind, format: ValueFormat): string | null =>
     getOnlyValue(listLabeledValues(page.lines, kind, format).map(({ value }) => value));
   const readFields = (
@@ -35,12 +35,15 @@ function createTicketPass(page: CodePage, title: string, date: CalendarDate): Pa
     return value === null ? [] : [{ label: passStrings.labels[kind], value }];
   };
   const timeFields = TIME_LABEL_KINDS.flatMap((kind) => readFields(kind, TIME_FORMAT));
+  if (timeFields.length === 0 && page.eventTime !== null) {
+    timeFields.push({ label: passStrings.labels.time, value: page.eventTime });
+  }
   return createPass({
     style: 'eventTicket',
     title,
     date,
     time: timeFields[0]?.value ?? null,
-    gate: readValue('gate', POSITION_FORMAT),
+    gate: readValue('gate', GATE_FORMAT),
     seat: readValue('seat', POSITION_FORMAT),
     otherFields: [...readFields('row', ROW_FORMAT), ...timeFields],
   });

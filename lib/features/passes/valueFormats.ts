@@ -1,4 +1,5 @@
 import type { ValueFormat } from './pageLabels';
+import { findLabels } from './passLabels';
 
 // A value is a whole word, and no part of a time, a date, an amount or a duration.
 const VALUE_START = String.raw`(?<![\p{L}\d]|\d[:.,/-])`;
@@ -30,6 +31,16 @@ export const TIME_FORMAT: ValueFormat = {
 export const POSITION_FORMAT: ValueFormat = {
   pattern: createValuePattern(String.raw`(?:[A-Z][ -]|[A-Z]{1,2})?\d{1,3}[A-Za-z]?`),
   parse: (text) => text.replace(/[ -]/, ''),
+};
+
+/** A bare number before a word that is no label is a count or a day, as in `2 bags` or `12 Jan`. */
+export const GATE_FORMAT: ValueFormat = {
+  pattern: POSITION_FORMAT.pattern,
+  parse(text, followingText) {
+    const isBeforeWord = /^\d+$/.test(text) && /^\.? \p{L}{2}/u.test(followingText);
+    const isBeforeLabel = findLabels(followingText)[0]?.start === 1;
+    return isBeforeWord && !isBeforeLabel ? null : POSITION_FORMAT.parse(text, followingText);
+  },
 };
 
 export const ROW_FORMAT: ValueFormat = {

@@ -14,7 +14,12 @@ const ROLE_PATTERNS = {
     /^(event|show|travel|flight)?(starts?|begins?|beginn|date|datum|fecha|time|zeit|hora|heure|when)+$/,
 };
 
+type FieldRole = keyof typeof ROLE_PATTERNS;
+
 const SUFFIX_PATTERN = /(number|nummer|num|no|nr|field|label)$/;
+// A label with one of these names a deadline, or a place or a group that is no gate.
+const OTHER_MEANING_PATTERN =
+  /clos|ends|schlie|schluss|cierr|ferm|chiu|sluit|terminal|platform|gleis|zone|group|grup/;
 
 function normalizeName(name: string): string {
   return name
@@ -24,12 +29,26 @@ function normalizeName(name: string): string {
     .replace(SUFFIX_PATTERN, '');
 }
 
-/** Lists the fields whose key or label names `role`. */
-export function listFieldsWithRole(
-  fields: readonly ShownField[],
-  role: keyof typeof ROLE_PATTERNS,
-): ShownField[] {
-  return fields.filter(({ key, label }) =>
-    [key, label].map(normalizeName).some((name) => name && ROLE_PATTERNS[role].test(name)),
-  );
+function findRole(name: string): FieldRole | undefined {
+  const roles = Object.keys(ROLE_PATTERNS) as FieldRole[];
+  return name === '' ? undefined : roles.find((role) => ROLE_PATTERNS[role].test(name));
+}
+
+/** Issuers reuse a template's key for another value, so the label that the user reads comes first. */
+function getFieldRole({ key, label }: ShownField): FieldRole | undefined {
+  const labelName = normalizeName(label);
+  if (OTHER_MEANING_PATTERN.test(labelName)) return undefined;
+  const labelRole = findRole(labelName);
+  const keyRole = findRole(normalizeName(key));
+  // "Date" or "Time" alone does not say of what.
+  return labelRole === 'start' ? (keyRole ?? labelRole) : (labelRole ?? keyRole);
+}
+
+export function listFieldsWithRole(fields: readonly ShownField[], role: FieldRole): ShownField[] {
+  return fields.filter((field) => getFieldRole(field) === role);
+}
+
+/** True if the label of `field` says more than its role does, as "Doors open" does for a start. */
+export function hasSpecificLabel({ label }: ShownField): boolean {
+  return label !== '' && findRole(normalizeName(label)) === undefined;
 }

@@ -28,7 +28,7 @@ function parseColor(text: string | undefined, backdrop: string): string | null {
   return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
 }
 
-/** Returns null if the pass has no background, or if its values would be hard to read on it. */
+/** Returns null if the pass has no background. Text that is hard to read on it becomes white or black. */
 export function getPassColors(
   json: Pick<PassJson, 'backgroundColor' | 'foregroundColor' | 'labelColor'>,
 ): WalletPass['colors'] {
@@ -36,9 +36,10 @@ export function getPassColors(
   if (!background) return null;
   const isReadable = (color: string): boolean =>
     getContrastRatio(color, background) >= MIN_CONTRAST_RATIO;
-  const foreground =
-    parseColor(json.foregroundColor, background) ?? (isReadable(WHITE) ? WHITE : BLACK);
-  if (!isReadable(foreground)) return null;
+  // One of the two reaches the ratio on any color.
+  const plainColor = isReadable(WHITE) ? WHITE : BLACK;
+  const issuerColor = parseColor(json.foregroundColor, background) ?? plainColor;
+  const foreground = isReadable(issuerColor) ? issuerColor : plainColor;
   const label = parseColor(json.labelColor, background) ?? foreground;
   return { background, foreground, label: isReadable(label) ? label : foreground };
 }

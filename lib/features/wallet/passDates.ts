@@ -1,10 +1,17 @@
-import { createCalendarDate, type CalendarDate } from '@/lib/foundation/values/calendarDate';
+import {
+  createCalendarDate,
+  getLocalDate,
+  type CalendarDate,
+} from '@/lib/foundation/values/calendarDate';
+import { formatUtcOffset } from '@/lib/i18n/wallet';
 
 /** What a clock shows at the place where a pass is used. */
 export interface LocalDateTime {
   date: CalendarDate;
   /** `HH:MM`, or null for a date alone. */
   time: string | null;
+  /** Set if the place's zone is unknown, and `time` is in the zone that the phone had at the import. */
+  zoneName?: string;
 }
 
 const TIMESTAMP_PATTERN =
@@ -18,14 +25,13 @@ function formatTime(hour: number, minute: number): string {
   return [hour, minute].map((value) => String(value).padStart(2, '0')).join(':');
 }
 
-function createZoneFormat(timeZone: string | undefined): Intl.DateTimeFormat {
+/** Returns null if the phone does not know `timeZone`. */
+function createZoneFormat(timeZone: string): Intl.DateTimeFormat | null {
   const options = { month: 'numeric', day: 'numeric', hour: 'numeric', minute: 'numeric' } as const;
   try {
     return new Intl.DateTimeFormat('en-US', { ...options, year: 'numeric', timeZone });
-  } catch (error) {
-    if (timeZone === undefined) throw error;
-    // The pass names a zone that the phone does not know.
-    return createZoneFormat(undefined);
+  } catch {
+    return null;
   }
 }
 
@@ -38,9 +44,18 @@ export function findTime(text: string): string | null {
   return formatTime(period && hour <= 12 ? (hour % 12) + periodOffset : hour, Number(minuteDigits));
 }
 
-/** `timeZone` defaults to the phone's. */
+function convertToPhoneZone(time: number): LocalDateTime {
+  const date = new Date(time);
+  return {
+    date: getLocalDate(time),
+    time: formatTime(date.getHours(), date.getMinutes()),
+    zoneName: formatUtcOffset(-date.getTimezoneOffset()),
+  };
+}
+
 function convertToZone(time: number, timeZone: string | undefined): LocalDateTime | null {
-  const text = createZoneFormat(timeZone).format(time);
+  const text = timeZone && createZoneFormat(timeZone)?.format(time);
+  if (!text) return convertToPhoneZone(time);
   const [month = 0, day = 0, year = 0] = (text.match(/\d+/g) ?? []).map(Number);
   const date = createCalendarDate(year, month, day);
   return date === null ? null : { date, time: findTime(text) };

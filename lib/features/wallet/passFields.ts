@@ -1,5 +1,5 @@
 import { truncateText } from '@/lib/foundation/text/truncateText';
-import { formatPassDate, formatPassNumber } from '@/lib/i18n/wallet';
+import { formatFieldDate, formatFieldNumber, formatZonedTime } from '@/lib/i18n/wallet';
 
 import { findTime, parseTimestamp, type LocalDateTime } from './passDates';
 import type { FieldJson, PassJson } from './passJson';
@@ -13,6 +13,7 @@ export interface ShownField {
   /** The date and the time that the field shows, as far as they can be read. */
   date: LocalDateTime['date'] | null;
   time: LocalDateTime['time'];
+  zoneName?: LocalDateTime['zoneName'];
 }
 
 export interface PassText {
@@ -82,7 +83,7 @@ function isShown(style: string | undefined): boolean {
 function formatDateValue(
   field: FieldJson,
   json: PassJson,
-): Pick<ShownField, 'value' | 'date' | 'time'> | null {
+): Pick<ShownField, 'value' | 'date' | 'time' | 'zoneName'> | null {
   const [hasDate, hasTime] = [isShown(field.dateStyle), isShown(field.timeStyle)];
   if (!hasDate && !hasTime) return null;
   const timeZone = /arriv/i.test(field.key ?? '')
@@ -93,14 +94,16 @@ function formatDateValue(
   if (!timestamp) return null;
   const time = hasTime ? timestamp.time : null;
   const date = hasDate || time === null ? timestamp.date : null;
-  return { value: formatPassDate({ date, time }, field.dateStyle), date, time };
+  const zoneName = time === null ? undefined : timestamp.zoneName;
+  const value = formatZonedTime(formatFieldDate({ date, time }, field.dateStyle), zoneName);
+  return { value, date, time, zoneName };
 }
 
 function formatValue(field: FieldJson, translations: Translations): string {
   const { value, attributedValue, numberStyle, currencyCode } = field;
   // A number without a style can be a card's number, which must not be grouped or rounded.
   const isAmount = (numberStyle || currencyCode) && /^-?\d{1,15}(\.\d+)?$/.test(String(value));
-  if (isAmount) return formatPassNumber(Number(value), numberStyle, currencyCode);
+  if (isAmount) return formatFieldNumber(Number(value), numberStyle, currencyCode);
   const wholeText = translate(attributedValue || value?.toString(), translations);
   // Markup can be several times as long as its text.
   const text = wholeText.slice(0, 4 * MAX_BACK_CHARACTER_COUNT);

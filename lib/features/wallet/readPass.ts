@@ -4,12 +4,19 @@ import type { EncodedCode } from '@/lib/features/codes/createCode';
 import { FileRefusedError } from '@/lib/features/drafts/refusal';
 import type { WalletPass } from '@/lib/features/pages/walletPass';
 import type { Dependencies } from '@/lib/foundation/dependencies';
+import { listPassFields } from '@/lib/i18n/passes';
 
 import { decodeText } from './characterSets';
 import { describePass } from './describePass';
 import { chooseLanguageDirectory, parseStrings } from './localization';
 import { readPassCode } from './passCode';
-import { getFrontText, getPassText, type PassText, type Translations } from './passFields';
+import {
+  getFrontText,
+  getPassText,
+  type PassText,
+  type ShownField,
+  type Translations,
+} from './passFields';
 import { parsePassJson } from './passJson';
 import type { PassFiles } from './walletArchive';
 
@@ -58,6 +65,31 @@ async function readImage(
   return bytes;
 }
 
+/** A pass can have only semantic tags or a code. Its page then shows the values of its card. */
+function fillEmptyFront(text: PassText, pass: WalletPass): PassText {
+  const { headerFields, primaryFields, secondaryFields, auxiliaryFields } = text;
+  if ([headerFields, primaryFields, secondaryFields, auxiliaryFields].flat().length > 0)
+    return text;
+  const createField = (value: string, label = ''): ShownField => ({
+    key: '',
+    label,
+    value,
+    date: null,
+    time: null,
+  });
+  const { heading, route, title } = pass;
+  const titles = route ? [route.origin, route.destination] : [title];
+  const issuer = text.logoText || text.organization;
+  const createTitleFields = (values: (string | null)[]): ShownField[] =>
+    values.flatMap((value) => (value && value !== issuer ? createField(value) : []));
+  return {
+    ...text,
+    headerFields: createTitleFields([heading]),
+    primaryFields: createTitleFields(titles),
+    secondaryFields: listPassFields(pass).map(({ label, value }) => createField(value, label)),
+  };
+}
+
 /** Reads a pass in the phone's language. Its signature is not checked, so an expired one opens too. */
 export async function readPass(
   { clock, locale }: Dependencies<'clock' | 'locale'>,
@@ -74,9 +106,10 @@ export async function readPass(
   const translations = await readTranslations(files, languageTags);
   const text = getPassText(json, translations);
   const { code = null, altText } = (await readPassCode(json)) ?? {};
+  const pass = describePass(json, text, code?.value ?? '', clock.getTime());
   return {
-    pass: describePass(json, text, code?.value ?? '', clock.getTime()),
-    text,
+    pass,
+    text: fillEmptyFront(text, pass),
     code,
     codeCaption: getFrontText(altText, translations),
     images,

@@ -42,9 +42,16 @@ describe('one pass on a page', () => {
     ['in two languages', ['Puerta / Gate   Embarque / Boarding', 'B12             09:25']],
     ['without a colon in the time', ['GATE   BOARDING', 'B-12   0925']],
     ['beside "gate closes"', ['GATE   GATE CLOSES   BOARDING', 'B12    09:40         09:25']],
+    ['in Italian', ['Uscita   Imbarco   Chiusura gate', 'B12      09:25     09:40']],
+    ['in a joined row with unknown labels', ['CABIN GATE BOARDS', 'ECON  B12  09:25']],
+    ['beside the gate of a lounge', ['Gate B12', 'Boarding 09:25', '', 'Lounge near Gate A13']],
     ['on the pass and its stub', ['Gate B12         Gate B12', 'Boarding 09:25']],
   ])('reads the gate and the time %s', async (_name, rows) => {
     expect(await readPageLabels(rows)).toEqual([['B12', '09:25']]);
+  });
+
+  it('reads a gate that is a number before the next label', async () => {
+    expect(await readPageLabels(['Gate 7 Boarding 09:25'])).toEqual([['7', '09:25']]);
   });
 
   it.each(['9:25 PM', '9:25p.m.', '925P', '21:25'])('reads the time %s', async (time) => {
@@ -62,9 +69,26 @@ describe('one pass on a page', () => {
     ['a sentence', ['Lounge guests are asked to use gate 4 instead']],
     ['two gates that differ', ['Gate B12', 'Gate C3']],
     ['the next row of a list', ['Departure gate', 'Zone 3']],
+    ['a count under an empty gate', ['Gate', '2 pieces of hand baggage']],
+    ['a date beside an empty gate', ['Gate:      12 January 2027']],
+    ['a date under an empty gate', ['GATE', '12 JAN 2027']],
+    ['the gate of a shop', ['Duty Free Shop, Gate 22']],
+    ['the gate of a lounge', ['Lounge at Gate A13']],
+    ['the gate of arrival', ['ARRIVAL GATE', '        B4']],
+    ['a terminal that shares its label with the gate', ['Terminal / Gate: 2 / F32']],
+    ['the latest time to board', ['Latest boarding', '       09:40']],
+    ['the end of boarding in other words', ['El embarque finaliza', '   09:40']],
     ['a value far below', ['GATE', '', '', '', '7']],
   ])('leaves out %s', async (_name, rows) => {
     expect(await readPageLabels(rows)).toEqual([[null, null]]);
+  });
+});
+
+describe('a flight just after midnight', () => {
+  it('has its departure time, because boarding is on the day before', async () => {
+    const labels = await readPageLabels(['BOARDING   DEPARTURE', '23:40      00:25']);
+
+    expect(labels).toEqual([[null, '00:25']]);
   });
 });
 

@@ -114,6 +114,20 @@ describe('a dated ticket', () => {
     ]);
   });
 
+  it.each([
+    ['Sat 16 Jan 2027 20:15', '20:15'],
+    ['Saturday, January 16, 2027 from 7:00 PM to 10:00 PM', '19:00'],
+    ['Départ le 16/01/2027 à 08h04', '08:04'],
+    ['Sa., 16.01.2027, 20.00 Uhr', '20:00'],
+    ['16 Jan 2027   12.50', null],
+  ])('takes the time after the date in "%s"', async (row, expectedTime) => {
+    const page = createPage(['E-ticket', row, 'Order date: 2 Jan 2027 09:14']);
+
+    const { rankedCodes } = await readCodes([page]);
+
+    expect(rankedCodes[0].passes).toMatchObject([{ date: '2027-01-16', time: expectedTime }]);
+  });
+
   it('takes its heading in place of a default title', async () => {
     const { rankedCodes } = await readCodes([createTicketPage()], { hasDefaultTitle: true });
 

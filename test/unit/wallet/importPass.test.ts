@@ -97,6 +97,19 @@ describe('a saved pass', () => {
     expect(page.ocrText).toContain('Gate and times are as issued');
   });
 
+  it('shows the values of its semantic tags if it has no fields', async () => {
+    const semantics = {
+      departureAirportCode: 'MUC',
+      destinationAirportCode: 'KEF',
+      departureGate: 'A12',
+    };
+    const documentId = await savePass(createPkpass(buildPass('boardingPass', {}, { semantics })));
+
+    const [page] = await listPages(dependencies.database, documentId);
+
+    expect(page.ocrText).toMatch(/MUC[^]*KEF[^]*A12/);
+  });
+
   it('keeps its exact text, without OCR', async () => {
     const [page] = await listPages(dependencies.database, await savePass());
 

@@ -99,6 +99,75 @@ describe('the card', () => {
     });
   });
 
+  it.each([
+    [{ key: 'gate', label: 'GATE CLOSES', value: '17:05' }],
+    [{ key: 'gate', label: '搭乗締切', value: '17:05' }],
+    [{ key: 'gate', label: 'Terminal', value: '2' }],
+    [{ key: 'boardingTime', label: 'Gate closes', value: '17:05' }],
+  ])('takes neither a gate nor a time from the reused key of %j', async (field) => {
+    const card = await readCard(buildJourney({ auxiliaryFields: [field] }));
+
+    expect(card).toMatchObject({ gate: null, time: null });
+  });
+
+  it('calls a departure by its label, although its key says boarding', async () => {
+    const auxiliaryFields = [{ key: 'boardingTime', label: 'DEPARTS', value: '17:35' }];
+
+    const card = await readCard(buildJourney({ auxiliaryFields }));
+
+    expect(card.otherFields).toEqual([{ label: 'Departs', value: '17:35' }]);
+  });
+
+  it('keeps the label of the time at which the doors open', async () => {
+    const auxiliaryFields = [{ key: 'time', label: 'DOORS OPEN', value: '7:00 PM' }];
+    const fields = { relevantDate: '2027-01-16T19:00-05:00' };
+
+    const card = await readCard(buildPass('eventTicket', { auxiliaryFields }, fields));
+
+    expect(card.otherFields).toEqual([{ label: 'DOORS OPEN', value: '19:00' }]);
+  });
+
+  it('leads with the departure if boarding is on the day before', async () => {
+    const auxiliaryFields = [
+      { key: 'boarding', value: '23:40' },
+      { key: 'departure', value: '00:25' },
+    ];
+
+    expect((await readCard(buildJourney({ auxiliaryFields }))).time).toBe('00:25');
+  });
+
+  it('names the zone of a time in UTC if the pass names no place', async () => {
+    const semantics = { currentBoardingDate: '2027-01-11T12:00:00Z' };
+
+    const card = await readCard(buildJourney({}, { semantics }));
+
+    expect(card.otherFields).toEqual([
+      { label: 'Boards', value: expect.stringMatching(`^${card.time} UTC`) },
+    ]);
+  });
+
+  it('takes the day of a flight from its code if a time in UTC is on the day before', async () => {
+    const auxiliaryFields = [
+      { key: 'departure', value: '2027-01-10T12:00Z', dateStyle: 'PKDateStyleShort' },
+    ];
+    const barcode = { format: 'PKBarcodeFormatQR', message: FLIGHT_MESSAGE };
+
+    const card = await readCard(buildJourney({ auxiliaryFields }, { barcode }));
+
+    expect(card.date).toBe('2027-01-11');
+  });
+
+  it.each([
+    ['eventTicket', '14.01.2027', '2027-01-14'],
+    ['eventTicket', 'Thu, Jan 14, 2027 8 PM', '2027-01-14'],
+    ['boardingPass', '14JAN27', '2027-01-14'],
+    ['eventTicket', '03/04/2027', null],
+  ])('reads the day of a %s from the text "%s"', async (style, value, expectedDate) => {
+    const card = await readCard(buildPass(style, { auxiliaryFields: [{ key: 'date', value }] }));
+
+    expect(card.date).toBe(expectedDate);
+  });
+
   it.each(['-', '--', 'TBA', ''])('has no gate for the placeholder "%s"', async (value) => {
     const card = await readCard(buildJourney({ headerFields: [{ key: 'gate', value }] }));
 
@@ -200,7 +269,10 @@ describe('the card', () => {
       { background: '#000000', foreground: '#ffffff', label: '#cccccc' },
     ],
     [['#fff', '#333', '#eee'], { background: '#ffffff', foreground: '#333333', label: '#333333' }],
-    [['rgb(255, 204, 0)', 'rgb(255, 255, 255)'], null],
+    [
+      ['rgb(255, 204, 0)', 'rgb(255, 255, 255)'],
+      { background: '#ffcc00', foreground: '#000000', label: '#000000' },
+    ],
     [['papayawhip'], null],
   ])('makes readable colors of %j', async (colors, expectedColors) => {
     const [backgroundColor, foregroundColor, labelColor] = colors;

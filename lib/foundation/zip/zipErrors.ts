@@ -1,0 +1,21 @@
+export type ZipFailureReason =
+  'foreign' | 'truncated' | 'damaged' | 'passwordProtected' | 'unsafePath' | 'tooLarge';
+
+/** The archive's directory cannot be read, and so none of its entries. */
+export class UnreadableZipError extends Error {
+  constructor(
+    readonly reason: ZipFailureReason,
+    message: string,
+  ) {
+    super(message);
+    this.name = 'UnreadableZipError';
+  }
+}
+
+/** One entry is missing, invalid or corrupt. The rest of its archive can still be read. */
+export class DamagedEntryError extends Error {
+  constructor(message: string) {
+    super(message);
+    this.name = 'DamagedEntryError';
+  }
+}
