@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -9,8 +9,8 @@ import { MissingDraftScreen } from '@/components/review/MissingDraftScreen';
 import { UnstoredEditAlert } from '@/components/review/UnstoredEditAlert';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { Toolbar } from '@/components/Toolbar';
+import { useDelayedGoBack } from '@/hooks/useDelayedGoBack';
 import { useDraftSession } from '@/hooks/useDraftSession';
-import { useGoBack } from '@/hooks/useGoBack';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { DraftPage } from '@/lib/features/drafts/draft';
 import { captureStrings } from '@/lib/i18n/capture';
@@ -22,9 +22,6 @@ import type { DraftSession } from '@/lib/store/draftSlice';
 import { CropTool } from './CropTool';
 import { FilterTool } from './FilterTool';
 import { useEditorChanges } from './useEditorChanges';
-
-// Page Review has Save where Done is, so the second tap of a double tap must land on this screen.
-const LEAVE_DELAY_MS = 300;
 
 export function PageEditorScreen(): ReactNode {
   const { pageId, tool } = useLocalSearchParams<{ pageId: string; tool?: string }>();
@@ -44,7 +41,6 @@ interface PageEditorProps {
 function PageEditor({ session, initialPage, initialTool }: PageEditorProps): ReactNode {
   const { pages } = session.draft;
   const { haptics } = useRuntime();
-  const goBack = useEffectEvent(useGoBack());
   const { hasChanges, runEdit, revertChanges } = useEditorChanges(session.draft);
   const [tool, setTool] = useState(initialTool);
   const [requestedIndex, setRequestedIndex] = useState(pages.indexOf(initialPage));
@@ -52,13 +48,7 @@ function PageEditor({ session, initialPage, initialTool }: PageEditorProps): Rea
   const [isDone, setIsDone] = useState(false);
   const pageIndex = Math.min(requestedIndex, pages.length - 1);
   const page = pages[pageIndex];
-  const isLeaving = isDone || !page;
-
-  useEffect(() => {
-    if (!isLeaving) return;
-    const timer = setTimeout(() => goBack(), LEAVE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [isLeaving]);
+  useDelayedGoBack(isDone || !page);
 
   if (!page) {
     return (

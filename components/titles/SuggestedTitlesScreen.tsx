@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { BackToLibraryButton } from '@/components/BackToLibraryButton';
@@ -14,7 +14,8 @@ import { LoadFailedState } from '@/components/LoadFailedState';
 import { LoadingState } from '@/components/LoadingState';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { useAction } from '@/hooks/useAction';
-import { useGoBack } from '@/hooks/useGoBack';
+import { useDelayedGoBack } from '@/hooks/useDelayedGoBack';
+import { useIsAppearing } from '@/hooks/useIsAppearing';
 import { documentInfoSchema, MAX_TITLE_LENGTH } from '@/lib/features/documents/documentInfoSchema';
 import type { TitleSuggestion } from '@/lib/features/titles/suggestionRows';
 import { commonStrings } from '@/lib/i18n/common';
@@ -32,7 +33,7 @@ const MIN_SELECT_ALL_COUNT = 4;
 
 export function SuggestedTitlesScreen(): ReactNode {
   const navigation = useNavigation();
-  const goBack = useGoBack();
+  const isAppearing = useIsAppearing();
   const applyReview = useApplyReview();
   const { runAction, isPending } = useAction();
   const [isApplied, setIsApplied] = useState(false);
@@ -47,9 +48,7 @@ export function SuggestedTitlesScreen(): ReactNode {
 
   useHoldShares(hasEdits);
   usePreventRemove(hasEdits && !isApplied, (event) => setBlockedAction(event.data.action));
-  useEffect(() => {
-    if (isApplied) goBack();
-  }, [isApplied, goBack]);
+  useDelayedGoBack(isApplied);
 
   async function submitReview(): Promise<void> {
     await applyReview(review);
@@ -80,6 +79,7 @@ export function SuggestedTitlesScreen(): ReactNode {
           <SuggestionCard
             suggestion={item}
             isChecked={!uncheckedIds.has(item.documentId)}
+            isDisabled={isAppearing || isApplied}
             onToggle={() => setChecked([item.documentId], uncheckedIds.has(item.documentId))}
             onEdit={() => setEditedItem(item)}
           />

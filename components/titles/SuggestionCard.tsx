@@ -14,6 +14,7 @@ import { useListPageImagesQuery } from '@/lib/store/documentsApi';
 interface SuggestionCardProps {
   suggestion: TitleSuggestion;
   isChecked: boolean;
+  isDisabled: boolean;
   onToggle: () => void;
   onEdit: () => void;
 }
@@ -27,6 +28,7 @@ function FirstPagePicture({ documentId }: { documentId: string }): ReactNode {
 export function SuggestionCard({
   suggestion,
   isChecked,
+  isDisabled,
   onToggle,
   onEdit,
 }: SuggestionCardProps): ReactNode {
@@ -39,6 +41,7 @@ export function SuggestionCard({
       <Touchable
         label={titleStrings.formatEditLabel(title)}
         accessibilityHint={details}
+        disabled={isDisabled}
         onPress={onEdit}
         style={styles.content}
       >
@@ -59,6 +62,7 @@ export function SuggestionCard({
         label={title}
         role="checkbox"
         aria-checked={isChecked}
+        disabled={isDisabled}
         onPress={onToggle}
         style={styles.checkbox}
       >

@@ -47,6 +47,14 @@ it('keeps the title of an unticked document, and does not offer it again', async
   await waitFor(() => expect(screen.queryByText(/suggested title/)).toBeNull());
 });
 
+it('ignores the second tap of a double tap on Review', async () => {
+  await openReview();
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Cafe Lumen' }));
+
+  expect(screen.getByRole('checkbox', { name: 'Cafe Lumen' })).toBeChecked();
+});
+
 it('uses an edited title', async () => {
   await openReview();
   await editTitle('Cafe Lumen', ' Lunch ');

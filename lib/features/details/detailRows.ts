@@ -55,6 +55,20 @@ export async function getDetails(
   };
 }
 
+/** Gives `targetId` the reminder of `sourceId`, unless that is for a manual expiry. */
+export async function copyReadReminder(
+  transaction: Transaction,
+  sourceId: string,
+  targetId: string,
+): Promise<void> {
+  await transaction.run(
+    `UPDATE documents SET reminder_day_count =
+       (SELECT reminder_day_count FROM documents WHERE id = ? AND NOT is_expiry_manual)
+     WHERE id = ?`,
+    [sourceId, targetId],
+  );
+}
+
 export function writeDetails(
   transaction: Transaction,
   documentId: string,

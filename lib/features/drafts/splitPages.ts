@@ -1,3 +1,4 @@
+import { copyReadReminder } from '@/lib/features/details/detailRows';
 import type { DocumentInfo, LibraryDocument } from '@/lib/features/documents/document';
 import { documentInfoSchema } from '@/lib/features/documents/documentInfoSchema';
 import { insertDocument } from '@/lib/features/documents/documentRows';
@@ -63,6 +64,8 @@ export async function splitPages(
       lastOpenedAt: null,
     });
     await indexDocumentInfo(transaction, draft.id);
+    // The page with the expiry can be in either part.
+    await copyReadReminder(transaction, document.id, draft.id);
     await movePages(transaction, movedPages, draft.id);
     await orderPages(transaction, keptPages);
     await writeDocument(transaction, document, keptDraft, time);

@@ -72,6 +72,11 @@ export function findPurchaseDate(page: ParsedPage, context: DateContext): Calend
   return listCandidates(page.dates, { purchase: 1 }, resolve)[0]?.date ?? null;
 }
 
+/** Returns the day of the sale if `page` is a receipt of its own, as in a merged document. */
+export function findSaleDate(page: ParsedPage, context: DateContext): CalendarDate | null {
+  return hasCheckoutAmount(page) ? findIssueDate([page], context) : null;
+}
+
 /** Returns the day of the event, or of the first journey. */
 function findTicketDate(page: ParsedPage, context: DateContext): CalendarDate | null {
   const purchaseDate = findPurchaseDate(page, context);

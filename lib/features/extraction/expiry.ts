@@ -10,7 +10,7 @@ import {
 import { getUnanimous } from './candidates';
 import type { DateEntry } from './dateEntries';
 import { resolveDate, type DateContext } from './dateOrder';
-import { findPurchaseDate } from './documentDate';
+import { findPurchaseDate, findSaleDate } from './documentDate';
 import { addDuration, findDurations } from './durations';
 import { getFoldedText, type Span } from './labels';
 import { isPaymentSlip } from './pageKinds';
@@ -85,16 +85,30 @@ function listLabeledExpiries(page: ParsedPage, context: ExpiryContext): Expiry[]
   });
 }
 
-/** A period runs from the purchase, or else from the document's date. */
+/** A period runs from the purchase on its own page, or on another, or from the document's date. */
+function findStartDate(
+  page: ParsedPage,
+  pages: readonly ParsedPage[],
+  context: ExpiryContext,
+): CalendarDate | null {
+  if (context.isDateManual) return context.documentDate;
+  return (
+    findPurchaseDate(page, context) ??
+    findSaleDate(page, context) ??
+    pages.flatMap((otherPage) => findPurchaseDate(otherPage, context) ?? [])[0] ??
+    context.documentDate
+  );
+}
+
 function listPeriodExpiries(pages: readonly ParsedPage[], context: ExpiryContext): Expiry[] {
-  const [purchaseDate] = context.isDateManual
-    ? []
-    : pages.flatMap((page) => findPurchaseDate(page, context) ?? []);
-  const startDate = purchaseDate ?? context.documentDate;
-  if (!startDate) return [];
-  return pages
-    .flatMap((page) => findDurations(page.rows))
-    .map((duration) => createExpiry(addDuration(startDate, duration), duration.wording));
+  return pages.flatMap((page) => {
+    const durations = findDurations(page.rows);
+    const startDate = durations.length > 0 ? findStartDate(page, pages, context) : null;
+    if (!startDate) return [];
+    return durations.map((duration) =>
+      createExpiry(addDuration(startDate, duration), duration.wording),
+    );
+  });
 }
 
 /** Returns the printed expiry, or else the end of a period. Null if the pages name several. */

@@ -2,6 +2,7 @@ import type { AmountEntry } from './amountEntries';
 import { hasIncludedSurcharge, REFUND_WORD_PATTERN, type AmountRole } from './amountLabels';
 import { getUnanimous, listBest } from './candidates';
 import { listCurrencyWords } from './currencies';
+import { getFoldedText } from './labels';
 import { isBankStatement, isMeasurementTable, isRefund, isSale } from './pageKinds';
 import type { ParsedPage } from './parsedPage';
 import {
@@ -38,6 +39,8 @@ interface PageTotal extends Total {
   score: number;
   /** True if the page's payments add up to the total. */
   isPaid: boolean;
+  /** The text of the page's first date that has a time, as a till prints it. */
+  timestampDate: string | null;
 }
 
 function getRoleScore({ role }: AmountEntry): number {
@@ -139,18 +142,24 @@ function findPageTotal(page: ParsedPage): PageTotal | null {
   const isNegative = isSigned || isRefund(page);
   // A refund's heading over a payment with change leaves open who paid whom.
   if (isNegative && !isSigned && payments.hasChange) return null;
+  const timestamp = page.dates.find(({ hasTime }) => hasTime);
   return {
     thousandths: isNegative ? -total.thousandths : total.thousandths,
     mark: total.mark ?? listCurrencyWords(total.label)[0] ?? null,
     score: getScore(best),
     isPaid: payments.paidValues.includes(best.thousandths),
+    timestampDate: timestamp ? getFoldedText(timestamp) : null,
   };
 }
 
 /** Returns null if `pages` have no total, or if they are several receipts with different ones. */
 export function findTotal(pages: readonly ParsedPage[]): Total | null {
   const totals = pages.flatMap((page) => findPageTotal(page) ?? []);
-  const paidTotals = totals.filter(({ isPaid }) => isPaid);
-  const bestTotals = paidTotals.length > 1 ? paidTotals : listBest(totals, ({ score }) => score);
+  const dayCount = new Set(totals.flatMap(({ timestampDate }) => timestampDate ?? [])).size;
+  const receiptTotals = totals.filter(
+    ({ isPaid, timestampDate }) => isPaid || (dayCount > 1 && timestampDate !== null),
+  );
+  const bestTotals =
+    receiptTotals.length > 1 ? receiptTotals : listBest(totals, ({ score }) => score);
   return getUnanimous(bestTotals, ({ thousandths }) => thousandths);
 }

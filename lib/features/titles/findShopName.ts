@@ -7,6 +7,7 @@ import { parseShopName, type ShopName } from './parseShopName';
 import { convertToReadableCase } from './readableCase';
 import {
   getWordKey,
+  ITEM_HEADINGS,
   LEADING_LEGAL_FORMS,
   LEGAL_FORMS,
   listWordKeys,
@@ -158,8 +159,12 @@ function listScoredNames(lines: readonly TitleLine[]): ScoredName[] {
   const priceFlags = lines.map(
     ({ text }, index) => index >= firstWordIndex && PRICE_PATTERN.test(text),
   );
-  const firstPriceIndex = priceFlags.includes(true) ? priceFlags.indexOf(true) : lines.length;
-  const topLines = lines.slice(0, Math.min(firstPriceIndex, HEADER_LINE_COUNT));
+  const firstItemIndex = lines
+    .slice(0, HEADER_LINE_COUNT)
+    .findIndex(
+      ({ text }, index) => priceFlags[index] || ITEM_HEADINGS.has(listWordKeys(text)[0] ?? ''),
+    );
+  const topLines = lines.slice(0, firstItemIndex < 0 ? HEADER_LINE_COUNT : firstItemIndex);
   const header = joinContinuedLines(topLines);
   const footer = lines.slice(priceFlags.lastIndexOf(true) + 1).slice(-FOOTER_LINE_COUNT);
   const searchedLines = [...new Set([...topLines, ...footer])].filter(

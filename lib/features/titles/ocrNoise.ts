@@ -29,6 +29,11 @@ function isEdgeNoise(word: string, isUppercaseLine: boolean): boolean {
   return isUppercaseLine ? isFragment : /^\p{Ll}[.,:]?$/u.test(word);
 }
 
+/** Removes a quotation mark or a bracket that `text` opens or closes, but not both. */
+function removeUnpairedMarks(text: string): string {
+  return text.match(/["“”()]/g)?.length === 1 ? text.replace(/["“”()]/, '') : text;
+}
+
 /** True if `text` has a word that is too long to be a speck. */
 export function hasLongWord(text: string): boolean {
   return LONG_WORD_PATTERN.test(text);
@@ -52,5 +57,5 @@ export function removeOcrNoise(text: string): string | null {
     (fragmentCount < 2 || fragmentCount <= keptWords.length / 2);
   if (!isReadable) return null;
   // An initial keeps its full stop.
-  return plausibleWords.join(' ').replace(/[,:!-]+$|(?<=\p{L}{3})\.$/u, '');
+  return removeUnpairedMarks(plausibleWords.join(' ')).replace(/[,:!-]+$|(?<=\p{L}{3})\.$/u, '');
 }

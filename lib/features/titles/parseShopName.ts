@@ -29,8 +29,7 @@ const SEGMENT_SEPARATOR_PATTERN = / [-–—·•|] |, | (?=\d{1,5} \p{L})/gu;
 const REGISTRATION_NUMBER_PATTERN = /\d{5}/;
 // A link, an email address, a field's colon or number, a date or a price.
 const FIELD_PATTERN = /www\.|@\S+\.|:|\[\d|\d[./-]\d\d/i;
-// A field's label, or the bracket of a note.
-const NAME_PREFIX_PATTERN = /^.*: |^\((?!.*\))/;
+const FIELD_LABEL_PATTERN = /^.*: /;
 const HOUSE_NUMBER_PATTERN = /\b\d{1,4}\b/;
 // A branch, a region or a number in brackets. After a single word, a region is part of the name.
 const TRAILING_NOTE_PATTERN = /(?<= \S+) \([^)]*\)?$| \([^)]*$| \(.*\d.*$/;
@@ -105,7 +104,7 @@ export function parseShopName(line: string): ShopName | null {
   if ((isField || isNote) && !hasLegalForm) return null;
 
   const text = removeOcrNoise(
-    nameText.replace(NAME_PREFIX_PATTERN, '').replace(TRAILING_NOTE_PATTERN, ''),
+    nameText.replace(FIELD_LABEL_PATTERN, '').replace(TRAILING_NOTE_PATTERN, ''),
   );
   return text && isName(text) ? { text, hasLegalForm, isGreeted: greetedText !== undefined } : null;
 }

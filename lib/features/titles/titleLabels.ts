@@ -55,6 +55,9 @@ export const FIELD_LABELS = createSet(
   'heure caisse vendeur merci ouvert fecha hora mesa caja gracias horario',
 );
 
+/** A line that starts with one of these heads the items. */
+export const ITEM_HEADINGS = createSet('description qty bezeichnung designation descripcion');
+
 /** These end a name wherever they stand. */
 export const NAME_END_LABELS = createSet(
   'invoice receipt rechnung facture factura',

@@ -76,6 +76,15 @@ it('counts a period from the purchase, not from the issue of its certificate', (
   expect(extractFrom(text).expiry?.date).toBe('2028-03-21');
 });
 
+it('counts a period from its own receipt, in a document of several', () => {
+  const pages = [
+    'Date: 12/12/2026\nTotal 9.00\nCash 9.00',
+    'Date: 21/03/2026\nTotal 349.00\nCard 349.00\nWarranty 24 months',
+  ];
+
+  expect(extractFrom(pages).expiry?.date).toBe('2028-03-21');
+});
+
 it('counts a period from a manual date', () => {
   const { expiry } = extractFrom('Purchased 21/03/2026\nWarranty 24 months', {
     manualDate: '2026-05-01',

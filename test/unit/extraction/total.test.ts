@@ -187,6 +187,12 @@ describe('several pages', () => {
     expect(extractFrom(pages).amount).toEqual(createMoney(420));
   });
 
+  it('give no amount if they are receipts of different days, one without a payment', () => {
+    const pages = ['21/03/2026 14:05\nTotal 12.00\nCash 12.00', '22/03/2026 09:30\nTotal 30.00'];
+
+    expect(extractFrom(pages).amount).toBeNull();
+  });
+
   it('give no amount if they are different receipts', () => {
     const pages = ['Grand total 12.00\nCash 12.00', 'Total 30.00\nVisa 30.00'];
 

@@ -94,6 +94,7 @@ describe('a receipt or an invoice', () => {
     ['has its trade on a second line', ['THREE OAKS', 'BISTRO & CAFE'], 'Three Oaks Bistro & Cafe'],
     ['has its region on a second line', ['HOLT MOTORS', '(YORK) LTD'], 'Holt Motors'],
     ['has a note below it', ['FERNHILL', '(GARDEN SHOP (95874))'], 'Fernhill'],
+    ['has a stray quotation mark', ['OAK COFFEE"'], 'Oak Coffee'],
     ['has a stamp above it', ['POSTED', 'FERNHILL'], 'Fernhill'],
     ['has a price above it', ['4.00', 'FERNHILL'], 'Fernhill'],
     [
@@ -156,6 +157,7 @@ describe('a receipt or an invoice', () => {
     [['7»', 'NO. 63, JALAN BESAR', 'SELANGOR DARUL EHSAN © ¢7.', 'TAX INVOICE']],
     [['120 Main St', 'Portland, OR 97205', 'Cashier Maria']],
     [['Portland, OR 97205']],
+    [['120 Main St', 'Description Amount', 'Coffee Beans']],
     [['RECEIPT', '03/04/2026 12:41']],
     [[]],
   ])('suggests nothing for the header %j', (rows) => {
