@@ -69,7 +69,10 @@ function listReleasePermissions() {
 function readXcodeTarget(targetName, buildConfiguration = 'Release') {
   const project = configPlugins.IOSConfig.XcodeUtils.getPbxproj('.');
   const { objects } = project.hash.project;
-  const [, target] = configPlugins.IOSConfig.Target.findNativeTargetByName(project, targetName);
+  const [targetId, target] = configPlugins.IOSConfig.Target.findNativeTargetByName(
+    project,
+    targetName,
+  );
   const configuration = configPlugins.IOSConfig.XcodeUtils.getBuildConfigurationForListIdAndName(
     project,
     { configurationListId: target.buildConfigurationList, buildConfiguration },
@@ -81,6 +84,13 @@ function readXcodeTarget(targetName, buildConfiguration = 'Release') {
       .flatMap(({ value }) => objects.PBXCopyFilesBuildPhase[value]?.files ?? [])
       .map(({ comment }) => comment.split(' in ')[0]),
     sourceDirectories: (target.fileSystemSynchronizedGroups ?? []).map(({ comment }) => comment),
+    excludedFiles: (target.fileSystemSynchronizedGroups ?? []).flatMap(({ value, comment }) =>
+      objects.PBXFileSystemSynchronizedRootGroup[value].exceptions
+        .map((exception) => objects.PBXFileSystemSynchronizedBuildFileExceptionSet[exception.value])
+        .filter((exceptionSet) => exceptionSet.target === targetId)
+        .flatMap(({ membershipExceptions }) => membershipExceptions)
+        .map((filePath) => `targets/${comment}/${filePath.replaceAll('"', '')}`),
+    ),
   };
 }
 
@@ -261,6 +271,16 @@ for (const targetName of ['WristfolioWatch', 'WristfolioWatchWidget']) {
 
   it(`compiles the shared Swift files into ${targetName}`, () => {
     assert.ok(readXcodeTarget(targetName).sourceDirectories.includes('_shared'));
+  });
+
+  // The plugin lists each shared file as an exception, which only its wrong path keeps from applying.
+  it(`excludes no Swift file from ${targetName}`, () => {
+    const excludedFiles = readXcodeTarget(targetName).excludedFiles.filter(fs.existsSync);
+
+    assert.deepEqual(
+      excludedFiles.map((filePath) => filePath.split('/').at(-1)),
+      ['Info.plist', 'expo-target.config.js'],
+    );
   });
 }
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
+import type { CodeCaption } from '@/lib/features/watch/codeCaption';
 import { computeCodeLayout } from '@/lib/features/watch/codeLayout';
 import { getCodePathData } from '@/lib/features/watch/codePath';
 import type { WatchCode } from '@/lib/features/watch/messages';
 
-import type { CodeCaption } from './core/codeCaption';
 import styles from './watchItem.module.css';
 
 /** A 45 mm watch, in pixels. */

@@ -16,6 +16,7 @@ export const clipStrings = {
   notes: {
     noArea: 'Choose a part of the page.',
     ready: 'Comes first on your watch.',
+    wholeLines: 'Text takes whole lines. A picture has only your box.',
     noText: 'No text was found there, so it goes as a picture.',
     recognizing: 'It goes as a picture until the page has been read.',
   },

@@ -46,9 +46,9 @@ async function openClipScreen() {
   return context;
 }
 
+/** The drag is quick, so the pan activates at `end`, and its translation is 0. */
 function dragBox(start, end) {
-  const event = { ...end, translationX: end.x - start.x, translationY: end.y - start.y };
-  return act(async () => fireGestureHandler(getByGestureTestId('clip-pan'), [start, event, event]));
+  return act(async () => fireGestureHandler(getByGestureTestId('clip-pan'), [start, end, end]));
 }
 
 it('sends a tapped paragraph as text', async () => {
@@ -106,6 +106,14 @@ it('says that an area without text goes as a picture', async () => {
   await dragBox({ x: 100, y: 700 }, { x: 600, y: 950 });
 
   expect(screen.getByText('No text was found there, so it goes as a picture.')).toBeOnTheScreen();
+});
+
+it('says that the text of a narrow box is whole lines', async () => {
+  await openClipScreen();
+
+  await dragBox({ x: 106, y: 146 }, { x: 206, y: 206 });
+
+  expect(screen.getByText(/^Text takes whole lines/)).toBeOnTheScreen();
 });
 
 it('disables Send on another page until a part of it is chosen', async () => {

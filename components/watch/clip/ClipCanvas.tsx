@@ -1,10 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  Gesture,
-  GestureDetector,
-  type PanGestureHandlerEventPayload,
-} from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import { PagePicture } from '@/components/PagePicture';
@@ -18,7 +15,7 @@ import { getTint } from '@/lib/theme/palette';
 
 import { anchorViewport, getPageFrame, getZoomScales, mapToPage, type Viewport } from './viewport';
 
-// In points. A pan starts early, so that a box starts under the finger. A short one is a tap.
+// In points. A pan starts early, so that its box shows at once. A short one is a tap.
 const MIN_PAN_DISTANCE = 2;
 const MAX_TAP_DISTANCE = 10;
 
@@ -59,6 +56,8 @@ export function ClipCanvas({
 }: ClipCanvasProps): ReactNode {
   const [draggedArea, setDraggedArea] = useState<Rectangle | null>(null);
   const [anchor, setAnchor] = useState<Anchor | null>(null);
+  // A pan's translation counts from its activation, by which time a quick finger has moved on.
+  const touchStart = useSharedValue<Point>({ x: 0, y: 0 });
   const frame = getPageFrame(page, viewport, size);
   const isDrawing = !isMoving && !anchor?.isPinch;
 
@@ -74,9 +73,8 @@ export function ClipCanvas({
     onViewportChange(anchorViewport(page, size, { ...anchor, scale, canvasPoint }));
   }
 
-  function getDraggedArea(event: PanGestureHandlerEventPayload): Rectangle {
-    const start = { x: event.x - event.translationX, y: event.y - event.translationY };
-    return getAreaBetween(mapToPage(start, frame), mapToPage(event, frame));
+  function getDraggedArea(end: Point): Rectangle {
+    return getAreaBetween(mapToPage(touchStart.get(), frame), mapToPage(end, frame));
   }
 
   const tap = Gesture.Tap()
@@ -89,14 +87,18 @@ export function ClipCanvas({
     .withTestId('clip-pan')
     .runOnJS(true)
     .minDistance(MIN_PAN_DISTANCE)
-    .onBegin((event) => startGesture(event, false))
+    .onBegin(({ x, y }) => {
+      touchStart.set({ x, y });
+      startGesture({ x, y }, false);
+    })
     .onUpdate((event) => {
       if (isDrawing) setDraggedArea(getDraggedArea(event));
       else if (!anchor?.isPinch) moveAnchor(event, 1);
     })
     .onEnd((event, hasSucceeded) => {
       if (!hasSucceeded || anchor?.isPinch) return;
-      const distance = Math.hypot(event.translationX, event.translationY);
+      const start = touchStart.get();
+      const distance = Math.hypot(event.x - start.x, event.y - start.y);
       if (distance <= MAX_TAP_DISTANCE) onTap(mapToPage(event, frame));
       else if (isDrawing) onDraw(getDraggedArea(event));
     })

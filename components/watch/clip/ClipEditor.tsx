@@ -113,7 +113,7 @@ export function ClipEditor({
             page={page}
             size={canvasSize}
             viewport={viewport}
-            area={area}
+            area={selection.sentArea}
             isMoving={isMoving}
             onTap={selection.selectParagraphAt}
             onDraw={selection.selectArea}

@@ -6,6 +6,7 @@ import {
   createClip,
   getClipArea,
   getClipText,
+  getClipTextArea,
   type Clip,
   type ClipKind,
 } from '@/lib/features/watch/clip';
@@ -18,11 +19,17 @@ import type { clipStrings } from '@/lib/i18n/clips';
 import type { Point, Rectangle } from '@/lib/services/geometry';
 import { useGetPageQuery } from '@/lib/store/watchApi';
 
+// In fractions of the page. A box that misses less of its lines needs no explanation.
+const MAX_SILENT_GROWTH = 0.02;
+
 /** Areas and points are in fractions of the page. */
 interface ClipSelection {
   /** Its `kind` is `picture` if the page is read and has no text there. */
   clip: Clip | null;
+  /** As it was chosen. */
   area: Rectangle | null;
+  /** Holds all that the watch gets. For text, that is whole lines. */
+  sentArea: Rectangle | null;
   text: string;
   status: keyof typeof clipStrings.notes;
   paragraphAreas: Rectangle[];
@@ -49,30 +56,40 @@ export function useClipSelection(
     () => (page && textClip && kind === 'text' ? getClipText(textClip, page) : ''),
     [page, textClip, kind],
   );
+  const area = textClip && getClipArea(textClip, image);
+  const textArea = useMemo(
+    () => page && textClip && getClipTextArea(textClip, page),
+    [page, textClip],
+  );
+  const sentArea = text !== '' && textArea ? textArea : area;
 
   function getStatus(): ClipSelection['status'] {
-    if (!textClip) return 'noArea';
+    if (!area || !sentArea) return 'noArea';
+    const growth = Math.max(sentArea.width - area.width, sentArea.height - area.height);
+    if (growth > MAX_SILENT_GROWTH) return 'wholeLines';
     if (kind === 'picture' || text !== '') return 'ready';
     const isReadingDue = isOutstanding(page?.ocrStatus) || isOutstanding(page?.backgroundOcrStatus);
     return !page || isReadingDue ? 'recognizing' : 'noText';
   }
 
   function selectParagraph(index: number): void {
-    const area = paragraphAreas[index];
-    if (area) setState({ textClip: createClip(image, area, 'text'), paragraphIndex: index });
+    const paragraphArea = paragraphAreas[index];
+    if (!paragraphArea) return;
+    setState({ textClip: createClip(image, paragraphArea, 'text'), paragraphIndex: index });
   }
 
   const status = getStatus();
   return {
     clip: textClip && { ...textClip, kind: status === 'noText' ? 'picture' : kind },
-    area: textClip && getClipArea(textClip, image),
+    area,
+    sentArea,
     text,
     status,
     paragraphAreas,
     paragraphIndex,
-    selectArea(area) {
-      if (!isAreaLargeEnough(image, area)) return;
-      setState({ textClip: createClip(image, area, 'text'), paragraphIndex });
+    selectArea(newArea) {
+      if (!isAreaLargeEnough(image, newArea)) return;
+      setState({ textClip: createClip(image, newArea, 'text'), paragraphIndex });
     },
     selectParagraph,
     selectParagraphAt: (point) => selectParagraph(findAreaIndex(image, paragraphAreas, point)),

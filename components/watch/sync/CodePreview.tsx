@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { WatchFrame, WatchText } from '@/components/watch/WatchFrame';
 import { usePalette } from '@/hooks/usePalette';
+import type { CodeCaption } from '@/lib/features/watch/codeCaption';
 import {
   computeCodeLayout,
   LARGEST_WATCH_SCREEN,
@@ -17,30 +18,29 @@ const VIEW_BOX = `0 0 ${LARGEST_WATCH_SCREEN.width} ${LARGEST_WATCH_SCREEN.heigh
 interface CodePreviewProps {
   /** Undefined while it is being encoded. */
   code: DrawableCode | undefined;
-  label: string;
-  /** The second line. It can be empty. */
-  detail: string;
+  caption: CodeCaption;
 }
 
-export function CodePreview({ code, label, detail }: CodePreviewProps): ReactNode {
+export function CodePreview({ code, caption }: CodePreviewProps): ReactNode {
   const palette = usePalette();
-  const layout = code && computeCodeLayout(code, LARGEST_WATCH_SCREEN, detail !== '');
+  const layout = code && computeCodeLayout(code, LARGEST_WATCH_SCREEN, caption.detail !== '');
+  const position = layout?.labelPosition ?? 'below';
   return (
     <WatchFrame>
       <View style={[styles.screen, { backgroundColor: palette.paper }]}>
         <Svg width="100%" height="100%" viewBox={VIEW_BOX} style={StyleSheet.absoluteFill}>
           {layout && <Path d={getCodePathData(code, layout)} fill={palette.ink} />}
         </Svg>
-        {layout?.labelPosition !== 'beside' && (
-          <WatchText color="ink" numberOfLines={1} style={[styles.caption, styles.label]}>
-            {label}
+        <View style={position === 'beside' && styles.sideCaption}>
+          <WatchText color="ink" numberOfLines={1} style={[styles.line, styles.title]}>
+            {position === 'below' ? caption.singleLine : caption.title}
           </WatchText>
-        )}
-        {layout?.labelPosition === 'twoLinesBelow' && (
-          <WatchText color="ink" numberOfLines={1} style={styles.caption}>
-            {detail}
-          </WatchText>
-        )}
+          {position !== 'below' && (
+            <WatchText color="ink" numberOfLines={1} style={styles.line}>
+              {caption.detail}
+            </WatchText>
+          )}
+        </View>
       </View>
     </WatchFrame>
   );
@@ -48,6 +48,7 @@ export function CodePreview({ code, label, detail }: CodePreviewProps): ReactNod
 
 const styles = StyleSheet.create({
   screen: { flex: 1, justifyContent: 'flex-end', paddingBottom: 4 },
-  caption: { paddingHorizontal: 9, fontSize: 6.5, lineHeight: 8, textAlign: 'center' },
-  label: { fontFamily: TEXT_STYLES.caption.fontFamily },
+  sideCaption: { transform: [{ translateX: -31 }, { translateY: -38 }, { rotate: '90deg' }] },
+  line: { paddingHorizontal: 6, fontSize: 6, lineHeight: 8, textAlign: 'center' },
+  title: { fontFamily: TEXT_STYLES.caption.fontFamily },
 });

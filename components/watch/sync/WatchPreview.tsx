@@ -12,18 +12,21 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useModuleMatrix } from '@/hooks/useModuleMatrix';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useToday } from '@/hooks/useToday';
-import type { DetectedCode } from '@/lib/features/codes/detectedCode';
+import { listCodeEntries, type CodeEntry } from '@/lib/features/passes/codeEntries';
+import type { Pass } from '@/lib/features/passes/pass';
 import { locateClips, type LocatedClip } from '@/lib/features/watch/clip';
+import { createCodeCaption } from '@/lib/features/watch/codeCaption';
 import { isTooDenseForWatch } from '@/lib/features/watch/codeLayout';
 import { reflowRows } from '@/lib/features/watch/reflow';
 import type { Measurement } from '@/lib/features/watch/sizeEstimate';
 import { summarizeText, type SyncOptions } from '@/lib/features/watch/syncOptions';
 import { listPlainRows } from '@/lib/features/watch/textRows';
+import { getWatchCodeFormat } from '@/lib/features/watch/watchCodeFormat';
 import type { WatchSelection } from '@/lib/features/watch/watchItem';
 import { commonStrings } from '@/lib/i18n/common';
 import { formatPassDate } from '@/lib/i18n/passes';
 import { watchStrings } from '@/lib/i18n/watch';
-import { formatGateAndTime, formatWatchCodeLabel } from '@/lib/i18n/watchCodes';
+import { formatWatchCodeLabel } from '@/lib/i18n/watchCodes';
 
 import { CodePreview } from './CodePreview';
 
@@ -35,15 +38,24 @@ interface WatchPreviewProps {
   measurements: ReadonlyMap<string, Measurement>;
 }
 
-/** Shows the item's first screen: a clip, or else a code, or else a page, or else the text. */
+/** Shows the item's first screen: a clip, or else the next code, or else a page, or else the text. */
 export function WatchPreview(props: WatchPreviewProps): ReactNode {
   const { options, selection } = props;
+  const today = useToday();
   const [clip] = locateClips(selection.clips, options.pages);
   if (clip) return <ClipCard documentId={options.libraryDocument.id} {...clip} />;
 
-  const code = options.codes.find(({ id }) => id === selection.codeIds[0]);
+  const codes = options.codes
+    .filter(({ id }) => selection.codeIds.includes(id))
+    .map((code) => ({ code, passes: options.passesByCodeId[code.id] ?? [] }));
+  const [entry] = listCodeEntries(codes, today);
   const pageCard = <PageOrTextCard {...props} />;
-  return code ? <CodeCard code={code} options={options} fallback={pageCard} /> : pageCard;
+  if (!entry) return pageCard;
+  const item = {
+    title: options.libraryDocument.title,
+    passes: codes.flatMap(({ passes }) => passes),
+  };
+  return <CodeCard {...entry} item={item} fallback={pageCard} />;
 }
 
 function ClipCard({ documentId, clip, page }: LocatedClip & { documentId: string }): ReactNode {
@@ -55,32 +67,29 @@ function ClipCard({ documentId, clip, page }: LocatedClip & { documentId: string
   );
 }
 
-interface CodeCardProps {
-  code: DetectedCode;
-  options: SyncOptions;
+interface CodeCardProps extends CodeEntry {
+  item: { title: string; passes: Pass[] };
   /** Is shown if `code` cannot be redrawn. */
   fallback: ReactNode;
 }
 
-function CodeCard({ code, options, fallback }: CodeCardProps): ReactNode {
+function CodeCard({ code, pass, item, fallback }: CodeCardProps): ReactNode {
   const moduleMatrix = useModuleMatrix(code);
   const today = useToday();
   if (moduleMatrix === null) return fallback;
 
-  const passes = options.passesByCodeId[code.id] ?? [];
+  const format = getWatchCodeFormat(code.format);
+  const label = formatWatchCodeLabel({ code, passes: [] }, item.title);
+  const caption = createCodeCaption({ format, value: code.value, label }, pass ?? undefined, item);
   const drawableCode = moduleMatrix && { format: code.format, moduleMatrix };
   const isTooDense = drawableCode !== undefined && isTooDenseForWatch(drawableCode);
-  const nextDate = options.passDates.find((date) => date >= today);
-  const message = nextDate
-    ? watchStrings.formatNextDate(formatPassDate(nextDate, today))
-    : messages.code;
+  const message =
+    pass?.date && pass.date >= today
+      ? watchStrings.formatNextDate(formatPassDate(pass.date, today))
+      : messages.code;
   return (
     <PreviewCard message={isTooDense ? messages.denseCode : message} isWarning={isTooDense}>
-      <CodePreview
-        code={drawableCode}
-        label={formatWatchCodeLabel({ code, passes }, options.libraryDocument.title)}
-        detail={passes[0] ? formatGateAndTime(passes[0]) : ''}
-      />
+      <CodePreview code={drawableCode} caption={caption} />
     </PreviewCard>
   );
 }

@@ -1,8 +1,6 @@
 import type { UpsertMessage, WatchPass } from '@/lib/features/watch/messages';
 import { type CalendarDate, countDays } from '@/lib/foundation/values/calendarDate';
 
-import { joinFields, watchStrings } from './watchStrings';
-
 // The Swift twin of this file is targets/_shared/ItemEvent.swift, which explains the rules.
 
 const LEAD_DAY_COUNT = 7;
@@ -23,14 +21,6 @@ function isEvent(pass: WatchPass | undefined): pass is ItemEvent {
 
 export function listPasses({ codes = [] }: UpsertMessage): WatchPass[] {
   return codes.flatMap((code) => code.passes ?? []);
-}
-
-export function formatRoute({ route }: WatchPass): string | undefined {
-  return route ? `${route.origin} → ${route.destination}` : undefined;
-}
-
-export function formatGateAndTime({ gate, time }: WatchPass): string {
-  return joinFields([gate && watchStrings.formatGate(gate), time]);
 }
 
 function getRank({ date, time }: ItemEvent, now: LocalTime): number[] {

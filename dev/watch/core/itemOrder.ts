@@ -1,15 +1,9 @@
 import type { UpsertMessage, WatchPass } from '@/lib/features/watch/messages';
 import { countDays } from '@/lib/foundation/values/calendarDate';
+import { formatGateAndTime, formatRoute, joinFields } from '@/lib/i18n/watchCodes';
 
-import {
-  compareEvents,
-  findNextEvent,
-  formatGateAndTime,
-  formatRoute,
-  type ItemEvent,
-  type LocalTime,
-} from './itemEvents';
-import { joinFields, watchStrings } from './watchStrings';
+import { compareEvents, findNextEvent, type ItemEvent, type LocalTime } from './itemEvents';
+import { watchStrings } from './watchStrings';
 
 // The Swift twins of this file are ItemOrder.swift and WidgetTimeline.swift in targets/_shared.
 

@@ -1,14 +1,8 @@
+import { type CodeCaption, createCodeCaption } from '@/lib/features/watch/codeCaption';
 import { type Tiles, unpackItemContent, type WatchClip } from '@/lib/features/watch/itemContent';
 import type { UpsertMessage, WatchCode, WatchPass } from '@/lib/features/watch/messages';
 
-import { type CodeCaption, createLabelCaption, createPassCaption } from './codeCaption';
-import {
-  findMostUrgent,
-  findNextEvent,
-  formatRoute,
-  listPasses,
-  type LocalTime,
-} from './itemEvents';
+import { findMostUrgent, findNextEvent, listPasses, type LocalTime } from './itemEvents';
 import { watchStrings } from './watchStrings';
 
 // The Swift twin of this file is targets/watch/Core/ItemScreens.swift.
@@ -40,12 +34,10 @@ function createClipScreen(content: WatchClip, index: number): ItemScreen {
 }
 
 function listCodeScreens(item: UpsertMessage, now: LocalTime): ItemScreen[] {
-  const hasSeveralRoutes = new Set(listPasses(item).map(formatRoute).filter(Boolean)).size > 1;
+  const passes = listPasses(item);
   return (item.codes ?? []).map((code, index, codes) => {
     const pass = findMostUrgent(code.passes ?? [], now) ?? code.passes?.[0];
-    const caption = pass
-      ? createPassCaption(pass, hasSeveralRoutes)
-      : createLabelCaption(code, item.title);
+    const caption = createCodeCaption(code, pass, { title: item.title, passes });
     const title = formatPosition(index, codes.length) ?? '';
     return {
       kind: 'code',

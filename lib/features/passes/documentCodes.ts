@@ -85,7 +85,7 @@ async function readPasses(
   };
 }
 
-function listPassDates(rankedCodes: readonly RankedCode[]): CalendarDate[] {
+export function listPassDates(rankedCodes: readonly RankedCode[]): CalendarDate[] {
   const dates = rankedCodes.flatMap(({ passes }) => passes.flatMap(({ date }) => date ?? []));
   return [...new Set(dates)].sort();
 }

@@ -18,7 +18,7 @@ import {
 import type { Quadrilateral, Rectangle } from '@/lib/services/geometry';
 
 import { reflowRows } from './reflow';
-import { listLocatedRows } from './textRows';
+import { listLocatedRows, type TextRow } from './textRows';
 
 export const WHOLE_AREA: Rectangle = { x: 0, y: 0, width: 1, height: 1 };
 
@@ -113,13 +113,25 @@ function overlapsUnitInterval(start: number, length: number): boolean {
   return overlap >= MIN_OVERLAP_RATIO * Math.min(length, 1);
 }
 
-/** Returns the reflowed lines of `page` that lie in `clip`. It is empty for a picture clip. */
-export function getClipText(clip: Clip, page: Page): string {
-  if (clip.kind === 'picture') return '';
+/** Lists the rows of the lines that lie at least half inside `clip`. A picture clip has none. */
+function listClipRows(clip: Clip, page: Page): TextRow[] {
+  if (clip.kind === 'picture') return [];
   const mapToClip = createBoundsMapping(page, { ...page, corners: clip.corners });
-  const rows = listLocatedRows(page, ({ bounds }) => {
+  return listLocatedRows(page, ({ bounds }) => {
     const { x, y, width, height } = mapToClip(bounds);
     return overlapsUnitInterval(x, width) && overlapsUnitInterval(y, height);
   });
-  return reflowRows(rows);
+}
+
+/** Returns the reflowed lines of `page` that lie in `clip`. It is empty for a picture clip. */
+export function getClipText(clip: Clip, page: Page): string {
+  return reflowRows(listClipRows(clip, page));
+}
+
+/** `getClipArea`, grown to hold the whole of each line that `getClipText` returns. */
+export function getClipTextArea(clip: Clip, page: Page): Rectangle {
+  const lineBounds = listClipRows(clip, page).flatMap(({ lines }) =>
+    lines.map((line) => line.bounds),
+  );
+  return getBoundingBox([getClipArea(clip, page), ...lineBounds].flatMap(getRectangleCorners));
 }

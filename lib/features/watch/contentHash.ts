@@ -2,8 +2,8 @@ import type { PageImage } from '@/lib/features/pages/page';
 import { getEditKey } from '@/lib/features/pages/pageGeometry';
 
 import type { SyncEvent } from './syncState';
+import { getCodeKey } from './watchCodes';
 import type { WatchContent } from './watchContent';
-import { toWatchPass } from './watchPayload';
 
 /** 32-bit FNV-1a over UTF-16 code units. Hermes has no `crypto`, and this only detects changes. */
 function hashText(text: string): string {
@@ -42,14 +42,7 @@ export function createContentEvent(content: WatchContent): SyncEvent & { type: '
   ];
   const clips = content.clips.map((clip) => clip.text || getImageKey(clip.image, clip.pageIndex));
   const pages = content.pages.map(({ page, pageIndex }) => getImageKey(page, pageIndex));
-  const codes = content.codes.map(({ code, passes }) => [
-    code.format,
-    code.value,
-    code.payloadBase64,
-    code.symbologyIdentifier,
-    code.eciMarkers,
-    passes.map(toWatchPass),
-  ]);
+  const codes = content.codes.map(getCodeKey);
   const partHashes = hashParts(content);
   const shownFields = [title, isPinned, date, clips, pages, text, notes, codes];
   const fingerprint = hashText(JSON.stringify([shownFields, partHashes, isAwaitingCodes]));

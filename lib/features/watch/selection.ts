@@ -4,7 +4,7 @@ import { isLinearFormat } from '@/lib/features/codes/moduleMatrix';
 import type { SyncQuality } from '@/lib/features/settings/settings';
 
 import { addClip, locateClips, type Clip } from './clip';
-import type { SyncOptions } from './syncOptions';
+import type { DocumentParts, SyncOptions } from './syncOptions';
 import type { SendRequest, WatchItem, WatchSelection } from './watchItem';
 
 const MAX_PRESELECTED_PAGE_COUNT = 5;
@@ -19,8 +19,6 @@ const EMPTY_SELECTION: Omit<WatchSelection, 'quality'> = {
   isPinned: false,
 };
 
-export type DocumentParts = Pick<SyncOptions, 'pages' | 'codes'>;
-
 /** What the owner has changed on Sync to Watch. The rest follows the initial selection. */
 export interface SelectionChanges extends Partial<Omit<WatchSelection, 'codeIds'>> {
   /** By code id, so that a code that is found after a change is still preselected. */
@@ -32,9 +30,13 @@ function isNonUrlMatrixCode(code: DetectedCode): boolean {
   return !isLinearFormat(code.format) && !code.isUrl;
 }
 
-function listPreselectedCodes({ pages, codes }: DocumentParts): DetectedCode[] {
+/** Lists every pass, whatever its format, and other codes up to `MAX_PRESELECTED_CODE_COUNT`. */
+function listPreselectedCodes({ pages, codes, passesByCodeId }: DocumentParts): DetectedCode[] {
   const isShort = pages.length <= MAX_PRESELECTED_PAGE_COUNT;
-  return (isShort ? codes : codes.filter(isNonUrlMatrixCode)).slice(0, MAX_PRESELECTED_CODE_COUNT);
+  const isPass = (code: DetectedCode): boolean => Boolean(passesByCodeId[code.id]?.length);
+  return codes
+    .filter((code) => isShort || isPass(code) || isNonUrlMatrixCode(code))
+    .filter((code, index) => isPass(code) || index < MAX_PRESELECTED_CODE_COUNT);
 }
 
 /** Omits the codes whose exact payload is unknown, which cannot be redrawn. */

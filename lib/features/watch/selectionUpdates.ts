@@ -2,21 +2,13 @@ import type { Transaction } from '@/lib/database/database';
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
 import { getModuleMatrix } from '@/lib/features/codes/storedMatrices';
 import { listPageImages } from '@/lib/features/pages/pageRows';
-import { readDocumentCodes } from '@/lib/features/passes/documentCodes';
 import { getRecognitionSummary, isOutstanding } from '@/lib/features/recognition/recognitionStatus';
 
 import { locateClips } from './clip';
-import { extendSelection, isWholeSelection, type DocumentParts } from './selection';
+import { extendSelection, isWholeSelection } from './selection';
+import { readDocumentParts } from './syncOptions';
 import type { SendRequest, WatchItem } from './watchItem';
 import { saveClips, saveSelection, type ItemTarget } from './watchItemRows';
-
-async function readParts(transaction: Transaction, documentId: string): Promise<DocumentParts> {
-  const { rankedCodes } = await readDocumentCodes(transaction, documentId);
-  return {
-    pages: await listPageImages(transaction, documentId),
-    codes: rankedCodes.map(({ code }) => code),
-  };
-}
 
 /** Returns those of `codeIds` that the watch can redraw. */
 async function filterDrawableCodes(
@@ -36,7 +28,7 @@ export async function storeRequest(
   target: ItemTarget,
   request: SendRequest,
 ): Promise<void> {
-  const parts = await readParts(transaction, target.documentId);
+  const parts = await readDocumentParts(transaction, target.documentId);
   const codeIds = await filterDrawableCodes(parts.codes, request.codeIds);
   const { isAwaitingCodes = false } = request;
   await saveSelection(transaction, target, {
@@ -54,7 +46,8 @@ export async function storeRequest(
 async function addFollowedParts(transaction: Transaction, item: WatchItem): Promise<void> {
   if (!item.isWhole && !item.isAwaitingCodes) return;
   const { id: newItemId, documentId, payloadBytes: estimatedByteCount } = item;
-  const { pageIds, codeIds } = extendSelection(item, await readParts(transaction, documentId));
+  const parts = await readDocumentParts(transaction, documentId);
+  const { pageIds, codeIds } = extendSelection(item, parts);
   const { codeScanStatus } = await getRecognitionSummary(transaction, documentId);
 
   const hasNewPages = pageIds.length > item.pageIds.length;

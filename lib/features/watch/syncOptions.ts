@@ -11,7 +11,6 @@ import {
   isOutstanding,
   type RecognitionSummary,
 } from '@/lib/features/recognition/recognitionStatus';
-import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 
 import type { WatchItem, WatchSelection } from './watchItem';
 import { getOtherItemsByteCount, getWatchItem } from './watchItemRows';
@@ -28,14 +27,16 @@ interface TextSummary {
 
 type PageTextSummary = TextSummary & { id: string };
 
-/** What the owner can choose from on Sync to Watch. */
-export interface SyncOptions {
-  libraryDocument: LibraryDocument;
+export interface DocumentParts {
   pages: PageImage[];
   /** The most useful code is first. */
   codes: DetectedCode[];
   passesByCodeId: Record<string, Pass[]>;
-  passDates: CalendarDate[];
+}
+
+/** What the owner can choose from on Sync to Watch. */
+export interface SyncOptions extends DocumentParts {
+  libraryDocument: LibraryDocument;
   /** One for each of `pages`. */
   pageTexts: PageTextSummary[];
   recognition: RecognitionSummary;
@@ -63,6 +64,18 @@ export function summarizeText({ pageTexts }: SyncOptions, selection: WatchSelect
   };
 }
 
+export async function readDocumentParts(
+  reader: SqlReader,
+  documentId: string,
+): Promise<DocumentParts> {
+  const { rankedCodes } = await readDocumentCodes(reader, documentId);
+  return {
+    pages: await listPageImages(reader, documentId),
+    codes: rankedCodes.map(({ code }) => code),
+    passesByCodeId: Object.fromEntries(rankedCodes.map(({ code, passes }) => [code.id, passes])),
+  };
+}
+
 /** Call it in a transaction: `codes` must be complete when `recognition` says that they are. */
 export async function getSyncOptions(
   reader: SqlReader,
@@ -70,13 +83,9 @@ export async function getSyncOptions(
 ): Promise<SyncOptions | null> {
   const libraryDocument = await getDocument(reader, documentId);
   if (!libraryDocument) return null;
-  const { rankedCodes, passDates } = await readDocumentCodes(reader, documentId);
   return {
+    ...(await readDocumentParts(reader, documentId)),
     libraryDocument,
-    pages: await listPageImages(reader, documentId),
-    codes: rankedCodes.map(({ code }) => code),
-    passesByCodeId: Object.fromEntries(rankedCodes.map(({ code, passes }) => [code.id, passes])),
-    passDates,
     pageTexts: await listPageTexts(reader, documentId),
     recognition: await getRecognitionSummary(reader, documentId),
     item: await getWatchItem(reader, documentId),

@@ -3,7 +3,7 @@ import { getDocument } from '@/lib/features/documents/documentRows';
 import type { PageImage } from '@/lib/features/pages/page';
 import { getPage, listPageImages } from '@/lib/features/pages/pageRows';
 import type { RankedCode } from '@/lib/features/passes/codeEntries';
-import { readDocumentCodes } from '@/lib/features/passes/documentCodes';
+import { listPassDates, readDocumentCodes } from '@/lib/features/passes/documentCodes';
 import type { SyncQuality } from '@/lib/features/settings/settings';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 
@@ -11,6 +11,7 @@ import { getClipText, locateClips, type Clip, type LocatedClip } from './clip';
 import { reflowRows } from './reflow';
 import { followDocument } from './selectionUpdates';
 import { listPageRows } from './textRows';
+import { removeDuplicateCodes } from './watchCodes';
 import { getWatchItem } from './watchItemRows';
 import { capTexts, composeWatchText, listTextPages, MAX_TEXT_LENGTH } from './watchText';
 
@@ -20,7 +21,7 @@ export interface WatchContent {
   title: string;
   updatedAt: number;
   isPinned: boolean;
-  /** The first day of the document's passes, whether or not their codes are selected. */
+  /** The first day of the passes whose code or page is selected. */
   date: CalendarDate | null;
   quality: SyncQuality;
   /** A clip with an empty `text` is sent as a picture. */
@@ -65,7 +66,9 @@ async function readContent(reader: SqlReader, documentId: string): Promise<Watch
 
   const pageIds = new Set(item.pageIds);
   const pages = await listPageImages(reader, documentId);
-  const { rankedCodes, passDates } = await readDocumentCodes(reader, documentId);
+  const { rankedCodes } = await readDocumentCodes(reader, documentId);
+  const codes = rankedCodes.filter(({ code }) => item.codeIds.includes(code.id));
+  const codesOnPages = rankedCodes.filter(({ code }) => pageIds.has(code.pageId));
   const textPages = item.includeText ? listTextPages(pages, item.pageIds) : [];
   const clips = locateClips(item.clips, pages);
   const uncappedTexts: string[] = [];
@@ -76,7 +79,7 @@ async function readContent(reader: SqlReader, documentId: string): Promise<Watch
     title: libraryDocument.title,
     updatedAt: libraryDocument.updatedAt,
     isPinned: item.isPinned,
-    date: passDates[0] ?? null,
+    date: listPassDates([...codes, ...codesOnPages])[0] ?? null,
     quality: item.quality,
     clips: clips.map((clip, index) => ({ ...clip, text: texts[index] ?? '' })),
     pages: pages
@@ -85,7 +88,7 @@ async function readContent(reader: SqlReader, documentId: string): Promise<Watch
     textPages,
     text: texts.at(-1) ?? '',
     notes: item.includeNotes ? libraryDocument.notes : '',
-    codes: rankedCodes.filter(({ code }) => item.codeIds.includes(code.id)),
+    codes: removeDuplicateCodes(codes),
     isAwaitingCodes: item.isAwaitingCodes,
   };
 }

@@ -1,37 +1,12 @@
 import { fromByteArray } from 'base64-js';
 
-import { getModuleMatrix } from '@/lib/features/codes/storedMatrices';
 import { readJpegHeader } from '@/lib/features/pages/jpegHeader';
-import type { Pass } from '@/lib/features/passes/pass';
-import { formatWatchCodeLabel } from '@/lib/i18n/watchCodes';
 
 import { packItemContent, type Tiles, type WatchClip } from './itemContent';
-import { PROTOCOL_VERSION, type UpsertMessage, type WatchCode, type WatchPass } from './messages';
-import { getWatchCodeFormat } from './watchCodeFormat';
+import { PROTOCOL_VERSION, type UpsertMessage } from './messages';
+import { encodeWatchCodes } from './watchCodes';
 import type { WatchContent } from './watchContent';
 import { ensureWatchCopy, type CopySource, type WatchCopyDependencies } from './watchCopies';
-
-/** Leaves out the fields of `pass` that the watch does not show. */
-export function toWatchPass(pass: Pass): WatchPass {
-  const { heading, title, route, date, time, passenger, gate, seat } = pass;
-  return { heading, title, route, date, time, passenger, gate, seat };
-}
-
-async function encodeWatchCodes({ codes, title }: WatchContent): Promise<WatchCode[]> {
-  const watchCodes: WatchCode[] = [];
-  for (const { code, passes } of codes) {
-    const moduleMatrix = await getModuleMatrix(code);
-    if (!moduleMatrix) continue;
-    watchCodes.push({
-      format: getWatchCodeFormat(code.format),
-      value: code.value,
-      label: formatWatchCodeLabel({ code, passes }, title),
-      moduleMatrix,
-      ...(passes.length > 0 && { passes: passes.map(toWatchPass) }),
-    });
-  }
-  return watchCodes;
-}
 
 async function readTiles(
   dependencies: WatchCopyDependencies,
@@ -69,7 +44,7 @@ export async function buildPayload(
     if (isCancelled()) return null;
     pages.push(await readTiles(dependencies, source, content));
   }
-  const codes = await encodeWatchCodes(content);
+  const codes = await encodeWatchCodes(content.codes, title);
 
   const message: UpsertMessage = {
     op: 'upsert',

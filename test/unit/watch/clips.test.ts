@@ -3,7 +3,7 @@ import { editSavedPage } from '@/lib/features/drafts/editSavedPage';
 import { movePages } from '@/lib/features/drafts/movePages';
 import { cropToFractions } from '@/lib/features/pages/pageBounds';
 import { restoreDocuments, trashDocuments } from '@/lib/features/trash/trashActions';
-import { addClip, createClip } from '@/lib/features/watch/clip';
+import { addClip, createClip, getClipTextArea } from '@/lib/features/watch/clip';
 import { findAreaIndex, listParagraphAreas } from '@/lib/features/watch/clipArea';
 import { unpackItemContent } from '@/lib/features/watch/itemContent';
 import { createClipRequest } from '@/lib/features/watch/selection';
@@ -110,6 +110,13 @@ describe('content', () => {
 
     expect(addedByteCount).toBeCloseTo((70_000 * 180) / 768, -1);
   });
+});
+
+it('shows a box that cuts through lines as the whole lines that it sends', () => {
+  const page = { ...FAULT_PAGE, corners: null, rotation: 0, uprightRotation: null };
+  const clip = createClip(page, { ...FAULT_AREA, width: 0.1 }, 'text');
+
+  expect(getClipTextArea(clip, page).width).toBeCloseTo(0.33);
 });
 
 describe('page edits', () => {

@@ -1,8 +1,10 @@
+import { createPass } from '@/lib/features/passes/pass';
 import { createPageRangeSchema } from '@/lib/features/watch/pageRange';
 import { resolveSelection } from '@/lib/features/watch/selection';
 import { estimatePayloadBytes } from '@/lib/features/watch/sizeEstimate';
 import { getSyncOptions } from '@/lib/features/watch/syncOptions';
 import { findBudgetError } from '@/lib/features/watch/watchBudget';
+import { BOARDING_PASS } from '@/test/support/boardingPass';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 import { selectAll, setUpWatchSync } from '@/test/support/watchSync';
@@ -38,6 +40,24 @@ describe('resolveSelection', () => {
     const options = await createOptions({ pages: [{ codes }, ...Array(5).fill({})] });
 
     expect(resolveSelection(options, 'standard', {}).codeIds).toEqual([]);
+  });
+
+  it('preselects every boarding pass of a large group', async () => {
+    const pages = Array.from({ length: 12 }, (_, index) => ({
+      codes: [{ format: 'aztec', value: BOARDING_PASS.replace('014A', `0${10 + index}A`) }],
+    }));
+    const options = await createOptions({ pages });
+
+    expect(resolveSelection(options, 'standard', {}).codeIds).toHaveLength(12);
+  });
+
+  it('preselects a pass of a long document whose code is a link', async () => {
+    const codes = [{ format: 'qr', value: 'https://example.com/t/42' }];
+    const options = await createOptions({ pages: [{ codes }, ...Array(5).fill({})] });
+    const [{ id }] = options.codes;
+    const passesByCodeId = { [id]: [createPass({ style: 'eventTicket', title: 'Jazz' })] };
+
+    expect(resolveSelection({ ...options, passesByCodeId }, 'standard', {}).codeIds).toEqual([id]);
   });
 
   it('preselects a code that is found after another was unticked', async () => {

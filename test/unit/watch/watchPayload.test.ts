@@ -85,6 +85,23 @@ describe('a boarding pass after the link of an advert', () => {
 
     expect(readLastPayload(watchLink).date).toBe(pass.date);
   });
+
+  it('gives the item no day when neither its code nor its page is sent', async () => {
+    const { sendDocument, watchLink, pages } = await setUpWatchSync({ pages: [{ codes }, {}] });
+
+    await sendDocument({ pageIds: [pages[1].id], codeIds: [] });
+
+    expect(readLastPayload(watchLink)).not.toHaveProperty('date');
+  });
+});
+
+it('holds a code once that each page prints', async () => {
+  const page = { codes: [{ format: 'qr', value: 'https://example.com/offer' }] };
+  const { sendDocument, watchLink } = await setUpWatchSync({ pages: [page, page] });
+
+  await sendDocument();
+
+  expect(readLastPayload(watchLink).codes).toHaveLength(1);
 });
 
 it('holds the text of a page in paragraphs', async () => {

@@ -4,7 +4,7 @@ import { MONDAY_MORNING, SAMPLE_CODE, SAMPLE_PAGE, sendRemove, sendUpsert } from
 
 const OUTWARD_PASS = {
   heading: 'NW 482',
-  title: 'LIS → AMS',
+  title: 'LIS to AMS',
   route: { origin: 'LIS', destination: 'AMS', transitType: 'air' },
   date: '2027-01-11',
   time: '09:25',
@@ -14,7 +14,7 @@ const OUTWARD_PASS = {
 };
 const RETURN_PASS = {
   ...OUTWARD_PASS,
-  title: 'AMS → LIS',
+  title: 'AMS to LIS',
   route: { origin: 'AMS', destination: 'LIS', transitType: 'air' },
   date: '2027-01-17',
   time: null,
@@ -187,6 +187,47 @@ export function describePresentationScenarios(createWatch) {
       const codes = [createCode({ ...OUTWARD_PASS, passenger: 'Maximiliana Oyelaran-Whitfield' })];
 
       expect((await showItem({ codes })).screenNames).toEqual(['Maximiliana · 14A']);
+    });
+
+    it('shortens a long title, so that the seat stays in view', async () => {
+      const codes = [createCode({ title: 'Midsummer Jazz on the Harbour Steps', seat: 'B4' })];
+
+      expect((await showItem({ codes })).screenNames).toEqual(['Midsummer Jazz … · B4']);
+    });
+
+    it('has the gate and time before the route, which can be cut off', async () => {
+      const { screens } = await showItem({ codes: [createCode(OUTWARD_PASS, RETURN_PASS)] });
+
+      expect(screens[0].caption.detail).toBe('Gate B12 · 09:25 · LIS → AMS');
+    });
+
+    it('has the route once if the pass names no passenger', async () => {
+      const { screens } = await showItem({
+        codes: [createCode({ ...RETURN_PASS, passenger: null })],
+      });
+
+      expect(screens[0].caption).toMatchObject({ title: 'AMS → LIS · 14A', detail: '' });
+    });
+
+    it.each([
+      ['a barcode', { format: 'ean13', value: '4006381333931' }],
+      ['a barcode with letters', { format: 'code128', value: 'LIB 0047-710' }],
+      ['a QR code of digits', { value: '6331740012345678' }],
+      ["a store's Wallet pass", { value: '88231140', passes: [{ title: 'Club' }] }],
+    ])('has the number of a card with %s', async (_name, fields) => {
+      const { screens } = await showItem({ codes: [{ ...SAMPLE_CODE, ...fields }] });
+
+      expect(screens[0].caption.detail).toBe(fields.value);
+    });
+
+    it.each([
+      ['a token', { value: 'TKT-2027-0042' }],
+      ['a long barcode', { format: 'code128', value: '1'.repeat(25) }],
+      ['a barcode with separators', { format: 'code128', value: '10AB12\u001d21X' }],
+    ])('does not take %s for a number', async (_name, fields) => {
+      const { screens } = await showItem({ codes: [{ ...SAMPLE_CODE, ...fields }] });
+
+      expect(screens[0].caption.detail).toBe('');
     });
 
     it.each([

@@ -1,0 +1,45 @@
+import { getModuleMatrix } from '@/lib/features/codes/storedMatrices';
+import type { RankedCode } from '@/lib/features/passes/codeEntries';
+import type { Pass } from '@/lib/features/passes/pass';
+import { formatWatchCodeLabel } from '@/lib/i18n/watchCodes';
+
+import type { WatchCode, WatchPass } from './messages';
+import { getWatchCodeFormat } from './watchCodeFormat';
+
+/** Leaves out the fields of `pass` that the watch does not show. */
+function toWatchPass(pass: Pass): WatchPass {
+  const { heading, title, route, date, time, passenger, gate, seat } = pass;
+  return { heading, title, route, date, time, passenger, gate, seat };
+}
+
+/** Two codes with the same key look the same on the watch. */
+export function getCodeKey({ code, passes }: RankedCode): string {
+  const { format, value, payloadBase64, symbologyIdentifier, eciMarkers } = code;
+  const symbolFields = [format, value, payloadBase64, symbologyIdentifier, eciMarkers];
+  return JSON.stringify([symbolFields, passes.map(toWatchPass)]);
+}
+
+/** Keeps one copy of a code that several pages print, such as an advert on each boarding pass. */
+export function removeDuplicateCodes(codes: readonly RankedCode[]): RankedCode[] {
+  return [...new Map(codes.map((code) => [getCodeKey(code), code])).values()];
+}
+
+/** Leaves out each of `codes` that cannot be redrawn. */
+export async function encodeWatchCodes(
+  codes: readonly RankedCode[],
+  documentTitle: string,
+): Promise<WatchCode[]> {
+  const watchCodes: WatchCode[] = [];
+  for (const { code, passes } of codes) {
+    const moduleMatrix = await getModuleMatrix(code);
+    if (!moduleMatrix) continue;
+    watchCodes.push({
+      format: getWatchCodeFormat(code.format),
+      value: code.value,
+      label: formatWatchCodeLabel({ code, passes }, documentTitle),
+      moduleMatrix,
+      ...(passes.length > 0 && { passes: passes.map(toWatchPass) }),
+    });
+  }
+  return watchCodes;
+}
