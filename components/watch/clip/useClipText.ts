@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
-import { getClipText, type Clip } from '@/lib/features/watch/clip';
+import type { Clip } from '@/lib/features/watch/clip';
+import { getClipText } from '@/lib/features/watch/clipText';
 import { useGetPageQuery } from '@/lib/store/watchApi';
 
 /** Returns the text that the watch gets for `clip`. It is empty for a picture, and while it loads. */

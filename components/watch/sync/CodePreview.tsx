@@ -49,6 +49,6 @@ export function CodePreview({ code, caption }: CodePreviewProps): ReactNode {
 const styles = StyleSheet.create({
   screen: { flex: 1, justifyContent: 'flex-end', paddingBottom: 4 },
   sideCaption: { transform: [{ translateX: -31 }, { translateY: -38 }, { rotate: '90deg' }] },
-  line: { paddingHorizontal: 6, fontSize: 6, lineHeight: 8, textAlign: 'center' },
-  title: { fontFamily: TEXT_STYLES.caption.fontFamily },
+  line: { paddingHorizontal: 6, fontSize: 5.5, lineHeight: 8, textAlign: 'center' },
+  title: { fontSize: 6.5, fontFamily: TEXT_STYLES.caption.fontFamily },
 });

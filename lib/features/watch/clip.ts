@@ -1,7 +1,6 @@
-import type { Page, PageImage } from '@/lib/features/pages/page';
+import type { PageImage } from '@/lib/features/pages/page';
 import {
   clipToPage,
-  createBoundsMapping,
   createPointMapping,
   cropToFractions,
   getUneditedPage,
@@ -17,15 +16,10 @@ import {
 } from '@/lib/foundation/math/quadrilateral';
 import type { Quadrilateral, Rectangle } from '@/lib/services/geometry';
 
-import { reflowRows } from './reflow';
-import { listLocatedRows, type TextRow } from './textRows';
-
 export const WHOLE_AREA: Rectangle = { x: 0, y: 0, width: 1, height: 1 };
 
 // Of the clip's area.
 const MIN_VISIBLE_RATIO = 0.5;
-// Of the line's or the clip's side, whichever is shorter.
-const MIN_OVERLAP_RATIO = 0.5;
 
 export type ClipKind = 'text' | 'picture';
 
@@ -34,7 +28,7 @@ export interface Clip {
   pageId: string;
   /** In pixels of the page's source image, so that no edit of the page moves the clip. */
   corners: Quadrilateral;
-  /** A text clip goes as a picture while no text is known in it. */
+  /** A text clip goes as a picture while `getClipText` is empty. */
   kind: ClipKind;
 }
 
@@ -106,32 +100,4 @@ export function locateClips<Image extends PageImage>(
     const image = page && cropToClip(clip, page);
     return image ? { clip, page, pageIndex, image } : [];
   });
-}
-
-function overlapsUnitInterval(start: number, length: number): boolean {
-  const overlap = Math.min(start + length, 1) - Math.max(start, 0);
-  return overlap >= MIN_OVERLAP_RATIO * Math.min(length, 1);
-}
-
-/** Lists the rows of the lines that lie at least half inside `clip`. A picture clip has none. */
-function listClipRows(clip: Clip, page: Page): TextRow[] {
-  if (clip.kind === 'picture') return [];
-  const mapToClip = createBoundsMapping(page, { ...page, corners: clip.corners });
-  return listLocatedRows(page, ({ bounds }) => {
-    const { x, y, width, height } = mapToClip(bounds);
-    return overlapsUnitInterval(x, width) && overlapsUnitInterval(y, height);
-  });
-}
-
-/** Returns the reflowed lines of `page` that lie in `clip`. It is empty for a picture clip. */
-export function getClipText(clip: Clip, page: Page): string {
-  return reflowRows(listClipRows(clip, page));
-}
-
-/** `getClipArea`, grown to hold the whole of each line that `getClipText` returns. */
-export function getClipTextArea(clip: Clip, page: Page): Rectangle {
-  const lineBounds = listClipRows(clip, page).flatMap(({ lines }) =>
-    lines.map((line) => line.bounds),
-  );
-  return getBoundingBox([getClipArea(clip, page), ...lineBounds].flatMap(getRectangleCorners));
 }

@@ -1,4 +1,4 @@
-import type { Page } from '@/lib/features/pages/page';
+import type { Page, PageImage } from '@/lib/features/pages/page';
 import { createBoundsMapping } from '@/lib/features/pages/pageBounds';
 import type { PageLine } from '@/lib/features/pages/pageTextFields';
 import { locateLines } from '@/lib/features/reading/lineRanges';
@@ -60,13 +60,27 @@ export function listPlainRows(text: string): TextRow[] {
   });
 }
 
+function hasHorizontalTextLayer({ embeddedBounds, sourceWidth, sourceHeight }: Page): boolean {
+  const bounds = embeddedBounds ?? [];
+  const wideBounds = bounds.filter(
+    ({ width, height }) => width * sourceWidth > height * sourceHeight,
+  );
+  return 2 * wideBounds.length > bounds.length;
+}
+
+/** Returns `page` at the rotation at which it is read. Until OCR finds that, a PDF's layer tells. */
+export function getUprightPage(page: Page): PageImage {
+  const rotation = page.uprightRotation ?? (hasHorizontalTextLayer(page) ? 0 : page.rotation);
+  return { ...page, rotation };
+}
+
 /** Lists the rows that the lines of `page` make. Only lines that pass `isIncluded` count. */
 export function listLocatedRows(
   page: Page,
   isIncluded: (line: PageLine) => boolean = () => true,
 ): TextRow[] {
-  const rotation = page.uprightRotation ?? page.rotation;
-  const mapToUprightPage = createBoundsMapping(page, { ...page, rotation });
+  const uprightPage = getUprightPage(page);
+  const mapToUprightPage = createBoundsMapping(page, uprightPage);
   return splitIntoRows(page.ocrText, page.lines).flatMap((row) => {
     const lines = row.lines.filter(isIncluded);
     if (lines.length === 0) return [];
@@ -76,7 +90,7 @@ export function listLocatedRows(
       text: lines.length === row.lines.length ? row.text : texts.join(CELL_SEPARATOR),
       cells: texts.flatMap((text) => text.split(WIDE_SEPARATOR_PATTERN)),
       lines,
-      bounds: rotation === page.rotation ? bounds : mapToUprightPage(bounds),
+      bounds: uprightPage.rotation === page.rotation ? bounds : mapToUprightPage(bounds),
       followsBlankLine: row.followsBlankLine,
     };
   });

@@ -7,7 +7,8 @@ import { listPassDates, readDocumentCodes } from '@/lib/features/passes/document
 import type { SyncQuality } from '@/lib/features/settings/settings';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 
-import { getClipText, locateClips, type Clip, type LocatedClip } from './clip';
+import { locateClips, type Clip, type LocatedClip } from './clip';
+import { getClipText } from './clipText';
 import { reflowRows } from './reflow';
 import { followDocument } from './selectionUpdates';
 import { listPageRows } from './textRows';

@@ -1,10 +1,11 @@
 import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
 import { editSavedPage } from '@/lib/features/drafts/editSavedPage';
 import { movePages } from '@/lib/features/drafts/movePages';
-import { cropToFractions } from '@/lib/features/pages/pageBounds';
+import { cropToFractions, rotateBounds } from '@/lib/features/pages/pageBounds';
 import { restoreDocuments, trashDocuments } from '@/lib/features/trash/trashActions';
-import { addClip, createClip, getClipTextArea } from '@/lib/features/watch/clip';
+import { addClip, createClip } from '@/lib/features/watch/clip';
 import { findAreaIndex, listParagraphAreas } from '@/lib/features/watch/clipArea';
+import { getClipText, widenClip } from '@/lib/features/watch/clipText';
 import { unpackItemContent } from '@/lib/features/watch/itemContent';
 import { createClipRequest } from '@/lib/features/watch/selection';
 import { estimatePayloadBytes } from '@/lib/features/watch/sizeEstimate';
@@ -66,6 +67,12 @@ describe('content', () => {
     expect(readWatchContent().clips).toMatchObject([{ kind: 'picture' }]);
   });
 
+  it('sends a text clip that cuts through its lines as a picture', async () => {
+    const { readWatchContent } = await setUpClip('text', { ...FAULT_AREA, width: 0.2 });
+
+    expect(readWatchContent().clips).toMatchObject([{ kind: 'picture' }]);
+  });
+
   it('puts the latest clip first and keeps the rest of the item', async () => {
     const context = await setUpClip('picture');
     const { watchSync, documentId, page, clip, getItem } = context;
@@ -112,11 +119,13 @@ describe('content', () => {
   });
 });
 
-it('shows a box that cuts through lines as the whole lines that it sends', () => {
-  const page = { ...FAULT_PAGE, corners: null, rotation: 0, uprightRotation: null };
-  const clip = createClip(page, { ...FAULT_AREA, width: 0.1 }, 'text');
+it.each([0, 90])('widens a narrow clip to its lines on a page turned by %i degrees', (rotation) => {
+  const uprightPage = { ...FAULT_PAGE, corners: null, rotation: 0, uprightRotation: 0 };
+  const lines = rotateBounds(uprightPage.lines, uprightPage, rotation);
+  const page = { ...uprightPage, rotation, lines };
+  const clip = createClip(uprightPage, { ...FAULT_AREA, width: 0.1 }, 'text');
 
-  expect(getClipTextArea(clip, page).width).toBeCloseTo(0.33);
+  expect(getClipText(widenClip(clip, page), page)).toBe(FAULT_TEXT);
 });
 
 describe('page edits', () => {

@@ -127,6 +127,16 @@ describe('line bounds', () => {
     expect(text).toBe(FULL_LINES.replace('\n', ' '));
   });
 
+  it('joins the lines of a PDF page that was turned before OCR read it', () => {
+    const fields = layOutText(FULL_LINES);
+    const embeddedBounds = fields.lines.map(({ bounds }) => bounds);
+    const page = buildPage({ id: 'page', ...fields, embeddedBounds, uprightRotation: null });
+
+    const text = reflowPage({ ...page, rotation: 90, lines: rotateBounds(page.lines, page, 90) });
+
+    expect(text).toBe(FULL_LINES.replace('\n', ' '));
+  });
+
   it('ends a right-to-left paragraph at its short line', () => {
     const rows = [
       'יש לכבות את המכונה ולהמתין דקה אחת',
