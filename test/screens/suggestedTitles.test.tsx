@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { registerCleanup } from '@/test/support/cleanups';
 import { renderLibrary, waitForCards } from '@/test/support/libraryScreen';
 import { pressControl } from '@/test/support/pressControl';
 import { seedDocument } from '@/test/support/seedDocument';
@@ -48,7 +49,12 @@ it('keeps the title of an unticked document, and does not offer it again', async
 });
 
 it('ignores the second tap of a double tap on Review', async () => {
-  await openReview();
+  await renderLibrary(services);
+  await screen.findByText('2 suggested titles');
+  // On a slow machine, the screen could otherwise finish appearing before the second tap.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  registerCleanup(() => void jest.useRealTimers());
+  await pressControl('Review suggested titles');
 
   fireEvent.press(await screen.findByRole('checkbox', { name: 'Cafe Lumen' }));
 
