@@ -13,8 +13,8 @@ export function LibraryHighlights({ isUpNextShown }: { isUpNextShown: boolean })
   return (
     <View style={styles.stack}>
       <DraftBanner />
-      <SuggestedTitlesBanner />
       {isUpNextShown && <UpNext />}
+      <SuggestedTitlesBanner />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { selectLeadingFields } from '@/lib/features/passes/leadingFields';
 import type { Pass } from '@/lib/features/passes/pass';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 import { formatPassDate, listPassFields, passStrings as strings } from '@/lib/i18n/passes';
@@ -17,7 +18,7 @@ import { PassTitle } from './PassTitle';
 export const PASS_CARD_PADDING = 16;
 
 // Further fields go under the code, so that they do not push it off the screen.
-const MAX_LEADING_FIELD_COUNT = 4;
+const LEADING_FIELD_LIMITS = { maxFieldCount: 4, maxCharacterCount: 50 };
 
 interface PassCardProps {
   pass: Pass;
@@ -42,6 +43,8 @@ export function PassCard({ pass, today, children }: PassCardProps): ReactNode {
   const colors = getCardColors(pass);
   const textStyle = { color: colors.foreground };
   const fields = listPassFields(pass);
+  const leadingFields = selectLeadingFields(fields, LEADING_FIELD_LIMITS);
+  const trailingFields = fields.filter((field) => !leadingFields.includes(field));
   const heading = pass.heading === pass.title ? null : pass.heading;
   const date = pass.date && formatPassDate(pass.date, today);
   const invalidNotice = getInvalidNotice(pass, today);
@@ -60,7 +63,11 @@ export function PassCard({ pass, today, children }: PassCardProps): ReactNode {
         {(heading !== null || date !== null) && (
           <View style={styles.headingRow}>
             {heading !== null && (
-              <AppText variant="controlStrong" style={[styles.heading, textStyle]}>
+              <AppText
+                variant="controlStrong"
+                numberOfLines={1}
+                style={[styles.heading, textStyle]}
+              >
                 {heading}
               </AppText>
             )}
@@ -72,14 +79,10 @@ export function PassCard({ pass, today, children }: PassCardProps): ReactNode {
           </View>
         )}
         <PassTitle pass={pass} />
-        <PassFields
-          fields={fields.slice(0, MAX_LEADING_FIELD_COUNT)}
-          colors={colors}
-          style={styles.leadingFields}
-        />
+        <PassFields fields={leadingFields} colors={colors} style={styles.leadingFields} />
       </View>
       {!isLargeText && children}
-      <PassFields fields={fields.slice(MAX_LEADING_FIELD_COUNT)} colors={colors} />
+      <PassFields fields={trailingFields} colors={colors} />
       {pass.isFromWallet && (
         <AppText variant="secondary" style={[styles.note, textStyle]}>
           {pass.route ? strings.travelAsIssued : strings.asIssued}

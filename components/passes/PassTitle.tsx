@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import type { IconName } from '@/components/Icon';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Pass, PassRoute } from '@/lib/features/passes/pass';
 import { formatPassTitle } from '@/lib/i18n/passes';
 import { IconSet } from '@/lib/theme/iconSet';
@@ -18,7 +19,9 @@ const TRANSIT_ICONS: Record<PassRoute['transitType'], IconName> = {
 };
 
 // An airport's or a station's code. A place's full name gets a smaller size.
-const MAX_LOCATION_CODE_LENGTH = 4;
+const MAX_LOCATION_CODE_LENGTH = 3;
+// Two longer names do not fit side by side on the narrowest phone.
+const MAX_INLINE_LOCATION_LENGTH = 9;
 
 interface PassTitleProps {
   pass: Pass;
@@ -28,9 +31,10 @@ interface PassTitleProps {
 
 /** Shows the route of `pass`, or its title if it has none. */
 export function PassTitle({ pass, isCompact = false }: PassTitleProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const { route } = pass;
   const { foreground: color } = getCardColors(pass);
-  const numberOfLines = isCompact ? 1 : 3;
+  const numberOfLines = isCompact ? 1 : 2;
   if (!route) {
     return (
       <AppText
@@ -45,9 +49,12 @@ export function PassTitle({ pass, isCompact = false }: PassTitleProps): ReactNod
 
   const locationLength = Math.max(route.origin.length, route.destination.length);
   const isLarge = !isCompact && locationLength <= MAX_LOCATION_CODE_LENGTH;
+  const isStacked =
+    !isCompact && !isLarge && (isLargeText || locationLength > MAX_INLINE_LOCATION_LENGTH);
   const textProps = {
     variant: isLarge ? 'display' : 'title',
-    maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
+    // At 44 points, two codes fill the narrowest phone.
+    maxFontSizeMultiplier: isLarge ? 1 : MAX_BAR_FONT_SCALE,
     numberOfLines,
   } as const;
   return (
@@ -55,7 +62,7 @@ export function PassTitle({ pass, isCompact = false }: PassTitleProps): ReactNod
       accessible
       role="heading"
       aria-label={formatPassTitle(pass)}
-      style={[styles.route, !isCompact && styles.spreadRoute]}
+      style={isStacked ? undefined : [styles.route, !isCompact && styles.spreadRoute]}
     >
       <AppText {...textProps} style={[styles.location, { color }]}>
         {route.origin}
@@ -66,7 +73,10 @@ export function PassTitle({ pass, isCompact = false }: PassTitleProps): ReactNod
         size={isLarge ? 26 : 20}
         color={color}
       />
-      <AppText {...textProps} style={[styles.location, styles.destination, { color }]}>
+      <AppText
+        {...textProps}
+        style={[styles.location, !isStacked && styles.destination, { color }]}
+      >
         {route.destination}
       </AppText>
     </View>

@@ -9,6 +9,7 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { usePalette } from '@/hooks/usePalette';
 import { isLinearFormat } from '@/lib/features/codes/moduleMatrix';
 import type { PassGroup } from '@/lib/features/passes/codeEntries';
+import { selectLeadingFields } from '@/lib/features/passes/leadingFields';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 import {
   formatPassTitle,
@@ -26,7 +27,8 @@ import { PassFields } from './PassFields';
 import { PassSurface } from './PassSurface';
 import { PassTitle } from './PassTitle';
 
-const MAX_FIELD_COUNT = 3;
+// One row on the narrowest phone. More would cut off the time.
+const FIELD_LIMITS = { maxFieldCount: 3, maxCharacterCount: 18 };
 
 interface UpNextCardProps {
   group: PassGroup;
@@ -43,7 +45,7 @@ export function UpNextCard({ group, today, width }: UpNextCardProps): ReactNode 
   const colors = getCardColors(pass);
   const date = pass.date ?? today;
   const heading = [formatUpcomingDate(date, today), pass.heading].filter(Boolean).join(' · ');
-  const fields = listGroupFields(group).slice(0, MAX_FIELD_COUNT);
+  const fields = selectLeadingFields(listGroupFields(group), FIELD_LIMITS);
   const description = [
     formatPassTitle(pass),
     heading,

@@ -152,6 +152,14 @@ describe('Up next', () => {
     expect(screen.queryByText('Up next')).toBeNull();
   });
 
+  it('leaves out a long field, which would cut off the time', async () => {
+    const otherFields = [{ label: 'Arrives', value: 'Jan 15, 2027, 1:34 PM' }];
+
+    await renderLibrary([createWalletPage({ gate: null, otherFields })]);
+
+    expect(screen.getByTestId('up-next-card')).toHaveTextContent(/09:25Seat14C[^A]*$/);
+  });
+
   it('shows the passes of a flight full screen with one tap', async () => {
     await renderLibrary([createBoardingPage()], [createWalletPage()]);
 

@@ -8,7 +8,9 @@ import { foldText } from '@/lib/features/search/foldText';
 const LABELS = {
   gate: `gate, boarding gate, departure gate, gate no, gate number, flugsteig, ausgang, abfluggate,
     puerta, puerta de embarque, porte, porte d embarquement, at gate, from gate, your gate,
-    entry gate, entrance gate, uscita, porta, porta de embarque, portão, portão de embarque`,
+    uscita, porta, porta de embarque, portão, portão de embarque`,
+  // On a boarding pass, this is a door of the terminal.
+  entrance: 'entry gate, entrance gate',
   boarding: `boarding, boards, boards at, boarding at, boarding time, board time, boarding from,
     boarding starts, boarding starts at, boarding begins, boarding begins at, boarding ab,
     boardingzeit, boarding zeit, einstieg, einsteigezeit, einstiegszeit, einsteigen,

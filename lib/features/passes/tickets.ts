@@ -43,7 +43,7 @@ function createTicketPass(page: TicketPage, title: string, date: CalendarDate): 
     title,
     date,
     time: timeFields[0]?.value ?? null,
-    gate: readValue('gate', GATE_FORMAT),
+    gate: readValue('gate', GATE_FORMAT) ?? readValue('entrance', GATE_FORMAT),
     seat: readValue('seat', POSITION_FORMAT),
     otherFields: [...readFields('row', ROW_FORMAT), ...timeFields],
   });

@@ -1,5 +1,7 @@
+import { findDates } from '@/lib/features/extraction/dateFormats';
 import { extractValues } from '@/lib/features/extraction/extractValues';
 import type { WalletPass } from '@/lib/features/pages/walletPass';
+import { foldText } from '@/lib/features/search/foldText';
 import { getLocalDate, type CalendarDate } from '@/lib/foundation/values/calendarDate';
 import { formatZonedTime } from '@/lib/i18n/wallet';
 
@@ -39,13 +41,20 @@ export function describeTime(
   return { time, otherFields: label === defaultLabel && !zoneName ? [] : [{ label, value }] };
 }
 
-/** Reads the day that `fields` hold as free text, such as `14.01.2027`. Null if it is ambiguous. */
+function hasYear(text: string): boolean {
+  return findDates(foldText(text)).some(({ readings }) =>
+    readings.every(({ year }) => year !== null),
+  );
+}
+
+/** Reads the day that `fields` hold as free text, such as `14.01.2027`. Null if it is ambiguous or has no year. */
 export function readTextDate(
   fields: readonly ShownField[],
   currentTime: number,
 ): CalendarDate | null {
+  const datedFields = fields.filter(({ value }) => hasYear(value));
   // The heading and the label make each date an event's, which can be in the future.
-  const ocrText = ['Ticket', ...fields.map(({ value }) => `Event date: ${value}`)].join('\n');
+  const ocrText = ['Ticket', ...datedFields.map(({ value }) => `Event date: ${value}`)].join('\n');
   const options = { regionCode: null, referenceDate: getLocalDate(currentTime) };
   return extractValues([{ ocrText, lines: [], ocrLanguage: null }], options).date;
 }

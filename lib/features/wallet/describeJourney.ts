@@ -100,9 +100,12 @@ function describeSchedule(
 
 /** Describes a pass of the style `boardingPass`, whose code holds `codeValue`. */
 export function describeJourney(source: CardSource, codeValue: string): Card {
-  const { json, text, fields, relevantTime, currentTime } = source;
+  const { json, text, fields, relevantTime, parseTime, currentTime } = source;
   const { semantics } = json;
-  const referenceTime = relevantTime ? Date.parse(relevantTime.date) : currentTime;
+  // The flight of a pass that has expired was before that, not in the year nearest to today.
+  const expiryDate = parseTime(json.expirationDate)?.date;
+  const latestTime = Math.min(currentTime, expiryDate ? Date.parse(expiryDate) : Infinity);
+  const referenceTime = relevantTime ? Date.parse(relevantTime.date) : latestTime;
   const parsedCode = parseBoardingPass(codeValue, referenceTime);
   // Each pass of a journey can hold the code of all its legs, without saying which leg it is for.
   const flightCode = parsedCode?.legs.length === 1 ? parsedCode : null;

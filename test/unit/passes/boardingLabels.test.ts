@@ -74,6 +74,7 @@ describe('one pass on a page', () => {
     ['a date under an empty gate', ['GATE', '12 JAN 2027']],
     ['the gate of a shop', ['Duty Free Shop, Gate 22']],
     ['the gate of a lounge', ['Lounge at Gate A13']],
+    ['the entrance of the terminal', ['Entry gate 4']],
     ['the gate of arrival', ['ARRIVAL GATE', '        B4']],
     ['a terminal that shares its label with the gate', ['Terminal / Gate: 2 / F32']],
     ['the latest time to board', ['Latest boarding', '       09:40']],

@@ -128,6 +128,14 @@ describe('a dated ticket', () => {
     expect(rankedCodes[0].passes).toMatchObject([{ date: '2027-01-16', time: expectedTime }]);
   });
 
+  it('takes its entrance as its gate', async () => {
+    const { rankedCodes } = await readCodes([
+      createPage(['E-ticket', '16 Jan 2027', 'Entry gate 4']),
+    ]);
+
+    expect(rankedCodes[0].passes[0].gate).toBe('4');
+  });
+
   it('takes its heading in place of a default title', async () => {
     const { rankedCodes } = await readCodes([createTicketPage()], { hasDefaultTitle: true });
 

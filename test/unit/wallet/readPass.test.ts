@@ -162,10 +162,18 @@ describe('the card', () => {
     ['eventTicket', 'Thu, Jan 14, 2027 8 PM', '2027-01-14'],
     ['boardingPass', '14JAN27', '2027-01-14'],
     ['eventTicket', '03/04/2027', null],
+    ['boardingPass', '15 September', null],
   ])('reads the day of a %s from the text "%s"', async (style, value, expectedDate) => {
     const card = await readCard(buildPass(style, { auxiliaryFields: [{ key: 'date', value }] }));
 
     expect(card.date).toBe(expectedDate);
+  });
+
+  it('takes the year of a flight from the expiry of a pass that has no date', async () => {
+    const barcode = { format: 'PKBarcodeFormatQR', message: FLIGHT_MESSAGE };
+    const expirationDate = '2026-01-12T10:00+01:00';
+
+    expect((await readCard(buildJourney({}, { barcode, expirationDate }))).date).toBe('2026-01-11');
   });
 
   it.each(['-', '--', 'TBA', ''])('has no gate for the placeholder "%s"', async (value) => {
