@@ -35,6 +35,15 @@ async function readFile(path: string): Promise<File> {
   return (await openFile(path)).getFile();
 }
 
+function encodeBase64(blob: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new window.FileReader();
+    reader.onload = () => resolve(String(reader.result).replace(/^[^,]*,?/, ''));
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+}
+
 function createReader(uri: string, blob: Blob): FileReader {
   return {
     uri,
@@ -106,6 +115,7 @@ export const fileStore: FileStore = {
   },
 
   readBytes: async (path) => new Uint8Array(await (await readFile(path)).arrayBuffer()),
+  readBase64: async (path) => encodeBase64(await readFile(path)),
   writeBytes: writeFile,
 
   openReader: async (path) => createReader(fileStore.getUri(path), await readFile(path)),

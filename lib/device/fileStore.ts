@@ -69,6 +69,7 @@ export function createFileStore(fileAccess: FileAccessModule): FileStore {
     createDirectory: (path) =>
       runWrite(() => new Directory(getUri(path)).create({ intermediates: true, idempotent: true })),
     readBytes: async (path) => getFile(path).bytes(),
+    readBase64: async (path) => getFile(path).base64(),
     // On Android, `File.write` does not notice that a full disk took only a part of the bytes.
     async writeBytes(path, bytes) {
       const writer = await runWrite(() => openWriter(fileAccess, getFile(path)));

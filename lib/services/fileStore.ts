@@ -53,6 +53,8 @@ export interface FileStore {
   /** Creates the directory with its parents, unless it exists. */
   createDirectory(path: string): Promise<void>;
   readBytes(path: string): Promise<Uint8Array>;
+  /** Encodes the file off the JavaScript thread, without line breaks. */
+  readBase64(path: string): Promise<string>;
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   openReader(path: string): Promise<FileReader>;
   openWriter(path: string): Promise<FileWriter>;

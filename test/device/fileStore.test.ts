@@ -27,6 +27,13 @@ it('replaces a longer file completely', async () => {
   expect([...(await fileStore.readBytes('file'))]).toEqual([4]);
 });
 
+it('reads a file as base64', async () => {
+  const fileStore = createFileStore(fakeFileAccess);
+  await fileStore.writeBytes('file', Uint8Array.of(255, 216, 255, 224));
+
+  expect(await fileStore.readBase64('file')).toBe('/9j/4A==');
+});
+
 it('reads from an offset up to the end of the file', async () => {
   const fileStore = createFileStore(fakeFileAccess);
   await fileStore.writeBytes('file', Uint8Array.of(1, 2, 3));

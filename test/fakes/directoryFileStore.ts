@@ -50,6 +50,7 @@ export function createDirectoryFileStore(rootDirectory: string, cacheDirectory: 
       return fs.readdirSync(resolvePath(directoryPath));
     },
     createDirectory: async (path) => void fs.mkdirSync(resolvePath(path), { recursive: true }),
+    readBase64: async (path) => fs.readFileSync(resolvePath(path), 'base64'),
     readBytes: async (path) => new Uint8Array(fs.readFileSync(resolvePath(path))),
     writeBytes: async (path, bytes) => fs.writeFileSync(prepareOutputPath(path), bytes),
     openReader: async (path) => openReader(resolvePath(path)),

@@ -1,3 +1,4 @@
+import type { FileReader } from '@/lib/services/fileStore';
 import type { Size } from '@/lib/services/geometry';
 
 export interface JpegHeader extends Size {
@@ -5,6 +6,9 @@ export interface JpegHeader extends Size {
   /** False if an EXIF orientation rotates or mirrors the stored pixels. */
   isStoredUpright: boolean;
 }
+
+// An encoder's tables, and a usual color profile.
+const USUAL_HEADER_BYTE_COUNT = 4096;
 
 const START_OF_IMAGE_MARKER = 0xffd8;
 const METADATA_MARKER = 0xffe1;
@@ -67,4 +71,14 @@ export function readJpegHeader(bytes: Uint8Array): JpegHeader {
     componentCount: view.getUint8(offset + 9),
     isStoredUpright,
   };
+}
+
+/** `readJpegHeader` of a file. It reads the whole file only if the header is unusually long. */
+export async function readJpegFileHeader(reader: FileReader): Promise<JpegHeader> {
+  const leadingBytes = await reader.read(0, USUAL_HEADER_BYTE_COUNT);
+  try {
+    return readJpegHeader(leadingBytes);
+  } catch {
+    return readJpegHeader(await reader.read(0, reader.byteCount));
+  }
 }

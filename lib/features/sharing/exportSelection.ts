@@ -1,23 +1,21 @@
 import { throwIfCancelled } from '@/lib/foundation/errors/cancellation';
+import { withReader } from '@/lib/foundation/files/withReader';
 import { createZipWriter } from '@/lib/foundation/zip/zipWriter';
 import { sharingStrings } from '@/lib/i18n/sharing';
-import type { FileStore, FileWriter } from '@/lib/services/fileStore';
 import { logError } from '@/lib/services/logger';
 
 import { formatIndex, getBaseName, readIndexEntry, type IndexedFile } from './documentIndex';
 import { createExportedFile, type ExportedFile } from './exportedFile';
-import { ExportTooLargeError, NoReadableDocumentError, PageExportError } from './exportErrors';
+import { NoReadableDocumentError, PageExportError } from './exportErrors';
 import { exportImportedFile } from './exportImportedFile';
+import { streamToFile, type ExportOutput } from './exportOutput';
 import type { ShareQuality } from './pageJpegs';
 import { createPdfWriter, type PdfPage } from './pdf/pdfWriter';
-import { listLocationRanges, writeWithBlanks, type ByteRange } from './pdfLocations';
+import { copyWithBlanks, listLocationRanges, type ByteRange } from './pdfLocations';
 import { preparePages, type ExportDependencies, type PreparationOptions } from './preparePages';
 import { findReusableOriginal } from './reusableOriginal';
 import { createFileNamer, getSafeFileName } from './safeFileName';
 import type { SharedDocument, ShareFormat, ShareSelection } from './shareSelection';
-
-// ZIP offsets have 32 bits.
-const MAX_EXPORT_BYTE_COUNT = 4e9;
 
 export interface ExportOptions {
   format: ShareFormat;
@@ -31,8 +29,6 @@ export interface ExportResult extends ExportedFile {
   skippedDocuments: SharedDocument[];
 }
 
-type Write = FileWriter['write'];
-
 interface Container {
   /** Rejects with `PageExportError` only before it has written anything. */
   addDocument(document: SharedDocument, options: PreparationOptions): Promise<void>;
@@ -41,11 +37,11 @@ interface Container {
 
 async function createPdfContainer(
   dependencies: ExportDependencies,
-  write: Write,
+  output: ExportOutput,
   title: string,
   hasBookmarks: boolean,
 ): Promise<Container> {
-  const pdf = await createPdfWriter(write);
+  const pdf = await createPdfWriter(output);
   return {
     async addDocument(document, options) {
       const pages = await preparePages(dependencies, document, options);
@@ -57,8 +53,12 @@ async function createPdfContainer(
   };
 }
 
-async function writePdf(write: Write, pages: readonly PdfPage[], title: string): Promise<void> {
-  const pdf = await createPdfWriter(write);
+async function writePdf(
+  output: ExportOutput,
+  pages: readonly PdfPage[],
+  title: string,
+): Promise<void> {
+  const pdf = await createPdfWriter(output);
   for (const page of pages) await pdf.addPage(page);
   await pdf.finish(title);
 }
@@ -81,31 +81,44 @@ async function inspectReusableOriginal(
   }
 }
 
-/** Returns the function that writes the document's PDF. Rejects with `PageExportError`. */
+/**
+ * Returns the path of the document's PDF, which is valid until the next call. The ZIP takes an
+ * entry's checksum from one native copy, so it needs a whole file. Rejects with `PageExportError`.
+ */
 async function preparePdf(
   dependencies: ExportDependencies,
   document: SharedDocument,
   options: PreparationOptions,
-): Promise<(write: Write) => Promise<void>> {
+): Promise<string> {
+  const { fileStore } = dependencies;
+  const { scratchDirectory, signal } = options;
   const original = await inspectReusableOriginal(dependencies, document, options);
+  if (original?.locationRanges.length === 0) return original.path;
+
+  const path = `${scratchDirectory}/document.pdf`;
   if (original) {
-    const { path, locationRanges } = original;
-    return (write) => writeWithBlanks(dependencies.fileStore, path, locationRanges, write);
+    await copyWithBlanks(fileStore, original.path, path, original.locationRanges, signal);
+  } else {
+    const pages = await preparePages(dependencies, document, options);
+    await streamToFile(fileStore, path, signal, (output) =>
+      writePdf(output, pages, document.title),
+    );
   }
-  const pages = await preparePages(dependencies, document, options);
-  return (write) => writePdf(write, pages, document.title);
+  return path;
 }
 
-function createZipContainer(dependencies: ExportDependencies, write: Write): Container {
-  const zip = createZipWriter(dependencies, write);
+function createZipContainer(dependencies: ExportDependencies, output: ExportOutput): Container {
+  const zip = createZipWriter(dependencies, output.write);
   const getFileName = createFileNamer('pdf');
   const files: IndexedFile[] = [];
   return {
     async addDocument(document, options) {
-      const writeContent = await preparePdf(dependencies, document, options);
+      const path = await preparePdf(dependencies, document, options);
       const entry = await readIndexEntry(dependencies.database, document);
       const fileName = getFileName(getBaseName(entry));
-      await zip.addEntry(fileName, writeContent);
+      await withReader(dependencies.fileStore, path, (reader) =>
+        zip.addCopiedEntry(fileName, () => output.copyFrom(reader, 0, reader.byteCount)),
+      );
       files.push({ ...entry, fileName });
     },
     async finish() {
@@ -150,23 +163,6 @@ async function addDocuments(
   return skippedDocuments;
 }
 
-/** Calls `writeContent` with a function that appends to `path`, until `signal` aborts. */
-async function streamToFile(
-  fileStore: FileStore,
-  path: string,
-  signal: AbortSignal,
-  writeContent: (write: Write) => Promise<void>,
-): Promise<void> {
-  const file = await fileStore.openWriter(path);
-  let byteCount = 0;
-  await writeContent(async (bytes) => {
-    throwIfCancelled(signal);
-    byteCount += bytes.length;
-    if (byteCount > MAX_EXPORT_BYTE_COUNT) throw new ExportTooLargeError(MAX_EXPORT_BYTE_COUNT);
-    await file.write(bytes);
-  }).finally(() => file.close());
-}
-
 function getTitle({ documents, pageNumber }: ShareSelection, firstTitle: string): string {
   if (documents.length > 1) return sharingStrings.collectionTitle;
   return pageNumber === null ? firstTitle : sharingStrings.formatPageTitle(firstTitle, pageNumber);
@@ -199,11 +195,11 @@ export async function exportSelection(
     format,
     signal,
     (path, scratchDirectory) =>
-      streamToFile(dependencies.fileStore, path, signal, async (write) => {
+      streamToFile(dependencies.fileStore, path, signal, async (output) => {
         const container =
           format === 'zip'
-            ? createZipContainer(dependencies, write)
-            : await createPdfContainer(dependencies, write, title, documents.length > 1);
+            ? createZipContainer(dependencies, output)
+            : await createPdfContainer(dependencies, output, title, documents.length > 1);
         skippedDocuments = await addDocuments(dependencies, container, documents, {
           ...options,
           scratchDirectory,

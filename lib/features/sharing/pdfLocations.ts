@@ -1,8 +1,10 @@
 import { findExifValue } from '@/lib/features/pages/jpegHeader';
 import { throwIfCancelled } from '@/lib/foundation/errors/cancellation';
-import type { FileStore, FileWriter } from '@/lib/services/fileStore';
+import { withReader } from '@/lib/foundation/files/withReader';
+import type { FileStore } from '@/lib/services/fileStore';
 
 import { createView, listSignatureOffsets, readLatin1 } from './bytes';
+import { streamToFile } from './exportOutput';
 
 export const CHUNK_BYTE_COUNT = 1024 * 1024;
 // The largest JPEG segment with its marker. Chunks overlap by this much, so that none is cut.
@@ -41,53 +43,49 @@ function listXmpRanges(bytes: Uint8Array): ByteRange[] {
   });
 }
 
-/** Calls `handleChunk` with each chunk of the file, followed by `overlapByteCount` more bytes. */
-async function readChunks(
-  fileStore: FileStore,
-  path: string,
-  overlapByteCount: number,
-  handleChunk: (bytes: Uint8Array, offset: number) => void | Promise<void>,
-): Promise<void> {
-  const reader = await fileStore.openReader(path);
-  try {
-    for (let offset = 0; offset < reader.byteCount; offset += CHUNK_BYTE_COUNT) {
-      const length = Math.min(CHUNK_BYTE_COUNT + overlapByteCount, reader.byteCount - offset);
-      await handleChunk(await reader.read(offset, length), offset);
-    }
-  } finally {
-    await reader.close();
-  }
-}
-
-/** Lists the GPS positions in the photos and the metadata of the PDF at `path`. */
-export async function listLocationRanges(
+/** Lists the GPS positions in the photos and the metadata of the PDF at `path`, by their start. */
+export function listLocationRanges(
   fileStore: FileStore,
   path: string,
   signal: AbortSignal,
 ): Promise<ByteRange[]> {
-  const ranges: ByteRange[] = [];
-  await readChunks(fileStore, path, MAX_SEGMENT_BYTE_COUNT, (bytes, offset) => {
-    throwIfCancelled(signal);
-    for (const { start, end } of [...listExifRanges(bytes), ...listXmpRanges(bytes)]) {
-      ranges.push({ start: offset + start, end: offset + end });
+  return withReader(fileStore, path, async (reader) => {
+    const ranges: ByteRange[] = [];
+    for (let offset = 0; offset < reader.byteCount; offset += CHUNK_BYTE_COUNT) {
+      throwIfCancelled(signal);
+      const length = Math.min(CHUNK_BYTE_COUNT + MAX_SEGMENT_BYTE_COUNT, reader.byteCount - offset);
+      const bytes = await reader.read(offset, length);
+      for (const { start, end } of [...listExifRanges(bytes), ...listXmpRanges(bytes)]) {
+        ranges.push({ start: offset + start, end: Math.min(offset + end, reader.byteCount) });
+      }
     }
+    return ranges.sort((first, second) => first.start - second.start);
   });
-  return ranges;
 }
 
-/** Streams the file with spaces in place of `ranges`. No offset changes, so a PDF stays valid. */
-export function writeWithBlanks(
+/**
+ * Copies a file with spaces in place of `ranges`, which are ordered by their start and can overlap.
+ * No offset changes, so a PDF stays valid.
+ */
+export function copyWithBlanks(
   fileStore: FileStore,
-  path: string,
+  sourcePath: string,
+  outputPath: string,
   ranges: readonly ByteRange[],
-  write: FileWriter['write'],
+  signal: AbortSignal,
 ): Promise<void> {
-  return readChunks(fileStore, path, 0, (bytes, offset) => {
-    for (const { start, end } of ranges) {
-      bytes.fill(SPACE_BYTE, Math.max(0, start - offset), Math.max(0, end - offset));
-    }
-    return write(bytes);
-  });
+  return withReader(fileStore, sourcePath, (reader) =>
+    streamToFile(fileStore, outputPath, signal, async (output) => {
+      let offset = 0;
+      for (const { start, end } of ranges) {
+        if (end <= offset) continue;
+        if (start > offset) await output.copyFrom(reader, offset, start - offset);
+        await output.write(new Uint8Array(end - Math.max(start, offset)).fill(SPACE_BYTE));
+        offset = end;
+      }
+      await output.copyFrom(reader, offset, reader.byteCount - offset);
+    }),
+  );
 }
 
 /** Copies the PDF at `sourcePath`. A PDF without a location is copied byte for byte. */
@@ -99,8 +97,5 @@ export async function copyPdfWithoutLocations(
 ): Promise<void> {
   const ranges = await listLocationRanges(fileStore, sourcePath, signal);
   if (ranges.length === 0) return fileStore.copy(sourcePath, outputPath);
-  const writer = await fileStore.openWriter(outputPath);
-  await writeWithBlanks(fileStore, sourcePath, ranges, (bytes) => writer.write(bytes)).finally(() =>
-    writer.close(),
-  );
+  await copyWithBlanks(fileStore, sourcePath, outputPath, ranges, signal);
 }

@@ -2,6 +2,7 @@ import { getPage } from '@/lib/features/pages/pageRows';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import { throwIfCancelled } from '@/lib/foundation/errors/cancellation';
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
+import { withReader } from '@/lib/foundation/files/withReader';
 
 import type { CodeAreaDependencies } from './codeAreas';
 import { PageExportError } from './exportErrors';
@@ -37,11 +38,7 @@ async function preparePage(
     lines: layOutTextLines(page, layout),
     images: jpegs.map(({ path, bounds }) => ({
       bounds: mapToPaper(layout, bounds),
-      async readJpeg() {
-        const bytes = await fileStore.readBytes(path);
-        await fileStore.delete(path);
-        return bytes;
-      },
+      withJpeg: (read) => withReader(fileStore, path, read).finally(() => fileStore.delete(path)),
     })),
   };
 }

@@ -1,6 +1,5 @@
-import { fromByteArray } from 'base64-js';
-
-import { readJpegHeader } from '@/lib/features/pages/jpegHeader';
+import { readJpegFileHeader } from '@/lib/features/pages/jpegHeader';
+import { withReader } from '@/lib/foundation/files/withReader';
 
 import { packItemContent, type Tiles, type WatchClip } from './itemContent';
 import { PROTOCOL_VERSION, type UpsertMessage } from './messages';
@@ -13,11 +12,12 @@ async function readTiles(
   source: CopySource & { pageIndex: number },
   { quality }: WatchContent,
 ): Promise<Tiles> {
+  const { fileStore } = dependencies;
   const tiles: Tiles = [];
   for (const path of await ensureWatchCopy(dependencies, source, quality)) {
-    const bytes = await dependencies.fileStore.readBytes(path);
-    const { width, height } = readJpegHeader(bytes);
-    tiles.push({ idx: source.pageIndex, jpegBase64: fromByteArray(bytes), w: width, h: height });
+    const { width, height } = await withReader(fileStore, path, readJpegFileHeader);
+    const jpegBase64 = await fileStore.readBase64(path);
+    tiles.push({ idx: source.pageIndex, jpegBase64, w: width, h: height });
   }
   return tiles;
 }

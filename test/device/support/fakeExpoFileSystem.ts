@@ -66,6 +66,9 @@ export class File extends Entry {
     if (device.availableByteCount === 0) throw new Error('No space left on device');
     fs.writeFileSync(this.path, bytes);
   }
+  async base64() {
+    return fs.readFileSync(this.path, 'base64');
+  }
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));
   }

@@ -208,6 +208,39 @@ describe('several documents', () => {
     expect(skippedDocuments).toMatchObject([{ title: 'Lease' }]);
   });
 
+  function overrideWriters(getOverrides) {
+    const { openWriter } = dependencies.fileStore;
+    dependencies.fileStore.openWriter = async (path) => {
+      const writer = await openWriter(path);
+      return { ...writer, ...getOverrides(writer) };
+    };
+  }
+
+  it.each(['pdf', 'zip'])('passes no image of a %s through JavaScript', async (format) => {
+    const seeds = [await seedTexts('Lease', 'Rent'), await seedTexts('Bill', 'Total')];
+    const chunks = [];
+    overrideWriters(({ write }) => ({
+      write(bytes) {
+        chunks.push(bytes);
+        return write(bytes);
+      },
+    }));
+
+    const { bytes } = await exportDocuments(seeds, { format });
+
+    expect(bytes.includes('"text":"Total"')).toBe(true);
+    expect(Buffer.concat(chunks).includes('"text":"Total"')).toBe(false);
+  });
+
+  it.each(['pdf', 'zip'])('rejects if a copy into a %s ends early', async (format) => {
+    const seeds = [await seedTexts('Lease', 'Rent'), await seedTexts('Bill', 'Total')];
+    overrideWriters(({ copyFrom }) => ({
+      copyFrom: (reader, offset) => copyFrom(reader, offset, 5),
+    }));
+
+    await expect(exportDocuments(seeds, { format })).rejects.toThrow('Copied 5 of');
+  });
+
   it('rejects if none can be read', async () => {
     const seeds = [await seedTexts('Lease', 'Rent'), await seedTexts('Bill', 'Total')];
     await dependencies.fileStore.delete('sources');

@@ -1,5 +1,7 @@
+import { createRangeCopier } from '@/dev/services/copyRange';
 import { createPdfWriter } from '@/lib/features/sharing/pdf/pdfWriter';
 import { encodeFakeImage } from '@/test/fakes/fakeFiles';
+import { nodeChecksum } from '@/test/fakes/nodeChecksum';
 import { readPdf } from '@/test/support/readPdf';
 
 // 16 by 8 red pixels.
@@ -17,9 +19,15 @@ const LINE_BOUNDS = { x: 100, y: 50, width: 300, height: 20 };
 
 async function writePdf(jpegs, title = 'Lease', lines = []) {
   const chunks = [];
-  const pdf = await createPdfWriter(async (bytes) => void chunks.push(bytes));
+  const write = async (bytes) => void chunks.push(bytes);
+  const copyFrom = createRangeCopier(write, nodeChecksum.createCrc32);
+  const pdf = await createPdfWriter({ write, copyFrom });
   for (const jpeg of jpegs) {
-    const images = [{ readJpeg: async () => jpeg, bounds: { x: 0, y: 0, ...PAPER_SIZE } }];
+    const reader = {
+      byteCount: jpeg.length,
+      read: async (offset, length) => jpeg.subarray(offset, offset + length),
+    };
+    const images = [{ withJpeg: (read) => read(reader), bounds: { x: 0, y: 0, ...PAPER_SIZE } }];
     await pdf.addPage({ paperSize: PAPER_SIZE, images, lines });
   }
   await pdf.finish(title);
@@ -33,6 +41,17 @@ it('embeds a JPEG that pdf.js decodes to its pixels', async () => {
   const [red, green, blue] = image.data;
   expect([image.width, image.height]).toEqual([16, 8]);
   expect([red > 245, green < 10, blue < 10]).toEqual([true, true, true]);
+});
+
+it('embeds a JPEG with a color profile of 60 KB', async () => {
+  const profileSegment = Buffer.alloc(60_002);
+  profileSegment.writeUInt16BE(0xffe2);
+  profileSegment.writeUInt16BE(60_000, 2);
+  const jpeg = Buffer.concat([RED_JPEG.subarray(0, 2), profileSegment, RED_JPEG.subarray(2)]);
+
+  const bytes = await writePdf([jpeg]);
+
+  expect((await readPdf(bytes)).pages[0].image).toMatchObject({ width: 16, height: 8 });
 });
 
 async function readLine(line) {

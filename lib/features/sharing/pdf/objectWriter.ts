@@ -1,6 +1,7 @@
 import { strToU8, zlibSync } from 'fflate';
 
-import type { FileWriter } from '@/lib/services/fileStore';
+import type { ExportOutput } from '@/lib/features/sharing/exportOutput';
+import type { FileReader } from '@/lib/services/fileStore';
 
 /** An indirect reference, such as "12 0 R". */
 export type Reference = string;
@@ -10,20 +11,21 @@ export interface ObjectWriter {
   /** Returns a reference for an object that is referred to before it is written. */
   reserveReference(): Reference;
   writeDictionary(entries: string, reservedReference?: Reference): Promise<Reference>;
-  writeStream(entries: string, stream: Uint8Array): Promise<Reference>;
+  /** The bytes of a `FileReader` do not pass through JavaScript. */
+  writeStream(entries: string, stream: Uint8Array | FileReader): Promise<Reference>;
   writeCompressedStream(entries: string, content: string | Uint8Array): Promise<Reference>;
   /** Writes the cross-reference table and the trailer. */
   finish(trailerEntries: string): Promise<void>;
 }
 
 /** Writes the header of a PDF, then its objects. It holds only their byte offsets. */
-export async function createObjectWriter(write: FileWriter['write']): Promise<ObjectWriter> {
+export async function createObjectWriter(output: ExportOutput): Promise<ObjectWriter> {
   const objectOffsets: number[] = [];
   let byteCount = 0;
 
   async function writeChunk(chunk: string | Uint8Array): Promise<void> {
     const bytes = toBytes(chunk);
-    await write(bytes);
+    await output.write(bytes);
     byteCount += bytes.length;
   }
 
@@ -38,10 +40,13 @@ export async function createObjectWriter(write: FileWriter['write']): Promise<Ob
     return writeChunk(`${objectNumber} 0 obj\n<< ${entries} >>\n${suffix}\n`);
   }
 
-  async function writeStream(entries: string, stream: Uint8Array): Promise<Reference> {
+  async function writeStream(entries: string, stream: Uint8Array | FileReader): Promise<Reference> {
     const reference = reserveReference();
-    await startObject(reference, `${entries} /Length ${stream.length}`, 'stream');
-    await writeChunk(stream);
+    const isFile = 'read' in stream;
+    const length = isFile ? stream.byteCount : stream.length;
+    await startObject(reference, `${entries} /Length ${length}`, 'stream');
+    await (isFile ? output.copyFrom(stream, 0, length) : output.write(stream));
+    byteCount += length;
     await writeChunk('\nendstream\nendobj\n');
     return reference;
   }

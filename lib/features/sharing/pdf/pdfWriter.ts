@@ -1,5 +1,6 @@
-import { readJpegHeader } from '@/lib/features/pages/jpegHeader';
-import type { FileWriter } from '@/lib/services/fileStore';
+import { readJpegFileHeader } from '@/lib/features/pages/jpegHeader';
+import type { ExportOutput } from '@/lib/features/sharing/exportOutput';
+import type { FileReader } from '@/lib/services/fileStore';
 import type { Rectangle, Size } from '@/lib/services/geometry';
 
 import { createObjectWriter, type ObjectWriter, type Reference } from './objectWriter';
@@ -14,11 +15,17 @@ import {
 
 const COLOR_SPACES: Record<number, string> = { 1: '/DeviceGray', 3: '/DeviceRGB' };
 
+interface PdfImage {
+  /** Calls `read` with the image's file. */
+  withJpeg(read: (jpeg: FileReader) => Promise<Reference>): Promise<Reference>;
+  bounds: Rectangle;
+}
+
 /** All lengths are in points, and all bounds start at the top left corner of the paper. */
 export interface PdfPage {
   paperSize: Size;
   /** Each is drawn over the ones before it. */
-  images: { readJpeg: () => Promise<Uint8Array>; bounds: Rectangle }[];
+  images: PdfImage[];
   lines: PdfTextLine[];
 }
 
@@ -34,14 +41,14 @@ interface Bookmark {
   page: Reference;
 }
 
-function writeImage(objects: ObjectWriter, jpegBytes: Uint8Array): Promise<Reference> {
-  const { width, height, componentCount } = readJpegHeader(jpegBytes);
+async function writeImage(objects: ObjectWriter, jpeg: FileReader): Promise<Reference> {
+  const { width, height, componentCount } = await readJpegFileHeader(jpeg);
   const colorSpace = COLOR_SPACES[componentCount];
   if (!colorSpace) throw new RangeError(`componentCount ${componentCount} is not 1 or 3`);
   return objects.writeStream(
     `/Type /XObject /Subtype /Image /Width ${width} /Height ${height} ` +
       `/ColorSpace ${colorSpace} /BitsPerComponent 8 /Filter /DCTDecode`,
-    jpegBytes,
+    jpeg,
   );
 }
 
@@ -70,9 +77,9 @@ async function writeOutline(
   return `/Outlines ${outline} /PageMode /UseOutlines`;
 }
 
-/** Streams a PDF of JPEG pages with invisible text to `write`. It holds one image at a time. */
-export async function createPdfWriter(write: FileWriter['write']): Promise<PdfWriter> {
-  const objects = await createObjectWriter(write);
+/** Streams a PDF of JPEG pages with invisible text to `output`. */
+export async function createPdfWriter(output: ExportOutput): Promise<PdfWriter> {
+  const objects = await createObjectWriter(output);
   const pageTree = objects.reserveReference();
   const font = createTextFont(objects);
   const pages: Reference[] = [];
@@ -82,10 +89,11 @@ export async function createPdfWriter(write: FileWriter['write']): Promise<PdfWr
     async addPage({ paperSize, images, lines }, bookmarkTitle) {
       const imageEntries: string[] = [];
       const operators: string[] = [];
-      for (const [index, { readJpeg, bounds }] of images.entries()) {
+      for (const [index, { withJpeg, bounds }] of images.entries()) {
         const { x, y, width, height } = bounds;
         const matrix = formatNumbers(width, 0, 0, height, x, paperSize.height - y - height);
-        imageEntries.push(`/Image${index} ${await writeImage(objects, await readJpeg())}`);
+        const image = await withJpeg((jpeg) => writeImage(objects, jpeg));
+        imageEntries.push(`/Image${index} ${image}`);
         operators.push(`q ${matrix} cm /Image${index} Do Q`);
       }
       const textOperators = lines.map((line) => createTextOperators(font, line, paperSize.height));

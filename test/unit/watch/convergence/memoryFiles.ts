@@ -20,6 +20,11 @@ export function createMemoryFiles() {
           .filter((path) => isInside(path, directory))
           .map((path) => path.slice(directory.length + 1)),
       readBytes: async (path: string) => files.get(path),
+      readBase64: async (path: string) => Buffer.from(files.get(path)).toString('base64'),
+      openReader: async (path: string) => ({
+        read: async (offset, length) => files.get(path).subarray(offset, offset + length),
+        close: async () => undefined,
+      }),
       writeBytes: async (path: string, bytes: Uint8Array) => void files.set(path, bytes),
       moveIn: async (text: string, path: string) => void files.set(path, encodeFakeImage({ text })),
       delete: async (path: string) => void files.delete(path),
