@@ -1,6 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import {
   createContext,
+  memo,
   useCallback,
   useContext,
   useMemo,
@@ -13,22 +14,26 @@ import { useWindowDimensions } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
+import { shallowEqual } from 'react-redux';
 
 import { useRuntime } from '@/hooks/useRuntime';
-import type { DraftPage } from '@/lib/features/drafts/draft';
+import type { DraftFile, DraftPage } from '@/lib/features/drafts/draft';
 
 import { AddPagesTile } from './AddPagesTile';
 import { DRAG_DELAY_MS, PageTile } from './PageTile';
+import { PendingPhotoTile } from './PendingPhotoTile';
 
 const ADD_PAGES_KEY = 'add-pages';
 const MIN_COLUMN_COUNT = 3;
 const MIN_WIDE_COLUMN_WIDTH = 140;
 const GAP = 12;
 
-type GridItem = DraftPage | typeof ADD_PAGES_KEY;
+type GridItem = DraftPage | DraftFile | typeof ADD_PAGES_KEY;
 
 interface PageGridProps {
   pages: readonly DraftPage[];
+  /** Shown after `pages`. */
+  pendingPhoto: DraftFile | null;
   selectedIds: readonly string[];
   scrollRef: AnimatedRef<Animated.ScrollView>;
   onToggle: (pageId: string) => void;
@@ -55,8 +60,19 @@ function getItemKey(item: GridItem): string {
   return item === ADD_PAGES_KEY ? item : item.id;
 }
 
-export function PageGrid({
+/** Each imported page gives new arrays, also while the grid does not show that page yet. */
+function arePropsEqual(previous: PageGridProps, next: PageGridProps): boolean {
+  const { pages, selectedIds } = next;
+  return (
+    shallowEqual(previous.pages, pages) &&
+    shallowEqual(previous.selectedIds, selectedIds) &&
+    shallowEqual({ ...previous, pages, selectedIds }, next)
+  );
+}
+
+export const PageGrid = memo(function PageGrid({
   pages,
+  pendingPhoto,
   selectedIds,
   scrollRef,
   onToggle,
@@ -67,9 +83,11 @@ export function PageGrid({
   const { haptics } = useRuntime();
   const { width } = useWindowDimensions();
   // New items reset the grid's order, so the pages of a running import wait for the end of a drag.
-  const [pagesAtDragStart, setPagesAtDragStart] = useState<readonly DraftPage[] | null>(null);
-  const gridPages = pagesAtDragStart ?? pages;
-  const items = useMemo<GridItem[]>(() => [...gridPages, ADD_PAGES_KEY], [gridPages]);
+  const [itemsAtDragStart, setItemsAtDragStart] = useState<GridItem[] | null>(null);
+  const items = useMemo<GridItem[]>(
+    () => [...pages, ...(pendingPhoto ? [pendingPhoto] : []), ADD_PAGES_KEY],
+    [pages, pendingPhoto],
+  );
   const gridState = useMemo(() => ({ pages, selectedIds }), [pages, selectedIds]);
   const [mountCount, setMountCount] = useState(0);
   const hasDragged = useRef(false);
@@ -84,10 +102,10 @@ export function PageGrid({
   );
 
   const renderItem = useCallback<SortableGridRenderItem<GridItem>>(
-    ({ item, index }) =>
-      item === ADD_PAGES_KEY ? (
-        <AddPagesTile onPress={onAddPages} />
-      ) : (
+    ({ item, index }) => {
+      if (item === ADD_PAGES_KEY) return <AddPagesTile onPress={onAddPages} />;
+      if ('path' in item) return <PendingPhotoTile path={item.path} pageNumber={index + 1} />;
+      return (
         <GridTile
           page={item}
           pageIndex={index}
@@ -95,7 +113,8 @@ export function PageGrid({
           onMove={onMove}
           onEdit={onEdit}
         />
-      ),
+      );
+    },
     [onToggle, onMove, onEdit, onAddPages],
   );
 
@@ -103,7 +122,7 @@ export function PageGrid({
     <GridContext value={gridState}>
       <Sortable.Grid
         key={mountCount}
-        data={items}
+        data={itemsAtDragStart ?? items}
         keyExtractor={getItemKey}
         renderItem={renderItem}
         columns={Math.max(MIN_COLUMN_COUNT, Math.floor(width / MIN_WIDE_COLUMN_WIDTH))}
@@ -115,15 +134,15 @@ export function PageGrid({
         inactiveItemOpacity={1}
         onDragStart={() => {
           hasDragged.current = true;
-          setPagesAtDragStart(pages);
+          setItemsAtDragStart(items);
           haptics.play('drag');
         }}
         onOrderChange={() => haptics.play('selection')}
         onDragEnd={({ key, fromIndex, toIndex }) => {
           if (toIndex !== fromIndex) onMove(key, toIndex);
-          setPagesAtDragStart(null);
+          setItemsAtDragStart(null);
         }}
       />
     </GridContext>
   );
-}
+}, arePropsEqual);

@@ -20,6 +20,7 @@ import { useShowToast } from '@/hooks/useShowToast';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { Draft } from '@/lib/features/drafts/draft';
 import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
+import { findPendingPhoto } from '@/lib/features/import/importPendingFiles';
 import { captureStrings as strings } from '@/lib/i18n/capture';
 import { commonStrings } from '@/lib/i18n/common';
 import { importStrings } from '@/lib/i18n/import';
@@ -75,9 +76,11 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
   const isNewDocument = draft.documentId === null;
   const isImporting = hasPendingImport(session);
   const isPaused = isImportPaused(session);
-  const hasPages = draft.pages.length > 0;
+  const pendingPhoto = session.importStatus === 'running' ? findPendingPhoto(draft) : null;
+  const hasTiles = draft.pages.length > 0 || pendingPhoto !== null;
   const canSplit = !isNewDocument && canSave(session);
-  const mountedPages = useMountedPages(draft.pages, isImporting);
+  // Photos arrive slowly enough for the grid to take each at once.
+  const mountedPages = useMountedPages(draft.pages, isImporting && !pendingPhoto);
   const refusalCount = draft.refusals.length;
   useReviewLifecycle(draft.id);
   useAnnouncement(!isImporting && draft.files.length > 0 ? importStrings.importFinished : null);
@@ -122,13 +125,14 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
         <RefusalAlerts draft={draft} />
         {!failure && !isPaused && <UnstoredEditAlert session={session} />}
         <CorrectionBanner draft={draft} />
-        {hasPages && (
+        {hasTiles && (
           <>
             <AppText variant="secondary" color="textSecondary">
               {strings.reviewHint}
             </AppText>
             <PageGrid
               pages={mountedPages}
+              pendingPhoto={mountedPages.length === draft.pages.length ? pendingPhoto : null}
               selectedIds={actions.selectedIds}
               scrollRef={scrollRef}
               onToggle={actions.togglePage}
@@ -138,8 +142,8 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
             />
           </>
         )}
-        {!hasPages && isImporting && !isPaused && <LoadingState />}
-        {!hasPages && isPaused && (
+        {!hasTiles && isImporting && !isPaused && <LoadingState />}
+        {!hasTiles && isPaused && (
           <EmptyState
             icon="file-plus-outline"
             color="warning"
@@ -147,7 +151,7 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
             message={strings.pagesWaitingMessage}
           />
         )}
-        {!hasPages && !isImporting && (
+        {!hasTiles && !isImporting && (
           <EmptyState
             icon="file-plus-outline"
             title={strings.noPagesTitle}

@@ -7,11 +7,12 @@ const BATCH_SIZE = 24;
 
 /**
  * Returns the leading pages that the grid mounts, one more batch on each frame. The grid is not
- * virtualized and updates every tile when one is added, so during an import it takes whole batches.
+ * virtualized and updates every tile when one is added, so pages that arrive quickly wait for a
+ * whole batch.
  */
-export function useMountedPages(pages: readonly DraftPage[], isImporting: boolean): DraftPage[] {
+export function useMountedPages(pages: readonly DraftPage[], isBatching: boolean): DraftPage[] {
   const [limit, setLimit] = useState(BATCH_SIZE);
-  const hasNextBatch = pages.length >= limit + (isImporting ? BATCH_SIZE : 1);
+  const hasNextBatch = pages.length >= limit + (isBatching ? BATCH_SIZE : 1);
 
   useEffect(() => {
     if (!hasNextBatch) return;

@@ -60,6 +60,7 @@ export const importStrings = {
   importing: 'Importing…',
   importingPage: (pageNumber: number, count: number) => `Importing page ${pageNumber} of ${count}`,
   importingFile: (fileNumber: number, count: number) => `Importing file ${fileNumber} of ${count}`,
+  formatPreparingPage: (pageNumber: number) => `Preparing page ${pageNumber}`,
   importPaused: 'Import paused',
   importFailed: {
     title: 'The import stopped',

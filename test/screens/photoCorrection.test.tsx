@@ -17,6 +17,39 @@ async function reopenDraft(images) {
   return services;
 }
 
+describe('while a photo is being corrected', () => {
+  async function importWithHeldDetector() {
+    const services = await createTestDependencies();
+    const { detectCorners } = services.cornerDetector;
+    let releaseDetector;
+    const release = new Promise((resolve) => (releaseDetector = resolve));
+    services.cornerDetector.detectCorners = (uri, size) =>
+      release.then(() => detectCorners(uri, size));
+    services.filePicker.pickDocuments.mockResolvedValue([createImageFile(services, PAPER_PHOTO)]);
+    renderApp(services);
+    await pressControl('Import');
+    await pressControl('Files');
+    return releaseDetector;
+  }
+
+  it('shows its tile', async () => {
+    await importWithHeldDetector();
+
+    expect(await screen.findByRole('img', { name: 'Preparing page 1' })).toBeOnTheScreen();
+  });
+
+  it('replaces that tile with the corrected page', async () => {
+    const releaseDetector = await importWithHeldDetector();
+    await screen.findByLabelText('Preparing page 1');
+
+    releaseDetector();
+
+    expect(await screen.findByText('1 photo was straightened and cleaned')).toBeOnTheScreen();
+    expect(screen.getByTestId('page-tile')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Preparing page 1')).toBeNull();
+  });
+});
+
 it('counts the corrected photos after a restart', async () => {
   await reopenDraft([PAPER_PHOTO, {}, PAPER_PHOTO]);
 

@@ -1,7 +1,9 @@
 import { applyCorrection } from '@/lib/features/drafts/corrections';
-import type { DraftPage } from '@/lib/features/drafts/draft';
+import type { Draft, DraftFile, DraftPage } from '@/lib/features/drafts/draft';
+import { isRecoveredFile } from '@/lib/features/drafts/recoveredFiles';
 import { ensureVariant } from '@/lib/features/pages/pageFiles';
 import { getSourceSize } from '@/lib/features/pages/pageGeometry';
+import { getWalletFormat } from '@/lib/features/pages/walletPass';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import { logError } from '@/lib/services/logger';
@@ -9,6 +11,12 @@ import { logError } from '@/lib/services/logger';
 export type CorrectionDependencies = Dependencies<
   'cornerDetector' | 'fileStore' | 'imageProcessor' | 'logger'
 >;
+
+/** The system scanner has straightened its pages, and a recovered page may be one of them. */
+export function mayBePhoto(draft: Draft, file: DraftFile): boolean {
+  const hasRenderedPages = file.path.endsWith('.tif') || getWalletFormat(file.path) !== null;
+  return file.sourceType === 'image' && !hasRenderedPages && !isRecoveredFile(draft, file);
+}
 
 /**
  * Returns `page` straightened and cleaned, with its thumbnail, if the detector is confident.

@@ -18,7 +18,7 @@ import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import { logError } from '@/lib/services/logger';
 
 import { hasIncomingFile, type IncomingDependencies } from './addIncomingFiles';
-import { correctPhoto, type CorrectionDependencies } from './correctPhoto';
+import { correctPhoto, mayBePhoto, type CorrectionDependencies } from './correctPhoto';
 import { openPageSource, type PageSourceDependencies, type SourcePage } from './pageSource';
 
 export type ImportDependencies = IncomingDependencies &
@@ -32,10 +32,15 @@ function getDraftOfFile(holder: DraftHolder, fileId: string): Draft | null {
 }
 
 /** Every incoming file is moved before a page is rendered: the system can remove a temporary copy. */
-function getNextFile(holder: DraftHolder): DraftFile | undefined {
-  const draft = holder.getDraft();
+function getNextFile(draft: Draft | null): DraftFile | undefined {
   const files = draft ? listPendingFiles(draft) : [];
   return files.find((file) => file.incomingUri !== null) ?? files[0];
+}
+
+/** Returns the file that a running import is correcting, which is in the store but has no page yet. */
+export function findPendingPhoto(draft: Draft): DraftFile | null {
+  const file = getNextFile(draft);
+  return file?.incomingUri === null && mayBePhoto(draft, file) ? file : null;
 }
 
 /** Awaits `reading`, and rethrows its error as a `FileRefusedError` unless storage is full. */
@@ -67,12 +72,6 @@ function moveFileIn(
   });
 }
 
-/** The system scanner has straightened its pages, and a recovered page may be one of them. */
-function mayBePhoto(holder: DraftHolder, file: DraftFile): boolean {
-  const draft = holder.getDraft();
-  return file.sourceType === 'image' && draft !== null && !isRecoveredFile(draft, file);
-}
-
 /** Stores the page with its thumbnail. `file` already counts the page as imported. */
 async function storePage(
   dependencies: ImportDependencies,
@@ -90,6 +89,8 @@ async function storePage(
     ...NO_EDITS,
     origin: { fileId: file.id, pageIndex },
   };
+  const initialDraft = holder.getDraft();
+  const isPhoto = initialDraft !== null && mayBePhoto(initialDraft, file);
   const renderedPaths = renderedUri === null ? [] : [page.sourcePath];
 
   let isStored = false;
@@ -101,8 +102,7 @@ async function storePage(
         );
         await fileStore.moveIn(renderedUri, page.sourcePath);
       }
-      if (mayBePhoto(holder, file) && renderedUri === null)
-        page = await correctPhoto(dependencies, page);
+      if (isPhoto) page = await correctPhoto(dependencies, page);
       await refuseOnFailure(dependencies, ensureVariant(dependencies, page, 'thumbnail'));
       isStored = await database.runTransaction(async (transaction) => {
         const draft = getDraftOfFile(holder, file.id);
@@ -133,7 +133,7 @@ async function importPages(
     if (pageCount <= file.importedPageCount) throw new FileRefusedError('damaged');
 
     for (let pageIndex = file.importedPageCount; pageIndex < pageCount; pageIndex++) {
-      if (getNextFile(holder)?.id !== file.id) return;
+      if (getNextFile(holder.getDraft())?.id !== file.id) return;
       const updatedFile = { ...file, pageCount, importedPageCount: pageIndex + 1 };
       const sourcePage = await refuseOnFailure(dependencies, source.readPage(pageIndex));
       await storePage(dependencies, holder, updatedFile, sourcePage);
@@ -152,7 +152,7 @@ export async function importPendingFiles(
   dependencies: ImportDependencies,
   holder: DraftHolder,
 ): Promise<void> {
-  for (let file = getNextFile(holder); file; file = getNextFile(holder)) {
+  for (let file = getNextFile(holder.getDraft()); file; file = getNextFile(holder.getDraft())) {
     try {
       if (file.incomingUri === null) await importPages(dependencies, holder, file);
       else await moveFileIn(dependencies, holder, file, file.incomingUri);

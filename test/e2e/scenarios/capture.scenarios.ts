@@ -118,10 +118,16 @@ test('review', async ({ app, device, inspect }) => {
   await inspect('review-no-pages', 'No pages');
 });
 
-test('straightened photos', async ({ app, inputFiles, inspect }) => {
+test('straightened photos', async ({ app, device, inputFiles, inspect, page }) => {
   const photo = await inputFiles.createPaperPhoto('Cafe Lumen');
   await app.importFiles([photo, { ...photo, name: 'second photo.jpg' }]);
   await inspect('review-straightened', '2 photos were straightened and cleaned');
+  await page.evaluate(() => {
+    window.preview.runtime.cornerDetector.detectCorners = () => new Promise(() => {});
+  });
+  await device.shareFiles([{ ...photo, name: 'third photo.jpg' }]);
+  await app.getByRole('img', 'Preparing page 3').waitFor();
+  await inspect('review-pending-photo', 'Importing file 3 of 3');
 });
 
 test('page editor', async ({ app, device, inspect }) => {
