@@ -5,14 +5,7 @@ import {
   type ColorImage,
   type PhotoSample,
 } from './colorImage';
-import {
-  getFraction,
-  getQuantile,
-  isPaperColor,
-  probeEdge,
-  probeSide,
-  type Paper,
-} from './findPaper';
+import { getFraction, getQuantile, isPaperColor, probeEdge, type Paper } from './findPaper';
 import { isOnPlainSurface } from './ink';
 import { getLinePoint, getSine, type Line } from './lines';
 import { getSignedArea, type Side } from './outline';
@@ -68,27 +61,24 @@ function fitsFrame({ surface }: PhotoSample, { corners, sides }: Paper): boolean
   return isInside && (frameSideCount === 0 || (frameSideCount <= 2 && isSquare));
 }
 
-function hasDistinctSides({ surface }: PhotoSample, { sides }: Paper): boolean {
-  return sides.every(
-    (side) =>
-      side.isOnFrame ||
+function hasDistinctSides(_sample: PhotoSample, { edgeProbes }: Paper): boolean {
+  return edgeProbes.every(
+    (probes) =>
       getFraction(
-        probeSide(surface, side),
+        probes,
         ([inner, outer]) => getColorDistance(inner, outer) >= MIN_EDGE_CONTRAST,
       ) >= MIN_EDGE_FRACTION,
   );
 }
 
 /** Lists, for each side that is not on the frame, the median luma inside over that outside. */
-function listBackgroundRatios(surface: ColorImage, { sides }: Paper): number[] {
-  return sides
-    .filter((side) => !side.isOnFrame)
-    .map((side) => Math.exp(getQuantile(probeSide(surface, side).map(getLumaRatio), 0.5)));
+function listBackgroundRatios({ edgeProbes }: Paper): number[] {
+  return edgeProbes.map((probes) => Math.exp(getQuantile(probes.map(getLumaRatio), 0.5)));
 }
 
 /** A picture, a code or a tinted box is darker than the page around it. */
-function isLighterThanBackground({ surface }: PhotoSample, paper: Paper): boolean {
-  return getQuantile(listBackgroundRatios(surface, paper), 0.5) >= MIN_BACKGROUND_RATIO;
+function isLighterThanBackground(_sample: PhotoSample, paper: Paper): boolean {
+  return getQuantile(listBackgroundRatios(paper), 0.5) >= MIN_BACKGROUND_RATIO;
 }
 
 function getLumaRatio([inner, outer]: [number, number]): number {
@@ -171,9 +161,9 @@ export function isSafeToCrop(sample: PhotoSample, paper: Paper): boolean {
 }
 
 /** True if `other`, an outline beside `paper`, is a sheet too and not a patch of the background. */
-export function isSecondPaper(sample: PhotoSample, other: Paper, paper: Paper): boolean {
+export function isSecondPaper(other: Paper, paper: Paper): boolean {
   return (
     getLuma(other.color) >= MIN_LIT_RATIO * getLuma(paper.color) &&
-    listBackgroundRatios(sample.surface, other).every((ratio) => ratio > MIN_SECOND_PAPER_RATIO)
+    listBackgroundRatios(other).every((ratio) => ratio > MIN_SECOND_PAPER_RATIO)
   );
 }

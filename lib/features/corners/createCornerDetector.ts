@@ -62,7 +62,7 @@ async function selectOutline(
     await yieldToEventLoop(clock);
     const corners = refineOutline(sample.surface, outline);
     const foundPaper = findPaper(sample, paper?.outerInk ?? ink, corners);
-    if (paper && foundPaper && isSecondPaper(sample, foundPaper, paper))
+    if (paper && foundPaper && isSecondPaper(foundPaper, paper))
       return { corners: paper.corners, isConfident: false };
     paper ??= foundPaper;
     firstCorners ??= corners;

@@ -55,22 +55,33 @@ function measureStrengths({ pixels, width }: ColorImage): Int16Array {
 
 /** Returns the direction of the edge at `index`, from the gradient of each channel. */
 function measureAngle({ pixels, width }: ColorImage, index: number): number {
-  let covariance = 0;
-  let varianceDifference = 0;
-  for (let shift = 0; shift <= 16; shift += 8) {
-    let gradientX = 0;
-    let gradientY = 0;
-    for (const { x, y } of GRADIENT_OFFSETS) {
-      const offset = y * width + x;
-      const difference =
-        (((pixels[index + offset] ?? 0) >> shift) & 255) -
-        (((pixels[index - offset] ?? 0) >> shift) & 255);
-      gradientX += x * difference;
-      gradientY += y * difference;
-    }
-    covariance += gradientX * gradientY;
-    varianceDifference += gradientX * gradientX - gradientY * gradientY;
+  let lumaX = 0;
+  let lumaY = 0;
+  let redX = 0;
+  let redY = 0;
+  let yellowX = 0;
+  let yellowY = 0;
+  for (const { x, y } of GRADIENT_OFFSETS) {
+    const ahead = pixels[index + y * width + x] ?? 0;
+    const behind = pixels[index - y * width - x] ?? 0;
+    const luma = (ahead >> 16) - (behind >> 16);
+    const red = ((ahead >> 8) & 255) - ((behind >> 8) & 255);
+    const yellow = (ahead & 255) - (behind & 255);
+    lumaX += x * luma;
+    lumaY += y * luma;
+    redX += x * red;
+    redY += y * red;
+    yellowX += x * yellow;
+    yellowY += y * yellow;
   }
+  const covariance = lumaX * lumaY + redX * redY + yellowX * yellowY;
+  const varianceDifference =
+    lumaX * lumaX +
+    redX * redX +
+    yellowX * yellowX -
+    lumaY * lumaY -
+    redY * redY -
+    yellowY * yellowY;
   const gradientAngle = Math.atan2(2 * covariance, varianceDifference) / 2 / RADIANS_PER_DEGREE;
   return Math.round(gradientAngle + 90) % ANGLE_COUNT;
 }

@@ -16,6 +16,8 @@ import { traceEdge } from './traceEdge';
 export interface Paper {
   corners: Quadrilateral;
   sides: Sides;
+  /** For each side that is not on the frame, the colors just inside and outside along its edge. */
+  edgeProbes: [number, number][][];
   color: number;
   innerInkCount: number;
   outerInk: InkPoint[];
@@ -69,7 +71,7 @@ export function probeEdge(
   ];
 }
 
-export function probeSide(image: ColorImage, side: Side): [number, number][] {
+function probeSide(image: ColorImage, side: Side): [number, number][] {
   return traceEdge(image, side).map(({ position, offset }) =>
     probeEdge(image, side, position, offset),
   );
@@ -94,16 +96,19 @@ export function findPaper(
 ): Paper | null {
   const colors = listInnerColors(surface, corners);
   const color = getQuantile(colors, 0.7);
-  const sides = listSides(corners, surface);
   const hasPaperColor =
     getLuma(color) >= MIN_PAPER_LUMA &&
-    getFraction(colors, (inner) => isPaperColor(inner, color)) >= MIN_PAPER_FRACTION &&
-    sides.every(
-      (side) =>
-        getFraction(probeSide(surface, side), ([inner]) => isPaperColor(inner, color)) >=
-        MIN_MARGIN_FRACTION,
-    );
+    getFraction(colors, (inner) => isPaperColor(inner, color)) >= MIN_PAPER_FRACTION;
   if (!hasPaperColor) return null;
+
+  const sides = listSides(corners, surface);
+  const edgeProbes: Paper['edgeProbes'] = [];
+  for (const side of sides) {
+    const probes = probeSide(surface, side);
+    const paperFraction = getFraction(probes, ([inner]) => isPaperColor(inner, color));
+    if (paperFraction < MIN_MARGIN_FRACTION) return null;
+    if (!side.isOnFrame) edgeProbes.push(probes);
+  }
 
   const [top, right, bottom, left] = sides;
   const outerInk: InkPoint[] = [];
@@ -119,5 +124,5 @@ export function findPaper(
     else if (offset < -MARGIN_OFFSET) innerInkCount++;
   }
   const isBlank = innerInkCount < MIN_INK_FRACTION * getSignedArea(corners);
-  return isBlank ? null : { corners, sides, color, innerInkCount, outerInk };
+  return isBlank ? null : { corners, sides, edgeProbes, color, innerInkCount, outerInk };
 }

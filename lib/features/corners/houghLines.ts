@@ -58,6 +58,20 @@ function createPeakLine({ angle, offset }: Peak): Line {
   return { origin: { x: y * offset, y: -x * offset }, direction: { x, y } };
 }
 
+/** Lists the edge pixels along `line`. It inlines `getOffset`, whose calls took most of its time. */
+function listNearPoints(edges: EdgeMap, angle: number, { origin, direction }: Line): EdgePoint[] {
+  const { x: originX, y: originY } = origin;
+  const { x: stepX, y: stepY } = direction;
+  const nearPoints: EdgePoint[] = [];
+  for (const points of listPointGroups(edges, angle, MEMBER_ANGLE_TOLERANCE)) {
+    for (const point of points) {
+      const offset = (point.x - originX) * stepY - (point.y - originY) * stepX;
+      if (offset < MEMBER_DISTANCE && offset > -MEMBER_DISTANCE) nearPoints.push(point);
+    }
+  }
+  return nearPoints;
+}
+
 /** Lists the straight edges, strongest first. Each edge pixel belongs to at most one of them. */
 export function detectLines(edges: EdgeMap): Line[] {
   const peaks = Array.from({ length: ANGLE_COUNT / ANGLE_STEP }, (_, index) =>
@@ -76,10 +90,8 @@ export function detectLines(edges: EdgeMap): Line[] {
     if (parallels.some(({ origin }) => Math.abs(getOffset(peakLine, origin)) < MEMBER_DISTANCE)) {
       continue;
     }
-    const members = listPointGroups(edges, peak.angle, MEMBER_ANGLE_TOLERANCE).flatMap((points) =>
-      points.filter(
-        (point) => Math.abs(getOffset(peakLine, point)) < MEMBER_DISTANCE && !usedPoints.has(point),
-      ),
+    const members = listNearPoints(edges, peak.angle, peakLine).filter(
+      (point) => !usedPoints.has(point),
     );
     if (members.length >= MIN_MEMBER_COUNT) {
       members.forEach((point) => usedPoints.add(point));

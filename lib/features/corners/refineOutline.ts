@@ -14,11 +14,15 @@ const LOSS_WEIGHT = 12;
 // About the error of a traced edge.
 const SAFETY_MARGIN = 0.4;
 
-function getFitCost(line: Line, points: readonly Point[]): number {
-  return points.reduce((cost, point) => {
+/** Stops adding once the cost has reached `maxCost`. */
+function getFitCost(line: Line, points: readonly Point[], maxCost: number): number {
+  let cost = 0;
+  for (const point of points) {
     const offset = getOffset(line, point);
-    return cost + (offset > 0 ? LOSS_WEIGHT * offset : -offset);
-  }, 0);
+    cost += offset > 0 ? LOSS_WEIGHT * offset : -offset;
+    if (cost >= maxCost) break;
+  }
+  return cost;
 }
 
 /** Returns the line through two points of the edge that best encloses a curled or folded paper. */
@@ -35,7 +39,7 @@ function refineSide(image: ColorImage, side: Side): Line {
   for (const start of anchors.slice(0, anchors.length / 2)) {
     for (const end of anchors.slice(anchors.length / 2)) {
       const line = createSegment(start, end);
-      const cost = getFitCost(line, points);
+      const cost = getFitCost(line, points, best.cost);
       if (cost < best.cost) best = { line, cost };
     }
   }
