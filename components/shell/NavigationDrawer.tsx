@@ -24,7 +24,6 @@ export function NavigationDrawer({ state, navigation }: DrawerContentComponentPr
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
   const { data: documentCount } = useGetDocumentCountQuery();
-  const { data: watchItemCount } = useGetWatchItemCountQuery();
   const { data: categories } = useListCategoriesQuery();
   const { data: trashCount } = useGetTrashCountQuery();
 
@@ -63,12 +62,7 @@ export function NavigationDrawer({ state, navigation }: DrawerContentComponentPr
             count={documentCount}
             {...linkToRoute('index')}
           />
-          <DrawerLink
-            label={commonStrings.watchItems}
-            icon="watch"
-            count={watchItemCount}
-            {...linkToRoute('watch-items')}
-          />
+          <WatchItemsLink {...linkToRoute('watch-items')} />
           <DrawerLink
             label={commonStrings.categories}
             icon="shape-outline"
@@ -105,6 +99,12 @@ interface DrawerLinkProps {
   count?: number;
   isActive: boolean;
   onPress: () => void;
+}
+
+/** Its count changes with each document of a selection that is sent, so it renders alone. */
+function WatchItemsLink(props: Pick<DrawerLinkProps, 'isActive' | 'onPress'>): ReactNode {
+  const { data: count } = useGetWatchItemCountQuery();
+  return <DrawerLink label={commonStrings.watchItems} icon="watch" count={count} {...props} />;
 }
 
 function DrawerLink({ label, icon, count, isActive, onPress }: DrawerLinkProps): ReactNode {

@@ -10,7 +10,9 @@ import type { WatchSync } from './watchSync';
 
 export const MAX_SENT_DOCUMENT_COUNT = 200;
 
-type SendDependencies = Dependencies<'database'> & { watchSync: Pick<WatchSync, 'sendItem'> };
+type SendDependencies = Dependencies<'database'> & {
+  watchSync: Pick<WatchSync, 'deferTransfers' | 'sendItem'>;
+};
 
 /** Only `queued` and `awaitingCodes` create an item. */
 export type SendOutcome =
@@ -50,19 +52,21 @@ async function sendDefaultSelection(
  * Sends each of `documentIds` with its default selection. A document that has an item keeps that
  * item's selection, so a call that rejects can be repeated. A deleted document has no result.
  */
-export async function sendDocuments(
+export function sendDocuments(
   dependencies: SendDependencies,
   documentIds: readonly string[],
   quality: SyncQuality,
 ): Promise<SendResult[]> {
-  const results: SendResult[] = [];
-  for (const documentId of documentIds) {
-    const options = await dependencies.database.runTransaction((transaction) =>
-      getSyncOptions(transaction, documentId),
-    );
-    if (!options) continue;
-    const outcome = await sendDefaultSelection(dependencies, options, quality);
-    results.push({ documentId, title: options.libraryDocument.title, outcome });
-  }
-  return results;
+  return dependencies.watchSync.deferTransfers(async () => {
+    const results: SendResult[] = [];
+    for (const documentId of documentIds) {
+      const options = await dependencies.database.runTransaction((transaction) =>
+        getSyncOptions(transaction, documentId),
+      );
+      if (!options) continue;
+      const outcome = await sendDefaultSelection(dependencies, options, quality);
+      results.push({ documentId, title: options.libraryDocument.title, outcome });
+    }
+    return results;
+  });
 }

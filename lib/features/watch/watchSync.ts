@@ -28,6 +28,8 @@ export interface WatchSync extends Worker {
   sendItem(documentId: string, request: SendRequest, estimatedByteCount?: number): Promise<void>;
   retryItem(documentId: string): Promise<void>;
   removeItem(documentId: string): Promise<void>;
+  /** Starts no transfer until `operation` has settled, so that building payloads does not slow it. */
+  deferTransfers<Result>(operation: () => Promise<Result>): Promise<Result>;
   /** Calls `listener` at each start and on each change. */
   addLinkStateListener(listener: (state: WatchState) => void): void;
   /** Resolves when nothing is left to do but wait for the watch. */
@@ -48,11 +50,12 @@ export function createWatchSync(dependencies: WatchSyncDependencies): WatchSync 
   const flushMutex = new Mutex();
   let isRunning = false;
   let isFlushQueued = false;
+  let deferralCount = 0;
   let cancelTimer: (() => void) | null = null;
   let unsubscribeFunctions: (() => void)[] = [];
 
   function requestFlush(): void {
-    if (!isRunning || isFlushQueued) return;
+    if (!isRunning || isFlushQueued || deferralCount > 0) return;
     isFlushQueued = true;
     tasks.add(
       flushMutex.runExclusive(async () => {
@@ -138,6 +141,14 @@ export function createWatchSync(dependencies: WatchSyncDependencies): WatchSync 
       await database.runTransaction((transaction) => deleteWatchItem(transaction, documentId));
       events.emit('watchItemsChanged', { documentIds: [documentId] });
       requestFullFlush();
+    },
+
+    deferTransfers(operation) {
+      deferralCount++;
+      return operation().finally(() => {
+        deferralCount--;
+        requestFlush();
+      });
     },
 
     addLinkStateListener: (listener) => linkEvents.on('stateChanged', listener),

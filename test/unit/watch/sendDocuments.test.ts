@@ -40,6 +40,24 @@ it.each([
   expect([outcomes, (await getItem()) !== null]).toEqual([[expectedOutcome], hasItem]);
 });
 
+it('starts the transfers only after the last document is queued', async () => {
+  const { dependencies, documentId, listOutcomes, watchLink, watchSync } = await setUp();
+  const { document: otherDocument } = await seedDocument(dependencies);
+  const { sendItem } = watchSync;
+  const transferCounts = [];
+  watchSync.sendItem = async (...parameters) => {
+    await sendItem(...parameters);
+    await watchSync.waitUntilIdle();
+    transferCounts.push(watchLink.transferFile.mock.calls.length);
+  };
+
+  await listOutcomes([documentId, otherDocument.id]);
+  await watchSync.waitUntilIdle();
+
+  expect(transferCounts).toEqual([0, 0]);
+  expect(watchLink.transferFile).toHaveBeenCalledTimes(2);
+});
+
 it('sends the default selection', async () => {
   const { listOutcomes, getItem, pages } = await setUp({ notes: 'PIN 1234' });
 
