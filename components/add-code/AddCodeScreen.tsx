@@ -64,6 +64,10 @@ export function AddCodeScreen(): ReactNode {
   const { value, hasSeparators } = parseTypedValue(text, keepsSeparators);
   const choices = useCodeChoices(value);
   const code = pickCode(choices.codes, chosenFormat);
+  // A long value takes half a second in all formats, so the picture does not wait for the list.
+  const newerCode = choices.newerCodes.find(
+    ({ format }) => !chosenFormat || format === chosenFormat,
+  );
   const isTooLong = choices.value !== '' && !code;
   const failedFormat = code?.format === 'upc_e' ? null : findFailedCheckFormat(choices.value);
 
@@ -96,7 +100,7 @@ export function AddCodeScreen(): ReactNode {
       }
     >
       <ScrollingContent>
-        <CodePicture code={code} />
+        <CodePicture code={newerCode ?? code} />
         <TextField
           testID="code-value-input"
           label={strings.valueLabel}

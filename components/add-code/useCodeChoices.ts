@@ -12,19 +12,27 @@ const TYPING_DELAY_MS = 120;
 export interface CodeChoices {
   value: string;
   codes: EncodedCode[];
+  /** The codes of a newer value that are encoded so far, the likeliest first. */
+  newerCodes: EncodedCode[];
 }
 
 /** Returns the previous value's choices until those of `value` are encoded, so nothing flickers. */
 export function useCodeChoices(value: string): CodeChoices {
   const { clock, logger } = useRuntime();
-  const [choices, setChoices] = useState<CodeChoices>({ value: '', codes: [] });
+  const [choices, setChoices] = useState<CodeChoices>({ value: '', codes: [], newerCodes: [] });
 
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
+    const newerCodes: EncodedCode[] = [];
+    function onCode(code: EncodedCode): void {
+      if (signal.aborted) return;
+      newerCodes.push(code);
+      setChoices((previous) => ({ ...previous, newerCodes: [...newerCodes] }));
+    }
     const timeoutId = setTimeout(() => {
-      listTypedCodes(clock, value, signal).then(
-        (codes) => !signal.aborted && setChoices({ value, codes }),
+      listTypedCodes(clock, value, { signal, onCode }).then(
+        (codes) => !signal.aborted && setChoices({ value, codes, newerCodes: [] }),
         (error) => logError(logger, 'listTypedCodes', error),
       );
     }, TYPING_DELAY_MS);

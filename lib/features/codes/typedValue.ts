@@ -87,20 +87,22 @@ function createTypedCode(format: CodeFormat, typedValue: string): Promise<Encode
 }
 
 /**
- * Encodes `value` in each format that can hold it, the likeliest first. The result is incomplete if
- * `signal` aborts.
+ * Encodes `value` in each format that can hold it, the likeliest first, and calls `onCode` with each.
+ * The result is incomplete if `signal` aborts.
  */
 export async function listTypedCodes(
   clock: Clock,
   value: string,
-  signal?: AbortSignal,
+  { signal, onCode }: { signal?: AbortSignal; onCode?: (code: EncodedCode) => void } = {},
 ): Promise<EncodedCode[]> {
   const codes: EncodedCode[] = [];
   for (const format of listCandidateFormats(value)) {
     await yieldToEventLoop(clock);
     if (signal?.aborted) break;
     const code = await createTypedCode(format, value);
-    if (code) codes.push(code);
+    if (!code) continue;
+    codes.push(code);
+    onCode?.(code);
   }
   return codes;
 }

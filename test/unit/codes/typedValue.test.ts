@@ -79,3 +79,16 @@ it.each([
 ])('prints the %s value %s as %s', (format, value, expectedText) => {
   expect(getPrintedValue({ format, value, payloadBase64: null })).toBe(expectedText);
 });
+
+it('reports the likeliest code before it encodes the other formats', async () => {
+  const controller = new AbortController();
+  const onCode = jest.fn(() => controller.abort());
+
+  const codes = await listTypedCodes(createFakeClock(), 'https://example.com', {
+    signal: controller.signal,
+    onCode,
+  });
+
+  expect(codes).toMatchObject([{ format: 'qr' }]);
+  expect(onCode.mock.calls).toEqual([codes]);
+});
