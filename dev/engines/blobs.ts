@@ -1,9 +1,11 @@
 import type { IncomingFile } from '@/lib/services/fileStore';
 
-const temporaryUris = new Set<string>();
+const temporaryBlobs = new Map<string, Blob>();
 
 /** Reads a stored or a temporary file. */
 export async function readBlob(uri: string): Promise<Blob> {
+  const temporaryBlob = temporaryBlobs.get(uri);
+  if (temporaryBlob) return temporaryBlob;
   const response = await fetch(uri);
   if (!response.ok) throw new Error(`ENOENT: no file at ${uri}`);
   return response.blob();
@@ -12,7 +14,7 @@ export async function readBlob(uri: string): Promise<Blob> {
 /** The preview's temporary files are object URLs. */
 export function createTemporaryUri(blob: Blob): string {
   const uri = URL.createObjectURL(blob);
-  temporaryUris.add(uri);
+  temporaryBlobs.set(uri, blob);
   return uri;
 }
 
@@ -21,10 +23,10 @@ export function createIncomingFile(file: File): IncomingFile {
 }
 
 export function deleteTemporaryUri(uri: string): void {
-  temporaryUris.delete(uri);
+  temporaryBlobs.delete(uri);
   URL.revokeObjectURL(uri);
 }
 
 export function deleteAllTemporaryUris(): void {
-  temporaryUris.forEach(deleteTemporaryUri);
+  for (const uri of temporaryBlobs.keys()) deleteTemporaryUri(uri);
 }

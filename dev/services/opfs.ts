@@ -1,5 +1,9 @@
+import { loadOnce } from '@/dev/engines/loadOnce';
+
 /** The store's directory in the origin private file system, which fileServiceWorker.js serves. */
 const ROOT_DIRECTORY_NAME = 'files';
+
+const getOriginDirectory = loadOnce(() => navigator.storage.getDirectory());
 
 export function splitPath(path: string): string[] {
   return [ROOT_DIRECTORY_NAME, ...path.split('/').filter((name) => name !== '')];
@@ -12,7 +16,7 @@ export async function openParent(
 ): Promise<{ directory: FileSystemDirectoryHandle; name: string }> {
   const names = splitPath(path);
   const name = names.pop() ?? ROOT_DIRECTORY_NAME;
-  let directory = await navigator.storage.getDirectory();
+  let directory = await getOriginDirectory();
   for (const parentName of names) {
     directory = await directory.getDirectoryHandle(parentName, options);
   }
