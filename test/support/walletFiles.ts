@@ -37,7 +37,7 @@ export const BOARDING_PASS = {
 };
 
 /** Zips `files`, whose values are bytes or text. */
-export function createZip(files) {
+export function createZip(files: Record<string, string | Uint8Array>) {
   const entries = Object.entries(files).map(([name, content]) => [
     name,
     typeof content === 'string' ? strToU8(content) : content,
@@ -46,19 +46,22 @@ export function createZip(files) {
 }
 
 /** Returns an unsigned `.pkpass`. `pass` is the object of `pass.json`, or its text or bytes. */
-export function createPkpass(pass = BOARDING_PASS, files = {}) {
+export function createPkpass(pass: object | string = BOARDING_PASS, files = {}) {
   const isRaw = typeof pass === 'string' || ArrayBuffer.isView(pass);
-  return createZip({ 'pass.json': isRaw ? pass : JSON.stringify(pass), ...files });
+  return createZip({
+    'pass.json': isRaw ? (pass as string | Uint8Array) : JSON.stringify(pass),
+    ...files,
+  });
 }
 
-export function createPkpasses(passes) {
+export function createPkpasses(passes: object[]) {
   return createZip(
     Object.fromEntries(passes.map((pass, index) => [`${index}.pkpass`, createPkpass(pass)])),
   );
 }
 
 /** Returns the object of a `pass.json` in `style`. */
-export function buildPass(style, structure = {}, fields = {}) {
+export function buildPass(style: string, structure = {}, fields = {}) {
   return {
     organizationName: 'Harbor Club',
     description: 'Harbor pass',
