@@ -4,14 +4,29 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { InlineAlert } from '@/components/InlineAlert';
 import { useAppDispatch } from '@/hooks/useStore';
-import type { Draft } from '@/lib/features/drafts/draft';
+import type { Draft, Refusal } from '@/lib/features/drafts/draft';
 import { commonStrings } from '@/lib/i18n/common';
 import { importStrings } from '@/lib/i18n/import';
 import { editDraft } from '@/lib/store/draftThunks';
 
 const COLLAPSED_ALERT_COUNT = 3;
 
-/** One alert for each skipped file, with its name and the cause. */
+function describeRefusal({ fileName, cause, passNumber }: Refusal): {
+  title: string;
+  message: string;
+} {
+  return passNumber === undefined
+    ? {
+        title: importStrings.refusalTitle(cause),
+        message: importStrings.refusalMessage(fileName, cause),
+      }
+    : {
+        title: importStrings.passRefusalTitle,
+        message: importStrings.formatPassRefusal(fileName, passNumber, cause),
+      };
+}
+
+/** One alert for each skipped file or pass, with its name and the cause. */
 export function RefusalAlerts({ draft }: { draft: Draft }): ReactNode {
   const dispatch = useAppDispatch();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -25,12 +40,11 @@ export function RefusalAlerts({ draft }: { draft: Draft }): ReactNode {
 
   return (
     <>
-      {visibleRefusals.map(({ fileName, cause }, index) => (
+      {visibleRefusals.map((refusal, index) => (
         <InlineAlert
           key={index}
           tone="error"
-          title={importStrings.refusalTitle(cause)}
-          message={importStrings.refusalMessage(fileName, cause)}
+          {...describeRefusal(refusal)}
           trailing={
             <IconButton
               label={commonStrings.dismiss}

@@ -80,6 +80,9 @@ export const importStrings = {
   refusalTitle: (cause: RefusalCause) => REFUSALS[cause].title,
   refusalMessage: (fileName: string, cause: RefusalCause) =>
     `${fileName} ${REFUSALS[cause].reason}.`,
+  passRefusalTitle: "This pass can't be opened",
+  formatPassRefusal: (fileName: string, passNumber: number, cause: RefusalCause) =>
+    `Pass ${passNumber} of ${fileName} ${REFUSALS[cause].reason}.`,
   moreRefusals: (count: number) =>
     `Show ${formatCount(count, 'more skipped file', 'more skipped files')}`,
 } as const;

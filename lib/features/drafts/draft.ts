@@ -65,10 +65,12 @@ export type RefusalCause =
   | 'tooManyPages'
   | 'tooManyPixels';
 
-/** A file that was skipped. */
+/** A file that was skipped, or one pass of it. */
 export interface Refusal {
   fileName: string;
   cause: RefusalCause;
+  /** The position of the skipped pass in its bundle, from 1. */
+  passNumber?: number;
 }
 
 export interface SaveMode {

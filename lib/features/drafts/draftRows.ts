@@ -116,6 +116,13 @@ export async function writeDraft(transaction: Transaction, draft: Draft): Promis
   await upsertPages(transaction, draft);
 }
 
+export async function storePageCounts(transaction: Transaction, file: DraftFile): Promise<void> {
+  await transaction.run(
+    'UPDATE draft_files SET page_count = ?, imported_page_count = ?, incoming_uri = NULL WHERE id = ?',
+    [file.pageCount, file.importedPageCount, file.id],
+  );
+}
+
 /** Appends `page`, and records the page counts of `file` so that an interrupted import resumes. */
 export async function insertImportedPage(
   transaction: Transaction,
@@ -139,10 +146,7 @@ export async function insertImportedPage(
       draft.id,
     ],
   );
-  await transaction.run(
-    'UPDATE draft_files SET page_count = ?, imported_page_count = ?, incoming_uri = NULL WHERE id = ?',
-    [file.pageCount, file.importedPageCount, file.id],
-  );
+  await storePageCounts(transaction, file);
 }
 
 export async function getPageContent(reader: SqlReader, pageId: string): Promise<PageContent> {

@@ -19,7 +19,13 @@ import { logError } from '@/lib/services/logger';
 
 import { hasIncomingFile, type IncomingDependencies } from './addIncomingFiles';
 import { correctPhoto, mayBePhoto, type CorrectionDependencies } from './correctPhoto';
-import { openPageSource, type PageSourceDependencies, type SourcePage } from './pageSource';
+import {
+  openPageSource,
+  type PageSource,
+  type PageSourceDependencies,
+  type SourcePage,
+} from './pageSource';
+import { canSkipPass, skipPass } from './skipPass';
 
 export type ImportDependencies = IncomingDependencies &
   PageSourceDependencies &
@@ -121,6 +127,23 @@ async function storePage(
   }
 }
 
+/** `file` already counts the page as imported. */
+async function importPage(
+  dependencies: ImportDependencies,
+  holder: DraftHolder,
+  file: DraftFile,
+  source: PageSource,
+): Promise<void> {
+  try {
+    const page = await refuseOnFailure(dependencies, source.readPage(file.importedPageCount - 1));
+    await storePage(dependencies, holder, file, page);
+  } catch (error) {
+    const draft = getDraftOfFile(holder, file.id);
+    if (!(error instanceof FileRefusedError) || !draft || !canSkipPass(draft, file)) throw error;
+    await skipPass(dependencies, holder, file, error.refusalCause);
+  }
+}
+
 async function importPages(
   dependencies: ImportDependencies,
   holder: DraftHolder,
@@ -135,8 +158,7 @@ async function importPages(
     for (let pageIndex = file.importedPageCount; pageIndex < pageCount; pageIndex++) {
       if (getNextFile(holder.getDraft())?.id !== file.id) return;
       const updatedFile = { ...file, pageCount, importedPageCount: pageIndex + 1 };
-      const sourcePage = await refuseOnFailure(dependencies, source.readPage(pageIndex));
-      await storePage(dependencies, holder, updatedFile, sourcePage);
+      await importPage(dependencies, holder, updatedFile, source);
     }
   } finally {
     await source.close();

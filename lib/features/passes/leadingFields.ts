@@ -6,6 +6,9 @@ interface FieldLimits {
   maxCharacterCount: number;
 }
 
+// A longer field would take a row of its own.
+const MAX_FIELD_LENGTH = 16;
+
 /** Selects the first of `fields`, and each later one that still fits the limits. */
 export function selectLeadingFields(
   fields: readonly PassField[],
@@ -15,7 +18,9 @@ export function selectLeadingFields(
   let characterCount = 0;
   for (const field of fields) {
     const fieldLength = Math.max(field.label.length, field.value.length);
-    if (leadingFields.length > 0 && characterCount + fieldLength > maxCharacterCount) continue;
+    const fits =
+      fieldLength <= MAX_FIELD_LENGTH && characterCount + fieldLength <= maxCharacterCount;
+    if (!fits && leadingFields.length > 0) continue;
     leadingFields.push(field);
     characterCount += fieldLength;
   }

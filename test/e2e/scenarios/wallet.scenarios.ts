@@ -10,7 +10,7 @@ function createFile(name: string, bytes: Uint8Array) {
 
 test('wallet files', async ({ app, inspect }) => {
   await app.importFiles([
-    createFile('Trip.pkpasses', createPkpasses([BOARDING_PASS, BOARDING_PASS])),
+    createFile('Trip.pkpasses', createPkpasses([BOARDING_PASS, '{', BOARDING_PASS])),
     createFile('Concert.pkpass', createPkpass('{')),
   ]);
   await inspect('review-wallet-passes', 'Concert.pkpass is a Wallet pass whose details');

@@ -1,7 +1,7 @@
 import { importFiles } from '@/dev/samples/importFiles';
 import { ALL_DOCUMENTS } from '@/lib/database/libraryFilter';
 import { listCodes } from '@/lib/features/codes/codeRows';
-import { createEditDraft } from '@/lib/features/drafts/draft';
+import { createEditDraft, listPendingFiles } from '@/lib/features/drafts/draft';
 import { applyEdit } from '@/lib/features/drafts/draftEdits';
 import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { saveDraft } from '@/lib/features/drafts/saveDraft';
@@ -230,6 +230,32 @@ describe('the card and the code', () => {
   });
 });
 
+describe('a bundle with a damaged pass', () => {
+  it.each([1, 2, 3])('imports the others, and names pass %d', async (passNumber) => {
+    const passes = [1, 2, 3].map((number) => (number === passNumber ? '{' : BOARDING_PASS));
+
+    const { draft, refusals } = await importBytes(createPkpasses(passes), 'Trip.pkpasses');
+
+    expect(draft.pages).toHaveLength(2);
+    expect(refusals).toEqual([{ fileName: 'Trip.pkpasses', cause: 'invalidPass', passNumber }]);
+  });
+
+  it('is complete after a restart, and keeps its refusal', async () => {
+    await importBytes(createPkpasses([BOARDING_PASS, '{']));
+
+    const [draft] = await listDrafts(dependencies.database);
+
+    expect(listPendingFiles(draft)).toEqual([]);
+    expect(draft.refusals).toMatchObject([{ passNumber: 2 }]);
+  });
+
+  it('leaves no file if all its passes are damaged', async () => {
+    await importBytes(createPkpasses(['{', '{']));
+
+    expect(await dependencies.fileStore.list('sources')).toEqual([]);
+  });
+});
+
 describe('a file', () => {
   it.each([
     ['a wrong extension', createPkpass(), 1],
@@ -272,11 +298,7 @@ describe('a file', () => {
       () => createPkpass(buildPass('coupon', {}, unknownCode)),
       'unsupportedPassCode',
     ],
-    [
-      'has a second pass that is damaged',
-      () => createPkpasses([BOARDING_PASS, '{']),
-      'invalidPass',
-    ],
+    ['is a bundle of one damaged pass', () => createPkpasses(['{']), 'invalidPass'],
     ['declares 2 GB', () => declareLastSize(createBomb(10), 2e9), 'oversizedPass'],
     ['unpacks to more than it declares', () => declareLastSize(createBomb(5e6), 1000), 'damaged'],
     ['has a pass.json of 2 MB', () => createPkpass(PASS_JSON + ' '.repeat(2e6)), 'oversizedPass'],
