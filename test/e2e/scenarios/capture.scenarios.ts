@@ -18,6 +18,13 @@ test('scan', async ({ app, device, inspect, simulator }) => {
   await simulator.injectFault('documentScanner.scanPages', 'stall');
   await app.tap('Scan');
   await inspect('scan-opening', 'Opening the scanner');
+});
+
+test('interrupted scan', async ({ app, device, inspect, simulator }) => {
+  await device.setState({ cameraPermission: 'granted' });
+  await app.tap('Scan');
+  await device.scanner.waitFor();
+  await simulator.holdLaunchToasts();
   await app.launch();
   await inspect('scan-interrupted', /closed during your scan/);
 });

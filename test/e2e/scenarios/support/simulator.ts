@@ -8,6 +8,12 @@ type Fault = 'stall' | 'fail';
 // The shortest time for which a toast is shown.
 const MIN_HELD_TIMER_DELAY_MS = 2500;
 
+function dropLongTimers(minDelayMs: number) {
+  const { setTimeout } = window;
+  window.setTimeout = (callback, delayMs, ...parameters) =>
+    delayMs >= minDelayMs ? 0 : setTimeout(callback, delayMs, ...parameters);
+}
+
 /** Puts the running app into states that pass too quickly, or that a user cannot bring about. */
 export class Simulator {
   constructor(private readonly page: Page) {}
@@ -75,11 +81,12 @@ export class Simulator {
 
   /** Keeps each later toast on screen until the next one replaces it. */
   holdToasts() {
-    return this.page.evaluate((minDelayMs) => {
-      const { setTimeout } = window;
-      window.setTimeout = (callback, delayMs, ...parameters) =>
-        delayMs >= minDelayMs ? 0 : setTimeout(callback, delayMs, ...parameters);
-    }, MIN_HELD_TIMER_DELAY_MS);
+    return this.page.evaluate(dropLongTimers, MIN_HELD_TIMER_DELAY_MS);
+  }
+
+  /** `holdToasts` from the start of each later launch. */
+  holdLaunchToasts() {
+    return this.page.addInitScript(dropLongTimers, MIN_HELD_TIMER_DELAY_MS);
   }
 
   setWatchControls(changes: Partial<WatchControls>) {
