@@ -67,6 +67,12 @@ export function DocumentList({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [viewKey]);
 
+  // `onEndReached` would not fire for a first page that is as tall as the previous query's.
+  const lonePage = currentData?.pages.length === 1 ? currentData.pages[0] : undefined;
+  useEffect(() => {
+    if (lonePage?.isSearch && lonePage.nextOffset !== null) void fetchNextPage();
+  }, [lonePage, fetchNextPage]);
+
   const firstPage = data?.pages[0];
   const totalCount = firstPage?.totalCount ?? resultCount;
   useAnnouncement(firstPage?.isSearch ? formatSearchOutcome(totalCount, similar.totalCount) : null);
@@ -131,6 +137,7 @@ export function DocumentList({
   return (
     <AnimatedList
       ref={listRef}
+      testID="document-list"
       data={rows}
       renderItem={({ item: row }) => renderRow(row)}
       ListHeaderComponent={header}

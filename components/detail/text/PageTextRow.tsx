@@ -9,7 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import { usePalette } from '@/hooks/usePalette';
 import { findLinks } from '@/lib/features/links/findLinks';
 import { hasText, type PageText } from '@/lib/features/reading/pageText';
-import { splitIntoSegments } from '@/lib/features/reading/textSegments';
+import { listMarkedMatches, splitIntoSegments } from '@/lib/features/reading/textSegments';
 import type { TextRange } from '@/lib/features/search/tokens';
 import { commonStrings } from '@/lib/i18n/common';
 import { detailStrings } from '@/lib/i18n/detail';
@@ -51,6 +51,11 @@ export const PageTextRow = memo(function PageTextRow({
     { skip: !page.hasLinkAnnotations },
   );
   const links = useMemo(() => findLinks(page.text, annotationUrls), [page.text, annotationUrls]);
+  const segments = splitIntoSegments(
+    page.text,
+    links,
+    listMarkedMatches(matches, activeMatchStart),
+  );
   const matchStyle = { color: palette.text, backgroundColor: palette.searchHighlight };
   const activeMatchStyle = { color: palette.onFill, backgroundColor: palette.primaryFill };
 
@@ -78,7 +83,7 @@ export const PageTextRow = memo(function PageTextRow({
       <Card style={styles.card}>
         {hasText(page) ? (
           <SelectableText testID="page-text" text={page.text}>
-            {splitIntoSegments(page.text, links, matches).map(({ start, text, link, match }) => {
+            {segments.map(({ start, text, link, match }) => {
               if (!link && !match) return text;
               const isActiveMatch = match !== undefined && match.start === activeMatchStart;
               return (

@@ -13,7 +13,11 @@ import { findWordMatches } from '@/lib/features/search/findMatches';
 import { parseQuery, type QueryWord } from '@/lib/features/search/parseQuery';
 import { listDatePatterns, matchesDatePattern } from '@/lib/features/search/queryDates';
 import { buildSearchCondition } from '@/lib/features/search/searchCondition';
-import type { DocumentIdPage, SearchRequest } from '@/lib/features/search/searchDocuments';
+import type {
+  DocumentIdPage,
+  RowRange,
+  SearchRequest,
+} from '@/lib/features/search/searchDocuments';
 import { searchSimilarDocuments } from '@/lib/features/search/searchSimilarDocuments';
 import { getSnippets, type Snippet } from '@/lib/features/search/snippets';
 import type { TextRange } from '@/lib/features/search/tokens';
@@ -23,6 +27,8 @@ import { listDocumentIds, type LibraryView } from './libraryView';
 import { listMonthSummaries, type MonthSummary } from './totals';
 
 const PAGE_SIZE = 30;
+/** One screen of cards. Each keystroke waits for these, and the list then reads the next page. */
+export const FIRST_SEARCH_PAGE_SIZE = 10;
 
 type CardField = 'id' | 'title' | 'isFavorite' | 'pageCount' | 'createdAt';
 
@@ -114,7 +120,8 @@ async function readItemPage(
   reader: SqlReader,
   { documentIds, totalCount }: DocumentIdPage,
   words: readonly QueryWord[],
-  { offset, isSimilarMatch }: { offset: number; isSimilarMatch: boolean },
+  { offset, limit }: RowRange,
+  isSimilarMatch: boolean,
 ): Promise<LibraryItemPage> {
   const rows = await listItemRows(reader, documentIds);
   const snippets = await getSnippets(reader, documentIds, words);
@@ -140,7 +147,7 @@ async function readItemPage(
       isSimilarMatch,
     };
   });
-  const nextOffset = offset + PAGE_SIZE < (totalCount ?? Infinity) ? offset + PAGE_SIZE : null;
+  const nextOffset = offset + limit < (totalCount ?? Infinity) ? offset + limit : null;
   return { items, totalCount, isSearch: words.length > 0, nextOffset, monthSummaries: null };
 }
 
@@ -150,9 +157,11 @@ export async function listLibraryItems(
   view: LibraryView,
   offset = 0,
 ): Promise<LibraryItemPage> {
-  const idPage = await listDocumentIds(reader, view, { offset, limit: PAGE_SIZE });
   const words = parseQuery(view.query);
-  const page = await readItemPage(reader, idPage, words, { offset, isSimilarMatch: false });
+  const isFirstSearchPage = words.length > 0 && offset === 0;
+  const range = { offset, limit: isFirstSearchPage ? FIRST_SEARCH_PAGE_SIZE : PAGE_SIZE };
+  const idPage = await listDocumentIds(reader, view, range, words);
+  const page = await readItemPage(reader, idPage, words, range, false);
   if (view.sort !== 'documentDate') return page;
 
   const condition = buildSearchCondition(words, view.filter);
@@ -168,6 +177,7 @@ export async function listSimilarItems(
   signal: AbortSignal,
 ): Promise<LibraryItemPage> {
   const reader = createCancellableReader(database, signal);
-  const idPage = await searchSimilarDocuments(reader, request, { offset, limit: PAGE_SIZE });
-  return readItemPage(reader, idPage, idPage.words, { offset, isSimilarMatch: true });
+  const range = { offset, limit: PAGE_SIZE };
+  const idPage = await searchSimilarDocuments(reader, request, range);
+  return readItemPage(reader, idPage, idPage.words, range, true);
 }

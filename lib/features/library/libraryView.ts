@@ -6,10 +6,10 @@ import {
   type LibraryFilter,
 } from '@/lib/database/libraryFilter';
 import { queryIds } from '@/lib/database/queryIds';
-import { parseQuery } from '@/lib/features/search/parseQuery';
+import { parseQuery, type QueryWord } from '@/lib/features/search/parseQuery';
 import { buildSearchCondition } from '@/lib/features/search/searchCondition';
 import {
-  searchDocuments,
+  getRankedPage,
   type DocumentIdPage,
   type RowRange,
 } from '@/lib/features/search/searchDocuments';
@@ -49,10 +49,11 @@ export async function listDocumentIds(
   reader: SqlReader,
   view: LibraryView,
   range: RowRange = ALL_ROWS,
+  words: readonly QueryWord[] = parseQuery(view.query),
 ): Promise<DocumentIdPage> {
-  const words = parseQuery(view.query);
   const isSearch = words.length > 0;
-  if (isSearch && view.sort !== 'documentDate') return searchDocuments(reader, view, range);
+  if (isSearch && view.sort !== 'documentDate')
+    return getRankedPage(reader, words, view.filter, range);
 
   const condition = buildSearchCondition(words, view.filter);
   const documentIds = await queryIds(

@@ -3,6 +3,9 @@ import type { TextRange } from '@/lib/features/search/tokens';
 
 import { listOverlappingRanges } from './sortedRanges';
 
+// Each mark is a component, and the platform lays out a page's text again whenever one changes.
+export const MAX_MARK_COUNT = 500;
+
 /** A run of text that is styled alike. */
 export interface TextSegment {
   start: number;
@@ -16,6 +19,17 @@ function findRangeAt<Range extends TextRange>(
   offset: number,
 ): Range | undefined {
   return listOverlappingRanges(ranges, { start: offset, end: offset + 1 })[0];
+}
+
+/** Lists up to `MAX_MARK_COUNT` of a page's sorted `matches`, centered on the active one if any. */
+export function listMarkedMatches(
+  matches: readonly TextRange[],
+  activeMatchStart: number | undefined,
+): TextRange[] {
+  const activeIndex = matches.findIndex(({ start }) => start === activeMatchStart);
+  const centeredIndex = activeIndex - MAX_MARK_COUNT / 2;
+  const firstIndex = Math.max(0, Math.min(centeredIndex, matches.length - MAX_MARK_COUNT));
+  return matches.slice(firstIndex, firstIndex + MAX_MARK_COUNT);
 }
 
 /** Splits `text` at each end of `links` and `matches`, both sorted and disjoint. A match can overlap a link. */

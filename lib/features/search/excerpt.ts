@@ -6,6 +6,7 @@ import type { TextRange } from './tokens';
 const LEADING_CONTEXT_LENGTH = 20;
 const EXCERPT_LENGTH = 110;
 const ELLIPSIS = '…';
+const WHITESPACE_PATTERN = /[\s\p{Cc}]+/gu;
 
 /** One line of text, and the ranges to highlight in it. */
 export interface Excerpt {
@@ -18,8 +19,9 @@ function alignToCodePoint(text: string, offset: number): number {
   return /[\udc00-\udfff]/.test(text.charAt(offset)) ? offset - 1 : offset;
 }
 
-function collapseWhitespace(text: string): string {
-  return text.replace(/[\s\p{Cc}]+/gu, ' ');
+/** Appends `text` with one space for each run of whitespace, and none at the start of `line`. */
+function appendCollapsed(line: string, text: string): string {
+  return (line + text.replace(WHITESPACE_PATTERN, ' ')).trimStart();
 }
 
 /** Returns the part of `text` around `match`, cut at spaces where the script has them. */
@@ -44,15 +46,14 @@ export function createExcerpt(
   ]);
   let line = start > 0 ? ELLIPSIS : '';
   let sourceOffset = 0;
-  function appendSource(endOffset: number): number {
-    line = (line + collapseWhitespace(source.slice(sourceOffset, endOffset))).trimStart();
-    sourceOffset = endOffset;
-    return line.length;
+  const matches: TextRange[] = [];
+  for (const range of ranges) {
+    line = appendCollapsed(line, source.slice(sourceOffset, range.start));
+    const matchStart = line.length;
+    line = appendCollapsed(line, source.slice(range.start, range.end));
+    matches.push({ start: matchStart, end: line.length });
+    sourceOffset = range.end;
   }
-  const matches = ranges.map((range) => ({
-    start: appendSource(range.start),
-    end: appendSource(range.end),
-  }));
-  appendSource(source.length);
+  line = appendCollapsed(line, source.slice(sourceOffset));
   return { text: end < text.length ? line + ELLIPSIS : line.trimEnd(), matches };
 }

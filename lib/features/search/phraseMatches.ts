@@ -66,6 +66,17 @@ function matchPhrase(
   return { phrase, start: firstToken.start, end: getPrefixEnd(text, lastToken, lastValue) };
 }
 
+/** Lists the matches of `phrase` that start in `range`. */
+function listRangeMatches(text: string, range: TextRange, phrase: Phrase): PhraseMatch[] {
+  const tokens = listTokens(text, range, phrase.values.length - 1);
+  const matches: PhraseMatch[] = [];
+  for (let index = 0; index < tokens.length; index++) {
+    const match = matchPhrase(text, tokens, index, phrase);
+    if (match) matches.push(match);
+  }
+  return matches;
+}
+
 /** Returns the first block at or after `offset`, or null at the end of `text`. */
 function readBlock(text: string, offset: number): Block | null {
   BLOCK_PATTERN.lastIndex = offset;
@@ -88,20 +99,14 @@ function listBlockMatches(
 ): PhraseMatch[] {
   const { foldedText, isAligned } = block;
   const firstValue = phrase.values[0] ?? '';
-  const matches: PhraseMatch[] = [];
-  function addMatches(range: TextRange): void {
-    const tokens = listTokens(text, range, phrase.values.length - 1);
-    for (let index = 0; index < tokens.length; index++) {
-      const match = matchPhrase(text, tokens, index, phrase);
-      if (match) matches.push(match);
-    }
-  }
-
   let offset = foldedText.indexOf(firstValue);
-  if (offset >= 0 && !isAligned) addMatches(block);
-  while (offset >= 0 && isAligned && matches.length < maxCount) {
+  if (!isAligned) return offset < 0 ? [] : listRangeMatches(text, block, phrase);
+
+  const matches: PhraseMatch[] = [];
+  while (offset >= 0 && matches.length < maxCount) {
     if (offset === 0 || !WORD_INTERIOR_PATTERN.test(foldedText.slice(offset - 1, offset + 1))) {
-      addMatches({ start: block.start + offset, end: block.start + offset + 1 });
+      const start = block.start + offset;
+      matches.push(...listRangeMatches(text, { start, end: start + 1 }, phrase));
     }
     offset = foldedText.indexOf(firstValue, offset + 1);
   }

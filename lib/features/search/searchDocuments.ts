@@ -76,19 +76,25 @@ export async function listRankedIds(
   return [...new Set(titleIds.concat(recentIds))].slice(0, maxCount);
 }
 
-/**
- * Finds the documents that hold every word of `query`, each in any field, page or the date. It stops
- * after `range`, so only the last page has a `totalCount`.
- */
-export async function searchDocuments(
+/** Returns `range` of `listRankedIds`. It stops there, so only the last page has a `totalCount`. */
+export async function getRankedPage(
   reader: SqlReader,
-  { query, filter }: SearchRequest,
+  words: readonly QueryWord[],
+  filter: LibraryFilter,
   { offset, limit }: RowRange,
 ): Promise<DocumentIdPage> {
-  const words = parseQuery(query);
   const end = offset + limit;
   const ids = words.length > 0 ? await listRankedIds(reader, words, filter, end + 1) : [];
   return { documentIds: ids.slice(offset, end), totalCount: ids.length > end ? null : ids.length };
+}
+
+/** Finds the documents that hold every word of `query`, each in any field, page or the date. */
+export function searchDocuments(
+  reader: SqlReader,
+  { query, filter }: SearchRequest,
+  range: RowRange,
+): Promise<DocumentIdPage> {
+  return getRankedPage(reader, parseQuery(query), filter, range);
 }
 
 /** Counts the results of `searchDocuments` for a `query` that has a word. */

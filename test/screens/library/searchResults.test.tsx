@@ -123,7 +123,16 @@ describe('more than a page of results', () => {
 
     typeQuery('ticket');
 
-    expect(await screen.findByText('30+ results')).toBeOnTheScreen();
+    expect(await screen.findByText('10+ results')).toBeOnTheScreen();
+  });
+
+  it('continue after the first screen without a scroll', async () => {
+    await renderLibrary(services);
+
+    typeQuery('ticket');
+
+    await screen.findByText('32 results');
+    await waitFor(() => expect(screen.getByTestId('document-list').props.data).toHaveLength(32));
   });
 });
 
