@@ -23,6 +23,14 @@ export async function copyReadableRows(
   tableName: string,
   logger: Logger,
 ): Promise<boolean> {
+  try {
+    // Without the table's schema, every rowid would fail.
+    await source.query(`SELECT * FROM ${tableName} LIMIT 0`);
+  } catch (error) {
+    logError(logger, 'readTableSchema', error);
+    return false;
+  }
+
   let nextRowId = 0;
   let consecutiveFailureCount = 0;
   let isComplete = true;

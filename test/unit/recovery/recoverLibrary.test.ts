@@ -57,6 +57,17 @@ describe.each(Object.entries(DAMAGES))('with a database that is %s', (_, damage)
   });
 });
 
+it('seeks no row of a table whose schema is lost', async () => {
+  const { sqlDriver } = dependencies;
+  const bytes = sqlDriver.exportBytes();
+  sqlDriver.replaceBytes(bytes.slice(0, bytes.length / 10));
+  const querySpy = jest.spyOn(sqlDriver, 'query');
+
+  await recoverLibrary(dependencies);
+
+  expect(querySpy.mock.calls.filter(([sql]) => sql.includes('sourceRowId'))).toEqual([]);
+});
+
 it.each([
   'search_text_data',
   'pages_by_document',
