@@ -15,8 +15,8 @@ export interface RecentSearches {
 }
 
 /**
- * Keeps the latest queries, in memory only. When documents change, a query without results is
- * dropped, so the list holds no word of a deleted document.
+ * Keeps the latest queries, in memory only. When documents or categories change, a query without
+ * results is dropped, so the list holds no word of a deleted document or category.
  */
 export function useRecentSearches(): RecentSearches {
   const { database, events, logger } = useRuntime();
@@ -34,7 +34,11 @@ export function useRecentSearches(): RecentSearches {
     const checkQueries = (): void => queries.forEach(dropQueryWithoutResults);
 
     events.on('documentsChanged', checkQueries);
-    return () => events.off('documentsChanged', checkQueries);
+    events.on('categoriesChanged', checkQueries);
+    return () => {
+      events.off('documentsChanged', checkQueries);
+      events.off('categoriesChanged', checkQueries);
+    };
   }, [database, events, logger, queries]);
 
   return {

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { createCategory } from '@/lib/features/categories/editCategories';
 import { getSettings } from '@/lib/features/settings/settings';
@@ -152,5 +153,19 @@ describe('search', () => {
     await waitForCards(['Ticket']);
     expect(screen.getByRole('button', { name: 'ticket' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'deposit' })).toBeNull();
+  });
+
+  it("drops the recent search for a deleted category's name", async () => {
+    await renderLibrary(services);
+    submitQuery('trav');
+    await screen.findByRole('button', { name: 'trav' });
+    act(() => router.push('/categories'));
+
+    await pressControl('Delete Travel');
+    await pressControl('Delete');
+
+    await waitFor(() =>
+      expect(screen.queryAllByText('trav', { includeHiddenElements: true }).length).toBe(0),
+    );
   });
 });

@@ -1,7 +1,11 @@
 import fs from 'node:fs';
 
 import { isDatabaseDamagedError } from '@/lib/database/damage';
-import { createCategory } from '@/lib/features/categories/editCategories';
+import {
+  createCategory,
+  deleteCategory,
+  renameCategory,
+} from '@/lib/features/categories/editCategories';
 import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
@@ -163,6 +167,18 @@ it('deletes that file when a note that it holds is cleared', async () => {
   await recoverLibrary(dependencies);
 
   await updateDocuments(dependencies, [document.id], { notes: '' });
+  await sweepStorage(dependencies);
+
+  expect(await dependencies.fileStore.exists('damaged-databases')).toBe(false);
+});
+
+it.each([
+  ['renamed', () => renameCategory(dependencies, document.categoryId, 'Flat')],
+  ['deleted', () => deleteCategory(dependencies, document.categoryId)],
+])('deletes that file when a category that it holds is %s', async (_description, removeName) => {
+  await recoverLibrary(dependencies);
+
+  await removeName();
   await sweepStorage(dependencies);
 
   expect(await dependencies.fileStore.exists('damaged-databases')).toBe(false);

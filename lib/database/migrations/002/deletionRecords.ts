@@ -87,12 +87,14 @@ export function addDeletionRecords(transaction: Transaction): Promise<void> {
 
     CREATE TRIGGER record_deleted_category AFTER DELETE ON categories BEGIN
       ${RECORD_EXPORTS}
+      ${RECORD_DAMAGED_DATABASES}
       ${REQUEST_ERASURE}
     END;
 
     CREATE TRIGGER record_renamed_category AFTER UPDATE OF name ON categories
     WHEN instr(new.name, old.name) = 0 BEGIN
       ${RECORD_EXPORTS}
+      ${RECORD_DAMAGED_DATABASES}
       ${REQUEST_ERASURE}
     END;
 
