@@ -14,7 +14,9 @@ test("a document's pages, text, codes and search entry survive a reload", async 
   await app.launch();
 
   await app.getDocumentCard('Ferry ticket').click();
+  await app.tap('Show pages');
   await expect.poll(() => scanCodes(app.getByRole('slider', 'Pages'))).toEqual(['TICKET-4821']);
+  await app.tap('Text', 'tab');
   await expect(app.getByTestId('page-text').last()).toContainText('Timetable');
   await app.tap(/^Codes/, 'tab');
   await expect(app.getByTestId('code-value')).toHaveText('TICKET-4821');
