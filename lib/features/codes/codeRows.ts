@@ -55,8 +55,12 @@ export async function listCodesOfPages(
   return rows.map(parseCodeRow);
 }
 
-export function listPageCodes(reader: SqlReader, pageId: string): Promise<DetectedCode[]> {
-  return listCodesOfPages(reader, [pageId]);
+export async function listPageCodes(reader: SqlReader, pageId: string): Promise<DetectedCode[]> {
+  const rows = await reader.query<CodeRow>(
+    `SELECT ${CODE_COLUMNS} FROM codes WHERE page_id = ? ORDER BY rowid`,
+    [pageId],
+  );
+  return rows.map(parseCodeRow);
 }
 
 /** Lists the document's typed codes, each as its format and its value in JSON. */
