@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { shellStrings } from '@/lib/i18n/shell';
+import { shellStrings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 
 import { Button } from './Button';

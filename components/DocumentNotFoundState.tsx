@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { detailStrings } from '@/lib/i18n/detail';
+import { detailStrings } from '@/lib/i18n/strings';
 
 import { BackToLibraryButton } from './BackToLibraryButton';
 import { EmptyState } from './EmptyState';

@@ -5,8 +5,7 @@ import { z } from 'zod';
 
 import { useAction } from '@/hooks/useAction';
 import { countCharacters } from '@/lib/foundation/text/typedText';
-import { commonStrings } from '@/lib/i18n/common';
-import { documentFormStrings } from '@/lib/i18n/documentForm';
+import { commonStrings, documentFormStrings } from '@/lib/i18n/strings';
 
 import { Button } from './Button';
 import { DiscardChangesSheet } from './DiscardChangesSheet';
@@ -91,7 +90,7 @@ function LineEntryForm({
       <TextField
         label={label}
         placeholder={placeholder}
-        counter={documentFormStrings.counter(countCharacters(value), maxCharacterCount)}
+        counter={documentFormStrings.formatCounter(countCharacters(value), maxCharacterCount)}
         errorMessage={fieldState.error?.message}
         value={value}
         onChangeText={onChange}

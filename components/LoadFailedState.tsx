@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { commonStrings } from '@/lib/i18n/common';
+import { commonStrings } from '@/lib/i18n/strings';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';

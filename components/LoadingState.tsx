@@ -4,7 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Spinner } from '@/components/Spinner';
 import { usePalette } from '@/hooks/usePalette';
-import { commonStrings } from '@/lib/i18n/common';
+import { commonStrings } from '@/lib/i18n/strings';
 
 // Most reads finish sooner than this, and then no spinner flashes.
 const SPINNER_DELAY_MS = 200;

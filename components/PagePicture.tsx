@@ -8,7 +8,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { PageImage } from '@/lib/features/pages/page';
 import { getVariantPath, type PageVariant } from '@/lib/features/pages/pageFiles';
-import { commonStrings } from '@/lib/i18n/common';
+import { commonStrings } from '@/lib/i18n/strings';
 import { RADIUS } from '@/lib/theme/metrics';
 
 import { AppText } from './AppText';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { SyncQuality } from '@/lib/features/settings/settings';
-import { settingsStrings } from '@/lib/i18n/settings';
+import { settingsStrings } from '@/lib/i18n/strings';
 
 import { SegmentedControl } from './SegmentedControl';
 

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
 import { useGoBack } from '@/hooks/useGoBack';
 import { usePalette } from '@/hooks/usePalette';
-import { commonStrings } from '@/lib/i18n/common';
+import { commonStrings } from '@/lib/i18n/strings';
 import { GUTTER } from '@/lib/theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
 

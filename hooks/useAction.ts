@@ -5,8 +5,7 @@ import type { Toast } from '@/context/ToastContext';
 import { isDatabaseDamagedError } from '@/lib/database/damage';
 import { recordDiagnostics } from '@/lib/features/diagnostics/diagnostics';
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
-import { commonStrings } from '@/lib/i18n/common';
-import { recoveryStrings } from '@/lib/i18n/recovery';
+import { commonStrings, recoveryStrings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 import { logError } from '@/lib/services/logger';
 

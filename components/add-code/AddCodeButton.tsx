@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
-import { addCodeStrings } from '@/lib/i18n/addCode';
+import { addCodeStrings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 
 interface AddCodeButtonProps {

@@ -25,9 +25,8 @@ import {
 import type { DocumentInfo } from '@/lib/features/documents/document';
 import { documentInfoSchema } from '@/lib/features/documents/documentInfoSchema';
 import { normalizeLine } from '@/lib/foundation/text/typedText';
-import { addCodeStrings as strings } from '@/lib/i18n/addCode';
 import { getFormatName } from '@/lib/i18n/codes';
-import { commonStrings } from '@/lib/i18n/common';
+import { addCodeStrings as strings, commonStrings } from '@/lib/i18n/strings';
 import type { AddCodeParameters } from '@/lib/navigation/routes';
 import type { CodeFormat } from '@/lib/services/codeDetector';
 

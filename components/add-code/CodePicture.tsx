@@ -8,8 +8,8 @@ import { IconTile } from '@/components/IconTile';
 import { usePalette } from '@/hooks/usePalette';
 import type { EncodedCode } from '@/lib/features/codes/createCode';
 import { getPrintedValue } from '@/lib/features/codes/typedValue';
-import { addCodeStrings as strings } from '@/lib/i18n/addCode';
-import { codeStrings, getFormatName } from '@/lib/i18n/codes';
+import { getFormatName } from '@/lib/i18n/codes';
+import { addCodeStrings as strings, codeStrings } from '@/lib/i18n/strings';
 
 /** The code as it will be saved. It keeps its height, so that the field below does not move. */
 export function CodePicture({ code }: { code: EncodedCode | undefined }): ReactNode {
@@ -33,7 +33,7 @@ export function CodePicture({ code }: { code: EncodedCode | undefined }): ReactN
         testID="code-image"
         accessible
         role="img"
-        aria-label={codeStrings.codeImage(getFormatName(code.format))}
+        aria-label={codeStrings.formatImageLabel(getFormatName(code.format))}
         style={styles.symbol}
       >
         <CodeSymbol format={code.format} matrix={code.matrix} />

@@ -9,8 +9,8 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { Touchable } from '@/components/Touchable';
 import { usePalette } from '@/hooks/usePalette';
 import type { EncodedCode } from '@/lib/features/codes/createCode';
-import { addCodeStrings as strings } from '@/lib/i18n/addCode';
 import { getFormatName } from '@/lib/i18n/codes';
+import { addCodeStrings as strings } from '@/lib/i18n/strings';
 import type { CodeFormat } from '@/lib/services/codeDetector';
 import { RADIUS } from '@/lib/theme/metrics';
 

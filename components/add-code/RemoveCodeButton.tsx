@@ -12,7 +12,7 @@ import {
   removeTypedCode,
   type RemovalScope,
 } from '@/lib/features/wallet/typedCodes';
-import { addCodeStrings as strings } from '@/lib/i18n/addCode';
+import { addCodeStrings as strings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 
 /** Removes a typed code after a confirmation. It renders nothing for a code of another origin. */

@@ -6,7 +6,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useShowToast } from '@/hooks/useShowToast';
 import type { EncodedCode } from '@/lib/features/codes/createCode';
 import { addTypedCode, createCodeDocument } from '@/lib/features/wallet/typedCodes';
-import { addCodeStrings as strings } from '@/lib/i18n/addCode';
+import { addCodeStrings as strings } from '@/lib/i18n/strings';
 import { routes, type AddCodeParameters } from '@/lib/navigation/routes';
 
 interface CodeSaver {

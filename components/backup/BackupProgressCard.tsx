@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { BackupProgress, BackupStep } from '@/lib/features/backup/backupProgress';
-import { backupStrings } from '@/lib/i18n/backup';
+import { backupStrings } from '@/lib/i18n/strings';
 
 const EXPORT_STEPS: BackupStep[] = ['packing'];
 const RESTORE_STEPS: BackupStep[] = ['checking', 'copying', 'merging'];

@@ -12,8 +12,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { ScrollingContent } from '@/components/ScrollingContent';
 import { SectionHeader } from '@/components/SectionHeader';
-import { backupStrings } from '@/lib/i18n/backup';
-import { commonStrings } from '@/lib/i18n/common';
+import { backupStrings, commonStrings } from '@/lib/i18n/strings';
 import { useGetDocumentCountQuery } from '@/lib/store/libraryListApi';
 
 import { BackupProgressCard } from './BackupProgressCard';
@@ -48,7 +47,7 @@ export function BackupScreen(): ReactNode {
   return (
     <ScreenScaffold
       title={backupStrings.title}
-      subtitle={documentCount ? commonStrings.documentCount(documentCount) : undefined}
+      subtitle={documentCount ? commonStrings.formatDocumentCount(documentCount) : undefined}
       leading="back"
       footer={footer}
     >

@@ -3,7 +3,7 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useState, type ReactNode } from 'react';
 
 import { ConfirmationSheet } from '@/components/ConfirmationSheet';
-import { backupStrings } from '@/lib/i18n/backup';
+import { backupStrings } from '@/lib/i18n/strings';
 
 import { ConflictSheet } from './ConflictSheet';
 import type { ConflictQuestion } from './useBackupTask';

@@ -8,8 +8,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
 import type { DocumentCopy } from '@/lib/features/backup/documentCopies';
 import type { ConflictResolution } from '@/lib/features/backup/restorePlan';
-import { backupStrings } from '@/lib/i18n/backup';
-import { commonStrings } from '@/lib/i18n/common';
+import { backupStrings, commonStrings } from '@/lib/i18n/strings';
 
 import { ExpandableRows } from './ExpandableRows';
 

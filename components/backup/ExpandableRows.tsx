@@ -3,7 +3,7 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
-import { backupStrings } from '@/lib/i18n/backup';
+import { backupStrings } from '@/lib/i18n/strings';
 
 const EXPANSION_ROW_COUNT = 50;
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { IconName } from '@/components/Icon';
 import { SectionHeader } from '@/components/SectionHeader';
 import type { Omission } from '@/lib/features/backup/omissions';
-import { backupStrings } from '@/lib/i18n/backup';
+import { backupStrings } from '@/lib/i18n/strings';
 
 import { ExpandableRows } from './ExpandableRows';
 

@@ -1,10 +1,9 @@
-import { BackupRefusedError } from '@/lib/features/backup/backupError';
+import { InvalidBackupError } from '@/lib/features/backup/backupError';
 import type { ExportResult } from '@/lib/features/backup/exportBackup';
 import type { Omission } from '@/lib/features/backup/omissions';
 import type { RestoreResult } from '@/lib/features/backup/restoreBackup';
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
-import { backupStrings } from '@/lib/i18n/backup';
-import { commonStrings } from '@/lib/i18n/common';
+import { backupStrings, commonStrings } from '@/lib/i18n/strings';
 
 export type BackupTaskType = 'export' | 'restore';
 
@@ -62,8 +61,8 @@ export function describeFailure(taskType: BackupTaskType, error: unknown): Backu
     const message = commonStrings.actionFailed;
     return { tone: 'error', title: backupStrings.exportFailedTitle, message };
   }
-  if (error instanceof BackupRefusedError) {
-    const message = `${backupStrings.refusals[error.reason]} ${backupStrings.unchanged}`;
+  if (error instanceof InvalidBackupError) {
+    const message = `${backupStrings.failures[error.reason]} ${backupStrings.unchanged}`;
     return { tone: 'error', title: backupStrings.restoreFailedTitle, message };
   }
   const message = backupStrings.restoreInterruptedMessage;

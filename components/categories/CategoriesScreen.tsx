@@ -14,8 +14,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useShowToast } from '@/hooks/useShowToast';
 import type { CountedCategory } from '@/lib/features/categories/category';
 import { createCategory, renameCategory } from '@/lib/features/categories/editCategories';
-import { categoryStrings as strings } from '@/lib/i18n/categories';
-import { commonStrings } from '@/lib/i18n/common';
+import { categoryStrings as strings, commonStrings } from '@/lib/i18n/strings';
 import { useListCategoriesQuery } from '@/lib/store/categoriesApi';
 import { useGetDocumentCountQuery } from '@/lib/store/libraryListApi';
 import { GUTTER } from '@/lib/theme/metrics';
@@ -103,7 +102,9 @@ function UncategorizedCard({ categories }: { categories: readonly CountedCategor
     <Card style={styles.uncategorized}>
       <Row
         label={commonStrings.uncategorized}
-        description={commonStrings.documentCount(Math.max(0, documentCount - categorizedCount))}
+        description={commonStrings.formatDocumentCount(
+          Math.max(0, documentCount - categorizedCount),
+        )}
         icon="folder-hidden"
         color="textSecondary"
       />

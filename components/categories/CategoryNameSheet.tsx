@@ -6,8 +6,7 @@ import {
   DuplicateCategoryError,
   MAX_CATEGORY_NAME_LENGTH,
 } from '@/lib/features/categories/category';
-import { categoryStrings } from '@/lib/i18n/categories';
-import { commonStrings } from '@/lib/i18n/common';
+import { categoryStrings, commonStrings } from '@/lib/i18n/strings';
 
 interface CategoryNameSheetProps {
   /** The name of the category to rename. Without it, the sheet is for a new category. */
@@ -30,7 +29,7 @@ export function CategoryNameSheet({
       return null;
     } catch (error) {
       if (!(error instanceof DuplicateCategoryError)) throw error;
-      return categoryStrings.nameTaken(error.existingName);
+      return categoryStrings.formatNameTaken(error.existingName);
     }
   }
 

@@ -5,8 +5,7 @@ import { CardSegment } from '@/components/CardSegment';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import type { CountedCategory } from '@/lib/features/categories/category';
-import { categoryStrings } from '@/lib/i18n/categories';
-import { commonStrings } from '@/lib/i18n/common';
+import { categoryStrings, commonStrings } from '@/lib/i18n/strings';
 import { getCategoryColor } from '@/lib/theme/categoryColor';
 
 interface CategoryRowProps {
@@ -28,19 +27,19 @@ export const CategoryRow = memo(function CategoryRow({
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <Row
         label={category.name}
-        description={commonStrings.documentCount(category.documentCount)}
+        description={commonStrings.formatDocumentCount(category.documentCount)}
         icon="folder-outline"
         color={getCategoryColor(category.colorIndex)}
         trailing={
           <View style={styles.actions}>
             <IconButton
-              label={categoryStrings.renameNamed(category.name)}
+              label={categoryStrings.formatRenameLabel(category.name)}
               icon="pencil-outline"
               color="textSecondary"
               onPress={() => onRename(category)}
             />
             <IconButton
-              label={categoryStrings.deleteNamed(category.name)}
+              label={categoryStrings.formatDeleteLabel(category.name)}
               icon="trash-can-outline"
               color="textSecondary"
               onPress={() => onDelete(category)}

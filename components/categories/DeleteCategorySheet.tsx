@@ -6,8 +6,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useShowToast } from '@/hooks/useShowToast';
 import type { CountedCategory } from '@/lib/features/categories/category';
 import { deleteCategory } from '@/lib/features/categories/editCategories';
-import { categoryStrings } from '@/lib/i18n/categories';
-import { commonStrings } from '@/lib/i18n/common';
+import { categoryStrings, commonStrings } from '@/lib/i18n/strings';
 
 interface DeleteCategorySheetProps {
   category: CountedCategory;
@@ -28,8 +27,8 @@ export function DeleteCategorySheet({ category, onClose }: DeleteCategorySheetPr
 
   return (
     <ConfirmationSheet
-      title={categoryStrings.deleteTitle(category.name)}
-      message={categoryStrings.deleteMessage(category.documentCount)}
+      title={categoryStrings.formatDeleteTitle(category.name)}
+      message={categoryStrings.formatDeleteMessage(category.documentCount)}
       confirmLabel={commonStrings.delete}
       isPending={isPending}
       onConfirm={() => runAction(confirmDeletion)}

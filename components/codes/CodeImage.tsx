@@ -5,7 +5,8 @@ import { PagePicture } from '@/components/PagePicture';
 import { useModuleMatrix } from '@/hooks/useModuleMatrix';
 import { usePalette } from '@/hooks/usePalette';
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
-import { codeStrings, getFormatName } from '@/lib/i18n/codes';
+import { getFormatName } from '@/lib/i18n/codes';
+import { codeStrings } from '@/lib/i18n/strings';
 import { useGetCodeAreaQuery } from '@/lib/store/codesApi';
 
 import { CodeSymbol } from './CodeSymbol';
@@ -25,7 +26,7 @@ function CodeArea({ code }: Pick<CodeImageProps, 'code'>): ReactNode {
 export function CodeImage({ code, style }: CodeImageProps): ReactNode {
   const palette = usePalette();
   const matrix = useModuleMatrix(code);
-  const getLabel = matrix === null ? codeStrings.codeArea : codeStrings.codeImage;
+  const getLabel = matrix === null ? codeStrings.formatAreaLabel : codeStrings.formatImageLabel;
 
   return (
     <View

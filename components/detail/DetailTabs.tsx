@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { detailStrings as strings } from '@/lib/i18n/detail';
+import { detailStrings as strings } from '@/lib/i18n/strings';
 import type { DetailTab } from '@/lib/navigation/routes';
 import { useGetDocumentCodesQuery } from '@/lib/store/passesApi';
 import { GUTTER } from '@/lib/theme/metrics';
@@ -36,7 +36,7 @@ export function DetailTabs({
           role="tab"
           options={[
             { value: 'text', label: strings.textTab },
-            { value: 'codes', label: strings.codesTab(codeCount) },
+            { value: 'codes', label: strings.formatCodesTab(codeCount) },
             { value: 'info', label: strings.infoTab },
           ]}
           value={tab}

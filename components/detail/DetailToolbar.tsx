@@ -4,9 +4,7 @@ import type { ReactNode } from 'react';
 import { useShare } from '@/components/sharing/useShare';
 import { Toolbar } from '@/components/Toolbar';
 import type { LibraryDocument } from '@/lib/features/documents/document';
-import { commonStrings } from '@/lib/i18n/common';
-import { detailStrings as strings } from '@/lib/i18n/detail';
-import { sharingStrings } from '@/lib/i18n/sharing';
+import { commonStrings, detailStrings as strings, sharingStrings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 
 import { useEditPages } from './useEditPages';

@@ -12,8 +12,7 @@ import { WatchStatusBanner } from '@/components/watch/WatchStatusBanner';
 import type { LibraryDocument } from '@/lib/features/documents/document';
 import type { PageImage } from '@/lib/features/pages/page';
 import type { FindQuery } from '@/lib/features/reading/findInPages';
-import { commonStrings } from '@/lib/i18n/common';
-import { detailStrings as strings } from '@/lib/i18n/detail';
+import { commonStrings, detailStrings as strings } from '@/lib/i18n/strings';
 import type { DetailParameters, DetailTab } from '@/lib/navigation/routes';
 import { useListCategoriesQuery } from '@/lib/store/categoriesApi';
 import { useGetStoredSuggestionQuery } from '@/lib/store/titlesApi';
@@ -129,7 +128,7 @@ export function DocumentDetail({
       <View aria-hidden={isViewerOpen} collapsable={false} style={styles.fill}>
         <ScreenScaffold
           title={document.title}
-          subtitle={strings.subtitle(categoryName, document.pageCount)}
+          subtitle={strings.formatSubtitle(categoryName, document.pageCount)}
           leading="back"
           actions={
             <View style={styles.actions}>

@@ -11,7 +11,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import type { LibraryDocument } from '@/lib/features/documents/document';
 import { markDocumentOpened } from '@/lib/features/documents/updateDocuments';
 import type { PageImage } from '@/lib/features/pages/page';
-import { detailStrings as strings } from '@/lib/i18n/detail';
+import { detailStrings as strings } from '@/lib/i18n/strings';
 import type { DetailParameters } from '@/lib/navigation/routes';
 import { logError } from '@/lib/services/logger';
 import { useGetDocumentQuery, useListPageImagesQuery } from '@/lib/store/documentsApi';

@@ -5,7 +5,7 @@ import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { LibraryDocument } from '@/lib/features/documents/document';
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
-import { detailStrings as strings } from '@/lib/i18n/detail';
+import { detailStrings as strings } from '@/lib/i18n/strings';
 
 export function FavoriteButton({
   document: { id, isFavorite },

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
-import { detailStrings as strings } from '@/lib/i18n/detail';
+import { detailStrings as strings } from '@/lib/i18n/strings';
 
 import type { Find } from './useFind';
 

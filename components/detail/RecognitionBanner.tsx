@@ -11,8 +11,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useRuntime } from '@/hooks/useRuntime';
 import { isOutstanding, retryRecognition } from '@/lib/features/recognition/recognitionStatus';
 import type { RecognitionStep } from '@/lib/features/recognition/recognitionSteps';
-import { commonStrings } from '@/lib/i18n/common';
-import { detailStrings as strings } from '@/lib/i18n/detail';
+import { commonStrings, detailStrings as strings } from '@/lib/i18n/strings';
 import { useGetRecognitionSummaryQuery } from '@/lib/store/documentsApi';
 
 interface RecognitionBannerProps {
@@ -45,7 +44,7 @@ export function RecognitionBanner({ documentId, step }: RecognitionBannerProps):
         <InlineAlert
           tone="error"
           title={strings[step].failed}
-          message={strings.failedPages(summary[`${step}FailedPageCount`])}
+          message={strings.formatFailedPages(summary[`${step}FailedPageCount`])}
           trailing={
             <Button
               label={commonStrings.retry}
@@ -67,7 +66,7 @@ export function RecognitionBanner({ documentId, step }: RecognitionBannerProps):
       <View style={styles.labels}>
         <AppText variant="controlStrong">{strings[step].running}</AppText>
         <AppText variant="secondary" color="textSecondary">
-          {strings.progress(finishedPageCount, summary.pageCount)}
+          {strings.formatProgress(finishedPageCount, summary.pageCount)}
         </AppText>
       </View>
       <ProgressBar label={strings[step].running} fraction={finishedPageCount / summary.pageCount} />

@@ -5,8 +5,7 @@ import { AppText } from '@/components/AppText';
 import { SuggestionBanner } from '@/components/titles/SuggestionBanner';
 import { useApplyReview } from '@/components/titles/useApplyReview';
 import { useAction } from '@/hooks/useAction';
-import { detailStrings as strings } from '@/lib/i18n/detail';
-import { documentFormStrings } from '@/lib/i18n/documentForm';
+import { detailStrings as strings, documentFormStrings } from '@/lib/i18n/strings';
 import { GUTTER } from '@/lib/theme/metrics';
 
 interface TitleSuggestionProps {
@@ -23,7 +22,7 @@ export function TitleSuggestion({ documentId, title }: TitleSuggestionProps): Re
       <SuggestionBanner
         action={{
           label: strings.useSuggestedTitle,
-          accessibilityLabel: documentFormStrings.useTitle(title),
+          accessibilityLabel: documentFormStrings.formatUseTitle(title),
           isPending,
           onPress: () =>
             runAction(() => applyReview({ titles: [{ documentId, title }], dismissedIds: [] })),

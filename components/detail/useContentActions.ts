@@ -2,7 +2,7 @@ import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useShowToast } from '@/hooks/useShowToast';
 import { parseWebUrl } from '@/lib/features/links/parseWebUrl';
-import { detailStrings } from '@/lib/i18n/detail';
+import { detailStrings } from '@/lib/i18n/strings';
 
 interface ContentActions {
   copyText: (text: string) => void;

@@ -9,8 +9,7 @@ import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
 import type { Category } from '@/lib/features/categories/category';
 import { foldText } from '@/lib/features/search/foldText';
-import { categoryStrings } from '@/lib/i18n/categories';
-import { commonStrings } from '@/lib/i18n/common';
+import { categoryStrings, commonStrings } from '@/lib/i18n/strings';
 import { getCategoryColor } from '@/lib/theme/categoryColor';
 
 interface CategoryListProps {

@@ -6,9 +6,7 @@ import { Chip } from '@/components/Chip';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { CountedCategory } from '@/lib/features/categories/category';
 import { createCategory } from '@/lib/features/categories/editCategories';
-import { categoryStrings } from '@/lib/i18n/categories';
-import { commonStrings } from '@/lib/i18n/common';
-import { documentFormStrings } from '@/lib/i18n/documentForm';
+import { categoryStrings, commonStrings, documentFormStrings } from '@/lib/i18n/strings';
 import { useListCategoriesQuery } from '@/lib/store/categoriesApi';
 
 import { CategoryListSheet } from './CategoryListSheet';
@@ -50,7 +48,7 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps): ReactN
       ))}
       {categories.length > MAX_CHIP_COUNT && (
         <Chip
-          label={categoryStrings.showAll(categories.length)}
+          label={categoryStrings.formatShowAll(categories.length)}
           icon="magnify"
           onPress={() => setOpenSheet('list')}
         />

@@ -10,8 +10,7 @@ import { TextField } from '@/components/TextField';
 import type { DocumentInfo } from '@/lib/features/documents/document';
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '@/lib/features/documents/documentInfoSchema';
 import { countCharacters } from '@/lib/foundation/text/typedText';
-import { commonStrings } from '@/lib/i18n/common';
-import { documentFormStrings as strings } from '@/lib/i18n/documentForm';
+import { commonStrings, documentFormStrings as strings } from '@/lib/i18n/strings';
 
 import { CategoryPicker } from './CategoryPicker';
 
@@ -38,7 +37,7 @@ export function TitleField({
             ref={field.ref}
             testID="title-input"
             label={strings.title}
-            counter={strings.counter(countCharacters(field.value), MAX_TITLE_LENGTH)}
+            counter={strings.formatCounter(countCharacters(field.value), MAX_TITLE_LENGTH)}
             errorMessage={fieldState.error?.message}
             value={field.value}
             onChangeText={field.onChange}
@@ -50,7 +49,7 @@ export function TitleField({
           {titleSuggestion && titleSuggestion !== field.value ? (
             <View style={styles.suggestion}>
               <Chip
-                label={strings.useTitle(titleSuggestion)}
+                label={strings.formatUseTitle(titleSuggestion)}
                 icon="auto-fix"
                 onPress={() => field.onChange(titleSuggestion)}
               />
@@ -72,7 +71,7 @@ export function NotesField({ control }: Pick<DocumentInfoFieldsProps, 'control'>
           ref={field.ref}
           label={commonStrings.notes}
           placeholder={strings.notesPlaceholder}
-          counter={strings.counter(countCharacters(field.value), MAX_NOTES_LENGTH)}
+          counter={strings.formatCounter(countCharacters(field.value), MAX_NOTES_LENGTH)}
           errorMessage={fieldState.error?.message}
           value={field.value}
           onChangeText={field.onChange}

@@ -8,8 +8,7 @@ import { DiscardChangesSheet } from '@/components/DiscardChangesSheet';
 import { Sheet } from '@/components/Sheet';
 import type { DocumentInfo } from '@/lib/features/documents/document';
 import { documentInfoSchema } from '@/lib/features/documents/documentInfoSchema';
-import { commonStrings } from '@/lib/i18n/common';
-import { splitMergeStrings } from '@/lib/i18n/splitMerge';
+import { commonStrings, splitMergeStrings } from '@/lib/i18n/strings';
 
 import { NotesField, TitleField } from './DocumentInfoFields';
 

@@ -17,8 +17,7 @@ import type { DocumentInfo } from '@/lib/features/documents/document';
 import { getFileTitle } from '@/lib/features/drafts/draftTitles';
 import { saveDraft, saveSeparateDocuments } from '@/lib/features/drafts/saveDraft';
 import { planSeparateDocuments } from '@/lib/features/drafts/separateDocuments';
-import { captureStrings } from '@/lib/i18n/capture';
-import { commonStrings } from '@/lib/i18n/common';
+import { captureStrings, commonStrings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 import { canSave } from '@/lib/store/draftSelectors';
 import type { DraftSession } from '@/lib/store/draftSlice';
@@ -57,7 +56,7 @@ function DocumentInfoForm({ session }: { session: DraftSession }): ReactNode {
     const [documentId] = documentIds;
     router.dismissTo(routes.library);
     if (documentId && documentIds.length === 1) router.push(routes.document(documentId));
-    else showToast({ message: captureStrings.documentsSaved(documentIds.length) });
+    else showToast({ message: captureStrings.formatDocumentsSaved(documentIds.length) });
   });
 
   function saveWithInfo(info: DocumentInfo): Promise<void> {

@@ -7,8 +7,7 @@ import { ToggleRow } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { listUsedFiles, type Draft, type SaveMode } from '@/lib/features/drafts/draft';
 import type { DocumentPlan } from '@/lib/features/drafts/separateDocuments';
-import { captureStrings as strings } from '@/lib/i18n/capture';
-import { commonStrings } from '@/lib/i18n/common';
+import { captureStrings as strings, commonStrings } from '@/lib/i18n/strings';
 
 const MAX_LISTED_DOCUMENT_COUNT = 5;
 
@@ -60,7 +59,7 @@ export function SaveModeOptions({ plans, draft, onChange }: SaveModeOptionsProps
           ))}
           {unlistedCount > 0 && (
             <AppText variant="secondary" color="textSecondary">
-              {strings.moreDocuments(unlistedCount)}
+              {strings.formatMoreDocuments(unlistedCount)}
             </AppText>
           )}
         </View>
@@ -85,7 +84,7 @@ function PlanSummary({ plan: { title, pages } }: { plan: DocumentPlan }): ReactN
           {title}
         </AppText>
         <AppText variant="secondary" color="textSecondary">
-          {commonStrings.pageCount(pages.length)}
+          {commonStrings.formatPageCount(pages.length)}
         </AppText>
       </View>
     </View>

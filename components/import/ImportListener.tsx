@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { DeferredNavigation } from '@/components/shell/DeferredNavigation';
 import { useAppSelector } from '@/hooks/useStore';
-import { importStrings } from '@/lib/i18n/import';
+import { importStrings } from '@/lib/i18n/strings';
 import { draftRoutes } from '@/lib/navigation/draftRoutes';
 import { hasContent, selectSession } from '@/lib/store/draftSelectors';
 

@@ -10,8 +10,7 @@ import { describeFullStorage } from '@/components/review/describeFullStorage';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch } from '@/hooks/useStore';
 import { listPendingFiles, type Draft, type DraftFile } from '@/lib/features/drafts/draft';
-import { commonStrings } from '@/lib/i18n/common';
-import { importStrings } from '@/lib/i18n/import';
+import { commonStrings, importStrings } from '@/lib/i18n/strings';
 import { isImportPaused } from '@/lib/store/draftSelectors';
 import type { DraftSession } from '@/lib/store/draftSlice';
 import { cancelImport, runImport } from '@/lib/store/importThunks';
@@ -25,14 +24,14 @@ interface Progress {
 function getProgress({ files }: Draft, file: DraftFile): Progress {
   const { pageCount, importedPageCount } = file;
   if (pageCount !== null) {
-    const label = importStrings.importingPage(importedPageCount + 1, pageCount);
+    const label = importStrings.formatImportingPage(importedPageCount + 1, pageCount);
     return { label, fraction: importedPageCount / pageCount };
   }
   const fileIndex = files.indexOf(file);
   const isCounting = files.length > 1 && files.every(({ incomingUri }) => incomingUri === null);
   return {
     label: isCounting
-      ? importStrings.importingFile(fileIndex + 1, files.length)
+      ? importStrings.formatImportingFile(fileIndex + 1, files.length)
       : importStrings.importing,
     fraction: fileIndex / files.length,
   };

@@ -8,10 +8,7 @@ import { Sheet } from '@/components/Sheet';
 import { useAction } from '@/hooks/useAction';
 import { useAddPages } from '@/hooks/useAddPages';
 import { useRuntime } from '@/hooks/useRuntime';
-import { addCodeStrings } from '@/lib/i18n/addCode';
-import { captureStrings } from '@/lib/i18n/capture';
-import { commonStrings } from '@/lib/i18n/common';
-import { importStrings } from '@/lib/i18n/import';
+import { addCodeStrings, captureStrings, commonStrings, importStrings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 import type { IncomingFile } from '@/lib/services/fileStore';
 

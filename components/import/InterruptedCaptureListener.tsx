@@ -5,7 +5,7 @@ import { useShowToast } from '@/hooks/useShowToast';
 import { useAppDispatch } from '@/hooks/useStore';
 import { takeInterruptedCapture } from '@/lib/features/import/interruptedCapture';
 import { waitUntilUnlocked } from '@/lib/features/lock/appLock';
-import { importStrings } from '@/lib/i18n/import';
+import { importStrings } from '@/lib/i18n/strings';
 import { logError } from '@/lib/services/logger';
 import { receiveShare } from '@/lib/store/importThunks';
 

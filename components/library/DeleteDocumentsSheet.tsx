@@ -10,9 +10,7 @@ import { useShowToast } from '@/hooks/useShowToast';
 import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
 import { RETENTION_DAY_COUNT } from '@/lib/features/trash/retention';
 import { trashDocuments } from '@/lib/features/trash/trashActions';
-import { commonStrings } from '@/lib/i18n/common';
-import { libraryStrings } from '@/lib/i18n/library';
-import { trashStrings } from '@/lib/i18n/trash';
+import { commonStrings, libraryStrings, trashStrings } from '@/lib/i18n/strings';
 
 interface DeleteDocumentsSheetProps {
   documentIds: readonly string[];
@@ -44,7 +42,7 @@ export function DeleteDocumentsSheet({
   async function deleteWithUndo(): Promise<void> {
     await trashDocuments(runtime, documentIds);
     finishDeletion({
-      message: libraryStrings.deleted(count),
+      message: libraryStrings.formatDeleted(count),
       action: { label: commonStrings.undo, onPress: () => restoreDocuments(documentIds) },
     });
   }
@@ -58,8 +56,8 @@ export function DeleteDocumentsSheet({
     <ConfirmationSheet
       title={
         title === undefined
-          ? libraryStrings.deleteTitle(count)
-          : libraryStrings.deleteNamedTitle(title)
+          ? libraryStrings.formatDeleteTitle(count)
+          : libraryStrings.formatDeleteNamedTitle(title)
       }
       message={trashStrings.formatDeleteMessage(count, RETENTION_DAY_COUNT)}
       confirmLabel={commonStrings.delete}

@@ -6,9 +6,7 @@ import { ActionRow } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
 import type { LibraryItem } from '@/lib/features/library/libraryItems';
-import { commonStrings } from '@/lib/i18n/common';
-import { libraryStrings } from '@/lib/i18n/library';
-import { sharingStrings } from '@/lib/i18n/sharing';
+import { commonStrings, libraryStrings, sharingStrings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 
 import { DeleteDocumentsSheet } from './DeleteDocumentsSheet';

@@ -10,7 +10,7 @@ import { usePalette } from '@/hooks/usePalette';
 import type { LibraryItem } from '@/lib/features/library/libraryItems';
 import type { Settings } from '@/lib/features/settings/settings';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
-import { libraryStrings } from '@/lib/i18n/library';
+import { libraryStrings } from '@/lib/i18n/strings';
 import { RADIUS } from '@/lib/theme/metrics';
 
 import { GridCardBody } from './GridCardBody';
@@ -101,8 +101,8 @@ export const DocumentCard = memo(function DocumentCard({
           <IconButton
             label={
               isFavorite
-                ? libraryStrings.unfavoriteDocument(title)
-                : libraryStrings.favoriteDocument(title)
+                ? libraryStrings.formatUnfavoriteLabel(title)
+                : libraryStrings.formatFavoriteLabel(title)
             }
             icon={isFavorite ? 'star' : 'star-outline'}
             color={isFavorite ? 'favorite' : 'textSecondary'}

@@ -11,7 +11,7 @@ import type { LibraryItem } from '@/lib/features/library/libraryItems';
 import { getViewKey, type LibraryView } from '@/lib/features/library/libraryView';
 import { buildListRows, isCompleteSearch, type ListRow } from '@/lib/features/library/listRows';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
-import { libraryStrings } from '@/lib/i18n/library';
+import { libraryStrings } from '@/lib/i18n/strings';
 import { useListLibraryItemsInfiniteQuery } from '@/lib/store/libraryListApi';
 import { GUTTER } from '@/lib/theme/metrics';
 
@@ -40,7 +40,7 @@ function formatSearchOutcome(
   similarCount: number | null,
 ): string | null {
   if (resultCount === null) return null;
-  if (resultCount > 0 || similarCount === 0) return libraryStrings.resultCount(resultCount);
+  if (resultCount > 0 || similarCount === 0) return libraryStrings.formatResultCount(resultCount);
   return similarCount === null ? null : libraryStrings.formatSimilarCount(similarCount);
 }
 

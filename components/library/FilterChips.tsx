@@ -3,8 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { ALL_DOCUMENTS, getFilterKey, type LibraryFilter } from '@/lib/database/libraryFilter';
-import { commonStrings } from '@/lib/i18n/common';
-import { libraryStrings } from '@/lib/i18n/library';
+import { commonStrings, libraryStrings } from '@/lib/i18n/strings';
 import { useListCategoriesQuery } from '@/lib/store/categoriesApi';
 import { GUTTER } from '@/lib/theme/metrics';
 

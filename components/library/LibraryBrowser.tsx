@@ -14,8 +14,7 @@ import { ALL_DOCUMENTS } from '@/lib/database/libraryFilter';
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
 import type { LibraryItem } from '@/lib/features/library/libraryItems';
 import { isSearchView, listViewIds } from '@/lib/features/library/libraryView';
-import { commonStrings } from '@/lib/i18n/common';
-import { libraryStrings } from '@/lib/i18n/library';
+import { commonStrings, libraryStrings } from '@/lib/i18n/strings';
 import { formatSums } from '@/lib/i18n/values';
 import { routes } from '@/lib/navigation/routes';
 
@@ -82,7 +81,7 @@ export function LibraryBrowser({ captureButtons }: { captureButtons: ReactNode }
   const areSumsInHeader = totals.length === 1 && unlistedCount === 0;
   const headerSums = areSumsInHeader ? sums : undefined;
   const selectionHeader = selectedIds && {
-    title: libraryStrings.selectedCount(selectedIds.size),
+    title: libraryStrings.formatSelectedCount(selectedIds.size),
     subtitle: unlistedCount > 0 ? libraryStrings.formatUnlistedCount(unlistedCount) : headerSums,
     onClose: selection.endSelection,
     actions: (

@@ -8,8 +8,7 @@ import { ColorSchemeContext } from '@/context/ColorSchemeContext';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { updateSettings } from '@/lib/features/settings/settings';
-import { commonStrings } from '@/lib/i18n/common';
-import { libraryStrings } from '@/lib/i18n/library';
+import { commonStrings, libraryStrings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 
 export interface SelectionHeader {

@@ -8,8 +8,7 @@ import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSettings } from '@/hooks/useSettings';
 import { updateSettings } from '@/lib/features/settings/settings';
-import { commonStrings } from '@/lib/i18n/common';
-import { libraryStrings } from '@/lib/i18n/library';
+import { commonStrings, libraryStrings } from '@/lib/i18n/strings';
 
 import { SortButton } from './SortButton';
 
@@ -52,8 +51,8 @@ export function ListControls({
 }: ListControlsProps): ReactNode {
   const formatResults = isCountPartial
     ? libraryStrings.formatPartialCount
-    : libraryStrings.resultCount;
-  const formatCount = isSearch ? formatResults : commonStrings.documentCount;
+    : libraryStrings.formatResultCount;
+  const formatCount = isSearch ? formatResults : commonStrings.formatDocumentCount;
   // Not a SectionHeader: with large text, the actions need a line of their own.
   return (
     <View style={styles.row}>

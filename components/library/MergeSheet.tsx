@@ -17,8 +17,7 @@ import {
 } from '@/lib/features/merge/mergeCandidates';
 import { mergeDocuments } from '@/lib/features/merge/mergeDocuments';
 import { restoreDocuments, trashDocuments } from '@/lib/features/trash/trashActions';
-import { commonStrings } from '@/lib/i18n/common';
-import { splitMergeStrings as strings } from '@/lib/i18n/splitMerge';
+import { commonStrings, splitMergeStrings as strings } from '@/lib/i18n/strings';
 
 interface MergeSheetProps {
   /** In the order in which they were selected. */

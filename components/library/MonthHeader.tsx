@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import type { Month, MonthSummary } from '@/lib/features/library/totals';
-import { commonStrings } from '@/lib/i18n/common';
-import { libraryStrings } from '@/lib/i18n/library';
+import { commonStrings, libraryStrings } from '@/lib/i18n/strings';
 import { formatMonth, formatSums } from '@/lib/i18n/values';
 
 interface MonthHeaderProps {
@@ -13,7 +12,7 @@ interface MonthHeaderProps {
 }
 
 function formatSummary({ documentCount, totals }: MonthSummary): string {
-  const count = commonStrings.documentCount(documentCount);
+  const count = commonStrings.formatDocumentCount(documentCount);
   return totals.length > 0 ? `${count} · ${formatSums(totals)}` : count;
 }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import type { LibraryFilter } from '@/lib/database/libraryFilter';
-import { libraryStrings } from '@/lib/i18n/library';
+import { libraryStrings } from '@/lib/i18n/strings';
 
 const FILTER_TILES = {
   favorites: { icon: 'star-outline', color: 'favorite' },

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { TextField } from '@/components/TextField';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { MAX_QUERY_LENGTH } from '@/lib/features/search/parseQuery';
-import { libraryStrings } from '@/lib/i18n/library';
+import { libraryStrings } from '@/lib/i18n/strings';
 import { GUTTER } from '@/lib/theme/metrics';
 
 import type { RecentSearches } from './useRecentSearches';

@@ -11,9 +11,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useShowToast } from '@/hooks/useShowToast';
 import type { DocumentInfo } from '@/lib/features/documents/document';
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
-import { commonStrings } from '@/lib/i18n/common';
-import { libraryStrings } from '@/lib/i18n/library';
-import { sharingStrings } from '@/lib/i18n/sharing';
+import { commonStrings, libraryStrings, sharingStrings } from '@/lib/i18n/strings';
 import { useAreAllFavoritesQuery } from '@/lib/store/libraryListApi';
 
 import { DeleteDocumentsSheet } from './DeleteDocumentsSheet';
@@ -53,12 +51,12 @@ export function SelectionToolbar({ documentIds, onDone }: SelectionToolbarProps)
     ? {
         label: libraryStrings.unfavorite,
         icon: 'star-off-outline' as const,
-        onPress: () => applyChanges({ isFavorite: false }, libraryStrings.unfavorited(count)),
+        onPress: () => applyChanges({ isFavorite: false }, libraryStrings.formatUnfavorited(count)),
       }
     : {
         label: libraryStrings.favorite,
         icon: 'star-outline' as const,
-        onPress: () => applyChanges({ isFavorite: true }, libraryStrings.favorited(count)),
+        onPress: () => applyChanges({ isFavorite: true }, libraryStrings.formatFavorited(count)),
       };
 
   return (
@@ -91,10 +89,12 @@ export function SelectionToolbar({ documentIds, onDone }: SelectionToolbarProps)
       />
       {shareSheet}
       {openSheet === 'move' && (
-        <Sheet title={libraryStrings.moveTitle(count)} onClose={closeSheet}>
+        <Sheet title={libraryStrings.formatMoveTitle(count)} onClose={closeSheet}>
           <CategoryPicker
             value={undefined}
-            onChange={(categoryId) => applyChanges({ categoryId }, libraryStrings.moved(count))}
+            onChange={(categoryId) =>
+              applyChanges({ categoryId }, libraryStrings.formatMoved(count))
+            }
           />
           <Button label={commonStrings.cancel} variant="outlined" onPress={closeSheet} />
         </Sheet>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { IconTile } from '@/components/IconTile';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { libraryStrings } from '@/lib/i18n/library';
+import { libraryStrings } from '@/lib/i18n/strings';
 
 export function SimilarMatchesHeader(): ReactNode {
   // With large text, the hint would push the first match off a small screen.

@@ -12,7 +12,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useSettings } from '@/hooks/useSettings';
 import type { LibrarySort } from '@/lib/features/library/libraryView';
 import { DEFAULT_SETTINGS, updateSettings } from '@/lib/features/settings/settings';
-import { libraryStrings } from '@/lib/i18n/library';
+import { libraryStrings } from '@/lib/i18n/strings';
 
 interface SortOption {
   sort: LibrarySort;
@@ -50,7 +50,7 @@ export function SortButton({ isSearch }: { isSearch: boolean }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const options = isSearch ? listSearchOptions(librarySort) : SORT_OPTIONS;
   const sortName = options.find(({ sort }) => sort === librarySort)?.label ?? '';
-  const accessibilityLabel = libraryStrings.sortButton(sortName);
+  const accessibilityLabel = libraryStrings.formatSortLabel(sortName);
 
   function openSheet(): void {
     Keyboard.dismiss();

@@ -12,9 +12,8 @@ import {
   getLocalTime,
   type CalendarDate,
 } from '@/lib/foundation/values/calendarDate';
-import { commonStrings } from '@/lib/i18n/common';
 import { formatDay } from '@/lib/i18n/format';
-import { libraryStrings } from '@/lib/i18n/library';
+import { commonStrings, libraryStrings } from '@/lib/i18n/strings';
 import { formatCalendarDate, formatMoney } from '@/lib/i18n/values';
 import { useGetRecognitionSummaryQuery } from '@/lib/store/documentsApi';
 import { useGetWatchItemStatusQuery } from '@/lib/store/watchApi';
@@ -84,7 +83,7 @@ function formatDate(item: LibraryItem, today: CalendarDate, isGroupedByMonth: bo
 function formatSnippetSource({ source }: Snippet): string {
   switch (source.kind) {
     case 'text':
-      return commonStrings.pageNumber(source.pageNumber);
+      return commonStrings.formatPageNumber(source.pageNumber);
     case 'code':
       return libraryStrings.formatCodeSource(source.pageNumber);
     case 'notes':
@@ -106,7 +105,7 @@ export function useCardContent(
 
   return {
     date: formatDate(item, today, isGroupedByMonth),
-    pageCount: commonStrings.pageCount(item.pageCount),
+    pageCount: commonStrings.formatPageCount(item.pageCount),
     amount: item.amount && formatMoney(item.amount),
     categoryName: item.categoryName ?? commonStrings.uncategorized,
     snippetSource: item.snippet && formatSnippetSource(item.snippet),

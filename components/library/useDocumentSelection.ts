@@ -6,7 +6,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getFilterKey } from '@/lib/database/libraryFilter';
 import type { LibraryView } from '@/lib/features/library/libraryView';
 import type { Money } from '@/lib/foundation/values/money';
-import { libraryStrings } from '@/lib/i18n/library';
+import { libraryStrings } from '@/lib/i18n/strings';
 import { subscribeToBackButton } from '@/lib/navigation/backButton';
 import { useListTotalsQuery, useListViewIdsQuery } from '@/lib/store/libraryListApi';
 
@@ -33,7 +33,7 @@ export function useDocumentSelection(view: LibraryView): DocumentSelection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>();
   const endSelection = useCallback(() => setSelectedIds(undefined), []);
   const isSelecting = selectedIds !== undefined;
-  useAnnouncement(isSelecting ? libraryStrings.selectedCount(selectedIds.size) : null);
+  useAnnouncement(isSelecting ? libraryStrings.formatSelectedCount(selectedIds.size) : null);
 
   const documentIds = useMemo(() => [...(selectedIds ?? [])], [selectedIds]);
   const { data: totals = [] } = useListTotalsQuery(documentIds);

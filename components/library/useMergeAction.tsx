@@ -5,7 +5,7 @@ import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useShowToast } from '@/hooks/useShowToast';
 import { checkMerge, type MergeCandidate } from '@/lib/features/merge/mergeCandidates';
-import { splitMergeStrings } from '@/lib/i18n/splitMerge';
+import { splitMergeStrings } from '@/lib/i18n/strings';
 
 import { MergeSheet } from './MergeSheet';
 

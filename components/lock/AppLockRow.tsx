@@ -6,7 +6,7 @@ import { ToggleRow } from '@/components/Row';
 import { useAction } from '@/hooks/useAction';
 import { useLockState } from '@/hooks/useLockState';
 import { useRuntime } from '@/hooks/useRuntime';
-import { lockStrings } from '@/lib/i18n/lock';
+import { lockStrings } from '@/lib/i18n/strings';
 import type { AuthenticationResult } from '@/lib/services/appLock';
 
 export function AppLockRow(): ReactNode {

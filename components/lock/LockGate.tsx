@@ -6,7 +6,7 @@ import { InlineAlert } from '@/components/InlineAlert';
 import { FullScreenMessage } from '@/components/shell/FullScreenMessage';
 import { useLockState } from '@/hooks/useLockState';
 import { useRuntime } from '@/hooks/useRuntime';
-import { lockStrings } from '@/lib/i18n/lock';
+import { lockStrings } from '@/lib/i18n/strings';
 import { subscribeToBackButton } from '@/lib/navigation/backButton';
 
 /** Hides `children` while the app is locked. They stay mounted, so that typed text survives. */

@@ -15,7 +15,7 @@ import {
 import type { PageImage } from '@/lib/features/pages/page';
 import { createPointMapping, getUneditedPage } from '@/lib/features/pages/pageBounds';
 import { getSourceSize } from '@/lib/features/pages/pageGeometry';
-import { pageEditorStrings as strings } from '@/lib/i18n/pageEditor';
+import { pageEditorStrings as strings } from '@/lib/i18n/strings';
 import type { Point, Quadrilateral } from '@/lib/services/geometry';
 import { RADIUS } from '@/lib/theme/metrics';
 

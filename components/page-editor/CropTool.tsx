@@ -13,7 +13,7 @@ import { getSourceIndex, type CornerIndex } from '@/lib/features/drafts/cornerMo
 import { isValidQuadrilateral } from '@/lib/features/pages/pageCorners';
 import { getRotatedSize, getSourceSize } from '@/lib/features/pages/pageGeometry';
 import { getImageCorners } from '@/lib/foundation/math/quadrilateral';
-import { pageEditorStrings as strings } from '@/lib/i18n/pageEditor';
+import { pageEditorStrings as strings } from '@/lib/i18n/strings';
 import type { Quadrilateral } from '@/lib/services/geometry';
 import { RADIUS } from '@/lib/theme/metrics';
 

@@ -7,7 +7,7 @@ import { PagePicture } from '@/components/PagePicture';
 import { Touchable } from '@/components/Touchable';
 import { usePalette } from '@/hooks/usePalette';
 import { getEditedSize, scaleSize } from '@/lib/features/pages/pageGeometry';
-import { pageEditorStrings as strings } from '@/lib/i18n/pageEditor';
+import { pageEditorStrings as strings } from '@/lib/i18n/strings';
 import { PAGE_FILTERS } from '@/lib/services/imageProcessor';
 import { RADIUS, SHADOWS } from '@/lib/theme/metrics';
 

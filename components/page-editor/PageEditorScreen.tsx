@@ -13,9 +13,7 @@ import { useDelayedGoBack } from '@/hooks/useDelayedGoBack';
 import { useDraftSession } from '@/hooks/useDraftSession';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { DraftPage } from '@/lib/features/drafts/draft';
-import { captureStrings } from '@/lib/i18n/capture';
-import { commonStrings } from '@/lib/i18n/common';
-import { pageEditorStrings as strings } from '@/lib/i18n/pageEditor';
+import { captureStrings, commonStrings, pageEditorStrings as strings } from '@/lib/i18n/strings';
 import type { EditorTool } from '@/lib/navigation/draftRoutes';
 import type { DraftSession } from '@/lib/store/draftSlice';
 
@@ -63,19 +61,19 @@ function PageEditor({ session, initialPage, initialTool }: PageEditorProps): Rea
 
   function rotatePage(): void {
     runEdit({ type: 'rotate', pageIds });
-    AccessibilityInfo.announceForAccessibility(captureStrings.pagesRotated(1));
+    AccessibilityInfo.announceForAccessibility(captureStrings.formatPagesRotated(1));
   }
 
   function deletePage(): void {
     setIsConfirmingDelete(false);
     haptics.play('warning');
     runEdit({ type: 'delete', pageIds });
-    AccessibilityInfo.announceForAccessibility(captureStrings.pagesDeleted(1));
+    AccessibilityInfo.announceForAccessibility(captureStrings.formatPagesDeleted(1));
   }
 
   return (
     <ScreenScaffold
-      title={commonStrings.pagePosition(pageIndex + 1, pages.length)}
+      title={commonStrings.formatPagePosition(pageIndex + 1, pages.length)}
       subtitle={pages.length > 1 ? strings.swipeHint : undefined}
       leading="close"
       actions={

@@ -7,8 +7,7 @@ import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
 import { usePalette } from '@/hooks/usePalette';
 import type { DraftPage } from '@/lib/features/drafts/draft';
 import type { DraftEdit } from '@/lib/features/drafts/draftEdits';
-import { commonStrings } from '@/lib/i18n/common';
-import { pageEditorStrings as strings } from '@/lib/i18n/pageEditor';
+import { commonStrings, pageEditorStrings as strings } from '@/lib/i18n/strings';
 import type { Size } from '@/lib/services/geometry';
 import { GUTTER } from '@/lib/theme/metrics';
 import type { ColorName } from '@/lib/theme/palette';
@@ -92,7 +91,7 @@ export function ToolLayout({
             aria-valuemin={1}
             aria-valuemax={pages.length}
             aria-valuenow={pageIndex + 1}
-            aria-valuetext={commonStrings.pagePosition(pageIndex + 1, pages.length)}
+            aria-valuetext={commonStrings.formatPagePosition(pageIndex + 1, pages.length)}
             accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
             onAccessibilityAction={({ nativeEvent }: AccessibilityActionEvent) =>
               stepPage(nativeEvent.actionName === 'increment' ? 1 : -1)

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { SectionHeader } from '@/components/SectionHeader';
 import { useToday } from '@/hooks/useToday';
-import { passStrings } from '@/lib/i18n/passes';
+import { passStrings } from '@/lib/i18n/strings';
 import { useListUpNextQuery } from '@/lib/store/passesApi';
 import { GUTTER } from '@/lib/theme/metrics';
 

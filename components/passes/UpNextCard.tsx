@@ -11,12 +11,8 @@ import { isLinearFormat } from '@/lib/features/codes/moduleMatrix';
 import type { PassGroup } from '@/lib/features/passes/codeEntries';
 import { selectLeadingFields } from '@/lib/features/passes/leadingFields';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
-import {
-  formatPassTitle,
-  formatUpcomingDate,
-  listGroupFields,
-  passStrings as strings,
-} from '@/lib/i18n/passes';
+import { formatPassTitle, formatUpcomingDate, listGroupFields } from '@/lib/i18n/passes';
+import { passStrings as strings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 import { useGetWatchItemStatusQuery } from '@/lib/store/watchApi';
 import { IconSet } from '@/lib/theme/iconSet';

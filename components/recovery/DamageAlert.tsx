@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { InlineAlert } from '@/components/InlineAlert';
 import { useAppSelector } from '@/hooks/useStore';
-import { recoveryStrings } from '@/lib/i18n/recovery';
+import { recoveryStrings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 
 /** Leads back to the recovery screen for as long as the database is damaged. */

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { useShowToast } from '@/hooks/useShowToast';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { recoveryStrings } from '@/lib/i18n/recovery';
+import { recoveryStrings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 import { recoveryActions } from '@/lib/store/recoverySlice';
 

@@ -11,8 +11,7 @@ import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { usePalette } from '@/hooks/usePalette';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
-import { commonStrings } from '@/lib/i18n/common';
-import { recoveryStrings as strings } from '@/lib/i18n/recovery';
+import { commonStrings, recoveryStrings as strings } from '@/lib/i18n/strings';
 import { logError } from '@/lib/services/logger';
 
 interface RecoveryOptionsProps {

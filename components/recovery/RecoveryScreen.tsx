@@ -6,8 +6,7 @@ import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useShowToast } from '@/hooks/useShowToast';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { recoveryStrings as strings } from '@/lib/i18n/recovery';
-import { settingsStrings } from '@/lib/i18n/settings';
+import { recoveryStrings as strings, settingsStrings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 import { recoveryActions } from '@/lib/store/recoverySlice';
 

@@ -7,7 +7,7 @@ import { Sheet } from '@/components/Sheet';
 import { getReminderTime } from '@/lib/features/reminders/leadTimes';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 import { formatDateTime } from '@/lib/i18n/format';
-import { reminderStrings as strings } from '@/lib/i18n/reminders';
+import { reminderStrings as strings } from '@/lib/i18n/strings';
 
 interface LeadTimeSheetProps {
   expiryDate: CalendarDate;

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { InlineAlert } from '@/components/InlineAlert';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
-import { reminderStrings as strings } from '@/lib/i18n/reminders';
+import { reminderStrings as strings } from '@/lib/i18n/strings';
 
 import type { NotificationPermission } from './useNotificationPermission';
 

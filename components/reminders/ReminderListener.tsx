@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { DeferredNavigation } from '@/components/shell/DeferredNavigation';
 import { useLockState } from '@/hooks/useLockState';
 import { useRuntime } from '@/hooks/useRuntime';
-import { reminderStrings } from '@/lib/i18n/reminders';
+import { reminderStrings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 
 /** Opens the document of a tapped reminder, once the app is unlocked. */

@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { PAGE_TILE_ASPECT_RATIO } from '@/components/SelectablePage';
 import { Touchable } from '@/components/Touchable';
 import { usePalette } from '@/hooks/usePalette';
-import { captureStrings } from '@/lib/i18n/capture';
+import { captureStrings } from '@/lib/i18n/strings';
 import { RADIUS } from '@/lib/theme/metrics';
 
 /** The grid's last cell. It cannot be dragged, and no page can be dropped after it. */

@@ -5,8 +5,7 @@ import { InlineAlert } from '@/components/InlineAlert';
 import { useAppDispatch } from '@/hooks/useStore';
 import { hasCorrection } from '@/lib/features/drafts/corrections';
 import type { Draft } from '@/lib/features/drafts/draft';
-import { commonStrings } from '@/lib/i18n/common';
-import { importStrings as strings } from '@/lib/i18n/import';
+import { commonStrings, importStrings as strings } from '@/lib/i18n/strings';
 import { editDraft } from '@/lib/store/draftThunks';
 
 export function CorrectionBanner({ draft }: { draft: Draft }): ReactNode {

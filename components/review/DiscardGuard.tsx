@@ -4,8 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { ConfirmationSheet } from '@/components/ConfirmationSheet';
-import { captureStrings } from '@/lib/i18n/capture';
-import { commonStrings } from '@/lib/i18n/common';
+import { captureStrings, commonStrings } from '@/lib/i18n/strings';
 
 interface DiscardGuardProps {
   isEnabled: boolean;

@@ -6,8 +6,7 @@ import { Button } from '@/components/Button';
 import { InlineAlert } from '@/components/InlineAlert';
 import type { Draft } from '@/lib/features/drafts/draft';
 import { getDefaultInfo, getFileTitle } from '@/lib/features/drafts/draftTitles';
-import { captureStrings as strings } from '@/lib/i18n/capture';
-import { commonStrings } from '@/lib/i18n/common';
+import { captureStrings as strings, commonStrings } from '@/lib/i18n/strings';
 import { draftRoutes } from '@/lib/navigation/draftRoutes';
 import { useGetDocumentQuery } from '@/lib/store/documentsApi';
 import { getUnstoredWork, hasPendingImport } from '@/lib/store/draftSelectors';
@@ -38,7 +37,7 @@ export function DraftAlert({ session, needsName, onOpen }: DraftAlertProps): Rea
     title || (needsName && (getFileTitle(draft, draft.pages) ?? getDefaultInfo(draft).title)),
     hasPendingImport(session)
       ? strings.importUnfinished
-      : commonStrings.pageCount(draft.pages.length),
+      : commonStrings.formatPageCount(draft.pages.length),
     isUnstored && strings.draftNotStoredTitle,
   ];
 

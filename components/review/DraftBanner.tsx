@@ -6,8 +6,7 @@ import { shallowEqual } from 'react-redux';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { useAppSelector } from '@/hooks/useStore';
-import { captureStrings as strings } from '@/lib/i18n/capture';
-import { commonStrings } from '@/lib/i18n/common';
+import { captureStrings as strings, commonStrings } from '@/lib/i18n/strings';
 import { selectUnfinishedSessions } from '@/lib/store/draftSelectors';
 import { useListRecoveredFilesQuery } from '@/lib/store/recoveryApi';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { BackToLibraryButton } from '@/components/BackToLibraryButton';
 import { EmptyState } from '@/components/EmptyState';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
-import { captureStrings } from '@/lib/i18n/capture';
+import { captureStrings } from '@/lib/i18n/strings';
 
 /** Shown where a link names a draft that no longer exists. */
 export function MissingDraftScreen(): ReactNode {

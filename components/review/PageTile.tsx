@@ -7,9 +7,7 @@ import { PAGE_TILE_ASPECT_RATIO, SelectablePage } from '@/components/SelectableP
 import { Touchable } from '@/components/Touchable';
 import { usePalette } from '@/hooks/usePalette';
 import type { DraftPage } from '@/lib/features/drafts/draft';
-import { captureStrings } from '@/lib/i18n/capture';
-import { commonStrings } from '@/lib/i18n/common';
-import { pageEditorStrings } from '@/lib/i18n/pageEditor';
+import { captureStrings, commonStrings, pageEditorStrings } from '@/lib/i18n/strings';
 import { RADIUS } from '@/lib/theme/metrics';
 
 export const DRAG_DELAY_MS = 200;
@@ -46,7 +44,7 @@ export const PageTile = memo(function PageTile({
     <Sortable.Handle>
       <Touchable
         testID="page-tile"
-        label={commonStrings.pageNumber(pageIndex + 1)}
+        label={commonStrings.formatPageNumber(pageIndex + 1)}
         role="checkbox"
         aria-checked={isSelected}
         accessibilityActions={[

@@ -7,7 +7,7 @@ import { AppText } from '@/components/AppText';
 import { PAGE_TILE_ASPECT_RATIO } from '@/components/SelectablePage';
 import { usePalette } from '@/hooks/usePalette';
 import { useRuntime } from '@/hooks/useRuntime';
-import { importStrings } from '@/lib/i18n/import';
+import { importStrings } from '@/lib/i18n/strings';
 import { RADIUS } from '@/lib/theme/metrics';
 
 interface PendingPhotoTileProps {

@@ -6,7 +6,7 @@ import { InlineAlert } from '@/components/InlineAlert';
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { RecoveredFile } from '@/lib/features/drafts/recoveredFiles';
-import { captureStrings as strings } from '@/lib/i18n/capture';
+import { captureStrings as strings } from '@/lib/i18n/strings';
 import { draftRoutes } from '@/lib/navigation/draftRoutes';
 import { openRecoveredDraft } from '@/lib/store/recoveryApi';
 

@@ -8,7 +8,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ImportProgress } from '@/components/import/ImportProgress';
 import { ImportSheet } from '@/components/import/ImportSheet';
-import { RefusalAlerts } from '@/components/import/RefusalAlerts';
+import { ImportFailureAlerts } from '@/components/import/ImportFailureAlerts';
 import { LoadingState } from '@/components/LoadingState';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { useAction } from '@/hooks/useAction';
@@ -21,9 +21,7 @@ import { useAppDispatch } from '@/hooks/useStore';
 import type { Draft } from '@/lib/features/drafts/draft';
 import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
 import { findPendingPhoto } from '@/lib/features/import/importPendingFiles';
-import { captureStrings as strings } from '@/lib/i18n/capture';
-import { commonStrings } from '@/lib/i18n/common';
-import { importStrings } from '@/lib/i18n/import';
+import { captureStrings as strings, commonStrings, importStrings } from '@/lib/i18n/strings';
 import { draftRoutes } from '@/lib/navigation/draftRoutes';
 import {
   canSave,
@@ -81,19 +79,19 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
   const canSplit = !isNewDocument && canSave(session);
   // Photos arrive slowly enough for the grid to take each at once.
   const mountedPages = useMountedPages(draft.pages, isImporting && !pendingPhoto);
-  const refusalCount = draft.refusals.length;
+  const failureCount = draft.failures.length;
   useReviewLifecycle(draft.id);
   useAnnouncement(!isImporting && draft.files.length > 0 ? importStrings.importFinished : null);
 
   // "Add pages" is at the end of the grid, from where a new alert would be out of view.
   useEffect(() => {
-    if (refusalCount > 0) scrollRef.current?.scrollTo({ y: 0 });
-  }, [refusalCount, scrollRef]);
+    if (failureCount > 0) scrollRef.current?.scrollTo({ y: 0 });
+  }, [failureCount, scrollRef]);
 
   return (
     <ScreenScaffold
       title={isNewDocument ? strings.reviewTitle : strings.editTitle}
-      subtitle={strings.reviewSubtitle(draft.pages.length, actions.selectedIds.length)}
+      subtitle={strings.formatReviewSubtitle(draft.pages.length, actions.selectedIds.length)}
       leading="close"
       actions={
         <Button
@@ -122,7 +120,7 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
       }
     >
       <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
-        <RefusalAlerts draft={draft} />
+        <ImportFailureAlerts draft={draft} />
         {!failure && !isPaused && <UnstoredEditAlert session={session} />}
         <CorrectionBanner draft={draft} />
         {hasTiles && (

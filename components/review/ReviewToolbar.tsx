@@ -6,10 +6,12 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Toolbar } from '@/components/Toolbar';
 import type { Draft } from '@/lib/features/drafts/draft';
-import { captureStrings as strings } from '@/lib/i18n/capture';
-import { commonStrings } from '@/lib/i18n/common';
-import { pageEditorStrings } from '@/lib/i18n/pageEditor';
-import { splitMergeStrings } from '@/lib/i18n/splitMerge';
+import {
+  captureStrings as strings,
+  commonStrings,
+  pageEditorStrings,
+  splitMergeStrings,
+} from '@/lib/i18n/strings';
 
 import type { PageActions } from './usePageActions';
 
@@ -89,7 +91,7 @@ function UndoBar({ draft, actions }: BarProps): ReactNode {
     <View style={styles.bar}>
       <Icon name="delete-restore" size={20} color="textSecondary" />
       <AppText variant="control" style={styles.fill}>
-        {strings.pagesDeleted(deletion.length)}
+        {strings.formatPagesDeleted(deletion.length)}
       </AppText>
       <Button
         label={commonStrings.undo}

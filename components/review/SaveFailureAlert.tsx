@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { InlineAlert } from '@/components/InlineAlert';
 import { DocumentDeletedError } from '@/lib/features/drafts/savePageEdits';
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
-import { captureStrings } from '@/lib/i18n/capture';
+import { captureStrings } from '@/lib/i18n/strings';
 import type { DraftSession } from '@/lib/store/draftSlice';
 
 import { describeFullStorage } from './describeFullStorage';

@@ -7,7 +7,7 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { useSaveDraft } from '@/hooks/useSaveDraft';
 import { useShowToast } from '@/hooks/useShowToast';
 import { getSplitInfo, splitPages } from '@/lib/features/drafts/splitPages';
-import { splitMergeStrings as strings } from '@/lib/i18n/splitMerge';
+import { splitMergeStrings as strings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 import { useGetDocumentQuery } from '@/lib/store/documentsApi';
 import type { DraftSession } from '@/lib/store/draftSlice';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { InlineAlert } from '@/components/InlineAlert';
-import { captureStrings as strings } from '@/lib/i18n/capture';
+import { captureStrings as strings } from '@/lib/i18n/strings';
 import type { DraftSession } from '@/lib/store/draftSlice';
 
 /** Warns while the draft's latest state is only in memory. */

@@ -1,5 +1,4 @@
-import { captureStrings } from '@/lib/i18n/capture';
-import { commonStrings } from '@/lib/i18n/common';
+import { captureStrings, commonStrings } from '@/lib/i18n/strings';
 import { getUnstoredWork } from '@/lib/store/draftSelectors';
 import type { DraftSession } from '@/lib/store/draftSlice';
 

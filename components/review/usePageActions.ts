@@ -6,7 +6,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { Draft } from '@/lib/features/drafts/draft';
 import type { DraftEdit } from '@/lib/features/drafts/draftEdits';
-import { captureStrings } from '@/lib/i18n/capture';
+import { captureStrings } from '@/lib/i18n/strings';
 import { draftRoutes, type EditorTool } from '@/lib/navigation/draftRoutes';
 import { editDraft } from '@/lib/store/draftThunks';
 
@@ -55,7 +55,7 @@ export function usePageActions({ id: draftId, pages }: Draft): PageActions {
 
   const movePage = useCallback(
     (pageId: string, toIndex: number) =>
-      runEdit({ type: 'move', pageId, toIndex }, captureStrings.movedTo(toIndex + 1)),
+      runEdit({ type: 'move', pageId, toIndex }, captureStrings.formatMovedTo(toIndex + 1)),
     [runEdit],
   );
 
@@ -87,7 +87,7 @@ export function usePageActions({ id: draftId, pages }: Draft): PageActions {
     rotatePages() {
       runEdit(
         { type: 'rotate', pageIds: rotationIds },
-        captureStrings.pagesRotated(rotationIds.length),
+        captureStrings.formatPagesRotated(rotationIds.length),
       );
       setRotatedIds(rotationIds);
       setMarkedIds([]);
@@ -96,7 +96,7 @@ export function usePageActions({ id: draftId, pages }: Draft): PageActions {
       haptics.play('warning');
       runEdit(
         { type: 'delete', pageIds: selectedIds },
-        captureStrings.pagesDeleted(selectedIds.length),
+        captureStrings.formatPagesDeleted(selectedIds.length),
       );
       setMarkedIds([]);
     },

@@ -10,8 +10,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDraftSession } from '@/hooks/useDraftSession';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useRuntime } from '@/hooks/useRuntime';
-import { captureStrings as strings } from '@/lib/i18n/capture';
-import { commonStrings } from '@/lib/i18n/common';
+import { captureStrings as strings, commonStrings } from '@/lib/i18n/strings';
 
 import { useScanner } from './useScanner';
 

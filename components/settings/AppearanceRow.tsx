@@ -4,7 +4,7 @@ import { ActionRow, ToggleRow } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
 import type { Settings } from '@/lib/features/settings/settings';
-import { settingsStrings } from '@/lib/i18n/settings';
+import { settingsStrings } from '@/lib/i18n/strings';
 
 const OPTIONS = [
   { appearance: 'system', icon: 'cellphone', color: 'primaryText' },

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { ConfirmationSheet } from '@/components/ConfirmationSheet';
 import { ActionRow } from '@/components/Row';
-import { settingsStrings } from '@/lib/i18n/settings';
+import { settingsStrings } from '@/lib/i18n/strings';
 
 interface DeleteAllDataRowProps {
   isPending: boolean;

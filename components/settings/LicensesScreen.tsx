@@ -10,7 +10,7 @@ import { Touchable } from '@/components/Touchable';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import licenses from '@/lib/features/settings/licenses.json';
-import { settingsStrings } from '@/lib/i18n/settings';
+import { settingsStrings } from '@/lib/i18n/strings';
 import { GUTTER } from '@/lib/theme/metrics';
 
 export function LicensesScreen(): ReactNode {

@@ -18,9 +18,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useSettings } from '@/hooks/useSettings';
 import { useShowToast } from '@/hooks/useShowToast';
 import { updateSettings, type Settings } from '@/lib/features/settings/settings';
-import { backupStrings } from '@/lib/i18n/backup';
-import { commonStrings } from '@/lib/i18n/common';
-import { settingsStrings } from '@/lib/i18n/settings';
+import { backupStrings, commonStrings, settingsStrings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 
 import { AppearanceRow } from './AppearanceRow';

@@ -7,7 +7,7 @@ import { GradientTile } from '@/components/GradientTile';
 import { Icon, type IconName } from '@/components/Icon';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatByteCount, formatNumber } from '@/lib/i18n/format';
-import { settingsStrings } from '@/lib/i18n/settings';
+import { settingsStrings } from '@/lib/i18n/strings';
 import { useGetDocumentCountQuery } from '@/lib/store/libraryListApi';
 import { settingsApi } from '@/lib/store/settingsApi';
 import type { GradientName } from '@/lib/theme/palette';

@@ -13,7 +13,7 @@ import {
   type ShareFormat,
   type ShareSelection,
 } from '@/lib/features/sharing/shareSelection';
-import { sharingStrings as strings } from '@/lib/i18n/sharing';
+import { sharingStrings as strings } from '@/lib/i18n/strings';
 import { useCountMissingDetailsQuery } from '@/lib/store/sharingApi';
 
 import type { ShareChoice } from './useExport';

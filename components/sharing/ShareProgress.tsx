@@ -7,8 +7,7 @@ import { Card } from '@/components/Card';
 import { ProgressBar } from '@/components/ProgressBar';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ShareFormat } from '@/lib/features/sharing/shareSelection';
-import { commonStrings } from '@/lib/i18n/common';
-import { sharingStrings } from '@/lib/i18n/sharing';
+import { commonStrings, sharingStrings } from '@/lib/i18n/strings';
 
 interface ShareProgressProps {
   format: ShareFormat;
@@ -32,7 +31,10 @@ export function ShareProgress({
           <AppText variant="rowTitle">{label}</AppText>
           {format !== 'original' && (
             <AppText variant="secondary" color="textSecondary">
-              {commonStrings.pagePosition(Math.min(exportedPageCount + 1, pageCount), pageCount)}
+              {commonStrings.formatPagePosition(
+                Math.min(exportedPageCount + 1, pageCount),
+                pageCount,
+              )}
             </AppText>
           )}
         </View>

@@ -11,8 +11,7 @@ import {
   type ShareFormat,
   type ShareSelection,
 } from '@/lib/features/sharing/shareSelection';
-import { commonStrings } from '@/lib/i18n/common';
-import { sharingStrings as strings } from '@/lib/i18n/sharing';
+import { commonStrings, sharingStrings as strings } from '@/lib/i18n/strings';
 
 import { ShareOptions } from './ShareOptions';
 import { ShareProgress } from './ShareProgress';
@@ -38,7 +37,7 @@ function describeSize(
   pageCount: number,
   byteCount: number | null | undefined,
 ): string {
-  if (byteCount === null) return commonStrings.pageCount(pageCount);
+  if (byteCount === null) return commonStrings.formatPageCount(pageCount);
   if (format === 'original') {
     return byteCount === undefined ? strings.pendingFileSize : strings.formatFileSize(byteCount);
   }

@@ -6,8 +6,7 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
 import type { SharedDocument } from '@/lib/features/sharing/shareSelection';
-import { commonStrings } from '@/lib/i18n/common';
-import { sharingStrings as strings } from '@/lib/i18n/sharing';
+import { commonStrings, sharingStrings as strings } from '@/lib/i18n/strings';
 
 const MAX_LISTED_DOCUMENT_COUNT = 50;
 

@@ -16,8 +16,7 @@ import type {
 } from '@/lib/features/sharing/shareSelection';
 import { CancellationError, rejectOnAbort } from '@/lib/foundation/errors/cancellation';
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
-import { commonStrings } from '@/lib/i18n/common';
-import { sharingStrings as strings } from '@/lib/i18n/sharing';
+import { commonStrings, sharingStrings as strings } from '@/lib/i18n/strings';
 
 export interface ShareChoice {
   format: ShareFormat;

@@ -4,7 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { useRuntime } from '@/hooks/useRuntime';
 import { recordDiagnostics } from '@/lib/features/diagnostics/diagnostics';
-import { shellStrings } from '@/lib/i18n/shell';
+import { shellStrings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 import { logError } from '@/lib/services/logger';
 

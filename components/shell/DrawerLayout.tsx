@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
-import { shellStrings } from '@/lib/i18n/shell';
+import { shellStrings } from '@/lib/i18n/strings';
 
 import { NavigationDrawer } from './NavigationDrawer';
 

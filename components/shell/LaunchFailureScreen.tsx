@@ -9,9 +9,7 @@ import { authorizeRecovery } from '@/lib/features/lock/authorizeRecovery';
 import { recoverLibrary } from '@/lib/features/recovery/recoverLibrary';
 import { deleteAllData } from '@/lib/features/reset/deleteAllData';
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
-import { commonStrings } from '@/lib/i18n/common';
-import { recoveryStrings } from '@/lib/i18n/recovery';
-import { shellStrings } from '@/lib/i18n/shell';
+import { commonStrings, recoveryStrings, shellStrings } from '@/lib/i18n/strings';
 import type { Services } from '@/lib/services/services';
 import type { RecoveryOutcome } from '@/lib/store/recoverySlice';
 

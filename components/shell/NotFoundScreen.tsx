@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { BackToLibraryButton } from '@/components/BackToLibraryButton';
-import { shellStrings } from '@/lib/i18n/shell';
+import { shellStrings } from '@/lib/i18n/strings';
 
 import { FullScreenMessage } from './FullScreenMessage';
 

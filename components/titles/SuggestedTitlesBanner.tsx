@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { listBannerDocumentIds } from '@/lib/features/titles/suggestionRows';
-import { titleStrings as strings } from '@/lib/i18n/titles';
+import { titleStrings as strings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 import { useGetSuggestionSummaryQuery } from '@/lib/store/titlesApi';
 

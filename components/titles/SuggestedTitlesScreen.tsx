@@ -18,9 +18,7 @@ import { useDelayedGoBack } from '@/hooks/useDelayedGoBack';
 import { useIsAppearing } from '@/hooks/useIsAppearing';
 import { documentInfoSchema, MAX_TITLE_LENGTH } from '@/lib/features/documents/documentInfoSchema';
 import type { TitleSuggestion } from '@/lib/features/titles/suggestionRows';
-import { commonStrings } from '@/lib/i18n/common';
-import { documentFormStrings } from '@/lib/i18n/documentForm';
-import { titleStrings as strings } from '@/lib/i18n/titles';
+import { commonStrings, documentFormStrings, titleStrings as strings } from '@/lib/i18n/strings';
 import { useGetSuggestionSummaryQuery, useListSuggestionsQuery } from '@/lib/store/titlesApi';
 import { GUTTER } from '@/lib/theme/metrics';
 
@@ -93,7 +91,7 @@ export function SuggestedTitlesScreen(): ReactNode {
   return (
     <ScreenScaffold
       title={strings.screenTitle}
-      subtitle={items.length > 0 ? commonStrings.documentCount(items.length) : undefined}
+      subtitle={items.length > 0 ? commonStrings.formatDocumentCount(items.length) : undefined}
       leading="close"
       actions={
         items.length >= MIN_SELECT_ALL_COUNT && (

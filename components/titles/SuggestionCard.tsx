@@ -8,7 +8,8 @@ import { PagePicture } from '@/components/PagePicture';
 import { Touchable } from '@/components/Touchable';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { TitleSuggestion } from '@/lib/features/titles/suggestionRows';
-import { formatSuggestionDetails, titleStrings } from '@/lib/i18n/titles';
+import { titleStrings } from '@/lib/i18n/strings';
+import { formatSuggestionDetails } from '@/lib/i18n/titles';
 import { useListPageImagesQuery } from '@/lib/store/documentsApi';
 
 interface SuggestionCardProps {

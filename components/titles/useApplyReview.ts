@@ -2,8 +2,7 @@ import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useShowToast } from '@/hooks/useShowToast';
 import { applyReview, undoReview, type Review } from '@/lib/features/titles/reviewSuggestions';
-import { commonStrings } from '@/lib/i18n/common';
-import { titleStrings } from '@/lib/i18n/titles';
+import { commonStrings, titleStrings } from '@/lib/i18n/strings';
 
 /** Returns a function that applies a review, and confirms it in a toast with Undo. */
 export function useApplyReview(): (review: Review) => Promise<void> {

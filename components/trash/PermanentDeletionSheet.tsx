@@ -5,7 +5,7 @@ import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useShowToast } from '@/hooks/useShowToast';
 import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
-import { trashStrings } from '@/lib/i18n/trash';
+import { trashStrings } from '@/lib/i18n/strings';
 
 interface PermanentDeletionSheetProps {
   documentIds: readonly string[];

@@ -9,8 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { PagePicture } from '@/components/PagePicture';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { TrashItem } from '@/lib/features/trash/trashItems';
-import { commonStrings } from '@/lib/i18n/common';
-import { trashStrings } from '@/lib/i18n/trash';
+import { commonStrings, trashStrings } from '@/lib/i18n/strings';
 
 import { useRestoreDocuments } from './useRestoreDocuments';
 
@@ -39,7 +38,7 @@ export const TrashCard = memo(function TrashCard({
           {title}
         </AppText>
         <AppText variant="secondary" color="textSecondary">
-          {commonStrings.pageCount(pageCount)}
+          {commonStrings.formatPageCount(pageCount)}
         </AppText>
         <Badge
           label={trashStrings.formatDaysLeft(remainingDayCount)}

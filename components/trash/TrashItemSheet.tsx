@@ -5,8 +5,7 @@ import { ActionRow } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
 import type { TrashItem } from '@/lib/features/trash/trashItems';
-import { commonStrings } from '@/lib/i18n/common';
-import { trashStrings } from '@/lib/i18n/trash';
+import { commonStrings, trashStrings } from '@/lib/i18n/strings';
 
 import { PermanentDeletionSheet } from './PermanentDeletionSheet';
 import { useRestoreDocuments } from './useRestoreDocuments';

@@ -2,7 +2,7 @@ import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useShowToast } from '@/hooks/useShowToast';
 import { restoreDocuments } from '@/lib/features/trash/trashActions';
-import { trashStrings } from '@/lib/i18n/trash';
+import { trashStrings } from '@/lib/i18n/strings';
 
 /** Returns the action of Undo and Restore. It still works after its component has unmounted. */
 export function useRestoreDocuments(): (documentIds: readonly string[]) => void {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Badge } from '@/components/Badge';
-import { watchStrings } from '@/lib/i18n/watch';
+import { watchStrings } from '@/lib/i18n/strings';
 import { useGetWatchItemStatusQuery } from '@/lib/store/watchApi';
 
 import { STATUS_STYLES } from './statusStyles';

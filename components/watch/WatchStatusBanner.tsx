@@ -8,7 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
 import { usePalette } from '@/hooks/usePalette';
 import { getDisplayStatus } from '@/lib/features/watch/itemStatus';
-import { watchStrings } from '@/lib/i18n/watch';
+import { watchStrings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 import { useGetWatchItemQuery } from '@/lib/store/watchApi';
 import { GUTTER, RADIUS } from '@/lib/theme/metrics';

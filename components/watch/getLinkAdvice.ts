@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { watchStrings } from '@/lib/i18n/watch';
+import { watchStrings } from '@/lib/i18n/strings';
 
 /** Says when the items reach a watch that is unavailable for the reason `linkStatus`. */
 export function getLinkAdvice(linkStatus: keyof typeof watchStrings.linkAdvice): string {

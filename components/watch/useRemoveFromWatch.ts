@@ -4,8 +4,7 @@ import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useShowToast } from '@/hooks/useShowToast';
 import type { WatchItem } from '@/lib/features/watch/watchItem';
-import { commonStrings } from '@/lib/i18n/common';
-import { watchStrings } from '@/lib/i18n/watch';
+import { commonStrings, watchStrings } from '@/lib/i18n/strings';
 
 /** Returns a function that removes `item` and offers Undo. It calls `onRemoved` only on success. */
 export function useRemoveFromWatch(): (item: WatchItem, onRemoved?: () => void) => void {

@@ -4,7 +4,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useShowToast } from '@/hooks/useShowToast';
 import { useAppSelector } from '@/hooks/useStore';
 import type { SendRequest } from '@/lib/features/watch/watchItem';
-import { watchStrings } from '@/lib/i18n/watch';
+import { watchStrings } from '@/lib/i18n/strings';
 import { isLinkUnavailable, selectLinkStatus } from '@/lib/store/watchSlice';
 
 interface ItemSender {

@@ -11,7 +11,7 @@ import {
   sendDocuments,
   type SendResult,
 } from '@/lib/features/watch/sendDocuments';
-import { watchStrings } from '@/lib/i18n/watch';
+import { watchStrings } from '@/lib/i18n/strings';
 import { isLinkUnavailable, selectLinkStatus } from '@/lib/store/watchSlice';
 
 import { SendResultSheet } from './SendResultSheet';

@@ -1,4 +1,4 @@
-import { createDraft, type Draft, type Refusal } from '@/lib/features/drafts/draft';
+import { createDraft, type Draft, type ImportFailure } from '@/lib/features/drafts/draft';
 import type { DraftHolder } from '@/lib/features/drafts/draftHolder';
 import { writeDraft } from '@/lib/features/drafts/draftRows';
 import { addIncomingFiles, type ImportSource } from '@/lib/features/import/addIncomingFiles';
@@ -13,7 +13,7 @@ export async function importFiles(
   dependencies: ImportDependencies,
   incomingFiles: readonly IncomingFile[],
   options: { source?: ImportSource; draft?: Draft } = {},
-): Promise<{ draft: Draft; refusals: Refusal[] }> {
+): Promise<{ draft: Draft; failures: ImportFailure[] }> {
   let draft = options.draft ?? createDraft(dependencies);
   const holder: DraftHolder = {
     getDraft: () => draft,
@@ -23,5 +23,5 @@ export async function importFiles(
   };
   await addIncomingFiles(dependencies, holder, incomingFiles, options.source ?? 'files');
   await importPendingFiles(dependencies, holder);
-  return { draft, refusals: draft.refusals };
+  return { draft, failures: draft.failures };
 }

@@ -76,10 +76,10 @@ const SAMPLE_DOCUMENTS: SampleDocument[] = [
 async function loadSample(runtime: Runtime, sample: SampleDocument): Promise<void> {
   const { name, source, categoryName, info } = sample;
   const files = await FILE_READERS[source](name);
-  const { draft, refusals } = await importFiles(runtime, files.map(createIncomingFile), {
+  const { draft, failures } = await importFiles(runtime, files.map(createIncomingFile), {
     source: source === 'camera' ? 'camera' : 'files',
   });
-  if (refusals[0]) throw new Error(`The sample ${name} was refused: ${refusals[0].cause}`);
+  if (failures[0]) throw new Error(`The sample ${name} was refused: ${failures[0].cause}`);
 
   const category =
     (await findCategoryByName(runtime.database, categoryName)) ??

@@ -18,7 +18,7 @@ import {
 } from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
-import { reminderStrings } from '@/lib/i18n/reminders';
+import { reminderStrings } from '@/lib/i18n/strings';
 import { createBufferedEmitter } from '@/lib/services/bufferedEmitter';
 import type { LocalNotification, Notifier } from '@/lib/services/notifier';
 import type { Permission, PermissionStatus } from '@/lib/services/permission';

@@ -4,7 +4,7 @@ import type { CodeContent } from '@/lib/features/codes/payload';
 import { truncateText } from '@/lib/foundation/text/truncateText';
 import type { CodeFormat } from '@/lib/services/codeDetector';
 
-import { formatCount } from './format';
+import { codeStrings } from './strings';
 
 const MAX_LABEL_CHARACTER_COUNT = 60;
 
@@ -23,14 +23,6 @@ const FORMAT_NAMES: Record<CodeFormat, string> = {
   codabar: 'Codabar',
   code93: 'Code 93',
 };
-
-export const codeStrings = {
-  binaryData: (byteCount: number | null) =>
-    byteCount === null ? 'Binary data' : `Binary data · ${formatCount(byteCount, 'byte', 'bytes')}`,
-  wifiNetwork: (networkName: string) => `Wi-Fi · ${networkName}`,
-  codeImage: (formatName: string) => `${formatName} code`,
-  codeArea: (formatName: string) => `${formatName} code, as it appears on the page`,
-} as const;
 
 // A flight's date is a calendar date, which must not shift with the phone's time zone.
 const flightDateFormat = new Intl.DateTimeFormat(undefined, {
@@ -77,11 +69,11 @@ export function getCodeLabel(code: CodeContent, referenceTime?: number): string 
         ...getFlightParts(description),
       ]);
     case 'wifi':
-      return abbreviateText(codeStrings.wifiNetwork(description.networkName));
+      return abbreviateText(codeStrings.formatWifiNetwork(description.networkName));
     case 'link':
       return description.host;
     case 'binary':
-      return codeStrings.binaryData(description.byteCount);
+      return codeStrings.formatBinaryData(description.byteCount);
     case 'unsupportedLink':
     case 'text':
       return abbreviateText(code.value) || getFormatName(code.format);

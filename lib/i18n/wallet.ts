@@ -1,15 +1,5 @@
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 
-/** The app's own words on the page of a Wallet pass. */
-export const walletStrings = {
-  untitled: 'Pass',
-  formatRoute: (origin: string, destination: string) => `${origin} → ${destination}`,
-  formatExpiry: (date: string) => `Valid until ${date}`,
-  voided: 'The issuer marked this pass as void',
-  journeyAsIssued: 'Gate and times are as issued. Wristfolio doesn’t update this pass.',
-  asIssued: 'Details are as issued. Wristfolio doesn’t update this pass.',
-} as const;
-
 // The short style is written like the medium one, which no reader takes for another day.
 const DATE_OPTIONS = new Map<string | undefined, Intl.DateTimeFormatOptions>([
   ['PKDateStyleLong', { month: 'long' }],

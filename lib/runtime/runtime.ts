@@ -17,7 +17,7 @@ import {
 } from '@/lib/features/reminders/reminderScheduler';
 import { deleteAllData, resumeDeleteAllData } from '@/lib/features/reset/deleteAllData';
 import { createReindexer } from '@/lib/features/search/staleIndexRows';
-import { sweepStorage } from '@/lib/features/storage/sweepStorage';
+import { deleteOrphanedFiles } from '@/lib/features/storage/deleteOrphanedFiles';
 import { createTrashExpiry } from '@/lib/features/trash/trashExpiry';
 import { createWatchSync, type WatchSync } from '@/lib/features/watch/watchSync';
 import type { AllDependencies } from '@/lib/foundation/dependencies';
@@ -71,8 +71,8 @@ export async function createRuntime(
   function startBackgroundWork(): Promise<void> {
     return workerMutex.runExclusive(async () => {
       // After a failure, the next launch sweeps again.
-      await sweepStorage(dependencies).catch((error) =>
-        logError(dependencies.logger, 'sweepStorage', error),
+      await deleteOrphanedFiles(dependencies).catch((error) =>
+        logError(dependencies.logger, 'deleteOrphanedFiles', error),
       );
       await Promise.all(workers.map((worker) => worker.start()));
     });

@@ -60,9 +60,9 @@ export function canSave(session: DraftSession): boolean {
   return session.draft.pages.length > 0 && !hasPendingImport(session);
 }
 
-/** Returns true if Page Review has a file or a refusal to show for the session. */
+/** Returns true if Page Review has a file or a failure to show for the session. */
 export function hasContent({ draft }: DraftSession): boolean {
-  return draft.files.length > 0 || draft.refusals.length > 0;
+  return draft.files.length > 0 || draft.failures.length > 0;
 }
 
 export function hasUnsavedWork(session: DraftSession): boolean {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { shellStrings } from '@/lib/i18n/shell';
+import { shellStrings } from '@/lib/i18n/strings';
 import { createImageFile } from '@/test/support/drafts';
 import { renderApp } from '@/test/support/renderApp';
 import { seedDocument } from '@/test/support/seedDocument';

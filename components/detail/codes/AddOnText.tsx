@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import type { CodeContent } from '@/lib/features/codes/payload';
 import { getAddOn } from '@/lib/features/codes/printedDigits';
-import { codeCardStrings as strings } from '@/lib/i18n/codeCards';
+import { codeCardStrings as strings } from '@/lib/i18n/strings';
 
 interface AddOnTextProps {
   code: CodeContent;

@@ -6,8 +6,7 @@ import { Button } from '@/components/Button';
 import { useContentActions } from '@/components/detail/useContentActions';
 import type { CodeDescription } from '@/lib/features/codes/describeCode';
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
-import { codeCardStrings as strings } from '@/lib/i18n/codeCards';
-import { detailStrings } from '@/lib/i18n/detail';
+import { codeCardStrings as strings, detailStrings } from '@/lib/i18n/strings';
 
 interface CodeActionsProps {
   code: DetectedCode;

@@ -8,7 +8,7 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { usePalette } from '@/hooks/usePalette';
 import { describeCode } from '@/lib/features/codes/describeCode';
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
-import { codeCardStrings as strings } from '@/lib/i18n/codeCards';
+import { codeCardStrings as strings } from '@/lib/i18n/strings';
 
 import { AddOnText } from './AddOnText';
 import { CodeActions } from './CodeActions';

@@ -5,9 +5,8 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
-import { codeCardStrings as strings } from '@/lib/i18n/codeCards';
 import { getFormatName } from '@/lib/i18n/codes';
-import { commonStrings } from '@/lib/i18n/common';
+import { codeCardStrings as strings, commonStrings } from '@/lib/i18n/strings';
 
 // A value up to this length is shown whole. A longer one expands on a tap.
 const MAX_SHORT_VALUE_LENGTH = 40;
@@ -24,7 +23,7 @@ export function CodeOrigin({
       <AppText testID="code-format" variant="secondaryStrong" color="textSecondary">
         {getFormatName(code.format)}
       </AppText>
-      {` · ${commonStrings.pageNumber(pageNumber)}`}
+      {` · ${commonStrings.formatPageNumber(pageNumber)}`}
     </AppText>
   );
 }
@@ -54,7 +53,7 @@ export function CodeValue({ value, isProminent = false }: CodeValueProps): React
 
   return (
     <Touchable
-      label={strings.rawValue(value)}
+      label={strings.formatRawValue(value)}
       aria-expanded={isExpanded}
       onPress={() => setIsExpanded(!isExpanded)}
       style={[styles.value, !isExpanded && styles.collapsedValue]}

@@ -7,8 +7,8 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePalette } from '@/hooks/usePalette';
 import type { CodeEntry } from '@/lib/features/passes/codeEntries';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
-import { codeCardStrings } from '@/lib/i18n/codeCards';
-import { formatPassPosition, passStrings } from '@/lib/i18n/passes';
+import { formatPassPosition } from '@/lib/i18n/passes';
+import { codeCardStrings, passStrings } from '@/lib/i18n/strings';
 import { GUTTER } from '@/lib/theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
 
@@ -34,7 +34,7 @@ export function CodePager({ entries, index, today, onChange }: CodePagerProps): 
   const isPass = entries.some(({ pass }) => pass !== null);
   const position = isPass
     ? formatPassPosition(entries, index)
-    : codeCardStrings.position(index + 1, entries.length);
+    : codeCardStrings.formatPosition(index + 1, entries.length);
   useScannerDisplay();
   useAnnouncement(entries.length > 1 ? position : null);
 

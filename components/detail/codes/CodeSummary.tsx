@@ -4,9 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import type { CodeDescription } from '@/lib/features/codes/describeCode';
-import { codeCardStrings as strings } from '@/lib/i18n/codeCards';
-import { codeStrings } from '@/lib/i18n/codes';
-import { detailStrings } from '@/lib/i18n/detail';
+import { codeCardStrings as strings, codeStrings, detailStrings } from '@/lib/i18n/strings';
 
 interface CodeSummaryProps {
   description: CodeDescription;
@@ -50,7 +48,7 @@ export function CodeSummary({ description, isProminent = false }: CodeSummaryPro
           color="textSecondary"
           style={style}
         >
-          {codeStrings.binaryData(description.byteCount)}
+          {codeStrings.formatBinaryData(description.byteCount)}
         </AppText>
       );
     case 'boardingPass':

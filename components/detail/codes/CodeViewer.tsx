@@ -8,10 +8,8 @@ import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { useGoBack } from '@/hooks/useGoBack';
 import type { CodeEntry } from '@/lib/features/passes/codeEntries';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
-import { codeCardStrings as strings } from '@/lib/i18n/codeCards';
 import { getFormatName } from '@/lib/i18n/codes';
-import { commonStrings } from '@/lib/i18n/common';
-import { passStrings } from '@/lib/i18n/passes';
+import { codeCardStrings as strings, commonStrings, passStrings } from '@/lib/i18n/strings';
 import { useGetDocumentQuery } from '@/lib/store/documentsApi';
 
 import { CodePager } from './CodePager';
@@ -26,7 +24,7 @@ interface CodeViewerProps {
 }
 
 function formatScanHint({ code, pass }: CodeEntry): string {
-  return pass ? passStrings.scanHint : strings.scanHint(getFormatName(code.format));
+  return pass ? passStrings.scanHint : strings.formatScanHint(getFormatName(code.format));
 }
 
 /** The screen that shows a code to a scanner, and its loading and failure states. */

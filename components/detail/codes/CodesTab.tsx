@@ -10,7 +10,7 @@ import { LoadingState } from '@/components/LoadingState';
 import { useToday } from '@/hooks/useToday';
 import type { PageImage } from '@/lib/features/pages/page';
 import { listCodeEntries, type CodeEntry } from '@/lib/features/passes/codeEntries';
-import { codeCardStrings as strings } from '@/lib/i18n/codeCards';
+import { codeCardStrings as strings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 import { useGetRecognitionSummaryQuery } from '@/lib/store/documentsApi';
 import { useGetDocumentCodesQuery } from '@/lib/store/passesApi';

@@ -4,7 +4,7 @@ import type { StyleProp, TextStyle } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { useModuleMatrix } from '@/hooks/useModuleMatrix';
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
-import { codeCardStrings as strings } from '@/lib/i18n/codeCards';
+import { codeCardStrings as strings } from '@/lib/i18n/strings';
 
 interface NotRedrawnTextProps {
   code: DetectedCode;

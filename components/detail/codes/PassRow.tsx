@@ -8,7 +8,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { describeCode } from '@/lib/features/codes/describeCode';
 import type { Pass } from '@/lib/features/passes/pass';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
-import { codeCardStrings as strings } from '@/lib/i18n/codeCards';
+import { codeCardStrings as strings } from '@/lib/i18n/strings';
 import { GUTTER, RADIUS } from '@/lib/theme/metrics';
 
 import { CodeActions } from './CodeActions';

@@ -15,8 +15,7 @@ import {
   type AmountFormValues,
 } from '@/lib/features/amountForm/amountForm';
 import type { Money } from '@/lib/foundation/values/money';
-import { commonStrings } from '@/lib/i18n/common';
-import { documentDetailsStrings as strings } from '@/lib/i18n/documentDetails';
+import { commonStrings, documentDetailsStrings as strings } from '@/lib/i18n/strings';
 import { formatMoney } from '@/lib/i18n/values';
 
 import { CurrencyField } from './CurrencyField';

@@ -5,7 +5,7 @@ import { Chip } from '@/components/Chip';
 import { SectionHeader } from '@/components/SectionHeader';
 import { TextField } from '@/components/TextField';
 import { useRuntime } from '@/hooks/useRuntime';
-import { documentDetailsStrings as strings } from '@/lib/i18n/documentDetails';
+import { documentDetailsStrings as strings } from '@/lib/i18n/strings';
 
 const COMMON_CURRENCIES = ['EUR', 'USD', 'GBP'];
 

@@ -8,8 +8,7 @@ import { useAction } from '@/hooks/useAction';
 import { usePalette } from '@/hooks/usePalette';
 import { useRuntime } from '@/hooks/useRuntime';
 import { getLocalDate, type CalendarDate } from '@/lib/foundation/values/calendarDate';
-import { commonStrings } from '@/lib/i18n/common';
-import { documentDetailsStrings as strings } from '@/lib/i18n/documentDetails';
+import { commonStrings, documentDetailsStrings as strings } from '@/lib/i18n/strings';
 import { formatCalendarDate } from '@/lib/i18n/values';
 import type { DialogDatePicker, InlineDatePicker } from '@/lib/services/datePicker';
 

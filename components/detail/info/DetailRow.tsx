@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Touchable } from '@/components/Touchable';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { documentDetailsStrings as strings } from '@/lib/i18n/documentDetails';
+import { documentDetailsStrings as strings } from '@/lib/i18n/strings';
 import type { ColorName } from '@/lib/theme/palette';
 
 interface DetailRowProps {

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import type { DetailName } from '@/lib/features/details/details';
-import { commonStrings } from '@/lib/i18n/common';
-import { documentDetailsStrings as strings } from '@/lib/i18n/documentDetails';
+import { commonStrings, documentDetailsStrings as strings } from '@/lib/i18n/strings';
 
 export interface DetailSheetProps<Value> {
   value: Value | null;

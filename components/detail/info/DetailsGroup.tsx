@@ -24,8 +24,7 @@ import {
 } from '@/lib/features/details/updateDetails';
 import { chooseLeadDayCount } from '@/lib/features/reminders/leadTimes';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
-import { commonStrings } from '@/lib/i18n/common';
-import { documentDetailsStrings as strings } from '@/lib/i18n/documentDetails';
+import { commonStrings, documentDetailsStrings as strings } from '@/lib/i18n/strings';
 import { formatCalendarDate, formatMoney } from '@/lib/i18n/values';
 import { useGetDetailsSummaryQuery, type DetailsSummary } from '@/lib/store/detailsApi';
 import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { commonStrings } from '@/lib/i18n/common';
-import { detailStrings } from '@/lib/i18n/detail';
+import { commonStrings, detailStrings } from '@/lib/i18n/strings';
 
 import type { InfoForm } from './useInfoForm';
 

@@ -11,8 +11,8 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { WatchBadge } from '@/components/watch/WatchBadge';
 import type { DocumentInfo, LibraryDocument } from '@/lib/features/documents/document';
 import { getWalletFormat } from '@/lib/features/pages/walletPass';
-import { detailStrings } from '@/lib/i18n/detail';
 import { formatDateTime, formatNumber } from '@/lib/i18n/format';
+import { detailStrings } from '@/lib/i18n/strings';
 import type { DetailParameters } from '@/lib/navigation/routes';
 import { useGetWatchItemStatusQuery } from '@/lib/store/watchApi';
 

@@ -11,7 +11,7 @@ import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import { setReminder } from '@/lib/features/details/updateDetails';
 import { listLeadDayCounts } from '@/lib/features/reminders/leadTimes';
-import { reminderStrings as strings } from '@/lib/i18n/reminders';
+import { reminderStrings as strings } from '@/lib/i18n/strings';
 import { formatCalendarDate } from '@/lib/i18n/values';
 import type { DetailsSummary } from '@/lib/store/detailsApi';
 

@@ -8,7 +8,7 @@ import { useShowToast } from '@/hooks/useShowToast';
 import type { DocumentInfo, LibraryDocument } from '@/lib/features/documents/document';
 import { documentInfoSchema } from '@/lib/features/documents/documentInfoSchema';
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
-import { commonStrings } from '@/lib/i18n/common';
+import { commonStrings } from '@/lib/i18n/strings';
 
 export interface InfoForm {
   control: Control<DocumentInfo>;

@@ -12,8 +12,7 @@ import { TextField } from '@/components/TextField';
 import { Touchable } from '@/components/Touchable';
 import type { PageImage } from '@/lib/features/pages/page';
 import { createPageNumberSchema } from '@/lib/features/pages/pageNumberSchema';
-import { commonStrings } from '@/lib/i18n/common';
-import { detailStrings as strings } from '@/lib/i18n/detail';
+import { commonStrings, detailStrings as strings } from '@/lib/i18n/strings';
 
 interface GoToPageSheetProps {
   pages: readonly PageImage[];
@@ -38,7 +37,7 @@ export function GoToPageSheet({
           keyExtractor={({ id }) => id}
           renderItem={({ item, index }) => (
             <Touchable
-              label={commonStrings.pageNumber(index + 1)}
+              label={commonStrings.formatPageNumber(index + 1)}
               role="radio"
               aria-checked={index === pageIndex}
               onPress={() => onSelect(index)}
@@ -61,7 +60,10 @@ interface PageNumberFormProps extends Pick<GoToPageSheetProps, 'onSelect'> {
 }
 
 function PageNumberForm({ pageCount, onSelect }: PageNumberFormProps): ReactNode {
-  const pageNumberSchema = createPageNumberSchema(pageCount, strings.pageNumberInvalid(pageCount));
+  const pageNumberSchema = createPageNumberSchema(
+    pageCount,
+    strings.formatInvalidPageNumber(pageCount),
+  );
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ pageNumber: pageNumberSchema })),
     defaultValues: { pageNumber: '' },
@@ -76,7 +78,7 @@ function PageNumberForm({ pageCount, onSelect }: PageNumberFormProps): ReactNode
         render={({ field, fieldState }) => (
           <TextField
             label={strings.pageNumber}
-            placeholder={strings.pageRange(pageCount)}
+            placeholder={strings.formatPageRange(pageCount)}
             errorMessage={fieldState.error?.message}
             value={field.value}
             onChangeText={field.onChange}

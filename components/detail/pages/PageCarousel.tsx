@@ -9,7 +9,7 @@ import { usePalette } from '@/hooks/usePalette';
 import type { PageImage } from '@/lib/features/pages/page';
 import type { PageMatch } from '@/lib/features/reading/findInPages';
 import { clamp } from '@/lib/foundation/math/clamp';
-import { detailStrings as strings } from '@/lib/i18n/detail';
+import { detailStrings as strings } from '@/lib/i18n/strings';
 import { RADIUS } from '@/lib/theme/metrics';
 import { getTint } from '@/lib/theme/palette';
 import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
@@ -76,7 +76,7 @@ export const PageCarousel = memo(function PageCarousel({
   // On Android, a touch reaches the gallery's gestures through a view that has no background, and
   // a fully transparent one counts as none.
   const controlStyle = [styles.control, { backgroundColor: getTint(palette.surfaceMuted, 0.01) }];
-  const counter = strings.pageCounter(pageIndex + 1, pages.length);
+  const counter = strings.formatPageCounter(pageIndex + 1, pages.length);
 
   return (
     <View style={{ height, backgroundColor: palette.surfaceMuted }}>
@@ -92,7 +92,7 @@ export const PageCarousel = memo(function PageCarousel({
       />
       {pages.length > 1 && (
         <Touchable
-          label={strings.goToPageFrom(counter)}
+          label={strings.formatGoToPageLabel(counter)}
           onPress={onGoToPage}
           style={[controlStyle, styles.counter]}
         >

@@ -13,8 +13,7 @@ import type { PageImage } from '@/lib/features/pages/page';
 import { getVariantPath } from '@/lib/features/pages/pageFiles';
 import { getEditedSize } from '@/lib/features/pages/pageGeometry';
 import type { PageMatch } from '@/lib/features/reading/findInPages';
-import { commonStrings } from '@/lib/i18n/common';
-import { detailStrings } from '@/lib/i18n/detail';
+import { commonStrings, detailStrings } from '@/lib/i18n/strings';
 import type { Size } from '@/lib/services/geometry';
 
 import { MatchMark } from './MatchMark';
@@ -101,7 +100,7 @@ export function PageGallery({
       aria-valuemin={1}
       aria-valuemax={pages.length}
       aria-valuenow={pageIndex + 1}
-      aria-valuetext={commonStrings.pagePosition(pageIndex + 1, pages.length)}
+      aria-valuetext={commonStrings.formatPagePosition(pageIndex + 1, pages.length)}
       accessibilityActions={[{ name: 'activate' }, { name: 'increment' }, { name: 'decrement' }]}
       onAccessibilityAction={handleAccessibilityAction}
       style={styles.frame}

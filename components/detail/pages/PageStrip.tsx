@@ -6,7 +6,7 @@ import { PagePicture } from '@/components/PagePicture';
 import { Touchable } from '@/components/Touchable';
 import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
 import type { PageImage } from '@/lib/features/pages/page';
-import { detailStrings as strings } from '@/lib/i18n/detail';
+import { detailStrings as strings } from '@/lib/i18n/strings';
 import { GUTTER, MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
 

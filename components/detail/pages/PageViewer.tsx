@@ -14,9 +14,7 @@ import { usePalette } from '@/hooks/usePalette';
 import type { LibraryDocument } from '@/lib/features/documents/document';
 import type { PageImage } from '@/lib/features/pages/page';
 import { truncateText } from '@/lib/foundation/text/truncateText';
-import { clipStrings } from '@/lib/i18n/clips';
-import { detailStrings as strings } from '@/lib/i18n/detail';
-import { sharingStrings } from '@/lib/i18n/sharing';
+import { clipStrings, detailStrings as strings, sharingStrings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 import type { Size } from '@/lib/services/geometry';
 
@@ -57,7 +55,7 @@ export function PageViewer({
   const router = useRouter();
   const [maxPageSize, setMaxPageSize] = useState<Size>();
   const { openShareSheet, shareSheet } = useShare();
-  const counter = strings.pageCounter(pageIndex + 1, pages.length);
+  const counter = strings.formatPageCounter(pageIndex + 1, pages.length);
   const page = pages[pageIndex];
 
   const pageControls = pages.length > 1 && (
@@ -70,7 +68,7 @@ export function PageViewer({
     >
       <Button
         label={counter}
-        accessibilityLabel={strings.goToPageFrom(counter)}
+        accessibilityLabel={strings.formatGoToPageLabel(counter)}
         variant="tinted"
         isCompact
         onPress={onGoToPage}

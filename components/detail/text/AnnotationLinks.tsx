@@ -8,7 +8,7 @@ import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import type { TextLink } from '@/lib/features/links/findLinks';
 import { parseWebUrl } from '@/lib/features/links/parseWebUrl';
-import { detailStrings as strings } from '@/lib/i18n/detail';
+import { detailStrings as strings } from '@/lib/i18n/strings';
 
 interface AnnotationLinksProps {
   annotationUrls: readonly string[];

@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { usePalette } from '@/hooks/usePalette';
 import { joinPageTexts, type PageText } from '@/lib/features/reading/pageText';
-import { detailStrings as strings } from '@/lib/i18n/detail';
+import { detailStrings as strings } from '@/lib/i18n/strings';
 import { GUTTER, RADIUS, SHADOWS } from '@/lib/theme/metrics';
 import { getTint } from '@/lib/theme/palette';
 import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';

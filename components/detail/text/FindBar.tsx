@@ -8,7 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { TextField } from '@/components/TextField';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { MAX_QUERY_LENGTH } from '@/lib/features/search/parseQuery';
-import { detailStrings as strings } from '@/lib/i18n/detail';
+import { detailStrings as strings } from '@/lib/i18n/strings';
 import { GUTTER } from '@/lib/theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
 
@@ -21,7 +21,7 @@ interface FindBarProps {
 
 function getStatus({ matches, activeIndex }: Find): string {
   return matches.length > 0
-    ? strings.matchPosition(activeIndex + 1, matches.length)
+    ? strings.formatMatchPosition(activeIndex + 1, matches.length)
     : strings.noMatches;
 }
 

@@ -11,8 +11,7 @@ import { findLinks } from '@/lib/features/links/findLinks';
 import { hasText, type PageText } from '@/lib/features/reading/pageText';
 import { listMarkedMatches, splitIntoSegments } from '@/lib/features/reading/textSegments';
 import type { TextRange } from '@/lib/features/search/tokens';
-import { commonStrings } from '@/lib/i18n/common';
-import { detailStrings } from '@/lib/i18n/detail';
+import { commonStrings, detailStrings } from '@/lib/i18n/strings';
 import { useListAnnotationUrlsQuery } from '@/lib/store/documentsApi';
 import { MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
@@ -68,7 +67,7 @@ export const PageTextRow = memo(function PageTextRow({
           color="textSecondary"
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
-          {commonStrings.pageNumber(pageNumber)}
+          {commonStrings.formatPageNumber(pageNumber)}
         </AppText>
         {isCopyShown && hasText(page) && (
           <Touchable

@@ -5,8 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { usePalette } from '@/hooks/usePalette';
-import { commonStrings } from '@/lib/i18n/common';
-import { detailStrings } from '@/lib/i18n/detail';
+import { commonStrings, detailStrings } from '@/lib/i18n/strings';
 import { TEXT_STYLES } from '@/lib/theme/typography';
 
 interface SelectableTextProps {

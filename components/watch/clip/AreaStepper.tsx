@@ -5,8 +5,7 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { WHOLE_AREA } from '@/lib/features/watch/clip';
 import { moveEdge, type AreaEdge } from '@/lib/features/watch/clipArea';
-import { clipStrings as strings } from '@/lib/i18n/clips';
-import { pageEditorStrings } from '@/lib/i18n/pageEditor';
+import { clipStrings as strings, pageEditorStrings } from '@/lib/i18n/strings';
 import type { Rectangle } from '@/lib/services/geometry';
 
 const NEXT_EDGES = { top: 'bottom', bottom: 'left', left: 'right', right: 'top' } as const;

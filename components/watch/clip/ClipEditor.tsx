@@ -10,7 +10,7 @@ import { usePalette } from '@/hooks/usePalette';
 import type { PageImage } from '@/lib/features/pages/page';
 import { getCenterX, getCenterY } from '@/lib/features/recognition/lineGeometry';
 import type { Clip, ClipKind } from '@/lib/features/watch/clip';
-import { clipStrings as strings } from '@/lib/i18n/clips';
+import { clipStrings as strings } from '@/lib/i18n/strings';
 import type { Rectangle, Size } from '@/lib/services/geometry';
 import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
 

@@ -6,7 +6,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { WatchFrame, WatchPlaceholder } from '@/components/watch/WatchFrame';
 import type { PageImage } from '@/lib/features/pages/page';
 import type { Clip, ClipKind } from '@/lib/features/watch/clip';
-import { clipStrings as strings } from '@/lib/i18n/clips';
+import { clipStrings as strings } from '@/lib/i18n/strings';
 
 import { ClipPreview } from './ClipPreview';
 

@@ -6,7 +6,7 @@ import { WATCH_SCREEN_WIDTH, WatchFrame, WatchText } from '@/components/watch/Wa
 import type { PageImage } from '@/lib/features/pages/page';
 import { getEditedSize } from '@/lib/features/pages/pageGeometry';
 import { getClipArea, type Clip } from '@/lib/features/watch/clip';
-import { clipStrings } from '@/lib/i18n/clips';
+import { clipStrings } from '@/lib/i18n/strings';
 
 interface ClipPreviewProps {
   clip: Clip;

@@ -10,8 +10,7 @@ import { createClipRequest } from '@/lib/features/watch/selection';
 import { estimatePayloadBytes } from '@/lib/features/watch/sizeEstimate';
 import type { SyncOptions } from '@/lib/features/watch/syncOptions';
 import { findBudgetError } from '@/lib/features/watch/watchBudget';
-import { clipStrings } from '@/lib/i18n/clips';
-import { watchStrings } from '@/lib/i18n/watch';
+import { clipStrings, watchStrings } from '@/lib/i18n/strings';
 
 import { ClipEditor } from './ClipEditor';
 

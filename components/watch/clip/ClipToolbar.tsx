@@ -9,8 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { Touchable } from '@/components/Touchable';
 import { usePalette } from '@/hooks/usePalette';
 import type { PageImage } from '@/lib/features/pages/page';
-import { clipStrings as strings } from '@/lib/i18n/clips';
-import { detailStrings } from '@/lib/i18n/detail';
+import { clipStrings as strings, detailStrings } from '@/lib/i18n/strings';
 import { RADIUS } from '@/lib/theme/metrics';
 
 interface Toggle {
@@ -64,7 +63,7 @@ function PageControls({
   onPageChange,
 }: Pick<ClipToolbarProps, 'pages' | 'pageIndex' | 'onPageChange'>): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const counter = detailStrings.pageCounter(pageIndex + 1, pages.length);
+  const counter = detailStrings.formatPageCounter(pageIndex + 1, pages.length);
   return (
     <>
       <Stepper
@@ -76,7 +75,7 @@ function PageControls({
       >
         <Button
           label={counter}
-          accessibilityLabel={detailStrings.goToPageFrom(counter)}
+          accessibilityLabel={detailStrings.formatGoToPageLabel(counter)}
           variant="plain"
           isCompact
           onPress={() => setIsSheetOpen(true)}

@@ -9,7 +9,7 @@ import {
   listParagraphAreas,
 } from '@/lib/features/watch/clipArea';
 import { getClipText, widenClip } from '@/lib/features/watch/clipText';
-import type { clipStrings } from '@/lib/i18n/clips';
+import type { clipStrings } from '@/lib/i18n/strings';
 import type { Point, Rectangle } from '@/lib/services/geometry';
 import { useGetPageQuery } from '@/lib/store/watchApi';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { InlineAlert } from '@/components/InlineAlert';
 import { useAppSelector } from '@/hooks/useStore';
 import { UNKNOWN_ITEMS_ID, type Removal } from '@/lib/features/watch/syncState';
-import { watchStrings } from '@/lib/i18n/watch';
+import { watchStrings } from '@/lib/i18n/strings';
 import { isLinkUnavailable, selectLinkStatus } from '@/lib/store/watchSlice';
 
 /** Says that the watch has not confirmed `removals`. Renders nothing if there are none. */

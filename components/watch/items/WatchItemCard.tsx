@@ -18,9 +18,8 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { getDisplayStatus } from '@/lib/features/watch/itemStatus';
 import type { SyncError } from '@/lib/features/watch/watchItem';
 import type { WatchItemSummary } from '@/lib/features/watch/watchItemSummaries';
-import { commonStrings } from '@/lib/i18n/common';
 import { formatByteCount } from '@/lib/i18n/format';
-import { watchStrings } from '@/lib/i18n/watch';
+import { commonStrings, watchStrings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 
 interface WatchItemCardProps {
@@ -76,7 +75,7 @@ export const WatchItemCard = memo(function WatchItemCard({
           </View>
         </Touchable>
         <IconButton
-          label={watchStrings.moreActions(item.title)}
+          label={watchStrings.formatActionsLabel(item.title)}
           icon="dots-vertical"
           color="textSecondary"
           onPress={() => onOpenMenu(item.id)}
@@ -111,14 +110,14 @@ function FailureActions({ item, error }: { item: WatchItemSummary; error: SyncEr
     <View style={styles.buttons}>
       <Button
         {...recoveryAction}
-        accessibilityLabel={watchStrings.itemAction(recoveryAction.label, item.title)}
+        accessibilityLabel={watchStrings.formatItemAction(recoveryAction.label, item.title)}
         variant="tinted"
         isCompact
         style={styles.button}
       />
       <Button
         label={watchStrings.remove}
-        accessibilityLabel={watchStrings.itemAction(watchStrings.remove, item.title)}
+        accessibilityLabel={watchStrings.formatItemAction(watchStrings.remove, item.title)}
         variant="outlined"
         isCompact
         onPress={() => removeFromWatch(item)}

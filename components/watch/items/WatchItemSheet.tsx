@@ -10,7 +10,7 @@ import { useAction } from '@/hooks/useAction';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { WatchItemSummary } from '@/lib/features/watch/watchItemSummaries';
 import { formatDateTime } from '@/lib/i18n/format';
-import { watchStrings } from '@/lib/i18n/watch';
+import { watchStrings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 
 interface WatchItemSheetProps {
@@ -39,7 +39,7 @@ export function WatchItemSheet({ item, onClose }: WatchItemSheetProps): ReactNod
     <Sheet title={item.title} onClose={onClose}>
       {item.lastSyncedAt !== null && (
         <AppText variant="secondary" color="textSecondary">
-          {watchStrings.lastSent(formatDateTime(item.lastSyncedAt))}
+          {watchStrings.formatLastSent(formatDateTime(item.lastSyncedAt))}
         </AppText>
       )}
       <RowGroup>

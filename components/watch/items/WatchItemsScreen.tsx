@@ -11,8 +11,7 @@ import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { WatchItemStatus } from '@/lib/features/watch/watchItem';
-import { commonStrings } from '@/lib/i18n/common';
-import { watchStrings } from '@/lib/i18n/watch';
+import { commonStrings, watchStrings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 import { useGetWatchOverviewQuery, type WatchOverview } from '@/lib/store/watchApi';
 import { GUTTER } from '@/lib/theme/metrics';
@@ -78,7 +77,7 @@ function WatchItemList({ items, removals }: WatchOverview): ReactNode {
   const menuItem = items.find((item) => item.id === menuItemId);
   const countItems = (status: WatchItemStatus): number =>
     items.filter((item) => item.status === status).length;
-  const statusCounts = watchStrings.statusCounts(
+  const statusCounts = watchStrings.formatStatusCounts(
     countItems('sent'),
     countItems('pending'),
     countItems('failed'),
@@ -97,7 +96,7 @@ function WatchItemList({ items, removals }: WatchOverview): ReactNode {
         ListHeaderComponent={
           <View style={styles.header}>
             <WatchSummary items={items} removals={removals} />
-            <SectionHeader label={watchStrings.itemCount(items.length)} />
+            <SectionHeader label={watchStrings.formatItemCount(items.length)} />
           </View>
         }
         renderItem={({ item }) => <WatchItemCard item={item} onOpenMenu={setMenuItemId} />}

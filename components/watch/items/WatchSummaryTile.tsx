@@ -8,7 +8,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { getLinkAdvice } from '@/components/watch/getLinkAdvice';
 import { useAppSelector } from '@/hooks/useStore';
 import { MAX_TOTAL_BYTES } from '@/lib/features/watch/messages';
-import { watchStrings } from '@/lib/i18n/watch';
+import { watchStrings } from '@/lib/i18n/strings';
 import { isLinkUnavailable, selectLinkStatus, type WatchLinkStatus } from '@/lib/store/watchSlice';
 
 function getAdvice(linkStatus: WatchLinkStatus, hasPendingItems: boolean): string | null {
@@ -34,7 +34,7 @@ export function WatchSummaryTile({ byteCount, hasPendingItems }: WatchSummaryTil
             {watchStrings.linkTitles[linkStatus]}
           </AppText>
           <AppText variant="secondary" color="onFill">
-            {watchStrings.used(watchStrings.usage(byteCount, MAX_TOTAL_BYTES))}
+            {watchStrings.formatUsed(watchStrings.formatUsage(byteCount, MAX_TOTAL_BYTES))}
           </AppText>
         </View>
       </View>

@@ -8,7 +8,7 @@ import { useClipText } from '@/components/watch/clip/useClipText';
 import { getClipKey, locateClips, removeClip, type LocatedClip } from '@/lib/features/watch/clip';
 import { truncateText } from '@/lib/foundation/text/truncateText';
 import { normalizeLine } from '@/lib/foundation/text/typedText';
-import { clipStrings as strings } from '@/lib/i18n/clips';
+import { clipStrings as strings } from '@/lib/i18n/strings';
 
 import type { SelectionProps } from './selectionProps';
 

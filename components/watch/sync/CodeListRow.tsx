@@ -9,8 +9,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
 import { retryRecognition } from '@/lib/features/recognition/recognitionStatus';
 import { isFindingCodes, type SyncOptions } from '@/lib/features/watch/syncOptions';
-import { commonStrings } from '@/lib/i18n/common';
-import { watchStrings } from '@/lib/i18n/watch';
+import { commonStrings, watchStrings } from '@/lib/i18n/strings';
 
 import { CodeRow } from './CodeRow';
 import type { SelectionProps } from './selectionProps';
@@ -48,7 +47,7 @@ export function CodeListRow({ row, onExpand, ...selectionProps }: CodeListRowPro
       return (
         <Row
           label={watchStrings.lookingForCodes}
-          description={watchStrings.findingProgress(
+          description={watchStrings.formatFindingProgress(
             recognition.codeScanFinishedPageCount,
             recognition.pageCount,
           )}

@@ -8,7 +8,7 @@ import type { DetectedCode } from '@/lib/features/codes/detectedCode';
 import { isLinearFormat } from '@/lib/features/codes/moduleMatrix';
 import { isTooDenseForWatch } from '@/lib/features/watch/codeLayout';
 import { getCodeLabel, getFormatName } from '@/lib/i18n/codes';
-import { watchStrings } from '@/lib/i18n/watch';
+import { watchStrings } from '@/lib/i18n/strings';
 import { formatPassHolder, formatPassSubject } from '@/lib/i18n/watchCodes';
 
 import type { SelectionProps } from './selectionProps';
@@ -28,8 +28,8 @@ export function CodeRow({ code, options, selection, onChange }: CodeRowProps): R
     return (
       <ToggleRow
         role="checkbox"
-        label={watchStrings.sendPageInstead(pageNumber)}
-        description={watchStrings.codeNotRedrawable(formatName)}
+        label={watchStrings.formatSendPageInstead(pageNumber)}
+        description={watchStrings.formatCodeNotRedrawable(formatName)}
         icon="file-image-outline"
         color="warning"
         isChecked={selection.pageIds.includes(code.pageId)}
@@ -40,7 +40,7 @@ export function CodeRow({ code, options, selection, onChange }: CodeRowProps): R
     );
   }
 
-  const codeName = watchStrings.codeName(formatName, pageNumber);
+  const codeName = watchStrings.formatCodeName(formatName, pageNumber);
   const codeIcon = isLinearFormat(code.format) ? 'barcode' : 'qrcode';
   const pass = options.passesByCodeId[code.id]?.[0];
   return (

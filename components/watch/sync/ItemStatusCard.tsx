@@ -10,7 +10,7 @@ import { useRemoveFromWatch } from '@/components/watch/useRemoveFromWatch';
 import { useGoBack } from '@/hooks/useGoBack';
 import { getDisplayStatus } from '@/lib/features/watch/itemStatus';
 import type { WatchItem } from '@/lib/features/watch/watchItem';
-import { watchStrings } from '@/lib/i18n/watch';
+import { watchStrings } from '@/lib/i18n/strings';
 
 export function ItemStatusCard({ item }: { item: WatchItem }): ReactNode {
   const removeFromWatch = useRemoveFromWatch();

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { InlineAlert } from '@/components/InlineAlert';
 import { useAppSelector } from '@/hooks/useStore';
-import { watchStrings } from '@/lib/i18n/watch';
+import { watchStrings } from '@/lib/i18n/strings';
 import { isLinkUnavailable, selectLinkStatus } from '@/lib/store/watchSlice';
 
 const ALERTS = {

@@ -9,9 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { PageImage } from '@/lib/features/pages/page';
 import type { PageRange } from '@/lib/features/watch/pageRange';
-import { clipStrings } from '@/lib/i18n/clips';
-import { commonStrings } from '@/lib/i18n/common';
-import { watchStrings } from '@/lib/i18n/watch';
+import { clipStrings, commonStrings, watchStrings } from '@/lib/i18n/strings';
 import { GUTTER } from '@/lib/theme/metrics';
 
 import { PageRangeSheet } from './PageRangeSheet';
@@ -54,7 +52,7 @@ export function PagePicker({
     const otherIds = selectedPageIds.filter((id) => id !== page.id);
     return (
       <Touchable
-        label={commonStrings.pageNumber(index + 1)}
+        label={commonStrings.formatPageNumber(index + 1)}
         role="checkbox"
         aria-checked={isSelected}
         onPress={() => onChange(isSelected ? otherIds : [...otherIds, page.id])}
@@ -78,7 +76,7 @@ export function PagePicker({
   return (
     <>
       <SectionHeader
-        label={watchStrings.pagesHeader(selectedPageIds.length, pages.length)}
+        label={watchStrings.formatPagesHeader(selectedPageIds.length, pages.length)}
         trailing={!isLargeText && addClipButton}
       />
       <View style={styles.strip}>

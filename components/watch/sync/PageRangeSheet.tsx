@@ -12,7 +12,7 @@ import {
   type PageRange,
   type PageRangeInput,
 } from '@/lib/features/watch/pageRange';
-import { watchStrings } from '@/lib/i18n/watch';
+import { watchStrings } from '@/lib/i18n/strings';
 
 const FIELDS = [
   { name: 'firstPageNumber', label: watchStrings.rangeFirst },

@@ -8,7 +8,7 @@ import { createSendRequest, isSelectionEmpty } from '@/lib/features/watch/select
 import { isFindingCodes, type SyncOptions } from '@/lib/features/watch/syncOptions';
 import { findBudgetError } from '@/lib/features/watch/watchBudget';
 import type { WatchSelection } from '@/lib/features/watch/watchItem';
-import { watchStrings } from '@/lib/i18n/watch';
+import { watchStrings } from '@/lib/i18n/strings';
 
 import { SizeMeter } from './SizeMeter';
 

@@ -6,8 +6,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { MAX_ITEM_BYTES, MAX_TOTAL_BYTES } from '@/lib/features/watch/messages';
 import { findBudgetError } from '@/lib/features/watch/watchBudget';
-import { commonStrings } from '@/lib/i18n/common';
-import { watchStrings } from '@/lib/i18n/watch';
+import { commonStrings, watchStrings } from '@/lib/i18n/strings';
 
 interface SizeMeterProps {
   byteCount: number;
@@ -25,7 +24,7 @@ export function SizeMeter({
   const maxByteCount = Math.min(MAX_ITEM_BYTES, freeByteCount);
   const status = isFindingCodes
     ? commonStrings.findingCodes
-    : watchStrings.freeForWatch(freeByteCount - byteCount);
+    : watchStrings.formatFreeSpace(freeByteCount - byteCount);
   const advice = budgetError && watchStrings.syncErrors[budgetError];
   useAnnouncement(advice);
 
@@ -33,7 +32,7 @@ export function SizeMeter({
     <View style={styles.meter}>
       <View style={styles.labels}>
         <AppText variant="secondaryStrong" color={budgetError ? 'danger' : 'text'}>
-          {watchStrings.usage(byteCount, maxByteCount)}
+          {watchStrings.formatUsage(byteCount, maxByteCount)}
         </AppText>
         <AppText
           variant={budgetError ? 'secondaryStrong' : 'secondary'}
@@ -49,7 +48,7 @@ export function SizeMeter({
       />
       {maxByteCount < MAX_ITEM_BYTES && (
         <AppText variant="secondary" color="textSecondary">
-          {watchStrings.otherItemsUsage(otherItemsByteCount, MAX_TOTAL_BYTES)}
+          {watchStrings.formatOtherItemsUsage(otherItemsByteCount, MAX_TOTAL_BYTES)}
         </AppText>
       )}
     </View>

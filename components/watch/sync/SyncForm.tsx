@@ -19,9 +19,7 @@ import {
   type SelectionChanges,
 } from '@/lib/features/watch/selection';
 import type { SyncOptions } from '@/lib/features/watch/syncOptions';
-import { clipStrings } from '@/lib/i18n/clips';
-import { commonStrings } from '@/lib/i18n/common';
-import { watchStrings } from '@/lib/i18n/watch';
+import { clipStrings, commonStrings, watchStrings } from '@/lib/i18n/strings';
 import { GUTTER } from '@/lib/theme/metrics';
 
 import { ClipList } from './ClipList';

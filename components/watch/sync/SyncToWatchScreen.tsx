@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { SyncOptionsLoader } from '@/components/watch/SyncOptionsLoader';
-import { commonStrings } from '@/lib/i18n/common';
+import { commonStrings } from '@/lib/i18n/strings';
 
 import { SyncForm } from './SyncForm';
 

@@ -7,16 +7,15 @@ import { summarizeText, type SyncOptions } from '@/lib/features/watch/syncOption
 import type { WatchSelection } from '@/lib/features/watch/watchItem';
 import { MAX_TEXT_LENGTH } from '@/lib/features/watch/watchText';
 import { countCharacters } from '@/lib/foundation/text/typedText';
-import { commonStrings } from '@/lib/i18n/common';
-import { watchStrings } from '@/lib/i18n/watch';
+import { commonStrings, watchStrings } from '@/lib/i18n/strings';
 
 import type { SelectionProps } from './selectionProps';
 
 function describeTextLength(characterCount: number, { recognition }: SyncOptions): string {
   if (characterCount > MAX_TEXT_LENGTH)
-    return watchStrings.textCut(MAX_TEXT_LENGTH, characterCount);
+    return watchStrings.formatTextCut(MAX_TEXT_LENGTH, characterCount);
   if (isOutstanding(recognition.ocrStatus)) return watchStrings.textRecognizing;
-  if (characterCount > 0) return watchStrings.textLength(characterCount);
+  if (characterCount > 0) return watchStrings.formatTextLength(characterCount);
   return recognition.ocrStatus === 'failed' ? watchStrings.textFailed : commonStrings.noText;
 }
 
@@ -45,7 +44,7 @@ export function TextOptions({ options, selection, onChange }: SelectionProps): R
         <ToggleRow
           role="checkbox"
           label={commonStrings.notes}
-          description={watchStrings.textLength(countCharacters(notes))}
+          description={watchStrings.formatTextLength(countCharacters(notes))}
           icon="note-text-outline"
           color="warning"
           isChecked={selection.includeNotes}

@@ -23,9 +23,8 @@ import { summarizeText, type SyncOptions } from '@/lib/features/watch/syncOption
 import { listPlainRows } from '@/lib/features/watch/textRows';
 import { getWatchCodeFormat } from '@/lib/features/watch/watchCodeFormat';
 import type { WatchSelection } from '@/lib/features/watch/watchItem';
-import { commonStrings } from '@/lib/i18n/common';
 import { formatPassDate } from '@/lib/i18n/passes';
-import { watchStrings } from '@/lib/i18n/watch';
+import { commonStrings, watchStrings } from '@/lib/i18n/strings';
 import { formatWatchCodeLabel } from '@/lib/i18n/watchCodes';
 
 import { CodePreview } from './CodePreview';
@@ -102,7 +101,7 @@ function PageOrTextCard({ options, selection, measurements }: WatchPreviewProps)
     const tilePath = measurements.get(page.id)?.tilePaths[0];
     return (
       <PreviewCard message={messages.page}>
-        <WatchFrame title={commonStrings.pageNumber(pages.indexOf(page) + 1)}>
+        <WatchFrame title={commonStrings.formatPageNumber(pages.indexOf(page) + 1)}>
           {tilePath ? (
             <TilePreview uri={fileStore.getUri(tilePath)} />
           ) : (

@@ -8,8 +8,8 @@ import {
 import { foldText } from '@/lib/features/search/foldText';
 import { THOUSANDTHS_PER_UNIT, type Money } from '@/lib/foundation/values/money';
 import { parseAmount } from '@/lib/foundation/values/parseAmount';
-import { documentDetailsStrings as strings } from '@/lib/i18n/documentDetails';
 import { formatNumber } from '@/lib/i18n/format';
+import { documentDetailsStrings as strings } from '@/lib/i18n/strings';
 
 const MAX_TEXT_LENGTH = 40;
 const MARK_PATTERN = new RegExp(`(?<![a-z])${CURRENCY_MARK}(?![a-z])`);

@@ -10,7 +10,7 @@ import {
 import { DamagedEntryError, UnreadableZipError } from '@/lib/foundation/zip/zipErrors';
 import type { Logger } from '@/lib/services/logger';
 
-import { BackupRefusedError } from './backupError';
+import { InvalidBackupError } from './backupError';
 import {
   BACKUP_VERSION,
   DOCUMENT_FILE_NAME,
@@ -61,7 +61,7 @@ function parseValue<Value>(value: unknown, schema: z.ZodType<Value>): Value {
 function parseVersionedValue<Value>(value: unknown, schema: z.ZodType<Value>): Value {
   const { version } = parseValue(value, versionSchema);
   if (version > BACKUP_VERSION)
-    throw new BackupRefusedError('newerVersion', `version ${version} is above ${BACKUP_VERSION}`);
+    throw new InvalidBackupError('newerVersion', `version ${version} is above ${BACKUP_VERSION}`);
   return parseValue(value, schema);
 }
 
@@ -70,7 +70,7 @@ async function readEntries({ reader }: ZipSource): Promise<ZipEntries> {
     return await readZipDirectory(reader);
   } catch (error) {
     if (!(error instanceof UnreadableZipError)) throw error;
-    throw new BackupRefusedError(error.reason, error.message);
+    throw new InvalidBackupError(error.reason, error.message);
   }
 }
 
@@ -91,9 +91,9 @@ function findRootDirectory(entries: ZipEntries): string {
     `/${entryName}`.endsWith(`/${MANIFEST_FILE_NAME}`),
   );
   if (name === undefined)
-    throw new BackupRefusedError('foreign', `${MANIFEST_FILE_NAME} is missing`);
+    throw new InvalidBackupError('foreign', `${MANIFEST_FILE_NAME} is missing`);
   if (otherNames.length > 0)
-    throw new BackupRefusedError('severalBackups', `${otherNames.length + 1} manifests were found`);
+    throw new InvalidBackupError('severalBackups', `${otherNames.length + 1} manifests were found`);
   return name.slice(0, -MANIFEST_FILE_NAME.length);
 }
 
@@ -127,7 +127,7 @@ function listDocumentOmissions(
 
 /**
  * Reads the manifest and every `document.json`, and awaits `checkpoint` with the fraction that is
- * read. Rejects with `BackupRefusedError` if nothing in `source` can be restored.
+ * read. Rejects with `InvalidBackupError` if nothing in `source` can be restored.
  */
 export async function openBackupArchive(
   source: ZipSource,
@@ -137,7 +137,7 @@ export async function openBackupArchive(
   const entries = await readEntries(source);
   const rootDirectory = findRootDirectory(entries);
   if (![...entries.values()].every(hasSupportedCompression))
-    throw new BackupRefusedError('unsupportedCompression', 'An entry is not stored or deflated');
+    throw new InvalidBackupError('unsupportedCompression', 'An entry is not stored or deflated');
 
   const readEntry = <Value>(
     name: string,
@@ -164,7 +164,7 @@ export async function openBackupArchive(
   const omissions = listDocumentOmissions(manifest, documentIds, damagedDirectories);
   if (!manifest) omissions.push({ type: 'categories' });
   if (documents.length === 0 && omissions.length > 0)
-    throw new BackupRefusedError('damaged', `No ${DOCUMENT_FILE_NAME} can be read`);
+    throw new InvalidBackupError('damaged', `No ${DOCUMENT_FILE_NAME} can be read`);
 
   return {
     source,

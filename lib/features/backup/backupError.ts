@@ -1,15 +1,15 @@
 import type { ZipFailureReason } from '@/lib/foundation/zip/zipErrors';
 
-export type BackupRefusalReason =
+export type InvalidBackupReason =
   ZipFailureReason | 'newerVersion' | 'severalBackups' | 'unsupportedCompression';
 
 /** An archive of which nothing can be restored. */
-export class BackupRefusedError extends Error {
+export class InvalidBackupError extends Error {
   constructor(
-    readonly reason: BackupRefusalReason,
+    readonly reason: InvalidBackupReason,
     message: string,
   ) {
     super(message);
-    this.name = 'BackupRefusedError';
+    this.name = 'InvalidBackupError';
   }
 }

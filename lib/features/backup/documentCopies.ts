@@ -7,7 +7,7 @@ import type { PageImage } from '@/lib/features/pages/page';
 import { getEditKey } from '@/lib/features/pages/pageGeometry';
 import { listPageImages } from '@/lib/features/pages/pageRows';
 import { countCharacters } from '@/lib/foundation/text/typedText';
-import { backupStrings } from '@/lib/i18n/backup';
+import { backupStrings } from '@/lib/i18n/strings';
 
 import type { DocumentRecord } from './backupFormat';
 

@@ -109,7 +109,7 @@ async function restoreArchive(
 /**
  * Merges the backup in `file` into the library. It deletes nothing, and it skips and lists damaged
  * entries. If it rejects, no document was added or changed, though a file can have been repaired.
- * Rejects with `BackupRefusedError`, `StorageFullError` or `CancellationError`.
+ * Rejects with `InvalidBackupError`, `StorageFullError` or `CancellationError`.
  */
 export async function restoreBackup(
   dependencies: RestoreDependencies,

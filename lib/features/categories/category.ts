@@ -1,6 +1,5 @@
 import { createLineSchema, normalizeLine } from '@/lib/foundation/text/typedText';
-import { categoryStrings } from '@/lib/i18n/categories';
-import { documentFormStrings } from '@/lib/i18n/documentForm';
+import { categoryStrings, documentFormStrings } from '@/lib/i18n/strings';
 
 export const MAX_CATEGORY_NAME_LENGTH = 40;
 export const CATEGORY_COLOR_COUNT = 5;
@@ -20,7 +19,7 @@ export interface CountedCategory extends Category {
 
 export const categoryNameSchema = createLineSchema(MAX_CATEGORY_NAME_LENGTH, {
   required: categoryStrings.nameRequired,
-  tooLong: documentFormStrings.tooLong(MAX_CATEGORY_NAME_LENGTH),
+  tooLong: documentFormStrings.formatTooLong(MAX_CATEGORY_NAME_LENGTH),
 });
 
 // The soft hyphen, the zero-width space and the direction marks, which pasted text can hold.

@@ -1,8 +1,7 @@
 import type { SqlReader } from '@/lib/database/database';
 import { indexCategory } from '@/lib/features/search/searchIndex';
 import type { Dependencies } from '@/lib/foundation/dependencies';
-import { commonStrings } from '@/lib/i18n/common';
-import { libraryStrings } from '@/lib/i18n/library';
+import { commonStrings, libraryStrings } from '@/lib/i18n/strings';
 
 import {
   CATEGORY_COLOR_COUNT,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { countCharacters, createLineSchema } from '@/lib/foundation/text/typedText';
-import { documentFormStrings } from '@/lib/i18n/documentForm';
+import { documentFormStrings } from '@/lib/i18n/strings';
 
 import type { DocumentInfo } from './document';
 
@@ -11,7 +11,7 @@ export const MAX_NOTES_LENGTH = 2000;
 export const documentInfoSchema = z.object({
   title: createLineSchema(MAX_TITLE_LENGTH, {
     required: documentFormStrings.titleRequired,
-    tooLong: documentFormStrings.tooLong(MAX_TITLE_LENGTH),
+    tooLong: documentFormStrings.formatTooLong(MAX_TITLE_LENGTH),
   }),
   categoryId: z.string().nullable(),
   notes: z
@@ -20,7 +20,7 @@ export const documentInfoSchema = z.object({
     .overwrite((notes) => notes.replaceAll('\0', ''))
     .refine(
       (notes) => countCharacters(notes) <= MAX_NOTES_LENGTH,
-      documentFormStrings.tooLong(MAX_NOTES_LENGTH),
+      documentFormStrings.formatTooLong(MAX_NOTES_LENGTH),
     ),
   isFavorite: z.boolean(),
 }) satisfies z.ZodType<DocumentInfo>;

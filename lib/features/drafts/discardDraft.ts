@@ -5,7 +5,7 @@ import { commitDeletion } from '@/lib/features/storage/reclaimSpace';
 import type { FileStore } from '@/lib/services/fileStore';
 import { logError } from '@/lib/services/logger';
 
-import type { Draft, DraftFile, Refusal } from './draft';
+import type { Draft, DraftFile, ImportFailure } from './draft';
 import { deleteStaleVariants, type CleanupDependencies } from './draftCleanup';
 import { removeFiles } from './draftEdits';
 import type { DraftHolder } from './draftHolder';
@@ -93,17 +93,17 @@ export async function finishDiscard(
   await dependencies.fileStore.delete(MARKER_PREFIX + draftId);
 }
 
-/** Removes `files` and their pages from the draft, adds `refusals`, and deletes what is unused. */
+/** Removes `files` and their pages from the draft, adds `failures`, and deletes what is unused. */
 export async function discardFiles(
   dependencies: CleanupDependencies,
   holder: DraftHolder,
   files: readonly DraftFile[],
-  refusals: readonly Refusal[] = [],
+  failures: readonly ImportFailure[] = [],
 ): Promise<void> {
   if (!holder.getDraft()) return;
   holder.updateDraft((draft) => ({
     ...removeFiles(draft, new Set(files.map((file) => file.id))),
-    refusals: [...draft.refusals, ...refusals],
+    failures: [...draft.failures, ...failures],
   }));
   await holder.storeDraft();
   await deleteRecordedFiles(dependencies);

@@ -41,7 +41,7 @@ export interface DeletedPage {
   orderIndex: number;
 }
 
-export type RefusalCause =
+export type ImportFailureCause =
   | 'empty'
   | 'unsupported'
   | 'password'
@@ -66,9 +66,9 @@ export type RefusalCause =
   | 'tooManyPixels';
 
 /** A file that was skipped, or one pass of it. */
-export interface Refusal {
+export interface ImportFailure {
   fileName: string;
-  cause: RefusalCause;
+  cause: ImportFailureCause;
   /** The position of the skipped pass in its bundle, from 1. */
   passNumber?: number;
 }
@@ -92,7 +92,7 @@ export interface Draft {
   createdAt: number;
   files: DraftFile[];
   pages: DraftPage[];
-  refusals: Refusal[];
+  failures: ImportFailure[];
   /** One entry for each delete that can be undone, oldest first. It does not survive a restart. */
   deletions: DeletedPage[][];
 }
@@ -123,7 +123,7 @@ export function createDraft({ clock, idGenerator }: Dependencies<'clock' | 'idGe
     createdAt: clock.getTime(),
     files: [],
     pages: [],
-    refusals: [],
+    failures: [],
     deletions: [],
   };
 }

@@ -19,7 +19,7 @@ export type DraftEdit =
   | { type: 'undoCorrections' }
   | { type: 'setInfo'; info: DocumentInfo }
   | { type: 'setSaveMode'; saveMode: SaveMode }
-  | { type: 'dismissRefusal'; refusalIndex: number };
+  | { type: 'dismissFailure'; failureIndex: number };
 
 function movePage(pages: readonly DraftPage[], pageId: string, toIndex: number): DraftPage[] {
   const otherPages = pages.filter((page) => page.id !== pageId);
@@ -112,10 +112,10 @@ export function applyEdit(draft: Draft, edit: DraftEdit): Draft {
       return { ...draft, info: edit.info };
     case 'setSaveMode':
       return { ...draft, saveMode: edit.saveMode };
-    case 'dismissRefusal':
+    case 'dismissFailure':
       return {
         ...draft,
-        refusals: draft.refusals.filter((_, index) => index !== edit.refusalIndex),
+        failures: draft.failures.filter((_, index) => index !== edit.failureIndex),
       };
   }
 }

@@ -1,17 +1,17 @@
 import type { SqlReader, Transaction } from '@/lib/database/database';
 import type { DocumentInfo } from '@/lib/features/documents/document';
 
-import type { Draft, DraftFile, DraftPage, PageContent, Refusal, SaveMode } from './draft';
+import type { Draft, DraftFile, DraftPage, PageContent, ImportFailure, SaveMode } from './draft';
 
 type DraftRow = Pick<Draft, 'id' | 'documentId' | 'initialPagesKey' | 'createdAt'> & {
   infoJson: string | null;
   saveModeJson: string;
-  refusalsJson: string;
+  failuresJson: string;
   isRecovered: number;
 };
 
 async function readDraft(reader: SqlReader, row: DraftRow): Promise<Draft> {
-  const { infoJson, saveModeJson, refusalsJson, isRecovered, ...columns } = row;
+  const { infoJson, saveModeJson, failuresJson, isRecovered, ...columns } = row;
   const files = await reader.query<DraftFile>(
     `SELECT id, name, path, source_type AS sourceType, page_count AS pageCount,
        imported_page_count AS importedPageCount, incoming_uri AS incomingUri
@@ -28,7 +28,7 @@ async function readDraft(reader: SqlReader, row: DraftRow): Promise<Draft> {
     info: infoJson === null ? null : (JSON.parse(infoJson) as DocumentInfo),
     saveMode: JSON.parse(saveModeJson) as SaveMode,
     isRecovered: isRecovered === 1,
-    refusals: JSON.parse(refusalsJson) as Refusal[],
+    failures: JSON.parse(failuresJson) as ImportFailure[],
     files,
     pages: pageRows.map(({ pageJson }) => JSON.parse(pageJson) as DraftPage),
     deletions: [],
@@ -39,7 +39,7 @@ async function readDraft(reader: SqlReader, row: DraftRow): Promise<Draft> {
 export async function listDrafts(reader: SqlReader): Promise<Draft[]> {
   const rows = await reader.query<DraftRow>(
     `SELECT id, document_id AS documentId, initial_pages_key AS initialPagesKey,
-       info_json AS infoJson, save_mode_json AS saveModeJson, refusals_json AS refusalsJson,
+       info_json AS infoJson, save_mode_json AS saveModeJson, refusals_json AS failuresJson,
        is_recovered AS isRecovered, created_at AS createdAt
      FROM drafts ORDER BY created_at`,
   );
@@ -109,7 +109,7 @@ export async function writeDraft(transaction: Transaction, draft: Draft): Promis
       Number(draft.isRecovered),
       draft.info && JSON.stringify(draft.info),
       JSON.stringify(draft.saveMode),
-      JSON.stringify(draft.refusals),
+      JSON.stringify(draft.failures),
     ],
   );
   await writeFiles(transaction, draft);

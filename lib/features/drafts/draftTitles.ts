@@ -1,11 +1,11 @@
 import type { DocumentInfo } from '@/lib/features/documents/document';
 import { documentInfoSchema, MAX_TITLE_LENGTH } from '@/lib/features/documents/documentInfoSchema';
-import { captureStrings } from '@/lib/i18n/capture';
+import { captureStrings } from '@/lib/i18n/strings';
 
 import { listUsedFiles, type Draft, type DraftFile, type DraftPage } from './draft';
 
 export function getDefaultInfo(draft: Draft): DocumentInfo {
-  const title = captureStrings.defaultTitle(draft.createdAt);
+  const title = captureStrings.formatDefaultTitle(draft.createdAt);
   return { title, categoryId: null, notes: '', isFavorite: false };
 }
 

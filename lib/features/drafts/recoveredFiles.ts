@@ -1,12 +1,12 @@
 import type { SqlReader } from '@/lib/database/database';
 import { listSourcePaths } from '@/lib/features/storage/directories';
-import { SWEEP_BATCH_SIZE } from '@/lib/features/storage/sweepStorage';
+import { ORPHAN_BATCH_SIZE } from '@/lib/features/storage/deleteOrphanedFiles';
 import { selectUnreferencedPaths } from '@/lib/features/storage/unreferencedPaths';
 import type { Dependencies } from '@/lib/foundation/dependencies';
-import { captureStrings } from '@/lib/i18n/capture';
+import { captureStrings } from '@/lib/i18n/strings';
 import type { FileStore } from '@/lib/services/fileStore';
 
-import { createDraft, type Draft, type DraftFile, type Refusal } from './draft';
+import { createDraft, type Draft, type DraftFile, type ImportFailure } from './draft';
 import type { DraftHolder } from './draftHolder';
 import { listPossibleOriginalPaths, parseSourcePath, wasAddedTo } from './sourcePaths';
 
@@ -74,8 +74,8 @@ export async function listRecoveredFiles(
   const renderedPathsByPath = groupRenderedPaths(await listSourcePaths(dependencies.fileStore));
   const paths = [...renderedPathsByPath.keys()];
   const orphanedPaths: string[] = [];
-  for (let offset = 0; offset < paths.length; offset += SWEEP_BATCH_SIZE) {
-    const batchPaths = paths.slice(offset, offset + SWEEP_BATCH_SIZE);
+  for (let offset = 0; offset < paths.length; offset += ORPHAN_BATCH_SIZE) {
+    const batchPaths = paths.slice(offset, offset + ORPHAN_BATCH_SIZE);
     orphanedPaths.push(...(await selectOrphanedPaths(dependencies, batchPaths)));
   }
 
@@ -165,7 +165,7 @@ export async function skipRecoveredFile(
   dependencies: RecoveryDependencies & Dependencies<'idGenerator'>,
   holder: DraftHolder,
   file: DraftFile,
-  refusal: Refusal,
+  failure: ImportFailure,
 ): Promise<void> {
   const sourcePaths = await listSourcePaths(dependencies.fileStore);
   const renderedPaths = groupRenderedPaths(sourcePaths).get(file.path) ?? [];
@@ -179,7 +179,7 @@ export async function skipRecoveredFile(
       files: draft.files.flatMap((other): DraftFile[] =>
         other.id === file.id ? [{ ...other, isUnreadable: true }, ...renderedFiles] : [other],
       ),
-      refusals: [...draft.refusals.filter(({ fileName }) => fileName !== file.name), refusal],
+      failures: [...draft.failures.filter(({ fileName }) => fileName !== file.name), failure],
     };
   });
   await holder.storeDraft();

@@ -1,7 +1,7 @@
 import { documentInfoSchema, MAX_TITLE_LENGTH } from '@/lib/features/documents/documentInfoSchema';
 import { truncateText } from '@/lib/foundation/text/truncateText';
 import { countCharacters } from '@/lib/foundation/text/typedText';
-import { captureStrings } from '@/lib/i18n/capture';
+import { captureStrings } from '@/lib/i18n/strings';
 
 import type { Draft, DraftFile, DraftPage } from './draft';
 import { getDefaultInfo, getFileTitle } from './draftTitles';
@@ -25,9 +25,10 @@ function getGroupKey({ id, path, sourceType }: DraftFile, isRecovered: boolean):
 
 /** Shortens `title` if the number would make it too long. */
 function getNumberedTitle(title: string, documentNumber: number): string {
-  const maxLength = MAX_TITLE_LENGTH - captureStrings.numberedTitle('', documentNumber).length;
+  const maxLength =
+    MAX_TITLE_LENGTH - captureStrings.formatNumberedTitle('', documentNumber).length;
   const baseTitle = countCharacters(title) > maxLength ? truncateText(title, maxLength) : title;
-  return captureStrings.numberedTitle(baseTitle, documentNumber);
+  return captureStrings.formatNumberedTitle(baseTitle, documentNumber);
 }
 
 /**

@@ -3,7 +3,7 @@ import type { DocumentInfo, LibraryDocument } from '@/lib/features/documents/doc
 import { documentInfoSchema } from '@/lib/features/documents/documentInfoSchema';
 import { insertDocument } from '@/lib/features/documents/documentRows';
 import { indexDocumentInfo } from '@/lib/features/search/searchIndex';
-import { captureStrings } from '@/lib/i18n/capture';
+import { captureStrings } from '@/lib/i18n/strings';
 
 import type { Draft } from './draft';
 import { commitAndCleanUp, deleteStaleVariants } from './draftCleanup';
@@ -17,7 +17,7 @@ import { applyPageEdits, getSourceType, hasSavedPage, writeDocument } from './sa
 export function getSplitInfo(draft: Draft, document: LibraryDocument | null): DocumentInfo {
   const defaultInfo = getDefaultInfo(draft);
   if (!document) return defaultInfo;
-  const numberedTitle = captureStrings.numberedTitle(document.title, 2);
+  const numberedTitle = captureStrings.formatNumberedTitle(document.title, 2);
   const isUsable =
     !document.hasDefaultTitle && documentInfoSchema.shape.title.safeParse(numberedTitle).success;
   const title = isUsable ? numberedTitle : defaultInfo.title;

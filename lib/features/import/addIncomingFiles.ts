@@ -1,8 +1,13 @@
 import { deleteIncomingFiles } from '@/lib/features/drafts/discardDraft';
-import type { Draft, DraftFile, Refusal, RefusalCause } from '@/lib/features/drafts/draft';
+import type {
+  Draft,
+  DraftFile,
+  ImportFailure,
+  ImportFailureCause,
+} from '@/lib/features/drafts/draft';
 import type { CleanupDependencies } from '@/lib/features/drafts/draftCleanup';
 import type { DraftHolder } from '@/lib/features/drafts/draftHolder';
-import { FileRefusedError, MAX_FILE_BYTE_COUNT } from '@/lib/features/drafts/refusal';
+import { ImportError, MAX_FILE_BYTE_COUNT } from '@/lib/features/drafts/importError';
 import { createSourcePath } from '@/lib/features/drafts/sourcePaths';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
@@ -29,12 +34,12 @@ export function hasIncomingFile(fileStore: FileStore, uri: string): Promise<bool
 
 async function writeDeferredCopy({ deferredCopy }: IncomingFile): Promise<void> {
   if (!deferredCopy) return;
-  if (deferredCopy.byteCount > MAX_FILE_BYTE_COUNT) throw new FileRefusedError('tooManyBytes');
+  if (deferredCopy.byteCount > MAX_FILE_BYTE_COUNT) throw new ImportError('tooManyBytes');
   await deferredCopy.write();
 }
 
-function getRefusalCause({ logger }: IncomingDependencies, error: unknown): RefusalCause {
-  if (error instanceof FileRefusedError) return error.refusalCause;
+function getFailureCause({ logger }: IncomingDependencies, error: unknown): ImportFailureCause {
+  if (error instanceof ImportError) return error.failureCause;
   logError(logger, 'readIncomingFile', error);
   return isStorageFullError(error) ? 'storageFull' : 'unavailable';
 }
@@ -69,7 +74,7 @@ function appendFiles(
 }
 
 /**
- * Adds `incomingFiles` to the draft as pending files or refusals, and stores it. No file is moved
+ * Adds `incomingFiles` to the draft as pending files or failures, and stores it. No file is moved
  * before that, so after a kill the draft knows each file that it should have.
  */
 export async function addIncomingFiles(
@@ -79,24 +84,24 @@ export async function addIncomingFiles(
   source: ImportSource,
 ): Promise<void> {
   const acceptedFiles: AcceptedFile[] = [];
-  const refusals: Refusal[] = [];
-  const refusedUris: string[] = [];
+  const failures: ImportFailure[] = [];
+  const rejectedUris: string[] = [];
   for (const file of incomingFiles) {
     try {
       await writeDeferredCopy(file);
       const format = await detectFileFormat(dependencies, file.uri);
       acceptedFiles.push({ ...file, format });
     } catch (error) {
-      refusals.push({ fileName: file.name, cause: getRefusalCause(dependencies, error) });
-      refusedUris.push(file.uri);
+      failures.push({ fileName: file.name, cause: getFailureCause(dependencies, error) });
+      rejectedUris.push(file.uri);
     }
   }
 
-  const unusedUris = holder.getDraft() ? refusedUris : incomingFiles.map((file) => file.uri);
+  const unusedUris = holder.getDraft() ? rejectedUris : incomingFiles.map((file) => file.uri);
   holder.updateDraft((draft) => ({
     ...draft,
     files: appendFiles(dependencies, draft, acceptedFiles, source),
-    refusals: [...draft.refusals, ...refusals],
+    failures: [...draft.failures, ...failures],
   }));
   await holder.storeDraft();
   await deleteIncomingFiles(dependencies, unusedUris);

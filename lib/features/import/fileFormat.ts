@@ -1,10 +1,10 @@
 import { imageDimensionsFromData } from 'image-dimensions';
 
 import {
-  FileRefusedError,
+  ImportError,
   MAX_FILE_BYTE_COUNT,
   MAX_IMAGE_PIXEL_COUNT,
-} from '@/lib/features/drafts/refusal';
+} from '@/lib/features/drafts/importError';
 import type { WalletFormat } from '@/lib/features/pages/walletPass';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { Checksum } from '@/lib/services/checksum';
@@ -43,13 +43,13 @@ async function readImageHeader(reader: FileReader, bytes: Uint8Array): Promise<I
   for (const byteCount of EXTENDED_HEADER_BYTE_COUNTS) {
     header ??= imageDimensionsFromData(await reader.read(0, Math.min(byteCount, reader.byteCount)));
   }
-  if (!header) throw new FileRefusedError(isJpeg ? 'damaged' : 'unsupported');
+  if (!header) throw new ImportError(isJpeg ? 'damaged' : 'unsupported');
   return header;
 }
 
 async function readFormat(reader: FileReader, checksum: Checksum): Promise<FileFormat> {
-  if (reader.byteCount === 0) throw new FileRefusedError('empty');
-  if (reader.byteCount > MAX_FILE_BYTE_COUNT) throw new FileRefusedError('tooManyBytes');
+  if (reader.byteCount === 0) throw new ImportError('empty');
+  if (reader.byteCount > MAX_FILE_BYTE_COUNT) throw new ImportError('tooManyBytes');
 
   const bytes = await reader.read(0, Math.min(HEADER_BYTE_COUNT, reader.byteCount));
   // The limits of a TIFF's pages are checked when it is opened.
@@ -61,16 +61,15 @@ async function readFormat(reader: FileReader, checksum: Checksum): Promise<FileF
   }
   const image = await readImageHeader(reader, bytes);
   if (image) {
-    if (image.width * image.height > MAX_IMAGE_PIXEL_COUNT)
-      throw new FileRefusedError('tooManyPixels');
+    if (image.width * image.height > MAX_IMAGE_PIXEL_COUNT) throw new ImportError('tooManyPixels');
     return image.type === 'jpeg' ? 'jpg' : image.type;
   }
   if (hasPdfHeader(bytes)) return 'pdf';
-  throw new FileRefusedError('unsupported');
+  throw new ImportError('unsupported');
 }
 
 /**
- * Identifies an incoming file by its content, without decoding it. Rejects with `FileRefusedError` if it is
+ * Identifies an incoming file by its content, without decoding it. Rejects with `ImportError` if it is
  * not a PDF, an image or a Wallet file, or if its size or its header exceeds a limit.
  */
 export async function detectFileFormat(

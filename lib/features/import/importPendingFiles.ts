@@ -9,7 +9,7 @@ import { appendImportedPage, replaceFile } from '@/lib/features/drafts/draftEdit
 import type { DraftHolder } from '@/lib/features/drafts/draftHolder';
 import { insertImportedPage } from '@/lib/features/drafts/draftRows';
 import { isRecoveredFile, skipRecoveredFile } from '@/lib/features/drafts/recoveredFiles';
-import { FileRefusedError, MAX_PAGE_COUNT } from '@/lib/features/drafts/refusal';
+import { ImportError, MAX_PAGE_COUNT } from '@/lib/features/drafts/importError';
 import { getRenderedPagePath } from '@/lib/features/drafts/sourcePaths';
 import { NO_EDITS } from '@/lib/features/pages/page';
 import { ensureVariant, getDerivedDirectory } from '@/lib/features/pages/pageFiles';
@@ -49,15 +49,15 @@ export function findPendingPhoto(draft: Draft): DraftFile | null {
   return file?.incomingUri === null && mayBePhoto(draft, file) ? file : null;
 }
 
-/** Awaits `reading`, and rethrows its error as a `FileRefusedError` unless storage is full. */
-function refuseOnFailure<Result>(
+/** Awaits `reading`, and rethrows its error as a `ImportError` unless storage is full. */
+function rethrowAsImportError<Result>(
   { logger }: ImportDependencies,
   reading: Promise<Result>,
 ): Promise<Result> {
   return reading.catch((error) => {
-    if (error instanceof FileRefusedError || isStorageFullError(error)) throw error;
+    if (error instanceof ImportError || isStorageFullError(error)) throw error;
     logError(logger, 'readImportedFile', error);
-    throw new FileRefusedError('damaged');
+    throw new ImportError('damaged');
   });
 }
 
@@ -71,7 +71,7 @@ function moveFileIn(
   return storageMutex.runExclusive(async () => {
     if (!getDraftOfFile(holder, file.id)) return;
     if (!(await fileStore.exists(file.path))) {
-      if (!(await hasIncomingFile(fileStore, incomingUri))) throw new FileRefusedError('expired');
+      if (!(await hasIncomingFile(fileStore, incomingUri))) throw new ImportError('expired');
       await fileStore.moveIn(incomingUri, file.path);
     }
     holder.updateDraft((draft) => replaceFile(draft, { ...file, incomingUri: null }));
@@ -109,7 +109,7 @@ async function storePage(
         await fileStore.moveIn(renderedUri, page.sourcePath);
       }
       if (isPhoto) page = await correctPhoto(dependencies, page);
-      await refuseOnFailure(dependencies, ensureVariant(dependencies, page, 'thumbnail'));
+      await rethrowAsImportError(dependencies, ensureVariant(dependencies, page, 'thumbnail'));
       isStored = await database.runTransaction(async (transaction) => {
         const draft = getDraftOfFile(holder, file.id);
         if (draft) await insertImportedPage(transaction, draft, file, page, content);
@@ -135,12 +135,15 @@ async function importPage(
   source: PageSource,
 ): Promise<void> {
   try {
-    const page = await refuseOnFailure(dependencies, source.readPage(file.importedPageCount - 1));
+    const page = await rethrowAsImportError(
+      dependencies,
+      source.readPage(file.importedPageCount - 1),
+    );
     await storePage(dependencies, holder, file, page);
   } catch (error) {
     const draft = getDraftOfFile(holder, file.id);
-    if (!(error instanceof FileRefusedError) || !draft || !canSkipPass(draft, file)) throw error;
-    await skipPass(dependencies, holder, file, error.refusalCause);
+    if (!(error instanceof ImportError) || !draft || !canSkipPass(draft, file)) throw error;
+    await skipPass(dependencies, holder, file, error.failureCause);
   }
 }
 
@@ -149,11 +152,11 @@ async function importPages(
   holder: DraftHolder,
   file: DraftFile,
 ): Promise<void> {
-  const source = await refuseOnFailure(dependencies, openPageSource(dependencies, file));
+  const source = await rethrowAsImportError(dependencies, openPageSource(dependencies, file));
   try {
     const { pageCount } = source;
-    if (pageCount > MAX_PAGE_COUNT) throw new FileRefusedError('tooManyPages');
-    if (pageCount <= file.importedPageCount) throw new FileRefusedError('damaged');
+    if (pageCount > MAX_PAGE_COUNT) throw new ImportError('tooManyPages');
+    if (pageCount <= file.importedPageCount) throw new ImportError('damaged');
 
     for (let pageIndex = file.importedPageCount; pageIndex < pageCount; pageIndex++) {
       if (getNextFile(holder.getDraft())?.id !== file.id) return;
@@ -181,11 +184,11 @@ export async function importPendingFiles(
     } catch (error) {
       const draft = getDraftOfFile(holder, file.id);
       if (!draft) continue;
-      if (!(error instanceof FileRefusedError)) throw error;
-      const refusal = { fileName: file.name, cause: error.refusalCause };
+      if (!(error instanceof ImportError)) throw error;
+      const failure = { fileName: file.name, cause: error.failureCause };
       if (isRecoveredFile(draft, file))
-        await skipRecoveredFile(dependencies, holder, file, refusal);
-      else await discardFiles(dependencies, holder, [file], [refusal]);
+        await skipRecoveredFile(dependencies, holder, file, failure);
+      else await discardFiles(dependencies, holder, [file], [failure]);
     }
   }
 }

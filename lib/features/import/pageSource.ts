@@ -1,5 +1,5 @@
 import type { DraftFile, PageContent } from '@/lib/features/drafts/draft';
-import { FileRefusedError } from '@/lib/features/drafts/refusal';
+import { ImportError } from '@/lib/features/drafts/importError';
 import { limitLongSide, limitPixelCount, scaleSize } from '@/lib/features/pages/pageGeometry';
 import { createTextLayer } from '@/lib/features/pages/textLayer';
 import { getWalletFormat } from '@/lib/features/pages/walletPass';
@@ -53,8 +53,8 @@ async function openPdf(
   uri: string,
 ): Promise<PageSource> {
   const result = await pdfRenderer.openPdf(uri);
-  if (result.status === 'locked') throw new FileRefusedError('password');
-  if (result.status === 'unreadable') throw new FileRefusedError('damaged');
+  if (result.status === 'locked') throw new ImportError('password');
+  if (result.status === 'unreadable') throw new ImportError('damaged');
 
   const { pdf } = result;
   return {
@@ -84,7 +84,7 @@ async function openTiff(
   uri: string,
 ): Promise<PageSource> {
   const { tiffDecoder } = imageProcessor;
-  if (!tiffDecoder) throw new FileRefusedError('unsupportedTiff');
+  if (!tiffDecoder) throw new ImportError('unsupportedTiff');
   const sizes = (await listTiffPageSizes(tiffDecoder, uri)).map(limitRenderedSize);
   return {
     pageCount: sizes.length,
@@ -105,7 +105,7 @@ async function openImage(
 ): Promise<PageSource> {
   const size = await imageProcessor.getImageSize(uri).catch((error) => {
     logError(logger, 'getImageSize', error);
-    throw new FileRefusedError(/\.(heic|avif)$/.test(path) ? 'undecodable' : 'damaged');
+    throw new ImportError(/\.(heic|avif)$/.test(path) ? 'undecodable' : 'damaged');
   });
   return {
     pageCount: 1,

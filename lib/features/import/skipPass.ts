@@ -1,4 +1,4 @@
-import type { Draft, DraftFile, RefusalCause } from '@/lib/features/drafts/draft';
+import type { Draft, DraftFile, ImportFailureCause } from '@/lib/features/drafts/draft';
 import { replaceFile } from '@/lib/features/drafts/draftEdits';
 import type { DraftHolder } from '@/lib/features/drafts/draftHolder';
 import { storePageCounts } from '@/lib/features/drafts/draftRows';
@@ -14,19 +14,19 @@ export function canSkipPass(draft: Draft, file: DraftFile): boolean {
   return getWalletFormat(file.path) !== null && (hasLaterPass || hasPage);
 }
 
-/** Adds a refusal for the pass, and records that the import continues after it. */
+/** Adds a failure for the pass, and records that the import continues after it. */
 export async function skipPass(
   { database }: Dependencies<'database'>,
   holder: DraftHolder,
   file: DraftFile,
-  cause: RefusalCause,
+  cause: ImportFailureCause,
 ): Promise<void> {
-  const refusal = { fileName: file.name, cause, passNumber: file.importedPageCount };
+  const failure = { fileName: file.name, cause, passNumber: file.importedPageCount };
   holder.updateDraft((draft) => ({
     ...replaceFile(draft, file),
-    refusals: [...draft.refusals, refusal],
+    failures: [...draft.failures, failure],
   }));
-  // In this order, a kill between the two can repeat the refusal, but cannot lose it.
+  // In this order, a kill between the two can repeat the failure, but cannot lose it.
   await holder.storeDraft();
   await database.runTransaction((transaction) => storePageCounts(transaction, file));
 }

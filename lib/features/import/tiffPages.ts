@@ -1,8 +1,8 @@
 import {
-  FileRefusedError,
+  ImportError,
   MAX_IMAGE_PIXEL_COUNT,
   MAX_PAGE_COUNT,
-} from '@/lib/features/drafts/refusal';
+} from '@/lib/features/drafts/importError';
 import type { Size } from '@/lib/services/geometry';
 import type { TiffDecoder, TiffPageHeader } from '@/lib/services/imageProcessor';
 
@@ -19,16 +19,16 @@ function getProportionalSize({ width, height, horizontalDpi, verticalDpi }: Tiff
     : { width: Math.round(width / ratio), height };
 }
 
-/** Reads only headers. Rejects with `FileRefusedError` if the file or any page exceeds a limit. */
+/** Reads only headers. Rejects with `ImportError` if the file or any page exceeds a limit. */
 export async function listTiffPageSizes(tiffDecoder: TiffDecoder, uri: string): Promise<Size[]> {
   const pageCount = await tiffDecoder.getPageCount(uri);
-  if (pageCount > MAX_PAGE_COUNT) throw new FileRefusedError('tooManyPages');
+  if (pageCount > MAX_PAGE_COUNT) throw new ImportError('tooManyPages');
 
   const sizes: Size[] = [];
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
     const header = await tiffDecoder.getPageHeader(uri, pageIndex);
     if (header.width * header.height > MAX_IMAGE_PIXEL_COUNT) {
-      throw new FileRefusedError('tooManyPixels');
+      throw new ImportError('tooManyPixels');
     }
     sizes.push(getProportionalSize(header));
   }

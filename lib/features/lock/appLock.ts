@@ -1,5 +1,5 @@
 import type { Dependencies } from '@/lib/foundation/dependencies';
-import { lockStrings } from '@/lib/i18n/lock';
+import { lockStrings } from '@/lib/i18n/strings';
 import type { LifecycleState } from '@/lib/services/appLifecycle';
 import type { AuthenticationResult } from '@/lib/services/appLock';
 import { logError } from '@/lib/services/logger';

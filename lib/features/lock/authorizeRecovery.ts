@@ -1,4 +1,4 @@
-import { lockStrings } from '@/lib/i18n/lock';
+import { lockStrings } from '@/lib/i18n/strings';
 import { logError } from '@/lib/services/logger';
 import type { Services } from '@/lib/services/services';
 

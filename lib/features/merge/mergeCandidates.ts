@@ -6,7 +6,7 @@ import { getDocument } from '@/lib/features/documents/documentRows';
 import type { PageImage } from '@/lib/features/pages/page';
 import { listPageImages } from '@/lib/features/pages/pageRows';
 import { getWatchItem } from '@/lib/features/watch/watchItemRows';
-import { splitMergeStrings as strings } from '@/lib/i18n/splitMerge';
+import { splitMergeStrings as strings } from '@/lib/i18n/strings';
 
 // A merge is one transaction, and the sheet lists every document.
 const MAX_MERGED_DOCUMENT_COUNT = 50;

@@ -1,6 +1,6 @@
 import type { FlightLeg } from '@/lib/features/codes/boardingPass';
 import type { PageLine } from '@/lib/features/pages/pageTextFields';
-import { passStrings } from '@/lib/i18n/passes';
+import { passStrings } from '@/lib/i18n/strings';
 import type { Rectangle } from '@/lib/services/geometry';
 
 import { isBoardingBeforeMidnight } from './flightDates';

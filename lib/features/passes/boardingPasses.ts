@@ -1,7 +1,7 @@
 import { parseBoardingPass, type FlightLeg } from '@/lib/features/codes/boardingPass';
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
 import type { PageLine } from '@/lib/features/pages/pageTextFields';
-import { passStrings } from '@/lib/i18n/passes';
+import { passStrings } from '@/lib/i18n/strings';
 
 import { readBoardingLabels, type PrintedLeg } from './boardingLabels';
 import type { CodePage } from './codePages';

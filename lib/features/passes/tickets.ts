@@ -1,6 +1,6 @@
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
-import { passStrings } from '@/lib/i18n/passes';
+import { passStrings } from '@/lib/i18n/strings';
 
 import type { CodePage } from './codePages';
 import { getCodeRank } from './codeRank';

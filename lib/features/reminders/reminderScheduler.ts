@@ -1,7 +1,7 @@
 import type { AppLock } from '@/lib/features/lock/appLock';
 import { createBackgroundLoop, type BackgroundLoop } from '@/lib/foundation/async/backgroundLoop';
 import type { Dependencies } from '@/lib/foundation/dependencies';
-import { reminderStrings } from '@/lib/i18n/reminders';
+import { reminderStrings } from '@/lib/i18n/strings';
 import { logError } from '@/lib/services/logger';
 import type { LocalNotification } from '@/lib/services/notifier';
 

@@ -6,7 +6,7 @@ import {
 } from '@/lib/features/details/detailRows';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 import type { Money } from '@/lib/foundation/values/money';
-import { sharingStrings } from '@/lib/i18n/sharing';
+import { sharingStrings } from '@/lib/i18n/strings';
 
 import { formatAmountCell, formatCsv, formatTextCell, isConvertedBySpreadsheet } from './csv';
 import { getSafeFileName } from './safeFileName';

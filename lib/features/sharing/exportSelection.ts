@@ -1,7 +1,7 @@
 import { throwIfCancelled } from '@/lib/foundation/errors/cancellation';
 import { withReader } from '@/lib/foundation/files/withReader';
 import { createZipWriter } from '@/lib/foundation/zip/zipWriter';
-import { sharingStrings } from '@/lib/i18n/sharing';
+import { sharingStrings } from '@/lib/i18n/strings';
 import { logError } from '@/lib/services/logger';
 
 import { formatIndex, getBaseName, readIndexEntry, type IndexedFile } from './documentIndex';

@@ -3,8 +3,7 @@ import type { WalletPass } from '@/lib/features/pages/walletPass';
 import { isBoardingBeforeMidnight } from '@/lib/features/passes/flightDates';
 import { normalizeLine } from '@/lib/foundation/text/typedText';
 import { countDays, type CalendarDate } from '@/lib/foundation/values/calendarDate';
-import { passStrings } from '@/lib/i18n/passes';
-import { walletStrings } from '@/lib/i18n/wallet';
+import { passStrings, walletStrings } from '@/lib/i18n/strings';
 
 import {
   describeTime,

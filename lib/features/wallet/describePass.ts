@@ -1,7 +1,6 @@
 import type { WalletPass } from '@/lib/features/pages/walletPass';
 import { normalizeLine } from '@/lib/foundation/text/typedText';
-import { passStrings } from '@/lib/i18n/passes';
-import { walletStrings } from '@/lib/i18n/wallet';
+import { passStrings, walletStrings } from '@/lib/i18n/strings';
 
 import {
   describeTime,

@@ -4,7 +4,7 @@ import {
   getCheckDigit,
   type EncodedCode,
 } from '@/lib/features/codes/createCode';
-import { FileRefusedError } from '@/lib/features/drafts/refusal';
+import { ImportError } from '@/lib/features/drafts/importError';
 import type { CodeFormat } from '@/lib/services/codeDetector';
 
 import { encodeText } from './characterSets';
@@ -42,7 +42,7 @@ async function encodeBarcode({
 
 /**
  * Returns the first barcode of the pass that can be drawn, or null if the pass has none. Rejects with
- * `FileRefusedError` if it has only others: a ticket without its code would fail at the gate.
+ * `ImportError` if it has only others: a ticket without its code would fail at the gate.
  */
 export async function readPassCode({
   barcodes,
@@ -55,6 +55,6 @@ export async function readPassCode({
     const code = await encodeBarcode(candidate);
     if (code) return { code, altText: candidate.altText };
   }
-  if (candidates.length > 0) throw new FileRefusedError('unsupportedPassCode');
+  if (candidates.length > 0) throw new ImportError('unsupportedPassCode');
   return null;
 }

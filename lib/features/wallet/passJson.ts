@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { FileRefusedError } from '@/lib/features/drafts/refusal';
+import { ImportError } from '@/lib/features/drafts/importError';
 import { walletPassSchema, type WalletPass } from '@/lib/features/pages/walletPass';
 
 import { parseLenientJson } from './lenientJson';
@@ -132,21 +132,21 @@ function listFields({ transitType: _transitType, ...fieldLists }: Structure): Fi
   return Object.values(fieldLists).flat();
 }
 
-/** Throws `FileRefusedError` if `text` is not JSON, or has neither a style nor a code. */
+/** Throws `ImportError` if `text` is not JSON, or has neither a style nor a code. */
 export function parsePassJson(text: string): PassJson {
   let json;
   try {
     json = passSchema.parse(parseLenientJson(text));
   } catch {
     // The parser's message quotes the file, so it is not passed on.
-    throw new FileRefusedError('invalidPass');
+    throw new ImportError('invalidPass');
   }
   const pass = { ...json, generic: json.generic ?? json.posterGeneric };
   // Some generators write every style, and fill only one.
   const styles = walletPassSchema.shape.style.options.filter((name) => pass[name]);
   const style = styles.find((name) => pass[name] && listFields(pass[name]).length > 0) ?? styles[0];
   if (!style && pass.barcodes.length + pass.barcode.length === 0) {
-    throw new FileRefusedError('invalidPass');
+    throw new ImportError('invalidPass');
   }
   const structure = (style && pass[style]) ?? structureSchema.parse({});
   const tagSets = [...listFields(structure), pass].map(({ semantics }) => semantics ?? {});

@@ -1,5 +1,5 @@
+import { walletStrings } from '@/lib/i18n/strings';
 import { formatCalendarDate } from '@/lib/i18n/values';
-import { walletStrings } from '@/lib/i18n/wallet';
 import type { DrawingItem, DrawingRow, DrawingSection } from '@/lib/services/pageDrawer';
 
 import { createCodeItem, DEFAULT_COLORS, PAGE_PADDING } from './drawnPage';

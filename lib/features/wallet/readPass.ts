@@ -1,7 +1,7 @@
 import { imageDimensionsFromData } from 'image-dimensions';
 
 import type { EncodedCode } from '@/lib/features/codes/createCode';
-import { FileRefusedError } from '@/lib/features/drafts/refusal';
+import { ImportError } from '@/lib/features/drafts/importError';
 import type { WalletPass } from '@/lib/features/pages/walletPass';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import { listPassFields } from '@/lib/i18n/passes';
@@ -61,7 +61,7 @@ async function readImage(
   const bytes = await files.read(name, MAX_IMAGE_BYTE_COUNT);
   const size = imageDimensionsFromData(bytes);
   if (!size) return null;
-  if (size.width * size.height > MAX_IMAGE_PIXEL_COUNT) throw new FileRefusedError('oversizedPass');
+  if (size.width * size.height > MAX_IMAGE_PIXEL_COUNT) throw new ImportError('oversizedPass');
   return bytes;
 }
 

@@ -1,8 +1,8 @@
 import {
-  FileRefusedError,
+  ImportError,
   MAX_FILE_BYTE_COUNT,
   MAX_PAGE_COUNT,
-} from '@/lib/features/drafts/refusal';
+} from '@/lib/features/drafts/importError';
 import type { WalletFormat } from '@/lib/features/pages/walletPass';
 import {
   readZipDirectory,
@@ -39,14 +39,14 @@ async function listEntries(reader: ByteSource): Promise<ZipEntry[]> {
     return entries.filter(({ name }) => !RESOURCE_FORK_PATTERN.test(name));
   } catch (error) {
     if (!(error instanceof UnreadableZipError)) throw error;
-    throw new FileRefusedError(error.reason === 'passwordProtected' ? 'password' : 'damaged');
+    throw new ImportError(error.reason === 'passwordProtected' ? 'password' : 'damaged');
   }
 }
 
 /** Reading an entry fails once it exceeds its declared size, so declared sizes are safe to check. */
 function assertSize(entries: readonly ZipEntry[], maxByteCount: number): void {
   const byteCount = entries.reduce((sum, entry) => sum + entry.byteCount, 0);
-  if (byteCount > maxByteCount) throw new FileRefusedError('oversizedPass');
+  if (byteCount > maxByteCount) throw new ImportError('oversizedPass');
 }
 
 function createPassFiles(
@@ -80,12 +80,12 @@ async function openNestedPass(source: ZipSource<ByteSource>, entry: ZipEntry): P
   };
   const entries = await listEntries(reader);
   const jsonEntry = entries.find(({ name }) => PASS_JSON_PATTERN.test(name));
-  if (!jsonEntry) throw new FileRefusedError('invalidPass');
+  if (!jsonEntry) throw new ImportError('invalidPass');
   return createPassFiles({ ...source, reader }, entries, jsonEntry);
 }
 
 /**
- * Reads only the directory of the ZIP file `source`. Rejects with `FileRefusedError` if the file is
+ * Reads only the directory of the ZIP file `source`. Rejects with `ImportError` if the file is
  * damaged, exceeds a limit or holds no pass.
  */
 export async function openWalletArchive(source: ZipSource<ByteSource>): Promise<WalletArchive> {
@@ -99,9 +99,9 @@ export async function openWalletArchive(source: ZipSource<ByteSource>): Promise<
     const isSigned = ['manifest.json', 'signature'].every((name) =>
       entries.some((entry) => entry.name === name),
     );
-    throw new FileRefusedError(isSigned ? 'invalidPass' : 'unsupported');
+    throw new ImportError(isSigned ? 'invalidPass' : 'unsupported');
   }
-  if (passEntries.length > MAX_PAGE_COUNT) throw new FileRefusedError('tooManyPasses');
+  if (passEntries.length > MAX_PAGE_COUNT) throw new ImportError('tooManyPasses');
   assertSize(entries, MAX_FILE_BYTE_COUNT);
 
   return {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createPageNumberSchema } from '@/lib/features/pages/pageNumberSchema';
-import { watchStrings } from '@/lib/i18n/watch';
+import { watchStrings } from '@/lib/i18n/strings';
 
 /** One-based and inclusive. */
 export interface PageRange {
@@ -14,7 +14,7 @@ export type PageRangeInput = Record<keyof PageRange, string>;
 export function createPageRangeSchema(pageCount: number): z.ZodType<PageRange, PageRangeInput> {
   const pageNumberSchema = createPageNumberSchema(
     pageCount,
-    watchStrings.pageOutOfRange(pageCount),
+    watchStrings.formatPageOutOfRange(pageCount),
   );
 
   return z

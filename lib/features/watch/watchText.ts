@@ -1,6 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import { commonStrings } from '@/lib/i18n/common';
+import { commonStrings } from '@/lib/i18n/strings';
 
 /** In Unicode code points, which is also what SQLite's `length` counts. */
 export const MAX_TEXT_LENGTH = 20_000;
@@ -19,7 +19,7 @@ export function listTextPages<Page extends { id: string }>(
   return pages
     .map((page, index) => ({
       ...page,
-      heading: pages.length > 1 ? `${commonStrings.pageNumber(index + 1)}\n` : '',
+      heading: pages.length > 1 ? `${commonStrings.formatPageNumber(index + 1)}\n` : '',
     }))
     .filter((page) => selectedIds.size === 0 || selectedIds.has(page.id));
 }

@@ -1,5 +1,5 @@
 import { createCategory } from '@/lib/features/categories/editCategories';
-import { sweepStorage } from '@/lib/features/storage/sweepStorage';
+import { deleteOrphanedFiles } from '@/lib/features/storage/deleteOrphanedFiles';
 import { exportBytes, restoreBytes } from '@/test/support/backups';
 import { FAULT_KINDS, runWithEachFault } from '@/test/support/faultInjection';
 import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
@@ -22,7 +22,7 @@ it.each(FAULT_KINDS)('restores everything or nothing after %s at any write', asy
     arrange: readLibrarySnapshot,
     act: (dependencies) => restoreBytes(dependencies, archiveBytes),
     async assert(dependencies, emptySnapshot, { error }) {
-      await sweepStorage(dependencies);
+      await deleteOrphanedFiles(dependencies);
 
       expect(await readLibrarySnapshot(dependencies)).toEqual(
         error ? emptySnapshot : restoredSnapshot,
@@ -48,7 +48,7 @@ it.each(FAULT_KINDS)('keeps the source files that have no row after %s', async (
     },
     act: (dependencies) => restoreBytes(dependencies, archiveBytes),
     async assert(dependencies, _context, { error }) {
-      await sweepStorage(dependencies);
+      await deleteOrphanedFiles(dependencies);
 
       const exist = await Promise.all(
         pages.map((page) => dependencies.fileStore.exists(page.sourcePath)),

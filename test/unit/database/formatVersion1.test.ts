@@ -6,7 +6,7 @@ import { getDetails } from '@/lib/features/details/detailRows';
 import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { reindexStaleRows } from '@/lib/features/search/staleIndexRows';
 import { getSettings } from '@/lib/features/settings/settings';
-import { sweepStorage } from '@/lib/features/storage/sweepStorage';
+import { deleteOrphanedFiles } from '@/lib/features/storage/deleteOrphanedFiles';
 import { getWatchItem } from '@/lib/features/watch/watchItemRows';
 import { getRectangleCorners } from '@/lib/foundation/math/quadrilateral';
 import { createRuntime } from '@/lib/runtime/runtime';
@@ -44,7 +44,7 @@ async function openStoredLibrary() {
   fs.cpSync(`${FIXTURE_DIRECTORY}/files`, `${services.baseDirectory}/files`, { recursive: true });
   await services.settingsStore.setItem('settings', readFixture('settings.json').toString());
   const runtime = await createRuntime(services);
-  await sweepStorage(runtime);
+  await deleteOrphanedFiles(runtime);
   return { ...services, ...runtime };
 }
 

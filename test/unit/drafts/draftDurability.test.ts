@@ -210,7 +210,7 @@ describe('a kill while picked photos are moved', () => {
 
     const { draft } = getSession(draftId);
     expect(listWidths(draft)).toEqual([100, 200]);
-    expect(draft.refusals).toEqual(Array(2).fill({ fileName: 'photo.jpg', cause: 'expired' }));
+    expect(draft.failures).toEqual(Array(2).fill({ fileName: 'photo.jpg', cause: 'expired' }));
   });
 });
 
@@ -229,10 +229,10 @@ describe('a restart', () => {
     const draftId = await scanPages();
     const files = ['a.pdf', 'b.pdf'].map((name) => createLockedPdfFile(services, name));
     await store.dispatch(addFiles(draftId, files, 'files'));
-    await store.dispatch(editDraft(draftId, { type: 'dismissRefusal', refusalIndex: 0 }));
+    await store.dispatch(editDraft(draftId, { type: 'dismissFailure', failureIndex: 0 }));
 
     await restartApp();
 
-    expect(listOpenDrafts()[0].refusals).toEqual([{ fileName: 'b.pdf', cause: 'password' }]);
+    expect(listOpenDrafts()[0].failures).toEqual([{ fileName: 'b.pdf', cause: 'password' }]);
   });
 });

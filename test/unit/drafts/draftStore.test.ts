@@ -64,7 +64,7 @@ describe('a running import', () => {
     await store.dispatch(cancelImport(draftId));
     await finishImport();
 
-    expect(getSession(draftId)).toMatchObject({ draft: { pages: [{}], refusals: [] } });
+    expect(getSession(draftId)).toMatchObject({ draft: { pages: [{}], failures: [] } });
     await expectNoStrayOrMissingFile({ ...services, ...runtime });
   });
 
@@ -198,7 +198,7 @@ describe('shares', () => {
     await deliverShares(files, files);
 
     expect(Object.values(store.getState().draft.sessions)).toMatchObject([
-      { draft: { pages: [{}, {}], refusals: [] } },
+      { draft: { pages: [{}, {}], failures: [] } },
     ]);
   });
 

@@ -7,7 +7,7 @@ import { listRecoveredFiles } from '@/lib/features/drafts/recoveredFiles';
 import { saveDraft, saveSeparateDocuments } from '@/lib/features/drafts/saveDraft';
 import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
 import { ensureVariant } from '@/lib/features/pages/pageFiles';
-import { sweepStorage } from '@/lib/features/storage/sweepStorage';
+import { deleteOrphanedFiles } from '@/lib/features/storage/deleteOrphanedFiles';
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import {
   createImageFile,
@@ -30,7 +30,7 @@ async function readState(dependencies) {
 }
 
 async function sweepAndExpectConsistency(dependencies) {
-  await sweepStorage(dependencies);
+  await deleteOrphanedFiles(dependencies);
   await expectNoStrayOrMissingFile(dependencies);
   await expectCurrentSearchIndex(dependencies);
 }
@@ -144,7 +144,7 @@ describe.each(FAULT_KINDS)('with %s at each write', (kind) => {
           draft,
         }),
       async assert(dependencies, oldDraft) {
-        await sweepStorage(dependencies);
+        await deleteOrphanedFiles(dependencies);
         expect(await listRecoveredFiles(dependencies, () => [])).toEqual([]);
         const [storedDraft] = await listDrafts(dependencies.database);
 

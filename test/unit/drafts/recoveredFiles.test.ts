@@ -9,7 +9,7 @@ import {
 import { saveDraft } from '@/lib/features/drafts/saveDraft';
 import { planSeparateDocuments } from '@/lib/features/drafts/separateDocuments';
 import { recordFileDeletions } from '@/lib/features/storage/fileDeletions';
-import { sweepStorage } from '@/lib/features/storage/sweepStorage';
+import { deleteOrphanedFiles } from '@/lib/features/storage/deleteOrphanedFiles';
 import { selectSession } from '@/lib/store/draftSelectors';
 import { commitDraft, discardOpenDraft, releaseDraft, storeDraft } from '@/lib/store/draftThunks';
 import { addFiles, openNewDraft, runImport } from '@/lib/store/importThunks';
@@ -49,7 +49,7 @@ async function launchWithEmptyDatabase() {
   const { sqlDriver } = await createFakeServices();
   services = { ...oldPhone, sqlDriver };
   ({ runtime, store } = await launchApp(services));
-  await sweepStorage(runtime);
+  await deleteOrphanedFiles(runtime);
 }
 
 const getDraft = (draftId) => selectSession(store.getState(), draftId).draft;
@@ -188,7 +188,7 @@ describe('a recovered file that cannot be read', () => {
 
     await store.dispatch(runImport(id));
 
-    expect(getDraft(id).refusals).toEqual([{ fileName: 'Recovered file 1', cause: 'damaged' }]);
+    expect(getDraft(id).failures).toEqual([{ fileName: 'Recovered file 1', cause: 'damaged' }]);
   });
 
   it('is deleted by Discard', async () => {
@@ -289,7 +289,7 @@ describe('a restore after the database is lost', () => {
 
     await store.dispatch(discardOpenDraft(id));
 
-    await sweepStorage(runtime);
+    await deleteOrphanedFiles(runtime);
     await expectNoStrayOrMissingFile({ ...oldPhone, ...runtime });
   });
 });

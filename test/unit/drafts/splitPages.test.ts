@@ -8,7 +8,7 @@ import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { saveDraft } from '@/lib/features/drafts/saveDraft';
 import { splitPages } from '@/lib/features/drafts/splitPages';
 import { listPages } from '@/lib/features/pages/pageRows';
-import { sweepStorage } from '@/lib/features/storage/sweepStorage';
+import { deleteOrphanedFiles } from '@/lib/features/storage/deleteOrphanedFiles';
 import { exportBytes, restoreBytes } from '@/test/support/backups';
 import { seedDetails } from '@/test/support/details';
 import { createImageFile, listIds, seedPdfDraft, storeEdits } from '@/test/support/drafts';
@@ -167,7 +167,7 @@ it.each(FAULT_KINDS)('splits with the other edits or not at all, with %s', async
     },
     act: (dependencies, { draft }) => splitAt(dependencies, draft, [0]),
     async assert(dependencies, { draft, oldSnapshot }, { error }) {
-      await sweepStorage(dependencies);
+      await deleteOrphanedFiles(dependencies);
       await expectNoStrayOrMissingFile(dependencies);
       await expectCurrentSearchIndex(dependencies);
       expect(await listDrafts(dependencies.database)).toHaveLength(error ? 1 : 0);

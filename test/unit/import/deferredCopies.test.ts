@@ -1,6 +1,6 @@
 import { importFiles } from '@/dev/samples/importFiles';
 import { restoreBackup } from '@/lib/features/backup/restoreBackup';
-import { MAX_FILE_BYTE_COUNT } from '@/lib/features/drafts/refusal';
+import { MAX_FILE_BYTE_COUNT } from '@/lib/features/drafts/importError';
 import { StorageFullError } from '@/lib/foundation/errors/storageFull';
 import { encodeFakePdf } from '@/test/fakes/fakeFiles';
 import { createBackupOptions, exportBytes } from '@/test/support/backups';
@@ -28,7 +28,7 @@ it('imports the rest of a batch, and names the file that cannot be read', async 
   const { draft } = await importFiles(dependencies, files);
 
   expect(draft.pages).toHaveLength(2);
-  expect(draft.refusals).toEqual([{ fileName: 'offline.pdf', cause: 'unavailable' }]);
+  expect(draft.failures).toEqual([{ fileName: 'offline.pdf', cause: 'unavailable' }]);
 });
 
 it('refuses a file over the size limit without copying it', async () => {
@@ -37,7 +37,7 @@ it('refuses a file over the size limit without copying it', async () => {
 
   const { draft } = await importFiles(dependencies, [file]);
 
-  expect(draft.refusals).toEqual([{ fileName: 'huge.pdf', cause: 'tooManyBytes' }]);
+  expect(draft.failures).toEqual([{ fileName: 'huge.pdf', cause: 'tooManyBytes' }]);
   expect(file.deferredCopy.write).not.toHaveBeenCalled();
 });
 
@@ -47,7 +47,7 @@ it('names a file whose copy does not fit', async () => {
 
   const { draft } = await importFiles(dependencies, [file]);
 
-  expect(draft.refusals).toEqual([{ fileName: 'lease.pdf', cause: 'storageFull' }]);
+  expect(draft.failures).toEqual([{ fileName: 'lease.pdf', cause: 'storageFull' }]);
 });
 
 it('restores a backup that has yet to be copied', async () => {

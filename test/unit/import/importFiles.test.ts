@@ -93,7 +93,7 @@ describe('file type', () => {
   });
 });
 
-describe('refusals', () => {
+describe('failures', () => {
   it.each([
     ['an empty file', new Uint8Array(0), 'empty'],
     ['a text file', Buffer.from('Dear tenant'), 'unsupported'],
@@ -107,9 +107,9 @@ describe('refusals', () => {
     ['a PDF of 201 pages', encodeFakePdf({ pages: Array(201).fill({}) }), 'tooManyPages'],
     ['a 201-megapixel image', encodeFakeImage({ width: 20_100, height: 10_000 }), 'tooManyPixels'],
   ])('refuses %s and stores nothing', async (_description, bytes, cause) => {
-    const { refusals } = await importBytes('input.pdf', bytes);
+    const { failures } = await importBytes('input.pdf', bytes);
 
-    expect(refusals).toEqual([{ fileName: 'input.pdf', cause }]);
+    expect(failures).toEqual([{ fileName: 'input.pdf', cause }]);
     expect(await listDrafts(dependencies.database)).toEqual([]);
     expect(listStoredFiles(dependencies)).toEqual([]);
   });
@@ -117,7 +117,7 @@ describe('refusals', () => {
   it.each([
     [100_000_000, []],
     [100_000_001, [{ fileName: 'large.jpg', cause: 'tooManyBytes' }]],
-  ])('applies the size limit to a file of %d bytes', async (byteCount, expectedRefusals) => {
+  ])('applies the size limit to a file of %d bytes', async (byteCount, expectedFailures) => {
     const file = createImageFile(dependencies, {}, 'large.jpg');
     fs.truncateSync(fileURLToPath(file.uri), byteCount);
     dependencies.imageProcessor = {
@@ -125,9 +125,9 @@ describe('refusals', () => {
       transformImage: async () => createImageFile(dependencies).uri,
     };
 
-    const { refusals } = await importFiles(dependencies, [file]);
+    const { failures } = await importFiles(dependencies, [file]);
 
-    expect(refusals).toEqual(expectedRefusals);
+    expect(failures).toEqual(expectedFailures);
   });
 
   it('renders no page of a PDF over the page limit', async () => {

@@ -1,6 +1,6 @@
 import { importFiles } from '@/dev/samples/importFiles';
 import { listRecoveredFiles } from '@/lib/features/drafts/recoveredFiles';
-import { importStrings } from '@/lib/i18n/import';
+import { importStrings } from '@/lib/i18n/strings';
 import { decodeFakeFile, encodeFakeTiff } from '@/test/fakes/fakeFiles';
 import { listStoredFiles } from '@/test/support/storeConsistency';
 import { createTestDependencies } from '@/test/support/testDependencies';
@@ -53,9 +53,9 @@ it.each([
 ])('refuses a TIFF with %s before it decodes a page', async (_description, bytes, cause) => {
   const renderPage = jest.spyOn(dependencies.imageProcessor.tiffDecoder, 'renderPage');
 
-  const { refusals } = await importBytes(bytes);
+  const { failures } = await importBytes(bytes);
 
-  expect(refusals).toEqual([{ fileName: 'scan.tif', cause }]);
+  expect(failures).toEqual([{ fileName: 'scan.tif', cause }]);
   expect(renderPage).not.toHaveBeenCalled();
   expect(listStoredFiles(dependencies)).toEqual([]);
 });
@@ -74,7 +74,9 @@ it('offers a TIFF that lost its rows once, in place of its pages', async () => {
 it('names the format where it cannot be decoded', async () => {
   delete dependencies.imageProcessor.tiffDecoder;
 
-  const { refusals } = await importBytes(encodeFakeTiff([{}]));
+  const { failures } = await importBytes(encodeFakeTiff([{}]));
 
-  expect(importStrings.refusalMessage('scan', refusals[0].cause)).toContain('is a TIFF image');
+  expect(importStrings.formatFailureMessage('scan', failures[0].cause)).toContain(
+    'is a TIFF image',
+  );
 });

@@ -12,7 +12,7 @@ import { updateDocuments } from '@/lib/features/documents/updateDocuments';
 import { isLockEnabled, storeLockEnabled } from '@/lib/features/lock/lockSetting';
 import { listPages } from '@/lib/features/pages/pageRows';
 import { recoverLibrary } from '@/lib/features/recovery/recoverLibrary';
-import { sweepStorage } from '@/lib/features/storage/sweepStorage';
+import { deleteOrphanedFiles } from '@/lib/features/storage/deleteOrphanedFiles';
 import { createRuntime } from '@/lib/runtime/runtime';
 import { createFakeServices } from '@/test/fakes/fakeServices';
 import expected from '@/test/fixtures/format-1/expected.json';
@@ -47,7 +47,7 @@ describe.each(Object.entries(DAMAGES))('with a database that is %s', (_, damage)
 
   it('keeps every source file through the next launch', async () => {
     await recoverLibrary(dependencies);
-    await sweepStorage(dependencies);
+    await deleteOrphanedFiles(dependencies);
 
     expect(await dependencies.fileStore.list('sources')).toHaveLength(pages.length);
   });
@@ -114,7 +114,7 @@ it('keeps the imported file of a document whose pages were lost', async () => {
   await zeroRootPage(dependencies, 'pages');
 
   await recoverLibrary(dependencies);
-  await sweepStorage(dependencies);
+  await deleteOrphanedFiles(dependencies);
 
   expect(await dependencies.fileStore.exists('sources/original.pdf')).toBe(true);
 });
@@ -167,7 +167,7 @@ it('deletes that file when a note that it holds is cleared', async () => {
   await recoverLibrary(dependencies);
 
   await updateDocuments(dependencies, [document.id], { notes: '' });
-  await sweepStorage(dependencies);
+  await deleteOrphanedFiles(dependencies);
 
   expect(await dependencies.fileStore.exists('damaged-databases')).toBe(false);
 });
@@ -179,7 +179,7 @@ it.each([
   await recoverLibrary(dependencies);
 
   await removeName();
-  await sweepStorage(dependencies);
+  await deleteOrphanedFiles(dependencies);
 
   expect(await dependencies.fileStore.exists('damaged-databases')).toBe(false);
 });

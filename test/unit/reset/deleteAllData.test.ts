@@ -3,7 +3,7 @@ import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { storeLockEnabled } from '@/lib/features/lock/lockSetting';
 import { deleteAllData, resumeDeleteAllData } from '@/lib/features/reset/deleteAllData';
 import { DEFAULT_SETTINGS, getSettings, updateSettings } from '@/lib/features/settings/settings';
-import { sweepStorage } from '@/lib/features/storage/sweepStorage';
+import { deleteOrphanedFiles } from '@/lib/features/storage/deleteOrphanedFiles';
 import { createRuntime } from '@/lib/runtime/runtime';
 import { registerCleanup } from '@/test/support/cleanups';
 import { DAMAGES } from '@/test/support/databaseDamage';
@@ -122,7 +122,7 @@ it.each(FAULT_KINDS)('leaves the whole library or nothing after %s at any write'
     act: deleteAllData,
     async assert(dependencies, previousState, { error }) {
       await resumeDeleteAllData(dependencies);
-      await sweepStorage(dependencies);
+      await deleteOrphanedFiles(dependencies);
 
       // Files that a reported failure leaves are offered as recovered pages, until it is repeated.
       expect([previousState.documents, []]).toContainEqual(

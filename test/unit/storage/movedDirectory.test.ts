@@ -7,7 +7,7 @@ import { saveDraft } from '@/lib/features/drafts/saveDraft';
 import { ensureVariant } from '@/lib/features/pages/pageFiles';
 import { listPageImages } from '@/lib/features/pages/pageRows';
 import { exportImportedFile } from '@/lib/features/sharing/exportImportedFile';
-import { sweepStorage } from '@/lib/features/storage/sweepStorage';
+import { deleteOrphanedFiles } from '@/lib/features/storage/deleteOrphanedFiles';
 import { createDirectoryFileStore } from '@/test/fakes/directoryFileStore';
 import { seedPdfDraft } from '@/test/support/drafts';
 import { createTestDependencies } from '@/test/support/testDependencies';
@@ -25,7 +25,7 @@ beforeEach(async () => {
   fs.renameSync(resolvePath('files'), resolvePath('moved'));
   const fileStore = createDirectoryFileStore(resolvePath('moved'), resolvePath('cache'));
   dependencies = { ...oldDependencies, fileStore };
-  await sweepStorage(dependencies);
+  await deleteOrphanedFiles(dependencies);
 });
 
 it("renders a document's page", async () => {

@@ -5,7 +5,7 @@ import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import { listDocumentIds } from '@/lib/features/library/libraryView';
 import { ensureVariant } from '@/lib/features/pages/pageFiles';
-import { sweepStorage } from '@/lib/features/storage/sweepStorage';
+import { deleteOrphanedFiles } from '@/lib/features/storage/deleteOrphanedFiles';
 import { restoreDocuments, trashDocuments } from '@/lib/features/trash/trashActions';
 import { getTrashCount, listTrashItems } from '@/lib/features/trash/trashItems';
 import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
@@ -105,7 +105,7 @@ describe('a favorite in a category', () => {
   it('is restored as it was, after a sweep of the storage', async () => {
     const expectedSnapshot = await readLibrarySnapshot(dependencies);
     await trashDocuments(dependencies, [documentId]);
-    await sweepStorage(dependencies);
+    await deleteOrphanedFiles(dependencies);
 
     await restoreDocuments(dependencies, [documentId]);
 

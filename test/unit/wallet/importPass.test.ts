@@ -234,19 +234,19 @@ describe('a bundle with a damaged pass', () => {
   it.each([1, 2, 3])('imports the others, and names pass %d', async (passNumber) => {
     const passes = [1, 2, 3].map((number) => (number === passNumber ? '{' : BOARDING_PASS));
 
-    const { draft, refusals } = await importBytes(createPkpasses(passes), 'Trip.pkpasses');
+    const { draft, failures } = await importBytes(createPkpasses(passes), 'Trip.pkpasses');
 
     expect(draft.pages).toHaveLength(2);
-    expect(refusals).toEqual([{ fileName: 'Trip.pkpasses', cause: 'invalidPass', passNumber }]);
+    expect(failures).toEqual([{ fileName: 'Trip.pkpasses', cause: 'invalidPass', passNumber }]);
   });
 
-  it('is complete after a restart, and keeps its refusal', async () => {
+  it('is complete after a restart, and keeps its failure', async () => {
     await importBytes(createPkpasses([BOARDING_PASS, '{']));
 
     const [draft] = await listDrafts(dependencies.database);
 
     expect(listPendingFiles(draft)).toEqual([]);
-    expect(draft.refusals).toMatchObject([{ passNumber: 2 }]);
+    expect(draft.failures).toMatchObject([{ passNumber: 2 }]);
   });
 
   it('leaves no file if all its passes are damaged', async () => {
@@ -312,12 +312,12 @@ describe('a file', () => {
   ])('that %s is refused, and the next file is imported', async (_name, createBytes, cause) => {
     const file = dependencies.createIncomingFile('ticket.pkpass', createBytes());
 
-    const { draft, refusals } = await importFiles(dependencies, [
+    const { draft, failures } = await importFiles(dependencies, [
       file,
       createImageFile(dependencies),
     ]);
 
-    expect(refusals).toEqual([{ fileName: 'ticket.pkpass', cause }]);
+    expect(failures).toEqual([{ fileName: 'ticket.pkpass', cause }]);
     expect(await dependencies.fileStore.list('sources')).toEqual([
       draft.pages[0].sourcePath.replace('sources/', ''),
     ]);

@@ -1,5 +1,5 @@
 import { commonStrings } from './common';
-import { formatCount } from './format';
+import { formatCount } from '../format';
 
 export const trashStrings = {
   title: 'Recently Deleted',
@@ -15,7 +15,7 @@ export const trashStrings = {
   formatRestoreLabel: (title: string) => `Restore ${title}`,
   formatActionsLabel: (title: string) => `More actions for ${title}`,
   formatRestored: (count: number) =>
-    count === 1 ? 'Document restored' : `${commonStrings.documentCount(count)} restored`,
+    count === 1 ? 'Document restored' : `${commonStrings.formatDocumentCount(count)} restored`,
 
   formatDeleteMessage: (count: number, dayCount: number) =>
     count === 1
@@ -28,11 +28,11 @@ export const trashStrings = {
   formatDeletedPermanently: (count: number) =>
     count === 1
       ? 'Document deleted permanently'
-      : `${commonStrings.documentCount(count)} deleted permanently`,
+      : `${commonStrings.formatDocumentCount(count)} deleted permanently`,
 
   emptyTrash: 'Empty',
   emptyTrashLabel: 'Empty Recently Deleted',
   emptyTrashTitle: 'Empty Recently Deleted?',
   formatEmptyTrashMessage: (count: number) =>
-    `${commonStrings.documentCount(count)} will be erased from this phone. This can’t be undone.`,
+    `${commonStrings.formatDocumentCount(count)} will be erased from this phone. This can’t be undone.`,
 } as const;

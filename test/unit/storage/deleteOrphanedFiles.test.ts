@@ -1,6 +1,6 @@
 import { ensureVariant } from '@/lib/features/pages/pageFiles';
 import { recordFileDeletions } from '@/lib/features/storage/fileDeletions';
-import { SWEEP_BATCH_SIZE, sweepStorage } from '@/lib/features/storage/sweepStorage';
+import { ORPHAN_BATCH_SIZE, deleteOrphanedFiles } from '@/lib/features/storage/deleteOrphanedFiles';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
@@ -10,7 +10,7 @@ it.each(['derived/stray/r0.thumbnail.jpg', 'temporary/exports/Lease.pdf'])(
     const dependencies = await createTestDependencies();
     await dependencies.fileStore.writeBytes(path, new Uint8Array(1));
 
-    await sweepStorage(dependencies);
+    await deleteOrphanedFiles(dependencies);
 
     expect(await dependencies.fileStore.exists(path)).toBe(false);
   },
@@ -27,21 +27,21 @@ it('keeps the original, the source and the thumbnail of a saved page', async () 
     await ensureVariant(dependencies, pages[0], 'thumbnail'),
   ];
 
-  await sweepStorage(dependencies);
+  await deleteOrphanedFiles(dependencies);
 
   expect(await Promise.all(paths.map(dependencies.fileStore.exists))).toEqual([true, true, true]);
 });
 
 it('deletes more unreferenced files than one batch holds', async () => {
   const dependencies = await createTestDependencies();
-  for (let index = 0; index <= SWEEP_BATCH_SIZE; index++) {
+  for (let index = 0; index <= ORPHAN_BATCH_SIZE; index++) {
     await dependencies.fileStore.writeBytes(
       `derived/stray-${index}/r0.thumbnail.jpg`,
       new Uint8Array(1),
     );
   }
 
-  await sweepStorage(dependencies);
+  await deleteOrphanedFiles(dependencies);
 
   expect(await dependencies.fileStore.list('derived')).toEqual([]);
 });
@@ -50,7 +50,7 @@ it('keeps a source file that has no row and was not recorded for deletion', asyn
   const dependencies = await createTestDependencies();
   await dependencies.fileStore.writeBytes('sources/scan.jpg', new Uint8Array(1));
 
-  await sweepStorage(dependencies);
+  await deleteOrphanedFiles(dependencies);
 
   expect(await dependencies.fileStore.list('sources')).toEqual(['scan.jpg']);
 });
@@ -60,7 +60,7 @@ it('deletes the source file of a page whose deletion was killed after its commit
   await seedDocument(dependencies);
   await dependencies.sqlDriver.run('DELETE FROM documents');
 
-  await sweepStorage(dependencies);
+  await deleteOrphanedFiles(dependencies);
 
   expect(await dependencies.fileStore.list('sources')).toEqual([]);
 });
@@ -70,7 +70,7 @@ it('keeps a recorded file that a page refers to', async () => {
   const { pages } = await seedDocument(dependencies);
   await recordFileDeletions(dependencies.sqlDriver, [pages[0].sourcePath]);
 
-  await sweepStorage(dependencies);
+  await deleteOrphanedFiles(dependencies);
 
   expect(await dependencies.fileStore.exists(pages[0].sourcePath)).toBe(true);
 });

@@ -3,7 +3,7 @@ export const codeCardStrings = {
   show: 'Show',
   enlarge: 'Enlarge code',
   copyPassword: 'Copy password',
-  rawValue: (value: string) => `Raw value: ${value}`,
+  formatRawValue: (value: string) => `Raw value: ${value}`,
   formatAddOn: (digits: string) => `Add-on ${digits}`,
   wifiNetwork: 'Wi-Fi network',
   notRedrawn: 'This code can’t be redrawn exactly, so it’s shown as it appears on the page.',
@@ -11,10 +11,10 @@ export const codeCardStrings = {
   noCodesMessage:
     'If a page has a QR code or barcode, crop closer to it in Edit Pages, or type it in.',
   title: 'Code',
-  scanHint: (formatName: string) => `${formatName} · Hold it up to the scanner`,
+  formatScanHint: (formatName: string) => `${formatName} · Hold it up to the scanner`,
   previousCode: 'Previous code',
   nextCode: 'Next code',
-  position: (codeNumber: number, codeCount: number) => `Code ${codeNumber} of ${codeCount}`,
+  formatPosition: (codeNumber: number, codeCount: number) => `Code ${codeNumber} of ${codeCount}`,
   notFoundTitle: 'Code not found',
   notFoundMessage: 'Its page may have been changed or deleted.',
 } as const;

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 
-import { formatNumber } from './format';
-import { formatCalendarDate } from './values';
+import { formatNumber } from '../format';
+import { formatCalendarDate } from '../values';
 
 export const reminderStrings = {
   remindMe: 'Remind me',

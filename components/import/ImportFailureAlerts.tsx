@@ -4,60 +4,59 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { InlineAlert } from '@/components/InlineAlert';
 import { useAppDispatch } from '@/hooks/useStore';
-import type { Draft, Refusal } from '@/lib/features/drafts/draft';
-import { commonStrings } from '@/lib/i18n/common';
-import { importStrings } from '@/lib/i18n/import';
+import type { Draft, ImportFailure } from '@/lib/features/drafts/draft';
+import { commonStrings, importStrings } from '@/lib/i18n/strings';
 import { editDraft } from '@/lib/store/draftThunks';
 
 const COLLAPSED_ALERT_COUNT = 3;
 
-function describeRefusal({ fileName, cause, passNumber }: Refusal): {
+function describeFailure({ fileName, cause, passNumber }: ImportFailure): {
   title: string;
   message: string;
 } {
   return passNumber === undefined
     ? {
-        title: importStrings.refusalTitle(cause),
-        message: importStrings.refusalMessage(fileName, cause),
+        title: importStrings.getFailureTitle(cause),
+        message: importStrings.formatFailureMessage(fileName, cause),
       }
     : {
-        title: importStrings.passRefusalTitle,
-        message: importStrings.formatPassRefusal(fileName, passNumber, cause),
+        title: importStrings.passFailureTitle,
+        message: importStrings.formatPassFailure(fileName, passNumber, cause),
       };
 }
 
 /** One alert for each skipped file or pass, with its name and the cause. */
-export function RefusalAlerts({ draft }: { draft: Draft }): ReactNode {
+export function ImportFailureAlerts({ draft }: { draft: Draft }): ReactNode {
   const dispatch = useAppDispatch();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { refusals } = draft;
-  const visibleRefusals = isExpanded ? refusals : refusals.slice(0, COLLAPSED_ALERT_COUNT);
-  const hiddenCount = refusals.length - visibleRefusals.length;
+  const { failures } = draft;
+  const visibleFailures = isExpanded ? failures : failures.slice(0, COLLAPSED_ALERT_COUNT);
+  const hiddenCount = failures.length - visibleFailures.length;
 
-  function dismissRefusal(refusalIndex: number): void {
-    void dispatch(editDraft(draft.id, { type: 'dismissRefusal', refusalIndex }));
+  function dismissFailure(failureIndex: number): void {
+    void dispatch(editDraft(draft.id, { type: 'dismissFailure', failureIndex }));
   }
 
   return (
     <>
-      {visibleRefusals.map((refusal, index) => (
+      {visibleFailures.map((failure, index) => (
         <InlineAlert
           key={index}
           tone="error"
-          {...describeRefusal(refusal)}
+          {...describeFailure(failure)}
           trailing={
             <IconButton
               label={commonStrings.dismiss}
               icon="close"
               color="danger"
-              onPress={() => dismissRefusal(index)}
+              onPress={() => dismissFailure(index)}
             />
           }
         />
       ))}
       {hiddenCount > 0 && (
         <Button
-          label={importStrings.moreRefusals(hiddenCount)}
+          label={importStrings.formatMoreFailures(hiddenCount)}
           variant="plain"
           isCompact
           onPress={() => setIsExpanded(true)}

@@ -1,13 +1,13 @@
-import { formatNumber } from './format';
+import { formatNumber } from '../format';
 
 export const documentFormStrings = {
   title: 'Title',
   titleRequired: 'Enter a title. It can’t be only spaces.',
-  useTitle: (title: string) => `Use “${title}”`,
+  formatUseTitle: (title: string) => `Use “${title}”`,
   category: 'Category',
   notesPlaceholder: 'Anything worth remembering',
   favorite: 'Favorite',
-  counter: (count: number, maxCount: number) =>
+  formatCounter: (count: number, maxCount: number) =>
     `${formatNumber(count)} / ${formatNumber(maxCount)}`,
-  tooLong: (maxCount: number) => `Use ${formatNumber(maxCount)} characters or fewer.`,
+  formatTooLong: (maxCount: number) => `Use ${formatNumber(maxCount)} characters or fewer.`,
 } as const;

@@ -1,7 +1,7 @@
 import type { SyncError, WatchSelection } from '@/lib/features/watch/watchItem';
 
 import { commonStrings } from './common';
-import { formatByteCount, formatCount, formatNumber } from './format';
+import { formatByteCount, formatCount, formatNumber } from '../format';
 
 const OVER_BUDGET = 'Remove pages or choose Compact';
 
@@ -23,7 +23,7 @@ function describeSelection(selection: WatchSelection): string {
   const { pageIds, codeIds, clips, includeText, includeNotes } = selection;
   const description = [
     clips.length > 0 && formatCount(clips.length, 'clip', 'clips'),
-    pageIds.length > 0 && commonStrings.pageCount(pageIds.length),
+    pageIds.length > 0 && commonStrings.formatPageCount(pageIds.length),
     includeText && 'text',
     includeNotes && 'notes',
     codeIds.length > 0 && formatCount(codeIds.length, 'code', 'codes'),
@@ -47,7 +47,7 @@ export const watchStrings = {
   outdatedCopy: 'Your watch won’t keep the earlier copy, which has content that you removed.',
   syncErrors: SYNC_ERRORS,
   describeSelection,
-  usage: (byteCount: number, maxByteCount: number) =>
+  formatUsage: (byteCount: number, maxByteCount: number) =>
     `${formatByteCount(byteCount)} of ${formatByteCount(maxByteCount)}`,
 
   pairAdvice: 'Send saves your selection for later. It goes to your Apple Watch once you pair one.',
@@ -71,7 +71,7 @@ export const watchStrings = {
   pin: 'Pin to the top',
   pinned: 'Pinned',
   unpin: 'Unpin',
-  pagesHeader: (selectedCount: number, pageCount: number) =>
+  formatPagesHeader: (selectedCount: number, pageCount: number) =>
     `Pages · ${formatNumber(selectedCount)} of ${formatNumber(pageCount)}`,
   selectAllCodes: 'Select all codes',
   selectNoCodes: 'Select none of the codes',
@@ -82,7 +82,7 @@ export const watchStrings = {
   rangeSelect: 'Select these pages',
   rangeAdd: 'Add to selection',
   rangeReversed: 'Can’t be before the first page.',
-  pageOutOfRange: (pageCount: number) => `Enter a page from 1 to ${formatNumber(pageCount)}.`,
+  formatPageOutOfRange: (pageCount: number) => `Enter a page from 1 to ${formatNumber(pageCount)}.`,
   imageQuality: 'Image quality',
   extractedText: 'Extracted text',
   textScopes: { wholeDocument: 'Whole document', selectedPages: 'Ticked pages only' },
@@ -90,23 +90,23 @@ export const watchStrings = {
   followsAddedPages: 'Pages and codes you add later are sent too.',
   textRecognizing: 'Recognizing… The watch gets it when it’s ready.',
   textFailed: 'The text couldn’t be recognized',
-  textLength: (count: number) => formatCount(count, 'character', 'characters'),
-  textCut: (maxCount: number, count: number) =>
+  formatTextLength: (count: number) => formatCount(count, 'character', 'characters'),
+  formatTextCut: (maxCount: number, count: number) =>
     `Cut to ${formatNumber(maxCount)} of ${formatNumber(count)} characters`,
-  codeName: (formatName: string, pageNumber: number) => `${formatName} · Page ${pageNumber}`,
+  formatCodeName: (formatName: string, pageNumber: number) => `${formatName} · Page ${pageNumber}`,
   codeTooDense: 'Too dense for the watch',
   codeTooDenseAdvice: 'It may not scan from your wrist. Keep your phone at hand.',
-  sendPageInstead: (pageNumber: number) => `Send page ${pageNumber} instead`,
-  codeNotRedrawable: (formatName: string) =>
+  formatSendPageInstead: (pageNumber: number) => `Send page ${pageNumber} instead`,
+  formatCodeNotRedrawable: (formatName: string) =>
     `Its ${formatName} code can’t be redrawn on the watch.`,
   codes: 'Codes',
   lookingForCodes: 'Looking for codes',
-  findingProgress: (finishedCount: number, pageCount: number) =>
-    `${formatNumber(finishedCount)} of ${commonStrings.pageCount(pageCount)} checked`,
+  formatFindingProgress: (finishedCount: number, pageCount: number) =>
+    `${formatNumber(finishedCount)} of ${commonStrings.formatPageCount(pageCount)} checked`,
   codeScanFailed: 'Some pages couldn’t be checked for codes',
   sizeMeter: 'Size on the watch',
-  freeForWatch: (byteCount: number) => `${formatByteCount(byteCount)} free for the watch`,
-  otherItemsUsage: (byteCount: number, maxByteCount: number) =>
+  formatFreeSpace: (byteCount: number) => `${formatByteCount(byteCount)} free for the watch`,
+  formatOtherItemsUsage: (byteCount: number, maxByteCount: number) =>
     `Your other watch items use ${formatByteCount(byteCount)} of ${formatByteCount(maxByteCount)}.`,
   send: 'Send',
   sendWithoutWaiting: 'Send without waiting',
@@ -115,7 +115,7 @@ export const watchStrings = {
   savedForLater: 'Selection saved for later',
   toolbarAction: 'Watch',
   formatSendingCount: (count: number) =>
-    `Sending ${commonStrings.documentCount(count)} to your watch`,
+    `Sending ${commonStrings.formatDocumentCount(count)} to your watch`,
   formatTooManyDocuments: (maxCount: number) =>
     `Select up to ${formatNumber(maxCount)} documents to send to your watch`,
   formatAddedCount: (addedCount: number, documentCount: number) =>
@@ -148,9 +148,9 @@ export const watchStrings = {
     appNotInstalled: 'Install Wristfolio from the Watch app on your iPhone.',
   },
   pendingAdvice: 'Open Wristfolio on your watch to speed up pending items.',
-  used: (usage: string) => `${usage} used`,
-  itemCount: (count: number) => formatCount(count, 'item', 'items'),
-  statusCounts: (sentCount: number, pendingCount: number, failedCount: number) =>
+  formatUsed: (usage: string) => `${usage} used`,
+  formatItemCount: (count: number) => formatCount(count, 'item', 'items'),
+  formatStatusCounts: (sentCount: number, pendingCount: number, failedCount: number) =>
     `${sentCount} sent, ${pendingCount} pending, ${failedCount} failed`,
   emptyTitle: 'Nothing on your watch yet',
   emptyTitleWhileRemoving: 'No watch items',
@@ -163,7 +163,7 @@ export const watchStrings = {
   change: 'Change',
   changeSelection: 'Change what’s synced',
   openDocument: 'Open document',
-  lastSent: (dateTime: string) => `Last sent ${dateTime}`,
-  moreActions: (title: string) => `More actions for ${title}`,
-  itemAction: (action: string, title: string) => `${action} ${title}`,
+  formatLastSent: (dateTime: string) => `Last sent ${dateTime}`,
+  formatActionsLabel: (title: string) => `More actions for ${title}`,
+  formatItemAction: (action: string, title: string) => `${action} ${title}`,
 } as const;

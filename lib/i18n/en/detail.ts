@@ -1,12 +1,12 @@
 import { commonStrings } from './common';
-import { formatNumber } from './format';
+import { formatNumber } from '../format';
 
 export const detailStrings = {
   title: 'Document',
   notFoundTitle: 'Document not found',
   notFoundMessage: 'It may have been deleted. Your other documents are in the Library.',
-  subtitle: (categoryName: string, pageCount: number) =>
-    `${categoryName} · ${commonStrings.pageCount(pageCount)}`,
+  formatSubtitle: (categoryName: string, pageCount: number) =>
+    `${categoryName} · ${commonStrings.formatPageCount(pageCount)}`,
   addFavorite: 'Add to favorites',
   removeFavorite: 'Remove from favorites',
   editPages: 'Edit Pages',
@@ -19,7 +19,7 @@ export const detailStrings = {
   dismissSuggestedTitle: 'Dismiss suggested title',
 
   pages: 'Pages',
-  pageCounter: (pageNumber: number, pageCount: number) => `${pageNumber} / ${pageCount}`,
+  formatPageCounter: (pageNumber: number, pageCount: number) => `${pageNumber} / ${pageCount}`,
   showPages: 'Show pages',
   hidePages: 'Hide pages',
   formatViewPage: (pageNumber: number) => `View page ${formatNumber(pageNumber)}`,
@@ -28,21 +28,21 @@ export const detailStrings = {
   previousPage: 'Previous page',
   nextPage: 'Next page',
   goToPage: 'Go to page',
-  goToPageFrom: (counter: string) => `${counter}, Go to page`,
+  formatGoToPageLabel: (counter: string) => `${counter}, Go to page`,
   pageNumber: 'Page number',
-  pageRange: (pageCount: number) => `1 to ${pageCount}`,
-  pageNumberInvalid: (pageCount: number) => `Enter a page number from 1 to ${pageCount}.`,
+  formatPageRange: (pageCount: number) => `1 to ${pageCount}`,
+  formatInvalidPageNumber: (pageCount: number) => `Enter a page number from 1 to ${pageCount}.`,
   go: 'Go',
 
   tabs: 'Document content',
   textTab: 'Text',
-  codesTab: (codeCount: number) => (codeCount > 0 ? `Codes · ${codeCount}` : 'Codes'),
+  formatCodesTab: (codeCount: number) => (codeCount > 0 ? `Codes · ${codeCount}` : 'Codes'),
   infoTab: 'Info',
 
-  progress: (finishedPageCount: number, pageCount: number) =>
-    `${finishedPageCount} of ${commonStrings.pageCount(pageCount)}`,
-  failedPages: (failedPageCount: number) =>
-    `${commonStrings.pageCount(failedPageCount)} couldn’t be read.`,
+  formatProgress: (finishedPageCount: number, pageCount: number) =>
+    `${finishedPageCount} of ${commonStrings.formatPageCount(pageCount)}`,
+  formatFailedPages: (failedPageCount: number) =>
+    `${commonStrings.formatPageCount(failedPageCount)} couldn’t be read.`,
   ocr: {
     running: commonStrings.recognizing,
     done: 'Text recognition finished',
@@ -75,7 +75,7 @@ export const detailStrings = {
   approximateMatches: 'No exact match. These are similar.',
   formatQueryPosition: (query: string, matchNumber: number, matchCount: number) =>
     `“${query}” · ${formatNumber(matchNumber)} of ${formatNumber(matchCount)}`,
-  matchPosition: (matchNumber: number, matchCount: number) =>
+  formatMatchPosition: (matchNumber: number, matchCount: number) =>
     `${formatNumber(matchNumber)} of ${formatNumber(matchCount)}`,
 
   saveChanges: 'Save changes',

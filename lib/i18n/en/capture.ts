@@ -1,11 +1,11 @@
 import { commonStrings } from './common';
-import { formatCount, formatDateTime } from './format';
+import { formatCount, formatDateTime } from '../format';
 
-const { pageCount, documentCount } = commonStrings;
+const { formatPageCount, formatDocumentCount } = commonStrings;
 
 export const captureStrings = {
-  defaultTitle: (time: number) => `Scan ${formatDateTime(time)}`,
-  numberedTitle: (title: string, documentNumber: number) => `${title} (${documentNumber})`,
+  formatDefaultTitle: (time: number) => `Scan ${formatDateTime(time)}`,
+  formatNumberedTitle: (title: string, documentNumber: number) => `${title} (${documentNumber})`,
 
   scannerOpeningTitle: 'Opening the scanner',
   scannerOpeningMessage: 'Lay the page flat in good light. You can scan several pages in a row.',
@@ -20,18 +20,20 @@ export const captureStrings = {
 
   reviewTitle: 'Review pages',
   editTitle: 'Edit pages',
-  reviewSubtitle: (count: number, selectedCount: number) =>
-    selectedCount > 0 ? `${pageCount(count)} · ${selectedCount} selected` : pageCount(count),
+  formatReviewSubtitle: (count: number, selectedCount: number) =>
+    selectedCount > 0
+      ? `${formatPageCount(count)} · ${selectedCount} selected`
+      : formatPageCount(count),
   reviewHint: 'Tap to select. Hold and drag to reorder.',
   addPages: 'Add pages',
   scanDescription: 'Use the camera',
   moveEarlier: 'Move earlier',
   moveLater: 'Move later',
-  movedTo: (pageNumber: number) => `Moved to page ${pageNumber}`,
+  formatMovedTo: (pageNumber: number) => `Moved to page ${pageNumber}`,
   moved: { earlier: 'Moved earlier', later: 'Moved later' },
   deleteUndone: 'Delete undone',
-  pagesRotated: (count: number) => `${pageCount(count)} rotated`,
-  pagesDeleted: (count: number) => `${pageCount(count)} deleted`,
+  formatPagesRotated: (count: number) => `${formatPageCount(count)} rotated`,
+  formatPagesDeleted: (count: number) => `${formatPageCount(count)} deleted`,
   pagesWaitingTitle: 'Your pages are waiting',
   pagesWaitingMessage: 'They appear here when the import continues.',
   noPagesTitle: 'No pages',
@@ -68,18 +70,19 @@ export const captureStrings = {
   formatRecoveryOffer: (count: number) =>
     count === 1
       ? '1 page on this phone isn’t in your library.'
-      : `${pageCount(count)} on this phone aren’t in your library.`,
+      : `${formatPageCount(count)} on this phone aren’t in your library.`,
   formatRecoveredName: (fileNumber: number) => `Recovered file ${fileNumber}`,
 
   infoTitle: 'Document info',
   saveSeparately: 'Save as separate documents',
-  formatSeparateFiles: (count: number) => `${documentCount(count)}, one for each file`,
-  formatSeparatePages: (count: number) => `${documentCount(count)}, one for each page`,
+  formatSeparateFiles: (count: number) => `${formatDocumentCount(count)}, one for each file`,
+  formatSeparatePages: (count: number) => `${formatDocumentCount(count)}, one for each page`,
   formatSeparateParts: (count: number) =>
-    `${documentCount(count)}, one for each file or scanned page`,
+    `${formatDocumentCount(count)}, one for each file or scanned page`,
   useFileNames: 'Use file names as titles',
-  moreDocuments: (count: number) => `and ${formatCount(count, 'more document', 'more documents')}`,
-  documentsSaved: (count: number) => `${documentCount(count)} saved`,
+  formatMoreDocuments: (count: number) =>
+    `and ${formatCount(count, 'more document', 'more documents')}`,
+  formatDocumentsSaved: (count: number) => `${formatDocumentCount(count)} saved`,
   saveFailedTitle: 'This couldn’t be saved',
   saveFailedMessage: 'Your pages are still here. Please try again.',
 } as const;

@@ -1,29 +1,29 @@
 import { commonStrings } from './common';
-import { formatNumber } from './format';
+import { formatNumber } from '../format';
 
 export const categoryStrings = {
   add: 'Add category',
   newCategory: 'New category',
   newCategoryChip: 'New category…',
   rename: 'Rename category',
-  renameNamed: (name: string) => `Rename ${name}`,
-  deleteNamed: (name: string) => `Delete ${name}`,
+  formatRenameLabel: (name: string) => `Rename ${name}`,
+  formatDeleteLabel: (name: string) => `Delete ${name}`,
   name: 'Name',
   namePlaceholder: 'Receipts, Travel…',
   nameRequired: 'Enter a name. It can’t be only spaces.',
-  nameTaken: (name: string) => `“${name}” is already there. Choose another name.`,
+  formatNameTaken: (name: string) => `“${name}” is already there. Choose another name.`,
   discardNameMessage: 'The name that you typed hasn’t been saved.',
-  deleteTitle: (name: string) => `Delete “${name}”?`,
-  deleteMessage: (documentCount: number) => {
+  formatDeleteTitle: (name: string) => `Delete “${name}”?`,
+  formatDeleteMessage: (documentCount: number) => {
     if (documentCount === 0) return 'It has no documents.';
     const verb = documentCount === 1 ? 'moves' : 'move';
-    return `Its ${commonStrings.documentCount(documentCount)} ${verb} to Uncategorized.`;
+    return `Its ${commonStrings.formatDocumentCount(documentCount)} ${verb} to Uncategorized.`;
   },
   added: 'Category added',
   deleted: 'Category deleted',
   emptyTitle: 'No categories yet',
   emptyMessage: 'Group your documents, say as Receipts or Travel, then filter the Library by them.',
-  showAll: (count: number) => `All ${formatNumber(count)} categories…`,
+  formatShowAll: (count: number) => `All ${formatNumber(count)} categories…`,
   choose: 'Choose a category',
   find: 'Find a category',
   noMatches: 'No category has that name.',

@@ -1,4 +1,4 @@
-import { formatCount, formatNumber } from './format';
+import { formatCount, formatNumber } from '../format';
 
 const MAX_LISTED_PAGE_COUNT = 10;
 
@@ -117,7 +117,7 @@ export const backupStrings = {
   restoreInterruptedTitle: 'The restore didn’t finish',
   restoreInterruptedMessage: 'No documents were added or removed. Please try again.',
   unchanged: 'Your library is unchanged.',
-  refusals: {
+  failures: {
     foreign: 'The file isn’t a Wristfolio backup.',
     truncated: 'The file is incomplete. Download or copy it again.',
     damaged: 'The file is damaged.',

@@ -1,18 +1,18 @@
-import type { RefusalCause } from '@/lib/features/drafts/draft';
+import type { ImportFailureCause } from '@/lib/features/drafts/draft';
 import {
   MAX_FILE_BYTE_COUNT,
   MAX_IMAGE_PIXEL_COUNT,
   MAX_PAGE_COUNT,
-} from '@/lib/features/drafts/refusal';
+} from '@/lib/features/drafts/importError';
 
 import { commonStrings } from './common';
-import { formatByteCount, formatCount } from './format';
+import { formatByteCount, formatCount } from '../format';
 
 const CANNOT_OPEN = "This file can't be opened";
 const TOO_LARGE = 'File too large';
 
 /** Each `reason` completes a sentence that starts with the file's name. */
-const REFUSALS: Record<RefusalCause, { title: string; reason: string }> = {
+const FAILURES: Record<ImportFailureCause, { title: string; reason: string }> = {
   empty: { title: CANNOT_OPEN, reason: 'is empty' },
   unsupported: { title: CANNOT_OPEN, reason: 'is not a PDF, a supported image or a Wallet pass' },
   password: { title: CANNOT_OPEN, reason: 'is protected by a password' },
@@ -58,8 +58,10 @@ export const importStrings = {
   photos: 'Photos',
   photosDescription: 'Choose one or more images',
   importing: 'Importing…',
-  importingPage: (pageNumber: number, count: number) => `Importing page ${pageNumber} of ${count}`,
-  importingFile: (fileNumber: number, count: number) => `Importing file ${fileNumber} of ${count}`,
+  formatImportingPage: (pageNumber: number, count: number) =>
+    `Importing page ${pageNumber} of ${count}`,
+  formatImportingFile: (fileNumber: number, count: number) =>
+    `Importing file ${fileNumber} of ${count}`,
   formatPreparingPage: (pageNumber: number) => `Preparing page ${pageNumber}`,
   importPaused: 'Import paused',
   importFailed: {
@@ -77,12 +79,12 @@ export const importStrings = {
     photos: 'Wristfolio was closed before your photos were added. Please add them again.',
   },
   shareWaiting: 'File received. It opens when you finish here.',
-  refusalTitle: (cause: RefusalCause) => REFUSALS[cause].title,
-  refusalMessage: (fileName: string, cause: RefusalCause) =>
-    `${fileName} ${REFUSALS[cause].reason}.`,
-  passRefusalTitle: "This pass can't be opened",
-  formatPassRefusal: (fileName: string, passNumber: number, cause: RefusalCause) =>
-    `Pass ${passNumber} of ${fileName} ${REFUSALS[cause].reason}.`,
-  moreRefusals: (count: number) =>
+  getFailureTitle: (cause: ImportFailureCause) => FAILURES[cause].title,
+  formatFailureMessage: (fileName: string, cause: ImportFailureCause) =>
+    `${fileName} ${FAILURES[cause].reason}.`,
+  passFailureTitle: "This pass can't be opened",
+  formatPassFailure: (fileName: string, passNumber: number, cause: ImportFailureCause) =>
+    `Pass ${passNumber} of ${fileName} ${FAILURES[cause].reason}.`,
+  formatMoreFailures: (count: number) =>
     `Show ${formatCount(count, 'more skipped file', 'more skipped files')}`,
 } as const;

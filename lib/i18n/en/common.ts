@@ -1,4 +1,4 @@
-import { formatCount } from './format';
+import { formatCount } from '../format';
 
 export const commonStrings = {
   appName: 'Wristfolio',
@@ -27,10 +27,11 @@ export const commonStrings = {
   syncToWatch: 'Sync to Watch',
   watchItems: 'Watch Items',
 
-  documentCount: (count: number) => formatCount(count, 'document', 'documents'),
-  pageCount: (count: number) => formatCount(count, 'page', 'pages'),
-  pageNumber: (pageNumber: number) => `Page ${pageNumber}`,
-  pagePosition: (pageNumber: number, pageCount: number) => `Page ${pageNumber} of ${pageCount}`,
+  formatDocumentCount: (count: number) => formatCount(count, 'document', 'documents'),
+  formatPageCount: (count: number) => formatCount(count, 'page', 'pages'),
+  formatPageNumber: (pageNumber: number) => `Page ${pageNumber}`,
+  formatPagePosition: (pageNumber: number, pageCount: number) =>
+    `Page ${pageNumber} of ${pageCount}`,
   pageMissing: 'Page unavailable',
 
   recognizing: 'Recognizing…',

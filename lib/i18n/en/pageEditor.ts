@@ -27,8 +27,9 @@ export const pageEditorStrings = {
     gray: 'Gray',
     blackAndWhite: 'B&W',
   } satisfies Record<PageFilter, string>,
-  formatApplyToAll: (count: number) => `Apply to all ${commonStrings.pageCount(count)}`,
-  formatAppliedToAll: (count: number) => `All ${commonStrings.pageCount(count)} have this filter`,
+  formatApplyToAll: (count: number) => `Apply to all ${commonStrings.formatPageCount(count)}`,
+  formatAppliedToAll: (count: number) =>
+    `All ${commonStrings.formatPageCount(count)} have this filter`,
 
   formatDeleteTitle: (pageNumber: number) => `Delete page ${pageNumber}?`,
   deleteMessage: 'Until you save, Undo below your pages brings it back.',

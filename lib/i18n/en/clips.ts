@@ -1,6 +1,6 @@
 import type { Rectangle } from '@/lib/services/geometry';
 
-import { formatNumber } from './format';
+import { formatNumber } from '../format';
 
 function formatPercent(fraction: number): string {
   return `${Math.round(100 * fraction)}%`;

@@ -1,18 +1,18 @@
 import { commonStrings } from './common';
-import { formatByteCount, formatNumber } from './format';
+import { formatByteCount, formatNumber } from '../format';
 
-const { documentCount, pageCount } = commonStrings;
+const { formatDocumentCount, formatPageCount } = commonStrings;
 
 export const sharingStrings = {
   share: 'Share',
   shareOriginal: 'Share original',
   sharePage: 'Share this page',
   formatDocumentHeading: (title: string) => `Share “${title}”`,
-  formatDocumentsHeading: (count: number) => `Share ${documentCount(count)}`,
+  formatDocumentsHeading: (count: number) => `Share ${formatDocumentCount(count)}`,
   formatPageHeading: (pageNumber: number) => `Share page ${pageNumber}`,
   formatSize: (count: number, byteCount: number) =>
-    `${pageCount(count)} · about ${formatByteCount(byteCount)}`,
-  formatPendingSize: (count: number) => `${pageCount(count)} · estimating the size…`,
+    `${formatPageCount(count)} · about ${formatByteCount(byteCount)}`,
+  formatPendingSize: (count: number) => `${formatPageCount(count)} · estimating the size…`,
   formatFileSize: (byteCount: number) => `Imported file · about ${formatByteCount(byteCount)}`,
   pendingFileSize: 'Imported file · estimating the size…',
 
@@ -36,15 +36,15 @@ export const sharingStrings = {
   formatPendingText: (count: number) =>
     count === 1
       ? '1 page is still being read. If you share now, its text won’t be searchable.'
-      : `${pageCount(count)} are still being read. If you share now, their text won’t be searchable.`,
+      : `${formatPageCount(count)} are still being read. If you share now, their text won’t be searchable.`,
   formatPendingDetails: (count: number) =>
     count === 1
       ? '1 document is still being read. If you share now, its date, amount and text may be missing.'
-      : `${documentCount(count)} are still being read. If you share now, their dates, amounts and text may be missing.`,
+      : `${formatDocumentCount(count)} are still being read. If you share now, their dates, amounts and text may be missing.`,
   formatMissingAmounts: (count: number) =>
     count === 1
       ? '1 document has no amount. You can add it in its Info tab.'
-      : `${documentCount(count)} have no amount. You can add each in its Info tab.`,
+      : `${formatDocumentCount(count)} have no amount. You can add each in its Info tab.`,
 
   preparing: {
     pdf: 'Preparing the PDF…',
@@ -68,7 +68,7 @@ export const sharingStrings = {
     message: 'A file can hold up to 4 GB. Share fewer documents, or choose Small.',
   },
   formatSkippedHeading: (count: number) =>
-    count === 1 ? '1 document was left out' : `${documentCount(count)} were left out`,
+    count === 1 ? '1 document was left out' : `${formatDocumentCount(count)} were left out`,
   skippedMessage:
     'A document is left out when one of its pages can’t be read. The rest are in the file.',
   formatUnlistedCount: (count: number) => `And ${formatNumber(count)} more`,

@@ -1,4 +1,4 @@
-import { formatDateTime } from './format';
+import { formatDateTime } from '../format';
 
 export const settingsStrings = {
   documents: 'Documents',

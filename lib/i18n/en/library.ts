@@ -1,5 +1,5 @@
 import { commonStrings } from './common';
-import { formatCount, formatNumber } from './format';
+import { formatCount, formatNumber } from '../format';
 
 export const libraryStrings = {
   emptyTitle: 'Scan or import your first document',
@@ -14,7 +14,7 @@ export const libraryStrings = {
   clearSearch: 'Clear search',
   recentSearches: 'Recent searches',
   clearRecentSearches: 'Clear recent searches',
-  resultCount: (count: number) => formatCount(count, 'result', 'results'),
+  formatResultCount: (count: number) => formatCount(count, 'result', 'results'),
   formatPartialCount: (count: number) => `${formatNumber(count)}+ results`,
   noExactResults: 'No exact matches',
   similarMatches: 'Similar matches',
@@ -49,7 +49,7 @@ export const libraryStrings = {
   },
 
   sortBy: 'Sort by',
-  sortButton: (sortName: string) => `Sort by ${sortName}`,
+  formatSortLabel: (sortName: string) => `Sort by ${sortName}`,
   sorts: {
     newest: 'Newest',
     title: 'Title A–Z',
@@ -79,22 +79,24 @@ export const libraryStrings = {
   },
   favorite: 'Favorite',
   unfavorite: 'Unfavorite',
-  favoriteDocument: (title: string) => `Favorite ${title}`,
-  unfavoriteDocument: (title: string) => `Unfavorite ${title}`,
+  formatFavoriteLabel: (title: string) => `Favorite ${title}`,
+  formatUnfavoriteLabel: (title: string) => `Unfavorite ${title}`,
   moreActions: 'More actions',
   select: 'Select',
 
-  selectedCount: (count: number) => `${formatNumber(count)} selected`,
+  formatSelectedCount: (count: number) => `${formatNumber(count)} selected`,
   formatUnlistedCount: (count: number) => `${formatNumber(count)} not in these results`,
   selectDocuments: 'Select documents',
   move: 'Move',
-  moveTitle: (count: number) => `Move ${commonStrings.documentCount(count)}`,
-  moved: (count: number) => `${commonStrings.documentCount(count)} moved`,
-  favorited: (count: number) => `${commonStrings.documentCount(count)} added to Favorites`,
-  unfavorited: (count: number) => `${commonStrings.documentCount(count)} removed from Favorites`,
+  formatMoveTitle: (count: number) => `Move ${commonStrings.formatDocumentCount(count)}`,
+  formatMoved: (count: number) => `${commonStrings.formatDocumentCount(count)} moved`,
+  formatFavorited: (count: number) =>
+    `${commonStrings.formatDocumentCount(count)} added to Favorites`,
+  formatUnfavorited: (count: number) =>
+    `${commonStrings.formatDocumentCount(count)} removed from Favorites`,
 
-  deleteNamedTitle: (title: string) => `Delete “${title}”?`,
-  deleteTitle: (count: number) => `Delete ${commonStrings.documentCount(count)}?`,
-  deleted: (count: number) =>
-    count === 1 ? 'Document deleted' : `${commonStrings.documentCount(count)} deleted`,
+  formatDeleteNamedTitle: (title: string) => `Delete “${title}”?`,
+  formatDeleteTitle: (count: number) => `Delete ${commonStrings.formatDocumentCount(count)}?`,
+  formatDeleted: (count: number) =>
+    count === 1 ? 'Document deleted' : `${commonStrings.formatDocumentCount(count)} deleted`,
 } as const;
