@@ -16,13 +16,11 @@ export const seedProject = { name: 'seed', testMatch: 'seed.setup.ts' };
 
 export default defineConfig<ScenarioOptions>({
   testDir: 'test/e2e',
-  // One test keeps two cores busy: the app on one, text recognition on the other.
-  workers: 1,
+  fullyParallel: true,
+  workers: '100%',
   timeout: 180_000,
   expect: { timeout: 30_000 },
   forbidOnly: Boolean(process.env.CI),
-  // A test that passes only on its retry is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     baseURL,
