@@ -11,6 +11,8 @@ export type LibraryEventMap = {
   documentOpened: { documentId: string };
   /** A page's recognition status, text or codes changed. */
   recognitionChanged: { documentId: string; pageId: string };
+  /** The document's failed recognition steps were reset to `pending`. */
+  recognitionRetried: { documentId: string };
   /** The remaining times in Recently Deleted were counted down. */
   trashTimesChanged: undefined;
   categoriesChanged: undefined;

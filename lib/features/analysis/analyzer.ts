@@ -77,6 +77,7 @@ export function createAnalyzer(dependencies: AnalyzerDependencies): BackgroundLo
     analyzeQueuedDocuments(dependencies, shouldContinue),
   );
   dependencies.events.on('documentsChanged', loop.wake);
+  dependencies.events.on('detailsChanged', loop.wake);
   dependencies.events.on('recognitionChanged', loop.wake);
   return loop;
 }

@@ -33,7 +33,6 @@ async function updateDetails(
     }
   });
   events.emit('detailsChanged', { documentIds: [documentId] });
-  if (needsAnalysis) events.emit('documentsChanged', { documentIds: [documentId] });
 }
 
 /** An expiry such as "Warranty 24 months" counts from `date`, so the document is analyzed again. */

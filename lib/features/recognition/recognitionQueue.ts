@@ -100,6 +100,7 @@ export function createRecognitionQueue(dependencies: QueueDependencies): Recogni
   let unsubscribeFromLifecycle: (() => void) | null = null;
 
   events.on('documentsChanged', wakeLoops);
+  events.on('recognitionRetried', wakeLoops);
 
   return {
     async start() {

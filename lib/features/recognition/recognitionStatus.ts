@@ -92,6 +92,5 @@ export async function retryRecognition(
     return retriedPageIds;
   });
   for (const pageId of pageIds) events.emit('recognitionChanged', { documentId, pageId });
-  // The queue wakes on this event.
-  events.emit('documentsChanged', { documentIds: [documentId] });
+  events.emit('recognitionRetried', { documentId });
 }

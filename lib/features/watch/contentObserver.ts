@@ -111,11 +111,14 @@ export function observeContent(
   };
   const handleRecognitionChanged = ({ documentId }: LibraryEventMap['recognitionChanged']): void =>
     tasks.add(resultMutex.runExclusive(() => checkRecognizedDocument(documentId)));
+  const handleRecognitionRetried = ({ documentId }: LibraryEventMap['recognitionRetried']): void =>
+    handleDocumentsChanged({ documentIds: [documentId] });
   const handleDetailsChanged = ({ documentIds }: LibraryEventMap['detailsChanged']): void =>
     tasks.add(resultMutex.runExclusive(() => checkAnalyzedDocuments(documentIds)));
 
   events.on('documentsChanged', handleDocumentsChanged);
   events.on('recognitionChanged', handleRecognitionChanged);
+  events.on('recognitionRetried', handleRecognitionRetried);
   events.on('detailsChanged', handleDetailsChanged);
   const unsubscribeFromLifecycle = appLifecycle.subscribe((state) => {
     if (state === 'active') tasks.add(checkDocuments());
@@ -126,6 +129,7 @@ export function observeContent(
     isObserving = false;
     events.off('documentsChanged', handleDocumentsChanged);
     events.off('recognitionChanged', handleRecognitionChanged);
+    events.off('recognitionRetried', handleRecognitionRetried);
     events.off('detailsChanged', handleDetailsChanged);
     unsubscribeFromLifecycle();
     timerCancelsByDocumentId.forEach((cancelTimer) => cancelTimer());

@@ -1,10 +1,12 @@
-import { analyzeQueuedDocuments } from '@/lib/features/analysis/analyzer';
+import { analyzeQueuedDocuments, createAnalyzer } from '@/lib/features/analysis/analyzer';
+import { setDate } from '@/lib/features/details/updateDetails';
 import { getDetails } from '@/lib/features/details/detailRows';
 import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
 import { createEditDraft } from '@/lib/features/drafts/draft';
 import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
 import { seedDetails } from '@/test/support/details';
 import { storeEdits } from '@/test/support/drafts';
+import { registerCleanup } from '@/test/support/cleanups';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
@@ -44,6 +46,19 @@ it('leaves a document queued while its pages are being recognized', async () => 
   await runAnalyzer();
 
   expect(await listQueuedIds()).toEqual([document.id]);
+});
+
+it('analyzes a document again when its date is set', async () => {
+  const { document } = await seedDocument(dependencies);
+  const analyzer = createAnalyzer(dependencies);
+  registerCleanup(analyzer.stop);
+  await analyzer.start();
+  await analyzer.waitUntilIdle();
+
+  await setDate(dependencies, document.id, '2026-03-21');
+  await analyzer.waitUntilIdle();
+
+  expect(await listQueuedIds()).toEqual([]);
 });
 
 it('queues a document again when a page is deleted', async () => {
