@@ -1,6 +1,6 @@
 import type { TextRange, Token } from './tokens';
 
-/** One space of any width. Table cells are separated by two. */
+/** Matches one space character of any width. Two spaces separate table cells. */
 export const DIGIT_GROUP_SPACE = '[ \\u00a0\\u2007-\\u200a\\u202f]';
 
 const GROUP_SEPARATOR = `(?:[.,'’‘ʼ´]|${DIGIT_GROUP_SPACE})`;
@@ -18,14 +18,14 @@ const CURRENCY_NAMES =
   'nok|nzd|pln|rm|rmb|rp|rs|sek|sfr|sgd|thb|tl|usd|zar|zł|грн|лв|руб';
 const CURRENCY = `(?<!\\p{L})(?:[a-z]{0,2}\\p{Sc}|${CURRENCY_NAMES})(?!\\p{L})`;
 const CURRENCY_PREFIX_PATTERN = new RegExp(`${CURRENCY}\\.?${DIGIT_GROUP_SPACE}?$`, 'iu');
-// A dash in place of the decimals, as in "49,-", marks a price too.
+// A dash instead of the decimals, as in "49,-", also marks a price.
 const CURRENCY_SUFFIX_PATTERN = new RegExp(
   `^(?:(?:[.,][-–—]{1,2})?${DIGIT_GROUP_SPACE}?${CURRENCY}|[.,][-–—])`,
   'iu',
 );
 const CURRENCY_CONTEXT_LENGTH = 10;
 
-/** One way to read a number. The range excludes the currency. */
+/** One interpretation of a number. The range excludes the currency. */
 export interface Amount extends TextRange {
   /** Digits only. */
   integer: string;
@@ -33,19 +33,19 @@ export interface Amount extends TextRange {
   fraction: string;
 }
 
-/** Yields each possible reading of each number in `text`. */
+/** Yields each possible interpretation of each number in `text`. */
 export function* iterateAmounts(text: string): Generator<Amount> {
   for (const match of text.matchAll(AMOUNT_PATTERN)) {
     const { 0: source, 1: groups = '', 2: fraction = '', index: start } = match;
     const end = start + source.length;
 
     // "2 150.00" can also be a quantity and a price.
-    let groupIndex = 0;
+    let groupOffset = 0;
     do {
-      const integer = groups.slice(groupIndex).replace(/\D/g, '');
-      yield { integer, fraction, start: start + groupIndex, end };
-      groupIndex = groups.indexOf(' ', groupIndex) + 1;
-    } while (groupIndex > 0);
+      const integer = groups.slice(groupOffset).replace(/\D/g, '');
+      yield { integer, fraction, start: start + groupOffset, end };
+      groupOffset = groups.indexOf(' ', groupOffset) + 1;
+    } while (groupOffset > 0);
 
     // "1.249" can also be a price per liter.
     if (fraction === '' && THREE_DECIMALS_PATTERN.test(source)) {

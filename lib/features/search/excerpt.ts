@@ -24,7 +24,10 @@ function appendCollapsed(line: string, text: string): string {
   return (line + text.replace(WHITESPACE_PATTERN, ' ')).trimStart();
 }
 
-/** Returns the part of `text` around `match`, cut at spaces where the script has them. */
+/**
+ * Returns about `EXCERPT_LENGTH` characters of `text` around `match`, with the matches of `words`.
+ * It is truncated at spaces if the script has them.
+ */
 export function createExcerpt(
   text: string,
   match: TextRange,
@@ -38,7 +41,8 @@ export function createExcerpt(
   const body = head + text.slice(match.start, match.end);
   const tail = end < text.length ? trailingText.replace(/\s+\S*$/, '') : trailingText;
 
-  // Matching precedes collapsing: a hyphenated word needs its line break, and table cells their gap.
+  // Matching precedes collapsing, because it depends on the line break of a hyphenated word and on
+  // the two spaces between table cells.
   const source = body + tail;
   const ranges = mergeRanges([
     { start: head.length, end: body.length },

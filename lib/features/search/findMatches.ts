@@ -11,12 +11,14 @@ export function findWordMatches(text: string, words: readonly QueryWord[]): Text
   return mergeRanges(listPhraseMatches(text, words.flat()));
 }
 
-/** Returns the ranges of `text` that search matches for any word of `query`, sorted and disjoint. */
+/** Returns the ranges of `text` that match any word of `query`, sorted and disjoint. */
 export function findMatches(text: string, query: string): TextRange[] {
   return findWordMatches(text, parseQuery(query));
 }
 
-/** `findMatches`, plus the words that Similar matches accepts for a word of `query`. */
+/**
+ * Returns `findMatches(text, query)`, plus the words of `text` that are similar to a query word.
+ */
 export function findSimilarMatches(text: string, query: string): TextRange[] {
   const words = parseQuery(query);
   const isSimilar = createSimilarityTest(words.flatMap((word) => getSingleValue(word) ?? []));
@@ -40,7 +42,7 @@ function extendRuns(text: string, runs: readonly PhraseMatch[], word: QueryWord)
   return extendedRuns.concat(runs.filter(({ phrase }) => word.includes(phrase)));
 }
 
-/** Returns the ranges of `text` that match the words of `query` in a row, sorted and disjoint. */
+/** Returns the sorted, disjoint ranges of `text` that match the words of `query` consecutively. */
 export function findPhraseMatches(text: string, query: string): TextRange[] {
   const [firstWord = [], ...otherWords] = listQueryWords(query);
   let runs = listPhraseMatches(text, firstWord);

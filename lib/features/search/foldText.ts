@@ -25,8 +25,8 @@ export function isAscii(text: string): boolean {
 }
 
 /**
- * Removes the differences that search ignores: case, accents, ligatures, stroked letters, invisible
- * characters, and the typographic forms of quotation marks and dashes.
+ * Removes from `text` the differences that search ignores: case, accents, ligatures, stroked
+ * letters, invisible characters, and the typographic forms of quotation marks and dashes.
  */
 export function foldText(text: string): string {
   // On Hermes, `normalize` is a call into the platform, and most words do not need it.

@@ -8,14 +8,14 @@ import { buildTokenCondition } from './searchCondition';
 const SAMPLE_PAGE_COUNT = 24;
 const MIN_MATCHING_PAGE_COUNT = 6;
 
-/** Lists the `words` that at least about a quarter of the library's pages hold. */
+/** Lists the `words` that occur on at least `MIN_MATCHING_PAGE_COUNT` of the sampled pages. */
 export async function listFrequentWords(
   reader: SqlReader,
   words: readonly QueryWord[],
 ): Promise<QueryWord[]> {
   const conditions = words.map((word) => buildTokenCondition('tokens', word));
   const { sql, parameters } = joinFragments(conditions, ', ');
-  // Page ids are random, so the first ones are a sample.
+  // Page ids are random, so ordering by id gives a random sample.
   const pageFlags = await queryValues<number[]>(
     reader,
     `json_array(${sql})`,

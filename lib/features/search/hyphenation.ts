@@ -1,6 +1,7 @@
 import { listTokens, trimPunctuation, type Token } from './tokens';
 
-// OCR engines write a line's last hyphen as "¬" too. A soft hyphen can have lost its line break.
+// OCR engines can output a line's last hyphen as "¬". A soft hyphen can precede a space instead of
+// a line break.
 const WORD_BREAK_PATTERN = /(?:[-\u2010\u2011¬][ \t]*\r?\n|\u00ad\s)\s*(?=\p{L})/gu;
 const LETTER_END_PATTERN = /[\p{L}\p{M}]$/u;
 const MAX_PART_LENGTH = 48;
@@ -12,8 +13,8 @@ function joinTokens(tokens: readonly Token[]): Token {
 }
 
 /**
- * Lists each word that is hyphenated at a line end as one token. Its parts stay tokens too. If it
- * belongs to a compound, as in "l'assu-rance", the compound is a token with its punctuation.
+ * Lists each word of `text` that is hyphenated at a line end as one token. If it belongs to a
+ * compound, as in "l'assu-rance", the compound with its punctuation is an additional token.
  */
 export function listDehyphenatedTokens(text: string): Token[] {
   // `matchAll` copies its pattern, which costs more than searching a title or an excerpt.

@@ -19,10 +19,10 @@ export interface Phrase {
   isPrefix: boolean;
 }
 
-/** A space-separated word of a query, which matches if any phrase does. The first is as typed. */
+/** A space-separated query word, which matches if any phrase does. Phrase 0 is the typed form. */
 export type QueryWord = readonly Phrase[];
 
-/** A number of the query in the form of the index. It stands for each word in its range. */
+/** A number of the query in its indexed form. `phrase` is added to each word in the range. */
 interface NumberPhrase extends TextRange {
   phrase: Phrase;
 }
@@ -52,7 +52,10 @@ function containsTokens(range: TextRange, tokens: readonly Token[]): boolean {
   return tokens.every(({ start, end }) => start >= range.start && end <= range.end);
 }
 
-/** Drops the "€" of `18,40 €`: the page can have "EUR" or no currency. `5 €` needs it to be specific. */
+/**
+ * Removes from `words` the currency of each amount in `query` that has a separator: for `18,40 €`,
+ * the page can have "EUR" or no currency. `5 €` keeps it, because `5` alone is too unspecific.
+ */
 function dropCurrencyWords(query: string, words: readonly Token[][]): Token[][] {
   const currencyRanges = [...iterateAmounts(query)].filter(hasSeparator).flatMap((amount) => {
     const { start, end } = findPriceRange(query, amount) ?? amount;
@@ -80,18 +83,20 @@ function splitWords(query: string): Token[][] {
   return trimmedWords.length > 0 ? trimmedWords : words;
 }
 
-/** Keeps the first of each group of `items` that are equal as JSON. */
+/** Removes each of `items` whose JSON equals that of an earlier one. */
 function removeDuplicates<Item>(items: readonly Item[]): Item[] {
-  const keys = new Set<string>();
-  return items.filter((item) => {
-    const key = JSON.stringify(item);
-    return !keys.has(key) && keys.add(key);
-  });
+  const itemsByJson = new Map<string, Item>();
+  for (const item of items) {
+    const json = JSON.stringify(item);
+    if (!itemsByJson.has(json)) itemsByJson.set(json, item);
+  }
+  return [...itemsByJson.values()];
 }
 
 /**
- * Lists the words of `typedQuery` in order. Punctuation inside a word must match, and punctuation
- * around words is ignored unless there is nothing else. The words of one number share its phrases.
+ * Lists the words of `typedQuery` in order. Punctuation inside a word must match, and surrounding
+ * punctuation is ignored unless the query has only punctuation. The words of one number share its
+ * phrases.
  */
 export function listQueryWords(typedQuery: string): QueryWord[] {
   const query = typedQuery.slice(0, MAX_QUERY_LENGTH);

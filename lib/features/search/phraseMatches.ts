@@ -7,14 +7,15 @@ import type { Phrase } from './parseQuery';
 import { listTokens, type TextRange, type Token } from './tokens';
 
 const CHARACTER_PATTERN = /\P{M}\p{M}*/gu;
-// Whole words in ASCII, over any number of lines, or else the rest of a line.
+// Group 1 matches complete ASCII words, over any number of lines. The alternative is the rest of a
+// line.
 const BLOCK_PATTERN = /([ -~\n]*(?:[ \n]|$))|.+/g;
 const ASCII_WORD_PATTERN = /^[a-z\d]+$/;
 const WORD_INTERIOR_PATTERN = /^[a-z\d]{2}/;
-// A derived token is made from less text than this.
+// An upper bound on the length of a derived token's source text.
 const MAX_DERIVED_SOURCE_LENGTH = 200;
 
-/** A part of a text that no token crosses. */
+/** A range of a text that no token crosses. */
 interface Block extends TextRange {
   foldedText: string;
   /** True if each character has the same offset in `foldedText` as in the block. */
@@ -59,8 +60,8 @@ function matchPhrase(
   const lastValue = values[values.length - 1] ?? '';
   if (!firstToken || !lastToken?.value.startsWith(lastValue)) return null;
 
-  const wholeValueCount = isPrefix ? values.length - 1 : values.length;
-  for (let index = 0; index < wholeValueCount; index++) {
+  const exactValueCount = isPrefix ? values.length - 1 : values.length;
+  for (let index = 0; index < exactValueCount; index++) {
     if (tokens[firstIndex + index]?.value !== values[index]) return null;
   }
   return { phrase, start: firstToken.start, end: getPrefixEnd(text, lastToken, lastValue) };
@@ -89,7 +90,7 @@ function readBlock(text: string, offset: number): Block | null {
 
 /**
  * Lists the matches of `phrase` that start in `block`, and can stop after `maxCount`. Folding and
- * `indexOf` cost far less than tokenizing, so only the text where the phrase can start is tokenized.
+ * `indexOf` cost far less than tokenizing, so `text` is tokenized only at candidate offsets.
  */
 function listBlockMatches(
   text: string,
@@ -113,8 +114,8 @@ function listBlockMatches(
   return matches;
 }
 
-/** Lists the matches among the tokens as written: all, or at least the first `maxCount`. */
-function listWrittenMatches(
+/** Lists the matches of `phrases` among the literal tokens of `text`. Can stop after `maxCount`. */
+function listLiteralMatches(
   text: string,
   phrases: readonly Phrase[],
   maxCount = Infinity,
@@ -129,7 +130,7 @@ function listWrittenMatches(
   return matches;
 }
 
-/** Lists the tokens that the index holds for the numbers of `text`, besides those as written. */
+/** Lists the derived tokens of the amounts and long numbers in `text`. */
 export function listNumberTokens(text: string): Token[] {
   const normalizedText = normalizeNumbers(text);
   return listAmountTokens(normalizedText).concat(listLongNumberTokens(normalizedText));
@@ -142,18 +143,18 @@ function listDerivedMatches(text: string, phrases: readonly Phrase[]): PhraseMat
     .flatMap((token) => phrases.flatMap((phrase) => matchPhrase(text, [token], 0, phrase) ?? []));
 }
 
-/** Lists every match of `phrases` in `text`, in no order. Matches can overlap. */
+/** Lists every match of `phrases` in `text`, unsorted. Matches can overlap. */
 export function listPhraseMatches(text: string, phrases: readonly Phrase[]): PhraseMatch[] {
   if (phrases.length === 0) return [];
-  return listWrittenMatches(text, phrases).concat(listDerivedMatches(text, phrases));
+  return listLiteralMatches(text, phrases).concat(listDerivedMatches(text, phrases));
 }
 
-/** Returns the earliest match of `phrases` in `text`, the longest of several, or null. */
+/** Returns the first match of `phrases` in `text`, merged with those that overlap it, or null. */
 export function findFirstMatch(text: string, phrases: readonly Phrase[]): TextRange | null {
-  const writtenMatches = listWrittenMatches(text, phrases, 1);
-  const searchedLength = (writtenMatches[0]?.end ?? text.length) + MAX_DERIVED_SOURCE_LENGTH;
+  const literalMatches = listLiteralMatches(text, phrases, 1);
+  const searchedLength = (literalMatches[0]?.end ?? text.length) + MAX_DERIVED_SOURCE_LENGTH;
   const derivedMatches = listDerivedMatches(text.slice(0, searchedLength), phrases);
-  return mergeRanges(writtenMatches.concat(derivedMatches))[0] ?? null;
+  return mergeRanges(literalMatches.concat(derivedMatches))[0] ?? null;
 }
 
 /** Returns the union of `ranges` as sorted and disjoint ranges. */

@@ -3,7 +3,7 @@ import { MONTH_NAMES } from '@/lib/foundation/values/monthNames';
 
 import type { QueryWord } from './parseQuery';
 
-/** A `CalendarDate` with `?` for each digit that is free, as GLOB reads it: `????-03-??`. */
+/** A GLOB pattern for a `CalendarDate`, with `?` for each unspecified digit: `????-03-??`. */
 export type DatePattern = string;
 
 // As in "21 de marzo de 2026".
@@ -17,7 +17,7 @@ const YEAR = '(?<year>(?:19|20)\\d\\d)';
 const SHORT_OR_FULL_YEAR = '(?<year>(?:19|20)?\\d\\d)';
 const GAP = '(?:[-/.,]| (?:(?:de|del|of) )?)';
 
-// A day or a month number is no date by itself, and neither is `12.03`, which is usually an amount.
+// A lone day or month number is not a date, nor is `12.03`, which is usually an amount.
 const DATE_FORMATS = [
   `${YEAR}(?:[-/.]${MONTH}(?:[-/.]${DAY})?)?`,
   `${MONTH}[-/.]${YEAR}`,
@@ -37,19 +37,20 @@ function listMonthNumbers(prefix: string): string[] {
   );
 }
 
-/** Lists each reading of the folded `text` as a date: `03/04/2026` has two. */
+/** Lists each interpretation of the folded `text` as a date: `03/04/2026` has two. */
 function parseDatePatterns(text: string): DatePattern[] {
   return DATE_FORMATS.flatMap((format) => {
     const groups = format.exec(text)?.groups;
     if (!groups) return [];
     const { year = '', month = '??', monthName, day = '??' } = groups;
     return (monthName ? listMonthNumbers(monthName) : [month]).map(
-      (number) => `${year.padStart(4, '?')}-${number.padStart(2, '0')}-${day.padStart(2, '0')}`,
+      (monthNumber) =>
+        `${year.padStart(4, '?')}-${monthNumber.padStart(2, '0')}-${day.padStart(2, '0')}`,
     );
   });
 }
 
-/** Finds the longest date at the start of `texts`. Without one, it returns one word and no pattern. */
+/** Finds the longest date at the start of `texts`. Without one, `wordCount` is 1. */
 function findLeadingDate(texts: readonly string[]): { wordCount: number; patterns: DatePattern[] } {
   for (let wordCount = Math.min(MAX_DATE_WORD_COUNT, texts.length); wordCount > 0; wordCount--) {
     const patterns = parseDatePatterns(texts.slice(0, wordCount).join(' '));

@@ -5,7 +5,7 @@ import { SEARCH_TABLE_NAMES } from './searchIndex';
 import { reindexStaleRows } from './staleIndexRows';
 import { deleteUnusedWords } from './vocabulary';
 
-// One batch takes about 0.1 s, which is the longest that a screen's read waits for it.
+// One batch takes about 0.1 s, which bounds the latency of a concurrent read.
 export const REBUILD_BATCH_ROW_COUNT = 200;
 
 async function createEmptyCopy(
@@ -39,7 +39,7 @@ async function copyNextBatch(
   return changeCount === REBUILD_BATCH_ROW_COUNT;
 }
 
-/** Applies the writes that `tableName` received between the batches, then replaces it. */
+/** Applies the writes to `tableName` between the batches to `copyName`, which then replaces it. */
 function replaceWithCopy(
   transaction: Transaction,
   tableName: string,
@@ -60,9 +60,8 @@ function replaceWithCopy(
 
 /**
  * Replaces each search table by a copy of its live rows, which has no token of a deleted row, and
- * deletes those rows' words. FTS5's own `rebuild` would block every read for 15 s in a library of
- * 10,000 documents.
- * Resolves to false if `shouldContinue` ended the work early. The index is usable either way.
+ * deletes unused words. FTS5's `rebuild` command would block every read for 15 s in a library of
+ * 10,000 documents. Resolves to false if `shouldContinue` interrupts it. The index remains usable.
  */
 export async function rebuildSearchIndex(
   database: Database,
@@ -75,11 +74,9 @@ export async function rebuildSearchIndex(
     await database.runTransaction((transaction) =>
       createEmptyCopy(transaction, tableName, copyName),
     );
-    while (
-      await database.runTransaction((transaction) =>
-        copyNextBatch(transaction, tableName, copyName),
-      )
-    ) {
+    const runBatch = (): Promise<boolean> =>
+      database.runTransaction((transaction) => copyNextBatch(transaction, tableName, copyName));
+    while (await runBatch()) {
       if (!(await shouldContinue())) return false;
     }
     await database.runTransaction((transaction) =>

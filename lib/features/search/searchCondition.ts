@@ -4,7 +4,7 @@ import { joinFragments, type SqlFragment } from '@/lib/database/sqlFragment';
 import type { Phrase, QueryWord } from './parseQuery';
 import { listDatePatterns, type DatePattern } from './queryDates';
 
-/** Quoting makes every character literal, FTS5's operators included. */
+/** Quotes `values`, which makes every character literal, FTS5's operators included. */
 function quotePhrase({ values, isPrefix }: Phrase): string {
   return `"${values.join(' ').replaceAll('"', '""')}"${isPrefix ? '*' : ''}`;
 }
@@ -14,8 +14,8 @@ export function buildMatchExpression(word: QueryWord): string {
 }
 
 /**
- * Returns the condition that the stored tokens in `columnName` hold `word`. They are separated by
- * spaces, so a phrase is a substring. For a few rows, this costs less than reading the word's postings.
+ * Returns the condition that the tokens in `columnName` contain `word`. They are space-separated,
+ * so a phrase is a substring. For a few rows, this costs less than reading the word's postings.
  */
 export function buildTokenCondition(columnName: string, word: QueryWord): SqlFragment {
   return {
@@ -24,7 +24,7 @@ export function buildTokenCondition(columnName: string, word: QueryWord): SqlFra
   };
 }
 
-/** Selects the row_id of each document whose category holds `word`, or whose date has a pattern. */
+/** Selects each document whose category matches `word`, or whose date matches `datePatterns`. */
 function selectByCategoryOrDate(
   word: QueryWord,
   datePatterns: readonly DatePattern[],
@@ -39,17 +39,17 @@ function selectByCategoryOrDate(
   return { sql: sources.join(' UNION ALL '), parameters: [...parameters, ...datePatterns] };
 }
 
-/** Collects every document that matches `word`. The high bits of a rowid are its document's row_id. */
+/** Selects the FTS5 matches of `word`, and `otherRows`. `rowid >> 32` is the document's row_id. */
 function buildIndexCondition(word: QueryWord, otherRows: SqlFragment): SqlFragment {
   return {
-    // The unary plus makes SQLite walk the filter's index in order, which is faster than looking up
+    // The unary plus makes SQLite scan the filter's index in order, which is faster than looking up
     // and sorting the matches.
     sql: `+row_id IN (SELECT rowid >> 32 FROM search_text(?) UNION ALL ${otherRows.sql})`,
     parameters: [buildMatchExpression(word), ...otherRows.parameters],
   };
 }
 
-/** Equals `buildIndexCondition`, but reads the tokens of each document that it is applied to. */
+/** Equivalent to `buildIndexCondition`, but searches each candidate's stored tokens for `word`. */
 function buildScanCondition(word: QueryWord, otherRows: SqlFragment): SqlFragment {
   const { sql, parameters } = buildTokenCondition('tokens', word);
   return {

@@ -27,13 +27,13 @@ export interface RowRange {
 
 export interface DocumentIdPage {
   documentIds: string[];
-  /** The number of documents in all pages together. Null if more follow that were not counted. */
+  /** The number of results across all pages, or null if the remaining ones were not counted. */
   totalCount: number | null;
 }
 
 /**
- * Lists the filter's documents that match all `words`, up to `maxCount`. Those with more of the words
- * in their title come first, then the most recent ones.
+ * Lists up to `maxCount` documents of `filter` that match all `words`, ordered by the number of
+ * `words` in their title, then by creation time.
  */
 export async function listRankedIds(
   reader: SqlReader,
@@ -48,8 +48,9 @@ export async function listRankedIds(
   const wordCondition = joinFragments(listWordConditions(words, scannedWords), ' AND ');
   const parameters = [...filterCondition.parameters, ...wordCondition.parameters, maxCount];
 
-  // The inner LIMIT makes SQLite sort the titles first, and test only as many as it needs. It runs a
-  // subquery on first use, so titles that hold every word spare it `search_text`.
+  // The inner LIMIT makes SQLite sort the title matches first, and test only as many as it needs.
+  // SQLite evaluates a subquery on first use, so titles with every word avoid reading
+  // `search_text`.
   const titleQueries = words.map(() => 'SELECT rowid AS row_id FROM search_titles(?)');
   const titleIds = await queryValues<string>(
     reader,
@@ -76,7 +77,7 @@ export async function listRankedIds(
   return [...new Set(titleIds.concat(recentIds))].slice(0, maxCount);
 }
 
-/** Returns `range` of `listRankedIds`. It stops there, so only the last page has a `totalCount`. */
+/** Returns `limit` ranked ids from `offset`. Only the last page has a `totalCount`. */
 export async function getRankedPage(
   reader: SqlReader,
   words: readonly QueryWord[],
@@ -88,7 +89,7 @@ export async function getRankedPage(
   return { documentIds: ids.slice(offset, end), totalCount: ids.length > end ? null : ids.length };
 }
 
-/** Finds the documents that hold every word of `query`, each in any field, page or the date. */
+/** Finds the documents that match every word of `query`, each in any field, page or the date. */
 export function searchDocuments(
   reader: SqlReader,
   { query, filter }: SearchRequest,
@@ -97,7 +98,7 @@ export function searchDocuments(
   return getRankedPage(reader, parseQuery(query), filter, range);
 }
 
-/** Counts the results of `searchDocuments` for a `query` that has a word. */
+/** Counts the results of `searchDocuments`. `query` must have at least one word. */
 export function countResults(reader: SqlReader, { query, filter }: SearchRequest): Promise<number> {
   return countDocuments(reader, buildSearchCondition(parseQuery(query), filter));
 }

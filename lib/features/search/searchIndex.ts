@@ -22,7 +22,7 @@ function listDistinctValues(tokens: readonly Token[]): string[] {
   return [...new Set(tokens.map(({ value }) => value))];
 }
 
-/** `tokens` is the row's content. `wordLists` has its values, except the numbers in other forms. */
+/** Returns the index row of `fields` as `tokens`. `wordLists` omits the derived number tokens. */
 function tokenizeFields(fields: readonly string[]): { tokens: string; wordLists: string[][] } {
   const wordLists = [
     ...fields.map(listTokenValues),
@@ -35,7 +35,7 @@ function tokenizeFields(fields: readonly string[]): { tokens: string; wordLists:
   return { tokens, wordLists };
 }
 
-/** `rowIdSql` computes the rowid from `documentRowId`. A row that is already current is skipped. */
+/** Upserts `rows`, skipping unchanged ones. `rowIdSql` computes the rowid from `documentRowId`. */
 async function writeIndexRows(
   transaction: Transaction,
   tableName: (typeof SEARCH_TABLE_NAMES)[number],
@@ -61,7 +61,7 @@ async function writeIndexRows(
   );
 }
 
-/** `indexDocumentInfo` for any number of documents. */
+/** Indexes the title and notes of each of `documentIds`. */
 export async function indexDocumentsInfo(
   transaction: Transaction,
   documentIds: readonly string[],
@@ -87,12 +87,12 @@ export async function indexDocumentsInfo(
   await writeIndexRows(transaction, 'search_text', 'documentRowId << 32', infoRows);
 }
 
-/** Call it after inserting a document or changing its title or notes. */
+/** Must be called after inserting `documentId` or changing its title or notes. */
 export function indexDocumentInfo(transaction: Transaction, documentId: string): Promise<void> {
   return indexDocumentsInfo(transaction, [documentId]);
 }
 
-/** Call it after inserting or renaming a category. Its documents' rows do not hold its name. */
+/** Must be called after inserting or renaming `categoryId`. Its documents need no reindexing. */
 export async function indexCategory(transaction: Transaction, categoryId: string): Promise<void> {
   const [category] = await transaction.query<{ name: string }>(
     'SELECT name FROM categories WHERE id = ?',
@@ -104,7 +104,7 @@ export async function indexCategory(transaction: Transaction, categoryId: string
   await updateRow(transaction, 'categories', { id: categoryId, search_tokens: tokens });
 }
 
-/** Call it after changing a page's text or codes. Deleted pages and documents need no call. */
+/** Must be called after changing the text or codes of `pageId`. Triggers handle deletions. */
 export async function indexPage(transaction: Transaction, pageId: string): Promise<void> {
   const [page] = await transaction.query<{
     documentRowId: number;
@@ -125,7 +125,7 @@ export async function indexPage(transaction: Transaction, pageId: string): Promi
   ]);
 }
 
-/** Call it before changing the pages' `document_id`, which is part of their rowid in the index. */
+/** Must be called before changing the `document_id` of `pageIds`, which is part of their rowid. */
 export async function moveIndexedPages(
   transaction: Transaction,
   pageIds: readonly string[],

@@ -23,8 +23,8 @@ async function addSimilarPhrases(reader: SqlReader, word: QueryWord): Promise<Qu
 }
 
 /**
- * Finds the documents that hold each word of `query` or a similar word, in the order of
- * `searchDocuments` and without its results. It runs as many short statements, never a long one.
+ * Finds the documents that match each word of `query` or a similar word, in the order of
+ * `searchDocuments` and excluding its results. Every statement is short, so other reads interleave.
  */
 export async function searchSimilarDocuments(
   reader: SqlReader,
@@ -32,6 +32,7 @@ export async function searchSimilarDocuments(
   { offset, limit }: RowRange,
 ): Promise<SimilarDocumentIdPage> {
   const exactWords = parseQuery(query);
+  /** The query's words, each with the library's similar words as additional phrases. */
   const words: QueryWord[] = [];
   for (const word of exactWords) words.push(await addSimilarPhrases(reader, word));
   if (words.flat().length === exactWords.flat().length) {

@@ -1,7 +1,7 @@
 import type { Phrase, QueryWord } from './parseQuery';
 
-// In characters of the typed word. Below these, most similar words are unrelated: "gate", "date".
-const MIN_LENGTH = 4;
+// In characters of the query word. Below these, most similar words are unrelated: "gate", "date".
+const MIN_SIMILAR_LENGTH = 4;
 const MIN_TYPO_LENGTH = 5;
 const MIN_PREFIX_LENGTH = 6;
 const MIN_NUMBER_TYPO_LENGTH = 8;
@@ -21,13 +21,13 @@ const OCR_REPLACEMENTS = LOOKALIKE_PAIRS.flatMap(([pair, letter]) => [
   { source: letter, replacement: pair },
 ]);
 
-/** Returns the value of a word that is one token, or null: `W-2` has no similar words. */
+/** Returns the only value of `typedPhrase`, or null if it has several, as `W-2` does. */
 export function getSingleValue([typedPhrase]: QueryWord): string | null {
   const [value = null, ...otherValues] = typedPhrase?.values ?? [];
   return otherValues.length === 0 ? value : null;
 }
 
-/** Returns the phrase that matches the whole token `value` only. */
+/** Returns the phrase that matches only a token equal to `value`. */
 export function createWordPhrase(value: string): Phrase {
   return { values: [value], isPrefix: false };
 }
@@ -41,18 +41,18 @@ function buildLookalikePattern(characters: readonly string[]): string {
     .join('');
 }
 
-/** Lists the patterns for one error at the start of `rest`. */
-function listErrorPatterns(rest: readonly string[], allowsTypos: boolean): string[] {
-  const [first = '', second = '', ...others] = rest;
-  const restText = rest.join('');
-  const tail = restText.slice(first.length);
-  const typos = [tail, `?${tail}`, `?${restText}`];
+/** Lists the patterns for one error at the start of `suffixCharacters`. */
+function listErrorPatterns(suffixCharacters: readonly string[], allowsTypos: boolean): string[] {
+  const [first = '', second = '', ...otherCharacters] = suffixCharacters;
+  const suffix = suffixCharacters.join('');
+  const tail = suffix.slice(first.length);
+  const typoPatterns = [tail, `?${tail}`, `?${suffix}`];
   return [
-    second + first + others.join(''),
-    ...OCR_REPLACEMENTS.filter(({ source }) => restText.startsWith(source)).map(
-      ({ source, replacement }) => replacement + restText.slice(source.length),
+    second + first + otherCharacters.join(''),
+    ...OCR_REPLACEMENTS.filter(({ source }) => suffix.startsWith(source)).map(
+      ({ source, replacement }) => replacement + suffix.slice(source.length),
     ),
-    ...(allowsTypos ? typos : []),
+    ...(allowsTypos ? typoPatterns : []),
   ];
 }
 
@@ -62,10 +62,10 @@ function listErrorPatterns(rest: readonly string[], allowsTypos: boolean): strin
  */
 export function listSimilarPatterns(value: string): string[] {
   const characters = [...value];
-  if (characters.length < MIN_LENGTH) return [];
+  if (characters.length < MIN_SIMILAR_LENGTH) return [];
 
   const patterns = [buildLookalikePattern(characters)];
-  // A short number with another digit is another number: 2025 is no typo of 2026.
+  // A short number gets no typo patterns: 2025 is not a typo of 2026.
   if (!/^\d+$/.test(value) || characters.length >= MIN_NUMBER_TYPO_LENGTH) {
     const allowsTypos = characters.length >= MIN_TYPO_LENGTH;
     for (const index of characters.keys()) {
@@ -74,11 +74,11 @@ export function listSimilarPatterns(value: string): string[] {
       patterns.push(...tails.map((tail) => head + tail));
     }
   }
-  const ending = characters.length >= MIN_PREFIX_LENGTH ? '*' : '';
-  return [...new Set([`*${value}*`, ...patterns.map((pattern) => pattern + ending)])];
+  const wildcardSuffix = characters.length >= MIN_PREFIX_LENGTH ? '*' : '';
+  return [...new Set([`*${value}*`, ...patterns.map((pattern) => pattern + wildcardSuffix)])];
 }
 
-/** Returns the test that SQLite's GLOB applies with the patterns of each of `values`. */
+/** Returns a predicate that equals SQLite's GLOB with the similar patterns of `values`. */
 export function createSimilarityTest(values: readonly string[]): (tokenValue: string) => boolean {
   const sources = values
     .flatMap(listSimilarPatterns)

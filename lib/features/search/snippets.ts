@@ -14,7 +14,7 @@ import type { TextRange } from './tokens';
 
 const CODE_TERM_SEPARATOR = ' · ';
 
-/** Where a snippet's text is. */
+/** The field that a snippet's text comes from. */
 export type SnippetSource =
   | { kind: 'text'; pageId: string; pageNumber: number }
   | { kind: 'code'; pageId: string; pageNumber: number; codeId: string }
@@ -37,7 +37,7 @@ interface MatchedCandidate extends Candidate {
 interface DocumentRow {
   documentId: string;
   notes: string;
-  /** Null if no page matches, and then the page's other columns are too. */
+  /** Null if no page matches, as are the other page columns. */
   pageId: string | null;
   orderIndex: number;
   pageText: string;
@@ -45,7 +45,7 @@ interface DocumentRow {
   hasCodes: number;
 }
 
-/** For each document, selects the first page with all of `words`, or else with any of them. */
+/** For each of `documentIds`, selects the first page with all of `words`, or else with any. */
 function listDocumentRows(
   reader: SqlReader,
   documentIds: readonly string[],
@@ -78,16 +78,16 @@ function listDocumentRows(
   );
 }
 
-/** Lists the code's search terms, after one line of its details, which reads better than its value. */
+/** Lists one line with the parsed fields of `code`, which is preferred, then its search terms. */
 function listCodeTexts(code: CodeContent): string[] {
   const terms = listCodeSearchTerms(code);
-  const isRespelling = (term: string): boolean =>
+  const isUnspacedDuplicate = (term: string): boolean =>
     terms.some((other) => other !== term && other.replace(' ', '') === term);
-  const details = terms.filter((term) => term !== code.value && !isRespelling(term));
+  const details = terms.filter((term) => term !== code.value && !isUnspacedDuplicate(term));
   return [details.join(CODE_TERM_SEPARATOR), ...terms];
 }
 
-/** Lists the texts that can give the document's snippet, the preferred one first. */
+/** Lists the texts of `row` and `codes` that can be the snippet, in order of preference. */
 function listCandidates(row: DocumentRow, codes: readonly DetectedCode[]): Candidate[] {
   const notes: Candidate = { source: { kind: 'notes' }, text: row.notes };
   if (row.pageId === null) return [notes];
@@ -111,7 +111,7 @@ function listCandidates(row: DocumentRow, codes: readonly DetectedCode[]): Candi
   ];
 }
 
-/** Returns the first of `candidates` that holds the most of `words`, or null if none holds one. */
+/** Returns the first of `candidates` that matches the most `words`, or null if none matches. */
 function selectCandidate(
   candidates: readonly Candidate[],
   words: readonly QueryWord[],
@@ -136,7 +136,7 @@ function createSnippet(
   return { ...createExcerpt(candidate.text, firstMatch, words), source: candidate.source };
 }
 
-/** Maps each id to its snippet, or to null if only the title or the category matches `words`. */
+/** Maps each of `documentIds` to its snippet, or to null if no page or note matches `words`. */
 export async function getSnippets(
   reader: SqlReader,
   documentIds: readonly string[],

@@ -5,7 +5,7 @@ import type { Dependencies } from '@/lib/foundation/dependencies';
 
 import { indexCategory, indexDocumentsInfo, indexPage } from './searchIndex';
 
-// Tokenizing a page takes about 4 ms without a JIT, and a screen's read waits for a whole batch.
+// Tokenizing a page takes about 4 ms without a JIT, and a batch blocks concurrent reads.
 export const REINDEX_BATCH_ROW_COUNT = 20;
 
 interface StaleRow {
@@ -15,12 +15,12 @@ interface StaleRow {
   pageId: string | null;
 }
 
-const NEXT_BATCH = `SELECT * FROM stale_search_rows ORDER BY id DESC LIMIT ${REINDEX_BATCH_ROW_COUNT}`;
+const SELECT_NEXT_BATCH = `SELECT * FROM stale_search_rows ORDER BY id DESC LIMIT ${REINDEX_BATCH_ROW_COUNT}`;
 
 async function reindexNextBatch(transaction: Transaction): Promise<void> {
   const rows = await transaction.query<StaleRow>(
     `SELECT batch.category_id AS categoryId, documents.id AS documentId, pages.id AS pageId
-     FROM (${NEXT_BATCH}) AS batch
+     FROM (${SELECT_NEXT_BATCH}) AS batch
      LEFT JOIN documents ON documents.row_id = document_row_id
      LEFT JOIN pages ON pages.row_id = page_row_id`,
   );
@@ -33,13 +33,13 @@ async function reindexNextBatch(transaction: Transaction): Promise<void> {
     if (pageId !== null) await indexPage(transaction, pageId);
   }
   await transaction.run(
-    `DELETE FROM stale_search_rows WHERE id IN (SELECT id FROM (${NEXT_BATCH}))`,
+    `DELETE FROM stale_search_rows WHERE id IN (SELECT id FROM (${SELECT_NEXT_BATCH}))`,
   );
 }
 
 /**
  * Rewrites the index rows that a migration has listed in `stale_search_rows`. Until then they match
- * by the earlier rules. Resolves to false if `shouldContinue` ended the work early.
+ * by their old tokens. Resolves to false if `shouldContinue` interrupts it.
  */
 export async function reindexStaleRows(
   database: Database,

@@ -31,8 +31,8 @@ function listFoldedValues(source: string): string[] {
 }
 
 /**
- * Lists each word, and each punctuation mark, symbol and unspaced-script character by itself: those
- * that start in `range`, and the next `extraCount`.
+ * Lists the tokens of `text` that start in `range`, and the next `extraCount`. A token is a word,
+ * or one punctuation mark, symbol or character of an unspaced script.
  */
 export function listTokens(text: string, range: TextRange, extraCount = 0): Token[] {
   const tokens: Token[] = [];
@@ -41,7 +41,11 @@ export function listTokens(text: string, range: TextRange, extraCount = 0): Toke
   while (end < range.end || remainingCount > 0) {
     TOKEN_PATTERN.lastIndex = end;
     const match = TOKEN_PATTERN.exec(text);
-    if (!match || (match.index >= range.end && remainingCount-- === 0)) break;
+    if (!match) break;
+    if (match.index >= range.end) {
+      if (remainingCount === 0) break;
+      remainingCount--;
+    }
     end = TOKEN_PATTERN.lastIndex;
     for (const value of listFoldedValues(match[0])) tokens.push({ value, start: match.index, end });
   }
@@ -56,7 +60,9 @@ function listLineValues(line: string): string[] {
 /** Lists the value of each token of `text`. */
 export function listTokenValues(text: string): string[] {
   const values: string[] = [];
-  for (const line of text.split('\n')) for (const value of listLineValues(line)) values.push(value);
+  for (const line of text.split('\n')) {
+    for (const value of listLineValues(line)) values.push(value);
+  }
   return values;
 }
 

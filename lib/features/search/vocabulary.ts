@@ -6,7 +6,7 @@ import { listSimilarPatterns } from './similarWords';
 const MIN_WORD_LENGTH = 3;
 const MAX_WORD_LENGTH = 64;
 const MAX_SIMILAR_WORD_COUNT = 100;
-// Each batch is one statement, and a keystroke's search waits for at most one.
+// Each batch is one statement, so a concurrent search waits for at most one batch.
 export const SCAN_BATCH_WORD_COUNT = 10_000;
 export const PRUNE_BATCH_WORD_COUNT = 1000;
 // U+10FFFF is in no word, and sorts after every other character.
@@ -18,7 +18,7 @@ interface WordRange {
   end: string;
 }
 
-/** Adds the words among `valueLists` to `search_words`, the words that a query can be similar to. */
+/** Adds the words among `valueLists` to `search_words`, the vocabulary for similar matches. */
 export async function addWords(
   transaction: Transaction,
   valueLists: readonly string[][],
@@ -35,14 +35,12 @@ export async function addWords(
   ]);
 }
 
-/** Returns the range of the next `wordCount` words, or null after the last range. */
-async function getNextRange(
+/** Returns the range of `wordCount` words from `start`. The last one ends at `LAST_CHARACTER`. */
+async function getWordRange(
   reader: SqlReader,
-  previousRange: WordRange | null,
+  start: string,
   wordCount: number,
-): Promise<WordRange | null> {
-  const start = previousRange?.end ?? '';
-  if (start === LAST_CHARACTER) return null;
+): Promise<WordRange> {
   const [row] = await reader.query<{ word: string }>(
     'SELECT word FROM search_words WHERE word >= ? ORDER BY word LIMIT 1 OFFSET ?',
     [start, wordCount],
@@ -55,7 +53,7 @@ async function listSimilarWordsInRange(
   value: string,
   { start, end }: WordRange,
 ): Promise<string[]> {
-  // A pattern's literal head narrows the range that it reads.
+  // A pattern's literal prefix, `head`, narrows the range that it scans.
   const patterns = listSimilarPatterns(value).map((glob) => ({
     glob,
     head: glob.split(/[*?[]/)[0],
@@ -78,9 +76,11 @@ async function listSimilarWordsInRange(
 export async function listSimilarWords(reader: SqlReader, value: string): Promise<string[]> {
   if (listSimilarPatterns(value).length === 0) return [];
   const words: string[] = [];
-  let range: WordRange | null = null;
-  while ((range = await getNextRange(reader, range, SCAN_BATCH_WORD_COUNT))) {
+  let start = '';
+  while (start !== LAST_CHARACTER) {
+    const range = await getWordRange(reader, start, SCAN_BATCH_WORD_COUNT);
     words.push(...(await listSimilarWordsInRange(reader, value, range)));
+    start = range.end;
   }
   return words
     .sort((first, second) => first.length - second.length)
@@ -88,17 +88,17 @@ export async function listSimilarWords(reader: SqlReader, value: string): Promis
 }
 
 /**
- * Deletes the words that no category and no row of `search_text` holds any more. Resolves to false if
- * `shouldContinue` ended the work early.
+ * Deletes the words that occur in no category and no row of `search_text`. Resolves to false if
+ * `shouldContinue` interrupts it.
  */
 export async function deleteUnusedWords(
   database: Database,
   shouldContinue: ShouldContinue,
 ): Promise<boolean> {
-  let range: WordRange | null = null;
-  while ((range = await getNextRange(database, range, PRUNE_BATCH_WORD_COUNT))) {
-    const { start, end } = range;
+  let start = '';
+  while (start !== LAST_CHARACTER) {
     if (start !== '' && !(await shouldContinue())) return false;
+    const { end } = await getWordRange(database, start, PRUNE_BATCH_WORD_COUNT);
     await database.runTransaction((transaction) =>
       transaction.run(
         `DELETE FROM search_words WHERE word >= ? AND word < ?
@@ -108,6 +108,7 @@ export async function deleteUnusedWords(
         [start, end],
       ),
     );
+    start = end;
   }
   return true;
 }

@@ -20,16 +20,16 @@ it.each([
   ['marks a substring of Japanese text', '渋谷の夜を', '谷の', ['谷の']],
   ['merges overlapping matches', 'warranty', 'war warran', ['warran']],
   ['marks nothing for a blank query', 'warranty', '  ', []],
-])('%s', (_, text, query, expectedTexts) => {
+])('%s', (_description, text, query, expectedTexts) => {
   const matches = findMatches(text, query);
 
   expect(matches.map(({ start, end }) => text.slice(start, end))).toEqual(expectedTexts);
 });
 
 it.each([
-  ['marks only words in a row', 'rent late, late\nrent', 'late rent', ['late\nrent']],
-  ['needs each word but the last whole', 'later rent', 'late rent', []],
-  ['needs a repeated word twice', 'no, not no no', 'no no no', []],
+  ['marks only consecutive words', 'rent late, late\nrent', 'late rent', ['late\nrent']],
+  ['matches only the last word as a prefix', 'later rent', 'late rent', []],
+  ['requires each repetition of a word', 'no, not no no', 'no no no', []],
   ['skips punctuation between the words', 'Mr. Smith', 'mr smi', ['Mr. Smi']],
   [
     'continues after a number of several words',
@@ -38,7 +38,7 @@ it.each([
     ['12345678 now'],
   ],
   ['marks nothing for a blank query', 'rent', ' ', []],
-])('as a phrase, %s', (_, text, query, expectedTexts) => {
+])('as a phrase, %s', (_description, text, query, expectedTexts) => {
   const matches = findPhraseMatches(text, query);
 
   expect(matches.map(({ start, end }) => text.slice(start, end))).toEqual(expectedTexts);

@@ -12,7 +12,7 @@ beforeEach(async () => {
   await seedDocument(dependencies, { title: 'Manual', pages });
 });
 
-it('lists the words that many pages hold', async () => {
+it('lists the words that occur on many pages', async () => {
   await seedDocument(dependencies, { pages: [{ text: 'zeppelin' }] });
 
   const words = await listFrequentWords(dependencies.database, parseQuery('zeppelin march w-2'));

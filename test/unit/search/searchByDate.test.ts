@@ -61,11 +61,11 @@ it('finds a year', async () => {
   expect(await searchTitles(dependencies, '2025')).toEqual(['Cafe']);
 });
 
-it('finds both readings of an ambiguous day', async () => {
+it('finds both interpretations of an ambiguous date', async () => {
   expect(await searchTitles(dependencies, '03/04/2026')).toEqual(['Paper', 'Fuel']);
 });
 
-it('reads a day with dots as day first', async () => {
+it('parses a dotted date as day first', async () => {
   expect(await searchTitles(dependencies, '03.04.2026')).toEqual(['Fuel']);
 });
 
@@ -99,19 +99,19 @@ it('does not take the month from the date and the year from the text', async () 
   expect(await searchTitles(dependencies, 'march 2030')).toEqual([]);
 });
 
-it('follows a changed date', async () => {
+it('matches by the new date after a change', async () => {
   await setDetails(dependencies, harborId, { date: '2026-04-30' });
 
   expect(await searchTitles(dependencies, 'april')).toEqual(['Harbor', 'Fuel']);
 });
 
-it('follows a cleared date', async () => {
+it('no longer matches by a cleared date', async () => {
   await setDetails(dependencies, harborId, { date: null });
 
   expect(await searchTitles(dependencies, 'march')).toEqual(['Paper', 'Cafe']);
 });
 
-it('leaves out a deleted document', async () => {
+it('excludes a deleted document', async () => {
   await trashDocuments(dependencies, [harborId]);
 
   expect(await searchTitles(dependencies, 'march')).toEqual(['Paper', 'Cafe']);

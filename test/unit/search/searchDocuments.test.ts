@@ -139,7 +139,7 @@ describe('order', () => {
     ]);
   });
 
-  it('ranks a title by how many of the words it holds', async () => {
+  it('ranks a title by its number of matching words', async () => {
     const pages = [{ text: 'car insurance' }];
     await seedDocument(dependencies, { title: 'Car insurance', createdAt: 1, pages });
     await seedDocument(dependencies, { title: 'Car', createdAt: 2, pages });
@@ -184,7 +184,7 @@ describe('pages of results', () => {
 });
 
 describe('index maintenance', () => {
-  it("forgets a page's previous text", async () => {
+  it("no longer matches a page's previous text", async () => {
     const { pages } = await seedDocument(dependencies, { pages: [{ text: 'previous' }] });
 
     await dependencies.database.runTransaction(async (transaction) => {
@@ -195,7 +195,7 @@ describe('index maintenance', () => {
     expect(await findTitles('previous')).toEqual([]);
   });
 
-  it('forgets a deleted page and keeps the others', async () => {
+  it('removes only the row of a deleted page', async () => {
     const { pages } = await seedDocument(dependencies, {
       pages: [{ text: 'first' }, { text: 'second' }],
     });

@@ -50,7 +50,7 @@ it.each([
   ['2026', '2O26'],
   ['12345678', '12354678'],
   ['договор', 'доровор'],
-])('takes %j for similar to %j, in the Library and in Find', async (query, text) => {
+])('treats %j as similar to %j, in the Library and in Find', async (query, text) => {
   await seedText('A', text);
 
   expect(await listTitles(query)).toEqual(['A']);
@@ -66,14 +66,14 @@ it.each([
   ['werrenty', 'warranty'],
   ['12.99', '12.98'],
   ['c*at', 'coat'],
-])('does not take %j for similar to %j', async (query, text) => {
+])('does not treat %j as similar to %j', async (query, text) => {
   await seedText('A', text);
 
   expect(await listTitles(query)).toEqual([]);
   expect(findSimilarMatches(text, query)).toEqual([]);
 });
 
-it('leaves out the exact results', async () => {
+it('excludes the exact results', async () => {
   await seedText('Both', 'Rechnung Beitragsrechnung');
   await seedText('Similar', 'Beitragsrechnung');
 
@@ -144,7 +144,7 @@ describe('Select all', () => {
   const listIds = (query) =>
     listViewIds(dependencies.database, { query, filter: ALL_DOCUMENTS, sort: 'newest' });
 
-  it('leaves out the similar matches that follow exact results', async () => {
+  it('excludes the similar matches that follow exact results', async () => {
     const exact = await seedText('Exact', 'Rechnung');
     const similar = await seedText('Similar', 'Beitragsrechnung');
 
@@ -154,7 +154,7 @@ describe('Select all', () => {
     });
   });
 
-  it('takes the similar matches if nothing else is listed', async () => {
+  it('selects the similar matches if nothing else is listed', async () => {
     const { document } = await seedText('Similar', 'Beitragsrechnung');
 
     expect((await listIds('rechnung')).primaryIds).toEqual([document.id]);

@@ -33,7 +33,7 @@ it('follows the page order, not the order of insertion', async () => {
   expect(await getSnippet('gate', { pages })).toMatchObject({ text: 'gate first' });
 });
 
-it('prefers a page that holds all the words', async () => {
+it('prefers a page that contains all the words', async () => {
   const pages = [{ text: 'boarding' }, { text: 'boarding pass' }];
 
   expect(await getSnippet('boarding pass', { pages })).toMatchObject({
@@ -41,7 +41,7 @@ it('prefers a page that holds all the words', async () => {
   });
 });
 
-it('falls back to a page that holds one of the words', async () => {
+it('falls back to a page that contains one of the words', async () => {
   const pages = [{}, { text: 'deposit' }];
 
   expect(await getSnippet('lease deposit', { pages })).toMatchObject({
@@ -49,7 +49,7 @@ it('falls back to a page that holds one of the words', async () => {
   });
 });
 
-it('cuts long text between words', async () => {
+it('truncates long text between words', async () => {
   const filler = 'filler '.repeat(100);
 
   const snippet = await getSnippet('deposit', { pages: [{ text: `${filler}deposit ${filler}` }] });
@@ -57,7 +57,7 @@ it('cuts long text between words', async () => {
   expect(snippet.text).toMatch(/^…(filler ){1,3}deposit( filler){5,20}…$/);
 });
 
-it('never cuts a surrogate pair', async () => {
+it('never splits a surrogate pair', async () => {
   const filler = '𠮷'.repeat(100);
 
   const snippet = await getSnippet('東', { pages: [{ text: `${filler}の東の${filler}` }] });
@@ -81,7 +81,7 @@ it('has no snippet when only the title matches', async () => {
   expect(await getSnippet('lease', { pages: [{ text: 'Rent is due' }] })).toBeNull();
 });
 
-it('prefers notes that hold all the words to a page that holds one', async () => {
+it('prefers notes that contain all the words to a page that contains one', async () => {
   const snippet = await getSnippet('spare key', { notes: 'Spare key', pages: [{ text: 'key' }] });
 
   expect(snippet.source).toEqual({ kind: 'notes' });
@@ -106,7 +106,7 @@ it("shows a boarding pass's details instead of its value", async () => {
   expect(snippet.text).toBe('Alex Rivera · LIS · AMS · NW 482 · 14A · X7K2QP');
 });
 
-it('shows the other reading when only that matches', async () => {
+it('shows the alternate text when only that matches', async () => {
   const pages = [{ text: 'Your ight', alternateText: 'Your flight' }];
 
   expect(await getSnippet('flight', { pages })).toMatchObject({

@@ -68,7 +68,7 @@ it('resumes after an interruption', async () => {
   await expectCurrentSearchIndex(dependencies);
 });
 
-it('skips a document that was deleted meanwhile', async () => {
+it('skips a document that was deleted after the migration', async () => {
   await dependencies.sqlDriver.run('DELETE FROM documents');
 
   await reindexAll();

@@ -14,13 +14,13 @@ beforeEach(async () => {
   await dependencies.sqlDriver.run('DELETE FROM pages WHERE id = ?', [pages[1].id]);
 });
 
-it("loses a deleted page's words in the erasure", async () => {
+it("deletes a deleted page's words during erasure", async () => {
   await runErasure(dependencies);
 
   expect(isTextInDatabase(dependencies, 'belwump')).toBe(false);
 });
 
-it('keeps a word that another page holds too', async () => {
+it('keeps a word that also occurs on another page', async () => {
   await runErasure(dependencies);
 
   expect(await listSimilarWords(dependencies.database, 'warrenty')).toEqual(['warranty']);

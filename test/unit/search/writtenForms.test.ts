@@ -16,7 +16,7 @@ async function isPageFound(query, page) {
 }
 
 /** Returns whether the Library and Find each find `query` in `text`. */
-async function searchEverywhere(query, text) {
+async function searchInLibraryAndFind(query, text) {
   return {
     library: await isPageFound(query, { text }),
     find: findPhraseMatches(joinWrappedLines(text), query).length > 0,
@@ -71,7 +71,7 @@ describe('amounts', () => {
     ['1249,-', '1.249,00'],
     ['total 18.40', 'Total: €18,40'],
   ])('finds %j in %j', async (query, text) => {
-    expect(await searchEverywhere(query, text)).toEqual(FOUND);
+    expect(await searchInLibraryAndFind(query, text)).toEqual(FOUND);
   });
 
   it.each([
@@ -95,7 +95,7 @@ describe('amounts', () => {
     ['2150', 'Chair  2  150.00'],
     ['2150', '2\n150.00'],
   ])('does not find %j in %j', async (query, text) => {
-    expect(await searchEverywhere(query, text)).toEqual(NOT_FOUND);
+    expect(await searchInLibraryAndFind(query, text)).toEqual(NOT_FOUND);
   });
 });
 
@@ -135,7 +135,7 @@ describe('long numbers', () => {
     ['０３１２３４５６７８', '03-1234-5678'],
     ['05.03.2026', '05/03/2026'],
   ])('finds %j in %j', async (query, text) => {
-    expect(await searchEverywhere(query, text)).toEqual(FOUND);
+    expect(await searchInLibraryAndFind(query, text)).toEqual(FOUND);
   });
 
   it.each([
@@ -148,7 +148,7 @@ describe('long numbers', () => {
     ['1/12/2026', '11/2/2026'],
     ['#', '4111 1111 1111 1111'],
   ])('does not find %j in %j', async (query, text) => {
-    expect(await searchEverywhere(query, text)).toEqual(NOT_FOUND);
+    expect(await searchInLibraryAndFind(query, text)).toEqual(NOT_FOUND);
   });
 });
 
@@ -168,7 +168,7 @@ describe('hyphenation', () => {
     ['Reiserücktritts-Versicherung', 'Reise-\nrücktritts-Versicherung'],
     ['reimbursement', 'Within thirty days of it you can ask for a reim\u2010\nbursement'],
   ])('finds %j in %j', async (query, text) => {
-    expect(await searchEverywhere(query, text)).toEqual(FOUND);
+    expect(await searchInLibraryAndFind(query, text)).toEqual(FOUND);
   });
 
   it.each([
@@ -176,7 +176,7 @@ describe('hyphenation', () => {
     ['seatgate', 'seat -\ngate'],
     ['e-mail', 'email'],
   ])('does not find %j in %j', async (query, text) => {
-    expect(await searchEverywhere(query, text)).toEqual(NOT_FOUND);
+    expect(await searchInLibraryAndFind(query, text)).toEqual(NOT_FOUND);
   });
 });
 
@@ -201,6 +201,6 @@ it.each(['rivera', 'alex rivera', 'LIS', 'AMS', 'NW 482', 'nw482', '14A', 'X7K2Q
   },
 );
 
-it("finds a page by a line's other reading", async () => {
+it('finds a page by its alternate text', async () => {
   expect(await isPageFound('flight', { text: 'ight', alternateText: 'flight' })).toBe(true);
 });
