@@ -7,6 +7,10 @@ const previewUrl = process.env.PREVIEW_URL;
 const port = process.env.E2E_PORT ?? '8091';
 const baseURL = previewUrl ?? `http://127.0.0.1:${port}`;
 
+// The workers inherit LC_ALL, so `@/lib/i18n/strings` has the browser's language in the tests too.
+const locale = process.env.E2E_LOCALE ?? 'en-US';
+process.env.LC_ALL = locale;
+
 /** `inspector` chooses what the scenarios in test/e2e/scenarios do with each screen state. */
 export interface ScenarioOptions {
   inspector: 'accessibility' | 'screenshots';
@@ -25,7 +29,7 @@ export default defineConfig<ScenarioOptions>({
   use: {
     baseURL,
     viewport: { width: 390, height: 844 },
-    locale: 'en-US',
+    locale,
     permissions: ['clipboard-read', 'clipboard-write'],
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',

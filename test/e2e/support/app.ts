@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { commonStrings, detailStrings, importStrings } from '@/lib/i18n/strings';
+
 import { Device } from './device';
 import type { InputFile } from './inputFiles';
 
@@ -42,17 +44,17 @@ export class App {
 
   /** From the Library or Scan: imports `files`, and leaves the app on Page Review. */
   async importFiles(files: InputFile[]) {
-    await this.tap('Import');
-    await new Device(this.page).pickFiles(files, () => this.tap('Files'));
+    await this.tap(commonStrings.import);
+    await new Device(this.page).pickFiles(files, () => this.tap(importStrings.files));
   }
 
   /** From Page Review: saves the draft as a new document, and leaves the app on its Detail. */
   async saveDraft(title: string, categoryName?: string) {
-    await this.tap('Save');
+    await this.tap(commonStrings.save);
     await this.getByTestId('title-input').fill(title);
     if (categoryName) await this.tap(categoryName, 'radio');
-    await this.tap('Save');
-    await expect(this.getByRole('button', 'Edit Pages')).toBeVisible();
+    await this.tap(commonStrings.save);
+    await expect(this.getByRole('button', detailStrings.editPages)).toBeVisible();
   }
 
   /** From the Library: imports and saves `files`, and leaves the app on the document's Detail. */
@@ -62,10 +64,8 @@ export class App {
   }
 
   /** From a screen that has the menu button. */
-  async openFromDrawer(
-    screenName: 'Library' | 'Watch Items' | 'Categories' | 'Recently Deleted' | 'Settings',
-  ) {
-    await this.tap('Open menu');
+  async openFromDrawer(screenName: string) {
+    await this.tap(commonStrings.openMenu);
     await this.tap(screenName);
   }
 
