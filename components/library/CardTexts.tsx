@@ -13,7 +13,7 @@ export interface CardBodyProps {
   content: CardContent;
 }
 
-/** Large text fits fewer words on a line, and a highlighted match must stay visible. */
+/** Scales `baseLineCount` by the font scale, so that truncation does not hide a highlighted match. */
 function useLineCount(baseLineCount: number): number {
   return Math.round(baseLineCount * Math.max(1, useWindowDimensions().fontScale));
 }
@@ -26,23 +26,23 @@ export function CardTitle({ item }: Pick<CardBodyProps, 'item'>): ReactNode {
   );
 }
 
-/** The date, highlighted if the search matched it, with `suffix`, and the amount at the far end. */
+/** Shows the date and `suffix`, then the amount. The date is highlighted if `item.isDateMatch`. */
 export function CardDateAndAmount({
   item,
-  content: { date, amount },
+  content: { dateLabel, amountLabel },
   suffix,
   amountVariant,
 }: CardBodyProps & { suffix?: string; amountVariant: TextVariant }): ReactNode {
-  const matches = item.isDateMatch ? [{ start: 0, end: date.length }] : [];
+  const matches = item.isDateMatch ? [{ start: 0, end: dateLabel.length }] : [];
   return (
     <View style={styles.dateAndAmount}>
       <AppText variant="secondary" color="textSecondary" style={styles.date}>
-        <HighlightedText text={date} matches={matches} />
+        <HighlightedText text={dateLabel} matches={matches} />
         {suffix}
       </AppText>
-      {amount !== null && (
+      {amountLabel !== null && (
         <AppText variant={amountVariant} style={styles.amount}>
-          {amount}
+          {amountLabel}
         </AppText>
       )}
     </View>
@@ -58,7 +58,7 @@ export function CardSnippet({
   if (!snippet) return null;
   return (
     <AppText variant="secondary" numberOfLines={lineCount}>
-      <AppText variant="secondaryStrong">{content.snippetSource}</AppText>{' '}
+      <AppText variant="secondaryStrong">{content.snippetSourceLabel}</AppText>{' '}
       <HighlightedText text={snippet.text} matches={snippet.matches} />
     </AppText>
   );
@@ -67,6 +67,6 @@ export function CardSnippet({
 const styles = StyleSheet.create({
   dateAndAmount: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   date: { flexGrow: 1, flexShrink: 1 },
-  // The date's line height, so that a card does not grow when its amount has been read.
+  // Uses the date's line height, so that the card keeps its height when an amount is extracted.
   amount: { flexShrink: 1, lineHeight: TEXT_STYLES.secondary.lineHeight },
 });

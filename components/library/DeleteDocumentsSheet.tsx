@@ -31,7 +31,7 @@ export function DeleteDocumentsSheet({
   const showToast = useShowToast();
   const { runAction, isPending } = useAction();
   const restoreDocuments = useRestoreDocuments();
-  const count = documentIds.length;
+  const documentCount = documentIds.length;
 
   function finishDeletion(toast: Toast): void {
     runtime.haptics.play('warning');
@@ -42,24 +42,24 @@ export function DeleteDocumentsSheet({
   async function deleteWithUndo(): Promise<void> {
     await trashDocuments(runtime, documentIds);
     finishDeletion({
-      message: libraryStrings.formatDeleted(count),
+      message: libraryStrings.formatDeleted(documentCount),
       action: { label: commonStrings.undo, onPress: () => restoreDocuments(documentIds) },
     });
   }
 
   async function deletePermanently(): Promise<void> {
     await deleteDocuments(runtime, documentIds);
-    finishDeletion({ message: trashStrings.formatDeletedPermanently(count) });
+    finishDeletion({ message: trashStrings.formatDeletedPermanently(documentCount) });
   }
 
   return (
     <ConfirmationSheet
       title={
         title === undefined
-          ? libraryStrings.formatDeleteTitle(count)
+          ? libraryStrings.formatDeleteTitle(documentCount)
           : libraryStrings.formatDeleteNamedTitle(title)
       }
-      message={trashStrings.formatDeleteMessage(count, RETENTION_DAY_COUNT)}
+      message={trashStrings.formatDeleteMessage(documentCount, RETENTION_DAY_COUNT)}
       confirmLabel={commonStrings.delete}
       isPending={isPending}
       onConfirm={() => void runAction(deleteWithUndo)}

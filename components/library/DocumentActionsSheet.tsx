@@ -19,7 +19,7 @@ interface DocumentActionsSheetProps {
   onClose: () => void;
 }
 
-/** The menu that a long press on a card opens. */
+/** The context menu of `item`, opened by a long press on its card. */
 export function DocumentActionsSheet({
   item: { id, title, isFavorite },
   onToggleFavorite,

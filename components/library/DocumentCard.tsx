@@ -31,18 +31,21 @@ interface DocumentCardProps {
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: libraryStrings.moreActions }];
 
-/** Each read creates new item objects, so they are compared by content. */
-function arePropsEqual(previous: DocumentCardProps, next: DocumentCardProps): boolean {
-  return copyWithStructuralSharing(previous, next) === previous;
+/** Compares `previousProps` and `nextProps` by value, because each query creates new item objects. */
+function arePropsEqual(previousProps: DocumentCardProps, nextProps: DocumentCardProps): boolean {
+  return copyWithStructuralSharing(previousProps, nextProps) === previousProps;
 }
 
-function formatLabel({ title, snippet, isFavorite }: LibraryItem, content: CardContent): string {
+function formatAccessibilityLabel(
+  { title, snippet, isFavorite }: LibraryItem,
+  content: CardContent,
+): string {
   const labelParts = [
     title,
-    content.pageCount,
-    content.date,
-    content.amount,
-    snippet && `${content.snippetSource} ${snippet.text}`,
+    content.pageCountLabel,
+    content.dateLabel,
+    content.amountLabel,
+    snippet && `${content.snippetSourceLabel} ${snippet.text}`,
     content.categoryName,
     isFavorite && libraryStrings.favorite,
     content.watchStatus && libraryStrings.watchStatuses[content.watchStatus],
@@ -75,20 +78,22 @@ export const DocumentCard = memo(function DocumentCard({
     >
       <Touchable
         testID="document-card"
-        label={formatLabel(item, content)}
+        label={formatAccessibilityLabel(item, content)}
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelected}
         accessibilityActions={isSelecting ? undefined : ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={() => onAction('showActions', item)}
         onPress={() => onAction('open', item)}
         onLongPress={() => onAction('showActions', item)}
-        style={styles.target}
+        style={styles.touchTarget}
       >
         <Body item={item} content={content} />
       </Touchable>
       {/* A sibling of the card's button: screen readers cannot reach a control inside another. */}
       <View style={[styles.accessory, !isGrid && !item.snippet && styles.centeredAccessory]}>
-        {isGrid && <View style={[styles.backing, { backgroundColor: palette.surface }]} />}
+        {isGrid && (
+          <View style={[styles.accessoryBackground, { backgroundColor: palette.surface }]} />
+        )}
         {isSelecting ? (
           <View style={styles.checkMark}>
             <Icon
@@ -117,9 +122,14 @@ export const DocumentCard = memo(function DocumentCard({
 const styles = StyleSheet.create({
   // The cards of a grid row share its height.
   card: { flexGrow: 1 },
-  target: { flexGrow: 1 },
+  touchTarget: { flexGrow: 1 },
   accessory: { position: 'absolute', top: 0, right: 0, pointerEvents: 'box-none' },
   centeredAccessory: { bottom: 0, justifyContent: 'center' },
-  backing: { position: 'absolute', inset: 7, borderRadius: RADIUS.pill, pointerEvents: 'none' },
+  accessoryBackground: {
+    position: 'absolute',
+    inset: 7,
+    borderRadius: RADIUS.pill,
+    pointerEvents: 'none',
+  },
   checkMark: { padding: 10, pointerEvents: 'none' },
 });

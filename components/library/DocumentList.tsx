@@ -35,7 +35,7 @@ interface DocumentListProps {
   onClearSearch: () => void;
 }
 
-function formatSearchOutcome(
+function formatSearchAnnouncement(
   resultCount: number | null,
   similarCount: number | null,
 ): string | null {
@@ -53,10 +53,10 @@ export function DocumentList({
   onClearFilter,
   onClearSearch,
 }: DocumentListProps): ReactNode {
-  // `data` keeps the previous view's items until the new ones arrive, so the list never flashes.
+  // `data` keeps the previous view's items until the new ones arrive, which prevents flicker.
   const { data, currentData, isError, hasNextPage, fetchNextPage, refetch } =
     useListLibraryItemsInfiniteQuery(view);
-  const similar = useSimilarMatches(view, isCompleteSearch(currentData?.pages));
+  const similarMatches = useSimilarMatches(view, isCompleteSearch(currentData?.pages));
   const resultCount = useResultCount(view, currentData?.pages[0]);
   const { libraryLayout: layout } = useSettings();
   const isLargeText = useIsLargeText();
@@ -75,15 +75,17 @@ export function DocumentList({
 
   const firstPage = data?.pages[0];
   const totalCount = firstPage?.totalCount ?? resultCount;
-  useAnnouncement(firstPage?.isSearch ? formatSearchOutcome(totalCount, similar.totalCount) : null);
+  useAnnouncement(
+    firstPage?.isSearch ? formatSearchAnnouncement(totalCount, similarMatches.totalCount) : null,
+  );
 
   if (isError) return <LoadFailedState onRetry={refetch} />;
   if (!data || !firstPage) return <LoadingState />;
   const { isSearch } = firstPage;
-  const rows = buildListRows(data.pages, similar.items, columnCount);
+  const rows = buildListRows(data.pages, similarMatches.items, columnCount);
   if (rows.length === 0) {
-    if (similar.isError) return <LoadFailedState onRetry={similar.retry} />;
-    if (isSearch && similar.totalCount !== 0) return <LoadingState />;
+    if (similarMatches.isError) return <LoadFailedState onRetry={similarMatches.retry} />;
+    if (isSearch && similarMatches.totalCount !== 0) return <LoadingState />;
     return (
       <NoDocumentsState
         filter={view.filter}
@@ -122,7 +124,7 @@ export function DocumentList({
         <LibraryHighlights isUpNextShown={view.filter.kind === 'all' && !selectedIds} />
       )}
       <ListControls
-        count={totalCount ?? firstPage.items.length}
+        documentCount={totalCount ?? firstPage.items.length}
         isCountPartial={totalCount === null}
         isSearch={isSearch}
         isFiltered={view.filter.kind !== 'all'}
@@ -141,7 +143,7 @@ export function DocumentList({
       data={rows}
       renderItem={({ item: row }) => renderRow(row)}
       ListHeaderComponent={header}
-      onEndReached={() => (hasNextPage ? void fetchNextPage() : similar.loadMore())}
+      onEndReached={() => (hasNextPage ? void fetchNextPage() : similarMatches.loadNextPage())}
       onEndReachedThreshold={1.5}
       initialNumToRender={layout === 'grid' ? 4 : 8}
       windowSize={7}

@@ -32,7 +32,7 @@ export const FilterChips = memo(function FilterChips({
   const { data: categories = [] } = useListCategoriesQuery();
   const listRef = useRef<FlatList<FilterOption>>(null);
   useEffect(() => {
-    // The app can return to All by itself, while that chip is scrolled out of view.
+    // `value` can be reset to All programmatically, while that chip is scrolled out of view.
     if (value.kind === 'all') listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [value.kind]);
 

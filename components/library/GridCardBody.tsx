@@ -16,7 +16,7 @@ import { CardDateAndAmount, CardSnippet, CardTitle, type CardBodyProps } from '.
 const PAGE_HEIGHT = 130;
 const MIN_PAGE_SIDE_LENGTH = 32;
 
-/** Returns the size at which the whole `page` fits `PAGE_HEIGHT` and the card's width. */
+/** Returns the size at which `page` fits, uncropped, `PAGE_HEIGHT` and the card's width. */
 function getPageStyle(page: PageImage): ViewStyle {
   const { width, height } = getEditedSize(page);
   const aspectRatio = width / height;
@@ -33,7 +33,7 @@ export function GridCardBody({ item, content }: CardBodyProps): ReactNode {
   const palette = usePalette();
   const { watchStatus, statusBadges } = content;
   // A tinted badge needs an opaque background over a page.
-  const backing = { backgroundColor: palette.surface };
+  const backgroundStyle = { backgroundColor: palette.surface };
 
   return (
     <>
@@ -44,20 +44,20 @@ export function GridCardBody({ item, content }: CardBodyProps): ReactNode {
           style={getPageStyle(item.firstPage)}
         />
         {watchStatus === 'sent' && (
-          <View testID="on-watch-icon" style={[styles.watchIcon, backing]}>
+          <View testID="on-watch-icon" style={[styles.watchIcon, backgroundStyle]}>
             <Icon name="watch" size={18} color="success" />
           </View>
         )}
-        {/* Over the picture, so that a badge that comes or goes does not move the grid. */}
+        {/* Over the picture, so that adding or removing a badge does not change the layout. */}
         <View style={styles.badges}>
           {watchStatus !== null && watchStatus !== 'sent' && (
-            <View style={[styles.badge, backing]}>
+            <View style={[styles.badge, backgroundStyle]}>
               <WatchBadge documentId={item.id} />
             </View>
           )}
           {/* Without icons, so that the labels fit a small phone. */}
           {statusBadges.map(({ label, color }) => (
-            <View key={label} style={[styles.badge, backing]}>
+            <View key={label} style={[styles.badge, backgroundStyle]}>
               <Badge label={label} color={color} />
             </View>
           ))}
@@ -75,7 +75,7 @@ export function GridCardBody({ item, content }: CardBodyProps): ReactNode {
             {content.categoryName}
           </AppText>
           <AppText variant="secondary" color="textSecondary" style={styles.pageCount}>
-            {`· ${content.pageCount}`}
+            {`· ${content.pageCountLabel}`}
           </AppText>
         </View>
         <CardDateAndAmount item={item} content={content} amountVariant="secondaryStrong" />

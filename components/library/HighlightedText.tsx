@@ -10,7 +10,7 @@ interface HighlightedTextProps {
   matches: readonly TextRange[];
 }
 
-/** Inline content for an `AppText`, whose style it inherits. */
+/** Renders `text` with `matches` highlighted. The parent `AppText` supplies the text style. */
 export function HighlightedText({ text, matches }: HighlightedTextProps): ReactNode {
   const palette = usePalette();
   const highlightStyle = { backgroundColor: palette.searchHighlight, color: palette.text };

@@ -32,7 +32,7 @@ import { useRecentSearches } from './useRecentSearches';
 import { useRevealAddedDocuments } from './useRevealAddedDocuments';
 import { useStableCallback } from './useStableCallback';
 
-/** The Library once it holds a document: search, filters, the list and multi-select. */
+/** The non-empty Library. `captureButtons` is its footer outside multi-select. */
 export function LibraryBrowser({ captureButtons }: { captureButtons: ReactNode }): ReactNode {
   const router = useRouter();
   const runtime = useRuntime();
@@ -71,34 +71,37 @@ export function LibraryBrowser({ captureButtons }: { captureButtons: ReactNode }
     setMenuItem(item);
   });
 
-  async function selectAll(): Promise<void> {
+  async function selectAllDocuments(): Promise<void> {
     selection.addIds((await listViewIds(runtime.database, view)).primaryIds);
   }
 
   const { selectedIds, isViewSelected, unlistedCount, totals } = selection;
-  const sums = totals.length > 0 ? formatSums(totals) : undefined;
+  const sumsLabel = totals.length > 0 ? formatSums(totals) : undefined;
   // The header has one short line. Several sums go above the toolbar, where they can wrap.
   const areSumsInHeader = totals.length === 1 && unlistedCount === 0;
-  const headerSums = areSumsInHeader ? sums : undefined;
+  const headerSumsLabel = areSumsInHeader ? sumsLabel : undefined;
   const selectionHeader = selectedIds && {
     title: libraryStrings.formatSelectedCount(selectedIds.size),
-    subtitle: unlistedCount > 0 ? libraryStrings.formatUnlistedCount(unlistedCount) : headerSums,
+    subtitle:
+      unlistedCount > 0 ? libraryStrings.formatUnlistedCount(unlistedCount) : headerSumsLabel,
     onClose: selection.endSelection,
     actions: (
       <Button
         label={isViewSelected ? commonStrings.selectNone : commonStrings.selectAll}
         variant="plain"
         isCompact
-        onPress={() => (isViewSelected ? selection.selectIds([]) : void runAction(selectAll))}
+        onPress={() =>
+          isViewSelected ? selection.selectIds([]) : void runAction(selectAllDocuments)
+        }
         style={styles.headerButton}
       />
     ),
   };
   const footer = selectedIds ? (
     <>
-      {sums !== undefined && !areSumsInHeader && (
+      {sumsLabel !== undefined && !areSumsInHeader && (
         <AppText variant="secondaryStrong" style={styles.total}>
-          {libraryStrings.formatTotal(sums)}
+          {libraryStrings.formatTotal(sumsLabel)}
         </AppText>
       )}
       <SelectionToolbar documentIds={selection.documentIds} onDone={selection.endSelection} />

@@ -6,8 +6,8 @@ import { DraftBanner } from '@/components/review/DraftBanner';
 import { SuggestedTitlesBanner } from '@/components/titles/SuggestedTitlesBanner';
 
 /**
- * What the Library shows above its documents outside a search. Each child renders null if it has
- * no content, and then takes no space.
+ * The banners above the list outside a search, with Up next if `isUpNextShown`. A child without
+ * content renders null, so it adds no gap.
  */
 export function LibraryHighlights({ isUpNextShown }: { isUpNextShown: boolean }): ReactNode {
   return (

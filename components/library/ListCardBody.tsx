@@ -22,7 +22,7 @@ export function ListCardBody({ item, content }: CardBodyProps): ReactNode {
         <CardDateAndAmount
           item={item}
           content={content}
-          suffix={` · ${content.pageCount}`}
+          suffix={` · ${content.pageCountLabel}`}
           amountVariant="rowTitle"
         />
         <CardSnippet item={item} content={content} baseLineCount={2} />

@@ -13,8 +13,8 @@ import { commonStrings, libraryStrings } from '@/lib/i18n/strings';
 import { SortButton } from './SortButton';
 
 interface ListControlsProps {
-  count: number;
-  /** True while a search has more than `count` results that are not counted yet. */
+  documentCount: number;
+  /** True while a search has more than `documentCount` results that are not counted yet. */
   isCountPartial: boolean;
   isSearch: boolean;
   isFiltered: boolean;
@@ -39,9 +39,9 @@ function LayoutButton(): ReactNode {
   );
 }
 
-/** The number of listed documents, and the sort, layout and Select buttons. */
+/** The list's header: `documentCount`, and the sort, layout and Select buttons. */
 export function ListControls({
-  count,
+  documentCount,
   isCountPartial,
   isSearch,
   isFiltered,
@@ -57,11 +57,11 @@ export function ListControls({
   return (
     <View style={styles.row}>
       <AppText role="heading" variant="label" color="textSecondary" style={styles.count}>
-        {count > 0 ? formatCount(count) : libraryStrings.noExactResults}
+        {documentCount > 0 ? formatCount(documentCount) : libraryStrings.noExactResults}
       </AppText>
       <View style={styles.actions}>
-        {count > 0 && <SortButton isSearch={isSearch} />}
-        {count === 0 && isFiltered && (
+        {documentCount > 0 && <SortButton isSearch={isSearch} />}
+        {documentCount === 0 && isFiltered && (
           <Button
             label={libraryStrings.searchAllDocuments}
             variant="plain"

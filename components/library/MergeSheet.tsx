@@ -36,14 +36,14 @@ export function MergeSheet({ candidates, onClose, onMerged }: MergeSheetProps): 
   const hasOriginal = documents.some(({ originalPath }) => originalPath !== null);
 
   function moveDocument(document: MergeCandidate, toIndex: number): void {
-    const others = documents.filter((other) => other !== document);
-    setDocuments([...others.slice(0, toIndex), document, ...others.slice(toIndex)]);
+    const otherDocuments = documents.filter((candidate) => candidate !== document);
+    setDocuments([...otherDocuments.slice(0, toIndex), document, ...otherDocuments.slice(toIndex)]);
     AccessibilityInfo.announceForAccessibility(
       strings.formatMovedTo(toIndex + 1, documents.length),
     );
   }
 
-  // The merged document can have been edited by now, so it is not deleted permanently.
+  // `mergedId` may have been edited since the merge, so it is trashed and not deleted permanently.
   async function undoMerge(mergedId: string): Promise<void> {
     await restoreDocuments(runtime, documentIds);
     await trashDocuments(runtime, [mergedId]);

@@ -12,8 +12,8 @@ interface MonthHeaderProps {
 }
 
 function formatSummary({ documentCount, totals }: MonthSummary): string {
-  const count = commonStrings.formatDocumentCount(documentCount);
-  return totals.length > 0 ? `${count} · ${formatSums(totals)}` : count;
+  const countLabel = commonStrings.formatDocumentCount(documentCount);
+  return totals.length > 0 ? `${countLabel} · ${formatSums(totals)}` : countLabel;
 }
 
 export function MonthHeader({ month, summary }: MonthHeaderProps): ReactNode {

@@ -18,7 +18,7 @@ interface NoDocumentsStateProps {
   onClearSearch: () => void;
 }
 
-/** Explains why a filter or a search lists nothing, and offers the way to more documents. */
+/** The empty state of `filter`, or of a search in it, with a button that widens the view. */
 export function NoDocumentsState({
   filter: { kind },
   isSearch,
@@ -26,17 +26,20 @@ export function NoDocumentsState({
   onClearSearch,
 }: NoDocumentsStateProps): ReactNode {
   if (isSearch) {
-    const [message, label, onPress] =
-      kind === 'all'
-        ? [libraryStrings.noResultsMessage, libraryStrings.showAllDocuments, onClearSearch]
-        : [
-            libraryStrings.noFilteredResultsMessage,
-            libraryStrings.searchAllDocuments,
-            onClearFilter,
-          ];
+    const isFiltered = kind !== 'all';
     return (
-      <EmptyState icon="text-search" title={libraryStrings.noResultsTitle} message={message}>
-        <Button label={label} variant="tinted" onPress={onPress} />
+      <EmptyState
+        icon="text-search"
+        title={libraryStrings.noResultsTitle}
+        message={
+          isFiltered ? libraryStrings.noFilteredResultsMessage : libraryStrings.noResultsMessage
+        }
+      >
+        <Button
+          label={isFiltered ? libraryStrings.searchAllDocuments : libraryStrings.showAllDocuments}
+          variant="tinted"
+          onPress={isFiltered ? onClearFilter : onClearSearch}
+        />
       </EmptyState>
     );
   }

@@ -31,11 +31,11 @@ export function SelectionToolbar({ documentIds, onDone }: SelectionToolbarProps)
   const [openSheet, setOpenSheet] = useState<'move' | 'delete' | null>(null);
   const { openShareSheet, shareSheet } = useShare();
   const closeSheet = (): void => setOpenSheet(null);
-  const count = documentIds.length;
-  const isDisabled = count === 0 || isPending;
+  const documentCount = documentIds.length;
+  const isDisabled = documentCount === 0 || isPending;
 
-  const merge = useMergeAction(documentIds, onDone);
-  const sendToWatch = useSendToWatchAction(documentIds, onDone);
+  const mergeAction = useMergeAction(documentIds, onDone);
+  const watchAction = useSendToWatchAction(documentIds, onDone);
 
   function applyChanges(changes: Partial<DocumentInfo>, message: string): void {
     closeSheet();
@@ -51,12 +51,14 @@ export function SelectionToolbar({ documentIds, onDone }: SelectionToolbarProps)
     ? {
         label: libraryStrings.unfavorite,
         icon: 'star-off-outline' as const,
-        onPress: () => applyChanges({ isFavorite: false }, libraryStrings.formatUnfavorited(count)),
+        onPress: () =>
+          applyChanges({ isFavorite: false }, libraryStrings.formatUnfavorited(documentCount)),
       }
     : {
         label: libraryStrings.favorite,
         icon: 'star-outline' as const,
-        onPress: () => applyChanges({ isFavorite: true }, libraryStrings.formatFavorited(count)),
+        onPress: () =>
+          applyChanges({ isFavorite: true }, libraryStrings.formatFavorited(documentCount)),
       };
 
   return (
@@ -69,7 +71,7 @@ export function SelectionToolbar({ documentIds, onDone }: SelectionToolbarProps)
             isDisabled,
             onPress: () => openShareSheet({ documentIds }),
           },
-          sendToWatch.action,
+          watchAction.action,
           { ...favoriteAction, isDisabled },
           {
             label: libraryStrings.move,
@@ -77,7 +79,7 @@ export function SelectionToolbar({ documentIds, onDone }: SelectionToolbarProps)
             isDisabled,
             onPress: () => setOpenSheet('move'),
           },
-          merge.action,
+          mergeAction.action,
           {
             label: commonStrings.delete,
             icon: 'trash-can-outline',
@@ -89,18 +91,18 @@ export function SelectionToolbar({ documentIds, onDone }: SelectionToolbarProps)
       />
       {shareSheet}
       {openSheet === 'move' && (
-        <Sheet title={libraryStrings.formatMoveTitle(count)} onClose={closeSheet}>
+        <Sheet title={libraryStrings.formatMoveTitle(documentCount)} onClose={closeSheet}>
           <CategoryPicker
             value={undefined}
             onChange={(categoryId) =>
-              applyChanges({ categoryId }, libraryStrings.formatMoved(count))
+              applyChanges({ categoryId }, libraryStrings.formatMoved(documentCount))
             }
           />
           <Button label={commonStrings.cancel} variant="outlined" onPress={closeSheet} />
         </Sheet>
       )}
-      {merge.sheet}
-      {sendToWatch.sheet}
+      {mergeAction.sheet}
+      {watchAction.sheet}
       {openSheet === 'delete' && (
         <DeleteDocumentsSheet documentIds={documentIds} onClose={closeSheet} onDeleted={onDone} />
       )}

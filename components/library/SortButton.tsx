@@ -36,7 +36,9 @@ const SORT_OPTIONS: SortOption[] = [
   DATE_OPTION,
 ];
 
-/** A search ranks its results under every sort but Document date, so those are one option. */
+/**
+ * Search ranks its results under every sort but `documentDate`, so Best match keeps `currentSort`.
+ */
 function listSearchOptions(currentSort: LibrarySort): SortOption[] {
   const sort = currentSort === 'documentDate' ? DEFAULT_SETTINGS.librarySort : currentSort;
   return [{ sort, label: libraryStrings.bestMatch, icon: 'text-search' }, DATE_OPTION];
@@ -57,7 +59,7 @@ export function SortButton({ isSearch }: { isSearch: boolean }): ReactNode {
     setIsSheetOpen(true);
   }
 
-  function chooseSort(sort: LibrarySort): void {
+  function selectSort(sort: LibrarySort): void {
     setIsSheetOpen(false);
     void runAction(() => updateSettings(runtime, { librarySort: sort }));
   }
@@ -94,7 +96,7 @@ export function SortButton({ isSearch }: { isSearch: boolean }): ReactNode {
                   icon={icon}
                   color="primaryText"
                   isChecked={sort === librarySort}
-                  onChange={() => chooseSort(sort)}
+                  onChange={() => selectSort(sort)}
                 />
               ))}
             </RowGroup>

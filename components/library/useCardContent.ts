@@ -20,13 +20,13 @@ import { useGetWatchItemStatusQuery } from '@/lib/store/watchApi';
 
 /** The texts and states of a card, which its two layouts and its accessible name share. */
 export interface CardContent {
-  date: string;
-  pageCount: string;
-  amount: string | null;
+  dateLabel: string;
+  pageCountLabel: string;
+  amountLabel: string | null;
   categoryName: string;
-  snippetSource: string | null;
+  snippetSourceLabel: string | null;
   watchStatus: DisplayStatus | null;
-  /** The badges of the expiry and of recognition. */
+  /** The expiry badge and the recognition badge, where they apply. */
   statusBadges: BadgeProps[];
 }
 
@@ -60,8 +60,8 @@ function getExpiryBadge({ expiry }: LibraryItem, today: CalendarDate): BadgeProp
     }
     case 'warranty': {
       const year = status.endDate.slice(0, 4);
-      const end = today.startsWith(year) ? formatCalendarDate(status.endDate, today) : year;
-      const label = libraryStrings.formatWarranty(end);
+      const endLabel = today.startsWith(year) ? formatCalendarDate(status.endDate, today) : year;
+      const label = libraryStrings.formatWarranty(endLabel);
       return { label, color: 'textSecondary', icon: 'clock-outline' };
     }
   }
@@ -70,13 +70,13 @@ function getExpiryBadge({ expiry }: LibraryItem, today: CalendarDate): BadgeProp
 function formatDate(item: LibraryItem, today: CalendarDate, isGroupedByMonth: boolean): string {
   const { date, createdAt } = item;
   if (date === null) {
-    // Under "No date", the day of creation must not read as the document's own date.
+    // Under the "No date" header, `createdAt` needs a label that distinguishes it from `date`.
     return isGroupedByMonth
       ? libraryStrings.formatAddedDate(formatCalendarDate(getLocalDate(createdAt), today))
       : formatDay(createdAt, getLocalTime(today));
   }
   if (item.isDateMatch) return libraryStrings.formatDateMatch(formatCalendarDate(date));
-  // A month's header has the year.
+  // The month header shows the year, so the card omits it.
   return formatCalendarDate(date, isGroupedByMonth ? date : today);
 }
 
@@ -104,11 +104,11 @@ export function useCardContent(
   });
 
   return {
-    date: formatDate(item, today, isGroupedByMonth),
-    pageCount: commonStrings.formatPageCount(item.pageCount),
-    amount: item.amount && formatMoney(item.amount),
+    dateLabel: formatDate(item, today, isGroupedByMonth),
+    pageCountLabel: commonStrings.formatPageCount(item.pageCount),
+    amountLabel: item.amount && formatMoney(item.amount),
     categoryName: item.categoryName ?? commonStrings.uncategorized,
-    snippetSource: item.snippet && formatSnippetSource(item.snippet),
+    snippetSourceLabel: item.snippet && formatSnippetSource(item.snippet),
     watchStatus,
     statusBadges: [getExpiryBadge(item, today), recognitionBadge].filter((badge) => badge !== null),
   };

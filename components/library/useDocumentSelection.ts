@@ -17,7 +17,7 @@ interface DocumentSelection {
   documentIds: readonly string[];
   /** The sum of the selected amounts in each currency. */
   totals: readonly Money[];
-  /** True if the selection includes every document that Select all adds, and there is one. */
+  /** True if `ViewIds.primaryIds` is not empty and `selectedIds` includes all of it. */
   isViewSelected: boolean;
   /** The number of selected documents that the view does not list. */
   unlistedCount: number;
@@ -42,7 +42,7 @@ export function useDocumentSelection(view: LibraryView): DocumentSelection {
   const { listedIds, primaryIds = [] } = viewIds ?? {};
   const listedSelectionCount = listedIds?.filter((id) => selectedIds?.has(id)).length ?? 0;
 
-  // A search is a way to find more documents for the selection. A new filter starts a new one.
+  // A filter change clears the selection. A query change keeps it, so that a search can add to it.
   const filterKey = getFilterKey(view.filter);
   const [previousFilterKey, setPreviousFilterKey] = useState(filterKey);
   if (filterKey !== previousFilterKey) {
@@ -65,13 +65,14 @@ export function useDocumentSelection(view: LibraryView): DocumentSelection {
     totals,
     isViewSelected: primaryIds.length > 0 && primaryIds.every((id) => selectedIds?.has(id)),
     unlistedCount: isSelecting && listedIds ? selectedIds.size - listedSelectionCount : 0,
-    selectIds: (ids) => setSelectedIds(new Set(ids)),
-    addIds: (ids) =>
-      setSelectedIds((previousIds) => previousIds && new Set([...previousIds, ...ids])),
+    selectIds: (newIds) => setSelectedIds(new Set(newIds)),
+    addIds: (addedIds) =>
+      setSelectedIds((previousIds) => previousIds && new Set([...previousIds, ...addedIds])),
     toggleId: (documentId) =>
       setSelectedIds((previousIds) => {
         const nextIds = new Set(previousIds);
-        if (!nextIds.delete(documentId)) nextIds.add(documentId);
+        if (nextIds.has(documentId)) nextIds.delete(documentId);
+        else nextIds.add(documentId);
         return nextIds;
       }),
     endSelection,

@@ -13,9 +13,12 @@ interface FilterState {
   setFilter: (filter: LibraryFilter) => void;
 }
 
-/** Holds the chosen filter, and returns to All if its category is deleted or nothing is expiring. */
+/**
+ * Holds the selected filter. It resets to All if its category is deleted, or nothing is expiring on
+ * `today`.
+ */
 export function useLibraryFilter(today: CalendarDate): FilterState {
-  const [chosenFilter, setFilter] = useState(ALL_DOCUMENTS);
+  const [selectedFilter, setFilter] = useState(ALL_DOCUMENTS);
   const { data: categories } = useListCategoriesQuery();
   const { data: expiringCount = 0 } = useGetExpiringCountQuery(today);
   const hasExpiringDocuments = expiringCount > 0;
@@ -24,12 +27,12 @@ export function useLibraryFilter(today: CalendarDate): FilterState {
     [hasExpiringDocuments, today],
   );
 
-  // The choice is dropped, so that a document that expires later does not bring the filter back.
-  if (chosenFilter.kind === 'expiring' && chosenFilter !== expiringFilter) {
+  // The state is reset, so that a document that expires later does not reactivate the filter.
+  if (selectedFilter.kind === 'expiring' && selectedFilter !== expiringFilter) {
     setFilter(expiringFilter ?? ALL_DOCUMENTS);
   }
-  const isDeleted =
-    chosenFilter.kind === 'category' &&
-    !categories?.some(({ id }) => id === chosenFilter.categoryId);
-  return { filter: isDeleted ? ALL_DOCUMENTS : chosenFilter, expiringFilter, setFilter };
+  const isCategoryDeleted =
+    selectedFilter.kind === 'category' &&
+    !categories?.some(({ id }) => id === selectedFilter.categoryId);
+  return { filter: isCategoryDeleted ? ALL_DOCUMENTS : selectedFilter, expiringFilter, setFilter };
 }

@@ -9,7 +9,7 @@ import { splitMergeStrings } from '@/lib/i18n/strings';
 
 import { MergeSheet } from './MergeSheet';
 
-/** Returns the toolbar's Merge, and the sheet that it opens. */
+/** Returns the toolbar action that merges `documentIds`, and the sheet that it opens. */
 export function useMergeAction(
   documentIds: readonly string[],
   onMerged: () => void,

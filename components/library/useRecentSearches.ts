@@ -16,22 +16,22 @@ export interface RecentSearches {
 
 /**
  * Keeps the latest queries, in memory only. When documents or categories change, a query without
- * results is dropped, so the list holds no word of a deleted document or category.
+ * results is removed, so the list holds no word of a deleted document or category.
  */
 export function useRecentSearches(): RecentSearches {
   const { database, events, logger } = useRuntime();
   const [queries, setQueries] = useState<readonly string[]>([]);
 
   useEffect(() => {
-    async function dropQueryWithoutResults(query: string): Promise<void> {
-      const search = { query, filter: ALL_DOCUMENTS };
-      const result = await searchDocuments(database, search, { offset: 0, limit: 1 }).catch(
+    async function removeQueryIfUnmatched(query: string): Promise<void> {
+      const request = { query, filter: ALL_DOCUMENTS };
+      const result = await searchDocuments(database, request, { offset: 0, limit: 1 }).catch(
         (error) => logError(logger, 'checkRecentSearch', error),
       );
-      if (!result?.documentIds.length)
-        setQueries((list) => list.filter((entry) => entry !== query));
+      if (result?.documentIds.length) return;
+      setQueries((previousQueries) => previousQueries.filter((entry) => entry !== query));
     }
-    const checkQueries = (): void => queries.forEach(dropQueryWithoutResults);
+    const checkQueries = (): void => queries.forEach(removeQueryIfUnmatched);
 
     events.on('documentsChanged', checkQueries);
     events.on('categoriesChanged', checkQueries);

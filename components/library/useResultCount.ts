@@ -4,7 +4,10 @@ import type { LibraryItemPage } from '@/lib/features/library/libraryItems';
 import type { SearchRequest } from '@/lib/features/search/searchDocuments';
 import { useCountResultsQuery } from '@/lib/store/libraryListApi';
 
-/** Counts the results once their `firstPage` has arrived without a count. Null until then. */
+/**
+ * Counts the results of `query` if `firstPage.totalCount` is null. Returns null until they are
+ * counted.
+ */
 export function useResultCount(
   { query, filter }: SearchRequest,
   firstPage: LibraryItemPage | undefined,

@@ -18,7 +18,7 @@ export function useRevealAddedDocuments(view: LibraryView, showAllDocuments: () 
 
   const revealDocuments = useEffectEvent(async (documentIds: readonly string[]) => {
     if (view.filter.kind === 'all' && !isSearchView(view)) return;
-    // An edit leaves the count as it was, and may take a document out of the view.
+    // An edit can also remove a document from `view`, but does not increase the count.
     if ((await getDocumentCount(database)) <= renderedCount) return;
     const listedIds = new Set((await listDocumentIds(database, view)).documentIds);
     if (!documentIds.every((id) => listedIds.has(id))) showAllDocuments();

@@ -10,11 +10,11 @@ export interface SimilarMatches {
   /** Null until the search for the current request has ended. */
   totalCount: number | null;
   isError: boolean;
-  loadMore: () => void;
+  loadNextPage: () => void;
   retry: () => void;
 }
 
-/** Searches only once `areResultsListed`, so that the exact results never wait for it. */
+/** Searches only once `areResultsListed`, so that it does not delay the exact results. */
 export function useSimilarMatches(
   { query, filter }: SearchRequest,
   areResultsListed: boolean,
@@ -22,19 +22,24 @@ export function useSimilarMatches(
   const { currentData, isError, hasNextPage, fetchNextPage, refetch } =
     useListSimilarItemsInfiniteQuery(areResultsListed ? { query, filter } : skipToken);
 
-  // While the user types on, the previous matches stay until the new ones arrive, so nothing flashes.
-  const [shown, setShown] = useState<{ query: string; pages: LibraryItemPage[] } | null>(null);
+  // The previous query's matches stay until the new ones arrive, which prevents flicker during
+  // typing.
+  const [lastResult, setLastResult] = useState<{ query: string; pages: LibraryItemPage[] } | null>(
+    null,
+  );
   if (currentData) {
-    if (currentData.pages !== shown?.pages) setShown({ query, pages: currentData.pages });
-  } else if (shown && (isError || !isOneKeystrokeApart(shown.query, query))) {
-    setShown(null);
+    if (currentData.pages !== lastResult?.pages) setLastResult({ query, pages: currentData.pages });
+  } else if (lastResult && (isError || !isOneKeystrokeApart(lastResult.query, query))) {
+    setLastResult(null);
   }
 
   return {
-    items: shown?.pages.flatMap((page) => page.items) ?? [],
+    items: lastResult?.pages.flatMap((page) => page.items) ?? [],
     totalCount: currentData?.pages[0]?.totalCount ?? null,
     isError,
-    loadMore: () => void (currentData && hasNextPage && fetchNextPage()),
+    loadNextPage() {
+      if (currentData && hasNextPage) void fetchNextPage();
+    },
     retry: refetch,
   };
 }

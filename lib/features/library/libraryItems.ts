@@ -32,26 +32,29 @@ export const FIRST_SEARCH_PAGE_SIZE = 10;
 
 type CardField = 'id' | 'title' | 'isFavorite' | 'pageCount' | 'createdAt';
 
-/** What one card of the Library shows. */
+/** The data of one Library card. */
 export interface LibraryItem extends Pick<LibraryDocument, CardField>, DetailValues {
   categoryName: string | null;
   categoryColorIndex: number | null;
   firstPage: PageImage;
   titleMatches: TextRange[];
   snippet: Snippet | null;
-  /** True if the query names the document's date. */
+  /** True if a date in the query matches `date`. */
   isDateMatch: boolean;
   isSimilarMatch: boolean;
 }
 
 export interface LibraryItemPage {
   items: LibraryItem[];
-  /** Null on each page of a search but the last. `countResults` has it then. */
+  /** Null on every page of a ranked search but the last. `countResults` supplies it separately. */
   totalCount: number | null;
   isSearch: boolean;
   /** Null on the last page. */
   nextOffset: number | null;
-  /** The months of `items`, with their documents on other pages. Null unless sorted by date. */
+  /**
+   * One for each month of `items`, including its documents on other pages. Null unless sorted by
+   * date.
+   */
   monthSummaries: MonthSummary[] | null;
 }
 
@@ -115,7 +118,7 @@ function parseFirstPage(row: ItemRow): PageImage {
   return parsePageRow({ id, sourcePath, sourceWidth, sourceHeight, ...edits });
 }
 
-/** Snippets are computed for the page's items only. `words` is empty outside a search. */
+/** Reads the items and snippets of `documentIds`. `words` is empty outside a search. */
 async function readItemPage(
   reader: SqlReader,
   { documentIds, totalCount }: DocumentIdPage,
@@ -151,7 +154,7 @@ async function readItemPage(
   return { items, totalCount, isSearch: words.length > 0, nextOffset, monthSummaries: null };
 }
 
-/** Reads one page of the Library's list. */
+/** Reads the page of `view` that starts at `offset`. */
 export async function listLibraryItems(
   reader: SqlReader,
   view: LibraryView,
@@ -169,7 +172,10 @@ export async function listLibraryItems(
   return { ...page, monthSummaries: await listMonthSummaries(reader, condition, dates) };
 }
 
-/** Reads one page of the Similar matches that follow the results of `request`, until `signal` aborts. */
+/**
+ * Reads one page of the Similar matches that follow the results of `request`, until `signal`
+ * aborts.
+ */
 export async function listSimilarItems(
   database: SqlReader,
   request: SearchRequest,

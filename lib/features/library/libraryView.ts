@@ -21,7 +21,7 @@ export type LibrarySort = Settings['librarySort'];
 /** Determines which documents the Library lists, and their order. */
 export interface LibraryView {
   filter: LibraryFilter;
-  /** A search has its own order, unless this is `documentDate`. */
+  /** A search ignores it and ranks its results, unless it is `documentDate`. */
   sort: LibrarySort;
   query: string;
 }
@@ -40,7 +40,7 @@ export function isSearchView(view: LibraryView): boolean {
   return parseQuery(view.query).length > 0;
 }
 
-/** Returns a string that is equal for equal views. */
+/** Returns a key that changes if `filter`, `sort` or `query` does. */
 export function getViewKey({ filter, sort, query }: LibraryView): string {
   return `${getFilterKey(filter)} ${sort} ${query}`;
 }
@@ -52,8 +52,9 @@ export async function listDocumentIds(
   words: readonly QueryWord[] = parseQuery(view.query),
 ): Promise<DocumentIdPage> {
   const isSearch = words.length > 0;
-  if (isSearch && view.sort !== 'documentDate')
+  if (isSearch && view.sort !== 'documentDate') {
     return getRankedPage(reader, words, view.filter, range);
+  }
 
   const condition = buildSearchCondition(words, view.filter);
   const documentIds = await queryIds(
@@ -73,7 +74,7 @@ export async function listDocumentIds(
 export interface ViewIds {
   /** Every listed document, similar matches included. */
   listedIds: string[];
-  /** What Select all adds. It has similar matches only if nothing else is listed. */
+  /** The ids that Select all adds: the exact results, or the similar matches if there are none. */
   primaryIds: string[];
 }
 

@@ -49,19 +49,19 @@ export function buildListRows(
   similarItems: readonly LibraryItem[],
   columnCount: number,
 ): ListRow[] {
-  // Pages and similar matches are read at different times, so a document can be in two for a moment.
+  // Pages and similar matches are read at different times, so a document can be in two of them.
   const itemsById = new Map(pages.flatMap((page) => page.items).map((item) => [item.id, item]));
   const items = [...itemsById.values()];
-  const otherItems = similarItems.filter(({ id }) => !itemsById.has(id));
+  const unlistedSimilarItems = similarItems.filter(({ id }) => !itemsById.has(id));
 
   const summaries = pages.flatMap((page) => page.monthSummaries ?? []);
   const rows = pages[0]?.monthSummaries
     ? buildMonthRows(items, summaries, columnCount)
     : buildCardRows(items, columnCount, false);
-  if (!isCompleteSearch(pages) || otherItems.length === 0) return rows;
+  if (!isCompleteSearch(pages) || unlistedSimilarItems.length === 0) return rows;
   return [
     ...rows,
     { kind: 'similarHeader', key: 'similarHeader' },
-    ...buildCardRows(otherItems, columnCount, false),
+    ...buildCardRows(unlistedSimilarItems, columnCount, false),
   ];
 }

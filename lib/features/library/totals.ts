@@ -27,7 +27,10 @@ export function getMonth(date: CalendarDate | null): Month {
   return date?.slice(0, 7) ?? null;
 }
 
-/** Sums the amounts of the documents, separately for each currency and for the unknown one. */
+/**
+ * Sums the amounts of `documentIds` by currency. Amounts with a null currency have a sum of their
+ * own.
+ */
 export async function listTotals(
   reader: SqlReader,
   documentIds: readonly string[],
@@ -41,7 +44,7 @@ export async function listTotals(
   );
 }
 
-async function summarizeByMonth(
+async function queryMonthSummaries(
   reader: SqlReader,
   { sql, parameters }: SqlFragment,
 ): Promise<MonthSummary[]> {
@@ -68,7 +71,7 @@ async function summarizeByMonth(
 }
 
 /**
- * Summarizes the documents that meet `condition`, for each whole month that `dates` span. It reads
+ * Summarizes the documents that meet `condition`, for each calendar month that `dates` span. It reads
  * only those months' index entries, so its cost does not depend on the size of the library.
  */
 export async function listMonthSummaries(
@@ -83,11 +86,11 @@ export async function listMonthSummaries(
       sql: `${condition.sql} AND document_date BETWEEN ? AND ?`,
       parameters: [...condition.parameters, `${months[0]}-01`, `${months[months.length - 1]}-31`],
     };
-    summaries.push(...(await summarizeByMonth(reader, datedCondition)));
+    summaries.push(...(await queryMonthSummaries(reader, datedCondition)));
   }
   if (dates.includes(null)) {
     const undatedCondition = { ...condition, sql: `${condition.sql} AND document_date IS NULL` };
-    summaries.push(...(await summarizeByMonth(reader, undatedCondition)));
+    summaries.push(...(await queryMonthSummaries(reader, undatedCondition)));
   }
   return summaries;
 }

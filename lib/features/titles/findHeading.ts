@@ -33,7 +33,10 @@ function parseHeading({ text, scale }: TitleLine): TitleLine | null {
   return isHeading ? { text: heading, scale } : null;
 }
 
-/** Lists the top lines without the first address and what follows it, except for large lines. */
+/**
+ * Lists the first `SEARCHED_LINE_COUNT` of `lines`. From the first address on, only large lines
+ * remain.
+ */
 function listSearchedLines(lines: readonly TitleLine[]): TitleLine[] {
   const topLines = lines.slice(0, SEARCHED_LINE_COUNT);
   const addressIndex = topLines.findIndex(({ text }) => /\d/.test(text) && isAddress(text));
@@ -42,7 +45,10 @@ function listSearchedLines(lines: readonly TitleLine[]): TitleLine[] {
   );
 }
 
-/** Returns the first short line of words near the top, or a later one that is clearly larger. */
+/**
+ * Returns the first heading of `lines` whose scale is within a factor of `MIN_LARGE_SCALE` of the
+ * largest.
+ */
 export function findHeading(lines: readonly TitleLine[]): string | null {
   const headings = listSearchedLines(lines).flatMap((line) => parseHeading(line) ?? []);
   const maxScale = Math.max(...headings.map(({ scale }) => scale));

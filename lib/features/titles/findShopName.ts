@@ -29,10 +29,10 @@ const WEIGHTS = {
   greeting: 1.5,
   tradeWord: 1.2,
   repetition: 1.2,
-  /** For each multiple of the median line height above the first, up to one. */
+  /** Multiplied by `scale - 1`, clamped to 0..1. */
   scale: 1.2,
-  /** For each name above this one. */
-  position: -0.7,
+  /** Per name above this one. */
+  nameIndex: -0.7,
   sentence: -1.5,
   belowAddress: -4,
 };
@@ -62,14 +62,15 @@ interface ScoredName extends Pick<ShopName, 'text' | 'hasLegalForm'> {
 function isContinuation(previousText: string, text: string): boolean {
   const [firstWord = '', secondWord = '('] = text.split(' ');
   const key = getWordKey(firstWord);
-  const isAlone = secondWord.startsWith('(');
+  const isOnlyWord = secondWord.startsWith('(');
   const keys = listWordKeys(text.replace(NOTE_PATTERN, ''));
   const isGeneric =
-    keys.length > 0 && keys.every((word) => TRADE_WORDS.has(word) || LEGAL_FORMS.has(word));
+    keys.length > 0 &&
+    keys.every((wordKey) => TRADE_WORDS.has(wordKey) || LEGAL_FORMS.has(wordKey));
   return (
     UNFINISHED_NAME_PATTERN.test(previousText) ||
     firstWord === '&' ||
-    (LEGAL_FORMS.has(key) && (isAlone || !LEADING_LEGAL_FORMS.has(key))) ||
+    (LEGAL_FORMS.has(key) && (isOnlyWord || !LEADING_LEGAL_FORMS.has(key))) ||
     (isGeneric && parseShopName(previousText) !== null)
   );
 }
@@ -110,11 +111,11 @@ function listHeaderCandidates(lines: readonly TitleLine[]): Candidate[] {
 function listFooterCandidates(lines: readonly TitleLine[]): Candidate[] {
   return lines
     .flatMap(({ text }) => parseShopName(text) ?? [])
-    .filter((name) => name.hasLegalForm || name.isGreeted)
+    .filter((name) => name.hasLegalForm || name.followsGreeting)
     .map((name) => ({ ...name, scale: 1, isRegistered: false, isBelowAddress: true }));
 }
 
-/** True if another line, such as a web address, has the name too. */
+/** True if more than one of `lines` contains `name`, as a header and a web address can. */
 function isRepeated(name: string, lines: readonly TitleLine[]): boolean {
   const nameKey = getWordKey(name);
   const hasName = ({ text }: TitleLine): boolean =>
@@ -122,39 +123,39 @@ function isRepeated(name: string, lines: readonly TitleLine[]): boolean {
   return lines.filter(hasName).length > 1;
 }
 
-/** Returns null if nothing tells `candidate` from a speck or from the rest of an address. */
+/** Returns null if no feature distinguishes `candidate` from OCR noise or from part of an address. */
 function scoreCandidate(
   candidate: Candidate,
-  position: number,
+  nameIndex: number,
   lines: readonly TitleLine[],
 ): ScoredName | null {
-  const { text, scale, hasLegalForm, isGreeted, isRegistered, isBelowAddress } = candidate;
+  const { text, scale, hasLegalForm, followsGreeting, isRegistered, isBelowAddress } = candidate;
   const keys = listWordKeys(text);
   const hasTradeWord = keys.some((key) => TRADE_WORDS.has(key));
   const hasRepetition =
-    !isGreeted && keys.length <= MAX_REPEATED_WORD_COUNT && isRepeated(text, lines);
+    !followsGreeting && keys.length <= MAX_REPEATED_WORD_COUNT && isRepeated(text, lines);
   const isSentence = SENTENCE_PATTERN.test(text) || keys.some((key) => SENTENCE_WORDS.has(key));
-  const isCompany = hasLegalForm || isGreeted || hasTradeWord;
+  const isCompany = hasLegalForm || followsGreeting || hasTradeWord;
   const isWord = (hasLongWord(text) && !/^\p{Ll}/u.test(text)) || INITIALS_PATTERN.test(text);
   if (!isCompany && !isWord && !hasRepetition) return null;
   if (isBelowAddress && (isSentence || !(isCompany || scale >= MIN_LARGE_SCALE))) return null;
   const score =
     WEIGHTS.legalForm * Number(hasLegalForm) +
     WEIGHTS.registration * Number(isRegistered) +
-    WEIGHTS.greeting * Number(isGreeted) +
+    WEIGHTS.greeting * Number(followsGreeting) +
     WEIGHTS.tradeWord * Number(hasTradeWord && !hasLegalForm) +
     WEIGHTS.repetition * Number(hasRepetition) +
     WEIGHTS.scale * clamp(scale - 1, 0, 1) +
-    WEIGHTS.position * position +
+    WEIGHTS.nameIndex * nameIndex +
     WEIGHTS.sentence * Number(isSentence) +
     WEIGHTS.belowAddress * Number(isBelowAddress);
   const isBrand = !hasLegalForm && !isSentence && (hasTradeWord || hasRepetition);
   return { text, score, hasLegalForm, isBrand };
 }
 
-/** Lists the possible names from the top of the page. */
+/** Scores the names in the header and the footer of `lines`, in top-down order. */
 function listScoredNames(lines: readonly TitleLine[]): ScoredName[] {
-  // A price above all words is a note in handwriting, or the end of another receipt.
+  // A price before `firstWordIndex` is a handwritten note, or the end of another receipt.
   const firstWordIndex = lines.findIndex(({ text }) => hasLongWord(text));
   const priceFlags = lines.map(
     ({ text }, index) => index >= firstWordIndex && PRICE_PATTERN.test(text),
@@ -165,14 +166,17 @@ function listScoredNames(lines: readonly TitleLine[]): ScoredName[] {
       ({ text }, index) => priceFlags[index] || ITEM_HEADINGS.has(listWordKeys(text)[0] ?? ''),
     );
   const topLines = lines.slice(0, firstItemIndex < 0 ? HEADER_LINE_COUNT : firstItemIndex);
-  const header = joinContinuedLines(topLines);
-  const footer = lines.slice(priceFlags.lastIndexOf(true) + 1).slice(-FOOTER_LINE_COUNT);
-  const searchedLines = [...new Set([...topLines, ...footer])].filter(
+  const headerLines = joinContinuedLines(topLines);
+  const footerLines = lines.slice(priceFlags.lastIndexOf(true) + 1).slice(-FOOTER_LINE_COUNT);
+  const searchedLines = [...new Set([...topLines, ...footerLines])].filter(
     ({ text }) => !isAddress(text),
   );
 
   const names: ScoredName[] = [];
-  for (const candidate of [...listHeaderCandidates(header), ...listFooterCandidates(footer)]) {
+  for (const candidate of [
+    ...listHeaderCandidates(headerLines),
+    ...listFooterCandidates(footerLines),
+  ]) {
     const name = scoreCandidate(candidate, names.length, searchedLines);
     if (name) names.push(name);
   }
@@ -186,8 +190,8 @@ function includesBrand(companyName: string, brandName: string): boolean {
 }
 
 /**
- * Returns the name of the receipt's or the invoice's issuer, or null. A shop that another company
- * operates gets both names, as in "Red Lion Pub (Oakwell Taverns)".
+ * Returns the issuer's name from a receipt's or an invoice's `lines`, or null. A shop that another
+ * company operates gets both names, as in "Red Lion Pub (Oakwell Taverns)".
  */
 export function findShopName(lines: readonly TitleLine[]): string | null {
   const names = listScoredNames(lines);

@@ -1,4 +1,4 @@
-// Recognizes what OCR makes of a logo, a stamp or specks. It uses no dictionary.
+// Detects the text that OCR produces from logos, stamps and image noise, without a dictionary.
 
 import { getWordKey, MINOR_WORDS } from './titleLabels';
 
@@ -22,7 +22,9 @@ function isPlausibleWord(word: string): boolean {
   return !REPEATED_LETTER_PATTERN.test(key) && (key.length <= 2 || /[aeiouy]/.test(key));
 }
 
-/** True for a word that cannot start or end a title. */
+/**
+ * True if `word` cannot start or end a title. If `isUppercaseLine`, a short lowercase word cannot.
+ */
 function isEdgeNoise(word: string, isUppercaseLine: boolean): boolean {
   if (CONNECTOR_PATTERN.test(word) || !isPlausibleWord(word)) return true;
   const isFragment = word.length <= 3 && /\p{Ll}/u.test(word);
@@ -34,7 +36,7 @@ function removeUnpairedMarks(text: string): string {
   return text.match(/["“”()]/g)?.length === 1 ? text.replace(/["“”()]/, '') : text;
 }
 
-/** True if `text` has a word that is too long to be a speck. */
+/** True if `text` has a word that is too long to be OCR noise. */
 export function hasLongWord(text: string): boolean {
   return LONG_WORD_PATTERN.test(text);
 }

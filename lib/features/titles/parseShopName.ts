@@ -18,7 +18,7 @@ export interface ShopName {
   text: string;
   hasLegalForm: boolean;
   /** True if it follows "Welcome to" or a similar phrase. */
-  isGreeted: boolean;
+  followsGreeting: boolean;
 }
 
 const MAX_NAME_LENGTH = 60;
@@ -39,8 +39,8 @@ function removeAddress(line: string): string {
   // What precedes a postcode without a street is the town.
   if (hasPostcode(line) && !HOUSE_NUMBER_PATTERN.test(line)) return '';
   const [separator] = line.matchAll(SEGMENT_SEPARATOR_PATTERN);
-  const start = line.slice(0, separator?.index ?? 0);
-  return isAddress(start) ? '' : start;
+  const firstSegment = line.slice(0, separator?.index ?? 0);
+  return isAddress(firstSegment) ? '' : firstSegment;
 }
 
 function isLegalForm(word: string): boolean {
@@ -49,7 +49,7 @@ function isLegalForm(word: string): boolean {
   return isCapitalized && (LEGAL_FORMS.has(key) || AMBIGUOUS_LEGAL_FORMS.has(key));
 }
 
-/** An ambiguous form is certain if it is punctuated, as "S.A." is. */
+/** True if `word` is in `LEGAL_FORMS`, or is an ambiguous form with punctuation, such as "S.A.". */
 function isCertainLegalForm(word: string): boolean {
   return isLegalForm(word) && (LEGAL_FORMS.has(getWordKey(word)) || /[./]/.test(word));
 }
@@ -74,20 +74,22 @@ function isName(text: string): boolean {
   );
 }
 
-/** Returns the words before the first legal form, number or label, and without an address. */
+/** Joins the `words` before `endIndex`, or all of them if it is -1, and removes an address. */
 function getNameText(words: readonly string[], endIndex: number): string {
   if (endIndex < 0) return removeAddress(words.join(' '));
-  const start = words.slice(0, endIndex).join(' ');
-  if (isLegalForm(words[endIndex] ?? '')) return start;
-  // `start` alone could be a town without its postcode.
-  return removeAddress(words.join(' ')).slice(0, start.length);
+  const leadingText = words.slice(0, endIndex).join(' ');
+  if (isLegalForm(words[endIndex] ?? '')) return leadingText;
+  // `leadingText` alone could be a town without its postcode.
+  return removeAddress(words.join(' ')).slice(0, leadingText.length);
 }
 
 /** Returns the name at the start of `line`, without legal form, address and numbers, or null. */
 export function parseShopName(line: string): ShopName | null {
-  const greetedText = GREETING_PATTERNS.map((pattern) => pattern.exec(line)?.[1]).find(Boolean);
-  if (PRONOUNS.has(listWordKeys(greetedText ?? '')[0] ?? '')) return null;
-  const words = (greetedText ?? line)
+  const textAfterGreeting = GREETING_PATTERNS.map((pattern) => pattern.exec(line)?.[1]).find(
+    Boolean,
+  );
+  if (PRONOUNS.has(listWordKeys(textAfterGreeting ?? '')[0] ?? '')) return null;
+  const words = (textAfterGreeting ?? line)
     .replace(OWNER_PREFIX_PATTERN, '')
     .replace(BRANCH_NUMBER_PATTERN, '')
     .replaceAll('(', ' (')
@@ -106,5 +108,7 @@ export function parseShopName(line: string): ShopName | null {
   const text = removeOcrNoise(
     nameText.replace(FIELD_LABEL_PATTERN, '').replace(TRAILING_NOTE_PATTERN, ''),
   );
-  return text && isName(text) ? { text, hasLegalForm, isGreeted: greetedText !== undefined } : null;
+  return text && isName(text)
+    ? { text, hasLegalForm, followsGreeting: textAfterGreeting !== undefined }
+    : null;
 }

@@ -18,7 +18,7 @@ export interface Review {
   dismissedIds: readonly string[];
 }
 
-/** What `applyReview` changed. */
+/** The changes that `applyReview` made. */
 export interface AppliedReview extends Review {
   titles: readonly (DocumentTitle & { defaultTitle: string })[];
 }
@@ -41,7 +41,7 @@ async function writeTitles(
   transaction: Transaction,
   titles: readonly DocumentTitle[],
   hasDefaultTitle: boolean,
-  time: number,
+  updatedAt: number,
 ): Promise<void> {
   const rows = titles.map(({ documentId, title }) => [documentId, title, getTitleSortKey(title)]);
   await transaction.run(
@@ -51,7 +51,7 @@ async function writeTitles(
      UPDATE documents SET title = newTitle, title_sort_key = sortKey, has_default_title = ?,
        updated_at = max(?, updated_at + 1)
      FROM input WHERE id = documentId`,
-    [JSON.stringify(rows), Number(hasDefaultTitle), time],
+    [JSON.stringify(rows), Number(hasDefaultTitle), updatedAt],
   );
   await indexDocumentsInfo(
     transaction,
@@ -65,7 +65,9 @@ function emitChanges({ events }: ReviewDependencies, { titles, dismissedIds }: R
   if (dismissedIds.length > 0) events.emit('detailsChanged', { documentIds: dismissedIds });
 }
 
-/** Applies `review` in one transaction. A document that was renamed or deleted meanwhile is skipped. */
+/**
+ * Applies `review` in one transaction. A document that was renamed or deleted meanwhile is skipped.
+ */
 export async function applyReview(
   dependencies: ReviewDependencies,
   review: Review,
@@ -85,7 +87,7 @@ export async function applyReview(
   return appliedReview;
 }
 
-/** Restores the default titles and the suggestions. A document that was renamed since keeps its title. */
+/** Reverts `review`. A document that was renamed after it keeps its title. */
 export async function undoReview(
   dependencies: ReviewDependencies,
   review: AppliedReview,

@@ -34,7 +34,10 @@ async function findTextTitle(reader: SqlReader, documentId: string): Promise<str
   return page && findPageTitle(page);
 }
 
-/** Suggests a valid title from the document's first pass, or else from its first page with text. */
+/**
+ * Returns a title from the first pass of `documentId`, or else from its first page with text, or
+ * null.
+ */
 export async function suggestTitle(reader: SqlReader, documentId: string): Promise<string | null> {
   const title =
     (await findPassTitle(reader, documentId)) ?? (await findTextTitle(reader, documentId));

@@ -15,7 +15,7 @@ export interface TitleSuggestion extends Pick<DetailValues, 'date' | 'amount'> {
 
 export interface SuggestionSummary {
   suggestionCount: number;
-  /** True if a document that can get a suggestion is still being read. */
+  /** True if a document that can get a suggestion is still queued for analysis. */
   hasPendingDocuments: boolean;
 }
 

@@ -11,7 +11,7 @@ export function getWordKey(word: string): string {
   return foldText(word).replace(/[^\p{L}\p{N}]/gu, '');
 }
 
-/** Splits at punctuation too: "Tel/Fax:" gives "tel" and "fax". */
+/** Folds `text`, and splits it at spaces and punctuation: "Tel/Fax:" gives "tel" and "fax". */
 export function listWordKeys(text: string): string[] {
   return foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 }
@@ -47,7 +47,7 @@ export const DOCUMENT_WORDS = createSet(
   'factura simplificada recibo copia cliente venta compra bienvenido bienvenidos',
 );
 
-/** A line that starts with one of these is a field or a courtesy. */
+/** A line that starts with one of these is a field or a polite phrase. */
 export const FIELD_LABELS = createSet(
   'date time page order table cashier server served operator terminal ref qty item description',
   'total subtotal amount thank thanks please open opening hours manager your attn from to',
@@ -55,10 +55,10 @@ export const FIELD_LABELS = createSet(
   'heure caisse vendeur merci ouvert fecha hora mesa caja gracias horario',
 );
 
-/** A line that starts with one of these heads the items. */
+/** A line that starts with one of these is the header of the item table. */
 export const ITEM_HEADINGS = createSet('description qty bezeichnung designation descripcion');
 
-/** These end a name wherever they stand. */
+/** These end a name at any position in a line. */
 export const NAME_END_LABELS = createSet(
   'invoice receipt rechnung facture factura',
   'tel telephone phone fax email telefon telefono tlf tfno',
@@ -76,7 +76,7 @@ export const STREET_SUFFIXES = createSet(
   'street st road rd avenue ave boulevard blvd lane ln drive dr highway hwy parkway pkwy',
 );
 
-/** The words of an address that are one only beside a number. */
+/** The words that indicate an address only in a line with a digit. */
 export const NUMBERED_ADDRESS_WORDS = createSet(
   'no lot unit suite level floor box way place square plaza route allee postfach',
 );
@@ -86,7 +86,7 @@ export const MINOR_WORDS = createSet(
   'de du des la le les et au aux en y del el los las',
 );
 
-/** Any other two capitals are taken for initials. */
+/** Any other word of two capitals is treated as initials. */
 export const TWO_LETTER_WORDS = createSet('mr dr st co my go up no da di al un ma mi');
 
 /** Each pattern applies to a line in any case, and captures the name. */
@@ -98,7 +98,7 @@ export const GREETING_PATTERNS = [
 /** A greeting that continues with one of these, as "Thanks for visiting us" does, has no name. */
 export const PRONOUNS = createSet('us our uns unserem unserer nous notre nuestro nuestra');
 
-/** What precedes the name of the company that runs a shop. */
+/** Matches the phrase before the name of a shop's operator. */
 export const OWNER_PREFIX_PATTERN =
   /^\(?(?:(?:own\w*|operated|managed) by|betrieben von|exploitée? par|dimiliki oleh)\b[ :]*/i;
 

@@ -1,11 +1,11 @@
 import type { PageText } from '@/lib/features/extraction/parsedPage';
 import { getMedianHeight, sortFromTop } from '@/lib/features/recognition/lineGeometry';
 
-/** The `scale` from which a line stands out. */
+/** The minimum `scale` of a large line. */
 export const MIN_LARGE_SCALE = 1.4;
 
 export interface TitleLine {
-  /** Without decoration. */
+  /** Without the characters of `DECORATION_PATTERN`. */
   text: string;
   /** The line's height, relative to the page's median. It is 1 if the page has no bounds. */
   scale: number;
@@ -21,7 +21,10 @@ function removeDecoration(text: string): string {
   return text.replace(DECORATION_PATTERN, ' ').trim().slice(0, MAX_LINE_LENGTH);
 }
 
-/** Joins each short, large line to an equally large one directly above it. */
+/**
+ * Computes the scale of `lines`, and joins each short, large line to an equally large one directly
+ * above.
+ */
 function listMeasuredLines(lines: PageText['lines']): TitleLine[] {
   const medianHeight = getMedianHeight(lines);
   const titleLines: TitleLine[] = [];
@@ -43,7 +46,7 @@ function listMeasuredLines(lines: PageText['lines']): TitleLine[] {
   return titleLines;
 }
 
-/** Lists the page's non-empty lines from the top. */
+/** Lists the non-empty `lines` top-down, or the lines of `ocrText` if the page has no line bounds. */
 export function listTitleLines({ ocrText, lines }: PageText): TitleLine[] {
   const titleLines =
     lines.length > 0

@@ -29,7 +29,7 @@ function submitQuery(query) {
 }
 
 describe('cards', () => {
-  it('names the title, page count, date and category', async () => {
+  it('has the title, page count, date and category in its accessible name', async () => {
     await renderLibrary(services);
 
     expect(getCard('Lease')).toHaveAccessibleName('Lease, 2 pages, Today, Uncategorized');
@@ -80,7 +80,7 @@ describe('filters and sorts', () => {
     await waitForCards(['Ticket']);
   });
 
-  it('leads from an empty filter back to all documents', async () => {
+  it('lists all documents after the button of an empty filter', async () => {
     await renderLibrary(services);
     await pressControl('Favorites', 'radio');
     await screen.findByText('No favorites yet');
@@ -90,7 +90,7 @@ describe('filters and sorts', () => {
     await waitForCards(['Ticket', 'Lease']);
   });
 
-  it('stores the chosen sort', async () => {
+  it('stores the selected sort', async () => {
     await renderLibrary(services);
     await pressControl('Sort by Newest');
 
@@ -142,7 +142,7 @@ describe('search', () => {
     await waitForCards(['Lease']);
   });
 
-  it("drops the recent searches for a deleted document's words", async () => {
+  it("removes the recent searches for a deleted document's words", async () => {
     await renderLibrary(services);
     submitQuery('deposit');
     submitQuery('ticket');
@@ -155,7 +155,7 @@ describe('search', () => {
     expect(screen.queryByRole('button', { name: 'deposit' })).toBeNull();
   });
 
-  it("drops the recent search for a deleted category's name", async () => {
+  it("removes the recent search for a deleted category's name", async () => {
     await renderLibrary(services);
     submitQuery('trav');
     await screen.findByRole('button', { name: 'trav' });

@@ -46,7 +46,7 @@ function queryExpiringChip() {
 }
 
 describe('cards', () => {
-  it('names the date, the amount and a distant warranty', async () => {
+  it('has the date, the amount and a warranty end in its accessible name', async () => {
     await renderLibrary(services);
 
     expect(getCard('Harbor')).toHaveAccessibleName(
@@ -146,7 +146,7 @@ describe('the Document date sort', () => {
     expect(undatedHeader).toHaveTextContent('No date1 document');
   });
 
-  it('says that the day of an undated document is when it was added', async () => {
+  it('labels the creation date of an undated document', async () => {
     await updateSettings(services, { librarySort: 'documentDate' });
 
     await renderLibrary(services);

@@ -19,7 +19,7 @@ beforeEach(async () => {
   });
 });
 
-it('stores the choice of the grid', async () => {
+it('stores the grid layout', async () => {
   await renderLibrary(services);
 
   await pressControl('Show as grid');

@@ -23,7 +23,7 @@ async function renderSelection(titles) {
   for (const title of titles) fireEvent.press(getCard(title));
 }
 
-it('starts with the document whose menu chose Select', async () => {
+it('selects the document whose context menu started multi-select', async () => {
   await renderLibrary(services);
   fireEvent(getCard('Visa'), 'longPress');
 
@@ -42,7 +42,7 @@ it('favorites a selection that is only partly favorite', async () => {
 });
 
 describe('sending to the watch', () => {
-  it('confirms in a toast when every document goes', async () => {
+  it('shows a toast when every document is queued', async () => {
     await renderSelection(['Ticket', 'Visa']);
 
     await pressControl('Watch');
@@ -51,7 +51,7 @@ describe('sending to the watch', () => {
     await waitFor(() => expect(services.watchLink.transferFile).toHaveBeenCalledTimes(2));
   });
 
-  it('opens Sync to Watch for a document that needs a choice', async () => {
+  it('opens Sync to Watch for a document that needs a page selection', async () => {
     await seedDocument(services, { title: 'Manual', pages: Array(6).fill({}) });
     await renderSelection(['Manual', 'Visa']);
     await pressControl('Watch');
@@ -62,7 +62,7 @@ describe('sending to the watch', () => {
     expect(await screen.findByText('Pages · 0 of 6')).toBeOnTheScreen();
   });
 
-  it('says that no watch is paired', async () => {
+  it('reports that no watch is paired', async () => {
     services.watchLink.setState({ isPaired: false });
     await renderSelection(['Visa']);
 
@@ -130,7 +130,7 @@ describe('during a search', () => {
     expect(screen.getByText('1 selected')).toBeOnTheScreen();
   });
 
-  it('says how many selected documents are not listed', async () => {
+  it('shows the count of selected documents that are not listed', async () => {
     expect(await screen.findByText('1 not in these results')).toBeOnTheScreen();
   });
 

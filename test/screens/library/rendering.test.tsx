@@ -15,7 +15,10 @@ beforeEach(async () => {
   services = await createTestDependencies();
 });
 
-/** Each render of a card resolves its thumbnail's URI. Returns a function that lists those cards. */
+/**
+ * Returns a function that lists the `seededDocuments` whose card has rendered, which calls
+ * `getUri`.
+ */
 function recordCardRenders(seededDocuments) {
   const uriSpy = jest.spyOn(services.fileStore, 'getUri');
   const hasRendered = ({ pages }) =>

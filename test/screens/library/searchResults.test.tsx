@@ -25,7 +25,9 @@ function interceptStatements(sqlPart, intercept) {
   });
 }
 
-const interceptVocabulary = (intercept) => interceptStatements('search_words', intercept);
+function interceptVocabularyQueries(intercept) {
+  interceptStatements('search_words', intercept);
+}
 
 describe('similar matches', () => {
   it('follow the exact results under their heading', async () => {
@@ -47,26 +49,30 @@ describe('similar matches', () => {
     expect(screen.getByText('No exact matches')).toBeOnTheScreen();
   });
 
-  it('do not hold back the exact results', async () => {
+  it('do not delay the exact results', async () => {
     await renderLibrary(services);
-    interceptVocabulary(() => new Promise(() => {}));
+    interceptVocabularyQueries(() => new Promise(() => {}));
 
     typeQuery('rechnung');
 
     await waitForCards(['Bill']);
   });
 
-  it('hold back "No results" while they are searched', async () => {
+  it('suppress "No results" while their search is pending', async () => {
     await renderLibrary(services);
-    let finishSearch;
-    const search = new Promise((resolve) => (finishSearch = resolve));
-    interceptVocabulary(() => search);
+    interceptVocabularyQueries(() => new Promise(() => {}));
 
     typeQuery('zeppelin');
-    await waitForCards([]);
 
+    await waitForCards([]);
     expect(screen.queryByText('No results')).toBeNull();
-    finishSearch();
+  });
+
+  it('show "No results" if their search finds nothing', async () => {
+    await renderLibrary(services);
+
+    typeQuery('zeppelin');
+
     expect(await screen.findByText('No results')).toBeOnTheScreen();
   });
 
@@ -74,12 +80,13 @@ describe('similar matches', () => {
     await renderLibrary(services);
     let finishStatement;
     const intercept = jest.fn(() => new Promise((resolve) => (finishStatement = resolve)));
-    interceptVocabulary(intercept);
+    interceptVocabularyQueries(intercept);
     typeQuery('zeppelin');
     await waitFor(() => expect(intercept).toHaveBeenCalled());
+    const abortSpy = jest.spyOn(AbortController.prototype, 'abort');
 
     typeQuery('bil');
-    await new Promise((resolve) => setTimeout(resolve, 10));
+    await waitFor(() => expect(abortSpy).toHaveBeenCalled());
     finishStatement();
 
     await waitForCards(['Bill']);
@@ -88,9 +95,10 @@ describe('similar matches', () => {
 
   it('offer a retry if their search fails', async () => {
     await renderLibrary(services);
-    // The fault lasts, since the analysis of the seeded documents also repeats the search.
+    // The mock rejects every call, because the analysis of the seeded documents also repeats the
+    // search.
     const intercept = jest.fn().mockRejectedValue(new Error('disk I/O error'));
-    interceptVocabulary(intercept);
+    interceptVocabularyQueries(intercept);
     typeQuery('rechnumg');
     await screen.findByRole('button', { name: 'Retry' });
     intercept.mockReset();
@@ -140,7 +148,7 @@ it.each([
   ['beitrag', /Page 1 Beitragsrechnung/, /^Text/],
   ['zurich', /Code on page 1 Zurich/, /^Codes/],
   ['spare', /Notes Spare key/, /^Info/],
-])('shows why %j matches, and opens there', async (query, expectedSnippet, expectedTab) => {
+])('shows the snippet for %j, and opens its tab', async (query, expectedSnippet, expectedTab) => {
   await renderLibrary(services);
   typeQuery(query);
   await waitFor(() => expect(getCard('Policy')).toHaveTextContent(expectedSnippet));

@@ -43,7 +43,7 @@ describe('sorts', () => {
     expect(await listTitles({ sort: 'title' })).toEqual(expectedTitles);
   });
 
-  it('puts the last opened document first and unopened ones last', async () => {
+  it('sorts by the time of opening, with unopened documents last', async () => {
     const { document } = await seedDocument(dependencies, { title: 'Just opened' });
     await seedDocument(dependencies, { title: 'Opened earlier', lastOpenedAt: 1 });
     await seedDocument(dependencies, { title: 'Never opened' });

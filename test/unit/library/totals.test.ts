@@ -21,7 +21,7 @@ function readPage(view = {}, offset = 0) {
   return listLibraryItems(dependencies.database, { ...DATE_VIEW, ...view }, offset);
 }
 
-function describeRow(row) {
+function summarizeRow(row) {
   return row.kind === 'month' ? row.month : row.items.map(({ title }) => title);
 }
 
@@ -39,7 +39,7 @@ describe('month summaries', () => {
     ]);
   });
 
-  it('sums each currency apart, the most frequent first and the unknown one last', async () => {
+  it('sums each currency separately, the most frequent first and the unknown one last', async () => {
     for (const currency of [null, null, null, 'EUR', 'USD', 'USD']) {
       await seedReceipt('Cafe', '2026-03-01', createMoney(5, currency));
     }
@@ -53,7 +53,7 @@ describe('month summaries', () => {
     ]);
   });
 
-  it('keeps undated documents out of every month', async () => {
+  it('summarizes undated documents separately', async () => {
     await seedReceipt('Letter', '2027-01-02');
     await seedReceipt('Faded', null, createMoney(7));
 
@@ -80,7 +80,7 @@ describe('month summaries', () => {
     });
   });
 
-  it('leaves out deleted documents', async () => {
+  it('excludes deleted documents', async () => {
     await seedReceipt('Harbor', '2026-03-21', createMoney(114.6));
     await trashDocuments(dependencies, [await seedReceipt('Cafe', '2026-03-02', createMoney(19))]);
 
@@ -125,7 +125,7 @@ describe('rows', () => {
   it('starts a grid row at each month, the latest first and the undated last', async () => {
     const rows = buildListRows([await readPage()], [], 2);
 
-    expect(rows.map(describeRow)).toEqual([
+    expect(rows.map(summarizeRow)).toEqual([
       '2026-03',
       ['Harbor', 'Paper'],
       ['Fuel'],

@@ -2,11 +2,11 @@ import { findPageTitle } from '@/lib/features/titles/findPageTitle';
 
 const ITEM_ROWS = ['Bread 2.40', 'Milk 1.10', 'TOTAL 3.50'];
 
-/** A row is its text, or its text and its height in ordinary lines. */
+/** Each of `rows` is a text, or `[text, scale]` with a scale relative to the default line height. */
 function createPage(rows) {
   let y = 0;
   const lines = rows.map((row) => {
-    const [text, scale = 1] = [row].flat();
+    const [text, scale] = Array.isArray(row) ? row : [row, 1];
     const bounds = { x: 0.1, y, width: 0.8, height: scale * 0.02 };
     y += bounds.height + 0.005;
     return { text, bounds };
@@ -32,7 +32,7 @@ describe('a receipt or an invoice', () => {
     [['INVOICE', 'Bill to:', 'Acme Holdings LLC', '1 Pine St', 'Lark Design LLC'], 'Lark Design'],
     [['Invoice No. 2041', 'From: Lark Design LLC', '1 Pine St'], 'Lark Design'],
     [['Lark Design INVOICE', '1 Pine St'], 'Lark Design'],
-  ])('names the American %j', (rows, expectedTitle) => {
+  ])('finds the shop name in the American header %j', (rows, expectedTitle) => {
     expect(findReceiptTitle(rows)).toBe(expectedTitle);
   });
 
@@ -44,7 +44,7 @@ describe('a receipt or an invoice', () => {
     [['HOLT POWER TOOLS', 'TRADING', '2 Mill Lane'], 'Holt Power Tools Trading'],
     [['HOLT MOTORS (NORTH', 'YORKS) LTD', '2 Mill Lane'], 'Holt Motors'],
     [['B&W', '3 Station Road', 'Leeds LS1 4DY'], 'B&W'],
-  ])('names the British %j', (rows, expectedTitle) => {
+  ])('finds the shop name in the British header %j', (rows, expectedTitle) => {
     expect(findReceiptTitle(rows)).toBe(expectedTitle);
   });
 
@@ -55,7 +55,7 @@ describe('a receipt or an invoice', () => {
     [['Herzlich willkommen bei Kornblume', 'Am Markt 5', '28195 Bremen'], 'Kornblume'],
     [['Sonnenhof', 'Am Markt 5', '28195 Bremen'], 'Sonnenhof'],
     [['Nordbahn AG', 'Kassenbon'], 'Nordbahn'],
-  ])('names the German %j', (rows, expectedTitle) => {
+  ])('finds the shop name in the German header %j', (rows, expectedTitle) => {
     expect(findReceiptTitle(rows)).toBe(expectedTitle);
   });
 
@@ -64,7 +64,7 @@ describe('a receipt or an invoice', () => {
     [['TICKET DE CAISSE', "L'ATELIER DES FLEURS", 'SIRET 123 456 789'], "L'Atelier des Fleurs"],
     [['FACTURE N° 2026-14', 'SARL Dupont Frères', '3 avenue Foch'], 'Dupont Frères'],
     [['Bienvenue chez Marcel', '8 quai Vauban'], 'Marcel'],
-  ])('names the French %j', (rows, expectedTitle) => {
+  ])('finds the shop name in the French header %j', (rows, expectedTitle) => {
     expect(findReceiptTitle(rows)).toBe(expectedTitle);
   });
 
@@ -73,7 +73,7 @@ describe('a receipt or an invoice', () => {
     [['FACTURA SIMPLIFICADA', 'LA BODEGA DE ANA', 'Calle Luna, 8'], 'La Bodega de Ana'],
     [['Bienvenido a Casa Pepe', 'Avda. del Mar 21', '29001 Málaga'], 'Casa Pepe'],
     [['OLIVARES S.A. A-46103834', 'Plaza Nueva 2'], 'Olivares'],
-  ])('names the Spanish %j', (rows, expectedTitle) => {
+  ])('finds the shop name in the Spanish header %j', (rows, expectedTitle) => {
     expect(findReceiptTitle(rows)).toBe(expectedTitle);
   });
 
@@ -116,7 +116,7 @@ describe('a receipt or an invoice', () => {
   });
 
   it.each(['GOODS ARE NOT RETURNABLE', 'REDEEM VOUCHERS BEFORE POINTS EXPIRE'])(
-    'does not take the repeated notice %j for a brand',
+    'does not classify the repeated notice %j as a brand',
     (notice) => {
       expect(findReceiptTitle([notice, 'HOLT LTD'], [notice])).toBe('Holt');
     },
@@ -129,7 +129,7 @@ describe('a receipt or an invoice', () => {
     },
   );
 
-  it('removes specks around the name', () => {
+  it('removes OCR noise around the name', () => {
     expect(findReceiptTitle(['| © CORNER MARKET ¢7. ae'])).toBe('Corner Market');
   });
 

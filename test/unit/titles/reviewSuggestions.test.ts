@@ -30,7 +30,7 @@ async function listSuggestedTitles({ database } = dependencies) {
   return (await listSuggestions(database)).map(({ title }) => title);
 }
 
-function useTitle(documentId, title) {
+function applyTitle(documentId, title) {
   return applyReview(dependencies, { titles: [{ documentId, title }], dismissedIds: [] });
 }
 
@@ -52,7 +52,7 @@ describe('the suggestions', () => {
     expect(await listSuggestedTitles()).toEqual(['Cafe Lumen']);
   });
 
-  it('are summarized with whether more can follow', async () => {
+  it('have a summary with their count and whether analysis is pending', async () => {
     await seedScan('Cafe Lumen');
     await seedScan('Ridge Fuel', { isRecognized: false });
 
@@ -61,7 +61,7 @@ describe('the suggestions', () => {
     expect(summary).toEqual({ suggestionCount: 1, hasPendingDocuments: true });
   });
 
-  it('do not wait for a document that the user has named', async () => {
+  it('are not pending for an unrecognized document with a custom title', async () => {
     await seedScan('Ridge Fuel', { isRecognized: false, hasDefaultTitle: false });
 
     const summary = await getSuggestionSummary(dependencies.database);
@@ -70,17 +70,17 @@ describe('the suggestions', () => {
   });
 });
 
-describe('using a title', () => {
+describe('applying a title', () => {
   it('renames the document', async () => {
     const documentId = await seedScan('Cafe Lumen');
 
-    await useTitle(documentId, '0012');
+    await applyTitle(documentId, '0012');
 
     expect(await readDocument(documentId)).toMatchObject({ title: '0012', hasDefaultTitle: false });
   });
 
   it('makes the title searchable', async () => {
-    await useTitle(await seedScan('Cafe Lumen'), 'Breakfast');
+    await applyTitle(await seedScan('Cafe Lumen'), 'Breakfast');
 
     expect(await searchTitles(dependencies, 'breakfast')).toEqual(['Breakfast']);
   });
@@ -89,7 +89,7 @@ describe('using a title', () => {
     const documentId = await seedScan('Cafe Lumen');
     await updateDocuments(dependencies, [documentId], { title: 'Lunch' });
 
-    await useTitle(documentId, 'Cafe Lumen');
+    await applyTitle(documentId, 'Cafe Lumen');
 
     expect((await readDocument(documentId)).title).toBe('Lunch');
   });
@@ -98,7 +98,7 @@ describe('using a title', () => {
 describe('Undo', () => {
   it('restores the default title and its flag', async () => {
     const documentId = await seedScan('Cafe Lumen');
-    const review = await useTitle(documentId, 'Cafe Lumen');
+    const review = await applyTitle(documentId, 'Cafe Lumen');
 
     await undoReview(dependencies, review);
 
@@ -107,7 +107,7 @@ describe('Undo', () => {
 
   it('keeps a later rename', async () => {
     const documentId = await seedScan('Cafe Lumen');
-    const review = await useTitle(documentId, 'Cafe Lumen');
+    const review = await applyTitle(documentId, 'Cafe Lumen');
     await updateDocuments(dependencies, [documentId], { title: 'Lunch' });
 
     await undoReview(dependencies, review);
@@ -136,7 +136,7 @@ describe('dismissing', () => {
     expect(await listSuggestedTitles()).toEqual(['Ridge Fuel']);
   });
 
-  it('covers the documents that are still being read', async () => {
+  it('covers the documents whose recognition is pending', async () => {
     await seedScan('Cafe Lumen');
     await seedScan('Ridge Fuel', { isRecognized: false });
 
@@ -149,11 +149,11 @@ describe('dismissing', () => {
   it('is kept in a backup', async () => {
     await dismissSuggestions([await seedScan('Cafe Lumen')]);
     await seedScan('Ridge Fuel');
-    const newPhone = await createTestDependencies();
+    const targetDependencies = await createTestDependencies();
 
-    await restoreBytes(newPhone, await exportBytes(dependencies));
-    await analyzeQueuedDocuments(newPhone, async () => true);
+    await restoreBytes(targetDependencies, await exportBytes(dependencies));
+    await analyzeQueuedDocuments(targetDependencies, async () => true);
 
-    expect(await listSuggestedTitles(newPhone)).toEqual(['Ridge Fuel']);
+    expect(await listSuggestedTitles(targetDependencies)).toEqual(['Ridge Fuel']);
   });
 });
