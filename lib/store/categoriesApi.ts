@@ -1,15 +1,12 @@
 import type { CountedCategory } from '@/lib/features/categories/category';
 import { listCategories } from '@/lib/features/categories/categoryRows';
 
-import { libraryApi } from './libraryApi';
+import { createQueryFn, libraryApi } from './libraryApi';
 
 export const { useListCategoriesQuery } = libraryApi.injectEndpoints({
   endpoints: (build) => ({
     listCategories: build.query<CountedCategory[], void>({
-      query:
-        () =>
-        ({ database }) =>
-          listCategories(database),
+      queryFn: createQueryFn(({ database }) => listCategories(database)),
       providesTags: ['Categories', 'DocumentList'],
     }),
   }),

@@ -6,20 +6,18 @@ import type { CodeContent } from '@/lib/features/codes/payload';
 import type { PageImage } from '@/lib/features/pages/page';
 import { getPage } from '@/lib/features/pages/pageRows';
 
-import { libraryApi } from './libraryApi';
+import { createQueryFn, libraryApi } from './libraryApi';
 
 const codesApi = libraryApi.injectEndpoints({
   endpoints: (build) => ({
     getModuleMatrix: build.query<ModuleMatrix | null, CodeContent>({
-      query: (code) => () => encodeCode(code),
+      queryFn: createQueryFn((_runtime, code) => encodeCode(code)),
     }),
     getCodeArea: build.query<PageImage | null, DetectedCode>({
-      query:
-        (code) =>
-        async ({ database }) => {
-          const page = await getPage(database, code.pageId);
-          return page && getCodeArea(page, code);
-        },
+      queryFn: createQueryFn(async ({ database }, code) => {
+        const page = await getPage(database, code.pageId);
+        return page && getCodeArea(page, code);
+      }),
       providesTags: (_area, _error, code) => [{ type: 'PageRecognition', id: code.pageId }],
     }),
   }),

@@ -5,7 +5,7 @@ import { listReminders, type Reminder } from '@/lib/features/reminders/reminders
 import type { Runtime } from '@/lib/runtime/runtime';
 import type { PermissionStatus } from '@/lib/services/permission';
 
-import { libraryApi } from './libraryApi';
+import { createQueryFn, libraryApi } from './libraryApi';
 
 export interface DetailsSummary {
   details: DocumentDetails;
@@ -38,7 +38,7 @@ export const {
 } = libraryApi.injectEndpoints({
   endpoints: (build) => ({
     getDetailsSummary: build.query<DetailsSummary | null, string>({
-      query: (id) => (runtime) => getDetailsSummary(runtime, id),
+      queryFn: createQueryFn(getDetailsSummary),
       providesTags: (_result, _error, id) => [
         { type: 'Document', id },
         { type: 'Recognition', id },
@@ -46,12 +46,12 @@ export const {
     }),
 
     hasUpcomingReminder: build.query<boolean, void>({
-      query: () => hasUpcomingReminder,
+      queryFn: createQueryFn(hasUpcomingReminder),
       providesTags: ['DocumentList'],
     }),
 
     getNotificationPermission: build.query<PermissionStatus, void>({
-      query: () => (runtime) => runtime.notificationPermission.getStatus(),
+      queryFn: createQueryFn(({ notificationPermission }) => notificationPermission.getStatus()),
       // No event reports a change, so a value that no screen is following can be outdated.
       keepUnusedDataFor: 0,
     }),

@@ -13,7 +13,7 @@ import type { LibraryEventMap } from '@/lib/foundation/libraryEvents';
 import type { Runtime } from '@/lib/runtime/runtime';
 import { logError } from '@/lib/services/logger';
 
-import { libraryApi } from './libraryApi';
+import { createQueryFn, libraryApi } from './libraryApi';
 
 interface PageKey {
   documentId: string;
@@ -42,26 +42,17 @@ export const {
 } = libraryApi.injectEndpoints({
   endpoints: (build) => ({
     getDocument: build.query<LibraryDocument | null, string>({
-      query:
-        (id) =>
-        ({ database }) =>
-          getDocument(database, id),
+      queryFn: createQueryFn(({ database }, id) => getDocument(database, id)),
       providesTags: (_result, _error, id) => [{ type: 'Document', id }],
     }),
 
     listPageImages: build.query<PageImage[], string>({
-      query:
-        (id) =>
-        ({ database }) =>
-          listPageImages(database, id),
+      queryFn: createQueryFn(({ database }, id) => listPageImages(database, id)),
       providesTags: (_result, _error, id) => [{ type: 'Document', id }],
     }),
 
     listPageTexts: build.query<PageText[], string>({
-      query:
-        (id) =>
-        ({ database }) =>
-          listPageTexts(database, id),
+      queryFn: createQueryFn(({ database }, id) => listPageTexts(database, id)),
       providesTags: (_result, _error, id) => [{ type: 'Document', id }],
       // Invalidation would read every page again each time that one is recognized.
       async onCacheEntryAdded(
@@ -97,26 +88,17 @@ export const {
     }),
 
     listPageLines: build.query<PageLine[], PageKey>({
-      query:
-        ({ pageId }) =>
-        ({ database }) =>
-          listPageLines(database, pageId),
+      queryFn: createQueryFn(({ database }, { pageId }) => listPageLines(database, pageId)),
       providesTags: getPageTags,
     }),
 
     listAnnotationUrls: build.query<string[], PageKey>({
-      query:
-        ({ pageId }) =>
-        ({ database }) =>
-          listAnnotationUrls(database, pageId),
+      queryFn: createQueryFn(({ database }, { pageId }) => listAnnotationUrls(database, pageId)),
       providesTags: getPageTags,
     }),
 
     getRecognitionSummary: build.query<RecognitionSummary, string>({
-      query:
-        (id) =>
-        ({ database }) =>
-          getRecognitionSummary(database, id),
+      queryFn: createQueryFn(({ database }, id) => getRecognitionSummary(database, id)),
       providesTags: (_result, _error, id) => [{ type: 'Recognition', id }],
     }),
   }),

@@ -1,24 +1,29 @@
 import { miniSerializeError, type SerializedError } from '@reduxjs/toolkit';
-import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
 
 import { CancellationError } from '@/lib/foundation/errors/cancellation';
 import type { Runtime } from '@/lib/runtime/runtime';
 import { logError } from '@/lib/services/logger';
 
-/** An endpoint's `query` returns one of these: `query: (id) => ({ database }) => read(database, id)`. */
-type ReadOperation = (runtime: Runtime, signal: AbortSignal) => Promise<unknown>;
+type QueryResult<Result> = { data: Result } | { error: SerializedError };
 
-const runReadOperation: BaseQueryFn<ReadOperation, unknown, SerializedError> = async (
-  operation,
-  { endpoint, extra, signal },
-) => {
-  try {
-    return { data: await operation(extra as Runtime, signal) };
-  } catch (error) {
-    if (!(error instanceof CancellationError)) logError((extra as Runtime).logger, endpoint, error);
-    return { error: miniSerializeError(error) };
-  }
-};
+/**
+ * Creates an endpoint's `queryFn`, which calls `read` with the runtime and the query's argument. A
+ * rejection becomes the query's `error`, and is logged unless it is a `CancellationError`.
+ */
+export function createQueryFn<Argument, Result>(
+  read: (runtime: Runtime, argument: Argument, api: BaseQueryApi) => Promise<Result>,
+): (argument: Argument, api: BaseQueryApi) => Promise<QueryResult<Result>> {
+  return async (argument, api) => {
+    const runtime = api.extra as Runtime;
+    try {
+      return { data: await read(runtime, argument, api) };
+    } catch (error) {
+      if (!(error instanceof CancellationError)) logError(runtime.logger, api.endpoint, error);
+      return { error: miniSerializeError(error) };
+    }
+  };
+}
 
 /**
  * Caches reads. Each feature injects its endpoints. Writes are plain feature functions, and their
@@ -26,12 +31,12 @@ const runReadOperation: BaseQueryFn<ReadOperation, unknown, SerializedError> = a
  */
 export const libraryApi = createApi({
   reducerPath: 'libraryApi',
-  baseQuery: runReadOperation,
+  baseQuery: fakeBaseQuery<SerializedError>(),
   tagTypes: [
     // Which documents exist, and their order.
     'DocumentList',
     'OpenedOrder',
-    // These three take a document id. Without one, they stand for every document.
+    // These three take a document id. Without an id, a tag matches every document.
     'Document',
     'Recognition',
     'WatchItem',

@@ -18,7 +18,7 @@ import { countResults, type SearchRequest } from '@/lib/features/search/searchDo
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 import type { Money } from '@/lib/foundation/values/money';
 
-import { libraryApi } from './libraryApi';
+import { createQueryFn, libraryApi } from './libraryApi';
 
 const ITEM_PAGE_OPTIONS = {
   initialPageParam: 0,
@@ -28,25 +28,20 @@ const ITEM_PAGE_OPTIONS = {
 export const libraryListApi = libraryApi.injectEndpoints({
   endpoints: (build) => ({
     getDocumentCount: build.query<number, void>({
-      query:
-        () =>
-        ({ database }) =>
-          getDocumentCount(database),
+      queryFn: createQueryFn(({ database }) => getDocumentCount(database)),
       providesTags: ['DocumentList'],
     }),
     getExpiringCount: build.query<number, CalendarDate>({
-      query:
-        (today) =>
-        ({ database }) =>
-          getDocumentCount(database, createExpiringFilter(today)),
+      queryFn: createQueryFn(({ database }, today) =>
+        getDocumentCount(database, createExpiringFilter(today)),
+      ),
       providesTags: ['DocumentList'],
     }),
     listLibraryItems: build.infiniteQuery<LibraryItemPage, LibraryView, number>({
       infiniteQueryOptions: ITEM_PAGE_OPTIONS,
-      query:
-        ({ queryArg: view, pageParam: offset }) =>
-        ({ database }) =>
-          listLibraryItems(database, view, offset),
+      queryFn: createQueryFn(({ database }, { queryArg: view, pageParam: offset }) =>
+        listLibraryItems(database, view, offset),
+      ),
       providesTags(_result, _error, view) {
         if (isSearchView(view)) return ['DocumentList', 'SearchIndex'];
         return view.sort === 'recentlyOpened' ? ['DocumentList', 'OpenedOrder'] : ['DocumentList'];
@@ -55,44 +50,33 @@ export const libraryListApi = libraryApi.injectEndpoints({
       keepUnusedDataFor: 10,
     }),
     countResults: build.query<number, SearchRequest>({
-      query:
-        (request) =>
-        ({ database }) =>
-          countResults(database, request),
+      queryFn: createQueryFn(({ database }, request) => countResults(database, request)),
       providesTags: ['DocumentList', 'SearchIndex'],
       keepUnusedDataFor: 0,
     }),
     listViewIds: build.query<ViewIds, LibraryView>({
-      query:
-        (view) =>
-        ({ database }, signal) =>
-          listViewIds(createCancellableReader(database, signal), view),
+      queryFn: createQueryFn(({ database }, view, { signal }) =>
+        listViewIds(createCancellableReader(database, signal), view),
+      ),
       providesTags: ['DocumentList', 'SearchIndex'],
       keepUnusedDataFor: 0,
     }),
     listSimilarItems: build.infiniteQuery<LibraryItemPage, SearchRequest, number>({
       infiniteQueryOptions: ITEM_PAGE_OPTIONS,
-      query:
-        ({ queryArg: request, pageParam: offset }) =>
-        ({ database }, signal) =>
-          listSimilarItems(database, request, offset, signal),
+      queryFn: createQueryFn(({ database }, { queryArg: request, pageParam: offset }, { signal }) =>
+        listSimilarItems(database, request, offset, signal),
+      ),
       providesTags: ['DocumentList', 'SearchIndex'],
       // The next keystroke removes the entry, which aborts `signal` and frees the connection.
       keepUnusedDataFor: 0,
     }),
     areAllFavorites: build.query<boolean, readonly string[]>({
-      query:
-        (documentIds) =>
-        ({ database }) =>
-          areAllFavorites(database, documentIds),
+      queryFn: createQueryFn(({ database }, documentIds) => areAllFavorites(database, documentIds)),
       providesTags: ['DocumentList'],
       keepUnusedDataFor: 0,
     }),
     listTotals: build.query<Money[], readonly string[]>({
-      query:
-        (documentIds) =>
-        ({ database }) =>
-          listTotals(database, documentIds),
+      queryFn: createQueryFn(({ database }, documentIds) => listTotals(database, documentIds)),
       providesTags: ['DocumentList'],
       keepUnusedDataFor: 0,
     }),

@@ -3,17 +3,14 @@ import { readDocumentCodes, type DocumentCodes } from '@/lib/features/passes/doc
 import { listPassGroups, listUpNext } from '@/lib/features/passes/upNext';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 
-import { libraryApi } from './libraryApi';
+import { createQueryFn, libraryApi } from './libraryApi';
 
 const SECONDS_PER_DAY = 86_400;
 
 export const passesApi = libraryApi.injectEndpoints({
   endpoints: (build) => ({
     getDocumentCodes: build.query<DocumentCodes, string>({
-      query:
-        (id) =>
-        ({ database }) =>
-          readDocumentCodes(database, id),
+      queryFn: createQueryFn(({ database }, id) => readDocumentCodes(database, id)),
       providesTags: (_result, _error, id) => [
         { type: 'Document', id },
         { type: 'Recognition', id },
@@ -21,20 +18,14 @@ export const passesApi = libraryApi.injectEndpoints({
     }),
 
     listUpNext: build.query<PassGroup[], CalendarDate>({
-      query:
-        (today) =>
-        ({ database }) =>
-          listUpNext(database, today),
+      queryFn: createQueryFn(({ database }, today) => listUpNext(database, today)),
       providesTags: ['DocumentList'],
       // Up next must return with the list when a search or a selection ends, not a frame later.
       keepUnusedDataFor: SECONDS_PER_DAY,
     }),
 
     listDayPasses: build.query<PassGroup[], CalendarDate>({
-      query:
-        (date) =>
-        ({ database }) =>
-          listPassGroups(database, date, date),
+      queryFn: createQueryFn(({ database }, date) => listPassGroups(database, date, date)),
       providesTags: ['DocumentList'],
     }),
   }),

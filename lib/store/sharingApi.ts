@@ -1,14 +1,13 @@
 import { countMissingDetails, type DetailCounts } from '@/lib/features/sharing/shareSelection';
 
-import { libraryApi } from './libraryApi';
+import { createQueryFn, libraryApi } from './libraryApi';
 
 export const { useCountMissingDetailsQuery } = libraryApi.injectEndpoints({
   endpoints: (build) => ({
     countMissingDetails: build.query<DetailCounts, string[]>({
-      query:
-        (documentIds) =>
-        ({ database }) =>
-          countMissingDetails(database, documentIds),
+      queryFn: createQueryFn(({ database }, documentIds) =>
+        countMissingDetails(database, documentIds),
+      ),
       providesTags: ['DocumentList'],
       keepUnusedDataFor: 0,
     }),

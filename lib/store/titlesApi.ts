@@ -7,7 +7,7 @@ import {
   type TitleSuggestion,
 } from '@/lib/features/titles/suggestionRows';
 
-import { libraryApi } from './libraryApi';
+import { createQueryFn, libraryApi } from './libraryApi';
 
 export const {
   useGetStoredSuggestionQuery,
@@ -16,24 +16,15 @@ export const {
 } = libraryApi.injectEndpoints({
   endpoints: (build) => ({
     getStoredSuggestion: build.query<StoredSuggestion, string>({
-      query:
-        (id) =>
-        ({ database }) =>
-          getStoredSuggestion(database, id),
+      queryFn: createQueryFn(({ database }, id) => getStoredSuggestion(database, id)),
       providesTags: (_result, _error, id) => [{ type: 'Document', id }],
     }),
     getSuggestionSummary: build.query<SuggestionSummary, void>({
-      query:
-        () =>
-        ({ database }) =>
-          getSuggestionSummary(database),
+      queryFn: createQueryFn(({ database }) => getSuggestionSummary(database)),
       providesTags: ['DocumentList'],
     }),
     listSuggestions: build.query<TitleSuggestion[], void>({
-      query:
-        () =>
-        ({ database }) =>
-          listSuggestions(database),
+      queryFn: createQueryFn(({ database }) => listSuggestions(database)),
       providesTags: ['DocumentList'],
       keepUnusedDataFor: 0,
     }),

@@ -13,7 +13,7 @@ import {
   type WatchItemSummary,
 } from '@/lib/features/watch/watchItemSummaries';
 
-import { libraryApi } from './libraryApi';
+import { createQueryFn, libraryApi } from './libraryApi';
 
 export interface WatchOverview {
   items: WatchItemSummary[];
@@ -37,20 +37,16 @@ export const {
 } = libraryApi.injectEndpoints({
   endpoints: (build) => ({
     getPage: build.query<Page | null, { documentId: string; pageId: string }>({
-      query:
-        ({ pageId }) =>
-        ({ database }) =>
-          getPage(database, pageId),
+      queryFn: createQueryFn(({ database }, { pageId }) => getPage(database, pageId)),
       providesTags: (_page, _error, { documentId, pageId }) => [
         { type: 'Document', id: documentId },
         { type: 'PageRecognition', id: pageId },
       ],
     }),
     getSyncOptions: build.query<SyncOptions | null, string>({
-      query:
-        (documentId) =>
-        ({ database }) =>
-          database.runTransaction((transaction) => getSyncOptions(transaction, documentId)),
+      queryFn: createQueryFn(({ database }, documentId) =>
+        database.runTransaction((transaction) => getSyncOptions(transaction, documentId)),
+      ),
       providesTags: (_options, _error, id) => [
         'WatchItemList',
         'DocumentList',
@@ -58,34 +54,26 @@ export const {
       ],
     }),
     getWatchItemCount: build.query<number, void>({
-      query:
-        () =>
-        ({ database }) =>
-          countWatchItems(database),
+      queryFn: createQueryFn(({ database }) => countWatchItems(database)),
       providesTags: ['WatchItemList', 'DocumentList'],
     }),
     getWatchItem: build.query<WatchItem | null, string>({
-      query:
-        (documentId) =>
-        ({ database }) =>
-          getWatchItem(database, documentId),
+      queryFn: createQueryFn(({ database }, documentId) => getWatchItem(database, documentId)),
       providesTags: (_item, _error, documentId) => listItemTags(documentId),
     }),
     getWatchItemStatus: build.query<DisplayStatus | null, string>({
-      query:
-        (documentId) =>
-        ({ database }) =>
-          getWatchItemStatus(database, documentId),
+      queryFn: createQueryFn(({ database }, documentId) =>
+        getWatchItemStatus(database, documentId),
+      ),
       providesTags: (_status, _error, documentId) => listItemTags(documentId),
     }),
     getWatchOverview: build.query<WatchOverview, void>({
-      query:
-        () =>
-        ({ database }) =>
-          database.runTransaction(async (transaction) => ({
-            items: await listWatchItemSummaries(transaction),
-            removals: await listRemovals(transaction),
-          })),
+      queryFn: createQueryFn(({ database }) =>
+        database.runTransaction(async (transaction) => ({
+          items: await listWatchItemSummaries(transaction),
+          removals: await listRemovals(transaction),
+        })),
+      ),
       providesTags: ['WatchItemList', 'DocumentList'],
     }),
   }),
