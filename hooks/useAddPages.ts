@@ -1,7 +1,7 @@
 import { usePathname, useRouter } from 'expo-router';
 
 import type { ImportSource } from '@/lib/features/import/addIncomingFiles';
-import { draftRoutes } from '@/lib/navigation/draftRoutes';
+import { getReviewRoute } from '@/lib/navigation/draftRoutes';
 import { routes } from '@/lib/navigation/routes';
 import type { IncomingFile } from '@/lib/services/fileStore';
 import { addFiles, openNewDraft } from '@/lib/store/importThunks';
@@ -26,9 +26,9 @@ export function useAddPages(
     if (draftId !== undefined) {
       if (isOnScanScreen) router.back();
     } else if (isOnScanScreen) {
-      router.replace(draftRoutes.review(targetId));
+      router.replace(getReviewRoute(targetId));
     } else {
-      router.push(draftRoutes.review(targetId));
+      router.push(getReviewRoute(targetId));
     }
   };
 }

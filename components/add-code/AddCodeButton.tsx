@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { addCodeStrings } from '@/lib/i18n/strings';
-import { routes } from '@/lib/navigation/routes';
+import { getAddCodeRoute } from '@/lib/navigation/routes';
 
 interface AddCodeButtonProps {
   documentId: string;
@@ -19,7 +19,7 @@ export function AddCodeButton({ documentId, pageId }: AddCodeButtonProps): React
       icon="plus"
       variant="tinted"
       isCompact
-      onPress={() => router.navigate(routes.addCode({ documentId, pageId }))}
+      onPress={() => router.navigate(getAddCodeRoute({ documentId, pageId }))}
     />
   );
 }

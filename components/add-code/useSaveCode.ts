@@ -7,7 +7,7 @@ import { useShowToast } from '@/hooks/useShowToast';
 import type { EncodedCode } from '@/lib/features/codes/createCode';
 import { addTypedCode, createCodeDocument } from '@/lib/features/wallet/typedCodes';
 import { addCodeStrings as strings } from '@/lib/i18n/strings';
-import { routes, type AddCodeParameters } from '@/lib/navigation/routes';
+import { getDocumentRoute, routes, type AddCodeParameters } from '@/lib/navigation/routes';
 
 interface CodeSaver {
   /** Resolves with false if the document already has `code`. `info` is for a new document. */
@@ -27,7 +27,7 @@ export function useSaveCode({ documentId, pageId }: AddCodeParameters): CodeSave
     runtime.haptics.play('success');
     if (documentId === undefined) {
       router.dismissTo(routes.library);
-      router.push(routes.document(id, { tab: 'codes' }));
+      router.push(getDocumentRoute(id, { tab: 'codes' }));
     } else {
       showToast({ message: strings.added });
       goBack();

@@ -5,7 +5,7 @@ import { useShare } from '@/components/sharing/useShare';
 import { Toolbar } from '@/components/Toolbar';
 import type { LibraryDocument } from '@/lib/features/documents/document';
 import { commonStrings, detailStrings as strings, sharingStrings } from '@/lib/i18n/strings';
-import { routes } from '@/lib/navigation/routes';
+import { getSyncToWatchRoute } from '@/lib/navigation/routes';
 
 import { useEditPages } from './useEditPages';
 
@@ -32,7 +32,7 @@ export function DetailToolbar({ document, onDelete }: DetailToolbarProps): React
             label: commonStrings.syncToWatch,
             icon: 'watch',
             color: 'primaryText',
-            onPress: () => router.navigate(routes.syncToWatch(document.id)),
+            onPress: () => router.navigate(getSyncToWatchRoute(document.id)),
           },
           {
             label: sharingStrings.shareOriginal,

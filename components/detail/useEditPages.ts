@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 
 import { useAction } from '@/hooks/useAction';
 import { useAppDispatch } from '@/hooks/useStore';
-import { draftRoutes } from '@/lib/navigation/draftRoutes';
+import { getReviewRoute } from '@/lib/navigation/draftRoutes';
 import { openEditDraft } from '@/lib/store/draftThunks';
 
 /** Returns a function that opens Page Review on a saved document. */
@@ -14,6 +14,6 @@ export function useEditPages(): (documentId: string) => void {
   return (documentId) =>
     void runAction(async () => {
       const draftId = await dispatch(openEditDraft(documentId));
-      router.navigate(draftRoutes.review(draftId));
+      router.navigate(getReviewRoute(draftId));
     });
 }

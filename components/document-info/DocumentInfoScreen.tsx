@@ -18,7 +18,7 @@ import { getFileTitle } from '@/lib/features/drafts/draftTitles';
 import { saveDraft, saveSeparateDocuments } from '@/lib/features/drafts/saveDraft';
 import { planSeparateDocuments } from '@/lib/features/drafts/separateDocuments';
 import { captureStrings, commonStrings } from '@/lib/i18n/strings';
-import { routes } from '@/lib/navigation/routes';
+import { getDocumentRoute, routes } from '@/lib/navigation/routes';
 import { canSave } from '@/lib/store/draftSelectors';
 import type { DraftSession } from '@/lib/store/draftSlice';
 import { editDraft } from '@/lib/store/draftThunks';
@@ -55,7 +55,7 @@ function DocumentInfoForm({ session }: { session: DraftSession }): ReactNode {
   const { save, failure } = useSaveDraft<string[]>(draft.id, (documentIds) => {
     const [documentId] = documentIds;
     router.dismissTo(routes.library);
-    if (documentId && documentIds.length === 1) router.push(routes.document(documentId));
+    if (documentId && documentIds.length === 1) router.push(getDocumentRoute(documentId));
     else showToast({ message: captureStrings.formatDocumentsSaved(documentIds.length) });
   });
 

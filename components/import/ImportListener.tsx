@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { DeferredNavigation } from '@/components/shell/DeferredNavigation';
 import { useAppSelector } from '@/hooks/useStore';
 import { importStrings } from '@/lib/i18n/strings';
-import { draftRoutes } from '@/lib/navigation/draftRoutes';
+import { getReviewRoute } from '@/lib/navigation/draftRoutes';
 import { hasContent, selectSession } from '@/lib/store/draftSelectors';
 
 /**
@@ -19,7 +19,7 @@ export function ImportListener(): ReactNode {
     draftId && (
       <DeferredNavigation
         key={draftId}
-        href={draftRoutes.review(draftId)}
+        href={getReviewRoute(draftId)}
         waitingMessage={importStrings.shareWaiting}
       />
     )

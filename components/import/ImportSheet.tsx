@@ -9,7 +9,7 @@ import { useAction } from '@/hooks/useAction';
 import { useAddPages } from '@/hooks/useAddPages';
 import { useRuntime } from '@/hooks/useRuntime';
 import { addCodeStrings, captureStrings, commonStrings, importStrings } from '@/lib/i18n/strings';
-import { routes } from '@/lib/navigation/routes';
+import { getAddCodeRoute } from '@/lib/navigation/routes';
 import type { IncomingFile } from '@/lib/services/fileStore';
 
 interface ImportSheetProps {
@@ -73,7 +73,7 @@ export function ImportSheet({ onClose, draftId, onScan }: ImportSheetProps): Rea
             hasChevron
             onPress={() => {
               onClose();
-              router.navigate(routes.addCode());
+              router.navigate(getAddCodeRoute());
             }}
           />
         )}

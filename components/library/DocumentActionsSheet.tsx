@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
 import type { LibraryItem } from '@/lib/features/library/libraryItems';
 import { commonStrings, libraryStrings, sharingStrings } from '@/lib/i18n/strings';
-import { routes } from '@/lib/navigation/routes';
+import { getSyncToWatchRoute } from '@/lib/navigation/routes';
 
 import { DeleteDocumentsSheet } from './DeleteDocumentsSheet';
 
@@ -64,7 +64,7 @@ export function DocumentActionsSheet({
           label={commonStrings.syncToWatch}
           icon="watch"
           color="success"
-          onPress={() => closeAndRun(() => router.navigate(routes.syncToWatch(id)))}
+          onPress={() => closeAndRun(() => router.navigate(getSyncToWatchRoute(id)))}
         />
         <ActionRow
           label={libraryStrings.select}

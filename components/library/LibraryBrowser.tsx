@@ -16,7 +16,7 @@ import type { LibraryItem } from '@/lib/features/library/libraryItems';
 import { isSearchView, listViewIds } from '@/lib/features/library/libraryView';
 import { commonStrings, libraryStrings } from '@/lib/i18n/strings';
 import { formatSums } from '@/lib/i18n/values';
-import { routes } from '@/lib/navigation/routes';
+import { getDocumentRoute } from '@/lib/navigation/routes';
 
 import { getDetailParameters } from './detailParameters';
 import { DocumentActionsSheet } from './DocumentActionsSheet';
@@ -53,9 +53,9 @@ export function LibraryBrowser({ captureButtons }: { captureButtons: ReactNode }
 
   function openItem(item: LibraryItem): void {
     Keyboard.dismiss();
-    if (!isSearchView(view)) return router.navigate(routes.document(item.id));
+    if (!isSearchView(view)) return router.navigate(getDocumentRoute(item.id));
     recentSearches.addQuery(view.query);
-    router.navigate(routes.document(item.id, getDetailParameters(item, view.query)));
+    router.navigate(getDocumentRoute(item.id, getDetailParameters(item, view.query)));
   }
 
   function toggleFavorite({ id, isFavorite }: LibraryItem): void {

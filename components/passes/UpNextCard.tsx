@@ -13,7 +13,7 @@ import { selectLeadingFields } from '@/lib/features/passes/leadingFields';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 import { formatPassTitle, formatUpcomingDate, listGroupFields } from '@/lib/i18n/passes';
 import { passStrings as strings } from '@/lib/i18n/strings';
-import { routes } from '@/lib/navigation/routes';
+import { getPassRoute } from '@/lib/navigation/routes';
 import { useGetWatchItemStatusQuery } from '@/lib/store/watchApi';
 import { IconSet } from '@/lib/theme/iconSet';
 import { RADIUS } from '@/lib/theme/metrics';
@@ -52,7 +52,7 @@ export function UpNextCard({ group, today, width }: UpNextCardProps): ReactNode 
     <Touchable
       testID="up-next-card"
       label={strings.formatShowLabel(description)}
-      onPress={() => router.navigate(routes.pass(date, id))}
+      onPress={() => router.navigate(getPassRoute(date, id))}
       style={{ width }}
     >
       <PassSurface pass={pass} style={styles.card}>

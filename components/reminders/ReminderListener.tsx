@@ -4,7 +4,7 @@ import { DeferredNavigation } from '@/components/shell/DeferredNavigation';
 import { useLockState } from '@/hooks/useLockState';
 import { useRuntime } from '@/hooks/useRuntime';
 import { reminderStrings } from '@/lib/i18n/strings';
-import { routes } from '@/lib/navigation/routes';
+import { getDocumentRoute } from '@/lib/navigation/routes';
 
 /** Opens the document of a tapped reminder, once the app is unlocked. */
 export function ReminderListener(): ReactNode {
@@ -18,7 +18,7 @@ export function ReminderListener(): ReactNode {
   return (
     <DeferredNavigation
       key={documentId}
-      href={routes.document(documentId, { tab: 'info' })}
+      href={getDocumentRoute(documentId, { tab: 'info' })}
       waitingMessage={reminderStrings.documentWaiting}
       onNavigate={() => setDocumentId(null)}
     />

@@ -7,7 +7,7 @@ import { InlineAlert } from '@/components/InlineAlert';
 import type { Draft } from '@/lib/features/drafts/draft';
 import { getDefaultInfo, getFileTitle } from '@/lib/features/drafts/draftTitles';
 import { captureStrings as strings, commonStrings } from '@/lib/i18n/strings';
-import { draftRoutes } from '@/lib/navigation/draftRoutes';
+import { getReviewRoute } from '@/lib/navigation/draftRoutes';
 import { useGetDocumentQuery } from '@/lib/store/documentsApi';
 import { getUnstoredWork, hasPendingImport } from '@/lib/store/draftSelectors';
 import type { DraftSession } from '@/lib/store/draftSlice';
@@ -54,7 +54,7 @@ export function DraftAlert({ session, needsName, onOpen }: DraftAlertProps): Rea
           isCompact
           onPress={() => {
             onOpen();
-            router.navigate(draftRoutes.review(draft.id));
+            router.navigate(getReviewRoute(draft.id));
           }}
         />
       }

@@ -7,7 +7,7 @@ import { useAction } from '@/hooks/useAction';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { RecoveredFile } from '@/lib/features/drafts/recoveredFiles';
 import { captureStrings as strings } from '@/lib/i18n/strings';
-import { draftRoutes } from '@/lib/navigation/draftRoutes';
+import { getReviewRoute } from '@/lib/navigation/draftRoutes';
 import { openRecoveredDraft } from '@/lib/store/recoveryApi';
 
 export function RecoveryAlert({ files }: { files: readonly RecoveredFile[] }): ReactNode {
@@ -18,7 +18,7 @@ export function RecoveryAlert({ files }: { files: readonly RecoveredFile[] }): R
 
   async function reviewPages(): Promise<void> {
     const draftId = await dispatch(openRecoveredDraft());
-    if (draftId !== null) router.navigate(draftRoutes.review(draftId));
+    if (draftId !== null) router.navigate(getReviewRoute(draftId));
   }
 
   return (

@@ -22,7 +22,7 @@ import type { Draft } from '@/lib/features/drafts/draft';
 import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
 import { findPendingPhoto } from '@/lib/features/import/importPendingFiles';
 import { captureStrings as strings, commonStrings, importStrings } from '@/lib/i18n/strings';
-import { draftRoutes } from '@/lib/navigation/draftRoutes';
+import { getDocumentInfoRoute, getScanRoute } from '@/lib/navigation/draftRoutes';
 import {
   canSave,
   hasPendingImport,
@@ -100,9 +100,7 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
           isDisabled={!canSave(session)}
           isPending={session.status === 'saving'}
           onPress={() =>
-            isNewDocument
-              ? router.navigate(draftRoutes.documentInfo(draft.id))
-              : save(savePageEdits)
+            isNewDocument ? router.navigate(getDocumentInfoRoute(draft.id)) : save(savePageEdits)
           }
           style={styles.saveButton}
         />
@@ -164,7 +162,7 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
           draftId={draft.id}
           onScan={() => {
             setIsAddSheetOpen(false);
-            router.navigate(draftRoutes.scan(draft.id));
+            router.navigate(getScanRoute(draft.id));
           }}
           onClose={() => setIsAddSheetOpen(false)}
         />

@@ -8,7 +8,7 @@ import { useSaveDraft } from '@/hooks/useSaveDraft';
 import { useShowToast } from '@/hooks/useShowToast';
 import { getSplitInfo, splitPages } from '@/lib/features/drafts/splitPages';
 import { splitMergeStrings as strings } from '@/lib/i18n/strings';
-import { routes } from '@/lib/navigation/routes';
+import { getDocumentRoute } from '@/lib/navigation/routes';
 import { useGetDocumentQuery } from '@/lib/store/documentsApi';
 import type { DraftSession } from '@/lib/store/draftSlice';
 import { useGetWatchItemQuery } from '@/lib/store/watchApi';
@@ -31,7 +31,7 @@ export function SplitSheet({ session, pageIds, onClose }: SplitSheetProps): Reac
   const { save, failure } = useSaveDraft<string>(draft.id, (documentId) => {
     showToast({
       message: strings.formatSplitDone(pageIds.length),
-      action: { label: strings.open, onPress: () => router.push(routes.document(documentId)) },
+      action: { label: strings.open, onPress: () => router.push(getDocumentRoute(documentId)) },
     });
     onClose();
     goBack();

@@ -7,7 +7,7 @@ import { useAppDispatch } from '@/hooks/useStore';
 import type { Draft } from '@/lib/features/drafts/draft';
 import type { DraftEdit } from '@/lib/features/drafts/draftEdits';
 import { captureStrings } from '@/lib/i18n/strings';
-import { draftRoutes, type EditorTool } from '@/lib/navigation/draftRoutes';
+import { getPageEditorRoute, type EditorTool } from '@/lib/navigation/draftRoutes';
 import { editDraft } from '@/lib/store/draftThunks';
 
 export interface PageActions {
@@ -63,7 +63,7 @@ export function usePageActions({ id: draftId, pages }: Draft): PageActions {
     (pageId: string, tool?: EditorTool) => {
       setMarkedIds([]);
       setRotatedIds([]);
-      router.navigate(draftRoutes.pageEditor(draftId, pageId, tool));
+      router.navigate(getPageEditorRoute(draftId, pageId, tool));
     },
     [router, draftId],
   );

@@ -11,7 +11,7 @@ import { Sheet } from '@/components/Sheet';
 import { useAppSelector } from '@/hooks/useStore';
 import type { SendOutcome, SendResult } from '@/lib/features/watch/sendDocuments';
 import { commonStrings, sharingStrings, watchStrings as strings } from '@/lib/i18n/strings';
-import { routes } from '@/lib/navigation/routes';
+import { getSyncToWatchRoute } from '@/lib/navigation/routes';
 import { isLinkUnavailable, selectLinkStatus } from '@/lib/store/watchSlice';
 import type { ColorName } from '@/lib/theme/palette';
 
@@ -44,7 +44,7 @@ export function SendResultSheet({ results, onClose }: SendResultSheetProps): Rea
 
   function openSyncScreen(documentId: string): void {
     onClose();
-    router.navigate(routes.syncToWatch(documentId));
+    router.navigate(getSyncToWatchRoute(documentId));
   }
 
   return (

@@ -9,7 +9,7 @@ import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
 import { usePalette } from '@/hooks/usePalette';
 import { getDisplayStatus } from '@/lib/features/watch/itemStatus';
 import { watchStrings } from '@/lib/i18n/strings';
-import { routes } from '@/lib/navigation/routes';
+import { getSyncToWatchRoute } from '@/lib/navigation/routes';
 import { useGetWatchItemQuery } from '@/lib/store/watchApi';
 import { GUTTER, RADIUS } from '@/lib/theme/metrics';
 import { getTint } from '@/lib/theme/palette';
@@ -34,7 +34,7 @@ export function WatchStatusBanner({ documentId }: { documentId: string }): React
         testID="watch-status"
         label={watchStrings.formatStatusLabel(watchStrings.status[status], message)}
         accessibilityHint={watchStrings.changeSelection}
-        onPress={() => router.navigate(routes.syncToWatch(documentId))}
+        onPress={() => router.navigate(getSyncToWatchRoute(documentId))}
         style={[styles.banner, { backgroundColor: getTint(palette[color], 0.09) }]}
       >
         <Icon name="watch" size={20} color={color} />

@@ -1,6 +1,6 @@
 export type DetailTab = 'text' | 'codes' | 'info';
 
-/** Where Document Detail opens. A type alias, which expo-router accepts as search parameters. */
+/** Document Detail's search parameters. expo-router accepts a type alias, but not an interface. */
 export type DetailParameters = {
   /** Defaults to `codes` for a ticket or a card that has no `pageId`, and otherwise to `text`. */
   tab?: DetailTab;
@@ -17,7 +17,12 @@ export type DetailParameters = {
 /** Without `documentId`, the typed code becomes a new document. */
 export type AddCodeParameters = { documentId?: string; pageId?: string };
 
-/** The paths of the files in `app/`. */
+interface Route<RouteParameters> {
+  pathname: string;
+  params: RouteParameters;
+}
+
+/** The paths of the files in `app/` that have no dynamic segment. */
 export const routes = {
   library: '/',
   watchItems: '/watch-items',
@@ -28,18 +33,35 @@ export const routes = {
   recovery: '/recovery',
   licenses: '/licenses',
   suggestedTitles: '/suggested-titles',
-  addCode: (parameters: AddCodeParameters = {}) => ({ pathname: '/add-code', params: parameters }),
   scan: '/scan',
   review: '/review',
-  pageEditor: (pageId: string) => `/page-editor/${pageId}`,
   documentInfo: '/document-info',
-  document: (documentId: string, parameters: DetailParameters = {}) => ({
-    pathname: '/documents/[documentId]',
-    params: { documentId, ...parameters },
-  }),
-  syncToWatch: (documentId: string) => `/documents/${documentId}/sync`,
-  clip: (documentId: string, pageId: string) => `/documents/${documentId}/clip/${pageId}`,
-  code: (documentId: string, codeId: string) => `/documents/${documentId}/codes/${codeId}`,
-  /** Opens the passes of one flight or event on `date`, at the entry with the id `entryId`. */
-  pass: (date: string, entryId: string) => `/passes/${date}/${entryId}`,
 } as const;
+
+export function getAddCodeRoute(parameters: AddCodeParameters = {}): Route<AddCodeParameters> {
+  return { pathname: '/add-code', params: parameters };
+}
+
+export function getDocumentRoute(
+  documentId: string,
+  parameters: DetailParameters = {},
+): Route<DetailParameters & { documentId: string }> {
+  return { pathname: '/documents/[documentId]', params: { documentId, ...parameters } };
+}
+
+export function getSyncToWatchRoute(documentId: string): string {
+  return `/documents/${documentId}/sync`;
+}
+
+export function getClipRoute(documentId: string, pageId: string): string {
+  return `/documents/${documentId}/clip/${pageId}`;
+}
+
+export function getCodeRoute(documentId: string, codeId: string): string {
+  return `/documents/${documentId}/codes/${codeId}`;
+}
+
+/** Returns the route of the passes of one flight or event on `date`, opened at `entryId`. */
+export function getPassRoute(date: string, entryId: string): string {
+  return `/passes/${date}/${entryId}`;
+}

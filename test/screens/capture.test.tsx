@@ -12,7 +12,7 @@ import { router } from 'expo-router';
 import { ROOM_CHECK_INTERVAL_MS } from '@/hooks/usePageFile';
 import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { getVariantPath } from '@/lib/features/pages/pageFiles';
-import { draftRoutes } from '@/lib/navigation/draftRoutes';
+import { getDocumentInfoRoute, getReviewRoute } from '@/lib/navigation/draftRoutes';
 import { encodeFakeImage } from '@/test/fakes/fakeFiles';
 import {
   createImageFile,
@@ -187,13 +187,13 @@ describe('Import', () => {
 
 describe('Page Review', () => {
   it('mounts every page of a draft that is longer than one batch', async () => {
-    await renderDraft(draftRoutes.review, 25);
+    await renderDraft(getReviewRoute, 25);
 
     await waitFor(() => expect(screen.getAllByTestId('page-tile')).toHaveLength(25));
   });
 
   it('moves the selected page without dragging', async () => {
-    await renderDraft(draftRoutes.review);
+    await renderDraft(getReviewRoute);
     await pressControl('Page 3', 'checkbox');
 
     await pressControl('Move earlier');
@@ -202,7 +202,7 @@ describe('Page Review', () => {
   });
 
   it('moves a page by its accessibility action', async () => {
-    await renderDraft(draftRoutes.review);
+    await renderDraft(getReviewRoute);
     const tile = await screen.findByRole('checkbox', { name: 'Page 1' });
 
     await act(async () =>
@@ -213,7 +213,7 @@ describe('Page Review', () => {
   });
 
   it('disables Save when no page is left', async () => {
-    await renderDraft(draftRoutes.review);
+    await renderDraft(getReviewRoute);
     await pressControl('Select all');
 
     await pressControl('Delete');
@@ -223,7 +223,7 @@ describe('Page Review', () => {
 
   it('adds scanned pages to the draft', async () => {
     services.documentScanner.scanPages.mockResolvedValue([createImageFile(services)]);
-    await renderDraft(draftRoutes.review);
+    await renderDraft(getReviewRoute);
     await pressControl('Add pages');
 
     await pressControl('Scan');
@@ -232,7 +232,7 @@ describe('Page Review', () => {
   });
 
   it('asks before going back discards the draft', async () => {
-    await renderDraft(draftRoutes.review);
+    await renderDraft(getReviewRoute);
     await screen.findByText('3 pages');
 
     await act(async () => router.back());
@@ -242,7 +242,7 @@ describe('Page Review', () => {
   });
 
   it('deletes the draft on Discard', async () => {
-    await renderDraft(draftRoutes.review);
+    await renderDraft(getReviewRoute);
     await pressControl('Close');
 
     await pressControl('Discard');
@@ -252,7 +252,7 @@ describe('Page Review', () => {
   });
 
   it('offers the draft in the Library after Finish later', async () => {
-    await renderDraft(draftRoutes.review);
+    await renderDraft(getReviewRoute);
     await pressControl('Close');
     await pressControl('Finish later');
 
@@ -262,7 +262,7 @@ describe('Page Review', () => {
   });
 
   it('explains a link to a draft that is gone', async () => {
-    renderApp(services, draftRoutes.review('unknown'));
+    renderApp(services, getReviewRoute('unknown'));
 
     expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
   });
@@ -298,7 +298,7 @@ describe('a page’s picture', () => {
       { type: 'rotate', pageIds: [draft.pages[0].id] },
     ]);
     jest.spyOn(services.imageProcessor, 'transformImage').mockRejectedValueOnce(STORAGE_FULL);
-    renderApp(services, draftRoutes.review(draft.id));
+    renderApp(services, getReviewRoute(draft.id));
     const tile = within(await screen.findByTestId('page-tile'));
     const failImage = () => act(async () => tile.UNSAFE_getByType(Image).props.onError());
     await failImage();
@@ -312,7 +312,7 @@ describe('a page’s picture', () => {
 
 describe('Document Info', () => {
   it("saves the file's name as the title after a tap on its chip", async () => {
-    await renderDraft(draftRoutes.documentInfo);
+    await renderDraft(getDocumentInfoRoute);
     await pressControl(/Lease 2027/);
 
     await pressControl('Save');
@@ -322,7 +322,7 @@ describe('Document Info', () => {
   });
 
   it('creates one document when Save is tapped twice', async () => {
-    await renderDraft(draftRoutes.documentInfo);
+    await renderDraft(getDocumentInfoRoute);
     const saveButton = await screen.findByRole('button', { name: 'Save' });
 
     await act(async () => {
@@ -335,7 +335,7 @@ describe('Document Info', () => {
   });
 
   it('refuses a title of spaces', async () => {
-    await renderDraft(draftRoutes.documentInfo);
+    await renderDraft(getDocumentInfoRoute);
     const titleInput = await screen.findByTestId('title-input');
     await act(async () => fireEvent.changeText(titleInput, '   '));
 
@@ -346,7 +346,7 @@ describe('Document Info', () => {
   });
 
   it('does not say that nothing was lost while the typed title is not stored', async () => {
-    await renderDraft(draftRoutes.documentInfo);
+    await renderDraft(getDocumentInfoRoute);
     const titleInput = await screen.findByTestId('title-input');
     jest.spyOn(services.sqlDriver, 'run').mockRejectedValue(STORAGE_FULL);
     await fireEventAsync.changeText(titleInput, 'Lease');
@@ -358,7 +358,7 @@ describe('Document Info', () => {
   });
 
   it('keeps the draft when storage is full', async () => {
-    await renderDraft(draftRoutes.documentInfo);
+    await renderDraft(getDocumentInfoRoute);
     await screen.findByTestId('title-input');
     jest.spyOn(services.sqlDriver, 'run').mockRejectedValue(STORAGE_FULL);
 

@@ -2,7 +2,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter, Platform, ScrollView, TextInput } from 'react-native';
 
-import { draftRoutes } from '@/lib/navigation/draftRoutes';
+import { getDocumentInfoRoute } from '@/lib/navigation/draftRoutes';
 import { seedPdfDraft } from '@/test/support/drafts';
 import { pressControl } from '@/test/support/pressControl';
 import { renderApp, renderLockedApp } from '@/test/support/renderApp';
@@ -28,7 +28,7 @@ it('holds a deep link to the scanner until the app is unlocked', async () => {
 
 it('scrolls a form to the focused field once the keyboard is open', async () => {
   const draft = await seedPdfDraft(services, 1, 'Lease.pdf');
-  renderApp(services, draftRoutes.documentInfo(draft.id));
+  renderApp(services, getDocumentInfoRoute(draft.id));
   await screen.findByTestId('title-input');
   const { innerViewRef } = screen
     .UNSAFE_getAllByType(ScrollView)

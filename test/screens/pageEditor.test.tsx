@@ -3,7 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { getRectangleCorners } from '@/lib/foundation/math/quadrilateral';
-import { draftRoutes } from '@/lib/navigation/draftRoutes';
+import { getReviewRoute } from '@/lib/navigation/draftRoutes';
 import { seedPdfDraft } from '@/test/support/drafts';
 import { pressControl } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
@@ -19,7 +19,7 @@ beforeEach(async () => {
 
 async function renderReview(pageCount = 3) {
   const draft = await seedPdfDraft(services, pageCount);
-  renderApp(services, draftRoutes.review(draft.id));
+  renderApp(services, getReviewRoute(draft.id));
   return draft.pages;
 }
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
-import { draftRoutes } from '@/lib/navigation/draftRoutes';
+import { getReviewRoute } from '@/lib/navigation/draftRoutes';
 import { seedPdfDraft } from '@/test/support/drafts';
 import { deleteThroughMenu, renderLibrary } from '@/test/support/libraryScreen';
 import { pressControl } from '@/test/support/pressControl';
@@ -23,7 +23,7 @@ async function deleteFromLibrary() {
 
 async function renderReview() {
   const draft = await seedPdfDraft(services, 2, 'Lease.pdf');
-  renderApp(services, draftRoutes.review(draft.id));
+  renderApp(services, getReviewRoute(draft.id));
   await screen.findByText('2 pages');
 }
 

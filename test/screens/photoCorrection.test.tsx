@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { importFiles } from '@/dev/samples/importFiles';
 import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { NO_EDITS } from '@/lib/features/pages/page';
-import { draftRoutes } from '@/lib/navigation/draftRoutes';
+import { getReviewRoute } from '@/lib/navigation/draftRoutes';
 import { createImageFile, PAPER_PHOTO } from '@/test/support/drafts';
 import { pressControl } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
@@ -13,7 +13,7 @@ async function reopenDraft(images) {
   const services = await createTestDependencies();
   const files = images.map((image) => createImageFile(services, image));
   const { draft } = await importFiles(services, files);
-  renderApp(services, draftRoutes.review(draft.id));
+  renderApp(services, getReviewRoute(draft.id));
   return services;
 }
 

@@ -11,7 +11,7 @@ import { useToday } from '@/hooks/useToday';
 import type { PageImage } from '@/lib/features/pages/page';
 import { listCodeEntries, type CodeEntry } from '@/lib/features/passes/codeEntries';
 import { codeCardStrings as strings } from '@/lib/i18n/strings';
-import { routes } from '@/lib/navigation/routes';
+import { getCodeRoute } from '@/lib/navigation/routes';
 import { useGetRecognitionSummaryQuery } from '@/lib/store/documentsApi';
 import { useGetDocumentCodesQuery } from '@/lib/store/passesApi';
 import { GUTTER } from '@/lib/theme/metrics';
@@ -49,7 +49,7 @@ export function CodesTab({
       code,
       pageNumber: pages.findIndex((page) => page.id === code.pageId) + 1,
       isHighlighted: id === initialCodeId,
-      onShow: () => router.navigate(routes.code(documentId, id)),
+      onShow: () => router.navigate(getCodeRoute(documentId, id)),
     };
     return pass ? <PassRow {...props} pass={pass} today={today} /> : <CodeCard {...props} />;
   }

@@ -15,7 +15,7 @@ import type { LibraryDocument } from '@/lib/features/documents/document';
 import type { PageImage } from '@/lib/features/pages/page';
 import { truncateText } from '@/lib/foundation/text/truncateText';
 import { clipStrings, detailStrings as strings, sharingStrings } from '@/lib/i18n/strings';
-import { routes } from '@/lib/navigation/routes';
+import { getClipRoute } from '@/lib/navigation/routes';
 import type { Size } from '@/lib/services/geometry';
 
 import { PageGallery } from './PageGallery';
@@ -93,7 +93,7 @@ export function PageViewer({
               <IconButton
                 label={clipStrings.title}
                 icon="selection-drag"
-                onPress={() => router.navigate(routes.clip(document.id, page.id))}
+                onPress={() => router.navigate(getClipRoute(document.id, page.id))}
               />
             )}
             <IconButton

@@ -20,7 +20,7 @@ import type { SyncError } from '@/lib/features/watch/watchItem';
 import type { WatchItemSummary } from '@/lib/features/watch/watchItemSummaries';
 import { formatByteCount } from '@/lib/i18n/format';
 import { commonStrings, watchStrings } from '@/lib/i18n/strings';
-import { routes } from '@/lib/navigation/routes';
+import { getSyncToWatchRoute } from '@/lib/navigation/routes';
 
 interface WatchItemCardProps {
   item: WatchItemSummary;
@@ -48,7 +48,7 @@ export const WatchItemCard = memo(function WatchItemCard({
             statusName,
           ].join(', ')}
           accessibilityHint={watchStrings.changeSelection}
-          onPress={() => router.navigate(routes.syncToWatch(item.documentId))}
+          onPress={() => router.navigate(getSyncToWatchRoute(item.documentId))}
           style={styles.summary}
         >
           {!isLargeText && (
@@ -98,7 +98,7 @@ function FailureActions({ item, error }: { item: WatchItemSummary; error: SyncEr
       ? {
           label: watchStrings.change,
           icon: 'tune' as const,
-          onPress: () => router.navigate(routes.syncToWatch(item.documentId)),
+          onPress: () => router.navigate(getSyncToWatchRoute(item.documentId)),
         }
       : {
           label: commonStrings.retry,

@@ -11,7 +11,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import type { WatchItemSummary } from '@/lib/features/watch/watchItemSummaries';
 import { formatDateTime } from '@/lib/i18n/format';
 import { watchStrings } from '@/lib/i18n/strings';
-import { routes } from '@/lib/navigation/routes';
+import { getDocumentRoute, getSyncToWatchRoute } from '@/lib/navigation/routes';
 
 interface WatchItemSheetProps {
   item: WatchItemSummary;
@@ -53,13 +53,13 @@ export function WatchItemSheet({ item, onClose }: WatchItemSheetProps): ReactNod
           label={watchStrings.changeSelection}
           icon="tune"
           color="primaryText"
-          onPress={() => openScreen(routes.syncToWatch(item.documentId))}
+          onPress={() => openScreen(getSyncToWatchRoute(item.documentId))}
         />
         <ActionRow
           label={watchStrings.openDocument}
           icon="file-document-outline"
           color="violet"
-          onPress={() => openScreen(routes.document(item.documentId))}
+          onPress={() => openScreen(getDocumentRoute(item.documentId))}
         />
         <ActionRow
           label={watchStrings.removeFromWatch}
