@@ -25,7 +25,7 @@ export const categoryNameSchema = createLineSchema(MAX_CATEGORY_NAME_LENGTH, {
 // The soft hyphen, the zero-width space and the direction marks, which pasted text can hold.
 const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
-/** Two names with the same key are the same category. Accents, unlike case, make a difference. */
+/** Returns the key by which `name` is unique. It folds case and preserves accents. */
 export function getCategoryNameKey(name: string): string {
   // NFKC turns no-break and ideographic spaces into plain ones.
   const plainName = name

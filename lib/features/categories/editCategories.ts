@@ -15,6 +15,7 @@ import { findCategoryByName, insertCategory, listCategories } from './categoryRo
 const BUILT_IN_FILTER_NAMES = [
   libraryStrings.all,
   libraryStrings.favorites,
+  libraryStrings.expiring,
   commonStrings.uncategorized,
 ];
 
@@ -23,7 +24,7 @@ async function assertNameIsAvailable(
   { id, name }: Pick<Category, 'id' | 'name'>,
 ): Promise<void> {
   const nameKey = getCategoryNameKey(name);
-  const filterName = BUILT_IN_FILTER_NAMES.find((entry) => getCategoryNameKey(entry) === nameKey);
+  const filterName = BUILT_IN_FILTER_NAMES.find((label) => getCategoryNameKey(label) === nameKey);
   if (filterName) throw new DuplicateCategoryError(filterName);
   const existingCategory = await findCategoryByName(reader, name);
   if (existingCategory && existingCategory.id !== id) {
@@ -39,7 +40,9 @@ function getLeastUsedColorIndex(categories: readonly Category[]): number {
   return useCounts.indexOf(Math.min(...useCounts));
 }
 
-/** Rejects with `DuplicateCategoryError` if `name` is taken. */
+/**
+ * Rejects with `DuplicateCategoryError` if a category or a built-in filter has the key of `name`.
+ */
 export async function createCategory(
   {
     database,
@@ -63,7 +66,10 @@ export async function createCategory(
   return category;
 }
 
-/** Rejects with `DuplicateCategoryError` if another category has `newName`. */
+/**
+ * Rejects with `DuplicateCategoryError` if another category or a built-in filter has the key of
+ * `newName`.
+ */
 export async function renameCategory(
   { database, events }: Dependencies<'database' | 'events'>,
   categoryId: string,
@@ -82,7 +88,7 @@ export async function renameCategory(
   events.emit('categoriesChanged');
 }
 
-/** The category's documents become uncategorized. */
+/** Deletes the category `categoryId`. Its documents become uncategorized. */
 export async function deleteCategory(
   { database, events }: Dependencies<'database' | 'events'>,
   categoryId: string,

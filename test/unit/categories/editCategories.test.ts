@@ -56,7 +56,7 @@ describe('createCategory', () => {
     expect(await listNames()).toEqual(['Resume', 'Résumé']);
   });
 
-  it.each([' uncategorized', 'All', 'ALL ', 'favorites', 'Ｆavorites\u200b'])(
+  it.each([' uncategorized', 'All', 'ALL ', 'favorites', 'Expiring', 'Ｆavorites\u200b'])(
     'refuses the name of the built-in filter %j',
     async (name) => {
       await expect(createCategory(dependencies, name)).rejects.toThrow(DuplicateCategoryError);
