@@ -14,7 +14,10 @@ export interface Database extends SqlReader {
    * `operation` must use its `transaction` argument: a call to this `Database` would deadlock.
    */
   runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result>;
-  /** Runs `operation`, which uses the driver directly, while every other caller waits. */
+  /**
+   * Runs `operation` while holding the connection's mutex. `operation` must use the driver
+   * directly.
+   */
   runExclusive<Result>(operation: () => Promise<Result>): Promise<Result>;
   /** Empties the write-ahead log, which keeps the previous content of deleted rows. */
   truncateLog(): Promise<void>;

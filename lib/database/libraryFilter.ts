@@ -9,12 +9,12 @@ export type LibraryFilter =
 
 export const ALL_DOCUMENTS: LibraryFilter = { kind: 'all' };
 
-/** Returns a string that identifies the filter's chip. It is also its key in `document_counts`. */
+/** Returns the key of `filter`, which identifies its chip and its row in `document_counts`. */
 export function getFilterKey(filter: LibraryFilter): string {
   return filter.kind === 'category' ? filter.categoryId : filter.kind;
 }
 
-/** Returns the condition on `documents` that selects the filter's rows, none of them deleted. */
+/** Returns the condition on `documents` that selects the non-deleted rows matching `filter`. */
 export function buildFilterCondition(filter: LibraryFilter): SqlFragment {
   switch (filter.kind) {
     case 'all':
@@ -26,7 +26,8 @@ export function buildFilterCondition(filter: LibraryFilter): SqlFragment {
     case 'category':
       return { sql: 'deleted_at IS NULL AND category_id = ?', parameters: [filter.categoryId] };
     case 'expiring':
-      // Without the subquery, SQLite would walk the sort's whole index to avoid sorting a few rows.
+      // Without the subquery, SQLite scans the entire index of the sort order to avoid sorting a
+      // few rows.
       return {
         sql: `row_id IN (SELECT row_id FROM documents
           WHERE deleted_at IS NULL AND expiry_date BETWEEN ? AND ?)`,
@@ -35,7 +36,7 @@ export function buildFilterCondition(filter: LibraryFilter): SqlFragment {
   }
 }
 
-/** Counts the rows of `documents` that meet `condition`, by reading each. */
+/** Counts the rows of `documents` that meet `condition`. The cost is linear in the result. */
 export async function countDocuments(reader: SqlReader, condition: SqlFragment): Promise<number> {
   const [row] = await reader.query<{ documentCount: number }>(
     `SELECT count(*) AS documentCount FROM documents WHERE ${condition.sql}`,
@@ -48,7 +49,7 @@ export async function getDocumentCount(
   reader: SqlReader,
   filter: LibraryFilter = ALL_DOCUMENTS,
 ): Promise<number> {
-  // It depends on the date, so no trigger can keep it.
+  // This count depends on the current date, so `document_counts` has no row for it.
   if (filter.kind === 'expiring') return countDocuments(reader, buildFilterCondition(filter));
   const [row] = await reader.query<{ documentCount: number }>(
     'SELECT document_count AS documentCount FROM document_counts WHERE filter_key = ?',

@@ -11,7 +11,10 @@ export class NewerDatabaseError extends Error {
   }
 }
 
-/** Receives the fraction, from 0 to 1, of the upgrade of a stored database. A new one reports none. */
+/**
+ * Receives the completed `fraction`, from 0 to 1, of an upgrade. It is not called for a new
+ * database.
+ */
 export type UpgradeListener = (fraction: number) => void;
 
 interface OpenOptions {
@@ -24,7 +27,10 @@ export async function getFormatVersion(reader: SqlReader): Promise<number> {
   return row?.user_version ?? 0;
 }
 
-async function assertForeignKeysHold(transaction: Transaction, version: number): Promise<void> {
+async function assertNoForeignKeyViolation(
+  transaction: Transaction,
+  version: number,
+): Promise<void> {
   const [violation] = await transaction.query<{ table: string; parent: string }>(
     'PRAGMA foreign_key_check',
   );
@@ -64,7 +70,7 @@ export async function openDatabase(
         if (storedVersion > 0) onUpgradeProgress?.(finishedStepCount++ / stepCount);
         await runStep(transaction);
       }
-      await assertForeignKeysHold(transaction, version);
+      await assertNoForeignKeyViolation(transaction, version);
       await transaction.execute(`PRAGMA user_version = ${version}`);
     });
   }

@@ -2,7 +2,7 @@ import type { SqlValue } from '@/lib/services/sqlDriver';
 
 import type { SqlReader } from './database';
 
-// A driver converts each cell of a result by itself, which costs more than parsing it from JSON.
+// A driver converts a result cell by cell, which is slower than parsing one JSON value.
 
 /** Returns the SQL expression `valueSql` for each row of `sql`, in order. */
 export async function queryValues<Value>(
@@ -18,7 +18,10 @@ export async function queryValues<Value>(
   return JSON.parse(row?.json ?? '[]') as Value[];
 }
 
-/** `reader.query` for a result of hundreds of cells, none of them a blob or a fraction. */
+/**
+ * Returns the `columnNames` of each row of `sql`. It is faster than `reader.query` for hundreds of
+ * cells, and supports neither blobs nor floating-point values.
+ */
 export function queryAsJson<Row>(
   reader: SqlReader,
   columnNames: readonly (keyof Row & string)[],

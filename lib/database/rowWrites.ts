@@ -29,7 +29,7 @@ export async function updateRow(
   ]);
 }
 
-/** Deletes the document's rows in `table`, except `keptRows`. */
+/** Deletes the rows of `documentId` in `table`, except `keptRows`. */
 export async function deleteRowsExcept(
   transaction: Transaction,
   table: 'pages' | 'codes',

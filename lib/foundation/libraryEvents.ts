@@ -13,16 +13,19 @@ export type LibraryEventMap = {
   recognitionChanged: { documentId: string; pageId: string };
   /** The document's failed recognition steps were reset to `pending`. */
   recognitionRetried: { documentId: string };
-  /** The remaining times in Recently Deleted were counted down. */
+  /** The remaining retention times in Recently Deleted were updated. */
   trashTimesChanged: undefined;
   categoriesChanged: undefined;
   watchItemsChanged: { documentIds: readonly string[] };
-  /** The files that a deletion recorded are gone. Its bytes can still be in the database file. */
+  /**
+   * The files in `file_deletions` were deleted. The erasure of the deleted rows can still be
+   * pending.
+   */
   filesDeleted: undefined;
   settingsChanged: undefined;
   /** A statement failed because the database file is damaged. */
   databaseDamaged: undefined;
-  /** Nothing that was read before is valid any more. */
+  /** The database file was replaced, which invalidates every cached read. */
   databaseReplaced: { cause: 'deletion' | 'recovery' };
 };
 

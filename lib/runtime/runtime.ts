@@ -33,7 +33,7 @@ export interface Runtime extends AllDependencies {
   recognitionQueue: RecognitionQueue;
   reminderScheduler: ReminderScheduler;
   watchSync: WatchSync;
-  /** Sweeps the storage and starts the workers. The app calls it after its first frame. */
+  /** Deletes orphaned files, then starts the workers. The app calls it after its first frame. */
   startBackgroundWork(): Promise<void>;
   /** Resolves when the workers have finished their current step. */
   stopBackgroundWork(): Promise<void>;
@@ -70,7 +70,7 @@ export async function createRuntime(
 
   function startBackgroundWork(): Promise<void> {
     return workerMutex.runExclusive(async () => {
-      // After a failure, the next launch sweeps again.
+      // A failure is only logged, because the next launch repeats the deletion.
       await deleteOrphanedFiles(dependencies).catch((error) =>
         logError(dependencies.logger, 'deleteOrphanedFiles', error),
       );
@@ -110,11 +110,12 @@ export async function createRuntime(
     async recoverLibrary() {
       const documentCount = await replaceDatabase(async () => {
         const salvagedCount = await recoverLibrary(services);
-        // Before a waiting write runs, which would store a draft of the previous database.
+        // Emitted while the mutexes are held: a queued write would otherwise store a draft of the
+        // previous database.
         events.emit('databaseReplaced', { cause: 'recovery' });
         return salvagedCount;
       });
-      // The stored flag can be among the rows that were lost.
+      // The recovery can have lost the row of the lock flag.
       if (appLock.getState().isEnabled) await storeLockEnabled(dependencies, true);
       return documentCount;
     },

@@ -6,7 +6,10 @@ import type { IncomingFile } from '@/lib/services/fileStore';
 
 type SystemScreens = Dependencies<'documentScanner' | 'filePicker' | 'photoPicker' | 'shareSheet'>;
 
-/** Wraps the services that present a screen of the system with what the app must do around it. */
+/**
+ * Wraps the services that present a system screen: a picker or the scanner pauses `eraser`, a
+ * capture is tracked, and the share sheet waits for `appLock`.
+ */
 export function wrapSystemScreens(
   dependencies: SystemScreens & Dependencies<'logger' | 'settingsStore'>,
   appLock: AppLock,

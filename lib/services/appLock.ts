@@ -2,11 +2,11 @@
 export type AuthenticationResult = 'success' | 'cancelled' | 'failed' | 'unavailable';
 
 export interface Authenticator {
-  /** Asks for biometrics, with the device passcode as the fallback. */
+  /** Asks for biometrics with `promptMessage`. The device passcode is the fallback. */
   authenticate(promptMessage: string): Promise<AuthenticationResult>;
 }
 
 export interface AppSwitcherCover {
-  /** While enabled, the system hides the app's content in the app switcher. */
+  /** While `isEnabled` is true, the system hides the app's content in the app switcher. */
   setEnabled(isEnabled: boolean): Promise<void>;
 }

@@ -3,7 +3,9 @@ interface BufferedEmitter<Event> {
   subscribe(listener: (event: Event) => void): () => void;
 }
 
-/** Keeps the events that are emitted while there is no listener, and gives them to the next one. */
+/**
+ * Buffers the events that are emitted without a listener, and delivers them to the next listener.
+ */
 export function createBufferedEmitter<Event>(): BufferedEmitter<Event> {
   const listeners = new Set<(event: Event) => void>();
   const bufferedEvents: Event[] = [];

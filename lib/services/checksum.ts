@@ -1,10 +1,10 @@
 export interface Crc32 {
   update(bytes: Uint8Array): void;
-  /** Returns the unsigned checksum of all the bytes so far. */
+  /** Returns the unsigned CRC-32 of all bytes that were passed to `update`. */
   getValue(): number;
 }
 
-/** Native code, because Hermes checksums only about 18 MB a second. */
+/** Implemented natively, because Hermes computes a CRC-32 at only about 18 MB per second. */
 export interface Checksum {
   createCrc32(): Crc32;
 }

@@ -1,14 +1,17 @@
 import type { SqlDriver } from './sqlDriver';
 
 /**
- * The files of the `SqlDriver`'s database. No method needs working SQL. After `swapInReplacement` or
- * `delete`, the driver's next statement opens a new connection, without the pragmas of the old one.
+ * The files of the `SqlDriver`'s database. No method executes SQL on it. After `swapInReplacement`
+ * or `delete`, the driver's next statement opens a new connection with the default pragmas.
  */
 export interface DatabaseFiles {
-  /** Creates a second, empty database, in place of any earlier one that was not swapped in. */
+  /** Creates an empty second database. It overwrites a replacement that was not swapped in. */
   createReplacement(): Promise<SqlDriver>;
-  /** Moves the database to `directoryPath` in the `FileStore`, and the replacement to its place. */
+  /**
+   * Moves the database to `directoryPath` in the `FileStore`, and the replacement to the database's
+   * path.
+   */
   swapInReplacement(directoryPath: string): Promise<void>;
-  /** Deletes the database, its log and any replacement. */
+  /** Deletes the database, its write-ahead log and any replacement. */
   delete(): Promise<void>;
 }

@@ -2,7 +2,7 @@
 export interface IncomingFile {
   uri: string;
   name: string;
-  /** If it is set, no file exists at `uri` until `write` has resolved. */
+  /** If present, no file exists at `uri` until `write` has resolved. */
   deferredCopy?: {
     /** The size that the original's provider reports, or 0 if it reports none. */
     byteCount: number;
@@ -40,31 +40,34 @@ export interface FileWriter {
  * an existing file. Writes are not atomic: write to a temporary path, then `move`.
  */
 export interface FileStore {
-  /** Returns a URI that is valid until the app exits. It must not be persisted. */
+  /** Returns the URI of `path`. It is valid until the app exits, and must not be persisted. */
   getUri(path: string): string;
   exists(path: string): Promise<boolean>;
   /** Returns the size of a file, the total size of a directory, or 0 if `path` does not exist. */
   getByteCount(path: string): Promise<number>;
-  /** Returns when the file was last written, in milliseconds since the Unix epoch, or 0 if unknown. */
+  /**
+   * Returns the time of the last write to `path` in milliseconds since the Unix epoch, or 0 if
+   * unknown.
+   */
   getModificationTime(path: string): Promise<number>;
   getAvailableByteCount(): Promise<number>;
   /** Returns the entries' names, or none if `directoryPath` does not exist. The root is `''`. */
   list(directoryPath: string): Promise<string[]>;
-  /** Creates the directory with its parents, unless it exists. */
+  /** Creates the directory at `path` and its parents. An existing directory is not an error. */
   createDirectory(path: string): Promise<void>;
   readBytes(path: string): Promise<Uint8Array>;
-  /** Encodes the file off the JavaScript thread, without line breaks. */
+  /** Encodes the file at `path` off the JavaScript thread, without line breaks. */
   readBase64(path: string): Promise<string>;
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   openReader(path: string): Promise<FileReader>;
   openWriter(path: string): Promise<FileWriter>;
   copy(sourcePath: string, destinationPath: string): Promise<void>;
   move(sourcePath: string, destinationPath: string): Promise<void>;
-  /** Opens the temporary file at `uri`, from another service. It rejects if there is none. */
+  /** Opens the `IncomingFile` or other temporary file at `uri`. Rejects if it does not exist. */
   openIncoming(uri: string): Promise<FileReader>;
-  /** Deletes the temporary file at `uri`, from another service. A missing file is not an error. */
+  /** Deletes the temporary file at `uri`. A missing file is not an error. */
   deleteIncoming(uri: string): Promise<void>;
-  /** Moves the temporary file at `uri`, from another service, into the store. */
+  /** Moves the temporary file at `uri` to `destinationPath` in the store. */
   moveIn(uri: string, destinationPath: string): Promise<void>;
   /** Deletes a file, or a directory with its contents. A missing `path` is not an error. */
   delete(path: string): Promise<void>;

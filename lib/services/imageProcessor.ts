@@ -6,7 +6,7 @@ export type PageFilter = (typeof PAGE_FILTERS)[number];
 
 /** The edits apply after EXIF orientation, in this order: `corners`, `rotation`, `filter`. */
 export interface ImageEdits {
-  /** The area that is stretched to a rectangle, in whole pixels. Null keeps the whole image. */
+  /** The area that is warped to a rectangle, in integer pixels. Null selects the entire image. */
   corners: Quadrilateral | null;
   rotation: Rotation;
   filter: PageFilter;
@@ -19,7 +19,9 @@ export interface ImageTransform extends ImageEdits {
   encoding: { format: 'jpeg'; quality: number } | { format: 'png' };
 }
 
-/** After the page's own orientation. A resolution is 0 if the page states none. */
+/**
+ * The size is in pixels after the page's orientation tag. A resolution is 0 if its tag is absent.
+ */
 export interface TiffPageHeader extends Size {
   horizontalDpi: number;
   verticalDpi: number;
@@ -32,16 +34,21 @@ export interface TiffDecoder {
   renderPage(uri: string, pageIndex: number, outputSize: Size, quality: number): Promise<string>;
 }
 
-/** iOS decodes no larger copy for `readPixels`. */
+/** The longest side, in pixels, of the copy that iOS decodes for `readPixels`. */
 export const MAX_SAMPLE_SIDE = 1024;
 
 export interface ImageProcessor {
   /** Absent where the platform cannot decode TIFF. */
   tiffDecoder?: TiffDecoder;
-  /** Returns the size in pixels after EXIF orientation. Rejects if the image cannot be decoded. */
+  /**
+   * Returns the pixel size of the image at `uri` after EXIF orientation. Rejects if decoding fails.
+   */
   getImageSize(uri: string): Promise<Size>;
   /** Returns the RGBA bytes, row by row, of the upright image on white, scaled to a small `size`. */
   readPixels(uri: string, size: Size): Promise<Uint8Array>;
-  /** Returns the URI of a temporary, opaque image without metadata. */
+  /**
+   * Applies `transform` to `uri`, and returns the URI of a temporary, opaque image without
+   * metadata.
+   */
   transformImage(uri: string, transform: ImageTransform): Promise<string>;
 }

@@ -11,7 +11,7 @@ export interface Logger {
   write(entry: LogEntry): void;
 }
 
-// Content reaches a message as a quotation (JSON, SQL and Cocoa errors), or in a path or a URL.
+// Document content can occur in a quotation (JSON, SQL and Cocoa errors), a path or a URL.
 const QUOTATION_PATTERN = /(?:["“„«‘`]|(?<!\w)')[^]*["”“»’'`]/;
 const PATH_PATTERN = /(?<!\S)(?!I\/O )\S*\/.*/g;
 const REDACTION_MARK = '<redacted>';

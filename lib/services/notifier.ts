@@ -8,7 +8,10 @@ export interface LocalNotification {
 
 /** Notifications that the phone delivers by itself, without a push service. */
 export interface Notifier {
-  /** Replaces the pending notification with the same `id`. `time` must be in the future. */
+  /**
+   * Schedules `notification`, replacing a pending one with its `id`. Its `time` must be in the
+   * future.
+   */
   schedule(notification: LocalNotification): Promise<void>;
   /** Lists the pending notifications, and the delivered ones that the system still shows. */
   list(): Promise<LocalNotification[]>;

@@ -10,7 +10,7 @@ export interface TextItem {
   color: string;
 }
 
-/** An encoded image, which is scaled to fit its cell and `maxHeight`. An unreadable one is left out. */
+/** An encoded image, scaled to fit its cell and `maxHeight`. It is omitted if decoding fails. */
 export interface ImageItem {
   kind: 'image';
   bytes: Uint8Array;
@@ -27,7 +27,9 @@ export interface CodeItem {
 
 export type DrawingItem = TextItem | ImageItem | CodeItem;
 
-/** Each cell stacks its items. Several cells are spread from edge to edge, and wrap if they must. */
+/**
+ * A cell stacks its items vertically. `cells` are justified across the row, and wrap on overflow.
+ */
 export interface DrawingRow {
   cells: DrawingItem[][];
   isCentered?: boolean;
@@ -40,7 +42,7 @@ export interface DrawingSection {
   rows: DrawingRow[];
 }
 
-/** The sections are stacked, and the page is as high as they are. */
+/** `sections` are stacked vertically, and the page's height is the sum of theirs. */
 export interface PageDrawing {
   width: number;
   sections: DrawingSection[];
@@ -56,6 +58,6 @@ export interface PageLayout {
 }
 
 export interface PageDrawer {
-  /** `uri` is a temporary JPEG. A page that would exceed the pixel limits is scaled down. */
+  /** Renders `drawing` to a temporary JPEG at `uri`, scaled down if it exceeds the pixel limits. */
   drawPage(drawing: PageDrawing): Promise<PageLayout & { uri: string }>;
 }

@@ -10,11 +10,11 @@ export interface PdfPageContent {
 
 export interface OpenPdf {
   readonly pageCount: number;
-  /** Returns the size of the page's crop box in points, after the page's own rotation. */
+  /** Returns the size in points of the crop box of `pageIndex`, after the page's rotation. */
   getPageSize(pageIndex: number): Promise<Size>;
   /**
-   * Renders the rotated crop box on white, with form values and annotations, scaled to `pixelSize`.
-   * Returns a temporary JPEG's URI.
+   * Renders the rotated crop box of `pageIndex` at `pixelSize` on white, with form values and
+   * annotations. Returns the URI of a temporary JPEG.
    */
   renderPage(pageIndex: number, pixelSize: Size, jpegQuality: number): Promise<string>;
   getPageContent(pageIndex: number): Promise<PdfPageContent>;
@@ -25,6 +25,8 @@ export type PdfOpenResult =
   { status: 'open'; pdf: OpenPdf } | { status: 'locked' } | { status: 'unreadable' };
 
 export interface PdfRenderer {
-  /** A PDF with only an owner password opens; one that needs a user password is `locked`. */
+  /**
+   * Returns `locked` if the PDF at `uri` requires a user password. An owner password is ignored.
+   */
   openPdf(uri: string): Promise<PdfOpenResult>;
 }

@@ -10,6 +10,6 @@ export interface FilePicker {
 export interface PhotoPicker {
   pickPhotos(): Promise<IncomingFile[]>;
   takePhoto(): Promise<IncomingFile[]>;
-  /** Returns, once, the result of a call that was interrupted because Android ended the app. */
+  /** Returns and clears the result of a call during which Android killed the app. */
   takePendingPhotos(): Promise<IncomingFile[]>;
 }

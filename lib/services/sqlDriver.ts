@@ -6,7 +6,7 @@ export interface SqlRunResult {
 
 /** One SQLite connection with FTS5. It opens on first use, so any method can reject on open. */
 export interface SqlDriver {
-  /** Executes one or more statements that take no parameters. */
+  /** Executes `sql`, which is one or more statements without parameters. */
   execute(sql: string): Promise<void>;
   run(sql: string, parameters?: readonly SqlValue[]): Promise<SqlRunResult>;
   query<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row[]>;

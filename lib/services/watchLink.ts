@@ -5,7 +5,7 @@ export interface WatchState {
   isReachable: boolean;
 }
 
-/** Travels beside the file, so that the watch can refuse a file that it cannot read. */
+/** Sent with a file, so that the watch can reject an unreadable file by its item and revision. */
 export interface TransferMetadata {
   itemId: string;
   revision: number;
@@ -24,11 +24,11 @@ export type WatchLinkEvent =
  */
 export interface WatchLink {
   getState(): Promise<WatchState>;
-  /** Also delivers the messages that arrived before the subscription. */
+  /** Calls `listener` for each event, including messages that arrived before the subscription. */
   subscribe(listener: (event: WatchLinkEvent) => void): () => void;
   /** The file at `uri` must exist until the transfer ends. */
   transferFile(uri: string, metadata: TransferMetadata): Promise<void>;
   transferUserInfo(json: string): Promise<void>;
-  /** Replaces any application context that is still undelivered. */
+  /** Queues `json` as the application context, replacing an undelivered one. */
   updateApplicationContext(json: string): Promise<void>;
 }

@@ -12,12 +12,14 @@ export interface BackgroundLoop extends Worker {
   waitUntilIdle(): Promise<void>;
 }
 
-/** Yields to the event loop, then resolves to false if the pass must end. Await it before a step. */
+/**
+ * Yields to the event loop, then resolves to false if the pass must end. Await it before each step.
+ */
 export type ShouldContinue = () => Promise<boolean>;
 
 /**
- * Runs `runPass`, one call at a time. A pass that rejects is logged as `operation`, and runs again on
- * `wake` or after `RETRY_DELAY_MS`.
+ * Runs `runPass`, one call at a time. A rejection is logged as `operation`, and the pass runs again
+ * on the next request or after `RETRY_DELAY_MS`.
  */
 export function createBackgroundLoop(
   { clock, logger }: Dependencies<'clock' | 'logger'>,
@@ -40,23 +42,23 @@ export function createBackgroundLoop(
       cancelRetry();
       await runPass(shouldContinue).catch((error) => {
         logError(logger, operation, error);
-        cancelRetry = clock.schedule(wake, RETRY_DELAY_MS);
+        cancelRetry = clock.schedule(requestPass, RETRY_DELAY_MS);
       });
     } while (isStarted && isPassRequested);
     activeRun = null;
   }
 
-  function wake(): void {
+  function requestPass(): void {
     if (!isStarted) return;
     isPassRequested = true;
     activeRun ??= runRequestedPasses();
   }
 
   return {
-    wake,
+    wake: requestPass,
     async start() {
       isStarted = true;
-      wake();
+      requestPass();
     },
     async stop() {
       isStarted = false;

@@ -3,7 +3,7 @@ import { logError, type Logger } from '@/lib/services/logger';
 export interface BackgroundTasks {
   /** Tracks `task` and logs its rejection. */
   add(task: Promise<unknown>): void;
-  /** Resolves when no task is left, including those that other tasks have added meanwhile. */
+  /** Resolves when every task has settled, including tasks that are added during the wait. */
   waitUntilIdle(): Promise<void>;
 }
 

@@ -1,7 +1,7 @@
 /** A long-lived background job. It can be started again after it was stopped. */
 export interface Worker {
-  /** Picks up whatever the database says is outstanding. It never rejects. */
+  /** Resumes the outstanding work that is stored in the database. Never rejects. */
   start(): Promise<void>;
-  /** Resolves when the worker will write nothing more. */
+  /** Resolves after the worker's last write. */
   stop(): Promise<void>;
 }

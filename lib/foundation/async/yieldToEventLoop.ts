@@ -1,6 +1,9 @@
 import type { Clock } from '@/lib/services/clock';
 
-/** Lets taps and rendering through. A loop that awaits only resolved promises would block them. */
+/**
+ * Resolves in a new macrotask. A loop that awaits only resolved promises blocks input and
+ * rendering.
+ */
 export function yieldToEventLoop(clock: Clock): Promise<void> {
   return new Promise((resolve) => void clock.schedule(resolve, 0));
 }

@@ -5,7 +5,7 @@ export class CancellationError extends Error {
   }
 }
 
-/** React Native's `AbortSignal` has no `throwIfAborted`. */
+/** Throws `CancellationError` if `signal` is aborted. React Native lacks `throwIfAborted`. */
 export function throwIfCancelled(signal: AbortSignal): void {
   if (signal.aborted) throw new CancellationError();
 }

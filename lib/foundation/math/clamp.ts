@@ -1,4 +1,7 @@
-/** Returns `min` if `max` is below it, as for the last index of an empty list. */
+/**
+ * Limits `value` to `min`..`max`. Returns `min` if `max` is less, as for an index into an empty
+ * list.
+ */
 export function clamp(value: number, min: number, max: number): number {
   return Math.max(min, Math.min(value, max));
 }

@@ -1,6 +1,6 @@
 const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
 
-/** Returns the red, green and blue of a `#rrggbb` color, each from 0 to 255. */
+/** Returns the red, green and blue channels, each from 0 to 255, of `color` in `#rrggbb` format. */
 export function listChannels(color: string): number[] {
   return [1, 3, 5].map((offset) => parseInt(color.slice(offset, offset + 2), 16));
 }
@@ -13,7 +13,10 @@ function getRelativeLuminance(color: string): number {
   }, 0);
 }
 
-/** Returns the WCAG contrast ratio, from 1 to 21, of two `#rrggbb` colors. */
+/**
+ * Returns the WCAG contrast ratio, from 1 to 21, of `firstColor` and `secondColor` in `#rrggbb`
+ * format.
+ */
 export function getContrastRatio(firstColor: string, secondColor: string): number {
   const luminances = [firstColor, secondColor].map(getRelativeLuminance);
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);

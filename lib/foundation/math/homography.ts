@@ -4,7 +4,8 @@ import type { Point, Quadrilateral } from '@/lib/services/geometry';
 export type Homography = [number, number, number, number, number, number, number, number, number];
 
 /** Returns the mapping of the unit square to `corners`, which must be convex. */
-export function createHomography([p0, p1, p2, p3]: Quadrilateral): Homography {
+export function createHomography(corners: Quadrilateral): Homography {
+  const [p0, p1, p2, p3] = corners;
   const skewX = p0.x - p1.x + p2.x - p3.x;
   const skewY = p0.y - p1.y + p2.y - p3.y;
   const determinant = (p1.x - p2.x) * (p3.y - p2.y) - (p3.x - p2.x) * (p1.y - p2.y);
@@ -18,8 +19,9 @@ export function createHomography([p0, p1, p2, p3]: Quadrilateral): Homography {
   ];
 }
 
-/** Returns the adjugate, which is the same mapping as the inverse matrix. */
-export function invertHomography([a, b, c, d, e, f, g, h, i]: Homography): Homography {
+/** Returns the adjugate of `matrix`, which is the same projective mapping as its inverse. */
+export function invertHomography(matrix: Homography): Homography {
+  const [a, b, c, d, e, f, g, h, i] = matrix;
   // prettier-ignore
   return [
     e * i - f * h, c * h - b * i, b * f - c * e,
@@ -28,7 +30,8 @@ export function invertHomography([a, b, c, d, e, f, g, h, i]: Homography): Homog
   ];
 }
 
-export function applyHomography([a, b, c, d, e, f, g, h, i]: Homography, { x, y }: Point): Point {
+export function applyHomography(matrix: Homography, { x, y }: Point): Point {
+  const [a, b, c, d, e, f, g, h, i] = matrix;
   const divisor = g * x + h * y + i;
   return { x: (a * x + b * y + c) / divisor, y: (d * x + e * y + f) / divisor };
 }

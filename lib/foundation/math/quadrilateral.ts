@@ -20,13 +20,13 @@ export function mapCorners(
   return [mapPoint(first), mapPoint(second), mapPoint(third), mapPoint(fourth)];
 }
 
-/** Returns the same corners, starting with the one that is `stepCount` steps clockwise. */
+/** Returns `corners` shifted cyclically, so that the corner at index `stepCount` is first. */
 export function shiftCorners(corners: Quadrilateral, stepCount: number): Quadrilateral {
   const [first, second, third, fourth] = corners;
   return stepCount === 0 ? corners : shiftCorners([second, third, fourth, first], stepCount - 1);
 }
 
-/** Returns the same corners, starting with the one that `rotation` turns to the top left. */
+/** Returns `corners` shifted cyclically, so that the top left corner after `rotation` is first. */
 export function rotateCorners(corners: Quadrilateral, rotation: Rotation): Quadrilateral {
   return shiftCorners(corners, (360 - rotation) / 90);
 }
@@ -55,7 +55,7 @@ export function getDistance(first: Point, second: Point): number {
   return Math.hypot(second.x - first.x, second.y - first.y);
 }
 
-/** True if the outline turns clockwise at every corner, by an angle whose sine exceeds `minSine`. */
+/** True if `corners` turn clockwise at every vertex, by an angle whose sine exceeds `minSine`. */
 export function isConvex(corners: Quadrilateral, minSine = 0): boolean {
   return corners.every((_, index) => {
     const [previous, corner, next] = shiftCorners(corners, index);

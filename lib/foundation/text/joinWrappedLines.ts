@@ -1,12 +1,12 @@
-// A long line whose sentence goes on in lower case was wrapped by the page's width. After a hyphen,
-// a space would split the word for Find.
-const WRAPPED_LINE = /^(.{39,}[^\n\u2010\u2011¬-])\n(?=\p{Ll})/gmu;
-// A link can go on in the next line, and a space would cut it.
+// A line of at least 40 characters that is followed by a lowercase letter is a soft wrap. A line
+// that ends in a hyphen is excluded, because a space would split the word for Find.
+const WRAPPED_LINE_PATTERN = /^(.{39,}[^\n\u2010\u2011¬-])\n(?=\p{Ll})/gmu;
+// A URL can continue on the next line, and a space would truncate it.
 const URL_PART_PATTERN = /[/=]|^www\./;
 
-/** Lets a page's prose wrap to the screen's width instead. Each character keeps its offset. */
+/** Replaces each soft wrap in `text` with a space. Character offsets are unchanged. */
 export function joinWrappedLines(text: string): string {
-  return text.replace(WRAPPED_LINE, (match, line: string) =>
+  return text.replace(WRAPPED_LINE_PATTERN, (match, line: string) =>
     URL_PART_PATTERN.test(line.slice(line.lastIndexOf(' ') + 1)) ? match : `${line} `,
   );
 }

@@ -2,10 +2,10 @@ import { THOUSANDTHS_PER_UNIT } from './money';
 
 export type DecimalSeparator = '.' | ',';
 
-// With the three decimals, 15 digits, which a double holds exactly.
+// With three decimals this is 15 digits, which a double represents exactly.
 const MAX_INTEGER_DIGIT_COUNT = 12;
 const SIGN_PATTERN = /^[-−–]\s*/;
-// Thousands or lakhs, with one kind of separator.
+// Digits that are ungrouped, or grouped in thousands or lakhs by one kind of separator.
 const INTEGER_PATTERN = /^(?:\d*|[1-9]\d{0,2}([.,'’\s])(?:\d{2,3}\1)*\d{3})$/;
 
 function parseWithSeparator(text: string, decimalSeparator: DecimalSeparator): number | null {
@@ -21,13 +21,15 @@ function parseWithSeparator(text: string, decimalSeparator: DecimalSeparator): n
 }
 
 /**
- * Returns the thousandths of a number in either decimal style, or null if `text` is not one.
- * `decimalSeparator` only settles a number that is valid in both styles, such as `1.250`.
+ * Returns the value of `text` in thousandths, or null if it is not a number in either decimal
+ * style. `decimalSeparator` only disambiguates a number that is valid in both styles, such as
+ * `1.250`.
  */
 export function parseAmount(text: string, decimalSeparator: DecimalSeparator): number | null {
   const unsignedText = text.trim().replace(SIGN_PATTERN, '');
   const thousandths =
     parseWithSeparator(unsignedText, decimalSeparator) ??
     parseWithSeparator(unsignedText, decimalSeparator === '.' ? ',' : '.');
-  return thousandths && SIGN_PATTERN.test(text.trim()) ? -thousandths : thousandths;
+  if (thousandths === null || thousandths === 0) return thousandths;
+  return SIGN_PATTERN.test(text.trim()) ? -thousandths : thousandths;
 }

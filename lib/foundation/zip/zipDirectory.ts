@@ -5,9 +5,10 @@ import type { FileReader } from '@/lib/services/fileStore';
 import { DamagedEntryError, UnreadableZipError } from './zipErrors';
 import { SIGNATURES, ZIP64_EXTRA_FIELD_ID, ZIP64_PLACEHOLDER } from './zipRecords';
 
-// fflate's streaming reader ends an entry at the first bytes that look like a ZIP signature, which
-// large images contain by chance, and its other reader needs the whole archive in memory. So the
-// central directory is read here. The offsets are those of PKWARE's APPNOTE.TXT, section 4.3.
+// The central directory is parsed here, because fflate's streaming reader ends an entry at the
+// first bytes that match a ZIP signature, which large images contain by chance, and its other
+// reader loads the entire archive into memory. The offsets are those of PKWARE's APPNOTE.TXT,
+// section 4.3.
 
 /** A file, or an archive that is in memory because it was an entry of another. */
 export type ByteSource = Pick<FileReader, 'byteCount' | 'read'>;
@@ -28,8 +29,10 @@ const DIRECTORY_HEADER = { signature: SIGNATURES.directoryHeader, byteCount: 46 
 const END_RECORD = { signature: SIGNATURES.endRecord, byteCount: 22 };
 const ZIP64_LOCATOR = { signature: SIGNATURES.zip64Locator, byteCount: 20 };
 const ZIP64_END_RECORD_BYTE_COUNT = 56;
+// In the order of their values in the ZIP64 extra field.
+const ZIP64_FIELD_NAMES = ['byteCount', 'compressedByteCount', 'headerOffset'] as const;
 const MAX_COMMENT_BYTE_COUNT = 0xffff;
-// Two entries for each of at least 400,000 pages, which is more than a phone holds.
+// Two entries per page for at least 400,000 pages, which exceeds a phone's storage.
 const MAX_DIRECTORY_BYTE_COUNT = 256e6;
 // ZipCrypto and AES both set this flag.
 const ENCRYPTED_FLAG = 1;
@@ -55,11 +58,11 @@ async function locateDirectory(reader: ByteSource): Promise<{ offset: number; by
   let endOffset = tailLength - END_RECORD.byteCount;
   while (endOffset >= 0 && tail.getUint32(endOffset, true) !== END_RECORD.signature) endOffset--;
   if (endOffset < 0) {
-    const startsAsZip =
+    const hasZipSignature =
       reader.byteCount >= 4 &&
       (await readView(reader, 0, 4)).getUint32(0, true) === LOCAL_HEADER.signature;
     throw new UnreadableZipError(
-      startsAsZip ? 'truncated' : 'foreign',
+      hasZipSignature ? 'truncated' : 'foreign',
       'The ZIP end record is missing',
     );
   }
@@ -92,9 +95,12 @@ function applyZip64Field(
     offset += 4 + view.getUint16(offset + 2, true)
   ) {
     if (view.getUint16(offset, true) !== ZIP64_EXTRA_FIELD_ID) continue;
-    (['byteCount', 'compressedByteCount', 'headerOffset'] as const)
-      .filter((field) => entry[field] === ZIP64_PLACEHOLDER)
-      .forEach((field, index) => (entry[field] = getUint64(view, offset + 4 + index * 8)));
+    let valueOffset = offset + 4;
+    for (const field of ZIP64_FIELD_NAMES) {
+      if (entry[field] !== ZIP64_PLACEHOLDER) continue;
+      entry[field] = getUint64(view, valueOffset);
+      valueOffset += 8;
+    }
   }
 }
 
@@ -123,7 +129,10 @@ function* parseEntries(view: DataView): Generator<ZipEntry> {
   }
 }
 
-/** Returns the archive's entries by name, after checking that each is safe and unencrypted. */
+/**
+ * Returns the entries of the archive in `reader` by name. Rejects with `UnreadableZipError` if the
+ * directory is invalid, or an entry is encrypted or has a path outside the archive.
+ */
 export async function readZipDirectory(reader: ByteSource): Promise<Map<string, ZipEntry>> {
   const { offset, byteCount } = await locateDirectory(reader);
   if (byteCount > MAX_DIRECTORY_BYTE_COUNT) {

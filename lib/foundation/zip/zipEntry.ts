@@ -8,8 +8,8 @@ import { DamagedEntryError } from './zipErrors';
 import { STORED_METHOD } from './zipRecords';
 
 /**
- * Above the import limit, which bounds every source file, and at the length of Hermes's longest
- * string, which bounds every JSON entry that a phone wrote.
+ * Exceeds the import limit, which bounds every source file, and equals Hermes's maximum string
+ * length, which bounds every JSON entry that a phone wrote.
  */
 export const MAX_ENTRY_BYTE_COUNT = 256 * 2 ** 20;
 
@@ -41,7 +41,7 @@ function createInflater(): (chunk: Uint8Array, isLast: boolean) => Uint8Array[] 
   };
 }
 
-function assertIntact(
+function assertContentMatches(
   entry: ZipEntry,
   { byteCount, crc32 }: Pick<CopyResult, 'byteCount' | 'crc32'>,
 ): void {
@@ -51,8 +51,8 @@ function assertIntact(
 }
 
 /**
- * Passes the entry's content to `onChunk`. Rejects with `DamagedEntryError`, possibly after the last
- * chunk, if the content does not match the declared size and checksum.
+ * Passes the content of `entry` to `onChunk`. Rejects with `DamagedEntryError`, possibly after the
+ * last chunk, if the content does not match the declared size and checksum.
  */
 async function streamZipEntry(
   { reader, checksum }: ZipSource<ByteSource>,
@@ -77,10 +77,12 @@ async function streamZipEntry(
       await onChunk(chunk);
     }
   }
-  assertIntact(entry, { byteCount, crc32: crc32.getValue() });
+  assertContentMatches(entry, { byteCount, crc32: crc32.getValue() });
 }
 
-/** Writes the content of `entry` to `writer`, and awaits `onProgress` with each number of new bytes. */
+/**
+ * Writes the content of `entry` to `writer`, and awaits `onProgress` with the size of each chunk.
+ */
 export async function extractZipEntry(
   source: ZipSource,
   entry: ZipEntry,
@@ -97,10 +99,13 @@ export async function extractZipEntry(
   const copy = await writer.copyFrom(reader, await getDataOffset(reader, entry), entry.byteCount);
   if (copy.readError !== null) throw new Error(copy.readError);
   await onProgress(copy.byteCount);
-  assertIntact(entry, copy);
+  assertContentMatches(entry, copy);
 }
 
-/** The caller limits `entry.byteCount`, which is allocated at once. */
+/**
+ * Returns the content of `entry`. The caller must limit `entry.byteCount`, which is allocated up
+ * front.
+ */
 export async function readZipBytes(
   source: ZipSource<ByteSource>,
   entry: ZipEntry,
@@ -117,7 +122,7 @@ export async function readZipBytes(
 export async function readZipText(source: ZipSource, entry: ZipEntry): Promise<string> {
   if (entry.byteCount > MAX_ENTRY_BYTE_COUNT)
     throw new DamagedEntryError(`A text entry has ${entry.byteCount} bytes`);
-  // Decoding chunk by chunk never holds the whole entry as bytes too.
+  // Incremental decoding avoids holding the entry in memory as both bytes and text.
   const parts: string[] = [];
   const decoder = new DecodeUTF8((part) => void parts.push(part));
   await streamZipEntry(source, entry, (chunk) => decoder.push(chunk));

@@ -1,7 +1,7 @@
 export type ZipFailureReason =
   'foreign' | 'truncated' | 'damaged' | 'passwordProtected' | 'unsafePath' | 'tooLarge';
 
-/** The archive's directory cannot be read, and so none of its entries. */
+/** The archive's central directory is unreadable, so no entry can be read. */
 export class UnreadableZipError extends Error {
   constructor(
     readonly reason: ZipFailureReason,

@@ -20,7 +20,7 @@ export const SIGNATURES = {
 };
 export const STORED_METHOD = 0;
 export const ZIP64_EXTRA_FIELD_ID = 1;
-/** A field that holds this value has its real one in a ZIP64 record. */
+/** Marks a 32-bit field whose value is stored in a ZIP64 record. */
 export const ZIP64_PLACEHOLDER = 0xffffffff;
 const ZIP64_COUNT_PLACEHOLDER = 0xffff;
 
@@ -34,9 +34,12 @@ const FLAGS = (1 << 3) | (1 << 11);
 const FIRST_DOS_YEAR = 1980;
 
 // Each returns the little-endian bytes of `value`. A `Uint8Array` keeps the low 8 bits of each.
-const encode16 = (value: number): number[] => [value, value >>> 8];
-const encode32 = (value: number): number[] => [value, value >>> 8, value >>> 16, value >>> 24];
-const encode64 = (value: number): number[] => [...encode32(value), ...encode32(value / 2 ** 32)];
+const encodeUint16 = (value: number): number[] => [value, value >>> 8];
+const encodeUint32 = (value: number): number[] => [value, value >>> 8, value >>> 16, value >>> 24];
+const encodeUint64 = (value: number): number[] => [
+  ...encodeUint32(value),
+  ...encodeUint32(value / 2 ** 32),
+];
 
 /** Joins `fields`, then `name` and `extraField`. */
 function joinFields(
@@ -62,29 +65,29 @@ export function getDosDateTime(time: number): number {
 }
 
 function listSizeFields(entry: Pick<StoredEntry, 'crc32' | 'byteCount'>): number[][] {
-  return [encode32(entry.crc32), encode32(entry.byteCount), encode32(entry.byteCount)];
+  return [encodeUint32(entry.crc32), encodeUint32(entry.byteCount), encodeUint32(entry.byteCount)];
 }
 
-/** The fields that the local header and the directory header share. */
+/** Lists the fields of `entry` that the local header and the directory header share. */
 function listEntryFields(entry: StoredEntry, extraFieldLength: number): number[][] {
   return [
-    encode16(entry.headerOffset < ZIP64_PLACEHOLDER ? BASE_VERSION : ZIP64_VERSION),
-    encode16(FLAGS),
-    encode16(STORED_METHOD),
-    encode32(entry.dosDateTime),
+    encodeUint16(entry.headerOffset < ZIP64_PLACEHOLDER ? BASE_VERSION : ZIP64_VERSION),
+    encodeUint16(FLAGS),
+    encodeUint16(STORED_METHOD),
+    encodeUint32(entry.dosDateTime),
     ...listSizeFields(entry),
-    encode16(entry.name.length),
-    encode16(extraFieldLength),
+    encodeUint16(entry.name.length),
+    encodeUint16(extraFieldLength),
   ];
 }
 
 export function encodeLocalHeader(entry: Omit<StoredEntry, 'crc32' | 'byteCount'>): Uint8Array {
   const entryFields = listEntryFields({ ...entry, crc32: 0, byteCount: 0 }, 0);
-  return joinFields([encode32(SIGNATURES.localHeader), ...entryFields], entry.name);
+  return joinFields([encodeUint32(SIGNATURES.localHeader), ...entryFields], entry.name);
 }
 
 export function encodeDataDescriptor(entry: StoredEntry): Uint8Array {
-  return joinFields([encode32(SIGNATURES.dataDescriptor), ...listSizeFields(entry)]);
+  return joinFields([encodeUint32(SIGNATURES.dataDescriptor), ...listSizeFields(entry)]);
 }
 
 export function encodeDirectoryHeader(entry: StoredEntry): Uint8Array {
@@ -92,16 +95,16 @@ export function encodeDirectoryHeader(entry: StoredEntry): Uint8Array {
   const extraField =
     headerOffset < ZIP64_PLACEHOLDER
       ? []
-      : [...encode16(ZIP64_EXTRA_FIELD_ID), ...encode16(8), ...encode64(headerOffset)];
+      : [...encodeUint16(ZIP64_EXTRA_FIELD_ID), ...encodeUint16(8), ...encodeUint64(headerOffset)];
   const fields = [
-    encode32(SIGNATURES.directoryHeader),
-    encode16(UNIX_VERSION_MADE_BY),
+    encodeUint32(SIGNATURES.directoryHeader),
+    encodeUint16(UNIX_VERSION_MADE_BY),
     ...listEntryFields(entry, extraField.length),
-    encode16(0), // Comment length
-    encode16(0), // Disk number
-    encode16(0), // Internal attributes
-    encode32(REGULAR_FILE_ATTRIBUTES),
-    encode32(Math.min(headerOffset, ZIP64_PLACEHOLDER)),
+    encodeUint16(0), // Comment length
+    encodeUint16(0), // Disk number
+    encodeUint16(0), // Internal attributes
+    encodeUint32(REGULAR_FILE_ATTRIBUTES),
+    encodeUint32(Math.min(headerOffset, ZIP64_PLACEHOLDER)),
   ];
   return joinFields(fields, entry.name, extraField);
 }
@@ -114,30 +117,30 @@ export function encodeEndRecords(
 ): Uint8Array {
   const endOffset = offset + byteCount;
   const zip64Fields = [
-    encode32(SIGNATURES.zip64EndRecord),
-    encode64(44), // The length of the rest of this record
-    encode16(UNIX_VERSION_MADE_BY),
-    encode16(ZIP64_VERSION),
-    encode64(0), // Two disk numbers
-    encode64(entryCount),
-    encode64(entryCount),
-    encode64(byteCount),
-    encode64(offset),
-    encode32(SIGNATURES.zip64Locator),
-    encode32(0), // Disk number
-    encode64(endOffset),
-    encode32(1), // Disk count
+    encodeUint32(SIGNATURES.zip64EndRecord),
+    encodeUint64(44), // The length of the rest of this record
+    encodeUint16(UNIX_VERSION_MADE_BY),
+    encodeUint16(ZIP64_VERSION),
+    encodeUint64(0), // Two disk numbers
+    encodeUint64(entryCount),
+    encodeUint64(entryCount),
+    encodeUint64(byteCount),
+    encodeUint64(offset),
+    encodeUint32(SIGNATURES.zip64Locator),
+    encodeUint32(0), // Disk number
+    encodeUint64(endOffset),
+    encodeUint32(1), // Disk count
   ];
   const needsZip64 = entryCount >= ZIP64_COUNT_PLACEHOLDER || endOffset >= ZIP64_PLACEHOLDER;
-  const countField = encode16(Math.min(entryCount, ZIP64_COUNT_PLACEHOLDER));
+  const countField = encodeUint16(Math.min(entryCount, ZIP64_COUNT_PLACEHOLDER));
   return joinFields([
     ...(needsZip64 ? zip64Fields : []),
-    encode32(SIGNATURES.endRecord),
-    encode32(0), // Two disk numbers
+    encodeUint32(SIGNATURES.endRecord),
+    encodeUint32(0), // Two disk numbers
     countField,
     countField,
-    encode32(Math.min(byteCount, ZIP64_PLACEHOLDER)),
-    encode32(Math.min(offset, ZIP64_PLACEHOLDER)),
-    encode16(0), // Comment length
+    encodeUint32(Math.min(byteCount, ZIP64_PLACEHOLDER)),
+    encodeUint32(Math.min(offset, ZIP64_PLACEHOLDER)),
+    encodeUint16(0), // Comment length
   ]);
 }

@@ -16,9 +16,12 @@ type EntryContent = Pick<CopyResult, 'byteCount' | 'crc32'>;
 
 export interface ZipWriter {
   addText(name: string, text: string): Promise<void>;
-  /** Adds an entry with the chunks that `writeContent` writes. */
+  /** Adds the entry `name` with the chunks that `writeContent` writes. */
   addEntry(name: string, writeContent: (write: Write) => Promise<void>): Promise<void>;
-  /** Adds an entry whose content `appendContent` appends to the output itself, and returns its result. */
+  /**
+   * Adds the entry `name`, whose content `appendContent` appends directly to the output file.
+   * Returns the result of `appendContent`.
+   */
   addCopiedEntry<Content extends EntryContent>(
     name: string,
     appendContent: () => Promise<Content>,
@@ -28,8 +31,9 @@ export interface ZipWriter {
 }
 
 /**
- * Stores entries uncompressed: images and PDFs, which are nearly all the bytes, do not shrink.
- * fflate's writer is not used, because every byte must pass through its JavaScript checksum.
+ * Passes a ZIP archive to `write`. Entries are uncompressed, because images and PDFs, which are
+ * nearly all of the bytes, are already compressed. fflate's writer would checksum every byte in
+ * JavaScript.
  */
 export function createZipWriter(
   { checksum, clock }: Dependencies<'checksum' | 'clock'>,

@@ -1,6 +1,7 @@
 import type { Transaction } from '@/lib/database/database';
 
-// The first three give the order. The amount lets a month's total be read from the index alone.
+// The first three columns are the sort order. The amount columns make the index cover a month's
+// total.
 const DATE_COLUMNS = 'document_date, created_at, row_id, amount_thousandths, amount_currency';
 
 /** Adds an index for the Document date sort in each Library filter, and one for Expiring. */

@@ -2,19 +2,19 @@ import type { Transaction } from '@/lib/database/database';
 
 const REQUEST_ERASURE = 'UPDATE erasure_requests SET request_count = request_count + 1;';
 
-// An earlier PDF or backup holds the content too.
+// An exported PDF or backup can contain the deleted content.
 const RECORD_EXPORTS = `
   INSERT INTO file_deletions SELECT 'temporary/exports'
   WHERE NOT EXISTS (SELECT 1 FROM file_deletions WHERE path = 'temporary/exports');`;
 
-// So does a database that a recovery set aside.
+// A damaged database that a recovery retained can contain the deleted content.
 const RECORD_DAMAGED_DATABASES = `
   INSERT INTO file_deletions SELECT 'damaged-databases'
   WHERE NOT EXISTS (SELECT 1 FROM file_deletions WHERE path = 'damaged-databases');`;
 
 /**
- * Adds the triggers that record each deletion in the transaction that makes it: the files to delete,
- * and that the database must be rewritten. No writer can forget either.
+ * Adds the triggers that record, in the deleting transaction, the files to delete and an erasure
+ * request. No writer can omit either.
  */
 export function addDeletionRecords(transaction: Transaction): Promise<void> {
   return transaction.execute(`
@@ -72,7 +72,7 @@ export function addDeletionRecords(transaction: Transaction): Promise<void> {
       INSERT INTO file_deletions VALUES (old.original_path);
     END;
 
-    -- Text that was only added to, or a generated title, leaves nothing to erase.
+    -- Text that was only extended, or a replaced default title, requires no erasure.
     CREATE TRIGGER record_removed_info AFTER UPDATE OF title, notes ON documents
     WHEN instr(new.notes, old.notes) = 0
       OR (instr(new.title, old.title) = 0 AND NOT old.has_default_title) BEGIN

@@ -1,13 +1,17 @@
 import type { Transaction } from '@/lib/database/database';
 
-/** The statement that queues the document of a trigger's `row`, unless it is being deleted. */
-function buildEnqueue(row: 'new' | 'old'): string {
+/**
+ * Returns the statement that queues the document of the trigger's `row`, unless it is being
+ * deleted.
+ */
+function buildEnqueueStatement(row: 'new' | 'old'): string {
   return `
     INSERT INTO unanalyzed_documents (document_id) SELECT id FROM documents
     WHERE id = ${row}.document_id ON CONFLICT DO NOTHING;`;
 }
 
-// What was read from removed content must go in the same transaction, before the erasure.
+// Values that were extracted from removed content are cleared in the same transaction, so that the
+// erasure covers them.
 const CLEAR_READ_DETAILS = `
   UPDATE documents SET
     document_date = iif(is_date_manual, document_date, NULL),
@@ -46,29 +50,29 @@ export function addDetails(transaction: Transaction): Promise<void> {
     INSERT INTO unanalyzed_documents (document_id) SELECT id FROM documents ORDER BY created_at;
 
     CREATE TRIGGER analyze_inserted_page AFTER INSERT ON pages BEGIN
-      ${buildEnqueue('new')}
+      ${buildEnqueueStatement('new')}
     END;
     CREATE TRIGGER analyze_updated_page
     AFTER UPDATE OF document_id, order_index, corners_json, ocr_text, lines_json ON pages BEGIN
-      ${buildEnqueue('old')}
-      ${buildEnqueue('new')}
+      ${buildEnqueueStatement('old')}
+      ${buildEnqueueStatement('new')}
     END;
     CREATE TRIGGER analyze_deleted_page AFTER DELETE ON pages BEGIN
       ${CLEAR_READ_DETAILS}
-      ${buildEnqueue('old')}
+      ${buildEnqueueStatement('old')}
     END;
     CREATE TRIGGER clear_details_of_cropped_page AFTER UPDATE OF corners_json ON pages
     WHEN new.corners_json IS NOT old.corners_json BEGIN
       ${CLEAR_READ_DETAILS}
     END;
     CREATE TRIGGER analyze_inserted_code AFTER INSERT ON codes BEGIN
-      ${buildEnqueue('new')}
+      ${buildEnqueueStatement('new')}
     END;
     CREATE TRIGGER analyze_updated_code AFTER UPDATE ON codes BEGIN
-      ${buildEnqueue('new')}
+      ${buildEnqueueStatement('new')}
     END;
     CREATE TRIGGER analyze_deleted_code AFTER DELETE ON codes BEGIN
-      ${buildEnqueue('old')}
+      ${buildEnqueueStatement('old')}
     END;
   `);
 }

@@ -1,6 +1,6 @@
 import type { Transaction } from '@/lib/database/database';
 
-/** Adds what a draft used to hold only in memory. */
+/** Adds a draft's save mode, import failures and recovery flag, and each file's incoming URI. */
 export function addDraftState(transaction: Transaction): Promise<void> {
   return transaction.execute(`
     ALTER TABLE drafts ADD COLUMN save_mode_json TEXT NOT NULL

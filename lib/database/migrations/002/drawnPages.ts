@@ -1,6 +1,8 @@
 import type { Transaction } from '@/lib/database/database';
 
-/** Adds the pages that the app draws, the codes that no detector found, and each code's modules. */
+/**
+ * Adds the columns for drawn pages, for typed and imported codes, and for a code's module matrix.
+ */
 export function addDrawnPages(transaction: Transaction): Promise<void> {
   return transaction.execute(`
     ALTER TABLE pages ADD is_drawn INTEGER NOT NULL DEFAULT 0;

@@ -34,7 +34,7 @@ function convertCrop({
   ];
 }
 
-/** Replaces the crop of a version 1 page with the edits that give the same pixels. */
+/** Replaces `image.crop` of format version 1 with the `ImageEdits` that render the same pixels. */
 export function upgradeVersion1Image<Image extends Version1Image>(
   image: Image,
 ): Omit<Image, 'crop'> & ImageEdits & { isRotationManual: boolean } {

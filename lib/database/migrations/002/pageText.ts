@@ -24,7 +24,7 @@ export function addPageText(transaction: Transaction): Promise<void> {
     CREATE INDEX pages_awaiting_background_code_scan ON pages (document_id, order_index)
       WHERE background_code_scan_status IN ('pending', 'running');
 
-    -- Without bounds, the text that was cropped away cannot be told from the rest.
+    -- Version 1 stored no line bounds, so the lines outside a crop cannot be identified.
     UPDATE pages SET embedded_text = NULL WHERE corners_json IS NOT NULL AND embedded_text IS NOT NULL;
 
     -- Version 1 kept the codes from before a crop until a rescan succeeded. The rescan that is

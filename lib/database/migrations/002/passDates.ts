@@ -1,9 +1,10 @@
 import type { Transaction } from '@/lib/database/database';
 
-// What was read from removed content must go in the same transaction, before the erasure.
+// Dates that were extracted from removed content are deleted in the same transaction, so that the
+// erasure covers them.
 const CLEAR_PASS_DATES = 'DELETE FROM pass_dates WHERE document_id = old.document_id;';
 
-/** Adds the index of Up next. The analyzer fills it. */
+/** Adds `pass_dates`, which the analyzer writes and Up next reads. */
 export function addPassDates(transaction: Transaction): Promise<void> {
   return transaction.execute(`
     -- Each day, as YYYY-MM-DD, on which a document has a pass.

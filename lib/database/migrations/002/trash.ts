@@ -1,6 +1,9 @@
 import type { Transaction } from '@/lib/database/database';
 
-/** The statement that adds (`+`) or subtracts (`-`) a trigger's row in each filter that lists it. */
+/**
+ * Returns the statement that counts the trigger's `row`, with `sign`, in each filter that matches
+ * it.
+ */
 function buildCountUpdate(row: 'new' | 'old', sign: '+' | '-'): string {
   const change = `${sign}(${row}.deleted_at IS NULL)`;
   return `
@@ -10,7 +13,7 @@ function buildCountUpdate(row: 'new' | 'old', sign: '+' | '-'): string {
     ON CONFLICT DO UPDATE SET document_count = document_count + excluded.document_count;`;
 }
 
-/** Adds Recently Deleted, and leaves its documents out of the list indexes and the counts. */
+/** Adds Recently Deleted, and excludes its documents from the list indexes and the counts. */
 export function addTrash(transaction: Transaction): Promise<void> {
   return transaction.execute(`
     -- Null unless the document has a row in trash_entries.

@@ -7,7 +7,7 @@ const SELECTED_CODE_COUNT =
 const PAGE_COUNT = '(SELECT count(*) FROM pages WHERE document_id = watch_items.document_id)';
 const CODE_COUNT = '(SELECT count(*) FROM codes WHERE document_id = watch_items.document_id)';
 
-/** Adds how an item follows its document, what the watch may hold, and unconfirmed removals. */
+/** Adds an item's selection mode and stored state on the watch, and unconfirmed removals. */
 export function addWatchSyncState(transaction: Transaction): Promise<void> {
   return transaction.execute(`
     ALTER TABLE watch_items ADD COLUMN is_whole INTEGER NOT NULL DEFAULT 0;
@@ -45,7 +45,8 @@ export function addWatchSyncState(transaction: Transaction): Promise<void> {
       INSERT INTO watch_removals (item_id, stored_bytes) VALUES (old.id, old.stored_bytes);
     END;
 
-    -- Text without a selected page is the whole document's, which the owner did not choose.
+    -- With no selected page, include_text means the text of all pages, which the user did not
+    -- select.
     CREATE TRIGGER deselect_text_with_last_page AFTER DELETE ON watch_item_pages
     WHEN NOT EXISTS (SELECT 1 FROM watch_item_pages WHERE item_id = old.item_id) BEGIN
       UPDATE watch_items SET include_text = 0 WHERE id = old.item_id AND NOT is_whole;
