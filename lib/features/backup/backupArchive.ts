@@ -57,7 +57,10 @@ function parseValue<Value>(value: unknown, schema: z.ZodType<Value>): Value {
   throw new DamagedEntryError(`A JSON entry has ${result.error.issues.length} invalid fields`);
 }
 
-/** Parses a JSON entry that states its version. Refuses the backup if that version is newer. */
+/**
+ * Parses `value` with `schema`. Throws `InvalidBackupError` if its version is above
+ * `BACKUP_VERSION`.
+ */
 function parseVersionedValue<Value>(value: unknown, schema: z.ZodType<Value>): Value {
   const { version } = parseValue(value, versionSchema);
   if (version > BACKUP_VERSION)
@@ -85,7 +88,9 @@ async function readJson(source: ZipSource, entry: ZipEntry | undefined): Promise
   }
 }
 
-/** Returns the manifest's directory. A backup that was zipped again is often inside one more. */
+/**
+ * Returns the manifest's directory in `entries`. A re-zipped backup often has a wrapping directory.
+ */
 function findRootDirectory(entries: ZipEntries): string {
   const [name, ...otherNames] = [...entries.keys()].filter((entryName) =>
     `/${entryName}`.endsWith(`/${MANIFEST_FILE_NAME}`),
@@ -105,13 +110,16 @@ function measureDirectories(entries: ZipEntries, parentDirectory: string): Map<s
     if (!name.startsWith(parentDirectory) || directory === parentDirectory || directory === name)
       continue;
     const isReadableJson = name.endsWith('.json') && byteCount <= MAX_ENTRY_BYTE_COUNT;
-    const total = jsonByteCounts.get(directory) ?? 0;
-    jsonByteCounts.set(directory, isReadableJson ? total + byteCount : total);
+    const totalByteCount = jsonByteCounts.get(directory) ?? 0;
+    jsonByteCounts.set(directory, isReadableJson ? totalByteCount + byteCount : totalByteCount);
   }
   return jsonByteCounts;
 }
 
-/** Lists the documents that the archive should hold and that are not among `documentIds`. */
+/**
+ * Lists the documents that `manifest` counts or `damagedDirectories` name, and that `documentIds`
+ * lacks.
+ */
 function listDocumentOmissions(
   manifest: Manifest | null,
   documentIds: ReadonlySet<string>,
@@ -121,18 +129,20 @@ function listDocumentOmissions(
     const [, title = '', id = ''] = DIRECTORY_NAME_PATTERN.exec(directory) ?? [];
     return id === '' || documentIds.has(id) ? [] : [{ type: 'document', title }];
   });
-  const count = (manifest?.documentCount ?? 0) - documentIds.size - omissions.length;
-  return count > 0 ? [...omissions, { type: 'unidentifiedDocuments', count }] : omissions;
+  const missingCount = (manifest?.documentCount ?? 0) - documentIds.size - omissions.length;
+  return missingCount > 0
+    ? [...omissions, { type: 'unidentifiedDocuments', count: missingCount }]
+    : omissions;
 }
 
 /**
- * Reads the manifest and every `document.json`, and awaits `checkpoint` with the fraction that is
+ * Reads the manifest and every `document.json`, and awaits `reportProgress` with the fraction that is
  * read. Rejects with `InvalidBackupError` if nothing in `source` can be restored.
  */
 export async function openBackupArchive(
   source: ZipSource,
   logger: Logger,
-  checkpoint: (fraction: number) => Promise<void>,
+  reportProgress: (fraction: number) => Promise<void>,
 ): Promise<BackupArchive> {
   const entries = await readEntries(source);
   const rootDirectory = findRootDirectory(entries);
@@ -152,7 +162,7 @@ export async function openBackupArchive(
   const documents: ArchivedDocument[] = [];
   const damagedDirectories: string[] = [];
   for (const [index, [directory, jsonByteCount]] of directories.entries()) {
-    await checkpoint(index / directories.length);
+    await reportProgress(index / directories.length);
     const file = await readEntry(directory + DOCUMENT_FILE_NAME, (value) =>
       parseVersionedValue(value, documentFileSchema),
     );

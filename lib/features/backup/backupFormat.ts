@@ -6,7 +6,9 @@ import { CATEGORY_COLOR_COUNT } from '@/lib/features/categories/category';
 import { CODE_ORIGINS } from '@/lib/features/codes/detectedCode';
 import { documentDetailsSchema, NO_DETAILS } from '@/lib/features/details/details';
 import {
+  boundsSchema,
   pageTextFieldsSchema,
+  recognitionStatusSchema,
   upgradeVersion1TextFields,
 } from '@/lib/features/pages/pageTextFields';
 import { SOURCES_DIRECTORY } from '@/lib/features/storage/directories';
@@ -22,7 +24,7 @@ export const MANIFEST_FILE_NAME = 'wristfolio-backup.json';
 export const DOCUMENTS_DIRECTORY = 'documents';
 export const DOCUMENT_FILE_NAME = 'document.json';
 
-/** Returns the name, without an extension, of the page's image and of its record. */
+/** Returns the entry name, without an extension, of the image and the record of `pageIndex`. */
 export function getPageBaseName(pageIndex: number): string {
   return `page-${String(pageIndex + 1).padStart(3, '0')}`;
 }
@@ -33,16 +35,6 @@ const sourcePathSchema = z
   .string()
   .regex(new RegExp(`^${SOURCES_DIRECTORY}/[\\w-]{1,64}\\.\\w{1,8}$`));
 const timeSchema = z.int().min(0).max(8.64e15);
-// Nothing is running on the phone that restores the page.
-const statusSchema = z
-  .enum(['pending', 'running', 'done', 'failed'])
-  .overwrite((status) => (status === 'running' ? 'pending' : status));
-const rectangleSchema = z.object({
-  x: z.number(),
-  y: z.number(),
-  width: z.number(),
-  height: z.number(),
-});
 
 /** The manifest and each `document.json` state their version, except `document.json` in version 1. */
 export const versionSchema = z.object({ version: z.int().positive().default(1) });
@@ -84,10 +76,10 @@ const pageImageSchema = z.union([
     filter: z.enum(PAGE_FILTERS),
     isRotationManual: z.boolean(),
   }),
-  rotatedSourceSchema.extend({ crop: rectangleSchema.nullable() }).transform(upgradeVersion1Image),
+  rotatedSourceSchema.extend({ crop: boundsSchema.nullable() }).transform(upgradeVersion1Image),
 ]);
 
-/** What the user made: it decides whether two copies of a document conflict. */
+/** A document without its recognition results. Two copies are compared by these fields. */
 export const documentRecordSchema = z.object({
   id: idSchema,
   title: z.string().min(1),
@@ -125,13 +117,13 @@ const codeSchema = z.object({
     .array(z.object({ offset: z.int().min(0), eci: z.int().min(0).max(999_999) }))
     .optional(),
   isUrl: z.boolean(),
-  bounds: rectangleSchema,
+  bounds: boundsSchema,
 });
 
-/** What recognition found on one page. */
+/** The recognition results of one page. */
 export const pageRecordSchema = z.object({
-  codeScanStatus: statusSchema,
-  ocrStatus: statusSchema,
+  codeScanStatus: recognitionStatusSchema,
+  ocrStatus: recognitionStatusSchema,
   codes: z.array(codeSchema),
   ...pageTextFieldsSchema.shape,
 });
@@ -149,7 +141,7 @@ export const version1PageSchema = pageRecordSchema
     ocrText: true,
     embeddedText: true,
   })
-  .extend({ crop: rectangleSchema.nullable() })
+  .extend({ crop: boundsSchema.nullable() })
   .transform(({ crop, ...page }): PageRecord => {
     // Version 1 kept the codes from before a crop until a rescan succeeded.
     const hasStaleCodes = crop !== null && page.codeScanStatus !== 'done' && page.codes.length > 0;

@@ -17,10 +17,16 @@ export interface BackupOptions {
   onProgress: (progress: BackupProgress) => void;
 }
 
-/** Called between units of work. It rejects with `CancellationError` after a cancel. */
-export type Checkpoint = (step: BackupStep, fraction: number) => Promise<void>;
+/**
+ * Reports progress and yields between units of work. Rejects with `CancellationError` after an
+ * abort.
+ */
+export type ProgressReporter = (step: BackupStep, fraction: number) => Promise<void>;
 
-export function createCheckpoint(clock: Clock, { signal, onProgress }: BackupOptions): Checkpoint {
+export function createProgressReporter(
+  clock: Clock,
+  { signal, onProgress }: BackupOptions,
+): ProgressReporter {
   let lastStep: BackupStep | null = null;
   let lastYieldTime = 0;
 

@@ -35,7 +35,10 @@ interface CopyRow {
   hasDraft: number;
 }
 
-/** Returns the title of the backup's copy beside a copy with the same `title`, if it fits. */
+/**
+ * Returns `title` with the suffix for a restored copy, or unchanged if that would exceed
+ * `MAX_TITLE_LENGTH`.
+ */
 export function getRestoredCopyTitle(title: string): string {
   const copyTitle = backupStrings.formatCopyTitle(title);
   return countCharacters(copyTitle) <= MAX_TITLE_LENGTH ? copyTitle : title;
@@ -51,8 +54,9 @@ function hasSameTitle(row: CopyRow, record: DocumentRecord): boolean {
 }
 
 /**
- * Ids are not compared, because a second copy of a document has its own. Neither is a rotation that
- * is manual in neither page, because recognition can turn a page after the backup was made.
+ * True if `first` and `second` have the same source and edits. Ids are ignored, because a second
+ * copy has new ones. An automatic rotation is ignored, because recognition can rotate a page after
+ * the backup.
  */
 function isSamePage(first: PageImage, second: PageImage | undefined): boolean {
   if (first.sourcePath !== second?.sourcePath) return false;
@@ -67,7 +71,10 @@ function hasSamePages(pages: readonly PageImage[], record: DocumentRecord): bool
   );
 }
 
-/** Read values are not compared, because they follow from the pages. */
+/**
+ * True if `details` has each manual value of `archived`. Extracted values are ignored, because they
+ * derive from the pages.
+ */
 function hasManualValuesOf(details: DocumentDetails | null, archived: DocumentDetails): boolean {
   const hasAmount =
     details?.amount?.thousandths === archived.amount?.thousandths &&

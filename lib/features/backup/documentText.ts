@@ -2,7 +2,7 @@ import { THOUSANDTHS_PER_UNIT } from '@/lib/foundation/values/money';
 
 import type { DocumentRecord, PageRecord } from './backupFormat';
 
-// The parts of `text.txt`, which a person reads without the app. A restore does not use it.
+// These format `text.txt`, the human-readable entry of a document. A restore ignores it.
 
 function joinSections(sections: readonly (string | null | undefined)[]): string {
   return `${sections.filter(Boolean).join('\n\n')}\n`;

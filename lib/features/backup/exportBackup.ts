@@ -19,10 +19,14 @@ import {
   manifestSchema,
   type DocumentRecord,
 } from './backupFormat';
-import { createCheckpoint, type BackupOptions, type Checkpoint } from './backupProgress';
+import {
+  createProgressReporter,
+  type BackupOptions,
+  type ProgressReporter,
+} from './backupProgress';
 import { readDocumentRecord } from './libraryRecords';
 import type { Omission } from './omissions';
-import { JSON_INDENT, skipUnreadable, writeDocument } from './writeDocument';
+import { JSON_INDENT, skipFailedRead, writeDocument } from './writeDocument';
 
 type ExportDependencies = DeletionDependencies & Dependencies<'checksum' | 'clock'>;
 
@@ -35,12 +39,13 @@ export interface ExportResult {
 async function writeLibrary(
   dependencies: ExportDependencies,
   writer: FileWriter,
-  checkpoint: Checkpoint,
+  reportProgress: ProgressReporter,
 ): Promise<Omit<ExportResult, 'path'>> {
   const { database, clock, logger } = dependencies;
   const zip = createZipWriter(dependencies, writer.write);
-  const categories = await skipUnreadable(logger, listCategories(database));
-  // This reads only the index of ids, so a damaged page of the table costs only its own rows.
+  const categories = await skipFailedRead(logger, listCategories(database));
+  // This reads only the index of ids, so a damaged database page of the table loses only its own
+  // rows.
   const documentIds = await queryIds(database, 'SELECT id FROM documents ORDER BY +row_id');
   const omissions: Omission[] = categories ? [] : [{ type: 'categories' }];
   let documentCount = 0;
@@ -51,7 +56,7 @@ async function writeLibrary(
       return await readDocumentRecord(database, documentId);
     } catch (error) {
       logError(logger, 'readDocumentRecord', error);
-      const document = await skipUnreadable(logger, getDocument(database, documentId));
+      const document = await skipFailedRead(logger, getDocument(database, documentId));
       if (document) omissions.push({ type: 'document', title: document.title });
       else unidentifiedCount++;
       return null;
@@ -59,7 +64,7 @@ async function writeLibrary(
   }
 
   for (const [index, documentId] of documentIds.entries()) {
-    await checkpoint('packing', index / documentIds.length);
+    await reportProgress('packing', index / documentIds.length);
     const record = await readRecord(documentId);
     if (!record) continue;
     const documentOmissions = await writeDocument(
@@ -68,7 +73,8 @@ async function writeLibrary(
       {
         record,
         categoryName: categories?.find(({ id }) => id === record.categoryId)?.name,
-        checkpoint: (fraction) => checkpoint('packing', (index + fraction) / documentIds.length),
+        reportProgress: (fraction) =>
+          reportProgress('packing', (index + fraction) / documentIds.length),
       },
     );
     omissions.push(...documentOmissions);
@@ -85,14 +91,14 @@ async function writeLibrary(
   });
   await zip.addText(MANIFEST_FILE_NAME, JSON.stringify(manifest, null, JSON_INDENT));
   await zip.finish();
-  await checkpoint('packing', 1);
+  await reportProgress('packing', 1);
   return { documentCount, omissions };
 }
 
 /** Rejects with `StorageFullError` if the source files alone exceed the free space. */
 async function assertArchiveFits({ database, fileStore }: ExportDependencies): Promise<void> {
   const availableByteCount = await fileStore.getAvailableByteCount();
-  // One call for the directory is quicker than one for each file, and is an upper bound.
+  // The directory's size is an upper bound, and takes one call instead of one per file.
   if ((await fileStore.getByteCount(SOURCES_DIRECTORY)) <= availableByteCount) return;
 
   const paths = await queryIds(
@@ -110,8 +116,8 @@ async function assertArchiveFits({ database, fileStore }: ExportDependencies): P
 }
 
 /**
- * Writes the library, except Recently Deleted, to one ZIP file. It skips and lists what it cannot
- * read. A failure leaves no file.
+ * Writes the library, except Recently Deleted, to one ZIP file, and reports progress to `options`.
+ * Unreadable parts are skipped and listed in `omissions`. A rejection leaves no file.
  */
 export async function exportBackup(
   dependencies: ExportDependencies,
@@ -131,9 +137,10 @@ export async function exportBackup(
       const summary = await writeLibrary(
         dependencies,
         writer,
-        createCheckpoint(clock, options),
+        createProgressReporter(clock, options),
       ).finally(() => writer.close());
-      // A deletion on a full phone frees EXPORTS_DIRECTORY at once, and writes still succeed.
+      // `reclaimSpace` can delete `EXPORTS_DIRECTORY` during the export, and writes to the open
+      // file still succeed.
       if (!(await fileStore.exists(path))) throw new Error('The archive was deleted during export');
       return { path, ...summary };
     } catch (error) {

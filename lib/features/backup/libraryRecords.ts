@@ -27,7 +27,7 @@ const UNRECOGNIZED_PAGE: PageRecord = {
   codes: [],
 };
 
-// Parsing drops the fields that the format derives, and proves that the record can be restored.
+// Parsing a record strips the fields that the format omits, and verifies that a restore accepts it.
 
 /** Returns null for an unknown `documentId`, and for a document in Recently Deleted. */
 export async function readDocumentRecord(
@@ -46,8 +46,8 @@ export async function readDocumentRecord(
 }
 
 /**
- * The record's bounds are for the rotation of `image`. Recognition can turn the stored page after
- * its document's record was read.
+ * Returns the record of `image`, with bounds for `image.rotation`. Recognition can rotate the
+ * stored page after its document's record was read.
  */
 export async function readPageRecord(
   reader: SqlReader,
@@ -65,8 +65,8 @@ export async function readPageRecord(
 }
 
 /**
- * Inserts and indexes the document, one page at a time, and returns its id. An id that the library
- * already uses is replaced with a new one. A page without a record is queued for recognition.
+ * Inserts and indexes `document` and its `pages`, and returns its id. An id that the library
+ * already uses is replaced. A page for which `readPage` returns null is queued for recognition.
  */
 export async function insertDocumentRecord(
   transaction: Transaction,
@@ -98,8 +98,8 @@ export async function insertDocumentRecord(
   return documentId;
 }
 
-/** Lists the source files of `record`, without repeats. */
-export function listSourcePaths({ originalPath, pages }: DocumentRecord): string[] {
+/** Lists the distinct source paths of `pages` and `originalPath`. */
+export function listRecordPaths({ originalPath, pages }: DocumentRecord): string[] {
   const pagePaths = pages.map((page) => page.sourcePath);
   return [...new Set(originalPath === null ? pagePaths : [...pagePaths, originalPath])];
 }

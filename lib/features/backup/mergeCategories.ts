@@ -6,11 +6,14 @@ import { findCategoryByName, insertCategory } from '@/lib/features/categories/ca
 export interface MergedCategory {
   /** The category's id in the library. */
   id: string;
-  /** True if the library had no category with the archived id: it was deleted, or never there. */
+  /** True if the library had no category with the archived id. */
   wasMissing: boolean;
 }
 
-/** Adds the categories that the library lacks. Returns the library's category for each archived id. */
+/**
+ * Inserts those of `archivedCategories` that the library lacks, and maps each archived id to its
+ * category.
+ */
 export async function mergeCategories(
   transaction: Transaction,
   archivedCategories: readonly Category[],

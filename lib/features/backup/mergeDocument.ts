@@ -7,7 +7,7 @@ import { getRestoredCopyTitle } from './documentCopies';
 import { insertDocumentRecord } from './libraryRecords';
 import type { MergedCategory } from './mergeCategories';
 import { listFileOmissions, listTextOmissions, type Omission } from './omissions';
-import { isRestored, type ConflictResolution, type DocumentPlan } from './restorePlan';
+import { willRestoreDocument, type ConflictResolution, type DocumentPlan } from './restorePlan';
 
 export type DocumentOutcome = 'added' | 'undeleted' | 'identical' | ConflictResolution;
 
@@ -18,7 +18,7 @@ export interface MergeContext extends Dependencies<'clock' | 'idGenerator'> {
   resolution: ConflictResolution;
   missingPaths: ReadonlySet<string>;
   /** Receives the fraction of the document that is merged. */
-  checkpoint: (fraction: number) => Promise<void>;
+  reportProgress: (fraction: number) => Promise<void>;
 }
 
 export interface DocumentMerge {
@@ -39,12 +39,12 @@ async function insertArchivedDocument(
   context: MergeContext,
   document: ArchivedDocument,
 ): Promise<{ id: string; omissions: Omission[] }> {
-  const { transaction, archive, idGenerator, checkpoint } = context;
+  const { transaction, archive, idGenerator, reportProgress } = context;
   const readPage = await archive.openPageRecords(document);
   const damagedPageNumbers: number[] = [];
   const record = { ...document, categoryId: findCategory(context, document)?.id ?? null };
   const id = await insertDocumentRecord(transaction, idGenerator, record, async (pageIndex) => {
-    await checkpoint(pageIndex / document.pages.length);
+    await reportProgress(pageIndex / document.pages.length);
     const page = await readPage(pageIndex);
     if (!page) damagedPageNumbers.push(pageIndex + 1);
     return page;
@@ -52,7 +52,10 @@ async function insertArchivedDocument(
   return { id, omissions: listTextOmissions(document, damagedPageNumbers) };
 }
 
-/** Puts the uncategorized ones of `copyIds` back into a category that the library had lost. */
+/**
+ * Assigns the category of `document` to the uncategorized `copyIds`, if the library lacked that
+ * category.
+ */
 async function restoreCategory(
   context: MergeContext,
   document: ArchivedDocument,
@@ -68,13 +71,16 @@ async function restoreCategory(
   }
 }
 
-/** The library's copy never makes way for one that lacks a page's image. */
+/**
+ * Returns `context.resolution`, but `keepBoth` instead of `useBackup` if one of `pages` lacks its
+ * image.
+ */
 function getResolution(context: MergeContext, { pages }: ArchivedDocument): ConflictResolution {
   const isIncomplete = pages.some((page) => context.missingPaths.has(page.sourcePath));
   return context.resolution === 'useBackup' && isIncomplete ? 'keepBoth' : context.resolution;
 }
 
-/** Carries out `plan`. It overwrites and deletes no document. */
+/** Executes `plan`. It neither overwrites nor permanently deletes a document. */
 export async function mergeDocument(
   context: MergeContext,
   plan: DocumentPlan,
@@ -86,7 +92,7 @@ export async function mergeDocument(
   const omissions = resolution === 'keepMine' ? [] : listFileOmissions(document, missingPaths);
 
   await restoreCategory(context, document, documentIds);
-  if (!isRestored(plan, context.resolution))
+  if (!willRestoreDocument(plan, context.resolution))
     return { outcome: resolution ?? 'identical', documentIds, omissions };
 
   if (conflictingCopy && resolution === 'useBackup')

@@ -8,13 +8,22 @@ import type { FileReader, IncomingFile } from '@/lib/services/fileStore';
 import { logError } from '@/lib/services/logger';
 
 import { openBackupArchive, type BackupArchive } from './backupArchive';
-import { createCheckpoint, type BackupOptions, type Checkpoint } from './backupProgress';
+import {
+  createProgressReporter,
+  type BackupOptions,
+  type ProgressReporter,
+} from './backupProgress';
 import type { DocumentCopy } from './documentCopies';
 import { mergeCategories } from './mergeCategories';
 import { mergeDocument, type DocumentMerge, type DocumentOutcome } from './mergeDocument';
 import type { Omission } from './omissions';
 import { RESTORE_DIRECTORY, restoreFiles, type FileDependencies } from './restoreFiles';
-import { isRestored, planRestore, type ConflictResolution, type DocumentPlan } from './restorePlan';
+import {
+  willRestoreDocument,
+  planRestore,
+  type ConflictResolution,
+  type DocumentPlan,
+} from './restorePlan';
 
 const ARCHIVE_PATH = `${RESTORE_DIRECTORY}/archive.zip`;
 
@@ -42,20 +51,20 @@ function countOutcomes(merges: readonly DocumentMerge[]): RestoreResult['documen
   return counts;
 }
 
-/** Copies the files, then merges every document in one transaction. */
+/** Copies the files of `plans` from `archive`, then merges every document in one transaction. */
 async function applyPlans(
   dependencies: RestoreDependencies,
   archive: BackupArchive,
   plans: readonly DocumentPlan[],
   resolution: ConflictResolution,
-  checkpoint: Checkpoint,
+  reportProgress: ProgressReporter,
 ): Promise<RestoreResult> {
   const { clock, database, events, idGenerator } = dependencies;
   const { missingPaths, repairedFileCount } = await restoreFiles(
     dependencies,
     archive,
-    plans.filter((plan) => isRestored(plan, resolution)).map((plan) => plan.document),
-    checkpoint,
+    plans.filter((plan) => willRestoreDocument(plan, resolution)).map((plan) => plan.document),
+    reportProgress,
   );
 
   const merges: DocumentMerge[] = [];
@@ -63,11 +72,14 @@ async function applyPlans(
     const categories = await mergeCategories(transaction, archive.categories);
     const context = { archive, categories, clock, idGenerator, missingPaths, resolution };
     for (const [index, plan] of plans.entries()) {
-      const checkDocument = (fraction: number): Promise<void> =>
-        checkpoint('merging', (index + fraction) / plans.length);
-      await checkDocument(0);
+      const reportDocumentProgress = (fraction: number): Promise<void> =>
+        reportProgress('merging', (index + fraction) / plans.length);
+      await reportDocumentProgress(0);
       merges.push(
-        await mergeDocument({ ...context, transaction, checkpoint: checkDocument }, plan),
+        await mergeDocument(
+          { ...context, transaction, reportProgress: reportDocumentProgress },
+          plan,
+        ),
       );
     }
   });
@@ -87,29 +99,29 @@ async function restoreArchive(
   options: RestoreOptions,
 ): Promise<RestoreResult> {
   const { clock, database, logger, storageMutex } = dependencies;
-  const checkpoint = createCheckpoint(clock, options);
+  const reportProgress = createProgressReporter(clock, options);
   const archive = await openBackupArchive(
     { reader, checksum: dependencies.checksum },
     logger,
-    (fraction) => checkpoint('checking', fraction / 2),
+    (fraction) => reportProgress('checking', fraction / 2),
   );
   const plans = await planRestore(database, archive.documents, (fraction) =>
-    checkpoint('checking', (1 + fraction) / 2),
+    reportProgress('checking', (1 + fraction) / 2),
   );
 
   const conflictingCopies = plans.flatMap((plan) => plan.conflictingCopy ?? []);
-  await checkpoint('checking', 1);
+  await reportProgress('checking', 1);
   const resolution =
     conflictingCopies.length > 0 ? await options.resolveConflicts(conflictingCopies) : 'keepBoth';
   return storageMutex.runExclusive(() =>
-    applyPlans(dependencies, archive, plans, resolution, checkpoint),
+    applyPlans(dependencies, archive, plans, resolution, reportProgress),
   );
 }
 
 /**
- * Merges the backup in `file` into the library. It deletes nothing, and it skips and lists damaged
- * entries. If it rejects, no document was added or changed, though a file can have been repaired.
- * Rejects with `InvalidBackupError`, `StorageFullError` or `CancellationError`.
+ * Merges the backup in `file` into the library. It deletes nothing, and lists damaged entries in
+ * `omissions`. After a rejection no document was added or changed, though a file can have been
+ * repaired. Rejects with `InvalidBackupError`, `StorageFullError` or `CancellationError`.
  */
 export async function restoreBackup(
   dependencies: RestoreDependencies,

@@ -10,8 +10,8 @@ import { extractZipEntry } from '@/lib/foundation/zip/zipEntry';
 import { logError } from '@/lib/services/logger';
 
 import type { ArchivedDocument, BackupArchive } from './backupArchive';
-import type { Checkpoint } from './backupProgress';
-import { listSourcePaths } from './libraryRecords';
+import type { ProgressReporter } from './backupProgress';
+import { listRecordPaths } from './libraryRecords';
 import { skipDamagedEntry } from './omissions';
 
 export const RESTORE_DIRECTORY = `${TEMPORARY_DIRECTORY}/restore`;
@@ -42,7 +42,7 @@ interface Extraction {
   isNew: boolean;
 }
 
-async function canDecode(
+async function canDecodeFile(
   { fileStore, imageProcessor, logger, pdfRenderer }: FileDependencies,
   path: string,
 ): Promise<boolean> {
@@ -61,23 +61,24 @@ async function canDecode(
 }
 
 /**
- * Source files are immutable and uniquely named, so sizes differ only if one side is damaged. A
- * longer stored file that decodes is intact: the archive's was truncated before the export.
+ * True if the stored file at `path` is shorter than `archivedByteCount`, or longer and undecodable.
+ * Source files are immutable, so a longer file that decodes is intact, and the archived one is
+ * truncated.
  */
-async function isDamaged(
+async function isStoredFileDamaged(
   dependencies: FileDependencies,
   path: string,
   archivedByteCount: number,
 ): Promise<boolean> {
   const byteCount = await dependencies.fileStore.getByteCount(path);
   if (byteCount <= archivedByteCount) return byteCount < archivedByteCount;
-  return !(await canDecode(dependencies, path));
+  return !(await canDecodeFile(dependencies, path));
 }
 
 function groupEntriesByPath(archive: BackupArchive): Map<string, ZipEntry[]> {
   const entriesByPath = new Map<string, ZipEntry[]>();
   for (const document of archive.documents) {
-    for (const path of listSourcePaths(document)) {
+    for (const path of listRecordPaths(document)) {
       const entries = entriesByPath.get(path) ?? [];
       const entry = archive.findFileEntry(document, path);
       entriesByPath.set(path, entry ? [...entries, entry] : entries);
@@ -86,28 +87,31 @@ function groupEntriesByPath(archive: BackupArchive): Map<string, ZipEntry[]> {
   return entriesByPath;
 }
 
-/** Lists the files that a restored document or a stored row needs, and that the store lacks. */
+/**
+ * Lists the files of `archive` that the store lacks intact, and that `restoredDocuments` or a
+ * stored row refer to.
+ */
 async function planExtractions(
   dependencies: FileDependencies,
   archive: BackupArchive,
   restoredDocuments: readonly ArchivedDocument[],
-  checkpoint: Checkpoint,
+  reportProgress: ProgressReporter,
 ): Promise<Extraction[]> {
   const { database, fileStore } = dependencies;
   const entriesByPath = groupEntriesByPath(archive);
-  const restoredPaths = new Set(restoredDocuments.flatMap(listSourcePaths));
+  const restoredPaths = new Set(restoredDocuments.flatMap(listRecordPaths));
   const unreferencedPaths = new Set(
     await selectUnreferencedPaths(database, [...entriesByPath.keys()]),
   );
 
   const extractions: Extraction[] = [];
   for (const [path, entries] of entriesByPath) {
-    await checkpoint('copying', 0);
+    await reportProgress('copying', 0);
     const isRepair = !unreferencedPaths.has(path);
     if (!isRepair && !restoredPaths.has(path)) continue;
     const byteCount = entries[0]?.byteCount ?? 0;
     const isNew = !(await fileStore.exists(path));
-    if (isNew || (entries.length > 0 && (await isDamaged(dependencies, path, byteCount))))
+    if (isNew || (entries.length > 0 && (await isStoredFileDamaged(dependencies, path, byteCount))))
       extractions.push({ path, entries, byteCount, isRepair, isNew });
   }
   return extractions;
@@ -152,13 +156,21 @@ export async function restoreFiles(
   dependencies: FileDependencies,
   archive: BackupArchive,
   restoredDocuments: readonly ArchivedDocument[],
-  checkpoint: Checkpoint,
+  reportProgress: ProgressReporter,
 ): Promise<FileResult> {
   const { database, fileStore } = dependencies;
-  const extractions = await planExtractions(dependencies, archive, restoredDocuments, checkpoint);
+  const extractions = await planExtractions(
+    dependencies,
+    archive,
+    restoredDocuments,
+    reportProgress,
+  );
 
   const totalByteCount = extractions.reduce((total, { byteCount }) => total + byteCount, 0);
-  const jsonByteCount = restoredDocuments.reduce((total, item) => total + item.jsonByteCount, 0);
+  const jsonByteCount = restoredDocuments.reduce(
+    (total, document) => total + document.jsonByteCount,
+    0,
+  );
   const requiredByteCount = totalByteCount + jsonByteCount * DATABASE_BYTES_PER_JSON_BYTE;
   const availableByteCount = await fileStore.getAvailableByteCount();
   if (requiredByteCount > availableByteCount)
@@ -171,7 +183,7 @@ export async function restoreFiles(
   let copiedByteCount = 0;
   const reportChunk = (byteCount: number): Promise<void> => {
     copiedByteCount += byteCount;
-    return checkpoint('copying', Math.min(1, copiedByteCount / totalByteCount));
+    return reportProgress('copying', Math.min(1, copiedByteCount / totalByteCount));
   };
   const missingPaths = new Set<string>();
   const repairedDocumentIds = new Set<string>();
@@ -182,7 +194,8 @@ export async function restoreFiles(
       continue;
     }
     if (isRepair) {
-      // Before the move, so that a kill between the two leaves the repair for the next restore.
+      // Deleted before the move, so that the next restore repeats the repair after a kill between
+      // the two.
       for (const id of await deleteDerivedImages(dependencies, path)) repairedDocumentIds.add(id);
       repairedFileCount++;
     }

@@ -14,8 +14,8 @@ export interface DocumentPlan {
   conflictingCopy: DocumentCopy | undefined;
 }
 
-/** True if the restore brings the archived document into the Library. */
-export function isRestored(plan: DocumentPlan, resolution: ConflictResolution): boolean {
+/** True if executing `plan` with `resolution` puts the archived document into the Library. */
+export function willRestoreDocument(plan: DocumentPlan, resolution: ConflictResolution): boolean {
   if (plan.conflictingCopy) return resolution !== 'keepMine';
   return plan.identicalCopy?.isInTrash ?? true;
 }
@@ -29,11 +29,11 @@ function findIdenticalCopy(copies: readonly DocumentCopy[]): DocumentCopy | unde
 export async function planRestore(
   reader: SqlReader,
   documents: readonly ArchivedDocument[],
-  checkpoint: (fraction: number) => Promise<void>,
+  reportProgress: (fraction: number) => Promise<void>,
 ): Promise<DocumentPlan[]> {
   const comparisons = [];
   for (const [index, document] of documents.entries()) {
-    await checkpoint(index / documents.length);
+    await reportProgress(index / documents.length);
     const copies = await listCopies(reader, document);
     comparisons.push({ document, copies, identicalCopy: findIdenticalCopy(copies) });
   }

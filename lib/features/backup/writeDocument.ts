@@ -32,11 +32,11 @@ interface DocumentExport {
   record: DocumentRecord;
   categoryName: string | undefined;
   /** Receives the fraction of the document that is written. */
-  checkpoint: (fraction: number) => Promise<void>;
+  reportProgress: (fraction: number) => Promise<void>;
 }
 
-/** Logs a failure of `read` and resolves with null, so that the export goes on without it. */
-export function skipUnreadable<Result>(
+/** Awaits `read`. A rejection is logged and resolves to null, so that the export continues. */
+export function skipFailedRead<Result>(
   logger: Logger,
   read: Promise<Result>,
 ): Promise<Result | null> {
@@ -53,7 +53,7 @@ async function writeFile(
   path: string,
   entryName: string,
 ): Promise<boolean> {
-  const reader = await skipUnreadable(logger, fileStore.openReader(path));
+  const reader = await skipFailedRead(logger, fileStore.openReader(path));
   if (!reader) return false;
   try {
     if (reader.byteCount === 0) return false;
@@ -67,11 +67,14 @@ async function writeFile(
   }
 }
 
-/** Writes the document's directory, one page at a time. Returns what could not be read. */
+/**
+ * Writes the directory of `record` to `output` page by page. Returns the parts that were
+ * unreadable.
+ */
 export async function writeDocument(
   dependencies: Dependencies<'database' | 'fileStore' | 'logger'>,
   output: ArchiveOutput,
-  { record, categoryName, checkpoint }: DocumentExport,
+  { record, categoryName, reportProgress }: DocumentExport,
 ): Promise<Omission[]> {
   const { database, logger } = dependencies;
   const { zip } = output;
@@ -81,7 +84,7 @@ export async function writeDocument(
   const unreadablePageNumbers: number[] = [];
 
   const readPage = (image: PageImage): Promise<PageRecord | null> =>
-    skipUnreadable(logger, readPageRecord(database, image));
+    skipFailedRead(logger, readPageRecord(database, image));
 
   async function writeSource(path: string, baseName: string, fraction: number): Promise<void> {
     if (path in fileNames || missingPaths.has(path)) return;
@@ -89,14 +92,14 @@ export async function writeDocument(
     if (await writeFile(dependencies, output, path, directory + fileName))
       fileNames[path] = fileName;
     else missingPaths.add(path);
-    await checkpoint(fraction);
+    await reportProgress(fraction);
   }
 
   await zip.addEntry(`${directory}text.txt`, async (write) => {
     await write(strToU8(formatInfoText(record, categoryName)));
     for (const [pageIndex, image] of record.pages.entries()) {
       await write(strToU8(formatPageText(pageIndex, await readPage(image))));
-      await checkpoint(0);
+      await reportProgress(0);
     }
   });
 
@@ -109,7 +112,7 @@ export async function writeDocument(
   }
   if (record.originalPath !== null) await writeSource(record.originalPath, 'original', 1);
 
-  // Last, so that it lists only the files that were written whole.
+  // Written last, so that `fileNames` lists only completely written files.
   const file: DocumentFile = { version: BACKUP_VERSION, ...record, fileNames };
   await zip.addText(directory + DOCUMENT_FILE_NAME, JSON.stringify(file, null, JSON_INDENT));
   return [

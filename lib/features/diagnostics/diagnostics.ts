@@ -28,7 +28,7 @@ async function getInstallId({
   return installId;
 }
 
-/** Sends `event` if the owner has turned diagnostics on. It never rejects. */
+/** Sends `event` if the setting `diagnosticsEnabled` is true. Never rejects. */
 export async function recordDiagnostics(
   dependencies: DiagnosticsDependencies,
   event: DiagnosticsEvent,

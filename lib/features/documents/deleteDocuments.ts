@@ -4,7 +4,7 @@ import {
 } from '@/lib/features/storage/fileDeletions';
 import { commitDeletion } from '@/lib/features/storage/reclaimSpace';
 
-/** Permanently deletes the documents with their rows and files. Unknown ids are ignored. */
+/** Permanently deletes the rows and files of `documentIds`. Unknown ids are ignored. */
 export async function deleteDocuments(
   dependencies: DeletionDependencies,
   documentIds: readonly string[],

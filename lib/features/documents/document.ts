@@ -1,6 +1,6 @@
 export type SourceType = 'scan' | 'pdf' | 'image' | 'mixed';
 
-/** What the owner enters on Document Info. */
+/** The fields of the Document Info form. */
 export interface DocumentInfo {
   title: string;
   categoryId: string | null;
@@ -11,7 +11,7 @@ export interface DocumentInfo {
 /** Times are in milliseconds since the Unix epoch. */
 export interface LibraryDocument extends DocumentInfo {
   id: string;
-  /** True until the owner replaces the generated "Scan <date time>" title. */
+  /** True until the user replaces the generated "Scan <date time>" title. */
   hasDefaultTitle: boolean;
   pageCount: number;
   sourceType: SourceType;
@@ -20,7 +20,7 @@ export interface LibraryDocument extends DocumentInfo {
   /** True if the pages differ from the file at `originalPath` in content, order or number. */
   isEdited: boolean;
   createdAt: number;
-  /** Each edit raises it, even if the clock is behind. */
+  /** Strictly increases with each edit, even if the clock was set back. */
   updatedAt: number;
   lastOpenedAt: number | null;
 }

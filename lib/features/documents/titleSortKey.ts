@@ -1,8 +1,9 @@
 import { isPunctuation, listTokenValues } from '@/lib/features/search/tokens';
 
 /**
- * Returns a key whose byte order is the order of Title A–Z. Case, accents and punctuation are
- * ignored. Each number is preceded by its digit count, so "Scan 9" sorts before "Scan 10".
+ * Returns a key for `title` whose byte order is the order of Title A–Z. Case, accents and
+ * punctuation are ignored. Each number is prefixed with its digit count, so "Scan 9" sorts before
+ * "Scan 10".
  */
 export function getTitleSortKey(title: string): string {
   return listTokenValues(title)

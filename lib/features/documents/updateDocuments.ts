@@ -5,13 +5,12 @@ import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { DocumentInfo } from './document';
 import { getTitleSortKey } from './titleSortKey';
 
-/** SQLite rewrites each index of an assigned column, even if the value stays the same. */
-function listAssignments({
-  title,
-  categoryId,
-  notes,
-  isFavorite,
-}: Partial<DocumentInfo>): SqlFragment[] {
+/**
+ * Lists an assignment for each defined field of `changes` only, because SQLite rewrites every index
+ * of an assigned column even if its value is unchanged.
+ */
+function listAssignments(changes: Partial<DocumentInfo>): SqlFragment[] {
+  const { title, categoryId, notes, isFavorite } = changes;
   const assignments: SqlFragment[] = [];
   if (title !== undefined) {
     assignments.push({
@@ -28,7 +27,7 @@ function listAssignments({
   return assignments;
 }
 
-/** Applies the defined fields of `changes` to each document. Unknown ids are ignored. */
+/** Applies the defined fields of `changes` to each of `documentIds`. Unknown ids are ignored. */
 export async function updateDocuments(
   { database, events, clock }: Dependencies<'database' | 'events' | 'clock'>,
   documentIds: readonly string[],
@@ -50,7 +49,7 @@ export async function updateDocuments(
   events.emit('documentsChanged', { documentIds });
 }
 
-/** Moves the document to the top of Recently opened. It does not count as an edit. */
+/** Sets `lastOpenedAt` of `documentId` to the current time. `updatedAt` is unchanged. */
 export async function markDocumentOpened(
   { database, events, clock }: Dependencies<'database' | 'events' | 'clock'>,
   documentId: string,

@@ -7,27 +7,35 @@ export const CORNER_INDEXES = [0, 1, 2, 3] as const;
 
 export type CornerIndex = (typeof CORNER_INDEXES)[number];
 
-// Finds the limit of a move across the largest image to within a pixel.
+// Enough steps for a precision of one pixel on the largest image.
 const BISECTION_STEP_COUNT = 16;
 
-/** Rotates `vector` clockwise. The y axis points down. */
-export function rotateVector({ x, y }: Point, rotation: Rotation): Point {
-  return { 0: { x, y }, 90: { x: -y, y: x }, 180: { x: -x, y: -y }, 270: { x: y, y: -x } }[
-    rotation
-  ];
+/** Rotates `vector` clockwise by `rotation`. The y axis points down. */
+export function rotateVector(vector: Point, rotation: Rotation): Point {
+  const { x, y } = vector;
+  const vectorsByRotation = {
+    0: { x, y },
+    90: { x: -y, y: x },
+    180: { x: -x, y: -y },
+    270: { x: y, y: -x },
+  };
+  return vectorsByRotation[rotation];
 }
 
-/** Maps `vector` from the image as `rotation` shows it to the source image. */
+/** Maps `vector` from the image after `rotation` to the source image. */
 export function unrotateVector(vector: Point, rotation: Rotation): Point {
   return rotateVector(vector, ((360 - rotation) % 360) as Rotation);
 }
 
-/** Returns the index of the source corner that `rotation` shows at `shownIndex`. */
-export function getSourceIndex(shownIndex: CornerIndex, rotation: Rotation): CornerIndex {
-  return ((shownIndex + 4 - rotation / 90) % 4) as CornerIndex;
+/** Returns the index of the source corner that is at `displayedIndex` after `rotation`. */
+export function getSourceIndex(displayedIndex: CornerIndex, rotation: Rotation): CornerIndex {
+  return ((displayedIndex + 4 - rotation / 90) % 4) as CornerIndex;
 }
 
-/** Moves one corner by `offset` pixels, or as far that way as `isValidQuadrilateral` allows. */
+/**
+ * Moves the corner at `cornerIndex` by `offset` pixels, or by the largest fraction of `offset` for
+ * which `isValidQuadrilateral` holds.
+ */
 export function moveCorner(
   corners: Quadrilateral,
   cornerIndex: CornerIndex,

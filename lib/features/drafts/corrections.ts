@@ -4,12 +4,14 @@ import type { Quadrilateral } from '@/lib/services/geometry';
 
 import type { Draft, DraftPage } from './draft';
 
-/** Straightens and cleans `page`, and records that the import did so. */
+/** Sets `corners` and the `clean` filter on `page`, and marks them as automatic. */
 export function applyCorrection(page: DraftPage, corners: Quadrilateral): DraftPage {
   return { ...page, corners, filter: 'clean', automaticCorners: corners };
 }
 
-/** False once the user has changed the page's corners or filter. A rotation is independent. */
+/**
+ * True if `page` still has the corners and filter of `applyCorrection`. Its rotation is ignored.
+ */
 export function hasCorrection(page: DraftPage): boolean {
   if (!page.automaticCorners) return false;
   return getEditKey(page) === getEditKey(applyCorrection(page, page.automaticCorners));
@@ -23,7 +25,9 @@ export function undoCorrections(draft: Draft): Draft {
   return { ...draft, pages };
 }
 
-/** Keeps the rotations that recognition gave to `savedPages` while `draft` was open. */
+/**
+ * Copies to `draft` the rotations that recognition stored on `savedPages`, except over manual ones.
+ */
 export function adoptAutomaticRotations(draft: Draft, savedPages: readonly PageImage[]): Draft {
   const rotations = new Map(savedPages.map(({ id, rotation }) => [id, rotation]));
   const pages = draft.pages.map((page) =>

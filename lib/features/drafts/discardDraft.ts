@@ -1,23 +1,28 @@
 import { listPageImages } from '@/lib/features/pages/pageRows';
 import { listSourcePaths } from '@/lib/features/storage/directories';
-import { deleteRecordedFiles, deleteUnreferencedFiles } from '@/lib/features/storage/fileDeletions';
+import {
+  deleteRecordedFiles,
+  deleteUnreferencedFiles,
+  type DeletionDependencies,
+} from '@/lib/features/storage/fileDeletions';
 import { commitDeletion } from '@/lib/features/storage/reclaimSpace';
 import type { FileStore } from '@/lib/services/fileStore';
 import { logError } from '@/lib/services/logger';
 
 import type { Draft, DraftFile, ImportFailure } from './draft';
-import { deleteStaleVariants, type CleanupDependencies } from './draftCleanup';
+import { deleteStaleVariants } from './draftCleanup';
 import { removeFiles } from './draftEdits';
 import type { DraftHolder } from './draftHolder';
 import { deleteDraftRows, isDraftStored } from './draftRows';
 import { listPossibleOriginalPaths } from './sourcePaths';
 
-// An empty file in the store's root, which needs no room. The rest of its name is a draft's id.
+// A marker is an empty file in the store's root, so it can be written on full storage. Its name
+// ends with the draft's id.
 const MARKER_PREFIX = 'discarded-draft.';
 
 /** Deletes the temporary copies at `uris`. It never rejects. */
 export async function deleteIncomingFiles(
-  { fileStore, logger }: CleanupDependencies,
+  { fileStore, logger }: DeletionDependencies,
   uris: readonly string[],
 ): Promise<void> {
   for (const uri of uris) {
@@ -25,9 +30,12 @@ export async function deleteIncomingFiles(
   }
 }
 
-/** Deletes what no trigger has recorded: a file that never had a row, or is still incoming. */
+/**
+ * Deletes the part of `files` that no trigger records: paths that never had a row, and incoming
+ * copies.
+ */
 async function deleteUnrecordedFiles(
-  dependencies: CleanupDependencies,
+  dependencies: DeletionDependencies,
   files: readonly DraftFile[],
 ): Promise<void> {
   await deleteUnreferencedFiles(
@@ -40,8 +48,14 @@ async function deleteUnrecordedFiles(
   );
 }
 
-/** A recovered PDF or TIFF can have pages beside it that were rendered before the database was lost. */
-async function deleteRenderedPages(dependencies: CleanupDependencies, draft: Draft): Promise<void> {
+/**
+ * Deletes the unreferenced pages that were rendered from the files of `draft` before a database
+ * loss.
+ */
+async function deleteRenderedPages(
+  dependencies: DeletionDependencies,
+  draft: Draft,
+): Promise<void> {
   const filePaths = new Set(draft.files.map((file) => file.path));
   const sourcePaths = await listSourcePaths(dependencies.fileStore);
   await deleteUnreferencedFiles(
@@ -53,7 +67,7 @@ async function deleteRenderedPages(dependencies: CleanupDependencies, draft: Dra
 }
 
 async function deleteStoredDraft(
-  dependencies: CleanupDependencies,
+  dependencies: DeletionDependencies,
   draftId: string,
 ): Promise<void> {
   if (!(await isDraftStored(dependencies.database, draftId))) return;
@@ -62,10 +76,14 @@ async function deleteStoredDraft(
 }
 
 /**
- * Deletes the draft and the files that only it uses. If the database cannot be written, a marker
- * leaves that to `finishDiscard`. It rejects only if neither can be, and the draft is then intact.
+ * Deletes `draft` and the files that only it uses. If the database write fails, a marker file
+ * defers the deletion to `finishDiscard`. Rejects only if both writes fail, and `draft` is then
+ * unchanged.
  */
-export async function discardDraft(dependencies: CleanupDependencies, draft: Draft): Promise<void> {
+export async function discardDraft(
+  dependencies: DeletionDependencies,
+  draft: Draft,
+): Promise<void> {
   const { database, fileStore, logger } = dependencies;
   if (draft.documentId !== null) {
     await deleteStaleVariants(dependencies, await listPageImages(database, draft.documentId));
@@ -78,7 +96,7 @@ export async function discardDraft(dependencies: CleanupDependencies, draft: Dra
   await deleteUnrecordedFiles(dependencies, draft.files);
 }
 
-/** Lists the drafts that were discarded and can still have rows. */
+/** Lists the ids of the drafts that have a discard marker. */
 export async function listDiscardedDraftIds(fileStore: FileStore): Promise<string[]> {
   return (await fileStore.list(''))
     .filter((name) => name.startsWith(MARKER_PREFIX))
@@ -86,16 +104,19 @@ export async function listDiscardedDraftIds(fileStore: FileStore): Promise<strin
 }
 
 export async function finishDiscard(
-  dependencies: CleanupDependencies,
+  dependencies: DeletionDependencies,
   draftId: string,
 ): Promise<void> {
   await deleteStoredDraft(dependencies, draftId);
   await dependencies.fileStore.delete(MARKER_PREFIX + draftId);
 }
 
-/** Removes `files` and their pages from the draft, adds `failures`, and deletes what is unused. */
+/**
+ * Removes `files` and their pages from the draft of `holder`, appends `failures`, and deletes the
+ * files that become unreferenced.
+ */
 export async function discardFiles(
-  dependencies: CleanupDependencies,
+  dependencies: DeletionDependencies,
   holder: DraftHolder,
   files: readonly DraftFile[],
   failures: readonly ImportFailure[] = [],

@@ -12,13 +12,16 @@ export interface DraftFile {
   id: string;
   name: string;
   path: string;
-  /** The temporary copy to move to `path`. Null once the file is known to be there. */
+  /** The URI of the temporary copy to move to `path`. Null after the move. */
   incomingUri: string | null;
   sourceType: Exclude<SourceType, 'mixed'>;
   /** Null until the first page is imported. */
   pageCount: number | null;
   importedPageCount: number;
-  /** Set on a recovered file whose import failed. It is not stored, so a restart tries again. */
+  /**
+   * Set on a recovered file whose import failed. It is not persisted, so a restart retries the
+   * import.
+   */
   isUnreadable?: true;
 }
 
@@ -29,7 +32,7 @@ export interface DraftPage extends PageImage {
   automaticCorners?: Quadrilateral;
 }
 
-/** What is known about a page before recognition. */
+/** The content of a page that is known at import, before recognition. */
 export interface PageContent {
   /** Null for an image. */
   textLayer: TextLayer | null;
@@ -52,9 +55,9 @@ export type ImportFailureCause =
   | 'unsupportedTiff'
   /** The temporary copy could not be read. */
   | 'unavailable'
-  /** The temporary copy did not fit. */
+  /** Storage was too full for the temporary copy. */
   | 'storageFull'
-  /** The temporary copy was gone when an interrupted import resumed. */
+  /** The temporary copy no longer existed when an interrupted import resumed. */
   | 'expired'
   /** A Wallet file whose `pass.json` is missing or cannot be parsed. */
   | 'invalidPass'
@@ -65,11 +68,11 @@ export type ImportFailureCause =
   | 'tooManyPages'
   | 'tooManyPixels';
 
-/** A file that was skipped, or one pass of it. */
+/** A file, or one pass of a bundle, that was not imported. */
 export interface ImportFailure {
   fileName: string;
   cause: ImportFailureCause;
-  /** The position of the skipped pass in its bundle, from 1. */
+  /** The 1-based position of the failed pass in its bundle. */
   passNumber?: number;
 }
 
@@ -84,7 +87,7 @@ export interface Draft {
   documentId: string | null;
   /** `getPagesKey` of the pages that the draft started with. */
   initialPagesKey: string;
-  /** What was typed on Document Info, not yet validated. */
+  /** The unvalidated values of the Document Info form. */
   info: DocumentInfo | null;
   saveMode: SaveMode;
   /** True if its files were found in the store without rows. */
@@ -93,25 +96,36 @@ export interface Draft {
   files: DraftFile[];
   pages: DraftPage[];
   failures: ImportFailure[];
-  /** One entry for each delete that can be undone, oldest first. It does not survive a restart. */
+  /** The undo stack of page deletions, oldest first. It is not persisted. */
   deletions: DeletedPage[][];
 }
 
-/** Identifies the order and the pixels of `pages`. */
+/** Returns a key that identifies the order and the edits of `pages`. */
 export function getPagesKey(pages: readonly PageImage[]): string {
-  return pages.map((page) => `${page.id}:${getEditKey(page)}`).join();
+  return pages.map((page) => `${page.id}:${getEditKey(page)}`).join(',');
 }
 
-/** Appends those of `savedPages` that a restore added to the document after the draft started. */
-export function appendUnseenPages(draft: Draft, savedPages: readonly PageImage[]): Draft {
-  const unseenPages = savedPages
-    .filter(({ id }) => !draft.initialPagesKey.includes(`${id}:`))
-    .filter(({ id }) => !draft.pages.some((page) => page.id === id))
+/** Lists the page ids in `pagesKey`, a result of `getPagesKey`. */
+function listPageIds(pagesKey: string): string[] {
+  return pagesKey.split(',').map((pageKey) => pageKey.slice(0, pageKey.indexOf(':')));
+}
+
+/** Appends to `draft` those of `savedPages` that were added to its document after it was created. */
+export function appendConcurrentlyAddedPages(
+  draft: Draft,
+  savedPages: readonly PageImage[],
+): Draft {
+  const knownIds = new Set([
+    ...listPageIds(draft.initialPagesKey),
+    ...draft.pages.map((page) => page.id),
+  ]);
+  const addedPages = savedPages
+    .filter((page) => !knownIds.has(page.id))
     .map((page) => ({ ...page, origin: null }));
-  return { ...draft, pages: [...draft.pages, ...unseenPages] };
+  return { ...draft, pages: [...draft.pages, ...addedPages] };
 }
 
-/** The draft is not stored until a file is added or an edit is made. */
+/** Creates an empty draft in memory. It has no rows until its first file or edit. */
 export function createDraft({ clock, idGenerator }: Dependencies<'clock' | 'idGenerator'>): Draft {
   return {
     id: idGenerator.createId(),
@@ -141,7 +155,7 @@ export async function createEditDraft(
   };
 }
 
-/** Lists the files that have pages left to import, in import order. */
+/** Lists the files of `draft` that have unimported pages, in import order. */
 export function listPendingFiles(draft: Draft): DraftFile[] {
   return draft.files.filter(
     (file) => file.importedPageCount !== file.pageCount && !file.isUnreadable,

@@ -8,14 +8,12 @@ import {
 } from '@/lib/features/storage/fileDeletions';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 
-export type CleanupDependencies = DeletionDependencies;
-
 /**
- * Commits `operation`, then deletes the files that only the rows it removed referred to.
- * It rejects only if the transaction does: the next launch deletes what the clean-up leaves.
+ * Commits `operation`, then deletes the files that it left unreferenced. Rejects only if the
+ * transaction does: the next launch retries a failed file deletion.
  */
-export async function commitAndCleanUp<Result>(
-  dependencies: CleanupDependencies,
+export async function commitAndDeleteFiles<Result>(
+  dependencies: DeletionDependencies,
   operation: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const { database, storageMutex } = dependencies;
@@ -35,11 +33,11 @@ async function deleteStalePageVariants(
 }
 
 /**
- * Deletes the derived images of every edit other than the one in `pages`. Call it
- * before the commit, so that a kill leaves none behind: a missing image is rendered again on demand.
+ * Deletes the derived images of `pages` that have another edit key. Call it before the commit, so
+ * that a kill leaves no stale image. A missing image is rendered again on demand.
  */
 export async function deleteStaleVariants(
-  dependencies: CleanupDependencies,
+  dependencies: DeletionDependencies,
   pages: readonly PageImage[],
 ): Promise<void> {
   await dependencies.storageMutex.runExclusive(async () => {

@@ -27,7 +27,7 @@ function movePage(pages: readonly DraftPage[], pageId: string, toIndex: number):
   return otherPages;
 }
 
-/** Moves each of `pageIds` in front of the nearest preceding page that is not one of them. */
+/** Swaps each of `pageIds` with the preceding page, unless that page is also in `pageIds`. */
 function shiftPagesEarlier(pages: readonly DraftPage[], pageIds: readonly string[]): DraftPage[] {
   const shiftedPages: DraftPage[] = [];
   for (const page of pages) {
@@ -59,9 +59,10 @@ function undoDelete(draft: Draft): Draft {
   return { ...draft, pages, deletions: draft.deletions.slice(0, -1) };
 }
 
-/** Undoes each delete after the first `deletionCount`, and puts back the edits of `oldPages`. */
+/** Undoes each deletion after the first `deletionCount`, and restores the edits of `oldPages`. */
 function revertPages(draft: Draft, oldPages: readonly DraftPage[], deletionCount: number): Draft {
-  const undoneDraft = draft.deletions.slice(deletionCount).reduce(undoDelete, draft);
+  let undoneDraft = draft;
+  while (undoneDraft.deletions.length > deletionCount) undoneDraft = undoDelete(undoneDraft);
   const oldPagesById = new Map(oldPages.map((page) => [page.id, page]));
   const pages = undoneDraft.pages.map((page) => oldPagesById.get(page.id) ?? page);
   return { ...undoneDraft, pages };
@@ -76,7 +77,10 @@ function updatePages(
   return { ...draft, pages };
 }
 
-/** Pages that `edit` does not change keep their identity, so that their tiles do not render again. */
+/**
+ * Applies `edit` to `draft`. Unchanged pages keep their object identity, so their tiles do not
+ * re-render.
+ */
 export function applyEdit(draft: Draft, edit: DraftEdit): Draft {
   switch (edit.type) {
     case 'move':
@@ -120,18 +124,18 @@ export function applyEdit(draft: Draft, edit: DraftEdit): Draft {
   }
 }
 
-/** Replaces the draft's entry that has the id of `file`. */
+/** Replaces the entry of `draft.files` that has the id of `file`. */
 export function replaceFile(draft: Draft, file: DraftFile): Draft {
   const files = draft.files.map((draftFile) => (draftFile.id === file.id ? file : draftFile));
   return { ...draft, files };
 }
 
-/** `file` has the new page counts. */
+/** Appends `page` to `draft`, and stores `file`, whose page counts include `page`. */
 export function appendImportedPage(draft: Draft, file: DraftFile, page: DraftPage): Draft {
   return { ...replaceFile(draft, file), pages: [...draft.pages, page] };
 }
 
-/** Removes the files and every page that was imported from them. This cannot be undone. */
+/** Removes `fileIds` and their pages from `draft`, including its undo stack. */
 export function removeFiles(draft: Draft, fileIds: ReadonlySet<string>): Draft {
   const isRetained = ({ origin }: DraftPage): boolean => !origin || !fileIds.has(origin.fileId);
   return {

@@ -1,6 +1,9 @@
 import type { Draft } from './draft';
 
-/** Holds an open draft in memory. The database follows it, and can lag behind on a full phone. */
+/**
+ * Holds an open draft in memory. Its rows are written afterwards, and are stale while storage is
+ * full.
+ */
 export interface DraftHolder {
   /** Returns null while the draft is being saved, and once it is closed. */
   getDraft(): Draft | null;

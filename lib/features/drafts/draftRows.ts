@@ -46,7 +46,7 @@ export async function listDrafts(reader: SqlReader): Promise<Draft[]> {
   return Promise.all(rows.map((row) => readDraft(reader, row)));
 }
 
-/** Writes only the rows whose position or edits differ from the stored ones. */
+/** Writes the pages of `draft` whose index or edits differ from their rows. */
 async function upsertPages(transaction: Transaction, draft: Draft): Promise<void> {
   const entries = [
     ...draft.pages.map((page, orderIndex) => ({ page, orderIndex })),
@@ -63,7 +63,9 @@ async function upsertPages(transaction: Transaction, draft: Draft): Promise<void
   );
 }
 
-/** Leaves the page counts of a stored file alone: they are written with its pages. */
+/**
+ * Inserts and deletes rows to match `draft.files`. Only `storePageCounts` updates an existing row.
+ */
 async function writeFiles(transaction: Transaction, draft: Draft): Promise<void> {
   const parameters = [draft.id, JSON.stringify(draft.files)];
   await transaction.run(
@@ -83,14 +85,14 @@ async function writeFiles(transaction: Transaction, draft: Draft): Promise<void>
 }
 
 /**
- * Makes the draft's rows match `draft`, whichever earlier writes have failed. A new document's
- * draft that has no file has no rows.
+ * Makes the stored rows match `draft`, regardless of earlier failed writes. The draft of a new
+ * document has no rows while it has no file.
  */
 export async function writeDraft(transaction: Transaction, draft: Draft): Promise<void> {
   if (draft.documentId === null && draft.files.length === 0) {
     return deleteDraftRows(transaction, draft.id);
   }
-  // A discard that is not finished leaves the document's previous draft.
+  // An unfinished discard leaves the row of the document's previous draft.
   await transaction.run('DELETE FROM drafts WHERE document_id = ? AND id <> ?', [
     draft.documentId,
     draft.id,
@@ -169,7 +171,10 @@ export async function deleteDraftRows(transaction: Transaction, draftId: string)
   await transaction.run('DELETE FROM drafts WHERE id = ?', [draftId]);
 }
 
-/** Also true for a document in Recently Deleted, whose draft is kept for its restore. */
+/**
+ * True if `documentId` has a row. That includes Recently Deleted, whose drafts are kept for a
+ * restore.
+ */
 export async function hasDocumentRow(reader: SqlReader, documentId: string): Promise<boolean> {
   const rows = await reader.query('SELECT 1 FROM documents WHERE id = ?', [documentId]);
   return rows.length > 0;

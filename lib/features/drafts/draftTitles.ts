@@ -9,13 +9,16 @@ export function getDefaultInfo(draft: Draft): DocumentInfo {
   return { title, categoryId: null, notes: '', isFavorite: false };
 }
 
-/** Returns the one imported file that all of `pages` come from. A scan has no such file. */
+/** Returns the file that all of `pages` were imported from, or null for several files or a scan. */
 export function getOriginalFile(draft: Draft, pages: readonly DraftPage[]): DraftFile | null {
   const [file, ...otherFiles] = listUsedFiles(draft, pages);
   return file && file.sourceType !== 'scan' && otherFiles.length === 0 ? file : null;
 }
 
-/** Returns the original file's name without its extension, as a valid title. */
+/**
+ * Returns the base name of the original file of `pages` as a title, or null if it is not a valid
+ * one.
+ */
 export function getFileTitle(draft: Draft, pages: readonly DraftPage[]): string | null {
   const fileName = getOriginalFile(draft, pages)?.name ?? '';
   const baseName = fileName

@@ -8,7 +8,10 @@ import { EMPTY_TEXT_FIELDS } from '@/lib/features/pages/pageTextFields';
 import { cropTextLayer } from '@/lib/features/pages/textLayer';
 import { indexPage } from '@/lib/features/search/searchIndex';
 
-/** A code that is still on the page keeps its row, and so its id on the watch. */
+/**
+ * Maps the codes of `savedPage` to `editedPage`, and deletes those outside its crop. The others
+ * keep their ids, which watch items refer to.
+ */
 async function cropCodes(
   transaction: Transaction,
   savedPage: PageImage,
@@ -21,12 +24,18 @@ async function cropCodes(
   }
 }
 
-/** The queue drops the result of a step that started before the edit. */
+/**
+ * Maps a `status` of `running` to `pending`, which makes the queue discard the running step's
+ * result.
+ */
 function restartIfRunning(status: RecognitionStatus): RecognitionStatus {
   return status === 'running' ? 'pending' : status;
 }
 
-/** A filter moves nothing, so the text and the codes stay while OCR reads the page again. */
+/**
+ * Sets `filter` on `page`. A filter changes no bounds, so text and codes remain while OCR runs
+ * again.
+ */
 function changeFilter(page: Page, { filter }: PageImage): Page {
   const hasText = page.ocrStatus === 'done';
   return {
@@ -40,8 +49,8 @@ function changeFilter(page: Page, { filter }: PageImage): Page {
 }
 
 /**
- * Stores the edits of `image`, and queues the page for recognition. The text, links and
- * detected codes that the crop removes leave the database in `transaction`.
+ * Stores the edits of `image`, and queues the page for recognition. The text, links and detected
+ * codes outside the crop are deleted in `transaction`.
  */
 export async function editSavedPage(transaction: Transaction, image: PageImage): Promise<void> {
   const savedPage = await getPage(transaction, image.id);

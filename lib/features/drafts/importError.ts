@@ -6,7 +6,7 @@ export const MAX_IMAGE_PIXEL_COUNT = 200e6;
 
 export class ImportError extends Error {
   constructor(readonly failureCause: ImportFailureCause) {
-    super(`The file was refused with cause "${failureCause}"`);
+    super(`The import failed with failureCause ${failureCause}`);
     this.name = 'ImportError';
   }
 }

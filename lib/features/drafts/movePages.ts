@@ -9,7 +9,10 @@ const STATUS_COLUMNS = [
   'background_code_scan_status',
 ];
 
-/** Queues the document's running steps again, which makes the queue drop their results. */
+/**
+ * Resets the running steps of `documentId` to `pending`, which makes the queue discard their
+ * results.
+ */
 export async function restartRunningSteps(
   transaction: Transaction,
   documentId: string,
@@ -22,7 +25,7 @@ export async function restartRunningSteps(
   }
 }
 
-/** Gives each of `pages` its index in the list as `order_index`. */
+/** Sets the `order_index` of each of `pages` to its index in that list. */
 export async function orderPages(
   transaction: Transaction,
   pages: readonly PageImage[],
@@ -35,8 +38,8 @@ export async function orderPages(
 }
 
 /**
- * Moves saved pages, with their text, codes and files, to the empty document `documentId`. They
- * leave their watch item. The caller updates the rows of both documents.
+ * Moves `pages`, with their text and codes, to the empty document `documentId`, and removes them
+ * from their watch item. The caller updates the rows of both documents.
  */
 export async function movePages(
   transaction: Transaction,

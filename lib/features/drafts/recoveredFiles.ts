@@ -1,6 +1,6 @@
 import type { SqlReader } from '@/lib/database/database';
-import { listSourcePaths } from '@/lib/features/storage/directories';
 import { ORPHAN_BATCH_SIZE } from '@/lib/features/storage/deleteOrphanedFiles';
+import { listSourcePaths } from '@/lib/features/storage/directories';
 import { selectUnreferencedPaths } from '@/lib/features/storage/unreferencedPaths';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import { captureStrings } from '@/lib/i18n/strings';
@@ -8,9 +8,9 @@ import type { FileStore } from '@/lib/services/fileStore';
 
 import { createDraft, type Draft, type DraftFile, type ImportFailure } from './draft';
 import type { DraftHolder } from './draftHolder';
-import { listPossibleOriginalPaths, parseSourcePath, wasAddedTo } from './sourcePaths';
+import { listPossibleOriginalPaths, parseSourcePath, hasDocumentKey } from './sourcePaths';
 
-/** Page Review mounts every tile, so a larger recovery takes several drafts. */
+/** Page Review mounts every tile, so a larger recovery is split into several drafts. */
 export const RECOVERED_DRAFT_PAGE_COUNT = 200;
 
 /** A source file that has no row and was not recorded for deletion. */
@@ -44,12 +44,12 @@ async function selectOrphanedPaths(
     const unreferencedPaths = await selectUnreferencedPaths(database, paths);
     const orphanedPaths = await selectUnrecordedPaths(database, unreferencedPaths);
     // A file can be deleted, and its record with it, after the directory was listed.
-    const existence = await Promise.all(orphanedPaths.map((path) => fileStore.exists(path)));
-    return orphanedPaths.filter((_, index) => existence[index]);
+    const existsFlags = await Promise.all(orphanedPaths.map((path) => fileStore.exists(path)));
+    return orphanedPaths.filter((_, index) => existsFlags[index]);
   });
 }
 
-/** Maps each of `sourcePaths` to the pages rendered from it. Those pages have no entry of their own. */
+/** Maps each of `sourcePaths` to the paths of its rendered pages. A rendered page is not a key. */
 function groupRenderedPaths(sourcePaths: readonly string[]): Map<string, string[]> {
   const renderedPathsByPath = new Map<string, string[]>(sourcePaths.map((path) => [path, []]));
   for (const path of sourcePaths) {
@@ -64,8 +64,9 @@ function groupRenderedPaths(sourcePaths: readonly string[]): Map<string, string[
 }
 
 /**
- * Lists the source files that nothing uses, in no order. A PDF or TIFF stands for its rendered pages.
- * `getOpenDrafts` returns the drafts in memory, whose files can be without rows on a full phone.
+ * Lists the unreferenced source files, unordered. A PDF, TIFF or Wallet file replaces its rendered
+ * pages. `getOpenDrafts` returns the drafts in memory, whose files can lack rows while storage is
+ * full.
  */
 export async function listRecoveredFiles(
   dependencies: RecoveryDependencies,
@@ -133,33 +134,36 @@ function createDraftFile(
   };
 }
 
-/** Takes the oldest of `files`, in whole documents, until it has `RECOVERED_DRAFT_PAGE_COUNT` pages. */
+/**
+ * Creates a draft from the oldest of `files`. It adds one document's files at a time, until it has
+ * at least `RECOVERED_DRAFT_PAGE_COUNT` pages.
+ */
 export async function createRecoveredDraft(
   dependencies: Dependencies<'clock' | 'fileStore' | 'idGenerator'>,
   files: readonly RecoveredFile[],
 ): Promise<Draft> {
-  const takenFiles: RecoveredFile[] = [];
+  const selectedFiles: RecoveredFile[] = [];
   let pageCount = 0;
   for (const group of await groupByDocument(dependencies.fileStore, files)) {
     if (pageCount >= RECOVERED_DRAFT_PAGE_COUNT) break;
-    takenFiles.push(...group);
+    selectedFiles.push(...group);
     for (const file of group) pageCount += file.estimatedPageCount;
   }
   return {
     ...createDraft(dependencies),
     isRecovered: true,
-    files: takenFiles.map(({ path }, index) => createDraftFile(dependencies, path, index + 1)),
+    files: selectedFiles.map(({ path }, index) => createDraftFile(dependencies, path, index + 1)),
   };
 }
 
-/** False for a file that the owner added to the recovered draft, which has a copy elsewhere. */
+/** True if `file` was recovered into `draft`, and false if the user added it afterwards. */
 export function isRecoveredFile(draft: Draft, file: DraftFile): boolean {
-  return draft.isRecovered && !wasAddedTo(file.path, draft.id);
+  return draft.isRecovered && !hasDocumentKey(file.path, draft.id);
 }
 
 /**
- * Ends the import of a recovered file without deleting it, since it can be the only copy. The pages
- * that were once rendered from it are imported in its place.
+ * Marks the recovered `file` as unreadable with `failure`, and queues its rendered pages for import
+ * instead. `file` is not deleted, because it can be the only copy.
  */
 export async function skipRecoveredFile(
   dependencies: RecoveryDependencies & Dependencies<'idGenerator'>,
@@ -176,8 +180,10 @@ export async function skipRecoveredFile(
     );
     return {
       ...draft,
-      files: draft.files.flatMap((other): DraftFile[] =>
-        other.id === file.id ? [{ ...other, isUnreadable: true }, ...renderedFiles] : [other],
+      files: draft.files.flatMap((draftFile): DraftFile[] =>
+        draftFile.id === file.id
+          ? [{ ...draftFile, isUnreadable: true }, ...renderedFiles]
+          : [draftFile],
       ),
       failures: [...draft.failures.filter(({ fileName }) => fileName !== file.name), failure],
     };
@@ -185,7 +191,7 @@ export async function skipRecoveredFile(
   await holder.storeDraft();
 }
 
-/** Lists the files of a recovered draft that a restore has since given back to a document. */
+/** Lists the files of the recovered `draft` that a document refers to again after a restore. */
 export async function listRestoredFiles(reader: SqlReader, draft: Draft): Promise<DraftFile[]> {
   const rows = await reader.query<{ path: string }>(
     `SELECT value AS path FROM json_each(?)

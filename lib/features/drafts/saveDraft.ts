@@ -4,7 +4,10 @@ import { documentInfoSchema } from '@/lib/features/documents/documentInfoSchema'
 import { getDocument, insertDocument } from '@/lib/features/documents/documentRows';
 import { isPageEdited } from '@/lib/features/pages/page';
 import { indexDocumentInfo } from '@/lib/features/search/searchIndex';
-import { cancelFileDeletions } from '@/lib/features/storage/fileDeletions';
+import {
+  cancelFileDeletions,
+  type DeletionDependencies,
+} from '@/lib/features/storage/fileDeletions';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 
 import {
@@ -15,26 +18,26 @@ import {
   type DraftFile,
   type DraftPage,
 } from './draft';
-import { commitAndCleanUp, deleteStaleVariants, type CleanupDependencies } from './draftCleanup';
+import { commitAndDeleteFiles, deleteStaleVariants } from './draftCleanup';
 import { deleteDraftRows, isDraftStored } from './draftRows';
 import { getDefaultInfo, getOriginalFile } from './draftTitles';
-import { assertSavable, insertDraftPage } from './savedPages';
+import { assertDraftSavable, insertDraftPage } from './savedPages';
 import { planSeparateDocuments, type DocumentPlan } from './separateDocuments';
 
-export type SaveDependencies = CleanupDependencies & Dependencies<'clock' | 'events'>;
+export type SaveDependencies = DeletionDependencies & Dependencies<'clock' | 'events'>;
 
 type SharedInfo = Omit<DocumentInfo, 'title'>;
 
 const sharedInfoSchema = documentInfoSchema.omit({ title: true });
 
-function matchesFile(pages: readonly DraftPage[], file: DraftFile): boolean {
+function isUneditedCopyOfFile(pages: readonly DraftPage[], file: DraftFile): boolean {
   return (
     pages.length === file.pageCount &&
     pages.every((page, index) => page.origin?.pageIndex === index && !isPageEdited(page))
   );
 }
 
-/** The category can be deleted while a draft that names it is stored. */
+/** Returns `id`, or null if that category was deleted after the draft was stored. */
 async function resolveCategoryId(reader: SqlReader, id: string | null): Promise<string | null> {
   const [row] = await reader.query<{ id: string }>('SELECT id FROM categories WHERE id = ?', [id]);
   return row?.id ?? null;
@@ -55,7 +58,7 @@ async function insertPlannedDocument(
     pageCount: pages.length,
     sourceType: combineSourceTypes(listUsedFiles(draft, pages).map((file) => file.sourceType)),
     originalPath: originalFile?.path ?? null,
-    isEdited: originalFile !== null && !matchesFile(pages, originalFile),
+    isEdited: originalFile !== null && !isUneditedCopyOfFile(pages, originalFile),
     createdAt: time,
     updatedAt: time,
     lastOpenedAt: null,
@@ -72,10 +75,10 @@ async function saveDocuments(
   plans: readonly DocumentPlan[],
   info: SharedInfo,
 ): Promise<void> {
-  assertSavable(draft);
+  assertDraftSavable(draft);
   await deleteStaleVariants(dependencies, draft.pages);
   const time = dependencies.clock.getTime();
-  await commitAndCleanUp(dependencies, async (transaction) => {
+  await commitAndDeleteFiles(dependencies, async (transaction) => {
     const isStored = await isDraftStored(transaction, draft.id);
     for (const plan of plans) {
       if (await getDocument(transaction, plan.id)) continue;
@@ -92,8 +95,8 @@ async function saveDocuments(
 }
 
 /**
- * Saves the draft as one new document and returns its id. Fields missing from `info` take their
- * defaults. A repeated call returns the same id. If it rejects, the draft is unchanged.
+ * Saves `draft` as one new document and returns its id. Fields missing from `info` take their
+ * defaults. A repeated call returns the same id. A rejection leaves `draft` unchanged.
  */
 export async function saveDraft(
   dependencies: SaveDependencies,
@@ -108,7 +111,10 @@ export async function saveDraft(
   return plan.id;
 }
 
-/** Saves the documents of `planSeparateDocuments` in one transaction and returns their ids. */
+/**
+ * Saves `draft` as the documents of `planSeparateDocuments` in one transaction, and returns their
+ * ids.
+ */
 export async function saveSeparateDocuments(
   dependencies: SaveDependencies,
   draft: Draft,

@@ -8,16 +8,16 @@ import { listPageImages } from '@/lib/features/pages/pageRows';
 
 import { adoptAutomaticRotations } from './corrections';
 import {
-  appendUnseenPages,
+  appendConcurrentlyAddedPages,
   combineSourceTypes,
   getPagesKey,
   listUsedFiles,
   type Draft,
 } from './draft';
-import { commitAndCleanUp, deleteStaleVariants } from './draftCleanup';
+import { commitAndDeleteFiles, deleteStaleVariants } from './draftCleanup';
 import { deleteDraftRows } from './draftRows';
 import { editSavedPage } from './editSavedPage';
-import { assertSavable, insertDraftPage } from './savedPages';
+import { assertDraftSavable, insertDraftPage } from './savedPages';
 import type { SaveDependencies } from './saveDraft';
 
 export class DocumentDeletedError extends Error {
@@ -27,7 +27,10 @@ export class DocumentDeletedError extends Error {
   }
 }
 
-/** Updates only what the draft changed, which keeps the results that recognition stored since. */
+/**
+ * Writes only the differences between `draft` and `savedPages`, which preserves the recognition
+ * results that were stored while `draft` was open.
+ */
 async function writePages(
   transaction: Transaction,
   documentId: string,
@@ -49,7 +52,7 @@ async function writePages(
   }
 }
 
-/** `document` is as it was before the draft. */
+/** Returns the source type of `document` after `draft` is applied to it. */
 export function getSourceType(document: LibraryDocument, draft: Draft): SourceType {
   const addedTypes = listUsedFiles(draft, draft.pages).map((file) => file.sourceType);
   return combineSourceTypes(
@@ -61,7 +64,9 @@ export function hasSavedPage(draft: Draft): boolean {
   return draft.pages.some((page) => page.origin === null);
 }
 
-/** Updates the row of `document`, as it was before the draft, for the pages of `draft`. */
+/**
+ * Updates the row of `document` for the pages of `draft`. `document` is the state before the edits.
+ */
 export async function writeDocument(
   transaction: Transaction,
   document: LibraryDocument,
@@ -84,7 +89,10 @@ export async function writeDocument(
   );
 }
 
-/** Writes the draft to its document and deletes its rows. `document` is as it was before. */
+/**
+ * Writes `draft` to its document and deletes the draft's rows. The returned `document` is the state
+ * before the edits.
+ */
 export async function applyPageEdits(
   transaction: Transaction,
   draft: Draft,
@@ -93,7 +101,10 @@ export async function applyPageEdits(
   const document = draft.documentId && (await getDocument(transaction, draft.documentId));
   if (!document) throw new DocumentDeletedError(draft.documentId);
   const savedPages = await listPageImages(transaction, document.id);
-  const mergedDraft = adoptAutomaticRotations(appendUnseenPages(draft, savedPages), savedPages);
+  const mergedDraft = adoptAutomaticRotations(
+    appendConcurrentlyAddedPages(draft, savedPages),
+    savedPages,
+  );
   if (getPagesKey(savedPages) !== getPagesKey(mergedDraft.pages)) {
     await writePages(transaction, document.id, mergedDraft, savedPages);
     await writeDocument(transaction, document, mergedDraft, time);
@@ -103,13 +114,13 @@ export async function applyPageEdits(
 }
 
 /**
- * Applies an Edit Pages draft to its document. If it rejects, both are unchanged.
- * Rejects with `DocumentDeletedError` if the document was deleted while the draft was open.
+ * Applies the Edit Pages `draft` to its document. A rejection leaves both unchanged. Rejects with
+ * `DocumentDeletedError` if the document was deleted while `draft` was open.
  */
 export async function savePageEdits(dependencies: SaveDependencies, draft: Draft): Promise<void> {
-  assertSavable(draft);
+  assertDraftSavable(draft);
   await deleteStaleVariants(dependencies, draft.pages);
-  const { document } = await commitAndCleanUp(dependencies, (transaction) =>
+  const { document } = await commitAndDeleteFiles(dependencies, (transaction) =>
     applyPageEdits(transaction, draft, dependencies.clock.getTime()),
   );
 

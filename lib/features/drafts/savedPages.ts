@@ -11,7 +11,7 @@ import { indexPage } from '@/lib/features/search/searchIndex';
 import { listPendingFiles, type Draft, type DraftPage, type PageContent } from './draft';
 import { getPageContent } from './draftRows';
 
-export function assertSavable(draft: Draft): void {
+export function assertDraftSavable(draft: Draft): void {
   if (draft.pages.length === 0) throw new RangeError(`Draft ${draft.id} has no pages`);
   const pendingFileCount = listPendingFiles(draft).length;
   if (pendingFileCount > 0) {
@@ -19,7 +19,7 @@ export function assertSavable(draft: Draft): void {
   }
 }
 
-/** Adds the page to the document, pending recognition. */
+/** Inserts and indexes `page` with its `textLayer` and `codes`, and queues it for recognition. */
 export async function insertNewPage(
   transaction: Transaction,
   page: PageImage & Pick<Page, 'documentId' | 'orderIndex'>,
@@ -40,7 +40,10 @@ export async function insertNewPage(
   await indexPage(transaction, page.id);
 }
 
-/** `insertNewPage` with the content that the draft stores. Call it before deleting the draft's rows. */
+/**
+ * Inserts a draft's page into `documentId` at `orderIndex`, with the content in its `draft_pages`
+ * row. Call it before deleting the draft's rows.
+ */
 export async function insertDraftPage(
   transaction: Transaction,
   { origin: _origin, ...image }: DraftPage,

@@ -10,25 +10,52 @@ import { parseSourcePath } from './sourcePaths';
 const titleSchema = documentInfoSchema.shape.title;
 
 export interface DocumentPlan {
-  /** Taken from the draft, so that saving it twice cannot create a second document. */
+  /** The id of the draft or of one of its files, which makes a repeated save idempotent. */
   id: string;
   title: string;
   hasDefaultTitle: boolean;
   pages: DraftPage[];
 }
 
-/** Recovered scans stay together with the pages of the document that they came from. */
+/**
+ * Returns the key that groups files into documents: `id`, or for a recovered scan the document key
+ * in `path`.
+ */
 function getGroupKey({ id, path, sourceType }: DraftFile, isRecovered: boolean): string {
   if (sourceType !== 'scan' || !isRecovered) return id;
   return parseSourcePath(path)?.documentKey ?? sourceType;
 }
 
-/** Shortens `title` if the number would make it too long. */
+/**
+ * Appends `documentNumber` to `title`, which is truncated so that the result fits
+ * `MAX_TITLE_LENGTH`.
+ */
 function getNumberedTitle(title: string, documentNumber: number): string {
   const maxLength =
     MAX_TITLE_LENGTH - captureStrings.formatNumberedTitle('', documentNumber).length;
   const baseTitle = countCharacters(title) > maxLength ? truncateText(title, maxLength) : title;
   return captureStrings.formatNumberedTitle(baseTitle, documentNumber);
+}
+
+/** Groups the pages of `draft` by `getGroupKey`. A group's document id is its first file's id. */
+function groupPagesByDocumentId(draft: Draft): Map<string, DraftPage[]> {
+  const documentIdsByKey = new Map<string, string>();
+  const documentIdsByFileId = new Map<string, string>();
+  for (const file of draft.files) {
+    const key = getGroupKey(file, draft.isRecovered);
+    const documentId = documentIdsByKey.get(key) ?? file.id;
+    documentIdsByKey.set(key, documentId);
+    documentIdsByFileId.set(file.id, documentId);
+  }
+
+  const pagesByDocumentId = new Map<string, DraftPage[]>();
+  for (const page of draft.pages) {
+    const documentId = (page.origin && documentIdsByFileId.get(page.origin.fileId)) ?? draft.id;
+    const pages = pagesByDocumentId.get(documentId) ?? [];
+    pages.push(page);
+    pagesByDocumentId.set(documentId, pages);
+  }
+  return pagesByDocumentId;
 }
 
 /**
@@ -41,19 +68,7 @@ export function planSeparateDocuments(
   usesFileNames: boolean,
   typedTitle?: string,
 ): DocumentPlan[] {
-  const documentIdsByKey = new Map<string, string>();
-  const documentIdsByFileId = new Map<string | undefined, string | undefined>();
-  for (const file of draft.files) {
-    const key = getGroupKey(file, draft.isRecovered);
-    if (!documentIdsByKey.has(key)) documentIdsByKey.set(key, file.id);
-    documentIdsByFileId.set(file.id, documentIdsByKey.get(key));
-  }
-  const pagesByDocumentId = new Map<string, DraftPage[]>();
-  for (const page of draft.pages) {
-    const documentId = documentIdsByFileId.get(page.origin?.fileId) ?? draft.id;
-    pagesByDocumentId.set(documentId, [...(pagesByDocumentId.get(documentId) ?? []), page]);
-  }
-
+  const pagesByDocumentId = groupPagesByDocumentId(draft);
   const defaultTitle = titleSchema.parse(getDefaultInfo(draft).title);
   const baseTitle = titleSchema.safeParse(typedTitle).data ?? defaultTitle;
   return [...pagesByDocumentId].map(([id, pages], index) => {

@@ -2,7 +2,7 @@ import { WALLET_FORMATS } from '@/lib/features/pages/walletPass';
 import { SOURCES_DIRECTORY } from '@/lib/features/storage/directories';
 
 /**
- * What the name of a source file records, so that its pages can be put in order without a database:
+ * The fields in a source file's name, which order recovered pages without a database:
  * `<time>_<index>_<scan|file>_<document key>_<file key>[_<page index>].<extension>`.
  */
 export interface SourceName {
@@ -34,18 +34,20 @@ export function createSourcePath(file: {
   return `${SOURCES_DIRECTORY}/${name}.${file.extension}`;
 }
 
-/** Returns null for a file of format version 1, whose name is only a UUID. */
+/**
+ * Returns the fields in the name of `path`, or null for a format version 1 name, which is a UUID.
+ */
 export function parseSourcePath(path: string): SourceName | null {
   const [, time, kind, documentKey] = SOURCE_NAME_PATTERN.exec(path) ?? [];
   return documentKey ? { addedAt: Number(time), isScan: kind === 'scan', documentKey } : null;
 }
 
 /** True if the file at `path` was first added to the draft or document with the id `documentId`. */
-export function wasAddedTo(path: string, documentId: string): boolean {
+export function hasDocumentKey(path: string, documentId: string): boolean {
   return parseSourcePath(path)?.documentKey === documentId.slice(0, KEY_LENGTH);
 }
 
-/** `filePath` is a PDF, a TIFF or a Wallet file. */
+/** Returns the path of the image of `pageIndex` in `filePath`, a PDF, TIFF or Wallet file. */
 export function getRenderedPagePath(filePath: string, pageIndex: number): string {
   return filePath.replace(/\.\w+$/, `_${String(pageIndex).padStart(3, '0')}.jpg`);
 }

@@ -6,14 +6,17 @@ import { indexDocumentInfo } from '@/lib/features/search/searchIndex';
 import { captureStrings } from '@/lib/i18n/strings';
 
 import type { Draft } from './draft';
-import { commitAndCleanUp, deleteStaleVariants } from './draftCleanup';
+import { commitAndDeleteFiles, deleteStaleVariants } from './draftCleanup';
 import { getDefaultInfo } from './draftTitles';
 import { movePages, orderPages } from './movePages';
-import { assertSavable } from './savedPages';
+import { assertDraftSavable } from './savedPages';
 import type { SaveDependencies } from './saveDraft';
 import { applyPageEdits, getSourceType, hasSavedPage, writeDocument } from './savePageEdits';
 
-/** Proposes the information for pages that leave `document`. Its notes and its star stay with it. */
+/**
+ * Returns the initial information for pages that are split from `document`. Only its title and
+ * category are inherited.
+ */
 export function getSplitInfo(draft: Draft, document: LibraryDocument | null): DocumentInfo {
   const defaultInfo = getDefaultInfo(draft);
   if (!document) return defaultInfo;
@@ -25,8 +28,9 @@ export function getSplitInfo(draft: Draft, document: LibraryDocument | null): Do
 }
 
 /**
- * Saves an Edit Pages draft, and moves `pageIds` to a new document in the same transaction. Returns
- * that document's id. It rejects like `savePageEdits`, and if either document would have no page.
+ * Saves the Edit Pages `draft`, moves `pageIds` to a new document with `info` in the same
+ * transaction, and returns that document's id. Rejects like `savePageEdits`, and if either document
+ * would be empty.
  */
 export async function splitPages(
   dependencies: SaveDependencies,
@@ -39,18 +43,19 @@ export async function splitPages(
   if (movedPages.length === 0 || movedPages.length === draft.pages.length) {
     throw new RangeError(`pageIds names ${movedPages.length} of ${draft.pages.length} pages`);
   }
-  assertSavable(draft);
+  assertDraftSavable(draft);
   await deleteStaleVariants(dependencies, draft.pages);
   const time = dependencies.clock.getTime();
 
-  const oldDocumentId = await commitAndCleanUp(dependencies, async (transaction) => {
+  const oldDocumentId = await commitAndDeleteFiles(dependencies, async (transaction) => {
     const { document, mergedDraft } = await applyPageEdits(transaction, draft, time);
     const movedDraft = { ...draft, pages: movedPages };
     const keptPages = mergedDraft.pages.filter(({ id }) => !pageIds.includes(id));
     const keptDraft = { ...draft, pages: keptPages };
-    // The imported file would disclose the pages that stay, so it moves only if none of them does.
-    const movesOriginal = hasSavedPage(movedDraft) && !hasSavedPage(keptDraft);
-    const originalPath = movesOriginal ? document.originalPath : null;
+    // The original would disclose the remaining pages, so it moves only if none of its pages
+    // remains.
+    const shouldMoveOriginal = hasSavedPage(movedDraft) && !hasSavedPage(keptDraft);
+    const originalPath = shouldMoveOriginal ? document.originalPath : null;
     await insertDocument(transaction, {
       ...validInfo,
       id: draft.id,
@@ -64,7 +69,7 @@ export async function splitPages(
       lastOpenedAt: null,
     });
     await indexDocumentInfo(transaction, draft.id);
-    // The page with the expiry can be in either part.
+    // Either document can have the page that the expiry was extracted from.
     await copyReadReminder(transaction, document.id, draft.id);
     await movePages(transaction, movedPages, draft.id);
     await orderPages(transaction, keptPages);

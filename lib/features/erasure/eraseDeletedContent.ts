@@ -12,7 +12,7 @@ export async function getErasureRequestCount(reader: SqlReader): Promise<number>
 
 /**
  * Removes every byte of deleted rows from the search index, the database file and its log. The
- * requests are cleared last, so they outlast a kill, a failure or a false `shouldContinue`.
+ * requests are cleared last, so they persist after a kill, a failure or a false `shouldContinue`.
  */
 export async function eraseDeletedContent(
   database: Database,

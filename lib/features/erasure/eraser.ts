@@ -3,24 +3,25 @@ import {
   type DeletionDependencies,
 } from '@/lib/features/storage/fileDeletions';
 import { getDatabaseByteCount } from '@/lib/features/storage/storageUsage';
-import { createBackgroundLoop } from '@/lib/foundation/async/backgroundLoop';
+import { createBackgroundLoop, type ShouldContinue } from '@/lib/foundation/async/backgroundLoop';
 import type { Worker } from '@/lib/foundation/async/worker';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 
 import { eraseDeletedContent, getErasureRequestCount } from './eraseDeletedContent';
 
-// An erasure rewrites the whole database, so a larger one collects deletions for longer first.
+// An erasure rewrites the entire database, so the delay that batches deletions grows with its size.
 export const MIN_ERASURE_DELAY_MS = 1000;
 const DATABASE_BYTES_PER_DELAY_MS = 5000;
 
-/** Carries out what deletions have recorded: it deletes files at once, and erases rows soon after. */
+/** Processes the deletion records: it deletes files immediately, and erases rows after a delay. */
 export interface Eraser extends Worker {
   /**
-   * Runs `presentScreen` and postpones erasures until it settles. VACUUM holds a copy of the database
-   * in memory, for which Android would end the app behind a picker or the scanner.
+   * Runs `presentScreen` and postpones erasures until it settles. VACUUM holds a copy of the
+   * database in memory, which can make Android kill the app while a picker or the scanner is in the
+   * foreground.
    */
   pauseDuring<Result>(presentScreen: () => Promise<Result>): Promise<Result>;
-  /** Resolves when nothing is left to do but wait for the delay. */
+  /** Resolves when no pass is running. An erasure can still be scheduled. */
   waitUntilIdle(): Promise<void>;
 }
 
@@ -32,19 +33,21 @@ export function createEraser(
   const erasureLoop = createBackgroundLoop(
     dependencies,
     'eraseDeletedContent',
-    async (shouldContinue) => {
-      if (!isErasureScheduled || openScreens.size > 0) return;
-      await eraseDeletedContent(
-        database,
-        async () => (await shouldContinue()) && openScreens.size === 0,
-      );
-      isErasureScheduled = false;
-      checkLoop.wake();
-    },
+    runScheduledErasure,
   );
-  let isErasureScheduled = false;
   const openScreens = new Set<() => Promise<unknown>>();
+  let isErasureScheduled = false;
   let cancelDelay = (): void => {};
+
+  async function runScheduledErasure(shouldContinue: ShouldContinue): Promise<void> {
+    if (!isErasureScheduled || openScreens.size > 0) return;
+    await eraseDeletedContent(
+      database,
+      async () => (await shouldContinue()) && openScreens.size === 0,
+    );
+    isErasureScheduled = false;
+    checkLoop.wake();
+  }
 
   async function checkDeletions(): Promise<void> {
     await deleteRecordedFiles(dependencies);
@@ -60,7 +63,8 @@ export function createEraser(
   events.on('recognitionChanged', checkLoop.wake);
   events.on('filesDeleted', checkLoop.wake);
   appLifecycle.subscribe((state) => {
-    // The system suspends timers in the background, so the delay could last until the next visit.
+    // The system suspends timers in the background, which would postpone the erasure until the next
+    // foreground.
     if (state === 'background') erasureLoop.wake();
   });
 
@@ -73,7 +77,8 @@ export function createEraser(
       await Promise.all([checkLoop.stop(), erasureLoop.stop()]);
       cancelDelay();
       isErasureScheduled = false;
-      // The workers stop when Android destroys the activity, whose open screens then never settle.
+      // The workers stop when Android destroys the activity, after which its `presentScreen` calls
+      // never settle.
       openScreens.clear();
     },
     async pauseDuring(presentScreen) {

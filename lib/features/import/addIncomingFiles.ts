@@ -5,10 +5,10 @@ import type {
   ImportFailure,
   ImportFailureCause,
 } from '@/lib/features/drafts/draft';
-import type { CleanupDependencies } from '@/lib/features/drafts/draftCleanup';
 import type { DraftHolder } from '@/lib/features/drafts/draftHolder';
 import { ImportError, MAX_FILE_BYTE_COUNT } from '@/lib/features/drafts/importError';
 import { createSourcePath } from '@/lib/features/drafts/sourcePaths';
+import type { DeletionDependencies } from '@/lib/features/storage/fileDeletions';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import type { FileStore, IncomingFile } from '@/lib/services/fileStore';
@@ -18,16 +18,16 @@ import { detectFileFormat, type FileFormat } from './fileFormat';
 
 export type ImportSource = 'camera' | 'files';
 
-export type IncomingDependencies = CleanupDependencies &
+export type IncomingDependencies = DeletionDependencies &
   Dependencies<'checksum' | 'clock' | 'idGenerator'>;
 
 type AcceptedFile = IncomingFile & { format: FileFormat };
 
-/** Returns false if the temporary copy at `uri` was already taken, or the system removed it. */
+/** Returns false if the temporary copy at `uri` was already moved, or the system deleted it. */
 export function hasIncomingFile(fileStore: FileStore, uri: string): Promise<boolean> {
   return fileStore.openIncoming(uri).then(
     (reader) => reader.close().then(() => true),
-    // The rejection is the answer.
+    // `openIncoming` rejects for a missing file.
     () => false,
   );
 }
@@ -74,8 +74,8 @@ function appendFiles(
 }
 
 /**
- * Adds `incomingFiles` to the draft as pending files or failures, and stores it. No file is moved
- * before that, so after a kill the draft knows each file that it should have.
+ * Adds `incomingFiles` to the draft of `holder` as pending files or failures, and stores the draft.
+ * No file is moved before that write, so an import can resume with every file after a kill.
  */
 export async function addIncomingFiles(
   dependencies: IncomingDependencies,

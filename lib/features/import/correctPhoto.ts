@@ -12,15 +12,19 @@ export type CorrectionDependencies = Dependencies<
   'cornerDetector' | 'fileStore' | 'imageProcessor' | 'logger'
 >;
 
-/** The system scanner has straightened its pages, and a recovered page may be one of them. */
-export function mayBePhoto(draft: Draft, file: DraftFile): boolean {
+/**
+ * True if `file` is eligible for `correctPhoto`. Scans are already straightened, and a recovered
+ * file of `draft` can be a scan.
+ */
+export function isCorrectableFile(draft: Draft, file: DraftFile): boolean {
   const hasRenderedPages = file.path.endsWith('.tif') || getWalletFormat(file.path) !== null;
   return file.sourceType === 'image' && !hasRenderedPages && !isRecoveredFile(draft, file);
 }
 
 /**
- * Returns `page` straightened and cleaned, with its thumbnail, if the detector is confident.
- * Otherwise, and if a step fails, it returns `page`. It rejects only if storage is full.
+ * Returns `page` with `applyCorrection` and a rendered thumbnail if the corner detection is
+ * confident. Otherwise, or if a step fails, returns `page` unchanged. Rejects only if storage is
+ * full.
  */
 export async function correctPhoto(
   dependencies: CorrectionDependencies,

@@ -29,7 +29,9 @@ function hasSignature(bytes: Uint8Array, signature: string, offset: number): boo
   );
 }
 
-/** PDF viewers accept bytes before the header, such as a byte order mark or mail headers. */
+/**
+ * True if `%PDF-` occurs anywhere in `bytes`. PDF viewers accept a prefix, such as mail headers.
+ */
 function hasPdfHeader(bytes: Uint8Array): boolean {
   const percentSign = '%'.charCodeAt(0);
   return bytes.some((byte, offset) => byte === percentSign && hasSignature(bytes, '%PDF-', offset));
@@ -69,8 +71,8 @@ async function readFormat(reader: FileReader, checksum: Checksum): Promise<FileF
 }
 
 /**
- * Identifies an incoming file by its content, without decoding it. Rejects with `ImportError` if it is
- * not a PDF, an image or a Wallet file, or if its size or its header exceeds a limit.
+ * Detects the format of the incoming file at `uri` from its header, without decoding it. Rejects
+ * with `ImportError` if it is not a PDF, an image or a Wallet file, or if it exceeds a limit.
  */
 export async function detectFileFormat(
   { checksum, fileStore }: Dependencies<'checksum' | 'fileStore'>,

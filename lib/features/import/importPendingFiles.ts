@@ -8,8 +8,8 @@ import {
 import { appendImportedPage, replaceFile } from '@/lib/features/drafts/draftEdits';
 import type { DraftHolder } from '@/lib/features/drafts/draftHolder';
 import { insertImportedPage } from '@/lib/features/drafts/draftRows';
-import { isRecoveredFile, skipRecoveredFile } from '@/lib/features/drafts/recoveredFiles';
 import { ImportError, MAX_PAGE_COUNT } from '@/lib/features/drafts/importError';
+import { isRecoveredFile, skipRecoveredFile } from '@/lib/features/drafts/recoveredFiles';
 import { getRenderedPagePath } from '@/lib/features/drafts/sourcePaths';
 import { NO_EDITS } from '@/lib/features/pages/page';
 import { ensureVariant, getDerivedDirectory } from '@/lib/features/pages/pageFiles';
@@ -18,7 +18,7 @@ import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import { logError } from '@/lib/services/logger';
 
 import { hasIncomingFile, type IncomingDependencies } from './addIncomingFiles';
-import { correctPhoto, mayBePhoto, type CorrectionDependencies } from './correctPhoto';
+import { correctPhoto, isCorrectableFile, type CorrectionDependencies } from './correctPhoto';
 import {
   openPageSource,
   type PageSource,
@@ -31,38 +31,50 @@ export type ImportDependencies = IncomingDependencies &
   PageSourceDependencies &
   CorrectionDependencies;
 
-/** Removing a file from the draft, or closing the draft, cancels that file's import. */
+/**
+ * Returns the draft of `holder`, or null if it was closed or `fileId` was removed, which cancels
+ * that file's import.
+ */
 function getDraftOfFile(holder: DraftHolder, fileId: string): Draft | null {
   const draft = holder.getDraft();
   return draft?.files.some((file) => file.id === fileId) ? draft : null;
 }
 
-/** Every incoming file is moved before a page is rendered: the system can remove a temporary copy. */
+/**
+ * Returns the next pending file of `draft`. Incoming files come first, because the system can
+ * delete a temporary copy.
+ */
 function getNextFile(draft: Draft | null): DraftFile | undefined {
   const files = draft ? listPendingFiles(draft) : [];
   return files.find((file) => file.incomingUri !== null) ?? files[0];
 }
 
-/** Returns the file that a running import is correcting, which is in the store but has no page yet. */
+/**
+ * Returns the file of `draft` that a running import is correcting: it is stored, and has no page
+ * yet.
+ */
 export function findPendingPhoto(draft: Draft): DraftFile | null {
   const file = getNextFile(draft);
-  return file?.incomingUri === null && mayBePhoto(draft, file) ? file : null;
+  return file?.incomingUri === null && isCorrectableFile(draft, file) ? file : null;
 }
 
-/** Awaits `reading`, and rethrows its error as a `ImportError` unless storage is full. */
+/** Awaits `operation`, and rethrows its error as an `ImportError` unless storage is full. */
 function rethrowAsImportError<Result>(
   { logger }: ImportDependencies,
-  reading: Promise<Result>,
+  operation: Promise<Result>,
 ): Promise<Result> {
-  return reading.catch((error) => {
+  return operation.catch((error) => {
     if (error instanceof ImportError || isStorageFullError(error)) throw error;
     logError(logger, 'readImportedFile', error);
     throw new ImportError('damaged');
   });
 }
 
-/** It needs no database write, and does nothing for a file that was moved before a restart. */
-function moveFileIn(
+/**
+ * Moves `incomingUri` to `file.path` without a database write. A file that was moved before a
+ * restart is only marked as moved.
+ */
+function moveFileToStore(
   { fileStore, storageMutex }: ImportDependencies,
   holder: DraftHolder,
   file: DraftFile,
@@ -78,7 +90,10 @@ function moveFileIn(
   });
 }
 
-/** Stores the page with its thumbnail. `file` already counts the page as imported. */
+/**
+ * Stores the last imported page of `file`, at index `file.importedPageCount - 1`, with its
+ * thumbnail.
+ */
 async function storePage(
   dependencies: ImportDependencies,
   holder: DraftHolder,
@@ -96,7 +111,7 @@ async function storePage(
     origin: { fileId: file.id, pageIndex },
   };
   const initialDraft = holder.getDraft();
-  const isPhoto = initialDraft !== null && mayBePhoto(initialDraft, file);
+  const isPhoto = initialDraft !== null && isCorrectableFile(initialDraft, file);
   const renderedPaths = renderedUri === null ? [] : [page.sourcePath];
 
   let isStored = false;
@@ -127,7 +142,7 @@ async function storePage(
   }
 }
 
-/** `file` already counts the page as imported. */
+/** Imports the page at index `file.importedPageCount - 1` of `source`. */
 async function importPage(
   dependencies: ImportDependencies,
   holder: DraftHolder,
@@ -169,9 +184,9 @@ async function importPages(
 }
 
 /**
- * Imports the draft's pending files one page at a time, including files that are added meanwhile.
- * A file that cannot be read is removed with its pages, unless it was recovered. It rejects if a
- * write fails; the files then stay pending, and the next call resumes at the first missing page.
+ * Imports the pending files of `holder` page by page, including files that are added meanwhile. An
+ * unreadable file is removed with its pages, unless it was recovered. Rejects if a write fails; the
+ * files then stay pending, and the next call resumes at the first missing page.
  */
 export async function importPendingFiles(
   dependencies: ImportDependencies,
@@ -180,7 +195,7 @@ export async function importPendingFiles(
   for (let file = getNextFile(holder.getDraft()); file; file = getNextFile(holder.getDraft())) {
     try {
       if (file.incomingUri === null) await importPages(dependencies, holder, file);
-      else await moveFileIn(dependencies, holder, file, file.incomingUri);
+      else await moveFileToStore(dependencies, holder, file, file.incomingUri);
     } catch (error) {
       const draft = getDraftOfFile(holder, file.id);
       if (!draft) continue;

@@ -7,7 +7,7 @@ type CaptureDependencies = Dependencies<'logger' | 'settingsStore'>;
 
 const OPEN_CAPTURE_KEY = 'openCapture';
 
-/** A failed write is only logged, because a full phone must still be able to scan. */
+/** Stores `kind`. A failed write is only logged, so that scanning works on full storage. */
 function storeOpenCapture(
   { logger, settingsStore }: CaptureDependencies,
   kind: CaptureKind | null,
@@ -18,8 +18,8 @@ function storeOpenCapture(
 }
 
 /**
- * Stores `kind` until `presentScreen` settles. It never settles if Android ends the app, or only its
- * activity, behind the scanner or a picker.
+ * Stores `kind` until `presentScreen` settles. It never settles if Android kills the app or its
+ * activity while the scanner or a picker is in the foreground.
  */
 export async function trackCapture<Result>(
   dependencies: CaptureDependencies,

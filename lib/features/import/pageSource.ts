@@ -12,7 +12,10 @@ import { listTiffPageSizes } from './tiffPages';
 
 export interface SourcePage extends PageContent {
   size: Size;
-  /** The temporary image of a PDF page, a TIFF page or a pass. Null if the imported file itself is the page's image. */
+  /**
+   * The temporary image of a PDF page, a TIFF page or a pass. Null if the imported file is the
+   * page's source image.
+   */
   renderedUri: string | null;
 }
 
@@ -30,10 +33,11 @@ const POINTS_PER_INCH = 72;
 const MAX_SHORT_PDF_PAGE_COUNT = 10;
 const SHORT_PDF_DPI = 300;
 const LONG_PDF_DPI = 200;
-// A scanner can store a whole sheet on a page of one inch. A smaller page is rendered as this size.
+// A scanner can store a full sheet on a one-inch PDF page, so a smaller page is scaled up to this
+// size.
 const MIN_LONG_SIDE_POINTS = 480;
 const MAX_RENDERED_PIXEL_COUNT = 9e6;
-// Below the 16,384 px at which bitmaps and GPU textures fail, for a page like a long till roll.
+// Bitmaps and GPU textures fail at 16,384 px, which a long receipt can reach.
 const MAX_RENDERED_LONG_SIDE = 16_000;
 const RENDERED_JPEG_QUALITY = 0.9;
 
@@ -63,7 +67,7 @@ async function openPdf(
       const { width, height } = await pdf.getPageSize(pageIndex);
       const size = getRenderedSize({ width, height }, pdf.pageCount);
       const renderedUri = await pdf.renderPage(pageIndex, size, RENDERED_JPEG_QUALITY);
-      // A page whose text layer cannot be read still imports, and goes through OCR.
+      // A page with an unreadable text layer is imported without it, and gets its text from OCR.
       const content = await pdf.getPageContent(pageIndex).catch((error: unknown) => {
         logError(logger, 'getPageContent', error);
         return { lines: [], links: [] };

@@ -5,16 +5,22 @@ import { storePageCounts } from '@/lib/features/drafts/draftRows';
 import { getWalletFormat } from '@/lib/features/pages/walletPass';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 
-// In both functions, `file` already counts the unreadable pass as imported.
+// In both functions, `file.importedPageCount` includes the unreadable pass.
 
-/** The passes of a bundle are independent, so the file is refused only if none can be read. */
+/**
+ * True if `file` is a Wallet file that has a later pass or a page in `draft`. The passes of a
+ * bundle are independent, so the file fails only if all of them do.
+ */
 export function canSkipPass(draft: Draft, file: DraftFile): boolean {
   const hasLaterPass = file.importedPageCount !== file.pageCount;
   const hasPage = draft.pages.some(({ origin }) => origin?.fileId === file.id);
   return getWalletFormat(file.path) !== null && (hasLaterPass || hasPage);
 }
 
-/** Adds a failure for the pass, and records that the import continues after it. */
+/**
+ * Appends a failure with `cause` for the pass, and stores the page counts of `file`, so that the
+ * import resumes after it.
+ */
 export async function skipPass(
   { database }: Dependencies<'database'>,
   holder: DraftHolder,
@@ -26,7 +32,7 @@ export async function skipPass(
     ...replaceFile(draft, file),
     failures: [...draft.failures, failure],
   }));
-  // In this order, a kill between the two can repeat the failure, but cannot lose it.
+  // A kill between these writes can duplicate the failure, but cannot lose it.
   await holder.storeDraft();
   await database.runTransaction((transaction) => storePageCounts(transaction, file));
 }

@@ -6,10 +6,13 @@ import {
 import type { Size } from '@/lib/services/geometry';
 import type { TiffDecoder, TiffPageHeader } from '@/lib/services/imageProcessor';
 
-// A fax's pixels are at most about four times as long as wide. A larger ratio is a wrong header.
+// A fax's pixel aspect ratio is at most about 4. A larger ratio indicates an invalid header.
 const MAX_PIXEL_ASPECT_RATIO = 4.5;
 
-/** Stretches the axis with the lower resolution, so that the pixels become square. */
+/**
+ * Returns the size with square pixels: the axis with the lower of `horizontalDpi` and `verticalDpi`
+ * is scaled up.
+ */
 function getProportionalSize({ width, height, horizontalDpi, verticalDpi }: TiffPageHeader): Size {
   const ratio = horizontalDpi / verticalDpi;
   const isPlausible = Math.max(ratio, 1 / ratio) <= MAX_PIXEL_ASPECT_RATIO;
@@ -19,7 +22,10 @@ function getProportionalSize({ width, height, horizontalDpi, verticalDpi }: Tiff
     : { width: Math.round(width / ratio), height };
 }
 
-/** Reads only headers. Rejects with `ImportError` if the file or any page exceeds a limit. */
+/**
+ * Lists the page sizes from the headers of the TIFF at `uri`. Rejects with `ImportError` above
+ * `MAX_PAGE_COUNT` or `MAX_IMAGE_PIXEL_COUNT`.
+ */
 export async function listTiffPageSizes(tiffDecoder: TiffDecoder, uri: string): Promise<Size[]> {
   const pageCount = await tiffDecoder.getPageCount(uri);
   if (pageCount > MAX_PAGE_COUNT) throw new ImportError('tooManyPages');

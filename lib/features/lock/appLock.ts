@@ -18,7 +18,7 @@ export interface AppLock {
   subscribe(listener: () => void): () => void;
   /** Asks for authentication if the app is locked. */
   unlock(): Promise<void>;
-  /** Changes the setting only if authentication succeeds. */
+  /** Authenticates the user, and on success stores `isEnabled`. */
   setEnabled(isEnabled: boolean): Promise<AuthenticationResult>;
 }
 
@@ -39,7 +39,7 @@ export async function createAppLock(
     listeners.forEach((listener) => listener());
   }
 
-  function applyEnabled(isEnabled: boolean): void {
+  function applyLockSetting(isEnabled: boolean): void {
     updateState(isEnabled ? { isEnabled } : { isEnabled, status: 'unlocked' });
     // If the system's cover fails, the `covered` status still hides the content.
     appSwitcherCover
@@ -47,7 +47,7 @@ export async function createAppLock(
       .catch((error) => logError(logger, 'setAppSwitcherCover', error));
   }
 
-  async function authenticate(promptMessage: string): Promise<AuthenticationResult> {
+  async function authenticateUser(promptMessage: string): Promise<AuthenticationResult> {
     isAuthenticating = true;
     const result = await authenticator.authenticate(promptMessage).catch((error) => {
       logError(logger, 'authenticate', error);
@@ -57,12 +57,13 @@ export async function createAppLock(
     return result;
   }
 
-  async function unlock(): Promise<void> {
+  async function requestUnlock(): Promise<void> {
     if (state.status !== 'locked' || isAuthenticating) return;
-    const result = await authenticate(lockStrings.unlockPrompt);
+    const result = await authenticateUser(lockStrings.unlockPrompt);
     // On Android, a recreated activity has a new window, without the system's cover.
-    applyEnabled(state.isEnabled);
-    // Removing the phone's passcode takes that passcode. Staying locked would lose the library.
+    applyLockSetting(state.isEnabled);
+    // Removing the device passcode requires that passcode, and staying locked would make the
+    // library inaccessible.
     const isUnlocked = result === 'success' || result === 'unavailable';
     updateState({
       status: isUnlocked ? 'unlocked' : 'locked',
@@ -81,17 +82,17 @@ export async function createAppLock(
       updateState({ status: lifecycleState === 'active' ? 'unlocked' : 'covered' });
     } else if (lifecycleState === 'active' && isPromptDue) {
       isPromptDue = false;
-      void unlock();
+      void requestUnlock();
     }
   }
 
   if (await isLockEnabled(database)) {
-    applyEnabled(true);
+    applyLockSetting(true);
     updateState({ status: 'locked' });
   }
   appLifecycle.subscribe(handleLifecycleChange);
   events.on('databaseReplaced', ({ cause }) => {
-    if (cause === 'deletion') applyEnabled(false);
+    if (cause === 'deletion') applyLockSetting(false);
   });
 
   return {
@@ -100,14 +101,14 @@ export async function createAppLock(
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    unlock,
+    unlock: requestUnlock,
     async setEnabled(isEnabled) {
-      const result = await authenticate(
+      const result = await authenticateUser(
         isEnabled ? lockStrings.enablePrompt : lockStrings.disablePrompt,
       );
       if (result === 'success' || (result === 'unavailable' && !isEnabled)) {
         await storeLockEnabled(dependencies, isEnabled);
-        applyEnabled(isEnabled);
+        applyLockSetting(isEnabled);
         return 'success';
       }
       // Leaving the app cancels the prompt, and that change was ignored while the prompt was open.

@@ -5,8 +5,8 @@ import type { Services } from '@/lib/services/services';
 import { isLockEnabled } from './lockSetting';
 
 /**
- * Stands in for the app lock after a failed launch. Resolves to true if the lock is known to be off,
- * or if the owner authenticates.
+ * Enforces the app lock after a failed launch, when no `AppLock` exists. Resolves to true if
+ * `sqlDriver` reads the lock as disabled, or if `authenticator` succeeds or is unavailable.
  */
 export async function authorizeRecovery({
   authenticator,

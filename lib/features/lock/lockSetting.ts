@@ -2,8 +2,8 @@ import type { SqlReader } from '@/lib/database/database';
 import { getPreference, setPreference } from '@/lib/database/preferences';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 
-// In SQLite rather than with the settings: iOS backups leave async-storage out, so a restored phone
-// would have the documents without the lock.
+// Stored in SQLite, because iOS backups exclude async-storage: a restored device would otherwise
+// have the documents without the lock.
 const LOCK_PREFERENCE_KEY = 'appLockEnabled';
 
 export async function isLockEnabled(reader: SqlReader): Promise<boolean> {

@@ -5,7 +5,10 @@ import {
   type DocumentDetails,
 } from '@/lib/features/details/details';
 
-/** Prefers a value that the user set, then a read one, then one that the user cleared. */
+/**
+ * Returns the first of `sources` whose detail `name` is manual, else extracted, else manually
+ * cleared.
+ */
 function findSource(sources: readonly DocumentDetails[], name: DetailName): DocumentDetails {
   const manualFlag = MANUAL_FLAG_NAMES[name];
   return (
@@ -16,7 +19,10 @@ function findSource(sources: readonly DocumentDetails[], name: DetailName): Docu
   );
 }
 
-/** Returns the details of the document that is merged from `sources`, until it is analyzed. */
+/**
+ * Returns the initial details of a document that is merged from `sources`. The analyzer updates
+ * them.
+ */
 export function combineDetails(sources: readonly DocumentDetails[]): DocumentDetails {
   const { date, isDateManual } = findSource(sources, 'date');
   const { amount, isAmountManual } = findSource(sources, 'amount');

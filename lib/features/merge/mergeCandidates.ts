@@ -20,7 +20,7 @@ export interface MergeCandidate extends LibraryDocument {
   hasDraft: boolean;
 }
 
-/** `refusal` tells the owner why the documents cannot be merged. */
+/** `refusal` is the user-facing reason why the documents cannot be merged. */
 export type MergeCheck = { candidates: MergeCandidate[] } | { refusal: string };
 
 export function getTotalPageCount(documents: readonly LibraryDocument[]): number {
@@ -37,21 +37,26 @@ async function readCandidate(reader: SqlReader, documentId: string): Promise<Mer
   return { ...document, details, firstPage, isOnWatch, hasDraft: draftRows.length > 0 };
 }
 
-/** Reads the documents in the order of `documentIds`. Rejects if one is not in the Library. */
+/** Reads the candidates in the order of `documentIds`. Rejects if an id is not in the Library. */
 export async function checkMerge(
   reader: SqlReader,
   documentIds: readonly string[],
 ): Promise<MergeCheck> {
-  const limitRefusal = strings.formatMergeLimit(MAX_MERGED_DOCUMENT_COUNT, MAX_MERGED_PAGE_COUNT);
-  if (documentIds.length > MAX_MERGED_DOCUMENT_COUNT) return { refusal: limitRefusal };
+  const limitMessage = strings.formatMergeLimit(MAX_MERGED_DOCUMENT_COUNT, MAX_MERGED_PAGE_COUNT);
+  if (documentIds.length > MAX_MERGED_DOCUMENT_COUNT) return { refusal: limitMessage };
   const candidates: MergeCandidate[] = [];
   for (const documentId of documentIds) candidates.push(await readCandidate(reader, documentId));
-  if (getTotalPageCount(candidates) > MAX_MERGED_PAGE_COUNT) return { refusal: limitRefusal };
-  const draftOwner = candidates.find(({ hasDraft }) => hasDraft);
-  return draftOwner ? { refusal: strings.formatUnsavedEdits(draftOwner.title) } : { candidates };
+  if (getTotalPageCount(candidates) > MAX_MERGED_PAGE_COUNT) return { refusal: limitMessage };
+  const documentWithDraft = candidates.find(({ hasDraft }) => hasDraft);
+  return documentWithDraft
+    ? { refusal: strings.formatUnsavedEdits(documentWithDraft.title) }
+    : { candidates };
 }
 
-/** Takes the first chosen title, the first category, every note and any star. Notes are not cut. */
+/**
+ * Combines `documents`: the first non-default title, the first category, all distinct notes, and
+ * `isFavorite` if any has it. The notes can exceed `MAX_NOTES_LENGTH`.
+ */
 export function combineInfo(documents: readonly LibraryDocument[]): DocumentInfo {
   const titledDocument = documents.find(({ hasDefaultTitle }) => !hasDefaultTitle) ?? documents[0];
   const notes = new Set(documents.map((document) => document.notes.trim()).filter(Boolean));

@@ -16,7 +16,7 @@ import type { IdGenerator } from '@/lib/services/idGenerator';
 import { combineDetails } from './combineDetails';
 import { checkMerge, getTotalPageCount } from './mergeCandidates';
 
-/** The copy shares the source file of `page`, and has its text, its codes and an id of its own. */
+/** Inserts a copy of `page` and its codes under new ids. The copy shares the source file. */
 async function copyPage(
   transaction: Transaction,
   idGenerator: IdGenerator,
@@ -32,9 +32,9 @@ async function copyPage(
 }
 
 /**
- * Creates a document from the pages of `documentIds`, in that order, and returns its id. The
- * documents move to Recently Deleted whole, so restoring them undoes it. If it rejects, nothing has
- * changed.
+ * Creates a document with `info` from the pages of `documentIds`, in that order, and returns its
+ * id. `documentIds` move to Recently Deleted unmodified, so restoring them undoes the merge. A
+ * rejection changes nothing.
  */
 export async function mergeDocuments(
   dependencies: Dependencies<'clock' | 'database' | 'events' | 'idGenerator'>,
@@ -51,7 +51,8 @@ export async function mergeDocuments(
 
   await database.runTransaction(async (transaction) => {
     const check = await checkMerge(transaction, documentIds);
-    if ('refusal' in check) throw new RangeError('checkMerge refused documentIds');
+    if ('refusal' in check)
+      throw new RangeError(`checkMerge failed for ${documentIds.length} documentIds`);
     const { candidates } = check;
     await insertDocument(transaction, {
       ...validInfo,

@@ -1,5 +1,6 @@
 import { TEMPORARY_DIRECTORY } from '@/lib/features/storage/directories';
 import type { Dependencies } from '@/lib/foundation/dependencies';
+import { withReader } from '@/lib/foundation/files/withReader';
 import type { FileStore } from '@/lib/services/fileStore';
 import type { Size } from '@/lib/services/geometry';
 
@@ -10,31 +11,36 @@ import { getEditedSize, limitPixelCount, scaleSize } from './pageGeometry';
 
 export type EngineImageDependencies = Dependencies<'fileStore' | 'idGenerator' | 'imageProcessor'>;
 
-// A whole 24-megapixel photo, and a whole 12-megapixel one. Encoding a copy takes seconds.
+// A 24-megapixel source is read directly, and a copy is limited to 12 megapixels, because encoding
+// it takes seconds.
 const MAX_SOURCE_PIXEL_COUNT = 25e6;
 const MAX_COPY_PIXEL_COUNT = 12.5e6;
 
 const HEADER_BYTE_COUNT = 128 * 1024;
 const CMYK_COMPONENT_COUNT = 4;
 
-/** An engine needs opaque, upright pixels. Most scans and rendered PDF pages are stored so. */
+/**
+ * True if an engine can read the source file of `page` directly: an unedited, upright, non-CMYK
+ * JPEG. Most scans and rendered PDF pages are.
+ */
 async function canReadSource(fileStore: FileStore, page: PageImage): Promise<boolean> {
   if (isPageEdited(page) || page.sourceWidth * page.sourceHeight > MAX_SOURCE_PIXEL_COUNT)
     return false;
 
-  const reader = await fileStore.openReader(page.sourcePath);
-  const bytes = await reader.read(0, HEADER_BYTE_COUNT).finally(() => reader.close());
+  const bytes = await withReader(fileStore, page.sourcePath, (reader) =>
+    reader.read(0, HEADER_BYTE_COUNT),
+  );
   try {
     const { isStoredUpright, componentCount } = readJpegHeader(bytes);
     return isStoredUpright && componentCount !== CMYK_COMPONENT_COUNT;
   } catch {
-    // The source is in another format than JPEG.
+    // The source is not a JPEG.
     return false;
   }
 }
 
 /**
- * Calls `readImage` with the edited page, at `scale` times its full size within the pixel limits.
+ * Calls `readImage` with the edited `page`, at `scale` times its full size within the pixel limits.
  * The URI is valid only during that call.
  */
 export async function withEngineImage<Result>(

@@ -7,8 +7,8 @@ export interface JpegHeader extends Size {
   isStoredUpright: boolean;
 }
 
-// An encoder's tables, and a usual color profile.
-const USUAL_HEADER_BYTE_COUNT = 4096;
+// Covers an encoder's tables and a typical color profile.
+const TYPICAL_HEADER_BYTE_COUNT = 4096;
 
 const START_OF_IMAGE_MARKER = 0xffd8;
 const METADATA_MARKER = 0xffe1;
@@ -24,7 +24,7 @@ const EXIF_ENTRY_BYTE_COUNT = 12;
 
 /**
  * Returns the first 16 bits of the value of `tag` in the first directory of `tiffView`, the TIFF
- * structure of an EXIF segment. Returns null if the tag is absent or the structure is cut off.
+ * structure of an EXIF segment. Returns null if the tag is absent or the structure is truncated.
  */
 export function findExifValue(tiffView: DataView, tag: number): number | null {
   if (tiffView.byteLength < 8) return null;
@@ -73,9 +73,12 @@ export function readJpegHeader(bytes: Uint8Array): JpegHeader {
   };
 }
 
-/** `readJpegHeader` of a file. It reads the whole file only if the header is unusually long. */
+/**
+ * Reads the JPEG header from `reader`. It reads the entire file only if the header exceeds
+ * `TYPICAL_HEADER_BYTE_COUNT`.
+ */
 export async function readJpegFileHeader(reader: FileReader): Promise<JpegHeader> {
-  const leadingBytes = await reader.read(0, USUAL_HEADER_BYTE_COUNT);
+  const leadingBytes = await reader.read(0, TYPICAL_HEADER_BYTE_COUNT);
   try {
     return readJpegHeader(leadingBytes);
   } catch {

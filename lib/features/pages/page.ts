@@ -16,12 +16,12 @@ export const NO_EDITS: PageEdits = {
   isRotationManual: false,
 };
 
-/** False if the page looks exactly like its source image. */
+/** True if `corners`, `rotation` or `filter` changes the source image. */
 export function isPageEdited({ corners, rotation, filter }: ImageEdits): boolean {
   return corners !== null || rotation !== 0 || filter !== 'original';
 }
 
-/** An untouched source image and the edits to it. Draft pages and saved pages share this shape. */
+/** An immutable source image and its edits. Draft pages and saved pages share this type. */
 export interface PageImage extends PageEdits {
   id: string;
   sourcePath: string;

@@ -22,7 +22,7 @@ import { getEditedSize, getSourceSize } from './pageGeometry';
 // A ten-thousandth is below two pixels of the longest page, and keeps the stored JSON short.
 const FRACTION_PRECISION = 10_000;
 
-/** Returns the mapping of fractions of the edited page to pixels of the source image. */
+/** Returns the mapping from fractions of the edited `page` to pixels of its source image. */
 function createSourceHomography(page: PageImage): Homography {
   const corners = page.corners ?? getImageCorners(getSourceSize(page));
   return createHomography(rotateCorners(corners, page.rotation));
@@ -40,12 +40,15 @@ export function createPointMapping(
   fromPage: PageImage,
   toPage: PageImage,
 ): (point: Point) => Point {
-  const toSource = createSourceHomography(fromPage);
-  const fromSource = invertHomography(createSourceHomography(toPage));
-  return (point) => applyHomography(fromSource, applyHomography(toSource, point));
+  const sourceHomography = createSourceHomography(fromPage);
+  const inverseHomography = invertHomography(createSourceHomography(toPage));
+  return (point) => applyHomography(inverseHomography, applyHomography(sourceHomography, point));
 }
 
-/** `createPointMapping` for bounds. Bounds that the mapping tilts grow to their bounding box. */
+/**
+ * Returns the mapping of bounds from `fromPage` to `toPage`. A result is the bounding box of the
+ * four mapped corners.
+ */
 export function createBoundsMapping(
   fromPage: PageImage,
   toPage: PageImage,
@@ -62,27 +65,28 @@ export function cropPage<Image extends PageImage>(page: Image, area: Rectangle):
 
 /** `cropPage` for an `area` in fractions of the edited page. */
 export function cropToFractions<Image extends PageImage>(page: Image, area: Rectangle): Image {
-  const toSource = createSourceHomography(page);
+  const sourceHomography = createSourceHomography(page);
   const corners = mapCorners(getRectangleCorners(area), (point) =>
-    applyHomography(toSource, point),
+    applyHomography(sourceHomography, point),
   );
   const sourceCorners = shiftCorners(corners, page.rotation / 90);
   return { ...page, corners: normalizeCorners(sourceCorners, getSourceSize(page)) };
 }
 
-function toStoredFraction(value: number): number {
+function roundFraction(value: number): number {
   return Math.round(clamp(value, 0, 1) * FRACTION_PRECISION) / FRACTION_PRECISION;
 }
 
-/** Clips bounds in fractions to the page, and rounds them. */
-export function clipToPage({ x, y, width, height }: Rectangle): Rectangle {
-  const left = toStoredFraction(x);
-  const top = toStoredFraction(y);
+/** Clips `bounds`, in fractions of the page, to 0..1 and rounds them. */
+export function clipToPage(bounds: Rectangle): Rectangle {
+  const { x, y, width, height } = bounds;
+  const left = roundFraction(x);
+  const top = roundFraction(y);
   return {
     x: left,
     y: top,
-    width: toStoredFraction(Math.min(x + width, 1) - left),
-    height: toStoredFraction(Math.min(y + height, 1) - top),
+    width: roundFraction(Math.min(x + width, 1) - left),
+    height: roundFraction(Math.min(y + height, 1) - top),
   };
 }
 

@@ -10,7 +10,7 @@ import {
 } from '@/lib/foundation/math/quadrilateral';
 import type { Quadrilateral, Size } from '@/lib/services/geometry';
 
-// Of the image's shorter side.
+// The minimum side length, as a fraction of the image's shorter side.
 const MIN_SIDE_RATIO = 0.05;
 // Angles from 15 to 165 degrees. A flatter corner stretches a few pixels over much of the page.
 const MIN_CORNER_SINE = Math.sin(Math.PI / 12);
@@ -21,7 +21,10 @@ const MIN_SQUARED_FOCAL_LENGTH = 0.3 ** 2;
 const MAX_SQUARED_FOCAL_LENGTH = 3 ** 2;
 const DEFAULT_FOCAL_LENGTH_WEIGHT = 0.001;
 
-/** True if `corners` are inside the image, clockwise, convex and not tiny. */
+/**
+ * True if `corners` are inside the image, clockwise and convex, and no side is below
+ * `MIN_SIDE_RATIO`.
+ */
 export function isValidQuadrilateral(corners: Quadrilateral, { width, height }: Size): boolean {
   const minSideLength = MIN_SIDE_RATIO * Math.min(width, height);
   return (
@@ -33,19 +36,25 @@ export function isValidQuadrilateral(corners: Quadrilateral, { width, height }: 
   );
 }
 
-/** Returns `corners` in whole pixels inside the image, or null if that is the whole image. */
+/**
+ * Rounds `corners` to pixels and clamps them to `imageSize`. Returns null if they cover the entire
+ * image.
+ */
 export function normalizeCorners(corners: Quadrilateral, imageSize: Size): Quadrilateral | null {
   const pixelCorners = mapCorners(corners, ({ x, y }) => ({
     x: clamp(Math.round(x), 0, imageSize.width),
     y: clamp(Math.round(y), 0, imageSize.height),
   }));
   const { width, height } = getBoundingBox(pixelCorners);
-  const isWholeImage =
+  const coversImage =
     isUprightRectangle(pixelCorners) && width === imageSize.width && height === imageSize.height;
-  return isWholeImage ? null : pixelCorners;
+  return coversImage ? null : pixelCorners;
 }
 
-/** Returns the width over the height of the rectangle that a camera photographed as `corners`. */
+/**
+ * Returns the aspect ratio (width / height) of the rectangle whose perspective projection is
+ * `corners`.
+ */
 function estimateAspectRatio(corners: Quadrilateral, { width, height }: Size): number {
   const diagonal = Math.hypot(width, height);
   const [a, b, , d, e, , g, h] = createHomography(
@@ -70,7 +79,10 @@ function estimateAspectRatio(corners: Quadrilateral, { width, height }: Size): n
   return Math.hypot(a, d, focalLength * g) / Math.hypot(b, e, focalLength * h);
 }
 
-/** Returns the unrounded size, in the paper's own proportions, at which no edge loses pixels. */
+/**
+ * Returns the smallest unrounded size with the paper's aspect ratio at which no edge of `corners`
+ * is downsampled.
+ */
 export function getStraightenedSize(corners: Quadrilateral, imageSize: Size): Size {
   const [topLeft, topRight, bottomRight, bottomLeft] = corners;
   const aspectRatio = estimateAspectRatio(corners, imageSize);

@@ -22,7 +22,10 @@ export function getDerivedDirectory(pageId: string): string {
   return `${DERIVED_DIRECTORY}/${pageId}`;
 }
 
-/** The path contains the edit key, so an edit never overwrites a file or hits a stale image cache. */
+/**
+ * Returns the path of `variant` for `page`. It contains the edit key, so an edit never overwrites a
+ * file or hits a stale image cache.
+ */
 export function getVariantPath(page: PageImage, variant: PageVariant): string {
   return `${getDerivedDirectory(page.id)}/${getEditKey(page)}.${variant}.jpg`;
 }
@@ -31,7 +34,7 @@ function getVariantSize(page: PageImage, variant: PageVariant): Size {
   return VARIANT_FORMATS[variant].limitSize(getEditedSize(page));
 }
 
-/** Writes the page, with its edits applied, to `outputPath`. */
+/** Writes `page`, with its edits applied and in the format of `output`, to `outputPath`. */
 export async function renderPage(
   { fileStore, imageProcessor }: Dependencies<'fileStore' | 'imageProcessor'>,
   page: PageImage,
@@ -47,7 +50,7 @@ export async function renderPage(
   await fileStore.moveIn(uri, outputPath);
 }
 
-/** Returns the variant's path, and renders the variant first if its file does not exist. */
+/** Returns the path of `variant` for `page`, and renders it first if the file does not exist. */
 export async function ensureVariant(
   dependencies: Dependencies<'fileStore' | 'imageProcessor'>,
   page: PageImage,
@@ -65,7 +68,7 @@ export async function ensureVariant(
     { outputSize, isGrayscale: false, encoding: { format: 'jpeg', quality } },
     path,
   );
-  // A page's source is deleted before its derived images, so this catches a deletion meanwhile.
+  // A page's source is deleted before its derived images, so this detects a concurrent deletion.
   if (!(await fileStore.exists(page.sourcePath))) {
     await fileStore.delete(getDerivedDirectory(page.id));
     throw new Error(`Page ${page.id} was deleted while its ${variant} was rendered`);

@@ -13,12 +13,12 @@ export function getSourceSize(page: PageImage): Size {
   return { width: page.sourceWidth, height: page.sourceHeight };
 }
 
-/** Returns the size of the whole source image after `page.rotation`. */
+/** Returns the size of the uncropped source image after `page.rotation`. */
 export function getRotatedSize(page: PageImage): Size {
   return rotateSize(getSourceSize(page), page.rotation);
 }
 
-/** Returns the largest size at which the edited page is rendered. */
+/** Returns the maximum size at which `page` is rendered with its edits. */
 export function getEditedSize(page: PageImage): Size {
   const sourceSize = getSourceSize(page);
   const size = page.corners ? getStraightenedSize(page.corners, sourceSize) : sourceSize;
@@ -29,7 +29,7 @@ export function getEditedSize(page: PageImage): Size {
   return rotateSize(limitPixelCount(size, maxPixelCount), page.rotation);
 }
 
-/** Returns the same part of the page, rotated clockwise by `rotation`. */
+/** Returns `page` rotated clockwise by `rotation`, with the same crop. */
 export function rotatePageBy<Image extends PageImage>(page: Image, rotation: Rotation): Image {
   if (rotation === 0) return page;
   return { ...page, rotation: ((page.rotation + rotation) % 360) as Rotation };
@@ -47,7 +47,10 @@ export function limitLongSide(size: Size, maxLongSide: number): Size {
   return scaleSize(size, Math.min(1, maxLongSide / Math.max(size.width, size.height)));
 }
 
-/** Scales `size` down to about `maxPixelCount`, which keeps a long receipt wide enough to read. */
+/**
+ * Scales `size` down to about `maxPixelCount`. Unlike `limitLongSide`, it keeps a long receipt
+ * legible.
+ */
 export function limitPixelCount(size: Size, maxPixelCount: number): Size {
   return scaleSize(size, Math.min(1, Math.sqrt(maxPixelCount / (size.width * size.height))));
 }
@@ -74,7 +77,7 @@ function listCornerValues(page: PageImage): number[] {
   return [x, y, width, height];
 }
 
-/** Identifies the page's pixels: the key changes exactly when its rotation, corners or filter do. */
+/** Returns a key that changes exactly when the rotation, corners or filter of `page` change. */
 export function getEditKey(page: PageImage): string {
   const filterNames = page.filter === 'original' ? [] : [page.filter];
   return [`r${page.rotation}`, ...listCornerValues(page), ...filterNames].join('_');

@@ -89,7 +89,7 @@ export async function listPages(reader: SqlReader, documentId: string): Promise<
   return rows.map(parsePage);
 }
 
-/** Lists the page's lines in reading order, with bounds in fractions of the edited page. */
+/** Lists the lines of `pageId` in reading order, with bounds in fractions of the edited page. */
 export async function listPageLines(reader: SqlReader, pageId: string): Promise<PageLine[]> {
   const [row] = await reader.query<{ linesJson: string }>(
     'SELECT lines_json AS linesJson FROM pages WHERE id = ?',
@@ -98,7 +98,7 @@ export async function listPageLines(reader: SqlReader, pageId: string): Promise<
   return row ? (JSON.parse(row.linesJson) as PageLine[]) : [];
 }
 
-/** Lists the document's pages in order, without reading their text. */
+/** Lists the pages of `documentId` in order, without their text columns. */
 export async function listPageImages(reader: SqlReader, documentId: string): Promise<PageImage[]> {
   const rows = await reader.query<PageImageRow>(
     `SELECT ${PAGE_IMAGE_COLUMNS} FROM pages WHERE document_id = ? ORDER BY order_index`,
@@ -107,7 +107,9 @@ export async function listPageImages(reader: SqlReader, documentId: string): Pro
   return rows.map(parsePageRow);
 }
 
-/** Lists the document's pages that were drawn from a Wallet file, in order. */
+/**
+ * Lists the passes of the pages of `documentId` that were drawn from a Wallet file, in page order.
+ */
 export async function listWalletPasses(
   reader: SqlReader,
   documentId: string,
@@ -154,7 +156,7 @@ export function insertPage(transaction: Transaction, page: Page): Promise<void> 
   return insertRow(transaction, 'pages', serializePage(page));
 }
 
-/** Overwrites the stored row in place, so that the rows that refer to it survive. */
+/** Updates the row of `page`, which preserves the rows that refer to it. */
 export function replacePage(transaction: Transaction, page: Page): Promise<void> {
   return updateRow(transaction, 'pages', serializePage(page));
 }

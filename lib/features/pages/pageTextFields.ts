@@ -4,7 +4,7 @@ import type { Rectangle } from '@/lib/services/geometry';
 
 import { walletPassSchema } from './walletPass';
 
-const boundsSchema = z.object({
+export const boundsSchema = z.object({
   x: z.number(),
   y: z.number(),
   width: z.number(),
@@ -37,8 +37,8 @@ const textLayerSchema = z.object({
   walletPass: walletPassSchema.nullable().default(null),
 });
 
-// A step that was running when the fields were copied is not running in the copy.
-const backgroundStatusSchema = z
+/** Parses `running` as `pending`, because no step is running for a copied or restored page. */
+export const recognitionStatusSchema = z
   .enum(['pending', 'running', 'done', 'failed'])
   .overwrite((status) => (status === 'running' ? 'pending' : status));
 
@@ -53,8 +53,8 @@ export const pageTextFieldsSchema = textLayerSchema.extend({
   lines: z.array(pageLineSchema),
   /** The `rotation` at which OCR read the source image upright. Null if that is unknown. */
   uprightRotation: z.literal([0, 90, 180, 270]).nullable(),
-  backgroundOcrStatus: backgroundStatusSchema,
-  backgroundCodeScanStatus: backgroundStatusSchema,
+  backgroundOcrStatus: recognitionStatusSchema,
+  backgroundCodeScanStatus: recognitionStatusSchema,
 });
 
 export type PageLine = z.infer<typeof pageLineSchema>;
@@ -81,13 +81,13 @@ type Version1Page = Pick<PageTextFields, 'ocrText' | 'ocrLanguage' | 'embeddedTe
   crop: Rectangle | null;
 };
 
-/** Returns what the database migration makes of a version 1 page. */
+/** Returns the text fields of the version 1 `page`, upgraded as by the database migration. */
 export function upgradeVersion1TextFields(page: Version1Page): PageTextFields {
   return {
     ...EMPTY_TEXT_FIELDS,
     ocrText: page.ocrText,
     ocrLanguage: page.ocrLanguage,
-    // Without bounds, the text that was cropped away cannot be told from the rest.
+    // Version 1 stored no line bounds, so the lines outside a crop cannot be identified.
     embeddedText: page.crop ? null : page.embeddedText,
     backgroundOcrStatus: 'pending',
     backgroundCodeScanStatus: 'pending',

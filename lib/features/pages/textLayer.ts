@@ -6,7 +6,7 @@ import { clipToPage, createBoundsMapping, getUneditedPage, scaleBounds } from '.
 import { getEditedSize } from './pageGeometry';
 import type { TextLayer } from './pageTextFields';
 
-// Of a line's thickness. Its bounds include the space above and below its letters.
+// The allowed overflow, as a fraction of a line's shorter side. Its bounds include the leading.
 const CROP_TOLERANCE_RATIO = 0.25;
 
 export interface EmbeddedLine {
@@ -15,7 +15,10 @@ export interface EmbeddedLine {
   bounds: Rectangle | null;
 }
 
-/** A PDF can hold text outside its crop box, which no viewer shows. */
+/**
+ * True if the center of `bounds` is inside the page. A PDF can hold hidden text outside its crop
+ * box.
+ */
 function isCenterOnPage({ bounds }: { bounds: Rectangle }): boolean {
   const x = bounds.x + bounds.width / 2;
   const y = bounds.y + bounds.height / 2;
@@ -28,7 +31,8 @@ export function createTextLayer(
 ): TextLayer {
   const visibleLines = lines.filter((line) => line.text.trim() !== '' && isCenterOnPage(line));
   return {
-    // SQLite drivers truncate text at NUL. U+FFFD also counts as unreadable when a line is judged.
+    // SQLite drivers truncate text at NUL. Recognition treats U+FFFD as an unreadable character
+    // too.
     embeddedText: visibleLines
       .map(({ text }) =>
         text
@@ -54,7 +58,10 @@ export function listEmbeddedLines({ embeddedText, embeddedBounds }: TextLayer): 
     .map((text, index) => ({ text, bounds: embeddedBounds?.[index] ?? null }));
 }
 
-/** Removes each line and link that the crop of `page` cuts, and text that has no bounds. */
+/**
+ * Removes from `textLayer` the lines and links that are not inside the crop of `page`, or have no
+ * bounds.
+ */
 export function cropTextLayer(textLayer: TextLayer, page: PageImage): TextLayer {
   const { embeddedText, embeddedBounds, linkAnnotations, pdfPageSize, isDrawn, walletPass } =
     textLayer;

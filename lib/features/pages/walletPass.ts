@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 const colorSchema = z.string().regex(/^#[\da-f]{6}$/);
 
-/** What a Wallet file says about one pass, in the language that the phone had at the import. */
+/** The values of one pass, in the device's language at the time of the import. */
 export const walletPassSchema = z.object({
   style: z.enum(['boardingPass', 'eventTicket', 'coupon', 'storeCard', 'generic']),
   organization: z.string(),
@@ -16,9 +16,9 @@ export const walletPassSchema = z.object({
       transitType: z.enum(['air', 'train', 'bus', 'boat', 'generic']),
     })
     .nullable(),
-  /** The day on which the pass is used, at the place where it is used. */
+  /** The day of use, in the time zone of the departure or the event. */
   date: z.iso.date().nullable(),
-  /** The boarding or start time as `HH:MM`, at that place. */
+  /** The boarding or start time as `HH:MM`, in that time zone. */
   time: z.iso.time({ precision: -1 }).nullable(),
   passenger: z.string().nullable(),
   gate: z.string().nullable(),

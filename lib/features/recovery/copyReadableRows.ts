@@ -3,10 +3,14 @@ import { insertRow, type ColumnValues } from '@/lib/database/rowWrites';
 import { isStorageFullError } from '@/lib/foundation/errors/storageFull';
 import { logError, type Logger } from '@/lib/services/logger';
 
-// A damaged page makes the rowids on it fail. This many in a row mean that the table's rest is lost.
+// Every rowid on a damaged database page fails. After this many consecutive failures, the rest of
+// the table is treated as unreadable.
 const MAX_CONSECUTIVE_FAILURE_COUNT = 2000;
 
-/** Throws `SyntaxError` if a JSON column is cut off, as it is when its last overflow page is zeroed. */
+/**
+ * Throws `SyntaxError` if a JSON value in `columns` is truncated, as by a zeroed last overflow
+ * page.
+ */
 function assertValidJson(columns: ColumnValues): void {
   for (const [name, value] of Object.entries(columns)) {
     if (name.endsWith('_json') && value !== null) JSON.parse(String(value));
@@ -14,8 +18,8 @@ function assertValidJson(columns: ColumnValues): void {
 }
 
 /**
- * Inserts each row of `tableName` that `source` can still read. It seeks by rowid, so it needs no
- * index and gets past a damaged page. Returns false if a row was skipped.
+ * Copies each readable row of `tableName` from `source` to `transaction`. It seeks by rowid, so it
+ * uses no index and continues after a damaged database page. Returns false if a row was skipped.
  */
 export async function copyReadableRows(
   source: SqlReader,

@@ -11,9 +11,10 @@ import { salvageLibrary } from './salvageLibrary';
 type RecoveryServices = Pick<Services, 'databaseFiles' | 'idGenerator' | 'logger' | 'sqlDriver'>;
 
 /**
- * Moves the database aside, and replaces it with one of the documents that could be salvaged. Returns
- * their number. No source file is touched, so the pages of the others are offered as recovered pages.
- * Until the swap, a failure or a kill changes nothing. Nothing else may use `sqlDriver` meanwhile.
+ * Moves the database to `DAMAGED_DATABASES_DIRECTORY`, replaces it with one that holds the salvaged
+ * documents, and returns their count. It deletes no source file, so the pages of the other
+ * documents are offered as recovered pages. A failure or a kill before the swap changes nothing.
+ * The caller must have exclusive use of `sqlDriver`.
  */
 export async function recoverLibrary({
   databaseFiles,

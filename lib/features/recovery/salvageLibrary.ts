@@ -23,7 +23,8 @@ async function copyLibrary(
   if (!(await copyTable('codes'))) {
     await transaction.execute(`UPDATE pages SET code_scan_status = 'pending'`);
   }
-  // A document is salvaged whole or not at all. The source files of the others are left without a row.
+  // A document is salvaged only with all of its pages. The source files of the others remain
+  // without a row.
   await transaction.execute(`
     UPDATE documents SET category_id = NULL WHERE category_id NOT IN (SELECT id FROM categories);
     DELETE FROM documents
@@ -33,7 +34,7 @@ async function copyLibrary(
   `);
 }
 
-async function completeLibrary(
+async function copyTrashAndRebuildIndex(
   source: SqlReader,
   transaction: Transaction,
   logger: Logger,
@@ -55,25 +56,29 @@ async function completeLibrary(
 }
 
 /**
- * Fills the empty database `replacement` with the documents and categories that can still be read
- * from `damaged`, in the current format. Drafts and watch items are left out.
+ * Fills the empty database of `replacementDriver`, in the current format, with the documents and
+ * categories that are readable through `damagedDriver`. Drafts and watch items are not copied.
  */
 export async function salvageLibrary(
-  damaged: SqlDriver,
-  replacement: SqlDriver,
+  damagedDriver: SqlDriver,
+  replacementDriver: SqlDriver,
   logger: Logger,
 ): Promise<void> {
   // With this pragma, SQLite also reads a file that is shorter than its header says.
-  await damaged.execute('PRAGMA writable_schema = ON');
+  await damagedDriver.execute('PRAGMA writable_schema = ON');
   try {
-    const storedMigrations = MIGRATIONS.slice(0, await getFormatVersion(damaged));
-    const storedFormat = await openDatabase(replacement, logger, { migrations: storedMigrations });
-    await storedFormat.runTransaction((transaction) => copyLibrary(damaged, transaction, logger));
-    const currentFormat = await openDatabase(replacement, logger);
-    await currentFormat.runTransaction((transaction) =>
-      completeLibrary(damaged, transaction, logger),
+    const storedMigrations = MIGRATIONS.slice(0, await getFormatVersion(damagedDriver));
+    const storedFormatDatabase = await openDatabase(replacementDriver, logger, {
+      migrations: storedMigrations,
+    });
+    await storedFormatDatabase.runTransaction((transaction) =>
+      copyLibrary(damagedDriver, transaction, logger),
+    );
+    const currentFormatDatabase = await openDatabase(replacementDriver, logger);
+    await currentFormatDatabase.runTransaction((transaction) =>
+      copyTrashAndRebuildIndex(damagedDriver, transaction, logger),
     );
   } finally {
-    await damaged.execute('PRAGMA writable_schema = OFF');
+    await damagedDriver.execute('PRAGMA writable_schema = OFF');
   }
 }

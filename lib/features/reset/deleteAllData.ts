@@ -16,13 +16,16 @@ type StorageServices = Pick<
   'databaseFiles' | 'fileStore' | 'logger' | 'settingsStore' | 'sqlDriver'
 >;
 
-/** Deletes the files and settings, and starts a new database. The old one must be deleted already. */
+/**
+ * Deletes the files and settings, and creates a database that holds only `watchHandover`. The
+ * caller has deleted the previous database.
+ */
 async function resetStorage(
   { fileStore, logger, settingsStore, sqlDriver }: StorageServices,
   watchHandover: WatchHandover | null,
 ): Promise<void> {
   const storedNames = (await fileStore.list('')).filter((name) => name !== MARKER_PATH);
-  // The library is gone at this point, so one failing step must not skip the others.
+  // The database is already deleted, so a failing step must not skip the others.
   const results = await Promise.allSettled([
     ...storedNames.map((name) => fileStore.delete(name)),
     fileStore.clearExternalCopies(),
@@ -34,22 +37,22 @@ async function resetStorage(
 }
 
 async function writeMarker({ fileStore, logger }: StorageServices): Promise<void> {
-  // These files can be rebuilt. Deleting them first makes room on a full phone.
+  // These files are reproducible, and deleting them frees storage for the marker.
   await fileStore.delete(TEMPORARY_DIRECTORY);
   await fileStore.delete(DERIVED_DIRECTORY);
   try {
     await fileStore.writeBytes(MARKER_PATH, new Uint8Array(0));
   } catch (error) {
-    // A full phone must not prevent the deletion that frees it.
+    // Full storage must not prevent the deletion that frees it.
     if (!isStorageFullError(error)) throw error;
     logError(logger, 'writeMarker', error);
   }
 }
 
 /**
- * Deletes everything that the app stores, the database by its files, so that a damaged one is no
- * obstacle. Calls `onLibraryDeleted` if the database was deleted, even if a later step failed.
- * Nothing else may use `sqlDriver` meanwhile.
+ * Deletes all stored data. The database is deleted through `databaseFiles`, which also works if it
+ * is damaged. Calls `onLibraryDeleted` if the database was deleted, even if a later step failed.
+ * The caller must have exclusive use of `sqlDriver`.
  */
 export async function deleteAllData(
   services: StorageServices,
@@ -71,7 +74,10 @@ export async function deleteAllData(
   }
 }
 
-/** Finishes a `deleteAllData` that a kill interrupted. Call it before the database is opened. */
+/**
+ * Finishes an interrupted `deleteAllData` if `MARKER_PATH` exists. Call it before opening the
+ * database.
+ */
 export async function resumeDeleteAllData(services: StorageServices): Promise<void> {
   if (!(await services.fileStore.exists(MARKER_PATH))) return;
   await services.databaseFiles.delete();

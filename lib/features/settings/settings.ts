@@ -6,7 +6,7 @@ const SETTINGS_KEY = 'settings';
 
 const settingsSchema = z.object({
   syncQuality: z.enum(['standard', 'compact']).catch('standard'),
-  /** When this phone last handed a backup to another app. A restore does not change it. */
+  /** The time at which this device last shared a backup. A restore does not change it. */
   lastBackupTime: z.number().nullable().catch(null),
   diagnosticsEnabled: z.boolean().catch(false),
   appearance: z.enum(['system', 'light', 'dark']).catch('system'),

@@ -5,13 +5,14 @@ import {
   type DeletionDependencies,
 } from './fileDeletions';
 
-// The Library's reads and a save wait for one batch, and not for the check of every file.
+// `storageMutex` and the connection are released between batches, so reads and saves can
+// interleave.
 export const ORPHAN_BATCH_SIZE = 1000;
 
 /**
- * Deletes what an interrupted operation left behind: temporary files, recorded files, and images
- * derived from a page that has no row. A source file that was not recorded is never deleted.
- * Call it before the workers start.
+ * Deletes the remnants of interrupted operations: temporary files, the files in `file_deletions`,
+ * and the derived images of pages without a row. It deletes no unrecorded source file. Call it
+ * before the workers start.
  */
 export async function deleteOrphanedFiles(dependencies: DeletionDependencies): Promise<void> {
   const { fileStore, storageMutex } = dependencies;

@@ -9,9 +9,9 @@ export type DeletionDependencies = Dependencies<
 >;
 
 /**
- * Records `paths` for deletion. Triggers already record the files of deleted rows. Call this under
- * `storageMutex` before writing a source file that can be produced again, such as a rendered PDF
- * page: if a kill comes before its row, the file is then deleted and not offered as a recovered page.
+ * Records `paths` for deletion. Triggers already record the files of deleted rows. Call it under
+ * `storageMutex` before writing a reproducible source file, such as a rendered PDF page: after a
+ * kill before the insert of its row, the file is then deleted and not offered as a recovered page.
  */
 export async function recordFileDeletions(
   transaction: Transaction,
@@ -22,7 +22,7 @@ export async function recordFileDeletions(
   ]);
 }
 
-/** Keeps the files at `paths`, whose rows `transaction` has deleted. They are offered as recovered pages. */
+/** Removes the deletion records of `paths`, so that the files are offered as recovered pages. */
 export async function cancelFileDeletions(
   transaction: Transaction,
   paths: readonly string[],
@@ -41,8 +41,8 @@ async function deleteUnreferencedPaths(
 }
 
 /**
- * Deletes the recorded files that no row refers to. Call it after the transaction that dropped the
- * rows, without holding `storageMutex`. It never rejects: the next call deletes what is left.
+ * Deletes the recorded files that no row refers to. Call it after the transaction that deleted the
+ * rows, without holding `storageMutex`. Never rejects: the next call retries the remaining records.
  */
 export async function deleteRecordedFiles(dependencies: DeletionDependencies): Promise<void> {
   const { database, events, logger, storageMutex } = dependencies;

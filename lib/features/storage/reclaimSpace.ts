@@ -7,7 +7,7 @@ import { DERIVED_DIRECTORY, EXPORTS_DIRECTORY } from './directories';
 
 type ReclaimDependencies = Dependencies<'database' | 'fileStore' | 'logger'>;
 
-/** Deletes what the app can rebuild, which makes room for a transaction on a full phone. */
+/** Deletes the exports and derived images and truncates the write-ahead log, to free storage. */
 async function reclaimSpace({ database, fileStore }: ReclaimDependencies): Promise<void> {
   await fileStore.delete(EXPORTS_DIRECTORY);
   await fileStore.delete(DERIVED_DIRECTORY);
@@ -16,8 +16,8 @@ async function reclaimSpace({ database, fileStore }: ReclaimDependencies): Promi
 }
 
 /**
- * Commits `deleteRows`. A deletion is written to the log first, so it needs space before it frees
- * any: on a full phone, `deleteRows` runs a second time after `reclaimSpace`.
+ * Commits `deleteRows`. A deletion is written to the write-ahead log first, so it needs free
+ * storage: if storage is full, `deleteRows` runs a second time after `reclaimSpace`.
  */
 export async function commitDeletion<Result>(
   dependencies: ReclaimDependencies,

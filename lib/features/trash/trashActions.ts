@@ -9,7 +9,7 @@ type RestoreDependencies = Dependencies<'database' | 'events' | 'logger'> & {
   watchSync: Pick<WatchSync, 'sendItem'>;
 };
 
-/** Moves the documents to Recently Deleted. Unknown ids are ignored. */
+/** Moves `documentIds` to Recently Deleted. Unknown ids are ignored. */
 export async function trashDocuments(
   dependencies: Dependencies<'clock' | 'database' | 'events' | 'fileStore' | 'logger'>,
   documentIds: readonly string[],
@@ -20,7 +20,9 @@ export async function trashDocuments(
   dependencies.events.emit('documentsChanged', { documentIds });
 }
 
-/** Returns the documents to the Library, and sends the watch what it had of them. */
+/**
+ * Restores `documentIds` to the Library, and resends their former watch items through `watchSync`.
+ */
 export async function restoreDocuments(
   { database, events, logger, watchSync }: RestoreDependencies,
   documentIds: readonly string[],
@@ -30,7 +32,8 @@ export async function restoreDocuments(
   );
   events.emit('documentsChanged', { documentIds });
   for (const item of watchItems) {
-    // The document is restored either way, and its card shows whether it has a watch item.
+    // A failure is only logged: the document is restored, and its card shows whether it has a watch
+    // item.
     await watchSync
       .sendItem(item.documentId, item, item.payloadBytes)
       .catch((error) => logError(logger, 'restoreWatchItem', error));

@@ -11,13 +11,16 @@ import { DAY_MS } from './retention';
 
 const CHECK_INTERVAL_MS = 60 * 60 * 1000;
 
-// A clock jump cannot be told from an absence, so either counts for at most this long. The limit
-// applies in both directions, which makes a jump and its correction cancel out.
+// A clock change is indistinguishable from elapsed time, so one update counts at most this
+// duration. The limit applies in both directions, so a clock change and its correction cancel out.
 const MAX_STEP_MS = 7 * DAY_MS;
 
 const ELAPSED_MS = `max(-${MAX_STEP_MS}, min(?1 - checked_at, ${MAX_STEP_MS}))`;
 
-/** An entry's `remaining_ms` at the time `?1`. No single step skips the last day. */
+/**
+ * An entry's `remaining_ms` at the time `?1`. A value above `DAY_MS` drops to no less than
+ * `DAY_MS`.
+ */
 const REMAINING_MS = `max(remaining_ms - ${ELAPSED_MS}, iif(remaining_ms > ${DAY_MS}, ${DAY_MS}, 0))`;
 
 const SELECT_EXPIRED_IDS = `SELECT document_id AS id FROM trash_entries WHERE ${REMAINING_MS} = 0`;
@@ -52,7 +55,10 @@ async function updateRemainingTimes(
   events.emit('trashTimesChanged');
 }
 
-/** Counts down Recently Deleted: at its start, on each return to the foreground, and hourly. */
+/**
+ * Expires Recently Deleted at start, on each return to the foreground, and every
+ * `CHECK_INTERVAL_MS`.
+ */
 export function createTrashExpiry(
   dependencies: DeletionDependencies & Dependencies<'appLifecycle' | 'clock'>,
 ): BackgroundLoop {
@@ -63,7 +69,7 @@ export function createTrashExpiry(
     cancelTimer();
     cancelTimer = clock.schedule(loop.wake, CHECK_INTERVAL_MS);
     const time = clock.getTime();
-    // Deleting comes first, because on a full phone it makes room for the update.
+    // The deletion runs first, because it frees the storage that the update needs.
     await deleteExpiredDocuments(dependencies, time);
     await updateRemainingTimes(dependencies, time);
   });

@@ -7,9 +7,9 @@ import { clamp } from '@/lib/foundation/math/clamp';
 
 import { DAY_MS, RETENTION_DAY_COUNT } from './retention';
 
-const PAGE_SIZE = 30;
+const ITEMS_PER_PAGE = 30;
 
-/** What one card of Recently Deleted shows. */
+/** The data of one card in Recently Deleted. */
 export interface TrashItem extends Pick<LibraryDocument, 'id' | 'title' | 'pageCount'> {
   /** In 1..`RETENTION_DAY_COUNT`. */
   remainingDayCount: number;
@@ -39,7 +39,9 @@ export function listTrashedIds(reader: SqlReader): Promise<string[]> {
   return queryIds(reader, 'SELECT document_id AS id FROM trash_entries');
 }
 
-/** Reads one page of Recently Deleted, the latest deletion first. */
+/**
+ * Lists up to `ITEMS_PER_PAGE` items of Recently Deleted from `offset`, the latest deletion first.
+ */
 export async function listTrashItems(reader: SqlReader, offset = 0): Promise<TrashItemPage> {
   const rows = await reader.query<ItemRow>(
     `WITH entries AS (
@@ -51,7 +53,7 @@ export async function listTrashItems(reader: SqlReader, offset = 0): Promise<Tra
      FROM entries CROSS JOIN pages ON row_id =
        (SELECT row_id FROM pages WHERE document_id = documentId ORDER BY order_index LIMIT 1)
      ORDER BY entryRowId DESC`,
-    [PAGE_SIZE, offset],
+    [ITEMS_PER_PAGE, offset],
   );
   const items = rows.map(({ documentId, title, pageCount, remainingMs, ...page }) => ({
     id: documentId,
@@ -61,6 +63,6 @@ export async function listTrashItems(reader: SqlReader, offset = 0): Promise<Tra
     firstPage: parsePageRow(page),
   }));
   const totalCount = await getTrashCount(reader);
-  const nextOffset = offset + PAGE_SIZE < totalCount ? offset + PAGE_SIZE : null;
+  const nextOffset = offset + ITEMS_PER_PAGE < totalCount ? offset + ITEMS_PER_PAGE : null;
   return { items, totalCount, nextOffset };
 }

@@ -15,8 +15,8 @@ export async function isInTrash(reader: SqlReader, documentId: string): Promise<
 }
 
 /**
- * Moves the documents to Recently Deleted and deletes their watch items. Unknown and already deleted
- * ids are ignored. After the commit, emit `documentsChanged`.
+ * Moves `documentIds` to Recently Deleted at `time`, and deletes their watch items. Unknown and
+ * already deleted ids are ignored. The caller emits `documentsChanged` after the commit.
  */
 export async function moveToTrash(
   transaction: Transaction,
@@ -47,8 +47,8 @@ export async function moveToTrash(
 }
 
 /**
- * Returns the documents to the Library, and resolves to the watch items that they had, without
- * sending them again. After the commit, emit `documentsChanged`.
+ * Restores `documentIds` to the Library, and returns their former watch items without resending
+ * them. The caller emits `documentsChanged` after the commit.
  */
 export async function restoreFromTrash(
   transaction: Transaction,

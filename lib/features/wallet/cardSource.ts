@@ -6,29 +6,35 @@ import { getLocalDate, type CalendarDate } from '@/lib/foundation/values/calenda
 import { formatZonedTime } from '@/lib/i18n/wallet';
 
 import type { LocalDateTime } from './passDates';
-import type { PassText, ShownField } from './passFields';
+import type { PassText, FormattedField } from './passFields';
 import type { PassJson } from './passJson';
 
 export type CardValues = Pick<WalletPass, 'heading' | 'title'> & Partial<WalletPass>;
 
-/** A card's values, and the fields that they were taken from. */
-export type Card = [values: CardValues, usedFields: (ShownField | undefined)[]];
+export interface Card {
+  values: CardValues;
+  /** The fields that `values` were read from, which `otherFields` must not repeat. */
+  usedFields: (FormattedField | undefined)[];
+}
 
 export interface CardSource {
   json: PassJson;
   text: PassText;
   /** The front's fields that have a value. */
-  fields: ShownField[];
-  /** When the issuer wants the pass on the lock screen, which can be hours before it is used. */
+  fields: FormattedField[];
+  /**
+   * The time at which Wallet shows the pass on the lock screen. It can be hours before the time of
+   * use.
+   */
   relevantTime: LocalDateTime | null;
   parseTime: (timestamp: string | undefined) => LocalDateTime | null;
-  /** The time of the import. It settles the year of a date that has none. */
+  /** The time of the import, from which a missing year is inferred. */
   currentTime: number;
 }
 
 /**
- * Returns the card's time. The card calls it `defaultLabel` and gives no zone, unless one of its
- * other fields starts with that time.
+ * Returns the card's time from `source`. The card labels it `defaultLabel` and shows no zone, so a
+ * different `label` or a `zoneName` adds an entry to `otherFields`.
  */
 export function describeTime(
   source: Pick<LocalDateTime, 'time' | 'zoneName'> | null | undefined,
@@ -47,13 +53,17 @@ function hasYear(text: string): boolean {
   );
 }
 
-/** Reads the day that `fields` hold as free text, such as `14.01.2027`. Null if it is ambiguous or has no year. */
+/**
+ * Extracts the date in the free text of `fields`, such as `14.01.2027`. Returns null if it is
+ * ambiguous or has no year.
+ */
 export function readTextDate(
-  fields: readonly ShownField[],
+  fields: readonly FormattedField[],
   currentTime: number,
 ): CalendarDate | null {
   const datedFields = fields.filter(({ value }) => hasYear(value));
-  // The heading and the label make each date an event's, which can be in the future.
+  // With this heading and label, the extractor treats each date as an event date, which can be in
+  // the future.
   const ocrText = ['Ticket', ...datedFields.map(({ value }) => `Event date: ${value}`)].join('\n');
   const options = { regionCode: null, referenceDate: getLocalDate(currentTime) };
   return extractValues([{ ocrText, lines: [], ocrLanguage: null }], options).date;

@@ -4,11 +4,17 @@ import { createSinglebyteEncoder } from '@exodus/bytes/single-byte.js';
 
 const MULTIBYTE_PATTERN = /^(gbk|gb18030|big5|euc-jp|iso-2022-jp|shift_jis|euc-kr)$/;
 
-/** Decodes UTF-8 or UTF-16, with or without a byte order mark. Other bytes are Windows-1252. */
+/** Detects UTF-16 by the zero byte of the first character of `bytes`, which is ASCII in a pass. */
+function detectUtf16Encoding(bytes: Uint8Array): string | null {
+  if (bytes[0] === 0) return 'utf-16be';
+  return bytes[1] === 0 ? 'utf-16le' : null;
+}
+
+/**
+ * Decodes `bytes` as UTF-8 or UTF-16, with or without a byte order mark, or else as Windows-1252.
+ */
 export function decodeText(bytes: Uint8Array): string {
-  // Both kinds of file start with an ASCII character, of which one byte is zero in UTF-16.
-  const utf16Encoding = ['utf-16be', 'utf-16le'][bytes.subarray(0, 2).indexOf(0)];
-  const encoding = getBOMEncoding(bytes) ?? utf16Encoding;
+  const encoding = getBOMEncoding(bytes) ?? detectUtf16Encoding(bytes);
   if (encoding) return new TextDecoder(encoding).decode(bytes);
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
@@ -26,8 +32,8 @@ function encodeUtf16(text: string, isLittleEndian: boolean): Uint8Array {
 }
 
 /**
- * Encodes `text` in the IANA character set `label`. If that is unknown or lacks a character of
- * `text`, the result is UTF-8, which loses none.
+ * Encodes `text` in the IANA character set `label`. Falls back to UTF-8 if `label` is unknown or
+ * cannot represent `text`.
  */
 export function encodeText(text: string, label: string): Uint8Array {
   const name = label.trim().toLowerCase();

@@ -13,17 +13,24 @@ import {
   type CardValues,
 } from './cardSource';
 import { listFieldsWithRole } from './fieldRoles';
-import type { ShownField } from './passFields';
+import type { FormattedField } from './passFields';
 
 const TRANSIT_TYPES = ['air', 'train', 'bus', 'boat'] as const;
 const BARE_TIME_PATTERN = /^\d{1,2}[:.h]\d\d(\s?[ap]\.?m\.?)?$/i;
+
+interface Schedule extends Pick<Card, 'usedFields'> {
+  values: Pick<WalletPass, 'date' | 'time' | 'otherFields'>;
+}
 
 function joinWords(...words: (string | undefined)[]): string {
   return words.filter(Boolean).join(' ');
 }
 
-/** Rail operators put the time in the large value, and the station in the label. */
-function getPlaceName(field: ShownField | undefined): string | undefined {
+/**
+ * Returns the station or airport of `field`. Rail operators put the time in its value, and the
+ * station in its label.
+ */
+function getLocationName(field: FormattedField | undefined): string | undefined {
   const isTime = field && (field.date !== null || BARE_TIME_PATTERN.test(field.value));
   return isTime ? field.label : field?.value;
 }
@@ -35,12 +42,12 @@ function getRoute(
   const { semantics, structure } = json;
   const [originField, destinationField] = text.primaryFields;
   const origin =
-    (destinationField && getPlaceName(originField)) ||
+    (destinationField && getLocationName(originField)) ||
     (semantics.departureAirportCode ??
       semantics.departureStationName ??
       flightCode?.legs[0].origin);
   const destination =
-    getPlaceName(destinationField) ||
+    getLocationName(destinationField) ||
     (semantics.destinationAirportCode ??
       semantics.destinationStationName ??
       flightCode?.legs[0].destination);
@@ -50,7 +57,10 @@ function getRoute(
   return { origin: normalizeLine(origin), destination: normalizeLine(destination), transitType };
 }
 
-/** A boarding pass code has the flight's local day, which a time in UTC can miss by one. */
+/**
+ * Returns `statedDate`, or the date of `flightCode` if that is within one day of it. The code has
+ * the local date, from which a UTC date can differ by one day.
+ */
 function getFlightDate(
   statedDate: CalendarDate | undefined,
   flightCode: BoardingPass | null,
@@ -61,11 +71,11 @@ function getFlightDate(
   return Math.abs(countDays(statedDate, codeDate)) <= 1 ? codeDate : statedDate;
 }
 
-/** Returns the day and the time that the card leads with, and the fields that they replace. */
+/** Returns the card's date and time, and the entries of `fields` that they were read from. */
 function describeSchedule(
   { json, text, fields, relevantTime, parseTime, currentTime }: CardSource,
   flightCode: BoardingPass | null,
-): [Pick<WalletPass, 'date' | 'time' | 'otherFields'>, Card[1]] {
+): Schedule {
   const { semantics } = json;
   const startFields = listFieldsWithRole(fields, 'start');
   const departureFields = [
@@ -79,29 +89,29 @@ function describeSchedule(
   const departureTag = parseTime(semantics.currentDepartureDate ?? semantics.originalDepartureDate);
   const boarding = boardingField ?? boardingTag;
   const departure = departureField ?? departureTag;
-  const leadsWithBoarding =
+  const usesBoardingTime =
     boarding?.time && !isBoardingBeforeMidnight(boarding.time, departure?.time);
 
   const datedValues = [...departureFields, departureTag, boardingField, boardingTag, relevantTime];
   const statedDate = datedValues.find((value) => value?.date)?.date ?? undefined;
   const date = getFlightDate(statedDate, flightCode) ?? readTextDate(departureFields, currentTime);
   const { labels } = passStrings;
-  const timeValues = leadsWithBoarding
+  const timeValues = usesBoardingTime
     ? describeTime(boarding, labels.boarding, labels.boarding)
     : describeTime(departure, labels.departure, labels.boarding);
-  // The card has the day in its header.
+  // The card's header shows `date`, so the date-only fields count as used.
   const dayFields = date ? startFields.filter(({ time }) => time === null) : [];
-  return [
-    { date, ...timeValues },
-    [leadsWithBoarding ? boardingField : departureField, ...dayFields],
-  ];
+  return {
+    values: { date, ...timeValues },
+    usedFields: [usesBoardingTime ? boardingField : departureField, ...dayFields],
+  };
 }
 
 /** Describes a pass of the style `boardingPass`, whose code holds `codeValue`. */
 export function describeJourney(source: CardSource, codeValue: string): Card {
   const { json, text, fields, relevantTime, parseTime, currentTime } = source;
   const { semantics } = json;
-  // The flight of a pass that has expired was before that, not in the year nearest to today.
+  // The flight of an expired pass precedes its expiry, which then determines the year.
   const expiryDate = parseTime(json.expirationDate)?.date;
   const latestTime = Math.min(currentTime, expiryDate ? Date.parse(expiryDate) : Infinity);
   const referenceTime = relevantTime ? Date.parse(relevantTime.date) : latestTime;
@@ -114,16 +124,16 @@ export function describeJourney(source: CardSource, codeValue: string): Card {
   const gateField = listFieldsWithRole(fields, 'gate').find(({ time }) => time === null);
   const [seatField] = listFieldsWithRole(fields, 'seat');
   const [vehicleField] = listFieldsWithRole(fields, 'vehicle');
-  const [schedule, scheduleFields] = describeSchedule(source, flightCode);
+  const schedule = describeSchedule(source, flightCode);
 
   const [seat] = semantics.seats ?? [];
   const { givenName, familyName } = semantics.passengerName ?? {};
-  // `RIVERA/ALEX MR` reads better as the code's parser writes it.
+  // For a name like `RIVERA/ALEX MR`, the formatted name from the code is preferred.
   const printedName = passengerField?.value.includes('/') ? null : passengerField?.value;
   const flight =
     semantics.flightCode ??
     (semantics.flightNumber && joinWords(semantics.airlineCode, semantics.flightNumber));
-  // "482" alone says less than the code's "NW 482".
+  // A value without letters ("482") lacks the airline, which the code has ("NW 482").
   const printedVehicle = /\p{L}/u.test(vehicleField?.value ?? '') ? vehicleField?.value : null;
   const vehicle = printedVehicle || flight || flightCode?.legs[0].flight || semantics.vehicleNumber;
 
@@ -131,7 +141,7 @@ export function describeJourney(source: CardSource, codeValue: string): Card {
     heading: vehicle || text.logoText || text.organization || null,
     title: route ? walletStrings.formatRoute(route.origin, route.destination) : text.description,
     route,
-    ...schedule,
+    ...schedule.values,
     passenger:
       printedName ||
       joinWords(givenName, familyName) ||
@@ -141,8 +151,8 @@ export function describeJourney(source: CardSource, codeValue: string): Card {
       seatField?.value ??
       (`${seat?.seatRow ?? ''}${seat?.seatNumber ?? ''}` || (flightCode?.legs[0].seat ?? null)),
   };
-  const usedFields = [passengerField, gateField, seatField, ...scheduleFields];
+  const usedFields = [passengerField, gateField, seatField, ...schedule.usedFields];
   if (vehicle) usedFields.push(vehicleField);
   if (route) usedFields.push(...text.primaryFields.slice(0, 2));
-  return [values, usedFields];
+  return { values, usedFields };
 }

@@ -29,7 +29,8 @@ function describeEvent(source: CardSource): Card {
   const timeField = startFields.find(({ time }) => time);
   const nameField = text.primaryFields.find(({ date, value }) => value && date === null);
   const start = parseTime(semantics.eventStartDate ?? semantics.eventStartDateInfo?.date);
-  // A time under a label that is not understood is more exact than the relevant time.
+  // A time field with an unrecognized label is more exact than `relevantTime`, so there is no
+  // fallback.
   const fallbackTime = fields.some(({ time }) => time) ? null : relevantTime;
   const startLabel = passStrings.labels.start;
   const timeLabel = timeField && hasSpecificLabel(timeField) ? timeField.label : startLabel;
@@ -45,12 +46,16 @@ function describeEvent(source: CardSource): Card {
     gate: gateField?.value ?? null,
     seat: seatField?.value ?? null,
   };
-  // A field of free text can hold the date beside the time, so it stays unless the date is known.
-  return [values, [gateField, seatField, dateField, nameField, date ? timeField : undefined]];
+  // The text of `timeField` can also hold the date, so it is listed unless `date` is known.
+  const usedFields = [gateField, seatField, dateField, nameField, date ? timeField : undefined];
+  return { values, usedFields };
 }
 
-/** The large field of these styles is a balance, a discount or a member, which names no card. */
-function describeCard({ json, text, relevantTime }: CardSource): Card {
+/**
+ * Describes a coupon, a store card or a generic pass. The title comes from the issuer or
+ * description in `text`, because the primary field is a balance, a discount or a member.
+ */
+function describeOtherStyle({ json, text, relevantTime }: CardSource): Card {
   const issuer = text.logoText || text.organization;
   const [title, heading] =
     json.style === 'coupon' ? [text.description, issuer] : [issuer, text.description];
@@ -59,10 +64,24 @@ function describeCard({ json, text, relevantTime }: CardSource): Card {
     title: title || heading,
     date: relevantTime?.date ?? null,
   };
-  return [values, []];
+  return { values, usedFields: [] };
 }
 
-/** Returns what the pass's card shows. `currentTime` settles the year of a flight without a date. */
+function describeCard(source: CardSource, codeValue: string): Card {
+  switch (source.json.style) {
+    case 'boardingPass':
+      return describeJourney(source, codeValue);
+    case 'eventTicket':
+      return describeEvent(source);
+    default:
+      return describeOtherStyle(source);
+  }
+}
+
+/**
+ * Returns the card's values from `json`, `text` and `codeValue`. A flight's missing year is
+ * inferred from `currentTime`.
+ */
 export function describePass(
   json: PassJson,
   text: PassText,
@@ -83,10 +102,7 @@ export function describePass(
   ].filter(({ value }) => !PLACEHOLDER_PATTERN.test(value));
   const source = { json, text, fields, relevantTime, parseTime, currentTime };
 
-  const [values, usedFields] =
-    json.style === 'boardingPass'
-      ? describeJourney(source, codeValue)
-      : (json.style === 'eventTicket' ? describeEvent : describeCard)(source);
+  const { values, usedFields } = describeCard(source, codeValue);
   const unusedFields = fields
     .filter((field) => !usedFields.includes(field))
     .map(({ label, value }) => ({ label: normalizeLine(label), value: normalizeLine(value) }));

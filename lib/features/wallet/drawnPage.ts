@@ -17,7 +17,7 @@ export interface DrawnPage extends PageContent {
   renderedUri: string;
 }
 
-/** The app's blue, for a page without colors of its own. */
+/** The app's blue, for a typed code or a pass without a background color. */
 export const DEFAULT_COLORS = { background: '#1d4ed8', foreground: '#ffffff', label: '#dbeafe' };
 export const PAGE_PADDING = 56;
 
@@ -25,10 +25,13 @@ const PAGE_WIDTH = 1080;
 const SQUARE_CODE_WIDTH = 640;
 const BAR_HEIGHT = 280;
 const MIN_CODE_MARGIN = 40;
-// Smaller modules do not survive the JPEG and the preview. A long code widens the page instead.
+// Smaller modules are unreadable after JPEG encoding and preview scaling. A long code widens the
+// page instead.
 const MIN_MODULE_SIZE = 3;
 
-/** Sizes the code in whole pixels for each module. */
+/**
+ * Returns the drawing item of `matrix`, with an integer module size and the quiet zone of `format`.
+ */
 export function createCodeItem({ format, matrix }: EncodedCode): CodeItem {
   const { columnCount, rows } = matrix;
   const quietZone = QUIET_ZONE_MODULE_COUNTS[format];
@@ -52,7 +55,10 @@ export function createCodeItem({ format, matrix }: EncodedCode): CodeItem {
   };
 }
 
-/** Annotates each link that wraps at its first line, so that the Text tab knows where it ends. */
+/**
+ * Returns a link annotation on the first of `lines` of each URL in `sections` that wraps, so that
+ * the Text tab has the complete URL.
+ */
 function listWrappedLinks(
   sections: readonly DrawingSection[],
   lines: PageLayout['lines'],
@@ -71,7 +77,10 @@ function listWrappedLinks(
   });
 }
 
-/** Draws `sections`, which show `code`. That code is imported if there is a `walletPass`, or else typed. */
+/**
+ * Draws `sections`, which contain `code`. The code's origin is `imported` with a `walletPass`, and
+ * otherwise `typed`.
+ */
 export async function drawPage(
   { idGenerator, pageDrawer }: Dependencies<'idGenerator' | 'pageDrawer'>,
   sections: DrawingSection[],

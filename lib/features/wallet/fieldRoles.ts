@@ -1,7 +1,7 @@
-import type { ShownField } from './passFields';
+import type { FormattedField } from './passFields';
 
 // A name is a field's key or label in lowercase, without accents, separators or a suffix such as
-// "number". The patterns match whole names, so "Gate closes" and "Seat class" stay other fields.
+// "number". The patterns are anchored, so "Gate closes" and "Seat class" have no role.
 const ROLE_PATTERNS = {
   passenger:
     /^(passenger|passagier|passager|pasajero|passeggero|travell?er|reisender|pax|full)?(name)?$/,
@@ -17,7 +17,8 @@ const ROLE_PATTERNS = {
 type FieldRole = keyof typeof ROLE_PATTERNS;
 
 const SUFFIX_PATTERN = /(number|nummer|num|no|nr|field|label)$/;
-// A label with one of these names a deadline, or a place or a group that is no gate.
+// A label that matches names a deadline, a terminal, a platform or a boarding group, and has no
+// role.
 const OTHER_MEANING_PATTERN =
   /clos|ends|schlie|schluss|cierr|ferm|chiu|sluit|terminal|platform|gleis|zone|group|grup/;
 
@@ -34,21 +35,28 @@ function findRole(name: string): FieldRole | undefined {
   return name === '' ? undefined : roles.find((role) => ROLE_PATTERNS[role].test(name));
 }
 
-/** Issuers reuse a template's key for another value, so the label that the user reads comes first. */
-function getFieldRole({ key, label }: ShownField): FieldRole | undefined {
+/**
+ * Returns the role of `label`, or else of `key`: issuers reuse a template's key for other values.
+ */
+function getFieldRole({ key, label }: FormattedField): FieldRole | undefined {
   const labelName = normalizeName(label);
   if (OTHER_MEANING_PATTERN.test(labelName)) return undefined;
   const labelRole = findRole(labelName);
   const keyRole = findRole(normalizeName(key));
-  // "Date" or "Time" alone does not say of what.
+  // A generic label such as "Date" or "Time" is less specific than the key.
   return labelRole === 'start' ? (keyRole ?? labelRole) : (labelRole ?? keyRole);
 }
 
-export function listFieldsWithRole(fields: readonly ShownField[], role: FieldRole): ShownField[] {
+export function listFieldsWithRole(
+  fields: readonly FormattedField[],
+  role: FieldRole,
+): FormattedField[] {
   return fields.filter((field) => getFieldRole(field) === role);
 }
 
-/** True if the label of `field` says more than its role does, as "Doors open" does for a start. */
-export function hasSpecificLabel({ label }: ShownField): boolean {
+/**
+ * True if `label` is neither empty nor the name of a role, such as "Doors open" on a start time.
+ */
+export function hasSpecificLabel({ label }: FormattedField): boolean {
   return label !== '' && findRole(normalizeName(label)) === undefined;
 }

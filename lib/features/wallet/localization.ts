@@ -2,33 +2,33 @@ import { STRING_OR_COMMENT_SOURCE } from './lenientJson';
 
 // A string, a comment, an unquoted word, or the punctuation between them.
 const TOKEN_PATTERN = new RegExp(String.raw`${STRING_OR_COMMENT_SOURCE}|[^\s"=;/]+|[=;]`, 'g');
+const ESCAPE_PATTERN = /\\(?:[uU]([\da-fA-F]{4})|([^]))/g;
 const ESCAPED_CHARACTERS: Record<string, string> = { n: '\n', r: '\r', t: '\t' };
 const FALLBACK_LANGUAGES = ['en', 'base'];
 // Names that Apple's tools and older systems use for the same language.
 const LANGUAGE_ALIASES: Record<string, string> = { no: 'nb', iw: 'he', in: 'id', english: 'en' };
 
-function unquote(token: string): string {
-  return token.startsWith('"')
-    ? token
-        .slice(1, -1)
-        .replace(
-          /\\(?:[uU]([\da-fA-F]{4})|([^]))/g,
-          (_, digits?: string, character: string = '') =>
-            digits
-              ? String.fromCharCode(parseInt(digits, 16))
-              : (ESCAPED_CHARACTERS[character] ?? character),
-        )
-    : token;
+function unquoteToken(token: string): string {
+  if (!token.startsWith('"')) return token;
+  return token
+    .slice(1, -1)
+    .replace(ESCAPE_PATTERN, (_, hexDigits?: string, character: string = '') =>
+      hexDigits
+        ? String.fromCharCode(parseInt(hexDigits, 16))
+        : (ESCAPED_CHARACTERS[character] ?? character),
+    );
 }
 
-/** Parses the `"key" = "value";` pairs of a `pass.strings` file, and skips whatever else it holds. */
+/**
+ * Parses the `"key" = "value";` pairs in `text`, a `pass.strings` file. Other tokens are ignored.
+ */
 export function parseStrings(text: string): Map<string, string> {
   const tokens = (text.match(TOKEN_PATTERN) ?? []).filter((token) => !token.startsWith('/'));
   const translations = new Map<string, string>();
   for (const [index, token] of tokens.entries()) {
     const [key, value] = [tokens[index - 1], tokens[index + 1]];
     if (token === '=' && key && value && value !== ';') {
-      translations.set(unquote(key), unquote(value));
+      translations.set(unquoteToken(key), unquoteToken(value));
     }
   }
   return translations;
@@ -58,8 +58,9 @@ function findClosestTag(availableTags: readonly string[], tag: string): string |
 }
 
 /**
- * Returns the directory, such as `de.lproj/`, of the first of `languageTags` that the pass has. The
- * next choices are English and the pass's first language. Returns `''` if it has none.
+ * Returns the directory in `fileNames`, such as `de.lproj/`, of the first available one of
+ * `languageTags`. Falls back to English, then to the pass's first language. Returns `''` if the
+ * pass is not localized.
  */
 export function chooseLanguageDirectory(
   fileNames: readonly string[],

@@ -21,7 +21,10 @@ const FORMATS_BY_NAME = new Map<string, CodeFormat>([
   ['pkbarcodeformati2of5', 'itf'],
 ]);
 
-/** Adds what the symbol has and an issuer can leave out. */
+/**
+ * Adds to `message` what `format` requires and an issuer can omit: guards, a check digit or a
+ * leading zero.
+ */
 function completeValue(format: CodeFormat, message: string): string {
   if (format === 'codabar') return addCodabarGuards(message.toUpperCase());
   if (format === 'ean13' && message.length === 12) return message + getCheckDigit(message);
@@ -41,8 +44,8 @@ async function encodeBarcode({
 }
 
 /**
- * Returns the first barcode of the pass that can be drawn, or null if the pass has none. Rejects with
- * `ImportError` if it has only others: a ticket without its code would fail at the gate.
+ * Returns the first encodable code of `barcodes` and `barcode`, or null if the pass has no code.
+ * Rejects with `ImportError` if none is encodable, because a ticket is unusable without its code.
  */
 export async function readPassCode({
   barcodes,

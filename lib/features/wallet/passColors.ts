@@ -12,7 +12,10 @@ const BLACK = '#000000';
 const HEX_PATTERN = /^#?([\da-f]{3}|[\da-f]{6})$/;
 const RGB_PATTERN = /^rgba?\s*\(([\d.]+)[,\s]+([\d.]+)[,\s]+([\d.]+)(?:[,\s]+([\d.]+))?\s*\)$/;
 
-/** Parses `rgb()`, `rgba()` or hexadecimal digits. A translucent color is blended with `backdrop`. */
+/**
+ * Parses `text` as `rgb()`, `rgba()` or hexadecimal digits. A translucent color is blended with
+ * `backdrop`.
+ */
 function parseColor(text: string | undefined, backdrop: string): string | null {
   const color = (text ?? '').trim().toLowerCase().replace(/\(\s+/, '(');
   const digits = HEX_PATTERN.exec(color)?.[1];
@@ -28,7 +31,11 @@ function parseColor(text: string | undefined, backdrop: string): string | null {
   return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
 }
 
-/** Returns null if the pass has no background. Text that is hard to read on it becomes white or black. */
+/**
+ * Returns the colors of `json`, or null if it has no background. A text color below
+ * `MIN_CONTRAST_RATIO` is replaced: the foreground by white or black, and the label by the
+ * foreground.
+ */
 export function getPassColors(
   json: Pick<PassJson, 'backgroundColor' | 'foregroundColor' | 'labelColor'>,
 ): WalletPass['colors'] {
@@ -36,10 +43,10 @@ export function getPassColors(
   if (!background) return null;
   const isReadable = (color: string): boolean =>
     getContrastRatio(color, background) >= MIN_CONTRAST_RATIO;
-  // One of the two reaches the ratio on any color.
-  const plainColor = isReadable(WHITE) ? WHITE : BLACK;
-  const issuerColor = parseColor(json.foregroundColor, background) ?? plainColor;
-  const foreground = isReadable(issuerColor) ? issuerColor : plainColor;
+  // Either white or black reaches `MIN_CONTRAST_RATIO` on any background.
+  const fallbackColor = isReadable(WHITE) ? WHITE : BLACK;
+  const issuerColor = parseColor(json.foregroundColor, background) ?? fallbackColor;
+  const foreground = isReadable(issuerColor) ? issuerColor : fallbackColor;
   const label = parseColor(json.labelColor, background) ?? foreground;
   return { background, foreground, label: isReadable(label) ? label : foreground };
 }

@@ -5,12 +5,15 @@ import {
 } from '@/lib/foundation/values/calendarDate';
 import { formatUtcOffset } from '@/lib/i18n/wallet';
 
-/** What a clock shows at the place where a pass is used. */
+/** The local date and time at the location where a pass is used. */
 export interface LocalDateTime {
   date: CalendarDate;
   /** `HH:MM`, or null for a date alone. */
   time: string | null;
-  /** Set if the place's zone is unknown, and `time` is in the zone that the phone had at the import. */
+  /**
+   * Set if the location's zone is unknown. `time` is then in the device's zone at the time of the
+   * import.
+   */
   zoneName?: string;
 }
 
@@ -25,7 +28,7 @@ function formatTime(hour: number, minute: number): string {
   return [hour, minute].map((value) => String(value).padStart(2, '0')).join(':');
 }
 
-/** Returns null if the phone does not know `timeZone`. */
+/** Returns null if the device does not support `timeZone`. */
 function createZoneFormat(timeZone: string): Intl.DateTimeFormat | null {
   const options = { month: 'numeric', day: 'numeric', hour: 'numeric', minute: 'numeric' } as const;
   try {
@@ -39,7 +42,7 @@ function createZoneFormat(timeZone: string): Intl.DateTimeFormat | null {
 export function findTime(text: string): string | null {
   const [, hourDigits, minuteDigits = '0', period] = TIME_PATTERN.exec(text) ?? [];
   const hour = Number(hourDigits);
-  if (!(hour <= 23)) return null;
+  if (hourDigits === undefined || hour > 23) return null;
   const periodOffset = period?.toLowerCase() === 'p' ? 12 : 0;
   return formatTime(period && hour <= 12 ? (hour % 12) + periodOffset : hour, Number(minuteDigits));
 }
@@ -62,9 +65,9 @@ function convertToZone(time: number, timeZone: string | undefined): LocalDateTim
 }
 
 /**
- * Parses a W3C timestamp. One with an offset is taken as written, because issuers use the offset of
- * the place. One in UTC says nothing about the place: unless `ignoresTimeZone`, it is converted to
- * `timeZone`, or to the phone's zone.
+ * Parses `text` as a W3C timestamp. One with a nonzero offset is not converted, because issuers use
+ * the location's offset. One in UTC is converted to `timeZone`, or else to the device's zone,
+ * unless `ignoresTimeZone` is true.
  */
 export function parseTimestamp(
   text: string | undefined,

@@ -4,13 +4,13 @@ import { formatFieldDate, formatFieldNumber, formatZonedTime } from '@/lib/i18n/
 import { findTime, parseTimestamp, type LocalDateTime } from './passDates';
 import type { FieldJson, PassJson } from './passJson';
 
-/** A field as the pass shows it. */
-export interface ShownField {
+/** A field after translation and formatting. */
+export interface FormattedField {
   /** The issuer's name for the field, which is not translated. */
   key: string;
   label: string;
   value: string;
-  /** The date and the time that the field shows, as far as they can be read. */
+  /** The date and the time in `value`. Each is null if it is absent or cannot be parsed. */
   date: LocalDateTime['date'] | null;
   time: LocalDateTime['time'];
   zoneName?: LocalDateTime['zoneName'];
@@ -20,11 +20,11 @@ export interface PassText {
   organization: string;
   description: string;
   logoText: string;
-  headerFields: ShownField[];
-  primaryFields: ShownField[];
-  secondaryFields: ShownField[];
-  auxiliaryFields: ShownField[];
-  backFields: ShownField[];
+  headerFields: FormattedField[];
+  primaryFields: FormattedField[];
+  secondaryFields: FormattedField[];
+  auxiliaryFields: FormattedField[];
+  backFields: FormattedField[];
 }
 
 export type Translations = ReadonlyMap<string, string>;
@@ -40,7 +40,10 @@ const HTML_ENTITIES = new Map(
 const LINK_PATTERN = /<a\s([^<>]*)>([^<]*)/gi;
 const WEB_HREF_PATTERN = /href\s*=\s*["']?(https?:[^\s"']*)/i;
 
-/** Keeps a web link's address beside its text, where the Text tab makes it tappable. */
+/**
+ * Converts `html` to plain text. A web link's URL is appended to its text, so that the Text tab
+ * links it.
+ */
 function convertHtml(html: string): string {
   return html
     .replace(LINK_PATTERN, (_, attributes: string, text: string) => {
@@ -54,37 +57,37 @@ function convertHtml(html: string): string {
     );
 }
 
-function cleanText(text: string, maxCharacterCount: number): string {
-  // A code point has at most two units, and the rest of a huge value is never looked at.
+function normalizeText(text: string, maxCharacterCount: number): string {
+  // A code point is at most two UTF-16 units, so the rest of `text` is truncated anyway.
   const lines = text.slice(0, 2 * maxCharacterCount + 1).split(/\r\n?|[\n\u2028\u2029]/);
   const cleanLines = lines.map((line) => line.replace(/[\0-\x20\x7f-\x9f]+/g, ' ').trim());
   const joinedLines = cleanLines.join('\n').replace(/\n{3,}/g, '\n\n');
   return truncateText(joinedLines.trim(), maxCharacterCount);
 }
 
-function translate(text: string | undefined, translations: Translations): string {
+function translateText(text: string | undefined, translations: Translations): string {
   return text === undefined ? '' : (translations.get(text) ?? text);
 }
 
-/** Translates and cleans a short text of the pass. */
+/** Translates and normalizes `text`, and truncates it to `MAX_FRONT_CHARACTER_COUNT`. */
 export function getFrontText(text: string | undefined, translations: Translations): string {
-  return cleanText(translate(text, translations), MAX_FRONT_CHARACTER_COUNT);
+  return normalizeText(translateText(text, translations), MAX_FRONT_CHARACTER_COUNT);
 }
 
-/** Returns the zone in which the pass is used, if it names one. */
+/** Returns the time zone of the departure or the event in `semantics`, if any. */
 export function getTimeZone({ semantics }: PassJson): string | undefined {
   return semantics.departureLocationTimeZone ?? semantics.eventStartDateInfo?.timeZone;
 }
 
-function isShown(style: string | undefined): boolean {
+function isVisibleStyle(style: string | undefined): boolean {
   return style !== undefined && !style.endsWith('None');
 }
 
 function formatDateValue(
   field: FieldJson,
   json: PassJson,
-): Pick<ShownField, 'value' | 'date' | 'time' | 'zoneName'> | null {
-  const [hasDate, hasTime] = [isShown(field.dateStyle), isShown(field.timeStyle)];
+): Pick<FormattedField, 'value' | 'date' | 'time' | 'zoneName'> | null {
+  const [hasDate, hasTime] = [isVisibleStyle(field.dateStyle), isVisibleStyle(field.timeStyle)];
   if (!hasDate && !hasTime) return null;
   const timeZone = /arriv/i.test(field.key ?? '')
     ? json.semantics.destinationLocationTimeZone
@@ -104,48 +107,51 @@ function formatValue(field: FieldJson, translations: Translations): string {
   // A number without a style can be a card's number, which must not be grouped or rounded.
   const isAmount = (numberStyle || currencyCode) && /^-?\d{1,15}(\.\d+)?$/.test(String(value));
   if (isAmount) return formatFieldNumber(Number(value), numberStyle, currencyCode);
-  const wholeText = translate(attributedValue || value?.toString(), translations);
+  const fullText = translateText(attributedValue || value?.toString(), translations);
   // Markup can be several times as long as its text.
-  const text = wholeText.slice(0, 4 * MAX_BACK_CHARACTER_COUNT);
+  const text = fullText.slice(0, 4 * MAX_BACK_CHARACTER_COUNT);
   // Issuers also put links into a plain value.
   return attributedValue || text.includes('</a>') ? convertHtml(text) : text;
 }
 
-/** Resolves the translations, dates and numbers of the pass. Empty fields are left out. */
+/**
+ * Applies `translations` to the fields of `json`, and formats their dates and numbers. Empty fields
+ * are omitted.
+ */
 export function getPassText(json: PassJson, translations: Translations): PassText {
-  function showField(field: FieldJson, maxCharacterCount: number): ShownField {
+  function formatField(field: FieldJson, maxCharacterCount: number): FormattedField {
     const names = { key: field.key ?? '', label: getFrontText(field.label, translations) };
     const dateValue = formatDateValue(field, json);
     if (dateValue) return { ...names, ...dateValue };
-    const value = cleanText(formatValue(field, translations), maxCharacterCount);
+    const value = normalizeText(formatValue(field, translations), maxCharacterCount);
     const timestamp = parseTimestamp(value, { ignoresTimeZone: true });
     return { ...names, value, ...(timestamp ?? { date: null, time: findTime(value) }) };
   }
 
-  const showFront = (fields: readonly FieldJson[]): ShownField[] =>
+  const formatFrontFields = (fields: readonly FieldJson[]): FormattedField[] =>
     fields
       .slice(0, MAX_FRONT_FIELD_COUNT)
-      .map((field) => showField(field, MAX_FRONT_CHARACTER_COUNT))
+      .map((field) => formatField(field, MAX_FRONT_CHARACTER_COUNT))
       .filter(({ label, value }) => label || value);
 
   const { structure } = json;
-  const backFields: ShownField[] = [];
-  let remainingCount = MAX_BACK_CHARACTER_COUNT;
+  const backFields: FormattedField[] = [];
+  let remainingCharacterCount = MAX_BACK_CHARACTER_COUNT;
   for (const field of [...structure.additionalInfoFields, ...structure.backFields]) {
-    if (remainingCount <= 0) break;
-    const shownField = showField(field, remainingCount);
-    if (shownField.label || shownField.value) backFields.push(shownField);
-    remainingCount -= shownField.value.length;
+    if (remainingCharacterCount <= 0) break;
+    const formattedField = formatField(field, remainingCharacterCount);
+    if (formattedField.label || formattedField.value) backFields.push(formattedField);
+    remainingCharacterCount -= formattedField.value.length;
   }
 
   return {
     organization: getFrontText(json.organizationName, translations),
     description: getFrontText(json.description, translations),
     logoText: getFrontText(json.logoText, translations),
-    headerFields: showFront(structure.headerFields),
-    primaryFields: showFront(structure.primaryFields),
-    secondaryFields: showFront(structure.secondaryFields),
-    auxiliaryFields: showFront([...structure.auxiliaryFields, ...structure.footerFields]),
+    headerFields: formatFrontFields(structure.headerFields),
+    primaryFields: formatFrontFields(structure.primaryFields),
+    secondaryFields: formatFrontFields(structure.secondaryFields),
+    auxiliaryFields: formatFrontFields([...structure.auxiliaryFields, ...structure.footerFields]),
     backFields,
   };
 }

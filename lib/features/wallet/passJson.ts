@@ -16,7 +16,10 @@ function createOptionalSchema<Schema extends z.ZodType>(
   return schema.optional().catch(undefined);
 }
 
-/** Keeps the valid elements. A lone element can be written without its array. */
+/**
+ * Returns a schema that keeps the elements matching `elementSchema`, and accepts one without an
+ * array.
+ */
 function createListSchema<Element>(elementSchema: z.ZodType<Element>): z.ZodType<Element[]> {
   return z
     .unknown()
@@ -138,7 +141,7 @@ export function parsePassJson(text: string): PassJson {
   try {
     json = passSchema.parse(parseLenientJson(text));
   } catch {
-    // The parser's message quotes the file, so it is not passed on.
+    // The parser's message quotes the file's content, so it is not rethrown.
     throw new ImportError('invalidPass');
   }
   const pass = { ...json, generic: json.generic ?? json.posterGeneric };

@@ -3,7 +3,7 @@ import { formatCalendarDate } from '@/lib/i18n/values';
 import type { DrawingItem, DrawingRow, DrawingSection } from '@/lib/services/pageDrawer';
 
 import { createCodeItem, DEFAULT_COLORS, PAGE_PADDING } from './drawnPage';
-import type { ShownField } from './passFields';
+import type { FormattedField } from './passFields';
 import type { PassContent } from './readPass';
 
 type Colors = typeof DEFAULT_COLORS;
@@ -24,7 +24,7 @@ function createImage(bytes: Uint8Array | null, maxHeight: number): DrawingItem[]
 }
 
 function createFieldCell(
-  { label, value }: Pick<ShownField, 'label' | 'value'>,
+  { label, value }: Pick<FormattedField, 'label' | 'value'>,
   colors: Colors,
   fontSize = FONT_SIZES.value,
 ): DrawingItem[] {
@@ -40,8 +40,8 @@ function createRows(cells: DrawingItem[][], isCentered = false): DrawingRow[] {
   return filledCells.length > 0 ? [{ cells: filledCells, isCentered }] : [];
 }
 
-/** Spreads `fields` evenly over as few rows as hold them. */
-function createFieldRows(fields: readonly ShownField[], colors: Colors): DrawingRow[] {
+/** Distributes `fields` evenly over the fewest rows of at most `MAX_ROW_FIELD_COUNT`. */
+function createFieldRows(fields: readonly FormattedField[], colors: Colors): DrawingRow[] {
   const rowCount = Math.ceil(fields.length / MAX_ROW_FIELD_COUNT);
   const rowLength = Math.ceil(fields.length / rowCount);
   const cells = fields.map((field) => createFieldCell(field, colors));
@@ -108,13 +108,14 @@ function createBackRows({ pass, text }: PassContent): DrawingRow[] {
   );
 }
 
-/** Lays out the front of a pass in its colors, and its back on light gray below that. */
+/** Lays out `content`: the front in the pass's colors, and below it the back in `BACK_COLORS`. */
 export function createPassSections(content: PassContent): DrawingSection[] {
   const colors = content.pass.colors ?? DEFAULT_COLORS;
   const front = { color: colors.background, padding: PAGE_PADDING, rowGap: 32 };
   const headerRows = createHeaderRows(content, colors);
   const bodyRows = createFieldAndCodeRows(content, colors);
-  // Wallet prints the large fields over the strip. Here they follow it, to be readable on any picture.
+  // Wallet draws the primary fields over the strip. Here they follow it, so they are legible with
+  // any image.
   const stripRows = createRows([createImage(content.images.strip, 560)], true);
   const frontSections =
     stripRows.length === 0

@@ -14,13 +14,13 @@ import {
   getFrontText,
   getPassText,
   type PassText,
-  type ShownField,
+  type FormattedField,
   type Translations,
 } from './passFields';
 import { parsePassJson } from './passJson';
 import type { PassFiles } from './walletArchive';
 
-/** All that the page of a pass shows. */
+/** The content of the page of one pass. */
 export interface PassContent {
   pass: WalletPass;
   text: PassText;
@@ -46,7 +46,10 @@ async function readTranslations(
   return parseStrings(decodeText(await files.read(name, MAX_TEXT_BYTE_COUNT)));
 }
 
-/** Returns the sharpest variant of the image, or null if there is none or it is not an image. */
+/**
+ * Returns the highest-scale variant of `baseName`, preferring `languageDirectory`. Returns null if
+ * there is none, or if it is not an image.
+ */
 async function readImage(
   files: PassFiles,
   languageDirectory: string,
@@ -65,12 +68,15 @@ async function readImage(
   return bytes;
 }
 
-/** A pass can have only semantic tags or a code. Its page then shows the values of its card. */
+/**
+ * If `text` has no front field, as in a pass with only semantic tags or a code, fills the front
+ * from `pass`.
+ */
 function fillEmptyFront(text: PassText, pass: WalletPass): PassText {
   const { headerFields, primaryFields, secondaryFields, auxiliaryFields } = text;
   if ([headerFields, primaryFields, secondaryFields, auxiliaryFields].flat().length > 0)
     return text;
-  const createField = (value: string, label = ''): ShownField => ({
+  const createField = (value: string, label = ''): FormattedField => ({
     key: '',
     label,
     value,
@@ -80,7 +86,7 @@ function fillEmptyFront(text: PassText, pass: WalletPass): PassText {
   const { heading, route, title } = pass;
   const titles = route ? [route.origin, route.destination] : [title];
   const issuer = text.logoText || text.organization;
-  const createTitleFields = (values: (string | null)[]): ShownField[] =>
+  const createTitleFields = (values: (string | null)[]): FormattedField[] =>
     values.flatMap((value) => (value && value !== issuer ? createField(value) : []));
   return {
     ...text,
@@ -90,7 +96,10 @@ function fillEmptyFront(text: PassText, pass: WalletPass): PassText {
   };
 }
 
-/** Reads a pass in the phone's language. Its signature is not checked, so an expired one opens too. */
+/**
+ * Reads the pass in `files` in the language of `locale`. Its signature is not verified, so an
+ * expired certificate is accepted.
+ */
 export async function readPass(
   { clock, locale }: Dependencies<'clock' | 'locale'>,
   files: PassFiles,

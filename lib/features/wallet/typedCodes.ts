@@ -25,19 +25,22 @@ import { createCodeItem, DEFAULT_COLORS, drawPage, PAGE_PADDING } from './drawnP
 
 type TypedCodeDependencies = SaveDependencies & Dependencies<'idGenerator' | 'pageDrawer'>;
 
-/** What removing a typed code removes: a page that was drawn for it goes too, or its whole document. */
+/**
+ * What is removed with a typed code: only the code, the page that was drawn for it, or that page's
+ * document.
+ */
 export type RemovalScope = 'code' | 'page' | 'document';
 
 const CAPTION_FONT_SIZE = 48;
 
-/** Each such page shows exactly one typed code. */
+/** True if `page` was drawn for a typed code. Such a page has exactly one. */
 function isCodePage(page: Page | null): boolean {
   return page !== null && page.isDrawn && page.walletPass === null;
 }
 
 /**
- * Draws a page for `code`, and inserts it at the index that `prepareDocument` returns. That runs in
- * the same transaction. If it rejects, no file is left.
+ * Draws a page for `code`, and inserts it into `documentId` at the index that `prepareDocument`
+ * returns, in the same transaction. A rejection leaves no file.
  */
 async function storeCodePage(
   dependencies: TypedCodeDependencies,
@@ -106,7 +109,7 @@ export async function createCodeDocument(
   return id;
 }
 
-async function touchDocument(
+async function advanceUpdatedAt(
   transaction: Transaction,
   documentId: string,
   time: number,
@@ -117,8 +120,8 @@ async function touchDocument(
   ]);
 }
 
-/** Counts one more page in the document, and returns that page's index. */
-async function appendPageIndex(transaction: Transaction, documentId: string): Promise<number> {
+/** Increments the page count of `documentId`, and returns the index of the new page. */
+async function incrementPageCount(transaction: Transaction, documentId: string): Promise<number> {
   const document = await getDocument(transaction, documentId);
   if (!document) throw new DocumentDeletedError(documentId);
   await transaction.run(
@@ -130,8 +133,8 @@ async function appendPageIndex(transaction: Transaction, documentId: string): Pr
 }
 
 /**
- * Adds `code` to the page `pageId` of the document, or to its first page. If that page was drawn
- * for another code, `code` gets a page of its own. Returns false if the document already has it.
+ * Adds `code` to the page `pageId` of `documentId`, or to its first page. If that page was drawn
+ * for another code, `code` gets a new page. Returns false if the document already has `code`.
  */
 export async function addTypedCode(
   dependencies: TypedCodeDependencies,
@@ -147,15 +150,15 @@ export async function addTypedCode(
 
   if (isCodePage(await getPage(database, image.id))) {
     await storeCodePage(dependencies, code, documentId, async (transaction) => {
-      await touchDocument(transaction, documentId, clock.getTime());
-      return appendPageIndex(transaction, documentId);
+      await advanceUpdatedAt(transaction, documentId, clock.getTime());
+      return incrementPageCount(transaction, documentId);
     });
   } else {
     const ids = { id: idGenerator.createId(), documentId, pageId: image.id };
     await database.runTransaction(async (transaction) => {
       await insertCode(transaction, { ...code, ...ids, origin: 'typed', bounds: EMPTY_BOUNDS });
       await indexPage(transaction, image.id);
-      await touchDocument(transaction, documentId, clock.getTime());
+      await advanceUpdatedAt(transaction, documentId, clock.getTime());
     });
     events.emit('recognitionChanged', { documentId, pageId: image.id });
   }
@@ -188,7 +191,7 @@ export async function removeTypedCode(
   await commitDeletion(dependencies, async (transaction) => {
     await transaction.run(`DELETE FROM codes WHERE id = ? AND origin = 'typed'`, [code.id]);
     await indexPage(transaction, pageId);
-    await touchDocument(transaction, documentId, clock.getTime());
+    await advanceUpdatedAt(transaction, documentId, clock.getTime());
   });
   events.emit('recognitionChanged', { documentId, pageId });
   events.emit('documentsChanged', { documentIds: [documentId] });

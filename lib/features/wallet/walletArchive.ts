@@ -25,7 +25,7 @@ export interface WalletArchive {
   openPass(passIndex: number): Promise<PassFiles>;
 }
 
-// Unpacked. Passes with artwork for every screen and language have a few megabytes.
+// The uncompressed size. A pass with artwork for every scale and language has a few megabytes.
 const MAX_PASS_BYTE_COUNT = 30e6;
 
 // A pass that was unpacked and zipped again has a top directory, and from macOS resource forks.
@@ -43,8 +43,11 @@ async function listEntries(reader: ByteSource): Promise<ZipEntry[]> {
   }
 }
 
-/** Reading an entry fails once it exceeds its declared size, so declared sizes are safe to check. */
-function assertSize(entries: readonly ZipEntry[], maxByteCount: number): void {
+/**
+ * Throws `ImportError` if the declared sizes of `entries` exceed `maxByteCount` in total. Reading
+ * an entry fails once it exceeds its declared size, so those sizes are upper bounds.
+ */
+function assertTotalByteCount(entries: readonly ZipEntry[], maxByteCount: number): void {
   const byteCount = entries.reduce((sum, entry) => sum + entry.byteCount, 0);
   if (byteCount > maxByteCount) throw new ImportError('oversizedPass');
 }
@@ -56,7 +59,7 @@ function createPassFiles(
 ): PassFiles {
   const directory = jsonEntry.name.slice(0, jsonEntry.name.lastIndexOf('/') + 1);
   const passEntries = entries.filter(({ name }) => name.startsWith(directory));
-  assertSize(passEntries, MAX_PASS_BYTE_COUNT);
+  assertTotalByteCount(passEntries, MAX_PASS_BYTE_COUNT);
   const entriesByName = new Map(
     passEntries.map((entry) => [entry.name.slice(directory.length).toLowerCase(), entry]),
   );
@@ -64,15 +67,15 @@ function createPassFiles(
     names: [...entriesByName.keys()],
     async read(name, maxByteCount) {
       const entry = entriesByName.get(name);
-      if (!entry) throw new RangeError('name is not one of the names of the pass');
-      assertSize([entry], maxByteCount);
+      if (!entry) throw new RangeError(`name is not among the pass's ${entriesByName.size} names`);
+      assertTotalByteCount([entry], maxByteCount);
       return readZipBytes(source, entry);
     },
   };
 }
 
 async function openNestedPass(source: ZipSource<ByteSource>, entry: ZipEntry): Promise<PassFiles> {
-  assertSize([entry], MAX_PASS_BYTE_COUNT);
+  assertTotalByteCount([entry], MAX_PASS_BYTE_COUNT);
   const bytes = await readZipBytes(source, entry);
   const reader: ByteSource = {
     byteCount: bytes.length,
@@ -102,7 +105,7 @@ export async function openWalletArchive(source: ZipSource<ByteSource>): Promise<
     throw new ImportError(isSigned ? 'invalidPass' : 'unsupported');
   }
   if (passEntries.length > MAX_PAGE_COUNT) throw new ImportError('tooManyPasses');
-  assertSize(entries, MAX_FILE_BYTE_COUNT);
+  assertTotalByteCount(entries, MAX_FILE_BYTE_COUNT);
 
   return {
     format: isBundle || passEntries.length > 1 ? 'pkpasses' : 'pkpass',
