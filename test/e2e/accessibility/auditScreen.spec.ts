@@ -1,7 +1,7 @@
 import { expect, test } from '../support/test';
 import { auditScreen } from './auditScreen';
 
-// Each test damages the Library's real Scan button, to show that the audit notices.
+// Each test alters the Library's DOM, to show that the audit reports that kind of failure.
 test.beforeEach(({ app }) => expect(app.getByRole('button', 'Scan')).toBeVisible());
 
 test('the audit reports a control whose only content is an icon', async ({ app, page }) => {
@@ -44,3 +44,30 @@ test('the audit reports text of low contrast', async ({ app, page }) => {
 
   expect(failures.lowContrastTexts).toEqual([expect.stringContaining('>Scan<')]);
 });
+
+test('the audit reports text of low contrast at one end of a gradient', async ({ app, page }) => {
+  await app.getByRole('button', 'Scan').evaluate((button) => {
+    button.style.backgroundImage = 'linear-gradient(#1D4ED8, #3B82F6)';
+  });
+
+  const { failures } = await auditScreen(page);
+
+  expect(failures.lowContrastGradientTexts).toEqual([
+    { text: 'Scan', contrast: expect.closeTo(3.68), minContrast: 4.5 },
+  ]);
+});
+
+for (const [fault, whiteSpace] of [
+  ['is truncated', 'nowrap'],
+  ['breaks inside a word', 'normal'],
+]) {
+  test(`the audit reports a label that ${fault}`, async ({ app, page }) => {
+    await app
+      .getByText(/^Scan$/)
+      .evaluate((label, style) => Object.assign(label.style, style), { width: '20px', whiteSpace });
+
+    const { failures } = await auditScreen(page);
+
+    expect(failures.clippedLabels).toEqual(['Scan']);
+  });
+}

@@ -1,6 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { listClippedLabels } from './clippedLabels';
+import { measureGradientTexts } from './gradientTexts';
+
 const MIN_TARGET_SIZE = 44;
 
 interface Control {
@@ -34,9 +37,10 @@ function listControls(): Control[] {
     }));
 }
 
-/** Audits what a screen reader can reach. Content behind a sheet or the lock is left out. */
+/** Audits `page`. Names, target sizes and axe skip `aria-hidden` content, such as that behind a sheet. */
 export async function auditScreen(page: Page) {
   const controls = await page.evaluate(listControls);
+  const gradientTexts = await measureGradientTexts(page);
   const { passes, violations } = await new AxeBuilder({ page })
     .exclude('[aria-hidden="true"]')
     .withRules('color-contrast')
@@ -55,6 +59,10 @@ export async function auditScreen(page: Page) {
       lowContrastTexts: violations
         .flatMap((rule) => rule.nodes)
         .map(({ html, any: [check] }) => `${check.message} ${html}`),
+      lowContrastGradientTexts: gradientTexts.filter(
+        ({ contrast, minContrast }) => contrast < minContrast,
+      ),
+      clippedLabels: await listClippedLabels(page),
     },
   };
 }

@@ -3,9 +3,15 @@ import { expect, test, type Page } from '@playwright/test';
 import { waitUntilSettled } from '../scenarios/support/waitUntilSettled';
 import { auditScreen } from './auditScreen';
 
-const NO_FAILURES = { unnamedControls: [], smallTargets: [], lowContrastTexts: [] };
+const NO_FAILURES = {
+  unnamedControls: [],
+  smallTargets: [],
+  lowContrastTexts: [],
+  lowContrastGradientTexts: [],
+  clippedLabels: [],
+};
 
-/** Asserts in both themes that the screen has no unnamed control, small target or low contrast. */
+/** Asserts that `auditScreen` reports no failure for `page` in either theme. */
 export async function checkAccessibility(page: Page, stateName: string) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
