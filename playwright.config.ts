@@ -13,7 +13,7 @@ process.env.LC_ALL = locale;
 
 /** `inspector` chooses what the scenarios in test/e2e/scenarios do with each screen state. */
 export interface ScenarioOptions {
-  inspector: 'accessibility' | 'screenshots';
+  inspector: 'accessibility' | 'screenshots' | 'translation';
 }
 
 export const seedProject = { name: 'seed', testMatch: 'seed.setup.ts' };

@@ -13,7 +13,7 @@ const PHONES = [
   { width: 390, height: 844, insets: { top: 47, bottom: 34 }, hasLargeText: true },
 ];
 
-/** Saves the current screen at each phone size: dark, light, and light with large text. */
+/** Saves `page` as `stateName` at each size of `PHONES`: dark, light, and light with large text. */
 export async function captureVariants(page: Page, stateName: string) {
   const session = await page.context().newCDPSession(page);
 

@@ -38,7 +38,7 @@ function scaleTextElements(scale: number) {
   document.head.append(style);
 }
 
-/** Emulates the phone's text size setting for the elements that are on screen. */
+/** Emulates the system's font `scale` for the elements that are mounted. */
 export async function setTextScale(page: Page, scale: number) {
   await page.evaluate((fontScale) => window.preview?.setFontScale(fontScale), scale);
   await waitUntilSettled(page);

@@ -3,12 +3,17 @@ import fs from 'node:fs/promises';
 
 import type { ScenarioOptions } from '../../../../playwright.config';
 import { checkAccessibility } from '../../accessibility/checkAccessibility';
+import { captureTranslation } from '../../screenshots/captureTranslation';
 import { captureVariants } from '../../screenshots/captureVariants';
 import { expect, test as appTest } from '../../support/test';
 import { SEEDED_PROFILE_DIRECTORY } from './profile';
 import { Simulator } from './simulator';
 
-const INSPECTORS = { accessibility: checkAccessibility, screenshots: captureVariants };
+const INSPECTORS = {
+  accessibility: checkAccessibility,
+  screenshots: captureVariants,
+  translation: captureTranslation,
+};
 
 interface Fixtures {
   /** False starts from a fresh install. */
@@ -16,7 +21,7 @@ interface Fixtures {
   profileDirectory: string;
   page: Page;
   simulator: Simulator;
-  /** Waits for `expectedText` on screen, then hands the state `stateName` to the inspector. */
+  /** Waits until `expectedText` is visible, then runs the inspector on the state `stateName`. */
   inspect: (stateName: string, expectedText: string | RegExp) => Promise<void>;
 }
 
@@ -48,7 +53,10 @@ export const test = appTest.extend<ScenarioOptions & Fixtures>({
         const match = matches.filter({ visible: true }).first();
         await expect(match).toBeVisible();
         await INSPECTORS[inspector](app.page, stateName);
-        await expect(match, 'The state must outlast its inspection').toBeVisible();
+        await expect(
+          match,
+          `${stateName} must still be visible after its inspection`,
+        ).toBeVisible();
       }),
     ),
 });

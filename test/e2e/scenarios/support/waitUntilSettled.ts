@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 const STABLE_FRAME_COUNT = 5;
 
-/** Resolves once the pictures in the viewport have loaded and the markup has stopped changing. */
+/** Resolves once the images in the viewport of `page` have loaded and its DOM has stopped changing. */
 export function waitUntilSettled(page: Page) {
   return page.evaluate(async (stableFrameCount) => {
     function isLoading(image: HTMLImageElement) {
