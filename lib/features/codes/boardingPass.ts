@@ -33,7 +33,7 @@ interface LegFields extends Omit<FlightLeg, 'date'> {
   conditionalFields: string;
 }
 
-/** Turns `RIVERA/ALEX MR` into `Alex Rivera`. */
+/** Converts a `name` such as `RIVERA/ALEX MR` to `Alex Rivera`. */
 function formatPassengerName(name: string): string {
   const [surname = '', givenName = ''] = name.trim().split('/');
   return `${givenName.replace(HONORIFIC_PATTERN, '').trim()} ${surname.trim()}`
@@ -71,15 +71,15 @@ function findIssueDate(conditionalFields: string, referenceTime: number): number
   return hasIssueDate ? parseIssueDate(field, referenceTime) : null;
 }
 
-function toFlightLeg(fields: LegFields, referenceTime: number): FlightLeg {
+function createFlightLeg(fields: LegFields, referenceTime: number): FlightLeg {
   const { origin, destination, flight, seat, bookingReference } = fields;
   const date = parseFlightDate(fields.dayOfYear, referenceTime);
   return { origin, destination, flight, date, seat, bookingReference };
 }
 
 /**
- * Parses an IATA bar-coded boarding pass. The flight's year is the one nearest to the issue date,
- * or to `referenceTime` if the pass has none.
+ * Parses `value` as an IATA bar-coded boarding pass. The flight's year is the one nearest to the
+ * issue date, or to `referenceTime` if the pass has none.
  */
 export function parseBoardingPass(value: string, referenceTime: number): BoardingPass | null {
   const [header = '', legCount = '0', name = ''] = HEADER_PATTERN.exec(value) ?? [];
@@ -88,7 +88,9 @@ export function parseBoardingPass(value: string, referenceTime: number): Boardin
   if (!firstFields || !passenger) return null;
 
   const issueTime = findIssueDate(firstFields.conditionalFields, referenceTime) ?? referenceTime;
-  const firstLeg = toFlightLeg(firstFields, issueTime);
-  const laterLegs = laterFields.map((fields) => toFlightLeg(fields, firstLeg.date ?? issueTime));
+  const firstLeg = createFlightLeg(firstFields, issueTime);
+  const laterLegs = laterFields.map((fields) =>
+    createFlightLeg(fields, firstLeg.date ?? issueTime),
+  );
   return { passenger, legs: [firstLeg, ...laterLegs] };
 }

@@ -12,7 +12,10 @@ const DOUBLE_BYTE_PATTERN = /[\x81-\x9f\xe0-\xef][\x40-\x7e\x80-\xfc]/g;
 const KATAKANA_PATTERN = /[\xa1-\xdf]/g;
 const C1_CONTROL_PATTERN = /[\x80-\x9f]/;
 
-/** Returns `D` per double-byte character, `K` per half-width katakana and `a` per ASCII byte. */
+/**
+ * Maps `byteString` to `D` per double-byte character, `K` per half-width katakana and `a` per ASCII
+ * byte. Returns null if it is not valid Shift JIS.
+ */
 function classifyShiftJisCharacters(byteString: string): string | null {
   const classes = byteString
     .replace(DOUBLE_BYTE_PATTERN, '\u0100')
@@ -36,13 +39,13 @@ function encodeUtf16BigEndian(text: string): string {
   );
 }
 
-/** Returns the character set in which `bytes` spell `value`, or null if it is none of `ECI`. */
+/** Returns the character set in which `bytes` decode to `value`, or null if it is none of `ECI`. */
 function findActualEci(bytes: Uint8Array, value: string): Eci | null {
   const byteString = toByteString(bytes);
   if (decodeUtf8(bytes) === value) return ECI.utf8;
   if (byteString === value) return ECI.latin1;
   if (byteString === encodeUtf16BigEndian(value)) return ECI.utf16BigEndian;
-  // Hermes cannot decode Shift JIS, so the bytes are compared with the kinds of their characters.
+  // Hermes cannot decode Shift JIS, so only the character classes are compared.
   const valueClasses = value.replace(/[^]/g, (character) => {
     if (character < '\x80') return 'a';
     return /[\uff61-\uff9f]/.test(character) ? 'K' : 'D';
@@ -62,8 +65,8 @@ function predictAssumedEci(bytes: Uint8Array): Eci {
 }
 
 /**
- * Returns the ECI without which `bytes` would not decode to `value`, or null if no known one makes
- * them. A needless ECI is harmful: it changes the data that a gate's scanner transmits.
+ * Returns the ECI markers that `bytes` need to decode to `value`, or null if no character set of
+ * `ECI` does. A redundant ECI is omitted, because it changes the data that a scanner transmits.
  */
 export function inferEciMarkers(bytes: Uint8Array, value: string): EciMarker[] | null {
   if (isBinaryValue(value)) return [];

@@ -1,5 +1,5 @@
-// In Full ASCII, a shift character and a letter stand for one character. The letter's index in the
-// alphabet selects it. A space marks a pair that no encoder writes.
+// In Full ASCII, a shift character and a letter encode one character, selected by the letter's
+// index in the alphabet. A space marks an unused pair.
 const SHIFTED_CHARACTERS: Record<string, string> = {
   $: String.fromCharCode(...Array.from({ length: 26 }, (_, index) => index + 1)),
   '%': '\x1b\x1c\x1d\x1e\x1f;<=>?[\\]^_{|}~\x7f\0@`   ',
@@ -17,8 +17,8 @@ function decodeShiftPair(pair: string): string | undefined {
 }
 
 /**
- * Nothing in a symbol says whether `/`, `+`, `$` and `%` are shift characters. They are taken as
- * such only if `dataCharacters` spell a lowercase word that way, and every pair is valid.
+ * A symbol does not declare whether `/`, `+`, `$` and `%` are shift characters. `dataCharacters`
+ * are decoded as Full ASCII only if they match `LOWERCASE_WORD_PATTERN` and every pair is valid.
  */
 export function getCode39Value(dataCharacters: string): string {
   const isFullAscii =

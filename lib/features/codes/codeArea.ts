@@ -6,7 +6,7 @@ import type { DetectedCode } from './detectedCode';
 
 const MARGIN_RATIO = 0.15;
 
-/** Returns `page` cropped to the code and a margin of `marginRatio` times its long side. */
+/** Returns `page` cropped to `bounds` plus a margin of `marginRatio` times their long side. */
 export function getCodeArea(
   page: PageImage,
   { bounds }: Pick<DetectedCode, 'bounds'>,

@@ -1,9 +1,9 @@
 import type { Rectangle, Size } from '@/lib/services/geometry';
 
-// Of a read's length. The bounds of a linear code cover only the scan lines that decoded.
+// Relative to a read's length. A linear code's bounds cover only the scan lines that decoded.
 const BAR_EXTENSION_RATIO = 0.15;
 
-/** The bounds of a code that its page does not show. */
+/** The bounds of a code that is not visible on its page. */
 export const EMPTY_BOUNDS: Rectangle = { x: 0, y: 0, width: 0, height: 0 };
 
 export function hasBounds({ bounds }: { bounds: Rectangle }): boolean {
@@ -36,7 +36,9 @@ function extendAlongBars({ x, y, width, height }: Rectangle, pageSize: Size): Re
   };
 }
 
-/** Returns true if two reads, with bounds in fractions of `pageSize`, can be of one symbol. */
+/**
+ * True if `first` and `second`, in fractions of `pageSize`, overlap when extended along the bars.
+ */
 export function hasSamePosition(first: Rectangle, second: Rectangle, pageSize: Size): boolean {
   const area = extendAlongBars(first, pageSize);
   const otherArea = extendAlongBars(second, pageSize);

@@ -33,7 +33,7 @@ function parseCodeRow(row: CodeRow): DetectedCode {
   };
 }
 
-/** Lists the document's codes in page order. */
+/** Lists the codes of `documentId` in page order. */
 export async function listCodes(reader: SqlReader, documentId: string): Promise<DetectedCode[]> {
   const rows = await reader.query<CodeRow>(
     `SELECT ${CODE_COLUMNS} FROM codes JOIN pages ON pages.id = codes.page_id
@@ -63,7 +63,7 @@ export async function listPageCodes(reader: SqlReader, pageId: string): Promise<
   return rows.map(parseCodeRow);
 }
 
-/** Lists the document's typed codes, each as its format and its value in JSON. */
+/** Lists a comparison key for each typed code of `documentId`: its format and its JSON value. */
 export async function listTypedCodeKeys(reader: SqlReader, documentId: string): Promise<string[]> {
   const rows = await reader.query<{ codeKey: string }>(
     `SELECT format || ' ' || value_json AS codeKey FROM codes
@@ -94,7 +94,7 @@ export function insertCode(transaction: Transaction, code: DetectedCode): Promis
   return insertRow(transaction, 'codes', serializeCode(code));
 }
 
-/** Overwrites the stored row in place, so that the rows that refer to it survive. */
+/** Updates the row of `code.id`, so that the rows that reference it are not deleted. */
 export function replaceCode(transaction: Transaction, code: DetectedCode): Promise<void> {
   return updateRow(transaction, 'codes', serializeCode(code));
 }

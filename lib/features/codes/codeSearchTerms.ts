@@ -2,7 +2,7 @@ import { parseBoardingPass, type FlightLeg } from './boardingPass';
 import { getPayloadBytes, toByteString, type CodeContent } from './payload';
 import { getPrintedDigits } from './printedDigits';
 
-// No term has a date, so any year serves.
+// No term contains a date, so the reference time is irrelevant.
 const REFERENCE_TIME = 0;
 
 function listLegTerms({
@@ -15,13 +15,13 @@ function listLegTerms({
   return [origin, destination, flight, flight.replace(' ', ''), seat ?? '', bookingReference];
 }
 
-/** The data characters of Code 39 differ from its value if that was read as Full ASCII. */
+/** Returns the data characters of a Code 39 `code`, which differ from a Full ASCII `value`. */
 function getCode39Characters(code: CodeContent): string {
   const bytes = code.format === 'code39' && getPayloadBytes(code);
   return bytes ? toByteString(bytes) : '';
 }
 
-/** Lists the distinct, non-empty texts by which a code is found. Each is a field of its own. */
+/** Lists the distinct, non-empty search terms of `code`. Each is indexed as a separate field. */
 export function listCodeSearchTerms(code: CodeContent): string[] {
   const pass = parseBoardingPass(code.value, REFERENCE_TIME);
   const passTerms = pass ? [pass.passenger, ...pass.legs.flatMap(listLegTerms)] : [];

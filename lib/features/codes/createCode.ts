@@ -7,13 +7,13 @@ import { encodeCode } from './encodeCode';
 import type { ModuleMatrix } from './moduleMatrix';
 import type { CodeContent } from './payload';
 
-/** A code that was typed or imported, and that can be drawn. */
+/** A typed or imported code with its module matrix. */
 export interface EncodedCode extends CodeContent {
   isUrl: boolean;
   matrix: ModuleMatrix;
 }
 
-// The capacity of each format's largest symbol, in digits. The encoder is slow to refuse more.
+// The capacity of each format's largest symbol, in digits. The encoder is slow to reject more.
 const MAX_BYTE_COUNTS: Partial<Record<CodeFormat, number>> = {
   qr: 7089,
   aztec: 3832,
@@ -32,12 +32,12 @@ export function getCheckDigit(digits: string): string {
   return String((10 - (sum % 10)) % 10);
 }
 
-/** Codabar starts and ends with a letter that cards do not print, and that most scanners drop. */
+/** Adds start and stop letters unless `value` has them. Cards and most scanners omit them. */
 export function addCodabarGuards(value: string): string {
   return CODABAR_GUARD_PATTERN.test(value) ? value : `A${value}A`;
 }
 
-/** Encodes exactly `bytes` and `eciMarkers`. Returns null if `format` cannot hold them. */
+/** Encodes exactly `bytes` and `eciMarkers`. Returns null if `format` cannot encode them. */
 export async function createCode(
   format: CodeFormat,
   value: string,

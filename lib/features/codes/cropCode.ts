@@ -6,10 +6,10 @@ import { EMPTY_BOUNDS } from './codeBounds';
 import type { DetectedCode } from './detectedCode';
 import { isLinearFormat } from './moduleMatrix';
 
-// A detector's bounds can include a little of the quiet zone.
+// A detector's bounds can include part of the quiet zone.
 const MIN_VISIBLE_RATIO = 0.95;
 
-/** `code.bounds` are in fractions of `page`, unclipped. Any slice of a linear code holds its data. */
+/** `bounds` are in fractions of `page`, unclipped. A linear code needs only one full scan line. */
 function isCodeOnPage({ format, bounds }: DetectedCode, page: PageImage): boolean {
   const visibleBounds = clipToPage(bounds);
   const hasFullWidth = visibleBounds.width >= MIN_VISIBLE_RATIO * bounds.width;
@@ -25,7 +25,7 @@ function isCodeOnPage({ format, bounds }: DetectedCode, page: PageImage): boolea
 
 /**
  * Maps `code` from `fromPage` to `toPage`, two edits of one source image. Returns null for a
- * detected code that `toPage` cuts off.
+ * detected code that is clipped on `toPage`.
  */
 export function cropCode(
   code: DetectedCode,

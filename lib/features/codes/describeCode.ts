@@ -11,7 +11,7 @@ export type CodeDescription =
   | { kind: 'binary'; byteCount: number | null }
   | { kind: 'text' };
 
-// "BEGIN:VCARD" and "Seat:14A" have the shape of a URI too, so a scheme without "//" must be known.
+// "BEGIN:VCARD" and "Seat:14A" are syntactically URIs, so a scheme without "//" must be listed.
 const OTHER_SCHEME_PATTERN =
   /^\s*(?!https?:)([a-z][a-z\d+.-]*:\/\/|(javascript|vbscript|data|blob|about|file|intent|tel|sms|smsto|mailto|geo|facetime|bitcoin):\S)/i;
 
@@ -34,7 +34,7 @@ function describeWifi(value: string): CodeDescription | null {
   return networkName ? { kind: 'wifi', networkName, password: fields.get('P') || null } : null;
 }
 
-/** `referenceTime` settles a boarding pass's year. The document's creation time is the best one. */
+/** `referenceTime`, preferably the document's creation time, determines a boarding pass's year. */
 export function describeCode(code: CodeContent, referenceTime = Date.now()): CodeDescription {
   const { value } = code;
   // Checked first, because a boarding pass can end in a binary signature.

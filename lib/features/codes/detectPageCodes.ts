@@ -13,15 +13,18 @@ import type { FoundCode } from './detectedCode';
 import { encodeCode } from './encodeCode';
 import { mergeReads } from './mergeReads';
 
-const MAX_ENLARGED_PIXEL_COUNT = 1e6;
+const MAX_UPSCALED_PIXEL_COUNT = 1e6;
 
-/** Enlarging separates modules of about one pixel. Reducing averages out noise and blur. */
+/** Lists the scales at which `page` is read. 2 resolves 1-pixel modules, and 0.5 reduces noise. */
 function listScales(page: Page): number[] {
   const { width, height } = getEditedSize(page);
-  return width * height <= MAX_ENLARGED_PIXEL_COUNT ? [1, 2, 0.5] : [1, 0.5];
+  return width * height <= MAX_UPSCALED_PIXEL_COUNT ? [1, 2, 0.5] : [1, 0.5];
 }
 
-function toFoundCode({ payloadBytes, bounds, ...fields }: CodeDetection, size: Size): FoundCode {
+function createFoundCode(
+  { payloadBytes, bounds, ...fields }: CodeDetection,
+  size: Size,
+): FoundCode {
   const x = clamp(bounds.x / size.width, 0, 1);
   const y = clamp(bounds.y / size.height, 0, 1);
   const width = clamp((bounds.x + bounds.width) / size.width, 0, 1) - x;
@@ -34,18 +37,18 @@ function toFoundCode({ payloadBytes, bounds, ...fields }: CodeDetection, size: S
   };
 }
 
-/** Returns each distinct code of the page once, from top to bottom, with its matrix. */
+/** Returns each distinct code of `page` once, from top to bottom, with its matrix. */
 export async function detectPageCodes(
   dependencies: EngineImageDependencies & Dependencies<'codeDetector'>,
   page: Page,
 ): Promise<FoundCode[]> {
   const readsByScale: FoundCode[][] = [];
-  // Codes are read without the filter, so that the choice of one never changes what is found.
+  // The unfiltered image is read, so that the results do not depend on `page.filter`.
   const unfilteredPage = { ...page, filter: 'original' } as const;
   for (const scale of listScales(page)) {
     const reads = await withEngineImage(dependencies, unfilteredPage, scale, async (uri, size) => {
       const detections = await dependencies.codeDetector.detectCodes(uri);
-      return detections.map((detection) => toFoundCode(detection, size));
+      return detections.map((detection) => createFoundCode(detection, size));
     });
     readsByScale.push(reads);
   }

@@ -7,8 +7,8 @@ const IDENTIFIER_LENGTH = 3;
 const TOKEN_PATTERN = /\\(\d{6})|\\\\|[^]/g;
 
 /**
- * Reads the ECIs from `transmittedBytes`, which is the data as a scanner transmits it. That starts
- * with another identifier than `symbologyIdentifier` only if the symbol has an ECI.
+ * Reads the ECIs from `transmittedBytes`, the data as a scanner transmits it. Its identifier
+ * differs from `symbologyIdentifier` only if the symbol has an ECI.
  */
 export function parseEciMarkers(
   transmittedBytes: Uint8Array,

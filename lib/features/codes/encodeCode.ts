@@ -9,13 +9,13 @@ const DRAWING_OPTIONS = { scale: 1, inkspread: 0 };
 // The default gap of 12 modules is the standard's maximum, and zxing-cpp reads across only 10.
 const RETAIL_OPTIONS = [{ addongap: 9, permitaddon: true }];
 
-/** Each encoder's options in order of preference. A later entry holds a longer payload. */
+/** Each encoder's options in order of preference. A later entry has a greater capacity. */
 const SYMBOL_OPTIONS: Partial<Record<EncoderName, object[]>> = {
   qrcode: [{ eclevel: 'M' }, { eclevel: 'L' }],
   azteccode: [{ eclevel: 23 }, { eclevel: 5 }],
-  // By default, a short payload would get a size of ordinary Data Matrix.
+  // By default, a short payload would be encoded in a standard Data Matrix size.
   datamatrixrectangularextension: [{ version: '20x36' }, { version: '26x64' }],
-  // The default is about three times as wide as high, which leaves tiny modules on a watch.
+  // The default aspect ratio is about 3:1, which makes the modules too small on a watch.
   pdf417: [3, 4, 6, 8, 12, 16].map((columns) => ({ columns })),
   code93ext: [{ includecheck: true }],
   ean13: RETAIL_OPTIONS,
@@ -24,7 +24,7 @@ const SYMBOL_OPTIONS: Partial<Record<EncoderName, object[]>> = {
   upce: RETAIL_OPTIONS,
 };
 
-/** Encodes the code's exact payload. Returns null where that is unknown or cannot be encoded. */
+/** Encodes the exact payload of `code`. Returns null if it is unknown or cannot be encoded. */
 export async function encodeCode(code: CodeContent): Promise<ModuleMatrix | null> {
   const input = getEncoderInput(code);
   if (!input) return null;

@@ -47,16 +47,18 @@ const FORMATS_WITHOUT_FUNCTION_CHARACTERS: readonly CodeFormat[] = [
 
 // ISO/IEC 15424 identifiers.
 const GS1_IDENTIFIERS = [']C1', ']Q3', ']Q4', ']d2', ']d5', ']d8', ']z1', ']z4'];
-// Other identifiers mark what the payload alone does not reproduce, such as a part of a sequence,
-// or Code 39 whose shift characters version 1 removed.
+// Other identifiers mean that the payload alone does not reproduce the symbol, as for a part of a
+// sequence, or Code 39 whose shift characters version 1 removed.
 const PLAIN_IDENTIFIER_PATTERN = /^\](A[01]|C0|F0|G0|I[01]|Q[12]|d[147]|z[03]|L[012])$/;
 
-// Data Matrix Rectangular Extension, which scanners report apart from Data Matrix.
+// Data Matrix Rectangular Extension, for which scanners report separate identifiers.
 const DMRE_IDENTIFIERS = [']d7', ']d8'];
 
 const GROUP_SEPARATOR = '\x1d';
 
-/** With `parsefnc`, a caret starts a function character and two carets are one literal caret. */
+/**
+ * Formats `bytes` and `markers` for `parsefnc`: `^` starts a function character, `^^` is a caret.
+ */
 function formatPayload(bytes: Uint8Array, markers: readonly EciMarker[]): string {
   const formatRange = (start: number, end = bytes.length): string =>
     toByteString(bytes.subarray(start, end)).replaceAll('^', '^^');
@@ -67,13 +69,13 @@ function formatPayload(bytes: Uint8Array, markers: readonly EciMarker[]): string
   return formatRange(0, markers[0]?.offset) + segments.join('');
 }
 
-/** Returns null if the payload is not known exactly or its kind cannot be reproduced. */
+/** Returns null if the exact payload of `code` is unknown or its symbol cannot be reproduced. */
 export function getEncoderInput(code: CodeContent): EncoderInput | null {
   const identifier = code.symbologyIdentifier ?? '';
   const isDmre = DMRE_IDENTIFIERS.includes(identifier);
   const bcid: EncoderName = isDmre ? 'datamatrixrectangularextension' : ENCODER_NAMES[code.format];
   const digitCount = RETAIL_DIGIT_COUNTS[code.format];
-  // The encoder would take a shorter value and append a check digit.
+  // The encoder would accept a shorter value and append a check digit.
   if (digitCount) {
     const text = `${code.value} ${getAddOn(code)}`.trim();
     return code.value.length === digitCount ? { bcid, text } : null;

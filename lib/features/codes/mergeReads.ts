@@ -6,26 +6,29 @@ import { isLinearFormat } from './moduleMatrix';
 import { getPayloadBytes, hasSamePayload, toByteString } from './payload';
 import { isRetailFormat } from './printedDigits';
 
-// In a hard image, a linear code that only a few scan lines agree on is often misread.
+// In a low-quality image, a linear code that only a few scan lines decode is often misread.
 const MIN_RETRY_THICKNESS_RATIO = 0.1;
-// A scan line that leaves a skewed ITF symbol early can end on what looks like its stop pattern.
+// A scan line that exits a skewed ITF symbol early can end on a false stop pattern.
 const MIN_ITF_THICKNESS_RATIO = 0.04;
 
 function getPayloadText(code: FoundCode): string {
   return toByteString(getPayloadBytes(code) ?? new Uint8Array());
 }
 
-/** A scan line can miss a retail code's add-on, or either end of an ITF symbol. */
-function isPartOf(part: FoundCode, whole: FoundCode): boolean {
+/** True if `partialRead` is `completeRead` without a retail add-on, or without an end of an ITF. */
+function isPartOf(partialRead: FoundCode, completeRead: FoundCode): boolean {
   return (
-    part.format === whole.format &&
-    (part.format === 'itf' || isRetailFormat(part.format)) &&
-    !hasSamePayload(part, whole) &&
-    getPayloadText(whole).includes(getPayloadText(part))
+    partialRead.format === completeRead.format &&
+    (partialRead.format === 'itf' || isRetailFormat(partialRead.format)) &&
+    !hasSamePayload(partialRead, completeRead) &&
+    getPayloadText(completeRead).includes(getPayloadText(partialRead))
   );
 }
 
-/** Only a linear code can be misread: the other formats have error correction. */
+/**
+ * True unless `read` is linear and either thin or in conflict with one of `earlierReads`. The other
+ * formats have error correction.
+ */
 function isReliableRetry(
   read: FoundCode,
   earlierReads: readonly FoundCode[],
@@ -52,7 +55,7 @@ function isPartialRead(read: FoundCode, reads: readonly FoundCode[], pageSize: S
   );
 }
 
-/** A row of a dense two-dimensional code can happen to be a valid linear code. */
+/** True if the linear `read` is inside a matrix code of `reads`, whose rows can decode as bars. */
 function isInsideMatrixCode(read: FoundCode, reads: readonly FoundCode[]): boolean {
   return (
     isLinearFormat(read.format) &&
@@ -63,8 +66,8 @@ function isInsideMatrixCode(read: FoundCode, reads: readonly FoundCode[]): boole
 }
 
 /**
- * Returns each distinct code once, from top to bottom. `readsByScale` starts with the page's own
- * scale, and a later scale never replaces a code of an earlier one, except to complete it.
+ * Returns each distinct code once, from top to bottom. `readsByScale` starts with scale 1, and a
+ * later scale replaces only a partial read of an earlier one.
  */
 export function mergeReads(readsByScale: readonly FoundCode[][], pageSize: Size): FoundCode[] {
   const [firstReads = [], ...retries] = readsByScale;

@@ -2,7 +2,7 @@ import type { DrawingContext } from 'bwip-js/generic';
 
 import type { ModuleMatrix } from './moduleMatrix';
 
-/** `edges` has a 1 at each module that differs from the one to its left. */
+/** `edges` has a 1 at each module that differs from its left neighbor. */
 function fillRow(edges: Uint8Array, columnCount: number): string {
   let row = '';
   let moduleValue = 0;

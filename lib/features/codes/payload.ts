@@ -4,7 +4,7 @@ import type { CodeFormat } from '@/lib/services/codeDetector';
 
 import type { DetectedCode } from './detectedCode';
 
-/** The fields that determine what a code says and how it is drawn. */
+/** The fields that determine a code's data and symbol. */
 export type CodeContent = Pick<
   DetectedCode,
   'format' | 'value' | 'payloadBase64' | 'symbologyIdentifier' | 'eciMarkers'
@@ -38,8 +38,8 @@ export function hasSamePayload(first: CodeContent, second: CodeContent): boolean
 const EAN_13_FORMATS: readonly CodeFormat[] = ['ean13', 'upc_a'];
 
 /**
- * True if both codes say the same in the same symbology. A detector can decode bytes in another
- * character set than their issuer's, and reads an EAN-13 that starts with 0 as UPC-A.
+ * True if `first` and `second` have the same data and symbology. A detector can decode bytes in a
+ * different character set than the issuer's, and reads an EAN-13 that starts with 0 as UPC-A.
  */
 export function isSameCode(first: CodeContent, second: CodeContent): boolean {
   const isSameSymbology =

@@ -21,13 +21,13 @@ export function isRetailFormat(format: CodeFormat): boolean {
   return format in DIGIT_GROUP_PATTERNS;
 }
 
-/** Returns the 2 or 5 digits of the small symbol beside a retail code, or `''`. */
+/** Returns the 2 or 5 add-on digits of a retail `code`, or `''`. */
 export function getAddOn(code: CodeContent): string {
   const bytes = isRetailFormat(code.format) && getPayloadBytes(code);
   return bytes ? toByteString(bytes.subarray(ADD_ON_OFFSETS[code.format])) : '';
 }
 
-/** Returns a retail code's digits in the groups that are printed under it, or `''`. */
+/** Returns the digits of a retail `code` in their printed groups, or `''`. */
 export function getPrintedDigits(code: CodeContent): string {
   const groups = DIGIT_GROUP_PATTERNS[code.format]?.exec(code.value)?.slice(1);
   return groups ? [...groups, getAddOn(code)].join(' ').trim() : '';

@@ -8,7 +8,7 @@ import { insertCode, listPageCodes, replaceCode } from './codeRows';
 import type { DetectedCode, FoundCode } from './detectedCode';
 import { hasSamePayload, isSameCode } from './payload';
 
-/** Pairs codes with the same payload first, and then corrected reads of the same symbol. */
+/** Pairs `storedCodes` with `foundCodes` by payload first, then by symbology and position. */
 function matchStoredCodes(
   page: Page,
   foundCodes: readonly FoundCode[],
@@ -33,9 +33,9 @@ function matchStoredCodes(
 }
 
 /**
- * Adds `foundCodes` to the page's codes, and returns the detected codes that were not found again. A
- * code that is found again keeps its id, and so stays on the watch. A typed or imported one takes
- * only its bounds from the detector.
+ * Adds `foundCodes` to the codes of `page`, and returns the detected codes that were not found
+ * again. A code that is found again keeps its id, which watch items reference. A typed or imported
+ * one takes only its bounds from the detector.
  */
 export async function mergePageCodes(
   transaction: Transaction,
@@ -67,7 +67,7 @@ export async function mergePageCodes(
   return storedCodes.filter((code) => code.origin === 'detected' && !matches.has(code));
 }
 
-/** `mergePageCodes`, and deletes the detected codes that were not found again. */
+/** Calls `mergePageCodes`, and deletes the detected codes that are not among `foundCodes`. */
 export async function storePageCodes(
   transaction: Transaction,
   idGenerator: IdGenerator,

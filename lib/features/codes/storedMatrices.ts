@@ -6,14 +6,14 @@ import { encodeCode } from './encodeCode';
 import type { ModuleMatrix } from './moduleMatrix';
 import type { CodeContent } from './payload';
 
-/** Returns the stored matrix. It calls the encoder only for a code that has none yet. */
+/** Returns `code.matrix`, and calls the encoder only if it is undefined. */
 export async function getModuleMatrix(
   code: CodeContent & Pick<DetectedCode, 'matrix'>,
 ): Promise<ModuleMatrix | null> {
   return code.matrix === undefined ? encodeCode(code) : code.matrix;
 }
 
-/** Encodes the document's codes that an upgrade or a restore stored without a matrix. */
+/** Encodes the codes of `documentId` that an upgrade or a restore stored without a matrix. */
 export async function storeMissingMatrices(
   transaction: Transaction,
   documentId: string,

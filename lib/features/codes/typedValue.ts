@@ -6,7 +6,7 @@ import { addCodabarGuards, createCode, getCheckDigit, type EncodedCode } from '.
 import type { CodeContent } from './payload';
 import { getPrintedDigits } from './printedDigits';
 
-// A longer text is more likely from a matrix code than from bars.
+// A longer value is more likely from a matrix code than from a linear one.
 const MAX_LIKELY_LINEAR_LENGTH = 30;
 const UTF8_ECI = 26;
 
@@ -16,7 +16,7 @@ const SEPARATOR_PATTERN = /[\s\u2010-\u2015\u2212-]/g;
 // Copying a number from a web page or a contact can add direction marks around it.
 const INVISIBLE_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 
-// In order of likelihood. No scanner reads bars of over 80 characters. The encoder tests check digits.
+// In order of likelihood. Scanners read at most 80 characters. The encoder verifies check digits.
 const LINEAR_PATTERNS: [CodeFormat, RegExp][] = [
   ['ean13', /^\d{13}$/],
   ['upc_a', /^\d{12}$/],
@@ -41,7 +41,7 @@ export interface TypedValue {
   hasSeparators: boolean;
 }
 
-/** A number's spaces and dashes are for the eye, so they are removed unless `keepsSeparators`. */
+/** Trims `text`. If it is a number, its spaces and dashes are removed unless `keepsSeparators`. */
 export function parseTypedValue(text: string, keepsSeparators: boolean): TypedValue {
   const trimmedText = text.replace(INVISIBLE_PATTERN, '').trim();
   const asciiText = trimmedText.replace(NON_ASCII_DIGIT_PATTERN, (digit) =>
@@ -64,7 +64,7 @@ function listCandidateFormats(value: string): CodeFormat[] {
     : [...MATRIX_FORMATS, ...linearFormats];
 }
 
-/** Returns the retail format of `value`'s length if its last digit is not the check digit. */
+/** Returns the retail format of the length of `value` if its check digit is wrong, or null. */
 export function findFailedCheckFormat(value: string): CodeFormat | null {
   const format = /^\d+$/.test(value) ? RETAIL_FORMATS_BY_LENGTH[value.length] : undefined;
   return format && getCheckDigit(value.slice(0, -1)) !== value.at(-1) ? format : null;
@@ -76,7 +76,7 @@ function getSymbolValue(format: CodeFormat, value: string): string {
   return format === 'code39' ? value.replaceAll('*', '') : value;
 }
 
-/** `format` is one of `listCandidateFormats(typedValue)`. Returns null if it cannot hold the value. */
+/** `format` is one of `listCandidateFormats(typedValue)`. Returns null if encoding fails. */
 function createTypedCode(format: CodeFormat, typedValue: string): Promise<EncodedCode | null> {
   const value = getSymbolValue(format, typedValue);
   // As a detector reports it, the payload of UPC-A is the equivalent EAN-13.
@@ -87,8 +87,8 @@ function createTypedCode(format: CodeFormat, typedValue: string): Promise<Encode
 }
 
 /**
- * Encodes `value` in each format that can hold it, the likeliest first, and calls `onCode` with each.
- * The result is incomplete if `signal` aborts.
+ * Encodes `value` in each format that supports it, the likeliest first, and calls `onCode` with
+ * each. The result is incomplete if `signal` aborts.
  */
 export async function listTypedCodes(
   clock: Clock,
@@ -107,7 +107,7 @@ export async function listTypedCodes(
   return codes;
 }
 
-/** Returns the value as a card prints it under its code. */
+/** Formats the value of `code` as it is printed on a card. */
 export function getPrintedValue(code: CodeContent): string {
   const value = code.format === 'codabar' ? code.value.slice(1, -1) : code.value;
   const groups = /^\d{5,}$/.test(value) ? value.match(/\d{1,4}/g) : null;

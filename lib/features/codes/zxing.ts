@@ -63,8 +63,8 @@ export const ZXING_PASSES: readonly ZxingPass[] = [
   { formats: OTHER_FORMATS, isInverted: true },
 ];
 
-// Keyed by the result's format in lowercase letters and digits. Variants such as Micro QR are left
-// out: the app could not redraw them as they are.
+// Keyed by the result's format in lowercase letters and digits. Variants such as Micro QR are
+// excluded, because the app cannot redraw them exactly.
 const CODE_FORMATS_BY_ZXING_NAME: Record<string, CodeFormat> = {
   qrcode: 'qr',
   qrcodemodel1: 'qr',
@@ -100,7 +100,7 @@ function getBoundingRectangle(points: readonly Point[]): Rectangle {
   return { x, y, width: Math.max(...xCoordinates) - x, height: Math.max(...yCoordinates) - y };
 }
 
-/** zxing-cpp expands UPC-A and UPC-E to the equivalent EAN-13, and appends an add-on's digits. */
+/** In `text`, zxing-cpp expands UPC-A and UPC-E to EAN-13, and appends any add-on digits. */
 function getRetailContent(
   format: CodeFormat,
   { text, extra }: ZxingResult,
@@ -111,14 +111,14 @@ function getRetailContent(
   return isUpcA ? { format: 'upc_a', value: digits.slice(-12) } : { format, value: digits };
 }
 
-/** The Android wrapper ends `text` at the first NUL. Such a payload is binary. */
+/** The Android wrapper truncates `text` at the first NUL. Such a payload is read from `bytes`. */
 function getText({ text, bytes }: ZxingResult, eciMarkers: readonly EciMarker[] = []): string {
   const hasNul =
     bytes.includes(0) && !eciMarkers.some(({ eci }) => WIDE_CHARACTER_ECIS.includes(eci));
   return hasNul && !text.includes('\0') ? toByteString(bytes) : text;
 }
 
-/** Returns null for a format that the app does not support. */
+/** Returns null if `result.format` is not supported. */
 export function mapZxingResult(result: ZxingResult): CodeDetection | null {
   const format = CODE_FORMATS_BY_ZXING_NAME[result.format.toLowerCase().replace(/[^a-z\d]/g, '')];
   if (!format) return null;

@@ -8,7 +8,7 @@ export interface ColorImage extends Size {
   pixels: Int32Array;
 }
 
-/** A small copy of a photo. */
+/** A downscaled photo. */
 export interface PhotoSample {
   original: ColorImage;
   /** `original` without dark marks under 5 pixels wide, such as print. */
@@ -39,7 +39,7 @@ export function getColorDistance(first: number, second: number): number {
   );
 }
 
-/** Compares chroma relative to luma, which a shadow does not change. */
+/** Compares the chroma of `first` and `second` relative to luma, which a shadow does not change. */
 export function getTintDistance(first: number, second: number): number {
   const firstLuma = getLuma(first) + 1;
   const secondLuma = getLuma(second) + 1;
@@ -49,7 +49,7 @@ export function getTintDistance(first: number, second: number): number {
   );
 }
 
-/** Returns the pixel that covers `point`, or the nearest one if `point` is outside the image. */
+/** Returns the pixel at `x` and `y`, which are clamped to the image. */
 export function getColor({ pixels, width, height }: ColorImage, { x, y }: Point): number {
   const column = x < 0 ? 0 : x >= width ? width - 1 : x | 0;
   const row = y < 0 ? 0 : y >= height ? height - 1 : y | 0;
@@ -75,8 +75,8 @@ function packColors(rgba: Uint8Array, pixelCount: number): Int32Array {
 }
 
 /**
- * Takes the maximum of each 5 pixels in a row, and transposes, so that two calls dilate by a square.
- * The result is multiplied by `sign`: an erosion is a dilation of the negated image.
+ * Takes the maximum of each 5 `pixels` in a row, and transposes, so that two calls dilate by a
+ * square. The result is multiplied by `sign`: an erosion is a dilation of the negated image.
  */
 function dilateRows({ pixels, width, height }: ColorImage, sign: 1 | -1): ColorImage {
   const output = new Int32Array(pixels.length);
@@ -86,12 +86,16 @@ function dilateRows({ pixels, width, height }: ColorImage, sign: 1 | -1): ColorI
     let farLeft = center;
     let left = center;
     let right = pixels[row * width + 1] ?? center;
-    for (let index = row * width, target = row; index <= lastIndex; index++, target += height) {
+    for (
+      let index = row * width, outputIndex = row;
+      index <= lastIndex;
+      index++, outputIndex += height
+    ) {
       const farRight = index + 2 > lastIndex ? right : (pixels[index + 2] ?? 0);
       let maximum = farLeft > left ? farLeft : left;
       if (center > maximum) maximum = center;
       if (right > maximum) maximum = right;
-      output[target] = sign * (farRight > maximum ? farRight : maximum);
+      output[outputIndex] = sign * (farRight > maximum ? farRight : maximum);
       farLeft = left;
       left = center;
       center = right;
@@ -105,7 +109,7 @@ function dilateAndNegate(image: ColorImage): ColorImage {
   return dilateRows(dilateRows(image, 1), -1);
 }
 
-/** `rgba` has 4 bytes for each pixel of `size`, row by row. */
+/** `rgba` has `width * height * 4` bytes, in row-major order. */
 export function createPhotoSample(rgba: Uint8Array, { width, height }: Size): PhotoSample {
   const pixels = packColors(rgba, width * height);
   const original = { pixels, width, height };

@@ -6,7 +6,7 @@ import {
   type PhotoSample,
 } from './colorImage';
 import { getFraction, getQuantile, isPaperColor, probeEdge, type Paper } from './findPaper';
-import { isOnPlainSurface } from './ink';
+import { isOnUniformSurface } from './ink';
 import { getLinePoint, getSine, type Line } from './lines';
 import { getSignedArea, type Side } from './outline';
 
@@ -36,29 +36,29 @@ function getTiltSine({ direction }: Line): number {
   return Math.min(Math.abs(direction.x), Math.abs(direction.y));
 }
 
-/** A screenshot and a flatbed scan show an exact rectangle that is level, or nearly. */
+/** False if `sides` form a nearly axis-aligned rectangle, as in a screenshot or a flatbed scan. */
 function isPhotographed(_sample: PhotoSample, { sides }: Paper): boolean {
   const [top, right, bottom, left] = sides;
-  const converges = (first: Side, second: Side): boolean =>
+  const isConverging = (first: Side, second: Side): boolean =>
     !first.isOnFrame && !second.isOnFrame && Math.abs(getSine(first, second)) > MAX_PARALLEL_SINE;
   return (
-    converges(top, bottom) ||
-    converges(left, right) ||
+    isConverging(top, bottom) ||
+    isConverging(left, right) ||
     sides.some((side) => getTiltSine(side) > MAX_SCAN_SKEW_SINE)
   );
 }
 
 /**
- * A corner outside the image cannot be kept. The image's border can stand in for a side only if
- * the paper meets it squarely, because the warp would otherwise shear the print.
+ * True if all `corners` are inside the image. At most two `sides` can be on the image's border, and
+ * only if the paper is nearly axis-aligned, because the warp would otherwise shear the print.
  */
 function fitsFrame({ surface }: PhotoSample, { corners, sides }: Paper): boolean {
   const isInside = corners.every(
     ({ x, y }) => Math.min(x, y, surface.width - x, surface.height - y) > -MAX_CORNER_OVERHANG,
   );
   const frameSideCount = sides.filter((side) => side.isOnFrame).length;
-  const isSquare = sides.every((side) => getTiltSine(side) < MAX_FRAME_SKEW_SINE);
-  return isInside && (frameSideCount === 0 || (frameSideCount <= 2 && isSquare));
+  const isAxisAligned = sides.every((side) => getTiltSine(side) < MAX_FRAME_SKEW_SINE);
+  return isInside && (frameSideCount === 0 || (frameSideCount <= 2 && isAxisAligned));
 }
 
 function hasDistinctSides(_sample: PhotoSample, { edgeProbes }: Paper): boolean {
@@ -71,12 +71,12 @@ function hasDistinctSides(_sample: PhotoSample, { edgeProbes }: Paper): boolean 
   );
 }
 
-/** Lists, for each side that is not on the frame, the median luma inside over that outside. */
+/** Lists the median ratio of inner to outer luma for each side in `edgeProbes`. */
 function listBackgroundRatios({ edgeProbes }: Paper): number[] {
   return edgeProbes.map((probes) => Math.exp(getQuantile(probes.map(getLumaRatio), 0.5)));
 }
 
-/** A picture, a code or a tinted box is darker than the page around it. */
+/** False if `paper` is darker than its surroundings, as a picture or a tinted box on a page is. */
 function isLighterThanBackground(_sample: PhotoSample, paper: Paper): boolean {
   return getQuantile(listBackgroundRatios(paper), 0.5) >= MIN_BACKGROUND_RATIO;
 }
@@ -86,8 +86,8 @@ function getLumaRatio([inner, outer]: [number, number]): number {
 }
 
 /**
- * True if the edge of `side` goes on past its start or its end: beside the same background, or
- * with the same luma ratio, as in a shadow. Null if the image ends there.
+ * True if the edge of `side` continues past `end`, next to the same background or with the same
+ * luma ratio, as in a shadow. Null if the image ends there.
  */
 function continuesPast(image: ColorImage, side: Side, end: 'start' | 'end'): boolean | null {
   if (side.isOnFrame) return false;
@@ -111,8 +111,10 @@ function continuesPast(image: ColorImage, side: Side, end: 'start' | 'end'): boo
   return fraction > 0.5;
 }
 
-/** Both neighbors of a fold, a shadow's edge or a printed band continue past it. A shadow's edge
- * also continues past the paper. */
+/**
+ * False if one of `sides` is a fold, a shadow's edge or a printed band: both of its neighbors
+ * continue past it, or the side itself continues past both corners.
+ */
 function endsAtEachSide({ surface }: PhotoSample, { sides }: Paper): boolean {
   const [top, right, bottom, left] = sides;
   const neighbors: [Side, Side][] = [
@@ -128,17 +130,17 @@ function endsAtEachSide({ surface }: PhotoSample, { sides }: Paper): boolean {
   });
 }
 
-/** Print outside the outline belongs to a second paper, or to the same one. */
+/** False if `paper.outerInk` has enough print to be another paper, or another part of this one. */
 function enclosesAllInk({ surface }: PhotoSample, paper: Paper): boolean {
   const { color, corners, innerInkCount, outerInk } = paper;
   const printPoints = outerInk.filter(({ surfaceColor, contrast }) => {
     const isLit = getLuma(surfaceColor) >= MIN_LIT_RATIO * getLuma(color);
-    // Only a surface that can be paper makes a faint mark print. Elsewhere it is grain or weave.
+    // A low-contrast mark counts as print only on a paper-colored surface. Elsewhere it is texture.
     return isPaperColor(surfaceColor, color)
       ? isLit || contrast >= MIN_SHADED_INK_CONTRAST
       : contrast >= MIN_BOLD_INK_CONTRAST && (contrast === 1 || isLit);
   });
-  const printCount = printPoints.filter((point) => isOnPlainSurface(surface, point)).length;
+  const printCount = printPoints.filter((point) => isOnUniformSurface(surface, point)).length;
   return (
     printCount <=
     Math.min(MAX_OUTER_INK_FRACTION * getSignedArea(corners), MAX_OUTER_INK_RATIO * innerInkCount)
@@ -160,7 +162,7 @@ export function isSafeToCrop(sample: PhotoSample, paper: Paper): boolean {
   return CONFIDENCE_RULES.every((passesRule) => passesRule(sample, paper));
 }
 
-/** True if `other`, an outline beside `paper`, is a sheet too and not a patch of the background. */
+/** True if `other`, an outline next to `paper`, is also paper and not part of the background. */
 export function isSecondPaper(other: Paper, paper: Paper): boolean {
   return (
     getLuma(other.color) >= MIN_LIT_RATIO * getLuma(paper.color) &&

@@ -20,11 +20,11 @@ import { orderCorners } from './outline';
 import { proposeOutlines } from './proposeOutlines';
 import { refineOutline } from './refineOutline';
 
-/** What a platform provides. Each function sees the image after EXIF orientation. */
+/** The platform's functions. Each applies the image's EXIF orientation. */
 export interface CornerEngine extends Pick<ImageProcessor, 'readPixels'> {
   /**
-   * The platform's own detector, in place of the search for straight edges. The corners are
-   * fractions of the image's sides.
+   * The platform's detector, which replaces the search for straight edges. The corners are
+   * fractions of the size of the image at `uri`.
    */
   segmentDocument?(uri: string): Promise<Quadrilateral | null>;
 }
@@ -32,7 +32,7 @@ export interface CornerEngine extends Pick<ImageProcessor, 'readPixels'> {
 // Every length in this directory is in pixels of a sample of this size.
 const SAMPLE_LONG_SIDE = 256;
 const MIN_SAMPLE_SHORT_SIDE = 32;
-// A smaller image is an icon, a code or a clipping. No phone's camera takes one.
+// A smaller image is an icon, a code or a clipping, and not a camera photo.
 const MIN_PHOTO_LONG_SIDE = 500;
 
 async function searchOutlines(clock: Clock, { surface }: PhotoSample): Promise<Quadrilateral[]> {
@@ -48,7 +48,7 @@ function hasCenterOutside(outline: Quadrilateral, { sides }: Paper): boolean {
   return sides.some((side) => getOffset(side, center) > 0);
 }
 
-/** Takes the first of `outlines` that holds paper. Without one, the first is an unconfident result. */
+/** Selects the first of `outlines` that encloses paper, or else the first, as not confident. */
 async function selectOutline(
   clock: Clock,
   sample: PhotoSample,
@@ -62,8 +62,9 @@ async function selectOutline(
     await yieldToEventLoop(clock);
     const corners = refineOutline(sample.surface, outline);
     const foundPaper = findPaper(sample, paper?.outerInk ?? ink, corners);
-    if (paper && foundPaper && isSecondPaper(foundPaper, paper))
+    if (paper && foundPaper && isSecondPaper(foundPaper, paper)) {
       return { corners: paper.corners, isConfident: false };
+    }
     paper ??= foundPaper;
     firstCorners ??= corners;
   }
@@ -71,14 +72,14 @@ async function selectOutline(
   return firstCorners ? { corners: firstCorners, isConfident: false } : null;
 }
 
-function scaleCorners(corners: Quadrilateral, from: Size, to: Size): Quadrilateral {
+function scaleCorners(corners: Quadrilateral, fromSize: Size, toSize: Size): Quadrilateral {
   return mapCorners(corners, ({ x, y }) => ({
-    x: (x * to.width) / from.width,
-    y: (y * to.height) / from.height,
+    x: (x * toSize.width) / fromSize.width,
+    y: (y * toSize.height) / fromSize.height,
   }));
 }
 
-/** Every platform's outline is refined and judged by the same rules. */
+/** Refines and validates outlines by the same rules, with or without `engine.segmentDocument`. */
 export function createCornerDetector(engine: CornerEngine, clock: Clock): CornerDetector {
   async function listOutlines(uri: string, sample: PhotoSample): Promise<Quadrilateral[]> {
     if (!engine.segmentDocument) return searchOutlines(clock, sample);

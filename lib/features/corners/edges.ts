@@ -21,7 +21,8 @@ export const RADIANS_PER_DEGREE = Math.PI / 180;
 // The color difference, in luma levels, between the pixels on either side.
 const MIN_EDGE_STRENGTH = 8;
 const SATURATED_EDGE_STRENGTH = 40;
-// Half of a ring. A 3x3 kernel follows the steps of a sharp edge instead of its direction.
+// Half of a ring of radius 2. A 3x3 kernel measures the aliasing of a sharp edge, not its
+// direction.
 const GRADIENT_OFFSETS = [
   { x: 2, y: 0 },
   { x: 2, y: 1 },
@@ -31,7 +32,9 @@ const GRADIENT_OFFSETS = [
   { x: -2, y: 1 },
 ];
 
-/** A strength is positive if the color changes more along the row, and negative otherwise. */
+/**
+ * Returns the gradient magnitude of each of `pixels`, negated if the gradient is mostly vertical.
+ */
 function measureStrengths({ pixels, width }: ColorImage): Int16Array {
   const strengths = new Int16Array(pixels.length);
   for (let index = width; index < pixels.length - width; index++) {
@@ -62,11 +65,11 @@ function measureAngle({ pixels, width }: ColorImage, index: number): number {
   let yellowX = 0;
   let yellowY = 0;
   for (const { x, y } of GRADIENT_OFFSETS) {
-    const ahead = pixels[index + y * width + x] ?? 0;
-    const behind = pixels[index - y * width - x] ?? 0;
-    const luma = (ahead >> 16) - (behind >> 16);
-    const red = ((ahead >> 8) & 255) - ((behind >> 8) & 255);
-    const yellow = (ahead & 255) - (behind & 255);
+    const forwardColor = pixels[index + y * width + x] ?? 0;
+    const backwardColor = pixels[index - y * width - x] ?? 0;
+    const luma = (forwardColor >> 16) - (backwardColor >> 16);
+    const red = ((forwardColor >> 8) & 255) - ((backwardColor >> 8) & 255);
+    const yellow = (forwardColor & 255) - (backwardColor & 255);
     lumaX += x * luma;
     lumaY += y * luma;
     redX += x * red;
@@ -86,7 +89,7 @@ function measureAngle({ pixels, width }: ColorImage, index: number): number {
   return Math.round(gradientAngle + 90) % ANGLE_COUNT;
 }
 
-/** Finds the pixels at which the color changes faster than at their neighbors across the edge. */
+/** Finds the pixels of `image` whose gradient is a local maximum across the edge. */
 export function detectEdges(image: ColorImage): EdgeMap {
   const { pixels, width, height } = image;
   const strengths = measureStrengths(image);

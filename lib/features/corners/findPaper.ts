@@ -12,7 +12,7 @@ import { getLinePoint, getOffset, type Line } from './lines';
 import { getSignedArea, listSides, type Side, type Sides } from './outline';
 import { traceEdge } from './traceEdge';
 
-/** An outline whose inside looks like paper. Lengths are in pixels of the sample. */
+/** An outline whose interior is classified as paper. Lengths are in pixels of the sample. */
 export interface Paper {
   corners: Quadrilateral;
   sides: Sides;
@@ -34,9 +34,9 @@ const MIN_INK_FRACTION = 0.003;
 
 export function getFraction<Value>(
   values: readonly Value[],
-  test: (value: Value) => boolean,
+  predicate: (value: Value) => boolean,
 ): number {
-  return values.filter(test).length / values.length;
+  return values.filter(predicate).length / values.length;
 }
 
 export function getQuantile(values: readonly number[], fraction: number): number {
@@ -44,17 +44,17 @@ export function getQuantile(values: readonly number[], fraction: number): number
   return sortedValues[Math.floor(fraction * (values.length - 1))] ?? 0;
 }
 
-function interpolate(start: Point, end: Point, fraction: number): Point {
+function interpolatePoint(start: Point, end: Point, fraction: number): Point {
   return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
 }
 
 function listInnerColors(image: ColorImage, corners: Quadrilateral): number[] {
   const [topLeft, topRight, bottomRight, bottomLeft] = corners;
   const fractions = Array.from({ length: GRID_SIZE }, (_, index) => (index + 0.5) / GRID_SIZE);
-  return fractions.flatMap((row) => {
-    const start = interpolate(topLeft, bottomLeft, row);
-    const end = interpolate(topRight, bottomRight, row);
-    return fractions.map((column) => getColor(image, interpolate(start, end, column)));
+  return fractions.flatMap((rowFraction) => {
+    const start = interpolatePoint(topLeft, bottomLeft, rowFraction);
+    const end = interpolatePoint(topRight, bottomRight, rowFraction);
+    return fractions.map((fraction) => getColor(image, interpolatePoint(start, end, fraction)));
   });
 }
 
@@ -77,7 +77,7 @@ function probeSide(image: ColorImage, side: Side): [number, number][] {
   );
 }
 
-/** True if `color` can be the paper of `paperColor`, in the light or in a shadow. */
+/** True if `color` can be `paperColor`, either lit or in a shadow. */
 export function isPaperColor(color: number, paperColor: number): boolean {
   return (
     getLuma(color) >= MIN_SHADOW_RATIO * getLuma(paperColor) &&
@@ -86,8 +86,8 @@ export function isPaperColor(color: number, paperColor: number): boolean {
 }
 
 /**
- * Returns null unless one light color covers most of the outline's inside and of each margin, and
- * some of `ink` is inside. A blank outline is a wall, a door or a window.
+ * Returns null unless one light color covers most of the interior of `corners` and of each margin,
+ * and some of `ink` is inside. A blank outline is a wall, a door or a window.
  */
 export function findPaper(
   { surface }: PhotoSample,

@@ -4,7 +4,7 @@ import { fitLine, getOffset, getSine, type Line } from './lines';
 interface Peak {
   angle: number;
   offset: number;
-  votes: number;
+  voteCount: number;
 }
 
 const ANGLE_STEP = 2;
@@ -12,10 +12,10 @@ const VOTE_ANGLE_TOLERANCE = 5;
 const MEMBER_ANGLE_TOLERANCE = 10;
 const MEMBER_DISTANCE = 2;
 const MIN_MEMBER_COUNT = 18;
-const MIN_VOTES = 15_000;
+const MIN_VOTE_COUNT = 15_000;
 const MAX_PEAK_COUNT = 90;
 const MAX_LINE_COUNT = 24;
-// Planks and stripes would otherwise take every line.
+// Planks and stripes would otherwise fill `MAX_LINE_COUNT`.
 const MAX_PARALLEL_COUNT = 7;
 const MAX_PARALLEL_SINE = 0.07;
 
@@ -43,10 +43,10 @@ function listPeaks(edges: EdgeMap, angle: number): Peak[] {
   }
   const peaks: Peak[] = [];
   for (let bin = 1; bin < votesByOffset.length - 1; bin++) {
-    const votes = votesByOffset[bin] ?? 0;
-    if (votes < MIN_VOTES) continue;
-    if (votes > (votesByOffset[bin - 1] ?? 0) && votes >= (votesByOffset[bin + 1] ?? 0)) {
-      peaks.push({ angle, offset: bin - maxOffset, votes });
+    const voteCount = votesByOffset[bin] ?? 0;
+    if (voteCount < MIN_VOTE_COUNT) continue;
+    if (voteCount > (votesByOffset[bin - 1] ?? 0) && voteCount >= (votesByOffset[bin + 1] ?? 0)) {
+      peaks.push({ angle, offset: bin - maxOffset, voteCount });
     }
   }
   return peaks;
@@ -58,7 +58,9 @@ function createPeakLine({ angle, offset }: Peak): Line {
   return { origin: { x: y * offset, y: -x * offset }, direction: { x, y } };
 }
 
-/** Lists the edge pixels along `line`. It inlines `getOffset`, whose calls took most of its time. */
+/**
+ * Lists the `edges` points along the line. `getOffset` is inlined, as its calls dominated the time.
+ */
 function listNearPoints(edges: EdgeMap, angle: number, { origin, direction }: Line): EdgePoint[] {
   const { x: originX, y: originY } = origin;
   const { x: stepX, y: stepY } = direction;
@@ -72,17 +74,17 @@ function listNearPoints(edges: EdgeMap, angle: number, { origin, direction }: Li
   return nearPoints;
 }
 
-/** Lists the straight edges, strongest first. Each edge pixel belongs to at most one of them. */
+/** Lists the lines of `edges`, strongest first. Each edge point belongs to at most one line. */
 export function detectLines(edges: EdgeMap): Line[] {
   const peaks = Array.from({ length: ANGLE_COUNT / ANGLE_STEP }, (_, index) =>
     listPeaks(edges, index * ANGLE_STEP),
   )
     .flat()
-    .sort((first, second) => second.votes - first.votes);
+    .sort((first, second) => second.voteCount - first.voteCount);
 
   const lines: Line[] = [];
   const usedPoints = new Set<EdgePoint>();
-  let examinedCount = 0;
+  let examinedPeakCount = 0;
   for (const peak of peaks) {
     const peakLine = createPeakLine(peak);
     const parallels = lines.filter((line) => Math.abs(getSine(line, peakLine)) < MAX_PARALLEL_SINE);
@@ -97,7 +99,8 @@ export function detectLines(edges: EdgeMap): Line[] {
       members.forEach((point) => usedPoints.add(point));
       lines.push(fitLine(members, peakLine.direction));
     }
-    if (lines.length === MAX_LINE_COUNT || ++examinedCount === MAX_PEAK_COUNT) break;
+    examinedPeakCount++;
+    if (lines.length === MAX_LINE_COUNT || examinedPeakCount === MAX_PEAK_COUNT) break;
   }
   return lines;
 }

@@ -18,8 +18,8 @@ export interface InkPoint extends Point {
 const MIN_DARK_CONTRAST = 0.1;
 const MIN_LUMA_DIFFERENCE = 10;
 const MIN_LIGHT_LUMA_DIFFERENCE = 50;
-const PLAIN_RADIUS = 4;
-const MAX_PLAIN_DISTANCE = 30;
+const UNIFORM_RADIUS = 4;
+const MAX_UNIFORM_DISTANCE = 30;
 
 export function listInkPoints({ original, surface }: PhotoSample): InkPoint[] {
   const { pixels, width } = original;
@@ -40,15 +40,15 @@ export function listInkPoints({ original, surface }: PhotoSample): InkPoint[] {
   return points;
 }
 
-/** Print lies on a plain surface. The outlines of objects and the gaps between them do not. */
-export function isOnPlainSurface(surface: ColorImage, { x, y }: Point): boolean {
-  const left = getColor(surface, { x: x - PLAIN_RADIUS, y });
-  const right = getColor(surface, { x: x + PLAIN_RADIUS, y });
-  const top = getColor(surface, { x, y: y - PLAIN_RADIUS });
-  const bottom = getColor(surface, { x, y: y + PLAIN_RADIUS });
+/** True if `surface` is uniform around the point, as it is around print but not at object edges. */
+export function isOnUniformSurface(surface: ColorImage, { x, y }: Point): boolean {
+  const left = getColor(surface, { x: x - UNIFORM_RADIUS, y });
+  const right = getColor(surface, { x: x + UNIFORM_RADIUS, y });
+  const top = getColor(surface, { x, y: y - UNIFORM_RADIUS });
+  const bottom = getColor(surface, { x, y: y + UNIFORM_RADIUS });
   const distance = getColorDistance(
     Math.min(left, right, top, bottom),
     Math.max(left, right, top, bottom),
   );
-  return distance < MAX_PLAIN_DISTANCE;
+  return distance < MAX_UNIFORM_DISTANCE;
 }

@@ -43,7 +43,7 @@ export function getIntersection(line: Line, other: Line): Point {
   return getLinePoint(line, getCrossingPosition(line, other));
 }
 
-/** Total least squares. The direction is the one that does not oppose `reference`. */
+/** Fits `points` by total least squares. The direction is within 90 degrees of `reference`. */
 export function fitLine(points: readonly Point[], reference: Point): Line {
   const origin = {
     x: points.reduce((sum, { x }) => sum + x, 0) / points.length,

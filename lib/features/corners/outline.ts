@@ -46,7 +46,7 @@ export function getSignedArea(points: readonly Point[]): number {
   }, 0);
 }
 
-/** Orders the corners of a convex outline clockwise, from the side that is nearest to level. */
+/** Orders the convex `corners` clockwise, starting with the side that is nearest to horizontal. */
 export function orderCorners(corners: Quadrilateral): Quadrilateral {
   const [first, second, third, fourth] = corners;
   if (getSignedArea(corners) < 0) return orderCorners([fourth, third, second, first]);

@@ -29,10 +29,10 @@ function profileLine(edges: EdgeMap, line: Line): ProfiledLine {
   const { angles, width, height } = edges;
   const { x: stepX, y: stepY } = line.direction;
   const lineAngle = Math.atan2(stepY, stepX) / RADIANS_PER_DEGREE + 2 * ANGLE_COUNT;
-  const reach = Math.ceil(Math.hypot(width, height));
-  const edgeCounts = new Int16Array(2 * reach);
-  const origin = getLinePoint(line, -reach);
-  for (let position = 0, count = 0; position < edgeCounts.length; position++) {
+  const halfLength = Math.ceil(Math.hypot(width, height));
+  const edgeCounts = new Int16Array(2 * halfLength);
+  const origin = getLinePoint(line, -halfLength);
+  for (let position = 0, edgeCount = 0; position < edgeCounts.length; position++) {
     const x = origin.x + stepX * position;
     const y = origin.y + stepY * position;
     const isOnEdge =
@@ -42,18 +42,22 @@ function profileLine(edges: EdgeMap, line: Line): ProfiledLine {
         if (angle === undefined || angle === NO_EDGE) return false;
         return (lineAngle - angle + EDGE_ANGLE_TOLERANCE) % ANGLE_COUNT < 2 * EDGE_ANGLE_TOLERANCE;
       });
-    edgeCounts[position] = isOnEdge ? ++count : count;
+    if (isOnEdge) edgeCount++;
+    edgeCounts[position] = edgeCount;
   }
   return { origin, direction: line.direction, edgeCounts };
 }
 
-/** Scores the part of `line` between two other lines. It is -Infinity if that is not a side. */
+/**
+ * Scores the part of `line` between `first` and `second`, or returns -Infinity if it is no side.
+ */
 function scoreSide(line: ProfiledLine, [first, second]: LinePair): number {
   const firstPosition = getCrossingPosition(line, first);
   const secondPosition = getCrossingPosition(line, second);
   const start = Math.round(Math.min(firstPosition, secondPosition));
   const end = Math.round(Math.max(firstPosition, secondPosition));
   const { edgeCounts } = line;
+  // The comparisons are negated so that NaN, from parallel lines or a missing count, fails them.
   if (!(end - start >= MIN_SIDE_LENGTH)) return -Infinity;
   if (!edgeCounts) return 0;
 
@@ -83,22 +87,29 @@ function intersectPairs([top, bottom]: LinePair, [left, right]: LinePair): Quadr
   ];
 }
 
-/** A thick or curved edge gives several lines, and so many copies of one outline. */
+function isConvexInEitherOrder(corners: Quadrilateral): boolean {
+  const [first, second, third, fourth] = corners;
+  return (
+    isConvex(corners, MIN_CORNER_SINE) || isConvex([fourth, third, second, first], MIN_CORNER_SINE)
+  );
+}
+
+/** Removes near-duplicates from `candidates`, which a thick or curved edge produces. */
 function listDistinctOutlines(candidates: readonly Quadrilateral[]): Quadrilateral[] {
   const outlines: Quadrilateral[] = [];
   for (const corners of candidates) {
-    const isCopy = outlines.some((outline) =>
+    const isDuplicate = outlines.some((outline) =>
       corners.every((corner) =>
         outline.some((other) => getDistance(corner, other) < MIN_CORNER_DISTANCE),
       ),
     );
-    if (!isCopy) outlines.push(orderCorners(corners));
+    if (!isDuplicate) outlines.push(orderCorners(corners));
     if (outlines.length === MAX_OUTLINE_COUNT) break;
   }
   return outlines;
 }
 
-/** Lists the quadrilaterals of `lines` and the image's borders that follow the most edge, best first. */
+/** Lists quadrilaterals of `lines` and the image's borders, by descending overlap with `edges`. */
 export function proposeOutlines(edges: EdgeMap, lines: readonly Line[]): Quadrilateral[] {
   const allLines = [
     ...lines.map((line) => profileLine(edges, line)),
@@ -109,8 +120,9 @@ export function proposeOutlines(edges: EdgeMap, lines: readonly Line[]): Quadril
   pairs.forEach((pair, pairIndex) => {
     const crossScores = new Map<ProfiledLine, number>();
     for (const line of allLines) {
-      const score = Math.abs(getSine(line, pair[0])) > MIN_CORNER_SINE && scoreSide(line, pair);
-      if (score !== false && score > -Infinity) crossScores.set(line, score);
+      const isCrossing = Math.abs(getSine(line, pair[0])) > MIN_CORNER_SINE;
+      const score = isCrossing ? scoreSide(line, pair) : -Infinity;
+      if (score > -Infinity) crossScores.set(line, score);
     }
     if (crossScores.size < 2) return;
     for (const crossPair of pairs.slice(pairIndex + 1)) {
@@ -120,12 +132,7 @@ export function proposeOutlines(edges: EdgeMap, lines: readonly Line[]): Quadril
       const score = crossScore + scoreSide(pair[0], crossPair) + scoreSide(pair[1], crossPair);
       if (score <= 0) continue;
       const corners = intersectPairs(pair, crossPair);
-      const [first, second, third, fourth] = corners;
-      if (
-        isConvex(corners, MIN_CORNER_SINE) ||
-        isConvex([fourth, third, second, first], MIN_CORNER_SINE)
-      )
-        candidates.push({ corners, score });
+      if (isConvexInEitherOrder(corners)) candidates.push({ corners, score });
     }
   });
   candidates.sort((first, second) => second.score - first.score);

@@ -7,14 +7,14 @@ import { traceEdge } from './traceEdge';
 
 const MIN_CONTRAST = 8;
 const MIN_POINT_COUNT = 16;
-// An edge further inside is more likely print than the paper's own.
+// An edge further inside is more likely print than the paper's edge.
 const MIN_OFFSET = -3;
 // The cost of a pixel of paper outside the side, in pixels of background inside it.
 const LOSS_WEIGHT = 12;
 // About the error of a traced edge.
 const SAFETY_MARGIN = 0.4;
 
-/** Stops adding once the cost has reached `maxCost`. */
+/** Sums the weighted distances of `points` from `line`, and stops at `maxCost`. */
 function getFitCost(line: Line, points: readonly Point[], maxCost: number): number {
   let cost = 0;
   for (const point of points) {
@@ -25,7 +25,7 @@ function getFitCost(line: Line, points: readonly Point[], maxCost: number): numb
   return cost;
 }
 
-/** Returns the line through two points of the edge that best encloses a curled or folded paper. */
+/** Returns the line through two edge points near `side` that best encloses a curled paper. */
 function refineSide(image: ColorImage, side: Side): Line {
   if (side.isOnFrame) return side;
   const points = traceEdge(image, side)
@@ -35,15 +35,15 @@ function refineSide(image: ColorImage, side: Side): Line {
   if (points.length < MIN_POINT_COUNT) return side;
 
   const anchors = points.filter((_, index) => index % 2 === 0);
-  let best: { line: Line; cost: number } = { line: side, cost: Infinity };
+  let bestFit: { line: Line; cost: number } = { line: side, cost: Infinity };
   for (const start of anchors.slice(0, anchors.length / 2)) {
     for (const end of anchors.slice(anchors.length / 2)) {
       const line = createSegment(start, end);
-      const cost = getFitCost(line, points, best.cost);
-      if (cost < best.cost) best = { line, cost };
+      const cost = getFitCost(line, points, bestFit.cost);
+      if (cost < bestFit.cost) bestFit = { line, cost };
     }
   }
-  return { ...best.line, origin: getLinePoint(best.line, 0, SAFETY_MARGIN) };
+  return { ...bestFit.line, origin: getLinePoint(bestFit.line, 0, SAFETY_MARGIN) };
 }
 
 function refineSides(image: ColorImage, corners: Quadrilateral): Quadrilateral {
@@ -62,6 +62,6 @@ function refineSides(image: ColorImage, corners: Quadrilateral): Quadrilateral {
 
 /** Moves each side of the clockwise `corners` onto the edge near it. */
 export function refineOutline(image: ColorImage, corners: Quadrilateral): Quadrilateral {
-  // The first pass can leave the far end of a bent side out of reach.
+  // After one pass, the far end of a bent side can still be outside the range of `traceEdge`.
   return refineSides(image, refineSides(image, corners));
 }

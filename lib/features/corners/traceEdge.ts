@@ -25,7 +25,7 @@ function measureContrasts(image: ColorImage, side: Side, position: number): numb
   return colors.slice(2).map((color, index) => getColorDistance(color, colors[index] ?? 0));
 }
 
-/** Returns whichever of `index` and its two neighbors has the best score after the cost of the step. */
+/** Returns whichever of `index` and its neighbors has the best of `scores` after `STEP_PENALTY`. */
 function findBestStep(scores: readonly number[], index: number): { index: number; score: number } {
   const score = scores[index] ?? 0;
   const before = (scores[index - 1] ?? -Infinity) - STEP_PENALTY;
@@ -34,7 +34,7 @@ function findBestStep(scores: readonly number[], index: number): { index: number
   return before > after ? { index: index - 1, score: before } : { index: index + 1, score: after };
 }
 
-/** Follows the strongest continuous edge near `side`, clear of its corners (Viterbi algorithm). */
+/** Traces the strongest continuous edge near `side`, excluding its corners (Viterbi algorithm). */
 export function traceEdge(image: ColorImage, side: Side): TracePoint[] {
   const rows: { position: number; contrasts: number[]; scores: number[] }[] = [];
   let scores: number[] = [];

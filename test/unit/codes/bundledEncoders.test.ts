@@ -24,7 +24,7 @@ beforeAll(() => {
   bundledEncoders = bundledModule.exports;
 });
 
-it.each(Object.keys(encoders))('draws the same %s symbol with the code that Metro gets', (bcid) => {
+it.each(Object.keys(encoders))('draws the same %s symbol with the bundled encoders', (bcid) => {
   const options = { bcid, scale: 1, text: RETAIL_TEXTS[bcid] ?? '123456', ...OTHER_OPTIONS[bcid] };
 
   const matrix = bundledEncoders[bcid]({ ...options }, createModuleRecorder());

@@ -1,7 +1,7 @@
 import { getCode39Value } from '@/lib/features/codes/code39';
 
 it.each(['LAB/PC/A17', 'LAB/A17', 'A+B+C', '50%OFF', '$CASH', '+A+B+C+D/1', '+A+B+C+D%'])(
-  'takes %s as it is drawn',
+  'returns the data characters %s unchanged',
   (dataCharacters) => {
     expect(getCode39Value(dataCharacters)).toBe(dataCharacters);
   },

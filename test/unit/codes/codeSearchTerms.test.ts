@@ -1,7 +1,7 @@
 import { listCodeSearchTerms } from '@/lib/features/codes/codeSearchTerms';
 import { BOARDING_PASS } from '@/test/support/boardingPass';
 
-it('lists what the card of a boarding pass shows, and its booking reference', () => {
+it('lists the parsed fields of a boarding pass', () => {
   const terms = listCodeSearchTerms({ format: 'aztec', value: BOARDING_PASS });
 
   expect(terms).toEqual([
@@ -30,7 +30,7 @@ it('lists the digits of a retail code as they are printed, with its add-on', () 
   expect(listCodeSearchTerms(code)).toEqual(['96385074', '9638 5074 12']);
 });
 
-it('lists both readings of Full ASCII Code 39', () => {
+it('lists the value and the data characters of Full ASCII Code 39', () => {
   const code = { format: 'code39', value: 'Gates', payloadBase64: btoa('G+A+T+E+S') };
 
   expect(listCodeSearchTerms(code)).toEqual(['Gates', 'G+A+T+E+S']);

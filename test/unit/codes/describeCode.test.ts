@@ -80,7 +80,7 @@ describe('a boarding pass', () => {
     expect(describeCode(pass, REFERENCE_TIME).legs[0]).toMatchObject({ date: null, seat: null });
   });
 
-  it('is labelled with its passenger first, so that two passes differ at once', () => {
+  it('is labelled with its passenger first, which distinguishes the passes of one flight', () => {
     const label = getCodeLabel(createBoardingPass({ name: 'RIVERA/SAM' }), REFERENCE_TIME);
 
     expect(label).toMatch(/^Sam Rivera · 14A · LIS → AMS · NW 482 · .*14/);

@@ -18,7 +18,7 @@ async function detectCodes(passes) {
   return { codes, values: codes.map((code) => code.value) };
 }
 
-it('lists several codes from top to bottom, and a repeat once', async () => {
+it('lists several codes from top to bottom, and a duplicate once', async () => {
   const { values } = await detectCodes([
     [
       createDetection('qr', 'second', [0, 500, 100, 100]),
@@ -56,7 +56,7 @@ it('retries at another scale, and stores bounds as fractions of the page', async
   });
 });
 
-it('distrusts a linear code that a retry read from a few scan lines', async () => {
+it('discards a linear code that a retry read from a few scan lines', async () => {
   const { values } = await detectCodes([[], [createDetection('ean8', '96385074', [0, 0, 200, 4])]]);
 
   expect(values).toEqual([]);
@@ -83,7 +83,7 @@ it('ignores another value that a retry reads from the same linear code', async (
   expect(values).toEqual(['96385074']);
 });
 
-it('keeps stacked linear codes of one scale apart', async () => {
+it('lists stacked linear codes of one scale separately', async () => {
   const { values } = await detectCodes([
     [
       createDetection('code128', 'SN123', [0, 0, 400, 40]),
@@ -106,7 +106,7 @@ it('lists a retail code once, with the add-on that only some scan lines cross', 
   expect(codes).toMatchObject([{ payloadBase64: payloadBytes.toString('base64') }]);
 });
 
-it('replaces a part of an ITF code with the whole that a retry reads', async () => {
+it('replaces a partial ITF read with the complete read of a retry', async () => {
   const { values } = await detectCodes([
     [createDetection('itf', '447100', [0, 0, 240, 40])],
     [createDetection('itf', '4471002093', [0, 0, 200, 60])],

@@ -56,7 +56,7 @@ describe.each(MATRIX_FORMATS)('a redrawn %s code', (format) => {
   });
 
   it.each([
-    ['UTF-8 that needs none', 'Gate', '47617465', [{ offset: 0, eci: 26 }]],
+    ['UTF-8 with a redundant ECI', 'Gate', '47617465', [{ offset: 0, eci: 26 }]],
     ['GB 2312', '阿', 'b0a2', [{ offset: 0, eci: 29 }]],
     [
       'Greek, a backslash, a caret and Cyrillic',
@@ -189,7 +189,7 @@ it.each([
   ['datamatrix', ']d8'],
   ['qr', ']Q3'],
   ['aztec', ']z1'],
-])('keeps a GS1 %s code (%s) GS1', async (format, symbologyIdentifier) => {
+])('preserves the GS1 mode of a %s code (%s)', async (format, symbologyIdentifier) => {
   const code = createCode(format, GS1_VALUE, Buffer.from(GS1_VALUE), symbologyIdentifier);
 
   expect(await redrawAndDecode(code)).toMatchObject(code);
@@ -223,6 +223,6 @@ it.each([
   ['a percent sign in GS1 QR', createCode('qr', '10a%b', Buffer.from('10a%b'), ']Q3')],
   ['a part of a sequence', createCode('aztec', '3456', Buffer.from('3456'), ']z6')],
   ['an AIM application indicator', createCode('qr', '37AA', Buffer.from('37AA'), ']Q5')],
-])('draws nothing for %s', async (_description, code) => {
+])('returns null for %s', async (_description, code) => {
   expect(await encodeCode(code)).toBeNull();
 });

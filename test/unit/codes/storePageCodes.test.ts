@@ -31,7 +31,7 @@ it('keeps the id of a code whose value is corrected', async () => {
   expect(newCodes).toMatchObject([{ id: oldCodes[0].id, value: 'LAB/PC/A17' }]);
 });
 
-it('does not give the id of an unchanged code to a new one beside it', async () => {
+it('does not assign the id of an unchanged code to an adjacent new one', async () => {
   const { oldCodes, newCodes } = await rescanPage(
     mergePageCodes,
     [createCode('code39', 'LOWER', 0.16)],

@@ -14,7 +14,7 @@ async function seedCode(fields = {}) {
   return { dependencies, page: pages[0], readCode };
 }
 
-it('gives a detected code its matrix', async () => {
+it('encodes the matrix of a detected code', async () => {
   const { dependencies, page } = await seedCode();
 
   const [code] = await detectPageCodes(dependencies, page);
@@ -23,7 +23,7 @@ it('gives a detected code its matrix', async () => {
 });
 
 it.each([[{ columnCount: 2, rows: ['10', '01'] }], [null]])(
-  'returns the stored matrix %j, and not what the encoder would make',
+  'returns the stored matrix %j without encoding',
   async (matrix) => {
     const { readCode } = await seedCode({ matrix });
 

@@ -40,7 +40,7 @@ it.each([
   ['Zoë 東京', MATRIX_FORMATS],
   ['', []],
   ['x'.repeat(8000), []],
-])('offers the formats that hold value %#', async (value, expectedFormats) => {
+])('offers the formats that can encode value %#', async (value, expectedFormats) => {
   const codes = await listCodes(value);
 
   expect(codes.map(({ format }) => format)).toEqual(expectedFormats);

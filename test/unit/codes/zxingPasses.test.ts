@@ -25,7 +25,7 @@ function skewImage({ width, height, data }, slope) {
   return { width, height: skewedHeight, data: skewedData };
 }
 
-function toRead({ format, value, bounds }) {
+function createRead({ format, value, bounds }) {
   return { format, value, payloadBase64: btoa(value), bounds };
 }
 
@@ -61,7 +61,7 @@ it.each([
 
 it('lists no part of an ITF code that is too skewed for a scan line to cross', async () => {
   const image = skewImage(await drawCode('itf', '57315355423344320326'), 0.15);
-  const reads = (await readZxingPasses(image)).map(toRead);
+  const reads = (await readZxingPasses(image)).map(createRead);
 
   const codes = mergeReads([reads], { width: 1, height: 1 });
 
