@@ -13,18 +13,18 @@ import { documentDetailsStrings as strings } from '@/lib/i18n/strings';
 
 const MAX_TEXT_LENGTH = 40;
 const MARK_PATTERN = new RegExp(`(?<![a-z])${CURRENCY_MARK}(?![a-z])`);
-// The ways in which receipts print a refund: (12.50) and 12.50-
+// The notations for a refund on receipts: (12.50) and 12.50-
 const REFUND_PATTERN = /^\((.+)\)$|^(.+)-$/;
 
 export interface AmountFormValues {
   text: string;
-  /** Null is no currency. */
+  /** Null if the amount has no currency. */
   currency: string | null;
 }
 
 /**
  * Returns the currency that `text` names by a symbol or a code, or else `selectedCurrency`. A symbol
- * that several currencies share is settled by `selectedCurrency`, then by `regionCode`.
+ * that several currencies share is resolved by `selectedCurrency`, then by `regionCode`.
  */
 export function getTypedCurrency(
   text: string,
@@ -45,7 +45,7 @@ function parseTypedAmount(text: string, currency: string | null): number | null 
     // A space, so that a mark between digits does not join them.
     .replace(MARK_PATTERN, ' ')
     .trim()
-    // A dash in place of the decimals, as in "49,-", is not a sign.
+    // A dash instead of the decimals, as in "49,-", is not a sign.
     .replace(/[.,]-+$/, '')
     .replace(REFUND_PATTERN, '-$1$2');
   // "1.250" has decimals only in a currency with three of them, and thousands otherwise.
@@ -76,7 +76,10 @@ export const amountFormSchema = z
     return z.NEVER;
   });
 
-/** Writes `amount` without grouping, in the phone's decimal style. Without one, it uses `phoneCurrency`. */
+/**
+ * Formats `amount` without grouping and with the locale's decimal separator. If `amount` is null,
+ * the text is empty and the currency is `phoneCurrency`.
+ */
 export function getInitialValues(
   amount: Money | null,
   phoneCurrency: string | null,

@@ -5,14 +5,17 @@ import { storeSuggestedTitle } from '@/lib/features/titles/suggestTitle';
 
 import { storeDetails } from './storeDetails';
 
-/** Stores what the text and codes of the document say about it. `regionCode` is the phone's. */
+/**
+ * Stores the values derived from the text and codes of `documentId`. `regionCode` is the phone's.
+ */
 export async function analyzeDocument(
   transaction: Transaction,
   documentId: string,
   regionCode: string | null,
 ): Promise<void> {
   await storeDetails(transaction, documentId, regionCode);
-  // After `storeDetails`: a ticket's pass can take the read date, and any pass's date replaces it.
+  // After `storeDetails`: a ticket's pass can use the extracted date, and a pass's date replaces
+  // it.
   await storePassDates(transaction, documentId);
   await storeMissingMatrices(transaction, documentId);
   await storeSuggestedTitle(transaction, documentId);

@@ -33,7 +33,9 @@ async function dequeueDocument(transaction: Transaction, documentId: string): Pr
   await transaction.run('DELETE FROM unanalyzed_documents WHERE document_id = ?', [documentId]);
 }
 
-/** A document whose analysis throws leaves the queue too, so that it blocks no other. */
+/**
+ * Dequeues `documentId` even if its analysis throws, unless storage is full, so it blocks no other.
+ */
 async function analyzeQueuedDocument(
   { database, locale, logger }: AnalyzerDependencies,
   documentId: string,

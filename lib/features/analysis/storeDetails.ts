@@ -16,9 +16,9 @@ async function listReadPages(reader: SqlReader, documentId: string): Promise<Pag
   );
   const pages = await Promise.all(selectReadPages(pageIds).map((id) => getPage(reader, id)));
   return pages.flatMap((page) => {
-    // A Wallet pass states its values, and its page also has the issuer's terms.
+    // A Wallet pass has structured values, and its page also contains the issuer's terms.
     if (!page || page.walletPass) return [];
-    // On a page that the user turned away from upright, the bounds do not give the text's rows.
+    // If the user rotated the page away from upright, its bounds do not yield the text's rows.
     const isUpright = (page.uprightRotation ?? page.rotation) === page.rotation;
     return isUpright ? page : { ...page, lines: [] };
   });
@@ -41,7 +41,7 @@ export async function storeDetails(
   });
   const [walletPage] = await listWalletPasses(transaction, documentId);
   const walletPass = walletPage?.pass;
-  // A ticket's expiry only tells Wallet when to hide it.
+  // A ticket's expiry only determines when Wallet hides it.
   const isTicket = walletPass?.style === 'boardingPass' || walletPass?.style === 'eventTicket';
   const expiryDate = isTicket ? null : walletPass?.expiryDate;
   const readValues = {

@@ -55,7 +55,9 @@ export async function getDetails(
   };
 }
 
-/** Gives `targetId` the reminder of `sourceId`, unless that is for a manual expiry. */
+/**
+ * Copies the reminder of `sourceId` to `targetId`, or clears it if the source's expiry is manual.
+ */
 export async function copyReadReminder(
   transaction: Transaction,
   sourceId: string,

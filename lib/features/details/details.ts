@@ -5,7 +5,9 @@ import type { Money } from '@/lib/foundation/values/money';
 
 export interface Expiry {
   date: CalendarDate;
-  /** The words on the page that gave `date`, such as "Warranty 24 months". Null if it is manual. */
+  /**
+   * The text from which `date` was extracted, such as "Warranty 24 months". Null if it is manual.
+   */
   wording: string | null;
 }
 

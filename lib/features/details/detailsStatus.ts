@@ -19,11 +19,11 @@ export async function getDetailsStatus(
     [documentId],
   );
   const automaticNames = DETAIL_NAMES.filter((name) => !details[MANUAL_FLAG_NAMES[name]]);
-  const readCount = automaticNames.filter((name) => details[name] !== null).length;
+  const readValueCount = automaticNames.filter((name) => details[name] !== null).length;
   const valueCount = DETAIL_NAMES.filter((name) => details[name] !== null).length;
 
-  if (analysis?.isQueued && readCount < automaticNames.length) return 'reading';
-  if (readCount > 0) return readCount === valueCount ? 'read' : 'partlyRead';
+  if (analysis?.isQueued && readValueCount < automaticNames.length) return 'reading';
+  if (readValueCount > 0) return readValueCount === valueCount ? 'read' : 'partlyRead';
   if (automaticNames.length < DETAIL_NAMES.length) return null;
   return analysis?.hasFailedPage ? 'failed' : 'notFound';
 }

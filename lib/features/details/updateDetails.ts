@@ -9,8 +9,8 @@ import { MANUAL_FLAG_NAMES, type DetailName, type DocumentDetails } from './deta
 type UpdateDependencies = Dependencies<'clock' | 'database' | 'events'>;
 
 /**
- * Applies the result of `getChanges` as an edit of the document. `needsAnalysis` puts the document
- * first in the analyzer's queue. An unknown `documentId` is ignored.
+ * Applies the result of `getChanges` as an edit of `documentId`, which is ignored if unknown.
+ * `needsAnalysis` puts the document first in the analyzer's queue.
  */
 async function updateDetails(
   { clock, database, events }: UpdateDependencies,
@@ -54,7 +54,9 @@ export function setAmount(
   return updateDetails(dependencies, documentId, () => ({ amount, isAmountManual: true }));
 }
 
-/** Shortens a reminder's lead time until it can be met, and turns the reminder off if none can. */
+/**
+ * Sets `date`, and shortens the reminder's lead time until it is in the future, or else clears it.
+ */
 export function setExpiryDate(
   dependencies: UpdateDependencies,
   documentId: string,

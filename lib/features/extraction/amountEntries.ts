@@ -7,7 +7,7 @@ import { findLabelAbove, getFoldedText } from './labels';
 import { joinFoldedText, type TextRow } from './textRows';
 import { countWords, isProse } from './vocabulary';
 
-/** An amount and what its label says about it. */
+/** An amount with its label, and the role that the label indicates. */
 export interface AmountEntry extends AmountMatch {
   label: string;
   role: AmountRole | null;
@@ -37,7 +37,7 @@ function trimLabel(foldedText: string): string {
   return cells.slice(Math.max(0, totalIndex)).join(' ');
 }
 
-/** Groups the amounts of `row` by the label before them. A table's row has several for one. */
+/** Groups the `amounts` of `row` by the preceding label. In a table, one label has several. */
 function groupByLabel(row: TextRow, amounts: readonly AmountMatch[]): AmountGroup[] {
   const groups: AmountGroup[] = [];
   for (const [index, amount] of amounts.entries()) {
@@ -49,11 +49,12 @@ function groupByLabel(row: TextRow, amounts: readonly AmountMatch[]): AmountGrou
 }
 
 /**
- * Returns the amount that a label names among the `amounts` after it. That is the last one, unless
- * it is a conversion to another currency, or a smaller figure such as the tax in a tax table.
+ * Returns the one of `amounts` that their label refers to. That is the last one, unless it is a
+ * conversion to another currency, or a smaller value such as the tax in a tax table.
  */
-function findNamedAmount(amounts: readonly AmountMatch[]): AmountMatch | undefined {
-  const [first, last] = [amounts[0], amounts.at(-1)];
+function findLabeledAmount(amounts: readonly AmountMatch[]): AmountMatch | undefined {
+  const first = amounts[0];
+  const last = amounts.at(-1);
   if (first?.mark && last?.mark && first.mark !== last.mark) return first;
   return amounts.every(({ thousandths }) => thousandths <= (last?.thousandths ?? 0))
     ? last
@@ -75,32 +76,32 @@ function readLabelAbove(
     const role = isAlone ? classifyAmountLabel(rowAbove.foldedText) : null;
     return role && { label: rowAbove.foldedText, role };
   }
-  // A column's heading also stands above the first item of the column.
+  // A column heading is also above the column's first item.
   const span = findLabelAbove(rows, rowIndex, amounts, amounts.length - 1);
   const label = span ? getFoldedText(span) : '';
   const role = classifyAmountLabel(label);
   return role === 'total' || role === 'finalTotal' ? { label, role: 'possibleTotal' } : null;
 }
 
-/** Classifies the label before `group`. `previous` is the entry before it in the same `row`. */
-function readLabelBeside(row: TextRow, group: AmountGroup, previous?: AmountEntry): Labeling {
+/** Classifies the label before `group`. `previousEntry` is the entry before it in the same `row`. */
+function readLabelBeside(row: TextRow, group: AmountGroup, previousEntry?: AmountEntry): Labeling {
   const { label } = group;
   const [trailingCell = ''] = row.foldedText.slice(group.amounts.at(-1)?.end).split('  ', 1);
   const isInSentence = countWords(trailingCell) > 1 && isProse(label + trailingCell);
-  // A guest check lists tips to choose from, as in "18% 9.36 Total 61.36".
+  // A restaurant bill lists suggested tips, as in "18% 9.36 Total 61.36".
   const isSuggestion =
-    previous && (previous.role === 'tip' || BARE_RATE_PATTERN.test(previous.label));
+    previousEntry && (previousEntry.role === 'tip' || BARE_RATE_PATTERN.test(previousEntry.label));
   return { label, role: isInSentence || isSuggestion ? 'other' : classifyAmountLabel(label) };
 }
 
-/** `2 150.00` is a quantity and an amount if `150.00` is one of the page's `values` too. */
+/** Parses an `amount` such as `2 150.00` as `150.00` if that is one of the page's `values`. */
 function removeQuantity(row: TextRow, amount: AmountMatch, values: Set<number>): AmountMatch {
-  const [, number = ''] = /^\d+ (\d{3}\.\d\d)/.exec(getFoldedText({ ...amount, row })) ?? [];
-  const thousandths = parseAmount(number, '.');
+  const [, numberText = ''] = /^\d+ (\d{3}\.\d\d)/.exec(getFoldedText({ ...amount, row })) ?? [];
+  const thousandths = parseAmount(numberText, '.');
   return thousandths !== null && values.has(thousandths) ? { ...amount, thousandths } : amount;
 }
 
-/** Several tip rates are choices, so the totals that include them are not what was paid. */
+/** If `entries` have several tip rates, they are suggestions, and their totals become `other`. */
 function excludeSuggestedTotals(entries: AmountEntry[]): AmountEntry[] {
   if (entries.filter(isTipRate).length < 2) return entries;
   const values = new Set(entries.map(({ thousandths }) => thousandths));
@@ -111,7 +112,7 @@ function excludeSuggestedTotals(entries: AmountEntry[]): AmountEntry[] {
   });
 }
 
-/** Lists every amount of a page from the top. */
+/** Lists every amount of `rows`, from top to bottom. */
 export function listAmountEntries(rows: readonly TextRow[]): AmountEntry[] {
   const separator = detectDecimalSeparator(joinFoldedText(rows));
   const amountsByRow = rows.map((row) => findAmounts(row.foldedText, separator));
@@ -124,13 +125,16 @@ export function listAmountEntries(rows: readonly TextRow[]): AmountEntry[] {
     const isUnderText = amountsByRow[rowIndex - 1]?.length === 0;
     const entries: AmountEntry[] = [];
     for (const group of groupByLabel(row, amounts)) {
-      const beside = readLabelBeside(row, group, entries.at(-1));
+      const labelingBeside = readLabelBeside(row, group, entries.at(-1));
       const isLast = group.amounts.at(-1) === amounts.at(-1);
-      const above =
-        !beside.role && isLast && isUnderText && readLabelAbove(rows, rowIndex, amounts);
-      const namedAmount = findNamedAmount(group.amounts);
+      const canUseLabelAbove = !labelingBeside.role && isLast && isUnderText;
+      const labelingAbove = canUseLabelAbove ? readLabelAbove(rows, rowIndex, amounts) : null;
+      const labeledAmount = findLabeledAmount(group.amounts);
       for (const amount of group.amounts) {
-        const labeling = amount === namedAmount ? above || beside : { ...beside, role: null };
+        const labeling =
+          amount === labeledAmount
+            ? (labelingAbove ?? labelingBeside)
+            : { ...labelingBeside, role: null };
         entries.push({ ...amount, ...labeling });
       }
     }

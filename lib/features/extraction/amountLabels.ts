@@ -2,7 +2,7 @@ import { CURRENCY_MARK } from './currencies';
 import { compileWords, countWords, isProse } from './vocabulary';
 
 export type AmountRole =
-  /** A total whose label says that it is the last one, such as "Amount due". */
+  /** A total that is labelled as final, such as "Amount due". */
   | 'finalTotal'
   | 'total'
   /** A label that also names other amounts, such as "Amount" or "Total for March". */
@@ -41,13 +41,13 @@ const FILLER_PATTERN = compileWords(
   'g',
 );
 const ITEM_COUNT_PATTERN = /\((?:qty:? ?\d+|\d+ items?)\)/;
-// A sentence leads to its amount with a verb or a preposition.
+// In a sentence, a verb or a preposition precedes the amount.
 const SENTENCE_END_PATTERN = /\b(?:of|is|was|be|von|betragt|de|es|est|sera)\s*$/;
 
 export const TOTAL_WORD_PATTERN = compileWords([TOTAL]);
 export const REFUND_WORD_PATTERN = compileWords([REFUND]);
 
-/** The first row that matches gives the role. */
+/** The first entry that matches determines the role. */
 const ROLE_WORDS: [AmountRole, string[]][] = [
   [
     'finalTotal',

@@ -1,13 +1,13 @@
 import type { TextRange } from '@/lib/features/search/tokens';
 import { parseAmount, type DecimalSeparator } from '@/lib/foundation/values/parseAmount';
 
-import { getMostFrequent } from './candidates';
+import { getMostFrequentValue } from './candidates';
 import { CURRENCY_MARK, hasThreeDecimals } from './currencies';
 import { getMatchRange } from './textRows';
 
 const GROUP = "(?:,\\d\\d){0,3},\\d{3}|[.' ]\\d{3}";
 const INTEGER = `[1-9]\\d{0,2}(?:${GROUP}){1,3}(?!\\d)|\\d{1,9}`;
-// OCR can add a space beside the separator, or end a cell there. A dash stands for no cents, as in `49,-`.
+// OCR can insert one or two spaces next to the separator. A dash means zero cents, as in `49,-`.
 const FRACTION = '[.,]\\d{1,3}|(?: {1,2}[.,]|[.,] {1,2})\\d\\d|[.,]--?';
 // The lookarounds exclude the parts of a date, a time or a longer number.
 const NUMBER_PATTERN = new RegExp(
@@ -30,17 +30,19 @@ export interface AmountMatch extends TextRange {
 
 export function detectDecimalSeparator(foldedText: string): DecimalSeparator | null {
   const separators = foldedText.match(/[.,](?<=\d.)(?=\d\d(?![.,]?\d))/g) ?? [];
-  return getMostFrequent(separators.map((separator) => (separator === ',' ? ',' : '.')));
+  return getMostFrequentValue(separators.map((separator) => (separator === ',' ? ',' : '.')));
 }
 
-/** `1.250` has decimals only if its currency has three, or if the page's other amounts use `.`. */
+/**
+ * A `numberText` such as `1.250` has decimals only if `mark` has three or `pageSeparator` is `.`.
+ */
 function chooseSeparator(
-  number: string,
+  numberText: string,
   mark: string | null,
   pageSeparator: DecimalSeparator | null,
 ): DecimalSeparator {
-  if (hasThreeDecimals(mark)) return number.includes('.') ? '.' : ',';
-  return pageSeparator ?? (number.includes('.') ? ',' : '.');
+  if (hasThreeDecimals(mark)) return numberText.includes('.') ? '.' : ',';
+  return pageSeparator ?? (numberText.includes('.') ? ',' : '.');
 }
 
 /** Returns null unless `match` has two decimals or a currency. Its prefix starts after `minStart`. */
@@ -57,14 +59,16 @@ function parseMatch(
 
   const [prefix = '', outerSign, leadingMark, innerSign] = PREFIX_PATTERN.exec(leadingText) ?? [];
   const [suffix = '', trailingSign, trailingMark] = SUFFIX_PATTERN.exec(trailingText) ?? [];
+  /** The folded currency code or symbol next to the number. */
   const mark = leadingMark ?? trailingMark ?? null;
   const hasDecimals = /^\D+(?:\d\d|-)$/.test(fraction);
   if (mark === null && !hasDecimals) return null;
 
-  const number = integer + fraction.replace(/[ -]/g, '');
-  const thousandths = parseAmount(number, chooseSeparator(number, mark, pageSeparator));
+  const numberText = integer + fraction.replace(/[ -]/g, '');
+  /** The absolute value. */
+  const thousandths = parseAmount(numberText, chooseSeparator(numberText, mark, pageSeparator));
   if (thousandths === null) return null;
-  // A dash that follows a letter or another dash leads from the label to the amount.
+  // A dash after a letter, a period or another dash is a leader line, not a minus sign.
   const isLeader = /[a-z.-]$/.test(leadingText.slice(0, leadingText.length - prefix.length));
   const isNegative =
     (outerSign === '-' && !isLeader) ||

@@ -7,9 +7,9 @@ import type { TextRow } from './textRows';
 import { isProse } from './vocabulary';
 
 const MIN_TABLE_ROW_COUNT = 3;
-// A date without a label or a time stands nearly alone in its cell, in any language.
+// A date without a label or a time is accepted only with few other words in its cell.
 const MAX_NEIGHBOR_WORD_COUNT = 5;
-// The text around a date that is examined, on each side.
+// The number of characters that are examined on each side of a date.
 const CONTEXT_LENGTH = 120;
 
 const TIME_PATTERN = /\d[:h][0-5]\d|\d ?(?:[ap]m|uhr)\b/;
@@ -18,9 +18,9 @@ const RANGE_PATTERN =
 // A letter's place and date, as in "Paris, le 3 mars 2026".
 const DATELINE_PATTERN = /(?:^| {2})[a-zß][a-zß .-]{2,24}, (?:(?:den|le|a) )?$/;
 const PREPOSITION_PATTERN =
-  /\b(?:on|of|by|from|until|after|in|am|ab|vom|zum|bis|el|del?|desde|du|au) $/;
+  /\b(?:on|of|by|from|until|followingText|in|am|ab|vom|zum|bis|el|del?|desde|du|au) $/;
 
-/** A date and what the text around it says about it. */
+/** A date with the classification of its surrounding text. */
 export interface DateEntry extends DateMatch {
   row: TextRow;
   role: DateRole | null;
@@ -32,10 +32,11 @@ export interface DateEntry extends DateMatch {
 
 type Labeling = Pick<DateEntry, 'role' | 'label'>;
 
-const PLAIN: Labeling = { role: 'plain', label: null };
-const OTHER: Labeling = { role: 'other', label: null };
+const PLAIN_LABELING: Labeling = { role: 'plain', label: null };
+const OTHER_LABELING: Labeling = { role: 'other', label: null };
 
 function classifySpan(span: Span): Labeling | null {
+  /** The words that determined `role`. */
   const label = classifyDateLabel(getFoldedText(span));
   return label && { role: label.role, label: { ...span, start: span.start + label.start } };
 }
@@ -60,7 +61,7 @@ function readLabelBeside(row: TextRow, gap: TextRange): Labeling | null {
     : labeling;
 }
 
-/** Classifies `span`, which stands above a date. `spanRowDates` are the dates of its own row. */
+/** Classifies `span`, which is above a date. `spanRowDates` are the dates in the row of `span`. */
 function readLabelAbove(
   span: Span,
   spanRowDates: readonly DateMatch[],
@@ -70,20 +71,22 @@ function readLabelAbove(
   const hasOwnDate = spanRowDates.some(({ start }) => start >= span.start && start <= span.end + 2);
   const labeling = hasOwnDate ? null : classifySpan(span);
   const isSentence = isProse(text) && labeling?.role !== 'expiry';
-  // A till prints its timestamp under any line.
+  // A cash register prints its timestamp under an arbitrary line.
   if (hasTime) return isSentence || labeling?.role === 'other' ? null : labeling;
   if (!isSentence) return labeling;
   // An unfinished sentence continues with the date.
-  return /[.!?:]$/.test(text) ? null : OTHER;
+  return /[.!?:]$/.test(text) ? null : OTHER_LABELING;
 }
 
-/** Gives roles to both ends of a range, as in "valid from 1 May to 30 June". */
+/**
+ * Assigns roles to `first` and `last`, the ends of a range such as "valid from 1 May to 30 June".
+ */
 function labelRange(first: DateEntry, last: DateEntry): DateEntry[] {
   const { role, label, row } = first;
   if (!label || (role !== 'validFrom' && role !== 'expiry')) {
     return [
       { ...first, role: role ?? 'validFrom' },
-      { ...last, ...OTHER },
+      { ...last, ...OTHER_LABELING },
     ];
   }
   const rangeLabel = label.row === row ? { ...label, end: last.start } : label;
@@ -93,15 +96,17 @@ function labelRange(first: DateEntry, last: DateEntry): DateEntry[] {
   ];
 }
 
-/** `isBare` is true if `date` has neither a label nor a time. */
-function isInSentence({ foldedText }: TextRow, date: DateMatch, isBare: boolean): boolean {
+/** `lacksContext` is true if `date` has neither a label nor a time. */
+function isInSentence({ foldedText }: TextRow, date: DateMatch, lacksContext: boolean): boolean {
   const leadingText = foldedText.slice(Math.max(0, date.start - CONTEXT_LENGTH), date.start);
-  const before = leadingText.split('  ').at(-1) ?? '';
-  const [after = ''] = foldedText.slice(date.end, date.end + CONTEXT_LENGTH).split('  ');
-  const text = `${before} ${after}`;
+  const precedingText = leadingText.split('  ').at(-1) ?? '';
+  const [followingText = ''] = foldedText.slice(date.end, date.end + CONTEXT_LENGTH).split('  ');
+  const text = `${precedingText} ${followingText}`;
   if (isProse(text)) return true;
   const wordCount = text.match(/\p{L}{2,}/gu)?.length ?? 0;
-  return isBare && (wordCount > MAX_NEIGHBOR_WORD_COUNT || PREPOSITION_PATTERN.test(before));
+  return (
+    lacksContext && (wordCount > MAX_NEIGHBOR_WORD_COUNT || PREPOSITION_PATTERN.test(precedingText))
+  );
 }
 
 function listRowEntries(
@@ -116,14 +121,14 @@ function listRowEntries(
 
   const entries: DateEntry[] = [];
   for (const [dateIndex, date] of dates.entries()) {
-    const previous = entries.at(-1);
-    const gap = { start: previous?.end ?? 0, end: date.start };
+    const previousEntry = entries.at(-1);
+    const gap = { start: previousEntry?.end ?? 0, end: date.start };
     const gapText = getFoldedText({ ...gap, row });
     const spanAbove = findLabelAbove(rows, rowIndex, dates, dateIndex);
     const labeling =
       readLabelBeside(row, gap) ??
       (spanAbove && readLabelAbove(spanAbove, datesByRow.get(spanAbove.row) ?? [], hasTime)) ??
-      (DATELINE_PATTERN.test(gapText) ? PLAIN : null);
+      (DATELINE_PATTERN.test(gapText) ? PLAIN_LABELING : null);
     const entry = {
       ...date,
       row,
@@ -132,14 +137,19 @@ function listRowEntries(
       hasTime,
       isInSentence: isInSentence(row, date, !labeling && !hasTime),
     };
-    if (previous && RANGE_PATTERN.test(gapText))
-      entries.splice(-1, 1, ...labelRange(previous, entry));
-    else entries.push(entry);
+    if (previousEntry && RANGE_PATTERN.test(gapText)) {
+      entries.pop();
+      entries.push(...labelRange(previousEntry, entry));
+    } else {
+      entries.push(entry);
+    }
   }
   return entries;
 }
 
-/** Lists the rows that are in a run of rows with different dates, such as a statement's entries. */
+/**
+ * Lists the rows of `entriesByRow` in a run of at least `MIN_TABLE_ROW_COUNT` with varying dates.
+ */
 function listTableRows(entriesByRow: readonly DateEntry[][]): Set<TextRow> {
   const firstEntries = entriesByRow.map((entries) =>
     entries.find(({ row, label, format }) => !format.needsLabel && label?.row !== row),
@@ -156,7 +166,7 @@ function listTableRows(entriesByRow: readonly DateEntry[][]): Set<TextRow> {
   return tableRows;
 }
 
-/** Lists every date of a page from the top. */
+/** Lists every date of `rows`, from top to bottom. */
 export function listDateEntries(rows: readonly TextRow[]): DateEntry[] {
   const datesByRow = new Map(rows.map((row) => [row, findDates(row.foldedText)]));
   const entriesByRow = rows.map((_row, rowIndex) => listRowEntries(rows, rowIndex, datesByRow));

@@ -46,7 +46,7 @@ function defineFormat(source: string, orders: FieldOrder[], needsLabel = false):
   return { pattern: new RegExp(source, 'g'), orders, needsLabel };
 }
 
-// In each table, an earlier format takes its characters from the later ones.
+// In each table, the characters that a format matches are masked for the later formats.
 const WORD_FORMATS = [
   defineFormat(`${START}${DAY}${GAP}${MONTH}${GAP}${YEAR}${END}`, ['dmy']),
   defineFormat(`${MONTH}${GAP}${DAY}(?!\\d)${GAP}${YEAR}${END}`, ['mdy']),
@@ -57,7 +57,7 @@ const WORD_FORMATS = [
   defineFormat(`${START}${DAY}[ .-]{0,2}(?:(?:of|de) )?${MONTH}`, ['dm']),
   defineFormat(`${MONTH}\\.? ?${DAY}(?![\\d:a-z]|[.,]\\d)`, ['md']),
 ];
-const FIGURE_FORMATS = [
+const NUMERIC_FORMATS = [
   defineFormat(`${START}${NUMBER} ?[./-] ?${NUMBER} ?[./-] ?${YEAR}${END}`, ['dmy', 'mdy']),
   defineFormat(`${START}(?<![a-z]-?)${YEAR}[./-]${NUMBER}[./-]${NUMBER}${END}`, ['ymd']),
   defineFormat(`${START}(?<![a-z]-)${NUMBER}/${NUMBER}/${SHORT_YEAR}`, ['dmy', 'mdy']),
@@ -79,9 +79,9 @@ function parseYear(field: string): number | null {
 }
 
 function parseReading(fields: readonly string[], order: FieldOrder): DateReading | null {
-  const [dayField, monthField = '', yearField] = [...'dmy'].map(
-    (letter) => fields[order.indexOf(letter)],
-  );
+  const dayField = fields[order.indexOf('d')];
+  const monthField = fields[order.indexOf('m')] ?? '';
+  const yearField = fields[order.indexOf('y')];
   const year = yearField ? parseYear(yearField) : null;
   const month = parseMonthName(monthField) ?? Number(monthField);
   const day = dayField ? Number(dayField) : null;
@@ -91,7 +91,7 @@ function parseReading(fields: readonly string[], order: FieldOrder): DateReading
     : null;
 }
 
-/** Overwrites each of the sorted `ranges` of `text`, and keeps its offsets. */
+/** Replaces each character in the sorted `ranges` of `text` with `#`. */
 function maskRanges(text: string, ranges: readonly TextRange[]): string {
   const parts = ranges.map(
     ({ start, end }, index) => text.slice(ranges[index - 1]?.end, start) + '#'.repeat(end - start),
@@ -99,22 +99,26 @@ function maskRanges(text: string, ranges: readonly TextRange[]): string {
   return parts.join('') + text.slice(ranges.at(-1)?.end);
 }
 
-/** Finds the dates in one row's `foldedText`, from the left. Some lack a year or a day. */
+/** Finds the dates in one row's `foldedText`, from left to right. Some lack a year or a day. */
 export function findDates(foldedText: string): DateMatch[] {
   if (!/\d/.test(foldedText)) return [];
   const hasMonthName = foldedText.match(/[a-z]{3,}/g)?.some(parseMonthName);
-  const hasFigures = /\d ?[ ./-] ?\d|\d{8}/.test(foldedText);
-  const formats = [...(hasMonthName ? WORD_FORMATS : []), ...(hasFigures ? FIGURE_FORMATS : [])];
+  const hasNumericDate = /\d ?[ ./-] ?\d|\d{8}/.test(foldedText);
+  const formats = [
+    ...(hasMonthName ? WORD_FORMATS : []),
+    ...(hasNumericDate ? NUMERIC_FORMATS : []),
+  ];
 
   const dates: DateMatch[] = [];
-  let unreadText = foldedText;
+  let maskedText = foldedText;
   for (const format of formats) {
-    const formatDates = [...unreadText.matchAll(format.pattern)].flatMap((match) => {
+    const formatDates = [...maskedText.matchAll(format.pattern)].flatMap((match) => {
+      /** One for each of `format.orders` that yields a valid date. Never empty. */
       const readings = format.orders.flatMap((order) => parseReading(match.slice(1), order) ?? []);
       return readings.length > 0 ? { ...getMatchRange(match), format, readings } : [];
     });
     dates.push(...formatDates);
-    unreadText = maskRanges(unreadText, formatDates);
+    maskedText = maskRanges(maskedText, formatDates);
   }
   return dates.sort((first, second) => first.start - second.start);
 }

@@ -1,4 +1,4 @@
-import { listBest } from './candidates';
+import { listHighestScoring } from './candidates';
 import { compileWords, countWords } from './vocabulary';
 
 export type DateRole =
@@ -27,7 +27,7 @@ export const BIRTH_PATTERN = compileWords([
   'birth\\w*|born|d o b|geburts\\w+|geboren|geb|nacimiento|nacid[oa]|naiss\\w*|ne(?:e|\\(e\\))? le',
 ]);
 
-/** The match that ends nearest to the date gives the role. Of equal ones, the longest does. */
+/** The match that ends nearest to the date determines the role. The longest wins a tie. */
 const ROLE_WORDS: [DateRole, string[]][] = [
   [
     'other',
@@ -103,9 +103,9 @@ const ROLE_PATTERNS = ROLE_WORDS.map(([role, words]) => ({
   pattern: compileWords(words, 'g'),
 }));
 const PLAIN_PATTERN = compileWords(['date|datum|fecha']);
-// A label that has a value of its own, as in "Ref 4471" or "Ref: A1 Date:", is not the date's.
+// A label with its own value, as in "Ref 4471" or "Ref: A1 Date:", does not belong to the date.
 const OWN_VALUE_PATTERN = /\d{3}|[:#\d].*(?:date|datum|fecha)/;
-// What expires here is not the document.
+// With these words, the expiry is that of something other than the document.
 const OTHER_SUBJECT_PATTERN =
   /return|points|rewards?\b|miles\b|punkte|puntos|prices?\b|\bpreise?\b/;
 
@@ -115,7 +115,7 @@ export interface DateLabel {
   start: number;
 }
 
-/** Classifies the label at the end of `foldedText`, which precedes a date or stands above it. */
+/** Classifies the label at the end of `foldedText`, which precedes a date or is above it. */
 export function classifyDateLabel(foldedText: string): DateLabel | null {
   const sentence = foldedText.slice(-MAX_LABEL_LENGTH).replace(/^.*[a-z]{5}[.!?] (?=[a-z])/, '');
   const offset = foldedText.length - sentence.length;
@@ -134,8 +134,8 @@ export function classifyDateLabel(foldedText: string): DateLabel | null {
       countWords(trailingText) <= MAX_TRAILING_WORD_COUNT && !OWN_VALUE_PATTERN.test(trailingText)
     );
   });
-  const nearestMatches = listBest(matches, ({ end }) => end);
-  const [label] = listBest(nearestMatches, ({ start }) => -start);
+  const nearestMatches = listHighestScoring(matches, ({ end }) => end);
+  const [label] = listHighestScoring(nearestMatches, ({ start }) => -start);
   if (!label) return PLAIN_PATTERN.test(sentence) ? { role: 'plain', start: offset } : null;
   const isOther = label.role === 'expiry' && OTHER_SUBJECT_PATTERN.test(sentence);
   return { role: isOther ? 'other' : label.role, start: label.start };

@@ -4,7 +4,7 @@ import {
   type CalendarDate,
 } from '@/lib/foundation/values/calendarDate';
 
-import { getUnanimous } from './candidates';
+import { getUnanimousItem } from './candidates';
 import type { DateEntry } from './dateEntries';
 import type { DateReading } from './dateFormats';
 import { getFoldedText } from './labels';
@@ -12,12 +12,12 @@ import type { Origin } from './origin';
 
 const MONTH_FIRST_REGIONS = ['US', 'CA', 'PH', 'PR', 'GU', 'VI', 'AS', 'MP', 'FM', 'MH', 'PA'];
 const MONTH_FIRST_CURRENCIES = ['USD', 'CAD', 'PHP'];
-// A paper without a year is rarely saved later than this after its day.
+// A document whose date has no year is rarely saved more than this many days after it.
 const MAX_PAST_DAY_COUNT = 90;
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
-/** What settles a date that is ambiguous or incomplete. */
+/** The inputs that resolve an ambiguous or incomplete date. */
 export interface DateContext {
   /** The order that the document itself indicates. */
   documentOrder: DateOrder | null;
@@ -37,60 +37,63 @@ export function getRegionOrder(regionCode: string | null): DateOrder | null {
   return regionCode === null ? null : selectOrder(MONTH_FIRST_REGIONS.includes(regionCode));
 }
 
-/** Returns the order of the dates that have only one valid reading, or that are repeated in words. */
+/** Returns the common order of the `dates` that have one valid reading or are repeated in words. */
 function findOrderOfDates(dates: readonly DateEntry[]): DateOrder | null {
   const getKey = ({ year, month, day }: DateReading): string => [year, month, day].join();
-  const certainDates = dates.filter(({ format }) => !format.needsLabel);
-  const fixedKeys = new Set(
-    certainDates.flatMap(({ format, readings }) =>
+  const reliableDates = dates.filter(({ format }) => !format.needsLabel);
+  const unambiguousKeys = new Set(
+    reliableDates.flatMap(({ format, readings }) =>
       format.orders.length > 1 ? [] : readings.map(getKey),
     ),
   );
-  const orders = certainDates
+  const orders = reliableDates
     .filter(({ format }) => format.orders.length > 1)
     .map(({ readings }) =>
       readings.length === 1
         ? readings
-        : readings.filter((reading) => fixedKeys.has(getKey(reading))),
+        : readings.filter((reading) => unambiguousKeys.has(getKey(reading))),
     )
     .flatMap((readings) => (readings.length === 1 ? readings.map(getReadingOrder) : []));
-  return getUnanimous(orders, (order) => order);
+  return getUnanimousItem(orders, (order) => order);
 }
 
-/** Settles the order by the document's dates, its country, its language and then its currency. */
+/** Determines the order from `dates`, then `regionCode`, then `language`, then `currency`. */
 export function detectDateOrder(
   dates: readonly DateEntry[],
   { language, regionCode, hasValueAddedTax }: Origin,
   currency: string | null,
 ): DateOrder | null {
-  const isForeign = language !== null && language !== 'en';
+  const isNonEnglish = language !== null && language !== 'en';
   const hasDottedDate = dates.some(
     (date) => !date.format.needsLabel && /^\d\d?\. ?\d/.test(getFoldedText(date)),
   );
   return (
     findOrderOfDates(dates) ??
-    // Canada writes both orders, by language.
+    // Canada uses both orders, depending on the language.
     (regionCode === 'CA' ? null : getRegionOrder(regionCode)) ??
-    (isForeign ? 'dayFirst' : null) ??
+    (isNonEnglish ? 'dayFirst' : null) ??
     (currency === null ? null : selectOrder(MONTH_FIRST_CURRENCIES.includes(currency))) ??
     (hasDottedDate || hasValueAddedTax ? 'dayFirst' : null)
   );
 }
 
-/** Returns the reading of `entry` that has a day, or null if it has two and `context` no order. */
+/**
+ * Returns the one of `readings` that has a day. Of two, `documentOrder` or else `regionOrder`
+ * selects one. Returns null without either.
+ */
 function chooseReading(
   { readings }: DateEntry,
   { documentOrder, regionOrder }: DateContext,
 ): DateReading | null {
   const dayReadings = readings.filter(({ day }) => day !== null);
   return (
-    getUnanimous(dayReadings, ({ month }) => month) ??
+    getUnanimousItem(dayReadings, ({ month }) => month) ??
     dayReadings.find((reading) => getReadingOrder(reading) === (documentOrder ?? regionOrder)) ??
     null
   );
 }
 
-/** Returns the day of `reading`. Without a year, it is the first such day from `earliestDate` on. */
+/** Returns the date. If `year` is null, it is the first one on or after `earliestDate`. */
 function completeReading(
   { year, month, day }: DateReading,
   earliestDate: CalendarDate,
@@ -98,7 +101,9 @@ function completeReading(
   if (day === null) return null;
   if (year !== null) return createCalendarDate(year, month, day);
   const firstYear = Number(earliestDate.slice(0, 4));
-  const dates = [firstYear, firstYear + 1].map((next) => createCalendarDate(next, month, day));
+  const dates = [firstYear, firstYear + 1].map((candidateYear) =>
+    createCalendarDate(candidateYear, month, day),
+  );
   return dates.find((date) => date !== null && date >= earliestDate) ?? null;
 }
 

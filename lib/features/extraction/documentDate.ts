@@ -1,6 +1,6 @@
 import { addDays, addMonths, type CalendarDate } from '@/lib/foundation/values/calendarDate';
 
-import { listBest } from './candidates';
+import { listHighestScoring } from './candidates';
 import type { DateEntry } from './dateEntries';
 import { BIRTH_PATTERN, type DateRole } from './dateLabels';
 import { resolveDate, type DateContext } from './dateOrder';
@@ -26,7 +26,7 @@ const IDENTITY_SCORES: Scores = { issue: 1 };
 
 // More dates without a label are a list, such as a schedule.
 const MAX_UNLABELED_DATE_COUNT = 2;
-// A later date is an error of OCR. Pages can be added to a document after it was saved.
+// A later date is an OCR error. Pages can be added to a document after it was saved.
 const MAX_FUTURE_MONTH_COUNT = 12;
 
 interface Candidate {
@@ -43,18 +43,20 @@ function hasYear({ readings }: DateEntry): boolean {
 function listCandidates(
   entries: readonly DateEntry[],
   scores: Scores,
-  resolve: (entry: DateEntry) => CalendarDate | null,
+  resolveEntry: (entry: DateEntry) => CalendarDate | null,
 ): Candidate[] {
   return entries.flatMap((entry) => {
     const { role, format, hasTime, isInSentence } = entry;
     const score = scores[role ?? (hasTime ? 'timestamp' : 'unlabeled')];
     if (!score || (format.needsLabel && !role) || (isInSentence && role !== 'signing')) return [];
-    const date = resolve(entry);
+    const date = resolveEntry(entry);
     return date ? { entry, date, score } : [];
   });
 }
 
-/** A paper is not dated after it was saved, which outranks the order of the phone's region. */
+/**
+ * Resolves `entry`. A reading that is not after `context.referenceDate` overrides `regionOrder`.
+ */
 function resolvePastDate(entry: DateEntry, context: DateContext): CalendarDate | null {
   if (!hasYear(entry)) return null;
   const date = resolveDate(entry, context);
@@ -68,22 +70,22 @@ function resolvePastDate(entry: DateEntry, context: DateContext): CalendarDate |
 
 /** Returns the first date of `page` whose label names a purchase. */
 export function findPurchaseDate(page: ParsedPage, context: DateContext): CalendarDate | null {
-  const resolve = (entry: DateEntry): CalendarDate | null => resolvePastDate(entry, context);
-  return listCandidates(page.dates, { purchase: 1 }, resolve)[0]?.date ?? null;
+  const resolveEntry = (entry: DateEntry): CalendarDate | null => resolvePastDate(entry, context);
+  return listCandidates(page.dates, { purchase: 1 }, resolveEntry)[0]?.date ?? null;
 }
 
-/** Returns the day of the sale if `page` is a receipt of its own, as in a merged document. */
+/** Returns the date of `page` if it is a separate receipt, as in a merged document. */
 export function findSaleDate(page: ParsedPage, context: DateContext): CalendarDate | null {
   return hasCheckoutAmount(page) ? findIssueDate([page], context) : null;
 }
 
-/** Returns the day of the event, or of the first journey. */
+/** Returns the date of the event or of the first journey on `page`. */
 function findTicketDate(page: ParsedPage, context: DateContext): CalendarDate | null {
   const purchaseDate = findPurchaseDate(page, context);
   const candidates = listCandidates(page.dates, TICKET_SCORES, (entry) =>
     resolveDate(entry, context, purchaseDate),
   );
-  const bestCandidates = listBest(candidates, ({ score }) => score);
+  const bestCandidates = listHighestScoring(candidates, ({ score }) => score);
   const [first] = bestCandidates;
   if (first?.entry.role === 'event') return first.date;
   // One of these can be the day of the purchase, which is the earliest and is never in the future.
@@ -91,7 +93,7 @@ function findTicketDate(page: ParsedPage, context: DateContext): CalendarDate | 
   return dates.find((date) => date > context.referenceDate) ?? dates.at(-1) ?? null;
 }
 
-/** True if `page` has a birth date's label, and that date can be any of those without a label. */
+/** True if `page` has a birth label without a date, so that any unlabelled date can be that one. */
 function hasUnpairedBirthLabel(page: ParsedPage): boolean {
   return (
     !page.dates.some(({ role }) => role === 'birth') &&
@@ -114,7 +116,7 @@ function findIssueDate(pages: readonly ParsedPage[], context: DateContext): Cale
     const candidates = listCandidates(page.dates, selectScores(page, pageIndex), (entry) =>
       resolvePastDate(entry, context),
     ).filter(({ date }) => date <= latestDate);
-    const bestCandidates = listBest(candidates, ({ score }) => score);
+    const bestCandidates = listHighestScoring(candidates, ({ score }) => score);
     const [first] = bestCandidates;
     const dateCount = new Set(bestCandidates.map(({ date }) => date)).size;
     if (first && (first.entry.role || dateCount <= MAX_UNLABELED_DATE_COUNT)) return first.date;
@@ -122,7 +124,7 @@ function findIssueDate(pages: readonly ParsedPage[], context: DateContext): Cale
   return null;
 }
 
-/** Returns the day on which a ticket is used, or on which any other document was issued. */
+/** Returns the date of use if `pages` are a ticket, or else the date of issue. */
 export function findDocumentDate(
   pages: readonly ParsedPage[],
   context: DateContext,

@@ -18,7 +18,7 @@ const NUMBER_WORDS: Record<string, number> = Object.fromEntries(
   }).flatMap(([count, words]) => words.split(' ').map((word) => [word, Number(count)])),
 );
 
-// A count can be repeated in figures, as in "twenty-four (24) months".
+// A count can be repeated in digits, as in "twenty-four (24) months".
 const COUNT = `(?<![\\w.,])(?:[a-z-]{3,12} \\()?(\\d{1,3}|${Object.keys(NUMBER_WORDS).join('|')})\\)?`;
 const UNIT =
   '(?:(years?|yrs?|jahre?[ns]?|anos?|ans?|annees?)|(months?|monate?n?|mes|meses|mois)|days?|tagen?|dias?|jours?)';
@@ -38,7 +38,7 @@ const DURATION_PATTERNS = [
   `\\bwarrant(?:s|ed)\\b[^.]{0,120}\\sfor (?:a period of )?${DURATION}`,
 ].map((source) => new RegExp(source, 'g'));
 const KEYWORD_PATTERN = /arant|arrant|gewahrl|val[ia]|gultig|expir|caduc/;
-// An offer of a warranty, or a period for returns, is no expiry.
+// A warranty offer or a return period is not an expiry.
 const EXCLUSION_PATTERN = compileWords([
   'extend|up to|register|optional|money back|refunds?|returns?|exchanges?|bis zu|verlanger\\w+',
   "umtausch|ruckgabe|amplia\\w*|devolucion\\w*|prolongez|jusqu'a|retours?|rembours\\w+",
@@ -55,35 +55,33 @@ export function addDuration(date: CalendarDate, { monthCount, dayCount }: Durati
   return addDays(addMonths(date, monthCount), dayCount);
 }
 
-function findInText(text: string, foldedText: string): Duration[] {
+function findDurationsInText(text: string, foldedText: string): Duration[] {
   if (!KEYWORD_PATTERN.test(foldedText)) return [];
   return DURATION_PATTERNS.flatMap((pattern) => [...foldedText.matchAll(pattern)]).flatMap(
     ({ 0: source, 1: countText = '', 2: years, 3: months, index }) => {
-      const clause =
-        foldedText
-          .slice(0, index)
-          .split(/[.;!]| {2}/)
-          .at(-1) + source;
+      const precedingClauses = foldedText.slice(0, index).split(/[.;!]| {2}/);
+      const clause = precedingClauses.at(-1) + source;
       if (EXCLUSION_PATTERN.test(clause)) return [];
       const count = NUMBER_WORDS[countText] ?? Number(countText);
-      const monthsPerUnit = years ? 12 : Number(months !== undefined);
-      return {
-        monthCount: count * monthsPerUnit,
-        dayCount: monthsPerUnit === 0 ? count : 0,
-        wording: text.slice(index, index + source.length),
-      };
+      const wording = text.slice(index, index + source.length);
+      if (years) return { monthCount: 12 * count, dayCount: 0, wording };
+      if (months) return { monthCount: count, dayCount: 0, wording };
+      return { monthCount: 0, dayCount: count, wording };
     },
   );
 }
 
-/** Finds periods of warranty or validity: those within a row, or else those that wrap. */
+/** Finds the warranty or validity periods within one of `rows`, or else those that span two. */
 export function findDurations(rows: readonly TextRow[]): Duration[] {
-  const durations = rows.flatMap((row) => findInText(row.text, row.foldedText));
+  const durations = rows.flatMap((row) => findDurationsInText(row.text, row.foldedText));
   if (durations.length > 0) return durations;
   return rows.flatMap((row, index) => {
-    const next = rows[index + 1];
-    return next
-      ? findInText(`${row.text} ${next.text}`, `${row.foldedText} ${next.foldedText}`)
+    const nextRow = rows[index + 1];
+    return nextRow
+      ? findDurationsInText(
+          `${row.text} ${nextRow.text}`,
+          `${row.foldedText} ${nextRow.foldedText}`,
+        )
       : [];
   });
 }

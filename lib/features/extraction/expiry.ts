@@ -7,7 +7,7 @@ import {
   type CalendarDate,
 } from '@/lib/foundation/values/calendarDate';
 
-import { getUnanimous } from './candidates';
+import { getUnanimousItem } from './candidates';
 import type { DateEntry } from './dateEntries';
 import { resolveDate, type DateContext } from './dateOrder';
 import { findPurchaseDate, findSaleDate } from './documentDate';
@@ -32,7 +32,7 @@ const FOOTER_ROW_COUNT = 4;
 
 export interface ExpiryContext extends DateContext {
   documentDate: CalendarDate | null;
-  /** True if `documentDate` comes from the user, and so outranks a purchase date on the page. */
+  /** True if the user set `documentDate`, which then overrides a purchase date on the page. */
   isDateManual: boolean;
   hasTotal: boolean;
 }
@@ -41,11 +41,11 @@ function createExpiry(date: CalendarDate, wording: string): Expiry {
   return { date, wording: truncateText(wording.replace(/\s+/g, ' '), MAX_WORDING_LENGTH) };
 }
 
-function getText({ row, start, end }: Span): string {
+function getSpanText({ row, start, end }: Span): string {
   return row.text.slice(start, end);
 }
 
-/** A date without a day expires at the end of its month. */
+/** Resolves `entry`. A date without a day resolves to the last day of its month. */
 function resolveExpiryDate(
   page: ParsedPage,
   entry: DateEntry,
@@ -81,11 +81,11 @@ function listLabeledExpiries(page: ParsedPage, context: ExpiryContext): Expiry[]
     const isExpiry = isDocumentExpiry(page, entry, context.hasTotal);
     const date = isExpiry ? resolveExpiryDate(page, entry, context) : null;
     if (!date || !entry.label || date < (context.documentDate ?? '')) return [];
-    return createExpiry(date, `${getText(entry.label)} ${getText(entry)}`);
+    return createExpiry(date, `${getSpanText(entry.label)} ${getSpanText(entry)}`);
   });
 }
 
-/** A period runs from the purchase on its own page, or on another, or from the document's date. */
+/** Returns a manual date, or a purchase on `page`, or one in `pages`, or the document's date. */
 function findStartDate(
   page: ParsedPage,
   pages: readonly ParsedPage[],
@@ -111,10 +111,10 @@ function listPeriodExpiries(pages: readonly ParsedPage[], context: ExpiryContext
   });
 }
 
-/** Returns the printed expiry, or else the end of a period. Null if the pages name several. */
+/** Returns the printed expiry, or else the end of a period. Null if `pages` have several. */
 export function findExpiry(pages: readonly ParsedPage[], context: ExpiryContext): Expiry | null {
   const labeledExpiries = pages.flatMap((page) => listLabeledExpiries(page, context));
   const expiries =
     labeledExpiries.length > 0 ? labeledExpiries : listPeriodExpiries(pages, context);
-  return getUnanimous(expiries, ({ date }) => date);
+  return getUnanimousItem(expiries, ({ date }) => date);
 }

@@ -19,11 +19,11 @@ export interface ExtractionOptions {
   regionCode: string | null;
   /** The day on which the document was saved. It completes dates that have no year. */
   referenceDate: CalendarDate;
-  /** The date that the user set, from which a warranty's period then runs. */
+  /** The date that the user set, which is then the start of a warranty period. */
   manualDate?: CalendarDate | null;
 }
 
-/** Selects the pages that are read: a long document has its values at its start or its end. */
+/** Selects the first `FIRST_PAGE_COUNT` and the last `LAST_PAGE_COUNT` of `pages`. */
 export function selectReadPages<Page>(pages: readonly Page[]): Page[] {
   return pages.filter(
     (_page, index) => index < FIRST_PAGE_COUNT || index >= pages.length - LAST_PAGE_COUNT,

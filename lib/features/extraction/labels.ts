@@ -1,9 +1,9 @@
 import type { TextRange } from '@/lib/features/search/tokens';
 
-import { listBest } from './candidates';
+import { listHighestScoring } from './candidates';
 import { getMatchRange, type TextRow } from './textRows';
 
-// Between the centers of a label and of the value under it, in heights of the higher one.
+// Between the centers of a label and the value under it, in heights of the taller row.
 const MAX_ROW_DISTANCE = 3;
 // The rows of another column can lie between them.
 const MAX_ROW_OFFSET = 2;
@@ -17,8 +17,8 @@ export function getFoldedText({ row, start, end }: Span): string {
   return row.foldedText.slice(start, end);
 }
 
-/** Estimates the position of the character at `offset`, as if all were equally wide. */
-function getX({ lines }: TextRow, offset: number): number {
+/** Estimates the x coordinate of the character at `offset`, assuming equal character widths. */
+function estimateX({ lines }: TextRow, offset: number): number {
   const line = lines.find(({ end }) => offset <= end);
   if (!line) return Infinity;
   const ratio = Math.max(0, offset - line.start) / Math.max(1, line.end - line.start);
@@ -27,10 +27,11 @@ function getX({ lines }: TextRow, offset: number): number {
 
 /** Returns the cell of `row` that shares the most width with `span`, if any does. */
 function findAlignedCell(row: TextRow, span: Span): TextRange | undefined {
-  const [left, right] = [getX(span.row, span.start), getX(span.row, span.end)];
+  const left = estimateX(span.row, span.start);
+  const right = estimateX(span.row, span.end);
   const getOverlap = ({ start, end }: TextRange): number =>
-    Math.min(right, getX(row, end)) - Math.max(left, getX(row, start));
-  return listBest(row.cells, getOverlap).find((cell) => getOverlap(cell) > 0);
+    Math.min(right, estimateX(row, end)) - Math.max(left, estimateX(row, start));
+  return listHighestScoring(row.cells, getOverlap).find((cell) => getOverlap(cell) > 0);
 }
 
 /** Returns the nearest cell above `span`, which is in `rows[rowIndex]`. */
@@ -45,7 +46,7 @@ function findCellAbove(rows: readonly TextRow[], rowIndex: number, span: Span): 
 
 /**
  * Returns the text above `values[valueIndex]`, where `values` are all those of `rows[rowIndex]`.
- * A cell that lies over several values is divided between them.
+ * A cell that spans several values is divided between them.
  */
 export function findLabelAbove(
   rows: readonly TextRow[],
@@ -53,21 +54,28 @@ export function findLabelAbove(
   values: readonly TextRange[],
   valueIndex: number,
 ): Span | null {
-  const [row, value] = [rows[rowIndex], values[valueIndex]];
+  const row = rows[rowIndex];
+  const value = values[valueIndex];
   const cell = row && value && findCellAbove(rows, rowIndex, { ...value, row });
   if (!cell) return null;
 
-  const [previous, next] = [values[valueIndex - 1], values[valueIndex + 1]];
-  const minX = previous ? (getX(row, previous.end) + getX(row, value.start)) / 2 : -Infinity;
-  const maxX = next ? (getX(row, value.end) + getX(row, next.start)) / 2 : Infinity;
+  const previousValue = values[valueIndex - 1];
+  const nextValue = values[valueIndex + 1];
+  const minX = previousValue
+    ? (estimateX(row, previousValue.end) + estimateX(row, value.start)) / 2
+    : -Infinity;
+  const maxX = nextValue
+    ? (estimateX(row, value.end) + estimateX(row, nextValue.start)) / 2
+    : Infinity;
   const words = [...getFoldedText(cell).matchAll(/\S+/g)]
     .map(getMatchRange)
     .map(({ start, end }) => ({ start: cell.start + start, end: cell.start + end }))
     .filter(({ start, end }) => {
-      const x = getX(cell.row, (start + end) / 2);
+      const x = estimateX(cell.row, (start + end) / 2);
       return x >= minX && x < maxX;
     });
-  const [firstWord, lastWord] = [words[0], words.at(-1)];
+  const firstWord = words[0];
+  const lastWord = words.at(-1);
   return firstWord && lastWord
     ? { row: cell.row, start: firstWord.start, end: lastWord.end }
     : null;

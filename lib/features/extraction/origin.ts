@@ -1,4 +1,4 @@
-import { listBest } from './candidates';
+import { listHighestScoring } from './candidates';
 import { compileWords, countDistinctMatches } from './vocabulary';
 
 const LANGUAGE_WORDS = {
@@ -36,7 +36,7 @@ const REGION_PATTERNS = Object.entries({
 
 const VALUE_ADDED_TAX_PATTERN = compileWords(['vat|gst']);
 
-/** Where a document is from, as far as its text tells. */
+/** A document's language and country, inferred from its text. */
 export interface Origin {
   /** An ISO 639-1 code. */
   language: string | null;
@@ -45,14 +45,14 @@ export interface Origin {
   hasValueAddedTax: boolean;
 }
 
-/** The words of `foldedText` outrank `ocrLanguage`, which engines guess from single lines. */
+/** The words of `foldedText` override `ocrLanguage`, which engines estimate from single lines. */
 export function detectOrigin(foldedText: string, ocrLanguage: string | null): Origin {
-  const [best, tied] = listBest(LANGUAGE_PATTERNS, ({ pattern }) =>
+  const [bestMatch, tiedMatch] = listHighestScoring(LANGUAGE_PATTERNS, ({ pattern }) =>
     countDistinctMatches(foldedText, pattern),
   );
   const [region, otherRegion] = REGION_PATTERNS.filter(({ pattern }) => pattern.test(foldedText));
   return {
-    language: (tied ? ocrLanguage?.split('-')[0] : best?.language) ?? null,
+    language: (tiedMatch ? ocrLanguage?.split('-')[0] : bestMatch?.language) ?? null,
     regionCode: region && !otherRegion ? region.regionCode : null,
     hasValueAddedTax: VALUE_ADDED_TAX_PATTERN.test(foldedText),
   };

@@ -61,7 +61,7 @@ export function isBankStatement({ headingText }: ParsedPage): boolean {
   return BANK_STATEMENT_PATTERN.test(headingText);
 }
 
-/** True if `page` has a subtotal or a payment. */
+/** True if `amounts` include a subtotal or a payment. */
 export function hasCheckoutAmount({ amounts }: ParsedPage): boolean {
   return amounts.some(({ role }) => role === 'payment' || role === 'subtotal');
 }
@@ -70,7 +70,7 @@ export function isRefund({ rows }: ParsedPage): boolean {
   return rows.some(({ foldedText }) => REFUND_PATTERN.test(foldedText));
 }
 
-/** True if the figures of `page` are hours, weights or marks, and nothing on it suggests money. */
+/** True if the numbers on `page` are hours, weights or grades, and nothing indicates money. */
 export function isMeasurementTable(page: ParsedPage): boolean {
   return (
     page.currencyMarks.length === 0 &&
@@ -84,14 +84,14 @@ export function isIdentityDocument({ headingText }: ParsedPage): boolean {
   return IDENTITY_PATTERN.test(headingText);
 }
 
-/** True for a ticket to an event or for a journey, and false for the invoice for one. */
+/** True if `headingText` indicates an event or travel ticket, and not the invoice for one. */
 export function isTicket({ amounts, headingText }: ParsedPage): boolean {
-  // A till also prints "ticket" and "seat".
-  const isFromTill = amounts.some(({ role }) => role === 'change' || role === 'tip');
+  // A cash register also prints "ticket" and "seat".
+  const isRegisterReceipt = amounts.some(({ role }) => role === 'change' || role === 'tip');
   return (
     !INVOICE_PATTERN.test(headingText) &&
     (TICKET_HEADING_PATTERN.test(headingText) ||
-      (!isFromTill &&
+      (!isRegisterReceipt &&
         countDistinctMatches(headingText, TICKET_WORD_PATTERN) >= MIN_TICKET_WORD_COUNT))
   );
 }

@@ -28,8 +28,9 @@ export function parsePage(page: PageText): ParsedPage {
     .flatMap(({ cells, foldedText }) => cells.map(({ start, end }) => foldedText.slice(start, end)))
     .filter((text) => countWords(text) <= MAX_HEADING_WORD_COUNT)
     .join('\n');
+  /** The currency codes and symbols on the page, with duplicates. */
   const currencyMarks = [
-    // OCR reads an S as a dollar sign, so a whole number needs a label to count as a price.
+    // OCR can read an S as a dollar sign, so an integer counts as a price only with a label.
     ...amounts.flatMap(({ mark, hasDecimals, role }) =>
       mark && (hasDecimals || role) ? mark : [],
     ),

@@ -6,15 +6,15 @@ import type { AmountRole } from './amountLabels';
 // Cash is rounded to a multiple of 0.05 or 0.10.
 const ROUNDING_THOUSANDTHS = 50;
 
-/** What a page says about how it was paid. */
+/** The payment entries of a page. */
 export interface Payments {
   entries: AmountEntry[];
   hasChange: boolean;
-  /** What may have been paid, in thousandths: each payment and the sum of all, less the change. */
+  /** The possible paid amounts, in thousandths: each payment and their sum, minus the change. */
   paidValues: number[];
 }
 
-export function listValues(entries: readonly AmountEntry[], ...roles: AmountRole[]): number[] {
+export function listRoleValues(entries: readonly AmountEntry[], ...roles: AmountRole[]): number[] {
   return entries.flatMap(({ role, thousandths }) =>
     role && roles.includes(role) ? thousandths : [],
   );
@@ -26,8 +26,8 @@ export function findPayments(entries: readonly AmountEntry[]): Payments {
     ({ role }) => role === 'subtotal' || role === 'total' || role === 'finalTotal',
   );
   const laterEntries = entries.slice(totalIndex + 1);
-  const values = listValues(laterEntries, 'payment');
-  const [change] = listValues(laterEntries, 'change');
+  const values = listRoleValues(laterEntries, 'payment');
+  const [change] = listRoleValues(laterEntries, 'change');
   const sum = values.reduce((first, second) => first + second, 0);
   return {
     entries: laterEntries.filter(({ role }) => role === 'payment'),
@@ -50,19 +50,20 @@ export function isCorroborated(total: AmountEntry, entries: readonly AmountEntry
   return [0, ...values].some((value) => values.has(total.thousandths - value));
 }
 
-function hasOneOtherDigit(first: number, second: number): boolean {
-  const [firstDigits, secondDigits] = [String(first), String(second)];
+function differsByOneDigit(first: number, second: number): boolean {
+  const firstDigits = String(first);
+  const secondDigits = String(second);
   return (
     firstDigits.length === secondDigits.length &&
     [...firstDigits].filter((digit, index) => digit !== secondDigits[index]).length === 1
   );
 }
 
-/** True if `payments` indicate that OCR misread either them or `total`, which is in thousandths. */
+/** True if `paidValues` indicate that OCR misread them or `total`, which is in thousandths. */
 export function isContradicted(total: number, { hasChange, paidValues }: Payments): boolean {
   if (paidValues.some((value) => value === total || isRoundedFrom(value, total))) return false;
-  // Without change, a payment can be a part of the total, or banknotes.
+  // Without change, a payment can be a partial one, or a round amount of cash.
   return paidValues.some(
-    (value) => hasChange || (value % THOUSANDTHS_PER_UNIT !== 0 && hasOneOtherDigit(value, total)),
+    (value) => hasChange || (value % THOUSANDTHS_PER_UNIT !== 0 && differsByOneDigit(value, total)),
   );
 }

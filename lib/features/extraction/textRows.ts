@@ -3,8 +3,8 @@ import { locateLines, type LocatedLine } from '@/lib/features/reading/lineRanges
 import { foldText, isAscii } from '@/lib/features/search/foldText';
 import type { TextRange } from '@/lib/features/search/tokens';
 
-// A full page of print has about half of this. Of a longer text, only the start and end are
-// read, without bounds.
+// A full printed page has about half this length. Of a longer text, only the start and the end are
+// parsed, without bounds.
 const MAX_PAGE_LENGTH = 12_000;
 // Pairing the labels and values of a row takes quadratic time, so a longer row is not read.
 const MAX_ROW_LENGTH = 300;
@@ -17,7 +17,7 @@ const OCR_REPAIRS = [
   [/oo(?<=\d[.,]?oo)(?![a-z])/g, '00'],
   [/o(?:(?<=\d[.,/:-]?o)(?![a-z])|(?<![a-z]o)(?=[.,/]?\d))/g, '0'],
   [/[li|](?<![a-z].)(?=\d|[.,/]\d\d)/g, '1'],
-  // American tills print 0.99 as .99.
+  // American cash registers print 0.99 as .99.
   [/ (?=\.\d\d(?!\d))(?<!\d )/g, '0'],
 ] as const;
 
@@ -44,7 +44,7 @@ function foldCharacters(text: string): string {
   );
 }
 
-/** Expands ligatures and replaces no-break spaces. NFKC alone would turn `1º` into `1o`. */
+/** Expands ligatures and no-break spaces in `text`. NFKC alone would convert `1º` to `1o`. */
 function normalizeText(text: string): string {
   return isAscii(text) ? text : text.replaceAll('º', '°').normalize('NFKC');
 }
@@ -96,16 +96,19 @@ function isSideBySide(first: readonly PageLine[], second: readonly PageLine[]): 
   const maxOffset = Math.min(getHeight(first), getHeight(second)) / 2;
   return (
     Math.abs(getCenterY(first) - getCenterY(second)) <= maxOffset &&
-    first.every(({ bounds: a }) =>
-      second.every(({ bounds: b }) => a.x + a.width <= b.x || b.x + b.width <= a.x),
+    first.every(({ bounds: box }) =>
+      second.every(
+        ({ bounds: otherBox }) =>
+          box.x + box.width <= otherBox.x || otherBox.x + otherBox.width <= box.x,
+      ),
     )
   );
 }
 
 /**
- * Sorts `groups` from the top, and joins those that are side by side, since a PDF can store all
- * labels before all values. Consecutive groups stay apart: the reading order, which corrects for
- * skew, has already compared them.
+ * Sorts `groups` from top to bottom, and joins those that are side by side, since a PDF can store
+ * all labels before all values. Consecutive groups are not joined: the reading order, which
+ * corrects for skew, has already compared them.
  */
 function joinColumns(groups: readonly PageLine[][]): PageLine[][] {
   const sortedGroups = groups
@@ -115,13 +118,17 @@ function joinColumns(groups: readonly PageLine[][]): PageLine[][] {
   for (const group of sortedGroups) {
     const row = rows.at(-1);
     if (row && Math.abs(row.index - group.index) > 1 && isSideBySide(row.lines, group.lines)) {
-      row.lines = [...row.lines, ...group.lines].sort((a, b) => a.bounds.x - b.bounds.x);
-    } else rows.push(group);
+      row.lines = [...row.lines, ...group.lines].sort(
+        (first, second) => first.bounds.x - second.bounds.x,
+      );
+    } else {
+      rows.push(group);
+    }
   }
   return rows.map((row) => row.lines);
 }
 
-/** Removes whole rows from the middle of `text` until it is within `MAX_PAGE_LENGTH`. */
+/** Removes entire rows from the middle of `text` until it is within `MAX_PAGE_LENGTH`. */
 function shortenText(text: string): string {
   if (text.length <= MAX_PAGE_LENGTH) return text;
   const head = text.slice(0, MAX_PAGE_LENGTH / 2);

@@ -1,6 +1,6 @@
 import type { AmountEntry } from './amountEntries';
 import { hasIncludedSurcharge, REFUND_WORD_PATTERN, type AmountRole } from './amountLabels';
-import { getUnanimous, listBest } from './candidates';
+import { getUnanimousItem, listHighestScoring } from './candidates';
 import { listCurrencyWords } from './currencies';
 import { getFoldedText } from './labels';
 import { isBankStatement, isMeasurementTable, isRefund, isSale } from './pageKinds';
@@ -10,7 +10,7 @@ import {
   isContradicted,
   isCorroborated,
   isRoundedFrom,
-  listValues,
+  listRoleValues,
   type Payments,
 } from './payments';
 import { compileWords } from './vocabulary';
@@ -21,11 +21,11 @@ const ROLE_SCORES: Partial<Record<AmountRole, number>> = {
   possibleTotal: 1,
 };
 const PAID_SCORE = 3;
-// What follows the payment is a remaining balance or a tax table.
+// An amount after the payment is a remaining balance or part of a tax table.
 const AFTER_PAYMENT_SCORE = -2;
-// Of the subtotal, or else of the largest amount on the page.
+// Relative to the subtotal, or else to the largest amount on the page.
 const MAX_TAX_RATIO = 0.3;
-// A payment with such a label is the amount of the bill, and not the cash that was handed over.
+// A payment with such a label is the billed amount, not the cash tendered.
 const SETTLEMENT_PATTERN = compileWords(['total|amount|betrag|gesamt|importe|montant']);
 
 export interface Total {
@@ -39,7 +39,7 @@ interface PageTotal extends Total {
   score: number;
   /** True if the page's payments add up to the total. */
   isPaid: boolean;
-  /** The text of the page's first date that has a time, as a till prints it. */
+  /** The text of the page's first date that has a time, as a cash register prints it. */
   timestampDate: string | null;
 }
 
@@ -59,15 +59,15 @@ function listCandidates(page: ParsedPage, { hasChange, paidValues }: Payments): 
   const charges = entries.filter(({ role }) => role !== 'payment' && role !== 'change');
   const maxCharge = Math.max(...charges.map(({ thousandths }) => thousandths));
   const hasTotal = entries.some(isLabeledTotal);
-  const subtotals = listValues(entries, 'subtotal');
-  const surcharges = new Set(listValues(entries, 'surcharge'));
+  const subtotals = listRoleValues(entries, 'subtotal');
+  const surcharges = new Set(listRoleValues(entries, 'surcharge'));
   const maxTax = MAX_TAX_RATIO * (subtotals[0] ?? maxCharge);
   const isSalePage = entries.length > 0 && isSale(page);
 
   return entries.filter((entry) => {
     const { role, label, thousandths } = entry;
     const isPaid = paidValues.includes(thousandths);
-    // OCR can garble the word "total".
+    // OCR can misread the word "total".
     const isSum = !hasTotal && subtotals.some((subtotal) => surcharges.has(thousandths - subtotal));
     switch (role) {
       case 'finalTotal':
@@ -92,7 +92,7 @@ function listCandidates(page: ParsedPage, { hasChange, paidValues }: Payments): 
   });
 }
 
-/** Returns the later one of `entries` that is `total` with a tip or a tax added, or rounded. */
+/** Returns the later one of `entries` that equals `total` plus a tip or a tax, or rounded. */
 function findAdjustedTotal(
   total: AmountEntry,
   entries: readonly AmountEntry[],
@@ -101,10 +101,10 @@ function findAdjustedTotal(
   const laterEntries = entries
     .slice(entries.indexOf(total) + 1)
     .filter(({ thousandths }) => thousandths !== total.thousandths);
-  const additions = listValues(laterEntries, 'tip', 'surcharge');
+  const additions = listRoleValues(laterEntries, 'tip', 'surcharge');
   const totals = laterEntries.filter((entry) => getRoleScore(entry) > 0);
   const exactPayments = hasChange ? [] : laterEntries.filter(({ role }) => role === 'payment');
-  // The rounded total can be labelled "Rounding", as the difference is.
+  // The rounded total can be labelled "Rounding", like the difference.
   const paidEntries = laterEntries.filter(
     ({ role, thousandths }) => role !== 'payment' && paidValues.includes(thousandths),
   );
@@ -130,24 +130,24 @@ function findPageTotal(page: ParsedPage): PageTotal | null {
     (payments.paidValues.includes(entry.thousandths) ? PAID_SCORE : 0) +
     (entriesAfterPayment.has(entry) ? AFTER_PAYMENT_SCORE : 0);
 
-  const best = listBest(listCandidates(page, payments), getScore).at(-1);
-  if (!best || isMeasurementTable(page)) return null;
-  const total = findAdjustedTotal(best, entries, payments) ?? best;
+  const bestEntry = listHighestScoring(listCandidates(page, payments), getScore).at(-1);
+  if (!bestEntry || isMeasurementTable(page)) return null;
+  const total = findAdjustedTotal(bestEntry, entries, payments) ?? bestEntry;
   // OCR can lose a decimal point, or the digits after it.
   const lacksDecimals = !total.hasDecimals && entries.some(({ hasDecimals }) => hasDecimals);
-  const isDoubtful = lacksDecimals || isContradicted(total.thousandths, payments);
-  if (isDoubtful && !isCorroborated(total, entries)) return null;
+  const isUnreliable = lacksDecimals || isContradicted(total.thousandths, payments);
+  if (isUnreliable && !isCorroborated(total, entries)) return null;
 
   const isSigned = total.isNegative || REFUND_WORD_PATTERN.test(total.label);
   const isNegative = isSigned || isRefund(page);
-  // A refund's heading over a payment with change leaves open who paid whom.
+  // With a refund heading and a payment with change, the sign is ambiguous.
   if (isNegative && !isSigned && payments.hasChange) return null;
   const timestamp = page.dates.find(({ hasTime }) => hasTime);
   return {
     thousandths: isNegative ? -total.thousandths : total.thousandths,
     mark: total.mark ?? listCurrencyWords(total.label)[0] ?? null,
-    score: getScore(best),
-    isPaid: payments.paidValues.includes(best.thousandths),
+    score: getScore(bestEntry),
+    isPaid: payments.paidValues.includes(bestEntry.thousandths),
     timestampDate: timestamp ? getFoldedText(timestamp) : null,
   };
 }
@@ -160,6 +160,6 @@ export function findTotal(pages: readonly ParsedPage[]): Total | null {
     ({ isPaid, timestampDate }) => isPaid || (dayCount > 1 && timestampDate !== null),
   );
   const bestTotals =
-    receiptTotals.length > 1 ? receiptTotals : listBest(totals, ({ score }) => score);
-  return getUnanimous(bestTotals, ({ thousandths }) => thousandths);
+    receiptTotals.length > 1 ? receiptTotals : listHighestScoring(totals, ({ score }) => score);
+  return getUnanimousItem(bestTotals, ({ thousandths }) => thousandths);
 }

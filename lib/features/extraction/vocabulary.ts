@@ -12,7 +12,7 @@ const MIN_PROSE_WORD_COUNT = 6;
 const MIN_PROSE_FUNCTION_WORD_COUNT = 2;
 
 /**
- * Compiles `alternatives` into one pattern for whole words of folded text. A space in them also
+ * Compiles `alternatives` into one pattern for complete words of folded text. A space in them also
  * matches a hyphen, a period or nothing, since OCR loses spaces.
  */
 export function compileWords(alternatives: readonly string[], flags = ''): RegExp {
@@ -24,7 +24,7 @@ export function countWords(foldedText: string): number {
   return foldedText.match(/[a-zß]{2,}/g)?.length ?? 0;
 }
 
-/** `pattern` must be global. */
+/** `pattern` must have the `g` flag. */
 export function countDistinctMatches(foldedText: string, pattern: RegExp): number {
   return new Set(foldedText.match(pattern)).size;
 }

@@ -39,7 +39,7 @@ describe('the amount', () => {
   });
 
   it.each(['', '€', 'twelve', '12abc', '1.2.3', '12+3', '12 50', '12€50', '--5', '9'.repeat(13)])(
-    'refuses %j at the field',
+    'rejects %j at the field',
     (text) => {
       const { error } = amountFormSchema.safeParse({ text, currency: 'EUR' });
 
@@ -47,7 +47,7 @@ describe('the amount', () => {
     },
   );
 
-  it.each([114_600, 12_000, -4200, 1250, 0])('reads back its text for %i', (thousandths) => {
+  it.each([114_600, 12_000, -4200, 1250, 0])('round-trips the text of %i', (thousandths) => {
     const amount = { thousandths, currency: 'EUR' };
 
     expect(amountFormSchema.parse(getInitialValues(amount, 'USD'))).toEqual(amount);
@@ -74,7 +74,7 @@ describe('the currency', () => {
     expect(amountFormSchema.parse({ text: '5', currency: ' chf' }).currency).toBe('CHF');
   });
 
-  it('refuses a code that is not three letters', () => {
+  it('rejects a code that is not three letters', () => {
     const { error } = amountFormSchema.safeParse({ text: '5', currency: 'Fr' });
 
     expect(error.issues).toMatchObject([{ path: ['currency'] }]);

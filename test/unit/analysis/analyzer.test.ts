@@ -28,16 +28,17 @@ async function deletePage(documentId, pageId) {
   await savePageEdits(dependencies, await storeEdits(dependencies, draft, [edit]));
 }
 
-it('announces every saved document, across several batches', async () => {
+it('emits detailsChanged for every saved document, across several batches', async () => {
   const expectedIds = [];
-  for (let index = 0; index < 45; index++)
+  for (let index = 0; index < 45; index++) {
     expectedIds.push((await seedDocument(dependencies)).document.id);
-  const announcedIds = [];
-  dependencies.events.on('detailsChanged', ({ documentIds }) => announcedIds.push(...documentIds));
+  }
+  const emittedIds = [];
+  dependencies.events.on('detailsChanged', ({ documentIds }) => emittedIds.push(...documentIds));
 
   await runAnalyzer();
 
-  expect(announcedIds).toEqual(expectedIds.reverse());
+  expect(emittedIds).toEqual(expectedIds.reverse());
 });
 
 it('leaves a document queued while its pages are being recognized', async () => {
@@ -91,7 +92,7 @@ it('removes a permanently deleted document from the queue', async () => {
   expect(await listQueuedIds()).toEqual([]);
 });
 
-it('goes on to the next document after one whose analysis throws', async () => {
+it('continues with the next document after one whose analysis throws', async () => {
   await seedDocument(dependencies);
   const { pages } = await seedDocument(dependencies, {
     pages: [{ codes: [{ format: 'qr', value: 'A' }] }],

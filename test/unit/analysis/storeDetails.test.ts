@@ -16,7 +16,7 @@ beforeEach(async () => {
   dependencies = await createTestDependencies();
 });
 
-async function analyze({ id }) {
+async function analyzeAndGetDetails({ id }) {
   await analyzeQueuedDocuments(dependencies, async () => true);
   return getDetails(dependencies.database, id);
 }
@@ -34,18 +34,18 @@ function createWalletPage(fields) {
 it("stores a saved receipt's date, amount and expiry", async () => {
   const { document } = await seedDocument(dependencies, { pages: [{ text: RECEIPT }] });
 
-  expect(await analyze(document)).toMatchObject({
+  expect(await analyzeAndGetDetails(document)).toMatchObject({
     date: '2026-03-21',
     amount: createMoney(114.6, 'EUR'),
     expiry: { date: '2028-03-21', wording: 'Warranty 24 months' },
   });
 });
 
-it("settles an ambiguous date by the phone's region", async () => {
+it("resolves an ambiguous date by the phone's region", async () => {
   dependencies.locale.getRegionCode.mockReturnValue('US');
   const { document } = await seedDocument(dependencies, { pages: [{ text: '03/04/2026' }] });
 
-  expect(await analyze(document)).toMatchObject({ date: '2026-03-04' });
+  expect(await analyzeAndGetDetails(document)).toMatchObject({ date: '2026-03-04' });
 });
 
 it('completes a date without a year from the day on which the document was saved', async () => {
@@ -54,7 +54,7 @@ it('completes a date without a year from the day on which the document was saved
     pages: [{ text: 'Valid until 3 February' }],
   });
 
-  expect(await analyze(document)).toMatchObject({ expiry: { date: '2024-02-03' } });
+  expect(await analyzeAndGetDetails(document)).toMatchObject({ expiry: { date: '2024-02-03' } });
 });
 
 describe('after a page edit', () => {
@@ -64,13 +64,13 @@ describe('after a page edit', () => {
     ({ document, pages } = await seedDocument(dependencies, {
       pages: [{ text: RECEIPT }, { text: OTHER_RECEIPT }],
     }));
-    await analyze(document);
+    await analyzeAndGetDetails(document);
   });
 
   it('reads the values of the page that remains', async () => {
     await editPages(document, { type: 'delete', pageIds: [pages[0].id] });
 
-    expect(await analyze(document)).toMatchObject({
+    expect(await analyzeAndGetDetails(document)).toMatchObject({
       date: '2026-05-14',
       amount: createMoney(73.25, 'EUR'),
       expiry: null,
@@ -80,7 +80,7 @@ describe('after a page edit', () => {
   it('reads the date of the page that was moved to the front', async () => {
     await editPages(document, { type: 'move', pageId: pages[1].id, toIndex: 0 });
 
-    expect(await analyze(document)).toMatchObject({ date: '2026-05-14' });
+    expect(await analyzeAndGetDetails(document)).toMatchObject({ date: '2026-05-14' });
   });
 
   it('keeps a value that the user set, and one that the user cleared', async () => {
@@ -94,7 +94,7 @@ describe('after a page edit', () => {
 
     await editPages(document, { type: 'delete', pageIds: [pages[0].id] });
 
-    expect(await analyze(document)).toMatchObject(manualValues);
+    expect(await analyzeAndGetDetails(document)).toMatchObject(manualValues);
   });
 });
 
@@ -103,10 +103,10 @@ it('counts a warranty from the date that the user set', async () => {
   await seedDetails(dependencies, document.id, { date: '2026-04-01', isDateManual: true });
   await dependencies.sqlDriver.run('UPDATE pages SET ocr_text = ocr_text');
 
-  expect(await analyze(document)).toMatchObject({ expiry: { date: '2028-04-01' } });
+  expect(await analyzeAndGetDetails(document)).toMatchObject({ expiry: { date: '2028-04-01' } });
 });
 
-it('reads a page that the user turned upside down in its reading order', async () => {
+it('reads a page that the user rotated upside down in its reading order', async () => {
   const { ocrText, lines } = createPositionedPage([
     ['Valid until', 10, 9],
     ['3 February 2027', 10, 8],
@@ -114,14 +114,14 @@ it('reads a page that the user turned upside down in its reading order', async (
   const page = { text: ocrText, lines, rotation: 180, uprightRotation: 0 };
   const { document } = await seedDocument(dependencies, { pages: [page] });
 
-  expect(await analyze(document)).toMatchObject({ expiry: { date: '2027-02-03' } });
+  expect(await analyzeAndGetDetails(document)).toMatchObject({ expiry: { date: '2027-02-03' } });
 });
 
 it("takes a Wallet coupon's expiry, and no value from its terms", async () => {
   const pages = [createWalletPage({ expiryDate: '2027-02-03' })];
   const { document } = await seedDocument(dependencies, { pages });
 
-  expect(await analyze(document)).toMatchObject({
+  expect(await analyzeAndGetDetails(document)).toMatchObject({
     date: null,
     amount: null,
     expiry: { date: '2027-02-03' },
@@ -132,5 +132,5 @@ it("takes a Wallet ticket's date, and not its expiry", async () => {
   const pass = { style: 'eventTicket', date: '2027-01-16', expiryDate: '2027-01-17' };
   const { document } = await seedDocument(dependencies, { pages: [createWalletPage(pass)] });
 
-  expect(await analyze(document)).toMatchObject({ date: '2027-01-16', expiry: null });
+  expect(await analyzeAndGetDetails(document)).toMatchObject({ date: '2027-01-16', expiry: null });
 });

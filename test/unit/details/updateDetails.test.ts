@@ -54,7 +54,7 @@ describe('a manual value', () => {
     expect((await readDetails())[name]).toEqual(expectedValue);
   });
 
-  it('gives way to the read one after a reset', async () => {
+  it('is replaced by the extracted one after a reset', async () => {
     await setAmount(dependencies, documentId, MANUAL_AMOUNT);
 
     await resetDetail(dependencies, documentId, 'amount');
@@ -82,7 +82,7 @@ describe('a manual value', () => {
 
 describe('a new expiry on 10 January 2027', () => {
   it.each([
-    ['keeps a lead time that can be met', '2027-06-30', 30],
+    ['keeps a lead time that is still in the future', '2027-06-30', 30],
     ['shortens a lead time that has passed', '2027-01-20', 7],
     ['turns the reminder off if it is in the past', '2026-12-31', null],
     ['turns the reminder off if it is cleared', null, null],

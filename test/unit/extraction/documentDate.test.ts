@@ -27,7 +27,7 @@ it.each([
 });
 
 it.each(['21/O3/2O26', '2l/03/2026', 'DATE21/03/202610:15', '21 / 03 / 2026', '21/03/2610:15'])(
-  'reads %s, which has an error of OCR',
+  'reads %s, which has an OCR error',
   (text) => {
     expect(extractFrom(text).date).toBe('2026-03-21');
   },
@@ -48,13 +48,13 @@ it.each([
   ['a date in a Polish sentence', 'Spotkanie odbyło się 21.03.2026 w małej sali ratusza'],
   ['a billing period', 'Billing period 01/03/2026 - 31/03/2026'],
   ['a date years after the document was saved', 'Date: 21/03/2029'],
-])('does not take %s for the date', (_name, text) => {
+])('does not extract %s as the date', (_name, text) => {
   expect(extractFrom(text).date).toBeNull();
 });
 
 describe('03/04/2026', () => {
   it.each([
-    ['another date in figures', 'Return by 04/18/2026', 'GB', '2026-03-04'],
+    ['another numeric date', 'Return by 04/18/2026', 'GB', '2026-03-04'],
     ['the same date in words', 'Printed 3 April 2026', 'US', '2026-04-03'],
     ['another date before the currency', 'Due 04/18/2026\nTotal €5.00', 'GB', '2026-03-04'],
     ['an American address', 'Salem, MA 01970', 'GB', '2026-03-04'],
@@ -64,13 +64,13 @@ describe('03/04/2026', () => {
     ['Australian dollars', 'Total $5.00', 'AU', '2026-04-03'],
     ['an American phone', '', 'US', '2026-03-04'],
     ['a British phone', '', 'GB', '2026-04-03'],
-  ])('is settled by %s', (_name, otherText, regionCode, expectedDate) => {
+  ])('is resolved by %s', (_name, otherText, regionCode, expectedDate) => {
     const { date } = extractFrom(`Date: 03/04/2026\n${otherText}`, { regionCode });
 
     expect(date).toBe(expectedDate);
   });
 
-  it("is settled by the engine's language if the page has no known word", () => {
+  it("is resolved by the engine's language if the page has no known word", () => {
     const page = createTextPage('Grazie e arrivederci\n03/04/2026', 'it-IT');
 
     expect(extractFrom(page, { regionCode: 'US' }).date).toBe('2026-04-03');
@@ -80,7 +80,7 @@ describe('03/04/2026', () => {
     expect(extractFrom('03/04/2026', { referenceDate: '2026-03-10' }).date).toBe('2026-03-04');
   });
 
-  it('stays empty if nothing settles it', () => {
+  it('yields no date if nothing determines the order', () => {
     expect(extractFrom('03/04/2026', { regionCode: null }).date).toBeNull();
   });
 });
@@ -125,7 +125,7 @@ it('reads the day on which an agreement was made', () => {
   expect(extractFrom(text).date).toBe('2027-01-03');
 });
 
-it('takes no date without a label from a later page', () => {
+it('extracts no unlabelled date from a later page', () => {
   expect(extractFrom(['Field Guide', 'Chapter 2\n21 March 2026']).date).toBeNull();
 });
 
@@ -159,20 +159,23 @@ describe('a ticket', () => {
     expect(date).toBe('2027-01-16');
   });
 
-  it("gives way to the invoice's date on an invoice for a flight", () => {
+  it("is not assumed for a flight's invoice, which has its invoice date", () => {
     const text = 'Invoice\nInvoice date: 2 January 2027\nFlight 16 January 2027\nSeat 14A';
 
     expect(extractFrom(text).date).toBe('2027-01-02');
   });
 });
 
-it.each(['Birthday card 5.00', 'Passport photos 5.00'])('dates a receipt for %j', (item) => {
-  const text = `21/03/2026 14:05\n${item}\nTotal 5.00\nCash 5.00`;
+it.each(['Birthday card 5.00', 'Passport photos 5.00'])(
+  'reads the date of a receipt for %j',
+  (item) => {
+    const text = `21/03/2026 14:05\n${item}\nTotal 5.00\nCash 5.00`;
 
-  expect(extractFrom(text).date).toBe('2026-03-21');
-});
+    expect(extractFrom(text).date).toBe('2026-03-21');
+  },
+);
 
-it("takes no unlabelled date from a receipt that has a birth date's label", () => {
+it("extracts no unlabelled date from a receipt that has a birth date's label", () => {
   const text = 'Born\nAlex Rivera\nLeeds\nUK\n05/04/1988\nTotal 5.00\nCash 5.00';
 
   expect(extractFrom(text).date).toBeNull();

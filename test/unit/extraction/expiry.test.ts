@@ -46,7 +46,7 @@ it('reads 03/28 on an American coupon as a day', () => {
   expect(expiry?.date).toBe('2027-03-28');
 });
 
-it("puts an expiry without a year after the document's date", () => {
+it("resolves an expiry without a year to after the document's date", () => {
   expect(extractFrom('Date: 20/12/2024\nValid until 3 February').expiry?.date).toBe('2025-02-03');
 });
 
@@ -97,7 +97,7 @@ it.each([
   ['Thank you. Warranty 24 months on tools', 'Warranty 24 months'],
   ['Gutschein gültig bis  3. Februar 2027', 'gültig bis 3. Februar 2027'],
   ['Date of expiry\n03 FEB 2027', 'Date of expiry 03 FEB 2027'],
-])('quotes the wording of %j', (text, wording) => {
+])('stores the wording of %j', (text, wording) => {
   expect(extractFrom(`Date: 21/03/2026\n${text}`).expiry?.wording).toBe(wording);
 });
 

@@ -19,7 +19,7 @@ describe.each(['.', ','])('with the decimal separator "%s"', (decimalSeparator) 
   });
 
   it.each(['', '-', '.', 'ten', '1.2.3', '1,23,4', '1.2345', '1e3', '1000000000000'])(
-    'refuses %j',
+    'rejects %j',
     (text) => {
       expect(parseAmount(text, decimalSeparator)).toBeNull();
     },
@@ -29,6 +29,6 @@ describe.each(['.', ','])('with the decimal separator "%s"', (decimalSeparator) 
 it.each([
   ['.', 1250],
   [',', 1_250_000],
-])('settles 1.250 by the decimal separator "%s"', (decimalSeparator, thousandths) => {
+])('resolves 1.250 by the decimal separator "%s"', (decimalSeparator, thousandths) => {
   expect(parseAmount('1.250', decimalSeparator)).toBe(thousandths);
 });

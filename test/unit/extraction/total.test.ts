@@ -30,7 +30,7 @@ it.each([
   'TOTAL 10. 50',
   'TOTAL 10.  50',
   'GRANDTOTAL: 10 ,50',
-])('reads %s, which has an error of OCR', (text) => {
+])('reads %s, which has an OCR error', (text) => {
   expect(extractFrom(text).amount).toEqual(createMoney(10.5));
 });
 
@@ -42,7 +42,7 @@ it.each([
   ['English, on a phone in a region without dollars', 'Thank you', 'DE', 'USD'],
   ['nothing on a page with GST', 'Includes GST', 'US', null],
   ['nothing on a Spanish page', 'Gracias por su compra', 'ES', null],
-])('settles $ by %s', (_name, otherText, regionCode, currency) => {
+])('resolves $ by %s', (_name, otherText, regionCode, currency) => {
   const { amount } = extractFrom(`Total $12.50\n${otherText}`, { regionCode });
 
   expect(amount).toEqual(createMoney(12.5, currency));
@@ -102,7 +102,7 @@ it.each([
     'A 4.10\nB 2.00\nTotal 6.10\nVisa 8.10',
     6.1,
   ],
-  ['whose label is garbled', 'Subtotal 68.87\nTax 4.13\nTO 73.00', 73],
+  ['whose label is misread', 'Subtotal 68.87\nTax 4.13\nTO 73.00', 73],
   ['before an early payment offer', 'Gesamt 119,00\n2% Skonto: Zahlbetrag 116,62', 119],
   ['of a fuel sale', 'FUEL SALE 41.27\nCREDIT 41.27', 41.27],
   ['of a card slip', 'VISA DEBIT\nAMOUNT 23.40\nAPPROVED', 23.4],
@@ -121,11 +121,11 @@ it.each([
   expect(extractFrom(text).amount).toEqual(createMoney(-25, 'GBP'));
 });
 
-it('takes no currency from a misread letter', () => {
+it('extracts no currency from a misread letter', () => {
   expect(extractFrom('No 33, $5, High Street\nTotal 11.60').amount).toEqual(createMoney(11.6));
 });
 
-it.each(['Rm 214', 'Euro Spares', 'Block C, Sek, U3'])('takes no currency from %j', (text) => {
+it.each(['Rm 214', 'Euro Spares', 'Block C, Sek, U3'])('extracts no currency from %j', (text) => {
   expect(extractFrom(`${text}\nTotal 11.60`).amount).toEqual(createMoney(11.6));
 });
 
@@ -133,13 +133,13 @@ it.each([
   ['Salem, MA 01970', 'USD'],
   ['Leeds LS1 6DT', 'GBP'],
   ['Leeds LS1 6DT\nPrices in EUR', 'EUR'],
-])('gives a total without a symbol the currency of %j', (text, currency) => {
+])('infers the currency of a total without a symbol from %j', (text, currency) => {
   const { amount } = extractFrom(`${text}\nTotal 11.60`, { regionCode: 'DE' });
 
   expect(amount).toEqual(createMoney(11.6, currency));
 });
 
-it('does not take a refund policy for a refund', () => {
+it('does not classify a refund policy as a refund', () => {
   expect(extractFrom('Total £25.00\nNo refund').amount).toEqual(createMoney(25, 'GBP'));
 });
 
