@@ -9,11 +9,11 @@ export function parseWebUrl(value: string): string | null {
   if (!WEB_URL_PATTERN.test(trimmedValue)) return null;
   try {
     const url = new URL(trimmedValue);
-    // Expo's URL keeps a Unicode host, which could pass for another: Cyrillic "а" in "аpple.com".
+    // Expo's URL keeps a Unicode host, which allows homographs: Cyrillic "а" in "аpple.com".
     url.hostname = toASCII(url.hostname.normalize('NFKC').toLowerCase());
     return url.href;
   } catch {
-    // The parser throws for text that is no URL, which is an expected input.
+    // The parser throws for text that is not a URL, which is an expected input.
     return null;
   }
 }

@@ -23,8 +23,8 @@ type FindDependencies = Dependencies<'clock' | 'database'>;
 export interface FindQuery {
   text: string;
   /**
-   * `phrase` matches the words next to each other. `words` matches each, as the Library does, and
-   * `similar` as its Similar matches do.
+   * `phrase` matches consecutive words. `words` matches each word, as the Library's search does,
+   * and `similar` also matches similar words.
    */
   mode: keyof typeof MATCHERS;
 }
@@ -97,7 +97,7 @@ async function listPageRanges(
   return pageRanges;
 }
 
-/** The Library lists a document only if it has every word of the query, and so does Find. */
+/** True if `matchedPages` contain every word of `queryText`, which the Library also requires. */
 function hasEveryWord(matchedPages: readonly PageText[], queryText: string): boolean {
   const words = queryText.match(/\S*[\p{L}\p{N}]\S*/gu) ?? [];
   return words.every((word) =>
@@ -115,7 +115,7 @@ function createResult(pageRanges: TextRange[][], isApproximate: boolean): FindRe
 }
 
 /**
- * Searches both readings of each page by the Library's rules. Rejects with `CancellationError` if
+ * Searches the text and alternate text of `pages` for `query`. Rejects with `CancellationError` if
  * `signal` aborts.
  */
 export async function findInPages(

@@ -6,7 +6,7 @@ import { listOverlappingRanges } from './sortedRanges';
 
 export type LocatedLine = PageLine & TextRange;
 
-/** Adds each line's range in `pageText`. A line that `pageText` lacks is left out. */
+/** Adds to each of `lines` its range in `pageText`. A line that `pageText` lacks is omitted. */
 export function locateLines(pageText: string, lines: readonly PageLine[]): LocatedLine[] {
   let offset = 0;
   return lines.flatMap((line) => {
@@ -27,8 +27,8 @@ export function listRangeBounds(
 }
 
 /**
- * Runs `findRanges` on the page's alternate reading. Its offsets mean nothing in the text that is
- * shown, so each match is returned as the range of its whole lines in that text.
+ * Runs `findRanges` on the alternate text of `lines`. Those offsets are invalid in the displayed
+ * text, so each match is returned as the range of its entire lines there.
  */
 export function findAlternateRanges(
   lines: readonly LocatedLine[],
@@ -43,7 +43,8 @@ export function findAlternateRanges(
 
   return findRanges(alternateText).flatMap((range) => {
     const matchedLines = listOverlappingRanges(alternateLines, range);
-    const [firstLine, lastLine] = [matchedLines[0]?.shownLine, matchedLines.at(-1)?.shownLine];
+    const firstLine = matchedLines[0]?.shownLine;
+    const lastLine = matchedLines.at(-1)?.shownLine;
     return firstLine && lastLine ? [{ start: firstLine.start, end: lastLine.end }] : [];
   });
 }

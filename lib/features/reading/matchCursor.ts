@@ -1,6 +1,6 @@
 import type { PageMatch } from './findInPages';
 
-/** Names a match in a way that survives a change to the text of its page or of any other. */
+/** Identifies a match in a form that stays valid when the text of a page changes. */
 export interface MatchCursor {
   pageIndex: number;
   /** Counts from the page's first match. */
@@ -13,7 +13,9 @@ export function createCursor(matches: readonly PageMatch[], matchIndex: number):
   return { pageIndex, indexOnPage: matchIndex - firstIndex };
 }
 
-/** Returns the index of the cursor's match, or else of the nearest one on or after its page. Wraps. */
+/**
+ * Returns the index in `matches` of `cursor`, or of the nearest match on or after its page, or 0.
+ */
 export function resolveCursor(matches: readonly PageMatch[], cursor: MatchCursor): number {
   const firstIndex = matches.findIndex((match) => match.pageIndex >= cursor.pageIndex);
   if (firstIndex < 0) return 0;

@@ -44,7 +44,7 @@ export function hasText(page: PageText): boolean {
   return /\S/.test(page.text);
 }
 
-/** Joins the pages that have text, with a blank line between them. */
+/** Joins the `pages` that have text, with a blank line between them. */
 export function joinPageTexts(pages: readonly PageText[]): string {
   return pages
     .filter(hasText)

@@ -6,7 +6,7 @@ import { listOverlappingRanges } from './sortedRanges';
 // Each mark is a component, and the platform lays out a page's text again whenever one changes.
 export const MAX_MARK_COUNT = 500;
 
-/** A run of text that is styled alike. */
+/** A run of text with one style. */
 export interface TextSegment {
   start: number;
   text: string;
@@ -21,7 +21,7 @@ function findRangeAt<Range extends TextRange>(
   return listOverlappingRanges(ranges, { start: offset, end: offset + 1 })[0];
 }
 
-/** Lists up to `MAX_MARK_COUNT` of a page's sorted `matches`, centered on the active one if any. */
+/** Lists up to `MAX_MARK_COUNT` of the sorted `matches`, centered on `activeMatchStart` if any. */
 export function listMarkedMatches(
   matches: readonly TextRange[],
   activeMatchStart: number | undefined,
@@ -32,7 +32,10 @@ export function listMarkedMatches(
   return matches.slice(firstIndex, firstIndex + MAX_MARK_COUNT);
 }
 
-/** Splits `text` at each end of `links` and `matches`, both sorted and disjoint. A match can overlap a link. */
+/**
+ * Splits `text` at each boundary of `links` and `matches`, each sorted and disjoint. A match can
+ * overlap a link.
+ */
 export function splitIntoSegments(
   text: string,
   links: readonly TextLink[],

@@ -23,13 +23,15 @@ const VOWEL_PATTERN = /[aeiouyı]/i;
 const LAST_COMMON_LETTER = '\u017f';
 
 function composeLetter(letter: string, accent: string): string | null {
-  const composed = `${letter.replace('ı', 'i')}${COMBINING_MARKS[accent]}`.normalize('NFC');
-  return letter !== '' && composed.length === 1 && composed <= LAST_COMMON_LETTER ? composed : null;
+  const composedLetter = `${letter.replace('ı', 'i')}${COMBINING_MARKS[accent]}`.normalize('NFC');
+  return letter !== '' && composedLetter.length === 1 && composedLetter <= LAST_COMMON_LETTER
+    ? composedLetter
+    : null;
 }
 
 /**
- * Joins each accent that is a glyph of its own, as in TeX's "Pr¨ufung", with its letter. The letter
- * after the accent is preferred, as TeX draws the accent first.
+ * Composes each separate accent glyph of `text`, as in TeX's "Pr¨ufung", with its letter. The
+ * letter after the accent is preferred, because TeX draws the accent first.
  */
 export function composeAccents(text: string): string {
   if (!ACCENT_PATTERN.test(text)) return text;
@@ -37,18 +39,25 @@ export function composeAccents(text: string): string {
 
   return text.replace(
     ACCENTED_LETTER_PATTERN,
-    (match, previous: string, accent: string, space: string, next: string, offset: number) => {
-      const composedNext = composeLetter(next, accent);
+    (
+      match,
+      previousLetter: string,
+      accent: string,
+      space: string,
+      nextLetter: string,
+      offset: number,
+    ) => {
+      const composedNext = composeLetter(nextLetter, accent);
       if (accent === '´' || accent === '`') {
-        // People also type these two as apostrophes and quotation marks: "it´s", "`add`".
+        // These two are also typed as apostrophes and quotation marks: "it´s", "`add`".
         const isQuotation =
-          accent === '`' && previous === '' && text[offset + match.length] !== ' ';
-        const isAccent = !hasPrecomposedLetters && !isQuotation && VOWEL_PATTERN.test(next);
-        return isAccent && composedNext && space === '' ? previous + composedNext : match;
+          accent === '`' && previousLetter === '' && text[offset + match.length] !== ' ';
+        const isAccent = !hasPrecomposedLetters && !isQuotation && VOWEL_PATTERN.test(nextLetter);
+        return isAccent && composedNext && space === '' ? previousLetter + composedNext : match;
       }
-      if (composedNext) return previous + composedNext;
-      const composedPrevious = composeLetter(previous, accent);
-      return composedPrevious ? composedPrevious + space + next : match;
+      if (composedNext) return previousLetter + composedNext;
+      const composedPrevious = composeLetter(previousLetter, accent);
+      return composedPrevious ? composedPrevious + space + nextLetter : match;
     },
   );
 }

@@ -15,7 +15,7 @@ const MIN_PROSE_LINE_RATIO = 0.5;
 const MIN_FILL_RATIO = 0.75;
 
 const MIN_LIST_LINE_COUNT = 5;
-const MIN_LIST_WORDED_RATIO = 0.75;
+const MIN_LIST_TEXT_LINE_RATIO = 0.75;
 const MIN_TABLE_ALIGNED_RATIO = 0.8;
 
 // Both in line heights.
@@ -42,13 +42,15 @@ function isProse(lines: readonly MeasuredLine[]): boolean {
 }
 
 function isList(lines: readonly MeasuredLine[]): boolean {
-  const wordedCount = lines.filter((line) => line.wordCount > 0).length;
-  return wordedCount >= Math.max(MIN_LIST_LINE_COUNT, MIN_LIST_WORDED_RATIO * lines.length);
+  const textLineCount = lines.filter((line) => line.wordCount > 0).length;
+  return textLineCount >= Math.max(MIN_LIST_LINE_COUNT, MIN_LIST_TEXT_LINE_RATIO * lines.length);
 }
 
-/** Counts the `lines` that are level with one of `others`. Both are sorted from the top. */
-function countAlignedLines(lines: readonly TextLine[], others: readonly TextLine[]): number {
-  const centerYs = others.map((line) => getCenterY(line.bounds));
+/**
+ * Counts the `lines` that are vertically aligned with one of `otherLines`. Both are sorted by y.
+ */
+function countAlignedLines(lines: readonly TextLine[], otherLines: readonly TextLine[]): number {
+  const centerYs = otherLines.map((line) => getCenterY(line.bounds));
   let belowIndex = 0;
   return lines.filter(({ bounds }) => {
     const y = getCenterY(bounds);
@@ -59,7 +61,7 @@ function countAlignedLines(lines: readonly TextLine[], others: readonly TextLine
   }).length;
 }
 
-/** Two lists whose lines align are a table, such as a form's labels and values. */
+/** True if `left` and `right` are both prose, or unaligned lists. Aligned lists are a table. */
 function areSeparateColumns(left: MeasuredLine[], right: MeasuredLine[]): boolean {
   if (isProse(left) && isProse(right)) return true;
   if (!isList(left) || !isList(right)) return false;
@@ -67,7 +69,9 @@ function areSeparateColumns(left: MeasuredLine[], right: MeasuredLine[]): boolea
   return countAlignedLines(left, right) < MIN_TABLE_ALIGNED_RATIO * rowCount;
 }
 
-/** Splits lines, sorted from the top, at each line that crosses `gutterX` and at each wide gap. */
+/**
+ * Splits `lines`, sorted by y, at each one that crosses `gutterX` and at each gap over `maxGap`.
+ */
 function listRegions<Line extends TextLine>(
   lines: Line[],
   gutterX: number,
@@ -88,7 +92,7 @@ function listRegions<Line extends TextLine>(
   return regions;
 }
 
-/** Finds the largest region with a column of text on each side of a vertical gutter. */
+/** Finds the largest region of `unsortedLines` with a text column on each side of a gutter. */
 export function findColumnSplit<Line extends TextLine>(
   unsortedLines: readonly Line[],
 ): ColumnSplit<Line> | null {

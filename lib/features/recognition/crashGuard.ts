@@ -8,8 +8,8 @@ const INTERRUPTIONS_KEY = 'recognitionInterruptions';
 export const MAX_INTERRUPTION_COUNT = 3;
 
 /**
- * Fails each step that has been found running at `MAX_INTERRUPTION_COUNT` launches, and returns
- * them. Otherwise a page that crashes a native engine would crash the app at every launch.
+ * Marks as failed, and returns, each step that was `running` at `MAX_INTERRUPTION_COUNT` launches.
+ * Otherwise a page that crashes a native engine would crash the app at every launch.
  */
 export async function failRepeatedlyInterruptedSteps(database: Database): Promise<RunningStep[]> {
   const runningSteps = await listRunningSteps(database);

@@ -5,14 +5,17 @@ interface Keyed {
   key: string;
 }
 
-/** Equal words of the two sequences, one of each, or all the words between two such pairs. */
+/** One pair of equal words of the two sequences, or all the words between two such pairs. */
 export interface Hunk<First, Second> {
   isEqual: boolean;
   firstWords: First[];
   secondWords: Second[];
 }
 
-/** Lists the index pairs of a longest common subsequence. Empty keys never match. */
+/**
+ * Lists the index pairs of a longest common subsequence of `first` and `second`. An empty `key`
+ * never matches.
+ */
 function listCommonIndexes(first: readonly Keyed[], second: readonly Keyed[]): [number, number][] {
   if (first.length * second.length > MAX_TABLE_SIZE) return [];
   const rowLength = second.length + 1;
@@ -33,14 +36,20 @@ function listCommonIndexes(first: readonly Keyed[], second: readonly Keyed[]): [
   let row = 0;
   let column = 0;
   while (row < first.length && column < second.length) {
-    if (isMatch(row, column)) pairs.push([row++, column++]);
-    else if (getLength(row + 1, column) >= getLength(row, column + 1)) row++;
-    else column++;
+    if (isMatch(row, column)) {
+      pairs.push([row, column]);
+      row++;
+      column++;
+    } else if (getLength(row + 1, column) >= getLength(row, column + 1)) {
+      row++;
+    } else {
+      column++;
+    }
   }
   return pairs;
 }
 
-/** Aligns two sequences of words by their keys. The hunks hold every word once, in order. */
+/** Aligns `first` and `second` by `key`. The hunks contain every word once, in order. */
 export function diffWords<First extends Keyed, Second extends Keyed>(
   first: readonly First[],
   second: readonly Second[],

@@ -16,7 +16,7 @@ const LIGATURE_PATTERN = /[\ufb00-\ufb06]/g;
 // The leaders of a table of contents, and the rules of a form.
 const REPEATED_PUNCTUATION_PATTERN = /([._·=…*-])\1+/g;
 
-/** ASCII whose UTF-16 bytes are swapped looks like Chinese, with a zero low byte throughout. */
+/** True if `text` is ASCII with swapped UTF-16 bytes: CJK code units with a zero low byte. */
 function isByteSwapped(text: string): boolean {
   if (text.length < MIN_UNREADABLE_COUNT || !/[\u2100-\u7e00]/.test(text)) return false;
   const swappedCount = text.split('').filter((unit) => unit.charCodeAt(0) % 0x100 === 0).length;
@@ -25,8 +25,8 @@ function isByteSwapped(text: string): boolean {
 
 function isReadableLine({ text }: EmbeddedLine): boolean {
   const unreadableCount = text.match(UNREADABLE_PATTERN)?.length ?? 0;
-  const limit = Math.max(MIN_UNREADABLE_COUNT, MIN_UNREADABLE_RATIO * text.length);
-  return unreadableCount < limit && !isByteSwapped(text);
+  const unreadableLimit = Math.max(MIN_UNREADABLE_COUNT, MIN_UNREADABLE_RATIO * text.length);
+  return unreadableCount < unreadableLimit && !isByteSwapped(text);
 }
 
 function cleanText(text: string): string {
@@ -36,7 +36,7 @@ function cleanText(text: string): string {
     .normalize('NFC');
 }
 
-/** Lists the lines of the text layer that are not evidently garbage, and none if most are. */
+/** Lists the lines of `textLayer` that are not corrupt, or none if most of its text is. */
 export function listReadableLines(textLayer: TextLayer): EmbeddedLine[] {
   const lines = listEmbeddedLines(textLayer).filter(isReadableLine);
   const text = cleanText(lines.map((line) => line.text).join('\n'));

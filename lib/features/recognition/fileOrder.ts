@@ -3,7 +3,7 @@ import { arrangeLines, getSeparator, isSameRow, type ArrangedLine } from './read
 import { countWords } from './words';
 
 const MAX_LABEL_WORD_COUNT = 5;
-// How many lines above an added line are considered as the line that it follows.
+// The maximum number of lines above an added line that are candidates for its predecessor.
 const MAX_CANDIDATE_COUNT = 100;
 
 function isLabelOf(label: TextLine, value: TextLine): boolean {
@@ -14,7 +14,7 @@ function isLabelOf(label: TextLine, value: TextLine): boolean {
   );
 }
 
-/** `candidates` are the lines above and beside `addedLine`, from the bottom up. */
+/** `candidates` are the lines above and next to `addedLine`, from bottom to top. */
 function findPrecedingLine<Line extends TextLine>(
   candidates: readonly Line[],
   addedLine: TextLine,
@@ -44,7 +44,8 @@ function groupByPrecedingLine<Line extends TextLine>(
   let endIndex = 0;
   for (const addedLine of sortFromTop(addedLines)) {
     const bottom = addedLine.bounds.y + addedLine.bounds.height;
-    const isAboveBottom = (line?: Line): boolean => !!line && getCenterY(line.bounds) < bottom;
+    const isAboveBottom = (line?: Line): boolean =>
+      line !== undefined && getCenterY(line.bounds) < bottom;
     while (isAboveBottom(sortedLines[endIndex])) endIndex++;
     const candidates = sortedLines.slice(Math.max(0, endIndex - MAX_CANDIDATE_COUNT), endIndex);
     const precedingLine = findPrecedingLine(candidates.reverse(), addedLine);
@@ -54,8 +55,8 @@ function groupByPrecedingLine<Line extends TextLine>(
 }
 
 /**
- * Keeps `fileLines` in the PDF's own order, which knows its columns. Each of `addedLines` goes after
- * its label, or else after the line above it.
+ * Keeps `fileLines` in the PDF's content order, which reflects its columns. Each of `addedLines` is
+ * inserted after its label, or else after the line above it.
  */
 export function arrangeInFileOrder<Line extends TextLine>(
   fileLines: readonly Line[],
@@ -73,10 +74,16 @@ export function arrangeInFileOrder<Line extends TextLine>(
     });
   }
 
-  for (const fileLine of [undefined, ...fileLines]) {
-    if (fileLine) appendLine(fileLine);
-    const group = addedGroups.get(fileLine);
-    for (const { line, separator } of group ? arrangeLines(group) : []) appendLine(line, separator);
+  function appendAddedLines(precedingLine: Line | undefined): void {
+    const group = addedGroups.get(precedingLine);
+    if (!group) return;
+    for (const { line, separator } of arrangeLines(group)) appendLine(line, separator);
+  }
+
+  appendAddedLines(undefined);
+  for (const fileLine of fileLines) {
+    appendLine(fileLine);
+    appendAddedLines(fileLine);
   }
   return arrangedLines;
 }

@@ -4,7 +4,7 @@ import type { RecognizedLine } from '@/lib/services/textRecognizer';
 export type TextLine = Pick<RecognizedLine, 'text' | 'bounds' | 'angle'>;
 
 export interface MergedLine extends TextLine {
-  /** The readings that are not shown. */
+  /** The readings that are indexed but not displayed. */
   alternateText?: string;
 }
 
@@ -38,7 +38,7 @@ export function sortFromTop<Line extends TextLine>(lines: readonly Line[]): Line
   return [...lines].sort((first, second) => getCenterY(first.bounds) - getCenterY(second.bounds));
 }
 
-/** Sorts the cells of a row. Lines of different rows keep their order. */
+/** Sorts `lines` by x if they are the cells of one row, and otherwise keeps their order. */
 export function sortFromLeft<Line extends TextLine>(lines: readonly Line[]): Line[] {
   const sortedLines = [...lines].sort((first, second) => first.bounds.x - second.bounds.x);
   const isOneRow = sortedLines.every(({ bounds }, index) => {

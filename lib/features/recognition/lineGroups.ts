@@ -2,13 +2,13 @@ import type { RecognizedLine } from '@/lib/services/textRecognizer';
 
 import { getMedianHeight, getRight, type TextLine } from './lineGeometry';
 
-// Of the smaller line's width and height.
+// Relative to the smaller line's width and height.
 const MIN_OVERLAP_RATIO = 0.5;
-// A watermark's bounds cover lines that have nothing to do with it.
+// A watermark's bounds cover unrelated lines.
 const MAX_HEIGHT_RATIO = 3;
 const MAX_BAND_COUNT = 2000;
 
-/** The lines of both readings that lie over each other. Engines split a row in different ways. */
+/** The overlapping lines of both readings. Engines split a row into lines differently. */
 export interface LineGroup<Line> {
   embeddedLines: Line[];
   ocrLines: RecognizedLine[];
@@ -34,13 +34,15 @@ function createOverlapFinder(lines: readonly TextLine[]): (line: TextLine) => Te
   const listBands = ({ bounds: { y, height } }: TextLine): TextLine[][] =>
     bands.slice(Math.max(0, Math.floor(y / bandHeight)), Math.floor((y + height) / bandHeight) + 1);
 
-  for (const line of lines) for (const band of listBands(line)) band.push(line);
+  for (const line of lines) {
+    for (const band of listBands(line)) band.push(line);
+  }
   return (line) => [...new Set(listBands(line).flat())].filter((other) => isSameArea(line, other));
 }
 
 /**
- * Puts each line in exactly one group. A group's OCR lines keep their order, and a line that
- * overlaps none of the other reading is a group by itself.
+ * Groups `embeddedLines` and `ocrLines` into the connected components of their overlaps. Lines keep
+ * their order within a group.
  */
 export function groupLines<Line extends TextLine>(
   embeddedLines: readonly Line[],
@@ -58,7 +60,7 @@ export function groupLines<Line extends TextLine>(
   for (const firstLine of neighbors.keys()) {
     if (groupsByLine.has(firstLine)) continue;
     const group = { embeddedLines: [], ocrLines: [] };
-    // Iterating a set also visits the elements that are added meanwhile.
+    // Iterating a set also visits the elements that are added during the iteration.
     const connectedLines = new Set([firstLine]);
     for (const line of connectedLines) {
       groupsByLine.set(line, group);

@@ -9,27 +9,33 @@ import { arrangeLines, type ArrangedLine } from './readingOrder';
 import { getComparisonKey, getSimilarity, hasNonLatinScript, splitAtSpaces } from './words';
 import { createWrongScriptTest, type ReadingPair } from './wrongScript';
 
-// What OCR needs for a line to be searchable, to be added, to overrule embedded text, and to be
-// believed beside a script that the engine cannot read.
+// The minimum OCR confidence to index a line, to add it, to override embedded text, and to accept
+// it on a page in a script that the engine does not support.
 const MIN_ALTERNATE_CONFIDENCE = 0.5;
 const MIN_ADDED_CONFIDENCE = 0.65;
-const MIN_OVERRULING_CONFIDENCE = 0.8;
+const MIN_OVERRIDE_CONFIDENCE = 0.8;
 const MIN_CERTAIN_CONFIDENCE = 0.88;
 
 const MIN_SIMILARITY = 0.4;
 // A shorter line can differ entirely by misreading, as "10.00" does from "IO.OO".
-const MIN_OVERRULING_LENGTH = 6;
-// Glyph ids give one wrong character for each right one.
+const MIN_OVERRIDE_LENGTH = 6;
+// Glyph ids yield one wrong character for each correct one.
 const MAX_GARBLED_LENGTH_RATIO = 1.6;
 const MIN_DUPLICATE_RATIO = 0.6;
 
-/**
- * How a group's two readings relate. `foreign` is embedded text in a script that OCR did not read.
- * `garbled` and `unrelated` are other text than OCR is sure of, of a similar and of another length.
- * `ambiguous` would be `garbled`, but is short enough to be a misreading.
- */
+/** How a group's two readings relate. */
 type Relation =
-  'equal' | 'similar' | 'foreign' | 'garbled' | 'ambiguous' | 'unrelated' | 'doubtful';
+  | 'equal'
+  | 'similar'
+  /** The embedded text is in a script that OCR did not read. */
+  | 'foreign'
+  /** OCR is confident of different text of a similar length. */
+  | 'garbled'
+  /** Like `garbled`, but short enough to be a misreading. */
+  | 'ambiguous'
+  /** OCR is confident of different text of a different length. */
+  | 'unrelated'
+  | 'lowConfidence';
 
 interface IndexedLine extends MergedLine {
   /** The position in the file's order. */
@@ -47,9 +53,9 @@ interface LayerDamage {
   isLayerGarbled: boolean;
 }
 
-/** An engine that gives no confidence is believed, but never taken as certain. */
+/** Returns the lowest confidence of `lines`. A missing one counts as `MIN_OVERRIDE_CONFIDENCE`. */
 function getConfidence(lines: readonly RecognizedLine[]): number {
-  return Math.min(...lines.map((line) => line.confidence ?? MIN_OVERRULING_CONFIDENCE));
+  return Math.min(...lines.map((line) => line.confidence ?? MIN_OVERRIDE_CONFIDENCE));
 }
 
 function joinLines(lines: readonly TextLine[]): string {
@@ -76,10 +82,10 @@ function compareReadings(group: LineGroup<TextLine>): Relation {
   }
   if (isSimilar) return 'similar';
 
-  const isSure = getConfidence(group.ocrLines) >= MIN_OVERRULING_CONFIDENCE;
-  if (!isSure) return 'doubtful';
-  if (ocrKey.length < MIN_OVERRULING_LENGTH) {
-    return ocrText.length === embeddedText.length ? 'ambiguous' : 'doubtful';
+  const isConfident = getConfidence(group.ocrLines) >= MIN_OVERRIDE_CONFIDENCE;
+  if (!isConfident) return 'lowConfidence';
+  if (ocrKey.length < MIN_OVERRIDE_LENGTH) {
+    return ocrText.length === embeddedText.length ? 'ambiguous' : 'lowConfidence';
   }
   const lengthRatio = ocrKey.length / embeddedKey.length;
   return Math.max(lengthRatio, 1 / lengthRatio) <= MAX_GARBLED_LENGTH_RATIO
@@ -100,7 +106,7 @@ function compareGroups(groups: readonly LineGroup<IndexedLine>[]): ComparedGroup
   });
 }
 
-/** Counts the embedded words that OCR did not read in their own position. */
+/** Counts, by key, the embedded words of `groups` that OCR did not read at the same position. */
 function countUnmatchedWords(groups: readonly LineGroup<TextLine>[]): Map<string, number> {
   const counts = new Map<string, number>();
   for (const { embeddedLines, ocrLines } of groups) {
@@ -112,7 +118,10 @@ function countUnmatchedWords(groups: readonly LineGroup<TextLine>[]): Map<string
   return counts;
 }
 
-/** An invisible OCR layer is often not exactly over its text. Consumes the words that it matches. */
+/**
+ * True if most of `line` is in `unmatchedCounts`, which is then decremented. A PDF's invisible OCR
+ * layer is often offset from the printed text.
+ */
 function isDuplicate(line: TextLine, unmatchedCounts: Map<string, number>): boolean {
   const keys = listKeys([line]);
   const knownKeys = keys.filter((key) => (unmatchedCounts.get(key) ?? 0) > 0);
@@ -130,6 +139,7 @@ function keepEmbeddedLines(
 }
 
 function indexOcrLines({ embeddedLines, ocrLines }: ComparedGroup): IndexedLine[] {
+  /** The line's index in the file's order. */
   const fileIndex = embeddedLines[0]?.fileIndex ?? 0;
   return sortFromLeft(ocrLines).map((line) => ({ ...line, fileIndex }));
 }
@@ -160,7 +170,7 @@ function mergeGroup(
       return hasGarbledLine
         ? keepOcrLines(group)
         : keepEmbeddedLines(group, MIN_ALTERNATE_CONFIDENCE);
-    case 'doubtful':
+    case 'lowConfidence':
       return isLayerGarbled
         ? keepOcrLines(group)
         : keepEmbeddedLines(group, MIN_ALTERNATE_CONFIDENCE);
@@ -173,8 +183,8 @@ function mergeGroup(
   }
 }
 
-/** The engine also "reads" pictures, codes and scripts that it does not know. */
-function isBelievable(
+/** False if `line` is likely OCR output for a picture, a code or an unsupported script. */
+function isPlausibleLine(
   line: RecognizedLine,
   pageLines: readonly TextLine[],
   hasForeignScript: boolean,
@@ -199,19 +209,21 @@ export function mergeReadings(
     ocrLines,
   );
   const groups = compareGroups(allGroups.filter((group) => group.embeddedLines.length > 0));
-  const measure = (...relations: Relation[]): number =>
+  const measureOcrLength = (...relations: Relation[]): number =>
     joinLines(groups.flatMap((group) => (relations.includes(group.relation) ? group.ocrLines : [])))
       .length;
-  const isLayerGarbled = measure('garbled') > measure('equal', 'similar', 'foreign');
-  const damage = { isLayerGarbled, hasGarbledLine: measure('garbled') > 0 };
-  const hasForeignScript = measure('foreign') > measure('equal', 'similar', 'garbled');
+  const isLayerGarbled =
+    measureOcrLength('garbled') > measureOcrLength('equal', 'similar', 'foreign');
+  const layerDamage = { isLayerGarbled, hasGarbledLine: measureOcrLength('garbled') > 0 };
+  const hasForeignScript =
+    measureOcrLength('foreign') > measureOcrLength('equal', 'similar', 'garbled');
   const unmatchedCounts = countUnmatchedWords(
     groups.filter(({ relation }) => relation !== 'equal'),
   );
 
   const mergedLines = groups
     .flatMap((group) => {
-      if (group.ocrLines.length > 0) return mergeGroup(group, damage, unmatchedCounts);
+      if (group.ocrLines.length > 0) return mergeGroup(group, layerDamage, unmatchedCounts);
       return isLayerGarbled ? [] : keepEmbeddedLines(group, 1);
     })
     .sort((first, second) => first.fileIndex - second.fileIndex);
@@ -219,9 +231,11 @@ export function mergeReadings(
     .flatMap((group) => (group.embeddedLines.length === 0 ? group.ocrLines : []))
     .filter((line) => isLayerGarbled || !isDuplicate(line, unmatchedCounts));
   const pageLines = [...mergedLines, ...ocrOnlyLines];
-  const addedLines = ocrOnlyLines.filter((line) => isBelievable(line, pageLines, hasForeignScript));
+  const addedLines = ocrOnlyLines.filter((line) =>
+    isPlausibleLine(line, pageLines, hasForeignScript),
+  );
 
-  // A scan with a typed footer is read as any other scan, with its doubtful lines.
+  // A scan with a typed footer is ordered like any other scan, and keeps its low-confidence lines.
   const isScan = joinLines(addedLines).length > joinLines(mergedLines).length;
   if (!isScan) return arrangeInFileOrder<MergedLine>(mergedLines, addedLines);
   return arrangeLines(pageLines);

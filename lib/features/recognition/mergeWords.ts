@@ -6,7 +6,7 @@ import { getEnclosingBounds, getRight, type MergedLine, type TextLine } from './
 import { countAlphanumerics, getComparisonKey, getSimilarity, splitAtSpaces } from './words';
 
 const LIGATURE_PATTERNS = [/ff[il]?|f[il]/g, /ff[il]?|f[ilt]|t[it]/g];
-const MAX_PIECE_COUNT = 40;
+const MAX_FRAGMENT_COUNT = 40;
 // Kerning can keep two spaced letters together. "A or B is" and "x = f (y)" are not spaced.
 const MIN_SINGLE_LETTER_COUNT = 3;
 const MIN_SINGLE_LETTER_RATIO = 0.6;
@@ -28,7 +28,7 @@ interface PositionedWord extends Word {
   lineIndex: number;
 }
 
-/** Tells whether OCR's `key` may be shown, if the text layer has nothing in its position. */
+/** True if the OCR word with `key` may be added where the text layer has no word. */
 export type CanAddWord = (key: string) => boolean;
 
 function listWords(text: string): Word[] {
@@ -43,7 +43,9 @@ function joinTexts(words: readonly Word[], separator = ' '): string {
   return words.map((word) => word.text).join(separator);
 }
 
-/** The cells of a table are short too, but they are numbers or lines of their own. */
+/**
+ * True if `words` are mostly single letters of one line. Table cells are numbers or separate lines.
+ */
 function isLetterSpaced(words: readonly PositionedWord[]): boolean {
   const singleLetterCount = words.filter(({ text, key }) => text.length === 1 && key !== '').length;
   return (
@@ -54,7 +56,9 @@ function isLetterSpaced(words: readonly PositionedWord[]): boolean {
   );
 }
 
-/** Joins letter-spaced words ("I N V O I C E") and restores ligatures ("o ce") that OCR read. */
+/**
+ * Joins letter-spaced `words` ("I N V O I C E") and restores ligatures ("o ce") from `ocrWords`.
+ */
 function repairWords(
   words: readonly PositionedWord[],
   ocrWords: readonly Word[],
@@ -72,16 +76,17 @@ function repairWords(
     if (startIndex < nextIndex) continue;
     let repairedWord = word;
     let key = '';
-    const candidates = word.key === '' ? [] : words.slice(startIndex, startIndex + MAX_PIECE_COUNT);
-    for (const [offset, piece] of candidates.entries()) {
-      key += piece.key;
-      const ocrWord = piece.key !== '' && ocrWordsByDamagedKey.get(key);
+    const candidates =
+      word.key === '' ? [] : words.slice(startIndex, startIndex + MAX_FRAGMENT_COUNT);
+    for (const [offset, fragment] of candidates.entries()) {
+      key += fragment.key;
+      const ocrWord = fragment.key !== '' && ocrWordsByDamagedKey.get(key);
       if (!ocrWord) continue;
-      const pieces = candidates.slice(0, offset + 1);
+      const fragments = candidates.slice(0, offset + 1);
       const lacksLigature = key !== ocrWord.key;
-      if (!lacksLigature && !areAllSpaced && !isLetterSpaced(pieces)) continue;
+      if (!lacksLigature && !areAllSpaced && !isLetterSpaced(fragments)) continue;
       // Spaced letters keep their accents, which OCR can lose.
-      const text = lacksLigature ? ocrWord.text : joinTexts(pieces, '');
+      const text = lacksLigature ? ocrWord.text : joinTexts(fragments, '');
       repairedWord = { text, key: ocrWord.key, lineIndex: word.lineIndex };
       nextIndex = startIndex + offset + 1;
     }
@@ -90,7 +95,7 @@ function repairWords(
   return repairedWords;
 }
 
-/** Lists the `ocrWords` that are no reading of `words`, such as the value in a form's field. */
+/** Lists the `ocrWords` that are not a reading of `words`, such as the value in a form's field. */
 function listAddedWords(words: readonly Word[], ocrWords: readonly Word[]): Word[] {
   const key = joinKeys(words);
   const ocrKey = joinKeys(ocrWords);
@@ -117,7 +122,7 @@ function widenBounds(
   return { ...rowBounds, x, width: Math.max(nextX, getRight(ownBounds)) - x };
 }
 
-/** OCR can read letter-spaced text as spaced too. Search then still finds its first word. */
+/** Joins the spaced letters of `text`, so that search finds the word if OCR also read it spaced. */
 function collapseSpacedLetters(text: string): string {
   return text.replace(SPACED_LETTERS_PATTERN, (letters) => ` ${letters.replaceAll(' ', '')}`);
 }
@@ -126,7 +131,9 @@ function getWordsKey(text: string): string {
   return splitAtSpaces(text).map(getComparisonKey).filter(Boolean).join(' ');
 }
 
-/** Returns `line` with those of `readings` as its `alternateText` that search would tell from it. */
+/**
+ * Returns `line` with `alternateText` set to the `readings` whose words differ from `line.text`.
+ */
 export function addAlternateText<Line extends MergedLine>(
   line: Line,
   readings: readonly string[],
@@ -136,13 +143,17 @@ export function addAlternateText<Line extends MergedLine>(
   );
   if (differentReadings.length === 0) return line;
   const key = getWordsKey(line.text);
-  const alternates = new Set(differentReadings.filter((reading) => getWordsKey(reading) !== key));
-  return alternates.size > 0 ? { ...line, alternateText: [...alternates].join('\n') } : line;
+  const alternateTexts = new Set(
+    differentReadings.filter((reading) => getWordsKey(reading) !== key),
+  );
+  return alternateTexts.size > 0
+    ? { ...line, alternateText: [...alternateTexts].join('\n') }
+    : line;
 }
 
 /**
- * Merges two similar readings of one area word by word into `embeddedLines`.
- * The embedded word wins unless it is damaged.
+ * Merges `ocrLines` word by word into `embeddedLines`, a similar reading of the same area. An
+ * embedded word is kept unless it is damaged.
  */
 export function mergeWords<Line extends MergedLine>(
   embeddedLines: readonly Line[],

@@ -8,7 +8,7 @@ import {
   sortFromTop,
   type TextLine,
 } from './lineGeometry';
-import { removeSkew, type StraightLine } from './skew';
+import { removeSkew, type DeskewedLine } from './skew';
 
 // Both in line heights.
 const MAX_ROW_OFFSET = 0.6;
@@ -31,7 +31,9 @@ function isRightToLeft(lines: readonly TextLine[]): boolean {
   return rightToLeftCount > (text.match(/\p{L}/gu)?.length ?? 0) / 2;
 }
 
-/** Returns false also for lines that lie over each other. */
+/**
+ * True if `first` and `second` are vertically aligned, and overlap horizontally by at most half.
+ */
 export function isSameRow({ bounds: first }: TextLine, { bounds: second }: TextLine): boolean {
   const overlap = Math.min(getRight(first), getRight(second)) - Math.max(first.x, second.x);
   const offset = Math.abs(getCenterY(first) - getCenterY(second));
@@ -63,7 +65,7 @@ function groupIntoRows<Line extends TextLine>(lines: readonly Line[]): Line[][] 
 }
 
 function arrangeRows<Line>(
-  lines: readonly StraightLine<Line>[],
+  lines: readonly DeskewedLine<Line>[],
   direction: 1 | -1,
 ): ArrangedLine<Line>[] {
   const lineHeight = getMedianHeight(lines);
@@ -82,7 +84,7 @@ function arrangeRows<Line>(
 }
 
 function arrangeBlocks<Line>(
-  lines: readonly StraightLine<Line>[],
+  lines: readonly DeskewedLine<Line>[],
   direction: 1 | -1,
 ): ArrangedLine<Line>[] {
   const split = findColumnSplit(lines);
@@ -92,8 +94,8 @@ function arrangeBlocks<Line>(
 }
 
 /**
- * Puts lines in reading order by their bounds. Side-by-side lines share a row, as a receipt's label
- * and amount do, unless they belong to columns of prose. Sideways lines come last.
+ * Sorts `lines` into reading order by their bounds. Side-by-side lines share a row, as a receipt's
+ * label and amount do, unless they belong to columns of prose. Sideways lines come last.
  */
 export function arrangeLines<Line extends TextLine>(lines: readonly Line[]): ArrangedLine<Line>[] {
   const direction = isRightToLeft(lines) ? -1 : 1;

@@ -24,8 +24,9 @@ export interface RecognitionQueue extends Worker {
 }
 
 /**
- * Works off the page statuses in the database, so it resumes wherever it was interrupted. One image
- * step can take seconds, so embedded text, foreground steps and background steps each have a loop.
+ * Runs the steps whose status in the database is outstanding, so it resumes after an interruption.
+ * One image step can take seconds, so embedded text, foreground steps and background steps each
+ * have a loop.
  */
 export function createRecognitionQueue(dependencies: QueueDependencies): RecognitionQueue {
   const { appLifecycle, database, events, logger } = dependencies;
@@ -39,7 +40,7 @@ export function createRecognitionQueue(dependencies: QueueDependencies): Recogni
     try {
       await runStep(dependencies, pageStep);
     } catch (error) {
-      // iOS can abort the work of an app that is not in front. That step stays outstanding.
+      // iOS can abort the work of an app in the background. That step stays outstanding.
       if (wasAppInactive || deactivationCount > previousDeactivationCount) throw error;
       // No screen offers Retry for a background step.
       if (priority === BACKGROUND && isStorageFullError(error)) throw error;
@@ -96,11 +97,11 @@ export function createRecognitionQueue(dependencies: QueueDependencies): Recogni
     runBackgroundSteps,
   );
   const loops = [...foregroundLoops, backgroundLoop];
-  const wakeLoops = (): void => foregroundLoops.forEach((loop) => loop.wake());
+  const restartForegroundLoops = (): void => foregroundLoops.forEach((loop) => loop.wake());
   let unsubscribeFromLifecycle: (() => void) | null = null;
 
-  events.on('documentsChanged', wakeLoops);
-  events.on('recognitionRetried', wakeLoops);
+  events.on('documentsChanged', restartForegroundLoops);
+  events.on('recognitionRetried', restartForegroundLoops);
 
   return {
     async start() {
@@ -108,7 +109,7 @@ export function createRecognitionQueue(dependencies: QueueDependencies): Recogni
       unsubscribeFromLifecycle ??= appLifecycle.subscribe((state) => {
         isAppInactive = state === 'background';
         if (isAppInactive) deactivationCount++;
-        if (state === 'active') wakeLoops();
+        if (state === 'active') restartForegroundLoops();
       });
       await Promise.all(loops.map((loop) => loop.start()));
     },

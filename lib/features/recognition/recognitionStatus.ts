@@ -25,7 +25,6 @@ interface StepSummary {
   failedPageCount: number;
 }
 
-/** True while a page's or a document's step has neither succeeded nor failed. */
 export function isOutstanding(status: RecognitionStatus | undefined): boolean {
   return status === 'pending' || status === 'running';
 }
@@ -51,7 +50,7 @@ function summarizeStep(groups: readonly StatusGroup[], step: RecognitionStep): S
   return { status, finishedPageCount, failedPageCount };
 }
 
-/** A document's step is `failed` once every page is finished and at least one has failed. */
+/** A step of `documentId` is `failed` once every page is finished and at least one has failed. */
 export async function getRecognitionSummary(
   reader: SqlReader,
   documentId: string,
@@ -74,7 +73,7 @@ export async function getRecognitionSummary(
   };
 }
 
-/** Queues the document's failed steps again. Pages that succeeded keep their results. */
+/** Resets the failed steps of `documentId` to `pending`. Other pages keep their results. */
 export async function retryRecognition(
   { database, events }: Dependencies<'database' | 'events'>,
   documentId: string,

@@ -10,7 +10,7 @@ import type { RecognizedText } from './recognizePageText';
 /** A step whose progress and failure the screens show. */
 export type RecognitionStep = 'codeScan' | 'ocr';
 
-/** A background step reads a page again that already has a result. */
+/** A background step reprocesses a page that already has a result. */
 export type QueueStep = RecognitionStep | 'backgroundCodeScan' | 'backgroundOcr';
 
 export const STATUS_COLUMNS: Record<QueueStep, string> = {
@@ -21,18 +21,18 @@ export const STATUS_COLUMNS: Record<QueueStep, string> = {
 };
 
 export interface Priority {
-  /** The order within a document. Codes come first: sending a ticket to the watch waits for them. */
+  /** The order within a document. Codes come first, because sending to the watch waits for them. */
   steps: readonly QueueStep[];
   documentOrder: string;
 }
 
-/** A ticket does not wait for a manual. */
+/** Shortest first, so that a long document does not delay a one-page ticket. */
 export const FOREGROUND: Priority = {
   steps: ['codeScan', 'ocr'],
   documentOrder: 'page_count, updated_at DESC',
 };
 
-/** A new document does not wait for a whole upgraded library. */
+/** Newest first, so that the pages of an upgraded library do not delay a new document. */
 export const BACKGROUND: Priority = {
   steps: ['backgroundCodeScan', 'backgroundOcr'],
   documentOrder: 'updated_at DESC',
@@ -44,8 +44,8 @@ export interface PageStep {
 }
 
 /**
- * Repeats the condition of the step's partial index, so that SQLite uses it. A step that is still
- * `running` when the queue looks for work was interrupted.
+ * Repeats the condition of the partial index of `step`, so that SQLite uses it. A step that is
+ * still `running` when the queue selects work was interrupted.
  */
 function getOutstandingCondition(step: QueueStep): string {
   return `${STATUS_COLUMNS[step]} IN ('pending', 'running')`;
@@ -101,7 +101,7 @@ export async function setStepStatuses(
   );
 }
 
-/** Marks the document's next outstanding step as running. Returns null if there is none. */
+/** Marks the first outstanding one of the `steps` of `documentId` as running, or returns null. */
 export function claimNextStep(
   database: Database,
   documentId: string,
@@ -123,7 +123,7 @@ export function claimNextStep(
   });
 }
 
-/** Returns false if the page was deleted or its pixels changed since the step was claimed. */
+/** False if `page` was deleted or its pixels changed since `step` was claimed. */
 export async function isStepCurrent(reader: SqlReader, { page, step }: PageStep): Promise<boolean> {
   const currentPage = await getPage(reader, page.id);
   return (

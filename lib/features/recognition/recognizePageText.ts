@@ -12,7 +12,7 @@ import type { RecognizedLine } from '@/lib/services/textRecognizer';
 import { listReadableLines } from './embeddedText';
 import { arrangeInFileOrder } from './fileOrder';
 import { isUpright, type MergedLine, type TextLine } from './lineGeometry';
-import { locateLines } from './locateLines';
+import { assignOcrBounds } from './assignOcrBounds';
 import { mergeReadings } from './mergeReadings';
 import { arrangeLines, joinArrangedLines, type ArrangedLine } from './readingOrder';
 import {
@@ -50,7 +50,7 @@ function createPageText(
   return { ...createPlainText(joinArrangedLines(arrangedLines)), alternateText, lines };
 }
 
-/** Returns the lines that have bounds, in pixels of `image`. */
+/** Returns the `lines` that have bounds, in pixels of `image`. */
 function mapToImage(lines: readonly EmbeddedLine[], image: PageImage): TextLine[] {
   const { width, height } = getEditedSize(image);
   const mapFromSource = createBoundsMapping(getUneditedPage(image), image);
@@ -63,14 +63,14 @@ function joinTexts(lines: readonly { text: string }[]): string {
   return lines.map((line) => line.text).join('\n');
 }
 
-/** Returns the text of the page's text layer alone, or null if it has none that is readable. */
+/** Returns the text of the text layer of `page`, or null if none of it is readable. */
 export function readEmbeddedText(page: Page): RecognizedText | null {
   const lines = listReadableLines(page);
   if (lines.length === 0) return null;
   if (!page.embeddedBounds) return createPlainText(joinTexts(lines));
   const source = getUneditedPage(page);
   const uprightLength = joinTexts(mapToImage(lines, source).filter(isUpright)).length;
-  // The cells of a sideways table share a row in either direction of turning.
+  // The cells of a sideways table share a row after a rotation by either 90 or 270 degrees.
   const image = uprightLength > joinTexts(lines).length / 2 ? source : rotatePageBy(source, 90);
   return createPageText(page, image, arrangeInFileOrder(mapToImage(lines, image)));
 }
@@ -94,10 +94,10 @@ function arrangeReadings(
   if (page.embeddedBounds) return mergeReadings(mapToImage(embeddedLines, image), lines);
   const texts = embeddedLines.map((line) => line.text);
   const orderedLines = arrangeLines(lines).map(({ line }) => line);
-  return mergeReadings(locateLines(texts, orderedLines), lines);
+  return mergeReadings(assignOcrBounds(texts, orderedLines), lines);
 }
 
-/** Runs OCR, and merges its reading with the page's text layer. */
+/** Runs OCR on `page`, and merges the result with its text layer. */
 export async function recognizePageText(
   dependencies: OcrDependencies,
   page: Page,
@@ -105,18 +105,21 @@ export async function recognizePageText(
   if (page.isDrawn) return readEmbeddedText(page) ?? createPlainText('');
   const embeddedLines = listReadableLines(page);
   const knownText = joinTexts(embeddedLines) || page.ocrText;
-  // A script that the engine may not know reads as badly in every rotation.
+  // If the engine does not support the script, its confidence is low in every rotation.
   const isNonLatin = hasNonLatinScript(knownText);
-  const reading = await (isNonLatin ? recognizeLines : recognizeUprightLines)(dependencies, page);
-  const isUnread =
+  const reading = isNonLatin
+    ? await recognizeLines(dependencies, page)
+    : await recognizeUprightLines(dependencies, page);
+  const isUnrecognized =
     reading.lines.length === 0 || (isNonLatin && !hasNonLatinScript(joinTexts(reading.lines)));
 
   // A stored text can come from another phone's engine, through a backup.
-  if (isUnread && embeddedLines.length === 0) return createPlainText(knownText, page.ocrLanguage);
+  if (isUnrecognized && embeddedLines.length === 0)
+    return createPlainText(knownText, page.ocrLanguage);
   if (reading.lines.length === 0) return readEmbeddedText(page) ?? createPlainText('');
   return {
     ...createPageText(page, reading.image, arrangeReadings(page, embeddedLines, reading)),
-    ocrLanguage: isUnread ? null : getMajorityLanguage(reading.lines),
-    uprightRotation: !isUnread && hasHorizontalText(reading) ? reading.image.rotation : null,
+    ocrLanguage: isUnrecognized ? null : getMajorityLanguage(reading.lines),
+    uprightRotation: !isUnrecognized && hasHorizontalText(reading) ? reading.image.rotation : null,
   };
 }

@@ -12,11 +12,11 @@ import { countAlphanumerics } from './words';
 
 export type OcrDependencies = EngineImageDependencies & Dependencies<'textRecognizer'>;
 
-// Upside-down text reads as gibberish with a confidence of up to 0.7, depending on its font. Such a
-// confidence therefore tells only that the lines are horizontal.
+// OCR of upside-down text has a confidence of up to 0.7, depending on the font. Such a confidence
+// therefore shows only that the lines are horizontal.
 const MIN_HORIZONTAL_CONFIDENCE = 0.5;
 const MIN_UPRIGHT_CONFIDENCE = 0.8;
-// Another rotation must read clearly better than the page as the owner saved it.
+// Another rotation must exceed the score of the best one so far by this factor.
 const MIN_SCORE_GAIN = 1.25;
 
 export interface OcrReading {
@@ -26,7 +26,7 @@ export interface OcrReading {
   lines: RecognizedLine[];
   /** The mean over all characters, in which a line that is not upright counts as 0. */
   confidence: number;
-  /** The square of the confidence favors a few certain characters over many doubtful ones. */
+  /** The sum of each character's squared confidence, which favors few confident characters. */
   score: number;
 }
 
@@ -57,7 +57,7 @@ async function recognizeStrips(
   return pageLines;
 }
 
-/** Runs OCR on the page as it is. */
+/** Runs OCR on `image` in its current rotation. */
 export async function recognizeLines(
   dependencies: OcrDependencies,
   image: PageImage,
@@ -67,11 +67,11 @@ export async function recognizeLines(
   let confidenceSum = 0;
   let score = 0;
   for (const line of lines) {
-    const count = countAlphanumerics(line.text);
+    const lineCharacterCount = countAlphanumerics(line.text);
     const confidence = isUpright(line) ? (line.confidence ?? 1) : 0;
-    characterCount += count;
-    confidenceSum += count * confidence;
-    score += count * confidence ** 2;
+    characterCount += lineCharacterCount;
+    confidenceSum += lineCharacterCount * confidence;
+    score += lineCharacterCount * confidence ** 2;
   }
   return { image, lines, confidence: confidenceSum / Math.max(1, characterCount), score };
 }
@@ -80,13 +80,13 @@ export function hasHorizontalText({ confidence }: OcrReading): boolean {
   return confidence >= MIN_HORIZONTAL_CONFIDENCE;
 }
 
-/** Doubtful text in horizontal lines is more likely upside down than sideways. */
+/** Lists the rotations to try. If most `lines` are horizontal, 180 degrees is the likeliest. */
 function listOtherRotations(lines: readonly RecognizedLine[]): Rotation[] {
   const horizontalLines = lines.filter(({ bounds }) => bounds.width > bounds.height);
   return horizontalLines.length > lines.length / 2 ? [180, 90, 270] : [90, 270, 180];
 }
 
-/** Runs OCR in each rotation that could read better than those before, and returns the best. */
+/** Runs OCR on `page` in each rotation that could score higher, and returns the best reading. */
 export async function recognizeUprightLines(
   dependencies: OcrDependencies,
   page: PageImage,

@@ -9,21 +9,21 @@ import { isOutstanding } from './recognitionStatus';
 import { isStepCurrent, setStepStatuses, storePageText, type PageStep } from './recognitionSteps';
 import { readEmbeddedText, recognizePageText, type RecognizedText } from './recognizePageText';
 import type { OcrDependencies } from './recognizeUprightLines';
-import { turnUpright } from './turnUpright';
+import { rotateUpright } from './rotateUpright';
 
 export type StepDependencies = OcrDependencies &
   Dependencies<'codeDetector' | 'database' | 'events'>;
 
-/** Commits what `store` writes, unless the page was edited or deleted meanwhile. */
+/** Commits `storeResult`, unless the page of `pageStep` was edited or deleted in the meantime. */
 async function finishStep(
   { database, events }: StepDependencies,
   pageStep: PageStep,
-  store: (transaction: Transaction) => Promise<void>,
+  storeResult: (transaction: Transaction) => Promise<void>,
 ): Promise<void> {
   const { page } = pageStep;
   const isCommitted = await database.runTransaction(async (transaction) => {
     if (!(await isStepCurrent(transaction, pageStep))) return false;
-    await store(transaction);
+    await storeResult(transaction);
     await indexPage(transaction, page.id);
     return true;
   });
@@ -41,7 +41,7 @@ async function storeTextAndQueueOcr(
   await setStepStatuses(transaction, pageId, { ocr: 'done', backgroundOcr: 'pending' });
 }
 
-/** Stores the page's embedded text, if it is readable, and leaves OCR to the background. */
+/** Stores the embedded text of `pageId`, if it is readable, and queues background OCR. */
 export async function storeEmbeddedText(
   { database, events }: StepDependencies,
   pageId: string,
@@ -57,7 +57,7 @@ export async function storeEmbeddedText(
   if (documentId) events.emit('recognitionChanged', { documentId, pageId });
 }
 
-/** A result completes both the foreground and the background step of its kind. */
+/** Runs `pageStep`. A result completes both the foreground and the background step of its kind. */
 export async function runStep(dependencies: StepDependencies, pageStep: PageStep): Promise<void> {
   const { page, step } = pageStep;
   if (step === 'codeScan' || step === 'backgroundCodeScan') {
@@ -78,13 +78,13 @@ export async function runStep(dependencies: StepDependencies, pageStep: PageStep
   }
 
   const pageText = await recognizePageText(dependencies, page);
-  let isTurned = false;
+  let isRotated = false;
   await finishStep(dependencies, pageStep, async (transaction) => {
     await storePageText(transaction, page.id, pageText);
     await setStepStatuses(transaction, page.id, { ocr: 'done', backgroundOcr: 'done' });
-    isTurned = await turnUpright(transaction, pageStep);
+    isRotated = await rotateUpright(transaction, pageStep);
   });
-  if (isTurned) dependencies.events.emit('documentsChanged', { documentIds: [page.documentId] });
+  if (isRotated) dependencies.events.emit('documentsChanged', { documentIds: [page.documentId] });
 }
 
 export function failStep(dependencies: StepDependencies, pageStep: PageStep): Promise<void> {

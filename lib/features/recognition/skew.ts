@@ -12,21 +12,23 @@ import {
 // About 6 degrees, in steps of about 0.15 degrees.
 const MAX_SLOPE = 0.1;
 const SLOPE_STEP = 0.0025;
-// In line heights: how far apart two centers can be and still count as one row.
+// The maximum distance between the centers of one row, in line heights.
 const ALIGNMENT_TOLERANCE = 0.4;
-// Rows are evenly spaced, so a steeper slope can align each line with the next row's. It must
-// therefore align clearly more.
+// Rows are evenly spaced, so a steeper slope can align each line with the next row. A slope must
+// therefore exceed the score of slope 0 by this factor.
 const MIN_SCORE_GAIN = 1.15;
 // Each of these is compared with every line. The leftmost lines span the longest distances.
 const MAX_ANCHOR_LINE_COUNT = 150;
 
-/** The bounds of a sloped line grow in height with its width, which limits the possible slope. */
+/**
+ * Returns the steepest slope that `lines` allow: a line's bounds are at least slope × width high.
+ */
 function getSlopeLimit(lines: readonly TextLine[]): number {
   const ratios = lines.map(({ bounds }) => bounds.height / bounds.width);
   return Math.min(MAX_SLOPE, getQuantile(ratios, 0));
 }
 
-/** Lists the offsets between side-by-side lines that some slope could put in one row. */
+/** Lists the offsets between side-by-side `lines` that a slope up to `slopeLimit` could align. */
 function listCenterOffsets(lines: readonly TextLine[], slopeLimit: number): Point[] {
   const offsets: Point[] = [];
   const anchorLines = [...lines]
@@ -43,11 +45,11 @@ function listCenterOffsets(lines: readonly TextLine[], slopeLimit: number): Poin
   return offsets;
 }
 
-/** Returns the slope under which the most side-by-side lines share a row. */
+/** Returns the slope at which the most side-by-side `lines` share a row. */
 function estimateSlope(lines: readonly TextLine[]): number {
   const angles = lines.flatMap(({ angle }) => angle ?? []);
   const reportedSlope = Math.tan((getQuantile(angles, 0.5) * Math.PI) / 180);
-  // An engine can report 0 for a slightly sloped line, so only a steep angle is taken as it is.
+  // An engine can report 0 for a slightly sloped line, so only a steep angle is used directly.
   if (Math.abs(reportedSlope) > MAX_SLOPE) return reportedSlope;
 
   const slopeLimit = getSlopeLimit(lines);
@@ -59,22 +61,22 @@ function estimateSlope(lines: readonly TextLine[]): number {
       0,
     );
 
-  let best = { slope: 0, score: MIN_SCORE_GAIN * getScore(0) };
+  let bestFit = { slope: 0, score: MIN_SCORE_GAIN * getScore(0) };
   for (let magnitude = SLOPE_STEP; magnitude <= slopeLimit; magnitude += SLOPE_STEP) {
     for (const slope of [magnitude, -magnitude]) {
       const score = getScore(slope);
-      if (score > best.score) best = { slope, score };
+      if (score > bestFit.score) bestFit = { slope, score };
     }
   }
-  return best.slope;
+  return bestFit.slope;
 }
 
-/** A line as it would lie on a straight page. */
-export interface StraightLine<Line> extends TextLine {
+/** A line with the skew removed from its bounds. */
+export interface DeskewedLine<Line> extends TextLine {
   source: Line;
 }
 
-export function removeSkew<Line extends TextLine>(lines: readonly Line[]): StraightLine<Line>[] {
+export function removeSkew<Line extends TextLine>(lines: readonly Line[]): DeskewedLine<Line>[] {
   const slope = estimateSlope(lines);
   return lines.map((source) => {
     const { text, bounds } = source;

@@ -9,7 +9,7 @@ const WORD_PATTERN = new RegExp(
 const NON_LATIN_PATTERN = /[\u0370-\u1cff\u1f00-\u1fff\u2e80-\ud7ff\ufb1d-\ufdff\ufe70-\ufefc]/g;
 const MIN_NON_LATIN_RATIO = 0.2;
 
-/** Counts runs of two or more letters. Numbers and symbols are not words. */
+/** Counts the runs of two or more letters in `text`. Numbers and symbols are not words. */
 export function countWords(text: string): number {
   return text.match(WORD_PATTERN)?.length ?? 0;
 }
@@ -27,7 +27,7 @@ export function splitAtSpaces(text: string): string[] {
   return text.match(/\S+/g) ?? [];
 }
 
-/** Keeps the letters and digits, without case and accents: what two readings are compared by. */
+/** Returns the letters and digits of `text` without case and accents, for comparing readings. */
 export function getComparisonKey(text: string): string {
   return text
     .normalize('NFKD')
@@ -35,7 +35,7 @@ export function getComparisonKey(text: string): string {
     .replace(/[^\p{L}\p{N}]+/gu, '');
 }
 
-/** Lists each substring of `length` characters, or a shorter `key` itself. */
+/** Lists each substring of `key` of `length` characters, or `key` itself if it is shorter. */
 export function listNgrams(key: string, length: number): string[] {
   if (key.length <= length) return key === '' ? [] : [key];
   return Array.from({ length: key.length - length + 1 }, (_, index) =>
@@ -43,12 +43,14 @@ export function listNgrams(key: string, length: number): string[] {
   );
 }
 
-/** Returns the share, from 0 to 1, of the shorter key's character pairs that the longer key has. */
+/**
+ * Returns the fraction of the bigrams of the shorter of `firstKey` and `secondKey` in the longer.
+ */
 export function getSimilarity(firstKey: string, secondKey: string): number {
   const [shortKey, longKey] =
     firstKey.length <= secondKey.length ? [firstKey, secondKey] : [secondKey, firstKey];
   if (longKey.includes(shortKey)) return 1;
-  const longPairs = new Set(listNgrams(longKey, 2));
-  const shortPairs = listNgrams(shortKey, 2);
-  return shortPairs.filter((pair) => longPairs.has(pair)).length / shortPairs.length;
+  const longBigrams = new Set(listNgrams(longKey, 2));
+  const shortBigrams = listNgrams(shortKey, 2);
+  return shortBigrams.filter((bigram) => longBigrams.has(bigram)).length / shortBigrams.length;
 }

@@ -1,6 +1,6 @@
-// A font with a wrong Unicode map can give Greek or Cyrillic letters for Latin glyphs. An engine
-// that knows only Latin can also be certain of real Greek or Cyrillic, but then it reads each letter
-// as the Latin one of the same shape: "МОСКВА" as "MOCKBA".
+// A font with a wrong Unicode map can yield Greek or Cyrillic letters for Latin glyphs. A
+// Latin-only engine can also have high confidence for real Greek or Cyrillic, but then it reads
+// each letter as the Latin one of the same shape: "МОСКВА" as "MOCKBA".
 
 const GREEK_OR_CYRILLIC_PATTERN = /[\u0370-\u052f]/;
 // Each pair is a Cyrillic or Greek letter and the lowercase Latin letter that OCR reads it as.
@@ -14,7 +14,7 @@ const LATIN_LOOKALIKES = new Map(
 );
 
 // A shorter line has too few repeated letters to show that its substitution is consistent.
-const MIN_PROOF_LENGTH = 12;
+const MIN_PAIR_COUNT = 12;
 const MIN_CONTRADICTION_COUNT = 3;
 const MIN_CONTRADICTION_RATIO = 1 / 3;
 const MIN_DECODED_RATIO = 0.75;
@@ -34,7 +34,7 @@ function listLetterPairs({ embeddedText, ocrText }: ReadingPair): [string, strin
 }
 
 /** True if `pairs` are a one-to-one substitution that contradicts the letters' shapes. */
-function provesWrongMapping(pairs: readonly [string, string][]): boolean {
+function isWrongMapping(pairs: readonly [string, string][]): boolean {
   const substitutions = new Map(pairs);
   const isOneToOne =
     pairs.every(([letter, ocrLetter]) => substitutions.get(letter) === ocrLetter) &&
@@ -44,7 +44,7 @@ function provesWrongMapping(pairs: readonly [string, string][]): boolean {
     ([letter, ocrLetter]) => LATIN_LOOKALIKES.get(letter) !== ocrLetter.toLowerCase(),
   ).length;
   return (
-    pairs.length >= MIN_PROOF_LENGTH &&
+    pairs.length >= MIN_PAIR_COUNT &&
     isOneToOne &&
     contradictionCount >= MIN_CONTRADICTION_COUNT &&
     contradictionCount >= MIN_CONTRADICTION_RATIO * lookalikePairs.length
@@ -52,13 +52,13 @@ function provesWrongMapping(pairs: readonly [string, string][]): boolean {
 }
 
 /**
- * Derives a page's wrong mapping from `certainReadings`, and returns a test of whether that mapping
- * turns a line's embedded text into its OCR text. The test also covers lines too short for a proof.
+ * Derives a page's wrong mapping from `certainReadings`, and returns a predicate for whether it
+ * converts a line's embedded text to its OCR text, also for lines under `MIN_PAIR_COUNT` letters.
  */
 export function createWrongScriptTest(
   certainReadings: readonly ReadingPair[],
 ): (readings: ReadingPair) => boolean {
-  const mapping = new Map(certainReadings.map(listLetterPairs).filter(provesWrongMapping).flat());
+  const mapping = new Map(certainReadings.map(listLetterPairs).filter(isWrongMapping).flat());
   return (readings) => {
     const pairs = listLetterPairs(readings);
     const decodedPairs = pairs.filter(([letter, ocrLetter]) => mapping.get(letter) === ocrLetter);

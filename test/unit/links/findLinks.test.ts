@@ -13,7 +13,7 @@ it.each([
   expect(links).toEqual([expectedLink]);
 });
 
-it('gives a link without a scheme an https target', () => {
+it('adds https to a link without a scheme', () => {
   expect(findLinks('www.example.com/a')[0].value).toBe('https://www.example.com/a');
 });
 
@@ -56,7 +56,7 @@ describe('a link at the end of a line', () => {
     'https://news.example.org/2027/how-to-cla\nim-a-refund',
     'https://news.example.org/2027/how-to-claim\n-a-refund',
     'https://docs.example.com/document/d/1aB3xYz\nErTy_77uIoP',
-  ])('is found whole in %j', (link) => {
+  ])('is found complete in %j', (link) => {
     expect(findLinksAsShown(`${link} before you travel.`)).toEqual([
       { text: link, value: link.replaceAll('\n', '') },
     ]);

@@ -105,19 +105,19 @@ describe('similar words', () => {
     expect(result).toMatchObject({ matches: [{ pageIndex: 1 }], isApproximate: true });
   });
 
-  it('are left out when any page has an exact match', async () => {
+  it('are excluded when any page has an exact match', async () => {
     const result = await findQuery(createPages('Beitragsrechnung', 'Rechnung'), RECHNUNG);
 
     expect(result).toMatchObject({ matches: [{ pageIndex: 1 }], isApproximate: false });
   });
 
-  it('are left out when one of the words is nowhere in the document', async () => {
+  it('are excluded when one of the words is nowhere in the document', async () => {
     const query = { text: 'rechnung zeppelin', mode: 'phrase' };
 
     expect((await findQuery(createPages('Beitragsrechnung'), query)).matches).toEqual([]);
   });
 
-  it('are left out for the words of an exact result, which can have matched the title', async () => {
+  it('are excluded for the words of an exact result, which can have matched the title', async () => {
     const query = { text: 'lease', mode: 'words' };
 
     expect((await findQuery(createPages('Please sign'), query)).matches).toEqual([]);
@@ -140,7 +140,7 @@ describe('a line’s alternate reading', () => {
     return matches.map(({ start, end }) => pageTexts[0].text.slice(start, end));
   }
 
-  it('matches as the whole line that is shown', async () => {
+  it('matches as the entire displayed line', async () => {
     const matchedTexts = await findInLines(
       'flight',
       'Gate 4',

@@ -1,7 +1,7 @@
 import { listRangeBounds } from '@/lib/features/reading/lineRanges';
 import { createPageWithLines } from '@/test/support/pageLines';
 
-it('marks the line that holds the range, not an earlier one with the same text', () => {
+it('marks the line that contains the range, not an earlier one with the same text', () => {
   const { text, lines } = createPageWithLines('Tank', 'Valve', 'Tank');
 
   expect(listRangeBounds(text, lines, { start: 11, end: 15 })).toEqual([lines[2].bounds]);

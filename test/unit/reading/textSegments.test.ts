@@ -4,7 +4,7 @@ it('returns plain text as one segment', () => {
   expect(splitIntoSegments('Rent', [], [])).toEqual([{ start: 0, text: 'Rent' }]);
 });
 
-it('keeps the whole link on each part of it that a match splits', () => {
+it('keeps the entire link on each part of it that a match splits', () => {
   const link = { start: 4, end: 15, value: 'https://example.com' };
   const match = { start: 4, end: 8 };
 

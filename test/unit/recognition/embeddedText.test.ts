@@ -26,7 +26,7 @@ it.each([
   ['replacement characters', PROSE.replaceAll('e', '\ufffd')],
   ['byte-swapped UTF-16', Buffer.from(PROSE, 'utf16le').swap16().toString('utf16le')],
   ['glyph indexes shown as punctuation', '!"#$ %&AB( )*+,CD '.repeat(20)],
-])('leaves a page with %s to OCR', (_description, text) => {
+])('returns no text for a page with %s', (_description, text) => {
   expect(readText(text)).toBe('');
 });
 
@@ -53,6 +53,6 @@ it.each([
   expect(readText(text)).toBe(expectedText);
 });
 
-it.each(['It´s Peter´s', 'Run `add` first', 'L´été à l´eau'])('leaves %s as it is', (text) => {
+it.each(['It´s Peter´s', 'Run `add` first', 'L´été à l´eau'])('leaves %s unchanged', (text) => {
   expect(readText(text)).toBe(text);
 });

@@ -55,13 +55,13 @@ it.each([0, 1, -2, 4])('puts each label beside its amount at a skew of %i degree
   expect(listRows(lines)).toEqual(RECEIPT_ROWS);
 });
 
-it("follows the engine's angle on a steeply skewed photo", () => {
+it("uses the engine's angle on a steeply skewed photo", () => {
   const lines = createReceipt().map((line) => ({ ...rotateLine(line, 12), angle: 12 }));
 
   expect(listRows(lines)).toEqual(RECEIPT_ROWS);
 });
 
-it.each([0, 2, -3])('reads prose columns in turn at a skew of %i degrees', (degrees) => {
+it.each([0, 2, -3])('reads prose columns sequentially at a skew of %i degrees', (degrees) => {
   const lines = [
     createLine('A heading that spans all of the columns', 100, 0, 800),
     ...createColumn('First', 0, 1),
@@ -84,7 +84,7 @@ it('keeps the rows of a table below two columns of prose', () => {
   ]);
 });
 
-it('reads two lists in turn when their lines do not align', () => {
+it('reads two lists sequentially when their lines do not align', () => {
   const lines = [
     ...ITEMS.map((item, index) => createLine(item, 0, index)),
     ...ITEMS.map((item, index) => createLine(`Or ${item}`, 400, index * 1.3 + 0.4)),
@@ -93,7 +93,7 @@ it('reads two lists in turn when their lines do not align', () => {
   expect(listRows(lines)).toEqual(listTexts(lines));
 });
 
-it("keeps a form's worded values beside their labels", () => {
+it("keeps a form's text values beside their labels", () => {
   const lines = ITEMS.flatMap((item, index) => [
     createLine(item, 0, index),
     createLine('In stock', 400, index),

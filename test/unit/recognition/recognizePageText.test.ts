@@ -8,7 +8,7 @@ function createLine(text, fields = {}) {
   return { text, bounds, confidence: 0.9, language: null, ...fields };
 }
 
-/** `getLines` stands for the engine. It gets the transform that produced the engine's image. */
+/** `getLines` replaces the engine. It receives the transform that produced the engine's image. */
 async function recognizePage(pageFields, getLines) {
   const dependencies = await createTestDependencies();
   const { pages } = await seedDocument(dependencies, { pages: [pageFields] });
@@ -31,7 +31,7 @@ it('reads an upright page once', async () => {
 
 it.each([
   [90, 'nothing', []],
-  [180, 'doubtful text', [createLine('aSe37 lequapisay', { confidence: 0.3 })]],
+  [180, 'low-confidence text', [createLine('aSe37 lequapisay', { confidence: 0.3 })]],
   [180, 'inverted lines', [createLine('Lease, inverted', { angle: 179 })]],
   [
     270,
@@ -50,7 +50,7 @@ it.each([
 );
 
 it.each([90, 180, 270])(
-  'finds text at %i degrees that reads as gibberish of confidence 0.7 upside down',
+  'finds text at %i degrees that is misread with confidence 0.7 when upside down',
   async (uprightRotation) => {
     const pageText = await recognizePage({}, ({ rotation }) => {
       if (rotation === uprightRotation) return [createLine('Residential Lease')];
@@ -62,7 +62,7 @@ it.each([90, 180, 270])(
   },
 );
 
-it('reads a doubtful upright page only twice', async () => {
+it('reads a low-confidence upright page only twice', async () => {
   const { transforms } = await recognizePage({}, () => [createLine('Lease', { confidence: 0.7 })]);
 
   expect(transforms.map(({ rotation }) => rotation)).toEqual([0, 180]);
@@ -72,7 +72,7 @@ it('records no upright rotation for a page without text', async () => {
   expect((await recognizePage({}, () => [])).uprightRotation).toBeNull();
 });
 
-it('gives the bounds of a sideways line in fractions of the page as it is shown', async () => {
+it('returns the bounds of a sideways line in fractions of the edited page', async () => {
   const page = { sourceWidth: 1000, sourceHeight: 2000 };
   const line = createLine('Lease', { bounds: { x: 200, y: 100, width: 600, height: 50 } });
 
@@ -119,7 +119,7 @@ describe('a receipt ten times as long as wide', () => {
     expect(transforms.map(({ outputSize }) => outputSize.width)).toEqual(Array(5).fill(1500));
   });
 
-  it('has bounds in fractions of the whole receipt', async () => {
+  it('has bounds in fractions of the entire receipt', async () => {
     const { lines } = await recognizePage(receipt, getVisibleLines);
 
     expect(lines.map(({ bounds }) => bounds.y)).toEqual(
@@ -138,7 +138,7 @@ it.each([
   [['en', 'de', 'de'], 'de'],
   [['und', 'und', 'fr'], 'fr'],
   [[null], null],
-])('gives lines in %j the language %s', async (languages, expectedLanguage) => {
+])('detects for lines in %j the language %s', async (languages, expectedLanguage) => {
   const { ocrLanguage } = await recognizePage({}, () =>
     languages.map((language) => createLine('Text', { language })),
   );

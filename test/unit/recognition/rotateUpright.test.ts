@@ -46,7 +46,7 @@ async function readFirstPage(documentId) {
   return (await listPages(dependencies.database, documentId))[0];
 }
 
-async function recognize(documentId) {
+async function recognizeFirstPage(documentId) {
   await queue.start();
   await queue.waitUntilIdle();
   return readFirstPage(documentId);
@@ -56,35 +56,37 @@ function rotateFirstPage(draft) {
   return applyEdit(draft, { type: 'rotate', pageIds: [draft.pages[0].id] });
 }
 
-it.each([90, 180, 270])('turns a page that reads upright at %i degrees', async (rotation) => {
+it.each([90, 180, 270])('rotates a page that reads upright at %i degrees', async (rotation) => {
   setUprightRotation(rotation);
 
-  expect(await recognize(await saveFile())).toMatchObject({ rotation, ocrText: TEXT });
+  expect(await recognizeFirstPage(await saveFile())).toMatchObject({ rotation, ocrText: TEXT });
 });
 
-it('turns a PDF page at its first OCR', async () => {
+it('rotates a PDF page at its first OCR', async () => {
   setUprightRotation(180);
   const embeddedText = 'The tenant shall pay the rent on the first day. '.repeat(3).trim();
 
-  const page = await recognize(await saveFile(createPdfFile(dependencies, [{ embeddedText }])));
+  const page = await recognizeFirstPage(
+    await saveFile(createPdfFile(dependencies, [{ embeddedText }])),
+  );
 
   expect(page.rotation).toBe(180);
 });
 
-it('turns the lines with the page, without a second OCR', async () => {
+it('rotates the lines with the page, without a second OCR', async () => {
   const recognizeLines = setUprightRotation(180);
 
-  const { lines } = await recognize(await saveFile());
+  const { lines } = await recognizeFirstPage(await saveFile());
 
   expect(lines[0].bounds).toMatchObject({ y: 0.05, height: 0.025 });
   expect(recognizeLines.mock.calls.length).toBeLessThanOrEqual(4);
 });
 
-it('turns the codes with the page', async () => {
+it('rotates the codes with the page', async () => {
   setUprightRotation(90);
   const documentId = await saveFile();
 
-  await recognize(documentId);
+  await recognizeFirstPage(documentId);
 
   const [code] = await listCodes(dependencies.database, documentId);
   expect(code.bounds).toEqual({ x: 0.88, y: 0.04, width: 0.1, height: 0.2 });
@@ -94,7 +96,7 @@ it('marks the document as edited', async () => {
   setUprightRotation(90);
   const documentId = await saveFile();
 
-  await recognize(documentId);
+  await recognizeFirstPage(documentId);
 
   expect((await getDocument(dependencies.database, documentId)).isEdited).toBe(true);
 });
@@ -103,18 +105,18 @@ it('leaves a typed PDF unedited', async () => {
   setUprightRotation(180);
   const documentId = await saveFile(createPdfFile(dependencies, [{ embeddedText: TEXT }]));
 
-  await recognize(documentId);
+  await recognizeFirstPage(documentId);
 
   expect((await getDocument(dependencies.database, documentId)).isEdited).toBe(false);
 });
 
-it('tells the screens and the watch that the document changed', async () => {
+it('emits documentsChanged', async () => {
   setUprightRotation(90);
   const documentId = await saveFile();
   const listener = jest.fn();
   dependencies.events.on('documentsChanged', listener);
 
-  await recognize(documentId);
+  await recognizeFirstPage(documentId);
 
   expect(listener).toHaveBeenCalledWith({ documentIds: [documentId] });
 });
@@ -122,16 +124,16 @@ it('tells the screens and the watch that the document changed', async () => {
 it('keeps a rotation that the user chose', async () => {
   setUprightRotation(180);
 
-  expect((await recognize(await saveFile(undefined, rotateFirstPage))).rotation).toBe(90);
+  expect((await recognizeFirstPage(await saveFile(undefined, rotateFirstPage))).rotation).toBe(90);
 });
 
-it('does not turn a page for a few characters', async () => {
+it('does not rotate a page for a few characters', async () => {
   setUprightRotation(90, 'Il 1');
 
-  expect((await recognize(await saveFile())).rotation).toBe(0);
+  expect((await recognizeFirstPage(await saveFile())).rotation).toBe(0);
 });
 
-it('does not turn a version 1 page in the background', async () => {
+it('does not rotate a version 1 page in the background', async () => {
   setUprightRotation(90);
   const documentId = await saveFile();
   const page = await readFirstPage(documentId);
@@ -140,21 +142,21 @@ it('does not turn a version 1 page in the background', async () => {
     replacePage(transaction, version1Page),
   );
 
-  expect(await recognize(documentId)).toMatchObject({ rotation: 0, uprightRotation: 90 });
+  expect(await recognizeFirstPage(documentId)).toMatchObject({ rotation: 0, uprightRotation: 90 });
 });
 
-describe('an Edit Pages draft that was opened before the turn', () => {
-  async function turnUnderDraft() {
+describe('an Edit Pages draft that was opened before the rotation', () => {
+  async function rotateWithOpenDraft() {
     setUprightRotation(180);
     const documentId = await saveFile();
     const draft = await createEditDraft(dependencies, documentId);
-    await recognize(documentId);
+    await recognizeFirstPage(documentId);
     await queue.stop();
     return draft;
   }
 
-  it('keeps the turn and the text when it is saved', async () => {
-    const draft = await turnUnderDraft();
+  it('keeps the rotation and the text when it is saved', async () => {
+    const draft = await rotateWithOpenDraft();
 
     await savePageEdits(dependencies, draft);
 
@@ -162,7 +164,7 @@ describe('an Edit Pages draft that was opened before the turn', () => {
   });
 
   it('saves the rotation that the user chose in it', async () => {
-    const draft = await turnUnderDraft();
+    const draft = await rotateWithOpenDraft();
 
     await savePageEdits(dependencies, rotateFirstPage(draft));
 
@@ -171,11 +173,11 @@ describe('an Edit Pages draft that was opened before the turn', () => {
 });
 
 describe('a backup', () => {
-  it('that was made before the turn restores without a conflict', async () => {
+  it('that was made before the rotation restores without a conflict', async () => {
     setUprightRotation(90);
     const documentId = await saveFile();
     const bytes = await exportBytes(dependencies);
-    await recognize(documentId);
+    await recognizeFirstPage(documentId);
     const resolveConflicts = jest.fn().mockResolvedValue('useBackup');
 
     await restoreBytes(dependencies, bytes, { resolveConflicts });
@@ -184,13 +186,13 @@ describe('a backup', () => {
     expect((await readFirstPage(documentId)).rotation).toBe(90);
   });
 
-  it('that is running during the turn has the bounds for the rotation that it stores', async () => {
+  it('that is running during the rotation has bounds that match its stored rotation', async () => {
     setUprightRotation(180);
     const documentId = await saveFile();
-    const unturnedPage = await readFirstPage(documentId);
-    await recognize(documentId);
+    const unrotatedPage = await readFirstPage(documentId);
+    await recognizeFirstPage(documentId);
 
-    const { lines, codes } = await readPageRecord(dependencies.database, unturnedPage);
+    const { lines, codes } = await readPageRecord(dependencies.database, unrotatedPage);
 
     expect(lines[0].bounds).toMatchObject({ y: 0.925, height: 0.025 });
     expect(codes[0].bounds).toEqual({ x: 0.04, y: 0.02, width: 0.2, height: 0.1 });

@@ -8,12 +8,12 @@ import type { Rotation } from '@/lib/services/geometry';
 import type { PageStep } from './recognitionSteps';
 import { countAlphanumerics } from './words';
 
-// OCR reads a few characters into a picture or a code in some rotation.
+// OCR can output a few characters for a picture or a code in some rotation.
 const MIN_CHARACTER_COUNT = 12;
 
 /**
- * The background step gives a PDF page its first OCR. It also reads again the pages that their
- * owner has long had, such as those of version 1, which have no `embeddedBounds`.
+ * True if `step` is the first OCR of `page`. For a PDF page that is the background step, which also
+ * reprocesses existing pages, such as those of version 1, which have no `embeddedBounds`.
  */
 function isFirstReading({ page, step }: PageStep): boolean {
   return step === 'ocr' || (page.embeddedBounds !== null && page.uprightRotation === null);
@@ -31,10 +31,13 @@ async function rotateWithResults(
 }
 
 /**
- * Rotates the page of `pageStep`, whose text was just stored, to its `uprightRotation`. Its lines
- * and codes turn with it. Returns false if the page keeps its rotation.
+ * Rotates the page of `pageStep`, whose text was just stored, to its `uprightRotation`, together
+ * with its lines and codes. Returns false if the page keeps its rotation.
  */
-export async function turnUpright(transaction: Transaction, pageStep: PageStep): Promise<boolean> {
+export async function rotateUpright(
+  transaction: Transaction,
+  pageStep: PageStep,
+): Promise<boolean> {
   if (!isFirstReading(pageStep)) return false;
   const page = await getPage(transaction, pageStep.page.id);
   if (!page || page.isRotationManual) return false;
@@ -42,7 +45,7 @@ export async function turnUpright(transaction: Transaction, pageStep: PageStep):
   if (uprightRotation === null || uprightRotation === page.rotation) return false;
   if (countAlphanumerics(page.ocrText) < MIN_CHARACTER_COUNT) return false;
   await rotateWithResults(transaction, page, uprightRotation);
-  // One sideways table must not make a typed PDF be shared as pictures of its pages.
+  // An edited PDF is shared as page images, which one sideways table in a typed PDF must not cause.
   if (pageStep.step === 'ocr') {
     await transaction.run(
       'UPDATE documents SET is_edited = original_path IS NOT NULL WHERE id = ?',

@@ -2,7 +2,7 @@ import type { TextLine } from './lineGeometry';
 import { getComparisonKey, listNgrams } from './words';
 
 const NGRAM_LENGTH = 4;
-// An n-gram of more lines than this tells nothing, and counting it would take quadratic time.
+// An n-gram that occurs in more lines does not discriminate, and counting it takes quadratic time.
 const MAX_LINES_PER_NGRAM = 8;
 const MIN_SHARED_RATIO = 0.3;
 
@@ -29,24 +29,31 @@ function matchByText(
     const candidateLists = listDistinctNgrams(text)
       .map((ngram) => indexesByNgram.get(ngram) ?? [])
       .filter((indexes) => indexes.length <= MAX_LINES_PER_NGRAM);
-    const votes = new Map<number, number>();
-    for (const index of candidateLists.flat()) votes.set(index, (votes.get(index) ?? 0) + 1);
-    // Of repeated lines, the first one that is still unused matches.
-    const [[bestIndex, voteCount] = [0, 0]] = [...votes].sort(
-      ([first, firstCount], [second, secondCount]) =>
-        secondCount - firstCount || +usedIndexes.has(first) - +usedIndexes.has(second),
+    const voteCounts = new Map<number, number>();
+    for (const index of candidateLists.flat())
+      voteCounts.set(index, (voteCounts.get(index) ?? 0) + 1);
+    // Of duplicate lines, the first unused one matches.
+    const [bestEntry] = [...voteCounts].sort(
+      ([firstIndex, firstCount], [secondIndex, secondCount]) =>
+        secondCount - firstCount ||
+        Number(usedIndexes.has(firstIndex)) - Number(usedIndexes.has(secondIndex)),
     );
-    if (voteCount === 0 || voteCount < MIN_SHARED_RATIO * candidateLists.length) return undefined;
+    if (!bestEntry) return undefined;
+    const [bestIndex, voteCount] = bestEntry;
+    if (voteCount < MIN_SHARED_RATIO * candidateLists.length) return undefined;
     usedIndexes.add(bestIndex);
     return bestIndex;
   });
 }
 
 /**
- * Gives embedded text that was stored without bounds those of `ocrLines`, which are in reading
- * order. A line that OCR read as other text takes the next OCR line that no line matched.
+ * Assigns to `texts`, embedded lines stored without bounds, the bounds of `ocrLines`, which are in
+ * reading order. A text without a similar OCR line gets the next unmatched one.
  */
-export function locateLines(texts: readonly string[], ocrLines: readonly TextLine[]): TextLine[] {
+export function assignOcrBounds(
+  texts: readonly string[],
+  ocrLines: readonly TextLine[],
+): TextLine[] {
   const matchedIndexes = matchByText(texts, ocrLines);
   const usedIndexes = new Set(matchedIndexes);
   let index = -1;
