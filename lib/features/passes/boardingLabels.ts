@@ -17,34 +17,35 @@ export interface PrintedLeg {
 export type BoardingLabels = Pick<Pass, 'gate' | 'time' | 'otherFields'>;
 
 const AXES = [
-  { position: 'y', length: 'height' },
-  { position: 'x', length: 'width' },
+  { axisName: 'y', sizeName: 'height' },
+  { axisName: 'x', sizeName: 'width' },
 ] as const;
 
 function getFlightKey({ flight, date }: FlightLeg): string {
   return `${flight} ${date}`;
 }
 
-function sortAlong<Item extends { bounds: Rectangle }>(
+function sortAlongAxis<Item extends { bounds: Rectangle }>(
   items: readonly Item[],
-  position: 'x' | 'y',
+  axisName: 'x' | 'y',
 ): Item[] {
-  return [...items].sort((first, second) => first.bounds[position] - second.bounds[position]);
+  return [...items].sort((first, second) => first.bounds[axisName] - second.bounds[axisName]);
 }
 
 /** Returns the axis along which `legs` follow each other without overlap, if there is one. */
 function findSeparatingAxis(legs: readonly PrintedLeg[]): 'x' | 'y' | undefined {
-  return AXES.find(({ position, length }) =>
-    sortAlong(legs, position).every(({ bounds }, index, sortedLegs) => {
+  return AXES.find(({ axisName, sizeName }) =>
+    sortAlongAxis(legs, axisName).every(({ bounds }, index, sortedLegs) => {
       const nextBounds = sortedLegs[index + 1]?.bounds;
-      return !nextBounds || bounds[position] + bounds[length] <= nextBounds[position];
+      return !nextBounds || bounds[axisName] + bounds[sizeName] <= nextBounds[axisName];
     }),
-  )?.position;
+  )?.axisName;
 }
 
 /**
- * The passes on one page share a layout, so their labels divide into equal runs, in the order of the
- * passes. The nearest code is no guide: a pass's labels can be nearer to the code of the one before.
+ * Selects the value of `printedLeg` from `labeledValues`. The passes on a page share a layout, so
+ * the values divide into equal runs in the order of `legs`. Distance is unreliable: a pass's labels
+ * can be nearer to the previous pass's code.
  */
 function getLegValue(
   printedLeg: PrintedLeg,
@@ -57,8 +58,8 @@ function getLegValue(
   const axis = findSeparatingAxis(legs);
   const runLength = labeledValues.length / legs.length;
   if (!axis || !Number.isInteger(runLength)) return null;
-  const startIndex = sortAlong(legs, axis).indexOf(printedLeg) * runLength;
-  const run = sortAlong(labeledValues, axis).slice(startIndex, startIndex + runLength);
+  const startIndex = sortAlongAxis(legs, axis).indexOf(printedLeg) * runLength;
+  const run = sortAlongAxis(labeledValues, axis).slice(startIndex, startIndex + runLength);
   return getOnlyValue(run.map(({ value }) => value));
 }
 
@@ -67,9 +68,9 @@ function excludeKnownValues(format: ValueFormat, legs: readonly PrintedLeg[]): V
   const knownValues = new Set(
     legs.flatMap(({ leg }) => [leg.seat, leg.flight.split(' ')[1], leg.flight.replace(' ', '')]),
   );
-  const parse: ValueFormat['parse'] = (text, followingText) =>
+  const parseValue: ValueFormat['parse'] = (text, followingText) =>
     knownValues.has(text.replace(/^0+/, '')) ? null : format.parse(text, followingText);
-  return { ...format, parse };
+  return { ...format, parse: parseValue };
 }
 
 function describeTimes(

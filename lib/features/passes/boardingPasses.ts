@@ -20,7 +20,7 @@ function findFlightLine(lines: readonly PageLine[], { flight }: FlightLeg): Page
   return lines.find(({ text }) => pattern.test(text));
 }
 
-/** A code can hold every leg of a journey while its page describes only some of them. */
+/** Lists the `legs` that `lines` describe. `code` can contain more legs than its page prints. */
 function listPrintedLegs(
   lines: readonly PageLine[],
   code: DetectedCode,
@@ -64,7 +64,9 @@ function getLegKey({ pass: { passenger, heading, title } }: LegPass): string {
   return JSON.stringify([passenger, heading, title]);
 }
 
-/** Returns a pass for each leg of each code, unless another code's page describes that leg. */
+/**
+ * Returns a pass for each leg of each code in `pages`, unless only another page prints that leg.
+ */
 export function readBoardingPasses(pages: readonly CodePage[]): Map<DetectedCode, Pass[]> {
   const legPasses = pages.flatMap(listPageLegPasses);
   const printedKeys = new Set(legPasses.filter(({ isPrinted }) => isPrinted).map(getLegKey));

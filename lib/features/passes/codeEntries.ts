@@ -22,13 +22,13 @@ export type PassEntry = CodeEntry & { pass: Pass };
 /** The passes of one flight or event. */
 export type PassGroup = [PassEntry, ...PassEntry[]];
 
-/** Returns a key that is equal for the passes of one flight or event, whatever their source. */
+/** Returns a key of `date` and `route` or `title`, equal for the passes of one flight or event. */
 export function getGroupKey({ date, heading, route, title }: Pass): string {
   const names = route ? [route.origin, route.destination, heading] : [title];
   return [date, ...names].join('|').replaceAll(' ', '').toLowerCase();
 }
 
-/** Orders dates ascending, with null last. It orders `HH:MM` times too. */
+/** Orders `first` and `second`, both dates or both `HH:MM` times, ascending with null last. */
 export function compareDates(first: string | null, second: string | null): number {
   if (first === second) return 0;
   return second === null || (first !== null && first < second) ? -1 : 1;

@@ -7,7 +7,7 @@ import type { Page } from '@/lib/features/pages/page';
 /** A page that has at least one code. */
 export interface CodePage extends Pick<Page, 'ocrStatus' | 'ocrText' | 'ocrLanguage' | 'lines'> {
   codes: DetectedCode[];
-  /** When the page entered the library. It settles the year of a date that has none. */
+  /** When the page was added to the library. It determines the year of a date that has none. */
   addedAt: number;
 }
 
@@ -25,7 +25,7 @@ export async function listCodePages(
   const rows = await reader.query<CodePageRow>(
     `SELECT id, source_path AS sourcePath, ocr_status AS ocrStatus, ocr_text AS ocrText,
        ocr_language AS ocrLanguage,
-       -- The bounds on a page that is turned away from upright do not give the text's rows.
+       -- The bounds on a page that is rotated away from upright do not yield the text's rows.
        iif(coalesce(upright_rotation, rotation) = rotation, lines_json, '[]') AS linesJson
      FROM pages WHERE id IN (SELECT value FROM json_each(?)) ORDER BY order_index`,
     [JSON.stringify(codes.map(({ pageId }) => pageId))],
@@ -34,7 +34,8 @@ export async function listCodePages(
     ...textFields,
     lines: JSON.parse(linesJson) as Page['lines'],
     codes: codes.filter(({ pageId }) => pageId === id),
-    // A merge or a split makes a new document, and a page can join an old one.
+    // Not `document.createdAt`: a merge or a split creates a document, and pages can be added
+    // later.
     addedAt: parseSourcePath(sourcePath)?.addedAt ?? document.createdAt,
   }));
 }

@@ -29,7 +29,7 @@ export interface DocumentCodes {
 
 // A ticket can come with pages of terms and adverts.
 const MAX_PAGES_PER_CODE_PAGE = 4;
-// A longer run of pages with codes is a form or a catalog, whose text need not be read.
+// A document with more pages with codes is a form or a catalog, and is not parsed.
 const MAX_TICKET_PAGE_COUNT = 20;
 
 async function readWalletPasses(
@@ -41,7 +41,7 @@ async function readWalletPasses(
   return new Map(
     walletPasses.flatMap(({ pageId, pass }) => {
       const code = importedCodes.find((importedCode) => importedCode.pageId === pageId);
-      // Without a date, a voided pass is never next, on the phone or on the watch.
+      // A voided pass gets no date, which excludes it from Up next on the phone and the watch.
       const date = pass.isVoided ? null : pass.date;
       return code ? [[code, [{ ...pass, date, isFromWallet: true }]]] : [];
     }),
@@ -104,7 +104,7 @@ function applyManualDate(
   }));
 }
 
-function compareUsefulness(first: RankedCode, second: RankedCode): number {
+function compareRankedCodes(first: RankedCode, second: RankedCode): number {
   const [firstPass] = first.passes;
   const [secondPass] = second.passes;
   if (firstPass && secondPass) return compareDates(firstPass.date, secondPass.date);
@@ -112,7 +112,7 @@ function compareUsefulness(first: RankedCode, second: RankedCode): number {
   return getCodeRank(first.code) - getCodeRank(second.code);
 }
 
-/** Lists the codes of the document in order of usefulness. A deleted document has none. */
+/** Lists the codes of `documentId` in the order of `rankedCodes`. A deleted document has none. */
 export async function readDocumentCodes(
   reader: SqlReader,
   documentId: string,
@@ -123,8 +123,10 @@ export async function readDocumentCodes(
 
   const details = (await getDetails(reader, documentId)) ?? NO_DETAILS;
   const { passesByCode, isMainlyCodes } = await readPasses(reader, document, codes, details);
-  const readCodes = codes.map((code) => ({ code, passes: passesByCode.get(code) ?? [] }));
-  const rankedCodes = details.isDateManual ? applyManualDate(readCodes, details.date) : readCodes;
-  rankedCodes.sort(compareUsefulness);
+  const codesWithPasses = codes.map((code) => ({ code, passes: passesByCode.get(code) ?? [] }));
+  const rankedCodes = details.isDateManual
+    ? applyManualDate(codesWithPasses, details.date)
+    : codesWithPasses;
+  rankedCodes.sort(compareRankedCodes);
   return { rankedCodes, passDates: listPassDates(rankedCodes), isMainlyCodes };
 }

@@ -10,7 +10,7 @@ import {
 
 import type { CodePage } from './codePages';
 
-// In `11JAN 23A` or `11JAN 26 14A`, what looks like a short year is a seat or a gate.
+// In `11JAN 23A` or `11JAN 26 14A`, the apparent two-digit year is a seat or a gate.
 const FIELD_AS_YEAR_PATTERN = /^ \d\d ?\w/;
 
 /** Lists every possible reading of the dates that `page` prints. */
@@ -23,8 +23,9 @@ export function listPrintedDates(page: CodePage): DateReading[] {
 }
 
 /**
- * A code holds only the day of the year. One of `printedDates` that is that day gives the year, so a
- * pass of last year is not taken for next week's. Without one, the year is that of `leg.date`.
+ * A code contains only the day of the year. The one of `printedDates` on that day determines the
+ * year, so that last year's pass is not dated next week. Without one, the year is that of
+ * `leg.date`.
  */
 export function getFlightDate(
   leg: FlightLeg,
@@ -41,12 +42,13 @@ export function getFlightDate(
 }
 
 /**
- * True if boarding starts late on the day before the flight. A card then leads with the departure,
- * because "Boards 23:40" under the flight's day would be 24 hours late. Times are `HH:MM`.
+ * True if `boardingTime` is late on the day before `departureTime`, both `HH:MM`. A card then shows
+ * the departure first, because "Boards 23:40" under the flight's date would be 24 hours late.
  */
 export function isBoardingBeforeMidnight(
   boardingTime: string,
   departureTime: string | null | undefined,
 ): boolean {
-  return boardingTime >= '21:00' && !!departureTime && departureTime < '03:00';
+  if (!departureTime) return false;
+  return boardingTime >= '21:00' && departureTime < '03:00';
 }

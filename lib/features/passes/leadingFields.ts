@@ -2,7 +2,7 @@ import type { PassField } from './pass';
 
 interface FieldLimits {
   maxFieldCount: number;
-  /** For the fields together, side by side. Each counts as the longer of its label and its value. */
+  /** The total for all fields. Each counts as the longer of its label and its value. */
   maxCharacterCount: number;
 }
 
@@ -18,9 +18,9 @@ export function selectLeadingFields(
   let characterCount = 0;
   for (const field of fields) {
     const fieldLength = Math.max(field.label.length, field.value.length);
-    const fits =
+    const isWithinLimits =
       fieldLength <= MAX_FIELD_LENGTH && characterCount + fieldLength <= maxCharacterCount;
-    if (!fits && leadingFields.length > 0) continue;
+    if (!isWithinLimits && leadingFields.length > 0) continue;
     leadingFields.push(field);
     characterCount += fieldLength;
   }

@@ -23,17 +23,17 @@ interface Span {
   bounds: Rectangle;
 }
 
-// Of the page's width.
+// Relative to the page's width.
 const MAX_HORIZONTAL_GAP = 0.4;
-// Of the taller line's height.
+// Relative to the taller line's height.
 const MAX_VERTICAL_GAP_RATIO = 1.5;
-// Of the label's height.
+// Relative to the label's height.
 const GAP_TOLERANCE_RATIO = 0.4;
-// Of the narrower span's width.
+// Relative to the narrower span's width.
 const MIN_OVERLAP_RATIO = 0.3;
 const SEPARATOR_PATTERN = /^[\s:.#·|–-]*$/;
 
-/** Lines have no word bounds, so those of a span are estimated from its character offsets. */
+/** `line` has no word bounds, so those of the span are estimated from `start` and `end`. */
 function createSpan(line: PageLine, start: number, end: number): Span {
   const characterWidth = line.bounds.width / line.text.length;
   const x = line.bounds.x + start * characterWidth;
@@ -82,7 +82,7 @@ function findValueToRight(
   return isNear ? findValueAt(nextLine, 0, format) : null;
 }
 
-/** Lists the values in line with `label` in the next row down (`direction` 1) or up (-1). */
+/** Lists the values aligned with `label` in the next row down (`direction` 1) or up (-1). */
 function listValuesInColumn(
   label: Span,
   lines: readonly PageLine[],

@@ -50,7 +50,7 @@ interface Label {
 
 const MAX_LABEL_WORD_COUNT = 4;
 const WORD_PATTERN = /[\p{L}\d]+/gu;
-// A word in the Latin script, which only a space, a comma or an apostrophe keeps from a label.
+// A Latin-script word that only a space, a comma or an apostrophe separates from a label.
 const PREVIOUS_WORD_PATTERN = /(?<![\p{L}\d])([A-Za-zÀ-ÿ]+)(?:,? |['’])$/u;
 const NEXT_WORD_PATTERN = /^ ([A-Za-zÀ-ÿ]+)(?![\p{L}\d])/u;
 // The letters of a gate, as in `B 12`, or `AM`.
@@ -62,6 +62,10 @@ function getLabelKey(words: readonly string[]): string {
   return foldText(words.join(' '));
 }
 
+function startsWithLowercase(text: string): boolean {
+  return /^\p{Ll}/u.test(text);
+}
+
 const KINDS_BY_KEY = new Map(
   Object.entries(LABELS).flatMap(([kind, labels]) =>
     labels.split(',').map((label) => [getLabelKey([label.trim()]), kind as LabelKind]),
@@ -69,29 +73,36 @@ const KINDS_BY_KEY = new Map(
 );
 
 /**
- * True if the words around `labels[index]` may give it another meaning, as in "Arrival gate",
- * "Latest boarding" or "Terminal / Gate". In a row of several labels, such as OCR joins, a word with
- * a capital is only an unknown label.
+ * True if the words of `text` around `labels[index]` may change its meaning, as in "Arrival gate",
+ * "Latest boarding" or "Terminal / Gate". In a row of several labels, which OCR can join, a
+ * capitalized word is treated as an unknown label.
  */
 function isQualified(text: string, labels: readonly Label[], index: number): boolean {
-  const [previousLabel, label, nextLabel] = [labels[index - 1], labels[index], labels[index + 1]];
+  const previousLabel = labels[index - 1];
+  const label = labels[index];
+  const nextLabel = labels[index + 1];
   if (label?.kind !== 'gate' && label?.kind !== 'boarding') return false;
   const textBefore = text.slice(previousLabel?.end ?? 0, label.start);
   const textAfter = text.slice(label.end, nextLabel?.start);
 
   const isCombinedWith = (otherLabel: Label | undefined, gap: string): boolean =>
     gap.trim() === '/' && otherLabel !== undefined && otherLabel.kind !== label.kind;
-  if (isCombinedWith(previousLabel, textBefore) || isCombinedWith(nextLabel, textAfter))
+  if (isCombinedWith(previousLabel, textBefore) || isCombinedWith(nextLabel, textAfter)) {
     return true;
+  }
 
-  return [PREVIOUS_WORD_PATTERN.exec(textBefore), NEXT_WORD_PATTERN.exec(textAfter)].some(
-    (match) => {
-      const word = match?.[1];
-      if (!word || VALUE_LETTERS_PATTERN.test(word)) return false;
-      const isLowercase = (start: string): boolean => /^\p{Ll}/u.test(start);
-      return labels.length === 1 || isLowercase(word) || isLowercase(text.slice(label.start));
-    },
-  );
+  const adjacentWords = [
+    PREVIOUS_WORD_PATTERN.exec(textBefore)?.[1],
+    NEXT_WORD_PATTERN.exec(textAfter)?.[1],
+  ];
+  return adjacentWords.some((word) => {
+    if (!word || VALUE_LETTERS_PATTERN.test(word)) return false;
+    return (
+      labels.length === 1 ||
+      startsWithLowercase(word) ||
+      startsWithLowercase(text.slice(label.start))
+    );
+  });
 }
 
 /** Lists the labels in one line's `text`. A sentence has none. */
@@ -111,7 +122,7 @@ export function findLabels(text: string): Label[] {
       })
       .at(-1);
     if (label) labels.push(label);
-    else if (/^\p{Ll}/u.test(word)) lowercaseWordCount++;
+    else if (startsWithLowercase(word)) lowercaseWordCount++;
     if (lowercaseWordCount > MAX_LOWERCASE_WORD_COUNT) return [];
   }
   return labels.map((label, index) =>

@@ -2,7 +2,7 @@ import type { Transaction } from '@/lib/database/database';
 
 import { readDocumentCodes } from './documentCodes';
 
-/** Stores the dates of the document's passes for Up next. The first becomes its read date. */
+/** Stores the pass dates of `documentId`. The first becomes its date, unless that is manual. */
 export async function storePassDates(transaction: Transaction, documentId: string): Promise<void> {
   const { passDates } = await readDocumentCodes(transaction, documentId);
   await transaction.run('DELETE FROM pass_dates WHERE document_id = ?', [documentId]);

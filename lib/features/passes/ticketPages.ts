@@ -31,13 +31,13 @@ const CARD_HEADING_PATTERN = compileWords([
 const RECEIPT_HEADING_PATTERN =
   /^(?:\w+ )?(?:receipt|quittung|kassenbon|recibo|recu|ticket de caisse)\b/m;
 
-// What joins a date and its time, as in `16 Jan, 19:30`, `16 Jan at 7 PM` or `16/01 à 08h04`.
+// The text between a date and its time, as in `16 Jan, 19:30`, `16 Jan at 7 PM` or `16/01 à 08h04`.
 const TIME_CONNECTOR_PATTERN = /^[\s,.·|@–-]*(?:(?:at|from|um|ab|von|a|a las?|de) )?$/;
 // Without "Uhr", `12.50` can be a price. `1930` can be any number.
 const BARE_NUMBER_PATTERN = /^[\d.]+$/;
 
-/** A till's receipt for tickets names seats and events too. */
-function isTillReceipt({ headingText, amounts }: ParsedPage): boolean {
+/** Tests `headingText` and `amounts`, because a receipt for tickets also names seats and events. */
+function isRegisterReceipt({ headingText, amounts }: ParsedPage): boolean {
   return RECEIPT_HEADING_PATTERN.test(headingText) || amounts.some(({ role }) => role === 'change');
 }
 
@@ -48,7 +48,9 @@ function isCard(page: CodePage, { headingText, rows }: ParsedPage): boolean {
   return (isSparse || isTyped || CARD_HEADING_PATTERN.test(headingText)) && !isReceipt(page);
 }
 
-/** A card is for an event only on a day after it was added: a parcel's label has a time too. */
+/**
+ * Returns a card's event date only if it is after `page.addedAt`: a parcel label also has a time.
+ */
 function findCardDate(
   page: CodePage,
   { dates }: ParsedPage,
@@ -73,7 +75,7 @@ function findTimeAfter({ row, end }: DateEntry): string | null {
   return isJoined && !isNumber ? TIME_FORMAT.parse(match[0], followingText) : null;
 }
 
-/** A ticket that was bought on its day also prints the time of the order, which is left out. */
+/** Returns the time after `eventDate`, excluding that of a purchase on the same day. */
 function findEventTime({ dates }: ParsedPage, eventDate: CalendarDate | null): string | null {
   const [, eventMonth, eventDay] = eventDate?.split('-').map(Number) ?? [];
   const eventEntries = dates.filter(
@@ -91,7 +93,7 @@ export function listTicketPages(
 ): TicketPage[] {
   return pages.flatMap((page) => {
     const parsedPage = parsePage(page);
-    if (isTillReceipt(parsedPage)) return [];
+    if (isRegisterReceipt(parsedPage)) return [];
     const createTicketPage = (eventDate: CalendarDate | null): TicketPage => ({
       ...page,
       eventDate,
@@ -99,7 +101,7 @@ export function listTicketPages(
     });
     if (isTicket(parsedPage)) {
       // Each page has its own day, as a return ticket does. The document's date, which was read
-      // with the phone's region, settles one that is ambiguous.
+      // with the phone's region, resolves one that is ambiguous.
       const options = { regionCode: null, referenceDate: getLocalDate(page.addedAt) };
       return [createTicketPage(extractValues([page], options).date ?? documentDate.date)];
     }

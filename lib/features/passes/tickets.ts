@@ -10,7 +10,7 @@ import type { LabelKind } from './passLabels';
 import type { TicketPage } from './ticketPages';
 import { GATE_FORMAT, POSITION_FORMAT, ROW_FORMAT, TIME_FORMAT } from './valueFormats';
 
-// A code that is smaller than this part of the largest one is an advert's.
+// A code with less than this fraction of the largest one's area belongs to an advertisement.
 const MIN_TICKET_CODE_AREA_RATIO = 0.5;
 const TIME_LABEL_KINDS = ['doors', 'departure', 'start'] as const;
 

@@ -12,11 +12,11 @@ import {
 import { readDocumentCodes } from './documentCodes';
 
 const UP_NEXT_DAY_COUNT = 7;
-// The soonest ones. The limit bounds the cost of the Library's first screen.
+// Bounds the cost of the Library's first screen. The earliest documents are selected.
 const MAX_DOCUMENT_COUNT = 20;
 
-/** The same pass can be in the library twice, as a PDF and as a Wallet file, say. */
-function removeRepeatedCodes([firstEntry, ...otherEntries]: PassGroup): PassGroup {
+/** Keeps one entry per `code.value`: a pass can be imported both as a PDF and as a Wallet file. */
+function removeDuplicateCodes([firstEntry, ...otherEntries]: PassGroup): PassGroup {
   const values = new Set([firstEntry.code.value]);
   const group: PassGroup = [firstEntry];
   for (const entry of otherEntries) {
@@ -46,14 +46,14 @@ export async function listPassGroups(
   const isInRange = ({ pass: { date } }: PassEntry): boolean =>
     date !== null && date >= startDate && date <= endDate;
   return groupPassEntries(entries.filter(isInRange))
-    .map(removeRepeatedCodes)
+    .map(removeDuplicateCodes)
     .sort(
       ([{ pass: first }], [{ pass: second }]) =>
         compareDates(first.date, second.date) || compareDates(first.time, second.time),
     );
 }
 
-/** Lists the passes of `today` and the seven days after it, soonest first. */
+/** Lists the passes from `today` to `UP_NEXT_DAY_COUNT` days after it, soonest first. */
 export function listUpNext(reader: SqlReader, today: CalendarDate): Promise<PassGroup[]> {
   return listPassGroups(reader, today, addDays(today, UP_NEXT_DAY_COUNT));
 }

@@ -1,7 +1,7 @@
 import type { ValueFormat } from './pageLabels';
 import { findLabels } from './passLabels';
 
-// A value is a whole word, and no part of a time, a date, an amount or a duration.
+// A value is a complete word, and not part of a time, a date, an amount or a duration.
 const VALUE_START = String.raw`(?<![\p{L}\d]|\d[:.,/-])`;
 const VALUE_END = String.raw`(?![\p{L}\d]|[:.,/-]\d| ?(?:min|MIN|Min))`;
 
@@ -9,7 +9,7 @@ function createValuePattern(source: string): RegExp {
   return new RegExp(`${VALUE_START}(?:${source})${VALUE_END}`, 'gu');
 }
 
-/** Returns a time of day such as `9:25 PM`, `21h25` or `2125` as `21:25`. */
+/** Converts a `text` such as `9:25 PM`, `21h25` or `2125` to `21:25`. */
 function parseTime(text: string): string | null {
   const [, hourText, minute = '00'] = /^(\d\d?)\D?(\d\d)?(?!\d)/.exec(text) ?? [];
   const period = /[ap]/i.exec(text)?.[0].toLowerCase();
@@ -33,7 +33,7 @@ export const POSITION_FORMAT: ValueFormat = {
   parse: (text) => text.replace(/[ -]/, ''),
 };
 
-/** A bare number before a word that is no label is a count or a day, as in `2 bags` or `12 Jan`. */
+/** Rejects a number before a word that is not a label, as in `2 bags` or `12 Jan`. */
 export const GATE_FORMAT: ValueFormat = {
   pattern: POSITION_FORMAT.pattern,
   parse(text, followingText) {

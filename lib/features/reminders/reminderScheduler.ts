@@ -27,7 +27,7 @@ type SchedulerDependencies = Dependencies<
 >;
 
 export interface ReminderScheduler extends BackgroundLoop {
-  /** True if the last attempt to schedule the document's notification failed. */
+  /** True if the last attempt to schedule the notification of `documentId` failed. */
   hasFailed(documentId: string): boolean;
 }
 
@@ -67,31 +67,39 @@ async function removeOutdatedNotifications(
   const notifications = await notifier.list();
   const remainingIds = new Set(notifications.map(({ id }) => id));
   for (const { id, title, body, time } of notifications) {
-    const expected = { body, time, ...expectedFieldsById.get(id) };
-    if (expected.title === title && expected.body === body && expected.time === time) continue;
+    const expectedFields = { body, time, ...expectedFieldsById.get(id) };
+    if (
+      expectedFields.title === title &&
+      expectedFields.body === body &&
+      expectedFields.time === time
+    )
+      continue;
     await notifier.remove(id);
     remainingIds.delete(id);
   }
   return remainingIds;
 }
 
-/** Returns the document ids of the `reminders` that the phone refused. */
+/** Returns the document ids of the `reminders` that the notifier rejected. */
 async function scheduleNotifications(
   { logger, notifier }: SchedulerDependencies,
   reminders: readonly Reminder[],
   isLockEnabled: boolean,
 ): Promise<string[]> {
-  const refusedIds: string[] = [];
+  const rejectedIds: string[] = [];
   for (const reminder of reminders) {
     await notifier.schedule(buildNotification(reminder, isLockEnabled)).catch((error: unknown) => {
       logError(logger, 'scheduleNotification', error);
-      refusedIds.push(reminder.documentId);
+      rejectedIds.push(reminder.documentId);
     });
   }
-  return refusedIds;
+  return rejectedIds;
 }
 
-/** Makes the phone's pending and delivered notifications match the reminders in the database. */
+/**
+ * Reconciles the phone's pending and delivered notifications with the reminders in the database.
+ * While `appLock` is enabled, they show no document content.
+ */
 export function createReminderScheduler(
   dependencies: SchedulerDependencies,
   appLock: AppLock,
@@ -107,7 +115,7 @@ export function createReminderScheduler(
     if (documentIds.length > 0) events.emit('reminderStatusChanged', { documentIds });
   }
 
-  /** Returns the document ids of the `nextReminders` that the phone refused. */
+  /** Returns the document ids of the `nextReminders` that the notifier rejected. */
   async function updateNotifications(
     trackedReminders: readonly Reminder[],
     nextReminders: readonly Reminder[],
@@ -124,9 +132,9 @@ export function createReminderScheduler(
     if (missingReminders.length === 0) return [];
     if ((await notificationPermission.getStatus()) !== 'granted') return [];
 
-    const refusedIds = await scheduleNotifications(dependencies, missingReminders, isLockEnabled);
-    hasScheduledSinceLaunch ||= refusedIds.length === 0;
-    return refusedIds;
+    const rejectedIds = await scheduleNotifications(dependencies, missingReminders, isLockEnabled);
+    hasScheduledSinceLaunch ||= rejectedIds.length === 0;
+    return rejectedIds;
   }
 
   async function reconcileNotifications(): Promise<void> {
@@ -146,7 +154,8 @@ export function createReminderScheduler(
     }
     await writeSchedule(dependencies, trackedReminders);
     // The loop retries a pass that rejects.
-    if (failedIds.length > 0) throw new Error(`${failedIds.length} notifications were refused`);
+    if (failedIds.length > 0)
+      throw new Error(`${failedIds.length} notifications could not be scheduled`);
   }
 
   const loop = createBackgroundLoop(dependencies, 'reconcileNotifications', reconcileNotifications);

@@ -39,7 +39,7 @@ async function readSchedule({ logger, settingsStore }: ScheduleDependencies): Pr
   }
 }
 
-/** Records the times of `reminders`, and forgets every other document. */
+/** Replaces the stored schedule with the dates and times of `reminders`. */
 export async function writeSchedule(
   dependencies: ScheduleDependencies,
   reminders: readonly Reminder[],
@@ -52,8 +52,8 @@ export async function writeSchedule(
 }
 
 /**
- * The times differ after a change of time zone. `scheduledTime` stays if either has passed: moving
- * it would repeat a delivered notification, or skip a pending one.
+ * `localTime` differs from `scheduledTime` after a change of time zone. `scheduledTime` is kept if
+ * either has passed: changing it would repeat a delivered notification, or skip a pending one.
  */
 function resolveTime(localTime: number, scheduledTime: number, currentTime: number): number {
   return Math.min(localTime, scheduledTime) > currentTime ? localTime : scheduledTime;
@@ -74,8 +74,8 @@ export async function listReminders(
     .map(({ dayCount, ...row }) => {
       const date = addDays(row.expiryDate, -dayCount);
       const localTime = getReminderTime(row.expiryDate, dayCount);
-      const scheduled = schedule[row.documentId];
-      const scheduledTime = scheduled?.date === date ? scheduled.time : localTime;
+      const scheduleEntry = schedule[row.documentId];
+      const scheduledTime = scheduleEntry?.date === date ? scheduleEntry.time : localTime;
       return { ...row, date, time: resolveTime(localTime, scheduledTime, currentTime) };
     })
     .sort((first, second) => first.time - second.time);

@@ -80,7 +80,7 @@ describe('one pass on a page', () => {
     ['the latest time to board', ['Latest boarding', '       09:40']],
     ['the end of boarding in other words', ['El embarque finaliza', '   09:40']],
     ['a value far below', ['GATE', '', '', '', '7']],
-  ])('leaves out %s', async (_name, rows) => {
+  ])('omits %s', async (_name, rows) => {
     expect(await readPageLabels(rows)).toEqual([[null, null]]);
   });
 });
@@ -94,15 +94,18 @@ describe('a flight just after midnight', () => {
 });
 
 describe('two passes on a page', () => {
-  const codes = (firstBounds, secondBounds) => [
+  const createCodes = (firstBounds, secondBounds) => [
     createBoardingCode({ bounds: firstBounds }),
     createBoardingCode({ legs: [RETURN_LEG], bounds: secondBounds }),
   ];
 
-  it('gives each its own labels, even those nearer to the other code', async () => {
+  it('assigns each its own labels, even those nearer to the other code', async () => {
     const rows = ['GATE   BOARDS', 'B12    09:25', '', '', '', '', 'GATE   BOARDS', 'D7     17:10'];
 
-    const labels = await readPageLabels(rows, codes(createBounds(0, 0.08), createBounds(0, 0.4)));
+    const labels = await readPageLabels(
+      rows,
+      createCodes(createBounds(0, 0.08), createBounds(0, 0.4)),
+    );
 
     expect(labels).toEqual([
       ['B12', '09:25'],
@@ -113,7 +116,10 @@ describe('two passes on a page', () => {
   it('separates passes that are side by side', async () => {
     const rows = ['Gate B12          Gate D7'];
 
-    const labels = await readPageLabels(rows, codes(createBounds(0, 0.1), createBounds(0.2, 0.09)));
+    const labels = await readPageLabels(
+      rows,
+      createCodes(createBounds(0, 0.1), createBounds(0.2, 0.09)),
+    );
 
     expect(labels).toEqual([
       ['B12', null],
@@ -121,16 +127,16 @@ describe('two passes on a page', () => {
     ]);
   });
 
-  it('leaves out a gate that can belong to either flight', async () => {
+  it('omits a gate that can belong to either flight', async () => {
     const labels = await readPageLabels(
       ['Gate B12'],
-      codes(createBounds(0, 0.1), createBounds(0, 0.5)),
+      createCodes(createBounds(0, 0.1), createBounds(0, 0.5)),
     );
 
     expect(labels.flat()).toEqual([null, null, null, null]);
   });
 
-  it('gives the one gate to both passengers of a flight', async () => {
+  it('assigns the one gate to both passengers of a flight', async () => {
     const familyCodes = [createBoardingCode(), createBoardingCode({ name: 'RIVERA/SAM' })];
 
     const labels = await readPageLabels(['Gate B12'], familyCodes);
@@ -142,7 +148,7 @@ describe('two passes on a page', () => {
 describe('a code with two legs', () => {
   const codes = [createBoardingCode({ legs: [{}, RETURN_LEG] })];
 
-  it('gives the labels only to the leg that the page names', async () => {
+  it('assigns the labels only to the leg that the page names', async () => {
     const labels = await readPageLabels(['NW0483', 'Gate D7'], codes);
 
     expect(labels.map(([gate]) => gate)).toEqual([null, 'D7']);

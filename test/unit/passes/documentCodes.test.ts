@@ -120,7 +120,7 @@ describe('a dated ticket', () => {
     ['Départ le 16/01/2027 à 08h04', '08:04'],
     ['Sa., 16.01.2027, 20.00 Uhr', '20:00'],
     ['16 Jan 2027   12.50', null],
-  ])('takes the time after the date in "%s"', async (row, expectedTime) => {
+  ])('reads the time after the date in "%s"', async (row, expectedTime) => {
     const page = createPage(['E-ticket', row, 'Order date: 2 Jan 2027 09:14']);
 
     const { rankedCodes } = await readCodes([page]);
@@ -128,7 +128,7 @@ describe('a dated ticket', () => {
     expect(rankedCodes[0].passes).toMatchObject([{ date: '2027-01-16', time: expectedTime }]);
   });
 
-  it('takes its entrance as its gate', async () => {
+  it('uses its entrance as its gate', async () => {
     const { rankedCodes } = await readCodes([
       createPage(['E-ticket', '16 Jan 2027', 'Entry gate 4']),
     ]);
@@ -136,7 +136,7 @@ describe('a dated ticket', () => {
     expect(rankedCodes[0].passes[0].gate).toBe('4');
   });
 
-  it('takes its heading in place of a default title', async () => {
+  it('uses its heading instead of a default title', async () => {
     const { rankedCodes } = await readCodes([createTicketPage()], { hasDefaultTitle: true });
 
     expect(rankedCodes[0].passes[0].title).toBe('Jazz in the Park');

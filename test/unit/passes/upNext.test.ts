@@ -84,7 +84,7 @@ it('lists the return flight in its own week', async () => {
   expect(await listDates('2027-01-15')).toEqual(['2027-01-20']);
 });
 
-it('leaves out a document in Recently Deleted', async () => {
+it('excludes a document in Recently Deleted', async () => {
   const documentId = await addDocument(createBoardingPage());
 
   await trashDocuments(dependencies, [documentId]);
@@ -115,7 +115,7 @@ it.each([
   ['a ticket', createTicketPage('20 Mar 2027')],
   ['a boarding pass', createBoardingPage()],
   ['a card', { text: 'Portside Gym', codes: [{ format: 'qr', value: 'G-1' }] }],
-])('follows the manual date of %s', async (_name, page) => {
+])('uses the manual date of %s', async (_name, page) => {
   const documentId = await addDocument(page);
 
   await setManualDate(documentId, '2027-01-13');
@@ -123,7 +123,7 @@ it.each([
   expect(await listDates()).toEqual(['2027-01-13']);
 });
 
-it('leaves out a ticket whose date was cleared', async () => {
+it('excludes a ticket whose date was cleared', async () => {
   const documentId = await addDocument(createTicketPage());
 
   await setManualDate(documentId, null);
