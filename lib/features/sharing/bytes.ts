@@ -12,17 +12,13 @@ export function listSignatureOffsets(bytes: Uint8Array, signature: string): numb
   const offsets: number[] = [];
   const firstByte = signature.charCodeAt(0);
   const secondByte = signature.charCodeAt(1);
-  for (
-    let offset = bytes.indexOf(firstByte);
-    offset >= 0;
-    offset = bytes.indexOf(firstByte, offset + 1)
-  ) {
-    if (
-      bytes[offset + 1] === secondByte &&
-      readLatin1(bytes, offset, signature.length) === signature
-    ) {
-      offsets.push(offset);
-    }
+  let offset = bytes.indexOf(firstByte);
+  while (offset >= 0) {
+    // Testing the second byte first avoids creating a string at most offsets.
+    const isMatch =
+      bytes[offset + 1] === secondByte && readLatin1(bytes, offset, signature.length) === signature;
+    if (isMatch) offsets.push(offset);
+    offset = bytes.indexOf(firstByte, offset + 1);
   }
   return offsets;
 }

@@ -24,7 +24,7 @@ export interface CodeArea {
   moduleSize: number;
 }
 
-/** A page can be shared before the recognition queue reaches it. */
+/** Lists the stored codes of `page`, or detects them if its code scan is still outstanding. */
 async function listCodes(dependencies: CodeAreaDependencies, page: Page): Promise<FoundCode[]> {
   const storedCodes = (await listPageCodes(dependencies.database, page.id)).filter(hasBounds);
   if (page.codeScanStatus === 'done' || page.codeScanStatus === 'failed') return storedCodes;
@@ -34,7 +34,7 @@ async function listCodes(dependencies: CodeAreaDependencies, page: Page): Promis
   });
 }
 
-/** Estimates the module size as the bounds divided by the modules that the payload needs. */
+/** Estimates the module size of `code` from its bounds and the dimensions of its matrix. */
 async function measureCode(page: Page, code: FoundCode): Promise<CodeArea> {
   const matrix = await getModuleMatrix(code);
   if (!matrix) return { image: getCodeArea(page, code), moduleSize: 1 };
@@ -52,7 +52,7 @@ async function measureCode(page: Page, code: FoundCode): Promise<CodeArea> {
   };
 }
 
-/** Lists the areas of the page's codes, from the coarsest to the densest. */
+/** Lists the areas of the codes of `page`, by descending module size. */
 export async function listCodeAreas(
   dependencies: CodeAreaDependencies,
   page: Page,

@@ -29,13 +29,13 @@ export function isConvertedBySpreadsheet(text: string): boolean {
   return /\d/.test(text) && (text.toLowerCase().match(/\p{L}+/gu) ?? []).every(isValueWord);
 }
 
-/** Quotes `text`. Quoting prevents no conversion, so an apostrophe precedes a text that risks one. */
+/** Quotes `text`. Quoting does not prevent conversion, so a convertible one gets an apostrophe. */
 export function formatTextCell(text: string): string {
   const literalText = isConvertedBySpreadsheet(text) ? `'${text}` : text;
   return `"${literalText.replaceAll('"', '""')}"`;
 }
 
-/** Writes two decimals, or three if the third is not 0, and no group separators. */
+/** Formats `thousandths` with two decimals, or three if the third is not 0, and no grouping. */
 export function formatAmountCell(thousandths: number, decimalSeparator: string): string {
   const magnitude = Math.abs(thousandths);
   const units = Math.trunc(magnitude / THOUSANDTHS_PER_UNIT);
@@ -43,7 +43,10 @@ export function formatAmountCell(thousandths: number, decimalSeparator: string):
   return `${thousandths < 0 ? '-' : ''}${units}${decimalSeparator}${decimals.replace(/0$/, '')}`;
 }
 
-/** Joins formatted cells. Where decimals have a comma, spreadsheets expect semicolons between cells. */
+/**
+ * Joins `rows` of formatted cells. If `decimalSeparator` is a comma, spreadsheets expect
+ * semicolons.
+ */
 export function formatCsv(rows: readonly (readonly string[])[], decimalSeparator: string): string {
   const delimiter = decimalSeparator === ',' ? ';' : ',';
   return BYTE_ORDER_MARK + rows.map((cells) => `${cells.join(delimiter)}\r\n`).join('');

@@ -12,7 +12,7 @@ import { formatAmountCell, formatCsv, formatTextCell, isConvertedBySpreadsheet }
 import { getSafeFileName } from './safeFileName';
 import type { SharedDocument } from './shareSelection';
 
-/** What the ZIP's spreadsheet says about one document. */
+/** One document's row in the ZIP's spreadsheet. */
 export interface IndexEntry {
   date: CalendarDate | null;
   title: string;
@@ -27,7 +27,7 @@ export interface IndexedFile extends IndexEntry {
 // It sorts after every `CalendarDate`.
 const UNDATED_SORT_KEY = 'undated';
 
-/** Reads the current values, since analysis can finish while the share sheet is open. */
+/** Reads the current values of `id`, since analysis can finish while the share sheet is open. */
 export async function readIndexEntry(
   reader: SqlReader,
   { id, title }: SharedDocument,
@@ -42,7 +42,7 @@ export async function readIndexEntry(
   return { date, title, categoryName: row.categoryName, amount };
 }
 
-/** Returns a file name without extension that needs no apostrophe in the spreadsheet. */
+/** Returns `date` and `title` as a base name that needs no apostrophe in the spreadsheet. */
 export function getBaseName({ date, title }: IndexEntry): string {
   const safeTitle = getSafeFileName(title);
   if (date !== null) return `${date} ${safeTitle}`;

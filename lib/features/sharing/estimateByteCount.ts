@@ -46,12 +46,12 @@ async function inspectPage(
   const { width, height } = getEditedSize(page);
   const areaRatio = (width * height) / (page.sourceWidth * page.sourceHeight);
   const sourceByteCount = (await fileStore.getByteCount(page.sourcePath)) * areaRatio;
-  // Bytes alone depend on the source's format, and pixels alone ignore its detail.
+  // The byte count depends on the source's format, and the pixel count ignores its detail.
   const weight = Math.sqrt(sourceByteCount * width * height);
   return weight > 0 ? { page, weight } : null;
 }
 
-/** Renders the middle page of each group of similar pages, and lets it stand for the group. */
+/** Groups `pages` by weight, renders the median page of each group, and extrapolates from it. */
 function estimatePages(
   dependencies: ExportDependencies,
   pages: readonly InspectedPage[],
@@ -71,7 +71,7 @@ function estimatePages(
         `${directory}/sample`,
       );
       for (const { page, weight } of group) {
-        // The budget of a small page evens out the differences between sources.
+        // At `small` quality, the byte budget makes the size independent of the source.
         byteCount += sumByteCounts(jpegs) * (quality === 'full' ? weight / sample.weight : 1);
         byteCount += PAGE_OVERHEAD_BYTE_COUNT + BYTES_PER_CHARACTER * page.ocrText.length;
       }
@@ -80,7 +80,7 @@ function estimatePages(
   });
 }
 
-/** Estimates the size of the export from a sample of its pages, in bounded time. */
+/** Estimates the export's size from a sample of the pages of `documents`, in bounded time. */
 export async function estimateByteCount(
   dependencies: ExportDependencies,
   { documents, originalPath }: ShareSelection,

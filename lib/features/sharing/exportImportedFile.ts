@@ -5,34 +5,35 @@ import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { FileStore } from '@/lib/services/fileStore';
 
 import { createExportedFile, MAX_EXPORT_PIXEL_COUNT, type ExportedFile } from './exportedFile';
-import { isBareJpeg, isBarePng } from './imageMetadata';
+import { isMetadataFreeJpeg, isMetadataFreePng } from './imageMetadata';
 import { copyPdfWithoutLocations } from './pdfLocations';
 
 const ENCODINGS = { jpg: { format: 'jpeg', quality: 0.95 }, png: { format: 'png' } } as const;
 
-/** Returns the path of the document's imported file, or null if only its pages can be shared. */
+/** Returns `originalPath`, or null if the file is missing or cannot be shared. */
 export async function findShareableOriginal(
   fileStore: FileStore,
   { originalPath }: Pick<LibraryDocument, 'originalPath'>,
 ): Promise<string | null> {
-  // A TIFF can hold a location, and encoding it anew would keep only its first page.
+  // A TIFF can contain a location, and re-encoding it would keep only its first page.
   if (originalPath === null || /\.tiff?$/.test(originalPath)) return null;
   return (await fileStore.getByteCount(originalPath)) > 0 ? originalPath : null;
 }
 
-async function isBareImage(fileStore: FileStore, path: string): Promise<boolean> {
-  if (path.endsWith('.jpg')) return isBareJpeg(await fileStore.readBytes(path));
-  return path.endsWith('.png') && isBarePng(await fileStore.readBytes(path));
+async function isMetadataFreeImage(fileStore: FileStore, path: string): Promise<boolean> {
+  if (path.endsWith('.jpg')) return isMetadataFreeJpeg(await fileStore.readBytes(path));
+  return path.endsWith('.png') && isMetadataFreePng(await fileStore.readBytes(path));
 }
 
-/** Copies an image that has no metadata. Any other is encoded anew, which writes only its pixels. */
+/** Copies `sourcePath` if it has no metadata, and otherwise re-encodes only its pixels. */
 async function copyImageWithoutMetadata(
   { fileStore, imageProcessor }: Dependencies<'fileStore' | 'imageProcessor'>,
   sourcePath: string,
   outputPath: string,
   extension: keyof typeof ENCODINGS,
 ): Promise<void> {
-  if (await isBareImage(fileStore, sourcePath)) return fileStore.copy(sourcePath, outputPath);
+  if (await isMetadataFreeImage(fileStore, sourcePath))
+    return fileStore.copy(sourcePath, outputPath);
   const sourceUri = fileStore.getUri(sourcePath);
   const outputUri = await imageProcessor.transformImage(sourceUri, {
     rotation: 0,
@@ -62,7 +63,7 @@ export function exportImportedFile(
   }
   const walletFormat = getWalletFormat(originalPath);
   if (walletFormat) {
-    // Any change would break the issuer's signature, without which Wallet refuses the pass.
+    // Any change would break the issuer's signature, without which Wallet rejects the pass.
     return createExportedFile(dependencies, document, walletFormat, signal, (path) =>
       dependencies.fileStore.copy(originalPath, path),
     );

@@ -6,7 +6,7 @@ import { ExportTooLargeError } from './exportErrors';
 // ZIP offsets have 32 bits.
 const MAX_EXPORT_BYTE_COUNT = 4e9;
 
-/** Unlike that of a `FileWriter`, `copyFrom` rejects unless it has copied the whole range. */
+/** Unlike that of a `FileWriter`, `copyFrom` rejects unless it has copied the entire range. */
 export type ExportOutput = Pick<FileWriter, 'write' | 'copyFrom'>;
 
 /** Calls `writeContent` with an output that appends to a new file at `path`, until `signal` aborts. */

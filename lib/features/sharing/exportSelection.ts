@@ -25,12 +25,12 @@ export interface ExportOptions {
 }
 
 export interface ExportResult extends ExportedFile {
-  /** The documents that were left out, because a page cannot be read. */
+  /** The documents that were skipped because a page cannot be read. */
   skippedDocuments: SharedDocument[];
 }
 
 interface Container {
-  /** Rejects with `PageExportError` only before it has written anything. */
+  /** Rejects with `PageExportError` only before it has written any of `document`. */
   addDocument(document: SharedDocument, options: PreparationOptions): Promise<void>;
   finish(): Promise<void>;
 }
@@ -41,15 +41,15 @@ async function createPdfContainer(
   title: string,
   hasBookmarks: boolean,
 ): Promise<Container> {
-  const pdf = await createPdfWriter(output);
+  const pdfWriter = await createPdfWriter(output);
   return {
     async addDocument(document, options) {
       const pages = await preparePages(dependencies, document, options);
       for (const [index, page] of pages.entries()) {
-        await pdf.addPage(page, hasBookmarks && index === 0 ? document.title : undefined);
+        await pdfWriter.addPage(page, hasBookmarks && index === 0 ? document.title : undefined);
       }
     },
-    finish: () => pdf.finish(title),
+    finish: () => pdfWriter.finish(title),
   };
 }
 
@@ -58,12 +58,15 @@ async function writePdf(
   pages: readonly PdfPage[],
   title: string,
 ): Promise<void> {
-  const pdf = await createPdfWriter(output);
-  for (const page of pages) await pdf.addPage(page);
-  await pdf.finish(title);
+  const pdfWriter = await createPdfWriter(output);
+  for (const page of pages) await pdfWriter.addPage(page);
+  await pdfWriter.finish(title);
 }
 
-/** Reads the whole file, so that an unreadable one gives way to the pages before an entry starts. */
+/**
+ * Returns the reusable PDF of `document`, or null. It reads the entire file, so that the export can
+ * fall back to the pages before a ZIP entry starts.
+ */
 async function inspectReusableOriginal(
   dependencies: ExportDependencies,
   document: SharedDocument,
@@ -82,8 +85,9 @@ async function inspectReusableOriginal(
 }
 
 /**
- * Returns the path of the document's PDF, which is valid until the next call. The ZIP takes an
- * entry's checksum from one native copy, so it needs a whole file. Rejects with `PageExportError`.
+ * Returns the path of a PDF of `document`, which is valid until the next call. The ZIP gets an
+ * entry's checksum from one native copy, so it needs a complete file. Rejects with
+ * `PageExportError`.
  */
 async function preparePdf(
   dependencies: ExportDependencies,
@@ -108,7 +112,7 @@ async function preparePdf(
 }
 
 function createZipContainer(dependencies: ExportDependencies, output: ExportOutput): Container {
-  const zip = createZipWriter(dependencies, output.write);
+  const zipWriter = createZipWriter(dependencies, output.write);
   const getFileName = createFileNamer('pdf');
   const files: IndexedFile[] = [];
   return {
@@ -117,21 +121,23 @@ function createZipContainer(dependencies: ExportDependencies, output: ExportOutp
       const entry = await readIndexEntry(dependencies.database, document);
       const fileName = getFileName(getBaseName(entry));
       await withReader(dependencies.fileStore, path, (reader) =>
-        zip.addCopiedEntry(fileName, () => output.copyFrom(reader, 0, reader.byteCount)),
+        zipWriter.addCopiedEntry(fileName, () => output.copyFrom(reader, 0, reader.byteCount)),
       );
       files.push({ ...entry, fileName });
     },
     async finish() {
-      await zip.addText(
+      await zipWriter.addText(
         getSafeFileName(sharingStrings.collectionTitle, 'csv'),
         formatIndex(files, dependencies.locale.getDecimalSeparator()),
       );
-      await zip.finish();
+      await zipWriter.finish();
     },
   };
 }
 
-/** Returns the documents that cannot be read. A lone document's `PageExportError` is rethrown. */
+/**
+ * Adds `documents` and returns the unreadable ones. If there is only one, its error is rethrown.
+ */
 async function addDocuments(
   { logger }: ExportDependencies,
   container: Container,
@@ -146,7 +152,10 @@ async function addDocuments(
     try {
       await container.addDocument(document, {
         ...options,
-        onPageDone: () => onProgress(++pageCount),
+        onPageDone() {
+          pageCount++;
+          onProgress(pageCount);
+        },
       });
     } catch (error) {
       if (!(error instanceof PageExportError)) throw error;

@@ -14,7 +14,7 @@ const MIME_TYPES = {
   pkpasses: 'application/vnd.apple.pkpasses',
 };
 
-// A whole 48-megapixel photo. The bitmap of a 200-megapixel one would take 800 MB.
+// Fits a 48-megapixel photo. The bitmap of a 200-megapixel one would take 800 MB.
 export const MAX_EXPORT_PIXEL_COUNT = 50e6;
 
 export interface ExportedFile {
@@ -22,21 +22,21 @@ export interface ExportedFile {
   mimeType: string;
 }
 
-/** Calls `run` with a new directory, and deletes that directory afterwards. */
+/** Calls `task` with a new directory, and deletes that directory afterwards. */
 export async function withScratchDirectory<Result>(
   { fileStore, idGenerator }: Dependencies<'fileStore' | 'idGenerator'>,
-  run: (scratchDirectory: string) => Promise<Result>,
+  task: (scratchDirectory: string) => Promise<Result>,
 ): Promise<Result> {
   const scratchDirectory = `${EXPORTS_DIRECTORY}/${idGenerator.createId()}`;
   try {
-    return await run(scratchDirectory);
+    return await task(scratchDirectory);
   } finally {
     await fileStore.delete(scratchDirectory);
   }
 }
 
 /**
- * Has `writeFile` write to a scratch path, then names the file by the title of `document`. If
+ * Calls `writeFile` with a scratch path, then renames the file to the title of `document`. If
  * `writeFile` rejects or `signal` aborts, no file is left in the scratch directory either.
  */
 export function createExportedFile(

@@ -27,27 +27,25 @@ const MAX_CODE_BYTE_COUNT = 20_000;
 // A4 at 150 dpi.
 const SMALL_PIXEL_COUNT = 2.2e6;
 const MAX_REDUCTION_COUNT = 5;
-// Bytes fall more slowly than pixels, because a reduced image has more detail in each.
+// The byte count falls more slowly than the pixel count, as a downscaled image has more detail per
+// pixel.
 const REDUCTION_MARGIN = 0.92;
 
 const JPEG_QUALITIES = { full: 0.9, small: 0.5, reduced: 0.3, code: 0.8 };
-// Of the bytes at the `reduced` quality to those at the `small` one, for a page of text.
+// The byte count at `reduced` quality relative to that at `small` quality, for a page of text.
 const REDUCED_BYTE_RATIO = 0.75;
 
-// In pixels. A code with smaller modules on the reduced page gets an image of its own.
+// In pixels. A code with smaller modules on the downscaled page gets a separate image.
 const MIN_UNPROTECTED_MODULE_SIZE = 6;
 const PROTECTED_MODULE_SIZE = 4;
 // Below this, compression artifacts are as large as the modules.
 const FINE_MODULE_SIZE = 2.5;
 
-const WHOLE_PAGE = { x: 0, y: 0, width: 1, height: 1 };
+const FULL_PAGE_BOUNDS = { x: 0, y: 0, width: 1, height: 1 };
 
 type RenderDependencies = Dependencies<'fileStore' | 'imageProcessor'>;
 
-/**
- * Always encodes the page anew. A source file would disclose the area that was cropped away, and a
- * photo's metadata.
- */
+/** Always re-encodes `image`: its source file would disclose the cropped area and the metadata. */
 async function renderJpeg(
   dependencies: RenderDependencies,
   image: PageImage,
@@ -57,7 +55,11 @@ async function renderJpeg(
 ): Promise<PageJpeg> {
   const encoding = { format: 'jpeg', quality } as const;
   await renderPage(dependencies, image, { outputSize, isGrayscale: false, encoding }, path);
-  return { path, byteCount: await dependencies.fileStore.getByteCount(path), bounds: WHOLE_PAGE };
+  return {
+    path,
+    byteCount: await dependencies.fileStore.getByteCount(path),
+    bounds: FULL_PAGE_BOUNDS,
+  };
 }
 
 async function renderCode(
@@ -71,7 +73,7 @@ async function renderCode(
   if (jpeg.byteCount > MAX_CODE_BYTE_COUNT && moduleSize >= FINE_MODULE_SIZE) {
     jpeg = await renderJpeg(dependencies, image, size, JPEG_QUALITIES.reduced, path);
   }
-  return { ...jpeg, bounds: createBoundsMapping(image, page)(WHOLE_PAGE) };
+  return { ...jpeg, bounds: createBoundsMapping(image, page)(FULL_PAGE_BOUNDS) };
 }
 
 export function sumByteCounts(jpegs: readonly PageJpeg[]): number {
@@ -79,8 +81,8 @@ export function sumByteCounts(jpegs: readonly PageJpeg[]): number {
 }
 
 /**
- * Lowers the quality, then the resolution, until the page fits its budget. A code that this would
- * blur gets an image of its own, to be drawn over the page.
+ * Lowers the quality, then the resolution, until `page` fits `MAX_SMALL_JPEG_BYTE_COUNT`. A code
+ * that this would blur gets a separate image, which is drawn over the page.
  */
 async function renderSmallJpegs(
   dependencies: CodeAreaDependencies,

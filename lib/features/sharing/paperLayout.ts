@@ -21,7 +21,7 @@ const SHAPE_TOLERANCE = 0.02;
 // ID-1, the size of bank and identity cards.
 const CARD = { width: 153.01, height: 242.65 };
 const MAX_CARD_LINE_COUNT = 20;
-// 80 mm: a till roll, and also about a ticket or a phone's screen.
+// 80 mm: the width of a receipt roll, and about that of a ticket or a phone's screen.
 const STRIP_WIDTH = 226.77;
 const MIN_STRIP_ASPECT_RATIO = 1.8;
 
@@ -54,7 +54,10 @@ function hasShapeOf(size: Size, paperSize: Size): boolean {
   return isClose(getAspectRatio(size), getAspectRatio(paperSize));
 }
 
-/** Returns the points per pixel of a page that was imported before its size was stored. */
+/**
+ * Infers the points per pixel of a version 1 PDF page from `sourceWidth`, `sourceHeight` and
+ * `pageCount`. Returns null if the page was downscaled.
+ */
 function getVersion1Scale({ sourceWidth, sourceHeight }: Page, pageCount: number): number | null {
   const { maxShortPageCount, shortScale, longScale, maxPixelCount, maxLongSide } = VERSION_1_RULE;
   const longSide = Math.max(sourceWidth, sourceHeight);
@@ -66,7 +69,7 @@ function getVersion1Scale({ sourceWidth, sourceHeight }: Page, pageCount: number
   return commonScale ?? (pageCount <= maxShortPageCount ? shortScale : longScale);
 }
 
-/** Returns the points per pixel of a page from a PDF, or null for any other page. */
+/** Returns the points per pixel of `page`, or null unless it is from a PDF. */
 function getImportedScale(page: Page, { sourceType, pageCount }: PageSource): number | null {
   if (page.pdfPageSize) {
     return getLongSide(page.pdfPageSize) / Math.max(page.sourceWidth, page.sourceHeight);
@@ -77,13 +80,16 @@ function getImportedScale(page: Page, { sourceType, pageCount }: PageSource): nu
 
 function getImportedPaperSize(page: Page, scale: number): Size {
   const { width, height } = getEditedSize(page);
-  if (page.pdfPageSize && !page.corners) return orientLike({ width, height }, page.pdfPageSize);
+  if (page.pdfPageSize && !page.corners)
+    return matchOrientation({ width, height }, page.pdfPageSize);
   return { width: width * scale, height: height * scale };
 }
 
-function orientLike({ width, height }: Size, paperSize: Size): Size {
-  const isTurned = width > height !== paperSize.width > paperSize.height;
-  return isTurned ? { width: paperSize.height, height: paperSize.width } : paperSize;
+function matchOrientation({ width, height }: Size, paperSize: Size): Size {
+  const isImageLandscape = width > height;
+  const isPaperLandscape = paperSize.width > paperSize.height;
+  if (isImageLandscape === isPaperLandscape) return paperSize;
+  return { width: paperSize.height, height: paperSize.width };
 }
 
 function choosePaperSize(imageSize: Size, lineCount: number, regionCode: string | null): Size {
@@ -108,12 +114,12 @@ export function layOutPaper(
   const importedScale = getImportedScale(page, source);
   const size =
     importedScale === null
-      ? orientLike(imageSize, choosePaperSize(imageSize, page.lines.length, regionCode))
+      ? matchOrientation(imageSize, choosePaperSize(imageSize, page.lines.length, regionCode))
       : getImportedPaperSize(page, importedScale);
-  const reduction = Math.min(1, MAX_PAPER_SIDE / getLongSide(size));
+  const reductionRatio = Math.min(1, MAX_PAPER_SIDE / getLongSide(size));
   const paperSize = {
-    width: Math.max(MIN_PAPER_SIDE, size.width * reduction),
-    height: Math.max(MIN_PAPER_SIDE, size.height * reduction),
+    width: Math.max(MIN_PAPER_SIDE, size.width * reductionRatio),
+    height: Math.max(MIN_PAPER_SIDE, size.height * reductionRatio),
   };
 
   const scale = Math.min(paperSize.width / imageSize.width, paperSize.height / imageSize.height);

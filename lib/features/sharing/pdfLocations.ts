@@ -7,7 +7,7 @@ import { createView, listSignatureOffsets, readLatin1 } from './bytes';
 import { streamToFile } from './exportOutput';
 
 export const CHUNK_BYTE_COUNT = 1024 * 1024;
-// The largest JPEG segment with its marker. Chunks overlap by this much, so that none is cut.
+// The largest JPEG segment with its marker. Chunks overlap by this much, so that none is split.
 const MAX_SEGMENT_BYTE_COUNT = 0x10002;
 
 const METADATA_MARKER = 0xffe1;
@@ -64,7 +64,7 @@ export function listLocationRanges(
 }
 
 /**
- * Copies a file with spaces in place of `ranges`, which are ordered by their start and can overlap.
+ * Copies `sourcePath` with spaces instead of `ranges`, which are ordered by their start and can overlap.
  * No offset changes, so a PDF stays valid.
  */
 export function copyWithBlanks(

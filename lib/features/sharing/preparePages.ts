@@ -44,8 +44,9 @@ async function preparePage(
 }
 
 /**
- * Renders every page to scratch files before any is written, so that a document is shared whole or
- * not at all. Each file can be read once. Rejects with `PageExportError` for an unreadable page.
+ * Renders every page of `document` to scratch files before any is written, so that it is shared
+ * completely or not at all. Each file can be read once. Rejects with `PageExportError` for an
+ * unreadable page.
  */
 export async function preparePages(
   dependencies: ExportDependencies,

@@ -39,7 +39,7 @@ export function getSafeFileName(title: string, extension?: string): string {
   return extension === undefined ? baseName : `${baseName}.${extension}`;
 }
 
-/** Returns a function that gives safe names, which are distinct also where case is ignored. */
+/** Returns a function that creates safe, case-insensitively distinct names with `extension`. */
 export function createFileNamer(extension: string): (title: string) => string {
   const foldCase = (name: string): string => name.toLowerCase().toUpperCase().normalize('NFC');
   const usedNames = new Set<string>();
@@ -48,7 +48,10 @@ export function createFileNamer(extension: string): (title: string) => string {
     const baseName = getSafeFileName(title);
     let copyNumber = lastCopyNumbers.get(foldCase(baseName)) ?? 1;
     let name = baseName;
-    while (usedNames.has(foldCase(name))) name = `${baseName} (${++copyNumber})`;
+    while (usedNames.has(foldCase(name))) {
+      copyNumber++;
+      name = `${baseName} (${copyNumber})`;
+    }
     usedNames.add(foldCase(name));
     lastCopyNumbers.set(foldCase(baseName), copyNumber);
     return `${name}.${extension}`;

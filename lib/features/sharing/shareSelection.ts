@@ -8,7 +8,7 @@ import { findShareableOriginal } from './exportImportedFile';
 /** `pdf` is one PDF of all pages, `zip` has a PDF for each document, `original` is the imported file. */
 export type ShareFormat = 'pdf' | 'zip' | 'original';
 
-/** Whole documents, or the page at `pageIndex` of one document. */
+/** Entire documents, or the page at `pageIndex` of one document. */
 export type ShareTarget = { documentIds: readonly string[]; pageIndex?: number };
 
 export interface SharedDocument extends Pick<
@@ -23,7 +23,7 @@ export interface ShareSelection {
   documents: SharedDocument[];
   /** Null unless one page is shared alone. */
   pageNumber: number | null;
-  /** The imported file, if one whole document is shared and has one. */
+  /** The imported file, if one entire document is shared and has one. */
   originalPath: string | null;
 }
 
@@ -58,7 +58,7 @@ async function listDocuments(
   return [...documents.values()];
 }
 
-/** Reads what `target` names, in its order, without the pages' text. */
+/** Reads `documentIds` in their order, or one page at `pageIndex`, without the pages' text. */
 export async function loadShareSelection(
   { database, fileStore }: Dependencies<'database' | 'fileStore'>,
   { documentIds, pageIndex }: ShareTarget,
@@ -88,7 +88,9 @@ export function listFormats({ documents, originalPath }: ShareSelection): ShareF
   return originalPath === null ? ['pdf'] : ['pdf', 'original'];
 }
 
-/** An edited document's imported file is never the default: it holds what the user removed. */
+/**
+ * Never returns `original` for an edited document: `originalPath` contains what the user removed.
+ */
 export function getDefaultFormat({ documents, originalPath }: ShareSelection): ShareFormat {
   if (documents.length > 1) return 'zip';
   const isDocumentFile = originalPath?.endsWith('.pdf') || getWalletFormat(originalPath ?? '');

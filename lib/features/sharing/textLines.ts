@@ -11,11 +11,11 @@ const MARGIN = 0.05;
 const MAX_ROW_HEIGHT = 0.02;
 const MIN_ROW_CHARACTER_COUNT = 80;
 
-const MIN_CROSSWISE_RATIO = 1.5;
+const MIN_PERPENDICULAR_RATIO = 1.5;
 // Chinese, Japanese and Korean, whose vertical lines run downwards.
 const VERTICAL_SCRIPT_PATTERN = /[\u2e80-\ud7a3\u{20000}-\u{3ffff}]/u;
 
-/** Sets `text` in rows from the top of the page, which keeps it searchable. */
+/** Lays out `text` in rows from the top of the page, which keeps it searchable. */
 function stackLines(text: string): PageLine[] {
   const texts = text.split('\n').filter((line) => line.trim() !== '');
   const extent = 1 - 2 * MARGIN;
@@ -31,7 +31,9 @@ function stackLines(text: string): PageLine[] {
   }));
 }
 
-/** `textRotation` applies to most of the page. A line whose shape contradicts it runs across it. */
+/**
+ * Returns `textRotation`, that of most of the page, unless the line's shape is perpendicular to it.
+ */
 function getLineRotation(
   text: string,
   { width, height }: Rectangle,
@@ -40,15 +42,16 @@ function getLineRotation(
   const isVerticalScript = VERTICAL_SCRIPT_PATTERN.test(text);
   const thicknessRatio = textRotation % 180 === 0 ? height / width : width / height;
   // The bounds of an upright "11" are also higher than wide.
-  const isCrosswise =
-    thicknessRatio > MIN_CROSSWISE_RATIO && text.length >= (isVerticalScript ? 2 : 3);
-  const crosswiseRotation = isVerticalScript || textRotation === 270 ? 90 : 270;
-  return ((textRotation + (isCrosswise ? crosswiseRotation : 0)) % 360) as Rotation;
+  const isPerpendicular =
+    thicknessRatio > MIN_PERPENDICULAR_RATIO && text.length >= (isVerticalScript ? 2 : 3);
+  const perpendicularRotation = isVerticalScript || textRotation === 270 ? 90 : 270;
+  return ((textRotation + (isPerpendicular ? perpendicularRotation : 0)) % 360) as Rotation;
 }
 
-/** Places the page's text on the paper. Before recognition, that is the text of its PDF. */
+/** Maps the text of `page` to `layout`. Before recognition, that is its embedded text. */
 export function layOutTextLines(page: Page, layout: PaperLayout): PdfTextLine[] {
-  const { lines, ocrText } = (page.ocrText === '' && readEmbeddedText(page)) || page;
+  const embeddedText = page.ocrText === '' ? readEmbeddedText(page) : null;
+  const { lines, ocrText } = embeddedText ?? page;
   const hasBounds = lines.length > 0;
   const textRotation = (360 + page.rotation - (page.uprightRotation ?? page.rotation)) % 360;
   return (hasBounds ? lines : stackLines(ocrText)).map(({ text, bounds: pageBounds }) => {

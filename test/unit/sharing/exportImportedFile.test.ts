@@ -14,7 +14,7 @@ const EXIF_DIRECTORY_TAG = 0x8769;
 const FAKE_CONTENT = encodeFakeImage();
 
 // The fake engines read the file's last bytes as JSON, so a file that is decoded ends in FAKE_CONTENT.
-const BARE_JPEG = Buffer.concat([
+const METADATA_FREE_JPEG = Buffer.concat([
   Buffer.from('ffd8', 'hex'),
   createJpegSegment(0xffe0, 'JFIF\0'),
   createJpegSegment(0xffe2, 'ICC_PROFILE\0'),
@@ -56,23 +56,31 @@ it('names the file by a safe form of the title', async () => {
 it.each([
   ['a PDF', 'pdf', createPdf('GPSLatitude is a field')],
   ['a PDF whose photo has no position', 'pdf', createPdf(createExifSegment(EXIF_DIRECTORY_TAG))],
-  ['a JPEG without metadata', 'jpg', BARE_JPEG],
+  ['a JPEG without metadata', 'jpg', METADATA_FREE_JPEG],
   ['a PNG without metadata', 'png', createPng({ sRGB: '0' })],
-])('copies %s byte for byte', async (_, extension, sourceBytes) => {
+])('copies %s byte for byte', async (_description, extension, sourceBytes) => {
   const { bytes } = await exportBytes(extension, sourceBytes);
 
   expect(bytes.equals(sourceBytes)).toBe(true);
 });
 
 it.each([
-  ['EXIF data', 'jpg', insertJpegSegment(BARE_JPEG, createExifSegment())],
-  ['IPTC data', 'jpg', insertJpegSegment(BARE_JPEG, createJpegSegment(0xffed, LOCATION_MARK))],
-  ['a video after the image', 'jpg', Buffer.concat([BARE_JPEG, Buffer.from(LOCATION_MARK)])],
+  ['EXIF data', 'jpg', insertJpegSegment(METADATA_FREE_JPEG, createExifSegment())],
+  [
+    'IPTC data',
+    'jpg',
+    insertJpegSegment(METADATA_FREE_JPEG, createJpegSegment(0xffed, LOCATION_MARK)),
+  ],
+  [
+    'a video after the image',
+    'jpg',
+    Buffer.concat([METADATA_FREE_JPEG, Buffer.from(LOCATION_MARK)]),
+  ],
   ['an eXIf chunk', 'png', createPng({ eXIf: LOCATION_MARK })],
   ['an iTXt chunk', 'png', createPng({ iTXt: LOCATION_MARK })],
   ['any part', 'heic', Buffer.from(LOCATION_MARK)],
   ['any part', 'webp', Buffer.from(LOCATION_MARK)],
-])('leaves out a location in %s of a .%s file', async (_, extension, sourceBytes) => {
+])('removes a location in %s of a .%s file', async (_description, extension, sourceBytes) => {
   const { bytes } = await exportBytes(extension, Buffer.concat([sourceBytes, FAKE_CONTENT]));
 
   expect(bytes.includes(LOCATION_MARK)).toBe(false);
@@ -89,8 +97,8 @@ describe.each([
   ['a photo across two chunks', createPdf('x'.repeat(CHUNK_BYTE_COUNT - 30), createExifSegment())],
   ['an XMP attribute', createPdf(`exif:GPSLatitude="${LOCATION_MARK}"`)],
   ['an XMP element', createPdf(`<exif:GPSLongitude>${LOCATION_MARK}</exif:GPSLongitude>`)],
-])('a PDF with a position in %s', (_, sourceBytes) => {
-  it('loses the position', async () => {
+])('a PDF with a position in %s', (_description, sourceBytes) => {
+  it('is exported without the position', async () => {
     const { bytes } = await exportBytes('pdf', sourceBytes);
 
     expect(bytes.includes(LOCATION_MARK)).toBe(false);

@@ -2,14 +2,14 @@ import { buildPage } from '@/dev/samples/records';
 import { layOutPaper } from '@/lib/features/sharing/paperLayout';
 import { getRectangleCorners } from '@/lib/foundation/math/quadrilateral';
 
-function layOut([sourceWidth, sourceHeight], options = {}) {
+function layOutPage([sourceWidth, sourceHeight], options = {}) {
   const { regionCode = 'DE', sourceType = 'scan', pageCount = 1, ...fields } = options;
   const page = buildPage({ id: 'page', documentId: 'lease', sourceWidth, sourceHeight, ...fields });
   return layOutPaper(page, { sourceType, pageCount }, regionCode);
 }
 
 function getMillimeters(pixelSize, options) {
-  const { width, height } = layOut(pixelSize, options).paperSize;
+  const { width, height } = layOutPage(pixelSize, options).paperSize;
   return [width, height].map((points) => Math.round((points / 72) * 25.4));
 }
 
@@ -31,7 +31,7 @@ it.each([
 
 it.each([
   ['keeps its size', {}, [148, 210]],
-  ['turns with a rotation', { rotation: 90 }, [210, 148]],
+  ['swaps its sides when rotated', { rotation: 90 }, [210, 148]],
   [
     'keeps its scale in a crop',
     { corners: getRectangleCorners({ x: 0, y: 0, width: 874, height: 620 }) },
@@ -50,7 +50,7 @@ it.each([
 });
 
 it('centers a square photo on the sheet without distortion', () => {
-  const { x, y, width, height } = layOut([1000, 1000]).imageBounds;
+  const { x, y, width, height } = layOutPage([1000, 1000]).imageBounds;
 
   expect([x, y, width, height].map(Math.round)).toEqual([0, 123, 595, 595]);
 });

@@ -129,7 +129,7 @@ it('declares a one-component JPEG as grayscale', async () => {
   expect(bytes.toString('latin1')).toContain('/ColorSpace /DeviceGray');
 });
 
-it('refuses bytes without a JPEG frame header', async () => {
+it('rejects bytes without a JPEG frame header', async () => {
   await expect(writePdf([Buffer.from('not an image')])).rejects.toMatchObject({
     name: 'RangeError',
   });

@@ -16,7 +16,7 @@ it.each([
   expect(getSafeFileName(title, 'pdf')).toBe(expectedName);
 });
 
-it('shortens 80 emoji to whole characters within the file system limit', () => {
+it('shortens 80 emoji to complete code points within the file system limit', () => {
   expect(getSafeFileName('🧾'.repeat(80), 'pdf')).toBe(`${'🧾'.repeat(50)}.pdf`);
 });
 

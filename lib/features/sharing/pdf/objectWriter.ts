@@ -11,20 +11,20 @@ export interface ObjectWriter {
   /** Returns a reference for an object that is referred to before it is written. */
   reserveReference(): Reference;
   writeDictionary(entries: string, reservedReference?: Reference): Promise<Reference>;
-  /** The bytes of a `FileReader` do not pass through JavaScript. */
+  /** If `stream` is a `FileReader`, its bytes do not pass through JavaScript. */
   writeStream(entries: string, stream: Uint8Array | FileReader): Promise<Reference>;
   writeCompressedStream(entries: string, content: string | Uint8Array): Promise<Reference>;
-  /** Writes the cross-reference table and the trailer. */
+  /** Writes the cross-reference table and the trailer with `trailerEntries`. */
   finish(trailerEntries: string): Promise<void>;
 }
 
-/** Writes the header of a PDF, then its objects. It holds only their byte offsets. */
+/** Writes the header of a PDF to `output`, then its objects. It retains only their byte offsets. */
 export async function createObjectWriter(output: ExportOutput): Promise<ObjectWriter> {
   const objectOffsets: number[] = [];
   let byteCount = 0;
 
   async function writeChunk(chunk: string | Uint8Array): Promise<void> {
-    const bytes = toBytes(chunk);
+    const bytes = encodeContent(chunk);
     await output.write(bytes);
     byteCount += bytes.length;
   }
@@ -62,7 +62,10 @@ export async function createObjectWriter(output: ExportOutput): Promise<ObjectWr
     },
     writeStream,
     writeCompressedStream: (entries, content) =>
-      writeStream(`${entries} /Filter /FlateDecode`, zlibSync(toBytes(content), { level: 3 })),
+      writeStream(
+        `${entries} /Filter /FlateDecode`,
+        zlibSync(encodeContent(content), { level: 3 }),
+      ),
     finish(trailerEntries) {
       // Each entry of the table is exactly 20 bytes long.
       const entries = objectOffsets.map(
@@ -77,6 +80,6 @@ export async function createObjectWriter(output: ExportOutput): Promise<ObjectWr
   };
 }
 
-function toBytes(content: string | Uint8Array): Uint8Array {
+function encodeContent(content: string | Uint8Array): Uint8Array {
   return typeof content === 'string' ? strToU8(content) : content;
 }

@@ -15,7 +15,7 @@ export function encodePdfString(text: string): string {
   return `<feff${encodeUtf16(text)}>`;
 }
 
-/** Rounds, because PDF has no exponent notation. */
+/** Rounds `values` to 3 decimals, because PDF has no exponent notation. */
 export function formatNumbers(...values: number[]): string {
   return values.map((value) => Math.round(value * 1000) / 1000).join(' ');
 }

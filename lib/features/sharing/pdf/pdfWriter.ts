@@ -31,7 +31,7 @@ export interface PdfPage {
 
 export interface PdfWriter {
   addPage(page: PdfPage, bookmarkTitle?: string): Promise<void>;
-  /** Writes the font, the bookmarks, the page tree and the cross-reference table. */
+  /** Writes the font, the bookmarks, the page tree, `title` and the cross-reference table. */
   finish(title: string): Promise<void>;
 }
 
@@ -41,36 +41,36 @@ interface Bookmark {
   page: Reference;
 }
 
-async function writeImage(objects: ObjectWriter, jpeg: FileReader): Promise<Reference> {
+async function writeImage(objectWriter: ObjectWriter, jpeg: FileReader): Promise<Reference> {
   const { width, height, componentCount } = await readJpegFileHeader(jpeg);
   const colorSpace = COLOR_SPACES[componentCount];
   if (!colorSpace) throw new RangeError(`componentCount ${componentCount} is not 1 or 3`);
-  return objects.writeStream(
+  return objectWriter.writeStream(
     `/Type /XObject /Subtype /Image /Width ${width} /Height ${height} ` +
       `/ColorSpace ${colorSpace} /BitsPerComponent 8 /Filter /DCTDecode`,
     jpeg,
   );
 }
 
-/** Returns the entries that the bookmarks add to the catalog. */
+/** Writes `bookmarks`, and returns the entries that they add to the catalog. */
 async function writeOutline(
-  objects: ObjectWriter,
+  objectWriter: ObjectWriter,
   bookmarks: readonly Bookmark[],
 ): Promise<string> {
   const [first] = bookmarks;
   const last = bookmarks.at(-1);
   if (!first || !last) return '';
 
-  const outline = await objects.writeDictionary(
+  const outline = await objectWriter.writeDictionary(
     `/Type /Outlines /First ${first.reference} /Last ${last.reference} /Count ${bookmarks.length}`,
   );
   for (const [index, { reference, title, page }] of bookmarks.entries()) {
-    const previous = bookmarks[index - 1];
-    const next = bookmarks[index + 1];
-    await objects.writeDictionary(
+    const previousBookmark = bookmarks[index - 1];
+    const nextBookmark = bookmarks[index + 1];
+    await objectWriter.writeDictionary(
       `/Title ${encodePdfString(title)} /Parent ${outline} /Dest [${page} /Fit]` +
-        (previous ? ` /Prev ${previous.reference}` : '') +
-        (next ? ` /Next ${next.reference}` : ''),
+        (previousBookmark ? ` /Prev ${previousBookmark.reference}` : '') +
+        (nextBookmark ? ` /Next ${nextBookmark.reference}` : ''),
       reference,
     );
   }
@@ -79,9 +79,9 @@ async function writeOutline(
 
 /** Streams a PDF of JPEG pages with invisible text to `output`. */
 export async function createPdfWriter(output: ExportOutput): Promise<PdfWriter> {
-  const objects = await createObjectWriter(output);
-  const pageTree = objects.reserveReference();
-  const font = createTextFont(objects);
+  const objectWriter = await createObjectWriter(output);
+  const pageTree = objectWriter.reserveReference();
+  const font = createTextFont(objectWriter);
   const pages: Reference[] = [];
   const bookmarks: Bookmark[] = [];
 
@@ -92,38 +92,38 @@ export async function createPdfWriter(output: ExportOutput): Promise<PdfWriter> 
       for (const [index, { withJpeg, bounds }] of images.entries()) {
         const { x, y, width, height } = bounds;
         const matrix = formatNumbers(width, 0, 0, height, x, paperSize.height - y - height);
-        const image = await withJpeg((jpeg) => writeImage(objects, jpeg));
+        const image = await withJpeg((jpeg) => writeImage(objectWriter, jpeg));
         imageEntries.push(`/Image${index} ${image}`);
         operators.push(`q ${matrix} cm /Image${index} Do Q`);
       }
       const textOperators = lines.map((line) => createTextOperators(font, line, paperSize.height));
-      const contents = await objects.writeCompressedStream(
+      const contents = await objectWriter.writeCompressedStream(
         '',
         [...operators, 'BT', INVISIBLE_TEXT_MODE, ...textOperators, 'ET'].join('\n'),
       );
-      const page = await objects.writeDictionary(
+      const page = await objectWriter.writeDictionary(
         `/Type /Page /Parent ${pageTree} /Contents ${contents} ` +
           `/MediaBox [0 0 ${formatNumbers(paperSize.width, paperSize.height)}] /Resources << ` +
           `/XObject << ${imageEntries.join(' ')} >> /Font << ${FONT_NAME} ${font.reference} >> >>`,
       );
       pages.push(page);
       if (bookmarkTitle !== undefined) {
-        bookmarks.push({ reference: objects.reserveReference(), title: bookmarkTitle, page });
+        bookmarks.push({ reference: objectWriter.reserveReference(), title: bookmarkTitle, page });
       }
     },
 
     async finish(title) {
       await font.finish();
-      await objects.writeDictionary(
+      await objectWriter.writeDictionary(
         `/Type /Pages /Kids [${pages.join(' ')}] /Count ${pages.length}`,
         pageTree,
       );
-      const outlineEntries = await writeOutline(objects, bookmarks);
-      const catalog = await objects.writeDictionary(
+      const outlineEntries = await writeOutline(objectWriter, bookmarks);
+      const catalog = await objectWriter.writeDictionary(
         `/Type /Catalog /Pages ${pageTree} ${outlineEntries}`,
       );
-      const info = await objects.writeDictionary(`/Title ${encodePdfString(title)}`);
-      await objects.finish(`/Root ${catalog} /Info ${info}`);
+      const info = await objectWriter.writeDictionary(`/Title ${encodePdfString(title)}`);
+      await objectWriter.finish(`/Root ${catalog} /Info ${info}`);
     },
   };
 }

@@ -28,9 +28,9 @@ interface FontCharacter {
 
 export interface TextFont {
   reference: Reference;
-  /** Returns the characters' identifiers as a PDF string, and their width at font size 1. */
+  /** Returns the character ids of `text` as a PDF string, and its width at font size 1. */
   encodeText(text: string): { operand: string; width: number };
-  /** Writes the font, with the characters that `encodeText` has met. */
+  /** Writes the font, with the characters that were passed to `encodeText`. */
   finish(): Promise<void>;
 }
 
@@ -51,12 +51,14 @@ function createToUnicodeMap(characters: ReadonlyMap<string, FontCharacter>): str
   ].join('\n');
 }
 
-/** One font for every script: it numbers code points from 1, in the order of their first use. */
-export function createTextFont(objects: ObjectWriter): TextFont {
-  const reference = objects.reserveReference();
+/**
+ * Creates one font for every script, which numbers code points from 1 in the order of first use.
+ */
+export function createTextFont(objectWriter: ObjectWriter): TextFont {
+  const reference = objectWriter.reserveReference();
   const characters = new Map<string, FontCharacter>();
 
-  /** Returns undefined for a new `codePoint` once the identifiers have run out. */
+  /** Returns undefined for a new `codePoint` once `MAX_CHARACTER_ID` is reached. */
   function getCharacter(codePoint: string): FontCharacter | undefined {
     if (!characters.has(codePoint) && characters.size < MAX_CHARACTER_ID) {
       characters.set(codePoint, {
@@ -79,21 +81,24 @@ export function createTextFont(objects: ObjectWriter): TextFont {
     async finish() {
       const widths = [GLYPH_WIDTH, ...Array.from(characters.values(), ({ width }) => width)];
       const fontBytes = createGlyphlessFont();
-      const fontFile = await objects.writeStream(`/Length1 ${fontBytes.length}`, fontBytes);
+      const fontFile = await objectWriter.writeStream(`/Length1 ${fontBytes.length}`, fontBytes);
       const glyphIndexes = widths.map(() => GLYPH_INDEX);
-      const glyphMap = await objects.writeCompressedStream('', encodeWords(glyphIndexes));
-      const toUnicode = await objects.writeCompressedStream('', createToUnicodeMap(characters));
-      const descriptor = await objects.writeDictionary(
+      const glyphMap = await objectWriter.writeCompressedStream('', encodeWords(glyphIndexes));
+      const toUnicode = await objectWriter.writeCompressedStream(
+        '',
+        createToUnicodeMap(characters),
+      );
+      const descriptor = await objectWriter.writeDictionary(
         `/Type /FontDescriptor /FontName /Glyphless /Flags 4 /ItalicAngle 0 /StemV 80 ` +
           `/FontBBox [0 ${DESCENT} ${UNITS_PER_EM} ${ASCENT}] /Ascent ${ASCENT} ` +
           `/Descent ${DESCENT} /CapHeight ${ASCENT} /FontFile2 ${fontFile}`,
       );
-      const descendant = await objects.writeDictionary(
+      const descendant = await objectWriter.writeDictionary(
         `/Type /Font /Subtype /CIDFontType2 /BaseFont /Glyphless /FontDescriptor ${descriptor} ` +
           `/CIDSystemInfo << /Registry (Adobe) /Ordering (Identity) /Supplement 0 >> ` +
           `/CIDToGIDMap ${glyphMap} /W [0 [${widths.join(' ')}]]`,
       );
-      await objects.writeDictionary(
+      await objectWriter.writeDictionary(
         `/Type /Font /Subtype /Type0 /BaseFont /Glyphless /Encoding /Identity-H ` +
           `/DescendantFonts [${descendant}] /ToUnicode ${toUnicode}`,
         reference,

@@ -3,7 +3,7 @@ import type { Point, Rectangle, Rotation } from '@/lib/services/geometry';
 import { ASCENT, DESCENT, UNITS_PER_EM } from './glyphlessFont';
 import { formatNumbers } from './pdfSyntax';
 import type { TextFont } from './textFont';
-import { toVisualOrder } from './visualOrder';
+import { convertToVisualOrder } from './visualOrder';
 
 /** `bounds` are in points from the top left corner of the paper. */
 export interface PdfTextLine {
@@ -16,7 +16,7 @@ export interface PdfTextLine {
 export const INVISIBLE_TEXT_MODE = '3 Tr';
 export const FONT_NAME = '/Text';
 
-// Readers take narrower glyphs for overprinted ones, and split their words.
+// PDF readers treat narrower glyphs as overprinted, and split their words.
 const MIN_HORIZONTAL_SCALE = 0.5;
 // In points. A detector can report a line without any extent.
 const MIN_EXTENT = 1;
@@ -33,14 +33,14 @@ const BASELINE_DIRECTIONS: Record<Rotation, Point> = {
 // With the u flag, the surrogate range matches unpaired surrogates only.
 const BLANK_PATTERN = /[\s\u0000-\u001f\u007f-\u009f\ud800-\udfff]+/gu;
 
-/** Returns the operators that stretch the line's text over its bounds. */
+/** Returns the operators that stretch `text` over `bounds`. */
 export function createTextOperators(
   font: TextFont,
   { text, bounds, rotation }: PdfTextLine,
   paperHeight: number,
 ): string {
   const { operand, width } = font.encodeText(
-    toVisualOrder(text.replace(BLANK_PATTERN, ' ').trim()),
+    convertToVisualOrder(text.replace(BLANK_PATTERN, ' ').trim()),
   );
   if (width === 0) return '';
 

@@ -21,10 +21,10 @@ function reverseTokens(text: string): string {
 }
 
 /**
- * Orders the characters of a line from left to right, as they are printed. A PDF stores that order,
+ * Orders the characters of `line` from left to right, as they are printed. A PDF stores that order,
  * and its reader restores the logical one.
  */
-export function toVisualOrder(line: string): string {
+export function convertToVisualOrder(line: string): string {
   if (!RTL_LETTER_PATTERN.test(line)) return line;
   return RTL_LINE_PATTERN.test(line)
     ? reverseTokens(line)
