@@ -26,11 +26,15 @@ export function measureBackground(pixels: ArrayLike<number>, size: Size): Backgr
     (_, index) =>
       4 * (Math.floor(index / CELL_SIDE_LENGTH) * rowLength + (index % CELL_SIDE_LENGTH)),
   );
+  /** The mean luma including the text and the lines. */
   const meanLuma = new Float32Array(width * height);
-  const [red, green, blue] = [meanLuma.slice(), meanLuma.slice(), meanLuma.slice()];
+  const red = new Float32Array(width * height);
+  const green = new Float32Array(width * height);
+  const blue = new Float32Array(width * height);
 
-  for (let cell = 0; cell < meanLuma.length; cell++) {
-    const start = 4 * CELL_SIDE_LENGTH * (Math.floor(cell / width) * rowLength + (cell % width));
+  for (let cellIndex = 0; cellIndex < meanLuma.length; cellIndex++) {
+    const start =
+      4 * CELL_SIDE_LENGTH * (Math.floor(cellIndex / width) * rowLength + (cellIndex % width));
     const lumas = pixelOffsets.map((offset) =>
       getLuma(
         getValue(pixels, start + offset),
@@ -38,27 +42,30 @@ export function measureBackground(pixels: ArrayLike<number>, size: Size): Backgr
         getValue(pixels, start + offset + 2),
       ),
     );
-    const mean = lumas.reduce((sum, luma) => sum + luma) / lumas.length;
+    const cellMeanLuma = lumas.reduce((sum, luma) => sum + luma) / lumas.length;
     // The brighter pixels are the background. The margin keeps all of a cell without ink.
-    const minLuma = Math.max(mean, 0.9 * Math.max(...lumas)) - 2;
+    const minLuma = Math.max(cellMeanLuma, 0.9 * Math.max(...lumas)) - 2;
     const brightOffsets = pixelOffsets.filter((_, index) => getValue(lumas, index) >= minLuma);
     const getChannelMean = (channel: number): number =>
       brightOffsets.reduce((sum, offset) => sum + getValue(pixels, start + offset + channel), 0) /
       brightOffsets.length;
-    meanLuma[cell] = mean;
-    red[cell] = getChannelMean(0);
-    green[cell] = getChannelMean(1);
-    blue[cell] = getChannelMean(2);
+    meanLuma[cellIndex] = cellMeanLuma;
+    red[cellIndex] = getChannelMean(0);
+    green[cellIndex] = getChannelMean(1);
+    blue[cellIndex] = getChannelMean(2);
   }
 
-  // Large letters cover whole cells.
+  // Large letters cover entire cells.
   const colors = {
     red: closeGaps(red, size, 1),
     green: closeGaps(green, size, 1),
     blue: closeGaps(blue, size, 1),
   };
-  const luma = colors.red.map((value, cell) =>
-    Math.max(1, getLuma(value, getValue(colors.green, cell), getValue(colors.blue, cell))),
+  const luma = colors.red.map((value, cellIndex) =>
+    Math.max(
+      1,
+      getLuma(value, getValue(colors.green, cellIndex), getValue(colors.blue, cellIndex)),
+    ),
   );
   return { width, height, ...colors, luma, meanLuma };
 }

@@ -13,7 +13,7 @@ const JPEG_QUALITY = 92;
 const MAX_SIDE_LENGTH = 16_000;
 const MAX_PIXEL_COUNT = 16e6;
 
-interface PlacedBox extends Box {
+interface PositionedBox extends Box {
   x: number;
   y: number;
 }
@@ -22,7 +22,8 @@ interface PlacedBox extends Box {
 function fitWidths(naturalWidths: readonly number[], totalWidth: number): number[] {
   let remainingWidth = totalWidth;
   let maxWidth = totalWidth;
-  for (const [index, width] of [...naturalWidths].sort((a, b) => a - b).entries()) {
+  const sortedWidths = [...naturalWidths].sort((first, second) => first - second);
+  for (const [index, width] of sortedWidths.entries()) {
     maxWidth = remainingWidth / (naturalWidths.length - index);
     if (width > maxWidth) break;
     remainingWidth -= width;
@@ -40,19 +41,21 @@ function layOutRow(
   fonts: PageFonts,
   row: DrawingRow,
   area: Omit<Rectangle, 'height'>,
-): PlacedBox[] {
+): PositionedBox[] {
   const cells = row.cells.map((items, index) =>
     items.flatMap(
       (item) => measureItem(context, fonts, item, getAlignment(row, index), area.width) ?? [],
     ),
   );
   const gapCount = cells.length - 1;
-  const naturalWidths = cells.map((items) => Math.max(0, ...items.map((it) => it.naturalWidth)));
+  const naturalWidths = cells.map((items) =>
+    Math.max(0, ...items.map((item) => item.naturalWidth)),
+  );
   const widths =
     gapCount === 0 ? [area.width] : fitWidths(naturalWidths, area.width - gapCount * MIN_CELL_GAP);
   const gap = (area.width - widths.reduce((sum, width) => sum + width, 0)) / gapCount;
 
-  const boxes: PlacedBox[] = [];
+  const boxes: PositionedBox[] = [];
   let x = area.x;
   for (const [index, width] of widths.entries()) {
     let y = area.y;
@@ -70,8 +73,8 @@ function layOutSections(
   context: Context,
   fonts: PageFonts,
   { width, sections }: PageDrawing,
-): { boxes: PlacedBox[]; backgrounds: { color: string; bounds: Rectangle }[]; size: Size } {
-  const boxes: PlacedBox[] = [];
+): { boxes: PositionedBox[]; backgrounds: { color: string; bounds: Rectangle }[]; size: Size } {
+  const boxes: PositionedBox[] = [];
   const backgrounds: { color: string; bounds: Rectangle }[] = [];
   let top = 0;
   for (const { color, padding, rowGap, rows } of sections) {
@@ -92,7 +95,11 @@ function layOutSections(
   return { boxes, backgrounds, size: { width, height: top } };
 }
 
-function toPageFractions(bounds: Rectangle, box: PlacedBox, { width, height }: Size): Rectangle {
+function convertToPageFractions(
+  bounds: Rectangle,
+  box: PositionedBox,
+  { width, height }: Size,
+): Rectangle {
   return {
     x: (box.x + bounds.x) / width,
     y: (box.y + bounds.y) / height,
@@ -101,14 +108,14 @@ function toPageFractions(bounds: Rectangle, box: PlacedBox, { width, height }: S
   };
 }
 
-/** Returns the page as a JPEG, and where its text and its code are. It blocks its thread. */
+/** Returns `drawing` as a JPEG, with the bounds of its text and its code. It blocks its thread. */
 export function drawPage(
   library: SkiaLibrary,
   fonts: PageFonts,
   drawing: PageDrawing,
 ): PageLayout & { jpegBytes: Uint8Array } {
   return runStep(library, (context) => {
-    const { Skia, ImageFormat, own } = context;
+    const { Skia, ImageFormat, registerResource } = context;
     const { boxes, backgrounds, size } = layOutSections(context, fonts, drawing);
     const scale = Math.min(
       1,
@@ -123,7 +130,7 @@ export function drawPage(
     const canvas = surface.getCanvas();
     canvas.scale(scale, scale);
 
-    const paint = own(Skia.Paint(), 'paint');
+    const paint = registerResource(Skia.Paint(), 'paint');
     paint.setAntiAlias(false);
     for (const { color, bounds } of backgrounds) {
       paint.setColor(Skia.Color(color));
@@ -137,12 +144,12 @@ export function drawPage(
       box.paint(canvas);
       canvas.restore();
       for (const { text, bounds } of box.lines) {
-        lines.push({ text, bounds: toPageFractions(bounds, box, size) });
+        lines.push({ text, bounds: convertToPageFractions(bounds, box, size) });
       }
-      if (box.codeBounds) codeBounds = toPageFractions(box.codeBounds, box, size);
+      if (box.codeBounds) codeBounds = convertToPageFractions(box.codeBounds, box, size);
     }
 
-    const page = own(surface.makeImageSnapshot(), 'snapshot');
+    const page = registerResource(surface.makeImageSnapshot(), 'snapshot');
     const jpegBytes = page.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY);
     return { size: outputSize, lines, codeBounds, jpegBytes };
   });

@@ -16,7 +16,7 @@ import { findPaper } from './paperMask';
 import { createSurface, runStep, type Context, type SkiaLibrary } from './skiaContext';
 import type { Warp } from './warpPlan';
 
-// The same at every output size, so that a thumbnail and the full page get the same light.
+// The same at every output size, so that a thumbnail and the full page get the same correction.
 const CELL_COUNT = 10_000;
 
 function getImageInfo({ AlphaType, ColorType }: Context, { width, height }: Size): ImageInfo {
@@ -24,10 +24,10 @@ function getImageInfo({ AlphaType, ColorType }: Context, { width, height }: Size
 }
 
 function createImageShader(context: Context, image: SkImage, matrix: number[]): SkShader {
-  const { Skia, FilterMode, MipmapMode, TileMode, own } = context;
+  const { Skia, FilterMode, MipmapMode, TileMode, registerResource } = context;
   const { Clamp } = TileMode;
-  const localMatrix = own(Skia.Matrix(matrix), 'matrix');
-  return own(
+  const localMatrix = registerResource(Skia.Matrix(matrix), 'matrix');
+  return registerResource(
     image.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, MipmapMode.None, localMatrix),
     'image shader',
   );
@@ -39,21 +39,21 @@ function stretchImage(context: Context, image: SkImage, { width, height }: Size)
 }
 
 function drawShader(
-  { Skia, own }: Context,
+  { Skia, registerResource }: Context,
   surface: SkSurface,
   shader: SkShader,
   blendMode?: SkBlendMode,
 ): void {
-  const paint = own(Skia.Paint(), 'paint');
+  const paint = registerResource(Skia.Paint(), 'paint');
   paint.setShader(shader);
   if (blendMode !== undefined) paint.setBlendMode(blendMode);
   surface.getCanvas().drawPaint(paint);
 }
 
 function drawInput(context: Context, surface: SkSurface, inputBytes: Uint8Array, warp: Warp): void {
-  const { Skia, own } = context;
-  const data = own(Skia.Data.fromBytes(inputBytes), 'input data');
-  const input = own(Skia.Image.MakeImageFromEncoded(data), 'input image');
+  const { Skia, registerResource } = context;
+  const data = registerResource(Skia.Data.fromBytes(inputBytes), 'input data');
+  const input = registerResource(Skia.Image.MakeImageFromEncoded(data), 'input image');
   drawShader(context, surface, createImageShader(context, input, warp.matrix));
 }
 
@@ -70,7 +70,7 @@ function measurePage(context: Context, surface: SkSurface, warp: Warp): FilterMa
     height: gridSize.height * CELL_SIDE_LENGTH,
   };
   const sampleSurface = createSurface(context, size);
-  const page = context.own(surface.makeImageSnapshot(), 'snapshot');
+  const page = context.registerResource(surface.makeImageSnapshot(), 'snapshot');
   drawShader(context, sampleSurface, stretchImage(context, page, size));
   // An image's own `readPixels` creates a GPU context.
   const pixels = sampleSurface.getCanvas().readPixels(0, 0, getImageInfo(context, size));
@@ -80,25 +80,30 @@ function measurePage(context: Context, surface: SkSurface, warp: Warp): FilterMa
   return paper && createFilterMaps(background, paper, warp.filter);
 }
 
-/** Blend modes do the arithmetic of the filters, because a runtime shader is far slower on a CPU. */
+/**
+ * Blends `map` over `surface`. `blendMode` replaces a runtime shader, which is far slower on a CPU.
+ */
 function blendMap(
   context: Context,
   surface: SkSurface,
   map: Uint8Array,
   blendMode: SkBlendMode,
 ): void {
-  const { Skia, own } = context;
+  const { Skia, registerResource } = context;
   const size = { width: surface.width(), height: surface.height() };
   const gridSize = getGridSize(size);
-  const data = own(Skia.Data.fromBytes(map), 'map data');
-  const image = own(
+  const data = registerResource(Skia.Data.fromBytes(map), 'map data');
+  const image = registerResource(
     Skia.Image.MakeImage(getImageInfo(context, gridSize), data, 4 * gridSize.width),
     'map',
   );
   drawShader(context, surface, stretchImage(context, image, size), blendMode);
 }
 
-/** Returns the encoded output. It blocks for up to seconds, so it runs on a thread of its own. */
+/**
+ * Applies `warp` to `inputBytes` and returns the encoded output. It blocks for up to seconds, so it
+ * runs on a separate thread.
+ */
 export function drawWarp(library: SkiaLibrary, inputBytes: Uint8Array, warp: Warp): Uint8Array {
   const { Skia, BlendMode, ImageFormat } = library;
   const { filter, isGrayscale, encoding } = warp;
@@ -116,7 +121,7 @@ export function drawWarp(library: SkiaLibrary, inputBytes: Uint8Array, warp: War
     }
     if (maps) blendMap(context, surface, maps.burnMap, BlendMode.ColorBurn);
 
-    const page = context.own(surface.makeImageSnapshot(), 'snapshot');
+    const page = context.registerResource(surface.makeImageSnapshot(), 'snapshot');
     return encoding.format === 'jpeg'
       ? page.encodeToBytes(ImageFormat.JPEG, Math.round(100 * encoding.quality))
       : page.encodeToBytes(ImageFormat.PNG);

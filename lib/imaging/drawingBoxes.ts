@@ -37,7 +37,7 @@ function getLeft(alignment: Alignment, freeWidth: number): number {
 }
 
 function measureText(
-  { Skia, FontWeight, TextAlign, TextDirection, own }: Context,
+  { Skia, FontWeight, TextAlign, TextDirection, registerResource }: Context,
   fonts: PageFonts,
   { text, fontSize, isBold, color }: TextItem,
   alignment: Alignment,
@@ -58,7 +58,7 @@ function measureText(
     heightMultiplier: LINE_HEIGHT_RATIO,
   });
   builder.addText(text);
-  const paragraph = own(builder.build(), 'paragraph');
+  const paragraph = registerResource(builder.build(), 'paragraph');
   paragraph.layout(maxWidth);
   return {
     naturalWidth: Math.min(maxWidth, Math.ceil(paragraph.getLongestLine()) + 1),
@@ -81,35 +81,43 @@ function measureText(
 }
 
 function measureImage(
-  { Skia, FilterMode, MipmapMode, own }: Context,
+  { Skia, FilterMode, MipmapMode, registerResource }: Context,
   { bytes, maxHeight }: ImageItem,
   alignment: Alignment,
   maxWidth: number,
 ): MeasuredItem | null {
-  const image = Skia.Image.MakeImageFromEncoded(own(Skia.Data.fromBytes(bytes), 'image data'));
+  const image = Skia.Image.MakeImageFromEncoded(
+    registerResource(Skia.Data.fromBytes(bytes), 'image data'),
+  );
   if (!image) return null;
-  own(image, 'image');
-  const source = { x: 0, y: 0, width: image.width(), height: image.height() };
-  const naturalWidth = Math.min(maxWidth, (maxHeight * source.width) / source.height);
+  registerResource(image, 'image');
+  const sourceBounds = { x: 0, y: 0, width: image.width(), height: image.height() };
+  const naturalWidth = Math.min(maxWidth, (maxHeight * sourceBounds.width) / sourceBounds.height);
   return {
     naturalWidth,
     layOut(cellWidth) {
       const width = Math.min(naturalWidth, cellWidth);
-      const height = Math.ceil((width * source.height) / source.width);
-      const target = { x: getLeft(alignment, cellWidth - width), y: 0, width, height };
+      const height = Math.ceil((width * sourceBounds.height) / sourceBounds.width);
+      const targetBounds = { x: getLeft(alignment, cellWidth - width), y: 0, width, height };
       return {
         height,
         lines: [],
         codeBounds: null,
         paint: (canvas) =>
-          canvas.drawImageRectOptions(image, source, target, FilterMode.Linear, MipmapMode.Linear),
+          canvas.drawImageRectOptions(
+            image,
+            sourceBounds,
+            targetBounds,
+            FilterMode.Linear,
+            MipmapMode.Linear,
+          ),
       };
     },
   };
 }
 
 function measureCode(
-  { Skia, own }: Context,
+  { Skia, registerResource }: Context,
   { rows, moduleSize, margin }: CodeItem,
   alignment: Alignment,
 ): MeasuredItem {
@@ -122,7 +130,7 @@ function measureCode(
       const card = { x: getLeft(alignment, cellWidth - cardSize.width), y: 0, ...cardSize };
       const codeBounds = { x: card.x + margin, y: margin, width, height };
       function paintCode(canvas: SkCanvas): void {
-        const paint = own(Skia.Paint(), 'paint');
+        const paint = registerResource(Skia.Paint(), 'paint');
         paint.setColor(Skia.Color('white'));
         canvas.drawRRect({ rect: card, rx: CODE_CORNER_RADIUS, ry: CODE_CORNER_RADIUS }, paint);
         paint.setColor(Skia.Color('black'));
@@ -141,7 +149,7 @@ function measureCode(
   };
 }
 
-/** Returns null for an image that Skia cannot decode. */
+/** Returns null if `item` is an image that Skia cannot decode. */
 export function measureItem(
   context: Context,
   fonts: PageFonts,

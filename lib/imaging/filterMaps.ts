@@ -14,7 +14,7 @@ import {
 } from './grid';
 import type { Paper } from './paperMask';
 
-// Of the paper's color. Grain and creases are above it, and faint pencil is below it.
+// Relative to the paper's color. Grain and creases are above it, and faint pencil is below it.
 const WHITE_POINT = 0.93;
 
 // A cell whose neighbors differ by more is on the edge of a hard shadow.
@@ -23,7 +23,8 @@ const HARD_EDGE_RATIO = 0.75;
 // Black points are fractions of the white point.
 const PICTURE_BLACK_POINT = 0.05;
 const INK_BLACK_POINT = 0.38;
-// In B&W it follows the density of the ink, so that pencil turns dark and a code's gaps stay open.
+// In B&W the black point follows the local ink density, so that pencil darkens and a code's gaps
+// stay white.
 const BLACK_AND_WHITE_OFFSET = 0.2;
 const MIN_BLACK_AND_WHITE_POINT = 0.4;
 const MAX_BLACK_AND_WHITE_POINT = 0.75;
@@ -44,24 +45,24 @@ export interface FilterMaps {
 function packComplements(channels: [Plane, Plane, Plane]): Uint8Array {
   const pixels = new Uint8Array(4 * channels[0].length).fill(255);
   channels.forEach((plane, channel) => {
-    plane.forEach((value, cell) => {
-      pixels[4 * cell + channel] = 255 - Math.round(value);
+    plane.forEach((value, cellIndex) => {
+      pixels[4 * cellIndex + channel] = 255 - Math.round(value);
     });
   });
   return pixels;
 }
 
-/** A cell that a hard shadow covers in part has the lit color, which would leave a dark line. */
+/** Erodes `paperColors` at hard shadow edges, where a partly lit cell would leave a dark line. */
 function widenHardShadows(paperColors: Plane, background: BackgroundCells): Plane {
   const minColors = foldNeighborhoods(paperColors, background, 1, Math.min);
   const maxColors = foldNeighborhoods(paperColors, background, 1, Math.max);
-  return paperColors.map((value, cell) => {
-    const minValue = getValue(minColors, cell);
-    return minValue < HARD_EDGE_RATIO * getValue(maxColors, cell) ? minValue : value;
+  return paperColors.map((value, cellIndex) => {
+    const minValue = getValue(minColors, cellIndex);
+    return minValue < HARD_EDGE_RATIO * getValue(maxColors, cellIndex) ? minValue : value;
   });
 }
 
-/** Returns 1 for a cell of a picture and 0 for one far from any. */
+/** Returns 1 for a cell of a picture, which is outside `mask`, and 0 for one far from any. */
 function getPictureWeights(background: BackgroundCells, { mask }: Paper): Plane {
   const gaplessMask = closeGaps(mask, background, PICTURE_RADIUS);
   const innerMask = foldNeighborhoods(gaplessMask, background, PICTURE_MARGIN, Math.min);
@@ -87,15 +88,20 @@ export function createFilterMaps(
   const blue = getWhitePoints('blue');
 
   const meanLuma = blurPlane(background.meanLuma, background, 1);
-  const getInkBlackPoint = (cell: number): number => {
+  const getInkBlackPoint = (cellIndex: number): number => {
     if (filter !== 'blackAndWhite') return INK_BLACK_POINT;
-    const whiteLuma = getLuma(getValue(red, cell), getValue(green, cell), getValue(blue, cell));
+    const whiteLuma = getLuma(
+      getValue(red, cellIndex),
+      getValue(green, cellIndex),
+      getValue(blue, cellIndex),
+    );
     const blackPoint =
-      (WHITE_POINT * getValue(meanLuma, cell)) / whiteLuma - BLACK_AND_WHITE_OFFSET;
+      (WHITE_POINT * getValue(meanLuma, cellIndex)) / whiteLuma - BLACK_AND_WHITE_OFFSET;
     return Math.min(MAX_BLACK_AND_WHITE_POINT, Math.max(MIN_BLACK_AND_WHITE_POINT, blackPoint));
   };
   const blackPoints = getPictureWeights(background, paper).map(
-    (weight, cell) => 255 * (weight * PICTURE_BLACK_POINT + (1 - weight) * getInkBlackPoint(cell)),
+    (weight, cellIndex) =>
+      255 * (weight * PICTURE_BLACK_POINT + (1 - weight) * getInkBlackPoint(cellIndex)),
   );
   return {
     dodgeMap: packComplements([red, green, blue]),

@@ -13,7 +13,7 @@ export function getLuma(red: number, green: number, blue: number): number {
   return 0.299 * red + 0.587 * green + 0.114 * blue;
 }
 
-/** Folds each cell's square neighborhood with `combine`. Cells beyond an edge repeat that edge. */
+/** Reduces each cell's square neighborhood of `radius` with `combine`. The edges are clamped. */
 export function foldNeighborhoods(
   plane: Plane,
   { width, height }: Size,
@@ -25,16 +25,19 @@ export function foldNeighborhoods(
       const position = Math.floor(index / stride) % length;
       let result = value;
       for (let distance = 1; distance <= radius; distance++) {
-        const before = index - stride * Math.min(distance, position);
-        const after = index + stride * Math.min(distance, length - 1 - position);
-        result = combine(combine(result, getValue(input, before)), getValue(input, after));
+        const previousIndex = index - stride * Math.min(distance, position);
+        const nextIndex = index + stride * Math.min(distance, length - 1 - position);
+        result = combine(
+          combine(result, getValue(input, previousIndex)),
+          getValue(input, nextIndex),
+        );
       }
       return result;
     });
   return foldAxis(foldAxis(plane, 1, width), width, height);
 }
 
-/** Fills each dark gap that is at most twice `radius` cells wide. */
+/** Applies a morphological closing, which fills dark gaps up to twice `radius` cells wide. */
 export function closeGaps(plane: Plane, size: Size, radius: number): Plane {
   return foldNeighborhoods(
     foldNeighborhoods(plane, size, radius, Math.max),
@@ -61,20 +64,20 @@ export function floodFill(
   isVisited: Uint8Array,
   canStep: (fromIndex: number, toIndex: number) => boolean,
 ): number[] {
-  const cells = [...seeds];
+  const cellIndexes = [...seeds];
   for (const seed of seeds) isVisited[seed] = 1;
   const visitCell = (fromIndex: number, toIndex: number): void => {
     if (isVisited[toIndex] || !canStep(fromIndex, toIndex)) return;
     isVisited[toIndex] = 1;
-    cells.push(toIndex);
+    cellIndexes.push(toIndex);
   };
-  for (const index of cells) {
+  for (const index of cellIndexes) {
     if (index % width > 0) visitCell(index, index - 1);
     if (index % width < width - 1) visitCell(index, index + 1);
     if (index >= width) visitCell(index, index - width);
     if (index < width * (height - 1)) visitCell(index, index + width);
   }
-  return cells;
+  return cellIndexes;
 }
 
 /**
@@ -86,7 +89,7 @@ export function interpolateGaps(plane: Plane, isKnown: Plane, size: Size, fallba
   const fallbackWeight = 0.01 / (width + height);
   const sums = plane.map(() => fallback * fallbackWeight);
   const weights = plane.map(() => fallbackWeight);
-  const sweepLine = (start: number, stride: number, length: number): void => {
+  const accumulateLine = (start: number, stride: number, length: number): void => {
     let knownValue = 0;
     let distance = Infinity;
     for (let step = 0, index = start; step < length; step++, index += stride) {
@@ -101,15 +104,15 @@ export function interpolateGaps(plane: Plane, isKnown: Plane, size: Size, fallba
     }
   };
   for (let y = 0; y < height; y++) {
-    sweepLine(y * width, 1, width);
-    sweepLine((y + 1) * width - 1, -1, width);
+    accumulateLine(y * width, 1, width);
+    accumulateLine((y + 1) * width - 1, -1, width);
   }
   for (let x = 0; x < width; x++) {
-    sweepLine(x, width, height);
-    sweepLine((height - 1) * width + x, -width, height);
+    accumulateLine(x, width, height);
+    accumulateLine((height - 1) * width + x, -width, height);
   }
-  const keepKnown = (estimates: Plane): Plane =>
+  const restoreKnownCells = (estimates: Plane): Plane =>
     estimates.map((estimate, index) => (isKnown[index] ? getValue(plane, index) : estimate));
-  const filledPlane = keepKnown(sums.map((sum, index) => sum / getValue(weights, index)));
-  return keepKnown(blurPlane(filledPlane, size, 2));
+  const filledPlane = restoreKnownCells(sums.map((sum, index) => sum / getValue(weights, index)));
+  return restoreKnownCells(blurPlane(filledPlane, size, 2));
 }

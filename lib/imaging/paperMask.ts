@@ -10,28 +10,28 @@ import {
   type Plane,
 } from './grid';
 
-// Light changes gradually from one cell to the next. The edge of something printed does not.
+// Illumination changes gradually between neighboring cells, unlike a printed edge.
 const MAX_LUMA_STEP = 0.05;
 const MAX_TINT_STEP = 0.04;
 
-// Of all cells.
+// Relative to the number of cells.
 const MIN_PAPER_AREA_RATIO = 0.08;
 const MIN_SHADOW_AREA_RATIO = 0.005;
 
 const MIN_PAPER_LUMA = 60;
-// Blue over red. Lamps and cream paper are far warmer than shade is cool.
+// The ratio of blue to red. Lamps and cream paper lower it more than shade raises it.
 const MIN_PAPER_BLUE_RATIO = 0.5;
 const MAX_PAPER_BLUE_RATIO = 1.4;
 const MAX_PAPER_GREEN_CAST = 0.15;
 
-// Of the paper's luma. Anything darker is print.
+// Relative to the paper's luma. Anything darker is print.
 const MIN_SHADOW_LUMA_RATIO = 0.3;
-// A shadow is lit by other lamps than the paper is, so its tint drifts with its depth.
+// A shadow has different light sources than the lit paper, so its tint drifts as it darkens.
 const MAX_TINT_DIFFERENCE = 0.1;
 const MAX_TINT_DRIFT = 0.3;
 const MAX_PENUMBRA_CELL_COUNT = 4;
 
-// Print that is too fine to show the paper between its letters looks like a local minimum in the light.
+// Print that is too fine to show the paper between its letters appears as a local luma minimum.
 const FINE_PRINT_RADIUS = 4;
 const FINE_PRINT_LUMA_RATIO = 0.96;
 
@@ -47,7 +47,7 @@ interface Color {
 
 /** Connected cells without an edge between them. */
 interface Region {
-  cells: number[];
+  cellIndexes: number[];
   color: Color;
 }
 
@@ -57,9 +57,10 @@ export interface Paper {
   color: Color;
 }
 
-function getMeanColor(background: BackgroundCells, cells: number[]): Color {
+function getMeanColor(background: BackgroundCells, cellIndexes: number[]): Color {
   const getMean = (plane: Plane): number =>
-    cells.reduce((sum, cell) => sum + getValue(plane, cell), 0) / cells.length;
+    cellIndexes.reduce((sum, cellIndex) => sum + getValue(plane, cellIndex), 0) /
+    cellIndexes.length;
   const { red, green, blue, luma } = background;
   return { red: getMean(red), green: getMean(green), blue: getMean(blue), luma: getMean(luma) };
 }
@@ -71,59 +72,65 @@ function getTintDifference(first: Color, second: Color): number {
   );
 }
 
-function getCellColor({ red, green, blue, luma }: BackgroundCells, cell: number): Color {
+function getCellColor({ red, green, blue, luma }: BackgroundCells, cellIndex: number): Color {
   return {
-    red: getValue(red, cell),
-    green: getValue(green, cell),
-    blue: getValue(blue, cell),
-    luma: getValue(luma, cell),
+    red: getValue(red, cellIndex),
+    green: getValue(green, cellIndex),
+    blue: getValue(blue, cellIndex),
+    luma: getValue(luma, cellIndex),
   };
 }
 
-/** Lists the regions that are large enough for a shadow, the brightest first. */
+/** Lists the regions of `background` of at least `MIN_SHADOW_AREA_RATIO`, the brightest first. */
 function listRegions(background: BackgroundCells): Region[] {
   const isVisited = new Uint8Array(background.luma.length);
-  const isGradual = (fromCell: number, toCell: number): boolean => {
-    const from = getCellColor(background, fromCell);
-    const to = getCellColor(background, toCell);
+  const isGradual = (fromIndex: number, toIndex: number): boolean => {
+    const fromColor = getCellColor(background, fromIndex);
+    const toColor = getCellColor(background, toIndex);
     return (
-      Math.abs(from.luma - to.luma) <= MAX_LUMA_STEP * Math.max(from.luma, to.luma) &&
-      getTintDifference(from, to) <= MAX_TINT_STEP
+      Math.abs(fromColor.luma - toColor.luma) <=
+        MAX_LUMA_STEP * Math.max(fromColor.luma, toColor.luma) &&
+      getTintDifference(fromColor, toColor) <= MAX_TINT_STEP
     );
   };
   const regions: Region[] = [];
   for (let seed = 0; seed < isVisited.length; seed++) {
-    const cells = isVisited[seed] ? [] : floodFill([seed], background, isVisited, isGradual);
-    if (cells.length >= MIN_SHADOW_AREA_RATIO * isVisited.length) {
-      regions.push({ cells, color: getMeanColor(background, cells) });
+    const cellIndexes = isVisited[seed] ? [] : floodFill([seed], background, isVisited, isGradual);
+    if (cellIndexes.length >= MIN_SHADOW_AREA_RATIO * isVisited.length) {
+      regions.push({ cellIndexes, color: getMeanColor(background, cellIndexes) });
     }
   }
   return regions.sort((first, second) => second.color.luma - first.color.luma);
 }
 
-/** Nothing on paper is lighter than the paper, so such a region is a printed background. */
-function enclosesLightPrint(background: BackgroundCells, { cells }: Region): boolean {
+/** True if `cellIndexes` enclose lighter cells, and so are a printed background, not paper. */
+function hasEnclosedLightPrint(background: BackgroundCells, { cellIndexes }: Region): boolean {
   const { luma } = background;
-  const isOpen = new Uint8Array(luma.length);
-  for (const cell of cells) isOpen[cell] = 1;
-  const seeds = [...luma.keys()].filter((cell) => !isOpen[cell] && isBorderCell(cell, background));
-  floodFill(seeds, background, isOpen, () => true);
-  const maxLuma = cells.reduce((max, cell) => Math.max(max, getValue(luma, cell)), 0);
-  const lightValues = luma.filter(
-    (value, cell) => !isOpen[cell] && value > LIGHT_PRINT_LUMA_RATIO * maxLuma,
+  const isReached = new Uint8Array(luma.length);
+  for (const cellIndex of cellIndexes) isReached[cellIndex] = 1;
+  const seeds = [...luma.keys()].filter(
+    (cellIndex) => !isReached[cellIndex] && isBorderCell(cellIndex, background),
   );
-  return lightValues.length > MAX_LIGHT_PRINT_AREA_RATIO * cells.length;
+  floodFill(seeds, background, isReached, () => true);
+  const maxLuma = cellIndexes.reduce(
+    (maxValue, cellIndex) => Math.max(maxValue, getValue(luma, cellIndex)),
+    0,
+  );
+  const lightValues = luma.filter(
+    (value, cellIndex) => !isReached[cellIndex] && value > LIGHT_PRINT_LUMA_RATIO * maxLuma,
+  );
+  return lightValues.length > MAX_LIGHT_PRINT_AREA_RATIO * cellIndexes.length;
 }
 
-/** A shadow lightens only towards paper. `paperMask` is the lighter paper that is known. */
-function adjoinsLightPrint(
+/** True if `cellIndexes` border lighter cells that are not near `paperMask`, unlike a shadow. */
+function hasAdjacentLightPrint(
   background: BackgroundCells,
-  { cells }: Region,
+  { cellIndexes }: Region,
   paperMask: Plane,
 ): boolean {
   const { luma } = background;
   const regionLuma = new Float32Array(luma.length);
-  for (const cell of cells) regionLuma[cell] = getValue(luma, cell);
+  for (const cellIndex of cellIndexes) regionLuma[cellIndex] = getValue(luma, cellIndex);
   const nearbyLuma = foldNeighborhoods(regionLuma, background, 2, Math.max);
   const isNearPaper = foldNeighborhoods(
     paperMask,
@@ -132,10 +139,12 @@ function adjoinsLightPrint(
     Math.max,
   );
   const lightValues = nearbyLuma.filter(
-    (value, cell) =>
-      value > 0 && !isNearPaper[cell] && getValue(luma, cell) > LIGHT_PRINT_LUMA_RATIO * value,
+    (value, cellIndex) =>
+      value > 0 &&
+      !isNearPaper[cellIndex] &&
+      getValue(luma, cellIndex) > LIGHT_PRINT_LUMA_RATIO * value,
   );
-  return lightValues.length > MAX_LIGHT_PRINT_AREA_RATIO * cells.length;
+  return lightValues.length > MAX_LIGHT_PRINT_AREA_RATIO * cellIndexes.length;
 }
 
 function isPaperColor({ red, green, blue, luma }: Color): boolean {
@@ -155,53 +164,59 @@ function isShadeOf(color: Color, paperColor: Color): boolean {
   );
 }
 
-/** Adds the edges of shadows: the cells with both lighter and darker paper nearby. */
+/** Extends `mask` by the edges of shadows: the cells with both lighter and darker paper nearby. */
 function addPenumbras(background: BackgroundCells, mask: Plane): Plane {
   const foldPaperLuma = (combine: typeof Math.max, emptyValue: number): Plane => {
-    const values = background.luma.map((value, cell) => (mask[cell] ? value : emptyValue));
+    const values = background.luma.map((value, cellIndex) =>
+      mask[cellIndex] ? value : emptyValue,
+    );
     return foldNeighborhoods(values, background, MAX_PENUMBRA_CELL_COUNT, combine);
   };
   const minLuma = foldPaperLuma(Math.min, Infinity);
   const maxLuma = foldPaperLuma(Math.max, 0);
-  return background.luma.map((value, cell) =>
-    Number(value >= getValue(minLuma, cell) && value <= getValue(maxLuma, cell)),
+  return background.luma.map((value, cellIndex) =>
+    Number(value >= getValue(minLuma, cellIndex) && value <= getValue(maxLuma, cellIndex)),
   );
 }
 
-function createFinePrintTest(background: BackgroundCells): (cell: number) => boolean {
+function createFinePrintTest(background: BackgroundCells): (cellIndex: number) => boolean {
   const { luma, meanLuma } = background;
   const surroundingLuma = closeGaps(luma, background, FINE_PRINT_RADIUS);
-  return (cell) =>
-    getValue(luma, cell) < FINE_PRINT_LUMA_RATIO * getValue(surroundingLuma, cell) &&
-    getValue(meanLuma, cell) < FINE_PRINT_LUMA_RATIO * getValue(luma, cell);
+  return (cellIndex) =>
+    getValue(luma, cellIndex) < FINE_PRINT_LUMA_RATIO * getValue(surroundingLuma, cellIndex) &&
+    getValue(meanLuma, cellIndex) < FINE_PRINT_LUMA_RATIO * getValue(luma, cellIndex);
 }
 
-/** Returns null for a page without paper, such as a photograph or a dark card. */
+/** Returns null if `background` has no paper, as for a photograph or a dark card. */
 export function findPaper(background: BackgroundCells): Paper | null {
   const regions = listRegions(background);
   const litRegion = regions.find(
     (region) =>
-      region.cells.length >= MIN_PAPER_AREA_RATIO * background.luma.length &&
+      region.cellIndexes.length >= MIN_PAPER_AREA_RATIO * background.luma.length &&
       isPaperColor(region.color) &&
-      !enclosesLightPrint(background, region),
+      !hasEnclosedLightPrint(background, region),
   );
   if (!litRegion) return null;
 
   const { color } = litRegion;
   const regionMask = new Float32Array(background.luma.length);
-  // A shadow falls across the edge of the page. A gray area inside the page is printed.
+  // A shadow reaches the border of the page. A gray area inside the page is printed.
   const isShadow = (region: Region): boolean =>
     isShadeOf(region.color, color) &&
-    region.cells.some((cell) => isBorderCell(cell, background)) &&
-    !enclosesLightPrint(background, region) &&
-    (region.color.luma > color.luma || !adjoinsLightPrint(background, region, regionMask));
+    region.cellIndexes.some((cellIndex) => isBorderCell(cellIndex, background)) &&
+    !hasEnclosedLightPrint(background, region) &&
+    (region.color.luma > color.luma || !hasAdjacentLightPrint(background, region, regionMask));
   for (const region of regions) {
-    if (region === litRegion || isShadow(region))
-      for (const cell of region.cells) regionMask[cell] = 1;
+    if (region !== litRegion && !isShadow(region)) continue;
+    for (const cellIndex of region.cellIndexes) regionMask[cellIndex] = 1;
   }
   const isFinePrint = createFinePrintTest(background);
-  const mask = addPenumbras(background, regionMask).map((isPaper, cell) =>
-    Number(isPaper === 1 && !isFinePrint(cell) && isShadeOf(getCellColor(background, cell), color)),
+  const mask = addPenumbras(background, regionMask).map((isPaper, cellIndex) =>
+    Number(
+      isPaper === 1 &&
+        !isFinePrint(cellIndex) &&
+        isShadeOf(getCellColor(background, cellIndex), color),
+    ),
   );
   return { mask, color };
 }

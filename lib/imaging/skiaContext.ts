@@ -25,26 +25,35 @@ interface Resource {
 }
 
 export interface Context extends SkiaLibrary {
-  /** Returns `resource`, which is disposed of when the step ends. Throws if it is null. */
-  own<Value extends Resource>(resource: Value | null, name: string): Value;
+  /** Registers `resource` for disposal when the step ends, and returns it. Throws if it is null. */
+  registerResource<Value extends Resource>(resource: Value | null, name: string): Value;
 }
 
-/** Skia's objects hold bitmaps that no garbage collector frees in time, or in a browser at all. */
+/**
+ * Runs `step`, then disposes of its registered resources. Skia's objects hold bitmaps that the
+ * garbage collector frees too late on a phone, and never in a browser.
+ */
 export function runStep<Result>(library: SkiaLibrary, step: (context: Context) => Result): Result {
   const resources: Resource[] = [];
-  const own: Context['own'] = (resource, name) => {
+  const registerResource: Context['registerResource'] = (resource, name) => {
     if (!resource) throw new Error(`Skia could not create the ${name}`);
     resources.push(resource);
     return resource;
   };
   try {
-    return step({ ...library, own });
+    return step({ ...library, registerResource });
   } finally {
     for (const resource of resources.reverse()) resource.dispose();
   }
 }
 
-/** The surface is in main memory: it has no texture size limit, and draws while the app is hidden. */
-export function createSurface({ Skia, own }: Context, { width, height }: Size): SkSurface {
-  return own(Skia.Surface.Make(width, height), `${width}x${height} surface`);
+/**
+ * Creates a CPU surface of `width` by `height`. Unlike a GPU one, it has no texture size limit and
+ * works while the app is in the background.
+ */
+export function createSurface(
+  { Skia, registerResource }: Context,
+  { width, height }: Size,
+): SkSurface {
+  return registerResource(Skia.Surface.Make(width, height), `${width}x${height} surface`);
 }

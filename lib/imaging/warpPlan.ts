@@ -15,7 +15,7 @@ import {
 import type { Quadrilateral, Size } from '@/lib/services/geometry';
 import type { ImageEdits, ImageTransform } from '@/lib/services/imageProcessor';
 
-/** Of a warp's input and of its output: 64 MB as a bitmap. */
+/** The limit for a warp's input and for its output: 64 MB as a bitmap. */
 export const MAX_WARP_PIXEL_COUNT = 16e6;
 
 export interface Warp extends Omit<ImageTransform, 'corners' | 'rotation'> {
@@ -25,12 +25,12 @@ export interface Warp extends Omit<ImageTransform, 'corners' | 'rotation'> {
 
 /** An `ImageTransform` in two steps: the platform decodes, crops and scales, then Skia draws. */
 export interface WarpPlan {
-  /** Gives the input of `warp`: the bounding box of the corners, no larger than the output needs. */
+  /** Produces the input of `warp`: the bounding box of the corners, no larger than the output needs. */
   inputTransform: ImageTransform;
   warp: Warp;
 }
 
-/** False if cropping, scaling and rotating are enough, which every platform does faster itself. */
+/** False if `corners` and `filter` need only a crop, which the platform does faster than Skia. */
 export function needsWarp({ corners, filter }: ImageEdits): boolean {
   return filter !== 'original' || (corners !== null && !isUprightRectangle(corners));
 }
@@ -83,7 +83,7 @@ export function planWarp(
       rotation: 0,
       filter: 'original',
       outputSize: inputSize,
-      // The filters tell paper from pictures by color.
+      // The filters distinguish paper from pictures by color.
       isGrayscale: false,
       // Encoding a PNG of this size takes seconds.
       encoding: { format: 'jpeg', quality: 1 },

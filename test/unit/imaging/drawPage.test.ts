@@ -37,7 +37,7 @@ function readPixels({ jpegBytes, size }) {
 }
 
 /** Counts the white pixels of `page` inside and outside `bounds`. */
-function countInk(page, bounds) {
+function countWhitePixels(page, bounds) {
   const { width, height, data } = readPixels(page);
   const counts = { inside: 0, outside: 0 };
   for (let index = 0; index < width * height; index++) {
@@ -63,13 +63,13 @@ it.each([
 it.each(['Gate B12', 'שער 12', '搭乗口'])('returns the bounds in which it draws "%s"', (text) => {
   const page = drawCells([createText(text)]);
 
-  const counts = countInk(page, page.lines[0].bounds);
+  const counts = countWhitePixels(page, page.lines[0].bounds);
 
   expect(counts.inside).toBeGreaterThan(200);
   expect(counts.outside).toBe(0);
 });
 
-it('wraps a long cell, and leaves a short one whole beside it', () => {
+it('wraps a long cell, and does not wrap a short one beside it', () => {
   const { lines } = drawCells([createText('Very long name '.repeat(8))], [createText('Seat 14A')]);
 
   const seat = lines.at(-1);
@@ -78,7 +78,7 @@ it('wraps a long cell, and leaves a short one whole beside it', () => {
   expect(Math.max(...nameRights)).toBeLessThan(seat.bounds.x);
 });
 
-it('leaves out an image that cannot be decoded', () => {
+it('omits an image that cannot be decoded', () => {
   const image = { kind: 'image', bytes: new Uint8Array(20), maxHeight: 100 };
 
   expect(drawCells([image, createText('A')]).size).toEqual(drawCells([createText('A')]).size);
@@ -88,12 +88,13 @@ it('scales a page down to a height of 16,000 pixels', () => {
   expect(drawCells([createText('A\n'.repeat(250), 200)]).size.height).toBe(16_000);
 });
 
-it('draws a code that decodes, in every format that holds a number', async () => {
+it('draws a code that decodes, in every format that can encode a number', async () => {
   const codes = await listTypedCodes(createFakeClock(), '036000291452');
 
   const reads = [];
-  for (const code of codes)
+  for (const code of codes) {
     reads.push(await decodeImage(readPixels(drawCells([createCodeItem(code)]))));
+  }
 
   const getContent = ({ format, payloadBase64 }) => [format, payloadBase64];
   expect(reads.map(getContent)).toEqual(codes.map(getContent));

@@ -21,7 +21,7 @@ it.each([
   expect(Math.max(...page.getColor(...markCenter))).toBeLessThan(10);
 });
 
-it('leaves out the table', async () => {
+it('excludes the background', async () => {
   const page = await renderPhotographedPage(() => null);
 
   const reds = [
@@ -65,7 +65,7 @@ describe('the input of a warp', () => {
     );
   });
 
-  it('has 16 megapixels for a whole 48-megapixel photo', () => {
+  it('has 16 megapixels for an uncropped 48-megapixel photo', () => {
     const { inputTransform } = planWarp(photoSize, { ...edits, outputSize: photoSize });
 
     expect(inputTransform.outputSize).toEqual({ width: 4619, height: 3464 });

@@ -56,7 +56,7 @@ describe.each(['clean', 'gray', 'blackAndWhite'])('the %s filter', (filter) => {
     ['a navy box', { x: 200, y: 200, width: 220, height: 220 }, NAVY],
     ['a gray band across the page', { x: 0, y: 200, width: 480, height: 220 }, GRAY],
     ['a navy page', { x: 0, y: 0, width: 480, height: 640 }, NAVY],
-  ])('keeps a white code on %s', async (_, area, color) => {
+  ])('keeps a white code on %s', async (_description, area, color) => {
     const page = await renderPage(
       stackInks(fillRectangle(area, color), await drawCode('qr', WHITE)),
     );
@@ -85,7 +85,7 @@ describe.each(['clean', 'gray', 'blackAndWhite'])('the %s filter', (filter) => {
     expect(Math.max(...errors)).toBeLessThan(35);
   });
 
-  it('keeps a pale box apart from the paper', async () => {
+  it('keeps a pale box distinct from the paper', async () => {
     const page = await renderPage(
       fillRectangle({ x: 60, y: 100, width: 200, height: 200 }, [190, 220, 250]),
     );
@@ -119,8 +119,8 @@ it('turns gray print black under the B&W filter', async () => {
   expect(page.getColor(100, 301)).toEqual([0, 0, 0]);
 });
 
-it('leaves a page without paper as it is under the clean filter', async () => {
-  const drawLandscape = (_, y) => (y < 300 ? [90, 150, 240] : [60, 140, 50]);
+it('leaves a page without paper unchanged under the clean filter', async () => {
+  const drawLandscape = (_x, y) => (y < 300 ? [90, 150, 240] : [60, 140, 50]);
 
   const page = await renderPhotographedPage(drawLandscape, { filter: 'clean' });
 
