@@ -4,6 +4,7 @@ import type { IconName } from '@/components/Icon';
 import { IconSet } from '@/lib/theme/iconSet';
 
 import type { ItemCard } from './core/itemOrder';
+import { FittedLine } from './FittedLine';
 import styles from './watch.module.css';
 
 const TRANSIT_ICONS: Record<string, IconName> = {
@@ -33,9 +34,9 @@ function CardTitle({ title, route }: ItemCard): ReactNode {
   const icon = TRANSIT_ICONS[transitType] ?? 'arrow-right';
   return (
     <span className={styles.route}>
-      <span>{origin}</span>
+      <FittedLine text={origin} />
       <IconSet aria-hidden name={icon} size={20} color="white" />
-      <span>{destination}</span>
+      <FittedLine text={destination} />
     </span>
   );
 }
@@ -47,9 +48,9 @@ export function WatchCard({ testId, card, isEmpty, onClick }: WatchCardProps): R
       data-testid={testId}
       onClick={onClick}
     >
-      <span className={styles.cardHeading}>{card.heading}</span>
+      <FittedLine className={styles.cardHeading} text={card.heading} />
       <CardTitle {...card} />
-      {card.detail && <span className={styles.cardDetail}>{card.detail}</span>}
+      {card.detail && <FittedLine className={styles.cardDetail} text={card.detail} />}
     </button>
   );
 }

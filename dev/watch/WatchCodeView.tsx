@@ -1,15 +1,13 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 
 import type { CodeCaption } from '@/lib/features/watch/codeCaption';
 import { computeCodeLayout } from '@/lib/features/watch/codeLayout';
 import { getCodePathData } from '@/lib/features/watch/codePath';
 import type { WatchCode } from '@/lib/features/watch/messages';
 
+import { FittedLine } from './FittedLine';
+import { ScreenSizeContext } from './ScreenSizeContext';
 import styles from './watchItem.module.css';
-
-/** A 45 mm watch, in pixels. */
-const SCREEN = { width: 396, height: 484 };
-const MAX_FULL_SIZE_LINE_LENGTH = 22;
 
 interface WatchCodeViewProps {
   code: WatchCode;
@@ -17,7 +15,8 @@ interface WatchCodeViewProps {
 }
 
 export function WatchCodeView({ code, caption }: WatchCodeViewProps): ReactNode {
-  const layout = computeCodeLayout(code, SCREEN, caption.detail !== '');
+  const screenSize = use(ScreenSizeContext);
+  const layout = computeCodeLayout(code, screenSize, caption.detail !== '');
   const lines =
     layout.labelPosition === 'below' ? [caption.singleLine] : [caption.title, caption.detail];
 
@@ -25,7 +24,7 @@ export function WatchCodeView({ code, caption }: WatchCodeViewProps): ReactNode 
     <>
       <svg
         className={styles.code}
-        viewBox={`0 0 ${SCREEN.width} ${SCREEN.height}`}
+        viewBox={`0 0 ${screenSize.width} ${screenSize.height}`}
         role="img"
         aria-label={caption.title}
         data-testid="watch-code"
@@ -34,13 +33,7 @@ export function WatchCodeView({ code, caption }: WatchCodeViewProps): ReactNode 
       </svg>
       <div className={layout.labelPosition === 'beside' ? styles.sideCaption : styles.caption}>
         {lines.map((line, index) => (
-          <span
-            key={index}
-            dir="auto"
-            className={line.length > MAX_FULL_SIZE_LINE_LENGTH ? styles.longLine : undefined}
-          >
-            {line}
-          </span>
+          <FittedLine key={index} text={line} />
         ))}
       </div>
     </>

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/AppText';
 import { ActionRow, ToggleRow } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
-import { formatCount } from '@/lib/i18n/format';
 
 import type { WatchCommand, WatchStatus } from './watchChannel';
 
@@ -18,9 +17,12 @@ const SWITCHES = [
 interface WatchControlListProps {
   status: WatchStatus;
   onCommand: (command: WatchCommand) => void;
+  isSmallest: boolean;
+  onSmallestChange: (isSmallest: boolean) => void;
 }
 
-export function WatchControlList({ status, onCommand }: WatchControlListProps): ReactNode {
+export function WatchControlList(props: WatchControlListProps): ReactNode {
+  const { status, onCommand, isSmallest, onSmallestChange } = props;
   return (
     <>
       <RowGroup>
@@ -33,6 +35,14 @@ export function WatchControlList({ status, onCommand }: WatchControlListProps): 
             onChange={(isOn) => onCommand({ type: 'setControls', changes: { [name]: isOn } })}
           />
         ))}
+        <ToggleRow
+          label="40 mm case"
+          icon="watch"
+          color="primaryText"
+          role="switch"
+          isChecked={isSmallest}
+          onChange={onSmallestChange}
+        />
         <ActionRow
           label="Reinstall watch app"
           icon="restart"
@@ -42,7 +52,7 @@ export function WatchControlList({ status, onCommand }: WatchControlListProps): 
       </RowGroup>
       <AppText variant="secondary" color="textSecondary" role="status">
         {status.queuedCount > 0
-          ? `${formatCount(status.queuedCount, 'transfer', 'transfers')} on the way`
+          ? `Transfers on the way: ${status.queuedCount}`
           : 'Drag to swipe. Scroll to turn the Digital Crown. Double-click to zoom.'}
       </AppText>
     </>

@@ -3,17 +3,18 @@ import type { ReactNode } from 'react';
 import type { UpsertMessage } from '@/lib/features/watch/messages';
 
 import { findWidgetItem } from './core/itemOrder';
+import { APP_NAME, watchLocale, watchStrings } from './core/watchStrings';
 import { formatClockTime, useWatchTime } from './useWatchTime';
 import styles from './watch.module.css';
 import { WatchCard } from './WatchCard';
 
 const EMPTY_CARD = {
-  heading: 'Wristfolio',
-  title: 'Nothing up next',
-  detail: 'Send a pass or pin an item',
+  heading: APP_NAME,
+  title: watchStrings.emptyWidgetTitle,
+  detail: watchStrings.emptyWidgetDetail,
 };
 
-const weekdayFormat = new Intl.DateTimeFormat('en-US', { weekday: 'short', timeZone: 'UTC' });
+const weekdayFormat = new Intl.DateTimeFormat(watchLocale, { weekday: 'short', timeZone: 'UTC' });
 
 interface WatchFaceProps {
   items: UpsertMessage[];

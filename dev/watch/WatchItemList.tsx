@@ -4,14 +4,13 @@ import type { UpsertMessage } from '@/lib/features/watch/messages';
 
 import { orderItems } from './core/itemOrder';
 import { listItemScreens } from './core/itemScreens';
+import { APP_NAME, watchStrings } from './core/watchStrings';
 import { useWatchTime } from './useWatchTime';
 import styles from './watch.module.css';
 import { WatchCard } from './WatchCard';
 import { WatchMessageScreen } from './WatchMessageScreen';
 import { WatchRow } from './WatchRow';
 import { WatchStatusBar } from './WatchStatusBar';
-
-const APP_NAME = 'Wristfolio';
 
 interface WatchItemListProps {
   items: UpsertMessage[];
@@ -26,7 +25,7 @@ export function WatchItemList({ items, onOpen }: WatchItemListProps): ReactNode 
       <WatchMessageScreen
         title={APP_NAME}
         icon="cellphone-arrow-down"
-        message="Send items from your phone"
+        message={watchStrings.emptyListTitle}
       />
     );
   }

@@ -4,6 +4,7 @@ import { IconButton } from '@/components/IconButton';
 import type { UpsertMessage } from '@/lib/features/watch/messages';
 
 import { findOpeningIndex, listItemScreens } from './core/itemScreens';
+import { watchStrings } from './core/watchStrings';
 import { savedOffsets } from './savedOffsets';
 import { useWatchTime } from './useWatchTime';
 import styles from './watch.module.css';
@@ -52,8 +53,8 @@ export function WatchItemView({ item, isFromWidget, onBack }: WatchItemViewProps
         title={item.title}
         onBack={onBack}
         icon="file-hidden"
-        message="Nothing to show"
-        detail="Choose pages, text or codes on your phone."
+        message={watchStrings.emptyItemTitle}
+        detail={watchStrings.emptyItemDetail}
       />
     );
   }
@@ -61,7 +62,7 @@ export function WatchItemView({ item, isFromWidget, onBack }: WatchItemViewProps
   if (isContentsOpen) {
     return (
       <div className={styles.screen}>
-        <WatchStatusBar title="Contents" onBack={() => setIsContentsOpen(false)} />
+        <WatchStatusBar title={watchStrings.contents} onBack={() => setIsContentsOpen(false)} />
         <div className={styles.list}>
           {screens.map((entry, index) => (
             <WatchRow

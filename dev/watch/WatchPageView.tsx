@@ -3,6 +3,7 @@ import { flushSync } from 'react-dom';
 
 import type { Tiles } from '@/lib/features/watch/itemContent';
 
+import { watchStrings } from './core/watchStrings';
 import { useSavedScroll } from './savedOffsets';
 import styles from './watchItem.module.css';
 
@@ -66,7 +67,7 @@ export function WatchPageView(props: WatchPageViewProps): ReactNode {
       </div>
       {onShowContents && zoom === 1 && (
         <button className={styles.contentsButton} onClick={onShowContents}>
-          Contents
+          {watchStrings.contents}
         </button>
       )}
     </div>

@@ -1,11 +1,17 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import { SMALLEST_WATCH_SCREEN } from '@/lib/features/watch/codeLayout';
+
+import { DEFAULT_WATCH_SCREEN, ScreenSizeContext } from './ScreenSizeContext';
 import { useSimulatedWatch } from './useSimulatedWatch';
 import { WatchApp } from './WatchApp';
 import { WatchControlList } from './WatchControlList';
 import { WatchMessageScreen } from './WatchMessageScreen';
 import styles from './watch.module.css';
 import type { WatchStatus } from './watchChannel';
+
+/** CSS pixels for each pixel of the watch. */
+const DISPLAY_SCALE = 0.626;
 
 function WatchDisplay({ status }: { status: WatchStatus | null }): ReactNode {
   if (!status) return <WatchMessageScreen icon="cellphone" message="Waiting for the phone app" />;
@@ -20,15 +26,28 @@ function WatchDisplay({ status }: { status: WatchStatus | null }): ReactNode {
 /** The simulated watch and its controls. It needs the app running in a window of the same origin. */
 export function WatchPanel(): ReactNode {
   const { status, sendCommand } = useSimulatedWatch();
+  const [isSmallest, setIsSmallest] = useState(false);
+  const screenSize = isSmallest ? SMALLEST_WATCH_SCREEN : DEFAULT_WATCH_SCREEN;
+  const width = Math.round(screenSize.width * DISPLAY_SCALE);
+  const height = Math.round(screenSize.height * DISPLAY_SCALE);
 
   return (
     <section className={styles.panel} aria-label="Simulated watch">
       <div className={styles.case}>
-        <div className={styles.display} data-testid="watch-screen">
-          <WatchDisplay status={status} />
+        <div className={styles.display} style={{ width, height }} data-testid="watch-screen">
+          <ScreenSizeContext value={screenSize}>
+            <WatchDisplay status={status} />
+          </ScreenSizeContext>
         </div>
       </div>
-      {status && <WatchControlList status={status} onCommand={sendCommand} />}
+      {status && (
+        <WatchControlList
+          status={status}
+          onCommand={sendCommand}
+          isSmallest={isSmallest}
+          onSmallestChange={setIsSmallest}
+        />
+      )}
     </section>
   );
 }

@@ -3,9 +3,12 @@ import { useSyncExternalStore } from 'react';
 import { getLocalDate } from '@/lib/foundation/values/calendarDate';
 
 import type { LocalTime } from './core/itemEvents';
+import { watchLocale } from './core/watchStrings';
 
 const MINUTE_MS = 60_000;
 const POLL_INTERVAL_MS = 1000;
+
+const timeFormat = new Intl.DateTimeFormat(watchLocale, { timeStyle: 'short', timeZone: 'UTC' });
 
 function subscribeToClock(onTick: () => void): () => void {
   const timer = setInterval(onTick, POLL_INTERVAL_MS);
@@ -25,6 +28,12 @@ export function useWatchTime(): LocalTime {
   };
 }
 
+/** Formats `minuteOfDay` in the watch's locale. Like the watch's clock, it omits AM and PM. */
 export function formatClockTime({ minuteOfDay }: LocalTime): string {
-  return `${Math.floor(minuteOfDay / 60)}:${String(minuteOfDay % 60).padStart(2, '0')}`;
+  return timeFormat
+    .formatToParts(minuteOfDay * MINUTE_MS)
+    .filter(({ type }) => type !== 'dayPeriod')
+    .map(({ value }) => value)
+    .join('')
+    .trim();
 }

@@ -12,7 +12,7 @@
   margin-bottom: 40px;
   padding: 14px;
   border: 4px solid #64748b;
-  border-radius: 72px;
+  border-radius: 25% / 21%;
   background: #0b0f19;
   box-shadow: 0 18px 40px #0f172a40;
 }
@@ -27,24 +27,22 @@
 }
 
 .case::before {
-  top: 76px;
+  top: 23%;
   width: 9px;
   height: 48px;
   background: repeating-linear-gradient(#64748b 0 3px, #475569 3px 5px);
 }
 
 .case::after {
-  top: 164px;
+  top: 50%;
   width: 4px;
-  height: 80px;
+  height: 24%;
   background: #64748b;
 }
 
 .display {
-  width: 248px;
-  height: 303px;
   overflow: hidden;
-  border-radius: 54px;
+  border-radius: 22% / 18%;
   background: black;
   color: white;
   font-family: Inter_400Regular, sans-serif;
@@ -85,9 +83,8 @@
 }
 
 .barTitle,
-.cardHeading,
-.cardDetail,
-.route > span {
+.fittedLine {
+  display: block;
   max-width: 100%;
   overflow: hidden;
   text-overflow: ellipsis;
@@ -209,7 +206,7 @@
   align-items: center;
   justify-content: center;
   gap: 8px;
-  padding: 0 30px 32px;
+  padding: 0 8% 10%;
   text-align: center;
 }
 

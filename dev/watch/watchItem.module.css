@@ -62,12 +62,12 @@
   width: 72%;
   color: black;
   font-size: 14px;
-  line-height: 20px;
+  line-height: 19px;
   text-align: center;
 }
 
 .caption {
-  bottom: 9px;
+  bottom: 2.5%;
   left: 14%;
 }
 
@@ -78,21 +78,8 @@
   translate: -50% -50%;
 }
 
-.caption span,
-.sideCaption span {
-  display: block;
-  overflow: hidden;
-  text-overflow: ellipsis;
-  white-space: nowrap;
-}
-
 .caption span:first-child,
 .sideCaption span:first-child {
   font-family: Inter_600SemiBold, sans-serif;
   font-size: 16px;
-}
-
-.caption span.longLine,
-.sideCaption span.longLine {
-  font-size: 12px;
 }

@@ -1,16 +1,16 @@
 import type { UpsertMessage, WatchPass } from '@/lib/features/watch/messages';
+import { getTextWidth } from '@/lib/features/watch/textRows';
 import { countDays } from '@/lib/foundation/values/calendarDate';
 import { formatGateAndTime, formatRoute, joinFields } from '@/lib/i18n/watchCodes';
 
 import { compareEvents, findNextEvent, type ItemEvent, type LocalTime } from './itemEvents';
-import { watchStrings } from './watchStrings';
+import { watchLocale, watchStrings } from './watchStrings';
 
 // The Swift twins of this file are ItemOrder.swift and WidgetTimeline.swift in targets/_shared.
 
-const MAX_ROUTE_LENGTH = 13;
+const MAX_ROUTE_WIDTH = 13;
 
-// The simulated watch is set to American English.
-const dayFormat = new Intl.DateTimeFormat('en-US', {
+const dayFormat = new Intl.DateTimeFormat(watchLocale, {
   weekday: 'short',
   day: 'numeric',
   month: 'short',
@@ -38,7 +38,7 @@ function createCard(event: ItemEvent, now: LocalTime): ItemCard {
   return {
     heading: joinFields([day, event.heading]),
     title,
-    route: event.route && [...title].length <= MAX_ROUTE_LENGTH ? event.route : undefined,
+    route: event.route && getTextWidth(title) <= MAX_ROUTE_WIDTH ? event.route : undefined,
     detail: formatGateAndTime(event),
   };
 }

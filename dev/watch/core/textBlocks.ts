@@ -1,6 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import { watchStrings } from './watchStrings';
+import { STRINGS_BY_LANGUAGE_CODE } from './watchStrings';
 
 // The Swift twin of this file is targets/watch/Core/TextBlocks.swift, which explains the rules. Both
 // are held to test/fixtures/watch/textBlocks.json.
@@ -19,7 +19,8 @@ function findBreakIndex(characters: string[], maxLength: number): number {
   const sentenceEndIndex = candidate
     .map(
       (character, index) =>
-        character === '。' || ('.!?'.includes(character) && characters[index + 1] === ' '),
+        '。！？'.includes(character) ||
+        ('.!?'.includes(character) && characters[index + 1] === ' '),
     )
     .lastIndexOf(true);
   const indices = [sentenceEndIndex, candidate.lastIndexOf(' ')];
@@ -35,11 +36,20 @@ function splitLine(line: string, maxLength: number): string[] {
   return [...parts, remainder.join('')];
 }
 
+function isPageHeading(text: string): boolean {
+  const pageNumber = Number(text.split(' ').at(-1));
+  return (
+    Number.isInteger(pageNumber) &&
+    Object.values(STRINGS_BY_LANGUAGE_CODE).some(
+      (strings) => strings.formatPageName(pageNumber) === text,
+    )
+  );
+}
+
 function createBlock(text: string, id: number): TextBlock {
   const [, marker, itemText = ''] = LIST_ITEM_PATTERN.exec(text) ?? [];
   if (marker) return { id, kind: 'listItem', marker, text: itemText };
-  const isPageHeading = text === watchStrings.formatPageName(Number(/\d+$/.exec(text)));
-  return { id, kind: isPageHeading ? 'pageHeading' : 'paragraph', marker: '', text };
+  return { id, kind: isPageHeading(text) ? 'pageHeading' : 'paragraph', marker: '', text };
 }
 
 /** Returns a block for each line of `text`. A line of over `maxLength` characters is split. */

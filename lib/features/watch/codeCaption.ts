@@ -2,10 +2,11 @@ import { isLinearFormat } from '@/lib/features/codes/moduleMatrix';
 import { formatGateAndTime, formatRoute, joinFields } from '@/lib/i18n/watchCodes';
 
 import type { WatchCode, WatchPass } from './messages';
+import { getTextWidth } from './textRows';
 
 // The Swift twin of this file is targets/watch/Core/CodeCaption.swift, which explains the rules.
 
-const MAX_NAME_LENGTH = 16;
+const MAX_NAME_WIDTH = 16;
 const LINEAR_NUMBER_PATTERN = /^(?=.*\d)[\dA-Za-z -]{4,24}$/;
 const MATRIX_NUMBER_PATTERN = /^\d{4,24}$/;
 
@@ -19,13 +20,15 @@ export interface CodeCaption {
 }
 
 function isNameLong(name: string): boolean {
-  return [...name].length > MAX_NAME_LENGTH;
+  return getTextWidth(name) > MAX_NAME_WIDTH;
 }
 
 function getPassSubject(pass: WatchPass): string {
   const subject = formatRoute(pass) ?? pass.title;
   if (!pass.seat || !isNameLong(subject)) return subject;
-  return `${[...subject].slice(0, MAX_NAME_LENGTH - 1).join('')}…`;
+  const codePoints = [...subject].slice(0, MAX_NAME_WIDTH);
+  while (getTextWidth(codePoints.join('')) >= MAX_NAME_WIDTH) codePoints.pop();
+  return `${codePoints.join('')}…`;
 }
 
 function createPassCaption(pass: WatchPass, itemPasses: readonly WatchPass[]): CodeCaption {

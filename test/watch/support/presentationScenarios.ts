@@ -95,13 +95,19 @@ export function describePresentationScenarios(createWatch) {
       });
     });
 
-    it('has a long route as a title, which can wrap', async () => {
-      const route = { origin: 'München Hbf', destination: 'Wien', transitType: 'train' };
+    it.each([
+      ['München Hbf', 'Wien'],
+      ['名古屋駅前', '中部空港'],
+    ])(
+      'has the wide route from %s to %s as a title, which can wrap',
+      async (origin, destination) => {
+        const route = { origin, destination, transitType: 'train' };
 
-      const { card } = await showItem({ codes: [createCode({ ...OUTWARD_PASS, route })] });
+        const { card } = await showItem({ codes: [createCode({ ...OUTWARD_PASS, route })] });
 
-      expect([card.title, card.route]).toEqual(['München Hbf → Wien', undefined]);
-    });
+        expect([card.title, card.route]).toEqual([`${origin} → ${destination}`, undefined]);
+      },
+    );
 
     it.each([
       ['2027-01-12', 'Tomorrow'],
@@ -189,10 +195,13 @@ export function describePresentationScenarios(createWatch) {
       expect((await showItem({ codes })).screenNames).toEqual(['Maximiliana · 14A']);
     });
 
-    it('shortens a long title, so that the seat stays in view', async () => {
-      const codes = [createCode({ title: 'Midsummer Jazz on the Harbour Steps', seat: 'B4' })];
+    it.each([
+      ['Midsummer Jazz on the Harbour Steps', 'Midsummer Jazz … · B4'],
+      ['東京交響楽団ニューイヤー公演', '東京交響楽団ニ… · B4'],
+    ])('shortens the title %s, so that the seat stays in view', async (title, expectedName) => {
+      const codes = [createCode({ title, seat: 'B4' })];
 
-      expect((await showItem({ codes })).screenNames).toEqual(['Midsummer Jazz … · B4']);
+      expect((await showItem({ codes })).screenNames).toEqual([expectedName]);
     });
 
     it('has the gate and time before the route, which can be cut off', async () => {

@@ -64,6 +64,7 @@ export function createSwiftWatch() {
       await driver.send({ applicationContext: { json } });
     },
     getInventory: () => driver.send({ inventory: {} }),
+    getStrings: () => driver.send({ strings: {} }),
     listShownItems: (now = MONDAY_MORNING) => driver.send({ items: { now } }),
     findWidgetItem: (now = MONDAY_MORNING) => driver.send({ widgetItem: { now } }),
     listDarkRectangles: (code: object, screen: object, hasSecondLine = false) =>
