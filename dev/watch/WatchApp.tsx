@@ -10,7 +10,7 @@ import { WatchItemView } from './WatchItemView';
 
 type Route = 'face' | 'list' | { itemId: string; isFromWidget: boolean };
 
-/** Shows what the SwiftUI app and the widget in targets/ show for the same items. */
+/** Shows what the SwiftUI app and the widget in targets/ show for the same `items`. */
 export function WatchApp({ items }: { items: UpsertMessage[] }): ReactNode {
   const [route, setRoute] = useState<Route>('list');
   const itemRoute = typeof route === 'object' ? route : null;

@@ -22,7 +22,7 @@ interface WatchFaceProps {
   onWidgetClick: (itemId: string | undefined) => void;
 }
 
-/** Shows the Smart Stack with the widget of targets/watch-widget. */
+/** Shows the Smart Stack with the widget of targets/watch-widget for `items`. */
 export function WatchFace({ items, onWidgetClick }: WatchFaceProps): ReactNode {
   const now = useWatchTime();
   const date = new Date(now.date);

@@ -17,13 +17,13 @@ interface WatchPageViewProps {
   onShowContents?: () => void;
 }
 
-/** The mouse wheel stands in for the Digital Crown. */
+/** Stacks `tiles`. The mouse wheel scrolls them in place of the Digital Crown. */
 export function WatchPageView(props: WatchPageViewProps): ReactNode {
   const { tiles, name, offsetKey, onShowContents } = props;
   const [zoom, setZoom] = useState(1);
   const scrollProps = useSavedScroll(offsetKey);
 
-  /** Keeps the clicked point of the page under the pointer. */
+  /** Advances `zoom`, and keeps the point at `clientX` and `clientY` under the pointer. */
   function changeZoom({ currentTarget: element, clientX, clientY }: MouseEvent): void {
     const nextZoom = (zoom % MAX_ZOOM) + 1;
     const { left, top } = element.getBoundingClientRect();

@@ -1,6 +1,6 @@
 import { type RefObject, type UIEvent, useLayoutEffect, useRef } from 'react';
 
-/** Where each item and each of its screens was left, until the panel reloads. */
+/** The last screen index of each item, and the scroll offset of each screen. A reload clears it. */
 export const savedOffsets = new Map<string, number>();
 
 interface ScrollProps {

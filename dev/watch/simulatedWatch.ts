@@ -10,7 +10,7 @@ import type {
 import type { WatchControls, WatchStatus } from './watchChannel';
 import { createWatchStore, type WatchSnapshot } from './watchStore';
 
-/** Long enough for Pending to be seen on the phone. */
+/** Keeps the Pending status visible on the phone. */
 export const DELIVERY_DELAY_MS = 1200;
 
 const DEFAULT_CONTROLS: WatchControls = {
@@ -37,7 +37,9 @@ interface SimulatedWatchOptions {
   clock: Clock;
   readFile(uri: string): Promise<Uint8Array>;
   savedData?: SimulatedWatchData;
-  /** Called after each change. The phone hears of the change once the promise resolves. */
+  /**
+   * Stores `data` after each change. Events for the phone are emitted once the promise resolves.
+   */
   saveData(data: SimulatedWatchData): Promise<void>;
 }
 
@@ -49,7 +51,9 @@ export interface SimulatedWatch {
   reinstall(): Promise<void>;
 }
 
-/** Joins the watch's store to a `WatchLink` through queues that behave as the system's do. */
+/**
+ * Restores the watch from `options.savedData`, behind a `WatchLink` with queues like the system's.
+ */
 export function createSimulatedWatch(options: SimulatedWatchOptions): SimulatedWatch {
   const { clock, readFile, savedData, saveData } = options;
   const listeners = new Set<(event: WatchLinkEvent) => void>();
@@ -65,8 +69,8 @@ export function createSimulatedWatch(options: SimulatedWatchOptions): SimulatedW
     return { isPaired: controls.isPaired, isAppInstalled, isReachable };
   }
 
-  const isAnswering = (): boolean => getState().isAppInstalled && !controls.isUnresponsive;
-  const isAppOpen = (): boolean => isAnswering() && controls.isReachable;
+  const isResponsive = (): boolean => getState().isAppInstalled && !controls.isUnresponsive;
+  const isAppOpen = (): boolean => isResponsive() && controls.isReachable;
 
   const saveState = (): Promise<void> =>
     saveData({ controls, snapshot: store.getSnapshot(), transfers, eventsForPhone });
@@ -96,11 +100,11 @@ export function createSimulatedWatch(options: SimulatedWatchOptions): SimulatedW
   }
 
   function scheduleDelivery(): void {
-    if (isDeliveryScheduled || transfers.length === 0 || !isAnswering()) return;
+    if (isDeliveryScheduled || transfers.length === 0 || !isResponsive()) return;
     isDeliveryScheduled = true;
     clock.schedule(() => {
       isDeliveryScheduled = false;
-      if (isAnswering()) transfers.splice(0).forEach(deliverTransfer);
+      if (isResponsive()) transfers.splice(0).forEach(deliverTransfer);
       void commitChanges();
     }, DELIVERY_DELAY_MS);
   }

@@ -16,7 +16,7 @@ import {
 } from '@/lib/features/watch/messages';
 import type { TransferMetadata } from '@/lib/services/watchLink';
 
-// The Swift twin of this file is targets/watch/Core/ItemStore.swift. Both are held to
+// The Swift counterpart of this file is targets/watch/Core/ItemStore.swift. Both are tested against
 // test/watch/support/storeScenarios.ts.
 
 /** Everything that the watch keeps across a restart. It survives `JSON.stringify`. */
@@ -30,15 +30,17 @@ export interface WatchSnapshot {
 export interface WatchStore {
   /** Applies an upsert. `bytes` is the transferred file. */
   receiveFile(bytes: Uint8Array, metadata: TransferMetadata): AckMessage;
-  /** Applies a remove. Returns null for a malformed message, which names no item to answer for. */
+  /**
+   * Applies the remove in `json`. Returns null if it is malformed, since an ack needs an item id.
+   */
   receiveUserInfo(json: string): AckMessage | null;
-  /** Applies a manifest. A malformed or outdated one is ignored. */
+  /** Applies the manifest in `json`, unless it is malformed or outdated. */
   receiveApplicationContext(json: string): void;
   getInventory(): InventoryMessage;
   /** Returns the items with the latest revision first, which `orderItems` refines. */
   listItems(): UpsertMessage[];
   getSnapshot(): WatchSnapshot;
-  /** While true, an upsert that needs a write is refused with `storageFull`. */
+  /** While `isStorageFull`, an upsert that needs a write is refused with `storageFull`. */
   setStorageFull(isStorageFull: boolean): void;
 }
 
@@ -113,7 +115,7 @@ export function createWatchStore(snapshot = EMPTY_SNAPSHOT): WatchStore {
         items = items.filter((item) => item.message.itemId !== itemId);
         removals = [...removals.filter((other) => other.itemId !== itemId), { itemId, revision }];
       }
-      return createAck(message, findItem(itemId) && 'stale');
+      return createAck(message, findItem(itemId) ? 'stale' : undefined);
     },
 
     receiveApplicationContext(json) {

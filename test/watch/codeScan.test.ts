@@ -32,7 +32,7 @@ const TYPICAL_CODES = [
   ['a Code 93', 'code93', 'LIB0047710'],
 ];
 
-/** Returns what a scanner reads from the rectangles that the Swift Core lays out. */
+/** Returns what a scanner reads from the Swift Core's layout of `code` on `screen`. */
 async function scanWatch(watch, code, screen, hasSecondLine = true) {
   return scanScreen(await watch.listDarkRectangles(code, screen, hasSecondLine), screen);
 }
@@ -75,8 +75,11 @@ describe.each([
   ({ format, acceptedLength, warnedLength, unscannableLength }) => {
     const createCode = (length, seed = 0) => createWatchCode(format, createLetters(length, seed));
 
-    it(`lies between ${acceptedLength} and ${warnedLength} letters`, async () => {
+    it(`is not exceeded by ${acceptedLength} letters`, async () => {
       expect(isTooDenseForWatch(await createCode(acceptedLength))).toBe(false);
+    });
+
+    it(`is exceeded by ${warnedLength} letters`, async () => {
       expect(isTooDenseForWatch(await createCode(warnedLength))).toBe(true);
     });
 

@@ -63,7 +63,7 @@ async function showItems(watch, items, now) {
 
 describePresentationScenarios(createSwiftWatch);
 
-it('shows any items at any time as the TypeScript twin does', async () => {
+it('shows any items at any time as the TypeScript counterpart does', async () => {
   const swiftWatch = createSwiftWatch();
   const property = fc.asyncProperty(createList(itemFields), localTime, async (items, now) => {
     swiftWatch.erase();

@@ -1,7 +1,7 @@
 import type { UpsertMessage, WatchPass } from '@/lib/features/watch/messages';
 import { type CalendarDate, countDays } from '@/lib/foundation/values/calendarDate';
 
-// The Swift twin of this file is targets/_shared/ItemEvent.swift, which explains the rules.
+// The Swift counterpart of this file is targets/_shared/ItemEvent.swift, which explains the rules.
 
 const LEAD_DAY_COUNT = 7;
 const DURATION_IN_MINUTES = 90;

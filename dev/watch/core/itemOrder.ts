@@ -6,7 +6,8 @@ import { formatGateAndTime, formatRoute, joinFields } from '@/lib/i18n/watchCode
 import { compareEvents, findNextEvent, type ItemEvent, type LocalTime } from './itemEvents';
 import { watchLocale, watchStrings } from './watchStrings';
 
-// The Swift twins of this file are ItemOrder.swift and WidgetTimeline.swift in targets/_shared.
+// The Swift counterparts of this file are ItemOrder.swift and WidgetTimeline.swift in
+// targets/_shared.
 
 const MAX_ROUTE_WIDTH = 13;
 
@@ -30,20 +31,25 @@ export interface ListedItem {
   card?: ItemCard;
 }
 
+function formatDay(date: ItemEvent['date'], now: LocalTime): string {
+  const dayCount = countDays(now.date, date);
+  if (dayCount === 0) return watchStrings.today;
+  return dayCount === 1 ? watchStrings.tomorrow : dayFormat.format(new Date(date));
+}
+
 function createCard(event: ItemEvent, now: LocalTime): ItemCard {
-  const day =
-    [watchStrings.today, watchStrings.tomorrow][countDays(now.date, event.date)] ??
-    dayFormat.format(new Date(event.date));
   const title = formatRoute(event) ?? event.title;
   return {
-    heading: joinFields([day, event.heading]),
+    heading: joinFields([formatDay(event.date, now), event.heading]),
     title,
     route: event.route && getTextWidth(title) <= MAX_ROUTE_WIDTH ? event.route : undefined,
     detail: formatGateAndTime(event),
   };
 }
 
-/** Returns the items that are next, soonest first, then the pinned ones, then the rest. */
+/**
+ * Orders `items`: those that are next at `now`, soonest first, then the pinned ones, then the rest.
+ */
 export function orderItems(items: UpsertMessage[], now: LocalTime): ListedItem[] {
   const entries = items.map((item) => ({ item, event: findNextEvent(item, now) }));
   const nextItems = entries
@@ -58,7 +64,7 @@ export function orderItems(items: UpsertMessage[], now: LocalTime): ListedItem[]
   ];
 }
 
-/** Returns the first item of the list, or null if that is neither next nor pinned. */
+/** Returns the first of the ordered `items`, or null if it is neither next at `now` nor pinned. */
 export function findWidgetItem(
   items: UpsertMessage[],
   now: LocalTime,

@@ -5,7 +5,7 @@ import type { UpsertMessage, WatchCode, WatchPass } from '@/lib/features/watch/m
 import { findMostUrgent, findNextEvent, listPasses, type LocalTime } from './itemEvents';
 import { watchStrings } from './watchStrings';
 
-// The Swift twin of this file is targets/watch/Core/ItemScreens.swift.
+// The Swift counterpart of this file is targets/watch/Core/ItemScreens.swift.
 
 interface CodeContent {
   kind: 'code';
@@ -59,7 +59,7 @@ function listTextScreens(kind: 'text' | 'notes', title: string, text = ''): Item
   return text === '' ? [] : [{ kind, name, title, content: { kind: 'text', text } }];
 }
 
-/** Returns the screens in swipe order: clips, codes, pages, text and notes. */
+/** Returns the screens of `item` in swipe order: clips, codes, pages, text and notes. */
 export function listItemScreens(item: UpsertMessage, now: LocalTime): ItemScreen[] {
   const { clips, pages, text } = unpackItemContent(item);
   return [

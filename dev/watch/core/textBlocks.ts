@@ -2,8 +2,8 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { STRINGS_BY_LANGUAGE_CODE } from './watchStrings';
 
-// The Swift twin of this file is targets/watch/Core/TextBlocks.swift, which explains the rules. Both
-// are held to test/fixtures/watch/textBlocks.json.
+// The Swift counterpart of this file is targets/watch/Core/TextBlocks.swift, which explains the
+// rules. Both are tested against test/fixtures/watch/textBlocks.json.
 
 const LIST_ITEM_PATTERN = /^([•◦▪‣·*–-]|\d{1,2}\.|\(?(?:\d{1,2}|[a-z])\)) \s*(.*)$/u;
 

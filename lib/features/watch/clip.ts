@@ -18,7 +18,7 @@ import type { Quadrilateral, Rectangle } from '@/lib/services/geometry';
 
 export const WHOLE_AREA: Rectangle = { x: 0, y: 0, width: 1, height: 1 };
 
-// Of the clip's area.
+// A fraction of the clip's area.
 const MIN_VISIBLE_RATIO = 0.5;
 
 export type ClipKind = 'text' | 'picture';
@@ -28,7 +28,7 @@ export interface Clip {
   pageId: string;
   /** In pixels of the page's source image, so that no edit of the page moves the clip. */
   corners: Quadrilateral;
-  /** A text clip goes as a picture while `getClipText` is empty. */
+  /** A text clip is sent as a picture while `getClipText` is empty. */
   kind: ClipKind;
 }
 
@@ -46,7 +46,7 @@ export function createClip(page: PageImage, area: Rectangle, kind: ClipKind): Cl
   return { pageId: page.id, corners, kind };
 }
 
-/** Two clips with the same key are the same clip. */
+/** Returns a key that is equal for clips with the same `pageId`, `corners` and `kind`. */
 export function getClipKey({ pageId, corners, kind }: Clip): string {
   return [pageId, kind, ...corners.flatMap(({ x, y }) => [x, y])].join('_');
 }
@@ -55,25 +55,27 @@ export function removeClip(clips: readonly Clip[], clip: Clip): Clip[] {
   return clips.filter((other) => getClipKey(other) !== getClipKey(clip));
 }
 
-/** The latest clip is first, so that the item opens on it. */
+/** Puts `clip` first in `clips`, so that the item opens on it, and removes its duplicate. */
 export function addClip(clips: readonly Clip[], clip: Clip): Clip[] {
   return [clip, ...removeClip(clips, clip)];
 }
 
 /** Returns the corners of `clip` in fractions of the edited `page`, unclipped. */
-function mapToPage({ corners }: Clip, page: PageImage): Quadrilateral {
+function mapClipToPage({ corners }: Clip, page: PageImage): Quadrilateral {
   const mapPoint = createPointMapping({ ...page, corners, rotation: 0 }, page);
   return mapCorners(getRectangleCorners(WHOLE_AREA), mapPoint);
 }
 
 /** Returns the bounds of `clip` in fractions of the edited `page`. */
 export function getClipArea(clip: Clip, page: PageImage): Rectangle {
-  return clipToPage(getBoundingBox(mapToPage(clip, page)));
+  return clipToPage(getBoundingBox(mapClipToPage(clip, page)));
 }
 
-/** Crops `page` to its part of `clip`. Returns null if the page's own crop removed most of `clip`. */
+/**
+ * Crops `page` to its part of `clip`. Returns null if the page's own crop removed most of `clip`.
+ */
 function cropToClip(clip: Clip, page: PageImage): PageImage | null {
-  const pageCorners = mapToPage(clip, page);
+  const pageCorners = mapClipToPage(clip, page);
   const bounds = getBoundingBox(pageCorners);
   const visibleBounds = clipToPage(bounds);
   const visibleRatio =
@@ -89,7 +91,9 @@ function cropToClip(clip: Clip, page: PageImage): PageImage | null {
   return { ...page, corners: normalizeCorners(corners, size) };
 }
 
-/** Leaves out each of `clips` whose part of a page is not in `pages`, the document's pages in order. */
+/**
+ * Leaves out each of `clips` whose part of a page is not in `pages`, the document's pages in order.
+ */
 export function locateClips<Image extends PageImage>(
   clips: readonly Clip[],
   pages: readonly Image[],

@@ -54,7 +54,7 @@ export function findAreaIndex(page: PageImage, areas: readonly Rectangle[], poin
   return distances.indexOf(Math.min(MAX_TAP_DISTANCE, ...distances));
 }
 
-/** Returns the part of the page between two opposite corners. */
+/** Returns the rectangle from `firstCorner` to the opposite `secondCorner`, clipped to the page. */
 export function getAreaBetween(firstCorner: Point, secondCorner: Point): Rectangle {
   return clipToPage(getBoundingBox([firstCorner, secondCorner]));
 }

@@ -7,9 +7,9 @@ import { createClip, getClipArea, type Clip } from './clip';
 import { reflowRows } from './reflow';
 import { getUprightPage, listLocatedRows, type TextRow } from './textRows';
 
-// Of the line's or the clip's side, whichever is shorter.
+// A fraction of the line's or the clip's side, whichever is shorter.
 const MIN_OVERLAP_RATIO = 0.5;
-// A wider clip can reach the lines of another column, and then has to hold those too.
+// A wider clip can reach the lines of another column, and then must contain those too.
 const MAX_WIDENING_COUNT = 3;
 
 function overlapsUnitInterval(start: number, length: number): boolean {

@@ -4,7 +4,8 @@ import { formatGateAndTime, formatRoute, joinFields } from '@/lib/i18n/watchCode
 import type { WatchCode, WatchPass } from './messages';
 import { getTextWidth } from './textRows';
 
-// The Swift twin of this file is targets/watch/Core/CodeCaption.swift, which explains the rules.
+// The Swift counterpart of this file is targets/watch/Core/CodeCaption.swift, which explains the
+// rules.
 
 const MAX_NAME_WIDTH = 16;
 const LINEAR_NUMBER_PATTERN = /^(?=.*\d)[\dA-Za-z -]{4,24}$/;
@@ -46,14 +47,14 @@ function createPassCaption(pass: WatchPass, itemPasses: readonly WatchPass[]): C
   };
 }
 
-function keepAlphanumerics(text: string): string {
+function filterAlphanumerics(text: string): string {
   return text.replace(/[^\p{Alphabetic}\d]/gu, '');
 }
 
 function createLabelCaption({ label, value }: CaptionedCode, itemTitle: string): CodeCaption {
   const isRawLabel =
     label.startsWith('Binary data') ||
-    keepAlphanumerics(value).startsWith(keepAlphanumerics(label));
+    filterAlphanumerics(value).startsWith(filterAlphanumerics(label));
   const title = isRawLabel ? itemTitle : label;
   return { title, detail: '', singleLine: title };
 }

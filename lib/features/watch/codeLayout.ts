@@ -6,8 +6,8 @@ import {
 import type { CodeFormat } from '@/lib/services/codeDetector';
 import type { Rectangle, Size } from '@/lib/services/geometry';
 
-// The Swift twin of this file is targets/watch/Core/CodeLayout.swift. Both are held to
-// test/fixtures/watch/codeLayouts.json. Every length is in pixels, at 2 px per point.
+// The Swift counterpart of this file is targets/watch/Core/CodeLayout.swift. Both are tested
+// against test/fixtures/watch/codeLayouts.json. Every length is in pixels, at 2 px per point.
 
 export interface DrawableCode {
   format: CodeFormat;
@@ -35,13 +35,13 @@ const SIDE_INSET_PERCENT = 3;
 const STRIP_INSET_PERCENT = 36;
 const BAR_HEIGHT_PERCENT = 40;
 
-const MIN_WHOLE_MODULE_SIZE = 2;
+const MIN_INTEGER_MODULE_SIZE = 2;
 /** A symbol moves or shrinks for a second line of text only if its modules keep this size. */
 const MIN_RAISED_MODULE_SIZE = 4;
 
 // Measured with zxing-cpp after a 0.8 px blur. PDF417 and the formats with two bar widths tolerate
 // antialiased edges, a large Aztec symbol fails at times even at 2 px, and the other formats need
-// whole modules.
+// an integer module size.
 const MIN_SCANNABLE_MODULE_SIZES: Partial<Record<CodeFormat, number>> = {
   pdf417: 1.7,
   code39: 1.6,
@@ -51,7 +51,7 @@ const MIN_SCANNABLE_MODULE_SIZES: Partial<Record<CodeFormat, number>> = {
 };
 
 export interface CodeLayout {
-  /** A whole number from 2 up. Below 2 it is fractional, and edges are antialiased. */
+  /** An integer from 2 up. Below 2 it is fractional, and edges are antialiased. */
   moduleSize: number;
   /** True if the symbol is turned 90 degrees clockwise. */
   isRotated: boolean;
@@ -65,7 +65,7 @@ function getPercentage(length: number, percent: number): number {
   return Math.ceil((length * percent) / 100);
 }
 
-/** The area under the clock and the back button, above the label and the rounded corners. */
+/** Returns the area below the clock and the back button, and above the bottom `bandPercent`. */
 function getMainArea({ width, height }: Size, bandPercent: number): Rectangle {
   const x = getPercentage(width, SIDE_INSET_PERCENT);
   const y = getPercentage(height, CLOCK_BAND_PERCENT);
@@ -73,7 +73,7 @@ function getMainArea({ width, height }: Size, bandPercent: number): Rectangle {
   return { x, y, width: width - 2 * x, height: height - y - labelHeight };
 }
 
-/** The full-height area between the back button and the clock. */
+/** Returns the area of the full `height` between the back button and the clock. */
 function getStripArea({ width, height }: Size): Rectangle {
   const x = getPercentage(width, STRIP_INSET_PERCENT);
   return { x, y: 0, width: width - 2 * x, height };
@@ -95,7 +95,7 @@ function fitSymbol(
     maxLength / (columnCount + marginCount),
     isLinear ? Infinity : maxThickness / (rows.length + marginCount),
   );
-  const moduleSize = exactSize >= MIN_WHOLE_MODULE_SIZE ? Math.floor(exactSize) : exactSize;
+  const moduleSize = exactSize >= MIN_INTEGER_MODULE_SIZE ? Math.floor(exactSize) : exactSize;
 
   const length = columnCount * moduleSize;
   const thickness = isLinear ? Math.min(barHeight, maxThickness) : rows.length * moduleSize;
@@ -106,8 +106,8 @@ function fitSymbol(
   return { moduleSize, isRotated, frame: { x, y, width, height } };
 }
 
-/** Places the symbol upright, or rotated if that makes its modules larger. */
-function placeSymbol(code: DrawableCode, screen: Size, bandPercent: number): CodeLayout {
+/** Lays `code` out upright on `screen`, or rotated if that makes its modules larger. */
+function computeSymbolLayout(code: DrawableCode, screen: Size, bandPercent: number): CodeLayout {
   const isLinear = isLinearFormat(code.format);
   const barHeight = getPercentage(screen.height, BAR_HEIGHT_PERCENT);
   const mainArea = getMainArea(screen, bandPercent);
@@ -119,30 +119,33 @@ function placeSymbol(code: DrawableCode, screen: Size, bandPercent: number): Cod
     : { ...upright, labelPosition: 'below' };
 }
 
-/** With `hasSecondLine`, makes room for two lines of text unless the symbol is too dense for that. */
+/**
+ * With `hasSecondLine`, makes room for two lines of text unless the symbol is too dense for that.
+ */
 export function computeCodeLayout(
   code: DrawableCode,
   screen: Size,
   hasSecondLine = false,
 ): CodeLayout {
-  const layout = placeSymbol(code, screen, LABEL_BAND_PERCENT);
+  const layout = computeSymbolLayout(code, screen, LABEL_BAND_PERCENT);
   if (!hasSecondLine || layout.labelPosition === 'beside') return layout;
 
   const { frame, moduleSize } = layout;
-  const quietZone = isLinearFormat(code.format)
+  const quietZoneSize = isLinearFormat(code.format)
     ? 0
     : QUIET_ZONE_MODULE_COUNTS[code.format] * moduleSize;
   const bandTop = screen.height - getPercentage(screen.height, TWO_LINE_BAND_PERCENT);
-  if (frame.y + frame.height + quietZone <= bandTop)
+  if (frame.y + frame.height + quietZoneSize <= bandTop) {
     return { ...layout, labelPosition: 'twoLinesBelow' };
+  }
 
-  const raised = placeSymbol(code, screen, TWO_LINE_BAND_PERCENT);
+  const raised = computeSymbolLayout(code, screen, TWO_LINE_BAND_PERCENT);
   return raised.moduleSize >= MIN_RAISED_MODULE_SIZE
     ? { ...raised, labelPosition: 'twoLinesBelow' }
     : layout;
 }
 
-/** Returns one rectangle on the screen for each run of dark modules in a row. */
+/** Returns a rectangle in `layout.frame` for each run of dark modules in a row of `code`. */
 export function listDarkRectangles(code: DrawableCode, layout: CodeLayout): Rectangle[] {
   const { rows } = code.moduleMatrix;
   const { frame, moduleSize, isRotated } = layout;
@@ -162,8 +165,11 @@ export function listDarkRectangles(code: DrawableCode, layout: CodeLayout): Rect
   );
 }
 
-/** The phone does not know the watch's size, so this judges by the smallest screen. */
+/**
+ * True if `code` does not scan from `SMALLEST_WATCH_SCREEN`. The phone cannot read the watch's
+ * size.
+ */
 export function isTooDenseForWatch(code: DrawableCode): boolean {
   const { moduleSize } = computeCodeLayout(code, SMALLEST_WATCH_SCREEN);
-  return moduleSize < (MIN_SCANNABLE_MODULE_SIZES[code.format] ?? MIN_WHOLE_MODULE_SIZE);
+  return moduleSize < (MIN_SCANNABLE_MODULE_SIZES[code.format] ?? MIN_INTEGER_MODULE_SIZE);
 }

@@ -1,16 +1,16 @@
 import { clipToPage } from '@/lib/features/pages/pageBounds';
 import type { Rectangle, Size } from '@/lib/services/geometry';
 
-// Finds the printed part of a page in a small copy of it. A mark has two opposite edges. Gray paper,
-// uneven light, a scanner's shadow and the table around a sheet have none, or only one.
+// Finds the printed part of a page in a small copy of it. A mark has two opposite edges. Gray
+// paper, uneven light, a scanner's shadow and the table around a sheet have none, or only one.
 
 // In luma levels. Downscaled noise stays below this, and faint pencil above.
 const MIN_EDGE_CONTRAST = 14;
 // The sum over adjacent lines. A speck of dust stays below this, and a page number above.
 const MIN_CONTENT_CONTRAST = 60;
-// Of the line's length. A wider light run is paper between two dark borders.
+// A fraction of the line's length. A wider light run is paper between two dark borders.
 const MAX_LIGHT_MARK_RATIO = 0.25;
-// Of the content's width, on top of one pixel of the copy.
+// A fraction of the content's width, in addition to one pixel of the copy.
 const PADDING_RATIO = 0.025;
 // A band at the image's side in which nearly every line has a mark holds the edge of the sheet.
 const BORDER_BAND_RATIO = 0.05;
@@ -29,7 +29,9 @@ interface Lines {
   pixelStride: number;
 }
 
-/** Returns the total contrast of the marks that line `lineIndex` crosses between `start` and `end`. */
+/**
+ * Returns the total contrast of the marks that line `lineIndex` crosses between `start` and `end`.
+ */
 function measureMarks(lines: Lines, lineIndex: number, [start, end]: Range): number {
   const { rgba, length, lineStride, pixelStride } = lines;
   let totalContrast = 0;
@@ -82,7 +84,8 @@ function countBlankLines(lines: Lines, lineIndexes: number[], pixelRange: Range)
 
 /**
  * Returns the lines from `start` to `end` that have content in `pixelRange`. Content that reaches a
- * border may go on in it, so the result then includes that border. Without content it is every line.
+ * border may continue in it, so the result then includes that border. Without content it is every
+ * line.
  */
 function findContentRange(lines: Lines, [start, end]: Range, pixelRange: Range): Range {
   const lineIndexes = Array.from({ length: end - start }, (_, index) => start + index);
@@ -96,8 +99,8 @@ function findContentRange(lines: Lines, [start, end]: Range, pixelRange: Range):
 }
 
 /**
- * Returns the area that holds every mark of a gray image, in fractions of it. `rgba` has 4 bytes for
- * each pixel of `size`, row by row. The area is at least `minWidth` wide, also a fraction.
+ * Returns the area that holds every mark of a gray image, in fractions of it. `rgba` has 4 bytes
+ * for each pixel of `size`, row by row. The area is at least `minWidth` wide, also a fraction.
  */
 export function findContentArea(rgba: Uint8Array, size: Size, minWidth: number): Rectangle {
   const { width, height } = size;

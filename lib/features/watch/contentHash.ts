@@ -5,7 +5,10 @@ import type { SyncEvent } from './syncState';
 import { getCodeKey } from './watchCodes';
 import type { WatchContent } from './watchContent';
 
-/** 32-bit FNV-1a over UTF-16 code units. Hermes has no `crypto`, and this only detects changes. */
+/**
+ * Returns the 32-bit FNV-1a hash of `text`'s code units. It only detects changes, and Hermes has no
+ * `crypto`.
+ */
 function hashText(text: string): string {
   let hash = 0x811c9dc5;
   for (let index = 0; index < text.length; index++) {
@@ -14,24 +17,22 @@ function hashText(text: string): string {
   return (hash >>> 0).toString(16);
 }
 
-/** Changes with the page's corners, and not with its rotation or filter. */
+/** Returns a key that changes with `page.corners`, and not with its rotation or filter. */
 function getAreaKey(page: PageImage): string {
   return `${page.id} ${getEditKey({ ...page, rotation: 0, filter: 'original' })}`;
 }
 
-function hashParts({ clips, pages, textPages, notes, codes }: WatchContent): string {
+function hashParts({ clips, pages, textPages, notes, codes }: WatchContent): string[] {
   return [
     ...clips.map(({ image }) => `clip ${getAreaKey(image)}`),
     ...pages.map(({ page }) => `image ${getAreaKey(page)}`),
     ...textPages.map((page) => `text ${getAreaKey(page)}`),
     ...codes.map(({ code }) => `code ${code.id}`),
     ...(notes === '' ? [] : [`notes ${notes}`]),
-  ]
-    .map(hashText)
-    .join(' ');
+  ].map(hashText);
 }
 
-/** The event's fingerprint changes when what the watch shows does. It holds no document text. */
+/** Returns an event whose `fingerprint` is a hash of all that the watch shows of `content`. */
 export function createContentEvent(content: WatchContent): SyncEvent & { type: 'contentRead' } {
   const { itemId, title, isPinned, date, quality, text, notes, isAwaitingCodes } = content;
   const getImageKey = (image: PageImage, pageIndex: number): unknown[] => [
@@ -45,6 +46,8 @@ export function createContentEvent(content: WatchContent): SyncEvent & { type: '
   const codes = content.codes.map(getCodeKey);
   const partHashes = hashParts(content);
   const shownFields = [title, isPinned, date, clips, pages, text, notes, codes];
-  const fingerprint = hashText(JSON.stringify([shownFields, partHashes, isAwaitingCodes]));
+  const fingerprint = hashText(
+    JSON.stringify([shownFields, partHashes.join(' '), isAwaitingCodes]),
+  );
   return { type: 'contentRead', itemId, fingerprint, partHashes };
 }

@@ -32,7 +32,9 @@ function listSyncedDocumentIds(
   ]);
 }
 
-/** Compares here, because most checks find no change and then need no dispatch. */
+/**
+ * Returns null if the fingerprint of `documentId` is unchanged, which saves most checks a dispatch.
+ */
 async function findContentChange(
   transaction: Transaction,
   documentId: string,
@@ -83,7 +85,10 @@ export function observeContent(
     }
   }
 
-  /** Details follow each recognized page, so they must not bring a batched check forward. */
+  /**
+   * Skips those of `documentIds` that have a scheduled check, since each recognized page changes
+   * the details.
+   */
   function checkAnalyzedDocuments(documentIds: readonly string[]): Promise<void> {
     return checkDocuments(documentIds.filter((id) => !timerCancelsByDocumentId.has(id)));
   }

@@ -10,7 +10,7 @@ export function getDisplayStatus(item: WatchItem): DisplayStatus {
   return item.status === 'sent' && isSelectionEmpty(item) ? 'empty' : item.status;
 }
 
-/** Returns what the status alone does not say about the item's content, if anything. */
+/** Returns the notice about pending or deleted content to show with `item.status`, or null. */
 export function getItemNotice(item: WatchItem): ItemNotice | null {
   if (item.isAwaitingCodes) return 'awaitingCodes';
   if (isSelectionEmpty(item)) return 'empty';

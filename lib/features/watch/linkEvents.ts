@@ -3,7 +3,7 @@ import type { WatchLinkEvent } from '@/lib/services/watchLink';
 import { parseWatchMessage } from './messages';
 import type { SyncEvent } from './syncState';
 
-/** Returns null for a message that is neither an ack nor an inventory. */
+/** Returns null if `event` has a message that is neither an ack nor an inventory. */
 export function mapLinkEvent(event: WatchLinkEvent): SyncEvent | null {
   switch (event.type) {
     case 'stateChanged':

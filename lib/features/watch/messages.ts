@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { WATCH_CODE_FORMATS } from './watchCodeFormat';
 
-// The Swift twin of this file is targets/watch/Core/Messages.swift. See docs/watch-protocol.md.
+// The Swift counterpart of this file is targets/watch/Core/Messages.swift. See
+// docs/watch-protocol.md.
 
 export const PROTOCOL_VERSION = 1;
 

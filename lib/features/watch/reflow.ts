@@ -12,7 +12,9 @@ function listCompounds(rows: readonly TextRow[]): Set<string> {
   return new Set(words.flatMap((word) => COMPOUND_PATTERN.exec(word.toLowerCase())?.[0] ?? []));
 }
 
-/** Returns `text` as it reads before `nextText`. Its last hyphen stays if it belongs to the word. */
+/**
+ * Returns `text` as it reads before `nextText`. Its last hyphen stays if it belongs to the word.
+ */
 function resolveHyphen(text: string, nextText: string, compounds: ReadonlySet<string>): string {
   if (CONJUNCTION_PATTERN.test(nextText)) return `${text} `;
   const firstPart = text.slice(text.lastIndexOf(' ') + 1, -1);
@@ -26,8 +28,14 @@ function resolveHyphen(text: string, nextText: string, compounds: ReadonlySet<st
   return text.slice(0, -1) + (isCompound && !isWordInCapitals ? '-' : '');
 }
 
-/** Returns `text` with what joins it to `nextText` in one paragraph. */
-function endWrappedText(text: string, nextText: string, compounds: ReadonlySet<string>): string {
+/**
+ * Returns `text` with the space, hyphen or empty separator that precedes `nextText` in a paragraph.
+ */
+function appendRowSeparator(
+  text: string,
+  nextText: string,
+  compounds: ReadonlySet<string>,
+): string {
   if (isHyphenated(text)) return resolveHyphen(text, nextText, compounds);
   const boundary = text.slice(-1) + nextText.charAt(0);
   return CJK_PATTERN.test(boundary) || THAI_PATTERN.test(boundary) ? text : `${text} `;
@@ -42,7 +50,7 @@ export function reflowRows(rows: readonly TextRow[]): string {
       const nextRow = rows[index + 1];
       if (!nextRow) return row.text;
       if (!firstRows.has(nextRow) || continuesInNextColumn(row, nextRow)) {
-        return endWrappedText(row.text, nextRow.text, compounds);
+        return appendRowSeparator(row.text, nextRow.text, compounds);
       }
       return row.text + (nextRow.followsBlankLine ? '\n\n' : '\n');
     })

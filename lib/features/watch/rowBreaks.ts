@@ -2,7 +2,7 @@ import { getCenterY, getRight } from '@/lib/features/recognition/lineGeometry';
 
 import { CJK_PATTERN, getTextWidth, type TextRow } from './textRows';
 
-// Decides at which line ends the paper's width wrapped a paragraph, and at which its author broke it.
+// Classifies each line end as a soft wrap or a hard break.
 
 const LIST_MARKER_PATTERN =
   /^(?:[•◦▪■‣・①-⑳]|[·*–—-]\s|\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})[.)]\s|\d{1,2}[、．]|\d{1,2}(?:\.\d{1,2})+\.?\s+\p{Lu})/u;
@@ -18,17 +18,19 @@ const END_LENGTH = 16;
 // A bullet or an item's number can be a cell of its own.
 const MAX_MARKER_LENGTH = 4;
 
-// The least width of a wrapped row, in letters. The weaker the other evidence, the wider it must be.
+// The least width of a wrapped row, in letters. The weaker the other evidence, the wider it must
+// be.
 const MIN_WIDTH_BEFORE_LOWERCASE = 16;
 const MIN_PROSE_WIDTH = 26;
 const MIN_LONG_WIDTH = 40;
 
 const MAX_PITCH_IN_HEIGHTS = 3.2;
-// Of the neighboring rows' pitch, and of the next row's letter width.
+// Multiples of the neighboring rows' pitch, and of the next row's letter width.
 const MAX_PITCH_RATIO = 1.3;
 const MAX_LETTER_WIDTH_RATIO = 1.35;
 const MIN_MEASURABLE_LENGTH = 12;
-// Of the block's width. Letter widths are estimates, and some typesetters balance their lines.
+// A fraction of the block's width. Letter widths are estimates, and some typesetters balance their
+// lines.
 const FREE_WIDTH_TOLERANCE = 0.12;
 const MAX_INDENT_IN_LETTERS = 1.5;
 
@@ -61,7 +63,7 @@ function isTableRow(row: TextRow): boolean {
   return (row.cells.length > 1 && !hasMarkerCell(row)) || row.text.includes('....');
 }
 
-/** True between the entries of a list, a form, a table or a receipt. */
+/** True if `row` and `nextRow` are separate entries of a list, a form, a table or a receipt. */
 function isBetweenEntries(row: TextRow, nextRow: TextRow): boolean {
   if (isTableRow(row) || isTableRow(nextRow) || startsItem(nextRow)) return true;
   const amountCount = [row, nextRow].filter(endsWithAmount).length;
@@ -107,8 +109,8 @@ function splitIntoBlocks(rows: readonly TextRow[]): TextRow[][] {
   return blocks;
 }
 
-/** Mirrors a right-to-left block, so that the rules need to know only one direction. */
-function orientBlock(block: TextRow[]): TextRow[] {
+/** Mirrors the bounds of a right-to-left `block`, so that the rules handle only one direction. */
+function mirrorRightToLeftBlock(block: TextRow[]): TextRow[] {
   const rightToLeftRows = block.filter((row) => RIGHT_TO_LEFT_PATTERN.test(row.text));
   const isLocated = block.some((row) => row.lines.length > 0);
   if (!isLocated || 2 * rightToLeftRows.length <= block.length) return block;
@@ -137,11 +139,13 @@ function listRowPairs(block: readonly TextRow[]): RowPair[] {
   });
 }
 
-/** In a list or an address the widest row is full too, but most of the others are not. */
+/** True if most of `pairs` are `isFull`. In a list or an address only the widest row is. */
 function isWrappedBlock(pairs: readonly RowPair[]): boolean {
-  const openPairs = pairs.filter((pair) => !pair.isBetweenEntries && !endsSentence(pair.row));
-  const fullCount = openPairs.filter((pair) => pair.isFull).length;
-  return openPairs.length === 0 || 2 * fullCount > openPairs.length;
+  const midSentencePairs = pairs.filter(
+    (pair) => !pair.isBetweenEntries && !endsSentence(pair.row),
+  );
+  const fullCount = midSentencePairs.filter((pair) => pair.isFull).length;
+  return midSentencePairs.length === 0 || 2 * fullCount > midSentencePairs.length;
 }
 
 function isWrapped({ row, nextRow, isFull }: RowPair, isInWrappedBlock: boolean): boolean {
@@ -160,7 +164,7 @@ function isWrapped({ row, nextRow, isFull }: RowPair, isInWrappedBlock: boolean)
 export function groupIntoParagraphs(rows: readonly TextRow[]): TextRow[][] {
   const paragraphs: TextRow[][] = [];
   for (const block of splitIntoBlocks(rows)) {
-    const pairs = listRowPairs(orientBlock(block));
+    const pairs = listRowPairs(mirrorRightToLeftBlock(block));
     const isInWrappedBlock = isWrappedBlock(pairs);
     block.forEach((row, index) => {
       const pair = pairs[index - 1];
@@ -171,7 +175,7 @@ export function groupIntoParagraphs(rows: readonly TextRow[]): TextRow[][] {
   return paragraphs;
 }
 
-/** True if the sentence of `row` goes on in `nextRow`, at the top of the next column. */
+/** True if the sentence of `row` continues in `nextRow`, at the top of the next column. */
 export function continuesInNextColumn(row: TextRow, nextRow: TextRow): boolean {
   return (
     nextRow.bounds.y < row.bounds.y &&

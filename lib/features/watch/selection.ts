@@ -19,18 +19,21 @@ const EMPTY_SELECTION: Omit<WatchSelection, 'quality'> = {
   isPinned: false,
 };
 
-/** What the owner has changed on Sync to Watch. The rest follows the initial selection. */
+/** What the user has changed on Sync to Watch. The rest follows the initial selection. */
 export interface SelectionChanges extends Partial<Omit<WatchSelection, 'codeIds'>> {
   /** By code id, so that a code that is found after a change is still preselected. */
   codeChoices?: Readonly<Record<string, boolean>>;
 }
 
-/** An item opens on its code, which suits a booking's pass but not a manual's barcode or link. */
+/**
+ * True if `code` is likely a ticket. An item opens on its code, which does not suit a manual's
+ * barcode or link.
+ */
 function isNonUrlMatrixCode(code: DetectedCode): boolean {
   return !isLinearFormat(code.format) && !code.isUrl;
 }
 
-/** Lists every pass, whatever its format, and other codes up to `MAX_PRESELECTED_CODE_COUNT`. */
+/** Lists those of `codes` that are passes, and others up to `MAX_PRESELECTED_CODE_COUNT` in all. */
 function listPreselectedCodes({ pages, codes, passesByCodeId }: DocumentParts): DetectedCode[] {
   const isShort = pages.length <= MAX_PRESELECTED_PAGE_COUNT;
   const isPass = (code: DetectedCode): boolean => Boolean(passesByCodeId[code.id]?.length);
@@ -39,14 +42,17 @@ function listPreselectedCodes({ pages, codes, passesByCodeId }: DocumentParts): 
     .filter((code, index) => isPass(code) || index < MAX_PRESELECTED_CODE_COUNT);
 }
 
-/** Omits the codes whose exact payload is unknown, which cannot be redrawn. */
+/** Omits those of `parts.codes` whose exact payload is unknown, since they cannot be redrawn. */
 function listPreselectedCodeIds(parts: DocumentParts): string[] {
   return listPreselectedCodes(parts)
     .filter((code) => getEncoderInput(code))
     .map((code) => code.id);
 }
 
-/** Selects the preselected codes, and every page and the text up to `MAX_PRESELECTED_PAGE_COUNT`. */
+/**
+ * Selects the preselected codes, and the pages and text if `parts` has at most
+ * `MAX_PRESELECTED_PAGE_COUNT` pages.
+ */
 function getDefaultSelection(parts: DocumentParts, quality: SyncQuality): WatchSelection {
   const isShort = parts.pages.length <= MAX_PRESELECTED_PAGE_COUNT;
   const codeIds = listPreselectedCodeIds(parts);
@@ -73,7 +79,9 @@ export function isWholeSelection(
   );
 }
 
-/** Returns the item's selection, with the pages and codes that its `FollowRules` add. */
+/**
+ * Returns the selection of `item`, with the pages and codes of `parts` that its `FollowRules` add.
+ */
 export function extendSelection(item: WatchItem, parts: DocumentParts): WatchSelection {
   if (!item.isWhole && !item.isAwaitingCodes) return item;
   const candidateIds = item.isWhole
@@ -87,7 +95,9 @@ export function extendSelection(item: WatchItem, parts: DocumentParts): WatchSel
   };
 }
 
-/** Applies `changes` to the item's selection or the default one. Ids are in the order of `options`. */
+/**
+ * Applies `changes` to the item's selection or the default one. Ids are in the order of `options`.
+ */
 export function resolveSelection(
   options: SyncOptions,
   defaultQuality: SyncQuality,
@@ -129,7 +139,9 @@ export function createClipRequest(
   return { ...selection, clips: addClip(selection.clips, clip) };
 }
 
-/** With `isAwaitingCodes`, the item gains the codes that are found later, and no other of `parts`. */
+/**
+ * With `isAwaitingCodes`, the item gains the codes that are found later, and no other of `parts`.
+ */
 export function createSendRequest(
   parts: DocumentParts,
   selection: WatchSelection,

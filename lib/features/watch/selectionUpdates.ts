@@ -55,7 +55,7 @@ async function addFollowedParts(transaction: Transaction, item: WatchItem): Prom
   const isAwaitingCodes = (item.isAwaitingCodes || hasNewPages) && isOutstanding(codeScanStatus);
   if (!hasNewPages && !hasNewCodes && isAwaitingCodes === item.isAwaitingCodes) return;
 
-  // Whether a waiting item is whole is decided when its wait ends.
+  // `storeRequest` derives an undefined `isWhole` once `isAwaitingCodes` is false.
   const isWhole = item.isWhole || undefined;
   await storeRequest(
     transaction,
@@ -71,8 +71,8 @@ async function deleteCroppedClips(transaction: Transaction, item: WatchItem): Pr
   if (clips.length < item.clips.length) await saveClips(transaction, item.id, clips);
 }
 
-/** Brings the stored selection of `item` in line with its document's pages and codes. */
-export async function followDocument(transaction: Transaction, item: WatchItem): Promise<void> {
+/** Reconciles the stored selection of `item` with its document's pages and codes. */
+export async function updateSelection(transaction: Transaction, item: WatchItem): Promise<void> {
   await addFollowedParts(transaction, item);
   await deleteCroppedClips(transaction, item);
 }

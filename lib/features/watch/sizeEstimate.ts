@@ -29,9 +29,9 @@ export interface MeasurablePart extends CopySource {
 }
 
 export interface Measurement {
-  /** As it is in a payload. */
+  /** The size in a payload, in which an image is base64. */
   byteCount: number;
-  /** Empty for a clip that goes as text. */
+  /** Empty for a clip that is sent as text. */
   tilePaths: string[];
 }
 

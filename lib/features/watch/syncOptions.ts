@@ -18,7 +18,7 @@ import { listTextPages, PAGE_SEPARATOR } from './watchText';
 
 const EXCERPT_LENGTH = 240;
 
-/** Describes a text before the cap. */
+/** Describes a text before it is truncated to `MAX_TEXT_LENGTH`. */
 interface TextSummary {
   characterCount: number;
   byteCount: number;
@@ -34,7 +34,7 @@ export interface DocumentParts {
   passesByCodeId: Record<string, Pass[]>;
 }
 
-/** What the owner can choose from on Sync to Watch. */
+/** What the user can choose from on Sync to Watch. */
 export interface SyncOptions extends DocumentParts {
   libraryDocument: LibraryDocument;
   /** One for each of `pages`. */
@@ -76,7 +76,10 @@ export async function readDocumentParts(
   };
 }
 
-/** Call it in a transaction: `codes` must be complete when `recognition` says that they are. */
+/**
+ * Returns null if `documentId` is deleted. `reader` must be a transaction, so that `codes` is
+ * consistent with `recognition`.
+ */
 export async function getSyncOptions(
   reader: SqlReader,
   documentId: string,

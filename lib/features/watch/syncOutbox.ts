@@ -28,7 +28,7 @@ export type OutboxDependencies = WatchCopyDependencies &
   Dependencies<'database' | 'logger' | 'watchLink'>;
 
 interface SyncOutbox {
-  /** Hands the system whatever the stored state says is due. Calls must not overlap. */
+  /** Queues the removes, the manifest and the payloads that are due. Calls must not overlap. */
   flush(): Promise<void>;
   /** Makes the next flush delete the payloads of `transfers`, unless they are outstanding. */
   releasePayloads(transfers: readonly TransferMetadata[]): void;
@@ -66,11 +66,13 @@ export function createSyncOutbox(
     for (const removal of removals.filter(({ isQueued }) => !isQueued)) {
       const { itemId, revision } = removal;
       const message: RemoveMessage = { op: 'remove', itemId, revision };
-      await watchLink.transferUserInfo(JSON.stringify(message)).then(
-        () => queuedRemovals.push(removal),
+      try {
+        await watchLink.transferUserInfo(JSON.stringify(message));
+        queuedRemovals.push(removal);
+      } catch (error) {
         // The next flush tries again.
-        (error) => logError(logger, 'sendWatchRemove', error),
-      );
+        logError(logger, 'sendWatchRemove', error);
+      }
     }
     await store.dispatch({ type: 'removesQueued', removals: queuedRemovals });
   }
@@ -83,18 +85,23 @@ export function createSyncOutbox(
   }
 
   async function sendManifest(message: ManifestMessage): Promise<void> {
-    await watchLink.updateApplicationContext(JSON.stringify(message)).then(
-      () => (sentManifestRevision = message.revision),
+    try {
+      await watchLink.updateApplicationContext(JSON.stringify(message));
+      sentManifestRevision = message.revision;
+    } catch (error) {
       // The next flush tries again. The items do not depend on the manifest.
-      (error) => logError(logger, 'sendWatchManifest', error),
-    );
+      logError(logger, 'sendWatchManifest', error);
+    }
   }
 
   async function reportFailure(metadata: TransferMetadata, error: SyncError): Promise<void> {
     await store.dispatch({ type: 'sendFailed', metadata, error });
   }
 
-  /** Returns the size of the file that it wrote, or null if there is nothing to transfer. */
+  /**
+   * Writes `content` to the payload file of `item`. Returns the file's byte count, or null on a
+   * failure or a stop.
+   */
   async function writePayload(item: SyncItem, content: WatchContent): Promise<number | null> {
     const metadata = getTransferMetadata(item);
     try {
@@ -127,7 +134,7 @@ export function createSyncOutbox(
     if (content?.itemId !== item.id) return;
     const contentEvent = createContentEvent(content);
     if (contentEvent.fingerprint !== item.fingerprint) {
-      // A revision stands for one content. The next flush sends this content under a new one.
+      // A revision identifies one content. The next flush sends this content under a new one.
       await store.dispatch(contentEvent);
       return;
     }
@@ -138,13 +145,13 @@ export function createSyncOutbox(
     const metadata = getTransferMetadata(item);
     const state = await store.dispatch({ type: 'payloadWritten', metadata, payloadBytes });
     if (!findCurrentItem(state, metadata)) return;
-    await watchLink.transferFile(fileStore.getUri(getPayloadPath(metadata)), metadata).then(
-      () => store.dispatch({ type: 'transferQueued', metadata }),
-      (error) => {
-        logError(logger, 'transferWatchPayload', error);
-        return reportFailure(metadata, 'transferFailed');
-      },
-    );
+    try {
+      await watchLink.transferFile(fileStore.getUri(getPayloadPath(metadata)), metadata);
+    } catch (error) {
+      logError(logger, 'transferWatchPayload', error);
+      return reportFailure(metadata, 'transferFailed');
+    }
+    await store.dispatch({ type: 'transferQueued', metadata });
   }
 
   return {
@@ -162,7 +169,11 @@ export function createSyncOutbox(
         if (!isStopped()) await sendUpsert(item);
       }
     },
-    releasePayloads: (transfers) => void releasedTransfers.push(...transfers),
-    releaseAllPayloads: () => void (areAllPayloadsReleased = true),
+    releasePayloads(transfers) {
+      releasedTransfers.push(...transfers);
+    },
+    releaseAllPayloads() {
+      areAllPayloadsReleased = true;
+    },
   };
 }

@@ -1,47 +1,39 @@
-import type { TransferMetadata, WatchState } from '@/lib/services/watchLink';
+import type { WatchState } from '@/lib/services/watchLink';
 
 import type { AckMessage, InventoryMessage } from './messages';
 import {
   applyAckToRemovals,
   applyInventoryToRemovals,
-  dropRemoval,
   issueRemovalRevisions,
   markRemovesQueued,
   requeueRemoves,
   resetRemovals,
-  withdrawOutdatedCopy,
 } from './syncRemovals';
 import { issueRevision, issueRevisionAbove } from './syncRevisions';
 import { reduceEachItem } from './syncScope';
 import {
-  findCurrentItem,
   findItem,
-  getTransferMetadata,
   isLinkAvailable,
-  isSameTransfer,
   updateItem,
-  type AckTimeout,
   type SyncEvent,
   type SyncItem,
   type SyncState,
 } from './syncState';
-import type { SyncError } from './watchItem';
+import { failItem, failPendingItem, markSent, resendItem, resendItems } from './syncStatuses';
+import {
+  advanceTime,
+  endTransfer,
+  endTransfersUpTo,
+  isInTransit,
+  markQueued,
+  reconcileAckTimeouts,
+  restartAckTimeouts,
+  startTransfer,
+} from './syncTransfers';
 
-export const ACK_TIMEOUT_MS = 60_000;
-
-/** Applies `event`, which happened at `time`. Every change of an item's status is made here. */
+/** Applies `event`, which happened at `time`, to `state`. */
 export function reduceSyncState(state: SyncState, event: SyncEvent, time: number): SyncState {
-  return alignAckTimeouts(applyEvent(advanceTime(state, time), event));
-}
-
-/** Returns the delay until the next item times out, or null while no countdown runs. */
-export function getTimeoutDelay(state: SyncState): number | null {
-  if (!state.isReachable || state.ackTimeouts.length === 0) return null;
-  return Math.min(...state.ackTimeouts.map((timeout) => getRemainingMs(state, timeout)));
-}
-
-function getRemainingMs({ reachableMs, lastProgressMs }: SyncState, timeout: AckTimeout): number {
-  return Math.max(timeout.startMs, lastProgressMs) + ACK_TIMEOUT_MS - reachableMs;
+  return reconcileAckTimeouts(applyEvent(advanceTime(state, time), event));
 }
 
 function applyEvent(state: SyncState, event: SyncEvent): SyncState {
@@ -79,65 +71,11 @@ function applyEvent(state: SyncState, event: SyncEvent): SyncState {
   }
 }
 
-/** Each attempt has its own revision, so that a late answer to an earlier one cannot count. */
-function resendItem(state: SyncState, itemId: string): SyncState {
-  const nextState = issueRevision(state);
-  return updateItem(nextState, itemId, {
-    status: 'pending',
-    error: null,
-    revision: nextState.lastRevision,
-    isQueued: false,
-  });
-}
-
-function resendItems(
-  state: SyncState,
-  isDue: (item: SyncItem, itemState: SyncState) => boolean,
-): SyncState {
-  return reduceEachItem(state, (itemState, item) =>
-    isDue(item, itemState) ? resendItem(itemState, item.id) : itemState,
-  );
-}
-
-function markSent(state: SyncState, item: SyncItem): SyncState {
-  if (item.status === 'sent') return state;
-  return updateItem(dropRemoval(state, item.id), item.id, {
-    status: 'sent',
-    error: null,
-    lastSyncedAt: state.time,
-    storedBytes: item.payloadBytes,
-    mayBeOnWatch: true,
-    hasRemovedContent: false,
-  });
-}
-
-function failItem(state: SyncState, item: SyncItem, error: SyncError): SyncState {
-  return withdrawOutdatedCopy(updateItem(state, item.id, { status: 'failed', error }), item);
-}
-
-function failPendingItem(
-  state: SyncState,
-  metadata: TransferMetadata,
-  error: SyncError,
-): SyncState {
-  const item = findCurrentItem(state, metadata);
-  return item?.status === 'pending' ? failItem(state, item, error) : state;
-}
-
 function isAwaitingQueue(item: SyncItem): boolean {
   return item.status === 'pending' && !item.isQueued;
 }
 
-/** True if the item is about to be queued, or the system is known to be transferring it. */
-function isInTransit(state: SyncState, item: SyncItem): boolean {
-  if (item.status !== 'pending') return false;
-  if (!item.isQueued) return true;
-  return state.ackTimeouts.some(
-    ({ itemId, isTransferring }) => itemId === item.id && isTransferring,
-  );
-}
-
-/** An uninstalled or unpaired watch app loses its store, so every item must be sent again. */
+/** Resends all of `state.items`, since an uninstalled or unpaired watch app loses its store. */
 function applyLinkLoss(state: SyncState): SyncState {
   const items = state.items.map((item) =>
     item.storedBytes > 0 ? { ...item, storedBytes: 0 } : item,
@@ -169,57 +107,17 @@ function applyContent(
   state: SyncState,
   itemId: string,
   fingerprint: string,
-  partHashes: string,
+  partHashes: readonly string[],
 ): SyncState {
   const item = findItem(state, itemId);
   if (!item || item.fingerprint === fingerprint) return state;
-  const keptHashes = new Set(partHashes.split(' '));
-  const isPartRemoved = item.partHashes.split(' ').some((hash) => hash && !keptHashes.has(hash));
+  const keptHashes = new Set(partHashes);
+  const isPartRemoved = item.partHashes.some((hash) => !keptHashes.has(hash));
   const hasRemovedContent = item.hasRemovedContent || (item.mayBeOnWatch && isPartRemoved);
   return resendItem(
     updateItem(state, itemId, { fingerprint, partHashes, hasRemovedContent }),
     itemId,
   );
-}
-
-/** Is committed before the system gets the file, so that a kill cannot hide a transfer. */
-function startTransfer(
-  state: SyncState,
-  metadata: TransferMetadata,
-  payloadBytes: number,
-): SyncState {
-  if (!findCurrentItem(state, metadata)) return state;
-  return {
-    ...updateItem(state, metadata.itemId, { mayBeOnWatch: true, payloadBytes }),
-    transfers: [...endTransfer(state, metadata).transfers, metadata],
-  };
-}
-
-function markQueued(state: SyncState, metadata: TransferMetadata): SyncState {
-  if (!findCurrentItem(state, metadata)) return state;
-  const isTransferring = state.transfers.some((transfer) => isSameTransfer(transfer, metadata));
-  const timeout = { ...metadata, startMs: state.reachableMs, isTransferring };
-  return {
-    ...updateItem(state, metadata.itemId, { isQueued: true }),
-    ackTimeouts: [...state.ackTimeouts, timeout],
-  };
-}
-
-function endTransfer(state: SyncState, metadata: TransferMetadata): SyncState {
-  return {
-    ...state,
-    transfers: state.transfers.filter((transfer) => !isSameTransfer(transfer, metadata)),
-    ackTimeouts: state.ackTimeouts.map((timeout) =>
-      isSameTransfer(timeout, metadata) ? { ...timeout, isTransferring: false } : timeout,
-    ),
-  };
-}
-
-/** Once the watch has seen `revision`, that payload and the item's earlier ones are obsolete. */
-function endTransfersUpTo(state: SyncState, itemId: string, revision: number): SyncState {
-  return state.transfers
-    .filter((transfer) => transfer.itemId === itemId && transfer.revision <= revision)
-    .reduce(endTransfer, state);
 }
 
 function applyAck(previousState: SyncState, ack: AckMessage): SyncState {
@@ -262,40 +160,4 @@ function applyInventory(state: SyncState, inventory: InventoryMessage): SyncStat
   return reduceEachItem(issueRevisionAbove(state, inventory.highestRevision), (itemState, item) =>
     applyStoredRevision(itemState, item, inventory.items[item.id] ?? 0, outdatedIds.has(item.id)),
   );
-}
-
-/** Files travel one at a time, so progress on any of them restarts every countdown. */
-function restartAckTimeouts(state: SyncState): SyncState {
-  return { ...state, lastProgressMs: state.reachableMs };
-}
-
-function failIfTimedOut(itemState: SyncState): SyncState {
-  const [timeout] = itemState.ackTimeouts;
-  const isTimedOut = timeout && getRemainingMs(itemState, timeout) <= 0;
-  return isTimedOut ? failPendingItem(itemState, timeout, 'timeout') : itemState;
-}
-
-/** Counts down while the watch is reachable, and fails the items whose time is up. */
-function advanceTime(state: SyncState, time: number): SyncState {
-  const elapsedMs = state.isReachable ? Math.max(0, time - state.time) : 0;
-  const reachableMs = state.reachableMs + elapsedMs;
-  return reduceEachItem({ ...state, time, reachableMs }, failIfTimedOut);
-}
-
-/** Leaves exactly one countdown for each item that awaits an ack. */
-function alignAckTimeouts(state: SyncState): SyncState {
-  const getKey = ({ itemId, revision }: TransferMetadata): string => `${itemId} ${revision}`;
-  const timeoutsByKey = new Map(state.ackTimeouts.map((timeout) => [getKey(timeout), timeout]));
-  const ackTimeouts = state.items
-    .filter((item) => item.status === 'pending' && item.isQueued)
-    .map(getTransferMetadata)
-    .map(
-      (metadata) =>
-        timeoutsByKey.get(getKey(metadata)) ?? {
-          ...metadata,
-          startMs: state.reachableMs,
-          isTransferring: false,
-        },
-    );
-  return { ...state, ackTimeouts };
 }

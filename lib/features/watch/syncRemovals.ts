@@ -1,5 +1,5 @@
 import type { AckMessage, InventoryMessage } from './messages';
-import { getWithdrawalRevision, issueRevision } from './syncRevisions';
+import { getOutdatedCopyRemovalRevision, issueRevision } from './syncRevisions';
 import {
   findItem,
   UNKNOWN_ITEMS_ID,
@@ -11,7 +11,7 @@ import {
 
 // The part of the reducer that tracks each removal until the watch confirms it.
 
-export function dropRemoval(state: SyncState, itemId: string): SyncState {
+export function deleteRemoval(state: SyncState, itemId: string): SyncState {
   return { ...state, removals: state.removals.filter((removal) => removal.itemId !== itemId) };
 }
 
@@ -30,11 +30,11 @@ function createRemoval(itemId: string, revision: number): Removal {
   return { itemId, revision, isQueued: false, storedBytes: 0 };
 }
 
-/** Removes the earlier copy of a failed item, if it holds content that the item no longer has. */
-export function withdrawOutdatedCopy(state: SyncState, item: SyncItem): SyncState {
+/** Adds a removal for the earlier copy of the failed `item`, if `item.hasRemovedContent`. */
+export function addOutdatedCopyRemoval(state: SyncState, item: SyncItem): SyncState {
   if (!item.hasRemovedContent) return state;
-  const removal = createRemoval(item.id, getWithdrawalRevision(item.revision));
-  return { ...state, removals: [...dropRemoval(state, item.id).removals, removal] };
+  const removal = createRemoval(item.id, getOutdatedCopyRemovalRevision(item.revision));
+  return { ...state, removals: [...deleteRemoval(state, item.id).removals, removal] };
 }
 
 export function issueRemovalRevisions(state: SyncState): SyncState {
@@ -51,7 +51,7 @@ export function markRemovesQueued(state: SyncState, removals: readonly Removal[]
   });
 }
 
-/** Makes each remove due again, since it or its ack may be lost. */
+/** Makes each of `state.removals` due again, since its message or its ack may be lost. */
 export function requeueRemoves(state: SyncState): SyncState {
   return updateRemovals(state, (removal) => removal.isQueued, { isQueued: false });
 }
@@ -62,17 +62,19 @@ export function applyAckToRemovals(state: SyncState, ack: AckMessage): SyncState
   const removal = state.removals.find((candidate) => candidate.itemId === itemId);
 
   if (removal?.revision !== requestRevision) {
-    // An earlier upsert can arrive after the withdrawal.
+    // An earlier upsert can arrive after the remove of the outdated copy.
     const isEarlierCopyStored =
-      item?.status === 'failed' && ack.ok && requestRevision < getWithdrawalRevision(item.revision);
-    return isEarlierCopyStored ? withdrawOutdatedCopy(state, item) : state;
+      item?.status === 'failed' &&
+      ack.ok &&
+      requestRevision < getOutdatedCopyRemovalRevision(item.revision);
+    return isEarlierCopyStored ? addOutdatedCopyRemoval(state, item) : state;
   }
   // Only an inventory shows that the watch holds no unknown item.
   if (itemId === UNKNOWN_ITEMS_ID) return state;
-  if (ack.ok) return updateItem(dropRemoval(state, itemId), itemId, { storedBytes: 0 });
+  if (ack.ok) return updateItem(deleteRemoval(state, itemId), itemId, { storedBytes: 0 });
   if (ack.reason !== 'stale') return state;
   // The watch holds a later copy. It replaced the outdated one, or needs a later remove.
-  if (item) return dropRemoval(state, itemId);
+  if (item) return deleteRemoval(state, itemId);
   return updateRemovals(state, (other) => other === removal, { revision: 0, isQueued: false });
 }
 
@@ -85,11 +87,13 @@ export function applyInventoryToRemovals(state: SyncState, inventory: InventoryM
   const addedRemovals = Object.keys(inventory.items)
     .filter((itemId) => !knownIds.has(itemId))
     .map((itemId) => createRemoval(itemId, 0));
-  const { removals } = requeueRemoves(dropRemoval(state, UNKNOWN_ITEMS_ID));
+  const { removals } = requeueRemoves(deleteRemoval(state, UNKNOWN_ITEMS_ID));
   return { ...state, removals: [...removals, ...addedRemovals] };
 }
 
-/** An uninstalled or unpaired watch app loses its store and its queue. */
+/**
+ * Resets `state.removals`, since an uninstalled or unpaired watch app loses its store and queue.
+ */
 export function resetRemovals(state: SyncState): SyncState {
   return updateRemovals(state, (removal) => removal.isQueued || removal.storedBytes > 0, {
     isQueued: false,

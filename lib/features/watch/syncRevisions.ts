@@ -1,9 +1,9 @@
 import type { SyncState } from './syncState';
 
-// The revision below each issued one is reserved for `getWithdrawalRevision`.
+// The revision below each issued one is reserved for `getOutdatedCopyRemovalRevision`.
 const REVISION_STEP = 2;
 
-/** A new revision makes a new manifest due. */
+/** Advances `state.lastRevision`, which makes a new manifest due. */
 export function issueRevision(state: SyncState): SyncState {
   return { ...state, lastRevision: Math.max(state.lastRevision + REVISION_STEP, state.time) };
 }
@@ -20,7 +20,7 @@ export function issueRevisionAbove(state: SyncState, knownRevision: number): Syn
 }
 
 /** A remove at this revision deletes each earlier copy of an item, and not the copy `revision`. */
-export function getWithdrawalRevision(revision: number): number {
+export function getOutdatedCopyRemovalRevision(revision: number): number {
   return revision - 1;
 }
 

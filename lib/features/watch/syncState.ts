@@ -6,13 +6,13 @@ import type { SyncError, WatchItemState } from './watchItem';
 export interface SyncItem extends WatchItemState {
   /** Identifies the content of `revision`. */
   fingerprint: string;
-  /** A hash for each page image, page text, code and note of `revision`, separated by spaces. */
-  partHashes: string;
+  /** A hash for each clip, page image, page text, code and note of `revision`. */
+  partHashes: readonly string[];
   /** True once `revision` was handed to the system. No revision is queued twice. */
   isQueued: boolean;
 }
 
-/** The `itemId` of a removal that stands for the items of a database that could not be read. */
+/** The `itemId` of a removal that represents the items of a database that could not be read. */
 export const UNKNOWN_ITEMS_ID = 'unknown-items';
 
 /** A remove that the watch has not confirmed. If the item exists, it is for an outdated copy. */
@@ -35,9 +35,9 @@ export interface StoredSyncState {
   transfers: readonly TransferMetadata[];
 }
 
-/** The countdown of a pending item whose revision is queued. */
+/** The timeout of a pending item whose revision is queued. */
 export interface AckTimeout extends TransferMetadata {
-  /** The state's `reachableMs` when the countdown started. */
+  /** The state's `reachableMs` when the timeout started. */
   startMs: number;
   /** False for a transfer of an earlier launch, whose end the system will not report. */
   isTransferring: boolean;
@@ -48,7 +48,7 @@ interface SessionSyncState {
   /** The time of the last event. */
   time: number;
   isReachable: boolean;
-  /** The total time for which the watch has been reachable. Countdowns run on this clock. */
+  /** The total time for which the watch has been reachable. Timeouts run on this clock. */
   reachableMs: number;
   /** `reachableMs` at the last progress of any transfer. */
   lastProgressMs: number;
@@ -65,7 +65,7 @@ export type SyncEvent =
   | { type: 'launched'; link: WatchState; revisionGap: number }
   | { type: 'linkChanged'; link: WatchState }
   | { type: 'timerFired' }
-  | { type: 'contentRead'; itemId: string; fingerprint: string; partHashes: string }
+  | { type: 'contentRead'; itemId: string; fingerprint: string; partHashes: readonly string[] }
   | { type: 'retryRequested'; itemId: string }
   | { type: 'itemsRemoved' }
   | { type: 'removesQueued'; removals: readonly Removal[] }
@@ -85,7 +85,9 @@ export const INITIAL_SESSION_STATE: SessionSyncState = {
   revisionGap: 0,
 };
 
-/** False if nothing can be transferred, even later in the background. */
+/**
+ * True if transfers can be queued. Unlike `isReachable`, it holds while the watch is out of range.
+ */
 export function isLinkAvailable({ isPaired, isAppInstalled }: WatchState): boolean {
   return isPaired && isAppInstalled;
 }

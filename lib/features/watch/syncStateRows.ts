@@ -36,17 +36,26 @@ export async function listRemovals(
   return rows.map((row) => ({ ...row, isQueued: row.isQueued === 1 }));
 }
 
+const PART_HASH_SEPARATOR = ' ';
+
+type SyncItemRow = StoredFields<Omit<SyncItem, 'partHashes'>> & { partHashes: string };
+
+function parseSyncItemRow(row: SyncItemRow): SyncItem {
+  const partHashes = row.partHashes === '' ? [] : row.partHashes.split(PART_HASH_SEPARATOR);
+  return { ...row, ...parseStateFlags(row), partHashes, isQueued: row.isQueued === 1 };
+}
+
 async function listItems(
   reader: SqlReader,
   clause: string,
   parameters: string[] = [],
 ): Promise<SyncItem[]> {
-  const rows = await reader.query<StoredFields<SyncItem>>(
+  const rows = await reader.query<SyncItemRow>(
     `SELECT ${ITEM_STATE_COLUMNS}, fingerprint, part_hashes AS partHashes, is_queued AS isQueued
      FROM watch_items ${clause} ORDER BY revision`,
     parameters,
   );
-  return rows.map((row) => ({ ...row, ...parseStateFlags(row), isQueued: row.isQueued === 1 }));
+  return rows.map(parseSyncItemRow);
 }
 
 /** Lists the pending items whose revision is not queued yet. An index has this condition. */
@@ -86,7 +95,7 @@ export interface SyncStateChanges {
   endedTransfers: TransferMetadata[];
 }
 
-/** Writes the difference between the two states. */
+/** Writes the entries of `state` that differ from `previousState`. */
 export async function writeSyncState(
   transaction: Transaction,
   previousState: StoredSyncState,
@@ -137,7 +146,7 @@ function updateSyncItem(transaction: Transaction, item: SyncItem): Promise<void>
     error: item.error,
     revision: item.revision,
     fingerprint: item.fingerprint,
-    part_hashes: item.partHashes,
+    part_hashes: item.partHashes.join(PART_HASH_SEPARATOR),
     is_queued: Number(item.isQueued),
     may_be_on_watch: Number(item.mayBeOnWatch),
     has_removed_content: Number(item.hasRemovedContent),

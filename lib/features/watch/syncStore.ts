@@ -27,8 +27,8 @@ export interface SyncCommit extends SyncStateChanges {
 }
 
 /**
- * Runs the reducer against the database. The stored state is read again for each event, because
- * deleting a document deletes its item by foreign key.
+ * Runs the reducer against `database`, and calls `onCommit` after each transaction. The stored
+ * state is read again for each event, because deleting a document deletes its item by foreign key.
  */
 export function createSyncStore(
   { database, clock, events }: Dependencies<'database' | 'clock' | 'events'>,
@@ -60,7 +60,7 @@ export function createSyncStore(
     return { scope, state, ...(await writeSyncState(transaction, previousState, state)) };
   }
 
-  function keepSessionState({ scope, state }: SyncCommit): void {
+  function saveSessionState({ scope, state }: SyncCommit): void {
     const { time, isReachable, reachableMs, lastProgressMs, revisionGap } = state;
     sessionState = { time, isReachable, reachableMs, lastProgressMs, revisionGap };
     for (const { itemId } of listAckTimeouts(scope)) ackTimeoutsByItemId.delete(itemId);
@@ -72,7 +72,7 @@ export function createSyncStore(
       const result = await database.runTransaction(async (transaction) =>
         applyEvents(transaction, await createEvents(transaction)),
       );
-      keepSessionState(result);
+      saveSessionState(result);
       const { isListChanged, documentIds } = result;
       if (isListChanged) events.emit('watchItemsChanged', { documentIds });
       onCommit(result);

@@ -5,7 +5,9 @@ import { locateLines } from '@/lib/features/reading/lineRanges';
 import { getEnclosingBounds } from '@/lib/features/recognition/lineGeometry';
 import type { Rectangle } from '@/lib/services/geometry';
 
-/** Chinese, Japanese and their punctuation. These are twice as wide as a letter, and take no spaces. */
+/**
+ * Chinese, Japanese and their punctuation. These are twice as wide as a letter, and take no spaces.
+ */
 export const CJK_PATTERN = /[\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]/;
 
 const CELL_SEPARATOR = '  ';
@@ -13,10 +15,10 @@ const CELL_SEPARATOR_PATTERN = /\t| {2,}/;
 // A line of one cell can have two spaces after a full stop.
 const WIDE_SEPARATOR_PATTERN = /\t| {3,}/;
 
-/** The text between two line ends of the paper. */
+/** The text between two printed line ends. */
 export interface TextRow {
   text: string;
-  /** The parts of `text` that stand apart, such as a receipt's label and amount. */
+  /** The parts of `text` that a gap separates, such as a receipt's label and amount. */
   cells: string[];
   /** Empty if the page has no stored lines. */
   lines: PageLine[];
@@ -68,7 +70,10 @@ function hasHorizontalTextLayer({ embeddedBounds, sourceWidth, sourceHeight }: P
   return 2 * wideBounds.length > bounds.length;
 }
 
-/** Returns `page` at the rotation at which it is read. Until OCR finds that, a PDF's layer tells. */
+/**
+ * Returns `page` at the rotation at which it is read. Before OCR, that comes from a PDF's text
+ * layer.
+ */
 export function getUprightPage(page: Page): PageImage {
   const rotation = page.uprightRotation ?? (hasHorizontalTextLayer(page) ? 0 : page.rotation);
   return { ...page, rotation };

@@ -14,7 +14,9 @@ export interface TileLayout {
   areas: Rectangle[];
 }
 
-/** Returns the width of an A4 page in one tile. A longer image keeps that width. */
+/**
+ * Returns the pixel width of an A4 page in one tile at `quality`. A longer image keeps that width.
+ */
 export function getReadableWidth(quality: SyncQuality): number {
   return Math.round(MAX_TILE_SIDES[quality] / Math.SQRT2);
 }

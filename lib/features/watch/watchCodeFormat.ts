@@ -1,6 +1,6 @@
 import type { CodeFormat } from '@/lib/services/codeDetector';
 
-/** The names that the watch app knows. It refuses a whole item that has any other. */
+/** The names that the watch app knows. It refuses an item that has any other. */
 export const WATCH_CODE_FORMATS = [
   'qr',
   'ean13',
@@ -16,7 +16,10 @@ export const WATCH_CODE_FORMATS = [
 
 type WatchCodeFormat = (typeof WATCH_CODE_FORMATS)[number];
 
-/** The watch draws the phone's modules, and uses the format only to choose their layout. */
+/**
+ * Returns a known name with the layout of `format`. The watch draws the phone's module matrix, and
+ * uses the name only for the layout.
+ */
 export function getWatchCodeFormat(format: CodeFormat): WatchCodeFormat {
   const hasCode128Layout = format === 'itf' || format === 'codabar' || format === 'code93';
   return hasCode128Layout ? 'code128' : format;

@@ -7,19 +7,21 @@ import type { WatchCode, WatchPass } from './messages';
 import { getWatchCodeFormat } from './watchCodeFormat';
 
 /** Leaves out the fields of `pass` that the watch does not show. */
-function toWatchPass(pass: Pass): WatchPass {
+function createWatchPass(pass: Pass): WatchPass {
   const { heading, title, route, date, time, passenger, gate, seat } = pass;
   return { heading, title, route, date, time, passenger, gate, seat };
 }
 
-/** Two codes with the same key look the same on the watch. */
+/** Returns a key of the fields of `code` and `passes` that the watch shows. */
 export function getCodeKey({ code, passes }: RankedCode): string {
   const { format, value, payloadBase64, symbologyIdentifier, eciMarkers } = code;
   const symbolFields = [format, value, payloadBase64, symbologyIdentifier, eciMarkers];
-  return JSON.stringify([symbolFields, passes.map(toWatchPass)]);
+  return JSON.stringify([symbolFields, passes.map(createWatchPass)]);
 }
 
-/** Keeps one copy of a code that several pages print, such as an advert on each boarding pass. */
+/**
+ * Keeps one of `codes` for each `getCodeKey`. Every page of a booking can print the same advert.
+ */
 export function removeDuplicateCodes(codes: readonly RankedCode[]): RankedCode[] {
   return [...new Map(codes.map((code) => [getCodeKey(code), code])).values()];
 }
@@ -38,7 +40,7 @@ export async function encodeWatchCodes(
       value: code.value,
       label: formatWatchCodeLabel({ code, passes }, documentTitle),
       moduleMatrix,
-      ...(passes.length > 0 && { passes: passes.map(toWatchPass) }),
+      ...(passes.length > 0 && { passes: passes.map(createWatchPass) }),
     });
   }
   return watchCodes;

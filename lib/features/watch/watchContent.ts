@@ -10,11 +10,11 @@ import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 import { locateClips, type Clip, type LocatedClip } from './clip';
 import { getClipText } from './clipText';
 import { reflowRows } from './reflow';
-import { followDocument } from './selectionUpdates';
+import { updateSelection } from './selectionUpdates';
 import { listPageRows } from './textRows';
 import { removeDuplicateCodes } from './watchCodes';
 import { getWatchItem } from './watchItemRows';
-import { capTexts, composeWatchText, listTextPages, MAX_TEXT_LENGTH } from './watchText';
+import { truncateTexts, composeWatchText, listTextPages, MAX_TEXT_LENGTH } from './watchText';
 
 /** The selected parts of a document. Text and notes that are not selected are empty. */
 export interface WatchContent {
@@ -72,9 +72,9 @@ async function readContent(reader: SqlReader, documentId: string): Promise<Watch
   const codesOnPages = rankedCodes.filter(({ code }) => pageIds.has(code.pageId));
   const textPages = item.includeText ? listTextPages(pages, item.pageIds) : [];
   const clips = locateClips(item.clips, pages);
-  const uncappedTexts: string[] = [];
-  for (const { clip } of clips) uncappedTexts.push(await readClipText(reader, clip));
-  const texts = capTexts([...uncappedTexts, await readText(reader, textPages)]);
+  const clipTexts: string[] = [];
+  for (const { clip } of clips) clipTexts.push(await readClipText(reader, clip));
+  const texts = truncateTexts([...clipTexts, await readText(reader, textPages)]);
   return {
     itemId: item.id,
     title: libraryDocument.title,
@@ -95,8 +95,8 @@ async function readContent(reader: SqlReader, documentId: string): Promise<Watch
 }
 
 /**
- * Updates the item's selection from its document, and returns the selected content. Returns null if
- * the document has no watch item. It reads no file.
+ * Updates the selection of the item of `documentId`, and returns the selected content, or null if
+ * the document has no item. It reads no file.
  */
 export async function refreshWatchContent(
   transaction: Transaction,
@@ -104,6 +104,6 @@ export async function refreshWatchContent(
 ): Promise<WatchContent | null> {
   const item = await getWatchItem(transaction, documentId);
   if (!item) return null;
-  await followDocument(transaction, item);
+  await updateSelection(transaction, item);
   return readContent(transaction, documentId);
 }

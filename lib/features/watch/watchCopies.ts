@@ -30,7 +30,10 @@ const TILE_JPEG_QUALITY = 0.6;
 // 0.7 mm for each pixel of an A4 page, at which a hairline still shows.
 const MAX_SAMPLE_PIXEL_COUNT = 120_000;
 
-/** Starts with the page's edit key, so that saving another edit of the page deletes the copy. */
+/**
+ * Returns a name that starts with the edit key of `page`, so that saving another edit deletes the
+ * copy.
+ */
 export function getCopyName({ page, image }: CopySource, quality: SyncQuality): string {
   const clipName = image ? `.clip-${getEditKey(image)}` : '';
   return `${getEditKey(page)}${clipName}.watch-${quality}`;
@@ -48,7 +51,9 @@ function renderGrayJpeg(
   return renderPage(dependencies, image, output, path);
 }
 
-/** Calls `readRendering` with `image` as an unedited page of `size`, whose file lasts for that call. */
+/**
+ * Calls `readRendering` with `image` as an unedited page of `size`, whose file lasts for that call.
+ */
 async function withRendering<Result>(
   dependencies: WatchCopyDependencies,
   image: PageImage,
@@ -80,7 +85,9 @@ async function trimMargins(
   return cropToFractions(page, findContentArea(rgba, sampleSize, minWidth));
 }
 
-/** Writes the first tile last, so that its file shows that the copy is complete. */
+/**
+ * Renders the tiles of `image`. `getTilePath(0)` is written last, and marks the copy as complete.
+ */
 async function renderTiles(
   dependencies: WatchCopyDependencies,
   image: PageImage,
@@ -101,7 +108,7 @@ async function renderTiles(
   });
 }
 
-/** Returns the paths of the copy's tiles from top to bottom, and renders them if they are not cached. */
+/** Returns the paths of the tiles of `source` from top to bottom. Renders them unless cached. */
 export function ensureWatchCopy(
   dependencies: WatchCopyDependencies,
   source: CopySource,

@@ -17,7 +17,7 @@ export type SyncError =
   | 'phoneStorageFull'
   | 'payloadFailed';
 
-/** What the owner chose on Sync to Watch. */
+/** What the user chose on Sync to Watch. */
 export interface WatchSelection {
   pageIds: readonly string[];
   codeIds: readonly string[];
@@ -30,9 +30,14 @@ export interface WatchSelection {
 
 /** How an item's selection follows its document. */
 export interface FollowRules {
-  /** The whole document was selected, so added pages and their codes are selected too. */
+  /**
+   * Every page and preselected code was selected, so added pages and their codes are selected too.
+   */
   isWhole: boolean;
-  /** The item is held until the code scan ends, and selects the preselectable codes that it finds. */
+  /**
+   * The item is not sent until the code scan ends, and selects the preselectable codes that it
+   * finds.
+   */
   isAwaitingCodes: boolean;
   /** The codes that were left out, and are never selected automatically. */
   declinedCodeIds: readonly string[];

@@ -102,9 +102,9 @@ export async function saveClips(
 }
 
 /**
- * Stores the selection of a document. A new item has no revision until the reducer sees its
- * content. Ids that are not the document's are ignored: a page or a code can be deleted while the
- * owner chooses.
+ * Stores `selection` for `documentId`. A new item has no revision until the reducer sees its
+ * content. Ids of other documents are ignored, since a page or a code can be deleted while the user
+ * selects.
  */
 export async function saveSelection(
   transaction: Transaction,
@@ -139,15 +139,15 @@ export async function saveSelection(
   await saveClips(transaction, itemId, selection.clips ?? []);
 
   // Last, because deleting the page rows clears `include_text` by trigger. It stays cleared if
-  // every selected page is gone.
+  // every selected page was deleted.
   const pageRows = await transaction.query(
     'SELECT 1 FROM watch_item_pages WHERE item_id = ? LIMIT 1',
     [itemId],
   );
-  const arePagesGone = selection.pageIds.length > 0 && pageRows.length === 0;
+  const areAllPagesDeleted = selection.pageIds.length > 0 && pageRows.length === 0;
   await updateRow(transaction, 'watch_items', {
     id: itemId,
-    include_text: Number(selection.includeText && !arePagesGone),
+    include_text: Number(selection.includeText && !areAllPagesDeleted),
     include_notes: Number(selection.includeNotes),
     is_pinned: Number(selection.isPinned ?? false),
     is_whole: Number(selection.isWhole ?? false),

@@ -12,23 +12,28 @@ import { observeContent } from './contentObserver';
 import { mapLinkEvent } from './linkEvents';
 import { storeRequest } from './selectionUpdates';
 import { createSyncOutbox, type OutboxDependencies } from './syncOutbox';
-import { getTimeoutDelay } from './syncReducer';
 import { parseRevisionGap } from './syncRevisions';
 import { createSyncStore, type SyncCommit } from './syncStore';
+import { getTimeoutDelay } from './syncTransfers';
 import { refreshWatchContent } from './watchContent';
 import type { SendRequest } from './watchItem';
 import { deleteWatchItem, getWatchItem } from './watchItemRows';
 
-/** The three actions resolve once they are stored. The watch is updated in the background. */
+/**
+ * `sendItem`, `retryItem` and `removeItem` resolve once they are stored. The watch is updated in
+ * the background.
+ */
 export interface WatchSync extends Worker {
   /**
-   * Creates or updates the document's item, unless the document is deleted. Its size is
+   * Creates or updates the item of `documentId`, unless the document is deleted. Its size is
    * `estimatedByteCount` until it is built.
    */
   sendItem(documentId: string, request: SendRequest, estimatedByteCount?: number): Promise<void>;
   retryItem(documentId: string): Promise<void>;
   removeItem(documentId: string): Promise<void>;
-  /** Starts no transfer until `operation` has settled, so that building payloads does not slow it. */
+  /**
+   * Starts no transfer until `operation` has settled, so that building payloads does not slow it.
+   */
   deferTransfers<Result>(operation: () => Promise<Result>): Promise<Result>;
   /** Calls `listener` at each start and on each change. */
   addLinkStateListener(listener: (state: WatchState) => void): void;
@@ -43,7 +48,7 @@ export function createWatchSync(dependencies: WatchSyncDependencies): WatchSync 
   const { clock, database, events, idGenerator, watchLink } = dependencies;
   const linkEvents = mitt<{ stateChanged: WatchState }>();
   // A background task fails only if storage does. The stored state then still says what is due, and
-  // the next event, foreground or launch picks it up.
+  // the next event, foreground or launch retries it.
   const tasks = createBackgroundTasks(dependencies.logger, 'syncWatch');
   const store = createSyncStore(dependencies, handleCommit);
   const outbox = createSyncOutbox(dependencies, store, () => !isRunning);
@@ -70,7 +75,7 @@ export function createWatchSync(dependencies: WatchSyncDependencies): WatchSync 
     requestFlush();
   }
 
-  function fireTimer(): void {
+  function handleTimer(): void {
     cancelTimer = null;
     tasks.add(store.dispatch({ type: 'timerFired' }));
   }
@@ -81,7 +86,7 @@ export function createWatchSync(dependencies: WatchSyncDependencies): WatchSync 
     if (scope === 'all' || !cancelTimer) {
       cancelTimer?.();
       const delayMs = getTimeoutDelay(state);
-      cancelTimer = delayMs === null ? null : clock.schedule(fireTimer, delayMs);
+      cancelTimer = delayMs === null ? null : clock.schedule(handleTimer, delayMs);
     }
     outbox.releasePayloads(endedTransfers);
     if (isChanged) requestFlush();

@@ -8,8 +8,9 @@ export const MAX_TEXT_LENGTH = 20_000;
 export const PAGE_SEPARATOR = '\n\n';
 
 /**
- * Returns the pages whose text an item holds: the selected ones, or all if none is selected. `pages`
- * is the whole document, in order. Each page gets a `heading`, unless it is the document's only one.
+ * Returns the pages whose text an item holds: the selected ones, or all if none is selected.
+ * `pages` has every page, in order. Each page gets a `heading`, unless it is the document's only
+ * one.
  */
 export function listTextPages<Page extends { id: string }>(
   pages: readonly Page[],
@@ -24,8 +25,8 @@ export function listTextPages<Page extends { id: string }>(
     .filter((page) => selectedIds.size === 0 || selectedIds.has(page.id));
 }
 
-/** Cuts `text` to `maxLength` code points, between two characters as the reader sees them. */
-function capText(text: string, maxLength: number): string {
+/** Truncates `text` to `maxLength` code points, at a grapheme boundary. */
+function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
   let codePointCount = 0;
   let endIndex = 0;
@@ -37,17 +38,21 @@ function capText(text: string, maxLength: number): string {
   return text.slice(0, endIndex);
 }
 
-/** Cuts the later of `texts`, so that all of them, joined by blank lines, fit `MAX_TEXT_LENGTH`. */
-export function capTexts(texts: readonly string[]): string[] {
+/**
+ * Truncates the later of `texts`, so that all of them, joined by blank lines, fit
+ * `MAX_TEXT_LENGTH`.
+ */
+export function truncateTexts(texts: readonly string[]): string[] {
   let remainingLength = MAX_TEXT_LENGTH;
   return texts.map((text) => {
-    const cappedText = capText(text, remainingLength);
-    if (cappedText !== '') remainingLength -= Array.from(cappedText).length + PAGE_SEPARATOR.length;
-    return cappedText;
+    const truncatedText = truncateText(text, remainingLength);
+    if (truncatedText !== '')
+      remainingLength -= Array.from(truncatedText).length + PAGE_SEPARATOR.length;
+    return truncatedText;
   });
 }
 
-/** Joins the pages that have text, each under its heading. */
+/** Joins those of `pages` that have `text`, each after its `heading`. */
 export function composeWatchText(pages: readonly { heading: string; text: string }[]): string {
   return pages
     .filter((page) => page.text !== '')

@@ -28,7 +28,7 @@ const FAULT_PAGE = {
 // In pixels, it is 700×180 from (200, 420).
 const FAULT_AREA = { x: 0.1, y: 0.14, width: 0.35, height: 0.06 };
 
-/** Puts one clip of the second page on the watch, as the item's only content. */
+/** Sends a clip of `kind` at `area` of the second page, as the item's only content. */
 async function setUpClip(kind, area = FAULT_AREA) {
   const context = await setUpLinkedWatch({ pages: [{ text: 'Cover' }, FAULT_PAGE] });
   const page = context.pages[1];
@@ -88,13 +88,13 @@ describe('content', () => {
     });
   });
 
-  it('holds the same clip once', async () => {
+  it('deduplicates an equal clip', async () => {
     const { clip } = await setUpClip('text');
 
     expect(addClip([clip], { ...clip })).toEqual([clip]);
   });
 
-  it('counts the text of a clip in the cap', async () => {
+  it('counts the text of a clip in MAX_TEXT_LENGTH', async () => {
     const { sendDocument, deliverAll, clip, database, pages, watch } = await setUpClip('text');
     await database.query('UPDATE pages SET ocr_text = ? WHERE id = ?', [
       'a'.repeat(MAX_TEXT_LENGTH),
@@ -119,17 +119,20 @@ describe('content', () => {
   });
 });
 
-it.each([0, 90])('widens a narrow clip to its lines on a page turned by %i degrees', (rotation) => {
-  const uprightPage = { ...FAULT_PAGE, corners: null, rotation: 0, uprightRotation: 0 };
-  const lines = rotateBounds(uprightPage.lines, uprightPage, rotation);
-  const page = { ...uprightPage, rotation, lines };
-  const clip = createClip(uprightPage, { ...FAULT_AREA, width: 0.1 }, 'text');
+it.each([0, 90])(
+  'widens a narrow clip to its lines on a page rotated by %i degrees',
+  (rotation) => {
+    const uprightPage = { ...FAULT_PAGE, corners: null, rotation: 0, uprightRotation: 0 };
+    const lines = rotateBounds(uprightPage.lines, uprightPage, rotation);
+    const page = { ...uprightPage, rotation, lines };
+    const clip = createClip(uprightPage, { ...FAULT_AREA, width: 0.1 }, 'text');
 
-  expect(getClipText(widenClip(clip, page), page)).toBe(FAULT_TEXT);
-});
+    expect(getClipText(widenClip(clip, page), page)).toBe(FAULT_TEXT);
+  },
+);
 
 describe('page edits', () => {
-  it('turns with its page', async () => {
+  it('rotates with its page', async () => {
     const { editPage, page, readWatchContent } = await setUpClip('picture');
 
     await editPage({ ...page, rotation: 90 });
@@ -161,7 +164,7 @@ describe('page edits', () => {
     expect(readWatchContent().clips).toMatchObject([{ tiles: [{ w: 500, h: 180 }] }]);
   });
 
-  it('leaves the watch when it is cropped away', async () => {
+  it('is removed from the watch when a crop excludes it', async () => {
     const { editPage, page, readWatchContent } = await setUpClip('picture');
 
     await editPage(cropToFractions(page, { x: 0, y: 0.5, width: 1, height: 0.5 }));
@@ -186,7 +189,7 @@ describe('page edits', () => {
     expect(readWatchContent().clips).toMatchObject([{ tiles: [{ idx: 0 }] }]);
   });
 
-  it('leaves the watch with its deleted page', async () => {
+  it('is removed from the watch when its page is deleted', async () => {
     const { editDocument, readWatchContent } = await setUpClip('text');
 
     await editDocument('DELETE FROM pages WHERE order_index = 1');
@@ -194,7 +197,7 @@ describe('page edits', () => {
     expect(readWatchContent().clips).toEqual([]);
   });
 
-  it('leaves the item when its page is split off', async () => {
+  it('is removed from the item when its page is split off', async () => {
     const { editDocument, dependencies, page, getItem } = await setUpClip('text');
     const other = await seedDocument(dependencies, { pages: [] });
 
@@ -203,7 +206,7 @@ describe('page edits', () => {
     expect((await getItem()).clips).toEqual([]);
   });
 
-  it('is withdrawn from a watch that refuses the copy without it', async () => {
+  it('is removed from a watch that refuses the copy without it', async () => {
     const { sendDocument, deliverAll, watch } = await setUpClip('text');
     watch.setStorageFull(true);
 

@@ -19,7 +19,7 @@ function createCode(format, columnCount, rowCount) {
   return { format, moduleMatrix: { columnCount, rows } };
 }
 
-/** Returns the edges of the symbol together with its quiet zone. */
+/** Returns the edges of `code` on `screen`, including its quiet zone. */
 function getOuterEdges(code, screen) {
   const { frame, moduleSize, isRotated } = computeCodeLayout(code, screen);
   const margin = QUIET_ZONE_MODULE_COUNTS[code.format] * moduleSize;

@@ -2,7 +2,7 @@ import { findContentArea } from '@/lib/features/watch/contentArea';
 
 const SIZE = { width: 200, height: 300 };
 const TEXT_BLOCK = { x: 50, y: 60, width: 100, height: 120 };
-const WHOLE_PAGE = { left: 0, top: 0, right: 200, bottom: 300 };
+const FULL_PAGE = { left: 0, top: 0, right: 200, bottom: 300 };
 // The block, with 2.5% of its width and one pixel around it.
 const PADDED_BLOCK = { left: 46, top: 56, right: 154, bottom: 184 };
 
@@ -10,12 +10,18 @@ function isInside({ x, y, width, height }, column: number, row: number) {
   return column >= x && column < x + width && row >= y && row < y + height;
 }
 
-/** Letters are 4 pixels square and 4 apart, and the last ones end at the block's edges. */
+/**
+ * True if (`x`, `y`) is in a letter. Letters are 4 pixels square and 4 apart, and fill
+ * `TEXT_BLOCK`.
+ */
 function isLetter(x: number, y: number) {
   return isInside(TEXT_BLOCK, x, y) && (x - 50) % 8 < 4 && ((y - 60) % 8 < 4 || y >= 176);
 }
 
-/** Returns the content's edges, in pixels, of the image in which (x, y) has the luma `getLuma(x, y)`. */
+/**
+ * Returns the content's edges, in pixels, of the image in which (x, y) has the luma `getLuma(x,
+ * y)`.
+ */
 function findEdges(getLuma, minWidth = 0) {
   const rgba = new Uint8Array(4 * SIZE.width * SIZE.height).map((_, offset) => {
     const index = offset >> 2;
@@ -66,8 +72,8 @@ it('keeps text that touches the edge', () => {
   expect(edges).toMatchObject({ left: 0, top: 0 });
 });
 
-it('keeps the whole of a blank page', () => {
-  expect(findEdges(() => 255)).toEqual(WHOLE_PAGE);
+it('does not trim a blank page', () => {
+  expect(findEdges(() => 255)).toEqual(FULL_PAGE);
 });
 
 it('widens narrow content to minWidth', () => {

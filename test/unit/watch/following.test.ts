@@ -12,7 +12,7 @@ function listWatchCodes({ watch }) {
   return (watch.listItems()[0].codes ?? []).map((code) => code.value);
 }
 
-/** Replaces the document's pages with one that is not scanned yet, as Edit Pages does. */
+/** Replaces the pages of `documentId` with one whose code scan is pending, as Edit Pages does. */
 function replacePages({ editDocument, documentId, pages: [{ sourcePath }] }) {
   return editDocument(async (transaction) => {
     await transaction.run('DELETE FROM pages');
@@ -46,7 +46,7 @@ async function finishCodeScan(context, values: string[], status = 'done') {
 }
 
 describe('text', () => {
-  it('is that of pages 17 and 18 alone when those are ticked', async () => {
+  it('is that of pages 17 and 18 alone when those are selected', async () => {
     const manual = {
       pages: Array.from({ length: 20 }, (_, index) => ({ text: `Step ${index + 1}` })),
     };
@@ -58,7 +58,7 @@ describe('text', () => {
     expect(watch.listItems()[0].text).toBe('Page 17\nStep 17\n\nPage 18\nStep 18');
   });
 
-  it('does not become the whole document’s when the ticked page is deleted', async () => {
+  it('does not become the text of every page when the selected page is deleted', async () => {
     const { sendDocument, editDocument, pages, watch } = await setUpLinkedWatch(THREE_PAGES);
     await sendDocument({ pageIds: [pages[1].id] });
 
@@ -67,13 +67,13 @@ describe('text', () => {
     expect(watch.listItems()[0].text).toBeUndefined();
   });
 
-  it('is left out when the ticked page was deleted before Send', async () => {
+  it('is left out when the selected page was deleted before Send', async () => {
     const { watch } = await setUpSyncedItem(THREE_PAGES, { pageIds: ['deleted'] });
 
     expect(watch.listItems()[0].text).toBeUndefined();
   });
 
-  it('stays the whole document’s when no page was ticked', async () => {
+  it('stays the text of every page when no page was selected', async () => {
     const { editDocument, watch } = await setUpSyncedItem(THREE_PAGES, { pageIds: [] });
 
     await editDocument('DELETE FROM pages WHERE order_index = 1');
@@ -98,7 +98,7 @@ describe('a send during the code scan', () => {
     expect(watch.listItems()).toEqual([]);
   });
 
-  it('goes with the codes as soon as they are found', async () => {
+  it('is sent with the codes as soon as they are found', async () => {
     const context = await sendDuringScan({ pageIds: [] });
 
     await finishCodeScan(context, ['PASS']);
@@ -106,7 +106,7 @@ describe('a send during the code scan', () => {
     expect(listWatchCodes(context)).toEqual(['PASS']);
   });
 
-  it('goes without codes when the scan fails', async () => {
+  it('is sent without codes when the scan fails', async () => {
     const context = await sendDuringScan();
 
     await finishCodeScan(context, [], 'failed');
@@ -114,7 +114,7 @@ describe('a send during the code scan', () => {
     expect((await context.getItem()).status).toBe('sent');
   });
 
-  it('goes after a kill', async () => {
+  it('is sent after a restart', async () => {
     const context = await sendDuringScan();
     await context.watchSync.stop();
     await finishCodeScan(context, ['PASS']);
@@ -124,7 +124,7 @@ describe('a send during the code scan', () => {
     expect(listWatchCodes(context)).toEqual(['PASS']);
   });
 
-  it('leaves out a code that was unticked', async () => {
+  it('leaves out a code that was deselected', async () => {
     const context = await setUpLinkedWatch({ isRecognized: false });
     await storeCodes(context, ['ADVERT']);
     const [{ id }] = await context.database.query('SELECT id FROM codes');
@@ -135,7 +135,7 @@ describe('a send during the code scan', () => {
     expect(listWatchCodes(context)).toEqual(['PASS']);
   });
 
-  it('follows later pages if everything was ticked', async () => {
+  it('follows later pages if everything was selected', async () => {
     const context = await sendDuringScan();
     await finishCodeScan(context, ['OLD']);
 
@@ -147,7 +147,7 @@ describe('a send during the code scan', () => {
 });
 
 describe('a replaced page', () => {
-  it('keeps a whole item pending until the new page is scanned', async () => {
+  it('keeps an item with isWhole pending until the new page is scanned', async () => {
     const context = await setUpSyncedItem(PASS);
 
     await replacePages(context);
@@ -155,7 +155,7 @@ describe('a replaced page', () => {
     expect((await context.getItem()).status).toBe('pending');
   });
 
-  it('reaches the watch with its text and code if the item was sent whole', async () => {
+  it('reaches the watch with its text and code if the item has isWhole', async () => {
     const context = await setUpSyncedItem(PASS);
 
     await replacePages(context);
@@ -166,7 +166,7 @@ describe('a replaced page', () => {
     ]);
   });
 
-  it('leaves an item of the code alone empty, and says so', async () => {
+  it('gives an item of only the code the status empty', async () => {
     const context = await setUpSyncedItem(PASS, { pageIds: [], includeText: false });
 
     await replacePages(context);
@@ -175,7 +175,7 @@ describe('a replaced page', () => {
     expect(getDisplayStatus(await context.getItem())).toBe('empty');
   });
 
-  it('says that an item of the text and the code has lost its code', async () => {
+  it('gives an item of the text and the code the notice codesDeleted', async () => {
     const context = await setUpSyncedItem(PASS, { pageIds: [] });
 
     await replacePages(context);
@@ -184,7 +184,7 @@ describe('a replaced page', () => {
     expect(getItemNotice(await context.getItem())).toBe('codesDeleted');
   });
 
-  it('is not followed by an item whose code was unticked', async () => {
+  it('is not followed by an item whose code was deselected', async () => {
     const context = await setUpSyncedItem(PASS, { codeIds: [] });
 
     await replacePages(context);

@@ -33,7 +33,7 @@ it.each([
 });
 
 it.each([
-  [false, 'was sent whole', SELECT_ALL],
+  [false, 'had every page and code', SELECT_ALL],
   [true, 'sent the text of an unselected page', ADD_UNSELECTED_PAGE],
   [true, 'failed', `${SELECT_ALL} UPDATE watch_items SET status = 'failed', error = 'timeout';`],
 ])('sets hasRemovedContent to %s for an item that %s', async (hasRemovedContent, _name, sql) => {

@@ -1,6 +1,6 @@
 import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
-import { ACK_TIMEOUT_MS } from '@/lib/features/watch/syncReducer';
+import { ACK_TIMEOUT_MS } from '@/lib/features/watch/syncTransfers';
 import { listRemovals } from '@/lib/features/watch/syncStateRows';
 import { applyWatchHandover, readWatchHandover } from '@/lib/features/watch/watchHandover';
 import { getWatchItemStatus } from '@/lib/features/watch/watchItemSummaries';
@@ -19,7 +19,7 @@ describe.each([
   ['Remove', ({ watchSync, documentId }) => watchSync.removeItem(documentId)],
   ['a deletion', ({ dependencies, documentId }) => deleteDocuments(dependencies, [documentId])],
 ])('after %s', (_name, removeItem) => {
-  it('keeps the removal and its size until the watch answers', async () => {
+  it('keeps the removal and its size until the watch acks', async () => {
     const context = await setUpSyncedItem();
     const { id, payloadBytes } = await context.getItem();
 
@@ -41,7 +41,7 @@ describe.each([
   });
 });
 
-it('waits for nothing after removing an item that never left the phone', async () => {
+it('records no removal for an item that was never queued', async () => {
   const { sendDocument, watchLink, watchSync, database, documentId } = await setUpWatchSync();
   watchLink.setState({ isPaired: false });
   await sendDocument();
@@ -83,7 +83,7 @@ describe('a failed item', () => {
     ],
     ['a deleted code', 'DELETE FROM codes'],
     ['a cleared note', "UPDATE documents SET notes = ''"],
-  ])('leaves the watch if its copy has %s', async (_name, sql) => {
+  ])('is removed from the watch if its copy has %s', async (_name, sql) => {
     const { watch, editDocument, getItem } = await setUpSyncedItem(TWO_PAGES, {
       includeNotes: true,
     });
@@ -99,7 +99,7 @@ describe('a failed item', () => {
     });
   });
 
-  it('leaves the watch if its copy has an unticked page', async () => {
+  it('is removed from the watch if its copy has an deselected page', async () => {
     const { watch, sendDocument, deliverAll, pages } = await setUpSyncedItem(TWO_PAGES);
     watch.setStorageFull(true);
 
@@ -109,7 +109,7 @@ describe('a failed item', () => {
     expect(watch.listItems()).toEqual([]);
   });
 
-  it('leaves the watch if the phone cannot write the new copy', async () => {
+  it('is removed from the watch if the phone cannot write the new copy', async () => {
     const { watch, editDocument, fileStore } = await setUpSyncedItem(TWO_PAGES);
     jest.spyOn(fileStore, 'writeBytes').mockRejectedValue(new Error('ENOSPC'));
 
@@ -131,7 +131,7 @@ describe('a failed item', () => {
     expect(watch.listItems()).toMatchObject([{ title: 'Lease' }]);
   });
 
-  it('is sent if its transfer arrives after the timeout and the withdrawal', async () => {
+  it('is sent if its transfer arrives after the timeout and the remove of its earlier copy', async () => {
     const context = await setUpSyncedItem(TWO_PAGES);
     context.watchLink.setState({ isReachable: true });
     await context.sendDocument({ codeIds: [] });
@@ -147,7 +147,10 @@ describe('a failed item', () => {
 });
 
 describe('a new database', () => {
-  /** Sends an item under a clock that is a year ahead, then starts on a new database. */
+  /**
+   * Sends an item with the clock a year ahead, then starts on a new database, with a handover if
+   * `isReadable`.
+   */
   async function replaceDatabase({ isReadable }) {
     const context = await setUpSyncedItem();
     context.clock.advance(YEAR_MS);

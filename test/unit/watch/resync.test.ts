@@ -3,7 +3,7 @@ import { RECOGNITION_RESYNC_INTERVAL_MS } from '@/lib/features/watch/contentObse
 import { BOARDING_PASS } from '@/test/support/boardingPass';
 import { emitAck, readLastPayload, setUpWatchSync, startWatchSync } from '@/test/support/watchSync';
 
-/** Sends a document and has the watch ack it. */
+/** Sends a document of `documentOptions` with `selectionChanges`, and emits its ack. */
 async function setUpSentItem(documentOptions = {}, selectionChanges = {}) {
   const context = await setUpWatchSync(documentOptions);
   const { database, documentId, events, watchLink, watchSync } = context;
@@ -71,7 +71,7 @@ it('sends a new pin', async () => {
 it('sends a pass that the analysis of the document changed', async () => {
   const codes = [{ format: 'aztec', value: BOARDING_PASS }];
   const { database, reportDetails, watchLink } = await setUpSentItem({ pages: [{ codes }] });
-  // The code has only the day of the year. The document's creation time settles the year.
+  // The code has only the day of the year. The document's creation time determines the year.
   await database.query('UPDATE documents SET created_at = ?', [Date.UTC(2031, 2, 1)]);
 
   await reportDetails();

@@ -60,7 +60,7 @@ describe('resolveSelection', () => {
     expect(resolveSelection({ ...options, passesByCodeId }, 'standard', {}).codeIds).toEqual([id]);
   });
 
-  it('preselects a code that is found after another was unticked', async () => {
+  it('preselects a code that is found after another was deselected', async () => {
     const options = await createOptions({ pages: [{ codes: [QR_CODE] }, { codes: [QR_CODE] }] });
     const [firstCode, laterCode] = options.codes;
 
@@ -99,7 +99,7 @@ describe('estimatePayloadBytes', () => {
     },
   );
 
-  it('is within 5% of the true size of capped multi-byte text', async () => {
+  it('is within 5% of the true size of truncated multi-byte text', async () => {
     const { sendDocument, getItem, database, documentId } = await setUpWatchSync({
       pages: [{ text: '説明書'.repeat(10_000) }],
     });

@@ -4,7 +4,7 @@ import { setUpWatchSync } from '@/test/support/watchSync';
 
 const LONG_PAGES = Array(6).fill({});
 
-async function setUp(documentOptions = {}) {
+async function setUpSendDocuments(documentOptions = {}) {
   const context = await setUpWatchSync(documentOptions);
   const { database, watchSync, documentId } = context;
   return {
@@ -28,12 +28,12 @@ it.each([
   ],
   [
     'itemOverBudget',
-    'five endless pages',
+    'five very long pages',
     { pages: Array(5).fill({ sourceHeight: 30_000 }) },
     false,
   ],
 ])('reports %s for %s', async (expectedOutcome, _name, documentOptions, hasItem) => {
-  const { listOutcomes, getItem } = await setUp(documentOptions);
+  const { listOutcomes, getItem } = await setUpSendDocuments(documentOptions);
 
   const outcomes = await listOutcomes();
 
@@ -41,7 +41,8 @@ it.each([
 });
 
 it('starts the transfers only after the last document is queued', async () => {
-  const { dependencies, documentId, listOutcomes, watchLink, watchSync } = await setUp();
+  const { dependencies, documentId, listOutcomes, watchLink, watchSync } =
+    await setUpSendDocuments();
   const { document: otherDocument } = await seedDocument(dependencies);
   const { sendItem } = watchSync;
   const transferCounts = [];
@@ -59,7 +60,7 @@ it('starts the transfers only after the last document is queued', async () => {
 });
 
 it('sends the default selection', async () => {
-  const { listOutcomes, getItem, pages } = await setUp({ notes: 'PIN 1234' });
+  const { listOutcomes, getItem, pages } = await setUpSendDocuments({ notes: 'PIN 1234' });
 
   await listOutcomes();
 
@@ -71,7 +72,7 @@ it('sends the default selection', async () => {
 });
 
 it('keeps the selection of a document that has an item', async () => {
-  const { listOutcomes, sendDocument, getItem } = await setUp();
+  const { listOutcomes, sendDocument, getItem } = await setUpSendDocuments();
   await sendDocument({ pageIds: [], isPinned: true });
 
   const outcomes = await listOutcomes();
@@ -81,7 +82,8 @@ it('keeps the selection of a document that has an item', async () => {
 });
 
 it('counts the earlier documents of the call in the budget', async () => {
-  const { listOutcomes, sendDocument, dependencies, database, watchLink } = await setUp();
+  const { listOutcomes, sendDocument, dependencies, database, watchLink } =
+    await setUpSendDocuments();
   watchLink.setState({ isPaired: false });
   await sendDocument();
   await database.query('UPDATE watch_items SET payload_bytes = 24900000');
@@ -93,7 +95,7 @@ it('counts the earlier documents of the call in the budget', async () => {
 });
 
 it('has no result for a deleted document', async () => {
-  const { listOutcomes } = await setUp();
+  const { listOutcomes } = await setUpSendDocuments();
 
   expect(await listOutcomes(['deleted'])).toEqual([]);
 });

@@ -20,17 +20,24 @@ function startWatch(savedData?) {
     ...watch,
     messages,
     sendLease: () => watch.link.transferFile('lease.json', { itemId: 'lease', revision: 1 }),
-    passDeliveryDelay: () => clock.advance(DELIVERY_DELAY_MS),
+    advanceByDeliveryDelay: () => clock.advance(DELIVERY_DELAY_MS),
     reload: () => startWatch(savedData),
   };
 }
 
-it('shows an item only after the delivery delay', async () => {
+it('has no item before the delivery delay', async () => {
+  const watch = startWatch();
+
+  await watch.sendLease();
+
+  expect(watch.getStatus().items).toEqual([]);
+});
+
+it('has the item after the delivery delay', async () => {
   const watch = startWatch();
   await watch.sendLease();
-  expect(watch.getStatus().items).toEqual([]);
 
-  watch.passDeliveryDelay();
+  watch.advanceByDeliveryDelay();
 
   expect(watch.getStatus().items).toMatchObject([{ itemId: 'lease' }]);
 });
@@ -40,18 +47,18 @@ it('refuses an item while its storage is full', async () => {
   await watch.setControls({ isStorageFull: true });
   await watch.sendLease();
 
-  watch.passDeliveryDelay();
+  watch.advanceByDeliveryDelay();
 
   await waitUntil(() => watch.messages.some((message) => 'ack' in message));
   expect(watch.messages.at(-1)).toMatchObject({ ok: false, reason: 'storageFull' });
 });
 
-it('holds transfers while it does not answer', async () => {
+it('keeps transfers queued while it is unresponsive', async () => {
   const watch = startWatch();
   await watch.setControls({ isUnresponsive: true });
   await watch.sendLease();
 
-  watch.passDeliveryDelay();
+  watch.advanceByDeliveryDelay();
 
   expect(watch.getStatus()).toMatchObject({ items: [], queuedCount: 1 });
 });
@@ -61,7 +68,7 @@ it('receives in the background while it is not reachable', async () => {
   await watch.setControls({ isReachable: false });
   await watch.sendLease();
 
-  watch.passDeliveryDelay();
+  watch.advanceByDeliveryDelay();
 
   expect(watch.getStatus().items).toHaveLength(1);
 });
@@ -79,7 +86,7 @@ it('delivers a transfer that was queued before a reload', async () => {
   await watch.sendLease();
 
   const reloadedWatch = watch.reload();
-  reloadedWatch.passDeliveryDelay();
+  reloadedWatch.advanceByDeliveryDelay();
 
   expect(reloadedWatch.getStatus().items).toHaveLength(1);
 });
@@ -87,7 +94,7 @@ it('delivers a transfer that was queued before a reload', async () => {
 it('sends an empty inventory after a reinstall', async () => {
   const watch = startWatch();
   await watch.sendLease();
-  watch.passDeliveryDelay();
+  watch.advanceByDeliveryDelay();
 
   await watch.reinstall();
 

@@ -1,5 +1,6 @@
-import { ACK_TIMEOUT_MS, getTimeoutDelay, reduceSyncState } from '@/lib/features/watch/syncReducer';
+import { reduceSyncState } from '@/lib/features/watch/syncReducer';
 import { INITIAL_SESSION_STATE } from '@/lib/features/watch/syncState';
+import { ACK_TIMEOUT_MS, getTimeoutDelay } from '@/lib/features/watch/syncTransfers';
 
 const TIME = 1_000_000;
 const REVISION = 500;
@@ -8,11 +9,13 @@ const METADATA = { itemId: 'item', revision: REVISION };
 const REVISION_GAP = 12_345;
 const LINK = { isPaired: true, isAppInstalled: true, isReachable: false };
 
-function launch(state, link = LINK, time = TIME) {
+function dispatchLaunch(state, link = LINK, time = TIME) {
   return reduceSyncState(state, { type: 'launched', link, revisionGap: REVISION_GAP }, time);
 }
 
-/** Returns the state after a launch, with one item whose revision an earlier launch queued. */
+/**
+ * Returns the state after a launch, with one item of `itemFields` that an earlier launch queued.
+ */
 function createState(itemFields = {}, { isReachable = false } = {}) {
   const item = {
     id: 'item',
@@ -21,7 +24,7 @@ function createState(itemFields = {}, { isReachable = false } = {}) {
     error: null,
     revision: REVISION,
     fingerprint: 'a',
-    partHashes: '',
+    partHashes: [],
     isQueued: true,
     mayBeOnWatch: true,
     hasRemovedContent: false,
@@ -32,7 +35,7 @@ function createState(itemFields = {}, { isReachable = false } = {}) {
   };
   const storedState = { lastRevision: REVISION, items: [item], removals: [], transfers: [] };
   const state = { ...storedState, ...INITIAL_SESSION_STATE, ackTimeouts: [] };
-  return launch(state, { ...LINK, isReachable });
+  return dispatchLaunch(state, { ...LINK, isReachable });
 }
 
 function createTransferringState(options = {}) {
@@ -63,12 +66,12 @@ function setReachable(state, isReachable: boolean, elapsedMs = 0) {
   return reduceSyncState(state, { type: 'linkChanged', link }, TIME + elapsedMs);
 }
 
-function fireTimer(state, elapsedMs: number) {
+function dispatchTimer(state, elapsedMs: number) {
   return reduceSyncState(state, { type: 'timerFired' }, TIME + elapsedMs);
 }
 
 describe('revisions', () => {
-  const changedContent = { type: 'contentRead', itemId: 'item', fingerprint: 'b', partHashes: '' };
+  const changedContent = { type: 'contentRead', itemId: 'item', fingerprint: 'b', partHashes: [] };
 
   it('makes a changed item pending under the current time as its revision', () => {
     const state = reduceSyncState(createState({ status: 'sent' }), changedContent, TIME + 50);
@@ -80,7 +83,7 @@ describe('revisions', () => {
     });
   });
 
-  it('keeps counting up when the clock is set back', () => {
+  it('increases the revision when the clock is set back', () => {
     const previousState = createState();
 
     const state = reduceSyncState(previousState, changedContent, 10);
@@ -89,13 +92,13 @@ describe('revisions', () => {
   });
 
   it('skips the random gap at a launch whose clock is behind the counter', () => {
-    const state = launch(createState(), LINK, 10);
+    const state = dispatchLaunch(createState(), LINK, 10);
 
     expect(state.lastRevision).toBeGreaterThan(TIME + REVISION_GAP);
   });
 
   it('follows the clock at a launch whose clock is ahead of the counter', () => {
-    expect(launch(createState(), LINK, TIME + 50).lastRevision).toBe(TIME + 50);
+    expect(dispatchLaunch(createState(), LINK, TIME + 50).lastRevision).toBe(TIME + 50);
   });
 
   it('gives a new revision at launch to an item whose send was interrupted', () => {
@@ -188,7 +191,7 @@ describe('inventory', () => {
     expect(state.items[0]).toMatchObject({ status: 'pending', isQueued: false });
   });
 
-  it('takes the current revision in place of a lost ack', () => {
+  it('takes the current revision as the ack if that was lost', () => {
     const state = receiveInventory(createState(), { item: REVISION });
 
     expect(state.items[0].status).toBe('sent');
@@ -208,7 +211,7 @@ describe('inventory', () => {
     expect(receiveInventory(createState(), {}, 9e9).lastRevision).toBeGreaterThan(9e9);
   });
 
-  it('does not repeat a transfer that is under way', () => {
+  it('does not repeat a transfer that is in progress', () => {
     const state = receiveInventory(createTransferringState(), {});
 
     expect(state.items[0]).toMatchObject({ revision: REVISION, isQueued: true });
@@ -253,13 +256,13 @@ describe('timeout', () => {
     [59_999, 'pending'],
     [60_000, 'failed'],
   ])('after %i ms with a reachable watch, the item is %s', (elapsedMs, status) => {
-    const state = fireTimer(createTransferringState({ isReachable: true }), elapsedMs);
+    const state = dispatchTimer(createTransferringState({ isReachable: true }), elapsedMs);
 
     expect(state.items[0].status).toBe(status);
   });
 
   it('does not count while the watch is unreachable', () => {
-    const state = fireTimer(createTransferringState(), 10 * ACK_TIMEOUT_MS);
+    const state = dispatchTimer(createTransferringState(), 10 * ACK_TIMEOUT_MS);
 
     expect(state.items[0].status).toBe('pending');
   });

@@ -18,7 +18,14 @@ it.each([
   ],
   ['a receipt', 1086, 9000, 'standard', { width: 543, height: 4500 }, 6],
   ['a receipt', 1086, 9000, 'compact', { width: 362, height: 3000 }, 6],
-  ['an endless strip', 1000, 36_864, 'standard', { width: 250, height: 9216 }, MAX_TILE_COUNT],
+  [
+    'a strip that needs too many tiles',
+    1000,
+    36_864,
+    'standard',
+    { width: 250, height: 9216 },
+    MAX_TILE_COUNT,
+  ],
 ])('lays out %s of %i×%i at %s', (_name, width, height, quality, expectedSize, expectedCount) => {
   const { size, areas } = getTileLayout({ width, height }, quality);
 

@@ -9,7 +9,7 @@ const TICKET = {
   pages: [{ text: 'First', codes: [{ format: 'qr', value: 'ADMIT ONE' }] }, { text: 'Second' }],
 };
 
-it('holds only the selected page and its text', async () => {
+it('contains only the selected page and its text', async () => {
   const { sendDocument, pages, watchLink } = await setUpWatchSync(TICKET);
 
   await sendDocument({ pageIds: [pages[1].id], codeIds: [] });
@@ -26,7 +26,7 @@ it('holds only the selected page and its text', async () => {
   });
 });
 
-it('holds the notes when they are selected', async () => {
+it('contains the notes when they are selected', async () => {
   const { sendDocument, watchLink } = await setUpWatchSync(TICKET);
 
   await sendDocument({ includeNotes: true });
@@ -34,7 +34,7 @@ it('holds the notes when they are selected', async () => {
   expect(readLastPayload(watchLink).notes).toBe('Gate B12');
 });
 
-it('holds a code as its value, label and module matrix', async () => {
+it('contains a code as its value, label and module matrix', async () => {
   const { sendDocument, watchLink } = await setUpWatchSync(TICKET);
 
   await sendDocument();
@@ -95,7 +95,7 @@ describe('a boarding pass after the link of an advert', () => {
   });
 });
 
-it('holds a code once that each page prints', async () => {
+it('deduplicates a code that each page prints', async () => {
   const page = { codes: [{ format: 'qr', value: 'https://example.com/offer' }] };
   const { sendDocument, watchLink } = await setUpWatchSync({ pages: [page, page] });
 
@@ -104,7 +104,7 @@ it('holds a code once that each page prints', async () => {
   expect(readLastPayload(watchLink).codes).toHaveLength(1);
 });
 
-it('holds the text of a page in paragraphs', async () => {
+it('contains the text of a page in paragraphs', async () => {
   const text = 'Beat the butter and\nsugar until pale.';
   const { sendDocument, watchLink } = await setUpWatchSync({ pages: [{ text }] });
 
@@ -117,15 +117,18 @@ it.each([
   ['itf', '4471002093'],
   ['codabar', 'A21234B'],
   ['code93', 'LIB0047710'],
-])('holds a %s code under a format name that a version 1 watch accepts', async (format, value) => {
-  const { sendDocument, watchLink } = await setUpWatchSync({
-    pages: [{ codes: [{ format, value }] }],
-  });
+])(
+  'contains a %s code under a format name that a version 1 watch accepts',
+  async (format, value) => {
+    const { sendDocument, watchLink } = await setUpWatchSync({
+      pages: [{ codes: [{ format, value }] }],
+    });
 
-  await sendDocument();
+    await sendDocument();
 
-  expect(readLastPayload(watchLink).codes).toMatchObject([{ format: 'code128', value }]);
-});
+    expect(readLastPayload(watchLink).codes).toMatchObject([{ format: 'code128', value }]);
+  },
+);
 
 it('leaves a code that cannot be redrawn out of the item', async () => {
   const code = { format: 'aztec', value: '\uFFFD\uFFFD', payloadBase64: null };
@@ -139,7 +142,7 @@ it('leaves a code that cannot be redrawn out of the item', async () => {
 it.each([
   ['standard', 768],
   ['compact', 512],
-])('holds a %s page as a copy %i px high, never the source', async (quality, height) => {
+])('contains a %s page as a copy %i px high, never the source', async (quality, height) => {
   const { sendDocument, watchLink } = await setUpWatchSync();
 
   await sendDocument({ quality });

@@ -1,6 +1,6 @@
 import { deleteDocuments } from '@/lib/features/documents/deleteDocuments';
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
-import { ACK_TIMEOUT_MS } from '@/lib/features/watch/syncReducer';
+import { ACK_TIMEOUT_MS } from '@/lib/features/watch/syncTransfers';
 import { createRuntime } from '@/lib/runtime/runtime';
 import { registerCleanup } from '@/test/support/cleanups';
 import { runErasure } from '@/test/support/erasure';
@@ -37,7 +37,7 @@ describe('delivery', () => {
     expect(await fileStore.list('watch-transfers')).toEqual([]);
   });
 
-  it('keeps the file of an outstanding transfer when a newer revision goes out', async () => {
+  it('keeps the file of an outstanding transfer when a newer revision is queued', async () => {
     const { sendDocument, fileStore } = await setUpWatchSync();
     await sendDocument();
 
@@ -57,7 +57,7 @@ describe('delivery', () => {
     expect(await getItem()).toMatchObject({ status: 'failed', error: 'timeout' });
   });
 
-  it('times out an item whose countdown started after that of another', async () => {
+  it('times out an item whose timeout started after that of another', async () => {
     const { sendDocument, getItem, dependencies, watchLink, watchSync, clock } =
       await setUpWatchSync();
     const other = await seedDocument(dependencies);
@@ -85,11 +85,19 @@ describe('delivery', () => {
     expect((await getItem()).status).toBe('pending');
   });
 
-  it.each(['isPaired', 'isAppInstalled'])('holds the item until %s is true', async (field) => {
+  it.each(['isPaired', 'isAppInstalled'])('queues nothing while %s is false', async (field) => {
+    const { sendDocument, watchLink } = await setUpWatchSync();
+    watchLink.setState({ [field]: false });
+
+    await sendDocument();
+
+    expect(watchLink.transferFile).not.toHaveBeenCalled();
+  });
+
+  it.each(['isPaired', 'isAppInstalled'])('queues the item once %s is true', async (field) => {
     const { sendDocument, watchLink, watchSync } = await setUpWatchSync();
     watchLink.setState({ [field]: false });
     await sendDocument();
-    expect(watchLink.transferFile).not.toHaveBeenCalled();
 
     watchLink.setState({ [field]: true });
     await watchSync.waitUntilIdle();
@@ -112,7 +120,7 @@ describe('failures on the phone', () => {
     expect(await getItem()).toMatchObject({ status: 'failed', error });
   });
 
-  it('sends on Retry once there is room', async () => {
+  it('sends on Retry once storage is available', async () => {
     const { sendDocument, documentId, fileStore, watchSync, watchLink } = await setUpWatchSync();
     jest.spyOn(fileStore, 'writeBytes').mockRejectedValueOnce(new Error('ENOSPC'));
     await sendDocument();
@@ -165,7 +173,7 @@ describe('launch', () => {
   it('deletes a payload file that belongs to no transfer', async () => {
     const { dependencies, fileStore, watchSync } = await setUpWatchSync();
     await watchSync.stop();
-    await fileStore.writeBytes('watch-transfers/stray.1.json', Buffer.from('{}'));
+    await fileStore.writeBytes('watch-transfers/orphaned.1.json', Buffer.from('{}'));
 
     await startWatchSync(dependencies);
 
@@ -198,7 +206,7 @@ describe('removal', () => {
     expect(message.revision).toBeGreaterThan(item.revision);
   });
 
-  it('omits a deleted document from the manifest of a watch that was away', async () => {
+  it('omits a deleted document from the manifest of a watch that was unpaired', async () => {
     const { sendDocument, dependencies, documentId, watchSync, watchLink } = await setUpWatchSync();
     await sendDocument();
     watchLink.setState({ isPaired: false });
@@ -211,7 +219,7 @@ describe('removal', () => {
     expect(readLastManifest(watchLink).itemIds).toEqual([]);
   });
 
-  it('leaves no payload and no word of a deleted document', async () => {
+  it('leaves no payload and no text of a deleted document', async () => {
     const { sendDocument, dependencies, documentId, watchSync, fileStore, sqlDriver } =
       await setUpWatchSync({ title: 'Xylophonist', pages: [{ text: 'Xylophonist' }] });
     await sendDocument();

@@ -1,5 +1,5 @@
 import {
-  capTexts,
+  truncateTexts,
   composeWatchText,
   listTextPages,
   MAX_TEXT_LENGTH,
@@ -12,11 +12,11 @@ const PAGES = [
   { id: 'd', text: 'Four' },
 ];
 
-it('holds the selected pages in page order, each under its heading', () => {
+it('contains the selected pages in page order, each under its heading', () => {
   expect(composeWatchText(listTextPages(PAGES, ['d', 'c']))).toBe('Page 3\nThree\n\nPage 4\nFour');
 });
 
-it('holds every page that has text when none is selected', () => {
+it('contains every page that has text when none is selected', () => {
   expect(composeWatchText(listTextPages(PAGES, []))).toBe(
     'Page 1\nOne\n\nPage 3\nThree\n\nPage 4\nFour',
   );
@@ -33,11 +33,11 @@ it('has no heading for a one-page document', () => {
 it('counts a surrogate pair as one character', () => {
   const text = '😀'.repeat(MAX_TEXT_LENGTH);
 
-  expect(capTexts([text])).toEqual([text]);
+  expect(truncateTexts([text])).toEqual([text]);
 });
 
-it.each(['e\u0301', '🇵🇹', '👩‍👩‍👧'])('does not split %s at the cap', (character) => {
+it.each(['e\u0301', '🇵🇹', '👩‍👩‍👧'])('does not split %s at MAX_TEXT_LENGTH', (character) => {
   const prefix = 'a'.repeat(MAX_TEXT_LENGTH - 1);
 
-  expect(capTexts([prefix + character])).toEqual([prefix]);
+  expect(truncateTexts([prefix + character])).toEqual([prefix]);
 });

@@ -1,33 +1,16 @@
 import { packItemContent } from '@/lib/features/watch/itemContent';
 
+import { describeCodeScreenScenarios } from './codeScreenScenarios';
 import { MONDAY_MORNING, SAMPLE_CODE, SAMPLE_PAGE, sendRemove, sendUpsert } from './phoneMessages';
+import { createCode, getTime, LINK_CODE, OUTWARD_PASS, RETURN_PASS } from './samplePasses';
 
-const OUTWARD_PASS = {
-  heading: 'NW 482',
-  title: 'LIS to AMS',
-  route: { origin: 'LIS', destination: 'AMS', transitType: 'air' },
-  date: '2027-01-11',
-  time: '09:25',
-  passenger: 'Alex Rivera',
-  gate: 'B12',
-  seat: '14A',
-};
-const RETURN_PASS = {
-  ...OUTWARD_PASS,
-  title: 'AMS to LIS',
-  route: { origin: 'AMS', destination: 'LIS', transitType: 'air' },
-  date: '2027-01-17',
-  time: null,
-  gate: null,
-};
-const LINK_CODE = { ...SAMPLE_CODE, value: 'HTTPS://example.com/offer', label: 'example.com' };
 const TEXT_CLIP = packItemContent({ clips: [{ kind: 'text', text: 'E14' }], pages: [], text: '' });
 
-const createCode = (...passes) => ({ ...SAMPLE_CODE, passes });
 const createTile = (idx: number, jpegBase64: string) => ({ ...SAMPLE_PAGE, idx, jpegBase64 });
-const getTime = (date: string, hour: number) => ({ date, minuteOfDay: hour * 60 });
 
-/** Declares the tests of what is shown that the Swift Core and its TypeScript twin must both pass. */
+/**
+ * Declares the presentation tests for the watch that `createWatch` returns, Swift or TypeScript.
+ */
 export function describePresentationScenarios(createWatch) {
   let watch;
   beforeEach(() => {
@@ -167,90 +150,7 @@ export function describePresentationScenarios(createWatch) {
     });
   });
 
-  describe('code screen', () => {
-    it('has its position, passenger, seat, gate and time', async () => {
-      const { screens } = await showItem({ codes: [LINK_CODE, createCode(OUTWARD_PASS)] });
-
-      expect(screens[1]).toEqual({
-        title: '2 of 2',
-        caption: {
-          title: 'Alex Rivera · 14A',
-          detail: 'Gate B12 · 09:25',
-          singleLine: 'Alex · 14A · B12 · 09:25',
-        },
-      });
-    });
-
-    it('shows the next leg of a code that has two, with its route', async () => {
-      const codes = [createCode(OUTWARD_PASS, RETURN_PASS)];
-
-      const { screens } = await showItem({ codes }, getTime('2027-01-12', 8));
-
-      expect(screens[0].caption.detail).toBe('AMS → LIS');
-    });
-
-    it('shortens a long name, so that the seat stays in view', async () => {
-      const codes = [createCode({ ...OUTWARD_PASS, passenger: 'Maximiliana Oyelaran-Whitfield' })];
-
-      expect((await showItem({ codes })).screenNames).toEqual(['Maximiliana · 14A']);
-    });
-
-    it.each([
-      ['Midsummer Jazz on the Harbour Steps', 'Midsummer Jazz … · B4'],
-      ['東京交響楽団ニューイヤー公演', '東京交響楽団ニ… · B4'],
-    ])('shortens the title %s, so that the seat stays in view', async (title, expectedName) => {
-      const codes = [createCode({ title, seat: 'B4' })];
-
-      expect((await showItem({ codes })).screenNames).toEqual([expectedName]);
-    });
-
-    it('has the gate and time before the route, which can be cut off', async () => {
-      const { screens } = await showItem({ codes: [createCode(OUTWARD_PASS, RETURN_PASS)] });
-
-      expect(screens[0].caption.detail).toBe('Gate B12 · 09:25 · LIS → AMS');
-    });
-
-    it('has the route once if the pass names no passenger', async () => {
-      const { screens } = await showItem({
-        codes: [createCode({ ...RETURN_PASS, passenger: null })],
-      });
-
-      expect(screens[0].caption).toMatchObject({ title: 'AMS → LIS · 14A', detail: '' });
-    });
-
-    it.each([
-      ['a barcode', { format: 'ean13', value: '4006381333931' }],
-      ['a barcode with letters', { format: 'code128', value: 'LIB 0047-710' }],
-      ['a QR code of digits', { value: '6331740012345678' }],
-      ["a store's Wallet pass", { value: '88231140', passes: [{ title: 'Club' }] }],
-    ])('has the number of a card with %s', async (_name, fields) => {
-      const { screens } = await showItem({ codes: [{ ...SAMPLE_CODE, ...fields }] });
-
-      expect(screens[0].caption.detail).toBe(fields.value);
-    });
-
-    it.each([
-      ['a token', { value: 'TKT-2027-0042' }],
-      ['a long barcode', { format: 'code128', value: '1'.repeat(25) }],
-      ['a barcode with separators', { format: 'code128', value: '10AB12\u001d21X' }],
-    ])('does not take %s for a number', async (_name, fields) => {
-      const { screens } = await showItem({ codes: [{ ...SAMPLE_CODE, ...fields }] });
-
-      expect(screens[0].caption.detail).toBe('');
-    });
-
-    it.each([
-      ['the value', 'TKT-2027-0042', 'TKT-2027-0042', 'Trip'],
-      ['the start of the value', 'BEGIN:VCARD\r\nN:Rivera', 'BEGIN:VCARD N:Ri…', 'Trip'],
-      ['the size of binary data', '#UT01\u0000', 'Binary data · 6 bytes', 'Trip'],
-      ["a link's host", 'https://example.com/a', 'example.com', 'example.com'],
-      ["a network's name", 'WIFI:S:Cabin;P:secret;;', 'Wi-Fi · Cabin', 'Wi-Fi · Cabin'],
-    ])('has no raw payload if the label is %s', async (_name, value, label, expectedName) => {
-      const { screenNames } = await showItem({ codes: [{ ...SAMPLE_CODE, value, label }] });
-
-      expect(screenNames).toEqual([expectedName]);
-    });
-  });
+  describe('code screen', () => describeCodeScreenScenarios(showItem));
 
   describe('clips and tiles', () => {
     it('come in the order clips, codes, pages and text', async () => {

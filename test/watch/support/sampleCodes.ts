@@ -22,7 +22,7 @@ export async function createWatchCode(format, payload: string | Buffer) {
   return { format: getWatchCodeFormat(format), value, label: format, moduleMatrix };
 }
 
-/** Returns pseudorandom capital letters, which every format with a free payload can encode. */
+/** Returns `length` capital letters, which are the same for the same `seed`. */
 export function createLetters(length: number, seed: number) {
   const letter = fc.constantFrom(...'ABCDEFGHIJKLMNOPQRSTUVWXYZ');
   return fc.sample(fc.noBias(letter), { seed, numRuns: length }).join('');

@@ -3,7 +3,7 @@ import { decodeImage } from '@/test/support/zxingReader';
 const BLUR_SIGMA = 0.8;
 const BLUR_OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
 
-/** Returns each pixel's dark fraction, as an antialiasing renderer computes it. */
+/** Returns the fraction of each pixel that `rectangles` cover, as antialiasing computes it. */
 function getCoverage(rectangles, { width, height }) {
   const coverage = new Float32Array(width * height);
   const getOverlap = (pixel, start, length) =>

@@ -39,7 +39,7 @@ const MALFORMED_FILES = {
   'a module of 2': encodeUpsert('lease', 2, createCodeFields({ columnCount: 2, rows: ['12'] })),
 };
 
-/** Declares the tests that the Swift store and the TypeScript store must both pass. */
+/** Declares the store tests for the watch that `createWatch` returns, Swift or TypeScript. */
 export function describeStoreScenarios(createWatch) {
   let watch;
   beforeEach(() => {
@@ -156,7 +156,7 @@ export function describeStoreScenarios(createWatch) {
       expect(await getRevisions()).toEqual({});
     });
 
-    it('rejects an upsert that it overtook, also after a restart', async () => {
+    it('rejects an older upsert that arrives after it, also after a restart', async () => {
       await sendRemove(watch, 'lease', 2);
       await watch.restart();
 

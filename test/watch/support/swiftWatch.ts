@@ -37,8 +37,8 @@ export function createSwiftWatch() {
   // The directory is inside the project, which is all that a driver under SWIFT_ROOT can see.
   const directory = fs.mkdtempSync(path.join(PROJECT_DIRECTORY, '.build/watch-'));
   const storeDirectory = path.join(directory, 'store');
-  const start = () => startDriver(path.relative(PROJECT_DIRECTORY, directory));
-  let driver = start();
+  const startProcess = () => startDriver(path.relative(PROJECT_DIRECTORY, directory));
+  let driver = startProcess();
   let isStorageFull = false;
   registerCleanup(async () => {
     await driver.kill();
@@ -49,7 +49,7 @@ export function createSwiftWatch() {
     storeDirectory,
     /** Deletes the store's files, as a reinstall does. */
     erase: () => fs.rmSync(storeDirectory, { recursive: true, force: true }),
-    /** With `killAtWrite`, the process dies in place of that zero-based write, and this rejects. */
+    /** With `killAtWrite`, the process is killed before that zero-based write, and this rejects. */
     receiveFile: (bytes: Uint8Array, metadata: object, killAtWrite?: number) =>
       driver.send({
         file: {
@@ -75,7 +75,12 @@ export function createSwiftWatch() {
     /** Kills the process, and starts another on the same directory. */
     async restart() {
       await driver.kill();
-      driver = start();
+      driver = startProcess();
+    },
+    /** Expects that `delivery` ends with the process being killed, and starts another. */
+    async restartAfterKill(delivery: Promise<unknown>) {
+      await expect(delivery).rejects.toThrow('SIGKILL');
+      driver = startProcess();
     },
   };
 }

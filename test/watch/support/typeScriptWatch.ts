@@ -4,7 +4,7 @@ import { createWatchStore } from '@/dev/watch/watchStore';
 
 import { MONDAY_MORNING } from './phoneMessages';
 
-/** Returns what StoreDriver's `ShownItem` holds. */
+/** Returns the fields of StoreDriver's `ShownItem` for `item` at `now`. */
 function describeItem({ item, card }, now) {
   const screens = listItemScreens(item, now);
   return {

@@ -4,8 +4,8 @@ import type { WatchLinkEvent } from '@/lib/services/watchLink';
 type Fault = 'none' | 'duplicate' | 'loss';
 
 /**
- * The watch's real store behind a link that delivers nothing by itself. A schedule picks which
- * queued message arrives next, and with which fault.
+ * Puts the watch's store behind a link that reads payloads from `files`. A message arrives only
+ * when `deliverMessage` selects it, with a fault.
  */
 export function createFaultyChannel(files: Map<string, Uint8Array>) {
   let watch = createWatchStore();
@@ -51,7 +51,7 @@ export function createFaultyChannel(files: Map<string, Uint8Array>) {
         const bytes = fault === 'loss' ? undefined : files.get(path);
         if (bytes) receiveFile(bytes, metadata);
         if (bytes && fault === 'duplicate') queueMessage(() => receiveFile(bytes, metadata));
-        // The library forgets the transfers of an earlier launch.
+        // The library reports no event for a transfer of an earlier launch.
         if (queuedLaunchCount !== launchCount) return;
         listener?.({ type: bytes ? 'transferFinished' : 'transferFailed', metadata });
       });
@@ -92,7 +92,7 @@ export function createFaultyChannel(files: Map<string, Uint8Array>) {
     },
     isAppInstalled: () => isAppInstalled,
     setStorageFull: (isFull: boolean) => watch.setStorageFull(isFull),
-    forgetTransfers: () => launchCount++,
+    discardTransferCallbacks: () => launchCount++,
     listWatchItems: () => watch.listItems(),
     findStoredUpsert: ({ id, revision }) => storedUpserts.get(`${id} ${revision}`),
   };

@@ -101,7 +101,7 @@ export function createSimulatedPhone(database, initialTables, storage, channel) 
   let clockErrorMs = 0;
   let killSwitch;
 
-  /** Looks random and is the same in each run. */
+  /** Returns a deterministic pseudorandom id. */
   const createId = () => createHash('md5').update(String(++idCount)).digest('hex');
 
   function createEngine() {
@@ -142,16 +142,20 @@ export function createSimulatedPhone(database, initialTables, storage, channel) 
       clock.advance(RECOGNITION_RESYNC_INTERVAL_MS);
     },
 
-    /** `runOffline` runs while no engine listens, like a write that a kill cut off from its event. */
+    /**
+     * `runOffline` runs while no engine listens, like a write that a kill cut off from its event.
+     */
     async restart(runOffline = async () => {}) {
       await phone.engine.stop();
-      channel.forgetTransfers();
+      channel.discardTransferCallbacks();
       await runOffline();
       phone.engine = createEngine();
       await phone.engine.start();
     },
 
-    /** Runs `operation`, kills the app after `writeCount` of the engine's writes, and launches it. */
+    /**
+     * Runs `operation`, kills the app after `writeCount` of the engine's writes, and launches it.
+     */
     async killDuring(operation, writeCount: number) {
       await phone.engine.waitUntilIdle();
       killSwitch.killAfter(writeCount);
@@ -185,7 +189,7 @@ export function createSimulatedPhone(database, initialTables, storage, channel) 
         files.clear();
         for (const [path, bytes] of backup.files) files.set(path, bytes);
 
-        // A step lasts a whole number of seconds. A real clock does not repeat its milliseconds.
+        // A step lasts an integer number of seconds. A real clock does not repeat its milliseconds.
         const actualTime = clock.getTime() - clockErrorMs;
         setClockError(isClockBehind ? backup.time + 1009 * ++restoreCount - actualTime : 0);
       });
