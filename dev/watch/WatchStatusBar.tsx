@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { IconSet } from '@/lib/theme/iconSet';
 
+import { FittedLine } from './FittedLine';
 import { formatClockTime, useWatchTime } from './useWatchTime';
 import styles from './watch.module.css';
 
@@ -12,7 +13,7 @@ interface WatchStatusBarProps {
   isOnWhite?: boolean;
 }
 
-export function WatchStatusBar({ title, onBack, isOnWhite }: WatchStatusBarProps): ReactNode {
+export function WatchStatusBar({ title = '', onBack, isOnWhite }: WatchStatusBarProps): ReactNode {
   const now = useWatchTime();
   return (
     <div className={isOnWhite ? styles.whiteStatusBar : styles.statusBar}>
@@ -21,9 +22,7 @@ export function WatchStatusBar({ title, onBack, isOnWhite }: WatchStatusBarProps
           <IconSet aria-hidden name="chevron-left" size={22} color="currentColor" />
         </button>
       )}
-      <span className={styles.barTitle} dir="auto">
-        {title}
-      </span>
+      <FittedLine className={styles.barTitle} text={title} />
       <span className={styles.clock}>{formatClockTime(now)}</span>
     </div>
   );

@@ -82,7 +82,6 @@
   font-size: 15px;
 }
 
-.barTitle,
 .fittedLine {
   display: block;
   max-width: 100%;
@@ -191,6 +190,10 @@
   overflow-wrap: anywhere;
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 2;
+}
+
+.row .rowTitle {
+  -webkit-line-clamp: 3;
 }
 
 .detail {
