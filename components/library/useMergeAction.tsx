@@ -21,7 +21,7 @@ export function useMergeAction(
 
   async function openSheet(): Promise<void> {
     const check = await checkMerge(database, documentIds);
-    if ('refusal' in check) showToast({ message: check.refusal, tone: 'error' });
+    if ('errorMessage' in check) showToast({ message: check.errorMessage, tone: 'error' });
     else setCandidates(check.candidates);
   }
 

@@ -27,7 +27,7 @@ const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u206
 
 /** Returns the key by which `name` is unique. It folds case and preserves accents. */
 export function getCategoryNameKey(name: string): string {
-  // NFKC turns no-break and ideographic spaces into plain ones.
+  // NFKC maps no-break and ideographic spaces to U+0020.
   const plainName = name
     .normalize('NFKC')
     .replace(INVISIBLE_CHARACTER_PATTERN, '')

@@ -20,8 +20,8 @@ export interface MergeCandidate extends LibraryDocument {
   hasDraft: boolean;
 }
 
-/** `refusal` is the user-facing reason why the documents cannot be merged. */
-export type MergeCheck = { candidates: MergeCandidate[] } | { refusal: string };
+/** `errorMessage` is the user-facing reason why the documents cannot be merged. */
+export type MergeCheck = { candidates: MergeCandidate[] } | { errorMessage: string };
 
 export function getTotalPageCount(documents: readonly LibraryDocument[]): number {
   return documents.reduce((sum, { pageCount }) => sum + pageCount, 0);
@@ -43,13 +43,13 @@ export async function checkMerge(
   documentIds: readonly string[],
 ): Promise<MergeCheck> {
   const limitMessage = strings.formatMergeLimit(MAX_MERGED_DOCUMENT_COUNT, MAX_MERGED_PAGE_COUNT);
-  if (documentIds.length > MAX_MERGED_DOCUMENT_COUNT) return { refusal: limitMessage };
+  if (documentIds.length > MAX_MERGED_DOCUMENT_COUNT) return { errorMessage: limitMessage };
   const candidates: MergeCandidate[] = [];
   for (const documentId of documentIds) candidates.push(await readCandidate(reader, documentId));
-  if (getTotalPageCount(candidates) > MAX_MERGED_PAGE_COUNT) return { refusal: limitMessage };
+  if (getTotalPageCount(candidates) > MAX_MERGED_PAGE_COUNT) return { errorMessage: limitMessage };
   const documentWithDraft = candidates.find(({ hasDraft }) => hasDraft);
   return documentWithDraft
-    ? { refusal: strings.formatUnsavedEdits(documentWithDraft.title) }
+    ? { errorMessage: strings.formatUnsavedEdits(documentWithDraft.title) }
     : { candidates };
 }
 

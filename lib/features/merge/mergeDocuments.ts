@@ -51,7 +51,7 @@ export async function mergeDocuments(
 
   await database.runTransaction(async (transaction) => {
     const check = await checkMerge(transaction, documentIds);
-    if ('refusal' in check)
+    if ('errorMessage' in check)
       throw new RangeError(`checkMerge failed for ${documentIds.length} documentIds`);
     const { candidates } = check;
     await insertDocument(transaction, {

@@ -8,12 +8,12 @@ const INFO = { title: 'Trip', categoryId: null, notes: '', isFavorite: false };
 
 it.each([
   {
-    name: 'a manual value before a read one',
+    name: 'a manual value before an extracted one',
     sources: [{ date: '2026-01-01' }, { date: '2026-02-02', isDateManual: true }],
     expected: { date: '2026-02-02', isDateManual: true },
   },
   {
-    name: 'a read value before a cleared one',
+    name: 'an extracted value before a cleared one',
     sources: [{ isDateManual: true }, { date: '2026-02-02' }],
     expected: { date: '2026-02-02', isDateManual: false },
   },

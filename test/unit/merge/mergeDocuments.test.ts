@@ -83,22 +83,22 @@ describe('mergeDocuments', () => {
     expect((await searchTitles(dependencies, 'paid')).sort()).toEqual(['Hotel', 'Ticket', 'Trip']);
   });
 
-  it('refuses a document with unsaved page changes, by name', async () => {
+  it('rejects a document with unsaved page changes, and names its title', async () => {
     await storeEdits(dependencies, await createEditDraft(dependencies, documentIds[1]), []);
 
     expect(await checkMerge(dependencies.database, documentIds)).toEqual({
-      refusal: expect.stringContaining('“Hotel” has unsaved page changes'),
+      errorMessage: expect.stringContaining('“Hotel” has unsaved page changes'),
     });
   });
 
-  it('refuses more than 50 documents', async () => {
+  it('rejects more than 50 documents', async () => {
     expect(await checkMerge(dependencies.database, Array(51).fill(documentIds[0]))).toEqual({
-      refusal: expect.stringContaining('up to 50 documents'),
+      errorMessage: expect.stringContaining('up to 50 documents'),
     });
   });
 });
 
-it('proposes the first chosen title, the first category, every note and any star', () => {
+it('proposes the first non-default title, the first category, every note and any favorite flag', () => {
   const info = combineInfo([
     { ...INFO, title: 'Scan 1', hasDefaultTitle: true, notes: 'Room 12' },
     { ...INFO, title: 'Ticket', categoryId: 'travel', isFavorite: true },
@@ -123,7 +123,7 @@ it('removes the watch item of a merged document', async () => {
   expect(watch.listItems()).toEqual([]);
 });
 
-it.each(FAULT_KINDS)('merges whole or not at all, with %s', async (kind) => {
+it.each(FAULT_KINDS)('merges atomically, with %s', async (kind) => {
   const faultCount = await runWithEachFault(kind, {
     arrange: seedTwoDocuments,
     act: (dependencies, documentIds) => mergeDocuments(dependencies, documentIds, INFO),
