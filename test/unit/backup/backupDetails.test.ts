@@ -19,7 +19,7 @@ async function listConflictCalls({ phone, bytes }) {
   return resolveConflicts.mock.calls;
 }
 
-it('restores read, manual and cleared values, and the reminder', async () => {
+it('restores extracted, manual and cleared values, and the reminder', async () => {
   const details = {
     date: null,
     isDateManual: true,
@@ -41,14 +41,14 @@ it.each([
   { date: '2026-03-21', isDateManual: true },
   { amount: AMOUNT, isAmountManual: true },
   { expiry: { date: '2028-03-21', wording: null }, isExpiryManual: true },
-])('asks if the library lacks a manual value of the backup: %j', async (details) => {
+])('reports a conflict if the library lacks a manual value of the backup: %j', async (details) => {
   const backup = await createBackup(details);
   await seedDetails(backup.phone, backup.id, {});
 
   expect(await listConflictCalls(backup)).toHaveLength(1);
 });
 
-it('does not ask if only a read value of the backup differs', async () => {
+it('reports no conflict if only an extracted value of the backup differs', async () => {
   const backup = await createBackup({ amount: AMOUNT });
   await seedDetails(backup.phone, backup.id, { amount: null, isAmountManual: true });
 

@@ -35,29 +35,37 @@ function setHeaderField(archive, suffix, fieldOffset, value) {
 
 describe('a damaged entry', () => {
   const title = 'Second (2)';
-  const image = { type: 'images', title, pageNumbers: [2] };
-  const text = { type: 'text', title, pageNumbers: [2] };
-  const document = { type: 'document', title };
+  const imageOmission = { type: 'images', title, pageNumbers: [2] };
+  const textOmission = { type: 'text', title, pageNumbers: [2] };
+  const documentOmission = { type: 'document', title };
   const { sizeOffset, localHeaderOffset } = DIRECTORY_HEADER;
 
   it.each([
-    ['a flipped bit in an image', image, (bytes) => corruptText(bytes, '"text":"Terms"')],
-    ['a missing image', image, (bytes) => editEntry(bytes, '002.jpg', () => null)],
+    ['a flipped bit in an image', imageOmission, (bytes) => corruptText(bytes, '"text":"Terms"')],
+    ['a missing image', imageOmission, (bytes) => editEntry(bytes, '002.jpg', () => null)],
     [
       'an image past the limit',
-      image,
+      imageOmission,
       (bytes) => setHeaderField(bytes, '002.jpg', sizeOffset, 3e9),
     ],
-    ['an image over its size', image, (bytes) => setHeaderField(bytes, '002.jpg', sizeOffset, 10)],
+    [
+      'an image over its size',
+      imageOmission,
+      (bytes) => setHeaderField(bytes, '002.jpg', sizeOffset, 10),
+    ],
     [
       'an image past the end',
-      image,
+      imageOmission,
       (bytes) => setHeaderField(bytes, '002.jpg', localHeaderOffset, 3e9),
     ],
-    ['a flipped bit in a page record', text, (bytes) => corruptText(bytes, '"ocrText":"Terms"')],
+    [
+      'a flipped bit in a page record',
+      textOmission,
+      (bytes) => corruptText(bytes, '"ocrText":"Terms"'),
+    ],
     [
       'a page record past the limit',
-      text,
+      textOmission,
       (bytes) => setHeaderField(bytes, '002.json', sizeOffset, 3e9),
     ],
     [
@@ -70,15 +78,19 @@ describe('a damaged entry', () => {
       { type: 'categories' },
       (bytes) => corruptText(bytes, '"documentCount"'),
     ],
-    ['a missing record', document, (bytes) => editEntry(bytes, 'document.json', () => null)],
+    [
+      'a missing record',
+      documentOmission,
+      (bytes) => editEntry(bytes, 'document.json', () => null),
+    ],
     [
       'a record that is not JSON',
-      document,
+      documentOmission,
       (bytes) => editEntry(bytes, 'document.json', () => '{'),
     ],
     [
       'a record that names a file outside the sources directory',
-      document,
+      documentOmission,
       (bytes) =>
         editEntry(bytes, 'document.json', (json) => json.replaceAll('sources/', 'sources/../')),
     ],
@@ -87,7 +99,7 @@ describe('a damaged entry', () => {
       { type: 'unidentifiedDocuments', count: 1 },
       (bytes) => zipSync(unzipSync(bytes, { filter: ({ name }) => !name.includes(title) })),
     ],
-  ])('names %s and restores the rest', async (_description, expectedOmission, damageArchive) => {
+  ])('reports %s and restores the rest', async (_description, expectedOmission, damageArchive) => {
     const { bytes } = await createLibrary();
     const newPhone = await createTestDependencies();
 
@@ -109,7 +121,7 @@ describe('a damaged entry', () => {
     });
   });
 
-  it('gets a skipped image from an intact backup later', async () => {
+  it('restores a skipped image from an intact backup later', async () => {
     const { phone, bytes } = await createLibrary();
     const newPhone = await createTestDependencies();
     await restoreBytes(newPhone, corruptText(bytes, '"text":"Terms"'));
@@ -147,7 +159,7 @@ describe('a damaged file in the library', () => {
     expect(await readLibrarySnapshot(phone)).toEqual(expectedSnapshot);
   });
 
-  it('loses the images that were derived from it', async () => {
+  it('has its derived images deleted', async () => {
     const { phone, pages, bytes } = await createLibrary();
     const thumbnailPath = await ensureVariant(phone, pages[0], 'thumbnail');
     await truncateFile(phone, pages[0].sourcePath);

@@ -10,7 +10,7 @@ import { createBackupOptions, exportBytes, restoreBytes } from '@/test/support/b
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
-it('names each directory after its document, whatever the title holds', async () => {
+it('names each directory after its document, with unsafe characters removed', async () => {
   const dependencies = await createTestDependencies();
   const { document } = await seedDocument(dependencies, { title: '../Café: 1/2' });
 
@@ -52,7 +52,7 @@ it('leaves no file after a cancel', async () => {
   expect(await dependencies.fileStore.list(EXPORTS_DIRECTORY)).toEqual([]);
 });
 
-it('refuses to start when the archive would not fit', async () => {
+it('rejects if the source files exceed the free storage', async () => {
   const dependencies = await createTestDependencies();
   await seedDocument(dependencies);
   jest.spyOn(dependencies.fileStore, 'getAvailableByteCount').mockResolvedValue(10);
@@ -76,7 +76,7 @@ function failQueries({ sqlDriver }, shouldFail) {
   };
 }
 
-it('leaves out Recently Deleted', async () => {
+it('excludes Recently Deleted', async () => {
   const dependencies = await createTestDependencies();
   await seedTrashedDocument(dependencies);
 
@@ -110,7 +110,7 @@ describe('an unreadable part', () => {
         });
       },
     ],
-  ])('names a page whose file is %s, and exports the rest', async (_description, damageFile) => {
+  ])('reports a page whose file is %s, and exports the rest', async (_description, damageFile) => {
     const [oldPhone, newPhone] = [await createTestDependencies(), await createTestDependencies()];
     const { pages } = await seedDocument(oldPhone, { pages: [{}, {}, {}] });
     await damageFile(oldPhone, pages[1].sourcePath);
@@ -122,7 +122,7 @@ describe('an unreadable part', () => {
     expect(await newPhone.fileStore.list('sources')).toHaveLength(2);
   });
 
-  it('names a missing original', async () => {
+  it('reports a missing original', async () => {
     const dependencies = await createTestDependencies();
     await seedDocument(dependencies, { originalPath: 'sources/original.pdf' });
 
@@ -131,7 +131,7 @@ describe('an unreadable part', () => {
     expect(omissions).toEqual([{ type: 'original', title: 'Lease' }]);
   });
 
-  it('names a page whose row cannot be read', async () => {
+  it('reports a page whose row cannot be read', async () => {
     const dependencies = await createTestDependencies();
     const { pages } = await seedDocument(dependencies, { pages: [{}, {}] });
     failQueries(dependencies, (_sql, [id]) => id === pages[1].id);
@@ -141,7 +141,7 @@ describe('an unreadable part', () => {
     expect(omissions).toEqual([{ type: 'text', title: 'Lease', pageNumbers: [2] }]);
   });
 
-  it('names a document whose pages cannot be listed', async () => {
+  it('reports a document whose pages cannot be listed', async () => {
     const dependencies = await createTestDependencies();
     const { document } = await seedDocument(dependencies);
     failQueries(dependencies, (sql, [id]) => id === document.id && sql.includes('FROM pages'));
@@ -178,7 +178,7 @@ describe('a deletion', () => {
     expect(await dependencies.fileStore.exists(path)).toBe(true);
   });
 
-  it('keeps the archive when the record of an earlier deletion is carried out', async () => {
+  it('keeps the archive when the record of an earlier deletion is processed', async () => {
     const dependencies = await createTestDependencies();
     await recordFileDeletions(dependencies.sqlDriver, [EXPORTS_DIRECTORY]);
     const { path } = await exportBackup(dependencies, createBackupOptions());

@@ -46,7 +46,7 @@ it.each([
   ['an absolute path', 'unsafePath', (archive) => addEntry(archive, '/outside')],
   ['a Windows absolute path', 'unsafePath', (archive) => addEntry(archive, '\\outside')],
   ['a path with a drive', 'unsafePath', (archive) => addEntry(archive, 'C:\\outside')],
-  ['a parent path in mixed spelling', 'unsafePath', (archive) => addEntry(archive, 'a/..\\b')],
+  ['a parent path with mixed separators', 'unsafePath', (archive) => addEntry(archive, 'a/..\\b')],
   ['ZipCrypto', 'passwordProtected', (archive) => setFirstHeaderFields(archive, { flags: 1 })],
   [
     'AES',
@@ -65,7 +65,7 @@ it.each([
   ],
   ['an archive without an intact document', 'damaged', removeDocuments],
 ])(
-  'refuses %s as %s and leaves the library unchanged',
+  'rejects %s as %s and leaves the library unchanged',
   async (_description, reason, alterArchive) => {
     const dependencies = await createTestDependencies();
     await seedDocument(dependencies);
@@ -78,7 +78,7 @@ it.each([
   },
 );
 
-it('refuses a backup that exceeds the free space before it extracts a file', async () => {
+it('rejects a backup that exceeds the free space before it extracts a file', async () => {
   const dependencies = await createTestDependencies();
   jest.spyOn(dependencies.fileStore, 'getAvailableByteCount').mockResolvedValue(100);
   const openWriter = jest.spyOn(dependencies.fileStore, 'openWriter');

@@ -19,4 +19,4 @@ it('restores 1,600 dense pages from JSON entries of under 1 MB each', async () =
   expect(
     await newPhone.database.query('SELECT sum(length(embedded_text)) AS total FROM pages'),
   ).toEqual([{ total: PAGE_COUNT * 22_000 }]);
-}, 120_000);
+});

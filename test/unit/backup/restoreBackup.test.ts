@@ -52,7 +52,7 @@ async function createOldPhone() {
   return { dependencies, category, ...seeded };
 }
 
-it('reproduces the whole library in an empty app', async () => {
+it('reproduces the entire library in an empty app', async () => {
   const oldPhone = await createOldPhone();
   const newPhone = await createTestDependencies();
 
@@ -121,7 +121,7 @@ it('adds nothing when the same backup is restored again', async () => {
   expect(result).toMatchObject({ documentCounts: { added: 0, identical: 2 }, omissions: [] });
 });
 
-it('files documents under an existing category whose name differs only in case', async () => {
+it('assigns documents to an existing category whose name differs only in case', async () => {
   const oldPhone = await createOldPhone();
   const newPhone = await createTestDependencies();
   await createCategory(newPhone, 'ÉCOLE');
@@ -134,7 +134,7 @@ it('files documents under an existing category whose name differs only in case',
   ]);
 });
 
-it('does not bring back the previous name of a renamed category', async () => {
+it('does not restore the previous name of a renamed category', async () => {
   const { dependencies, category } = await createOldPhone();
   const bytes = await exportBytes(dependencies);
   await renameCategory(dependencies, category.id, 'School');
@@ -147,7 +147,7 @@ it('does not bring back the previous name of a renamed category', async () => {
   ]);
 });
 
-it('brings back a deleted category with its documents', async () => {
+it('restores a deleted category with its documents', async () => {
   const { dependencies, category } = await createOldPhone();
   const bytes = await exportBytes(dependencies);
   await deleteCategory(dependencies, category.id);
@@ -161,7 +161,7 @@ it('brings back a deleted category with its documents', async () => {
   expect(await searchTitles(dependencies, 'ecole')).toEqual(['Ticket 🎫']);
 });
 
-it('leaves a document out of the category that the user took it from', async () => {
+it('does not reassign a category that the user removed from a document', async () => {
   const { dependencies, document } = await createOldPhone();
   const bytes = await exportBytes(dependencies);
   await updateDocuments(dependencies, [document.id], { categoryId: null });

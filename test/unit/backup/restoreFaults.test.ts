@@ -50,10 +50,10 @@ it.each(FAULT_KINDS)('keeps the source files that have no row after %s', async (
     async assert(dependencies, _context, { error }) {
       await deleteOrphanedFiles(dependencies);
 
-      const exist = await Promise.all(
+      const existsFlags = await Promise.all(
         pages.map((page) => dependencies.fileStore.exists(page.sourcePath)),
       );
-      expect(exist).toEqual([true, true, error === null]);
+      expect(existsFlags).toEqual([true, true, error === null]);
     },
   });
 });

@@ -44,4 +44,4 @@ it('restores a record of more than 32 MB', async () => {
   const { pages } = await restoreReceipt({ crop: null, embeddedText });
 
   expect(pages[0].embeddedText.length).toBe(embeddedText.length);
-}, 60_000);
+});

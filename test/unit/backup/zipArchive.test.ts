@@ -6,7 +6,10 @@ import { createZipWriter } from '@/lib/foundation/zip/zipWriter';
 import { createFakeClock } from '@/test/fakes/fakeClock';
 import { nodeChecksum as checksum } from '@/test/fakes/nodeChecksum';
 
-/** The archive starts with an entry of `gapByteCount` bytes, which are not held in memory. */
+/**
+ * Writes an archive of `texts`. It starts with an entry of `gapByteCount` bytes, which are not held
+ * in memory.
+ */
 async function writeArchive(texts: Record<string, string>, gapByteCount = 0) {
   const chunks = [];
   const zip = createZipWriter(

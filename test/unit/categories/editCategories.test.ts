@@ -42,7 +42,7 @@ describe('createCategory', () => {
     ['Tax returns', 'Tax\u00a0returns'],
     ['Tax returns', '\u200eTax returns\u200b'],
     ["Mum's recipes", 'Mum’s recipes'],
-  ])('refuses a duplicate of %j named %j', async (existingName, name) => {
+  ])('rejects a duplicate of %j named %j', async (existingName, name) => {
     await createCategory(dependencies, existingName);
 
     await expect(createCategory(dependencies, name)).rejects.toMatchObject({ existingName });
@@ -57,7 +57,7 @@ describe('createCategory', () => {
   });
 
   it.each([' uncategorized', 'All', 'ALL ', 'favorites', 'Expiring', 'Ｆavorites\u200b'])(
-    'refuses the name of the built-in filter %j',
+    'rejects the name of the built-in filter %j',
     async (name) => {
       await expect(createCategory(dependencies, name)).rejects.toThrow(DuplicateCategoryError);
     },
@@ -66,13 +66,13 @@ describe('createCategory', () => {
   it.each([
     ['  ', 'Enter a name'],
     ['a'.repeat(41), 'Use 40 characters or fewer'],
-  ])('refuses the name %j', async (name, expectedMessage) => {
+  ])('rejects the name %j', async (name, expectedMessage) => {
     await expect(createCategory(dependencies, name)).rejects.toThrow(expectedMessage);
   });
 });
 
 describe('listCategories', () => {
-  it('sorts by letter and number, whatever the case or accent', async () => {
+  it('sorts alphabetically and numerically, ignoring case and accents', async () => {
     for (const name of ['Zoo', 'Box 10', 'école', 'Box 2'])
       await createCategory(dependencies, name);
 
@@ -98,7 +98,7 @@ describe('renameCategory', () => {
     expect(await listNames()).toEqual(['Travel']);
   });
 
-  it('refuses the name of another category', async () => {
+  it('rejects the name of another category', async () => {
     await createCategory(dependencies, 'Home');
     const { id } = await createCategory(dependencies, 'Travel');
 

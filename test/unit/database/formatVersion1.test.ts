@@ -71,7 +71,7 @@ it('keeps the color that version 1 showed for each category', async () => {
   expect(categories.map(({ colorIndex }) => colorIndex)).toEqual([0, 2]);
 });
 
-it('has no stray or missing file', async () => {
+it('has no orphaned or missing file', async () => {
   await expectNoStrayOrMissingFile(await openStoredLibrary());
 });
 

@@ -14,7 +14,7 @@ it('keeps stored rows when it opens a database again', async () => {
   expect(await getDocument(database, document.id)).toEqual(document);
 });
 
-it('refuses a database from a newer version without changing it', async () => {
+it('rejects a database from a newer version without changing it', async () => {
   const { logger, sqlDriver } = await createTestDependencies();
   await sqlDriver.execute('PRAGMA user_version = 999');
   const bytesBefore = sqlDriver.exportBytes();

@@ -13,6 +13,20 @@ async function listFractions({ sqlDriver, logger }) {
   return fractions;
 }
 
+/** Runs the first `stepCount` steps of the upgrade to version 2, and never commits them. */
+async function killUpgradeAfterSteps({ sqlDriver, logger }, stepCount) {
+  await new Promise((reportSuspension) => {
+    function suspendUpgrade() {
+      reportSuspension();
+      return new Promise(() => {});
+    }
+    const steps = [...VERSION_2_STEPS.slice(0, stepCount), suspendUpgrade];
+    void openDatabase(sqlDriver, logger, { migrations: [VERSION_1_STEPS, steps] });
+  });
+  // SQLite rolls back the transaction of a killed process.
+  await sqlDriver.execute('ROLLBACK');
+}
+
 it('reports progress before each step of an upgrade', async () => {
   const services = await createFakeServices(VERSION_1_BYTES);
 
@@ -31,13 +45,7 @@ it.each(VERSION_2_STEPS.map((_step, index) => index + 1))(
     const { sqlDriver, logger } = await createFakeServices(VERSION_1_BYTES);
     const countPages = () => sqlDriver.query('SELECT count(*) FROM pages');
     const expectedCount = await countPages();
-    await new Promise((resolve) => {
-      const stall = () => new Promise(() => resolve());
-      const steps = [...VERSION_2_STEPS.slice(0, stepCount), stall];
-      void openDatabase(sqlDriver, logger, { migrations: [VERSION_1_STEPS, steps] });
-    });
-    // SQLite drops the transaction of a dead process.
-    await sqlDriver.execute('ROLLBACK');
+    await killUpgradeAfterSteps({ sqlDriver, logger }, stepCount);
 
     await openDatabase(sqlDriver, logger);
 

@@ -50,7 +50,7 @@ it('does not reject when the sink does', async () => {
   const { dependencies } = await launchWithDiagnostics();
   dependencies.diagnosticsSink.send.mockRejectedValue(new Error('Network request failed'));
 
-  const recording = recordDiagnostics(dependencies, { name: 'screenCrashed' });
+  const recordPromise = recordDiagnostics(dependencies, { name: 'screenCrashed' });
 
-  await expect(recording).resolves.toBeUndefined();
+  await expect(recordPromise).resolves.toBeUndefined();
 });

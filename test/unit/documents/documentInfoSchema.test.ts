@@ -6,7 +6,7 @@ function parseInfo(fields) {
 }
 
 it.each(['', '   ', '\u00a0\u3000', '\u200b'])(
-  'refuses the blank title %j with the reason',
+  'rejects the blank title %j with the reason',
   (title) => {
     expect(parseInfo({ title }).error.issues[0].message).toBe(
       'Enter a title. It can’t be only spaces.',
@@ -20,7 +20,7 @@ it.each(['a', '🧾', '🇵🇹', '👨‍👩‍👧', 'e\u0301'])('accepts a t
   expect(parseInfo({ title }).data.title).toBe(title);
 });
 
-it('refuses a title of 81 characters with the limit', () => {
+it('rejects a title of 81 characters with the limit', () => {
   expect(parseInfo({ title: '🧾'.repeat(81) }).error.issues[0].message).toBe(
     'Use 80 characters or fewer.',
   );
@@ -30,7 +30,7 @@ it('keeps a right-to-left title unchanged', () => {
   expect(parseInfo({ title: 'חוזה שכירות 2027' }).data.title).toBe('חוזה שכירות 2027');
 });
 
-it('turns a pasted multi-line title into one trimmed line', () => {
+it('normalizes a multi-line title to one trimmed line', () => {
   expect(parseInfo({ title: ' Lease\r\n2027\0 ' }).data.title).toBe('Lease 2027');
 });
 

@@ -38,7 +38,7 @@ it.each([
   expect(await getDocument(dependencies.database, document.id)).toMatchObject({ hasDefaultTitle });
 });
 
-it('searches the new title in place of the previous one', async () => {
+it('indexes the new title instead of the previous one', async () => {
   const { document } = await seedDocument(dependencies, { title: 'Lease' });
 
   await updateDocuments(dependencies, [document.id], { title: 'Contract' });

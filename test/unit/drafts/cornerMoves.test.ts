@@ -13,17 +13,17 @@ it('moves one corner and leaves the others', () => {
   expect(corners).toEqual([CORNERS[0], CORNERS[1], { x: 750, y: 970 }, CORNERS[3]]);
 });
 
-it('slides a corner along the edge of the image', () => {
+it('clamps a corner to the edge of the image', () => {
   expect(moveCorner(CORNERS, 0, { x: -500, y: 40 }, IMAGE_SIZE)[0]).toEqual({ x: 0, y: 240 });
 });
 
-it('stops a corner just short of its neighbor', () => {
+it('stops a corner at the minimum side length', () => {
   const [corner] = moveCorner(CORNERS, 0, { x: 900, y: 0 }, IMAGE_SIZE);
 
   expect(corner).toEqual({ x: 650, y: 200 });
 });
 
-it('keeps the corners valid through any moves', () => {
+it('keeps the corners valid after any sequence of moves', () => {
   const distance = fc.integer({ min: -3000, max: 3000 });
   const move = fc.record({ index: fc.nat(3), x: distance, y: distance });
 
@@ -38,10 +38,10 @@ it('keeps the corners valid through any moves', () => {
   );
 });
 
-it('finds the source’s bottom left at the top left of a page turned by 90 degrees', () => {
+it('maps the top left corner of a page rotated by 90 degrees to the source’s bottom left', () => {
   expect(getSourceIndex(0, 90)).toBe(3);
 });
 
-it('maps a move to the right on a page turned by 90 degrees to a move up the source', () => {
+it('maps a rightward vector on a page rotated by 90 degrees to an upward one in the source', () => {
   expect(unrotateVector({ x: 5, y: 1 }, 90)).toEqual({ x: 1, y: -5 });
 });

@@ -22,7 +22,7 @@ const STATEMENT = {
   ],
 };
 const UPPER_HALF = { x: 0, y: 0, width: 1, height: 0.5 };
-const WHOLE_PAGE = { x: 0, y: 0, width: 1, height: 1 };
+const FULL_PAGE = { x: 0, y: 0, width: 1, height: 1 };
 
 let dependencies;
 
@@ -66,7 +66,7 @@ async function getFirstPage(documentId) {
 }
 
 describe('text and links that are cropped away', () => {
-  it('leave the database without waiting for recognition', async () => {
+  it('are erased without waiting for recognition', async () => {
     const documentId = await saveStatement();
 
     await cropSavedPage(documentId, UPPER_HALF);
@@ -75,7 +75,7 @@ describe('text and links that are cropped away', () => {
     expect(isTextInDatabase(dependencies, 'zanzibar')).toBe(false);
   });
 
-  it('leave the database if the page is cropped before its first save', async () => {
+  it('are erased if the page is cropped before its first save', async () => {
     const draft = await seedPdfDraft(dependencies, [STATEMENT]);
 
     await saveDraft(dependencies, await cropFirstPage(draft, UPPER_HALF));
@@ -87,7 +87,7 @@ describe('text and links that are cropped away', () => {
   it('include a line that the crop cuts through', async () => {
     const documentId = await saveStatement();
 
-    await cropSavedPage(documentId, { ...WHOLE_PAGE, width: 0.5 });
+    await cropSavedPage(documentId, { ...FULL_PAGE, width: 0.5 });
 
     expect((await getFirstPage(documentId)).embeddedText).toBe('');
   });
@@ -100,7 +100,7 @@ describe('text and links that are cropped away', () => {
     expect((await getFirstPage(document.id)).embeddedText).toBe('');
   });
 
-  it('come back through OCR when the crop is widened', async () => {
+  it('are recognized again by OCR when the crop is widened', async () => {
     const documentId = await saveStatement();
     await cropSavedPage(documentId, UPPER_HALF);
     const bounds = { x: 20, y: 2100, width: 900, height: 70 };
@@ -108,7 +108,7 @@ describe('text and links that are cropped away', () => {
       { text: 'zanzibar account', bounds, confidence: 0.95, language: null },
     ];
 
-    await cropSavedPage(documentId, WHOLE_PAGE);
+    await cropSavedPage(documentId, FULL_PAGE);
     await runRecognition();
 
     expect((await getFirstPage(documentId)).ocrText).toBe(
@@ -123,7 +123,7 @@ describe.each([
   [180, { x: 0, y: 0.5, width: 1, height: 0.5 }],
   [270, { x: 0, y: 0, width: 0.5, height: 1 }],
 ])('a crop of a page that is rotated by %i degrees', (rotation, fractions) => {
-  it('keeps the embedded text that it leaves', async () => {
+  it('keeps the embedded text inside it', async () => {
     const documentId = await saveStatement();
 
     await cropSavedPage(documentId, fractions, rotation);
@@ -132,7 +132,7 @@ describe.each([
     expect((await getFirstPage(documentId)).ocrText).toBe('Müller Versicherung');
   });
 
-  it('keeps the link that it leaves', async () => {
+  it('keeps the link inside it', async () => {
     const documentId = await saveStatement();
 
     await cropSavedPage(documentId, fractions, rotation);
@@ -189,7 +189,7 @@ describe('a change of the filter alone', () => {
     await savePageEdits(dependencies, await storeEdits(dependencies, { ...draft, pages }, []));
   }
 
-  it('keeps the text while the page is read again', async () => {
+  it('keeps the text while OCR runs again', async () => {
     const { document } = await seedDocument(dependencies, { pages: [{ text: 'Lease' }] });
 
     await filterSavedPage(document.id);

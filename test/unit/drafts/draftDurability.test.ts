@@ -37,7 +37,7 @@ const getSession = (draftId) => selectSession(store.getState(), draftId);
 const listOpenDrafts = () => selectOpenDrafts(store.getState());
 const listWidths = (draft) => draft.pages.map((page) => page.sourceWidth);
 
-/** Fails what needs room on a phone. Returns the function that frees space. */
+/** Makes writes fail with `STORAGE_FULL`. Returns the function that restores them. */
 function fillStorage() {
   const writes = [
     jest.spyOn(services.sqlDriver, 'run').mockRejectedValue(STORAGE_FULL),
@@ -53,11 +53,15 @@ async function scanPages(widths = [100, 200, 300]) {
   return draftId;
 }
 
-async function waitForRetry() {
+/** Fires the timer of the next `storeDraft` retry of `draftId`, and waits until it has settled. */
+async function waitForRetry(draftId) {
+  const schedule = jest.spyOn(services.clock, 'schedule');
+  schedule.mockClear();
   services.clock.advance(STORE_RETRY_DELAY_MS);
-  // The connection serves its callers in order.
-  await runtime.database.query('SELECT 1');
-  await new Promise((resolve) => setTimeout(resolve));
+  // A retry that fails schedules the next one.
+  const isRetryScheduled = () =>
+    schedule.mock.calls.some(([, delayMs]) => delayMs === STORE_RETRY_DELAY_MS);
+  await waitUntil(() => !getSession(draftId).hasUnstoredEdit || isRetryScheduled());
 }
 
 async function deleteFirstPageOfDocument() {
@@ -67,12 +71,12 @@ async function deleteFirstPageOfDocument() {
   return draftId;
 }
 
-describe('a scan on a full phone', () => {
-  it('is a draft after a restart, if there was room before it', async () => {
+describe('a scan on full storage', () => {
+  it('is a draft after a restart, if storage was freed before it', async () => {
     const freeSpace = fillStorage();
     const draftId = await scanPages();
     freeSpace();
-    await waitForRetry();
+    await waitForRetry(draftId);
 
     await restartApp();
     await store.dispatch(runImport(draftId));
@@ -110,14 +114,14 @@ describe('a scan on a full phone', () => {
 });
 
 describe('a failed draft write', () => {
-  it('is repeated until there is room', async () => {
+  it('is repeated until storage is freed', async () => {
     const draftId = await scanPages();
     const freeSpace = fillStorage();
     await store.dispatch(editDraft(draftId, { type: 'setInfo', info: INFO }));
-    await waitForRetry();
+    await waitForRetry(draftId);
 
     freeSpace();
-    await waitForRetry();
+    await waitForRetry(draftId);
 
     expect(await listDrafts(runtime.database)).toMatchObject([{ info: INFO }]);
     expect(getUnstoredWork(getSession(draftId))).toBeNull();
@@ -128,15 +132,15 @@ describe('a failed draft write', () => {
     fillStorage();
 
     await store.dispatch(editDraft(draftId, { type: 'setInfo', info: INFO }));
-    await waitForRetry();
+    await waitForRetry(draftId);
 
     const operations = services.logger.write.mock.calls.map(([entry]) => entry.operation);
     expect(operations).toEqual(['storeDraft']);
   });
 });
 
-describe('on a full phone', () => {
-  it('does not bring back a discarded edit after a restart', async () => {
+describe('on full storage', () => {
+  it('does not reopen a discarded edit after a restart', async () => {
     const draftId = await deleteFirstPageOfDocument();
     fillStorage();
 
@@ -146,7 +150,7 @@ describe('on a full phone', () => {
     expect(listOpenDrafts()).toEqual([]);
   });
 
-  it('does not bring back an undone edit after a restart', async () => {
+  it('does not reopen an undone edit after a restart', async () => {
     const draftId = await deleteFirstPageOfDocument();
     fillStorage();
 
@@ -158,7 +162,7 @@ describe('on a full phone', () => {
     expect(listOpenDrafts()).toEqual([]);
   });
 
-  it('deletes the files of a discarded draft at the next launch with room', async () => {
+  it('deletes the files of a discarded draft at the next launch with free storage', async () => {
     const draftId = await scanPages();
     const freeSpace = fillStorage();
     await store.dispatch(discardOpenDraft(draftId));
@@ -175,9 +179,9 @@ describe('on a full phone', () => {
     fillStorage();
     jest.spyOn(services.fileStore, 'writeBytes').mockRejectedValue(STORAGE_FULL);
 
-    const discarding = store.dispatch(discardOpenDraft(draftId));
+    const discardPromise = store.dispatch(discardOpenDraft(draftId));
 
-    await expect(discarding).rejects.toBe(STORAGE_FULL);
+    await expect(discardPromise).rejects.toBe(STORAGE_FULL);
     expect(listOpenDrafts().map(listWidths)).toEqual([[100, 200, 300]]);
   });
 });
@@ -194,7 +198,7 @@ describe('a kill while picked photos are moved', () => {
     return draftId;
   }
 
-  it('leaves a draft that gets every photo', async () => {
+  it('leaves a draft that imports every photo', async () => {
     const draftId = await killAfterTwoMoves();
 
     await store.dispatch(runImport(draftId));
@@ -202,7 +206,7 @@ describe('a kill while picked photos are moved', () => {
     expect(listWidths(getSession(draftId).draft)).toEqual([100, 200, 300, 400]);
   });
 
-  it('names each photo whose temporary copy the system has removed', async () => {
+  it('reports each photo whose temporary copy the system has deleted', async () => {
     const draftId = await killAfterTwoMoves();
     await services.fileStore.clearExternalCopies();
 

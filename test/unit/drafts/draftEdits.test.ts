@@ -6,7 +6,9 @@ import { listIds } from '@/test/support/drafts';
 const IMAGE_SIZE = { width: 1000, height: 2000 };
 const CROP = { x: 100, y: 200, width: 300, height: 400 };
 
-/** Each letter is the id of a page. */
+/**
+ * Applies `edits` to a draft that has one page for each of `letters`, with the letter as its id.
+ */
 function editPages(letters, ...edits) {
   const pages = [...letters].map((id) => ({
     id,
@@ -49,7 +51,7 @@ it('keeps the corners through a rotation, and records it as manual', () => {
   expect(page).toMatchObject({ corners: getRectangleCorners(CROP), isRotationManual: true });
 });
 
-it('stores a crop of the whole page as none', () => {
+it('stores a crop of the entire page as null', () => {
   const [page] = editPages('a', {
     type: 'setCorners',
     pageId: 'a',

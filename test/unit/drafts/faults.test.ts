@@ -29,8 +29,7 @@ async function readState(dependencies) {
   return { documents, drafts: await listDrafts(dependencies.database) };
 }
 
-async function sweepAndExpectConsistency(dependencies) {
-  await deleteOrphanedFiles(dependencies);
+async function expectConsistentStore(dependencies) {
   await expectNoStrayOrMissingFile(dependencies);
   await expectCurrentSearchIndex(dependencies);
 }
@@ -39,14 +38,15 @@ async function sweepAndExpectConsistency(dependencies) {
  * Expects that `act` either rejects and leaves the old state, in which case a retry works, or
  * resolves with the new state. `expectNewState` receives the documents.
  */
-async function expectAtomic(kind, { arrange, act, expectNewState }) {
+async function expectAtomicWrite(kind, { arrange, act, expectNewState }) {
   const faultCount = await runWithEachFault(kind, {
     async arrange(dependencies) {
       return { input: await arrange(dependencies), oldState: await readState(dependencies) };
     },
     act: (dependencies, { input }) => act(dependencies, input),
     async assert(dependencies, { input, oldState }, { error }) {
-      await sweepAndExpectConsistency(dependencies);
+      await deleteOrphanedFiles(dependencies);
+      await expectConsistentStore(dependencies);
       if (error) {
         expect(isStorageFullError(error)).toBe(kind === 'storageFull');
         expect(await readState(dependencies)).toEqual(oldState);
@@ -93,15 +93,15 @@ function expectPagesOfDraft(documents, draft) {
 }
 
 describe.each(FAULT_KINDS)('with %s at each write', (kind) => {
-  it('saves a new document whole or keeps the draft', () =>
-    expectAtomic(kind, {
+  it('saves a complete new document or keeps the draft', () =>
+    expectAtomicWrite(kind, {
       arrange: seedNewDraft,
       act: saveDraft,
       expectNewState: expectPagesOfDraft,
     }));
 
   it('saves all separate documents or keeps the draft', () =>
-    expectAtomic(kind, {
+    expectAtomicWrite(kind, {
       arrange: seedNewDraft,
       act: (dependencies, draft) =>
         saveSeparateDocuments(
@@ -115,22 +115,22 @@ describe.each(FAULT_KINDS)('with %s at each write', (kind) => {
     }));
 
   it('saves all page edits or keeps the draft', () =>
-    expectAtomic(kind, {
+    expectAtomicWrite(kind, {
       arrange: seedEditDraft,
       act: savePageEdits,
       expectNewState: expectPagesOfDraft,
     }));
 
   it('discards page edits or keeps the draft', () =>
-    expectAtomic(kind, {
+    expectAtomicWrite(kind, {
       arrange: seedEditDraft,
       act: discardDraft,
       expectNewState: ([document]) =>
         expect(document.pages.map((page) => page.ocrText)).toEqual(['alpha', 'bravo', 'charlie']),
     }));
 
-  it('deletes a document whole or keeps it', () =>
-    expectAtomic(kind, {
+  it('deletes a document completely or keeps it', () =>
+    expectAtomicWrite(kind, {
       arrange: async (dependencies) => saveDraft(dependencies, await seedPdfDraft(dependencies)),
       act: (dependencies, documentId) => deleteDocuments(dependencies, [documentId]),
       expectNewState: (documents) => expect(documents).toEqual([]),
@@ -150,7 +150,7 @@ describe.each(FAULT_KINDS)('with %s at each write', (kind) => {
 
         const { draft } = await importFiles(dependencies, [], { draft: storedDraft });
 
-        // The batch is stored whole or not at all. In the latter case the owner chooses it again.
+        // The batch is stored atomically. If that write failed, the user picks the files again.
         const expectedIndexes = storedDraft.files.length === 1 ? [0] : [0, 0, 1, 2, 0];
         expect(draft.pages.map((page) => page.origin.pageIndex)).toEqual(expectedIndexes);
         expect(listIds(draft.pages)).toContain(oldDraft.pages[0].id);

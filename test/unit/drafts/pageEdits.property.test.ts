@@ -41,14 +41,25 @@ const stepArbitrary = fc.record({
     .map(getRectangleCorners),
 });
 
-/** Applies a step to the reference model, which tracks only the page ids and the undo stack. */
+/**
+ * Applies the edit of `type` to the reference model: the page `ids` and the undo stack `deletions`.
+ */
 function updateModel({ ids, deletions }, { type, pageId, toIndex, direction }) {
   const index = ids.indexOf(pageId);
-  const moveTo = (newIndex) => ids.splice(Math.max(0, newIndex), 0, ...ids.splice(index, 1));
-  if (type === 'move') moveTo(toIndex);
-  if (type === 'shift') moveTo(direction === 'earlier' ? index - 1 : index + 1);
-  if (type === 'delete') deletions.push([index, 0, ...ids.splice(index, 1)]);
-  if (type === 'undoDelete' && deletions.length > 0) ids.splice(...deletions.pop());
+  function movePage(newIndex) {
+    ids.splice(index, 1);
+    ids.splice(Math.max(0, newIndex), 0, pageId);
+  }
+  if (type === 'move') movePage(toIndex);
+  if (type === 'shift') movePage(direction === 'earlier' ? index - 1 : index + 1);
+  if (type === 'delete') {
+    ids.splice(index, 1);
+    deletions.push({ index, pageId });
+  }
+  if (type === 'undoDelete' && deletions.length > 0) {
+    const deletion = deletions.pop();
+    ids.splice(deletion.index, 0, deletion.pageId);
+  }
 }
 
 async function runSteps(dependencies, documentId, steps) {
@@ -117,7 +128,7 @@ function isCodeInCrop({ bounds }, page) {
   return getVisibleRatio('x', 'width') >= 0.95 && getVisibleRatio('y', 'height') >= 0.95;
 }
 
-it('keeps order, counts, codes and the watch selection consistent through any edits', async () => {
+it('keeps order, counts, codes and the watch selection consistent after any sequence of edits', async () => {
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, { maxLength: 20, size: 'max' }),
     async (steps) => {
@@ -143,9 +154,11 @@ it('keeps order, counts, codes and the watch selection consistent through any ed
       expect(listIds(await listCodes(database, document.id))).toEqual(listIds(expectedCodes));
 
       const item = await getWatchItem(database, document.id);
-      const keepIds = (ids, keptIds) => new Set(ids.filter((id) => keptIds.includes(id)));
-      expect(new Set(item.pageIds)).toEqual(keepIds(selection.pageIds, expectedIds));
-      expect(new Set(item.codeIds)).toEqual(keepIds(selection.codeIds, listIds(expectedCodes)));
+      const intersectIds = (ids, keptIds) => new Set(ids.filter((id) => keptIds.includes(id)));
+      expect(new Set(item.pageIds)).toEqual(intersectIds(selection.pageIds, expectedIds));
+      expect(new Set(item.codeIds)).toEqual(
+        intersectIds(selection.codeIds, listIds(expectedCodes)),
+      );
 
       await expectCurrentSearchIndex(dependencies);
       await expectNoStrayOrMissingFile(dependencies);

@@ -8,8 +8,8 @@ import {
 } from '@/lib/features/drafts/recoveredFiles';
 import { saveDraft } from '@/lib/features/drafts/saveDraft';
 import { planSeparateDocuments } from '@/lib/features/drafts/separateDocuments';
-import { recordFileDeletions } from '@/lib/features/storage/fileDeletions';
 import { deleteOrphanedFiles } from '@/lib/features/storage/deleteOrphanedFiles';
+import { recordFileDeletions } from '@/lib/features/storage/fileDeletions';
 import { selectSession } from '@/lib/store/draftSelectors';
 import { commitDraft, discardOpenDraft, releaseDraft, storeDraft } from '@/lib/store/draftThunks';
 import { addFiles, openNewDraft, runImport } from '@/lib/store/importThunks';
@@ -56,7 +56,7 @@ const getDraft = (draftId) => selectSession(store.getState(), draftId).draft;
 const listWidths = ({ pages }) => pages.map((page) => page.sourceWidth);
 const listSavedPages = () =>
   oldPhone.database.query('SELECT source_path AS sourcePath FROM pages ORDER BY order_index');
-const listOffer = () => listRecoveredFiles(runtime, () => []);
+const listOfferedFiles = () => listRecoveredFiles(runtime, () => []);
 
 async function importRecoveredDraft() {
   const draftId = await store.dispatch(openRecoveredDraft());
@@ -93,7 +93,7 @@ describe('after the database is lost', () => {
     expect(listWidths(draft)).toEqual(widths);
   });
 
-  it('can save the scans as the documents that they were', async () => {
+  it('groups the scans by their former documents', async () => {
     await saveScan([100, 101]);
     await saveScan([200]);
     await launchWithEmptyDatabase();
@@ -135,7 +135,7 @@ describe('after the database is lost', () => {
     expect(listWidths(draft)).toEqual([100, 200, 300]);
   });
 
-  it('keeps on offer the files that do not fit one draft', async () => {
+  it('still offers the files that exceed one draft', async () => {
     for (let index = 0; index < 1100; index++) {
       await oldPhone.fileStore.writeBytes(`sources/${index}.jpg`, encodeFakeImage());
     }
@@ -143,7 +143,7 @@ describe('after the database is lost', () => {
 
     await store.dispatch(openRecoveredDraft());
 
-    expect(await listOffer()).toHaveLength(1100 - RECOVERED_DRAFT_PAGE_COUNT);
+    expect(await listOfferedFiles()).toHaveLength(1100 - RECOVERED_DRAFT_PAGE_COUNT);
   });
 
   it('leaves no file when the recovered draft is discarded', async () => {
@@ -169,7 +169,7 @@ describe('a recovered file that cannot be read', () => {
 
     await store.dispatch(commitDraft(id, saveDraft));
 
-    expect(await listOffer()).toMatchObject([{ path: DAMAGED_PATH }]);
+    expect(await listOfferedFiles()).toMatchObject([{ path: DAMAGED_PATH }]);
   });
 
   it('stays in its draft when Page Review closes', async () => {
@@ -181,7 +181,7 @@ describe('a recovered file that cannot be read', () => {
     expect(getDraft(id).files).toMatchObject([{ path: DAMAGED_PATH }]);
   });
 
-  it('is reported once, although a restart tries it again', async () => {
+  it('is reported once, although a restart retries it', async () => {
     await launchWithEmptyDatabase();
     const { id } = await importRecoveredDraft();
     ({ store } = await launchApp(services));
@@ -220,11 +220,11 @@ describe('a recovered PDF that is damaged', () => {
 
     await store.dispatch(commitDraft(id, saveDraft));
 
-    expect(await listOffer()).toMatchObject([{ estimatedPageCount: 1 }]);
+    expect(await listOfferedFiles()).toMatchObject([{ estimatedPageCount: 1 }]);
   });
 });
 
-it('deletes a refused file that was added to a recovered draft', async () => {
+it('deletes an unreadable file that the user added to a recovered draft', async () => {
   await saveScan([100]);
   await launchWithEmptyDatabase();
   const { id } = await importRecoveredDraft();
@@ -247,7 +247,7 @@ it('offers the pages of a draft whose write was waiting during a recovery', asyn
 
   await runtime.recoverLibrary();
 
-  expect(await listOffer()).toHaveLength(1);
+  expect(await listOfferedFiles()).toHaveLength(1);
 });
 
 describe('a restore after the database is lost', () => {
@@ -262,7 +262,7 @@ describe('a restore after the database is lost', () => {
     restoreBackup = () => restoreBytes({ ...oldPhone, ...runtime }, backupBytes);
   });
 
-  it('leaves on offer only the files that the backup lacks', async () => {
+  it('offers only the files that the backup lacks', async () => {
     const { initiate, select } = recoveryApi.endpoints.listRecoveredFiles;
     await store.dispatch(initiate());
 
@@ -274,7 +274,7 @@ describe('a restore after the database is lost', () => {
     ]);
   });
 
-  it('takes the restored files out of an open recovered draft', async () => {
+  it('removes the restored files from an open recovered draft', async () => {
     const { id } = await importRecoveredDraft();
 
     await restoreBackup();

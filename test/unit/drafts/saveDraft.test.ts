@@ -21,11 +21,11 @@ beforeEach(async () => {
   dependencies = await createTestDependencies();
 });
 
-async function saveAndRead(draft, info) {
+async function saveAndGetDocument(draft, info) {
   return getDocument(dependencies.database, await saveDraft(dependencies, draft, info));
 }
 
-async function saveSeparatelyAndRead(draft, usesFileNames, title) {
+async function saveAndListSeparateDocuments(draft, usesFileNames, title) {
   const info = { ...SHARED_INFO, title };
   const ids = await saveSeparateDocuments(dependencies, draft, info, usesFileNames);
   return Promise.all(ids.map((id) => getDocument(dependencies.database, id)));
@@ -43,7 +43,7 @@ describe('saveDraft', () => {
   it('keeps a single import as the unedited original', async () => {
     const draft = await seedPdfDraft(dependencies);
 
-    const document = await saveAndRead(draft);
+    const document = await saveAndGetDocument(draft);
 
     expect(document).toMatchObject({
       pageCount: 3,
@@ -67,7 +67,7 @@ describe('saveDraft', () => {
   ])('marks an import as edited after a %s', async (type, createFields) => {
     const draft = await seedPdfDraft(dependencies);
 
-    const document = await saveAndRead(
+    const document = await saveAndGetDocument(
       applyEdit(draft, { type, ...createFields(draft.pages[2].id) }),
     );
 
@@ -78,17 +78,23 @@ describe('saveDraft', () => {
     const files = [createImageFile(dependencies)];
     const { draft } = await importFiles(dependencies, files, { source: 'camera' });
 
-    expect(await saveAndRead(draft)).toMatchObject({ sourceType: 'scan', originalPath: null });
+    expect(await saveAndGetDocument(draft)).toMatchObject({
+      sourceType: 'scan',
+      originalPath: null,
+    });
   });
 
   it('gives a mixed document no original', async () => {
     const draft = await seedTwoFileDraft();
 
-    expect(await saveAndRead(draft)).toMatchObject({ sourceType: 'mixed', originalPath: null });
+    expect(await saveAndGetDocument(draft)).toMatchObject({
+      sourceType: 'mixed',
+      originalPath: null,
+    });
   });
 
   it('uses "Scan" and the time as the default title', async () => {
-    const document = await saveAndRead(await seedPdfDraft(dependencies));
+    const document = await saveAndGetDocument(await seedPdfDraft(dependencies));
 
     expect(document).toMatchObject({
       title: expect.stringMatching(/^Scan .*2027/),
@@ -97,7 +103,9 @@ describe('saveDraft', () => {
   });
 
   it('does not mark a typed title as the default', async () => {
-    const document = await saveAndRead(await seedPdfDraft(dependencies), { title: ' Lease ' });
+    const document = await saveAndGetDocument(await seedPdfDraft(dependencies), {
+      title: ' Lease ',
+    });
 
     expect(document).toMatchObject({ title: 'Lease', hasDefaultTitle: false });
   });
@@ -125,7 +133,7 @@ describe('saveDraft', () => {
     const category = await createCategory(dependencies, 'Travel');
     await deleteCategory(dependencies, category.id);
 
-    const document = await saveAndRead(draft, { categoryId: category.id });
+    const document = await saveAndGetDocument(draft, { categoryId: category.id });
 
     expect(document.categoryId).toBeNull();
   });
@@ -155,7 +163,7 @@ describe('saveDraft', () => {
 
 describe('saveSeparateDocuments', () => {
   it('saves each file as an unedited document with a default title', async () => {
-    const documents = await saveSeparatelyAndRead(await seedTwoFileDraft(), false);
+    const documents = await saveAndListSeparateDocuments(await seedTwoFileDraft(), false);
 
     expect(documents).toMatchObject([
       { pageCount: 2, sourceType: 'pdf', isEdited: false, hasDefaultTitle: true },
@@ -164,7 +172,7 @@ describe('saveSeparateDocuments', () => {
   });
 
   it('numbers a typed title', async () => {
-    const documents = await saveSeparatelyAndRead(await seedTwoFileDraft(), false, ' Trip ');
+    const documents = await saveAndListSeparateDocuments(await seedTwoFileDraft(), false, ' Trip ');
 
     expect(documents).toMatchObject([
       { title: 'Trip (1)', hasDefaultTitle: false },
@@ -172,14 +180,18 @@ describe('saveSeparateDocuments', () => {
     ]);
   });
 
-  it('shortens a typed title to make room for its number', async () => {
-    const documents = await saveSeparatelyAndRead(await seedTwoFileDraft(), false, 'a'.repeat(80));
+  it('truncates a typed title so that its number fits', async () => {
+    const documents = await saveAndListSeparateDocuments(
+      await seedTwoFileDraft(),
+      false,
+      'a'.repeat(80),
+    );
 
     expect(documents[1].title).toBe(`${'a'.repeat(75)}… (2)`);
   });
 
   it('uses the file names as titles on request', async () => {
-    const documents = await saveSeparatelyAndRead(await seedTwoFileDraft(), true);
+    const documents = await saveAndListSeparateDocuments(await seedTwoFileDraft(), true);
 
     expect(documents.map((document) => document.title)).toEqual(['Lease', 'Receipt']);
   });
@@ -189,7 +201,7 @@ describe('saveSeparateDocuments', () => {
     const options = { source: 'camera', draft: await seedPdfDraft(dependencies, 1) };
     const { draft } = await importFiles(dependencies, scans, options);
 
-    const documents = await saveSeparatelyAndRead(draft, true);
+    const documents = await saveAndListSeparateDocuments(draft, true);
 
     expect(documents.map((document) => document.pageCount)).toEqual([1, 1, 1]);
   });
@@ -201,7 +213,7 @@ describe('getFileTitle', () => {
     [`${'a'.repeat(100)}.pdf`, 'a'.repeat(80)],
     [' .pdf', null],
     ['\u200b.pdf', null],
-  ])('turns the name %j into %j', async (name, expectedTitle) => {
+  ])('converts the name %j to %j', async (name, expectedTitle) => {
     const draft = await seedPdfDraft(dependencies, 1, name);
 
     expect(getFileTitle(draft, draft.pages)).toBe(expectedTitle);

@@ -7,7 +7,7 @@ import { saveDraft } from '@/lib/features/drafts/saveDraft';
 import { DocumentDeletedError, savePageEdits } from '@/lib/features/drafts/savePageEdits';
 import { ensureVariant } from '@/lib/features/pages/pageFiles';
 import { getPage, listPages } from '@/lib/features/pages/pageRows';
-import { createImageFile, seedPdfDraft, storeEdits } from '@/test/support/drafts';
+import { createImageFile, listIds, seedPdfDraft, storeEdits } from '@/test/support/drafts';
 import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
 import { seedDocument } from '@/test/support/seedDocument';
 import { expectNoStrayOrMissingFile } from '@/test/support/storeConsistency';
@@ -52,7 +52,7 @@ it('reorders pages without recognition or image encoding', async () => {
   expect(transformImage).not.toHaveBeenCalled();
 });
 
-it('sends only the rotated page back to recognition', async () => {
+it('queues only the rotated page for recognition', async () => {
   const draft = await createEditedDraft({ type: 'rotate', pageIds: [pages[1].id] });
 
   await savePageEdits(dependencies, draft);
@@ -75,6 +75,18 @@ it('keeps text that recognition stored while the draft was open', async () => {
   expect(await getPage(dependencies.database, pages[2].id)).toMatchObject({ ocrText: 'late' });
 });
 
+it('keeps a page that was added to the document while the draft was open', async () => {
+  const draft = await createEditDraft(dependencies, document.id);
+  const concurrentDraft = await addImage(await createEditedDraft());
+  await savePageEdits(dependencies, concurrentDraft);
+
+  await savePageEdits(dependencies, { ...draft, pages: draft.pages.slice(1) });
+
+  expect(listIds(await listPages(dependencies.database, document.id))).toEqual(
+    listIds(concurrentDraft.pages.slice(1)),
+  );
+});
+
 it('updates the page count, source type and time after a page is added', async () => {
   const draft = await addImage(await createEditedDraft());
   dependencies.clock.advance(5000);
@@ -88,7 +100,7 @@ it('updates the page count, source type and time after a page is added', async (
   });
 });
 
-it('leaves the document untouched if the edits cancel out', async () => {
+it('leaves the document unchanged if the edits cancel out', async () => {
   const draft = await createEditedDraft(
     ...Array(4).fill({ type: 'rotate', pageIds: [pages[0].id] }),
   );

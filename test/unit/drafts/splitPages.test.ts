@@ -34,7 +34,7 @@ async function seedDraft(dependencies, pages = PAGES) {
   return createEditDraft(dependencies, document.id);
 }
 
-function splitAt(dependencies, draft, pageIndexes) {
+function splitPagesAt(dependencies, draft, pageIndexes) {
   const pageIds = pageIndexes.map((index) => draft.pages[index].id);
   return splitPages(dependencies, draft, pageIds, INFO);
 }
@@ -53,26 +53,26 @@ describe('splitPages', () => {
   it('moves the pages in document order, and renumbers the rest', async () => {
     const draft = await seedDraft(dependencies);
 
-    const newId = await splitAt(dependencies, draft, [2, 0]);
+    const newId = await splitPagesAt(dependencies, draft, [2, 0]);
 
     expect(await listTexts(dependencies, newId)).toEqual(['0 alpha', '1 charlie']);
     expect(await listTexts(dependencies, draft.documentId)).toEqual(['0 bravo']);
   });
 
   it.each([
-    ['gives the moved pages the reminder of a read expiry', false, 30],
-    ['leaves the reminder of a manual expiry behind', true, null],
+    ['gives the moved pages the reminder of an extracted expiry', false, 30],
+    ['does not copy the reminder of a manual expiry', true, null],
   ])('%s', async (_name, isExpiryManual, reminderDayCount) => {
     const draft = await seedDraft(dependencies);
     await seedDetails(dependencies, draft.documentId, { isExpiryManual, reminderDayCount: 30 });
 
-    const newId = await splitAt(dependencies, draft, [0]);
+    const newId = await splitPagesAt(dependencies, draft, [0]);
 
     expect(await getDetails(dependencies.database, newId)).toMatchObject({ reminderDayCount });
   });
 
   it('keeps a moved page’s codes, and queues no recognition', async () => {
-    const newId = await splitAt(dependencies, await seedDraft(dependencies), [1]);
+    const newId = await splitPagesAt(dependencies, await seedDraft(dependencies), [1]);
 
     expect(await listCodes(dependencies.database, newId)).toMatchObject([{ value: 'bravo code' }]);
     expect(await listPages(dependencies.database, newId)).toMatchObject([
@@ -81,7 +81,7 @@ describe('splitPages', () => {
   });
 
   it('finds a moved page under the new document only', async () => {
-    await splitAt(dependencies, await seedDraft(dependencies), [1]);
+    await splitPagesAt(dependencies, await seedDraft(dependencies), [1]);
 
     expect(await searchTitles(dependencies, 'bravo')).toEqual(['Annex']);
   });
@@ -89,7 +89,7 @@ describe('splitPages', () => {
   it('restarts a code scan that began under the old document', async () => {
     const draft = await seedDraft(dependencies, [{}, { codeScanStatus: 'running' }]);
 
-    const newId = await splitAt(dependencies, draft, [1]);
+    const newId = await splitPagesAt(dependencies, draft, [1]);
 
     const [page] = await listPages(dependencies.database, newId);
     expect(page.codeScanStatus).toBe('pending');
@@ -97,7 +97,7 @@ describe('splitPages', () => {
 
   it('keeps a moved page’s files when the old document is deleted', async () => {
     const draft = await seedDraft(dependencies);
-    await splitAt(dependencies, draft, [1]);
+    await splitPagesAt(dependencies, draft, [1]);
 
     await deleteDocuments(dependencies, [draft.documentId]);
 
@@ -108,7 +108,7 @@ describe('splitPages', () => {
     const { database } = dependencies;
     const oldId = await saveDraft(dependencies, await seedPdfDraft(dependencies));
 
-    const newId = await splitAt(dependencies, await createEditDraft(dependencies, oldId), [1]);
+    const newId = await splitPagesAt(dependencies, await createEditDraft(dependencies, oldId), [1]);
 
     expect(await getDocument(database, newId)).toMatchObject({ originalPath: null, pageCount: 1 });
     expect(await getDocument(database, oldId)).toMatchObject({ isEdited: true, pageCount: 2 });
@@ -120,23 +120,23 @@ describe('splitPages', () => {
       draft: await createEditDraft(dependencies, oldId),
     });
 
-    const newId = await splitAt(dependencies, draft, [0]);
+    const newId = await splitPagesAt(dependencies, draft, [0]);
 
     const { originalPath } = await getDocument(dependencies.database, newId);
     expect(await dependencies.fileStore.exists(originalPath)).toBe(true);
   });
 
-  it('refuses to move every page', async () => {
+  it('rejects a split that moves every page', async () => {
     const draft = await seedDraft(dependencies);
 
-    await expect(splitAt(dependencies, draft, [0, 1, 2])).rejects.toThrow('3 of 3 pages');
+    await expect(splitPagesAt(dependencies, draft, [0, 1, 2])).rejects.toThrow('3 of 3 pages');
   });
 
   it('keeps the new document through a restore of an older backup', async () => {
     const draft = await seedDraft(dependencies);
     const backup = await exportBytes(dependencies);
     dependencies.clock.advance(1000);
-    const newId = await splitAt(dependencies, draft, [1]);
+    const newId = await splitPagesAt(dependencies, draft, [1]);
 
     await restoreBytes(dependencies, backup, { resolveConflicts: async () => 'useBackup' });
 
@@ -145,11 +145,11 @@ describe('splitPages', () => {
   });
 });
 
-it('takes a moved page and its code off the watch', async () => {
+it('removes a moved page and its code from the watch', async () => {
   const context = await setUpSyncedItem({ pages: PAGES });
   const draft = await createEditDraft(context.dependencies, context.documentId);
 
-  await splitAt(context.dependencies, draft, [1]);
+  await splitPagesAt(context.dependencies, draft, [1]);
   await context.deliverAll();
 
   const item = await context.getItem();
@@ -165,15 +165,18 @@ it.each(FAULT_KINDS)('splits with the other edits or not at all, with %s', async
       const draft = await storeEdits(dependencies, editDraft, [edit]);
       return { draft, oldSnapshot: await readLibrarySnapshot(dependencies) };
     },
-    act: (dependencies, { draft }) => splitAt(dependencies, draft, [0]),
+    act: (dependencies, { draft }) => splitPagesAt(dependencies, draft, [0]),
     async assert(dependencies, { draft, oldSnapshot }, { error }) {
       await deleteOrphanedFiles(dependencies);
       await expectNoStrayOrMissingFile(dependencies);
       await expectCurrentSearchIndex(dependencies);
       expect(await listDrafts(dependencies.database)).toHaveLength(error ? 1 : 0);
-      if (error) return expect(await readLibrarySnapshot(dependencies)).toEqual(oldSnapshot);
-      expect(await listTexts(dependencies, draft.id)).toEqual(['0 bravo']);
-      expect(await listTexts(dependencies, draft.documentId)).toEqual(['0 charlie']);
+      if (error) {
+        expect(await readLibrarySnapshot(dependencies)).toEqual(oldSnapshot);
+      } else {
+        expect(await listTexts(dependencies, draft.id)).toEqual(['0 bravo']);
+        expect(await listTexts(dependencies, draft.documentId)).toEqual(['0 charlie']);
+      }
     },
   });
 

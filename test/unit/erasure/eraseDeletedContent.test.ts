@@ -95,13 +95,11 @@ describe('leaves no byte', () => {
     const createNumber = (index) => String(4111_0000_0000_0000n + BigInt(index) * 7919n);
     const documents = [];
     for (let index = 0; index < 200; index++) {
-      const neighbors = Array.from({ length: 60 }, (_, offset) =>
-        createNumber(index * 60 + offset),
-      );
+      const numbers = Array.from({ length: 60 }, (_, offset) => createNumber(index * 60 + offset));
       const { document } = await seedDocument(dependencies, {
-        pages: [{ text: neighbors.join(' ') }],
+        pages: [{ text: numbers.join(' ') }],
       });
-      documents.push({ id: document.id, numbers: neighbors });
+      documents.push({ id: document.id, numbers });
     }
     const deletedDocuments = documents.filter((_, index) => index % 2 === 0);
     for (const { id } of deletedDocuments) await deleteDocuments(dependencies, [id]);
@@ -121,7 +119,7 @@ describe('leaves no byte', () => {
   });
 });
 
-it('requests no erasure for a note that was only added to', async () => {
+it('requests no erasure for a note that was only extended', async () => {
   const dependencies = await createTestDependencies();
   const { document } = await seedDocument(dependencies, { notes: 'Paid' });
 
@@ -171,7 +169,7 @@ describe('with a write between two batches of the index', () => {
   });
 });
 
-it('leaves an index that follows later deletions', async () => {
+it('leaves an index that later deletions still update', async () => {
   const dependencies = await createTestDependencies();
   const { document } = await seedDocument(dependencies, { pages: [{ text: 'Zeppelin' }] });
   await seedAndDeleteDocument(dependencies);

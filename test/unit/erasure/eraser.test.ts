@@ -25,7 +25,7 @@ async function startAndDeleteDocument() {
   await eraser.waitUntilIdle();
 }
 
-async function passDelay() {
+async function advancePastErasureDelay() {
   dependencies.clock.advance(MIN_ERASURE_DELAY_MS);
   await eraser.waitUntilIdle();
 }
@@ -33,12 +33,12 @@ async function passDelay() {
 it('erases a deleted document after the delay', async () => {
   await startAndDeleteDocument();
 
-  await passDelay();
+  await advancePastErasureDelay();
 
   expect(isTextInDatabase(dependencies, NOTES)).toBe(false);
 });
 
-it('erases at once when the app goes to the background', async () => {
+it('erases immediately when the app goes to the background', async () => {
   await startAndDeleteDocument();
 
   dependencies.appLifecycle.emit('background');
@@ -52,7 +52,7 @@ it('erases what was deleted before the launch', async () => {
 
   await eraser.start();
   await eraser.waitUntilIdle();
-  await passDelay();
+  await advancePastErasureDelay();
 
   expect(isTextInDatabase(dependencies, NOTES)).toBe(false);
 });
@@ -72,7 +72,7 @@ it('does not vacuum while a picker is open', async () => {
   await startAndDeleteDocument();
   void eraser.pauseDuring(() => new Promise(() => {}));
 
-  await passDelay();
+  await advancePastErasureDelay();
 
   expect(vacuum).not.toHaveBeenCalled();
 });
@@ -80,7 +80,7 @@ it('does not vacuum while a picker is open', async () => {
 it('erases once the picker has closed', async () => {
   await startAndDeleteDocument();
 
-  await eraser.pauseDuring(passDelay);
+  await eraser.pauseDuring(advancePastErasureDelay);
   await eraser.waitUntilIdle();
 
   expect(isTextInDatabase(dependencies, NOTES)).toBe(false);
@@ -91,7 +91,7 @@ it('erases after a restart, although a picker never settled', async () => {
   await eraser.stop();
   await startAndDeleteDocument();
 
-  await passDelay();
+  await advancePastErasureDelay();
 
   expect(isTextInDatabase(dependencies, NOTES)).toBe(false);
 });

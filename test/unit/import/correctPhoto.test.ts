@@ -33,25 +33,25 @@ it('straightens and cleans a photo of paper', async () => {
   expect(draft.pages).toMatchObject([{ corners, filter: 'clean' }]);
 });
 
-it('leaves a photo whole when the detector is not confident', async () => {
+it('does not edit a photo when the detector is not confident', async () => {
   const draft = await importImage({ paper: { corners, isConfident: false } });
 
   expect(draft.pages).toMatchObject([NO_EDITS]);
 });
 
-it('leaves a page of the system scanner alone', async () => {
+it('does not edit a page of the system scanner', async () => {
   const draft = await importImage(PAPER_PHOTO, { source: 'camera' });
 
   expect(draft.pages).toMatchObject([NO_EDITS]);
 });
 
-it('leaves a PDF page alone', async () => {
+it('does not edit a PDF page', async () => {
   const { draft } = await importFiles(dependencies, [createPdfFile(dependencies, [PAPER_PHOTO])]);
 
   expect(draft.pages).toMatchObject([NO_EDITS]);
 });
 
-it('leaves a recovered page alone', async () => {
+it('does not edit a recovered page', async () => {
   const draft = await importImage();
   const file = { ...draft.files[0], id: 'recovered-file', pageCount: null, importedPageCount: 0 };
   await dependencies.database.runTransaction((transaction) =>
@@ -67,7 +67,7 @@ it('leaves a recovered page alone', async () => {
 it.each([
   ['the detector', 'cornerDetector', 'detectCorners'],
   ['the straightened thumbnail', 'imageProcessor', 'transformImage'],
-])('imports the whole photo when %s fails', async (_description, service, method) => {
+])('imports the unedited photo when %s fails', async (_description, service, method) => {
   jest.spyOn(dependencies[service], method).mockRejectedValueOnce(new Error('Out of memory'));
 
   const draft = await importImage();
@@ -80,7 +80,7 @@ it('saves a corrected photo as an edited document', async () => {
 });
 
 describe('Undo', () => {
-  it('restores the whole photo in a draft that was read back from the database', async () => {
+  it('restores the unedited photo in a draft that was read back from the database', async () => {
     await importImage();
     const [storedDraft] = await listDrafts(dependencies.database);
 

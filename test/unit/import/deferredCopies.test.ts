@@ -13,7 +13,10 @@ beforeEach(async () => {
   dependencies = await createTestDependencies();
 });
 
-/** Returns a file as Android's picker does: nothing is at its URI before `deferredCopy.write`. */
+/**
+ * Returns the file `name` as Android's picker does: `bytes` reach its URI only on
+ * `deferredCopy.write`.
+ */
 function createDeferredFile(name, bytes = encodeFakePdf({ pages: [{}] })) {
   const path = `picked/${name}`;
   const write = jest.fn(() => dependencies.fileStore.writeBytes(path, bytes));
@@ -21,7 +24,7 @@ function createDeferredFile(name, bytes = encodeFakePdf({ pages: [{}] })) {
   return { uri: dependencies.fileStore.getUri(path), name, deferredCopy };
 }
 
-it('imports the rest of a batch, and names the file that cannot be read', async () => {
+it('imports the rest of a batch, and reports the file that cannot be read', async () => {
   const files = ['first.pdf', 'offline.pdf', 'last.pdf'].map((name) => createDeferredFile(name));
   files[1].deferredCopy.write.mockRejectedValue(new Error('The provider is offline'));
 
@@ -31,7 +34,7 @@ it('imports the rest of a batch, and names the file that cannot be read', async 
   expect(draft.failures).toEqual([{ fileName: 'offline.pdf', cause: 'unavailable' }]);
 });
 
-it('refuses a file over the size limit without copying it', async () => {
+it('rejects a file over the size limit without copying it', async () => {
   const file = createDeferredFile('huge.pdf');
   file.deferredCopy.byteCount = MAX_FILE_BYTE_COUNT + 1;
 
@@ -41,7 +44,7 @@ it('refuses a file over the size limit without copying it', async () => {
   expect(file.deferredCopy.write).not.toHaveBeenCalled();
 });
 
-it('names a file whose copy does not fit', async () => {
+it('reports a file whose copy fails on full storage', async () => {
   const file = createDeferredFile('lease.pdf');
   file.deferredCopy.write.mockRejectedValue(new StorageFullError(1, 0));
 
@@ -50,7 +53,7 @@ it('names a file whose copy does not fit', async () => {
   expect(draft.failures).toEqual([{ fileName: 'lease.pdf', cause: 'storageFull' }]);
 });
 
-it('restores a backup that has yet to be copied', async () => {
+it('restores a backup with a deferred copy', async () => {
   const oldPhone = await createTestDependencies();
   await seedDocument(oldPhone, { title: 'Lease' });
   const file = createDeferredFile('backup.zip', await exportBytes(oldPhone));

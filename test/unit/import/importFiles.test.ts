@@ -100,13 +100,13 @@ describe('failures', () => {
     ['a video', encodeBox('ftyp', Buffer.from('mp42'), Buffer.alloc(4)), 'unsupported'],
     ['a truncated PDF', ONE_PAGE_PDF.subarray(0, 12), 'damaged'],
     ['a PDF without pages', encodeFakePdf({ pages: [] }), 'damaged'],
-    ['a JPEG cut inside its header', encodeFakeImage().subarray(0, 6), 'damaged'],
+    ['a JPEG truncated inside its header', encodeFakeImage().subarray(0, 6), 'damaged'],
     ['a PNG that does not decode', IMAGE_HEADERS.png, 'damaged'],
     ['a HEIC image that does not decode', IMAGE_HEADERS.heic, 'undecodable'],
     ['a locked PDF', encodeFakePdf({ pages: [{}], isLocked: true }), 'password'],
     ['a PDF of 201 pages', encodeFakePdf({ pages: Array(201).fill({}) }), 'tooManyPages'],
     ['a 201-megapixel image', encodeFakeImage({ width: 20_100, height: 10_000 }), 'tooManyPixels'],
-  ])('refuses %s and stores nothing', async (_description, bytes, cause) => {
+  ])('rejects %s and stores nothing', async (_description, bytes, cause) => {
     const { failures } = await importBytes('input.pdf', bytes);
 
     expect(failures).toEqual([{ fileName: 'input.pdf', cause }]);
@@ -147,7 +147,7 @@ describe('failures', () => {
     expect(getImageSize).not.toHaveBeenCalled();
   });
 
-  it('imports the other files of a batch', async () => {
+  it('imports the other files of a batch with a locked PDF', async () => {
     const files = [
       createImageFile(dependencies, {}, 'first.jpg'),
       createLockedPdfFile(dependencies),
@@ -208,7 +208,7 @@ describe('pages', () => {
     ['10 letter pages at 300 dpi', 10, { width: 612, height: 792 }, [2550, 3300]],
     ['11 letter pages at 200 dpi', 11, { width: 612, height: 792 }, [1700, 2200]],
     ['a poster at 9 megapixels', 1, { width: 7200, height: 7200 }, [3000, 3000]],
-    ['a till roll at 16,000 pixels', 1, { width: 144, height: 14_400 }, [160, 16_000]],
+    ['a long receipt at 16,000 pixels', 1, { width: 144, height: 14_400 }, [160, 16_000]],
   ])('renders %s', async (_description, pageCount, pointSize, [sourceWidth, sourceHeight]) => {
     const file = createPdfFile(dependencies, Array(pageCount).fill(pointSize));
 
@@ -227,11 +227,16 @@ describe('pages', () => {
   });
 
   it('imports a page whose text layer cannot be read', async () => {
-    overridePdf(dependencies, () => ({ getPageText: () => Promise.reject(new Error('Bad font')) }));
+    overridePdf(dependencies, () => ({
+      getPageContent: () => Promise.reject(new Error('Bad font')),
+    }));
+    const file = createPdfFile(dependencies, [{ embeddedText: 'Gate 12' }]);
 
-    const { draft } = await importFiles(dependencies, [createPdfFile(dependencies)]);
+    const { draft } = await importFiles(dependencies, [file]);
 
     expect(draft.pages).toHaveLength(1);
+    const { textLayer } = await getPageContent(dependencies.database, draft.pages[0].id);
+    expect(textLayer.embeddedText).toBe('');
   });
 
   it('stores each page before it renders the next', async () => {

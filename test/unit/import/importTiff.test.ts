@@ -29,17 +29,17 @@ it.each([
   ['a page without a resolution', { width: 1653, height: 1167 }, [1653, 1167]],
   ['a fax', { width: 1728, height: 1100, horizontalDpi: 204, verticalDpi: 98 }, [1728, 2290]],
   [
-    'a turned fax',
+    'a rotated fax',
     { width: 1100, height: 1728, horizontalDpi: 98, verticalDpi: 204 },
     [2290, 1728],
   ],
   [
-    'a wrong resolution',
+    'a page with an invalid resolution',
     { width: 800, height: 600, horizontalDpi: 300, verticalDpi: 1 },
     [800, 600],
   ],
   ['a 144-megapixel page', { width: 12_000, height: 12_000 }, [3000, 3000]],
-])('sizes %s', async (_description, page, expectedSize) => {
+])('computes the size of %s', async (_description, page, expectedSize) => {
   const { draft } = await importBytes(encodeFakeTiff([page]));
 
   expect([draft.pages[0].sourceWidth, draft.pages[0].sourceHeight]).toEqual(expectedSize);
@@ -50,7 +50,7 @@ it.each([
   ['a huge last page', encodeFakeTiff([{}, { width: 20_100, height: 10_000 }]), 'tooManyPixels'],
   ['no page', encodeFakeTiff([]), 'damaged'],
   ['only a header', Buffer.from('II*\0'), 'damaged'],
-])('refuses a TIFF with %s before it decodes a page', async (_description, bytes, cause) => {
+])('rejects a TIFF with %s before it decodes a page', async (_description, bytes, cause) => {
   const renderPage = jest.spyOn(dependencies.imageProcessor.tiffDecoder, 'renderPage');
 
   const { failures } = await importBytes(bytes);
@@ -60,7 +60,7 @@ it.each([
   expect(listStoredFiles(dependencies)).toEqual([]);
 });
 
-it('offers a TIFF that lost its rows once, in place of its pages', async () => {
+it('offers a TIFF that lost its rows once, instead of its pages', async () => {
   const { draft } = await importBytes(encodeFakeTiff([{}, {}]));
   await dependencies.database.runTransaction((transaction) =>
     transaction.execute('DELETE FROM drafts; DELETE FROM file_deletions'),
@@ -71,7 +71,7 @@ it('offers a TIFF that lost its rows once, in place of its pages', async () => {
   expect(files).toMatchObject([{ path: draft.files[0].path, estimatedPageCount: 2 }]);
 });
 
-it('names the format where it cannot be decoded', async () => {
+it('names the format in the message if the platform has no TIFF decoder', async () => {
   delete dependencies.imageProcessor.tiffDecoder;
 
   const { failures } = await importBytes(encodeFakeTiff([{}]));

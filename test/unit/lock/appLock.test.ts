@@ -11,7 +11,7 @@ async function launchWithLock() {
   return { ...dependencies, appLock: await createAppLock(dependencies) };
 }
 
-it('is off by default', async () => {
+it('is disabled by default', async () => {
   const dependencies = await createTestDependencies();
   const appLock = await createAppLock(dependencies);
 
@@ -44,7 +44,7 @@ it.each([
   expect(appLock.getState().status).toBe(expectedStatus);
 });
 
-it('asks again on return from the background', async () => {
+it('authenticates again on return from the background', async () => {
   const { appLock, appLifecycle, authenticator } = await launchWithLock();
   await appLock.unlock();
 
@@ -64,7 +64,7 @@ it('covers the content while the app is inactive', async () => {
   expect(appLock.getState().status).toBe('covered');
 });
 
-it('does not ask again when a cancelled prompt returns the focus', async () => {
+it('does not authenticate again when a cancelled prompt returns the focus', async () => {
   const { appLock, appLifecycle, authenticator } = await launchWithLock();
   authenticator.authenticate.mockImplementation(async () => {
     appLifecycle.emit('background');
@@ -77,13 +77,13 @@ it('does not ask again when a cancelled prompt returns the focus', async () => {
   expect(authenticator.authenticate).toHaveBeenCalledTimes(1);
 });
 
-it('turns on the system cover for the app switcher', async () => {
+it('enables the system cover for the app switcher', async () => {
   const { appSwitcherCover } = await launchWithLock();
 
   expect(appSwitcherCover.setEnabled).toHaveBeenLastCalledWith(true);
 });
 
-it('stays on when authentication to turn it off fails', async () => {
+it('stays enabled when the authentication to disable it fails', async () => {
   const { appLock, authenticator } = await launchWithLock();
   authenticator.authenticate.mockResolvedValue('failed');
 
@@ -92,7 +92,7 @@ it('stays on when authentication to turn it off fails', async () => {
   expect(appLock.getState().isEnabled).toBe(true);
 });
 
-it('locks when the owner leaves the app during the prompt to turn it off', async () => {
+it('locks when the app enters the background during the prompt to disable it', async () => {
   const { appLock, appLifecycle, authenticator } = await launchWithLock();
   await appLock.unlock();
   authenticator.authenticate.mockImplementation(async () => {
@@ -105,7 +105,7 @@ it('locks when the owner leaves the app during the prompt to turn it off', async
   expect(appLock.getState().status).toBe('locked');
 });
 
-it('turns on the system cover again at each unlock', async () => {
+it('enables the system cover again at each unlock', async () => {
   const { appLock, appSwitcherCover } = await launchWithLock();
   appSwitcherCover.setEnabled.mockClear();
 
@@ -125,15 +125,23 @@ it('uncovers the content when Delete All Data finishes while the app is inactive
   expect(appLock.getState().status).toBe('unlocked');
 });
 
-it('holds the share sheet until the app is unlocked', async () => {
+it('does not present the share sheet while the app is locked', async () => {
   const services = await launchWithLock();
   const runtime = await createRuntime(services);
-  const sharing = runtime.shareSheet.shareFile('file:///backup.zip', 'application/zip');
+
+  void runtime.shareSheet.shareFile('file:///backup.zip', 'application/zip');
   await yieldToEventLoop(services.clock);
+
   expect(services.shareSheet.shareFile).not.toHaveBeenCalled();
+});
+
+it('presents a pending share sheet when the app is unlocked', async () => {
+  const services = await launchWithLock();
+  const runtime = await createRuntime(services);
+  const sharePromise = runtime.shareSheet.shareFile('file:///backup.zip', 'application/zip');
 
   await runtime.appLock.unlock();
-  await sharing;
+  await sharePromise;
 
   expect(services.shareSheet.shareFile).toHaveBeenCalledTimes(1);
 });

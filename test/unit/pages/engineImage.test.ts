@@ -15,7 +15,10 @@ function createExifHeader(byteOrder, orientation) {
   return `ffd8ffe1001e457869660000${tiff}ffc00011080010001003`;
 }
 
-/** Returns how the engine's image was made: the transform, or null if it is the source itself. */
+/**
+ * Returns the transform that `withEngineImage` applies to a page with `pageFields` whose file
+ * starts with `headerHex`, or null if it reads the source directly.
+ */
 async function getEngineTransform({ headerHex = '', ...pageFields }) {
   const dependencies = await createTestDependencies();
   const [page] = (await seedDocument(dependencies, { pages: [pageFields] })).pages;
@@ -31,7 +34,7 @@ it.each([
   ['a JPEG without EXIF', {}],
   ['an upright big-endian JPEG', { headerHex: createExifHeader('MM', '01') }],
   ['an upright little-endian JPEG', { headerHex: createExifHeader('II', '01') }],
-])('reads %s in place', async (_description, page) => {
+])('reads %s without a copy', async (_description, page) => {
   expect(await getEngineTransform(page)).toBeNull();
 });
 

@@ -13,8 +13,11 @@ function createCorners(...values) {
 
 const TILTED_PAGE = { ...PAGE, corners: createCorners(600, 400, 2500, 500, 2800, 3600, 200, 3500) };
 
-/** Projects an A4 sheet that is tilted about both axes, in degrees. */
-function photographSheet(pitch, yaw, focalLength) {
+/**
+ * Returns the corners of an A4 sheet at `pitch` and `yaw` degrees, projected with `focalLength`
+ * pixels.
+ */
+function projectSheet(pitch, yaw, focalLength) {
   const [pitchRadians, yawRadians] = [pitch, yaw].map((angle) => (angle * Math.PI) / 180);
   return createCorners(-105, -148.5, 105, -148.5, 105, 148.5, -105, 148.5).map(({ x, y }) => {
     const pitchDepth = y * Math.sin(pitchRadians);
@@ -32,7 +35,7 @@ it.each([
   [{ corners: TILTED_PAGE.corners }, true],
   [{ filter: 'gray' }, true],
   [{ isRotationManual: true }, false],
-])('tells whether a page with %j is edited', (edits, expected) => {
+])('classifies a page with %j as edited: %s', (edits, expected) => {
   expect(isPageEdited({ ...PAGE, ...edits })).toBe(expected);
 });
 
@@ -44,7 +47,7 @@ it.each([
   ['nearly triangular', createCorners(0, 0, 900, 0, 460, 460, 0, 900), false],
   ['tiny', createCorners(0, 0, 90, 0, 90, 90, 0, 90), false],
   ['outside', createCorners(0, 0, 3001, 0, 900, 900, 0, 900), false],
-])('tells whether a %s quadrilateral is valid', (_, corners, expected) => {
+])('validates a quadrilateral that is %s', (_, corners, expected) => {
   expect(isValidQuadrilateral(corners, SOURCE_SIZE)).toBe(expected);
 });
 
@@ -54,11 +57,11 @@ it.each([
   [35, 20, 3000],
   [-30, 30, 7000],
 ])(
-  'gives A4 its proportions at a pitch of %i and a yaw of %i degrees',
+  'recovers the aspect ratio of A4 at a pitch of %i and a yaw of %i degrees',
   (pitch, yaw, focalLength) => {
     const { width, height } = getEditedSize({
       ...PAGE,
-      corners: photographSheet(pitch, yaw, focalLength),
+      corners: projectSheet(pitch, yaw, focalLength),
     });
 
     expect(height / width).toBeCloseTo(Math.SQRT2, 1);
@@ -79,7 +82,7 @@ it('maps the top left of a rotated page to the bottom left corner in the source'
   expect(point).toEqual({ x: expect.closeTo(200 / 3000), y: expect.closeTo(3500 / 4000) });
 });
 
-it('keeps the corners of a rotated page that is cropped to all of itself', () => {
+it('keeps the corners of a rotated page that is cropped to its full size', () => {
   const page = { ...TILTED_PAGE, rotation: 270 };
 
   expect(cropPage(page, { x: 0, y: 0, ...getEditedSize(page) })).toEqual(page);

@@ -36,30 +36,33 @@ beforeEach(async () => {
   }));
 });
 
-describe.each(Object.entries(DAMAGES))('with a database that is %s', (_, damage) => {
-  beforeEach(() => damage(dependencies));
+describe.each(Object.entries(DAMAGES))(
+  'with a database that is %s',
+  (_description, damageDatabase) => {
+    beforeEach(() => damageDatabase(dependencies));
 
-  it('classifies a failed read as damage', async () => {
-    const error = await getDocument(dependencies.database, document.id).catch((reason) => reason);
+    it('classifies a failed read as damage', async () => {
+      const error = await getDocument(dependencies.database, document.id).catch((reason) => reason);
 
-    expect(isDatabaseDamagedError(error)).toBe(true);
-  });
+      expect(isDatabaseDamagedError(error)).toBe(true);
+    });
 
-  it('keeps every source file through the next launch', async () => {
-    await recoverLibrary(dependencies);
-    await deleteOrphanedFiles(dependencies);
+    it('keeps every source file through the next launch', async () => {
+      await recoverLibrary(dependencies);
+      await deleteOrphanedFiles(dependencies);
 
-    expect(await dependencies.fileStore.list('sources')).toHaveLength(pages.length);
-  });
+      expect(await dependencies.fileStore.list('sources')).toHaveLength(pages.length);
+    });
 
-  it('leaves a database that takes new documents', async () => {
-    await recoverLibrary(dependencies);
+    it('leaves a database that accepts new documents', async () => {
+      await recoverLibrary(dependencies);
 
-    await seedDocument(dependencies, { title: 'Passport' });
+      await seedDocument(dependencies, { title: 'Passport' });
 
-    expect(await searchTitles(dependencies, 'passport')).toEqual(['Passport']);
-  });
-});
+      expect(await searchTitles(dependencies, 'passport')).toEqual(['Passport']);
+    });
+  },
+);
 
 it('seeks no row of a table whose schema is lost', async () => {
   const { sqlDriver } = dependencies;
@@ -78,7 +81,7 @@ it.each([
   'documents_by_created',
   'document_counts',
   'drafts',
-])('salvages the whole library if %s is damaged', async (name) => {
+])('salvages the entire library if %s is damaged', async (name) => {
   const snapshot = await readLibrarySnapshot(dependencies);
   await zeroRootPage(dependencies, name);
 
@@ -146,7 +149,7 @@ it('salvages a version 1 library', async () => {
   expect(await recoverLibrary(services)).toBe(expected.library.documents.length);
 });
 
-it('sets the damaged file aside', async () => {
+it('moves the damaged file to damaged-databases', async () => {
   await zeroRootPage(dependencies, 'documents');
   const damagedByteCount = dependencies.sqlDriver.exportBytes().length;
 
@@ -155,7 +158,7 @@ it('sets the damaged file aside', async () => {
   expect(await dependencies.fileStore.getByteCount('damaged-databases')).toBe(damagedByteCount);
 });
 
-it('deletes that file when a document that it holds is deleted permanently', async () => {
+it('deletes the damaged file when a document that it holds is deleted permanently', async () => {
   await recoverLibrary(dependencies);
 
   await deleteDocuments(dependencies, [document.id]);
@@ -163,7 +166,7 @@ it('deletes that file when a document that it holds is deleted permanently', asy
   expect(await dependencies.fileStore.exists('damaged-databases')).toBe(false);
 });
 
-it('deletes that file when a note that it holds is cleared', async () => {
+it('deletes the damaged file when a note that it holds is cleared', async () => {
   await recoverLibrary(dependencies);
 
   await updateDocuments(dependencies, [document.id], { notes: '' });
@@ -175,16 +178,19 @@ it('deletes that file when a note that it holds is cleared', async () => {
 it.each([
   ['renamed', () => renameCategory(dependencies, document.categoryId, 'Flat')],
   ['deleted', () => deleteCategory(dependencies, document.categoryId)],
-])('deletes that file when a category that it holds is %s', async (_description, removeName) => {
-  await recoverLibrary(dependencies);
+])(
+  'deletes the damaged file when a category that it holds is %s',
+  async (_description, removeName) => {
+    await recoverLibrary(dependencies);
 
-  await removeName();
-  await deleteOrphanedFiles(dependencies);
+    await removeName();
+    await deleteOrphanedFiles(dependencies);
 
-  expect(await dependencies.fileStore.exists('damaged-databases')).toBe(false);
-});
+    expect(await dependencies.fileStore.exists('damaged-databases')).toBe(false);
+  },
+);
 
-it('changes nothing on a full phone', async () => {
+it('changes nothing on full storage', async () => {
   const bytesBefore = dependencies.sqlDriver.exportBytes();
   jest
     .spyOn(dependencies.databaseFiles, 'createReplacement')

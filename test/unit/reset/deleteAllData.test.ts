@@ -27,7 +27,7 @@ async function readState(dependencies) {
   };
 }
 
-async function fillLibrary(dependencies) {
+async function seedLibrary(dependencies) {
   const category = await createCategory(dependencies, 'Zanzibar');
   await seedDocument(dependencies, {
     categoryId: category.id,
@@ -40,7 +40,7 @@ async function fillLibrary(dependencies) {
 
 it('leaves no word of the content in the database', async () => {
   const dependencies = await createTestDependencies();
-  await fillLibrary(dependencies);
+  await seedLibrary(dependencies);
 
   await deleteAllData(dependencies);
 
@@ -51,7 +51,7 @@ it('leaves no word of the content in the database', async () => {
 
 it('leaves no file', async () => {
   const dependencies = await createTestDependencies();
-  await fillLibrary(dependencies);
+  await seedLibrary(dependencies);
 
   await deleteAllData(dependencies);
 
@@ -60,14 +60,14 @@ it('leaves no file', async () => {
 
 it('resets the settings', async () => {
   const dependencies = await createTestDependencies();
-  await fillLibrary(dependencies);
+  await seedLibrary(dependencies);
 
   await deleteAllData(dependencies);
 
   expect(await getSettings(dependencies)).toEqual(DEFAULT_SETTINGS);
 });
 
-it('turns the app lock off', async () => {
+it('disables the app lock', async () => {
   const dependencies = await createTestDependencies();
   await storeLockEnabled(dependencies, true);
   const runtime = await createRuntime(dependencies);
@@ -78,19 +78,22 @@ it('turns the app lock off', async () => {
   expect(runtime.appLock.getState().isEnabled).toBe(false);
 });
 
-it.each(Object.entries(DAMAGES))('empties a library whose database is %s', async (_, damage) => {
+it.each(Object.entries(DAMAGES))(
+  'empties a library whose database is %s',
+  async (_description, damageDatabase) => {
+    const dependencies = await createTestDependencies();
+    await seedLibrary(dependencies);
+    await damageDatabase(dependencies);
+
+    await deleteAllData(dependencies);
+
+    expect(await readState(dependencies)).toEqual(EMPTY_STATE);
+  },
+);
+
+it('succeeds if storage is too full for the marker', async () => {
   const dependencies = await createTestDependencies();
-  await fillLibrary(dependencies);
-  await damage(dependencies);
-
-  await deleteAllData(dependencies);
-
-  expect(await readState(dependencies)).toEqual(EMPTY_STATE);
-});
-
-it('succeeds on a phone that has no room for the marker', async () => {
-  const dependencies = await createTestDependencies();
-  await fillLibrary(dependencies);
+  await seedLibrary(dependencies);
   jest.spyOn(dependencies.fileStore, 'writeBytes').mockRejectedValue(new Error('ENOSPC'));
 
   await deleteAllData(dependencies);
@@ -100,7 +103,7 @@ it('succeeds on a phone that has no room for the marker', async () => {
 
 it('finishes at the next launch after a kill', async () => {
   const dependencies = await createTestDependencies();
-  await fillLibrary(dependencies);
+  await seedLibrary(dependencies);
   const failAsKilled = () => Promise.reject(new Error('The process was killed'));
   const { fileStore } = dependencies;
   const deleteUntilKilled = async (path) =>
@@ -116,9 +119,9 @@ it('finishes at the next launch after a kill', async () => {
   expect(await readState(runtime)).toEqual(EMPTY_STATE);
 });
 
-it.each(FAULT_KINDS)('leaves the whole library or nothing after %s at any write', async (kind) => {
+it.each(FAULT_KINDS)('leaves the entire library or nothing after %s at any write', async (kind) => {
   const faultCount = await runWithEachFault(kind, {
-    arrange: fillLibrary,
+    arrange: seedLibrary,
     act: deleteAllData,
     async assert(dependencies, previousState, { error }) {
       await resumeDeleteAllData(dependencies);

@@ -27,11 +27,11 @@ it.each([
   "ENOENT: no such file or directory, open '/data/exports/Secret lease.pdf'",
   'java.io.FileNotFoundException: /data/exports/My Secret lease.pdf (No such file)',
   'Invalid URL: https://example.com/Secret',
-])('leaves the content out of %j', (message) => {
+])('redacts the content in %j', (message) => {
   expect(JSON.stringify(createEntry(new Error(message)))).not.toContain('Secret');
 });
 
-it('leaves out a thrown value that is not an error', () => {
+it('omits a thrown value that is not an error', () => {
   expect(createEntry('Secret')).toEqual({
     operation: 'saveDraft',
     errorName: 'UnknownError',

@@ -1,10 +1,10 @@
 import { ensureVariant } from '@/lib/features/pages/pageFiles';
+import { deleteOrphanedFiles, ORPHAN_BATCH_SIZE } from '@/lib/features/storage/deleteOrphanedFiles';
 import { recordFileDeletions } from '@/lib/features/storage/fileDeletions';
-import { ORPHAN_BATCH_SIZE, deleteOrphanedFiles } from '@/lib/features/storage/deleteOrphanedFiles';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
-it.each(['derived/stray/r0.thumbnail.jpg', 'temporary/exports/Lease.pdf'])(
+it.each(['derived/orphan/r0.thumbnail.jpg', 'temporary/exports/Lease.pdf'])(
   'deletes the unreferenced file %s',
   async (path) => {
     const dependencies = await createTestDependencies();
@@ -32,11 +32,11 @@ it('keeps the original, the source and the thumbnail of a saved page', async () 
   expect(await Promise.all(paths.map(dependencies.fileStore.exists))).toEqual([true, true, true]);
 });
 
-it('deletes more unreferenced files than one batch holds', async () => {
+it('deletes more unreferenced files than ORPHAN_BATCH_SIZE', async () => {
   const dependencies = await createTestDependencies();
   for (let index = 0; index <= ORPHAN_BATCH_SIZE; index++) {
     await dependencies.fileStore.writeBytes(
-      `derived/stray-${index}/r0.thumbnail.jpg`,
+      `derived/orphan-${index}/r0.thumbnail.jpg`,
       new Uint8Array(1),
     );
   }

@@ -40,14 +40,20 @@ describe('a favorite in a category', () => {
     };
   }
 
-  it.each(['all', 'favorites', 'category'])('leaves the filter %s when deleted', async (kind) => {
-    await trashDocuments(dependencies, [documentId]);
+  it.each(['all', 'favorites', 'category'])(
+    'is excluded from the filter %s when deleted',
+    async (kind) => {
+      await trashDocuments(dependencies, [documentId]);
 
-    const view = { filter: { kind, categoryId }, sort: 'newest', query: '' };
-    expect(await listDocumentIds(database, view)).toMatchObject({ documentIds: [], totalCount: 0 });
-  });
+      const view = { filter: { kind, categoryId }, sort: 'newest', query: '' };
+      expect(await listDocumentIds(database, view)).toMatchObject({
+        documentIds: [],
+        totalCount: 0,
+      });
+    },
+  );
 
-  it('leaves search when deleted', async () => {
+  it('is excluded from search when deleted', async () => {
     await trashDocuments(dependencies, [documentId]);
 
     expect(await searchTitles(dependencies, 'rent')).toEqual([]);
@@ -87,22 +93,21 @@ describe('a favorite in a category', () => {
     });
   });
 
-  it('is deleted on storage that is full until the derived images are gone', async () => {
+  it('is deleted on storage that is full until the derived images are deleted', async () => {
     const { fileStore, sqlDriver } = dependencies;
     const { run } = sqlDriver;
     const thumbnailPath = await ensureVariant(dependencies, page, 'thumbnail');
-    sqlDriver.run = (sql, parameters) =>
-      fileStore.exists(thumbnailPath).then((isFull) => {
-        if (isFull) throw new Error('database or disk is full');
-        return run(sql, parameters);
-      });
+    sqlDriver.run = async (sql, parameters) => {
+      if (await fileStore.exists(thumbnailPath)) throw new Error('database or disk is full');
+      return run(sql, parameters);
+    };
 
     await trashDocuments(dependencies, [documentId]);
 
     expect(await getTrashCount(database)).toBe(1);
   });
 
-  it('is restored as it was, after a sweep of the storage', async () => {
+  it('is restored unchanged after deleteOrphanedFiles', async () => {
     const expectedSnapshot = await readLibrarySnapshot(dependencies);
     await trashDocuments(dependencies, [documentId]);
     await deleteOrphanedFiles(dependencies);
@@ -145,13 +150,13 @@ describe('a document on the watch', () => {
     return context;
   }
 
-  it('leaves the manifest when deleted', async () => {
+  it('is removed from the manifest when deleted', async () => {
     const { watchLink } = await deleteSyncedDocument();
 
     expect(readLastManifest(watchLink).itemIds).toEqual([]);
   });
 
-  it('gets its selection back when restored', async () => {
+  it('has its former selection when restored', async () => {
     const context = await deleteSyncedDocument();
 
     await restoreDocuments(context, [context.documentId]);
@@ -165,7 +170,7 @@ describe('a document on the watch', () => {
 });
 
 describe('listTrashItems', () => {
-  it('lists the latest deletion first, even if the clock went back', async () => {
+  it('lists the latest deletion first, even if the clock was set back', async () => {
     const dependencies = await createTestDependencies();
     for (const title of ['Lease', 'Visa']) {
       const { document } = await seedDocument(dependencies, { title });

@@ -24,7 +24,7 @@ async function startExpiry() {
 }
 
 /** Moves the clock by each of `dayCounts` in turn, and launches the app after each move. */
-async function launchAfter(dayCounts) {
+async function launchAfterEachStep(dayCounts) {
   for (const dayCount of dayCounts) {
     dependencies.clock.advance(dayCount * DAY_MS);
     await (await startExpiry()).stop();
@@ -51,14 +51,14 @@ it.each([
   ['a jump of a year with two days left', [...repeatStep(7, 4), 365, 0], [1]],
   ['a jump forward and 23 daily launches', [365, ...repeatStep(1, 23)], []],
   ['a jump back and 37 daily launches', [-365, ...repeatStep(1, 37)], []],
-])('has the expected days left after %s', async (_name, dayCounts, expectedDayCounts) => {
-  await launchAfter(dayCounts);
+])('has the expected remainingDayCount after %s', async (_name, dayCounts, expectedDayCounts) => {
+  await launchAfterEachStep(dayCounts);
 
   expect(await listRemainingDayCounts()).toEqual(expectedDayCounts);
 });
 
 it('deletes the files of an expired document', async () => {
-  await launchAfter(repeatStep(1, 30));
+  await launchAfterEachStep(repeatStep(1, 30));
 
   expect(await dependencies.fileStore.list(SOURCES_DIRECTORY)).toEqual([]);
 });

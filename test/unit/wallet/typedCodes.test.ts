@@ -28,7 +28,9 @@ async function encodeValue(value, format = 'code128') {
   return (await listTypedCodes(dependencies.clock, value)).find((code) => code.format === format);
 }
 
-/** Returns the id of a scanned document of two pages, with a typed code on the second. */
+/**
+ * Seeds a document of two pages with a typed code of `format` on the second, and returns both ids.
+ */
 async function seedTypedCode(format = 'code128') {
   const { document, pages } = await seedDocument(dependencies, { pages: [{}, {}] });
   const target = { documentId: document.id, pageId: pages[1].id };
@@ -59,13 +61,13 @@ describe('a code as a new document', () => {
       ),
     );
 
-    const saving = createCodeDocument(dependencies, await encodeValue('40123456'), INFO);
+    const savePromise = createCodeDocument(dependencies, await encodeValue('40123456'), INFO);
 
-    await expect(saving).rejects.toThrow('full');
+    await expect(savePromise).rejects.toThrow('full');
     expect(await dependencies.fileStore.list('sources')).toEqual([]);
   });
 
-  it('takes its document to Recently Deleted when it is removed', async () => {
+  it('moves its document to Recently Deleted when it is removed', async () => {
     const id = await createCodeDocument(dependencies, await encodeValue('40123456'), INFO);
 
     await removeTypedCode(dependencies, (await listCodes(dependencies.database, id))[0]);
@@ -74,7 +76,7 @@ describe('a code as a new document', () => {
     expect(rows).toEqual([{ id }]);
   });
 
-  it('takes its page with it once a corrected code has a page of its own', async () => {
+  it('deletes its page when it is removed from a document with another code page', async () => {
     const documentId = await createCodeDocument(dependencies, await encodeValue('40123465'), INFO);
     await addTypedCode(dependencies, await encodeValue('40123456'), { documentId });
 
@@ -101,7 +103,7 @@ describe('a code that is added to a document', () => {
     expect(await searchIds('40123456')).toEqual([documentId]);
   });
 
-  it('is refused if the document already has it', async () => {
+  it('is not added if the document already has it', async () => {
     const { documentId } = await seedTypedCode();
 
     const isAdded = await addTypedCode(dependencies, await encodeValue('40123456'), { documentId });
@@ -133,7 +135,7 @@ describe('a code that is added to a document', () => {
     ]);
   });
 
-  it('makes a restore ask about a copy that lacks it', async () => {
+  it('makes a copy that lacks it conflict with the backup', async () => {
     const { documentId } = await seedTypedCode();
     const archive = await exportBytes(dependencies);
     await removeTypedCode(dependencies, (await listCodes(dependencies.database, documentId))[0]);
