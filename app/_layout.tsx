@@ -1,5 +1,5 @@
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 export { RootLayout as default } from '@/components/shell/RootLayout';
 
-// Puts the Library under a screen that a deep link opens.
+// Keeps the Library in the stack below a screen that a deep link opens.
 export const unstable_settings = { anchor: '(drawer)' };

@@ -4,7 +4,7 @@ import Animated, { LinearTransition, type FlatListPropsWithLayout } from 'react-
 
 type AnimatedListProps<Item> = FlatListPropsWithLayout<Item> & { ref?: Ref<FlatList<Item>> };
 
-/** A `FlatList` whose rows slide to their new positions. */
+/** A `FlatList` that animates each row to its new position when `data` changes. */
 export function AnimatedList<Item>(props: AnimatedListProps<Item>): ReactNode {
   return (
     <Animated.FlatList

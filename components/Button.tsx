@@ -36,7 +36,7 @@ interface ButtonProps {
   isCompact?: boolean;
   isDisabled?: boolean;
   isPending?: boolean;
-  /** See `Touchable`. It is the default for the danger variants. */
+  /** See `TouchableProps.waitsForSheet`. Defaults to true for a danger `variant`. */
   waitsForSheet?: boolean;
   testID?: string;
   style?: StyleProp<ViewStyle>;

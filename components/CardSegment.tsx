@@ -10,7 +10,10 @@ interface CardSegmentProps {
   children: ReactNode;
 }
 
-/** The rows of a virtualized list have no common parent, so each draws its part of their card. */
+/**
+ * Draws one row's part of a card, because the rows of a virtualized list have no common parent.
+ * `isFirst` and `isLast` round the top and bottom corners.
+ */
 export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactNode {
   const palette = usePalette();
   return (

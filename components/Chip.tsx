@@ -12,7 +12,7 @@ import { Touchable } from './Touchable';
 interface ChipProps {
   label: string;
   onPress: () => void;
-  /** Makes the chip one option of a choice. Without it, the chip is an action with a dashed border. */
+  /** If defined, the chip is a radio button. Otherwise it is a button with a dashed border. */
   isSelected?: boolean;
   icon?: IconName;
   iconColor?: ColorName;

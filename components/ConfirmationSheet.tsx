@@ -19,11 +19,14 @@ interface ConfirmationSheetProps {
   isPending?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
-  /** Further choices, between the two buttons. */
+  /** Additional buttons, between the confirm and the cancel button. */
   children?: ReactNode;
 }
 
-/** Asks before a destructive action. A double tap on its opener neither confirms nor cancels. */
+/**
+ * Confirms a destructive action. Neither `onConfirm` nor `onCancel` is called by the second tap of
+ * a double tap that opened the sheet.
+ */
 export function ConfirmationSheet({
   title,
   message,

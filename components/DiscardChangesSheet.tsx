@@ -10,7 +10,7 @@ interface DiscardChangesSheetProps {
   onCancel: () => void;
 }
 
-/** Asks before typed text is lost. */
+/** Confirms that unsaved input is to be discarded. `message` names that input. */
 export function DiscardChangesSheet(props: DiscardChangesSheetProps): ReactNode {
   return (
     <ConfirmationSheet

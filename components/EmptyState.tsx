@@ -11,20 +11,20 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 
 const TILE_SIZE = 88;
-// The title is large already. At this scale it stays above the message at 200%.
+// Limits the title, which at a font scale of 2 is then still larger than the message.
 const MAX_TITLE_FONT_SCALE = 1.5;
 
 interface EmptyStateProps {
-  /** Without an icon, the tile is the app's logo. */
+  /** Defaults to the app's logo. */
   icon?: IconName;
   color?: ColorName;
   title: string;
   message: string;
-  /** The buttons that say what to do next. */
+  /** The action buttons, below `message`. */
   children?: ReactNode;
 }
 
-/** Fills its parent, and scrolls when large text makes it taller than that. */
+/** Fills its parent, and scrolls if `title`, `message` and `children` overflow it. */
 export function EmptyState({
   icon,
   color = 'primaryText',

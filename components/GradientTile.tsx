@@ -11,7 +11,7 @@ interface GradientTileProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Its content uses the `onFill` color. */
+/** `children` must use the `onFill` color, which has enough contrast on every `gradient`. */
 export function GradientTile({ gradient, children, style }: GradientTileProps): ReactNode {
   return (
     <LinearGradient

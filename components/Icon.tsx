@@ -12,7 +12,7 @@ interface IconProps {
   color?: ColorName;
 }
 
-/** Decorative: the control around the icon carries the accessibility label. */
+/** Draws the glyph `name`, hidden from screen readers: the enclosing control has the label. */
 export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactNode {
   const palette = usePalette();
   return <IconSet aria-hidden name={name} size={size} color={palette[color]} />;

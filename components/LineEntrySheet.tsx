@@ -21,12 +21,15 @@ interface LineEntrySheetProps {
   initialText: string;
   schema: z.ZodString;
   maxCharacterCount: number;
-  /** Resolves to a message to show at the field, or to null, which closes the sheet. */
+  /** Resolves with the field's error message, or with null to close the sheet. */
   onSubmit: (text: string) => Promise<string | null>;
   onClose: () => void;
 }
 
-/** A sheet with one single-line field. It asks before typed text is lost. */
+/**
+ * A sheet with one single-line field. Closing it needs a confirmation if the text differs from
+ * `initialText`.
+ */
 export function LineEntrySheet(props: LineEntrySheetProps): ReactNode {
   const { title, discardMessage, initialText, schema, onClose } = props;
   const form = useForm({

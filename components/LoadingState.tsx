@@ -6,7 +6,7 @@ import { Spinner } from '@/components/Spinner';
 import { usePalette } from '@/hooks/usePalette';
 import { commonStrings } from '@/lib/i18n/strings';
 
-// Most reads finish sooner than this, and then no spinner flashes.
+// Most queries finish within this delay, and then no spinner is shown.
 const SPINNER_DELAY_MS = 200;
 
 export function LoadingState(): ReactNode {

@@ -18,11 +18,11 @@ interface PagePictureProps {
   page: PageImage;
   variant: PageVariant;
   contentFit?: 'contain' | 'cover';
-  /** Must give the picture its size. */
+  /** Must set the picture's width and height. */
   style?: StyleProp<ViewStyle>;
 }
 
-/** Shows until the preview, which takes a moment to render, covers it. */
+/** Shows the thumbnail of `page` below its preview, which takes longer to render. */
 function ThumbnailUnderlay({ page, ...imageProps }: ImageProps & { page: PageImage }): ReactNode {
   const { fileStore } = useRuntime();
   const { status, path, recoverFile } = usePageFile(page, 'thumbnail');
@@ -30,7 +30,7 @@ function ThumbnailUnderlay({ page, ...imageProps }: ImageProps & { page: PageIma
   return <Image {...imageProps} source={{ uri: fileStore.getUri(path) }} onError={recoverFile} />;
 }
 
-/** Shows a page on white. A variant without a file is rendered from the source. */
+/** Shows `variant` of `page` on white, and renders its file from the source if it is missing. */
 export function PagePicture({
   page,
   variant,

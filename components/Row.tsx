@@ -19,7 +19,10 @@ interface RowProps {
   trailing?: ReactNode;
 }
 
-/** A tinted icon tile, a label and a description. The other rows of this file make it a control. */
+/**
+ * Shows `icon` on a tile tinted with `color`, then `label` and `description`. It is not
+ * interactive: see `ActionRow` and `ToggleRow`.
+ */
 export function Row({
   label,
   description,
@@ -62,7 +65,7 @@ export function ActionRow({
   ...rowProps
 }: ActionRowProps): ReactNode {
   const label = value === undefined ? rowProps.label : `${rowProps.label}, ${value}`;
-  // Large text leaves no room beside the label.
+  // At a large font scale, `value` does not fit beside the label.
   const isValueBelow = useIsLargeText() && value !== undefined;
   return (
     <Touchable
@@ -94,7 +97,7 @@ interface ToggleRowProps extends Omit<RowProps, 'trailing'> {
   role: 'switch' | 'checkbox' | 'radio';
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
-  /** See `Touchable`. */
+  /** See `TouchableProps.waitsForSheet`. */
   waitsForSheet?: boolean;
   testID?: string;
 }

@@ -9,7 +9,7 @@ interface ScrollingContentProps {
   contentStyle?: StyleProp<ViewStyle>;
 }
 
-/** The body of a screen that is not a list. */
+/** The body of a screen that is not a list. It keeps the focused field of `children` visible. */
 export function ScrollingContent({ children, contentStyle }: ScrollingContentProps): ReactNode {
   const scrollProps = useFocusedFieldScroll();
   return (

@@ -17,7 +17,10 @@ interface SelectablePageProps {
   isSelected: boolean;
 }
 
-/** A thumbnail with a selection mark and its number. The control around it handles the press. */
+/**
+ * Shows the thumbnail of `page` with `pageNumber` and a check mark if `isSelected`. The enclosing
+ * control handles the press.
+ */
 export function SelectablePage({ page, pageNumber, isSelected }: SelectablePageProps): ReactNode {
   const palette = usePalette();
   return (

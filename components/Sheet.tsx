@@ -44,9 +44,9 @@ interface SheetProps {
 }
 
 /**
- * A bottom sheet that is open while it is mounted. It is drawn in `SheetHost`, not in a `Modal`:
- * iOS cannot present a picker while a modal closes, and the app lock could not cover one.
- * The portal delays props by one render, so a text field's state belongs inside `children`.
+ * A bottom sheet that is open while it is mounted. It renders in `SheetHost`, not in a `Modal`: iOS
+ * cannot present a picker while a modal closes, and the app lock could not cover a modal. The
+ * portal delays props by one render, so a text field's state belongs inside `children`.
  */
 export function Sheet(props: SheetProps): ReactNode {
   const sheetId = useId();

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View, type ActivityIndicatorProps } from 'react-native';
 
-/** Hidden from screen readers, which get the state from the text or the control around it. */
+/**
+ * An `ActivityIndicator` that is hidden from screen readers. The adjacent text or the enclosing
+ * control must expose the busy state.
+ */
 export function Spinner(props: Pick<ActivityIndicatorProps, 'color' | 'size'>): ReactNode {
   return (
     <View aria-hidden>

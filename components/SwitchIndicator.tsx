@@ -7,7 +7,7 @@ import { RADIUS } from '@/lib/theme/metrics';
 
 const THUMB_TRAVEL = 20;
 
-/** Draws a switch. The whole row around it is the control, so that the touch target is large. */
+/** Draws a switch in the state `isOn`. The enclosing row is the control and the touch target. */
 export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactNode {
   const palette = usePalette();
   const thumbStyle = useAnimatedStyle(() => ({

@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     // No lineHeight: with one, iOS sets the text of a single-line input below its center.
     fontFamily: TEXT_STYLES.body.fontFamily,
     fontSize: TEXT_STYLES.body.fontSize,
-    // The frame's border shows the focus.
+    // `styles.frame` indicates the focus with its border color.
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

@@ -9,7 +9,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-// More actions than this do not fit a 320-point screen at their usual width.
+// More actions than this do not fit a 320-point screen at the `minWidth` of `styles.action`.
 const MAX_WIDE_ACTION_COUNT = 5;
 
 export interface ToolbarAction {
@@ -18,11 +18,11 @@ export interface ToolbarAction {
   onPress: () => void;
   color?: ColorName;
   isDisabled?: boolean;
-  /** For an action that chooses a mode. */
+  /** Defined only for an action that selects a mode. */
   isSelected?: boolean;
 }
 
-/** A row of labelled icon buttons, for the footer of a `ScreenScaffold`. */
+/** Shows `actions` as labelled icon buttons, for the footer of a `ScreenScaffold`. */
 export function Toolbar({ actions }: { actions: readonly ToolbarAction[] }): ReactNode {
   const isCrowded = actions.length > MAX_WIDE_ACTION_COUNT;
   const isWrapped = useIsLargeText() && isCrowded;

@@ -13,12 +13,12 @@ import { MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-label'> {
   /** The accessible name. It should contain the control's visible text. */
   label: string;
-  /** Ignores taps while the enclosing sheet is appearing, without looking disabled. */
+  /** Ignores taps while `SheetAppearingContext` is true, without the disabled style. */
   waitsForSheet?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a name, a role, a pressed state and the minimum touch size. */
+/** The base of every control. It applies `label`, `role`, a pressed style and `MIN_TOUCH_SIZE`. */
 export function Touchable({
   label,
   role = 'button',

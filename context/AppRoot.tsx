@@ -29,7 +29,7 @@ interface AppRootProps {
   children: ReactNode;
 }
 
-/** The whole app. Each entry point renders it with its own `services`. */
+/** The root component. Each entry point renders it with its own `services`. */
 export function AppRoot({ services, safeAreaInsets, children }: AppRootProps): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const launch = useLaunch(services);

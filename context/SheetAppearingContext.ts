@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** True inside a sheet that has just opened, where a tap can be the second half of a double tap. */
+/** True inside a sheet that has just opened, where a tap can be the second tap of a double tap. */
 export const SheetAppearingContext = createContext(false);

@@ -2,7 +2,7 @@ import { createContext } from 'react';
 
 export interface Toast {
   message: string;
-  /** Without a tone, the toast confirms an action. */
+  /** If undefined, the toast is a success confirmation. */
   tone?: 'info' | 'error';
   action?: { label: string; onPress: () => void };
 }

@@ -10,7 +10,7 @@ import { useAppDispatch } from './useStore';
 
 /**
  * Returns a function that imports files into the draft `draftId`, or into a new draft, and shows
- * that draft's Page Review. The Scan screen does not stay beneath it.
+ * that draft's Page Review. It removes the Scan screen from the stack.
  */
 export function useAddPages(
   draftId?: string,

@@ -2,10 +2,10 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useGoBack } from './useGoBack';
 
-// The second tap of a double tap must land on this screen, not on a button of the one below.
+// The second tap of a double tap must hit this screen, not a button of the previous one.
 const LEAVE_DELAY_MS = 300;
 
-/** Goes back shortly after `isLeaving` becomes true. */
+/** Navigates back `LEAVE_DELAY_MS` after `isLeaving` becomes true. */
 export function useDelayedGoBack(isLeaving: boolean): void {
   const goBack = useEffectEvent(useGoBack());
   useEffect(() => {

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import { Keyboard, TextInput, type ScrollView, type View } from 'react-native';
 
-// Keeps the field's label in view.
+// Keeps the field's label visible.
 const TOP_MARGIN = 44;
 
 interface FocusedFieldScroll {

@@ -3,7 +3,10 @@ import { useEffect, useState } from 'react';
 // Longer than the interval of a double tap. It also applies when Reduce Motion skips an animation.
 const APPEARING_DURATION_MS = 500;
 
-/** True just after the component mounts, when a tap can be the second half of a double tap. */
+/**
+ * Returns true for `APPEARING_DURATION_MS` after mount, while a tap can be the second tap of a
+ * double tap.
+ */
 export function useIsAppearing(): boolean {
   const [isAppearing, setIsAppearing] = useState(true);
   useEffect(() => {

@@ -3,7 +3,7 @@ import { useEffect, useId } from 'react';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import { logError } from '@/lib/services/logger';
 
-/** Keeps the display on while `isActive`. A timeout would suspend the app, and its work with it. */
+/** Keeps the display on while `isActive`. A display timeout would suspend the app. */
 export function useKeepAwake(
   { keepAwake, logger }: Dependencies<'keepAwake' | 'logger'>,
   isActive: boolean,

@@ -4,8 +4,8 @@ import type { CodeContent } from '@/lib/features/codes/payload';
 import { useGetModuleMatrixQuery } from '@/lib/store/codesApi';
 
 /**
- * Returns null if the code cannot be redrawn exactly, and undefined while a code without a stored
- * matrix is being encoded.
+ * Returns the module matrix of `code`: null if it cannot be redrawn exactly, and undefined while it
+ * is being encoded because `code.matrix` is not stored.
  */
 export function useModuleMatrix(
   code: CodeContent & Pick<DetectedCode, 'matrix'>,

@@ -11,18 +11,21 @@ import { useRuntime } from './useRuntime';
 export const ROOM_CHECK_INTERVAL_MS = 2000;
 const MIN_ROOM_BYTE_COUNT = 1e6;
 
-/** `source` stands in for the variant of an unedited page on a full phone. */
+/**
+ * With `source`, storage is full, and the source image of an unedited page replaces its variant.
+ */
 type Status = 'stored' | 'rendering' | 'rendered' | 'source' | 'storageFull' | 'failed';
 
 interface PageFile {
   status: Status;
   /** The file to show, or null while there is none. */
   path: string | null;
-  /** Call it when the file at `path` does not load. */
+  /** The handler for a load error of the file at `path`. */
   recoverFile: () => void;
 }
 
-// Two pictures can miss the same file at once, such as a filter's tile and the preview's underlay.
+// Two pictures can request the same missing file concurrently, such as a filter's tile and the
+// preview's underlay.
 const rendersByUri = new Map<string, Promise<string>>();
 
 function renderOnce(runtime: Runtime, page: PageImage, variant: PageVariant): Promise<string> {
@@ -39,15 +42,18 @@ function getFailureStatus(error: unknown, page: PageImage): Status {
   return isPageEdited(page) ? 'storageFull' : 'source';
 }
 
-/** Renders a variant that has no file, and tries again when the cause of a failure can have gone. */
+/**
+ * Returns the file of `variant` for `page`, and renders it if it is missing. After a failure, it
+ * retries when storage is freed, the app becomes active or a document changes.
+ */
 export function usePageFile(page: PageImage, variant: PageVariant): PageFile {
   const runtime = useRuntime();
   const path = getVariantPath(page, variant);
   const [recovery, setRecovery] = useState<{ path: string; status: Status } | null>(null);
-  // A recycled list row keeps its state, so the state names the path that it is about.
+  // A recycled list row keeps its state, so `recovery` applies only to its own `path`.
   const status = recovery?.path === path ? recovery.status : 'stored';
 
-  // No event tells that there is room again. A new `recovery` schedules the next check.
+  // No event reports freed storage, so this polls. Each new `recovery` schedules the next check.
   useEffect(() => {
     if (status !== 'storageFull') return;
     const { clock, fileStore, logger } = runtime;
@@ -59,7 +65,7 @@ export function usePageFile(page: PageImage, variant: PageVariant): PageFile {
     }, ROOM_CHECK_INTERVAL_MS);
   }, [runtime, recovery, path, status]);
 
-  // A restore can repair the source, and memory can be free on the next visit.
+  // A restore can repair the source, and memory can be available when the app becomes active again.
   useEffect(() => {
     if (status !== 'failed') return;
     const resetRecovery = (): void => setRecovery(null);

@@ -17,7 +17,10 @@ interface DraftSaver<Result> {
   failure: { error: unknown } | null;
 }
 
-/** `onSaved` runs after the closed draft has rendered, so that leaving no longer asks to discard. */
+/**
+ * Saves the draft `draftId`. `onSaved` runs after the closed session has rendered, which disables
+ * the screen's discard confirmation.
+ */
 export function useSaveDraft<Result>(
   draftId: string,
   onSaved: (result: Result) => void,

@@ -9,7 +9,7 @@ import {
 
 import { useRuntime } from './useRuntime';
 
-/** Returns the phone's current date, and renders again when it changes. Each call holds a timer. */
+/** Returns the local date, and renders again when it changes. Each call schedules its own timer. */
 export function useToday(): CalendarDate {
   const { appLifecycle, clock } = useRuntime();
   const [today, setToday] = useState(() => getLocalDate(clock.getTime()));

@@ -7,7 +7,7 @@ import { getAddCodeRoute } from '@/lib/navigation/routes';
 
 interface AddCodeButtonProps {
   documentId: string;
-  /** The page that the code is listed under. Defaults to the first. */
+  /** The page that the code is added to. Defaults to the first page. */
   pageId?: string;
 }
 

@@ -35,7 +35,7 @@ import { FormatList } from './FormatList';
 import { useCodeChoices } from './useCodeChoices';
 import { useSaveCode } from './useSaveCode';
 
-/** Falls back to the likeliest format while the chosen one cannot hold the value. */
+/** Returns the code in `format`, or the first of `codes` if `format` cannot encode the value. */
 function pickCode(
   codes: readonly EncodedCode[],
   format: CodeFormat | null,
@@ -63,7 +63,7 @@ export function AddCodeScreen(): ReactNode {
   const { value, hasSeparators } = parseTypedValue(text, keepsSeparators);
   const choices = useCodeChoices(value);
   const code = pickCode(choices.codes, chosenFormat);
-  // A long value takes half a second in all formats, so the picture does not wait for the list.
+  // Encoding a long value in every format takes 500 ms, so the picture uses the partial results.
   const newerCode = choices.newerCodes.find(
     ({ format }) => !chosenFormat || format === chosenFormat,
   );
@@ -77,7 +77,7 @@ export function AddCodeScreen(): ReactNode {
   });
 
   async function saveWithTitle({ title }: DocumentInfo): Promise<void> {
-    // The picture can be one key behind the field.
+    // `choices` is debounced, and can belong to an earlier `value`.
     const codes = choices.value === value ? choices.codes : await listTypedCodes(clock, value);
     const currentCode = pickCode(codes, chosenFormat);
     if (!currentCode) return setSaveError(value ? strings.valueTooLong : strings.valueRequired);

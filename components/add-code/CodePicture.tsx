@@ -11,7 +11,7 @@ import { getPrintedValue } from '@/lib/features/codes/typedValue';
 import { getFormatName } from '@/lib/i18n/codes';
 import { addCodeStrings as strings, codeStrings } from '@/lib/i18n/strings';
 
-/** The code as it will be saved. It keeps its height, so that the field below does not move. */
+/** Previews `code`. The height is the same without one, so that the field below does not move. */
 export function CodePicture({ code }: { code: EncodedCode | undefined }): ReactNode {
   const palette = usePalette();
   if (!code) {

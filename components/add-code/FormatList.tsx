@@ -20,7 +20,7 @@ interface FormatListProps {
   onSelect: (format: CodeFormat) => void;
 }
 
-/** One row for each format, with the typed value drawn in it. */
+/** Shows a radio button with a preview for each of `codes`. */
 export const FormatList = memo(function FormatList({
   codes,
   selectedFormat,

@@ -15,7 +15,7 @@ import {
 import { addCodeStrings as strings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 
-/** Removes a typed code after a confirmation. It renders nothing for a code of another origin. */
+/** Removes `code` after a confirmation. Renders nothing unless `code.origin` is `typed`. */
 export function RemoveCodeButton({ code }: { code: DetectedCode }): ReactNode {
   const runtime = useRuntime();
   const router = useRouter();

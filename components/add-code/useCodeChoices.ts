@@ -5,18 +5,18 @@ import type { EncodedCode } from '@/lib/features/codes/createCode';
 import { listTypedCodes } from '@/lib/features/codes/typedValue';
 import { logError } from '@/lib/services/logger';
 
-// Encoding every format takes longer than the pause between two keys.
+// The debounce delay. Encoding every format takes longer than the interval between two keystrokes.
 const TYPING_DELAY_MS = 120;
 
-/** The codes that hold `value`, one for each format. */
+/** The codes that encode `value`, one for each format. */
 export interface CodeChoices {
   value: string;
   codes: EncodedCode[];
-  /** The codes of a newer value that are encoded so far, the likeliest first. */
+  /** The partial results for a newer value, the most probable format first. */
   newerCodes: EncodedCode[];
 }
 
-/** Returns the previous value's choices until those of `value` are encoded, so nothing flickers. */
+/** Returns the previous choices until `value` is encoded, so that the list does not flicker. */
 export function useCodeChoices(value: string): CodeChoices {
   const { clock, logger } = useRuntime();
   const [choices, setChoices] = useState<CodeChoices>({ value: '', codes: [], newerCodes: [] });

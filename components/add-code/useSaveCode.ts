@@ -15,7 +15,10 @@ interface CodeSaver {
   isSaved: boolean;
 }
 
-/** Leaves the screen after `isSaved` has rendered, so that leaving no longer asks to discard. */
+/**
+ * Saves a code to `documentId`, or as a new document if that is undefined. It navigates only after
+ * `isSaved` has rendered, which disables the screen's discard confirmation.
+ */
 export function useSaveCode({ documentId, pageId }: AddCodeParameters): CodeSaver {
   const runtime = useRuntime();
   const router = useRouter();

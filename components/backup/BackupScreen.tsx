@@ -51,7 +51,7 @@ export function BackupScreen(): ReactNode {
       leading="back"
       footer={footer}
     >
-      {/* The key scrolls back to the top, where the outcome is. */}
+      {/* A new key remounts the view at the top, where `outcome` is shown. */}
       <ScrollingContent key={outcome?.title}>
         {outcome ? (
           <InlineAlert tone={outcome.tone} title={outcome.title} message={outcome.message} />

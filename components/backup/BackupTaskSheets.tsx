@@ -15,8 +15,8 @@ interface BackupTaskSheetsProps {
 }
 
 /**
- * Mounted while a task runs. It shows the conflict question, and asks before the task is cancelled by
- * the header's Back button, Android's back button or the iOS back swipe.
+ * Mounted while a task runs. Shows `question`, and asks for a confirmation before a back navigation
+ * calls `onCancel`.
  */
 export function BackupTaskSheets({
   isExport,
@@ -34,7 +34,7 @@ export function BackupTaskSheets({
     if (stopRequest?.blockedAction) navigation.dispatch(stopRequest.blockedAction);
   }
 
-  // A shared file opens Page Review above this screen, and the question waits for the return.
+  // An incoming share opens Page Review above this screen. The sheets stay hidden until it closes.
   if (!isFocused && !stopRequest?.blockedAction) return null;
   if (stopRequest) {
     return (

@@ -12,7 +12,7 @@ import { backupStrings, commonStrings } from '@/lib/i18n/strings';
 
 import { ExpandableRows } from './ExpandableRows';
 
-// More would push the choices off a small phone.
+// More rows would move `CHOICES` off a small screen.
 const INITIAL_ROW_COUNT = 2;
 
 const CHOICES = [
@@ -39,7 +39,7 @@ interface ConflictSheetProps {
   onDismiss: () => void;
 }
 
-/** Asks one question for all the documents that differ from the backup. */
+/** Asks for one resolution for all `copies`, the documents that differ from the backup. */
 export function ConflictSheet({
   copies,
   onAnswer,

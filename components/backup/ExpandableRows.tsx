@@ -13,7 +13,7 @@ interface ExpandableRowsProps<Item> {
   describeItem: (item: Item) => ComponentProps<typeof Row>;
 }
 
-/** Shows the first of `items`, which can be thousands, and more on request. */
+/** Shows `initialRowCount` of `items`, and up to `EXPANSION_ROW_COUNT` more on each press. */
 export function ExpandableRows<Item>({
   items,
   initialRowCount,

@@ -17,7 +17,7 @@ import {
   type BackupTaskType,
 } from './backupOutcome';
 
-// After this time the system's sheet covers the screen, so a second tap cannot start a task.
+// After this delay the system share sheet covers the screen, so a second tap cannot start a task.
 const SHARE_SHEET_OPENING_MS = 2000;
 
 export interface ConflictQuestion {
@@ -82,7 +82,7 @@ export function useBackupTask(): BackupTask {
     const { exportBackup } = await import('@/lib/features/backup/exportBackup');
     const result = await exportBackup(runtime, options);
     setProgress(null);
-    // The sheet's promise can stay pending, which must not block the next task.
+    // The promise of `shareFile` can stay pending, which must not block the next task.
     await Promise.race([
       shareBackup(result.path),
       new Promise<void>((resolve) => runtime.clock.schedule(resolve, SHARE_SHEET_OPENING_MS)),

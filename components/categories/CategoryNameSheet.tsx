@@ -11,7 +11,7 @@ import { categoryStrings, commonStrings } from '@/lib/i18n/strings';
 interface CategoryNameSheetProps {
   /** The name of the category to rename. Without it, the sheet is for a new category. */
   currentName?: string;
-  /** The sheet closes when this resolves, and shows a `DuplicateCategoryError` at the field. */
+  /** The sheet closes when this resolves. A `DuplicateCategoryError` becomes the field's error. */
   onSubmit: (name: string) => Promise<unknown>;
   onClose: () => void;
 }

@@ -13,7 +13,7 @@ import { CodeSymbol } from './CodeSymbol';
 
 interface CodeImageProps {
   code: DetectedCode;
-  /** Must give the image its size. */
+  /** Must set the image's width and height. */
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,7 +22,7 @@ function CodeArea({ code }: Pick<CodeImageProps, 'code'>): ReactNode {
   return area && <PagePicture page={area} variant="preview" style={styles.area} />;
 }
 
-/** Shows the redrawn code on white, or its area of the page if it cannot be redrawn exactly. */
+/** Shows `code` redrawn on white, or its area of the page if it has no module matrix. */
 export function CodeImage({ code, style }: CodeImageProps): ReactNode {
   const palette = usePalette();
   const matrix = useModuleMatrix(code);
@@ -35,7 +35,7 @@ export function CodeImage({ code, style }: CodeImageProps): ReactNode {
       role="img"
       aria-label={getLabel(getFormatName(code.format))}
       aria-busy={matrix === undefined}
-      // Smart Invert would otherwise turn the code white on black, which many scanners refuse.
+      // Smart Invert would draw the code white on black, which many scanners cannot decode.
       accessibilityIgnoresInvertColors
       style={[{ backgroundColor: palette.paper }, style]}
     >

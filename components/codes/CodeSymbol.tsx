@@ -16,7 +16,10 @@ interface CodeSymbolProps {
 
 const BAR_HEIGHT_RATIO = 0.45;
 
-/** Returns one path for all dark modules. Separate shapes would leave antialiased seams. */
+/**
+ * Returns one SVG path for the dark modules of `rows`, each `rowHeight` tall. Separate shapes would
+ * leave antialiased seams.
+ */
 function getPathData({ rows }: ModuleMatrix, rowHeight: number): string {
   return rows
     .flatMap((row, rowIndex) =>

@@ -37,9 +37,9 @@ import { useReadingPosition } from './useReadingPosition';
 interface DocumentDetailProps {
   document: LibraryDocument;
   pages: PageImage[];
-  /** Read once, when the screen opens. */
+  /** Read only at mount. */
   parameters: DetailParameters;
-  /** Also read once, so that no tab changes under a finger when recognition ends. */
+  /** Read only at mount, so that the tab does not change when recognition finishes. */
   isMainlyCodes: boolean;
   onDelete: () => void;
 }
@@ -53,7 +53,10 @@ function getInitialTab({ tab, pageId }: DetailParameters, isMainlyCodes: boolean
   return tab ?? (isMainlyCodes && pageId === undefined ? 'codes' : 'text');
 }
 
-/** A result that matched a code or a note opens there, and its words must not move the page. */
+/**
+ * Returns null unless `tab` is `text`: for a search result that matched a code or a note, `query`
+ * must not change the current page.
+ */
 function getInitialQuery({ query, match }: DetailParameters, tab: DetailTab): FindQuery | null {
   return query && tab === 'text'
     ? { text: query, mode: match === 'similar' ? 'similar' : 'words' }
@@ -71,7 +74,7 @@ export function DocumentDetail({
   const categoryName = useCategoryName(document.categoryId);
   const { data: suggestion } = useGetStoredSuggestionQuery(document.id);
   const suggestedTitle = document.hasDefaultTitle ? (suggestion?.title ?? null) : null;
-  // With the keyboard open, a small screen has room for the tab's content only.
+  // While the keyboard is visible, a small screen fits only the tab's content.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [tab, setTab] = useState(getInitialTab(parameters, isMainlyCodes));
   // A search result keeps the carousel, which shows the page that matched.
@@ -80,11 +83,11 @@ export function DocumentDetail({
   const { pageIndex, goToPage } = position;
   const [findQuery, setFindQuery] = useState(getInitialQuery(parameters, tab));
   const find = useFind(document.id, findQuery, position);
-  // Under the carousel, the note that a search result opens on would be out of view.
+  // The carousel would move a matched note of the Info tab out of the viewport.
   const [isCarouselShown, setIsCarouselShown] = useState(tab !== 'info' && !hasPageStrip);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const [isGoToPageOpen, setIsGoToPageOpen] = useState(false);
-  // Set while the user is asked whether to discard. `nextAction` is the navigation that waits.
+  // Set while the discard confirmation is open. `nextAction` is the blocked navigation, if any.
   const [discardRequest, setDiscardRequest] = useState<{ nextAction?: NavigationAction } | null>(
     null,
   );
@@ -117,7 +120,7 @@ export function DocumentDetail({
     if (discardRequest?.nextAction) navigation.dispatch(discardRequest.nextAction);
   }
 
-  // The Library's words can match the title, and no text.
+  // A query from the Library can match only the title, and then has no `activeMatch`.
   const isFindBarShown =
     tab === 'text' && (findQuery?.mode === 'phrase' || Boolean(find?.activeMatch));
   const isSuggestionShown = !suggestion?.isDismissed && tab !== 'info' && !isFindBarShown;

@@ -27,20 +27,20 @@ export function DocumentDetailScreen(): ReactNode {
   const { documentId, ...parameters } = useLocalSearchParams<RouteParameters>();
   const documentQuery = useGetDocumentQuery(documentId);
   const pagesQuery = useListPageImagesQuery(documentId);
-  // The first tab depends on the codes. The Codes tab reports a failure to read them.
+  // The initial tab depends on the codes. `CodesTab` shows this query's error.
   const { areCodesSettled, isMainlyCodes } = useGetDocumentCodesQuery(documentId, {
     selectFromResult: ({ currentData, error }) => ({
       areCodesSettled: currentData !== undefined || error !== undefined,
       isMainlyCodes: currentData?.isMainlyCodes ?? false,
     }),
   });
-  // The content as it was when Delete was tapped. It stays on screen until the screen has closed.
+  // A snapshot from the press on Delete, rendered until the screen has closed.
   const [deletion, setDeletion] = useState<{ document: LibraryDocument; pages: PageImage[] }>();
   const document = deletion?.document ?? documentQuery.currentData;
   const pages = deletion?.pages ?? pagesQuery.currentData;
 
   useEffect(() => {
-    // A full disk must not keep the document from being read.
+    // The error is only logged, so that a document still opens when storage is full.
     markDocumentOpened(runtime, documentId).catch((error: unknown) =>
       logError(runtime.logger, 'markDocumentOpened', error),
     );

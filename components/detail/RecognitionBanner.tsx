@@ -19,7 +19,7 @@ interface RecognitionBannerProps {
   step: RecognitionStep;
 }
 
-/** Shows the step's progress, or its failure with Retry. It is empty once the step is done. */
+/** Shows the progress of `step`, or its failure with Retry. Renders nothing once it is `done`. */
 export function RecognitionBanner({ documentId, step }: RecognitionBannerProps): ReactNode {
   const runtime = useRuntime();
   const { runAction, isPending } = useAction();

@@ -9,7 +9,7 @@ interface StepperProps {
   previousLabel: string;
   nextLabel: string;
   onChange: (index: number) => void;
-  /** Shows the position, between the two buttons. */
+  /** The position indicator, between the two buttons. */
   children: ReactNode;
 }
 

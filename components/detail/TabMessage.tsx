@@ -12,7 +12,7 @@ interface TabMessageProps {
   message: string;
 }
 
-/** An empty state that is small enough for the area under the carousel. */
+/** A compact `EmptyState` for the area below the carousel. */
 export function TabMessage({ icon, title, message }: TabMessageProps): ReactNode {
   const isLargeText = useIsLargeText();
   return (

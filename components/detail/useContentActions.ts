@@ -6,7 +6,7 @@ import { detailStrings } from '@/lib/i18n/strings';
 
 interface ContentActions {
   copyText: (text: string) => void;
-  /** Opens an http(s) URL. Any other `value` is refused, with an offer to copy it. */
+  /** Opens `value` if it is an http(s) URL. Otherwise shows an error toast with a Copy action. */
   openLink: (value: string) => void;
 }
 

@@ -29,9 +29,9 @@ export interface Find extends FindResult {
 }
 
 /**
- * Returns the latest finished search, or null if there is none. It moves `position` to a query's
- * first match from the current page, and to each match that the user steps to. Text that arrives
- * later updates the matches, and moves nothing.
+ * Returns the latest completed search for `query`, or null. It moves `position` to a new query's
+ * first match from the current page, and on each `moveActiveMatch`. Text that is recognized later
+ * updates the matches without moving `position`.
  */
 export function useFind(
   documentId: string,

@@ -5,23 +5,23 @@ import type { PageImage } from '@/lib/features/pages/page';
 interface PositionState {
   pages: readonly PageImage[];
   pageIndex: number;
-  /** The offset in the page's text that the last jump went to. */
+  /** The target of the last jump, as an offset in the page's text. */
   textOffset: number;
-  /** Changes with each jump, which the text must scroll to. Scrolling the text is not a jump. */
+  /** Incremented by `goToPage` and `goToText`, after which the text list must scroll. */
   jumpId: number;
 }
 
-/** The one current page of Document Detail. Its functions keep their identity. */
+/** The current page of Document Detail. Its functions are referentially stable. */
 export interface ReadingPosition extends Omit<PositionState, 'pages'> {
   goToPage: (pageIndex: number) => void;
   goToText: (pageIndex: number, textOffset: number) => void;
-  /** For the text list, when the user has scrolled it to `pageIndex`. */
+  /** Called by the text list when the user has scrolled it to `pageIndex`. */
   followScroll: (pageIndex: number) => void;
 }
 
 /**
- * Keeps the current page through a page edit. A removed page gives way to the next one. A position at
- * the start stays there, so that a page that was moved to the front is shown.
+ * Maps the current page of `state` to its index in the edited `pages`, or to the next remaining
+ * page if it was removed. A `pageIndex` of 0 stays 0, so that a page moved to the front is shown.
  */
 function applyPageEdit(state: PositionState, pages: readonly PageImage[]): PositionState {
   const indexesById = new Map(pages.map(({ id }, index) => [id, index]));

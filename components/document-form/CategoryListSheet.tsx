@@ -74,7 +74,7 @@ function CategoryList({ categories, selectedId, onSelect }: CategoryListProps): 
 }
 
 const styles = StyleSheet.create({
-  // The sheet's content scrolls, so the list needs a height of its own to be virtualized.
+  // The sheet's content scrolls, so the list needs a fixed height to be virtualized.
   list: { height: 335 },
   emptyMessage: { padding: 24, textAlign: 'center' },
 });

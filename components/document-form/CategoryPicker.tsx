@@ -19,7 +19,9 @@ interface CategoryPickerProps {
   onChange: (categoryId: string | null) => void;
 }
 
-/** Returns the most used categories and the selected one, in the order of `categories`. */
+/**
+ * Returns the `MAX_CHIP_COUNT` most used `categories` and `selectedId`, in their original order.
+ */
 function selectChipCategories(
   categories: readonly CountedCategory[],
   selectedId: CategoryPickerProps['value'],

@@ -22,7 +22,10 @@ interface DocumentInfoFieldsProps {
   hasTitleField?: boolean;
 }
 
-/** The text fields have no `maxLength`: it counts UTF-16 units, and cuts pasted text silently. */
+/**
+ * The `title` field of `control`. Like `NotesField` it sets no `maxLength`, which counts UTF-16
+ * code units and silently truncates pasted text.
+ */
 export function TitleField({
   control,
   titleSuggestion,
@@ -43,7 +46,7 @@ export function TitleField({
             onChangeText={field.onChange}
             onBlur={field.onBlur}
             returnKeyType="done"
-            // One keystroke replaces a title that was not typed here.
+            // The first keystroke replaces a title that the user has not edited.
             selectTextOnFocus={!fieldState.isDirty}
           />
           {titleSuggestion && titleSuggestion !== field.value ? (

@@ -14,9 +14,9 @@ import { NotesField, TitleField } from './DocumentInfoFields';
 
 interface NewDocumentSheetProps {
   title: string;
-  /** A change applies to the fields that were not edited. */
+  /** A new value updates the fields that are not dirty. */
   defaultInfo: DocumentInfo;
-  /** What else submitting does. */
+  /** Sentences that describe the side effects of submitting. */
   messages: readonly string[];
   submitLabel: string;
   isPending: boolean;
@@ -28,7 +28,10 @@ interface NewDocumentSheetProps {
   alert?: ReactNode;
 }
 
-/** Asks for the title of the document that a split or a merge creates, and shows any notes it gets. */
+/**
+ * The form for the document that a split or a merge creates. It has a notes field only if
+ * `defaultInfo.notes` is not empty.
+ */
 export function NewDocumentSheet(props: NewDocumentSheetProps): ReactNode {
   const { title, defaultInfo, messages, submitLabel, isPending, onSubmit, onClose } = props;
   const { control, formState, handleSubmit } = useForm({

@@ -44,12 +44,12 @@ function DocumentInfoForm({ session }: { session: DraftSession }): ReactNode {
     usesFileNames,
     usesFileNames ? undefined : draft.info?.title,
   );
-  // Pages can be deleted after the choice, until one document is left and the switch is hidden.
+  // Deleting pages can reduce `plans` to one document, which hides the switch.
   const isSeparate = draft.saveMode.isSeparate && plans.length > 1;
   const hasTitleField = !(isSeparate && usesFileNames);
   const { control, handleSubmit } = useDraftInfoForm(draft, hasTitleField);
 
-  // Going back now would end on the Page Review of a draft that no longer exists.
+  // A back navigation during the save would open Page Review for a draft that no longer exists.
   usePreventRemove(session.status === 'saving', () => undefined);
 
   const { save, failure } = useSaveDraft<string[]>(draft.id, (documentIds) => {

@@ -8,7 +8,7 @@ import { RADIUS, SHADOWS } from '@/lib/theme/metrics';
 
 const PAGE_HEIGHT = 120;
 
-/** The first page, in front of the next two. */
+/** Shows the first of `pages` in front of the next two. */
 export function PageStack({ pages }: { pages: readonly PageImage[] }): ReactNode {
   const [firstPage, secondPage, thirdPage] = pages;
   const layers = [

@@ -26,7 +26,9 @@ function describePlans(draft: Draft, planCount: number): string {
     : strings.formatSeparateParts(planCount);
 }
 
-/** Offers one document for each file or scanned page, and lists the documents that this would create. */
+/**
+ * Offers to save each file or scanned page of `draft` separately, and lists the resulting `plans`.
+ */
 export function SaveModeOptions({ plans, draft, onChange }: SaveModeOptionsProps): ReactNode {
   const mode = draft.saveMode;
   const hasFileName = draft.files.some(({ sourceType }) => sourceType !== 'scan');

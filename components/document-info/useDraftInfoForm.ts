@@ -9,7 +9,10 @@ import type { Draft } from '@/lib/features/drafts/draft';
 import { getDefaultInfo } from '@/lib/features/drafts/draftTitles';
 import { editDraft } from '@/lib/store/draftThunks';
 
-/** Stores each change in the draft, so that typed text survives going back and a restart. */
+/**
+ * Creates a form that writes each change to `draft.info`, so that it persists across navigation and
+ * restarts. The title is validated only if `hasTitleField`.
+ */
 export function useDraftInfoForm(
   draft: Draft,
   hasTitleField: boolean,

@@ -25,7 +25,7 @@ function describeFailure({ fileName, cause, passNumber }: ImportFailure): {
       };
 }
 
-/** One alert for each skipped file or pass, with its name and the cause. */
+/** Shows an alert for each of `draft.failures`, with the file's name and the cause. */
 export function ImportFailureAlerts({ draft }: { draft: Draft }): ReactNode {
   const dispatch = useAppDispatch();
   const [isExpanded, setIsExpanded] = useState(false);

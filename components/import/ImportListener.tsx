@@ -7,7 +7,7 @@ import { getReviewRoute } from '@/lib/navigation/draftRoutes';
 import { hasContent, selectSession } from '@/lib/store/draftSelectors';
 
 /**
- * Opens Page Review for a share, once the owner has left any other draft or unsaved form.
+ * Opens Page Review for an incoming share, once the user has left any other draft or unsaved form.
  * Mounted beside the navigator, and only while the app is unlocked.
  */
 export function ImportListener(): ReactNode {

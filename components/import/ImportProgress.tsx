@@ -20,7 +20,7 @@ interface Progress {
   fraction: number;
 }
 
-/** Counts pages within a PDF, and files within a batch of images. `file` is the current one. */
+/** Returns the progress in pages if the current `file` has a `pageCount`, otherwise in `files`. */
 function getProgress({ files }: Draft, file: DraftFile): Progress {
   const { pageCount, importedPageCount } = file;
   if (pageCount !== null) {
@@ -37,7 +37,10 @@ function getProgress({ files }: Draft, file: DraftFile): Progress {
   };
 }
 
-/** It appears once the files are recorded in the draft, so that a restart can resume what it shows. */
+/**
+ * Renders nothing until the files of `session` are recorded in its draft, so that any import that
+ * it shows can resume after a restart.
+ */
 export function ImportProgress({ session }: { session: DraftSession }): ReactNode {
   const [file] = listPendingFiles(session.draft);
   const isRecording = session.batchCount > 0 && session.importStatus !== 'running';

@@ -10,8 +10,8 @@ import { logError } from '@/lib/services/logger';
 import { receiveShare } from '@/lib/store/importThunks';
 
 /**
- * Imports the photos of an interrupted picker, or reports that a capture was lost. It checks when it
- * mounts, so it must stay mounted while the app is locked: on Android each picker locks the app.
+ * Imports the photos of an interrupted picker, or reports that a capture was lost. It checks at
+ * mount, so it must stay mounted while the app is locked: on Android each picker locks the app.
  */
 export function InterruptedCaptureListener(): null {
   const runtime = useRuntime();

@@ -3,7 +3,10 @@ import { useRequiredContext } from '@/hooks/useRequiredContext';
 
 import { useHoldShares } from './useHoldShares';
 
-/** Holds shares while a sheet is open: it would cover the draft, and closing it could lose typed text. */
+/**
+ * Defers incoming shares while a sheet is open. The sheet would cover Page Review, and closing it
+ * could discard its input.
+ */
 export function SheetShareHold(): null {
   const { openSheetIds } = useRequiredContext(SheetContext, 'SheetContext');
   useHoldShares(openSheetIds.length > 0);

@@ -3,7 +3,10 @@ import { useEffect } from 'react';
 import { useAppDispatch } from '@/hooks/useStore';
 import { draftActions } from '@/lib/store/draftSlice';
 
-/** Keeps a share from opening while `isHeld`. Saving the share would close the calling screen. */
+/**
+ * Defers the opening of incoming shares while `isDeferred`. Saving a share would close the calling
+ * screen.
+ */
 export function useHoldShares(isHeld: boolean): void {
   const dispatch = useAppDispatch();
 

@@ -9,7 +9,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { lockStrings } from '@/lib/i18n/strings';
 import { subscribeToBackButton } from '@/lib/navigation/backButton';
 
-/** Hides `children` while the app is locked. They stay mounted, so that typed text survives. */
+/** Hides `children` while the app is locked. They stay mounted, so that their state is kept. */
 export function LockGate({ children }: { children: ReactNode }): ReactNode {
   const { appLock } = useRuntime();
   const { status, hasUnlockFailed } = useLockState();
@@ -24,7 +24,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
 
   useEffect(() => {
     if (status !== 'locked') return;
-    // Back would otherwise close the hidden screens and sheets, one by one.
+    // The back button would otherwise close the hidden screens and sheets.
     return subscribeToBackButton(() => BackHandler.exitApp());
   }, [status]);
 

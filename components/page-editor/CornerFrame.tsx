@@ -39,8 +39,9 @@ interface Drag {
 }
 
 /**
- * Shows the source image with a handle on each corner. Each part is translated from the canvas's
- * center, because a right-to-left layout mirrors `left` and leaves transforms alone.
+ * Shows the source image of `page` with a handle on each of `corners`. Each element is translated
+ * from the center of `canvasSize`, because a right-to-left layout mirrors `left` but not
+ * transforms.
  */
 export function CornerFrame({
   page,

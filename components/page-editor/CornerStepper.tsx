@@ -19,7 +19,7 @@ import { pageEditorStrings as strings } from '@/lib/i18n/strings';
 import type { Point, Quadrilateral } from '@/lib/services/geometry';
 import { RADIUS } from '@/lib/theme/metrics';
 
-// Of the image's width or height.
+// One step, as a fraction of the image's width or height.
 const STEP_FRACTION = 0.02;
 const DIRECTIONS = [
   { name: 'left', vector: { x: -1, y: 0 } },
@@ -37,7 +37,10 @@ interface CornerStepperProps {
   onChange: (corners: Quadrilateral) => void;
 }
 
-/** Moves a corner without dragging: one button chooses it, and four move it in steps. */
+/**
+ * Moves one of `corners` without dragging: one button cycles `shownIndex`, and four move that
+ * corner by `STEP_FRACTION`.
+ */
 export function CornerStepper({
   page,
   corners,

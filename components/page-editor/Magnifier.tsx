@@ -13,7 +13,8 @@ import { SourcePicture } from './SourcePicture';
 
 const DIAMETER = 104;
 const ZOOM = 2.5;
-// From the corner to the magnifier's center, which a finger on the corner must not cover.
+// The distance from the corner to the magnifier's center, in points. It keeps the magnifier clear
+// of the finger.
 const DISTANCE = 100;
 
 interface MagnifierProps {
@@ -25,7 +26,7 @@ interface MagnifierProps {
   canvasSize: Size;
 }
 
-/** Returns a center above `corner`, or beside it where the canvas has no room above. */
+/** Returns a center above `corner`, or beside it if it would be outside the canvas. */
 function getCenter(corner: Point, { width, height }: Size): Point {
   const maxX = (width - DIAMETER) / 2;
   const y = Math.max(corner.y - DISTANCE, (DIAMETER - height) / 2);

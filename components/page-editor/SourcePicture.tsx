@@ -25,8 +25,8 @@ function formatPath(corners: Quadrilateral): string {
 }
 
 /**
- * Shows the whole source image, dimmed outside `outline`. The view rotates it, so that it needs no
- * new file on a full phone.
+ * Shows the uncropped source image of `page`, dimmed outside `outline`. A view transform rotates
+ * it, so no file is written and it works when storage is full.
  */
 export function SourcePicture({
   page,

@@ -36,7 +36,10 @@ interface ToolLayoutProps extends Omit<ToolProps, 'onEdit'> {
   children: ReactNode;
 }
 
-/** Shows a page as large as fits, above a tool's controls. A swipe shows another page. */
+/**
+ * Shows `renderImage` at the largest scale that fits above `children`. A swipe calls `onShowPage`
+ * with the adjacent index.
+ */
 export function ToolLayout({
   page,
   pages,
@@ -82,7 +85,7 @@ export function ToolLayout({
         onLayout={({ nativeEvent }) => setCanvasSize(nativeEvent.layout)}
         style={[styles.canvas, { backgroundColor: palette[backgroundColor] }]}
       >
-        {/* It lies under the image and is no ancestor of it, so a touch on a handle never swipes. */}
+        {/* A sibling below the image, not its ancestor, so a touch on a handle starts no swipe. */}
         <GestureDetector gesture={swipeGesture}>
           <View
             accessible

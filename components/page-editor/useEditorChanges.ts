@@ -11,11 +11,14 @@ interface EditorChanges {
   revertChanges: () => void;
 }
 
-/** Stores each edit in the draft at once, so that a kill loses none, and can revert them all. */
+/**
+ * Applies each edit to `draft` immediately, so that it persists if the process is killed.
+ * `revertChanges` reverts every edit since mount.
+ */
 export function useEditorChanges(draft: Draft): EditorChanges {
   const dispatch = useAppDispatch();
   const [deletionCount] = useState(draft.deletions.length);
-  // Each page as it was before the first edit that it can have received. An import can add pages.
+  // Each page as it was at the first edit after it was added. A running import can add pages.
   const [initialPages, setInitialPages] = useState<readonly DraftPage[]>([]);
   const revertEdit: DraftEdit = { type: 'revert', pages: initialPages, deletionCount };
 

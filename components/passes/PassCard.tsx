@@ -18,23 +18,25 @@ import { PassTitle } from './PassTitle';
 
 export const PASS_CARD_PADDING = 16;
 
-// Further fields go under the code, so that they do not push it off the screen.
+// The remaining fields are shown below the code, so that the code stays in the viewport.
 const LEADING_FIELD_LIMITS = { maxFieldCount: 4, maxCharacterCount: 50 };
 
 interface PassCardProps {
   pass: Pass;
   today: CalendarDate;
-  /** The code's image. It comes first if large text would push it off the screen. */
+  /** The code's image. At a large font scale it precedes the text, to stay in the viewport. */
   children: ReactNode;
 }
 
-/** Says why a scanner may refuse `pass`. */
+/**
+ * Returns the notice for a pass that `isVoided` or whose `expiryDate` is before `today`, or null.
+ */
 function getInvalidNotice(
   { date, expiryDate, isVoided }: Pass,
   today: CalendarDate,
 ): string | null {
   if (isVoided) return strings.voided;
-  // An expiry in UTC can be on the day before the pass is used, where the phone was at the import.
+  // `expiryDate` was converted in the time zone of the import, and can be one day before `date`.
   const isExpired = expiryDate !== null && expiryDate < today && (date === null || date < today);
   return isExpired ? strings.formatExpired(formatCalendarDate(expiryDate)) : null;
 }

@@ -8,7 +8,7 @@ import type { CardColors } from '@/lib/theme/passColors';
 interface PassFieldsProps {
   fields: readonly PassField[];
   colors: CardColors;
-  /** The limit for each label and value. */
+  /** The maximum number of lines of each label and value. */
   maxLineCount?: number;
   style?: StyleProp<ViewStyle>;
 }

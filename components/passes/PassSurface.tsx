@@ -21,7 +21,7 @@ export function PassSurface({ pass, children, style }: PassSurfaceProps): ReactN
       end={{ x: 1, y: 1 }}
       style={[
         styles.surface,
-        // An issuer's background can be that of the screen.
+        // The issuer's background color can equal the screen's.
         pass.colors && { borderWidth: 1, borderColor: palette.border },
         style,
       ]}

@@ -18,14 +18,14 @@ const TRANSIT_ICONS: Record<PassRoute['transitType'], IconName> = {
   generic: 'arrow-right',
 };
 
-// An airport's or a station's code. A place's full name gets a smaller size.
+// The length of an airport or station code. A longer location uses a smaller font.
 const MAX_LOCATION_CODE_LENGTH = 3;
-// Two longer names do not fit side by side on the narrowest phone.
+// Two longer locations do not fit side by side on a 320-point screen.
 const MAX_INLINE_LOCATION_LENGTH = 9;
 
 interface PassTitleProps {
   pass: Pass;
-  /** One line, for Up next. */
+  /** Limits the title to one line, for Up next. */
   isCompact?: boolean;
 }
 
@@ -53,7 +53,7 @@ export function PassTitle({ pass, isCompact = false }: PassTitleProps): ReactNod
     !isCompact && !isLarge && (isLargeText || locationLength > MAX_INLINE_LOCATION_LENGTH);
   const textProps = {
     variant: isLarge ? 'display' : 'title',
-    // At 44 points, two codes fill the narrowest phone.
+    // At the `display` size, two location codes fill a 320-point screen.
     maxFontSizeMultiplier: isLarge ? 1 : MAX_BAR_FONT_SCALE,
     numberOfLines,
   } as const;

@@ -11,10 +11,13 @@ import { UpNextCard } from './UpNextCard';
 
 const CARD_GAP = 10;
 const MAX_CARD_WIDTH = 304;
-// Leaves the edge of the next card in view.
+// Keeps the edge of the next card visible.
 const NEXT_CARD_MARGIN = 12;
 
-/** The passes of the coming week. It must be inside the Library's gutter, which it bleeds over. */
+/**
+ * Shows the passes of the coming week. Its parent must have a horizontal padding of `GUTTER`, which
+ * its negative margin cancels.
+ */
 export function UpNext(): ReactNode {
   const today = useToday();
   const { data: groups = [] } = useListUpNextQuery(today);

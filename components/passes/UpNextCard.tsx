@@ -23,7 +23,7 @@ import { PassFields } from './PassFields';
 import { PassSurface } from './PassSurface';
 import { PassTitle } from './PassTitle';
 
-// One row on the narrowest phone. More would cut off the time.
+// These fit one row of a 320-point screen. More would truncate the time.
 const FIELD_LIMITS = { maxFieldCount: 3, maxCharacterCount: 18 };
 
 interface UpNextCardProps {

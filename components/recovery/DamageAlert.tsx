@@ -7,7 +7,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { recoveryStrings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 
-/** Leads back to the recovery screen for as long as the database is damaged. */
+/** Links to the recovery screen while `isDatabaseDamaged` is true. */
 export function DamageAlert(): ReactNode {
   const router = useRouter();
   if (!useAppSelector((state) => state.recovery.isDatabaseDamaged)) return null;

@@ -7,7 +7,10 @@ import { recoveryStrings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 import { recoveryActions } from '@/lib/store/recoverySlice';
 
-/** Opens the recovery screen when damage is first found, and leads on from a finished recovery. */
+/**
+ * Opens the recovery screen when `isDatabaseDamaged` becomes true. After a recovery, it reports the
+ * `outcome` and opens the Library or the Backup screen.
+ */
 export function RecoveryListener(): null {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();

@@ -20,7 +20,10 @@ interface RecoveryOptionsProps {
   onDeleteAllData: () => Promise<void>;
 }
 
-/** The ways on from a database that cannot be read. It needs no runtime, as a failed launch has none. */
+/**
+ * The actions for an unreadable database. It takes `services`, because a failed launch has no
+ * runtime.
+ */
 export function RecoveryOptions({
   services,
   onRecover,

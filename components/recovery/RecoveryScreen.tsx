@@ -12,13 +12,13 @@ import { recoveryActions } from '@/lib/store/recoverySlice';
 
 import { RecoveryOptions } from './RecoveryOptions';
 
-/** Offers the ways on from damage that the running app has found. Closing it keeps the library as it is. */
+/** Shows `RecoveryOptions` for damage that is detected after launch. Closing it changes no data. */
 export function RecoveryScreen(): ReactNode {
   const router = useRouter();
   const runtime = useRuntime();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  // A link can open this route on an intact library.
+  // A deep link can open this route while the database is intact.
   const [wasDamagedAtMount] = useState(useAppSelector((state) => state.recovery.isDatabaseDamaged));
 
   async function recoverLibrary(isRestoreRequested: boolean): Promise<void> {

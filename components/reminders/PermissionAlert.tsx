@@ -9,7 +9,10 @@ import { reminderStrings as strings } from '@/lib/i18n/strings';
 
 import type { NotificationPermission } from './useNotificationPermission';
 
-/** Says that reminders cannot be delivered, and offers the way to allow them. */
+/**
+ * Warns that reminders cannot be delivered unless `permission.status` is `granted`, with a button
+ * that requests the permission or opens the system settings.
+ */
 export function PermissionAlert({ permission }: { permission: NotificationPermission }): ReactNode {
   const { notificationPermission } = useRuntime();
   const { runAction } = useAction();

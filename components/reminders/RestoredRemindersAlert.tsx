@@ -5,7 +5,10 @@ import { useHasUpcomingReminderQuery } from '@/lib/store/detailsApi';
 import { PermissionAlert } from './PermissionAlert';
 import { useNotificationPermission } from './useNotificationPermission';
 
-/** A backup can bring reminders to a phone that has not allowed notifications. */
+/**
+ * Shows `PermissionAlert` if a reminder is upcoming: a restore can add reminders before the
+ * notification permission is granted.
+ */
 export function RestoredRemindersAlert(): ReactNode {
   const { data: hasUpcomingReminder } = useHasUpcomingReminderQuery();
   const permission = useNotificationPermission();

@@ -5,13 +5,13 @@ import type { PermissionStatus } from '@/lib/services/permission';
 import { useGetNotificationPermissionQuery } from '@/lib/store/detailsApi';
 
 export interface NotificationPermission {
-  /** Undefined until it has been read. */
+  /** Undefined while it is loading. */
   status: PermissionStatus | undefined;
-  /** Shows the system's prompt, unless the user has already answered it. */
+  /** Shows the system's prompt if the status is `undetermined`. */
   request: () => Promise<void>;
 }
 
-/** Reads the permission again, and so renders again, on each return to the foreground. */
+/** Refetches `status` each time the app becomes active. */
 export function useNotificationPermission(): NotificationPermission {
   const { appLifecycle, notificationPermission, reminderScheduler } = useRuntime();
   const { data: status, refetch } = useGetNotificationPermissionQuery();

@@ -10,7 +10,10 @@ import { usePalette } from '@/hooks/usePalette';
 import { captureStrings } from '@/lib/i18n/strings';
 import { RADIUS } from '@/lib/theme/metrics';
 
-/** The grid's last cell. It cannot be dragged, and no page can be dropped after it. */
+/**
+ * The grid's last cell. Its `fixed-order` handle prevents dragging it, and dropping a page after
+ * it.
+ */
 export function AddPagesTile({ onPress }: { onPress: () => void }): ReactNode {
   const palette = usePalette();
   return (

@@ -10,12 +10,14 @@ interface DiscardGuardProps {
   isEnabled: boolean;
   title: string;
   message: string;
-  /** Also offers to leave without discarding, for work that outlives the screen. */
+  /**
+   * Adds a button that leaves without calling `onDiscard`, for a draft that outlives the screen.
+   */
   canFinishLater?: boolean;
   onDiscard?: () => void;
 }
 
-/** Asks before the screen is left by its Close button, Android's back button or the iOS back swipe. */
+/** While `isEnabled`, asks for a confirmation before a navigation removes the screen. */
 export function DiscardGuard({
   isEnabled,
   title,

@@ -14,7 +14,7 @@ import type { DraftSession } from '@/lib/store/draftSlice';
 
 interface DraftAlertProps {
   session: DraftSession;
-  /** True beside other drafts: one without a title is then named by its file or its date. */
+  /** True if other drafts are listed. An untitled draft then shows its file name or its date. */
   needsName: boolean;
   onOpen: () => void;
 }
@@ -24,7 +24,10 @@ function getHeading({ documentId, isRecovered }: Draft): string {
   return isRecovered ? strings.recoveredPages : strings.unsavedDraft;
 }
 
-/** Shows nothing for the edits of a document in Recently Deleted, which wait for its restore. */
+/**
+ * Offers to continue the draft of `session`. Renders nothing while the document that it edits is in
+ * Recently Deleted.
+ */
 export function DraftAlert({ session, needsName, onOpen }: DraftAlertProps): ReactNode {
   const { draft } = session;
   const router = useRouter();

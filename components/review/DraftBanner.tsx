@@ -17,7 +17,7 @@ const MAX_INLINE_DRAFT_COUNT = 3;
 
 /** Offers the recovered pages, and every draft that was neither saved nor discarded. */
 export function DraftBanner(): ReactNode {
-  // Beneath Page Review, the banner would announce the draft that is being edited.
+  // While Page Review is above the Library, the banner would announce the draft being edited.
   const isFocused = useIsFocused();
   const sessions = useAppSelector(
     (state) => (isFocused ? selectUnfinishedSessions(state) : []),

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { captureStrings } from '@/lib/i18n/strings';
 
-/** Shown where a link names a draft that no longer exists. */
+/** Shown if the route's `draftId` names no draft. */
 export function MissingDraftScreen(): ReactNode {
   return (
     <ScreenScaffold title={captureStrings.reviewTitle} leading="close">

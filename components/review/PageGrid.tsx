@@ -42,7 +42,7 @@ interface PageGridProps {
   onAddPages: () => void;
 }
 
-// The grid renders every item again if `renderItem` changes, so what varies is passed by context.
+// The grid renders every item again if `renderItem` changes, so changing values use this context.
 const GridContext = createContext<Pick<PageGridProps, 'pages' | 'selectedIds'>>({
   pages: [],
   selectedIds: [],
@@ -60,7 +60,10 @@ function getItemKey(item: GridItem): string {
   return item === ADD_PAGES_KEY ? item : item.id;
 }
 
-/** Each imported page gives new arrays, also while the grid does not show that page yet. */
+/**
+ * Compares `pages` and `selectedIds` of `previous` and `next` by element: each imported page
+ * creates new arrays, even before the grid mounts that page.
+ */
 function arePropsEqual(previous: PageGridProps, next: PageGridProps): boolean {
   const { pages, selectedIds } = next;
   return (
@@ -82,7 +85,7 @@ export const PageGrid = memo(function PageGrid({
 }: PageGridProps): ReactNode {
   const { haptics } = useRuntime();
   const { width } = useWindowDimensions();
-  // New items reset the grid's order, so the pages of a running import wait for the end of a drag.
+  // New `data` resets the grid's order, so a drag keeps the items that it started with.
   const [itemsAtDragStart, setItemsAtDragStart] = useState<GridItem[] | null>(null);
   const items = useMemo<GridItem[]>(
     () => [...pages, ...(pendingPhoto ? [pendingPhoto] : []), ADD_PAGES_KEY],
@@ -92,7 +95,7 @@ export const PageGrid = memo(function PageGrid({
   const [mountCount, setMountCount] = useState(0);
   const hasDragged = useRef(false);
 
-  // On iOS, an item that was dragged gets stuck in its next drag once the screen has been covered:
+  // On iOS, a dragged item freezes in its next drag after another screen has covered this one:
   // https://github.com/MatiPl01/react-native-sortables/issues/349
   useFocusEffect(
     useCallback(() => {

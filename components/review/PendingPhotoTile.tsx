@@ -15,7 +15,7 @@ interface PendingPhotoTileProps {
   pageNumber: number;
 }
 
-/** Shows a photo as it was taken, until the import has corrected it and stored its page. */
+/** Shows the uncorrected photo at `path` until the import has stored its page. */
 export function PendingPhotoTile({ path, pageNumber }: PendingPhotoTileProps): ReactNode {
   const palette = usePalette();
   const { fileStore } = useRuntime();

@@ -77,13 +77,13 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
   const pendingPhoto = session.importStatus === 'running' ? findPendingPhoto(draft) : null;
   const hasTiles = draft.pages.length > 0 || pendingPhoto !== null;
   const canSplit = !isNewDocument && canSave(session);
-  // Photos arrive slowly enough for the grid to take each at once.
+  // Photos are imported slowly enough to be mounted individually, without batching.
   const mountedPages = useMountedPages(draft.pages, isImporting && !pendingPhoto);
   const failureCount = draft.failures.length;
   useReviewLifecycle(draft.id);
   useAnnouncement(!isImporting && draft.files.length > 0 ? importStrings.importFinished : null);
 
-  // "Add pages" is at the end of the grid, from where a new alert would be out of view.
+  // "Add pages" is at the end of the grid, so a new alert would be outside the viewport.
   useEffect(() => {
     if (failureCount > 0) scrollRef.current?.scrollTo({ y: 0 });
   }, [failureCount, scrollRef]);

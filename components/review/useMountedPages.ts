@@ -2,13 +2,13 @@ import { useEffect, useMemo, useState } from 'react';
 
 import type { DraftPage } from '@/lib/features/drafts/draft';
 
-// More tiles than fit on a phone's screen.
+// More tiles than fit in a phone's viewport.
 const BATCH_SIZE = 24;
 
 /**
- * Returns the leading pages that the grid mounts, one more batch on each frame. The grid is not
- * virtualized and updates every tile when one is added, so pages that arrive quickly wait for a
- * whole batch.
+ * Returns the leading `pages` to mount, and adds `BATCH_SIZE` more on each frame. The grid is not
+ * virtualized and updates every tile when one is added, so while `isBatching` only complete batches
+ * are added.
  */
 export function useMountedPages(pages: readonly DraftPage[], isBatching: boolean): DraftPage[] {
   const [limit, setLimit] = useState(BATCH_SIZE);

@@ -12,7 +12,9 @@ import { editDraft } from '@/lib/store/draftThunks';
 
 export interface PageActions {
   selectedIds: readonly string[];
-  /** The pages that Rotate turns: the selection, else the ones it last turned or the only page. */
+  /**
+   * The targets of `rotatePages`: the selection, else the last rotated pages, else the only page.
+   */
   rotationIds: readonly string[];
   togglePage: (pageId: string) => void;
   toggleAllPages: () => void;
@@ -24,13 +26,16 @@ export interface PageActions {
   undoDelete: () => void;
 }
 
-/** Holds the selection, and applies page edits with their haptics and announcements. */
+/**
+ * Keeps the selection among `pages`, and applies edits to `draftId` with their haptics and
+ * announcements.
+ */
 export function usePageActions({ id: draftId, pages }: Draft): PageActions {
   const dispatch = useAppDispatch();
   const router = useRouter();
   const { haptics } = useRuntime();
   const [markedIds, setMarkedIds] = useState<readonly string[]>([]);
-  // Rotate ends the selection, and a second tap must still turn the same pages.
+  // `rotatePages` clears the selection, and a second call must rotate the same pages.
   const [rotatedIds, setRotatedIds] = useState<readonly string[]>([]);
   // Cancelling an import removes pages that can be selected.
   const selectedIds = useMemo(

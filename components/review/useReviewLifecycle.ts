@@ -6,7 +6,10 @@ import { draftActions } from '@/lib/store/draftSlice';
 import { releaseDraft } from '@/lib/store/draftThunks';
 import { runImport } from '@/lib/store/importThunks';
 
-/** Resumes an interrupted import, receives shares while focused, and releases the draft on exit. */
+/**
+ * Resumes the import of `draftId`, makes it the target of incoming shares while the screen is
+ * focused, and dispatches `releaseDraft` at unmount.
+ */
 export function useReviewLifecycle(draftId: string): void {
   const dispatch = useAppDispatch();
 

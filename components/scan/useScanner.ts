@@ -14,8 +14,9 @@ async function requestCameraAccess(cameraPermission: Permission): Promise<boolea
 }
 
 /**
- * Asks for the camera and presents the system scanner. After a denial it does so as soon as the app
- * returns to the foreground with access. `onFinish` receives no files if the scan was cancelled.
+ * Requests the camera permission and presents the system scanner. After a denial, it retries when
+ * the app becomes active with the permission. `onFinish` receives no files if the scan was
+ * cancelled.
  */
 export function useScanner(onFinish: (files: IncomingFile[]) => void): ScannerStatus {
   const { appLifecycle, appLock, cameraPermission, documentScanner, logger } = useRuntime();
@@ -27,7 +28,7 @@ export function useScanner(onFinish: (files: IncomingFile[]) => void): ScannerSt
     let isMounted = true;
 
     async function scanPages(): Promise<void> {
-      // The system's screens open above the lock, and a deep link can mount this screen behind it.
+      // System UI opens above the lock screen, and a deep link can mount this screen while locked.
       await waitUntilUnlocked(appLock);
       if (!(await requestCameraAccess(cameraPermission))) return setStatus('denied');
       // On Android, the permission prompt pauses the app, which locks it.

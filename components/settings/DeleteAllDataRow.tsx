@@ -6,7 +6,7 @@ import { settingsStrings } from '@/lib/i18n/strings';
 
 interface DeleteAllDataRowProps {
   isPending: boolean;
-  /** Reports its own failure. The sheet closes when it resolves. */
+  /** Must handle its own errors. The sheet closes when it resolves. */
   onConfirm: () => Promise<void>;
 }
 

@@ -47,7 +47,10 @@ function describeFormat(
   return { ...FORMAT_ROWS[name], label: strings[name], description: strings[`${name}Description`] };
 }
 
-/** Says what the spreadsheet will lack. A selection without any amount is not one of receipts. */
+/**
+ * Reports the documents of `selection` whose details the spreadsheet will lack. If no document has
+ * an amount, they are not receipts, and missing amounts are not reported.
+ */
 function MissingDetailsAlert({ selection }: { selection: ShareSelection }): ReactNode {
   const documentIds = selection.documents.map(({ id }) => id);
   const { data: counts } = useCountMissingDetailsQuery(documentIds);

@@ -46,7 +46,10 @@ function describeSize(
     : strings.formatSize(pageCount, byteCount);
 }
 
-/** The choice of format and size, then the export's progress. Closing it cancels the export. */
+/**
+ * Shows the format and size options for `selection`, then the export's progress. Unmounting cancels
+ * the export.
+ */
 export function ShareSheet({ selection, onClose }: ShareSheetProps): ReactNode {
   const [choice, setChoice] = useState<ShareChoice>({
     format: getDefaultFormat(selection),
@@ -84,7 +87,7 @@ export function ShareSheet({ selection, onClose }: ShareSheetProps): ReactNode {
           {state.failure && <InlineAlert tone="error" {...state.failure} />}
         </>
       )}
-      {/* It stays during the export, so that the second tap of a double tap cannot cancel. */}
+      {/* Stays mounted during the export, so that a double tap cannot hit Cancel. */}
       <Button
         testID="share-submit"
         label={strings.share}

@@ -7,7 +7,10 @@ import { logError } from '@/lib/services/logger';
 
 import type { ShareChoice } from './useExport';
 
-/** Returns undefined until the estimate is known, and null if there is none. */
+/**
+ * Returns the estimated size of `selection` in `format` and `quality`: undefined while it is
+ * pending, and null if estimating failed. No estimate runs while `isPaused`.
+ */
 export function useByteCountEstimate(
   selection: ShareSelection,
   { format, quality }: ShareChoice,
@@ -32,7 +35,7 @@ export function useByteCountEstimate(
         (byteCount) => storeEstimate(byteCount > 0 ? byteCount : null),
         (error: unknown) => {
           if (error instanceof CancellationError) return;
-          // Sharing reports the cause.
+          // The export shows the user the same error.
           logError(runtime.logger, 'estimateByteCount', error);
           storeEstimate(null);
         },

@@ -40,7 +40,7 @@ function describeFailure(error: unknown): Failure | null {
   return isStorageFullError(error) ? commonStrings.storageFull : null;
 }
 
-/** Exports `selection` and hands the file to the system. Unmounting cancels the export. */
+/** Exports `selection` and opens the system share sheet. Unmounting cancels the export. */
 export function useExport(
   selection: ShareSelection,
   onComplete: () => void,

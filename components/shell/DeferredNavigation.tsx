@@ -7,12 +7,12 @@ import { isDraftPathname } from '@/lib/navigation/draftRoutes';
 
 interface DeferredNavigationProps {
   href: Href;
-  /** Shown in a toast if the navigation has to wait. */
+  /** Shown in a toast if the navigation is deferred. */
   waitingMessage: string;
   onNavigate?: () => void;
 }
 
-/** Opens `href` once, as soon as the owner has left any draft, sheet or unsaved form. */
+/** Opens `href` once, as soon as no draft screen, sheet or unsaved form is open. */
 export function DeferredNavigation({
   href,
   waitingMessage,

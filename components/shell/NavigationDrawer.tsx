@@ -99,7 +99,10 @@ interface DrawerLinkProps {
   onPress: () => void;
 }
 
-/** Its count changes with each document of a selection that is sent, so it renders alone. */
+/**
+ * A separate component, because `count` changes for each sent document and would render the entire
+ * drawer again.
+ */
 function WatchItemsLink(props: Pick<DrawerLinkProps, 'isActive' | 'onPress'>): ReactNode {
   const { data: count } = useGetWatchItemCountQuery();
   return <DrawerLink label={commonStrings.watchItems} icon="watch" count={count} {...props} />;

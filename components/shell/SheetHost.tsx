@@ -11,7 +11,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const [openSheetIds, setOpenSheetIds] = useState<string[]>([]);
   const registerSheet = useCallback(
     (sheetId: string) => {
-      // An earlier confirmation would cover the sheet's buttons.
+      // A visible toast would cover the sheet's buttons.
       showToast(null);
       setOpenSheetIds((ids) => [...ids, sheetId]);
       return () => setOpenSheetIds((ids) => ids.filter((id) => id !== sheetId));

@@ -33,7 +33,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   }, [toast]);
 
   const toastBar = toast && <ToastBar toast={toast} onDismiss={() => setToast(null)} />;
-  // After an error or a notice the footer's buttons are still needed, so neither may cover them.
+  // A toast with a `tone` must not cover the footer, whose buttons the user still needs.
   const isAtTop = toast?.tone !== undefined;
 
   return (

@@ -12,7 +12,7 @@ import { useGetSuggestionSummaryQuery } from '@/lib/store/titlesApi';
 import { SuggestionBanner } from './SuggestionBanner';
 import { useApplyReview } from './useApplyReview';
 
-/** The Library's offer to review the suggestions. It renders nothing while there are none. */
+/** Links from the Library to the suggested titles. Renders nothing if `suggestionCount` is 0. */
 export function SuggestedTitlesBanner(): ReactNode {
   const router = useRouter();
   const { database } = useRuntime();
@@ -21,7 +21,8 @@ export function SuggestedTitlesBanner(): ReactNode {
   const { data: summary } = useGetSuggestionSummaryQuery();
   if (!summary || summary.suggestionCount === 0) return null;
 
-  // It includes the documents that are being read, or the banner would return with the next one.
+  // Also dismisses the documents that await recognition, whose suggestions would show the banner
+  // again.
   async function dismissAll(): Promise<void> {
     const dismissedIds = await listBannerDocumentIds(database);
     if (dismissedIds.length > 0) await applyReview({ titles: [], dismissedIds });

@@ -26,7 +26,7 @@ import { SuggestionCard } from './SuggestionCard';
 import { useApplyReview } from './useApplyReview';
 import { useReviewForm } from './useReviewForm';
 
-// With fewer suggestions, their own checkboxes are as quick.
+// With fewer suggestions, Select all saves too few taps to be shown.
 const MIN_SELECT_ALL_COUNT = 4;
 
 export function SuggestedTitlesScreen(): ReactNode {
@@ -35,7 +35,7 @@ export function SuggestedTitlesScreen(): ReactNode {
   const applyReview = useApplyReview();
   const { runAction, isPending } = useAction();
   const [isApplied, setIsApplied] = useState(false);
-  // Skipping keeps the list in view while the screen closes.
+  // `skip` keeps the last `data` rendered while the screen closes.
   const { data, isError, refetch } = useListSuggestionsQuery(undefined, { skip: isApplied });
   const { data: summary } = useGetSuggestionSummaryQuery();
   const { items, review, uncheckedIds, hasEdits, setChecked, setTitle } = useReviewForm(data);

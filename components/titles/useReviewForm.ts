@@ -10,11 +10,11 @@ interface ReviewForm {
   uncheckedIds: ReadonlySet<string>;
   hasEdits: boolean;
   setChecked: (documentIds: readonly string[], isChecked: boolean) => void;
-  /** Also checks the document. */
+  /** Also checks the checkbox of `documentId`. */
   setTitle: (documentId: string, title: string) => void;
 }
 
-/** Holds the user's choices apart from `suggestions`, which grow while documents are being read. */
+/** Keeps the user's edits separate from `suggestions`, which grow while recognition runs. */
 export function useReviewForm(suggestions: readonly TitleSuggestion[] | undefined): ReviewForm {
   const [uncheckedIds, setUncheckedIds] = useState<ReadonlySet<string>>(new Set());
   const [editedTitles, setEditedTitles] = useState<ReadonlyMap<string, string>>(new Map());

@@ -23,7 +23,7 @@ import { TrashCard } from './TrashCard';
 import { TrashItemSheet } from './TrashItemSheet';
 import { useRestoreDocuments } from './useRestoreDocuments';
 
-// With fewer documents, each card's own Restore is on screen and as quick.
+// With fewer documents, every card's Restore button is visible without scrolling.
 const MIN_RESTORE_ALL_COUNT = 4;
 
 export function TrashScreen(): ReactNode {

@@ -4,7 +4,7 @@ import { useShowToast } from '@/hooks/useShowToast';
 import { restoreDocuments } from '@/lib/features/trash/trashActions';
 import { trashStrings } from '@/lib/i18n/strings';
 
-/** Returns the action of Undo and Restore. It still works after its component has unmounted. */
+/** Returns the handler of Undo and Restore. It can be called after its component has unmounted. */
 export function useRestoreDocuments(): (documentIds: readonly string[]) => void {
   const runtime = useRuntime();
   const showToast = useShowToast();

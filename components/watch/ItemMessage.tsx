@@ -12,7 +12,7 @@ interface ItemMessageProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** Renders nothing if the item's status says everything. */
+/** Shows the error or notice of `item`. Renders nothing if it has neither. */
 export function ItemMessage({ item, style }: ItemMessageProps): ReactNode {
   const message = describeItem(item);
   if (message === null) return null;

@@ -19,7 +19,7 @@ import { getLinkAdvice } from './getLinkAdvice';
 
 const MAX_LISTED_COUNT = 20;
 
-/** In the order of the sheet. The documents that need the user come first. */
+/** In display order. The outcomes that need the user's action come first. */
 const OUTCOME_STYLES: [Exclude<SendOutcome, 'queued'>, IconName, ColorName][] = [
   ['totalOverBudget', 'alert-outline', 'warning'],
   ['itemOverBudget', 'alert-outline', 'warning'],
@@ -34,7 +34,9 @@ interface SendResultSheetProps {
   onClose: () => void;
 }
 
-/** Says why each document that is not on its way yet is not. A row opens its Sync to Watch. */
+/**
+ * Lists the `results` whose outcome is not `queued`. A row opens Sync to Watch for its document.
+ */
 export function SendResultSheet({ results, onClose }: SendResultSheetProps): ReactNode {
   const router = useRouter();
   const linkStatus = useAppSelector(selectLinkStatus);

@@ -9,7 +9,7 @@ import { useGetSyncOptionsQuery } from '@/lib/store/watchApi';
 
 interface SyncOptionsLoaderProps {
   documentId: string;
-  /** The screen's title while there are no options. */
+  /** The screen's title in the loading, error and not-found states. */
   title: string;
   children: (options: SyncOptions) => ReactNode;
 }

@@ -13,12 +13,15 @@ export const WATCH_SCREEN_WIDTH = 92;
 const TITLE_HEIGHT = 18;
 
 interface WatchFrameProps {
-  /** Without it, `children` fill the screen. */
+  /** If undefined, `children` fill the watch's screen. */
   title?: string;
   children: ReactNode;
 }
 
-/** A small picture of a watch. Screen readers skip it, so the text beside it must say the same. */
+/**
+ * Draws a watch around `children`. It is hidden from screen readers, so the adjacent text must give
+ * the same information.
+ */
 export function WatchFrame({ title, children }: WatchFrameProps): ReactNode {
   const palette = usePalette();
   return (

@@ -18,7 +18,7 @@ import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
 import { describeItem } from './describeItem';
 import { STATUS_STYLES } from './statusStyles';
 
-/** Shows the status of the document's watch item, if it has one, and opens Sync to Watch. */
+/** Shows the status of the watch item of `documentId`, if any. A press opens Sync to Watch. */
 export function WatchStatusBanner({ documentId }: { documentId: string }): ReactNode {
   const router = useRouter();
   const palette = usePalette();

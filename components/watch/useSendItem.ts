@@ -8,7 +8,7 @@ import { watchStrings } from '@/lib/i18n/strings';
 import { isLinkUnavailable, selectLinkStatus } from '@/lib/store/watchSlice';
 
 interface ItemSender {
-  /** Stores `request`, confirms it in a toast and leaves the screen. After a failure it stays. */
+  /** Stores `request`, shows a toast and navigates back. After a failure the screen stays open. */
   sendItem: (request: SendRequest, estimatedByteCount: number) => void;
   isPending: boolean;
 }

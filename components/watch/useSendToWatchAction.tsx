@@ -16,7 +16,10 @@ import { isLinkUnavailable, selectLinkStatus } from '@/lib/store/watchSlice';
 
 import { SendResultSheet } from './SendResultSheet';
 
-/** Returns the toolbar action that sends `documentIds`, and the sheet that reports the exceptions. */
+/**
+ * Returns the toolbar action that sends `documentIds`, and the sheet that lists those that were not
+ * queued.
+ */
 export function useSendToWatchAction(
   documentIds: readonly string[],
   onDone: () => void,

@@ -2,8 +2,8 @@ import { routes } from './routes';
 import { isShareUrl } from './shareUrl';
 
 /**
- * Maps a URL from the system to a route, or to null to stay on the current screen. The files of a
- * share arrive through `ShareReceiver`, so its URL must not navigate away from an open draft.
+ * Maps the system URL `path` to a route, or to null to stay on the current screen. A share's files
+ * arrive through `ShareReceiver`, so its URL navigates only at launch, when `initial` is true.
  */
 export function redirectSystemPath({
   path,

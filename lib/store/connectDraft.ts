@@ -19,8 +19,8 @@ import { receiveShare } from './importThunks';
 import type { AppThunk } from './store';
 
 /**
- * Removes the drafts of permanently deleted documents, and takes the files that a document uses
- * again out of the recovered drafts. It never rejects.
+ * Removes the drafts of permanently deleted documents, and removes from each recovered draft the
+ * files that a restored document references. It never rejects.
  */
 function reconcileDrafts(): AppThunk<Promise<void>> {
   return async (dispatch, getState, runtime) => {
@@ -41,7 +41,10 @@ function reconcileDrafts(): AppThunk<Promise<void>> {
   };
 }
 
-/** The system can deliver one share twice. The repeat is dropped if the first took its files. */
+/**
+ * The system can deliver one share twice. A duplicate is ignored if the first import has moved all
+ * of its files.
+ */
 function subscribeToShares(): AppThunk {
   return (dispatch, _getState, { fileStore, shareReceiver }) => {
     const importsByUri = new Map<string, Promise<void>>();
@@ -65,7 +68,10 @@ function subscribeToShares(): AppThunk {
   };
 }
 
-/** A full phone can rename a scan into this directory, but has no room to create it. */
+/**
+ * Runs at launch, because with full storage a scan can be renamed into `SOURCES_DIRECTORY`, but the
+ * directory cannot be created.
+ */
 function createSourcesDirectory({ fileStore, logger }: Runtime): Promise<void> {
   return fileStore
     .createDirectory(SOURCES_DIRECTORY)
@@ -90,7 +96,7 @@ export function connectDraft(): AppThunk<Promise<void>> {
     }
     void dispatch(reconcileDrafts());
 
-    // A running import stops when its draft is gone.
+    // A running import stops when its draft is removed.
     events.on('databaseReplaced', () => {
       dispatch(draftActions.allDraftsRemoved());
       void createSourcesDirectory(runtime);

@@ -52,7 +52,7 @@ export const {
 
     getNotificationPermission: build.query<PermissionStatus, void>({
       queryFn: createQueryFn(({ notificationPermission }) => notificationPermission.getStatus()),
-      // No event reports a change, so a value that no screen is following can be outdated.
+      // No event reports a change, so a cache entry without a subscriber can be stale.
       keepUnusedDataFor: 0,
     }),
   }),

@@ -54,7 +54,7 @@ export const {
     listPageTexts: build.query<PageText[], string>({
       queryFn: createQueryFn(({ database }, id) => listPageTexts(database, id)),
       providesTags: (_result, _error, id) => [{ type: 'Document', id }],
-      // Invalidation would read every page again each time that one is recognized.
+      // Invalidation would query every page again each time that one page is recognized.
       async onCacheEntryAdded(
         id,
         { extra, dispatch, updateCachedData, cacheDataLoaded, cacheEntryRemoved },

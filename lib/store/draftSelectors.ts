@@ -7,25 +7,25 @@ export function selectSession(state: RootState, draftId?: string | null): DraftS
   return draftId ? state.draft.sessions[draftId] : undefined;
 }
 
-/** Returns null while the draft is being saved, and after it was saved or discarded. */
+/** Returns the draft `draftId`, or null unless its session's status is `open`. */
 export function selectOpenDraft(state: RootState, draftId?: string | null): Draft | null {
   const session = selectSession(state, draftId);
   return session?.status === 'open' ? session.draft : null;
 }
 
-/** Lists the open drafts, oldest first. */
+/** Lists the drafts in `state` whose status is `open`, oldest first. */
 export function selectOpenDrafts(state: RootState): Draft[] {
   return Object.values(state.draft.sessions)
     .filter((session) => session.status === 'open')
     .map((session) => session.draft);
 }
 
-/** Lists every draft in memory, including one that is being saved or discarded. */
+/** Lists every draft in `state`, including those whose status is `saving` or `closed`. */
 export function selectDrafts(state: RootState): Draft[] {
   return Object.values(state.draft.sessions).map((session) => session.draft);
 }
 
-/** Lists the sessions that the owner left unfinished, newest first. */
+/** Lists the open sessions in `state` that have unsaved changes, newest first. */
 export function selectUnfinishedSessions(state: RootState): DraftSession[] {
   return Object.values(state.draft.sessions)
     .filter(({ draft, status }) => status === 'open' && hasUnsavedChanges(draft))
@@ -47,7 +47,11 @@ export function isImportPaused({ draft, importStatus }: DraftSession): boolean {
   return hasFailed && listPendingFiles(draft).length > 0;
 }
 
-/** Returns what the end of the app's process would lose. Files in the store would be recovered. */
+/**
+ * Returns what terminating the process would lose: `files` if a file of `draft` still has an
+ * `incomingUri`, otherwise `edits` if `hasUnstoredEdit` and it has pages. Stored files are
+ * recoverable.
+ */
 export function getUnstoredWork({
   draft,
   hasUnstoredEdit,
@@ -60,7 +64,7 @@ export function canSave(session: DraftSession): boolean {
   return session.draft.pages.length > 0 && !hasPendingImport(session);
 }
 
-/** Returns true if Page Review has a file or a failure to show for the session. */
+/** Returns true if `draft` has a file or a failure for Page Review to show. */
 export function hasContent({ draft }: DraftSession): boolean {
   return draft.files.length > 0 || draft.failures.length > 0;
 }

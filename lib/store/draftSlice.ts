@@ -2,10 +2,10 @@ import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Draft } from '@/lib/features/drafts/draft';
 
-/** A draft, with the state about it that lasts only while the app runs. */
+/** A draft, with its in-memory state that is not persisted. */
 export interface DraftSession {
   draft: Draft;
-  /** A closed draft was saved or discarded. It stays while its screens animate out. */
+  /** `closed` means saved or discarded. The session is kept while its screens animate out. */
   status: 'open' | 'saving' | 'closed';
   /** After `storageFull` or another failed write, the pending files wait for Retry or Cancel. */
   importStatus: 'idle' | 'running' | 'storageFull' | 'failed';
@@ -21,7 +21,7 @@ interface DraftState {
   focusedDraftId: string | null;
   /** The draft that received a share and has not been shown since. */
   sharedDraftId: string | null;
-  /** The number of screens with unsaved text. A share waits for them. */
+  /** The number of open sheets and unsaved forms. An incoming share opens when it is 0. */
   shareHoldCount: number;
 }
 
@@ -34,12 +34,14 @@ const initialState: DraftState = {
 
 type SessionAction<Payload> = PayloadAction<{ draftId: string } & Payload>;
 
-/** Creates a reducer for one session. Work that outlives its session has no effect. */
+/**
+ * Applies `reducer` to the session `payload.draftId`. An action for a removed session is ignored.
+ */
 function reduceSession<Payload = unknown>(
   reducer: (session: DraftSession, payload: Payload) => DraftSession,
 ): (state: DraftState, action: SessionAction<Payload>) => void {
   return (state, { payload }) => {
-    // The plain object spares Immer from creating a proxy for each page.
+    // `original` avoids an Immer proxy for each page.
     const session = original(state)?.sessions[payload.draftId];
     if (session) state.sessions[payload.draftId] = reducer(session, payload);
   };

@@ -12,7 +12,9 @@ import type { AppThunk } from './store';
 
 export const STORE_RETRY_DELAY_MS = 1000;
 
-/** Resolves with the id of the document's Edit Pages draft, which it creates if there is none. */
+/**
+ * Resolves with the id of the open edit draft of `documentId`, which it creates if there is none.
+ */
 export function openEditDraft(documentId: string): AppThunk<Promise<string>> {
   return async (dispatch, getState, runtime) => {
     const newDraft = await createEditDraft(runtime, documentId);
@@ -23,7 +25,10 @@ export function openEditDraft(documentId: string): AppThunk<Promise<string>> {
   };
 }
 
-/** Repeats `storeDraft` until the draft is stored or closed. No event tells that there is room. */
+/**
+ * Retries `storeDraft` every `STORE_RETRY_DELAY_MS` until `draftId` is stored or closed. No event
+ * reports freed storage.
+ */
 function scheduleStoreRetry(draftId: string): AppThunk {
   return (dispatch, getState, { clock }) => {
     clock.schedule(async () => {
@@ -35,13 +40,16 @@ function scheduleStoreRetry(draftId: string): AppThunk {
   };
 }
 
-/** Writes the draft as it is in memory. It never rejects: a failed write is repeated. */
+/**
+ * Writes the in-memory state of `draftId` to the database. It never rejects: a failed write sets
+ * `hasUnstoredEdit` and is retried.
+ */
 export function storeDraft(draftId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { database, logger }) => {
     const isRetrying = (): boolean => selectSession(getState(), draftId)?.hasUnstoredEdit ?? false;
     const isStored = await database
       .runTransaction(async (transaction) => {
-        // Read here, so that a write that waited for its turn cannot bring back a closed draft.
+        // Selected inside the transaction, so that a queued write cannot recreate a closed draft.
         const draft = selectOpenDraft(getState(), draftId);
         if (draft) await writeDraft(transaction, draft);
         return draft !== null;
@@ -69,7 +77,7 @@ export function getDraftHolder(draftId: string): AppThunk<DraftHolder> {
   });
 }
 
-/** Applies `edit` at once, then stores the draft. */
+/** Applies `edit` to `draftId` synchronously, then stores the draft. */
 export function editDraft(draftId: string, edit: DraftEdit): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const holder = dispatch(getDraftHolder(draftId));
@@ -80,8 +88,8 @@ export function editDraft(draftId: string, edit: DraftEdit): AppThunk<Promise<vo
 }
 
 /**
- * Runs `save` on the draft and closes it. If `save` rejects, the draft stays open. Resolves with
- * null, without running `save`, if the draft is already being saved or is closed.
+ * Runs `save` on the draft `draftId` and closes it. If `save` rejects, the draft stays open.
+ * Resolves with null, without running `save`, unless the draft's status is `open`.
  */
 export function commitDraft<Result>(
   draftId: string,
@@ -102,7 +110,10 @@ export function commitDraft<Result>(
   };
 }
 
-/** Stops the draft's import and deletes the draft. If it rejects, the draft is open again. */
+/**
+ * Stops the import of `draftId` and deletes the draft. If that fails, it reopens the draft and
+ * rejects.
+ */
 export function discardOpenDraft(draftId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, runtime) => {
     const draft = selectOpenDraft(getState(), draftId);
@@ -118,7 +129,7 @@ export function discardOpenDraft(draftId: string): AppThunk<Promise<void>> {
   };
 }
 
-/** Discards and forgets a draft that no screen shows. It never rejects. */
+/** Discards `draftId` and removes its session, which no screen may be showing. It never rejects. */
 export function removeDraft(draftId: string): AppThunk<Promise<void>> {
   return (dispatch, _getState, { logger }) => {
     const discarding = dispatch(discardOpenDraft(draftId));
@@ -127,7 +138,7 @@ export function removeDraft(draftId: string): AppThunk<Promise<void>> {
   };
 }
 
-/** Removes the draft after its Page Review has gone, unless it still has something to save. */
+/** Removes `draftId` unless it has unsaved work. Dispatched when its Page Review unmounts. */
 export function releaseDraft(draftId: string): AppThunk {
   return (dispatch, getState) => {
     const session = selectSession(getState(), draftId);

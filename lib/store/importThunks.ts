@@ -20,7 +20,10 @@ export function openNewDraft(): AppThunk<string> {
   };
 }
 
-/** Imports the draft's pending files, unless that is running or `addFiles` will. It never rejects. */
+/**
+ * Imports the pending files of `draftId`, unless an import is running or `batchCount` is positive,
+ * in which case `addFiles` starts it. It never rejects.
+ */
 export function runImport(draftId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, runtime) => {
     const setStatus = (importStatus: DraftSession['importStatus']): void =>
@@ -35,7 +38,7 @@ export function runImport(draftId: string): AppThunk<Promise<void>> {
     if (!session || session.importStatus === 'running' || session.batchCount > 0) return;
     setStatus('running');
     try {
-      // Files that are added just as a pass ends find the import still running.
+      // A file that is added as an iteration ends sees the status `running`, and starts no import.
       while (hasPendingFiles()) await importPendingFiles(runtime, holder);
       setStatus('idle');
     } catch (error) {
@@ -45,7 +48,7 @@ export function runImport(draftId: string): AppThunk<Promise<void>> {
   };
 }
 
-/** Adds the pages of `incomingFiles` to the draft. It never rejects. */
+/** Adds the pages of `incomingFiles` to the draft `draftId`. It never rejects. */
 export function addFiles(
   draftId: string,
   incomingFiles: readonly IncomingFile[],
@@ -59,7 +62,10 @@ export function addFiles(
   };
 }
 
-/** Removes the pending files, including the pages that the current one has already added. */
+/**
+ * Removes the pending files of `draftId`, including the pages already imported from the current
+ * one.
+ */
 export function cancelImport(draftId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, runtime) => {
     const holder = dispatch(getDraftHolder(draftId));
@@ -69,8 +75,8 @@ export function cancelImport(draftId: string): AppThunk<Promise<void>> {
 }
 
 /**
- * Adds shared files to the new document on screen. Otherwise, and while a sheet covers that
- * document, they get a draft of their own, which `ImportListener` opens.
+ * Adds `files` to the focused draft if it is a new document and no sheet covers it. Otherwise they
+ * go to a separate draft, which `ImportListener` opens.
  */
 export function receiveShare(files: readonly IncomingFile[]): AppThunk<Promise<void>> {
   return (dispatch, getState) => {

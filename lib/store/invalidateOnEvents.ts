@@ -6,7 +6,10 @@ import { libraryApi } from './libraryApi';
 
 type Tags = Parameters<typeof libraryApi.util.invalidateTags>[0];
 
-/** Refetches the cached reads that each event outdates. */
+/**
+ * Subscribes to `events`, and uses `dispatch` to invalidate the cached queries that each makes
+ * stale.
+ */
 export function invalidateOnEvents(events: LibraryEvents, dispatch: Dispatch): void {
   const invalidateTags = (tags: Tags): void => void dispatch(libraryApi.util.invalidateTags(tags));
 
@@ -45,6 +48,6 @@ export function invalidateOnEvents(events: LibraryEvents, dispatch: Dispatch): v
     ]),
   );
   events.on('settingsChanged', () => invalidateTags(['Settings']));
-  // Resetting, unlike invalidating, also drops the cached content of deleted documents at once.
+  // Resetting, unlike invalidating, also drops the cached content of deleted documents immediately.
   events.on('databaseReplaced', () => dispatch(libraryApi.util.resetApiState()));
 }

@@ -13,7 +13,10 @@ export interface LaunchedApp {
   store: AppStore;
 }
 
-/** Opens the library and loads only what the first frame needs. */
+/**
+ * Creates the runtime and the store from `services`, and loads only what the first frame needs.
+ * `onUpgradeProgress` is called while migrations run.
+ */
 export async function launchApp(
   services: Services,
   onUpgradeProgress?: UpgradeListener,

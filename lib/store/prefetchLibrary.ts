@@ -7,7 +7,7 @@ import { passesApi } from './passesApi';
 import { settingsApi } from './settingsApi';
 import type { AppThunk } from './store';
 
-/** Reads the Library's first screen at launch, so that the first frame already shows its cards. */
+/** Prefetches the Library's queries at launch, so that the first frame shows its cards. */
 export function prefetchLibrary(): AppThunk<Promise<void>> {
   const options = { subscribe: false };
   return async (dispatch, _getState, { clock }) => {

@@ -16,8 +16,8 @@ export const recoveryApi = libraryApi.injectEndpoints({
       queryFn: createQueryFn((runtime, _argument, { getState }) =>
         listRecoveredFiles(runtime, () => selectDrafts(getState() as RootState)),
       ),
-      // A change to the library adds only an unreadable file that was just reviewed. An empty list
-      // is therefore read once a launch, which matters because the read checks every source file.
+      // A document change can add only an unreadable file that was just reviewed. An empty result
+      // is therefore not invalidated by one, because the query checks every source file.
       providesTags: (files) =>
         files?.length === 0 ? ['RecoveredFiles'] : ['RecoveredFiles', 'DocumentList'],
       keepUnusedDataFor: Infinity,
@@ -27,7 +27,9 @@ export const recoveryApi = libraryApi.injectEndpoints({
 
 export const { useListRecoveredFilesQuery } = recoveryApi;
 
-/** Opens a draft of recovered files and resolves with its id, or with null if none is left. */
+/**
+ * Opens a draft of the recovered files and resolves with its id, or with null if there are none.
+ */
 export function openRecoveredDraft(): AppThunk<Promise<string | null>> {
   return async (dispatch, getState, runtime) => {
     const files = await listRecoveredFiles(runtime, () => selectDrafts(getState()));

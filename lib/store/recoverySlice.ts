@@ -2,13 +2,13 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export interface RecoveryOutcome {
   documentCount: number;
-  /** True if the owner chose to restore a backup next. */
+  /** True if the user chose to restore a backup after the recovery. */
   isRestoreRequested: boolean;
 }
 
 interface RecoveryState {
   isDatabaseDamaged: boolean;
-  /** Set from a recovery until the app has shown its result. */
+  /** Set when a recovery finishes, and cleared once `RecoveryListener` has shown it. */
   outcome: RecoveryOutcome | null;
 }
 

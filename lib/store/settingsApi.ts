@@ -11,7 +11,7 @@ export const settingsApi = libraryApi.injectEndpoints({
     }),
     getUsedByteCount: build.query<number, void>({
       queryFn: createQueryFn(getUsedByteCount),
-      // Measuring visits every file, so it runs when Settings opens and not after each change.
+      // The query reads the size of every file, so it runs when Settings opens and has no tags.
       keepUnusedDataFor: 0,
     }),
   }),

@@ -26,7 +26,7 @@ export const watchSlice = createSlice({
 
 export const { selectLinkStatus } = watchSlice.selectors;
 
-/** True if nothing can be transferred, even later in the background. */
+/** Returns true if `status` allows no transfer, not even a queued background one. */
 export function isLinkUnavailable(
   status: WatchLinkStatus,
 ): status is 'notPaired' | 'appNotInstalled' {

@@ -20,9 +20,9 @@ const lightPalette = {
   pink: '#BE185D',
   searchHighlight: '#FDE68A',
   backdrop: '#0F172A8C',
-  // Toasts and the pills over pages, under `onFill`.
+  // The background of toasts and of the pills over pages. Its foreground is `onFill`.
   overlay: '#1E293B',
-  // Around the photo in the page editor, and the line between its corners.
+  // The page editor's background, and its crop outline.
   canvas: '#020617',
   cropOutline: '#60A5FA',
   // Pages and codes keep these in both themes.

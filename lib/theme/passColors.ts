@@ -18,10 +18,13 @@ const EVENT_COLORS: CardColors = {
   label: '#F3E8FF',
 };
 
-/** The colors are the same in both themes. */
+/**
+ * Returns the issuer's `colors`, or the default colors of `style`. They are the same in both
+ * themes.
+ */
 export function getCardColors({ colors, style }: Pick<Pass, 'colors' | 'style'>): CardColors {
   if (!colors) return style === 'eventTicket' ? EVENT_COLORS : TRAVEL_COLORS;
-  // The import checks the text's contrast against `background` only, so the card is not shaded.
+  // The import checks the text's contrast against `background` only, so the gradient is flat.
   const { background, foreground, label } = colors;
   return { gradient: [background, background], foreground, label };
 }

@@ -31,5 +31,5 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
-/** Headers and footers do not scroll, so larger text there would leave no room for the content. */
+/** Headers and footers do not scroll, so a larger scale would leave no height for the content. */
 export const MAX_BAR_FONT_SCALE = 1.3;

@@ -8,11 +8,11 @@ import { codeCardStrings as strings } from '@/lib/i18n/strings';
 
 interface AddOnTextProps {
   code: CodeContent;
-  /** Large and centered, under a full-screen code. */
+  /** Uses larger, centered text, for the full-screen code. */
   isProminent?: boolean;
 }
 
-/** Shows the digits of a retail code's add-on. It is empty for any other code. */
+/** Shows the digits of the EAN or UPC add-on of `code`. Renders nothing if it has none. */
 export function AddOnText({ code, isProminent = false }: AddOnTextProps): ReactNode {
   const addOn = getAddOn(code);
   if (addOn === '') return null;

@@ -11,7 +11,7 @@ import { codeCardStrings as strings, detailStrings } from '@/lib/i18n/strings';
 interface CodeActionsProps {
   code: DetectedCode;
   description: CodeDescription;
-  /** Show is the main action of a pass, even if its code is a link. */
+  /** Makes Show the primary button, even if `description.kind` is `link`. */
   isPass: boolean;
   onShow: () => void;
 }

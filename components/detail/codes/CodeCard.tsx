@@ -23,7 +23,7 @@ export interface CodeCardProps {
   onShow: () => void;
 }
 
-/** The Codes tab's row for a code that is no pass. */
+/** The Codes tab's row for a `code` that is not a pass. */
 export function CodeCard({ code, pageNumber, isHighlighted, onShow }: CodeCardProps): ReactNode {
   const palette = usePalette();
   const isLargeText = useIsLargeText();

@@ -8,7 +8,7 @@ import type { DetectedCode } from '@/lib/features/codes/detectedCode';
 import { getFormatName } from '@/lib/i18n/codes';
 import { codeCardStrings as strings, commonStrings } from '@/lib/i18n/strings';
 
-// A value up to this length is shown whole. A longer one expands on a tap.
+// A longer value is truncated to one line, and expands on a tap.
 const MAX_SHORT_VALUE_LENGTH = 40;
 
 export function CodeOrigin({
@@ -30,7 +30,7 @@ export function CodeOrigin({
 
 interface CodeValueProps {
   value: string;
-  /** For a code whose value is all that there is to say about it. */
+  /** Styles `value` as the title, for a code that has no summary. */
   isProminent?: boolean;
 }
 
@@ -66,7 +66,7 @@ export function CodeValue({ value, isProminent = false }: CodeValueProps): React
 
 const styles = StyleSheet.create({
   value: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  // One line is shorter than the touch target, whose extra height must not spread the card.
+  // One line is shorter than `MIN_TOUCH_SIZE`, and the difference must not enlarge the card.
   collapsedValue: { marginVertical: -12 },
   valueText: { flexShrink: 1 },
 });

@@ -18,14 +18,14 @@ import { useScannerDisplay } from './useScannerDisplay';
 const MAX_DOT_COUNT = 10;
 
 interface CodePagerProps {
-  /** Either all are passes, or none is. */
+  /** Either every entry has a `pass`, or none has. */
   entries: readonly CodeEntry[];
   index: number;
   today: CalendarDate;
   onChange: (entry: CodeEntry) => void;
 }
 
-/** Shows `entries[index]` for a scanner. A swipe or a button moves to the next one. */
+/** Shows `entries[index]` full screen. A swipe or a button calls `onChange` with its neighbor. */
 export function CodePager({ entries, index, today, onChange }: CodePagerProps): ReactNode {
   const { width } = useWindowDimensions();
   const listRef = useRef<FlatList<CodeEntry>>(null);
@@ -46,7 +46,7 @@ export function CodePager({ entries, index, today, onChange }: CodePagerProps): 
   return (
     <>
       <FlatList
-        // The list opens at the current entry again when that entry's offset may have changed.
+        // Remounts the list at `initialScrollIndex` when the offset of `index` can have changed.
         key={JSON.stringify([width, ...entries.map(({ id }) => id)])}
         ref={listRef}
         testID="code-pager"

@@ -7,7 +7,10 @@ import { useGetDocumentCodesQuery } from '@/lib/store/passesApi';
 
 import { CodeViewer } from './CodeViewer';
 
-/** One document's codes. A swipe from a pass never reaches an advert's code. */
+/**
+ * Pages through one document's codes. Passes and other codes are separate lists, so that a swipe
+ * from a pass never shows an advertisement's code.
+ */
 export function CodeScreen(): ReactNode {
   const today = useToday();
   const { documentId, codeId } = useLocalSearchParams<{ documentId: string; codeId: string }>();

@@ -8,11 +8,11 @@ import { codeCardStrings as strings, codeStrings, detailStrings } from '@/lib/i1
 
 interface CodeSummaryProps {
   description: CodeDescription;
-  /** Large and centered, under a full-screen code. */
+  /** Uses larger, centered text, for the full-screen code. */
   isProminent?: boolean;
 }
 
-/** Says what a code is. It is empty for plain text, and for a pass, which has its own card. */
+/** Summarizes `description`. Renders nothing for the kinds `text` and `boardingPass`. */
 export function CodeSummary({ description, isProminent = false }: CodeSummaryProps): ReactNode {
   const style = isProminent && styles.centeredText;
 

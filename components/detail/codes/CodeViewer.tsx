@@ -15,7 +15,7 @@ import { useGetDocumentQuery } from '@/lib/store/documentsApi';
 import { CodePager } from './CodePager';
 
 interface CodeViewerProps {
-  /** The lists that a swipe moves within. Undefined until they are read. */
+  /** A swipe stays within one of these lists. Undefined while they are loading. */
   entryLists: readonly (readonly CodeEntry[])[] | undefined;
   initialEntryId: string;
   today: CalendarDate;
@@ -27,7 +27,7 @@ function formatScanHint({ code, pass }: CodeEntry): string {
   return pass ? passStrings.scanHint : strings.formatScanHint(getFormatName(code.format));
 }
 
-/** The screen that shows a code to a scanner, and its loading and failure states. */
+/** Shows the list of `entryLists` that contains `initialEntryId`, or a loading or error state. */
 export function CodeViewer({
   entryLists,
   initialEntryId,

@@ -16,7 +16,7 @@ import { getImageSize } from './imageSize';
 import { NotRedrawnText } from './NotRedrawnText';
 
 const MARGIN = 8;
-// The bars and the text of a pass take about this much of the window.
+// The approximate height of the bars and a pass's text, in points.
 const PASS_RESERVED_HEIGHT = 340;
 
 interface FullScreenCodeProps {

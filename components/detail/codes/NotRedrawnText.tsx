@@ -11,7 +11,7 @@ interface NotRedrawnTextProps {
   style?: StyleProp<TextStyle>;
 }
 
-/** Says that the image of `code` is a part of its page. It is empty for a redrawn code. */
+/** Explains that the image of `code` is cropped from its page. Renders nothing if it is redrawn. */
 export function NotRedrawnText({ code, style }: NotRedrawnTextProps): ReactNode {
   if (useModuleMatrix(code) !== null) return null;
   return (

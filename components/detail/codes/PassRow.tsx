@@ -25,7 +25,7 @@ interface PassRowProps extends CodeCardProps {
   today: CalendarDate;
 }
 
-/** The Codes tab's row for a pass. */
+/** The Codes tab's row for `pass`, with the image of its `code`. */
 export function PassRow({
   code,
   pass,

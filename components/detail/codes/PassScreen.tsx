@@ -6,7 +6,10 @@ import { useListDayPassesQuery } from '@/lib/store/passesApi';
 
 import { CodeViewer } from './CodeViewer';
 
-/** The passes of one Up next card, from any documents. They stay on screen when their day ends. */
+/**
+ * Pages through the passes of one Up next card, across documents. The query uses the route's
+ * `date`, so the passes stay on screen after midnight.
+ */
 export function PassScreen(): ReactNode {
   const today = useToday();
   const { date, entryId } = useLocalSearchParams<{ date: string; entryId: string }>();

@@ -24,7 +24,8 @@ export function useInitialScroll<Item>(index: number): InitialScrollProps<Item> 
 
   return {
     ref,
-    // The list measures only the rows near its viewport, so it approaches a distant row in steps.
+    // The list measures only the rows near its viewport, so a distant `index` takes several
+    // attempts.
     onScrollToIndexFailed({ averageItemLength }) {
       ref.current?.scrollToOffset({ offset: averageItemLength * index, animated: false });
       setFailureCount((count) => count + 1);

@@ -7,7 +7,10 @@ import { logError } from '@/lib/services/logger';
 
 const KEEP_AWAKE_TAG = 'fullScreenCode';
 
-/** Keeps the display on and at maximum brightness while the screen has the focus and is in view. */
+/**
+ * Keeps the display on at maximum brightness while the screen is focused and the app is active and
+ * unlocked.
+ */
 export function useScannerDisplay(): void {
   const { appLifecycle, keepAwake, logger, screenBrightness } = useRuntime();
   const isUnlocked = useLockState().status === 'unlocked';
@@ -20,7 +23,7 @@ export function useScannerDisplay(): void {
         const changes = isActive
           ? [screenBrightness.maximize(), keepAwake.activate(KEEP_AWAKE_TAG)]
           : [screenBrightness.restore(), keepAwake.deactivate(KEEP_AWAKE_TAG)];
-        // The code can still be scanned with the display as it is.
+        // The error is only logged, because the code is scannable at the current brightness.
         Promise.all(changes).catch((error) => logError(logger, 'setScannerDisplay', error));
       }
 

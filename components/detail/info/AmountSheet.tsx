@@ -43,7 +43,7 @@ export function AmountSheet(props: DetailSheetProps<Money>): ReactNode {
     else onClose();
   }
 
-  // An unchanged value stays a read one.
+  // Saving an unchanged amount would mark it as manual.
   const saveAmount = form.handleSubmit((amount) =>
     isChanged() ? submit(() => onSave(amount)) : onClose(),
   );
@@ -97,7 +97,7 @@ function AmountFields({ form: { control }, onSubmit }: AmountFieldsProps): React
     <>
       <TextField
         label={strings.total}
-        // Shows how the text is understood.
+        // Shows the parsed amount.
         counter={amount && formatMoney(amount)}
         errorMessage={text.fieldState.error?.message}
         value={text.field.value}

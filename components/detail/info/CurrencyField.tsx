@@ -10,7 +10,7 @@ import { documentDetailsStrings as strings } from '@/lib/i18n/strings';
 const COMMON_CURRENCIES = ['EUR', 'USD', 'GBP'];
 
 interface CurrencyFieldProps {
-  /** Null is no currency. */
+  /** An ISO 4217 code, or null for no currency. */
   value: string | null;
   errorMessage?: string;
   onChange: (value: string | null) => void;

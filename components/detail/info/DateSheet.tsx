@@ -25,7 +25,7 @@ export function DateSheet(props: DateSheetProps): ReactNode {
   const { submit, isPending } = useSheetSubmit(onClose);
 
   function saveDate(date: CalendarDate): void {
-    // An unchanged value stays a read one, with its wording.
+    // Saving an unchanged date would mark it as manual, and delete its wording.
     if (date === value) onClose();
     else submit(() => onSave(date));
   }

@@ -11,7 +11,7 @@ import type { ColorName } from '@/lib/theme/palette';
 
 interface DetailRowProps {
   label: string;
-  /** Null offers to add one. */
+  /** If null, the row shows "Add". */
   value: string | null;
   description?: string;
   icon: IconName;
@@ -20,7 +20,7 @@ interface DetailRowProps {
 }
 
 export function DetailRow({ value, description, onPress, ...rowProps }: DetailRowProps): ReactNode {
-  // Large text leaves no room beside the label.
+  // At a large font scale, `value` does not fit beside the label.
   const isValueBelow = useIsLargeText();
   const valueText = value ?? strings.add;
 

@@ -16,11 +16,13 @@ export interface DetailSheetProps<Value> {
 
 interface DetailSheetButtonsProps<Value> extends DetailSheetProps<Value> {
   name: DetailName;
-  /** Runs `write`, and closes the sheet if it succeeds. */
+  /** Runs `write`, and closes the sheet if it resolves. */
   submit: (write: () => Promise<void>) => void;
 }
 
-/** The buttons that follow a sheet's main one. `onClose` is called by Cancel. */
+/**
+ * The secondary buttons of a detail's sheet, which call `onReset`, `onClose` and `onSave(null)`.
+ */
 export function DetailSheetButtons<Value>({
   name,
   value,

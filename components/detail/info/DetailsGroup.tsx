@@ -42,7 +42,10 @@ const STATUS_ICONS: Record<DetailsStatus, IconName> = {
   notFound: 'text-search',
 };
 
-/** The date, amount, expiry and reminder. Each is saved at once, apart from the Info form. */
+/**
+ * Shows the date, amount, expiry and reminder of `documentId`. Each is saved immediately,
+ * independently of the Info form.
+ */
 export function DetailsGroup({ documentId }: { documentId: string }): ReactNode {
   const { currentData: summary, isError, refetch } = useGetDetailsSummaryQuery(documentId);
   if (summary) return <LoadedDetails documentId={documentId} summary={summary} />;

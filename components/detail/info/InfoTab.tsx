@@ -29,7 +29,7 @@ interface InfoTabProps {
 export function InfoTab({ document, control, titleSuggestion }: InfoTabProps): ReactNode {
   const { currentData: watchStatus } = useGetWatchItemStatusQuery(document.id);
   const { tab, query } = useLocalSearchParams<DetailParameters>();
-  // Below the details, the note that a search result opens on would be out of view.
+  // `DetailsGroup` would move a note that a search matched out of the viewport.
   const isNoteMatch = tab === 'info' && Boolean(query);
   return (
     <ScrollingContent contentStyle={styles.content}>

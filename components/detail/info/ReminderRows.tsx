@@ -39,7 +39,7 @@ export function ReminderRows({
   const currentTime = runtime.clock.getTime();
   const dayCounts = expiry ? listLeadDayCounts(expiry.date, currentTime) : [];
   const isUpcoming = reminder !== null && reminder.time > currentTime;
-  // While an action is pending, the system's prompt can be open.
+  // While `isPending`, the system's permission prompt can be open.
   const isBlocked = isUpcoming && !isPending && (permission.status ?? 'granted') !== 'granted';
   const isUnscheduled = isUpcoming && hasSchedulingFailed && !isBlocked;
 

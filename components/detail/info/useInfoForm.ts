@@ -18,7 +18,10 @@ export interface InfoForm {
   discardChanges: () => void;
 }
 
-/** The Info tab's form. Detail holds it, so that its changes survive a switch of tabs. */
+/**
+ * Creates the Info tab's form for `document`. `DocumentDetail` owns it, so that its values persist
+ * across tabs. `onInvalid` is called if a submit fails validation.
+ */
 export function useInfoForm(document: LibraryDocument, onInvalid: () => void): InfoForm {
   const runtime = useRuntime();
   const showToast = useShowToast();
@@ -29,7 +32,7 @@ export function useInfoForm(document: LibraryDocument, onInvalid: () => void): I
     resolver: zodResolver(documentInfoSchema),
     mode: 'onChange',
     values: savedInfo,
-    // The header's star changes the document while other fields can hold unsaved text.
+    // `FavoriteButton` changes `values` while other fields can be dirty.
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
   // `keepDirtyValues` works only while `dirtyFields` is subscribed to.

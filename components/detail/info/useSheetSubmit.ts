@@ -1,7 +1,7 @@
 import { useAction } from '@/hooks/useAction';
 
 interface SheetSubmit {
-  /** Runs `write`, then closes the sheet. After a failure it shows a toast, and the sheet stays. */
+  /** Runs `write`, then calls `onClose`. If `write` rejects, it shows a toast instead. */
   submit: (write: () => Promise<void>) => void;
   isPending: boolean;
 }

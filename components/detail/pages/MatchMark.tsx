@@ -7,7 +7,7 @@ import type { TextRange } from '@/lib/features/search/tokens';
 import type { Size } from '@/lib/services/geometry';
 import { useListPageLinesQuery, useListPageTextsQuery } from '@/lib/store/documentsApi';
 
-// Both are fractions of the page's width, so that the mark looks alike at every size.
+// Both are fractions of the page's width, so that the mark scales with the page.
 const PADDING_RATIO = 0.008;
 const BORDER_WIDTH_RATIO = 0.004;
 const MIN_BORDER_WIDTH = 1;
@@ -20,7 +20,9 @@ interface MatchMarkProps {
   pageSize: Size;
 }
 
-/** Marks the lines that hold `range` of the page's text. A page without stored lines has no mark. */
+/**
+ * Marks the lines that contain `range` of the page's text. A page without stored lines has no mark.
+ */
 export function MatchMark({ documentId, pageId, range, pageSize }: MatchMarkProps): ReactNode {
   const palette = usePalette();
   const { currentData: lines } = useListPageLinesQuery({ documentId, pageId });

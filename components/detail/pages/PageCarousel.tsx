@@ -18,7 +18,7 @@ import { fitPage, PageGallery } from './PageGallery';
 
 const MIN_HEIGHT = 132;
 const MAX_HEIGHT = 320;
-// The bars and tabs take about this much of the window. The carousel gets half of the rest.
+// The approximate height of the bars and tabs, in points. The carousel gets half of the remainder.
 const RESERVED_HEIGHT = 290;
 const PAGE_MARGIN = { horizontal: 40, vertical: 14 };
 const NEIGHBOR_VISIBLE_WIDTH = 26;
@@ -33,7 +33,10 @@ interface PageCarouselProps {
   onOpenViewer: () => void;
 }
 
-/** Shows the dimmed edge of each neighboring page, whatever that page's width. */
+/**
+ * Creates a transition that keeps `NEIGHBOR_VISIBLE_WIDTH` of each adjacent page visible within
+ * `galleryWidth`, for any `pageWidths`.
+ */
 function createTransition(pageWidths: number[], galleryWidth: number): GalleryTransitionCallback {
   return ({ index, activeIndex, scroll, gallerySize }) => {
     'worklet';

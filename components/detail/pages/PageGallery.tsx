@@ -22,20 +22,20 @@ import { useGalleryIndex } from './useGalleryIndex';
 // The current page and its neighbors. A decoded preview takes about 12 MB.
 const WINDOW_PAGE_COUNT = 3;
 
-// The gallery changes its index only when a snap ends, and a swipe that starts before then is lost.
-// This is shorter than the time between two swipes of a thumb, which its default is not.
+// The gallery updates its index only when a snap ends, and ignores a swipe that starts earlier.
+// Unlike the default duration, this one is shorter than the interval between two quick swipes.
 const SNAP_TIMING = { duration: 140, easing: Easing.out(Easing.quad) };
 
 interface PageGalleryProps {
   documentId: string;
   pages: PageImage[];
   pageIndex: number;
-  /** Marked on its page. */
+  /** The search match to mark on its page. */
   match: PageMatch | undefined;
   /** The largest size of a page before zooming. */
   maxPageSize: Size;
   transition?: GalleryTransitionCallback;
-  /** Must keep its identity: the gallery calls the function that it was mounted with. */
+  /** Must be referentially stable: the gallery calls the function that it was mounted with. */
   onPageChange: (pageIndex: number) => void;
   onTap?: () => void;
 }
@@ -45,12 +45,14 @@ export function fitPage(page: PageImage, maxPageSize: Size): Size {
   return fitContainer(width / height, maxPageSize);
 }
 
-/** A double tap zooms to this scale. A narrow page, such as a till receipt, gets a larger one. */
+/** Returns the scale of a double tap: 4, or more if `page` is narrow relative to `maxPageSize`. */
 function getMaxScale(page: PageImage, maxPageSize: Size): number {
   return Math.max(4, (1.5 * maxPageSize.width) / fitPage(page, maxPageSize).width);
 }
 
-/** Pages to swipe and pinch. For a screen reader it is one adjustable control. */
+/**
+ * Shows `pages` with swipe and pinch gestures. For a screen reader it is one adjustable control.
+ */
 export function PageGallery({
   documentId,
   pages,
@@ -65,7 +67,7 @@ export function PageGallery({
   const handleIndexChange = useGalleryIndex(galleryRef, pageIndex, onPageChange);
   const currentPage = pages[pageIndex];
 
-  // On a zoomed page, the next match could be out of view.
+  // Resets the zoom, because the new `match` can be outside the zoomed area.
   useEffect(() => {
     if (match?.start !== undefined) galleryRef.current?.reset(true);
   }, [match?.start]);

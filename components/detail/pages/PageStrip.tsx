@@ -18,7 +18,10 @@ interface PageStripProps {
   onExpand: () => void;
 }
 
-/** Takes the carousel's position on a ticket or a card, whose code needs the room. */
+/**
+ * A row of thumbnails of `pages`. It replaces the carousel on a ticket or a card, whose code needs
+ * the height.
+ */
 export const PageStrip = memo(function PageStrip({
   pages,
   onOpenPage,

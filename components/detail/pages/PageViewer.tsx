@@ -36,12 +36,12 @@ interface PageViewerProps {
 
 function getSubtitle(find: Find | null): string {
   if (!find?.activeMatch) return strings.zoomHint;
-  // The subtitle is one line, whose end would be cut off by a long query.
+  // The subtitle has one line, and a long query would truncate the match position at its end.
   const query = truncateText(find.query.text.trim(), MAX_SHOWN_QUERY_LENGTH);
   return strings.formatQueryPosition(query, find.activeIndex + 1, find.matches.length);
 }
 
-/** Covers Document Detail with its pages at full size. Both show the same current page. */
+/** Shows `pages` full screen over Document Detail, with which it shares `pageIndex`. */
 export function PageViewer({
   document,
   pages,

@@ -2,9 +2,9 @@ import { useCallback, useEffect, useRef, useState, type RefObject } from 'react'
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
 
 /**
- * Keeps the gallery on `pageIndex`, and returns its `onIndexChange`. The gallery reports a swipe
- * and a `setIndex` alike, and both asynchronously. With one `setIndex` outstanding at a time, its
- * report cannot be mistaken for a swipe back to an earlier page.
+ * Keeps the gallery on `pageIndex`, and returns its `onIndexChange` handler, which calls
+ * `onPageChange` for a swipe. The gallery reports both a swipe and a `setIndex` asynchronously. At
+ * most one `setIndex` is pending, so its report is not mistaken for a swipe.
  */
 export function useGalleryIndex(
   galleryRef: RefObject<GalleryRefType | null>,

@@ -16,7 +16,10 @@ interface AnnotationLinksProps {
   textLinks: readonly TextLink[];
 }
 
-/** Lists the targets of a PDF page's link annotations. Each shows its URL, not the page's label. */
+/**
+ * Lists the `annotationUrls` of a PDF page that are not in `textLinks`. Each row shows the URL, not
+ * the annotation's label.
+ */
 export function AnnotationLinks({ annotationUrls, textLinks }: AnnotationLinksProps): ReactNode {
   const { openLink } = useContentActions();
   const textUrls = new Set(textLinks.map((link) => parseWebUrl(link.value)));

@@ -12,7 +12,10 @@ import { GUTTER, RADIUS, SHADOWS } from '@/lib/theme/metrics';
 import { getTint } from '@/lib/theme/palette';
 import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
 
-/** Stays in the list's top corner, which a page's header leaves empty. */
+/**
+ * Copies the text of all `pages`. It overlays the list's top right corner, which each page's header
+ * leaves empty.
+ */
 export function CopyAllButton({ pages }: { pages: readonly PageText[] }): ReactNode {
   const palette = usePalette();
   const { copyText } = useContentActions();

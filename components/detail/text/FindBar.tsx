@@ -41,7 +41,7 @@ export function FindBar({ query, find, onChangeQuery, onClose }: FindBarProps): 
             onChangeText={onChangeQuery}
             maxLength={MAX_QUERY_LENGTH}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            // A query that came from the Library's search needs no keyboard.
+            // A `query` from the Library's search does not open the keyboard.
             autoFocus={query === ''}
             autoCapitalize="none"
             autoCorrect={false}

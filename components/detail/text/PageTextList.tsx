@@ -11,7 +11,8 @@ import { PageTextRow, TEXT_TOP } from './PageTextRow';
 import { TextHeightProbe } from './TextHeightProbe';
 import { ROW_INSET, usePinnedScroll } from './usePinnedScroll';
 
-// A match's line ends in the middle of the list, and in a short list far enough down to clear Copy All.
+// The minimum distance from the list's top edge to the bottom of the active match, which keeps it
+// below `CopyAllButton` in a short list.
 const MIN_MATCH_BOTTOM = 88;
 
 interface PageTextListProps {
@@ -23,7 +24,7 @@ interface PageTextListProps {
   height: number;
 }
 
-/** Lists the text of every page. The row at its top edge is always the current page. */
+/** Lists the text of `pages`. The row at the top edge is always `position.pageIndex`. */
 export function PageTextList({
   documentId,
   pages,
@@ -37,7 +38,7 @@ export function PageTextList({
   const { pinRow, listProps } = usePinnedScroll(listRef, position.followScroll);
   const activeMatch = find?.activeMatch;
 
-  // A jump into the page's text is scrolled by the probe, once that has measured it.
+  // If `textOffset` is positive, `TextHeightProbe` scrolls after it has measured the text.
   const scrollToPage = useEffectEvent(() => textOffset === 0 && pinRow(pageIndex));
   useEffect(() => {
     if (isLoaded) scrollToPage();
@@ -48,7 +49,7 @@ export function PageTextList({
 
   return (
     <View
-      // Until it is loaded, the list can show only the first page.
+      // Until `isLoaded`, the list can show only the first page.
       style={[styles.frame, !isLoaded && pageIndex > 0 && styles.hidden]}
     >
       <FlashList

@@ -31,7 +31,7 @@ interface PageTextRowProps {
   pageNumber: number;
   isCopyShown: boolean;
   matches?: readonly TextRange[];
-  /** The start of the one of `matches` that Find is on. */
+  /** The start offset of the active one of `matches`. */
   activeMatchStart?: number;
 }
 
@@ -113,7 +113,7 @@ export const PageTextRow = memo(function PageTextRow({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE },
   copyButton: { justifyContent: 'center', paddingLeft: 10 },
-  // The card's border is the remaining point.
+  // `TEXT_INSET` includes the card's 1-point border.
   card: { paddingHorizontal: TEXT_INSET - 1, paddingVertical: CARD_PADDING },
   link: { textDecorationLine: 'underline' },
 });

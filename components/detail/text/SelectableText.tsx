@@ -16,8 +16,8 @@ interface SelectableTextProps {
 }
 
 /**
- * On iOS, a selectable `Text` can only be copied whole, and a `TextInput` has no pressable links. A
- * long press there opens the text in a read-only input, which has the system's selection handles.
+ * Shows `children` as selectable text. On iOS, a selectable `Text` has no range selection and a
+ * `TextInput` has no pressable links, so a long press opens `text` in a read-only input.
  */
 export function SelectableText({ testID, text, children }: SelectableTextProps): ReactNode {
   const palette = usePalette();

@@ -31,7 +31,8 @@ export function TextTab({ documentId, position, find }: TextTabProps): ReactNode
 
   const hasAnyText = pages.some(hasText);
   const isListShown = hasAnyText || pages.some((page) => page.hasLinkAnnotations);
-  // FlashList only repositions reordered rows, and a screen reader would keep their old order.
+  // FlashList only repositions reordered rows, so a screen reader would keep their old order. This
+  // key remounts the list instead.
   const pageOrder = pages.map(({ pageId }) => pageId).join();
 
   return (

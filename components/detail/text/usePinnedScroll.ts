@@ -7,16 +7,16 @@ export const ROW_INSET = 1;
 const OFFSET_TOLERANCE = 1.5;
 const SCROLL_IDLE_TIMEOUT_MS = 150;
 
-/** The point of a row that is held at the list's top edge. */
+/** The point of a row that is kept at the list's top edge. */
 interface Pin {
   rowIndex: number;
   offsetInRow: number;
-  /** The pin's scroll offset when the list was last seen there. */
+  /** The scroll offset at which the list last reached this pin, or null if it has not. */
   reachedOffset: number | null;
 }
 
 interface PinnedScroll<Row> {
-  /** Scrolls to the row, and keeps it there until the user scrolls. */
+  /** Scrolls to `offsetInRow` of `rowIndex`, and keeps that position until the user scrolls. */
   pinRow: (rowIndex: number, offsetInRow?: number) => void;
   listProps: Pick<FlashListProps<Row>, 'onScroll' | 'onScrollBeginDrag' | 'onCommitLayoutEffect'>;
 }
@@ -28,9 +28,10 @@ function getPinOffset<Row>(list: FlashListRef<Row>, { rowIndex, offsetInRow }: P
 }
 
 /**
- * FlashList's `scrollToIndex` scrolls once, to an estimate, and its offset correction loses track
- * when several rows grow in one frame. This holds the top row in place whenever the user is not
- * scrolling, and calls `onUserScroll` with that row's index only for a scroll that no layout explains.
+ * Keeps the top row of `listRef` at its position unless the user is scrolling, and calls
+ * `onUserScroll` with that row's index for a scroll that no layout change caused. FlashList's
+ * `scrollToIndex` scrolls once, to an estimate, and its offset correction is wrong when several
+ * rows grow in one frame.
  */
 export function usePinnedScroll<Row>(
   listRef: RefObject<FlashListRef<Row> | null>,
@@ -40,7 +41,7 @@ export function usePinnedScroll<Row>(
   const scrollOffsetRef = useRef(0);
   const idleTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  /** Returns the offset to scroll to if a layout has moved the pin, or else null. */
+  /** Returns the offset of `pin` if a layout change has moved it within `list`, otherwise null. */
   function getCorrectedOffset(list: FlashListRef<Row>, pin: Pin): number | null {
     const offset = getPinOffset(list, pin);
     if (isAtOffset(offset)) pin.reachedOffset = offset;

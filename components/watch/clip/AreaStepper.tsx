@@ -21,13 +21,16 @@ const HORIZONTAL_MOVES = [
 interface AreaStepperProps {
   area: Rectangle | null;
   paragraphCount: number;
-  /** The paragraph that was selected last, or -1. */
+  /** The index of the last selected paragraph, or -1. */
   paragraphIndex: number;
   onSelectParagraph: (paragraphIndex: number) => void;
   onChange: (area: Rectangle) => void;
 }
 
-/** Selects without a gesture: two buttons step through the paragraphs, and three move an edge. */
+/**
+ * Changes `area` without a gesture: two buttons step `paragraphIndex`, one selects an edge, and two
+ * move that edge.
+ */
 export function AreaStepper({
   area,
   paragraphCount,

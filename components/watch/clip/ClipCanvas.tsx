@@ -15,7 +15,8 @@ import { getTint } from '@/lib/theme/palette';
 
 import { anchorViewport, getPageFrame, getZoomScales, mapToPage, type Viewport } from './viewport';
 
-// In points. A pan starts early, so that its box shows at once. A short one is a tap.
+// In points. A pan activates early, so that its rectangle shows immediately. A pan of at most
+// `MAX_TAP_DISTANCE` counts as a tap.
 const MIN_PAN_DISTANCE = 2;
 const MAX_TAP_DISTANCE = 10;
 
@@ -25,7 +26,7 @@ interface ClipCanvasProps {
   size: Size;
   viewport: Viewport;
   area: Rectangle | null;
-  /** One finger moves the page, and draws no box. */
+  /** If true, a one-finger drag pans the page instead of drawing an area. */
   isMoving: boolean;
   onTap: (point: Point) => void;
   onDraw: (area: Rectangle) => void;
@@ -43,7 +44,10 @@ function getRectanglePath({ x, y, width, height }: Rectangle): string {
   return `M${x} ${y}h${width}v${height}h${-width}z`;
 }
 
-/** A page on which one finger taps or draws a box, and two fingers zoom and move. */
+/**
+ * Shows `page` with `area` highlighted. One finger calls `onTap` or `onDraw`, and a pinch calls
+ * `onViewportChange`.
+ */
 export function ClipCanvas({
   page,
   size,
@@ -56,7 +60,8 @@ export function ClipCanvas({
 }: ClipCanvasProps): ReactNode {
   const [draggedArea, setDraggedArea] = useState<Rectangle | null>(null);
   const [anchor, setAnchor] = useState<Anchor | null>(null);
-  // A pan's translation counts from its activation, by which time a quick finger has moved on.
+  // A pan's translation is relative to its activation point, which a fast drag puts far from the
+  // touch-down point.
   const touchStart = useSharedValue<Point>({ x: 0, y: 0 });
   const frame = getPageFrame(page, viewport, size);
   const isDrawing = !isMoving && !anchor?.isPinch;

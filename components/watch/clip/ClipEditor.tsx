@@ -26,13 +26,13 @@ interface ClipEditorProps {
   pages: readonly PageImage[];
   initialPage: PageImage;
   submitButton: { label: string; icon: IconName; isPending?: boolean };
-  /** Returns the message that says why `clip` cannot be submitted, if it cannot. */
+  /** Returns the error message that prevents submitting `clip`, or null. */
   findError?: (clip: Clip) => string | null;
   onSubmit: (clip: Clip) => void;
   onClose: () => void;
 }
 
-/** A whole screen on which the user chooses one part of a page. */
+/** A full-screen editor that selects one area of one of `pages`, and passes it to `onSubmit`. */
 export function ClipEditor({
   documentId,
   pages,

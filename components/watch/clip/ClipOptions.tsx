@@ -26,7 +26,7 @@ interface ClipOptionsProps {
   onKindChange: (kind: ClipKind) => void;
 }
 
-/** The clip as the watch will show it, beside the choice between text and picture. */
+/** Shows the watch preview of `clip` beside the control for its `kind`. */
 export function ClipOptions({
   page,
   clip,

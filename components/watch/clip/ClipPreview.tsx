@@ -24,7 +24,7 @@ export function ClipPreview({ clip, page, text }: ClipPreviewProps): ReactNode {
   );
 }
 
-/** Crops the page's preview by layout, so that choosing an area renders no file. */
+/** Crops the preview of `page` to `clip` with a transform, so that no file is rendered. */
 function ClipPicture({ clip, page }: Omit<ClipPreviewProps, 'text'>): ReactNode {
   const area = getClipArea(clip, page);
   const pageSize = getEditedSize(page);

@@ -14,7 +14,7 @@ import { clipStrings, watchStrings } from '@/lib/i18n/strings';
 
 import { ClipEditor } from './ClipEditor';
 
-/** Sends one clip at once. The document's watch item keeps what it has. */
+/** Sends one clip immediately, in addition to the existing content of the document's watch item. */
 export function ClipScreen(): ReactNode {
   const { documentId, pageId } = useLocalSearchParams<{ documentId: string; pageId: string }>();
   return (

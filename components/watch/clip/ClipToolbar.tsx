@@ -21,7 +21,7 @@ interface ClipToolbarProps {
   pages: readonly PageImage[];
   pageIndex: number;
   isAtMaxZoom: boolean;
-  /** Null while the whole page is in view. */
+  /** Null while the page is not zoomed. */
   moveToggle: Toggle | null;
   stepperToggle: Toggle;
   onPageChange: (pageIndex: number) => void;

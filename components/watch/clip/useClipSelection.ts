@@ -15,31 +15,31 @@ import { useGetPageQuery } from '@/lib/store/watchApi';
 
 /** Areas and points are in fractions of the page. */
 interface ClipSelection {
-  /** Its `kind` is `picture` if the page is read and has no text there. */
+  /** Its `kind` is `picture` if recognition has finished and the area has no text. */
   clip: Clip | null;
-  /** As it was chosen. */
+  /** The area that the user selected. */
   area: Rectangle | null;
-  /** That of `clip`, which as text is widened to whole lines. */
+  /** The area of `clip`. For a text clip, it is `area` widened to complete lines. */
   sentArea: Rectangle | null;
   text: string;
   status: keyof typeof clipStrings.notes;
   paragraphAreas: Rectangle[];
-  /** The paragraph that was selected last, or -1. */
+  /** The index of the last selected paragraph, or -1. */
   paragraphIndex: number;
-  /** Ignores an `area` that is too small to show anything. */
+  /** Ignores `area` unless `isAreaLargeEnough` accepts it. */
   selectArea: (area: Rectangle) => void;
   selectParagraph: (paragraphIndex: number) => void;
   selectParagraphAt: (point: Point) => void;
 }
 
-/** Holds the part of `image` that is selected. Another page starts without one. */
+/** Keeps the selected area of `image`. The selection is empty when `image` is another page. */
 export function useClipSelection(
   documentId: string,
   image: PageImage,
   kind: ClipKind,
 ): ClipSelection {
   const { currentData: page } = useGetPageQuery({ documentId, pageId: image.id });
-  // A clip, unlike an area, stays on its content when recognition turns the page upright.
+  // A clip, unlike an area, stays on its content when recognition rotates the page.
   const [state, setState] = useState<{ chosenClip: Clip; paragraphIndex: number } | null>(null);
   const { chosenClip = null, paragraphIndex = -1 } =
     state?.chosenClip.pageId === image.id ? state : {};

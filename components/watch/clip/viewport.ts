@@ -6,27 +6,31 @@ import type { Point, Rectangle, Size } from '@/lib/services/geometry';
 
 const PAGE_MARGIN = 6;
 const MIN_ZOOM_STEP = 2;
-// Of a long page's aspect ratio. It about fills the canvas's width.
+// Multiplied by a long page's height-to-width ratio, it gives a scale that about fills the canvas's
+// width.
 const LONG_PAGE_ZOOM_RATIO = 0.8;
 
 export interface Viewport {
-  /** At 1 the whole page is in view. */
+  /** At 1 the entire page is visible. */
   scale: number;
   /** The point in the middle of the canvas, in fractions of the page. */
   center: Point;
 }
 
-/** Zooming in from here shows the top of the page. */
+/** `center.y` is 0, so that zooming in shows the top of the page. */
 export const WHOLE_PAGE_VIEWPORT: Viewport = { scale: 1, center: { x: 0.5, y: 0 } };
 
-/** Returns the two scales that the zoom button steps through. */
+/** Returns the two scales of the zoom button for `page`. */
 export function getZoomScales(page: PageImage): [first: number, max: number] {
   const { width, height } = getEditedSize(page);
   const firstScale = Math.max(MIN_ZOOM_STEP, (LONG_PAGE_ZOOM_RATIO * height) / width);
   return [firstScale, 2 * firstScale];
 }
 
-/** Returns the offset of a page side of `length`, with no more empty canvas beside it than needed. */
+/**
+ * Returns the offset that puts the fraction `center` of `length` in the middle of `canvasLength`,
+ * clamped so that at most `PAGE_MARGIN` is empty. A `length` that fits is centered.
+ */
 function getOffset(center: number, length: number, canvasLength: number): number {
   const freeLength = canvasLength - length;
   if (freeLength >= 0) return freeLength / 2;

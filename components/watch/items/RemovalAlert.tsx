@@ -6,10 +6,11 @@ import { UNKNOWN_ITEMS_ID, type Removal } from '@/lib/features/watch/syncState';
 import { watchStrings } from '@/lib/i18n/strings';
 import { isLinkUnavailable, selectLinkStatus } from '@/lib/store/watchSlice';
 
-/** Says that the watch has not confirmed `removals`. Renders nothing if there are none. */
+/** Warns that the watch has not acknowledged `removals`. Renders nothing if there are none. */
 export function RemovalAlert({ removals }: { removals: readonly Removal[] }): ReactNode {
   const hasNoWatch = isLinkUnavailable(useAppSelector(selectLinkStatus));
-  // Without a watch, nothing suggests that an unreadable database had any item.
+  // `UNKNOWN_ITEMS_ID` stands for the items of an unreadable database. Without a watch there are
+  // probably none.
   const removalCount = removals.filter(
     ({ itemId }) => !hasNoWatch || itemId !== UNKNOWN_ITEMS_ID,
   ).length;

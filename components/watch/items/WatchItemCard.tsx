@@ -92,7 +92,7 @@ function FailureActions({ item, error }: { item: WatchItemSummary; error: SyncEr
   const { watchSync } = useRuntime();
   const { runAction } = useAction();
   const removeFromWatch = useRemoveFromWatch();
-  // The same selection would be too large again.
+  // A retry would exceed the size limit again, so the selection has to change.
   const recoveryAction =
     error === 'itemOverBudget' || error === 'tooLarge'
       ? {

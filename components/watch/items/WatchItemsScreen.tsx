@@ -87,7 +87,7 @@ function WatchItemList({ items, removals }: WatchOverview): ReactNode {
 
   return (
     <>
-      {/* Items change places, and a recycling list would then give screen readers the wrong order. */}
+      {/* Items are reordered, and a recycling list would give screen readers the old order. */}
       <AnimatedList
         data={items}
         keyExtractor={(item) => item.id}

@@ -14,7 +14,7 @@ import type { SelectionProps } from './selectionProps';
 
 const EXCERPT_LENGTH = 60;
 
-/** Renders nothing for a selection without clips. */
+/** Lists `selection.clips`. Renders nothing if there are none. */
 export function ClipList({ options, selection, onChange }: SelectionProps): ReactNode {
   const clips = locateClips(selection.clips, options.pages);
   if (clips.length === 0) return null;

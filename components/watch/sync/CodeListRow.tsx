@@ -21,7 +21,10 @@ type CodeListRowData =
   | { kind: 'code'; code: DetectedCode }
   | { kind: 'more'; hiddenCount: number };
 
-/** Lists the rows of the Codes group. A row that would hide a single code shows that code instead. */
+/**
+ * Lists the rows of the Codes group. Unless `isExpanded`, a `more` row replaces the codes of
+ * `options` after `COLLAPSED_CODE_COUNT`, if there are at least two.
+ */
 export function listCodeRows(options: SyncOptions, isExpanded: boolean): CodeListRowData[] {
   const hiddenCount = isExpanded ? 0 : options.codes.length - COLLAPSED_CODE_COUNT;
   const codes = hiddenCount > 1 ? options.codes.slice(0, COLLAPSED_CODE_COUNT) : options.codes;

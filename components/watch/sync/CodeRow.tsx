@@ -17,7 +17,7 @@ interface CodeRowProps extends SelectionProps {
   code: DetectedCode;
 }
 
-/** The checkbox of a code. If the code cannot be redrawn, it is the checkbox of the code's page. */
+/** The checkbox of `code` in `selection`, or of its page if `code` has no module matrix. */
 export function CodeRow({ code, options, selection, onChange }: CodeRowProps): ReactNode {
   const moduleMatrix = useModuleMatrix(code);
   const formatName = getFormatName(code.format);

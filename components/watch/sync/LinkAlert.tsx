@@ -17,7 +17,7 @@ const ALERTS = {
   },
 };
 
-/** Says why nothing can reach a watch right now. Otherwise it renders nothing. */
+/** Warns if no watch is paired or the watch app is not installed. Otherwise renders nothing. */
 export function LinkAlert(): ReactNode {
   const linkStatus = useAppSelector(selectLinkStatus);
   if (!isLinkUnavailable(linkStatus)) return null;

@@ -25,7 +25,10 @@ interface PagePickerProps {
   onAddClip: () => void;
 }
 
-/** One horizontal strip, so that a long document does not push the other choices off the screen. */
+/**
+ * Shows `pages` in one horizontal list, so that a long document does not move the other options out
+ * of the viewport.
+ */
 export function PagePicker({
   pages,
   selectedPageIds,

@@ -21,7 +21,7 @@ const FIELDS = [
 
 interface PageRangeFormProps {
   pageCount: number;
-  /** Offers to add the range to the selection, besides replacing the selection with it. */
+  /** Shows a second button, which adds the range to the selection instead of replacing it. */
   canAdd: boolean;
   onSelect: (range: PageRange, isAdded: boolean) => void;
 }

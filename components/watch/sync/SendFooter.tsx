@@ -12,18 +12,21 @@ import { watchStrings } from '@/lib/i18n/strings';
 
 import { SizeMeter } from './SizeMeter';
 
-// A shorter document is searched within seconds, and skipping that could leave out its ticket.
+// The code scan of a shorter document takes seconds, and skipping it could omit a ticket's code.
 const MIN_PAGE_COUNT_FOR_SKIP = 6;
 
 interface SendFooterProps {
   options: SyncOptions;
   selection: WatchSelection;
   byteCount: number;
-  /** Send then mounts where Add clip was, and must ignore the second half of a double tap. */
+  /** If true, Send replaces the Add clip button, and ignores the second tap of a double tap. */
   followsClipEditor: boolean;
 }
 
-/** Send stores the request at once. While codes are being found, the engine then waits for them. */
+/**
+ * Send stores the request for `selection` immediately. If the code scan is still running, the sync
+ * engine waits for its result.
+ */
 export function SendFooter({
   options,
   selection,

@@ -121,7 +121,7 @@ export function SyncForm({ options }: { options: SyncOptions }): ReactNode {
   );
 }
 
-/** Everything below the codes. */
+/** The options below the codes: clips, pages, text, pin and image quality. */
 function ContentOptions({
   onAddClip,
   ...selectionProps

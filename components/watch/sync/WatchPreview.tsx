@@ -37,7 +37,9 @@ interface WatchPreviewProps {
   measurements: ReadonlyMap<string, Measurement>;
 }
 
-/** Shows the item's first screen: a clip, or else the next code, or else a page, or else the text. */
+/**
+ * Previews the first screen of `selection`: a clip, else the next code, else a page, else the text.
+ */
 export function WatchPreview(props: WatchPreviewProps): ReactNode {
   const { options, selection } = props;
   const today = useToday();
@@ -68,7 +70,7 @@ function ClipCard({ documentId, clip, page }: LocatedClip & { documentId: string
 
 interface CodeCardProps extends CodeEntry {
   item: { title: string; passes: Pass[] };
-  /** Is shown if `code` cannot be redrawn. */
+  /** Rendered if `code` has no module matrix. */
   fallback: ReactNode;
 }
 
@@ -124,7 +126,10 @@ function PageOrTextCard({ options, selection, measurements }: WatchPreviewProps)
   );
 }
 
-/** The view is as tall as any tile, so `contain` fits the width. The watch's frame cuts the rest off. */
+/**
+ * Shows the tile at `uri`. The view is at least as tall as any tile, so `contain` fits the width,
+ * and `WatchFrame` clips the overflow.
+ */
 function TilePreview({ uri }: { uri: string }): ReactNode {
   return (
     <Image

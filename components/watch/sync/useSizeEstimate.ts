@@ -16,11 +16,14 @@ import { logError } from '@/lib/services/logger';
 
 interface SizeEstimate {
   byteCount: number;
-  /** Has each selected clip and page that is measured, by its `MeasurablePart.id`. */
+  /** The measurements of the selected clips and pages so far, by `MeasurablePart.id`. */
   measurements: ReadonlyMap<string, Measurement>;
 }
 
-/** Estimates at once, then measures the selected clips and pages one by one. */
+/**
+ * Returns an immediate estimate for `selection`, and refines it by measuring its clips and pages
+ * sequentially.
+ */
 export function useSizeEstimate(options: SyncOptions, selection: WatchSelection): SizeEstimate {
   const runtime = useRuntime();
   const { quality } = selection;
@@ -36,7 +39,7 @@ export function useSizeEstimate(options: SyncOptions, selection: WatchSelection)
     measurements.set(part.id, measurement);
     byteCounts.set(part.id, measurement.byteCount);
   }
-  // There is nothing to learn once the item is over the budget even if the other parts are empty.
+  // Measuring stops once the measured parts alone exceed `MAX_ITEM_BYTES`.
   const minByteCounts = new Map(parts.map(({ id }) => [id, byteCounts.get(id) ?? 0]));
   const canFit = estimatePayloadBytes(options, selection, minByteCounts) <= MAX_ITEM_BYTES;
   const nextPart = canFit ? parts.find(({ id }) => !measurements.has(id)) : undefined;
@@ -47,7 +50,7 @@ export function useSizeEstimate(options: SyncOptions, selection: WatchSelection)
     void measurePart(runtime, nextPart, quality)
       .catch((error) => {
         logError(runtime.logger, 'measureWatchPart', error);
-        // The part then counts as the minimum. Sending it reports the cause.
+        // The part counts as the minimum size. Sending it shows the user the same error.
         return { byteCount: 0, tilePaths: [] };
       })
       .then((result) => setMeasurementsByKey((previous) => ({ ...previous, [key]: result })));
