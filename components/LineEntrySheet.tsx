@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -8,9 +8,9 @@ import { countCharacters } from '@/lib/foundation/text/typedText';
 import { commonStrings, documentFormStrings } from '@/lib/i18n/strings';
 
 import { Button } from './Button';
-import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
+import { useCloseGuard } from './useCloseGuard';
 
 interface LineEntrySheetProps {
   title: string;
@@ -36,25 +36,19 @@ export function LineEntrySheet(props: LineEntrySheetProps): ReactNode {
     resolver: zodResolver(z.object({ text: schema })),
     defaultValues: { text: initialText },
   });
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
 
-  function requestClose(): void {
-    if (form.getValues('text').trim() === initialText) onClose();
-    else setIsConfirmingClose(true);
-  }
+  const { requestClose, discardSheet } = useCloseGuard({
+    discardMessage,
+    hasChanges: () => form.getValues('text').trim() !== initialText,
+    onClose,
+  });
 
   return (
     <>
       <Sheet title={title} onClose={requestClose}>
         <LineEntryForm {...props} form={form} onCancel={requestClose} />
       </Sheet>
-      {isConfirmingClose && (
-        <DiscardChangesSheet
-          message={discardMessage}
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingClose(false)}
-        />
-      )}
+      {discardSheet}
     </>
   );
 }

@@ -117,7 +117,9 @@ function SheetPanel({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={() => !isAppearing && onClose()}
+          onPress={() => {
+            if (!isAppearing) onClose();
+          }}
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>

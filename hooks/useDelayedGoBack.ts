@@ -10,7 +10,7 @@ export function useDelayedGoBack(isLeaving: boolean): void {
   const goBack = useEffectEvent(useGoBack());
   useEffect(() => {
     if (!isLeaving) return;
-    const timer = setTimeout(() => goBack(), LEAVE_DELAY_MS);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(() => goBack(), LEAVE_DELAY_MS);
+    return () => clearTimeout(timeoutId);
   }, [isLeaving]);
 }

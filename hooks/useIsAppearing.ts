@@ -10,8 +10,8 @@ const APPEARING_DURATION_MS = 500;
 export function useIsAppearing(): boolean {
   const [isAppearing, setIsAppearing] = useState(true);
   useEffect(() => {
-    const timer = setTimeout(() => setIsAppearing(false), APPEARING_DURATION_MS);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(() => setIsAppearing(false), APPEARING_DURATION_MS);
+    return () => clearTimeout(timeoutId);
   }, []);
   return isAppearing;
 }

@@ -8,8 +8,8 @@ import { logError } from '@/lib/services/logger';
 
 import { useRuntime } from './useRuntime';
 
-export const ROOM_CHECK_INTERVAL_MS = 2000;
-const MIN_ROOM_BYTE_COUNT = 1e6;
+export const FREE_SPACE_POLL_INTERVAL_MS = 2000;
+const MIN_FREE_BYTE_COUNT = 1e6;
 
 /**
  * With `source`, storage is full, and the source image of an unedited page replaces its variant.
@@ -28,7 +28,11 @@ interface PageFile {
 // preview's underlay.
 const rendersByUri = new Map<string, Promise<string>>();
 
-function renderOnce(runtime: Runtime, page: PageImage, variant: PageVariant): Promise<string> {
+function renderVariantOnce(
+  runtime: Runtime,
+  page: PageImage,
+  variant: PageVariant,
+): Promise<string> {
   const uri = runtime.fileStore.getUri(getVariantPath(page, variant));
   const render =
     rendersByUri.get(uri) ??
@@ -59,10 +63,10 @@ export function usePageFile(page: PageImage, variant: PageVariant): PageFile {
     const { clock, fileStore, logger } = runtime;
     return clock.schedule(() => {
       fileStore.getAvailableByteCount().then(
-        (byteCount) => setRecovery(byteCount < MIN_ROOM_BYTE_COUNT ? { path, status } : null),
+        (byteCount) => setRecovery(byteCount < MIN_FREE_BYTE_COUNT ? { path, status } : null),
         (error) => logError(logger, 'getAvailableByteCount', error),
       );
-    }, ROOM_CHECK_INTERVAL_MS);
+    }, FREE_SPACE_POLL_INTERVAL_MS);
   }, [runtime, recovery, path, status]);
 
   // A restore can repair the source, and memory can be available when the app becomes active again.
@@ -83,7 +87,7 @@ export function usePageFile(page: PageImage, variant: PageVariant): PageFile {
     if (status === 'source') return setRecovery({ path, status: 'storageFull' });
     if (status !== 'stored') return setRecovery({ path, status: 'failed' });
     setRecovery({ path, status: 'rendering' });
-    renderOnce(runtime, page, variant).then(
+    renderVariantOnce(runtime, page, variant).then(
       () => setRecovery({ path, status: 'rendered' }),
       (error: unknown) => {
         logError(runtime.logger, 'ensureVariant', error);

@@ -1,7 +1,10 @@
 import { useContext, type Context } from 'react';
 
-export function useRequiredContext<Value>(context: Context<Value | null>, name: string): Value {
+export function useRequiredContext<Value>(
+  context: Context<Value | null>,
+  contextName: string,
+): Value {
   const value = useContext(context);
-  if (value === null) throw new Error(`${name} has no provider above this component`);
+  if (value === null) throw new Error(`${contextName} has no provider above this component`);
   return value;
 }

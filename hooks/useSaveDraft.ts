@@ -13,7 +13,7 @@ type SaveOutcome<Result> =
 
 interface DraftSaver<Result> {
   /** Runs `operation` on the draft. A call is ignored while another is pending. */
-  save: (operation: (runtime: Runtime, draft: Draft) => Promise<Result>) => Promise<void>;
+  runSave: (operation: (runtime: Runtime, draft: Draft) => Promise<Result>) => Promise<void>;
   failure: { error: unknown } | null;
 }
 
@@ -37,7 +37,7 @@ export function useSaveDraft<Result>(
   }, [outcome, haptics]);
 
   return {
-    async save(operation) {
+    async runSave(operation) {
       try {
         const result = await dispatch(commitDraft(draftId, operation));
         if (result !== null) setOutcome({ status: 'saved', result });

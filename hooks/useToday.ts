@@ -26,7 +26,9 @@ export function useToday(): CalendarDate {
 
     updateToday();
     // Timers are suspended in the background, where the time zone can change too.
-    const unsubscribe = appLifecycle.subscribe((state) => state === 'active' && updateToday());
+    const unsubscribe = appLifecycle.subscribe((state) => {
+      if (state === 'active') updateToday();
+    });
     return () => {
       unsubscribe();
       cancelTimer?.();

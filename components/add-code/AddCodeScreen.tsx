@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -9,12 +8,13 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DiscardChangesSheet } from '@/components/DiscardChangesSheet';
 import { TitleField } from '@/components/document-form/DocumentInfoFields';
-import { useHoldShares } from '@/components/import/useHoldShares';
+import { useDeferShares } from '@/components/import/useDeferShares';
 import { ToggleRow } from '@/components/Row';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { ScrollingContent } from '@/components/ScrollingContent';
 import { TextField } from '@/components/TextField';
 import { useAction } from '@/hooks/useAction';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { EncodedCode } from '@/lib/features/codes/createCode';
 import {
@@ -36,7 +36,7 @@ import { useCodeChoices } from './useCodeChoices';
 import { useSaveCode } from './useSaveCode';
 
 /** Returns the code in `format`, or the first of `codes` if `format` cannot encode the value. */
-function pickCode(
+function selectCode(
   codes: readonly EncodedCode[],
   format: CodeFormat | null,
 ): EncodedCode | undefined {
@@ -46,14 +46,12 @@ function pickCode(
 export function AddCodeScreen(): ReactNode {
   const parameters = useLocalSearchParams<AddCodeParameters>();
   const { clock } = useRuntime();
-  const navigation = useNavigation();
   const { runAction, isPending } = useAction();
   const { saveCode, isSaved } = useSaveCode(parameters);
   const [text, setText] = useState('');
   const [keepsSeparators, setKeepsSeparators] = useState(false);
   const [chosenFormat, setChosenFormat] = useState<CodeFormat | null>(null);
   const [saveError, setSaveError] = useState<string>();
-  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
   const [defaultTitle] = useState(() => normalizeLine(strings.formatDefaultTitle(clock.getTime())));
   const { control, handleSubmit, formState } = useForm<DocumentInfo>({
     resolver: zodResolver(documentInfoSchema),
@@ -62,7 +60,7 @@ export function AddCodeScreen(): ReactNode {
 
   const { value, hasSeparators } = parseTypedValue(text, keepsSeparators);
   const choices = useCodeChoices(value);
-  const code = pickCode(choices.codes, chosenFormat);
+  const code = selectCode(choices.codes, chosenFormat);
   // Encoding a long value in every format takes 500 ms, so the picture uses the partial results.
   const newerCode = choices.newerCodes.find(
     ({ format }) => !chosenFormat || format === chosenFormat,
@@ -71,15 +69,13 @@ export function AddCodeScreen(): ReactNode {
   const failedFormat = code?.format === 'upc_e' ? null : findFailedCheckFormat(choices.value);
 
   const isDirty = (value !== '' || formState.isDirty) && !isSaved;
-  useHoldShares(isDirty);
-  usePreventRemove(isDirty, ({ data }) => {
-    if (!isPending) setLeaveAction(data.action);
-  });
+  useDeferShares(isDirty);
+  const leaveGuard = useLeaveGuard(isDirty, { isSaving: isPending });
 
   async function saveWithTitle({ title }: DocumentInfo): Promise<void> {
     // `choices` is debounced, and can belong to an earlier `value`.
     const codes = choices.value === value ? choices.codes : await listTypedCodes(clock, value);
-    const currentCode = pickCode(codes, chosenFormat);
+    const currentCode = selectCode(codes, chosenFormat);
     if (!currentCode) return setSaveError(value ? strings.valueTooLong : strings.valueRequired);
     const isAdded = await saveCode(currentCode, { title, hasDefaultTitle: title === defaultTitle });
     if (!isAdded) setSaveError(strings.duplicate);
@@ -144,14 +140,11 @@ export function AddCodeScreen(): ReactNode {
           />
         )}
       </ScrollingContent>
-      {leaveAction && (
+      {leaveGuard.isConfirming && (
         <DiscardChangesSheet
           message={strings.discardMessage}
-          onConfirm={() => {
-            setLeaveAction(null);
-            navigation.dispatch(leaveAction);
-          }}
-          onCancel={() => setLeaveAction(null)}
+          onConfirm={leaveGuard.confirmLeave}
+          onCancel={leaveGuard.cancelLeave}
         />
       )}
     </ScreenScaffold>

@@ -6,7 +6,7 @@ import { listTypedCodes } from '@/lib/features/codes/typedValue';
 import { logError } from '@/lib/services/logger';
 
 // The debounce delay. Encoding every format takes longer than the interval between two keystrokes.
-const TYPING_DELAY_MS = 120;
+const DEBOUNCE_DELAY_MS = 120;
 
 /** The codes that encode `value`, one for each format. */
 export interface CodeChoices {
@@ -22,23 +22,25 @@ export function useCodeChoices(value: string): CodeChoices {
   const [choices, setChoices] = useState<CodeChoices>({ value: '', codes: [], newerCodes: [] });
 
   useEffect(() => {
-    const controller = new AbortController();
-    const { signal } = controller;
+    const abortController = new AbortController();
+    const { signal } = abortController;
     const newerCodes: EncodedCode[] = [];
-    function onCode(code: EncodedCode): void {
+    function addNewerCode(code: EncodedCode): void {
       if (signal.aborted) return;
       newerCodes.push(code);
       setChoices((previous) => ({ ...previous, newerCodes: [...newerCodes] }));
     }
     const timeoutId = setTimeout(() => {
-      listTypedCodes(clock, value, { signal, onCode }).then(
-        (codes) => !signal.aborted && setChoices({ value, codes, newerCodes: [] }),
+      listTypedCodes(clock, value, { signal, onCode: addNewerCode }).then(
+        (codes) => {
+          if (!signal.aborted) setChoices({ value, codes, newerCodes: [] });
+        },
         (error) => logError(logger, 'listTypedCodes', error),
       );
-    }, TYPING_DELAY_MS);
+    }, DEBOUNCE_DELAY_MS);
     return () => {
       clearTimeout(timeoutId);
-      controller.abort();
+      abortController.abort();
     };
   }, [clock, logger, value]);
 

@@ -22,13 +22,13 @@ import { useBackupTask } from './useBackupTask';
 
 export function BackupScreen(): ReactNode {
   const { data: documentCount } = useGetDocumentCountQuery();
-  const { progress, question, outcome, startExport, startRestore, cancel } = useBackupTask();
+  const { progress, question, outcome, startExport, startRestore, cancelTask } = useBackupTask();
   const isEmpty = documentCount === 0;
 
   const footer = progress ? (
     <>
       <BackupProgressCard progress={progress} />
-      <Button label={commonStrings.cancel} variant="outlined" onPress={cancel} />
+      <Button label={commonStrings.cancel} variant="outlined" onPress={cancelTask} />
     </>
   ) : (
     <>
@@ -101,7 +101,7 @@ export function BackupScreen(): ReactNode {
         <BackupTaskSheets
           isExport={progress.step === 'packing'}
           question={question}
-          onCancel={cancel}
+          onCancel={cancelTask}
         />
       )}
     </ScreenScaffold>

@@ -50,7 +50,7 @@ export function BackupTaskSheets({
     question && (
       <ConflictSheet
         copies={question.copies}
-        onAnswer={question.answer}
+        onAnswer={question.onAnswer}
         onCancel={onCancel}
         onDismiss={() => setStopRequest({})}
       />

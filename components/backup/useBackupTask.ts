@@ -22,7 +22,7 @@ const SHARE_SHEET_OPENING_MS = 2000;
 
 export interface ConflictQuestion {
   copies: DocumentCopy[];
-  answer: (resolution: ConflictResolution) => void;
+  onAnswer: (resolution: ConflictResolution) => void;
 }
 
 interface BackupTask {
@@ -31,7 +31,7 @@ interface BackupTask {
   outcome: BackupOutcome | null;
   startExport: () => void;
   startRestore: () => void;
-  cancel: () => void;
+  cancelTask: () => void;
 }
 
 /** Runs one export or restore at a time. Unmounting cancels it. */
@@ -77,7 +77,7 @@ export function useBackupTask(): BackupTask {
   }
 
   // Both tasks import their code on first use, which keeps the ZIP library out of the launch.
-  async function exportAndShare(options: BackupOptions): Promise<BackupOutcome> {
+  async function exportAndShareBackup(options: BackupOptions): Promise<BackupOutcome> {
     setProgress({ step: 'packing', fraction: 0 });
     const { exportBackup } = await import('@/lib/features/backup/exportBackup');
     const result = await exportBackup(runtime, options);
@@ -90,24 +90,24 @@ export function useBackupTask(): BackupTask {
     return describeExport(result);
   }
 
-  function askForResolution(
+  function requestResolution(
     copies: DocumentCopy[],
     signal: AbortSignal,
   ): Promise<ConflictResolution> {
     return new Promise<ConflictResolution>((resolve, reject) => {
       signal.addEventListener('abort', () => reject(new CancellationError()));
-      setQuestion({ copies, answer: resolve });
+      setQuestion({ copies, onAnswer: resolve });
     }).finally(() => setQuestion(null));
   }
 
-  async function pickAndRestore(options: BackupOptions): Promise<BackupOutcome | null> {
+  async function pickAndRestoreBackup(options: BackupOptions): Promise<BackupOutcome | null> {
     const [file] = await runtime.filePicker.pickArchive();
     if (!file) return null;
     setProgress({ step: 'checking', fraction: 0 });
     const { restoreBackup } = await import('@/lib/features/backup/restoreBackup');
     const result = await restoreBackup(runtime, file, {
       ...options,
-      resolveConflicts: (copies) => askForResolution(copies, options.signal),
+      resolveConflicts: (copies) => requestResolution(copies, options.signal),
     });
     const restoreOutcome = describeRestore(result);
     if (restoreOutcome.tone === 'success') runtime.haptics.play('success');
@@ -118,8 +118,8 @@ export function useBackupTask(): BackupTask {
     progress,
     question,
     outcome,
-    startExport: () => void runTask('export', exportAndShare),
-    startRestore: () => void runTask('restore', pickAndRestore),
-    cancel: () => abortControllerRef.current?.abort(),
+    startExport: () => void runTask('export', exportAndShareBackup),
+    startRestore: () => void runTask('restore', pickAndRestoreBackup),
+    cancelTask: () => abortControllerRef.current?.abort(),
   };
 }

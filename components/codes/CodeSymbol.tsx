@@ -21,14 +21,13 @@ const BAR_HEIGHT_RATIO = 0.45;
  * leave antialiased seams.
  */
 function getPathData({ rows }: ModuleMatrix, rowHeight: number): string {
-  return rows
-    .flatMap((row, rowIndex) =>
-      Array.from(
-        row.matchAll(/1+/g),
-        ({ 0: { length }, index }) => `M${index} ${rowIndex}h${length}v${rowHeight}h-${length}z`,
-      ),
-    )
-    .join('');
+  const segments = rows.flatMap((row, rowIndex) =>
+    Array.from(row.matchAll(/1+/g), (run) => {
+      const moduleCount = run[0].length;
+      return `M${run.index} ${rowIndex}h${moduleCount}v${rowHeight}h-${moduleCount}z`;
+    }),
+  );
+  return segments.join('');
 }
 
 /** Draws `matrix` and its quiet zone, centered and as large as the parent allows. */

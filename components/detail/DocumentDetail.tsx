@@ -6,7 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ConfirmationSheet } from '@/components/ConfirmationSheet';
 import { IconButton } from '@/components/IconButton';
-import { useHoldShares } from '@/components/import/useHoldShares';
+import { useDeferShares } from '@/components/import/useDeferShares';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { WatchStatusBanner } from '@/components/watch/WatchStatusBanner';
 import type { LibraryDocument } from '@/lib/features/documents/document';
@@ -103,7 +103,7 @@ export function DocumentDetail({
     [goToPage],
   );
 
-  useHoldShares(form.isDirty);
+  useDeferShares(form.isDirty);
   usePreventRemove(isViewerOpen || form.isDirty, ({ data }) => {
     if (isViewerOpen) setIsViewerOpen(false);
     else setDiscardRequest({ nextAction: data.action });

@@ -28,9 +28,9 @@ export function DocumentDetailScreen(): ReactNode {
   const documentQuery = useGetDocumentQuery(documentId);
   const pagesQuery = useListPageImagesQuery(documentId);
   // The initial tab depends on the codes. `CodesTab` shows this query's error.
-  const { areCodesSettled, isMainlyCodes } = useGetDocumentCodesQuery(documentId, {
+  const { hasCodeQueryFinished, isMainlyCodes } = useGetDocumentCodesQuery(documentId, {
     selectFromResult: ({ currentData, error }) => ({
-      areCodesSettled: currentData !== undefined || error !== undefined,
+      hasCodeQueryFinished: currentData !== undefined || error !== undefined,
       isMainlyCodes: currentData?.isMainlyCodes ?? false,
     }),
   });
@@ -46,7 +46,7 @@ export function DocumentDetailScreen(): ReactNode {
     );
   }, [runtime, documentId]);
 
-  if (document && pages && areCodesSettled) {
+  if (document && pages && hasCodeQueryFinished) {
     return (
       <>
         <DocumentDetail

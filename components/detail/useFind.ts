@@ -60,7 +60,9 @@ export function useFind(
     if (!isActive || !query || !pages) return;
     const abortController = new AbortController();
     findInPages(runtime, pages, query, abortController.signal).then(
-      (result) => abortController.signal.aborted || showResult({ ...result, query }),
+      (result) => {
+        if (!abortController.signal.aborted) showResult({ ...result, query });
+      },
       (error: unknown) => {
         if (!(error instanceof CancellationError)) logError(runtime.logger, 'findInPages', error);
       },

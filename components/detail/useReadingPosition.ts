@@ -16,7 +16,7 @@ export interface ReadingPosition extends Omit<PositionState, 'pages'> {
   goToPage: (pageIndex: number) => void;
   goToText: (pageIndex: number, textOffset: number) => void;
   /** Called by the text list when the user has scrolled it to `pageIndex`. */
-  followScroll: (pageIndex: number) => void;
+  setScrolledPage: (pageIndex: number) => void;
 }
 
 /**
@@ -50,12 +50,12 @@ export function useReadingPosition(
     setState((previous) => ({ ...previous, pageIndex, textOffset, jumpId: previous.jumpId + 1 }));
   }, []);
   const goToPage = useCallback((pageIndex: number) => goToText(pageIndex, 0), [goToText]);
-  const followScroll = useCallback((pageIndex: number) => {
+  const setScrolledPage = useCallback((pageIndex: number) => {
     setState((previous) =>
       previous.pageIndex === pageIndex ? previous : { ...previous, pageIndex, textOffset: 0 },
     );
   }, []);
 
   const { pageIndex, textOffset, jumpId } = state;
-  return { pageIndex, textOffset, jumpId, goToPage, goToText, followScroll };
+  return { pageIndex, textOffset, jumpId, goToPage, goToText, setScrolledPage };
 }

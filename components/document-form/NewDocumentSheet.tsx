@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { DiscardChangesSheet } from '@/components/DiscardChangesSheet';
 import { Sheet } from '@/components/Sheet';
+import { useCloseGuard } from '@/components/useCloseGuard';
 import type { DocumentInfo } from '@/lib/features/documents/document';
 import { documentInfoSchema } from '@/lib/features/documents/documentInfoSchema';
 import { commonStrings, splitMergeStrings } from '@/lib/i18n/strings';
@@ -40,18 +40,21 @@ export function NewDocumentSheet(props: NewDocumentSheetProps): ReactNode {
     resolver: zodResolver(documentInfoSchema),
     mode: 'onChange',
   });
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const isDirty = Object.keys(formState.dirtyFields).length > 0;
 
-  function requestClose(): void {
-    if (isPending) return;
-    if (isDirty) setIsConfirmingClose(true);
-    else onClose();
+  const { requestClose, discardSheet } = useCloseGuard({
+    discardMessage: splitMergeStrings.discardMessage,
+    hasChanges: () => isDirty,
+    onClose,
+  });
+
+  function requestCloseUnlessPending(): void {
+    if (!isPending) requestClose();
   }
 
   return (
     <>
-      <Sheet title={title} onClose={requestClose}>
+      <Sheet title={title} onClose={requestCloseUnlessPending}>
         {props.children}
         <TitleField control={control} />
         {defaultInfo.notes !== '' && <NotesField control={control} />}
@@ -73,13 +76,7 @@ export function NewDocumentSheet(props: NewDocumentSheetProps): ReactNode {
           onPress={requestClose}
         />
       </Sheet>
-      {isConfirmingClose && (
-        <DiscardChangesSheet
-          message={splitMergeStrings.discardMessage}
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingClose(false)}
-        />
-      )}
+      {discardSheet}
     </>
   );
 }

@@ -19,7 +19,7 @@ import { saveDraft, saveSeparateDocuments } from '@/lib/features/drafts/saveDraf
 import { planSeparateDocuments } from '@/lib/features/drafts/separateDocuments';
 import { captureStrings, commonStrings } from '@/lib/i18n/strings';
 import { getDocumentRoute, routes } from '@/lib/navigation/routes';
-import { canSave } from '@/lib/store/draftSelectors';
+import { canSaveDraft } from '@/lib/store/draftSelectors';
 import type { DraftSession } from '@/lib/store/draftSlice';
 import { editDraft } from '@/lib/store/draftThunks';
 
@@ -52,7 +52,7 @@ function DocumentInfoForm({ session }: { session: DraftSession }): ReactNode {
   // A back navigation during the save would open Page Review for a draft that no longer exists.
   usePreventRemove(session.status === 'saving', () => undefined);
 
-  const { save, failure } = useSaveDraft<string[]>(draft.id, (documentIds) => {
+  const { runSave, failure } = useSaveDraft<string[]>(draft.id, (documentIds) => {
     const [documentId] = documentIds;
     router.dismissTo(routes.library);
     if (documentId && documentIds.length === 1) router.push(getDocumentRoute(documentId));
@@ -60,7 +60,7 @@ function DocumentInfoForm({ session }: { session: DraftSession }): ReactNode {
   });
 
   function saveWithInfo(info: DocumentInfo): Promise<void> {
-    return save(async (runtime, currentDraft) =>
+    return runSave(async (runtime, currentDraft) =>
       isSeparate
         ? saveSeparateDocuments(runtime, currentDraft, info, usesFileNames)
         : [await saveDraft(runtime, currentDraft, info)],
@@ -81,7 +81,7 @@ function DocumentInfoForm({ session }: { session: DraftSession }): ReactNode {
           <Button
             label={commonStrings.save}
             icon="check"
-            isDisabled={!canSave(session)}
+            isDisabled={!canSaveDraft(session)}
             isPending={session.status !== 'open'}
             onPress={() => void handleSubmit(saveWithInfo)()}
           />

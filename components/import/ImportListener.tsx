@@ -4,7 +4,7 @@ import { DeferredNavigation } from '@/components/shell/DeferredNavigation';
 import { useAppSelector } from '@/hooks/useStore';
 import { importStrings } from '@/lib/i18n/strings';
 import { getReviewRoute } from '@/lib/navigation/draftRoutes';
-import { hasContent, selectSession } from '@/lib/store/draftSelectors';
+import { hasReviewContent, selectSession } from '@/lib/store/draftSelectors';
 
 /**
  * Opens Page Review for an incoming share, once the user has left any other draft or unsaved form.
@@ -13,7 +13,7 @@ import { hasContent, selectSession } from '@/lib/store/draftSelectors';
 export function ImportListener(): ReactNode {
   const draftId = useAppSelector((state) => {
     const session = selectSession(state, state.draft.sharedDraftId);
-    return session && hasContent(session) ? session.draft.id : null;
+    return session && hasReviewContent(session) ? session.draft.id : null;
   });
   return (
     draftId && (

@@ -28,9 +28,10 @@ function getProgress({ files }: Draft, file: DraftFile): Progress {
     return { label, fraction: importedPageCount / pageCount };
   }
   const fileIndex = files.indexOf(file);
-  const isCounting = files.length > 1 && files.every(({ incomingUri }) => incomingUri === null);
+  const showsFileNumber =
+    files.length > 1 && files.every(({ incomingUri }) => incomingUri === null);
   return {
-    label: isCounting
+    label: showsFileNumber
       ? importStrings.formatImportingFile(fileIndex + 1, files.length)
       : importStrings.importing,
     fraction: fileIndex / files.length,

@@ -32,19 +32,19 @@ interface CornerStepperProps {
   page: PageImage;
   corners: Quadrilateral;
   /** The corner to move, counted clockwise from the top left of the screen. */
-  shownIndex: CornerIndex;
-  onSelect: (shownIndex: CornerIndex) => void;
+  screenCornerIndex: CornerIndex;
+  onSelect: (screenCornerIndex: CornerIndex) => void;
   onChange: (corners: Quadrilateral) => void;
 }
 
 /**
- * Moves one of `corners` without dragging: one button cycles `shownIndex`, and four move that
+ * Moves one of `corners` without dragging: one button cycles `screenCornerIndex`, and four move that
  * corner by `STEP_FRACTION`.
  */
 export function CornerStepper({
   page,
   corners,
-  shownIndex,
+  screenCornerIndex,
   onSelect,
   onChange,
 }: CornerStepperProps): ReactNode {
@@ -65,7 +65,7 @@ export function CornerStepper({
   }
 
   function selectNextCorner(): void {
-    const nextIndex = ((shownIndex + 1) % 4) as CornerIndex;
+    const nextIndex = ((screenCornerIndex + 1) % 4) as CornerIndex;
     onSelect(nextIndex);
     announcePosition(corners, nextIndex);
   }
@@ -73,21 +73,26 @@ export function CornerStepper({
   function stepCorner(direction: Point): void {
     const { x, y } = unrotateVector(direction, page.rotation);
     const offset = { x: x * STEP_FRACTION * size.width, y: y * STEP_FRACTION * size.height };
-    const newCorners = moveCorner(corners, getSourceIndex(shownIndex, page.rotation), offset, size);
+    const newCorners = moveCorner(
+      corners,
+      getSourceIndex(screenCornerIndex, page.rotation),
+      offset,
+      size,
+    );
     onChange(newCorners);
-    announcePosition(newCorners, shownIndex);
+    announcePosition(newCorners, screenCornerIndex);
   }
 
   return (
     <View style={styles.stepper}>
       <Touchable
-        label={strings.cornerNames[shownIndex]}
+        label={strings.cornerNames[screenCornerIndex]}
         accessibilityHint={strings.nextCornerHint}
         onPress={selectNextCorner}
         style={[styles.cornerButton, { borderColor: palette.border }]}
       >
         <AppText variant="controlStrong" style={styles.cornerName}>
-          {strings.cornerNames[shownIndex]}
+          {strings.cornerNames[screenCornerIndex]}
         </AppText>
         <Icon name="chevron-right" size={18} color="textSecondary" />
       </Touchable>

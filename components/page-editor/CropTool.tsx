@@ -26,8 +26,8 @@ export function CropTool({ onEdit, ...layoutProps }: ToolProps): ReactNode {
   const palette = usePalette();
   const isLargeText = useIsLargeText();
   // Counted clockwise from the top left of the screen. Null while the stepper is hidden.
-  const [steppedIndex, setSteppedIndex] = useState<CornerIndex | null>(null);
-  const isStepping = steppedIndex !== null;
+  const [screenCornerIndex, setScreenCornerIndex] = useState<CornerIndex | null>(null);
+  const isStepping = screenCornerIndex !== null;
   const corners = page.corners ?? getImageCorners(getSourceSize(page));
 
   function setCorners(newCorners: Quadrilateral | null): void {
@@ -44,7 +44,7 @@ export function CropTool({ onEdit, ...layoutProps }: ToolProps): ReactNode {
           key={page.id}
           page={page}
           corners={corners}
-          selectedIndex={isStepping ? getSourceIndex(steppedIndex, page.rotation) : null}
+          selectedIndex={isStepping ? getSourceIndex(screenCornerIndex, page.rotation) : null}
           scale={scale}
           canvasSize={canvasSize}
           onChange={setCorners}
@@ -55,8 +55,8 @@ export function CropTool({ onEdit, ...layoutProps }: ToolProps): ReactNode {
         <CornerStepper
           page={page}
           corners={corners}
-          shownIndex={steppedIndex}
-          onSelect={setSteppedIndex}
+          screenCornerIndex={screenCornerIndex}
+          onSelect={setScreenCornerIndex}
           onChange={setCorners}
         />
       )}
@@ -74,7 +74,7 @@ export function CropTool({ onEdit, ...layoutProps }: ToolProps): ReactNode {
         <Touchable
           label={strings.moveInSteps}
           aria-expanded={isStepping}
-          onPress={() => setSteppedIndex(isStepping ? null : 0)}
+          onPress={() => setScreenCornerIndex(isStepping ? null : 0)}
           style={[styles.toggle, isStepping && { backgroundColor: palette.primaryFill }]}
         >
           <Icon name="arrow-all" size={24} color={isStepping ? 'onFill' : 'textSecondary'} />
@@ -94,19 +94,19 @@ function FindEdgesButton({ page, onFound }: FindEdgesButtonProps): ReactNode {
   const showToast = useShowToast();
   const isLargeText = useIsLargeText();
   const { runAction, isPending } = useAction();
-  const isMounted = useRef(false);
+  const isMountedRef = useRef(false);
 
   useEffect(() => {
-    isMounted.current = true;
+    isMountedRef.current = true;
     return () => {
-      isMounted.current = false;
+      isMountedRef.current = false;
     };
   }, []);
 
   async function findEdges(): Promise<void> {
     const size = getSourceSize(page);
     const detection = await cornerDetector.detectCorners(fileStore.getUri(page.sourcePath), size);
-    if (!isMounted.current) return;
+    if (!isMountedRef.current) return;
     if (!detection || !isValidQuadrilateral(detection.corners, size)) {
       return showToast({ message: strings.noEdgesFound, tone: 'error' });
     }

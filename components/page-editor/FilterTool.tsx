@@ -20,7 +20,7 @@ export function FilterTool({ onEdit, ...layoutProps }: ToolProps): ReactNode {
   const isAppliedToAll = pages.every(({ filter }) => filter === page.filter);
   const appliedMessage = strings.formatAppliedToAll(pages.length);
 
-  function applyToAll(): void {
+  function applyToAllPages(): void {
     onEdit({ type: 'setFilter', pageIds: pages.map(({ id }) => id), filter: page.filter });
     AccessibilityInfo.announceForAccessibility(appliedMessage);
   }
@@ -71,7 +71,7 @@ export function FilterTool({ onEdit, ...layoutProps }: ToolProps): ReactNode {
           variant="plain"
           isCompact
           isDisabled={isAppliedToAll}
-          onPress={applyToAll}
+          onPress={applyToAllPages}
           style={styles.applyButton}
         />
       )}

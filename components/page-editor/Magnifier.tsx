@@ -12,10 +12,10 @@ import { RADIUS, SHADOWS } from '@/lib/theme/metrics';
 import { SourcePicture } from './SourcePicture';
 
 const DIAMETER = 104;
-const ZOOM = 2.5;
+const ZOOM_FACTOR = 2.5;
 // The distance from the corner to the magnifier's center, in points. It keeps the magnifier clear
 // of the finger.
-const DISTANCE = 100;
+const CORNER_DISTANCE = 100;
 
 interface MagnifierProps {
   page: PageImage;
@@ -29,8 +29,8 @@ interface MagnifierProps {
 /** Returns a center above `corner`, or beside it if it would be outside the canvas. */
 function getCenter(corner: Point, { width, height }: Size): Point {
   const maxX = (width - DIAMETER) / 2;
-  const y = Math.max(corner.y - DISTANCE, (DIAMETER - height) / 2);
-  const sideDistance = Math.sqrt(Math.max(0, DISTANCE ** 2 - (corner.y - y) ** 2));
+  const y = Math.max(corner.y - CORNER_DISTANCE, (DIAMETER - height) / 2);
+  const sideDistance = Math.sqrt(Math.max(0, CORNER_DISTANCE ** 2 - (corner.y - y) ** 2));
   return { x: clamp(corner.x + (corner.x > 0 ? -sideDistance : sideDistance), -maxX, maxX), y };
 }
 
@@ -38,8 +38,8 @@ export function Magnifier({ page, scale, corner, outline, canvasSize }: Magnifie
   const palette = usePalette();
   const center = getCenter(corner, canvasSize);
   const magnifyPoint = ({ x, y }: Point): Point => ({
-    x: (x - corner.x) * ZOOM,
-    y: (y - corner.y) * ZOOM,
+    x: (x - corner.x) * ZOOM_FACTOR,
+    y: (y - corner.y) * ZOOM_FACTOR,
   });
 
   return (
@@ -53,7 +53,7 @@ export function Magnifier({ page, scale, corner, outline, canvasSize }: Magnifie
     >
       <SourcePicture
         page={page}
-        scale={scale * ZOOM}
+        scale={scale * ZOOM_FACTOR}
         offset={magnifyPoint({ x: 0, y: 0 })}
         outline={mapCorners(outline, magnifyPoint)}
         viewSize={{ width: DIAMETER, height: DIAMETER }}

@@ -33,7 +33,9 @@ export function PermissionAlert({ permission }: { permission: NotificationPermis
         variant="tinted"
         isCompact
         onPress={() =>
-          runAction(() => (isDenied ? notificationPermission.openSettings() : permission.request()))
+          runAction(() =>
+            isDenied ? notificationPermission.openSettings() : permission.requestPermission(),
+          )
         }
       />
     </View>

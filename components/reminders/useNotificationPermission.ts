@@ -8,7 +8,7 @@ export interface NotificationPermission {
   /** Undefined while it is loading. */
   status: PermissionStatus | undefined;
   /** Shows the system's prompt if the status is `undetermined`. */
-  request: () => Promise<void>;
+  requestPermission: () => Promise<void>;
 }
 
 /** Refetches `status` each time the app becomes active. */
@@ -17,16 +17,19 @@ export function useNotificationPermission(): NotificationPermission {
   const { data: status, refetch } = useGetNotificationPermissionQuery();
 
   useEffect(
-    () => appLifecycle.subscribe((state) => state === 'active' && void refetch()),
+    () =>
+      appLifecycle.subscribe((state) => {
+        if (state === 'active') void refetch();
+      }),
     [appLifecycle, refetch],
   );
 
-  async function request(): Promise<void> {
+  async function requestPermission(): Promise<void> {
     if ((await notificationPermission.getStatus()) !== 'undetermined') return;
     await notificationPermission.request();
     reminderScheduler.wake();
     await refetch();
   }
 
-  return { status, request };
+  return { status, requestPermission };
 }

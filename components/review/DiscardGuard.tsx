@@ -1,9 +1,8 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { ConfirmationSheet } from '@/components/ConfirmationSheet';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { captureStrings, commonStrings } from '@/lib/i18n/strings';
 
 interface DiscardGuardProps {
@@ -25,16 +24,9 @@ export function DiscardGuard({
   canFinishLater = false,
   onDiscard,
 }: DiscardGuardProps): ReactNode {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
+  const { isConfirming, confirmLeave, cancelLeave } = useLeaveGuard(isEnabled);
+  if (!isConfirming) return null;
 
-  function leaveScreen(action: NavigationAction): void {
-    setBlockedAction(null);
-    navigation.dispatch(action);
-  }
-
-  if (!blockedAction) return null;
   return (
     <ConfirmationSheet
       title={title}
@@ -43,16 +35,12 @@ export function DiscardGuard({
       cancelLabel={commonStrings.keepEditing}
       onConfirm={() => {
         onDiscard?.();
-        leaveScreen(blockedAction);
+        confirmLeave();
       }}
-      onCancel={() => setBlockedAction(null)}
+      onCancel={cancelLeave}
     >
       {canFinishLater && (
-        <Button
-          label={captureStrings.finishLater}
-          variant="tinted"
-          onPress={() => leaveScreen(blockedAction)}
-        />
+        <Button label={captureStrings.finishLater} variant="tinted" onPress={confirmLeave} />
       )}
     </ConfirmationSheet>
   );

@@ -93,14 +93,14 @@ export const PageGrid = memo(function PageGrid({
   );
   const gridState = useMemo(() => ({ pages, selectedIds }), [pages, selectedIds]);
   const [mountCount, setMountCount] = useState(0);
-  const hasDragged = useRef(false);
+  const hasDraggedRef = useRef(false);
 
   // On iOS, a dragged item freezes in its next drag after another screen has covered this one:
   // https://github.com/MatiPl01/react-native-sortables/issues/349
   useFocusEffect(
     useCallback(() => {
-      if (hasDragged.current) setMountCount((count) => count + 1);
-      hasDragged.current = false;
+      if (hasDraggedRef.current) setMountCount((count) => count + 1);
+      hasDraggedRef.current = false;
     }, []),
   );
 
@@ -136,7 +136,7 @@ export const PageGrid = memo(function PageGrid({
         scrollableRef={scrollRef}
         inactiveItemOpacity={1}
         onDragStart={() => {
-          hasDragged.current = true;
+          hasDraggedRef.current = true;
           setItemsAtDragStart(items);
           haptics.play('drag');
         }}

@@ -24,7 +24,7 @@ import { findPendingPhoto } from '@/lib/features/import/importPendingFiles';
 import { captureStrings as strings, commonStrings, importStrings } from '@/lib/i18n/strings';
 import { getDocumentInfoRoute, getScanRoute } from '@/lib/navigation/draftRoutes';
 import {
-  canSave,
+  canSaveDraft,
   hasPendingImport,
   hasUnsavedWork,
   isImportPaused,
@@ -67,7 +67,7 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
   const [isSplitSheetOpen, setIsSplitSheetOpen] = useState(false);
   const openAddSheet = useCallback(() => setIsAddSheetOpen(true), []);
-  const { save, failure } = useSaveDraft<void>(draft.id, () => {
+  const { runSave, failure } = useSaveDraft<void>(draft.id, () => {
     showToast({ message: commonStrings.changesSaved });
     goBack();
   });
@@ -76,7 +76,7 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
   const isPaused = isImportPaused(session);
   const pendingPhoto = session.importStatus === 'running' ? findPendingPhoto(draft) : null;
   const hasTiles = draft.pages.length > 0 || pendingPhoto !== null;
-  const canSplit = !isNewDocument && canSave(session);
+  const canSplit = !isNewDocument && canSaveDraft(session);
   // Photos are imported slowly enough to be mounted individually, without batching.
   const mountedPages = useMountedPages(draft.pages, isImporting && !pendingPhoto);
   const failureCount = draft.failures.length;
@@ -97,10 +97,10 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
         <Button
           label={commonStrings.save}
           isCompact
-          isDisabled={!canSave(session)}
+          isDisabled={!canSaveDraft(session)}
           isPending={session.status === 'saving'}
           onPress={() =>
-            isNewDocument ? router.navigate(getDocumentInfoRoute(draft.id)) : save(savePageEdits)
+            isNewDocument ? router.navigate(getDocumentInfoRoute(draft.id)) : runSave(savePageEdits)
           }
           style={styles.saveButton}
         />

@@ -12,6 +12,7 @@ import {
   pageEditorStrings,
   splitMergeStrings,
 } from '@/lib/i18n/strings';
+import type { EditorTool } from '@/lib/navigation/draftRoutes';
 
 import type { PageActions } from './usePageActions';
 
@@ -31,6 +32,10 @@ export function ReviewToolbar({ draft, actions, onSplit }: ReviewToolbarProps): 
   const isAllSelected = pageIds.length > 0 && selectedIds.length === pageIds.length;
   const isPartSelected = selectedIds.length > 0 && !isAllSelected;
   const editorPageId = pageIds.find((id) => selectedIds.includes(id)) ?? pageIds[0];
+
+  function openEditor(tool: EditorTool): void {
+    if (editorPageId !== undefined) actions.openEditor(editorPageId, tool);
+  }
 
   return (
     <>
@@ -57,13 +62,13 @@ export function ReviewToolbar({ draft, actions, onSplit }: ReviewToolbarProps): 
             label: pageEditorStrings.crop,
             icon: 'crop',
             isDisabled: editorPageId === undefined,
-            onPress: () => editorPageId && actions.openEditor(editorPageId, 'crop'),
+            onPress: () => openEditor('crop'),
           },
           {
             label: pageEditorStrings.filter,
             icon: 'image-filter-black-white',
             isDisabled: editorPageId === undefined,
-            onPress: () => editorPageId && actions.openEditor(editorPageId, 'filter'),
+            onPress: () => openEditor('filter'),
           },
           {
             label: isAllSelected ? commonStrings.selectNone : commonStrings.selectAll,

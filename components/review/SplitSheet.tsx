@@ -28,7 +28,7 @@ export function SplitSheet({ session, pageIds, onClose }: SplitSheetProps): Reac
   const showToast = useShowToast();
   const { data: document } = useGetDocumentQuery(draft.documentId ?? skipToken);
   const { data: watchItem } = useGetWatchItemQuery(draft.documentId ?? skipToken);
-  const { save, failure } = useSaveDraft<string>(draft.id, (documentId) => {
+  const { runSave, failure } = useSaveDraft<string>(draft.id, (documentId) => {
     showToast({
       message: strings.formatSplitDone(pageIds.length),
       action: { label: strings.open, onPress: () => router.push(getDocumentRoute(documentId)) },
@@ -47,7 +47,7 @@ export function SplitSheet({ session, pageIds, onClose }: SplitSheetProps): Reac
       isPending={session.status !== 'open'}
       alert={failure && <SaveFailureAlert error={failure.error} session={session} />}
       onSubmit={(info) =>
-        save((runtime, currentDraft) => splitPages(runtime, currentDraft, pageIds, info))
+        runSave((runtime, currentDraft) => splitPages(runtime, currentDraft, pageIds, info))
       }
       onClose={onClose}
     />

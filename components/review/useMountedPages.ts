@@ -11,14 +11,14 @@ const BATCH_SIZE = 24;
  * are added.
  */
 export function useMountedPages(pages: readonly DraftPage[], isBatching: boolean): DraftPage[] {
-  const [limit, setLimit] = useState(BATCH_SIZE);
-  const hasNextBatch = pages.length >= limit + (isBatching ? BATCH_SIZE : 1);
+  const [maxPageCount, setMaxPageCount] = useState(BATCH_SIZE);
+  const hasNextBatch = pages.length >= maxPageCount + (isBatching ? BATCH_SIZE : 1);
 
   useEffect(() => {
     if (!hasNextBatch) return;
-    const frameId = requestAnimationFrame(() => setLimit(limit + BATCH_SIZE));
+    const frameId = requestAnimationFrame(() => setMaxPageCount(maxPageCount + BATCH_SIZE));
     return () => cancelAnimationFrame(frameId);
-  }, [hasNextBatch, limit]);
+  }, [hasNextBatch, maxPageCount]);
 
-  return useMemo(() => pages.slice(0, limit), [pages, limit]);
+  return useMemo(() => pages.slice(0, maxPageCount), [pages, maxPageCount]);
 }

@@ -32,18 +32,26 @@ const FORMAT_ROWS = {
   uneditedFile: { icon: 'file-restore-outline', color: 'warning' },
 } as const;
 
-function describeFormat(
+function getRowName(
   format: ShareFormat,
   { documents, originalPath }: ShareSelection,
+): keyof typeof FORMAT_ROWS {
+  switch (format) {
+    case 'pdf':
+      return documents.length > 1 ? 'combinedPdf' : 'pdf';
+    case 'zip':
+      return 'zip';
+    case 'original':
+      if (documents[0]?.isEdited) return 'uneditedFile';
+      return getWalletFormat(originalPath ?? '') ? 'walletFile' : 'originalFile';
+  }
+}
+
+function describeFormat(
+  format: ShareFormat,
+  selection: ShareSelection,
 ): ComponentProps<typeof Row> {
-  const originalName = getWalletFormat(originalPath ?? '') ? 'walletFile' : 'originalFile';
-  const name = (
-    {
-      pdf: documents.length > 1 ? 'combinedPdf' : 'pdf',
-      zip: 'zip',
-      original: documents[0]?.isEdited ? 'uneditedFile' : originalName,
-    } as const
-  )[format];
+  const name = getRowName(format, selection);
   return { ...FORMAT_ROWS[name], label: strings[name], description: strings[`${name}Description`] };
 }
 

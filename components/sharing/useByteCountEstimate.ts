@@ -7,6 +7,10 @@ import { logError } from '@/lib/services/logger';
 
 import type { ShareChoice } from './useExport';
 
+interface Estimate extends ShareChoice {
+  byteCount: number | null;
+}
+
 /**
  * Returns the estimated size of `selection` in `format` and `quality`: undefined while it is
  * pending, and null if estimating failed. No estimate runs while `isPaused`.
@@ -17,16 +21,16 @@ export function useByteCountEstimate(
   isPaused: boolean,
 ): number | null | undefined {
   const runtime = useRuntime();
-  const [estimates, setEstimates] = useState<Record<string, number | null>>({});
-  const key = `${format} ${quality}`;
-  const isNeeded = !isPaused && !(key in estimates);
+  const [estimates, setEstimates] = useState<readonly Estimate[]>([]);
+  const estimate = estimates.find((entry) => entry.format === format && entry.quality === quality);
+  const isNeeded = !isPaused && estimate === undefined;
 
   useEffect(() => {
     if (!isNeeded) return;
     const abortController = new AbortController();
     const { signal } = abortController;
     const storeEstimate = (byteCount: number | null): void =>
-      setEstimates((previousEstimates) => ({ ...previousEstimates, [key]: byteCount }));
+      setEstimates((previousEstimates) => [...previousEstimates, { format, quality, byteCount }]);
     void import('@/lib/features/sharing/estimateByteCount')
       .then(({ estimateByteCount }) =>
         estimateByteCount(runtime, selection, { format, quality, signal }),
@@ -41,7 +45,7 @@ export function useByteCountEstimate(
         },
       );
     return () => abortController.abort();
-  }, [runtime, selection, format, quality, key, isNeeded]);
+  }, [runtime, selection, format, quality, isNeeded]);
 
-  return estimates[key];
+  return estimate?.byteCount;
 }

@@ -56,14 +56,14 @@ export function useExport(
   async function shareSelection(choice: ShareChoice): Promise<void> {
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
-    const onProgress = (exportedPageCount: number): void =>
+    const reportProgress = (exportedPageCount: number): void =>
       setState({ step: 'exporting', exportedPageCount });
-    onProgress(0);
+    reportProgress(0);
     try {
       // The PDF and ZIP code must not be evaluated at launch.
       const { exportSelection } = await import('@/lib/features/sharing/exportSelection');
       const { path, mimeType, skippedDocuments } = await rejectOnAbort(
-        exportSelection(runtime, selection, { ...choice, signal, onProgress }),
+        exportSelection(runtime, selection, { ...choice, signal, onProgress: reportProgress }),
         signal,
       );
       if (skippedDocuments.length > 0) setState({ step: 'incomplete', skippedDocuments });

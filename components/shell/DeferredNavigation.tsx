@@ -21,19 +21,19 @@ export function DeferredNavigation({
   const router = useRouter();
   const showToast = useShowToast();
   const isOnDraftScreen = isDraftPathname(usePathname());
-  const isHeld = useAppSelector((state) => state.draft.shareHoldCount > 0);
-  const isBusy = isOnDraftScreen || isHeld;
-  const hasNavigated = useRef(false);
-  const navigate = useEffectEvent(() => {
+  const isDeferred = useAppSelector((state) => state.draft.shareHoldCount > 0);
+  const isBusy = isOnDraftScreen || isDeferred;
+  const hasNavigatedRef = useRef(false);
+  const openRoute = useEffectEvent(() => {
     router.push(href);
     onNavigate?.();
   });
 
   useEffect(() => {
-    if (hasNavigated.current) return;
+    if (hasNavigatedRef.current) return;
     if (isBusy) return showToast({ message: waitingMessage, tone: 'info' });
-    hasNavigated.current = true;
-    navigate();
+    hasNavigatedRef.current = true;
+    openRoute();
   }, [isBusy, showToast, waitingMessage]);
 
   return null;

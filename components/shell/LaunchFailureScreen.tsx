@@ -41,12 +41,12 @@ export function LaunchFailureScreen({
 }: LaunchFailureScreenProps): ReactNode {
   const isDatabaseIntact = error instanceof NewerDatabaseError || isStorageFullError(error);
 
-  async function recoverAndRelaunch(isRestoreRequested: boolean): Promise<void> {
+  async function recoverLibraryAndRelaunch(isRestoreRequested: boolean): Promise<void> {
     if (!(await authorizeRecovery(services))) return;
     onRelaunch({ documentCount: await recoverLibrary(services), isRestoreRequested });
   }
 
-  async function deleteAndRelaunch(): Promise<void> {
+  async function deleteDataAndRelaunch(): Promise<void> {
     if (!(await authorizeRecovery(services))) return;
     await deleteAllData(services);
     onRelaunch();
@@ -67,8 +67,8 @@ export function LaunchFailureScreen({
             {!isDatabaseIntact && (
               <RecoveryOptions
                 services={services}
-                onRecover={recoverAndRelaunch}
-                onDeleteAllData={deleteAndRelaunch}
+                onRecover={recoverLibraryAndRelaunch}
+                onDeleteAllData={deleteDataAndRelaunch}
               />
             )}
           </FullScreenMessage>

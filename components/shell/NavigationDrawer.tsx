@@ -25,7 +25,7 @@ export function NavigationDrawer({ state, navigation }: DrawerContentComponentPr
   const { data: categories } = useListCategoriesQuery();
   const { data: trashCount } = useGetTrashCountQuery();
 
-  function linkToRoute(routeName: string): Pick<DrawerLinkProps, 'isActive' | 'onPress'> {
+  function getLinkProps(routeName: string): Pick<DrawerLinkProps, 'isActive' | 'onPress'> {
     return {
       isActive: state.routes[state.index]?.name === routeName,
       onPress() {
@@ -58,27 +58,27 @@ export function NavigationDrawer({ state, navigation }: DrawerContentComponentPr
             label={shellStrings.library}
             icon="file-document-multiple-outline"
             count={documentCount}
-            {...linkToRoute('index')}
+            {...getLinkProps('index')}
           />
-          <WatchItemsLink {...linkToRoute('watch-items')} />
+          <WatchItemsLink {...getLinkProps('watch-items')} />
           <DrawerLink
             label={commonStrings.categories}
             icon="shape-outline"
             count={categories?.length}
-            {...linkToRoute('categories')}
+            {...getLinkProps('categories')}
           />
           <DrawerLink
             label={trashStrings.title}
             icon="trash-can-outline"
             count={trashCount}
-            {...linkToRoute('recently-deleted')}
+            {...getLinkProps('recently-deleted')}
           />
         </View>
         <Divider />
         <DrawerLink
           label={commonStrings.settings}
           icon="cog-outline"
-          {...linkToRoute('settings')}
+          {...getLinkProps('settings')}
         />
         <View style={styles.footer}>
           <Icon name="shield-check-outline" size={16} color="textSecondary" />

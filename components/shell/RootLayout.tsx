@@ -4,7 +4,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { ImportListener } from '@/components/import/ImportListener';
 import { InterruptedCaptureListener } from '@/components/import/InterruptedCaptureListener';
-import { SheetShareHold } from '@/components/import/SheetShareHold';
+import { SheetShareDeferral } from '@/components/import/SheetShareDeferral';
 import { RecoveryListener } from '@/components/recovery/RecoveryListener';
 import { ReminderListener } from '@/components/reminders/ReminderListener';
 import { EntryInsetsContext } from '@/context/EntryInsetsContext';
@@ -33,7 +33,7 @@ export function RootLayout(): ReactNode {
               contentStyle: { backgroundColor: palette.background },
             }}
           />
-          <SheetShareHold />
+          <SheetShareDeferral />
           <ReminderListener />
           <InterruptedCaptureListener />
           {!isLocked && <ImportListener />}

@@ -25,11 +25,11 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const isConfirmation = !toast.tone && !toast.action;
-    const timer = setTimeout(
+    const timeoutId = setTimeout(
       () => setToast(null),
       isConfirmation ? CONFIRMATION_DURATION_MS : NOTICE_DURATION_MS,
     );
-    return () => clearTimeout(timer);
+    return () => clearTimeout(timeoutId);
   }, [toast]);
 
   const toastBar = toast && <ToastBar toast={toast} onDismiss={() => setToast(null)} />;

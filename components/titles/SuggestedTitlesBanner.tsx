@@ -23,7 +23,7 @@ export function SuggestedTitlesBanner(): ReactNode {
 
   // Also dismisses the documents that await recognition, whose suggestions would show the banner
   // again.
-  async function dismissAll(): Promise<void> {
+  async function dismissAllSuggestions(): Promise<void> {
     const dismissedIds = await listBannerDocumentIds(database);
     if (dismissedIds.length > 0) await applyReview({ titles: [], dismissedIds });
   }
@@ -36,7 +36,7 @@ export function SuggestedTitlesBanner(): ReactNode {
         onPress: () => router.navigate(routes.suggestedTitles),
       }}
       dismissLabel={strings.dismissLabel}
-      onDismiss={() => runAction(dismissAll)}
+      onDismiss={() => runAction(dismissAllSuggestions)}
     >
       <AppText variant="control">{strings.formatBanner(summary.suggestionCount)}</AppText>
       {summary.hasPendingDocuments && (

@@ -1,5 +1,3 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -7,7 +5,7 @@ import { BackToLibraryButton } from '@/components/BackToLibraryButton';
 import { Button } from '@/components/Button';
 import { DiscardChangesSheet } from '@/components/DiscardChangesSheet';
 import { EmptyState } from '@/components/EmptyState';
-import { useHoldShares } from '@/components/import/useHoldShares';
+import { useDeferShares } from '@/components/import/useDeferShares';
 import { InlineAlert } from '@/components/InlineAlert';
 import { LineEntrySheet } from '@/components/LineEntrySheet';
 import { LoadFailedState } from '@/components/LoadFailedState';
@@ -16,6 +14,7 @@ import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { useAction } from '@/hooks/useAction';
 import { useDelayedGoBack } from '@/hooks/useDelayedGoBack';
 import { useIsAppearing } from '@/hooks/useIsAppearing';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { documentInfoSchema, MAX_TITLE_LENGTH } from '@/lib/features/documents/documentInfoSchema';
 import type { TitleSuggestion } from '@/lib/features/titles/suggestionRows';
 import { commonStrings, documentFormStrings, titleStrings as strings } from '@/lib/i18n/strings';
@@ -30,7 +29,6 @@ import { useReviewForm } from './useReviewForm';
 const MIN_SELECT_ALL_COUNT = 4;
 
 export function SuggestedTitlesScreen(): ReactNode {
-  const navigation = useNavigation();
   const isAppearing = useIsAppearing();
   const applyReview = useApplyReview();
   const { runAction, isPending } = useAction();
@@ -40,12 +38,11 @@ export function SuggestedTitlesScreen(): ReactNode {
   const { data: summary } = useGetSuggestionSummaryQuery();
   const { items, review, uncheckedIds, hasEdits, setChecked, setTitle } = useReviewForm(data);
   const [editedItem, setEditedItem] = useState<TitleSuggestion | null>(null);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const checkedCount = review.titles.length;
   const areAllChecked = checkedCount === items.length;
 
-  useHoldShares(hasEdits);
-  usePreventRemove(hasEdits && !isApplied, (event) => setBlockedAction(event.data.action));
+  useDeferShares(hasEdits);
+  const leaveGuard = useLeaveGuard(hasEdits && !isApplied);
   useDelayedGoBack(isApplied);
 
   async function submitReview(): Promise<void> {
@@ -53,7 +50,7 @@ export function SuggestedTitlesScreen(): ReactNode {
     setIsApplied(true);
   }
 
-  function toggleAll(): void {
+  function toggleAllSuggestions(): void {
     const documentIds = items.map(({ documentId }) => documentId);
     setChecked(documentIds, !areAllChecked);
   }
@@ -99,7 +96,7 @@ export function SuggestedTitlesScreen(): ReactNode {
             label={areAllChecked ? commonStrings.selectNone : commonStrings.selectAll}
             variant="plain"
             isCompact
-            onPress={toggleAll}
+            onPress={toggleAllSuggestions}
             style={styles.headerButton}
           />
         )
@@ -138,14 +135,11 @@ export function SuggestedTitlesScreen(): ReactNode {
           onClose={() => setEditedItem(null)}
         />
       )}
-      {blockedAction && (
+      {leaveGuard.isConfirming && (
         <DiscardChangesSheet
           message={strings.discardEditsMessage}
-          onConfirm={() => {
-            setBlockedAction(null);
-            navigation.dispatch(blockedAction);
-          }}
-          onCancel={() => setBlockedAction(null)}
+          onConfirm={leaveGuard.confirmLeave}
+          onCancel={leaveGuard.cancelLeave}
         />
       )}
     </ScreenScaffold>

@@ -1,11 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
-import { ActionRow } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
-import { Sheet } from '@/components/Sheet';
+import { DocumentMenuSheet } from '@/components/DocumentMenuSheet';
 import type { TrashItem } from '@/lib/features/trash/trashItems';
-import { commonStrings, trashStrings } from '@/lib/i18n/strings';
+import { trashStrings } from '@/lib/i18n/strings';
 
 import { PermanentDeletionSheet } from './PermanentDeletionSheet';
 import { useRestoreDocuments } from './useRestoreDocuments';
@@ -17,39 +14,28 @@ interface TrashItemSheetProps {
 
 export function TrashItemSheet({ item: { id, title }, onClose }: TrashItemSheetProps): ReactNode {
   const restoreDocuments = useRestoreDocuments();
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
-  if (isConfirmingDelete) {
-    return (
-      <PermanentDeletionSheet
-        documentIds={[id]}
-        title={trashStrings.formatPermanentTitle(title)}
-        message={trashStrings.permanentMessage}
-        onClose={onClose}
-      />
-    );
-  }
   return (
-    <Sheet title={title} onClose={onClose}>
-      <RowGroup>
-        <ActionRow
-          label={trashStrings.restore}
-          icon="restore"
-          color="primaryText"
-          onPress={() => {
-            onClose();
-            restoreDocuments([id]);
-          }}
+    <DocumentMenuSheet
+      title={title}
+      actions={[
+        {
+          label: trashStrings.restore,
+          icon: 'restore',
+          color: 'primaryText',
+          onPress: () => restoreDocuments([id]),
+        },
+      ]}
+      deleteLabel={trashStrings.deletePermanently}
+      deleteConfirmation={
+        <PermanentDeletionSheet
+          documentIds={[id]}
+          title={trashStrings.formatPermanentTitle(title)}
+          message={trashStrings.permanentMessage}
+          onClose={onClose}
         />
-        <ActionRow
-          label={trashStrings.deletePermanently}
-          icon="trash-can-outline"
-          color="danger"
-          isDestructive
-          onPress={() => setIsConfirmingDelete(true)}
-        />
-      </RowGroup>
-      <Button label={commonStrings.cancel} variant="outlined" onPress={onClose} />
-    </Sheet>
+      }
+      onClose={onClose}
+    />
   );
 }

@@ -36,7 +36,7 @@ export function TrashScreen(): ReactNode {
   const [idsToDelete, setIdsToDelete] = useState<readonly string[] | null>(null);
   const totalCount = data?.pages[0]?.totalCount ?? 0;
 
-  function applyToAll(action: (documentIds: readonly string[]) => void): void {
+  function applyToAllDocuments(action: (documentIds: readonly string[]) => void): void {
     void runAction(async () => action(await listTrashedIds(database)));
   }
 
@@ -68,7 +68,9 @@ export function TrashScreen(): ReactNode {
             {strings.formatRetention(RETENTION_DAY_COUNT)}
           </AppText>
         }
-        onEndReached={() => hasNextPage && void fetchNextPage()}
+        onEndReached={() => {
+          if (hasNextPage) void fetchNextPage();
+        }}
         onEndReachedThreshold={1.5}
         windowSize={7}
         contentContainerStyle={styles.list}
@@ -87,7 +89,7 @@ export function TrashScreen(): ReactNode {
             accessibilityLabel={strings.emptyTrashLabel}
             variant="dangerPlain"
             isCompact
-            onPress={() => applyToAll(setIdsToDelete)}
+            onPress={() => applyToAllDocuments(setIdsToDelete)}
             style={styles.headerButton}
           />
         )
@@ -98,7 +100,7 @@ export function TrashScreen(): ReactNode {
             label={strings.restoreAll}
             icon="restore"
             variant="tinted"
-            onPress={() => applyToAll(restoreDocuments)}
+            onPress={() => applyToAllDocuments(restoreDocuments)}
           />
         )
       }

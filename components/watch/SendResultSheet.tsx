@@ -17,16 +17,22 @@ import type { ColorName } from '@/lib/theme/palette';
 
 import { getLinkAdvice } from './getLinkAdvice';
 
-const MAX_LISTED_COUNT = 20;
+const MAX_LISTED_DOCUMENT_COUNT = 20;
+
+interface OutcomeStyle {
+  outcome: Exclude<SendOutcome, 'queued'>;
+  icon: IconName;
+  color: ColorName;
+}
 
 /** In display order. The outcomes that need the user's action come first. */
-const OUTCOME_STYLES: [Exclude<SendOutcome, 'queued'>, IconName, ColorName][] = [
-  ['totalOverBudget', 'alert-outline', 'warning'],
-  ['itemOverBudget', 'alert-outline', 'warning'],
-  ['needsSelection', 'tune', 'warning'],
-  ['stillScanning', 'timer-sand', 'warning'],
-  ['awaitingCodes', 'barcode-scan', 'violet'],
-  ['hasItem', 'watch', 'success'],
+const OUTCOME_STYLES: readonly OutcomeStyle[] = [
+  { outcome: 'totalOverBudget', icon: 'alert-outline', color: 'warning' },
+  { outcome: 'itemOverBudget', icon: 'alert-outline', color: 'warning' },
+  { outcome: 'needsSelection', icon: 'tune', color: 'warning' },
+  { outcome: 'stillScanning', icon: 'timer-sand', color: 'warning' },
+  { outcome: 'awaitingCodes', icon: 'barcode-scan', color: 'violet' },
+  { outcome: 'hasItem', icon: 'watch', color: 'success' },
 ];
 
 interface SendResultSheetProps {
@@ -59,14 +65,14 @@ export function SendResultSheet({ results, onClose }: SendResultSheetProps): Rea
           message={getLinkAdvice(linkStatus)}
         />
       )}
-      {OUTCOME_STYLES.map(([outcome, icon, color]) => {
+      {OUTCOME_STYLES.map(({ outcome, icon, color }) => {
         const group = results.filter((result) => result.outcome === outcome);
-        const unlistedCount = group.length - MAX_LISTED_COUNT;
+        const unlistedCount = group.length - MAX_LISTED_DOCUMENT_COUNT;
         if (group.length === 0) return null;
         return (
           <Fragment key={outcome}>
             <RowGroup>
-              {group.slice(0, MAX_LISTED_COUNT).map(({ documentId, title }) => (
+              {group.slice(0, MAX_LISTED_DOCUMENT_COUNT).map(({ documentId, title }) => (
                 <ActionRow
                   key={documentId}
                   label={title}

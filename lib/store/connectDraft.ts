@@ -53,17 +53,17 @@ function subscribeToShares(): AppThunk {
       const earlierImports = files.map(({ uri }) => importsByUri.get(uri));
       if (earlierImports.every(Boolean)) {
         await Promise.all(earlierImports);
-        const existence = await Promise.all(
+        const fileExistenceFlags = await Promise.all(
           files.map(({ uri }) => hasIncomingFile(fileStore, uri)),
         );
-        if (!existence.includes(true)) return;
+        if (!fileExistenceFlags.includes(true)) return;
       }
       await dispatch(receiveShare(files));
     }
 
     shareReceiver.subscribe((files) => {
-      const importing = importShare(files);
-      for (const { uri } of files) importsByUri.set(uri, importing);
+      const importPromise = importShare(files);
+      for (const { uri } of files) importsByUri.set(uri, importPromise);
     });
   };
 }

@@ -60,12 +60,12 @@ export function getUnstoredWork({
   return hasUnstoredEdit && draft.pages.length > 0 ? 'edits' : null;
 }
 
-export function canSave(session: DraftSession): boolean {
+export function canSaveDraft(session: DraftSession): boolean {
   return session.draft.pages.length > 0 && !hasPendingImport(session);
 }
 
 /** Returns true if `draft` has a file or a failure for Page Review to show. */
-export function hasContent({ draft }: DraftSession): boolean {
+export function hasReviewContent({ draft }: DraftSession): boolean {
   return draft.files.length > 0 || draft.failures.length > 0;
 }
 

@@ -132,9 +132,9 @@ export function discardOpenDraft(draftId: string): AppThunk<Promise<void>> {
 /** Discards `draftId` and removes its session, which no screen may be showing. It never rejects. */
 export function removeDraft(draftId: string): AppThunk<Promise<void>> {
   return (dispatch, _getState, { logger }) => {
-    const discarding = dispatch(discardOpenDraft(draftId));
+    const discardPromise = dispatch(discardOpenDraft(draftId));
     dispatch(draftActions.draftRemoved(draftId));
-    return discarding.catch((error) => logError(logger, 'discardOpenDraft', error));
+    return discardPromise.catch((error) => logError(logger, 'discardOpenDraft', error));
   };
 }
 

@@ -4,5 +4,6 @@ const CATEGORY_COLORS = ['primaryText', 'violet', 'pink', 'warning', 'success'] 
 
 /** `colorIndex` is null for Uncategorized. */
 export function getCategoryColor(colorIndex: number | null): ColorName {
-  return (colorIndex === null ? null : CATEGORY_COLORS[colorIndex]) ?? 'textSecondary';
+  if (colorIndex === null) return 'textSecondary';
+  return CATEGORY_COLORS[colorIndex] ?? 'textSecondary';
 }

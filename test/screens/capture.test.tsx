@@ -9,7 +9,7 @@ import {
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 
-import { ROOM_CHECK_INTERVAL_MS } from '@/hooks/usePageFile';
+import { FREE_SPACE_POLL_INTERVAL_MS } from '@/hooks/usePageFile';
 import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { getVariantPath } from '@/lib/features/pages/pageFiles';
 import { getDocumentInfoRoute, getReviewRoute } from '@/lib/navigation/draftRoutes';
@@ -303,7 +303,7 @@ describe('a page’s picture', () => {
     const failImage = () => act(async () => tile.UNSAFE_getByType(Image).props.onError());
     await failImage();
 
-    await act(async () => services.clock.advance(ROOM_CHECK_INTERVAL_MS));
+    await act(async () => services.clock.advance(FREE_SPACE_POLL_INTERVAL_MS));
     await failImage();
 
     expect(await services.fileStore.exists(getVariantPath(pages[0], 'thumbnail'))).toBe(true);

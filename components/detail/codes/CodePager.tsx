@@ -105,7 +105,7 @@ function PageDots({ count, index }: { count: number; index: number }): ReactNode
   const palette = usePalette();
   return (
     <View style={styles.dots}>
-      {Array.from({ length: count }, (_, dotIndex) => (
+      {Array.from({ length: count }, (_element, dotIndex) => (
         <View
           key={dotIndex}
           style={[styles.dot, { backgroundColor: palette.text }, dotIndex !== index && styles.dim]}

@@ -37,9 +37,9 @@ export function CodeViewer({
 }: CodeViewerProps): ReactNode {
   const goBack = useGoBack();
   const [entryId, setEntryId] = useState(initialEntryId);
-  const isCurrent = ({ id }: CodeEntry): boolean => id === entryId;
-  const entries = entryLists?.find((list) => list.some(isCurrent)) ?? [];
-  const entry = entries.find(isCurrent);
+  const isCurrentEntry = ({ id }: CodeEntry): boolean => id === entryId;
+  const entries = entryLists?.find((list) => list.some(isCurrentEntry)) ?? [];
+  const entry = entries.find(isCurrentEntry);
   const { data: document } = useGetDocumentQuery(entry?.code.documentId ?? '', { skip: !entry });
 
   function renderContent(): ReactNode {

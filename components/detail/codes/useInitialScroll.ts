@@ -15,11 +15,11 @@ export function useInitialScroll<Item>(index: number): InitialScrollProps<Item> 
 
   useEffect(() => {
     if (index <= 0 || failureCount >= MAX_FAILURE_COUNT) return;
-    const timer = setTimeout(
+    const timeoutId = setTimeout(
       () => ref.current?.scrollToIndex({ index, animated: false }),
       RETRY_DELAY_MS,
     );
-    return () => clearTimeout(timer);
+    return () => clearTimeout(timeoutId);
   }, [index, failureCount]);
 
   return {

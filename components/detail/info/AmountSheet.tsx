@@ -4,9 +4,9 @@ import { useController, useForm, type UseFormReturn } from 'react-hook-form';
 import { Platform } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { DiscardChangesSheet } from '@/components/DiscardChangesSheet';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
+import { useCloseGuard } from '@/components/useCloseGuard';
 import { useRuntime } from '@/hooks/useRuntime';
 import {
   amountFormSchema,
@@ -30,22 +30,22 @@ export function AmountSheet(props: DetailSheetProps<Money>): ReactNode {
   const { locale } = useRuntime();
   const [initialValues] = useState(() => getInitialValues(value, locale.getCurrencyCode()));
   const form = useForm({ resolver: zodResolver(amountFormSchema), defaultValues: initialValues });
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
-  const { submit, isPending } = useSheetSubmit(onClose);
+  const { submitChange, isPending } = useSheetSubmit(onClose);
 
-  function isChanged(): boolean {
+  function hasChanges(): boolean {
     const { text, currency } = form.getValues();
     return text.trim() !== initialValues.text || currency !== initialValues.currency;
   }
 
-  function requestClose(): void {
-    if (isChanged()) setIsConfirmingClose(true);
-    else onClose();
-  }
+  const { requestClose, discardSheet } = useCloseGuard({
+    discardMessage: strings.discardAmountMessage,
+    hasChanges,
+    onClose,
+  });
 
   // Saving an unchanged amount would mark it as manual.
   const saveAmount = form.handleSubmit((amount) =>
-    isChanged() ? submit(() => onSave(amount)) : onClose(),
+    hasChanges() ? submitChange(() => onSave(amount)) : onClose(),
   );
 
   return (
@@ -59,15 +59,14 @@ export function AmountSheet(props: DetailSheetProps<Money>): ReactNode {
           waitsForSheet
           onPress={() => void saveAmount()}
         />
-        <DetailSheetButtons {...props} name="amount" submit={submit} onClose={requestClose} />
-      </Sheet>
-      {isConfirmingClose && (
-        <DiscardChangesSheet
-          message={strings.discardAmountMessage}
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingClose(false)}
+        <DetailSheetButtons
+          {...props}
+          name="amount"
+          submitChange={submitChange}
+          onClose={requestClose}
         />
-      )}
+      </Sheet>
+      {discardSheet}
     </>
   );
 }

@@ -22,12 +22,12 @@ interface DateSheetProps extends DetailSheetProps<CalendarDate> {
 export function DateSheet(props: DateSheetProps): ReactNode {
   const { name, value, onSave, onClose } = props;
   const { clock, datePicker } = useRuntime();
-  const { submit, isPending } = useSheetSubmit(onClose);
+  const { submitChange, isPending } = useSheetSubmit(onClose);
 
   function saveDate(date: CalendarDate): void {
     // Saving an unchanged date would mark it as manual, and delete its wording.
     if (date === value) onClose();
-    else submit(() => onSave(date));
+    else submitChange(() => onSave(date));
   }
 
   const inputProps = {
@@ -46,7 +46,7 @@ export function DateSheet(props: DateSheetProps): ReactNode {
           <DialogInput {...inputProps} datePicker={datePicker} />
         </>
       )}
-      <DetailSheetButtons {...props} submit={submit} />
+      <DetailSheetButtons {...props} submitChange={submitChange} />
     </Sheet>
   );
 }

@@ -17,7 +17,7 @@ export interface DetailSheetProps<Value> {
 interface DetailSheetButtonsProps<Value> extends DetailSheetProps<Value> {
   name: DetailName;
   /** Runs `write`, and closes the sheet if it resolves. */
-  submit: (write: () => Promise<void>) => void;
+  submitChange: (write: () => Promise<void>) => void;
 }
 
 /**
@@ -26,7 +26,7 @@ interface DetailSheetButtonsProps<Value> extends DetailSheetProps<Value> {
 export function DetailSheetButtons<Value>({
   name,
   value,
-  submit,
+  submitChange,
   onSave,
   onReset,
   onClose,
@@ -39,7 +39,7 @@ export function DetailSheetButtons<Value>({
           icon="auto-fix"
           variant="tinted"
           waitsForSheet
-          onPress={() => submit(onReset)}
+          onPress={() => submitChange(onReset)}
         />
       )}
       <View style={styles.buttons}>
@@ -55,7 +55,7 @@ export function DetailSheetButtons<Value>({
             label={strings.clear}
             accessibilityLabel={strings.clearLabels[name]}
             variant="dangerOutlined"
-            onPress={() => submit(() => onSave(null))}
+            onPress={() => submitChange(() => onSave(null))}
             style={styles.button}
           />
         )}

@@ -85,7 +85,7 @@ function LoadedDetails({ documentId, summary }: LoadedDetailsProps): ReactNode {
     const dayCount = chooseLeadDayCount(expiry, runtime.clock.getTime());
     if (dayCount === null) return;
     await setReminder(runtime, documentId, dayCount);
-    await permission.request();
+    await permission.requestPermission();
   }
 
   async function saveExpiry(expiry: CalendarDate | null): Promise<void> {

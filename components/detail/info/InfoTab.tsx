@@ -31,6 +31,7 @@ export function InfoTab({ document, control, titleSuggestion }: InfoTabProps): R
   const { tab, query } = useLocalSearchParams<DetailParameters>();
   // `DetailsGroup` would move a note that a search matched out of the viewport.
   const isNoteMatch = tab === 'info' && Boolean(query);
+  const sourceType = getWalletFormat(document.originalPath ?? '') ? 'wallet' : document.sourceType;
   return (
     <ScrollingContent contentStyle={styles.content}>
       {!isNoteMatch && <DetailsGroup documentId={document.id} />}
@@ -39,18 +40,11 @@ export function InfoTab({ document, control, titleSuggestion }: InfoTabProps): R
       <View>
         <SectionHeader label={strings.title} />
         <RowGroup>
-          <Fact
-            label={strings.source}
-            value={
-              strings.sourceTypes[
-                getWalletFormat(document.originalPath ?? '') ? 'wallet' : document.sourceType
-              ]
-            }
-          />
-          <Fact label={detailStrings.pages} value={formatNumber(document.pageCount)} />
-          <Fact label={strings.created} value={formatDateTime(document.createdAt)} />
-          <Fact label={strings.updated} value={formatDateTime(document.updatedAt)} />
-          <Fact
+          <PropertyRow label={strings.source} value={strings.sourceTypes[sourceType]} />
+          <PropertyRow label={detailStrings.pages} value={formatNumber(document.pageCount)} />
+          <PropertyRow label={strings.created} value={formatDateTime(document.createdAt)} />
+          <PropertyRow label={strings.updated} value={formatDateTime(document.updatedAt)} />
+          <PropertyRow
             label={strings.watch}
             value={watchStatus ? <WatchBadge documentId={document.id} /> : strings.notSynced}
           />
@@ -60,9 +54,9 @@ export function InfoTab({ document, control, titleSuggestion }: InfoTabProps): R
   );
 }
 
-function Fact({ label, value }: { label: string; value: ReactNode }): ReactNode {
+function PropertyRow({ label, value }: { label: string; value: ReactNode }): ReactNode {
   return (
-    <View accessible style={styles.fact}>
+    <View accessible style={styles.propertyRow}>
       <AppText variant="control" color="textSecondary">
         {label}
       </AppText>
@@ -73,7 +67,7 @@ function Fact({ label, value }: { label: string; value: ReactNode }): ReactNode 
 
 const styles = StyleSheet.create({
   content: { paddingTop: 2 },
-  fact: {
+  propertyRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -35,11 +35,13 @@ export function PageTextList({
   const { pageIndex, textOffset, jumpId } = position;
   const listRef = useRef<FlashListRef<PageText>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
-  const { pinRow, listProps } = usePinnedScroll(listRef, position.followScroll);
+  const { pinRow, listProps } = usePinnedScroll(listRef, position.setScrolledPage);
   const activeMatch = find?.activeMatch;
 
   // If `textOffset` is positive, `TextHeightProbe` scrolls after it has measured the text.
-  const scrollToPage = useEffectEvent(() => textOffset === 0 && pinRow(pageIndex));
+  const scrollToPage = useEffectEvent(() => {
+    if (textOffset === 0) pinRow(pageIndex);
+  });
   useEffect(() => {
     if (isLoaded) scrollToPage();
   }, [isLoaded, jumpId]);

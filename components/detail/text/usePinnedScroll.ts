@@ -56,9 +56,11 @@ export function usePinnedScroll<Row>(
   function scheduleAlignment(): void {
     if (!pinRef.current) return;
     requestAnimationFrame(() => {
-      const [list, pin] = [listRef.current, pinRef.current];
-      const offset = list && pin && getCorrectedOffset(list, pin);
-      if (offset !== null) list?.scrollToOffset({ offset, animated: false });
+      const list = listRef.current;
+      const pin = pinRef.current;
+      if (!list || !pin) return;
+      const offset = getCorrectedOffset(list, pin);
+      if (offset !== null) list.scrollToOffset({ offset, animated: false });
     });
   }
 
@@ -87,7 +89,8 @@ export function usePinnedScroll<Row>(
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const [list, pin] = [listRef.current, pinRef.current];
+    const list = listRef.current;
+    const pin = pinRef.current;
     if (!list) return;
     scrollOffsetRef.current = nativeEvent.contentOffset.y;
     if (pin && getCorrectedOffset(list, pin) !== null) return scheduleAlignment();

@@ -19,7 +19,7 @@ import { ClipCanvas } from './ClipCanvas';
 import { ClipOptions } from './ClipOptions';
 import { ClipToolbar } from './ClipToolbar';
 import { useClipSelection } from './useClipSelection';
-import { getZoomScales, WHOLE_PAGE_VIEWPORT } from './viewport';
+import { getZoomScales, FULL_PAGE_VIEWPORT } from './viewport';
 
 interface ClipEditorProps {
   documentId: string;
@@ -45,7 +45,7 @@ export function ClipEditor({
   const palette = usePalette();
   const [pageId, setPageId] = useState(initialPage.id);
   const [kind, setKind] = useState<ClipKind>('text');
-  const [viewport, setViewport] = useState(WHOLE_PAGE_VIEWPORT);
+  const [viewport, setViewport] = useState(FULL_PAGE_VIEWPORT);
   const [canvasSize, setCanvasSize] = useState<Size>();
   const [isMoveToolOn, setIsMoveToolOn] = useState(false);
   const [isStepperShown, setIsStepperShown] = useState(false);
@@ -66,7 +66,7 @@ export function ClipEditor({
 
   function showPage(pageIndex: number): void {
     setPageId(pages[pageIndex]?.id ?? pageId);
-    setViewport(WHOLE_PAGE_VIEWPORT);
+    setViewport(FULL_PAGE_VIEWPORT);
   }
 
   function stepToParagraph(paragraphIndex: number): void {

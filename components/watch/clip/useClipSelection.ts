@@ -41,8 +41,9 @@ export function useClipSelection(
   const { currentData: page } = useGetPageQuery({ documentId, pageId: image.id });
   // A clip, unlike an area, stays on its content when recognition rotates the page.
   const [state, setState] = useState<{ chosenClip: Clip; paragraphIndex: number } | null>(null);
-  const { chosenClip = null, paragraphIndex = -1 } =
-    state?.chosenClip.pageId === image.id ? state : {};
+  const pageState = state?.chosenClip.pageId === image.id ? state : null;
+  const chosenClip = pageState?.chosenClip ?? null;
+  const paragraphIndex = pageState?.paragraphIndex ?? -1;
   const paragraphAreas = useMemo(() => (page ? listParagraphAreas(page) : []), [page]);
   const { sentClip, text } = useMemo(() => {
     if (!page || !chosenClip || kind === 'picture') return { sentClip: chosenClip, text: '' };
@@ -54,8 +55,9 @@ export function useClipSelection(
     if (!chosenClip) return 'noArea';
     if (sentClip !== chosenClip) return 'wholeLines';
     if (kind === 'picture' || text !== '') return 'ready';
-    const isReadingDue = isOutstanding(page?.ocrStatus) || isOutstanding(page?.backgroundOcrStatus);
-    return !page || isReadingDue ? 'recognizing' : 'noText';
+    const isOcrOutstanding =
+      isOutstanding(page?.ocrStatus) || isOutstanding(page?.backgroundOcrStatus);
+    return !page || isOcrOutstanding ? 'recognizing' : 'noText';
   }
 
   function selectParagraph(index: number): void {

@@ -18,7 +18,7 @@ export interface Viewport {
 }
 
 /** `center.y` is 0, so that zooming in shows the top of the page. */
-export const WHOLE_PAGE_VIEWPORT: Viewport = { scale: 1, center: { x: 0.5, y: 0 } };
+export const FULL_PAGE_VIEWPORT: Viewport = { scale: 1, center: { x: 0.5, y: 0 } };
 
 /** Returns the two scales of the zoom button for `page`. */
 export function getZoomScales(page: PageImage): [first: number, max: number] {

@@ -28,13 +28,13 @@ export function useSizeEstimate(options: SyncOptions, selection: WatchSelection)
   const runtime = useRuntime();
   const { quality } = selection;
   const [measurementsByKey, setMeasurementsByKey] = useState<Record<string, Measurement>>({});
-  const getKey = (part: MeasurablePart): string => `${part.id}/${getCopyName(part, quality)}`;
+  const getCacheKey = (part: MeasurablePart): string => `${part.id}/${getCopyName(part, quality)}`;
 
   const parts = listMeasurableParts(options, selection);
   const measurements = new Map<string, Measurement>();
   const byteCounts = new Map<string, number>();
   for (const part of parts) {
-    const measurement = measurementsByKey[getKey(part)];
+    const measurement = measurementsByKey[getCacheKey(part)];
     if (!measurement) continue;
     measurements.set(part.id, measurement);
     byteCounts.set(part.id, measurement.byteCount);
@@ -43,7 +43,7 @@ export function useSizeEstimate(options: SyncOptions, selection: WatchSelection)
   const minByteCounts = new Map(parts.map(({ id }) => [id, byteCounts.get(id) ?? 0]));
   const canFit = estimatePayloadBytes(options, selection, minByteCounts) <= MAX_ITEM_BYTES;
   const nextPart = canFit ? parts.find(({ id }) => !measurements.has(id)) : undefined;
-  const nextKey = nextPart && getKey(nextPart);
+  const nextKey = nextPart && getCacheKey(nextPart);
 
   const measureNextPart = useEffectEvent((key: string) => {
     if (!nextPart) return;

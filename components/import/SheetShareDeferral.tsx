@@ -1,14 +1,14 @@
 import { SheetContext } from '@/context/SheetContext';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
-import { useHoldShares } from './useHoldShares';
+import { useDeferShares } from './useDeferShares';
 
 /**
  * Defers incoming shares while a sheet is open. The sheet would cover Page Review, and closing it
  * could discard its input.
  */
-export function SheetShareHold(): null {
+export function SheetShareDeferral(): null {
   const { openSheetIds } = useRequiredContext(SheetContext, 'SheetContext');
-  useHoldShares(openSheetIds.length > 0);
+  useDeferShares(openSheetIds.length > 0);
   return null;
 }

@@ -7,12 +7,12 @@ import { draftActions } from '@/lib/store/draftSlice';
  * Defers the opening of incoming shares while `isDeferred`. Saving a share would close the calling
  * screen.
  */
-export function useHoldShares(isHeld: boolean): void {
+export function useDeferShares(isDeferred: boolean): void {
   const dispatch = useAppDispatch();
 
   useEffect(() => {
-    if (!isHeld) return;
+    if (!isDeferred) return;
     dispatch(draftActions.shareHoldStarted());
     return () => void dispatch(draftActions.shareHoldEnded());
-  }, [dispatch, isHeld]);
+  }, [dispatch, isDeferred]);
 }
