@@ -1,3 +1,6 @@
+// The first import, because the modules below read the strings as they load.
+import '@/lib/device/initializeLocale';
+
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement, type ReactNode } from 'react';

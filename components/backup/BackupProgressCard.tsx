@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { BackupProgress, BackupStep } from '@/lib/features/backup/backupProgress';
+import { formatPercent } from '@/lib/i18n/format';
 import { backupStrings } from '@/lib/i18n/strings';
 
 const EXPORT_STEPS: BackupStep[] = ['packing'];
@@ -27,7 +28,7 @@ export function BackupProgressCard({ progress }: { progress: BackupProgress }): 
           {title}
         </AppText>
         <AppText variant="secondaryStrong" color="textSecondary">
-          {backupStrings.formatPercent(totalFraction)}
+          {formatPercent(totalFraction)}
         </AppText>
       </View>
       <ProgressBar label={title} fraction={totalFraction} />

@@ -4,26 +4,12 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { InlineAlert } from '@/components/InlineAlert';
 import { useAppDispatch } from '@/hooks/useStore';
-import type { Draft, ImportFailure } from '@/lib/features/drafts/draft';
+import type { Draft } from '@/lib/features/drafts/draft';
+import { describeImportFailure } from '@/lib/i18n/importFailures';
 import { commonStrings, importStrings } from '@/lib/i18n/strings';
 import { editDraft } from '@/lib/store/draftThunks';
 
 const COLLAPSED_ALERT_COUNT = 3;
-
-function describeFailure({ fileName, cause, passNumber }: ImportFailure): {
-  title: string;
-  message: string;
-} {
-  return passNumber === undefined
-    ? {
-        title: importStrings.getFailureTitle(cause),
-        message: importStrings.formatFailureMessage(fileName, cause),
-      }
-    : {
-        title: importStrings.passFailureTitle,
-        message: importStrings.formatPassFailure(fileName, passNumber, cause),
-      };
-}
 
 /** Shows an alert for each of `draft.failures`, with the file's name and the cause. */
 export function ImportFailureAlerts({ draft }: { draft: Draft }): ReactNode {
@@ -43,7 +29,7 @@ export function ImportFailureAlerts({ draft }: { draft: Draft }): ReactNode {
         <InlineAlert
           key={index}
           tone="error"
-          {...describeFailure(failure)}
+          {...describeImportFailure(failure)}
           trailing={
             <IconButton
               label={commonStrings.dismiss}

@@ -7,12 +7,8 @@ import {
 } from '@/lib/features/recognition/recognitionStatus';
 import type { Snippet } from '@/lib/features/search/snippets';
 import type { DisplayStatus } from '@/lib/features/watch/itemStatus';
-import {
-  getLocalDate,
-  getLocalTime,
-  type CalendarDate,
-} from '@/lib/foundation/values/calendarDate';
-import { formatDay } from '@/lib/i18n/format';
+import { getLocalDate, type CalendarDate } from '@/lib/foundation/values/calendarDate';
+import { formatRecentDate } from '@/lib/i18n/days';
 import { commonStrings, libraryStrings } from '@/lib/i18n/strings';
 import { formatCalendarDate, formatMoney } from '@/lib/i18n/values';
 import { useGetRecognitionSummaryQuery } from '@/lib/store/documentsApi';
@@ -73,7 +69,7 @@ function formatDate(item: LibraryItem, today: CalendarDate, isGroupedByMonth: bo
     // Under the "No date" header, `createdAt` needs a label that distinguishes it from `date`.
     return isGroupedByMonth
       ? libraryStrings.formatAddedDate(formatCalendarDate(getLocalDate(createdAt), today))
-      : formatDay(createdAt, getLocalTime(today));
+      : formatRecentDate(getLocalDate(createdAt), today);
   }
   if (item.isDateMatch) return libraryStrings.formatDateMatch(formatCalendarDate(date));
   // The month header shows the year, so the card omits it.

@@ -6,8 +6,8 @@ import { AppText } from '@/components/AppText';
 import { GradientTile } from '@/components/GradientTile';
 import { Icon, type IconName } from '@/components/Icon';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { formatByteCount, formatNumber } from '@/lib/i18n/format';
-import { settingsStrings } from '@/lib/i18n/strings';
+import { formatNumber } from '@/lib/i18n/format';
+import { commonStrings, settingsStrings } from '@/lib/i18n/strings';
 import { useGetDocumentCountQuery } from '@/lib/store/libraryListApi';
 import { settingsApi } from '@/lib/store/settingsApi';
 import type { GradientName } from '@/lib/theme/palette';
@@ -31,7 +31,7 @@ export function SummaryTiles(): ReactNode {
         gradient="green"
         icon="database-outline"
         label={settingsStrings.storageUsed}
-        value={byteCount === undefined ? UNKNOWN_VALUE : formatByteCount(byteCount)}
+        value={byteCount === undefined ? UNKNOWN_VALUE : commonStrings.formatByteCount(byteCount)}
       />
     </View>
   );

@@ -9,6 +9,7 @@ import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
 import { usePalette } from '@/hooks/usePalette';
 import { getDisplayStatus } from '@/lib/features/watch/itemStatus';
 import { watchStrings } from '@/lib/i18n/strings';
+import { describeSelection } from '@/lib/i18n/watchSelection';
 import { getSyncToWatchRoute } from '@/lib/navigation/routes';
 import { useGetWatchItemQuery } from '@/lib/store/watchApi';
 import { GUTTER, RADIUS } from '@/lib/theme/metrics';
@@ -27,7 +28,7 @@ export function WatchStatusBanner({ documentId }: { documentId: string }): React
 
   const status = getDisplayStatus(item);
   const { color } = STATUS_STYLES[status];
-  const message = describeItem(item) ?? watchStrings.describeSelection(item);
+  const message = describeItem(item) ?? describeSelection(item);
   return (
     <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
       <Touchable

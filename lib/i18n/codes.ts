@@ -4,6 +4,8 @@ import type { CodeContent } from '@/lib/features/codes/payload';
 import { truncateText } from '@/lib/foundation/text/truncateText';
 import type { CodeFormat } from '@/lib/services/codeDetector';
 
+import { joinFields } from './format';
+import { createDateFormat } from './locale';
 import { codeStrings } from './strings';
 
 const MAX_LABEL_CHARACTER_COUNT = 60;
@@ -25,7 +27,7 @@ const FORMAT_NAMES: Record<CodeFormat, string> = {
 };
 
 // A flight's date is a calendar date, which must not shift with the phone's time zone.
-const flightDateFormat = new Intl.DateTimeFormat(undefined, {
+const flightDateFormat = createDateFormat({
   day: 'numeric',
   month: 'short',
   timeZone: 'UTC',
@@ -35,38 +37,30 @@ export function getFormatName(format: CodeFormat): string {
   return FORMAT_NAMES[format];
 }
 
-function formatFlightDate(date: number): string {
-  return flightDateFormat.format(date);
-}
-
-function joinParts(parts: readonly (string | null)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
-function getFlightParts({ legs }: BoardingPass): (string | null)[] {
+function listFlightFields({ legs }: BoardingPass): (string | null)[] {
   const [{ origin, flight, date }] = legs;
   const route = [origin, ...legs.map((leg) => leg.destination)].join(' → ');
-  return [route, flight, date === null ? null : formatFlightDate(date)];
+  return [route, flight, date === null ? null : flightDateFormat.format(date)];
 }
 
 export function getBoardingPassTitle(pass: BoardingPass): string {
-  return joinParts(getFlightParts(pass));
+  return joinFields(listFlightFields(pass));
 }
 
 function abbreviateText(text: string): string {
   return truncateText(text.replace(/[\s\p{Cc}]+/gu, ' ').trim(), MAX_LABEL_CHARACTER_COUNT);
 }
 
-/** Returns one short line that says what the code is, for lists and the watch. */
+/** Returns a one-line summary of `code`. `referenceTime` determines the year of a flight date. */
 export function getCodeLabel(code: CodeContent, referenceTime?: number): string {
   const description = describeCode(code, referenceTime);
   switch (description.kind) {
     case 'boardingPass':
       // The passenger and seat come first, so that a truncated label still identifies the pass.
-      return joinParts([
+      return joinFields([
         description.passenger,
         description.legs[0].seat,
-        ...getFlightParts(description),
+        ...listFlightFields(description),
       ]);
     case 'wifi':
       return abbreviateText(codeStrings.formatWifiNetwork(description.networkName));

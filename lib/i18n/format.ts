@@ -1,39 +1,50 @@
-// Formatters without a locale argument follow the device. Creating one is slow on Hermes.
-const numberFormat = new Intl.NumberFormat(undefined, { maximumFractionDigits: 1 });
-const dayFormat = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short' });
-const dateFormat = new Intl.DateTimeFormat(undefined, {
-  day: 'numeric',
-  month: 'short',
-  year: 'numeric',
-});
-const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
+import { createDateFormat, createNumberFormat } from './locale';
+
+// The dictionaries import this file and values.ts, so neither can import strings.ts.
+
+const MAX_LISTED_NUMBER_COUNT = 10;
+
+const numberFormat = createNumberFormat({ maximumFractionDigits: 1 });
+const percentFormat = createNumberFormat({ style: 'percent' });
+const dateFormat = createDateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
+const timeFormat = createDateFormat({ hour: 'numeric', minute: '2-digit' });
 
 export function formatNumber(value: number): string {
   return numberFormat.format(value);
 }
 
-export function formatCount(count: number, singular: string, plural: string): string {
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+export function formatPercent(fraction: number): string {
+  return percentFormat.format(fraction);
 }
 
-/** Uses decimal units, as iOS and Android do: 1 MB is 1,000,000 bytes. */
-export function formatByteCount(byteCount: number): string {
+/**
+ * Replaces the `#` in the entry of `patterns` that suits `byteCount`. The units are decimal, as on
+ * iOS and Android: 1 MB is 1,000,000 bytes.
+ */
+export function formatInByteUnits(
+  byteCount: number,
+  patterns: { kilobytes: string; megabytes: string; gigabytes: string },
+): string {
   const kilobyteCount = Math.ceil(byteCount / 1e3);
-  if (kilobyteCount < 1000) return `${formatNumber(kilobyteCount)} KB`;
-  if (byteCount < 1e9) return `${formatNumber(byteCount / 1e6)} MB`;
-  return `${formatNumber(byteCount / 1e9)} GB`;
+  if (kilobyteCount < 1000) return patterns.kilobytes.replace('#', formatNumber(kilobyteCount));
+  if (byteCount < 1e9) return patterns.megabytes.replace('#', formatNumber(byteCount / 1e6));
+  return patterns.gigabytes.replace('#', formatNumber(byteCount / 1e9));
 }
 
 export function formatDateTime(time: number): string {
   return `${dateFormat.format(time)} ${timeFormat.format(time)}`;
 }
 
-/** Returns "Today", "Yesterday" or the date, with its year only if that is not the current one. */
-export function formatDay(time: number, currentTime: number): string {
-  const date = new Date(time);
-  const today = new Date(currentTime);
-  const yesterday = new Date(today.getFullYear(), today.getMonth(), today.getDate() - 1);
-  if (date.toDateString() === today.toDateString()) return 'Today';
-  if (date.toDateString() === yesterday.toDateString()) return 'Yesterday';
-  return (date.getFullYear() === today.getFullYear() ? dayFormat : dateFormat).format(time);
+/** Joins the first `MAX_LISTED_NUMBER_COUNT` of `numbers`, and counts the rest. */
+export function truncateNumberList(numbers: readonly number[]): {
+  list: string;
+  remainingCount: number;
+} {
+  const listedNumbers = numbers.slice(0, MAX_LISTED_NUMBER_COUNT);
+  return { list: listedNumbers.join(', '), remainingCount: numbers.length - listedNumbers.length };
+}
+
+/** Joins the `fields` that are neither missing nor empty with a middle dot. */
+export function joinFields(fields: readonly (string | null | undefined)[]): string {
+  return fields.filter(Boolean).join(' · ');
 }

@@ -2,12 +2,13 @@ import { getGroupKey, type CodeEntry, type PassGroup } from '@/lib/features/pass
 import type { Pass, PassField } from '@/lib/features/passes/pass';
 import { countDays, type CalendarDate } from '@/lib/foundation/values/calendarDate';
 
-import { passStrings } from './strings';
+import { createDateFormat } from './locale';
+import { commonStrings, passStrings } from './strings';
 
 // A `CalendarDate` parses as midnight UTC.
 const DAY_OPTIONS = { weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC' } as const;
-const dayFormat = new Intl.DateTimeFormat(undefined, DAY_OPTIONS);
-const dateFormat = new Intl.DateTimeFormat(undefined, { ...DAY_OPTIONS, year: 'numeric' });
+const dayFormat = createDateFormat(DAY_OPTIONS);
+const dateFormat = createDateFormat({ ...DAY_OPTIONS, year: 'numeric' });
 
 /** Returns `date` with its weekday, and with its year unless that is the year of `today`. */
 export function formatPassDate(date: CalendarDate, today: CalendarDate): string {
@@ -17,15 +18,15 @@ export function formatPassDate(date: CalendarDate, today: CalendarDate): string 
 
 export function formatUpcomingDate(date: CalendarDate, today: CalendarDate): string {
   const dayCount = countDays(today, date);
-  if (dayCount === 0) return passStrings.today;
-  return dayCount === 1 ? passStrings.tomorrow : formatPassDate(date, today);
+  if (dayCount === 0) return commonStrings.today;
+  return dayCount === 1 ? commonStrings.tomorrow : formatPassDate(date, today);
 }
 
 export function formatPassTitle({ route, title }: Pass): string {
   return route ? passStrings.formatRoute(route.origin, route.destination) : title;
 }
 
-/** Lists the fields of `pass` that have a value, the most needed first. */
+/** Lists the fields of `pass` that have a value, in display order. */
 export function listPassFields(pass: Omit<Pass, 'isFromWallet'>): PassField[] {
   const { labels } = passStrings;
   const timeField = pass.otherFields.find(({ value }) => pass.time && value.startsWith(pass.time));
@@ -39,7 +40,7 @@ export function listPassFields(pass: Omit<Pass, 'isFromWallet'>): PassField[] {
   ].filter((field): field is PassField => field.value !== null);
 }
 
-/** Lists the fields of the group's first pass, with the number of further seats and no passenger. */
+/** Lists the fields of `pass` without its passenger, and adds the count of `otherEntries` to its seat. */
 export function listGroupFields([{ pass }, ...otherEntries]: PassGroup): PassField[] {
   const otherCount = otherEntries.length;
   const seat =
@@ -49,7 +50,7 @@ export function listGroupFields([{ pass }, ...otherEntries]: PassGroup): PassFie
   return listPassFields({ ...pass, passenger: null, seat });
 }
 
-/** Counts the passengers of the flight of `entries[index]`, or all passes if it has only one. */
+/** Numbers `entries[index]` among the passengers of its flight if there are several, else among `entries`. */
 export function formatPassPosition(entries: readonly CodeEntry[], index: number): string {
   const groupKeys = entries.map(({ pass }) => (pass?.route ? getGroupKey(pass) : null));
   const groupKey = groupKeys[index] ?? null;

@@ -1,4 +1,5 @@
-import { englishDictionary } from './en';
+import { DICTIONARIES } from './dictionaries';
+import { getAppLocale } from './locale';
 
 export const {
   addCodeStrings,
@@ -27,4 +28,4 @@ export const {
   trashStrings,
   walletStrings,
   watchStrings,
-} = englishDictionary;
+} = DICTIONARIES[getAppLocale().language];

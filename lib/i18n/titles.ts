@@ -2,16 +2,17 @@ import type { WalletPass } from '@/lib/features/pages/walletPass';
 import type { TitleSuggestion } from '@/lib/features/titles/suggestionRows';
 import { getLocalDate } from '@/lib/foundation/values/calendarDate';
 
+import { joinFields } from './format';
 import { formatCalendarDate, formatMoney } from './values';
 
-/** A document without a date shows the day on which it was saved, as in the Library. */
+/** Shows the day of `createdAt` if `date` is null, as the Library does. */
 export function formatSuggestionDetails({ date, createdAt, amount }: TitleSuggestion): string {
   const dateText = formatCalendarDate(date ?? getLocalDate(createdAt));
-  return amount ? `${dateText} · ${formatMoney(amount)}` : dateText;
+  return joinFields([dateText, amount && formatMoney(amount)]);
 }
 
-/** A journey is named by its route, service and day, as a printed boarding pass is. */
+/** Adds `heading` and `date` to the `title` of a pass with a `route`, like `getBoardingPassTitle`. */
 export function formatWalletPassTitle({ title, route, heading, date }: WalletPass): string {
   if (!route) return title;
-  return [title, heading, date && formatCalendarDate(date, date)].filter(Boolean).join(' · ');
+  return joinFields([title, heading, date && formatCalendarDate(date, date)]);
 }

@@ -1,11 +1,13 @@
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 import { THOUSANDTHS_PER_UNIT, type Money } from '@/lib/foundation/values/money';
 
+import { createDateFormat, createNumberFormat } from './locale';
+
 // A `CalendarDate` parses as midnight UTC.
 const DAY_OPTIONS = { day: 'numeric', month: 'short', timeZone: 'UTC' } as const;
-const dayFormat = new Intl.DateTimeFormat(undefined, DAY_OPTIONS);
-const dateFormat = new Intl.DateTimeFormat(undefined, { ...DAY_OPTIONS, year: 'numeric' });
-const monthFormat = new Intl.DateTimeFormat(undefined, {
+const dayFormat = createDateFormat(DAY_OPTIONS);
+const dateFormat = createDateFormat({ ...DAY_OPTIONS, year: 'numeric' });
+const monthFormat = createDateFormat({
   month: 'long',
   year: 'numeric',
   timeZone: 'UTC',
@@ -26,13 +28,17 @@ export function formatMonth(month: string): string {
 function createMoneyFormat(currency: string | null): Intl.NumberFormat {
   const options: Intl.NumberFormatOptions =
     currency === null ? { minimumFractionDigits: 2 } : { style: 'currency', currency };
-  return new Intl.NumberFormat(undefined, { ...options, maximumFractionDigits: 3 });
+  return createNumberFormat({ ...options, maximumFractionDigits: 3 });
 }
 
 export function formatMoney({ thousandths, currency }: Money): string {
   const moneyFormat = moneyFormats.get(currency) ?? createMoneyFormat(currency);
   moneyFormats.set(currency, moneyFormat);
   return moneyFormat.format(thousandths / THOUSANDTHS_PER_UNIT);
+}
+
+export function formatExampleAmount(): string {
+  return formatMoney({ thousandths: 12.5 * THOUSANDTHS_PER_UNIT, currency: null });
 }
 
 /** Lists `sums` of different currencies. A line can break only after a plus sign. */

@@ -1,6 +1,8 @@
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 
-// The short style is written like the medium one, which no reader takes for another day.
+import { createDateFormat, createNumberFormat } from './locale';
+
+// `PKDateStyleShort` uses the medium format, because a numeric day and month are ambiguous.
 const DATE_OPTIONS = new Map<string | undefined, Intl.DateTimeFormatOptions>([
   ['PKDateStyleLong', { month: 'long' }],
   ['PKDateStyleFull', { month: 'long', weekday: 'long' }],
@@ -11,12 +13,12 @@ const NUMBER_OPTIONS = new Map<string | undefined, Intl.NumberFormatOptions>([
   ['PKNumberStyleScientific', { notation: 'scientific' }],
 ]);
 
-/** Formats the parts that are not null, without any change of time zone. `time` is `HH:MM`. */
+/** Formats `date` and `time` (`HH:MM`), where not null, without a time zone conversion. */
 export function formatFieldDate(
   { date, time }: { date: CalendarDate | null; time: string | null },
   dateStyle: string | undefined,
 ): string {
-  return new Intl.DateTimeFormat(undefined, {
+  return createDateFormat({
     ...(date && {
       day: 'numeric',
       month: 'short',
@@ -28,7 +30,7 @@ export function formatFieldDate(
   }).format(Date.parse(`${date ?? '2000-01-01'}T${time ?? '00:00'}Z`));
 }
 
-/** Names the zone that is `minuteCount` ahead of UTC, as in `UTC+5:30`. */
+/** Formats an offset of `minuteCount` from UTC, as in `UTC+5:30`. */
 export function formatUtcOffset(minuteCount: number): string {
   if (minuteCount === 0) return 'UTC';
   const hours = Math.floor(Math.abs(minuteCount) / 60);
@@ -47,8 +49,8 @@ export function formatFieldNumber(
 ): string {
   if (/^[a-z]{3}$/i.test(currencyCode)) {
     const options = { style: 'currency', currency: currencyCode.toUpperCase() } as const;
-    return new Intl.NumberFormat(undefined, options).format(value);
+    return createNumberFormat(options).format(value);
   }
-  const number = new Intl.NumberFormat(undefined, NUMBER_OPTIONS.get(numberStyle)).format(value);
-  return `${number} ${currencyCode}`.trim();
+  const numberText = createNumberFormat(NUMBER_OPTIONS.get(numberStyle)).format(value);
+  return `${numberText} ${currencyCode}`.trim();
 }

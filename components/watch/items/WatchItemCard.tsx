@@ -18,8 +18,8 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { getDisplayStatus } from '@/lib/features/watch/itemStatus';
 import type { SyncError } from '@/lib/features/watch/watchItem';
 import type { WatchItemSummary } from '@/lib/features/watch/watchItemSummaries';
-import { formatByteCount } from '@/lib/i18n/format';
 import { commonStrings, watchStrings } from '@/lib/i18n/strings';
+import { describeSelection } from '@/lib/i18n/watchSelection';
 import { getSyncToWatchRoute } from '@/lib/navigation/routes';
 
 interface WatchItemCardProps {
@@ -35,7 +35,7 @@ export const WatchItemCard = memo(function WatchItemCard({
   const isLargeText = useIsLargeText();
   const status = getDisplayStatus(item);
   const statusName = watchStrings.status[status];
-  const contents = `${watchStrings.describeSelection(item)} · ${formatByteCount(item.payloadBytes)}`;
+  const contents = `${describeSelection(item)} · ${commonStrings.formatByteCount(item.payloadBytes)}`;
 
   return (
     <Card testID="watch-item" style={styles.card}>
@@ -97,27 +97,23 @@ function FailureActions({ item, error }: { item: WatchItemSummary; error: SyncEr
     error === 'itemOverBudget' || error === 'tooLarge'
       ? {
           label: watchStrings.change,
+          accessibilityLabel: watchStrings.formatChangeLabel(item.title),
           icon: 'tune' as const,
           onPress: () => router.navigate(getSyncToWatchRoute(item.documentId)),
         }
       : {
           label: commonStrings.retry,
+          accessibilityLabel: watchStrings.formatRetryLabel(item.title),
           icon: 'refresh' as const,
           onPress: () => runAction(() => watchSync.retryItem(item.documentId)),
         };
 
   return (
     <View style={styles.buttons}>
-      <Button
-        {...recoveryAction}
-        accessibilityLabel={watchStrings.formatItemAction(recoveryAction.label, item.title)}
-        variant="tinted"
-        isCompact
-        style={styles.button}
-      />
+      <Button {...recoveryAction} variant="tinted" isCompact style={styles.button} />
       <Button
         label={watchStrings.remove}
-        accessibilityLabel={watchStrings.formatItemAction(watchStrings.remove, item.title)}
+        accessibilityLabel={watchStrings.formatRemoveLabel(item.title)}
         variant="outlined"
         isCompact
         onPress={() => removeFromWatch(item)}

@@ -34,7 +34,7 @@ export function WatchSummaryTile({ byteCount, hasPendingItems }: WatchSummaryTil
             {watchStrings.linkTitles[linkStatus]}
           </AppText>
           <AppText variant="secondary" color="onFill">
-            {watchStrings.formatUsed(watchStrings.formatUsage(byteCount, MAX_TOTAL_BYTES))}
+            {watchStrings.formatUsed(byteCount, MAX_TOTAL_BYTES)}
           </AppText>
         </View>
       </View>

@@ -1,7 +1,8 @@
 import type { UpsertMessage, WatchPass } from '@/lib/features/watch/messages';
 import { getTextWidth } from '@/lib/features/watch/textRows';
 import { countDays } from '@/lib/foundation/values/calendarDate';
-import { formatGateAndTime, formatRoute, joinFields } from '@/lib/i18n/watchCodes';
+import { joinFields } from '@/lib/i18n/format';
+import { formatGateAndTime, formatRoute } from '@/lib/i18n/watchCodes';
 
 import { compareEvents, findNextEvent, type ItemEvent, type LocalTime } from './itemEvents';
 import { watchLocale, watchStrings } from './watchStrings';

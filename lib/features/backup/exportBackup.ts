@@ -10,6 +10,7 @@ import type { Dependencies } from '@/lib/foundation/dependencies';
 import { StorageFullError } from '@/lib/foundation/errors/storageFull';
 import { getLocalDate } from '@/lib/foundation/values/calendarDate';
 import { createZipWriter } from '@/lib/foundation/zip/zipWriter';
+import { backupStrings } from '@/lib/i18n/strings';
 import type { FileWriter } from '@/lib/services/fileStore';
 import { logError } from '@/lib/services/logger';
 
@@ -124,7 +125,8 @@ export async function exportBackup(
   options: BackupOptions,
 ): Promise<ExportResult> {
   const { fileStore, storageMutex, clock } = dependencies;
-  const path = `${EXPORTS_DIRECTORY}/Wristfolio backup ${getLocalDate(clock.getTime())}.zip`;
+  const fileName = backupStrings.formatFileName(getLocalDate(clock.getTime()));
+  const path = `${EXPORTS_DIRECTORY}/${fileName}.zip`;
 
   // An outstanding record of EXPORTS_DIRECTORY would otherwise delete the new archive.
   await deleteRecordedFiles(dependencies);

@@ -1,5 +1,6 @@
 import { isLinearFormat } from '@/lib/features/codes/moduleMatrix';
-import { formatGateAndTime, formatRoute, joinFields } from '@/lib/i18n/watchCodes';
+import { joinFields } from '@/lib/i18n/format';
+import { formatGateAndTime, formatRoute } from '@/lib/i18n/watchCodes';
 
 import type { WatchCode, WatchPass } from './messages';
 import { getTextWidth } from './textRows';

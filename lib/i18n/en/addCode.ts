@@ -27,4 +27,4 @@ export const addCodeStrings = {
     document: 'It is all that this document holds, so the document moves to Recently Deleted.',
   },
   removed: 'Code removed',
-} as const;
+};

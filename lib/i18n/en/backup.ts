@@ -1,17 +1,8 @@
-import { formatCount, formatNumber } from '../format';
+import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 
-const MAX_LISTED_PAGE_COUNT = 10;
-
-function formatDocuments(count: number): string {
-  return formatCount(count, 'document', 'documents');
-}
-
-function formatPages(pageNumbers: readonly number[]): string {
-  const list = pageNumbers.slice(0, MAX_LISTED_PAGE_COUNT).join(', ');
-  const remainingCount = pageNumbers.length - MAX_LISTED_PAGE_COUNT;
-  if (remainingCount > 0) return `pages ${list} and ${formatNumber(remainingCount)} more`;
-  return pageNumbers.length === 1 ? `page ${list}` : `pages ${list}`;
-}
+import { commonStrings } from './common';
+import { formatPlural } from './plural';
+import { formatNumber, truncateNumberList } from '../format';
 
 export const backupStrings = {
   title: 'Backup and restore',
@@ -39,7 +30,6 @@ export const backupStrings = {
     copying: 'Copying pages',
     merging: 'Adding to your library',
   },
-  formatPercent: (fraction: number) => `${formatNumber(Math.round(fraction * 100))}%`,
   formatShowMore: (count: number) => `Show ${formatNumber(count)} more`,
 
   stopExport: {
@@ -56,7 +46,7 @@ export const backupStrings = {
   },
 
   formatConflictTitle: (count: number) =>
-    formatCount(count, 'document differs', 'documents differ'),
+    formatPlural(count, { one: '# document differs', other: '# documents differ' }),
   conflictMessage: 'The backup’s version isn’t the same as yours.',
   differences: {
     pages: 'Different pages',
@@ -76,10 +66,23 @@ export const backupStrings = {
   continue: 'Continue',
   formatCopyTitle: (title: string) => `${title} (from backup)`,
 
+  formatFileName: (date: CalendarDate) => `Wristfolio backup ${date}`,
+  textFile: {
+    formatDate: (date: CalendarDate) => `Date: ${date}`,
+    formatAmount: (amount: string) => `Amount: ${amount}`,
+    formatExpiry: (date: CalendarDate) => `Expires: ${date}`,
+    formatCategory: (name: string) => `Category: ${name}`,
+    formatNotes: (notes: string) => `Notes: ${notes}`,
+    formatCode: (format: string, value: string) => `Code (${format}): ${value}`,
+  },
+
   exportedTitle: 'Backup created',
   exportedPartlyTitle: 'Backup created, with parts missing',
   formatExportedMessage: (count: number) =>
-    `It holds ${formatDocuments(count)}. If you didn’t save or send it just now, export again.`,
+    formatPlural(count, {
+      one: 'It holds # document. If you didn’t save or send it just now, export again.',
+      other: 'It holds # documents. If you didn’t save or send it just now, export again.',
+    }),
   exportFailedTitle: 'The backup couldn’t be created',
 
   restoredTitle: 'Backup restored',
@@ -87,30 +90,68 @@ export const backupStrings = {
   nothingRestoredTitle: 'No documents were added',
   emptyBackupMessage: 'The backup holds no documents.',
   formatOutcome: {
-    added: (count: number) => `${formatDocuments(count)} added.`,
-    undeleted: (count: number) => `${formatDocuments(count)} brought back from Recently Deleted.`,
-    keepBoth: (count: number) => `Kept both versions of ${formatDocuments(count)}.`,
+    added: (count: number) =>
+      formatPlural(count, { one: '# document added.', other: '# documents added.' }),
+    undeleted: (count: number) =>
+      formatPlural(count, {
+        one: '# document brought back from Recently Deleted.',
+        other: '# documents brought back from Recently Deleted.',
+      }),
+    keepBoth: (count: number) =>
+      formatPlural(count, {
+        one: 'Kept both versions of # document.',
+        other: 'Kept both versions of # documents.',
+      }),
     useBackup: (count: number) =>
-      `Used the backup’s version of ${formatDocuments(count)}, and moved yours to Recently Deleted.`,
-    keepMine: (count: number) => `Kept your version of ${formatDocuments(count)}.`,
+      formatPlural(count, {
+        one: 'Used the backup’s version of # document, and moved yours to Recently Deleted.',
+        other: 'Used the backup’s version of # documents, and moved yours to Recently Deleted.',
+      }),
+    keepMine: (count: number) =>
+      formatPlural(count, {
+        one: 'Kept your version of # document.',
+        other: 'Kept your version of # documents.',
+      }),
     identical: (count: number) =>
-      `${formatCount(count, 'document was', 'documents were')} already in your library.`,
+      formatPlural(count, {
+        one: '# document was already in your library.',
+        other: '# documents were already in your library.',
+      }),
   },
   formatRepairedFiles: (count: number) =>
-    `${formatCount(count, 'missing or damaged file', 'missing or damaged files')} repaired.`,
+    formatPlural(count, {
+      one: '# missing or damaged file repaired.',
+      other: '# missing or damaged files repaired.',
+    }),
 
   omissionsSection: 'Skipped: missing or damaged',
   omissions: {
     categories: 'Categories',
     categoriesDescription: 'The list of categories',
-    formatUnidentified: formatDocuments,
+    formatUnidentified: commonStrings.formatDocumentCount,
     unidentifiedDescription: 'Not even the title could be read',
     document: 'The whole document',
     original: 'The imported original',
-    formatImages: (pageNumbers: readonly number[]) =>
-      `The ${pageNumbers.length === 1 ? 'picture' : 'pictures'} of ${formatPages(pageNumbers)}`,
-    formatText: (pageNumbers: readonly number[]) =>
-      `The text and codes of ${formatPages(pageNumbers)}. A restored page is read again.`,
+    formatImages(pageNumbers: readonly number[]): string {
+      const { list, remainingCount } = truncateNumberList(pageNumbers);
+      if (remainingCount > 0) {
+        return `The pictures of pages ${list} and ${formatNumber(remainingCount)} more`;
+      }
+      return formatPlural(pageNumbers.length, {
+        one: `The picture of page ${list}`,
+        other: `The pictures of pages ${list}`,
+      });
+    },
+    formatText(pageNumbers: readonly number[]): string {
+      const { list, remainingCount } = truncateNumberList(pageNumbers);
+      if (remainingCount > 0) {
+        return `The text and codes of pages ${list} and ${formatNumber(remainingCount)} more. A restored page is read again.`;
+      }
+      return formatPlural(pageNumbers.length, {
+        one: `The text and codes of page ${list}. A restored page is read again.`,
+        other: `The text and codes of pages ${list}. A restored page is read again.`,
+      });
+    },
   },
 
   restoreFailedTitle: 'This backup can’t be restored',
@@ -130,4 +171,4 @@ export const backupStrings = {
       'It was zipped in a way that Wristfolio can’t read. Zip it again with Deflate compression.',
     tooLarge: 'It holds more than a Wristfolio backup can.',
   },
-} as const;
+};

@@ -1,7 +1,6 @@
 import { commonStrings } from './common';
-import { formatCount, formatDateTime } from '../format';
-
-const { formatPageCount, formatDocumentCount } = commonStrings;
+import { formatPlural } from './plural';
+import { formatDateTime } from '../format';
 
 export const captureStrings = {
   formatDefaultTitle: (time: number) => `Scan ${formatDateTime(time)}`,
@@ -20,10 +19,10 @@ export const captureStrings = {
 
   reviewTitle: 'Review pages',
   editTitle: 'Edit pages',
-  formatReviewSubtitle: (count: number, selectedCount: number) =>
+  formatReviewSubtitle: (pageCount: number, selectedCount: number) =>
     selectedCount > 0
-      ? `${formatPageCount(count)} · ${selectedCount} selected`
-      : formatPageCount(count),
+      ? `${commonStrings.formatPageCount(pageCount)} · ${selectedCount} selected`
+      : commonStrings.formatPageCount(pageCount),
   reviewHint: 'Tap to select. Hold and drag to reorder.',
   addPages: 'Add pages',
   scanDescription: 'Use the camera',
@@ -32,8 +31,10 @@ export const captureStrings = {
   formatMovedTo: (pageNumber: number) => `Moved to page ${pageNumber}`,
   moved: { earlier: 'Moved earlier', later: 'Moved later' },
   deleteUndone: 'Delete undone',
-  formatPagesRotated: (count: number) => `${formatPageCount(count)} rotated`,
-  formatPagesDeleted: (count: number) => `${formatPageCount(count)} deleted`,
+  formatPagesRotated: (count: number) =>
+    formatPlural(count, { one: '# page rotated', other: '# pages rotated' }),
+  formatPagesDeleted: (count: number) =>
+    formatPlural(count, { one: '# page deleted', other: '# pages deleted' }),
   pagesWaitingTitle: 'Your pages are waiting',
   pagesWaitingMessage: 'They appear here when the import continues.',
   noPagesTitle: 'No pages',
@@ -68,21 +69,34 @@ export const captureStrings = {
 
   recoveredPages: 'Recovered pages',
   formatRecoveryOffer: (count: number) =>
-    count === 1
-      ? '1 page on this phone isn’t in your library.'
-      : `${formatPageCount(count)} on this phone aren’t in your library.`,
+    formatPlural(count, {
+      one: '# page on this phone isn’t in your library.',
+      other: '# pages on this phone aren’t in your library.',
+    }),
   formatRecoveredName: (fileNumber: number) => `Recovered file ${fileNumber}`,
 
   infoTitle: 'Document info',
   saveSeparately: 'Save as separate documents',
-  formatSeparateFiles: (count: number) => `${formatDocumentCount(count)}, one for each file`,
-  formatSeparatePages: (count: number) => `${formatDocumentCount(count)}, one for each page`,
+  formatSeparateFiles: (count: number) =>
+    formatPlural(count, {
+      one: '# document, one for each file',
+      other: '# documents, one for each file',
+    }),
+  formatSeparatePages: (count: number) =>
+    formatPlural(count, {
+      one: '# document, one for each page',
+      other: '# documents, one for each page',
+    }),
   formatSeparateParts: (count: number) =>
-    `${formatDocumentCount(count)}, one for each file or scanned page`,
+    formatPlural(count, {
+      one: '# document, one for each file or scanned page',
+      other: '# documents, one for each file or scanned page',
+    }),
   useFileNames: 'Use file names as titles',
   formatMoreDocuments: (count: number) =>
-    `and ${formatCount(count, 'more document', 'more documents')}`,
-  formatDocumentsSaved: (count: number) => `${formatDocumentCount(count)} saved`,
+    formatPlural(count, { one: 'and # more document', other: 'and # more documents' }),
+  formatDocumentsSaved: (count: number) =>
+    formatPlural(count, { one: '# document saved', other: '# documents saved' }),
   saveFailedTitle: 'This couldn’t be saved',
   saveFailedMessage: 'Your pages are still here. Please try again.',
-} as const;
+};

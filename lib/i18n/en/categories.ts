@@ -1,4 +1,4 @@
-import { commonStrings } from './common';
+import { formatPlural } from './plural';
 import { formatNumber } from '../format';
 
 export const categoryStrings = {
@@ -14,10 +14,12 @@ export const categoryStrings = {
   formatNameTaken: (name: string) => `“${name}” is already there. Choose another name.`,
   discardNameMessage: 'The name that you typed hasn’t been saved.',
   formatDeleteTitle: (name: string) => `Delete “${name}”?`,
-  formatDeleteMessage: (documentCount: number) => {
+  formatDeleteMessage(documentCount: number): string {
     if (documentCount === 0) return 'It has no documents.';
-    const verb = documentCount === 1 ? 'moves' : 'move';
-    return `Its ${commonStrings.formatDocumentCount(documentCount)} ${verb} to Uncategorized.`;
+    return formatPlural(documentCount, {
+      one: 'Its # document moves to Uncategorized.',
+      other: 'Its # documents move to Uncategorized.',
+    });
   },
   added: 'Category added',
   deleted: 'Category deleted',
@@ -27,4 +29,4 @@ export const categoryStrings = {
   choose: 'Choose a category',
   find: 'Find a category',
   noMatches: 'No category has that name.',
-} as const;
+};

@@ -1,10 +1,6 @@
 import type { Rectangle } from '@/lib/services/geometry';
 
-import { formatNumber } from '../format';
-
-function formatPercent(fraction: number): string {
-  return `${Math.round(100 * fraction)}%`;
-}
+import { formatNumber, formatPercent } from '../format';
 
 export const clipStrings = {
   title: 'Clip for watch',
@@ -39,4 +35,4 @@ export const clipStrings = {
   formatRowLabel: (clipNumber: number, pageNumber: number) =>
     `Clip ${formatNumber(clipNumber)} · Page ${pageNumber}`,
   formatRemoveLabel: (clipNumber: number) => `Remove clip ${formatNumber(clipNumber)}`,
-} as const;
+};

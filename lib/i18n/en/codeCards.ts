@@ -17,4 +17,4 @@ export const codeCardStrings = {
   formatPosition: (codeNumber: number, codeCount: number) => `Code ${codeNumber} of ${codeCount}`,
   notFoundTitle: 'Code not found',
   notFoundMessage: 'Its page may have been changed or deleted.',
-} as const;
+};

@@ -1,4 +1,5 @@
-import { formatCount } from '../format';
+import { formatPlural } from './plural';
+import { formatInByteUnits } from '../format';
 
 export const commonStrings = {
   appName: 'Wristfolio',
@@ -27,12 +28,18 @@ export const commonStrings = {
   syncToWatch: 'Sync to Watch',
   watchItems: 'Watch Items',
 
-  formatDocumentCount: (count: number) => formatCount(count, 'document', 'documents'),
-  formatPageCount: (count: number) => formatCount(count, 'page', 'pages'),
+  formatDocumentCount: (count: number) =>
+    formatPlural(count, { one: '# document', other: '# documents' }),
+  formatPageCount: (count: number) => formatPlural(count, { one: '# page', other: '# pages' }),
   formatPageNumber: (pageNumber: number) => `Page ${pageNumber}`,
   formatPagePosition: (pageNumber: number, pageCount: number) =>
     `Page ${pageNumber} of ${pageCount}`,
   pageMissing: 'Page unavailable',
+  formatByteCount: (byteCount: number) =>
+    formatInByteUnits(byteCount, { kilobytes: '# KB', megabytes: '# MB', gigabytes: '# GB' }),
+  yesterday: 'Yesterday',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
 
   recognizing: 'Recognizing…',
   findingCodes: 'Finding codes…',
@@ -47,4 +54,4 @@ export const commonStrings = {
   actionFailed: 'That didn’t work. Please try again.',
   loadFailedTitle: 'This couldn’t be loaded',
   loadFailedMessage: 'Your documents are safe. Try again in a moment.',
-} as const;
+};

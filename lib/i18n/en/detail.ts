@@ -1,4 +1,5 @@
 import { commonStrings } from './common';
+import { formatPlural } from './plural';
 import { formatNumber } from '../format';
 
 export const detailStrings = {
@@ -40,9 +41,12 @@ export const detailStrings = {
   infoTab: 'Info',
 
   formatProgress: (finishedPageCount: number, pageCount: number) =>
-    `${finishedPageCount} of ${commonStrings.formatPageCount(pageCount)}`,
-  formatFailedPages: (failedPageCount: number) =>
-    `${commonStrings.formatPageCount(failedPageCount)} couldn’t be read.`,
+    formatPlural(pageCount, {
+      one: `${finishedPageCount} of # page`,
+      other: `${finishedPageCount} of # pages`,
+    }),
+  formatFailedPages: (count: number) =>
+    formatPlural(count, { one: '# page couldn’t be read.', other: '# pages couldn’t be read.' }),
   ocr: {
     running: commonStrings.recognizing,
     done: 'Text recognition finished',
@@ -95,4 +99,4 @@ export const detailStrings = {
       mixed: 'Several sources',
     },
   },
-} as const;
+};

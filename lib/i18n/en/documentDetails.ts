@@ -1,3 +1,5 @@
+import { formatExampleAmount } from '../values';
+
 export const documentDetailsStrings = {
   title: 'Details',
   names: { date: 'Date', amount: 'Amount', expiry: 'Expires' },
@@ -19,11 +21,11 @@ export const documentDetailsStrings = {
   chooseDate: 'Choose a date',
 
   total: 'Total',
-  amountInvalid: 'Enter an amount, such as 12.50, or -12.50 for a refund.',
+  amountInvalid: `Enter an amount, such as ${formatExampleAmount()}, or -${formatExampleAmount()} for a refund.`,
   discardAmountMessage: 'The amount that you typed hasn’t been saved.',
   currency: 'Currency',
   noCurrency: 'None',
   otherCurrency: 'Other…',
   currencyCode: 'Currency code',
   currencyCodeInvalid: 'Enter the currency’s three-letter code, such as CHF.',
-} as const;
+};

@@ -10,4 +10,4 @@ export const documentFormStrings = {
   formatCounter: (count: number, maxCount: number) =>
     `${formatNumber(count)} / ${formatNumber(maxCount)}`,
   formatTooLong: (maxCount: number) => `Use ${formatNumber(maxCount)} characters or fewer.`,
-} as const;
+};

@@ -1,5 +1,5 @@
-import { commonStrings } from './common';
-import { formatCount, formatNumber } from '../format';
+import { formatPlural } from './plural';
+import { formatNumber } from '../format';
 
 export const libraryStrings = {
   emptyTitle: 'Scan or import your first document',
@@ -14,12 +14,14 @@ export const libraryStrings = {
   clearSearch: 'Clear search',
   recentSearches: 'Recent searches',
   clearRecentSearches: 'Clear recent searches',
-  formatResultCount: (count: number) => formatCount(count, 'result', 'results'),
+  formatResultCount: (count: number) =>
+    formatPlural(count, { one: '# result', other: '# results' }),
   formatPartialCount: (count: number) => `${formatNumber(count)}+ results`,
   noExactResults: 'No exact matches',
   similarMatches: 'Similar matches',
   similarMatchesHint: 'Inside a longer word, or spelled a little differently.',
-  formatSimilarCount: (count: number) => formatCount(count, 'similar match', 'similar matches'),
+  formatSimilarCount: (count: number) =>
+    formatPlural(count, { one: '# similar match', other: '# similar matches' }),
   formatCodeSource: (pageNumber: number) => `Code on page ${formatNumber(pageNumber)}`,
   recognitionFailed: 'Recognition failed',
   formatDateMatch: (date: string) => `Dated ${date}`,
@@ -64,7 +66,7 @@ export const libraryStrings = {
   formatAddedDate: (date: string) => `Added ${date}`,
   formatTotal: (sums: string) => `Total ${sums}`,
   expired: 'Expired',
-  formatExpiring(remainingDayCount: number) {
+  formatExpiring(remainingDayCount: number): string {
     if (remainingDayCount === 0) return 'Expires today';
     if (remainingDayCount === 1) return 'Expires tomorrow';
     return `Expires in ${formatNumber(remainingDayCount)} days`;
@@ -88,15 +90,24 @@ export const libraryStrings = {
   formatUnlistedCount: (count: number) => `${formatNumber(count)} not in these results`,
   selectDocuments: 'Select documents',
   move: 'Move',
-  formatMoveTitle: (count: number) => `Move ${commonStrings.formatDocumentCount(count)}`,
-  formatMoved: (count: number) => `${commonStrings.formatDocumentCount(count)} moved`,
+  formatMoveTitle: (count: number) =>
+    formatPlural(count, { one: 'Move # document', other: 'Move # documents' }),
+  formatMoved: (count: number) =>
+    formatPlural(count, { one: '# document moved', other: '# documents moved' }),
   formatFavorited: (count: number) =>
-    `${commonStrings.formatDocumentCount(count)} added to Favorites`,
+    formatPlural(count, {
+      one: '# document added to Favorites',
+      other: '# documents added to Favorites',
+    }),
   formatUnfavorited: (count: number) =>
-    `${commonStrings.formatDocumentCount(count)} removed from Favorites`,
+    formatPlural(count, {
+      one: '# document removed from Favorites',
+      other: '# documents removed from Favorites',
+    }),
 
   formatDeleteNamedTitle: (title: string) => `Delete “${title}”?`,
-  formatDeleteTitle: (count: number) => `Delete ${commonStrings.formatDocumentCount(count)}?`,
+  formatDeleteTitle: (count: number) =>
+    formatPlural(count, { one: 'Delete # document?', other: 'Delete # documents?' }),
   formatDeleted: (count: number) =>
-    count === 1 ? 'Document deleted' : `${commonStrings.formatDocumentCount(count)} deleted`,
-} as const;
+    formatPlural(count, { one: 'Document deleted', other: '# documents deleted' }),
+};

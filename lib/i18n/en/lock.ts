@@ -11,4 +11,4 @@ export const lockStrings = {
   unavailableTitle: 'Set a passcode first',
   unavailableMessage:
     'The app lock uses your phone’s own passcode. Add one in the phone’s settings.',
-} as const;
+};

@@ -1,6 +1,4 @@
-import type { PageFilter } from '@/lib/services/imageProcessor';
-
-import { commonStrings } from './common';
+import { formatPlural } from './plural';
 
 export const pageEditorStrings = {
   formatEditPage: (pageNumber: number) => `Edit page ${pageNumber}`,
@@ -15,7 +13,12 @@ export const pageEditorStrings = {
   noEdgesFound: 'No edges found. Drag the corners yourself.',
   wholePhoto: 'Whole photo',
   moveInSteps: 'Move corners with buttons',
-  cornerNames: ['Top left', 'Top right', 'Bottom right', 'Bottom left'],
+  cornerNames: ['Top left', 'Top right', 'Bottom right', 'Bottom left'] satisfies [
+    string,
+    string,
+    string,
+    string,
+  ],
   nextCornerHint: 'Chooses the next corner',
   directions: { left: 'Move left', up: 'Move up', down: 'Move down', right: 'Move right' },
   formatCornerPosition: (cornerName: string, leftPercent: number, topPercent: number) =>
@@ -26,12 +29,16 @@ export const pageEditorStrings = {
     clean: 'Clean',
     gray: 'Gray',
     blackAndWhite: 'B&W',
-  } satisfies Record<PageFilter, string>,
-  formatApplyToAll: (count: number) => `Apply to all ${commonStrings.formatPageCount(count)}`,
+  },
+  formatApplyToAll: (count: number) =>
+    formatPlural(count, { one: 'Apply to all # page', other: 'Apply to all # pages' }),
   formatAppliedToAll: (count: number) =>
-    `All ${commonStrings.formatPageCount(count)} have this filter`,
+    formatPlural(count, {
+      one: 'All # page have this filter',
+      other: 'All # pages have this filter',
+    }),
 
   formatDeleteTitle: (pageNumber: number) => `Delete page ${pageNumber}?`,
   deleteMessage: 'Until you save, Undo below your pages brings it back.',
   discardMessage: 'The pages go back to how they were when you opened the editor.',
-} as const;
+};

@@ -2,8 +2,6 @@ import { formatNumber } from '../format';
 
 export const passStrings = {
   upNext: 'Up next',
-  today: 'Today',
-  tomorrow: 'Tomorrow',
   labels: {
     passenger: 'Passenger',
     boarding: 'Boards',
@@ -16,6 +14,7 @@ export const passStrings = {
     seat: 'Seat',
   },
   formatRoute: (origin: string, destination: string) => `${origin} to ${destination}`,
+  formatGate: (gate: string) => `Gate ${gate}`,
   formatSeats: (firstSeat: string, otherCount: number) =>
     `${firstSeat} +${formatNumber(otherCount)}`,
   formatShowLabel: (description: string) => `Show pass: ${description}`,
@@ -30,4 +29,4 @@ export const passStrings = {
     `Passenger ${formatNumber(passengerNumber)} of ${formatNumber(passengerCount)}`,
   formatPassPosition: (passNumber: number, passCount: number) =>
     `Pass ${formatNumber(passNumber)} of ${formatNumber(passCount)}`,
-} as const;
+};

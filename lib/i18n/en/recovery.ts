@@ -1,3 +1,5 @@
+import { formatPlural } from './plural';
+
 export const recoveryStrings = {
   screenTitle: 'Recover your library',
   damagedTitle: 'Your library is damaged',
@@ -13,6 +15,9 @@ export const recoveryStrings = {
   open: 'Recover',
   formatOutcome(documentCount: number): string {
     if (documentCount === 0) return 'No document could be read. Your pages were kept.';
-    return documentCount === 1 ? '1 document recovered' : `${documentCount} documents recovered`;
+    return formatPlural(documentCount, {
+      one: '# document recovered',
+      other: '# documents recovered',
+    });
   },
-} as const;
+};

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 
-import { formatNumber } from '../format';
+import { formatPlural } from './plural';
 import { formatCalendarDate } from '../values';
 
 export const reminderStrings = {
@@ -14,7 +14,7 @@ export const reminderStrings = {
   chooseLeadTime: 'When to remind you',
   formatLeadTime(dayCount: number): string {
     if (dayCount === 0) return 'On the day';
-    return dayCount === 1 ? '1 day before' : `${formatNumber(dayCount)} days before`;
+    return formatPlural(dayCount, { one: '# day before', other: '# days before' });
   },
   formatPassed: (date: CalendarDate) => `Was set for ${formatCalendarDate(date)}`,
 
@@ -33,4 +33,4 @@ export const reminderStrings = {
   lockedNotificationTitle: 'Expiry reminder',
   lockedNotificationBody: 'Tap to see which document is expiring.',
   documentWaiting: 'Your reminder’s document opens when you finish here.',
-} as const;
+};

@@ -30,4 +30,4 @@ export const settingsStrings = {
   licenses: 'Licenses',
   licensesIntroduction:
     'Wristfolio is built with this open-source software. Tap one to read its license.',
-} as const;
+};

@@ -1,19 +1,21 @@
 import { commonStrings } from './common';
-import { formatByteCount, formatNumber } from '../format';
-
-const { formatDocumentCount, formatPageCount } = commonStrings;
+import { formatPlural } from './plural';
+import { formatNumber } from '../format';
 
 export const sharingStrings = {
   share: 'Share',
   shareOriginal: 'Share original',
   sharePage: 'Share this page',
   formatDocumentHeading: (title: string) => `Share “${title}”`,
-  formatDocumentsHeading: (count: number) => `Share ${formatDocumentCount(count)}`,
+  formatDocumentsHeading: (count: number) =>
+    formatPlural(count, { one: 'Share # document', other: 'Share # documents' }),
   formatPageHeading: (pageNumber: number) => `Share page ${pageNumber}`,
   formatSize: (count: number, byteCount: number) =>
-    `${formatPageCount(count)} · about ${formatByteCount(byteCount)}`,
-  formatPendingSize: (count: number) => `${formatPageCount(count)} · estimating the size…`,
-  formatFileSize: (byteCount: number) => `Imported file · about ${formatByteCount(byteCount)}`,
+    `${commonStrings.formatPageCount(count)} · about ${commonStrings.formatByteCount(byteCount)}`,
+  formatPendingSize: (count: number) =>
+    `${commonStrings.formatPageCount(count)} · estimating the size…`,
+  formatFileSize: (byteCount: number) =>
+    `Imported file · about ${commonStrings.formatByteCount(byteCount)}`,
   pendingFileSize: 'Imported file · estimating the size…',
 
   format: 'Format',
@@ -34,17 +36,21 @@ export const sharingStrings = {
   small: 'Small, for email',
   full: 'Full quality',
   formatPendingText: (count: number) =>
-    count === 1
-      ? '1 page is still being read. If you share now, its text won’t be searchable.'
-      : `${formatPageCount(count)} are still being read. If you share now, their text won’t be searchable.`,
+    formatPlural(count, {
+      one: '# page is still being read. If you share now, its text won’t be searchable.',
+      other: '# pages are still being read. If you share now, their text won’t be searchable.',
+    }),
   formatPendingDetails: (count: number) =>
-    count === 1
-      ? '1 document is still being read. If you share now, its date, amount and text may be missing.'
-      : `${formatDocumentCount(count)} are still being read. If you share now, their dates, amounts and text may be missing.`,
+    formatPlural(count, {
+      one: '# document is still being read. If you share now, its date, amount and text may be missing.',
+      other:
+        '# documents are still being read. If you share now, their dates, amounts and text may be missing.',
+    }),
   formatMissingAmounts: (count: number) =>
-    count === 1
-      ? '1 document has no amount. You can add it in its Info tab.'
-      : `${formatDocumentCount(count)} have no amount. You can add each in its Info tab.`,
+    formatPlural(count, {
+      one: '# document has no amount. You can add it in its Info tab.',
+      other: '# documents have no amount. You can add each in its Info tab.',
+    }),
 
   preparing: {
     pdf: 'Preparing the PDF…',
@@ -68,8 +74,8 @@ export const sharingStrings = {
     message: 'A file can hold up to 4 GB. Share fewer documents, or choose Small.',
   },
   formatSkippedHeading: (count: number) =>
-    count === 1 ? '1 document was left out' : `${formatDocumentCount(count)} were left out`,
+    formatPlural(count, { one: '# document was left out', other: '# documents were left out' }),
   skippedMessage:
     'A document is left out when one of its pages can’t be read. The rest are in the file.',
   formatUnlistedCount: (count: number) => `And ${formatNumber(count)} more`,
-} as const;
+};

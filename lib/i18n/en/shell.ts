@@ -16,4 +16,4 @@ export const shellStrings = {
     'Your library was saved by a newer version of the app. Update to open it. Nothing was deleted.',
   openFailedTitle: 'Your library can’t be opened',
   openFailedMessage: 'Nothing was deleted. Try again, or restart your phone if this continues.',
-} as const;
+};

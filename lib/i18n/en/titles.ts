@@ -1,7 +1,8 @@
-import { formatCount } from '../format';
+import { formatPlural } from './plural';
 
 export const titleStrings = {
-  formatBanner: (count: number) => formatCount(count, 'suggested title', 'suggested titles'),
+  formatBanner: (count: number) =>
+    formatPlural(count, { one: '# suggested title', other: '# suggested titles' }),
   stillReading: 'Still reading more…',
   review: 'Review',
   reviewLabel: 'Review suggested titles',
@@ -13,12 +14,14 @@ export const titleStrings = {
   editTitle: 'Edit title',
   discardTitleMessage: 'The title that you typed hasn’t been saved.',
   discardEditsMessage: 'The titles that you edited haven’t been used.',
-  formatUseTitles: (count: number) => `Use ${formatCount(count, 'title', 'titles')}`,
+  formatUseTitles: (count: number) =>
+    formatPlural(count, { one: 'Use # title', other: 'Use # titles' }),
   keepTitles: 'Keep the current titles',
   emptyTitle: 'No suggested titles',
   emptyMessage: 'When you save a document without naming it, a title is suggested from its page.',
 
-  formatRenamed: (count: number) => formatCount(count, 'document renamed', 'documents renamed'),
+  formatRenamed: (count: number) =>
+    formatPlural(count, { one: '# document renamed', other: '# documents renamed' }),
   formatDismissed: (count: number) =>
-    count === 1 ? 'Suggestion dismissed' : 'Suggestions dismissed',
-} as const;
+    formatPlural(count, { one: 'Suggestion dismissed', other: 'Suggestions dismissed' }),
+};

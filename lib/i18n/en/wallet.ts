@@ -6,4 +6,4 @@ export const walletStrings = {
   voided: 'The issuer marked this pass as void',
   journeyAsIssued: 'Gate and times are as issued. Wristfolio doesn’t update this pass.',
   asIssued: 'Details are as issued. Wristfolio doesn’t update this pass.',
-} as const;
+};

@@ -1,39 +1,6 @@
-import type { SyncError, WatchSelection } from '@/lib/features/watch/watchItem';
-
 import { commonStrings } from './common';
-import { formatByteCount, formatCount, formatNumber } from '../format';
-
-const OVER_BUDGET = 'Remove pages or choose Compact';
-
-const SYNC_ERRORS: Record<SyncError, string> = {
-  timeout: 'The watch didn’t answer. Open Wristfolio on your watch.',
-  transferFailed: 'The transfer was interrupted.',
-  storageFull: 'The watch is out of storage. Remove an item or free up space on it.',
-  writeFailed: 'The watch couldn’t save it.',
-  malformed: 'It arrived damaged.',
-  unsupportedVersion: 'Update Wristfolio on your watch.',
-  tooLarge: OVER_BUDGET,
-  itemOverBudget: OVER_BUDGET,
-  totalOverBudget: 'Remove another item from your watch to make room',
-  phoneStorageFull: 'Not enough storage on your phone to prepare it.',
-  payloadFailed: 'A page couldn’t be prepared. Try again, or leave the page out.',
-};
-
-function describeSelection(selection: WatchSelection): string {
-  const { pageIds, codeIds, clips, includeText, includeNotes } = selection;
-  const description = [
-    clips.length > 0 && formatCount(clips.length, 'clip', 'clips'),
-    pageIds.length > 0 && commonStrings.formatPageCount(pageIds.length),
-    includeText && 'text',
-    includeNotes && 'notes',
-    codeIds.length > 0 && formatCount(codeIds.length, 'code', 'codes'),
-  ]
-    .filter(Boolean)
-    .join(', ');
-  return description === ''
-    ? 'Title only'
-    : description.replace(/^./, (first) => first.toUpperCase());
-}
+import { formatPlural } from './plural';
+import { formatNumber } from '../format';
 
 export const watchStrings = {
   status: { pending: 'Pending', sent: 'Sent', failed: 'Failed', empty: 'Empty' },
@@ -45,10 +12,28 @@ export const watchStrings = {
     codesDeleted: 'It has no code now. The one you sent is no longer in the document.',
   },
   outdatedCopy: 'Your watch won’t keep the earlier copy, which has content that you removed.',
-  syncErrors: SYNC_ERRORS,
-  describeSelection,
+  syncErrors: {
+    timeout: 'The watch didn’t answer. Open Wristfolio on your watch.',
+    transferFailed: 'The transfer was interrupted.',
+    storageFull: 'The watch is out of storage. Remove an item or free up space on it.',
+    writeFailed: 'The watch couldn’t save it.',
+    malformed: 'It arrived damaged.',
+    unsupportedVersion: 'Update Wristfolio on your watch.',
+    tooLarge: 'Remove pages or choose Compact',
+    itemOverBudget: 'Remove pages or choose Compact',
+    totalOverBudget: 'Remove another item from your watch to make room',
+    phoneStorageFull: 'Not enough storage on your phone to prepare it.',
+    payloadFailed: 'A page couldn’t be prepared. Try again, or leave the page out.',
+  },
+  contents: {
+    formatClipCount: (count: number) => formatPlural(count, { one: '# clip', other: '# clips' }),
+    text: 'text',
+    notes: 'notes',
+    formatCodeCount: (count: number) => formatPlural(count, { one: '# code', other: '# codes' }),
+    titleOnly: 'Title only',
+  },
   formatUsage: (byteCount: number, maxByteCount: number) =>
-    `${formatByteCount(byteCount)} of ${formatByteCount(maxByteCount)}`,
+    `${commonStrings.formatByteCount(byteCount)} of ${commonStrings.formatByteCount(maxByteCount)}`,
 
   pairAdvice: 'Send saves your selection for later. It goes to your Apple Watch once you pair one.',
   appleWatchOnly: 'The watch app is for Apple Watch with an iPhone.',
@@ -90,7 +75,8 @@ export const watchStrings = {
   followsAddedPages: 'Pages and codes you add later are sent too.',
   textRecognizing: 'Recognizing… The watch gets it when it’s ready.',
   textFailed: 'The text couldn’t be recognized',
-  formatTextLength: (count: number) => formatCount(count, 'character', 'characters'),
+  formatTextLength: (count: number) =>
+    formatPlural(count, { one: '# character', other: '# characters' }),
   formatTextCut: (maxCount: number, count: number) =>
     `Cut to ${formatNumber(maxCount)} of ${formatNumber(count)} characters`,
   formatCodeName: (formatName: string, pageNumber: number) => `${formatName} · Page ${pageNumber}`,
@@ -102,12 +88,16 @@ export const watchStrings = {
   codes: 'Codes',
   lookingForCodes: 'Looking for codes',
   formatFindingProgress: (finishedCount: number, pageCount: number) =>
-    `${formatNumber(finishedCount)} of ${commonStrings.formatPageCount(pageCount)} checked`,
+    formatPlural(pageCount, {
+      one: `${formatNumber(finishedCount)} of # page checked`,
+      other: `${formatNumber(finishedCount)} of # pages checked`,
+    }),
   codeScanFailed: 'Some pages couldn’t be checked for codes',
   sizeMeter: 'Size on the watch',
-  formatFreeSpace: (byteCount: number) => `${formatByteCount(byteCount)} free for the watch`,
+  formatFreeSpace: (byteCount: number) =>
+    `${commonStrings.formatByteCount(byteCount)} free for the watch`,
   formatOtherItemsUsage: (byteCount: number, maxByteCount: number) =>
-    `Your other watch items use ${formatByteCount(byteCount)} of ${formatByteCount(maxByteCount)}.`,
+    `Your other watch items use ${commonStrings.formatByteCount(byteCount)} of ${commonStrings.formatByteCount(maxByteCount)}.`,
   send: 'Send',
   sendWithoutWaiting: 'Send without waiting',
   sending: 'Sending to your watch',
@@ -115,7 +105,10 @@ export const watchStrings = {
   savedForLater: 'Selection saved for later',
   toolbarAction: 'Watch',
   formatSendingCount: (count: number) =>
-    `Sending ${commonStrings.formatDocumentCount(count)} to your watch`,
+    formatPlural(count, {
+      one: 'Sending # document to your watch',
+      other: 'Sending # documents to your watch',
+    }),
   formatTooManyDocuments: (maxCount: number) =>
     `Select up to ${formatNumber(maxCount)} documents to send to your watch`,
   formatAddedCount: (addedCount: number, documentCount: number) =>
@@ -132,7 +125,7 @@ export const watchStrings = {
   removing: 'Removing from your watch',
   removedUnsent: 'Removed from Watch Items',
   formatWaitingRemovals: (count: number) =>
-    formatCount(count, 'removal is waiting', 'removals are waiting'),
+    formatPlural(count, { one: '# removal is waiting', other: '# removals are waiting' }),
   removalAdvice: 'Your watch may still show what you removed. Open Wristfolio on it to finish.',
   removalAdviceWithoutWatch: 'This finishes when Wristfolio on your watch next connects.',
 
@@ -148,8 +141,9 @@ export const watchStrings = {
     appNotInstalled: 'Install Wristfolio from the Watch app on your iPhone.',
   },
   pendingAdvice: 'Open Wristfolio on your watch to speed up pending items.',
-  formatUsed: (usage: string) => `${usage} used`,
-  formatItemCount: (count: number) => formatCount(count, 'item', 'items'),
+  formatUsed: (byteCount: number, maxByteCount: number) =>
+    `${commonStrings.formatByteCount(byteCount)} of ${commonStrings.formatByteCount(maxByteCount)} used`,
+  formatItemCount: (count: number) => formatPlural(count, { one: '# item', other: '# items' }),
   formatStatusCounts: (sentCount: number, pendingCount: number, failedCount: number) =>
     `${sentCount} sent, ${pendingCount} pending, ${failedCount} failed`,
   emptyTitle: 'Nothing on your watch yet',
@@ -165,5 +159,7 @@ export const watchStrings = {
   openDocument: 'Open document',
   formatLastSent: (dateTime: string) => `Last sent ${dateTime}`,
   formatActionsLabel: (title: string) => `More actions for ${title}`,
-  formatItemAction: (action: string, title: string) => `${action} ${title}`,
-} as const;
+  formatChangeLabel: (title: string) => `Change ${title}`,
+  formatRetryLabel: (title: string) => `Retry ${title}`,
+  formatRemoveLabel: (title: string) => `Remove ${title}`,
+};

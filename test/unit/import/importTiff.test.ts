@@ -1,6 +1,6 @@
 import { importFiles } from '@/dev/samples/importFiles';
 import { listRecoveredFiles } from '@/lib/features/drafts/recoveredFiles';
-import { importStrings } from '@/lib/i18n/strings';
+import { describeImportFailure } from '@/lib/i18n/importFailures';
 import { decodeFakeFile, encodeFakeTiff } from '@/test/fakes/fakeFiles';
 import { listStoredFiles } from '@/test/support/storeConsistency';
 import { createTestDependencies } from '@/test/support/testDependencies';
@@ -76,7 +76,5 @@ it('names the format in the message if the platform has no TIFF decoder', async 
 
   const { failures } = await importBytes(encodeFakeTiff([{}]));
 
-  expect(importStrings.formatFailureMessage('scan', failures[0].cause)).toContain(
-    'is a TIFF image',
-  );
+  expect(describeImportFailure(failures[0]).message).toContain('is a TIFF image');
 });

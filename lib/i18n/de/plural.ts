@@ -1,0 +1,3 @@
+import { createPluralFormatter } from '../plurals';
+
+export const formatPlural = createPluralFormatter('de');
