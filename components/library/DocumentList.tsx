@@ -24,6 +24,10 @@ import { SimilarMatchesHeader } from './SimilarMatchesHeader';
 import { useResultCount } from './useResultCount';
 import { useSimilarMatches } from './useSimilarMatches';
 
+const PREFETCH_SCREEN_COUNT = 1.5;
+// Small enough that a search reads its second page after a scroll, and not after each keystroke.
+const SEARCH_PREFETCH_SCREEN_COUNT = 0.5;
+
 interface DocumentListProps {
   view: LibraryView;
   today: CalendarDate;
@@ -67,12 +71,6 @@ export function DocumentList({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [viewKey]);
 
-  // `onEndReached` would not fire for a first page that is as tall as the previous query's.
-  const lonePage = currentData?.pages.length === 1 ? currentData.pages[0] : undefined;
-  useEffect(() => {
-    if (lonePage?.isSearch && lonePage.nextOffset !== null) void fetchNextPage();
-  }, [lonePage, fetchNextPage]);
-
   const firstPage = data?.pages[0];
   const totalCount = firstPage?.totalCount ?? resultCount;
   useAnnouncement(
@@ -82,6 +80,7 @@ export function DocumentList({
   if (isError) return <LoadFailedState onRetry={refetch} />;
   if (!data || !firstPage) return <LoadingState />;
   const { isSearch } = firstPage;
+  const isFirstSearchPage = isSearch && data.pages.length === 1;
   const rows = buildListRows(data.pages, similarMatches.items, columnCount);
   if (rows.length === 0) {
     if (similarMatches.isError) return <LoadFailedState onRetry={similarMatches.retry} />;
@@ -144,7 +143,9 @@ export function DocumentList({
       renderItem={({ item: row }) => renderRow(row)}
       ListHeaderComponent={header}
       onEndReached={() => (hasNextPage ? void fetchNextPage() : similarMatches.loadNextPage())}
-      onEndReachedThreshold={1.5}
+      onEndReachedThreshold={
+        isFirstSearchPage ? SEARCH_PREFETCH_SCREEN_COUNT : PREFETCH_SCREEN_COUNT
+      }
       initialNumToRender={layout === 'grid' ? 4 : 8}
       windowSize={7}
       keyboardShouldPersistTaps="handled"

@@ -27,8 +27,8 @@ import { listDocumentIds, type LibraryView } from './libraryView';
 import { listMonthSummaries, type MonthSummary } from './totals';
 
 const PAGE_SIZE = 30;
-/** One screen of cards. Each keystroke waits for these, and the list then reads the next page. */
-export const FIRST_SEARCH_PAGE_SIZE = 10;
+/** Each keystroke reads and renders this many results. Their cards are taller than any phone. */
+export const FIRST_SEARCH_PAGE_SIZE = 12;
 
 type CardField = 'id' | 'title' | 'isFavorite' | 'pageCount' | 'createdAt';
 

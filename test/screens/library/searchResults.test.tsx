@@ -131,15 +131,25 @@ describe('more than a page of results', () => {
 
     typeQuery('ticket');
 
-    expect(await screen.findByText('10+ results')).toBeOnTheScreen();
+    expect(await screen.findByText('12+ results')).toBeOnTheScreen();
   });
 
-  it('continue after the first screen without a scroll', async () => {
+  it('are limited to the first page until the list scrolls', async () => {
     await renderLibrary(services);
 
     typeQuery('ticket');
 
     await screen.findByText('32 results');
+    expect(screen.getByTestId('document-list').props.data).toHaveLength(12);
+  });
+
+  it('continue when the list reaches its end', async () => {
+    await renderLibrary(services);
+    typeQuery('ticket');
+    await screen.findByText('32 results');
+
+    fireEvent(screen.getByTestId('document-list'), 'endReached');
+
     await waitFor(() => expect(screen.getByTestId('document-list').props.data).toHaveLength(32));
   });
 });
