@@ -20,6 +20,14 @@ it('lists the words that occur on many pages', async () => {
   expect(words).toEqual(parseQuery('march w-2'));
 });
 
+it('lists no word if two frequent words share no page', async () => {
+  await seedDocument(dependencies, { pages: Array(10).fill({ text: 'Rechnung' }) });
+
+  const words = await listFrequentWords(dependencies.database, parseQuery('march rechnung'));
+
+  expect(words).toEqual([]);
+});
+
 it.each([
   ['march', { pages: [{}, { text: 'Marches' }] }],
   ['march', { notes: 'Due in March' }],
