@@ -133,6 +133,7 @@ function listLiteralMatches(
 /** Lists the derived tokens of the amounts and long numbers in `text`. */
 export function listNumberTokens(text: string): Token[] {
   const normalizedText = normalizeNumbers(text);
+  if (!/\d/.test(normalizedText)) return [];
   return listAmountTokens(normalizedText).concat(listLongNumberTokens(normalizedText));
 }
 

@@ -1,4 +1,5 @@
 import type { Transaction } from '@/lib/database/database';
+import { queryAsJson } from '@/lib/database/queryAsJson';
 import { updateRow } from '@/lib/database/rowWrites';
 import { listPageCodes } from '@/lib/features/codes/codeRows';
 import { listCodeSearchTerms } from '@/lib/features/codes/codeSearchTerms';
@@ -66,11 +67,9 @@ export async function indexDocumentsInfo(
   transaction: Transaction,
   documentIds: readonly string[],
 ): Promise<void> {
-  const documents = await transaction.query<{
-    documentRowId: number;
-    title: string;
-    notes: string;
-  }>(
+  const documents = await queryAsJson<{ documentRowId: number; title: string; notes: string }>(
+    transaction,
+    ['documentRowId', 'title', 'notes'],
     `SELECT row_id AS documentRowId, title, notes FROM documents
      WHERE id IN (SELECT value FROM json_each(?)) ORDER BY row_id`,
     [JSON.stringify(documentIds)],

@@ -1,4 +1,5 @@
 import type { SqlReader, Transaction } from '@/lib/database/database';
+import { queryAsJson } from '@/lib/database/queryAsJson';
 import { getTitleSortKey } from '@/lib/features/documents/titleSortKey';
 import { indexDocumentsInfo } from '@/lib/features/search/searchIndex';
 import type { Dependencies } from '@/lib/foundation/dependencies';
@@ -29,7 +30,9 @@ async function getStoredTitles(
   titles: readonly DocumentTitle[],
   condition: 'has_default_title' | 'NOT has_default_title',
 ): Promise<Map<string, string>> {
-  const rows = await reader.query<{ id: string; title: string }>(
+  const rows = await queryAsJson<{ id: string; title: string }>(
+    reader,
+    ['id', 'title'],
     `SELECT id, title FROM documents
      WHERE id IN (SELECT value FROM json_each(?)) AND +deleted_at IS NULL AND ${condition}`,
     [JSON.stringify(titles.map(({ documentId }) => documentId))],
