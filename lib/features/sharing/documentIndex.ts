@@ -4,6 +4,7 @@ import {
   parseDetailValues,
   type DetailValueRow,
 } from '@/lib/features/details/detailRows';
+import { compareDates } from '@/lib/features/passes/codeEntries';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 import type { Money } from '@/lib/foundation/values/money';
 import { sharingStrings } from '@/lib/i18n/strings';
@@ -23,9 +24,6 @@ export interface IndexEntry {
 export interface IndexedFile extends IndexEntry {
   fileName: string;
 }
-
-// It sorts after every `CalendarDate`.
-const UNDATED_SORT_KEY = 'undated';
 
 /** Reads the current values of `id`, since analysis can finish while the share sheet is open. */
 export async function readIndexEntry(
@@ -49,16 +47,10 @@ export function getBaseName({ date, title }: IndexEntry): string {
   return isConvertedBySpreadsheet(`${safeTitle}.pdf`) ? `_${safeTitle}` : safeTitle;
 }
 
-function compareDates(first: IndexEntry, second: IndexEntry): number {
-  const firstKey = first.date ?? UNDATED_SORT_KEY;
-  const secondKey = second.date ?? UNDATED_SORT_KEY;
-  return Number(firstKey > secondKey) - Number(firstKey < secondKey);
-}
-
 /** Returns the CSV text: a header, then `files` by date. An unknown value is an empty cell. */
 export function formatIndex(files: readonly IndexedFile[], decimalSeparator: string): string {
   const rows = [...files]
-    .sort(compareDates)
+    .sort((first, second) => compareDates(first.date, second.date))
     .map(({ date, title, categoryName, amount, fileName }) => [
       date ?? '',
       formatTextCell(title),
