@@ -1,6 +1,7 @@
 import type * as Pdfjs from 'pdfjs-dist';
 import type { TextItem } from 'pdfjs-dist/types/src/display/api';
 
+import { toVisualOrder } from '@/lib/features/sharing/pdf/visualOrder';
 import type { Point, Rectangle } from '@/lib/services/geometry';
 import type { PdfPageContent } from '@/lib/services/pdfRenderer';
 
@@ -14,6 +15,9 @@ const MAX_BACKWARD_STEP = 1.5;
 /** A text item's position in PDF coordinates. `direction` is the unit vector of its baseline. */
 interface Run {
   text: string;
+  /** The whitespace items that follow `text`. */
+  separator: string;
+  isRightToLeft: boolean;
   start: Point;
   direction: Point;
   length: number;
@@ -29,10 +33,10 @@ function createRun({ str, transform, width, height, dir }: TextItem): Run {
   const [a = 1, b = 0, , , x = 0, y = 0] = transform as number[];
   const scale = Math.hypot(a, b);
   const direction = { x: a / scale, y: b / scale };
-  if (dir !== 'ttb')
-    return { text: str, start: { x, y }, direction, length: width, fontSize: height };
+  const fields = { text: str, separator: '', isRightToLeft: dir === 'rtl', start: { x, y } };
+  if (dir !== 'ttb') return { ...fields, direction, length: width, fontSize: height };
   const downward = { x: direction.y, y: -direction.x };
-  return { text: str, start: { x, y }, direction: downward, length: height, fontSize: width };
+  return { ...fields, direction: downward, length: height, fontSize: width };
 }
 
 /** pdf.js sets no `hasEOL` after some lines, nor between the cells of a table. */
@@ -55,7 +59,7 @@ function groupIntoLines(items: readonly TextItem[]): Run[][] {
   for (const item of items) {
     const previousRun = lines.at(-1)?.at(-1);
     if (item.str.trim() === '') {
-      if (previousRun) previousRun.text += item.str;
+      if (previousRun) previousRun.separator += item.str;
       continue;
     }
     const run = createRun(item);
@@ -63,6 +67,22 @@ function groupIntoLines(items: readonly TextItem[]): Run[][] {
     else lines.push([run]);
   }
   return lines;
+}
+
+/** Returns true if the right-to-left entries of `runs` advance from left to right. */
+function isInVisualOrder(runs: readonly Run[]): boolean {
+  const [firstRun, ...otherRuns] = runs.filter((run) => run.isRightToLeft);
+  const lastRun = otherRuns.at(-1);
+  if (!firstRun || !lastRun) return false;
+  const { start, direction } = firstRun;
+  return (lastRun.start.x - start.x) * direction.x + (lastRun.start.y - start.y) * direction.y > 0;
+}
+
+/** Joins `runs` in logical order. pdf.js restores that order only inside each run. */
+function joinRuns(runs: readonly Run[]): string {
+  if (!isInVisualOrder(runs)) return runs.map((run) => run.text + run.separator).join('');
+  // `toVisualOrder` is its own inverse.
+  return toVisualOrder(runs.map((run) => toVisualOrder(run.text) + run.separator).join(''));
 }
 
 function listCorners({ start, direction, length, fontSize }: Run): Point[] {
@@ -90,7 +110,7 @@ export async function readPageContent(page: Pdfjs.PDFPageProxy): Promise<PdfPage
   const annotations = (await page.getAnnotations()) as Annotation[];
   return {
     lines: groupIntoLines(items.filter((item) => 'str' in item)).map((runs) => ({
-      text: runs.map((run) => run.text).join(''),
+      text: joinRuns(runs),
       bounds: getBounds(viewport, runs.flatMap(listCorners)),
     })),
     links: annotations.flatMap(({ url, rect: [left, bottom, right, top] }) => {
