@@ -1,6 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const createMetroConfig = require('./plugins/createMetroConfig');
 
-const config = getDefaultConfig(__dirname);
-config.transformer.babelTransformerPath = require.resolve('./plugins/treeShakingTransformer');
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

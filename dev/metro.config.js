@@ -1,8 +1,8 @@
-const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
 
-const config = getDefaultConfig(__dirname);
+const createMetroConfig = require('../plugins/createMetroConfig');
+
+const config = createMetroConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
-config.transformer.babelTransformerPath = require.resolve('../plugins/treeShakingTransformer');
 
 module.exports = config;
