@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { Runtime } from '@/lib/runtime/runtime';
 
+import { LAUNCH_EVENT_TYPE } from './frame/appControls';
 import { loadSamples } from './samples/loadSamples';
 import { setLifecycleState } from './services/appLifecycle';
 import { deviceLog } from './services/deviceLog';
@@ -44,6 +45,7 @@ export function PreviewBridge(): null {
       shareFiles,
       updateDeviceState,
     };
+    window.parent.dispatchEvent(new Event(LAUNCH_EVENT_TYPE));
   }, [runtime]);
 
   return null;

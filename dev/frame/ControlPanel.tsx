@@ -4,18 +4,24 @@ import { AppLogo } from '@/components/AppLogo';
 import { Button } from '@/components/Button';
 import { chooseFiles, DOCUMENT_TYPES } from '@/dev/services/pickers';
 
-import { getAppControls } from './appControls';
+import { shareWithApp, waitForAppControls } from './appControls';
 import { DeviceStateControls } from './DeviceStateControls';
 import styles from './frame.module.css';
 import { LoadSamplesButton } from './LoadSamplesButton';
 
 async function shareChosenFiles(): Promise<void> {
-  getAppControls().shareFiles(await chooseFiles({ accept: DOCUMENT_TYPES, multiple: true }));
+  await shareWithApp(await chooseFiles({ accept: DOCUMENT_TYPES, multiple: true }));
 }
 
-function leaveAndReturn(): void {
+async function deliverNextNotification(): Promise<void> {
+  const controls = await waitForAppControls();
+  controls.deliverNextNotification();
+}
+
+async function simulateAppSwitch(): Promise<void> {
+  const controls = await waitForAppControls();
   for (const state of ['inactive', 'background', 'active'] as const) {
-    getAppControls().setLifecycleState(state);
+    controls.setLifecycleState(state);
   }
 }
 
@@ -40,13 +46,13 @@ export function ControlPanel(): ReactNode {
         label="Deliver the next reminder"
         icon="bell-outline"
         variant="tinted"
-        onPress={() => getAppControls().deliverNextNotification()}
+        onPress={() => void deliverNextNotification()}
       />
       <Button
         label="Leave the app and return"
         icon="gesture-swipe-up"
         variant="tinted"
-        onPress={leaveAndReturn}
+        onPress={() => void simulateAppSwitch()}
       />
     </section>
   );

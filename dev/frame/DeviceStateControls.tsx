@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { getDeviceState, updateDeviceState, type DeviceState } from '@/dev/services/deviceState';
 
-import { getAppControls } from './appControls';
+import { waitForAppControls } from './appControls';
 
 const PERMISSIONS = [
   { name: 'cameraPermission', label: 'Camera permission' },
@@ -56,7 +56,7 @@ export function DeviceStateControls(): ReactNode {
             onChange={(status) => {
               changeState({ [name]: status });
               // On a phone, the app comes back to the foreground after this change.
-              getAppControls().setLifecycleState('active');
+              void waitForAppControls().then((controls) => controls.setLifecycleState('active'));
             }}
           />
         </Fragment>

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 
-import { getAppControls } from './appControls';
+import { waitForAppControls } from './appControls';
 
 export function LoadSamplesButton(): ReactNode {
   const [isPending, setIsPending] = useState(false);
@@ -13,7 +13,8 @@ export function LoadSamplesButton(): ReactNode {
     setIsPending(true);
     setErrorMessage(undefined);
     try {
-      await getAppControls().loadSamples();
+      const controls = await waitForAppControls();
+      await controls.loadSamples();
     } catch (error) {
       setErrorMessage(String(error));
     }

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { acceptDroppedFiles } from '@/dev/services/sharing';
 import { WatchPanel } from '@/dev/watch/WatchPanel';
 
-import { getAppControls } from './appControls';
+import { shareWithApp } from './appControls';
 import { ControlPanel } from './ControlPanel';
 import styles from './frame.module.css';
 import { HostPage } from './HostPage';
@@ -15,7 +15,7 @@ const PHONE_HEIGHT_WITH_MARGINS = 900;
 export function Workbench(): ReactNode {
   const scale = Math.min(1, useWindowDimensions().height / PHONE_HEIGHT_WITH_MARGINS);
 
-  useEffect(() => acceptDroppedFiles((files) => getAppControls().shareFiles(files)), []);
+  useEffect(() => acceptDroppedFiles((files) => void shareWithApp(files)), []);
 
   return (
     <HostPage>
