@@ -2,6 +2,7 @@ import * as watchConnectivity from 'react-native-watch-connectivity';
 
 import { unpairedWatchLink } from '@/lib/device/android/watchLink';
 import { createWatchLink } from '@/lib/device/ios/watchLink';
+import { consoleLogger } from '@/lib/services/logger';
 import { createEventSource } from '@/test/fakes/eventSource';
 import { waitUntil } from '@/test/support/waitUntil';
 
@@ -17,7 +18,7 @@ jest.mock('react-native-watch-connectivity', () => ({
 
 const METADATA = { itemId: 'item-1', revision: 1_800_000_000_000 };
 
-function createSubject({ isPaired = true, isAppInstalled = true } = {}) {
+function startWatchLink({ isPaired = true, isAppInstalled = true } = {}) {
   jest.clearAllMocks();
   const nativeListeners = {};
   watchConnectivity.watchEvents.addListener.mockImplementation((name, listener) => {
@@ -37,7 +38,7 @@ function collectEvents(watchLink) {
 }
 
 it('delivers each user info that arrived before the subscription', () => {
-  const { watchLink, nativeListeners } = createSubject();
+  const { watchLink, nativeListeners } = startWatchLink();
   nativeListeners['user-info']([{ json: 'first' }, { json: 'second' }]);
 
   const events = collectEvents(watchLink);
@@ -49,7 +50,7 @@ it('delivers each user info that arrived before the subscription', () => {
 });
 
 it('ignores a dictionary without a JSON string', () => {
-  const { watchLink, nativeListeners } = createSubject();
+  const { watchLink, nativeListeners } = startWatchLink();
   const events = collectEvents(watchLink);
 
   nativeListeners.message({ json: 7 }, null);
@@ -57,8 +58,8 @@ it('ignores a dictionary without a JSON string', () => {
   expect(events).toEqual([]);
 });
 
-it('answers a message that expects a reply', () => {
-  const { nativeListeners } = createSubject();
+it('calls the reply handler of a message', () => {
+  const { nativeListeners } = startWatchLink();
   const reply = jest.fn();
 
   nativeListeners.message({ json: '{}', id: 'message-1' }, reply);
@@ -71,7 +72,7 @@ it.each([
   ['finished', 'transferFinished'],
   ['error', 'transferFailed'],
 ])("reports the file event %s as %s, with the transfer's metadata", async (type, expectedType) => {
-  const { watchLink, nativeListeners } = createSubject();
+  const { watchLink, nativeListeners } = startWatchLink();
   const events = collectEvents(watchLink);
   await watchLink.transferFile('file:///item.json', METADATA);
   const [[, metadata]] = watchConnectivity.startFileTransfer.mock.calls;
@@ -82,9 +83,9 @@ it.each([
 });
 
 it.each(['paired', 'installed', 'reachability', 'session-became-inactive'])(
-  'reads the whole state again on the event %s',
+  'reads the state again on the event %s',
   async (eventName) => {
-    const { watchLink, nativeListeners } = createSubject();
+    const { watchLink, nativeListeners } = startWatchLink();
     const events = collectEvents(watchLink);
 
     nativeListeners[eventName]();
@@ -96,7 +97,7 @@ it.each(['paired', 'installed', 'reachability', 'session-became-inactive'])(
 );
 
 it('reads the state again when the app returns to the foreground', async () => {
-  const { watchLink, appLifecycle } = createSubject();
+  const { watchLink, appLifecycle } = startWatchLink();
   const events = collectEvents(watchLink);
 
   appLifecycle.emit('active');
@@ -105,10 +106,21 @@ it('reads the state again when the app returns to the foreground', async () => {
   expect(events).toMatchObject([{ type: 'stateChanged' }]);
 });
 
+it('logs a state that cannot be read', async () => {
+  const { appLifecycle } = startWatchLink();
+  const writeLog = jest.spyOn(consoleLogger, 'write').mockImplementation(() => undefined);
+  watchConnectivity.getIsPaired.mockRejectedValue(new Error('The session is invalid'));
+
+  appLifecycle.emit('active');
+  await waitUntil(() => writeLog.mock.calls.length > 0);
+
+  expect(JSON.stringify(writeLog.mock.calls)).toContain('emitWatchState');
+});
+
 it.each(['transferUserInfo', 'updateApplicationContext'])(
   '%s sends the single key json',
   async (method) => {
-    const { watchLink } = createSubject();
+    const { watchLink } = startWatchLink();
 
     await watchLink[method]('{}');
 
@@ -119,7 +131,7 @@ it.each(['transferUserInfo', 'updateApplicationContext'])(
 it.each([{ isPaired: false }, { isAppInstalled: false }])(
   'starts no transfer when %o',
   async (state) => {
-    const { watchLink } = createSubject(state);
+    const { watchLink } = startWatchLink(state);
 
     await expect(watchLink.transferFile('file:///item.json', METADATA)).rejects.toThrow(
       'Cannot transfer',

@@ -12,6 +12,7 @@ import {
 import { transferMetadataSchema } from '@/lib/features/watch/messages';
 import type { AppLifecycle } from '@/lib/services/appLifecycle';
 import { createBufferedEmitter } from '@/lib/services/bufferedEmitter';
+import { consoleLogger, logError } from '@/lib/services/logger';
 import type { WatchLink, WatchLinkEvent, WatchState } from '@/lib/services/watchLink';
 
 const TRANSFER_EVENT_TYPES = {
@@ -43,12 +44,14 @@ async function assertAppInstalled(): Promise<void> {
 }
 
 /**
- * The library sends the events that it has queued as soon as the first listener is added, so every
- * listener is added here, synchronously.
+ * Forwards the library's events to `emit`. The library flushes its queued events when the first
+ * listener is added, so all listeners are added synchronously.
  */
 function addListeners(appLifecycle: AppLifecycle, emit: (event: WatchLinkEvent) => void): void {
   const emitState = (): void => {
-    void getState().then((state) => emit({ type: 'stateChanged', state }));
+    getState()
+      .then((state) => emit({ type: 'stateChanged', state }))
+      .catch((error) => logError(consoleLogger, 'emitWatchState', error));
   };
   const emitMessage = ({ json }: WatchPayload): void => {
     if (typeof json === 'string') emit({ type: 'messageReceived', json });
@@ -64,7 +67,7 @@ function addListeners(appLifecycle: AppLifecycle, emit: (event: WatchLinkEvent) 
 
   watchEvents.addListener('user-info', (dictionaries) => dictionaries.forEach(emitMessage));
   watchEvents.addListener('message', (dictionary, reply) => {
-    // A sender that passed a reply handler gets a timeout error unless it is answered.
+    // A sender that passed a reply handler gets a timeout error unless `reply` is called.
     reply?.({});
     emitMessage(dictionary);
   });
