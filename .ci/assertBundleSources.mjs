@@ -25,11 +25,11 @@ for (const [platform, unlinkedPrefixes] of Object.entries(UNLINKED_PREFIXES)) {
   const forbiddenSources = sources.filter((source) =>
     forbiddenPrefixes.some((prefix) => source.startsWith(prefix)),
   );
-  assert.equal(forbiddenSources.length, 0, `The ${platform} bundle holds ${forbiddenSources}`);
+  assert.equal(forbiddenSources.length, 0, `The ${platform} bundle contains ${forbiddenSources}`);
 
   // Each encoder of bwip-js has its name in its error messages, which bytecode keeps too.
   const bundle = fs.readFileSync(path.join(exportDirectory, fileMetadata[platform].bundle));
   assert.ok(bundle.includes('bwipp.azteccode'), `The ${platform} bundle lacks the encoders`);
-  assert.ok(!bundle.includes('bwipp.maxicode'), `The ${platform} bundle holds unused encoders`);
+  assert.ok(!bundle.includes('bwipp.maxicode'), `The ${platform} bundle contains unused encoders`);
   console.log(`${platform}: ${sources.length} source files, none forbidden`);
 }

@@ -6,7 +6,7 @@ const { dependencies } = require('../package.json');
 
 const ENCODERS_PATH = path.join(__dirname, '../lib/features/codes/encoders.ts');
 
-/** Returns the module with the parts of bwip-js that it exports, which are a third of all. */
+/** Returns the source of `ENCODERS_PATH`, bundled with only the third of bwip-js that it uses. */
 function bundleEncoders() {
   const options = { entryPoints: [ENCODERS_PATH], bundle: true, format: 'esm', write: false };
   return buildSync(options).outputFiles[0].text;

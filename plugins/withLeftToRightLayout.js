@@ -2,7 +2,7 @@ const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 
 /**
  * Android mirrors the layout if the phone's language is right to left, although none of the app's
- * is. That would also mirror what is placed over a page, such as the crop frame and a match's mark.
+ * is. That would also mirror a page's overlays, such as the crop frame and a search highlight.
  * iOS follows the app's own language.
  */
 module.exports = function withLeftToRightLayout(config) {

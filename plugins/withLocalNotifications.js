@@ -25,14 +25,14 @@ const UNUSED_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
-function withoutPushEntitlement(config) {
+function withPushEntitlementRemoved(config) {
   return withEntitlementsPlist(config, (modConfig) => {
     delete modConfig.modResults['aps-environment'];
     return modConfig;
   });
 }
 
-function withoutFirebaseRegistration(config) {
+function withFirebaseRegistrationDisabled(config) {
   return withAndroidManifest(config, (modConfig) => {
     AndroidConfig.Manifest.addMetaDataItemToMainApplication(
       AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults),
@@ -49,7 +49,7 @@ function withoutFirebaseRegistration(config) {
  */
 module.exports = function withLocalNotifications(config) {
   return AndroidConfig.Permissions.withBlockedPermissions(
-    withoutFirebaseRegistration(withoutPushEntitlement(config)),
+    withFirebaseRegistrationDisabled(withPushEntitlementRemoved(config)),
     UNUSED_PERMISSIONS,
   );
 };

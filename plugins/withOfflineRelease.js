@@ -11,7 +11,7 @@ const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/ap
 
 /**
  * Removes INTERNET from the Android release, so that ML Kit cannot send its metrics.
- * `android.blockedPermissions` would also cut a debug build off from Metro.
+ * `android.blockedPermissions` would also block a debug build's connection to Metro.
  */
 module.exports = function withOfflineRelease(config) {
   return withDangerousMod(config, [

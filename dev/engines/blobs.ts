@@ -2,7 +2,7 @@ import type { IncomingFile } from '@/lib/services/fileStore';
 
 const temporaryBlobs = new Map<string, Blob>();
 
-/** Reads a stored or a temporary file. */
+/** Reads the stored or temporary file at `uri`. */
 export async function readBlob(uri: string): Promise<Blob> {
   const temporaryBlob = temporaryBlobs.get(uri);
   if (temporaryBlob) return temporaryBlob;
@@ -11,7 +11,7 @@ export async function readBlob(uri: string): Promise<Blob> {
   return response.blob();
 }
 
-/** The preview's temporary files are object URLs. */
+/** Returns an object URL for `blob`, which stands in for a temporary file. */
 export function createTemporaryUri(blob: Blob): string {
   const uri = URL.createObjectURL(blob);
   temporaryBlobs.set(uri, blob);

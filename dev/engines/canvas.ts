@@ -1,6 +1,6 @@
 import type { Size } from '@/lib/services/geometry';
 
-/** Returns the context of a new canvas that is filled with white. */
+/** Returns the context of a new white canvas of `width` by `height` pixels. */
 export function createCanvasContext({ width, height }: Size): OffscreenCanvasRenderingContext2D {
   // `willReadFrequently` selects the software rasterizer, whose output is the same on every GPU.
   const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });

@@ -11,7 +11,7 @@ export function loadWorkerOnce<Api>(workerName: string): () => Remote<Api> {
   return loadOnce(() => wrap<Api>(new Worker(`/engines/${workerName}.js`, { type: 'module' })));
 }
 
-/** Imports an ES module that prepareEngines.ts copies, leaving it out of the bundle. */
+/** Imports `modulePath` from the files that prepareEngines.ts copies, without bundling it. */
 export function importEngine<Module>(modulePath: string): Promise<Module> {
   const url = `/engines/${modulePath}`;
   return import(/* @metro-ignore */ url);

@@ -3,9 +3,9 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/commonjs/web/LoadSki
 
 import type { SkiaLibrary } from '@/lib/imaging/skiaContext';
 
-/** Loads React Native Skia's headless build, which draws with CanvasKit. */
+/** Loads React Native Skia's headless build, and initializes CanvasKit with `options`. */
 export async function loadSkia(options?: Parameters<typeof LoadSkiaWeb>[0]): Promise<SkiaLibrary> {
   await LoadSkiaWeb(options);
-  // The package declares the same enums once for each build, which TypeScript tells apart.
+  // The package declares the same enums once for each build, and TypeScript treats them as distinct.
   return { ...headlessSkia, ...headlessSkia.getSkiaExports() } as unknown as SkiaLibrary;
 }

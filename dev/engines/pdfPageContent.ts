@@ -30,17 +30,17 @@ interface Annotation {
 }
 
 function createRun({ str, transform, width, height, dir }: TextItem): Run {
-  const [a = 1, b = 0, , , x = 0, y = 0] = transform as number[];
-  const scale = Math.hypot(a, b);
-  const direction = { x: a / scale, y: b / scale };
+  const [axisX = 1, axisY = 0, , , x = 0, y = 0] = transform as number[];
+  const scale = Math.hypot(axisX, axisY);
+  const direction = { x: axisX / scale, y: axisY / scale };
   const fields = { text: str, separator: '', isRightToLeft: dir === 'rtl', start: { x, y } };
   if (dir !== 'ttb') return { ...fields, direction, length: width, fontSize: height };
   const downward = { x: direction.y, y: -direction.x };
   return { ...fields, direction: downward, length: height, fontSize: width };
 }
 
-/** pdf.js sets no `hasEOL` after some lines, nor between the cells of a table. */
-function continuesRun(previousRun: Run, run: Run): boolean {
+/** Compares `run` with `previousRun` by position: pdf.js omits `hasEOL` after some lines and cells. */
+function isOnSameLine(previousRun: Run, run: Run): boolean {
   const { start, direction, length } = previousRun;
   const x = run.start.x - start.x;
   const y = run.start.y - start.y;
@@ -63,7 +63,7 @@ function groupIntoLines(items: readonly TextItem[]): Run[][] {
       continue;
     }
     const run = createRun(item);
-    if (previousRun && continuesRun(previousRun, run)) lines.at(-1)?.push(run);
+    if (previousRun && isOnSameLine(previousRun, run)) lines.at(-1)?.push(run);
     else lines.push([run]);
   }
   return lines;
@@ -86,10 +86,10 @@ function joinRuns(runs: readonly Run[]): string {
 }
 
 function listCorners({ start, direction, length, fontSize }: Run): Point[] {
-  return [0, length].flatMap((along) =>
-    [-DESCENT * fontSize, ASCENT * fontSize].map((up) => ({
-      x: start.x + along * direction.x - up * direction.y,
-      y: start.y + along * direction.y + up * direction.x,
+  return [0, length].flatMap((baselineOffset) =>
+    [-DESCENT * fontSize, ASCENT * fontSize].map((verticalOffset) => ({
+      x: start.x + baselineOffset * direction.x - verticalOffset * direction.y,
+      y: start.y + baselineOffset * direction.y + verticalOffset * direction.x,
     })),
   );
 }
@@ -97,11 +97,11 @@ function listCorners({ start, direction, length, fontSize }: Run): Point[] {
 /** Returns the bounds of `pdfPoints` in fractions of the rendered page. */
 function getBounds(viewport: Pdfjs.PageViewport, pdfPoints: readonly Point[]): Rectangle {
   const points = pdfPoints.map(({ x, y }) => viewport.convertToViewportPoint(x, y) as number[]);
-  const xs = points.map(([x = 0]) => x / viewport.width);
-  const ys = points.map(([, y = 0]) => y / viewport.height);
-  const x = Math.min(...xs);
-  const y = Math.min(...ys);
-  return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
+  const xValues = points.map(([x = 0]) => x / viewport.width);
+  const yValues = points.map(([, y = 0]) => y / viewport.height);
+  const x = Math.min(...xValues);
+  const y = Math.min(...yValues);
+  return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
 }
 
 export async function readPageContent(page: Pdfjs.PDFPageProxy): Promise<PdfPageContent> {

@@ -8,7 +8,7 @@ import {
 } from '@/lib/features/import/importPendingFiles';
 import type { IncomingFile } from '@/lib/services/fileStore';
 
-/** Imports into a draft that no store holds, for samples, benchmarks and tests. */
+/** Imports `incomingFiles` into `options.draft`, or a new draft, without the Redux store. */
 export async function importFiles(
   dependencies: ImportDependencies,
   incomingFiles: readonly IncomingFile[],
@@ -17,7 +17,9 @@ export async function importFiles(
   let draft = options.draft ?? createDraft(dependencies);
   const holder: DraftHolder = {
     getDraft: () => draft,
-    updateDraft: (update) => void (draft = update(draft)),
+    updateDraft(update) {
+      draft = update(draft);
+    },
     storeDraft: () =>
       dependencies.database.runTransaction((transaction) => writeDraft(transaction, draft)),
   };

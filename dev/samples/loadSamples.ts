@@ -7,16 +7,16 @@ import type { Runtime } from '@/lib/runtime/runtime';
 
 import { importFiles } from './importFiles';
 import {
-  photographSample,
-  photographTiltedSample,
+  renderSampleScans,
+  renderTiltedSamplePhotos,
   readSample,
   type SampleName,
 } from './sampleFiles';
 
 const FILE_READERS = {
-  camera: photographSample,
+  camera: renderSampleScans,
   files: readSample,
-  photos: photographTiltedSample,
+  photos: renderTiltedSamplePhotos,
 };
 
 interface SampleDocument {
@@ -26,7 +26,7 @@ interface SampleDocument {
   info: Pick<DocumentInfo, 'title'> & Partial<DocumentInfo>;
 }
 
-/** Oldest first, so the last one tops the Library. */
+/** Oldest first, so the Library lists the last one first. */
 const SAMPLE_DOCUMENTS: SampleDocument[] = [
   { name: 'wifi-card', source: 'camera', categoryName: 'Travel', info: { title: 'Cabin Wi-Fi' } },
   {
@@ -79,7 +79,7 @@ async function loadSample(runtime: Runtime, sample: SampleDocument): Promise<voi
   const { draft, failures } = await importFiles(runtime, files.map(createIncomingFile), {
     source: source === 'camera' ? 'camera' : 'files',
   });
-  if (failures[0]) throw new Error(`The sample ${name} was refused: ${failures[0].cause}`);
+  if (failures[0]) throw new Error(`The sample ${name} failed to import: ${failures[0].cause}`);
 
   const category =
     (await findCategoryByName(runtime.database, categoryName)) ??
@@ -87,7 +87,7 @@ async function loadSample(runtime: Runtime, sample: SampleDocument): Promise<voi
   await saveDraft(runtime, draft, { ...info, categoryId: category.id });
 }
 
-/** Imports and saves, as the screens do, each sample whose title is not in the library yet. */
+/** Imports and saves each of `SAMPLE_DOCUMENTS` whose title is not in `runtime.database`. */
 export async function loadSamples(runtime: Runtime): Promise<void> {
   for (const sample of SAMPLE_DOCUMENTS) {
     const rows = await runtime.database.query(

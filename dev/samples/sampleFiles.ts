@@ -16,7 +16,7 @@ export type SampleName =
 
 const PHOTO_LONG_SIDE = 1800;
 const TILTED_PHOTO = { width: 1200, height: 1600, paperHeight: 1150, angle: -0.16, shear: 0.06 };
-const TABLE_COLOR = '#5B4636';
+const BACKGROUND_COLOR = '#5B4636';
 
 function getSampleUri(name: SampleName): string {
   return `/samples/${name}.pdf`;
@@ -26,8 +26,8 @@ export async function readSample(name: SampleName): Promise<File[]> {
   return [new File([await readBlob(getSampleUri(name))], `${name}.pdf`)];
 }
 
-/** Returns one JPEG per page, as a camera would: the text has to be recognized. */
-export async function photographSample(name: SampleName): Promise<File[]> {
+/** Returns one JPEG for each page of the sample `name`, so that its text needs OCR. */
+export async function renderSampleScans(name: SampleName): Promise<File[]> {
   const result = await pdfRenderer.openPdf(getSampleUri(name));
   if (result.status !== 'open') throw new Error(`The sample ${name} is ${result.status}`);
 
@@ -44,12 +44,12 @@ export async function photographSample(name: SampleName): Promise<File[]> {
   return photos;
 }
 
-async function drawOnTable(scan: File): Promise<File> {
+async function drawTiltedPhoto(scan: File): Promise<File> {
   const { width, height, paperHeight, angle, shear } = TILTED_PHOTO;
   const paper = await createImageBitmap(scan);
   const paperWidth = (paperHeight * paper.width) / paper.height;
   const context = createCanvasContext({ width, height });
-  context.fillStyle = TABLE_COLOR;
+  context.fillStyle = BACKGROUND_COLOR;
   context.fillRect(0, 0, width, height);
   context.transform(1, 0, shear, 1, width / 2, height / 2);
   context.rotate(angle);
@@ -59,7 +59,7 @@ async function drawOnTable(scan: File): Promise<File> {
   return new File([jpeg], scan.name);
 }
 
-/** Returns one JPEG per page, tilted on a table, as a photo from the camera roll is. */
-export async function photographTiltedSample(name: SampleName): Promise<File[]> {
-  return Promise.all((await photographSample(name)).map(drawOnTable));
+/** Returns one JPEG for each page of the sample `name`, rotated and sheared on a background. */
+export async function renderTiltedSamplePhotos(name: SampleName): Promise<File[]> {
+  return Promise.all((await renderSampleScans(name)).map(drawTiltedPhoto));
 }

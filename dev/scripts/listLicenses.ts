@@ -36,7 +36,7 @@ function readManifest(directory: string): PackageManifest {
   return JSON.parse(fs.readFileSync(`${directory}/package.json`, 'utf8')) as PackageManifest;
 }
 
-function describePackage(name: string): LicenseEntry {
+function readLicenseEntry(name: string): LicenseEntry {
   const { license, homepage, repository } = readManifest(`node_modules/${name}`);
   const source = (typeof repository === 'string' ? repository : repository?.url) ?? homepage;
   const repositoryName = source?.match(
@@ -50,5 +50,5 @@ function describePackage(name: string): LicenseEntry {
 /** Lists what the Licenses screen shows: the app's direct dependencies and its bundled works. */
 export function listLicenses(): LicenseEntry[] {
   const packageNames = Object.keys(readManifest('.').dependencies ?? {});
-  return [...BUNDLED_WORKS, ...packageNames.map(describePackage)];
+  return [...BUNDLED_WORKS, ...packageNames.map(readLicenseEntry)];
 }

@@ -17,7 +17,7 @@ const OFFLINE_ENVIRONMENT = {
   EXPO_NO_METRO_LAZY: '1',
 };
 
-/** Generates the preview's static files, then runs the Expo CLI and exits with its status. */
+/** Generates the static files, runs the Expo CLI with `cliArguments`, and exits with its status. */
 export async function runExpo(cliArguments: string[]): Promise<void> {
   await Promise.all([prepareEngines(), prepareSamples()]);
   const expoProcess = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {

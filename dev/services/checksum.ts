@@ -6,7 +6,9 @@ export const checksum: Checksum = {
   createCrc32() {
     let value = 0;
     return {
-      update: (bytes) => void (value = updateCrc32(bytes, value)),
+      update(bytes) {
+        value = updateCrc32(bytes, value);
+      },
       getValue: () => value >>> 0,
     };
   },

@@ -13,10 +13,17 @@ export function createRangeCopier(
     let byteCount = 0;
     let readError: string | null = null;
     while (byteCount < length) {
-      const chunk = await reader
-        .read(offset + byteCount, Math.min(CHUNK_BYTE_COUNT, length - byteCount))
-        .catch((error: unknown) => void (readError = String(error)));
-      if (!chunk?.length) break;
+      let chunk: Uint8Array;
+      try {
+        chunk = await reader.read(
+          offset + byteCount,
+          Math.min(CHUNK_BYTE_COUNT, length - byteCount),
+        );
+      } catch (error) {
+        readError = String(error);
+        break;
+      }
+      if (chunk.length === 0) break;
       await write(chunk);
       crc32.update(chunk);
       byteCount += chunk.length;

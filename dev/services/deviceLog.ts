@@ -2,7 +2,7 @@ import type { Services } from '@/lib/services/services';
 
 import { getDeviceState } from './deviceState';
 
-/** What the app asked of the services that have no visible effect in a browser. Tests read it. */
+/** Records, for the tests, the service calls that have no visible effect in a browser. */
 export const deviceLog = {
   isBrightnessMaximized: false,
   diagnosticsEvents: [] as object[],
@@ -11,10 +11,18 @@ export const deviceLog = {
 export const loggedServices = {
   appSwitcherCover: { setEnabled: async () => undefined },
   authenticator: { authenticate: async () => getDeviceState().authenticationResult },
-  diagnosticsSink: { send: async (event) => void deviceLog.diagnosticsEvents.push(event) },
+  diagnosticsSink: {
+    async send(event) {
+      deviceLog.diagnosticsEvents.push(event);
+    },
+  },
   keepAwake: { activate: async () => undefined, deactivate: async () => undefined },
   screenBrightness: {
-    maximize: async () => void (deviceLog.isBrightnessMaximized = true),
-    restore: async () => void (deviceLog.isBrightnessMaximized = false),
+    async maximize() {
+      deviceLog.isBrightnessMaximized = true;
+    },
+    async restore() {
+      deviceLog.isBrightnessMaximized = false;
+    },
   },
 } satisfies Partial<Services>;

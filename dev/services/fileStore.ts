@@ -8,7 +8,7 @@ import {
   findEntry,
   ignoreNotFound,
   listEntries,
-  measureEntry,
+  getEntryByteCount,
   openFile,
   openParent,
   splitPath,
@@ -21,8 +21,8 @@ declare global {
   }
 }
 
-// Stands in for the phone's cache directory, whose files outlast the app's process. It is in the
-// store's directory so that its files are served, but `list` leaves it out.
+// Stands in for the phone's cache directory, whose files persist across launches. It is in the
+// store's directory so that its files are served, but `list` omits it.
 const PICKER_CACHE_DIRECTORY = 'picker-cache';
 
 /** Returns null if `uri` is an object URL. */
@@ -96,7 +96,7 @@ export async function copyToPickerCache(file: File): Promise<IncomingFile> {
 export const fileStore: FileStore = {
   getUri: (path) => [location.origin, ...splitPath(path).map(encodeURIComponent)].join('/'),
   exists: async (path) => (await findEntry(path)) !== null,
-  getByteCount: async (path) => measureEntry(await findEntry(path)),
+  getByteCount: async (path) => getEntryByteCount(await findEntry(path)),
   getModificationTime: async (path) => (await readFile(path)).lastModified,
 
   async getAvailableByteCount() {
@@ -122,11 +122,11 @@ export const fileStore: FileStore = {
 
   async openWriter(path) {
     const stream = await openStream(path);
-    const write = (bytes: Uint8Array): Promise<void> =>
+    const writeChunk = (bytes: Uint8Array): Promise<void> =>
       stream.write(bytes as FileSystemWriteChunkType);
     return {
-      write,
-      copyFrom: createRangeCopier(write, checksum.createCrc32),
+      write: writeChunk,
+      copyFrom: createRangeCopier(writeChunk, checksum.createCrc32),
       close: () => stream.close(),
     };
   },
@@ -148,14 +148,16 @@ export const fileStore: FileStore = {
   async moveIn(uri, destinationPath) {
     const cachePath = getCachePath(uri);
     if (cachePath !== null) return moveFile(cachePath, destinationPath);
-    // The destination appears complete or not at all, as it does after a rename on the phone.
+    // The staging file makes the move atomic, as a rename is on the phone.
     const stagingPath = `${TEMPORARY_DIRECTORY}/${crypto.randomUUID()}`;
     await writeFile(stagingPath, await readBlob(uri));
     await moveFile(stagingPath, destinationPath);
     deleteTemporaryUri(uri);
   },
 
-  delete: async (path) => void (await deleteEntry(path).catch(ignoreNotFound)),
+  async delete(path) {
+    await deleteEntry(path).catch(ignoreNotFound);
+  },
 
   async clearExternalCopies() {
     deleteAllTemporaryUris();

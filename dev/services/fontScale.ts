@@ -7,7 +7,7 @@ Dimensions.addEventListener('change', (dimensions) => {
   dimensions.window.fontScale = fontScale;
 });
 
-/** Sets the `fontScale` that `useWindowDimensions` reports. It does not resize any text. */
+/** Makes `useWindowDimensions` report `scale` as `fontScale`. It does not resize any text. */
 export function setFontScale(scale: number): void {
   fontScale = scale;
   visualViewport?.dispatchEvent(new Event('resize'));

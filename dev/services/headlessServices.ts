@@ -19,11 +19,11 @@ import { filePicker, photoPicker } from './pickers';
 import { settingsStore } from './settingsStore';
 import { shareReceiver, shareSheet } from './sharing';
 import {
-  limitDatabaseFiles,
-  limitFileStore,
-  limitImageProcessor,
-  limitPageDrawer,
-  limitSqlDriver,
+  wrapDatabaseFiles,
+  wrapFileStore,
+  wrapImageProcessor,
+  wrapPageDrawer,
+  wrapSqlDriver,
 } from './storageFull';
 
 /** Creates the services that draw no dialog, and so need no React. */
@@ -42,22 +42,22 @@ export async function createHeadlessServices(): Promise<
     clock: systemClock,
     codeDetector,
     cornerDetector,
-    databaseFiles: limitDatabaseFiles(databaseFiles),
+    databaseFiles: wrapDatabaseFiles(databaseFiles),
     filePicker,
-    fileStore: limitFileStore(fileStore),
+    fileStore: wrapFileStore(fileStore),
     haptics: { play: () => undefined },
     idGenerator: { createId: () => crypto.randomUUID() },
-    imageProcessor: limitImageProcessor(imageProcessor),
+    imageProcessor: wrapImageProcessor(imageProcessor),
     locale,
     logger: consoleLogger,
     notifier,
-    pageDrawer: limitPageDrawer(pageDrawer),
+    pageDrawer: wrapPageDrawer(pageDrawer),
     pdfRenderer,
     photoPicker,
     settingsStore,
     shareReceiver,
     shareSheet,
-    sqlDriver: limitSqlDriver(workerSqlDriver),
+    sqlDriver: wrapSqlDriver(workerSqlDriver),
     textRecognizer,
     watchLink,
   };

@@ -61,8 +61,8 @@ export async function listEntries(entry: Entry | null): Promise<Entry[]> {
   return children;
 }
 
-export async function measureEntry(entry: Entry | null): Promise<number> {
+export async function getEntryByteCount(entry: Entry | null): Promise<number> {
   if (entry?.kind === 'file') return (await entry.getFile().catch(ignoreNotFound))?.size ?? 0;
-  const byteCounts = await Promise.all((await listEntries(entry)).map(measureEntry));
+  const byteCounts = await Promise.all((await listEntries(entry)).map(getEntryByteCount));
   return byteCounts.reduce((total, byteCount) => total + byteCount, 0);
 }

@@ -5,7 +5,7 @@ import { copyToPickerCache } from './fileStore';
 
 export const DOCUMENT_TYPES = 'application/pdf,image/*,.pkpass,.pkpasses';
 
-/** Opens the browser's file chooser. Resolves with no files on cancel. */
+/** Opens the browser's file chooser for `options.accept`. Resolves with no files on cancel. */
 export function chooseFiles(options: { accept: string; multiple: boolean }): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), options, {
     type: 'file',

@@ -1,6 +1,6 @@
 import type { SettingsStore } from '@/lib/services/settingsStore';
 
-// Keeps `clear` away from the preview's own keys.
+// Prevents `clear` from deleting the preview's other keys.
 const KEY_PREFIX = 'settings:';
 
 export const settingsStore: SettingsStore = {

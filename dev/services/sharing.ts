@@ -5,7 +5,7 @@ import type { ShareReceiver, ShareSheet } from '@/lib/services/sharing';
 
 const shares = createBufferedEmitter<IncomingFile[]>();
 
-/** Hands `files` to the app as the system's share action does. */
+/** Delivers `files` to the app as the system's share action does. */
 export function shareFiles(files: File[]): void {
   if (files.length > 0) shares.emit(files.map(createIncomingFile));
 }

@@ -1,3 +1,5 @@
+// Wraps services so that their writes fail as on a phone while `DeviceState.isStorageFull` is set.
+
 import type { DatabaseFiles } from '@/lib/services/databaseFiles';
 import type { FileStore } from '@/lib/services/fileStore';
 import type { ImageProcessor } from '@/lib/services/imageProcessor';
@@ -6,10 +8,10 @@ import type { SqlDriver } from '@/lib/services/sqlDriver';
 
 import { getDeviceState, updateDeviceState } from './deviceState';
 
-function rejectWhileFull<Parameters extends unknown[], Result>(
-  write: (...parameters: Parameters) => Promise<Result>,
+function rejectWhileFull<Arguments extends unknown[], Result>(
+  write: (...parameters: Arguments) => Promise<Result>,
   errorMessage = 'ENOSPC: No space left on device',
-): (...parameters: Parameters) => Promise<Result> {
+): (...parameters: Arguments) => Promise<Result> {
   return async (...parameters) => {
     if (getDeviceState().isStorageFull) throw new Error(errorMessage);
     return write(...parameters);
@@ -17,17 +19,17 @@ function rejectWhileFull<Parameters extends unknown[], Result>(
 }
 
 /**
- * Makes the file writes that need room fail with the phone's error while `isStorageFull` is set.
- * An empty file and a rename need none, unless their directory must be created first.
+ * Fails each write of `fileStore` that allocates space. An empty file and a rename allocate none,
+ * unless their directory must be created first.
  */
-export function limitFileStore(fileStore: FileStore): FileStore {
+export function wrapFileStore(fileStore: FileStore): FileStore {
   const createDirectory = rejectWhileFull(fileStore.createDirectory);
 
   async function ensureDirectory(path: string): Promise<void> {
     if (path !== '' && !(await fileStore.exists(path))) await createDirectory(path);
   }
 
-  async function assertRoomForEntry(path: string): Promise<void> {
+  async function assertParentDirectoryAvailable(path: string): Promise<void> {
     if (getDeviceState().isStorageFull)
       await ensureDirectory(path.split('/').slice(0, -1).join('/'));
   }
@@ -39,12 +41,12 @@ export function limitFileStore(fileStore: FileStore): FileStore {
     createDirectory: ensureDirectory,
     async writeBytes(path, bytes) {
       if (bytes.length > 0) return rejectWhileFull(fileStore.writeBytes)(path, bytes);
-      await assertRoomForEntry(path);
+      await assertParentDirectoryAvailable(path);
       await fileStore.writeBytes(path, bytes);
     },
     copy: rejectWhileFull(fileStore.copy),
     async moveIn(uri, destinationPath) {
-      await assertRoomForEntry(destinationPath);
+      await assertParentDirectoryAvailable(destinationPath);
       await fileStore.moveIn(uri, destinationPath);
     },
     async openWriter(path) {
@@ -58,22 +60,22 @@ export function limitFileStore(fileStore: FileStore): FileStore {
   };
 }
 
-/** On a phone, each transformed image is a new temporary file. */
-export function limitImageProcessor(imageProcessor: ImageProcessor): ImageProcessor {
+/** Fails `imageProcessor.transformImage`, which writes a temporary file on a phone. */
+export function wrapImageProcessor(imageProcessor: ImageProcessor): ImageProcessor {
   return { ...imageProcessor, transformImage: rejectWhileFull(imageProcessor.transformImage) };
 }
 
-export function limitPageDrawer(pageDrawer: PageDrawer): PageDrawer {
+export function wrapPageDrawer(pageDrawer: PageDrawer): PageDrawer {
   return { drawPage: rejectWhileFull(pageDrawer.drawPage) };
 }
 
-/** Makes database writes fail with SQLite's error while `isStorageFull` is set. */
-export function limitSqlDriver(driver: SqlDriver): SqlDriver {
+/** Fails `driver.run` with SQLite's error. */
+export function wrapSqlDriver(driver: SqlDriver): SqlDriver {
   return { ...driver, run: rejectWhileFull(driver.run, 'SQLITE_FULL: database or disk is full') };
 }
 
-/** A replacement needs room. Deleting the database frees some, as it does on a phone. */
-export function limitDatabaseFiles(databaseFiles: DatabaseFiles): DatabaseFiles {
+/** Fails `databaseFiles.createReplacement`. `delete` frees space, and so clears `isStorageFull`. */
+export function wrapDatabaseFiles(databaseFiles: DatabaseFiles): DatabaseFiles {
   return {
     ...databaseFiles,
     createReplacement: rejectWhileFull(databaseFiles.createReplacement),

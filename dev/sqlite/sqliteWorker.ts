@@ -17,7 +17,7 @@ export interface SqliteWorker {
     sql: string,
     parameters?: readonly SqlValue[],
   ): Promise<unknown>;
-  /** Closes the library, which moves its log into its file, and returns that file. */
+  /** Closes the library, which checkpoints its write-ahead log, and returns that file. */
   exportLibrary(): Promise<Uint8Array>;
   discardReplacement(): Promise<void>;
   /** Replaces the library's file with the replacement, or only deletes it if there is none. */

@@ -2,7 +2,7 @@ import type { Database } from '@sqlite.org/sqlite-wasm';
 
 import type { SqlDriver, SqlValue } from '@/lib/services/sqlDriver';
 
-/** Wraps one sqlite-wasm connection. The preview's worker and the tests share it. */
+/** Wraps `connection` for the preview's worker and for the tests. */
 export function createWasmSqlDriver(connection: Database): SqlDriver {
   return {
     async execute(sql) {

@@ -18,7 +18,7 @@ function formatDatePart(date: CalendarDate, options: Intl.DateTimeFormatOptions)
   return new Date(date).toLocaleDateString(undefined, { ...options, timeZone: 'UTC' });
 }
 
-/** Stands in for the inline calendar of iOS. Weeks start on Sunday. */
+/** Stands in for the inline calendar of iOS, with `date` selected. Weeks start on Sunday. */
 function Calendar({ date, onChange }: CalendarProps): ReactNode {
   const palette = usePalette();
   const [monthStart, setMonthStart] = useState(`${date.slice(0, 7)}-01`);

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { createIncomingFile } from '@/dev/engines/blobs';
 import { loadOnce } from '@/dev/engines/loadOnce';
-import { photographSample } from '@/dev/samples/sampleFiles';
+import { renderSampleScans } from '@/dev/samples/sampleFiles';
 import { getDeviceState } from '@/dev/services/deviceState';
 import type { DocumentScanner } from '@/lib/services/camera';
 
@@ -15,7 +15,7 @@ interface Paper {
 
 const getPapers = loadOnce(async (): Promise<Paper[]> => {
   const samples = await Promise.all(
-    (['lease', 'receipt', 'boarding-pass', 'wifi-card'] as const).map(photographSample),
+    (['lease', 'receipt', 'boarding-pass', 'wifi-card'] as const).map(renderSampleScans),
   );
   return samples.flat().map((file) => ({ file, url: URL.createObjectURL(file) }));
 });

@@ -4,7 +4,7 @@ import type { Permission, PermissionStatus } from '@/lib/services/permission';
 
 import { presentDialog } from './presentDialog';
 
-async function askForPermission(name: PermissionName, title: string): Promise<void> {
+async function showPermissionPrompt(name: PermissionName, title: string): Promise<void> {
   const status = await presentDialog<PermissionStatus>({
     label: title,
     className: 'system-alert',
@@ -32,13 +32,13 @@ function createPermission(
     getStatus: async () => getDeviceState()[name],
 
     async request() {
-      if (getDeviceState()[name] === 'undetermined') await askForPermission(name, promptTitle);
+      if (getDeviceState()[name] === 'undetermined') await showPermissionPrompt(name, promptTitle);
       return getDeviceState()[name];
     },
 
     async openSettings() {
       setLifecycleState('background');
-      await askForPermission(name, settingsTitle);
+      await showPermissionPrompt(name, settingsTitle);
       setLifecycleState('active');
     },
   };

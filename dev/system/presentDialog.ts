@@ -11,7 +11,7 @@ interface DialogOptions<Result> {
   render: (close: (result: Result) => void) => ReactNode;
 }
 
-/** Covers the app with a view that belongs to the operating system on a phone. */
+/** Shows `options.render` as a modal system view. Resolves with the result passed to `close`. */
 export function presentDialog<Result>(options: DialogOptions<Result>): Promise<Result> {
   const dialog = document.body.appendChild(document.createElement('dialog'));
   dialog.ariaLabel = options.label;
@@ -19,13 +19,13 @@ export function presentDialog<Result>(options: DialogOptions<Result>): Promise<R
   const root = createRoot(dialog);
 
   return new Promise((resolve) => {
-    function close(result: Result): void {
+    function closeDialog(result: Result): void {
       root.unmount();
       dialog.remove();
       resolve(result);
     }
-    dialog.onclose = () => close(options.cancelResult);
-    root.render(options.render(close));
+    dialog.onclose = () => closeDialog(options.cancelResult);
+    root.render(options.render(closeDialog));
     dialog.showModal();
   });
 }

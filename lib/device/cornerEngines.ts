@@ -5,17 +5,17 @@ import type { CornerDetectorModule, SegmentationModule } from '@/modules/corner-
 // Vision can report an outline, with a low confidence, for an image without a document.
 const MIN_VISION_CONFIDENCE = 0.5;
 
-export function createPixelEngine(module: CornerDetectorModule): CornerEngine {
-  return { readPixels: (uri, { width, height }) => module.readPixels(uri, width, height) };
+export function createPixelEngine(nativeModule: CornerDetectorModule): CornerEngine {
+  return { readPixels: (uri, { width, height }) => nativeModule.readPixels(uri, width, height) };
 }
 
 export function createVisionEngine(
-  module: CornerDetectorModule & SegmentationModule,
+  nativeModule: CornerDetectorModule & SegmentationModule,
 ): CornerEngine {
   return {
-    ...createPixelEngine(module),
+    ...createPixelEngine(nativeModule),
     async segmentDocument(uri) {
-      const [observation] = await module.segmentDocument(uri);
+      const [observation] = await nativeModule.segmentDocument(uri);
       if (!observation || observation.confidence < MIN_VISION_CONFIDENCE) return null;
       return mapCorners(observation.corners, ({ x, y }) => ({ x, y: 1 - y }));
     },

@@ -27,7 +27,7 @@ import { createPlatformServices } from './platformServices';
 import { createShareReceiver } from './shareReceiver';
 import { createSqliteServices } from './sqlite';
 
-/** Call it once, at start-up: the watch link, share receiver and notifier begin to listen here. */
+/** Must be called once, at launch: the watch link, share receiver and notifier add listeners. */
 export function createDeviceServices(): Services {
   const fileStore = createFileStore(fileAccessModule);
   return {

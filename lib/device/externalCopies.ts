@@ -9,7 +9,7 @@ function listEntries(directory: Directory): (Directory | File)[] {
   return directory.exists ? directory.list() : [];
 }
 
-/** The iOS pickers leave their own copies there. The directory does not exist on Android. */
+/** Lists `tmp`, where the iOS pickers leave copies. Android has no such directory. */
 function listTemporaryEntries(): (Directory | File)[] {
   return listEntries(new Directory(Paths.document.parentDirectory, 'tmp'));
 }
@@ -30,7 +30,7 @@ function deleteEntries(entries: readonly (Directory | File)[]): void {
     try {
       entry.delete();
     } catch (error) {
-      // The system keeps entries of its own in these directories, and iOS refuses to delete some.
+      // The system also owns entries in these directories, and iOS denies deleting some.
       logError(consoleLogger, 'deleteExternalCopy', error);
     }
   }

@@ -37,7 +37,11 @@ function openWriter(fileAccess: FileAccessModule, file: File): FileWriter {
   };
 }
 
-function relocateFile(operation: 'copy' | 'move', source: File, destination: File): Promise<void> {
+function copyOrMoveFile(
+  operation: 'copy' | 'move',
+  source: File,
+  destination: File,
+): Promise<void> {
   return runWrite(() => {
     destination.parentDirectory.create({ intermediates: true, idempotent: true });
     return source[operation](destination, { overwrite: true });
@@ -52,25 +56,25 @@ export function createFileStore(fileAccess: FileAccessModule): FileStore {
     [rootUri, ...path.split('/').map(encodeURIComponent)].join('/');
   const getFile = (path: string): File => new File(getUri(path));
 
-  const directoryExists = (path: string): boolean => new Directory(getUri(path)).exists;
+  const isDirectory = (path: string): boolean => new Directory(getUri(path)).exists;
 
   // `Directory` lists, measures and deletes on the JavaScript thread, which a large library would
   // block for seconds. Only the legacy functions do that work on another thread.
   return {
     getUri,
-    exists: async (path) => getFile(path).exists || directoryExists(path),
+    exists: async (path) => getFile(path).exists || isDirectory(path),
     async getByteCount(path) {
       const info = await getInfoAsync(getUri(path));
       return info.exists ? info.size : 0;
     },
     getModificationTime: async (path) => getFile(path).lastModified ?? 0,
     getAvailableByteCount: () => fileAccess.getAvailableByteCount(),
-    list: async (path) => (directoryExists(path) ? readDirectoryAsync(getUri(path)) : []),
+    list: async (path) => (isDirectory(path) ? readDirectoryAsync(getUri(path)) : []),
     createDirectory: (path) =>
       runWrite(() => new Directory(getUri(path)).create({ intermediates: true, idempotent: true })),
     readBytes: async (path) => getFile(path).bytes(),
     readBase64: async (path) => getFile(path).base64(),
-    // On Android, `File.write` does not notice that a full disk took only a part of the bytes.
+    // On Android, `File.write` does not report a partial write to a full disk.
     async writeBytes(path, bytes) {
       const writer = await runWrite(() => openWriter(fileAccess, getFile(path)));
       await writer.write(bytes).finally(writer.close);
@@ -78,16 +82,16 @@ export function createFileStore(fileAccess: FileAccessModule): FileStore {
     openReader: async (path) => openReader(getFile(path)),
     openWriter: (path) => runWrite(() => openWriter(fileAccess, getFile(path))),
     copy: (sourcePath, destinationPath) =>
-      relocateFile('copy', getFile(sourcePath), getFile(destinationPath)),
+      copyOrMoveFile('copy', getFile(sourcePath), getFile(destinationPath)),
     move: (sourcePath, destinationPath) =>
-      relocateFile('move', getFile(sourcePath), getFile(destinationPath)),
+      copyOrMoveFile('move', getFile(sourcePath), getFile(destinationPath)),
     openIncoming: async (uri) => openReader(new File(uri)),
     async deleteIncoming(uri) {
       const file = new File(uri);
       if (file.exists) file.delete();
     },
     moveIn: async (uri, destinationPath) =>
-      relocateFile('move', new File(uri), getFile(destinationPath)),
+      copyOrMoveFile('move', new File(uri), getFile(destinationPath)),
     delete: (path) => deleteAsync(getUri(path), { idempotent: true }),
     clearExternalCopies,
   };

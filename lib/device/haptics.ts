@@ -9,7 +9,7 @@ import {
 import type { HapticFeedback, Haptics } from '@/lib/services/haptics';
 import { consoleLogger, logError } from '@/lib/services/logger';
 
-const PLAYERS: Record<HapticFeedback, () => Promise<void>> = {
+const FEEDBACK_FUNCTIONS: Record<HapticFeedback, () => Promise<void>> = {
   selection: () => selectionAsync(),
   drag: () => impactAsync(ImpactFeedbackStyle.Medium),
   success: () => notificationAsync(NotificationFeedbackType.Success),
@@ -19,5 +19,7 @@ const PLAYERS: Record<HapticFeedback, () => Promise<void>> = {
 export const haptics: Haptics = {
   // A device without a vibrator must not fail the action that the feedback accompanies.
   play: (feedback) =>
-    void PLAYERS[feedback]().catch((error) => logError(consoleLogger, 'playHaptics', error)),
+    void FEEDBACK_FUNCTIONS[feedback]().catch((error) =>
+      logError(consoleLogger, 'playHaptics', error),
+    ),
 };

@@ -36,8 +36,11 @@ async function manipulateImage(
   }
 }
 
-/** On Android, the manipulator resolves with a truncated file when the disk fills up. */
-function assertFileComplete(uri: string): void {
+/**
+ * Deletes `uri` and throws if the disk is full. On Android, the manipulator then resolves with a
+ * truncated file.
+ */
+function discardIfTruncated(uri: string): void {
   try {
     assertStorageAvailable();
   } catch (error) {
@@ -54,15 +57,15 @@ async function transformBitmap(
 ): Promise<string> {
   const { sampleSize, crop, scaledSize } = planTransform(sourceSize, transform);
   const image = await decodeImage(sampleSize);
-  const steps = {
+  const geometry = {
     crop: scaleCrop(crop, sourceSize, image),
     size: scaledSize,
     rotation: transform.rotation,
   };
   const outputUri = await runWrite(() =>
-    manipulateImage(image, steps, getSaveOptions(transform)),
+    manipulateImage(image, geometry, getSaveOptions(transform)),
   ).finally(() => image.release());
-  assertFileComplete(outputUri);
+  discardIfTruncated(outputUri);
   return outputUri;
 }
 
@@ -109,11 +112,11 @@ export function createImageProcessor(
 
   async function transformImage(uri: string, transform: ImageTransform): Promise<string> {
     const sourceSize = await imageFilter.getImageSize(uri);
-    const transformSource = (step: ImageTransform): Promise<string> =>
+    const transformSource = (sourceTransform: ImageTransform): Promise<string> =>
       transformBitmap(
         sourceSize,
-        (sampleSize) => imageFilter.decodeImage(uri, sampleSize, step.isGrayscale),
-        step,
+        (sampleSize) => imageFilter.decodeImage(uri, sampleSize, sourceTransform.isGrayscale),
+        sourceTransform,
       );
     if (!needsWarp(transform)) return transformSource(transform);
 

@@ -1,4 +1,4 @@
-/** Returns null for `und`, the BCP 47 tag of an undetermined language, and for no tag. */
+/** Returns null if `tag` is missing or is `und`, BCP 47's undetermined language. */
 export function parseLanguageTag(tag: string | undefined): string | null {
   return !tag || tag === 'und' || tag.startsWith('und-') ? null : tag;
 }

@@ -52,14 +52,14 @@ export const notificationPermission: Permission = {
   openSettings: () => Linking.openSettings(),
 };
 
-/** Skips a request without `data.time`, such as the summary that Android adds to a group. */
+/** Returns no entry if `content.data.time` is missing, as in Android's summary of a group. */
 function parseRequest({ identifier, content }: NotificationRequest): LocalNotification[] {
   const time = content.data?.time;
   if (typeof time !== 'number') return [];
   return [{ id: identifier, title: content.title ?? '', body: content.body ?? '', time }];
 }
 
-/** Call it once, at start-up. */
+/** Registers global listeners, so it must be called once, at launch. */
 export function createNotifier(): Notifier {
   const taps = createBufferedEmitter<string>();
 

@@ -14,15 +14,15 @@ import type { FilePicker, PhotoPicker } from '@/lib/services/pickers';
 import importedMimeTypes from './importedMimeTypes.json';
 import { runWrite } from './storageSpace';
 
-// Providers label a file with an unknown extension as an octet stream, which both lists therefore
-// have. Mail apps have several names for a Wallet pass. The content decides what a file is.
+// This list and `importedMimeTypes` include the octet stream, which providers report for an unknown
+// extension. The importer identifies a file by its content.
 const ARCHIVE_TYPES = [
   'application/zip',
   'application/x-zip-compressed',
   'application/octet-stream',
 ];
 
-// At any lower quality, the picker decodes the whole image to encode it again.
+// At any lower quality, the picker decodes and re-encodes the full image.
 const PHOTO_OPTIONS: ImagePickerOptions = { mediaTypes: 'images', quality: 1 };
 
 /** Presents the system's document picker. Each platform copies the picked files in its own way. */

@@ -10,7 +10,7 @@ import { createVisionEngine } from './cornerEngines';
 import { createImageProcessor } from './imageProcessor';
 import { appSwitcherCover } from './ios/appSwitcherCover';
 import { datePicker } from './ios/datePicker';
-import { documentPicker } from './ios/documentPicker';
+import { pickFiles } from './ios/documentPicker';
 import { createScreenBrightness } from './ios/screenBrightness';
 import { createShareSheet } from './ios/shareSheet';
 import { createTextRecognizer } from './ios/textRecognizer';
@@ -23,7 +23,7 @@ export function createPlatformServices(): PlatformServices {
     appSwitcherCover,
     cornerDetector: createCornerDetector(createVisionEngine(cornerDetectorModule), systemClock),
     datePicker,
-    filePicker: createFilePicker(documentPicker),
+    filePicker: createFilePicker(pickFiles),
     imageProcessor: createImageProcessor(
       imageFilterModule,
       cornerDetectorModule,

@@ -8,7 +8,7 @@ import { createBufferedEmitter } from '@/lib/services/bufferedEmitter';
 import type { IncomingFile } from '@/lib/services/fileStore';
 import type { ShareReceiver } from '@/lib/services/sharing';
 
-/** Uses the library's native module, since its hook listens only while a component is mounted. */
+/** Uses `ShareIntentModule` directly, since the library's hook listens only while a component is mounted. */
 export function createShareReceiver(appLifecycle: AppLifecycle): ShareReceiver {
   const nativeModule = ShareIntentModule;
   if (!nativeModule) throw new Error('ExpoShareIntentModule is not linked');
@@ -22,7 +22,7 @@ export function createShareReceiver(appLifecycle: AppLifecycle): ShareReceiver {
     shares.emit(files.map(({ path, fileName }) => ({ uri: path, name: fileName })));
   });
 
-  // Each request emits `onChange` if a share is waiting.
+  // Each request emits `onChange` if a share is pending.
   if (Platform.OS === 'ios') {
     const requestShare = (url: string | null): void => {
       if (url && isShareUrl(url)) nativeModule.getShareIntent(url);

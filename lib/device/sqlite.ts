@@ -52,7 +52,10 @@ function createConnection(databaseName: string): Connection {
   };
 }
 
-/** `deleteDatabaseAsync` would leave the log, and rejects if the database is missing. */
+/**
+ * Closes `connection` and deletes its files. `deleteDatabaseAsync` would leave the write-ahead log,
+ * and rejects if the database is missing.
+ */
 async function deleteDatabase(connection: Connection): Promise<void> {
   for (const file of await connection.close()) file.delete();
 }

@@ -13,7 +13,7 @@ export function assertStorageAvailable(): void {
 
 /**
  * Runs `write`, and rejects with `StorageFullError` if it fails on a full disk. The native error
- * can name another cause: on iOS, a file that could not be created is reported as missing.
+ * can report another cause: on iOS, a file that could not be created is reported as missing.
  */
 export async function runWrite<Result>(write: () => Result | Promise<Result>): Promise<Result> {
   try {
@@ -38,7 +38,7 @@ export async function createTemporaryFile(file: File, write: () => Promise<void>
 export async function writeTemporaryFile(file: File, bytes: Uint8Array): Promise<string> {
   await createTemporaryFile(file, async () => {
     file.write(bytes);
-    // On Android, `write` does not notice that a full disk took only a part of the bytes.
+    // On Android, `write` does not report a partial write to a full disk.
     if (file.size !== bytes.length) throw new StorageFullError(bytes.length, file.size);
   });
   return file.uri;

@@ -3,7 +3,7 @@ import { getBoundingBox, getImageCorners } from '@/lib/foundation/math/quadrilat
 import type { Rectangle, Size } from '@/lib/services/geometry';
 import type { ImageTransform } from '@/lib/services/imageProcessor';
 
-// A 24-megapixel photo decodes whole, into 100 MB. A 48-megapixel photo decodes at half its width.
+// A 24-megapixel photo decodes at full size, into 100 MB. A 48-megapixel photo decodes at half its width.
 const MAX_DECODED_PIXEL_COUNT = 25e6;
 
 /** An `ImageTransform` reordered so that the rotation comes last, on the smallest bitmap. */
@@ -35,7 +35,7 @@ export function planTransform(source: Size, transform: ImageTransform): Transfor
   return { sampleSize: getSampleSize(source, crop, scaledSize), crop, scaledSize };
 }
 
-/** Returns `crop` in whole pixels of the `decoded` bitmap: inside it, and at least one pixel large. */
+/** Returns `crop` in integer pixels of the `decoded` bitmap: inside it, and at least 1 by 1. */
 export function scaleCrop(crop: Rectangle, source: Size, decoded: Size): Rectangle {
   const scaleX = decoded.width / source.width;
   const scaleY = decoded.height / source.height;

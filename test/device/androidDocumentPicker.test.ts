@@ -20,7 +20,7 @@ async function pickFile(copyContent) {
   return file;
 }
 
-async function copyPartly() {
+async function failAfterPartialCopy() {
   writeContainerFile('Caches/copy');
   throw new Error('write failed');
 }
@@ -31,7 +31,7 @@ it('does not let the library copy on the main thread', async () => {
   expect(getDocumentAsync).toHaveBeenLastCalledWith({ copyToCacheDirectory: false });
 });
 
-it('names a file in the cache, and not the user’s own', async () => {
+it('returns a URI in the cache instead of the content URI', async () => {
   const file = await pickFile(jest.fn());
 
   expect(file).toMatchObject({ uri: expect.stringMatching(/Caches\/copy$/), name: 'Lease.pdf' });
@@ -56,15 +56,15 @@ it('copies the picked file to its URI on request', async () => {
 });
 
 it('leaves no partial copy', async () => {
-  const file = await pickFile(copyPartly);
+  const file = await pickFile(failAfterPartialCopy);
 
   await expect(file.deferredCopy.write()).rejects.toThrow('write failed');
 
   expect(hasContainerFile('Caches/copy')).toBe(false);
 });
 
-it('reports a copy that fails on a full disk as such', async () => {
-  const file = await pickFile(copyPartly);
+it('rejects with StorageFullError if the copy fails on a full disk', async () => {
+  const file = await pickFile(failAfterPartialCopy);
   device.availableByteCount = 0;
 
   await expect(file.deferredCopy.write()).rejects.toThrow(StorageFullError);

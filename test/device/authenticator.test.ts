@@ -34,16 +34,28 @@ it.each([
   expect(await authenticator.authenticate('Unlock')).toBe(expectedResult);
 });
 
-it('holds the prompt until the app is in the foreground', async () => {
-  getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.SECRET);
-  authenticateAsync.mockResolvedValue({ success: true });
-  AppState.currentState = 'background';
-  const result = authenticator.authenticate('Unlock');
-  await waitUntil(() => AppState.addEventListener.mock.calls.length > 0);
-  const [[, onChange]] = AppState.addEventListener.mock.calls;
-  expect(authenticateAsync).not.toHaveBeenCalled();
+describe('in the background', () => {
+  async function startAuthentication() {
+    getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.SECRET);
+    authenticateAsync.mockResolvedValue({ success: true });
+    AppState.currentState = 'background';
+    const result = authenticator.authenticate('Unlock');
+    await waitUntil(() => AppState.addEventListener.mock.calls.length > 0);
+    const [[, emitAppState]] = AppState.addEventListener.mock.calls;
+    return { result, emitAppState };
+  }
 
-  onChange('active');
+  it('does not show the prompt', async () => {
+    await startAuthentication();
 
-  expect(await result).toBe('success');
+    expect(authenticateAsync).not.toHaveBeenCalled();
+  });
+
+  it('authenticates once the app is active', async () => {
+    const { result, emitAppState } = await startAuthentication();
+
+    emitAppState('active');
+
+    expect(await result).toBe('success');
+  });
 });

@@ -15,7 +15,7 @@ function detectCodes(result) {
 }
 
 it.each([
-  ['whole, as on iOS', 'A\0B'],
+  ['complete, as on iOS', 'A\0B'],
   ['truncated, as on Android', 'A'],
 ])('keeps a payload with NUL intact when its text is %s', async (_description, text) => {
   const codes = await detectCodes({
@@ -55,7 +55,7 @@ it('takes the printed digits of a UPC-E symbol from its extra fields', async () 
   expect(code.value).toBe('01234565');
 });
 
-it.each([
+describe.each([
   ['QR Code', 'QR_CODE', 'qr'],
   ['Aztec Code', 'AZTEC_CODE', 'aztec'],
   ['Data Matrix', 'DATA_MATRIX', 'datamatrix'],
@@ -68,9 +68,10 @@ it.each([
   ['Code 93', 'CODE_93', 'code93'],
   ['ITF-14', 'ITF_14', 'itf'],
   ['Codabar', 'CODABAR', 'codabar'],
-])('maps %s on iOS and %s on Android to %s', async (iosName, androidName, format) => {
-  expect(await detectCodes({ format: iosName })).toMatchObject([{ format }]);
-  expect(await detectCodes({ format: androidName })).toMatchObject([{ format }]);
+])('the format %s', (iosName, androidName, format) => {
+  it.each([iosName, androidName])(`is parsed from %s as ${format}`, async (name) => {
+    expect(await detectCodes({ format: name })).toMatchObject([{ format }]);
+  });
 });
 
 it('drops a format that the app cannot redraw', async () => {

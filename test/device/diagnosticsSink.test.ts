@@ -26,7 +26,7 @@ it('posts the event as JSON', async () => {
   );
 });
 
-it('rejects when the server refuses the event', async () => {
+it('rejects when the server returns an error status', async () => {
   mockFetch({ ok: false, status: 503 });
 
   await expect(createDiagnosticsSink(DIAGNOSTICS_URL).send(EVENT)).rejects.toThrow('503');

@@ -10,16 +10,18 @@ jest.mock('expo-image', () => ({ Image: { clearMemoryCache: async () => true } }
 
 setUpContainer();
 
-it.each(['Ticket [2] | 50% #1?.pdf', 'Café 🎫.pdf'])('stores a file named %s', async (name) => {
-  const fileStore = createFileStore(fakeFileAccess);
+let fileStore;
+beforeEach(() => {
+  fileStore = createFileStore(fakeFileAccess);
+});
 
+it.each(['Ticket [2] | 50% #1?.pdf', 'Café 🎫.pdf'])('stores a file named %s', async (name) => {
   await fileStore.writeBytes(`exports/${name}`, Uint8Array.of(1));
 
   expect(await fileStore.list('exports')).toEqual([name]);
 });
 
 it('replaces a longer file completely', async () => {
-  const fileStore = createFileStore(fakeFileAccess);
   await fileStore.writeBytes('file', Uint8Array.of(1, 2, 3));
 
   await fileStore.writeBytes('file', Uint8Array.of(4));
@@ -28,14 +30,12 @@ it('replaces a longer file completely', async () => {
 });
 
 it('reads a file as base64', async () => {
-  const fileStore = createFileStore(fakeFileAccess);
   await fileStore.writeBytes('file', Uint8Array.of(255, 216, 255, 224));
 
   expect(await fileStore.readBase64('file')).toBe('/9j/4A==');
 });
 
 it('reads from an offset up to the end of the file', async () => {
-  const fileStore = createFileStore(fakeFileAccess);
   await fileStore.writeBytes('file', Uint8Array.of(1, 2, 3));
   const reader = await fileStore.openReader('file');
 
@@ -45,7 +45,6 @@ it('reads from an offset up to the end of the file', async () => {
 });
 
 it('writes after the bytes that native code has copied', async () => {
-  const fileStore = createFileStore(fakeFileAccess);
   await fileStore.writeBytes('source', Uint8Array.of(1, 2, 3, 4));
   const reader = await fileStore.openReader('source');
   const writer = await fileStore.openWriter('destination');
@@ -60,7 +59,7 @@ it('writes after the bytes that native code has copied', async () => {
 it('moves an incoming file into a directory that does not exist yet', async () => {
   const uri = writeContainerFile('Caches/picked.pdf');
 
-  await createFileStore(fakeFileAccess).moveIn(uri, 'sources/a.pdf');
+  await fileStore.moveIn(uri, 'sources/a.pdf');
 
   expect(hasContainerFile('Documents/library/sources/a.pdf')).toBe(true);
   expect(hasContainerFile('Caches/picked.pdf')).toBe(false);
@@ -69,38 +68,35 @@ it('moves an incoming file into a directory that does not exist yet', async () =
 it('copies over an existing file', async () => {
   writeContainerFile('Documents/library/source', 'new content');
   writeContainerFile('Documents/library/destination', 'old');
-  const fileStore = createFileStore(fakeFileAccess);
 
   await fileStore.copy('source', 'destination');
 
   expect(await fileStore.getByteCount('destination')).toBe('new content'.length);
 });
 
-it('measures the root without the database beside it', async () => {
+it('excludes the database from the byte count of the root', async () => {
   writeContainerFile('Documents/library/sources/a', '12345');
   writeContainerFile('Documents/SQLite/library.db');
 
-  expect(await createFileStore(fakeFileAccess).getByteCount('')).toBe(5);
+  expect(await fileStore.getByteCount('')).toBe(5);
 });
 
 it('lists no entries for a missing directory', async () => {
-  expect(await createFileStore(fakeFileAccess).list('missing')).toEqual([]);
+  expect(await fileStore.list('missing')).toEqual([]);
 });
 
 it('deletes a missing path without an error', async () => {
-  await expect(createFileStore(fakeFileAccess).delete('missing')).resolves.toBeUndefined();
+  await expect(fileStore.delete('missing')).resolves.toBeUndefined();
 });
 
 it('reports a write that fails on a full disk as storage full', async () => {
   device.availableByteCount = 0;
 
-  await expect(
-    createFileStore(fakeFileAccess).writeBytes('file', Uint8Array.of(1)),
-  ).rejects.toThrow(StorageFullError);
+  await expect(fileStore.writeBytes('file', Uint8Array.of(1))).rejects.toThrow(StorageFullError);
 });
 
 it('keeps the original error when the disk has space', async () => {
-  await expect(createFileStore(fakeFileAccess).move('missing', 'file')).rejects.toThrow('ENOENT');
+  await expect(fileStore.move('missing', 'file')).rejects.toThrow('ENOENT');
 });
 
 it.each([
@@ -111,7 +107,7 @@ it.each([
 ])('clears the external copy %s', async (path) => {
   writeContainerFile(path);
 
-  await createFileStore(fakeFileAccess).clearExternalCopies();
+  await fileStore.clearExternalCopies();
 
   expect(hasContainerFile(path)).toBe(false);
 });
@@ -124,7 +120,7 @@ it.each([
 ])('keeps %s when it clears external copies', async (path) => {
   writeContainerFile(path);
 
-  await createFileStore(fakeFileAccess).clearExternalCopies();
+  await fileStore.clearExternalCopies();
 
   expect(hasContainerFile(path)).toBe(true);
 });

@@ -31,40 +31,40 @@ const TRANSFORM = {
 
 setUpContainer();
 
-function createSubject({ saveError } = {}) {
+function createRecordingProcessor({ saveError } = {}) {
   const steps = [];
   const allocations = { count: 0, peakCount: 0 };
-  const allocate = (members) => {
+  const createNativeObject = (members) => {
     allocations.count += 1;
     allocations.peakCount = Math.max(allocations.peakCount, allocations.count);
     return { ...members, release: () => (allocations.count -= 1) };
   };
-  const recordStep = (name) => (argument) => steps.push([name, argument]);
+  const createStepRecorder = (name) => (argument) => steps.push([name, argument]);
   const saveAsync = async (options) => {
     if (saveError) throw saveError;
     steps.push(['save', options]);
     return { uri: writeContainerFile('Caches/output.jpg') };
   };
   ImageManipulator.manipulate.mockImplementation(() =>
-    allocate({
-      crop: recordStep('crop'),
-      resize: recordStep('resize'),
-      rotate: recordStep('rotate'),
-      renderAsync: async () => allocate({ saveAsync }),
+    createNativeObject({
+      crop: createStepRecorder('crop'),
+      resize: createStepRecorder('resize'),
+      rotate: createStepRecorder('rotate'),
+      renderAsync: async () => createNativeObject({ saveAsync }),
     }),
   );
   const tiffModule = {
     getTiffPageHeader: async () => ({ width: 10_000, height: 14_000 }),
     async decodeTiffPage(_uri, pageIndex, sampleSize) {
       steps.push(['decode', { pageIndex, sampleSize }]);
-      return allocate({ width: 10_000 / sampleSize, height: 14_000 / sampleSize });
+      return createNativeObject({ width: 10_000 / sampleSize, height: 14_000 / sampleSize });
     },
   };
   const imageFilter = {
     getImageSize: async () => ({ width: 4000, height: 3000 }),
     async decodeImage(_uri, sampleSize, isGrayscale) {
       steps.push(['decode', { sampleSize, isGrayscale }]);
-      return allocate({ width: 4000 / sampleSize, height: 3000 / sampleSize });
+      return createNativeObject({ width: 4000 / sampleSize, height: 3000 / sampleSize });
     },
   };
   const imageProcessor = createImageProcessor(imageFilter, {}, tiffModule);
@@ -72,7 +72,7 @@ function createSubject({ saveError } = {}) {
 }
 
 it('crops and scales the subsampled bitmap, and rotates it last', async () => {
-  const { imageProcessor, steps } = createSubject();
+  const { imageProcessor, steps } = createRecordingProcessor();
 
   await imageProcessor.transformImage('file:///photo.heic', TRANSFORM);
 
@@ -86,7 +86,9 @@ it('crops and scales the subsampled bitmap, and rotates it last', async () => {
 });
 
 it('releases every bitmap when saving fails', async () => {
-  const { imageProcessor, allocations } = createSubject({ saveError: new Error('Encoder failed') });
+  const { imageProcessor, allocations } = createRecordingProcessor({
+    saveError: new Error('Encoder failed'),
+  });
 
   await expect(imageProcessor.transformImage('file:///a', TRANSFORM)).rejects.toThrow(
     'Encoder failed',
@@ -96,7 +98,7 @@ it('releases every bitmap when saving fails', async () => {
 });
 
 it('holds the three native objects of one image at a time', async () => {
-  const { imageProcessor, allocations } = createSubject();
+  const { imageProcessor, allocations } = createRecordingProcessor();
 
   await Promise.all(
     ['a', 'b', 'c'].map((name) => imageProcessor.transformImage(`file:///${name}`, TRANSFORM)),
@@ -106,7 +108,7 @@ it('holds the three native objects of one image at a time', async () => {
 });
 
 it('decodes a large TIFF page subsampled, and saves it as a JPEG', async () => {
-  const { imageProcessor, steps } = createSubject();
+  const { imageProcessor, steps } = createRecordingProcessor();
   const outputSize = { width: 2500, height: 3500 };
 
   await imageProcessor.tiffDecoder.renderPage('file:///scan.tif', 1, outputSize, 0.9);
@@ -120,7 +122,7 @@ it('decodes a large TIFF page subsampled, and saves it as a JPEG', async () => {
 });
 
 it('does not decode a TIFF page while it holds another image', async () => {
-  const { imageProcessor, allocations } = createSubject();
+  const { imageProcessor, allocations } = createRecordingProcessor();
 
   await Promise.all([
     imageProcessor.transformImage('file:///a', TRANSFORM),
@@ -131,7 +133,7 @@ it('does not decode a TIFF page while it holds another image', async () => {
 });
 
 it('discards an output that a full disk may have truncated', async () => {
-  const { imageProcessor } = createSubject();
+  const { imageProcessor } = createRecordingProcessor();
   device.availableByteCount = 0;
 
   await expect(imageProcessor.transformImage('file:///a', TRANSFORM)).rejects.toThrow(
@@ -143,7 +145,7 @@ it('discards an output that a full disk may have truncated', async () => {
 
 describe('a filtered page', () => {
   const filterPage = () =>
-    createSubject().imageProcessor.transformImage('file:///photo.heic', {
+    createRecordingProcessor().imageProcessor.transformImage('file:///photo.heic', {
       ...TRANSFORM,
       filter: 'clean',
     });
@@ -156,7 +158,7 @@ describe('a filtered page', () => {
     expect([...(await new File(uri).bytes())]).toEqual([1, 2, 3]);
   });
 
-  it('leaves no input image behind if drawing fails', async () => {
+  it('deletes the input image if drawing fails', async () => {
     runOnRuntimeAsync.mockRejectedValue(new Error('Skia could not create the surface'));
 
     await expect(filterPage()).rejects.toThrow('surface');

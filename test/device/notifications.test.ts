@@ -34,16 +34,16 @@ describe('the permission', () => {
   it.each([
     ['granted', { status: 'granted', granted: true, canAskAgain: true }, 'granted'],
     [
-      'not asked on iOS',
+      'not requested on iOS',
       { status: 'undetermined', granted: false, canAskAgain: true },
       'undetermined',
     ],
     [
-      'not asked on Android 13',
+      'not requested on Android 13',
       { status: 'denied', granted: false, canAskAgain: true },
       'undetermined',
     ],
-    ['refused', { status: 'denied', granted: false, canAskAgain: false }, 'denied'],
+    ['denied', { status: 'denied', granted: false, canAskAgain: false }, 'denied'],
     ['granted but disabled', { status: 'denied', granted: true, canAskAgain: true }, 'denied'],
   ])('reports one that is %s', async (_state, response, expectedStatus) => {
     library.getPermissionsAsync.mockResolvedValue(response);
@@ -92,7 +92,7 @@ describe('the notifier', () => {
     expect(library.dismissNotificationAsync).toHaveBeenCalledWith('document-1');
   });
 
-  it('keeps the tap that launched the app for the first subscriber', () => {
+  it('buffers the tap that launched the app for the first subscriber', () => {
     library.getLastNotificationResponse.mockReturnValue(RESPONSE);
     const listener = jest.fn();
 

@@ -27,6 +27,6 @@ it.each([
   'https://two words',
   'https://example.com\nSecond line',
   'example.com',
-])('refuses %j', (value) => {
+])('returns null for %j', (value) => {
   expect(parseWebUrl(value)).toBeNull();
 });

@@ -3,7 +3,7 @@ import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picke
 import scannerPlugin from 'react-native-document-scanner-plugin';
 
 import { documentScanner } from '@/lib/device/camera';
-import { documentPicker } from '@/lib/device/ios/documentPicker';
+import { pickFiles } from '@/lib/device/ios/documentPicker';
 import { createFilePicker, photoPicker } from '@/lib/device/pickers';
 
 import { hasContainerFile, setUpContainer, writeContainerFile } from './support/deviceContainer';
@@ -17,7 +17,7 @@ jest.mock('expo-image-picker', () => ({
 }));
 jest.mock('react-native-document-scanner-plugin', () => ({ scanDocument: jest.fn() }));
 
-const filePicker = createFilePicker(documentPicker);
+const filePicker = createFilePicker(pickFiles);
 
 setUpContainer();
 
@@ -27,7 +27,7 @@ it('returns no files when the document picker is cancelled', async () => {
   expect(await filePicker.pickDocuments()).toEqual([]);
 });
 
-it('names a picked document as the user knows it', async () => {
+it('uses the display name of a picked document', async () => {
   getDocumentAsync.mockResolvedValue({
     assets: [{ uri: 'file:///cache/1.pdf', name: 'Lease.pdf', size: 0 }],
   });
@@ -37,7 +37,7 @@ it('names a picked document as the user knows it', async () => {
   ]);
 });
 
-it('deletes the system’s own copy of a picked document', async () => {
+it('deletes the inbox copy of a picked document', async () => {
   writeContainerFile('tmp/app.wristfolio-Inbox/Lease.pdf');
   getDocumentAsync.mockResolvedValue({ assets: [] });
 
@@ -46,7 +46,7 @@ it('deletes the system’s own copy of a picked document', async () => {
   expect(hasContainerFile('tmp/app.wristfolio-Inbox/Lease.pdf')).toBe(false);
 });
 
-it('asks for photos in the order of selection, without re-encoding', async () => {
+it('requests photos in the order of selection, without re-encoding', async () => {
   launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
   await photoPicker.pickPhotos();
@@ -56,7 +56,7 @@ it('asks for photos in the order of selection, without re-encoding', async () =>
   );
 });
 
-it('names a photo after its URI when the library gives no name', async () => {
+it('names a photo after its URI when the library returns no fileName', async () => {
   launchImageLibraryAsync.mockResolvedValue({
     assets: [{ uri: 'file:///cache/1.heic', fileName: null }],
   });

@@ -7,7 +7,7 @@ jest.mock('expo-brightness', () => ({
   setBrightnessAsync: jest.fn(),
 }));
 
-function createSubject() {
+function createBrightnessWithDisplay() {
   const display = { level: 0.3 };
   getBrightnessAsync.mockImplementation(async () => display.level);
   setBrightnessAsync.mockImplementation(async (level) => (display.level = level));
@@ -15,7 +15,7 @@ function createSubject() {
 }
 
 it('sets the maximum level', async () => {
-  const { screenBrightness, display } = createSubject();
+  const { screenBrightness, display } = createBrightnessWithDisplay();
 
   await screenBrightness.maximize();
 
@@ -23,7 +23,7 @@ it('sets the maximum level', async () => {
 });
 
 it('restores the level from before the first of two calls to maximize', async () => {
-  const { screenBrightness, display } = createSubject();
+  const { screenBrightness, display } = createBrightnessWithDisplay();
   await screenBrightness.maximize();
   await screenBrightness.maximize();
 
@@ -33,7 +33,7 @@ it('restores the level from before the first of two calls to maximize', async ()
 });
 
 it('restores the level when maximize is still running', async () => {
-  const { screenBrightness, display } = createSubject();
+  const { screenBrightness, display } = createBrightnessWithDisplay();
 
   await Promise.all([screenBrightness.maximize(), screenBrightness.restore()]);
 

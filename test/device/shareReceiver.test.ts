@@ -21,7 +21,7 @@ const IOS_SHARE = JSON.stringify({
   files: [{ path: 'file:///group/1', fileName: 'Ticket #1.pdf', mimeType: 'application/pdf' }],
 });
 
-function createSubject({ platform = 'ios', launchUrl = null } = {}) {
+function startShareReceiver({ platform = 'ios', launchUrl = null } = {}) {
   jest.clearAllMocks();
   jest.replaceProperty(Platform, 'OS', platform);
   getLinkingURL.mockReturnValue(launchUrl);
@@ -37,8 +37,8 @@ function collectShares(shareReceiver) {
   return shares;
 }
 
-it('keeps a share that arrives after the last listener has left', () => {
-  const { shareReceiver, receiveShare } = createSubject();
+it('buffers a share that arrives after the last listener has unsubscribed', () => {
+  const { shareReceiver, receiveShare } = startShareReceiver();
   const unsubscribe = shareReceiver.subscribe(() => undefined);
   unsubscribe();
 
@@ -49,8 +49,8 @@ it('keeps a share that arrives after the last listener has left', () => {
   ]);
 });
 
-it('delivers a kept share once', () => {
-  const { shareReceiver, receiveShare } = createSubject();
+it('delivers a buffered share once', () => {
+  const { shareReceiver, receiveShare } = startShareReceiver();
   receiveShare(IOS_SHARE);
 
   collectShares(shareReceiver);
@@ -59,13 +59,13 @@ it('delivers a kept share once', () => {
 });
 
 it("clears the share extension's list of files", () => {
-  createSubject().receiveShare(IOS_SHARE);
+  startShareReceiver().receiveShare(IOS_SHARE);
 
   expect(ShareIntentModule.clearShareIntent).toHaveBeenCalledWith('wristfolioShareKey');
 });
 
 it('delivers the cached copies of an Android share in order', () => {
-  const { shareReceiver, receiveShare } = createSubject({ platform: 'android' });
+  const { shareReceiver, receiveShare } = startShareReceiver({ platform: 'android' });
   const file = {
     contentUri: 'content://provider/1',
     fileName: 'a.pdf',
@@ -86,7 +86,7 @@ it('delivers the cached copies of an Android share in order', () => {
 });
 
 it('ignores a share without files', () => {
-  const { shareReceiver, receiveShare } = createSubject({ platform: 'android' });
+  const { shareReceiver, receiveShare } = startShareReceiver({ platform: 'android' });
 
   receiveShare({ text: 'hello' });
 
@@ -94,13 +94,13 @@ it('ignores a share without files', () => {
 });
 
 it('requests the share that launched the iOS app', () => {
-  createSubject({ launchUrl: SHARE_URL });
+  startShareReceiver({ launchUrl: SHARE_URL });
 
   expect(ShareIntentModule.getShareIntent.mock.calls).toEqual([[SHARE_URL]]);
 });
 
 it('passes only a well-formed share URL to the iOS module', () => {
-  createSubject();
+  startShareReceiver();
   const [[, onUrl]] = addEventListener.mock.calls;
 
   for (const url of ['wristfolio://settings', SHARE_URL.replace('#file', ''), SHARE_URL])
@@ -109,8 +109,8 @@ it('passes only a well-formed share URL to the iOS module', () => {
   expect(ShareIntentModule.getShareIntent.mock.calls).toEqual([[SHARE_URL]]);
 });
 
-it('requests a waiting Android share at launch and on each return', () => {
-  const { appLifecycle } = createSubject({ platform: 'android' });
+it('requests a pending Android share at launch and on each activation', () => {
+  const { appLifecycle } = startShareReceiver({ platform: 'android' });
 
   appLifecycle.emit('background');
   appLifecycle.emit('active');

@@ -35,7 +35,7 @@ describe('iOS', () => {
     expect(line.angle).toBeCloseTo(45);
   });
 
-  it('gives no language when it is undetermined', async () => {
+  it('returns no language when it is undetermined', async () => {
     expect((await recognizeLine({}, 'und')).language).toBeNull();
   });
 });
@@ -69,7 +69,7 @@ describe('Android', () => {
     expect(await recognizeLines([{ text: '12.99' }])).toMatchObject([{ text: '12.99' }]);
   });
 
-  it('gives 90 degrees for a line that reads downwards', async () => {
+  it('returns 90 degrees for a line that reads downwards', async () => {
     const cornerPoints = [
       { x: 50, y: 0 },
       { x: 50, y: 200 },

@@ -14,7 +14,7 @@ function createTransform(overrides) {
   };
 }
 
-it('exchanges the sides of the output size before a quarter turn', () => {
+it('exchanges the sides of the output size before a rotation of 90 degrees', () => {
   const transform = createTransform({ rotation: 90, outputSize: { width: 30, height: 40 } });
 
   expect(planTransform({ width: 400, height: 300 }, transform).scaledSize).toEqual({
@@ -52,7 +52,7 @@ it('keeps a rounded crop inside the decoded bitmap', () => {
   expect(crop).toEqual({ x: 1, y: 1, width: 49, height: 49 });
 });
 
-it('keeps a crop at least one pixel large', () => {
+it('keeps a crop at least 1 by 1', () => {
   const crop = scaleCrop(
     { x: 99, y: 99, width: 1, height: 1 },
     { width: 100, height: 100 },

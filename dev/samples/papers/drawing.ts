@@ -4,7 +4,7 @@ import { buffer } from 'node:stream/consumers';
 
 export type Pdf = PDFKit.PDFDocument;
 
-const INK = '#111827';
+const TEXT_COLOR = '#111827';
 export const GRAY = '#4B5563';
 
 export const FONTS = {
@@ -23,7 +23,7 @@ export async function createPdf(
   return buffer(pdf);
 }
 
-export function setFont(pdf: Pdf, font: string, fontSize: number, color = INK): Pdf {
+export function setFont(pdf: Pdf, font: string, fontSize: number, color = TEXT_COLOR): Pdf {
   return pdf.font(font).fontSize(fontSize).fillColor(color);
 }
 
@@ -42,7 +42,7 @@ export function drawFields(
   for (const [x, , value] of fields) setFont(pdf, FONTS.bold, 17).text(value, x, y + 14);
 }
 
-/** Draws a barcode, centered horizontally. */
+/** Draws `code` at `y`, `width` points wide and centered horizontally. */
 export async function drawCode(
   pdf: Pdf,
   code: RenderOptions,

@@ -72,7 +72,7 @@ async function drawPassengerPage(pdf: Pdf, givenName: string, seat: string): Pro
   drawCentered(setFont(pdf, FONTS.regular, 11, GRAY), formatSampleDate(FLIGHT_DAY_OFFSET), 452);
 }
 
-/** Draws a page for each passenger, and one whose QR code is an advert's link. */
+/** Adds to `pdf` a page for each of `PASSENGERS`, and one with an advertisement's QR code. */
 export async function drawBoardingPass(pdf: Pdf): Promise<void> {
   for (const { givenName, seat } of PASSENGERS) await drawPassengerPage(pdf, givenName, seat);
 

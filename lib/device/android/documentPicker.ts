@@ -8,7 +8,7 @@ import type { ContentModule } from '@/modules/file-access';
 import type { DocumentPicker } from '../pickers';
 import { createTemporaryFile } from '../storageSpace';
 
-/** `asset.uri` stays in this closure: moving or deleting it would delete the user's own file. */
+/** Does not expose `asset.uri`, because moving or deleting it would delete the user's original. */
 function deferCopy(contentModule: ContentModule, asset: DocumentPickerAsset): IncomingFile {
   const copy = new File(Paths.cache, randomUUID());
   return {

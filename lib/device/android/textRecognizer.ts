@@ -23,13 +23,13 @@ function getDeviceScript(): TextRecognitionScript {
   return SCRIPTS_BY_LANGUAGE[languageCode ?? ''] ?? TextRecognitionScript.LATIN;
 }
 
-/** ML Kit omits a line's frame in rare cases. Such a line keeps its text, at the origin. */
+/** If ML Kit omits `frame`, the line keeps its `text` and gets empty bounds at the origin. */
 function mapLine({ text, frame, cornerPoints, recognizedLanguages }: TextLine): RecognizedLine {
   const { left = 0, top = 0, width = 0, height = 0 } = frame ?? {};
   return {
     text,
     bounds: { x: left, y: top, width, height },
-    // The corners run clockwise from the top left of the text, however the text is turned.
+    // The corners run clockwise from the top left of the text, at any rotation.
     angle: cornerPoints && getLineAngle(cornerPoints[3], cornerPoints[2]),
     confidence: null,
     language: parseLanguageTag(recognizedLanguages[0]?.languageCode),

@@ -9,7 +9,7 @@ const MAX_BLUR_INTENSITY = 1;
 
 export const appSwitcherCover: AppSwitcherCover = {
   async setEnabled(isEnabled) {
-    // Each `enable` adds the library's observers once more.
+    // Each `enable` call registers the library's observers again.
     await disableAppSwitcherProtectionAsync();
     if (isEnabled) await enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY);
   },

@@ -14,7 +14,7 @@ export function setUpContainer() {
   afterEach(() => fs.rmSync(device.containerPath, { recursive: true }));
 }
 
-/** Returns the file's URI. */
+/** Writes `content` to `path`, which is relative to the container. Returns the file's URI. */
 export function writeContainerFile(path, content = 'content') {
   const absolutePath = nodePath.join(device.containerPath, path);
   fs.mkdirSync(nodePath.dirname(absolutePath), { recursive: true });

@@ -14,7 +14,7 @@ function parseUri(uri) {
   return fileURLToPath(uri);
 }
 
-const toUri = (path) => pathToFileURL(path).href.replace(/[[\]|^]/g, encodeURIComponent);
+const formatUri = (path) => pathToFileURL(path).href.replace(/[[\]|^]/g, encodeURIComponent);
 
 class Entry {
   constructor(...segments) {
@@ -23,7 +23,7 @@ class Entry {
     this.name = nodePath.basename(this.path);
   }
   get parentDirectory() {
-    return new Directory(toUri(nodePath.dirname(this.path)));
+    return new Directory(formatUri(nodePath.dirname(this.path)));
   }
   delete() {
     fs.rmSync(this.path, { recursive: true });
@@ -43,7 +43,7 @@ export class Directory extends Entry {
   }
   list() {
     return fs.readdirSync(this.path, { withFileTypes: true }).map((entry) => {
-      const uri = toUri(nodePath.join(this.path, entry.name));
+      const uri = formatUri(nodePath.join(this.path, entry.name));
       return entry.isDirectory() ? new Directory(uri) : new File(uri);
     });
   }
@@ -98,7 +98,7 @@ export class File extends Entry {
   }
 }
 
-const getContainerDirectory = (name) => new Directory(toUri(`${device.containerPath}/${name}`));
+const getContainerDirectory = (name) => new Directory(formatUri(`${device.containerPath}/${name}`));
 
 export const Paths = {
   basename: (uri) => uri.split('/').pop(),
