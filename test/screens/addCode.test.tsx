@@ -67,7 +67,7 @@ it('asks for a value before it saves', async () => {
   expect(await screen.findByText('Enter the number or text of the code.')).toBeOnTheScreen();
 });
 
-it('asks before a typed value is lost', async () => {
+it('asks before it discards a typed value', async () => {
   await openFromImport();
   await typeValue('4012');
 
@@ -98,7 +98,7 @@ describe('from the Codes tab', () => {
     expect(await screen.findByTestId('code-card')).toHaveTextContent(/LOCKER12/);
   });
 
-  it('refuses a code that the document has', async () => {
+  it('rejects a code that the document already has', async () => {
     const codes = [{ format: 'code128', value: 'LOCKER12' }];
     await renderDocument(services, { pages: [{ codes }] }, 'Codes');
     await pressControl('Add a code');

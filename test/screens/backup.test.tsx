@@ -23,7 +23,7 @@ async function startRestore(bytes) {
   await pressControl('Restore from backup');
 }
 
-it('hands the archive to the share sheet', async () => {
+it('passes the archive to the share sheet', async () => {
   await seedDocument(services);
   renderApp(services, '/backup');
   await screen.findByText('1 document');
@@ -71,10 +71,10 @@ describe('the last backup in Settings', () => {
 });
 
 it('says what a restore added', async () => {
-  const oldPhone = await createTestDependencies();
-  await seedDocument(oldPhone);
+  const sourceServices = await createTestDependencies();
+  await seedDocument(sourceServices);
 
-  await startRestore(await exportBytes(oldPhone));
+  await startRestore(await exportBytes(sourceServices));
 
   expect(await screen.findByText('1 document added.')).toBeOnTheScreen();
 });
@@ -93,7 +93,7 @@ it('offers only a restore when the library is empty', async () => {
   expect(screen.queryByRole('button', { name: 'Export backup' })).toBeNull();
 });
 
-it('says what an imported original still holds', async () => {
+it('says what an imported original still contains', async () => {
   renderApp(services, '/backup');
 
   expect(await screen.findByText(/pages you removed, the areas you cropped/)).toBeOnTheScreen();
@@ -111,17 +111,17 @@ it('names the page that an export skipped', async () => {
 });
 
 it('names the document that a restore skipped', async () => {
-  const oldPhone = await createTestDependencies();
-  await seedDocument(oldPhone);
-  await seedDocument(oldPhone, { title: 'Ticket' });
+  const sourceServices = await createTestDependencies();
+  await seedDocument(sourceServices);
+  await seedDocument(sourceServices, { title: 'Ticket' });
 
-  await startRestore(editEntry(await exportBytes(oldPhone), 'document.json', () => '{'));
+  await startRestore(editEntry(await exportBytes(sourceServices), 'document.json', () => '{'));
 
   await screen.findByText('Backup partly restored');
   expect(screen.getByText('Ticket')).toBeOnTheScreen();
 });
 
-it('does not claim a restore when every document was already there', async () => {
+it('does not claim a restore when every document is already in the library', async () => {
   await seedDocument(services);
 
   await startRestore(await exportBytes(services));
@@ -177,7 +177,7 @@ describe('Back during an export', () => {
     await screen.findByText('Stop the export?');
   });
 
-  it('goes on after Keep exporting', async () => {
+  it('continues after Keep exporting', async () => {
     await pressControl('Keep exporting');
     await act(async () => resumeExport());
 
@@ -192,7 +192,7 @@ describe('Back during an export', () => {
     expect(services.shareSheet.shareFile).not.toHaveBeenCalled();
   });
 
-  it('withdraws the question when the export finishes', async () => {
+  it('closes the confirmation when the export finishes', async () => {
     await act(async () => resumeExport());
 
     await screen.findByText('Backup created');

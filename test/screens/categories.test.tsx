@@ -28,7 +28,7 @@ it('adds the first category from the empty state', async () => {
   expect(await screen.findByRole('button', { name: 'Rename Travel' })).toBeOnTheScreen();
 });
 
-it('refuses a name that is already there and keeps what was typed', async () => {
+it('rejects a duplicate name and keeps the input', async () => {
   await createCategory(services, 'École');
   renderApp(services, '/categories');
   await pressControl('Add category');
@@ -83,7 +83,7 @@ describe('closing the name sheet', () => {
   });
 });
 
-it('says where the documents go before it deletes a category', async () => {
+it('says that a deleted category’s documents become uncategorized', async () => {
   const { id: categoryId } = await createCategory(services, 'Events');
   await seedDocument(services, { categoryId });
   await seedDocument(services, { categoryId });
@@ -95,7 +95,8 @@ it('says where the documents go before it deletes a category', async () => {
 });
 
 it('picks one of 200 categories by its name', async () => {
-  for (let number = 1; number <= 200; number++) await createCategory(services, `Box ${number}`);
+  for (let boxNumber = 1; boxNumber <= 200; boxNumber++)
+    await createCategory(services, `Box ${boxNumber}`);
   await renderDocument(services, {}, 'Info');
   await pressControl('All 200 categories…');
 

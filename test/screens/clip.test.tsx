@@ -46,7 +46,7 @@ async function openClipScreen() {
   return context;
 }
 
-/** The drag is quick, so the pan activates at `end`, and its translation is 0. */
+/** Simulates a fast drag from `start`: the pan activates at `end`, with a translation of 0. */
 function dragBox(start, end) {
   return act(async () => fireGestureHandler(getByGestureTestId('clip-pan'), [start, end, end]));
 }
@@ -100,7 +100,7 @@ it('selects an area without a gesture', async () => {
   await waitFor(() => expect(readLastPayload(watchLink).pages).toMatchObject([{ w: 768, h: 749 }]));
 });
 
-it('says that an area without text goes as a picture', async () => {
+it('says that an area without text is sent as a picture', async () => {
   await openClipScreen();
 
   await dragBox({ x: 100, y: 700 }, { x: 600, y: 950 });
@@ -108,7 +108,7 @@ it('says that an area without text goes as a picture', async () => {
   expect(screen.getByText('No text was found there, so it goes as a picture.')).toBeOnTheScreen();
 });
 
-it('says that the text of a narrow box is whole lines', async () => {
+it('says that a narrow text clip is widened to complete lines', async () => {
   await openClipScreen();
 
   await dragBox({ x: 106, y: 146 }, { x: 206, y: 206 });
@@ -125,7 +125,7 @@ it('disables Send on another page until a part of it is chosen', async () => {
   expect(screen.getByRole('button', { name: 'Send to watch' })).toBeDisabled();
 });
 
-it('disables Send for a clip that takes the item over the budget', async () => {
+it('disables Send for a clip that makes the item exceed the budget', async () => {
   const context = await setUpWatchSync({ pages: [FAULT_PAGE] });
   const { database, dependencies, documentId, pages } = context;
   await context.sendDocument();

@@ -38,14 +38,22 @@ describe('the screen', () => {
 
     expect(await screen.findByText('Scan or import your first document')).toBeOnTheScreen();
   });
+});
 
-  it('renames to the suggested title only on a tap', async () => {
-    const title = 'Scan 10 Jan 2027 9:41';
+describe('a suggested title', () => {
+  const defaultTitle = 'Scan 10 Jan 2027 9:41';
+
+  beforeEach(async () => {
     const pages = [{ text: 'Residential Lease\nThe tenant shall pay the rent.' }];
-    await renderDocument(services, { title, hasDefaultTitle: true, pages });
+    await renderDocument(services, { title: defaultTitle, hasDefaultTitle: true, pages });
     await screen.findByText('Suggested title');
-    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+  });
 
+  it('is not applied automatically', () => {
+    expect(screen.getByRole('heading', { name: defaultTitle })).toBeOnTheScreen();
+  });
+
+  it('is applied by its button', async () => {
     await pressControl('Use “Residential Lease”');
 
     expect(await screen.findByRole('heading', { name: 'Residential Lease' })).toBeOnTheScreen();
@@ -53,7 +61,7 @@ describe('the screen', () => {
 });
 
 describe('the pages', () => {
-  it('turn by the screen reader’s increment action', async () => {
+  it('advance on the screen reader’s increment action', async () => {
     await renderDocument(services, { pages: [{}, {}] });
 
     await fireEventAsync(screen.getByRole('adjustable'), 'accessibilityAction', {
@@ -63,7 +71,7 @@ describe('the pages', () => {
     expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: 'Page 2 of 2' });
   });
 
-  it.each(['0', '3', '1.5', 'two'])('refuse to go to page %s of 2', async (pageNumber) => {
+  it.each(['0', '3', '1.5', 'two'])('reject page %s of 2', async (pageNumber) => {
     await renderDocument(services, { pages: [{}, {}] });
     await pressControl(/Go to page/);
 
@@ -90,7 +98,7 @@ describe('the Info tab', () => {
     await screen.findByRole('button', { name: 'Save changes' });
   }
 
-  it('saves the changes and brings the toolbar back', async () => {
+  it('saves the changes and shows the toolbar again', async () => {
     const { document } = await renderDocument(services, {}, 'Info');
     fireEvent.changeText(screen.getByTestId('title-input'), ' Flat ');
     await typeNotes('Renew in August');
@@ -104,7 +112,7 @@ describe('the Info tab', () => {
     });
   });
 
-  it('has the carousel’s room while the keyboard is open', async () => {
+  it('hides the carousel while the keyboard is visible', async () => {
     await renderDocument(services, {}, 'Info');
     const selectDefaultState = useKeyboardState.getMockImplementation();
     registerCleanup(() => useKeyboardState.mockImplementation(selectDefaultState));
@@ -115,7 +123,7 @@ describe('the Info tab', () => {
     expect(screen.queryByRole('adjustable')).toBeNull();
   });
 
-  it('refuses a title of spaces with the reason', async () => {
+  it('rejects a title of spaces with the reason', async () => {
     await renderDocument(services, {}, 'Info');
 
     fireEvent.changeText(screen.getByTestId('title-input'), '   ');

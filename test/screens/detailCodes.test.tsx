@@ -126,8 +126,13 @@ describe('the full-screen code', () => {
     await renderCode('Locker 12');
     await pressControl('Show');
     await waitFor(() => expect(services.screenBrightness.maximize).toHaveBeenCalledTimes(1));
-    expect(services.screenBrightness.restore).not.toHaveBeenCalled();
   }
+
+  it('keeps the brightness at maximum while it is open', async () => {
+    await showCode();
+
+    expect(services.screenBrightness.restore).not.toHaveBeenCalled();
+  });
 
   it('restores the brightness when it closes', async () => {
     await showCode();

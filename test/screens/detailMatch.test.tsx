@@ -12,7 +12,7 @@ const PAGES = [
   createPageWithLines('Empty the tank', 'Wasserrechnung'),
 ];
 
-/** Opens Detail as a search result on the second page does. */
+/** Opens Detail with `parameters`, as a search result on the second of `pages` does. */
 async function openResult(parameters, pages = PAGES) {
   const services = await createTestDependencies();
   const seeded = await seedDocument(services, { pages, notes: 'Order a new tank' });
@@ -49,7 +49,7 @@ it('marks only the text of a page without stored lines', async () => {
   expect(screen.queryByTestId('match-mark')).toBeNull();
 });
 
-it('steps through the matches in the viewer, and stays there when it closes', async () => {
+it('keeps the viewer’s active match when the viewer closes', async () => {
   await openResult({ query: 'tank' });
   await pressControl('View full screen');
   await screen.findByText('“tank” · 2 of 3');

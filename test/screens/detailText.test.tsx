@@ -12,7 +12,7 @@ beforeEach(async () => {
 });
 
 describe('recognition', () => {
-  /** Resolves to the function that lets the recognizer continue. */
+  /** Resolves with the function that resumes the recognizer. */
   function pauseAfterFirstPage() {
     const { recognizeLines } = services.textRecognizer;
     const mutex = new Mutex();
@@ -61,7 +61,7 @@ describe('recognition', () => {
     expect(await screen.findByText(pages[0].text)).toBeOnTheScreen();
   });
 
-  it('says so when no page has text', async () => {
+  it('shows an empty state when no page has text', async () => {
     await renderDocument(services, { pages: [{}, {}] });
 
     expect(await screen.findByText('No readable text found')).toBeOnTheScreen();
@@ -69,7 +69,7 @@ describe('recognition', () => {
 });
 
 describe('the text', () => {
-  it('is copied whole by Copy All, with a confirmation', async () => {
+  it('of every page is copied by Copy All, with a confirmation', async () => {
     await renderDocument(services, { pages: [{ text: 'Rent' }, {}, { text: 'Deposit' }] });
 
     await pressControl('Copy All');
@@ -87,7 +87,7 @@ describe('the text', () => {
     expect(services.clipboard.copyText).toHaveBeenCalledWith('Deposit');
   });
 
-  it('has a link that opens whole from either of its two lines', async () => {
+  it('opens the complete URL of a link that spans two lines', async () => {
     const text = 'See https://tickets.example.com/booking/manage/change-\nor-cancel?ref=77410';
     await renderDocument(services, { pages: [{ text }] });
 
@@ -110,7 +110,7 @@ describe('the text', () => {
     );
   });
 
-  it('refuses a link that is not http or https', async () => {
+  it('rejects a link that is not http or https', async () => {
     await renderDocument(services, { pages: [{ text: 'See ftp://example.com/file' }] });
 
     fireEvent.press(await screen.findByRole('link'));
@@ -141,7 +141,7 @@ describe('a PDF’s link annotations', () => {
     expect(services.linkOpener.openUrl).toHaveBeenCalledWith('https://example.com/manage');
   });
 
-  it('leave out a link that the text has, and one that is not http or https', async () => {
+  it('omit a link that is in the text, and one that is not http or https', async () => {
     const urls = ['https://example.com/', 'javascript:alert(1)', 'https://example.com/manage'];
 
     await renderPage('See www.example.org or example.com', urls);
@@ -176,7 +176,7 @@ describe('find', () => {
     expect(await screen.findByText('No matches')).toBeOnTheScreen();
   });
 
-  it('says so when it shows similar words', async () => {
+  it('labels approximate matches', async () => {
     await findQuery('latte');
 
     expect(await screen.findByText('No exact match. These are similar.')).toBeOnTheScreen();

@@ -73,7 +73,7 @@ describe('a date', () => {
 });
 
 describe('the amount', () => {
-  it('takes the currency of a typed symbol', async () => {
+  it('uses the currency of a typed symbol', async () => {
     await renderReceipt();
     await typeAmount('£1.249,50');
 
@@ -82,7 +82,7 @@ describe('the amount', () => {
     expect(await findButton(getAmountLabel(1_249_500, 'GBP'))).toBeOnTheScreen();
   });
 
-  it('takes another currency by its code', async () => {
+  it('accepts another currency by its code', async () => {
     await renderReceipt();
     await typeAmount('20');
     await pressControl('Other…', 'radio');
@@ -111,7 +111,7 @@ describe('the amount', () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
-  it('keeps the typed text when the phone is full', async () => {
+  it('keeps the typed text when storage is full', async () => {
     await renderReceipt();
     await typeAmount('20');
     jest.spyOn(services.sqlDriver, 'run').mockRejectedValue(new Error('database or disk is full'));

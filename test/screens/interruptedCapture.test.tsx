@@ -14,7 +14,7 @@ beforeEach(async () => {
   services = await createTestDependencies();
 });
 
-/** Resolves once a screen of `kind` is open. That screen never closes. */
+/** Starts a capture of `kind` that never finishes, and resolves once it is recorded. */
 function interruptCapture(kind) {
   return new Promise((resolve) => {
     void trackCapture(services, kind, () => new Promise(() => resolve()));
@@ -32,7 +32,7 @@ it('says that a scan was lost when the activity is recreated behind the scanner'
   expect(await screen.findByText(SCAN_MESSAGE)).toBeOnTheScreen();
 });
 
-it('says it after the unlock', async () => {
+it('reports an interrupted scan after the unlock', async () => {
   await interruptCapture('scan');
   await renderLockedApp(services);
 
@@ -41,7 +41,7 @@ it('says it after the unlock', async () => {
   expect(await screen.findByText(SCAN_MESSAGE)).toBeOnTheScreen();
 });
 
-it('says it only once', async () => {
+it('reports an interrupted scan only once', async () => {
   await interruptCapture('scan');
 
   renderApp(services);

@@ -17,7 +17,7 @@ beforeEach(async () => {
   services.keepAwake.deactivate.mockImplementation(async (tag) => activeTags.delete(tag));
 });
 
-/** Returns the function that lets the import finish. */
+/** Returns the function that resumes the import. */
 async function startPausedImport() {
   const { resume } = pausePdfRendering(services, 1);
   services.filePicker.pickDocuments.mockResolvedValue([createPdfFile(services, 2)]);

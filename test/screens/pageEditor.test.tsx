@@ -32,7 +32,7 @@ async function renderEditor(pageCount = 3) {
   return pages;
 }
 
-function expectStoredPages(expectedPages) {
+function waitForStoredPages(expectedPages) {
   return waitFor(async () => {
     const [draft] = await listDrafts(services.database);
     expect(draft.pages).toMatchObject(expectedPages);
@@ -61,24 +61,24 @@ describe('Page Review', () => {
     expect(screen.queryByText(/selected/, { includeHiddenElements: true })).toBeNull();
   });
 
-  it('turns the same page on a second Rotate', async () => {
+  it('rotates the same page on a second Rotate', async () => {
     await renderReview();
     await pressControl('Page 2', 'checkbox');
     await pressControl('Rotate');
 
     await pressControl('Rotate');
 
-    await expectStoredPages([{ rotation: 0 }, { rotation: 180 }, { rotation: 0 }]);
+    await waitForStoredPages([{ rotation: 0 }, { rotation: 180 }, { rotation: 0 }]);
   });
 });
 
 describe('the page editor', () => {
-  it('stores a dragged corner before Done, so that a kill keeps it', async () => {
+  it('stores a dragged corner before Done, so that it survives process termination', async () => {
     const [{ sourceWidth }] = await renderEditor(1);
 
     await performDrag('corner-handle-0', 159);
 
-    await expectStoredPages([{ corners: [{ x: Math.round(sourceWidth / 2), y: 0 }, {}, {}, {}] }]);
+    await waitForStoredPages([{ corners: [{ x: Math.round(sourceWidth / 2), y: 0 }, {}, {}, {}] }]);
   });
 
   it('moves the corner that a rotated page shows at the top left, without dragging', async () => {
@@ -89,20 +89,20 @@ describe('the page editor', () => {
     await pressControl('Move right');
 
     const movedCorner = { x: 0, y: Math.round(0.98 * sourceHeight) };
-    await expectStoredPages([{ corners: [{}, {}, {}, movedCorner] }]);
+    await waitForStoredPages([{ corners: [{}, {}, {}, movedCorner] }]);
   });
 
-  it('takes the corners that Find edges is not sure of', async () => {
+  it('applies low-confidence corners from Find edges', async () => {
     const detection = { corners: PAPER_CORNERS, isConfident: false };
     await renderEditor(1);
     jest.spyOn(services.cornerDetector, 'detectCorners').mockResolvedValue(detection);
 
     await pressControl('Find edges');
 
-    await expectStoredPages([{ corners: PAPER_CORNERS }]);
+    await waitForStoredPages([{ corners: PAPER_CORNERS }]);
   });
 
-  it('says so when Find edges finds none', async () => {
+  it('reports that Find edges detected no edges', async () => {
     await renderEditor(1);
 
     await pressControl('Find edges');
@@ -116,7 +116,7 @@ describe('the page editor', () => {
 
     await pressControl('Whole photo');
 
-    await expectStoredPages([{ corners: null }]);
+    await waitForStoredPages([{ corners: null }]);
   });
 
   it('filters only the page that a swipe shows', async () => {
@@ -126,7 +126,7 @@ describe('the page editor', () => {
 
     await pressControl('Gray', 'radio');
 
-    await expectStoredPages([{ filter: 'original' }, { filter: 'gray' }, { filter: 'original' }]);
+    await waitForStoredPages([{ filter: 'original' }, { filter: 'gray' }, { filter: 'original' }]);
   });
 
   it('applies a filter to all pages', async () => {
@@ -136,10 +136,10 @@ describe('the page editor', () => {
 
     await pressControl('Apply to all 3 pages');
 
-    await expectStoredPages(Array(3).fill({ filter: 'clean' }));
+    await waitForStoredPages(Array(3).fill({ filter: 'clean' }));
   });
 
-  it('takes back a rotation and a delete on Discard', async () => {
+  it('reverts a rotation and a deletion on Discard', async () => {
     const pages = await renderEditor();
     await pressControl('Rotate');
     await deletePage(1);
@@ -148,7 +148,7 @@ describe('the page editor', () => {
     await pressControl('Discard');
 
     expect(await screen.findByText('3 pages')).toBeOnTheScreen();
-    await expectStoredPages(pages);
+    await waitForStoredPages(pages);
   });
 
   it('returns to Page Review, with Undo, after the only page is deleted', async () => {
@@ -164,13 +164,16 @@ describe('the page editor', () => {
     await pressControl('Rotate');
     const doneButton = screen.getByRole('button', { name: 'Done' });
 
-    await act(async () => [fireEvent.press(doneButton), fireEvent.press(doneButton)]);
+    await act(async () => {
+      fireEvent.press(doneButton);
+      fireEvent.press(doneButton);
+    });
 
     expect(await screen.findByText('Review pages')).toBeOnTheScreen();
     expect(screen.queryByText('Discard these pages?')).toBeNull();
   });
 
-  it('warns that a full phone has not kept an edit', async () => {
+  it('warns that an edit is not stored when storage is full', async () => {
     await renderEditor();
     jest.spyOn(services.sqlDriver, 'run').mockRejectedValue(new Error('database or disk is full'));
 

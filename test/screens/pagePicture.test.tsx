@@ -34,10 +34,11 @@ it('shows the thumbnail while the preview renders', async () => {
 
   await fireEventAsync(listImages('preview')[0], 'error');
 
-  expect([listImages('thumbnail').length, listImages('preview').length]).toEqual([1, 0]);
+  expect(listImages('thumbnail')).toHaveLength(1);
+  expect(listImages('preview')).toHaveLength(0);
 });
 
-it('renders a file once that two pictures miss', async () => {
+it('renders a missing file once for two pictures', async () => {
   const transformImage = await renderPictures(['thumbnail', 'thumbnail']);
 
   for (const image of listImages('thumbnail')) await fireEventAsync(image, 'error');

@@ -82,7 +82,7 @@ describe('Detail of a pass', () => {
     [{}, /^Gate and times are as issued/],
     [{ isVoided: true }, /no longer valid/],
     [{ date: null, expiryDate: '2026-12-31' }, /expired on Dec 31, 2026/],
-  ])('says how far a Wallet pass with %j holds', async (passFields, note) => {
+  ])('shows the validity notice of a Wallet pass with %j', async (passFields, note) => {
     await renderDetail([createWalletPage(passFields)]);
 
     expect(await screen.findByText(note)).toBeOnTheScreen();
@@ -136,7 +136,8 @@ describe('Up next', () => {
     await screen.findAllByTestId('document-card');
   }
 
-  const waitUntilAbsent = () => waitFor(() => expect(screen.queryByText('Up next')).toBeNull());
+  const waitUntilUpNextIsAbsent = () =>
+    waitFor(() => expect(screen.queryByText('Up next')).toBeNull());
 
   it('is in the first frame of the list, with one card for a family', async () => {
     await renderLibrary(FAMILY_PAGES);
@@ -152,7 +153,7 @@ describe('Up next', () => {
     expect(screen.queryByText('Up next')).toBeNull();
   });
 
-  it('leaves out a long field, which would cut off the time', async () => {
+  it('omits a long field, which would truncate the time', async () => {
     const otherFields = [{ label: 'Arrives', value: 'Jan 15, 2027, 1:34 PM' }];
 
     await renderLibrary([createWalletPage({ gate: null, otherFields })]);
@@ -173,7 +174,7 @@ describe('Up next', () => {
 
     act(() => services.clock.advance(2 * DAY_MS));
 
-    await waitUntilAbsent();
+    await waitUntilUpNextIsAbsent();
   });
 
   it('keeps an open pass on screen when its day ends', async () => {
@@ -191,7 +192,7 @@ describe('Up next', () => {
 
     fireEvent.changeText(screen.getByTestId('search-input'), 'trip');
 
-    await waitUntilAbsent();
+    await waitUntilUpNextIsAbsent();
   });
 
   it('is absent in selection', async () => {
@@ -199,6 +200,6 @@ describe('Up next', () => {
 
     await pressControl('Select documents');
 
-    await waitUntilAbsent();
+    await waitUntilUpNextIsAbsent();
   });
 });

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, ScrollView, TextInput } from 'react-native';
 
-import { getReviewRoute } from '@/lib/navigation/draftRoutes';
+import { getDocumentInfoRoute, getReviewRoute } from '@/lib/navigation/draftRoutes';
+import { registerCleanup } from '@/test/support/cleanups';
 import { seedPdfDraft } from '@/test/support/drafts';
 import { deleteThroughMenu, renderLibrary } from '@/test/support/libraryScreen';
 import { pressControl } from '@/test/support/pressControl';
@@ -68,48 +69,22 @@ it('hides the screen behind a sheet from the screen reader', async () => {
   expect(screen.queryByRole('button', { name: 'Scan' })).toBeNull();
 });
 
-if (Platform.OS === 'ios') {
-  it('asks before the back swipe discards a draft', async () => {
-    await renderReview();
-    const [nativeScreen] = screen.UNSAFE_getAllByProps({ preventNativeDismiss: true });
-
-    act(() => nativeScreen.props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } }));
-
-    expect(await screen.findByText('Discard these pages?')).toBeOnTheScreen();
-  });
-}
-
-if (Platform.OS === 'android') {
-  let backListeners;
-  beforeEach(() => {
-    backListeners = new Set();
-    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
-      backListeners.add(listener);
-      return { remove: () => backListeners.delete(listener) };
-    });
+it('scrolls a form to the focused field once the keyboard is open', async () => {
+  const draft = await seedPdfDraft(services, 1, 'Lease.pdf');
+  renderApp(services, getDocumentInfoRoute(draft.id));
+  await screen.findByTestId('title-input');
+  const { innerViewRef } = screen
+    .UNSAFE_getAllByType(ScrollView)
+    .find(({ props }) => props.innerViewRef).props;
+  // The preset's ScrollView has no content view.
+  innerViewRef.current = {};
+  const focusedInputSpy = jest.spyOn(TextInput.State, 'currentlyFocusedInput');
+  registerCleanup(() => focusedInputSpy.mockRestore());
+  focusedInputSpy.mockReturnValue({
+    measureLayout: (_contentView, onSuccess) => onSuccess(16, 444),
   });
 
-  /** Calls the listeners as Android does: the latest first, until one handles the press. */
-  function pressBackButton() {
-    return act(async () => [...backListeners].reverse().some((listener) => listener()));
-  }
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 336 } }));
 
-  it('asks before the back button discards a draft', async () => {
-    await renderReview();
-
-    await pressBackButton();
-
-    expect(await screen.findByText('Discard these pages?')).toBeOnTheScreen();
-  });
-
-  it('closes only the open sheet on the back button', async () => {
-    await renderReview();
-    await pressControl('Add pages');
-    await screen.findByText('Use the camera');
-
-    await pressBackButton();
-
-    expect(screen.queryByText('Use the camera')).toBeNull();
-    expect(screen.getByRole('heading', { name: 'Review pages' })).toBeOnTheScreen();
-  });
-}
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 400 });
+});

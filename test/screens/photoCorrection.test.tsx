@@ -18,31 +18,31 @@ async function reopenDraft(images) {
 }
 
 describe('while a photo is being corrected', () => {
-  async function importWithHeldDetector() {
+  async function importWithPausedDetector() {
     const services = await createTestDependencies();
     const { detectCorners } = services.cornerDetector;
-    let releaseDetector;
-    const release = new Promise((resolve) => (releaseDetector = resolve));
+    let resumeDetector;
+    const resumption = new Promise((resolve) => (resumeDetector = resolve));
     services.cornerDetector.detectCorners = (uri, size) =>
-      release.then(() => detectCorners(uri, size));
+      resumption.then(() => detectCorners(uri, size));
     services.filePicker.pickDocuments.mockResolvedValue([createImageFile(services, PAPER_PHOTO)]);
     renderApp(services);
     await pressControl('Import');
     await pressControl('Files');
-    return releaseDetector;
+    return resumeDetector;
   }
 
   it('shows its tile', async () => {
-    await importWithHeldDetector();
+    await importWithPausedDetector();
 
     expect(await screen.findByRole('img', { name: 'Preparing page 1' })).toBeOnTheScreen();
   });
 
   it('replaces that tile with the corrected page', async () => {
-    const releaseDetector = await importWithHeldDetector();
+    const resumeDetector = await importWithPausedDetector();
     await screen.findByLabelText('Preparing page 1');
 
-    releaseDetector();
+    resumeDetector();
 
     expect(await screen.findByText('1 photo was straightened and cleaned')).toBeOnTheScreen();
     expect(screen.getByTestId('page-tile')).toBeOnTheScreen();
@@ -56,7 +56,7 @@ it('counts the corrected photos after a restart', async () => {
   expect(await screen.findByText('2 photos were straightened and cleaned')).toBeOnTheScreen();
 });
 
-it('stores the whole photo and removes the banner on Undo', async () => {
+it('stores the uncorrected photo and removes the banner on Undo', async () => {
   const { database } = await reopenDraft([PAPER_PHOTO]);
 
   await pressControl('Undo');

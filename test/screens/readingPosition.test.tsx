@@ -50,7 +50,7 @@ describe('the gallery', () => {
     expect(onPageChange).toHaveBeenCalledWith(1);
   });
 
-  it('does not turn the page back when it reports a move late', () => {
+  it('does not revert the page when it reports a setIndex late', () => {
     const { result, rerender, setIndex, onPageChange } = renderGalleryIndex();
     rerender(5);
     rerender(6);

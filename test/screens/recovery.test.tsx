@@ -22,9 +22,9 @@ async function confirmDeleteAllData() {
 describe.each([
   ['stops the launch', DAMAGES['without its header']],
   ['the running app finds', (damagedServices) => zeroRootPage(damagedServices, 'documents')],
-])('damage that %s', (_, damage) => {
+])('damage that %s', (_description, damageDatabase) => {
   beforeEach(async () => {
-    await damage(services);
+    await damageDatabase(services);
     renderApp(services);
   });
 
@@ -71,7 +71,7 @@ it('recovers nothing without authentication if the lock’s flag cannot be read'
   expect(await services.fileStore.exists('damaged-databases')).toBe(false);
 });
 
-it('reports a recovery that a full phone prevents', async () => {
+it('reports a recovery that fails because storage is full', async () => {
   await DAMAGES['without its header'](services);
   jest.spyOn(services.databaseFiles, 'createReplacement').mockRejectedValue(new Error('ENOSPC'));
   renderApp(services);

@@ -28,12 +28,12 @@ function setPermission(status) {
   services.notificationPermission.getStatus.mockResolvedValue(status);
 }
 
-function answerPrompt(status) {
+function setPromptResult(status) {
   setPermission('undetermined');
   services.notificationPermission.request.mockImplementation(async () => setPermission(status));
 }
 
-function expectNotificationOn(date) {
+function waitForNotificationOn(date) {
   return waitFor(() =>
     expect(services.notifier.listPending()).toMatchObject([{ time: getLocalTime(date, 9) }]),
   );
@@ -54,16 +54,16 @@ describe('Remind me', () => {
   });
 
   it('schedules 30 days before, once the user allows notifications', async () => {
-    answerPrompt('granted');
+    setPromptResult('granted');
     await renderPassport();
 
     await pressControl('Remind me', 'switch');
 
-    await expectNotificationOn('2027-05-31');
+    await waitForNotificationOn('2027-05-31');
     expect(await screen.findByText('30 days before')).toBeOnTheScreen();
   });
 
-  it('says that the phone refused the notification', async () => {
+  it('says that the system rejected the notification', async () => {
     services.notifier.schedule.mockRejectedValue(new Error('Too many alarms'));
     await renderPassport();
 
@@ -84,23 +84,23 @@ describe('Remind me', () => {
     expect(await screen.findByText('30 days before')).toBeOnTheScreen();
   });
 
-  it('takes another lead time', async () => {
+  it('reschedules for another lead time', async () => {
     await renderPassport({ reminderDayCount: 30 });
     await pressControl(/^Reminder,/);
 
     await pressControl('7 days before', 'radio');
 
-    await expectNotificationOn('2027-06-23');
+    await waitForNotificationOn('2027-06-23');
   });
 
-  it('asks for a missing expiry, then turns on', async () => {
+  it('is enabled after a missing expiry is chosen', async () => {
     services.datePicker.pickDate.mockResolvedValue('2027-06-30');
     await renderPassport({ date: null });
     await pressControl('Remind me', 'switch');
 
     await pressControl('Choose a date');
 
-    await expectNotificationOn('2027-05-31');
+    await waitForNotificationOn('2027-05-31');
   });
 
   it('has no switch once the document has expired', async () => {
@@ -110,7 +110,7 @@ describe('Remind me', () => {
     expect(screen.queryByRole('switch', { name: 'Remind me' })).toBeNull();
   });
 
-  it('does not promise a reminder whose day has passed', async () => {
+  it('shows a reminder whose day has passed as past', async () => {
     await renderPassport({ date: '2027-01-20', reminderDayCount: 30 });
 
     expect(screen.getByText(/^Was set for/)).toBeOnTheScreen();
@@ -118,8 +118,8 @@ describe('Remind me', () => {
 });
 
 describe('without the permission', () => {
-  it('leads to Settings after a denial', async () => {
-    answerPrompt('denied');
+  it('opens the system settings after a denial', async () => {
+    setPromptResult('denied');
     await renderPassport();
     await pressControl('Remind me', 'switch');
 
@@ -128,9 +128,9 @@ describe('without the permission', () => {
     expect(services.notificationPermission.openSettings).toHaveBeenCalled();
   });
 
-  it('says so when it is revoked later', async () => {
+  it('warns when it is revoked later', async () => {
     await renderPassport({ reminderDayCount: 30 });
-    await expectNotificationOn('2027-05-31');
+    await waitForNotificationOn('2027-05-31');
     setPermission('denied');
 
     await act(async () => services.appLifecycle.emit('active'));
@@ -139,17 +139,17 @@ describe('without the permission', () => {
   });
 
   it('offers to allow the reminders of a restored backup', async () => {
-    const oldPhone = await createTestDependencies();
-    await seedPassport(oldPhone, { reminderDayCount: 30 });
-    const file = services.createIncomingFile('backup.zip', await exportBytes(oldPhone));
+    const sourceServices = await createTestDependencies();
+    await seedPassport(sourceServices, { reminderDayCount: 30 });
+    const file = services.createIncomingFile('backup.zip', await exportBytes(sourceServices));
     services.filePicker.pickArchive.mockResolvedValue([file]);
-    answerPrompt('granted');
+    setPromptResult('granted');
     renderApp(services, '/backup');
     await pressControl('Restore from backup');
 
     await pressControl('Allow notifications');
 
-    await expectNotificationOn('2027-05-31');
+    await waitForNotificationOn('2027-05-31');
   });
 });
 

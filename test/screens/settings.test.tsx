@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getSettings } from '@/lib/features/settings/settings';
 import { encodeFakeImage } from '@/test/fakes/fakeFiles';
@@ -46,20 +46,48 @@ describe('Settings', () => {
 });
 
 describe('App lock', () => {
-  it('keeps a deep link behind the lock until it is unlocked', async () => {
+  async function receiveShareWhileLocked() {
+    await renderLockedApp(services);
+    const file = services.createIncomingFile('ticket.jpg', encodeFakeImage());
+    await act(async () => services.shareReceiver.emit([file]));
+  }
+
+  it('hides a deep link’s screen while locked', async () => {
     await renderLockedApp(services, '/backup');
+
     expect(screen.queryByText('Backup and restore')).toBeNull();
+  });
+
+  it('shows a deep link’s screen after the unlock', async () => {
+    await renderLockedApp(services, '/backup');
 
     await pressControl('Unlock');
 
     expect(await screen.findByText('Backup and restore')).toBeOnTheScreen();
   });
 
-  it('keeps a share behind the lock until it is unlocked', async () => {
-    await renderLockedApp(services);
-    const file = services.createIncomingFile('ticket.jpg', encodeFakeImage());
-    await act(async () => services.shareReceiver.emit([file]));
+  it('does not access the camera for a deep link to Scan while locked', async () => {
+    await renderLockedApp(services, '/scan');
+
+    expect(services.cameraPermission.getStatus).not.toHaveBeenCalled();
+  });
+
+  it('presents the scanner for a deep link to Scan after the unlock', async () => {
+    await renderLockedApp(services, '/scan');
+
+    await pressControl('Unlock');
+
+    await waitFor(() => expect(services.documentScanner.scanPages).toHaveBeenCalledTimes(1));
+  });
+
+  it('does not open a share while locked', async () => {
+    await receiveShareWhileLocked();
+
     expect(screen.queryByText('Review pages', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('opens a share after the unlock', async () => {
+    await receiveShareWhileLocked();
 
     await pressControl('Unlock');
 

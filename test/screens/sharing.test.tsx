@@ -24,6 +24,14 @@ async function openSheet(fields) {
   return seed;
 }
 
+async function openSheetForAll() {
+  await pressControl('Select documents');
+  await pressControl('Select all');
+  await screen.findByText('2 selected');
+  await pressControl('Share');
+  await screen.findByText('Share 2 documents');
+}
+
 function waitForShare(fileName, mimeType) {
   return waitFor(() =>
     expect(services.shareSheet.shareFile).toHaveBeenCalledWith(
@@ -96,7 +104,7 @@ it('shares nothing after Cancel', async () => {
   expect(services.shareSheet.shareFile).not.toHaveBeenCalled();
 });
 
-it('starts again at once after Cancel', async () => {
+it('can export again immediately after Cancel', async () => {
   await openSheet();
   await screen.findByText(/about/);
   const transformImage = jest
@@ -121,7 +129,7 @@ it('names the page that cannot be read', async () => {
   expect(await screen.findByText('Page 2 can’t be read')).toBeOnTheScreen();
 });
 
-it('says that the phone is full', async () => {
+it('reports full storage', async () => {
   await openSheet();
   jest.spyOn(services.fileStore, 'openWriter').mockRejectedValue(new Error('ENOSPC'));
 
@@ -149,14 +157,6 @@ describe('from the Library', () => {
     await seedDocument(services, { title: 'Visa' });
     await renderLibrary(services);
   });
-
-  async function openSheetForAll() {
-    await pressControl('Select documents');
-    await pressControl('Select all');
-    await screen.findByText('2 selected');
-    await pressControl('Share');
-    await screen.findByText('Share 2 documents');
-  }
 
   it('shares one document from its menu', async () => {
     fireEvent(getCard('Visa'), 'longPress');
@@ -193,11 +193,7 @@ it('says that a receipt of the ZIP has no amount', async () => {
   const { document } = await seedDocument(services, { title: 'Fuel' });
   await setAmount(services, document.id, { thousandths: 41_870, currency: 'USD' });
   await renderLibrary(services);
-  await pressControl('Select documents');
-  await pressControl('Select all');
-  await screen.findByText('2 selected');
-
-  await pressControl('Share');
+  await openSheetForAll();
 
   expect(await screen.findByText(/^1 document has no amount/)).toBeOnTheScreen();
 });
@@ -207,11 +203,7 @@ it('says that a document of the ZIP is still being read', async () => {
   await seedDocument(services, { title: 'Visa', isRecognized: false });
   jest.spyOn(services.textRecognizer, 'recognizeLines').mockReturnValue(new Promise(() => {}));
   await renderLibrary(services);
-  await pressControl('Select documents');
-  await pressControl('Select all');
-  await screen.findByText('2 selected');
-
-  await pressControl('Share');
+  await openSheetForAll();
 
   expect(await screen.findByText(/^1 document is still being read/)).toBeOnTheScreen();
 });

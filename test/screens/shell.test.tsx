@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { shellStrings } from '@/lib/i18n/strings';
 import { createImageFile } from '@/test/support/drafts';
+import { pressControl } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
@@ -31,15 +32,15 @@ it('opens the Library when Retry follows a failed launch', async () => {
   jest.spyOn(services.sqlDriver, 'query').mockRejectedValueOnce(new Error('disk I/O error'));
   renderApp(services);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressControl('Retry');
 
   expect(await screen.findByText('Scan or import your first document')).toBeOnTheScreen();
 });
 
-it('leads from an unknown link back to the Library', async () => {
+it('returns from an unknown link to the Library', async () => {
   renderApp(await createTestDependencies(), '/no-such-screen');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Back to Library' }));
+  await pressControl('Back to Library');
 
   expect(await screen.findByText('Scan or import your first document')).toBeOnTheScreen();
 });
@@ -52,7 +53,7 @@ describe('a screen that throws while it renders', () => {
     // The Info tab cannot format this date.
     const { document } = await seedDocument(services, { updatedAt: 9e15 });
     renderApp(services, `/documents/${document.id}`);
-    fireEvent.press(await screen.findByRole('tab', { name: 'Info' }));
+    await pressControl('Info', 'tab');
   }
 
   afterEach(() => jest.mocked(console.error).mockRestore());
@@ -63,10 +64,10 @@ describe('a screen that throws while it renders', () => {
     expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
   });
 
-  it('leads back to the Library', async () => {
+  it('returns to the Library', async () => {
     await renderCrashingDetail();
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Back to Library' }));
+    await pressControl('Back to Library');
 
     expect(await screen.findByTestId('document-card')).toBeOnTheScreen();
   });

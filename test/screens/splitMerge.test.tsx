@@ -39,7 +39,7 @@ it('keeps a typed title when the order changes', async () => {
   await waitForCards(['Trip']);
 });
 
-it('brings the separate documents back on Undo', async () => {
+it('restores the source documents on Undo', async () => {
   await openMergeSheet();
   await pressControl('Merge 2 pages');
 

@@ -38,7 +38,7 @@ it('renames the documents together', async () => {
   await waitForCards(['Ridge Fuel', 'Cafe Lumen']);
 });
 
-it('keeps the title of an unticked document, and does not offer it again', async () => {
+it('keeps the title of an unchecked document, and does not offer it again', async () => {
   await openReview();
   await pressControl('Cafe Lumen', 'checkbox');
 
@@ -70,7 +70,7 @@ it('uses an edited title', async () => {
   await waitForCards(['Ridge Fuel', 'Lunch']);
 });
 
-it('refuses an empty title', async () => {
+it('rejects an empty title', async () => {
   await openReview();
 
   await editTitle('Cafe Lumen', ' ');
@@ -78,7 +78,7 @@ it('refuses an empty title', async () => {
   expect(await screen.findByText(/Enter a title/)).toBeOnTheScreen();
 });
 
-it('asks before an edited title is lost', async () => {
+it('asks before it discards an edited title', async () => {
   await openReview();
   await editTitle('Cafe Lumen', 'Lunch');
 
@@ -87,7 +87,7 @@ it('asks before an edited title is lost', async () => {
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-it('brings the default titles and the banner back on Undo', async () => {
+it('restores the default titles and the banner on Undo', async () => {
   await openReview();
   await pressControl('Use 2 titles');
   await waitForCards(['Ridge Fuel', 'Cafe Lumen']);

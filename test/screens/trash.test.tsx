@@ -72,7 +72,7 @@ describe('the delete confirmation', () => {
     },
   );
 
-  it('keeps a share waiting until it is closed', async () => {
+  it('defers a share until it is closed', async () => {
     await openConfirmation();
     await act(async () => services.shareReceiver.emit([createPdfFile(services)]));
     await screen.findByText('File received. It opens when you finish here.');

@@ -4,8 +4,10 @@ import fs from 'node:fs';
 import { createFakeServices } from '@/test/fakes/fakeServices';
 import { renderApp } from '@/test/support/renderApp';
 
-/** Launches on a version 1 library, and holds the upgrade's commit until the result is called. */
-async function launchWithHeldUpgrade() {
+/**
+ * Launches on a version 1 database, and pauses its upgrade until the returned function is called.
+ */
+async function launchWithPausedUpgrade() {
   const services = await createFakeServices(fs.readFileSync('test/fixtures/format-1/library.db'));
   const { execute } = services.sqlDriver;
   let resumeUpgrade;
@@ -19,13 +21,13 @@ async function launchWithHeldUpgrade() {
 }
 
 it('shows progress while a stored library is upgraded', async () => {
-  await launchWithHeldUpgrade();
+  await launchWithPausedUpgrade();
 
   expect(await screen.findByRole('progressbar', { name: 'Updating your library' })).toBeVisible();
 });
 
 it('opens the Library when the upgrade has finished', async () => {
-  const resumeUpgrade = await launchWithHeldUpgrade();
+  const resumeUpgrade = await launchWithPausedUpgrade();
   await screen.findByText('Updating your library');
 
   await act(async () => resumeUpgrade());

@@ -15,7 +15,7 @@ async function openWatchItems() {
   return context;
 }
 
-async function refuseItem(watchLink) {
+async function emitStorageFullAck(watchLink) {
   await act(async () =>
     emitAck(watchLink, { ok: false, reason: 'storageFull', storedRevision: 0 }),
   );
@@ -52,17 +52,17 @@ it('turns Pending into Sent when the watch acks', async () => {
   expect(await screen.findByText('Sent')).toBeOnTheScreen();
 });
 
-it('gives the reason for a refusal', async () => {
+it('shows the reason of a failed ack', async () => {
   const { watchLink } = await openWatchItems();
 
-  await refuseItem(watchLink);
+  await emitStorageFullAck(watchLink);
 
   expect(await screen.findByText(/The watch is out of storage/)).toBeOnTheScreen();
 });
 
 it('sends a failed item again on Retry', async () => {
   const { watchLink } = await openWatchItems();
-  await refuseItem(watchLink);
+  await emitStorageFullAck(watchLink);
 
   await pressControl('Retry Lease');
 
@@ -104,7 +104,7 @@ it('says that the watch is empty once it confirms the removal', async () => {
 
 it('restores a removed item with its selection on Undo', async () => {
   const { watchLink } = await openWatchItems();
-  await refuseItem(watchLink);
+  await emitStorageFullAck(watchLink);
   await pressControl('Remove Lease');
   await screen.findByText('No watch items');
 
