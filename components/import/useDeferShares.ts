@@ -12,7 +12,7 @@ export function useDeferShares(isDeferred: boolean): void {
 
   useEffect(() => {
     if (!isDeferred) return;
-    dispatch(draftActions.shareHoldStarted());
-    return () => void dispatch(draftActions.shareHoldEnded());
+    dispatch(draftActions.shareDeferralStarted());
+    return () => void dispatch(draftActions.shareDeferralEnded());
   }, [dispatch, isDeferred]);
 }

@@ -21,7 +21,7 @@ export function DeferredNavigation({
   const router = useRouter();
   const showToast = useShowToast();
   const isOnDraftScreen = isDraftPathname(usePathname());
-  const isDeferred = useAppSelector((state) => state.draft.shareHoldCount > 0);
+  const isDeferred = useAppSelector((state) => state.draft.shareDeferralCount > 0);
   const isBusy = isOnDraftScreen || isDeferred;
   const hasNavigatedRef = useRef(false);
   const openRoute = useEffectEvent(() => {

@@ -22,14 +22,14 @@ interface DraftState {
   /** The draft that received a share and has not been shown since. */
   sharedDraftId: string | null;
   /** The number of open sheets and unsaved forms. An incoming share opens when it is 0. */
-  shareHoldCount: number;
+  shareDeferralCount: number;
 }
 
 const initialState: DraftState = {
   sessions: {},
   focusedDraftId: null,
   sharedDraftId: null,
-  shareHoldCount: 0,
+  shareDeferralCount: 0,
 };
 
 type SessionAction<Payload> = PayloadAction<{ draftId: string } & Payload>;
@@ -64,12 +64,12 @@ export const draftSlice = createSlice({
       delete state.sessions[draftId];
       if (state.sharedDraftId === draftId) state.sharedDraftId = null;
     },
-    allDraftsRemoved: ({ shareHoldCount }) => ({ ...initialState, shareHoldCount }),
-    shareHoldStarted(state) {
-      state.shareHoldCount++;
+    allDraftsRemoved: ({ shareDeferralCount }) => ({ ...initialState, shareDeferralCount }),
+    shareDeferralStarted(state) {
+      state.shareDeferralCount++;
     },
-    shareHoldEnded(state) {
-      state.shareHoldCount--;
+    shareDeferralEnded(state) {
+      state.shareDeferralCount--;
     },
     reviewFocused(state, { payload: draftId }: PayloadAction<string>) {
       state.focusedDraftId = draftId;

@@ -80,9 +80,13 @@ export function cancelImport(draftId: string): AppThunk<Promise<void>> {
  */
 export function receiveShare(files: readonly IncomingFile[]): AppThunk<Promise<void>> {
   return (dispatch, getState) => {
-    const { focusedDraftId, sharedDraftId, shareHoldCount } = getState().draft;
+    const { focusedDraftId, sharedDraftId, shareDeferralCount } = getState().draft;
     const focusedDraft = selectOpenDraft(getState(), focusedDraftId);
-    if (focusedDraft?.documentId === null && !focusedDraft.isRecovered && shareHoldCount === 0) {
+    if (
+      focusedDraft?.documentId === null &&
+      !focusedDraft.isRecovered &&
+      shareDeferralCount === 0
+    ) {
       return dispatch(addFiles(focusedDraft.id, files, 'files'));
     }
 

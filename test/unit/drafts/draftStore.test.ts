@@ -84,7 +84,7 @@ describe('shares', () => {
 
   it('opens a separate draft for a share while a sheet covers the current one', async () => {
     store.dispatch(draftActions.reviewFocused(await openPdfDraft(2)));
-    store.dispatch(draftActions.shareHoldStarted());
+    store.dispatch(draftActions.shareDeferralStarted());
 
     await deliverShares([createImageFile(services)]);
 
