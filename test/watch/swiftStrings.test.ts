@@ -1,4 +1,5 @@
 import { STRINGS_BY_LANGUAGE_CODE } from '@/dev/watch/core/watchStrings';
+import { DICTIONARIES } from '@/lib/i18n/dictionaries';
 
 import { createSwiftWatch } from './support/swiftWatch';
 
@@ -23,5 +24,18 @@ it.each(Object.entries(STRINGS_BY_LANGUAGE_CODE))(
     const swiftStrings = await createSwiftWatch().getStrings();
 
     expect(swiftStrings[languageCode]).toMatchObject(describeStrings(strings));
+  },
+);
+
+// The watch recognizes the phone's page headings by their text, and the phone previews its captions.
+it.each(Object.entries(DICTIONARIES))(
+  'names a page and a gate in %s as the phone does',
+  async (languageCode, { commonStrings, passStrings }) => {
+    const swiftStrings = await createSwiftWatch().getStrings();
+
+    expect(swiftStrings[languageCode]).toMatchObject({
+      formatPageName: commonStrings.formatPageNumber(2),
+      formatGate: passStrings.formatGate('2'),
+    });
   },
 );
