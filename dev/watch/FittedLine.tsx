@@ -19,11 +19,13 @@ export function FittedLine({ text, className = '' }: FittedLineProps): ReactNode
     const element = ref.current;
     if (!element) return;
     element.style.fontSize = '';
-    const { clientWidth, scrollWidth } = element;
-    if (scrollWidth <= clientWidth) return;
-    const scaleFactor = Math.max(clientWidth / scrollWidth, MIN_SCALE_FACTOR);
-    const fontSize = parseFloat(getComputedStyle(element).fontSize);
-    element.style.fontSize = `${Math.floor(fontSize * scaleFactor)}px`;
+    let fontSize = parseFloat(getComputedStyle(element).fontSize);
+    const minFontSize = Math.ceil(fontSize * MIN_SCALE_FACTOR);
+    // Hinting makes the width nonlinear in the font size, so each size is measured.
+    while (element.scrollWidth > element.clientWidth && fontSize > minFontSize) {
+      fontSize -= 1;
+      element.style.fontSize = `${fontSize}px`;
+    }
   }, [text, screenSize]);
 
   return (
