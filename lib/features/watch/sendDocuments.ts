@@ -6,12 +6,12 @@ import { estimatePayloadBytes } from './sizeEstimate';
 import { getSyncOptions, isFindingCodes, type SyncOptions } from './syncOptions';
 import { findBudgetError } from './watchBudget';
 import type { BudgetError } from './watchItem';
-import type { WatchSync } from './watchSync';
+import type { ItemRequest, WatchSync } from './watchSync';
 
 export const MAX_SENT_DOCUMENT_COUNT = 200;
 
 type SendDependencies = Dependencies<'database'> & {
-  watchSync: Pick<WatchSync, 'deferTransfers' | 'sendItem'>;
+  watchSync: Pick<WatchSync, 'sendItems'>;
 };
 
 /** Only `queued` and `awaitingCodes` create an item. */
@@ -30,43 +30,58 @@ export interface SendResult {
   outcome: SendOutcome;
 }
 
-async function sendDefaultSelection(
-  { watchSync }: SendDependencies,
+interface SendPlan {
+  outcome: SendOutcome;
+  itemRequest?: ItemRequest;
+}
+
+/** `plannedByteCount` is the size of the items that precede this one and are not stored yet. */
+function planDefaultSelection(
   options: SyncOptions,
   quality: SyncQuality,
-): Promise<SendOutcome> {
-  if (options.item) return 'hasItem';
+  plannedByteCount: number,
+): SendPlan {
+  if (options.item) return { outcome: 'hasItem' };
   const selection = resolveSelection(options, quality, {});
   const isScanning = isFindingCodes(options);
-  if (isSelectionEmpty(selection)) return isScanning ? 'stillScanning' : 'needsSelection';
+  if (isSelectionEmpty(selection)) {
+    return { outcome: isScanning ? 'stillScanning' : 'needsSelection' };
+  }
 
-  const byteCount = estimatePayloadBytes(options, selection);
-  const budgetError = findBudgetError(byteCount, options.otherItemsByteCount);
-  if (budgetError) return budgetError;
+  const estimatedByteCount = estimatePayloadBytes(options, selection);
+  const otherItemsByteCount = options.otherItemsByteCount + plannedByteCount;
+  const budgetError = findBudgetError(estimatedByteCount, otherItemsByteCount);
+  if (budgetError) return { outcome: budgetError };
   const request = createSendRequest(options, selection, isScanning);
-  await watchSync.sendItem(options.libraryDocument.id, request, byteCount);
-  return isScanning ? 'awaitingCodes' : 'queued';
+  return {
+    outcome: isScanning ? 'awaitingCodes' : 'queued',
+    itemRequest: { documentId: options.libraryDocument.id, request, estimatedByteCount },
+  };
 }
 
 /**
- * Sends each of `documentIds` with its default selection. A document that has an item keeps that
- * item's selection, so a call that rejects can be repeated. A deleted document has no result.
+ * Sends each of `documentIds` with its default selection, or none if it rejects. A document that has
+ * an item keeps that item's selection. A deleted document has no result.
  */
-export function sendDocuments(
-  dependencies: SendDependencies,
+export async function sendDocuments(
+  { database, watchSync }: SendDependencies,
   documentIds: readonly string[],
   quality: SyncQuality,
 ): Promise<SendResult[]> {
-  return dependencies.watchSync.deferTransfers(async () => {
-    const results: SendResult[] = [];
+  const results: SendResult[] = [];
+  const itemRequests: ItemRequest[] = [];
+  await database.runTransaction(async (transaction) => {
+    let plannedByteCount = 0;
     for (const documentId of documentIds) {
-      const options = await dependencies.database.runTransaction((transaction) =>
-        getSyncOptions(transaction, documentId),
-      );
+      const options = await getSyncOptions(transaction, documentId);
       if (!options) continue;
-      const outcome = await sendDefaultSelection(dependencies, options, quality);
+      const { outcome, itemRequest } = planDefaultSelection(options, quality, plannedByteCount);
       results.push({ documentId, title: options.libraryDocument.title, outcome });
+      if (!itemRequest) continue;
+      itemRequests.push(itemRequest);
+      plannedByteCount += itemRequest.estimatedByteCount;
     }
-    return results;
   });
+  await watchSync.sendItems(itemRequests);
+  return results;
 }

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import mitt from 'mitt';
 
+import type { Transaction } from '@/lib/database/database';
 import { getDocument } from '@/lib/features/documents/documentRows';
 import { createBackgroundTasks } from '@/lib/foundation/async/backgroundTasks';
 import type { Worker } from '@/lib/foundation/async/worker';
@@ -13,15 +14,22 @@ import { mapLinkEvent } from './linkEvents';
 import { storeRequest } from './selectionUpdates';
 import { createSyncOutbox, type OutboxDependencies } from './syncOutbox';
 import { parseRevisionGap } from './syncRevisions';
+import type { SyncEvent } from './syncState';
 import { createSyncStore, type SyncCommit } from './syncStore';
 import { getTimeoutDelay } from './syncTransfers';
 import { refreshWatchContent } from './watchContent';
 import type { SendRequest } from './watchItem';
 import { deleteWatchItem, getWatchItem } from './watchItemRows';
 
+export interface ItemRequest {
+  documentId: string;
+  request: SendRequest;
+  estimatedByteCount: number;
+}
+
 /**
- * `sendItem`, `retryItem` and `removeItem` resolve once they are stored. The watch is updated in
- * the background.
+ * The functions that change items resolve once the change is stored. The watch is updated in the
+ * background.
  */
 export interface WatchSync extends Worker {
   /**
@@ -29,12 +37,10 @@ export interface WatchSync extends Worker {
    * `estimatedByteCount` until it is built.
    */
   sendItem(documentId: string, request: SendRequest, estimatedByteCount?: number): Promise<void>;
+  /** `sendItem` for each of `itemRequests`, in one transaction. */
+  sendItems(itemRequests: readonly ItemRequest[]): Promise<void>;
   retryItem(documentId: string): Promise<void>;
   removeItem(documentId: string): Promise<void>;
-  /**
-   * Starts no transfer until `operation` has settled, so that building payloads does not slow it.
-   */
-  deferTransfers<Result>(operation: () => Promise<Result>): Promise<Result>;
   /** Calls `listener` at each start and on each change. */
   addLinkStateListener(listener: (state: WatchState) => void): void;
   /** Resolves when nothing is left to do but wait for the watch. */
@@ -55,12 +61,11 @@ export function createWatchSync(dependencies: WatchSyncDependencies): WatchSync 
   const flushMutex = new Mutex();
   let isRunning = false;
   let isFlushQueued = false;
-  let deferralCount = 0;
   let cancelTimer: (() => void) | null = null;
   let unsubscribeFunctions: (() => void)[] = [];
 
   function requestFlush(): void {
-    if (!isRunning || isFlushQueued || deferralCount > 0) return;
+    if (!isRunning || isFlushQueued) return;
     isFlushQueued = true;
     tasks.add(
       flushMutex.runExclusive(async () => {
@@ -98,6 +103,32 @@ export function createWatchSync(dependencies: WatchSyncDependencies): WatchSync 
     if (event) tasks.add(store.dispatch(event));
   }
 
+  /** Stores `request`, and returns the events that send it. Returns none for a deleted document. */
+  async function storeItemRequest(
+    transaction: Transaction,
+    { documentId, request, estimatedByteCount }: ItemRequest,
+  ): Promise<SyncEvent[]> {
+    if (!(await getDocument(transaction, documentId))) return [];
+    const target = { newItemId: idGenerator.createId(), documentId, estimatedByteCount };
+    await storeRequest(transaction, target, request);
+    const content = await refreshWatchContent(transaction, documentId);
+    if (!content) return [];
+    return [createContentEvent(content), { type: 'retryRequested', itemId: content.itemId }];
+  }
+
+  async function sendItems(itemRequests: readonly ItemRequest[]): Promise<void> {
+    await store.commit(async (transaction) => {
+      const syncEvents: SyncEvent[] = [];
+      for (const itemRequest of itemRequests) {
+        syncEvents.push(...(await storeItemRequest(transaction, itemRequest)));
+      }
+      return syncEvents;
+    });
+    // The selection can change while the content stays the same.
+    const documentIds = itemRequests.map(({ documentId }) => documentId);
+    events.emit('watchItemsChanged', { documentIds });
+  }
+
   return {
     async start() {
       const link = await watchLink.getState();
@@ -124,18 +155,9 @@ export function createWatchSync(dependencies: WatchSyncDependencies): WatchSync 
       await tasks.waitUntilIdle();
     },
 
-    async sendItem(documentId, request, estimatedByteCount = 0) {
-      await store.commit(async (transaction) => {
-        if (!(await getDocument(transaction, documentId))) return [];
-        const target = { newItemId: idGenerator.createId(), documentId, estimatedByteCount };
-        await storeRequest(transaction, target, request);
-        const content = await refreshWatchContent(transaction, documentId);
-        if (!content) return [];
-        return [createContentEvent(content), { type: 'retryRequested', itemId: content.itemId }];
-      });
-      // The selection can change while the content stays the same.
-      events.emit('watchItemsChanged', { documentIds: [documentId] });
-    },
+    sendItem: (documentId, request, estimatedByteCount = 0) =>
+      sendItems([{ documentId, request, estimatedByteCount }]),
+    sendItems,
 
     async retryItem(documentId) {
       const item = await getWatchItem(database, documentId);
@@ -146,14 +168,6 @@ export function createWatchSync(dependencies: WatchSyncDependencies): WatchSync 
       await database.runTransaction((transaction) => deleteWatchItem(transaction, documentId));
       events.emit('watchItemsChanged', { documentIds: [documentId] });
       requestFullFlush();
-    },
-
-    deferTransfers(operation) {
-      deferralCount++;
-      return operation().finally(() => {
-        deferralCount--;
-        requestFlush();
-      });
     },
 
     addLinkStateListener: (listener) => linkEvents.on('stateChanged', listener),
