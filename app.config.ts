@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
 import importedMimeTypes from './lib/device/importedMimeTypes.json';
+import infoPlistStrings from './lib/i18n/infoPlistStrings.json';
+import type { Language } from './lib/i18n/locale';
 import { version } from './package.json';
 
 // The identifiers of the other iOS targets and of the app groups are derived from this one.
@@ -20,12 +22,10 @@ if (diagnosticsUrl && !diagnosticsUrl.startsWith('https://')) {
   throw new Error(`EXPO_PUBLIC_DIAGNOSTICS_URL must start with https://, got ${diagnosticsUrl}`);
 }
 
-const PERMISSION_TEXTS = {
-  camera: 'Wristfolio uses the camera to scan your papers.',
-  photos: 'Wristfolio imports only the photos that you choose.',
-  savePhoto: 'Wristfolio saves an image to Photos when you choose Save Image while sharing.',
-  faceId: 'Wristfolio uses Face ID to unlock your library.',
-};
+const { app: permissionTexts, shareExtension: shareExtensionTexts } = infoPlistStrings.en;
+const translations = Object.entries(
+  infoPlistStrings satisfies Record<Language, typeof infoPlistStrings.en>,
+);
 
 // The dictionary form of an activation rule cannot single out PDFs and passes from other files.
 const SHARE_ACTIVATION_RULE = `SUBQUERY(extensionItems, $item,
@@ -59,13 +59,16 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: Object.fromEntries(translations.map(([language, { app }]) => [language, { ios: app }])),
   ios: {
     bundleIdentifier: appId,
     buildNumber,
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: false,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSPhotoLibraryAddUsageDescription: PERMISSION_TEXTS.savePhoto },
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription: permissionTexts.NSPhotoLibraryAddUsageDescription,
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(([name, reasons]) => ({
@@ -130,16 +133,26 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: PERMISSION_TEXTS.camera,
-        photosPermission: PERMISSION_TEXTS.photos,
+        cameraPermission: permissionTexts.NSCameraUsageDescription,
+        photosPermission: permissionTexts.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
-    ['expo-local-authentication', { faceIDPermission: PERMISSION_TEXTS.faceId }],
+    ['expo-local-authentication', { faceIDPermission: permissionTexts.NSFaceIDUsageDescription }],
+    ['expo-localization', { supportedLocales: translations.map(([language]) => language) }],
+    [
+      './plugins/withShareExtensionLocales',
+      {
+        targetName: 'AddtoWristfolio',
+        stringsByLanguage: Object.fromEntries(
+          translations.map(([language, { shareExtension }]) => [language, shareExtension]),
+        ),
+      },
+    ],
     [
       'expo-share-intent',
       {
-        iosShareExtensionName: 'Add to Wristfolio',
+        iosShareExtensionName: shareExtensionTexts.CFBundleDisplayName,
         iosActivationRules: SHARE_ACTIVATION_RULE,
         androidIntentFilters: importedMimeTypes,
         androidMultiIntentFilters: importedMimeTypes,

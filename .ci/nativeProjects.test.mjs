@@ -15,6 +15,7 @@ const BUNDLE_SUFFIXES_BY_TARGET = {
   WristfolioWatch: '.watchkitapp',
   WristfolioWatchWidget: '.watchkitapp.widget',
 };
+const LANGUAGES = ['en', 'de', 'es', 'fr'];
 const LOCAL_MODULES = fs.readdirSync('modules');
 const ML_KIT = '@react-native-ml-kit/text-recognition';
 const WATCH_CONNECTIVITY = 'react-native-watch-connectivity';
@@ -65,7 +66,7 @@ function listReleasePermissions() {
   return [...new Set(elements.map(getName))].filter((name) => !removedNames.includes(name)).sort();
 }
 
-/** Returns the build settings, embedded products and source directories of an Xcode target. */
+/** Returns the build settings, embedded products, resources and sources of `targetName`. */
 function readXcodeTarget(targetName, buildConfiguration = 'Release') {
   const project = configPlugins.IOSConfig.XcodeUtils.getPbxproj('.');
   const { objects } = project.hash.project;
@@ -83,6 +84,11 @@ function readXcodeTarget(targetName, buildConfiguration = 'Release') {
     embeddedProducts: target.buildPhases
       .flatMap(({ value }) => objects.PBXCopyFilesBuildPhase[value]?.files ?? [])
       .map(({ comment }) => comment.split(' in ')[0]),
+    resourcePaths: target.buildPhases
+      .flatMap(({ value }) => objects.PBXResourcesBuildPhase[value]?.files ?? [])
+      .map(({ value }) =>
+        objects.PBXFileReference[objects.PBXBuildFile[value].fileRef]?.path.replaceAll('"', ''),
+      ),
     sourceDirectories: (target.fileSystemSynchronizedGroups ?? []).map(({ comment }) => comment),
     excludedFiles: (target.fileSystemSynchronizedGroups ?? []).flatMap(({ value, comment }) =>
       objects.PBXFileSystemSynchronizedRootGroup[value].exceptions
@@ -154,6 +160,55 @@ it('declares only the expected iOS usage descriptions in a release', () => {
     'NSPhotoLibraryUsageDescription',
   ]);
 });
+
+it('declares the languages to iOS', () => {
+  const [, array] = readInfoPlist('Release').match(/CFBundleLocalizations<\/key>([^]*?)<\/array>/);
+
+  assert.deepEqual(array.match(/(?<=<string>)\w+/g), LANGUAGES);
+});
+
+it("lists the languages in Android's locale configuration", () => {
+  const localeConfig = readText('android/app/src/main/res/xml/locales_config.xml');
+
+  assert.deepEqual(localeConfig.match(/(?<=android:name=")\w+/g), LANGUAGES);
+});
+
+it('references the locale configuration in the Android manifest', () => {
+  assert.match(
+    readText('android/app/src/main/AndroidManifest.xml'),
+    /android:localeConfig="@xml\/locales_config"/,
+  );
+});
+
+for (const language of LANGUAGES) {
+  it(`has every iOS usage description in "${language}"`, () => {
+    const strings = readText(`ios/Wristfolio/Supporting/${language}.lproj/InfoPlist.strings`);
+
+    assert.deepEqual(
+      strings.match(/^\w+(?= = "[^"]+";$)/gm).sort(),
+      readInfoPlist('Release')
+        .match(/NS\w+UsageDescription/g)
+        .sort(),
+    );
+  });
+
+  it(`names the share extension in "${language}"`, () => {
+    const strings = readText(`ios/AddtoWristfolio/${language}.lproj/InfoPlist.strings`);
+
+    assert.match(strings, /^CFBundleDisplayName = ".*Wristfolio.*";$/);
+  });
+}
+
+for (const targetName of ['Wristfolio', 'AddtoWristfolio']) {
+  it(`bundles InfoPlist.strings of each language with ${targetName}`, () => {
+    const { resourcePaths } = readXcodeTarget(targetName);
+
+    assert.deepEqual(
+      resourcePaths.filter((resourcePath) => resourcePath?.endsWith('InfoPlist.strings')),
+      LANGUAGES.map((language) => `${language}.lproj/InfoPlist.strings`),
+    );
+  });
+}
 
 it('declares no Bonjour service in an iOS release', () => {
   assert.doesNotMatch(readInfoPlist('Release'), /NSBonjourServices|_expo\._tcp/);
