@@ -21,7 +21,7 @@ export function useDraftInfoForm(
   const defaultInfo = getDefaultInfo(draft);
   const validateInfo = zodResolver(documentInfoSchema);
   const form = useForm<DocumentInfo>({
-    defaultValues: draft.info ?? defaultInfo,
+    defaultValues: { ...defaultInfo, ...draft.info },
     // An invalid title must not block saving while its field is hidden.
     resolver: (info, context, options) =>
       validateInfo(hasTitleField ? info : { ...info, title: defaultInfo.title }, context, options),

@@ -35,7 +35,7 @@ export function DraftAlert({ session, needsName, onOpen }: DraftAlertProps): Rea
   if (editedDocument === null) return null;
 
   const isUnstored = getUnstoredWork(session) !== null;
-  const title = editedDocument?.title ?? draft.info?.title.trim();
+  const title = editedDocument?.title ?? draft.info?.title?.trim();
   const details = [
     title || (needsName && (getFileTitle(draft, draft.pages) ?? getDefaultInfo(draft).title)),
     hasPendingImport(session)

@@ -76,6 +76,12 @@ export interface ImportFailure {
   passNumber?: number;
 }
 
+/**
+ * `title` is absent while it is the default one, whose text depends on the language and time zone
+ * and would no longer be recognized after a change of either.
+ */
+export type DraftInfo = Omit<DocumentInfo, 'title'> & { title?: string };
+
 export interface SaveMode {
   isSeparate: boolean;
   usesFileNames: boolean;
@@ -88,7 +94,7 @@ export interface Draft {
   /** `getPagesKey` of the pages that the draft started with. */
   initialPagesKey: string;
   /** The unvalidated values of the Document Info form. */
-  info: DocumentInfo | null;
+  info: DraftInfo | null;
   saveMode: SaveMode;
   /** True if its files were found in the store without rows. */
   isRecovered: boolean;

@@ -6,6 +6,7 @@ import type { PageFilter } from '@/lib/services/imageProcessor';
 
 import { undoCorrections } from './corrections';
 import type { Draft, DraftFile, DraftPage, SaveMode } from './draft';
+import { omitDefaultTitle } from './draftTitles';
 
 export type DraftEdit =
   | { type: 'move'; pageId: string; toIndex: number }
@@ -113,7 +114,7 @@ export function applyEdit(draft: Draft, edit: DraftEdit): Draft {
     case 'undoCorrections':
       return undoCorrections(draft);
     case 'setInfo':
-      return { ...draft, info: edit.info };
+      return { ...draft, info: omitDefaultTitle(draft, edit.info) };
     case 'setSaveMode':
       return { ...draft, saveMode: edit.saveMode };
     case 'dismissFailure':

@@ -1,7 +1,14 @@
 import type { SqlReader, Transaction } from '@/lib/database/database';
-import type { DocumentInfo } from '@/lib/features/documents/document';
 
-import type { Draft, DraftFile, DraftPage, PageContent, ImportFailure, SaveMode } from './draft';
+import type {
+  Draft,
+  DraftFile,
+  DraftInfo,
+  DraftPage,
+  PageContent,
+  ImportFailure,
+  SaveMode,
+} from './draft';
 
 type DraftRow = Pick<Draft, 'id' | 'documentId' | 'initialPagesKey' | 'createdAt'> & {
   infoJson: string | null;
@@ -25,7 +32,7 @@ async function readDraft(reader: SqlReader, row: DraftRow): Promise<Draft> {
   );
   return {
     ...columns,
-    info: infoJson === null ? null : (JSON.parse(infoJson) as DocumentInfo),
+    info: infoJson === null ? null : (JSON.parse(infoJson) as DraftInfo),
     saveMode: JSON.parse(saveModeJson) as SaveMode,
     isRecovered: isRecovered === 1,
     failures: JSON.parse(failuresJson) as ImportFailure[],

@@ -2,11 +2,16 @@ import type { DocumentInfo } from '@/lib/features/documents/document';
 import { documentInfoSchema, MAX_TITLE_LENGTH } from '@/lib/features/documents/documentInfoSchema';
 import { captureStrings } from '@/lib/i18n/strings';
 
-import { listUsedFiles, type Draft, type DraftFile, type DraftPage } from './draft';
+import { listUsedFiles, type Draft, type DraftFile, type DraftInfo, type DraftPage } from './draft';
 
 export function getDefaultInfo(draft: Draft): DocumentInfo {
   const title = captureStrings.formatDefaultTitle(draft.createdAt);
   return { title, categoryId: null, notes: '', isFavorite: false };
+}
+
+export function omitDefaultTitle(draft: Draft, info: DocumentInfo): DraftInfo {
+  const { title, ...otherInfo } = info;
+  return title === getDefaultInfo(draft).title ? otherInfo : info;
 }
 
 /** Returns the file that all of `pages` were imported from, or null for several files or a scan. */
