@@ -1,6 +1,7 @@
+import { detailStrings } from '@/lib/i18n/strings';
+
 // File systems allow 255 bytes. The rest is for the extension and a recipient's " (2)".
 const MAX_BASE_NAME_BYTE_COUNT = 200;
-const FALLBACK_BASE_NAME = 'Document';
 
 // Reserved by a file system or a URI, control characters, and bidirectional controls, which can
 // disguise the extension.
@@ -35,7 +36,7 @@ export function getSafeFileName(title: string, extension?: string): string {
   const baseName =
     truncateToByteCount(cleanTitle, MAX_BASE_NAME_BYTE_COUNT)
       .replace(/[. ]+$/, '')
-      .replace(WINDOWS_DEVICE_NAME_PATTERN, '$1_') || FALLBACK_BASE_NAME;
+      .replace(WINDOWS_DEVICE_NAME_PATTERN, '$1_') || detailStrings.title;
   return extension === undefined ? baseName : `${baseName}.${extension}`;
 }
 
