@@ -1,5 +1,11 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Jest runs CommonJS, in which a native `import()` needs an experimental Node flag.
-  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+  env: {
+    test: {
+      // Metro selects this profile for the phone. Jest's default targets an older engine.
+      presets: [['babel-preset-expo', { unstable_transformProfile: 'hermes-stable' }]],
+      // Jest runs CommonJS, in which a native `import()` needs an experimental Node flag.
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+    },
+  },
 };

@@ -28,6 +28,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // React Native's mock has a font scale of 2, which selects the layouts for large text.
 Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
+// React's development build captures a stack for each element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
+
 // Each test launches the whole app, which takes longer than the default of one second.
 configure({ asyncUtilTimeout: 45_000 });
 

@@ -1,3 +1,9 @@
+import { fileURLToPath } from 'node:url';
+
+// The workers inherit both. Node reads LC_ALL at startup, so it has no effect with `--runInBand`.
+process.env.LC_ALL = 'en_US.UTF-8';
+process.env.TZ = 'UTC';
+
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -16,19 +22,24 @@ const UNTRANSPILED_PACKAGES = [
 const sharedOptions = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
-    // The package exports this entry for `import` only.
-    '^bwip-js/generic$': '<rootDir>/node_modules/bwip-js/dist/bwip-js-gen.mjs',
+    // The package exports this entry under the `import` condition only, and Jest uses `require`.
+    '^bwip-js/generic$': fileURLToPath(import.meta.resolve('bwip-js/generic')),
   },
   transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
   modulePathIgnorePatterns: ['<rootDir>/dev/dist', '<rootDir>/dev/public', '<rootDir>/.build'],
+  // In Jest's sandbox, each read of a global calls an interceptor, which dominates a numeric loop.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Number', 'Object'],
 };
 
-function createScreenProject(platform) {
+function createPlatformProject(platform, screenTestDirectory) {
   return {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/screens/**/*.test.tsx', '<rootDir>/test/device/**/*.test.ts'],
+    testMatch: [
+      `<rootDir>/${screenTestDirectory}/**/*.test.tsx`,
+      '<rootDir>/test/device/**/*.test.ts',
+    ],
     transform: { '\\.mjs$': 'babel-jest' },
     // In this order, the cleanups run before Testing Library's own.
     setupFilesAfterEnv: [
@@ -38,10 +49,12 @@ function createScreenProject(platform) {
   };
 }
 
-module.exports = {
+export default {
   testTimeout: 120_000,
-  // RTK Query's cache timers outlive a screen test by a minute.
-  forceExit: true,
+  maxWorkers: '100%',
+  // With a limit, Jest also runs a single file in a worker, where LC_ALL applies.
+  workerIdleMemoryLimit: '1500MB',
+  testSequencer: './test/support/coldCacheSequencer.js',
   projects: [
     {
       ...sharedOptions,
@@ -51,7 +64,7 @@ module.exports = {
       transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
       setupFilesAfterEnv: ['<rootDir>/test/support/setUpCleanups.ts'],
     },
-    createScreenProject('ios'),
-    createScreenProject('android'),
+    createPlatformProject('ios', 'test/screens'),
+    createPlatformProject('android', 'test/screens/platform'),
   ],
 };
