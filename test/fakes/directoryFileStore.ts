@@ -7,12 +7,12 @@ import type { FileReader, FileStore } from '@/lib/services/fileStore';
 
 import { nodeChecksum } from './nodeChecksum';
 
-function measurePath(absolutePath: string): number {
+function getPathByteCount(absolutePath: string): number {
   const stats = fs.statSync(absolutePath, { throwIfNoEntry: false });
   if (!stats?.isDirectory()) return stats?.size ?? 0;
   return fs
     .readdirSync(absolutePath)
-    .reduce((total, name) => total + measurePath(nodePath.join(absolutePath, name)), 0);
+    .reduce((total, name) => total + getPathByteCount(nodePath.join(absolutePath, name)), 0);
 }
 
 function openReader(absolutePath: string): FileReader {
@@ -39,7 +39,7 @@ export function createDirectoryFileStore(rootDirectory: string, cacheDirectory: 
   return {
     getUri: (path) => pathToFileURL(resolvePath(path)).href,
     exists: async (path) => fs.existsSync(resolvePath(path)),
-    getByteCount: async (path) => measurePath(resolvePath(path)),
+    getByteCount: async (path) => getPathByteCount(resolvePath(path)),
     getModificationTime: async (path) => fs.statSync(resolvePath(path)).mtimeMs,
     async getAvailableByteCount() {
       const { bavail, bsize } = fs.statfsSync(nodePath.dirname(rootDirectory));

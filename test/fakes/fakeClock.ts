@@ -1,6 +1,6 @@
 const START_TIME = Date.UTC(2027, 0, 10, 9, 41);
 
-/** A `Clock` that moves only in `advance`. A callback without a delay runs on the next macrotask. */
+/** A `Clock` that only `advance` changes. A callback without a delay runs on the next macrotask. */
 export function createFakeClock() {
   let time = START_TIME;
   const timers = new Set<{ dueTime: number; callback: () => void }>();

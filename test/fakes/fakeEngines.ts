@@ -14,7 +14,7 @@ function readContent(uri: string) {
   return decodeFakeFile(fs.readFileSync(fileURLToPath(uri)));
 }
 
-/** Sets the embedded text from the top of the page, in rows of 3% of its height or less. */
+/** Lays out `embeddedText` from the top of the page, in rows of 3% of its height or less. */
 function layOutPdfPage({ embeddedText = '', links = [] }) {
   const texts = embeddedText.split('\n');
   const rowHeight = Math.min(0.03, 1 / texts.length);

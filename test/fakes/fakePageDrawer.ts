@@ -2,7 +2,7 @@ import type { PageDrawer } from '@/lib/services/pageDrawer';
 
 import { encodeFakeImage } from './fakeFiles';
 
-/** Sets the text items in rows of up to 80 characters, in the top half of the page. */
+/** Lays out the text items in rows of up to 80 characters, in the top half of the page. */
 export function createFakePageDrawer(writeCacheFile: (bytes: Uint8Array) => string): PageDrawer {
   return {
     async drawPage({ width, sections }) {
@@ -18,7 +18,7 @@ export function createFakePageDrawer(writeCacheFile: (bytes: Uint8Array) => stri
       const hasCode = items.some((item) => item.kind === 'code');
       const codeBounds = hasCode ? { x: 0.25, y: 0.6, width: 0.5, height: 0.3 } : null;
       const size = { width, height: 1800 };
-      // What OCR would make of a drawn page, if it ran.
+      // A drawn page must skip OCR. If it does not, this text appears in the result.
       const uri = writeCacheFile(encodeFakeImage({ ...size, text: 'Misread by OCR' }));
       return { uri, size, lines, codeBounds };
     },

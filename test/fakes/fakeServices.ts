@@ -34,8 +34,8 @@ function createGrantedPermission() {
 }
 
 /**
- * Creates every service over real SQLite and a temporary directory. To simulate a restart, create
- * a second runtime from the same services.
+ * Creates every service over real SQLite and a temporary directory. The database starts as a copy of
+ * `databaseBytes`, or empty. To simulate a restart, create a second runtime from the same services.
  */
 export async function createFakeServices(databaseBytes?: Uint8Array) {
   const baseDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'wristfolio-'));
@@ -98,7 +98,7 @@ export async function createFakeServices(databaseBytes?: Uint8Array) {
 
     /** Holds the file store and the cache directory. */
     baseDirectory,
-    /** Returns what a picker would: a temporary copy of `bytes`. */
+    /** Returns a picker's result: a temporary copy of `bytes`, called `name`. */
     createIncomingFile: (name: string, bytes: Uint8Array) => ({ name, uri: writeCacheFile(bytes) }),
   };
 }

@@ -53,16 +53,16 @@ export async function createMemorySqlDriver(fileBytes?: Uint8Array) {
 
 /** The `DatabaseFiles` of `sqlDriver`, a memory driver. */
 export function createMemoryDatabaseFiles(sqlDriver, fileStore) {
-  let replacement;
+  let replacementDriver;
   return {
     async createReplacement() {
-      replacement?.close();
-      replacement = await createMemorySqlDriver();
-      return replacement;
+      replacementDriver?.close();
+      replacementDriver = await createMemorySqlDriver();
+      return replacementDriver;
     },
     async swapInReplacement(directoryPath) {
       await fileStore.writeBytes(`${directoryPath}/library.db`, sqlDriver.exportBytes());
-      sqlDriver.replaceBytes(replacement.exportBytes());
+      sqlDriver.replaceBytes(replacementDriver.exportBytes());
     },
     delete: async () => sqlDriver.replaceBytes(),
   };

@@ -22,7 +22,7 @@ export function restoreBytes(dependencies, bytes: Uint8Array, options = {}) {
   return restoreBackup(dependencies, file, createBackupOptions(options));
 }
 
-/** Replaces the last entry whose name ends with `suffix`. Returning null from `edit` removes it. */
+/** Applies `edit` to the text of the last entry whose name ends with `suffix`. Null removes it. */
 export function editEntry(archive: Uint8Array, suffix: string, edit) {
   const entries = unzipSync(archive);
   const name = Object.keys(entries).findLast((entryName) => entryName.endsWith(suffix));

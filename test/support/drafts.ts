@@ -30,7 +30,7 @@ export function createLockedPdfFile(services, name = 'statement.pdf') {
   return services.createIncomingFile(name, encodeFakePdf({ pages: [{}], isLocked: true }));
 }
 
-/** Returns a stored draft that holds one imported PDF. */
+/** Returns a stored draft of one imported PDF. `pages` is as in `createPdfFile`. */
 export async function seedPdfDraft(dependencies, pages = 3, name = undefined) {
   const { draft } = await importFiles(dependencies, [createPdfFile(dependencies, pages, name)]);
   return draft;
@@ -46,7 +46,7 @@ export function listIds(entities) {
   return entities.map((entity) => entity.id);
 }
 
-/** Holds the rendering of `pausedIndex` in each PDF until `resume`. `paused` resolves on arrival. */
+/** Blocks the rendering of page `pausedIndex` until `resume`. `paused` resolves once it blocks. */
 export function pausePdfRendering({ pdfRenderer }, pausedIndex) {
   let resume;
   let reportPause;
@@ -64,7 +64,7 @@ export function pausePdfRendering({ pdfRenderer }, pausedIndex) {
   return { paused, resume };
 }
 
-/** Replaces methods of each PDF that opens. `createOverrides` receives the original. */
+/** Replaces methods of each opened PDF with those of `createOverrides(originalPdf)`. */
 export function overridePdf({ pdfRenderer }, createOverrides) {
   const { openPdf } = pdfRenderer;
   pdfRenderer.openPdf = async (uri) => {

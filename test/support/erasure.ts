@@ -1,6 +1,6 @@
 import { eraseDeletedContent } from '@/lib/features/erasure/eraseDeletedContent';
 
-/** Runs the erasure that the eraser would run after its delay. */
+/** Erases the deleted content of `database` now, without the eraser's delay. */
 export function runErasure({ database }) {
   return eraseDeletedContent(database, async () => true);
 }

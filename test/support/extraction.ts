@@ -7,7 +7,7 @@ export function createTextPage(text: string, ocrLanguage = null) {
   return { ocrText: text.trim().replace(/^ +/gm, ''), lines: [], ocrLanguage };
 }
 
-/** Returns a page whose lines are `[text, column, row]` in a fixed-width font, in file order. */
+/** Returns a page in a fixed-width font. `cells` lists `[text, column, row]` in file order. */
 export function createPositionedPage(cells) {
   const lines = cells.map(([text, column, row]) => ({
     text,
@@ -20,7 +20,7 @@ export function createPositionedPage(cells) {
   return { ocrText, lines, ocrLanguage: null };
 }
 
-/** Extracts the values of a document saved on 10 January 2027. A page can be given as its text. */
+/** Extracts the values of `pages`, saved on `REFERENCE_DATE`. A string stands for a text page. */
 export function extractFrom(pages, options = {}) {
   return extractValues(
     [pages].flat().map((page) => (typeof page === 'string' ? createTextPage(page) : page)),

@@ -14,7 +14,7 @@ function injectFault(services, kind: FaultKind, faultIndex: number) {
   let writeCount = 0;
   const hasFired = () => writeCount > faultIndex;
 
-  // After a kill nothing more is written. A full disk stays full, but lets deletions through.
+  // After a kill, every write fails. On a full disk, only those succeed for which `freesSpace` holds.
   function guardWrite(write, freesSpace = (..._arguments) => false) {
     return async (...writeArguments) => {
       const writeIndex = writeCount++;
@@ -72,8 +72,8 @@ function injectFault(services, kind: FaultKind, faultIndex: number) {
  *
  * - `arrange(dependencies)` fills the store and returns a context.
  * - `act(dependencies, context)` receives the failing dependencies.
- * - `assert(dependencies, context, { error, hasFired })` receives the reopened store, not yet swept.
- *   `error` is what `act` rejected with, or null.
+ * - `assert(dependencies, context, { error, hasFired })` receives the reopened store, before any
+ *   orphaned file is deleted. `error` is what `act` rejected with, or null.
  */
 export async function runWithEachFault(kind: FaultKind, { arrange, act, assert }) {
   for (let faultIndex = 0; ; faultIndex++) {
@@ -87,11 +87,11 @@ export async function runWithEachFault(kind: FaultKind, { arrange, act, assert }
       (reason) => reason,
     );
 
-    // SQLite drops the transaction of a dead process. SAVEPOINT opens one if none was left open.
+    // SQLite rolls back the transaction of a killed process. SAVEPOINT opens one if none was left open.
     if (kind === 'kill') await dependencies.sqlDriver.execute('SAVEPOINT reopen; ROLLBACK');
-    const reopened = { ...dependencies, ...(await createDependencies(dependencies)) };
+    const reopenedDependencies = { ...dependencies, ...(await createDependencies(dependencies)) };
     try {
-      await assert(reopened, context, { error, hasFired: hasFired() });
+      await assert(reopenedDependencies, context, { error, hasFired: hasFired() });
     } catch (failure) {
       failure.message = `With ${kind} at write ${faultIndex}: ${failure.message}`;
       throw failure;

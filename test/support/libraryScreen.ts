@@ -3,13 +3,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressControl } from './pressControl';
 import { renderApp } from './renderApp';
 
-/** Launches the app on a library that holds documents, and waits for its cards. */
+/** Launches the app on `services`, which must hold a document, and waits for the cards. */
 export async function renderLibrary(services) {
   renderApp(services);
   await screen.findAllByTestId('document-card');
 }
 
-/** A card's accessible name starts with its title. */
+/** Returns the card whose accessible name starts with `title`. */
 export function getCard(title: string) {
   return screen.getByLabelText(new RegExp(`^${title}, `));
 }

@@ -6,7 +6,7 @@ import { getDocument } from '@/lib/features/documents/documentRows';
 import { listPages } from '@/lib/features/pages/pageRows';
 import { SOURCES_DIRECTORY } from '@/lib/features/storage/directories';
 
-/** Returns every document, page, code, category and source file, for comparison with `toEqual`. */
+/** Returns the library in `database` and the hashes of the source files in `fileStore`. */
 export async function readLibrarySnapshot({ database, fileStore }) {
   const documents = [];
   for (const { id } of await database.query('SELECT id FROM documents ORDER BY id')) {

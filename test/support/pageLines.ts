@@ -1,6 +1,6 @@
 /**
- * Returns the text fields of a seeded page whose lines are a tenth of the page apart. A line is
- * its text, or its text and its alternate reading.
+ * Returns the text fields of a seeded page whose lines are a tenth of the page apart. Each entry
+ * of `readings` is a line's text, or `[text, alternateText]`.
  */
 export function createPageWithLines(...readings) {
   const lines = readings.map((reading, index) => {
@@ -20,10 +20,11 @@ export function createPageWithLines(...readings) {
  */
 export function layOutText(ocrText: string) {
   const lines = ocrText.split('\n').flatMap((row, rowIndex) =>
-    Array.from(row.matchAll(/\S+(?: \S+)*/g), ({ 0: text, index }) => {
+    Array.from(row.matchAll(/\S+(?: \S+)*/g), (match) => {
+      const [text] = match;
       const width = (/[\u3000-\u9fff]/.test(text) ? 0.02 : 0.01) * text.length;
       const y = 0.1 + 0.025 * rowIndex;
-      return { text, bounds: { x: 0.1 + 0.01 * index, y, width, height: 0.02 } };
+      return { text, bounds: { x: 0.1 + 0.01 * match.index, y, width, height: 0.02 } };
     }),
   );
   return { ocrText, lines };

@@ -20,23 +20,25 @@ const PAGE_CORNERS = [
 const TABLE_COLOR = [70, 45, 30];
 const PAPER_COLOR = [255, 255, 255];
 
-/** Warm light that fades downwards, and a shadow of 40% over the right third. */
-function getLight(u, v) {
-  const shadowDepth = Math.min(1, Math.max(0, (u - 0.62) / 0.06));
-  const brightness = (0.88 - 0.2 * v) * (1 - 0.4 * shadowDepth);
+/** Returns the RGB gains at a position on the page: warm, darker downwards, shadowed on the right. */
+function getLight(xFraction, yFraction) {
+  const shadowDepth = Math.min(1, Math.max(0, (xFraction - 0.62) / 0.06));
+  const brightness = (0.88 - 0.2 * yFraction) * (1 - 0.4 * shadowDepth);
   return [brightness, 0.95 * brightness, 0.85 * brightness];
 }
 
-const toPage = invertHomography(createHomography(PAGE_CORNERS));
+const PHOTO_TO_PAGE_HOMOGRAPHY = invertHomography(createHomography(PAGE_CORNERS));
 const PAGE_BOX = getBoundingBox(PAGE_CORNERS);
 
 /** For each pixel of the page's bounding box, its position on the page and the light there. */
 const SAMPLES = Array.from({ length: PAGE_BOX.width * PAGE_BOX.height }, (_, index) => {
   const x = PAGE_BOX.x + (index % PAGE_BOX.width) + 0.5;
   const y = PAGE_BOX.y + index / PAGE_BOX.width;
-  const { x: u, y: v } = applyHomography(toPage, { x, y });
-  const isOnPage = u >= 0 && u <= 1 && v >= 0 && v <= 1;
-  return isOnPage && { x: u * PAGE_SIZE.width, y: v * PAGE_SIZE.height, light: getLight(u, v) };
+  const point = applyHomography(PHOTO_TO_PAGE_HOMOGRAPHY, { x, y });
+  const isOnPage = point.x >= 0 && point.x <= 1 && point.y >= 0 && point.y <= 1;
+  if (!isOnPage) return null;
+  const light = getLight(point.x, point.y);
+  return { x: point.x * PAGE_SIZE.width, y: point.y * PAGE_SIZE.height, light };
 });
 
 function encodePageBox(library, getInk, { width, height }) {
@@ -74,7 +76,7 @@ export async function photographPage(getInk, transform = {}) {
   return [library, encodePageBox(library, getInk, inputTransform.outputSize), warp];
 }
 
-/** Returns the RGBA pixels of `photographPage` after the real drawing code. */
+/** Returns the RGBA pixels that `drawWarp` makes of `photographPage(getInk, transform)`. */
 export async function renderPhotographedPage(getInk, transform) {
   const [library, inputBytes, warp] = await photographPage(getInk, transform);
   const { Skia, ColorType, AlphaType } = library;

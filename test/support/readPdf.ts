@@ -19,7 +19,7 @@ async function readPage(page) {
   };
 }
 
-/** Opens a PDF with pdf.js. `image` is a page's first. Page sizes are in points. */
+/** Parses `bytes` with pdf.js. A page's `image` is its first one, and its size is in points. */
 export async function readPdf(bytes: Uint8Array) {
   const data = Uint8Array.from(bytes);
   const pdf = await getDocument({ data, verbosity: VerbosityLevel.ERRORS }).promise;

@@ -1,7 +1,7 @@
 import { ALL_DOCUMENTS } from '@/lib/database/libraryFilter';
 import { listLibraryItems } from '@/lib/features/library/libraryItems';
 
-/** Returns the titles of the Library's first page of results, in order. */
+/** Returns the titles on the first page of results for `query` and `filter`, newest first. */
 export async function searchTitles({ database }, query, filter = ALL_DOCUMENTS) {
   const { items } = await listLibraryItems(database, { query, filter, sort: 'newest' });
   return items.map((item) => item.title);

@@ -1,14 +1,11 @@
-import { writeDetails } from '@/lib/features/details/detailRows';
-import { NO_DETAILS } from '@/lib/features/details/details';
-
+import { seedDetails } from './details';
 import { seedDocument } from './seedDocument';
 
 const MANUAL_FLAGS = { isDateManual: true, isAmountManual: true, isExpiryManual: true };
 
-/** Replaces the document's date, amount and expiry with manual values. */
-export async function setDetails({ database }, documentId, values) {
-  const details = { ...NO_DETAILS, ...MANUAL_FLAGS, ...values };
-  await database.runTransaction((transaction) => writeDetails(transaction, documentId, details));
+/** Stores `values` as the manual date, amount and expiry of `documentId`. */
+export function setDetails(dependencies, documentId, values) {
+  return seedDetails(dependencies, documentId, { ...MANUAL_FLAGS, ...values });
 }
 
 /** `seedDocument`, with a manual `date`, `amount` and `expiry`. Returns the document's id. */

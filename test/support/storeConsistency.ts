@@ -7,13 +7,13 @@ import { getEditKey } from '@/lib/features/pages/pageGeometry';
 import { listPageImages } from '@/lib/features/pages/pageRows';
 import { indexCategory, indexDocumentInfo, indexPage } from '@/lib/features/search/searchIndex';
 
-/** Lists every file in the file store, by relative path. */
+/** Lists every file of the file store in `baseDirectory`, by relative path. */
 export function listStoredFiles({ baseDirectory }) {
-  const root = path.join(baseDirectory, 'files');
-  if (!fs.existsSync(root)) return [];
+  const rootDirectory = path.join(baseDirectory, 'files');
+  if (!fs.existsSync(rootDirectory)) return [];
   return fs
-    .readdirSync(root, { recursive: true })
-    .filter((name) => fs.statSync(path.join(root, name)).isFile())
+    .readdirSync(rootDirectory, { recursive: true })
+    .filter((name) => fs.statSync(path.join(rootDirectory, name)).isFile())
     .sort();
 }
 
@@ -55,7 +55,7 @@ async function readIndex(reader) {
   };
 }
 
-/** Expects that rebuilding the search index from the library changes nothing. */
+/** Expects that rebuilding the search index of `database` changes nothing. */
 export async function expectCurrentSearchIndex({ database }) {
   const storedIndex = await readIndex(database);
   await database.runTransaction(async (transaction) => {

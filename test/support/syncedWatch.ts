@@ -4,7 +4,7 @@ import { createWatchStore } from '@/dev/watch/watchStore';
 
 import { emitMessage, setUpWatchSync } from './watchSync';
 
-/** Joins the engine to the TypeScript watch store. Nothing arrives before `deliverAll`. */
+/** `setUpWatchSync`, connected to the TypeScript watch store. Messages queue until `deliverAll`. */
 export async function setUpLinkedWatch(documentOptions = {}) {
   const context = await setUpWatchSync(documentOptions);
   const { database, documentId, events, watchLink } = context;
@@ -51,7 +51,7 @@ export async function setUpLinkedWatch(documentOptions = {}) {
   };
 }
 
-/** Like `setUpLinkedWatch`, with the document on the watch. */
+/** `setUpLinkedWatch`, with the document delivered. `selectionChanges` overrides its selection. */
 export async function setUpSyncedItem(documentOptions = {}, selectionChanges = {}) {
   const context = await setUpLinkedWatch(documentOptions);
   await context.sendDocument(selectionChanges);

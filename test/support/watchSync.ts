@@ -16,7 +16,7 @@ export async function startWatchSync(dependencies) {
   return watchSync;
 }
 
-/** Selects every page and code of a seeded document, and its text. */
+/** Returns a selection of all `pages` and `codes` and the text, overridden by `changes`. */
 export function selectAll({ pages, codes }, changes = {}) {
   return {
     pageIds: pages.map((page) => page.id),
@@ -38,7 +38,7 @@ function createAck(itemId: string, revision: number) {
   return { ack: itemId, ok: true, requestRevision: revision, storedRevision: revision };
 }
 
-/** Answers the last transfer as the watch does. `fields` overrides those of a success. */
+/** Emits the ack of the last transfer. `fields` overrides those of a success. */
 export function emitAck(watchLink, fields = {}) {
   const [, { itemId, revision }] = watchLink.transferFile.mock.lastCall;
   emitMessage(watchLink, { ...createAck(itemId, revision), ...fields });
@@ -48,7 +48,7 @@ function readLastRemove(watchLink) {
   return JSON.parse(watchLink.transferUserInfo.mock.lastCall[0]);
 }
 
-/** Answers the last remove as the watch does. `fields` overrides those of a success. */
+/** Emits the ack of the last remove. `fields` overrides those of a success. */
 export function emitRemoveAck(watchLink, fields = {}) {
   const { itemId, revision } = readLastRemove(watchLink);
   emitMessage(watchLink, { ...createAck(itemId, revision), ...fields });
@@ -63,7 +63,7 @@ export function readLastManifest(watchLink) {
   return JSON.parse(watchLink.updateApplicationContext.mock.lastCall[0]);
 }
 
-/** Starts the engine on a library of one document, which `seedDocument` makes from `options`. */
+/** Starts the watch sync on a library of one document, which `seedDocument` makes from `options`. */
 export async function setUpWatchSync(options = {}) {
   const dependencies = await createTestDependencies();
   const seeded = await seedDocument(dependencies, options);

@@ -29,7 +29,7 @@ export function rasterizeMatrix({ columnCount, rows }) {
   return { width, height, data };
 }
 
-/** Reads RGBA pixels with zxing-cpp, as the phone's detector does. */
+/** Returns the code in the RGBA `image`, or null. It uses the passes of the phone's detector. */
 export async function decodeImage(image) {
   const detections = await readZxingPasses(image);
   // A dense symbol can also yield a false linear result. The real symbol is the longer one.

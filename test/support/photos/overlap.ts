@@ -2,7 +2,7 @@ import { getIntersection, createSegment, getOffset } from '@/lib/features/corner
 import { getSignedArea, listSegments } from '@/lib/features/corners/outline';
 import type { Point, Quadrilateral } from '@/lib/services/geometry';
 
-/** Sutherland-Hodgman clipping of one convex, clockwise outline by another. */
+/** Clips `first` by `second` (Sutherland-Hodgman). Both are convex and clockwise. */
 function intersectOutlines(first: Quadrilateral, second: Quadrilateral) {
   let points: readonly Point[] = first;
   for (const side of listSegments(second)) {

@@ -33,7 +33,7 @@ export interface Scene {
 
 export const PHOTO_SIZE = { width: 1500, height: 2000 };
 
-/** Projects a tilted sheet through a pinhole camera, and fits it in the frame. */
+/** Projects a tilted sheet through a pinhole camera. It spans at least `minFill` of the frame. */
 function createPaperCorners(random: Random, aspectRatio: number, minFill: number): Quadrilateral {
   const [roll, pitch, yaw] = [random(-0.45, 0.45), random(-0.15, 0.5), random(-0.25, 0.25)];
   const [width, height] = [aspectRatio, 1].map((side) => side / Math.max(aspectRatio, 1)) as [
@@ -41,14 +41,14 @@ function createPaperCorners(random: Random, aspectRatio: number, minFill: number
     number,
   ];
   const sheet = getRectangleCorners({ x: -width / 2, y: -height / 2, width, height });
-  const project = rotateTexture((x, y) => {
+  const projectPoint = rotateTexture((x, y) => {
     const depth = 1.4 - y * Math.sin(pitch) + x * Math.sin(yaw);
     return {
       x: (x * Math.cos(yaw)) / depth / PHOTO_SIZE.width,
       y: (y * Math.cos(pitch)) / depth / PHOTO_SIZE.height,
     };
   }, roll);
-  const corners = mapCorners(sheet, ({ x, y }) => project(x, y));
+  const corners = mapCorners(sheet, ({ x, y }) => projectPoint(x, y));
   const box = getBoundingBox(corners);
   const scale = random(minFill, 0.96) / Math.max(box.width, box.height);
   const left = random(0.2, 0.8) * (1 - box.width * scale);
@@ -59,10 +59,10 @@ function createPaperCorners(random: Random, aspectRatio: number, minFill: number
   }));
 }
 
-/** Light that falls off across the photo, and a shadow whose edge is hard or soft. */
-function createLight(random: Random, shadowChance: number) {
+/** Returns a gain that falls off downwards, with a shadow at a probability of `shadowProbability`. */
+function createLight(random: Random, shadowProbability: number) {
   const [exposure, falloff] = [random(0.75, 1), random(0, 0.25)];
-  const depth = random() < shadowChance ? random(0.2, 0.55) : 0;
+  const depth = random() < shadowProbability ? random(0.2, 0.55) : 0;
   const [edgeOffset, softness] = [random(-0.1, 0.25), random(0.005, 0.12)];
   const getDistance = rotateTexture((x) => x, random(0, 2 * Math.PI));
   return (x: number, y: number) => {
@@ -100,11 +100,11 @@ const SUBPIXEL_OFFSETS = [
 export function renderScene(scene: Scene, { width, height }: Size) {
   const papers = scene.papers.map(({ corners, print }) => ({
     print,
-    toPaper: invertHomography(createHomography(corners)),
+    photoToPaperHomography: invertHomography(createHomography(corners)),
   }));
   function getSurfaceColor(x: number, y: number): Color {
-    for (const { print, toPaper } of papers) {
-      const point = applyHomography(toPaper, { x, y });
+    for (const { print, photoToPaperHomography } of papers) {
+      const point = applyHomography(photoToPaperHomography, { x, y });
       if (Math.min(point.x, point.y, 1 - point.x, 1 - point.y) >= 0) return print(point.x, point.y);
     }
     return scene.background(x, y);

@@ -4,7 +4,7 @@ export type Texture = (x: number, y: number) => Color;
 /** Returns a number from `min` up to `max`. */
 export type Random = (min?: number, max?: number) => number;
 
-function hash(first: number, second: number) {
+function computeHash(first: number, second: number) {
   let value = Math.imul(first, 0x27d4eb2d) ^ Math.imul(second, 0x165667b1);
   value = Math.imul(value ^ (value >>> 15), 0x85ebca6b);
   value = Math.imul(value ^ (value >>> 13), 0xc2b2ae35);
@@ -13,15 +13,15 @@ function hash(first: number, second: number) {
 
 export function createRandom(seed: number): Random {
   let callCount = 0;
-  return (min = 0, max = 1) => min + (max - min) * hash(seed, ++callCount);
+  return (min = 0, max = 1) => min + (max - min) * computeHash(seed, ++callCount);
 }
 
-/** Smooth value noise from 0 to 1, with one cell for each unit. */
+/** Returns smooth value noise from 0 to 1, with one cell for each unit of `x` and `y`. */
 function getNoise(x: number, y: number) {
   const column = Math.floor(x);
   const row = Math.floor(y);
   const getRowValue = (index: number) =>
-    hash(column, index) * (1 - x + column) + hash(column + 1, index) * (x - column);
+    computeHash(column, index) * (1 - x + column) + computeHash(column + 1, index) * (x - column);
   return getRowValue(row) * (1 - y + row) + getRowValue(row + 1) * (y - row);
 }
 
@@ -52,7 +52,10 @@ function createWood(random: Random): Texture {
       const plank = Math.floor(y / plankWidth);
       const isGap = y - plank * plankWidth < 0.005;
       const grain = getNoise(x * 4 + plank * 7, y * 90 + 4 * getNoise(x * 5, y * 5));
-      return scaleColor(color, isGap ? 0.45 : 0.95 - grainContrast * grain + 0.15 * hash(plank, 1));
+      return scaleColor(
+        color,
+        isGap ? 0.45 : 0.95 - grainContrast * grain + 0.15 * computeHash(plank, 1),
+      );
     },
     random(0, Math.PI),
   );
@@ -72,21 +75,22 @@ function createCloth(random: Random): Texture {
   );
 }
 
-/** A desk with books, pens and cups. */
+/** Returns a desk with rectangles and discs that stand for books, pens and cups. */
 function createClutter(random: Random): Texture {
   const desk = random() < 0.5 ? createWood(random) : createPlain(createColor(random, 50, 170, 15));
   const objects = Array.from({ length: 9 }, () => {
     const [width, height, isRound] = [random(0.04, 0.16), random(0.006, 0.12), random() < 0.3];
-    const covers = (x: number, y: number) =>
+    const containsPoint = (x: number, y: number) =>
       isRound ? x * x + y * y < height * height : Math.abs(x) < width && Math.abs(y) < height;
     return {
       center: [random(), random()] as const,
       color: createColor(random, 30, 190, 60),
-      covers: rotateTexture(covers, random(0, Math.PI)),
+      containsPoint: rotateTexture(containsPoint, random(0, Math.PI)),
     };
   });
   return (x, y) =>
-    objects.find(({ center, covers }) => covers(x - center[0], y - center[1]))?.color ?? desk(x, y);
+    objects.find(({ center, containsPoint }) => containsPoint(x - center[0], y - center[1]))
+      ?.color ?? desk(x, y);
 }
 
 export const BACKGROUNDS = {
@@ -105,7 +109,7 @@ const PAPER_COLORS: Color[] = [
   [246, 232, 150],
 ];
 
-/** Rows of word-shaped marks, and by chance a printed frame, a picture or a colored header. */
+/** Returns rows of word-shaped marks. `random` decides on a frame, a picture and a header. */
 export function createPrint(random: Random): Texture {
   const paperColor = PAPER_COLORS[Math.floor(random(0, PAPER_COLORS.length))]!;
   const [rowCount, margin, lastY] = [random(18, 50), random(0.05, 0.12), random(0.5, 0.94)];
@@ -120,7 +124,7 @@ export function createPrint(random: Random): Texture {
       return scaleColor(accentColor, 0.6 + getNoise(x * 12, y * 12));
     }
     const row = Math.floor(y * rowCount);
-    const isInWord = y * rowCount - row < 0.45 && hash(Math.floor(x * 30), row) > 0.2;
-    return isInWord && hash(Math.floor(x * 240), row) > 0.5 ? [45, 45, 50] : paperColor;
+    const isInWord = y * rowCount - row < 0.45 && computeHash(Math.floor(x * 30), row) > 0.2;
+    return isInWord && computeHash(Math.floor(x * 240), row) > 0.5 ? [45, 45, 50] : paperColor;
   };
 }
