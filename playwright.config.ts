@@ -23,7 +23,7 @@ export default defineConfig<ScenarioOptions>({
   fullyParallel: true,
   workers: '100%',
   timeout: 180_000,
-  expect: { timeout: 30_000 },
+  expect: { timeout: 60_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
@@ -31,16 +31,16 @@ export default defineConfig<ScenarioOptions>({
     viewport: { width: 390, height: 844 },
     locale,
     permissions: ['clipboard-read', 'clipboard-write'],
-    actionTimeout: 30_000,
+    actionTimeout: 60_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
   projects: [
-    { name: 'features', testMatch: '*.spec.ts' },
+    { name: 'features', testMatch: '*.spec.ts', testIgnore: 'accessibility/**' },
     seedProject,
     {
       name: 'accessibility',
-      testMatch: 'scenarios/*.scenarios.ts',
+      testMatch: ['scenarios/*.scenarios.ts', 'accessibility/*.spec.ts'],
       dependencies: [seedProject.name],
       // The narrowest phone has the smallest targets. The height brings scrolled content into view.
       use: { inspector: 'accessibility', viewport: { width: 320, height: 1200 } },

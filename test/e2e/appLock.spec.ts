@@ -7,14 +7,17 @@ test.beforeEach(async ({ app, device }) => {
   await device.setState({ authenticationResult: 'cancelled' });
 });
 
-test('The app lock asks at launch', async ({ app }) => {
+test('The app lock requires authentication at launch', async ({ app }) => {
   await app.launch();
 
   await expect(app.getByRole('button', 'Unlock')).toBeVisible();
   await expect(app.getByRole('button', 'Scan')).toBeHidden();
 });
 
-test('The app lock asks on return', async ({ app, device }) => {
+test('The app lock requires authentication on return to the foreground', async ({
+  app,
+  device,
+}) => {
   await device.setLifecycleState('background');
   await device.setLifecycleState('active');
 
@@ -28,7 +31,7 @@ test('The app lock covers the content in the app switcher', async ({ app, device
   await expect(app.getByText('Wristfolio is locked')).toBeVisible();
 });
 
-test('A share waits behind the app lock', async ({ app, device, inputFiles, page }) => {
+test('A share is deferred until the app is unlocked', async ({ app, device, inputFiles, page }) => {
   await app.launch();
   await device.shareFiles([await inputFiles.createPdf(1)]);
   await expect(app.getByRole('button', 'Unlock')).toBeVisible();

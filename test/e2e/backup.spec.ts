@@ -1,6 +1,6 @@
 import { expect, test } from './support/test';
 
-/** Reads every row and source file of the library, inside the page. */
+/** Runs in the page. Returns every row of the library, and the hash of each source file. */
 async function readLibrary() {
   const { database, fileStore } = window.preview.runtime;
   const library = {};
@@ -17,6 +17,8 @@ async function readLibrary() {
   }
   return library;
 }
+
+test.beforeEach(({ device }) => device.stubTextRecognizer());
 
 test('A backup restored into an empty app equals the original', async ({
   app,

@@ -1,7 +1,8 @@
 import { damageDatabase } from './support/damageDatabase';
 import { expect, test } from './support/test';
 
-test.beforeEach(async ({ app, inputFiles }) => {
+test.beforeEach(async ({ app, device, inputFiles }) => {
+  await device.stubTextRecognizer();
   await app.createDocument('Ticket', [await inputFiles.createCodeImage('row 12')]);
   await app.waitForRecognition();
   await app.tap('Back');
@@ -13,7 +14,7 @@ test('the pages of an emptied database are offered', async ({ app, page }) => {
   await expect(app.getByText('Recovered pages')).toBeVisible();
 });
 
-test('a backup restores over a database that was cut short', async ({ app, device, page }) => {
+test('a backup restores over a truncated database', async ({ app, device, page }) => {
   await app.openFromDrawer('Settings');
   await app.tap('Backup and restore');
   const backup = await device.receiveSharedFile(() => app.tap('Export backup'));
@@ -28,7 +29,10 @@ test('a backup restores over a database that was cut short', async ({ app, devic
   await expect(app.getByText('Recovered pages')).toBeHidden();
 });
 
-test('a document outlives a zeroed page of an index, and a restart', async ({ app, page }) => {
+test('a document recovered from a zeroed index page persists across a restart', async ({
+  app,
+  page,
+}) => {
   await damageDatabase(page, { zeroedRootPage: 'documents_by_created' });
 
   await app.tap('Recover my pages');

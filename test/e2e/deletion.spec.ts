@@ -1,9 +1,10 @@
+import { sendPreselection } from './support/syncSteps';
 import { expect, test } from './support/test';
 
 const UNIQUE_WORD = 'zanzibarqux';
 
-/** Lists the preview's stored files that hold `word`, the database and its log among them. */
-async function findStoredWord(word) {
+/** Runs in the page. Lists the stored files that contain `word`, including the database's. */
+async function listFilesWithWord(word) {
   const matchingNames = JSON.stringify(localStorage).includes(word) ? ['localStorage'] : [];
   const directories = [await navigator.storage.getDirectory()];
   for (const directory of directories) {
@@ -16,16 +17,17 @@ async function findStoredWord(word) {
   return matchingNames;
 }
 
-/** A scan rejects if the app changes a file under it, so it repeats until one completes. */
+/** Lists the files of `page` with `UNIQUE_WORD`. A read rejects during a write, and is repeated. */
 async function scanStorage(page) {
   let matchingNames;
   await expect(async () => {
-    matchingNames = await page.evaluate(findStoredWord, UNIQUE_WORD);
+    matchingNames = await page.evaluate(listFilesWithWord, UNIQUE_WORD);
   }).toPass();
   return matchingNames;
 }
 
 test.beforeEach(async ({ app, device, inputFiles, page }) => {
+  await device.stubTextRecognizer();
   await app.createDocument(`Trip to ${UNIQUE_WORD}`, [
     await inputFiles.createPdf([UNIQUE_WORD], { name: `${UNIQUE_WORD}.pdf` }),
     await inputFiles.createCodeImage(UNIQUE_WORD),
@@ -33,9 +35,7 @@ test.beforeEach(async ({ app, device, inputFiles, page }) => {
   await app.waitForRecognition();
   await app.tap('Share original');
   await device.receiveSharedFile(() => app.getByTestId('share-submit').click());
-  await app.tap('Sync to Watch');
-  await app.tap('Send');
-  await expect(app.getByRole('button', 'Edit Pages')).toBeVisible();
+  await sendPreselection(app);
   expect(await scanStorage(page)).not.toEqual([]);
 });
 

@@ -6,10 +6,10 @@ const MAX_TAP_COUNT = 15;
 const RECOGNITION_TIMEOUT_MS = 120_000;
 const CSV_NAME = 'Wristfolio documents.csv';
 
-const PLACES = ['Harbor', 'Ridge', 'Maple', 'Corner', 'Summit', 'Garden'];
+const SHOP_NAMES = ['Harbor', 'Ridge', 'Maple', 'Corner', 'Summit', 'Garden'];
 const TRADES = ['Hardware', 'Bakery', 'Market', 'Books', 'Coffee'];
 
-const RECEIPTS = PLACES.flatMap((place) => TRADES.map((trade) => `${place} ${trade}`)).map(
+const RECEIPTS = SHOP_NAMES.flatMap((name) => TRADES.map((trade) => `${name} ${trade}`)).map(
   (shop, index) => ({
     shop,
     day: index + 1,

@@ -30,7 +30,7 @@ function describePicture(tile: Locator) {
   });
 }
 
-/** Returns a JPEG on white, with each of `lines` at an equal share of its height. */
+/** Returns a white JPEG of `size`, with `lines` evenly spaced over its height. */
 async function createPhoto(page: Page, size: { width: number; height: number }, lines: string[]) {
   await loadTestFont(page);
   const bytes = await page.evaluate(
@@ -73,7 +73,10 @@ test('a 48-megapixel photo imports', async ({ app, page }) => {
   expect((await describePicture(app.getByTestId('page-tile'))).aspectRatio).toBe(4 / 3);
 });
 
-test('a receipt ten times as long as wide is read from top to bottom', async ({ app, page }) => {
+test('a receipt ten times as long as wide is recognized from top to bottom', async ({
+  app,
+  page,
+}) => {
   const lines = Array.from({ length: 20 }, (_, index) => `Coffee beans ${index + 11}.50`);
 
   await app.createDocument('Till', [await createPhoto(page, { width: 400, height: 4000 }, lines)]);

@@ -1,6 +1,11 @@
 import type { App } from './support/app';
+import { longPress } from './support/gestures';
 import type { InputFiles } from './support/inputFiles';
 import { expect, test } from './support/test';
+import { holdTimers } from './support/timers';
+
+// A sheet ignores taps for this long after it appears.
+const APPEARING_DURATION_MS = 500;
 
 async function createDocuments(app: App, inputFiles: InputFiles, titles: string[]) {
   for (const title of titles) {
@@ -8,6 +13,8 @@ async function createDocuments(app: App, inputFiles: InputFiles, titles: string[
     await app.tap('Back');
   }
 }
+
+test.beforeEach(({ device }) => device.stallTextRecognizer());
 
 test('a search result opens the page that matches', async ({ app, inputFiles }) => {
   const manual = await inputFiles.createPdf(['Setup', 'Cleaning', 'Warranty']);
@@ -23,7 +30,7 @@ test('a search result opens the page that matches', async ({ app, inputFiles }) 
 
 test('multi-select moves documents to a new category', async ({ app, inputFiles }) => {
   await createDocuments(app, inputFiles, ['Lease', 'Ticket', 'Visa']);
-  await app.getDocumentCard('Ticket').click({ delay: 800 });
+  await longPress(app.getDocumentCard('Ticket'));
   await app.tap('Select');
   await app.getDocumentCard('Visa').click();
 
@@ -50,11 +57,17 @@ test('multi-select deletes every document', async ({ app, inputFiles }) => {
   await expect(app.getByText('Scan or import your first document')).toBeVisible();
 });
 
-test('a double tap on Delete leaves the confirmation open', async ({ app, inputFiles }) => {
+test('a double tap on Delete leaves the confirmation open', async ({ app, inputFiles, page }) => {
   await createDocuments(app, inputFiles, ['Lease']);
-  await app.getDocumentCard('Lease').click({ delay: 700 });
+  await longPress(app.getDocumentCard('Lease'));
+  await expect(app.getByRole('button', 'Delete')).toBeEnabled();
+  const releaseTimers = await holdTimers(page, APPEARING_DURATION_MS);
 
-  await app.getByRole('button', 'Delete').dblclick({ delay: 100 });
+  await app.tap('Delete');
+  await app.getByRole('button', 'Delete permanently').waitFor();
+  await page.mouse.down();
+  await page.mouse.up();
+  await releaseTimers();
 
   await expect(app.getByRole('button', 'Delete permanently')).toBeEnabled();
   await app.tap('Cancel');

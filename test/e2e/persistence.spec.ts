@@ -1,26 +1,34 @@
 import { scanCodes } from './support/gestures';
 import { expect, test } from './support/test';
 
-test("a document's pages, text, codes and search entry survive a reload", async ({
-  app,
-  inputFiles,
-}) => {
+test.beforeEach(async ({ app, device, inputFiles }) => {
+  await device.stubTextRecognizer();
   await app.createDocument('Ferry ticket', [
     await inputFiles.createCodeImage('TICKET-4821'),
     await inputFiles.createPdf(['Timetable']),
   ]);
   await app.waitForRecognition();
-
   await app.launch();
+});
 
+test("a document's page image and code persist across a restart", async ({ app }) => {
   await app.getDocumentCard('Ferry ticket').click();
   await app.tap('Show pages');
-  await expect.poll(() => scanCodes(app.getByRole('slider', 'Pages'))).toEqual(['TICKET-4821']);
-  await app.tap('Text', 'tab');
-  await expect(app.getByTestId('page-text').last()).toContainText('Timetable');
   await app.tap(/^Codes/, 'tab');
+
+  await expect.poll(() => scanCodes(app.getByRole('slider', 'Pages'))).toEqual(['TICKET-4821']);
   await expect(app.getByTestId('code-value')).toHaveText('TICKET-4821');
-  await app.tap('Back');
+});
+
+test("a document's text persists across a restart", async ({ app }) => {
+  await app.getDocumentCard('Ferry ticket').click();
+  await app.tap('Text', 'tab');
+
+  await expect(app.getByTestId('page-text').last()).toContainText('Timetable');
+});
+
+test("a document's search entry persists across a restart", async ({ app }) => {
   await app.getByTestId('search-input').fill('timetable');
+
   await expect(app.getByText('1 result')).toBeVisible();
 });

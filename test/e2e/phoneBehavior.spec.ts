@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 
-import { expect, test } from './support/test';
+import { expect, isolatedTest, test } from './support/test';
 
 /** Runs `action`, and returns the distinct vertical positions that `selector` takes meanwhile. */
 async function recordPositions(root: Locator, selector: string, action: () => Promise<void>) {
@@ -60,10 +60,10 @@ test('a sheet does not slide with Reduce Motion', async ({ app, page }) => {
   expect(positions).toHaveLength(1);
 });
 
-test.describe('in a German locale', () => {
-  test.use({ locale: 'de-DE' });
+isolatedTest.describe('in a German locale', () => {
+  isolatedTest.use({ locale: 'de-DE' });
 
-  test('dates and numbers follow the locale', async ({ app, inputFiles }) => {
+  isolatedTest('dates and numbers follow the locale', async ({ app, inputFiles }) => {
     await app.importFiles([await inputFiles.createPdf(1)]);
 
     await app.tap('Save');

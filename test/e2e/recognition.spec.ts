@@ -2,9 +2,10 @@ import { toBuffer } from 'bwip-js/node';
 
 import { createPdf, drawCode } from '@/dev/samples/papers/drawing';
 
+import type { App } from './support/app';
 import { TEST_FONTS, type TestFont } from './support/fonts';
-import { scanCodes } from './support/gestures';
-import { expect, test } from './support/test';
+import { dragBy, scanCodes } from './support/gestures';
+import { expect, isolatedTest, test } from './support/test';
 
 const CODES = [
   { name: 'QR', bcid: 'qrcode', text: 'qr value', width: 60 },
@@ -25,31 +26,39 @@ async function createPdfFile(draw: Parameters<typeof createPdf>[0]) {
   return { name: 'document.pdf', mimeType: 'application/pdf', buffer: await createPdf(draw) };
 }
 
-test.describe('on a screen that fits twelve cards', () => {
-  test.use({ viewport: { width: 390, height: 3000 }, deviceScaleFactor: 2 });
+/** Shows the entry of `CODES` at `codeIndex` full screen, and expects it to decode to its text. */
+async function expectFullScreenCode(app: App, codeIndex: number) {
+  await app.getByRole('button', 'Show').nth(codeIndex).click();
+  await app.getByText(`Code ${codeIndex + 1} of ${CODES.length}`).waitFor();
+  await expect.poll(() => scanCodes(app.page.locator('body'))).toEqual([CODES[codeIndex].text]);
+  await app.tap('Close');
+}
 
-  test('a code of each of twelve formats is found and scans once redrawn', async ({ app }) => {
-    const file = await createPdfFile(async (pdf) => {
-      pdf.addPage({ size: [300, 1250] });
-      for (const [index, { bcid, text, width }] of CODES.entries()) {
-        await drawCode(pdf, { bcid, text }, { y: 30 + index * 100, width });
-      }
-    });
+isolatedTest.describe('on a screen that fits twelve cards', () => {
+  isolatedTest.use({ viewport: { width: 390, height: 3000 }, deviceScaleFactor: 2 });
 
-    await app.createDocument('Many codes', [file]);
-    await app.tap(/^Codes/, 'tab');
+  isolatedTest(
+    'a code of each format is found, and scans once redrawn',
+    async ({ app, device }) => {
+      await device.stubTextRecognizer();
+      const file = await createPdfFile(async (pdf) => {
+        pdf.addPage({ size: [300, 1250] });
+        for (const [index, { bcid, text, width }] of CODES.entries()) {
+          await drawCode(pdf, { bcid, text }, { y: 30 + index * 100, width });
+        }
+      });
 
-    await expect(app.getByTestId('code-format')).toHaveText(CODES.map((code) => code.name));
-    for (const [index, { text }] of CODES.entries()) {
-      await app.getByRole('button', 'Show').nth(index).click();
-      await app.getByText(`Code ${index + 1} of ${CODES.length}`).waitFor();
-      await expect.poll(() => scanCodes(app.page.locator('body'))).toEqual([text]);
-      await app.tap('Close');
-    }
-  });
+      await app.createDocument('Many codes', [file]);
+      await app.tap(/^Codes/, 'tab');
+
+      await expect(app.getByTestId('code-format')).toHaveText(CODES.map((code) => code.name));
+      for (const codeIndex of CODES.keys()) await expectFullScreenCode(app, codeIndex);
+    },
+  );
 });
 
-test('a QR code on a transparent background is found', async ({ app }) => {
+test('a QR code on a transparent background is found', async ({ app, device }) => {
+  await device.stubTextRecognizer();
   const buffer = await toBuffer({ bcid: 'qrcode', text: 'On glass', scale: 6, padding: 20 });
 
   await app.createDocument('Sticker', [{ name: 'code.png', mimeType: 'image/png', buffer }]);
@@ -60,8 +69,10 @@ test('a QR code on a transparent background is found', async ({ app }) => {
 
 test('a code that cannot be redrawn scans from its area of the page', async ({
   app,
+  device,
   inputFiles,
 }) => {
+  await device.stubTextRecognizer();
   const rune = await inputFiles.createCodeImage('123', { bcid: 'aztecrune' });
 
   await app.createDocument('Rune', [rune]);
@@ -74,7 +85,7 @@ test('a code that cannot be redrawn scans from its area of the page', async ({
 const LEASE_TEXT = 'The tenant pays the rent\non the first day of each month';
 
 for (const font of Object.keys(TEST_FONTS) as TestFont[]) {
-  test(`the text of pages in ${font} turned by 90, 180 and 270 degrees is found`, async ({
+  test(`the text of pages in ${font} rotated by 90, 180 and 270 degrees is found`, async ({
     app,
     inputFiles,
   }) => {
@@ -115,6 +126,20 @@ test('a typed page shows its letter-spaced heading, form value and picture once 
   );
 });
 
+test('text outside the crop is not recognized', async ({ app, inputFiles }) => {
+  const text = `Confidential header${'\n'.repeat(10)}Public footer`;
+  await app.importFiles([await inputFiles.createTextImage(text)]);
+  await app.tap('Crop');
+
+  await dragBy(app.getByTestId('corner-handle-0'), 0, 120);
+  await dragBy(app.getByTestId('corner-handle-1'), 0, 120);
+  await app.tap('Done');
+  await app.saveDraft('Notice');
+
+  await expect(app.getByTestId('page-text')).toContainText('Public footer');
+  await expect(app.getByTestId('page-text')).not.toContainText('Confidential');
+});
+
 test('a scan on a page of one inch is read', async ({ app, inputFiles }) => {
   const { buffer } = await inputFiles.createTextImage(LEASE_TEXT);
   const file = await createPdfFile((pdf) => {
@@ -126,6 +151,13 @@ test('a scan on a page of one inch is read', async ({ app, inputFiles }) => {
 
   await expect(app.getByTestId('page-text')).toHaveText(LEASE_TEXT);
 });
+
+/** Returns a matcher that accepts a deviation of 0.05 in each field of `bounds`. */
+function matchBounds(bounds: Record<string, number>) {
+  return Object.fromEntries(
+    Object.entries(bounds).map(([name, value]) => [name, expect.closeTo(value, 1)]),
+  );
+}
 
 test('a rotated PDF page has its line on the upright page, and its link on the source image', async ({
   app,
@@ -143,19 +175,8 @@ test('a rotated PDF page has its line on the upright page, and its link on the s
   const [row] = await page.evaluate(() =>
     window.preview.runtime.database.query('SELECT lines_json, link_annotations_json FROM pages'),
   );
-  const closeTo = (value) => expect.closeTo(value, 1);
-  const lineBounds = {
-    x: closeTo(0.1),
-    y: closeTo(0.1),
-    width: closeTo(0.7),
-    height: closeTo(0.05),
-  };
-  const linkBounds = {
-    x: closeTo(0.85),
-    y: closeTo(0.1),
-    width: closeTo(0.05),
-    height: closeTo(0.7),
-  };
+  const lineBounds = matchBounds({ x: 0.1, y: 0.1, width: 0.7, height: 0.05 });
+  const linkBounds = matchBounds({ x: 0.85, y: 0.1, width: 0.05, height: 0.7 });
   expect(Object.values(row).map((json) => JSON.parse(json))).toEqual([
     [{ text: 'Manage booking', bounds: lineBounds }],
     [{ url: 'https://example.com/booking', bounds: linkBounds }],

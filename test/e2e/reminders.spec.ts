@@ -1,6 +1,8 @@
 import { expect, test } from './support/test';
 
-test('A reminder survives a restart, and opens its document behind the app lock', async ({
+test.beforeEach(({ device }) => device.stallTextRecognizer());
+
+test('A reminder from before a restart opens its document after the unlock', async ({
   app,
   device,
   inputFiles,

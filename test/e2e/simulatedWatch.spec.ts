@@ -1,12 +1,13 @@
 import { BOARDING_PASS } from '@/test/support/boardingPass';
 
-import { expect, test } from './support/test';
+import { expect, isolatedTest, test } from './support/test';
 import { openWatch } from './support/watch';
 
-async function sendManual({ app, page, inputFiles }) {
+async function sendManual({ app, device, page, inputFiles }) {
+  await device.stallTextRecognizer();
   const watch = await openWatch(page);
   await app.createDocument('Manual', [await inputFiles.createPdf(3)]);
-  await app.waitForRecognition();
+  await app.waitForText();
   await app.tap('Sync to Watch');
   await expect(app.getByRole('checkbox', 'Extracted text')).toBeChecked();
   await app.tap('Send');
@@ -15,9 +16,10 @@ async function sendManual({ app, page, inputFiles }) {
 }
 
 /** Sends `BOARDING_PASS` on the morning of its flight, and shows the watch face. */
-async function sendTodaysPass({ app, page, inputFiles }) {
+async function sendTodaysPass({ app, device, page, inputFiles }) {
   await page.clock.setSystemTime('2027-03-14T08:00');
   await app.launch();
+  await device.stubTextRecognizer();
   const watch = await openWatch(page);
   const image = await inputFiles.createCodeImage(BOARDING_PASS, { bcid: 'azteccode' });
   await app.createDocument('Flight', [image]);
@@ -28,30 +30,29 @@ async function sendTodaysPass({ app, page, inputFiles }) {
   return watch;
 }
 
-test("The widget opens today's pass", async ({ app, page, inputFiles }) => {
-  const watch = await sendTodaysPass({ app, page, inputFiles });
+isolatedTest("The widget opens today's pass", async ({ app, device, page, inputFiles }) => {
+  const watch = await sendTodaysPass({ app, device, page, inputFiles });
 
   await watch.widget.click();
 
   await expect(watch.code).toHaveAccessibleName('Alex Rivera · 14A');
 });
 
-test('The widget drops a pass at midnight, without the phone', async ({
-  app,
-  page,
-  inputFiles,
-}) => {
-  const watch = await sendTodaysPass({ app, page, inputFiles });
-  await watch.setControl('No answer', true);
+isolatedTest(
+  'The widget removes a pass at midnight, without the phone',
+  async ({ app, device, page, inputFiles }) => {
+    const watch = await sendTodaysPass({ app, device, page, inputFiles });
+    await watch.setControl('No answer', true);
 
-  await watch.page.clock.setSystemTime('2027-03-15T00:00');
+    await watch.page.clock.setSystemTime('2027-03-15T00:00');
 
-  await expect(watch.widget).toContainText('Nothing up next');
-});
+    await expect(watch.widget).toContainText('Nothing up next');
+  },
+);
 
-test('The watch keeps its items across a reload', async ({ app, page, inputFiles }) => {
-  const watch = await sendManual({ app, page, inputFiles });
-  // A watch that does not answer cannot be refilled by the phone.
+test('The watch keeps its items across a reload', async ({ app, device, page, inputFiles }) => {
+  const watch = await sendManual({ app, device, page, inputFiles });
+  // The phone would otherwise resend the item after the reload.
   await watch.setControl('No answer', true);
 
   await app.launch();
@@ -60,8 +61,8 @@ test('The watch keeps its items across a reload', async ({ app, page, inputFiles
   await expect(watch.items).toContainText('Manual');
 });
 
-test("The watch's contents jump to a page", async ({ app, page, inputFiles }) => {
-  const watch = await sendManual({ app, page, inputFiles });
+test("The watch's contents jump to a page", async ({ app, device, page, inputFiles }) => {
+  const watch = await sendManual({ app, device, page, inputFiles });
   await watch.openItem('Manual');
 
   await watch.screen.getByRole('button', { name: 'Contents' }).click();
@@ -70,8 +71,13 @@ test("The watch's contents jump to a page", async ({ app, page, inputFiles }) =>
   await expect(watch.pageImage).toHaveAccessibleName('Page 3');
 });
 
-test("The watch's text reopens where it was left", async ({ app, page, inputFiles }) => {
-  const watch = await sendManual({ app, page, inputFiles });
+test("The watch's text reopens at its last scroll offset", async ({
+  app,
+  device,
+  page,
+  inputFiles,
+}) => {
+  const watch = await sendManual({ app, device, page, inputFiles });
   await watch.openItem('Manual');
   for (let swipeCount = 0; swipeCount < 3; swipeCount++) await watch.showNextScreen();
   await watch.text.hover();
@@ -84,8 +90,8 @@ test("The watch's text reopens where it was left", async ({ app, page, inputFile
   await expect(watch.text).toHaveJSProperty('scrollTop', 200);
 });
 
-test('A double tap zooms a page on the watch', async ({ app, page, inputFiles }) => {
-  const watch = await sendManual({ app, page, inputFiles });
+test('A double tap zooms a page on the watch', async ({ app, device, page, inputFiles }) => {
+  const watch = await sendManual({ app, device, page, inputFiles });
   await watch.openItem('Manual');
   const screenWidth = await watch.screen.evaluate((element) => element.clientWidth);
   await expect(watch.pageImage).toHaveJSProperty('clientWidth', screenWidth);

@@ -11,7 +11,8 @@ function deleteStoredFiles(page, paths: string[]) {
   );
 }
 
-test.beforeEach(async ({ app, inputFiles }) => {
+test.beforeEach(async ({ app, device, inputFiles }) => {
+  await device.stubTextRecognizer();
   await app.createDocument('Lease', [await inputFiles.createPdf(1)]);
   await app.waitForRecognition();
   await app.tap('Back');

@@ -37,7 +37,7 @@ export class App {
     return this.getByRole(role, name).click();
   }
 
-  /** Taps the open sheet's button, where the screen behind it has one of the same name. */
+  /** Taps the button `name` in the open sheet. The screen behind it can have one of the same name. */
   tapInSheet(name: string) {
     return this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
   }
@@ -48,7 +48,7 @@ export class App {
     await new Device(this.page).pickFiles(files, () => this.tap(importStrings.files));
   }
 
-  /** From Page Review: saves the draft as a new document, and leaves the app on its Detail. */
+  /** From Page Review: saves the draft as the document `title`, and leaves the app on its Detail. */
   async saveDraft(title: string, categoryName?: string) {
     await this.tap(commonStrings.save);
     await this.getByTestId('title-input').fill(title);
@@ -63,7 +63,7 @@ export class App {
     await this.saveDraft(title);
   }
 
-  /** From a screen that has the menu button. */
+  /** From a screen that has the menu button: opens the drawer's entry `screenName`. */
   async openFromDrawer(screenName: string) {
     await this.tap(commonStrings.openMenu);
     await this.tap(screenName);
@@ -71,11 +71,11 @@ export class App {
 
   /** Waits until every page shows its text, which background OCR can still add to. */
   async waitForText() {
-    const listUnreadPages = () =>
+    const listUnrecognizedPages = () =>
       this.page.evaluate(() =>
         window.preview.runtime.database.query("SELECT id FROM pages WHERE ocr_status <> 'done'"),
       );
-    await expect.poll(listUnreadPages).toEqual([]);
+    await expect.poll(listUnrecognizedPages).toEqual([]);
   }
 
   waitForRecognition() {

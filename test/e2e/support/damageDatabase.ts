@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-/** `zeroedRootPage` names the table or index whose first page is overwritten. */
+import { IDLE_URL } from './workerContext';
+
+/** `keptFraction` truncates the file. `zeroedRootPage` is the name of a table or index. */
 export type Damage = { keptFraction: number } | { zeroedRootPage: string };
 
 // sqlite-wasm's pool stores each file behind a header of this size, which starts with the file's name.
@@ -24,7 +26,7 @@ async function editPoolFile({ headerByteCount, keptFraction, zeroedRange }) {
   }
 }
 
-/** Closes the app, damages its database file, and starts it again. The launch can fail. */
+/** Closes the app, applies `damage` to its database file, and reloads without awaiting the launch. */
 export async function damageDatabase(page: Page, damage: Damage) {
   const zeroedRange = await page.evaluate(async (name) => {
     const { runtime } = window.preview;
@@ -38,8 +40,8 @@ export async function damageDatabase(page: Page, damage: Damage) {
     return range;
   }, damage.zeroedRootPage ?? null);
 
-  await page.goto('/favicon.svg');
-  // The app's worker keeps the files locked for a moment after its page has gone.
+  await page.goto(IDLE_URL);
+  // The app's worker keeps the files locked until it has terminated.
   await expect(() =>
     page.evaluate(editPoolFile, {
       headerByteCount: POOL_HEADER_BYTE_COUNT,

@@ -18,7 +18,7 @@ export class Device {
     return this.page.getByRole('dialog', { name: 'Browser' });
   }
 
-  /** The state survives a reload. */
+  /** `changes` persist across a reload. */
   setState(changes: Partial<DeviceState>) {
     return this.page.evaluate((state) => window.preview.updateDeviceState(state), changes);
   }
@@ -31,7 +31,24 @@ export class Device {
     return this.page.evaluate(() => window.preview.deliverNextNotification());
   }
 
-  /** The brightness, and the diagnostics events since launch. */
+  /** Until the next launch, OCR finds no text. This saves loading and running Tesseract. */
+  stubTextRecognizer() {
+    return this.page.evaluate(() => {
+      window.preview.runtime.textRecognizer.recognizeLines = async () => [];
+    });
+  }
+
+  /**
+   * Until the next launch, OCR never completes. A PDF still shows its embedded text, and its pages
+   * cost no background OCR, but the recognition queue neither becomes idle nor stops.
+   */
+  stallTextRecognizer() {
+    return this.page.evaluate(() => {
+      window.preview.runtime.textRecognizer.recognizeLines = () => new Promise(() => {});
+    });
+  }
+
+  /** Returns the brightness, and the diagnostics events since launch. */
   getLog() {
     return this.page.evaluate(() => window.preview.deviceLog);
   }
@@ -45,7 +62,7 @@ export class Device {
     );
   }
 
-  /** Answers the picker that `openPicker` opens. */
+  /** Selects `files` in the picker that `openPicker` opens. */
   async pickFiles(files: InputFile[], openPicker: () => Promise<void>) {
     const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), openPicker()]);
     await chooser.setFiles(files);
@@ -61,7 +78,7 @@ export class Device {
     };
   }
 
-  /** Captures pages in the open scanner, starting with the three pages of the sample lease. */
+  /** Captures `pageCount` pages in the open scanner. The first three are the sample lease. */
   async capturePages(pageCount: number) {
     for (let index = 0; index < pageCount; index++) {
       await this.scanner.getByRole('button', { name: 'Capture' }).click();

@@ -7,7 +7,16 @@ async function getCenter(locator: Locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Holds `tile` until it lifts, drags it onto `targetTile`, and drops it once that has made room. */
+/** Presses `locator` until a sheet opens. */
+export async function longPress(locator: Locator) {
+  const page = locator.page();
+  await locator.hover();
+  await page.mouse.down();
+  await page.getByRole('dialog').waitFor();
+  await page.mouse.up();
+}
+
+/** Presses `tile` until it scales up, drags it onto `targetTile`, and drops it once that has moved. */
 export async function dragTile(tile: Locator, targetTile: Locator) {
   const { mouse } = tile.page();
   // The grid accepts drags once it has positioned its items, 100 ms after its first layout.
@@ -15,7 +24,8 @@ export async function dragTile(tile: Locator, targetTile: Locator) {
     tile.locator('xpath=ancestor::*[contains(@style, "position: absolute")]').first(),
   ).toBeAttached();
   await tile.hover();
-  const [{ width }, target] = [await tile.boundingBox(), await getCenter(targetTile)];
+  const { width } = await tile.boundingBox();
+  const target = await getCenter(targetTile);
   const targetElement = await targetTile.elementHandle();
   const targetBox = await targetElement.boundingBox();
 
@@ -35,7 +45,7 @@ export async function dragBy(locator: Locator, deltaX: number, deltaY: number) {
   await mouse.up();
 }
 
-/** Swipes a carousel by one page, and resolves once it reports that page. */
+/** Swipes the carousel `locator` by one page, and resolves once it reports the next page number. */
 export async function swipeLeft(locator: Locator) {
   const pageNumber = Number(await locator.getAttribute('aria-valuenow'));
   const { mouse } = locator.page();
@@ -47,7 +57,7 @@ export async function swipeLeft(locator: Locator) {
   await expect(locator).toHaveAttribute('aria-valuenow', String(pageNumber + 1));
 }
 
-/** Decodes the codes that are on screen inside `locator`, as a scanner held to the phone would. */
+/** Returns the values of the codes in a screenshot of `locator`. */
 export async function scanCodes(locator: Locator): Promise<string[]> {
   const screenshot = new Uint8Array(await locator.screenshot());
   return locator.page().evaluate(async (png) => {
