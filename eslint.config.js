@@ -196,4 +196,18 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['test/screens/**'],
+    ignores: ['test/screens/platform/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Platform'],
+          message: 'Only the tests in test/screens/platform also run as Android.',
+        },
+      ],
+    },
+  },
 ]);

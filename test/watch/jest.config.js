@@ -1,4 +1,4 @@
-const { projects, testTimeout } = require('../../jest.config');
+const { projects, testTimeout } = require('../../jest.config.mjs').default;
 
 // These tests need the Swift build, so they are apart from those of `npm test`.
 module.exports = {

@@ -14,7 +14,7 @@ interface Fixtures {
 
 /**
  * Gives each test a new browser context. Use it to change what belongs to the context: an option in
- * `test.use`, the clock or a listener.
+ * `test.use`, the clock, a route or a listener.
  */
 export const isolatedTest = baseTest.extend<Fixtures>({
   app: async ({ page }, runTest) => {

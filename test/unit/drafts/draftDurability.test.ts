@@ -9,10 +9,10 @@ import {
   STORE_RETRY_DELAY_MS,
 } from '@/lib/store/draftThunks';
 import { addFiles, openNewDraft, runImport } from '@/lib/store/importThunks';
-import { launchApp } from '@/lib/store/launchApp';
 import { openRecoveredDraft } from '@/lib/store/recoveryApi';
 import { createFakeServices } from '@/test/fakes/fakeServices';
 import { createImageFile, createLockedPdfFile } from '@/test/support/drafts';
+import { launchTestApp } from '@/test/support/launchTestApp';
 import { seedDocument } from '@/test/support/seedDocument';
 import { listStoredFiles } from '@/test/support/storeConsistency';
 import { waitUntil } from '@/test/support/waitUntil';
@@ -25,7 +25,7 @@ let runtime;
 let store;
 
 async function restartApp() {
-  ({ runtime, store } = await launchApp(services));
+  ({ runtime, store } = await launchTestApp(services));
 }
 
 beforeEach(async () => {

@@ -9,9 +9,9 @@ import { selectOpenDrafts, selectSession } from '@/lib/store/draftSelectors';
 import { draftActions } from '@/lib/store/draftSlice';
 import { discardOpenDraft, commitDraft, editDraft, openEditDraft } from '@/lib/store/draftThunks';
 import { addFiles, cancelImport, openNewDraft } from '@/lib/store/importThunks';
-import { launchApp } from '@/lib/store/launchApp';
 import { createFakeServices } from '@/test/fakes/fakeServices';
 import { createImageFile, createPdfFile, pausePdfRendering } from '@/test/support/drafts';
+import { launchTestApp } from '@/test/support/launchTestApp';
 import { seedDocument } from '@/test/support/seedDocument';
 import { listStoredFiles } from '@/test/support/storeConsistency';
 import { waitUntil } from '@/test/support/waitUntil';
@@ -24,7 +24,7 @@ let store;
 
 beforeEach(async () => {
   services = await createFakeServices();
-  ({ runtime, store } = await launchApp(services));
+  ({ runtime, store } = await launchTestApp(services));
 });
 
 const getSession = (draftId) => selectSession(store.getState(), draftId);
@@ -111,7 +111,7 @@ describe('shares', () => {
   it('offers a share that was never opened after a restart', async () => {
     await deliverShares([createPdfFile(services, 2)]);
 
-    ({ store } = await launchApp(services));
+    ({ store } = await launchTestApp(services));
 
     expect(listPageCounts()).toEqual([2]);
   });
@@ -193,7 +193,7 @@ describe('drafts', () => {
       moveToTrash(transaction, [document.id], 0),
     );
     runtime.events.emit('documentsChanged', { documentIds: [document.id] });
-    ({ store } = await launchApp(services));
+    ({ store } = await launchTestApp(services));
 
     expect(listPageCounts()).toEqual([2]);
   });
@@ -203,7 +203,7 @@ describe('drafts', () => {
     const pageIds = [getSession(draftId).draft.pages[0].id];
     await store.dispatch(editDraft(draftId, { type: 'delete', pageIds }));
 
-    ({ store } = await launchApp(services));
+    ({ store } = await launchTestApp(services));
 
     await waitUntil(() => listStoredFiles(services).length === 0);
     expect(listPageCounts()).toEqual([]);

@@ -13,13 +13,13 @@ import { recordFileDeletions } from '@/lib/features/storage/fileDeletions';
 import { selectSession } from '@/lib/store/draftSelectors';
 import { commitDraft, discardOpenDraft, releaseDraft, storeDraft } from '@/lib/store/draftThunks';
 import { addFiles, openNewDraft, runImport } from '@/lib/store/importThunks';
-import { launchApp } from '@/lib/store/launchApp';
 import { openRecoveredDraft, recoveryApi } from '@/lib/store/recoveryApi';
 import { encodeFakeImage } from '@/test/fakes/fakeFiles';
 import { createFakeServices } from '@/test/fakes/fakeServices';
 import { exportBytes, restoreBytes } from '@/test/support/backups';
 import { registerCleanup } from '@/test/support/cleanups';
 import { createImageFile, createLockedPdfFile, createPdfFile } from '@/test/support/drafts';
+import { launchTestApp } from '@/test/support/launchTestApp';
 import { expectNoStrayOrMissingFile, listStoredFiles } from '@/test/support/storeConsistency';
 import { createTestDependencies } from '@/test/support/testDependencies';
 import { waitUntil } from '@/test/support/waitUntil';
@@ -48,7 +48,7 @@ const saveScan = (widths) =>
 async function launchWithEmptyDatabase() {
   const { sqlDriver } = await createFakeServices();
   services = { ...oldPhone, sqlDriver };
-  ({ runtime, store } = await launchApp(services));
+  ({ runtime, store } = await launchTestApp(services));
   await deleteOrphanedFiles(runtime);
 }
 
@@ -184,7 +184,7 @@ describe('a recovered file that cannot be read', () => {
   it('is reported once, although a restart retries it', async () => {
     await launchWithEmptyDatabase();
     const { id } = await importRecoveredDraft();
-    ({ store } = await launchApp(services));
+    ({ store } = await launchTestApp(services));
 
     await store.dispatch(runImport(id));
 
@@ -235,7 +235,7 @@ it('deletes an unreadable file that the user added to a recovered draft', async 
 });
 
 it('offers the pages of a draft whose write was waiting during a recovery', async () => {
-  ({ runtime, store } = await launchApp(oldPhone));
+  ({ runtime, store } = await launchTestApp(oldPhone));
   registerCleanup(runtime.stopBackgroundWork);
   const draftId = store.dispatch(openNewDraft());
   await store.dispatch(addFiles(draftId, [createImageFile(oldPhone)], 'camera'));

@@ -2,9 +2,9 @@ import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { isImportPaused, selectOpenDrafts, selectSession } from '@/lib/store/draftSelectors';
 import { discardOpenDraft, editDraft } from '@/lib/store/draftThunks';
 import { addFiles, cancelImport, openNewDraft, runImport } from '@/lib/store/importThunks';
-import { launchApp } from '@/lib/store/launchApp';
 import { createFakeServices } from '@/test/fakes/fakeServices';
 import { createImageFile, createPdfFile, pausePdfRendering } from '@/test/support/drafts';
+import { launchTestApp } from '@/test/support/launchTestApp';
 import { expectNoStrayOrMissingFile, listStoredFiles } from '@/test/support/storeConsistency';
 
 const STORAGE_FULL = new Error('ENOSPC: no space left on device');
@@ -15,7 +15,7 @@ let store;
 
 beforeEach(async () => {
   services = await createFakeServices();
-  ({ runtime, store } = await launchApp(services));
+  ({ runtime, store } = await launchTestApp(services));
 });
 
 const getSession = (draftId) => selectSession(store.getState(), draftId);
