@@ -5,7 +5,7 @@ export type LibraryEventMap = {
   /** Documents were created or deleted, or their information or pages changed. */
   documentsChanged: { documentIds: readonly string[] };
   /** A date, an amount, an expiry, a reminder, a suggested title or a pass can have changed. */
-  detailsChanged: { documentIds: readonly string[] };
+  detailsChanged: { documentIds: readonly string[]; source: 'user' | 'analyzer' };
   /** Scheduling the documents' notifications failed, or succeeded after a failure. */
   reminderStatusChanged: { documentIds: readonly string[] };
   documentOpened: { documentId: string };

@@ -68,7 +68,9 @@ export async function analyzeQueuedDocuments(
         analyzedIds.push(documentId);
       }
     } finally {
-      if (analyzedIds.length > 0) events.emit('detailsChanged', { documentIds: analyzedIds });
+      if (analyzedIds.length > 0) {
+        events.emit('detailsChanged', { documentIds: analyzedIds, source: 'analyzer' });
+      }
     }
     if (readyIds.length < BATCH_DOCUMENT_COUNT) return;
   }

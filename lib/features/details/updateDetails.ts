@@ -32,7 +32,7 @@ async function updateDetails(
       ]);
     }
   });
-  events.emit('detailsChanged', { documentIds: [documentId] });
+  events.emit('detailsChanged', { documentIds: [documentId], source: 'user' });
 }
 
 /** An expiry such as "Warranty 24 months" counts from `date`, so the document is analyzed again. */

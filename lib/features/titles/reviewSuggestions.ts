@@ -65,7 +65,9 @@ async function writeTitles(
 function emitChanges({ events }: ReviewDependencies, { titles, dismissedIds }: Review): void {
   const documentIds = titles.map(({ documentId }) => documentId);
   if (documentIds.length > 0) events.emit('documentsChanged', { documentIds });
-  if (dismissedIds.length > 0) events.emit('detailsChanged', { documentIds: dismissedIds });
+  if (dismissedIds.length > 0) {
+    events.emit('detailsChanged', { documentIds: dismissedIds, source: 'user' });
+  }
 }
 
 /**

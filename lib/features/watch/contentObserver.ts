@@ -118,8 +118,13 @@ export function observeContent(
     tasks.add(resultMutex.runExclusive(() => checkRecognizedDocument(documentId)));
   const handleRecognitionRetried = ({ documentId }: LibraryEventMap['recognitionRetried']): void =>
     handleDocumentsChanged({ documentIds: [documentId] });
-  const handleDetailsChanged = ({ documentIds }: LibraryEventMap['detailsChanged']): void =>
-    tasks.add(resultMutex.runExclusive(() => checkAnalyzedDocuments(documentIds)));
+  const handleDetailsChanged = ({
+    documentIds,
+    source,
+  }: LibraryEventMap['detailsChanged']): void => {
+    if (source === 'user') tasks.add(checkDocuments(documentIds));
+    else tasks.add(resultMutex.runExclusive(() => checkAnalyzedDocuments(documentIds)));
+  };
 
   events.on('documentsChanged', handleDocumentsChanged);
   events.on('recognitionChanged', handleRecognitionChanged);

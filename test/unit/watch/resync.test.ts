@@ -1,3 +1,4 @@
+import { setDate } from '@/lib/features/details/updateDetails';
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
 import { RECOGNITION_RESYNC_INTERVAL_MS } from '@/lib/features/watch/contentObserver';
 import { BOARDING_PASS } from '@/test/support/boardingPass';
@@ -23,7 +24,7 @@ async function setUpSentItem(documentOptions = {}, selectionChanges = {}) {
       await watchSync.waitUntilIdle();
     },
     async reportDetails() {
-      events.emit('detailsChanged', { documentIds: [documentId] });
+      events.emit('detailsChanged', { documentIds: [documentId], source: 'analyzer' });
       await watchSync.waitUntilIdle();
     },
     async recognizePage({ id }, text: string) {
@@ -33,7 +34,7 @@ async function setUpSentItem(documentOptions = {}, selectionChanges = {}) {
       );
       events.emit('recognitionChanged', { documentId, pageId: id });
       if (documentOptions.isRecognized !== false)
-        events.emit('detailsChanged', { documentIds: [documentId] });
+        events.emit('detailsChanged', { documentIds: [documentId], source: 'analyzer' });
       await watchSync.waitUntilIdle();
     },
   };
@@ -171,5 +172,17 @@ it('resends twice, not 20 times, while a later pass changes the text of each pag
   await watchSync.waitUntilIdle();
 
   expect(watchLink.transferFile).toHaveBeenCalledTimes(3);
+  expect(readLastPayload(watchLink).text).not.toContain('Stop');
+});
+
+it('resends without waiting for the interval when the user sets the date', async () => {
+  const manual = { pages: [{ text: 'Stop' }, { text: 'Stop' }] };
+  const { recognizePage, pages, dependencies, documentId, watchSync, watchLink } =
+    await setUpSentItem(manual);
+  for (const page of pages) await recognizePage(page, 'Step');
+
+  await setDate(dependencies, documentId, '2027-03-21');
+  await watchSync.waitUntilIdle();
+
   expect(readLastPayload(watchLink).text).not.toContain('Stop');
 });
