@@ -1,3 +1,4 @@
+import { advanceUpdatedAt } from '@/lib/features/documents/documentRows';
 import { chooseLeadDayCount } from '@/lib/features/reminders/leadTimes';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
@@ -22,10 +23,7 @@ async function updateDetails(
     const details = await getDetails(transaction, documentId);
     if (!details) return;
     await writeDetails(transaction, documentId, { ...details, ...getChanges(details) });
-    await transaction.run('UPDATE documents SET updated_at = max(?, updated_at + 1) WHERE id = ?', [
-      clock.getTime(),
-      documentId,
-    ]);
+    await advanceUpdatedAt(transaction, documentId, clock.getTime());
     if (needsAnalysis) {
       await transaction.run('REPLACE INTO unanalyzed_documents (document_id) VALUES (?)', [
         documentId,

@@ -4,6 +4,9 @@ import { insertRow, type ColumnValues } from '@/lib/database/rowWrites';
 import type { LibraryDocument } from './document';
 import { getTitleSortKey } from './titleSortKey';
 
+/** Its parameter is the current time. `updated_at` increases even if the clock was set back. */
+export const UPDATED_AT_ASSIGNMENT = 'updated_at = max(?, updated_at + 1)';
+
 type BooleanField = 'hasDefaultTitle' | 'isFavorite' | 'isEdited';
 type DocumentRow = Omit<LibraryDocument, BooleanField> & Record<BooleanField, number>;
 
@@ -50,4 +53,16 @@ function serializeDocument(document: LibraryDocument): ColumnValues {
 
 export function insertDocument(transaction: Transaction, document: LibraryDocument): Promise<void> {
   return insertRow(transaction, 'documents', serializeDocument(document));
+}
+
+/** Applies `UPDATED_AT_ASSIGNMENT` with `time` to `documentId`. */
+export async function advanceUpdatedAt(
+  transaction: Transaction,
+  documentId: string,
+  time: number,
+): Promise<void> {
+  await transaction.run(`UPDATE documents SET ${UPDATED_AT_ASSIGNMENT} WHERE id = ?`, [
+    time,
+    documentId,
+  ]);
 }

@@ -3,6 +3,7 @@ import { indexDocumentsInfo } from '@/lib/features/search/searchIndex';
 import type { Dependencies } from '@/lib/foundation/dependencies';
 
 import type { DocumentInfo } from './document';
+import { UPDATED_AT_ASSIGNMENT } from './documentRows';
 import { getTitleSortKey } from './titleSortKey';
 
 /**
@@ -33,10 +34,7 @@ export async function updateDocuments(
   documentIds: readonly string[],
   changes: Partial<DocumentInfo>,
 ): Promise<void> {
-  const timeAssignment = {
-    sql: 'updated_at = max(?, updated_at + 1)',
-    parameters: [clock.getTime()],
-  };
+  const timeAssignment = { sql: UPDATED_AT_ASSIGNMENT, parameters: [clock.getTime()] };
   const { sql, parameters } = joinFragments([...listAssignments(changes), timeAssignment], ', ');
   await database.runTransaction(async (transaction) => {
     await transaction.run(

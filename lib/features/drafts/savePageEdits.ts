@@ -1,7 +1,7 @@
 import type { Transaction } from '@/lib/database/database';
 import { deleteRowsExcept } from '@/lib/database/rowWrites';
 import type { LibraryDocument, SourceType } from '@/lib/features/documents/document';
-import { getDocument } from '@/lib/features/documents/documentRows';
+import { getDocument, UPDATED_AT_ASSIGNMENT } from '@/lib/features/documents/documentRows';
 import type { PageImage } from '@/lib/features/pages/page';
 import { getEditKey } from '@/lib/features/pages/pageGeometry';
 import { listPageImages } from '@/lib/features/pages/pageRows';
@@ -76,7 +76,7 @@ export async function writeDocument(
   const originalPath = hasSavedPage(draft) ? document.originalPath : null;
   await transaction.run(
     `UPDATE documents SET page_count = ?, source_type = ?, original_path = ?, is_edited = ?,
-       updated_at = max(?, updated_at + 1)
+       ${UPDATED_AT_ASSIGNMENT}
      WHERE id = ?`,
     [
       draft.pages.length,

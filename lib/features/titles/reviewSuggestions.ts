@@ -1,5 +1,6 @@
 import type { SqlReader, Transaction } from '@/lib/database/database';
 import { queryAsJson } from '@/lib/database/queryAsJson';
+import { UPDATED_AT_ASSIGNMENT } from '@/lib/features/documents/documentRows';
 import { getTitleSortKey } from '@/lib/features/documents/titleSortKey';
 import { indexDocumentsInfo } from '@/lib/features/search/searchIndex';
 import type { Dependencies } from '@/lib/foundation/dependencies';
@@ -52,7 +53,7 @@ async function writeTitles(
        SELECT value ->> 0 AS documentId, value ->> 1 AS newTitle, value ->> 2 AS sortKey
        FROM json_each(?))
      UPDATE documents SET title = newTitle, title_sort_key = sortKey, has_default_title = ?,
-       updated_at = max(?, updated_at + 1)
+       ${UPDATED_AT_ASSIGNMENT}
      FROM input WHERE id = documentId`,
     [JSON.stringify(rows), Number(hasDefaultTitle), updatedAt],
   );

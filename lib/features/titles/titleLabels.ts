@@ -3,7 +3,7 @@
 import { foldText } from '@/lib/features/search/foldText';
 
 function createSet(...rows: string[]): ReadonlySet<string> {
-  return new Set(rows.join(' ').split(' '));
+  return new Set(rows.flatMap((row) => row.split(' ')));
 }
 
 /** Folds `word`, and keeps only its letters and digits: "S.à.r.l." gives "sarl". */

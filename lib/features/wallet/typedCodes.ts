@@ -6,7 +6,11 @@ import type { DetectedCode } from '@/lib/features/codes/detectedCode';
 import { isSameCode } from '@/lib/features/codes/payload';
 import { getPrintedValue } from '@/lib/features/codes/typedValue';
 import { documentInfoSchema } from '@/lib/features/documents/documentInfoSchema';
-import { getDocument, insertDocument } from '@/lib/features/documents/documentRows';
+import {
+  advanceUpdatedAt,
+  getDocument,
+  insertDocument,
+} from '@/lib/features/documents/documentRows';
 import { deleteIncomingFiles } from '@/lib/features/drafts/discardDraft';
 import { createEditDraft } from '@/lib/features/drafts/draft';
 import { insertNewPage } from '@/lib/features/drafts/savedPages';
@@ -107,17 +111,6 @@ export async function createCodeDocument(
   });
   dependencies.events.emit('documentsChanged', { documentIds: [id] });
   return id;
-}
-
-async function advanceUpdatedAt(
-  transaction: Transaction,
-  documentId: string,
-  time: number,
-): Promise<void> {
-  await transaction.run('UPDATE documents SET updated_at = max(?, updated_at + 1) WHERE id = ?', [
-    time,
-    documentId,
-  ]);
 }
 
 /** Increments the page count of `documentId`, and returns the index of the new page. */
