@@ -111,8 +111,8 @@ export const backupStrings: Dictionary['backupStrings'] = {
       }),
     keepBoth: (count) =>
       formatPlural(count, {
-        one: 'Beide Versionen von # Dokument behalten.',
-        other: 'Beide Versionen von # Dokumenten behalten.',
+        one: 'Von # Dokument wurden beide Versionen behalten.',
+        other: 'Von # Dokumenten wurden beide Versionen behalten.',
       }),
     useBackup: (count) =>
       formatPlural(count, {
@@ -122,8 +122,8 @@ export const backupStrings: Dictionary['backupStrings'] = {
       }),
     keepMine: (count) =>
       formatPlural(count, {
-        one: 'Deine Version von # Dokument behalten.',
-        other: 'Deine Version von # Dokumenten behalten.',
+        one: 'Für # Dokument wurde deine Version behalten.',
+        other: 'Für # Dokumente wurde deine Version behalten.',
       }),
     identical: (count) =>
       formatPlural(count, {

@@ -7,6 +7,6 @@ export const codeStrings: Dictionary['codeStrings'] = {
       ? 'Binärdaten'
       : formatPlural(byteCount, { one: 'Binärdaten · # Byte', other: 'Binärdaten · # Bytes' }),
   formatWifiNetwork: (networkName) => `WLAN · ${networkName}`,
-  formatImageLabel: (formatName) => `${formatName}-Code`,
-  formatAreaLabel: (formatName) => `${formatName}-Code, wie auf der Seite abgebildet`,
+  formatImageLabel: (formatName) => `Code im Format ${formatName}`,
+  formatAreaLabel: (formatName) => `Code im Format ${formatName}, wie auf der Seite abgebildet`,
 };

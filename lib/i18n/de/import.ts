@@ -46,7 +46,7 @@ export const importStrings: Dictionary['importStrings'] = {
   formatFileFailure: {
     empty: (fileName) => `${fileName} ist leer.`,
     unsupported: (fileName) =>
-      `${fileName} ist weder ein PDF noch ein unterstütztes Bild oder eine Wallet-Karte.`,
+      `${fileName} ist weder ein PDF noch ein unterstütztes Bild noch eine Wallet-Karte.`,
     password: (fileName) => `${fileName} ist durch ein Passwort geschützt.`,
     damaged: (fileName) => `${fileName} ist beschädigt oder unvollständig.`,
     undecodable: (fileName) =>
@@ -86,7 +86,7 @@ export const importStrings: Dictionary['importStrings'] = {
   },
   formatMoreFailures: (count) =>
     formatPlural(count, {
-      one: '# weitere ausgelassene Datei',
-      other: '# weitere ausgelassene Dateien',
+      one: '# weitere Datei anzeigen',
+      other: '# weitere Dateien anzeigen',
     }),
 };

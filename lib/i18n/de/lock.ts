@@ -10,7 +10,7 @@ export const lockStrings: Dictionary['lockStrings'] = {
   enablePrompt: 'App-Sperre aktivieren',
   disablePrompt: 'App-Sperre deaktivieren',
   failed: 'Nicht erkannt. Versuche es erneut.',
-  unavailableTitle: 'Lege zuerst einen Code fest',
+  unavailableTitle: 'Lege zuerst einen Gerätecode fest',
   unavailableMessage:
     'Die App-Sperre verwendet den Code deines Smartphones. Lege in dessen Einstellungen einen fest.',
 };

@@ -35,6 +35,6 @@ export const pageEditorStrings: Dictionary['pageEditorStrings'] = {
     }),
 
   formatDeleteTitle: (pageNumber) => `Seite ${pageNumber} löschen?`,
-  deleteMessage: 'Bis zum Sichern holt „Widerrufen“ unter deinen Seiten sie zurück.',
+  deleteMessage: 'Bis zum Sichern kannst du sie mit „Widerrufen“ unter den Seiten zurückholen.',
   discardMessage: 'Die Seiten sind dann wieder so wie beim Öffnen des Editors.',
 };

@@ -23,7 +23,7 @@ export const sharingStrings: Dictionary['sharingStrings'] = {
   combinedPdf: 'Ein PDF',
   combinedPdfDescription: 'Durchsuchbar, mit Lesezeichen pro Dokument',
   zip: 'Einzelne PDFs als ZIP',
-  zipDescription: 'Mit einer Tabelle der Daten und Beträge',
+  zipDescription: 'Mit einer Tabelle für Datum und Betrag',
   originalFile: 'Originaldatei',
   originalFileDescription: 'Wie importiert, ohne Ortsangabe',
   walletFile: 'Originaldatei',
@@ -43,7 +43,7 @@ export const sharingStrings: Dictionary['sharingStrings'] = {
     formatPlural(count, {
       one: '# Dokument wird noch gelesen. Wenn du jetzt teilst, können Datum, Betrag und Text fehlen.',
       other:
-        '# Dokumente werden noch gelesen. Wenn du jetzt teilst, können Daten, Beträge und Text fehlen.',
+        '# Dokumente werden noch gelesen. Wenn du jetzt teilst, können jeweils Datum, Betrag und Text fehlen.',
     }),
   formatMissingAmounts: (count) =>
     formatPlural(count, {

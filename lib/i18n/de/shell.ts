@@ -8,7 +8,7 @@ export const shellStrings: Dictionary['shellStrings'] = {
   backToLibrary: 'Zurück zur Bibliothek',
   crashTitle: 'Etwas ist schiefgelaufen',
   crashMessage: 'Deine Dokumente sind sicher. Gehe zurück zur Bibliothek und versuche es erneut.',
-  notFoundTitle: 'Hier gibt es nichts zu sehen',
+  notFoundTitle: 'Nichts anzuzeigen',
   notFoundMessage: 'Dieser Link führt in Wristfolio nirgendwohin.',
   upgradeTitle: 'Deine Bibliothek wird aktualisiert',
   upgradeMessage:

@@ -50,7 +50,7 @@ export const watchStrings: Dictionary['watchStrings'] = {
   previewMessages: {
     clip: 'Ausschnitte kommen zuerst. Funktioniert ohne iPhone.',
     code: 'Öffnet sich mit dem Code. Funktioniert ohne iPhone.',
-    denseCode: 'Dieser Code ist zu dicht, um ihn sicher von einer Watch zu scannen.',
+    denseCode: 'Dieser Code ist zu dicht, um ihn zuverlässig von einer Watch zu scannen.',
     page: 'Füllt die Breite und scrollt. Funktioniert ohne iPhone.',
     text: 'Öffnet sich mit dem Text. Funktioniert ohne iPhone.',
     empty: 'Wähle aus, was ans Handgelenk soll, oder füge einen Ausschnitt hinzu.',
@@ -90,7 +90,7 @@ export const watchStrings: Dictionary['watchStrings'] = {
     'Er lässt sich am Handgelenk vielleicht nicht scannen. Halte dein iPhone bereit.',
   formatSendPageInstead: (pageNumber) => `Stattdessen Seite ${pageNumber} senden`,
   formatCodeNotRedrawable: (formatName) =>
-    `Ihr ${formatName}-Code lässt sich auf der Watch nicht nachzeichnen.`,
+    `Der Code (${formatName}) lässt sich auf der Watch nicht nachzeichnen.`,
   codes: 'Codes',
   lookingForCodes: 'Codes werden gesucht',
   formatFindingProgress: (finishedCount, pageCount) =>

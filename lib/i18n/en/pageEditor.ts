@@ -31,10 +31,10 @@ export const pageEditorStrings = {
     blackAndWhite: 'B&W',
   },
   formatApplyToAll: (count: number) =>
-    formatPlural(count, { one: 'Apply to all # page', other: 'Apply to all # pages' }),
+    formatPlural(count, { one: 'Apply to # page', other: 'Apply to all # pages' }),
   formatAppliedToAll: (count: number) =>
     formatPlural(count, {
-      one: 'All # page have this filter',
+      one: '# page has this filter',
       other: 'All # pages have this filter',
     }),
 

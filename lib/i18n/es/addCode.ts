@@ -26,7 +26,7 @@ export const addCodeStrings: Dictionary['addCodeStrings'] = {
     code: 'Tú escribiste este código. Las páginas del documento no cambian.',
     page: 'También se quita la página que lo muestra.',
     document:
-      'Es todo lo que contiene este documento, así que el documento pasa a Eliminados recientemente.',
+      'Es todo lo que contiene este documento, así que el documento pasa a “Eliminados recientemente”.',
   },
-  removed: 'Código quitado',
+  removed: 'Se quitó el código',
 };

@@ -20,7 +20,7 @@ export const backupStrings: Dictionary['backupStrings'] = {
   noPassword: 'Sin contraseña',
   noPasswordDescription: 'Quien tenga el archivo puede leerlo: guárdalo en un lugar seguro',
   mergeNote:
-    'Restaurar nunca elimina nada. Si un documento difiere de la copia, tú eliges qué conservar. La copia no incluye Eliminados recientemente, los elementos del reloj ni los ajustes.',
+    'Restaurar nunca elimina nada. Si un documento difiere de la copia, tú eliges qué conservar. La copia no incluye “Eliminados recientemente”, los elementos del reloj ni los ajustes.',
   export: 'Exportar copia',
   restore: 'Restaurar una copia',
   exporting: 'Exportando',
@@ -66,10 +66,10 @@ export const backupStrings: Dictionary['backupStrings'] = {
     keepMine: { label: 'Conservar la mía', description: 'Omite la versión de la copia' },
     useBackup: {
       label: 'Usar la de la copia',
-      description: 'Mueve la tuya a Eliminados recientemente',
+      description: 'Mueve la tuya a “Eliminados recientemente”',
     },
   },
-  useBackupOnWatch: 'Mueve la tuya a Eliminados recientemente y la quita del reloj',
+  useBackupOnWatch: 'Mueve la tuya a “Eliminados recientemente” y la quita del reloj',
   continue: 'Continuar',
   formatCopyTitle: (title) => `${title} (de la copia)`,
 
@@ -87,8 +87,8 @@ export const backupStrings: Dictionary['backupStrings'] = {
   exportedPartlyTitle: 'Copia creada, pero incompleta',
   formatExportedMessage: (count) =>
     formatPlural(count, {
-      one: 'Contiene # documento. Si no acabas de guardarla o enviarla, vuelve a exportarla.',
-      other: 'Contiene # documentos. Si no acabas de guardarla o enviarla, vuelve a exportarla.',
+      one: 'Contiene # documento. Si no la guardaste ni la enviaste, vuelve a exportarla.',
+      other: 'Contiene # documentos. Si no la guardaste ni la enviaste, vuelve a exportarla.',
     }),
   exportFailedTitle: 'No se pudo crear la copia',
 
@@ -101,8 +101,8 @@ export const backupStrings: Dictionary['backupStrings'] = {
       formatPlural(count, { one: '# documento añadido.', other: '# documentos añadidos.' }),
     undeleted: (count) =>
       formatPlural(count, {
-        one: '# documento recuperado de Eliminados recientemente.',
-        other: '# documentos recuperados de Eliminados recientemente.',
+        one: '# documento recuperado de “Eliminados recientemente”.',
+        other: '# documentos recuperados de “Eliminados recientemente”.',
       }),
     keepBoth: (count) =>
       formatPlural(count, {
@@ -111,9 +111,9 @@ export const backupStrings: Dictionary['backupStrings'] = {
       }),
     useBackup: (count) =>
       formatPlural(count, {
-        one: 'Se usó la versión de la copia de # documento. La tuya está en Eliminados recientemente.',
+        one: 'Para # documento se usó la versión de la copia. La tuya está en “Eliminados recientemente”.',
         other:
-          'Se usó la versión de la copia de # documentos. Las tuyas están en Eliminados recientemente.',
+          'Para # documentos se usó la versión de la copia. Las tuyas están en “Eliminados recientemente”.',
       }),
     keepMine: (count) =>
       formatPlural(count, {

@@ -47,7 +47,7 @@ export const captureStrings: Dictionary['captureStrings'] = {
   draftGoneTitle: 'Nada que revisar',
   draftGoneMessage: 'Estas páginas ya se guardaron o se descartaron.',
   draftNotStoredMessage: 'Tus últimos cambios se perderán si cierras la app antes de guardar.',
-  draftNotStoredTitle: 'Cambios aún sin conservar',
+  draftNotStoredTitle: 'Cambios aún no almacenados',
   storageFullMessages: {
     files:
       'Libera espacio en tu teléfono y vuelve a intentarlo. Estos archivos podrían perderse si cierras la app antes.',
@@ -56,7 +56,7 @@ export const captureStrings: Dictionary['captureStrings'] = {
   },
   documentDeleted: {
     title: 'Este documento se eliminó',
-    message: 'Restáuralo desde Eliminados recientemente y vuelve a guardar.',
+    message: 'Restáuralo desde “Eliminados recientemente” y vuelve a guardar.',
   },
 
   finishLater: 'Terminar más tarde',

@@ -18,8 +18,8 @@ export const categoryStrings: Dictionary['categoryStrings'] = {
   formatDeleteMessage(documentCount) {
     if (documentCount === 0) return 'No tiene documentos.';
     return formatPlural(documentCount, {
-      one: 'Su documento pasa a Sin categoría.',
-      other: 'Sus # documentos pasan a Sin categoría.',
+      one: 'Su documento pasa a “Sin categoría”.',
+      other: 'Sus # documentos pasan a “Sin categoría”.',
     });
   },
   added: 'Categoría añadida',

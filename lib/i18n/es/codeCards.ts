@@ -12,7 +12,7 @@ export const codeCardStrings: Dictionary['codeCardStrings'] = {
     'Este código no se puede reproducir con exactitud, así que se muestra como aparece en la página.',
   noCodesTitle: 'No se encontraron códigos',
   noCodesMessage:
-    'Si una página tiene un código QR o de barras, recórtala más cerca de él en Editar páginas, o escríbelo.',
+    'Si una página tiene un código QR o de barras, recórtala más cerca de él en “Editar páginas”, o escríbelo.',
   title: 'Código',
   formatScanHint: (formatName) => `${formatName} · Acércalo al lector`,
   previousCode: 'Código anterior',

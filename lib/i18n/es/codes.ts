@@ -10,6 +10,6 @@ export const codeStrings: Dictionary['codeStrings'] = {
           other: 'Datos binarios · # bytes',
         }),
   formatWifiNetwork: (networkName) => `Wifi · ${networkName}`,
-  formatImageLabel: (formatName) => `Código ${formatName}`,
-  formatAreaLabel: (formatName) => `Código ${formatName}, tal como aparece en la página`,
+  formatImageLabel: (formatName) => `Código en formato ${formatName}`,
+  formatAreaLabel: (formatName) => `Código en formato ${formatName}, tal como aparece en la página`,
 };

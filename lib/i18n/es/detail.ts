@@ -67,7 +67,7 @@ export const detailStrings: Dictionary['detailStrings'] = {
   pageLinks: 'Enlaces de esta página',
   selectText: 'Seleccionar texto',
   noTextMessage:
-    'Si la página tiene texto, recórtala en Editar páginas o vuelve a escanearla con buena luz.',
+    'Si la página tiene texto, recórtala en “Editar páginas” o vuelve a escanearla con buena luz.',
   pageWithoutText: {
     pending: 'Aún no se ha leído',
     done: 'Esta página no tiene texto',

@@ -42,7 +42,7 @@ export const libraryStrings: Dictionary['libraryStrings'] = {
     },
     category: {
       title: 'No hay nada en esta categoría',
-      message: 'Mantén presionado un documento, elige Seleccionar y muévelo aquí.',
+      message: 'Mantén presionado un documento, elige “Seleccionar” y muévelo aquí.',
     },
     uncategorized: {
       title: 'Todo está clasificado',
@@ -102,8 +102,8 @@ export const libraryStrings: Dictionary['libraryStrings'] = {
     }),
   formatUnfavorited: (count) =>
     formatPlural(count, {
-      one: '# documento quitado de Favoritos',
-      other: '# documentos quitados de Favoritos',
+      one: 'Se quitó # documento de Favoritos',
+      other: 'Se quitaron # documentos de Favoritos',
     }),
 
   formatDeleteNamedTitle: (title) => `¿Eliminar “${title}”?`,

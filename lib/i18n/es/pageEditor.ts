@@ -40,6 +40,6 @@ export const pageEditorStrings: Dictionary['pageEditorStrings'] = {
     }),
 
   formatDeleteTitle: (pageNumber) => `¿Eliminar la página ${pageNumber}?`,
-  deleteMessage: 'Hasta que guardes, puedes recuperarla con Deshacer, debajo de tus páginas.',
+  deleteMessage: 'Hasta que guardes, puedes recuperarla con “Deshacer”, debajo de tus páginas.',
   discardMessage: 'Las páginas vuelven a quedar como estaban al abrir el editor.',
 };

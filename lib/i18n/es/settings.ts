@@ -6,7 +6,7 @@ export const settingsStrings: Dictionary['settingsStrings'] = {
   storageUsed: 'Espacio usado',
   watchSection: 'Reloj',
   syncQuality: 'Calidad de imagen',
-  syncQualityDescription: 'Compacta admite más páginas, menos nítidas',
+  syncQualityDescription: 'Compacta: más páginas, menos nítidas',
   qualityNames: { standard: 'Estándar', compact: 'Compacta' },
   generalSection: 'General',
   appearance: 'Aspecto',
@@ -23,7 +23,7 @@ export const settingsStrings: Dictionary['settingsStrings'] = {
   deleteAllData: 'Eliminar todos los datos',
   deleteAllTitle: '¿Eliminar todos los datos?',
   deleteAllMessage:
-    'Se eliminan todos los documentos, categorías y ajustes de este teléfono, y todo lo enviado a tu reloj. Esto no se puede deshacer.',
+    'Se eliminarán todos los documentos, categorías y ajustes de este teléfono, y todo lo enviado a tu reloj. Esto no se puede deshacer.',
   deleteAllDone: 'Se eliminaron todos los datos',
   aboutSection: 'Información',
   version: 'Versión',

@@ -63,16 +63,16 @@ export const sharingStrings: Dictionary['sharingStrings'] = {
 
   formatUnreadablePage: (pageNumber) => ({
     title: `No se puede leer la página ${pageNumber}`,
-    message: 'Quítala en Editar páginas y vuelve a compartir.',
+    message: 'Quítala en “Editar páginas” y vuelve a compartir.',
   }),
   noReadableDocument: {
     title: 'No se puede leer ninguno de estos documentos',
     message:
-      'Abre cada uno, quita sus páginas no disponibles en Editar páginas y vuelve a compartir.',
+      'Abre cada uno, quita sus páginas no disponibles en “Editar páginas” y vuelve a compartir.',
   },
   tooLarge: {
     title: 'Es demasiado para un solo archivo',
-    message: 'Un archivo admite hasta 4 GB. Comparte menos documentos o elige Pequeño.',
+    message: 'Un archivo admite hasta 4 GB. Comparte menos documentos o elige “Pequeño”.',
   },
   formatSkippedHeading: (count) =>
     formatPlural(count, { one: 'Se omitió # documento', other: 'Se omitieron # documentos' }),

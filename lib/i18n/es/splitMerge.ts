@@ -12,7 +12,8 @@ export const splitMergeStrings: Dictionary['splitMergeStrings'] = {
       other: 'Mover # páginas a un documento nuevo',
     }),
   splitMessage: 'También se guardan tus otros cambios en estas páginas.',
-  splitWatchMessage: 'Las páginas movidas salen de tu reloj hasta que envíes el documento nuevo.',
+  splitWatchMessage:
+    'Las páginas movidas no estarán en tu reloj hasta que envíes el documento nuevo.',
   formatSplitSubmit: (count) =>
     formatPlural(count, { one: 'Mover # página', other: 'Mover # páginas' }),
   formatSplitDone: (count) =>
@@ -30,10 +31,10 @@ export const splitMergeStrings: Dictionary['splitMergeStrings'] = {
   formatMoveUp: (title) => `Subir ${title}`,
   formatMoveDown: (title) => `Bajar ${title}`,
   formatMovedTo: (position, count) => `Movido a la posición ${position} de ${count}`,
-  mergeMessage: 'Los documentos separados pasan a Eliminados recientemente.',
+  mergeMessage: 'Los documentos separados pasan a “Eliminados recientemente”.',
   mergeOriginalsMessage:
-    'Los documentos separados y sus archivos importados pasan a Eliminados recientemente.',
-  mergeWatchMessage: 'Sus páginas salen de tu reloj hasta que envíes el documento nuevo.',
+    'Los documentos separados y sus archivos importados pasan a “Eliminados recientemente”.',
+  mergeWatchMessage: 'Sus páginas no estarán en tu reloj hasta que envíes el documento nuevo.',
   formatMergeSubmit: (count) =>
     formatPlural(count, { one: 'Unir # página', other: 'Unir # páginas' }),
   formatMergeDone: (count) =>

@@ -20,8 +20,8 @@ export const watchStrings: Dictionary['watchStrings'] = {
     writeFailed: 'El reloj no pudo guardarlo.',
     malformed: 'Llegó dañado.',
     unsupportedVersion: 'Actualiza Wristfolio en tu reloj.',
-    tooLarge: 'Quita páginas o elige Compacta',
-    itemOverBudget: 'Quita páginas o elige Compacta',
+    tooLarge: 'Quita páginas o elige “Compacta”',
+    itemOverBudget: 'Quita páginas o elige “Compacta”',
     totalOverBudget: 'Quita otro elemento de tu reloj para hacer espacio',
     phoneStorageFull: 'Tu teléfono no tiene espacio suficiente para prepararlo.',
     payloadFailed: 'No se pudo preparar una página. Vuelve a intentarlo u omítela.',
@@ -36,7 +36,8 @@ export const watchStrings: Dictionary['watchStrings'] = {
   formatUsage: (byteCount, maxByteCount) =>
     `${commonStrings.formatByteCount(byteCount)} de ${commonStrings.formatByteCount(maxByteCount)}`,
 
-  pairAdvice: 'Enviar guarda tu selección para más tarde. Irá a tu Apple Watch cuando enlaces uno.',
+  pairAdvice:
+    '“Enviar” guarda tu selección para más tarde. Irá a tu Apple Watch cuando enlaces uno.',
   appleWatchOnly: 'La app del reloj es para Apple Watch con un iPhone.',
   installAdvice:
     'Instala Wristfolio desde la app Watch de tu iPhone. Lo que envíes esperará hasta entonces.',
@@ -86,7 +87,7 @@ export const watchStrings: Dictionary['watchStrings'] = {
   codeTooDenseAdvice: 'Puede que no se lea desde tu muñeca. Ten tu teléfono a mano.',
   formatSendPageInstead: (pageNumber) => `Enviar la página ${pageNumber} en su lugar`,
   formatCodeNotRedrawable: (formatName) =>
-    `Su código ${formatName} no se puede reproducir en el reloj.`,
+    `Su código (${formatName}) no se puede reproducir en el reloj.`,
   codes: 'Códigos',
   lookingForCodes: 'Buscando códigos',
   formatFindingProgress: (finishedCount, pageCount) =>
@@ -129,7 +130,7 @@ export const watchStrings: Dictionary['watchStrings'] = {
   },
   removeFromWatch: 'Quitar del reloj',
   removing: 'Quitando de tu reloj',
-  removedUnsent: 'Quitado de la lista “En el reloj”',
+  removedUnsent: 'Se quitó de la lista “En el reloj”',
   formatWaitingRemovals: (count) =>
     formatPlural(count, { one: 'Falta quitar # elemento', other: 'Falta quitar # elementos' }),
   removalAdvice:
@@ -156,7 +157,7 @@ export const watchStrings: Dictionary['watchStrings'] = {
   emptyTitle: 'Aún no hay nada en tu reloj',
   emptyTitleWhileRemoving: 'No hay elementos para el reloj',
   emptyMessage:
-    'Abre un documento y elige Enviar al reloj para llevar sus páginas, texto o códigos en la muñeca.',
+    'Abre un documento y elige “Enviar al reloj” para llevar sus páginas, texto o códigos en la muñeca.',
   emptyMessageOnAndroid:
     'Para usar un reloj, crea una copia de tu biblioteca en Ajustes y restáurala en un iPhone.',
   openLibrary: 'Ir a la Biblioteca',

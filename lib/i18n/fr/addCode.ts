@@ -25,7 +25,8 @@ export const addCodeStrings: Dictionary['addCodeStrings'] = {
   removeMessages: {
     code: 'Vous avez saisi ce code. Les pages du document ne changent pas.',
     page: 'La page qui l’affiche est aussi retirée.',
-    document: 'Le document ne contient rien d’autre : il est donc placé dans Supprimés récemment.',
+    document:
+      'Le document ne contient rien d’autre : il est donc placé dans « Supprimés récemment ».',
   },
   removed: 'Code retiré',
 };

@@ -16,11 +16,11 @@ export const backupStrings: Dictionary['backupStrings'] = {
   pagesDescription: 'En pleine résolution, avec titres, notes et catégories',
   originals: 'Originaux intacts',
   originalsDescription:
-    'Un original importé conserve les pages retirées, les zones recadrées et le lieu où une photo a été prise',
+    'Un original importé conserve les pages retirées, les zones rognées et le lieu où une photo a été prise',
   noPassword: 'Sans mot de passe',
   noPasswordDescription: 'Quiconque a le fichier peut le lire : gardez-le en lieu sûr',
   mergeNote:
-    'Une restauration ne supprime jamais rien. Si un document diffère de la sauvegarde, vous choisissez quoi garder. Supprimés récemment, les éléments de la montre et les réglages ne sont pas sauvegardés.',
+    'Une restauration ne supprime jamais rien. Si un document diffère de la sauvegarde, vous choisissez quoi garder. La sauvegarde ne comprend ni le contenu de « Supprimés récemment », ni les éléments de la montre, ni les réglages.',
   export: 'Exporter une sauvegarde',
   restore: 'Restaurer une sauvegarde',
   exporting: 'Exportation',
@@ -66,10 +66,10 @@ export const backupStrings: Dictionary['backupStrings'] = {
     keepMine: { label: 'Garder la mienne', description: 'Ignore la version sauvegardée' },
     useBackup: {
       label: 'Utiliser la sauvegarde',
-      description: 'Place la vôtre dans Supprimés récemment',
+      description: 'Place la vôtre dans « Supprimés récemment »',
     },
   },
-  useBackupOnWatch: 'Place la vôtre dans Supprimés récemment et la retire de la montre',
+  useBackupOnWatch: 'Place la vôtre dans « Supprimés récemment » et la retire de la montre',
   continue: 'Continuer',
   formatCopyTitle: (title) => `${title} (sauvegarde)`,
 
@@ -102,8 +102,8 @@ export const backupStrings: Dictionary['backupStrings'] = {
       formatPlural(count, { one: '# document ajouté.', other: '# documents ajoutés.' }),
     undeleted: (count) =>
       formatPlural(count, {
-        one: '# document récupéré dans Supprimés récemment.',
-        other: '# documents récupérés dans Supprimés récemment.',
+        one: '# document récupéré depuis « Supprimés récemment ».',
+        other: '# documents récupérés depuis « Supprimés récemment ».',
       }),
     keepBoth: (count) =>
       formatPlural(count, {
@@ -112,9 +112,9 @@ export const backupStrings: Dictionary['backupStrings'] = {
       }),
     useBackup: (count) =>
       formatPlural(count, {
-        one: 'La version sauvegardée de # document a été utilisée. La vôtre est dans Supprimés récemment.',
+        one: 'La version sauvegardée de # document a été utilisée. La vôtre est dans « Supprimés récemment ».',
         other:
-          'La version sauvegardée de # documents a été utilisée. Les vôtres sont dans Supprimés récemment.',
+          'La version sauvegardée de # documents a été utilisée. Les vôtres sont dans « Supprimés récemment ».',
       }),
     keepMine: (count) =>
       formatPlural(count, {

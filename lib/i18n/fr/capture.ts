@@ -31,8 +31,8 @@ export const captureStrings: Dictionary['captureStrings'] = {
   reviewHint: 'Touchez pour sélectionner. Maintenez et glissez pour déplacer.',
   addPages: 'Ajouter des pages',
   scanDescription: 'Avec l’appareil photo',
-  moveEarlier: 'Avancer',
-  moveLater: 'Reculer',
+  moveEarlier: 'Vers le début',
+  moveLater: 'Vers la fin',
   formatMovedTo: (pageNumber) => `Déplacée en page ${pageNumber}`,
   moved: { earlier: 'Déplacement vers le début', later: 'Déplacement vers la fin' },
   deleteUndone: 'Suppression annulée',
@@ -57,7 +57,7 @@ export const captureStrings: Dictionary['captureStrings'] = {
   },
   documentDeleted: {
     title: 'Ce document a été supprimé',
-    message: 'Restaurez-le depuis Supprimés récemment, puis enregistrez de nouveau.',
+    message: 'Restaurez-le depuis « Supprimés récemment », puis enregistrez de nouveau.',
   },
 
   finishLater: 'Terminer plus tard',

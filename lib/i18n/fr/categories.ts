@@ -18,8 +18,8 @@ export const categoryStrings: Dictionary['categoryStrings'] = {
   formatDeleteMessage(documentCount) {
     if (documentCount === 0) return 'Elle ne contient aucun document.';
     return formatPlural(documentCount, {
-      one: 'Son document passe dans Sans catégorie.',
-      other: 'Ses # documents passent dans Sans catégorie.',
+      one: 'Son document passe dans « Sans catégorie ».',
+      other: 'Ses # documents passent dans « Sans catégorie ».',
     });
   },
   added: 'Catégorie ajoutée',

@@ -12,7 +12,7 @@ export const codeCardStrings: Dictionary['codeCardStrings'] = {
     'Ce code ne peut pas être redessiné à l’identique : il est affiché tel qu’il figure sur la page.',
   noCodesTitle: 'Aucun code trouvé',
   noCodesMessage:
-    'Si une page contient un code QR ou un code-barres, recadrez-la de plus près dans Modifier les pages, ou saisissez-le.',
+    'Si une page contient un code QR ou un code-barres, recadrez-la de plus près dans « Modifier les pages », ou saisissez-le.',
   title: 'Code',
   formatScanHint: (formatName) => `${formatName} · Présentez-le au lecteur`,
   previousCode: 'Code précédent',

@@ -10,6 +10,6 @@ export const codeStrings: Dictionary['codeStrings'] = {
           other: 'Données binaires · # octets',
         }),
   formatWifiNetwork: (networkName) => `Wi-Fi · ${networkName}`,
-  formatImageLabel: (formatName) => `Code ${formatName}`,
-  formatAreaLabel: (formatName) => `Code ${formatName}, tel qu’il figure sur la page`,
+  formatImageLabel: (formatName) => `Code au format ${formatName}`,
+  formatAreaLabel: (formatName) => `Code au format ${formatName}, tel qu’il figure sur la page`,
 };

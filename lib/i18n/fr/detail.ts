@@ -67,7 +67,7 @@ export const detailStrings: Dictionary['detailStrings'] = {
   pageLinks: 'Liens de cette page',
   selectText: 'Sélectionner le texte',
   noTextMessage:
-    'Si la page contient du texte, recadrez-la dans Modifier les pages ou scannez-la de nouveau, bien éclairée.',
+    'Si la page contient du texte, recadrez-la dans « Modifier les pages » ou scannez-la de nouveau, bien éclairée.',
   pageWithoutText: {
     pending: 'Pas encore lue',
     done: 'Aucun texte sur cette page',

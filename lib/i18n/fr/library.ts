@@ -42,7 +42,8 @@ export const libraryStrings: Dictionary['libraryStrings'] = {
     },
     category: {
       title: 'Cette catégorie est vide',
-      message: 'Maintenez le doigt sur un document, choisissez Sélectionner, puis déplacez-le ici.',
+      message:
+        'Maintenez le doigt sur un document, choisissez « Sélectionner », puis déplacez-le ici.',
     },
     uncategorized: {
       title: 'Tout est classé',

@@ -10,7 +10,7 @@ export const lockStrings: Dictionary['lockStrings'] = {
   enablePrompt: 'Activer le verrouillage de l’app',
   disablePrompt: 'Désactiver le verrouillage de l’app',
   failed: 'Non reconnu. Réessayez.',
-  unavailableTitle: 'Définissez d’abord un code',
+  unavailableTitle: 'Définissez d’abord un code de déverrouillage',
   unavailableMessage:
     'Le verrouillage de l’app utilise le code de votre téléphone. Ajoutez-en un dans les réglages du téléphone.',
 };

@@ -37,6 +37,6 @@ export const pageEditorStrings: Dictionary['pageEditorStrings'] = {
     formatPlural(count, { one: '# page a ce filtre', other: 'Les # pages ont ce filtre' }),
 
   formatDeleteTitle: (pageNumber) => `Supprimer la page ${pageNumber} ?`,
-  deleteMessage: 'Jusqu’à l’enregistrement, le bouton Annuler sous vos pages la rétablit.',
+  deleteMessage: 'Jusqu’à l’enregistrement, le bouton « Annuler » sous vos pages la rétablit.',
   discardMessage: 'Les pages redeviennent telles qu’elles étaient à l’ouverture de l’éditeur.',
 };

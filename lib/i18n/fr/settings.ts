@@ -25,11 +25,11 @@ export const settingsStrings: Dictionary['settingsStrings'] = {
   deleteAllData: 'Supprimer toutes les données',
   deleteAllTitle: 'Supprimer toutes les données ?',
   deleteAllMessage:
-    'Tous les documents, catégories et réglages sont supprimés de ce téléphone, ainsi que tous les éléments de votre montre. Cette action est irréversible.',
+    'Tous les documents, catégories et réglages seront supprimés de ce téléphone, ainsi que tous les éléments de votre montre. Cette action est irréversible.',
   deleteAllDone: 'Toutes les données ont été supprimées',
   aboutSection: 'À propos',
   version: 'Version',
   licenses: 'Licences',
   licensesIntroduction:
-    'Wristfolio utilise ces logiciels libres. Touchez-en un pour lire sa licence.',
+    'Wristfolio utilise ces logiciels open source. Touchez-en un pour lire sa licence.',
 };

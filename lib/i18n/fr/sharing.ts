@@ -30,7 +30,7 @@ export const sharingStrings: Dictionary['sharingStrings'] = {
   walletFile: 'Fichier d’origine',
   walletFileDescription: 'Le fichier Wallet, tel qu’il a été émis',
   uneditedFile: 'Fichier non modifié',
-  uneditedFileDescription: 'Tel qu’importé, avec tout ce que vous avez retiré ou recadré',
+  uneditedFileDescription: 'Tel qu’importé, avec tout ce que vous avez retiré ou rogné',
 
   fileSize: 'Taille du fichier',
   small: 'Petite (e-mail)',
@@ -65,17 +65,17 @@ export const sharingStrings: Dictionary['sharingStrings'] = {
 
   formatUnreadablePage: (pageNumber) => ({
     title: `La page ${pageNumber} est illisible`,
-    message: 'Retirez-la dans Modifier les pages, puis partagez de nouveau.',
+    message: 'Retirez-la dans « Modifier les pages », puis partagez de nouveau.',
   }),
   noReadableDocument: {
     title: 'Aucun de ces documents n’est lisible',
     message:
-      'Ouvrez chacun d’eux, retirez ses pages indisponibles dans Modifier les pages, puis partagez de nouveau.',
+      'Ouvrez chacun d’eux, retirez ses pages indisponibles dans « Modifier les pages », puis partagez de nouveau.',
   },
   tooLarge: {
     title: 'C’est trop pour un seul fichier',
     message:
-      'Un fichier peut contenir jusqu’à 4 Go. Partagez moins de documents, ou choisissez Petite.',
+      'Un fichier peut contenir jusqu’à 4 Go. Partagez moins de documents, ou choisissez « Petite ».',
   },
   formatSkippedHeading: (count) =>
     formatPlural(count, { one: '# document a été omis', other: '# documents ont été omis' }),

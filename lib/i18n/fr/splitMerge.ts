@@ -31,9 +31,9 @@ export const splitMergeStrings: Dictionary['splitMergeStrings'] = {
   formatMoveUp: (title) => `Monter ${title}`,
   formatMoveDown: (title) => `Descendre ${title}`,
   formatMovedTo: (position, count) => `Déplacé en position ${position} sur ${count}`,
-  mergeMessage: 'Les documents d’origine sont placés dans Supprimés récemment.',
+  mergeMessage: 'Les documents d’origine sont placés dans « Supprimés récemment ».',
   mergeOriginalsMessage:
-    'Les documents d’origine et leurs fichiers importés sont placés dans Supprimés récemment.',
+    'Les documents d’origine et leurs fichiers importés sont placés dans « Supprimés récemment ».',
   mergeWatchMessage: 'Leurs pages quittent votre montre jusqu’à l’envoi du nouveau document.',
   formatMergeSubmit: (count) =>
     formatPlural(count, { one: 'Fusionner # page', other: 'Fusionner # pages' }),

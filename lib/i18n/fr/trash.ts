@@ -20,8 +20,8 @@ export const trashStrings: Dictionary['trashStrings'] = {
 
   formatDeleteMessage: (count, dayCount) =>
     formatPlural(count, {
-      one: `Il reste ${dayCount} jours dans Supprimés récemment. Sa suppression définitive est irréversible.`,
-      other: `Ils restent ${dayCount} jours dans Supprimés récemment. Leur suppression définitive est irréversible.`,
+      one: `Il sera conservé ${dayCount} jours dans « Supprimés récemment ». Sa suppression définitive est irréversible.`,
+      other: `Ils seront conservés ${dayCount} jours dans « Supprimés récemment ». Leur suppression définitive est irréversible.`,
     }),
   deletePermanently: 'Supprimer définitivement',
   formatPermanentTitle: (title) => `Supprimer définitivement « ${title} » ?`,
@@ -34,8 +34,8 @@ export const trashStrings: Dictionary['trashStrings'] = {
     }),
 
   emptyTrash: 'Vider',
-  emptyTrashLabel: 'Vider Supprimés récemment',
-  emptyTrashTitle: 'Vider Supprimés récemment ?',
+  emptyTrashLabel: 'Vider « Supprimés récemment »',
+  emptyTrashTitle: 'Vider « Supprimés récemment » ?',
   formatEmptyTrashMessage: (count) =>
     formatPlural(count, {
       one: '# document sera effacé de ce téléphone. Cette action est irréversible.',

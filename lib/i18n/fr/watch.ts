@@ -21,8 +21,8 @@ export const watchStrings: Dictionary['watchStrings'] = {
     writeFailed: 'La montre n’a pas pu l’enregistrer.',
     malformed: 'Il est arrivé endommagé.',
     unsupportedVersion: 'Mettez Wristfolio à jour sur votre montre.',
-    tooLarge: 'Retirez des pages ou choisissez Compacte',
-    itemOverBudget: 'Retirez des pages ou choisissez Compacte',
+    tooLarge: 'Retirez des pages ou choisissez « Compacte »',
+    itemOverBudget: 'Retirez des pages ou choisissez « Compacte »',
     totalOverBudget: 'Retirez un autre élément de votre montre pour faire de la place',
     phoneStorageFull: 'Votre téléphone n’a pas assez d’espace pour le préparer.',
     payloadFailed: 'Une page n’a pas pu être préparée. Réessayez, ou retirez-la de la sélection.',
@@ -38,7 +38,7 @@ export const watchStrings: Dictionary['watchStrings'] = {
     `${commonStrings.formatByteCount(byteCount)} sur ${commonStrings.formatByteCount(maxByteCount)}`,
 
   pairAdvice:
-    'Envoyer garde votre sélection pour plus tard. Elle ira sur votre Apple Watch dès que vous en jumellerez une.',
+    '« Envoyer » garde votre sélection pour plus tard. Elle ira sur votre Apple Watch dès que vous en jumellerez une.',
   appleWatchOnly: 'L’app pour montre nécessite une Apple Watch et un iPhone.',
   installAdvice:
     'Installez Wristfolio depuis l’app Watch de votre iPhone. Vos envois attendront jusque-là.',
@@ -89,7 +89,7 @@ export const watchStrings: Dictionary['watchStrings'] = {
     'Il risque de ne pas être lu à votre poignet. Gardez votre téléphone à portée de main.',
   formatSendPageInstead: (pageNumber) => `Envoyer plutôt la page ${pageNumber}`,
   formatCodeNotRedrawable: (formatName) =>
-    `Son code ${formatName} ne peut pas être redessiné sur la montre.`,
+    `Son code (${formatName}) ne peut pas être redessiné sur la montre.`,
   codes: 'Codes',
   lookingForCodes: 'Recherche de codes',
   formatFindingProgress: (finishedCount, pageCount) =>
@@ -131,7 +131,7 @@ export const watchStrings: Dictionary['watchStrings'] = {
     hasItem: 'Déjà dans la liste « Sur la montre ». Votre sélection est conservée.',
   },
   removeFromWatch: 'Retirer de la montre',
-  removing: 'Retrait de votre montre',
+  removing: 'Retrait en cours sur votre montre',
   removedUnsent: 'Retiré de la liste « Sur la montre »',
   formatWaitingRemovals: (count) =>
     formatPlural(count, { one: '# retrait en attente', other: '# retraits en attente' }),
@@ -160,7 +160,7 @@ export const watchStrings: Dictionary['watchStrings'] = {
   emptyTitle: 'Encore rien sur votre montre',
   emptyTitleWhileRemoving: 'Aucun élément pour la montre',
   emptyMessage:
-    'Ouvrez un document et choisissez Envoyer à la montre pour avoir ses pages, son texte ou ses codes au poignet.',
+    'Ouvrez un document et choisissez « Envoyer à la montre » pour avoir ses pages, son texte ou ses codes au poignet.',
   emptyMessageOnAndroid:
     'Pour utiliser une montre, sauvegardez votre bibliothèque dans Réglages et restaurez-la sur un iPhone.',
   openLibrary: 'Aller à la Bibliothèque',
