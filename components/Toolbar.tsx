@@ -24,8 +24,8 @@ export interface ToolbarAction {
 
 /** Shows `actions` as labelled icon buttons, for the footer of a `ScreenScaffold`. */
 export function Toolbar({ actions }: { actions: readonly ToolbarAction[] }): ReactNode {
-  const isCrowded = actions.length > MAX_WIDE_ACTION_COUNT;
-  const isWrapped = useIsLargeText() && isCrowded;
+  const hasNarrowActions = actions.length > MAX_WIDE_ACTION_COUNT;
+  const isWrapped = useIsLargeText() && hasNarrowActions;
   return (
     <View style={[styles.toolbar, isWrapped && styles.wrappedToolbar]}>
       {actions.map(({ label, icon, onPress, color, isDisabled, isSelected }) => (
@@ -37,7 +37,7 @@ export function Toolbar({ actions }: { actions: readonly ToolbarAction[] }): Rea
           aria-expanded={isSelected}
           style={[
             styles.action,
-            isCrowded && styles.narrowAction,
+            hasNarrowActions && styles.narrowAction,
             isWrapped && styles.wrappedAction,
             isDisabled && styles.disabled,
           ]}

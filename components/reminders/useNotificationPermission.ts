@@ -27,7 +27,7 @@ export function useNotificationPermission(): NotificationPermission {
   async function requestPermission(): Promise<void> {
     if ((await notificationPermission.getStatus()) !== 'undetermined') return;
     await notificationPermission.request();
-    reminderScheduler.wake();
+    reminderScheduler.requestPass();
     await refetch();
   }
 

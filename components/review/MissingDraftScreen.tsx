@@ -11,8 +11,8 @@ export function MissingDraftScreen(): ReactNode {
     <ScreenScaffold title={captureStrings.reviewTitle} leading="close">
       <EmptyState
         icon="file-hidden"
-        title={captureStrings.draftGoneTitle}
-        message={captureStrings.draftGoneMessage}
+        title={captureStrings.missingDraftTitle}
+        message={captureStrings.missingDraftMessage}
       >
         <BackToLibraryButton />
       </EmptyState>

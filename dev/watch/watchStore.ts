@@ -9,7 +9,7 @@ import {
   MAX_TOTAL_BYTES,
   parseMessage,
   PROTOCOL_VERSION,
-  type RefusalReason,
+  type RejectionReason,
   removeMessageSchema,
   type UpsertMessage,
   upsertMessageSchema,
@@ -40,7 +40,7 @@ export interface WatchStore {
   /** Returns the items with the latest revision first, which `orderItems` refines. */
   listItems(): UpsertMessage[];
   getSnapshot(): WatchSnapshot;
-  /** While `isStorageFull`, an upsert that needs a write is refused with `storageFull`. */
+  /** While `isStorageFull`, an upsert that needs a write is rejected with `storageFull`. */
   setStorageFull(isStorageFull: boolean): void;
 }
 
@@ -51,7 +51,7 @@ const versionSchema = z.object({ version: z.int32() });
 function decodeUpsert(
   bytes: Uint8Array,
   metadata: TransferMetadata,
-): UpsertMessage | RefusalReason {
+): UpsertMessage | RejectionReason {
   if (bytes.length > MAX_ITEM_BYTES) return 'tooLarge';
   const json = new TextDecoder().decode(bytes);
   const message = parseMessage(upsertMessageSchema, json);
@@ -76,7 +76,7 @@ export function createWatchStore(snapshot = EMPTY_SNAPSHOT): WatchStore {
     );
   }
 
-  function createAck({ itemId, revision }: TransferMetadata, reason?: RefusalReason): AckMessage {
+  function createAck({ itemId, revision }: TransferMetadata, reason?: RejectionReason): AckMessage {
     return {
       ack: itemId,
       ok: !reason,

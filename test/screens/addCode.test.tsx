@@ -50,7 +50,7 @@ it('draws the value in the chosen format', async () => {
   expect(screen.getByTestId('code-image')).toHaveAccessibleName('Aztec code');
 });
 
-it('says why a number with a wrong check digit is not offered as EAN-13', async () => {
+it('explains why a number with a wrong check digit is not offered as EAN-13', async () => {
   await openFromImport();
 
   await typeValue('4006381333932');

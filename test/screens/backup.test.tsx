@@ -70,7 +70,7 @@ describe('the last backup in Settings', () => {
   });
 });
 
-it('says what a restore added', async () => {
+it('reports the documents that a restore added', async () => {
   const sourceServices = await createTestDependencies();
   await seedDocument(sourceServices);
 
@@ -93,7 +93,7 @@ it('offers only a restore when the library is empty', async () => {
   expect(screen.queryByRole('button', { name: 'Export backup' })).toBeNull();
 });
 
-it('says what an imported original still contains', async () => {
+it('explains what an imported original still contains', async () => {
   renderApp(services, '/backup');
 
   expect(await screen.findByText(/pages you removed, the areas you cropped/)).toBeOnTheScreen();

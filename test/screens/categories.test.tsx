@@ -83,7 +83,7 @@ describe('closing the name sheet', () => {
   });
 });
 
-it('says that a deleted category’s documents become uncategorized', async () => {
+it('reports that a deleted category’s documents become uncategorized', async () => {
   const { id: categoryId } = await createCategory(services, 'Events');
   await seedDocument(services, { categoryId });
   await seedDocument(services, { categoryId });

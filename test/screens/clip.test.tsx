@@ -100,7 +100,7 @@ it('selects an area without a gesture', async () => {
   await waitFor(() => expect(readLastPayload(watchLink).pages).toMatchObject([{ w: 768, h: 749 }]));
 });
 
-it('says that an area without text is sent as a picture', async () => {
+it('reports that an area without text is sent as a picture', async () => {
   await openClipScreen();
 
   await dragBox({ x: 100, y: 700 }, { x: 600, y: 950 });
@@ -108,7 +108,7 @@ it('says that an area without text is sent as a picture', async () => {
   expect(screen.getByText('No text was found there, so it goes as a picture.')).toBeOnTheScreen();
 });
 
-it('says that a narrow text clip is widened to complete lines', async () => {
+it('reports that a narrow text clip is widened to complete lines', async () => {
   await openClipScreen();
 
   await dragBox({ x: 106, y: 146 }, { x: 206, y: 206 });

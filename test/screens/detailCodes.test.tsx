@@ -84,13 +84,13 @@ describe('the Codes tab', () => {
     expect(await screen.findByTestId('code-value')).toHaveTextContent('Binary data · 4 bytes');
   });
 
-  it('says when a code cannot be redrawn', async () => {
+  it('reports that a code cannot be redrawn', async () => {
     await renderCode('\ufffd\u0001', { payloadBase64: null });
 
     expect(await screen.findByText(/can’t be redrawn exactly/)).toBeOnTheScreen();
   });
 
-  it('says when there is no code', async () => {
+  it('reports that there is no code', async () => {
     await renderDocument(services, {}, 'Codes');
 
     expect(await screen.findByText('No codes found')).toBeOnTheScreen();

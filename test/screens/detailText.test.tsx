@@ -170,7 +170,7 @@ describe('find', () => {
     expect(screen.getByTestId('active-match')).toHaveTextContent('RENT');
   });
 
-  it('says when nothing matches', async () => {
+  it('reports that nothing matches', async () => {
     await findQuery('deposit');
 
     expect(await screen.findByText('No matches')).toBeOnTheScreen();

@@ -200,7 +200,7 @@ describe('Document Info', () => {
     expect(await listDocuments()).toEqual([]);
   });
 
-  it('does not say that nothing was lost while the typed title is not stored', async () => {
+  it('does not report that nothing was lost while the typed title is not stored', async () => {
     await renderDraft(getDocumentInfoRoute);
     const titleInput = await screen.findByTestId('title-input');
     jest.spyOn(services.sqlDriver, 'run').mockRejectedValue(STORAGE_FULL_ERROR);

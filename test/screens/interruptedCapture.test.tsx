@@ -21,7 +21,7 @@ function interruptCapture(kind) {
   });
 }
 
-it('says that a scan was lost when the activity is recreated behind the scanner', async () => {
+it('reports that a scan was lost when the activity is recreated behind the scanner', async () => {
   services.documentScanner.scanPages.mockReturnValue(new Promise(() => {}));
   renderApp(services, '/scan');
   await waitFor(() => expect(services.documentScanner.scanPages).toHaveBeenCalled());
@@ -68,7 +68,7 @@ it('reviews the photos of an interrupted picker', async () => {
   expect(await screen.findByTestId('page-tile')).toBeOnTheScreen();
 });
 
-it('says that photos were lost if the picker has none', async () => {
+it('reports that photos were lost if the picker has none', async () => {
   await interruptCapture('photos');
 
   renderApp(services);

@@ -28,7 +28,7 @@ describe.each([
     renderApp(services);
   });
 
-  it('says that no document could be read after Recover my pages', async () => {
+  it('reports that no document could be read after Recover my pages', async () => {
     await pressControl('Recover my pages');
 
     expect(await screen.findByText(/^No document could be read/)).toBeOnTheScreen();

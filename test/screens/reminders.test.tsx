@@ -63,7 +63,7 @@ describe('Remind me', () => {
     expect(await screen.findByText('30 days before')).toBeOnTheScreen();
   });
 
-  it('says that the system rejected the notification', async () => {
+  it('reports that the system rejected the notification', async () => {
     services.notifier.schedule.mockRejectedValue(new Error('Too many alarms'));
     await renderPassport();
 

@@ -188,7 +188,7 @@ describe('from the Library', () => {
   });
 });
 
-it('says that a receipt of the ZIP has no amount', async () => {
+it('reports that a receipt of the ZIP has no amount', async () => {
   await seedDocument(services, { title: 'Faded receipt' });
   const { document } = await seedDocument(services, { title: 'Fuel' });
   await setAmount(services, document.id, { thousandths: 41_870, currency: 'USD' });
@@ -198,7 +198,7 @@ it('says that a receipt of the ZIP has no amount', async () => {
   expect(await screen.findByText(/^1 document has no amount/)).toBeOnTheScreen();
 });
 
-it('says that a document of the ZIP is still being read', async () => {
+it('reports that a document of the ZIP is still being read', async () => {
   await seedDocument(services, { title: 'Lease' });
   await seedDocument(services, { title: 'Visa', isRecognized: false });
   jest.spyOn(services.textRecognizer, 'recognizeLines').mockReturnValue(new Promise(() => {}));

@@ -107,7 +107,7 @@ it('removes the banner when it is dismissed', async () => {
   await waitFor(() => expect(screen.queryByText('2 suggested titles')).toBeNull());
 });
 
-it('says that more documents are being read', async () => {
+it('reports that more documents are being read', async () => {
   await seedScan('Scan 3', 'PAPER MILL', { isRecognized: false });
   jest.spyOn(services.textRecognizer, 'recognizeLines').mockReturnValue(new Promise(() => {}));
 

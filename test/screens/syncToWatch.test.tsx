@@ -151,13 +151,13 @@ it('raises the estimate to the measured size of a large page', async () => {
   expect(await screen.findByText('201 KB of 4 MB')).toBeOnTheScreen();
 });
 
-it('says that long text is truncated', async () => {
+it('reports that long text is truncated', async () => {
   await openSyncScreen({ pages: [{ text: 'a'.repeat(25_000) }] });
 
   expect(await screen.findByText(/Cut to 20,000 of 25,000 characters/)).toBeOnTheScreen();
 });
 
-it('says that the text is that of the selected pages', async () => {
+it('reports that the text is that of the selected pages', async () => {
   await openSyncScreen({ pages: [{ text: 'One' }, { text: 'Three' }] });
 
   await pressControl('Page 1', 'checkbox');
@@ -165,7 +165,7 @@ it('says that the text is that of the selected pages', async () => {
   expect(screen.getByText('Ticked pages only · 12 characters')).toBeOnTheScreen();
 });
 
-it('says that the text is the whole document’s when no page is selected', async () => {
+it('reports that the text is the whole document’s when no page is selected', async () => {
   await openSyncScreen({ pages: [{ text: 'One' }, { text: 'Three' }] });
 
   await pressControl('Select none');
@@ -222,7 +222,7 @@ it('saves the selection when no watch is paired', async () => {
   expect((await getItem()).status).toBe('pending');
 });
 
-it('says that the watch app is not installed', async () => {
+it('reports that the watch app is not installed', async () => {
   await openSyncScreen({}, ({ watchLink }) => watchLink.setState({ isAppInstalled: false }));
 
   expect(await screen.findByText('Watch app not installed')).toBeOnTheScreen();

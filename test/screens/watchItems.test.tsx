@@ -21,7 +21,7 @@ async function emitStorageFullAck(watchLink) {
   );
 }
 
-it('says what to do when nothing is synced', async () => {
+it('shows instructions when nothing is synced', async () => {
   renderApp(await createTestDependencies(), '/watch-items');
 
   expect(await screen.findByText('Nothing on your watch yet')).toBeOnTheScreen();
@@ -92,7 +92,7 @@ it('drops a removed item from the list, and still counts its space', async () =>
   expect(screen.getByText('1 KB of 25 MB used')).toBeOnTheScreen();
 });
 
-it('says that the watch is empty once it confirms the removal', async () => {
+it('reports that the watch is empty once it confirms the removal', async () => {
   const { watchLink } = await removeSentItem();
   await waitFor(() => expect(watchLink.transferUserInfo).toHaveBeenCalled());
 

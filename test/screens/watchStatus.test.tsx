@@ -46,7 +46,7 @@ it('shows Pending on the Library card after the watch app is uninstalled', async
 it.each([
   ['the Library', '/', 'Empty'],
   ['Watch Items', '/watch-items', /This item is now empty/],
-])('says in %s that an item is empty', async (_name, route, text) => {
+])('reports in %s that an item is empty', async (_name, route, text) => {
   const pass = { pages: [{ codes: [{ format: 'qr', value: 'A' }] }] };
   const context = await setUpSyncedItem(pass, { pageIds: [], includeText: false });
   await context.editDocument('DELETE FROM codes');

@@ -148,7 +148,7 @@ it("fails the item with the full watch's reason", async () => {
   expect(await getItem()).toMatchObject({ status: 'failed', error: 'storageFull' });
 });
 
-it('removes a copy with cleared notes from a watch that refuses the new one', async () => {
+it('removes a copy with cleared notes from a watch that rejects the new one', async () => {
   const { watch, deliverAll, clearNotes } = await queueTicket();
   await deliverAll();
   watch.setStorageFull(true);
@@ -159,7 +159,7 @@ it('removes a copy with cleared notes from a watch that refuses the new one', as
   expect(await watch.listShownItems()).toEqual([]);
 });
 
-it('delivers a refused item on Retry once the watch has free storage', async () => {
+it('delivers a rejected item on Retry once the watch has free storage', async () => {
   const { watch, deliverAll, retryTicket } = await queueTicket();
   watch.setStorageFull(true);
   await deliverAll();

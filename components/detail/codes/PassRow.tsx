@@ -49,7 +49,7 @@ export function PassRow({
       </PassCard>
       <NotRedrawnText code={code} />
       <CodeActions code={code} description={description} isPass onShow={onShow} />
-      <View style={styles.facts}>
+      <View style={styles.fields}>
         <CodeOrigin code={code} pageNumber={pageNumber} />
         <View style={styles.value}>
           {description.kind === 'binary' ? (
@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
   highlightedRow: { marginHorizontal: -8, padding: 6, borderWidth: 2, borderRadius: RADIUS.sheet },
   imageButton: { alignSelf: 'center' },
   image: { padding: 8, borderRadius: RADIUS.card },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, paddingTop: 2 },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, paddingTop: 2 },
   value: { flexGrow: 1, flexBasis: 140 },
 });

@@ -18,7 +18,7 @@ import { useGetWatchItemStatusQuery } from '@/lib/store/watchApi';
 
 import { DetailsGroup } from './DetailsGroup';
 
-const { facts: strings } = detailStrings;
+const { properties: strings } = detailStrings;
 
 interface InfoTabProps {
   document: LibraryDocument;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
-import { WHOLE_AREA } from '@/lib/features/watch/clip';
+import { FULL_PAGE_AREA } from '@/lib/features/watch/clip';
 import { moveEdge, type AreaEdge } from '@/lib/features/watch/clipArea';
 import { clipStrings as strings, pageEditorStrings } from '@/lib/i18n/strings';
 import type { Rectangle } from '@/lib/services/geometry';
@@ -71,7 +71,7 @@ export function AreaStepper({
           label={pageEditorStrings.directions[name]}
           icon={`arrow-${name}`}
           color="primaryText"
-          onPress={() => onChange(moveEdge(area ?? WHOLE_AREA, edge, direction))}
+          onPress={() => onChange(moveEdge(area ?? FULL_PAGE_AREA, edge, direction))}
         />
       ))}
     </View>

@@ -14,7 +14,7 @@ import { ClipEditor } from '@/components/watch/clip/ClipEditor';
 import { useSettings } from '@/hooks/useSettings';
 import { addClip, type Clip } from '@/lib/features/watch/clip';
 import {
-  isWholeSelection,
+  isEntireDocumentSelected,
   resolveSelection,
   type SelectionChanges,
 } from '@/lib/features/watch/selection';
@@ -136,7 +136,7 @@ function ContentOptions({
         onChange={(pageIds) => onChange({ pageIds })}
         onAddClip={onAddClip}
       />
-      {isWholeSelection(selection, options) && (
+      {isEntireDocumentSelected(selection, options) && (
         <AppText variant="secondary" color="textSecondary" style={styles.pagesNote}>
           {watchStrings.followsAddedPages}
         </AppText>

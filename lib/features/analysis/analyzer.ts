@@ -80,8 +80,8 @@ export function createAnalyzer(dependencies: AnalyzerDependencies): BackgroundLo
   const loop = createBackgroundLoop(dependencies, 'analyzeQueuedDocuments', (shouldContinue) =>
     analyzeQueuedDocuments(dependencies, shouldContinue),
   );
-  dependencies.events.on('documentsChanged', loop.wake);
-  dependencies.events.on('detailsChanged', loop.wake);
-  dependencies.events.on('recognitionChanged', loop.wake);
+  dependencies.events.on('documentsChanged', loop.requestPass);
+  dependencies.events.on('detailsChanged', loop.requestPass);
+  dependencies.events.on('recognitionChanged', loop.requestPass);
   return loop;
 }

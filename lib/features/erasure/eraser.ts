@@ -46,7 +46,7 @@ export function createEraser(
       async () => (await shouldContinue()) && openScreens.size === 0,
     );
     isErasureScheduled = false;
-    checkLoop.wake();
+    checkLoop.requestPass();
   }
 
   async function checkDeletions(): Promise<void> {
@@ -55,17 +55,17 @@ export function createEraser(
     const delayMs = (await getDatabaseByteCount(database)) / DATABASE_BYTES_PER_DELAY_MS;
     isErasureScheduled = true;
     cancelDelay();
-    cancelDelay = clock.schedule(erasureLoop.wake, Math.max(MIN_ERASURE_DELAY_MS, delayMs));
+    cancelDelay = clock.schedule(erasureLoop.requestPass, Math.max(MIN_ERASURE_DELAY_MS, delayMs));
   }
 
-  events.on('documentsChanged', checkLoop.wake);
-  events.on('categoriesChanged', checkLoop.wake);
-  events.on('recognitionChanged', checkLoop.wake);
-  events.on('filesDeleted', checkLoop.wake);
+  events.on('documentsChanged', checkLoop.requestPass);
+  events.on('categoriesChanged', checkLoop.requestPass);
+  events.on('recognitionChanged', checkLoop.requestPass);
+  events.on('filesDeleted', checkLoop.requestPass);
   appLifecycle.subscribe((state) => {
     // The system suspends timers in the background, which would postpone the erasure until the next
     // foreground.
-    if (state === 'background') erasureLoop.wake();
+    if (state === 'background') erasureLoop.requestPass();
   });
 
   return {
@@ -87,7 +87,7 @@ export function createEraser(
         return await presentScreen();
       } finally {
         openScreens.delete(presentScreen);
-        erasureLoop.wake();
+        erasureLoop.requestPass();
       }
     },
     async waitUntilIdle() {

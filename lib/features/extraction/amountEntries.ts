@@ -69,11 +69,11 @@ function readLabelAbove(
 ): Labeling | null {
   const rowAbove = rows[rowIndex - 1];
   const text = rows[rowIndex]?.foldedText ?? '';
-  const isAlone = amounts.every(
+  const hasOnlyAmount = amounts.every(
     ({ start, end }) => !/[a-z]{2}|\d/.test(text.slice(0, start) + text.slice(end)),
   );
   if (rowAbove?.cells.length === 1) {
-    const role = isAlone ? classifyAmountLabel(rowAbove.foldedText) : null;
+    const role = hasOnlyAmount ? classifyAmountLabel(rowAbove.foldedText) : null;
     return role && { label: rowAbove.foldedText, role };
   }
   // A column heading is also above the column's first item.

@@ -59,7 +59,7 @@ const SHARED_SYMBOLS: Record<string, Record<string, string>> = {
  */
 const DEFAULT_CODES: Record<string, Record<string, string>> = { $: { en: 'USD', fr: 'CAD' } };
 
-/** The currency of a page that names none, for each region that `detectOrigin` knows. */
+/** The currency of a page that names none, for each region that `detectOrigin` detects. */
 const CODES_BY_REGION: Record<string, string> = { ...SHARED_SYMBOLS.$, GB: 'GBP', MY: 'MYR' };
 
 const MARKS = [...CODES, ...Object.keys(CODES_BY_SYMBOL), ...Object.keys(SHARED_SYMBOLS)];

@@ -27,7 +27,7 @@ import { listDocumentIds, type LibraryView } from './libraryView';
 import { listMonthSummaries, type MonthSummary } from './totals';
 
 const PAGE_SIZE = 30;
-/** Each keystroke reads and renders this many results. Their cards are taller than any phone. */
+/** Each keystroke reads and renders this many results. Their cards fill any phone's screen. */
 export const FIRST_SEARCH_PAGE_SIZE = 12;
 
 type CardField = 'id' | 'title' | 'isFavorite' | 'pageCount' | 'createdAt';

@@ -3,7 +3,7 @@ const NEW_ADDRESS_PATTERN = /^(?:https?:|www\.)|^[\w.+-]+@/i;
 const URL_CHARACTERS_PATTERN = /^[\w/?&#%=.~-][!-~]*$/;
 const CLOSING_PUNCTUATION_PATTERN = /[.,;:!?)>\]"']{1,8}$/;
 
-// A complete link does not end in these, nor in its scheme or a lone "www.". "==" ends Base64.
+// A complete link does not end in these, nor in its scheme or a bare "www.". "==" ends Base64.
 const UNFINISHED_LINK_PATTERN = /(?:[-_&%+~]|[^=]=)$|^\W?(?:https?:\/*(?:www\.)?|www\.)$/i;
 const FIRST_HOST_LABEL_PATTERN = /^\W?(?:https?:\/\/(?:www\.)?|www\.)\w+$/i;
 // A query, a fragment, an escape, a file name, or a path or domain that starts on the line.

@@ -75,7 +75,7 @@ export function createRecognitionQueue(dependencies: QueueDependencies): Recogni
       }
     }
     await runSteps(FOREGROUND, shouldContinue);
-    backgroundLoop.wake();
+    backgroundLoop.requestPass();
   }
 
   async function waitForForeground(): Promise<void> {
@@ -97,7 +97,7 @@ export function createRecognitionQueue(dependencies: QueueDependencies): Recogni
     runBackgroundSteps,
   );
   const loops = [...foregroundLoops, backgroundLoop];
-  const restartForegroundLoops = (): void => foregroundLoops.forEach((loop) => loop.wake());
+  const restartForegroundLoops = (): void => foregroundLoops.forEach((loop) => loop.requestPass());
   let unsubscribeFromLifecycle: (() => void) | null = null;
 
   events.on('documentsChanged', restartForegroundLoops);

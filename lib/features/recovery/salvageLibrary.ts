@@ -64,7 +64,7 @@ export async function salvageLibrary(
   replacementDriver: SqlDriver,
   logger: Logger,
 ): Promise<void> {
-  // With this pragma, SQLite also reads a file that is shorter than its header says.
+  // With this pragma, SQLite also reads a file that is shorter than the size in its header.
   await damagedDriver.execute('PRAGMA writable_schema = ON');
   try {
     const storedMigrations = MIGRATIONS.slice(0, await getFormatVersion(damagedDriver));

@@ -159,12 +159,12 @@ export function createReminderScheduler(
   }
 
   const loop = createBackgroundLoop(dependencies, 'reconcileNotifications', reconcileNotifications);
-  events.on('documentsChanged', loop.wake);
-  events.on('detailsChanged', loop.wake);
-  appLock.subscribe(loop.wake);
+  events.on('documentsChanged', loop.requestPass);
+  events.on('detailsChanged', loop.requestPass);
+  appLock.subscribe(loop.requestPass);
   // The permission and the time zone change while the app is in the background.
   appLifecycle.subscribe((state) => {
-    if (state === 'active') loop.wake();
+    if (state === 'active') loop.requestPass();
   });
   return { ...loop, hasFailed: (documentId) => failedIds.includes(documentId) };
 }

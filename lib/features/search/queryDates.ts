@@ -17,7 +17,7 @@ const YEAR = '(?<year>(?:19|20)\\d\\d)';
 const SHORT_OR_FULL_YEAR = '(?<year>(?:19|20)?\\d\\d)';
 const GAP = '(?:[-/.,]| (?:(?:de|del|of) )?)';
 
-// A lone day or month number is not a date, nor is `12.03`, which is usually an amount.
+// A single day or month number is not a date, nor is `12.03`, which is usually an amount.
 const DATE_FORMATS = [
   `${YEAR}(?:[-/.]${MONTH}(?:[-/.]${DAY})?)?`,
   `${MONTH}[-/.]${YEAR}`,

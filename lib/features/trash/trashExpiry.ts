@@ -67,14 +67,14 @@ export function createTrashExpiry(
 
   const loop: BackgroundLoop = createBackgroundLoop(dependencies, 'expireTrash', async () => {
     cancelTimer();
-    cancelTimer = clock.schedule(loop.wake, CHECK_INTERVAL_MS);
+    cancelTimer = clock.schedule(loop.requestPass, CHECK_INTERVAL_MS);
     const time = clock.getTime();
     // The deletion runs first, because it frees the storage that the update needs.
     await deleteExpiredDocuments(dependencies, time);
     await updateRemainingTimes(dependencies, time);
   });
   appLifecycle.subscribe((state) => {
-    if (state === 'active') loop.wake();
+    if (state === 'active') loop.requestPass();
   });
 
   return {

@@ -16,7 +16,7 @@ import {
 } from '@/lib/foundation/math/quadrilateral';
 import type { Quadrilateral, Rectangle } from '@/lib/services/geometry';
 
-export const WHOLE_AREA: Rectangle = { x: 0, y: 0, width: 1, height: 1 };
+export const FULL_PAGE_AREA: Rectangle = { x: 0, y: 0, width: 1, height: 1 };
 
 // A fraction of the clip's area.
 const MIN_VISIBLE_RATIO = 0.5;
@@ -63,7 +63,7 @@ export function addClip(clips: readonly Clip[], clip: Clip): Clip[] {
 /** Returns the corners of `clip` in fractions of the edited `page`, unclipped. */
 function mapClipToPage({ corners }: Clip, page: PageImage): Quadrilateral {
   const mapPoint = createPointMapping({ ...page, corners, rotation: 0 }, page);
-  return mapCorners(getRectangleCorners(WHOLE_AREA), mapPoint);
+  return mapCorners(getRectangleCorners(FULL_PAGE_AREA), mapPoint);
 }
 
 /** Returns the bounds of `clip` in fractions of the edited `page`. */

@@ -53,7 +53,7 @@ const MIN_SCANNABLE_MODULE_SIZES: Partial<Record<CodeFormat, number>> = {
 export interface CodeLayout {
   /** An integer from 2 up. Below 2 it is fractional, and edges are antialiased. */
   moduleSize: number;
-  /** True if the symbol is turned 90 degrees clockwise. */
+  /** True if the symbol is rotated 90 degrees clockwise. */
   isRotated: boolean;
   /** The symbol on the screen, without its quiet zone. */
   frame: Rectangle;
@@ -120,7 +120,7 @@ function computeSymbolLayout(code: DrawableCode, screen: Size, bandPercent: numb
 }
 
 /**
- * With `hasSecondLine`, makes room for two lines of text unless the symbol is too dense for that.
+ * With `hasSecondLine`, reserves two lines of text unless the symbol is too dense for that.
  */
 export function computeCodeLayout(
   code: DrawableCode,

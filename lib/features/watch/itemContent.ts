@@ -1,8 +1,9 @@
 import type { UpsertMessage, WatchPage } from './messages';
 
 // A clip is sent at the start of an upsert's `text` or `pages`, and `clips` gives only its length.
-// A watch app that does not know clips therefore shows them as text and pages, and nothing is sent
-// twice. The Swift counterpart of `unpackItemContent` is in targets/watch/Core/ItemContent.swift.
+// A watch app that does not support clips therefore shows them as text and pages, and nothing is
+// sent twice. The Swift counterpart of `unpackItemContent` is in
+// targets/watch/Core/ItemContent.swift.
 
 /** Images of equal width, from top to bottom, that are stacked without a gap. */
 export type Tiles = WatchPage[];

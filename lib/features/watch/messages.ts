@@ -55,7 +55,7 @@ const codeSchema = z.object({
   passes: z.array(passSchema).optional(),
 });
 
-/** Says how much of the start of `text` or `pages` belongs to a clip. See itemContent.ts. */
+/** The length of the prefix of `text` or `pages` that belongs to a clip. See itemContent.ts. */
 const clipSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('text'), lineCount: z.int32().positive() }),
   z.object({ kind: z.literal('picture'), tileCount: z.int32().positive() }),
@@ -94,8 +94,8 @@ export const manifestMessageSchema = z.object({
   itemIds: z.array(itemIdSchema),
 });
 
-const REFUSAL_REASONS = [
-  // The watch knows a higher revision for the item. The ack's `storedRevision` gives it.
+const REJECTION_REASONS = [
+  // The ack's `storedRevision` is higher than its `requestRevision`.
   'stale',
   'tooLarge',
   'storageFull',
@@ -109,8 +109,8 @@ const ackMessageSchema = z.object({
   ack: itemIdSchema,
   /** True only if the watch now holds exactly `requestRevision`. */
   ok: z.boolean(),
-  /** A reason added by a later watch app reads as `writeFailed`, so that the refusal counts. */
-  reason: z.enum(REFUSAL_REASONS).optional().catch('writeFailed'),
+  /** A reason added by a later watch app reads as `writeFailed`, so that the rejection counts. */
+  reason: z.enum(REJECTION_REASONS).optional().catch('writeFailed'),
   requestRevision: revisionSchema,
   /** The revision of the stored item, its removal or the manifest that omits it; otherwise 0. */
   storedRevision: z.int().nonnegative(),
@@ -122,7 +122,7 @@ const inventoryMessageSchema = z.object({
   items: z.record(itemIdSchema, revisionSchema),
   /** The highest revision of any stored item, removal or manifest; otherwise 0. */
   highestRevision: z.int().nonnegative(),
-  /** The items that an earlier watch app stored, without the fields that it did not know. */
+  /** The items that an earlier watch app stored, without the fields that it did not support. */
   outdatedItemIds: z.array(itemIdSchema).optional(),
 });
 
@@ -134,10 +134,10 @@ export type WatchCode = z.infer<typeof codeSchema>;
 export type UpsertMessage = z.infer<typeof upsertMessageSchema>;
 export type RemoveMessage = z.infer<typeof removeMessageSchema>;
 export type ManifestMessage = z.infer<typeof manifestMessageSchema>;
-export type RefusalReason = (typeof REFUSAL_REASONS)[number];
+export type RejectionReason = (typeof REJECTION_REASONS)[number];
 export type AckMessage = z.infer<typeof ackMessageSchema>;
 export type InventoryMessage = z.infer<typeof inventoryMessageSchema>;
-/** A message from the watch to the phone. `'ack' in message` tells the two kinds apart. */
+/** A message from the watch to the phone. `'ack' in message` discriminates the union. */
 export type WatchMessage = z.infer<typeof watchMessageSchema>;
 
 /** Returns null if `json` is not JSON or does not match `schema`. */

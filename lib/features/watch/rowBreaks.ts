@@ -120,7 +120,7 @@ function mirrorRightToLeftBlock(block: TextRow[]): TextRow[] {
 interface RowPair {
   row: TextRow;
   nextRow: TextRow;
-  /** The first word of `nextRow` had no room on `row`. */
+  /** The first word of `nextRow` did not fit on `row`. */
   isFull: boolean;
   isBetweenEntries: boolean;
 }

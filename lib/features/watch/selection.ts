@@ -68,7 +68,7 @@ function getDefaultSelection(parts: DocumentParts, quality: SyncQuality): WatchS
 }
 
 /** True if `selection` has every page and every preselected code. */
-export function isWholeSelection(
+export function isEntireDocumentSelected(
   selection: Pick<WatchSelection, 'pageIds' | 'codeIds'>,
   parts: DocumentParts,
 ): boolean {

@@ -5,7 +5,7 @@ import { listPageImages } from '@/lib/features/pages/pageRows';
 import { getRecognitionSummary, isOutstanding } from '@/lib/features/recognition/recognitionStatus';
 
 import { locateClips } from './clip';
-import { extendSelection, isWholeSelection } from './selection';
+import { extendSelection, isEntireDocumentSelected } from './selection';
 import { readDocumentParts } from './syncOptions';
 import type { SendRequest, WatchItem } from './watchItem';
 import { saveClips, saveSelection, type ItemTarget } from './watchItemRows';
@@ -34,7 +34,7 @@ export async function storeRequest(
   await saveSelection(transaction, target, {
     ...request,
     codeIds,
-    isWhole: request.isWhole ?? (!isAwaitingCodes && isWholeSelection(request, parts)),
+    isWhole: request.isWhole ?? (!isAwaitingCodes && isEntireDocumentSelected(request, parts)),
     declinedCodeIds: isAwaitingCodes
       ? request.declinedCodeIds
       : parts.codes.map((code) => code.id).filter((id) => !codeIds.includes(id)),

@@ -1,6 +1,6 @@
 import type { CodeFormat } from '@/lib/services/codeDetector';
 
-/** The names that the watch app knows. It refuses an item that has any other. */
+/** The names that the watch app supports. It rejects an item that has any other. */
 export const WATCH_CODE_FORMATS = [
   'qr',
   'ean13',

@@ -3,7 +3,7 @@ import type { SqlReader, Transaction } from '@/lib/database/database';
 import { UNKNOWN_ITEMS_ID } from './syncState';
 import { readSyncState } from './syncStateRows';
 
-/** What a new database must know of the one that it replaces. It holds no document content. */
+/** The sync state that a new database inherits from the previous one, without document content. */
 export interface WatchHandover {
   lastRevision: number;
   /** The items that the watch may hold. */

@@ -1,16 +1,16 @@
 import type { SyncQuality } from '@/lib/features/settings/settings';
 
 import type { Clip } from './clip';
-import type { RefusalReason } from './messages';
+import type { RejectionReason } from './messages';
 
 /** A removed item has no status: its row is deleted, and `watch_removals` has its id. */
 export type WatchItemStatus = 'pending' | 'sent' | 'failed';
 
 export type BudgetError = 'itemOverBudget' | 'totalOverBudget';
 
-/** The watch's refusal, or the cause that the phone found. */
+/** The watch's rejection, or the cause that the phone found. */
 export type SyncError =
-  | Exclude<RefusalReason, 'stale'>
+  | Exclude<RejectionReason, 'stale'>
   | BudgetError
   | 'timeout'
   | 'transferFailed'

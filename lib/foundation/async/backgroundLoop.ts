@@ -8,7 +8,7 @@ export const RETRY_DELAY_MS = 30_000;
 
 export interface BackgroundLoop extends Worker {
   /** Ends the current pass after its current step, and starts a new pass. */
-  wake(): void;
+  requestPass(): void;
   waitUntilIdle(): Promise<void>;
 }
 
@@ -55,7 +55,7 @@ export function createBackgroundLoop(
   }
 
   return {
-    wake: requestPass,
+    requestPass,
     async start() {
       isStarted = true;
       requestPass();

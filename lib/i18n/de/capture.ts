@@ -41,8 +41,8 @@ export const captureStrings: Dictionary['captureStrings'] = {
   pagesWaitingMessage: 'Sie erscheinen hier, sobald der Import weiterläuft.',
   noPagesTitle: 'Keine Seiten',
   noPagesMessage: 'Scanne oder importiere mindestens eine Seite, um zu sichern.',
-  draftGoneTitle: 'Nichts zu prüfen',
-  draftGoneMessage: 'Diese Seiten wurden schon gesichert oder verworfen.',
+  missingDraftTitle: 'Nichts zu prüfen',
+  missingDraftMessage: 'Diese Seiten wurden schon gesichert oder verworfen.',
   draftNotStoredMessage:
     'Deine letzten Änderungen gehen verloren, wenn du die App vor dem Sichern schließt.',
   draftNotStoredTitle: 'Änderungen noch nicht gesichert',

@@ -88,7 +88,7 @@ export const detailStrings: Dictionary['detailStrings'] = {
 
   saveChanges: 'Änderungen sichern',
   discardMessage: 'Deine Änderungen im Tab „Infos“ wurden nicht gesichert.',
-  facts: {
+  properties: {
     title: 'Über dieses Dokument',
     source: 'Quelle',
     created: 'Hinzugefügt',

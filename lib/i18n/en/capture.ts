@@ -39,8 +39,8 @@ export const captureStrings = {
   pagesWaitingMessage: 'They appear here when the import continues.',
   noPagesTitle: 'No pages',
   noPagesMessage: 'Scan or import at least one page to save.',
-  draftGoneTitle: 'Nothing to review',
-  draftGoneMessage: 'These pages were already saved or discarded.',
+  missingDraftTitle: 'Nothing to review',
+  missingDraftMessage: 'These pages were already saved or discarded.',
   draftNotStoredMessage: 'Your latest changes will be lost if you close the app before saving.',
   draftNotStoredTitle: 'Changes not kept yet',
   storageFullMessages: {

@@ -84,7 +84,7 @@ export const detailStrings = {
 
   saveChanges: 'Save changes',
   discardMessage: 'What you changed on the Info tab hasn’t been saved.',
-  facts: {
+  properties: {
     title: 'About this document',
     source: 'Source',
     created: 'Added',

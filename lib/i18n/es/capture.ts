@@ -44,8 +44,8 @@ export const captureStrings: Dictionary['captureStrings'] = {
   pagesWaitingMessage: 'Aparecerán aquí cuando continúe la importación.',
   noPagesTitle: 'No hay páginas',
   noPagesMessage: 'Escanea o importa al menos una página para guardar.',
-  draftGoneTitle: 'Nada que revisar',
-  draftGoneMessage: 'Estas páginas ya se guardaron o se descartaron.',
+  missingDraftTitle: 'Nada que revisar',
+  missingDraftMessage: 'Estas páginas ya se guardaron o se descartaron.',
   draftNotStoredMessage: 'Tus últimos cambios se perderán si cierras la app antes de guardar.',
   draftNotStoredTitle: 'Cambios aún no almacenados',
   storageFullMessages: {

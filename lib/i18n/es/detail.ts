@@ -88,7 +88,7 @@ export const detailStrings: Dictionary['detailStrings'] = {
 
   saveChanges: 'Guardar cambios',
   discardMessage: 'Lo que cambiaste en la pestaña Datos no se ha guardado.',
-  facts: {
+  properties: {
     title: 'Acerca de este documento',
     source: 'Origen',
     created: 'Añadido',

@@ -44,8 +44,8 @@ export const captureStrings: Dictionary['captureStrings'] = {
   pagesWaitingMessage: 'Elles apparaîtront ici à la reprise de l’importation.',
   noPagesTitle: 'Aucune page',
   noPagesMessage: 'Scannez ou importez au moins une page pour enregistrer.',
-  draftGoneTitle: 'Rien à vérifier',
-  draftGoneMessage: 'Ces pages ont déjà été enregistrées ou abandonnées.',
+  missingDraftTitle: 'Rien à vérifier',
+  missingDraftMessage: 'Ces pages ont déjà été enregistrées ou abandonnées.',
   draftNotStoredMessage:
     'Vos dernières modifications seront perdues si vous fermez l’app avant d’enregistrer.',
   draftNotStoredTitle: 'Modifications non conservées',

@@ -88,7 +88,7 @@ export const detailStrings: Dictionary['detailStrings'] = {
 
   saveChanges: 'Enregistrer',
   discardMessage: 'Vos modifications de l’onglet Infos n’ont pas été enregistrées.',
-  facts: {
+  properties: {
     title: 'À propos de ce document',
     source: 'Source',
     created: 'Ajouté',

@@ -41,7 +41,7 @@ it('opens a link in a page’s text', async () => {
   expect(services.linkOpener.openUrl).toHaveBeenCalledWith('https://example.com/a');
 });
 
-it('says in Settings whether the system backup includes documents', async () => {
+it('explains in Settings whether the system backup includes documents', async () => {
   renderApp(services, routes.settings);
 
   const expectedNote = Platform.select({
@@ -51,7 +51,7 @@ it('says in Settings whether the system backup includes documents', async () => 
   expect(await screen.findByText(expectedNote)).toBeOnTheScreen();
 });
 
-it('says in an empty Watch Items how to use a watch', async () => {
+it('explains in an empty Watch Items how to use a watch', async () => {
   renderApp(services, routes.watchItems);
 
   const expectedMessage = Platform.select({

@@ -38,7 +38,7 @@ it('erases a deleted document after the delay', async () => {
   expect(isTextInDatabase(dependencies, NOTES)).toBe(false);
 });
 
-it('erases immediately when the app goes to the background', async () => {
+it('erases immediately when the app enters the background', async () => {
   await startAndDeleteDocument();
 
   dependencies.appLifecycle.emit('background');

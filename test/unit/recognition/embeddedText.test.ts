@@ -34,7 +34,7 @@ it('drops only the line whose font has no Unicode map', () => {
   expect(readText(`\ue001\ue002\ue003\ue004\n${PROSE}`)).toBe(PROSE);
 });
 
-it('removes carriage returns and stray control characters', () => {
+it('removes carriage returns and other control characters', () => {
   expect(readText(`${PROSE}\r\nSig\0ned`)).toBe(`${PROSE}\nSigned`);
 });
 

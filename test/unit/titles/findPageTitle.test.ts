@@ -184,7 +184,7 @@ describe('any other page', () => {
     [['Form W-2'], 'Form W-2'],
     [['Admit one', ['Jazz in', 2], ['the Park', 2], 'Row C', 'Seat 4'], 'Jazz in the Park'],
     [[`${'_'.repeat(20_000)} Lease`], 'Lease'],
-  ])('gets the heading of case %#', (rows, expectedTitle) => {
+  ])('returns the heading of case %#', (rows, expectedTitle) => {
     expect(findPageTitle(createPage(rows))).toBe(expectedTitle);
   });
 
@@ -193,7 +193,7 @@ describe('any other page', () => {
     [['and the tenant shall pay', 'The rent is due on the first day of each month to us']],
     [['7»', '63 Mill Lane', 'WEST YORKSHIRE']],
     [['Wil Ae', '% ¢7. ~~', 'eEe aRt']],
-  ])('gets no title from %j', (rows) => {
+  ])('returns no title for %j', (rows) => {
     expect(findPageTitle(createPage(rows))).toBeNull();
   });
 });

@@ -80,7 +80,7 @@ describe('a saved pass', () => {
     ]);
   });
 
-  it('says that gate and times are as issued', async () => {
+  it('states that gate and times are as issued', async () => {
     const [page] = await listPages(dependencies.database, await savePass());
 
     expect(page.ocrText).toContain('Gate and times are as issued');

@@ -206,7 +206,7 @@ describe('page edits', () => {
     expect((await getItem()).clips).toEqual([]);
   });
 
-  it('is removed from a watch that refuses the copy without it', async () => {
+  it('is removed from a watch that rejects the copy without it', async () => {
     const { sendDocument, deliverAll, watch } = await setUpClip('text');
     watch.setStorageFull(true);
 

@@ -72,7 +72,7 @@ it('keeps the quiet zone clear of the clock and the back button, to within a pix
   });
 });
 
-it('takes no room for a second line from modules of 4 px or less', () => {
+it('does not shrink modules of 4 px or less for a second line', () => {
   assertForAnyCode((code, screen) => {
     const fullSize = computeCodeLayout(code, screen).moduleSize;
 

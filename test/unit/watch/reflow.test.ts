@@ -112,7 +112,7 @@ describe('line bounds', () => {
     expect(reflowPage(page)).toBe(FULL_LINES);
   });
 
-  it('joins a sentence that goes on in the next column', () => {
+  it('joins a sentence that continues in the next column', () => {
     const text = 'Heading\n\nSwitch the machine off and wait\n\nfor one minute.';
     const page = moveLines(layOutText(text), 2, { x: 0.5, y: -0.1 });
 
@@ -127,7 +127,7 @@ describe('line bounds', () => {
     expect(text).toBe(FULL_LINES.replace('\n', ' '));
   });
 
-  it('joins the lines of a PDF page that was turned before OCR read it', () => {
+  it('joins the lines of a PDF page that was rotated before OCR read it', () => {
     const fields = layOutText(FULL_LINES);
     const embeddedBounds = fields.lines.map(({ bounds }) => bounds);
     const page = buildPage({ id: 'page', ...fields, embeddedBounds, uprightRotation: null });

@@ -126,7 +126,7 @@ it.each([
   ['1.5', '3', 'Enter a page from 1 to 20.'],
   ['1', '21', 'Enter a page from 1 to 20.'],
   ['5', '3', 'Can’t be before the first page.'],
-])('refuses the page range "%s" to "%s"', (firstPageNumber, lastPageNumber, message) => {
+])('rejects the page range "%s" to "%s"', (firstPageNumber, lastPageNumber, message) => {
   const result = createPageRangeSchema(20).safeParse({ firstPageNumber, lastPageNumber });
 
   expect(result.error.issues.map((issue) => issue.message)).toEqual([message]);

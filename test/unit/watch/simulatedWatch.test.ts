@@ -42,7 +42,7 @@ it('has the item after the delivery delay', async () => {
   expect(watch.getStatus().items).toMatchObject([{ itemId: 'lease' }]);
 });
 
-it('refuses an item while its storage is full', async () => {
+it('rejects an item while its storage is full', async () => {
   const watch = startWatch();
   await watch.setControls({ isStorageFull: true });
   await watch.sendLease();

@@ -121,7 +121,7 @@ describe('acks', () => {
     expect(state.items[0]).toMatchObject({ status: 'sent', lastSyncedAt: TIME });
   });
 
-  it('fails the item with the reason of a refusal', () => {
+  it('fails the item with the reason of a rejection', () => {
     const state = receiveAck(createState(), {
       ok: false,
       reason: 'storageFull',
@@ -159,18 +159,18 @@ describe('acks', () => {
     expect(state.items[0].status).toBe('pending');
   });
 
-  it('resends an item when the watch refuses a transfer from before a restore', () => {
-    const refusal = { ok: false, reason: 'storageFull', requestRevision: 9e9, storedRevision: 0 };
+  it('resends an item when the watch rejects a transfer from before a restore', () => {
+    const rejection = { ok: false, reason: 'storageFull', requestRevision: 9e9, storedRevision: 0 };
 
-    const state = receiveAck(createTransferringState(), refusal);
+    const state = receiveAck(createTransferringState(), rejection);
 
     expect(state.items[0].revision).toBeGreaterThan(9e9);
   });
 
-  it('resends a sent item when a refusal of the same revision arrives', () => {
-    const refusal = { ok: false, reason: 'storageFull', storedRevision: 0 };
+  it('resends a sent item when a rejection of the same revision arrives', () => {
+    const rejection = { ok: false, reason: 'storageFull', storedRevision: 0 };
 
-    const state = receiveAck(createState({ status: 'sent' }), refusal);
+    const state = receiveAck(createState({ status: 'sent' }), rejection);
 
     expect(state.items[0]).toMatchObject({ status: 'pending', isQueued: false });
   });

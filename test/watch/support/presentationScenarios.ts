@@ -95,7 +95,7 @@ export function describePresentationScenarios(createWatch) {
     it.each([
       ['2027-01-12', 'Tomorrow'],
       ['2027-01-14', 'Thu, Jan 14'],
-    ])('of a ticket for %s says %s', async (date, heading) => {
+    ])('of a ticket for %s shows %s', async (date, heading) => {
       expect((await showItem({ date })).card).toEqual({ heading, title: 'Trip', detail: '' });
     });
   });

@@ -83,7 +83,7 @@ export function describeStoreScenarios(createWatch) {
       expect(await sendUpsert(watch, 'lease', 1)).toMatchObject({ ok: true, storedRevision: 1 });
     });
 
-    it('refuses a lower revision as stale', async () => {
+    it('rejects a lower revision as stale', async () => {
       await sendUpsert(watch, 'lease', 5);
 
       const ack = await sendUpsert(watch, 'lease', 4);
@@ -91,7 +91,7 @@ export function describeStoreScenarios(createWatch) {
       expect(ack).toMatchObject({ ok: false, reason: 'stale', storedRevision: 5 });
     });
 
-    it.each(Object.entries(MALFORMED_FILES))('refuses a file with %s', async (_name, bytes) => {
+    it.each(Object.entries(MALFORMED_FILES))('rejects a file with %s', async (_name, bytes) => {
       await sendUpsert(watch, 'lease', 1);
 
       const ack = await watch.receiveFile(bytes, { itemId: 'lease', revision: 2 });
@@ -100,13 +100,13 @@ export function describeStoreScenarios(createWatch) {
       expect(await getRevisions()).toEqual({ lease: 1 });
     });
 
-    it('refuses another protocol version', async () => {
+    it('rejects another protocol version', async () => {
       const ack = await sendUpsert(watch, 'lease', 1, { version: 2, pages: 'elsewhere' });
 
       expect(ack).toMatchObject({ ok: false, reason: 'unsupportedVersion' });
     });
 
-    it('accepts a field that it does not know', async () => {
+    it('accepts an unknown field', async () => {
       expect(await sendUpsert(watch, 'lease', 1, { color: 'blue' })).toMatchObject({ ok: true });
     });
   });
@@ -116,13 +116,13 @@ export function describeStoreScenarios(createWatch) {
       expect(await sendUpsertOfSize(watch, 'lease', 1, MAX_ITEM_BYTES)).toMatchObject({ ok: true });
     });
 
-    it('refuses an item over 4 MB', async () => {
+    it('rejects an item over 4 MB', async () => {
       const ack = await sendUpsertOfSize(watch, 'lease', 1, MAX_ITEM_BYTES + 1);
 
       expect(ack).toMatchObject({ ok: false, reason: 'tooLarge' });
     });
 
-    it('refuses an item that takes the total over 25 MB', async () => {
+    it('rejects an item that raises the total above 25 MB', async () => {
       await fillStore();
 
       expect(await sendUpsert(watch, 'lease', 20)).toMatchObject({ reason: 'storageFull' });
