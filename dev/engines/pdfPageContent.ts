@@ -1,7 +1,7 @@
 import type * as Pdfjs from 'pdfjs-dist';
 import type { TextItem } from 'pdfjs-dist/types/src/display/api';
 
-import { toVisualOrder } from '@/lib/features/sharing/pdf/visualOrder';
+import { convertToVisualOrder } from '@/lib/features/sharing/pdf/visualOrder';
 import type { Point, Rectangle } from '@/lib/services/geometry';
 import type { PdfPageContent } from '@/lib/services/pdfRenderer';
 
@@ -81,8 +81,10 @@ function isInVisualOrder(runs: readonly Run[]): boolean {
 /** Joins `runs` in logical order. pdf.js restores that order only inside each run. */
 function joinRuns(runs: readonly Run[]): string {
   if (!isInVisualOrder(runs)) return runs.map((run) => run.text + run.separator).join('');
-  // `toVisualOrder` is its own inverse.
-  return toVisualOrder(runs.map((run) => toVisualOrder(run.text) + run.separator).join(''));
+  // `convertToVisualOrder` is its own inverse.
+  return convertToVisualOrder(
+    runs.map((run) => convertToVisualOrder(run.text) + run.separator).join(''),
+  );
 }
 
 function listCorners({ start, direction, length, fontSize }: Run): Point[] {
