@@ -63,10 +63,10 @@ test('a sheet does not slide with Reduce Motion', async ({ app, page }) => {
 isolatedTest.describe('in a German locale', () => {
   isolatedTest.use({ locale: 'de-DE' });
 
-  isolatedTest('dates and numbers follow the locale', async ({ app, inputFiles }) => {
-    await app.importFiles([await inputFiles.createPdf(1)]);
+  isolatedTest('dates and numbers follow the locale', async ({ app, device, inputFiles }) => {
+    await device.shareFiles([await inputFiles.createPdf(1)]);
 
-    await app.tap('Save');
+    await app.tap('Sichern');
 
     await expect(app.getByTestId('title-input')).toHaveValue(/^Scan \d+\. .+ \d{4} \d+:\d\d$/);
     await expect(app.getByText('0 / 2.000')).toBeVisible();
