@@ -36,7 +36,13 @@ export default defineConfig<ScenarioOptions>({
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
   projects: [
-    { name: 'features', testMatch: '*.spec.ts', testIgnore: 'accessibility/**' },
+    {
+      name: 'features',
+      testMatch: '*.spec.ts',
+      testIgnore: 'accessibility/**',
+      grepInvert: /@slow/,
+    },
+    { name: 'slow', testMatch: '*.spec.ts', grep: /@slow/ },
     seedProject,
     {
       name: 'accessibility',

@@ -163,16 +163,16 @@ test('moves a page that is dragged while an import adds more', async ({ app, inp
   await expect(firstImage).toHaveAttribute('src', imageUri);
 });
 
-test('imports every picked photo after a kill at "Importing"', async ({
-  app,
-  inputFiles,
-  page,
-}) => {
-  await app.importFiles(Array(30).fill(await inputFiles.createTextImage('Receipt')));
-  await page.waitForFunction(() => document.body.innerText.includes('Importing'));
+test(
+  'imports every picked photo after a kill at "Importing"',
+  { tag: '@slow' },
+  async ({ app, inputFiles, page }) => {
+    await app.importFiles(Array(30).fill(await inputFiles.createTextImage('Receipt')));
+    await page.waitForFunction(() => document.body.innerText.includes('Importing'));
 
-  await app.launch();
-  await app.tap('Continue');
+    await app.launch();
+    await app.tap('Continue');
 
-  await expect(app.getByTestId('page-tile')).toHaveCount(30);
-});
+    await expect(app.getByTestId('page-tile')).toHaveCount(30);
+  },
+);

@@ -23,15 +23,20 @@ test('a second tab waits until the first one is closed', async ({ app, context }
   await expect(secondTab.getByText('Scan or import your first document')).toBeVisible();
 });
 
-test('the sample documents are imported into the library', async ({ app, page }) => {
-  await page.evaluate(() => window.preview.loadSamples());
+test(
+  'the sample documents are imported into the library',
+  { tag: '@slow' },
+  async ({ app, page }) => {
+    await page.evaluate(() => window.preview.loadSamples());
 
-  await expect(app.getByText('8 documents')).toBeVisible();
-  await expect(app.getDocumentCard('Lisbon to Amsterdam')).toContainText('Travel');
-});
+    await expect(app.getByText('8 documents')).toBeVisible();
+    await expect(app.getDocumentCard('Lisbon to Amsterdam')).toContainText('Travel');
+  },
+);
 
 isolatedTest(
   'sample documents that are requested before the launch are imported after it',
+  { tag: '@slow' },
   async ({ page }) => {
     await page.setViewportSize({ width: 1280, height: 900 });
     let resumeLaunch;

@@ -39,6 +39,7 @@ isolatedTest.describe('on a screen that fits twelve cards', () => {
 
   isolatedTest(
     'a code of each format is found, and scans once redrawn',
+    { tag: '@slow' },
     async ({ app, device }) => {
       await device.stubTextRecognizer();
       const file = await createPdfFile(async (pdf) => {
@@ -85,23 +86,24 @@ test('a code that cannot be redrawn scans from its area of the page', async ({
 const LEASE_TEXT = 'The tenant pays the rent\non the first day of each month';
 
 for (const font of Object.keys(TEST_FONTS) as TestFont[]) {
-  test(`the text of pages in ${font} rotated by 90, 180 and 270 degrees is found`, async ({
-    app,
-    inputFiles,
-  }) => {
-    const { buffer } = await inputFiles.createTextImage(LEASE_TEXT, 'text.png', font);
-    const file = await createPdfFile((pdf) => {
-      for (const angle of [90, 180, 270]) {
-        pdf.addPage({ size: [300, 300] }).rotate(angle, { origin: [150, 150] });
-        pdf.image(buffer, 0, 0, { height: 300 });
-      }
-    });
+  test(
+    `the text of pages in ${font} rotated by 90, 180 and 270 degrees is found`,
+    { tag: '@slow' },
+    async ({ app, inputFiles }) => {
+      const { buffer } = await inputFiles.createTextImage(LEASE_TEXT, 'text.png', font);
+      const file = await createPdfFile((pdf) => {
+        for (const angle of [90, 180, 270]) {
+          pdf.addPage({ size: [300, 300] }).rotate(angle, { origin: [150, 150] });
+          pdf.image(buffer, 0, 0, { height: 300 });
+        }
+      });
 
-    await app.createDocument('Turned', [file]);
-    await app.waitForRecognition();
+      await app.createDocument('Turned', [file]);
+      await app.waitForRecognition();
 
-    await expect(app.getByTestId('page-text')).toHaveText(Array(3).fill(LEASE_TEXT));
-  });
+      await expect(app.getByTestId('page-text')).toHaveText(Array(3).fill(LEASE_TEXT));
+    },
+  );
 }
 
 test('a typed page shows its letter-spaced heading, form value and picture once each', async ({
