@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.card,
   },
-  text: { flex: 1, paddingVertical: 8 },
-  // A labelled button then wraps to a line of its own.
+  // Below `minWidth`, a labelled button wraps to a line of its own.
+  text: { flex: 1, minWidth: 140, paddingVertical: 8 },
   largeText: { minWidth: '75%' },
 });

@@ -54,7 +54,10 @@ export function PagePicture({
   };
 
   return (
-    <View style={[styles.frame, { backgroundColor, borderColor: palette.border }, style]}>
+    <View
+      aria-busy={status === 'rendering'}
+      style={[styles.frame, { backgroundColor, borderColor: palette.border }, style]}
+    >
       {hasFailed && (
         <>
           <Icon name="file-hidden" color="textSecondary" />
@@ -88,7 +91,7 @@ export function PagePicture({
 }
 
 const styles = StyleSheet.create({
-  message: { textAlign: 'center' },
+  message: { paddingHorizontal: 8, textAlign: 'center' },
   frame: {
     alignItems: 'center',
     justifyContent: 'center',

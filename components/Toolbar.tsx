@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { GUTTER, MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
 import type { ColorName } from '@/lib/theme/palette';
 
@@ -25,6 +26,7 @@ export interface ToolbarAction {
 /** Shows `actions` as labelled icon buttons, for the footer of a `ScreenScaffold`. */
 export function Toolbar({ actions }: { actions: readonly ToolbarAction[] }): ReactNode {
   const hasNarrowActions = actions.length > MAX_WIDE_ACTION_COUNT;
+  const hasSmallLabels = useIsNarrowScreen() && hasNarrowActions;
   const isWrapped = useIsLargeText() && hasNarrowActions;
   return (
     <View style={[styles.toolbar, isWrapped && styles.wrappedToolbar]}>
@@ -38,6 +40,8 @@ export function Toolbar({ actions }: { actions: readonly ToolbarAction[] }): Rea
           style={[
             styles.action,
             hasNarrowActions && styles.narrowAction,
+            // A single word cannot wrap.
+            !label.includes(' ') && styles.fixedAction,
             isWrapped && styles.wrappedAction,
             isDisabled && styles.disabled,
           ]}
@@ -46,7 +50,7 @@ export function Toolbar({ actions }: { actions: readonly ToolbarAction[] }): Rea
           <AppText
             variant="caption"
             color={isSelected ? 'primaryText' : color}
-            style={styles.label}
+            style={[styles.label, hasSmallLabels && styles.smallLabel]}
           >
             {label}
           </AppText>
@@ -62,15 +66,17 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     // Holds a one-word label at the largest text size.
-    minWidth: 56,
+    minWidth: 60,
     alignItems: 'center',
     gap: 2,
     paddingHorizontal: 2,
     paddingVertical: 4,
   },
-  narrowAction: { minWidth: MIN_TOUCH_SIZE },
+  narrowAction: { minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 1 },
+  fixedAction: { flexShrink: 0 },
   wrappedToolbar: { flexWrap: 'wrap' },
   wrappedAction: { flexBasis: '30%' },
   disabled: { opacity: 0.35 },
   label: { textAlign: 'center' },
+  smallLabel: { fontSize: 11 },
 });

@@ -66,16 +66,18 @@ export function GridCardBody({ item, content }: CardBodyProps): ReactNode {
       <View style={styles.text}>
         <CardTitle item={item} />
         <View style={styles.subtitle}>
-          <AppText
-            variant="secondary"
-            color="textSecondary"
-            numberOfLines={1}
-            style={styles.category}
-          >
-            {content.categoryName}
-          </AppText>
+          {item.categoryName !== null && (
+            <AppText
+              variant="secondary"
+              color="textSecondary"
+              numberOfLines={1}
+              style={styles.category}
+            >
+              {item.categoryName}
+            </AppText>
+          )}
           <AppText variant="secondary" color="textSecondary" style={styles.pageCount}>
-            {`· ${content.pageCountLabel}`}
+            {item.categoryName === null ? content.pageCountLabel : `· ${content.pageCountLabel}`}
           </AppText>
         </View>
         <CardDateAndAmount item={item} content={content} amountVariant="secondaryStrong" />

@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
   banner: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
   bannerContent: { paddingHorizontal: GUTTER, paddingTop: 12 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  scanButton: { flexGrow: 3 },
-  importButton: { flexGrow: 1 },
+  scanButton: { flexGrow: 3, paddingHorizontal: 8 },
+  importButton: { flexGrow: 2, paddingHorizontal: 8 },
 });

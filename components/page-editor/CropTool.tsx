@@ -6,6 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useAction } from '@/hooks/useAction';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { usePalette } from '@/hooks/usePalette';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useShowToast } from '@/hooks/useShowToast';
@@ -21,10 +22,16 @@ import { CornerFrame } from './CornerFrame';
 import { CornerStepper } from './CornerStepper';
 import { ToolLayout, type ToolProps } from './ToolLayout';
 
+function useHasButtonIcons(): boolean {
+  const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
+  return !isLargeText && !isNarrowScreen;
+}
+
 export function CropTool({ onEdit, ...layoutProps }: ToolProps): ReactNode {
   const { page } = layoutProps;
   const palette = usePalette();
-  const isLargeText = useIsLargeText();
+  const hasIcons = useHasButtonIcons();
   // Counted clockwise from the top left of the screen. Null while the stepper is hidden.
   const [screenCornerIndex, setScreenCornerIndex] = useState<CornerIndex | null>(null);
   const isStepping = screenCornerIndex !== null;
@@ -64,7 +71,7 @@ export function CropTool({ onEdit, ...layoutProps }: ToolProps): ReactNode {
         <FindEdgesButton key={page.id} page={page} onFound={setCorners} />
         <Button
           label={strings.wholePhoto}
-          icon={isLargeText ? undefined : 'crop-free'}
+          icon={hasIcons ? 'crop-free' : undefined}
           variant="tinted"
           isCompact
           isDisabled={page.corners === null}
@@ -92,7 +99,7 @@ interface FindEdgesButtonProps extends Pick<ToolProps, 'page'> {
 function FindEdgesButton({ page, onFound }: FindEdgesButtonProps): ReactNode {
   const { cornerDetector, fileStore } = useRuntime();
   const showToast = useShowToast();
-  const isLargeText = useIsLargeText();
+  const hasIcons = useHasButtonIcons();
   const { runAction, isPending } = useAction();
   const isMountedRef = useRef(false);
 
@@ -117,7 +124,7 @@ function FindEdgesButton({ page, onFound }: FindEdgesButtonProps): ReactNode {
   return (
     <Button
       label={strings.findEdges}
-      icon={isLargeText ? undefined : 'auto-fix'}
+      icon={hasIcons ? 'auto-fix' : undefined}
       variant="tinted"
       isCompact
       isPending={isPending}

@@ -36,6 +36,6 @@ export function PassFields({ fields, colors, maxLineCount, style }: PassFieldsPr
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, rowGap: 8 },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 8 },
   field: { flexShrink: 1 },
 });

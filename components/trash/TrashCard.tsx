@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { PagePicture } from '@/components/PagePicture';
+import { RowButton } from '@/components/RowButton';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { TrashItem } from '@/lib/features/trash/trashItems';
 import { commonStrings, trashStrings } from '@/lib/i18n/strings';
@@ -46,11 +46,10 @@ export const TrashCard = memo(function TrashCard({
         />
       </View>
       <View style={[styles.row, styles.actions]}>
-        <Button
+        <RowButton
           label={trashStrings.restore}
           accessibilityLabel={trashStrings.formatRestoreLabel(title)}
-          variant="tinted"
-          isCompact
+          icon="restore"
           onPress={() => restoreDocuments([id])}
         />
         <IconButton

@@ -43,7 +43,7 @@ export function WatchStatusBanner({ documentId }: { documentId: string }): React
           <AppText variant="secondaryStrong" color={color}>
             {watchStrings.status[status]}
           </AppText>
-          <AppText variant="secondary" color={color} numberOfLines={2} style={styles.message}>
+          <AppText variant="secondary" color={color} numberOfLines={3} style={styles.message}>
             {message}
           </AppText>
         </View>

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { MatchStepper } from '@/components/detail/MatchStepper';
 import { Stepper } from '@/components/detail/Stepper';
@@ -10,6 +11,7 @@ import type { Find } from '@/components/detail/useFind';
 import { IconButton } from '@/components/IconButton';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { useShare } from '@/components/sharing/useShare';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { usePalette } from '@/hooks/usePalette';
 import type { LibraryDocument } from '@/lib/features/documents/document';
 import type { PageImage } from '@/lib/features/pages/page';
@@ -17,6 +19,7 @@ import { truncateText } from '@/lib/foundation/text/truncateText';
 import { clipStrings, detailStrings as strings, sharingStrings } from '@/lib/i18n/strings';
 import { getClipRoute } from '@/lib/navigation/routes';
 import type { Size } from '@/lib/services/geometry';
+import { GUTTER } from '@/lib/theme/metrics';
 
 import { PageGallery } from './PageGallery';
 
@@ -57,6 +60,9 @@ export function PageViewer({
   const { openShareSheet, shareSheet } = useShare();
   const counter = strings.formatPageCounter(pageIndex + 1, pages.length);
   const page = pages[pageIndex];
+  const matchStepper = find?.activeMatch && <MatchStepper find={find} />;
+  // A narrow header has no room for the match's position and the stepper beside its other actions.
+  const hasMatchBar = useIsNarrowScreen() && Boolean(matchStepper);
 
   const pageControls = pages.length > 1 && (
     <Stepper
@@ -85,10 +91,10 @@ export function PageViewer({
     >
       <ScreenScaffold
         title={document.title}
-        subtitle={getSubtitle(find)}
+        subtitle={hasMatchBar ? undefined : getSubtitle(find)}
         actions={
           <>
-            {find?.activeMatch && <MatchStepper find={find} />}
+            {!hasMatchBar && matchStepper}
             {page && (
               <IconButton
                 label={clipStrings.title}
@@ -107,6 +113,14 @@ export function PageViewer({
         onLeadingPress={onClose}
         footer={pageControls}
       >
+        {hasMatchBar && (
+          <View style={styles.matchBar}>
+            <AppText variant="secondary" color="textSecondary" style={styles.fill}>
+              {getSubtitle(find)}
+            </AppText>
+            {matchStepper}
+          </View>
+        )}
         <View
           onLayout={({ nativeEvent: { layout } }) =>
             setMaxPageSize({
@@ -114,7 +128,7 @@ export function PageViewer({
               height: layout.height - 2 * PAGE_MARGIN,
             })
           }
-          style={[styles.pages, { backgroundColor: palette.surfaceMuted }]}
+          style={[styles.fill, { backgroundColor: palette.surfaceMuted }]}
         >
           {maxPageSize && (
             <PageGallery
@@ -134,5 +148,6 @@ export function PageViewer({
 }
 
 const styles = StyleSheet.create({
-  pages: { flex: 1 },
+  fill: { flex: 1 },
+  matchBar: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 8 },
 });

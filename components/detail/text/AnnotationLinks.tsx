@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
   section: { marginTop: 12, marginBottom: -6 },
   label: { marginTop: 12 },
   link: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  url: { flex: 1 },
+  url: { flex: 1, minWidth: 0 },
 });

@@ -18,6 +18,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { getDisplayStatus } from '@/lib/features/watch/itemStatus';
 import type { SyncError } from '@/lib/features/watch/watchItem';
 import type { WatchItemSummary } from '@/lib/features/watch/watchItemSummaries';
+import { joinFields } from '@/lib/i18n/format';
 import { commonStrings, watchStrings } from '@/lib/i18n/strings';
 import { describeSelection } from '@/lib/i18n/watchSelection';
 import { getSyncToWatchRoute } from '@/lib/navigation/routes';
@@ -35,7 +36,9 @@ export const WatchItemCard = memo(function WatchItemCard({
   const isLargeText = useIsLargeText();
   const status = getDisplayStatus(item);
   const statusName = watchStrings.status[status];
-  const contents = `${describeSelection(item)} · ${commonStrings.formatByteCount(item.payloadBytes)}`;
+  // `payloadBytes` is 0 until the payload has been built.
+  const size = item.payloadBytes > 0 ? commonStrings.formatByteCount(item.payloadBytes) : null;
+  const contents = joinFields([describeSelection(item), size]);
 
   return (
     <Card testID="watch-item" style={styles.card}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
+import { RowButton } from '@/components/RowButton';
 import { Spinner } from '@/components/Spinner';
 import { useAction } from '@/hooks/useAction';
 import { usePalette } from '@/hooks/usePalette';
@@ -84,10 +85,9 @@ function CodeScanFailedRow({ documentId }: { documentId: string }): ReactNode {
       icon="alert-circle-outline"
       color="danger"
       trailing={
-        <Button
+        <RowButton
           label={commonStrings.retry}
-          variant="tinted"
-          isCompact
+          icon="refresh"
           onPress={() => runAction(() => retryRecognition(runtime, documentId))}
         />
       }

@@ -13,7 +13,7 @@ export const addCodeStrings: Dictionary['addCodeStrings'] = {
   keepSeparators: 'Leerzeichen und Striche behalten',
   keepSeparatorsDescription: 'Die meisten Karten lassen sie im Code weg',
   formatLabel: 'Format',
-  formatHint: 'Wähle das Format, das wie deine Karte aussieht',
+  formatHint: 'Wie auf deiner Karte',
   formatFailedCheck: (formatName) =>
     `Die letzte Ziffer passt nicht zu ${formatName}. Wenn deine Karte dieses Format hat, prüfe die Eingabe.`,
   formatDefaultTitle: (time) => `Code ${formatDateTime(time)}`,

@@ -3,7 +3,7 @@ import { formatNumber, formatPercent } from '../format';
 
 export const clipStrings: Dictionary['clipStrings'] = {
   title: 'Ausschnitt wählen',
-  formatHint: (pageNumber) => `Seite ${pageNumber} · Absatz antippen oder Rahmen ziehen`,
+  formatHint: (pageNumber) => `Seite ${pageNumber} · Tippe oder zieh einen Rahmen`,
   formatMoveHint: (pageNumber) => `Seite ${pageNumber} · Zum Bewegen ziehen`,
   formatName: (clipNumber) => `Ausschnitt ${formatNumber(clipNumber)}`,
   showAs: 'Anzeigen als',
@@ -29,7 +29,7 @@ export const clipStrings: Dictionary['clipStrings'] = {
   formatArea: ({ x, y, width, height }) =>
     `Waagerecht von ${formatPercent(x)} bis ${formatPercent(x + width)}, senkrecht von ${formatPercent(y)} bis ${formatPercent(y + height)}`,
 
-  addClip: 'Ausschnitt hinzufügen',
+  addClip: 'Ausschnitt',
   formatHeader: (clipCount) => `Ausschnitte · ${formatNumber(clipCount)}`,
   formatRowLabel: (clipNumber, pageNumber) =>
     `Ausschnitt ${formatNumber(clipNumber)} · Seite ${pageNumber}`,

@@ -14,7 +14,7 @@ export const detailStrings: Dictionary['detailStrings'] = {
   editPages: 'Seiten bearbeiten',
   copy: 'Kopieren',
   copied: 'Kopiert',
-  unsupportedLink: 'Nicht unterstützter Link',
+  unsupportedLink: 'Linktyp unbekannt',
 
   suggestedTitle: 'Titelvorschlag',
   useSuggestedTitle: 'Verwenden',
@@ -26,7 +26,7 @@ export const detailStrings: Dictionary['detailStrings'] = {
   hidePages: 'Seiten ausblenden',
   formatViewPage: (pageNumber) => `Seite ${formatNumber(pageNumber)} ansehen`,
   openViewer: 'Im Vollbild ansehen',
-  zoomHint: 'Zum Zoomen aufziehen oder doppeltippen',
+  zoomHint: 'Doppeltippen zoomt',
   previousPage: 'Vorherige Seite',
   nextPage: 'Nächste Seite',
   goToPage: 'Gehe zu Seite',
@@ -86,7 +86,7 @@ export const detailStrings: Dictionary['detailStrings'] = {
   formatMatchPosition: (matchNumber, matchCount) =>
     `${formatNumber(matchNumber)} von ${formatNumber(matchCount)}`,
 
-  saveChanges: 'Änderungen sichern',
+  saveChanges: 'Sichern',
   discardMessage: 'Deine Änderungen im Tab „Infos“ wurden nicht gesichert.',
   properties: {
     title: 'Über dieses Dokument',

@@ -16,7 +16,7 @@ export const documentDetailsStrings: Dictionary['documentDetailsStrings'] = {
     read: 'Von der Seite gelesen',
     partlyRead: 'Teils von der Seite gelesen',
     failed: 'Die Seite war nicht lesbar',
-    notFound: 'Auf der Seite nicht gefunden',
+    notFound: 'Nichts gefunden',
   },
   add: 'Hinzufügen',
   setManually: 'Von dir festgelegt',

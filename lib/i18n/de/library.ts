@@ -23,7 +23,7 @@ export const libraryStrings: Dictionary['libraryStrings'] = {
   formatSimilarCount: (count) =>
     formatPlural(count, { one: '# ähnlicher Treffer', other: '# ähnliche Treffer' }),
   formatCodeSource: (pageNumber) => `Code auf Seite ${formatNumber(pageNumber)}`,
-  recognitionFailed: 'Erkennung fehlgeschlagen',
+  recognitionFailed: 'Nicht erkannt',
   formatDateMatch: (date) => `Vom ${date}`,
   noResultsTitle: 'Keine Ergebnisse',
   noResultsMessage: 'Prüfe die Schreibweise oder versuche weniger oder kürzere Wörter.',
@@ -87,7 +87,7 @@ export const libraryStrings: Dictionary['libraryStrings'] = {
   select: 'Auswählen',
 
   formatSelectedCount: (count) => `${formatNumber(count)} ausgewählt`,
-  formatUnlistedCount: (count) => `${formatNumber(count)} nicht in diesen Ergebnissen`,
+  formatUnlistedCount: (count) => `${formatNumber(count)} ausgeblendet`,
   selectDocuments: 'Dokumente auswählen',
   move: 'Bewegen',
   formatMoveTitle: (count) =>

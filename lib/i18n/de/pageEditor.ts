@@ -3,7 +3,7 @@ import type { Dictionary } from '../dictionary';
 
 export const pageEditorStrings: Dictionary['pageEditorStrings'] = {
   formatEditPage: (pageNumber) => `Seite ${pageNumber} bearbeiten`,
-  swipeHint: 'Für mehr streichen',
+  swipeHint: 'Streichen blättert',
   pages: 'Seiten',
   rotate: 'Drehen',
   crop: 'Zuschnitt',

@@ -9,7 +9,7 @@ export const settingsStrings: Dictionary['settingsStrings'] = {
   syncQualityDescription: '„Kompakt“ fasst mehr Seiten, weniger scharf',
   qualityNames: { standard: 'Standard', compact: 'Kompakt' },
   generalSection: 'Allgemein',
-  appearance: 'Erscheinungsbild',
+  appearance: 'Darstellung',
   appearanceNames: { system: 'System', light: 'Hell', dark: 'Dunkel' },
   formatLastBackup: (time) =>
     time === null ? 'Letztes Backup: nie' : `Letztes Backup erstellt am ${formatDateTime(time)}`,

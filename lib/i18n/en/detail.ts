@@ -25,7 +25,7 @@ export const detailStrings = {
   hidePages: 'Hide pages',
   formatViewPage: (pageNumber: number) => `View page ${formatNumber(pageNumber)}`,
   openViewer: 'View full screen',
-  zoomHint: 'Pinch or double-tap to zoom',
+  zoomHint: 'Pinch to zoom',
   previousPage: 'Previous page',
   nextPage: 'Next page',
   goToPage: 'Go to page',

@@ -13,7 +13,7 @@ export const addCodeStrings: Dictionary['addCodeStrings'] = {
   keepSeparators: 'Mantener espacios y guiones',
   keepSeparatorsDescription: 'La mayoría de las tarjetas los omiten en el código',
   formatLabel: 'Formato',
-  formatHint: 'Elige el que se parezca a tu tarjeta',
+  formatHint: 'Como el de tu tarjeta',
   formatFailedCheck: (formatName) =>
     `El último dígito no corresponde a ${formatName}. Si ese es el formato de tu tarjeta, revisa el número.`,
   formatDefaultTitle: (time) => `Código ${formatDateTime(time)}`,

@@ -3,7 +3,7 @@ import { formatNumber, formatPercent } from '../format';
 
 export const clipStrings: Dictionary['clipStrings'] = {
   title: 'Recorte para el reloj',
-  formatHint: (pageNumber) => `Página ${pageNumber} · Toca un párrafo o traza un recuadro`,
+  formatHint: (pageNumber) => `Pág. ${pageNumber} · Toca o traza un recuadro`,
   formatMoveHint: (pageNumber) => `Página ${pageNumber} · Arrastra para moverla`,
   formatName: (clipNumber) => `Recorte ${formatNumber(clipNumber)}`,
   showAs: 'Mostrar como',
@@ -29,7 +29,7 @@ export const clipStrings: Dictionary['clipStrings'] = {
   formatArea: ({ x, y, width, height }) =>
     `Del ${formatPercent(x)} al ${formatPercent(x + width)} en horizontal y del ${formatPercent(y)} al ${formatPercent(y + height)} en vertical`,
 
-  addClip: 'Añadir un recorte',
+  addClip: 'Recorte',
   formatHeader: (clipCount) => `Recortes · ${formatNumber(clipCount)}`,
   formatRowLabel: (clipNumber, pageNumber) =>
     `Recorte ${formatNumber(clipNumber)} · Página ${pageNumber}`,

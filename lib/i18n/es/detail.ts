@@ -14,7 +14,7 @@ export const detailStrings: Dictionary['detailStrings'] = {
   editPages: 'Editar páginas',
   copy: 'Copiar',
   copied: 'Copiado',
-  unsupportedLink: 'Enlace no compatible',
+  unsupportedLink: 'Enlace no admitido',
 
   suggestedTitle: 'Título sugerido',
   useSuggestedTitle: 'Usar',
@@ -26,7 +26,7 @@ export const detailStrings: Dictionary['detailStrings'] = {
   hidePages: 'Ocultar páginas',
   formatViewPage: (pageNumber) => `Ver la página ${formatNumber(pageNumber)}`,
   openViewer: 'Ver en pantalla completa',
-  zoomHint: 'Pellizca o toca dos veces para ampliar',
+  zoomHint: 'Pellizca para ampliar',
   previousPage: 'Página anterior',
   nextPage: 'Página siguiente',
   goToPage: 'Ir a la página',
@@ -86,7 +86,7 @@ export const detailStrings: Dictionary['detailStrings'] = {
   formatMatchPosition: (matchNumber, matchCount) =>
     `${formatNumber(matchNumber)} de ${formatNumber(matchCount)}`,
 
-  saveChanges: 'Guardar cambios',
+  saveChanges: 'Guardar',
   discardMessage: 'Lo que cambiaste en la pestaña Datos no se ha guardado.',
   properties: {
     title: 'Acerca de este documento',

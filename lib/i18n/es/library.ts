@@ -23,7 +23,7 @@ export const libraryStrings: Dictionary['libraryStrings'] = {
   formatSimilarCount: (count) =>
     formatPlural(count, { one: '# resultado similar', other: '# resultados similares' }),
   formatCodeSource: (pageNumber) => `Código en la página ${formatNumber(pageNumber)}`,
-  recognitionFailed: 'Error de reconocimiento',
+  recognitionFailed: 'Error de lectura',
   formatDateMatch: (date) => `Del ${date}`,
   noResultsTitle: 'Sin resultados',
   noResultsMessage: 'Revisa la ortografía o prueba con menos palabras o más cortas.',
@@ -88,7 +88,7 @@ export const libraryStrings: Dictionary['libraryStrings'] = {
 
   formatSelectedCount: (count) =>
     formatPlural(count, { one: '# seleccionado', other: '# seleccionados' }),
-  formatUnlistedCount: (count) => `${formatNumber(count)} fuera de estos resultados`,
+  formatUnlistedCount: (count) => `${formatNumber(count)} fuera de la lista`,
   selectDocuments: 'Seleccionar documentos',
   move: 'Mover',
   formatMoveTitle: (count) =>

@@ -13,7 +13,7 @@ export const addCodeStrings: Dictionary['addCodeStrings'] = {
   keepSeparators: 'Garder espaces et tirets',
   keepSeparatorsDescription: 'La plupart des cartes les omettent dans le code',
   formatLabel: 'Format',
-  formatHint: 'Choisissez celui qui ressemble à votre carte',
+  formatHint: 'Comme sur votre carte',
   formatFailedCheck: (formatName) =>
     `Le dernier chiffre ne correspond pas au format ${formatName}. Si c’est celui de votre carte, vérifiez la saisie.`,
   formatDefaultTitle: (time) => `Code ${formatDateTime(time)}`,

@@ -3,7 +3,7 @@ import { formatNumber, formatPercent } from '../format';
 
 export const clipStrings: Dictionary['clipStrings'] = {
   title: 'Extrait pour la montre',
-  formatHint: (pageNumber) => `Page ${pageNumber} · Touchez un paragraphe ou tracez un cadre`,
+  formatHint: (pageNumber) => `Page ${pageNumber} · Touchez ou encadrez`,
   formatMoveHint: (pageNumber) => `Page ${pageNumber} · Glissez pour la déplacer`,
   formatName: (clipNumber) => `Extrait ${formatNumber(clipNumber)}`,
   showAs: 'Afficher en',
@@ -29,7 +29,7 @@ export const clipStrings: Dictionary['clipStrings'] = {
   formatArea: ({ x, y, width, height }) =>
     `De ${formatPercent(x)} à ${formatPercent(x + width)} en largeur, et de ${formatPercent(y)} à ${formatPercent(y + height)} en hauteur`,
 
-  addClip: 'Ajouter un extrait',
+  addClip: 'Extrait',
   formatHeader: (clipCount) => `Extraits · ${formatNumber(clipCount)}`,
   formatRowLabel: (clipNumber, pageNumber) =>
     `Extrait ${formatNumber(clipNumber)} · Page ${pageNumber}`,

@@ -14,7 +14,7 @@ export const detailStrings: Dictionary['detailStrings'] = {
   editPages: 'Modifier les pages',
   copy: 'Copier',
   copied: 'Copié',
-  unsupportedLink: 'Lien non pris en charge',
+  unsupportedLink: 'Lien incompatible',
 
   suggestedTitle: 'Titre suggéré',
   useSuggestedTitle: 'Utiliser',
@@ -26,7 +26,7 @@ export const detailStrings: Dictionary['detailStrings'] = {
   hidePages: 'Masquer les pages',
   formatViewPage: (pageNumber) => `Voir la page ${formatNumber(pageNumber)}`,
   openViewer: 'Voir en plein écran',
-  zoomHint: 'Pincez ou touchez deux fois pour zoomer',
+  zoomHint: 'Pincez pour zoomer',
   previousPage: 'Page précédente',
   nextPage: 'Page suivante',
   goToPage: 'Aller à la page',

@@ -23,7 +23,7 @@ export const libraryStrings: Dictionary['libraryStrings'] = {
   formatSimilarCount: (count) =>
     formatPlural(count, { one: '# résultat proche', other: '# résultats proches' }),
   formatCodeSource: (pageNumber) => `Code en page ${formatNumber(pageNumber)}`,
-  recognitionFailed: 'Échec de la reconnaissance',
+  recognitionFailed: 'Échec de lecture',
   formatDateMatch: (date) => `Daté du ${date}`,
   noResultsTitle: 'Aucun résultat',
   noResultsMessage: 'Vérifiez l’orthographe, ou essayez des mots moins nombreux ou plus courts.',
@@ -89,7 +89,7 @@ export const libraryStrings: Dictionary['libraryStrings'] = {
 
   formatSelectedCount: (count) =>
     formatPlural(count, { one: '# sélectionné', other: '# sélectionnés' }),
-  formatUnlistedCount: (count) => `${formatNumber(count)} hors de ces résultats`,
+  formatUnlistedCount: (count) => `${formatNumber(count)} hors de la liste`,
   selectDocuments: 'Sélectionner des documents',
   move: 'Déplacer',
   formatMoveTitle: (count) =>
