@@ -1,51 +1,55 @@
+import { codeCardStrings, commonStrings, detailStrings, passStrings } from '@/lib/i18n/strings';
 import { createPkpass } from '@/test/support/walletFiles';
 
+import { CODES_TAB_NAME, createCountPattern, createTemplatePattern } from './support/labels';
 import { TITLES } from './support/profile';
 import { test } from './support/test';
 
 test('boarding pass', async ({ app, inspect, simulator }) => {
   await app.getDocumentCard(TITLES.boardingPass).click();
   await inspect('detail-codes', 'Alex Rivera');
-  await app.getByRole('button', 'Show').first().click();
-  await inspect('code-boarding-pass', 'Passenger 1 of 3');
-  await app.tap('Close');
-  await app.tap('Info', 'tab');
-  await inspect('detail-info', 'About this document');
-  await app.tap('Show pages');
-  await app.tap('Text', 'tab');
-  await inspect('detail-text', 'Copy All');
+  await app.getByRole('button', codeCardStrings.show).first().click();
+  await inspect('code-boarding-pass', passStrings.formatPassengerPosition(1, 3));
+  await app.tap(commonStrings.close);
+  await app.tap(detailStrings.infoTab, 'tab');
+  await inspect('detail-info', detailStrings.facts.title);
+  await app.tap(detailStrings.showPages);
+  await app.tap(detailStrings.textTab, 'tab');
+  await inspect('detail-text', detailStrings.copyAll);
   await simulator.holdToasts();
-  await app.tap('Copy All');
-  await inspect('detail-copied-toast', 'Copied');
+  await app.tap(detailStrings.copyAll);
+  await inspect('detail-copied-toast', detailStrings.copied);
 });
 
 test('passes of other kinds', async ({ app, inspect }) => {
-  await app.tap(/^Show pass: Midnight Jazz/);
-  await inspect('code-event-ticket', 'Hold it up to the scanner');
-  await app.tap('Close');
+  await app.tap(
+    createTemplatePattern((fields) => passStrings.formatShowLabel(TITLES.eventTicket + fields)),
+  );
+  await inspect('code-event-ticket', passStrings.scanHint);
+  await app.tap(commonStrings.close);
   const buffer = Buffer.from(createPkpass());
   await app.createDocument('Northwind Air', [
     { name: 'flight.pkpass', mimeType: 'application/vnd.apple.pkpass', buffer },
   ]);
-  await inspect('detail-codes-wallet', 'Gate and times are as issued');
-  await app.getByRole('button', 'Show').first().click();
-  await inspect('code-wallet-pass', 'Hold it up to the scanner');
+  await inspect('detail-codes-wallet', passStrings.travelAsIssued);
+  await app.getByRole('button', codeCardStrings.show).first().click();
+  await inspect('code-wallet-pass', passStrings.scanHint);
 });
 
 test('kinds of codes', async ({ app, inspect, simulator }) => {
   await app.getDocumentCard(TITLES.wifiCard).click();
-  await app.tap(/^Codes/, 'tab');
-  await inspect('detail-codes-wifi', 'Copy password');
-  await app.tap('Back');
-  await app.tap('Uncategorized', 'radio');
+  await app.tap(CODES_TAB_NAME, 'tab');
+  await inspect('detail-codes-wifi', codeCardStrings.copyPassword);
+  await app.tap(commonStrings.back);
+  await app.tap(commonStrings.uncategorized, 'radio');
   await app.getDocumentCard(TITLES.codes).click();
-  await app.tap(/^Codes/, 'tab');
-  await inspect('detail-codes-several', 'Unsupported link');
-  await app.getByRole('button', 'Show').first().click();
+  await app.tap(CODES_TAB_NAME, 'tab');
+  await inspect('detail-codes-several', detailStrings.unsupportedLink);
+  await app.getByRole('button', codeCardStrings.show).first().click();
   const kinds = ['unsupported-link', 'binary', 'long-text', 'linear', 'not-redrawn', 'link'];
   for (const [index, kind] of kinds.entries()) {
-    if (index > 0) await app.tap('Next code');
-    await inspect(`code-${kind}`, `Code ${index + 1} of 6`);
+    if (index > 0) await app.tap(codeCardStrings.nextCode);
+    await inspect(`code-${kind}`, codeCardStrings.formatPosition(index + 1, 6));
   }
   await app.launch(
     `/documents/${await simulator.getDocumentId(TITLES.codes)}?tab=codes&codeId=code-4`,
@@ -55,23 +59,24 @@ test('kinds of codes', async ({ app, inspect, simulator }) => {
 
 test('long document', async ({ app, inspect, simulator }) => {
   await app.launch(`/documents/${await simulator.getDocumentId(TITLES.longDocument)}`);
-  await inspect('detail-200-pages', '1 / 200');
-  await app.tap(/Go to page$/);
-  await app.getByRole('textbox', 'Page number').fill('201');
-  await app.tap('Go');
-  await inspect('detail-go-to-page-sheet', 'Enter a page number from 1 to 200.');
-  await app.getByRole('textbox', 'Page number').fill('120');
-  await app.tap('Go');
-  await app.tap('View full screen');
-  await inspect('detail-viewer', 'Pinch or double-tap to zoom');
-  await app.tap('Close');
-  await app.tap('Find in document');
-  await app.getByRole('textbox', 'Find in document').fill('ordinary');
-  await inspect('detail-find', '120 of 200');
-  await app.getByRole('textbox', 'Find in document').fill('zeppelin');
-  await inspect('detail-find-no-matches', 'No matches');
-  await app.tap(/^Codes/, 'tab');
-  await inspect('detail-codes-none', 'No codes found');
+  await inspect('detail-200-pages', detailStrings.formatPageCounter(1, 200));
+  await app.tap(createTemplatePattern(detailStrings.formatGoToPageLabel));
+  await app.getByRole('textbox', detailStrings.pageNumber).fill('201');
+  await app.tap(detailStrings.go);
+  await inspect('detail-go-to-page-sheet', detailStrings.formatInvalidPageNumber(200));
+  await app.getByRole('textbox', detailStrings.pageNumber).fill('120');
+  await app.tap(detailStrings.go);
+  await app.tap(detailStrings.openViewer);
+  await simulator.waitForPageImages();
+  await inspect('detail-viewer', detailStrings.zoomHint);
+  await app.tap(commonStrings.close);
+  await app.tap(detailStrings.find);
+  await app.getByRole('textbox', detailStrings.find).fill('ordinary');
+  await inspect('detail-find', detailStrings.formatMatchPosition(120, 200));
+  await app.getByRole('textbox', detailStrings.find).fill('zeppelin');
+  await inspect('detail-find-no-matches', detailStrings.noMatches);
+  await app.tap(CODES_TAB_NAME, 'tab');
+  await inspect('detail-codes-none', codeCardStrings.noCodesTitle);
 });
 
 test('a match on its page', async ({ app, inspect, simulator }) => {
@@ -85,32 +90,35 @@ test('a match on its page', async ({ app, inspect, simulator }) => {
   );
   const path = `/documents/${await simulator.getDocumentId(TITLES.manual)}`;
   await app.launch(path);
-  await app.tap('Hide pages');
-  await inspect('detail-page-links', 'Links on this page');
+  await app.tap(detailStrings.hidePages);
+  await inspect('detail-page-links', detailStrings.pageLinks);
   await app.launch(`${path}?query=tank`);
-  await inspect('detail-search-match', '1 of ');
-  await app.tap('View full screen');
-  await inspect('detail-viewer-match', '“tank” · 1 of ');
-  await app.tap('Close');
-  await app.getByRole('textbox', 'Find in document').fill('filtre');
-  await inspect('detail-find-similar', 'No exact match');
+  await inspect('detail-search-match', createCountPattern(detailStrings.formatMatchPosition(1, 2)));
+  await app.tap(detailStrings.openViewer);
+  await inspect(
+    'detail-viewer-match',
+    createCountPattern(detailStrings.formatQueryPosition('tank', 1, 2)),
+  );
+  await app.tap(commonStrings.close);
+  await app.getByRole('textbox', detailStrings.find).fill('filtre');
+  await inspect('detail-find-similar', detailStrings.approximateMatches);
 });
 
 test('recognition', async ({ app, inspect, simulator }) => {
   await app.getDocumentCard(TITLES.lease).click();
   await simulator.setRecognitionStatus(TITLES.lease, 'pending', 1);
-  await inspect('detail-text-recognizing', '1 of 3 pages');
-  await app.tap(/^Codes/, 'tab');
-  await inspect('detail-codes-finding', 'Finding codes…');
+  await inspect('detail-text-recognizing', detailStrings.formatProgress(1, 3));
+  await app.tap(CODES_TAB_NAME, 'tab');
+  await inspect('detail-codes-finding', commonStrings.findingCodes);
   await simulator.setRecognitionStatus(TITLES.lease, 'failed', 1);
-  await inspect('detail-codes-failed', 'Code detection failed');
-  await app.tap('Text', 'tab');
-  await inspect('detail-text-failed', 'Text recognition failed');
+  await inspect('detail-codes-failed', detailStrings.codeScan.failed);
+  await app.tap(detailStrings.textTab, 'tab');
+  await inspect('detail-text-failed', detailStrings.ocr.failed);
   await simulator.changeDocument(
     TITLES.lease,
     "UPDATE pages SET ocr_status = 'done', ocr_text = '' WHERE document_id = ?1",
   );
-  await inspect('detail-text-none', 'No readable text found');
+  await inspect('detail-text-none', commonStrings.noText);
 });
 
 test('editing the information', async ({ app, inspect, simulator }) => {
@@ -119,16 +127,16 @@ test('editing the information', async ({ app, inspect, simulator }) => {
     'UPDATE documents SET has_default_title = 1 WHERE id = ?1',
   );
   await app.getDocumentCard(TITLES.boardingPass).click();
-  await inspect('detail-suggested-title', 'Suggested title');
-  await app.tap('Info', 'tab');
+  await inspect('detail-suggested-title', detailStrings.suggestedTitle);
+  await app.tap(detailStrings.infoTab, 'tab');
   await app.getByTestId('title-input').fill(TITLES.rightToLeft);
-  await inspect('detail-info-changed', 'Save changes');
-  await app.tap('Back');
-  await inspect('detail-discard-sheet', 'Discard your changes?');
-  await app.tap('Keep editing');
+  await inspect('detail-info-changed', detailStrings.saveChanges);
+  await app.tap(commonStrings.back);
+  await inspect('detail-discard-sheet', commonStrings.discardChangesTitle);
+  await app.tap(commonStrings.keepEditing);
   await simulator.holdToasts();
-  await app.tap('Save changes');
-  await inspect('detail-right-to-left-title', 'Changes saved');
+  await app.tap(detailStrings.saveChanges);
+  await inspect('detail-right-to-left-title', commonStrings.changesSaved);
 });
 
 test('missing page files', async ({ app, inspect, page }) => {
@@ -139,5 +147,5 @@ test('missing page files', async ({ app, inspect, page }) => {
   await app.launch();
   await inspect('library-missing-files', TITLES.lease);
   await app.getDocumentCard(TITLES.lease).click();
-  await inspect('detail-missing-file', 'Page unavailable');
+  await inspect('detail-missing-file', commonStrings.pageMissing);
 });

@@ -1,3 +1,22 @@
+import {
+  backupStrings,
+  captureStrings,
+  categoryStrings,
+  commonStrings,
+  libraryStrings,
+  shellStrings,
+  splitMergeStrings,
+  trashStrings,
+  watchStrings,
+} from '@/lib/i18n/strings';
+import { formatMonth } from '@/lib/i18n/values';
+
+import {
+  ANY_RESULT_COUNT,
+  createCountPattern,
+  createTemplatePattern,
+  SORT_BUTTON_NAME,
+} from './support/labels';
 import { LONG_CATEGORY_NAME, TITLES } from './support/profile';
 import type { Simulator } from './support/simulator';
 import { test } from './support/test';
@@ -30,101 +49,114 @@ test.describe('fresh install', () => {
   test.use({ isSeeded: false });
 
   test('empty screens', async ({ app, inspect }) => {
-    await inspect('library-empty', 'Scan or import your first document');
-    await app.openFromDrawer('Watch Items');
-    await inspect('watch-items-empty', 'Nothing on your watch yet');
-    await app.openFromDrawer('Categories');
-    await inspect('categories-empty', 'No categories yet');
-    await app.openFromDrawer('Recently Deleted');
-    await inspect('trash-empty', 'Nothing deleted lately');
-    await app.openFromDrawer('Settings');
-    await app.tap('Backup and restore');
-    await inspect('backup-empty', 'Bring your documents back');
+    await inspect('library-empty', libraryStrings.emptyTitle);
+    await app.openFromDrawer(commonStrings.watchItems);
+    await inspect('watch-items-empty', watchStrings.emptyTitle);
+    await app.openFromDrawer(commonStrings.categories);
+    await inspect('categories-empty', categoryStrings.emptyTitle);
+    await app.openFromDrawer(trashStrings.title);
+    await inspect('trash-empty', trashStrings.emptyTitle);
+    await app.openFromDrawer(commonStrings.settings);
+    await app.tap(backupStrings.title);
+    await inspect('backup-empty', backupStrings.emptyTitle);
+  });
+
+  test('three documents', async ({ app, inputFiles, inspect }) => {
+    for (const title of ['Lease', 'Payslip', 'Timetable']) {
+      await app.createDocument(title, [await inputFiles.createPdf([title])]);
+      await app.tap(commonStrings.back);
+    }
+    await app.waitForRecognition();
+    await inspect('library-three-documents', commonStrings.formatDocumentCount(3));
   });
 
   test('unsaved draft', async ({ app, inputFiles, inspect }) => {
     await app.importFiles([await inputFiles.createPdf(2)]);
-    await app.tap('Save');
+    await app.tap(commonStrings.save);
     await app.launch();
-    await inspect('library-empty-with-draft', 'Unsaved document');
+    await inspect('library-empty-with-draft', captureStrings.unsavedDraft);
   });
 });
 
 test('browsing', async ({ app, inspect, simulator }) => {
   await inspect('library', TITLES.boardingPass);
-  await app.tap('Open menu');
-  await inspect('library-drawer', 'No account. Works offline.');
-  await app.tap('Library');
-  await app.tap('Sort by Newest');
-  await inspect('library-sort-sheet', 'Recently opened');
-  await app.tap('Newest', 'radio');
+  await app.tap(commonStrings.openMenu);
+  await inspect('library-drawer', shellStrings.drawerFooter);
+  await app.tap(shellStrings.library);
+  await app.tap(SORT_BUTTON_NAME);
+  await inspect('library-sort-sheet', libraryStrings.sorts.recentlyOpened);
+  await app.tap(libraryStrings.sorts.newest, 'radio');
   await simulator.setRecognitionStatus(TITLES.receipt, 'pending');
-  await inspect('library-recognizing', 'Recognizing…');
-  await app.tap('Uncategorized', 'radio');
-  await inspect('library-right-to-left-title', '2 documents');
+  await inspect('library-recognizing', commonStrings.recognizing);
+  await app.tap(commonStrings.uncategorized, 'radio');
+  await inspect('library-right-to-left-title', commonStrings.formatDocumentCount(2));
   await app.tap(LONG_CATEGORY_NAME, 'radio');
-  await inspect('library-long-title', '200 pages');
+  await inspect('library-long-title', commonStrings.formatPageCount(200));
   await app.getDocumentCard(TITLES.longDocument).click(LONG_PRESS);
-  await inspect('library-actions-sheet', 'Sync to Watch');
-  await app.tap('Delete');
-  await inspect('library-delete-sheet', 'stays in Recently Deleted');
+  await inspect('library-actions-sheet', commonStrings.syncToWatch);
+  await app.tap(commonStrings.delete);
+  await inspect('library-delete-sheet', trashStrings.formatDeleteMessage(1, 30));
   await simulator.holdToasts();
-  await app.tap('Delete');
-  await inspect('library-empty-category', 'Document deleted');
+  await app.tap(commonStrings.delete);
+  await inspect('library-empty-category', libraryStrings.formatDeleted(1));
 });
 
 test('dates and amounts', async ({ app, inspect, simulator }) => {
   await setDetails(simulator);
   await app.launch();
-  await app.tap('Expiring', 'radio');
-  await inspect('library-expiring', /Expires in \d+ days/);
-  await app.tap('All', 'radio');
-  await app.tap('Sort by Newest');
-  await app.tap('Document date', 'radio');
-  await inspect('library-by-date', 'March 2026');
-  await app.getByTestId('search-input').fill('march');
-  await inspect('library-search-date', /Dated /);
-  await app.tap('Select documents');
+  await app.tap(libraryStrings.expiring, 'radio');
+  await inspect('library-expiring', createCountPattern(libraryStrings.formatExpiring(24)));
+  await app.tap(libraryStrings.all, 'radio');
+  await app.tap(SORT_BUTTON_NAME);
+  await app.tap(libraryStrings.sorts.documentDate, 'radio');
+  await inspect('library-by-date', formatMonth('2026-03'));
+  await app.getByTestId('search-input').fill(formatMonth('2026-03'));
+  await inspect('library-search-date', createTemplatePattern(libraryStrings.formatDateMatch));
+  await app.tap(libraryStrings.selectDocuments);
   await app.getDocumentCard(TITLES.receipt).click();
-  await inspect('library-select-total', '1 selected');
-  await app.tap('Clear search');
-  await app.tap('Select all');
-  await inspect('library-select-currencies', /^Total /);
+  await inspect('library-select-total', libraryStrings.formatSelectedCount(1));
+  await app.tap(libraryStrings.clearSearch);
+  await app.tap(commonStrings.selectAll);
+  await inspect('library-select-currencies', createTemplatePattern(libraryStrings.formatTotal));
 });
 
 test('grid', async ({ app, inspect, simulator }) => {
   await setDetails(simulator);
   await app.launch();
-  await app.tap('Show as grid');
-  await inspect('library-grid', 'Show as list');
+  await app.tap(libraryStrings.showGrid);
+  await inspect('library-grid', libraryStrings.showList);
   await app.getByTestId('search-input').fill('warr');
-  await inspect('library-grid-search', /\d results/);
-  await app.tap('Clear search');
-  await app.tap('Sort by Newest');
-  await app.tap('Document date', 'radio');
-  await app.tap('Select documents');
+  await inspect('library-grid-search', ANY_RESULT_COUNT);
+  await app.tap(libraryStrings.clearSearch);
+  await app.tap(SORT_BUTTON_NAME);
+  await app.tap(libraryStrings.sorts.documentDate, 'radio');
+  await app.tap(libraryStrings.selectDocuments);
   await app.getDocumentCard(TITLES.receipt).click();
-  await inspect('library-grid-select', '1 selected');
+  await inspect('library-grid-select', libraryStrings.formatSelectedCount(1));
 });
 
 test('recently deleted', async ({ app, inspect, simulator }) => {
-  await app.tap('Select documents');
-  await app.tap('Select all');
-  await app.tap('Delete');
-  await app.tapInSheet('Delete');
-  await app.openFromDrawer('Recently Deleted');
+  await app.tap(libraryStrings.selectDocuments);
+  await app.tap(commonStrings.selectAll);
+  await app.tap(commonStrings.delete);
+  await app.tapInSheet(commonStrings.delete);
+  await app.openFromDrawer(trashStrings.title);
   await simulator.changeDocument(
     TITLES.receipt,
     'UPDATE trash_entries SET remaining_ms = 2 * 86400000 WHERE document_id = ?1',
   );
-  await app.tap(`More actions for ${TITLES.receipt}`);
-  await inspect('trash-actions-sheet', 'Delete permanently');
-  await app.tap('Delete permanently');
-  await inspect('trash-delete-sheet', 'This can’t be undone.');
-  await app.tap('Cancel');
-  await inspect('trash', '2 days left');
-  await app.tap('Empty Recently Deleted');
-  await inspect('trash-empty-sheet', 'Empty Recently Deleted?');
+  await app.tap(trashStrings.formatActionsLabel(TITLES.receipt));
+  await inspect('trash-actions-sheet', trashStrings.deletePermanently);
+  await app.tap(trashStrings.deletePermanently);
+  await inspect('trash-delete-sheet', trashStrings.permanentMessage);
+  await app.tap(commonStrings.cancel);
+  await inspect('trash', trashStrings.formatDaysLeft(2));
+  await app.tap(trashStrings.emptyTrashLabel);
+  await inspect('trash-empty-sheet', trashStrings.emptyTrashTitle);
+  await app.tap(commonStrings.cancel);
+  await simulator.holdToasts();
+  await app.tap(trashStrings.formatRestoreLabel(TITLES.receipt));
+  await inspect('trash-restored-toast', trashStrings.formatRestored(1));
 });
 
 test('empty filters', async ({ app, inspect, simulator }) => {
@@ -133,56 +165,59 @@ test('empty filters', async ({ app, inspect, simulator }) => {
     `UPDATE documents SET is_favorite = 0,
        category_id = (SELECT category_id FROM documents WHERE id = ?1)`,
   );
-  await app.tap('Favorites', 'radio');
-  await inspect('library-no-favorites', 'No favorites yet');
-  await app.tap('Uncategorized', 'radio');
-  await inspect('library-nothing-uncategorized', 'Everything is filed');
+  await app.tap(libraryStrings.favorites, 'radio');
+  await inspect('library-no-favorites', libraryStrings.emptyFilters.favorites.title);
+  await app.tap(commonStrings.uncategorized, 'radio');
+  await inspect('library-nothing-uncategorized', libraryStrings.emptyFilters.uncategorized.title);
 });
 
 test('search', async ({ app, inspect, page, simulator }) => {
   await app.getByTestId('search-input').fill('warr');
-  await inspect('library-search-results', /\d results/);
+  await inspect('library-search-results', ANY_RESULT_COUNT);
   await page.keyboard.press('Enter');
   await app.getByTestId('search-input').fill('part');
-  await inspect('library-search-similar', 'Similar matches');
+  await inspect('library-search-similar', libraryStrings.similarMatches);
   await app.getByTestId('search-input').fill('warrenty');
-  await inspect('library-search-only-similar', 'No exact matches');
+  await inspect('library-search-only-similar', libraryStrings.noExactResults);
   await app.getByTestId('search-input').fill('nw482');
-  await inspect('library-search-code', /Code on page/);
+  await inspect('library-search-code', createCountPattern(libraryStrings.formatCodeSource(1)));
   await simulator.setRecognitionStatus(TITLES.lease, 'failed', 1);
   await app.getByTestId('search-input').fill('renew august');
-  await inspect('library-recognition-failed', 'Recognition failed');
+  await inspect('library-recognition-failed', libraryStrings.recognitionFailed);
   await app.getByTestId('search-input').fill('zeppelin');
-  await inspect('library-search-no-results', 'No results');
-  await app.tap('Clear search');
-  await inspect('library-search-recent', 'Recent searches');
+  await inspect('library-search-no-results', libraryStrings.noResultsTitle);
+  await app.tap(libraryStrings.clearSearch);
+  await inspect('library-search-recent', libraryStrings.recentSearches);
+  await app.tap(libraryStrings.favorites, 'radio');
+  await app.getByTestId('search-input').fill('zeppelin');
+  await inspect('library-search-filtered', libraryStrings.noFilteredResultsMessage);
 });
 
 test('multi-select', async ({ app, device, inspect, simulator }) => {
-  await app.tap('Select documents');
-  await inspect('library-select-none', '0 selected');
+  await app.tap(libraryStrings.selectDocuments);
+  await inspect('library-select-none', libraryStrings.formatSelectedCount(0));
   await app.getDocumentCard(TITLES.boardingPass).click();
   await app.getDocumentCard(TITLES.receipt).click();
-  await inspect('library-select', '2 selected');
+  await inspect('library-select', libraryStrings.formatSelectedCount(2));
   await app.getByTestId('search-input').fill('harbor');
-  await inspect('library-select-search', '1 not in these results');
-  await app.tap('Move');
-  await inspect('library-select-move-sheet', 'Move 2 documents');
+  await inspect('library-select-search', libraryStrings.formatUnlistedCount(1));
+  await app.tap(libraryStrings.move);
+  await inspect('library-select-move-sheet', libraryStrings.formatMoveTitle(2));
   await simulator.holdToasts();
   await device.setState({ isStorageFull: true });
-  await app.tap('New category…');
-  await app.getByRole('textbox', 'Name').fill('Taxes');
-  await app.tap('Add category');
-  await inspect('library-storage-full-toast', 'Not enough storage');
+  await app.tap(categoryStrings.newCategoryChip);
+  await app.getByRole('textbox', categoryStrings.name).fill('Taxes');
+  await app.tap(categoryStrings.add);
+  await inspect('library-storage-full-toast', commonStrings.storageFull.title);
 });
 
 test('merge', async ({ app, inspect, simulator }) => {
-  await app.tap('Select documents');
+  await app.tap(libraryStrings.selectDocuments);
   await app.getDocumentCard(TITLES.boardingPass).click();
   await app.getDocumentCard(TITLES.receipt).click();
-  await app.tap('Merge');
-  await inspect('library-merge-sheet', 'Merge 2 documents');
+  await app.tap(splitMergeStrings.merge);
+  await inspect('library-merge-sheet', splitMergeStrings.formatMergeTitle(2));
   await simulator.holdToasts();
-  await app.tap(/^Merge \d+ pages/);
-  await inspect('library-merge-toast', '2 documents merged');
+  await app.tap(createCountPattern(splitMergeStrings.formatMergeSubmit(2)));
+  await inspect('library-merge-toast', splitMergeStrings.formatMergeDone(2));
 });

@@ -1,21 +1,30 @@
+import {
+  categoryStrings,
+  commonStrings,
+  detailStrings,
+  lockStrings,
+  settingsStrings,
+} from '@/lib/i18n/strings';
+
+import { createCountPattern, createPrefixPattern, createTemplatePattern } from './support/labels';
 import { LONG_CATEGORY_NAME, TITLES } from './support/profile';
 import { test } from './support/test';
 
 test('categories', async ({ app, inspect }) => {
-  await app.openFromDrawer('Categories');
-  await inspect('categories', 'Rename Travel');
-  await app.tap('Add category');
-  await inspect('categories-add-sheet', 'New category');
-  await app.tap('Cancel');
-  await app.tap('Rename Home');
-  await app.getByRole('textbox', 'Name').fill('travel');
-  await app.tap('Save');
-  await inspect('categories-name-taken', 'is already there');
-  await app.tap('Cancel');
-  await inspect('categories-discard-sheet', 'Discard your changes?');
-  await app.tap('Discard');
-  await app.tap(`Delete ${LONG_CATEGORY_NAME}`);
-  await inspect('categories-delete-sheet', 'moves to Uncategorized');
+  await app.openFromDrawer(commonStrings.categories);
+  await inspect('categories', categoryStrings.formatRenameLabel('Travel'));
+  await app.tap(categoryStrings.add);
+  await inspect('categories-add-sheet', categoryStrings.newCategory);
+  await app.tap(commonStrings.cancel);
+  await app.tap(categoryStrings.formatRenameLabel('Home'));
+  await app.getByRole('textbox', categoryStrings.name).fill('travel');
+  await app.tap(commonStrings.save);
+  await inspect('categories-name-taken', createTemplatePattern(categoryStrings.formatNameTaken));
+  await app.tap(commonStrings.cancel);
+  await inspect('categories-discard-sheet', commonStrings.discardChangesTitle);
+  await app.tap(commonStrings.discard);
+  await app.tap(categoryStrings.formatDeleteLabel(LONG_CATEGORY_NAME));
+  await inspect('categories-delete-sheet', categoryStrings.formatDeleteMessage(1));
 });
 
 test('200 categories', async ({ app, inspect, simulator }) => {
@@ -25,29 +34,29 @@ test('200 categories', async ({ app, inspect, simulator }) => {
      SELECT 'client-' || number, 'Client ' || number, 'client ' || number, 0 FROM series`,
   );
   await app.launch(`/documents/${await simulator.getDocumentId(TITLES.lease)}`);
-  await app.tap('Info', 'tab');
-  await app.tap('All 200 categories…');
-  await inspect('categories-choose-sheet', 'Choose a category');
-  await app.getByRole('textbox', 'Find a category').fill('zeppelin');
-  await inspect('categories-choose-no-matches', 'No category has that name.');
+  await app.tap(detailStrings.infoTab, 'tab');
+  await app.tap(categoryStrings.formatShowAll(200));
+  await inspect('categories-choose-sheet', categoryStrings.choose);
+  await app.getByRole('textbox', categoryStrings.find).fill('zeppelin');
+  await inspect('categories-choose-no-matches', categoryStrings.noMatches);
 });
 
 test('settings', async ({ app, device, inspect, page, simulator }) => {
-  await app.openFromDrawer('Settings');
-  await inspect('settings', /\d MB/);
-  await app.tap('Appearance, System');
-  await inspect('settings-appearance-sheet', 'Light');
-  await app.tap('System', 'radio');
-  await app.tap('Licenses');
-  await inspect('settings-licenses', 'open-source software');
-  await app.tap('Back');
+  await app.openFromDrawer(commonStrings.settings);
+  await inspect('settings', createCountPattern(commonStrings.formatByteCount(5e6)));
+  await app.tap(createPrefixPattern(settingsStrings.appearance));
+  await inspect('settings-appearance-sheet', settingsStrings.appearanceNames.light);
+  await app.tap(settingsStrings.appearanceNames.system, 'radio');
+  await app.tap(settingsStrings.licenses);
+  await inspect('settings-licenses', settingsStrings.licensesIntroduction);
+  await app.tap(commonStrings.back);
   await device.setState({ authenticationResult: 'unavailable' });
-  await app.tap('App lock', 'switch');
-  await app.getByRole('button', 'Licenses').scrollIntoViewIfNeeded();
-  await inspect('settings-no-passcode', 'Set a passcode first');
-  await app.tap('Delete All Data');
-  await inspect('settings-delete-all-sheet', 'Delete all data?');
+  await app.tap(lockStrings.settingLabel, 'switch');
+  await app.getByRole('button', settingsStrings.licenses).scrollIntoViewIfNeeded();
+  await inspect('settings-no-passcode', lockStrings.unavailableTitle);
+  await app.tap(settingsStrings.deleteAllData);
+  await inspect('settings-delete-all-sheet', settingsStrings.deleteAllTitle);
   await simulator.holdToasts();
-  await app.tapInSheet('Delete All Data');
-  await inspect('settings-deleted-toast', 'All data deleted');
+  await app.tapInSheet(settingsStrings.deleteAllData);
+  await inspect('settings-deleted-toast', settingsStrings.deleteAllDone);
 });

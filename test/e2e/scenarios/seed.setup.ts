@@ -1,5 +1,7 @@
 import fs from 'node:fs/promises';
 
+import { categoryStrings, commonStrings, shellStrings, watchStrings } from '@/lib/i18n/strings';
+
 import type { App } from '../support/app';
 import { LONG_CATEGORY_NAME, SEEDED_PROFILE_DIRECTORY, TITLES } from './support/profile';
 import type { Simulator } from './support/simulator';
@@ -36,7 +38,7 @@ const test = scenarioTest.extend({
   },
 });
 
-/** Repeats the document's 4 pages up to 200. Importing and recognizing as many would take minutes. */
+/** Repeats the 4 pages of the document named `title` up to 200. Importing and recognizing as many would take minutes. */
 async function repeatPages(simulator: Simulator, title: string) {
   await simulator.changeDocument(
     title,
@@ -71,28 +73,28 @@ async function insertCodes(simulator: Simulator, title: string) {
 
 async function sendToWatch(app: App, title: string, { includesNotes = false } = {}) {
   await app.getDocumentCard(title).click();
-  await app.tap('Sync to Watch');
-  if (includesNotes) await app.tap('Notes', 'checkbox');
-  await app.tap('Send');
-  await app.tap('Back');
-  await expect(app.getDocumentCard(title)).toContainText('On watch');
+  await app.tap(commonStrings.syncToWatch);
+  if (includesNotes) await app.tap(commonStrings.notes, 'checkbox');
+  await app.tap(watchStrings.send);
+  await app.tap(commonStrings.back);
+  await expect(app.getDocumentCard(title)).toContainText(watchStrings.badge.sent);
 }
 
 test('seed the library', async ({ app, inputFiles, page, simulator }) => {
   test.slow();
   await page.evaluate(() => window.preview.loadSamples());
   await app.launch('/categories');
-  await app.tap('Add category');
-  await app.getByRole('textbox', 'Name').fill(LONG_CATEGORY_NAME);
+  await app.tap(categoryStrings.add);
+  await app.getByRole('textbox', categoryStrings.name).fill(LONG_CATEGORY_NAME);
   await page.keyboard.press('Enter');
-  await app.openFromDrawer('Library');
+  await app.openFromDrawer(shellStrings.library);
 
   await app.importFiles([await inputFiles.createPdf(['Safety', 'Setup', 'Service', 'Faults'])]);
   await app.saveDraft(TITLES.longDocument, LONG_CATEGORY_NAME);
-  await app.tap('Back');
+  await app.tap(commonStrings.back);
   for (const title of [TITLES.rightToLeft, TITLES.codes]) {
     await app.createDocument(title, [await inputFiles.createPdf(1)]);
-    await app.tap('Back');
+    await app.tap(commonStrings.back);
   }
   await app.waitForRecognition();
   await repeatPages(simulator, TITLES.longDocument);

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { WATCH_CHANNEL_NAME, type WatchControls } from '../../../../dev/watch/watchChannel';
 
@@ -14,11 +14,25 @@ function dropLongTimers(minDelayMs: number) {
     delayMs >= minDelayMs ? 0 : setTimeout(callback, delayMs, ...parameters);
 }
 
-/** Puts the running app into states that pass too quickly, or that a user cannot bring about. */
+/** Runs in the page. The SQLite worker never receives `sql`, so its caller waits forever. */
+function dropStatement(sql: string) {
+  const { postMessage } = Worker.prototype;
+  Worker.prototype.postMessage = function (message, transferables) {
+    if (message.argumentList?.some(({ value }) => value === sql)) window.isStatementDropped = true;
+    else postMessage.call(this, message, transferables);
+  };
+}
+
+async function deleteDatabaseDirectory() {
+  const root = await navigator.storage.getDirectory();
+  await root.removeEntry('database', { recursive: true });
+}
+
+/** Holds the running app in states that are transient, or that no user action can produce. */
 export class Simulator {
   constructor(private readonly page: Page) {}
 
-  /** Resolves with the rows of the statement. The app is not notified. */
+  /** Resolves with the rows of `sql`. It emits no event. */
   runSql(sql: string, parameters: unknown[] = []) {
     return this.page.evaluate(
       (statement) => window.preview.runtime.database.query(statement.sql, statement.parameters),
@@ -51,7 +65,7 @@ export class Simulator {
     );
   }
 
-  /** Applies `fault` to a method of the runtime, such as `fileStore.openWriter`. */
+  /** Applies `fault` to `methodPath`, such as `fileStore.openWriter`, after `passingCallCount` calls. */
   injectFault(methodPath: string, fault: Fault, passingCallCount = 0) {
     return this.page.evaluate(
       (options) => {
@@ -70,7 +84,7 @@ export class Simulator {
     );
   }
 
-  /** Applies `fault` to every database read, and has the app drop the reads that it has cached. */
+  /** Applies `fault` to every database read, and invalidates the cached reads. */
   async breakReads(fault: Fault) {
     await this.injectFault('database.query', fault);
     await this.injectFault('database.runTransaction', fault);
@@ -87,6 +101,24 @@ export class Simulator {
   /** `holdToasts` from the start of each later launch. */
   holdLaunchToasts() {
     return this.page.addInitScript(dropLongTimers, MIN_HELD_TIMER_DELAY_MS);
+  }
+
+  /** Replaces the database with one of format version 1, and stalls its upgrade at the last step. */
+  async stallUpgrade() {
+    await this.page.addInitScript(dropStatement, 'PRAGMA user_version = 2');
+    await this.page.goto('/favicon.svg');
+    // The SQLite worker keeps its files locked briefly after its page has unloaded.
+    await expect(() => this.page.evaluate(deleteDatabaseDirectory)).toPass();
+    // The first launch commits version 1, and the second one upgrades it.
+    for (let launchCount = 0; launchCount < 2; launchCount++) {
+      await this.page.goto('/');
+      await this.page.waitForFunction(() => window.isStatementDropped);
+    }
+  }
+
+  /** Waits until no page image is being rendered. It times out while a file operation is stalled. */
+  waitForPageImages() {
+    return expect(this.page.locator('[aria-busy="true"]')).toHaveCount(0);
   }
 
   setWatchControls(changes: Partial<WatchControls>) {
