@@ -1,8 +1,12 @@
+import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
 import type { Dependencies } from '@/lib/foundation/dependencies';
 
 const SETTINGS_KEY = 'settings';
+
+// All settings share one value, so concurrent updates would overwrite each other's changes.
+const updateMutex = new Mutex();
 
 const settingsSchema = z.object({
   syncQuality: z.enum(['standard', 'compact']).catch('standard'),
@@ -30,7 +34,9 @@ export async function updateSettings(
   dependencies: Dependencies<'settingsStore' | 'events'>,
   changes: Partial<Settings>,
 ): Promise<void> {
-  const settings = { ...(await getSettings(dependencies)), ...changes };
-  await dependencies.settingsStore.setItem(SETTINGS_KEY, JSON.stringify(settings));
+  await updateMutex.runExclusive(async () => {
+    const settings = { ...(await getSettings(dependencies)), ...changes };
+    await dependencies.settingsStore.setItem(SETTINGS_KEY, JSON.stringify(settings));
+  });
   dependencies.events.emit('settingsChanged');
 }
