@@ -55,22 +55,6 @@ export async function getDetails(
   };
 }
 
-/**
- * Copies the reminder of `sourceId` to `targetId`, or clears it if the source's expiry is manual.
- */
-export async function copyReadReminder(
-  transaction: Transaction,
-  sourceId: string,
-  targetId: string,
-): Promise<void> {
-  await transaction.run(
-    `UPDATE documents SET reminder_day_count =
-       (SELECT reminder_day_count FROM documents WHERE id = ? AND NOT is_expiry_manual)
-     WHERE id = ?`,
-    [sourceId, targetId],
-  );
-}
-
 export function writeDetails(
   transaction: Transaction,
   documentId: string,

@@ -1,8 +1,9 @@
-import { copyReadReminder } from '@/lib/features/details/detailRows';
+import { getDetails } from '@/lib/features/details/detailRows';
 import type { DocumentInfo, LibraryDocument } from '@/lib/features/documents/document';
 import { documentInfoSchema } from '@/lib/features/documents/documentInfoSchema';
 import { insertDocument } from '@/lib/features/documents/documentRows';
 import { indexDocumentInfo } from '@/lib/features/search/searchIndex';
+import type { Dependencies } from '@/lib/foundation/dependencies';
 import { captureStrings } from '@/lib/i18n/strings';
 
 import type { Draft } from './draft';
@@ -12,6 +13,7 @@ import { movePages, orderPages } from './movePages';
 import { assertDraftSavable } from './savedPages';
 import type { SaveDependencies } from './saveDraft';
 import { applyPageEdits, getSourceType, hasSavedPage, writeDocument } from './savePageEdits';
+import { assignReminder } from './splitReminder';
 
 /**
  * Returns the initial information for pages that are split from `document`. Only its title and
@@ -33,7 +35,7 @@ export function getSplitInfo(draft: Draft, document: LibraryDocument | null): Do
  * would be empty.
  */
 export async function splitPages(
-  dependencies: SaveDependencies,
+  dependencies: SaveDependencies & Dependencies<'locale'>,
   draft: Draft,
   pageIds: readonly string[],
   info: DocumentInfo,
@@ -48,6 +50,8 @@ export async function splitPages(
   const time = dependencies.clock.getTime();
 
   const oldDocumentId = await commitAndDeleteFiles(dependencies, async (transaction) => {
+    // Read first, because deleting or cropping a page clears the extracted expiry.
+    const details = draft.documentId && (await getDetails(transaction, draft.documentId));
     const { document, mergedDraft } = await applyPageEdits(transaction, draft, time);
     const movedDraft = { ...draft, pages: movedPages };
     const keptPages = mergedDraft.pages.filter(({ id }) => !pageIds.includes(id));
@@ -69,11 +73,13 @@ export async function splitPages(
       lastOpenedAt: null,
     });
     await indexDocumentInfo(transaction, draft.id);
-    // Either document can have the page that the expiry was extracted from.
-    await copyReadReminder(transaction, document.id, draft.id);
     await movePages(transaction, movedPages, draft.id);
     await orderPages(transaction, keptPages);
     await writeDocument(transaction, document, keptDraft, time);
+    if (details) {
+      const regionCode = dependencies.locale.getRegionCode();
+      await assignReminder(transaction, [document.id, draft.id], details, regionCode);
+    }
     return document.id;
   });
 
