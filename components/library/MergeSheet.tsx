@@ -16,7 +16,7 @@ import {
   type MergeCandidate,
 } from '@/lib/features/merge/mergeCandidates';
 import { mergeDocuments } from '@/lib/features/merge/mergeDocuments';
-import { restoreDocuments, trashDocuments } from '@/lib/features/trash/trashActions';
+import { restoreDocuments } from '@/lib/features/trash/trashActions';
 import { commonStrings, splitMergeStrings as strings } from '@/lib/i18n/strings';
 
 interface MergeSheetProps {
@@ -45,8 +45,7 @@ export function MergeSheet({ candidates, onClose, onMerged }: MergeSheetProps): 
 
   // `mergedId` may have been edited since the merge, so it is trashed and not deleted permanently.
   async function undoMerge(mergedId: string): Promise<void> {
-    await restoreDocuments(runtime, documentIds);
-    await trashDocuments(runtime, [mergedId]);
+    await restoreDocuments(runtime, documentIds, [mergedId]);
     showToast({ message: strings.mergeUndone });
   }
 

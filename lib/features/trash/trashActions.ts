@@ -5,7 +5,7 @@ import { logError } from '@/lib/services/logger';
 
 import { moveToTrash, restoreFromTrash } from './trashRows';
 
-type RestoreDependencies = Dependencies<'database' | 'events' | 'logger'> & {
+type RestoreDependencies = Dependencies<'clock' | 'database' | 'events' | 'logger'> & {
   watchSync: Pick<WatchSync, 'sendItem'>;
 };
 
@@ -22,15 +22,18 @@ export async function trashDocuments(
 
 /**
  * Restores `documentIds` to the Library, and resends their former watch items through `watchSync`.
+ * `replacedIds` move to Recently Deleted in the same transaction.
  */
 export async function restoreDocuments(
-  { database, events, logger, watchSync }: RestoreDependencies,
+  { clock, database, events, logger, watchSync }: RestoreDependencies,
   documentIds: readonly string[],
+  replacedIds: readonly string[] = [],
 ): Promise<void> {
-  const watchItems = await database.runTransaction((transaction) =>
-    restoreFromTrash(transaction, documentIds),
-  );
-  events.emit('documentsChanged', { documentIds });
+  const watchItems = await database.runTransaction(async (transaction) => {
+    await moveToTrash(transaction, replacedIds, clock.getTime());
+    return restoreFromTrash(transaction, documentIds);
+  });
+  events.emit('documentsChanged', { documentIds: [...documentIds, ...replacedIds] });
   for (const item of watchItems) {
     // A failure is only logged: the document is restored, and its card shows whether it has a watch
     // item.
