@@ -8,6 +8,7 @@ import { Provider as StoreProvider } from 'react-redux';
 
 import { LockGate } from '@/components/lock/LockGate';
 import { LaunchFailureScreen } from '@/components/shell/LaunchFailureScreen';
+import { TapShieldHost } from '@/components/shell/TapShieldHost';
 import { ThemeProvider } from '@/components/shell/ThemeProvider';
 import { UpgradeScreen } from '@/components/shell/UpgradeScreen';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
@@ -51,15 +52,13 @@ export function AppRoot({ services, safeAreaInsets, children }: AppRootProps): R
   if (launch.status === 'failed') {
     return (
       <ThemeProvider appearance="system">
-        <GestureHandlerRootView>
-          <KeyboardProvider>
-            <LaunchFailureScreen
-              error={launch.error}
-              services={services}
-              onRelaunch={launch.relaunch}
-            />
-          </KeyboardProvider>
-        </GestureHandlerRootView>
+        <InputProviders>
+          <LaunchFailureScreen
+            error={launch.error}
+            services={services}
+            onRelaunch={launch.relaunch}
+          />
+        </InputProviders>
       </ThemeProvider>
     );
   }
@@ -89,11 +88,19 @@ function RunningApp({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <ThemeProvider appearance={appearance}>
-      <GestureHandlerRootView>
-        <KeyboardProvider>
-          <LockGate>{children}</LockGate>
-        </KeyboardProvider>
-      </GestureHandlerRootView>
+      <InputProviders>
+        <LockGate>{children}</LockGate>
+      </InputProviders>
     </ThemeProvider>
+  );
+}
+
+function InputProviders({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <TapShieldHost>{children}</TapShieldHost>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
   );
 }

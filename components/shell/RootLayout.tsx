@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
 import { useContext, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { SheetShareDeferral } from '@/components/import/SheetShareDeferral';
 import { RecoveryListener } from '@/components/recovery/RecoveryListener';
 import { ReminderListener } from '@/components/reminders/ReminderListener';
 import { EntryInsetsContext } from '@/context/EntryInsetsContext';
+import { useBlockSecondTap } from '@/hooks/useBlockSecondTap';
 import { useLockState } from '@/hooks/useLockState';
 import { usePalette } from '@/hooks/usePalette';
 
@@ -33,6 +34,7 @@ export function RootLayout(): ReactNode {
               contentStyle: { backgroundColor: palette.background },
             }}
           />
+          <NavigationTapGuard />
           <SheetShareDeferral />
           <ReminderListener />
           <InterruptedCaptureListener />
@@ -42,4 +44,10 @@ export function RootLayout(): ReactNode {
       </ToastHost>
     </SafeAreaInsetsContext>
   );
+}
+
+/** A separate component, so that a navigation does not render `RootLayout` again. */
+function NavigationTapGuard(): null {
+  useBlockSecondTap(usePathname());
+  return null;
 }

@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SheetContext } from '@/context/SheetContext';
+import { useBlockSecondTap } from '@/hooks/useBlockSecondTap';
 import { useShowToast } from '@/hooks/useShowToast';
 
 /** Draws open sheets over `children`, and hides `children` from screen readers meanwhile. */
@@ -18,6 +19,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
     },
     [showToast],
   );
+  useBlockSecondTap(openSheetIds);
 
   return (
     <SheetContext value={{ registerSheet, openSheetIds }}>

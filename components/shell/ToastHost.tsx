@@ -8,6 +8,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { ToastContext, type Toast } from '@/context/ToastContext';
+import { useBlockSecondTap } from '@/hooks/useBlockSecondTap';
 import { usePalette } from '@/hooks/usePalette';
 import { GUTTER, RADIUS, SHADOWS } from '@/lib/theme/metrics';
 
@@ -20,6 +21,8 @@ const TONE_ICONS = { info: 'information-outline', error: 'alert-circle-outline' 
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
+  // A toast follows an action that can remove the tapped row or toolbar.
+  useBlockSecondTap(toast);
 
   useEffect(() => {
     if (!toast) return;
