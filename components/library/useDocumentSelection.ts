@@ -3,6 +3,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useBlockSecondTap } from '@/hooks/useBlockSecondTap';
 import { getFilterKey } from '@/lib/database/libraryFilter';
 import type { LibraryView } from '@/lib/features/library/libraryView';
 import type { Money } from '@/lib/foundation/values/money';
@@ -33,6 +34,7 @@ export function useDocumentSelection(view: LibraryView): DocumentSelection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>();
   const endSelection = useCallback(() => setSelectedIds(undefined), []);
   const isSelecting = selectedIds !== undefined;
+  useBlockSecondTap(isSelecting);
   useAnnouncement(isSelecting ? libraryStrings.formatSelectedCount(selectedIds.size) : null);
 
   const documentIds = useMemo(() => [...(selectedIds ?? [])], [selectedIds]);

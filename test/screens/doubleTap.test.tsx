@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import { trashDocuments } from '@/lib/features/trash/trashActions';
@@ -22,8 +22,8 @@ afterEach(() => jest.useRealTimers());
  * Presses the control `name` with a touch at `TOUCH`. The touch starts under fake timers, so the
  * double tap interval does not end however long the test takes.
  */
-async function tapControl(name: string, role = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false });
+async function tapControl(name: string) {
+  const control = await screen.findByRole('button', { name, disabled: false });
   jest.useFakeTimers();
   await startTouch();
   jest.useRealTimers();
@@ -76,21 +76,34 @@ it('blocks the second tap when the first removes a row and shows a toast', async
   await expectShieldAtTouch();
 });
 
-it('allows a second tap on a control that stays in position', async () => {
+it('blocks the second tap when the first starts multi-select', async () => {
+  await seedDocument(services);
   renderApp(services);
 
-  await tapControl('Switch to dark theme');
+  await tapControl('Select documents');
 
-  await screen.findByRole('button', { name: 'Switch to light theme' });
+  await expectShieldAtTouch();
+});
+
+it('allows a second tap on a control that stays in position', async () => {
+  await seedDocument(services);
+  renderApp(services);
+
+  await tapControl('Show as grid');
+
+  await screen.findByRole('button', { name: 'Show as list' });
   expect(screen.queryByTestId('tap-shield')).toBeNull();
 });
 
 it('removes the shield after the double tap interval', async () => {
   renderApp(services);
   const control = await screen.findByRole('button', { name: 'Import' });
-
+  jest.useFakeTimers();
   await startTouch();
   await fireEventAsync.press(control);
+  screen.getByTestId('tap-shield');
 
-  await waitFor(() => expect(screen.queryByTestId('tap-shield')).toBeNull());
+  await act(async () => jest.advanceTimersByTime(400));
+
+  expect(screen.queryByTestId('tap-shield')).toBeNull();
 });
