@@ -49,6 +49,15 @@ function changeFilter(page: Page, { filter }: PageImage): Page {
 }
 
 /**
+ * True if `image` changes the crop of a cropped Wallet page. The previous crop deleted the text
+ * outside it, so only OCR can read an area that the new one includes again.
+ */
+function isWalletCropChanged(savedPage: Page, image: PageImage): boolean {
+  if (savedPage.walletPass === null || savedPage.corners === null) return false;
+  return getEditKey({ ...savedPage, corners: image.corners }) !== getEditKey(savedPage);
+}
+
+/**
  * Stores the edits of `image`, and queues the page for recognition. The text, links and detected
  * codes outside the crop are deleted in `transaction`.
  */
@@ -63,6 +72,7 @@ export async function editSavedPage(transaction: Transaction, image: PageImage):
     ...savedPage,
     ...EMPTY_TEXT_FIELDS,
     ...cropTextLayer(savedPage, image),
+    isDrawn: savedPage.isDrawn && !isWalletCropChanged(savedPage, image),
     rotation: image.rotation,
     corners: image.corners,
     filter: image.filter,

@@ -31,7 +31,10 @@ const textLayerSchema = z.object({
     .object({ width: z.number().positive(), height: z.number().positive() })
     .nullable()
     .default(null),
-  /** True if the app drew the source image. `embeddedText` is then exact, and OCR does not run. */
+  /**
+   * True if the app drew the source image. `embeddedText` is then exact, and OCR does not run. A
+   * Wallet page loses the flag when its saved crop changes.
+   */
   isDrawn: z.boolean().default(false),
   /** The pass that the source image was drawn from. A crop keeps it, as it keeps the pass's code. */
   walletPass: walletPassSchema.nullable().default(null),

@@ -218,3 +218,21 @@ describe('the card and the code', () => {
     await expectPassAndCode(await splitPages(dependencies, draft, [draft.pages[1].id], INFO));
   });
 });
+
+it('recognizes the text of a pass again when its crop is undone', async () => {
+  const documentId = await savePass();
+  await editFirstPage(documentId, (pageId) => ({
+    type: 'setCorners',
+    pageId,
+    corners: TOP_CORNERS,
+  }));
+  const bounds = { x: 20, y: 600, width: 900, height: 40 };
+  dependencies.textRecognizer.recognizeLines = async () => [
+    { text: 'Baggage allowance', bounds, confidence: 0.95, language: null },
+  ];
+
+  await editFirstPage(documentId, (pageId) => ({ type: 'setCorners', pageId, corners: null }));
+
+  const [page] = await listPages(dependencies.database, documentId);
+  expect(page.ocrText).toContain('Baggage allowance');
+});
