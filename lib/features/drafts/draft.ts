@@ -47,6 +47,8 @@ export interface DeletedPage {
 export type ImportFailureCause =
   | 'empty'
   | 'unsupported'
+  /** A backup, which is restored and not imported. */
+  | 'backup'
   | 'password'
   | 'damaged'
   /** A HEIC or AVIF image, which not every device can decode. */

@@ -1,3 +1,4 @@
+import { MANIFEST_FILE_NAME } from '@/lib/features/backup/backupFormat';
 import {
   ImportError,
   MAX_FILE_BYTE_COUNT,
@@ -99,6 +100,8 @@ export async function openWalletArchive(source: ZipSource<ByteSource>): Promise<
     ? entries.filter(({ name }) => NESTED_PASS_PATTERN.test(name))
     : jsonEntries;
   if (passEntries.length === 0) {
+    if (entries.some(({ name }) => name.endsWith(MANIFEST_FILE_NAME)))
+      throw new ImportError('backup');
     const isSigned = ['manifest.json', 'signature'].every((name) =>
       entries.some((entry) => entry.name === name),
     );

@@ -47,6 +47,8 @@ export const importStrings: Dictionary['importStrings'] = {
     empty: (fileName) => `${fileName} ist leer.`,
     unsupported: (fileName) =>
       `${fileName} ist weder ein PDF noch ein unterstütztes Bild noch eine Wallet-Karte.`,
+    backup: (fileName) =>
+      `${fileName} ist ein Backup. Wiederherstellen geht im Menü unter „Einstellungen“ und „Backups“.`,
     password: (fileName) => `${fileName} ist durch ein Passwort geschützt.`,
     damaged: (fileName) => `${fileName} ist beschädigt oder unvollständig.`,
     undecodable: (fileName) =>

@@ -47,6 +47,8 @@ export const importStrings = {
     empty: (fileName: string) => `${fileName} is empty.`,
     unsupported: (fileName: string) =>
       `${fileName} is not a PDF, a supported image or a Wallet pass.`,
+    backup: (fileName: string) =>
+      `${fileName} is a backup. To restore it, open the menu, then Settings, then Backup and restore.`,
     password: (fileName: string) => `${fileName} is protected by a password.`,
     damaged: (fileName: string) => `${fileName} is damaged or incomplete.`,
     undecodable: (fileName: string) =>

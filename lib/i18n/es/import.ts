@@ -46,6 +46,8 @@ export const importStrings: Dictionary['importStrings'] = {
     empty: (fileName) => `El archivo ${fileName} está vacío.`,
     unsupported: (fileName) =>
       `${fileName} no es un PDF, una imagen compatible ni un pase de Wallet.`,
+    backup: (fileName) =>
+      `${fileName} es una copia de seguridad. Para restaurarla, abre el menú, Ajustes y Copia de seguridad.`,
     password: (fileName) => `El archivo ${fileName} está protegido con contraseña.`,
     damaged: (fileName) => `El archivo ${fileName} está dañado o incompleto.`,
     undecodable: (fileName) =>

@@ -47,6 +47,8 @@ export const importStrings: Dictionary['importStrings'] = {
     empty: (fileName) => `Le fichier ${fileName} est vide.`,
     unsupported: (fileName) =>
       `${fileName} n’est ni un PDF, ni une image prise en charge, ni une carte Wallet.`,
+    backup: (fileName) =>
+      `${fileName} est une sauvegarde. Pour la restaurer, ouvrez le menu, puis Réglages et Sauvegarde.`,
     password: (fileName) => `Le fichier ${fileName} est protégé par un mot de passe.`,
     damaged: (fileName) => `Le fichier ${fileName} est endommagé ou incomplet.`,
     undecodable: (fileName) =>

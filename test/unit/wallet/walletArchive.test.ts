@@ -85,8 +85,9 @@ describe('a file', () => {
     ['is truncated', () => createPkpass().subarray(0, 300), 'damaged'],
     ['has a corrupt entry', () => createPkpass().fill(7, 100, 110), 'damaged'],
     ['is a .docx', () => createZip({ 'word/document.xml': '<w/>' }), 'unsupported'],
+    ['is a backup', () => createZip({ 'wristfolio-backup.json': '{}' }), 'backup'],
     [
-      'is a backup',
+      'has a pass two directories deep',
       () => createZip({ 'documents/a/original.pkpass': createPkpass() }),
       'unsupported',
     ],
