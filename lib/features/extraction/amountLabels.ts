@@ -9,6 +9,8 @@ export type AmountRole =
   | 'possibleTotal'
   | 'subtotal'
   | 'payment'
+  /** The part of a bill that an insurer pays. */
+  | 'coverage'
   | 'change'
   | 'tip'
   /** A tax or a delivery charge, which can be included in a total or added to it. */
@@ -92,6 +94,18 @@ const ROLE_WORDS: [AmountRole, string[]][] = [
       'zu zahlen\\w*|zu bezahlen',
       'a pagar|importe total|total (?:factura|general)|a payer|a regler|(?:total|montant) t t c',
       '(?:total|montant) du$',
+      "(?:patient|your)(?:'s)? (?:responsibility|portion|share)|patient balance|you (?:may )?owe",
+      'eigenanteil|a cargo del paciente|reste a (?:votre )?charge|part (?:du )?patient',
+    ],
+  ],
+  [
+    'coverage',
+    [
+      '(?:insurance|insurer|ins|plan|medicare|medicaid) (?:paid|payments?|adj\\w*|portion)',
+      '(?:paid|covered) by (?:your )?(?:insurance|insurer|plan)',
+      '(?:kranken)?kassen (?:anteil|leistung)|festzuschuss',
+      '(?:a cargo de|cubierto por) (?:la|el) (?:aseguradora|seguro)',
+      'part (?:amo|amc|mutuelle|securite sociale|assurance maladie)',
     ],
   ],
   [

@@ -51,11 +51,19 @@ function isLabeledTotal({ role }: AmountEntry): boolean {
   return role === 'total' || role === 'finalTotal';
 }
 
+/** True if `amounts` have an insurer's share and a final total. Other totals then include that share. */
+function isInsuredBill({ amounts }: ParsedPage): boolean {
+  const roles = amounts.map(({ role }) => role);
+  return roles.includes('coverage') && roles.includes('finalTotal');
+}
+
 /** Lists the entries of `page` that can be its total. */
 function listCandidates(page: ParsedPage, { hasChange, paidValues }: Payments): AmountEntry[] {
   const entries = page.amounts.filter(({ thousandths }) => thousandths > 0);
   // A bank's totals are sums of credits or debits.
-  if (isBankStatement(page)) return entries.filter(({ role }) => role === 'finalTotal');
+  if (isBankStatement(page) || isInsuredBill(page)) {
+    return entries.filter(({ role }) => role === 'finalTotal');
+  }
   const charges = entries.filter(({ role }) => role !== 'payment' && role !== 'change');
   const maxCharge = Math.max(...charges.map(({ thousandths }) => thousandths));
   const hasTotal = entries.some(isLabeledTotal);

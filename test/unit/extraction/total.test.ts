@@ -48,6 +48,25 @@ it.each([
   expect(amount).toEqual(createMoney(12.5, currency));
 });
 
+describe('a bill that an insurer shares', () => {
+  it.each([
+    'Total charges 425.00\nInsurance payments -290.00\nAdjustments -50.00\nPatient balance 85.00',
+    'Total charges 425.00\nInsurance paid 320.00\nPatient payment 20.00\nBalance due 85.00',
+    'Total 425.00\nPlan paid 340.00\nAmount you owe 85.00',
+    'Rechnungsbetrag 425,00\nKassenanteil 340,00\nEigenanteil 85,00',
+    'Total 425,00\nA cargo de la aseguradora 340,00\nTotal a pagar 85,00',
+    'Total 425,00\nPart mutuelle 340,00\nReste à charge 85,00',
+  ])("has the patient's share in %j", (text) => {
+    expect(extractFrom(text).amount.thousandths).toBe(85_000);
+  });
+
+  it('has no amount if the insurer paid all of it', () => {
+    const text = 'Total charges 425.00\nInsurance paid 425.00\nBalance due 0.00';
+
+    expect(extractFrom(text).amount).toBeNull();
+  });
+});
+
 it.each([
   ['after a discount', 'Total 60.00\nCoupon 10.00\nTotal 50.00\nCash 100.00\nChange 50.00', 50],
   ['after rounding', 'Grand total 87.08\nRounding 0.02\nTotal 87.10', 87.1],
