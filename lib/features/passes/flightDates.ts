@@ -1,5 +1,5 @@
 import type { FlightLeg } from '@/lib/features/codes/boardingPass';
-import { findDates, type DateReading } from '@/lib/features/extraction/dateFormats';
+import { listDateEntries, type DateEntry } from '@/lib/features/extraction/dateEntries';
 import { listTextRows } from '@/lib/features/extraction/textRows';
 import {
   addDays,
@@ -12,33 +12,55 @@ import type { CodePage } from './codePages';
 
 // In `11JAN 23A` or `11JAN 26 14A`, the apparent two-digit year is a seat or a gate.
 const FIELD_AS_YEAR_PATTERN = /^ \d\d ?\w/;
+// Airlines sell no flight that is further ahead.
+const MAX_BOOKING_DAY_COUNT = 365;
 
-/** Lists every possible reading of the dates that `page` prints. */
-export function listPrintedDates(page: CodePage): DateReading[] {
-  return listTextRows(page).flatMap(({ foldedText }) =>
-    findDates(foldedText)
-      .filter(({ end }) => !FIELD_AS_YEAR_PATTERN.test(foldedText.slice(end - 3)))
-      .flatMap(({ readings }) => readings),
+/** Lists the dates that `page` prints. */
+export function listPrintedDates(page: CodePage): DateEntry[] {
+  return listDateEntries(listTextRows(page)).filter(
+    ({ row, end }) => !FIELD_AS_YEAR_PATTERN.test(row.foldedText.slice(end - 3)),
   );
+}
+
+/** Lists every reading of `entries` that has a year and a day. */
+function listCompleteDates(entries: readonly DateEntry[]): CalendarDate[] {
+  return entries
+    .flatMap(({ readings }) => readings)
+    .flatMap(({ year, month, day }) =>
+      year === null || day === null ? [] : (createCalendarDate(year, month, day) ?? []),
+    );
 }
 
 /**
  * A code contains only the day of the year. The one of `printedDates` on that day determines the
  * year, so that last year's pass is not dated next week. Without one, the year is that of
- * `leg.date`.
+ * `leg.date`, unless that is over `MAX_BOOKING_DAY_COUNT` days after the page was booked or printed.
  */
 export function getFlightDate(
   leg: FlightLeg,
-  printedDates: readonly DateReading[],
+  printedDates: readonly DateEntry[],
 ): CalendarDate | null {
   if (leg.date === null) return null;
   const inferredDate = new Date(leg.date).toISOString().slice(0, 10);
   const dayIndex = countDays(`${inferredDate.slice(0, 4)}-01-01`, inferredDate);
-  const matchingDates = printedDates.flatMap(({ year, month, day }) => {
-    const date = year === null || day === null ? null : createCalendarDate(year, month, day);
-    return date !== null && date === addDays(`${year}-01-01`, dayIndex) ? [date] : [];
-  });
-  return matchingDates.includes(inferredDate) ? inferredDate : (matchingDates[0] ?? inferredDate);
+  const getDateInYearOf = (date: CalendarDate): CalendarDate =>
+    addDays(`${date.slice(0, 4)}-01-01`, dayIndex);
+
+  const matchingDates = listCompleteDates(printedDates).filter(
+    (date) => date === getDateInYearOf(date),
+  );
+  if (matchingDates.includes(inferredDate)) return inferredDate;
+  if (matchingDates[0]) return matchingDates[0];
+
+  const bookingEntries = printedDates.filter(
+    ({ role, isInSentence }) => role === 'purchase' && !isInSentence,
+  );
+  const bookingDate = listCompleteDates(bookingEntries).sort().at(-1);
+  if (!bookingDate) return inferredDate;
+  const latestDate = addDays(bookingDate, MAX_BOOKING_DAY_COUNT);
+  if (inferredDate <= latestDate) return inferredDate;
+  const sameYearDate = getDateInYearOf(bookingDate);
+  return sameYearDate >= bookingDate ? sameYearDate : getDateInYearOf(latestDate);
 }
 
 /**

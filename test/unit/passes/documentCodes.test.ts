@@ -75,6 +75,18 @@ describe('the year of a flight', () => {
     expect(passDates).toEqual(['2026-01-11']);
   });
 
+  it.each([
+    ['Booked 3 Dec 2025', '2026-01-11'],
+    ['Printed: 09/01/2026', '2027-01-11'],
+    ['Printed: 9 Jan 2026 18:02', '2026-01-11'],
+    ['Booked 3 Mar 2026', '2027-01-11'],
+    ['Passport issued 3 Dec 2020', '2027-01-11'],
+  ])('on a page with "%s" gives %s', async (row, expectedDate) => {
+    const { passDates } = await readCodes([createPage([row], [createBoardingCode()])]);
+
+    expect(passDates).toEqual([expectedDate]);
+  });
+
   it('is not the row of a seat after the day', async () => {
     const { passDates } = await readCodes([createPage(['11JAN 23A'], [createBoardingCode()])]);
 
