@@ -6,7 +6,7 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { selectLeadingFields } from '@/lib/features/passes/leadingFields';
 import type { Pass } from '@/lib/features/passes/pass';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
-import { formatPassDate, listPassFields } from '@/lib/i18n/passes';
+import { formatPassDays, listPassFields } from '@/lib/i18n/passes';
 import { passStrings as strings } from '@/lib/i18n/strings';
 import { formatCalendarDate } from '@/lib/i18n/values';
 import { RADIUS } from '@/lib/theme/metrics';
@@ -49,7 +49,7 @@ export function PassCard({ pass, today, children }: PassCardProps): ReactNode {
   const leadingFields = selectLeadingFields(fields, LEADING_FIELD_LIMITS);
   const trailingFields = fields.filter((field) => !leadingFields.includes(field));
   const heading = pass.heading === pass.title ? null : pass.heading;
-  const date = pass.date && formatPassDate(pass.date, today);
+  const date = formatPassDays(pass, today);
   const invalidNotice = getInvalidNotice(pass, today);
 
   return (

@@ -10,6 +10,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { isLinearFormat } from '@/lib/features/codes/moduleMatrix';
 import type { PassGroup } from '@/lib/features/passes/codeEntries';
 import { selectLeadingFields } from '@/lib/features/passes/leadingFields';
+import { findNextPassDay } from '@/lib/features/passes/pass';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 import { formatPassTitle, formatUpcomingDate, listGroupFields } from '@/lib/i18n/passes';
 import { passStrings as strings } from '@/lib/i18n/strings';
@@ -39,7 +40,7 @@ export function UpNextCard({ group, today, width }: UpNextCardProps): ReactNode 
   const [{ id, code, pass }] = group;
   const { currentData: watchStatus } = useGetWatchItemStatusQuery(code.documentId);
   const colors = getCardColors(pass);
-  const date = pass.date ?? today;
+  const date = findNextPassDay(pass, today) ?? today;
   const heading = [formatUpcomingDate(date, today), pass.heading].filter(Boolean).join(' · ');
   const fields = selectLeadingFields(listGroupFields(group), FIELD_LIMITS);
   const description = [

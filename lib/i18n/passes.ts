@@ -16,6 +16,13 @@ export function formatPassDate(date: CalendarDate, today: CalendarDate): string 
   return (isCurrentYear ? dayFormat : dateFormat).format(new Date(date));
 }
 
+/** Returns `date`, or the range from it to `endDate`. The result is null if `date` is. */
+export function formatPassDays({ date, endDate }: Pass, today: CalendarDate): string | null {
+  if (date === null) return null;
+  const firstDay = formatPassDate(date, today);
+  return endDate ? `${firstDay} – ${formatPassDate(endDate, today)}` : firstDay;
+}
+
 export function formatUpcomingDate(date: CalendarDate, today: CalendarDate): string {
   const dayCount = countDays(today, date);
   if (dayCount === 0) return commonStrings.today;

@@ -47,7 +47,8 @@ describe('Detail of a pass', () => {
     expect(await findSelectedTab('Text')).toBeOnTheScreen();
   });
 
-  it('stays on Text when recognition finds the pass', async () => {
+  /** Renders Detail on Text, and returns the function that lets detection find its pass. */
+  async function renderUndetectedPass() {
     const { codes } = createBoardingPage();
     let finishDetection;
     const detection = new Promise((resolve) => (finishDetection = resolve));
@@ -55,11 +56,31 @@ describe('Detail of a pass', () => {
     services.codeDetector.detectCodes = (...args) => detection.then(() => detectCodes(...args));
     await renderDetail([{ codes }], { isRecognized: false });
     await findSelectedTab('Text');
+    return finishDetection;
+  }
+
+  it('opens Codes when recognition finds the pass', async () => {
+    const finishDetection = await renderUndetectedPass();
+
+    finishDetection();
+
+    expect(await findSelectedTab('Codes · 1')).toBeOnTheScreen();
+  });
+
+  it('stays on Text when recognition finds the pass after a touch', async () => {
+    const finishDetection = await renderUndetectedPass();
+    fireEvent(screen.getByRole('tab', { name: 'Text' }), 'touchStart');
 
     finishDetection();
 
     await screen.findByRole('tab', { name: 'Codes · 1' });
     expect(await findSelectedTab('Text')).toBeOnTheScreen();
+  });
+
+  it('shows the first and the last day of a ticket', async () => {
+    await renderDetail([createWalletPage({ date: '2027-01-09', endDate: '2027-01-11' })]);
+
+    expect(await screen.findByText(/^Sat, Jan 9.* – Mon, Jan 11/)).toBeOnTheScreen();
   });
 
   it('opens a page of the strip in the viewer', async () => {

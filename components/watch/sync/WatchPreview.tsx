@@ -13,7 +13,7 @@ import { useModuleMatrix } from '@/hooks/useModuleMatrix';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useToday } from '@/hooks/useToday';
 import { listCodeEntries, type CodeEntry } from '@/lib/features/passes/codeEntries';
-import type { Pass } from '@/lib/features/passes/pass';
+import { findNextPassDay, type Pass } from '@/lib/features/passes/pass';
 import { locateClips, type LocatedClip } from '@/lib/features/watch/clip';
 import { createCodeCaption } from '@/lib/features/watch/codeCaption';
 import { isTooDenseForWatch } from '@/lib/features/watch/codeLayout';
@@ -84,10 +84,10 @@ function CodeCard({ code, pass, item, fallback }: CodeCardProps): ReactNode {
   const caption = createCodeCaption({ format, value: code.value, label }, pass ?? undefined, item);
   const drawableCode = moduleMatrix && { format: code.format, moduleMatrix };
   const isTooDense = drawableCode !== undefined && isTooDenseForWatch(drawableCode);
-  const message =
-    pass?.date && pass.date >= today
-      ? watchStrings.formatNextDate(formatPassDate(pass.date, today))
-      : messages.code;
+  const nextDay = pass && findNextPassDay(pass, today);
+  const message = nextDay
+    ? watchStrings.formatNextDate(formatPassDate(nextDay, today))
+    : messages.code;
   return (
     <PreviewCard message={isTooDense ? messages.denseCode : message} isWarning={isTooDense}>
       <CodePreview code={drawableCode} caption={caption} />

@@ -13,18 +13,18 @@ const MAX_NEIGHBOR_WORD_COUNT = 5;
 const CONTEXT_LENGTH = 120;
 
 const TIME_PATTERN = /\d[:h][0-5]\d|\d ?(?:[ap]m|uhr)\b/;
-const RANGE_PATTERN =
+export const RANGE_PATTERN =
   /^\s*(?:-|to|until|till|through|thru|bis(?: zum)?|al?|hasta(?: el)?|(?:jusqu')?au)[\s:]*$/;
 // A letter's place and date, as in "Paris, le 3 mars 2026".
 const DATELINE_PATTERN = /(?:^| {2})[a-zß][a-zß .-]{2,24}, (?:(?:den|le|a) )?$/;
 const PREPOSITION_PATTERN =
-  /\b(?:on|of|by|from|until|followingText|in|am|ab|vom|zum|bis|el|del?|desde|du|au) $/;
+  /\b(?:on|of|by|from|until|after|in|am|ab|vom|zum|bis|el|del?|desde|du|au) $/;
 
 /** A date with the classification of its surrounding text. */
 export interface DateEntry extends DateMatch {
   row: TextRow;
   role: DateRole | null;
-  /** The words that gave `role`. */
+  /** The words that determined `role`. */
   label: Span | null;
   isInSentence: boolean;
   hasTime: boolean;
@@ -36,7 +36,6 @@ const PLAIN_LABELING: Labeling = { role: 'plain', label: null };
 const OTHER_LABELING: Labeling = { role: 'other', label: null };
 
 function classifySpan(span: Span): Labeling | null {
-  /** The words that determined `role`. */
   const label = classifyDateLabel(getFoldedText(span));
   return label && { role: label.role, label: { ...span, start: span.start + label.start } };
 }

@@ -26,7 +26,7 @@ interface DateFormat {
 
 export interface DateMatch extends TextRange {
   format: DateFormat;
-  /** One for each of the format's orders that gives an existing day. Never empty. */
+  /** One for each of `format.orders` that yields a valid date. Never empty. */
   readings: DateReading[];
 }
 
@@ -50,6 +50,8 @@ function defineFormat(source: string, orders: FieldOrder[], needsLabel = false):
 const WORD_FORMATS = [
   defineFormat(`${START}${DAY}${GAP}${MONTH}${GAP}${YEAR}${END}`, ['dmy']),
   defineFormat(`${MONTH}${GAP}${DAY}(?!\\d)${GAP}${YEAR}${END}`, ['mdy']),
+  // `January 9-11, 2027` is read as its first day.
+  defineFormat(`${MONTH}\\.? ${DAY} ?- ?\\d\\d?(?:st|nd|rd|th)?,? ${YEAR}${END}`, ['mdy']),
   defineFormat(`${START}${YEAR}[ ./-]${MONTH}[ ./-]${NUMBER}(?![\\d:])`, ['ymd']),
   defineFormat(`${START}${DAY}[ ./-]{0,2}${MONTH}\\.?[ /-]?'?${SHORT_YEAR}`, ['dmy']),
   defineFormat(`${MONTH}[ ./-]{0,2}${DAY}(?:,? ?'|, |[/-])${SHORT_YEAR}`, ['mdy']),
@@ -113,7 +115,6 @@ export function findDates(foldedText: string): DateMatch[] {
   let maskedText = foldedText;
   for (const format of formats) {
     const formatDates = [...maskedText.matchAll(format.pattern)].flatMap((match) => {
-      /** One for each of `format.orders` that yields a valid date. Never empty. */
       const readings = format.orders.flatMap((order) => parseReading(match.slice(1), order) ?? []);
       return readings.length > 0 ? { ...getMatchRange(match), format, readings } : [];
     });

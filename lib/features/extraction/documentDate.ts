@@ -4,6 +4,7 @@ import { listHighestScoring } from './candidates';
 import type { DateEntry } from './dateEntries';
 import { BIRTH_PATTERN, type DateRole } from './dateLabels';
 import { resolveDate, type DateContext } from './dateOrder';
+import { getRangeStart, isStandaloneRange } from './dateRanges';
 import { hasCheckoutAmount, isIdentityDocument, isTicket } from './pageKinds';
 import type { ParsedPage } from './parsedPage';
 import { joinFoldedText } from './textRows';
@@ -82,9 +83,14 @@ export function findSaleDate(page: ParsedPage, context: DateContext): CalendarDa
 /** Returns the date of the event or of the first journey on `page`. */
 function findTicketDate(page: ParsedPage, context: DateContext): CalendarDate | null {
   const purchaseDate = findPurchaseDate(page, context);
-  const candidates = listCandidates(page.dates, TICKET_SCORES, (entry) =>
-    resolveDate(entry, context, purchaseDate),
+  // The preposition in a range does not make it part of a sentence.
+  const entries = page.dates.map((entry) =>
+    isStandaloneRange(entry) ? { ...entry, isInSentence: false } : entry,
   );
+  const candidates = listCandidates(entries, TICKET_SCORES, (entry) => {
+    const date = resolveDate(entry, context, purchaseDate);
+    return date && getRangeStart(entry, date);
+  });
   const bestCandidates = listHighestScoring(candidates, ({ score }) => score);
   const [first] = bestCandidates;
   if (first?.entry.role === 'event') return first.date;

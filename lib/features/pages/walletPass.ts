@@ -18,6 +18,8 @@ export const walletPassSchema = z.object({
     .nullable(),
   /** The day of use, in the time zone of the departure or the event. */
   date: z.iso.date().nullable(),
+  /** The last day of use, if that is after `date`. */
+  endDate: z.iso.date().optional(),
   /** The boarding or start time as `HH:MM`, in that time zone. */
   time: z.iso.time({ precision: -1 }).nullable(),
   passenger: z.string().nullable(),

@@ -1,7 +1,7 @@
 import type { DetectedCode } from '@/lib/features/codes/detectedCode';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 
-import type { Pass } from './pass';
+import { findNextPassDay, type Pass } from './pass';
 
 export interface RankedCode {
   code: DetectedCode;
@@ -61,7 +61,7 @@ export function listCodeEntries(
   rankedCodes: readonly RankedCode[],
   today: CalendarDate,
 ): CodeEntry[] {
-  const isPast = ({ date }: Pass): boolean => date !== null && date < today;
+  const isPast = (pass: Pass): boolean => pass.date !== null && !findNextPassDay(pass, today);
   const passGroups = groupPassEntries(listPassEntries(rankedCodes)).sort(
     ([{ pass: first }], [{ pass: second }]) =>
       Number(isPast(first)) - Number(isPast(second)) || compareDates(first.date, second.date),

@@ -14,14 +14,14 @@ import { readBoardingPasses } from './boardingPasses';
 import { compareDates, type RankedCode } from './codeEntries';
 import { listCodePages } from './codePages';
 import { getCodeRank } from './codeRank';
-import type { Pass } from './pass';
+import { listPassDays, type Pass } from './pass';
 import { listTicketPages } from './ticketPages';
 import { readTicketPasses } from './tickets';
 
 export interface DocumentCodes {
   /** Passes by date, then typed codes, other matrix codes, linear codes and links, in page order. */
   rankedCodes: RankedCode[];
-  /** The distinct dates of the passes, ascending. */
+  /** The distinct days of the passes, ascending. */
   passDates: CalendarDate[];
   /** True if the document is mainly a pass, a ticket or a card. */
   isMainlyCodes: boolean;
@@ -86,7 +86,7 @@ async function readPasses(
 }
 
 export function listPassDates(rankedCodes: readonly RankedCode[]): CalendarDate[] {
-  const dates = rankedCodes.flatMap(({ passes }) => passes.flatMap(({ date }) => date ?? []));
+  const dates = rankedCodes.flatMap(({ passes }) => passes.flatMap(listPassDays));
   return [...new Set(dates)].sort();
 }
 
@@ -99,7 +99,9 @@ function applyManualDate(
   return rankedCodes.map(({ code, passes }) => ({
     code,
     passes: passes.map((pass) =>
-      pass.date === firstDate && !pass.isVoided ? { ...pass, date: manualDate } : pass,
+      pass.date === firstDate && !pass.isVoided
+        ? { ...pass, date: manualDate, endDate: undefined }
+        : pass,
     ),
   }));
 }

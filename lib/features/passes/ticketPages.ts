@@ -1,6 +1,7 @@
 import type { DocumentDetails } from '@/lib/features/details/details';
 import type { DateEntry } from '@/lib/features/extraction/dateEntries';
 import { resolveDate } from '@/lib/features/extraction/dateOrder';
+import { findRangeEnd, getRangeStart } from '@/lib/features/extraction/dateRanges';
 import { extractValues, isReceipt } from '@/lib/features/extraction/extractValues';
 import { isTicket } from '@/lib/features/extraction/pageKinds';
 import { parsePage, type ParsedPage } from '@/lib/features/extraction/parsedPage';
@@ -16,6 +17,8 @@ import { TIME_FORMAT } from './valueFormats';
 export interface TicketPage extends CodePage {
   /** Null for a card, and for a ticket whose day is unknown. */
   eventDate: CalendarDate | null;
+  /** The last day of a range that starts on `eventDate`. */
+  endDate: CalendarDate | undefined;
   /** The time that the page prints after `eventDate`, as `HH:MM`. */
   eventTime: string | null;
 }
@@ -60,7 +63,10 @@ function findCardDate(
   const context = { documentOrder: null, regionOrder: null, referenceDate };
   const printedDates = dates
     .filter(({ role, hasTime }) => role === 'event' || (hasTime && (role ?? 'plain') === 'plain'))
-    .map((entry) => resolveDate(entry, context));
+    .map((entry) => {
+      const entryDate = resolveDate(entry, context);
+      return entryDate && getRangeStart(entry, entryDate);
+    });
   const cardDate = isDateManual ? date : getOnlyValue(printedDates);
   return cardDate !== null && cardDate > referenceDate ? cardDate : null;
 }
@@ -97,6 +103,7 @@ export function listTicketPages(
     const createTicketPage = (eventDate: CalendarDate | null): TicketPage => ({
       ...page,
       eventDate,
+      endDate: eventDate === null ? undefined : findRangeEnd(parsedPage.dates, eventDate),
       eventTime: findEventTime(parsedPage, eventDate),
     });
     if (isTicket(parsedPage)) {

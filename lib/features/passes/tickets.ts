@@ -42,6 +42,7 @@ function createTicketPass(page: TicketPage, title: string, date: CalendarDate): 
     style: 'eventTicket',
     title,
     date,
+    endDate: page.endDate,
     time: timeFields[0]?.value ?? null,
     gate: readValue('gate', GATE_FORMAT) ?? readValue('entrance', GATE_FORMAT),
     seat: readValue('seat', POSITION_FORMAT),

@@ -10,6 +10,7 @@ import {
   type PassGroup,
 } from './codeEntries';
 import { readDocumentCodes } from './documentCodes';
+import { findNextPassDay } from './pass';
 
 const UP_NEXT_DAY_COUNT = 7;
 // Bounds the cost of the Library's first screen. The earliest documents are selected.
@@ -43,13 +44,16 @@ export async function listPassGroups(
   for (const documentId of documentIds) {
     entries.push(...listPassEntries((await readDocumentCodes(reader, documentId)).rankedCodes));
   }
-  const isInRange = ({ pass: { date } }: PassEntry): boolean =>
-    date !== null && date >= startDate && date <= endDate;
+  const isInRange = ({ pass }: PassEntry): boolean => {
+    const date = findNextPassDay(pass, startDate);
+    return date !== null && date <= endDate;
+  };
   return groupPassEntries(entries.filter(isInRange))
     .map(removeDuplicateCodes)
     .sort(
       ([{ pass: first }], [{ pass: second }]) =>
-        compareDates(first.date, second.date) || compareDates(first.time, second.time),
+        compareDates(findNextPassDay(first, startDate), findNextPassDay(second, startDate)) ||
+        compareDates(first.time, second.time),
     );
 }
 

@@ -1,5 +1,7 @@
+import { MAX_EVENT_DAY_COUNT } from '@/lib/features/extraction/dateRanges';
 import type { WalletPass } from '@/lib/features/pages/walletPass';
 import { normalizeLine } from '@/lib/foundation/text/typedText';
+import { addDays, countDays, type CalendarDate } from '@/lib/foundation/values/calendarDate';
 import { passStrings, walletStrings } from '@/lib/i18n/strings';
 
 import {
@@ -18,6 +20,22 @@ import type { PassJson } from './passJson';
 
 // Issuers write a dash or "TBA" until a gate or a seat is assigned.
 const PLACEHOLDER_PATTERN = /^([\s\p{P}]*|tba|tbd|tbc|n\/a)$/iu;
+// An event that ends before this time belongs to the previous day.
+const NIGHT_END_TIME = '07:00';
+
+/** Returns the last day of the event that starts on `date`, or undefined unless it has several. */
+function findEndDate(
+  { json, parseTime }: CardSource,
+  date: CalendarDate,
+): CalendarDate | undefined {
+  const interval = json.relevantDates.at(-1);
+  const end =
+    parseTime(json.semantics.eventEndDate) ??
+    parseTime(interval?.endDate ?? interval?.date ?? interval?.relevantDate);
+  if (!end) return undefined;
+  const endDate = end.time !== null && end.time < NIGHT_END_TIME ? addDays(end.date, -1) : end.date;
+  return endDate > date && countDays(date, endDate) < MAX_EVENT_DAY_COUNT ? endDate : undefined;
+}
 
 function describeEvent(source: CardSource): Card {
   const { json, text, fields, relevantTime, parseTime, currentTime } = source;
@@ -42,6 +60,7 @@ function describeEvent(source: CardSource): Card {
     heading: text.logoText || text.organization || null,
     title: nameField?.value ?? semantics.eventName ?? text.description,
     date,
+    endDate: date === null ? undefined : findEndDate(source, date),
     ...describeTime(timeField ?? (start?.time ? start : fallbackTime), timeLabel, startLabel),
     gate: gateField?.value ?? null,
     seat: seatField?.value ?? null,

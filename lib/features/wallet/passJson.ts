@@ -58,6 +58,7 @@ const semanticsSchema = z.object({
   seats: createOptionalSchema(z.array(z.object({ seatRow: textSchema, seatNumber: textSchema }))),
   eventName: textSchema,
   eventStartDate: textSchema,
+  eventEndDate: textSchema,
   eventStartDateInfo: createOptionalSchema(z.object({ date: textSchema, timeZone: textSchema })),
 });
 
@@ -107,7 +108,12 @@ const passSchema = z.object({
   barcode: barcodesSchema,
   relevantDate: textSchema,
   relevantDates: createListSchema(
-    z.object({ date: textSchema, relevantDate: textSchema, startDate: textSchema }),
+    z.object({
+      date: textSchema,
+      relevantDate: textSchema,
+      startDate: textSchema,
+      endDate: textSchema,
+    }),
   ),
   expirationDate: textSchema,
   voided: flagSchema,

@@ -51,7 +51,7 @@ const codeSchema = z.object({
   value: z.string(),
   label: z.string(),
   moduleMatrix: moduleMatrixSchema,
-  /** A boarding pass code has one for each leg. */
+  /** A boarding pass code has one for each leg, and a ticket one for each day. */
   passes: z.array(passSchema).optional(),
 });
 

@@ -1,22 +1,26 @@
 import { getModuleMatrix } from '@/lib/features/codes/storedMatrices';
 import type { RankedCode } from '@/lib/features/passes/codeEntries';
-import type { Pass } from '@/lib/features/passes/pass';
+import { listPassDays, type Pass } from '@/lib/features/passes/pass';
 import { formatWatchCodeLabel } from '@/lib/i18n/watchCodes';
 
 import type { WatchCode, WatchPass } from './messages';
 import { getWatchCodeFormat } from './watchCodeFormat';
 
-/** Leaves out the fields of `pass` that the watch does not show. */
-function createWatchPass(pass: Pass): WatchPass {
-  const { heading, title, route, date, time, passenger, gate, seat } = pass;
-  return { heading, title, route, date, time, passenger, gate, seat };
+/**
+ * Returns the fields of `pass` that the watch shows, once for each of its days. The watch selects
+ * the next one, as it does among the legs of a flight.
+ */
+function listWatchPasses(pass: Pass): WatchPass[] {
+  const { heading, title, route, time, passenger, gate, seat } = pass;
+  const dates = pass.date === null ? [null] : listPassDays(pass);
+  return dates.map((date) => ({ heading, title, route, date, time, passenger, gate, seat }));
 }
 
 /** Returns a key of the fields of `code` and `passes` that the watch shows. */
 export function getCodeKey({ code, passes }: RankedCode): string {
   const { format, value, payloadBase64, symbologyIdentifier, eciMarkers } = code;
   const symbolFields = [format, value, payloadBase64, symbologyIdentifier, eciMarkers];
-  return JSON.stringify([symbolFields, passes.map(createWatchPass)]);
+  return JSON.stringify([symbolFields, passes.flatMap(listWatchPasses)]);
 }
 
 /**
@@ -40,7 +44,7 @@ export async function encodeWatchCodes(
       value: code.value,
       label: formatWatchCodeLabel({ code, passes }, documentTitle),
       moduleMatrix,
-      ...(passes.length > 0 && { passes: passes.map(createWatchPass) }),
+      ...(passes.length > 0 && { passes: passes.flatMap(listWatchPasses) }),
     });
   }
   return watchCodes;

@@ -46,6 +46,7 @@ it.each([
   ['a birth date', 'Fecha de nacimiento: 21/03/1986'],
   ['a period of work', '1 Sep 2010 - 30 Jun 2014 University of Leeds'],
   ['a date in a Polish sentence', 'Spotkanie odbyło się 21.03.2026 w małej sali ratusza'],
+  ['a date after a preposition', 'Void after 21/03/2026'],
   ['a billing period', 'Billing period 01/03/2026 - 31/03/2026'],
   ['a date years after the document was saved', 'Date: 21/03/2029'],
 ])('does not extract %s as the date', (_name, text) => {

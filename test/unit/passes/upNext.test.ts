@@ -46,6 +46,22 @@ it.each([
   expect(await listDates(today)).toEqual(dates);
 });
 
+it.each([
+  ['2027-01-11', ['2027-01-09']],
+  ['2027-01-12', []],
+])('lists a ticket for 9 to 11 January until its last day: %s', async (today, dates) => {
+  await addDocument(createWalletPage({ date: '2027-01-09', endDate: '2027-01-11' }));
+
+  expect(await listDates(today)).toEqual(dates);
+});
+
+it('orders a ticket that has started by its time today', async () => {
+  await addDocument(createWalletPage({ date: '2027-01-09', endDate: '2027-01-11', time: '18:00' }));
+  await addDocument(createBoardingPage());
+
+  expect(await listDates('2027-01-11')).toEqual(['2027-01-11', '2027-01-09']);
+});
+
 it('lists the soonest first, by day and then by time', async () => {
   await addDocument(createTicketPage('16 Jan 2027', 'A'));
   await addDocument(createTicketPage('11 Jan 2027', 'B'));
