@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { getWatchItem } from '@/lib/features/watch/watchItemRows';
+import { createPdfFile } from '@/test/support/drafts';
 import { layOutText } from '@/test/support/pageLines';
 import { pressControl } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
@@ -169,5 +170,34 @@ describe('from Sync to Watch', () => {
 
     await screen.findByText('Sending to your watch');
     expect((await getItem()).clips).toEqual([]);
+  });
+});
+
+describe('an incoming share', () => {
+  const WAITING_MESSAGE = 'File received. It opens when you finish here.';
+
+  function shareFile(services) {
+    return act(async () => services.shareReceiver.emit([createPdfFile(services)]));
+  }
+
+  it('is deferred while an area is selected', async () => {
+    const services = await openClipScreen();
+    await pressControl('Next paragraph');
+
+    await shareFile(services);
+
+    expect(await screen.findByText(WAITING_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it('opens after a changed selection has been sent', async () => {
+    const services = await openScreen(() => 'sync');
+    await pressControl('Pin to the top', 'switch');
+    await shareFile(services);
+    await screen.findByText(WAITING_MESSAGE);
+
+    await pressControl('Send');
+
+    expect(await screen.findByTestId('page-tile')).toBeOnTheScreen();
+    expect(await services.getItem()).toMatchObject({ isPinned: true });
   });
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import type { IconName } from '@/components/Icon';
+import { useDeferShares } from '@/components/import/useDeferShares';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -57,6 +58,7 @@ export function ClipEditor({
   const isZoomed = viewport.scale > 1;
   const isMoving = isZoomed && isMoveToolOn;
   const nextScale = getZoomScales(page).find((scale) => scale > viewport.scale) ?? 1;
+  useDeferShares(area !== null);
   useAnnouncement(error ?? (area && (text || strings.formatArea(area))));
 
   function showArea(shownArea: Rectangle | null | undefined, scale: number): void {

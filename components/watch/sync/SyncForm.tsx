@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { CardSegment } from '@/components/CardSegment';
+import { useDeferShares } from '@/components/import/useDeferShares';
 import { QualityControl } from '@/components/QualityControl';
 import { ToggleRow } from '@/components/Row';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
@@ -47,6 +48,7 @@ export function SyncForm({ options }: { options: SyncOptions }): ReactNode {
   const clipPageId = selection.clips[0]?.pageId ?? selection.pageIds[0];
   const clipPage = pages.find(({ id }) => id === clipPageId) ?? pages[0];
   const closeClipEditor = (): void => setIsClipEditorOpen(false);
+  useDeferShares(Object.keys(changes).length > 0);
   usePreventRemove(isClipEditorOpen, closeClipEditor);
 
   function changeSelection(newChanges: SelectionChanges): void {
