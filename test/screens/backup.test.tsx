@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
 import { formatDateTime } from '@/lib/i18n/format';
 import { encodeFakeImage } from '@/test/fakes/fakeFiles';
-import { editEntry, exportBytes } from '@/test/support/backups';
+import { editEntry, exportBackupBytes } from '@/test/support/backups';
 import { pressControl } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
 import { seedDocument } from '@/test/support/seedDocument';
@@ -74,7 +74,7 @@ it('reports the documents that a restore added', async () => {
   const sourceServices = await createTestDependencies();
   await seedDocument(sourceServices);
 
-  await startRestore(await exportBytes(sourceServices));
+  await startRestore(await exportBackupBytes(sourceServices));
 
   expect(await screen.findByText('1 document added.')).toBeOnTheScreen();
 });
@@ -115,7 +115,9 @@ it('names the document that a restore skipped', async () => {
   await seedDocument(sourceServices);
   await seedDocument(sourceServices, { title: 'Ticket' });
 
-  await startRestore(editEntry(await exportBytes(sourceServices), 'document.json', () => '{'));
+  await startRestore(
+    editEntry(await exportBackupBytes(sourceServices), 'document.json', () => '{'),
+  );
 
   await screen.findByText('Backup partly restored');
   expect(screen.getByText('Ticket')).toBeOnTheScreen();
@@ -124,7 +126,7 @@ it('names the document that a restore skipped', async () => {
 it('does not claim a restore when every document is already in the library', async () => {
   await seedDocument(services);
 
-  await startRestore(await exportBytes(services));
+  await startRestore(await exportBackupBytes(services));
 
   await screen.findByText('1 document was already in your library.');
   expect(screen.queryByText('Backup restored')).toBeNull();
@@ -133,7 +135,7 @@ it('does not claim a restore when every document is already in the library', asy
 describe('a document that differs', () => {
   beforeEach(async () => {
     const { document } = await seedDocument(services);
-    const bytes = await exportBytes(services);
+    const bytes = await exportBackupBytes(services);
     await updateDocuments(services, [document.id], { notes: 'Mine' });
     await startRestore(bytes);
     await screen.findByText('1 document differs');

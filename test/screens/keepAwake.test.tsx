@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { exportBytes } from '@/test/support/backups';
+import { exportBackupBytes } from '@/test/support/backups';
 import { createPdfFile, pausePdfRendering } from '@/test/support/drafts';
 import { pressControl } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
@@ -54,7 +54,7 @@ it('keeps the display on during a backup', async () => {
 });
 
 it('keeps the display on during a restore', async () => {
-  const file = services.createIncomingFile('backup.zip', await exportBytes(services));
+  const file = services.createIncomingFile('backup.zip', await exportBackupBytes(services));
   const deferredCopy = { byteCount: 0, write: () => new Promise(() => {}) };
   services.filePicker.pickArchive.mockResolvedValue([{ ...file, deferredCopy }]);
   renderApp(services, '/backup');

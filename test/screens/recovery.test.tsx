@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { storeLockEnabled } from '@/lib/features/lock/lockSetting';
-import { DAMAGES, zeroRootPage } from '@/test/support/databaseDamage';
+import { DAMAGE_FUNCTIONS, zeroRootPage } from '@/test/support/databaseDamage';
 import { pressControl } from '@/test/support/pressControl';
 import { renderApp } from '@/test/support/renderApp';
 import { seedDocument } from '@/test/support/seedDocument';
@@ -20,7 +20,7 @@ async function confirmDeleteAllData() {
 }
 
 describe.each([
-  ['stops the launch', DAMAGES['without its header']],
+  ['stops the launch', DAMAGE_FUNCTIONS['without its header']],
   ['the running app finds', (damagedServices) => zeroRootPage(damagedServices, 'documents')],
 ])('damage that %s', (_description, damageDatabase) => {
   beforeEach(async () => {
@@ -72,7 +72,7 @@ it('recovers nothing without authentication if the lock’s flag cannot be read'
 });
 
 it('reports a recovery that fails because storage is full', async () => {
-  await DAMAGES['without its header'](services);
+  await DAMAGE_FUNCTIONS['without its header'](services);
   jest.spyOn(services.databaseFiles, 'createReplacement').mockRejectedValue(new Error('ENOSPC'));
   renderApp(services);
 

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { trashDocuments } from '@/lib/features/trash/trashActions';
 import { RETRY_DELAY_MS } from '@/lib/foundation/async/backgroundLoop';
 import { getLocalTime } from '@/lib/foundation/values/calendarDate';
-import { exportBytes } from '@/test/support/backups';
+import { exportBackupBytes } from '@/test/support/backups';
 import { seedDetails } from '@/test/support/details';
 import { pressControl } from '@/test/support/pressControl';
 import { renderApp, renderLockedApp } from '@/test/support/renderApp';
@@ -141,7 +141,7 @@ describe('without the permission', () => {
   it('offers to allow the reminders of a restored backup', async () => {
     const sourceServices = await createTestDependencies();
     await seedPassport(sourceServices, { reminderDayCount: 30 });
-    const file = services.createIncomingFile('backup.zip', await exportBytes(sourceServices));
+    const file = services.createIncomingFile('backup.zip', await exportBackupBytes(sourceServices));
     services.filePicker.pickArchive.mockResolvedValue([file]);
     setPromptResult('granted');
     renderApp(services, '/backup');

@@ -12,12 +12,12 @@ export function createBackupOptions(overrides = {}) {
   };
 }
 
-export async function exportBytes(dependencies): Promise<Uint8Array> {
+export async function exportBackupBytes(dependencies): Promise<Uint8Array> {
   const { path } = await exportBackup(dependencies, createBackupOptions());
   return dependencies.fileStore.readBytes(path);
 }
 
-export function restoreBytes(dependencies, bytes: Uint8Array, options = {}) {
+export function restoreBackupBytes(dependencies, bytes: Uint8Array, options = {}) {
   const file = dependencies.createIncomingFile('backup.zip', bytes);
   return restoreBackup(dependencies, file, createBackupOptions(options));
 }

@@ -20,7 +20,7 @@ export function zeroPageWithText(services, text: string) {
   zeroPage(services, Math.floor(offset / PAGE_BYTE_COUNT) + 1);
 }
 
-export const DAMAGES = {
+export const DAMAGE_FUNCTIONS = {
   'cut in half'({ sqlDriver }) {
     const bytes = sqlDriver.exportBytes();
     sqlDriver.replaceBytes(bytes.slice(0, bytes.length / 2));

@@ -21,7 +21,7 @@ export function createPositionedPage(cells) {
 }
 
 /** Extracts the values of `pages`, saved on `REFERENCE_DATE`. A string stands for a text page. */
-export function extractFrom(pages, options = {}) {
+export function extractPageValues(pages, options = {}) {
   return extractValues(
     [pages].flat().map((page) => (typeof page === 'string' ? createTextPage(page) : page)),
     { regionCode: 'GB', referenceDate: REFERENCE_DATE, ...options },

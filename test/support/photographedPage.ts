@@ -91,6 +91,6 @@ export async function renderPhotographedPage(getInk, transform) {
 }
 
 /** Returns a `getInk` that fills the rectangle with `color`. */
-export function fillRectangle({ x, y, width, height }, color) {
+export function createRectangleInk({ x, y, width, height }, color) {
   return (inkX, inkY) => inkX >= x && inkX < x + width && inkY >= y && inkY < y + height && color;
 }

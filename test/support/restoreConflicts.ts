@@ -1,7 +1,7 @@
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
 import { createEditDraft } from '@/lib/features/drafts/draft';
 import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
-import { exportBytes } from '@/test/support/backups';
+import { exportBackupBytes } from '@/test/support/backups';
 import { storeEdits } from '@/test/support/drafts';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
@@ -15,7 +15,7 @@ export const PAGES = [
 export async function createBackedUpLibrary() {
   const phone = await createTestDependencies();
   const { document, pages } = await seedDocument(phone, { pages: PAGES });
-  return { phone, id: document.id, pages, bytes: await exportBytes(phone) };
+  return { phone, id: document.id, pages, bytes: await exportBackupBytes(phone) };
 }
 
 /** Like `createBackedUpLibrary`, with notes that were added after the backup. */

@@ -4,7 +4,7 @@ import { seedDocument } from './seedDocument';
 const MANUAL_FLAGS = { isDateManual: true, isAmountManual: true, isExpiryManual: true };
 
 /** Stores `values` as the manual date, amount and expiry of `documentId`. */
-export function setDetails(dependencies, documentId, values) {
+export function seedManualDetails(dependencies, documentId, values) {
   return seedDetails(dependencies, documentId, { ...MANUAL_FLAGS, ...values });
 }
 
@@ -14,7 +14,7 @@ export async function seedDocumentWithDetails(
   { date = null, amount = null, expiry = null, ...fields },
 ) {
   const { document } = await seedDocument(dependencies, fields);
-  await setDetails(dependencies, document.id, { date, amount, expiry });
+  await seedManualDetails(dependencies, document.id, { date, amount, expiry });
   return document.id;
 }
 

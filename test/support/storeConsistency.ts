@@ -18,7 +18,7 @@ export function listStoredFiles({ baseDirectory }) {
 }
 
 /** Expects that each file belongs to a document or a draft, and that each source file exists. */
-export async function expectNoStrayOrMissingFile(dependencies) {
+export async function expectNoOrphanedOrMissingFile(dependencies) {
   const { database } = dependencies;
   const documents = await database.query('SELECT id, original_path AS originalPath FROM documents');
   const drafts = await listDrafts(database);

@@ -17,7 +17,7 @@ export async function startWatchSync(dependencies) {
 }
 
 /** Returns a selection of all `pages` and `codes` and the text, overridden by `changes`. */
-export function selectAll({ pages, codes }, changes = {}) {
+export function createFullSelection({ pages, codes }, changes = {}) {
   return {
     pageIds: pages.map((page) => page.id),
     codeIds: codes.map((code) => code.id),
@@ -78,7 +78,7 @@ export async function setUpWatchSync(options = {}) {
     watchSync,
     getItem: () => getWatchItem(dependencies.database, documentId),
     async sendDocument(changes = {}) {
-      await watchSync.sendItem(documentId, selectAll(seeded, changes));
+      await watchSync.sendItem(documentId, createFullSelection(seeded, changes));
       await watchSync.waitUntilIdle();
     },
   };

@@ -1,5 +1,5 @@
 import { getDetails } from '@/lib/features/details/detailRows';
-import { exportBytes, restoreBytes } from '@/test/support/backups';
+import { exportBackupBytes, restoreBackupBytes } from '@/test/support/backups';
 import { seedDetails } from '@/test/support/details';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
@@ -10,12 +10,12 @@ async function createBackup(details) {
   const phone = await createTestDependencies();
   const { document } = await seedDocument(phone);
   await seedDetails(phone, document.id, details);
-  return { phone, id: document.id, bytes: await exportBytes(phone) };
+  return { phone, id: document.id, bytes: await exportBackupBytes(phone) };
 }
 
 async function listConflictCalls({ phone, bytes }) {
   const resolveConflicts = jest.fn().mockResolvedValue('keepMine');
-  await restoreBytes(phone, bytes, { resolveConflicts });
+  await restoreBackupBytes(phone, bytes, { resolveConflicts });
   return resolveConflicts.mock.calls;
 }
 
@@ -32,7 +32,7 @@ it('restores extracted, manual and cleared values, and the reminder', async () =
   const { id, bytes } = await createBackup(details);
   const newPhone = await createTestDependencies();
 
-  await restoreBytes(newPhone, bytes);
+  await restoreBackupBytes(newPhone, bytes);
 
   expect(await getDetails(newPhone.database, id)).toEqual(details);
 });

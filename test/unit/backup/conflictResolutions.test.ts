@@ -2,7 +2,7 @@ import { updateDocuments } from '@/lib/features/documents/updateDocuments';
 import { createEditDraft } from '@/lib/features/drafts/draft';
 import { listDrafts } from '@/lib/features/drafts/draftRows';
 import { deleteRecordedFiles } from '@/lib/features/storage/fileDeletions';
-import { editEntry, exportBytes, restoreBytes } from '@/test/support/backups';
+import { editEntry, exportBackupBytes, restoreBackupBytes } from '@/test/support/backups';
 import { storeEdits } from '@/test/support/drafts';
 import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
 import {
@@ -16,7 +16,7 @@ import {
 import { seedDocument } from '@/test/support/seedDocument';
 import {
   expectCurrentSearchIndex,
-  expectNoStrayOrMissingFile,
+  expectNoOrphanedOrMissingFile,
 } from '@/test/support/storeConsistency';
 import { createTestDependencies } from '@/test/support/testDependencies';
 import { setUpWatchSync } from '@/test/support/watchSync';
@@ -25,26 +25,30 @@ describe('Keep both', () => {
   it('keeps the library’s edits although the backup’s copy was updated later', async () => {
     const { phone: phoneA, id, pages, bytes } = await createBackedUpLibrary();
     const phoneB = await createTestDependencies();
-    await restoreBytes(phoneB, bytes);
+    await restoreBackupBytes(phoneB, bytes);
     await updateDocuments(phoneB, [id], { notes: 'Mine' });
     await editPages(phoneB, id, { type: 'delete', pageIds: [pages[1].id] });
     phoneA.clock.advance(60_000);
     await updateDocuments(phoneA, [id], { isFavorite: true });
 
-    await restoreBytes(phoneB, await exportBytes(phoneA), createConflictOptions('keepBoth'));
+    await restoreBackupBytes(
+      phoneB,
+      await exportBackupBytes(phoneA),
+      createConflictOptions('keepBoth'),
+    );
 
     expect(await listDocuments(phoneB)).toMatchObject([
       { id, title: 'Lease', notes: 'Mine', pageCount: 1, isInTrash: 0 },
       { title: 'Lease (from backup)', notes: '', pageCount: 2, isInTrash: 0 },
     ]);
-    await expectNoStrayOrMissingFile(phoneB);
+    await expectNoOrphanedOrMissingFile(phoneB);
     await expectCurrentSearchIndex(phoneB);
   });
 
   it('gives each copy its own codes', async () => {
     const { phone, bytes } = await createEditedLibrary();
 
-    await restoreBytes(phone, bytes, createConflictOptions('keepBoth'));
+    await restoreBackupBytes(phone, bytes, createConflictOptions('keepBoth'));
 
     expect((await readLibrarySnapshot(phone)).documents).toMatchObject([
       { codes: [{ value: 'REF-7' }] },
@@ -54,7 +58,7 @@ describe('Keep both', () => {
 
   it('keeps the shared files when one copy is deleted permanently', async () => {
     const { phone, id, bytes } = await createEditedLibrary();
-    await restoreBytes(phone, bytes, createConflictOptions('keepBoth'));
+    await restoreBackupBytes(phone, bytes, createConflictOptions('keepBoth'));
 
     await phone.sqlDriver.run('DELETE FROM documents WHERE id = ?', [id]);
     await deleteRecordedFiles(phone);
@@ -66,10 +70,10 @@ describe('Keep both', () => {
     const phone = await createTestDependencies();
     const title = 'A'.repeat(80);
     const { document } = await seedDocument(phone, { title });
-    const bytes = await exportBytes(phone);
+    const bytes = await exportBackupBytes(phone);
     await updateDocuments(phone, [document.id], { notes: 'Mine' });
 
-    await restoreBytes(phone, bytes, createConflictOptions('keepBoth'));
+    await restoreBackupBytes(phone, bytes, createConflictOptions('keepBoth'));
 
     expect(await listDocuments(phone)).toMatchObject([{ title }, { title }]);
   });
@@ -77,10 +81,10 @@ describe('Keep both', () => {
   it('adds only the missing copy when a backup of both is restored on the first phone', async () => {
     const { phone: phoneB, bytes } = await createEditedLibrary();
     const phoneA = await createTestDependencies();
-    await restoreBytes(phoneA, bytes);
-    await restoreBytes(phoneB, bytes, createConflictOptions('keepBoth'));
+    await restoreBackupBytes(phoneA, bytes);
+    await restoreBackupBytes(phoneB, bytes, createConflictOptions('keepBoth'));
 
-    await restoreBytes(phoneA, await exportBytes(phoneB));
+    await restoreBackupBytes(phoneA, await exportBackupBytes(phoneB));
 
     expect(await listDocuments(phoneA)).toMatchObject([{ notes: '' }, { notes: 'Mine' }]);
   });
@@ -92,7 +96,11 @@ describe('Keep mine', () => {
     await editPages(phone, id, { type: 'delete', pageIds: [pages[1].id] });
     const expectedSnapshot = await readLibrarySnapshot(phone);
 
-    const { documentCounts } = await restoreBytes(phone, bytes, createConflictOptions('keepMine'));
+    const { documentCounts } = await restoreBackupBytes(
+      phone,
+      bytes,
+      createConflictOptions('keepMine'),
+    );
 
     expect(documentCounts).toMatchObject({ keepMine: 1, added: 0 });
     expect(await readLibrarySnapshot(phone)).toEqual(expectedSnapshot);
@@ -103,7 +111,7 @@ describe('Use the backup’s', () => {
   it('moves the library’s copy to Recently Deleted', async () => {
     const { phone, id, bytes } = await createEditedLibrary();
 
-    await restoreBytes(phone, bytes, createConflictOptions('useBackup'));
+    await restoreBackupBytes(phone, bytes, createConflictOptions('useBackup'));
 
     expect(await listDocuments(phone)).toMatchObject([
       { id, notes: 'Mine', isInTrash: 1 },
@@ -118,7 +126,7 @@ describe('Use the backup’s', () => {
     ]);
     const expectedDrafts = await listDrafts(phone.database);
 
-    await restoreBytes(phone, bytes, createConflictOptions('useBackup'));
+    await restoreBackupBytes(phone, bytes, createConflictOptions('useBackup'));
     await phone.sqlDriver.execute('UPDATE documents SET deleted_at = NULL');
 
     expect(await listDrafts(phone.database)).toEqual(expectedDrafts);
@@ -126,12 +134,12 @@ describe('Use the backup’s', () => {
 
   it('removes the library’s copy from the watch, after reporting it as isOnWatch', async () => {
     const { dependencies, documentId, sendDocument, getItem } = await setUpWatchSync();
-    const bytes = await exportBytes(dependencies);
+    const bytes = await exportBackupBytes(dependencies);
     await updateDocuments(dependencies, [documentId], { notes: 'Mine' });
     await sendDocument();
     const options = createConflictOptions('useBackup');
 
-    await restoreBytes(dependencies, bytes, options);
+    await restoreBackupBytes(dependencies, bytes, options);
 
     expect(options.resolveConflicts.mock.lastCall).toMatchObject([[{ isOnWatch: true }]]);
     expect(await getItem()).toBeNull();
@@ -142,7 +150,7 @@ describe('Use the backup’s', () => {
     await editPages(phone, id, { type: 'delete', pageIds: [pages[1].id] });
     const damagedBytes = editEntry(bytes, 'page-002.jpg', () => null);
 
-    const { documentCounts } = await restoreBytes(
+    const { documentCounts } = await restoreBackupBytes(
       phone,
       damagedBytes,
       createConflictOptions('useBackup'),
@@ -155,11 +163,15 @@ describe('Use the backup’s', () => {
   it('compares a later backup with the copy that it added', async () => {
     const { phone: phoneB, id, bytes } = await createEditedLibrary();
     const phoneA = await createTestDependencies();
-    await restoreBytes(phoneA, bytes);
-    await restoreBytes(phoneB, bytes, createConflictOptions('useBackup'));
+    await restoreBackupBytes(phoneA, bytes);
+    await restoreBackupBytes(phoneB, bytes, createConflictOptions('useBackup'));
     await updateDocuments(phoneA, [id], { notes: 'Later' });
 
-    await restoreBytes(phoneB, await exportBytes(phoneA), createConflictOptions('useBackup'));
+    await restoreBackupBytes(
+      phoneB,
+      await exportBackupBytes(phoneA),
+      createConflictOptions('useBackup'),
+    );
 
     expect(await listDocuments(phoneB)).toMatchObject([
       { notes: 'Mine', isInTrash: 1 },

@@ -4,7 +4,12 @@ import { createCategory } from '@/lib/features/categories/editCategories';
 import { ensureVariant } from '@/lib/features/pages/pageFiles';
 import { getPage } from '@/lib/features/pages/pageRows';
 import { encodeFakePdf } from '@/test/fakes/fakeFiles';
-import { corruptText, editEntry, exportBytes, restoreBytes } from '@/test/support/backups';
+import {
+  corruptText,
+  editEntry,
+  exportBackupBytes,
+  restoreBackupBytes,
+} from '@/test/support/backups';
 import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
 import { searchTitles } from '@/test/support/searchTitles';
 import { seedDocument } from '@/test/support/seedDocument';
@@ -23,7 +28,7 @@ async function createLibrary() {
     originalPath: ORIGINAL_PATH,
     pages: [{ text: 'Rent' }, { text: 'Terms' }],
   });
-  return { phone, pages, bytes: Buffer.from(await exportBytes(phone)) };
+  return { phone, pages, bytes: Buffer.from(await exportBackupBytes(phone)) };
 }
 
 /** Overwrites a 32-bit field in the directory header of the last entry that ends with `suffix`. */
@@ -103,7 +108,7 @@ describe('a damaged entry', () => {
     const { bytes } = await createLibrary();
     const newPhone = await createTestDependencies();
 
-    const { omissions } = await restoreBytes(newPhone, damageArchive(bytes));
+    const { omissions } = await restoreBackupBytes(newPhone, damageArchive(bytes));
 
     expect(omissions).toEqual([expectedOmission]);
     expect(await searchTitles(newPhone, 'rent')).toContain('First');
@@ -113,7 +118,7 @@ describe('a damaged entry', () => {
     const { bytes, pages } = await createLibrary();
     const newPhone = await createTestDependencies();
 
-    await restoreBytes(newPhone, corruptText(bytes, '"ocrText":"Terms"'));
+    await restoreBackupBytes(newPhone, corruptText(bytes, '"ocrText":"Terms"'));
 
     expect(await getPage(newPhone.database, pages[1].id)).toMatchObject({
       ocrStatus: 'pending',
@@ -124,9 +129,9 @@ describe('a damaged entry', () => {
   it('restores a skipped image from an intact backup later', async () => {
     const { phone, bytes } = await createLibrary();
     const newPhone = await createTestDependencies();
-    await restoreBytes(newPhone, corruptText(bytes, '"text":"Terms"'));
+    await restoreBackupBytes(newPhone, corruptText(bytes, '"text":"Terms"'));
 
-    await restoreBytes(newPhone, bytes);
+    await restoreBackupBytes(newPhone, bytes);
 
     expect(await readLibrarySnapshot(newPhone)).toEqual(await readLibrarySnapshot(phone));
   });
@@ -153,7 +158,7 @@ describe('a damaged file in the library', () => {
     await damageFile(phone, pages[0].sourcePath);
     await damageFile(phone, ORIGINAL_PATH);
 
-    const { repairedFileCount } = await restoreBytes(phone, bytes);
+    const { repairedFileCount } = await restoreBackupBytes(phone, bytes);
 
     expect(repairedFileCount).toBe(2);
     expect(await readLibrarySnapshot(phone)).toEqual(expectedSnapshot);
@@ -164,7 +169,7 @@ describe('a damaged file in the library', () => {
     const thumbnailPath = await ensureVariant(phone, pages[0], 'thumbnail');
     await truncateFile(phone, pages[0].sourcePath);
 
-    await restoreBytes(phone, bytes);
+    await restoreBackupBytes(phone, bytes);
 
     expect(await phone.fileStore.exists(thumbnailPath)).toBe(false);
   });
@@ -174,7 +179,7 @@ describe('a damaged file in the library', () => {
     await truncateFile(phone, pages[0].sourcePath);
     await phone.sqlDriver.run("UPDATE pages SET ocr_status = 'failed'");
 
-    await restoreBytes(phone, bytes);
+    await restoreBackupBytes(phone, bytes);
 
     expect(await getPage(phone.database, pages[0].id)).toMatchObject({ ocrStatus: 'pending' });
   });
@@ -182,12 +187,12 @@ describe('a damaged file in the library', () => {
   it('never replaces an intact file with a backup of a truncated one', async () => {
     const { phone, pages, bytes } = await createLibrary();
     const intactPhone = await createTestDependencies();
-    await restoreBytes(intactPhone, bytes);
+    await restoreBackupBytes(intactPhone, bytes);
     const expectedSnapshot = await readLibrarySnapshot(intactPhone);
     await truncateFile(phone, pages[0].sourcePath);
     await truncateFile(phone, ORIGINAL_PATH);
 
-    await restoreBytes(intactPhone, await exportBytes(phone));
+    await restoreBackupBytes(intactPhone, await exportBackupBytes(phone));
 
     expect(await readLibrarySnapshot(intactPhone)).toEqual(expectedSnapshot);
   });

@@ -6,7 +6,7 @@ import { deleteRecordedFiles, recordFileDeletions } from '@/lib/features/storage
 import { moveToTrash } from '@/lib/features/trash/trashRows';
 import { CancellationError } from '@/lib/foundation/errors/cancellation';
 import { StorageFullError } from '@/lib/foundation/errors/storageFull';
-import { createBackupOptions, exportBytes, restoreBytes } from '@/test/support/backups';
+import { createBackupOptions, exportBackupBytes, restoreBackupBytes } from '@/test/support/backups';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
@@ -14,7 +14,7 @@ it('names each directory after its document, with unsafe characters removed', as
   const dependencies = await createTestDependencies();
   const { document } = await seedDocument(dependencies, { title: '../Café: 1/2' });
 
-  const entries = unzipSync(await exportBytes(dependencies));
+  const entries = unzipSync(await exportBackupBytes(dependencies));
 
   const directory = `documents/Café 1 2 (${document.id})`;
   expect(Object.keys(entries)).toEqual([
@@ -31,7 +31,7 @@ it('writes the notes, text and codes as plain text', async () => {
   const pages = [{ text: 'Rent is due', codes: [{ format: 'qr', value: 'REF-7' }] }];
   const { document } = await seedDocument(dependencies, { notes: 'Renew', pages });
 
-  const entries = unzipSync(await exportBytes(dependencies));
+  const entries = unzipSync(await exportBackupBytes(dependencies));
 
   expect(strFromU8(entries[`documents/Lease (${document.id})/text.txt`])).toBe(
     'Lease\n\nNotes: Renew\n\n--- Page 1 ---\n\nRent is due\n\nCode (qr): "REF-7"\n',
@@ -57,7 +57,7 @@ it('rejects if the source files exceed the free storage', async () => {
   await seedDocument(dependencies);
   jest.spyOn(dependencies.fileStore, 'getAvailableByteCount').mockResolvedValue(10);
 
-  await expect(exportBytes(dependencies)).rejects.toThrow(StorageFullError);
+  await expect(exportBackupBytes(dependencies)).rejects.toThrow(StorageFullError);
 });
 
 async function seedTrashedDocument(dependencies, fields = {}) {
@@ -80,7 +80,7 @@ it('excludes Recently Deleted', async () => {
   const dependencies = await createTestDependencies();
   await seedTrashedDocument(dependencies);
 
-  const entries = unzipSync(await exportBytes(dependencies));
+  const entries = unzipSync(await exportBackupBytes(dependencies));
 
   expect(Object.keys(entries)).toEqual(['wristfolio-backup.json']);
 });
@@ -116,7 +116,7 @@ describe('an unreadable part', () => {
     await damageFile(oldPhone, pages[1].sourcePath);
 
     const { path, omissions } = await exportBackup(oldPhone, createBackupOptions());
-    await restoreBytes(newPhone, await oldPhone.fileStore.readBytes(path));
+    await restoreBackupBytes(newPhone, await oldPhone.fileStore.readBytes(path));
 
     expect(omissions).toEqual([{ type: 'images', title: 'Lease', pageNumbers: [2] }]);
     expect(await newPhone.fileStore.list('sources')).toHaveLength(2);

@@ -1,7 +1,7 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
 import { StorageFullError } from '@/lib/foundation/errors/storageFull';
-import { editEntry, exportBytes, restoreBytes } from '@/test/support/backups';
+import { editEntry, exportBackupBytes, restoreBackupBytes } from '@/test/support/backups';
 import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
@@ -12,7 +12,7 @@ async function createArchive() {
   const dependencies = await createTestDependencies();
   await seedDocument(dependencies, { title: 'First' });
   await seedDocument(dependencies, { title: 'Second' });
-  return Buffer.from(await exportBytes(dependencies));
+  return Buffer.from(await exportBackupBytes(dependencies));
 }
 
 function addEntry(archive, name) {
@@ -71,7 +71,7 @@ it.each([
     await seedDocument(dependencies);
     const expectedSnapshot = await readLibrarySnapshot(dependencies);
 
-    const restorePromise = restoreBytes(dependencies, alterArchive(await createArchive()));
+    const restorePromise = restoreBackupBytes(dependencies, alterArchive(await createArchive()));
 
     await expect(restorePromise).rejects.toMatchObject({ reason });
     expect(await readLibrarySnapshot(dependencies)).toEqual(expectedSnapshot);
@@ -83,7 +83,9 @@ it('rejects a backup that exceeds the free space before it extracts a file', asy
   jest.spyOn(dependencies.fileStore, 'getAvailableByteCount').mockResolvedValue(100);
   const openWriter = jest.spyOn(dependencies.fileStore, 'openWriter');
 
-  await expect(restoreBytes(dependencies, await createArchive())).rejects.toThrow(StorageFullError);
+  await expect(restoreBackupBytes(dependencies, await createArchive())).rejects.toThrow(
+    StorageFullError,
+  );
 
   expect(openWriter).not.toHaveBeenCalled();
 });

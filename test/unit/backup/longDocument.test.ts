@@ -1,6 +1,6 @@
 import { unzipSync } from 'fflate';
 
-import { exportBytes, restoreBytes } from '@/test/support/backups';
+import { exportBackupBytes, restoreBackupBytes } from '@/test/support/backups';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
@@ -10,10 +10,10 @@ it('restores 1,600 dense pages from JSON entries of under 1 MB each', async () =
   const [oldPhone, newPhone] = [await createTestDependencies(), await createTestDependencies()];
   await seedDocument(oldPhone, { pages: Array(PAGE_COUNT).fill({}) });
   await oldPhone.sqlDriver.run('UPDATE pages SET embedded_text = ?', ['Clause 12. '.repeat(2000)]);
-  const bytes = await exportBytes(oldPhone);
+  const bytes = await exportBackupBytes(oldPhone);
   const jsonEntries = unzipSync(bytes, { filter: ({ name }) => name.endsWith('.json') });
 
-  await restoreBytes(newPhone, bytes);
+  await restoreBackupBytes(newPhone, bytes);
 
   expect(Math.max(...Object.values(jsonEntries).map(({ length }) => length))).toBeLessThan(1e6);
   expect(

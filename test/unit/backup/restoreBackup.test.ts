@@ -9,7 +9,7 @@ import {
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
 import { CancellationError } from '@/lib/foundation/errors/cancellation';
 import { getRectangleCorners } from '@/lib/foundation/math/quadrilateral';
-import { exportBytes, restoreBytes } from '@/test/support/backups';
+import { exportBackupBytes, restoreBackupBytes } from '@/test/support/backups';
 import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
 import { searchTitles } from '@/test/support/searchTitles';
 import { seedDocument } from '@/test/support/seedDocument';
@@ -56,7 +56,7 @@ it('reproduces the entire library in an empty app', async () => {
   const oldPhone = await createOldPhone();
   const newPhone = await createTestDependencies();
 
-  await restoreBytes(newPhone, await exportBytes(oldPhone.dependencies));
+  await restoreBackupBytes(newPhone, await exportBackupBytes(oldPhone.dependencies));
 
   expect(await readLibrarySnapshot(newPhone)).toEqual(
     await readLibrarySnapshot(oldPhone.dependencies),
@@ -68,7 +68,7 @@ it('keeps the ECIs of a code', async () => {
   const code = { format: 'qr', value: 'Gate', eciMarkers: [{ offset: 0, eci: 26 }] };
   await seedDocument(oldPhone, { pages: [{ codes: [code] }] });
 
-  await restoreBytes(newPhone, await exportBytes(oldPhone));
+  await restoreBackupBytes(newPhone, await exportBackupBytes(oldPhone));
 
   expect((await readLibrarySnapshot(newPhone)).documents).toMatchObject([{ codes: [code] }]);
 });
@@ -77,7 +77,7 @@ it('makes the restored text searchable', async () => {
   const oldPhone = await createOldPhone();
   const newPhone = await createTestDependencies();
 
-  await restoreBytes(newPhone, await exportBytes(oldPhone.dependencies));
+  await restoreBackupBytes(newPhone, await exportBackupBytes(oldPhone.dependencies));
 
   expect(await searchTitles(newPhone, 'lisb ecole')).toEqual([oldPhone.document.title]);
 });
@@ -103,9 +103,9 @@ it.each([
 ])('restores a backup that was unpacked and zipped again %s', async (_description, rearrange) => {
   const oldPhone = await createOldPhone();
   const newPhone = await createTestDependencies();
-  const bytes = zipSync(rearrange(unzipSync(await exportBytes(oldPhone.dependencies))));
+  const bytes = zipSync(rearrange(unzipSync(await exportBackupBytes(oldPhone.dependencies))));
 
-  const { omissions } = await restoreBytes(newPhone, bytes);
+  const { omissions } = await restoreBackupBytes(newPhone, bytes);
 
   expect(omissions).toEqual([]);
   expect(await readLibrarySnapshot(newPhone)).toEqual(
@@ -116,7 +116,7 @@ it.each([
 it('adds nothing when the same backup is restored again', async () => {
   const { dependencies } = await createOldPhone();
 
-  const result = await restoreBytes(dependencies, await exportBytes(dependencies));
+  const result = await restoreBackupBytes(dependencies, await exportBackupBytes(dependencies));
 
   expect(result).toMatchObject({ documentCounts: { added: 0, identical: 2 }, omissions: [] });
 });
@@ -126,7 +126,7 @@ it('assigns documents to an existing category whose name differs only in case', 
   const newPhone = await createTestDependencies();
   await createCategory(newPhone, 'ÉCOLE');
 
-  await restoreBytes(newPhone, await exportBytes(oldPhone.dependencies));
+  await restoreBackupBytes(newPhone, await exportBackupBytes(oldPhone.dependencies));
 
   expect(await listCategories(newPhone.database)).toMatchObject([
     { name: 'ÉCOLE', documentCount: 1 },
@@ -136,10 +136,10 @@ it('assigns documents to an existing category whose name differs only in case', 
 
 it('does not restore the previous name of a renamed category', async () => {
   const { dependencies, category } = await createOldPhone();
-  const bytes = await exportBytes(dependencies);
+  const bytes = await exportBackupBytes(dependencies);
   await renameCategory(dependencies, category.id, 'School');
 
-  await restoreBytes(dependencies, bytes);
+  await restoreBackupBytes(dependencies, bytes);
 
   expect(await listCategories(dependencies.database)).toMatchObject([
     { name: 'School' },
@@ -149,10 +149,10 @@ it('does not restore the previous name of a renamed category', async () => {
 
 it('restores a deleted category with its documents', async () => {
   const { dependencies, category } = await createOldPhone();
-  const bytes = await exportBytes(dependencies);
+  const bytes = await exportBackupBytes(dependencies);
   await deleteCategory(dependencies, category.id);
 
-  await restoreBytes(dependencies, bytes);
+  await restoreBackupBytes(dependencies, bytes);
 
   expect(await listCategories(dependencies.database)).toMatchObject([
     { ...category, documentCount: 1 },
@@ -163,10 +163,10 @@ it('restores a deleted category with its documents', async () => {
 
 it('does not reassign a category that the user removed from a document', async () => {
   const { dependencies, document } = await createOldPhone();
-  const bytes = await exportBytes(dependencies);
+  const bytes = await exportBackupBytes(dependencies);
   await updateDocuments(dependencies, [document.id], { categoryId: null });
 
-  await restoreBytes(dependencies, bytes);
+  await restoreBackupBytes(dependencies, bytes);
 
   expect((await listCategories(dependencies.database))[0].documentCount).toBe(0);
 });
@@ -176,7 +176,7 @@ it('restores the text of a page whose file was missing', async () => {
   const newPhone = await createTestDependencies();
   await oldPhone.fileStore.delete(pages[0].sourcePath);
 
-  await restoreBytes(newPhone, await exportBytes(oldPhone));
+  await restoreBackupBytes(newPhone, await exportBackupBytes(oldPhone));
 
   expect(await readLibrarySnapshot(newPhone)).toEqual(await readLibrarySnapshot(oldPhone));
 });
@@ -188,10 +188,14 @@ it.each(['checking', 'copying', 'merging'])(
     const newPhone = await createTestDependencies();
     const controller = new AbortController();
 
-    const restorePromise = restoreBytes(newPhone, await exportBytes(oldPhone.dependencies), {
-      signal: controller.signal,
-      onProgress: ({ step }) => step === cancelledStep && controller.abort(),
-    });
+    const restorePromise = restoreBackupBytes(
+      newPhone,
+      await exportBackupBytes(oldPhone.dependencies),
+      {
+        signal: controller.signal,
+        onProgress: ({ step }) => step === cancelledStep && controller.abort(),
+      },
+    );
 
     await expect(restorePromise).rejects.toThrow(CancellationError);
     expect(await readLibrarySnapshot(newPhone)).toEqual({

@@ -4,7 +4,7 @@ import { updateDocuments } from '@/lib/features/documents/updateDocuments';
 import { deleteRecordedFiles } from '@/lib/features/storage/fileDeletions';
 import { moveToTrash } from '@/lib/features/trash/trashRows';
 import { CancellationError } from '@/lib/foundation/errors/cancellation';
-import { exportBytes, restoreBytes } from '@/test/support/backups';
+import { exportBackupBytes, restoreBackupBytes } from '@/test/support/backups';
 import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
 import {
   createBackedUpLibrary,
@@ -14,7 +14,7 @@ import {
   listDocuments,
 } from '@/test/support/restoreConflicts';
 import { seedDocument } from '@/test/support/seedDocument';
-import { expectNoStrayOrMissingFile } from '@/test/support/storeConsistency';
+import { expectNoOrphanedOrMissingFile } from '@/test/support/storeConsistency';
 
 function trashDocument({ database, clock }, id) {
   return database.runTransaction((transaction) => moveToTrash(transaction, [id], clock.getTime()));
@@ -38,7 +38,7 @@ describe('resolveConflicts', () => {
     await edit(library);
     const options = createConflictOptions('keepMine');
 
-    await restoreBytes(library.phone, library.bytes, options);
+    await restoreBackupBytes(library.phone, library.bytes, options);
 
     expect(options.resolveConflicts.mock.calls).toMatchObject([[[{ differences: [difference] }]]]);
   });
@@ -46,11 +46,11 @@ describe('resolveConflicts', () => {
   it('is called once for several documents', async () => {
     const { phone, id } = await createBackedUpLibrary();
     const { document } = await seedDocument(phone);
-    const bytes = await exportBytes(phone);
+    const bytes = await exportBackupBytes(phone);
     await updateDocuments(phone, [id, document.id], { notes: 'Mine' });
     const options = createConflictOptions('keepBoth');
 
-    await restoreBytes(phone, bytes, options);
+    await restoreBackupBytes(phone, bytes, options);
 
     expect(options.resolveConflicts.mock.calls).toMatchObject([[[{ id }, { id: document.id }]]]);
   });
@@ -62,7 +62,7 @@ describe('resolveConflicts', () => {
     await phone.sqlDriver.execute("UPDATE pages SET ocr_text = 'Read again'; DELETE FROM codes");
     const expectedSnapshot = await readLibrarySnapshot(phone);
 
-    await restoreBytes(phone, bytes);
+    await restoreBackupBytes(phone, bytes);
 
     expect(await readLibrarySnapshot(phone)).toEqual(expectedSnapshot);
   });
@@ -71,7 +71,7 @@ describe('resolveConflicts', () => {
     const { phone, bytes } = await createEditedLibrary();
     let isLocked;
 
-    await restoreBytes(phone, bytes, {
+    await restoreBackupBytes(phone, bytes, {
       async resolveConflicts() {
         isLocked = phone.storageMutex.isLocked();
         await listCategories(phone.database);
@@ -87,7 +87,7 @@ describe('resolveConflicts', () => {
     const expectedSnapshot = await readLibrarySnapshot(phone);
     const resolveConflicts = () => Promise.reject(new CancellationError());
 
-    await expect(restoreBytes(phone, bytes, { resolveConflicts })).rejects.toThrow(
+    await expect(restoreBackupBytes(phone, bytes, { resolveConflicts })).rejects.toThrow(
       CancellationError,
     );
 
@@ -99,10 +99,10 @@ it.each(['keepBoth', 'useBackup'])(
   'reports no conflict and adds nothing when the same backup is restored again after %s',
   async (resolution) => {
     const { phone, bytes } = await createEditedLibrary();
-    await restoreBytes(phone, bytes, createConflictOptions(resolution));
+    await restoreBackupBytes(phone, bytes, createConflictOptions(resolution));
     const expectedDocuments = await listDocuments(phone);
 
-    await restoreBytes(phone, bytes);
+    await restoreBackupBytes(phone, bytes);
 
     expect(await listDocuments(phone)).toEqual(expectedDocuments);
   },
@@ -113,7 +113,7 @@ describe('a copy in Recently Deleted', () => {
     const { phone, id, bytes } = await createBackedUpLibrary();
     await trashDocument(phone, id);
 
-    const { documentCounts } = await restoreBytes(phone, bytes);
+    const { documentCounts } = await restoreBackupBytes(phone, bytes);
 
     expect(documentCounts.undeleted).toBe(1);
     expect(await listDocuments(phone)).toMatchObject([{ id, isInTrash: 0 }]);
@@ -123,7 +123,7 @@ describe('a copy in Recently Deleted', () => {
     const { phone, id, bytes } = await createEditedLibrary();
     await trashDocument(phone, id);
 
-    await restoreBytes(phone, bytes);
+    await restoreBackupBytes(phone, bytes);
 
     expect(await listDocuments(phone)).toMatchObject([
       { id, notes: 'Mine', isInTrash: 1 },
@@ -134,11 +134,11 @@ describe('a copy in Recently Deleted', () => {
   it('is added from the backup if it expires during resolveConflicts', async () => {
     const { phone, id } = await createBackedUpLibrary();
     const { document } = await seedDocument(phone, { title: 'Ticket' });
-    const bytes = await exportBytes(phone);
+    const bytes = await exportBackupBytes(phone);
     await updateDocuments(phone, [id], { notes: 'Mine' });
     await trashDocument(phone, document.id);
 
-    await restoreBytes(phone, bytes, {
+    await restoreBackupBytes(phone, bytes, {
       async resolveConflicts() {
         await phone.sqlDriver.run('DELETE FROM documents WHERE id = ?', [document.id]);
         await deleteRecordedFiles(phone);
@@ -147,6 +147,6 @@ describe('a copy in Recently Deleted', () => {
     });
 
     expect(await listDocuments(phone)).toMatchObject([{ id }, { title: 'Ticket', isInTrash: 0 }]);
-    await expectNoStrayOrMissingFile(phone);
+    await expectNoOrphanedOrMissingFile(phone);
   });
 });

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 
-import { editEntry, restoreBytes } from '@/test/support/backups';
+import { editEntry, restoreBackupBytes } from '@/test/support/backups';
 import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
@@ -14,7 +14,7 @@ async function restoreReceipt(fields) {
     const record = JSON.parse(json);
     return JSON.stringify({ ...record, pages: [{ ...record.pages[0], ...fields }] });
   });
-  await restoreBytes(phone, bytes);
+  await restoreBackupBytes(phone, bytes);
   return (await readLibrarySnapshot(phone)).documents.find(({ title }) => title === 'Receipt');
 }
 

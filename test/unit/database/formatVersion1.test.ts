@@ -12,12 +12,12 @@ import { getRectangleCorners } from '@/lib/foundation/math/quadrilateral';
 import { createRuntime } from '@/lib/runtime/runtime';
 import { createFakeServices } from '@/test/fakes/fakeServices';
 import version1Values from '@/test/fixtures/format-1/expected.json';
-import { restoreBytes } from '@/test/support/backups';
+import { restoreBackupBytes } from '@/test/support/backups';
 import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
 import { searchTitles } from '@/test/support/searchTitles';
 import {
   expectCurrentSearchIndex,
-  expectNoStrayOrMissingFile,
+  expectNoOrphanedOrMissingFile,
 } from '@/test/support/storeConsistency';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
@@ -72,7 +72,7 @@ it('keeps the color that version 1 showed for each category', async () => {
 });
 
 it('has no orphaned or missing file', async () => {
-  await expectNoStrayOrMissingFile(await openStoredLibrary());
+  await expectNoOrphanedOrMissingFile(await openStoredLibrary());
 });
 
 it('finds the stored text', async () => {
@@ -134,7 +134,7 @@ it('keeps the app lock', async () => {
 it('restores the backup', async () => {
   const dependencies = await createTestDependencies();
 
-  await restoreBytes(dependencies, readFixture('backup.zip'));
+  await restoreBackupBytes(dependencies, readFixture('backup.zip'));
 
   expect(await readLibrarySnapshot(dependencies)).toMatchObject(expected.library);
 });

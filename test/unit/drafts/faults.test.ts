@@ -21,7 +21,7 @@ import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
 import { seedDocument } from '@/test/support/seedDocument';
 import {
   expectCurrentSearchIndex,
-  expectNoStrayOrMissingFile,
+  expectNoOrphanedOrMissingFile,
 } from '@/test/support/storeConsistency';
 
 async function readState(dependencies) {
@@ -30,7 +30,7 @@ async function readState(dependencies) {
 }
 
 async function expectConsistentStore(dependencies) {
-  await expectNoStrayOrMissingFile(dependencies);
+  await expectNoOrphanedOrMissingFile(dependencies);
   await expectCurrentSearchIndex(dependencies);
 }
 
@@ -154,7 +154,7 @@ describe.each(FAULT_KINDS)('with %s at each write', (kind) => {
         const expectedIndexes = storedDraft.files.length === 1 ? [0] : [0, 0, 1, 2, 0];
         expect(draft.pages.map((page) => page.origin.pageIndex)).toEqual(expectedIndexes);
         expect(listIds(draft.pages)).toContain(oldDraft.pages[0].id);
-        await expectNoStrayOrMissingFile(dependencies);
+        await expectNoOrphanedOrMissingFile(dependencies);
       },
     });
 

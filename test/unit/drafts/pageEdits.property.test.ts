@@ -16,7 +16,7 @@ import { createImageFile, listIds, storeEdits } from '@/test/support/drafts';
 import { seedDocument } from '@/test/support/seedDocument';
 import {
   expectCurrentSearchIndex,
-  expectNoStrayOrMissingFile,
+  expectNoOrphanedOrMissingFile,
 } from '@/test/support/storeConsistency';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
@@ -161,7 +161,7 @@ it('keeps order, counts, codes and the watch selection consistent after any sequ
       );
 
       await expectCurrentSearchIndex(dependencies);
-      await expectNoStrayOrMissingFile(dependencies);
+      await expectNoOrphanedOrMissingFile(dependencies);
     },
   );
 

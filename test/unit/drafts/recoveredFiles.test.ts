@@ -16,11 +16,11 @@ import { addFiles, openNewDraft, runImport } from '@/lib/store/importThunks';
 import { openRecoveredDraft, recoveryApi } from '@/lib/store/recoveryApi';
 import { encodeFakeImage } from '@/test/fakes/fakeFiles';
 import { createFakeServices } from '@/test/fakes/fakeServices';
-import { exportBytes, restoreBytes } from '@/test/support/backups';
+import { exportBackupBytes, restoreBackupBytes } from '@/test/support/backups';
 import { registerCleanup } from '@/test/support/cleanups';
 import { createImageFile, createLockedPdfFile, createPdfFile } from '@/test/support/drafts';
 import { launchTestApp } from '@/test/support/launchTestApp';
-import { expectNoStrayOrMissingFile, listStoredFiles } from '@/test/support/storeConsistency';
+import { expectNoOrphanedOrMissingFile, listStoredFiles } from '@/test/support/storeConsistency';
 import { createTestDependencies } from '@/test/support/testDependencies';
 import { waitUntil } from '@/test/support/waitUntil';
 
@@ -110,7 +110,7 @@ describe('after the database is lost', () => {
     const draft = await importRecoveredDraft();
 
     expect(draft.pages.map((page) => page.origin.pageIndex)).toEqual([0, 1, 2]);
-    await expectNoStrayOrMissingFile({ ...oldPhone, ...runtime });
+    await expectNoOrphanedOrMissingFile({ ...oldPhone, ...runtime });
   });
 
   it('recovers the rendered pages of PDFs that were not kept', async () => {
@@ -256,10 +256,10 @@ describe('a restore after the database is lost', () => {
   beforeEach(async () => {
     await saveScan([100]);
     await saveFiles([createPdfFile(oldPhone, 2)], 'files');
-    const backupBytes = await exportBytes(oldPhone);
+    const backupBytes = await exportBackupBytes(oldPhone);
     await saveScan([200]);
     await launchWithEmptyDatabase();
-    restoreBackup = () => restoreBytes({ ...oldPhone, ...runtime }, backupBytes);
+    restoreBackup = () => restoreBackupBytes({ ...oldPhone, ...runtime }, backupBytes);
   });
 
   it('offers only the files that the backup lacks', async () => {
@@ -290,6 +290,6 @@ describe('a restore after the database is lost', () => {
     await store.dispatch(discardOpenDraft(id));
 
     await deleteOrphanedFiles(runtime);
-    await expectNoStrayOrMissingFile({ ...oldPhone, ...runtime });
+    await expectNoOrphanedOrMissingFile({ ...oldPhone, ...runtime });
   });
 });

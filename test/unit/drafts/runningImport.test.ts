@@ -5,7 +5,7 @@ import { addFiles, cancelImport, openNewDraft, runImport } from '@/lib/store/imp
 import { createFakeServices } from '@/test/fakes/fakeServices';
 import { createImageFile, createPdfFile, pausePdfRendering } from '@/test/support/drafts';
 import { launchTestApp } from '@/test/support/launchTestApp';
-import { expectNoStrayOrMissingFile, listStoredFiles } from '@/test/support/storeConsistency';
+import { expectNoOrphanedOrMissingFile, listStoredFiles } from '@/test/support/storeConsistency';
 
 const STORAGE_FULL = new Error('ENOSPC: no space left on device');
 
@@ -47,7 +47,7 @@ describe('a running import', () => {
     await finishImport();
 
     expect(getSession(draftId)).toMatchObject({ draft: { pages: [{}], failures: [] } });
-    await expectNoStrayOrMissingFile({ ...services, ...runtime });
+    await expectNoOrphanedOrMissingFile({ ...services, ...runtime });
   });
 
   it('leaves no file when its draft is discarded', async () => {
@@ -167,7 +167,7 @@ describe.each([
 
     const [storedDraft] = await listDrafts(runtime.database);
     expect(storedDraft.pages.map((page) => page.sourceWidth)).toEqual([100, 200, 300]);
-    await expectNoStrayOrMissingFile({ ...services, ...runtime });
+    await expectNoOrphanedOrMissingFile({ ...services, ...runtime });
   });
 
   it.each([

@@ -10,7 +10,7 @@ import { listPages } from '@/lib/features/pages/pageRows';
 import { getRectangleCorners } from '@/lib/foundation/math/quadrilateral';
 import { createImageFile, createPdfFile, seedPdfDraft, storeEdits } from '@/test/support/drafts';
 import { isTextInDatabase, runErasure } from '@/test/support/erasure';
-import { expectNoStrayOrMissingFile, listStoredFiles } from '@/test/support/storeConsistency';
+import { expectNoOrphanedOrMissingFile, listStoredFiles } from '@/test/support/storeConsistency';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
 const SHARED_INFO = { categoryId: null, notes: '', isFavorite: false };
@@ -144,7 +144,7 @@ describe('saveDraft', () => {
 
     await saveDraft(dependencies, await storeEdits(dependencies, draft, [edit]));
 
-    await expectNoStrayOrMissingFile(dependencies);
+    await expectNoOrphanedOrMissingFile(dependencies);
   });
 
   it('rejects a draft without pages', async () => {

@@ -10,7 +10,7 @@ import { getPage, listPages } from '@/lib/features/pages/pageRows';
 import { createImageFile, listIds, seedPdfDraft, storeEdits } from '@/test/support/drafts';
 import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
 import { seedDocument } from '@/test/support/seedDocument';
-import { expectNoStrayOrMissingFile } from '@/test/support/storeConsistency';
+import { expectNoOrphanedOrMissingFile } from '@/test/support/storeConsistency';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
 let dependencies;
@@ -130,7 +130,7 @@ it('drops the original once none of its pages is left', async () => {
     originalPath: null,
     sourceType: 'image',
   });
-  await expectNoStrayOrMissingFile(dependencies);
+  await expectNoOrphanedOrMissingFile(dependencies);
 });
 
 it('deletes the files of removed pages and of earlier edits', async () => {
@@ -142,7 +142,7 @@ it('deletes the files of removed pages and of earlier edits', async () => {
 
   await savePageEdits(dependencies, draft);
 
-  await expectNoStrayOrMissingFile(dependencies);
+  await expectNoOrphanedOrMissingFile(dependencies);
 });
 
 it('deletes the added files and the images of the edits on discard', async () => {
@@ -151,7 +151,7 @@ it('deletes the added files and the images of the edits on discard', async () =>
 
   await discardDraft(dependencies, draft);
 
-  await expectNoStrayOrMissingFile(dependencies);
+  await expectNoOrphanedOrMissingFile(dependencies);
 });
 
 it('rejects if the document was deleted meanwhile', async () => {

@@ -8,7 +8,7 @@ import { saveDraft } from '@/lib/features/drafts/saveDraft';
 import { splitPages } from '@/lib/features/drafts/splitPages';
 import { listPages } from '@/lib/features/pages/pageRows';
 import { deleteOrphanedFiles } from '@/lib/features/storage/deleteOrphanedFiles';
-import { exportBytes, restoreBytes } from '@/test/support/backups';
+import { exportBackupBytes, restoreBackupBytes } from '@/test/support/backups';
 import { createImageFile, listIds, seedPdfDraft, storeEdits } from '@/test/support/drafts';
 import { FAULT_KINDS, runWithEachFault } from '@/test/support/faultInjection';
 import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
@@ -16,7 +16,7 @@ import { searchTitles } from '@/test/support/searchTitles';
 import { seedDocument } from '@/test/support/seedDocument';
 import {
   expectCurrentSearchIndex,
-  expectNoStrayOrMissingFile,
+  expectNoOrphanedOrMissingFile,
 } from '@/test/support/storeConsistency';
 import { setUpSyncedItem } from '@/test/support/syncedWatch';
 import { createTestDependencies } from '@/test/support/testDependencies';
@@ -120,11 +120,11 @@ describe('splitPages', () => {
 
   it('keeps the new document through a restore of an older backup', async () => {
     const draft = await seedDraft(dependencies);
-    const backup = await exportBytes(dependencies);
+    const backup = await exportBackupBytes(dependencies);
     dependencies.clock.advance(1000);
     const newId = await splitPagesAt(dependencies, draft, [1]);
 
-    await restoreBytes(dependencies, backup, { resolveConflicts: async () => 'useBackup' });
+    await restoreBackupBytes(dependencies, backup, { resolveConflicts: async () => 'useBackup' });
 
     expect(await listTexts(dependencies, newId)).toEqual(['0 bravo']);
     expect((await searchTitles(dependencies, 'bravo')).sort()).toEqual(['Annex', 'Lease']);
@@ -154,7 +154,7 @@ it.each(FAULT_KINDS)('splits with the other edits or not at all, with %s', async
     act: (dependencies, { draft }) => splitPagesAt(dependencies, draft, [0]),
     async assert(dependencies, { draft, oldSnapshot }, { error }) {
       await deleteOrphanedFiles(dependencies);
-      await expectNoStrayOrMissingFile(dependencies);
+      await expectNoOrphanedOrMissingFile(dependencies);
       await expectCurrentSearchIndex(dependencies);
       expect(await listDrafts(dependencies.database)).toHaveLength(error ? 1 : 0);
       if (error) {

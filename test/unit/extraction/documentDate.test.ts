@@ -1,4 +1,4 @@
-import { createPositionedPage, createTextPage, extractFrom } from '@/test/support/extraction';
+import { createPositionedPage, createTextPage, extractPageValues } from '@/test/support/extraction';
 
 it.each([
   '21/03/2026',
@@ -23,13 +23,13 @@ it.each([
   'Date: 20260321',
   'Datum: 21.3.26',
 ])('reads %s', (text) => {
-  expect(extractFrom(text).date).toBe('2026-03-21');
+  expect(extractPageValues(text).date).toBe('2026-03-21');
 });
 
 it.each(['21/O3/2O26', '2l/03/2026', 'DATE21/03/202610:15', '21 / 03 / 2026', '21/03/2610:15'])(
   'reads %s, which has an OCR error',
   (text) => {
-    expect(extractFrom(text).date).toBe('2026-03-21');
+    expect(extractPageValues(text).date).toBe('2026-03-21');
   },
 );
 
@@ -50,7 +50,7 @@ it.each([
   ['a billing period', 'Billing period 01/03/2026 - 31/03/2026'],
   ['a date years after the document was saved', 'Date: 21/03/2029'],
 ])('does not extract %s as the date', (_name, text) => {
-  expect(extractFrom(text).date).toBeNull();
+  expect(extractPageValues(text).date).toBeNull();
 });
 
 describe('03/04/2026', () => {
@@ -66,7 +66,7 @@ describe('03/04/2026', () => {
     ['an American phone', '', 'US', '2026-03-04'],
     ['a British phone', '', 'GB', '2026-04-03'],
   ])('is resolved by %s', (_name, otherText, regionCode, expectedDate) => {
-    const { date } = extractFrom(`Date: 03/04/2026\n${otherText}`, { regionCode });
+    const { date } = extractPageValues(`Date: 03/04/2026\n${otherText}`, { regionCode });
 
     expect(date).toBe(expectedDate);
   });
@@ -74,15 +74,17 @@ describe('03/04/2026', () => {
   it("is resolved by the engine's language if the page has no known word", () => {
     const page = createTextPage('Grazie e arrivederci\n03/04/2026', 'it-IT');
 
-    expect(extractFrom(page, { regionCode: 'US' }).date).toBe('2026-04-03');
+    expect(extractPageValues(page, { regionCode: 'US' }).date).toBe('2026-04-03');
   });
 
   it("is not read in the phone's order if only that puts it in the future", () => {
-    expect(extractFrom('03/04/2026', { referenceDate: '2026-03-10' }).date).toBe('2026-03-04');
+    expect(extractPageValues('03/04/2026', { referenceDate: '2026-03-10' }).date).toBe(
+      '2026-03-04',
+    );
   });
 
   it('yields no date if nothing determines the order', () => {
-    expect(extractFrom('03/04/2026', { regionCode: null }).date).toBeNull();
+    expect(extractPageValues('03/04/2026', { regionCode: null }).date).toBeNull();
   });
 });
 
@@ -94,7 +96,7 @@ it('pairs each date with the label above it', () => {
     ['31 March 2026', 60, 2],
   ]);
 
-  expect(extractFrom(page).date).toBe('2026-03-31');
+  expect(extractPageValues(page).date).toBe('2026-03-31');
 });
 
 it('pairs no date with a label far above it', () => {
@@ -103,11 +105,11 @@ it('pairs no date with a label far above it', () => {
     ['31 March 2026', 10, 9],
   ]);
 
-  expect(extractFrom(page).date).toBe('2026-03-31');
+  expect(extractPageValues(page).date).toBe('2026-03-31');
 });
 
 it('divides a line of labels between the dates under it', () => {
-  expect(extractFrom('Due date Invoice date\n30/04/2026 31/03/2026').date).toBe('2026-03-31');
+  expect(extractPageValues('Due date Invoice date\n30/04/2026 31/03/2026').date).toBe('2026-03-31');
 });
 
 it.each([
@@ -117,17 +119,17 @@ it.each([
   ["another letter's date", '21 March 2026\nRe: your letter dated 2 March 2026'],
   ['a stay', 'Arrival 18/03/2026\nDeparture 20/03/2026\nDate 21/03/2026'],
 ])('reads the date despite %s', (_name, text) => {
-  expect(extractFrom(text).date).toBe('2026-03-21');
+  expect(extractPageValues(text).date).toBe('2026-03-21');
 });
 
 it('reads the day on which an agreement was made', () => {
   const text = 'This lease is made on 3 January 2027 between the Landlord and the Tenant.';
 
-  expect(extractFrom(text).date).toBe('2027-01-03');
+  expect(extractPageValues(text).date).toBe('2027-01-03');
 });
 
 it('extracts no unlabelled date from a later page', () => {
-  expect(extractFrom(['Field Guide', 'Chapter 2\n21 March 2026']).date).toBeNull();
+  expect(extractPageValues(['Field Guide', 'Chapter 2\n21 March 2026']).date).toBeNull();
 });
 
 describe('a ticket', () => {
@@ -147,15 +149,15 @@ describe('a ticket', () => {
     ['a French journey', 'Billet\nAchat le 02/01/2027\nDépart le 16/01/2027 à 08h12\nVoiture 5'],
     ['a Spanish event', 'Entrada\nFecha de compra: 02/01/2027\nFecha: 16/01/2027\nFila 3'],
   ])('to %s has the day on which it is used', (_name, text) => {
-    expect(extractFrom(text).date).toBe('2027-01-16');
+    expect(extractPageValues(text).date).toBe('2027-01-16');
   });
 
   it('has no date if it shows only its purchase', () => {
-    expect(extractFrom('Admit one\nPurchased 2 January 2027').date).toBeNull();
+    expect(extractPageValues('Admit one\nPurchased 2 January 2027').date).toBeNull();
   });
 
   it('without a year is in the year after a December in which it was saved', () => {
-    const { date } = extractFrom('Admit one\n16 January', { referenceDate: '2026-12-20' });
+    const { date } = extractPageValues('Admit one\n16 January', { referenceDate: '2026-12-20' });
 
     expect(date).toBe('2027-01-16');
   });
@@ -163,7 +165,7 @@ describe('a ticket', () => {
   it("is not assumed for a flight's invoice, which has its invoice date", () => {
     const text = 'Invoice\nInvoice date: 2 January 2027\nFlight 16 January 2027\nSeat 14A';
 
-    expect(extractFrom(text).date).toBe('2027-01-02');
+    expect(extractPageValues(text).date).toBe('2027-01-02');
   });
 });
 
@@ -172,16 +174,16 @@ it.each(['Birthday card 5.00', 'Passport photos 5.00'])(
   (item) => {
     const text = `21/03/2026 14:05\n${item}\nTotal 5.00\nCash 5.00`;
 
-    expect(extractFrom(text).date).toBe('2026-03-21');
+    expect(extractPageValues(text).date).toBe('2026-03-21');
   },
 );
 
 it("extracts no unlabelled date from a receipt that has a birth date's label", () => {
   const text = 'Born\nAlex Rivera\nLeeds\nUK\n05/04/1988\nTotal 5.00\nCash 5.00';
 
-  expect(extractFrom(text).date).toBeNull();
+  expect(extractPageValues(text).date).toBeNull();
 });
 
 it.each(['Hire date', "Date d'entrée", 'Fecha de alta'])("ignores a payslip's %j", (label) => {
-  expect(extractFrom(`${label}: 21/03/2019`).date).toBeNull();
+  expect(extractPageValues(`${label}: 21/03/2019`).date).toBeNull();
 });

@@ -1,5 +1,5 @@
 import { isReceipt } from '@/lib/features/extraction/extractValues';
-import { createMoney, createTextPage, extractFrom } from '@/test/support/extraction';
+import { createMoney, createTextPage, extractPageValues } from '@/test/support/extraction';
 
 const RECEIPTS = [
   {
@@ -266,16 +266,16 @@ const LETTERS = [
 
 describe.each(['US', 'DE'])('on a phone in the region %s', (regionCode) => {
   it.each(RECEIPTS)('reads the date and the total of $name', ({ text, date, amount }) => {
-    expect(extractFrom(text, { regionCode })).toEqual({ date, amount, expiry: null });
+    expect(extractPageValues(text, { regionCode })).toEqual({ date, amount, expiry: null });
   });
 });
 
 it.each(LETTERS)('reads only the dateline of a letter in %s', (_language, text) => {
-  expect(extractFrom(text)).toEqual({ date: '2026-03-12', amount: null, expiry: null });
+  expect(extractPageValues(text)).toEqual({ date: '2026-03-12', amount: null, expiry: null });
 });
 
 it.each(DOCUMENTS_WITHOUT_VALUES)('reads no value from %s', (_name, text) => {
-  expect(extractFrom(text)).toEqual({ date: null, amount: null, expiry: null });
+  expect(extractPageValues(text)).toEqual({ date: null, amount: null, expiry: null });
 });
 
 describe('isReceipt', () => {

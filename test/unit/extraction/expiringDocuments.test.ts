@@ -1,4 +1,4 @@
-import { extractFrom } from '@/test/support/extraction';
+import { extractPageValues } from '@/test/support/extraction';
 
 const EXPIRING_DOCUMENTS = [
   {
@@ -124,7 +124,7 @@ const EXPIRING_DOCUMENTS = [
 
 describe.each(['US', 'DE'])('on a phone in the region %s', (regionCode) => {
   it.each(EXPIRING_DOCUMENTS)('reads the dates of $name', ({ text, date, expiryDate }) => {
-    expect(extractFrom(text, { regionCode })).toMatchObject({
+    expect(extractPageValues(text, { regionCode })).toMatchObject({
       date,
       amount: null,
       expiry: { date: expiryDate },

@@ -1,4 +1,4 @@
-import { extractFrom } from '@/test/support/extraction';
+import { extractPageValues } from '@/test/support/extraction';
 
 it.each([
   'Valid until 3 February 2027',
@@ -22,7 +22,7 @@ it.each([
   'Valable du 04/02/2026 au 03/02/2027',
   "Date d'expiration : 03/02/2027",
 ])('reads the expiry in %j', (text) => {
-  expect(extractFrom(text).expiry?.date).toBe('2027-02-03');
+  expect(extractPageValues(text).expiry?.date).toBe('2027-02-03');
 });
 
 it.each([
@@ -33,25 +33,27 @@ it.each([
   'Best before end February 2028',
   'Gültig bis 02/28',
 ])('reads %j as the last day of its month', (text) => {
-  expect(extractFrom(text).expiry?.date).toBe('2028-02-29');
+  expect(extractPageValues(text).expiry?.date).toBe('2028-02-29');
 });
 
 it("reads a warranty's last month on a receipt", () => {
-  expect(extractFrom('Total 5.00\nWarranty until 02/2028').expiry?.date).toBe('2028-02-29');
+  expect(extractPageValues('Total 5.00\nWarranty until 02/2028').expiry?.date).toBe('2028-02-29');
 });
 
 it('reads 03/28 on an American coupon as a day', () => {
-  const { expiry } = extractFrom('$5 off your order\nExpires 03/28', { regionCode: 'US' });
+  const { expiry } = extractPageValues('$5 off your order\nExpires 03/28', { regionCode: 'US' });
 
   expect(expiry?.date).toBe('2027-03-28');
 });
 
 it("resolves an expiry without a year to after the document's date", () => {
-  expect(extractFrom('Date: 20/12/2024\nValid until 3 February').expiry?.date).toBe('2025-02-03');
+  expect(extractPageValues('Date: 20/12/2024\nValid until 3 February').expiry?.date).toBe(
+    '2025-02-03',
+  );
 });
 
 it('keeps an expiry without a year in the past if it has just passed', () => {
-  expect(extractFrom('Valid until 31 December').expiry?.date).toBe('2026-12-31');
+  expect(extractPageValues('Valid until 31 December').expiry?.date).toBe('2026-12-31');
 });
 
 it.each([
@@ -67,13 +69,13 @@ it.each([
   ['Garantie légale de 2 ans', '2028-03-21'],
   ['Returns within 30 days\nWarranty 24 months', '2028-03-21'],
 ])("counts %j from the document's date", (text, expectedDate) => {
-  expect(extractFrom(`Date: 21/03/2026\n${text}`).expiry?.date).toBe(expectedDate);
+  expect(extractPageValues(`Date: 21/03/2026\n${text}`).expiry?.date).toBe(expectedDate);
 });
 
 it('counts a period from the purchase, not from the issue of its certificate', () => {
   const text = 'Issued 30/04/2026\nPurchased 21/03/2026\nWarranty 24 months';
 
-  expect(extractFrom(text).expiry?.date).toBe('2028-03-21');
+  expect(extractPageValues(text).expiry?.date).toBe('2028-03-21');
 });
 
 it('counts a period from its own receipt, in a document of several', () => {
@@ -82,11 +84,11 @@ it('counts a period from its own receipt, in a document of several', () => {
     'Date: 21/03/2026\nTotal 349.00\nCard 349.00\nWarranty 24 months',
   ];
 
-  expect(extractFrom(pages).expiry?.date).toBe('2028-03-21');
+  expect(extractPageValues(pages).expiry?.date).toBe('2028-03-21');
 });
 
 it('counts a period from a manual date', () => {
-  const { expiry } = extractFrom('Purchased 21/03/2026\nWarranty 24 months', {
+  const { expiry } = extractPageValues('Purchased 21/03/2026\nWarranty 24 months', {
     manualDate: '2026-05-01',
   });
 
@@ -98,7 +100,7 @@ it.each([
   ['Gutschein gültig bis  3. Februar 2027', 'gültig bis 3. Februar 2027'],
   ['Date of expiry\n03 FEB 2027', 'Date of expiry 03 FEB 2027'],
 ])('stores the wording of %j', (text, wording) => {
-  expect(extractFrom(`Date: 21/03/2026\n${text}`).expiry?.wording).toBe(wording);
+  expect(extractPageValues(`Date: 21/03/2026\n${text}`).expiry?.wording).toBe(wording);
 });
 
 it.each([
@@ -120,5 +122,5 @@ it.each([
   ['two different periods', 'Drill: warranty 24 months\nBattery: warranty 6 months'],
   ['a day before the document', 'Expires 03/02/2021'],
 ])('reads no expiry from %s', (_name, text) => {
-  expect(extractFrom(`Date: 21/03/2026\n${text}`).expiry).toBeNull();
+  expect(extractPageValues(`Date: 21/03/2026\n${text}`).expiry).toBeNull();
 });

@@ -1,4 +1,4 @@
-import { createMoney, createPositionedPage, extractFrom } from '@/test/support/extraction';
+import { createMoney, createPositionedPage, extractPageValues } from '@/test/support/extraction';
 
 it.each([
   ['Total 1,234.56', 1234.56, null],
@@ -20,7 +20,7 @@ it.each([
   ['Drill 150.00\nTOTAL 1 150.00', 150, null],
   ['Total 10,00 €  11,20 CHF', 10, 'EUR'],
 ])('reads %j', (text, units, currency) => {
-  expect(extractFrom(text).amount).toEqual(createMoney(units, currency));
+  expect(extractPageValues(text).amount).toEqual(createMoney(units, currency));
 });
 
 it.each([
@@ -31,7 +31,7 @@ it.each([
   'TOTAL 10.  50',
   'GRANDTOTAL: 10 ,50',
 ])('reads %s, which has an OCR error', (text) => {
-  expect(extractFrom(text).amount).toEqual(createMoney(10.5));
+  expect(extractPageValues(text).amount).toEqual(createMoney(10.5));
 });
 
 it.each([
@@ -43,7 +43,7 @@ it.each([
   ['nothing on a page with GST', 'Includes GST', 'US', null],
   ['nothing on a Spanish page', 'Gracias por su compra', 'ES', null],
 ])('resolves $ by %s', (_name, otherText, regionCode, currency) => {
-  const { amount } = extractFrom(`Total $12.50\n${otherText}`, { regionCode });
+  const { amount } = extractPageValues(`Total $12.50\n${otherText}`, { regionCode });
 
   expect(amount).toEqual(createMoney(12.5, currency));
 });
@@ -57,13 +57,13 @@ describe('a bill that an insurer shares', () => {
     'Total 425,00\nA cargo de la aseguradora 340,00\nTotal a pagar 85,00',
     'Total 425,00\nPart mutuelle 340,00\nReste à charge 85,00',
   ])("has the patient's share in %j", (text) => {
-    expect(extractFrom(text).amount.thousandths).toBe(85_000);
+    expect(extractPageValues(text).amount.thousandths).toBe(85_000);
   });
 
   it('has no amount if the insurer paid all of it', () => {
     const text = 'Total charges 425.00\nInsurance paid 425.00\nBalance due 0.00';
 
-    expect(extractFrom(text).amount).toBeNull();
+    expect(extractPageValues(text).amount).toBeNull();
   });
 });
 
@@ -126,7 +126,7 @@ it.each([
   ['of a fuel sale', 'FUEL SALE 41.27\nCREDIT 41.27', 41.27],
   ['of a card slip', 'VISA DEBIT\nAMOUNT 23.40\nAPPROVED', 23.4],
 ])('reads a total %s', (_name, text, units) => {
-  expect(extractFrom(text).amount).toEqual(createMoney(units));
+  expect(extractPageValues(text).amount).toEqual(createMoney(units));
 });
 
 it.each([
@@ -137,15 +137,17 @@ it.each([
   'Total refund £25.00',
   'CREDIT NOTE\nTotal £25.00',
 ])('reads the refund %j as negative', (text) => {
-  expect(extractFrom(text).amount).toEqual(createMoney(-25, 'GBP'));
+  expect(extractPageValues(text).amount).toEqual(createMoney(-25, 'GBP'));
 });
 
 it('extracts no currency from a misread letter', () => {
-  expect(extractFrom('No 33, $5, High Street\nTotal 11.60').amount).toEqual(createMoney(11.6));
+  expect(extractPageValues('No 33, $5, High Street\nTotal 11.60').amount).toEqual(
+    createMoney(11.6),
+  );
 });
 
 it.each(['Rm 214', 'Euro Spares', 'Block C, Sek, U3'])('extracts no currency from %j', (text) => {
-  expect(extractFrom(`${text}\nTotal 11.60`).amount).toEqual(createMoney(11.6));
+  expect(extractPageValues(`${text}\nTotal 11.60`).amount).toEqual(createMoney(11.6));
 });
 
 it.each([
@@ -153,13 +155,13 @@ it.each([
   ['Leeds LS1 6DT', 'GBP'],
   ['Leeds LS1 6DT\nPrices in EUR', 'EUR'],
 ])('infers the currency of a total without a symbol from %j', (text, currency) => {
-  const { amount } = extractFrom(`${text}\nTotal 11.60`, { regionCode: 'DE' });
+  const { amount } = extractPageValues(`${text}\nTotal 11.60`, { regionCode: 'DE' });
 
   expect(amount).toEqual(createMoney(11.6, currency));
 });
 
 it('does not classify a refund policy as a refund', () => {
-  expect(extractFrom('Total £25.00\nNo refund').amount).toEqual(createMoney(25, 'GBP'));
+  expect(extractPageValues('Total £25.00\nNo refund').amount).toEqual(createMoney(25, 'GBP'));
 });
 
 it.each([
@@ -179,7 +181,7 @@ it.each([
   ['a total that the cash and the change contradict', 'Total 77.50\nCash 20.00\nChange 2.50'],
   ['a total that the payment differs from in one digit', 'Total 114.80\nVisa 114.60'],
 ])('reads no amount from %s', (_name, text) => {
-  expect(extractFrom(text).amount).toBeNull();
+  expect(extractPageValues(text).amount).toBeNull();
 });
 
 it('pairs labels and amounts that a PDF stores as separate columns', () => {
@@ -192,7 +194,7 @@ it('pairs labels and amounts that a PDF stores as separate columns', () => {
     ['£120.00', 80, 12],
   ]);
 
-  expect(extractFrom(page).amount).toEqual(createMoney(120, 'GBP'));
+  expect(extractPageValues(page).amount).toEqual(createMoney(120, 'GBP'));
 });
 
 describe('several pages', () => {
@@ -203,24 +205,24 @@ describe('several pages', () => {
     ['and on its card slip', ['Total 420.00\nCard 420.00', 'Visa\nAmount 420.00']],
     ['after 199 others', [...Array(199).fill('Desk  2.00'), 'Total 420.00']],
   ])("give an invoice's total %s", (_name, pages) => {
-    expect(extractFrom(pages).amount).toEqual(createMoney(420));
+    expect(extractPageValues(pages).amount).toEqual(createMoney(420));
   });
 
   it('give no amount if they are receipts of different days, one without a payment', () => {
     const pages = ['21/03/2026 14:05\nTotal 12.00\nCash 12.00', '22/03/2026 09:30\nTotal 30.00'];
 
-    expect(extractFrom(pages).amount).toBeNull();
+    expect(extractPageValues(pages).amount).toBeNull();
   });
 
   it('give no amount if they are different receipts', () => {
     const pages = ['Grand total 12.00\nCash 12.00', 'Total 30.00\nVisa 30.00'];
 
-    expect(extractFrom(pages).amount).toBeNull();
+    expect(extractPageValues(pages).amount).toBeNull();
   });
 });
 
 it('reads the total at the end of a 500 KB page', () => {
   const text = `${'Wall plugs  3.20\n'.repeat(30_000)}Total  96,000.00`;
 
-  expect(extractFrom(text).amount).toEqual(createMoney(96_000));
+  expect(extractPageValues(text).amount).toEqual(createMoney(96_000));
 });

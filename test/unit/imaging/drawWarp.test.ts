@@ -1,14 +1,14 @@
 import { drawWarp } from '@/lib/imaging/drawWarp';
 import { planWarp } from '@/lib/imaging/warpPlan';
 import {
-  fillRectangle,
+  createRectangleInk,
   PAGE_SIZE,
   photographPage,
   renderPhotographedPage,
 } from '@/test/support/photographedPage';
 import { isolateWorklet } from '@/test/support/worklet';
 
-const drawTopLeftMark = fillRectangle({ x: 40, y: 40, width: 10, height: 10 }, [0, 0, 0]);
+const drawTopLeftMark = createRectangleInk({ x: 40, y: 40, width: 10, height: 10 }, [0, 0, 0]);
 
 it.each([
   [0, PAGE_SIZE, [45, 45]],

@@ -1,5 +1,5 @@
 import { encodeCode } from '@/lib/features/codes/encodeCode';
-import { fillRectangle, renderPhotographedPage } from '@/test/support/photographedPage';
+import { createRectangleInk, renderPhotographedPage } from '@/test/support/photographedPage';
 import { decodeImage } from '@/test/support/zxingReader';
 
 const BLACK = [20, 20, 20];
@@ -58,7 +58,7 @@ describe.each(['clean', 'gray', 'blackAndWhite'])('the %s filter', (filter) => {
     ['a navy page', { x: 0, y: 0, width: 480, height: 640 }, NAVY],
   ])('keeps a white code on %s', async (_description, area, color) => {
     const page = await renderPage(
-      stackInks(fillRectangle(area, color), await drawCode('qr', WHITE)),
+      stackInks(createRectangleInk(area, color), await drawCode('qr', WHITE)),
     );
 
     expect(await decodeImage(page)).toMatchObject({ value: CODE_VALUE });
@@ -66,7 +66,7 @@ describe.each(['clean', 'gray', 'blackAndWhite'])('the %s filter', (filter) => {
 
   it('keeps a faint pencil line, also in the shadow', async () => {
     const page = await renderPage(
-      fillRectangle({ x: 40, y: 300, width: 420, height: 3 }, [205, 205, 205]),
+      createRectangleInk({ x: 40, y: 300, width: 420, height: 3 }, [205, 205, 205]),
     );
 
     const lumas = [page.getColor(100, 301), page.getColor(420, 301)].map(getLuma);
@@ -75,7 +75,7 @@ describe.each(['clean', 'gray', 'blackAndWhite'])('the %s filter', (filter) => {
 
   it('keeps the tones of a large gray picture', async () => {
     const getTone = (y) => 40 + 0.45 * (y - 100);
-    const isInPicture = fillRectangle({ x: 60, y: 100, width: 360, height: 400 }, true);
+    const isInPicture = createRectangleInk({ x: 60, y: 100, width: 360, height: 400 }, true);
 
     const page = await renderPage((x, y) => isInPicture(x, y) && Array(3).fill(getTone(y)));
 
@@ -87,7 +87,7 @@ describe.each(['clean', 'gray', 'blackAndWhite'])('the %s filter', (filter) => {
 
   it('keeps a pale box distinct from the paper', async () => {
     const page = await renderPage(
-      fillRectangle({ x: 60, y: 100, width: 200, height: 200 }, [190, 220, 250]),
+      createRectangleInk({ x: 60, y: 100, width: 200, height: 200 }, [190, 220, 250]),
     );
 
     expect(getLuma(page.getColor(150, 200))).toBeLessThan(235);
@@ -95,7 +95,7 @@ describe.each(['clean', 'gray', 'blackAndWhite'])('the %s filter', (filter) => {
 });
 
 describe('a colored band across the page', () => {
-  const drawBand = fillRectangle({ x: 0, y: 0, width: 480, height: 200 }, [220, 60, 50]);
+  const drawBand = createRectangleInk({ x: 0, y: 0, width: 480, height: 200 }, [220, 60, 50]);
 
   it('keeps its color under the clean filter', async () => {
     const page = await renderPhotographedPage(drawBand, { filter: 'clean' });
@@ -112,7 +112,7 @@ describe('a colored band across the page', () => {
 });
 
 it('turns gray print black under the B&W filter', async () => {
-  const drawLine = fillRectangle({ x: 40, y: 300, width: 200, height: 3 }, GRAY);
+  const drawLine = createRectangleInk({ x: 40, y: 300, width: 200, height: 3 }, GRAY);
 
   const page = await renderPhotographedPage(drawLine, { filter: 'blackAndWhite' });
 

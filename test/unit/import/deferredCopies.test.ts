@@ -3,7 +3,7 @@ import { restoreBackup } from '@/lib/features/backup/restoreBackup';
 import { MAX_FILE_BYTE_COUNT } from '@/lib/features/drafts/importError';
 import { StorageFullError } from '@/lib/foundation/errors/storageFull';
 import { encodeFakePdf } from '@/test/fakes/fakeFiles';
-import { createBackupOptions, exportBytes } from '@/test/support/backups';
+import { createBackupOptions, exportBackupBytes } from '@/test/support/backups';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
@@ -56,7 +56,7 @@ it('reports a file whose copy fails on full storage', async () => {
 it('restores a backup with a deferred copy', async () => {
   const oldPhone = await createTestDependencies();
   await seedDocument(oldPhone, { title: 'Lease' });
-  const file = createDeferredFile('backup.zip', await exportBytes(oldPhone));
+  const file = createDeferredFile('backup.zip', await exportBackupBytes(oldPhone));
 
   await restoreBackup(dependencies, file, createBackupOptions());
 

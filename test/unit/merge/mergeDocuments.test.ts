@@ -4,14 +4,14 @@ import { createEditDraft } from '@/lib/features/drafts/draft';
 import { checkMerge, combineInfo } from '@/lib/features/merge/mergeCandidates';
 import { mergeDocuments } from '@/lib/features/merge/mergeDocuments';
 import { listPages } from '@/lib/features/pages/pageRows';
-import { exportBytes, restoreBytes } from '@/test/support/backups';
+import { exportBackupBytes, restoreBackupBytes } from '@/test/support/backups';
 import { storeEdits } from '@/test/support/drafts';
 import { FAULT_KINDS, runWithEachFault } from '@/test/support/faultInjection';
 import { searchTitles } from '@/test/support/searchTitles';
 import { seedDocument } from '@/test/support/seedDocument';
 import {
   expectCurrentSearchIndex,
-  expectNoStrayOrMissingFile,
+  expectNoOrphanedOrMissingFile,
   listStoredFiles,
 } from '@/test/support/storeConsistency';
 import { setUpSyncedItem } from '@/test/support/syncedWatch';
@@ -61,7 +61,7 @@ describe('mergeDocuments', () => {
 
     await deleteDocuments(dependencies, documentIds);
 
-    await expectNoStrayOrMissingFile(dependencies);
+    await expectNoOrphanedOrMissingFile(dependencies);
   });
 
   it('deletes the shared files with the last document that uses them', async () => {
@@ -74,11 +74,11 @@ describe('mergeDocuments', () => {
   });
 
   it('keeps the merged document through a restore of an older backup', async () => {
-    const backup = await exportBytes(dependencies);
+    const backup = await exportBackupBytes(dependencies);
     dependencies.clock.advance(1000);
     await mergeDocuments(dependencies, documentIds, INFO);
 
-    await restoreBytes(dependencies, backup);
+    await restoreBackupBytes(dependencies, backup);
 
     expect((await searchTitles(dependencies, 'paid')).sort()).toEqual(['Hotel', 'Ticket', 'Trip']);
   });
@@ -130,7 +130,7 @@ it.each(FAULT_KINDS)('merges atomically, with %s', async (kind) => {
     async assert(dependencies, _documentIds, { error }) {
       const titles = await searchTitles(dependencies, 'paid');
       expect(titles.sort()).toEqual(error ? ['Hotel', 'Ticket'] : ['Trip']);
-      await expectNoStrayOrMissingFile(dependencies);
+      await expectNoOrphanedOrMissingFile(dependencies);
       await expectCurrentSearchIndex(dependencies);
     },
   });

@@ -9,7 +9,7 @@ import { savePageEdits } from '@/lib/features/drafts/savePageEdits';
 import { listPages, replacePage } from '@/lib/features/pages/pageRows';
 import { upgradeVersion1TextFields } from '@/lib/features/pages/pageTextFields';
 import { createRecognitionQueue } from '@/lib/features/recognition/recognitionQueue';
-import { exportBytes, restoreBytes } from '@/test/support/backups';
+import { exportBackupBytes, restoreBackupBytes } from '@/test/support/backups';
 import { registerCleanup } from '@/test/support/cleanups';
 import { createImageFile, createPdfFile } from '@/test/support/drafts';
 import { createTestDependencies } from '@/test/support/testDependencies';
@@ -176,11 +176,11 @@ describe('a backup', () => {
   it('that was made before the rotation restores without a conflict', async () => {
     setUprightRotation(90);
     const documentId = await saveFile();
-    const bytes = await exportBytes(dependencies);
+    const bytes = await exportBackupBytes(dependencies);
     await recognizeFirstPage(documentId);
     const resolveConflicts = jest.fn().mockResolvedValue('useBackup');
 
-    await restoreBytes(dependencies, bytes, { resolveConflicts });
+    await restoreBackupBytes(dependencies, bytes, { resolveConflicts });
 
     expect(resolveConflicts).not.toHaveBeenCalled();
     expect((await readFirstPage(documentId)).rotation).toBe(90);

@@ -17,7 +17,7 @@ import { createRuntime } from '@/lib/runtime/runtime';
 import { createFakeServices } from '@/test/fakes/fakeServices';
 import expected from '@/test/fixtures/format-1/expected.json';
 import { registerCleanup } from '@/test/support/cleanups';
-import { DAMAGES, zeroPageWithText, zeroRootPage } from '@/test/support/databaseDamage';
+import { DAMAGE_FUNCTIONS, zeroPageWithText, zeroRootPage } from '@/test/support/databaseDamage';
 import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
 import { searchTitles } from '@/test/support/searchTitles';
 import { seedDocument } from '@/test/support/seedDocument';
@@ -36,7 +36,7 @@ beforeEach(async () => {
   }));
 });
 
-describe.each(Object.entries(DAMAGES))(
+describe.each(Object.entries(DAMAGE_FUNCTIONS))(
   'with a database that is %s',
   (_description, damageDatabase) => {
     beforeEach(() => damageDatabase(dependencies));

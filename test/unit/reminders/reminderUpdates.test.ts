@@ -2,7 +2,7 @@ import { setExpiryDate, setReminder } from '@/lib/features/details/updateDetails
 import { updateDocuments } from '@/lib/features/documents/updateDocuments';
 import { restoreDocuments, trashDocuments } from '@/lib/features/trash/trashActions';
 import { getLocalTime } from '@/lib/foundation/values/calendarDate';
-import { exportBytes, restoreBytes } from '@/test/support/backups';
+import { exportBackupBytes, restoreBackupBytes } from '@/test/support/backups';
 import { createReminderFixture, HOUR_MS, REMINDER_TIME } from '@/test/support/reminderFixture';
 
 let fixture;
@@ -106,11 +106,11 @@ describe('deletion and restore', () => {
 
   it('schedules the reminders of a restored backup', async () => {
     await fixture.addReminder();
-    const backupBytes = await exportBytes(fixture.runtime);
+    const backupBytes = await exportBackupBytes(fixture.runtime);
     await fixture.runtime.deleteAllData();
     await fixture.waitForScheduler();
 
-    await restoreBytes({ ...fixture.services, ...fixture.runtime }, backupBytes);
+    await restoreBackupBytes({ ...fixture.services, ...fixture.runtime }, backupBytes);
     await fixture.waitForScheduler();
 
     expect(fixture.listPendingTimes()).toEqual([REMINDER_TIME]);

@@ -6,14 +6,14 @@ import { DEFAULT_SETTINGS, getSettings, updateSettings } from '@/lib/features/se
 import { deleteOrphanedFiles } from '@/lib/features/storage/deleteOrphanedFiles';
 import { createRuntime } from '@/lib/runtime/runtime';
 import { registerCleanup } from '@/test/support/cleanups';
-import { DAMAGES } from '@/test/support/databaseDamage';
+import { DAMAGE_FUNCTIONS } from '@/test/support/databaseDamage';
 import { seedPdfDraft } from '@/test/support/drafts';
 import { FAULT_KINDS, runWithEachFault } from '@/test/support/faultInjection';
 import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
 import { seedDocument } from '@/test/support/seedDocument';
 import {
   expectCurrentSearchIndex,
-  expectNoStrayOrMissingFile,
+  expectNoOrphanedOrMissingFile,
   listStoredFiles,
 } from '@/test/support/storeConsistency';
 import { createTestDependencies } from '@/test/support/testDependencies';
@@ -78,7 +78,7 @@ it('disables the app lock', async () => {
   expect(runtime.appLock.getState().isEnabled).toBe(false);
 });
 
-it.each(Object.entries(DAMAGES))(
+it.each(Object.entries(DAMAGE_FUNCTIONS))(
   'empties a library whose database is %s',
   async (_description, damageDatabase) => {
     const dependencies = await createTestDependencies();
@@ -133,7 +133,7 @@ it.each(FAULT_KINDS)('leaves the entire library or nothing after %s at any write
       );
       if (error) await deleteAllData(dependencies);
       expect(await readState(dependencies)).toEqual(EMPTY_STATE);
-      await expectNoStrayOrMissingFile(dependencies);
+      await expectNoOrphanedOrMissingFile(dependencies);
       await expectCurrentSearchIndex(dependencies);
     },
   });

@@ -2,7 +2,7 @@ import { ALL_DOCUMENTS } from '@/lib/database/libraryFilter';
 import { listLibraryItems, listSimilarItems } from '@/lib/features/library/libraryItems';
 import { trashDocuments } from '@/lib/features/trash/trashActions';
 import { searchTitles } from '@/test/support/searchTitles';
-import { seedDocumentWithDetails, setDetails } from '@/test/support/seedDocumentWithDetails';
+import { seedDocumentWithDetails, seedManualDetails } from '@/test/support/seedDocumentWithDetails';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
 let dependencies;
@@ -100,13 +100,13 @@ it('does not take the month from the date and the year from the text', async () 
 });
 
 it('matches by the new date after a change', async () => {
-  await setDetails(dependencies, harborId, { date: '2026-04-30' });
+  await seedManualDetails(dependencies, harborId, { date: '2026-04-30' });
 
   expect(await searchTitles(dependencies, 'april')).toEqual(['Harbor', 'Fuel']);
 });
 
 it('no longer matches by a cleared date', async () => {
-  await setDetails(dependencies, harborId, { date: null });
+  await seedManualDetails(dependencies, harborId, { date: null });
 
   expect(await searchTitles(dependencies, 'march')).toEqual(['Paper', 'Cafe']);
 });

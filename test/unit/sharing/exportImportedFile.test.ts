@@ -33,7 +33,7 @@ function createPdf(...parts) {
   return Buffer.concat(['%PDF-1.7\n', ...parts, '\n%%EOF'].map((part) => Buffer.from(part)));
 }
 
-async function exportBytes(extension, bytes, title = 'Lease') {
+async function exportFileBytes(extension, bytes, title = 'Lease') {
   const dependencies = await createTestDependencies();
   const originalPath = `sources/original.${extension}`;
   await dependencies.fileStore.writeBytes(originalPath, bytes);
@@ -48,7 +48,7 @@ async function exportBytes(extension, bytes, title = 'Lease') {
 }
 
 it('names the file by a safe form of the title', async () => {
-  const { path } = await exportBytes('pdf', createPdf(), '../Rent: May/June');
+  const { path } = await exportFileBytes('pdf', createPdf(), '../Rent: May/June');
 
   expect(path).toBe('temporary/exports/lease/Rent May June.pdf');
 });
@@ -59,7 +59,7 @@ it.each([
   ['a JPEG without metadata', 'jpg', METADATA_FREE_JPEG],
   ['a PNG without metadata', 'png', createPng({ sRGB: '0' })],
 ])('copies %s byte for byte', async (_description, extension, sourceBytes) => {
-  const { bytes } = await exportBytes(extension, sourceBytes);
+  const { bytes } = await exportFileBytes(extension, sourceBytes);
 
   expect(bytes.equals(sourceBytes)).toBe(true);
 });
@@ -81,13 +81,13 @@ it.each([
   ['any part', 'heic', Buffer.from(LOCATION_MARK)],
   ['any part', 'webp', Buffer.from(LOCATION_MARK)],
 ])('removes a location in %s of a .%s file', async (_description, extension, sourceBytes) => {
-  const { bytes } = await exportBytes(extension, Buffer.concat([sourceBytes, FAKE_CONTENT]));
+  const { bytes } = await exportFileBytes(extension, Buffer.concat([sourceBytes, FAKE_CONTENT]));
 
   expect(bytes.includes(LOCATION_MARK)).toBe(false);
 });
 
 it('names and types a HEIC photo as the JPEG that it becomes', async () => {
-  const file = await exportBytes('heic', FAKE_CONTENT);
+  const file = await exportFileBytes('heic', FAKE_CONTENT);
 
   expect(file).toMatchObject({ path: expect.stringMatching(/\.jpg$/), mimeType: 'image/jpeg' });
 });
@@ -99,13 +99,13 @@ describe.each([
   ['an XMP element', createPdf(`<exif:GPSLongitude>${LOCATION_MARK}</exif:GPSLongitude>`)],
 ])('a PDF with a position in %s', (_description, sourceBytes) => {
   it('is exported without the position', async () => {
-    const { bytes } = await exportBytes('pdf', sourceBytes);
+    const { bytes } = await exportFileBytes('pdf', sourceBytes);
 
     expect(bytes.includes(LOCATION_MARK)).toBe(false);
   });
 
   it('keeps the offset of what follows', async () => {
-    const { bytes } = await exportBytes('pdf', sourceBytes);
+    const { bytes } = await exportFileBytes('pdf', sourceBytes);
 
     expect(bytes.indexOf('\n%%EOF')).toBe(sourceBytes.indexOf('\n%%EOF'));
   });

@@ -8,7 +8,7 @@ import {
   listSuggestions,
 } from '@/lib/features/titles/suggestionRows';
 import { trashDocuments } from '@/lib/features/trash/trashActions';
-import { exportBytes, restoreBytes } from '@/test/support/backups';
+import { exportBackupBytes, restoreBackupBytes } from '@/test/support/backups';
 import { searchTitles } from '@/test/support/searchTitles';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
@@ -151,7 +151,7 @@ describe('dismissing', () => {
     await seedScan('Ridge Fuel');
     const targetDependencies = await createTestDependencies();
 
-    await restoreBytes(targetDependencies, await exportBytes(dependencies));
+    await restoreBackupBytes(targetDependencies, await exportBackupBytes(dependencies));
     await analyzeQueuedDocuments(targetDependencies, async () => true);
 
     expect(await listSuggestedTitles(targetDependencies)).toEqual(['Ridge Fuel']);

@@ -16,7 +16,7 @@ import { searchDocuments } from '@/lib/features/search/searchDocuments';
 import { exportSelection } from '@/lib/features/sharing/exportSelection';
 import { getDefaultFormat, loadShareSelection } from '@/lib/features/sharing/shareSelection';
 import { getRectangleCorners } from '@/lib/foundation/math/quadrilateral';
-import { exportBytes, restoreBytes } from '@/test/support/backups';
+import { exportBackupBytes, restoreBackupBytes } from '@/test/support/backups';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 import {
@@ -195,10 +195,10 @@ describe('the card and the code', () => {
 
   it('survive a backup and a restore', async () => {
     const documentId = await savePass();
-    const archive = await exportBytes(dependencies);
+    const archive = await exportBackupBytes(dependencies);
     dependencies = await createTestDependencies();
 
-    await restoreBytes(dependencies, archive);
+    await restoreBackupBytes(dependencies, archive);
 
     await expectPassAndCode(documentId);
   });

@@ -13,7 +13,7 @@ import {
   removeTypedCode,
 } from '@/lib/features/wallet/typedCodes';
 import { getRectangleCorners } from '@/lib/foundation/math/quadrilateral';
-import { exportBytes, restoreBytes } from '@/test/support/backups';
+import { exportBackupBytes, restoreBackupBytes } from '@/test/support/backups';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
 
@@ -128,7 +128,7 @@ describe('a code that is added to a document', () => {
     const { documentId } = await seedTypedCode();
     const otherPhone = await createTestDependencies();
 
-    await restoreBytes(otherPhone, await exportBytes(dependencies));
+    await restoreBackupBytes(otherPhone, await exportBackupBytes(dependencies));
 
     expect(await listCodes(otherPhone.database, documentId)).toMatchObject([
       { origin: 'typed', value: '40123456' },
@@ -137,10 +137,10 @@ describe('a code that is added to a document', () => {
 
   it('makes a copy that lacks it conflict with the backup', async () => {
     const { documentId } = await seedTypedCode();
-    const archive = await exportBytes(dependencies);
+    const archive = await exportBackupBytes(dependencies);
     await removeTypedCode(dependencies, (await listCodes(dependencies.database, documentId))[0]);
 
-    const result = await restoreBytes(dependencies, archive, {
+    const result = await restoreBackupBytes(dependencies, archive, {
       resolveConflicts: async () => 'keepBoth',
     });
 

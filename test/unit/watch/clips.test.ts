@@ -15,7 +15,7 @@ import { isTextInDatabase, runErasure } from '@/test/support/erasure';
 import { layOutText } from '@/test/support/pageLines';
 import { seedDocument } from '@/test/support/seedDocument';
 import { setUpLinkedWatch } from '@/test/support/syncedWatch';
-import { selectAll } from '@/test/support/watchSync';
+import { createFullSelection } from '@/test/support/watchSync';
 
 const FAULT_TEXT = 'E14 The water tank is not seated. Lift it out and wipe the valve.';
 const FAULT_PAGE = {
@@ -112,8 +112,8 @@ describe('content', () => {
     const options = await getSyncOptions(database, documentId);
 
     const addedByteCount =
-      estimatePayloadBytes(options, selectAll(options, { clips: [clip] })) -
-      estimatePayloadBytes(options, selectAll(options));
+      estimatePayloadBytes(options, createFullSelection(options, { clips: [clip] })) -
+      estimatePayloadBytes(options, createFullSelection(options));
 
     expect(addedByteCount).toBeCloseTo((70_000 * 180) / 768, -1);
   });

@@ -7,7 +7,7 @@ import { findBudgetError } from '@/lib/features/watch/watchBudget';
 import { BOARDING_PASS } from '@/test/support/boardingPass';
 import { seedDocument } from '@/test/support/seedDocument';
 import { createTestDependencies } from '@/test/support/testDependencies';
-import { selectAll, setUpWatchSync } from '@/test/support/watchSync';
+import { createFullSelection, setUpWatchSync } from '@/test/support/watchSync';
 
 const QR_CODE = { format: 'qr', value: 'ADMIT ONE' };
 
@@ -21,14 +21,14 @@ describe('resolveSelection', () => {
   it('preselects all of a short document except its notes', async () => {
     const options = await createOptions({ notes: 'PIN 1234', pages: [{ codes: [QR_CODE] }, {}] });
 
-    expect(resolveSelection(options, 'standard', {})).toEqual(selectAll(options));
+    expect(resolveSelection(options, 'standard', {})).toEqual(createFullSelection(options));
   });
 
   it('preselects only the ticket of a long document', async () => {
     const options = await createOptions({ pages: [{ codes: [QR_CODE] }, ...Array(5).fill({})] });
 
     expect(resolveSelection(options, 'compact', {})).toEqual(
-      selectAll(options, { pageIds: [], includeText: false, quality: 'compact' }),
+      createFullSelection(options, { pageIds: [], includeText: false, quality: 'compact' }),
     );
   });
 
@@ -79,7 +79,7 @@ describe('estimatePayloadBytes', () => {
   ])('gives 60 unmeasured %s pages the budget error %s', async (quality, expectedError) => {
     const options = await createOptions({ pages: Array(60).fill({}) });
 
-    const byteCount = estimatePayloadBytes(options, selectAll(options, { quality }));
+    const byteCount = estimatePayloadBytes(options, createFullSelection(options, { quality }));
 
     expect(findBudgetError(byteCount, 0)).toBe(expectedError);
   });
@@ -93,7 +93,7 @@ describe('estimatePayloadBytes', () => {
       const options = await createOptions({});
       const measuredByteCounts = new Map([[options.pages[0].id, measuredByteCount]]);
 
-      expect(estimatePayloadBytes(options, selectAll(options), measuredByteCounts)).toBe(
+      expect(estimatePayloadBytes(options, createFullSelection(options), measuredByteCounts)).toBe(
         expectedByteCount,
       );
     },

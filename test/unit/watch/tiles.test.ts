@@ -1,7 +1,7 @@
 import { estimatePayloadBytes } from '@/lib/features/watch/sizeEstimate';
 import { getSyncOptions } from '@/lib/features/watch/syncOptions';
 import { getTileLayout, MAX_TILE_COUNT } from '@/lib/features/watch/tileLayout';
-import { readLastPayload, selectAll, setUpWatchSync } from '@/test/support/watchSync';
+import { readLastPayload, createFullSelection, setUpWatchSync } from '@/test/support/watchSync';
 
 const RECEIPT = { pages: [{ sourceWidth: 1086, sourceHeight: 4200 }] };
 
@@ -98,7 +98,7 @@ it('estimates an unmeasured long page by its length', async () => {
   const { database, documentId } = await setUpWatchSync(RECEIPT);
   const options = await getSyncOptions(database, documentId);
 
-  const byteCount = estimatePayloadBytes(options, selectAll(options));
+  const byteCount = estimatePayloadBytes(options, createFullSelection(options));
 
   expect(byteCount).toBeCloseTo((70_000 * 2100) / 768, -4);
 });

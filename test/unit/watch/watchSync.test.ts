@@ -9,7 +9,7 @@ import {
   emitAck,
   readLastManifest,
   readLastPayload,
-  selectAll,
+  createFullSelection,
   setUpWatchSync,
   startWatchSync,
 } from '@/test/support/watchSync';
@@ -62,7 +62,7 @@ describe('delivery', () => {
       await setUpWatchSync();
     const other = await seedDocument(dependencies);
     watchLink.setState({ isReachable: true });
-    await watchSync.sendItem(other.document.id, selectAll(other));
+    await watchSync.sendItem(other.document.id, createFullSelection(other));
     await watchSync.waitUntilIdle();
     clock.advance(ACK_TIMEOUT_MS / 2);
     await sendDocument();
@@ -148,7 +148,7 @@ describe('failures on the phone', () => {
   it('fails an item that takes the total over 25 MB', async () => {
     const { sendDocument, getItem, dependencies, database, watchSync } = await setUpWatchSync();
     const other = await seedDocument(dependencies);
-    await watchSync.sendItem(other.document.id, selectAll(other));
+    await watchSync.sendItem(other.document.id, createFullSelection(other));
     await watchSync.waitUntilIdle();
     await database.query('UPDATE watch_items SET payload_bytes = 24999900');
 
