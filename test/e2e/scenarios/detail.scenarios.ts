@@ -12,7 +12,7 @@ test('boarding pass', async ({ app, inspect, simulator }) => {
   await inspect('code-boarding-pass', passStrings.formatPassengerPosition(1, 3));
   await app.tap(commonStrings.close);
   await app.tap(detailStrings.infoTab, 'tab');
-  await inspect('detail-info', detailStrings.facts.title);
+  await inspect('detail-info', detailStrings.properties.title);
   await app.tap(detailStrings.showPages);
   await app.tap(detailStrings.textTab, 'tab');
   await inspect('detail-text', detailStrings.copyAll);

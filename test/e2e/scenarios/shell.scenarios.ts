@@ -46,7 +46,7 @@ test('links to nothing', async ({ app, inspect }) => {
   await app.launch('/documents/missing/codes/missing');
   await inspect('code-not-found', codeCardStrings.notFoundTitle);
   await app.launch('/review?draftId=missing');
-  await inspect('review-not-found', captureStrings.draftGoneTitle);
+  await inspect('review-not-found', captureStrings.missingDraftTitle);
 });
 
 test('app lock', async ({ app, device, inspect, page }) => {
