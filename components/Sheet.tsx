@@ -22,6 +22,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
 import { SheetAppearingContext } from '@/context/SheetAppearingContext';
 import { SheetContext } from '@/context/SheetContext';
 import { useIsAppearing } from '@/hooks/useIsAppearing';
@@ -29,8 +30,10 @@ import { usePalette } from '@/hooks/usePalette';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { subscribeToBackButton } from '@/lib/navigation/backButton';
 import { GUTTER, RADIUS } from '@/lib/theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
 
 import { AppText } from './AppText';
+import { Divider } from './Divider';
 
 const ANIMATION_DURATION_MS = 220;
 const DISMISS_DRAG_DISTANCE = 60;
@@ -39,6 +42,8 @@ interface SheetProps {
   title: string;
   /** Keeps `title` for screen readers only, where the content has its own heading. */
   isTitleHidden?: boolean;
+  /** The main actions of a long sheet. They stay visible while `children` scroll. */
+  footer?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
@@ -80,6 +85,7 @@ function SheetPanel({
   title,
   isTitleHidden = false,
   isCovered,
+  footer,
   onClose,
   children,
 }: SheetPanelProps): ReactNode {
@@ -156,6 +162,14 @@ function SheetPanel({
           >
             <SheetAppearingContext value={isAppearing}>{children}</SheetAppearingContext>
           </ScrollView>
+          {footer ? (
+            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+              <Divider />
+              <View style={styles.footer}>
+                <SheetAppearingContext value={isAppearing}>{footer}</SheetAppearingContext>
+              </View>
+            </MaxFontScaleContext>
+          ) : null}
         </Animated.View>
       </Animated.View>
     </KeyboardAvoidingView>
@@ -169,4 +183,5 @@ const styles = StyleSheet.create({
   header: { gap: 14, paddingHorizontal: GUTTER, paddingTop: 10, paddingBottom: 12 },
   handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: RADIUS.pill },
   content: { gap: 12, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  footer: { gap: 10, paddingHorizontal: GUTTER, paddingVertical: 10 },
 });

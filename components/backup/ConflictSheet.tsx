@@ -51,7 +51,17 @@ export function ConflictSheet({
   const affectsWatch = copies.some((copy) => copy.isOnWatch);
 
   return (
-    <Sheet title={title} onClose={onDismiss}>
+    <Sheet
+      title={title}
+      footer={
+        <>
+          {' '}
+          <Button label={backupStrings.continue} onPress={() => onAnswer(selectedResolution)} />
+          <Button label={commonStrings.cancel} variant="outlined" onPress={onCancel} />
+        </>
+      }
+      onClose={onDismiss}
+    >
       <AppText color="textSecondary">{backupStrings.conflictMessage}</AppText>
       <ExpandableRows
         items={copies}
@@ -79,8 +89,6 @@ export function ConflictSheet({
           ))}
         </RowGroup>
       </View>
-      <Button label={backupStrings.continue} onPress={() => onAnswer(selectedResolution)} />
-      <Button label={commonStrings.cancel} variant="outlined" onPress={onCancel} />
     </Sheet>
   );
 }
