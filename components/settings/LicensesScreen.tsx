@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Divider } from '@/components/Divider';
+import { CardSegment } from '@/components/CardSegment';
 import { Icon } from '@/components/Icon';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { Touchable } from '@/components/Touchable';
@@ -23,27 +23,29 @@ export function LicensesScreen(): ReactNode {
         data={licenses}
         keyExtractor={({ name }) => name}
         contentContainerStyle={styles.list}
-        ItemSeparatorComponent={Divider}
         ListHeaderComponent={
           <AppText variant="secondary" color="textSecondary" style={styles.introduction}>
             {settingsStrings.licensesIntroduction}
           </AppText>
         }
-        renderItem={({ item: { name, license, url } }) => (
-          <Touchable
-            role="link"
-            label={`${name}, ${license}`}
-            onPress={() => runAction(() => linkOpener.openUrl(url))}
-            style={styles.row}
-          >
-            <View style={styles.text}>
-              <AppText variant="rowTitle">{name}</AppText>
-              <AppText variant="secondary" color="textSecondary">
-                {license}
-              </AppText>
-            </View>
-            <Icon name="open-in-new" size={18} color="textSecondary" />
-          </Touchable>
+        renderItem={({ item: { name, license, url }, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === licenses.length - 1}>
+            {' '}
+            <Touchable
+              role="link"
+              label={`${name}, ${license}`}
+              onPress={() => runAction(() => linkOpener.openUrl(url))}
+              style={styles.row}
+            >
+              <View style={styles.text}>
+                <AppText variant="rowTitle">{name}</AppText>
+                <AppText variant="secondary" color="textSecondary">
+                  {license}
+                </AppText>
+              </View>
+              <Icon name="open-in-new" size={18} color="textSecondary" />
+            </Touchable>
+          </CardSegment>
         )}
       />
     </ScreenScaffold>
@@ -52,7 +54,13 @@ export function LicensesScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   list: { padding: GUTTER },
-  introduction: { marginBottom: 8 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
+  introduction: { marginBottom: 12 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+  },
   text: { flex: 1 },
 });
