@@ -85,7 +85,8 @@ const styles = StyleSheet.create({
     borderRadius: 21,
   },
   crown: { position: 'absolute', top: 28, right: -6, width: 5, height: 18, borderRadius: 2 },
-  title: { height: TITLE_HEIGHT, paddingTop: 5, paddingHorizontal: 11, fontSize: 7 },
+  // A browser would shrink the title to make room for a tall page.
+  title: { flexShrink: 0, height: TITLE_HEIGHT, paddingTop: 5, paddingHorizontal: 11, fontSize: 7 },
   text: { paddingHorizontal: 5, fontSize: 8.5, lineHeight: 11 },
   placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

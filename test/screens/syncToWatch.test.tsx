@@ -127,6 +127,12 @@ it('disables Send while nothing is selected', async () => {
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 
+it('omits Select none for a document of one page', async () => {
+  await openSyncScreen({ pages: [{}] });
+
+  expect(screen.queryByRole('button', { name: 'Select none' })).toBeNull();
+});
+
 describe('60 pages', () => {
   beforeEach(async () => {
     await openSyncScreen({ pages: Array(60).fill({}) });

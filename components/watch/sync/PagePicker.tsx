@@ -95,12 +95,14 @@ export function PagePicker({
         />
       </View>
       <View style={styles.actions}>
-        <Button
-          label={areAllSelected ? commonStrings.selectNone : commonStrings.selectAll}
-          variant="plain"
-          isCompact
-          onPress={() => onChange(areAllSelected ? [] : pageIds)}
-        />
+        {pages.length > 1 && (
+          <Button
+            label={areAllSelected ? commonStrings.selectNone : commonStrings.selectAll}
+            variant="plain"
+            isCompact
+            onPress={() => onChange(areAllSelected ? [] : pageIds)}
+          />
+        )}
         {pages.length >= MIN_PAGE_COUNT_FOR_RANGE && (
           <Button
             label={watchStrings.range}
@@ -125,7 +127,7 @@ export function PagePicker({
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 20 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 20, minHeight: 12 },
   strip: { marginHorizontal: -GUTTER },
   stripContent: { paddingLeft: GUTTER - TILE_GAP, paddingRight: GUTTER },
   tile: { width: TILE_WIDTH, marginLeft: TILE_GAP },
