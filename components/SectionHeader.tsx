@@ -21,5 +21,5 @@ export function SectionHeader({ label, trailing }: SectionHeaderProps): ReactNod
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 36 },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: 4 },
 });

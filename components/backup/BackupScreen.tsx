@@ -12,6 +12,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { ScrollingContent } from '@/components/ScrollingContent';
 import { SectionHeader } from '@/components/SectionHeader';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { backupStrings, commonStrings } from '@/lib/i18n/strings';
 import { useGetDocumentCountQuery } from '@/lib/store/libraryListApi';
 
@@ -23,6 +24,7 @@ import { useBackupTask } from './useBackupTask';
 export function BackupScreen(): ReactNode {
   const { data: documentCount } = useGetDocumentCountQuery();
   const { progress, question, outcome, startExport, startRestore, cancelTask } = useBackupTask();
+  const isLargeText = useIsLargeText();
   const isEmpty = documentCount === 0;
 
   const footer = progress ? (
@@ -57,7 +59,7 @@ export function BackupScreen(): ReactNode {
           <InlineAlert tone={outcome.tone} title={outcome.title} message={outcome.message} />
         ) : (
           <GradientTile gradient="blue" style={styles.summary}>
-            <Icon name="folder-zip-outline" size={34} color="onFill" />
+            {!isLargeText && <Icon name="folder-zip-outline" size={34} color="onFill" />}
             <View style={styles.summaryText}>
               <AppText variant="header" color="onFill">
                 {isEmpty ? backupStrings.emptyTitle : backupStrings.summaryTitle}

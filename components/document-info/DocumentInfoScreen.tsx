@@ -10,6 +10,7 @@ import { UnstoredEditAlert } from '@/components/review/UnstoredEditAlert';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { ScrollingContent } from '@/components/ScrollingContent';
 import { useDraftSession } from '@/hooks/useDraftSession';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useSaveDraft } from '@/hooks/useSaveDraft';
 import { useShowToast } from '@/hooks/useShowToast';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -38,6 +39,7 @@ function DocumentInfoForm({ session }: { session: DraftSession }): ReactNode {
   const router = useRouter();
   const showToast = useShowToast();
   const dispatch = useAppDispatch();
+  const isLargeText = useIsLargeText();
   const { usesFileNames } = draft.saveMode;
   const plans = planSeparateDocuments(
     draft,
@@ -89,7 +91,7 @@ function DocumentInfoForm({ session }: { session: DraftSession }): ReactNode {
       }
     >
       <ScrollingContent>
-        <PageStack pages={draft.pages} />
+        {!isLargeText && <PageStack pages={draft.pages} />}
         {plans.length > 1 && (
           <SaveModeOptions
             plans={plans}

@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { PagePicture } from '@/components/PagePicture';
 import { ToggleRow } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { listUsedFiles, type Draft, type SaveMode } from '@/lib/features/drafts/draft';
 import type { DocumentPlan } from '@/lib/features/drafts/separateDocuments';
 import { captureStrings as strings, commonStrings } from '@/lib/i18n/strings';
@@ -71,9 +72,10 @@ export function SaveModeOptions({ plans, draft, onChange }: SaveModeOptionsProps
 }
 
 function PlanSummary({ plan: { title, pages } }: { plan: DocumentPlan }): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.summary}>
-      {pages[0] && (
+      {!isLargeText && pages[0] && (
         <PagePicture
           page={pages[0]}
           variant="thumbnail"
@@ -82,9 +84,8 @@ function PlanSummary({ plan: { title, pages } }: { plan: DocumentPlan }): ReactN
         />
       )}
       <View style={styles.text}>
-        <AppText variant="control" numberOfLines={2}>
-          {title}
-        </AppText>
+        {/* Not truncated: numbered titles differ only in their suffix. */}
+        <AppText variant="control">{title}</AppText>
         <AppText variant="secondary" color="textSecondary">
           {commonStrings.formatPageCount(pages.length)}
         </AppText>

@@ -10,6 +10,9 @@ import { usePalette } from '@/hooks/usePalette';
 import { captureStrings } from '@/lib/i18n/strings';
 import { RADIUS } from '@/lib/theme/metrics';
 
+// At a larger scale, the longest word of the German label is wider than the tile.
+const MAX_LABEL_FONT_SCALE = 1.15;
+
 /**
  * The grid's last cell. Its `fixed-order` handle prevents dragging it, and dropping a page after
  * it.
@@ -27,7 +30,12 @@ export function AddPagesTile({ onPress }: { onPress: () => void }): ReactNode {
         ]}
       >
         <Icon name="plus" size={26} color="primaryText" />
-        <AppText variant="secondaryStrong" color="primaryText" style={styles.label}>
+        <AppText
+          variant="secondaryStrong"
+          color="primaryText"
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          style={styles.label}
+        >
           {captureStrings.addPages}
         </AppText>
       </Touchable>

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
@@ -140,21 +140,27 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
         )}
         {!hasTiles && isImporting && !isPaused && <LoadingState />}
         {!hasTiles && isPaused && (
-          <EmptyState
-            icon="file-plus-outline"
-            color="warning"
-            title={strings.pagesWaitingTitle}
-            message={strings.pagesWaitingMessage}
-          />
+          <View style={styles.emptyState}>
+            {' '}
+            <EmptyState
+              icon="file-plus-outline"
+              color="warning"
+              title={strings.pagesWaitingTitle}
+              message={strings.pagesWaitingMessage}
+            />
+          </View>
         )}
         {!hasTiles && !isImporting && (
-          <EmptyState
-            icon="file-plus-outline"
-            title={strings.noPagesTitle}
-            message={strings.noPagesMessage}
-          >
-            <Button label={strings.addPages} icon="plus" onPress={openAddSheet} />
-          </EmptyState>
+          <View style={styles.emptyState}>
+            {' '}
+            <EmptyState
+              icon="file-plus-outline"
+              title={strings.noPagesTitle}
+              message={strings.noPagesMessage}
+            >
+              <Button label={strings.addPages} icon="plus" onPress={openAddSheet} />
+            </EmptyState>
+          </View>
         )}
       </Animated.ScrollView>
       {isAddSheetOpen && (
@@ -188,4 +194,6 @@ function PageReview({ session }: { session: DraftSession }): ReactNode {
 const styles = StyleSheet.create({
   saveButton: { minWidth: 72, marginRight: 8 },
   content: { flexGrow: 1, gap: 12, padding: GUTTER },
+  // Cancels the padding of `content`, because `EmptyState` has its own.
+  emptyState: { flexGrow: 1, margin: -GUTTER },
 });

@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Toolbar } from '@/components/Toolbar';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Draft } from '@/lib/features/drafts/draft';
 import {
   captureStrings as strings,
@@ -110,27 +111,28 @@ function UndoBar({ draft, actions }: BarProps): ReactNode {
 }
 
 function MoveBar({ draft, actions }: BarProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const { selectedIds, shiftSelection } = actions;
   const isSelected = (page: { id: string }): boolean => selectedIds.includes(page.id);
   return (
     <View style={styles.bar}>
       <Button
         label={strings.moveEarlier}
-        icon="arrow-left"
+        icon={isLargeText ? undefined : 'arrow-left'}
         variant="tinted"
         isCompact
         isDisabled={draft.pages.slice(0, selectedIds.length).every(isSelected)}
         onPress={() => shiftSelection('earlier')}
-        style={styles.fill}
+        style={styles.moveButton}
       />
       <Button
         label={strings.moveLater}
-        icon="arrow-right"
+        icon={isLargeText ? undefined : 'arrow-right'}
         variant="tinted"
         isCompact
         isDisabled={draft.pages.slice(-selectedIds.length).every(isSelected)}
         onPress={() => shiftSelection('later')}
-        style={styles.fill}
+        style={styles.moveButton}
       />
     </View>
   );
@@ -139,4 +141,5 @@ function MoveBar({ draft, actions }: BarProps): ReactNode {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   fill: { flex: 1 },
+  moveButton: { flex: 1, paddingHorizontal: 4 },
 });

@@ -48,7 +48,7 @@ function SummaryTile({ gradient, icon, label, value }: SummaryTileProps): ReactN
   const isLargeText = useIsLargeText();
   return (
     <GradientTile gradient={gradient} style={[styles.tile, isLargeText && styles.largeTextTile]}>
-      <Icon name={icon} size={24} color="onFill" />
+      {!isLargeText && <Icon name={icon} size={24} color="onFill" />}
       <View accessible>
         <AppText variant="figure" color="onFill">
           {value}

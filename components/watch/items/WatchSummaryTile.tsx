@@ -6,6 +6,7 @@ import { GradientTile } from '@/components/GradientTile';
 import { Icon } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
 import { getLinkAdvice } from '@/components/watch/getLinkAdvice';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useAppSelector } from '@/hooks/useStore';
 import { MAX_TOTAL_BYTES } from '@/lib/features/watch/messages';
 import { watchStrings } from '@/lib/i18n/strings';
@@ -22,13 +23,14 @@ interface WatchSummaryTileProps {
 }
 
 export function WatchSummaryTile({ byteCount, hasPendingItems }: WatchSummaryTileProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const linkStatus = useAppSelector(selectLinkStatus);
   const advice = getAdvice(linkStatus, hasPendingItems);
 
   return (
     <GradientTile gradient="blue" style={styles.tile}>
       <View style={styles.summary}>
-        <Icon name="watch" size={32} color="onFill" />
+        {!isLargeText && <Icon name="watch" size={32} color="onFill" />}
         <View style={styles.text}>
           <AppText variant="header" color="onFill">
             {watchStrings.linkTitles[linkStatus]}

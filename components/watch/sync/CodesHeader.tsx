@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { SectionHeader } from '@/components/SectionHeader';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { commonStrings, watchStrings } from '@/lib/i18n/strings';
 
 import type { SelectionProps } from './selectionProps';
@@ -13,32 +15,34 @@ export function CodesHeader({
   selection,
   onChange,
 }: SelectionProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const areAllSelected = selection.codeIds.length === codes.length;
 
   function toggleAllCodes(): void {
     onChange({ codeChoices: Object.fromEntries(codes.map(({ id }) => [id, !areAllSelected])) });
   }
 
-  return (
-    <SectionHeader
-      label={
-        codes.length === 0
-          ? watchStrings.codes
-          : watchStrings.formatCodesHeader(selection.codeIds.length, codes.length)
-      }
-      trailing={
-        codes.length >= MIN_CODE_COUNT_FOR_SELECT_ALL && (
-          <Button
-            label={areAllSelected ? commonStrings.selectNone : commonStrings.selectAll}
-            accessibilityLabel={
-              areAllSelected ? watchStrings.selectNoCodes : watchStrings.selectAllCodes
-            }
-            variant="plain"
-            isCompact
-            onPress={toggleAllCodes}
-          />
-        )
-      }
+  const label =
+    codes.length === 0
+      ? watchStrings.codes
+      : watchStrings.formatCodesHeader(selection.codeIds.length, codes.length);
+  const toggleButton = codes.length >= MIN_CODE_COUNT_FOR_SELECT_ALL && (
+    <Button
+      label={areAllSelected ? commonStrings.selectNone : commonStrings.selectAll}
+      accessibilityLabel={areAllSelected ? watchStrings.selectNoCodes : watchStrings.selectAllCodes}
+      variant="plain"
+      isCompact
+      onPress={toggleAllCodes}
+      style={isLargeText && styles.largeTextButton}
     />
   );
+
+  return (
+    <>
+      <SectionHeader label={label} trailing={!isLargeText && toggleButton} />
+      {isLargeText && toggleButton}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({ largeTextButton: { alignSelf: 'flex-start' } });

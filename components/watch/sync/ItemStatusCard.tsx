@@ -8,6 +8,7 @@ import { ItemMessage } from '@/components/watch/ItemMessage';
 import { STATUS_STYLES } from '@/components/watch/statusStyles';
 import { useRemoveFromWatch } from '@/components/watch/useRemoveFromWatch';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { getDisplayStatus } from '@/lib/features/watch/itemStatus';
 import type { WatchItem } from '@/lib/features/watch/watchItem';
 import { watchStrings } from '@/lib/i18n/strings';
@@ -15,7 +16,16 @@ import { watchStrings } from '@/lib/i18n/strings';
 export function ItemStatusCard({ item }: { item: WatchItem }): ReactNode {
   const removeFromWatch = useRemoveFromWatch();
   const goBack = useGoBack();
+  const isLargeText = useIsLargeText();
   const status = getDisplayStatus(item);
+  const removeButton = (
+    <Button
+      label={watchStrings.removeFromWatch}
+      variant="plain"
+      isCompact
+      onPress={() => removeFromWatch(item, goBack)}
+    />
+  );
 
   return (
     <Card style={styles.card}>
@@ -23,14 +33,10 @@ export function ItemStatusCard({ item }: { item: WatchItem }): ReactNode {
         <View style={styles.status}>
           <Badge label={watchStrings.status[status]} {...STATUS_STYLES[status]} />
         </View>
-        <Button
-          label={watchStrings.removeFromWatch}
-          variant="plain"
-          isCompact
-          onPress={() => removeFromWatch(item, goBack)}
-        />
+        {!isLargeText && removeButton}
       </View>
       <ItemMessage item={item} style={styles.message} />
+      {isLargeText && removeButton}
     </Card>
   );
 }
