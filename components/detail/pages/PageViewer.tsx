@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { MatchStepper } from '@/components/detail/MatchStepper';
 import { Stepper } from '@/components/detail/Stepper';
@@ -11,6 +10,7 @@ import type { Find } from '@/components/detail/useFind';
 import { IconButton } from '@/components/IconButton';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { useShare } from '@/components/sharing/useShare';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { usePalette } from '@/hooks/usePalette';
 import type { LibraryDocument } from '@/lib/features/documents/document';
@@ -19,13 +19,12 @@ import { truncateText } from '@/lib/foundation/text/truncateText';
 import { clipStrings, detailStrings as strings, sharingStrings } from '@/lib/i18n/strings';
 import { getClipRoute } from '@/lib/navigation/routes';
 import type { Size } from '@/lib/services/geometry';
-import { GUTTER } from '@/lib/theme/metrics';
 
 import { PageGallery } from './PageGallery';
 
 const FADE_DURATION_MS = 160;
 const PAGE_MARGIN = 8;
-const MAX_SHOWN_QUERY_LENGTH = 14;
+const MAX_QUERY_LENGTHS = { regular: 14, compact: 7 };
 
 interface PageViewerProps {
   document: LibraryDocument;
@@ -37,10 +36,11 @@ interface PageViewerProps {
   onClose: () => void;
 }
 
-function getSubtitle(find: Find | null): string {
+function getSubtitle(find: Find | null, isCompact: boolean): string {
   if (!find?.activeMatch) return strings.zoomHint;
   // The subtitle has one line, and a long query would truncate the match position at its end.
-  const query = truncateText(find.query.text.trim(), MAX_SHOWN_QUERY_LENGTH);
+  const maxLength = isCompact ? MAX_QUERY_LENGTHS.compact : MAX_QUERY_LENGTHS.regular;
+  const query = truncateText(find.query.text.trim(), maxLength);
   return strings.formatQueryPosition(query, find.activeIndex + 1, find.matches.length);
 }
 
@@ -60,11 +60,14 @@ export function PageViewer({
   const { openShareSheet, shareSheet } = useShare();
   const counter = strings.formatPageCounter(pageIndex + 1, pages.length);
   const page = pages[pageIndex];
-  const matchStepper = find?.activeMatch && <MatchStepper find={find} />;
-  // A narrow header has no room for the match's position and the stepper beside its other actions.
-  const hasMatchBar = useIsNarrowScreen() && Boolean(matchStepper);
+  const isNarrowScreen = useIsNarrowScreen();
+  const isCompact = useIsLargeText() || isNarrowScreen;
+  const clipButtonProps = page && {
+    label: clipStrings.title,
+    onPress: () => router.navigate(getClipRoute(document.id, page.id)),
+  };
 
-  const pageControls = pages.length > 1 && (
+  const pageStepper = pages.length > 1 && (
     <Stepper
       index={pageIndex}
       count={pages.length}
@@ -82,6 +85,25 @@ export function PageViewer({
     </Stepper>
   );
 
+  const footer = (
+    <View style={styles.footer}>
+      {pageStepper}
+      <View style={styles.clipAction}>
+        {clipButtonProps &&
+          (isCompact ? (
+            <IconButton {...clipButtonProps} icon="selection-drag" />
+          ) : (
+            <Button {...clipButtonProps} variant="outlined" isCompact />
+          ))}
+      </View>
+      <IconButton
+        label={sharingStrings.sharePage}
+        icon="export-variant"
+        onPress={() => openShareSheet({ documentIds: [document.id], pageIndex })}
+      />
+    </View>
+  );
+
   return (
     <Animated.View
       entering={FadeIn.duration(FADE_DURATION_MS)}
@@ -91,36 +113,12 @@ export function PageViewer({
     >
       <ScreenScaffold
         title={document.title}
-        subtitle={hasMatchBar ? undefined : getSubtitle(find)}
-        actions={
-          <>
-            {!hasMatchBar && matchStepper}
-            {page && (
-              <IconButton
-                label={clipStrings.title}
-                icon="selection-drag"
-                onPress={() => router.navigate(getClipRoute(document.id, page.id))}
-              />
-            )}
-            <IconButton
-              label={sharingStrings.sharePage}
-              icon="export-variant"
-              onPress={() => openShareSheet({ documentIds: [document.id], pageIndex })}
-            />
-          </>
-        }
+        subtitle={getSubtitle(find, isCompact)}
+        actions={find?.activeMatch && <MatchStepper find={find} />}
         leading="close"
         onLeadingPress={onClose}
-        footer={pageControls}
+        footer={footer}
       >
-        {hasMatchBar && (
-          <View style={styles.matchBar}>
-            <AppText variant="secondary" color="textSecondary" style={styles.fill}>
-              {getSubtitle(find)}
-            </AppText>
-            {matchStepper}
-          </View>
-        )}
         <View
           onLayout={({ nativeEvent: { layout } }) =>
             setMaxPageSize({
@@ -149,5 +147,7 @@ export function PageViewer({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  matchBar: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 8 },
+  // The negative margin aligns the outer icons with those of the header.
+  footer: { flexDirection: 'row', alignItems: 'center', gap: 4, marginHorizontal: -8 },
+  clipAction: { flex: 1, alignItems: 'flex-end' },
 });
