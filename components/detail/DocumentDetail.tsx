@@ -4,7 +4,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { ConfirmationSheet } from '@/components/ConfirmationSheet';
+import { DiscardChangesSheet } from '@/components/DiscardChangesSheet';
 import { IconButton } from '@/components/IconButton';
 import { useDeferShares } from '@/components/import/useDeferShares';
 import { ScreenScaffold } from '@/components/ScreenScaffold';
@@ -81,13 +81,13 @@ export function DocumentDetail({
   const [hasPageStrip, setHasPageStrip] = useState(
     isMainlyCodes && tab === 'codes' && !parameters.pageId,
   );
-  const position = useReadingPosition(pages, parameters.pageId);
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const position = useReadingPosition(pages, parameters.pageId, isViewerOpen);
   const { pageIndex, goToPage } = position;
   const [findQuery, setFindQuery] = useState(getInitialQuery(parameters, tab));
   const find = useFind(document.id, findQuery, position);
   // The carousel would move a matched note of the Info tab out of the viewport.
   const [isCarouselShown, setIsCarouselShown] = useState(tab !== 'info' && !hasPageStrip);
-  const [isViewerOpen, setIsViewerOpen] = useState(false);
   const [isGoToPageOpen, setIsGoToPageOpen] = useState(false);
   const [isAwaitingCodes, setIsAwaitingCodes] = useState(
     !isMainlyCodes && !parameters.tab && !parameters.pageId,
@@ -239,12 +239,8 @@ export function DocumentDetail({
         />
       )}
       {discardRequest && (
-        <ConfirmationSheet
-          title={commonStrings.discardChangesTitle}
+        <DiscardChangesSheet
           message={strings.discardMessage}
-          icon="pencil-off-outline"
-          confirmLabel={commonStrings.discard}
-          cancelLabel={commonStrings.keepEditing}
           onConfirm={discardChanges}
           onCancel={() => setDiscardRequest(null)}
         />

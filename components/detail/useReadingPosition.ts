@@ -11,7 +11,7 @@ interface PositionState {
   jumpId: number;
 }
 
-/** The current page of Document Detail. Its functions are referentially stable. */
+/** The current page of Document Detail. `goToPage` and `goToText` are referentially stable. */
 export interface ReadingPosition extends Omit<PositionState, 'pages'> {
   goToPage: (pageIndex: number) => void;
   goToText: (pageIndex: number, textOffset: number) => void;
@@ -31,9 +31,14 @@ function applyPageEdit(state: PositionState, pages: readonly PageImage[]): Posit
   return { pages, pageIndex, textOffset: 0, jumpId: state.jumpId + 1 };
 }
 
+/**
+ * Starts at `initialPageId`. While `isTextCovered`, only a layout change can scroll the text list, so
+ * `setScrolledPage` has no effect.
+ */
 export function useReadingPosition(
   pages: readonly PageImage[],
   initialPageId: string | undefined,
+  isTextCovered: boolean,
 ): ReadingPosition {
   const [state, setState] = useState<PositionState>(() => ({
     pages,
@@ -50,11 +55,15 @@ export function useReadingPosition(
     setState((previous) => ({ ...previous, pageIndex, textOffset, jumpId: previous.jumpId + 1 }));
   }, []);
   const goToPage = useCallback((pageIndex: number) => goToText(pageIndex, 0), [goToText]);
-  const setScrolledPage = useCallback((pageIndex: number) => {
-    setState((previous) =>
-      previous.pageIndex === pageIndex ? previous : { ...previous, pageIndex, textOffset: 0 },
-    );
-  }, []);
+  const setScrolledPage = useCallback(
+    (pageIndex: number) => {
+      if (isTextCovered) return;
+      setState((previous) =>
+        previous.pageIndex === pageIndex ? previous : { ...previous, pageIndex, textOffset: 0 },
+      );
+    },
+    [isTextCovered],
+  );
 
   const { pageIndex, textOffset, jumpId } = state;
   return { pageIndex, textOffset, jumpId, goToPage, goToText, setScrolledPage };

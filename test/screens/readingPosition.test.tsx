@@ -12,7 +12,7 @@ describe('the current page', () => {
     ['becomes the next page when it is removed with earlier ones', 'de', 0],
     ['becomes the last page when it is removed with all later ones', 'ab', 1],
   ])('%s', (_description, editedIds, expectedIndex) => {
-    const { result, rerender } = renderHook((pages) => useReadingPosition(pages, 'c'), {
+    const { result, rerender } = renderHook((pages) => useReadingPosition(pages, 'c', false), {
       initialProps: createPages('abcde'),
     });
 
@@ -22,13 +22,25 @@ describe('the current page', () => {
   });
 
   it('stays at the start when another page is moved to the front', () => {
-    const { result, rerender } = renderHook((pages) => useReadingPosition(pages, 'a'), {
+    const { result, rerender } = renderHook((pages) => useReadingPosition(pages, 'a', false), {
       initialProps: createPages('abc'),
     });
 
     rerender(createPages('cab'));
 
     expect(result.current.pageIndex).toBe(0);
+  });
+
+  it.each([
+    ['follows a scroll of the visible text', false, 0],
+    ['ignores a scroll of the covered text', true, 1],
+  ])('%s', (_description, isTextCovered, expectedIndex) => {
+    const pages = createPages('abc');
+    const { result } = renderHook(() => useReadingPosition(pages, 'b', isTextCovered));
+
+    act(() => result.current.setScrolledPage(0));
+
+    expect(result.current.pageIndex).toBe(expectedIndex);
   });
 });
 
