@@ -49,6 +49,14 @@ it('marks only the text of a page without stored lines', async () => {
   expect(screen.queryByTestId('match-mark')).toBeNull();
 });
 
+it('hides Copy All while a match is active', async () => {
+  await openResult({ query: 'tank' });
+
+  await screen.findByTestId('active-match');
+
+  expect(screen.queryByRole('button', { name: 'Copy All' })).toBeNull();
+});
+
 it('keeps the viewer’s active match when the viewer closes', async () => {
   await openResult({ query: 'tank' });
   await pressControl('View full screen');

@@ -11,9 +11,9 @@ import { PageTextRow, TEXT_TOP } from './PageTextRow';
 import { TextHeightProbe } from './TextHeightProbe';
 import { ROW_INSET, usePinnedScroll } from './usePinnedScroll';
 
-// The minimum distance from the list's top edge to the bottom of the active match, which keeps it
-// below `CopyAllButton` in a short list.
-const MIN_MATCH_BOTTOM = 88;
+// The minimum distance from the list's top edge to the bottom of the active match, which keeps its
+// line visible in a short list at a large font scale.
+const MIN_MATCH_BOTTOM = 56;
 
 interface PageTextListProps {
   documentId: string;

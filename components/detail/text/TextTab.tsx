@@ -58,7 +58,8 @@ export function TextTab({ documentId, position, find }: TextTabProps): ReactNode
           onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
           style={styles.fill}
         >
-          {hasAnyText && <CopyAllButton pages={pages} />}
+          {/* A match scrolls its page's text to the top edge, where the button would cover it. */}
+          {hasAnyText && !find?.activeMatch && <CopyAllButton pages={pages} />}
           {/* A hidden screen can have no size. FlashList would then mount every row. */}
           {listHeight !== 0 && (
             <PageTextList
