@@ -60,7 +60,9 @@ export function RecoveryOptions({
     return (
       <View role="status" style={styles.progress}>
         <Spinner color={palette.primaryText} />
-        <AppText color="textSecondary">{strings.recovering}</AppText>
+        <AppText color="textSecondary" style={styles.centeredText}>
+          {strings.recovering}
+        </AppText>
       </View>
     );
   }
@@ -87,7 +89,7 @@ export function RecoveryOptions({
           onConfirm={() => runStep('delete', onDeleteAllData)}
         />
       </RowGroup>
-      <AppText variant="secondary" color="textSecondary" style={styles.footnote}>
+      <AppText variant="secondary" color="textSecondary" style={styles.centeredText}>
         {strings.footnote}
       </AppText>
     </>
@@ -96,5 +98,5 @@ export function RecoveryOptions({
 
 const styles = StyleSheet.create({
   progress: { alignItems: 'center', gap: 12, paddingVertical: 24 },
-  footnote: { textAlign: 'center' },
+  centeredText: { textAlign: 'center' },
 });

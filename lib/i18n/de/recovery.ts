@@ -12,7 +12,7 @@ export const recoveryStrings: Dictionary['recoveryStrings'] = {
   restore: 'Backup wiederherstellen',
   restoreDescription: 'Rettet zuerst und öffnet dann „Backups“',
   footnote:
-    'Die beschädigte Datei wird aufbewahrt, nicht gelöscht. Dokumente auf deiner Watch musst du erneut senden.',
+    'Beim Retten wird die alte Datei aufbewahrt. Dokumente auf deiner Watch musst du erneut senden.',
   recovering: 'Deine Bibliothek wird gerettet …',
   open: 'Retten',
   formatOutcome(documentCount) {

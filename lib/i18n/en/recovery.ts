@@ -9,8 +9,7 @@ export const recoveryStrings = {
   recoverDescription: 'Keeps what can be read, and offers the other pages to save again',
   restore: 'Restore a backup',
   restoreDescription: 'Recovers first, then opens Restore',
-  footnote:
-    'The damaged file is set aside, not deleted. Documents on your watch have to be sent again.',
+  footnote: 'Recovering keeps the old file. Documents on your watch have to be sent again.',
   recovering: 'Recovering your library…',
   open: 'Recover',
   formatOutcome(documentCount: number): string {

@@ -12,7 +12,7 @@ export const recoveryStrings: Dictionary['recoveryStrings'] = {
   restore: 'Restaurar una copia',
   restoreDescription: 'Primero recupera y luego abre la restauración',
   footnote:
-    'El archivo dañado se aparta, no se elimina. Tendrás que volver a enviar los documentos de tu reloj.',
+    'La recuperación conserva el archivo antiguo. Tendrás que volver a enviar los documentos de tu reloj.',
   recovering: 'Recuperando tu biblioteca…',
   open: 'Recuperar',
   formatOutcome(documentCount) {

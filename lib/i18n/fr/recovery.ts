@@ -11,7 +11,7 @@ export const recoveryStrings: Dictionary['recoveryStrings'] = {
   restore: 'Restaurer une sauvegarde',
   restoreDescription: 'Récupère d’abord, puis ouvre la restauration',
   footnote:
-    'Le fichier endommagé est mis de côté, pas supprimé. Les documents de votre montre devront être renvoyés.',
+    'La récupération conserve l’ancien fichier. Les documents de votre montre devront être renvoyés.',
   recovering: 'Récupération de votre bibliothèque…',
   open: 'Récupérer',
   formatOutcome(documentCount) {
