@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { usePalette } from '@/hooks/usePalette';
 import { selectLeadingFields } from '@/lib/features/passes/leadingFields';
 import type { Pass } from '@/lib/features/passes/pass';
 import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
@@ -42,6 +43,7 @@ function getInvalidNotice(
 }
 
 export function PassCard({ pass, today, children }: PassCardProps): ReactNode {
+  const palette = usePalette();
   const isLargeText = useIsLargeText();
   const colors = getCardColors(pass);
   const textStyle = { color: colors.foreground };
@@ -55,8 +57,8 @@ export function PassCard({ pass, today, children }: PassCardProps): ReactNode {
   return (
     <PassSurface pass={pass} style={styles.card}>
       {invalidNotice !== null && (
-        <View style={[styles.notice, { backgroundColor: colors.foreground }]}>
-          <AppText variant="secondaryStrong" style={[styles.note, { color: colors.gradient[0] }]}>
+        <View style={[styles.notice, { backgroundColor: palette.dangerFill }]}>
+          <AppText variant="secondaryStrong" color="onFill" style={styles.note}>
             {invalidNotice}
           </AppText>
         </View>
@@ -106,6 +108,6 @@ const styles = StyleSheet.create({
   },
   heading: { flexShrink: 1 },
   leadingFields: { justifyContent: 'space-between' },
-  notice: { paddingHorizontal: 12, paddingVertical: 8, borderRadius: RADIUS.card },
+  notice: { paddingHorizontal: 12, paddingVertical: 8, borderRadius: RADIUS.page },
   note: { textAlign: 'center' },
 });

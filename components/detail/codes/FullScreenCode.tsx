@@ -18,6 +18,8 @@ import { NotRedrawnText } from './NotRedrawnText';
 const MARGIN = 8;
 // The approximate height of the bars and a pass's text, in points.
 const PASS_RESERVED_HEIGHT = 340;
+// A longer value is prose, not a number to read out, and is shown as body text.
+const MAX_BOLD_VALUE_LENGTH = 40;
 
 interface FullScreenCodeProps {
   entry: CodeEntry;
@@ -45,6 +47,8 @@ export function FullScreenCode({ entry: { code, pass }, today }: FullScreenCodeP
   }
 
   const description = describeCode(code);
+  const isValueShown = description.kind === 'text' || description.kind === 'unsupportedLink';
+  const isValueBold = description.kind === 'text' && code.value.length <= MAX_BOLD_VALUE_LENGTH;
   const imageSize = getImageSize(code.format, { width: contentWidth, height: height / 2 });
   return (
     <ScrollView contentContainerStyle={styles.content}>
@@ -54,8 +58,8 @@ export function FullScreenCode({ entry: { code, pass }, today }: FullScreenCodeP
       />
       <View style={styles.summary}>
         <CodeSummary description={description} isProminent />
-        {description.kind === 'text' && (
-          <AppText variant="header" numberOfLines={3} style={styles.text}>
+        {isValueShown && (
+          <AppText variant={isValueBold ? 'header' : 'body'} numberOfLines={3} style={styles.text}>
             {code.value}
           </AppText>
         )}
