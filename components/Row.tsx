@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -20,7 +20,7 @@ interface RowProps {
 }
 
 /**
- * Shows `icon` on a tile tinted with `color`, then `label` and `description`. It is not
+ * Shows `icon` on a tile tinted with `color`, then `label`, `children` and `description`. It is not
  * interactive: see `ActionRow` and `ToggleRow`.
  */
 export function Row({
@@ -30,7 +30,8 @@ export function Row({
   color,
   isDestructive,
   trailing,
-}: RowProps): ReactNode {
+  children,
+}: PropsWithChildren<RowProps>): ReactNode {
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
@@ -39,6 +40,7 @@ export function Row({
         <AppText variant="rowTitle" color={isDestructive ? 'danger' : 'text'}>
           {label}
         </AppText>
+        {children}
         {description !== undefined && (
           <AppText variant="secondary" color="textSecondary">
             {description}

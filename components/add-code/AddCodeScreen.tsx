@@ -14,6 +14,7 @@ import { ScreenScaffold } from '@/components/ScreenScaffold';
 import { ScrollingContent } from '@/components/ScrollingContent';
 import { TextField } from '@/components/TextField';
 import { useAction } from '@/hooks/useAction';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { EncodedCode } from '@/lib/features/codes/createCode';
@@ -46,6 +47,7 @@ function selectCode(
 export function AddCodeScreen(): ReactNode {
   const parameters = useLocalSearchParams<AddCodeParameters>();
   const { clock } = useRuntime();
+  const isLargeText = useIsLargeText();
   const { runAction, isPending } = useAction();
   const { saveCode, isSaved } = useSaveCode(parameters);
   const [text, setText] = useState('');
@@ -99,7 +101,8 @@ export function AddCodeScreen(): ReactNode {
         <TextField
           testID="code-value-input"
           label={strings.valueLabel}
-          placeholder={strings.valuePlaceholder}
+          // At a large font scale, the placeholder is wider than the field.
+          placeholder={isLargeText ? undefined : strings.valuePlaceholder}
           errorMessage={saveError ?? (isTooLong ? strings.valueTooLong : undefined)}
           value={text}
           onChangeText={(newText) => {

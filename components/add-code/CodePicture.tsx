@@ -10,6 +10,7 @@ import type { EncodedCode } from '@/lib/features/codes/createCode';
 import { getPrintedValue } from '@/lib/features/codes/typedValue';
 import { getFormatName } from '@/lib/i18n/codes';
 import { addCodeStrings as strings, codeStrings } from '@/lib/i18n/strings';
+import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
 
 /** Previews `code`. The height is the same without one, so that the field below does not move. */
 export function CodePicture({ code }: { code: EncodedCode | undefined }): ReactNode {
@@ -38,7 +39,13 @@ export function CodePicture({ code }: { code: EncodedCode | undefined }): ReactN
       >
         <CodeSymbol format={code.format} matrix={code.matrix} />
       </View>
-      <AppText variant="header" color="ink" numberOfLines={1} style={styles.centered}>
+      <AppText
+        variant="header"
+        color="ink"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.centered}
+      >
         {getPrintedValue(code)}
       </AppText>
     </Card>

@@ -7,6 +7,8 @@ import { Icon } from '@/components/Icon';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Touchable } from '@/components/Touchable';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { usePalette } from '@/hooks/usePalette';
 import type { EncodedCode } from '@/lib/features/codes/createCode';
 import { getFormatName } from '@/lib/i18n/codes';
@@ -28,16 +30,22 @@ export const FormatList = memo(function FormatList({
 }: FormatListProps): ReactNode {
   const palette = usePalette();
   const frameColors = { backgroundColor: palette.paper, borderColor: palette.border };
+  const isNarrowScreen = useIsNarrowScreen();
+  const isHintBelow = useIsLargeText() || isNarrowScreen;
+  const hint = (
+    <AppText
+      variant="secondary"
+      color="textSecondary"
+      style={isHintBelow ? styles.hintBelow : styles.hintBeside}
+    >
+      {strings.formatHint}
+    </AppText>
+  );
+
   return (
     <View role="radiogroup" aria-label={strings.formatLabel}>
-      <SectionHeader
-        label={strings.formatLabel}
-        trailing={
-          <AppText variant="secondary" color="textSecondary" style={styles.hint}>
-            {strings.formatHint}
-          </AppText>
-        }
-      />
+      <SectionHeader label={strings.formatLabel} trailing={!isHintBelow && hint} />
+      {isHintBelow && hint}
       <RowGroup>
         {codes.map(({ format, matrix }) => (
           <Touchable
@@ -67,7 +75,8 @@ export const FormatList = memo(function FormatList({
 });
 
 const styles = StyleSheet.create({
-  hint: { maxWidth: '72%', textAlign: 'right' },
+  hintBeside: { maxWidth: '72%', paddingVertical: 6, textAlign: 'right' },
+  hintBelow: { marginTop: -4, marginBottom: 8 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

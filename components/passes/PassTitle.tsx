@@ -34,7 +34,8 @@ export function PassTitle({ pass, isCompact = false }: PassTitleProps): ReactNod
   const isLargeText = useIsLargeText();
   const { route } = pass;
   const { foreground: color } = getCardColors(pass);
-  const numberOfLines = isCompact ? 1 : 2;
+  const maxLineCount = isLargeText ? 4 : 2;
+  const numberOfLines = isCompact ? 1 : maxLineCount;
   if (!route) {
     return (
       <AppText

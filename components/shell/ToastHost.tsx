@@ -7,19 +7,26 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
+import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
 import { ToastContext, type Toast } from '@/context/ToastContext';
 import { useBlockSecondTap } from '@/hooks/useBlockSecondTap';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { usePalette } from '@/hooks/usePalette';
 import { GUTTER, RADIUS, SHADOWS } from '@/lib/theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
 
 const CONFIRMATION_DURATION_MS = 2500;
 const NOTICE_DURATION_MS = 6000;
 const HEADER_CLEARANCE = 64;
-const FOOTER_CLEARANCE = 84;
+// At a large font scale, a toolbar's labels take two lines.
+const FOOTER_CLEARANCES = { regular: 84, largeText: 100 };
 const TONE_ICONS = { info: 'information-outline', error: 'alert-circle-outline' } as const;
 
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
+  const footerClearance = useIsLargeText()
+    ? FOOTER_CLEARANCES.largeText
+    : FOOTER_CLEARANCES.regular;
   const [toast, setToast] = useState<Toast | null>(null);
   // A toast follows an action that can remove the tapped row or toolbar.
   useBlockSecondTap(toast);
@@ -35,7 +42,11 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
     return () => clearTimeout(timeoutId);
   }, [toast]);
 
-  const toastBar = toast && <ToastBar toast={toast} onDismiss={() => setToast(null)} />;
+  const toastBar = toast && (
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      <ToastBar toast={toast} onDismiss={() => setToast(null)} />
+    </MaxFontScaleContext>
+  );
   // A toast with a `tone` must not cover the footer, whose buttons the user still needs.
   const isAtTop = toast?.tone !== undefined;
 
@@ -45,7 +56,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
       <View style={[styles.anchor, { top: insets.top + HEADER_CLEARANCE }]}>
         {isAtTop && toastBar}
       </View>
-      <View style={[styles.anchor, { bottom: insets.bottom + FOOTER_CLEARANCE }]}>
+      <View style={[styles.anchor, { bottom: insets.bottom + footerClearance }]}>
         <KeyboardStickyView style={styles.passThrough}>{!isAtTop && toastBar}</KeyboardStickyView>
       </View>
     </ToastContext>

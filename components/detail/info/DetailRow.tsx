@@ -19,29 +19,29 @@ interface DetailRowProps {
   onPress: () => void;
 }
 
-export function DetailRow({ value, description, onPress, ...rowProps }: DetailRowProps): ReactNode {
+export function DetailRow({ value, onPress, ...rowProps }: DetailRowProps): ReactNode {
   // At a large font scale, `value` does not fit beside the label.
   const isValueBelow = useIsLargeText();
   const valueText = value ?? strings.add;
+  const valueLabel = <AppText color={value === null ? 'primaryText' : 'text'}>{valueText}</AppText>;
 
   return (
     <Touchable
       label={`${rowProps.label}, ${valueText}`}
-      accessibilityHint={description}
+      accessibilityHint={rowProps.description}
       onPress={onPress}
     >
       <Row
         {...rowProps}
-        description={isValueBelow ? [valueText, description].join('\n').trim() : description}
         trailing={
           <View style={styles.trailing}>
-            {!isValueBelow && (
-              <AppText color={value === null ? 'primaryText' : 'text'}>{valueText}</AppText>
-            )}
+            {!isValueBelow && valueLabel}
             <Icon name="chevron-right" size={20} color="textSecondary" />
           </View>
         }
-      />
+      >
+        {isValueBelow && valueLabel}
+      </Row>
     </Touchable>
   );
 }

@@ -8,6 +8,7 @@ import { InlineAlert } from '@/components/InlineAlert';
 import { useNotificationPermission } from '@/components/reminders/useNotificationPermission';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useRuntime } from '@/hooks/useRuntime';
 import {
   MANUAL_FLAG_NAMES,
@@ -75,6 +76,8 @@ interface LoadedDetailsProps {
 function LoadedDetails({ documentId, summary }: LoadedDetailsProps): ReactNode {
   const runtime = useRuntime();
   const permission = useNotificationPermission();
+  // At a large font scale, the status does not fit beside the heading.
+  const isStatusBelow = useIsLargeText();
   // `reminder` is the expiry's sheet, opened by Remind me. Saving it turns the reminder on.
   const [sheet, setSheet] = useState<DetailName | 'reminder' | null>(null);
   const { details, status } = summary;
@@ -98,10 +101,12 @@ function LoadedDetails({ documentId, summary }: LoadedDetailsProps): ReactNode {
   }
 
   const closeSheet = (): void => setSheet(null);
+  const statusLabel = status && <StatusLabel status={status} isBelow={isStatusBelow} />;
 
   return (
     <View>
-      <SectionHeader label={strings.title} trailing={status && <StatusLabel status={status} />} />
+      <SectionHeader label={strings.title} trailing={!isStatusBelow && statusLabel} />
+      {isStatusBelow && statusLabel}
       <RowGroup>
         <DetailRow
           label={strings.names.date}
@@ -164,9 +169,9 @@ function LoadedDetails({ documentId, summary }: LoadedDetailsProps): ReactNode {
   );
 }
 
-function StatusLabel({ status }: { status: DetailsStatus }): ReactNode {
+function StatusLabel({ status, isBelow }: { status: DetailsStatus; isBelow: boolean }): ReactNode {
   return (
-    <View style={styles.status}>
+    <View style={[styles.status, isBelow ? styles.statusBelow : styles.statusBeside]}>
       <Icon name={STATUS_ICONS[status]} size={15} color="textSecondary" />
       <AppText
         variant="secondary"
@@ -183,6 +188,8 @@ function StatusLabel({ status }: { status: DetailsStatus }): ReactNode {
 const styles = StyleSheet.create({
   // The height of the header and four rows, so that the form does not move when they appear.
   placeholder: { height: 281 },
-  status: { flexDirection: 'row', alignItems: 'center', gap: 4, maxWidth: '66%' },
+  status: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  statusBeside: { maxWidth: '66%' },
+  statusBelow: { marginBottom: 8 },
   statusText: { flexShrink: 1 },
 });

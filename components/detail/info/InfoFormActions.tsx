@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { commonStrings, detailStrings } from '@/lib/i18n/strings';
 
 import type { InfoForm } from './useInfoForm';
@@ -12,6 +13,7 @@ interface InfoFormActionsProps {
 }
 
 export function InfoFormActions({ form, onCancel }: InfoFormActionsProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.actions}>
       <Button
@@ -22,7 +24,7 @@ export function InfoFormActions({ form, onCancel }: InfoFormActionsProps): React
       />
       <Button
         label={detailStrings.saveChanges}
-        icon="check"
+        icon={isLargeText ? undefined : 'check'}
         isPending={form.isSaving}
         onPress={form.saveChanges}
         style={styles.save}
