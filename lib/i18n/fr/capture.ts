@@ -19,8 +19,8 @@ export const captureStrings: Dictionary['captureStrings'] = {
     'Ce téléphone n’a pas pu lancer le scanner. Prenez une photo et recadrez-la, ou importez un fichier.',
   takePhoto: 'Prendre une photo',
 
-  reviewTitle: 'Vérifier les pages',
-  editTitle: 'Modifier les pages',
+  reviewTitle: 'Vérification',
+  editTitle: 'Modification',
   formatReviewSubtitle: (pageCount, selectedCount) =>
     selectedCount > 0
       ? formatPlural(selectedCount, {
@@ -31,8 +31,8 @@ export const captureStrings: Dictionary['captureStrings'] = {
   reviewHint: 'Touchez pour sélectionner. Maintenez et glissez pour déplacer.',
   addPages: 'Ajouter des pages',
   scanDescription: 'Avec l’appareil photo',
-  moveEarlier: 'Vers le début',
-  moveLater: 'Vers la fin',
+  moveEarlier: 'Placer avant',
+  moveLater: 'Placer après',
   formatMovedTo: (pageNumber) => `Déplacée en page ${pageNumber}`,
   moved: { earlier: 'Déplacement vers le début', later: 'Déplacement vers la fin' },
   deleteUndone: 'Suppression annulée',

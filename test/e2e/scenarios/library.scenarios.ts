@@ -11,6 +11,7 @@ import {
 } from '@/lib/i18n/strings';
 import { formatMonth } from '@/lib/i18n/values';
 
+import { longPress } from '../support/gestures';
 import {
   ANY_RESULT_COUNT,
   createCountPattern,
@@ -20,8 +21,6 @@ import {
 import { LONG_CATEGORY_NAME, TITLES } from './support/profile';
 import type { Simulator } from './support/simulator';
 import { test } from './support/test';
-
-const LONG_PRESS = { delay: 700 };
 
 const DETAILS = [
   [TITLES.receipt, '2026-03-21', 114_600, 'EUR', '+700 days', 'Warranty 24 months'],
@@ -92,7 +91,7 @@ test('browsing', async ({ app, inspect, simulator }) => {
   await inspect('library-right-to-left-title', commonStrings.formatDocumentCount(2));
   await app.tap(LONG_CATEGORY_NAME, 'radio');
   await inspect('library-long-title', commonStrings.formatPageCount(200));
-  await app.getDocumentCard(TITLES.longDocument).click(LONG_PRESS);
+  await longPress(app.getDocumentCard(TITLES.longDocument));
   await inspect('library-actions-sheet', commonStrings.syncToWatch);
   await app.tap(commonStrings.delete);
   await inspect('library-delete-sheet', trashStrings.formatDeleteMessage(1, 30));

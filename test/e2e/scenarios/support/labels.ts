@@ -7,7 +7,7 @@ function escapePattern(text: string) {
 
 /** Matches `text` with any number in place of each of its numbers. */
 export function createCountPattern(text: string) {
-  return new RegExp(escapePattern(text).replace(/\d+/g, '\\d[\\d.,]*'));
+  return new RegExp(escapePattern(text).replace(/\d+/g, '\\d[\\d.,\\u202f]*'));
 }
 
 /** Matches each text that starts with `prefix`. */

@@ -5,7 +5,7 @@ import type { ScenarioOptions } from '../../../../playwright.config';
 import { checkAccessibility } from '../../accessibility/checkAccessibility';
 import { captureTranslation } from '../../screenshots/captureTranslation';
 import { captureVariants } from '../../screenshots/captureVariants';
-import { expect, test as appTest } from '../../support/test';
+import { expect, isolatedTest } from '../../support/test';
 import { SEEDED_PROFILE_DIRECTORY } from './profile';
 import { Simulator } from './simulator';
 
@@ -25,7 +25,7 @@ interface Fixtures {
   inspect: (stateName: string, expectedText: string | RegExp) => Promise<void>;
 }
 
-export const test = appTest.extend<ScenarioOptions & Fixtures>({
+export const test = isolatedTest.extend<ScenarioOptions & Fixtures>({
   inspector: ['accessibility', { option: true }],
   isSeeded: [true, { option: true }],
 
@@ -48,7 +48,7 @@ export const test = appTest.extend<ScenarioOptions & Fixtures>({
   simulator: ({ app }, runTest) => runTest(new Simulator(app.page)),
   inspect: ({ app, inspector }, runTest) =>
     runTest((stateName, expectedText) =>
-      appTest.step(stateName, async () => {
+      isolatedTest.step(stateName, async () => {
         const matches = app.page.getByText(expectedText).or(app.page.getByLabel(expectedText));
         const match = matches.filter({ visible: true }).first();
         await expect(match).toBeVisible();
