@@ -72,7 +72,7 @@ test('long document', async ({ app, inspect, simulator }) => {
   await app.tap(commonStrings.close);
   await app.tap(detailStrings.find);
   await app.getByRole('textbox', detailStrings.find).fill('ordinary');
-  await inspect('detail-find', createCountPattern(detailStrings.formatMatchPosition(120, 200)));
+  await inspect('detail-find', detailStrings.formatMatchPosition(120, 200));
   await app.getByRole('textbox', detailStrings.find).fill('zeppelin');
   await inspect('detail-find-no-matches', detailStrings.noMatches);
   await app.tap(CODES_TAB_NAME, 'tab');
