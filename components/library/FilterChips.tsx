@@ -24,6 +24,11 @@ const EXPIRING_CHIP = {
   iconColor: 'warning',
 } as const;
 
+const UNCATEGORIZED_OPTION: FilterOption = {
+  filter: { kind: 'uncategorized' },
+  label: commonStrings.uncategorized,
+};
+
 export const FilterChips = memo(function FilterChips({
   value,
   expiringFilter,
@@ -36,6 +41,8 @@ export const FilterChips = memo(function FilterChips({
     if (value.kind === 'all') listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [value.kind]);
 
+  // Without `categories`, Uncategorized lists the same documents as All.
+  const isUncategorizedShown = categories.length > 0 || value.kind === 'uncategorized';
   const options: FilterOption[] = [
     { filter: ALL_DOCUMENTS, label: libraryStrings.all },
     {
@@ -49,7 +56,7 @@ export const FilterChips = memo(function FilterChips({
       filter: { kind: 'category' as const, categoryId: id },
       label: name,
     })),
-    { filter: { kind: 'uncategorized' }, label: commonStrings.uncategorized },
+    ...(isUncategorizedShown ? [UNCATEGORIZED_OPTION] : []),
   ];
 
   return (

@@ -72,6 +72,23 @@ describe('cards', () => {
 });
 
 describe('filters and sorts', () => {
+  it('lists the documents without a category', async () => {
+    await renderLibrary(services);
+
+    await pressControl('Uncategorized', 'radio');
+
+    await waitForCards(['Lease']);
+  });
+
+  it('has no Uncategorized filter if no category exists', async () => {
+    services = await createTestDependencies();
+    await seedDocument(services, { title: 'Lease' });
+
+    await renderLibrary(services);
+
+    expect(screen.queryByRole('radio', { name: 'Uncategorized' })).toBeNull();
+  });
+
   it("lists a category's documents", async () => {
     await renderLibrary(services);
 
