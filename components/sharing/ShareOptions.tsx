@@ -2,7 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { InlineAlert } from '@/components/InlineAlert';
-import { ToggleRow, type Row } from '@/components/Row';
+import { Row, ToggleRow } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -77,25 +77,40 @@ interface ShareOptionsProps {
   onChange: (choice: ShareChoice) => void;
 }
 
+/** Shows the formats of `selection` as radio buttons, or as a plain row if it has only one. */
+function FormatOptions({ selection, choice, onChange }: ShareOptionsProps): ReactNode {
+  const formats = listFormats(selection);
+  if (formats.length === 1) {
+    return (
+      <RowGroup>
+        <Row {...describeFormat(choice.format, selection)} />
+      </RowGroup>
+    );
+  }
+  return (
+    <View role="radiogroup" aria-label={strings.format}>
+      <RowGroup>
+        {formats.map((format) => (
+          <ToggleRow
+            key={format}
+            {...describeFormat(format, selection)}
+            testID={`share-as-${format}`}
+            role="radio"
+            isChecked={format === choice.format}
+            onChange={() => onChange({ ...choice, format })}
+          />
+        ))}
+      </RowGroup>
+    </View>
+  );
+}
+
 export function ShareOptions({ selection, choice, onChange }: ShareOptionsProps): ReactNode {
   const isGenerated = choice.format !== 'original';
   const pendingPageCount = countPagesAwaitingText(selection);
   return (
     <>
-      <View role="radiogroup" aria-label={strings.format}>
-        <RowGroup>
-          {listFormats(selection).map((format) => (
-            <ToggleRow
-              key={format}
-              {...describeFormat(format, selection)}
-              testID={`share-as-${format}`}
-              role="radio"
-              isChecked={format === choice.format}
-              onChange={() => onChange({ ...choice, format })}
-            />
-          ))}
-        </RowGroup>
-      </View>
+      <FormatOptions selection={selection} choice={choice} onChange={onChange} />
       {isGenerated && (
         <View>
           <SectionHeader label={strings.fileSize} />

@@ -49,6 +49,13 @@ it('shares a scan as one PDF', async () => {
   await waitForShare('/Lease.pdf', 'application/pdf');
 });
 
+it('has no format radio button if PDF is the only format', async () => {
+  await openSheet();
+
+  expect(screen.getByText('PDF')).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'PDF' })).toBeNull();
+});
+
 it('estimates the size first', async () => {
   await openSheet({ pages: [{}, {}] });
 
