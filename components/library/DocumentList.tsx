@@ -4,6 +4,7 @@ import { StyleSheet, View, type FlatList } from 'react-native';
 import { AnimatedList } from '@/components/AnimatedList';
 import { LoadFailedState } from '@/components/LoadFailedState';
 import { LoadingState } from '@/components/LoadingState';
+import { MaxFontScaleContext } from '@/context/MaxFontScaleContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useSettings } from '@/hooks/useSettings';
@@ -14,6 +15,7 @@ import type { CalendarDate } from '@/lib/foundation/values/calendarDate';
 import { libraryStrings } from '@/lib/i18n/strings';
 import { useListLibraryItemsInfiniteQuery } from '@/lib/store/libraryListApi';
 import { GUTTER } from '@/lib/theme/metrics';
+import { MAX_LIST_HEADER_FONT_SCALE } from '@/lib/theme/typography';
 
 import { DocumentCard, type CardAction } from './DocumentCard';
 import { LibraryHighlights } from './LibraryHighlights';
@@ -118,7 +120,7 @@ export function DocumentList({
   }
 
   const header = (
-    <>
+    <MaxFontScaleContext value={MAX_LIST_HEADER_FONT_SCALE}>
       {!isSearch && (
         <LibraryHighlights isUpNextShown={view.filter.kind === 'all' && !selectedIds} />
       )}
@@ -131,7 +133,7 @@ export function DocumentList({
         onSelect={onSelect}
         onClearFilter={onClearFilter}
       />
-    </>
+    </MaxFontScaleContext>
   );
 
   // FlashList recycles rows out of order, and screen readers and the Tab key follow the view order.
@@ -156,7 +158,7 @@ export function DocumentList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: 6 },
+  content: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 6 },
   row: { flexDirection: 'row', gap: 10, marginBottom: 8 },
   cell: { flex: 1 },
 });

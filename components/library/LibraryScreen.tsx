@@ -8,6 +8,7 @@ import { ImportSheet } from '@/components/import/ImportSheet';
 import { LoadFailedState } from '@/components/LoadFailedState';
 import { LoadingState } from '@/components/LoadingState';
 import { DraftBanner } from '@/components/review/DraftBanner';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { commonStrings, libraryStrings } from '@/lib/i18n/strings';
 import { routes } from '@/lib/navigation/routes';
 import { useGetDocumentCountQuery } from '@/lib/store/libraryListApi';
@@ -19,6 +20,7 @@ import { LibraryScaffold } from './LibraryScaffold';
 export function LibraryScreen(): ReactNode {
   const router = useRouter();
   const { data: documentCount, isError, refetch } = useGetDocumentCountQuery();
+  const isLargeText = useIsLargeText();
   const [isImportOpen, setIsImportOpen] = useState(false);
 
   const scanProps = {
@@ -32,6 +34,12 @@ export function LibraryScreen(): ReactNode {
     variant: 'tinted',
     onPress: () => setIsImportOpen(true),
   } as const;
+  const captureButtons = (
+    <View style={styles.buttons}>
+      <Button {...scanProps} style={styles.scanButton} />
+      <Button {...importProps} style={styles.importButton} />
+    </View>
+  );
 
   return (
     <>
@@ -41,13 +49,18 @@ export function LibraryScreen(): ReactNode {
         </LibraryScaffold>
       )}
       {documentCount === 0 && (
-        <LibraryScaffold>
+        // At a large font scale, the message would push Scan and Import out of view.
+        <LibraryScaffold footer={isLargeText && captureButtons}>
           <ScrollView style={styles.banner} contentContainerStyle={styles.bannerContent}>
             <DraftBanner />
           </ScrollView>
           <EmptyState title={libraryStrings.emptyTitle} message={libraryStrings.emptyMessage}>
-            <Button {...scanProps} />
-            <Button {...importProps} />
+            {!isLargeText && (
+              <>
+                <Button {...scanProps} />
+                <Button {...importProps} />
+              </>
+            )}
             <Button
               label={libraryStrings.restoreBackup}
               icon="backup-restore"
@@ -59,14 +72,7 @@ export function LibraryScreen(): ReactNode {
       )}
       {/* Unmounting it with the last document also discards the query and the recent searches. */}
       {documentCount !== undefined && documentCount > 0 && (
-        <LibraryBrowser
-          captureButtons={
-            <View style={styles.buttons}>
-              <Button {...scanProps} style={styles.scanButton} />
-              <Button {...importProps} style={styles.importButton} />
-            </View>
-          }
-        />
+        <LibraryBrowser captureButtons={captureButtons} />
       )}
       {isImportOpen && <ImportSheet onClose={() => setIsImportOpen(false)} />}
     </>

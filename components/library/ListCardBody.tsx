@@ -12,6 +12,8 @@ import { CardDateAndAmount, CardSnippet, CardTitle, type CardBodyProps } from '.
 
 export function ListCardBody({ item, content }: CardBodyProps): ReactNode {
   const isLargeText = useIsLargeText();
+  // No-break spaces keep the count and its noun on one line.
+  const pageCountLabel = content.pageCountLabel.replaceAll(' ', '\u00a0');
   return (
     <View style={[styles.body, item.snippet && styles.resultBody]}>
       {!isLargeText && (
@@ -22,7 +24,7 @@ export function ListCardBody({ item, content }: CardBodyProps): ReactNode {
         <CardDateAndAmount
           item={item}
           content={content}
-          suffix={` · ${content.pageCountLabel}`}
+          suffix={` · ${pageCountLabel}`}
           amountVariant="rowTitle"
         />
         <CardSnippet item={item} content={content} baseLineCount={2} />
@@ -30,7 +32,7 @@ export function ListCardBody({ item, content }: CardBodyProps): ReactNode {
           <Badge label={content.categoryName} color={getCategoryColor(item.categoryColorIndex)} />
           <WatchBadge documentId={item.id} />
           {content.statusBadges.map((badge) => (
-            <Badge key={badge.label} {...badge} />
+            <Badge key={badge.label} {...badge} icon={isLargeText ? undefined : badge.icon} />
           ))}
         </View>
       </View>

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { PagePicture } from '@/components/PagePicture';
 import { RowGroup } from '@/components/RowGroup';
 import { useAction } from '@/hooks/useAction';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useShowToast } from '@/hooks/useShowToast';
 import type { DocumentInfo } from '@/lib/features/documents/document';
@@ -31,6 +32,7 @@ export function MergeSheet({ candidates, onClose, onMerged }: MergeSheetProps): 
   const runtime = useRuntime();
   const showToast = useShowToast();
   const { runAction, isPending } = useAction();
+  const isLargeText = useIsLargeText();
   const [documents, setDocuments] = useState(candidates);
   const documentIds = documents.map(({ id }) => id);
   const hasOriginal = documents.some(({ originalPath }) => originalPath !== null);
@@ -78,7 +80,7 @@ export function MergeSheet({ candidates, onClose, onMerged }: MergeSheetProps): 
       <RowGroup>
         {documents.map((document, index) => (
           <View key={document.id} testID="merge-row" style={styles.row}>
-            {document.firstPage && (
+            {!isLargeText && document.firstPage && (
               <PagePicture
                 page={document.firstPage}
                 variant="thumbnail"
@@ -117,7 +119,7 @@ export function MergeSheet({ candidates, onClose, onMerged }: MergeSheetProps): 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 8, paddingLeft: 12 },
-  picture: { width: 36, height: 46 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 8 },
+  picture: { width: 36, height: 46, marginLeft: 12 },
   text: { flex: 1, paddingLeft: 12 },
 });

@@ -58,7 +58,7 @@ export function UpNextCard({ group, today, width }: UpNextCardProps): ReactNode 
     >
       <PassSurface pass={pass} style={styles.card}>
         <View>
-          <View style={styles.row}>
+          <View style={styles.headingRow}>
             <AppText
               variant="caption"
               numberOfLines={1}
@@ -72,7 +72,7 @@ export function UpNextCard({ group, today, width }: UpNextCardProps): ReactNode 
           </View>
           <PassTitle pass={pass} isCompact />
         </View>
-        <View style={styles.row}>
+        <View style={styles.fieldsRow}>
           <View style={styles.fill}>
             <PassFields
               fields={fields}
@@ -98,7 +98,8 @@ export function UpNextCard({ group, today, width }: UpNextCardProps): ReactNode 
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'space-between', gap: 6, padding: 14 },
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
+  headingRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  fieldsRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
   fill: { flex: 1 },
   fieldLine: { flexWrap: 'nowrap' },
   codeTile: {

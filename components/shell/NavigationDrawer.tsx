@@ -148,6 +148,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
     minHeight: 50,
+    paddingVertical: 6,
     paddingLeft: 9,
     paddingRight: 12,
     borderRadius: 10,

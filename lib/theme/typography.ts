@@ -33,3 +33,6 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 /** Headers and footers do not scroll, so a larger scale would leave no height for the content. */
 export const MAX_BAR_FONT_SCALE = 1.3;
+
+/** Limits the text above the Library's list, so that the list starts on the first screen. */
+export const MAX_LIST_HEADER_FONT_SCALE = 1.5;
