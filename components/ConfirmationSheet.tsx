@@ -39,17 +39,8 @@ export function ConfirmationSheet({
   children,
 }: ConfirmationSheetProps): ReactNode {
   const isLargeText = useIsLargeText();
-  return (
-    <Sheet title={title} isTitleHidden onClose={onCancel}>
-      <View style={styles.summary}>
-        {!isLargeText && <IconTile icon={icon} color="danger" size={56} />}
-        <AppText role="heading" variant="header" style={styles.text}>
-          {title}
-        </AppText>
-        <AppText color="textSecondary" style={styles.text}>
-          {message}
-        </AppText>
-      </View>
+  const buttons = (
+    <>
       <Button label={confirmLabel} variant="danger" isPending={isPending} onPress={onConfirm} />
       {children}
       <Button
@@ -59,6 +50,20 @@ export function ConfirmationSheet({
         waitsForSheet
         onPress={onCancel}
       />
+    </>
+  );
+
+  return (
+    <Sheet title={title} isTitleHidden footer={buttons} onClose={onCancel}>
+      <View style={styles.summary}>
+        {!isLargeText && <IconTile icon={icon} color="danger" size={56} />}
+        <AppText role="heading" variant="header" style={styles.text}>
+          {title}
+        </AppText>
+        <AppText color="textSecondary" style={styles.text}>
+          {message}
+        </AppText>
+      </View>
     </Sheet>
   );
 }

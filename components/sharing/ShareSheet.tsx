@@ -64,8 +64,20 @@ export function ShareSheet({ selection, onClose }: ShareSheetProps): ReactNode {
     return <SkippedDocumentsSheet documents={state.skippedDocuments} onClose={onClose} />;
   }
   const isExporting = state.step === 'exporting';
+  // Stays mounted during the export, so that a double tap cannot hit Cancel.
+  const shareButton = (
+    <Button
+      testID="share-submit"
+      label={strings.share}
+      icon="export-variant"
+      isPending={isExporting}
+      waitsForSheet
+      onPress={() => startExport(choice)}
+    />
+  );
+
   return (
-    <Sheet title={heading} isTitleHidden onClose={onClose}>
+    <Sheet title={heading} isTitleHidden footer={shareButton} onClose={onClose}>
       <View style={styles.header}>
         <AppText role="heading" variant="header" numberOfLines={2}>
           {heading}
@@ -83,19 +95,11 @@ export function ShareSheet({ selection, onClose }: ShareSheetProps): ReactNode {
         />
       ) : (
         <>
-          <ShareOptions selection={selection} choice={choice} onChange={setChoice} />
+          {/* Above the options, which overflow the sheet at a large font scale. */}
           {state.failure && <InlineAlert tone="error" {...state.failure} />}
+          <ShareOptions selection={selection} choice={choice} onChange={setChoice} />
         </>
       )}
-      {/* Stays mounted during the export, so that a double tap cannot hit Cancel. */}
-      <Button
-        testID="share-submit"
-        label={strings.share}
-        icon="export-variant"
-        isPending={isExporting}
-        waitsForSheet
-        onPress={() => startExport(choice)}
-      />
     </Sheet>
   );
 }

@@ -21,7 +21,11 @@ export function SkippedDocumentsSheet({
 }: SkippedDocumentsSheetProps): ReactNode {
   const unlistedCount = documents.length - MAX_LISTED_DOCUMENT_COUNT;
   return (
-    <Sheet title={strings.formatSkippedHeading(documents.length)} onClose={onClose}>
+    <Sheet
+      title={strings.formatSkippedHeading(documents.length)}
+      onClose={onClose}
+      footer={<Button label={commonStrings.done} waitsForSheet onPress={onClose} />}
+    >
       <AppText color="textSecondary">{strings.skippedMessage}</AppText>
       <RowGroup>
         {documents.slice(0, MAX_LISTED_DOCUMENT_COUNT).map(({ id, title }) => (
@@ -31,7 +35,6 @@ export function SkippedDocumentsSheet({
       {unlistedCount > 0 && (
         <AppText color="textSecondary">{strings.formatUnlistedCount(unlistedCount)}</AppText>
       )}
-      <Button label={commonStrings.done} waitsForSheet onPress={onClose} />
     </Sheet>
   );
 }

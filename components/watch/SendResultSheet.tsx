@@ -56,7 +56,11 @@ export function SendResultSheet({ results, onClose }: SendResultSheetProps): Rea
   }
 
   return (
-    <Sheet title={strings.formatAddedCount(addedResults.length, results.length)} onClose={onClose}>
+    <Sheet
+      title={strings.formatAddedCount(addedResults.length, results.length)}
+      onClose={onClose}
+      footer={<Button label={commonStrings.done} waitsForSheet onPress={onClose} />}
+    >
       {isLinkUnavailable(linkStatus) && (
         <InlineAlert
           tone="warning"
@@ -92,7 +96,6 @@ export function SendResultSheet({ results, onClose }: SendResultSheetProps): Rea
           </Fragment>
         );
       })}
-      <Button label={commonStrings.done} waitsForSheet onPress={onClose} />
     </Sheet>
   );
 }
