@@ -33,7 +33,6 @@ import { GUTTER, RADIUS } from '@/lib/theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '@/lib/theme/typography';
 
 import { AppText } from './AppText';
-import { Divider } from './Divider';
 
 const ANIMATION_DURATION_MS = 220;
 const DISMISS_DRAG_DISTANCE = 60;
@@ -158,14 +157,13 @@ function SheetPanel({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, !!footer && styles.contentAboveFooter]}
           >
             <SheetAppearingContext value={isAppearing}>{children}</SheetAppearingContext>
           </ScrollView>
           {footer ? (
             <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-              <Divider />
-              <View style={styles.footer}>
+              <View style={[styles.content, styles.footer]}>
                 <SheetAppearingContext value={isAppearing}>{footer}</SheetAppearingContext>
               </View>
             </MaxFontScaleContext>
@@ -183,5 +181,6 @@ const styles = StyleSheet.create({
   header: { gap: 14, paddingHorizontal: GUTTER, paddingTop: 10, paddingBottom: 12 },
   handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: RADIUS.pill },
   content: { gap: 12, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
-  footer: { gap: 10, paddingHorizontal: GUTTER, paddingVertical: 10 },
+  contentAboveFooter: { paddingBottom: 4 },
+  footer: { paddingTop: 8 },
 });
