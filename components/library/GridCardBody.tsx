@@ -6,6 +6,7 @@ import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { PagePicture } from '@/components/PagePicture';
 import { WatchBadge } from '@/components/watch/WatchBadge';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { usePalette } from '@/hooks/usePalette';
 import type { PageImage } from '@/lib/features/pages/page';
 import { getEditedSize } from '@/lib/features/pages/pageGeometry';
@@ -31,6 +32,9 @@ function getPageStyle(page: PageImage): ViewStyle {
 
 export function GridCardBody({ item, content }: CardBodyProps): ReactNode {
   const palette = usePalette();
+  const isNarrowScreen = useIsNarrowScreen();
+  // "Uncategorized" does not fit a narrow card, and its truncated form says nothing.
+  const hasCategoryLabel = item.categoryName !== null || !isNarrowScreen;
   const { watchStatus, statusBadges } = content;
   // A tinted badge needs an opaque background over a page.
   const backgroundStyle = { backgroundColor: palette.surface };
@@ -66,18 +70,18 @@ export function GridCardBody({ item, content }: CardBodyProps): ReactNode {
       <View style={styles.text}>
         <CardTitle item={item} />
         <View style={styles.subtitle}>
-          {item.categoryName !== null && (
+          {hasCategoryLabel && (
             <AppText
               variant="secondary"
               color="textSecondary"
               numberOfLines={1}
               style={styles.category}
             >
-              {item.categoryName}
+              {content.categoryName}
             </AppText>
           )}
           <AppText variant="secondary" color="textSecondary" style={styles.pageCount}>
-            {item.categoryName === null ? content.pageCountLabel : `· ${content.pageCountLabel}`}
+            {hasCategoryLabel ? `· ${content.pageCountLabel}` : content.pageCountLabel}
           </AppText>
         </View>
         <CardDateAndAmount item={item} content={content} amountVariant="secondaryStrong" />
