@@ -1,6 +1,7 @@
 import { expect, type Locator } from '@playwright/test';
 
 const POINTER_STEP_COUNT = 12;
+const HOLD_TIMEOUT_MS = 5000;
 
 async function getCenter(locator: Locator) {
   const { x, y, width, height } = await locator.boundingBox();
@@ -16,21 +17,31 @@ export async function longPress(locator: Locator) {
   await page.mouse.up();
 }
 
-/** Presses `tile` until it scales up, drags it onto `targetTile`, and drops it once that has moved. */
+/**
+ * Holds `tile` until it scales up. The grid ignores a touch that starts before it has measured and
+ * positioned the tile, and exposes no state for that, so an ignored hold is released and repeated.
+ */
+async function activateDrag(tile: Locator) {
+  const { mouse } = tile.page();
+  const isScaledUp = (element: HTMLElement) =>
+    element.getBoundingClientRect().width > element.offsetWidth + 1;
+
+  await expect(async () => {
+    await mouse.up();
+    await tile.hover();
+    await mouse.down();
+    await expect.poll(() => tile.evaluate(isScaledUp), { timeout: HOLD_TIMEOUT_MS }).toBe(true);
+  }).toPass();
+}
+
+/** Drags `tile` onto `targetTile`, and drops it once that has moved. */
 export async function dragTile(tile: Locator, targetTile: Locator) {
   const { mouse } = tile.page();
-  // The grid accepts drags once it has positioned its items, 100 ms after its first layout.
-  await expect(
-    tile.locator('xpath=ancestor::*[contains(@style, "position: absolute")]').first(),
-  ).toBeAttached();
-  await tile.hover();
-  const { width } = await tile.boundingBox();
+  await activateDrag(tile);
   const target = await getCenter(targetTile);
   const targetElement = await targetTile.elementHandle();
   const targetBox = await targetElement.boundingBox();
 
-  await mouse.down();
-  await expect.poll(async () => (await tile.boundingBox()).width).toBeGreaterThan(width);
   await mouse.move(target.x, target.y, { steps: POINTER_STEP_COUNT });
   await expect.poll(() => targetElement.boundingBox()).not.toEqual(targetBox);
   await mouse.up();
