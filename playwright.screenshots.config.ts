@@ -2,7 +2,12 @@ import { defineConfig } from '@playwright/test';
 
 import baseConfig, { seedProject, type ScenarioOptions } from './playwright.config';
 
-const isEnglish = baseConfig.use?.locale === 'en-US';
+const englishOptions = { testMatch: '*.scenarios.ts', use: { inspector: 'screenshots' } } as const;
+const translationOptions = {
+  testMatch: 'scenarios/*.scenarios.ts',
+  // The narrowest phone has the least room for a longer label.
+  use: { inspector: 'translation', viewport: { width: 320, height: 700 } },
+} as const;
 
 export default defineConfig<ScenarioOptions>({
   ...baseConfig,
@@ -10,19 +15,10 @@ export default defineConfig<ScenarioOptions>({
   globalTeardown: './test/e2e/screenshots/writeContactSheets.ts',
   projects: [
     seedProject,
-    isEnglish
-      ? {
-          name: 'screenshots',
-          testMatch: '*.scenarios.ts',
-          dependencies: [seedProject.name],
-          use: { inspector: 'screenshots' },
-        }
-      : {
-          name: 'translation',
-          testMatch: 'scenarios/*.scenarios.ts',
-          dependencies: [seedProject.name],
-          // The narrowest phone has the least room for a longer label.
-          use: { inspector: 'translation', viewport: { width: 320, height: 700 } },
-        },
+    {
+      name: 'screenshots',
+      dependencies: [seedProject.name],
+      ...(baseConfig.use?.locale === 'en-US' ? englishOptions : translationOptions),
+    },
   ],
 });
