@@ -39,7 +39,7 @@ interface DocumentDetailProps {
   pages: PageImage[];
   /** Read only at mount. */
   parameters: DetailParameters;
-  /** If recognition sets it later, Codes opens unless the user has touched the screen. */
+  /** Read only at mount, so that the tab does not change when recognition finishes. */
   isMainlyCodes: boolean;
   onDelete: () => void;
 }
@@ -78,9 +78,7 @@ export function DocumentDetail({
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [tab, setTab] = useState(getInitialTab(parameters, isMainlyCodes));
   // A search result keeps the carousel, which shows the page that matched.
-  const [hasPageStrip, setHasPageStrip] = useState(
-    isMainlyCodes && tab === 'codes' && !parameters.pageId,
-  );
+  const [hasPageStrip] = useState(isMainlyCodes && tab === 'codes' && !parameters.pageId);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const position = useReadingPosition(pages, parameters.pageId, isViewerOpen);
   const { pageIndex, goToPage } = position;
@@ -89,9 +87,6 @@ export function DocumentDetail({
   // The carousel would move a matched note of the Info tab out of the viewport.
   const [isCarouselShown, setIsCarouselShown] = useState(tab !== 'info' && !hasPageStrip);
   const [isGoToPageOpen, setIsGoToPageOpen] = useState(false);
-  const [isAwaitingCodes, setIsAwaitingCodes] = useState(
-    !isMainlyCodes && !parameters.tab && !parameters.pageId,
-  );
   // Set while the discard confirmation is open. `nextAction` is the blocked navigation, if any.
   const [discardRequest, setDiscardRequest] = useState<{ nextAction?: NavigationAction } | null>(
     null,
@@ -107,16 +102,6 @@ export function DocumentDetail({
     },
     [goToPage],
   );
-
-  if (isAwaitingCodes && isMainlyCodes) {
-    setIsAwaitingCodes(false);
-    // A screen reader operates controls without a touch.
-    if (tab === 'text' && !findQuery && !isViewerOpen) {
-      setTab('codes');
-      setHasPageStrip(true);
-      setIsCarouselShown(false);
-    }
-  }
 
   useDeferShares(form.isDirty);
   usePreventRemove(isViewerOpen || form.isDirty, ({ data }) => {
@@ -143,12 +128,7 @@ export function DocumentDetail({
 
   return (
     <>
-      <View
-        aria-hidden={isViewerOpen}
-        collapsable={false}
-        onTouchStart={() => setIsAwaitingCodes(false)}
-        style={styles.fill}
-      >
+      <View aria-hidden={isViewerOpen} collapsable={false} style={styles.fill}>
         <ScreenScaffold
           title={document.title}
           subtitle={strings.formatSubtitle(categoryName, document.pageCount)}
