@@ -25,8 +25,7 @@ export const addCodeStrings: Dictionary['addCodeStrings'] = {
   removeMessages: {
     code: 'Tú escribiste este código. Las páginas del documento no cambian.',
     page: 'También se quita la página que lo muestra.',
-    document:
-      'Es todo lo que contiene este documento, así que el documento pasa a “Eliminados recientemente”.',
+    document: 'Es todo lo que contiene este documento, así que el documento pasa a “Eliminados”.',
   },
   removed: 'Se quitó el código',
 };

@@ -20,7 +20,7 @@ export const backupStrings: Dictionary['backupStrings'] = {
   noPassword: 'Sin contraseña',
   noPasswordDescription: 'Quien tenga el archivo puede leerlo: guárdalo en un lugar seguro',
   mergeNote:
-    'Restaurar nunca elimina nada. Si un documento difiere de la copia, tú eliges qué conservar. La copia no incluye “Eliminados recientemente”, los elementos del reloj ni los ajustes.',
+    'Restaurar nunca elimina nada. Si un documento difiere de la copia, tú eliges qué conservar. La copia no incluye “Eliminados”, los elementos del reloj ni los ajustes.',
   export: 'Exportar copia',
   restore: 'Restaurar una copia',
   exporting: 'Exportando',
@@ -66,10 +66,10 @@ export const backupStrings: Dictionary['backupStrings'] = {
     keepMine: { label: 'Conservar la mía', description: 'Omite la versión de la copia' },
     useBackup: {
       label: 'Usar la de la copia',
-      description: 'Mueve la tuya a “Eliminados recientemente”',
+      description: 'Mueve la tuya a “Eliminados”',
     },
   },
-  useBackupOnWatch: 'Mueve la tuya a “Eliminados recientemente” y la quita del reloj',
+  useBackupOnWatch: 'Mueve la tuya a “Eliminados” y la quita del reloj',
   continue: 'Continuar',
   formatCopyTitle: (title) => `${title} (de la copia)`,
 
@@ -101,8 +101,8 @@ export const backupStrings: Dictionary['backupStrings'] = {
       formatPlural(count, { one: '# documento añadido.', other: '# documentos añadidos.' }),
     undeleted: (count) =>
       formatPlural(count, {
-        one: '# documento recuperado de “Eliminados recientemente”.',
-        other: '# documentos recuperados de “Eliminados recientemente”.',
+        one: '# documento recuperado de “Eliminados”.',
+        other: '# documentos recuperados de “Eliminados”.',
       }),
     keepBoth: (count) =>
       formatPlural(count, {
@@ -111,9 +111,8 @@ export const backupStrings: Dictionary['backupStrings'] = {
       }),
     useBackup: (count) =>
       formatPlural(count, {
-        one: 'Para # documento se usó la versión de la copia. La tuya está en “Eliminados recientemente”.',
-        other:
-          'Para # documentos se usó la versión de la copia. Las tuyas están en “Eliminados recientemente”.',
+        one: 'Para # documento se usó la versión de la copia. La tuya está en “Eliminados”.',
+        other: 'Para # documentos se usó la versión de la copia. Las tuyas están en “Eliminados”.',
       }),
     keepMine: (count) =>
       formatPlural(count, {

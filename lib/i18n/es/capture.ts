@@ -56,7 +56,7 @@ export const captureStrings: Dictionary['captureStrings'] = {
   },
   documentDeleted: {
     title: 'Este documento se eliminó',
-    message: 'Restáuralo desde “Eliminados recientemente” y vuelve a guardar.',
+    message: 'Restáuralo desde “Eliminados” y vuelve a guardar.',
   },
 
   finishLater: 'Terminar más tarde',

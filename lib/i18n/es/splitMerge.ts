@@ -31,9 +31,8 @@ export const splitMergeStrings: Dictionary['splitMergeStrings'] = {
   formatMoveUp: (title) => `Subir ${title}`,
   formatMoveDown: (title) => `Bajar ${title}`,
   formatMovedTo: (position, count) => `Movido a la posición ${position} de ${count}`,
-  mergeMessage: 'Los documentos separados pasan a “Eliminados recientemente”.',
-  mergeOriginalsMessage:
-    'Los documentos separados y sus archivos importados pasan a “Eliminados recientemente”.',
+  mergeMessage: 'Los documentos separados pasan a “Eliminados”.',
+  mergeOriginalsMessage: 'Los documentos separados y sus archivos importados pasan a “Eliminados”.',
   mergeWatchMessage: 'Sus páginas no estarán en tu reloj hasta que envíes el documento nuevo.',
   formatMergeSubmit: (count) =>
     formatPlural(count, { one: 'Unir # página', other: 'Unir # páginas' }),

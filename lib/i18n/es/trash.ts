@@ -2,7 +2,7 @@ import { formatPlural } from './plural';
 import type { Dictionary } from '../dictionary';
 
 export const trashStrings: Dictionary['trashStrings'] = {
-  title: 'Eliminados recientemente',
+  title: 'Eliminados',
   formatRetention: (dayCount) =>
     `Los documentos se quedan aquí ${dayCount} días y luego se borran para siempre.`,
   formatDaysLeft: (dayCount) =>
@@ -20,8 +20,8 @@ export const trashStrings: Dictionary['trashStrings'] = {
 
   formatDeleteMessage: (count, dayCount) =>
     formatPlural(count, {
-      one: `Se queda ${dayCount} días en “Eliminados recientemente”. Eliminarlo definitivamente no se puede deshacer.`,
-      other: `Se quedan ${dayCount} días en “Eliminados recientemente”. Eliminarlos definitivamente no se puede deshacer.`,
+      one: `Se queda ${dayCount} días en “Eliminados”. Eliminarlo definitivamente no se puede deshacer.`,
+      other: `Se quedan ${dayCount} días en “Eliminados”. Eliminarlos definitivamente no se puede deshacer.`,
     }),
   deletePermanently: 'Eliminar definitivamente',
   formatPermanentTitle: (title) => `¿Eliminar “${title}” definitivamente?`,
@@ -34,8 +34,8 @@ export const trashStrings: Dictionary['trashStrings'] = {
     }),
 
   emptyTrash: 'Vaciar',
-  emptyTrashLabel: 'Vaciar “Eliminados recientemente”',
-  emptyTrashTitle: '¿Vaciar “Eliminados recientemente”?',
+  emptyTrashLabel: 'Vaciar “Eliminados”',
+  emptyTrashTitle: '¿Vaciar “Eliminados”?',
   formatEmptyTrashMessage: (count) =>
     formatPlural(count, {
       one: 'Se borrará # documento de este teléfono. Esto no se puede deshacer.',
